@@ -1,0 +1,37 @@
+import countryNames from 'i18n-iso-countries/langs/en.json';
+import {z} from 'zod';
+
+export const CASH_BACK_REGION = 'US';
+export const DEFAULT_REGION = 'US';
+export const SUPPORTED_REGIONS: readonly string[] = ['US', 'CA'];
+export const US_ONLY_MESSAGE =
+  'Cash back is available in the United States only';
+
+const namesByRegion: Record<string, string | string[]> = {
+  ...countryNames.countries,
+  US: 'United States',
+};
+
+/** Every ISO 3166-1 alpha-2 code. */
+export const REGIONS: readonly string[] = Object.keys(namesByRegion);
+
+export function getRegionName(region: string): string {
+  return [namesByRegion[region]].flat()[0] ?? region;
+}
+
+export function isCashBackRegion(region: string): boolean {
+  return region === CASH_BACK_REGION;
+}
+
+export function isSupportedRegion(region: string): boolean {
+  return SUPPORTED_REGIONS.includes(region);
+}
+
+export const regionSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine(
+    region => region in namesByRegion,
+    'must be an ISO 3166-1 alpha-2 country code',
+  );

@@ -1,0 +1,28 @@
+/** Returns `text` in lower case, without accents and with whitespace collapsed. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns `normalizeText(text)` without apostrophes, so that "joes" matches "Joe's". */
+export function normalizeSearchText(text: string): string {
+  return normalizeText(text).replace(/['\u2019]/g, '');
+}
+
+/** Splits a search query into terms. A record matches if its search text contains every term. */
+export function splitSearchTerms(query: string): string[] {
+  return normalizeSearchText(query).split(' ').filter(Boolean);
+}
+
+/** Returns "1 offer" or "2 offers". */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural: string = `${singular}s`,
+): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}

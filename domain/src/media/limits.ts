@@ -1,0 +1,2 @@
+export const MAX_IMAGE_BYTE_SIZE = 10 * 1024 * 1024;
+export const MAX_IMAGE_PIXEL_COUNT = 60_000_000;

@@ -1,0 +1,61 @@
+import {z} from 'zod';
+import {centsSchema, idSchema, instantSchema} from '../common';
+
+export const OFFER_CATEGORY_LABELS = {
+  produce: 'Produce',
+  dairy: 'Dairy & eggs',
+  meat: 'Meat & seafood',
+  bakery: 'Bakery',
+  frozen: 'Frozen',
+  pantry: 'Pantry',
+  snacks: 'Snacks',
+  beverages: 'Beverages',
+  household: 'Household',
+  personal_care: 'Personal care',
+  baby: 'Baby',
+  pet: 'Pet',
+} as const;
+export type OfferCategory = keyof typeof OFFER_CATEGORY_LABELS;
+export const OFFER_CATEGORIES = Object.keys(
+  OFFER_CATEGORY_LABELS,
+) as OfferCategory[];
+export const offerCategorySchema = z.enum(OFFER_CATEGORIES);
+
+export const retailerSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  regions: z.array(z.string()),
+});
+export type Retailer = z.infer<typeof retailerSchema>;
+
+export const offerSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  /** Null if any brand qualifies. */
+  brand: z.string().nullable(),
+  category: offerCategorySchema,
+  imageKey: idSchema.nullable(),
+  /** GTIN-14 values. */
+  productBarcodes: z.array(z.string()),
+  amountCents: centsSchema,
+  minQuantity: z.int(),
+  maxPerUser: z.int(),
+  retailerIds: z.array(idSchema),
+  regions: z.array(z.string()),
+  cashBack: z.boolean(),
+  terms: z.string(),
+  startsAt: instantSchema,
+  endsAt: instantSchema,
+});
+export type Offer = z.infer<typeof offerSchema>;
+
+export const activationSchema = z.object({
+  offerId: idSchema,
+  activatedAt: instantSchema,
+  /** The offer's amount at activation, which later edits do not change. */
+  amountCents: centsSchema,
+  redeemedCount: z.int(),
+  /** The code to show at checkout; null for a cash-back offer. */
+  couponCode: z.string().nullable(),
+});
+export type Activation = z.infer<typeof activationSchema>;
