@@ -1,0 +1,108 @@
+import {SECOND_MS} from '@cartpenny/domain';
+import {getAdapter} from 'axios';
+import {version} from '../../package.json';
+import type {ClipboardService, DeviceServices} from '../../src/device';
+import {createFeedPushService} from '../../src/device/feedPushService';
+import {createFakeActionServices} from '../fakes/device/actions';
+import {createFakeHttpTransport} from '../fakes/device/httpTransport';
+import {createFakeNotificationService} from '../fakes/device/notifications';
+import {createBlobFileStorage} from '../fakes/device/storage';
+import {createFakeSystemServices} from '../fakes/device/system';
+import {browserClock, syncClock} from './browserClock';
+import {createBrowserNetworkMonitor} from './browserNetwork';
+import {clockStore, deviceStore, initialUrl} from './browserState';
+import {
+  clearStorage,
+  createLocalKeyValueStorage,
+  createPersistentSqlDriver,
+  indexedDbBlobStore,
+} from './browserStorage';
+import {CodeScannerView, PhotoCameraView} from './cameraViews';
+import {imageDecoder} from './codeDetection';
+import type {DeviceControls} from './deviceControls';
+import {imagePicker} from './imagePicker';
+import {presentedImageStore, presentImage} from './presentedImage';
+
+/** Uses the system clipboard where the browser allows it, and `fallback` elsewhere. */
+function createClipboard(fallback: ClipboardService): ClipboardService {
+  return {
+    async copyText(text) {
+      await fallback.copyText(text);
+      await navigator.clipboard.writeText(text).catch(() => {});
+    },
+    readText: () => navigator.clipboard.readText().catch(fallback.readText),
+  };
+}
+
+export function createBrowserDevice(): {
+  services: DeviceServices;
+  controls: DeviceControls;
+} {
+  const system = createFakeSystemServices(deviceStore);
+  const actions = createFakeActionServices(deviceStore, initialUrl);
+  const network = createBrowserNetworkMonitor();
+  const http = createFakeHttpTransport(
+    `${location.origin}/api`,
+    network,
+    getAdapter('xhr'),
+  );
+  const notifications = createFakeNotificationService(
+    deviceStore,
+    browserClock,
+    null,
+  );
+  setInterval(notifications.showDueNotifications, SECOND_MS);
+  clockStore.subscribe(notifications.showDueNotifications);
+
+  const services: DeviceServices = {
+    ...system,
+    ...actions,
+    appInfo: {version, buildNumber: '1', systemDescription: 'Browser'},
+    clock: browserClock,
+    http,
+    network,
+    sql: createPersistentSqlDriver(),
+    keychain: createLocalKeyValueStorage('keychain'),
+    settingsStorage: createLocalKeyValueStorage('settings'),
+    files: createBlobFileStorage(indexedDbBlobStore, http.adapter),
+    CodeScannerView,
+    PhotoCameraView,
+    imagePicker,
+    imageDecoder,
+    MapView: null,
+    clipboard: createClipboard(actions.clipboard),
+    notifications,
+    push: createFeedPushService(network, system.lifecycle),
+  };
+
+  const controls: DeviceControls = {
+    get events() {
+      return deviceStore.getState().events;
+    },
+    getState: deviceStore.getState,
+    getPresentedImageUrl: () => presentedImageStore.getState().url ?? null,
+    subscribe(listener) {
+      const subscriptions = [deviceStore, presentedImageStore].map(store =>
+        store.subscribe(listener),
+      );
+      return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+    setConnected: system.network.setConnected,
+    setForeground: system.lifecycle.setForeground,
+    setPermission: system.permissions.setStatus,
+    setPromptResult: system.permissions.setPromptResult,
+    setRegion: system.locale.setRegion,
+    setLocation: system.location.setPosition,
+    presentImage,
+    openLink: actions.links.receiveUrl,
+    pressNotification: notifications.pressNotification,
+    setClockOffset: offsetMs => clockStore.setState({offsetMs}),
+    syncClock,
+    async resetDevice() {
+      await clearStorage();
+      location.reload();
+    },
+  };
+
+  return {services, controls};
+}

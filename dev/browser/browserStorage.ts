@@ -1,0 +1,56 @@
+import {clear, createStore, del, get, keys, set} from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import type {KeyValueStorage, SqlDriver} from '../../src/device';
+import {createSqlJsDriver} from '../fakes/device/sqlJsDriver';
+import type {BlobStore} from '../fakes/device/storage';
+import {storageNamespace} from './browserState';
+
+const DATABASE_KEY = 'database';
+
+export const valueStore = createStore(`${storageNamespace}:values`, 'values');
+const fileStore = createStore(`${storageNamespace}:files`, 'files');
+
+export const indexedDbBlobStore: BlobStore = {
+  get: path => get<Blob>(path, fileStore),
+  set: (path, blob) => set(path, blob, fileStore),
+  delete: path => del(path, fileStore),
+  keys: () => keys<string>(fileStore),
+};
+
+export function createLocalKeyValueStorage(name: string): KeyValueStorage {
+  const prefix = `${storageNamespace}:${name}:`;
+  return {
+    getItem: async key => localStorage.getItem(prefix + key),
+    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: async key => localStorage.removeItem(prefix + key),
+  };
+}
+
+/** Writes the database file to IndexedDB after each committed change. */
+export function createPersistentSqlDriver(): SqlDriver {
+  const driver = createSqlJsDriver(async () => {
+    const [{Database}, content] = await Promise.all([
+      initSqlJs({locateFile: () => sqlWasmUrl}),
+      get<Uint8Array>(DATABASE_KEY, valueStore),
+    ]);
+    return new Database(content);
+  });
+
+  return {
+    async executeStatement(sql, parameters) {
+      const rows = await driver.executeStatement(sql, parameters);
+      if (!driver.isInTransaction && !/^\s*SELECT\b/i.test(sql)) {
+        await set(DATABASE_KEY, await driver.exportDatabase(), valueStore);
+      }
+      return rows;
+    },
+  };
+}
+
+export async function clearStorage(): Promise<void> {
+  await Promise.all([clear(valueStore), clear(fileStore)]);
+  Object.keys(localStorage)
+    .filter(key => key.startsWith(`${storageNamespace}:`))
+    .forEach(key => localStorage.removeItem(key));
+}

@@ -1,0 +1,82 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+} from 'react';
+import type {
+  CodeScannerViewProps,
+  PhotoCameraViewProps,
+} from '../../src/device';
+import {createTemporaryImage} from '../fakes/device/storage';
+import {CameraPreview, type CameraPreviewHandle} from './CameraPreview';
+import {detectCodes} from './codeDetection';
+
+const SCAN_INTERVAL_MS = 150;
+const JPEG_QUALITY = 0.92;
+
+export function CodeScannerView({
+  isActive,
+  style,
+  onCodesDecoded,
+  onError,
+}: CodeScannerViewProps): ReactElement {
+  const previewRef = useRef<CameraPreviewHandle>(null);
+  const handleCodes = useEffectEvent(onCodesDecoded);
+  const handleError = useEffectEvent(onError);
+
+  useEffect(() => {
+    let isScanning = isActive;
+
+    async function scanFrames(): Promise<void> {
+      while (isScanning) {
+        // decode() rejects if the presented image is replaced while it loads.
+        const frame = await previewRef.current
+          ?.captureFrame()
+          .catch(() => null);
+        const codes = frame ? await detectCodes(frame) : [];
+        if (isScanning && codes.length > 0) {
+          handleCodes(codes);
+        }
+        await new Promise(resolve => setTimeout(resolve, SCAN_INTERVAL_MS));
+      }
+    }
+
+    scanFrames().catch((error: Error) => handleError(error));
+    return () => {
+      isScanning = false;
+    };
+  }, [isActive]);
+
+  return <CameraPreview ref={previewRef} isActive={isActive} style={style} />;
+}
+
+export function PhotoCameraView({
+  ref,
+  isActive,
+  style,
+}: PhotoCameraViewProps): ReactElement {
+  const previewRef = useRef<CameraPreviewHandle>(null);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      async takePhoto() {
+        const frame = await previewRef.current?.captureFrame();
+        const blob =
+          frame &&
+          (await new Promise<Blob | null>(resolve =>
+            frame.toBlob(resolve, 'image/jpeg', JPEG_QUALITY),
+          ));
+        if (!blob) {
+          throw new Error('takePhoto requires a webcam or a presented image');
+        }
+        return createTemporaryImage(blob);
+      },
+    }),
+    [],
+  );
+
+  return <CameraPreview ref={previewRef} isActive={isActive} style={style} />;
+}

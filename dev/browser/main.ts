@@ -1,0 +1,3 @@
+const rootElement = document.getElementById('root')!;
+
+void import('./startApp').then(({startApp}) => startApp(rootElement));
