@@ -1,0 +1,116 @@
+import {findSpans, type PhraseSpan} from './phraseSpans';
+import type {ProductType} from './taxonomy/taxonomy';
+import {getWordClasses, isDescriptor} from './taxonomy/wordClasses';
+import type {Token} from './tokens';
+
+export interface Clause {
+  /** The comma, "or" or preposition before the clause; empty for the first. */
+  separator: string;
+  tokens: Token[];
+  spans: PhraseSpan[];
+}
+
+/** A phrase that may name the product. */
+export interface Head {
+  type: ProductType;
+  span: PhraseSpan;
+  clause: Clause;
+  rank: number;
+}
+
+/** The likelihood that a phrase names the product and does not describe it. */
+export const HEAD_RANKS = {weak: 0, flavor: 1, ingredient: 2, product: 3};
+
+export function createClause(separator: string, tokens: Token[]): Clause {
+  return {separator, tokens, spans: findSpans(tokens)};
+}
+
+/** Splits at commas, "or" and prepositions that are not inside a known phrase. */
+export function splitClauses(tokens: readonly Token[]): Clause[] {
+  const {prepositions} = getWordClasses();
+  const spans = findSpans(tokens);
+  let clause: Clause = {separator: '', tokens: [], spans: []};
+  const clauses = [clause];
+  let spanIndex = 0;
+  let spanEndIndex = 0;
+  tokens.forEach((token, index) => {
+    const span = spans[spanIndex];
+    if (span?.startIndex === index) {
+      const startIndex = clause.tokens.length;
+      clause.spans.push({
+        phrase: span.phrase,
+        startIndex,
+        endIndex: startIndex + span.endIndex - index,
+      });
+      spanEndIndex = span.endIndex;
+      spanIndex++;
+    }
+    const {stem} = token;
+    if (
+      index >= spanEndIndex &&
+      (stem === ',' || stem === 'or' || prepositions.has(stem))
+    ) {
+      clause = {separator: stem, tokens: [], spans: []};
+      clauses.push(clause);
+    } else {
+      clause.tokens.push(token);
+    }
+  });
+  return clauses;
+}
+
+function isFollowedByUnknownNoun(clause: Clause, span: PhraseSpan): boolean {
+  const nextToken = clause.tokens[span.endIndex];
+  return (
+    nextToken !== undefined &&
+    span === clause.spans[clause.spans.length - 1] &&
+    !isDescriptor(nextToken) &&
+    !getWordClasses().dietary.has(nextToken.stem) &&
+    !/(ed|ly|less)$/.test(nextToken.word)
+  );
+}
+
+function createHead(clause: Clause, span: PhraseSpan): Head | null {
+  const {kind, type, isWeak} = span.phrase;
+  if (kind !== 'type' || !type) {
+    return null;
+  }
+  const nextStem = clause.tokens[span.endIndex]?.stem ?? '';
+  const isPlural = clause.tokens[span.endIndex - 1]?.isPlural;
+  if (
+    !isPlural &&
+    (getWordClasses().flavorMarkers.has(nextStem) ||
+      (type.role === 'flavor' && isFollowedByUnknownNoun(clause, span)))
+  ) {
+    return null;
+  }
+  // Flavors are written in the singular: "Almonds Sea Salt" is almonds.
+  const role = isPlural && type.role === 'flavor' ? 'ingredient' : type.role;
+  return {type, span, clause, rank: HEAD_RANKS[isWeak ? 'weak' : role]};
+}
+
+/** Returns `head.rank`, raised above all other ranks if the type belongs to `category`. */
+export function scoreHead(head: Head, category: string | null): number {
+  const isInCategory =
+    category !== null &&
+    head.rank > HEAD_RANKS.weak &&
+    head.type.categories.includes(category);
+  return head.rank + (isInCategory ? HEAD_RANKS.product : 0);
+}
+
+/** Returns the last phrase of the clause, unless it is the flavor or package of an earlier one. */
+export function findHead(clause: Clause, category: string | null): Head | null {
+  let bestHead: Head | null = null;
+  for (const span of clause.spans) {
+    const head = createHead(clause, span);
+    if (
+      head &&
+      (!bestHead ||
+        head.rank === HEAD_RANKS.product ||
+        scoreHead(head, category) >= scoreHead(bestHead, category))
+    ) {
+      bestHead = head;
+    }
+  }
+  return bestHead;
+}

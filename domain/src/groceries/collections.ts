@@ -1,0 +1,38 @@
+/** Returns a getter that calls `createValue` once, on first use. */
+export function createLazyGetter<Value>(createValue: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= createValue());
+}
+
+const MAX_CACHE_SIZE = 10_000;
+
+/** Caches `computeValue` by key. The cache is cleared at MAX_CACHE_SIZE entries. */
+export function memoizeByKey<Value>(
+  computeValue: (key: string) => Value,
+): (key: string) => Value {
+  const cache = new Map<string, Value>();
+  return key => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      if (cache.size >= MAX_CACHE_SIZE) {
+        cache.clear();
+      }
+      value = computeValue(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}
+
+export function appendToIndex<Key, Value>(
+  index: Map<Key, Value[]>,
+  key: Key,
+  value: Value,
+): void {
+  const values = index.get(key);
+  if (values) {
+    values.push(value);
+  } else {
+    index.set(key, [value]);
+  }
+}

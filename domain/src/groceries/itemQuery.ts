@@ -1,0 +1,60 @@
+import {classifyText} from './classifyText';
+import type {ProductProfile} from './productProfile';
+import {correctSpelling} from './spelling';
+import {getTaxonomy, type ProductType} from './taxonomy/taxonomy';
+import {getWordClasses, resolveItemAlias} from './taxonomy/wordClasses';
+import {getStems, tokenizeText} from './tokens';
+
+/** What a list item asks for. */
+export interface ItemQuery {
+  /** Empty if the item is only a brand or is outside the taxonomy. */
+  types: ProductType[];
+  /** The first type, or the type that the brand implies. */
+  primaryType: ProductType | null;
+  brandKeys: string[];
+  /** Every word that narrows the type. */
+  modifiers: string[];
+  /** The modifiers without which a product does not satisfy the item. */
+  requiredModifiers: string[];
+  stems: string[];
+}
+
+/** `isProtected` exempts stems from spelling correction. */
+export function parseItemQuery(
+  text: string,
+  isProtected: (stem: string) => boolean = () => false,
+): ItemQuery {
+  const tokens = correctSpelling(
+    tokenizeText(
+      resolveItemAlias(text).replace(
+        /[ (,](?:not|no)\s(?!butter|stick|bake|boil|salt|sugar)[^,)]*/gi,
+        ' ',
+      ),
+    ),
+    isProtected,
+  );
+  const classification = classifyText(tokens);
+  const types = classification.isImpliedByBrand ? [] : classification.types;
+  const modifiers = getStems(classification.modifiers);
+  const isTypeSufficient = classification.types.some(type => !type.isGeneric);
+  return {
+    types,
+    primaryType: classification.types[0] ?? null,
+    brandKeys: classification.brands.map(brand => brand.key),
+    modifiers,
+    requiredModifiers: modifiers.filter(
+      stem =>
+        !isTypeSufficient ||
+        getTaxonomy().phrasesByKey.has(stem) ||
+        getWordClasses().dietary.has(stem),
+    ),
+    stems: getStems(tokens),
+  };
+}
+
+export function hasAllTerms(
+  profile: ProductProfile,
+  terms: readonly string[],
+): boolean {
+  return terms.every(term => profile.terms.has(term));
+}

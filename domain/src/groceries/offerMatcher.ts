@@ -1,0 +1,140 @@
+import {normalizeGtin} from '../common';
+import {appendToIndex, createLazyGetter, memoizeByKey} from './collections';
+import {hasAllTerms, parseItemQuery, type ItemQuery} from './itemQuery';
+import {createProductProfile, type ProductProfile} from './productProfile';
+import {findCorrections} from './spelling';
+import {getTaxonomy, type ProductType} from './taxonomy/taxonomy';
+import {getWordClasses} from './taxonomy/wordClasses';
+
+export interface MatchableOffer {
+  id: string;
+  title: string;
+  brand: string | null;
+  category: string | null;
+  /** GTIN-14 values. */
+  productBarcodes?: readonly string[];
+}
+
+export interface OfferMatcher {
+  /** Returns the offers whose product satisfies the item: matches by `barcode` first, then by `text`. */
+  findOfferIds(text: string, barcode?: string | null): string[];
+}
+
+interface IndexedOffer {
+  id: string;
+  profile: ProductProfile;
+}
+
+interface OfferIndex {
+  byType: Map<ProductType, IndexedOffer[]>;
+  byUnrestrictedType: Map<ProductType, IndexedOffer[]>;
+  byTerm: Map<string, IndexedOffer[]>;
+  idsByBarcode: Map<string | null, string[]>;
+  brandTerms: Set<string>;
+}
+
+function buildOfferIndex(offers: readonly MatchableOffer[]): OfferIndex {
+  const index: OfferIndex = {
+    byType: new Map(),
+    byUnrestrictedType: new Map(),
+    byTerm: new Map(),
+    idsByBarcode: new Map(),
+    brandTerms: new Set(),
+  };
+  for (const {id, title, brand, category, productBarcodes} of offers) {
+    const profile = createProductProfile(title, brand, category);
+    const offer = {id, profile};
+    profile.types.forEach(type => appendToIndex(index.byType, type, offer));
+    profile.unrestrictedTypes.forEach(type =>
+      appendToIndex(index.byUnrestrictedType, type, offer),
+    );
+    profile.terms.forEach(term => appendToIndex(index.byTerm, term, offer));
+    profile.brandTerms.forEach(term => index.brandTerms.add(term));
+    productBarcodes?.forEach(barcode =>
+      appendToIndex(index.idsByBarcode, barcode, id),
+    );
+  }
+  return index;
+}
+
+function findOffersByTerms(
+  index: OfferIndex,
+  query: ItemQuery,
+): IndexedOffer[] {
+  const wholeKey = query.stems.join('');
+  if (index.brandTerms.has(wholeKey)) {
+    return index.byTerm.get(wholeKey) ?? [];
+  }
+  const terms = [...query.brandKeys, ...query.requiredModifiers].map(term =>
+    index.byTerm.has(term) || getTaxonomy().phrasesByKey.has(term)
+      ? term
+      : (findCorrections(term, [...index.brandTerms])[0] ?? term),
+  );
+  return (index.byTerm.get(terms[0] ?? '') ?? []).filter(({profile}) =>
+    hasAllTerms(
+      profile,
+      profile.isAnyVariety && query.primaryType ? query.brandKeys : terms,
+    ),
+  );
+}
+
+function findOffersByType(index: OfferIndex, query: ItemQuery): IndexedOffer[] {
+  const {dietary} = getWordClasses();
+  const brandTerms = [
+    ...query.brandKeys,
+    ...query.modifiers.filter(
+      stem =>
+        index.brandTerms.has(stem) &&
+        !dietary.has(stem) &&
+        !getTaxonomy().typeWords.has(stem),
+    ),
+  ];
+  const dietaryTerms = query.requiredModifiers.filter(stem =>
+    dietary.has(stem),
+  );
+  const hasBrand = (profile: ProductProfile): boolean =>
+    hasAllTerms(profile, brandTerms) ||
+    (profile.brandTerms.length === 0 && profile.unrestrictedTypes.length > 0);
+  const hasVariety = (profile: ProductProfile, type: ProductType): boolean =>
+    hasAllTerms(profile, query.requiredModifiers) ||
+    (!type.isGeneric &&
+      (profile.isAnyVariety ||
+        (profile.unrestrictedTypes.includes(type) &&
+          hasAllTerms(profile, dietaryTerms))));
+
+  return query.types.flatMap(type =>
+    [
+      ...(index.byType.get(type) ?? []),
+      ...type.ancestors.flatMap(ancestor =>
+        (index.byUnrestrictedType.get(ancestor) ?? []).filter(
+          ({profile}) =>
+            !ancestor.isGeneric ||
+            (profile.isAnyVariety && ancestor === type.ancestors[0]),
+        ),
+      ),
+    ].filter(({profile}) => hasBrand(profile) && hasVariety(profile, type)),
+  );
+}
+
+/** Creates a matcher that indexes `offers` on its first lookup and caches results by text. */
+export function createOfferMatcher(
+  offers: readonly MatchableOffer[],
+): OfferMatcher {
+  const getIndex = createLazyGetter(() => buildOfferIndex(offers));
+  const findIdsByText = memoizeByKey(text => {
+    const index = getIndex();
+    const query = parseItemQuery(text, stem => index.byTerm.has(stem));
+    const findOffers =
+      query.types.length > 0 ? findOffersByType : findOffersByTerms;
+    return [...new Set(findOffers(index, query).map(offer => offer.id))];
+  });
+  return {
+    findOfferIds(text, barcode) {
+      const barcodeIds =
+        barcode && getIndex().idsByBarcode.get(normalizeGtin(barcode));
+      return barcodeIds
+        ? [...new Set([...barcodeIds, ...findIdsByText(text)])]
+        : findIdsByText(text).slice();
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import {extractCount, type ParsedItem} from './itemCount';
+import {
+  findSpanEndingAt,
+  findSpans,
+  MAX_PHRASE_TOKEN_COUNT,
+} from './phraseSpans';
+import {tokenizeText} from './tokens';
+
+const LIST_MARKER_PATTERN =
+  /^(?:[-–—*+>•‣⁃·∙■-◿☐-☒✓✔✅⬜]\ufe0f? ?|\[[ x✓]?\] ?|\( ?\) ?|\d{1,3}(?:\) ?|\. |\.(?=[a-z]|$)))+/i;
+const LINE_BREAK_PATTERN = /[\r\n\u2028\u2029]+/;
+/** A run of text up to a semicolon or a comma that is neither a thousands nor a decimal separator. */
+const SEGMENT_PATTERN =
+  /(?:\b\d+(?:,\d{3})+\b|\b\d+,\d\d?(?= ?(?:%|(?:k?g|m?l|lbs?|oz|lit(?:er|re)s?)\b))|[^,;，、])+/gi;
+const PUNCTUATION_ONLY_PATTERN = /^[ -/:-@[-`{-~\u2000-\u206f]*$/;
+const FRACTION_PATTERN = /^(?:a|one) (?:half|quarter)\b/i;
+const AMOUNT_END_PATTERN =
+  /\b(?:\d+|one|two|three|four|five|pounds?|lbs?|gallons?|cups?|dozen)$/i;
+
+/** True if the "and" between the texts is inside a number, a product name or a flavor of a product. */
+function isCompound(leftText: string, rightText: string): boolean {
+  if (FRACTION_PATTERN.test(rightText) && AMOUNT_END_PATTERN.test(leftText)) {
+    return true;
+  }
+  const leftTokens = tokenizeText(leftText);
+  const tokens = [...leftTokens, ...tokenizeText(`and ${rightText}`)];
+  const maxEndIndex = Math.min(
+    tokens.length,
+    leftTokens.length + MAX_PHRASE_TOKEN_COUNT,
+  );
+  for (
+    let endIndex = leftTokens.length + 2;
+    endIndex <= maxEndIndex;
+    endIndex++
+  ) {
+    const span = findSpanEndingAt(tokens, endIndex);
+    if (span && span.startIndex < leftTokens.length) {
+      // "bread and butter" is two items, and "bread and butter pickles" is one.
+      const isNounPair =
+        findSpanEndingAt(leftTokens, leftTokens.length)?.startIndex === 0 ||
+        findSpans(leftTokens).length === 1;
+      if (
+        span.phrase.kind !== 'modifier' ||
+        !isNounPair ||
+        findSpans(tokens).some(({startIndex}) => startIndex >= endIndex)
+      ) {
+        return true;
+      }
+    }
+  }
+  return false;
+}
+
+function splitAtConjunctions(segment: string): string[] {
+  const [firstPart = '', ...parts] = segment
+    .replace(/^(?:and|&)(?: |$)| and$/gi, '')
+    .split(/( and )/i);
+  const texts = [firstPart];
+  for (let index = 0; index < parts.length; index += 2) {
+    const part = parts[index + 1] ?? '';
+    texts.push(
+      isCompound(parts[index - 1] ?? firstPart, part)
+        ? `${texts.pop()}${parts[index]}${part}`
+        : part,
+    );
+  }
+  return texts;
+}
+
+function trimSegment(segment: string): string {
+  return segment
+    .trim()
+    .replace(LIST_MARKER_PATTERN, '')
+    .replace(/[. ]+$/, '');
+}
+
+/** Splits typed, pasted or dictated text into list items. Spelling, case and accents are kept. */
+export function parseItemEntry(input: string): ParsedItem[] {
+  return input
+    .split(LINE_BREAK_PATTERN)
+    .flatMap(
+      line => line.replace(/[\s\u200b]+/g, ' ').match(SEGMENT_PATTERN) ?? [],
+    )
+    .flatMap(segment => splitAtConjunctions(trimSegment(segment)))
+    .filter(text => !PUNCTUATION_ONLY_PATTERN.test(text))
+    .map(extractCount);
+}

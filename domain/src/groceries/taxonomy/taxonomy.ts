@@ -1,0 +1,164 @@
+import {appendToIndex, createLazyGetter} from '../collections';
+import {getPhraseKey, getStems, tokenizeText} from '../tokens';
+import {AISLE_FILES, type TypeEntry} from './aisleFiles';
+import type {AisleId} from './aisleList';
+import phrases from './phrases.json';
+import typeRoles from './typeRoles.json';
+
+export interface ProductType {
+  name: string;
+  synonyms: string[];
+  stems: string[];
+  aisleId: AisleId;
+  categories: readonly string[];
+  /** From the parent to the root. */
+  ancestors: ProductType[];
+  /** Whether the name also describes other products: often (flavor), sometimes (ingredient) or rarely. */
+  role: 'flavor' | 'ingredient' | 'product';
+  /** True if the name alone does not identify a product, as with "sauce". */
+  isGeneric: boolean;
+  /** The multi-word names under the type's root, by first stem. Shared by the whole tree. */
+  relatedNames: Map<string, {stems: string[]; type: ProductType}[]>;
+}
+
+export interface Phrase {
+  key: string;
+  kind: 'type' | 'brand' | 'modifier';
+  /** The type that the phrase names or, for a brand, implies. */
+  type: ProductType | null;
+  /** True for a name that is also a package or an adjective, as with "rolls". */
+  isWeak: boolean;
+}
+
+interface Taxonomy {
+  types: ProductType[];
+  brandNames: string[];
+  phrasesByKey: Map<string, Phrase>;
+  /** Maps each stem of a type name to one of its spellings. */
+  typeWords: Map<string, string>;
+  brandWords: Map<string, string>;
+}
+
+function addPhrase(
+  taxonomy: Taxonomy,
+  name: string,
+  kind: Phrase['kind'],
+  type: ProductType | null,
+): string[] {
+  const tokens = tokenizeText(name);
+  const key = getPhraseKey(tokens);
+  if (!taxonomy.phrasesByKey.has(key)) {
+    taxonomy.phrasesByKey.set(key, {key, kind, type, isWeak: false});
+  }
+  if (kind === 'brand') {
+    taxonomy.brandNames.push(name);
+  }
+  const words = kind === 'brand' ? taxonomy.brandWords : taxonomy.typeWords;
+  tokens.forEach(token => words.set(token.stem, token.word));
+  return getStems(tokens);
+}
+
+function addTypes(
+  taxonomy: Taxonomy,
+  entries: TypeEntry[],
+  aisleId: keyof typeof AISLE_FILES,
+  parent?: ProductType,
+): void {
+  for (const entry of entries) {
+    const groups: [string, TypeEntry[] | undefined][] =
+      typeof entry === 'string' ? [[entry, []]] : Object.entries(entry);
+    for (const [joinedNames, subtypes = []] of groups) {
+      const [name = '', ...synonyms] = joinedNames.split('|');
+      const type: ProductType = {
+        name,
+        synonyms,
+        stems: getStems(tokenizeText(name)),
+        aisleId,
+        categories: AISLE_FILES[aisleId].categories,
+        ancestors: parent ? [parent, ...parent.ancestors] : [],
+        role: 'product',
+        isGeneric: false,
+        relatedNames: parent?.relatedNames ?? new Map(),
+      };
+      taxonomy.types.push(type);
+      for (const typeName of [name, ...synonyms]) {
+        const [firstStem = '', ...stems] = addPhrase(
+          taxonomy,
+          typeName,
+          'type',
+          type,
+        );
+        if (stems.length > 0) {
+          appendToIndex(type.relatedNames, firstStem, {stems, type});
+        }
+      }
+      addTypes(taxonomy, subtypes, aisleId, type);
+    }
+  }
+}
+
+function getTypePhrase(taxonomy: Taxonomy, name: string): Phrase {
+  const phrase = taxonomy.phrasesByKey.get(getPhraseKey(tokenizeText(name)));
+  if (phrase?.kind !== 'type') {
+    throw new Error(`name must be a product type, received "${name}"`);
+  }
+  return phrase;
+}
+
+function assignRoles(taxonomy: Taxonomy): void {
+  const getTypes = (names: string[]): Set<ProductType | null> =>
+    new Set(names.map(name => getTypePhrase(taxonomy, name).type));
+  const flavors = getTypes(typeRoles.flavors);
+  const ingredients = getTypes(typeRoles.ingredients);
+  const genericTypes = getTypes(typeRoles.generic);
+  // Parents precede their subtypes, so a role is inherited in one pass.
+  for (const type of taxonomy.types) {
+    type.isGeneric = genericTypes.has(type);
+    if (flavors.has(type)) {
+      type.role = 'flavor';
+    } else if (ingredients.has(type)) {
+      type.role = 'ingredient';
+    } else {
+      type.role = type.ancestors[0]?.role ?? 'product';
+    }
+  }
+  for (const name of typeRoles.weakNames) {
+    getTypePhrase(taxonomy, name).isWeak = true;
+  }
+}
+
+export const getTaxonomy = createLazyGetter((): Taxonomy => {
+  const taxonomy: Taxonomy = {
+    types: [],
+    brandNames: [],
+    phrasesByKey: new Map(),
+    typeWords: new Map(),
+    brandWords: new Map(),
+  };
+  for (const aisleId of Object.keys(
+    AISLE_FILES,
+  ) as (keyof typeof AISLE_FILES)[]) {
+    addTypes(taxonomy, AISLE_FILES[aisleId].types, aisleId);
+  }
+  for (const {brands} of Object.values(AISLE_FILES)) {
+    for (const [typeName, joinedBrands] of Object.entries(brands)) {
+      const {type} = getTypePhrase(taxonomy, typeName);
+      joinedBrands
+        .split('|')
+        .forEach(brand => addPhrase(taxonomy, brand, 'brand', type));
+    }
+  }
+  phrases.brands.forEach(name => addPhrase(taxonomy, name, 'brand', null));
+  phrases.modifiers.forEach(name =>
+    addPhrase(taxonomy, name, 'modifier', null),
+  );
+  assignRoles(taxonomy);
+  return taxonomy;
+});
+
+export function isSameOrSubtype(
+  type: ProductType,
+  ancestor: ProductType,
+): boolean {
+  return type === ancestor || type.ancestors.includes(ancestor);
+}
