@@ -1,1 +1,2 @@
-export {};
+export * from './linkVerdict';
+export {parseWebUrl, type WebUrl} from './webUrl';

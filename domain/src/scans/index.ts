@@ -1,1 +1,4 @@
-export {};
+export * from './actionUrl';
+export * from './parseScanContent';
+export * from './scanContent';
+export * from './storeLabel';

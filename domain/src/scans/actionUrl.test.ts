@@ -1,0 +1,23 @@
+import {createActionUrl} from './actionUrl';
+import {parseScanContent} from './parseScanContent';
+
+test.each([
+  ['TEL:+1 (415) 555-0131,,48#', 'tel:+1(415)555-0131,,48%23'],
+  ['tel://555%230;ext=2', 'tel:555%230;ext=2'],
+  [
+    'mailto:a+b@x.test?attach=/etc/hosts&cc=c@x.test&bcc=d@x.test',
+    'mailto:a%2Bb@x.test?cc=c@x.test&bcc=d@x.test',
+  ],
+  [
+    'mailto:?subject=a%0D%0ABcc:b&body=1+1%0A2',
+    'mailto:?subject=a%20Bcc%3Ab&body=1%2B1%0D%0A2',
+  ],
+  ['MATMSG:TO:a@x.test?bcc=b@x.test;;', 'mailto:a@x.test%3Fbcc%3Db@x.test'],
+  ['sms:+1555,+1556', 'sms:+1555,+1556'],
+  [
+    'SMSTO:1?body=a:5% & 🍋\ud800',
+    'sms:1%3Fbody%3Da?body=5%25%20%26%20%F0%9F%8D%8B%EF%BF%BD',
+  ],
+])('the action URL of %j is %s', (rawValue, expectedUrl) => {
+  expect(createActionUrl(parseScanContent(rawValue, 'qr'))).toBe(expectedUrl);
+});

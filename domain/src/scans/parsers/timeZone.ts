@@ -1,0 +1,62 @@
+import {DAY_MS} from './dateTime';
+
+export interface TimeZone {
+  /** Returns wall-clock time minus UTC at `instantMs`. */
+  getOffsetMs(instantMs: number): number;
+}
+
+export const UTC_TIME_ZONE: TimeZone = {getOffsetMs: () => 0};
+
+/** Holds valid names only, so the size of the time zone database bounds it. */
+const timeZonesByName = new Map<string, TimeZone>();
+
+function createIntlTimeZone(name: string): TimeZone {
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    timeZone: name,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+    second: 'numeric',
+  });
+  return {
+    getOffsetMs(instantMs) {
+      const [month = 1, day = 1, year = 0, hour = 0, minute = 0, second = 0] =
+        formatter.format(new Date(instantMs)).match(/\d+/g)?.map(Number) ?? [];
+      // Some engines format midnight as hour 24.
+      return (
+        Date.UTC(year, month - 1, day, hour % 24, minute, second) - instantMs
+      );
+    },
+  };
+}
+
+/** Returns a zone of the platform's IANA database, or null if `name` is unknown. */
+export function findIanaTimeZone(name: string): TimeZone | null {
+  const cacheKey = name.toLowerCase();
+  try {
+    const timeZone = timeZonesByName.get(cacheKey) ?? createIntlTimeZone(name);
+    timeZonesByName.set(cacheKey, timeZone);
+    return timeZone;
+  } catch {
+    return null;
+  }
+}
+
+/** As in RFC 5545, a repeated or skipped `wallClockMs` takes the offset from before the transition. */
+export function convertToInstantMs(
+  wallClockMs: number,
+  timeZone: TimeZone,
+): number {
+  const earlierOffsetMs = timeZone.getOffsetMs(wallClockMs - DAY_MS);
+  const laterOffsetMs = timeZone.getOffsetMs(wallClockMs + DAY_MS);
+  if (earlierOffsetMs === laterOffsetMs) {
+    return wallClockMs - earlierOffsetMs;
+  }
+  const validOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
+    offsetMs => timeZone.getOffsetMs(wallClockMs - offsetMs) === offsetMs,
+  );
+  return wallClockMs - (validOffsetMs ?? earlierOffsetMs);
+}
