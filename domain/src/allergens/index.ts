@@ -1,1 +1,2 @@
-export {};
+export * from './allergen';
+export * from './checkAllergens';

@@ -1,0 +1,209 @@
+import fc from 'fast-check';
+import {ALLERGENS} from './allergen';
+import {checkAllergens} from './checkAllergens';
+
+const ALLERGEN_IDS = ALLERGENS.map(({id}) => id);
+const checkProduct = (facts, allergenIds = ALLERGEN_IDS) =>
+  checkAllergens(
+    {ingredients: null, allergens: [], traces: [], ...facts},
+    allergenIds,
+  );
+const getStatus = (facts, allergenId) =>
+  checkProduct(facts, [allergenId])[0].status;
+
+/** Lists the flagged ids, with `?` after those whose status is may_contain. */
+const summarizeWarnings = facts =>
+  checkProduct(facts)
+    .flatMap(
+      ({allergenId, status}) =>
+        ({contains: allergenId, may_contain: `${allergenId}?`})[status] ?? [],
+    )
+    .join(' ');
+
+const CASES = {
+  'derived ingredients': [
+    ['WHEY, dried albumen, tahini', 'milk eggs sesame'],
+    ['non-dairy creamer (sodium caseinate)', 'milk'],
+    ['durum semolina', 'wheat gluten'],
+    ['enriched flour', 'wheat gluten'],
+    ['malted barley flour, oat bran', 'gluten'],
+    ['anchovies, prawns, oyster extract', 'fish crustaceans molluscs'],
+    ['celeriac, Dijon, lupini beans, E-223', 'mustard celery lupin sulphites'],
+    ['sulphur\ndioxide, groundnut oil', 'peanuts sulphites'],
+    ['skimmilk2%, _soy_lecithin, wheatflour', 'milk wheat soy gluten'],
+    ['soy sauce', 'wheat? soy gluten?'],
+  ],
+  'false friends': [
+    [
+      'cocoa butter, coconut milk, cream of tartar, butter beans, calcium lactate',
+      '',
+    ],
+    [
+      'eggplant, buckwheat flour, water chestnuts, oyster mushrooms, maltodextrin',
+      '',
+    ],
+    [
+      'glutinous rice flour, doughnuts, tamarind, ferrous sulfate, crab apples',
+      '',
+    ],
+    ['peanut butter', 'peanuts'],
+    ['almond milk, soymilk', 'nuts soy'],
+    ['crayfish, cuttlefish', 'crustaceans molluscs'],
+    ['cocoa, butter', 'milk'],
+    ['coconut\nmilk', 'milk'],
+    ['rice - milk', 'milk'],
+    ['almond milk chocolate', 'milk nuts'],
+  ],
+  'precautionary statements': [
+    [
+      'Milk. May contain 0.1% peanuts, tree nuts (pecans) and milk.',
+      'milk peanuts? nuts?',
+    ],
+    ['Made in a facility that also processes sesame. Eggs.', 'eggs sesame?'],
+    ['oil (may contain soybean), eggs', 'eggs soy?'],
+    ['MAY CONTAIN SOY CONTAINS MILK', 'milk soy?'],
+    ['Contains traces of celery', 'celery?'],
+    ['trace minerals, milk, contains 2% or less of: soy', 'milk soy'],
+  ],
+  negations: [
+    [
+      'Gluten-free oats, rice. Dairy free. Made in a tree nut-free facility.',
+      '',
+    ],
+    ['Contains no sugar, wheat, soy, milk, or preservatives.', ''],
+    ["This product doesn't contain peanuts or tree nuts", ''],
+    ['Free from: gluten, dairy & soy. No milk, eggs or nuts.', ''],
+    ['Contains no nuts but may contain peanuts', 'peanuts?'],
+    ['Contains no nuts or soy, milk, eggs', 'milk eggs'],
+    ['Contains no preservatives, milk, sugar and eggs', 'milk eggs'],
+    ['Free from colours, made with milk or eggs', 'milk eggs'],
+    ['No salt added tomatoes, milk, canola or corn oil', 'milk'],
+    ['rice, starch free from gluten, milk, eggs', 'milk eggs'],
+    ['Starch free from gluten, milk, eggs', 'milk eggs'],
+    ['Avena libre de gluten, leche, aceite de girasol o canola', 'milk gluten'],
+    ['lactose-free milk', 'milk'],
+    ['non fat milk, eggs free range', 'milk eggs'],
+    ['fat free milk, gluten free', 'milk'],
+    ['milk free of rBST', 'milk'],
+    ['gluten-free wheat starch', 'wheat gluten'],
+    ['Not gluten-free', 'wheat? gluten?'],
+    [
+      'We cannot guarantee that it is free from peanuts or sesame',
+      'peanuts? sesame?',
+    ],
+  ],
+  French: [
+    [
+      "Farine de BLÉ, BEURRE, jaunes d'ŒUFS. Peut contenir : SOJA, fruits à coque.",
+      'milk eggs nuts? wheat soy? gluten',
+    ],
+    [
+      'beurre de cacao, lait de noix de coco, noix de muscade, farine de blé noir',
+      '',
+    ],
+    ['noix de Saint-Jacques, beurre d’arachide', 'peanuts molluscs'],
+    ['sans gluten, lait, oeufs', 'milk eggs'],
+    ['Nos œufs sont frais', 'eggs'],
+    ["Ne contient pas d'arachides ni de noix", ''],
+  ],
+  Spanish: [
+    [
+      'Harina de trigo, maní. PUEDE CONTENER TRAZAS DE HUEVO Y LECHE.',
+      'milk? eggs? peanuts wheat gluten',
+    ],
+    [
+      'manteca de cacao, nuez moscada, harina de maíz, pasta de tomate. Sin gluten.',
+      '',
+    ],
+    [
+      'leche sin lactosa. Elaborado en equipo que procesa ajonjolí',
+      'milk sesame?',
+    ],
+    ['No contiene huevo ni soya', ''],
+  ],
+};
+
+describe.each(Object.entries(CASES))('%s', (_title, cases) => {
+  test.each(cases)('%j warns of %j', (ingredients, expectedWarnings) => {
+    expect(summarizeWarnings({ingredients})).toBe(expectedWarnings);
+  });
+});
+
+test('P4: flags cashews, but not tigernuts, nutmeg or butternut squash, and keeps a tag', () => {
+  const ingredients = 'tigernuts, tiger nuts, nutmeg, butternut squash';
+  expect(getStatus({ingredients}, 'nuts')).toBe('none_listed');
+  expect(getStatus({ingredients: `${ingredients}, cashews`}, 'nuts')).toBe(
+    'contains',
+  );
+  expect(getStatus({ingredients, allergens: ['nuts']}, 'nuts')).toBe(
+    'contains',
+  );
+});
+
+test.each([null, '', ' - ', 'молоко, сахар, E322'])(
+  'P3: ingredients %j without tags give no_data',
+  ingredients => {
+    expect(getStatus({ingredients}, 'milk')).toBe('no_data');
+  },
+);
+
+test.each(ALLERGEN_IDS)('a %s tag holds against the text', id => {
+  const ingredients = `Contains no ${id}.`;
+  expect(getStatus({ingredients}, id)).toBe('none_listed');
+  expect(getStatus({ingredients, traces: [id]}, id)).toBe('may_contain');
+  expect(getStatus({ingredients, allergens: [id], traces: [id]}, id)).toBe(
+    'contains',
+  );
+});
+
+test.each([
+  [['gluten'], 'wheat? gluten'],
+  [['wheat'], 'wheat gluten'],
+  [['corn', 'contient : noisettes'], 'nuts'],
+])('the tags %j warn of %j', (allergens, expectedWarnings) => {
+  expect(summarizeWarnings({allergens})).toBe(expectedWarnings);
+});
+
+test('ranges index the original text', () => {
+  const ingredients = '🥛 İ ﬁne  CRE\u0300ME, _whey_, cocoa butter; tree nuts';
+  expect(
+    checkProduct({ingredients}, ['nuts', 'milk']).map(({ranges}) =>
+      ranges.map(({start, end}) => ingredients.slice(start, end)),
+    ),
+  ).toEqual([['tree nuts'], ['CRE\u0300ME', 'whey']]);
+});
+
+test('no surrounding text hides a declared allergen, and ranges are disjoint', () => {
+  const fragments = Object.values(CASES)
+    .flat()
+    .flatMap(([ingredients]) => ingredients.split(' '));
+  const text = fc
+    .array(
+      fc.oneof(
+        {arbitrary: fc.constantFrom(...fragments), weight: 5},
+        fc.string({unit: 'binary'}),
+      ),
+    )
+    .map(words => words.join(' '));
+  fc.assert(
+    fc.property(
+      text,
+      fc.constantFrom(...ALLERGEN_IDS),
+      text,
+      (prefix, id, suffix) => {
+        const [{status, ranges}] = checkProduct(
+          {ingredients: `${prefix}. Contains ${id}. ${suffix}`},
+          [id],
+        );
+        const offsets = ranges.flatMap(({start, end}) => [start, end]);
+        return (
+          status === 'contains' &&
+          offsets.every(
+            (offset, index) => index === 0 || offset > offsets[index - 1],
+          )
+        );
+      },
+    ),
+    {seed: 1, numRuns: 1000},
+  );
+});

@@ -1,0 +1,34 @@
+import type {AllergenId} from './allergen';
+import {findCues, markDisclaimedTokens, markPrecautionaryTokens} from './cues';
+import {findTerms} from './findTerms';
+import {markNegatedTokens} from './negation';
+import {tokenize} from './tokenize';
+
+export interface AllergenMention {
+  allergenId: AllergenId;
+  /** False in a precautionary statement, and for a food that only usually has the allergen. */
+  isCertain: boolean;
+  start: number;
+  end: number;
+}
+
+/** Returns the words of `text` that indicate an allergen's presence. Mentions can overlap. */
+export function findMentions(text: string): AllergenMention[] {
+  const tokens = tokenize(text);
+  const terms = findTerms(tokens);
+  const cues = findCues(tokens);
+  const isNegated = markNegatedTokens(tokens, terms, cues);
+  const isPrecautionary = markPrecautionaryTokens(tokens, cues);
+  const isDisclaimed = markDisclaimedTokens(tokens, cues);
+  return terms
+    .filter(
+      ({startIndex}) => !isNegated[startIndex] || isDisclaimed[startIndex],
+    )
+    .map(({allergenId, isCertain, startIndex, endIndex}) => ({
+      allergenId,
+      isCertain:
+        isCertain && !isPrecautionary[startIndex] && !isNegated[startIndex],
+      start: tokens[startIndex]?.start ?? 0,
+      end: tokens[endIndex - 1]?.end ?? 0,
+    }));
+}

@@ -1,0 +1,53 @@
+import {normalizeText} from '../common';
+
+/** A run of Latin letters or of digits. `start` and `end` index the original text. */
+export interface Token {
+  /** In lower case, without accents. */
+  word: string;
+  /** The original text between the previous token and this one. */
+  separator: string;
+  start: number;
+  end: number;
+}
+
+/** Token indexes; `endIndex` is exclusive. */
+export interface TokenSpan {
+  startIndex: number;
+  endIndex: number;
+}
+
+const TOKEN_PATTERN =
+  /(?:[a-zA-Z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\ufb00-\ufb06][\u0300-\u036f]*\u00ad?)+|\d+/g;
+/** Open Food Facts marks allergens with underscores, and labels mark organic ingredients with asterisks. */
+const PHRASE_SEPARATOR_PATTERN = /^([ \u00a0_*]*|_*[-'\u2010\u2011\u2019]_*)$/;
+
+export function tokenize(text: string): Token[] {
+  const tokens: Token[] = [];
+  for (const {0: writtenWord, index: start} of text.matchAll(TOKEN_PATTERN)) {
+    tokens.push({
+      word: normalizeText(writtenWord)
+        .replace(/œ/g, 'oe')
+        .replace(/\u00ad/g, ''),
+      separator: text.slice(tokens.at(-1)?.end ?? 0, start),
+      start,
+      end: start + writtenWord.length,
+    });
+  }
+  return tokens;
+}
+
+/** Returns whether `token` continues the previous word's phrase, with no punctuation or line break. */
+export function continuesPhrase(token: Token | undefined): boolean {
+  return token !== undefined && PHRASE_SEPARATOR_PATTERN.test(token.separator);
+}
+
+/** Returns whether a sentence ends before `tokens[index]`. A decimal point ends none. */
+export function isSentenceBoundary(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  if (!token || index === 0) {
+    return true;
+  }
+  return (
+    /[.!]/.test(token.separator) && !/^\.\d/.test(token.separator + token.word)
+  );
+}

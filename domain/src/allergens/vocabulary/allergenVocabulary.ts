@@ -1,0 +1,15 @@
+/**
+ * Comma-separated phrases in English, French and Spanish, with the commonest German and Italian
+ * names. Matching ignores case, accents, hyphens and a final `s`. `a|b c|d` stands for the four
+ * phrases `a c`, `a d`, `b c` and `b d`.
+ */
+export interface AllergenVocabulary {
+  /** The allergen, and ingredients made from it. */
+  terms: string;
+  /** Match inside any word, which covers compounds and missing spaces. */
+  roots?: string;
+  /** Foods that are usually, but not always, made with the allergen. */
+  possibleTerms?: string;
+  /** Phrases inside which a match does not denote the allergen. */
+  exclusions?: string;
+}

@@ -1,0 +1,49 @@
+import type {AllergenVocabulary} from './allergenVocabulary';
+
+const PLANT_MILK_SOURCES =
+  'almond|cashew|coconut|flax|hazelnut|hemp|macadamia|nut|oat|pea|rice|soy|soya|soybean|tigernut|plant';
+const FRENCH_PLANT_SOURCES =
+  'coco|noix-de-coco|amande|soja|soya|riz|avoine|cajou|noix-de-cajou';
+const SPANISH_PLANT_SOURCES =
+  'coco|almendra|soja|soya|arroz|avena|cacahuate|cacahuete|mani';
+
+export const MILK_VOCABULARY: AllergenVocabulary = {
+  terms: `dairy, milk chocolate, butter, butterfat, butteroil, buttercream, cream, half and half,
+    curd, ghee, yogurt, yoghurt, yogourt, kefir, skyr, quark, labneh, paneer, khoa, custard,
+    lactalbumin, lactoalbumin, lactoglobulin, lactoferrin, lactulose, recaldent, ganache, gelato,
+    asiago, brie, burrata, camembert, cheddar, colby, comte, cotija, edam, emmental, emmentaler, feta,
+    fontina, gorgonzola, gouda, grana padano, gruyere, halloumi, havarti, manchego, mascarpone,
+    monterey jack, mozzarella, muenster, neufchatel, parmesan, parmigiano, pecorino, provolone,
+    ricotta, romano, roquefort, stilton, bechamel,
+    lait, laitier, laitiere, lacte, lactee, beurre, babeurre, creme, fromage, yaourt, lactoserum,
+    lactalbumine, chantilly,
+    leche, lacteo, lactea, lactosa, lactosuero, suero, mantequilla, manteca, nata, crema, queso,
+    requeson, cuajada, yogur, parmesano, cajeta,
+    latte, lattosio, burro, panna, formaggio, sahne, kase, laktose`,
+  roots: 'milk, whey, casein, cheese, lactose, milch, molke',
+  possibleTerms:
+    'butterscotch, toffee, fudge, nougat, creamer, pesto, white chocolate, chocolat blanc, chocolate blanco',
+  exclusions: `${PLANT_MILK_SOURCES} milk|butter, soymilk, oatmilk, almondmilk, coconutmilk, cashewmilk, ricemilk,
+    cocoa|cacao|shea|peanut|pecan|pistachio|walnut|sesame|sunflower|seed|apple|mango|illipe|kokum butter,
+    butter bean|lettuce|squash, coconut|soy|soya|oat|cashew cream, cream of tartar|coconut|wheat|rice,
+    bean|soybean|soy|soya curd, milk thistle, milkfish, custard apple, non dairy,
+    vegan|dairy-free|plant-based milk|butter|cream|cheese|yogurt|cream-cheese,
+    lait|creme|beurre de|d ${FRENCH_PLANT_SOURCES},
+    beurre de|d cacao|karite|arachide|cacahuete, creme de tartre|marron|cassis|menthe,
+    leche|crema|mantequilla|manteca de ${SPANISH_PLANT_SOURCES},
+    manteca|mantequilla de cacao|karite|cerdo|palma, manteca vegetal, nata de coco, crema de tartaro,
+    burro di cacao, kokosmilch, milchsaure`,
+};
+
+export const EGG_VOCABULARY: AllergenVocabulary = {
+  terms: `egg, eggnog, eggwhite, eggyolk, eggshell, yolk, albumen, albumin, ovalbumin, ovoglobulin, ovomucin,
+    ovomucoid, ovotransferrin, ovovitellin, vitellin, livetin, lysozyme, e 1105, mayonnaise, mayo,
+    meringue, hollandaise, omelet, omelette,
+    oeuf, albumine, ovalbumine, ovoproduit,
+    huevo, yema, albumina, ovoalbumina, ovoproducto, lisozima, mayonesa, merengue,
+    ei, eier, eigelb, uovo, uova`,
+  roots: 'vollei, huhnerei',
+  possibleTerms: 'aioli, alioli, custard, nougat, surimi, brioche',
+  exclusions: `egg plant, vegan|egg-free|eggless mayonnaise|mayo, milk|serum albumin,
+    yema de esparrago`,
+};
