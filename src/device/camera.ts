@@ -13,7 +13,7 @@ export interface TemporaryImage {
   byteSize: number;
 }
 
-interface CameraViewProps {
+export interface CameraViewProps {
   /** False releases the camera. The caller must already hold the camera permission. */
   isActive: boolean;
   isTorchOn: boolean;

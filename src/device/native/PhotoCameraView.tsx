@@ -1,0 +1,35 @@
+import {stat} from '@dr.pogodin/react-native-fs';
+import {useImperativeHandle, type ReactElement} from 'react';
+import {CommonResolutions, usePhotoOutput} from 'react-native-vision-camera';
+import type {PhotoCameraViewProps} from '../camera';
+import {CameraPreview} from './CameraPreview';
+import {formatFileUri} from './files';
+
+export function PhotoCameraView({
+  ref,
+  ...previewProps
+}: PhotoCameraViewProps): ReactElement {
+  const output = usePhotoOutput({
+    // iOS captures HEIC by default.
+    containerFormat: 'jpeg',
+    // Five megapixels keep receipt text legible and the upload small.
+    targetResolution: CommonResolutions.QHD_4_3,
+  });
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      async takePhoto() {
+        const {filePath} = await output.capturePhotoToFile(
+          {flashMode: 'off'},
+          {},
+        );
+        const {size} = await stat(filePath);
+        return {uri: formatFileUri(filePath), byteSize: size};
+      },
+    }),
+    [output],
+  );
+
+  return <CameraPreview {...previewProps} output={output} />;
+}

@@ -1,0 +1,38 @@
+import Contacts from 'react-native-contacts';
+import type {ContactService} from '../actions';
+
+const EMPTY_ADDRESS = {
+  pobox: '',
+  neighborhood: '',
+  city: '',
+  region: '',
+  state: '',
+  postCode: '',
+  country: '',
+};
+
+export const contacts: ContactService = {
+  // The library's form drops `note`: Android ignores it, and iOS needs a restricted entitlement.
+  async addContact({name = '', ...contact}) {
+    const nameParts = name.split(/\s+/);
+    const familyName = nameParts.length > 1 ? nameParts.pop() : '';
+    const savedContact = await Contacts.openContactForm({
+      displayName: name,
+      givenName: nameParts.join(' '),
+      middleName: '',
+      familyName,
+      company: contact.organization ?? '',
+      jobTitle: contact.jobTitle ?? '',
+      phoneNumbers: contact.phones.map(number => ({label: 'main', number})),
+      emailAddresses: contact.emails.map(email => ({label: 'other', email})),
+      urlAddresses: contact.urls.map(url => ({label: 'homepage', url})),
+      postalAddresses: contact.addresses.map(address => ({
+        ...EMPTY_ADDRESS,
+        label: 'other',
+        street: address,
+        formattedAddress: address,
+      })),
+    });
+    return Boolean(savedContact);
+  },
+};

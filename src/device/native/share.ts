@@ -1,0 +1,27 @@
+import {
+  CachesDirectoryPath,
+  mkdir,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import Share from 'react-native-share';
+import type {ShareService} from '../actions';
+import {formatFileUri, removeIfExists} from './files';
+
+export const share: ShareService = {
+  async shareText(message) {
+    await Share.open({message, failOnCancel: false});
+  },
+  async shareFile({fileName, mimeType, content, encoding}) {
+    // The receiving app may read the file after the sheet closes, so the next share removes it.
+    const directory = `${CachesDirectoryPath}/shared`;
+    await removeIfExists(directory);
+    await mkdir(directory);
+    const path = `${directory}/${fileName.replace(/[/\\?#%]/g, '-')}`;
+    await writeFile(path, content, encoding);
+    await Share.open({
+      url: formatFileUri(path),
+      type: mimeType,
+      failOnCancel: false,
+    });
+  },
+};
