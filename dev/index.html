@@ -6,7 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Cartpenny</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="data:," id="icon" />
     <style>
       html,
       body,
