@@ -98,6 +98,7 @@ export function createBrowserDevice(): {
     pressNotification: notifications.pressNotification,
     setClockOffset: offsetMs => clockStore.setState({offsetMs}),
     syncClock,
+    restartApp: () => location.reload(),
     async resetDevice() {
       await clearStorage();
       location.reload();

@@ -29,6 +29,7 @@ export interface DeviceControls {
   setClockOffset(offsetMs: number): void;
   /** Adopts the control server's clock offset if it has changed. Never rejects. */
   syncClock(): Promise<void>;
+  restartApp(): void;
   /** Erases this device's storage and reloads, as a reinstall does. */
   resetDevice(): Promise<void>;
 }
