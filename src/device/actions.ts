@@ -1,31 +1,14 @@
+import type {ContactContent, EventContent} from '@cartpenny/domain';
 import type {Unsubscribe} from './system';
 
-export interface ContactInput {
-  name?: string;
-  organization?: string;
-  jobTitle?: string;
-  phones: string[];
-  emails: string[];
-  addresses: string[];
-  urls: string[];
-  note?: string;
-}
+export type ContactInput = Omit<ContactContent, 'contentType'>;
 
 export interface ContactService {
   /** Resolves false if the user cancels. The caller must already hold the contacts permission. */
   addContact(contact: ContactInput): Promise<boolean>;
 }
 
-export interface CalendarEventInput {
-  title?: string;
-  /** `YYYY-MM-DD` if `allDay`; otherwise `YYYY-MM-DDTHH:mm:ss`, with `Z` unless it is local time. */
-  start: string;
-  /** Same format as `start`, exclusive. */
-  end: string;
-  allDay: boolean;
-  location?: string;
-  description?: string;
-}
+export type CalendarEventInput = Omit<EventContent, 'contentType'>;
 
 export interface CalendarService {
   /** The caller must already hold the calendar permission. */
