@@ -1,6 +1,8 @@
 export * from './accounts';
 export * from './allergens';
 export * from './api';
+export * from './apiClient';
+export * from './auth';
 export * from './brand';
 export * from './catalog';
 export * from './circulars';
@@ -16,6 +18,7 @@ export * from './products';
 export * from './receipts';
 export * from './reviews';
 export * from './rewards';
+export * from './routeTable';
 export * from './scans';
 export * from './stores';
 export * from './tickets';

@@ -1,1 +1,3 @@
 export * from './apiError';
+export * from './operation';
+export * from './route';

@@ -1,6 +1,7 @@
 export * from './calendarDate';
 export * from './clock';
 export * from './codeFormat';
+export * from './dateFormats';
 export * from './gtin';
 export * from './money';
 export * from './region';

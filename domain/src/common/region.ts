@@ -35,3 +35,8 @@ export const regionSchema = z
     region => region in namesByRegion,
     'must be an ISO 3166-1 alpha-2 country code',
   );
+
+/** The query of a regional route. The server uses `region` for guests only. */
+export const regionQuerySchema = z.object({
+  region: regionSchema.default(DEFAULT_REGION),
+});

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {centsSchema, idSchema, instantSchema} from '../common';
 
+export const MAX_OFFER_PAGE_SIZE = 500;
+
 export const OFFER_CATEGORY_LABELS = {
   produce: 'Produce',
   dairy: 'Dairy & eggs',
@@ -59,3 +61,10 @@ export const activationSchema = z.object({
   couponCode: z.string().nullable(),
 });
 export type Activation = z.infer<typeof activationSchema>;
+
+export const activationOperationSchema = z.object({
+  id: idSchema,
+  offerId: idSchema,
+  activatedAt: instantSchema,
+});
+export type ActivationOperation = z.infer<typeof activationOperationSchema>;

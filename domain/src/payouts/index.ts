@@ -1,1 +1,2 @@
-export {};
+export * from './destination';
+export * from './payout';

@@ -1,1 +1,3 @@
+export * from './claimRules';
+export * from './dateRules';
 export * from './extraction';

@@ -1,0 +1,2 @@
+export * from './signInCode';
+export * from './user';

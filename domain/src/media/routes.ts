@@ -1,0 +1,23 @@
+import {z} from 'zod';
+import type {RouteGroup} from '../api';
+import {idSchema} from '../common';
+import {MAX_IMAGE_BYTE_SIZE} from './limits';
+
+export const mediaRoutes = {
+  uploadImage: {
+    summary: 'Store a JPEG, PNG, WebP or HEIC image',
+    method: 'POST',
+    path: '/media',
+    access: 'user',
+    upload: {maxByteSize: MAX_IMAGE_BYTE_SIZE},
+    response: z.object({key: idSchema}),
+  },
+  getImage: {
+    summary: 'Read an image as its uploader or as staff',
+    method: 'GET',
+    path: '/media/:key',
+    access: 'owner',
+    params: z.object({key: idSchema}),
+    response: 'file',
+  },
+} satisfies RouteGroup;

@@ -1,0 +1,72 @@
+import {z} from 'zod';
+import {centsSchema, idSchema, instantSchema} from '../common';
+
+export const MIN_PAYOUT_CENTS = 500;
+/** PayPal's limit for one payout item. */
+export const MAX_PAYOUT_CENTS = 2_000_000;
+
+export const payoutMethodSchema = z.enum(['paypal', 'venmo']);
+export type PayoutMethod = z.infer<typeof payoutMethodSchema>;
+
+export const PAYOUT_METHOD_LABELS: Record<PayoutMethod, string> = {
+  paypal: 'PayPal',
+  venmo: 'Venmo',
+};
+
+export const payoutAccountSchema = z.object({
+  method: payoutMethodSchema,
+  destination: z.string(),
+});
+export type PayoutAccount = z.infer<typeof payoutAccountSchema>;
+
+export const payoutSchema = z.object({
+  id: idSchema,
+  method: payoutMethodSchema,
+  /** Null once the account is deleted and the payout is final. */
+  destination: z.string().nullable(),
+  amountCents: centsSchema,
+  status: z.enum(['requested', 'sent', 'failed']),
+  /** True while the money waits for a receiver that has no account. The user can then cancel. */
+  isUnclaimed: z.boolean(),
+  isCancelRequested: z.boolean(),
+  /** PayPal's batch id. */
+  externalId: z.string().nullable(),
+  createdAt: instantSchema,
+  settledAt: instantSchema.nullable(),
+});
+export type Payout = z.infer<typeof payoutSchema>;
+
+export const staffPayoutSchema = payoutSchema.extend({
+  userEmail: z.string().nullable(),
+  /** PayPal's latest item status or error name. */
+  providerStatus: z.string().nullable(),
+  attemptCount: z.int(),
+  /** True once automatic processing has stopped. Only then can staff settle the payout. */
+  needsStaff: z.boolean(),
+});
+export type StaffPayout = z.infer<typeof staffPayoutSchema>;
+
+export const payoutSettlementSchema = z.object({
+  status: z.enum(['sent', 'failed'], "Choose PayPal's result"),
+  reference: z
+    .string()
+    .trim()
+    .regex(/^[\w-]{4,64}$/, "Enter PayPal's transaction or case id"),
+});
+export type PayoutSettlement = z.infer<typeof payoutSettlementSchema>;
+
+export type PayoutAmountRefusal =
+  'below_minimum' | 'above_maximum' | 'insufficient_balance';
+
+export function findPayoutAmountRefusal(
+  amountCents: number,
+  availableCents: number,
+): PayoutAmountRefusal | null {
+  if (amountCents < MIN_PAYOUT_CENTS) {
+    return 'below_minimum';
+  }
+  if (amountCents > availableCents) {
+    return 'insufficient_balance';
+  }
+  return amountCents > MAX_PAYOUT_CENTS ? 'above_maximum' : null;
+}

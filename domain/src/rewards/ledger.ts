@@ -1,0 +1,79 @@
+import {z} from 'zod';
+import {HOUR_MS, idSchema, instantSchema} from '../common';
+import {payoutSchema} from '../payouts';
+
+export const CLEARING_PERIOD_HOURS = 48;
+export const CLEARING_PERIOD_MS = CLEARING_PERIOD_HOURS * HOUR_MS;
+export const REWARD_PAGE_SIZE = 30;
+
+export const rewardEntrySchema = z.object({
+  id: idSchema,
+  receiptId: idSchema.nullable(),
+  offerId: idSchema.nullable(),
+  offerTitle: z.string().nullable(),
+  /** Negative for a payout. */
+  amountCents: z.int(),
+  state: z.enum(['pending', 'available', 'paid', 'reversed']),
+  availableAt: instantSchema.nullable(),
+  payout: payoutSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type RewardEntry = z.infer<typeof rewardEntrySchema>;
+
+export const balanceSchema = z.object({
+  pendingCents: z.int(),
+  availableCents: z.int(),
+  /** The sum of all credits. */
+  earnedCents: z.int(),
+  /** The pending money that clears first. */
+  nextClearing: z
+    .object({amountCents: z.int(), availableAt: instantSchema})
+    .nullable(),
+});
+export type Balance = z.infer<typeof balanceSchema>;
+
+/** A ledger entry, or the sum of entries that share a sign and a state. */
+export interface LedgerAmount {
+  amountCents: number;
+  /** When a credit clears; null for a debit. */
+  availableAt: string | null;
+  isReversed: boolean;
+}
+
+export function getRewardState(
+  {availableAt, isReversed}: LedgerAmount,
+  now: Date,
+): RewardEntry['state'] {
+  if (availableAt === null) {
+    return isReversed ? 'reversed' : 'paid';
+  }
+  return new Date(availableAt) > now ? 'pending' : 'available';
+}
+
+function sumAmounts(amounts: LedgerAmount[]): number {
+  return amounts.reduce((sumCents, {amountCents}) => sumCents + amountCents, 0);
+}
+
+export function calculateBalance(amounts: LedgerAmount[], now: Date): Balance {
+  const filterByState = (...states: RewardEntry['state'][]): LedgerAmount[] =>
+    amounts.filter(amount => states.includes(getRewardState(amount, now)));
+  const pendingAmounts = filterByState('pending');
+  const [nextAvailableAt] = pendingAmounts
+    .map(({availableAt}) => availableAt)
+    .sort();
+  return {
+    pendingCents: sumAmounts(pendingAmounts),
+    availableCents: sumAmounts(filterByState('available', 'paid')),
+    earnedCents: sumAmounts(filterByState('pending', 'available')),
+    nextClearing: nextAvailableAt
+      ? {
+          availableAt: nextAvailableAt,
+          amountCents: sumAmounts(
+            pendingAmounts.filter(
+              ({availableAt}) => availableAt === nextAvailableAt,
+            ),
+          ),
+        }
+      : null,
+  };
+}

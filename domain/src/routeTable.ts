@@ -1,0 +1,57 @@
+import {accountRoutes} from './accounts/routes';
+import type {RouteDefinition, RouteGroup} from './api';
+import {authRoutes} from './auth/routes';
+import {catalogRoutes} from './catalog/routes';
+import {circularRoutes} from './circulars/routes';
+import {linkRoutes} from './links/routes';
+import {listRoutes} from './lists/routes';
+import {mediaRoutes} from './media/routes';
+import {notificationRoutes} from './notifications/routes';
+import {offerRoutes} from './offers/routes';
+import {payoutRoutes} from './payouts/routes';
+import {productRoutes} from './products/routes';
+import {receiptRoutes} from './receipts/routes';
+import {reviewRoutes} from './reviews/routes';
+import {rewardRoutes} from './rewards/routes';
+import {scanRoutes} from './scans/routes';
+import {storeRoutes} from './stores/routes';
+import {ticketRoutes} from './tickets/routes';
+
+/** Every API route. Server validation, the typed clients and `/openapi.json` derive from it. */
+export const routeTable = {
+  auth: authRoutes,
+  accounts: accountRoutes,
+  media: mediaRoutes,
+  offers: offerRoutes,
+  receipts: receiptRoutes,
+  reviews: reviewRoutes,
+  rewards: rewardRoutes,
+  payouts: payoutRoutes,
+  lists: listRoutes,
+  scans: scanRoutes,
+  links: linkRoutes,
+  products: productRoutes,
+  stores: storeRoutes,
+  circulars: circularRoutes,
+  catalog: catalogRoutes,
+  tickets: ticketRoutes,
+  notifications: notificationRoutes,
+};
+
+export type RouteTable = typeof routeTable;
+
+export interface RouteEntry {
+  groupName: string;
+  routeName: string;
+  route: RouteDefinition;
+}
+
+export function listRouteEntries(): RouteEntry[] {
+  return Object.entries<RouteGroup>(routeTable).flatMap(([groupName, group]) =>
+    Object.entries(group).map(([routeName, route]) => ({
+      groupName,
+      routeName,
+      route,
+    })),
+  );
+}

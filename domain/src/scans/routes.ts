@@ -1,0 +1,3 @@
+import type {RouteGroup} from '../api';
+
+export const scanRoutes = {} satisfies RouteGroup;
