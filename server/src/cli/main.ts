@@ -1,0 +1,20 @@
+import {Command} from 'commander';
+import {loadEnvironmentFile} from '../config';
+import {exitWithError} from '../startupError';
+import {registerImportCatalog} from './importCatalog';
+import {registerImportProducts} from './importProducts';
+import {registerStaffCommands} from './staffCommands';
+import {registerUpdateBlocklist} from './updateBlocklist';
+import {registerVerifyLedger} from './verifyLedger';
+
+loadEnvironmentFile();
+
+const program = new Command('npm run cli --').description(
+  'Cartpenny operator commands',
+);
+registerStaffCommands(program);
+registerImportCatalog(program);
+registerImportProducts(program);
+registerUpdateBlocklist(program);
+registerVerifyLedger(program);
+program.parseAsync().catch(exitWithError);

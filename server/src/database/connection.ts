@@ -1,0 +1,90 @@
+import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import {userInfo} from 'node:os';
+import pg, {type ClientConfig, type Pool} from 'pg';
+import type {Logger} from 'pino';
+import {StartupError} from '../startupError';
+import type {Database, Tables} from './schema';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// pg takes its default user from $USER, which can be unset. psql uses the operating-system user.
+pg.defaults.user ??= userInfo().username;
+
+const {DATE, INT8, TIMESTAMPTZ} = pg.types.builtins;
+const parseTimestamp: (value: string) => Date =
+  pg.types.getTypeParser(TIMESTAMPTZ);
+const typeParsers = new pg.TypeOverrides();
+typeParsers.setTypeParser(DATE, value => value);
+typeParsers.setTypeParser(INT8, Number);
+typeParsers.setTypeParser(TIMESTAMPTZ, value =>
+  parseTimestamp(value).toISOString(),
+);
+
+export function createClientConfig(databaseUrl: string): ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types: typeParsers,
+  };
+}
+
+/** Converts a failure to connect to `databaseUrl` into one line that says how to fix it. */
+export function explainConnectionError(
+  error: unknown,
+  databaseUrl: string,
+): StartupError {
+  const {code, message} = error as NodeJS.ErrnoException;
+  const {host, port, user, database} = new pg.Client(databaseUrl);
+  const urlExample = `DATABASE_URL=postgres://USER:PASSWORD@${host}:${port}/DATABASE`;
+  if (code === '28P01' || /password/i.test(message)) {
+    return new StartupError(
+      `PostgreSQL needs a valid password for role "${user}": set ${urlExample} in .env.`,
+    );
+  }
+  if (code === '28000') {
+    return new StartupError(
+      `PostgreSQL refused role "${user}" (${message}): run "createuser --createdb ${user}" as a PostgreSQL superuser, or set ${urlExample} in .env.`,
+    );
+  }
+  if (code === '3D000') {
+    return new StartupError(
+      `Database "${database}" does not exist: run "createdb ${database}", or correct DATABASE_URL.`,
+    );
+  }
+  return new StartupError(
+    `No PostgreSQL server answered at ${host}:${port} (${code ?? message}): start it, or set DATABASE_URL in .env.`,
+  );
+}
+
+export async function connectPool(
+  databaseUrl: string,
+  maxConnectionCount: number,
+  logger: Logger,
+): Promise<Pool> {
+  const pool = new pg.Pool({
+    ...createClientConfig(databaseUrl),
+    max: maxConnectionCount,
+  });
+  // Without listeners, a dropped connection is an uncaught exception. The pool repeats its idle clients' errors.
+  pool.on('error', () => {});
+  pool.on('connect', client =>
+    client.on('error', error =>
+      logger.warn({error}, 'database connection lost'),
+    ),
+  );
+  try {
+    (await pool.connect()).release();
+  } catch (error) {
+    await pool.end();
+    throw explainConnectionError(error, databaseUrl);
+  }
+  return pool;
+}
+
+export function createDatabase(pool: Pool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({pool}),
+    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+  });
+}

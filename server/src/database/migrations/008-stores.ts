@@ -1,0 +1,27 @@
+export const storesMigration = `
+  create table stores (
+    id uuid primary key default gen_random_uuid(),
+    retailer_id uuid not null references retailers on delete cascade,
+    import_key text unique,
+    name text not null,
+    address text not null,
+    city text not null,
+    state text not null,
+    postal_code text not null,
+    region text not null,
+    lat double precision not null check (lat between -90 and 90),
+    lng double precision not null check (lng between -180 and 180)
+  );
+  create index on stores (retailer_id);
+
+  create table circular_deals (
+    id uuid primary key default gen_random_uuid(),
+    retailer_id uuid not null references retailers on delete cascade,
+    title text not null,
+    price_text text not null,
+    week_start date not null,
+    week_end date not null check (week_end >= week_start),
+    unique (retailer_id, week_start, title)
+  );
+  create index on circular_deals (week_end);
+`;

@@ -1,0 +1,52 @@
+import {ApiError} from '@cartpenny/domain';
+import express, {type Express} from 'express';
+import helmet from 'helmet';
+import {version} from '../../package.json';
+import type {ServerContext} from '../context';
+import {createDeletionPages} from '../modules/accounts/deletionPages';
+import {createInvitePages} from '../modules/lists/invitePages';
+import {createBackOfficeRouter} from './backOffice';
+import {createErrorHandler} from './errorHandler';
+import {mountRoutes} from './mountRoutes';
+import {createOpenApiDocument} from './openApi';
+import {createRequestLogger} from './requestLogger';
+
+export function createHttpApp(context: ServerContext): Express {
+  const app = express().disable('etag');
+  let openApiDocument: object | undefined;
+
+  app.use(createRequestLogger(context.logger));
+  app.use(
+    helmet({
+      contentSecurityPolicy: {
+        directives: {
+          // The back office displays authenticated images through object URLs.
+          imgSrc: ["'self'", 'data:', 'blob:'],
+          upgradeInsecureRequests: context.config.PUBLIC_URL.startsWith(
+            'https:',
+          )
+            ? []
+            : null,
+        },
+      },
+    }),
+  );
+  app.get('/health', (_request, response) =>
+    response.json({status: 'ok', version}),
+  );
+  app.get('/openapi.json', (_request, response) =>
+    response.json((openApiDocument ??= createOpenApiDocument())),
+  );
+  mountRoutes(app, context);
+  app.use(createInvitePages(context), createDeletionPages(context));
+  app.use('/backoffice', createBackOfficeRouter());
+  app.use(request => {
+    throw new ApiError(
+      404,
+      'route_not_found',
+      `no route matches ${request.method} ${request.path}`,
+    );
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

@@ -1,0 +1,89 @@
+import {
+  listRouteEntries,
+  TICKET_TOKEN_HEADER,
+  type RouteDefinition,
+} from '@cartpenny/domain';
+import type {Express, RequestHandler, Response} from 'express';
+import type {ServerContext} from '../context';
+import {handlerTable} from '../modules/handlers';
+import {authorizeRequest} from './authorizeRequest';
+import {parseInput} from './parseInput';
+import {readJsonBody, readUploadedFile} from './readBody';
+import type {FileResponse} from './routeHandler';
+
+type UntypedHandler = (
+  context: ServerContext,
+  request: never,
+) => Promise<unknown>;
+
+function createDisconnectSignal(response: Response): AbortSignal {
+  const controller = new AbortController();
+  response.once('close', () => {
+    if (!response.writableFinished) {
+      controller.abort();
+    }
+  });
+  return controller.signal;
+}
+
+function sendFile(
+  response: Response,
+  {filePath, isPublic}: FileResponse,
+): void {
+  response.sendFile(filePath, {
+    dotfiles: 'allow',
+    headers: {
+      'Cache-Control': isPublic
+        ? 'public, max-age=31536000, immutable'
+        : 'no-store',
+    },
+  });
+}
+
+function createRequestHandler(
+  context: ServerContext,
+  route: RouteDefinition,
+  handler: UntypedHandler,
+): RequestHandler {
+  return async (request, response) => {
+    // Authorization comes first, so that a refused caller's body is never buffered.
+    const user = await authorizeRequest(context, request, route.access);
+    const routeRequest = {
+      user,
+      ticketToken: request.get(TICKET_TOKEN_HEADER) ?? null,
+      ipAddress: request.ip ?? '',
+      params:
+        route.params && parseInput(route.params, request.params, 'params'),
+      query: route.query && parseInput(route.query, request.query, 'query'),
+      body:
+        route.body &&
+        parseInput(route.body, await readJsonBody(request, response), 'body'),
+      file:
+        route.upload &&
+        (await readUploadedFile(request, response, route.upload.maxByteSize)),
+      createAbortSignal: (): AbortSignal => createDisconnectSignal(response),
+    };
+    const result = await handler(context, routeRequest as never);
+    if (route.response === 'file') {
+      sendFile(response, result as FileResponse);
+    } else {
+      // Parsing drops every column that the response schema does not declare.
+      response
+        .set('Cache-Control', 'no-store')
+        .json(route.response.parse(result));
+    }
+  };
+}
+
+export function mountRoutes(app: Express, context: ServerContext): void {
+  const handlers: Record<string, Record<string, UntypedHandler>> = handlerTable;
+  for (const {groupName, routeName, route} of listRouteEntries()) {
+    const method = route.method.toLowerCase() as Lowercase<
+      RouteDefinition['method']
+    >;
+    app[method](
+      route.path,
+      createRequestHandler(context, route, handlers[groupName]![routeName]!),
+    );
+  }
+}

@@ -1,0 +1,37 @@
+import type {RouteInputKey, RouteTable} from '@cartpenny/domain';
+import type {z} from 'zod';
+import type {ServerContext} from '../context';
+import type {SessionUser} from '../modules/auth/sessionRepository';
+
+/** The result of a route whose response is `'file'`. A file's content never changes. */
+export interface FileResponse {
+  filePath: string;
+  isPublic: boolean;
+}
+
+/** A request that has passed the route's access policy and schemas. */
+export type RouteRequest<Route> = {
+  [Key in RouteInputKey<Route>]: z.output<Route[Key]>;
+} & {
+  user: Route extends {access: 'public' | 'ticket'}
+    ? SessionUser | null
+    : SessionUser;
+  /** The unverified token of a guest's ticket. The handler of a `ticket` route must check it. */
+  ticketToken: string | null;
+  ipAddress: string;
+  file: Route extends {upload: object} ? Buffer : undefined;
+  /** Returns a signal that aborts when the client disconnects. */
+  createAbortSignal(): AbortSignal;
+};
+
+type RouteResult<Route> = Route extends {response: z.ZodType}
+  ? z.input<Route['response']>
+  : FileResponse;
+
+/** The handlers of one group of the route table. A missing handler does not compile. */
+export type RouteHandlers<Group extends keyof RouteTable> = {
+  [Name in keyof RouteTable[Group]]: (
+    context: ServerContext,
+    request: RouteRequest<RouteTable[Group][Name]>,
+  ) => Promise<RouteResult<RouteTable[Group][Name]>>;
+};

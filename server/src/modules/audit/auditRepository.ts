@@ -1,0 +1,23 @@
+import type {Database} from '../../database/schema';
+
+export interface NewAuditEntry {
+  /** Null for an operator's command. */
+  staffUserId: string | null;
+  /** `resource.verb`, such as `receipt.approve`. */
+  action: string;
+  subjectId: string;
+  /** Ids, amounts and codes only: the log outlives account deletion. */
+  details?: Record<string, unknown>;
+  createdAt: Date;
+}
+
+/** Records a staff action. Call it in the transaction that performs the action. */
+export async function recordAuditEntry(
+  transaction: Database,
+  entry: NewAuditEntry,
+): Promise<void> {
+  await transaction
+    .insertInto('auditEntries')
+    .values({...entry, details: JSON.stringify(entry.details ?? {})})
+    .execute();
+}

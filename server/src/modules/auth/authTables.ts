@@ -1,0 +1,32 @@
+import type {StaffRole} from '@cartpenny/domain';
+import type {Generated} from 'kysely';
+import type {InstantColumn} from '../../database/columns';
+
+export interface AuthTables {
+  users: {
+    id: Generated<string>;
+    /** An HMAC of the e-mail address. Limits that must survive account deletion are keyed by it. */
+    authSubject: string;
+    email: string;
+    displayName: string;
+    region: string;
+    regionChangedAt: InstantColumn | null;
+    staffRoles: Generated<StaffRole[]>;
+    createdAt: InstantColumn;
+  };
+  signInCodes: {
+    authSubject: string;
+    codeHash: string;
+    attemptCount: number;
+    expiresAt: InstantColumn;
+  };
+  sessions: {
+    tokenHash: string;
+    userId: string;
+    lastContactAt: InstantColumn;
+    /** The value that `lastContactAt` had before its latest update. */
+    previousContactAt: InstantColumn;
+  };
+  /** The layout that rate-limiter-flexible requires. `expire` is in epoch milliseconds. */
+  rateLimits: {key: string; points: number; expire: number | null};
+}

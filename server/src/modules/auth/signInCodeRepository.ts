@@ -1,0 +1,46 @@
+import type {Database} from '../../database/schema';
+
+export async function replaceSignInCode(
+  database: Database,
+  authSubject: string,
+  codeHash: string,
+  expiresAt: Date,
+): Promise<void> {
+  const values = {codeHash, expiresAt, attemptCount: 0};
+  await database
+    .insertInto('signInCodes')
+    .values({authSubject, ...values})
+    .onConflict(conflict => conflict.column('authSubject').doUpdateSet(values))
+    .execute();
+}
+
+/** Atomically counts an attempt. Returns false if there is no unexpired code with attempts left. */
+export async function countCodeAttempt(
+  database: Database,
+  authSubject: string,
+  maxAttemptCount: number,
+  now: Date,
+): Promise<boolean> {
+  const {numUpdatedRows} = await database
+    .updateTable('signInCodes')
+    .set(expression => ({attemptCount: expression('attemptCount', '+', 1)}))
+    .where('authSubject', '=', authSubject)
+    .where('attemptCount', '<', maxAttemptCount)
+    .where('expiresAt', '>', now.toISOString())
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+/** Returns true for exactly one caller that presents the stored hash. */
+export async function deleteMatchingCode(
+  database: Database,
+  authSubject: string,
+  codeHash: string,
+): Promise<boolean> {
+  const {numDeletedRows} = await database
+    .deleteFrom('signInCodes')
+    .where('authSubject', '=', authSubject)
+    .where('codeHash', '=', codeHash)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}

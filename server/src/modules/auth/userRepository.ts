@@ -1,0 +1,58 @@
+import {isCashBackRegion, type User} from '@cartpenny/domain';
+import type {Insertable, Selectable, Updateable} from 'kysely';
+import type {Database, Tables} from '../../database/schema';
+
+type UserRow = Selectable<Tables['users']>;
+
+export type StoredUser = UserRow & User;
+
+export function addDerivedUserFields<Row extends UserRow>(
+  row: Row,
+): Row & User {
+  return {...row, isUS: isCashBackRegion(row.region)};
+}
+
+/** Returns the user with `newUser.email`, inserting `newUser` if there is none. */
+export async function findOrInsertUser(
+  database: Database,
+  newUser: Insertable<Tables['users']>,
+): Promise<StoredUser> {
+  const row = await database
+    .insertInto('users')
+    .values(newUser)
+    .onConflict(conflict =>
+      conflict.column('email').doUpdateSet({email: newUser.email}),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return addDerivedUserFields(row);
+}
+
+export async function updateUser(
+  database: Database,
+  userId: string,
+  changes: Updateable<Tables['users']>,
+): Promise<void> {
+  await database
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', userId)
+    .execute();
+}
+
+/**
+ * Serializes the transactions that change one user's money or receipts.
+ * Take this lock before any other row lock. Returns null for a deleted account.
+ */
+export async function lockUser(
+  transaction: Database,
+  userId: string,
+): Promise<StoredUser | null> {
+  const row = await transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return row ? addDerivedUserFields(row) : null;
+}

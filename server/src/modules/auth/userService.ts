@@ -1,0 +1,96 @@
+import {
+  ApiError,
+  DEFAULT_REGION,
+  MAX_DISPLAY_NAME_LENGTH,
+  type StaffRole,
+  type User,
+} from '@cartpenny/domain';
+import type {ServerContext} from '../../context';
+import {calculateHmac} from '../../security/secrets';
+import {recordAuditEntry} from '../audit/auditRepository';
+import {
+  addDerivedUserFields,
+  findOrInsertUser,
+  updateUser,
+  type StoredUser,
+} from './userRepository';
+
+export function getAuthSubject({config}: ServerContext, email: string): string {
+  return calculateHmac(config.HMAC_SECRET, 'auth-subject', email);
+}
+
+/** Returns "Dana Reyes" for dana.reyes+shop@example.com. */
+function deriveDisplayName(email: string): string {
+  const words = email.split(/[+@]/)[0]?.match(/[a-z']+/g) ?? ['Shopper'];
+  return words
+    .map(word => word.charAt(0).toUpperCase() + word.slice(1))
+    .join(' ')
+    .slice(0, MAX_DISPLAY_NAME_LENGTH)
+    .trim();
+}
+
+export function findOrCreateUser(
+  context: ServerContext,
+  email: string,
+  region: string = DEFAULT_REGION,
+): Promise<StoredUser> {
+  return findOrInsertUser(context.database, {
+    authSubject: getAuthSubject(context, email),
+    email,
+    displayName: deriveDisplayName(email),
+    region,
+    createdAt: context.clock.now(),
+  });
+}
+
+export async function updateProfile(
+  {database, clock}: ServerContext,
+  user: StoredUser,
+  {displayName, region}: Partial<Pick<User, 'displayName' | 'region'>>,
+): Promise<StoredUser> {
+  const changes = {
+    ...(displayName !== undefined && {displayName}),
+    ...(region !== undefined &&
+      region !== user.region && {
+        region,
+        regionChangedAt: clock.now().toISOString(),
+      }),
+  };
+  if (Object.keys(changes).length > 0) {
+    await updateUser(database, user.id, changes);
+  }
+  return addDerivedUserFields({...user, ...changes});
+}
+
+/** Grants or revokes a role, creating the account if needed. Returns the user's resulting roles. */
+export async function setStaffRole(
+  context: ServerContext,
+  email: string,
+  role: StaffRole,
+  isGranted: boolean,
+): Promise<StaffRole[]> {
+  const user = await findOrCreateUser(context, email);
+  const otherRoles = user.staffRoles.filter(heldRole => heldRole !== role);
+  const staffRoles = isGranted ? [...otherRoles, role] : otherRoles;
+  await context.database.transaction().execute(async transaction => {
+    await updateUser(transaction, user.id, {staffRoles});
+    await recordAuditEntry(transaction, {
+      staffUserId: null,
+      action: isGranted ? 'staff.grant' : 'staff.revoke',
+      subjectId: user.id,
+      details: {role},
+      createdAt: context.clock.now(),
+    });
+  });
+  return staffRoles;
+}
+
+export function assertCashBackRegion(user: User): void {
+  if (!user.isUS) {
+    throw new ApiError(
+      403,
+      'us_only',
+      `cash back requires region US, user has region ${user.region}`,
+    );
+  }
+}

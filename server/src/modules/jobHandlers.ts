@@ -1,0 +1,18 @@
+import type {JobHandler} from '../jobs/job';
+import {accountJobHandlers} from './accounts/accountJobs';
+import {authJobHandlers} from './auth/authJobs';
+import {catalogJobHandlers} from './catalog/catalogJobs';
+import {mediaJobHandlers} from './media/mediaJobs';
+import {payoutJobHandlers} from './payouts/payoutJobs';
+import {receiptJobHandlers} from './receipts/receiptJobs';
+import {ticketJobHandlers} from './tickets/ticketJobs';
+
+export const jobHandlers: JobHandler[] = [
+  ...accountJobHandlers,
+  ...authJobHandlers,
+  ...catalogJobHandlers,
+  ...mediaJobHandlers,
+  ...payoutJobHandlers,
+  ...receiptJobHandlers,
+  ...ticketJobHandlers,
+];

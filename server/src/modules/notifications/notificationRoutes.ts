@@ -1,0 +1,3 @@
+import type {RouteHandlers} from '../../http/routeHandler';
+
+export const notificationHandlers: RouteHandlers<'notifications'> = {};

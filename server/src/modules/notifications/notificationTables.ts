@@ -1,0 +1,13 @@
+import type {Generated} from 'kysely';
+import type {InstantColumn} from '../../database/columns';
+
+export interface NotificationTables {
+  notifications: {
+    id: Generated<string>;
+    userId: string;
+    title: string;
+    body: string;
+    url: string;
+    deliverAt: InstantColumn;
+  };
+}

@@ -1,0 +1,55 @@
+import {createNotFoundError} from '@cartpenny/domain';
+import type {RouteHandlers} from '../../http/routeHandler';
+import {activateOffers, listActivatedOffers} from './activationService';
+import {
+  calculateFeedVersion,
+  findOffers,
+  isOfferImage,
+  listCurrentOffers,
+  listRetailers,
+} from './offerRepository';
+
+export const offerHandlers: RouteHandlers<'offers'> = {
+  async listOffers({database, clock}, {user, query}) {
+    const offers = await listCurrentOffers(
+      database,
+      {...query, region: user?.region ?? query.region},
+      clock.now(),
+    );
+    return {offers, nextCursor: offers[query.limit - 1]?.id ?? null};
+  },
+
+  async getFeedVersion({database, clock}, {user, query}) {
+    return {
+      version: await calculateFeedVersion(
+        database,
+        user?.region ?? query.region,
+        clock.now(),
+      ),
+    };
+  },
+
+  listActivations: (context, {user}) => listActivatedOffers(context, user),
+
+  activateOffers: (context, {user, body}) =>
+    activateOffers(context, user, body.operations),
+
+  async getOfferImage({database, mediaStorage}, {params: {key}}) {
+    if (!(await isOfferImage(database, key))) {
+      throw createNotFoundError('offer image', key);
+    }
+    return {filePath: mediaStorage.getImagePath(key), isPublic: true};
+  },
+
+  async getOffer({database}, {params: {offerId}}) {
+    const [offer] = await findOffers(database, [offerId]);
+    if (!offer) {
+      throw createNotFoundError('offer', offerId);
+    }
+    return offer;
+  },
+
+  listRetailers: async ({database}) => ({
+    retailers: await listRetailers(database),
+  }),
+};

@@ -1,0 +1,97 @@
+import type {LedgerAmount} from '@cartpenny/domain';
+import {sql, type Insertable, type Selectable} from 'kysely';
+import type {Database, Tables} from '../../database/schema';
+
+export type EntryRow = Selectable<Tables['rewardEntries']> &
+  LedgerAmount & {offerTitle: string | null};
+
+const isReversed = sql<boolean>`reversed_at is not null`;
+
+/** Returns false, and inserts nothing, if the purchase has already earned this offer. */
+export async function insertEntry(
+  transaction: Database,
+  entry: Insertable<Tables['rewardEntries']>,
+): Promise<boolean> {
+  const insertedRow = await transaction
+    .insertInto('rewardEntries')
+    .values(entry)
+    .onConflict(conflict =>
+      conflict.columns(['offerId', 'purchaseFingerprint']).doNothing(),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  return insertedRow !== undefined;
+}
+
+export async function reverseDebit(
+  transaction: Database,
+  payoutId: string,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('rewardEntries')
+    .set({reversedAt: now})
+    .where('payoutId', '=', payoutId)
+    .where('reversedAt', 'is', null)
+    .execute();
+}
+
+/** Sums a user's entries by state, and pending credits by clearing time, so that the result stays small. */
+export function sumLedgerAmounts(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<LedgerAmount[]> {
+  return database
+    .selectFrom('rewardEntries')
+    .select([
+      sql<number>`sum(amount_cents)`.as('amountCents'),
+      sql<string | null>`max(available_at)`.as('availableAt'),
+      isReversed.as('isReversed'),
+    ])
+    .where('userId', '=', userId)
+    .groupBy([
+      isReversed,
+      sql`available_at is null`,
+      sql`greatest(available_at, ${now})`,
+    ])
+    .execute();
+}
+
+export function listEntries(
+  database: Database,
+  userId: string,
+  beforeSequenceNumber: number | undefined,
+  limit: number,
+): Promise<EntryRow[]> {
+  return database
+    .selectFrom('rewardEntries')
+    .leftJoin('offers', 'offers.id', 'rewardEntries.offerId')
+    .selectAll('rewardEntries')
+    .select(['offers.title as offerTitle', isReversed.as('isReversed')])
+    .where('userId', '=', userId)
+    .where(
+      'sequenceNumber',
+      '<',
+      beforeSequenceNumber ?? Number.MAX_SAFE_INTEGER,
+    )
+    .orderBy('sequenceNumber', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+export async function incrementRedeemedCount(
+  transaction: Database,
+  authSubject: string,
+  offerId: string,
+): Promise<void> {
+  await transaction
+    .insertInto('redemptions')
+    .values({authSubject, offerId, redeemedCount: 1})
+    .onConflict(conflict =>
+      conflict
+        .columns(['authSubject', 'offerId'])
+        .doUpdateSet({redeemedCount: sql`redemptions.redeemed_count + 1`}),
+    )
+    .execute();
+}

@@ -1,0 +1,10 @@
+import type {RouteHandlers} from '../../http/routeHandler';
+import {getBalance, listRewardEntries} from './ledgerService';
+
+export const rewardHandlers: RouteHandlers<'rewards'> = {
+  getBalance: ({database, clock}, {user}) =>
+    getBalance(database, user.id, clock.now()),
+
+  listEntries: (context, {user, query}) =>
+    listRewardEntries(context, user.id, query.cursor),
+};
