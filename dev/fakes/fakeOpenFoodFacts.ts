@@ -1,0 +1,5 @@
+import express, {type Express} from 'express';
+
+export class FakeOpenFoodFacts {
+  readonly app: Express = express();
+}

@@ -1,0 +1,5 @@
+import type {Sample} from './sample';
+
+export function listSampleCodes(_now: Date): Sample[] {
+  return [];
+}

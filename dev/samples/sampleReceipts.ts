@@ -1,0 +1,5 @@
+import type {Sample} from './sample';
+
+export function listSampleReceipts(_now: Date): Sample[] {
+  return [];
+}

@@ -1,0 +1,83 @@
+import {getCalendarDate, type Offer, type ReceiptLine} from '@cartpenny/domain';
+import type {ServerContext} from '../../server/src/context';
+import {lockUser} from '../../server/src/modules/auth/userRepository';
+import {insertActivations} from '../../server/src/modules/offers/activationRepository';
+import {creditOffer} from '../../server/src/modules/rewards/ledgerService';
+
+export interface ApprovedReceipt {
+  userId: string;
+  retailerId: string;
+  totalCents: number;
+  /** The time of activation, purchase, submission and approval. */
+  approvedAt: Date;
+  offers: Pick<Offer, 'id' | 'amountCents'>[];
+  imageKeys?: string[];
+  lines?: ReceiptLine[];
+}
+
+/** Writes a past receipt and credits its offers through the real ledger. Returns the receipt's id. */
+export function insertApprovedReceipt(
+  context: ServerContext,
+  {
+    userId,
+    retailerId,
+    totalCents,
+    approvedAt,
+    offers,
+    imageKeys = [],
+    lines = [],
+  }: ApprovedReceipt,
+): Promise<string> {
+  return context.database.transaction().execute(async transaction => {
+    const user = (await lockUser(transaction, userId))!;
+    await insertActivations(
+      transaction,
+      offers.map(({id, amountCents}) => ({
+        userId,
+        offerId: id,
+        amountCents,
+        activatedAt: approvedAt,
+        receivedAt: approvedAt,
+      })),
+    );
+    const purchase = {
+      retailerId,
+      totalCents,
+      purchaseDate: getCalendarDate(approvedAt, 'UTC'),
+      timeZone: 'UTC',
+    };
+    const {id} = await transaction
+      .insertInto('receipts')
+      .values({
+        ...purchase,
+        userId,
+        imageKeys,
+        lines: JSON.stringify(lines),
+        submittedAt: approvedAt,
+        ...(offers.length > 0
+          ? {status: 'approved', decidedAt: approvedAt}
+          : {status: 'spending_only'}),
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    for (const offer of offers) {
+      const {refusal} = await creditOffer(
+        {...context, clock: {now: () => approvedAt}},
+        transaction,
+        user,
+        {...purchase, id},
+        offer.id,
+      );
+      if (refusal) {
+        throw new Error(
+          `crediting offer ${offer.id} was refused with ${refusal}`,
+        );
+      }
+      await transaction
+        .insertInto('receiptClaims')
+        .values({receiptId: id, offerId: offer.id, result: 'credited'})
+        .execute();
+    }
+    return id;
+  });
+}

@@ -1,0 +1,69 @@
+import pg from 'pg';
+import {
+  createClientConfig,
+  explainConnectionError,
+} from '../../server/src/database/connection';
+import {StartupError} from '../../server/src/startupError';
+
+const MAINTENANCE_DATABASE_NAME = 'postgres';
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
+
+export function replaceDatabaseName(
+  databaseUrl: string,
+  databaseName: string,
+): string {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+/** Runs `runStatements` on the maintenance database of the server at `databaseUrl`. */
+async function withMaintenanceClient(
+  databaseUrl: string,
+  runStatements: (client: pg.Client, databaseName: string) => Promise<unknown>,
+): Promise<void> {
+  const maintenanceUrl = replaceDatabaseName(
+    databaseUrl,
+    MAINTENANCE_DATABASE_NAME,
+  );
+  const client = new pg.Client(createClientConfig(maintenanceUrl));
+  try {
+    await client.connect().catch((error: unknown) => {
+      throw explainConnectionError(error, maintenanceUrl);
+    });
+    await runStatements(
+      client,
+      decodeURIComponent(new URL(databaseUrl).pathname.slice(1)),
+    );
+  } catch (error) {
+    throw (error as pg.DatabaseError).code === INSUFFICIENT_PRIVILEGE_CODE
+      ? new StartupError(
+          `Role "${client.user}" cannot create databases: run 'ALTER ROLE "${client.user}" CREATEDB;' as a PostgreSQL superuser.`,
+        )
+      : error;
+  } finally {
+    await client.end();
+  }
+}
+
+export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  return withMaintenanceClient(databaseUrl, async (client, databaseName) => {
+    const {rowCount} = await client.query(
+      'select from pg_database where datname = $1',
+      [databaseName],
+    );
+    if (rowCount === 0) {
+      await client.query(
+        `create database ${pg.escapeIdentifier(databaseName)}`,
+      );
+    }
+  });
+}
+
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  return withMaintenanceClient(databaseUrl, (client, databaseName) =>
+    client.query(
+      `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,
+    ),
+  );
+}

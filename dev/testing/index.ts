@@ -1,0 +1,4 @@
+export * from './createTestCredit';
+export * from './factories';
+export * from './testServer';
+export * from './waitUntil';

@@ -1,0 +1,57 @@
+import {startAppRuntime, type AccountScope} from '../../src/stores/appRuntime';
+import {createFakeDevice} from '../fakes/device';
+import type {DevServer} from '../server/startDevServer';
+
+type FakeDevice = ReturnType<typeof createFakeDevice>;
+
+/** The app without its screens. `services` and `stores` are those of the current account. */
+export interface TestApp extends AccountScope {
+  device: FakeDevice;
+  signIn(email: string): Promise<void>;
+  /** Kills the app and launches it again on the same storage. */
+  restart(): Promise<void>;
+  stop(): void;
+}
+
+/** Launches the real stores and services on a fake device, connected to `server`. */
+export async function startTestApp(
+  server: Pick<DevServer, 'url' | 'clock' | 'mailbox'>,
+  {
+    email,
+    ...deviceOptions
+  }: Parameters<typeof createFakeDevice>[0] & {email?: string} = {},
+): Promise<TestApp> {
+  const device = createFakeDevice({
+    apiUrl: server.url,
+    clock: server.clock,
+    ...deviceOptions,
+  });
+  let runtime = await startAppRuntime(device);
+  const app: TestApp = {
+    device,
+    get services() {
+      return runtime.getState().services;
+    },
+    get stores() {
+      return runtime.getState().stores;
+    },
+    async signIn(address) {
+      const session = app.stores.session.getState();
+      await session.requestCode(address);
+      await session.signIn(address, server.mailbox.getLatestCode(address));
+    },
+    async restart() {
+      app.device = app.device.restart();
+      runtime.stop();
+      runtime = await startAppRuntime(app.device);
+    },
+    stop() {
+      runtime.stop();
+      app.device.terminate();
+    },
+  };
+  if (email) {
+    await app.signIn(email);
+  }
+  return app;
+}

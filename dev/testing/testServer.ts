@@ -1,0 +1,58 @@
+import {randomBytes} from 'node:crypto';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import type {Environment} from '../../server/src/config';
+import type {Database} from '../../server/src/database/schema';
+import {runDueJobs} from '../../server/src/jobs/worker';
+import {dropDatabase, replaceDatabaseName} from '../server/databaseSetup';
+import {readDevEnvironment} from '../server/devEnvironment';
+import {startDevServer, type DevServer} from '../server/startDevServer';
+
+export interface TestServer extends DevServer {
+  database: Database;
+  /** Runs the due jobs. Without `hasWorker`, no job runs otherwise. */
+  runJobs(): Promise<void>;
+  setTime(instant: string): Promise<void>;
+}
+
+export interface TestServerOptions {
+  hasWorker?: boolean;
+  environment?: Environment;
+}
+
+/** Starts the real server on a free port, with a database and a media directory that `stop` removes. */
+export async function startTestServer({
+  hasWorker = false,
+  environment,
+}: TestServerOptions = {}): Promise<TestServer> {
+  const {DATABASE_URL, TEST_LOG_LEVEL = 'silent'} = readDevEnvironment();
+  const databaseUrl = replaceDatabaseName(
+    DATABASE_URL,
+    `cartpenny_test_${randomBytes(6).toString('hex')}`,
+  );
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'cartpenny-media-'));
+  const server = await startDevServer(
+    {
+      DATABASE_URL: databaseUrl,
+      MEDIA_DIRECTORY: mediaDirectory,
+      LOG_LEVEL: TEST_LOG_LEVEL,
+      ...environment,
+    },
+    {hasWorker},
+  );
+  return {
+    ...server,
+    database: server.context.database,
+    runJobs: () => runDueJobs(server.context),
+    setTime: instant =>
+      server.advanceClock(Date.parse(instant) - server.clock.now().getTime()),
+    async stop() {
+      await server.stop();
+      await Promise.all([
+        dropDatabase(databaseUrl),
+        rm(mediaDirectory, {recursive: true, force: true}),
+      ]);
+    },
+  };
+}
