@@ -1,11 +1,74 @@
-import type {ReactElement} from 'react';
-import {Text} from 'react-native';
+import {ThemeProvider} from '@rneui/themed';
+import {
+  useCallback,
+  useEffect,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
+import {useColorScheme} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import DialogProvider from './src/components/DialogProvider';
+import ErrorBoundary, {ErrorFallback} from './src/components/ErrorBoundary';
+import {RuntimeContext} from './src/context/RuntimeContext';
+import {APP_THEMES} from './src/context/theme';
 import type {DeviceServices} from './src/device';
+import {useAsyncValue} from './src/hooks/useAsyncValue';
+import RootNavigator from './src/navigation/RootNavigator';
+import {startAppRuntime} from './src/stores/appRuntime';
+import type {SettingsStore} from './src/stores/settingsStore';
+
+/** Follows the system until the settings have loaded and name a theme. */
+function useThemeMode(settings: SettingsStore | undefined): 'light' | 'dark' {
+  const systemMode = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const subscribe = useCallback(
+    (listener: () => void) => settings?.subscribe(listener) ?? ((): void => {}),
+    [settings],
+  );
+  const chosenMode = useSyncExternalStore(
+    subscribe,
+    () => settings?.getState().themeMode ?? 'system',
+  );
+  return chosenMode === 'system' ? systemMode : chosenMode;
+}
 
 export default function App({
   services,
 }: {
   services: DeviceServices;
 }): ReactElement {
-  return <Text>Cartpenny {services.appInfo.version}</Text>;
+  const {
+    value: runtime,
+    errorCode,
+    reload,
+  } = useAsyncValue(useCallback(() => startAppRuntime(services), [services]));
+  const themeMode = useThemeMode(runtime?.getState().stores.settings);
+  useEffect(() => runtime?.stop, [runtime]);
+
+  return (
+    // The kit applies a changed theme one frame late, so the key avoids a flash of the system theme at launch.
+    <ThemeProvider
+      key={runtime ? 'started' : 'starting'}
+      theme={APP_THEMES[themeMode]}>
+      <ErrorBoundary subject="Cartpenny">
+        {errorCode !== null && (
+          <ErrorFallback subject="Cartpenny" onRetry={reload} />
+        )}
+        {runtime && (
+          <RuntimeContext value={runtime}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <DialogProvider>
+                  <RootNavigator />
+                </DialogProvider>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </RuntimeContext>
+        )}
+      </ErrorBoundary>
+    </ThemeProvider>
+  );
 }

@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import AppText from './AppText';
+import Row from './Row';
+
+/** A label at the left and its value at the right. */
+export default function DetailRow({
+  label,
+  value,
+}: {
+  label: string;
+  value: string;
+}): ReactElement {
+  return (
+    <Row gap={12} style={styles.row}>
+      <AppText color="secondaryText">{label}</AppText>
+      <AppText variant="label" selectable style={styles.value}>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {alignItems: 'flex-start'},
+  value: {flex: 1, textAlign: 'right'},
+});

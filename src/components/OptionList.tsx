@@ -1,0 +1,84 @@
+import {normalizeSearchText, splitSearchTerms} from '@cartpenny/domain';
+import {Divider, makeStyles} from '@rneui/themed';
+import {useState, type ReactElement} from 'react';
+import {FlatList, View} from 'react-native';
+import AppIcon from './AppIcon';
+import AppText from './AppText';
+import MenuRow from './MenuRow';
+import SearchField from './SearchField';
+import Touchable from './Touchable';
+
+const MIN_SEARCHABLE_OPTION_COUNT = 9;
+
+export interface Option<Value> {
+  value: Value;
+  title: string;
+  subtitle?: string;
+}
+
+interface OptionListProps<Value> {
+  options: Option<Value>[];
+  selectedValue?: Value;
+  searchLabel?: string;
+  onSelect(value: Value): void;
+}
+
+/** A single-choice list for a sheet or a screen. A long one has a search field. */
+export default function OptionList<Value extends string | null>({
+  options,
+  selectedValue,
+  searchLabel = 'Search',
+  onSelect,
+}: OptionListProps<Value>): ReactElement {
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const terms = splitSearchTerms(query);
+  return (
+    <>
+      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
+        <View style={styles.search}>
+          <SearchField label={searchLabel} value={query} onChange={setQuery} />
+        </View>
+      )}
+      <FlatList
+        data={options.filter(({title}) =>
+          terms.every(term => normalizeSearchText(title).includes(term)),
+        )}
+        keyExtractor={({value}) => String(value)}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={16}
+        ItemSeparatorComponent={OptionSeparator}
+        ListEmptyComponent={
+          <AppText color="secondaryText" isCentered style={styles.emptyMessage}>
+            No matches
+          </AppText>
+        }
+        renderItem={({item: {value, title, subtitle}}) => (
+          <Touchable
+            role="radio"
+            aria-checked={value === selectedValue}
+            style={value === selectedValue && styles.selectedOption}
+            onPress={() => onSelect(value)}>
+            <MenuRow
+              title={title}
+              subtitle={subtitle}
+              trailingElement={
+                value === selectedValue && <AppIcon name="check" color="link" />
+              }
+            />
+          </Touchable>
+        )}
+      />
+    </>
+  );
+}
+
+function OptionSeparator(): ReactElement {
+  return <Divider />;
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  search: {padding: 10},
+  emptyMessage: {padding: 24},
+  selectedOption: {backgroundColor: colors.selected},
+}));

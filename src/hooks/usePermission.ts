@@ -1,0 +1,40 @@
+import {useEffect, useState} from 'react';
+import {useDevice} from '../context/RuntimeContext';
+import type {PermissionName, PermissionStatus} from '../device';
+import {useAction} from './useAction';
+
+export interface PermissionControl {
+  /** Null until the first check completes. */
+  status: PermissionStatus | null;
+  requestPermission(): Promise<void>;
+  openSettings(): Promise<void>;
+}
+
+/** Tracks a permission, checking it again on each return from system settings. */
+export function usePermission(name: PermissionName): PermissionControl {
+  const {lifecycle, permissions} = useDevice();
+  const [status, setStatus] = useState<PermissionStatus | null>(null);
+
+  const checkPermission = useAction(async () => {
+    const checkedStatus = await permissions.checkPermission(name);
+    // Android reports `blocked` only as the result of a request.
+    setStatus(previous =>
+      previous === 'blocked' && checkedStatus === 'requestable'
+        ? previous
+        : checkedStatus,
+    );
+  });
+  useEffect(
+    () =>
+      lifecycle.subscribe(isForeground => isForeground && checkPermission()),
+    [checkPermission, lifecycle],
+  );
+
+  return {
+    status,
+    requestPermission: useAction(async () =>
+      setStatus(await permissions.requestPermission(name)),
+    ),
+    openSettings: useAction(() => permissions.openSettings()),
+  };
+}

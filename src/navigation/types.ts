@@ -1,0 +1,67 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Scan: undefined;
+  Lists: undefined;
+  Offers: {section?: 'offers' | 'circulars' | 'stores'} | undefined;
+  Rewards: undefined;
+  More: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** `purpose` completes "Sign in to …". */
+  SignIn: {purpose?: string} | undefined;
+  Region: undefined;
+
+  ScanResult: {scanId: string};
+  ProductDetail: {barcode: string; scanId?: string};
+  History: undefined;
+
+  ListDetail: {listId: string};
+  ListCoupons: {listId: string};
+  ListMembers: {listId: string};
+  ListInvite: {listId: string};
+  JoinList: {token: string};
+  AisleScan: {listId: string};
+
+  OfferDetail: {offerId: string};
+  Circular: {retailerId: string};
+
+  /** `receiptId` reopens a draft. */
+  ReceiptCapture: {receiptId?: string; retailerId?: string} | undefined;
+  ReceiptStatus: {receiptId: string};
+  CashOut: undefined;
+  PayoutDetail: {payoutId: string};
+
+  Account: undefined;
+  PayoutAccount: undefined;
+  DeleteAccount: undefined;
+  Sync: undefined;
+  Settings: undefined;
+  Allergens: undefined;
+  About: undefined;
+  TicketList: undefined;
+  TicketForm: {receiptId?: string; payoutId?: string} | undefined;
+  TicketDetail: {ticketId: string};
+};
+
+export type StackScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabParamList, Name>,
+    NativeStackScreenProps<RootStackParamList>
+  >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

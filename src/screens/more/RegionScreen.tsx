@@ -1,0 +1,55 @@
+import {
+  getRegionName,
+  isCashBackRegion,
+  isSupportedRegion,
+  REGIONS,
+  SUPPORTED_REGIONS,
+} from '@cartpenny/domain';
+import {useMemo, type ReactElement} from 'react';
+import OptionList, {type Option} from '../../components/OptionList';
+import Screen from '../../components/Screen';
+import {useAppStore} from '../../context/RuntimeContext';
+import {useExclusiveAction} from '../../hooks/useAction';
+import type {StackScreenProps} from '../../navigation/types';
+
+function listRegionOptions(): Option<string>[] {
+  const supportedOptions = SUPPORTED_REGIONS.map(region => ({
+    value: region,
+    title: getRegionName(region),
+    subtitle: isCashBackRegion(region)
+      ? 'Cash back, coupons and circulars'
+      : 'Coupons and circulars',
+  }));
+  const otherOptions = REGIONS.filter(region => !isSupportedRegion(region)).map(
+    region => ({value: region, title: getRegionName(region)}),
+  );
+  const {compare} = new Intl.Collator('en');
+  return [
+    ...supportedOptions,
+    ...otherOptions.sort((left, right) => compare(left.title, right.title)),
+  ];
+}
+
+export default function RegionScreen({
+  navigation,
+}: StackScreenProps<'Region'>): ReactElement {
+  const currentRegion = useAppStore('session', state => state.region);
+  const changeRegion = useAppStore('session', state => state.changeRegion);
+  const options = useMemo(() => listRegionOptions(), []);
+
+  const [handleSelect] = useExclusiveAction(async (region: string) => {
+    await changeRegion(region);
+    navigation.goBack();
+  });
+
+  return (
+    <Screen>
+      <OptionList
+        options={options}
+        selectedValue={currentRegion}
+        searchLabel="Search countries"
+        onSelect={handleSelect}
+      />
+    </Screen>
+  );
+}

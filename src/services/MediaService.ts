@@ -1,0 +1,111 @@
+import {
+  ApiError,
+  buildRoutePath,
+  MAX_IMAGE_BYTE_SIZE,
+  MINUTE_MS,
+  routeTable,
+  TICKET_TOKEN_HEADER,
+  UPLOAD_FIELD_NAME,
+  type ApiClient,
+  type RequestOptions,
+} from '@cartpenny/domain';
+import type {DeviceServices, TemporaryImage} from '../device';
+import {generateId} from '../utils/generateId';
+import {createAuthorizationHeaders} from './createAppApi';
+import {AccountClosedError} from './database/Database';
+
+const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** Returns the directory of an account's files, which sign-out removes. */
+export function getUserDirectory(userId: string): string {
+  return `users/${userId || 'guest'}`;
+}
+
+interface MediaAccount {
+  userId: string;
+  token: string | null;
+  signal: AbortSignal;
+}
+
+/** One account's photos: saved on the device, uploaded, and cached after download. */
+export class MediaService {
+  private readonly downloadsByKey = new Map<string, Promise<string | null>>();
+
+  constructor(
+    private readonly device: DeviceServices,
+    private readonly api: ApiClient,
+    private readonly account: MediaAccount,
+  ) {}
+
+  /** Copies a photo to persistent storage and returns its path. */
+  async savePhoto({uri, byteSize}: TemporaryImage): Promise<string> {
+    if (byteSize > MAX_IMAGE_BYTE_SIZE) {
+      throw new ApiError(
+        413,
+        'file_too_large',
+        `byteSize must be at most ${MAX_IMAGE_BYTE_SIZE}, received ${byteSize}`,
+      );
+    }
+    const path = `${getUserDirectory(this.account.userId)}/photos/${generateId()}.jpg`;
+    await this.device.files.saveImage(uri, path);
+    await this.discardIfAccountClosed(path);
+    return path;
+  }
+
+  /** Uploads a saved photo and returns its media key. */
+  async uploadPhoto(path: string, options?: RequestOptions): Promise<string> {
+    const formData = new FormData();
+    formData.append(
+      UPLOAD_FIELD_NAME,
+      (await this.device.files.createUploadPart(path)) as Blob,
+    );
+    return (
+      await this.api.media.uploadImage({
+        formData,
+        timeoutMs: UPLOAD_TIMEOUT_MS,
+        ...options,
+      })
+    ).key;
+  }
+
+  /** Returns a local URI for an uploaded image, downloading it once. */
+  getImageUri(key: string, ticketToken?: string): Promise<string | null> {
+    const download =
+      this.downloadsByKey.get(key) ??
+      this.downloadImage(key, ticketToken).finally(() =>
+        this.downloadsByKey.delete(key),
+      );
+    this.downloadsByKey.set(key, download);
+    return download;
+  }
+
+  private async downloadImage(
+    key: string,
+    ticketToken: string | undefined,
+  ): Promise<string | null> {
+    const {files, http} = this.device;
+    const path = `${getUserDirectory(this.account.userId)}/downloads/${key}.jpg`;
+    const cachedUri = await files.getFileUri(path);
+    if (cachedUri) {
+      return cachedUri;
+    }
+    const headers = {
+      ...createAuthorizationHeaders(this.account.token),
+      ...(ticketToken && {[TICKET_TOKEN_HEADER]: ticketToken}),
+    };
+    await files.downloadFile(
+      http.apiUrl + buildRoutePath(routeTable.media.getImage, {key}),
+      headers,
+      path,
+    );
+    await this.discardIfAccountClosed(path);
+    return files.getFileUri(path);
+  }
+
+  private async discardIfAccountClosed(path: string): Promise<void> {
+    if (this.account.signal.aborted) {
+      await this.device.files.removePath(path);
+      throw new AccountClosedError();
+    }
+  }
+}

@@ -1,0 +1,130 @@
+import {
+  routeTable,
+  type Activation,
+  type ActivationOperation,
+  type Offer,
+  type RouteResponse,
+  type RouteTable,
+} from '@cartpenny/domain';
+import {Emitter} from '../../utils/emitter';
+import {generateId} from '../../utils/generateId';
+import type {AccountServices} from '../accountServices';
+import type {Transaction} from '../database/Database';
+import {OutboxQueue} from '../sync/OutboxQueue';
+
+export const ACTIVATION_QUEUE_NAME = 'activation-queue';
+const CACHE_KEY = 'activations';
+
+/** A queued activation carries its offer, which can leave the feed before the server confirms it. */
+type QueuedActivation = ActivationOperation & {offer: Offer};
+
+export interface LocalActivation extends Activation {
+  /** True until the server confirms the activation. */
+  isWaiting: boolean;
+}
+
+export interface ActivationSnapshot {
+  activations: LocalActivation[];
+  offers: Offer[];
+}
+
+function createWaitingActivation({
+  offer,
+  activatedAt,
+}: QueuedActivation): LocalActivation {
+  return {
+    offerId: offer.id,
+    activatedAt,
+    amountCents: offer.amountCents,
+    redeemedCount: 0,
+    couponCode: null,
+    isWaiting: true,
+  };
+}
+
+export class ActivationService {
+  readonly snapshots = new Emitter<ActivationSnapshot>();
+  private readonly queue: OutboxQueue<
+    QueuedActivation,
+    RouteResponse<RouteTable['offers']['activateOffers']>
+  >;
+  private confirmedBatchCount = 0;
+
+  constructor(private readonly services: AccountServices) {
+    this.queue = new OutboxQueue(services, {
+      name: ACTIVATION_QUEUE_NAME,
+      sendBatch: operations =>
+        services.api.offers.activateOffers({
+          body: {
+            operations: operations.map(({id, offerId, activatedAt}) => ({
+              id,
+              offerId,
+              activatedAt,
+            })),
+          },
+        }),
+      applyBatch: async (transaction, {response}) => {
+        if (response) {
+          this.confirmedBatchCount++;
+          await services.cache.writeValue(CACHE_KEY, response, transaction);
+        }
+        await this.publishSnapshot(transaction);
+      },
+    });
+  }
+
+  loadActivations(): Promise<void> {
+    return this.services.database.runTransaction(transaction =>
+      this.publishSnapshot(transaction),
+    );
+  }
+
+  async refreshActivations(): Promise<void> {
+    const {api, cache, database} = this.services;
+    const batchCountAtRequest = this.confirmedBatchCount;
+    const response = await api.offers.listActivations();
+    await database.runTransaction(async transaction => {
+      // A batch confirmed meanwhile has stored a list that can be newer than this one.
+      if (batchCountAtRequest === this.confirmedBatchCount) {
+        await cache.writeValue(CACHE_KEY, response, transaction);
+        await this.publishSnapshot(transaction);
+      }
+    });
+  }
+
+  activateOffers(offers: Offer[]): Promise<void> {
+    const activatedAt = this.services.device.clock.now().toISOString();
+    return this.services.database.runTransaction(async transaction => {
+      await this.queue.enqueueOperations(
+        transaction,
+        offers.map(offer => ({
+          operation: {id: generateId(), offerId: offer.id, activatedAt, offer},
+          description: `Activate ${offer.title}`,
+        })),
+      );
+      await this.publishSnapshot(transaction);
+    });
+  }
+
+  private async publishSnapshot(transaction: Transaction): Promise<void> {
+    const confirmed = await this.services.cache.readValue(
+      CACHE_KEY,
+      routeTable.offers.listActivations.response,
+      transaction,
+    );
+    const {activations = [], offers = []} = confirmed ?? {};
+    const confirmedIds = new Set(activations.map(({offerId}) => offerId));
+    const waitingOperations = (
+      await this.queue.listWaitingOperations(transaction)
+    ).filter(({offerId}) => !confirmedIds.has(offerId));
+    transaction.onCommit(() =>
+      this.snapshots.emit({
+        activations: [
+          ...waitingOperations.map(createWaitingActivation),
+          ...activations.map(activation => ({...activation, isWaiting: false})),
+        ],
+        offers: [...waitingOperations.map(({offer}) => offer), ...offers],
+      }),
+    );
+  }
+}

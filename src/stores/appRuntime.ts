@@ -1,0 +1,71 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {DeviceServices} from '../device';
+import {
+  createAccountServices,
+  type AccountServices,
+} from '../services/accountServices';
+import {openDatabase} from '../services/database/openDatabase';
+import {SessionRepository, type Session} from '../services/SessionRepository';
+import {createAppStores, type AppStores} from './createAppStores';
+import {createSessionStore, type AccountSwitcher} from './sessionStore';
+import {loadSettingsStore} from './settingsStore';
+
+export interface AccountScope {
+  services: AccountServices;
+  stores: AppStores;
+}
+
+/** Holds the current account's services and stores. A change of account replaces them all, so none can leak state. */
+export interface AppRuntime extends StoreApi<AccountScope> {
+  stop(): void;
+}
+
+/** Resolves once local data is loaded, without waiting for the network. */
+export async function startAppRuntime(
+  device: DeviceServices,
+): Promise<AppRuntime> {
+  const [database, settings] = await Promise.all([
+    openDatabase(device.sql),
+    loadSettingsStore(device.settingsStorage),
+  ]);
+  const sessionRepository = new SessionRepository(device, database);
+  let scopeController = new AbortController();
+
+  const switcher: AccountSwitcher = {
+    sessionRepository,
+    openAccount: async session =>
+      scopeStore.setState(await createScope(session)),
+    async eraseAccount(userId) {
+      scopeController.abort();
+      try {
+        await sessionRepository.eraseAccount(userId);
+      } finally {
+        scopeStore.setState(
+          await createScope(await sessionRepository.loadSession()),
+        );
+      }
+    },
+  };
+
+  async function createScope(session: Session | null): Promise<AccountScope> {
+    scopeController.abort();
+    scopeController = new AbortController();
+    const services = createAccountServices(
+      device,
+      database,
+      session,
+      scopeController.signal,
+    );
+    const stores = createAppStores({
+      services,
+      settings,
+      session: createSessionStore(services, settings, session, switcher),
+    });
+    await services.sync.start();
+    return {services, stores};
+  }
+
+  const initialScope = await createScope(await sessionRepository.loadSession());
+  const scopeStore = createStore<AccountScope>(() => initialScope);
+  return {...scopeStore, stop: () => scopeController.abort()};
+}

@@ -1,0 +1,58 @@
+import {createAccountStore, type AccountStore} from './accountStore';
+import {createCircularStore, type CircularStore} from './circularStore';
+import {createListStore, type ListStore} from './listStore';
+import {createNearbyStore, type NearbyStore} from './nearbyStore';
+import {
+  createNotificationStore,
+  type NotificationStore,
+} from './notificationStore';
+import {createOfferStore, type OfferStore} from './offerStore';
+import {createProductStore, type ProductStore} from './productStore';
+import {createReceiptStore, type ReceiptStore} from './receiptStore';
+import {createRewardStore, type RewardStore} from './rewardStore';
+import {createScanStore, type ScanStore} from './scanStore';
+import {createSyncStore, type SyncStore} from './syncStore';
+import {createTicketStore, type TicketStore} from './ticketStore';
+import {createTripStore, type TripStore} from './tripStore';
+import type {SessionStore} from './sessionStore';
+import type {SettingsStore} from './settingsStore';
+import type {StoreDependencies} from './storeDependencies';
+
+export interface AppStores {
+  session: SessionStore;
+  settings: SettingsStore;
+  sync: SyncStore;
+  offers: OfferStore;
+  receipts: ReceiptStore;
+  rewards: RewardStore;
+  lists: ListStore;
+  scans: ScanStore;
+  products: ProductStore;
+  circulars: CircularStore;
+  nearby: NearbyStore;
+  account: AccountStore;
+  tickets: TicketStore;
+  notifications: NotificationStore;
+  trip: TripStore;
+}
+
+export function createAppStores(dependencies: StoreDependencies): AppStores {
+  const offers = createOfferStore(dependencies);
+  return {
+    session: dependencies.session,
+    settings: dependencies.settings,
+    sync: createSyncStore(dependencies),
+    offers,
+    receipts: createReceiptStore({...dependencies, offers}),
+    rewards: createRewardStore(dependencies),
+    lists: createListStore(dependencies),
+    scans: createScanStore(dependencies),
+    products: createProductStore(dependencies),
+    circulars: createCircularStore(dependencies),
+    nearby: createNearbyStore(dependencies),
+    account: createAccountStore(dependencies),
+    tickets: createTicketStore(dependencies),
+    notifications: createNotificationStore({...dependencies, offers}),
+    trip: createTripStore(dependencies),
+  };
+}

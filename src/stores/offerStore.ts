@@ -1,0 +1,146 @@
+import {
+  ApiError,
+  findActivationRefusal,
+  type Offer,
+  type Retailer,
+} from '@cartpenny/domain';
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import {
+  ActivationService,
+  type LocalActivation,
+} from '../services/offers/ActivationService';
+import {
+  OfferFeedService,
+  type OfferFeed,
+} from '../services/offers/OfferFeedService';
+import {indexBy} from '../utils/indexBy';
+import type {StoreDependencies} from './storeDependencies';
+
+export const OFFER_TASK_NAME = 'offers';
+export const ACTIVATION_TASK_NAME = 'activations';
+
+export interface OfferState {
+  /** False until the region's feed has been downloaded once. */
+  hasFeed: boolean;
+  /** The region's unexpired offers. The array keeps its identity until they change. */
+  offers: Offer[];
+  /** The feed and the activated offers, including ended ones that a receipt can still claim. */
+  offersById: Record<string, Offer>;
+  activationsByOfferId: Record<string, LocalActivation>;
+  /** The retailers of all regions, by name. */
+  retailers: Retailer[];
+  retailersById: Record<string, Retailer>;
+  /** Queues the activations that the rules allow, and rejects if they allow none. */
+  activateOffers(offers: Offer[]): Promise<void>;
+  fetchOffer(offerId: string): Promise<Offer>;
+}
+export type OfferStore = StoreApi<OfferState>;
+
+export function createOfferStore({
+  services,
+  session,
+}: StoreDependencies): OfferStore {
+  const {api, device, sync} = services;
+  const feedService = new OfferFeedService(services);
+  const activationService = new ActivationService(services);
+  let feed: OfferFeed | null = null;
+  let activatedOffers: Offer[] = [];
+
+  const store = createStore<OfferState>((_setState, getState) => ({
+    hasFeed: false,
+    offers: [],
+    offersById: {},
+    activationsByOfferId: {},
+    retailers: [],
+    retailersById: {},
+
+    async activateOffers(offers) {
+      const newOffers = offers.filter(
+        ({id}) => !getState().activationsByOfferId[id],
+      );
+      const refusals = newOffers.map(offer =>
+        findActivationRefusal(
+          offer,
+          session.getState().region,
+          device.clock.now(),
+        ),
+      );
+      if (refusals[0] && refusals.every(Boolean)) {
+        throw new ApiError(
+          422,
+          refusals[0],
+          `none of ${newOffers.length} offers can be activated`,
+        );
+      }
+      await activationService.activateOffers(
+        newOffers.filter((_offer, index) => !refusals[index]),
+      );
+    },
+
+    fetchOffer: offerId => api.offers.getOffer({params: {offerId}}),
+  }));
+
+  function indexOffers(): Record<string, Offer> {
+    return indexBy([...activatedOffers, ...(feed?.offers ?? [])], 'id');
+  }
+
+  function applyFeed(nextFeed: OfferFeed | null): void {
+    const now = device.clock.now().toISOString();
+    const offers = nextFeed?.offers.filter(({endsAt}) => endsAt >= now) ?? [];
+    if (nextFeed !== feed || offers.length !== store.getState().offers.length) {
+      feed = nextFeed;
+      store.setState({
+        hasFeed: feed !== null,
+        offers,
+        offersById: indexOffers(),
+      });
+    }
+  }
+
+  async function updateCatalog(
+    getFeed: (region: string) => Promise<OfferFeed | null>,
+    retailerRequest: Promise<Retailer[]>,
+  ): Promise<void> {
+    const {region} = session.getState();
+    const [nextFeed, retailers] = await Promise.all([
+      getFeed(region),
+      retailerRequest,
+    ]);
+    store.setState({retailers, retailersById: indexBy(retailers, 'id')});
+    if (region === session.getState().region) {
+      applyFeed(nextFeed);
+    }
+  }
+
+  sync.registerTask({
+    name: OFFER_TASK_NAME,
+    isPublic: true,
+    isRegional: true,
+    load: () =>
+      updateCatalog(
+        region => feedService.loadFeed(region),
+        feedService.loadRetailers(),
+      ),
+    run() {
+      // Expired offers leave the feed even if the request fails.
+      applyFeed(feed);
+      return updateCatalog(
+        region => feedService.refreshFeed(region, feed),
+        feedService.refreshRetailers(),
+      );
+    },
+  });
+  sync.registerTask({
+    name: ACTIVATION_TASK_NAME,
+    load: () => activationService.loadActivations(),
+    run: () => activationService.refreshActivations(),
+  });
+  activationService.snapshots.subscribe(({activations, offers}) => {
+    activatedOffers = offers;
+    store.setState({
+      activationsByOfferId: indexBy(activations, 'offerId'),
+      offersById: indexOffers(),
+    });
+  });
+  return store;
+}
