@@ -1,0 +1,108 @@
+import type {StaffRole} from '@cartpenny/domain';
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import express from 'express';
+import path from 'node:path';
+import {createControlApp} from '../../dev/server/createControlApp';
+import {PROJECT_DIRECTORY} from '../../dev/server/devEnvironment';
+import {
+  createTestUser,
+  startTestServer,
+  type TestServer,
+} from '../../dev/testing';
+import {startHttpServer} from '../../server/src/http/startHttpServer';
+import {completeSignIn, signIn} from './actions';
+
+interface Fixtures {
+  /** The real server and worker on an empty database of the test's own. */
+  server: TestServer;
+  appUrl: string;
+  /** Opens a page in a new browser context. A console error on it fails the test. */
+  openPage(url: string, options: BrowserContextOptions): Promise<Page>;
+  /** Launches a fresh install, and signs in on the More tab if `email` is given. */
+  openApp(options?: BrowserContextOptions & {email?: string}): Promise<Page>;
+  openBackOffice(
+    role: StaffRole,
+    options?: BrowserContextOptions,
+  ): Promise<Page>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  // Playwright reads a fixture's dependencies from its destructuring pattern.
+  async server({}, provide) {
+    const server = await startTestServer({hasWorker: true});
+    await provide(server);
+    await server.stop();
+  },
+
+  async appUrl({server}, provide) {
+    const webServer = await startHttpServer(
+      express()
+        .use('/api', server.handleRequest)
+        .use('/dev-api', createControlApp(server))
+        .use(express.static(path.join(PROJECT_DIRECTORY, 'build/browser'))),
+    );
+    await provide(webServer.url);
+    await webServer.stop();
+  },
+
+  async openPage({browser, appUrl}, provide) {
+    const contexts: BrowserContext[] = [];
+    const errorMessages: string[] = [];
+    await provide(async (url, options) => {
+      const context = await browser.newContext({baseURL: appUrl, ...options});
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', error =>
+        errorMessages.push(error.stack ?? error.message),
+      );
+      page.on('console', message => {
+        // Chromium itself reports each refused or dropped request. Only a 500 is a fault.
+        if (
+          message.type() === 'error' &&
+          !/^Failed to load resource(?!.* 500)/.test(message.text())
+        ) {
+          errorMessages.push(message.text());
+        }
+      });
+      await page.goto(url);
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    expect(errorMessages).toEqual([]);
+  },
+
+  async openApp({openPage, server}, provide) {
+    await provide(async ({email, ...contextOptions} = {}) => {
+      const page = await openPage('/', {
+        viewport: {width: 390, height: 844},
+        ...contextOptions,
+      });
+      await page.getByRole('tab', {name: 'More'}).waitFor();
+      if (email) {
+        await signIn(page, server, email);
+      }
+      return page;
+    });
+  },
+
+  async openBackOffice({openPage, server}, provide) {
+    await provide(async (role, options) => {
+      const {email} = await createTestUser(server, {
+        email: `${role}@example.com`,
+        role,
+      });
+      const page = await openPage(`${server.url}/backoffice/`, {
+        viewport: {width: 1440, height: 900},
+        ...options,
+      });
+      await completeSignIn(page, server, email);
+      return page;
+    });
+  },
+});

@@ -1,0 +1,4 @@
+export {expect} from '@playwright/test';
+export * from './actions';
+export * from './checkScreen';
+export * from './fixtures';

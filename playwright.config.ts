@@ -1,0 +1,22 @@
+import {defineConfig} from '@playwright/test';
+import {findChromium} from './e2e/support/findChromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  // Both projects run every test. See e2e/support/checkScreen.ts.
+  projects: [{name: 'e2e'}, {name: 'screenshots', timeout: 600_000}],
+  globalSetup: require.resolve('./e2e/support/globalSetup.ts'),
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  reporter: 'list',
+  use: {
+    locale: 'en-US',
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findChromium()},
+  },
+});
