@@ -1,5 +1,9 @@
 import {
-  createClause,
+  countAlternativeClauses,
+  findAlternativeTypes,
+  findSharedNounType,
+} from './alternatives';
+import {
   findHead,
   HEAD_RANKS,
   scoreHead,
@@ -7,19 +11,22 @@ import {
   type Clause,
   type Head,
 } from './clauses';
+import {applyDepartment, isFood} from './departments';
 import {
   getTaxonomy,
   isSameOrSubtype,
   type Phrase,
   type ProductType,
 } from './taxonomy/taxonomy';
-import {isDescriptor} from './taxonomy/wordClasses';
-import type {Token} from './tokens';
+import {getWordClasses, isDescriptor} from './taxonomy/wordClasses';
+import {isNumber, type Token} from './tokens';
 
 export interface Classification {
   /** More than one for "A or B"; empty if the text names no known product. */
   types: ProductType[];
   isImpliedByBrand: boolean;
+  /** The phrase that names the first type; null if there is none. */
+  head: Head | null;
   brands: Phrase[];
   /** Words that narrow the type: flavors, varieties and unknown brands. */
   modifiers: Token[];
@@ -27,24 +34,17 @@ export interface Classification {
   subjectTokens: Token[];
 }
 
-const NON_FOOD_CATEGORIES = ['household', 'personal_care', 'baby', 'pet'];
-
-function isFood(type: ProductType): boolean {
-  return !type.categories.some(category =>
-    NON_FOOD_CATEGORIES.includes(category),
-  );
-}
-
 /** Drops "with honey" and "in water". A preposition before any product, as in "Save $1 on", drops nothing. */
 function selectSubjectClauses(clauses: Clause[]): Clause[] {
   let hasSubject = false;
   let isComplement = false;
-  return clauses.filter(({separator, spans}) => {
+  return clauses.filter(({separator, spans, tokens}) => {
     if (separator !== 'or') {
       isComplement = hasSubject && separator !== ',';
     }
     hasSubject ||= spans.some(
-      ({phrase}) => phrase.kind === 'type' && !phrase.isWeak,
+      ({phrase}) =>
+        phrase.kind === 'type' && (!phrase.isWeak || tokens.length === 1),
     );
     // Pet food titles put the recipe first: "Dinner with Beef Wet Dog Food".
     return (
@@ -53,111 +53,109 @@ function selectSubjectClauses(clauses: Clause[]): Clause[] {
   });
 }
 
-/** Resolves a compound whose words are apart or reversed: "Chocolate Lowfat Milk", "Treats for Dogs". */
-function resolveSplitCompound(head: Head, tokens: Token[]): ProductType {
-  if (head.span.endIndex - head.span.startIndex > 1) {
-    return head.type;
+/** Resolves a compound whose words are apart or reversed: "Chocolate Lowfat Milk", "Milk, Almond". */
+function resolveSplitCompound(
+  {span, type}: Head,
+  tokens: Token[],
+): ProductType {
+  const noun = span.phrase.isMultiWord
+    ? type.ancestors[0]?.stems.join('')
+    : span.phrase.key;
+  if (!noun || !span.phrase.key.endsWith(noun)) {
+    return type;
   }
-  for (const {stem} of tokens) {
-    const phrase = getTaxonomy().phrasesByKey.get(stem + head.span.phrase.key);
-    if (
-      phrase?.kind === 'type' &&
+  return tokens.reduce((resolvedType, {stem}) => {
+    const phrase = getTaxonomy().phrasesByKey.get(stem + noun);
+    const isSibling =
+      span.phrase.isMultiWord &&
+      phrase?.type?.ancestors[0] === type.ancestors[0];
+    return phrase?.kind === 'type' &&
+      phrase.isMultiWord &&
       phrase.type &&
-      phrase.type.stems.length > 1
-    ) {
-      return phrase.type;
-    }
-  }
-  return head.type;
-}
-
-/** Returns the type named across the boundary of two token lists, as in "Apple" + "Juice". */
-function findJoinedType(
-  leftTokens: Token[],
-  rightTokens: Token[],
-): ProductType | null {
-  const span = createClause('', [...leftTokens, ...rightTokens]).spans.find(
-    ({startIndex, endIndex}) =>
-      startIndex < leftTokens.length && endIndex > leftTokens.length,
-  );
-  return span?.phrase.kind === 'type' ? span.phrase.type : null;
-}
-
-/** Returns the product that `clause` offers beside `primary`, or null if it lists a flavor. */
-function findAlternativeType(
-  clause: Clause,
-  head: Head | null,
-  primary: Head,
-  isBeforePrimary: boolean,
-): ProductType | null {
-  const primaryTokens = primary.clause.tokens.slice(0, primary.span.endIndex);
-  const isPlural = clause.tokens[clause.tokens.length - 1]?.isPlural;
-  const joinedType = isBeforePrimary
-    ? !isPlural &&
-      (findJoinedType(clause.tokens, primaryTokens.slice(-2)) ??
-        findJoinedType(clause.tokens, primaryTokens.slice(-1)))
-    : findJoinedType(primaryTokens.slice(0, -1), clause.tokens);
-  if (joinedType) {
-    return joinedType;
-  }
-  const isProduct =
-    head &&
-    (head.rank >= primary.rank ||
-      head.type.aisleId === primary.type.aisleId ||
-      (isBeforePrimary && (isPlural || primaryTokens.length === 1)));
-  return isProduct ? head.type : null;
-}
-
-/** True if "Apple or Grape Juice" shares the last noun of `next` with `previous`. */
-function hasSharedNoun(previous: Head, next: Head): boolean {
-  const {tokens} = previous.clause;
-  const {endIndex} = next.span;
-  return (
-    next.clause.separator === 'or' &&
-    endIndex > 1 &&
-    !tokens[tokens.length - 1]?.isPlural &&
-    findJoinedType(tokens, next.clause.tokens.slice(endIndex - 1, endIndex)) !==
-      null
-  );
+      !isSibling
+      ? phrase.type
+      : resolvedType;
+  }, type);
 }
 
 function selectPrimaryHead(
   heads: (Head | null)[],
+  brandType: ProductType | null,
   category: string | null,
 ): Head | null {
-  return heads.reduce(
-    (primary, head) =>
-      head &&
-      (!primary ||
+  return (
+    heads.find(
+      head =>
+        head?.rank === HEAD_RANKS.product &&
+        brandType &&
+        isSameOrSubtype(brandType, head.type),
+    ) ??
+    heads.reduce((primary, head) => {
+      if (!primary || !head) {
+        return primary ?? head;
+      }
+      const isBetter =
         scoreHead(head, category) > scoreHead(primary, category) ||
-        hasSharedNoun(primary, head))
-        ? head
-        : primary,
-    null,
+        (head.clause.separator === 'or' &&
+          findSharedNounType(primary.clause, head));
+      return isBetter ? head : primary;
+    }, null)
   );
 }
 
 /** True if `head` is only the flavor or form of a branded product, as in "Doritos Nacho Cheese". */
 function isOverriddenByBrand(
-  head: Head,
-  brandType: ProductType,
+  {type, rank}: Head,
+  {type: brandType, isWeak}: Phrase,
   category: string | null,
 ): boolean {
   if (
-    head.rank === HEAD_RANKS.weak ||
-    (isFood(head.type) && !isFood(brandType))
+    !brandType ||
+    (category !== null &&
+      type.categories.includes(category) &&
+      !brandType.categories.includes(category))
+  ) {
+    return false;
+  }
+  if (rank === HEAD_RANKS.weak || (type.isForm && !isWeak)) {
+    return true;
+  }
+  const isNonFoodConfirmed =
+    !isFood(brandType) && brandType.categories.includes(category ?? '');
+  if (
+    isFood(type) &&
+    (isNonFoodConfirmed ||
+      brandType.aisleId === 'pet' ||
+      brandType.aisleId === 'baby')
   ) {
     return true;
   }
-  const isCategoryAgainstBrand =
-    category !== null &&
-    head.type.categories.includes(category) &&
-    !brandType.categories.includes(category);
+  const isCertain = !isWeak && (isFood(brandType) || isNonFoodConfirmed);
   return (
-    head.rank < HEAD_RANKS.product &&
-    head.type.aisleId !== brandType.aisleId &&
-    !isCategoryAgainstBrand
+    type.aisleId !== brandType.aisleId &&
+    rank <= (isCertain ? HEAD_RANKS.ingredient : HEAD_RANKS.flavor)
   );
+}
+
+/** Returns the brands of a clause. A one-word brand after an adjective implies no type: "Golden Crest Honey" is honey. */
+function findBrands({spans, tokens}: Clause): Phrase[] {
+  return spans
+    .filter(span => span.phrase.kind === 'brand')
+    .map(({phrase, startIndex, endIndex}, index) => {
+      const previousToken = tokens[startIndex - 1];
+      const isInsideName =
+        index === 0 &&
+        endIndex < tokens.length &&
+        previousToken &&
+        !isNumber(previousToken) &&
+        !getWordClasses().salesWords.has(previousToken.stem);
+      return isInsideName &&
+        !phrase.isMultiWord &&
+        phrase.type &&
+        !isFood(phrase.type)
+        ? {...phrase, type: null}
+        : phrase;
+    });
 }
 
 function getTokensOutside(
@@ -166,15 +164,14 @@ function getTokensOutside(
 ): Token[] {
   const outsideTokens: Token[] = [];
   for (const {tokens, spans} of clauses) {
-    const excludedSpans = spans.filter(span => isExcluded(span.phrase));
-    outsideTokens.push(
-      ...tokens.filter(
-        (_token, index) =>
-          !excludedSpans.some(
-            span => index >= span.startIndex && index < span.endIndex,
-          ),
-      ),
-    );
+    let startIndex = 0;
+    for (const span of spans) {
+      if (isExcluded(span.phrase)) {
+        outsideTokens.push(...tokens.slice(startIndex, span.startIndex));
+        startIndex = span.endIndex;
+      }
+    }
+    outsideTokens.push(...tokens.slice(startIndex));
   }
   return outsideTokens;
 }
@@ -185,82 +182,55 @@ export function classifyText(
   category: string | null = null,
   statedBrands: Phrase[] = [],
 ): Classification {
-  const allClauses = splitClauses(tokens);
-  const clauses = selectSubjectClauses(allClauses);
-  const brands = [...statedBrands];
-  for (const {spans} of clauses) {
-    brands.push(
-      ...spans
-        .map(span => span.phrase)
-        .filter(phrase => phrase.kind === 'brand'),
-    );
-  }
-  const brandType = brands.filter(brand => brand.type).pop()?.type;
+  const clauses = selectSubjectClauses(splitClauses(tokens));
+  const brands = statedBrands.concat(...clauses.map(findBrands));
+  const brand = brands.filter(({type}) => type).pop();
+  const brandType = brand?.type ?? null;
   const subjectTokens = getTokensOutside(
     clauses,
     phrase => phrase.kind === 'brand',
   );
   const heads = clauses.map(clause => findHead(clause, category));
-  const primary = selectPrimaryHead(heads, category);
-  const lastAlternativeIndex = clauses
-    .map(
-      clause => clause.separator === 'or' && !clause.tokens.every(isDescriptor),
-    )
-    .lastIndexOf(true);
+  const primary = selectPrimaryHead(heads, brandType, category);
 
-  let types: ProductType[] = [];
+  let namedTypes: ProductType[] = [];
   if (primary) {
-    const purposeTokens = allClauses
-      .filter(clause => clause.separator === 'for')
-      .flatMap(clause => clause.tokens);
-    const purposeType = resolveSplitCompound(primary, purposeTokens);
-    const primaryType =
-      isFood(purposeType) || purposeType === primary.type
-        ? resolveSplitCompound(
-            primary,
-            lastAlternativeIndex < 0 ? subjectTokens : primary.clause.tokens,
-          )
-        : purposeType;
+    const primaryType = resolveSplitCompound(
+      primary,
+      countAlternativeClauses(clauses) > 0
+        ? getTokensOutside([primary.clause], phrase => phrase.kind === 'brand')
+        : subjectTokens,
+    );
     if (
       primaryType !== primary.type ||
-      !brandType ||
-      !isOverriddenByBrand(primary, brandType, category)
+      !brand ||
+      !isOverriddenByBrand(primary, brand, category)
     ) {
-      const primaryIndex = heads.indexOf(primary);
-      types = clauses
-        .slice(0, lastAlternativeIndex + 1)
-        .map((clause, index) =>
-          index === primaryIndex
-            ? null
-            : findAlternativeType(
-                clause,
-                heads[index] ?? null,
-                primary,
-                index < primaryIndex,
-              ),
-        )
-        .filter(type => type !== null);
-      types.unshift(
-        brandType && isSameOrSubtype(brandType, primaryType)
+      namedTypes = [
+        brandType && !brand?.isWeak && isSameOrSubtype(brandType, primaryType)
           ? brandType
           : primaryType,
-      );
+        ...findAlternativeTypes(clauses, heads, primary),
+      ];
     }
   }
-  if (category !== null && NON_FOOD_CATEGORIES.includes(category)) {
-    types = types.filter(type => !isFood(type));
-  }
+  const isImpliedByBrand = namedTypes.length === 0 && brandType !== null;
+  const types = applyDepartment(
+    isImpliedByBrand ? [brandType] : namedTypes,
+    tokens,
+    category,
+  );
   const modifiers = getTokensOutside(
     clauses,
     phrase =>
       phrase.kind === 'brand' ||
-      (types.length > 0 && phrase === primary?.span.phrase) ||
+      (namedTypes.length > 0 && phrase === primary?.span.phrase) ||
       types.some(type => phrase.type && isSameOrSubtype(type, phrase.type)),
   ).filter(token => !isDescriptor(token));
-  const impliedTypes = types.length === 0 && brandType ? [brandType] : null;
   return {
-    types: impliedTypes ?? types,
-    isImpliedByBrand: impliedTypes !== null,
+    types,
+    head: namedTypes.length > 0 ? primary : null,
+    isImpliedByBrand,
     brands,
     modifiers,
     subjectTokens,

@@ -1,3 +1,4 @@
+import {isFood} from './departments';
 import {findSpans, type PhraseSpan} from './phraseSpans';
 import type {ProductType} from './taxonomy/taxonomy';
 import {getWordClasses, isDescriptor} from './taxonomy/wordClasses';
@@ -16,14 +17,12 @@ export interface Head {
   span: PhraseSpan;
   clause: Clause;
   rank: number;
+  /** True if an unknown noun follows, as in "Egg Dye", and the category does not confirm the type. */
+  isUncertain: boolean;
 }
 
 /** The likelihood that a phrase names the product and does not describe it. */
 export const HEAD_RANKS = {weak: 0, flavor: 1, ingredient: 2, product: 3};
-
-export function createClause(separator: string, tokens: Token[]): Clause {
-  return {separator, tokens, spans: findSpans(tokens)};
-}
 
 /** Splits at commas, "or" and prepositions that are not inside a known phrase. */
 export function splitClauses(tokens: readonly Token[]): Clause[] {
@@ -70,23 +69,54 @@ function isFollowedByUnknownNoun(clause: Clause, span: PhraseSpan): boolean {
   );
 }
 
-function createHead(clause: Clause, span: PhraseSpan): Head | null {
+/** True for "bars" in "Lemon Bars", and false for a package, as in "Garlic Cloves". */
+function isFormOfIngredient(
+  {spans, tokens}: Clause,
+  span: PhraseSpan,
+): boolean {
+  const previousSpan = spans[spans.indexOf(span) - 1];
+  const previousType = previousSpan?.phrase.type;
+  return (
+    previousSpan?.endIndex === span.startIndex &&
+    previousSpan.phrase.kind !== 'brand' &&
+    (!previousType ||
+      (previousType.role !== 'product' && isFood(previousType))) &&
+    !tokens.slice(span.startIndex, span.endIndex).every(isDescriptor)
+  );
+}
+
+function createHead(
+  clause: Clause,
+  span: PhraseSpan,
+  category: string | null,
+): Head | null {
   const {kind, type, isWeak} = span.phrase;
   if (kind !== 'type' || !type) {
     return null;
   }
   const nextStem = clause.tokens[span.endIndex]?.stem ?? '';
   const isPlural = clause.tokens[span.endIndex - 1]?.isPlural;
-  if (
+  const isUncertain =
     !isPlural &&
-    (getWordClasses().flavorMarkers.has(nextStem) ||
-      (type.role === 'flavor' && isFollowedByUnknownNoun(clause, span)))
+    !type.categories.includes(category ?? '') &&
+    isFollowedByUnknownNoun(clause, span);
+  if (
+    (!isPlural && getWordClasses().flavorMarkers.has(nextStem)) ||
+    (isUncertain && type.role === 'flavor')
   ) {
     return null;
   }
   // Flavors are written in the singular: "Almonds Sea Salt" is almonds.
   const role = isPlural && type.role === 'flavor' ? 'ingredient' : type.role;
-  return {type, span, clause, rank: HEAD_RANKS[isWeak ? 'weak' : role]};
+  return {
+    type,
+    span,
+    clause,
+    isUncertain,
+    rank: HEAD_RANKS[
+      isWeak && !isFormOfIngredient(clause, span) ? 'weak' : role
+    ],
+  };
 }
 
 /** Returns `head.rank`, raised above all other ranks if the type belongs to `category`. */
@@ -102,7 +132,7 @@ export function scoreHead(head: Head, category: string | null): number {
 export function findHead(clause: Clause, category: string | null): Head | null {
   let bestHead: Head | null = null;
   for (const span of clause.spans) {
-    const head = createHead(clause, span);
+    const head = createHead(clause, span, category);
     if (
       head &&
       (!bestHead ||

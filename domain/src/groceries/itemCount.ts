@@ -70,7 +70,6 @@ function startsWithMeasure(text: string): boolean {
   return (
     (MEASURE_PATTERN.test(text) ||
       getWordClasses().units.has(tokenizeText(text)[0]?.stem ?? '')) &&
-    !/^pack of /i.test(text) &&
     !startsWithName(text)
   );
 }
@@ -79,7 +78,8 @@ function parseLeadingCount(text: string): ParsedItem | null {
   const [, countText, itemText] = LEADING_COUNT_PATTERN.exec(text) ?? [];
   return !countText ||
     !itemText ||
-    startsWithMeasure(itemText) ||
+    (startsWithMeasure(itemText) &&
+      !/^(?:a|one|1) (?:pack|piece) of /i.test(text)) ||
     startsWithName(text)
     ? null
     : {text: itemText.replace(/^[-–] /, ''), quantity: parseCount(countText)};

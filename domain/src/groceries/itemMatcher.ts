@@ -1,7 +1,12 @@
 import {calculateCheckDigit, normalizeGtin} from '../common';
 import {appendToIndex, createLazyGetter, memoizeByKey} from './collections';
 import {getItemKey} from './itemKey';
-import {hasAllTerms, parseItemQuery, type ItemQuery} from './itemQuery';
+import {
+  hasAllTerms,
+  hasQueryBrands,
+  parseItemQuery,
+  type ItemQuery,
+} from './itemQuery';
 import {createProductProfile, type ProductProfile} from './productProfile';
 import {expandReceiptText} from './receiptText';
 import {isKnownWord} from './spelling';
@@ -89,9 +94,7 @@ function findIdsByProfile(
     .flatMap(type =>
       terms.flatMap(term => index.byTypeAndTerm.get(type)?.get(term) ?? []),
     )
-    .filter(
-      ({query}) => hasAllTerms(profile, query.brandKeys) && isMatch(query),
-    )
+    .filter(({query}) => hasQueryBrands(profile, query) && isMatch(query))
     .sort((left, right) => scoreItem(right, profile) - scoreItem(left, profile))
     .map(item => item.id);
 }
@@ -150,8 +153,11 @@ export function createItemMatcher(
           null,
         );
         ids.push(
-          ...findIdsByProfile(getIndex(), profile, query =>
-            hasAllTerms(profile, query.modifiers),
+          ...findIdsByProfile(
+            getIndex(),
+            profile,
+            query =>
+              !profile.isUncertain && hasAllTerms(profile, query.modifiers),
           ),
         );
       }

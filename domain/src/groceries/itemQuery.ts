@@ -1,4 +1,5 @@
 import {classifyText} from './classifyText';
+import {isFood} from './departments';
 import type {ProductProfile} from './productProfile';
 import {correctSpelling} from './spelling';
 import {getTaxonomy, type ProductType} from './taxonomy/taxonomy';
@@ -19,18 +20,17 @@ export interface ItemQuery {
   stems: string[];
 }
 
+/** Remarks that name what is not wanted: "(not skim)", "no pulp". */
+const REMARK_PATTERN =
+  /[ (,](?:not|no)\s(?!butter|stick|bake|boil|salt|sugar)[^,)]*/gi;
+
 /** `isProtected` exempts stems from spelling correction. */
 export function parseItemQuery(
   text: string,
   isProtected: (stem: string) => boolean = () => false,
 ): ItemQuery {
   const tokens = correctSpelling(
-    tokenizeText(
-      resolveItemAlias(text).replace(
-        /[ (,](?:not|no)\s(?!butter|stick|bake|boil|salt|sugar)[^,)]*/gi,
-        ' ',
-      ),
-    ),
+    tokenizeText(resolveItemAlias(text).replace(REMARK_PATTERN, ' ')),
     isProtected,
   );
   const classification = classifyText(tokens);
@@ -50,6 +50,18 @@ export function parseItemQuery(
     ),
     stems: getStems(tokens),
   };
+}
+
+/** True if the product has the item's brands. The item "Tide" does not mean Harbor & Tide shrimp. */
+export function hasQueryBrands(
+  profile: ProductProfile,
+  {brandKeys, primaryType}: ItemQuery,
+): boolean {
+  const [type] = profile.types;
+  return (
+    hasAllTerms(profile, brandKeys) &&
+    (!type || !primaryType || isFood(type) === isFood(primaryType))
+  );
 }
 
 export function hasAllTerms(

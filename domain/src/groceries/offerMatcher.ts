@@ -1,6 +1,11 @@
 import {normalizeGtin} from '../common';
 import {appendToIndex, createLazyGetter, memoizeByKey} from './collections';
-import {hasAllTerms, parseItemQuery, type ItemQuery} from './itemQuery';
+import {
+  hasAllTerms,
+  hasQueryBrands,
+  parseItemQuery,
+  type ItemQuery,
+} from './itemQuery';
 import {createProductProfile, type ProductProfile} from './productProfile';
 import {findCorrections} from './spelling';
 import {getTaxonomy, type ProductType} from './taxonomy/taxonomy';
@@ -62,7 +67,7 @@ function findOffersByTerms(
   query: ItemQuery,
 ): IndexedOffer[] {
   const wholeKey = query.stems.join('');
-  if (index.brandTerms.has(wholeKey)) {
+  if (query.brandKeys.length === 0 && index.brandTerms.has(wholeKey)) {
     return index.byTerm.get(wholeKey) ?? [];
   }
   const terms = [...query.brandKeys, ...query.requiredModifiers].map(term =>
@@ -70,11 +75,11 @@ function findOffersByTerms(
       ? term
       : (findCorrections(term, [...index.brandTerms])[0] ?? term),
   );
-  return (index.byTerm.get(terms[0] ?? '') ?? []).filter(({profile}) =>
-    hasAllTerms(
-      profile,
-      profile.isAnyVariety && query.primaryType ? query.brandKeys : terms,
-    ),
+  return (index.byTerm.get(terms[0] ?? '') ?? []).filter(
+    ({profile}) =>
+      hasQueryBrands(profile, query) &&
+      ((profile.isAnyVariety && query.primaryType) ||
+        hasAllTerms(profile, terms)),
   );
 }
 

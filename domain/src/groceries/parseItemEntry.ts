@@ -4,14 +4,16 @@ import {
   findSpans,
   MAX_PHRASE_TOKEN_COUNT,
 } from './phraseSpans';
+import {isAdjective} from './taxonomy/wordClasses';
 import {tokenizeText} from './tokens';
 
 const LIST_MARKER_PATTERN =
   /^(?:[-–—*+>•‣⁃·∙■-◿☐-☒✓✔✅⬜]\ufe0f? ?|\[[ x✓]?\] ?|\( ?\) ?|\d{1,3}(?:\) ?|\. |\.(?=[a-z]|$)))+/i;
 const LINE_BREAK_PATTERN = /[\r\n\u2028\u2029]+/;
-/** A run of text up to a semicolon or a comma that is neither a thousands nor a decimal separator. */
+/** A run of text up to a semicolon or a comma that is outside parentheses and numbers. */
 const SEGMENT_PATTERN =
-  /(?:\b\d+(?:,\d{3})+\b|\b\d+,\d\d?(?= ?(?:%|(?:k?g|m?l|lbs?|oz|lit(?:er|re)s?)\b))|[^,;，、])+/gi;
+  /(?:\([^()]*\)|\b\d+(?:,\d{3})+\b|\b\d+,\d\d?(?= ?(?:%|(?:k?g|m?l|lbs?|oz|lit(?:er|re)s?)\b))|[^,;，、])+/gi;
+const CONJUNCTION_PATTERN = /( and )(?![^()]{0,120}\))/i;
 const PUNCTUATION_ONLY_PATTERN = /^[ -/:-@[-`{-~\u2000-\u206f]*$/;
 const FRACTION_PATTERN = /^(?:a|one) (?:half|quarter)\b/i;
 const AMOUNT_END_PATTERN =
@@ -23,6 +25,14 @@ function isCompound(leftText: string, rightText: string): boolean {
     return true;
   }
   const leftTokens = tokenizeText(leftText);
+  // Adjectives are no item: "red and green peppers".
+  if (
+    leftTokens.length > 0 &&
+    leftTokens.every(isAdjective) &&
+    findSpans(leftTokens).length === 0
+  ) {
+    return true;
+  }
   const tokens = [...leftTokens, ...tokenizeText(`and ${rightText}`)];
   const maxEndIndex = Math.min(
     tokens.length,
@@ -37,8 +47,7 @@ function isCompound(leftText: string, rightText: string): boolean {
     if (span && span.startIndex < leftTokens.length) {
       // "bread and butter" is two items, and "bread and butter pickles" is one.
       const isNounPair =
-        findSpanEndingAt(leftTokens, leftTokens.length)?.startIndex === 0 ||
-        findSpans(leftTokens).length === 1;
+        findSpanEndingAt(leftTokens, leftTokens.length) !== null;
       if (
         span.phrase.kind !== 'modifier' ||
         !isNounPair ||
@@ -54,15 +63,17 @@ function isCompound(leftText: string, rightText: string): boolean {
 function splitAtConjunctions(segment: string): string[] {
   const [firstPart = '', ...parts] = segment
     .replace(/^(?:and|&)(?: |$)| and$/gi, '')
-    .split(/( and )/i);
+    .split(CONJUNCTION_PATTERN);
   const texts = [firstPart];
+  let isJoined = false;
   for (let index = 0; index < parts.length; index += 2) {
+    const previousPart = parts[index - 1] ?? firstPart;
     const part = parts[index + 1] ?? '';
-    texts.push(
-      isCompound(parts[index - 1] ?? firstPart, part)
-        ? `${texts.pop()}${parts[index]}${part}`
-        : part,
-    );
+    // A word that ends one compound cannot start the next.
+    isJoined =
+      (!isJoined || previousPart.includes(' ')) &&
+      isCompound(previousPart, part);
+    texts.push(isJoined ? `${texts.pop()}${parts[index]}${part}` : part);
   }
   return texts;
 }
@@ -71,7 +82,7 @@ function trimSegment(segment: string): string {
   return segment
     .trim()
     .replace(LIST_MARKER_PATTERN, '')
-    .replace(/[. ]+$/, '');
+    .replace(/(?: ?\.){1,3}$/, '');
 }
 
 /** Splits typed, pasted or dictated text into list items. Spelling, case and accents are kept. */
@@ -82,6 +93,7 @@ export function parseItemEntry(input: string): ParsedItem[] {
       line => line.replace(/[\s\u200b]+/g, ' ').match(SEGMENT_PATTERN) ?? [],
     )
     .flatMap(segment => splitAtConjunctions(trimSegment(segment)))
+    .map(trimSegment)
     .filter(text => !PUNCTUATION_ONLY_PATTERN.test(text))
     .map(extractCount);
 }

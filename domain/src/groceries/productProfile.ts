@@ -1,12 +1,13 @@
 import {classifyText} from './classifyText';
 import {memoizeByKey} from './collections';
 import {findSpans} from './phraseSpans';
-import type {ProductType} from './taxonomy/taxonomy';
+import type {Phrase, ProductType} from './taxonomy/taxonomy';
+import {getWordClasses} from './taxonomy/wordClasses';
 import {getPhraseKey, getStems, tokenizeText, type Token} from './tokens';
 
 /** What an offer, a scanned product or a receipt line sells. */
 export interface ProductProfile {
-  /** The product's types and all their ancestors. */
+  /** The product's types, with their ancestors and groups. */
   types: Set<ProductType>;
   /** Types of which the text names no particular variety. */
   unrestrictedTypes: ProductType[];
@@ -14,6 +15,8 @@ export interface ProductProfile {
   terms: Set<string>;
   brandTerms: string[];
   isAnyVariety: boolean;
+  /** True if an unknown noun follows the name of the type. */
+  isUncertain: boolean;
 }
 
 const EXCLUSION_PATTERN =
@@ -21,15 +24,29 @@ const EXCLUSION_PATTERN =
 const ANY_VARIETY_PATTERN =
   /\b(?:(?:any|all|select|selected) (?:variet|flavor|scent|kind|type|fat)|assorted)/i;
 
+function findKnownBrands(tokens: Token[]): Phrase[] {
+  const spans = findSpans(tokens).filter(span => span.phrase.kind === 'brand');
+  // One known word does not identify a brand: "Harbor & Tide" is not Tide.
+  const isFullyKnown = tokens.every(
+    (token, index) =>
+      getWordClasses().dietary.has(token.stem) ||
+      spans.some(span => index >= span.startIndex && index < span.endIndex),
+  );
+  return spans
+    .map(span => span.phrase)
+    .filter(phrase => isFullyKnown || phrase.isMultiWord);
+}
+
+/** Parses one brand, or the comma-separated brands of a product record. */
 const parseBrand = memoizeByKey(brand => {
-  const tokens = tokenizeText(brand);
-  const phrases = findSpans(tokens)
-    .filter(span => span.phrase.kind === 'brand')
-    .map(span => span.phrase);
+  const names = brand
+    .split(',')
+    .map(tokenizeText)
+    .filter(tokens => tokens.length > 0);
   return {
-    tokens,
-    phrases,
-    terms: tokens.length > 0 ? [getPhraseKey(tokens), ...getStems(tokens)] : [],
+    tokens: names[0] ?? [],
+    phrases: names.flatMap(findKnownBrands),
+    terms: names.flatMap(tokens => [getPhraseKey(tokens), ...getStems(tokens)]),
   };
 });
 
@@ -75,16 +92,26 @@ export function createProductProfile(
   if (classification.types.length === 0 && brand) {
     classification = classifyText(tokens, category);
   }
-  const {brands, modifiers, subjectTokens} = classification;
+  const {brands, head, modifiers, subjectTokens} = classification;
+  const isUncertain = head?.isUncertain ?? false;
+  // "Beef Wellington" is a dish outside the taxonomy, not beef.
+  const isUnknownDish =
+    isUncertain &&
+    head?.type.role === 'ingredient' &&
+    !head.span.phrase.isMultiWord &&
+    !brands.some(({type}) => type?.aisleId === head.type.aisleId);
+  const namedTypes = isUnknownDish ? [] : classification.types;
   const brandTerms = [...statedBrand.terms, ...brands.map(({key}) => key)];
   const types = new Set<ProductType>();
-  for (const namedType of classification.types) {
+  for (const namedType of namedTypes) {
     for (const type of [
       namedType,
       ...findVarieties(namedType, subjectTokens),
     ]) {
-      types.add(type);
-      type.ancestors.forEach(ancestor => types.add(ancestor));
+      for (const member of [type, ...type.ancestors]) {
+        types.add(member);
+        member.groups.forEach(group => types.add(group));
+      }
     }
   }
   const isAnyVariety = ANY_VARIETY_PATTERN.test(title);
@@ -94,12 +121,13 @@ export function createProductProfile(
   return {
     types,
     unrestrictedTypes: isUnrestricted
-      ? classification.types.filter(
+      ? namedTypes.filter(
           type => ![...types].some(other => other.ancestors.includes(type)),
         )
       : [],
     terms: new Set([...getStems(tokens), ...brandTerms]),
     brandTerms,
     isAnyVariety,
+    isUncertain,
   };
 }

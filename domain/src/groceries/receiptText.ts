@@ -6,6 +6,7 @@ import {tokenizeText, type Token} from './tokens';
 
 const MIN_ABBREVIATION_LENGTH = 3;
 const MIN_TRUNCATION_LENGTH = 4;
+const TAX_FLAG_PATTERN = / [FNOTX]$/;
 
 const getAbbreviations = createLazyGetter(
   () => new Map(Object.entries(receiptWords.abbreviations)),
@@ -55,15 +56,18 @@ function expandToken(token: Token, index: number, tokens: Token[]): Token {
 
 /** Returns the words of "GV BNLS CHKN BRST" as "boneless chicken breast". */
 export function expandReceiptText(description: string): Token[] {
-  return tokenizeText(description)
+  return tokenizeText(description.replace(TAX_FLAG_PATTERN, ''))
     .filter(
       ({word}, index) => index > 0 || !receiptWords.storeBrands.includes(word),
     )
-    .flatMap(token => {
+    .flatMap((token, index, tokens) => {
       const expansion =
         getAbbreviations().get(token.word) ??
         getAbbreviations().get(token.stem);
-      return expansion ? tokenizeText(expansion) : [token];
+      // A word of a known phrase is no abbreviation: "POT PIE".
+      return expansion && measurePhraseLength(tokens, index, token) < 2
+        ? tokenizeText(expansion)
+        : [token];
     })
     .map(expandToken);
 }

@@ -116,7 +116,8 @@ export function correctSpelling(
     if (
       token.word.length < MIN_CORRECTED_LENGTH ||
       isKnownWord(token) ||
-      isProtected(token.stem)
+      isProtected(token.stem) ||
+      measurePhraseLength(tokens, index, token) > 0
     ) {
       return token;
     }

@@ -32,7 +32,7 @@ export function stemWord(word: string): string {
     .replace(/knives$/, 'knife')
     .replace(/([^s])s$/, '$1')
     .replace(/(i|o|ch|sh|ss|x)e$/, '$1')
-    .replace(/y$/, 'i');
+    .replace(/y/g, 'i');
 }
 
 const getWordTokens = memoizeByKey((typedWord): Token[] =>

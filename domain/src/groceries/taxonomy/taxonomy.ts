@@ -13,10 +13,14 @@ export interface ProductType {
   categories: readonly string[];
   /** From the parent to the root. */
   ancestors: ProductType[];
+  /** Groups in other trees that also contain the type, as "wipes" contains baby wipes. */
+  groups: ProductType[];
   /** Whether the name also describes other products: often (flavor), sometimes (ingredient) or rarely. */
   role: 'flavor' | 'ingredient' | 'product';
-  /** True if the name alone does not identify a product, as with "sauce". */
+  /** True if the type's varieties are different products, as with "fruit". */
   isGeneric: boolean;
+  /** True for a generic type that states only a form, such as "sauce" or "mix". */
+  isForm: boolean;
   /** The multi-word names under the type's root, by first stem. Shared by the whole tree. */
   relatedNames: Map<string, {stems: string[]; type: ProductType}[]>;
 }
@@ -26,8 +30,9 @@ export interface Phrase {
   kind: 'type' | 'brand' | 'modifier';
   /** The type that the phrase names or, for a brand, implies. */
   type: ProductType | null;
-  /** True for a name that is also a package or an adjective, as with "rolls". */
+  /** True for a name that is also a package ("rolls"), or a brand that also sells other types. */
   isWeak: boolean;
+  isMultiWord: boolean;
 }
 
 interface Taxonomy {
@@ -48,7 +53,13 @@ function addPhrase(
   const tokens = tokenizeText(name);
   const key = getPhraseKey(tokens);
   if (!taxonomy.phrasesByKey.has(key)) {
-    taxonomy.phrasesByKey.set(key, {key, kind, type, isWeak: false});
+    taxonomy.phrasesByKey.set(key, {
+      key,
+      kind,
+      type,
+      isWeak: false,
+      isMultiWord: tokens.length > 1,
+    });
   }
   if (kind === 'brand') {
     taxonomy.brandNames.push(name);
@@ -76,8 +87,10 @@ function addTypes(
         aisleId,
         categories: AISLE_FILES[aisleId].categories,
         ancestors: parent ? [parent, ...parent.ancestors] : [],
+        groups: [],
         role: 'product',
         isGeneric: false,
+        isForm: false,
         relatedNames: parent?.relatedNames ?? new Map(),
       };
       taxonomy.types.push(type);
@@ -97,23 +110,29 @@ function addTypes(
   }
 }
 
-function getTypePhrase(taxonomy: Taxonomy, name: string): Phrase {
+function getPhrase(
+  taxonomy: Taxonomy,
+  name: string,
+  kind: Phrase['kind'] = 'type',
+): Phrase {
   const phrase = taxonomy.phrasesByKey.get(getPhraseKey(tokenizeText(name)));
-  if (phrase?.kind !== 'type') {
-    throw new Error(`name must be a product type, received "${name}"`);
+  if (phrase?.kind !== kind) {
+    throw new Error(`name must be a known ${kind}, received "${name}"`);
   }
   return phrase;
 }
 
 function assignRoles(taxonomy: Taxonomy): void {
-  const getTypes = (names: string[]): Set<ProductType | null> =>
-    new Set(names.map(name => getTypePhrase(taxonomy, name).type));
+  const getTypes = (names: string[]): Set<ProductType> =>
+    new Set(names.flatMap(name => getPhrase(taxonomy, name).type ?? []));
   const flavors = getTypes(typeRoles.flavors);
   const ingredients = getTypes(typeRoles.ingredients);
   const genericTypes = getTypes(typeRoles.generic);
+  const forms = getTypes(typeRoles.forms);
   // Parents precede their subtypes, so a role is inherited in one pass.
   for (const type of taxonomy.types) {
-    type.isGeneric = genericTypes.has(type);
+    type.isForm = forms.has(type);
+    type.isGeneric = type.isForm || genericTypes.has(type);
     if (flavors.has(type)) {
       type.role = 'flavor';
     } else if (ingredients.has(type)) {
@@ -122,8 +141,14 @@ function assignRoles(taxonomy: Taxonomy): void {
       type.role = type.ancestors[0]?.role ?? 'product';
     }
   }
+  for (const [groupName, names] of Object.entries(typeRoles.groups)) {
+    getTypes(names).forEach(type => type.groups.push(...getTypes([groupName])));
+  }
   for (const name of typeRoles.weakNames) {
-    getTypePhrase(taxonomy, name).isWeak = true;
+    getPhrase(taxonomy, name).isWeak = true;
+  }
+  for (const name of typeRoles.weakBrands) {
+    getPhrase(taxonomy, name, 'brand').isWeak = true;
   }
 }
 
@@ -142,7 +167,7 @@ export const getTaxonomy = createLazyGetter((): Taxonomy => {
   }
   for (const {brands} of Object.values(AISLE_FILES)) {
     for (const [typeName, joinedBrands] of Object.entries(brands)) {
-      const {type} = getTypePhrase(taxonomy, typeName);
+      const {type} = getPhrase(taxonomy, typeName);
       joinedBrands
         .split('|')
         .forEach(brand => addPhrase(taxonomy, brand, 'brand', type));
@@ -161,4 +186,11 @@ export function isSameOrSubtype(
   ancestor: ProductType,
 ): boolean {
   return type === ancestor || type.ancestors.includes(ancestor);
+}
+
+export function findTypeByName(name: string): ProductType | null {
+  return (
+    getTaxonomy().phrasesByKey.get(getPhraseKey(tokenizeText(name)))?.type ??
+    null
+  );
 }

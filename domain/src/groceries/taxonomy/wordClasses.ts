@@ -12,6 +12,15 @@ export const getWordClasses = createLazyGetter(() => ({
     ...lexicon.units,
     ...Object.values(lexicon.descriptors),
   ),
+  salesWords: createStemSet(
+    lexicon.descriptors.grammar,
+    lexicon.descriptors.promotion,
+  ),
+  adjectives: createStemSet(
+    lexicon.descriptors.size,
+    lexicon.descriptors.quality,
+    lexicon.descriptors.cut,
+  ),
   dietary: createStemSet(...lexicon.dietary),
   prepositions: createStemSet(...lexicon.prepositions),
   flavorMarkers: createStemSet(...lexicon.flavorMarkers),
@@ -20,6 +29,13 @@ export const getWordClasses = createLazyGetter(() => ({
 /** True for a number, unit, package, cut or sales word: one that never changes the product type. */
 export function isDescriptor(token: Token): boolean {
   return getWordClasses().descriptors.has(token.stem) || isNumber(token);
+}
+
+export function isAdjective(token: Token): boolean {
+  return (
+    isNumber(token) ||
+    (!token.isPlural && getWordClasses().adjectives.has(token.stem))
+  );
 }
 
 const getItemAliases = createLazyGetter(
