@@ -1,0 +1,4 @@
+export {renderOfferImage} from './illustrations/renderOfferImage';
+export type {SeedProduct} from './offers/offerDefinition';
+export * from './retailers';
+export * from './seedOffer';

@@ -1,0 +1,86 @@
+import type {OfferDefinition} from './offerDefinition';
+
+export const FROZEN_OFFERS: OfferDefinition[] = [
+  {
+    serialNumber: 20,
+    title: 'Fornello Rosso Pepperoni Pizza, 21 oz',
+    brand: 'Fornello Rosso',
+    amountCents: 200,
+    maxPerUser: 2,
+    isAtAllRetailers: true,
+    terms: 'Any full-size frozen pizza.',
+    illustration: {container: 'wideBox', color: 'red', symbol: 'pizza'},
+    product: {
+      receiptText: 'FORNELLO PEPPERONI PIZZA',
+      priceCents: 799,
+      ingredients:
+        'Wheat flour, mozzarella cheese (milk), tomatoes, pepperoni (pork, beef, salt, spices), olive oil, yeast',
+      allergenTags: ['en:gluten', 'en:milk'],
+      traceTags: ['en:soybeans'],
+      nutriScore: 'd',
+    },
+  },
+  {
+    serialNumber: 21,
+    title: 'Moonchurn Strawberry Ice Cream, 1 pint',
+    brand: 'Moonchurn',
+    amountCents: 150,
+    minQuantity: 2,
+    terms: 'Any two pints on one receipt.',
+    illustration: {container: 'pint', color: 'pink', symbol: 'iceCream'},
+    product: {
+      receiptText: 'MOONCHURN ICE CREAM',
+      priceCents: 499,
+      ingredients: 'Cream, skim milk, strawberries, sugar, egg yolks',
+      allergenTags: ['en:milk', 'en:eggs'],
+      traceTags: ['en:peanuts', 'en:nuts'],
+      nutriScore: 'd',
+    },
+  },
+  {
+    serialNumber: 22,
+    title: 'Frostvale Sweet Peas, 12 oz',
+    brand: 'Frostvale',
+    amountCents: 50,
+    maxPerUser: 4,
+    terms: 'Frozen, 12 oz or larger.',
+    illustration: {container: 'bag', color: 'teal', symbol: 'peas'},
+    product: {
+      receiptText: 'FROSTVALE SWEET PEAS',
+      priceCents: 199,
+      ingredients: 'Green peas',
+      nutriScore: 'a',
+    },
+  },
+  {
+    serialNumber: 23,
+    title: 'Frostvale Wild Blueberries, 16 oz',
+    brand: 'Frostvale',
+    amountCents: 100,
+    terms: 'Frozen fruit only.',
+    illustration: {container: 'pouch', color: 'purple', symbol: 'blueberries'},
+    product: {
+      receiptText: 'FROSTVALE BLUEBERRIES',
+      priceCents: 549,
+      ingredients: 'Wild blueberries',
+      nutriScore: 'a',
+    },
+  },
+  {
+    serialNumber: 24,
+    title: 'Griddlebee Buttermilk Waffles, 10 ct',
+    brand: 'Griddlebee',
+    amountCents: 75,
+    cashBack: false,
+    terms: 'Any ten-count box.',
+    illustration: {container: 'wideBox', color: 'blue', symbol: 'waffle'},
+    product: {
+      receiptText: 'GRIDDLEBEE WAFFLES',
+      priceCents: 349,
+      ingredients:
+        'Wheat flour, water, buttermilk, eggs, canola oil, sugar, soy lecithin',
+      allergenTags: ['en:gluten', 'en:milk', 'en:eggs', 'en:soybeans'],
+      nutriScore: 'c',
+    },
+  },
+];
