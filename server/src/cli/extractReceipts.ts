@@ -1,0 +1,67 @@
+import {readFile} from 'node:fs/promises';
+import type {Command} from 'commander';
+import {parse as parseCsv} from 'csv-parse/sync';
+import {createReceiptExtractor, type KnownRetailer} from '../integrations/ocr';
+
+/** Reads one name per line. A spreadsheet's export can quote a name and end a line with empty cells. */
+export function parseRetailerFile(bytes: Buffer): KnownRetailer[] {
+  const records: string[][] = parseCsv(bytes, {
+    bom: true,
+    delimiter: '\t',
+    quote: false,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+  });
+  return records
+    .map(cells => cells.join(' ').replace(/^[\s,;]+|[\s,;]+$/g, ''))
+    .map(
+      line => /^"(.*)"$/.exec(line)?.[1]?.replaceAll('""', '"').trim() ?? line,
+    )
+    .filter(Boolean)
+    .map(name => ({name, aliases: []}));
+}
+
+async function extractReceipts(
+  imagePaths: string[],
+  options: {retailers: string},
+): Promise<void> {
+  const retailers = parseRetailerFile(await readFile(options.retailers));
+  const extractor = createReceiptExtractor({
+    modelDirectory: process.env.OCR_MODEL_DIRECTORY || undefined,
+  });
+  for (const imagePath of imagePaths) {
+    try {
+      const {retailerName, purchaseDate, totalCents, lines} =
+        await extractor.extractReceipt([await readFile(imagePath)], retailers);
+      console.log(
+        JSON.stringify({
+          imagePath,
+          retailerName,
+          purchaseDate,
+          totalCents,
+          lines: lines.map(({description, itemCode, amountCents}) => ({
+            description,
+            itemCode,
+            amountCents,
+          })),
+        }),
+      );
+    } catch (error) {
+      console.error(`${imagePath}: ${(error as Error).message}`);
+      process.exitCode = 1;
+    }
+  }
+  await extractor.close();
+}
+
+export function registerExtractReceipts(program: Command): void {
+  program
+    .command('extract-receipts')
+    .description('read receipt images and print one JSON line for each')
+    .requiredOption(
+      '--retailers <file>',
+      'text file with one retailer name per line',
+    )
+    .argument('<images...>', 'JPEG, PNG, WebP or HEIC files, one receipt each')
+    .action(extractReceipts);
+}

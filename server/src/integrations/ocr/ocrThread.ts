@@ -1,0 +1,42 @@
+import {parseReceipt} from './parsing/parseReceipt';
+import {detectBoxes, locateText} from './recognition/detectText';
+import {decodeImage} from './recognition/grayImage';
+import {loadModels, type Models} from './recognition/models';
+import {recognizeBox} from './recognition/recognizeText';
+import Piscina from 'piscina';
+
+let modelsPromise: Promise<Models> | undefined;
+
+function bindModels<Arguments extends unknown[], Result>(
+  task: (models: Models, ...taskArguments: Arguments) => Promise<Result>,
+): (...taskArguments: Arguments) => Promise<Result> {
+  return async (...taskArguments) => {
+    modelsPromise ??= loadModels(Piscina.workerData.modelDirectory);
+    return task(await modelsPromise, ...taskArguments);
+  };
+}
+
+const tasks = {
+  decodeImage,
+  locateText: bindModels(locateText),
+  detectBoxes: bindModels(detectBoxes),
+  recognizeBox: bindModels(recognizeBox),
+  parseReceipt,
+};
+
+type Tasks = typeof tasks;
+
+export interface OcrTask {
+  name: keyof Tasks;
+  taskArguments: unknown[];
+}
+
+/** Calls one of this file's tasks on a thread of the pool. */
+export type RunTask = <Name extends keyof Tasks>(
+  name: Name,
+  ...taskArguments: Parameters<Tasks[Name]>
+) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
+
+export default function runOcrTask({name, taskArguments}: OcrTask): unknown {
+  return Reflect.apply(tasks[name], undefined, taskArguments);
+}

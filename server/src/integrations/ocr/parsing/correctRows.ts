@@ -1,0 +1,161 @@
+import {sumBy} from '../statistics';
+import {isSameProduct} from './parseItems';
+import {parseRow} from './parseRow';
+import {getAmountConfidence, type ReceiptRow} from './receiptRow';
+import {reconcileRows, type Reconciliation} from './reconcile';
+import {calculateSimilarity} from './textSimilarity';
+
+interface Correction {
+  rowIndex: number;
+  row: ReceiptRow;
+  probability: number;
+}
+
+const MAX_CORRECTION_COUNT = 80;
+/** Among many combinations one would fit by chance, so only the most probable corrections are combined. */
+const MAX_COMBINED_COUNT = 12;
+const MAX_COMBINATION_SIZE = 3;
+const MIN_COMBINATION_PROBABILITY = 0.005;
+
+type RowChange = [fields: Partial<ReceiptRow>, probability: number];
+
+/** Lists other readings of `row`. Each has evidence of its own: no amount is derived from the total. */
+function listRowChanges(
+  row: ReceiptRow,
+  {items}: Reconciliation,
+  otherRows: ReceiptRow[],
+): RowChange[] {
+  const texts = row.boxes.map(box => box.text);
+  const item = items.find(({rows}) => rows.includes(row));
+  const changes = row.boxes.flatMap((box, boxIndex) =>
+    box.alternatives.map(({text, confidence}): RowChange => [
+      parseRow(texts.with(boxIndex, text)),
+      confidence,
+    ]),
+  );
+  if (item && row.amountCents === null) {
+    return changes;
+  }
+  const doubt = row.amountCents === null ? 0.5 : 1.1 - getAmountConfidence(row);
+  for (const other of otherRows) {
+    if (
+      other.amountCents !== null &&
+      other.kind === row.kind &&
+      (isSameProduct(row, other) ||
+        calculateSimilarity(row.text, other.text) >= 0.7)
+    ) {
+      changes.push([{amountCents: other.amountCents}, doubt]);
+    }
+  }
+  if (row.amountCents === null) {
+    changes.push([
+      parseRow([
+        row.text.replace(
+          /(?<=[ $]\d{1,3})\W?(?=\d\d(?: ?[A-Z]{1,2}| 0)?$)/,
+          '.',
+        ),
+      ]),
+      0.5,
+    ]);
+  }
+  if (item?.quantity?.expectedCents) {
+    changes.push([{amountCents: item.quantity.expectedCents}, 0.6]);
+  }
+  if (item && !item.quantity) {
+    const isDoubtful = !row.isInPriceColumn || !item.description;
+    if (isDoubtful || (!item.itemCode && item === items[0])) {
+      changes.push([{kind: 'note'}, isDoubtful ? 0.6 : 0.02]);
+    }
+    if (item === items.at(-1) && !item.itemCode) {
+      changes.push([{kind: 'subtotal'}, 0.1]);
+    }
+    // A minus sign is the easiest character to lose.
+    changes.push([{amountCents: -item.amountCents}, isDoubtful ? 0.5 : 0.02]);
+  }
+  return changes;
+}
+
+function listCorrections(
+  reconciliation: Reconciliation,
+  otherRows: ReceiptRow[],
+): Correction[] {
+  const corrections = reconciliation.rows
+    .flatMap((row, rowIndex) =>
+      listRowChanges(row, reconciliation, otherRows).map(
+        ([fields, probability]) => ({
+          rowIndex,
+          row: {...row, ...fields},
+          probability,
+        }),
+      ),
+    )
+    .sort((left, right) => right.probability - left.probability);
+  const getKey = (row: ReceiptRow, rowIndex: number): string =>
+    `${rowIndex} ${row.kind} ${row.amountCents}`;
+  const knownKeys = new Set(reconciliation.rows.map(getKey));
+  return corrections
+    .filter(
+      ({row, rowIndex}) =>
+        row.amountCents !== null &&
+        !knownKeys.has(getKey(row, rowIndex)) &&
+        knownKeys.add(getKey(row, rowIndex)),
+    )
+    .slice(0, MAX_CORRECTION_COUNT);
+}
+
+function listCombinations(corrections: Correction[]): Correction[][] {
+  let combinations: Correction[][] = [[]];
+  for (const correction of corrections.slice(0, MAX_COMBINED_COUNT)) {
+    const extensible = combinations.filter(
+      combination =>
+        combination.length < MAX_COMBINATION_SIZE &&
+        combination.every(({rowIndex}) => rowIndex !== correction.rowIndex),
+    );
+    combinations = [
+      ...combinations,
+      ...extensible.map(combination => [...combination, correction]),
+    ];
+  }
+  const getProbability = (combination: Correction[]): number =>
+    Math.exp(sumBy(combination, ({probability}) => Math.log(probability / 2)));
+  return [
+    ...combinations.slice(1),
+    ...corrections.slice(MAX_COMBINED_COUNT).map(correction => [correction]),
+  ]
+    .filter(
+      combination => getProbability(combination) >= MIN_COMBINATION_PROBABILITY,
+    )
+    .sort((left, right) => getProbability(right) - getProbability(left));
+}
+
+/**
+ * Returns the most probable correction that makes the receipt add up to its
+ * total, or failing that to its subtotal; otherwise `reconciliation` itself.
+ * `otherRows` are all rows of all readings of the same images.
+ */
+export function correctRows(
+  reconciliation: Reconciliation,
+  otherRows: ReceiptRow[],
+): Reconciliation {
+  let best = reconciliation;
+  for (const combination of listCombinations(
+    listCorrections(reconciliation, otherRows),
+  )) {
+    const corrected = reconcileRows(
+      combination.reduce(
+        (rows, {rowIndex, row}) => rows.with(rowIndex, row),
+        reconciliation.rows,
+      ),
+    );
+    if (
+      corrected.isReconciled &&
+      (corrected.matchesSubtotal || !reconciliation.matchesSubtotal)
+    ) {
+      return corrected;
+    }
+    if (corrected.matchesSubtotal && !best.matchesSubtotal) {
+      best = corrected;
+    }
+  }
+  return best;
+}

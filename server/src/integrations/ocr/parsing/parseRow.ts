@@ -1,0 +1,55 @@
+import {normalizeAmounts, splitTrailingAmount} from './amounts';
+import {parseItemLabel, type ItemLabel} from './itemLabel';
+import {classifyLabel, type LabelKind} from './labels';
+import {isPriceDetail, splitQuantity, type Quantity} from './quantities';
+
+/** What one printed row says, without regard to its neighbors. */
+export interface RowContent extends ItemLabel {
+  text: string;
+  kind: LabelKind;
+  amountCents: number | null;
+  quantity: Quantity | null;
+}
+
+/** A box that holds only a price whose decimal point was misread or lost: "2:79 F", "$2 79". */
+const BROKEN_PRICE_PATTERN =
+  /^(\$?\d{1,3})(?:[ '-]|:(?=\d\d ?[A-Z]$))(\d\d(?: ?[A-Z]{1,2})?)$/;
+
+/** Parses the texts of a row's boxes, given from left to right. */
+export function parseRow(boxTexts: string[]): RowContent {
+  const text = boxTexts
+    .map(boxText =>
+      normalizeAmounts(boxText.replace(BROKEN_PRICE_PATTERN, '$1.$2')),
+    )
+    .join(' ')
+    .replace(/(?<=\d\.) (?=\d\d\b(?!\.))/g, '');
+  const {quantity, remainder} = splitQuantity(text);
+  const {label, amountCents} = splitTrailingAmount(remainder);
+  const labelKind = classifyLabel(label);
+  if (
+    labelKind === 'description' &&
+    (isPriceDetail(label) || (quantity && !/[a-z]{3}|\d{4}/i.test(label)))
+  ) {
+    return {
+      text,
+      kind: labelKind,
+      amountCents,
+      quantity: quantity ?? {unitCount: 1, expectedCents: null},
+      description: '',
+      itemCode: null,
+      unitCount: null,
+    };
+  }
+  const itemLabel = parseItemLabel(label);
+  const hasBarcode = (itemLabel.itemCode?.length ?? 0) >= 9;
+  const isProduct =
+    (labelKind === 'department' && amountCents !== null) ||
+    (hasBarcode && (labelKind === 'total' || labelKind === 'department'));
+  return {
+    text,
+    kind: isProduct ? 'description' : labelKind,
+    amountCents,
+    quantity,
+    ...itemLabel,
+  };
+}
