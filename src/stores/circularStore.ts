@@ -1,11 +1,84 @@
+import {
+  createDealIndex,
+  getCalendarDate,
+  isDealCurrent,
+  type CalendarDate,
+  type CircularDeal,
+  type DealIndex,
+} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {
+  CircularService,
+  type CircularFeed,
+} from '../services/circulars/CircularService';
 import type {StoreDependencies} from './storeDependencies';
 
-export interface CircularState {}
+export const CIRCULAR_TASK_NAME = 'circulars';
+
+/** The region's deals that run on the device's local date. */
+export interface CircularState {
+  /** False until the deals have been read from the device or downloaded. */
+  hasFeed: boolean;
+  dealsByRetailerId: Record<string, CircularDeal[]>;
+  dealIndex: DealIndex;
+}
 export type CircularStore = StoreApi<CircularState>;
 
-export function createCircularStore(
-  _dependencies: StoreDependencies,
-): CircularStore {
-  return createStore<CircularState>(() => ({}));
+function createCircularState(deals?: CircularDeal[]): CircularState {
+  const dealsByRetailerId: Record<string, CircularDeal[]> = {};
+  deals?.forEach(deal =>
+    (dealsByRetailerId[deal.retailerId] ??= []).push(deal),
+  );
+  return {
+    hasFeed: deals !== undefined,
+    dealsByRetailerId,
+    dealIndex: createDealIndex(deals ?? []),
+  };
+}
+
+export function createCircularStore({
+  services,
+  session,
+}: StoreDependencies): CircularStore {
+  const {clock, locale} = services.device;
+  const circularService = new CircularService(services);
+  const store = createStore<CircularState>(() => createCircularState());
+  let feed: CircularFeed | null = null;
+  let appliedDate: CalendarDate | null = null;
+
+  function getLocalDate(): CalendarDate {
+    return getCalendarDate(clock.now(), locale.getTimeZone());
+  }
+
+  function applyFeed(nextFeed: CircularFeed | null): void {
+    const date = getLocalDate();
+    const regionFeed =
+      nextFeed?.region === session.getState().region ? nextFeed : null;
+    if (regionFeed !== feed || date !== appliedDate) {
+      feed = regionFeed;
+      appliedDate = date;
+      store.setState(
+        createCircularState(
+          feed?.deals.filter(deal => isDealCurrent(deal, date)),
+        ),
+      );
+    }
+  }
+
+  services.sync.registerTask({
+    name: CIRCULAR_TASK_NAME,
+    isPublic: true,
+    isRegional: true,
+    // No first screen shows deals, so reading them is left to `run`, which does not delay the launch.
+    load: async () => applyFeed(feed),
+    async run() {
+      const {region} = session.getState();
+      const knownFeed = feed ?? (await circularService.loadFeed(region));
+      applyFeed(knownFeed);
+      applyFeed(
+        await circularService.refreshFeed(region, getLocalDate(), knownFeed),
+      );
+    },
+  });
+  return store;
 }

@@ -1,1 +1,2 @@
-export {};
+export * from './circularDeal';
+export * from './dealSearch';

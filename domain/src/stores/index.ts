@@ -1,1 +1,3 @@
-export {};
+export * from './distance';
+export * from './postalCode';
+export * from './store';

@@ -14,6 +14,20 @@ export const storesMigration = `
   );
   create index on stores (retailer_id);
 
+  -- North polar stereographic projection. It maps circles on the sphere to circles on the plane, and
+  -- has no seam at the antimeridian. The factor keeps distances far above the geometric operators' 1e-6 tolerance.
+  create function project_location(lat double precision, lng double precision)
+    returns point language sql immutable parallel safe as $$
+      select point(
+        1e7 * tan(radians(90 - lat) / 2) * cos(radians(lng)),
+        1e7 * tan(radians(90 - lat) / 2) * sin(radians(lng)))
+    $$;
+  -- Separate indexes keep a search in a small market from scanning US stores across the border.
+  create index stores_us_location_idx on stores
+    using gist (project_location(lat, lng)) where region = 'US';
+  create index stores_other_location_idx on stores
+    using gist (project_location(lat, lng)) where region <> 'US';
+
   create table circular_deals (
     id uuid primary key default gen_random_uuid(),
     retailer_id uuid not null references retailers on delete cascade,

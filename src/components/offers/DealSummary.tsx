@@ -1,0 +1,50 @@
+import {formatShortDate, type CircularDeal} from '@cartpenny/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAppStore} from '../../context/RuntimeContext';
+import AppText from '../AppText';
+import {layoutStyles} from '../layoutStyles';
+import Row from '../Row';
+import StatusLabel from '../StatusLabel';
+
+interface DealSummaryProps {
+  deal: CircularDeal;
+  isRetailerShown: boolean;
+}
+
+export default function DealSummary({
+  deal,
+  isRetailerShown,
+}: DealSummaryProps): ReactElement {
+  const retailerName = useAppStore(
+    'offers',
+    state => state.retailersById[deal.retailerId]?.name,
+  );
+  const hasLowestPrice = useAppStore('circulars', state =>
+    state.dealIndex.hasLowestPrice(deal),
+  );
+  const endText = `Ends ${formatShortDate(deal.weekEnd)}`;
+  return (
+    <View accessible style={styles.summary}>
+      <Row isWrapping style={styles.priceRow}>
+        <AppText variant="heading" color="link" style={layoutStyles.shrink}>
+          {deal.priceText}
+        </AppText>
+        {hasLowestPrice && (
+          <StatusLabel title="Lowest" tone="success" icon="trending-down" />
+        )}
+      </Row>
+      <AppText>{deal.title}</AppText>
+      <AppText variant="caption" color="secondaryText">
+        {isRetailerShown && retailerName
+          ? `${retailerName} · ${endText}`
+          : endText}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {flex: 1, gap: 2},
+  priceRow: {rowGap: 0},
+});
