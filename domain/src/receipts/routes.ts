@@ -1,3 +1,68 @@
+import {z} from 'zod';
 import type {RouteGroup} from '../api';
+import {idSchema} from '../common';
+import {receiptPageSchema, receiptSchema} from './receipt';
+import {
+  calendarMonthSchema,
+  monthlySpendingSchema,
+  purchasedLineSchema,
+} from './spending';
+import {
+  prefillRequestSchema,
+  receiptPrefillSchema,
+  receiptSubmissionSchema,
+} from './submission';
 
-export const receiptRoutes = {} satisfies RouteGroup;
+export const receiptRoutes = {
+  requestPrefill: {
+    summary:
+      'Start OCR of uploaded images, once, and wait up to timeoutSeconds for its result',
+    method: 'POST',
+    path: '/receipts/prefill',
+    access: 'user',
+    body: prefillRequestSchema,
+    response: receiptPrefillSchema,
+  },
+  submitReceipt: {
+    summary: 'Submit a receipt; repeating its id returns the stored receipt',
+    method: 'POST',
+    path: '/receipts',
+    access: 'user',
+    body: receiptSubmissionSchema,
+    response: receiptSchema,
+  },
+  listReceipts: {
+    summary:
+      "List one page of the user's receipts, or of those that a month's spending counts",
+    method: 'GET',
+    path: '/receipts',
+    access: 'user',
+    query: z.object({
+      cursor: idSchema.optional(),
+      spendingMonth: calendarMonthSchema.optional(),
+    }),
+    response: receiptPageSchema,
+  },
+  getSpending: {
+    summary: "Sum the user's distinct purchases by month and retailer",
+    method: 'GET',
+    path: '/receipts/spending',
+    access: 'user',
+    response: z.object({months: z.array(monthlySpendingSchema)}),
+  },
+  listPurchasedLines: {
+    summary: "List the user's recently bought products, newest first",
+    method: 'GET',
+    path: '/receipts/lines',
+    access: 'user',
+    response: z.object({lines: z.array(purchasedLineSchema)}),
+  },
+  getReceipt: {
+    summary: "Get a receipt with its items and each offer's result",
+    method: 'GET',
+    path: '/receipts/:receiptId',
+    access: 'owner',
+    params: z.object({receiptId: idSchema}),
+    response: receiptSchema,
+  },
+} satisfies RouteGroup;

@@ -1,0 +1,64 @@
+import {z} from 'zod';
+import {calendarDateSchema, idSchema, instantSchema} from '../common';
+import {receiptLineSchema} from './extraction';
+
+export const RECEIPT_PAGE_SIZE = 20;
+
+export const receiptStatusSchema = z.enum([
+  'submitted',
+  'in_review',
+  'approved',
+  'partially_approved',
+  'rejected',
+  'spending_only',
+]);
+export type ReceiptStatus = z.infer<typeof receiptStatusSchema>;
+
+export function isAwaitingDecision(status: ReceiptStatus): boolean {
+  return status === 'submitted' || status === 'in_review';
+}
+
+/** The retailer and the total are the OCR values where no person has entered one. */
+export const receiptSummarySchema = z.object({
+  id: idSchema,
+  status: receiptStatusSchema,
+  retailerId: idSchema.nullable(),
+  retailerName: z.string().nullable(),
+  purchaseDate: calendarDateSchema,
+  totalCents: z.int().nullable(),
+  /** The sum of the pending and credited claims. */
+  cashBackCents: z.int(),
+  submittedAt: instantSchema,
+});
+export type ReceiptSummary = z.infer<typeof receiptSummarySchema>;
+
+export const receiptClaimSchema = z.object({
+  offerId: idSchema,
+  offerTitle: z.string(),
+  /** The amount promised at activation. */
+  amountCents: z.int(),
+  result: z.enum(['pending', 'credited', 'rejected']),
+  /** Text for the shopper. */
+  rejectReason: z.string().nullable(),
+  /** When the credit clears; null unless the claim is credited. */
+  availableAt: instantSchema.nullable(),
+});
+export type ReceiptClaim = z.infer<typeof receiptClaimSchema>;
+
+export const receiptSchema = receiptSummarySchema.extend({
+  imageKeys: z.array(idSchema),
+  /** Text for the shopper. */
+  rejectReason: z.string().nullable(),
+  decidedAt: instantSchema.nullable(),
+  /** True until OCR succeeds or fails. */
+  isExtracting: z.boolean(),
+  lines: z.array(receiptLineSchema),
+  claims: z.array(receiptClaimSchema),
+});
+export type Receipt = z.infer<typeof receiptSchema>;
+
+export const receiptPageSchema = z.object({
+  receipts: z.array(receiptSummarySchema),
+  nextCursor: idSchema.nullable(),
+});
+export type ReceiptPage = z.infer<typeof receiptPageSchema>;

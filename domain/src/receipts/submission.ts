@@ -1,0 +1,55 @@
+import {z} from 'zod';
+import {
+  calendarDateSchema,
+  centsSchema,
+  idSchema,
+  timeZoneSchema,
+} from '../common';
+
+export const MAX_RECEIPT_IMAGE_COUNT = 5;
+export const MAX_PREFILL_TIMEOUT_SECONDS = 15;
+const MAX_OFFER_ID_COUNT = 500;
+
+const imageKeysSchema = z
+  .array(idSchema)
+  .min(1)
+  .max(MAX_RECEIPT_IMAGE_COUNT)
+  .refine(keys => new Set(keys).size === keys.length, 'must be distinct');
+
+const offerIdsSchema = z.array(idSchema).max(MAX_OFFER_ID_COUNT).default([]);
+
+export const prefillRequestSchema = z.object({
+  imageKeys: imageKeysSchema,
+  /** The shopper's choice, which selects the aliases and item numbers. Null uses the OCR result. */
+  retailerId: idSchema.nullable().default(null),
+  timeoutSeconds: z.int().min(0).max(MAX_PREFILL_TIMEOUT_SECONDS).default(0),
+});
+export type PrefillRequest = z.infer<typeof prefillRequestSchema>;
+
+export const receiptPrefillSchema = z.object({
+  status: z.enum(['pending', 'completed', 'failed']),
+  retailerId: idSchema.nullable(),
+  purchaseDate: calendarDateSchema.nullable(),
+  totalCents: z.int().nullable(),
+  lineCount: z.int(),
+  /** The user's activated offers that have a line, with the units bought. */
+  matches: z.array(z.object({offerId: idSchema, quantity: z.int()})),
+});
+export type ReceiptPrefill = z.infer<typeof receiptPrefillSchema>;
+
+/** A submission that can claim no offer is kept for spending only. */
+export const receiptSubmissionSchema = z.object({
+  /** Chosen by the client, so that a repeated request creates one receipt. */
+  id: idSchema,
+  imageKeys: imageKeysSchema,
+  retailerId: idSchema.nullable().default(null),
+  purchaseDate: calendarDateSchema,
+  totalCents: centsSchema.nullable().default(null),
+  timeZone: timeZoneSchema,
+  /** The offers that the shopper selected. */
+  offerIds: offerIdsSchema,
+  /** True also claims each eligible offer that OCR finds, except `declinedOfferIds`. */
+  shouldMatchOffers: z.boolean().default(true),
+  declinedOfferIds: offerIdsSchema,
+});
+export type ReceiptSubmission = z.infer<typeof receiptSubmissionSchema>;

@@ -1,0 +1,86 @@
+import {
+  HOUR_MS,
+  SECOND_MS,
+  type PrefillRequest,
+  type ReceiptPrefill,
+} from '@cartpenny/domain';
+import type {ServerContext} from '../../context';
+import type {RateLimit} from '../../security/rateLimiter';
+import {lockUser, type StoredUser} from '../auth/userRepository';
+import {assertCashBackRegion} from '../auth/userService';
+import {listActivatedOffers} from '../offers/activationService';
+import {findExtractedRetailerId, matchOffersToLines} from './claimService';
+import {
+  findExtraction,
+  type ExtractionInput,
+  type StoredExtraction,
+} from './extractionRepository';
+import {getExtractionTopic, startExtraction} from './extractionService';
+import {assertImagesOwned} from './imageOwnership';
+
+const EXTRACTION_LIMIT: RateLimit = {
+  name: 'receipt-extraction',
+  maxCount: 100,
+  windowMs: HOUR_MS,
+};
+
+async function startPrefillExtraction(
+  {database, clock, rateLimiter}: ServerContext,
+  input: ExtractionInput,
+): Promise<StoredExtraction> {
+  await rateLimiter.consumeQuota(EXTRACTION_LIMIT, input.userId);
+  return database.transaction().execute(async transaction => {
+    await lockUser(transaction, input.userId);
+    await assertImagesOwned(transaction, input.userId, input.imageKeys);
+    return startExtraction(transaction, input, clock.now());
+  });
+}
+
+export async function requestPrefill(
+  context: ServerContext,
+  user: StoredUser,
+  {imageKeys, retailerId, timeoutSeconds}: PrefillRequest,
+  signal: AbortSignal,
+): Promise<ReceiptPrefill> {
+  assertCashBackRegion(user);
+  const {database, changeFeed} = context;
+  const input = {userId: user.id, imageKeys};
+  const {id} =
+    (await findExtraction(database, input)) ??
+    (await startPrefillExtraction(context, input));
+  const extraction = await changeFeed.pollForChanges({
+    topic: getExtractionTopic(id),
+    timeoutMs: timeoutSeconds * SECOND_MS,
+    signal,
+    readResult: () => findExtraction(database, input),
+    hasChanges: row => row?.status !== 'pending',
+  });
+  if (!extraction?.result) {
+    return {
+      status: extraction?.status ?? 'pending',
+      retailerId: null,
+      purchaseDate: null,
+      totalCents: null,
+      lineCount: 0,
+      matches: [],
+    };
+  }
+  const {result} = extraction;
+  const [extractedRetailerId, {offers}] = await Promise.all([
+    findExtractedRetailerId(database, result),
+    listActivatedOffers(context, user),
+  ]);
+  return {
+    status: 'completed',
+    retailerId: extractedRetailerId,
+    purchaseDate: result.purchaseDate,
+    totalCents: result.totalCents,
+    lineCount: result.lines.length,
+    matches: await matchOffersToLines(
+      database,
+      result.lines,
+      offers.filter(({cashBack}) => cashBack),
+      retailerId ?? extractedRetailerId,
+    ),
+  };
+}
