@@ -1,1 +1,2 @@
-export {};
+export * from './nutriScore';
+export * from './product';

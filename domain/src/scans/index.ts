@@ -1,4 +1,5 @@
 export * from './actionUrl';
 export * from './parseScanContent';
+export * from './scan';
 export * from './scanContent';
 export * from './storeLabel';

@@ -1,3 +1,6 @@
 import type {RouteHandlers} from '../../http/routeHandler';
+import {lookUpProduct} from './productService';
 
-export const productHandlers: RouteHandlers<'products'> = {};
+export const productHandlers: RouteHandlers<'products'> = {
+  getProduct: (context, {params}) => lookUpProduct(context, params.barcode),
+};

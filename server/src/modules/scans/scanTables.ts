@@ -1,1 +1,20 @@
-export interface ScanTables {}
+import type {CodeFormat, LinkVerdict} from '@cartpenny/domain';
+import type {InstantColumn} from '../../database/columns';
+
+export interface ScanTables {
+  scanHistories: {userId: string; revision: number; clearedRevision: number};
+  scans: {
+    userId: string;
+    id: string;
+    /** Null in a tombstone, which keeps a replayed operation from restoring the scan. */
+    escapedValue: string | null;
+    format: CodeFormat;
+    linkVerdict: LinkVerdict | null;
+    isFavorite: boolean;
+    favoriteChangedAt: InstantColumn;
+    scannedAt: InstantColumn;
+    createdRevision: number;
+    /** Unique within the user's history, so it alone is a page cursor. */
+    revision: number;
+  };
+}

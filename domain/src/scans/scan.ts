@@ -1,0 +1,78 @@
+import {z} from 'zod';
+import {codeFormatSchema, idSchema, instantSchema} from '../common';
+import {linkVerdictSchema} from '../links';
+import {MAX_SCAN_LENGTH} from './parseScanContent';
+
+export const MAX_SYNCED_SCAN_COUNT = 100_000;
+export const MAX_DELETED_SCAN_COUNT = 500;
+export const SCAN_PAGE_SIZE = 500;
+
+const ESCAPE_SEQUENCE_LENGTH = 6;
+
+/** Writes NUL, lone surrogates and the backslash as `\uXXXX`, so that SQLite and PostgreSQL can store a binary payload. */
+export function escapeScanValue(rawValue: string): string {
+  return rawValue.replace(
+    /[\\\0\ud800-\udfff]/gu,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+export function unescapeScanValue(escapedValue: string): string {
+  return escapedValue.replace(/\\u([\da-f]{4})/g, (_match, digits: string) =>
+    String.fromCharCode(parseInt(digits, 16)),
+  );
+}
+
+/** A scan as it is stored and sent. Its content type and fields derive from the value and the format. */
+export const scanRecordSchema = z.object({
+  id: idSchema,
+  escapedValue: z
+    .string()
+    .min(1)
+    .max(MAX_SCAN_LENGTH * ESCAPE_SEQUENCE_LENGTH, {abort: true})
+    .refine(
+      value => unescapeScanValue(value).length <= MAX_SCAN_LENGTH,
+      `must encode at most ${MAX_SCAN_LENGTH} characters`,
+    ),
+  format: codeFormatSchema,
+  linkVerdict: linkVerdictSchema.nullable(),
+  isFavorite: z.boolean(),
+  /** The latest change of `isFavorite` wins. */
+  favoriteChangedAt: instantSchema,
+  scannedAt: instantSchema,
+});
+export type ScanRecord = z.infer<typeof scanRecordSchema>;
+
+export const syncedScanSchema = scanRecordSchema.extend({
+  createdRevision: z.int(),
+});
+export type SyncedScan = z.infer<typeof syncedScanSchema>;
+
+export const scanOperationSchema = z.discriminatedUnion('type', [
+  z.object({id: idSchema, type: z.literal('create'), scan: scanRecordSchema}),
+  z.object({
+    id: idSchema,
+    type: z.literal('set_favorite'),
+    scanId: idSchema,
+    isFavorite: z.boolean(),
+    changedAt: instantSchema,
+  }),
+  z.object({
+    id: idSchema,
+    type: z.literal('set_verdict'),
+    scanId: idSchema,
+    linkVerdict: linkVerdictSchema,
+  }),
+  z.object({
+    id: idSchema,
+    type: z.literal('delete'),
+    scanIds: z.array(idSchema).min(1).max(MAX_DELETED_SCAN_COUNT),
+  }),
+  z.object({
+    id: idSchema,
+    type: z.literal('clear'),
+    /** The device's cursor, so that a scan which it has not received survives. */
+    throughRevision: z.int().min(0),
+  }),
+]);
+export type ScanOperation = z.infer<typeof scanOperationSchema>;

@@ -1,0 +1,129 @@
+import {
+  ApiError,
+  createNotFoundError,
+  MAX_SYNCED_SCAN_COUNT,
+  parseScanContent,
+  SCAN_PAGE_SIZE,
+  unescapeScanValue,
+  type OperationResult,
+  type RouteResponse,
+  type RouteTable,
+  type ScanOperation,
+  type ScanRecord,
+} from '@cartpenny/domain';
+import type {Database} from '../../database/schema';
+import {lockUser} from '../auth/userRepository';
+import {findProducts} from '../products/productRepository';
+import {
+  clearScans,
+  countOtherScans,
+  deleteScans,
+  findHistory,
+  insertScans,
+  listChangedScans,
+  saveHistory,
+  updateScan,
+} from './scanRepository';
+
+const HISTORY_FULL_ERROR = new ApiError(
+  422,
+  'scan_history_full',
+  `an account holds at most ${MAX_SYNCED_SCAN_COUNT} scans`,
+).toJSON();
+
+export async function listScanChanges(
+  database: Database,
+  userId: string,
+  since: number,
+): Promise<RouteResponse<RouteTable['scans']['listChanges']>> {
+  const rows = await listChangedScans(database, userId, since);
+  const {clearedRevision} = await findHistory(database, userId);
+  const scans = rows.flatMap(({escapedValue, ...row}) =>
+    escapedValue === null ? [] : {...row, escapedValue},
+  );
+  const gtins = scans.flatMap(({escapedValue, format}) => {
+    const content = parseScanContent(unescapeScanValue(escapedValue), format);
+    return content.contentType === 'product' ? content.gtin : [];
+  });
+  return {
+    scans,
+    products: gtins.length > 0 ? await findProducts(database, gtins) : [],
+    deletedIds: rows.flatMap(row => (row.escapedValue === null ? row.id : [])),
+    clearedRevision,
+    revision: rows.at(-1)?.revision ?? since,
+    hasMore: rows.length === SCAN_PAGE_SIZE,
+  };
+}
+
+/** Returns the leading `scans` that the account has room for. */
+async function limitToCapacity(
+  transaction: Database,
+  userId: string,
+  scans: ScanRecord[],
+  revision: number,
+): Promise<ScanRecord[]> {
+  // Every scan took a revision, so most accounts need no count.
+  if (revision + scans.length <= MAX_SYNCED_SCAN_COUNT) {
+    return scans;
+  }
+  const scanCount = await countOtherScans(
+    transaction,
+    userId,
+    scans.map(({id}) => id),
+  );
+  return scans.slice(0, Math.max(0, MAX_SYNCED_SCAN_COUNT - scanCount));
+}
+
+export function applyScanOperations(
+  database: Database,
+  userId: string,
+  operations: ScanOperation[],
+): Promise<OperationResult[]> {
+  return database.transaction().execute(async transaction => {
+    // Revisions are assigned under this lock, so they commit in order and a cursor misses none.
+    if (!(await lockUser(transaction, userId))) {
+      throw createNotFoundError('user', userId);
+    }
+    const history = await findHistory(transaction, userId);
+    let {revision, clearedRevision} = history;
+
+    // No operation affects a scan that is created after it, so one insert can precede the rest.
+    const newScans = await limitToCapacity(
+      transaction,
+      userId,
+      operations.flatMap(operation =>
+        operation.type === 'create' ? operation.scan : [],
+      ),
+      revision,
+    );
+    await insertScans(transaction, userId, newScans, revision + 1);
+    revision += newScans.length;
+
+    for (const operation of operations) {
+      if (operation.type === 'delete') {
+        await deleteScans(transaction, userId, operation.scanIds, revision + 1);
+        revision += operation.scanIds.length;
+      } else if (operation.type === 'clear') {
+        clearedRevision = Math.max(
+          clearedRevision,
+          Math.min(operation.throughRevision, history.revision),
+        );
+      } else if (operation.type !== 'create') {
+        await updateScan(transaction, userId, operation, ++revision);
+      }
+    }
+    if (clearedRevision > history.clearedRevision) {
+      await clearScans(transaction, userId, clearedRevision);
+    }
+    await saveHistory(transaction, {userId, revision, clearedRevision});
+
+    const acceptedScans = new Set(newScans);
+    return operations.map(operation => ({
+      id: operation.id,
+      error:
+        operation.type === 'create' && !acceptedScans.has(operation.scan)
+          ? HISTORY_FULL_ERROR
+          : null,
+    }));
+  });
+}

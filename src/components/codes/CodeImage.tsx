@@ -1,0 +1,159 @@
+import type {CodeFormat} from '@cartpenny/domain';
+import {
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+  type RefObject,
+} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import Svg, {parse} from 'react-native-svg';
+import {useAsyncValue} from '../../hooks/useAsyncValue';
+import ErrorBoundary from '../ErrorBoundary';
+import LoadState from '../LoadState';
+import Notice from '../Notice';
+import type {BarcodeFormat} from './barcodeOptions';
+import {CODE_FORMAT_LABELS} from './formatLabels';
+
+const QR_SIZE = 240;
+/** A longer QR code uses the lowest error correction, which has the largest capacity, and has smaller modules. */
+const MAX_SPARSE_QR_LENGTH = 300;
+const MAX_BARCODE_HEIGHT = 170;
+const EXPORT_WIDTH = 1500;
+
+export interface CodeImageHandle {
+  /** Resolves with the image as a base64 PNG, or with null if the code is not drawn. */
+  exportPng(): Promise<string | null>;
+}
+
+interface CodeImageProps<Format = CodeFormat> {
+  value: string;
+  format: Format;
+  ref?: Ref<CodeImageHandle>;
+}
+
+/** Returns the ref of the Svg that `ref` exports. */
+function useExportedSvg(
+  ref: CodeImageProps['ref'],
+  aspectRatio: number = 1,
+): RefObject<Svg | null> {
+  const svgRef = useRef<Svg>(null);
+  useImperativeHandle(ref, () => ({
+    exportPng: () =>
+      new Promise(resolve => {
+        // iOS draws at the view's size and the screen's scale, whatever the size of the canvas.
+        const size =
+          Platform.OS === 'ios'
+            ? undefined
+            : {
+                width: EXPORT_WIDTH,
+                height: Math.round(EXPORT_WIDTH / aspectRatio),
+              };
+        if (svgRef.current) {
+          svgRef.current.toDataURL(resolve, size);
+        } else {
+          resolve(null);
+        }
+      }),
+  }));
+  return svgRef;
+}
+
+function QrCodeImage({
+  value,
+  ref,
+}: Omit<CodeImageProps, 'format'>): ReactElement {
+  const svgRef = useExportedSvg(ref);
+  const isDense = value.length > MAX_SPARSE_QR_LENGTH;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={CODE_FORMAT_LABELS.qr}
+      style={styles.frame}>
+      <QRCode
+        value={value}
+        size={QR_SIZE}
+        quietZone={QR_SIZE * (isDense ? 0.1 : 0.19)}
+        ecl={isDense ? 'L' : 'M'}
+        getRef={svg => {
+          svgRef.current = svg;
+        }}
+      />
+    </View>
+  );
+}
+
+function BarcodeImage({
+  value,
+  format,
+  ref,
+}: CodeImageProps<BarcodeFormat>): ReactElement {
+  const {
+    value: drawing,
+    errorCode,
+    reload,
+  } = useAsyncValue(
+    useCallback(async () => {
+      const {renderBarcodeSvg} = await import('./renderBarcodeSvg');
+      const {props, children} = parse(renderBarcodeSvg(value, format))!;
+      const viewBox = String(props.viewBox);
+      const [, , width = 1, height = 1] = viewBox.split(' ').map(Number);
+      return {viewBox, aspectRatio: width / height, children};
+    }, [format, value]),
+  );
+  const svgRef = useExportedSvg(ref, drawing?.aspectRatio);
+
+  if (errorCode !== null) {
+    return (
+      <Notice
+        tone="warning"
+        message={`This code can't be drawn as ${CODE_FORMAT_LABELS[format]}.`}
+      />
+    );
+  }
+  if (!drawing) {
+    return <LoadState subject="the code" errorCode={null} onRetry={reload} />;
+  }
+  const {viewBox, aspectRatio, children} = drawing;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={CODE_FORMAT_LABELS[format]}
+      style={[
+        styles.frame,
+        styles.fullWidth,
+        {maxWidth: MAX_BARCODE_HEIGHT * aspectRatio},
+      ]}>
+      <View style={{aspectRatio}}>
+        <Svg ref={svgRef} viewBox={viewBox} width="100%" height="100%">
+          {children}
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+/** Draws `value` in `format`, on white with a quiet zone in both themes. */
+export default function CodeImage({
+  format,
+  ...props
+}: CodeImageProps): ReactElement {
+  return (
+    <ErrorBoundary subject="this code">
+      {format === 'qr' ? (
+        <QrCodeImage {...props} />
+      ) : (
+        <BarcodeImage {...props} format={format} />
+      )}
+    </ErrorBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {alignSelf: 'center', borderRadius: 8, overflow: 'hidden'},
+  fullWidth: {width: '100%'},
+});
