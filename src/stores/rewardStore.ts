@@ -1,11 +1,75 @@
+import {
+  REWARD_PAGE_SIZE,
+  type Payout,
+  type PayoutAccount,
+} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {
+  CashOutService,
+  type CashOutInput,
+} from '../services/rewards/CashOutService';
+import {
+  RewardService,
+  type RewardOverview,
+} from '../services/rewards/RewardService';
 import type {StoreDependencies} from './storeDependencies';
 
-export interface RewardState {}
+const REWARD_TASK_NAME = 'rewards';
+export const REWARD_TASK_NAMES = [REWARD_TASK_NAME];
+const INITIAL_ENTRY_COUNT = 5;
+
+export interface RewardState {
+  /** Null until it has been downloaded once. */
+  overview: RewardOverview | null;
+  loadMoreEntries(): Promise<void>;
+  requestPayout(input: CashOutInput): Promise<Payout>;
+  fetchPayout(payoutId: string): Promise<Payout>;
+  cancelPayout(payoutId: string): Promise<Payout>;
+  /** Null unlinks the account. */
+  savePayoutAccount(account: PayoutAccount | null): Promise<void>;
+}
 export type RewardStore = StoreApi<RewardState>;
 
-export function createRewardStore(
-  _dependencies: StoreDependencies,
-): RewardStore {
-  return createStore<RewardState>(() => ({}));
+export function createRewardStore({services}: StoreDependencies): RewardStore {
+  const {api, sync} = services;
+  const rewardService = new RewardService(services);
+  const cashOutService = new CashOutService(services);
+  let entryCount = INITIAL_ENTRY_COUNT;
+
+  const store = createStore<RewardState>(() => ({
+    overview: null,
+
+    loadMoreEntries() {
+      entryCount += REWARD_PAGE_SIZE;
+      return sync.runTask(REWARD_TASK_NAME);
+    },
+
+    requestPayout: input =>
+      cashOutService.requestPayout(input).finally(() => {
+        // A request with no answer can still have been applied.
+        void sync.runTask(REWARD_TASK_NAME);
+      }),
+
+    fetchPayout: payoutId => api.payouts.getPayout({params: {payoutId}}),
+
+    cancelPayout: payoutId => api.payouts.cancelPayout({params: {payoutId}}),
+
+    async savePayoutAccount(account) {
+      await (account
+        ? api.payouts.linkAccount({body: account})
+        : api.payouts.unlinkAccount());
+      await sync.runTask(REWARD_TASK_NAME);
+    },
+  }));
+
+  sync.registerTask({
+    name: REWARD_TASK_NAME,
+    load: async () =>
+      store.setState({overview: await rewardService.loadOverview()}),
+    run: async () =>
+      store.setState({
+        overview: await rewardService.refreshOverview(entryCount),
+      }),
+  });
+  return store;
 }

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {centsSchema, idSchema, instantSchema} from '../common';
+import {payoutDestinationSchema} from './destination';
 
 export const MIN_PAYOUT_CENTS = 500;
 /** PayPal's limit for one payout item. */
@@ -18,6 +19,10 @@ export const payoutAccountSchema = z.object({
   destination: z.string(),
 });
 export type PayoutAccount = z.infer<typeof payoutAccountSchema>;
+
+export const payoutAccountInputSchema = payoutAccountSchema.extend({
+  destination: payoutDestinationSchema,
+});
 
 export const payoutSchema = z.object({
   id: idSchema,

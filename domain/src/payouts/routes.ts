@@ -1,20 +1,15 @@
 import {z} from 'zod';
 import type {RouteGroup} from '../api';
 import {centsSchema, emptyResponseSchema, idSchema} from '../common';
-import {payoutDestinationSchema} from './destination';
 import {
+  payoutAccountInputSchema,
   payoutAccountSchema,
-  payoutMethodSchema,
   payoutSchema,
   payoutSettlementSchema,
   staffPayoutSchema,
 } from './payout';
 
 const payoutParamsSchema = z.object({payoutId: idSchema});
-const accountInputSchema = z.object({
-  method: payoutMethodSchema,
-  destination: payoutDestinationSchema,
-});
 
 export const payoutRoutes = {
   requestPayout: {
@@ -22,7 +17,7 @@ export const payoutRoutes = {
     method: 'POST',
     path: '/payouts',
     access: 'user',
-    body: accountInputSchema.extend({
+    body: payoutAccountInputSchema.extend({
       amountCents: centsSchema,
       idempotencyKey: idSchema,
     }),
@@ -40,7 +35,7 @@ export const payoutRoutes = {
     method: 'PUT',
     path: '/payouts/account',
     access: 'user',
-    body: accountInputSchema,
+    body: payoutAccountInputSchema,
     response: payoutAccountSchema,
   },
   unlinkAccount: {

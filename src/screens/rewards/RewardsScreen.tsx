@@ -1,6 +1,97 @@
+import {isCashBackRegion, SECOND_MS, US_ONLY_MESSAGE} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import FloatingButton, {
+  FLOATING_BUTTON_CLEARANCE,
+} from '../../components/FloatingButton';
+import LoadState from '../../components/LoadState';
+import Notice from '../../components/Notice';
+import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import TabHeader from '../../components/TabHeader';
+import {useAppStore} from '../../context/RuntimeContext';
+import {useSignedInAction} from '../../hooks/useSignedInAction';
+import {useSyncTasks} from '../../hooks/useSyncTasks';
+import type {TabScreenProps} from '../../navigation/types';
+import {REWARD_TASK_NAMES} from '../../stores/rewardStore';
+import ActivitySection from './ActivitySection';
+import BalanceCard from './BalanceCard';
+import CashBackGuide from './CashBackGuide';
 
-export default function RewardsScreen(): ReactElement {
-  return <Screen />;
+const TASK_NAMES = [...REWARD_TASK_NAMES];
+const POLL_INTERVAL_MS = 30 * SECOND_MS;
+
+export default function RewardsScreen({
+  navigation,
+}: TabScreenProps<'Rewards'>): ReactElement {
+  const {status, region} = useAppStore('session', state => state);
+  const overview = useAppStore('rewards', state => state.overview);
+  const sync = useSyncTasks(TASK_NAMES, POLL_INTERVAL_MS);
+  const isUS = isCashBackRegion(region);
+
+  const handleAddReceipt = useSignedInAction(
+    'add a receipt',
+    () => isUS && navigation.navigate('ReceiptCapture'),
+  );
+  const handleSignIn = (): void =>
+    navigation.navigate('SignIn', {purpose: 'earn cash back'});
+
+  return (
+    <Screen>
+      <TabHeader title="Rewards" />
+      {overview && (
+        <OfflineBanner
+          message="Receipts you add are sent later."
+          errorCode={sync.errorCode}
+        />
+      )}
+      <ScrollContent sync={sync}>
+        {!isUS && (
+          <Notice tone="info" icon="public" message={US_ONLY_MESSAGE} />
+        )}
+        {status === 'expired' && (
+          <Notice
+            tone="warning"
+            message="Your session has ended."
+            action={{label: 'Sign in', onPress: handleSignIn}}
+          />
+        )}
+        {status === 'guest' ? (
+          <CashBackGuide onSignIn={handleSignIn} />
+        ) : (
+          <>
+            {overview ? (
+              <BalanceCard balance={overview.balance} isUS={isUS} />
+            ) : (
+              <LoadState
+                subject="your rewards"
+                errorCode={sync.errorCode}
+                onRetry={sync.refresh}
+              />
+            )}
+            {overview &&
+              (overview.entries.length > 0 ? (
+                <ActivitySection overview={overview} />
+              ) : (
+                isUS && <CashBackGuide />
+              ))}
+          </>
+        )}
+        <View style={styles.buttonClearance} />
+      </ScrollContent>
+      {isUS && (
+        <FloatingButton
+          isExtended
+          icon="photo-camera"
+          label="Add receipt"
+          onPress={handleAddReceipt}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  buttonClearance: {height: FLOATING_BUTTON_CLEARANCE},
+});

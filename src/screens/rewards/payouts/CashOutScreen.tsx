@@ -1,6 +1,127 @@
+import {
+  formatCents,
+  formatDecimalAmount,
+  formatPayoutDestination,
+  MAX_PAYOUT_CENTS,
+  PAYOUT_METHOD_LABELS,
+} from '@cartpenny/domain';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
+import {FormProvider, useForm} from 'react-hook-form';
+import AppButton from '../../../components/AppButton';
+import FormField from '../../../components/FormField';
+import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
+import ScreenFooter from '../../../components/ScreenFooter';
+import ScrollContent from '../../../components/ScrollContent';
+import SummaryFigures from '../../../components/SummaryFigures';
+import {useDialogs} from '../../../context/DialogContext';
+import {useAppStore} from '../../../context/RuntimeContext';
+import type {StackScreenProps} from '../../../navigation/types';
+import type {RewardOverview} from '../../../services/rewards/RewardService';
+import {describeError, describeErrorCode} from '../../../utils/errorMessages';
+import PayoutAccountFields from './PayoutAccountFields';
+import {createCashOutSchema, getAccountFormValues} from './payoutForm';
+import RewardOverviewGate from './RewardOverviewGate';
 
-export default function CashOutScreen(): ReactElement {
-  return <Screen />;
+interface CashOutFormProps {
+  overview: RewardOverview;
+  onRequested(payoutId: string): void;
+}
+
+function CashOutForm({
+  overview: {
+    balance: {availableCents},
+    payoutAccount,
+  },
+  onRequested,
+}: CashOutFormProps): ReactElement {
+  const {requestConfirmation} = useDialogs();
+  const requestPayout = useAppStore('rewards', state => state.requestPayout);
+  const form = useForm({
+    resolver: zodResolver(createCashOutSchema(availableCents)),
+    mode: 'onTouched',
+    defaultValues: {
+      ...getAccountFormValues(payoutAccount),
+      amountCents: formatDecimalAmount(
+        Math.min(availableCents, MAX_PAYOUT_CENTS),
+      ),
+    },
+  });
+  const {errors, isSubmitting} = form.formState;
+
+  const handleSubmit = form.handleSubmit(async input => {
+    const isConfirmed = await requestConfirmation({
+      title: `Send ${formatCents(input.amountCents)}?`,
+      message: `It goes to the ${PAYOUT_METHOD_LABELS[input.method]} account ${formatPayoutDestination(input.destination)}. Check it: money sent to someone else can't be recovered.`,
+      confirmLabel: 'Confirm',
+    });
+    if (isConfirmed) {
+      await requestPayout(input).then(
+        payout => onRequested(payout.id),
+        (error: unknown) =>
+          form.setError('root', {message: describeError(error)}),
+      );
+    }
+  });
+
+  return (
+    <FormProvider {...form}>
+      <ScrollContent>
+        <Card>
+          <SummaryFigures
+            figures={[
+              {
+                label: 'Available',
+                value: formatCents(availableCents),
+                color: 'success',
+              },
+            ]}
+          />
+        </Card>
+        <Card>
+          <PayoutAccountFields />
+          <FormField
+            control={form.control}
+            name="amountCents"
+            label="Amount"
+            hint={`${describeErrorCode('below_minimum')}, with no fee.`}
+            icon="attach-money"
+            inputMode="decimal"
+            selectTextOnFocus
+          />
+        </Card>
+      </ScrollContent>
+      <ScreenFooter>
+        {errors.root?.message !== undefined && (
+          <Notice tone="error" message={errors.root.message} />
+        )}
+        <AppButton
+          title="Cash out"
+          isLoading={isSubmitting}
+          onPress={handleSubmit}
+        />
+      </ScreenFooter>
+    </FormProvider>
+  );
+}
+
+export default function CashOutScreen({
+  navigation,
+}: StackScreenProps<'CashOut'>): ReactElement {
+  return (
+    <Screen>
+      <RewardOverviewGate>
+        {overview => (
+          <CashOutForm
+            overview={overview}
+            onRequested={payoutId =>
+              navigation.replace('PayoutDetail', {payoutId})
+            }
+          />
+        )}
+      </RewardOverviewGate>
+    </Screen>
+  );
 }

@@ -1,6 +1,83 @@
+import {payoutAccountInputSchema, type PayoutAccount} from '@cartpenny/domain';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useNavigation} from '@react-navigation/native';
+import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
+import {FormProvider, useForm} from 'react-hook-form';
+import AppButton from '../../../components/AppButton';
+import AppText from '../../../components/AppText';
 import Screen from '../../../components/Screen';
+import ScreenFooter from '../../../components/ScreenFooter';
+import ScrollContent from '../../../components/ScrollContent';
+import {useDialogs} from '../../../context/DialogContext';
+import {useAppStore} from '../../../context/RuntimeContext';
+import {useExclusiveAction} from '../../../hooks/useAction';
+import PayoutAccountFields from './PayoutAccountFields';
+import {getAccountFormValues} from './payoutForm';
+import RewardOverviewGate from './RewardOverviewGate';
+
+function PayoutAccountForm({
+  linkedAccount,
+}: {
+  linkedAccount: PayoutAccount | null;
+}): ReactElement {
+  const navigation = useNavigation();
+  const {showToast} = useDialogs();
+  const savePayoutAccount = useAppStore(
+    'rewards',
+    state => state.savePayoutAccount,
+  );
+  const form = useForm({
+    resolver: zodResolver(payoutAccountInputSchema),
+    mode: 'onTouched',
+    defaultValues: getAccountFormValues(linkedAccount),
+  });
+
+  const [handleSave, isSaving] = useExclusiveAction(
+    async (account: PayoutAccount | null) => {
+      await savePayoutAccount(account);
+      showToast(account ? 'Payout account saved.' : 'Payout account removed.');
+      navigation.goBack();
+    },
+  );
+
+  return (
+    <FormProvider {...form}>
+      <ScrollContent>
+        <Card>
+          <AppText variant="title" role="heading">
+            Where should we send your cash back?
+          </AppText>
+          <PayoutAccountFields />
+        </Card>
+        {linkedAccount && (
+          <AppButton
+            type="clear"
+            title="Remove this account"
+            isDestructive
+            onPress={() => handleSave(null)}
+          />
+        )}
+      </ScrollContent>
+      <ScreenFooter>
+        <AppButton
+          title="Save"
+          isLoading={isSaving}
+          onPress={form.handleSubmit(account => handleSave(account))}
+        />
+      </ScreenFooter>
+    </FormProvider>
+  );
+}
 
 export default function PayoutAccountScreen(): ReactElement {
-  return <Screen />;
+  return (
+    <Screen>
+      <RewardOverviewGate>
+        {({payoutAccount}) => (
+          <PayoutAccountForm linkedAccount={payoutAccount} />
+        )}
+      </RewardOverviewGate>
+    </Screen>
+  );
 }

@@ -1,0 +1,181 @@
+import {DAY_MS} from '@cartpenny/domain';
+import {createTestCredit, createTestUser} from '../dev/testing';
+import {requestTestPayout} from '../server/src/modules/payouts/testing/requestTestPayout';
+import {
+  checkScreen,
+  expect,
+  getButton,
+  getText,
+  goBack,
+  openTab,
+  setConnected,
+  test,
+} from './support';
+
+async function openRewards({server, openApp}, availableCents) {
+  const user = await createTestUser(server, {email: 'dana.reyes@example.com'});
+  await createTestCredit(server, user, availableCents);
+  await createTestCredit(server, user, 150, 'pending');
+  const page = await openApp({email: user.email});
+  await openTab(page, 'Rewards');
+  return page;
+}
+
+async function confirmCashOut(page) {
+  await getButton(page, 'Cash out').click();
+  await page
+    .getByRole('textbox', {name: 'E-mail or mobile number'})
+    .fill('dana@example.com');
+  await getButton(page, 'Cash out').click();
+  await getButton(page, 'Confirm').click();
+}
+
+test('acceptance 10: an available balance of 400 disables Cash out and shows the minimum', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openRewards({server, openApp}, 400);
+  await expect(
+    page.getByRole('group', {name: 'Available $4.00'}),
+  ).toBeVisible();
+  await expect(getButton(page, 'Cash out')).toBeDisabled();
+  await getButton(page, 'Cash out').click({force: true});
+  await expect(getText(page, 'Minimum 5.00')).toBeVisible();
+  await expect(page.getByRole('textbox', {name: 'Amount'})).toBeHidden();
+  await checkScreen(page, 'rewards-below-minimum');
+
+  await setConnected(page, false);
+  await page.reload();
+  await openTab(page, 'Rewards');
+  await expect(
+    page.getByRole('group', {name: 'Available $4.00'}),
+  ).toBeVisible();
+  await checkScreen(page, 'rewards-offline');
+});
+
+test('acceptance 11: a refused payout fails and restores the available balance', async ({
+  server,
+  openApp,
+}) => {
+  server.payPal.outcome = 'refuse';
+  const page = await openRewards({server, openApp}, 725);
+  await confirmCashOut(page);
+  await expect(page.getByRole('heading', {name: 'Failed'})).toBeVisible();
+  await checkScreen(page, 'payout-failed');
+
+  await goBack(page);
+  await expect(getButton(page, /To PayPal.*Failed/)).toBeVisible();
+  await expect(
+    page.getByRole('group', {name: 'Available $7.25'}),
+  ).toBeVisible();
+  expect(server.payPal.sumPaidCents()).toBe(0);
+});
+
+test('a Venmo cash-out validates its fields, repeats the destination and is remembered', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openRewards({server, openApp}, 1250);
+  await getButton(page, 'Cash out').click();
+  const destinationField = page.getByRole('textbox', {
+    name: 'E-mail or mobile number',
+  });
+  const amountField = page.getByRole('textbox', {name: 'Amount'});
+  await page.getByRole('radio', {name: 'Venmo'}).click();
+  await destinationField.fill('555-0142');
+  await amountField.fill('13');
+  await getButton(page, 'Cash out').click();
+  await expect(page.getByRole('alert')).toHaveText([
+    /10-digit US mobile number/,
+    /more than your available balance/,
+  ]);
+  await checkScreen(page, 'cash-out-errors');
+
+  await destinationField.fill('+1 312.555.0142');
+  await amountField.fill('$5.5');
+  await getButton(page, 'Cash out').click();
+  await expect(page.getByRole('dialog', {name: 'Send $5.50?'})).toContainText(
+    'Venmo account (312) 555-0142',
+  );
+  await checkScreen(page, 'cash-out-confirmation');
+  await getButton(page, 'Confirm').click();
+  await expect(page.getByRole('heading', {name: 'Sent'})).toBeVisible();
+  expect(server.payPal.sumPaidCents('3125550142')).toBe(550);
+
+  await goBack(page);
+  await expect(
+    page.getByRole('group', {name: 'Available $7.00'}),
+  ).toBeVisible();
+  await checkScreen(page, 'rewards-activity');
+  await getButton(page, 'Cash out').click();
+  await expect(destinationField).toHaveValue('(312) 555-0142');
+  await expect(page.getByRole('radio', {name: 'Venmo'})).toBeChecked();
+});
+
+test('a shopper cancels an unclaimed payout', async ({server, openApp}) => {
+  server.payPal.outcome = 'unclaimed';
+  const page = await openRewards({server, openApp}, 500);
+  await confirmCashOut(page);
+  await expect(page.getByRole('heading', {name: 'Unclaimed'})).toBeVisible();
+  await checkScreen(page, 'payout-unclaimed');
+  await getButton(page, 'Cancel cash out').click();
+  await getButton(page, 'Cancel it').click();
+  await expect(page.getByRole('heading', {name: 'Canceled'})).toBeVisible();
+  await goBack(page);
+  await expect(
+    page.getByRole('group', {name: 'Available $5.00'}),
+  ).toBeVisible();
+});
+
+test('an admin settles a payout that PayPal blocked', async ({
+  server,
+  openBackOffice,
+}) => {
+  const user = await createTestUser(server);
+  await createTestCredit(server, user, 900);
+  server.payPal.outcome = 'unclaimed';
+  const {id: payoutId} = await requestTestPayout(user, 900);
+  await expect
+    .poll(() => user.api.payouts.getPayout({params: {payoutId}}))
+    .toMatchObject({isUnclaimed: true});
+  server.payPal.batches[0].itemStatus = 'BLOCKED';
+  await server.advanceClock(DAY_MS);
+  await expect
+    .poll(() => user.api.payouts.getPayout({params: {payoutId}}))
+    .toMatchObject({isUnclaimed: false});
+
+  const page = await openBackOffice('admin');
+  await page.getByRole('link', {name: 'Payouts'}).click();
+  await getButton(page, 'Settle').waitFor();
+  await checkScreen(page, 'backoffice-payouts');
+  await getButton(page, 'Settle').click();
+  await page.getByRole('combobox', {name: "PayPal's result"}).click();
+  await page.getByRole('option', {name: 'Not paid'}).click();
+  await page.getByLabel('PayPal transaction or case id').fill('PP-CASE-1042');
+  await checkScreen(page, 'backoffice-payout-settlement');
+  await getButton(page, 'Record result').click();
+  await expect(page.getByText('Every payout is settled')).toBeVisible();
+  expect(await user.api.rewards.getBalance()).toMatchObject({
+    availableCents: 900,
+  });
+});
+
+test('Rewards explains cash back to a guest, and its US limit to a shopper in Canada', async ({
+  server,
+  openApp,
+}) => {
+  const guestPage = await openApp();
+  await openTab(guestPage, 'Rewards');
+  await expect(getButton(guestPage, 'Sign in to start earning')).toBeVisible();
+  await checkScreen(guestPage, 'rewards-guest');
+
+  const page = await openApp(
+    await createTestUser(server, {region: 'CA'}).then(({email}) => ({email})),
+  );
+  await openTab(page, 'Rewards');
+  await expect(
+    getText(page, 'Cash back is available in the United States only'),
+  ).toBeVisible();
+  await expect(getButton(page, 'Add receipt')).toBeHidden();
+  await checkScreen(page, 'rewards-canada');
+});
