@@ -12,6 +12,8 @@ async function startDevelopment(): Promise<void> {
   loadEnvironmentFile();
   const environment = {
     MEDIA_DIRECTORY: path.join(PROJECT_DIRECTORY, '.data/media'),
+    // The browser app recognizes only invite links on its own API address.
+    PUBLIC_URL: `http://127.0.0.1:${process.env.DEV_APP_PORT || 5173}/api`,
     ...readDevEnvironment(),
   };
   const server = await startDevServer(environment, {

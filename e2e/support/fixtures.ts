@@ -47,6 +47,7 @@ export const test = baseTest.extend<Fixtures>({
         .use('/dev-api', createControlApp(server))
         .use(express.static(path.join(PROJECT_DIRECTORY, 'build/browser'))),
     );
+    server.context.config.PUBLIC_URL = `${webServer.url}/api`;
     await provide(webServer.url);
     await webServer.stop();
   },

@@ -8,6 +8,7 @@ import {migrateDatabase} from './database/migrate';
 import type {Database} from './database/schema';
 import {Mailer} from './integrations/mailer';
 import {MediaStorage} from './integrations/media/mediaStorage';
+import {createReceiptExtractor} from './integrations/ocr';
 import type {ReceiptExtractor} from './integrations/ocr/receiptExtractor';
 import {OpenFoodFactsClient} from './integrations/openFoodFacts/openFoodFactsClient';
 import {PayPalClient} from './integrations/payPal/payPalClient';
@@ -58,11 +59,9 @@ export async function createServerContext(
     rateLimiter: new RateLimiter(pool, config.HMAC_SECRET),
     mailer: new Mailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStorage: new MediaStorage(config.MEDIA_DIRECTORY),
-    receiptExtractor: {
-      extractReceipt: () =>
-        Promise.reject(new Error('no OCR engine is configured')),
-      close: async () => {},
-    },
+    receiptExtractor: createReceiptExtractor({
+      modelDirectory: config.OCR_MODEL_DIRECTORY,
+    }),
     payPal: new PayPalClient(config, clock),
     openFoodFacts: new OpenFoodFactsClient(config),
     getBlocklist: () => (blocklist ??= loadBlocklist(config.BLOCKLIST_PATH)),

@@ -71,6 +71,8 @@ export function createSessionStore(
         createAppApi(device.http, {token: session?.token})
           .auth.signOut()
           .catch(() => {});
+        // Allergens are a device setting, but the next user must not see them.
+        await settings.getState().updateSettings({allergenIds: []});
         await switcher.eraseAccount(services.userId);
       },
 

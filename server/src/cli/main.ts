@@ -1,6 +1,7 @@
 import {Command} from 'commander';
 import {loadEnvironmentFile} from '../config';
 import {exitWithError} from '../startupError';
+import {registerExtractReceipts} from './extractReceipts';
 import {registerImportCatalog} from './importCatalog';
 import {registerImportProducts} from './importProducts';
 import {registerStaffCommands} from './staffCommands';
@@ -17,4 +18,5 @@ registerImportCatalog(program);
 registerImportProducts(program);
 registerUpdateBlocklist(program);
 registerVerifyLedger(program);
+registerExtractReceipts(program);
 program.parseAsync().catch(exitWithError);

@@ -20,6 +20,7 @@ export const accountsMigration = `
   create table sessions (
     token_hash text primary key,
     user_id uuid not null references users on delete cascade,
+    signed_in_at timestamptz not null,
     last_contact_at timestamptz not null,
     previous_contact_at timestamptz not null
   );

@@ -23,6 +23,7 @@ export interface AuthTables {
   sessions: {
     tokenHash: string;
     userId: string;
+    signedInAt: InstantColumn;
     lastContactAt: InstantColumn;
     /** The value that `lastContactAt` had before its latest update. */
     previousContactAt: InstantColumn;

@@ -3,6 +3,7 @@ import {addDerivedUserFields, type StoredUser} from './userRepository';
 
 export interface SessionUser extends StoredUser {
   tokenHash: string;
+  signedInAt: string;
   lastContactAt: string;
   /** A contact of this device that precedes its current burst of requests. */
   previousContactAt: string;
@@ -16,7 +17,13 @@ export async function insertSession(
 ): Promise<void> {
   await database
     .insertInto('sessions')
-    .values({tokenHash, userId, lastContactAt: now, previousContactAt: now})
+    .values({
+      tokenHash,
+      userId,
+      signedInAt: now,
+      lastContactAt: now,
+      previousContactAt: now,
+    })
     .execute();
 }
 
@@ -28,7 +35,7 @@ export async function findSessionUser(
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
-    .select(['tokenHash', 'lastContactAt', 'previousContactAt'])
+    .select(['tokenHash', 'signedInAt', 'lastContactAt', 'previousContactAt'])
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
   return row ? addDerivedUserFields(row) : null;
