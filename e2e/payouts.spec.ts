@@ -95,7 +95,7 @@ test('a Venmo cash-out validates its fields, repeats the destination and is reme
   await amountField.fill('$5.5');
   await getButton(page, 'Cash out').click();
   await expect(page.getByRole('dialog', {name: 'Send $5.50?'})).toContainText(
-    'Venmo account (312) 555-0142',
+    'Venmo account: (312) 555-0142',
   );
   await checkScreen(page, 'cash-out-confirmation');
   await getButton(page, 'Confirm').click();

@@ -1,5 +1,5 @@
-import {systemClock, type Clock} from '@cartpenny/domain';
-import type {Pool} from 'pg';
+import {MINUTE_MS, systemClock, type Clock} from '@cartpenny/domain';
+import type {Pool, PoolConfig} from 'pg';
 import type {Logger} from 'pino';
 import type {Config} from './config';
 import {ChangeFeed} from './database/changeFeed';
@@ -17,13 +17,20 @@ import type {Blocklist} from './modules/links/blocklist';
 import {loadBlocklist} from './modules/links/loadBlocklist';
 import {RateLimiter} from './security/rateLimiter';
 
-/** The resources of one process, passed to every route, job and command. */
-export interface ServerContext {
-  config: Config;
+/** Releases the row locks of a frozen or disconnected process. */
+const IDLE_TRANSACTION_TIMEOUT_MS = MINUTE_MS;
+
+/** What an operator command needs. Its only required setting is DATABASE_URL. */
+export interface DatabaseContext {
   clock: Clock;
   logger: Logger;
   pool: Pool;
   database: Database;
+}
+
+/** The resources of one process, passed to every route and job. */
+export interface ServerContext extends DatabaseContext {
+  config: Config;
   changeFeed: ChangeFeed;
   rateLimiter: RateLimiter;
   mailer: Mailer;
@@ -35,34 +42,43 @@ export interface ServerContext {
   getBlocklist(): Blocklist;
 }
 
-/** Connects to PostgreSQL and applies pending migrations. */
+/** Applies pending migrations and connects to PostgreSQL. */
+export async function createDatabaseContext(
+  config: Pick<Config, 'DATABASE_URL' | 'LOG_LEVEL'>,
+  poolOptions: PoolConfig = {},
+  clock: Clock = systemClock,
+): Promise<DatabaseContext> {
+  const logger = createLogger(config.LOG_LEVEL);
+  await migrateDatabase(config.DATABASE_URL, logger);
+  const pool = await connectPool(config.DATABASE_URL, poolOptions, logger);
+  return {clock, logger, pool, database: createDatabase(pool)};
+}
+
 export async function createServerContext(
   config: Config,
-  clock: Clock = systemClock,
+  clock?: Clock,
 ): Promise<ServerContext> {
-  const logger = createLogger(config.LOG_LEVEL);
-  const pool = await connectPool(
-    config.DATABASE_URL,
-    config.DATABASE_POOL_SIZE,
-    logger,
+  const databaseContext = await createDatabaseContext(
+    config,
+    {
+      max: config.DATABASE_POOL_SIZE,
+      statement_timeout: config.STATEMENT_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    },
+    clock,
   );
-  const database = createDatabase(pool);
-  await migrateDatabase(pool, logger);
   let blocklist: Blocklist | undefined;
   return {
+    ...databaseContext,
     config,
-    clock,
-    logger,
-    pool,
-    database,
     changeFeed: new ChangeFeed(config.DATABASE_URL, logger),
-    rateLimiter: new RateLimiter(pool, config.HMAC_SECRET),
+    rateLimiter: new RateLimiter(databaseContext.pool, config.HMAC_SECRET),
     mailer: new Mailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStorage: new MediaStorage(config.MEDIA_DIRECTORY),
     receiptExtractor: createReceiptExtractor({
       modelDirectory: config.OCR_MODEL_DIRECTORY,
     }),
-    payPal: new PayPalClient(config, clock),
+    payPal: new PayPalClient(config, databaseContext.clock),
     openFoodFacts: new OpenFoodFactsClient(config),
     getBlocklist: () => (blocklist ??= loadBlocklist(config.BLOCKLIST_PATH)),
   };

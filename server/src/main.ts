@@ -1,6 +1,7 @@
 import {configSchema, loadEnvironmentFile, parseEnvironment} from './config';
 import {closeServerContext, createServerContext} from './context';
 import {createHttpApp} from './http/createHttpApp';
+import {createMetricsApp} from './http/metrics';
 import {startHttpServer} from './http/startHttpServer';
 import {startWorker} from './jobs/worker';
 import {exitWithError} from './startupError';
@@ -11,21 +12,43 @@ async function runServer(): Promise<void> {
   loadEnvironmentFile();
   const config = parseEnvironment(configSchema, process.env);
   const context = await createServerContext(config);
-  const worker = await startWorker(context);
-  const httpServer = await startHttpServer(
-    createHttpApp(context),
-    config.PORT,
-    config.HOST,
-  );
-  context.logger.info({url: httpServer.url}, 'server started');
+  const hasApi = config.PROCESS_ROLE !== 'worker';
+  if (hasApi) {
+    // An unreadable blocklist stops start-up instead of the first link check.
+    context.getBlocklist();
+  }
+  const apiServer = hasApi
+    ? await startHttpServer(createHttpApp(context), config.PORT, config.HOST)
+    : null;
+  const metricsServer =
+    config.METRICS_PORT === undefined
+      ? null
+      : await startHttpServer(
+          createMetricsApp(context),
+          config.METRICS_PORT,
+          config.METRICS_HOST,
+        );
+  const worker =
+    config.PROCESS_ROLE === 'api' ? null : await startWorker(context);
 
-  await new Promise(resolve =>
-    process.once('SIGINT', resolve).once('SIGTERM', resolve),
+  const stopSignal = new Promise(resolve =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
   );
+  context.logger.info(
+    {
+      role: config.PROCESS_ROLE,
+      url: apiServer?.url,
+      metricsUrl: metricsServer?.url,
+    },
+    'server started',
+  );
+  context.logger.info({signal: await stopSignal}, 'server stopping');
+  // Closing the change feed answers the waiting long polls, which would otherwise use up the grace period.
   await Promise.all([
-    httpServer.stop(SHUTDOWN_GRACE_PERIOD_MS),
+    apiServer?.stop(SHUTDOWN_GRACE_PERIOD_MS),
+    metricsServer?.stop(),
     context.changeFeed.close(),
-    worker.stop(),
+    worker?.stop(),
   ]);
   await closeServerContext(context);
 }

@@ -1,7 +1,7 @@
 import {emailSchema, STAFF_ROLES, type StaffRole} from '@cartpenny/domain';
 import {Argument, InvalidArgumentError, type Command} from 'commander';
 import {setStaffRole} from '../modules/auth/userService';
-import {runWithContext} from './runWithContext';
+import {runWithDatabase} from './runWithDatabase';
 
 const STAFF_COMMANDS = [
   {
@@ -34,7 +34,7 @@ export function registerStaffCommands(program: Command): void {
         new Argument('<role>', 'the staff role').choices(STAFF_ROLES),
       )
       .action((email: string, role: StaffRole) =>
-        runWithContext(async context => {
+        runWithDatabase(async context => {
           const staffRoles = await setStaffRole(
             context,
             email,

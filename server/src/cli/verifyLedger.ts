@@ -1,6 +1,6 @@
 import type {Command} from 'commander';
 import {checkLedgerInvariants} from '../modules/rewards/ledgerInvariants';
-import {runWithContext} from './runWithContext';
+import {runWithDatabase} from './runWithDatabase';
 
 const MAX_PRINTED_ID_COUNT = 20;
 
@@ -9,7 +9,7 @@ export function registerVerifyLedger(program: Command): void {
     .command('verify-ledger')
     .description('check every money invariant; exits with 1 on a violation')
     .action(() =>
-      runWithContext(async ({database}) => {
+      runWithDatabase(async ({database}) => {
         for (const {invariant, violatingIds} of await checkLedgerInvariants(
           database,
         )) {

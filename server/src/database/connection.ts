@@ -1,6 +1,6 @@
 import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import {userInfo} from 'node:os';
-import pg, {type ClientConfig, type Pool} from 'pg';
+import pg, {type ClientConfig, type Pool, type PoolConfig} from 'pg';
 import type {Logger} from 'pino';
 import {StartupError} from '../startupError';
 import type {Database, Tables} from './schema';
@@ -59,12 +59,12 @@ export function explainConnectionError(
 
 export async function connectPool(
   databaseUrl: string,
-  maxConnectionCount: number,
+  poolOptions: PoolConfig,
   logger: Logger,
 ): Promise<Pool> {
   const pool = new pg.Pool({
     ...createClientConfig(databaseUrl),
-    max: maxConnectionCount,
+    ...poolOptions,
   });
   // Without listeners, a dropped connection is an uncaught exception. The pool repeats its idle clients' errors.
   pool.on('error', () => {});
@@ -80,6 +80,21 @@ export async function connectPool(
     throw explainConnectionError(error, databaseUrl);
   }
   return pool;
+}
+
+/** Returns true if a query failed because PostgreSQL is unreachable, overloaded or over the statement timeout. */
+export function isDatabaseUnavailable(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) {
+    // Classes 08 (connection), 40 (deadlock), 53 (resources) and 57 (shutdown, timeout).
+    return /^(08|40|53|57)/.test(error.code ?? '');
+  }
+  const {code = '', message = ''} = Object(error) as NodeJS.ErrnoException;
+  return (
+    /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT)$/.test(code) ||
+    /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/.test(
+      message,
+    )
+  );
 }
 
 export function createDatabase(pool: Pool): Database {

@@ -1,9 +1,9 @@
 import {runMigrations} from 'graphile-worker';
 import {Migrator, sql, type Migration} from 'kysely';
-import type {Pool} from 'pg';
+
 import type {Logger} from 'pino';
 import {createJobLogger} from '../jobs/jobLogger';
-import {createDatabase} from './connection';
+import {connectPool, createDatabase} from './connection';
 import {migrationScripts} from './migrations';
 
 const MIGRATION_LOCK_ID = 7_301_001;
@@ -25,9 +25,11 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 
 /** Applies the job queue's and the application's migrations. Concurrent processes wait for one another. */
 export async function migrateDatabase(
-  pool: Pool,
+  databaseUrl: string,
   logger: Logger,
 ): Promise<void> {
+  // A separate pool has no statement timeout.
+  const pool = await connectPool(databaseUrl, {}, logger);
   const lockClient = await pool.connect();
   try {
     await lockClient.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
@@ -42,5 +44,6 @@ export async function migrateDatabase(
   } finally {
     // Closing the connection releases its advisory lock.
     lockClient.release(true);
+    await pool.end();
   }
 }

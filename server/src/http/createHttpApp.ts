@@ -1,18 +1,22 @@
 import {ApiError} from '@cartpenny/domain';
 import express, {type Express} from 'express';
 import helmet from 'helmet';
-import {version} from '../../package.json';
+
 import type {ServerContext} from '../context';
 import {createDeletionPages} from '../modules/accounts/deletionPages';
 import {createInvitePages} from '../modules/lists/invitePages';
+import {mountAppAssociation} from './appAssociation';
 import {createBackOfficeRouter} from './backOffice';
 import {createErrorHandler} from './errorHandler';
+import {mountHealthRoutes} from './health';
 import {mountRoutes} from './mountRoutes';
 import {createOpenApiDocument} from './openApi';
 import {createRequestLogger} from './requestLogger';
 
 export function createHttpApp(context: ServerContext): Express {
-  const app = express().disable('etag');
+  const app = express()
+    .disable('etag')
+    .set('trust proxy', context.config.TRUSTED_PROXIES);
   let openApiDocument: object | undefined;
 
   app.use(createRequestLogger(context.logger));
@@ -31,9 +35,8 @@ export function createHttpApp(context: ServerContext): Express {
       },
     }),
   );
-  app.get('/health', (_request, response) =>
-    response.json({status: 'ok', version}),
-  );
+  mountHealthRoutes(app, context);
+  mountAppAssociation(app, context.config);
   app.get('/openapi.json', (_request, response) =>
     response.json((openApiDocument ??= createOpenApiDocument())),
   );

@@ -2,6 +2,7 @@ import {ApiError} from '@cartpenny/domain';
 import type {ErrorRequestHandler} from 'express';
 import {STATUS_CODES} from 'node:http';
 import type {Logger} from 'pino';
+import {isDatabaseUnavailable} from '../database/connection';
 
 const CODE_BY_STATUS: Record<number, string> = {
   404: 'not_found',
@@ -11,6 +12,13 @@ const CODE_BY_STATUS: Record<number, string> = {
 export function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new ApiError(
+      503,
+      'database_unavailable',
+      'the database is unreachable or timed out; retry the request',
+    );
   }
   // Express and its body parsers mark the caller's faults with a 4xx status.
   const {

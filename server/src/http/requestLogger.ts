@@ -1,22 +1,25 @@
+import {SECOND_MS} from '@cartpenny/domain';
 import type {RequestHandler} from 'express';
 import {randomUUID} from 'node:crypto';
 import type {Logger} from 'pino';
+import {requestDurationHistogram} from './metrics';
 
-/** Assigns a request id and logs the route pattern only: URLs carry invite tokens, barcodes and locations. */
+/** Assigns a request id and records the route pattern only: URLs carry invite tokens, barcodes and locations. */
 export function createRequestLogger(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const requestId = randomUUID();
     const startTime = performance.now();
-    response.set('X-Request-Id', requestId);
-    response.once('finish', () => {
+    response.setHeader('X-Request-Id', requestId);
+    response.on('finish', () => {
+      const durationMs = performance.now() - startTime;
+      const labels = {
+        method: request.method,
+        route: request.route?.path ?? 'other',
+        status: response.statusCode,
+      };
+      requestDurationHistogram.observe(labels, durationMs / SECOND_MS);
       logger.info(
-        {
-          requestId,
-          method: request.method,
-          route: request.route?.path,
-          status: response.statusCode,
-          durationMs: Math.round(performance.now() - startTime),
-        },
+        {requestId, ...labels, durationMs: Math.round(durationMs)},
         'request completed',
       );
     });

@@ -1,5 +1,6 @@
 import {ApiError} from '@cartpenny/domain';
 import {createTransport, type Transporter} from 'nodemailer';
+import {isLoopbackUrl} from '../config';
 
 const SMTP_TIMEOUT_MS = 10_000;
 
@@ -17,6 +18,8 @@ export class Mailer {
     this.transport = createTransport(
       {
         url: smtpUrl,
+        // Sign-in codes must not cross a network in clear text.
+        requireTLS: !isLoopbackUrl(smtpUrl),
         connectionTimeout: SMTP_TIMEOUT_MS,
         greetingTimeout: SMTP_TIMEOUT_MS,
         socketTimeout: SMTP_TIMEOUT_MS,

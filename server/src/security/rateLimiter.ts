@@ -41,6 +41,13 @@ export class RateLimiter {
     await this.getLimiter(limit).reward(this.hashSubject(subject));
   }
 
+  /** The library measures windows in real time, not on the injected clock. */
+  async deleteExpiredCounters(): Promise<void> {
+    await this.pool.query('delete from rate_limits where expire < $1', [
+      Date.now(),
+    ]);
+  }
+
   private hashSubject(subject: string): string {
     return calculateHmac(this.hmacSecret, 'rate-limit', subject);
   }

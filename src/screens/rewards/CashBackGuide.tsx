@@ -5,19 +5,13 @@ import {
 } from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import AppButton from '../../components/AppButton';
 import MenuRow from '../../components/MenuRow';
 import RowGroup from '../../components/RowGroup';
 
-export default function CashBackGuide({
-  onSignIn,
-}: {
-  onSignIn?(): void;
-}): ReactElement {
+export default function CashBackGuide(): ReactElement {
   const navigation = useNavigation();
   return (
-    <RowGroup title="Get cash back on groceries">
+    <RowGroup title="How it works">
       <MenuRow
         icon="local-offer"
         title="1. Pick your offers"
@@ -39,15 +33,6 @@ export default function CashBackGuide({
         title="3. Get paid"
         subtitle={`Send ${formatCents(MIN_PAYOUT_CENTS)} or more to PayPal or Venmo, with no fee.`}
       />
-      {onSignIn && (
-        <AppButton
-          title="Sign in to start earning"
-          style={styles.button}
-          onPress={onSignIn}
-        />
-      )}
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({button: {margin: 15}});

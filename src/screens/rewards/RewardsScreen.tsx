@@ -1,4 +1,5 @@
 import {isCashBackRegion, SECOND_MS, US_ONLY_MESSAGE} from '@cartpenny/domain';
+import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import FloatingButton, {
@@ -9,6 +10,7 @@ import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
+import StateView from '../../components/StateView';
 import TabHeader from '../../components/TabHeader';
 import {useAppStore} from '../../context/RuntimeContext';
 import {useSignedInAction} from '../../hooks/useSignedInAction';
@@ -58,7 +60,21 @@ export default function RewardsScreen({
           />
         )}
         {status === 'guest' ? (
-          <CashBackGuide onSignIn={handleSignIn} />
+          <>
+            <Card>
+              <StateView
+                icon="savings"
+                iconColor="success"
+                title="Get cash back on groceries"
+                message="Turn the receipts you already get into real money."
+                action={{
+                  label: 'Sign in to start earning',
+                  onPress: handleSignIn,
+                }}
+              />
+            </Card>
+            <CashBackGuide />
+          </>
         ) : (
           <>
             {overview ? (

@@ -4,7 +4,9 @@ import {
   createTestUser,
   startTestServer,
 } from '../../../../dev/testing';
+import {authJobHandlers} from './authJobs';
 import {consumeCode, sendCode} from './signInCodeService';
+import {getAuthSubject, setStaffRole} from './userService';
 
 let server;
 let guest;
@@ -172,5 +174,31 @@ test('a session expires only when unused for 90 days', async () => {
   }
   await expect(idleUser.api.auth.getCurrentUser()).rejects.toMatchObject({
     status: 401,
+  });
+});
+
+test('the clean-up job deletes only expired codes and sessions', async () => {
+  await createTestUser(server);
+  await requestCode('expired@example.com');
+  await server.advanceClock(91 * DAY_MS);
+  const user = await createTestUser(server);
+  const code = await requestCode(user.email);
+
+  await authJobHandlers[0].run(server.context);
+  expect(
+    await server.database.selectFrom('sessions').select('userId').execute(),
+  ).toEqual([{userId: user.id}]);
+  expect(
+    await server.database.selectFrom('signInCodes').selectAll().execute(),
+  ).toHaveLength(1);
+  await verifyCode(user.email, code);
+});
+
+test("an operator's new staff account receives its auth subject at sign-in", async () => {
+  const email = 'new.reviewer@example.com';
+  await setStaffRole(server.context, email, 'reviewer', true);
+  expect(await createTestUser(server, {email})).toMatchObject({
+    staffRoles: ['reviewer'],
+    authSubject: getAuthSubject(server.context, email),
   });
 });

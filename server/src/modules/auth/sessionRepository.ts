@@ -69,3 +69,13 @@ export async function deleteUserSessions(
 ): Promise<void> {
   await database.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
+
+export async function deleteIdleSessions(
+  database: Database,
+  lastContactBefore: Date,
+): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where('lastContactAt', '<', lastContactBefore.toISOString())
+    .execute();
+}

@@ -44,3 +44,13 @@ export async function deleteMatchingCode(
     .executeTakeFirstOrThrow();
   return numDeletedRows > 0;
 }
+
+export async function deleteExpiredCodes(
+  database: Database,
+  now: Date,
+): Promise<void> {
+  await database
+    .deleteFrom('signInCodes')
+    .where('expiresAt', '<=', now.toISOString())
+    .execute();
+}

@@ -1,5 +1,5 @@
 import {isCashBackRegion, type User} from '@cartpenny/domain';
-import type {Insertable, Selectable, Updateable} from 'kysely';
+import {sql, type Insertable, type Selectable, type Updateable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 
 type UserRow = Selectable<Tables['users']>;
@@ -12,7 +12,10 @@ export function addDerivedUserFields<Row extends UserRow>(
   return {...row, isUS: isCashBackRegion(row.region)};
 }
 
-/** Returns the user with `newUser.email`, inserting `newUser` if there is none. */
+/**
+ * Returns the user with `newUser.email`, inserting `newUser` if there is none.
+ * An auth subject equal to the address is provisional, and `newUser`'s replaces it.
+ */
 export async function findOrInsertUser(
   database: Database,
   newUser: Insertable<Tables['users']>,
@@ -21,7 +24,9 @@ export async function findOrInsertUser(
     .insertInto('users')
     .values(newUser)
     .onConflict(conflict =>
-      conflict.column('email').doUpdateSet({email: newUser.email}),
+      conflict.column('email').doUpdateSet({
+        authSubject: sql`coalesce(nullif(users.auth_subject, users.email), excluded.auth_subject)`,
+      }),
     )
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -5,7 +5,7 @@ import {
   type StaffRole,
   type User,
 } from '@cartpenny/domain';
-import type {ServerContext} from '../../context';
+import type {DatabaseContext, ServerContext} from '../../context';
 import {calculateHmac} from '../../security/secrets';
 import {recordAuditEntry} from '../audit/auditRepository';
 import {
@@ -29,18 +29,32 @@ function deriveDisplayName(email: string): string {
     .trim();
 }
 
-export function findOrCreateUser(
-  context: ServerContext,
+function findOrCreateSubject(
+  {database, clock}: DatabaseContext,
+  authSubject: string,
   email: string,
   region: string = DEFAULT_REGION,
 ): Promise<StoredUser> {
-  return findOrInsertUser(context.database, {
-    authSubject: getAuthSubject(context, email),
+  return findOrInsertUser(database, {
+    authSubject,
     email,
     displayName: deriveDisplayName(email),
     region,
-    createdAt: context.clock.now(),
+    createdAt: clock.now(),
   });
+}
+
+export function findOrCreateUser(
+  context: ServerContext,
+  email: string,
+  region?: string,
+): Promise<StoredUser> {
+  return findOrCreateSubject(
+    context,
+    getAuthSubject(context, email),
+    email,
+    region,
+  );
 }
 
 export async function updateProfile(
@@ -64,12 +78,13 @@ export async function updateProfile(
 
 /** Grants or revokes a role, creating the account if needed. Returns the user's resulting roles. */
 export async function setStaffRole(
-  context: ServerContext,
+  context: DatabaseContext,
   email: string,
   role: StaffRole,
   isGranted: boolean,
 ): Promise<StaffRole[]> {
-  const user = await findOrCreateUser(context, email);
+  // Commands have no HMAC_SECRET, so a new account's subject is provisional until its first sign-in.
+  const user = await findOrCreateSubject(context, email, email);
   const otherRoles = user.staffRoles.filter(heldRole => heldRole !== role);
   const staffRoles = isGranted ? [...otherRoles, role] : otherRoles;
   await context.database.transaction().execute(async transaction => {

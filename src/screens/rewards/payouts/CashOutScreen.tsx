@@ -54,7 +54,7 @@ function CashOutForm({
   const handleSubmit = form.handleSubmit(async input => {
     const isConfirmed = await requestConfirmation({
       title: `Send ${formatCents(input.amountCents)}?`,
-      message: `It goes to the ${PAYOUT_METHOD_LABELS[input.method]} account ${formatPayoutDestination(input.destination)}. Check it: money sent to someone else can't be recovered.`,
+      message: `To this ${PAYOUT_METHOD_LABELS[input.method]} account:\n${formatPayoutDestination(input.destination)}\n\nMoney sent to someone else can't be recovered.`,
       confirmLabel: 'Confirm',
     });
     if (isConfirmed) {
