@@ -1,0 +1,3 @@
+import type {JobHandler} from '../../jobs/job';
+
+export const reviewJobHandlers: JobHandler[] = [];
