@@ -5,7 +5,7 @@ import {
   RECEIPT_WINDOW_DAYS,
   type PurchaseDateRefusal,
 } from './dateRules';
-import {parseTypedDate} from './parseTypedDate';
+import {parseTypedDate} from './typedDate';
 
 export const PURCHASE_DATE_MESSAGES: Record<PurchaseDateRefusal, string> = {
   purchase_date_in_future:

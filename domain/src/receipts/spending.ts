@@ -20,6 +20,7 @@ export function addCalendarMonths(month: string, monthCount: number): string {
 
 const spendingTotalsSchema = z.object({
   totalCents: z.int(),
+  /** Credited cash back only. */
   cashBackCents: z.int(),
   receiptCount: z.int(),
 });

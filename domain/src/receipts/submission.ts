@@ -37,6 +37,15 @@ export const receiptPrefillSchema = z.object({
 });
 export type ReceiptPrefill = z.infer<typeof receiptPrefillSchema>;
 
+export const EMPTY_PREFILL: ReceiptPrefill = {
+  status: 'pending',
+  retailerId: null,
+  purchaseDate: null,
+  totalCents: null,
+  lineCount: 0,
+  matches: [],
+};
+
 /** A submission that can claim no offer is kept for spending only. */
 export const receiptSubmissionSchema = z.object({
   /** Chosen by the client, so that a repeated request creates one receipt. */

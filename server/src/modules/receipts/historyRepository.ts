@@ -114,7 +114,9 @@ export function sumPurchases(
       'retailerId',
       'retailerName',
       sql<number>`sum(total_cents)::bigint`.as('totalCents'),
-      sql<number>`sum(cash_back_cents)::bigint`.as('cashBackCents'),
+      sql<number>`coalesce(sum(cash_back_cents) filter (where decided_at is not null), 0)::bigint`.as(
+        'cashBackCents',
+      ),
       fn.countAll<number>().as('receiptCount'),
     ])
     .groupBy(['month', 'retailerId', 'retailerName'])

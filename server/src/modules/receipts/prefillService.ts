@@ -1,4 +1,5 @@
 import {
+  EMPTY_PREFILL,
   HOUR_MS,
   SECOND_MS,
   type PrefillRequest,
@@ -56,14 +57,7 @@ export async function requestPrefill(
     hasChanges: row => row?.status !== 'pending',
   });
   if (!extraction?.result) {
-    return {
-      status: extraction?.status ?? 'pending',
-      retailerId: null,
-      purchaseDate: null,
-      totalCents: null,
-      lineCount: 0,
-      matches: [],
-    };
+    return {...EMPTY_PREFILL, status: extraction?.status ?? 'pending'};
   }
   const {result} = extraction;
   const [extractedRetailerId, {offers}] = await Promise.all([

@@ -1,6 +1,56 @@
-import type {ReactElement} from 'react';
+import {isCashBackRegion, US_ONLY_MESSAGE} from '@cartpenny/domain';
+import {useState, type ReactElement} from 'react';
 import Screen from '../../../components/Screen';
+import StateView from '../../../components/StateView';
+import {useAppStore} from '../../../context/RuntimeContext';
+import type {StackScreenProps} from '../../../navigation/types';
+import {generateId} from '../../../utils/generateId';
+import CaptureFlow from './capture/CaptureFlow';
 
-export default function ReceiptCaptureScreen(): ReactElement {
-  return <Screen />;
+export default function ReceiptCaptureScreen({
+  navigation,
+  route: {params},
+}: StackScreenProps<'ReceiptCapture'>): ReactElement {
+  const isGuest = useAppStore('session', state => state.status === 'guest');
+  const region = useAppStore('session', state => state.region);
+  const [newReceiptId] = useState(generateId);
+  const receiptId = params?.receiptId ?? newReceiptId;
+
+  if (!isCashBackRegion(region)) {
+    return (
+      <StateView
+        icon="public-off"
+        title="Not available in your region"
+        message={US_ONLY_MESSAGE}
+        action={{
+          label: 'Change region',
+          onPress: () => navigation.navigate('Region'),
+        }}
+      />
+    );
+  }
+  if (isGuest) {
+    return (
+      <StateView
+        icon="receipt-long"
+        title="Sign in to add a receipt"
+        message="Your receipts and cash back are kept in your account."
+        action={{
+          label: 'Sign in',
+          onPress: () =>
+            navigation.navigate('SignIn', {purpose: 'add a receipt'}),
+        }}
+      />
+    );
+  }
+  return (
+    <Screen>
+      <CaptureFlow
+        key={receiptId}
+        receiptId={receiptId}
+        retailerId={params?.retailerId}
+        onSubmitted={() => navigation.replace('ReceiptStatus', {receiptId})}
+      />
+    </Screen>
+  );
 }

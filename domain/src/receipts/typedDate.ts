@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import {
   calendarDateSchema,
   countDaysBetween,
@@ -74,4 +75,8 @@ export function parseTypedDate(
     .filter(date => calendarDateSchema.safeParse(date).success)
     .sort((left, right) => getDistance(left) - getDistance(right));
   return nearestDate;
+}
+
+export function formatTypedDate(date: CalendarDate): string {
+  return dayjs(date).format('MM/DD/YYYY');
 }

@@ -1,0 +1,129 @@
+import {
+  formatCents,
+  formatShortDate,
+  isAwaitingDecision,
+  type ReceiptSummary,
+} from '@cartpenny/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppIcon from '../../../components/AppIcon';
+import AppText from '../../../components/AppText';
+import StatusLabel from '../../../components/StatusLabel';
+import Touchable from '../../../components/Touchable';
+import type {UnsentReceipt} from '../../../services/receipts/unsentReceipt';
+import {describeErrorCode} from '../../../utils/errorMessages';
+import {
+  APPEARANCE_BY_STATUS,
+  useUnsentOverview,
+  type ReceiptOverview,
+} from './receiptAppearance';
+
+interface OverviewRowProps extends ReceiptOverview {
+  note?: string | null;
+  trailingElement?: ReactNode;
+  onPress(): void;
+}
+
+function OverviewRow({
+  retailerName,
+  purchaseDate,
+  totalCents,
+  appearance,
+  note,
+  trailingElement,
+  onPress,
+}: OverviewRowProps): ReactElement {
+  const details = [
+    purchaseDate && formatShortDate(purchaseDate),
+    totalCents !== null && formatCents(totalCents),
+  ].filter(Boolean);
+  return (
+    <Touchable style={styles.row} onPress={() => onPress()}>
+      <View style={styles.text}>
+        <AppText variant="title" numberOfLines={2}>
+          {retailerName ?? 'Receipt'}
+        </AppText>
+        {details.length > 0 && (
+          <AppText color="secondaryText">{details.join(' · ')}</AppText>
+        )}
+        <StatusLabel {...appearance} />
+        {Boolean(note) && <AppText color="secondaryText">{note}</AppText>}
+      </View>
+      {trailingElement}
+      <AppIcon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+export function UnsentReceiptRow({
+  receipt,
+  isErrorShown = receipt.isRefused,
+}: {
+  receipt: UnsentReceipt;
+  /** True also explains a failure that will be retried. */
+  isErrorShown?: boolean;
+}): ReactElement {
+  const navigation = useNavigation();
+  const {deadlineWarning, ...overview} = useUnsentOverview(receipt);
+  return (
+    <OverviewRow
+      {...overview}
+      note={
+        isErrorShown && receipt.errorCode
+          ? describeErrorCode(receipt.errorCode)
+          : deadlineWarning
+      }
+      onPress={() =>
+        navigation.navigate(
+          receipt.submission ? 'ReceiptStatus' : 'ReceiptCapture',
+          {receiptId: receipt.id},
+        )
+      }
+    />
+  );
+}
+
+export default function ReceiptRow({
+  receipt,
+}: {
+  receipt: ReceiptSummary;
+}): ReactElement {
+  const navigation = useNavigation();
+  const isExpected = isAwaitingDecision(receipt.status);
+  return (
+    <OverviewRow
+      {...receipt}
+      appearance={APPEARANCE_BY_STATUS[receipt.status]}
+      trailingElement={
+        receipt.cashBackCents > 0 && (
+          <View style={styles.amount}>
+            <AppText variant="title" color={isExpected ? 'text' : 'success'}>
+              {isExpected ? '' : '+'}
+              {formatCents(receipt.cashBackCents)}
+            </AppText>
+            <AppText variant="caption" color="secondaryText">
+              {isExpected ? 'expected' : 'cash back'}
+            </AppText>
+          </View>
+        )
+      }
+      onPress={() =>
+        navigation.navigate('ReceiptStatus', {receiptId: receipt.id})
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: 15,
+    paddingRight: 8,
+    paddingVertical: 10,
+  },
+  text: {flex: 1, gap: 2},
+  amount: {alignItems: 'flex-end'},
+});

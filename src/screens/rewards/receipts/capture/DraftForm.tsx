@@ -1,0 +1,135 @@
+import {
+  findPurchaseDateRefusal,
+  formatCents,
+  getCalendarDate,
+  parseTypedDate,
+} from '@cartpenny/domain';
+import {Card} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import AppButton from '../../../../components/AppButton';
+import AppText from '../../../../components/AppText';
+import {layoutStyles} from '../../../../components/layoutStyles';
+import OfflineBanner from '../../../../components/OfflineBanner';
+import Row from '../../../../components/Row';
+import ScreenFooter from '../../../../components/ScreenFooter';
+import ScrollContent from '../../../../components/ScrollContent';
+import {useAppStore, useDevice} from '../../../../context/RuntimeContext';
+import {useAction, useExclusiveAction} from '../../../../hooks/useAction';
+import {
+  getDraftValues,
+  hasCurrentMatches,
+  listDraftClaims,
+} from '../../../../services/receipts/draftClaims';
+import type {UnsentReceipt} from '../../../../services/receipts/unsentReceipt';
+import UnsentPhotos from '../UnsentPhotos';
+import {useReceiptDeletion} from '../useUnsentReceipt';
+import ClaimPicker from './ClaimPicker';
+import DraftNotice from './DraftNotice';
+import PurchaseFields from './PurchaseFields';
+import RetailerField from './RetailerField';
+import {useDraftForm} from './useDraftForm';
+
+interface DraftFormProps {
+  draft: UnsentReceipt;
+  /** Receives the index of a photo to retake, or the photo count to add one. */
+  onChoosePhoto(index: number): void;
+  onSubmitted(): void;
+}
+
+export default function DraftForm({
+  draft,
+  onChoosePhoto,
+  onSubmitted,
+}: DraftFormProps): ReactElement {
+  const {clock, haptics, locale} = useDevice();
+  const offers = useAppStore('offers', state => state);
+  const removePhoto = useAppStore('receipts', state => state.removePhoto);
+  const submitDraft = useAppStore('receipts', state => state.submitDraft);
+  const formControl = useDraftForm(draft);
+
+  const now = clock.now();
+  const timeZone = locale.getTimeZone();
+  const today = getCalendarDate(now, timeZone);
+  const {retailerId, purchaseDate} = getDraftValues(draft);
+  const parsedDate = parseTypedDate(purchaseDate, today) ?? today;
+  const claims = listDraftClaims(draft, offers, {
+    retailerId,
+    timeZone,
+    // An unusable date has its own error, so it does not also disqualify every offer.
+    purchaseDate: findPurchaseDateRefusal(parsedDate, now, timeZone)
+      ? today
+      : parsedDate,
+  });
+  const expectedCents = claims.reduce(
+    (sum, {isSelected, amountCents}) => sum + (isSelected ? amountCents : 0),
+    0,
+  );
+  const hasMatches = hasCurrentMatches(draft, offers);
+  const isSpendingOnly =
+    expectedCents === 0 && (hasMatches || claims.every(claim => claim.refusal));
+
+  const handleDiscard = useReceiptDeletion(draft.id);
+  const handleRemove = useAction((index: number) =>
+    removePhoto(draft.id, draft.photos[index]?.path ?? ''),
+  );
+  const [handleSubmit, isSubmitting] = useExclusiveAction(
+    formControl.form.handleSubmit(async values => {
+      await submitDraft(draft.id, values);
+      haptics.triggerFeedback('success');
+      onSubmitted();
+    }),
+  );
+
+  return (
+    <>
+      <OfflineBanner
+        message="Submit now and we'll send it later."
+        errorCode={draft.isRefused ? null : draft.errorCode}
+      />
+      <ScrollContent>
+        <Card>
+          <UnsentPhotos
+            receipt={draft}
+            onAdd={() => onChoosePhoto(draft.photos.length)}
+            onRetake={onChoosePhoto}
+            onRemove={handleRemove}
+          />
+          <DraftNotice draft={draft} />
+        </Card>
+        <Card>
+          <RetailerField receiptId={draft.id} retailerId={retailerId} />
+          <PurchaseFields {...formControl} today={today} />
+        </Card>
+        <ClaimPicker
+          receiptId={draft.id}
+          claims={claims}
+          hasMatches={hasMatches}
+        />
+        <AppButton
+          type="clear"
+          title="Discard receipt"
+          isDestructive
+          onPress={handleDiscard}
+        />
+      </ScrollContent>
+      <ScreenFooter>
+        {expectedCents > 0 && (
+          <Row role="status">
+            <AppText variant="large" style={layoutStyles.fill}>
+              Expected cash back
+            </AppText>
+            <AppText variant="heading" color="success">
+              {formatCents(expectedCents)}
+            </AppText>
+          </Row>
+        )}
+        <AppButton
+          title={isSpendingOnly ? 'Save for spending only' : 'Submit receipt'}
+          isDisabled={draft.photos.length === 0}
+          isLoading={isSubmitting}
+          onPress={handleSubmit}
+        />
+      </ScreenFooter>
+    </>
+  );
+}

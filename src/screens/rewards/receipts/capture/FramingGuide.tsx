@@ -1,0 +1,87 @@
+import {makeStyles} from '@rneui/themed';
+import {useCallback, type ReactElement} from 'react';
+import {Image, View} from 'react-native';
+import AppText from '../../../../components/AppText';
+import {usePhotoUri} from '../../../../components/photos/usePhotoUri';
+import {useAsyncValue} from '../../../../hooks/useAsyncValue';
+
+interface FramingGuideProps {
+  photoIndex: number;
+  previousPath?: string;
+}
+
+/** The bottom edge of the previous section, which shows where the next one starts. */
+function PreviousEdge({uri}: {uri: string}): ReactElement {
+  const styles = useStyles();
+  const {value: aspectRatio} = useAsyncValue(
+    useCallback(
+      () =>
+        new Promise<number>((resolve, reject) =>
+          Image.getSize(
+            uri,
+            (width, height) => resolve(width / height),
+            reject,
+          ),
+        ),
+      [uri],
+    ),
+  );
+  return (
+    <View aria-hidden style={styles.previousEdge}>
+      {aspectRatio !== undefined && (
+        <Image source={{uri}} style={[styles.previousPhoto, {aspectRatio}]} />
+      )}
+    </View>
+  );
+}
+
+export default function FramingGuide({
+  photoIndex,
+  previousPath,
+}: FramingGuideProps): ReactElement {
+  const styles = useStyles();
+  const {value: previousUri} = usePhotoUri({path: previousPath});
+  return (
+    <View style={styles.guide}>
+      {previousUri ? <PreviousEdge uri={previousUri} /> : null}
+      <View style={styles.edges} />
+      <View style={styles.advice}>
+        <AppText variant="title" color="onFill" isCentered>
+          {photoIndex === 0
+            ? 'Fit the receipt between the lines'
+            : `Section ${photoIndex + 1}: continue from here`}
+        </AppText>
+        <AppText color="onFill" isCentered>
+          {photoIndex === 0
+            ? 'Long receipt? Start at the top and add sections.'
+            : 'Overlap the last photo by a line or two.'}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  guide: {flex: 1, pointerEvents: 'none'},
+  previousEdge: {
+    height: 72,
+    overflow: 'hidden',
+    borderBottomWidth: 2,
+    borderColor: colors.warningFill,
+    backgroundColor: colors.mediaBackground,
+  },
+  previousPhoto: {position: 'absolute', bottom: 0, width: '100%'},
+  edges: {
+    flex: 1,
+    marginHorizontal: '12%',
+    marginVertical: 16,
+    borderLeftWidth: 2,
+    borderRightWidth: 2,
+    borderColor: colors.onFill,
+  },
+  advice: {
+    paddingTop: 12,
+    paddingHorizontal: 15,
+    backgroundColor: colors.mediaBackground,
+  },
+}));

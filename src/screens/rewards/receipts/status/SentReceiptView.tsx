@@ -1,0 +1,96 @@
+import {isAwaitingDecision} from '@cartpenny/domain';
+import {useNavigation} from '@react-navigation/native';
+import {Card} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import AppButton from '../../../../components/AppButton';
+import AppText from '../../../../components/AppText';
+import LoadState from '../../../../components/LoadState';
+import MenuRow from '../../../../components/MenuRow';
+import Notice from '../../../../components/Notice';
+import OfflineBanner from '../../../../components/OfflineBanner';
+import PhotoStrip from '../../../../components/photos/PhotoStrip';
+import RowGroup from '../../../../components/RowGroup';
+import ScrollContent from '../../../../components/ScrollContent';
+import {useDevice} from '../../../../context/RuntimeContext';
+import {APPEARANCE_BY_STATUS} from '../receiptAppearance';
+import ClaimResults from './ClaimResults';
+import ItemsCard from './ItemsCard';
+import OverviewCard from './OverviewCard';
+import TimelineCard from './TimelineCard';
+import {listSentSteps} from './timelineSteps';
+import {useReceipt} from './useReceipt';
+
+export default function SentReceiptView({
+  receiptId,
+}: {
+  receiptId: string;
+}): ReactElement {
+  const navigation = useNavigation();
+  const {clock} = useDevice();
+  const {receipt, sync} = useReceipt(receiptId);
+  if (!receipt) {
+    return (
+      <LoadState
+        subject="this receipt"
+        errorCode={sync.errorCode}
+        onRetry={sync.refresh}
+      />
+    );
+  }
+
+  const {status, rejectReason, claims, imageKeys} = receipt;
+  return (
+    <>
+      <OfflineBanner
+        message="This status may be out of date."
+        errorCode={sync.errorCode}
+      />
+      <ScrollContent sync={sync}>
+        <OverviewCard
+          {...receipt}
+          appearance={APPEARANCE_BY_STATUS[status]}
+          isDecided={!isAwaitingDecision(status)}>
+          {status === 'rejected' && (
+            <>
+              {rejectReason !== null && (
+                <Notice tone="error" message={rejectReason} />
+              )}
+              <AppButton
+                type="outline"
+                icon="photo-camera"
+                title="Retake and send again"
+                onPress={() => navigation.navigate('ReceiptCapture')}
+              />
+            </>
+          )}
+          {status === 'spending_only' && (
+            <Notice
+              tone="info"
+              message="Saved to your spending. It claims no offers, so there's nothing to review."
+            />
+          )}
+        </OverviewCard>
+        {status !== 'spending_only' && (
+          <TimelineCard steps={listSentSteps(receipt, clock.now())} />
+        )}
+        {claims.length > 0 && <ClaimResults claims={claims} />}
+        <ItemsCard receipt={receipt} />
+        {imageKeys.length > 0 && (
+          <Card>
+            <AppText variant="title" role="heading">
+              Photos
+            </AppText>
+            <PhotoStrip photos={imageKeys.map(key => ({key}))} />
+          </Card>
+        )}
+        <RowGroup>
+          <MenuRow
+            icon="help-outline"
+            title="Get help"
+            onPress={() => navigation.navigate('TicketForm', {receiptId})}
+          />
+        </RowGroup>
+      </ScrollContent>
+    </>
+  );
+}

@@ -1,0 +1,127 @@
+import {useNavigation} from '@react-navigation/native';
+import {Card} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import AppButton from '../../../../components/AppButton';
+import AppText from '../../../../components/AppText';
+import MenuRow from '../../../../components/MenuRow';
+import Notice from '../../../../components/Notice';
+import OfflineBanner from '../../../../components/OfflineBanner';
+import RowGroup from '../../../../components/RowGroup';
+import ScrollContent from '../../../../components/ScrollContent';
+import {useAppStore} from '../../../../context/RuntimeContext';
+import {useAction} from '../../../../hooks/useAction';
+import {RECEIPT_QUEUE_TASK_NAME} from '../../../../services/receipts/taskNames';
+import type {UnsentReceipt} from '../../../../services/receipts/unsentReceipt';
+import {describeErrorCode} from '../../../../utils/errorMessages';
+import {useUnsentOverview} from '../receiptAppearance';
+import UnsentPhotos from '../UnsentPhotos';
+import {useReceiptDeletion} from '../useUnsentReceipt';
+import OverviewCard from './OverviewCard';
+import TimelineCard from './TimelineCard';
+import {listQueuedSteps} from './timelineSteps';
+
+function FailureNotice({
+  receipt: {errorCode, isRefused},
+}: {
+  receipt: UnsentReceipt;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const runTask = useAppStore('sync', state => state.runTask);
+  const isConnected = useAppStore('sync', state => state.isConnected);
+  const isExpired = useAppStore('session', state => state.status === 'expired');
+  if (isRefused && errorCode) {
+    return <Notice tone="error" message={describeErrorCode(errorCode)} />;
+  }
+  if (isExpired) {
+    return (
+      <Notice
+        tone="warning"
+        message={describeErrorCode('unauthenticated')}
+        action={{
+          label: 'Sign in',
+          onPress: () =>
+            navigation.navigate('SignIn', {purpose: 'send your receipt'}),
+        }}
+      />
+    );
+  }
+  return errorCode && isConnected ? (
+    <Notice
+      tone="warning"
+      message={describeErrorCode(errorCode)}
+      action={{label: 'Retry', onPress: () => runTask(RECEIPT_QUEUE_TASK_NAME)}}
+    />
+  ) : null;
+}
+
+/** A receipt that is queued, or that the server has just refused. */
+export default function UnsentReceiptView({
+  receipt,
+  onReopened,
+}: {
+  receipt: UnsentReceipt;
+  onReopened(): void;
+}): ReactElement {
+  const {submission} = receipt;
+  const {deadlineWarning, ...overview} = useUnsentOverview(receipt);
+  const reopenReceipt = useAppStore('receipts', state => state.reopenReceipt);
+  const expectedCents = useAppStore('offers', ({activationsByOfferId}) =>
+    (submission?.offerIds ?? []).reduce(
+      (sum, id) => sum + (activationsByOfferId[id]?.amountCents ?? 0),
+      0,
+    ),
+  );
+
+  const handleDiscard = useReceiptDeletion(receipt.id);
+  const handleEdit = useAction(async () => {
+    await reopenReceipt(receipt.id);
+    onReopened();
+  });
+
+  return (
+    <>
+      <OfflineBanner message="We'll send this when you're back online." />
+      <ScrollContent>
+        <OverviewCard
+          {...overview}
+          cashBackCents={expectedCents}
+          isDecided={false}>
+          <FailureNotice receipt={receipt} />
+          {submission && deadlineWarning !== null && (
+            <Notice tone="warning" message={deadlineWarning} />
+          )}
+          {!submission && (
+            <AppButton title="Fix receipt" onPress={handleEdit} />
+          )}
+        </OverviewCard>
+        {submission && (
+          <TimelineCard
+            steps={listQueuedSteps(
+              submission.shouldMatchOffers || expectedCents > 0,
+            )}
+          />
+        )}
+        <Card>
+          <AppText variant="title" role="heading">
+            Photos
+          </AppText>
+          <UnsentPhotos receipt={receipt} />
+        </Card>
+        {!receipt.isOutcomeUnknown && (
+          <RowGroup>
+            {submission && (
+              <MenuRow icon="edit" title="Edit receipt" onPress={handleEdit} />
+            )}
+            <MenuRow
+              icon="delete-outline"
+              title="Discard receipt"
+              color="error"
+              trailingElement={null}
+              onPress={handleDiscard}
+            />
+          </RowGroup>
+        )}
+      </ScrollContent>
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import {
+  CLEARING_PERIOD_HOURS,
+  formatDateTime,
+  isAwaitingDecision,
+  type Receipt,
+} from '@cartpenny/domain';
+import {APPEARANCE_BY_STATUS} from '../receiptAppearance';
+
+export interface TimelineStep {
+  title: string;
+  detail: string;
+  state: 'done' | 'current' | 'failed' | 'upcoming';
+}
+
+const REVIEW_STEP: TimelineStep = {
+  title: 'Review',
+  detail: 'We check your receipt against your offers',
+  state: 'upcoming',
+};
+const CLEARING_STEP: TimelineStep = {
+  title: 'Ready to cash out',
+  detail: `${CLEARING_PERIOD_HOURS} hours after approval`,
+  state: 'upcoming',
+};
+
+export function listQueuedSteps(isForCashBack: boolean): TimelineStep[] {
+  return [
+    {
+      title: 'Upload',
+      detail: 'Saved on this phone. It sends itself while Cartpenny is open.',
+      state: 'current',
+    },
+    ...(isForCashBack ? [REVIEW_STEP, CLEARING_STEP] : []),
+  ];
+}
+
+function listReviewSteps(
+  {status, decidedAt, claims}: Receipt,
+  now: Date,
+): TimelineStep[] {
+  if (isAwaitingDecision(status)) {
+    const detail =
+      status === 'in_review'
+        ? 'A reviewer is checking it now'
+        : 'Waiting for a reviewer';
+    return [{...REVIEW_STEP, detail, state: 'current'}, CLEARING_STEP];
+  }
+  const decisionStep: TimelineStep = {
+    title: `Reviewed: ${APPEARANCE_BY_STATUS[status].title.toLowerCase()}`,
+    detail: decidedAt ? formatDateTime(decidedAt) : '',
+    state: status === 'rejected' ? 'failed' : 'done',
+  };
+  const availableAt = claims.find(claim => claim.availableAt)?.availableAt;
+  if (!availableAt) {
+    return [decisionStep];
+  }
+  const isCleared = new Date(availableAt) <= now;
+  return [
+    decisionStep,
+    {
+      ...CLEARING_STEP,
+      detail: `${isCleared ? '' : 'Pending until '}${formatDateTime(availableAt)}`,
+      state: isCleared ? 'done' : 'current',
+    },
+  ];
+}
+
+export function listSentSteps(receipt: Receipt, now: Date): TimelineStep[] {
+  return [
+    {
+      title: 'Received',
+      detail: formatDateTime(receipt.submittedAt),
+      state: 'done',
+    },
+    ...listReviewSteps(receipt, now),
+  ];
+}

@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import {useDialogs} from '../../../context/DialogContext';
+import {useAppStore} from '../../../context/RuntimeContext';
+import {useAction} from '../../../hooks/useAction';
+import type {UnsentReceipt} from '../../../services/receipts/unsentReceipt';
+
+export function useUnsentReceipt(receiptId: string): UnsentReceipt | undefined {
+  return useAppStore('receipts', state =>
+    state.unsentReceipts.find(({id}) => id === receiptId),
+  );
+}
+
+/** Returns a callback that asks for confirmation, deletes the receipt and leaves its screen. */
+export function useReceiptDeletion(receiptId: string): () => Promise<void> {
+  const navigation = useNavigation();
+  const {requestConfirmation} = useDialogs();
+  const deleteReceipt = useAppStore(
+    'receipts',
+    state => state.deleteUnsentReceipt,
+  );
+  return useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard this receipt?',
+      message: "Its photos will be deleted, and it won't earn cash back.",
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteReceipt(receiptId);
+      navigation.goBack();
+    }
+  });
+}

@@ -1,0 +1,80 @@
+import {addCalendarMonths} from '@cartpenny/domain';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import ActionPill from '../../../components/ActionPill';
+import AppDialog from '../../../components/AppDialog';
+import AppText from '../../../components/AppText';
+import ChoiceChip from '../../../components/ChoiceChip';
+import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
+import {formatMonth, formatShortMonth} from './months';
+
+interface MonthPickerProps {
+  /** The months that the dialog offers, oldest first. The arrows stay between the first and the last. */
+  months: string[];
+  selectedMonth: string;
+  onSelect(month: string): void;
+}
+
+export default function MonthPicker({
+  months,
+  selectedMonth,
+  onSelect,
+}: MonthPickerProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const years = [...new Set(months.map(month => month.slice(0, 4)))].reverse();
+  const handleSelect = (month: string): void => {
+    setIsOpen(false);
+    onSelect(month);
+  };
+  return (
+    <Row gap={0} style={styles.picker}>
+      <IconButton
+        icon="chevron-left"
+        label="Previous month"
+        color="link"
+        disabled={!months.some(month => month < selectedMonth)}
+        onPress={() => onSelect(addCalendarMonths(selectedMonth, -1))}
+      />
+      <ActionPill
+        icon="calendar-month"
+        title={formatMonth(selectedMonth)}
+        label={`${formatMonth(selectedMonth)}, choose a month`}
+        onPress={() => setIsOpen(true)}
+      />
+      <IconButton
+        icon="chevron-right"
+        label="Next month"
+        color="link"
+        disabled={!months.some(month => month > selectedMonth)}
+        onPress={() => onSelect(addCalendarMonths(selectedMonth, 1))}
+      />
+      {isOpen && (
+        <AppDialog title="Choose a month" onCancel={() => setIsOpen(false)}>
+          {years.map(year => (
+            <View key={year} role="radiogroup" aria-label={year}>
+              <AppText variant="title">{year}</AppText>
+              <Row isWrapping style={styles.months}>
+                {months
+                  .filter(month => month.startsWith(year))
+                  .map(month => (
+                    <ChoiceChip
+                      key={month}
+                      title={formatShortMonth(month)}
+                      isSelected={month === selectedMonth}
+                      onPress={() => handleSelect(month)}
+                    />
+                  ))}
+              </Row>
+            </View>
+          ))}
+        </AppDialog>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: {justifyContent: 'space-between'},
+  months: {rowGap: 0},
+});

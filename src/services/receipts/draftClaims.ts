@@ -1,0 +1,127 @@
+import {
+  findClaimRefusal,
+  formatDecimalAmount,
+  formatTypedDate,
+  type ClaimedPurchase,
+  type ClaimRefusal,
+  type Offer,
+  type ReceiptFormOutput,
+} from '@cartpenny/domain';
+import type {LocalActivation} from '../offers/ActivationService';
+import type {
+  EnteredValues,
+  QueuedSubmission,
+  UnsentReceipt,
+} from './unsentReceipt';
+
+export interface ActivatedOffers {
+  offersById: Record<string, Offer>;
+  activationsByOfferId: Record<string, LocalActivation>;
+}
+
+export interface DraftClaim {
+  offer: Offer;
+  amountCents: number;
+  refusal: ClaimRefusal | null;
+  /** The units that OCR found. */
+  matchedQuantity: number;
+  isSelected: boolean;
+}
+
+export function getDraftValues({
+  prefill,
+  enteredValues,
+}: UnsentReceipt): Required<EnteredValues> {
+  const {retailerId = null, purchaseDate, totalCents = null} = prefill ?? {};
+  return {
+    retailerId,
+    purchaseDate: purchaseDate ? formatTypedDate(purchaseDate) : '',
+    total: totalCents === null ? '' : formatDecimalAmount(totalCents),
+    ...enteredValues,
+  };
+}
+
+/** Returns a value that changes whenever the server would match the same photos differently. */
+export function getMatchInput(
+  {enteredValues}: UnsentReceipt,
+  {activationsByOfferId}: ActivatedOffers,
+): string {
+  const confirmedOfferIds = Object.values(activationsByOfferId).flatMap(
+    ({offerId, isWaiting}) => (isWaiting ? [] : offerId),
+  );
+  return [enteredValues.retailerId, ...confirmedOfferIds.sort()].join();
+}
+
+/** Returns true if the draft shows the OCR matches of every activated offer. */
+export function hasCurrentMatches(
+  draft: UnsentReceipt,
+  offers: ActivatedOffers,
+): boolean {
+  return (
+    draft.prefill?.status === 'completed' &&
+    draft.prefill.lineCount > 0 &&
+    draft.prefill.matchInput === getMatchInput(draft, offers) &&
+    !Object.values(offers.activationsByOfferId).some(({isWaiting}) => isWaiting)
+  );
+}
+
+/** Lists the eligible offers, and the refused ones that the shopper would expect. Matched offers come first. */
+export function listDraftClaims(
+  {prefill, selectionByOfferId}: UnsentReceipt,
+  {offersById, activationsByOfferId}: ActivatedOffers,
+  purchase: ClaimedPurchase,
+): DraftClaim[] {
+  return Object.values(activationsByOfferId)
+    .flatMap(activation => {
+      const offer = offersById[activation.offerId];
+      if (!offer?.cashBack) {
+        return [];
+      }
+      const refusal = findClaimRefusal(offer, activation, purchase);
+      const matchedQuantity =
+        prefill?.matches.find(({offerId}) => offerId === offer.id)?.quantity ??
+        0;
+      const selection = selectionByOfferId[offer.id];
+      const isExpected =
+        selection ||
+        matchedQuantity > 0 ||
+        refusal === 'activated_after_purchase';
+      return refusal && !isExpected
+        ? []
+        : {
+            offer,
+            amountCents: activation.amountCents,
+            refusal,
+            matchedQuantity,
+            isSelected:
+              !refusal && (selection ?? matchedQuantity >= offer.minQuantity),
+          };
+    })
+    .sort(
+      (left, right) =>
+        Math.sign(right.matchedQuantity) - Math.sign(left.matchedQuantity) ||
+        Number(left.refusal !== null) - Number(right.refusal !== null) ||
+        left.offer.title.localeCompare(right.offer.title),
+    );
+}
+
+export function buildSubmission(
+  draft: UnsentReceipt,
+  offers: ActivatedOffers,
+  formValues: ReceiptFormOutput,
+  timeZone: string,
+): QueuedSubmission {
+  const {retailerId} = getDraftValues(draft);
+  const purchase = {...formValues, retailerId, timeZone};
+  const claims = listDraftClaims(draft, offers, purchase);
+  return {
+    ...purchase,
+    offerIds: claims.flatMap(({offer, isSelected}) =>
+      isSelected ? offer.id : [],
+    ),
+    shouldMatchOffers: !hasCurrentMatches(draft, offers),
+    declinedOfferIds: claims.flatMap(({offer}) =>
+      draft.selectionByOfferId[offer.id] === false ? offer.id : [],
+    ),
+  };
+}
