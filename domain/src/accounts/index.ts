@@ -1,1 +1,2 @@
-export {};
+export * from './accountExport';
+export * from './deletionPreview';

@@ -5,10 +5,11 @@ import {MAX_IMAGE_BYTE_SIZE} from './limits';
 
 export const mediaRoutes = {
   uploadImage: {
-    summary: 'Store a JPEG, PNG, WebP or HEIC image',
+    summary:
+      "Store a JPEG, PNG, WebP or HEIC image for the user or a guest's ticket",
     method: 'POST',
     path: '/media',
-    access: 'user',
+    access: 'ticket',
     upload: {maxByteSize: MAX_IMAGE_BYTE_SIZE},
     response: z.object({key: idSchema}),
   },
@@ -16,7 +17,7 @@ export const mediaRoutes = {
     summary: 'Read an image as its uploader or as staff',
     method: 'GET',
     path: '/media/:key',
-    access: 'owner',
+    access: 'ticket',
     params: z.object({key: idSchema}),
     response: 'file',
   },

@@ -1,1 +1,2 @@
-export {};
+export * from './expiryReminders';
+export * from './feed';

@@ -5,7 +5,10 @@ export const notificationsMigration = `
     title text not null,
     body text not null,
     url text not null,
-    deliver_at timestamptz not null
+    deliver_at timestamptz not null,
+    batch_number bigint
   );
-  create index on notifications (user_id, deliver_at);
+  create sequence notification_batch_numbers owned by notifications.batch_number;
+  create index on notifications (user_id, batch_number);
+  create index on notifications (deliver_at);
 `;

@@ -1,3 +1,28 @@
+import {HOUR_MS} from '@cartpenny/domain';
+import {version} from '../../../package.json';
 import type {RouteHandlers} from '../../http/routeHandler';
+import type {RateLimit} from '../../security/rateLimiter';
+import {deleteAccount, previewDeletion} from './deletionService';
+import {exportAccount} from './exportService';
 
-export const accountHandlers: RouteHandlers<'accounts'> = {};
+const EXPORT_LIMIT: RateLimit = {
+  name: 'account-export',
+  maxCount: 10,
+  windowMs: HOUR_MS,
+};
+
+export const accountHandlers: RouteHandlers<'accounts'> = {
+  async exportAccount(context, {user}) {
+    await context.rateLimiter.consumeQuota(EXPORT_LIMIT, user.id);
+    return exportAccount(context, user);
+  },
+
+  previewDeletion: (context, {user}) => previewDeletion(context, user.id),
+
+  async deleteAccount(context, {user}) {
+    await deleteAccount(context, user.id);
+    return {};
+  },
+
+  getServerVersion: async () => ({version}),
+};

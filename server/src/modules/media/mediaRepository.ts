@@ -1,4 +1,4 @@
-import type {Insertable, Selectable} from 'kysely';
+import {sql, type Insertable, type Selectable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 
 export type MediaRow = Selectable<Tables['media']>;
@@ -19,4 +19,88 @@ export function findMedia(
     .selectAll()
     .where('key', '=', key)
     .executeTakeFirst();
+}
+
+/** Every column that stores a media key must be listed here, or its images are deleted as abandoned. */
+const isUnreferenced = sql<boolean>`
+  not exists (select from receipts where receipts.image_keys @> array[media.key])
+  and not exists (select from tickets where tickets.attachment_key = media.key)
+  and not exists (select from offers where offers.image_key = media.key)`;
+
+export async function listUnreferencedMediaKeys(
+  database: Database,
+  createdBefore: Date,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('media')
+    .select('key')
+    .where('createdAt', '<', createdBefore.toISOString())
+    .where(isUnreferenced)
+    .execute();
+  return rows.map(({key}) => key);
+}
+
+export async function deleteMediaIfUnreferenced(
+  transaction: Database,
+  key: string,
+): Promise<void> {
+  // A transaction that adds a reference holds a shared lock on the row. Wait for it, so that the delete sees the reference.
+  await transaction
+    .selectFrom('media')
+    .select('key')
+    .where('key', '=', key)
+    .forUpdate()
+    .execute();
+  await transaction
+    .deleteFrom('media')
+    .where('key', '=', key)
+    .where(isUnreferenced)
+    .execute();
+}
+
+export async function transferTicketMedia(
+  transaction: Database,
+  ticketIds: string[],
+  userId: string,
+): Promise<void> {
+  if (ticketIds.length > 0) {
+    await transaction
+      .updateTable('media')
+      .set({userId, ticketId: null})
+      .where('ticketId', 'in', ticketIds)
+      .execute();
+  }
+}
+
+export async function insertOrphanedFile(
+  database: Database,
+  key: string,
+  removeAfter: Date,
+): Promise<void> {
+  await database
+    .insertInto('orphanedMediaFiles')
+    .values({key, removeAfter})
+    .execute();
+}
+
+export async function listOrphanedFileKeys(
+  database: Database,
+  now: Date,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('orphanedMediaFiles')
+    .select('key')
+    .where('removeAfter', '<=', now.toISOString())
+    .execute();
+  return rows.map(({key}) => key);
+}
+
+export async function deleteOrphanedFile(
+  database: Database,
+  key: string,
+): Promise<void> {
+  await database
+    .deleteFrom('orphanedMediaFiles')
+    .where('key', '=', key)
+    .execute();
 }

@@ -1,5 +1,6 @@
+import {sql, type Selectable} from 'kysely';
 import {publishChange} from '../../database/changeFeed';
-import type {Database} from '../../database/schema';
+import type {Database, Tables} from '../../database/schema';
 
 export interface NewNotification {
   userId: string;
@@ -32,4 +33,53 @@ export async function createNotification(
       .execute();
     await publishChange(transaction, getNotificationTopic(user.id));
   }
+}
+
+/** Lists the notifications after `cursor` and the due ones that have no batch number, oldest first. */
+export function listUnreadNotifications(
+  database: Database,
+  userId: string,
+  {cursor, startAt, now}: {cursor: number; startAt: string; now: Date},
+): Promise<Selectable<Tables['notifications']>[]> {
+  return database
+    .selectFrom('notifications')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('deliverAt', '>=', startAt)
+    .where(expression =>
+      expression('batchNumber', '>', cursor).or(
+        expression('batchNumber', 'is', null).and(
+          'deliverAt',
+          '<=',
+          now.toISOString(),
+        ),
+      ),
+    )
+    .orderBy('deliverAt')
+    .execute();
+}
+
+/** Gives the user's due notifications the next batch number. The caller must hold the user lock. */
+export async function assignBatchNumber(
+  transaction: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('notifications')
+    .set({batchNumber: sql`(select nextval('notification_batch_numbers'))`})
+    .where('userId', '=', userId)
+    .where('batchNumber', 'is', null)
+    .where('deliverAt', '<=', now.toISOString())
+    .execute();
+}
+
+export async function deleteNotificationsBefore(
+  database: Database,
+  cutoff: Date,
+): Promise<void> {
+  await database
+    .deleteFrom('notifications')
+    .where('deliverAt', '<', cutoff.toISOString())
+    .execute();
 }

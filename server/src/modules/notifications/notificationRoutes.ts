@@ -1,3 +1,7 @@
 import type {RouteHandlers} from '../../http/routeHandler';
+import {pollNotifications} from './notificationService';
 
-export const notificationHandlers: RouteHandlers<'notifications'> = {};
+export const notificationHandlers: RouteHandlers<'notifications'> = {
+  readFeed: (context, {user, query, createAbortSignal}) =>
+    pollNotifications(context, user, query, createAbortSignal()),
+};

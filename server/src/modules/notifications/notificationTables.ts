@@ -9,5 +9,7 @@ export interface NotificationTables {
     body: string;
     url: string;
     deliverAt: InstantColumn;
+    /** The feed position. Null until a feed read finds the notification due. */
+    batchNumber: number | null;
   };
 }

@@ -1,0 +1,12 @@
+import {z} from 'zod';
+import {instantSchema} from '../common';
+
+export const ACCOUNT_EXPORT_VERSION = 1;
+
+export const accountExportSchema = z.object({
+  version: z.int(),
+  exportedAt: instantSchema,
+  /** The user's records, by kind. */
+  records: z.record(z.string(), z.array(z.unknown())),
+});
+export type AccountExport = z.infer<typeof accountExportSchema>;

@@ -1,0 +1,67 @@
+import {sql} from 'kysely';
+import type {Database} from '../../database/schema';
+
+export async function findUserIdByEmail(
+  database: Database,
+  email: string,
+): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return row?.id;
+}
+
+export async function sumUnsettledPayoutCents(
+  database: Database,
+  userId: string,
+): Promise<number> {
+  const {amountCents} = await database
+    .selectFrom('payouts')
+    .select(sql<number>`coalesce(sum(amount_cents), 0)`.as('amountCents'))
+    .where('userId', '=', userId)
+    .where('status', '=', 'requested')
+    .executeTakeFirstOrThrow();
+  return amountCents;
+}
+
+export async function deletePendingCode(
+  transaction: Database,
+  authSubject: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('signInCodes')
+    .where('authSubject', '=', authSubject)
+    .execute();
+}
+
+/** Every personal row cascades from this one. */
+export async function deleteUser(
+  transaction: Database,
+  userId: string,
+): Promise<void> {
+  await transaction.deleteFrom('users').where('id', '=', userId).execute();
+}
+
+export function findOfferTitles(
+  database: Database,
+  offerIds: string[],
+): Promise<{id: string; title: string}[]> {
+  return database
+    .selectFrom('offers')
+    .select(['id', 'title'])
+    .where(sql<boolean>`id = any(${offerIds})`)
+    .execute();
+}
+
+export function findRetailerNames(
+  database: Database,
+  retailerIds: string[],
+): Promise<{id: string; name: string}[]> {
+  return database
+    .selectFrom('retailers')
+    .select(['id', 'name'])
+    .where(sql<boolean>`id = any(${retailerIds})`)
+    .execute();
+}

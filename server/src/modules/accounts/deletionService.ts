@@ -1,0 +1,49 @@
+import type {DeletionPreview} from '@cartpenny/domain';
+import type {ServerContext} from '../../context';
+import type {Database} from '../../database/schema';
+import {lockUser} from '../auth/userRepository';
+import {removeOrphanedFilesJob} from '../media/mediaService';
+import {erasePayoutDestinations} from '../payouts/payoutRepository';
+import {getBalance} from '../rewards/ledgerService';
+import {deleteGuestTickets} from '../tickets/ticketRepository';
+import {
+  deletePendingCode,
+  deleteUser,
+  sumUnsettledPayoutCents,
+} from './accountRepository';
+
+export async function previewDeletion(
+  {database, clock}: ServerContext,
+  userId: string,
+): Promise<DeletionPreview> {
+  const [balance, unsettledPayoutCents] = await Promise.all([
+    getBalance(database, userId, clock.now()),
+    sumUnsettledPayoutCents(database, userId),
+  ]);
+  return {...balance, unsettledPayoutCents, sharedLists: []};
+}
+
+/** Deletes the tickets that were sent with a verified `email` while signed out, and queues the removal of image files. */
+export async function deleteGuestData(
+  database: Database,
+  email: string,
+): Promise<void> {
+  await deleteGuestTickets(database, email);
+  await removeOrphanedFilesJob.enqueue(database, {});
+}
+
+/** Does nothing if the account is already deleted. A payout in progress continues. */
+export function deleteAccount(
+  {database}: ServerContext,
+  userId: string,
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    const user = await lockUser(transaction, userId);
+    if (user) {
+      await erasePayoutDestinations(transaction, userId);
+      await deletePendingCode(transaction, user.authSubject);
+      await deleteUser(transaction, userId);
+      await deleteGuestData(transaction, user.email);
+    }
+  });
+}

@@ -1,0 +1,80 @@
+import {sql, type RawBuilder} from 'kysely';
+import type {Database, Tables} from '../../database/schema';
+import type {StoredUser} from '../auth/userRepository';
+
+interface ExportRule<ColumnName = string> {
+  /** Selects the user's rows. The default compares `user_id`. */
+  createCondition?(user: StoredUser): RawBuilder<boolean>;
+  /** Secrets, other people's ids and processing state. */
+  omittedColumns?: ColumnName[];
+}
+
+export type ExportedRecord = Record<string, unknown>;
+
+/** A new column is exported by default, and a test fails if a table with personal rows has no rule. */
+export const EXPORT_RULES: {
+  [Name in keyof Tables]?: ExportRule<keyof Tables[Name]>;
+} = {
+  users: {
+    createCondition: ({id}) => sql`id = ${id}`,
+    omittedColumns: ['authSubject'],
+  },
+  sessions: {omittedColumns: ['tokenHash']},
+  activations: {},
+  redemptions: {
+    createCondition: ({authSubject}) => sql`auth_subject = ${authSubject}`,
+    omittedColumns: ['authSubject'],
+  },
+  receipts: {omittedColumns: ['reviewerId', 'leaseExpiresAt']},
+  receiptClaims: {
+    createCondition: ({id}) =>
+      sql`receipt_id in (select id from receipts where user_id = ${id})`,
+  },
+  receiptExtractions: {omittedColumns: ['attemptCount', 'retryAt']},
+  rewardEntries: {omittedColumns: ['purchaseFingerprint', 'sequenceNumber']},
+  payouts: {
+    omittedColumns: [
+      'idempotencyKey',
+      'attemptCount',
+      'nextAttemptAt',
+      'needsStaff',
+    ],
+  },
+  payoutAccounts: {},
+  tickets: {omittedColumns: ['tokenHash', 'revision']},
+  ticketMessages: {
+    createCondition: ({id}) =>
+      sql`ticket_id in (select id from tickets where user_id = ${id})`,
+    omittedColumns: ['searchText', 'sequenceNumber'],
+  },
+  notifications: {omittedColumns: ['batchNumber']},
+  media: {omittedColumns: ['contentHash', 'ticketId']},
+};
+
+/** Reads every table in one snapshot, so that the records agree with each other. */
+export function readUserRecords(
+  database: Database,
+  user: StoredUser,
+): Promise<Record<string, ExportedRecord[]>> {
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async transaction => {
+      const recordsByTable: Record<string, ExportedRecord[]> = {};
+      for (const [tableName, rule] of Object.entries<ExportRule>(
+        EXPORT_RULES,
+      )) {
+        const condition =
+          rule.createCondition?.(user) ?? sql`user_id = ${user.id}`;
+        const {rows} = await sql<ExportedRecord>`
+          select * from ${sql.table(tableName)} where ${condition}`.execute(
+          transaction,
+        );
+        for (const row of rows) {
+          rule.omittedColumns?.forEach(column => delete row[column]);
+        }
+        recordsByTable[tableName] = rows;
+      }
+      return recordsByTable;
+    });
+}

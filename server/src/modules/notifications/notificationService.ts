@@ -1,0 +1,69 @@
+import {
+  DAY_MS,
+  SECOND_MS,
+  type NotificationPage,
+  type NotificationQuery,
+} from '@cartpenny/domain';
+import type {ServerContext} from '../../context';
+import type {SessionUser} from '../auth/sessionRepository';
+import {lockUser} from '../auth/userRepository';
+import {
+  assignBatchNumber,
+  deleteNotificationsBefore,
+  getNotificationTopic,
+  listUnreadNotifications,
+} from './notificationRepository';
+
+const RETENTION_PERIOD_MS = 30 * DAY_MS;
+
+/**
+ * Batch numbers are assigned on read, under the user lock, so they commit in ascending order.
+ * A number or timestamp assigned on insert would let a cursor pass an uncommitted or future notification.
+ */
+async function readPage(
+  context: ServerContext,
+  user: SessionUser,
+  cursor: number,
+): Promise<NotificationPage> {
+  const {database, clock} = context;
+  const now = clock.now();
+  const messages = await listUnreadNotifications(database, user.id, {
+    cursor,
+    startAt: user.signedInAt,
+    now,
+  });
+  const batchNumbers = messages.map(({batchNumber}) => batchNumber);
+  if (batchNumbers.every(batchNumber => batchNumber !== null)) {
+    return {messages, cursor: Math.max(cursor, ...batchNumbers)};
+  }
+  await database.transaction().execute(async transaction => {
+    await lockUser(transaction, user.id);
+    await assignBatchNumber(transaction, user.id, now);
+  });
+  return readPage(context, user, cursor);
+}
+
+export function pollNotifications(
+  context: ServerContext,
+  user: SessionUser,
+  {cursor, timeoutSeconds}: NotificationQuery,
+  signal: AbortSignal,
+): Promise<NotificationPage> {
+  return context.changeFeed.pollForChanges({
+    topic: getNotificationTopic(user.id),
+    timeoutMs: timeoutSeconds * SECOND_MS,
+    signal,
+    readResult: () => readPage(context, user, cursor),
+    hasChanges: ({messages}) => messages.length > 0,
+  });
+}
+
+export function deleteExpiredNotifications({
+  database,
+  clock,
+}: ServerContext): Promise<void> {
+  return deleteNotificationsBefore(
+    database,
+    new Date(clock.now().getTime() - RETENTION_PERIOD_MS),
+  );
+}

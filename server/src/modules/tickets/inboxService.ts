@@ -1,0 +1,112 @@
+import {
+  createNotFoundError,
+  createReplyNotification,
+  formatTicketReference,
+  type StaffTicket,
+  type TicketReply,
+} from '@cartpenny/domain';
+import type {ServerContext} from '../../context';
+import {defineJob} from '../../jobs/job';
+import {recordAuditEntry} from '../audit/auditRepository';
+import {createNotification} from '../notifications/notificationRepository';
+import {findPayouts} from '../payouts/payoutRepository';
+import {findTicketAccount} from './inboxRepository';
+import {findTicket, updateTicket} from './ticketRepository';
+import {appendMessage, withLockedTicket} from './ticketService';
+
+interface ReplyReference {
+  ticketId: string;
+  messageId: string;
+}
+
+export const mailReplyJob = defineJob<ReplyReference>('mail_ticket_reply');
+
+export async function getStaffTicket(
+  {database}: ServerContext,
+  ticketId: string,
+): Promise<StaffTicket> {
+  const ticket = await findTicket(database, ticketId);
+  if (!ticket) {
+    throw createNotFoundError('ticket', ticketId);
+  }
+  const {userId, payoutId} = ticket;
+  const [account, [payout = null]] = await Promise.all([
+    userId ? findTicketAccount(database, userId) : null,
+    findPayouts(database, payoutId ? [payoutId] : []),
+  ]);
+  return {...ticket, account, payout};
+}
+
+export function replyToTicket(
+  {database, clock}: ServerContext,
+  staffUserId: string,
+  ticketId: string,
+  {id: messageId, message}: TicketReply,
+): Promise<void> {
+  return withLockedTicket(database, ticketId, async (transaction, ticket) => {
+    const now = clock.now();
+    const isAppended = await appendMessage(transaction, ticket, {
+      id: messageId,
+      author: 'support',
+      text: message,
+      createdAt: now.toISOString(),
+    });
+    if (!isAppended) {
+      return;
+    }
+    await mailReplyJob.enqueue(transaction, {ticketId, messageId});
+    if (ticket.userId) {
+      await createNotification(transaction, {
+        userId: ticket.userId,
+        ...createReplyNotification(ticketId),
+        deliverAt: now,
+      });
+    }
+    await recordAuditEntry(transaction, {
+      staffUserId,
+      action: 'ticket.reply',
+      subjectId: ticketId,
+      details: {messageId},
+      createdAt: now,
+    });
+  });
+}
+
+export function setTicketStatus(
+  {database, clock}: ServerContext,
+  staffUserId: string,
+  ticketId: string,
+  status: 'open' | 'closed',
+): Promise<void> {
+  return withLockedTicket(database, ticketId, async (transaction, ticket) => {
+    if (ticket.status === status) {
+      return;
+    }
+    const now = clock.now();
+    await updateTicket(transaction, ticketId, {status, updatedAt: now});
+    await recordAuditEntry(transaction, {
+      staffUserId,
+      action: status === 'closed' ? 'ticket.close' : 'ticket.reopen',
+      subjectId: ticketId,
+      createdAt: now,
+    });
+  });
+}
+
+/** The e-mail quotes nothing that the shopper wrote, so a ticket cannot relay text to a third party. */
+export async function mailReply(
+  {database, mailer}: ServerContext,
+  {ticketId, messageId}: ReplyReference,
+): Promise<void> {
+  const ticket = await findTicket(database, ticketId);
+  const reply = ticket?.messages.find(({id}) => id === messageId);
+  if (ticket && reply) {
+    await mailer.sendMail({
+      to: ticket.contactEmail,
+      subject: `Cartpenny support replied to ticket ${formatTicketReference(ticketId)}`,
+      text:
+        `${reply.text}\n\nCartpenny support\n\n` +
+        "To answer, open Cartpenny and go to More, then Support. If you didn't contact us, you can ignore this e-mail.",
+    });
+  }
+}
