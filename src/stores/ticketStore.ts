@@ -1,11 +1,180 @@
+import {createReplyNotification, type TicketLink} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {TemporaryImage} from '../device';
+import type {
+  LocalTicket,
+  TicketDraft,
+} from '../services/tickets/TicketRepository';
+import {TicketService} from '../services/tickets/TicketService';
+import {TicketSyncService} from '../services/tickets/TicketSyncService';
+import {generateId} from '../utils/generateId';
+import {indexBy} from '../utils/indexBy';
+import {
+  requestNotificationPermission,
+  showNotification,
+} from './notificationStore';
 import type {StoreDependencies} from './storeDependencies';
 
-export interface TicketState {}
+export const TICKET_TASK_NAME = 'tickets';
+
+export type DraftText = {message: string; contactEmail?: string};
+
+/** Returns the key of a new ticket's draft. A reply's draft has its ticket's id as key. */
+export function getTicketDraftKey({receiptId, payoutId}: TicketLink): string {
+  return `new:${receiptId ?? payoutId ?? ''}`;
+}
+
+export interface TicketState {
+  /** Most recently updated first. */
+  tickets: LocalTicket[];
+  /** False until the first refresh since launch has succeeded. */
+  hasRefreshed: boolean;
+  draftsByKey: Record<string, TicketDraft | undefined>;
+  saveDraftText(draftKey: string, text: DraftText): Promise<unknown>;
+  setDraftScreenshot(
+    draftKey: string,
+    image: TemporaryImage | null,
+  ): Promise<void>;
+  /** Resolves with the ticket's id. The screenshot uploads in the background. */
+  sendTicket(link: TicketLink, text: Required<DraftText>): Promise<string>;
+  sendMessage(ticket: LocalTicket, message: string): Promise<void>;
+  addScreenshot(ticketId: string, image: TemporaryImage): Promise<void>;
+  markReplyRead(ticketId: string, replyId: string): Promise<void>;
+}
 export type TicketStore = StoreApi<TicketState>;
 
 export function createTicketStore(
-  _dependencies: StoreDependencies,
+  dependencies: StoreDependencies,
 ): TicketStore {
-  return createStore<TicketState>(() => ({}));
+  const {services, session} = dependencies;
+  const {device, media, sync} = services;
+  const ticketService = new TicketService(services);
+  const syncService = new TicketSyncService(services, ticketService);
+
+  function setDraft(key: string, draft: TicketDraft | undefined): void {
+    store.setState(({draftsByKey}) => ({
+      draftsByKey: {...draftsByKey, [key]: draft},
+    }));
+  }
+
+  async function updateDraft(
+    key: string,
+    changes: Partial<TicketDraft>,
+  ): Promise<TicketDraft> {
+    const previousDraft = store.getState().draftsByKey[key];
+    const content = {
+      contactEmail: null,
+      message: '',
+      screenshotPath: null,
+      ...previousDraft,
+      ...changes,
+    };
+    const hasSameText =
+      content.message === previousDraft?.message &&
+      content.contactEmail === previousDraft.contactEmail;
+    const draft = {
+      ...content,
+      id: hasSameText ? previousDraft.id : generateId(),
+    };
+    setDraft(key, draft);
+    await ticketService.repository.saveDraft(key, draft);
+    return draft;
+  }
+
+  const store: TicketStore = createStore<TicketState>(
+    (_setState, getState) => ({
+      tickets: [],
+      hasRefreshed: false,
+      draftsByKey: {},
+      saveDraftText: updateDraft,
+
+      async setDraftScreenshot(draftKey, image) {
+        const screenshotPath = image && (await media.savePhoto(image));
+        const previousPath = getState().draftsByKey[draftKey]?.screenshotPath;
+        await updateDraft(draftKey, {screenshotPath});
+        if (previousPath) {
+          await device.files.removePath(previousPath);
+        }
+      },
+
+      async sendTicket(link, text) {
+        const draftKey = getTicketDraftKey(link);
+        const draft = await updateDraft(draftKey, text);
+        await ticketService.createTicket(draftKey, draft, link);
+        setDraft(draftKey, undefined);
+        void sync.runTask(TICKET_TASK_NAME);
+        void requestNotificationPermission(dependencies);
+        return draft.id;
+      },
+
+      async sendMessage(ticket, message) {
+        const draft = await updateDraft(ticket.id, {message});
+        await ticketService.addMessage(ticket, draft);
+        setDraft(ticket.id, undefined);
+      },
+
+      async addScreenshot(ticketId, image) {
+        const path = await media.savePhoto(image);
+        await ticketService.commitChanges(repository =>
+          repository.updateTicket(ticketId, {
+            screenshot_path: path,
+            screenshot_error_code: null,
+          }),
+        );
+        void sync.runTask(TICKET_TASK_NAME);
+      },
+
+      markReplyRead: (ticketId, replyId) =>
+        ticketService.commitChanges(repository =>
+          repository.updateTicket(ticketId, {read_reply_id: replyId}),
+        ),
+    }),
+  );
+
+  const isSignedIn = (): boolean => session.getState().status === 'signed_in';
+  const listAccessibleTickets = (): LocalTicket[] =>
+    store.getState().tickets.filter(({token}) => token || isSignedIn());
+
+  ticketService.snapshots.subscribe(tickets => {
+    const previousById = indexBy(store.getState().tickets, 'id');
+    store.setState({tickets});
+    // A guest has no notification feed.
+    for (const {id, token, unreadReplyId} of tickets) {
+      const previous = previousById[id];
+      if (
+        token &&
+        unreadReplyId &&
+        previous &&
+        previous.unreadReplyId !== unreadReplyId
+      ) {
+        void showNotification(dependencies, {
+          id: unreadReplyId,
+          ...createReplyNotification(id),
+        });
+      }
+    }
+  });
+  sync.registerTask({
+    name: TICKET_TASK_NAME,
+    isPublic: true,
+    async load() {
+      await ticketService.loadTickets();
+      const drafts = await ticketService.repository.listDrafts();
+      store.setState({draftsByKey: indexBy(drafts, 'key')});
+    },
+    async run() {
+      if (isSignedIn()) {
+        await syncService.claimTickets(listAccessibleTickets());
+        await syncService.refreshAccountTickets(listAccessibleTickets());
+      } else {
+        await syncService.refreshGuestTickets(listAccessibleTickets());
+      }
+      store.setState({hasRefreshed: true});
+      await syncService.uploadScreenshots(listAccessibleTickets());
+    },
+    countUnsentChanges: async () =>
+      store.getState().tickets.filter(({screenshotPath}) => screenshotPath)
+        .length,
+  });
+  return store;
 }

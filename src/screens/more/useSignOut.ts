@@ -1,30 +1,56 @@
 import {formatCount} from '@cartpenny/domain';
 import {useDialogs} from '../../context/DialogContext';
 import {useAppStore} from '../../context/RuntimeContext';
-import {useAction} from '../../hooks/useAction';
+import {useExclusiveAction} from '../../hooks/useAction';
+
+const PROMPTS = {
+  device: {
+    title: 'Sign out?',
+    message:
+      'Your lists, scans and receipts leave this phone and stay in your account.',
+  },
+  everywhere: {
+    title: 'Sign out everywhere?',
+    message:
+      'This phone and all your other devices will need a new code to sign in. Your data stays in your account.',
+  },
+};
 
 /** Returns a callback that warns of unsent changes and then signs out. */
-export function useSignOut(): () => Promise<void> {
+export function useSignOut(scope: keyof typeof PROMPTS): () => Promise<void> {
   const {requestConfirmation} = useDialogs();
   const signOut = useAppStore('session', state => state.signOut);
+  const signOutEverywhere = useAppStore(
+    'account',
+    state => state.signOutEverywhere,
+  );
   const countUnsentChanges = useAppStore(
     'sync',
     state => state.countUnsentChanges,
   );
+  const hasAllergenAlerts = useAppStore(
+    'settings',
+    state => state.allergenIds.length > 0,
+  );
 
-  return useAction(async () => {
+  const [handleSignOut] = useExclusiveAction(async () => {
     const unsentCount = await countUnsentChanges();
+    const {title, message} = PROMPTS[scope];
+    const consequence =
+      unsentCount > 0
+        ? `${formatCount(unsentCount, "change hasn't", "changes haven't")} been sent yet and will be lost.`
+        : message;
     const isConfirmed = await requestConfirmation({
-      title: 'Sign out?',
-      message:
-        unsentCount > 0
-          ? `${formatCount(unsentCount, "change hasn't", "changes haven't")} been sent yet and will be lost.`
-          : 'Your lists, scans and receipts leave this phone and stay in your account.',
+      title,
+      message: hasAllergenAlerts
+        ? `${consequence} Your allergen alerts on this phone will be turned off.`
+        : consequence,
       confirmLabel: 'Sign out',
       isDestructive: true,
     });
     if (isConfirmed) {
-      await signOut();
+      await (scope === 'device' ? signOut() : signOutEverywhere());
     }
   });
+  return handleSignOut;
 }

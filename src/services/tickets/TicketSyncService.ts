@@ -1,0 +1,119 @@
+import {
+  getErrorCode,
+  isPermanentRefusal,
+  MAX_TICKET_CLAIM_COUNT,
+  type Ticket,
+} from '@cartpenny/domain';
+import {indexBy} from '../../utils/indexBy';
+import type {AccountServices} from '../accountServices';
+import type {LocalTicket} from './TicketRepository';
+import {createTicketRequest, type TicketService} from './TicketService';
+
+export class TicketSyncService {
+  constructor(
+    private readonly services: AccountServices,
+    private readonly ticketService: TicketService,
+  ) {}
+
+  /** Moves the tickets that were sent as a guest to the signed-in account. */
+  async claimTickets(localTickets: LocalTicket[]): Promise<void> {
+    const guestTickets = localTickets
+      .filter(({token}) => token)
+      .slice(0, MAX_TICKET_CLAIM_COUNT);
+    if (guestTickets.length === 0) {
+      return;
+    }
+    await this.services.api.tickets.claimTickets({
+      body: {tokens: guestTickets.flatMap(({token}) => token ?? [])},
+    });
+    await this.ticketService.commitChanges(async repository => {
+      for (const {id} of guestTickets) {
+        await repository.updateTicket(id, {token: null});
+      }
+    });
+  }
+
+  async refreshAccountTickets(localTickets: LocalTicket[]): Promise<void> {
+    const {tickets} = await this.services.api.tickets.listTickets();
+    await this.replaceTickets(
+      localTickets.filter(({token}) => !token),
+      tickets,
+    );
+  }
+
+  async refreshGuestTickets(guestTickets: LocalTicket[]): Promise<void> {
+    const responses = await Promise.all(
+      guestTickets.map(ticket =>
+        this.services.api.tickets
+          .getTicket(createTicketRequest(ticket))
+          .catch((error: unknown) =>
+            getErrorCode(error) === 'not_found' ? [] : Promise.reject(error),
+          ),
+      ),
+    );
+    await this.replaceTickets(guestTickets, responses.flat());
+  }
+
+  async uploadScreenshots(localTickets: LocalTicket[]): Promise<void> {
+    for (const ticket of localTickets) {
+      if (ticket.screenshotPath) {
+        await this.uploadScreenshot(ticket, ticket.screenshotPath);
+      }
+    }
+  }
+
+  private async uploadScreenshot(
+    ticket: LocalTicket,
+    path: string,
+  ): Promise<void> {
+    const {api, device, media} = this.services;
+    const request = createTicketRequest(ticket);
+    let updatedTicket: Ticket | undefined;
+    let errorCode: string | null = null;
+    try {
+      const key = await media.uploadPhoto(path, {
+        ticketToken: request.ticketToken,
+      });
+      updatedTicket = await api.tickets.attachScreenshot({
+        ...request,
+        body: {key},
+      });
+    } catch (error) {
+      if (!isPermanentRefusal(error)) {
+        throw error;
+      }
+      errorCode = error.code;
+    }
+    await this.ticketService.commitChanges(async repository => {
+      if (updatedTicket) {
+        await repository.saveTicket(updatedTicket);
+      }
+      await repository.updateTicket(ticket.id, {
+        screenshot_path: null,
+        screenshot_error_code: errorCode,
+      });
+    });
+    await device.files.removePath(path);
+  }
+
+  /** `requestedTickets` were stored before the request, so a ticket created meanwhile is not deleted. */
+  private async replaceTickets(
+    requestedTickets: LocalTicket[],
+    serverTickets: Ticket[],
+  ): Promise<void> {
+    const requestedById = indexBy(requestedTickets, 'id');
+    const serverById = indexBy(serverTickets, 'id');
+    const deletedIds = Object.keys(requestedById).filter(id => !serverById[id]);
+    const changedTickets = serverTickets.filter(
+      ({id, revision}) => revision !== requestedById[id]?.revision,
+    );
+    if (deletedIds.length + changedTickets.length > 0) {
+      await this.ticketService.commitChanges(async repository => {
+        await repository.deleteTickets(deletedIds);
+        for (const ticket of changedTickets) {
+          await repository.saveTicket(ticket);
+        }
+      });
+    }
+  }
+}
