@@ -71,7 +71,7 @@ export async function createServerContext(
   return {
     ...databaseContext,
     config,
-    changeFeed: new ChangeFeed(config.DATABASE_URL, logger),
+    changeFeed: new ChangeFeed(config.DATABASE_URL, databaseContext.logger),
     rateLimiter: new RateLimiter(databaseContext.pool, config.HMAC_SECRET),
     mailer: new Mailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStorage: new MediaStorage(config.MEDIA_DIRECTORY),
