@@ -5,6 +5,7 @@ import {catalogJobHandlers} from './catalog/catalogJobs';
 import {mediaJobHandlers} from './media/mediaJobs';
 import {payoutJobHandlers} from './payouts/payoutJobs';
 import {receiptJobHandlers} from './receipts/receiptJobs';
+import {reviewJobHandlers} from './reviews/reviewJobs';
 import {ticketJobHandlers} from './tickets/ticketJobs';
 
 export const jobHandlers: JobHandler[] = [
@@ -14,5 +15,6 @@ export const jobHandlers: JobHandler[] = [
   ...mediaJobHandlers,
   ...payoutJobHandlers,
   ...receiptJobHandlers,
+  ...reviewJobHandlers,
   ...ticketJobHandlers,
 ];

@@ -16,12 +16,15 @@ import {useAppStore} from '../../context/RuntimeContext';
 import {useSignedInAction} from '../../hooks/useSignedInAction';
 import {useSyncTasks} from '../../hooks/useSyncTasks';
 import type {TabScreenProps} from '../../navigation/types';
+import {RECEIPT_TASK_NAMES} from '../../stores/receiptStore';
 import {REWARD_TASK_NAMES} from '../../stores/rewardStore';
 import ActivitySection from './ActivitySection';
 import BalanceCard from './BalanceCard';
 import CashBackGuide from './CashBackGuide';
+import ReceiptsSection from './receipts/ReceiptsSection';
+import SpendingSection from './spending/SpendingSection';
 
-const TASK_NAMES = [...REWARD_TASK_NAMES];
+const TASK_NAMES = [...REWARD_TASK_NAMES, ...RECEIPT_TASK_NAMES];
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 export default function RewardsScreen({
@@ -32,9 +35,8 @@ export default function RewardsScreen({
   const sync = useSyncTasks(TASK_NAMES, POLL_INTERVAL_MS);
   const isUS = isCashBackRegion(region);
 
-  const handleAddReceipt = useSignedInAction(
-    'add a receipt',
-    () => isUS && navigation.navigate('ReceiptCapture'),
+  const handleAddReceipt = useSignedInAction('add a receipt', () =>
+    navigation.navigate('ReceiptCapture'),
   );
   const handleSignIn = (): void =>
     navigation.navigate('SignIn', {purpose: 'earn cash back'});
@@ -86,12 +88,12 @@ export default function RewardsScreen({
                 onRetry={sync.refresh}
               />
             )}
-            {overview &&
-              (overview.entries.length > 0 ? (
-                <ActivitySection overview={overview} />
-              ) : (
-                isUS && <CashBackGuide />
-              ))}
+            {isUS && overview?.entries.length === 0 && <CashBackGuide />}
+            <ReceiptsSection />
+            {overview && overview.entries.length > 0 && (
+              <ActivitySection overview={overview} />
+            )}
+            <SpendingSection />
           </>
         )}
         <View style={styles.buttonClearance} />
