@@ -1,9 +1,79 @@
+import type {ShoppingList} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {
+  createListActions,
+  type ListActions,
+} from '../services/lists/listActions';
+import {ListPoller} from '../services/lists/ListPoller';
+import {ListReplica} from '../services/lists/ListReplica';
+import {
+  LIST_QUEUE_NAME,
+  ListSyncService,
+} from '../services/lists/ListSyncService';
+import {PastItemService} from '../services/lists/PastItemService';
+import {
+  createSharingActions,
+  type SharingActions,
+} from '../services/lists/sharingActions';
+import {indexBy} from '../utils/indexBy';
 import type {StoreDependencies} from './storeDependencies';
 
-export interface ListState {}
+export {LIST_QUEUE_NAME};
+export const LIST_TASK_NAME = 'lists';
+
+export interface ListState extends ListActions, SharingActions {
+  /**
+   * Oldest first. A list, its `items` and each item keep their identity until they change.
+   * `members` is empty for a guest's list and for one that the server has not yet received.
+   */
+  lists: ShoppingList[];
+  listsById: Record<string, ShoppingList>;
+  /** False until a signed-in user's lists have been downloaded once since launch. */
+  hasRefreshed: boolean;
+  /** Latest first. */
+  pastItemTexts: string[];
+  /** The error code of the open list's latest poll, or null. */
+  pollErrorCode: string | null;
+  /** Receives other members' changes at once, until the returned function is called. */
+  watchList(listId: string): () => void;
+}
 export type ListStore = StoreApi<ListState>;
 
-export function createListStore(_dependencies: StoreDependencies): ListStore {
-  return createStore<ListState>(() => ({}));
+export function createListStore({services}: StoreDependencies): ListStore {
+  const replica = new ListReplica(services.userId);
+  const syncService = new ListSyncService(services, replica);
+  const poller = new ListPoller(services, replica, syncService);
+  const pastItems = new PastItemService(services);
+
+  const store = createStore<ListState>(() => ({
+    lists: [],
+    listsById: {},
+    hasRefreshed: services.isGuest,
+    pastItemTexts: [],
+    pollErrorCode: null,
+    watchList: listId => poller.watchList(listId),
+    ...createListActions(replica, syncService, pastItems),
+    ...createSharingActions(services, replica, syncService),
+  }));
+
+  replica.viewChanges.subscribe(() => {
+    const lists = [...replica.viewsById.values()].sort((left, right) =>
+      left.createdAt + left.id < right.createdAt + right.id ? -1 : 1,
+    );
+    store.setState({lists, listsById: indexBy(lists, 'id')});
+  });
+  poller.results.subscribe(pollErrorCode => store.setState({pollErrorCode}));
+  pastItems.changes.subscribe(pastItemTexts => store.setState({pastItemTexts}));
+
+  services.sync.registerTask({
+    name: LIST_TASK_NAME,
+    async load() {
+      await Promise.all([syncService.loadLists(), pastItems.loadTexts()]);
+    },
+    async run() {
+      await syncService.refreshLists();
+      store.setState({hasRefreshed: true});
+    },
+  });
+  return store;
 }

@@ -18,6 +18,8 @@ export interface SyncState extends OutboxCounts {
   countUnsentChanges(): Promise<number>;
   listOutboxEntries(): Promise<OutboxEntry[]>;
   dismissOutboxEntry(id: string): Promise<void>;
+  dismissRefusedEntries(): Promise<void>;
+  retryRefusedEntries(): Promise<void>;
 }
 export type SyncStore = StoreApi<SyncState>;
 
@@ -36,6 +38,8 @@ export function createSyncStore({
     countUnsentChanges: () => sync.countUnsentChanges(),
     listOutboxEntries: () => outbox.listEntries(MAX_LISTED_ENTRY_COUNT),
     dismissOutboxEntry: id => outbox.dismissEntry(id),
+    dismissRefusedEntries: () => outbox.dismissRefusedEntries(),
+    retryRefusedEntries: () => outbox.retryRefusedEntries(),
   }));
 
   function updateCondition(

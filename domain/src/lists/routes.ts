@@ -1,3 +1,95 @@
-import type {RouteGroup} from '../api';
+import {z} from 'zod';
+import {
+  createOperationBatchSchema,
+  MAX_OPERATION_BATCH_SIZE,
+  operationResultSchema,
+  type RouteGroup,
+} from '../api';
+import {emptyResponseSchema, idSchema, instantSchema} from '../common';
+import {invitePreviewSchema, inviteSchema, inviteTokenSchema} from './invite';
+import {listChangesSchema, listHeaderSchema} from './list';
+import {listOperationSchema} from './operation';
 
-export const listRoutes = {} satisfies RouteGroup;
+const MAX_POLL_TIMEOUT_SECONDS = 25;
+
+const listParamsSchema = z.object({listId: idSchema});
+
+export const listRoutes = {
+  listLists: {
+    summary: "List the user's lists with their revisions and members",
+    method: 'GET',
+    path: '/lists',
+    access: 'user',
+    response: z.object({
+      lists: z.array(listHeaderSchema),
+      serverTime: instantSchema,
+    }),
+  },
+  applyOperations: {
+    summary: 'Apply queued edits; repeating an operation changes nothing',
+    method: 'POST',
+    path: '/lists/operations',
+    access: 'user',
+    body: createOperationBatchSchema(listOperationSchema).extend({
+      revisions: z
+        .array(z.object({listId: idSchema, since: z.int().min(0)}))
+        .max(MAX_OPERATION_BATCH_SIZE)
+        .default([]),
+    }),
+    response: z.object({
+      results: z.array(operationResultSchema),
+      /** One entry for each list of the batch that the user can still read. */
+      changes: z.array(listChangesSchema),
+      serverTime: instantSchema,
+    }),
+  },
+  previewInvite: {
+    summary: 'Describe an invite without using it',
+    method: 'GET',
+    path: '/lists/invites/:token',
+    access: 'public',
+    params: z.object({token: inviteTokenSchema}),
+    response: invitePreviewSchema,
+  },
+  joinList: {
+    summary: 'Use an invite; a member of its list leaves it unused',
+    method: 'POST',
+    path: '/lists/join',
+    access: 'user',
+    body: z.object({token: inviteTokenSchema}),
+    response: listChangesSchema,
+  },
+  getChanges: {
+    summary:
+      'Get the changes after revision `since`, waiting up to `timeoutSeconds` for one',
+    method: 'GET',
+    path: '/lists/:listId/changes',
+    access: 'owner',
+    params: listParamsSchema,
+    query: z.object({
+      since: z.coerce.number<number>().int().min(0).default(0),
+      timeoutSeconds: z.coerce
+        .number<number>()
+        .min(0)
+        .max(MAX_POLL_TIMEOUT_SECONDS)
+        .default(0),
+    }),
+    response: listChangesSchema.extend({serverTime: instantSchema}),
+  },
+  createInvite: {
+    summary: 'Create a single-use invite link',
+    method: 'POST',
+    path: '/lists/:listId/invites',
+    access: 'owner',
+    params: listParamsSchema,
+    response: inviteSchema,
+  },
+  removeMember: {
+    summary: 'Remove a member as the owner, or leave the list as a member',
+    method: 'DELETE',
+    path: '/lists/:listId/members/:userId',
+    access: 'owner',
+    params: listParamsSchema.extend({userId: idSchema}),
+    response: emptyResponseSchema,
+  },
+} satisfies RouteGroup;

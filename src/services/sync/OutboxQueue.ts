@@ -24,6 +24,8 @@ interface OutboxQueueOptions<Operation, Response> {
     transaction: Transaction,
     batch: SettledBatch<Operation, Response>,
   ): Promise<void>;
+  /** Runs in the transaction that puts refused operations back in the queue. */
+  applyRetry?(transaction: Transaction): Promise<void>;
 }
 
 /** Sends one resource's operations from the outbox, in order and in batches. */
@@ -38,6 +40,10 @@ export class OutboxQueue<
     services.sync.registerTask({
       name: options.name,
       run: () => this.drainQueue(),
+    });
+    services.outbox.addRetryHandler(async transaction => {
+      await options.applyRetry?.(transaction);
+      transaction.onCommit(() => services.sync.runTask(options.name));
     });
   }
 

@@ -23,9 +23,12 @@ export interface OutboxCounts {
   refusedCount: number;
 }
 
-/** One account's rows of the outbox. A refused entry stays, unsent, until the user dismisses it. */
+type RetryHandler = (transaction: Transaction) => Promise<void>;
+
+/** One account's rows of the outbox. A refused entry stays, unsent, until the user retries or dismisses it. */
 export class OutboxRepository {
   readonly changes = new Emitter();
+  private readonly retryHandlers: RetryHandler[] = [];
 
   constructor(
     private readonly database: Database,
@@ -105,6 +108,32 @@ export class OutboxRepository {
       [this.userId],
     );
     return counts!;
+  }
+
+  addRetryHandler(handler: RetryHandler): void {
+    this.retryHandlers.push(handler);
+  }
+
+  /** Queues every refused entry again. They keep their order, since one can depend on another. */
+  retryRefusedEntries(): Promise<void> {
+    return this.database.runTransaction(async transaction => {
+      await transaction.query(
+        'UPDATE outbox SET error_code = NULL WHERE user_id = ? AND error_code IS NOT NULL',
+        [this.userId],
+      );
+      for (const handleRetry of this.retryHandlers) {
+        await handleRetry(transaction);
+      }
+      transaction.onCommit(() => this.changes.emit());
+    });
+  }
+
+  async dismissRefusedEntries(): Promise<void> {
+    await this.database.query(
+      'DELETE FROM outbox WHERE user_id = ? AND error_code IS NOT NULL',
+      [this.userId],
+    );
+    this.changes.emit();
   }
 
   async dismissEntry(id: string): Promise<void> {

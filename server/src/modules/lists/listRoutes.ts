@@ -1,3 +1,58 @@
+import {HOUR_MS} from '@cartpenny/domain';
 import type {RouteHandlers} from '../../http/routeHandler';
+import type {RateLimit} from '../../security/rateLimiter';
+import {listHeaders} from './changeRepository';
+import {applyListOperations, pollListChanges} from './listService';
+import {
+  createInvite,
+  joinList,
+  previewInvite,
+  previewInviteAsUser,
+  removeMember,
+} from './memberService';
 
-export const listHandlers: RouteHandlers<'lists'> = {};
+const INVITE_LIMIT: RateLimit = {
+  name: 'list-invite',
+  maxCount: 100,
+  windowMs: HOUR_MS,
+};
+
+export const listHandlers: RouteHandlers<'lists'> = {
+  listLists: async ({database, clock}, {user}) => ({
+    lists: await listHeaders(database, user.id),
+    serverTime: clock.now().toISOString(),
+  }),
+
+  applyOperations: async (context, {user, body: {operations, revisions}}) => ({
+    ...(await applyListOperations(context, user.id, operations, revisions)),
+    serverTime: context.clock.now().toISOString(),
+  }),
+
+  previewInvite: (context, {user, params: {token}}) =>
+    user
+      ? previewInviteAsUser(context, user.id, token)
+      : previewInvite(context, token),
+
+  joinList: (context, {user, body}) => joinList(context, user.id, body.token),
+
+  getChanges: async (context, {user, params, query, createAbortSignal}) => ({
+    ...(await pollListChanges(
+      context,
+      user.id,
+      params.listId,
+      query,
+      createAbortSignal(),
+    )),
+    serverTime: context.clock.now().toISOString(),
+  }),
+
+  async createInvite(context, {user, params}) {
+    await context.rateLimiter.consumeQuota(INVITE_LIMIT, user.id);
+    return createInvite(context, user.id, params.listId);
+  },
+
+  async removeMember(context, {user, params}) {
+    await removeMember(context, user.id, params.listId, params.userId);
+    return {};
+  },
+};

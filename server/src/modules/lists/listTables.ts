@@ -1,1 +1,30 @@
-export interface ListTables {}
+import type {ItemRecord, ListMember, ListRecord} from '@cartpenny/domain';
+import type {InstantColumn, JsonColumn} from '../../database/columns';
+
+export interface ListTables {
+  /** A deleted list keeps its row, so that a replayed create cannot restore it. */
+  lists: ListRecord & {revision: number};
+  listMembers: {
+    listId: string;
+    userId: string;
+    role: ListMember['role'];
+    joinedAt: InstantColumn;
+  };
+  listItems: Omit<ItemRecord, 'versions'> & {
+    listId: string;
+    versions: JsonColumn<ItemRecord['versions']>;
+    /** The list's revision at the item's latest change. */
+    revision: number;
+  };
+  /** The ids of applied operations. */
+  listOperations: {id: string; listId: string; appliedAt: InstantColumn};
+  /** An invite is deleted with its creator's membership. */
+  listInvites: {
+    tokenHash: string;
+    listId: string;
+    createdBy: string;
+    expiresAt: InstantColumn;
+    usedAt: InstantColumn | null;
+    usedBy: string | null;
+  };
+}

@@ -1,0 +1,116 @@
+import {z} from 'zod';
+import {gtinSchema, idSchema, instantSchema} from '../common';
+
+export const MAX_LIST_COUNT = 100;
+export const MAX_LIST_ITEM_COUNT = 1000;
+export const MAX_LIST_MEMBER_COUNT = 20;
+export const MAX_LIST_NAME_LENGTH = 60;
+export const MAX_ITEM_TEXT_LENGTH = 120;
+export const MAX_ITEM_QUANTITY = 99;
+export const MAX_ITEM_POSITION = 1e9;
+export const LIST_POLL_TIMEOUT_SECONDS = 5;
+
+export const LIST_TYPES = ['grocery', 'event', 'essentials'] as const;
+export type ListType = (typeof LIST_TYPES)[number];
+
+/** Returns `text` on one line, without the control characters and lone surrogates that the API refuses. */
+function sanitizeLine(text: string): string {
+  return text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
+}
+
+/** Returns `text` as valid item text, truncated with an ellipsis if it exceeds MAX_ITEM_TEXT_LENGTH. */
+export function fitItemText(text: string): string {
+  const line = sanitizeLine(text);
+  return line.length > MAX_ITEM_TEXT_LENGTH
+    ? `${sanitizeLine(line.slice(0, MAX_ITEM_TEXT_LENGTH - 1))}…`
+    : line;
+}
+
+function createLineSchema(
+  maxLength: number,
+  emptyMessage: string,
+): z.ZodString {
+  return z
+    .string()
+    .overwrite(sanitizeLine)
+    .min(1, emptyMessage)
+    .max(maxLength, `Use ${maxLength} characters or fewer`);
+}
+
+export const listFieldsSchema = z.object({
+  name: createLineSchema(MAX_LIST_NAME_LENGTH, 'Enter a name for the list'),
+  type: z.enum(LIST_TYPES),
+});
+export type ListFields = z.infer<typeof listFieldsSchema>;
+
+export const itemFieldsSchema = z.object({
+  text: createLineSchema(MAX_ITEM_TEXT_LENGTH, 'Enter a name for the item'),
+  barcode: gtinSchema.nullable(),
+  quantity: z.int().min(1).max(MAX_ITEM_QUANTITY),
+  checked: z.boolean(),
+  position: z.number().min(-MAX_ITEM_POSITION).max(MAX_ITEM_POSITION),
+});
+export type ItemFields = z.infer<typeof itemFieldsSchema>;
+
+export const listItemSchema = itemFieldsSchema.extend({
+  id: idSchema,
+  /** Null after that user's account is deleted. */
+  updatedBy: idSchema.nullable(),
+  updatedAt: instantSchema,
+});
+export type ListItem = z.infer<typeof listItemSchema>;
+
+/** An item with the metadata that merging needs. */
+export const itemRecordSchema = listItemSchema.extend({
+  deleted: z.boolean(),
+  /** The version of each field's latest edit. An unedited field has the version `created`. */
+  versions: z.object({
+    created: z.string(),
+    text: z.string().optional(),
+    barcode: z.string().optional(),
+    quantity: z.string().optional(),
+    checked: z.string().optional(),
+    position: z.string().optional(),
+  }),
+});
+export type ItemRecord = z.infer<typeof itemRecordSchema>;
+
+const listRecordSchema = listFieldsSchema.extend({
+  id: idSchema,
+  ownerId: idSchema,
+  nameVersion: z.string(),
+  deleted: z.boolean(),
+  createdAt: instantSchema,
+  /** The latest `updatedAt` of any edit of the list or its items. */
+  updatedAt: instantSchema,
+});
+export type ListRecord = z.infer<typeof listRecordSchema>;
+
+export const listMemberSchema = z.object({
+  userId: idSchema,
+  displayName: z.string(),
+  role: z.enum(['owner', 'editor']),
+  joinedAt: instantSchema,
+});
+export type ListMember = z.infer<typeof listMemberSchema>;
+
+export const listHeaderSchema = listRecordSchema.extend({
+  revision: z.int(),
+  members: z.array(listMemberSchema),
+});
+export type ListHeader = z.infer<typeof listHeaderSchema>;
+
+export const listChangesSchema = z.object({
+  list: listHeaderSchema,
+  /** The items that changed after the requested revision, with tombstones. */
+  items: z.array(itemRecordSchema),
+  /** True if the requested revision is ahead of the server's, as after a database restore. `items` is then complete. */
+  isReset: z.boolean(),
+});
+export type ListChanges = z.infer<typeof listChangesSchema>;
+
+export const shoppingListSchema = listHeaderSchema
+  .omit({nameVersion: true, deleted: true, revision: true})
+  .extend({items: z.array(listItemSchema)});
+/** A list as its members see it, with `items` in order. */
+export type ShoppingList = z.infer<typeof shoppingListSchema>;

@@ -1,0 +1,129 @@
+import type {ItemFields, ItemRecord, ListRecord} from './list';
+import type {ListOperation} from './operation';
+
+/** The fields whose edit sets `updatedBy`. Moving or renumbering an item does not. */
+const CONTENT_FIELDS = ['text', 'barcode', 'quantity', 'checked'] as const;
+export const ITEM_FIELDS = [...CONTENT_FIELDS, 'position'] as const;
+
+/** Versions compare as strings: by `updatedAt`, then by `deviceId`. */
+function getVersion({updatedAt, deviceId}: ListOperation): string {
+  return `${updatedAt} ${deviceId}`;
+}
+
+/** Returns the time of a new edit in milliseconds: `nowMs`, or later if `list` already has a later edit. */
+export function getNextEditTimeMs(
+  list: {updatedAt: string} | undefined,
+  nowMs: number,
+): number {
+  return list ? Math.max(nowMs, Date.parse(list.updatedAt) + 1) : nowMs;
+}
+
+/** Treats a future `updatedAt` as an edit made on arrival, so that a fast clock cannot win later conflicts. */
+export function clampOperationTime(
+  list: ListRecord | undefined,
+  operation: ListOperation,
+  nowMs: number,
+): ListOperation {
+  const timeMs = Math.min(
+    Date.parse(operation.updatedAt),
+    getNextEditTimeMs(list, nowMs),
+  );
+  return {...operation, updatedAt: new Date(timeMs).toISOString()};
+}
+
+/** Returns the list after any operation on it or its items. A deleted list never changes. */
+export function mergeListOperation(
+  list: ListRecord | undefined,
+  operation: ListOperation,
+  userId: string,
+): ListRecord | undefined {
+  const {edit, listId, updatedAt} = operation;
+  if (!list) {
+    return edit.kind === 'createList'
+      ? {
+          ...edit.fields,
+          id: listId,
+          ownerId: userId,
+          nameVersion: getVersion(operation),
+          deleted: false,
+          createdAt: updatedAt,
+          updatedAt,
+        }
+      : undefined;
+  }
+  if (list.deleted || edit.kind === 'createList') {
+    return list;
+  }
+  const mergedList = {
+    ...list,
+    deleted: edit.kind === 'deleteList',
+    updatedAt: updatedAt > list.updatedAt ? updatedAt : list.updatedAt,
+  };
+  return edit.kind === 'renameList' && getVersion(operation) >= list.nameVersion
+    ? {...mergedList, name: edit.name, nameVersion: getVersion(operation)}
+    : mergedList;
+}
+
+function mergeItemFields(
+  item: ItemRecord,
+  fields: Partial<ItemFields>,
+  operation: ListOperation,
+  userId: string,
+): ItemRecord {
+  const version = getVersion(operation);
+  const isLatest = (field: keyof ItemFields): boolean =>
+    version >= (item.versions[field] ?? item.versions.created);
+  const winningFields = ITEM_FIELDS.filter(
+    field => fields[field] !== undefined && isLatest(field),
+  );
+  if (winningFields.length === 0) {
+    return item;
+  }
+  const mergedItem = {...item, versions: {...item.versions}};
+  for (const field of winningFields) {
+    Object.assign(mergedItem, {[field]: fields[field]});
+    mergedItem.versions[field] = version;
+  }
+  if (
+    winningFields.some(field => field !== 'position') &&
+    CONTENT_FIELDS.every(isLatest)
+  ) {
+    mergedItem.updatedBy = userId;
+    mergedItem.updatedAt = operation.updatedAt;
+  }
+  return mergedItem;
+}
+
+/**
+ * Returns the item after `operation`, or `item` itself if nothing changes.
+ * Each field keeps its latest edit, and a tombstone is final.
+ */
+export function mergeItemOperation(
+  item: ItemRecord | undefined,
+  operation: ListOperation,
+  userId: string,
+): ItemRecord | undefined {
+  const {edit} = operation;
+  if (!item) {
+    return edit.kind === 'addItem'
+      ? {
+          id: edit.itemId,
+          updatedBy: userId,
+          updatedAt: operation.updatedAt,
+          deleted: false,
+          versions: {created: getVersion(operation)},
+          ...edit.fields,
+        }
+      : undefined;
+  }
+  if (item.deleted) {
+    return item;
+  }
+  if (edit.kind === 'updateItem') {
+    return mergeItemFields(item, edit.fields, operation, userId);
+  }
+  return edit.kind === 'deleteItem' ||
+    (edit.kind === 'deleteItemIfChecked' && item.checked)
+    ? {...item, deleted: true}
+    : item;
+}

@@ -1,0 +1,60 @@
+import {z} from 'zod';
+import {ApiError} from '../api';
+import {idSchema, instantSchema} from '../common';
+import {
+  itemFieldsSchema,
+  listFieldsSchema,
+  MAX_LIST_COUNT,
+  MAX_LIST_ITEM_COUNT,
+  MAX_LIST_MEMBER_COUNT,
+} from './list';
+
+export const listEditSchema = z.discriminatedUnion('kind', [
+  z.object({kind: z.literal('createList'), fields: listFieldsSchema}),
+  z.object({kind: z.literal('renameList'), name: listFieldsSchema.shape.name}),
+  z.object({kind: z.literal('deleteList')}),
+  z.object({
+    kind: z.literal('addItem'),
+    itemId: idSchema,
+    fields: itemFieldsSchema,
+  }),
+  z.object({
+    kind: z.literal('updateItem'),
+    itemId: idSchema,
+    fields: itemFieldsSchema.partial(),
+  }),
+  z.object({kind: z.literal('deleteItem'), itemId: idSchema}),
+  z.object({kind: z.literal('deleteItemIfChecked'), itemId: idSchema}),
+]);
+export type ListEdit = z.infer<typeof listEditSchema>;
+export type ItemEdit = Extract<ListEdit, {itemId: string}>;
+
+export const listOperationSchema = z.object({
+  id: idSchema,
+  listId: idSchema,
+  deviceId: idSchema,
+  updatedAt: instantSchema,
+  edit: listEditSchema,
+});
+export type ListOperation = z.infer<typeof listOperationSchema>;
+
+const LIMIT_MESSAGES = {
+  list_limit: `a user can be a member of at most ${MAX_LIST_COUNT} lists`,
+  item_limit: `a list can hold at most ${MAX_LIST_ITEM_COUNT} items`,
+  member_limit: `a list can have at most ${MAX_LIST_MEMBER_COUNT} members`,
+};
+
+export function createListLimitError(
+  code: keyof typeof LIMIT_MESSAGES,
+): ApiError {
+  return new ApiError(422, code, LIMIT_MESSAGES[code]);
+}
+
+/** Missing, deleted and forbidden lists share this error, so that ids cannot be probed. */
+export function createListNotFoundError(listId: string): ApiError {
+  return new ApiError(
+    404,
+    'list_not_found',
+    `list ${listId} does not exist or is not accessible`,
+  );
+}

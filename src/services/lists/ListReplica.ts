@@ -1,0 +1,216 @@
+import type {
+  ItemRecord,
+  ListChanges,
+  ListOperation,
+  ShoppingList,
+} from '@cartpenny/domain';
+import {Emitter} from '../../utils/emitter';
+import type {Transaction} from '../database/Database';
+import {ListRepository, type BaseList} from './ListRepository';
+import {buildListView, mergeOperations} from './listView';
+
+/**
+ * Mirrors the stored lists and the queued operations in memory. The user sees each stored list
+ * with its pending operations merged on top, so no response can revert an unconfirmed edit.
+ */
+export class ListReplica {
+  readonly viewChanges = new Emitter();
+  readonly viewsById = new Map<string, ShoppingList>();
+  /**
+   * Increases whenever a list is added to or removed from the device. A request notes it when it starts,
+   * so that a late response can neither restore a removed list nor remove a new one.
+   */
+  epoch = 0;
+  private readonly epochsByListId = new Map<string, number>();
+  private readonly repository: ListRepository;
+  private baseListsById = new Map<string, BaseList>();
+  private queuedOperations: ListOperation[] = [];
+  private readonly uncommittedEdits = new Set<ListOperation[]>();
+
+  constructor(private readonly userId: string) {
+    this.repository = new ListRepository(userId);
+  }
+
+  /** Returns 0 for a list that the server has not yet sent. */
+  getRevision(listId: string): number {
+    return this.baseListsById.get(listId)?.header.revision ?? 0;
+  }
+
+  listStoredIds(): string[] {
+    return [...this.baseListsById.keys()];
+  }
+
+  async loadLists(
+    transaction: Transaction,
+    queuedOperations: ListOperation[],
+  ): Promise<void> {
+    const baseListsById = await this.repository.readLists(transaction);
+    transaction.onCommit(() => {
+      this.baseListsById = baseListsById;
+      this.queuedOperations = queuedOperations;
+      this.updateViews([
+        ...baseListsById.keys(),
+        ...getListIds(queuedOperations),
+      ]);
+    });
+  }
+
+  /** Shows `operations` at once while `commit` stores them, and takes them back if it rejects. */
+  async applyOptimistically(
+    operations: ListOperation[],
+    commit: () => Promise<void>,
+  ): Promise<void> {
+    this.uncommittedEdits.add(operations);
+    this.updateViews(getListIds(operations));
+    try {
+      await commit();
+    } catch (error) {
+      this.uncommittedEdits.delete(operations);
+      this.updateViews(getListIds(operations));
+      throw error;
+    }
+  }
+
+  markQueued(transaction: Transaction, operations: ListOperation[]): void {
+    transaction.onCommit(() => {
+      this.uncommittedEdits.delete(operations);
+      this.queuedOperations = this.queuedOperations.concat(operations);
+    });
+  }
+
+  /** Merges a guest's operations into the stored list, since no server confirms them. */
+  async storeGuestOperations(
+    transaction: Transaction,
+    listId: string,
+    operations: ListOperation[],
+  ): Promise<void> {
+    const {list, changedItemsById} = mergeOperations(
+      this.baseListsById.get(listId),
+      operations,
+      this.userId,
+    );
+    transaction.onCommit(() => this.uncommittedEdits.delete(operations));
+    await (list && !list.deleted
+      ? this.storeChanges(transaction, {
+          list: {...list, revision: 0, members: []},
+          items: [...changedItemsById.values()],
+          isReset: false,
+        })
+      : this.removeList(transaction, listId));
+  }
+
+  /** Replaces answered operations by the changes that `storeResponse` stores, with no view in between. */
+  async settleOperations(
+    transaction: Transaction,
+    operations: ListOperation[],
+    storeResponse: () => Promise<void>,
+  ): Promise<void> {
+    const settledIds = new Set(operations.map(({id}) => id));
+    transaction.onCommit(() => {
+      this.queuedOperations = this.queuedOperations.filter(
+        ({id}) => !settledIds.has(id),
+      );
+    });
+    await storeResponse();
+    transaction.onCommit(() => this.updateViews(getListIds(operations)));
+  }
+
+  /** Ignores `changes` that are older than the stored list. */
+  async storeChanges(
+    transaction: Transaction,
+    {list: header, items, isReset}: ListChanges,
+    requestEpoch: number = this.epoch,
+  ): Promise<void> {
+    const base = isReset ? undefined : this.baseListsById.get(header.id);
+    // Display names change without a new revision, so an equal revision is compared by content.
+    const isObsolete = base
+      ? header.revision < base.header.revision ||
+        JSON.stringify(header) === JSON.stringify(base.header)
+      : this.isSuperseded(header.id, requestEpoch);
+    if (isObsolete) {
+      return;
+    }
+    if (isReset) {
+      await this.repository.deleteList(transaction, header.id);
+    }
+    const removedIds = this.findUnneededTombstoneIds(items);
+    const keptItems = items.filter(({id}) => !removedIds.has(id));
+    await this.repository.writeList(transaction, header, keptItems, [
+      ...removedIds,
+    ]);
+
+    transaction.onCommit(() => {
+      const itemsById = base?.itemsById ?? new Map<string, ItemRecord>();
+      keptItems.forEach(item => itemsById.set(item.id, item));
+      removedIds.forEach(id => itemsById.delete(id));
+      this.baseListsById.set(header.id, {header, itemsById});
+      if (!base) {
+        this.advanceEpoch(header.id);
+      }
+      this.updateViews([header.id]);
+    });
+  }
+
+  async removeList(
+    transaction: Transaction,
+    listId: string,
+    requestEpoch: number = this.epoch,
+  ): Promise<void> {
+    if (this.isSuperseded(listId, requestEpoch)) {
+      return;
+    }
+    await this.repository.deleteList(transaction, listId);
+    transaction.onCommit(() => {
+      this.baseListsById.delete(listId);
+      this.advanceEpoch(listId);
+      this.updateViews([listId]);
+    });
+  }
+
+  /** Stops every request that has already started from adding or removing the list. */
+  advanceEpoch(listId: string): void {
+    this.epochsByListId.set(listId, ++this.epoch);
+  }
+
+  private isSuperseded(listId: string, requestEpoch: number): boolean {
+    return requestEpoch < (this.epochsByListId.get(listId) ?? 0);
+  }
+
+  /** The device needs a tombstone only while a queued addition would otherwise show the item again. */
+  private findUnneededTombstoneIds(items: ItemRecord[]): Set<string> {
+    const ids = new Set(items.filter(item => item.deleted).map(({id}) => id));
+    for (const {edit} of this.queuedOperations) {
+      if (edit.kind === 'addItem') {
+        ids.delete(edit.itemId);
+      }
+    }
+    return ids;
+  }
+
+  private updateViews(listIds: string[]): void {
+    const operations = this.queuedOperations.concat(...this.uncommittedEdits);
+    let hasChanges = false;
+    for (const listId of new Set(listIds)) {
+      const previousView = this.viewsById.get(listId);
+      const view = buildListView(
+        this.baseListsById.get(listId),
+        operations.filter(operation => operation.listId === listId),
+        this.userId,
+        previousView,
+      );
+      hasChanges ||= view !== previousView;
+      if (view) {
+        this.viewsById.set(listId, view);
+      } else {
+        this.viewsById.delete(listId);
+      }
+    }
+    if (hasChanges) {
+      this.viewChanges.emit();
+    }
+  }
+}
+
+export function getListIds(operations: ListOperation[]): string[] {
+  return [...new Set(operations.map(({listId}) => listId))];
+}

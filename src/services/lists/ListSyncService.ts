@@ -1,0 +1,217 @@
+import {
+  getErrorCode,
+  SECOND_MS,
+  type ListChanges,
+  type ListEdit,
+  type ListOperation,
+  type OperationResult,
+} from '@cartpenny/domain';
+import {GUEST_USER_ID, type AccountServices} from '../accountServices';
+import type {Transaction} from '../database/Database';
+import {OutboxQueue} from '../sync/OutboxQueue';
+import {describeOperations} from './describeOperations';
+import {EditClock} from './EditClock';
+import {getListIds, type ListReplica} from './ListReplica';
+import {ListRepository} from './ListRepository';
+import {buildListView} from './listView';
+
+export const LIST_QUEUE_NAME = 'list-queue';
+/** How much longer than the server's hold a poll may take. */
+const POLL_TIMEOUT_MARGIN_MS = 10 * SECOND_MS;
+
+interface BatchResponse {
+  results: OperationResult[];
+  changes: ListChanges[];
+  requestEpoch: number;
+}
+
+/** Stores edits, sends them through the outbox and downloads other devices' changes. */
+export class ListSyncService {
+  private readonly clock: EditClock;
+  private readonly queue: OutboxQueue<ListOperation, BatchResponse>;
+
+  constructor(
+    private readonly services: AccountServices,
+    private readonly replica: ListReplica,
+  ) {
+    this.clock = new EditClock(services);
+    this.queue = new OutboxQueue(services, {
+      name: LIST_QUEUE_NAME,
+      sendBatch: operations => this.sendBatch(operations),
+      applyBatch: (transaction, {operations, response}) =>
+        replica.settleOperations(transaction, operations, async () => {
+          if (response) {
+            await this.storeBatchResponse(transaction, operations, response);
+          }
+        }),
+      applyRetry: transaction => this.loadReplica(transaction),
+    });
+  }
+
+  loadLists(): Promise<void> {
+    return this.services.database.runTransaction(async transaction => {
+      await this.clock.loadState(transaction);
+      if (!this.services.isGuest) {
+        await this.importGuestLists(transaction);
+      }
+      await this.loadReplica(transaction);
+    });
+  }
+
+  /** Shows `edits` synchronously, and resolves once they and `writeRelatedRows` are stored on the device. */
+  async commitEdits(
+    listId: string,
+    edits: ListEdit[],
+    writeRelatedRows?: (transaction: Transaction) => Promise<void>,
+  ): Promise<void> {
+    if (edits.length === 0) {
+      return;
+    }
+    const {replica, services} = this;
+    const list = replica.viewsById.get(listId);
+    const operations = this.clock.createOperations(listId, list, edits);
+    await replica.applyOptimistically(operations, () =>
+      services.database.runTransaction(async transaction => {
+        await writeRelatedRows?.(transaction);
+        if (services.isGuest) {
+          return replica.storeGuestOperations(transaction, listId, operations);
+        }
+        replica.markQueued(transaction, operations);
+        return this.queue.enqueueOperations(
+          transaction,
+          describeOperations(operations, list),
+        );
+      }),
+    );
+  }
+
+  async refreshLists(): Promise<void> {
+    const {replica} = this;
+    const {api, database} = this.services;
+    const requestEpoch = replica.epoch;
+    const {lists} = await this.clock.measureOffset(() => api.lists.listLists());
+    await database.runTransaction(async transaction => {
+      for (const listId of replica.listStoredIds()) {
+        const list = lists.find(({id}) => id === listId);
+        if (!list) {
+          await replica.removeList(transaction, listId, requestEpoch);
+        } else if (list.revision === replica.getRevision(listId)) {
+          await replica.storeChanges(transaction, {
+            list,
+            items: [],
+            isReset: false,
+          });
+        }
+      }
+    });
+    await Promise.all(
+      lists
+        .filter(({id, revision}) => revision !== replica.getRevision(id))
+        .map(({id}) => this.fetchChanges(id)),
+    );
+  }
+
+  /** Stores the list's changes, or removes the list if the user has lost access. With `poll`, waits for a change. */
+  async fetchChanges(
+    listId: string,
+    poll?: {timeoutSeconds: number; signal: AbortSignal},
+  ): Promise<void> {
+    const {replica} = this;
+    const {api, database} = this.services;
+    const requestEpoch = replica.epoch;
+    const since = replica.getRevision(listId);
+    const changes = await this.clock
+      .measureOffset(() =>
+        api.lists.getChanges({
+          params: {listId},
+          query: {since, timeoutSeconds: poll?.timeoutSeconds},
+          signal: poll?.signal,
+          timeoutMs:
+            poll && poll.timeoutSeconds * SECOND_MS + POLL_TIMEOUT_MARGIN_MS,
+        }),
+      )
+      .catch(ignoreListNotFound);
+    await database.runTransaction(transaction =>
+      changes
+        ? replica.storeChanges(transaction, changes, requestEpoch)
+        : replica.removeList(transaction, listId, requestEpoch),
+    );
+  }
+
+  private async loadReplica(transaction: Transaction): Promise<void> {
+    await this.replica.loadLists(
+      transaction,
+      await this.queue.listWaitingOperations(transaction),
+    );
+  }
+
+  /** Moves the guest's lists into the account's outbox. One transaction does both, so no list is imported twice. */
+  private async importGuestLists(transaction: Transaction): Promise<void> {
+    const repository = new ListRepository(GUEST_USER_ID);
+    for (const [listId, base] of await repository.readLists(transaction)) {
+      const list = buildListView(base, [], GUEST_USER_ID)!;
+      const [creation, ...additions] = this.clock.createOperations(
+        listId,
+        list,
+        [
+          {kind: 'createList', fields: list},
+          ...list.items.map((item): ListEdit => ({
+            kind: 'addItem',
+            itemId: item.id,
+            fields: item,
+          })),
+        ],
+      );
+      await this.queue.enqueueOperations(
+        transaction,
+        describeOperations(
+          [{...creation!, updatedAt: list.createdAt}, ...additions],
+          list,
+        ),
+      );
+      await repository.deleteList(transaction, listId);
+    }
+  }
+
+  private async sendBatch(operations: ListOperation[]): Promise<BatchResponse> {
+    const requestEpoch = this.replica.epoch;
+    const revisions = getListIds(operations).map(listId => ({
+      listId,
+      since: this.replica.getRevision(listId),
+    }));
+    const response = await this.clock.measureOffset(() =>
+      this.services.api.lists.applyOperations({body: {operations, revisions}}),
+    );
+    return {...response, requestEpoch};
+  }
+
+  private async storeBatchResponse(
+    transaction: Transaction,
+    operations: ListOperation[],
+    {changes, requestEpoch}: BatchResponse,
+  ): Promise<void> {
+    const {replica} = this;
+    const deletedListIds = getListIds(
+      operations.filter(({edit}) => edit.kind === 'deleteList'),
+    );
+    for (const listId of getListIds(operations)) {
+      const listChanges = changes.find(({list}) => list.id === listId);
+      if (listChanges) {
+        await replica.storeChanges(transaction, listChanges, requestEpoch);
+      } else {
+        // A deletion is final, so no later response can supersede it.
+        const epoch = deletedListIds.includes(listId)
+          ? replica.epoch
+          : requestEpoch;
+        await replica.removeList(transaction, listId, epoch);
+      }
+    }
+  }
+}
+
+export function ignoreListNotFound(error: unknown): null {
+  if (getErrorCode(error) !== 'list_not_found') {
+    throw error;
+  }
+  return null;
+}

@@ -1,0 +1,102 @@
+import {
+  compareItemOrder,
+  ITEM_FIELDS,
+  mergeItemOperation,
+  mergeListOperation,
+  type ItemRecord,
+  type ListItem,
+  type ListOperation,
+  type ListRecord,
+  type ShoppingList,
+} from '@cartpenny/domain';
+import {shallow} from 'zustand/vanilla/shallow';
+import type {BaseList} from './ListRepository';
+
+const VISIBLE_ITEM_FIELDS = [...ITEM_FIELDS, 'updatedBy', 'updatedAt'] as const;
+
+export function mergeOperations(
+  base: BaseList | undefined,
+  operations: ListOperation[],
+  userId: string,
+): {list: ListRecord | undefined; changedItemsById: Map<string, ItemRecord>} {
+  let list: ListRecord | undefined = base?.header;
+  const changedItemsById = new Map<string, ItemRecord>();
+  for (const operation of operations) {
+    list = mergeListOperation(list, operation, userId);
+    if ('itemId' in operation.edit) {
+      const {itemId} = operation.edit;
+      const item = mergeItemOperation(
+        changedItemsById.get(itemId) ?? base?.itemsById.get(itemId),
+        operation,
+        userId,
+      );
+      if (item) {
+        changedItemsById.set(itemId, item);
+      }
+    }
+  }
+  return {list, changedItemsById};
+}
+
+function reuseEqualArray<Element>(
+  elements: Element[],
+  previousElements: Element[] | undefined,
+  isEqual: (left: Element, right: Element) => boolean,
+): Element[] {
+  return previousElements?.length === elements.length &&
+    elements.every((element, index) =>
+      isEqual(element, previousElements[index]!),
+    )
+    ? previousElements
+    : elements;
+}
+
+/**
+ * Returns `base` with `operations` applied, or undefined if the list does not exist.
+ * Whatever equals its part of `previousView` keeps its identity, so that memoized components skip it.
+ */
+export function buildListView(
+  base: BaseList | undefined,
+  operations: ListOperation[],
+  userId: string,
+  previousView?: ShoppingList,
+): ShoppingList | undefined {
+  const {list, changedItemsById} = mergeOperations(base, operations, userId);
+  if (!list || list.deleted) {
+    return undefined;
+  }
+  const itemsById = new Map(base?.itemsById);
+  changedItemsById.forEach(item => itemsById.set(item.id, item));
+
+  // Starting from the previous order leaves the sort nearly nothing to do.
+  const items: ListItem[] = [];
+  for (const previousItem of previousView?.items ?? []) {
+    const item = itemsById.get(previousItem.id);
+    itemsById.delete(previousItem.id);
+    if (item && !item.deleted) {
+      const isUnchanged =
+        item === previousItem ||
+        VISIBLE_ITEM_FIELDS.every(field => item[field] === previousItem[field]);
+      items.push(isUnchanged ? previousItem : item);
+    }
+  }
+  items.push(...[...itemsById.values()].filter(item => !item.deleted));
+  items.sort(compareItemOrder);
+
+  const {id, ownerId, name, type, createdAt, updatedAt} = list;
+  const view = {
+    id,
+    ownerId,
+    name,
+    type,
+    createdAt,
+    updatedAt,
+    members: reuseEqualArray(
+      base?.header.members ?? [],
+      previousView?.members,
+      shallow,
+    ),
+    items: reuseEqualArray(items, previousView?.items, Object.is),
+  };
+  return shallow(view, previousView) ? previousView : view;
+}
