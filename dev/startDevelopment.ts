@@ -6,12 +6,15 @@ import {buildBackOffice} from '../scripts/buildBackOffice';
 import {seedDatabase} from './seed/seedDatabase';
 import {createControlApp} from './server/createControlApp';
 import {PROJECT_DIRECTORY, readDevEnvironment} from './server/devEnvironment';
+import {createPersistentClock} from './server/persistentClock';
 import {startDevServer} from './server/startDevServer';
+
+const DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, '.data');
 
 async function startDevelopment(): Promise<void> {
   loadEnvironmentFile();
   const environment = {
-    MEDIA_DIRECTORY: path.join(PROJECT_DIRECTORY, '.data/media'),
+    MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, 'media'),
     // The browser app recognizes only invite links on its own API address.
     PUBLIC_URL: `http://127.0.0.1:${process.env.DEV_APP_PORT || 5173}/api`,
     ...readDevEnvironment(),
@@ -19,6 +22,7 @@ async function startDevelopment(): Promise<void> {
   const server = await startDevServer(environment, {
     port: Number(process.env.PORT || 3000),
     hasWorker: true,
+    clock: createPersistentClock(path.join(DATA_DIRECTORY, 'clock-offset')),
     prepare: context => Promise.all([seedDatabase(context), buildBackOffice()]),
   });
   const controlServer = await startHttpServer(

@@ -39,6 +39,7 @@ interface DevServerOptions {
   /** Defaults to a free port. */
   port?: number;
   hasWorker: boolean;
+  clock?: FakeClock;
   /** Runs on the migrated database before the server answers requests. */
   prepare?(context: ServerContext): Promise<unknown>;
 }
@@ -46,7 +47,7 @@ interface DevServerOptions {
 /** Creates and migrates the database at `environment.DATABASE_URL`, and starts the server on it. */
 export async function startDevServer(
   environment: Environment & {DATABASE_URL: string},
-  {port, hasWorker, prepare}: DevServerOptions,
+  {port, hasWorker, clock = new FakeClock(), prepare}: DevServerOptions,
 ): Promise<DevServer> {
   await createDatabaseIfMissing(environment.DATABASE_URL);
   const fakes = await startFakeServices();
@@ -64,7 +65,6 @@ export async function startDevServer(
     ...environment,
   };
 
-  const clock = new FakeClock();
   const switches = {isUnsafeVerdictForced: false};
   const realContext = await createServerContext(
     parseEnvironment(configSchema, serverEnvironment),

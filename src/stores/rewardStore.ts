@@ -12,6 +12,7 @@ import {
   RewardService,
   type RewardOverview,
 } from '../services/rewards/RewardService';
+import {requestNotificationPermission} from './notificationStore';
 import type {StoreDependencies} from './storeDependencies';
 
 const REWARD_TASK_NAME = 'rewards';
@@ -30,7 +31,10 @@ export interface RewardState {
 }
 export type RewardStore = StoreApi<RewardState>;
 
-export function createRewardStore({services}: StoreDependencies): RewardStore {
+export function createRewardStore(
+  dependencies: StoreDependencies,
+): RewardStore {
+  const {services} = dependencies;
   const {api, sync} = services;
   const rewardService = new RewardService(services);
   const cashOutService = new CashOutService(services);
@@ -44,11 +48,16 @@ export function createRewardStore({services}: StoreDependencies): RewardStore {
       return sync.runTask(REWARD_TASK_NAME);
     },
 
-    requestPayout: input =>
-      cashOutService.requestPayout(input).finally(() => {
+    async requestPayout(input) {
+      try {
+        const payout = await cashOutService.requestPayout(input);
+        void requestNotificationPermission(dependencies);
+        return payout;
+      } finally {
         // A request with no answer can still have been applied.
         void sync.runTask(REWARD_TASK_NAME);
-      }),
+      }
+    },
 
     fetchPayout: payoutId => api.payouts.getPayout({params: {payoutId}}),
 
