@@ -1,6 +1,10 @@
+import {setMaxListeners} from 'node:events';
 import {startAppRuntime, type AccountScope} from '../../src/stores/appRuntime';
 import {createFakeDevice} from '../fakes/device';
 import type {DevServer} from '../server/startDevServer';
+
+// Every store and request listens to the account's AbortSignal, and Node warns above 10 listeners.
+setMaxListeners(100);
 
 type FakeDevice = ReturnType<typeof createFakeDevice>;
 

@@ -2,6 +2,7 @@ import type {JobHandler} from '../jobs/job';
 import {accountJobHandlers} from './accounts/accountJobs';
 import {authJobHandlers} from './auth/authJobs';
 import {catalogJobHandlers} from './catalog/catalogJobs';
+import {listJobHandlers} from './lists/listJobs';
 import {mediaJobHandlers} from './media/mediaJobs';
 import {payoutJobHandlers} from './payouts/payoutJobs';
 import {receiptJobHandlers} from './receipts/receiptJobs';
@@ -12,6 +13,7 @@ export const jobHandlers: JobHandler[] = [
   ...accountJobHandlers,
   ...authJobHandlers,
   ...catalogJobHandlers,
+  ...listJobHandlers,
   ...mediaJobHandlers,
   ...payoutJobHandlers,
   ...receiptJobHandlers,

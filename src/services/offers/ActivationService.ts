@@ -63,6 +63,7 @@ export class ActivationService {
             })),
           },
         }),
+      applyRetry: transaction => this.publishSnapshot(transaction),
       applyBatch: async (transaction, {response}) => {
         if (response) {
           this.confirmedBatchCount++;
