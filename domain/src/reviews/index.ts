@@ -1,1 +1,6 @@
-export {};
+export * from './approvalRules';
+export * from './decision';
+export * from './draft';
+export * from './flags';
+export * from './queue';
+export * from './staffReceipt';

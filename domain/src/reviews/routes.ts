@@ -1,3 +1,77 @@
+import {z} from 'zod';
 import type {RouteGroup} from '../api';
+import {emptyResponseSchema, idSchema} from '../common';
+import {
+  decisionStatusSchema,
+  offerReopeningSchema,
+  receiptCorrectionSchema,
+  reviewDecisionSchema,
+} from './decision';
+import {leaseRequestSchema, reviewQueueSchema} from './queue';
+import {reviewEvidenceSchema, staffReceiptSchema} from './staffReceipt';
 
-export const reviewRoutes = {} satisfies RouteGroup;
+const receiptParamsSchema = z.object({receiptId: idSchema});
+/** The client chooses `decisionId`, so that a repeated request decides once. */
+const decisionParamsSchema = receiptParamsSchema.extend({decisionId: idSchema});
+
+export const reviewRoutes = {
+  leaseReceipts: {
+    summary: "Renew the caller's leases and add the oldest free receipts",
+    method: 'PUT',
+    path: '/staff/receipt-leases',
+    access: 'reviewer',
+    body: leaseRequestSchema,
+    response: reviewQueueSchema,
+  },
+  releaseReceipts: {
+    summary: "Return the caller's undecided receipts to the queue",
+    method: 'DELETE',
+    path: '/staff/receipt-leases',
+    access: 'reviewer',
+    response: emptyResponseSchema,
+  },
+  getReceipt: {
+    summary: 'Get a receipt with its OCR result, offers and evidence',
+    method: 'GET',
+    path: '/staff/receipts/:receiptId',
+    access: 'staff',
+    params: receiptParamsSchema,
+    response: staffReceiptSchema,
+  },
+  findEvidence: {
+    summary:
+      'Find the offer matches and suspected duplicates of corrected values, saving nothing',
+    method: 'POST',
+    path: '/staff/receipts/:receiptId/evidence',
+    access: 'reviewer',
+    params: receiptParamsSchema,
+    body: receiptCorrectionSchema,
+    response: reviewEvidenceSchema,
+  },
+  decideReceipt: {
+    summary: 'Store a decision, which takes effect after the undo window',
+    method: 'PUT',
+    path: '/staff/receipts/:receiptId/decisions/:decisionId',
+    access: 'reviewer',
+    params: decisionParamsSchema,
+    body: reviewDecisionSchema,
+    response: z.object({status: decisionStatusSchema}),
+  },
+  undoDecision: {
+    summary: "Undo the caller's decision before it takes effect",
+    method: 'DELETE',
+    path: '/staff/receipts/:receiptId/decisions/:decisionId',
+    access: 'reviewer',
+    params: decisionParamsSchema,
+    response: emptyResponseSchema,
+  },
+  reopenOffer: {
+    summary: 'Credit a rejected or missed offer of a decided receipt, once',
+    method: 'POST',
+    path: '/staff/receipts/:receiptId/credits',
+    access: 'reviewer',
+    params: receiptParamsSchema,
+    body: offerReopeningSchema,
+    response: staffReceiptSchema,
+  },
+} satisfies RouteGroup;

@@ -1,0 +1,193 @@
+import {
+  CLAIM_REFUSAL_MESSAGES,
+  findClaimRefusal,
+  findPurchaseDateRefusal,
+  isAwaitingDecision,
+  RECEIPT_WINDOW_DAYS,
+  type ClaimRefusal,
+  type ReceiptLine,
+} from '../receipts';
+import type {OfferApproval, OfferReopening, ReviewDecision} from './decision';
+import {
+  createDuplicateFlag,
+  hasUnacknowledgedFlag,
+  listReviewFlags,
+} from './flags';
+import {
+  isCreditedStatus,
+  type PurchaseValues,
+  type ReviewOffer,
+  type StaffReceipt,
+} from './staffReceipt';
+
+/** Why a whole receipt earns nothing, in the words that the shopper sees. */
+export const RECEIPT_REFUSAL_MESSAGES = {
+  duplicate_receipt: 'This receipt was already submitted',
+  purchase_date_too_old: `This receipt was sent more than ${RECEIPT_WINDOW_DAYS} days after the purchase`,
+  purchase_date_in_future: 'This receipt is dated after the day it was sent',
+} as const;
+export type ReceiptRefusal = keyof typeof RECEIPT_REFUSAL_MESSAGES;
+
+export type OfferRefusal = ClaimRefusal | 'quantity_too_low';
+
+export type ApprovalRefusal =
+  | ReceiptRefusal
+  | OfferRefusal
+  | 'retailer_required'
+  | 'total_required'
+  | 'offer_undecided'
+  | 'no_offer_approved'
+  | 'flags_not_acknowledged'
+  | 'receipt_not_decided'
+  | 'purchase_values_final';
+
+/** Returns text for the shopper. */
+export function describeOfferRefusal(
+  refusal: OfferRefusal,
+  {minQuantity}: Pick<ReviewOffer, 'minQuantity'>,
+): string {
+  return refusal === 'quantity_too_low'
+    ? `This offer needs ${minQuantity} on one receipt`
+    : CLAIM_REFUSAL_MESSAGES[refusal];
+}
+
+function isSamePurchase(left: PurchaseValues, right: PurchaseValues): boolean {
+  return (
+    left.retailerId === right.retailerId &&
+    left.purchaseDate === right.purchaseDate &&
+    left.totalCents === right.totalCents
+  );
+}
+
+/** Of a shopper's two receipts for one purchase, the first to be credited stands. */
+export function findReceiptRefusal(
+  {evidence, submittedAt, timeZone}: StaffReceipt,
+  purchase: PurchaseValues,
+): ReceiptRefusal | null {
+  const isDuplicate = evidence.duplicates.some(
+    duplicate =>
+      duplicate.isSameShopper &&
+      isCreditedStatus(duplicate.status) &&
+      (duplicate.hasSameImage || isSamePurchase(duplicate, purchase)),
+  );
+  return isDuplicate
+    ? 'duplicate_receipt'
+    : findPurchaseDateRefusal(
+        purchase.purchaseDate,
+        new Date(submittedAt),
+        timeZone,
+      );
+}
+
+export function countOfferUnits(
+  lines: ReceiptLine[],
+  {lineIndexes, countedQuantity}: OfferApproval,
+): number {
+  return lineIndexes.length === 0
+    ? countedQuantity
+    : [...new Set(lineIndexes)].reduce(
+        (unitCount, index) => unitCount + (lines[index]?.quantity ?? 0),
+        0,
+      );
+}
+
+export function findOfferRefusal(
+  {offers, timeZone}: StaffReceipt,
+  purchase: PurchaseValues,
+  offerId: string,
+  unitCount: number,
+): OfferRefusal | null {
+  const offer = offers.find(({id}) => id === offerId);
+  if (!offer?.activation) {
+    return 'not_activated';
+  }
+  return (
+    findClaimRefusal(offer, offer.activation, {...purchase, timeZone}) ??
+    (unitCount < offer.minQuantity ? 'quantity_too_low' : null)
+  );
+}
+
+function findOffersRefusal(
+  receipt: StaffReceipt,
+  decision: ReviewDecision,
+): ApprovalRefusal | null {
+  const {approvedOffers, refusedOffers, lines} = decision;
+  const decidedOfferIds = new Set(
+    [...approvedOffers, ...refusedOffers].map(({offerId}) => offerId),
+  );
+  const claims = receipt.offers.flatMap(({claim}) => claim ?? []);
+  if (
+    claims.some(
+      ({offerId, result}) =>
+        result === 'pending' && !decidedOfferIds.has(offerId),
+    )
+  ) {
+    return 'offer_undecided';
+  }
+  if (approvedOffers.length === 0 && claims.length > 0) {
+    return 'no_offer_approved';
+  }
+  return (
+    approvedOffers
+      .map(approval =>
+        findOfferRefusal(
+          receipt,
+          decision,
+          approval.offerId,
+          countOfferUnits(lines, approval),
+        ),
+      )
+      .find(Boolean) ?? null
+  );
+}
+
+/** Returns why `decision` cannot approve `receipt`, or null. `receipt.evidence` must be that of the decision's values. */
+export function findApprovalRefusal(
+  receipt: StaffReceipt,
+  decision: ReviewDecision,
+): ApprovalRefusal | null {
+  const receiptRefusal = findReceiptRefusal(receipt, decision);
+  if (receiptRefusal) {
+    return receiptRefusal;
+  }
+  if (decision.approvedOffers.length > 0) {
+    if (decision.retailerId === null) {
+      return 'retailer_required';
+    }
+    if (decision.totalCents === null) {
+      return 'total_required';
+    }
+  }
+  return (
+    findOffersRefusal(receipt, decision) ??
+    (hasUnacknowledgedFlag(
+      listReviewFlags(receipt, decision),
+      decision.acknowledgedFlagIds,
+    )
+      ? 'flags_not_acknowledged'
+      : null)
+  );
+}
+
+/** Returns why a decided `receipt` cannot earn one more offer, or null. */
+export function findReopeningRefusal(
+  receipt: StaffReceipt,
+  reopening: OfferReopening,
+): ApprovalRefusal | null {
+  if (isAwaitingDecision(receipt.status)) {
+    return 'receipt_not_decided';
+  }
+  // Existing credits are keyed by these values, so a change would let the purchase earn again.
+  if (isCreditedStatus(receipt.status) && !isSamePurchase(receipt, reopening)) {
+    return 'purchase_values_final';
+  }
+  const {offerId, countedQuantity, acknowledgedFlagIds} = reopening;
+  const flags = receipt.evidence.duplicates.map(createDuplicateFlag);
+  return (
+    findReceiptRefusal(receipt, reopening) ??
+    findOfferRefusal(receipt, reopening, offerId, countedQuantity) ??
+    (hasUnacknowledgedFlag(flags, acknowledgedFlagIds)
+      ? 'flags_not_acknowledged'
+      : null)
+  );
+}

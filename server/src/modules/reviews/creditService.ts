@@ -1,0 +1,201 @@
+import {
+  ApiError,
+  CLAIM_REFUSAL_MESSAGES,
+  findReceiptRefusal,
+  findReopeningRefusal,
+  RECEIPT_REFUSAL_MESSAGES,
+  type ApprovalRefusal,
+  type OfferReopening,
+  type ReviewDecision,
+  type StaffReceipt,
+} from '@cartpenny/domain';
+import type {ServerContext} from '../../context';
+import type {Database} from '../../database/schema';
+import {updateReceipt} from '../receipts/receiptRepository';
+import {
+  creditOffer,
+  type CreditableReceipt,
+  type CreditResult,
+} from '../rewards/ledgerService';
+import {saveConfirmedAliases} from './matchService';
+import {recordOutcome, type OfferCredit} from './outcomeService';
+import {
+  lockShopperAndReceipt,
+  withReviewableReceipt,
+  type LockedReceipt,
+} from './receiptLock';
+import {
+  findDecision,
+  saveClaim,
+  setDecisionStatus,
+  type DecisionKey,
+} from './reviewRepository';
+import {getStaffReceipt} from './staffReceiptService';
+
+/** Credits an offer, or rejects its claim with the reason that the ledger gives. */
+async function creditClaim(
+  context: ServerContext,
+  {transaction, shopper, receipt}: LockedReceipt,
+  purchase: Omit<CreditableReceipt, 'id' | 'timeZone'>,
+  offerId: string,
+): Promise<CreditResult> {
+  const result = await creditOffer(
+    context,
+    transaction,
+    shopper,
+    {...purchase, id: receipt.id, timeZone: receipt.timeZone},
+    offerId,
+  );
+  await saveClaim(transaction, {
+    receiptId: receipt.id,
+    offerId,
+    result: result.refusal ? 'rejected' : 'credited',
+    rejectReason: result.refusal && CLAIM_REFUSAL_MESSAGES[result.refusal],
+  });
+  return result;
+}
+
+async function creditApprovedOffers(
+  context: ServerContext,
+  locked: LockedReceipt,
+  {approvedOffers, retailerId, purchaseDate, totalCents, lines}: ReviewDecision,
+): Promise<OfferCredit[]> {
+  // `findApprovalRefusal` allows a missing value only without approved offers.
+  if (retailerId === null || totalCents === null) {
+    return [];
+  }
+  const purchase = {retailerId, purchaseDate, totalCents};
+  const credits: OfferCredit[] = [];
+  // A fixed order prevents a deadlock between two decisions that insert the same aliases.
+  for (const approval of approvedOffers.toSorted((left, right) =>
+    left.offerId.localeCompare(right.offerId),
+  )) {
+    const {offerId} = approval;
+    const result = await creditClaim(context, locked, purchase, offerId);
+    if (!result.refusal) {
+      credits.push({...result, offerId});
+      await saveConfirmedAliases(
+        locked.transaction,
+        retailerId,
+        lines,
+        approval,
+      );
+    }
+  }
+  return credits;
+}
+
+/** A claim takes its own reason, then the one from its submission, then the receipt's. */
+async function rejectClaims(
+  transaction: Database,
+  {id: receiptId, offers}: StaffReceipt,
+  {refusedOffers, rejectReason: receiptRejectReason}: ReviewDecision,
+): Promise<void> {
+  for (const {id: offerId, claim} of offers) {
+    const rejectReason =
+      refusedOffers.find(refused => refused.offerId === offerId)?.reason ??
+      claim?.rejectReason ??
+      receiptRejectReason;
+    if (claim && rejectReason) {
+      const result = 'rejected';
+      await saveClaim(transaction, {receiptId, offerId, result, rejectReason});
+    }
+  }
+}
+
+/** Applies a scheduled decision. The duplicate and limit rules run again, because another decision can have come first. */
+export function applyDecision(
+  context: ServerContext,
+  key: DecisionKey,
+): Promise<void> {
+  const {receiptId, decisionId} = key;
+  return context.database.transaction().execute(async transaction => {
+    const locked = await lockShopperAndReceipt(transaction, receiptId);
+    const stored = await findDecision(transaction, key);
+    if (!locked || stored?.status !== 'scheduled') {
+      return;
+    }
+    const {content: decision, reviewerId} = stored;
+    const {lines, acknowledgedFlagIds} = decision;
+    const receipt = await getStaffReceipt(transaction, receiptId, decision);
+    const refusal = findReceiptRefusal(receipt, decision);
+    const rejectReason =
+      decision.rejectReason ?? (refusal && RECEIPT_REFUSAL_MESSAGES[refusal]);
+
+    await rejectClaims(transaction, receipt, {...decision, rejectReason});
+    const credits = rejectReason
+      ? []
+      : await creditApprovedOffers(context, locked, decision);
+    // A decision made before OCR ended has no lines, and must not erase those that OCR added since.
+    if (lines.length > 0) {
+      await updateReceipt(transaction, receiptId, {
+        lines: JSON.stringify(lines),
+      });
+    }
+    await setDecisionStatus(transaction, key, 'applied');
+    await recordOutcome(
+      locked,
+      {
+        reviewerId,
+        action: decision.rejectReason ? 'receipt.reject' : 'receipt.approve',
+        purchase: decision,
+        rejectReason,
+        credits,
+        auditDetails: {decisionId, acknowledgedFlagIds},
+      },
+      context.clock.now(),
+    );
+  });
+}
+
+/** Credits one more offer of a decided receipt. Repeating the request changes nothing. */
+export function reopenOffer(
+  context: ServerContext,
+  reviewerId: string,
+  receiptId: string,
+  reopening: OfferReopening,
+): Promise<void> {
+  const {offerId, ticketId, acknowledgedFlagIds} = reopening;
+  const createRefusalError = (refusal: ApprovalRefusal): ApiError =>
+    new ApiError(
+      422,
+      refusal,
+      `offer ${offerId} cannot be credited on receipt ${receiptId}: ${refusal}`,
+    );
+  return withReviewableReceipt(
+    context.database,
+    reviewerId,
+    receiptId,
+    async locked => {
+      const receipt = await getStaffReceipt(
+        locked.transaction,
+        receiptId,
+        reopening,
+      );
+      const offer = receipt.offers.find(({id}) => id === offerId);
+      if (offer?.claim?.result === 'credited') {
+        return;
+      }
+      const refusal = findReopeningRefusal(receipt, reopening);
+      if (refusal) {
+        throw createRefusalError(refusal);
+      }
+      const result = await creditClaim(context, locked, reopening, offerId);
+      if (result.refusal) {
+        throw createRefusalError(result.refusal);
+      }
+      await recordOutcome(
+        locked,
+        {
+          reviewerId,
+          action: 'receipt.reopen',
+          purchase: reopening,
+          rejectReason: null,
+          credits: [{...result, offerId}],
+          auditDetails: {ticketId, acknowledgedFlagIds},
+        },
+        context.clock.now(),
+      );
+    },
+  );
+}

@@ -1,0 +1,81 @@
+import {
+  REVIEW_LEASE_COUNT,
+  type LeaseRequest,
+  type ReviewQueue,
+} from '@cartpenny/domain';
+import type {ServerContext} from '../../context';
+import type {Database} from '../../database/schema';
+import {recordAuditEntry} from '../audit/auditRepository';
+import {lockUser} from '../auth/userRepository';
+import {
+  countWaitingReceipts,
+  lockNextReceiptIds,
+  lockRenewableReceipts,
+  releaseLeases,
+  saveLeases,
+} from './leaseRepository';
+import {findStaffReceipt} from './staffReceiptService';
+
+async function replaceLeases(
+  transaction: Database,
+  reviewerId: string,
+  {receiptIds, skippedReceiptIds}: LeaseRequest,
+  now: Date,
+): Promise<string[]> {
+  // Serializes one reviewer's requests, so that together they stay within REVIEW_LEASE_COUNT.
+  await lockUser(transaction, reviewerId);
+  const renewableIds = (
+    await lockRenewableReceipts(transaction, reviewerId, receiptIds, now)
+  ).map(({id}) => id);
+  const retainedIds = [...new Set(receiptIds)].filter(
+    id => renewableIds.includes(id) && !skippedReceiptIds.includes(id),
+  );
+  await releaseLeases(transaction, reviewerId, retainedIds);
+  const nextIds = await lockNextReceiptIds(
+    transaction,
+    reviewerId,
+    {
+      excludedIds: [...retainedIds, ...skippedReceiptIds],
+      limit: REVIEW_LEASE_COUNT - retainedIds.length,
+    },
+    now,
+  );
+  const leasedIds = [...retainedIds, ...nextIds];
+  await saveLeases(transaction, reviewerId, leasedIds, now);
+  for (const subjectId of renewableIds) {
+    if (skippedReceiptIds.includes(subjectId)) {
+      await recordAuditEntry(transaction, {
+        staffUserId: reviewerId,
+        action: 'receipt.skip',
+        subjectId,
+        createdAt: now,
+      });
+    }
+  }
+  return leasedIds;
+}
+
+export async function leaseReceipts(
+  {database, clock}: ServerContext,
+  reviewerId: string,
+  request: LeaseRequest,
+): Promise<ReviewQueue> {
+  const now = clock.now();
+  const leasedIds = await database
+    .transaction()
+    .execute(transaction =>
+      replaceLeases(transaction, reviewerId, request, now),
+    );
+  const [{waitingCount, oldestSubmittedAt}, ...receipts] = await Promise.all([
+    countWaitingReceipts(database),
+    ...leasedIds.map(id => findStaffReceipt(database, id)),
+  ]);
+  return {
+    receipts: receipts.filter(receipt => receipt !== undefined),
+    waitingCount,
+    oldestAgeMs:
+      oldestSubmittedAt === null
+        ? null
+        : Math.max(0, now.getTime() - Date.parse(oldestSubmittedAt)),
+  };
+}

@@ -1,0 +1,62 @@
+import {
+  ApiError,
+  createNotFoundError,
+  type PurchaseValues,
+} from '@cartpenny/domain';
+import type {Database} from '../../database/schema';
+import {lockUser, type StoredUser} from '../auth/userRepository';
+import {listRetailers} from '../offers/offerRepository';
+import type {StoredReceipt} from '../receipts/receiptRepository';
+import {findReceiptOwner, lockReceipt} from './reviewRepository';
+
+/** A transaction that holds the locks of a shopper and of one of their receipts. */
+export interface LockedReceipt {
+  transaction: Database;
+  shopper: StoredUser;
+  receipt: StoredReceipt;
+}
+
+/** Returns null if the receipt does not exist, as after the deletion of its account. */
+export async function lockShopperAndReceipt(
+  transaction: Database,
+  receiptId: string,
+): Promise<LockedReceipt | null> {
+  const owner = await findReceiptOwner(transaction, receiptId);
+  const shopper = owner && (await lockUser(transaction, owner.id));
+  const receipt = shopper && (await lockReceipt(transaction, receiptId));
+  return shopper && receipt ? {transaction, shopper, receipt} : null;
+}
+
+/** Runs a reviewer's `action` on a locked receipt that is not their own. */
+export function withReviewableReceipt<Result>(
+  database: Database,
+  reviewerId: string,
+  receiptId: string,
+  action: (locked: LockedReceipt) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().execute(async transaction => {
+    const locked = await lockShopperAndReceipt(transaction, receiptId);
+    if (!locked) {
+      throw createNotFoundError('receipt', receiptId);
+    }
+    if (locked.shopper.id === reviewerId) {
+      throw new ApiError(
+        403,
+        'own_receipt',
+        `receipt ${receiptId} belongs to the caller; another reviewer must decide it`,
+      );
+    }
+    return action(locked);
+  });
+}
+
+export async function assertRetailerExists(
+  database: Database,
+  {retailerId}: PurchaseValues,
+): Promise<void> {
+  const retailers = await listRetailers(database);
+  if (retailerId !== null && !retailers.some(({id}) => id === retailerId)) {
+    const message = `retailerId ${retailerId} does not exist`;
+    throw new ApiError(422, 'retailer_not_found', message);
+  }
+}
