@@ -1,9 +1,53 @@
+import type {LinkVerdict} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {DecodedCode} from '../device';
+import {
+  ScanRepository,
+  type Scan,
+  type ScanCounts,
+  type ScanQuery,
+} from '../services/scans/ScanRepository';
+import {ScanService} from '../services/scans/ScanService';
 import type {StoreDependencies} from './storeDependencies';
 
-export interface ScanState {}
+export {SCAN_TASK_NAME} from '../services/scans/ScanSync';
+export type {Scan};
+
+/** The history stays in SQLite and is read a page at a time, so its size affects neither launch nor memory. */
+export interface ScanState {
+  /** Increases whenever a scan changes, here or on another device. */
+  changeCount: number;
+  findScan(scanId: string): Promise<Scan | null>;
+  listScans(query: ScanQuery): Promise<Scan[]>;
+  countScans(): Promise<ScanCounts>;
+  recordScan(code: DecodedCode): Promise<Scan>;
+  setFavorite(scan: Scan, isFavorite: boolean): Promise<void>;
+  deleteScan(scan: Scan): Promise<void>;
+  restoreScan(scan: Scan): Promise<void>;
+  clearScans(): Promise<void>;
+  checkLink(scanId: string, url: string): Promise<LinkVerdict>;
+}
 export type ScanStore = StoreApi<ScanState>;
 
-export function createScanStore(_dependencies: StoreDependencies): ScanStore {
-  return createStore<ScanState>(() => ({}));
+export function createScanStore({services}: StoreDependencies): ScanStore {
+  const {database, userId} = services;
+  const repository = new ScanRepository(userId);
+  const scanService = new ScanService(services, repository);
+  const store = createStore<ScanState>(() => ({
+    changeCount: 0,
+    findScan: scanId => repository.findScan(database, scanId),
+    listScans: query => repository.listScans(database, query),
+    countScans: () => repository.countScans(database),
+    recordScan: code => scanService.recordScan(code),
+    setFavorite: (scan, isFavorite) =>
+      scanService.setFavorite(scan, isFavorite),
+    deleteScan: scan => scanService.deleteScan(scan),
+    restoreScan: scan => scanService.restoreScan(scan),
+    clearScans: () => scanService.clearScans(),
+    checkLink: (scanId, url) => scanService.checkLink(scanId, url),
+  }));
+  scanService.changes.subscribe(() =>
+    store.setState(({changeCount}) => ({changeCount: changeCount + 1})),
+  );
+  return store;
 }

@@ -1,2 +1,3 @@
 export * from './nutriScore';
 export * from './product';
+export * from './productAllergens';

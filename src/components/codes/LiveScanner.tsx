@@ -5,16 +5,14 @@ import {
   useState,
   type PropsWithChildren,
   type ReactElement,
-  type ReactNode,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppStore, useDevice} from '../../context/RuntimeContext';
 import type {DecodedCode} from '../../device';
 import {useAction} from '../../hooks/useAction';
 import CameraPermissionGate from '../CameraPermissionGate';
-import Row from '../Row';
 import StateView from '../StateView';
-import ScannerControl from './ScannerControl';
+import TorchSwitch from './TorchSwitch';
 import Viewfinder from './Viewfinder';
 import {VisibleCodeTracker} from './VisibleCodeTracker';
 
@@ -23,8 +21,6 @@ interface LiveScannerProps extends PropsWithChildren {
   hint: string;
   /** Stops the camera, as while a dialog covers it. */
   isPaused?: boolean;
-  /** `ScannerControl` elements to show beside the flashlight. */
-  controls?: ReactNode;
   /** Receives the codes that have just entered the view; never an empty list. A rejection shows in a toast. */
   onCodesScanned(codes: DecodedCode[]): unknown;
 }
@@ -32,7 +28,6 @@ interface LiveScannerProps extends PropsWithChildren {
 function ScannerCamera({
   hint,
   isPaused,
-  controls,
   onCodesScanned,
   children,
 }: LiveScannerProps): ReactElement {
@@ -85,15 +80,7 @@ function ScannerCamera({
         onError={() => setHasFailed(true)}
       />
       <Viewfinder hint={hint}>
-        <Row isWrapping gap={10} style={styles.controls}>
-          <ScannerControl
-            title="Flashlight"
-            icon={isTorchOn ? 'flashlight-on' : 'flashlight-off'}
-            isChecked={isTorchOn}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
-          {controls}
-        </Row>
+        <TorchSwitch isOn={isTorchOn} onChange={setIsTorchOn} />
         {children}
       </Viewfinder>
     </View>
@@ -114,5 +101,4 @@ export default function LiveScanner(props: LiveScannerProps): ReactElement {
 
 const useStyles = makeStyles(({colors}) => ({
   camera: {flex: 1, backgroundColor: colors.mediaBackground},
-  controls: {justifyContent: 'center'},
 }));

@@ -1,6 +1,6 @@
 export const scansMigration: string[] = [
   `CREATE TABLE scans (
-    id TEXT PRIMARY KEY,
+    id TEXT NOT NULL,
     user_id TEXT NOT NULL,
     format TEXT NOT NULL,
     gtin TEXT,
@@ -10,7 +10,8 @@ export const scansMigration: string[] = [
     scanned_at TEXT NOT NULL,
     created_revision INTEGER,
     search_text TEXT NOT NULL,
-    escaped_value TEXT NOT NULL
+    escaped_value TEXT NOT NULL,
+    PRIMARY KEY (user_id, id)
   )`,
   'CREATE INDEX scans_time ON scans (user_id, scanned_at, id)',
   'CREATE INDEX scans_favorite ON scans (user_id, is_favorite, scanned_at, id)',

@@ -1,35 +1,33 @@
 import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
-import AppIcon, {type IconName} from '../AppIcon';
+import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 
-interface ScannerControlProps {
-  title: string;
-  icon: IconName;
-  /** Makes the control a switch. */
-  isChecked?: boolean;
-  onPress(): void;
+interface TorchSwitchProps {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
 }
 
-/** A pill that is legible over any camera picture. */
-export default function ScannerControl({
-  title,
-  icon,
-  isChecked,
-  onPress,
-}: ScannerControlProps): ReactElement {
+export default function TorchSwitch({
+  isOn,
+  onChange,
+}: TorchSwitchProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
-      role={isChecked === undefined ? 'button' : 'switch'}
-      aria-checked={isChecked}
-      aria-label={title}
-      style={[styles.control, isChecked && styles.checkedControl]}
-      onPress={() => onPress()}>
-      <AppIcon name={icon} size={20} color="onFill" />
+      role="switch"
+      aria-checked={isOn}
+      aria-label="Flashlight"
+      style={[styles.control, isOn && styles.checkedControl]}
+      onPress={() => onChange(!isOn)}>
+      <AppIcon
+        name={isOn ? 'flashlight-on' : 'flashlight-off'}
+        size={20}
+        color="onFill"
+      />
       <AppText variant="label" color="onFill">
-        {title}
+        Flashlight
       </AppText>
     </Touchable>
   );
@@ -37,6 +35,7 @@ export default function ScannerControl({
 
 const useStyles = makeStyles(({colors}) => ({
   control: {
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

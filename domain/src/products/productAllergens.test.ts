@@ -1,0 +1,33 @@
+import {splitIngredients, summarizeAllergens} from './productAllergens';
+
+const EMPTY_PRODUCT = {ingredients: null, allergens: [], traces: []};
+
+test('adds allergens that only the ingredients name, and keeps every tag', () => {
+  expect(
+    summarizeAllergens({
+      ingredients: 'Rice, peanuts, nutmeg. May contain sesame.',
+      allergens: ['corn'],
+      traces: ['peanuts', 'milk'],
+    }),
+  ).toEqual({
+    contains: ['corn', 'peanuts'],
+    mayContain: ['milk', 'sesame'],
+    hasData: true,
+  });
+});
+
+test('P3: missing data differs from none listed', () => {
+  expect(summarizeAllergens(EMPTY_PRODUCT).hasData).toBe(false);
+  expect(
+    summarizeAllergens({...EMPTY_PRODUCT, ingredients: 'Lettuce'}),
+  ).toEqual({contains: [], mayContain: [], hasData: true});
+});
+
+test('segments cover the text once, even where allergens overlap', () => {
+  const ingredients = 'Sugar, wheat, salt, milk';
+  const segments = splitIngredients({...EMPTY_PRODUCT, ingredients});
+  expect(segments.map(({text}) => text).join('')).toBe(ingredients);
+  expect(
+    segments.filter(({isAllergen}) => isAllergen).map(({text}) => text),
+  ).toEqual(['wheat', 'milk']);
+});

@@ -1,0 +1,212 @@
+import {
+  ApiError,
+  escapeScanValue,
+  getScanTitle,
+  MAX_DELETED_SCAN_COUNT,
+  MAX_SCAN_LENGTH,
+  SCAN_PAGE_SIZE,
+  parseScanContent,
+  type LinkVerdict,
+  type ScanOperation,
+} from '@cartpenny/domain';
+import type {DecodedCode} from '../../device';
+import type {Emitter} from '../../utils/emitter';
+import {generateId} from '../../utils/generateId';
+import {GUEST_USER_ID, type AccountServices} from '../accountServices';
+import type {Transaction} from '../database/Database';
+import {ProductRepository} from '../products/ProductRepository';
+import type {NewOutboxEntry} from '../sync/OutboxRepository';
+import {requestLinkVerdict} from './requestLinkVerdict';
+import {ScanRepository, type Scan} from './ScanRepository';
+import {SCAN_TASK_NAME, ScanSync} from './ScanSync';
+
+type ScanEdit = NewOutboxEntry<ScanOperation>;
+
+function createInsertEdit(
+  scan: Omit<Scan, 'localOnly' | 'product'>,
+): NewOutboxEntry<Extract<ScanOperation, {type: 'create'}>> {
+  const {id, format, linkVerdict, isFavorite, favoriteChangedAt, scannedAt} =
+    scan;
+  const escapedValue = escapeScanValue(scan.rawValue);
+  return {
+    operation: {
+      id: generateId(),
+      type: 'create',
+      scan: {
+        id,
+        escapedValue,
+        format,
+        linkVerdict,
+        isFavorite,
+        favoriteChangedAt,
+        scannedAt,
+      },
+    },
+    description: `Save scan "${getScanTitle(scan.content)}"`,
+  };
+}
+
+export class ScanService {
+  readonly changes: Emitter;
+  private readonly sync: ScanSync;
+
+  constructor(
+    private readonly services: AccountServices,
+    private readonly repository: ScanRepository,
+  ) {
+    this.sync = new ScanSync(services, repository);
+    this.changes = this.sync.changes;
+    services.sync.registerTask({
+      name: SCAN_TASK_NAME,
+      load: services.isGuest ? undefined : () => this.importGuestScans(),
+      run: () => this.sync.syncScans(),
+    });
+  }
+
+  async recordScan({rawValue, format}: DecodedCode): Promise<Scan> {
+    if (rawValue.length > MAX_SCAN_LENGTH) {
+      throw new ApiError(
+        422,
+        'code_too_long',
+        `rawValue must have at most ${MAX_SCAN_LENGTH} characters, received ${rawValue.length}`,
+      );
+    }
+    const scannedAt = this.services.device.clock.now().toISOString();
+    const scan: Scan = {
+      id: generateId(),
+      rawValue,
+      format,
+      content: parseScanContent(rawValue, format),
+      linkVerdict: null,
+      isFavorite: false,
+      favoriteChangedAt: scannedAt,
+      scannedAt,
+      localOnly: this.services.isGuest,
+      product: null,
+    };
+    await this.commitEdits(() => [createInsertEdit(scan)]);
+    return scan;
+  }
+
+  /** A deletion is final, so the restored scan has a new id. */
+  restoreScan(scan: Scan): Promise<void> {
+    return this.commitEdits(() => [
+      createInsertEdit({...scan, id: generateId()}),
+    ]);
+  }
+
+  setFavorite(scan: Scan, isFavorite: boolean): Promise<void> {
+    // The edit must win over the value that it replaces, even if this device's clock is behind.
+    const changedAt = new Date(
+      Math.max(
+        this.services.device.clock.now().getTime(),
+        Date.parse(scan.favoriteChangedAt) + 1,
+      ),
+    ).toISOString();
+    return this.commitEdits(() => [
+      {
+        operation: {
+          id: generateId(),
+          type: 'set_favorite',
+          scanId: scan.id,
+          isFavorite,
+          changedAt,
+        },
+        description: `${isFavorite ? 'Favorite' : 'Unfavorite'} "${getScanTitle(scan.content)}"`,
+      },
+    ]);
+  }
+
+  deleteScan(scan: Scan): Promise<void> {
+    return this.commitEdits(() => [
+      {
+        operation: {id: generateId(), type: 'delete', scanIds: [scan.id]},
+        description: `Delete scan "${getScanTitle(scan.content)}"`,
+      },
+    ]);
+  }
+
+  /** One operation covers every scan that came through the feed. Only the others are deleted by id. */
+  clearScans(): Promise<void> {
+    return this.commitEdits(async transaction => {
+      const {revision} = await this.sync.readCursor(transaction);
+      const scanIds = await this.repository.listUnconfirmedIds(transaction);
+      const operations: ScanOperation[] = [
+        {id: generateId(), type: 'clear', throughRevision: revision},
+      ];
+      while (scanIds.length > 0) {
+        operations.push({
+          id: generateId(),
+          type: 'delete',
+          scanIds: scanIds.splice(-MAX_DELETED_SCAN_COUNT),
+        });
+      }
+      return operations.map(operation => ({
+        operation,
+        description: 'Clear scan history',
+      }));
+    });
+  }
+
+  /** Checks `url` and stores the verdict. A failed check does not lift an earlier `unsafe`. */
+  async checkLink(scanId: string, url: string): Promise<LinkVerdict> {
+    const verdict = await requestLinkVerdict(this.services.api, url);
+    const scan = await this.repository.findScan(this.services.database, scanId);
+    const linkVerdict =
+      verdict === 'unknown' && scan?.linkVerdict === 'unsafe'
+        ? 'unsafe'
+        : verdict;
+    if (scan && scan.linkVerdict !== linkVerdict) {
+      // The caller needs the verdict even if storing it fails; the next check stores it again.
+      await this.commitEdits(() => [
+        {
+          operation: {
+            id: generateId(),
+            type: 'set_verdict',
+            scanId,
+            linkVerdict,
+          },
+          description: `Save the safety check of ${getScanTitle(scan.content)}`,
+        },
+      ]).catch(() => {});
+    }
+    return linkVerdict;
+  }
+
+  private commitEdits(
+    createEdits: (transaction: Transaction) => ScanEdit[] | Promise<ScanEdit[]>,
+  ): Promise<void> {
+    return this.services.database.runTransaction(async transaction => {
+      const edits = await createEdits(transaction);
+      for (const {operation} of edits) {
+        await this.repository.applyOperation(transaction, operation);
+      }
+      await this.sync.publishEdits(transaction, edits);
+    });
+  }
+
+  private importGuestScans(): Promise<void> {
+    const {database, userId} = this.services;
+    const guestRepository = new ScanRepository(GUEST_USER_ID);
+    return database.runTransaction(async transaction => {
+      for (;;) {
+        const scans = await guestRepository.listScans(transaction, {
+          limit: SCAN_PAGE_SIZE,
+        });
+        if (scans.length === 0) {
+          return new ProductRepository(userId).importGuestProducts(transaction);
+        }
+        const edits = scans.map(createInsertEdit);
+        await guestRepository.deleteScans(
+          transaction,
+          scans.map(({id}) => id),
+        );
+        await this.repository.saveRecords(
+          transaction,
+          edits.map(({operation}) => operation.scan),
+        );
+        await this.sync.publishEdits(transaction, edits);
+      }
+    });
+  }
+}

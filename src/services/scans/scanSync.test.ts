@@ -1,0 +1,224 @@
+import {DAY_MS, MAX_SCAN_LENGTH} from '@cartpenny/domain';
+import fc from 'fast-check';
+import {createNetworkError} from '../../../dev/fakes/device/httpTransport';
+import {createTestUser, startTestServer, waitUntil} from '../../../dev/testing';
+import {startTestApp} from '../../../dev/testing/testApp';
+import {createScanOperation} from '../../../server/src/modules/scans/testing/createScanOperation';
+import {SCAN_TASK_NAME} from './ScanSync';
+
+let server;
+let user;
+const apps = [];
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+beforeEach(async () => {
+  user = await createTestUser(server);
+});
+afterEach(() => apps.splice(0).forEach(app => app.stop()));
+
+async function startApp(options = {email: user.email}) {
+  const app = await startTestApp(server, options);
+  apps.push(app);
+  return app;
+}
+
+const getScanState = app => app.stores.scans.getState();
+const recordScan = (app, rawValue, format = 'qr') =>
+  getScanState(app).recordScan({rawValue, format});
+const listScans = (app, query) =>
+  getScanState(app).listScans({limit: 5000, ...query});
+const listValues = async (app, query) =>
+  (await listScans(app, query)).map(({rawValue}) => rawValue).sort();
+
+async function syncApps(...syncedApps) {
+  for (const app of syncedApps) {
+    app.device.network.setConnected(true);
+    await app.services.sync.runTask(SCAN_TASK_NAME);
+  }
+}
+
+test("sign-in binds a guest's scans and products to the account, and sign-out erases them", async () => {
+  const first = await startApp({});
+  const scan = await recordScan(first, '3017620422003', 'ean13');
+  await getScanState(first).setFavorite(scan, true);
+  await first.stores.products.getState().lookUpProduct(scan.rawValue);
+  expect(scan.localOnly).toBe(true);
+
+  await first.signIn(user.email);
+  await first.restart();
+  const second = await startApp();
+  await syncApps(first, second);
+  for (const app of [first, second]) {
+    expect(await listScans(app, {searchText: 'ferrero'})).toMatchObject([
+      {
+        id: scan.id,
+        isFavorite: true,
+        localOnly: false,
+        product: {name: 'Nutella'},
+      },
+    ]);
+  }
+  await first.stores.session.getState().signOut();
+  expect(
+    await first.services.database.query(
+      'SELECT gtin FROM scans UNION SELECT gtin FROM products',
+    ),
+  ).toEqual([]);
+});
+
+test('binary and maximum-length values sync exactly, with no refused request', async () => {
+  const values = [
+    '\0',
+    'a\0b\ud800\\u0000\\ 😀',
+    ...Array.from({length: 20}, (_value, index) =>
+      String(index).padEnd(MAX_SCAN_LENGTH, '\0'),
+    ),
+    ...Array.from({length: 45}, (_value, index) =>
+      String(index).padEnd(MAX_SCAN_LENGTH, '語'),
+    ),
+  ].sort();
+  const first = await startApp({});
+  for (const value of values) {
+    await recordScan(first, value);
+  }
+  await expect(
+    recordScan(first, 'a'.repeat(MAX_SCAN_LENGTH + 1)),
+  ).rejects.toMatchObject({code: 'code_too_long'});
+  const refusedStatuses = [];
+  first.device.http.interceptor = (_config, sendRequest) =>
+    sendRequest().catch(error => {
+      refusedStatuses.push(error.response?.status);
+      throw error;
+    });
+  await first.signIn(user.email);
+  const second = await startApp();
+  await syncApps(first, second);
+  expect(await listValues(second)).toEqual(values);
+  expect(refusedStatuses.filter(Boolean)).toEqual([]);
+});
+
+test('Clear all is one operation, and spares a scan that the device has not seen', async () => {
+  for (let index = 0; index < 2; index++) {
+    const operations = Array.from({length: 400}, () => createScanOperation());
+    await user.api.scans.applyOperations({body: {operations}});
+  }
+  const [first, second] = [await startApp(), await startApp()];
+  await syncApps(first, second);
+  expect(await getScanState(second).countScans()).toEqual({
+    scanCount: 800,
+    favoriteCount: 0,
+  });
+
+  first.device.network.setConnected(false);
+  await recordScan(second, 'Unseen');
+  await syncApps(second);
+  await getScanState(first).clearScans();
+  expect(await first.services.outbox.countEntries()).toMatchObject({
+    waitingCount: 1,
+  });
+  await syncApps(first, second);
+  expect(await listValues(first)).toEqual(['Unseen']);
+  expect(await listValues(second)).toEqual(['Unseen']);
+});
+
+test('a device with a slow clock can still change a favorite', async () => {
+  const first = await startApp();
+  const second = await startApp({
+    email: user.email,
+    clock: {now: () => new Date(Date.now() - DAY_MS)},
+  });
+  await getScanState(first).setFavorite(await recordScan(first, 'Note'), true);
+  await syncApps(first, second);
+  await getScanState(second).setFavorite((await listScans(second))[0], false);
+  await syncApps(second, first);
+  expect(await listScans(first)).toMatchObject([{isFavorite: false}]);
+});
+
+test('a delayed page does not bring a deleted scan back', async () => {
+  const app = await startApp();
+  await syncApps(app);
+  const releases = [];
+  app.device.http.interceptor = async (config, sendRequest) => {
+    const response = await sendRequest();
+    if (config.method === 'get' && config.url === '/scans') {
+      await new Promise(resolve => releases.push(resolve));
+    }
+    return response;
+  };
+  const scan = await recordScan(app, 'Note');
+  await waitUntil(() => releases.length === 1);
+  await getScanState(app).deleteScan(scan);
+  await waitUntil(
+    async () => (await app.services.outbox.countEntries()).waitingCount === 0,
+  );
+  releases[0]();
+  await waitUntil(() => releases.length === 2);
+  expect(await listValues(app)).toEqual([]);
+});
+
+test('two devices converge under outages and lost responses, and lose no scan', async () => {
+  const devices = [await startApp(), await startApp()];
+  const step = fc.record({
+    deviceIndex: fc.nat(1),
+    type: fc.constantFrom(
+      'scan',
+      'scan',
+      'scan',
+      'favorite',
+      'favorite',
+      'delete',
+      'clear',
+      'sync',
+      'disconnect',
+      'drop_responses',
+    ),
+    scanIndex: fc.nat(2),
+  });
+  const expectedIds = new Set();
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(step, {minLength: 15, maxLength: 25}),
+      async steps => {
+        for (const {deviceIndex, type, scanIndex} of steps) {
+          const app = devices[deviceIndex];
+          if (type === 'clear' || type === 'disconnect') {
+            // No page can then arrive between reading the scans and clearing them.
+            app.device.network.setConnected(false);
+            await app.services.sync.runTask(SCAN_TASK_NAME);
+          }
+          const scans = await listScans(app);
+          const scan = scans[scanIndex];
+          if (type === 'scan') {
+            expectedIds.add((await recordScan(app, 'Note')).id);
+          } else if (type === 'favorite' && scan) {
+            await getScanState(app).setFavorite(scan, !scan.isFavorite);
+          } else if (type === 'delete' && scan) {
+            await getScanState(app).deleteScan(scan);
+            expectedIds.delete(scan.id);
+          } else if (type === 'clear') {
+            await getScanState(app).clearScans();
+            scans.forEach(({id}) => expectedIds.delete(id));
+          } else if (type === 'sync') {
+            await syncApps(app);
+          } else if (type === 'drop_responses') {
+            app.device.http.interceptor = async (config, sendRequest) => {
+              const response = await sendRequest();
+              return config.method === 'post'
+                ? Promise.reject(createNetworkError(config))
+                : response;
+            };
+          }
+        }
+        devices.forEach(app => (app.device.http.interceptor = null));
+        await syncApps(...devices, ...devices);
+        const scans = await listScans(devices[0]);
+        expect(new Set(scans.map(({id}) => id))).toEqual(expectedIds);
+        expect(await listScans(devices[1])).toEqual(scans);
+      },
+    ),
+    {seed: 1, numRuns: 8, endOnFailure: true},
+  );
+});

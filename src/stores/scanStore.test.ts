@@ -1,0 +1,136 @@
+import {DAY_MS} from '@cartpenny/domain';
+import {startTestServer, waitUntil} from '../../dev/testing';
+import {startTestApp} from '../../dev/testing/testApp';
+
+const NUTELLA_GTIN = '03017620422003';
+
+let server;
+let app;
+let scans;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+beforeEach(async () => {
+  app = await startTestApp(server);
+  scans = app.stores.scans.getState();
+});
+afterEach(() => {
+  jest.useRealTimers();
+  app.stop();
+});
+
+const recordScan = (rawValue, format = 'qr') =>
+  scans.recordScan({rawValue, format});
+const lookUpProduct = barcode =>
+  app.stores.products.getState().lookUpProduct(barcode);
+const hangRequests = () =>
+  (app.device.http.interceptor = () => new Promise(() => {}));
+
+test('pages cover scans with equal times once, newest first', async () => {
+  const scan = await recordScan('Newest');
+  for (let index = 0; index < 6; index++) {
+    await scans.restoreScan({
+      ...scan,
+      rawValue: 'Older',
+      scannedAt: '2020-01-01T00:00:00.000Z',
+    });
+  }
+  const pagedScans = [];
+  for (let index = 0; index < 4; index++) {
+    pagedScans.push(
+      ...(await scans.listScans({limit: 2, cursor: pagedScans.at(-1)})),
+    );
+  }
+  expect(pagedScans).toEqual(await scans.listScans({limit: 50}));
+  expect(pagedScans.map(({rawValue}) => rawValue)).toEqual([
+    'Newest',
+    ...Array(6).fill('Older'),
+  ]);
+});
+
+test.each([
+  ['CAFE joes', 1],
+  ['100%', 1],
+  ['%', 1],
+  ['_', 0],
+  ['secret', 0],
+  ['0036000291452', 1],
+])('search for %j finds %d scans', async (searchText, expectedCount) => {
+  await recordScan("WIFI:T:WPA;S:Joe's Café;P:secret;;");
+  await recordScan('100% juice');
+  await recordScan('036000291452', 'upc_a');
+  expect(await scans.listScans({searchText, limit: 50})).toHaveLength(
+    expectedCount,
+  );
+});
+
+test('a link check that hangs is unknown after 4 s', async () => {
+  const {id, rawValue} = await recordScan('https://recipes.example/');
+  hangRequests();
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
+  const handleVerdict = jest.fn();
+  const check = scans.checkLink(id, rawValue).then(handleVerdict);
+  await jest.advanceTimersByTimeAsync(3999);
+  expect(handleVerdict).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  await check;
+  expect(handleVerdict).toHaveBeenCalledWith('unknown');
+});
+
+test('a new check replaces the verdict, but a failed one keeps unsafe', async () => {
+  const {id, rawValue} = await recordScan('https://recipes.example/');
+  const verdicts = [];
+  for (const [isConnected, isUnsafe] of [
+    [true, false],
+    [false, false],
+    [true, true],
+    [false, false],
+    [true, false],
+  ]) {
+    app.device.network.setConnected(isConnected);
+    server.switches.isUnsafeVerdictForced = isUnsafe;
+    verdicts.push(await scans.checkLink(id, rawValue));
+  }
+  expect(verdicts).toEqual(['safe', 'unknown', 'unsafe', 'unsafe', 'safe']);
+});
+
+test('a lookup tells no data, a store label, a failure and offline apart', async () => {
+  expect(await lookUpProduct('036000291452')).toEqual({status: 'no_data'});
+  server.openFoodFacts.behavior = 'failing';
+  expect(await lookUpProduct(NUTELLA_GTIN)).toEqual({
+    status: 'failed',
+    errorCode: 'product_lookup_failed',
+  });
+  server.openFoodFacts.behavior = 'normal';
+  app.device.network.setConnected(false);
+  expect(await lookUpProduct(NUTELLA_GTIN)).toEqual({status: 'offline'});
+  expect(await lookUpProduct('212345004999')).toEqual({status: 'store_label'});
+});
+
+test('a product seen before needs no network, and refreshes in the background once stale', async () => {
+  await lookUpProduct('3017620422003');
+  await server.advanceClock(8 * DAY_MS);
+  await app.restart();
+  hangRequests();
+  expect(await lookUpProduct(NUTELLA_GTIN)).toMatchObject({
+    product: {name: 'Nutella'},
+  });
+
+  server.openFoodFacts.addProduct(NUTELLA_GTIN, {
+    product_name: 'Nutella spread',
+  });
+  await app.restart();
+  app.device.http.interceptor = null;
+  expect(await lookUpProduct(NUTELLA_GTIN)).toMatchObject({
+    product: {name: 'Nutella'},
+  });
+  await waitUntil(
+    () =>
+      app.stores.products.getState().lookupsByGtin[NUTELLA_GTIN].product
+        .name === 'Nutella spread',
+  );
+});
