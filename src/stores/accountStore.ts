@@ -2,7 +2,6 @@ import {
   getCalendarDate,
   MINUTE_MS,
   type DeletionPreview,
-  type PayoutAccount,
 } from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {StoreDependencies} from './storeDependencies';
@@ -11,7 +10,6 @@ const BULK_REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export interface AccountState {
   fetchServerVersion(): Promise<string>;
-  fetchPayoutAccount(): Promise<PayoutAccount | null>;
   fetchDeletionPreview(): Promise<DeletionPreview>;
   /** Opens the share sheet with the account's data as a JSON file. */
   shareExport(): Promise<void>;
@@ -27,7 +25,6 @@ export function createAccountStore({
   return createStore<AccountState>(() => ({
     fetchServerVersion: async () =>
       (await api.accounts.getServerVersion()).version,
-    fetchPayoutAccount: async () => (await api.payouts.getAccount()).account,
     fetchDeletionPreview: () => api.accounts.previewDeletion(),
 
     async shareExport() {

@@ -4,10 +4,11 @@ import {
   US_ONLY_MESSAGE,
 } from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import MenuRow from '../../components/MenuRow';
 import {useAppStore} from '../../context/RuntimeContext';
-import {useAsyncValue} from '../../hooks/useAsyncValue';
+import {useSyncTasks} from '../../hooks/useSyncTasks';
+import {REWARD_TASK_NAMES} from '../../stores/rewardStore';
 
 export default function PayoutAccountRow({
   isUS,
@@ -15,13 +16,11 @@ export default function PayoutAccountRow({
   isUS: boolean;
 }): ReactElement {
   const navigation = useNavigation();
-  const {value: account, reload} = useAsyncValue(
-    useAppStore('account', state => state.fetchPayoutAccount),
+  const account = useAppStore(
+    'rewards',
+    state => state.overview?.payoutAccount,
   );
-  useEffect(
-    () => navigation.addListener('focus', reload),
-    [navigation, reload],
-  );
+  useSyncTasks(REWARD_TASK_NAMES);
   const unlinkedSubtitle = isUS ? 'PayPal or Venmo' : US_ONLY_MESSAGE;
   return (
     <MenuRow

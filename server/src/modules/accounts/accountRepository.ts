@@ -1,3 +1,4 @@
+import type {DeletionPreview} from '@cartpenny/domain';
 import {sql} from 'kysely';
 import type {Database} from '../../database/schema';
 
@@ -24,6 +25,22 @@ export async function sumUnsettledPayoutCents(
     .where('status', '=', 'requested')
     .executeTakeFirstOrThrow();
   return amountCents;
+}
+
+export function listOwnedSharedLists(
+  database: Database,
+  userId: string,
+): Promise<DeletionPreview['sharedLists']> {
+  return database
+    .selectFrom('lists')
+    .innerJoin('listMembers', 'listMembers.listId', 'lists.id')
+    .select(({fn}) => ['name', fn.countAll<number>().as('otherMemberCount')])
+    .where('ownerId', '=', userId)
+    .where('deleted', '=', false)
+    .where('userId', '<>', userId)
+    .groupBy('lists.id')
+    .orderBy('name')
+    .execute();
 }
 
 export async function deletePendingCode(

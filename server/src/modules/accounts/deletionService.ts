@@ -2,6 +2,7 @@ import type {DeletionPreview} from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {lockUser} from '../auth/userRepository';
+import {prepareListsForAccountDeletion} from '../lists/listRepository';
 import {removeOrphanedFilesJob} from '../media/mediaService';
 import {erasePayoutDestinations} from '../payouts/payoutRepository';
 import {getBalance} from '../rewards/ledgerService';
@@ -9,6 +10,7 @@ import {deleteGuestTickets} from '../tickets/ticketRepository';
 import {
   deletePendingCode,
   deleteUser,
+  listOwnedSharedLists,
   sumUnsettledPayoutCents,
 } from './accountRepository';
 
@@ -16,11 +18,12 @@ export async function previewDeletion(
   {database, clock}: ServerContext,
   userId: string,
 ): Promise<DeletionPreview> {
-  const [balance, unsettledPayoutCents] = await Promise.all([
+  const [balance, unsettledPayoutCents, sharedLists] = await Promise.all([
     getBalance(database, userId, clock.now()),
     sumUnsettledPayoutCents(database, userId),
+    listOwnedSharedLists(database, userId),
   ]);
-  return {...balance, unsettledPayoutCents, sharedLists: []};
+  return {...balance, unsettledPayoutCents, sharedLists};
 }
 
 /** Deletes the tickets that were sent with a verified `email` while signed out, and queues the removal of image files. */
@@ -41,6 +44,7 @@ export function deleteAccount(
     const user = await lockUser(transaction, userId);
     if (user) {
       await erasePayoutDestinations(transaction, userId);
+      await prepareListsForAccountDeletion(transaction, userId);
       await deletePendingCode(transaction, user.authSubject);
       await deleteUser(transaction, userId);
       await deleteGuestData(transaction, user.email);

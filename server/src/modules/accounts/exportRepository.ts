@@ -1,18 +1,21 @@
+import {unescapeScanValue} from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 import type {StoredUser} from '../auth/userRepository';
+import {exportUserLists} from '../lists/changeRepository';
 
 interface ExportRule<ColumnName = string> {
   /** Selects the user's rows. The default compares `user_id`. */
   createCondition?(user: StoredUser): RawBuilder<boolean>;
-  /** Secrets, other people's ids and processing state. */
+  /** Secrets, staff ids and processing state. */
   omittedColumns?: ColumnName[];
+  convertRow?(row: ExportedRecord): ExportedRecord;
 }
 
 export type ExportedRecord = Record<string, unknown>;
 
 /** A new column is exported by default, and a test fails if a table with personal rows has no rule. */
-export const EXPORT_RULES: {
+const EXPORT_RULES: {
   [Name in keyof Tables]?: ExportRule<keyof Tables[Name]>;
 } = {
   users: {
@@ -20,6 +23,24 @@ export const EXPORT_RULES: {
     omittedColumns: ['authSubject'],
   },
   sessions: {omittedColumns: ['tokenHash']},
+  listMembers: {},
+  listItems: {
+    createCondition: ({id}) => sql`updated_by = ${id} and not deleted`,
+    omittedColumns: ['versions', 'revision', 'deleted'],
+  },
+  listInvites: {
+    createCondition: ({id}) => sql`created_by = ${id} or used_by = ${id}`,
+    omittedColumns: ['tokenHash'],
+  },
+  scans: {
+    createCondition: ({id}) =>
+      sql`user_id = ${id} and escaped_value is not null`,
+    omittedColumns: ['revision', 'createdRevision'],
+    convertRow: ({escapedValue, ...scan}) => ({
+      ...scan,
+      rawValue: unescapeScanValue(String(escapedValue)),
+    }),
+  },
   activations: {},
   redemptions: {
     createCondition: ({authSubject}) => sql`auth_subject = ${authSubject}`,
@@ -60,7 +81,9 @@ export function readUserRecords(
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async transaction => {
-      const recordsByTable: Record<string, ExportedRecord[]> = {};
+      const recordsByTable: Record<string, ExportedRecord[]> = {
+        lists: await exportUserLists(transaction, user.id),
+      };
       for (const [tableName, rule] of Object.entries<ExportRule>(
         EXPORT_RULES,
       )) {
@@ -73,7 +96,9 @@ export function readUserRecords(
         for (const row of rows) {
           rule.omittedColumns?.forEach(column => delete row[column]);
         }
-        recordsByTable[tableName] = rows;
+        recordsByTable[tableName] = rule.convertRow
+          ? rows.map(rule.convertRow)
+          : rows;
       }
       return recordsByTable;
     });
