@@ -107,6 +107,16 @@ export function findOfferRefusal(
   );
 }
 
+function findMissingValue({
+  retailerId,
+  totalCents,
+}: PurchaseValues): ApprovalRefusal | null {
+  if (retailerId === null) {
+    return 'retailer_required';
+  }
+  return totalCents === null ? 'total_required' : null;
+}
+
 function findOffersRefusal(
   receipt: StaffReceipt,
   decision: ReviewDecision,
@@ -146,19 +156,9 @@ export function findApprovalRefusal(
   receipt: StaffReceipt,
   decision: ReviewDecision,
 ): ApprovalRefusal | null {
-  const receiptRefusal = findReceiptRefusal(receipt, decision);
-  if (receiptRefusal) {
-    return receiptRefusal;
-  }
-  if (decision.approvedOffers.length > 0) {
-    if (decision.retailerId === null) {
-      return 'retailer_required';
-    }
-    if (decision.totalCents === null) {
-      return 'total_required';
-    }
-  }
   return (
+    findReceiptRefusal(receipt, decision) ??
+    (decision.approvedOffers.length > 0 ? findMissingValue(decision) : null) ??
     findOffersRefusal(receipt, decision) ??
     (hasUnacknowledgedFlag(
       listReviewFlags(receipt, decision),
@@ -185,6 +185,7 @@ export function findReopeningRefusal(
   const flags = receipt.evidence.duplicates.map(createDuplicateFlag);
   return (
     findReceiptRefusal(receipt, reopening) ??
+    findMissingValue(reopening) ??
     findOfferRefusal(receipt, reopening, offerId, countedQuantity) ??
     (hasUnacknowledgedFlag(flags, acknowledgedFlagIds)
       ? 'flags_not_acknowledged'

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {centsSchema, idSchema, SECOND_MS} from '../common';
+import {idSchema, SECOND_MS} from '../common';
 import {MAX_RECEIPT_LINE_COUNT, receiptLineSchema} from '../receipts';
 import {purchaseValuesSchema} from './staffReceipt';
 
@@ -73,8 +73,6 @@ export type DecisionStatus = z.infer<typeof decisionStatusSchema>;
 
 export const offerReopeningSchema = purchaseValuesSchema.extend({
   ...offerApprovalSchema.omit({lineIndexes: true}).shape,
-  retailerId: idSchema,
-  totalCents: centsSchema,
   acknowledgedFlagIds: flagIdsSchema,
   /** The support ticket that prompted the credit, for the audit log. */
   ticketId: idSchema.optional(),

@@ -167,3 +167,12 @@ export function removeReviewLine(
     offers: Object.fromEntries(offers),
   };
 }
+
+export function sumApprovedCents(
+  {offers}: StaffReceipt,
+  {approvedOffers}: ReviewDecision,
+): number {
+  return offers
+    .filter(({id}) => approvedOffers.some(({offerId}) => offerId === id))
+    .reduce((sum, {activation}) => sum + (activation?.amountCents ?? 0), 0);
+}

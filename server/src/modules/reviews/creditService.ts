@@ -6,17 +6,14 @@ import {
   RECEIPT_REFUSAL_MESSAGES,
   type ApprovalRefusal,
   type OfferReopening,
+  type PurchaseValues,
   type ReviewDecision,
   type StaffReceipt,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {updateReceipt} from '../receipts/receiptRepository';
-import {
-  creditOffer,
-  type CreditableReceipt,
-  type CreditResult,
-} from '../rewards/ledgerService';
+import {creditOffer, type CreditResult} from '../rewards/ledgerService';
 import {saveConfirmedAliases} from './matchService';
 import {recordOutcome, type OfferCredit} from './outcomeService';
 import {
@@ -36,14 +33,19 @@ import {getStaffReceipt} from './staffReceiptService';
 async function creditClaim(
   context: ServerContext,
   {transaction, shopper, receipt}: LockedReceipt,
-  purchase: Omit<CreditableReceipt, 'id' | 'timeZone'>,
+  {retailerId, purchaseDate, totalCents}: PurchaseValues,
   offerId: string,
 ): Promise<CreditResult> {
+  if (retailerId === null || totalCents === null) {
+    throw new Error(
+      `a credit on receipt ${receipt.id} requires retailerId and totalCents`,
+    );
+  }
   const result = await creditOffer(
     context,
     transaction,
     shopper,
-    {...purchase, id: receipt.id, timeZone: receipt.timeZone},
+    {...receipt, retailerId, purchaseDate, totalCents},
     offerId,
   );
   await saveClaim(transaction, {
@@ -58,25 +60,21 @@ async function creditClaim(
 async function creditApprovedOffers(
   context: ServerContext,
   locked: LockedReceipt,
-  {approvedOffers, retailerId, purchaseDate, totalCents, lines}: ReviewDecision,
+  decision: ReviewDecision,
 ): Promise<OfferCredit[]> {
-  // `findApprovalRefusal` allows a missing value only without approved offers.
-  if (retailerId === null || totalCents === null) {
-    return [];
-  }
-  const purchase = {retailerId, purchaseDate, totalCents};
+  const {approvedOffers, retailerId, lines} = decision;
   const credits: OfferCredit[] = [];
   // A fixed order prevents a deadlock between two decisions that insert the same aliases.
   for (const approval of approvedOffers.toSorted((left, right) =>
     left.offerId.localeCompare(right.offerId),
   )) {
     const {offerId} = approval;
-    const result = await creditClaim(context, locked, purchase, offerId);
+    const result = await creditClaim(context, locked, decision, offerId);
     if (!result.refusal) {
       credits.push({...result, offerId});
       await saveConfirmedAliases(
         locked.transaction,
-        retailerId,
+        retailerId!,
         lines,
         approval,
       );

@@ -1,0 +1,106 @@
+import {
+  createDuplicateFlag,
+  formatCents,
+  getInitialPurchase,
+  isCreditedStatus,
+  type PurchaseValues,
+  type ReviewOffer,
+  type StaffReceipt,
+} from '@cartpenny/domain';
+import {Alert, Typography} from '@mui/material';
+import {useMutation} from '@tanstack/react-query';
+import {useState, type ReactElement} from 'react';
+import {api} from '../../api';
+import FormDialog from '../../components/FormDialog';
+import {queryClient} from '../../queryClient';
+import {showToast} from '../../toast';
+import FlagList from './FlagList';
+import UnitCountField from './offers/UnitCountField';
+import PurchaseFields from './PurchaseFields';
+import {describeReviewError} from './refusalMessages';
+import {REVIEW_QUERY_KEY, useCorrectedEvidence} from './reviewQueries';
+
+interface ReopenDialogProps {
+  receipt: StaffReceipt;
+  offer: ReviewOffer;
+  ticketId: string | undefined;
+  onClose(): void;
+}
+
+export default function ReopenDialog({
+  receipt,
+  offer,
+  ticketId,
+  onClose,
+}: ReopenDialogProps): ReactElement {
+  const [correction, setCorrection] = useState<Partial<PurchaseValues>>();
+  const [countedQuantity, setCountedQuantity] = useState(offer.minQuantity);
+  const [acknowledgedFlagIds, setAcknowledgedFlagIds] = useState<string[]>([]);
+  const {evidence} = useCorrectedEvidence(receipt, correction);
+  const purchase = {...getInitialPurchase(receipt), ...correction};
+  const amount = formatCents((offer.activation ?? offer).amountCents);
+
+  const mutation = useMutation({
+    mutationFn: () =>
+      api.reviews.reopenOffer({
+        params: {receiptId: receipt.id},
+        body: {
+          ...purchase,
+          offerId: offer.id,
+          countedQuantity,
+          acknowledgedFlagIds,
+          ticketId,
+        },
+      }),
+    onSuccess() {
+      showToast(`Credited ${amount} for ${offer.title}`);
+      onClose();
+    },
+    // The dialog shows the error, in place of the default toast.
+    onError() {},
+    onSettled: () =>
+      queryClient.invalidateQueries({queryKey: REVIEW_QUERY_KEY}),
+  });
+
+  return (
+    <FormDialog
+      title={`Credit ${offer.title}`}
+      submitLabel={`Credit ${amount}`}
+      maxWidth="xs"
+      isSubmitting={mutation.isPending}
+      onSubmit={event => {
+        event.preventDefault();
+        if (event.currentTarget.reportValidity()) {
+          mutation.mutate();
+        }
+      }}
+      onClose={onClose}>
+      <Typography variant="body2">{offer.terms}</Typography>
+      {!isCreditedStatus(receipt.status) && (
+        <PurchaseFields
+          receipt={receipt}
+          values={purchase}
+          onChange={changes => setCorrection({...correction, ...changes})}
+        />
+      )}
+      {offer.minQuantity > 1 && (
+        <UnitCountField
+          unitCount={countedQuantity}
+          onChange={setCountedQuantity}
+        />
+      )}
+      <FlagList
+        flags={evidence.duplicates.map(createDuplicateFlag)}
+        acknowledgedFlagIds={acknowledgedFlagIds}
+        isInDialog
+        onAcknowledge={setAcknowledgedFlagIds}
+      />
+      <Typography variant="body2" color="textSecondary">
+        The shopper is credited and notified at once. This can't be undone.
+      </Typography>
+      {mutation.error && (
+        <Alert severity="error">{describeReviewError(mutation.error)}</Alert>
+      )}
+    </FormDialog>
+  );
+}

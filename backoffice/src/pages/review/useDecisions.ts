@@ -1,0 +1,117 @@
+import {
+  createReviewDraft,
+  getReceiptCorrection,
+  isPermanentRefusal,
+  REVIEW_UNDO_WINDOW_MS,
+  type ReviewDecision,
+  type ReviewEdits,
+  type StaffReceipt,
+} from '@cartpenny/domain';
+import {useMutation} from '@tanstack/react-query';
+import {useRef, useState} from 'react';
+import {api} from '../../api';
+import {queryClient} from '../../queryClient';
+import {showToast} from '../../toast';
+import {describeReviewError} from './refusalMessages';
+import {createEvidenceQuery, REVIEW_QUERY_KEY} from './reviewQueries';
+import {removeReceipt, restoreReceipt} from './useReviewQueue';
+
+export interface SentDecision {
+  decisionId: string;
+  receipt: StaffReceipt;
+  decision: ReviewDecision;
+}
+
+interface DecisionInput {
+  receipt: StaffReceipt;
+  edits: ReviewEdits;
+  /** Null approves. */
+  rejectReason: string | null;
+}
+
+interface Decisions {
+  /** The latest decision whose undo window is open. */
+  undoableDecision: SentDecision | undefined;
+  isPending: boolean;
+  decideReceipt(input: DecisionInput): void;
+  undoDecision(sent: SentDecision): void;
+}
+
+/** Waits for the evidence of a correction, because a reviewer can type a value and decide before it arrives. */
+async function createDecision({
+  receipt,
+  edits,
+  rejectReason,
+}: DecisionInput): Promise<ReviewDecision> {
+  const evidence = edits.correction
+    ? await queryClient.fetchQuery(
+        createEvidenceQuery(receipt, getReceiptCorrection(receipt, edits)),
+      )
+    : receipt.evidence;
+  const {decision} = createReviewDraft({...receipt, evidence}, edits);
+  return rejectReason
+    ? {...decision, rejectReason, approvedOffers: []}
+    : decision;
+}
+
+async function handleError(error: Error): Promise<void> {
+  showToast(describeReviewError(error), 'error');
+  if (isPermanentRefusal(error)) {
+    await queryClient.invalidateQueries({queryKey: REVIEW_QUERY_KEY});
+  }
+}
+
+/** The page moves on only after the server has stored a decision, so a failure loses no edit. */
+export function useDecisions(): Decisions {
+  const [undoableDecisions, setUndoableDecisions] = useState<SentDecision[]>(
+    [],
+  );
+  // A retry after a lost reply reuses its id, so the server answers it as a success.
+  const unconfirmedIdsByContent = useRef(new Map<string, string>()).current;
+  const closeUndoWindow = (sent: SentDecision): void =>
+    setUndoableDecisions(decisions =>
+      decisions.filter(other => other !== sent),
+    );
+
+  const decisionMutation = useMutation({
+    async mutationFn(input: DecisionInput): Promise<SentDecision> {
+      const {receipt} = input;
+      const decision = await createDecision(input);
+      const content = JSON.stringify([receipt.id, decision]);
+      const decisionId =
+        unconfirmedIdsByContent.get(content) ?? crypto.randomUUID();
+      unconfirmedIdsByContent.set(content, decisionId);
+      await api.reviews.decideReceipt({
+        params: {receiptId: receipt.id, decisionId},
+        body: decision,
+      });
+      unconfirmedIdsByContent.clear();
+      return {decisionId, receipt, decision};
+    },
+    onSuccess(sent) {
+      setUndoableDecisions(decisions => [...decisions, sent]);
+      setTimeout(() => closeUndoWindow(sent), REVIEW_UNDO_WINDOW_MS);
+      return removeReceipt(sent.receipt.id);
+    },
+    onError: handleError,
+  });
+
+  const undoMutation = useMutation({
+    async mutationFn(sent: SentDecision) {
+      const {receipt, decisionId} = sent;
+      await api.reviews.undoDecision({
+        params: {receiptId: receipt.id, decisionId},
+      });
+      closeUndoWindow(sent);
+      await restoreReceipt(receipt);
+    },
+    onError: handleError,
+  });
+
+  return {
+    undoableDecision: undoableDecisions.at(-1),
+    isPending: decisionMutation.isPending || undoMutation.isPending,
+    decideReceipt: decisionMutation.mutate,
+    undoDecision: undoMutation.mutate,
+  };
+}
