@@ -1,6 +1,164 @@
-import type {ReactElement} from 'react';
+import {formatDate} from '@cartpenny/domain';
+import dayjs from 'dayjs';
+import {useLayoutEffect, useState, type ReactElement} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import LoadState from '../../components/LoadState';
+import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
+import SearchField from '../../components/SearchField';
+import SegmentedControl from '../../components/SegmentedControl';
+import StateView from '../../components/StateView';
+import {useAppStore, useDevice} from '../../context/RuntimeContext';
+import {useDialogs} from '../../context/DialogContext';
+import {useAction} from '../../hooks/useAction';
+import {useSyncTasks} from '../../hooks/useSyncTasks';
+import type {StackScreenProps} from '../../navigation/types';
+import {SCAN_TASK_NAME, type Scan} from '../../stores/scanStore';
+import ClearHistoryButton from './history/ClearHistoryButton';
+import HistoryRow from './history/HistoryRow';
+import {useOpenScan} from './useOpenScan';
+import {useScanHistory} from './useScanHistory';
 
-export default function HistoryScreen(): ReactElement {
-  return <Screen />;
+const PAGE_SIZE = 50;
+const POLL_INTERVAL_MS = 10_000;
+const TASK_NAMES = [SCAN_TASK_NAME];
+const FILTER_TITLES = {all: 'All', favorites: 'Favorites'};
+const HEADER_OPTIONS = {
+  headerRight: (): ReactElement => <ClearHistoryButton />,
+};
+
+/** Returns the title of the day that `scan` starts, if `previousScan` is from another. */
+function findDayTitle(
+  scan: Scan,
+  previousScan: Scan | undefined,
+  now: Date,
+): string | undefined {
+  const day = dayjs(scan.scannedAt).startOf('day');
+  if (previousScan && day.isSame(previousScan.scannedAt, 'day')) {
+    return undefined;
+  }
+  return (
+    ['Today', 'Yesterday'][dayjs(now).startOf('day').diff(day, 'day')] ??
+    formatDate(scan.scannedAt)
+  );
 }
+
+export default function HistoryScreen({
+  navigation,
+}: StackScreenProps<'History'>): ReactElement {
+  const {clock} = useDevice();
+  const {showToast} = useDialogs();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<keyof typeof FILTER_TITLES>('all');
+  const isFavoritesOnly = filter === 'favorites';
+  const {scans, errorCode, loadNextPage, reload} = useScanHistory({
+    searchText,
+    isFavoritesOnly,
+    pageSize: PAGE_SIZE,
+  });
+  const sync = useSyncTasks(TASK_NAMES, POLL_INTERVAL_MS);
+  const isSignedIn = useAppStore(
+    'session',
+    state => state.status === 'signed_in',
+  );
+  const deleteScan = useAppStore('scans', state => state.deleteScan);
+  const restoreScan = useAction(
+    useAppStore('scans', state => state.restoreScan),
+  );
+  const setFavorite = useAction(
+    useAppStore('scans', state => state.setFavorite),
+  );
+  const openScan = useOpenScan();
+
+  useLayoutEffect(() => navigation.setOptions(HEADER_OPTIONS), [navigation]);
+
+  const handleDelete = useAction(async (scan: Scan) => {
+    await deleteScan(scan);
+    showToast('Scan deleted', {
+      label: 'Undo',
+      onPress: () => restoreScan(scan),
+    });
+  });
+
+  const emptyState = searchText.trim() ? (
+    <StateView
+      icon="search-off"
+      title="No matches"
+      message="Try a name, a brand, a website or a barcode."
+    />
+  ) : isFavoritesOnly ? (
+    <StateView
+      icon="star-border"
+      title="No favorites yet"
+      message="Tap the star on a scan to keep it here."
+    />
+  ) : (
+    <StateView
+      icon="qr-code-scanner"
+      title="No scans yet"
+      message="Every code you scan is saved here."
+      action={{
+        label: 'Scan a code',
+        onPress: () => navigation.popTo('Tabs', {screen: 'Scan'}),
+      }}
+    />
+  );
+
+  return (
+    <Screen>
+      {isSignedIn && (
+        <OfflineBanner
+          message="Changes will sync later."
+          errorCode={sync.errorCode}
+        />
+      )}
+      <View style={styles.filters}>
+        <SearchField
+          label="Search history"
+          value={searchText}
+          onChange={setSearchText}
+        />
+        <SegmentedControl<keyof typeof FILTER_TITLES>
+          label="Show"
+          titles={FILTER_TITLES}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      {scans ? (
+        <FlatList
+          data={scans}
+          keyExtractor={({id}) => id}
+          renderItem={({item, index}) => (
+            <HistoryRow
+              scan={item}
+              dayTitle={findDayTitle(item, scans[index - 1], clock.now())}
+              onOpen={openScan}
+              onFavoriteChange={setFavorite}
+              onDelete={handleDelete}
+            />
+          )}
+          ListEmptyComponent={emptyState}
+          contentContainerStyle={styles.list}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          windowSize={7}
+          refreshing={sync.isRefreshing}
+          onRefresh={isSignedIn ? sync.refresh : undefined}
+          onEndReached={loadNextPage}
+        />
+      ) : (
+        <LoadState
+          subject="your history"
+          errorCode={errorCode}
+          onRetry={reload}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: {padding: 10, paddingBottom: 4, gap: 8},
+  list: {flexGrow: 1, paddingHorizontal: 10, paddingBottom: 10},
+});

@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import {useLayoutEffect, useState, type ReactElement} from 'react';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import {useAppStore} from '../../context/RuntimeContext';
+import {useAction} from '../../hooks/useAction';
+import type {Scan} from '../../stores/scanStore';
+import ShareSheet from './ShareSheet';
+
+/** Puts Favorite and Share in the screen's header. */
+export default function ScanHeaderActions({
+  scan,
+}: {
+  scan: Scan;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const setFavorite = useAction(
+    useAppStore('scans', state => state.setFavorite),
+  );
+  const [isSharing, setIsSharing] = useState(false);
+
+  useLayoutEffect(() => {
+    const renderButtons = (): ReactElement => (
+      <Row gap={0}>
+        <IconButton
+          role="checkbox"
+          aria-checked={scan.isFavorite}
+          icon={scan.isFavorite ? 'star' : 'star-border'}
+          label="Favorite"
+          color="onFill"
+          onPress={() => setFavorite(scan, !scan.isFavorite)}
+        />
+        <IconButton
+          icon="share"
+          label="Share"
+          color="onFill"
+          onPress={() => setIsSharing(true)}
+        />
+      </Row>
+    );
+    navigation.setOptions({headerRight: renderButtons});
+    return () => navigation.setOptions({headerRight: undefined});
+  }, [navigation, scan, setFavorite]);
+
+  return isSharing ? (
+    <ShareSheet scan={scan} onClose={() => setIsSharing(false)} />
+  ) : null;
+}

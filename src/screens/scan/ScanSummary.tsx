@@ -1,0 +1,45 @@
+import {getScanTitle} from '@cartpenny/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import {layoutStyles} from '../../components/layoutStyles';
+import Row from '../../components/Row';
+import StatusLabel from '../../components/StatusLabel';
+import type {Scan} from '../../stores/scanStore';
+import {getContentAppearance} from './contentTypes';
+import NutriScoreBadge from './product/NutriScoreBadge';
+import ScanThumbnail from './ScanThumbnail';
+
+interface ScanSummaryProps {
+  scan: Scan;
+  /** Follows the scan's type or brand, such as its time. */
+  caption: string;
+}
+
+export default function ScanSummary({
+  scan: {content, product, linkVerdict},
+  caption,
+}: ScanSummaryProps): ReactElement {
+  const {icon, label} = getContentAppearance(content);
+  const isLink = content.contentType === 'url';
+  return (
+    <Row gap={12} style={styles.summary}>
+      <ScanThumbnail icon={icon} imageUrl={product?.imageUrl} size={48} />
+      <View style={layoutStyles.fill}>
+        {/* Truncation would hide the end of a host, which names its owner. */}
+        <AppText variant="title" numberOfLines={isLink ? undefined : 2}>
+          {product?.name ?? getScanTitle(content)}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+          {product?.brand ?? label} · {caption}
+        </AppText>
+        {linkVerdict === 'unsafe' && (
+          <StatusLabel title="Unsafe" tone="error" icon="gpp-bad" />
+        )}
+      </View>
+      {product?.nutriScore && <NutriScoreBadge grade={product.nutriScore} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({summary: {padding: 10}});

@@ -1,0 +1,29 @@
+import {
+  isStoreLabel,
+  type ScanContent,
+  type ScanContentType,
+} from '@cartpenny/domain';
+import type {IconName} from '../../components/AppIcon';
+
+interface ContentAppearance {
+  label: string;
+  icon: IconName;
+}
+
+const APPEARANCES_BY_TYPE: Record<ScanContentType, ContentAppearance> = {
+  url: {label: 'Link', icon: 'link'},
+  contact: {label: 'Contact', icon: 'person'},
+  phone: {label: 'Phone number', icon: 'call'},
+  email: {label: 'E-mail', icon: 'mail'},
+  sms: {label: 'Text message', icon: 'sms'},
+  event: {label: 'Event', icon: 'event'},
+  wifi: {label: 'Wi-Fi network', icon: 'wifi'},
+  text: {label: 'Text', icon: 'notes'},
+  product: {label: 'Product', icon: 'shopping-basket'},
+};
+
+export function getContentAppearance(content: ScanContent): ContentAppearance {
+  return content.contentType === 'product' && isStoreLabel(content.gtin)
+    ? {label: 'Store label', icon: 'scale'}
+    : APPEARANCES_BY_TYPE[content.contentType];
+}

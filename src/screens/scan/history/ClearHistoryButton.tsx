@@ -1,0 +1,47 @@
+import {formatCount} from '@cartpenny/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import AppText from '../../../components/AppText';
+import Touchable from '../../../components/Touchable';
+import {useDialogs} from '../../../context/DialogContext';
+import {useAppStore} from '../../../context/RuntimeContext';
+import {useExclusiveAction} from '../../../hooks/useAction';
+import {useScanHistory} from '../useScanHistory';
+
+/** A header button that shows while the history has a scan, whatever the filter. */
+export default function ClearHistoryButton(): ReactElement | null {
+  const {requestConfirmation} = useDialogs();
+  const countScans = useAppStore('scans', state => state.countScans);
+  const clearScans = useAppStore('scans', state => state.clearScans);
+  const latestScan = useScanHistory({pageSize: 1}).scans?.[0];
+
+  const [clearHistory] = useExclusiveAction(async () => {
+    const {scanCount, favoriteCount} = await countScans();
+    const favorites =
+      favoriteCount > 0
+        ? `, including ${formatCount(favoriteCount, 'favorite')},`
+        : '';
+    const location = latestScan?.localOnly ? 'this phone' : 'all your devices';
+    const isConfirmed = await requestConfirmation({
+      title: 'Clear all history?',
+      message: `This deletes ${formatCount(scanCount, 'scan')}${favorites} from ${location}. You can't undo it.`,
+      confirmLabel: 'Clear all',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await clearScans();
+    }
+  });
+
+  return latestScan ? (
+    <Touchable style={styles.button} onPress={() => clearHistory()}>
+      <AppText variant="label" color="onFill">
+        Clear all
+      </AppText>
+    </Touchable>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  button: {justifyContent: 'center', paddingHorizontal: 12},
+});

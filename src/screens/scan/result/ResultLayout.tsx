@@ -1,0 +1,71 @@
+import {formatDateTime, getScanTitle} from '@cartpenny/domain';
+import {Card} from '@rneui/themed';
+import type {ComponentProps, PropsWithChildren, ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppButton from '../../../components/AppButton';
+import AppText from '../../../components/AppText';
+import CodeImage from '../../../components/codes/CodeImage';
+import {CODE_FORMAT_LABELS} from '../../../components/codes/formatLabels';
+import {layoutStyles} from '../../../components/layoutStyles';
+import Row from '../../../components/Row';
+import ScreenFooter from '../../../components/ScreenFooter';
+import ScrollContent from '../../../components/ScrollContent';
+import type {Scan} from '../../../stores/scanStore';
+import AddToListButton from '../AddToListButton';
+import {getContentAppearance} from '../contentTypes';
+import ScanThumbnail from '../ScanThumbnail';
+
+interface ResultLayoutProps extends PropsWithChildren {
+  scan: Scan;
+  mainAction: ComponentProps<typeof AppButton>;
+}
+
+/** What every result has around its own details: the type, the code and the actions. */
+export default function ResultLayout({
+  scan,
+  mainAction,
+  children,
+}: ResultLayoutProps): ReactElement {
+  const {icon, label} = getContentAppearance(scan.content);
+  return (
+    <>
+      <ScrollContent>
+        <Card>
+          <Row gap={12}>
+            <ScanThumbnail icon={icon} size={44} />
+            <View style={layoutStyles.fill}>
+              <AppText variant="title" role="heading">
+                {label}
+              </AppText>
+              <AppText variant="caption" color="secondaryText">
+                Scanned {formatDateTime(scan.scannedAt)}
+              </AppText>
+            </View>
+          </Row>
+          {children}
+        </Card>
+        <Card>
+          <CodeImage value={scan.rawValue} format={scan.format} />
+          <AppText variant="caption" color="secondaryText" isCentered>
+            {CODE_FORMAT_LABELS[scan.format]}
+          </AppText>
+        </Card>
+      </ScrollContent>
+      <ScreenFooter>
+        <Row isWrapping>
+          <AddToListButton
+            type="outline"
+            text={getScanTitle(scan.content)}
+            style={styles.secondaryAction}
+          />
+          <AppButton {...mainAction} style={styles.mainAction} />
+        </Row>
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondaryAction: {flexGrow: 1},
+  mainAction: {flexGrow: 4},
+});

@@ -1,0 +1,77 @@
+import {createActionUrl} from '@cartpenny/domain';
+import {useDialogs} from '../../../context/DialogContext';
+import {useDevice} from '../../../context/RuntimeContext';
+import type {FieldContent} from './contentFields';
+import {useCopyText} from './useCopyText';
+import {useOpenUrl} from '../useOpenUrl';
+
+interface ContentAction {
+  title: string;
+  runAction(): Promise<void>;
+}
+
+const URL_ACTION_TITLES = {phone: 'Call', email: 'Compose', sms: 'Message'};
+
+/** Returns the main action for `content`. It asks for a permission only when it runs. */
+export function useContentAction(content: FieldContent): ContentAction {
+  const {calendar, contacts, permissions} = useDevice();
+  const {requestConfirmation, showToast} = useDialogs();
+  const copyText = useCopyText();
+  const openUrl = useOpenUrl();
+
+  async function obtainPermission(
+    name: 'contacts' | 'calendar',
+  ): Promise<boolean> {
+    const status = await permissions.requestPermission(name);
+    if (status === 'blocked') {
+      const isConfirmed = await requestConfirmation({
+        title: `Allow access to your ${name}`,
+        message: `Cartpenny needs it to add this to your ${name}. You can turn it on in Settings.`,
+        confirmLabel: 'Open settings',
+      });
+      if (isConfirmed) {
+        await permissions.openSettings();
+      }
+    } else if (status !== 'granted') {
+      showToast(`Not added. Cartpenny has no access to your ${name}.`);
+    }
+    return status === 'granted';
+  }
+
+  switch (content.contentType) {
+    case 'contact':
+      return {
+        title: 'Add to contacts',
+        async runAction() {
+          if (
+            (await obtainPermission('contacts')) &&
+            (await contacts.addContact(content))
+          ) {
+            showToast('Added to your contacts');
+          }
+        },
+      };
+    case 'event':
+      return {
+        title: 'Add event',
+        async runAction() {
+          if (await obtainPermission('calendar')) {
+            await calendar.addEvent(content);
+            showToast('Added to your calendar');
+          }
+        },
+      };
+    case 'wifi':
+      return {
+        title: content.password ? 'Copy password' : 'Copy name',
+        runAction: () => copyText(content.password || content.ssid),
+      };
+    case 'text':
+      return {title: 'Copy', runAction: () => copyText(content.text)};
+    default:
+      return {
+        title: URL_ACTION_TITLES[content.contentType],
+        runAction: () => openUrl(createActionUrl(content)),
+      };
+  }
+}
