@@ -1,9 +1,22 @@
 import {makeStyles} from '@rneui/themed';
-import {useRef, type PropsWithChildren, type ReactElement} from 'react';
+import {
+  createContext,
+  useContext,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {View, type AccessibilityProps} from 'react-native';
-import {RectButton, Swipeable} from 'react-native-gesture-handler';
+import {Swipeable} from 'react-native-gesture-handler';
 import type {LabeledAction} from '../context/DialogContext';
-import AppIcon, {type IconName} from './AppIcon';
+import type {IconName} from './AppIcon';
+import IconButton from './IconButton';
+import Touchable, {type TouchableProps} from './Touchable';
+
+const ACTION_WIDTH = 56;
+
+const IsSwipedContext = createContext(false);
 
 export interface SwipeAction extends LabeledAction {
   icon: IconName;
@@ -21,48 +34,59 @@ export function createAccessibilityActions(
   };
 }
 
-/** A left swipe reveals `actions`, the last one outermost. Use RectButton inside: a swipe also fires a Pressable. */
+/** A Touchable inside a SwipeableRow. It ignores the press that ends a swipe. */
+export function SwipeableTouchable({
+  onPress,
+  ...touchableProps
+}: TouchableProps): ReactElement {
+  const isSwiped = useContext(IsSwipedContext);
+  return (
+    <Touchable {...touchableProps} onPress={isSwiped ? undefined : onPress} />
+  );
+}
+
+/** A left swipe reveals `actions`, the last one outermost. Use SwipeableTouchable inside: a swipe also fires a Pressable. */
 export default function SwipeableRow({
   actions,
   children,
 }: PropsWithChildren<{actions: SwipeAction[]}>): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<Swipeable>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
 
+  // Covered buttons are not mounted, so that neither keyboard focus nor a screen reader reaches them.
   const renderActions = (): ReactElement => (
-    <View style={styles.actions}>
-      {actions.map(({label, icon, isDestructive, onPress}) => (
-        <RectButton
-          key={label}
-          style={[styles.action, isDestructive && styles.destructiveAction]}
-          onPress={() => {
-            swipeableRef.current?.close();
-            onPress();
-          }}>
-          <View accessible role="button" aria-label={label}>
-            <AppIcon name={icon} size={20} color="onFill" />
-          </View>
-        </RectButton>
-      ))}
+    <View style={[styles.actions, {width: actions.length * ACTION_WIDTH}]}>
+      {isSwiped &&
+        actions.map(({label, icon, isDestructive, onPress}) => (
+          <IconButton
+            key={label}
+            icon={icon}
+            label={label}
+            color="onFill"
+            style={[styles.action, isDestructive && styles.destructiveAction]}
+            onPress={() => {
+              swipeableRef.current?.close();
+              onPress();
+            }}
+          />
+        ))}
     </View>
   );
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={renderActions}>
-      {children}
+      renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}>
+      <IsSwipedContext value={isSwiped}>{children}</IsSwipedContext>
     </Swipeable>
   );
 }
 
 const useStyles = makeStyles(({colors}) => ({
   actions: {flexDirection: 'row'},
-  action: {
-    width: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.primaryFill,
-  },
+  action: {width: ACTION_WIDTH, backgroundColor: colors.primaryFill},
   destructiveAction: {backgroundColor: colors.errorFill},
 }));

@@ -52,6 +52,17 @@ export const itemFieldsSchema = z.object({
 });
 export type ItemFields = z.infer<typeof itemFieldsSchema>;
 
+export const itemFormSchema = z.object({
+  text: itemFieldsSchema.shape.text,
+  quantity: z
+    .string()
+    .transform(Number)
+    .refine(
+      quantity => itemFieldsSchema.shape.quantity.safeParse(quantity).success,
+      `Enter a whole number from 1 to ${MAX_ITEM_QUANTITY}`,
+    ),
+});
+
 export const listItemSchema = itemFieldsSchema.extend({
   id: idSchema,
   /** Null after that user's account is deleted. */

@@ -58,3 +58,14 @@ export function createListNotFoundError(listId: string): ApiError {
     `list ${listId} does not exist or is not accessible`,
   );
 }
+
+export function createItemNotFoundError(
+  listId: string,
+  itemId: string,
+): ApiError {
+  return new ApiError(
+    404,
+    'item_not_found',
+    `list ${listId} has no item ${itemId}`,
+  );
+}

@@ -1,6 +1,134 @@
-import type {ReactElement} from 'react';
+import {
+  findActivationRefusal,
+  formatCents,
+  type ListItem,
+} from '@cartpenny/domain';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {Card} from '@rneui/themed';
+import {useMemo, type ReactElement} from 'react';
+import {FlatList} from 'react-native';
+import AppButton from '../../components/AppButton';
+import {layoutStyles} from '../../components/layoutStyles';
+import LoadState from '../../components/LoadState';
+import MatchingDeals from '../../components/offers/MatchingDeals';
+import OfferCard from '../../components/offers/OfferCard';
+import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
+import ScreenFooter from '../../components/ScreenFooter';
+import StateView from '../../components/StateView';
+import SummaryFigures from '../../components/SummaryFigures';
+import {useAppStore, useDevice} from '../../context/RuntimeContext';
+import {useOfferActivation} from '../../hooks/useOfferActivation';
+import {useSyncTasks} from '../../hooks/useSyncTasks';
+import type {StackScreenProps} from '../../navigation/types';
+import {ACTIVATION_TASK_NAME, OFFER_TASK_NAME} from '../../stores/offerStore';
+import MissingList from './MissingList';
+import {useList} from './useList';
+import {useListOffers} from './useListOffers';
 
-export default function ListCouponsScreen(): ReactElement {
-  return <Screen />;
+const TASK_NAMES = [OFFER_TASK_NAME, ACTIVATION_TASK_NAME];
+
+function CouponList({items}: {items: ListItem[]}): ReactElement {
+  const navigation = useNavigation();
+  const {clock} = useDevice();
+  const sync = useSyncTasks(TASK_NAMES);
+  const region = useAppStore('session', state => state.region);
+  const hasFeed = useAppStore('offers', state => state.hasFeed);
+  const activateOffers = useOfferActivation();
+  const {matches, totalCents} = useListOffers(items);
+  const itemTexts = useMemo(() => items.map(({text}) => text), [items]);
+
+  const inactiveOffers = matches
+    .filter(match => !match.isActivated)
+    .map(({offer}) => offer);
+  const activatableOffers = inactiveOffers.filter(
+    offer => !findActivationRefusal(offer, region, clock.now()),
+  );
+
+  return (
+    <>
+      {hasFeed && (
+        <OfflineBanner
+          message="Showing saved coupons."
+          errorCode={sync.errorCode}
+        />
+      )}
+      <FlatList
+        data={matches}
+        keyExtractor={({offer}) => offer.id}
+        contentContainerStyle={layoutStyles.cardList}
+        refreshing={sync.isRefreshing}
+        onRefresh={sync.refresh}
+        ListHeaderComponent={
+          matches.length > 0 ? (
+            <Card>
+              <SummaryFigures
+                figures={[
+                  {
+                    label: 'Total value',
+                    value: formatCents(totalCents),
+                    color: 'success',
+                  },
+                  {
+                    label: 'Activated',
+                    value: `${matches.length - inactiveOffers.length} of ${matches.length}`,
+                  },
+                ]}
+              />
+            </Card>
+          ) : null
+        }
+        ListEmptyComponent={
+          hasFeed ? (
+            <StateView
+              icon="local-offer"
+              title="No coupons for this list"
+              message="Coupons show up here as soon as one matches an item."
+              action={{
+                label: 'Browse all offers',
+                onPress: () =>
+                  navigation.dispatch(
+                    StackActions.popTo('Tabs', {screen: 'Offers'}),
+                  ),
+              }}
+            />
+          ) : (
+            <LoadState
+              subject="coupons"
+              errorCode={sync.errorCode}
+              onRetry={sync.refresh}
+            />
+          )
+        }
+        ListFooterComponent={<MatchingDeals itemTexts={itemTexts} />}
+        renderItem={({item: match}) => (
+          <OfferCard
+            offer={match.offer}
+            note={`For ${match.items.map(({text}) => text).join(', ')}`}
+            onActivate={activateOffers}
+          />
+        )}
+      />
+      {activatableOffers.length > 0 && (
+        <ScreenFooter>
+          <AppButton
+            icon="done-all"
+            title="Activate all"
+            onPress={() => activateOffers(activatableOffers)}
+          />
+        </ScreenFooter>
+      )}
+    </>
+  );
+}
+
+export default function ListCouponsScreen({
+  route,
+}: StackScreenProps<'ListCoupons'>): ReactElement {
+  const list = useList(route.params.listId);
+  return (
+    <Screen>
+      {list ? <CouponList items={list.items} /> : <MissingList />}
+    </Screen>
+  );
 }

@@ -1,4 +1,5 @@
 import {
+  createItemNotFoundError,
   createListLimitError,
   createListNotFoundError,
   ITEM_FIELDS,
@@ -191,9 +192,11 @@ export function createListActions(
 
     async updateItem(listId, itemId, fields) {
       const [item] = findItems(listId, [itemId]);
+      if (!item) {
+        throw createItemNotFoundError(listId, itemId);
+      }
       const changedEntries = ITEM_FIELDS.filter(
-        field =>
-          item && fields[field] !== undefined && fields[field] !== item[field],
+        field => fields[field] !== undefined && fields[field] !== item[field],
       ).map(field => [field, fields[field]]);
       if (changedEntries.length > 0) {
         await syncService.commitEdits(listId, [

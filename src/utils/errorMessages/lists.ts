@@ -13,7 +13,7 @@ export const listErrorMessages = {
   list_not_found: "This list was deleted, or you're no longer a member.",
   list_not_synced:
     "This list hasn't reached your account yet. Check your connection and try again.",
-  item_not_found: "This item couldn't be added, so it couldn't be changed.",
+  item_not_found: "This item isn't on the list anymore.",
   list_owner_only: "Only the list's owner can do that.",
   list_owner_cannot_leave: 'You own this list. Delete it instead of leaving.',
   ...Object.fromEntries(

@@ -1,6 +1,7 @@
 import {
   ApiError,
   clampOperationTime,
+  createItemNotFoundError,
   createListLimitError,
   createListNotFoundError,
   MAX_LIST_ITEM_COUNT,
@@ -79,11 +80,7 @@ export class ListBatch {
       return null;
     }
     if (edit.kind !== 'addItem') {
-      return new ApiError(
-        404,
-        'item_not_found',
-        `list ${listId} has no item ${edit.itemId}`,
-      );
+      return createItemNotFoundError(listId, edit.itemId);
     }
     return this.itemCount < MAX_LIST_ITEM_COUNT
       ? null

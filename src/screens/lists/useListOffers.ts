@@ -1,0 +1,59 @@
+import type {ListItem, Offer} from '@cartpenny/domain';
+import {useMemo} from 'react';
+import {useAppStore} from '../../context/RuntimeContext';
+import {useOfferMatcher} from '../../hooks/useOfferMatcher';
+
+export interface OfferMatch {
+  offer: Offer;
+  /** The activation's amount if there is one, since it keeps the amount that was promised. */
+  amountCents: number;
+  isActivated: boolean;
+  items: ListItem[];
+}
+
+export interface ListOffers {
+  /** Each offer once, in the order of its first item. */
+  matches: OfferMatch[];
+  matchesByItemId: Map<string, OfferMatch[]>;
+  totalCents: number;
+}
+
+/** Returns the offers that can still pay for `items`. Checked items count, because they are in the cart. */
+export function useListOffers(items: ListItem[]): ListOffers {
+  const matcher = useOfferMatcher();
+  const offersById = useAppStore('offers', state => state.offersById);
+  const activationsByOfferId = useAppStore(
+    'offers',
+    state => state.activationsByOfferId,
+  );
+
+  return useMemo(() => {
+    const matchesByOfferId = new Map<string, OfferMatch>();
+    const matchesByItemId = new Map<string, OfferMatch[]>();
+    for (const item of items) {
+      const itemMatches: OfferMatch[] = [];
+      for (const offerId of matcher.findOfferIds(item.text, item.barcode)) {
+        const offer = offersById[offerId];
+        const activation = activationsByOfferId[offerId];
+        if (offer && (activation?.redeemedCount ?? 0) < offer.maxPerUser) {
+          const match = matchesByOfferId.get(offerId) ?? {
+            offer,
+            amountCents: (activation ?? offer).amountCents,
+            isActivated: activation !== undefined,
+            items: [],
+          };
+          match.items.push(item);
+          matchesByOfferId.set(offerId, match);
+          itemMatches.push(match);
+        }
+      }
+      matchesByItemId.set(item.id, itemMatches);
+    }
+    const matches = [...matchesByOfferId.values()];
+    return {
+      matches,
+      matchesByItemId,
+      totalCents: matches.reduce((sum, match) => sum + match.amountCents, 0),
+    };
+  }, [activationsByOfferId, items, matcher, offersById]);
+}
