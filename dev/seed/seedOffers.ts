@@ -25,7 +25,7 @@ async function seedOffer(
         : await storeImage(
             context,
             null,
-            await renderOfferImage({illustration}),
+            await renderOfferImage({...offer, illustration}),
           ),
     startsAt: new Date(nowMs - daysSinceStart * DAY_MS),
     endsAt: new Date(nowMs + daysUntilEnd * DAY_MS),

@@ -8,7 +8,7 @@ export const BABY_OFFERS: OfferDefinition[] = [
     amountCents: 300,
     maxPerUser: 2,
     terms: 'Any size, 50 count or more.',
-    illustration: {container: 'softPack', color: 'teal', symbol: 'moon'},
+    illustration: {container: 'wideBox', color: 'blue', symbol: 'moon'},
     product: {receiptText: 'LITTLE WREN DIAPERS', priceCents: 2299},
   },
   {
