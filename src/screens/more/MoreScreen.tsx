@@ -36,7 +36,7 @@ export default function MoreScreen({
           {status === 'expired' && (
             <Notice
               tone="warning"
-              message="Your session has ended. Your changes are saved on this phone and will sync when you sign in again."
+              message="Your session has ended. Sign in again to sync your changes, or sign out to remove your data from this phone."
             />
           )}
           {status !== 'signed_in' && (

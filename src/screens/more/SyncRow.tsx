@@ -5,6 +5,12 @@ import MenuRow from '../../components/MenuRow';
 import {useAccountScope, useAppStore} from '../../context/RuntimeContext';
 import {useAction} from '../../hooks/useAction';
 
+const IDLE_SUBTITLES = {
+  guest: 'Saved on this phone only',
+  signed_in: 'Up to date',
+  expired: 'Paused',
+};
+
 /** Counts queued edits and waiting uploads, again after each change of sync state while the screen has focus. */
 function useUnsentCount(): number {
   const {sync} = useAccountScope().stores;
@@ -26,12 +32,12 @@ function describeCounts(unsentCount: number, refusedCount: number): string {
     unsentCount > 0 && `${formatCount(unsentCount, 'change')} waiting`,
     refusedCount > 0 && `${refusedCount} couldn't be saved`,
   ];
-  return descriptions.filter(Boolean).join(', ') || 'Up to date';
+  return descriptions.filter(Boolean).join(', ');
 }
 
 export default function SyncRow(): ReactElement {
   const navigation = useNavigation();
-  const isGuest = useAppStore('session', state => state.status === 'guest');
+  const status = useAppStore('session', state => state.status);
   const refusedCount = useAppStore('sync', state => state.refusedCount);
   const unsentCount = useUnsentCount();
   return (
@@ -40,9 +46,8 @@ export default function SyncRow(): ReactElement {
       color={refusedCount > 0 ? 'warning' : undefined}
       title="Sync"
       subtitle={
-        isGuest
-          ? 'Saved on this phone only'
-          : describeCounts(unsentCount, refusedCount)
+        (status !== 'guest' && describeCounts(unsentCount, refusedCount)) ||
+        IDLE_SUBTITLES[status]
       }
       onPress={() => navigation.navigate('Sync')}
     />

@@ -1,4 +1,5 @@
 import {
+  ApiError,
   getErrorCode,
   isPermanentRefusal,
   MAX_TICKET_CLAIM_COUNT,
@@ -71,6 +72,13 @@ export class TicketSyncService {
     let updatedTicket: Ticket | undefined;
     let errorCode: string | null = null;
     try {
+      if (!(await device.files.getFileUri(path))) {
+        throw new ApiError(
+          422,
+          'corrupt_image',
+          `no file exists at path ${path}`,
+        );
+      }
       const key = await media.uploadPhoto(path, {
         ticketToken: request.ticketToken,
       });

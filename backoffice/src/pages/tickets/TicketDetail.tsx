@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {api} from '../../api';
 import QueryView from '../../components/QueryView';
 import {useCurrentUser} from '../../currentUser';
+import ReceiptSummary from '../review/ReceiptSummary';
 import Conversation from './Conversation';
 import PayoutSummary from './PayoutSummary';
 import ReplyForm from './ReplyForm';
@@ -32,11 +33,14 @@ function TicketPanes({ticket}: {ticket: StaffTicket}): ReactElement {
       {(ticket.receiptId || ticket.payout) && (
         <Stack
           sx={{
-            width: {lg: '42%'},
+            width: {lg: ticket.receiptId ? '56%' : '42%'},
             gap: 2,
             overflow: 'auto',
             '& > *': {flexShrink: 0},
           }}>
+          {ticket.receiptId && (
+            <ReceiptSummary receiptId={ticket.receiptId} ticketId={ticket.id} />
+          )}
           {ticket.payout && <PayoutSummary payout={ticket.payout} />}
         </Stack>
       )}

@@ -51,6 +51,12 @@ const EXPORT_RULES: {
     createCondition: ({id}) =>
       sql`receipt_id in (select id from receipts where user_id = ${id})`,
   },
+  // A decision's result is in its receipt and claims; `content` adds only fraud flags.
+  reviewDecisions: {
+    createCondition: ({id}) =>
+      sql`status = 'applied' and receipt_id in (select id from receipts where user_id = ${id})`,
+    omittedColumns: ['reviewerId', 'content'],
+  },
   receiptExtractions: {omittedColumns: ['attemptCount', 'retryAt']},
   rewardEntries: {omittedColumns: ['purchaseFingerprint', 'sequenceNumber']},
   payouts: {

@@ -1,4 +1,4 @@
-import {createNotFoundError, DAY_MS, HOUR_MS} from '@cartpenny/domain';
+import {createNotFoundError, HOUR_MS} from '@cartpenny/domain';
 import type {RouteHandlers} from '../../http/routeHandler';
 import type {RateLimit} from '../../security/rateLimiter';
 import {findTicketIdByToken} from '../tickets/ticketRepository';
@@ -10,17 +10,19 @@ const USER_UPLOAD_LIMIT: RateLimit = {
   windowMs: HOUR_MS,
 };
 
-const TICKET_UPLOAD_LIMIT: RateLimit = {
-  name: 'media-upload-ticket',
-  maxCount: 5,
-  windowMs: DAY_MS,
+const GUEST_UPLOAD_LIMIT: RateLimit = {
+  name: 'media-upload-guest',
+  maxCount: 20,
+  windowMs: HOUR_MS,
 };
 
 export const mediaHandlers: RouteHandlers<'media'> = {
-  async uploadImage(context, {user, ticketToken, file}) {
+  async uploadImage(context, {user, ticketToken, ipAddress, file}) {
     const ticketId = await findTicketIdByToken(context.database, ticketToken);
     if (ticketId) {
-      await context.rateLimiter.consumeQuota(TICKET_UPLOAD_LIMIT, ticketId);
+      for (const subject of [ticketId, ipAddress]) {
+        await context.rateLimiter.consumeQuota(GUEST_UPLOAD_LIMIT, subject);
+      }
       return {key: await storeImage(context, null, file, ticketId)};
     }
     if (!user) {

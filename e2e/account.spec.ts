@@ -1,0 +1,169 @@
+import {US_ONLY_MESSAGE} from '@cartpenny/domain';
+import {
+  createTestCredit,
+  createTestOffer,
+  createTestUser,
+} from '../dev/testing';
+import {createTestList} from '../server/src/modules/lists/testing/listFactories';
+import {requestTestPayout} from '../server/src/modules/payouts/testing/requestTestPayout';
+import {
+  checkScreen,
+  expect,
+  getButton,
+  getText,
+  goBack,
+  openTab,
+  test,
+} from './support';
+
+async function createUserWithBalance(server) {
+  const user = await createTestUser(server, {email: 'dana.reyes@example.com'});
+  await createTestCredit(server, user, 1240);
+  await createTestCredit(server, user, 150, 'pending');
+  await createTestList(user, {
+    name: 'Weekly groceries',
+    members: [await createTestUser(server)],
+  });
+  server.payPal.outcome = 'unclaimed';
+  await requestTestPayout(user, 500);
+  return user;
+}
+
+test("a guest's settings survive a restart, and About shows both versions", async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  await openTab(page, 'More');
+  await checkScreen(page, 'more-guest');
+  await getButton(page, /^About/).click();
+  await expect(getText(page, /^\d+\.\d+\.\d+( \(\d+\))?$/)).toHaveCount(2);
+  await expect(getButton(page, /^Open Food Facts/)).toBeVisible();
+  await checkScreen(page, 'more-about');
+  await goBack(page);
+
+  await getButton(page, /^Settings/).click();
+  const warningSwitch = page.getByRole('switch', {name: 'Safe-link warnings'});
+  await warningSwitch.click();
+  await checkScreen(page, 'more-settings');
+  await page.getByRole('radio', {name: 'Dark'}).click();
+  await page.reload();
+  await openTab(page, 'More');
+  await getButton(page, /^Settings/).click();
+  await expect(warningSwitch).not.toBeChecked();
+  await expect(page.getByRole('heading', {name: 'Theme'})).toHaveCSS(
+    'color',
+    'rgb(224, 224, 224)',
+  );
+});
+
+test('a user changes their name and region, exports their data and signs out everywhere', async ({
+  server,
+  openApp,
+}) => {
+  const user = await createTestUser(server, {
+    email: 'alexandria.montgomery-whitfield@example.com',
+  });
+  await createTestOffer(server, {
+    title: 'Maple Ridge Syrup',
+    regions: ['CA'],
+    cashBack: false,
+  });
+  const page = await openApp({email: user.email});
+  await checkScreen(page, 'more-long-name');
+  await getButton(page, /^Account/).click();
+  await getButton(page, /^Name/).click();
+  await page.getByRole('textbox', {name: 'Name'}).fill(' ');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter a name');
+  await page.getByRole('textbox', {name: 'Name'}).fill('Alex');
+  await checkScreen(page, 'account-name');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Name Alex')).toBeVisible();
+
+  await getButton(page, /^Region/).click();
+  await getText(page, /^Canada$/).click();
+  await expect(getText(page, US_ONLY_MESSAGE)).toBeVisible();
+  await goBack(page);
+  await openTab(page, 'Offers');
+  await expect(getText(page, 'Maple Ridge Syrup')).toBeVisible();
+
+  await openTab(page, 'More');
+  await getButton(page, /^Account/).click();
+  await getButton(page, 'Export my data').click();
+  await getButton(page, 'Export').click();
+  const sharedFile = await page.waitForFunction(
+    () =>
+      window.cartpennyDevice.events.find(({type}) => type === 'fileShared')
+        ?.file,
+  );
+  expect(JSON.parse((await sharedFile.jsonValue()).content)).toMatchObject({
+    records: {users: [{displayName: 'Alex', region: 'CA'}]},
+  });
+
+  await getButton(page, 'Sign out everywhere').click();
+  await getButton(page, 'Sign out').click();
+  await expect(getText(page, /^Guest$/)).toBeVisible();
+  await expect(user.api.auth.getCurrentUser()).rejects.toMatchObject({
+    status: 401,
+  });
+});
+
+test('deletion in the app first names the balance and the shared lists', async ({
+  server,
+  openApp,
+}) => {
+  const user = await createUserWithBalance(server);
+  const page = await openApp({email: user.email});
+  await checkScreen(page, 'more-signed-in');
+  await getButton(page, /^Account/).click();
+  await expect(getButton(page, /^Payout account/)).toContainText(user.email);
+  await checkScreen(page, 'account');
+  await getButton(page, 'Delete account').click();
+  for (const text of [
+    "You'll forfeit $8.90",
+    'Weekly groceries (1 other member)',
+    '$5.00 is on its way',
+  ]) {
+    await expect(getText(page, text)).toBeVisible();
+  }
+  await checkScreen(page, 'account-delete');
+  await getButton(page, 'Delete my account').click();
+  await getButton(page, 'Delete').click();
+  await expect(getText(page, 'Your account has been deleted.')).toBeVisible();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await expect(user.api.auth.getCurrentUser()).rejects.toMatchObject({
+    status: 401,
+  });
+});
+
+test('deletion on the web page needs the e-mailed code and signs the phone out', async ({
+  server,
+  openApp,
+  openPage,
+}) => {
+  const user = await createUserWithBalance(server);
+  const phone = await openApp({email: user.email});
+  const page = await openPage(`${server.url}/delete-account`, {
+    viewport: {width: 390, height: 844},
+  });
+  await page.getByLabel('E-mail').fill(user.email);
+  await checkScreen(page, 'account-web-email');
+  await getButton(page, 'Send code').click();
+  await page.getByLabel('6-digit code').fill('12');
+  await getButton(page, 'Continue').click();
+  await expect(page.getByRole('alert')).toContainText('That code is wrong');
+  await page
+    .getByLabel('6-digit code')
+    .fill(server.mailbox.getLatestCode(user.email));
+  await getButton(page, 'Continue').click();
+  await expect(page.getByText("You'll forfeit $8.90")).toBeVisible();
+  await checkScreen(page, 'account-web-warning');
+  await getButton(page, 'Delete my account').click();
+  await expect(page.getByRole('heading')).toHaveText('Account deleted');
+
+  await openTab(phone, 'Lists');
+  await openTab(phone, 'More');
+  await expect(getText(phone, 'Your session has ended')).toBeVisible();
+  await expect(getButton(phone, 'Sign in')).toHaveCount(1);
+  await checkScreen(phone, 'more-expired');
+});

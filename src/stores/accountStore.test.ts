@@ -1,0 +1,111 @@
+import {createTemporaryImage} from '../../dev/fakes/device';
+import {
+  createTestImage,
+  createTestOffer,
+  createTestUser,
+  startTestServer,
+} from '../../dev/testing';
+import {startTestApp} from '../../dev/testing/testApp';
+import {createPopulatedAccount} from '../../server/src/modules/accounts/testing/createPopulatedAccount';
+import {getTicketDraftKey} from './ticketStore';
+
+let server, app;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterEach(() => app.stop());
+afterAll(() => server.stop());
+
+const dumpStores = () =>
+  JSON.stringify(Object.values(app.stores).map(store => store.getState()));
+
+async function dumpDeviceStorage() {
+  const {
+    device,
+    services: {database},
+  } = app;
+  const tables = await database.query(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
+  );
+  return JSON.stringify([
+    await Promise.all(
+      tables.map(({name}) => database.query(`SELECT * FROM ${name}`)),
+    ),
+    [...device.keychain.entries, ...device.settingsStorage.entries],
+    [...device.files.blobsByPath.keys()],
+    device.notifications.scheduledMessages,
+  ]);
+}
+
+/** Signs in to a populated account and leaves unsent work on an offline device. */
+async function startPopulatedApp(marker) {
+  const {user} = await createPopulatedAccount(server, marker);
+  app = await startTestApp(server, {email: user.email});
+  await app.services.sync.runAllTasks();
+  app.device.network.setConnected(false);
+  const {lists, offers, tickets} = app.stores;
+  await offers.getState().activateOffers([await createTestOffer(server)]);
+  await lists.getState().createList({name: `${marker} unsent`, type: 'event'});
+  const draftKey = getTicketDraftKey({});
+  await tickets
+    .getState()
+    .saveDraftText(draftKey, {message: `${marker} draft`});
+  await tickets
+    .getState()
+    .setDraftScreenshot(
+      draftKey,
+      createTemporaryImage(await createTestImage()),
+    );
+  for (const kind of ['item', 'answer', 'unsent', 'draft']) {
+    expect(dumpStores()).toContain(`${marker} ${kind}`);
+    expect(await dumpDeviceStorage()).toContain(`${marker} ${kind}`);
+  }
+  return {user, tracePattern: new RegExp(`${marker}|${user.id}`)};
+}
+
+async function expectEmptyNextAccount(tracePattern) {
+  const nextUser = await createTestUser(server);
+  app.device.network.setConnected(true);
+  await app.signIn(nextUser.email);
+  await app.services.sync.runAllTasks();
+  expect(dumpStores()).not.toMatch(tracePattern);
+  expect(app.device.notifications.scheduledMessages).toEqual([]);
+  const {records} = await nextUser.api.accounts.exportAccount();
+  expect(Object.keys(records).filter(name => records[name].length > 0)).toEqual(
+    ['users', 'sessions'],
+  );
+}
+
+test("after A signs out and B signs in, nothing of A's is stored, visible or sent as B", async () => {
+  const {tracePattern} = await startPopulatedApp('zephyrine');
+  await app.stores.session.getState().signOut();
+  await expectEmptyNextAccount(tracePattern);
+  expect(await dumpDeviceStorage()).not.toMatch(tracePattern);
+});
+
+test("after A's session expires and B signs in, nothing of A's is visible or sent as B", async () => {
+  const {user, tracePattern} = await startPopulatedApp('quillon');
+  await user.api.auth.signOutEverywhere();
+  await expectEmptyNextAccount(tracePattern);
+});
+
+test.each(['deleteAccount', 'signOutEverywhere'])(
+  '%s erases nothing offline, and then erases the device and ends other sessions',
+  async actionName => {
+    const {user, tracePattern} = await startPopulatedApp(
+      actionName.toLowerCase(),
+    );
+    const runAction = app.stores.account.getState()[actionName];
+    await expect(runAction()).rejects.toMatchObject({code: 'network_error'});
+    expect(dumpStores()).toMatch(tracePattern);
+
+    app.device.network.setConnected(true);
+    await runAction();
+    expect(app.stores.session.getState().status).toBe('guest');
+    expect(await dumpDeviceStorage()).not.toMatch(tracePattern);
+    await expect(user.api.auth.getCurrentUser()).rejects.toMatchObject({
+      status: 401,
+    });
+  },
+);
