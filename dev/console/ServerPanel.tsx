@@ -58,6 +58,10 @@ export function ServerPanel(): ReactElement {
           </Button>
         ))}
       </Stack>
+      <Hint>
+        Product data comes from a fake. For the real service, set
+        OPEN_FOOD_FACTS_URL=https://world.openfoodfacts.org in .env.
+      </Hint>
     </Panel>
   );
 }
