@@ -1,8 +1,9 @@
 import type {ReceiptExtraction} from '@cartpenny/domain';
+import {detectPage} from './detectPage';
 import type {RunTask} from './ocrThread';
-import {locateImage, readPage, type ReadingPass} from './readPage';
+import {orientPage} from './orientPage';
+import {readPage, type ReadingPass} from './readPage';
 import type {KnownRetailer} from './receiptExtractor';
-import type {RecognizedPage} from './textBox';
 
 export const FIRST_PASS: ReadingPass = {
   textThickness: 8,
@@ -25,24 +26,44 @@ export const SECOND_PASS: ReadingPass = {
   minConfidence: 0.95,
 };
 
-/** Reads the images a second time only if the first reading fails the receipt's arithmetic. */
+/** Reads the images a second time only if the first reading is incomplete or fails the receipt's arithmetic. */
 export async function extractReceipt(
   runTask: RunTask,
   images: Uint8Array[],
   retailers: KnownRetailer[],
 ): Promise<ReceiptExtraction> {
-  const locatedImages = await Promise.all(
-    images.map(bytes => locateImage(runTask, bytes)),
+  const pages = await Promise.all(
+    images.map(async bytes =>
+      orientPage(runTask, await runTask('decodeImage', bytes), FIRST_PASS),
+    ),
   );
-  const readPages = (pass: ReadingPass): Promise<RecognizedPage[]> =>
-    Promise.all(locatedImages.map(image => readPage(runTask, image, pass)));
-  const firstPages = await readPages(FIRST_PASS);
-  const extraction = await runTask('parseReceipt', [firstPages], retailers);
-  return extraction.isReconciled
-    ? extraction
-    : runTask(
-        'parseReceipt',
-        [firstPages, await readPages(SECOND_PASS)],
-        retailers,
-      );
+  const firstReading = await Promise.all(
+    pages.map(page => readPage(runTask, page, FIRST_PASS)),
+  );
+  const extraction = await runTask('parseReceipt', [firstReading], retailers);
+  if (
+    extraction.isReconciled &&
+    extraction.purchaseDate &&
+    extraction.lines.every(line => line.description)
+  ) {
+    return extraction;
+  }
+  const secondReading = await Promise.all(
+    pages.map(async page =>
+      readPage(
+        runTask,
+        page && {
+          ...page,
+          boxes: await detectPage(
+            runTask,
+            page.image,
+            page.area,
+            SECOND_PASS.textThickness,
+          ),
+        },
+        SECOND_PASS,
+      ),
+    ),
+  );
+  return runTask('parseReceipt', [firstReading, secondReading], retailers);
 }

@@ -8,7 +8,7 @@ import type {ReceiptExtractor} from './receiptExtractor';
 export type {KnownRetailer, ReceiptExtractor} from './receiptExtractor';
 
 /** Each thread holds its own copy of both models. */
-const MAX_THREAD_COUNT = 2;
+export const OCR_THREAD_COUNT = Math.min(2, availableParallelism());
 
 /** Threads start, and load the models, on the first extraction. */
 export function createReceiptExtractor({
@@ -20,10 +20,9 @@ export function createReceiptExtractor({
   function startPool(): Piscina<OcrTask> {
     // Native code does not see a worker's process.env, so this is set before the workers start.
     process.env.ORT_DISABLE_TELEMETRY = '1';
-    const threadCount = Math.min(MAX_THREAD_COUNT, availableParallelism());
     return createThreadPool(__dirname, 'ocrThread', {
-      minThreads: threadCount,
-      maxThreads: threadCount,
+      minThreads: OCR_THREAD_COUNT,
+      maxThreads: OCR_THREAD_COUNT,
       workerData: {modelDirectory},
     });
   }

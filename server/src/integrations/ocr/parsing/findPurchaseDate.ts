@@ -12,7 +12,7 @@ const YEAR = String.raw`(?<year>20\d\d|\d\d)(?=\d\d?:\d\d|[^\d:]|$)`;
 const DATE_PATTERNS = [
   String.raw`(?<!\d)(?<year>20\d\d)[-/.](?<month>\d\d)[-/.](?<day>\d\d)`,
   String.raw`(?<!/)(?<month>[01]\d|(?<!\d)\d) ?/ ?(?<day>\d\d?) ?/ ?${YEAR}`,
-  String.raw`(?<![\d.-])(?<month>\d\d?)(?<separator>[-.])(?<day>\d\d?)\k<separator>${YEAR}(?![-.]\d)`,
+  String.raw`(?<![\d.-])(?<month>\d\d?)[-.](?<day>\d\d?)[-.]${YEAR}(?![-.]\d)`,
   String.raw`${MONTH_NAME}\.? ?(?<day>\d\d?)(?:ST|ND|RD|TH)?(?:[,.' ]+|(?=20\d\d))${YEAR}`,
   String.raw`(?<![\d:])(?<day>\d\d?)[ -]?${MONTH_NAME}[ ,'-]*${YEAR}`,
   // One slash read as 1 or 7.

@@ -17,6 +17,7 @@ const HEADER_ROW_COUNT = 8;
 const MIN_SCORE = 0.9;
 /** A shorter name is also a common word, or one letter away from one. */
 const MIN_FUZZY_LENGTH = 6;
+const MIN_PARTIAL_LENGTH = 10;
 const STREET_ADDRESS_PATTERN =
   /^\d+ .*\b(?:ST|STREET|RD|ROAD|AVE|AVENUE|BLVD|DR|DRIVE|WAY|HWY|PKWY|LN|LANE)\b/i;
 const SELF_REFERENCE_PATTERN = /THANK|SHOPPING|WELCOME|WWW|\.COM/i;
@@ -51,8 +52,20 @@ function scorePhrase(phraseKey: string, nameKey: string): number {
     return 0.9;
   }
   const maxDistance = Math.floor(nameKey.length / 4);
-  return Math.abs(phraseKey.length - nameKey.length) <= maxDistance &&
-    distance(phraseKey, nameKey) <= maxDistance
+  // A stylized logo gains letters. Only a long name is distinctive enough to find among them.
+  const parts =
+    nameKey.length >= MIN_PARTIAL_LENGTH
+      ? [
+          phraseKey,
+          phraseKey.slice(0, nameKey.length),
+          phraseKey.slice(-nameKey.length),
+        ]
+      : [phraseKey];
+  return parts.some(
+    part =>
+      Math.abs(part.length - nameKey.length) <= maxDistance &&
+      distance(part, nameKey) <= maxDistance,
+  )
     ? 0.5
     : 0;
 }

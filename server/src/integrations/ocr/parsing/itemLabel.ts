@@ -15,10 +15,13 @@ const ITEM_CODE_PATTERNS = [
   /(?<code>\d{8,14})/,
   /(?:^| )#?(?<code>\d{4,7})(?: [A-Z]{1,2})?$/,
 ];
+/** Zeros in a word, as in "T0MAT0" and "160Z". */
+const MISREAD_LETTER_O_PATTERN =
+  /(?<![\d.])0{1,2}(?=[A-Z])|(?<=[A-Z]{2})0{1,2}(?![\d.%])|(?<=\d\d|\.\d)0(?=Z\b)/g;
 const UNIT_COUNT_PATTERN =
   /^\(?([1-9]\d?)(?: ?QTY ?| ?[xX@] | ?x(?=[A-Z])|\) ?)/;
 const TRAILING_FLAGS_PATTERN =
-  /(?: (?:[FTNt]|NF|TF|FN|FT|FC|t [A-Z]|\$?\d*\.\d\d|\$))+$/;
+  /(?: (?:[FTNt]|NF|TF|FN|FT|FC|PC|t [A-Z]|\$?\d*\.\d\d|\$))+$/;
 
 /** Splits the text before an item's price into description, item code and count. */
 export function parseItemLabel(label: string): ItemLabel {
@@ -32,6 +35,7 @@ export function parseItemLabel(label: string): ItemLabel {
   const description = text
     .replace(UNIT_COUNT_PATTERN, '')
     .replace(TRAILING_FLAGS_PATTERN, '')
+    .replace(MISREAD_LETTER_O_PATTERN, zeros => 'O'.repeat(zeros.length))
     .replace(/^WT |^[^A-Za-z\d#]+|[ .,:*_-]+$/g, '');
   return {
     description: /[a-z].*[a-z]|[a-z]\d/i.test(description) ? description : '',

@@ -43,7 +43,7 @@ const LETTER_PATTERNS: [LabelKind, RegExp][] = [
   ],
   [
     'note',
-    /RETURNVAL|YOU(?:JUST|HAVE)?SAVE|REG(?:ULAR|LR)?PRI?CE?|^.?REG(?:ULAR(?:LY)?)?$|ORIG(?:INAL)?PRICE|(?:RETAIL|LIST|UNIT|SALE)PRICE|COMPAR(?:EAT|ABLE)|^(?:ITEM)?.?TARE(?:W|.?.?$)|PRICEYOUPAY|ELIGIBLE|(?:REMAINING|ENDING|BEGIN(?:NING)?|PREVIOUS|NEW|AVAILABLE|CARD|CASH|EBT|SNAP|STAMP|REWARDS?|POINTS?)BAL(?:ANCE)?$|ITEMSSOLD|SOLDITEMS|NUMBEROFITEMS|^WAS$|^(?:NON)?TAXABLE(?:AMOUNT|TOTAL)$|^(?:FSA|HSA|FS|EBT)(?:SUB)?TOTAL/,
+    /RETURNVAL|YOU(?:JUST|HAVE)?SAVE|REG(?:ULAR|LR)?PRI?CE?|^.?REG(?:ULAR(?:LY)?)?$|ORIG(?:INAL)?PRICE|(?:RETAIL|LIST|UNIT|SALE)PRICE|COMPAR(?:EAT|ABLE)|^(?:ITEM)?.?TARE(?:W|.?.?$)|PRICEYOUPAY|ELIGIBLE|(?:REMAINING|ENDING|BEGIN(?:NING)?|PREVIOUS|NEW|AVAILABLE|CARD|CASH|EBT|SNAP|STAMP|REWARDS?|POINTS?)BAL(?:ANCE)?$|ITEMSSOLD|SOLDITEMS|NUMBEROFITEMS|^ITEMS?$|^WAS$|^(?:NON)?TAXABLE(?:AMOUNT|TOTAL)$|^(?:FSA|HSA|FS|EBT)(?:SUB)?TOTAL/,
   ],
   [
     'tax',
@@ -88,8 +88,8 @@ const LETTER_PATTERNS: [LabelKind, RegExp][] = [
 const WORD_PATTERNS: [LabelKind, RegExp][] = [
   ['fee', /^\W*CRV|\bCRV\W*$|\bFEES?\b|^\W*(?:\w+ )?DEP\b/i],
   ['tax', /(?<!\bNON?.)\bTAX(?![A-Z])/i],
-  ['discount', /\b(?:CPN|PROMO)\b|^\W*(?:DISC|MFR|MFG)\b|[\d%] ?OFF\b/i],
-  ['tender', /\bTEND\b|^\W*(?:VISA|MASTERCARD|AMEX|DEBIT)\b(?! GIFT)/i],
+  ['discount', /\b(?:E?CPN|PROMO)\b|^\W*(?:DISC|MFR|MFG)\b|[\d%] ?OFF\b/i],
+  ['tender', /^\W*(?:VISA|MASTERCARD|AMEX|DEBIT)\b(?! GIFT)/i],
 ];
 
 /** Labels that are recognized in spite of one wrong letter in five. */

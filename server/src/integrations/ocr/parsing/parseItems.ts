@@ -1,3 +1,4 @@
+import {getCenterY} from '../textBox';
 import {agreesWithQuantity, type Quantity} from './quantities';
 import type {ReceiptRow} from './receiptRow';
 import {calculateSimilarity} from './textSimilarity';
@@ -136,9 +137,14 @@ function attachWrappedRows(rows: ReceiptRow[], items: Item[]): void {
     ) {
       continue;
     }
-    const {left, height} = lastRow.boxes[0]!;
-    const indent = (nextRow.boxes[0]!.left - left) / height;
-    if (indent > 0.3 && indent < 3) {
+    const upperBox = lastRow.boxes[0]!;
+    const lowerBox = nextRow.boxes[0]!;
+    const indent = (lowerBox.left - upperBox.left) / upperBox.height;
+    const rowDistance =
+      (getCenterY(lowerBox, lowerBox.left) -
+        getCenterY(upperBox, lowerBox.left)) /
+      upperBox.height;
+    if (indent > 0.4 && indent < 3 && rowDistance < 1.4) {
       item.description += ` ${nextRow.description}`;
       item.rows = [...item.rows, nextRow];
     }
@@ -165,6 +171,14 @@ function extractCountColumn(items: Item[]): void {
   });
 }
 
+/** Among the items, "GROCERY NON TAXABLE" is an item rung up by department, and a tax is part of the subtotal. */
+function getEntryKind({kind, text}: ReceiptRow): ReceiptRow['kind'] {
+  if (kind !== 'tax') {
+    return kind;
+  }
+  return /TAXABLE|NON/i.test(text) ? 'description' : 'fee';
+}
+
 export function parseItems(rows: ReceiptRow[]): ReceiptBody {
   const items: Item[] = [];
   const adjustmentRows: ReceiptRow[] = [];
@@ -173,7 +187,7 @@ export function parseItems(rows: ReceiptRow[]): ReceiptBody {
       return;
     }
     const item = createItem(collectEntryRows(rows, index), row.amountCents);
-    const {kind} = item.rows[0]!;
+    const kind = getEntryKind(item.rows[0]!);
     const isMarkedVoid =
       kind === 'void' ||
       (rows[index - item.rows.length]?.kind === 'void' &&

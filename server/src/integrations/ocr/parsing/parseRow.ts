@@ -13,7 +13,7 @@ export interface RowContent extends ItemLabel {
 
 /** A box that holds only a price whose decimal point was misread or lost: "2:79 F", "$2 79". */
 const BROKEN_PRICE_PATTERN =
-  /^(\$?\d{1,3})(?:[ '-]|:(?=\d\d ?[A-Z]$))(\d\d(?: ?[A-Z]{1,2})?)$/;
+  /^(\$?\d{1,3})(?:[ '-]|:(?=\d\d ?[A-Z]$))(\d\d(?: ?[A-Z]{1,2})?)$/i;
 
 /** Parses the texts of a row's boxes, given from left to right. */
 export function parseRow(boxTexts: string[]): RowContent {

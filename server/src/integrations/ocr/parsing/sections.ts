@@ -24,7 +24,9 @@ export function splitSections(rows: ReceiptRow[]): Sections {
   };
   const firstTotalIndex = findIndexAfter(
     -1,
-    row => row.kind === 'total' && row.amountCents !== null,
+    row =>
+      (row.kind === 'total' || row.kind === 'subtotal') &&
+      row.amountCents !== null,
   );
   const firstItemIndex = rows
     .slice(0, firstTotalIndex)

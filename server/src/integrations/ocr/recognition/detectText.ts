@@ -48,6 +48,14 @@ async function detectComponents(
   );
 }
 
+function getImageBounds({width, height}: GrayImage, textAngle: number): Bounds {
+  return getBounds(
+    [0, width].flatMap(x =>
+      [0, height].map(y => rotatePoint({x, y}, -textAngle)),
+    ),
+  );
+}
+
 /** Returns the angle between two undirected lines, in [-pi/2, pi/2]. */
 function subtractAngles(angle: number, referenceAngle: number): number {
   return Math.atan(Math.tan(angle - referenceAngle));
@@ -55,12 +63,13 @@ function subtractAngles(angle: number, referenceAngle: number): number {
 
 /**
  * Finds the angle, size and extent of the text in an overview of about
- * `pixelCount` pixels. The angle can be wrong by half a turn. Returns null if
- * the overview shows no text.
+ * `pixelCount` pixels, turned by `viewAngle`. The angle can be wrong by half a
+ * turn. Returns null if the overview shows no text.
  */
 export async function locateText(
   models: Models,
   image: GrayImage,
+  viewAngle: number,
   pixelCount: number,
 ): Promise<(TextArea & {overviewScale: number}) | null> {
   const {width, height} = image;
@@ -69,14 +78,28 @@ export async function locateText(
     Math.sqrt(pixelCount / (width * height)),
     MAX_OVERVIEW_SIDE / Math.max(width, height),
   );
+  const viewBounds = getImageBounds(image, viewAngle);
   const components = await detectComponents(
     models,
     image,
-    0,
-    {left: 0, top: 0, right: width, bottom: height},
+    viewAngle,
+    viewBounds,
     scale,
   );
-  const axes = components.map(calculateAxis);
+  const axes = components
+    .map(calculateAxis)
+    .map(({center, angle, length, thickness}) => ({
+      center: rotatePoint(
+        {
+          x: viewBounds.left + center.x / scale,
+          y: viewBounds.top + center.y / scale,
+        },
+        viewAngle,
+      ),
+      angle: angle + viewAngle,
+      length: length / scale,
+      thickness: thickness / scale,
+    }));
   const selectParallelAxes = (
     angle: number,
     minAspectRatio: number,
@@ -99,22 +122,17 @@ export async function locateText(
     calculateMedian(
       rowAxes.map(axis => subtractAngles(axis.angle, dominantAngle)),
     );
-  const textThickness =
-    calculateMedian(rowAxes.map(axis => axis.thickness)) / scale;
+  const textThickness = calculateMedian(rowAxes.map(axis => axis.thickness));
   const textBounds = getBounds(
     selectParallelAxes(textAngle, 1.5).flatMap(({center, length}) => {
       const {x, y} = rotatePoint(center, -textAngle);
       return [-0.5, 0.5].map(offset => ({
-        x: (x + offset * length) / scale,
-        y: y / scale,
+        x: x + offset * length,
+        y,
       }));
     }),
   );
-  const imageBounds = getBounds(
-    [0, width].flatMap(x =>
-      [0, height].map(y => rotatePoint({x, y}, -textAngle)),
-    ),
-  );
+  const imageBounds = getImageBounds(image, textAngle);
   // The margin takes in a price column or last row that the overview missed.
   const margin = Math.max(
     12 * textThickness,

@@ -1,6 +1,7 @@
 import {readdir, readFile} from 'node:fs/promises';
 import path from 'node:path';
-import type {InferenceSession} from 'onnxruntime-node';
+import {InferenceSession, Tensor} from 'onnxruntime-node';
+import {optimizeModel} from './optimizeModel';
 
 /** Runs a network on a grayscale image whose values are in [-1, 1]. */
 export type RunModel = (
@@ -37,18 +38,13 @@ async function readModelFile(
   return readFile(path.join(modelDirectory, fileNames[0]!));
 }
 
-async function loadModel(
-  modelBytes: Uint8Array,
-  options: InferenceSession.SessionOptions,
-): Promise<RunModel> {
-  const runtime: typeof import('onnxruntime-node') = require('onnxruntime-node');
-  const session = await runtime.InferenceSession.create(modelBytes, {
+async function loadModel(modelBytes: Uint8Array): Promise<RunModel> {
+  const session = await InferenceSession.create(optimizeModel(modelBytes), {
     // One single-thread session per worker scales better than intra-op threads.
     intraOpNumThreads: 1,
     // Input shapes vary, so memory patterns would accumulate without being reused.
     enableMemPattern: false,
     logSeverityLevel: 3,
-    ...options,
   });
   return async (samples, width) => {
     const channels = new Float32Array(3 * samples.length);
@@ -56,7 +52,7 @@ async function loadModel(
       channels.set(samples, channel * samples.length);
     }
     const outputs = await session.run({
-      [session.inputNames[0]!]: new runtime.Tensor(channels, [
+      [session.inputNames[0]!]: new Tensor(channels, [
         1,
         3,
         samples.length / width,
@@ -83,11 +79,9 @@ export async function loadModels(
   return {
     runDetection: await loadModel(
       await readModelFile(modelDirectory, /det.*\.onnx$/),
-      {},
     ),
     runRecognition: await loadModel(
       await readModelFile(modelDirectory, /rec.*\.onnx$/),
-      {},
     ),
     alphabet: characters
       .map((character, classIndex) => ({
