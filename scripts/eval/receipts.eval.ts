@@ -1,0 +1,147 @@
+import {createHash} from 'node:crypto';
+import {readFile} from 'node:fs/promises';
+import path from 'node:path';
+import type {ReceiptExtraction} from '@cartpenny/domain';
+import sharp from 'sharp';
+import {compareLines} from '../../dev/receipts/scoreExtraction';
+import {createReceiptExtractor} from '../../server/src/integrations/ocr';
+import {sumBy} from '../../server/src/integrations/ocr/statistics';
+
+/** A null field is illegible and is not scored. */
+interface ReceiptLabel {
+  file: string;
+  retailer: string | null;
+  purchaseDate: string | null;
+  totalCents: number | null;
+  lines: {description: string; amountCents: number}[];
+}
+
+interface ReceiptResult {
+  label: ReceiptLabel;
+  extraction: ReceiptExtraction;
+}
+
+const MIN_SCORES = {lineF1: 0.96, date: 0.95, total: 0.95, retailer: 0.95};
+type Scores = typeof MIN_SCORES;
+const SCORE_NAMES = Object.keys(MIN_SCORES) as (keyof Scores)[];
+const ROTATIONS_DEGREES = [90, 180, 10];
+const MAX_ROTATION_LOSS = 0.03;
+const HOLDOUT_COUNT = 8;
+const HOLDOUT_SEED = 7;
+
+function selectHoldout(results: ReceiptResult[]): ReceiptResult[] {
+  const getSortKey = ({label}: ReceiptResult): string =>
+    createHash('sha256').update(`${HOLDOUT_SEED}:${label.file}`).digest('hex');
+  return results
+    .toSorted((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1))
+    .slice(0, HOLDOUT_COUNT);
+}
+
+function calculateScores(results: ReceiptResult[]): Scores {
+  function calculateAccuracy(
+    labelField: keyof ReceiptLabel,
+    extractionField: keyof ReceiptExtraction,
+  ): number {
+    const legibleResults = results.filter(
+      ({label}) => label[labelField] !== null,
+    );
+    return (
+      legibleResults.filter(
+        ({label, extraction}) =>
+          label[labelField] === extraction[extractionField],
+      ).length / legibleResults.length
+    );
+  }
+  const correctLineCount = sumBy(
+    results,
+    ({label, extraction}) =>
+      label.lines.length -
+      compareLines(label.lines, extraction.lines).missingLines.length,
+  );
+  return {
+    lineF1:
+      (2 * correctLineCount) /
+      sumBy(
+        results,
+        ({label, extraction}) => label.lines.length + extraction.lines.length,
+      ),
+    date: calculateAccuracy('purchaseDate', 'purchaseDate'),
+    total: calculateAccuracy('totalCents', 'totalCents'),
+    retailer: calculateAccuracy('retailer', 'retailerName'),
+  };
+}
+
+/** Prints the scores and returns whether each reaches its minimum. */
+function reportScores(
+  title: string,
+  results: ReceiptResult[],
+  getMinimum: (name: keyof Scores) => number,
+): boolean {
+  const scores = calculateScores(results);
+  const missedNames = SCORE_NAMES.filter(
+    name => scores[name] < getMinimum(name),
+  );
+  const values = SCORE_NAMES.map(
+    name =>
+      `${name} ${scores[name].toFixed(3)}${missedNames.includes(name) ? ' (MISSED)' : ''}`,
+  );
+  console.log(
+    `${title}: ${values.join(', ')}, reconciled ${results.filter(({extraction}) => extraction.isReconciled).length}/${results.length}`,
+  );
+  return missedNames.length === 0;
+}
+
+export async function runEvaluation(dataDirectory: string): Promise<boolean> {
+  const receiptDirectory = path.join(dataDirectory, 'receipts');
+  const labels: ReceiptLabel[] = JSON.parse(
+    await readFile(path.join(receiptDirectory, 'labels.json'), 'utf8'),
+  );
+  const retailers = [
+    ...new Set(labels.flatMap(label => label.retailer ?? [])),
+  ].map(name => ({name, aliases: []}));
+  const extractor = createReceiptExtractor({
+    modelDirectory: process.env.OCR_MODEL_DIRECTORY || undefined,
+  });
+
+  async function extractReceipts(
+    rotationDegrees: number,
+  ): Promise<ReceiptResult[]> {
+    const results = [];
+    for (const label of labels) {
+      const bytes = await readFile(path.join(receiptDirectory, label.file));
+      const image =
+        rotationDegrees === 0
+          ? bytes
+          : await sharp(bytes)
+              .rotate(rotationDegrees, {background: '#777'})
+              .jpeg({quality: 90})
+              .toBuffer();
+      results.push({
+        label,
+        extraction: await extractor.extractReceipt([image], retailers),
+      });
+    }
+    return results;
+  }
+
+  try {
+    const uprightResults = await extractReceipts(0);
+    const uprightScores = calculateScores(uprightResults);
+    const verdicts = [
+      reportScores('upright', uprightResults, name => MIN_SCORES[name]),
+    ];
+    reportScores('holdout subset', selectHoldout(uprightResults), () => 0);
+    for (const degrees of ROTATIONS_DEGREES) {
+      verdicts.push(
+        reportScores(
+          `rotated ${degrees} degrees`,
+          await extractReceipts(degrees),
+          name => uprightScores[name] - MAX_ROTATION_LOSS,
+        ),
+      );
+    }
+    return verdicts.every(Boolean);
+  } finally {
+    await extractor.close();
+  }
+}
