@@ -1,16 +1,19 @@
 import {getCalendarDate, type Offer, type ReceiptLine} from '@cartpenny/domain';
+import {randomUUID} from 'node:crypto';
 import type {ServerContext} from '../../server/src/context';
 import {lockUser} from '../../server/src/modules/auth/userRepository';
 import {insertActivations} from '../../server/src/modules/offers/activationRepository';
 import {creditOffer} from '../../server/src/modules/rewards/ledgerService';
 
 export interface ApprovedReceipt {
+  id?: string;
   userId: string;
   retailerId: string;
   totalCents: number;
   /** The time of activation, purchase, submission and approval. */
   approvedAt: Date;
   offers: Pick<Offer, 'id' | 'amountCents'>[];
+  timeZone?: string;
   imageKeys?: string[];
   lines?: ReceiptLine[];
 }
@@ -19,11 +22,13 @@ export interface ApprovedReceipt {
 export function insertApprovedReceipt(
   context: ServerContext,
   {
+    id = randomUUID(),
     userId,
     retailerId,
     totalCents,
     approvedAt,
     offers,
+    timeZone = 'UTC',
     imageKeys = [],
     lines = [],
   }: ApprovedReceipt,
@@ -32,21 +37,22 @@ export function insertApprovedReceipt(
     const user = (await lockUser(transaction, userId))!;
     await insertActivations(
       transaction,
-      offers.map(({id, amountCents}) => ({
+      offers.map(offer => ({
         userId,
-        offerId: id,
-        amountCents,
+        offerId: offer.id,
+        amountCents: offer.amountCents,
         activatedAt: approvedAt,
         receivedAt: approvedAt,
       })),
     );
     const purchase = {
+      id,
       retailerId,
       totalCents,
-      purchaseDate: getCalendarDate(approvedAt, 'UTC'),
-      timeZone: 'UTC',
+      purchaseDate: getCalendarDate(approvedAt, timeZone),
+      timeZone,
     };
-    const {id} = await transaction
+    await transaction
       .insertInto('receipts')
       .values({
         ...purchase,
@@ -58,14 +64,13 @@ export function insertApprovedReceipt(
           ? {status: 'approved', decidedAt: approvedAt}
           : {status: 'spending_only'}),
       })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+      .execute();
     for (const offer of offers) {
       const {refusal} = await creditOffer(
         {...context, clock: {now: () => approvedAt}},
         transaction,
         user,
-        {...purchase, id},
+        purchase,
         offer.id,
       );
       if (refusal) {
