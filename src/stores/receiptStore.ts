@@ -27,6 +27,7 @@ import type {
   UnsentReceipt,
 } from '../services/receipts/unsentReceipt';
 import {UnsentReceiptRepository} from '../services/receipts/UnsentReceiptRepository';
+import {requestNotificationPermission} from './notificationStore';
 import type {OfferStore} from './offerStore';
 import type {StoreDependencies} from './storeDependencies';
 
@@ -63,6 +64,7 @@ export type ReceiptStore = StoreApi<ReceiptState>;
 
 export function createReceiptStore({
   services,
+  settings,
   offers,
 }: StoreDependencies & {offers: OfferStore}): ReceiptStore {
   const {device, sync} = services;
@@ -94,15 +96,17 @@ export function createReceiptStore({
         selectionByOfferId: {[offerId]: isSelected},
       }),
 
-    submitDraft: (receiptId, values) =>
-      drafts.enqueueDraft(receiptId, draft =>
+    async submitDraft(receiptId, values) {
+      await drafts.enqueueDraft(receiptId, draft =>
         buildSubmission(
           draft,
           offers.getState(),
           values,
           device.locale.getTimeZone(),
         ),
-      ),
+      );
+      void requestNotificationPermission({services, settings});
+    },
 
     reopenReceipt: receiptId => drafts.reopenReceipt(receiptId),
     deleteUnsentReceipt: receiptId => drafts.deleteReceipt(receiptId),

@@ -131,7 +131,10 @@ test("the prefill matches by the chosen retailer's aliases and item numbers", as
 test('a receipt sent before OCR claims the eligible, undeclined offers that OCR finds', async () => {
   const declinedOffer = await createActivatedOffer();
   const shortOffer = await createActivatedOffer({minQuantity: 2});
-  const otherStoreOffer = await createActivatedOffer({retailerIds: []});
+  const otherStoreOffer = await createActivatedOffer({
+    retailerIds: [],
+    title: 'Paper Towels',
+  });
   await createActivatedOffer({title: 'Dark Roast Coffee', brand: 'Emberly'});
   const {id, imageKeys, status, claims} = await submitBeforeOcr({
     declinedOfferIds: [declinedOffer.id],

@@ -73,6 +73,7 @@ const useStyles = makeStyles(({colors}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
+    paddingRight: 16,
     borderBottomWidth: 1,
     borderColor: colors.secondaryText,
   },

@@ -1,4 +1,4 @@
-import {formatCents, type ReceiptClaim} from '@cartpenny/domain';
+import {formatCents, type Receipt, type ReceiptClaim} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../../components/AppText';
@@ -14,21 +14,22 @@ const APPEARANCE_BY_RESULT: Record<ReceiptClaim['result'], StatusAppearance> = {
 };
 
 export default function ClaimResults({
-  claims,
+  receipt,
 }: {
-  claims: ReceiptClaim[];
+  receipt: Receipt;
 }): ReactElement {
   return (
     <RowGroup title="Offers">
-      {claims.map(
+      {receipt.claims.map(
         ({offerId, offerTitle, amountCents, result, rejectReason}) => (
           <Row key={offerId} gap={12} style={styles.row}>
             <View style={styles.text}>
               <AppText variant="large">{offerTitle}</AppText>
               <StatusLabel {...APPEARANCE_BY_RESULT[result]} />
-              {rejectReason !== null && (
-                <AppText color="secondaryText">{rejectReason}</AppText>
-              )}
+              {rejectReason !== null &&
+                rejectReason !== receipt.rejectReason && (
+                  <AppText color="secondaryText">{rejectReason}</AppText>
+                )}
             </View>
             <AppText
               variant="title"

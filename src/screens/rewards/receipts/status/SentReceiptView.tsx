@@ -66,14 +66,18 @@ export default function SentReceiptView({
           {status === 'spending_only' && (
             <Notice
               tone="info"
-              message="Saved to your spending. It claims no offers, so there's nothing to review."
+              message={
+                receipt.decidedAt
+                  ? 'A reviewer found none of your offers on this receipt. It still counts in your spending.'
+                  : "Saved to your spending. It claims no offers, so there's nothing to review."
+              }
             />
           )}
         </OverviewCard>
         {status !== 'spending_only' && (
           <TimelineCard steps={listSentSteps(receipt, clock.now())} />
         )}
-        {claims.length > 0 && <ClaimResults claims={claims} />}
+        {claims.length > 0 && <ClaimResults receipt={receipt} />}
         <ItemsCard receipt={receipt} />
         {imageKeys.length > 0 && (
           <Card>

@@ -1,24 +1,22 @@
-import {listSampleReceipts, SAMPLE_OFFERS} from '../samples/sampleReceipts';
+import {listSampleReceipts, SAMPLE_OFFERS} from '../dev/samples/sampleReceipts';
 import {
   activateTestOffers,
   createTestUser,
-  startTestServer,
   uploadTestImage,
-  type TestServer,
-} from '../testing';
-import {SEED_OFFERS} from './catalog';
-import {seedOffers} from './seedOffers';
-import {seedReceipts} from './seedReceipts';
-import {RETURNING_SHOPPER_EMAIL} from './testLogins';
+  waitUntil,
+} from '../dev/testing';
+import {SEED_OFFERS} from '../dev/seed/catalog';
+import {seedOffers} from '../dev/seed/seedOffers';
+import {seedReceipts} from '../dev/seed/seedReceipts';
+import {RETURNING_SHOPPER_EMAIL} from '../dev/seed/testLogins';
+import {expect, test} from './support';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  await seedOffers(server.context);
-});
-afterAll(() => server.stop());
+// These need no browser, but drawing receipts is many times slower in Jest's sandbox.
+test.beforeEach(({server}) => seedOffers(server.context));
 
-test('seeding twice gives one history of six months with about $12 available', async () => {
+test('seeding twice gives one history of six months with about $12 available', async ({
+  server,
+}) => {
   const {api} = await createTestUser(server, {email: RETURNING_SHOPPER_EMAIL});
   await seedReceipts(server.context);
   const {months} = await api.receipts.getSpending();
@@ -32,7 +30,9 @@ test('seeding twice gives one history of six months with about $12 available', a
   expect(pendingCents).toBeGreaterThan(0);
 });
 
-test("OCR of today's sample receipts matches their offers and no others", async () => {
+test("OCR of today's sample receipts matches their offers and no others", async ({
+  server,
+}) => {
   const user = await createTestUser(server);
   await activateTestOffers(
     server,
@@ -47,9 +47,12 @@ test("OCR of today's sample receipts matches their offers and no others", async 
         uploadTestImage(user, await sample.renderImage()),
       ),
     );
-    await user.api.receipts.requestPrefill({body: {imageKeys}});
-    await server.runJobs();
-    const prefill = await user.api.receipts.requestPrefill({body: {imageKeys}});
+    const prefill = await waitUntil(async () => {
+      const result = await user.api.receipts.requestPrefill({
+        body: {imageKeys, timeoutSeconds: 15},
+      });
+      return result.status === 'pending' ? null : result;
+    });
     expect(Object.values(prefill)).not.toContain(null);
     matchedOfferIds.push(...prefill.matches.map(({offerId}) => offerId));
   }
