@@ -4,6 +4,7 @@ import {
   setStaffRole,
 } from '../../server/src/modules/auth/userService';
 import {seedOffers} from './seedOffers';
+import {seedReceipts} from './seedReceipts';
 import {seedStores} from './seedStores';
 import {TEST_LOGINS} from './testLogins';
 
@@ -17,4 +18,5 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
   }
   await seedOffers(context);
   await seedStores(context);
+  await seedReceipts(context);
 }

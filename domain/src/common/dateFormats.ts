@@ -1,4 +1,3 @@
-import {countDaysBetween, getCalendarDate} from './calendarDate';
 import dayjs from 'dayjs';
 
 /** Returns "Aug 31, 2027" for a calendar date, or for an instant in the device's time zone. */
@@ -12,17 +11,4 @@ export function formatShortDate(dateOrInstant: string): string {
 
 export function formatDateTime(instant: string): string {
   return dayjs(instant).format('MMM D [at] h:mm A');
-}
-
-export function formatExpiry(
-  endsAt: string,
-  now: Date,
-  timeZone: string,
-): string {
-  const endDate = getCalendarDate(endsAt, timeZone);
-  if (new Date(endsAt) < now) {
-    return `Expired ${formatShortDate(endDate)}`;
-  }
-  const daysLeft = countDaysBetween(getCalendarDate(now, timeZone), endDate);
-  return `Expires ${['today', 'tomorrow'][daysLeft] ?? formatShortDate(endDate)}`;
 }

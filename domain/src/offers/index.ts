@@ -1,2 +1,3 @@
+export * from './formatExpiry';
 export * from './offer';
 export * from './activationRules';
