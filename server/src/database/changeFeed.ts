@@ -5,7 +5,7 @@ import type {Logger} from 'pino';
 import {createClientConfig} from './connection';
 import type {Database} from './schema';
 
-const CHANNEL_NAME = 'cartpenny_changes';
+export const CHANNEL_NAME = 'cartpenny_changes';
 const RECONNECT_DELAY_MS = 500;
 
 /** Wakes the polls on `topic` in every process when `transaction` commits. */
