@@ -1,3 +1,194 @@
+import {z} from 'zod';
 import type {RouteGroup} from '../api';
+import {idSchema} from '../common';
+import {
+  catalogImportSchema,
+  IMPORT_KINDS,
+  MAX_IMPORT_BYTE_SIZE,
+} from './catalogImport';
+import {catalogQuerySchema, createCatalogPageSchema} from './catalogPage';
+import {catalogDealSchema, dealInputSchema} from './dealInput';
+import {
+  catalogOfferDetailSchema,
+  catalogOfferSchema,
+  OFFER_PHASES,
+  offerInputSchema,
+  offerUpdateSchema,
+} from './offerInput';
+import {catalogRetailerSchema, retailerInputSchema} from './retailerInput';
+import {catalogStoreSchema, storeInputSchema} from './storeInput';
 
-export const catalogRoutes = {} satisfies RouteGroup;
+const recordIdSchema = z.object({id: idSchema});
+
+export const catalogRoutes = {
+  listOffers: {
+    summary: 'List offers with their activations, redemptions and cost',
+    method: 'GET',
+    path: '/staff/catalog/offers',
+    access: 'admin',
+    query: catalogQuerySchema.extend({phase: z.enum(OFFER_PHASES).optional()}),
+    response: createCatalogPageSchema(catalogOfferSchema),
+  },
+  getOffer: {
+    summary: 'Get an offer with its receipt aliases and item numbers',
+    method: 'GET',
+    path: '/staff/catalog/offers/:id',
+    access: 'admin',
+    params: recordIdSchema,
+    response: catalogOfferDetailSchema,
+  },
+  createOffer: {
+    summary: 'Create an offer',
+    method: 'POST',
+    path: '/staff/catalog/offers',
+    access: 'admin',
+    body: offerInputSchema,
+    response: recordIdSchema,
+  },
+  updateOffer: {
+    summary: 'Edit an offer',
+    method: 'PUT',
+    path: '/staff/catalog/offers/:id',
+    access: 'admin',
+    params: recordIdSchema,
+    body: offerUpdateSchema,
+    response: recordIdSchema,
+  },
+  endOffer: {
+    summary: 'End an offer now',
+    method: 'POST',
+    path: '/staff/catalog/offers/:id/end',
+    access: 'admin',
+    params: recordIdSchema,
+    response: recordIdSchema,
+  },
+  listRetailers: {
+    summary: 'List retailers',
+    method: 'GET',
+    path: '/staff/catalog/retailers',
+    access: 'admin',
+    query: catalogQuerySchema.omit({retailerId: true}),
+    response: createCatalogPageSchema(catalogRetailerSchema),
+  },
+  createRetailer: {
+    summary: 'Create a retailer',
+    method: 'POST',
+    path: '/staff/catalog/retailers',
+    access: 'admin',
+    body: retailerInputSchema,
+    response: recordIdSchema,
+  },
+  updateRetailer: {
+    summary: 'Edit a retailer',
+    method: 'PUT',
+    path: '/staff/catalog/retailers/:id',
+    access: 'admin',
+    params: recordIdSchema,
+    body: retailerInputSchema,
+    response: recordIdSchema,
+  },
+  deleteRetailer: {
+    summary:
+      'Delete a retailer that no offer or receipt names, with its stores and deals',
+    method: 'DELETE',
+    path: '/staff/catalog/retailers/:id',
+    access: 'admin',
+    params: recordIdSchema,
+    response: recordIdSchema,
+  },
+  listStores: {
+    summary: 'List stores',
+    method: 'GET',
+    path: '/staff/catalog/stores',
+    access: 'admin',
+    query: catalogQuerySchema,
+    response: createCatalogPageSchema(catalogStoreSchema),
+  },
+  createStore: {
+    summary: 'Create a store',
+    method: 'POST',
+    path: '/staff/catalog/stores',
+    access: 'admin',
+    body: storeInputSchema,
+    response: recordIdSchema,
+  },
+  updateStore: {
+    summary: 'Edit a store',
+    method: 'PUT',
+    path: '/staff/catalog/stores/:id',
+    access: 'admin',
+    params: recordIdSchema,
+    body: storeInputSchema,
+    response: recordIdSchema,
+  },
+  deleteStore: {
+    summary: 'Delete a store',
+    method: 'DELETE',
+    path: '/staff/catalog/stores/:id',
+    access: 'admin',
+    params: recordIdSchema,
+    response: recordIdSchema,
+  },
+  listDeals: {
+    summary: 'List circular deals',
+    method: 'GET',
+    path: '/staff/catalog/deals',
+    access: 'admin',
+    query: catalogQuerySchema,
+    response: createCatalogPageSchema(catalogDealSchema),
+  },
+  createDeal: {
+    summary: 'Create a circular deal',
+    method: 'POST',
+    path: '/staff/catalog/deals',
+    access: 'admin',
+    body: dealInputSchema,
+    response: recordIdSchema,
+  },
+  updateDeal: {
+    summary: 'Edit a circular deal',
+    method: 'PUT',
+    path: '/staff/catalog/deals/:id',
+    access: 'admin',
+    params: recordIdSchema,
+    body: dealInputSchema,
+    response: recordIdSchema,
+  },
+  deleteDeal: {
+    summary: 'Delete a circular deal',
+    method: 'DELETE',
+    path: '/staff/catalog/deals/:id',
+    access: 'admin',
+    params: recordIdSchema,
+    response: recordIdSchema,
+  },
+  startImport: {
+    summary: 'Queue the import of a CSV file',
+    method: 'POST',
+    path: '/staff/catalog/imports',
+    access: 'admin',
+    query: z.object({
+      kind: z.enum(IMPORT_KINDS),
+      fileName: z.string().max(255),
+      mode: z.enum(['dry_run', 'write']),
+      encoding: z.string().max(40).default('utf-8'),
+    }),
+    upload: {maxByteSize: MAX_IMPORT_BYTE_SIZE},
+    response: recordIdSchema,
+  },
+  getImport: {
+    summary: "Get an import's progress and result",
+    method: 'GET',
+    path: '/staff/catalog/imports/:id',
+    access: 'admin',
+    params: recordIdSchema,
+    response: catalogImportSchema,
+  },
+  listImports: {
+    summary: 'List the latest imports',
+    method: 'GET',
+    path: '/staff/catalog/imports',
+    access: 'admin',
+    response: z.object({imports: z.array(catalogImportSchema)}),
+  },
+} satisfies RouteGroup;

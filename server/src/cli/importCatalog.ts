@@ -1,3 +1,75 @@
-import type {Command} from 'commander';
+import {
+  IMPORT_KINDS,
+  SECOND_MS,
+  summarizeImport,
+  type ImportError,
+  type ImportKind,
+} from '@cartpenny/domain';
+import {Argument, type Command} from 'commander';
+import {createReadStream} from 'node:fs';
+import {stat} from 'node:fs/promises';
+import {importCatalog} from '../modules/catalog/import/importCatalog';
+import {StartupError} from '../startupError';
+import {runWithDatabase} from './runWithDatabase';
 
-export function registerImportCatalog(_program: Command): void {}
+const PROGRESS_INTERVAL_MS = 2 * SECOND_MS;
+
+async function* readWithProgress(filePath: string): AsyncGenerator<Buffer> {
+  try {
+    const {size} = await stat(filePath);
+    const stream = createReadStream(filePath);
+    let reportTime = performance.now();
+    for await (const chunk of stream) {
+      yield chunk;
+      if (size > 0 && performance.now() - reportTime >= PROGRESS_INTERVAL_MS) {
+        reportTime = performance.now();
+        console.error(`${Math.floor((100 * stream.bytesRead) / size)}% read`);
+      }
+    }
+  } catch (error) {
+    throw new StartupError(
+      `Cannot read ${filePath}: ${(error as Error).message}`,
+    );
+  }
+}
+
+function formatError({rowNumber, column, value, message}: ImportError): string {
+  const cell =
+    column === null ? '' : `, column ${column} (${JSON.stringify(value)})`;
+  return rowNumber === null ? message : `Row ${rowNumber}${cell}: ${message}`;
+}
+
+export function registerImportCatalog(program: Command): void {
+  program
+    .command('import-catalog')
+    .description('import retailers, offers, stores or circular deals from CSV')
+    .addArgument(
+      new Argument('<kind>', 'what the file lists').choices(IMPORT_KINDS),
+    )
+    .argument('<file>', 'the CSV file')
+    .option('--dry-run', 'report the result without saving', false)
+    .option('--encoding <name>', "the file's encoding", 'utf-8')
+    .action(
+      (
+        kind: ImportKind,
+        filePath: string,
+        {dryRun, encoding}: {dryRun: boolean; encoding: string},
+      ) =>
+        runWithDatabase(async context => {
+          const result = await importCatalog(
+            context,
+            readWithProgress(filePath),
+            {kind, encoding, isDryRun: dryRun, staffUserId: null},
+          );
+          const summary = summarizeImport(result, dryRun);
+          if (result.errorCount > 0) {
+            console.error(
+              [...result.errors.map(formatError), ...summary].join('\n'),
+            );
+            process.exitCode = 1;
+          } else {
+            console.log(summary.join('\n'));
+          }
+        }),
+    );
+}

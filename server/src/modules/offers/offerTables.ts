@@ -15,6 +15,10 @@ export interface OfferTables {
     couponCode: string | null;
     startsAt: InstantColumn;
     endsAt: InstantColumn;
+    /** Set when an admin ends the offer, so that a re-import does not restart it. */
+    isEndedEarly: Generated<boolean>;
+    /** Identifies the offer across imports. */
+    importKey: string | null;
     /** A trigger renews it on every change. */
     revision: Generated<number>;
   };

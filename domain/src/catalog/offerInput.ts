@@ -1,0 +1,188 @@
+import {z} from 'zod';
+import {
+  calendarDateSchema,
+  formatCents,
+  gtinSchema,
+  idSchema,
+  instantSchema,
+  parseAmountCents,
+} from '../common';
+import {OFFER_CATEGORIES, offerSchema} from '../offers';
+import {barcodeListSchema} from './barcodeList';
+import {
+  createLineSchema,
+  DATE_MESSAGE,
+  DATE_ORDER_MESSAGE,
+  marketsSchema,
+  numberTextSchema,
+  retailerIdSchema,
+} from './fields';
+import {
+  getDayEndInstant,
+  getDayStartInstant,
+  getOfferEndDate,
+  getOfferStartDate,
+} from './offerDates';
+
+/** Low enough to refuse most amounts that were typed in cents. */
+const MAX_OFFER_AMOUNT_CENTS = 10_000;
+const MAX_BARCODE_COUNT = 500;
+const MAX_RETAILER_COUNT = 500;
+const MAX_RECEIPT_TERM_COUNT = 2000;
+const COUNT_MESSAGE = 'Enter a whole number from 1 to 99';
+const AMOUNT_MESSAGE = `Enter an amount from $0.01 to ${formatCents(MAX_OFFER_AMOUNT_CENTS)}`;
+
+const zonedTimeSchema = z.iso.datetime({offset: true});
+const countSchema = z
+  .int(COUNT_MESSAGE)
+  .min(1, COUNT_MESSAGE)
+  .max(99, COUNT_MESSAGE);
+
+/** Accepts an instant, or a calendar date that `convertDate` converts to one. */
+function createBoundarySchema(
+  convertDate: (date: string) => string,
+): z.ZodType<string, string> {
+  return z
+    .string()
+    .max(40, DATE_MESSAGE)
+    .transform(value => {
+      if (calendarDateSchema.safeParse(value).success) {
+        return convertDate(value);
+      }
+      return zonedTimeSchema.safeParse(value).success
+        ? new Date(value).toISOString()
+        : null;
+    })
+    .pipe(z.string(DATE_MESSAGE))
+    .pipe(instantSchema);
+}
+
+export const receiptTermSchema = z
+  .object({
+    retailerId: retailerIdSchema,
+    kind: z.enum(['alias', 'item_number']),
+    value: z
+      .string()
+      .trim()
+      .min(1, 'Enter it as the receipt prints it')
+      .max(200, 'Use at most 200 characters'),
+  })
+  .refine(({kind, value}) => kind === 'alias' || /^[\dA-Z -]*$/i.test(value), {
+    path: ['value'],
+    error: 'An item number has only digits, letters and hyphens',
+  });
+export type ReceiptTerm = z.infer<typeof receiptTermSchema>;
+
+const receiptTermsSchema = z
+  .array(receiptTermSchema)
+  .max(MAX_RECEIPT_TERM_COUNT);
+
+const offerFields = {
+  title: createLineSchema(120, 'Enter a title'),
+  brand: createLineSchema(60)
+    .nullable()
+    .transform(brand => brand || null),
+  category: z.enum(OFFER_CATEGORIES, 'Choose a category'),
+  imageKey: idSchema.nullable(),
+  productBarcodes: z
+    .array(gtinSchema)
+    .overwrite(barcodes => [...new Set(barcodes)])
+    .max(MAX_BARCODE_COUNT, `Enter at most ${MAX_BARCODE_COUNT} barcodes`),
+  amountCents: z
+    .int(AMOUNT_MESSAGE)
+    .min(1, AMOUNT_MESSAGE)
+    .max(MAX_OFFER_AMOUNT_CENTS, AMOUNT_MESSAGE),
+  minQuantity: countSchema,
+  maxPerUser: countSchema,
+  retailerIds: z
+    .array(idSchema)
+    .overwrite(ids => [...new Set(ids)])
+    .min(1, 'Choose at least one retailer')
+    .max(MAX_RETAILER_COUNT),
+  regions: marketsSchema,
+  cashBack: z.boolean(),
+  couponCode: createLineSchema(40)
+    .regex(/^[ -~]*$/, 'A barcode cannot hold accents or special symbols')
+    .nullable()
+    .transform(code => code || null),
+  terms: z
+    .string()
+    .overwrite(terms => terms.replace(/\r\n?/g, '\n').trim())
+    .max(2000, 'Use at most 2,000 characters'),
+  startsAt: createBoundarySchema(getDayStartInstant),
+  endsAt: createBoundarySchema(getDayEndInstant),
+  /** Added to the stored terms, so that a save keeps those that reviewers added. */
+  receiptTerms: receiptTermsSchema,
+};
+
+export type OfferInput = z.output<z.ZodObject<typeof offerFields>>;
+
+function checkOffer(
+  {cashBack, couponCode, startsAt, endsAt}: OfferInput,
+  context: z.RefinementCtx,
+): void {
+  if (cashBack !== (couponCode === null)) {
+    context.addIssue({
+      code: 'custom',
+      path: ['couponCode'],
+      message: cashBack
+        ? 'A cash-back offer has no coupon code'
+        : 'Enter the code that the cashier scans',
+    });
+  }
+  // Whole days overlap across time zones, so the instants alone would accept an end one day before the start.
+  if (
+    endsAt < startsAt ||
+    getOfferEndDate(endsAt, 'UTC') <
+      getOfferStartDate(startsAt, 'Pacific/Honolulu')
+  ) {
+    context.addIssue({
+      code: 'custom',
+      path: ['endsAt'],
+      message: DATE_ORDER_MESSAGE,
+    });
+  }
+}
+
+export const offerInputSchema = z.object(offerFields).superRefine(checkOffer);
+
+export const offerUpdateSchema = offerInputSchema.safeExtend({
+  /** The revision that was edited. A save over a later one is refused. */
+  revision: z.int(),
+  removedReceiptTerms: receiptTermsSchema,
+});
+export type OfferUpdate = z.output<typeof offerUpdateSchema>;
+
+/** The same rules for values that are typed into a form or a spreadsheet. */
+export const offerFormSchema = z
+  .object({
+    ...offerFields,
+    productBarcodes: barcodeListSchema.pipe(offerFields.productBarcodes),
+    amountCents: z
+      .string()
+      .transform(parseAmountCents)
+      .pipe(offerFields.amountCents),
+    minQuantity: numberTextSchema.pipe(countSchema),
+    maxPerUser: numberTextSchema.pipe(countSchema),
+  })
+  .superRefine(checkOffer);
+
+export const OFFER_PHASES = ['live', 'scheduled', 'ended'] as const;
+export type OfferPhase = (typeof OFFER_PHASES)[number];
+
+export const catalogOfferSchema = offerSchema.extend({
+  couponCode: z.string().nullable(),
+  revision: z.int(),
+  phase: z.enum(OFFER_PHASES),
+  activationCount: z.int(),
+  redemptionCount: z.int(),
+  costCents: z.int(),
+});
+export type CatalogOffer = z.infer<typeof catalogOfferSchema>;
+
+export const catalogOfferDetailSchema = catalogOfferSchema.extend({
+  receiptTerms: z.array(
+    z.object({...receiptTermSchema.shape, value: z.string()}),
+  ),
+});
+export type CatalogOfferDetail = z.infer<typeof catalogOfferDetailSchema>;

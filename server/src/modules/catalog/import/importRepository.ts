@@ -1,0 +1,82 @@
+import {sql, type RawBuilder} from 'kysely';
+import type {Database} from '../../../database/schema';
+import type {CatalogTable} from '../catalogRepository';
+import type {WriteCounts} from './fileLayout';
+
+export interface Upsert<Field extends string> {
+  table: CatalogTable;
+  conflictTarget: string;
+  insertedFields: readonly Field[];
+  /** An existing row keeps its other values. */
+  updatedFields: string[];
+  /** SQL expressions that an update uses in place of the record's values. */
+  updateExpressions?: Partial<Record<Field, string>>;
+}
+
+export interface WrittenRow {
+  id: string;
+  isCreated: boolean;
+}
+
+function joinReferences(
+  fields: readonly string[],
+  prefix: string = '',
+): RawBuilder<unknown> {
+  return sql.join(fields.map(field => sql.ref(prefix + field)));
+}
+
+/** Inserts or updates `records` in one statement. Returns the rows that changed. */
+export async function upsertRecords<Field extends string>(
+  transaction: Database,
+  {
+    table,
+    conflictTarget,
+    insertedFields,
+    updatedFields,
+    updateExpressions,
+  }: Upsert<Field>,
+  records: Record<NoInfer<Field>, unknown>[],
+): Promise<WrittenRow[]> {
+  const columnNames = insertedFields.map(field =>
+    field.replace(/[A-Z]/g, '_$&').toLowerCase(),
+  );
+  const rows = records.map(record =>
+    Object.fromEntries(
+      insertedFields.map((field, index) => [columnNames[index], record[field]]),
+    ),
+  );
+  const fields = insertedFields.filter(field => updatedFields.includes(field));
+  const newValues = sql.join(
+    fields.map(field => {
+      const expression = updateExpressions?.[field];
+      return expression ? sql.raw(expression) : sql.ref(`excluded.${field}`);
+    }),
+  );
+  // xmax is 0 in a row that the statement inserted.
+  const result = await sql<WrittenRow>`
+    insert into ${sql.table(table)} as stored (${joinReferences(insertedFields)})
+    select ${joinReferences(insertedFields)}
+    from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})
+    on conflict (${sql.raw(conflictTarget)}) do update
+    set (${joinReferences(fields)}) = row(${newValues})
+    where row(${joinReferences(fields, 'stored.')}) is distinct from row(${newValues})
+    returning id, xmax = 0 as is_created`.execute(transaction);
+  return result.rows;
+}
+
+export function countWrites(rows: WrittenRow[]): WriteCounts {
+  const createdCount = rows.filter(({isCreated}) => isCreated).length;
+  return {createdCount, updatedCount: rows.length - createdCount};
+}
+
+/** Without fresh statistics, the planner can ignore the location index after a large import. */
+export async function analyzeStores(database: Database): Promise<void> {
+  await sql`analyze stores`.execute(database);
+}
+
+/** Serializes imports, which would otherwise deadlock on rows that they write in different orders. */
+export async function lockImports(transaction: Database): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('catalog_import'))`.execute(
+    transaction,
+  );
+}

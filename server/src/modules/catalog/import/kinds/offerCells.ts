@@ -1,0 +1,144 @@
+import {
+  OFFER_CATEGORIES,
+  OFFER_CATEGORY_LABELS,
+  offerFormSchema,
+  receiptTermSchema,
+  splitList,
+  type IMPORT_COLUMNS,
+  type OfferCategory,
+  type OfferInput,
+  type ReceiptTerm,
+  type Retailer,
+} from '@cartpenny/domain';
+import {FieldError} from '../../catalogChange';
+import {
+  createNameKey,
+  findRegionMismatch,
+  type RetailerIndex,
+} from '../../retailerIndex';
+import {
+  parseDateCell,
+  parseRegionsCell,
+  parseRetailerCell,
+} from '../cellParsers';
+
+export type OfferField = keyof typeof IMPORT_COLUMNS.offers;
+type OfferCells = Record<OfferField, string>;
+
+const ZONED_TIME_PATTERN = /^[\d-]{10}T[\d:.]+(Z|[+-]\d\d:\d\d)$/;
+const TERM_KIND_BY_FIELD = {
+  receiptAliases: 'alias',
+  itemNumbers: 'item_number',
+} as const;
+
+const CATEGORY_BY_KEY = new Map(
+  OFFER_CATEGORIES.flatMap(category =>
+    [category, OFFER_CATEGORY_LABELS[category]].map(
+      name => [createNameKey(name), category] as const,
+    ),
+  ),
+);
+
+function parseCategory(cell: string): OfferCategory {
+  const category = CATEGORY_BY_KEY.get(createNameKey(cell));
+  if (!category) {
+    throw new FieldError(
+      'category',
+      `Enter one of ${Object.values(OFFER_CATEGORY_LABELS).join(', ')}`,
+    );
+  }
+  return category;
+}
+
+function parseCashBack({cashBack, couponCode}: OfferCells): boolean {
+  const key = createNameKey(cashBack);
+  if (key === '') {
+    return couponCode === '';
+  }
+  const isCashBack = ['cashback', 'yes', 'y', 'true', '1'].includes(key);
+  if (!isCashBack && !['coupon', 'no', 'n', 'false', '0'].includes(key)) {
+    throw new FieldError('cashBack', 'Enter Cash back or Coupon');
+  }
+  return isCashBack;
+}
+
+function parseBoundary(field: OfferField, cells: OfferCells): string {
+  return ZONED_TIME_PATTERN.test(cells[field])
+    ? cells[field]
+    : parseDateCell(field, cells[field]);
+}
+
+function parseRetailers(
+  cell: string,
+  retailerIndex: RetailerIndex,
+): Retailer[] {
+  // A comma separates names unless it is part of one.
+  return splitList(cell)
+    .flatMap(name =>
+      retailerIndex.findByName(name) ? name : splitList(name, /,/),
+    )
+    .map(name => parseRetailerCell('retailerIds', name, retailerIndex));
+}
+
+function parseReceiptTerms(
+  field: keyof typeof TERM_KIND_BY_FIELD,
+  cells: OfferCells,
+  retailers: Retailer[],
+  retailerIndex: RetailerIndex,
+): ReceiptTerm[] {
+  const kind = TERM_KIND_BY_FIELD[field];
+  return splitList(cells[field]).flatMap(entry => {
+    const [, retailerName, value = entry] = /^([^:]+):(.*)$/.exec(entry) ?? [];
+    const termRetailers = retailerName
+      ? [parseRetailerCell(field, retailerName, retailerIndex)]
+      : retailers;
+    // The same number is another product at another retailer.
+    if (kind === 'item_number' && termRetailers.length > 1) {
+      throw new FieldError(
+        field,
+        `Name each number's retailer, like "${retailers[0]!.name}: ${entry}"`,
+      );
+    }
+    return termRetailers.map(({id}) => {
+      const {data, error} = receiptTermSchema.safeParse({
+        retailerId: id,
+        kind,
+        value,
+      });
+      if (error) {
+        throw new FieldError(field, error.issues[0]!.message);
+      }
+      return data;
+    });
+  });
+}
+
+export function parseOfferCells(
+  cells: OfferCells,
+  retailerIndex: RetailerIndex,
+): OfferInput {
+  const retailers = parseRetailers(cells.retailerIds, retailerIndex);
+  const offer = offerFormSchema.parse({
+    ...cells,
+    imageKey: null,
+    category: parseCategory(cells.category),
+    cashBack: parseCashBack(cells),
+    minQuantity: cells.minQuantity || '1',
+    maxPerUser: cells.maxPerUser || '1',
+    retailerIds: retailers.map(({id}) => id),
+    regions: cells.regions
+      ? parseRegionsCell(cells.regions)
+      : retailers.flatMap(({regions}) => regions),
+    startsAt: parseBoundary('startsAt', cells),
+    endsAt: parseBoundary('endsAt', cells),
+    receiptTerms: [
+      ...parseReceiptTerms('receiptAliases', cells, retailers, retailerIndex),
+      ...parseReceiptTerms('itemNumbers', cells, retailers, retailerIndex),
+    ],
+  });
+  const mismatch = findRegionMismatch(retailers, offer.regions);
+  if (mismatch) {
+    throw new FieldError('retailerIds', mismatch);
+  }
+  return offer;
+}

@@ -1,0 +1,87 @@
+import {
+  IMPORT_COLUMNS,
+  offerInputSchema,
+  type OfferInput,
+} from '@cartpenny/domain';
+import {createTypeChangeError} from '../../catalogOfferService';
+import {
+  findActivatedOfferTypes,
+  findOfferIds,
+  insertReceiptTerms,
+} from '../../catalogOfferRepository';
+import {createOfferKey} from '../../importKeys';
+import {RetailerIndex} from '../../retailerIndex';
+import type {
+  FileLayout,
+  ImportScope,
+  KeyedRecord,
+  WriteCounts,
+} from '../fileLayout';
+import {countWrites, upsertRecords} from '../importRepository';
+import {parseOfferCells, type OfferField} from './offerCells';
+
+type OfferRecord = OfferInput & KeyedRecord;
+
+const OFFER_FIELDS = offerInputSchema.keyof().exclude(['receiptTerms']).options;
+/** These determine each other, so they change together. */
+const TYPE_FIELDS = ['cashBack', 'couponCode'];
+
+async function writeOffers(
+  {transaction, presentFields}: ImportScope,
+  records: OfferRecord[],
+): Promise<WriteCounts> {
+  const writtenRows = await upsertRecords(
+    transaction,
+    {
+      table: 'offers',
+      conflictTarget: 'import_key',
+      insertedFields: [...OFFER_FIELDS, 'importKey'],
+      updatedFields: presentFields.flatMap(field =>
+        TYPE_FIELDS.includes(field) ? TYPE_FIELDS : field,
+      ),
+      updateExpressions: {
+        startsAt:
+          'case when stored.is_ended_early then stored.starts_at else excluded.starts_at end',
+        endsAt:
+          'case when stored.is_ended_early then stored.ends_at else excluded.ends_at end',
+      },
+    },
+    records,
+  );
+  const offerIds = await findOfferIds(
+    transaction,
+    records.map(({importKey}) => importKey),
+  );
+  const idsWithNewTerms = await insertReceiptTerms(
+    transaction,
+    records.flatMap(({importKey, receiptTerms}) =>
+      receiptTerms.map(term => ({...term, offerId: offerIds.get(importKey)!})),
+    ),
+  );
+  const {createdCount} = countWrites(writtenRows);
+  const changedIds = new Set([
+    ...writtenRows.map(({id}) => id),
+    ...idsWithNewTerms,
+  ]);
+  return {createdCount, updatedCount: changedIds.size - createdCount};
+}
+
+export const OFFER_LAYOUT: FileLayout<OfferField, OfferRecord> = {
+  columns: IMPORT_COLUMNS.offers,
+  identityDescription: 'id (or, with no id, title, first day and regions)',
+  async createImporter(scope) {
+    const retailerIndex = new RetailerIndex(scope.retailers);
+    const activatedTypes = await findActivatedOfferTypes(scope.transaction);
+    return {
+      parseRow(cells) {
+        const offer = parseOfferCells(cells, retailerIndex);
+        const importKey = createOfferKey(offer, cells.id);
+        if (activatedTypes.get(importKey) === !offer.cashBack) {
+          throw createTypeChangeError();
+        }
+        return {...offer, importKey};
+      },
+      writeBatch: records => writeOffers(scope, records),
+    };
+  },
+};
