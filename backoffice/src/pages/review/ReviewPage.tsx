@@ -18,7 +18,7 @@ function describeQueue({waitingCount, oldestAgeMs}: QueueState): string {
   const depth = `${formatCount(waitingCount, 'receipt')} waiting`;
   return oldestAgeMs === null
     ? depth
-    : `${depth} · oldest ${formatElapsedTime(oldestAgeMs)}`;
+    : `${depth} · oldest sent ${formatElapsedTime(oldestAgeMs)} ago`;
 }
 
 export default function ReviewPage(): ReactElement {

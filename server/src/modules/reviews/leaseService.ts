@@ -24,12 +24,13 @@ async function replaceLeases(
 ): Promise<string[]> {
   // Serializes one reviewer's requests, so that together they stay within REVIEW_LEASE_COUNT.
   await lockUser(transaction, reviewerId);
-  const renewableIds = (
-    await lockRenewableReceipts(transaction, reviewerId, receiptIds, now)
-  ).map(({id}) => id);
-  const retainedIds = [...new Set(receiptIds)].filter(
-    id => renewableIds.includes(id) && !skippedReceiptIds.includes(id),
+  const requestedIds = [...new Set(receiptIds)].filter(
+    id => !skippedReceiptIds.includes(id),
   );
+  const renewableIds = (
+    await lockRenewableReceipts(transaction, reviewerId, requestedIds, now)
+  ).map(({id}) => id);
+  const retainedIds = requestedIds.filter(id => renewableIds.includes(id));
   await releaseLeases(transaction, reviewerId, retainedIds);
   const nextIds = await lockNextReceiptIds(
     transaction,

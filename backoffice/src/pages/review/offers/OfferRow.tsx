@@ -201,14 +201,15 @@ export default function OfferRow({
             onInputChange={(_event, reason, cause) =>
               cause !== 'reset' && onEdit({reason})
             }
-            onBlur={() => onEdit({reason: draft.reason})}
             sx={{mt: 0.5}}
             renderInput={({slotProps, ...params}) => (
               <TextField
                 {...params}
                 label="Reason for the shopper"
+                placeholder={draft.reason}
                 slotProps={{
                   ...slotProps,
+                  inputLabel: {...slotProps.inputLabel, shrink: true},
                   htmlInput: {
                     ...slotProps.htmlInput,
                     maxLength: MAX_REJECT_REASON_LENGTH,

@@ -7,7 +7,7 @@ import {useEffect, useEffectEvent, useId, type ReactElement} from 'react';
 import {TransformComponent, useControls} from 'react-zoom-pan-pinch';
 
 const FULL_SIZE = {width: '100%', height: '100%'};
-const HIGHLIGHT_PADDING_RATIO = 0.008;
+const HIGHLIGHT_PADDING_RATIO = 0.003;
 const ZOOM_PADDING_RATIO = 0.05;
 const MAX_HIGHLIGHT_SCALE = 5;
 export const ZOOM_ANIMATION_MS = 120;
