@@ -268,6 +268,63 @@ test('each unusable photo and a duplicate get a clear error, and the draft is ke
   await expect(getButton(page, /^Harvest Lane/)).toHaveCount(1);
 });
 
+test('with no camera and no offers, a PNG is retaken as a WebP and saved for spending', async ({
+  server,
+  openApp,
+}) => {
+  const user = await createTestUser(server);
+  await createTestRetailer(server, {name: 'Harvest Lane'});
+  const blankImage = sharp(await createTestImage());
+  const page = await openApp({email: user.email});
+  await page.evaluate(() =>
+    window.cartpennyDevice.setPermission('camera', 'blocked'),
+  );
+  await openCapture(page);
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await checkScreen(page, 'receipts-camera-blocked');
+  await pickFiles(page, [await blankImage.png().toBuffer()]);
+  await expect(getText(page, "We couldn't read the items")).toBeVisible();
+  await getButton(page, /^Store/).click();
+  await checkScreen(page, 'receipts-store-sheet');
+  await page.getByRole('radio', {name: 'Harvest Lane'}).click();
+  await getButton(page, 'Choose another day').click();
+  await checkScreen(page, 'receipts-day-sheet');
+  await page.getByRole('dialog').getByRole('radio').nth(3).click();
+  await getField(page, 'Total').pressSequentially('54,2');
+
+  const retakePhoto = async () => {
+    await getButton(page, 'Photo 1').click();
+    await getButton(page, 'Retake').click();
+  };
+  await retakePhoto();
+  await checkScreen(page, 'receipts-source-chooser');
+  await getButton(page, 'Camera').click();
+  await goBack(page);
+  await retakePhoto();
+  const upload = page.waitForResponse('**/media');
+  await pickFiles(page, [await blankImage.webp().toBuffer()]);
+  const {key} = await (await upload).json();
+  await checkScreen(page, 'receipts-draft-unreadable');
+  await getButton(page, 'Save for spending only').click();
+
+  await expect(getText(page, 'Saved to your spending')).toBeVisible();
+  await checkScreen(page, 'receipts-spending-only');
+  expect(
+    await server.database.selectFrom('receipts').selectAll().execute(),
+  ).toMatchObject([
+    {
+      imageKeys: [key],
+      totalCents: 5420,
+      purchaseDate: addCalendarDays(
+        getCalendarDate(server.clock.now(), TIME_ZONE),
+        -3,
+      ),
+    },
+  ]);
+  await getButton(page, 'Get help').click();
+  await expect(page.getByRole('heading', {name: 'New ticket'})).toBeVisible();
+});
+
 test("Rewards pages receipts, and a bar of the chart opens its month's receipts", async ({
   server,
   openApp,

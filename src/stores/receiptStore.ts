@@ -18,6 +18,7 @@ import {
 } from '../services/receipts/ReceiptQueue';
 import {
   PREFILL_TASK_NAME,
+  PURCHASED_LINE_TASK_NAME,
   RECEIPT_LIST_TASK_NAME,
   RECEIPT_QUEUE_TASK_NAME,
   SPENDING_TASK_NAME,
@@ -133,6 +134,10 @@ export function createReceiptStore({
   sync.registerTask({
     name: SPENDING_TASK_NAME,
     run: () => history.refreshSpending(),
+  });
+  sync.registerTask({
+    name: PURCHASED_LINE_TASK_NAME,
+    run: () => history.refreshPurchasedLines(),
   });
 
   repository.changes.subscribe(unsentReceipts =>

@@ -49,7 +49,7 @@ export default function PhotoStrip({
   const palette = usePalette();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   return (
-    <Row isWrapping>
+    <Row isWrapping gap={6}>
       {photos.map((photo, index) => {
         const badge = photo.badge && BADGES[photo.badge];
         return (

@@ -15,15 +15,15 @@ import {Mutex} from 'async-mutex';
 import {z} from 'zod';
 import {Emitter} from '../../utils/emitter';
 import type {AccountServices} from '../accountServices';
-import {RECEIPT_LIST_TASK_NAME, SPENDING_TASK_NAME} from './taskNames';
+import {
+  PURCHASED_LINE_TASK_NAME,
+  RECEIPT_LIST_TASK_NAME,
+  SPENDING_TASK_NAME,
+} from './taskNames';
 
 const LIST_CACHE_KEY = 'receipts';
 const SPENDING_CACHE_KEY = 'spending';
-
-const spendingCacheSchema = z.object({
-  spendingMonths: z.array(monthlySpendingSchema),
-  purchasedLines: z.array(purchasedLineSchema),
-});
+const LINE_CACHE_KEY = 'purchased-lines';
 
 export interface ReceiptHistory {
   /** The pages loaded so far, newest first; null until the first download. */
@@ -55,7 +55,13 @@ export class ReceiptHistoryService {
     const {cache} = this.services;
     this.publishChanges({
       receiptList: await cache.readValue(LIST_CACHE_KEY, receiptPageSchema),
-      ...(await cache.readValue(SPENDING_CACHE_KEY, spendingCacheSchema)),
+      spendingMonths: await cache.readValue(
+        SPENDING_CACHE_KEY,
+        z.array(monthlySpendingSchema),
+      ),
+      purchasedLines:
+        (await cache.readValue(LINE_CACHE_KEY, z.array(purchasedLineSchema))) ??
+        [],
     });
   }
 
@@ -89,13 +95,16 @@ export class ReceiptHistoryService {
 
   async refreshSpending(): Promise<void> {
     const {api, cache} = this.services;
-    const [{months}, {lines}] = await Promise.all([
-      api.receipts.getSpending(),
-      api.receipts.listPurchasedLines(),
-    ]);
-    const spending = {spendingMonths: months, purchasedLines: lines};
-    await cache.writeValue(SPENDING_CACHE_KEY, spending);
-    this.publishChanges(spending);
+    const {months} = await api.receipts.getSpending();
+    await cache.writeValue(SPENDING_CACHE_KEY, months);
+    this.publishChanges({spendingMonths: months});
+  }
+
+  async refreshPurchasedLines(): Promise<void> {
+    const {api, cache} = this.services;
+    const {lines} = await api.receipts.listPurchasedLines();
+    await cache.writeValue(LINE_CACHE_KEY, lines);
+    this.publishChanges({purchasedLines: lines});
   }
 
   /** Publishes the cached copy first, so that the receipt shows without a connection. */
@@ -117,7 +126,7 @@ export class ReceiptHistoryService {
     );
   }
 
-  /** Stores a receipt from the server. If it has changed, so have the list and the spending. */
+  /** Stores a receipt from the server. If it has changed, so has the rest of the history. */
   async recordReceipt(receipt: Receipt): Promise<void> {
     const {cache, sync} = this.services;
     const knownReceipt = this.history.receiptsById[receipt.id];
@@ -131,6 +140,7 @@ export class ReceiptHistoryService {
     await this.mergeSummary(receiptSummarySchema.parse(receipt));
     void sync.runTask(RECEIPT_LIST_TASK_NAME);
     void sync.runTask(SPENDING_TASK_NAME);
+    void sync.runTask(PURCHASED_LINE_TASK_NAME);
   }
 
   private listSummaries(): ReceiptSummary[] {

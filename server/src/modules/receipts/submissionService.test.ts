@@ -119,6 +119,16 @@ test('a receipt that can claim nothing is for spending only, and can be sent aga
   expect((await submitReceipt({totalCents: 900})).status).toBe('submitted');
 });
 
+test('declining every eligible offer keeps the receipt out of the queue', async () => {
+  expect(
+    await submitReceipt({
+      offerIds: [],
+      shouldMatchOffers: true,
+      declinedOfferIds: [offer.id],
+    }),
+  ).toMatchObject({status: 'spending_only', claims: []});
+});
+
 test('an ineligible offer is rejected with its reason beside an eligible one', async () => {
   const otherOffer = await createTestOffer(server);
   expect(await submitReceipt({offers: [offer, otherOffer]})).toMatchObject({

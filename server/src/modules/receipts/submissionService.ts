@@ -102,8 +102,12 @@ async function chooseInitialStatus(
       {offers: selectedOffers},
     );
   }
-  return submission.shouldMatchOffers &&
-    (await listEligibleOffers(transaction, user, submission)).length > 0
+  const candidates = submission.shouldMatchOffers
+    ? await listEligibleOffers(transaction, user, submission)
+    : [];
+  return candidates.some(
+    ({offer}) => !submission.declinedOfferIds.includes(offer.id),
+  )
     ? 'submitted'
     : 'spending_only';
 }

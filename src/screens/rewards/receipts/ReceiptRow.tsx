@@ -48,7 +48,7 @@ function OverviewRow({
           <AppText color="secondaryText">{details.join(' · ')}</AppText>
         )}
         <StatusLabel {...appearance} />
-        {Boolean(note) && <AppText color="secondaryText">{note}</AppText>}
+        {Boolean(note) && <AppText color="warning">{note}</AppText>}
       </View>
       {trailingElement}
       <AppIcon name="chevron-right" />

@@ -7,6 +7,7 @@ import ProgressBar from '../../../components/ProgressBar';
 import {useAppStore} from '../../../context/RuntimeContext';
 import type {UnsentReceipt} from '../../../services/receipts/unsentReceipt';
 import {describeErrorCode} from '../../../utils/errorMessages';
+import {useCanUpload} from './useUnsentReceipt';
 
 interface UnsentPhotosProps extends PhotoActions {
   receipt: UnsentReceipt;
@@ -19,6 +20,7 @@ export default function UnsentPhotos({
   ...actions
 }: UnsentPhotosProps): ReactElement {
   const progress = useAppStore('receipts', state => state.uploadProgress);
+  const canUpload = useCanUpload();
   const waitingPhotos = photos.filter(photo => !photo.key && !photo.errorCode);
   const finishedCount = photos.length - waitingPhotos.length;
   const currentFraction = waitingPhotos.some(
@@ -37,7 +39,7 @@ export default function UnsentPhotos({
           ...(!photo.key && {badge: photo.errorCode ? 'refused' : 'waiting'}),
         }))}
       />
-      {waitingPhotos.length > 0 && errorCode === null && (
+      {canUpload && waitingPhotos.length > 0 && errorCode === null && (
         <>
           <ProgressBar
             label="Upload progress"

@@ -11,6 +11,7 @@ import type {StatusAppearance} from '../../../components/tones';
 import {useAppStore, useDevice} from '../../../context/RuntimeContext';
 import {getDraftValues} from '../../../services/receipts/draftClaims';
 import type {UnsentReceipt} from '../../../services/receipts/unsentReceipt';
+import {useCanUpload} from './useUnsentReceipt';
 
 const DEADLINE_WARNING_DAYS = 3;
 
@@ -33,14 +34,14 @@ export interface ReceiptOverview {
 
 function getUnsentAppearance(
   {submission, errorCode, isRefused}: UnsentReceipt,
-  isConnected: boolean,
+  canUpload: boolean,
 ): StatusAppearance {
   if (!submission) {
     return isRefused
       ? {title: 'Needs a fix', tone: 'error'}
       : {title: 'Draft', tone: 'neutral', icon: 'edit'};
   }
-  return isConnected && errorCode === null
+  return canUpload && errorCode === null
     ? {title: 'Uploading', tone: 'info', icon: 'cloud-upload'}
     : {title: 'Waiting to upload', tone: 'warning', icon: 'cloud-upload'};
 }
@@ -62,7 +63,7 @@ export function useUnsentOverview(
 ): ReceiptOverview & {deadlineWarning: string | null} {
   const {clock, locale} = useDevice();
   const values = {...getDraftValues(receipt), ...receipt.submission};
-  const isConnected = useAppStore('sync', state => state.isConnected);
+  const canUpload = useCanUpload();
   const retailerName = useAppStore(
     'offers',
     state => state.retailersById[values.retailerId ?? '']?.name ?? null,
@@ -77,7 +78,7 @@ export function useUnsentOverview(
     retailerName,
     purchaseDate,
     totalCents: parseAmountCents(values.total),
-    appearance: getUnsentAppearance(receipt, isConnected),
+    appearance: getUnsentAppearance(receipt, canUpload),
     deadlineWarning:
       purchaseDate &&
       describeDeadline(countSubmissionDaysLeft(purchaseDate, now, timeZone)),

@@ -10,6 +10,13 @@ export function useUnsentReceipt(receiptId: string): UnsentReceipt | undefined {
   );
 }
 
+/** Returns false while the queue cannot run: offline, or with an expired session. */
+export function useCanUpload(): boolean {
+  const isConnected = useAppStore('sync', state => state.isConnected);
+  const status = useAppStore('session', state => state.status);
+  return isConnected && status === 'signed_in';
+}
+
 /** Returns a callback that asks for confirmation, deletes the receipt and leaves its screen. */
 export function useReceiptDeletion(receiptId: string): () => Promise<void> {
   const navigation = useNavigation();

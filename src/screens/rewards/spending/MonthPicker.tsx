@@ -54,16 +54,17 @@ export default function MonthPicker({
           {years.map(year => (
             <View key={year} role="radiogroup" aria-label={year}>
               <AppText variant="title">{year}</AppText>
-              <Row isWrapping style={styles.months}>
+              <Row isWrapping gap={0}>
                 {months
                   .filter(month => month.startsWith(year))
                   .map(month => (
-                    <ChoiceChip
-                      key={month}
-                      title={formatShortMonth(month)}
-                      isSelected={month === selectedMonth}
-                      onPress={() => handleSelect(month)}
-                    />
+                    <View key={month} style={styles.month}>
+                      <ChoiceChip
+                        title={formatShortMonth(month)}
+                        isSelected={month === selectedMonth}
+                        onPress={() => handleSelect(month)}
+                      />
+                    </View>
                   ))}
               </Row>
             </View>
@@ -76,5 +77,5 @@ export default function MonthPicker({
 
 const styles = StyleSheet.create({
   picker: {justifyContent: 'space-between'},
-  months: {rowGap: 0},
+  month: {minWidth: '25%', paddingRight: 4},
 });

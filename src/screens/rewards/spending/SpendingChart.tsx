@@ -15,6 +15,8 @@ import {formatMonth, formatShortMonth} from './months';
 const BAR_AREA_HEIGHT = 120;
 /** The chart adds this margin above its highest bar. */
 const CHART_TOP_MARGIN = 10;
+/** The chart keeps a gutter for its hidden axis, which is moved out of the columns. */
+const AXIS_GUTTER_WIDTH = 10;
 const BAR_WIDTH_FRACTION = 0.6;
 const UNSELECTED_BAR_ALPHA = '66';
 
@@ -62,7 +64,7 @@ export default function SpendingChart({
             barBorderTopRightRadius={4}
             xAxisColor={palette.border}
             yAxisThickness={0}
-            yAxisLabelWidth={0}
+            yAxisLabelWidth={AXIS_GUTTER_WIDTH}
             yAxisExtraHeight={CHART_TOP_MARGIN}
             hideYAxisText
             hideRules
@@ -99,7 +101,10 @@ export default function SpendingChart({
 const styles = StyleSheet.create({
   bars: {
     position: 'absolute',
-    inset: 0,
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: -AXIS_GUTTER_WIDTH,
     overflow: 'hidden',
     pointerEvents: 'none',
   },

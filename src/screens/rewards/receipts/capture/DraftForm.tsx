@@ -97,7 +97,11 @@ export default function DraftForm({
           <DraftNotice draft={draft} />
         </Card>
         <Card>
-          <RetailerField receiptId={draft.id} retailerId={retailerId} />
+          <RetailerField
+            receiptId={draft.id}
+            retailerId={retailerId}
+            isEntered={draft.enteredValues.retailerId !== undefined}
+          />
           <PurchaseFields {...formControl} today={today} />
         </Card>
         <ClaimPicker

@@ -1,12 +1,12 @@
 import {formatCount} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import Notice from '../../../../components/Notice';
-import {useAppStore} from '../../../../context/RuntimeContext';
 import {
   getImageKeys,
   type UnsentReceipt,
 } from '../../../../services/receipts/unsentReceipt';
 import {describeErrorCode} from '../../../../utils/errorMessages';
+import {useCanUpload} from '../useUnsentReceipt';
 
 /** Says why the server refused the draft, or how far OCR is. */
 export default function DraftNotice({
@@ -14,7 +14,7 @@ export default function DraftNotice({
 }: {
   draft: UnsentReceipt;
 }): ReactElement | null {
-  const isConnected = useAppStore('sync', state => state.isConnected);
+  const canUpload = useCanUpload();
   const {prefill, errorCode} = draft;
   if (draft.photos.length === 0) {
     return <Notice tone="info" message="Add a photo of your receipt." />;
@@ -26,7 +26,7 @@ export default function DraftNotice({
     return <Notice tone="error" message={describeErrorCode(errorCode)} />;
   }
   if (!prefill) {
-    return isConnected ? (
+    return canUpload ? (
       <Notice
         tone="info"
         icon="document-scanner"

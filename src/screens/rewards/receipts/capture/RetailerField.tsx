@@ -14,15 +14,20 @@ import {useAction} from '../../../../hooks/useAction';
 export default function RetailerField({
   receiptId,
   retailerId,
+  isEntered,
 }: {
   receiptId: string;
   retailerId: string | null;
+  /** True once the shopper has chosen, when a null `retailerId` means an unlisted store. */
+  isEntered: boolean;
 }): ReactElement {
   const styles = useStyles();
   const retailers = useAppStore('offers', state => state.retailers);
   const enterValues = useAppStore('receipts', state => state.enterValues);
   const [isOpen, setIsOpen] = useState(false);
-  const retailerName = retailers.find(({id}) => id === retailerId)?.name;
+  const retailerName =
+    retailers.find(({id}) => id === retailerId)?.name ??
+    (isEntered ? 'Other store' : undefined);
 
   const handleSelect = useAction((selectedId: string | null) => {
     setIsOpen(false);
@@ -58,7 +63,7 @@ export default function RetailerField({
                 .map(({id, name}) => ({value: id, title: name})),
               {value: null, title: "My store isn't listed"},
             ]}
-            selectedValue={retailerId ?? undefined}
+            selectedValue={isEntered ? retailerId : (retailerId ?? undefined)}
             searchLabel="Search stores"
             onSelect={handleSelect}
           />
