@@ -39,13 +39,14 @@ export const listsMigration = `
   create index on list_items (list_id, revision);
   create index on list_items (updated_by);
 
-  create table list_operations (
-    id uuid not null,
+  create table list_batches (
     list_id uuid not null references lists on delete cascade,
+    revision bigint not null,
+    operation_ids uuid[] not null,
+    max_updated_at timestamptz not null,
     applied_at timestamptz not null,
-    primary key (id, list_id)
+    primary key (list_id, max_updated_at, revision)
   );
-  create index on list_operations (list_id);
 
   create table list_invites (
     token_hash text primary key,

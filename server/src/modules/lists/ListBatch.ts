@@ -10,8 +10,9 @@ import {
   type ItemRecord,
   type ListOperation,
   type ListRecord,
+  type OperationResult,
 } from '@cartpenny/domain';
-import type {BatchState} from './operationRepository';
+import type {BatchRequest, BatchState} from './batchRepository';
 
 export function createOwnerOnlyError(listId: string): ApiError {
   return new ApiError(
@@ -21,56 +22,77 @@ export function createOwnerOnlyError(listId: string): ApiError {
   );
 }
 
-interface BatchOptions {
-  userId: string;
-  nowMs: number;
-  canCreateList: boolean;
-}
-
 /** Authorizes and merges one user's operations on one list, in memory. */
 export class ListBatch {
+  list: ListRecord | undefined;
   readonly changedItemsById = new Map<string, ItemRecord>();
-  readonly newOperationIds: string[] = [];
+  readonly newOperations: ListOperation[] = [];
+  /** False for the creator of a list that is not yet stored. */
+  readonly isMember: boolean;
   private readonly appliedIds: Set<string>;
   private readonly itemsById: Map<string, ItemRecord>;
   private itemCount: number;
 
   constructor(
-    public list: ListRecord | undefined,
+    private readonly request: BatchRequest,
     private readonly state: BatchState,
-    private readonly options: BatchOptions,
+    private readonly canCreateList: boolean,
   ) {
+    this.list = state.list ?? undefined;
+    this.isMember = Boolean(
+      state.list?.members.some(({userId}) => userId === request.userId),
+    );
     this.appliedIds = new Set(state.appliedIds);
     this.itemsById = new Map(state.items.map(item => [item.id, item]));
     this.itemCount = state.itemCount;
   }
 
+  applyOperations(): OperationResult[] {
+    return this.request.operations.map(operation => ({
+      id: operation.id,
+      error: this.applyOperation(operation)?.toJSON() ?? null,
+    }));
+  }
+
   /** Returns the refusal, or null if the operation is applied now or was applied earlier. */
-  applyOperation(operation: ListOperation): ApiError | null {
+  private applyOperation(operation: ListOperation): ApiError | null {
     if (this.appliedIds.has(operation.id)) {
       return null;
     }
     const refusal = this.findRefusal(operation);
     if (!refusal) {
       this.mergeOperation(
-        clampOperationTime(this.list, operation, this.options.nowMs),
+        clampOperationTime(
+          this.list,
+          operation,
+          this.request.receivedAt.getTime(),
+        ),
       );
       this.appliedIds.add(operation.id);
-      this.newOperationIds.push(operation.id);
+      this.newOperations.push(operation);
     }
     return refusal;
   }
 
+  /** Returns the items that changed after the device's revision, including by this batch. */
+  listItemChanges(): ItemRecord[] {
+    const earlierChanges = this.state.items.filter(
+      ({id, revision}) =>
+        revision > this.request.since && !this.changedItemsById.has(id),
+    );
+    return [...earlierChanges, ...this.changedItemsById.values()];
+  }
+
   private findRefusal({listId, edit}: ListOperation): ApiError | null {
-    const {list, options} = this;
+    const {list} = this;
     if (!list && edit.kind === 'createList') {
-      return options.canCreateList ? null : createListLimitError('list_limit');
+      return this.canCreateList ? null : createListLimitError('list_limit');
     }
-    const isOwner = list?.ownerId === options.userId;
+    const isOwner = list?.ownerId === this.request.userId;
     if (isOwner && (edit.kind === 'createList' || edit.kind === 'deleteList')) {
       return null;
     }
-    if (!list || list.deleted || !(isOwner || this.state.isMember)) {
+    if (!list || list.deleted || !(isOwner || this.isMember)) {
       return createListNotFoundError(listId);
     }
     if (edit.kind === 'deleteList') {
@@ -88,7 +110,7 @@ export class ListBatch {
   }
 
   private mergeOperation(operation: ListOperation): void {
-    const {userId} = this.options;
+    const {userId} = this.request;
     this.list = mergeListOperation(this.list, operation, userId);
     if ('itemId' in operation.edit) {
       const item = this.itemsById.get(operation.edit.itemId);

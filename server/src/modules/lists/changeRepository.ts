@@ -8,67 +8,83 @@ import {
 } from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../database/schema';
+import {createQueryRunner, type QueryRunner} from './queryRunner';
 
-type ListWithItems = ListHeader & {items: ItemRecord[]};
+function formatInstant(column: string): string {
+  return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
 
-const ISO_FORMAT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
+/** The ListHeader of the current row of `lists`. */
+export const HEADER_OBJECT = sql.raw(`json_build_object(
+  'id', id, 'ownerId', owner_id, 'name', name, 'nameVersion', name_version, 'type', type,
+  'deleted', deleted, 'revision', revision,
+  'createdAt', ${formatInstant('created_at')}, 'updatedAt', ${formatInstant('updated_at')},
+  'members', array(
+    select json_build_object(
+      'userId', user_id, 'role', role, 'joinedAt', ${formatInstant('joined_at')},
+      'displayName', (select display_name from users where users.id = user_id))
+    from list_members where list_id = lists.id order by role desc, joined_at, user_id))`);
 
-const HEADER_COLUMNS = sql.raw(`lists.*, (
-  select json_agg(json_build_object(
-    'userId', user_id, 'role', role,
-    'displayName', (select display_name from users where users.id = user_id),
-    'joinedAt', to_char(joined_at at time zone 'UTC', ${ISO_FORMAT})
-  ) order by role desc, joined_at, user_id)
-  from list_members where list_id = lists.id
-) as members`);
-
-const ITEM_COLUMNS = sql.raw(`
-  id, text, barcode, quantity, checked, position, deleted, versions, updated_by as "updatedBy",
-  to_char(updated_at at time zone 'UTC', ${ISO_FORMAT}) as "updatedAt"`);
+const ITEM_COLUMNS =
+  sql.raw(`id, text, barcode, quantity, checked, position, deleted, versions, revision,
+  updated_by as "updatedBy", ${formatInstant('updated_at')} as "updatedAt"`);
 
 /** Returns a subquery for the rows of list_items that satisfy `condition`, as one JSON array. */
 export function selectItemArray(
   condition: RawBuilder<unknown>,
-): RawBuilder<ItemRecord[]> {
+): RawBuilder<unknown> {
   return sql`(select coalesce(json_agg(item), '[]')
     from (select ${ITEM_COLUMNS} from list_items where ${condition}) item)`;
+}
+
+/** A device at revision 0 has no items, so it needs no tombstones. */
+export function filterChangedItems(since: number): RawBuilder<boolean> {
+  return since > 0 ? sql`revision > ${since}` : sql`not deleted`;
 }
 
 function filterByMember(userId: string): RawBuilder<boolean> {
   return sql`id in (select list_id from list_members where user_id = ${userId})`;
 }
 
-export async function listHeaders(
-  database: Database,
-  userId: string,
-): Promise<ListHeader[]> {
-  const {rows} = await sql<ListHeader>`
-    select ${HEADER_COLUMNS} from lists where ${filterByMember(userId)}
-  `.execute(database);
-  return rows;
+/** One statement reads a list's revision and its items, so that both come from one snapshot. */
+function selectLists(
+  listCondition: RawBuilder<unknown>,
+  since: number,
+): RawBuilder<{value: {list: ListHeader; items: ItemRecord[]}}> {
+  const items = selectItemArray(
+    sql`list_id = lists.id and ${filterChangedItems(since)}`,
+  );
+  return sql`select json_build_object('list', ${HEADER_OBJECT}, 'items', ${items}) as value
+    from lists where ${listCondition} order by created_at, id`;
 }
 
-/** Returns null unless the user is a member. One statement reads the revision and the items from one snapshot. */
+export function listHeaders(
+  runQuery: QueryRunner,
+  userId: string,
+): Promise<ListHeader[]> {
+  return runQuery<ListHeader>(
+    sql`select ${HEADER_OBJECT} as value from lists where ${filterByMember(userId)}`,
+  );
+}
+
+/** Returns null unless the user is a member. */
 export async function findListChanges(
-  database: Database,
+  runQuery: QueryRunner,
   userId: string,
   listId: string,
   since: number,
 ): Promise<ListChanges | null> {
-  const itemCondition = since > 0 ? sql`revision > ${since}` : sql`not deleted`;
-  const {rows} = await sql<ListWithItems>`
-    select ${HEADER_COLUMNS}, ${selectItemArray(sql`list_id = ${listId} and ${itemCondition}`)} as items
-    from lists where id = ${listId} and ${filterByMember(userId)}
-  `.execute(database);
-  if (!rows[0]) {
+  const [changes] = await runQuery(
+    selectLists(sql`id = ${listId} and ${filterByMember(userId)}`, since),
+  );
+  if (!changes) {
     return null;
   }
-  const {items, ...list} = rows[0];
-  if (since > list.revision) {
-    const snapshot = await findListChanges(database, userId, listId, 0);
+  if (since > changes.list.revision) {
+    const snapshot = await findListChanges(runQuery, userId, listId, 0);
     return snapshot && {...snapshot, isReset: true};
   }
-  return {list, items, isReset: false};
+  return {...changes, isReset: false};
 }
 
 /** Returns the lists of which the user is a member, for the data export. */
@@ -76,11 +92,10 @@ export async function exportUserLists(
   database: Database,
   userId: string,
 ): Promise<ShoppingList[]> {
-  const {rows} = await sql<ListWithItems>`
-    select ${HEADER_COLUMNS}, ${selectItemArray(sql`list_id = lists.id and not deleted`)} as items
-    from lists where ${filterByMember(userId)} order by created_at, id
-  `.execute(database);
-  return rows.map(row =>
-    shoppingListSchema.parse({...row, items: row.items.sort(compareItemOrder)}),
+  const rows = await createQueryRunner(database)(
+    selectLists(filterByMember(userId), 0),
+  );
+  return rows.map(({list, items}) =>
+    shoppingListSchema.parse({...list, items: items.sort(compareItemOrder)}),
   );
 }

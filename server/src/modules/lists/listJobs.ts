@@ -1,14 +1,14 @@
 import type {JobHandler} from '../../jobs/job';
 import {SESSION_IDLE_TIMEOUT_MS} from '../auth/sessionService';
-import {deleteOperationIds} from './operationRepository';
+import {deleteBatches} from './batchRepository';
 
 export const listJobHandlers: JobHandler[] = [
   {
     // A later replay is still harmless to fields and tombstones, which carry their own versions.
-    name: 'delete-list-operation-ids',
+    name: 'delete-list-batches',
     schedule: '40 8 * * *',
     run: ({database, clock}) =>
-      deleteOperationIds(
+      deleteBatches(
         database,
         new Date(clock.now().getTime() - SESSION_IDLE_TIMEOUT_MS),
       ),

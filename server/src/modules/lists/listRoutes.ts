@@ -10,6 +10,7 @@ import {
   previewInviteAsUser,
   removeMember,
 } from './memberService';
+import {createPreparedQueryRunner} from './queryRunner';
 
 const INVITE_LIMIT: RateLimit = {
   name: 'list-invite',
@@ -18,9 +19,9 @@ const INVITE_LIMIT: RateLimit = {
 };
 
 export const listHandlers: RouteHandlers<'lists'> = {
-  listLists: async ({database, clock}, {user}) => ({
-    lists: await listHeaders(database, user.id),
-    serverTime: clock.now().toISOString(),
+  listLists: async (context, {user}) => ({
+    lists: await listHeaders(createPreparedQueryRunner(context), user.id),
+    serverTime: context.clock.now().toISOString(),
   }),
 
   applyOperations: async (context, {user, body: {operations, revisions}}) => ({

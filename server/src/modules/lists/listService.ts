@@ -7,9 +7,9 @@ import {
   type OperationResult,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
-import {publishChange} from '../../database/changeFeed';
 import type {Database} from '../../database/schema';
 import {lockUser} from '../auth/userRepository';
+import {readBatchState, writeBatch, type BatchRequest} from './batchRepository';
 import {findListChanges} from './changeRepository';
 import {ListBatch} from './ListBatch';
 import {
@@ -19,94 +19,134 @@ import {
   insertList,
   lockList,
 } from './listRepository';
-import {readBatchState, writeBatch} from './operationRepository';
+import {
+  createPreparedQueryRunner,
+  createQueryRunner,
+  type QueryRunner,
+} from './queryRunner';
 
-async function applyOperationsToList(
+interface BatchOutcome {
+  results: OperationResult[];
+  /** Null if the user cannot read the list. */
+  changes: ListChanges | null;
+}
+
+/** Applies a member's edits in two statements. Returns null if the batch needs `applyBatchUnderLock`. */
+async function applyBatchOptimistically(
+  runQuery: QueryRunner,
+  request: BatchRequest,
+): Promise<BatchOutcome | null> {
+  const state = await readBatchState(runQuery, request);
+  const batch = new ListBatch(request, state, false);
+  if (!state.list || !batch.isMember || request.since > state.list.revision) {
+    return null;
+  }
+  const results = batch.applyOperations();
+  const list = {...state.list, ...batch.list};
+  if (batch.newOperations.length > 0) {
+    list.revision++;
+    const isWritten =
+      !list.deleted &&
+      (await writeBatch(
+        runQuery,
+        list,
+        [...batch.changedItemsById.values()],
+        batch.newOperations,
+        request.receivedAt,
+      ));
+    if (!isWritten) {
+      return null;
+    }
+  }
+  return {
+    results,
+    changes: {list, items: batch.listItemChanges(), isReset: false},
+  };
+}
+
+/** Applies any batch: one that creates or deletes the list, is refused, or lost a race with another. */
+async function applyBatchUnderLock(
   transaction: Database,
-  userId: string,
-  listId: string,
-  operations: ListOperation[],
-  now: Date,
-): Promise<OperationResult[]> {
+  request: BatchRequest,
+): Promise<BatchOutcome> {
+  const {userId, listId, since, operations, receivedAt} = request;
+  const runQuery = createQueryRunner(transaction);
   // The user's lock keeps concurrent creates and joins within MAX_LIST_COUNT.
   const canCreateList =
     operations.some(({edit}) => edit.kind === 'createList') &&
     (await lockUser(transaction, userId)) !== null &&
     (await countUserLists(transaction, userId)) < MAX_LIST_COUNT;
-  const storedList = await lockList(transaction, listId);
-  const batch = new ListBatch(
-    storedList,
-    await readBatchState(transaction, userId, listId, operations),
-    {userId, nowMs: now.getTime(), canCreateList},
-  );
-  const results = operations.map(operation => ({
-    id: operation.id,
-    error: batch.applyOperation(operation)?.toJSON() ?? null,
-  }));
+  await lockList(transaction, listId);
+  const state = await readBatchState(runQuery, request);
+  const batch = new ListBatch(request, state, canCreateList);
+  const results = batch.applyOperations();
 
-  if (batch.list && batch.newOperationIds.length > 0) {
-    if (!storedList) {
-      await insertList(transaction, batch.list, now);
+  if (batch.list && batch.newOperations.length > 0) {
+    if (!state.list) {
+      await insertList(transaction, batch.list, receivedAt);
     }
-    await writeBatch(
-      transaction,
-      {...batch.list, revision: (storedList?.revision ?? 0) + 1},
-      [...batch.changedItemsById.values()],
-      batch.newOperationIds,
-      now,
-    );
-    if (batch.list.deleted) {
+    const list = {...batch.list, revision: (state.list?.revision ?? 0) + 1};
+    if (
+      !(await writeBatch(
+        runQuery,
+        list,
+        [...batch.changedItemsById.values()],
+        batch.newOperations,
+        receivedAt,
+      ))
+    ) {
+      // The list was created after `lockList` found no row to lock.
+      return applyBatchUnderLock(transaction, request);
+    }
+    if (list.deleted) {
       await eraseListContent(transaction, listId);
     }
-    await publishChange(transaction, getListTopic(listId));
   }
-  return results;
+  return {
+    results,
+    changes: await findListChanges(runQuery, userId, listId, since),
+  };
 }
 
-/** Uses one transaction per list, so that no request holds two lists' locks. */
+/** Commits each list separately, so that no request holds two lists' locks. `results` are grouped by list. */
 export async function applyListOperations(
-  {database, clock}: ServerContext,
+  context: ServerContext,
   userId: string,
   operations: ListOperation[],
   revisions: {listId: string; since: number}[] = [],
 ): Promise<{results: OperationResult[]; changes: ListChanges[]}> {
-  const resultsByOperation = new Map<ListOperation, OperationResult>();
-  const changes: ListChanges[] = [];
+  const outcomes: BatchOutcome[] = [];
   for (const listId of new Set(operations.map(entry => entry.listId))) {
-    const listOperations = operations.filter(entry => entry.listId === listId);
-    const results = await database
-      .transaction()
-      .execute(transaction =>
-        applyOperationsToList(
-          transaction,
-          userId,
-          listId,
-          listOperations,
-          clock.now(),
-        ),
-      );
-    listOperations.forEach((operation, index) =>
-      resultsByOperation.set(operation, results[index]!),
+    const request = {
+      userId,
+      listId,
+      since: revisions.find(entry => entry.listId === listId)?.since ?? 0,
+      operations: operations.filter(entry => entry.listId === listId),
+      receivedAt: context.clock.now(),
+    };
+    outcomes.push(
+      (await applyBatchOptimistically(
+        createPreparedQueryRunner(context),
+        request,
+      )) ??
+        (await context.database
+          .transaction()
+          .execute(transaction => applyBatchUnderLock(transaction, request))),
     );
-    const since = revisions.find(entry => entry.listId === listId)?.since ?? 0;
-    const listChanges = await findListChanges(database, userId, listId, since);
-    if (listChanges) {
-      changes.push(listChanges);
-    }
   }
   return {
-    results: operations.map(operation => resultsByOperation.get(operation)!),
-    changes,
+    results: outcomes.flatMap(({results}) => results),
+    changes: outcomes.flatMap(({changes}) => changes ?? []),
   };
 }
 
 export async function getListChanges(
-  database: Database,
+  runQuery: QueryRunner,
   userId: string,
   listId: string,
   since: number,
 ): Promise<ListChanges> {
-  const changes = await findListChanges(database, userId, listId, since);
+  const changes = await findListChanges(runQuery, userId, listId, since);
   if (!changes) {
     throw createListNotFoundError(listId);
   }
@@ -114,17 +154,18 @@ export async function getListChanges(
 }
 
 export function pollListChanges(
-  {database, changeFeed}: ServerContext,
+  context: ServerContext,
   userId: string,
   listId: string,
   {since, timeoutSeconds}: {since: number; timeoutSeconds: number},
   signal: AbortSignal,
 ): Promise<ListChanges> {
-  return changeFeed.pollForChanges({
+  return context.changeFeed.pollForChanges({
     topic: getListTopic(listId),
     timeoutMs: timeoutSeconds * SECOND_MS,
     signal,
-    readResult: () => getListChanges(database, userId, listId, since),
+    readResult: () =>
+      getListChanges(createPreparedQueryRunner(context), userId, listId, since),
     hasChanges: ({list}) => list.revision !== since,
   });
 }

@@ -16,8 +16,14 @@ export interface ListTables {
     /** The list's revision at the item's latest change. */
     revision: number;
   };
-  /** The ids of applied operations. */
-  listOperations: {id: string; listId: string; appliedAt: InstantColumn};
+  /** The operations applied at each revision. `maxUpdatedAt` is their latest time as sent, which bounds the search for a replay. */
+  listBatches: {
+    listId: string;
+    revision: number;
+    operationIds: string[];
+    maxUpdatedAt: InstantColumn;
+    appliedAt: InstantColumn;
+  };
   /** An invite is deleted with its creator's membership. */
   listInvites: {
     tokenHash: string;

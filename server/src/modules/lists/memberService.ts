@@ -30,6 +30,7 @@ import {
   publishRevision,
 } from './listRepository';
 import {getListChanges} from './listService';
+import {createQueryRunner} from './queryRunner';
 
 async function lockListAsMember(
   transaction: Database,
@@ -144,7 +145,7 @@ export function joinList(
       await insertMember(transaction, listId, userId, 'editor', now);
       await publishRevision(transaction, listId);
     }
-    return getListChanges(transaction, userId, listId, 0);
+    return getListChanges(createQueryRunner(transaction), userId, listId, 0);
   });
 }
 

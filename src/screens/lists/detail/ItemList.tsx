@@ -5,7 +5,6 @@ import {
   type ShoppingList,
 } from '@cartpenny/domain';
 import {useMemo, useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import DragList, {type DragListRenderItemInfo} from 'react-native-draglist';
 import {layoutStyles} from '../../../components/layoutStyles';
 import StateView from '../../../components/StateView';
@@ -24,6 +23,7 @@ import {
   type ListCell,
 } from './listCells';
 import SectionHeading from './SectionHeading';
+import {useContentProps} from './useContentProps';
 import {useItemCommands} from './useItemCommands';
 import {useScrollToItem} from './useScrollToItem';
 
@@ -80,6 +80,7 @@ export default function ItemList({
   const cells = cellsAtDragStart ?? currentCells;
   const commands = useItemCommands(list.id, cells, setEditedItem);
   const scrollProps = useScrollToItem(cells, addedItemIds);
+  const contentProps = useContentProps();
 
   const handleReorder = useAction((fromIndex: number, toIndex: number) => {
     const itemId = cells[fromIndex]!.key;
@@ -119,6 +120,7 @@ export default function ItemList({
     <>
       <DragList
         {...scrollProps}
+        {...contentProps}
         data={cells}
         keyExtractor={({key}) => key}
         renderItem={renderCell}
@@ -126,7 +128,6 @@ export default function ItemList({
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         containerStyle={layoutStyles.fill}
-        contentContainerStyle={styles.content}
         ListHeaderComponent={<ItemListHeader list={list} offers={offers} />}
         ListEmptyComponent={
           <StateView
@@ -151,5 +152,3 @@ export default function ItemList({
     </>
   );
 }
-
-const styles = StyleSheet.create({content: {flexGrow: 1, padding: 10}});

@@ -1,0 +1,122 @@
+import fc from 'fast-check';
+import {
+  clampOperationTime,
+  mergeItemOperation,
+  mergeListOperation,
+} from './merge';
+
+const FIELDS = {
+  text: 'Milk',
+  barcode: null,
+  quantity: 1,
+  checked: false,
+  position: 1,
+};
+
+const createOperation = (timeMs, deviceId, edit) => ({
+  id: `${timeMs} ${deviceId}`,
+  listId: 'list',
+  deviceId,
+  updatedAt: new Date(timeMs).toISOString(),
+  edit: {itemId: 'item', ...edit},
+});
+const createUpdate = (timeMs, deviceId, fields) =>
+  createOperation(timeMs, deviceId, {kind: 'updateItem', fields});
+const addition = createOperation(0, 'a', {kind: 'addItem', fields: FIELDS});
+const creation = createOperation(0, 'a', {
+  kind: 'createList',
+  fields: {name: 'Groceries', type: 'grocery'},
+});
+
+const mergeAll = (mergeOperation, operations) =>
+  operations.reduce(
+    (record, operation) =>
+      mergeOperation(record, operation, `user ${operation.deviceId}`),
+    undefined,
+  );
+
+test('any order and repetition of edits gives the same item', () => {
+  const updatesArbitrary = fc.uniqueArray(
+    fc
+      .tuple(
+        fc.integer({min: 1, max: 5}),
+        fc.constantFrom('a', 'b', 'c'),
+        fc.record(
+          {
+            text: fc.string(),
+            quantity: fc.nat(),
+            checked: fc.boolean(),
+            position: fc.nat(),
+          },
+          {requiredKeys: []},
+        ),
+      )
+      .map(values => createUpdate(...values)),
+    {selector: ({id}) => id},
+  );
+  fc.assert(
+    fc.property(updatesArbitrary, fc.gen(), (updates, generate) => {
+      const repeatedOperations = [addition, ...updates, ...updates];
+      const shuffledOperations = generate(
+        fc.shuffledSubarray,
+        repeatedOperations,
+        {minLength: repeatedOperations.length},
+      );
+      expect(
+        mergeAll(mergeItemOperation, [addition, ...shuffledOperations]),
+      ).toEqual(mergeAll(mergeItemOperation, [addition, ...updates]));
+    }),
+    {seed: 3, numRuns: 300},
+  );
+});
+
+test('each field keeps its latest edit, the device id breaks a tie, and a move names no editor', () => {
+  expect(
+    mergeAll(mergeItemOperation, [
+      addition,
+      createUpdate(9, 'b', {text: 'Oat milk'}),
+      createUpdate(9, 'a', {text: 'Soy milk'}),
+      createUpdate(5, 'c', {text: 'Whole milk', checked: true}),
+      createUpdate(12, 'c', {position: 4}),
+    ]),
+  ).toMatchObject({
+    text: 'Oat milk',
+    checked: true,
+    position: 4,
+    updatedBy: 'user b',
+  });
+});
+
+test('the latest rename wins, and a deleted list stays deleted', () => {
+  const renames = [
+    createOperation(9, 'a', {kind: 'renameList', name: 'Latest'}),
+    createOperation(5, 'b', {kind: 'renameList', name: 'Earlier'}),
+  ];
+  expect(mergeAll(mergeListOperation, [creation, ...renames]).name).toBe(
+    'Latest',
+  );
+  expect(
+    mergeAll(mergeListOperation, [
+      creation,
+      createOperation(1, 'a', {kind: 'deleteList'}),
+      creation,
+      ...renames,
+    ]).deleted,
+  ).toBe(true);
+});
+
+test.each([
+  {timeMs: 50, listTimeMs: 80, expectedMs: 50},
+  {timeMs: 9000, listTimeMs: 80, expectedMs: 100},
+  {timeMs: 9000, listTimeMs: 100, expectedMs: 101},
+])(
+  'at time 100, an edit of $timeMs on a list of $listTimeMs counts as $expectedMs',
+  ({timeMs, listTimeMs, expectedMs}) => {
+    const list = {updatedAt: new Date(listTimeMs).toISOString()};
+    expect(
+      Date.parse(
+        clampOperationTime(list, createUpdate(timeMs, 'a', {}), 100).updatedAt,
+      ),
+    ).toBe(expectedMs);
+  },
+);

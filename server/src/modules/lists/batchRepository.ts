@@ -1,0 +1,104 @@
+import type {ItemRecord, ListHeader, ListOperation} from '@cartpenny/domain';
+import {sql} from 'kysely';
+import {CHANNEL_NAME} from '../../database/changeFeed';
+import type {Database} from '../../database/schema';
+import {
+  filterChangedItems,
+  HEADER_OBJECT,
+  selectItemArray,
+} from './changeRepository';
+import {getListTopic, type StoredList} from './listRepository';
+import type {QueryRunner} from './queryRunner';
+
+/** One user's operations on one list, from a device that has revision `since`. */
+export interface BatchRequest {
+  userId: string;
+  listId: string;
+  since: number;
+  operations: ListOperation[];
+  receivedAt: Date;
+}
+
+export interface BatchState {
+  list: ListHeader | null;
+  /** Zero if the batch adds no item. */
+  itemCount: number;
+  /** The batch's operations that an earlier request applied. */
+  appliedIds: string[];
+  /** The items that the batch addresses, and those that the device lacks. */
+  items: (ItemRecord & {revision: number})[];
+}
+
+function listTimesMs(operations: ListOperation[]): number[] {
+  return operations.map(({updatedAt}) => Date.parse(updatedAt));
+}
+
+export async function readBatchState(
+  runQuery: QueryRunner,
+  {listId, since, operations}: BatchRequest,
+): Promise<BatchState> {
+  const itemIds = operations.flatMap(({edit}) =>
+    'itemId' in edit ? edit.itemId : [],
+  );
+  const hasAdditions = operations.some(({edit}) => edit.kind === 'addItem');
+  const minUpdatedAt = new Date(Math.min(...listTimesMs(operations)));
+  const [state] = await runQuery<BatchState>(sql`select json_build_object(
+    'list', (select ${HEADER_OBJECT} from lists where id = ${listId}),
+    'itemCount', (select count(*) from list_items where ${hasAdditions} and list_id = ${listId} and not deleted),
+    'appliedIds', array(
+      select unnest(operation_ids) from list_batches where list_id = ${listId} and max_updated_at >= ${minUpdatedAt}
+      intersect select unnest(${operations.map(({id}) => id)}::uuid[])),
+    'items', ${selectItemArray(sql`list_id = ${listId} and id in (
+      select unnest(${itemIds}::uuid[])
+      union all select id from list_items where list_id = ${listId} and ${filterChangedItems(since)})`)}
+  ) as value`);
+  return state!;
+}
+
+/**
+ * Stores `list` with its changed items and applied operations, and wakes its polls, in one statement.
+ * Writes nothing and returns false unless `list.revision` directly follows the stored revision.
+ */
+export async function writeBatch(
+  runQuery: QueryRunner,
+  list: StoredList,
+  items: ItemRecord[],
+  operations: ListOperation[],
+  appliedAt: Date,
+): Promise<boolean> {
+  const maxUpdatedAt = new Date(Math.max(...listTimesMs(operations)));
+  const rows = await runQuery(sql`
+    with list as (
+      update lists set revision = revision + 1, name = ${list.name}, name_version = ${list.nameVersion},
+        deleted = ${list.deleted}, updated_at = ${list.updatedAt}
+      where id = ${list.id} and revision = ${list.revision - 1}
+      returning id, revision
+    ), written_items as (
+      insert into list_items (list_id, revision, id, text, barcode, quantity, checked, position,
+        deleted, versions, updated_by, updated_at)
+      select list.*, item.*
+      from list, jsonb_to_recordset(${JSON.stringify(items)}) as item(id uuid, text text, barcode text,
+        quantity integer, checked boolean, "position" double precision, deleted boolean,
+        versions jsonb, "updatedBy" uuid, "updatedAt" timestamptz)
+      on conflict (id, list_id) do update set
+        revision = excluded.revision, text = excluded.text, barcode = excluded.barcode,
+        quantity = excluded.quantity, checked = excluded.checked, position = excluded.position,
+        deleted = excluded.deleted, versions = excluded.versions,
+        updated_by = excluded.updated_by, updated_at = excluded.updated_at
+    ), written_batch as (
+      insert into list_batches (list_id, revision, operation_ids, max_updated_at, applied_at)
+      select list.*, ${operations.map(({id}) => id)}, ${maxUpdatedAt}, ${appliedAt} from list
+    )
+    select pg_notify(${CHANNEL_NAME}, ${getListTopic(list.id)}) as value from list`);
+  return rows.length > 0;
+}
+
+export async function deleteBatches(
+  database: Database,
+  appliedBefore: Date,
+): Promise<void> {
+  await database
+    .deleteFrom('listBatches')
+    .where('appliedAt', '<', appliedBefore.toISOString())
+    .execute();
+}

@@ -1,0 +1,73 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {ThemeProvider} from '@rneui/themed';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {createFakeDevice} from '../../../dev/fakes/device';
+import DialogProvider from '../../components/DialogProvider';
+import {RuntimeContext} from '../../context/RuntimeContext';
+import {APP_THEMES} from '../../context/theme';
+import {startAppRuntime} from '../../stores/appRuntime';
+import ItemCaptions from './detail/ItemCaptions';
+import ListDetailScreen from './ListDetailScreen';
+
+const Stack = createNativeStackNavigator();
+
+/** A row gives its child a new props object on every render, so an identical object proves that it did not render. */
+const getChildPropsByText = () =>
+  new Map(
+    screen
+      .UNSAFE_getAllByType(ItemCaptions)
+      .map(({props}) => [props.item.text, props]),
+  );
+
+test("checking an item in a 500-item list re-renders no other item's row", async () => {
+  const runtime = await startAppRuntime(createFakeDevice());
+  const listStore = runtime.getState().stores.lists;
+  const {createList, addItems, updateItem} = listStore.getState();
+  const listId = await createList({name: 'Groceries', type: 'grocery'});
+  const {additions} = await addItems(
+    listId,
+    Array.from({length: 500}, (_value, index) => ({text: `Item ${index}`})),
+  );
+  render(
+    <ThemeProvider theme={APP_THEMES.light}>
+      <RuntimeContext value={runtime}>
+        <GestureHandlerRootView>
+          <DialogProvider>
+            <NavigationContainer>
+              <Stack.Navigator>
+                <Stack.Screen
+                  name="ListDetail"
+                  component={ListDetailScreen}
+                  initialParams={{listId}}
+                />
+              </Stack.Navigator>
+            </NavigationContainer>
+          </DialogProvider>
+        </GestureHandlerRootView>
+      </RuntimeContext>
+    </ThemeProvider>,
+  );
+  try {
+    const checkbox = await screen.findByRole('checkbox', {name: 'Item 0'});
+    const initialPropsByText = getChildPropsByText();
+    const listChangedRows = () => {
+      const propsByText = getChildPropsByText();
+      return [...initialPropsByText]
+        .filter(([text, props]) => propsByText.get(text) !== props)
+        .map(([text]) => text);
+    };
+    expect(initialPropsByText.size).toBeGreaterThan(10);
+
+    await act(async () => fireEvent.press(checkbox));
+    expect(listStore.getState().listsById[listId].items[0].checked).toBe(true);
+    expect(listChangedRows()).toEqual(['Item 0']);
+
+    await act(() => updateItem(listId, additions[3].item.id, {quantity: 2}));
+    expect(listChangedRows()).toEqual(['Item 0', 'Item 3']);
+  } finally {
+    screen.unmount();
+    runtime.stop();
+  }
+});
