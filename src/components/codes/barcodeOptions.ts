@@ -23,7 +23,7 @@ function encodeGs1Text(value: string): Omit<RenderOptions, 'bcid'> {
 
 function getSymbolOptions(value: string, format: BarcodeFormat): RenderOptions {
   const linear = {text: value, height: 16};
-  const retail = {height: 20, includetext: true};
+  const retail = {height: 20, includetext: true, textyoffset: -8};
   switch (format) {
     case 'aztec':
       return {bcid: 'azteccode', text: value, paddingwidth: 8};

@@ -2,16 +2,15 @@ import {makeStyles} from '@rneui/themed';
 import dayjs from 'dayjs';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {RectButton} from 'react-native-gesture-handler';
 import AppIcon from '../../../components/AppIcon';
 import AppText from '../../../components/AppText';
 import {layoutStyles} from '../../../components/layoutStyles';
 import Row from '../../../components/Row';
 import SwipeableRow, {
   createAccessibilityActions,
+  SwipeableTouchable,
   type SwipeAction,
 } from '../../../components/SwipeableRow';
-import {MIN_TOUCH_SIZE} from '../../../context/theme';
 import type {Scan} from '../../../stores/scanStore';
 import ScanSummary from '../ScanSummary';
 
@@ -54,31 +53,26 @@ function HistoryRow({
       <View testID="history-row" style={styles.card}>
         <SwipeableRow actions={actions}>
           <Row gap={0} style={styles.content}>
-            <RectButton style={layoutStyles.fill} onPress={() => onOpen(scan)}>
-              <View
-                accessible
-                role="button"
-                {...createAccessibilityActions(actions)}>
-                <ScanSummary
-                  scan={scan}
-                  caption={dayjs(scan.scannedAt).format('h:mm A')}
-                />
-              </View>
-            </RectButton>
-            <RectButton
+            <SwipeableTouchable
+              {...createAccessibilityActions(actions)}
+              style={layoutStyles.fill}
+              onPress={() => onOpen(scan)}>
+              <ScanSummary
+                scan={scan}
+                caption={dayjs(scan.scannedAt).format('h:mm A')}
+              />
+            </SwipeableTouchable>
+            <SwipeableTouchable
+              role="checkbox"
+              aria-label="Favorite"
+              aria-checked={scan.isFavorite}
+              style={styles.favorite}
               onPress={() => onFavoriteChange(scan, !scan.isFavorite)}>
-              <View
-                accessible
-                role="checkbox"
-                aria-label="Favorite"
-                aria-checked={scan.isFavorite}
-                style={styles.favorite}>
-                <AppIcon
-                  name={scan.isFavorite ? 'star' : 'star-border'}
-                  color={scan.isFavorite ? 'link' : 'secondaryText'}
-                />
-              </View>
-            </RectButton>
+              <AppIcon
+                name={scan.isFavorite ? 'star' : 'star-border'}
+                color={scan.isFavorite ? 'link' : 'secondaryText'}
+              />
+            </SwipeableTouchable>
           </Row>
         </SwipeableRow>
       </View>
@@ -98,10 +92,5 @@ const useStyles = makeStyles(({colors}) => ({
     overflow: 'hidden',
   },
   content: {alignItems: 'stretch', backgroundColor: colors.card},
-  favorite: {
-    flexGrow: 1,
-    width: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  favorite: {marginLeft: -8, alignItems: 'center', justifyContent: 'center'},
 }));
