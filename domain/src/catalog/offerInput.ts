@@ -60,7 +60,7 @@ function createBoundarySchema(
 export const receiptTermSchema = z
   .object({
     retailerId: retailerIdSchema,
-    kind: z.enum(['alias', 'item_number']),
+    kind: z.enum(['alias', 'item_number'], 'Choose how to match'),
     value: z
       .string()
       .trim()

@@ -1,6 +1,84 @@
-import type {ReactElement} from 'react';
+import {IMPORT_KINDS, type ImportKind} from '@cartpenny/domain';
+import {Box, Stack, Tab, Tabs, Typography} from '@mui/material';
+import {useQuery} from '@tanstack/react-query';
+import {useState, type ReactElement} from 'react';
+import {api} from '../../api';
 import PageHeader from '../../components/PageHeader';
+import QueryView from '../../components/QueryView';
+import ColumnGuide from './import/ColumnGuide';
+import {IMPORT_KIND_DETAILS} from './import/importKinds';
+import ImportReport from './import/ImportReport';
+import UploadForm from './import/UploadForm';
+
+const POLL_INTERVAL_MS = 700;
 
 export default function ImportPage(): ReactElement {
-  return <PageHeader title="Import" />;
+  const [kind, setKind] = useState<ImportKind>('retailers');
+  const [expandedId, setExpandedId] = useState<string | null>(null);
+  const importsQuery = useQuery({
+    queryKey: ['catalogImports'],
+    queryFn: () => api.catalog.listImports(),
+    refetchInterval: ({state}) =>
+      state.data?.imports.some(({result}) => !result) && POLL_INTERVAL_MS,
+  });
+  return (
+    <>
+      <PageHeader title="Import" />
+      <Tabs
+        value={kind}
+        onChange={(_event, value: ImportKind) => setKind(value)}
+        sx={{mt: -1, mb: 2, borderBottom: 1, borderColor: 'divider'}}>
+        {IMPORT_KINDS.map(value => (
+          <Tab
+            key={value}
+            value={value}
+            label={IMPORT_KIND_DETAILS[value].label}
+          />
+        ))}
+      </Tabs>
+      <Box
+        sx={{
+          display: 'grid',
+          gridTemplateColumns: {md: 'minmax(0, 5fr) minmax(0, 4fr)'},
+          alignItems: 'start',
+          gap: 2,
+        }}>
+        <Stack spacing={2}>
+          <UploadForm
+            key={kind}
+            kind={kind}
+            onQueued={importId => {
+              setExpandedId(importId);
+              return importsQuery.refetch();
+            }}
+          />
+          <Typography variant="h2">Recent files</Typography>
+          <div>
+            <QueryView query={importsQuery}>
+              {({imports}) =>
+                imports.length === 0 ? (
+                  <Typography color="textSecondary">
+                    Results appear here. You can leave this page while a file is
+                    imported.
+                  </Typography>
+                ) : (
+                  imports.map(catalogImport => (
+                    <ImportReport
+                      key={catalogImport.id}
+                      catalogImport={catalogImport}
+                      isExpanded={catalogImport.id === expandedId}
+                      onToggle={isExpanded =>
+                        setExpandedId(isExpanded ? catalogImport.id : null)
+                      }
+                    />
+                  ))
+                )
+              }
+            </QueryView>
+          </div>
+        </Stack>
+        <ColumnGuide kind={kind} />
+      </Box>
+    </>
+  );
 }

@@ -1,6 +1,49 @@
+import {
+  formatCount,
+  getRegionName,
+  type CatalogRetailer,
+} from '@cartpenny/domain';
+import StorefrontIcon from '@mui/icons-material/Storefront';
 import type {ReactElement} from 'react';
-import PageHeader from '../../components/PageHeader';
+import {api} from '../../api';
+import CatalogList from './components/CatalogList';
+import ConfirmedAction from './components/ConfirmedAction';
+import type {TableColumn} from './components/DataTable';
+import RetailerDialog from './RetailerDialog';
+
+const COLUMNS: TableColumn<CatalogRetailer>[] = [
+  {heading: 'Retailer', renderCell: ({name}) => <b>{name}</b>},
+  {
+    heading: 'Regions',
+    renderCell: ({regions}) => regions.map(getRegionName).join(', '),
+  },
+  {heading: 'Other names', renderCell: ({aliases}) => aliases.join(' · ')},
+  {
+    heading: 'Stores',
+    align: 'right',
+    renderCell: ({storeCount}) => storeCount.toLocaleString(),
+  },
+];
 
 export default function RetailersPage(): ReactElement {
-  return <PageHeader title="Retailers" />;
+  return (
+    <CatalogList
+      title="Retailers"
+      recordType="retailer"
+      Icon={StorefrontIcon}
+      Editor={RetailerDialog}
+      columns={COLUMNS}
+      hasRetailerFilter={false}
+      fetchPage={api.catalog.listRetailers}
+      getName={row => row.name}
+      renderAction={row => (
+        <ConfirmedAction
+          verb="Delete"
+          recordName={row.name}
+          consequence={`This also deletes its circular deals and ${formatCount(row.storeCount, 'store')}. It cannot be undone.`}
+          sendChange={() => api.catalog.deleteRetailer({params: {id: row.id}})}
+        />
+      )}
+    />
+  );
 }

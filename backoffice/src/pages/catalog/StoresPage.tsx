@@ -1,6 +1,40 @@
+import {formatStoreAddress, type CatalogStore} from '@cartpenny/domain';
+import PlaceIcon from '@mui/icons-material/Place';
 import type {ReactElement} from 'react';
-import PageHeader from '../../components/PageHeader';
+import {api} from '../../api';
+import CatalogList from './components/CatalogList';
+import ConfirmedAction from './components/ConfirmedAction';
+import type {TableColumn} from './components/DataTable';
+import StoreDialog from './StoreDialog';
+
+const COLUMNS: TableColumn<CatalogStore>[] = [
+  {heading: 'Store', renderCell: ({name}) => <b>{name}</b>},
+  {heading: 'Retailer', renderCell: ({retailerName}) => retailerName},
+  {heading: 'Address', renderCell: formatStoreAddress},
+  {
+    heading: 'Coordinates',
+    renderCell: ({lat, lng}) => `${lat.toFixed(4)}, ${lng.toFixed(4)}`,
+  },
+];
 
 export default function StoresPage(): ReactElement {
-  return <PageHeader title="Stores" />;
+  return (
+    <CatalogList
+      title="Stores"
+      recordType="store"
+      Icon={PlaceIcon}
+      Editor={StoreDialog}
+      columns={COLUMNS}
+      fetchPage={api.catalog.listStores}
+      getName={row => row.name}
+      renderAction={row => (
+        <ConfirmedAction
+          verb="Delete"
+          recordName={row.name}
+          consequence="Shoppers will no longer see it on the map. A file that still lists it adds it again."
+          sendChange={() => api.catalog.deleteStore({params: {id: row.id}})}
+        />
+      )}
+    />
+  );
 }

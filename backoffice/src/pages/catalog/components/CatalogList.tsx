@@ -1,0 +1,194 @@
+import {
+  CATALOG_PAGE_SIZE,
+  type CatalogPage,
+  type CatalogQuery,
+} from '@cartpenny/domain';
+import AddIcon from '@mui/icons-material/Add';
+import {
+  Box,
+  Button,
+  Card,
+  debounce,
+  TablePagination,
+  TextField,
+  type SvgIconProps,
+} from '@mui/material';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import EmptyState from '../../../components/EmptyState';
+import PageHeader from '../../../components/PageHeader';
+import QueryView from '../../../components/QueryView';
+import {CATALOG_QUERY_KEY, useRetailerOptions} from '../catalogQueries';
+import DataTable, {type TableColumn} from './DataTable';
+import OptionFilter from './OptionFilter';
+
+const SEARCH_DELAY_MS = 250;
+
+export interface EditorProps<Row> {
+  /** Null for a new record. */
+  row: Row | null;
+  onClose(): void;
+}
+
+interface CatalogListProps<Row, Phase> {
+  title: string;
+  recordType: string;
+  Icon: ComponentType<SvgIconProps>;
+  Editor: ComponentType<EditorProps<Row>>;
+  columns: TableColumn<Row>[];
+  hasRetailerFilter?: boolean;
+  phaseOptions?: {value: Phase; label: string}[];
+  fetchPage(request: {
+    query: CatalogQuery & {phase?: NoInfer<Phase>};
+  }): Promise<CatalogPage<Row>>;
+  getName(row: Row): string;
+  renderAction(row: Row): ReactNode;
+}
+
+function formatRowRange({
+  from,
+  to,
+  count,
+}: Record<'from' | 'to' | 'count', number>): string {
+  return `${from.toLocaleString()}–${to.toLocaleString()} of ${count.toLocaleString()}`;
+}
+
+/** A page that searches, pages through and edits one type of record. */
+export default function CatalogList<Row extends {id: string}, Phase = never>({
+  title,
+  recordType,
+  Icon,
+  Editor,
+  columns,
+  hasRetailerFilter = true,
+  phaseOptions,
+  fetchPage,
+  getName,
+  renderAction,
+}: CatalogListProps<Row, Phase>): ReactElement {
+  const [query, setQuery] = useState<CatalogQuery & {phase?: Phase}>({
+    search: '',
+    pageIndex: 0,
+  });
+  const [editor, setEditor] = useState<{row: Row | null} | null>(null);
+  const retailerOptions = useRetailerOptions();
+  const handleSearch = useMemo(
+    () =>
+      debounce(
+        (search: string) =>
+          setQuery(current => ({...current, search, pageIndex: 0})),
+        SEARCH_DELAY_MS,
+      ),
+    [],
+  );
+  const pageQuery = useQuery({
+    queryKey: [CATALOG_QUERY_KEY, recordType, query],
+    queryFn: () => fetchPage({query}),
+    placeholderData: keepPreviousData,
+  });
+  // A deletion can empty the last page.
+  if (
+    query.pageIndex > 0 &&
+    !pageQuery.isFetching &&
+    pageQuery.data?.rows.length === 0
+  ) {
+    setQuery({...query, pageIndex: query.pageIndex - 1});
+  }
+  const isFiltered = Boolean(query.search || query.retailerId || query.phase);
+  const actionColumn: TableColumn<Row> = {
+    heading: 'Actions',
+    align: 'right',
+    renderCell: row => (
+      <Box sx={{display: 'inline-grid', gridTemplateColumns: '64px 64px'}}>
+        <Button
+          size="small"
+          aria-label={`Edit ${getName(row)}`}
+          onClick={() => setEditor({row})}>
+          Edit
+        </Button>
+        {renderAction(row)}
+      </Box>
+    ),
+  };
+  return (
+    <>
+      <PageHeader title={title}>
+        <TextField
+          type="search"
+          label="Search"
+          slotProps={{htmlInput: {maxLength: 100}}}
+          onChange={event => handleSearch(event.target.value)}
+        />
+        {hasRetailerFilter && (
+          <OptionFilter
+            label="Retailer"
+            options={retailerOptions}
+            value={query.retailerId}
+            onChange={retailerId =>
+              setQuery({...query, retailerId, pageIndex: 0})
+            }
+          />
+        )}
+        {phaseOptions && (
+          <OptionFilter
+            label="Status"
+            options={phaseOptions}
+            value={query.phase}
+            onChange={phase => setQuery({...query, phase, pageIndex: 0})}
+          />
+        )}
+        <Button
+          variant="contained"
+          startIcon={<AddIcon />}
+          onClick={() => setEditor({row: null})}>
+          New {recordType}
+        </Button>
+      </PageHeader>
+      <QueryView query={pageQuery}>
+        {({rows, totalCount}) => (
+          <Card>
+            {rows.length === 0 ? (
+              <EmptyState
+                Icon={Icon}
+                title={`No ${recordType}s ${isFiltered ? 'match' : 'yet'}`}
+                message={
+                  isFiltered
+                    ? 'Try fewer words, or clear a filter.'
+                    : `Choose New ${recordType}, or upload a spreadsheet under Import.`
+                }
+              />
+            ) : (
+              <>
+                <DataTable
+                  label={title}
+                  columns={[...columns, actionColumn]}
+                  rows={rows}
+                />
+                <TablePagination
+                  component="div"
+                  showFirstButton
+                  showLastButton
+                  count={totalCount}
+                  page={query.pageIndex}
+                  rowsPerPage={CATALOG_PAGE_SIZE}
+                  rowsPerPageOptions={[]}
+                  labelDisplayedRows={formatRowRange}
+                  onPageChange={(_event, pageIndex) =>
+                    setQuery({...query, pageIndex})
+                  }
+                />
+              </>
+            )}
+          </Card>
+        )}
+      </QueryView>
+      {editor && <Editor row={editor.row} onClose={() => setEditor(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import {MAX_IMPORT_BYTE_SIZE, type ImportKind} from '@cartpenny/domain';
+import {
+  Button,
+  Card,
+  MenuItem,
+  Stack,
+  TextField,
+  Typography,
+} from '@mui/material';
+import {useMutation} from '@tanstack/react-query';
+import {useState, type ReactElement} from 'react';
+import {api} from '../../../api';
+import FileButton from '../components/FileButton';
+import {createUploadRequest} from '../uploadRequest';
+import {IMPORT_KIND_DETAILS} from './importKinds';
+
+const ENCODING_LABELS = {
+  'utf-8': 'UTF-8',
+  'windows-1252': 'Windows-1252',
+  'utf-16le': 'UTF-16LE',
+  macintosh: 'Mac Roman',
+};
+
+interface UploadFormProps {
+  kind: ImportKind;
+  onQueued(importId: string): Promise<unknown>;
+}
+
+export default function UploadForm({
+  kind,
+  onQueued,
+}: UploadFormProps): ReactElement {
+  const [selectedFile, setSelectedFile] = useState<File | null>(null);
+  const [encoding, setEncoding] = useState('utf-8');
+  const upload = useMutation({
+    mutationFn: async ({file, mode}: {file: File; mode: 'dry_run' | 'write'}) =>
+      api.catalog.startImport({
+        ...(await createUploadRequest(file, MAX_IMPORT_BYTE_SIZE)),
+        query: {kind, mode, encoding, fileName: file.name},
+      }),
+    onSuccess: ({id}) => onQueued(id),
+  });
+  return (
+    <Card component={Stack} spacing={2.5} sx={{p: 2}}>
+      <div>
+        <Typography variant="h2" gutterBottom>
+          Upload a CSV file of {kind}
+        </Typography>
+        <Typography variant="body2" color="textSecondary">
+          {IMPORT_KIND_DETAILS[kind].note} If any row has a problem, nothing is
+          saved. An import never deletes.
+        </Typography>
+      </div>
+      <Stack direction="row" spacing={2} sx={{alignItems: 'center'}}>
+        <FileButton
+          title="Choose file"
+          accept=".csv,.tsv,.txt"
+          onSelect={setSelectedFile}
+        />
+        <Typography
+          noWrap
+          color={selectedFile ? 'textPrimary' : 'textSecondary'}
+          sx={{flex: 1}}>
+          {selectedFile?.name ?? 'No file chosen'}
+        </Typography>
+        <TextField
+          select
+          label="Encoding"
+          sx={{width: 170}}
+          value={encoding}
+          onChange={event => setEncoding(event.target.value)}>
+          {Object.entries(ENCODING_LABELS).map(([value, label]) => (
+            <MenuItem key={value} value={value}>
+              {label}
+            </MenuItem>
+          ))}
+        </TextField>
+      </Stack>
+      <Stack direction="row" spacing={1} sx={{justifyContent: 'flex-end'}}>
+        {(['dry_run', 'write'] as const).map(mode => (
+          <Button
+            key={mode}
+            variant={mode === 'write' ? 'contained' : 'outlined'}
+            disabled={!selectedFile || upload.isPending}
+            loading={upload.isPending && upload.variables.mode === mode}
+            onClick={() =>
+              selectedFile && upload.mutate({file: selectedFile, mode})
+            }>
+            {mode === 'write' ? 'Import' : 'Check without saving'}
+          </Button>
+        ))}
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  addCalendarDays,
+  DEFAULT_REGION,
+  formatDecimalAmount,
+  formatGtin,
+  getCalendarDate,
+  getOfferEndDate,
+  getOfferStartDate,
+  type CatalogOfferDetail,
+  type Offer,
+  type offerFormSchema,
+  type OfferInput,
+  type OfferUpdate,
+  type ReceiptTerm,
+} from '@cartpenny/domain';
+import type {Control, DefaultValues} from 'react-hook-form';
+import type {z} from 'zod';
+
+const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+const DEFAULT_DURATION_DAYS = 30;
+
+export type OfferFormValues = z.input<typeof offerFormSchema>;
+type OfferPeriod = Pick<Offer, 'startsAt' | 'endsAt'>;
+
+export interface OfferFormProps {
+  control: Control<OfferFormValues, unknown, OfferInput>;
+}
+
+/** Returns the offer's first and last day as calendar dates. */
+export function getOfferDates({startsAt, endsAt}: OfferPeriod): OfferPeriod {
+  return {
+    startsAt: getOfferStartDate(startsAt, TIME_ZONE),
+    endsAt: getOfferEndDate(endsAt, TIME_ZONE),
+  };
+}
+
+export function createFormValues(
+  offer: CatalogOfferDetail | null,
+): DefaultValues<OfferFormValues> {
+  if (offer) {
+    return {
+      ...offer,
+      ...getOfferDates(offer),
+      brand: offer.brand ?? '',
+      couponCode: offer.couponCode ?? '',
+      productBarcodes: offer.productBarcodes.map(formatGtin).join(', '),
+      amountCents: formatDecimalAmount(offer.amountCents),
+      minQuantity: String(offer.minQuantity),
+      maxPerUser: String(offer.maxPerUser),
+    };
+  }
+  const today = getCalendarDate(new Date(), TIME_ZONE);
+  return {
+    title: '',
+    brand: '',
+    imageKey: null,
+    productBarcodes: '',
+    amountCents: '',
+    minQuantity: '1',
+    maxPerUser: '1',
+    retailerIds: [],
+    regions: [DEFAULT_REGION],
+    cashBack: true,
+    couponCode: '',
+    terms: '',
+    startsAt: today,
+    endsAt: addCalendarDays(today, DEFAULT_DURATION_DAYS),
+    receiptTerms: [],
+  };
+}
+
+function subtractTerms(
+  terms: ReceiptTerm[],
+  excludedTerms: ReceiptTerm[],
+): ReceiptTerm[] {
+  return terms.filter(
+    ({retailerId, kind, value}) =>
+      !excludedTerms.some(
+        term =>
+          term.retailerId === retailerId &&
+          term.kind === kind &&
+          term.value === value,
+      ),
+  );
+}
+
+/** An unchanged date keeps its stored instant, so that editing an offer that ended earlier today does not restart it. */
+export function createOfferUpdate(
+  offer: CatalogOfferDetail,
+  input: OfferInput,
+): OfferUpdate {
+  const storedDates = getOfferDates(offer);
+  const enteredDates = getOfferDates(input);
+  return {
+    ...input,
+    startsAt: (storedDates.startsAt === enteredDates.startsAt ? offer : input)
+      .startsAt,
+    endsAt: (storedDates.endsAt === enteredDates.endsAt ? offer : input).endsAt,
+    revision: offer.revision,
+    receiptTerms: subtractTerms(input.receiptTerms, offer.receiptTerms),
+    removedReceiptTerms: subtractTerms(offer.receiptTerms, input.receiptTerms),
+  };
+}
