@@ -1,3 +1,4 @@
+import {getOfferEndDate, getOfferStartDate} from '../catalog/offerDates';
 import {getCalendarDate, type CalendarDate} from '../common';
 import type {Activation, Offer} from '../offers';
 
@@ -39,8 +40,8 @@ export function findClaimRefusal(
     return 'ineligible_retailer';
   }
   if (
-    purchaseDate < getCalendarDate(offer.startsAt, timeZone) ||
-    purchaseDate > getCalendarDate(offer.endsAt, timeZone)
+    purchaseDate < getOfferStartDate(offer.startsAt, timeZone) ||
+    purchaseDate > getOfferEndDate(offer.endsAt, timeZone)
   ) {
     return 'outside_offer_period';
   }
