@@ -1,5 +1,6 @@
 import {addCalendarDays, DAY_MS, getCalendarDate} from '@cartpenny/domain';
 import type {Page} from '@playwright/test';
+import {readFile} from 'node:fs/promises';
 import sharp from 'sharp';
 import {renderReceiptImage} from '../dev/receipts';
 import {insertApprovedReceipt} from '../dev/seed/insertApprovedReceipt';
@@ -33,6 +34,8 @@ import {
 } from './support';
 
 const TIME_ZONE = 'America/Los_Angeles';
+const HEIC_PATH =
+  require.resolve('../server/src/integrations/media/fixtures/red-corner.heic');
 
 async function createShopper(server: TestServer) {
   const user = await createTestUser(server);
@@ -268,7 +271,7 @@ test('each unusable photo and a duplicate get a clear error, and the draft is ke
   await expect(getButton(page, /^Harvest Lane/)).toHaveCount(1);
 });
 
-test('with no camera and no offers, a PNG is retaken as a WebP and saved for spending', async ({
+test('with no camera and no offers, PNG, HEIC and WebP files are saved for spending', async ({
   server,
   openApp,
 }) => {
@@ -282,7 +285,10 @@ test('with no camera and no offers, a PNG is retaken as a WebP and saved for spe
   await openCapture(page);
   await expect(getButton(page, 'Open settings')).toBeVisible();
   await checkScreen(page, 'receipts-camera-blocked');
-  await pickFiles(page, [await blankImage.png().toBuffer()]);
+  await pickFiles(page, [
+    await blankImage.png().toBuffer(),
+    await readFile(HEIC_PATH),
+  ]);
   await expect(getText(page, "We couldn't read the items")).toBeVisible();
   await getButton(page, /^Store/).click();
   await checkScreen(page, 'receipts-store-sheet');
@@ -313,7 +319,7 @@ test('with no camera and no offers, a PNG is retaken as a WebP and saved for spe
     await server.database.selectFrom('receipts').selectAll().execute(),
   ).toMatchObject([
     {
-      imageKeys: [key],
+      imageKeys: [key, expect.any(String)],
       totalCents: 5420,
       purchaseDate: addCalendarDays(
         getCalendarDate(server.clock.now(), TIME_ZONE),

@@ -15,8 +15,6 @@ import {formatMonth, formatShortMonth} from './months';
 const BAR_AREA_HEIGHT = 120;
 /** The chart adds this margin above its highest bar. */
 const CHART_TOP_MARGIN = 10;
-/** The chart keeps a gutter for its hidden axis, which is moved out of the columns. */
-const AXIS_GUTTER_WIDTH = 10;
 const BAR_WIDTH_FRACTION = 0.6;
 const UNSELECTED_BAR_ALPHA = '66';
 
@@ -43,7 +41,12 @@ export default function SpendingChart({
   const spacing = width / months.length - barWidth;
   return (
     <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <View aria-hidden style={styles.bars}>
+      <View
+        aria-hidden
+        style={[
+          styles.bars,
+          {paddingLeft: spacing / 2, borderColor: palette.border},
+        ]}>
         {width > 0 && (
           <BarChart
             key={width}
@@ -58,13 +61,13 @@ export default function SpendingChart({
             height={BAR_AREA_HEIGHT}
             barWidth={barWidth}
             spacing={spacing}
-            initialSpacing={spacing / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={4}
             barBorderTopRightRadius={4}
-            xAxisColor={palette.border}
+            xAxisThickness={0}
             yAxisThickness={0}
-            yAxisLabelWidth={AXIS_GUTTER_WIDTH}
+            yAxisLabelWidth={0}
             yAxisExtraHeight={CHART_TOP_MARGIN}
             hideYAxisText
             hideRules
@@ -101,10 +104,9 @@ export default function SpendingChart({
 const styles = StyleSheet.create({
   bars: {
     position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: -AXIS_GUTTER_WIDTH,
+    width: '100%',
+    height: BAR_AREA_HEIGHT + CHART_TOP_MARGIN,
+    borderBottomWidth: 1,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
