@@ -4,6 +4,7 @@ import {createTheme, type PaletteOptions} from '@mui/material';
 function createPaletteOptions(palette: Palette): PaletteOptions {
   return {
     contrastThreshold: 4.5,
+    tonalOffset: 0.1,
     primary: {main: palette.link},
     info: {main: palette.link},
     success: {main: palette.success},
