@@ -1,81 +1,23 @@
-import {getCalendarDate, type Offer} from '@cartpenny/domain';
 import {expect, type Page} from '@playwright/test';
-import {renderReceiptImage, type PhotoOptions} from '../dev/receipts';
+import {randomUUID} from 'node:crypto';
 import {
-  createTestOffer,
   createTestRetailer,
   createTestUser,
   uploadTestImage,
-  type TestServer,
 } from '../dev/testing';
 import {
   createOfferLine,
   createTestLine,
-  submitTestReceipt,
   type TestReceiptOptions,
 } from '../server/src/modules/receipts/testing/submitTestReceipt';
-import {DECISION_DELAY_MS} from '../server/src/modules/reviews/decisionService';
+import {decideTestReceipt} from '../server/src/modules/reviews/testing/decideTestReceipt';
+import {
+  createReviewScenario,
+  OTHER_LINES,
+  RETAILER_NAME,
+} from '../server/src/modules/reviews/testing/reviewScenario';
+import {checkLedgerInvariants} from '../server/src/modules/rewards/ledgerInvariants';
 import {checkScreen, getButton, getText, openTab, test} from './support';
-
-const RETAILER_NAME = 'Harvest Lane Market';
-const OTHER_LINES = [
-  {description: 'WHOLE MILK 1 GAL', amountCents: 389},
-  {description: 'LARGE BROWN EGGS 12CT', amountCents: 449},
-  {description: 'SOURDOUGH BREAD SLICED', amountCents: 529},
-  {description: 'BABY SPINACH ORGANIC', amountCents: 399},
-  {description: 'JASMINE RICE 5LB', amountCents: 749},
-];
-
-async function createScenario(server: TestServer) {
-  const retailer = await createTestRetailer(server, {name: RETAILER_NAME});
-  const createOffer = (overrides: Partial<Offer>) =>
-    createTestOffer(server, {
-      retailerIds: [retailer.id],
-      maxPerUser: 10,
-      ...overrides,
-    });
-  const yogurt = await createOffer({});
-  const oats = await createOffer({
-    title: 'Hearthside Rolled Oats',
-    brand: 'Hearthside',
-    terms: 'Old fashioned or quick, 18 oz or larger.',
-    amountCents: 75,
-  });
-  const shopper = await createTestUser(server, {
-    email: 'dana.reyes@example.com',
-  });
-  const submitReceipt = (options: TestReceiptOptions = {}, user = shopper) =>
-    submitTestReceipt(server, user, {offers: [yogurt], ...options});
-  const getReceipt = ({id}: {id: string}) =>
-    shopper.api.receipts.getReceipt({params: {receiptId: id}});
-  return {
-    yogurt,
-    oats,
-    shopper,
-    submitReceipt,
-    getReceipt,
-    renderPhoto: (options?: PhotoOptions) =>
-      renderReceiptImage(
-        {
-          retailerName: RETAILER_NAME,
-          purchaseDate: getCalendarDate(server.clock.now(), 'UTC'),
-          lines: [
-            {description: 'MEADOWBELL GRK YOGURT', amountCents: 499},
-            ...OTHER_LINES,
-          ],
-          taxCents: 112,
-        },
-        options,
-      ),
-    async waitForOutcome(receipt: {id: string}) {
-      await server.advanceClock(DECISION_DELAY_MS);
-      await expect
-        .poll(async () => (await getReceipt(receipt)).decidedAt)
-        .not.toBeNull();
-      return getReceipt(receipt);
-    },
-  };
-}
 
 async function pressKeys(page: Page, ...keys: string[]) {
   for (const key of keys) {
@@ -93,12 +35,17 @@ const expectTotal = (page: Page, total: string) =>
 const expectEmptyQueue = (page: Page) =>
   expect(page.getByText('All caught up')).toBeVisible();
 
+test.afterEach(async ({server}) => {
+  const results = await checkLedgerInvariants(server.database);
+  expect(results.flatMap(({violatingIds}) => violatingIds)).toEqual([]);
+});
+
 test('acceptance 9: an approved 150-cent offer is pending in Rewards and its receipt is approved', async ({
   server,
   openApp,
   openBackOffice,
 }) => {
-  const scenario = await createScenario(server);
+  const scenario = await createReviewScenario(server);
   const {shopper} = scenario;
   const receipt = await scenario.submitReceipt({
     imageKeys: [await uploadTestImage(shopper, await scenario.renderPhoto())],
@@ -127,7 +74,7 @@ test('ten receipts are cleared by keyboard alone', async ({
   openBackOffice,
 }) => {
   const {yogurt, oats, submitReceipt, waitForOutcome} =
-    await createScenario(server);
+    await createReviewScenario(server);
   const unmatchedLines = [createTestLine({description: 'MB PLAIN TUB 32Z'})];
   const cases: [
     TestReceiptOptions,
@@ -177,7 +124,7 @@ test('R3: a reviewer sees that lines sum to $61 on a $54 receipt, corrects them 
   openBackOffice,
 }) => {
   const {yogurt, oats, submitReceipt, waitForOutcome} =
-    await createScenario(server);
+    await createReviewScenario(server);
   const lines = [
     createTestLine({amountCents: 800}),
     {...createOfferLine(yogurt), amountCents: 500},
@@ -237,7 +184,7 @@ test('corrections rerun the rules, and a suspected duplicate needs its own key',
   openBackOffice,
 }) => {
   const {shopper, renderPhoto, submitReceipt, waitForOutcome} =
-    await createScenario(server);
+    await createReviewScenario(server);
   await createTestRetailer(server, {name: 'Northgate Foods'});
   const otherShopper = await createTestUser(server, {
     email: 'christopher.vanderbilt-okafor@mail.example.com',
@@ -301,7 +248,8 @@ test('a sideways photo starts upright, and a selected line is highlighted on its
   server,
   openBackOffice,
 }) => {
-  const {shopper, renderPhoto, submitReceipt} = await createScenario(server);
+  const {shopper, renderPhoto, submitReceipt} =
+    await createReviewScenario(server);
   const photos = [
     await renderPhoto({verticalRange: [0, 0.45]}),
     await renderPhoto({verticalRange: [0.3, 1], rotationDegrees: 90}),
@@ -344,7 +292,8 @@ test('a decision survives a lost reply and a closed tab, and undo restores its e
   server,
   openBackOffice,
 }) => {
-  const {shopper, submitReceipt, waitForOutcome} = await createScenario(server);
+  const {shopper, submitReceipt, waitForOutcome} =
+    await createReviewScenario(server);
   const receipt = await submitReceipt({totalCents: 1000});
   const page = await openBackOffice('reviewer');
   await expectTotal(page, '$10.00');
@@ -383,7 +332,7 @@ test('the next receipt opens without the network, and a skipped one can be revie
   server,
   openBackOffice,
 }) => {
-  const {submitReceipt} = await createScenario(server);
+  const {submitReceipt} = await createReviewScenario(server);
   await submitReceipt({totalCents: 1000});
   const {imageKeys} = await submitReceipt({totalCents: 2000, extraction: null});
   const page = await openBackOffice('reviewer');
@@ -409,4 +358,57 @@ test('the next receipt opens without the network, and a skipped one can be revie
   await checkScreen(page, 'review-skipped');
   await getButton(page, 'Review skipped receipts').click();
   await expectTotal(page, '$10.00');
+});
+
+test('a reviewer reopens a rejected offer from its ticket, supplying the store and total', async ({
+  server,
+  openBackOffice,
+}) => {
+  const {shopper, yogurt, oats, renderPhoto, submitReceipt, getReceipt} =
+    await createReviewScenario(server);
+  const receipt = await submitReceipt({
+    imageKeys: [await uploadTestImage(shopper, await renderPhoto())],
+    offers: [yogurt, oats],
+    offerIds: [yogurt.id],
+    retailerId: null,
+    totalCents: null,
+    extraction: null,
+  });
+  await decideTestReceipt(
+    server,
+    await createTestUser(server, {role: 'reviewer'}),
+    receipt.id,
+    {rejectReason: 'The photo is too blurry to read'},
+  );
+  const {ticket} = await shopper.api.tickets.createTicket({
+    body: {
+      id: randomUUID(),
+      contactEmail: shopper.email,
+      receiptId: receipt.id,
+      message: 'The yogurt is the first line. Could you look again?',
+    },
+  });
+  const page = await openBackOffice('reviewer');
+  await page.goto(`${server.url}/backoffice/tickets/${ticket.id}`);
+  await expect(page.getByRole('img', {name: 'Receipt, photo'})).toBeVisible();
+  await checkScreen(page, 'review-summary');
+
+  await getButton(page, 'Reopen and credit').click();
+  await getButton(page, 'Credit $1.50').click();
+  await expect(page.getByText('Choose the store to approve.')).toBeVisible();
+  await checkScreen(page, 'review-reopen');
+  await page.getByRole('combobox', {name: 'Store'}).click();
+  await page.getByRole('option', {name: RETAILER_NAME}).click();
+  await page.getByRole('textbox', {name: 'Total'}).fill('31.26');
+  await getButton(page, 'Credit $1.50').click();
+
+  await expect(page.getByRole('group', {name: yogurt.title})).toContainText(
+    'Credited',
+  );
+  expect(await getReceipt(receipt)).toMatchObject({
+    status: 'approved',
+    retailerName: RETAILER_NAME,
+    totalCents: 3126,
+    cashBackCents: 150,
+  });
 });

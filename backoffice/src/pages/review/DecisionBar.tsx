@@ -21,6 +21,7 @@ export default function DecisionBar({
   onReject,
   onSkip,
 }: DecisionBarProps): ReactElement {
+  const noCreditLabel = refusal ? 'Approve' : 'Finish with no cash back';
   return (
     <Stack sx={{p: 1.5, borderTop: 1, borderColor: 'divider'}}>
       <Typography
@@ -36,9 +37,9 @@ export default function DecisionBar({
         size="large"
         disabled={isPending || refusal !== null}
         onClick={onApprove}>
-        {approvedCents === 0 && !refusal
-          ? 'Finish with no cash back'
-          : `Approve ${formatCents(approvedCents)}`}
+        {approvedCents > 0
+          ? `Approve ${formatCents(approvedCents)}`
+          : noCreditLabel}
       </ShortcutButton>
       <Stack direction="row" spacing={1} sx={{mt: 1}}>
         <ShortcutButton

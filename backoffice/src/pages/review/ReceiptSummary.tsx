@@ -42,7 +42,7 @@ export default function ReceiptSummary({
             component="section"
             aria-label="Receipt"
             sx={{display: 'flex', flexWrap: 'wrap', flexShrink: 0}}>
-            <Stack sx={{flex: '1 1 280px', minWidth: 0, minHeight: 400}}>
+            <Stack sx={{flex: '1 1 280px', minWidth: 0, minHeight: 480}}>
               <ImageViewer label="Receipt" images={receipt.images} />
             </Stack>
             <Stack spacing={1.5} sx={{flex: '1 1 280px', minWidth: 0, p: 2}}>

@@ -7,7 +7,7 @@ import {
   type ReviewOffer,
   type StaffReceipt,
 } from '@cartpenny/domain';
-import {Alert, Typography} from '@mui/material';
+import {Alert, Box, Stack, Typography} from '@mui/material';
 import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {api} from '../../api';
@@ -16,9 +16,17 @@ import {queryClient} from '../../queryClient';
 import {showToast} from '../../toast';
 import FlagList from './FlagList';
 import UnitCountField from './offers/UnitCountField';
+import PhotoPanel from './photos/PhotoPanel';
 import PurchaseFields from './PurchaseFields';
 import {describeReviewError} from './refusalMessages';
 import {REVIEW_QUERY_KEY, useCorrectedEvidence} from './reviewQueries';
+
+const gridStyle = {
+  display: 'grid',
+  gridTemplateColumns: 'minmax(0, 1fr) 360px',
+  gridTemplateRows: '65vh',
+  gap: 2,
+};
 
 interface ReopenDialogProps {
   receipt: StaffReceipt;
@@ -66,7 +74,7 @@ export default function ReopenDialog({
     <FormDialog
       title={`Credit ${offer.title}`}
       submitLabel={`Credit ${amount}`}
-      maxWidth="xs"
+      maxWidth={evidence.duplicates.length > 0 ? 'lg' : 'md'}
       isSubmitting={mutation.isPending}
       onSubmit={event => {
         event.preventDefault();
@@ -75,32 +83,39 @@ export default function ReopenDialog({
         }
       }}
       onClose={onClose}>
-      <Typography variant="body2">{offer.terms}</Typography>
-      {!isCreditedStatus(receipt.status) && (
-        <PurchaseFields
-          receipt={receipt}
-          values={purchase}
-          onChange={changes => setCorrection({...correction, ...changes})}
-        />
-      )}
-      {offer.minQuantity > 1 && (
-        <UnitCountField
-          unitCount={countedQuantity}
-          onChange={setCountedQuantity}
-        />
-      )}
-      <FlagList
-        flags={evidence.duplicates.map(createDuplicateFlag)}
-        acknowledgedFlagIds={acknowledgedFlagIds}
-        isInDialog
-        onAcknowledge={setAcknowledgedFlagIds}
-      />
-      <Typography variant="body2" color="textSecondary">
-        The shopper is credited and notified at once. This can't be undone.
-      </Typography>
-      {mutation.error && (
-        <Alert severity="error">{describeReviewError(mutation.error)}</Alert>
-      )}
+      <Box sx={gridStyle}>
+        <PhotoPanel receipt={{...receipt, evidence}} isInDialog />
+        <Stack spacing={2} sx={{overflowY: 'auto'}}>
+          <Typography variant="body2">{offer.terms}</Typography>
+          {!isCreditedStatus(receipt.status) && (
+            <PurchaseFields
+              receipt={receipt}
+              values={purchase}
+              onChange={changes => setCorrection({...correction, ...changes})}
+            />
+          )}
+          {offer.minQuantity > 1 && (
+            <UnitCountField
+              unitCount={countedQuantity}
+              onChange={setCountedQuantity}
+            />
+          )}
+          <FlagList
+            flags={evidence.duplicates.map(createDuplicateFlag)}
+            acknowledgedFlagIds={acknowledgedFlagIds}
+            isInDialog
+            onAcknowledge={setAcknowledgedFlagIds}
+          />
+          <Typography variant="body2" color="textSecondary">
+            The shopper is credited and notified at once. This can't be undone.
+          </Typography>
+          {mutation.error && (
+            <Alert severity="error">
+              {describeReviewError(mutation.error)}
+            </Alert>
+          )}
+        </Stack>
+      </Box>
     </FormDialog>
   );
 }

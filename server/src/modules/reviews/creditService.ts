@@ -27,7 +27,7 @@ import {
   setDecisionStatus,
   type DecisionKey,
 } from './reviewRepository';
-import {getStaffReceipt} from './staffReceiptService';
+import {getUnmatchedReceipt} from './staffReceiptService';
 
 /** Credits an offer, or rejects its claim with the reason that the ledger gives. */
 async function creditClaim(
@@ -115,7 +115,7 @@ export function applyDecision(
     }
     const {content: decision, reviewerId} = stored;
     const {lines, acknowledgedFlagIds} = decision;
-    const receipt = await getStaffReceipt(transaction, receiptId, decision);
+    const receipt = await getUnmatchedReceipt(transaction, receiptId, decision);
     const refusal = findReceiptRefusal(receipt, decision);
     const rejectReason =
       decision.rejectReason ?? (refusal && RECEIPT_REFUSAL_MESSAGES[refusal]);
@@ -165,7 +165,7 @@ export function reopenOffer(
     reviewerId,
     receiptId,
     async locked => {
-      const receipt = await getStaffReceipt(
+      const receipt = await getUnmatchedReceipt(
         locked.transaction,
         receiptId,
         reopening,

@@ -22,7 +22,7 @@ import {
   setDecisionStatus,
   type DecisionKey,
 } from './reviewRepository';
-import {getStaffReceipt} from './staffReceiptService';
+import {getUnmatchedReceipt} from './staffReceiptService';
 
 /** The extra second lets an undo from the end of the window reach the server. */
 export const DECISION_DELAY_MS = REVIEW_UNDO_WINDOW_MS + SECOND_MS;
@@ -97,7 +97,7 @@ export function scheduleDecision(
       const refusal =
         decision.rejectReason === null &&
         findApprovalRefusal(
-          await getStaffReceipt(transaction, receiptId, decision),
+          await getUnmatchedReceipt(transaction, receiptId, decision),
           decision,
         );
       if (refusal) {

@@ -2,8 +2,10 @@ import {
   createNotFoundError,
   DAY_MS,
   getInitialPurchase,
+  getReceiptCorrection,
   RECEIPT_WINDOW_DAYS,
   type Offer,
+  type PurchaseValues,
   type ReceiptCorrection,
   type ReviewOffer,
   type StaffReceipt,
@@ -59,12 +61,15 @@ async function listReviewOffers(
     );
 }
 
-/** The evidence is that of the receipt's own values, overridden by `correction`. */
-export async function findStaffReceipt(
+type UnmatchedReceipt = Omit<StaffReceipt, 'offers'> & {
+  offers: (Offer & ReviewOffer)[];
+};
+
+async function findUnmatchedReceipt(
   database: Database,
   receiptId: string,
-  correction?: Partial<ReceiptCorrection>,
-): Promise<StaffReceipt | undefined> {
+  correction?: PurchaseValues,
+): Promise<UnmatchedReceipt | undefined> {
   const receipt = await findReceiptWithImages(database, receiptId);
   const shopper = await findReceiptOwner(database, receiptId);
   if (!receipt || !shopper) {
@@ -74,31 +79,66 @@ export async function findStaffReceipt(
     ...receipt.extraction,
     retailerId: await findExtractedRetailerId(database, receipt.extraction),
   };
-  const values = {
-    ...getInitialPurchase({...receipt, extraction}),
-    lines: receipt.lines,
-    ...correction,
-  };
+  const values = correction ?? getInitialPurchase({...receipt, extraction});
+  const duplicates = await listSuspectedDuplicates(
+    database,
+    receipt,
+    extraction ? [values, extraction] : [values],
+  );
   const offers = await listReviewOffers(database, shopper, receipt);
-  const evidence = {
-    matches: await suggestMatches(database, offers, values, receipt.timeZone),
-    duplicates: await listSuspectedDuplicates(
-      database,
-      receipt,
-      extraction ? [values, extraction] : [values],
-    ),
+  return {
+    ...receipt,
+    extraction,
+    shopper,
+    offers,
+    evidence: {matches: [], duplicates},
   };
-  return {...receipt, extraction, shopper, offers, evidence};
 }
 
-export async function getStaffReceipt(
+async function addMatches(
+  database: Database,
+  receipt: UnmatchedReceipt,
+  correction?: ReceiptCorrection,
+): Promise<StaffReceipt> {
+  const matches = await suggestMatches(
+    database,
+    receipt.offers,
+    getReceiptCorrection(receipt, {correction}),
+    receipt.timeZone,
+  );
+  return {...receipt, evidence: {...receipt.evidence, matches}};
+}
+
+/** Returns all that the approval rules read. Line matches are only suggestions, and the slowest part. */
+export async function getUnmatchedReceipt(
   database: Database,
   receiptId: string,
-  correction?: Partial<ReceiptCorrection>,
-): Promise<StaffReceipt> {
-  const receipt = await findStaffReceipt(database, receiptId, correction);
+  correction?: PurchaseValues,
+): Promise<UnmatchedReceipt> {
+  const receipt = await findUnmatchedReceipt(database, receiptId, correction);
   if (!receipt) {
     throw createNotFoundError('receipt', receiptId);
   }
   return receipt;
+}
+
+/** The evidence is that of `correction`, or else of the receipt's own values. */
+export async function getStaffReceipt(
+  database: Database,
+  receiptId: string,
+  correction?: ReceiptCorrection,
+): Promise<StaffReceipt> {
+  return addMatches(
+    database,
+    await getUnmatchedReceipt(database, receiptId, correction),
+    correction,
+  );
+}
+
+export async function findStaffReceipt(
+  database: Database,
+  receiptId: string,
+): Promise<StaffReceipt | undefined> {
+  const receipt = await findUnmatchedReceipt(database, receiptId);
+  return receipt && addMatches(database, receipt);
 }

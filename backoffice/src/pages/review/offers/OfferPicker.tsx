@@ -21,7 +21,6 @@ export default function OfferPicker({
       autoHighlight
       openOnFocus
       blurOnSelect
-      forcePopupIcon={false}
       size="small"
       options={offers}
       getOptionKey={({id}) => id}

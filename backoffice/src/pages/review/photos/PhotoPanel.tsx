@@ -65,13 +65,15 @@ function PhotoCard({
 
 interface PhotoPanelProps {
   receipt: StaffReceipt;
-  highlight: ImageRegion | null;
+  highlight?: ImageRegion | null;
+  isInDialog?: boolean;
 }
 
 /** Shows the receipt, with each suspected duplicate in turn beside it. */
 export default function PhotoPanel({
   receipt,
   highlight,
+  isInDialog,
 }: PhotoPanelProps): ReactElement {
   const {
     shopper,
@@ -93,7 +95,7 @@ export default function PhotoPanel({
           label="Receipt"
           images={receipt.images}
           highlight={highlight}
-          hasShortcuts
+          hasShortcuts={!isInDialog}
         />
       </PhotoCard>
       {duplicate && (
@@ -114,6 +116,7 @@ export default function PhotoPanel({
           {duplicates.length > 1 && (
             <ShortcutButton
               shortcut="C"
+              isInDialog={isInDialog}
               onClick={() => setStepCount(stepCount + 1)}>
               Compare next ({duplicateIndex + 1} of {duplicates.length})
             </ShortcutButton>
