@@ -11,9 +11,13 @@ const ESCAPE_SEQUENCE_LENGTH = 6;
 
 /** Writes NUL, lone surrogates and the backslash as `\uXXXX`, so that SQLite and PostgreSQL can store a binary payload. */
 export function escapeScanValue(rawValue: string): string {
+  // Pairs are matched explicitly: Metro's translation of the `u` flag consumes the character before a lone surrogate.
   return rawValue.replace(
-    /[\\\0\ud800-\udfff]/gu,
-    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+    /[\ud800-\udbff][\udc00-\udfff]|[\\\0\ud800-\udfff]/g,
+    match =>
+      match.length === 2
+        ? match
+        : `\\u${match.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
 }
 

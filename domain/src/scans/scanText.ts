@@ -8,7 +8,10 @@ const TIME_FORMAT = 'h:mm A';
 
 /** Replaces lone surrogates, and control characters other than tabs and line breaks, with U+FFFD. */
 export function replaceUnprintableCharacters(text: string): string {
-  return text.replace(/[^\t\n\r -~\u00a0-\ud7ff\ue000-\u{10ffff}]/gu, '\ufffd');
+  return text.replace(
+    /[\ud800-\udbff][\udc00-\udfff]|[^\t\n\r -~\u00a0-\ud7ff\ue000-\uffff]/g,
+    match => (match.length === 2 ? match : '\ufffd'),
+  );
 }
 
 function findTitle(content: ScanContent): string | undefined {
