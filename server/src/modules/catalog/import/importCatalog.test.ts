@@ -1,0 +1,212 @@
+import {IMPORT_KINDS, type ImportKind} from '@cartpenny/domain';
+import {parse} from 'csv-parse/sync';
+import {sql} from 'kysely';
+import {startTestServer, type TestServer} from '../../../../../dev/testing';
+import {importTestFile, readTemplate} from '../testing/importTestFile';
+
+let server: TestServer;
+
+async function clearCatalog() {
+  await sql`delete from offers; delete from retailers`.execute(server.database);
+}
+
+async function importTemplates(convertFile = (text: string) => text) {
+  for (const kind of IMPORT_KINDS) {
+    const {errors} = await importTestFile(
+      server,
+      kind,
+      convertFile(readTemplate(kind)),
+    );
+    expect(errors).toEqual([]);
+  }
+}
+
+/** Returns every catalog row, without generated values. */
+async function readCatalog() {
+  const {rows} = await sql<{content: string}>`
+    select (to_jsonb(retailers) - 'id')::text as content from retailers
+    union all select (to_jsonb(offers) - '{id,retailer_ids,revision}'::text[])::text from offers
+    union all select (to_jsonb(stores) - '{id,retailer_id,import_key}'::text[])::text from stores
+    union all select (to_jsonb(circular_deals) - '{id,retailer_id}'::text[])::text from circular_deals
+    union all select concat_ws(' ', name, kind, value) from offer_receipt_terms join retailers on id = retailer_id
+    order by 1`.execute(server.database);
+  return rows.map(({content}) => content).join('\n');
+}
+
+function replaceDelimiter(text: string, delimiter: string) {
+  return parse(text)
+    .map(cells => cells.join(delimiter))
+    .join('\n');
+}
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+beforeEach(async () => {
+  await clearCatalog();
+  await importTemplates();
+});
+
+test('the templates import with the values that they state', async () => {
+  const catalog = await readCatalog();
+  for (const expectedText of [
+    '"amount_cents": 150',
+    '["00012345678905", "00012345678912"]',
+    '"coupon_code": "PENNE75"',
+    '"postal_code": "02134-1001"',
+    '"price_text": "2 for $5"',
+    'Example Market item_number 40112',
+    'Sample Foods alias EXMPL GRK YOGURT',
+  ]) {
+    expect(catalog).toContain(expectedText);
+  }
+});
+
+test.each<[string, (text: string) => string]>([
+  [
+    'semicolons and decimal commas',
+    text => replaceDelimiter(text, ';').replace(/(;-?\d+)\./g, '$1,'),
+  ],
+  ['tabs', text => replaceDelimiter(text, '\t')],
+  ['a BOM', text => `\ufeff${text}`],
+  ['CRLF', text => text.replaceAll('\n', '\r\n')],
+  [
+    'header case',
+    text =>
+      text.replace(/.*/, header => header.toUpperCase().replaceAll('_', ' ')),
+  ],
+  ['title rows', text => `Retailer\nSpring; final, "v2"\n\n${text}`],
+  ['empty rows', text => text.replaceAll('\n', '\n\n,,\n')],
+  ['repeated rows', text => text + text],
+  [
+    'other spellings of amounts',
+    text => text.replace(',1.50,', ',$1.50,').replace('$3.50', '3.5'),
+  ],
+  ['US dates', text => text.replace(/2027-0(\d)-0?(\d+)/g, '$1/$2/2027')],
+  ['written dates', text => text.replace(/2027-03-(\d+)/g, '$1-MAR-27')],
+  [
+    'lost leading zeros',
+    text =>
+      text.replace(/0-12345-(\d+)-/g, '12345$1').replace('02134-', '2134'),
+  ],
+])('a file with %s gives the same catalog', async (_name, convertFile) => {
+  const expectedCatalog = await readCatalog();
+  await clearCatalog();
+  await importTemplates(convertFile);
+  expect(await readCatalog()).toBe(expectedCatalog);
+});
+
+test.each(IMPORT_KINDS)('importing %s again changes nothing', async kind => {
+  const result = await importTestFile(server, kind, readTemplate(kind));
+  expect(result).toMatchObject({
+    createdCount: 0,
+    updatedCount: 0,
+    unchangedCount: result.rowCount,
+    errorCount: 0,
+  });
+});
+
+test('a dry run counts the changes, and an update keeps absent columns', async () => {
+  const originalCatalog = await readCatalog();
+  const file =
+    'id,title,category,amount,retailers,start,end\nspring-2,"Example Penne, 16 oz",pantry,.80,Sample Foods,3/15/27,4/15/27';
+  expect(
+    await importTestFile(server, 'offers', file, {isDryRun: true}),
+  ).toMatchObject({updatedCount: 1});
+  expect(await readCatalog()).toBe(originalCatalog);
+  await importTestFile(server, 'offers', file);
+  expect(await readCatalog()).toBe(
+    originalCatalog.replace('"amount_cents": 75', '"amount_cents": 80'),
+  );
+});
+
+test.each<[ImportKind, string, string, number, string | null, string]>([
+  [
+    'offers',
+    '0-12345-67892-9',
+    '3.6E+10',
+    3,
+    'barcodes',
+    'scientific notation',
+  ],
+  ['offers', '1.50', '150', 2, 'amount', '$100.00'],
+  ['offers', '2027-03-31', '31/03/2027', 2, 'end_date', 'month/day/year'],
+  ['offers', '2027-03-31', '2027-02-28', 2, 'end_date', 'before the first day'],
+  ['offers', 'PENNE75', '', 3, 'coupon_code', 'cashier'],
+  ['offers', 'min_quantity', 'min_quantiy', 1, null, 'Rename it'],
+  [
+    'stores',
+    '42.3539,-71.1337',
+    '42.3539,71.1337',
+    2,
+    'longitude',
+    'longitude',
+  ],
+  ['stores', 'Sample Foods,', 'Simple Foods,', 3, 'retailer', 'No retailer'],
+  ['retailers', 'US | CA,', 'US,example mkt.', 3, 'aliases', 'already names'],
+  [
+    'retailers',
+    'Sample Foods',
+    'EXAMPLE MARKET',
+    3,
+    null,
+    'Row 2 has the same name',
+  ],
+  ['circulars', 'Honeycrisp apples', 'Apples, red', 2, null, 'more cells'],
+  ['circulars', '24 oz"', '24 oz', 4, null, 'not closed'],
+  ['circulars', 'price', 'notes', 1, null, 'missing: price'],
+])(
+  '%s with %s changed to "%s" are refused at row %i',
+  async (kind, original, replacement, rowNumber, column, message) => {
+    const {errors} = await importTestFile(
+      server,
+      kind,
+      readTemplate(kind).replace(original, replacement),
+    );
+    expect(errors).toMatchObject([
+      {rowNumber, column, message: expect.stringContaining(message)},
+    ]);
+  },
+);
+
+test('an error after several batches rolls them all back', async () => {
+  const originalCatalog = await readCatalog();
+  const rows = Array.from(
+    {length: 1200},
+    (_, index) => `Example Market,${index + 1},40,-90`,
+  );
+  const result = await importTestFile(
+    server,
+    'stores',
+    ['retailer,id,lat,lng', ...rows, 'Example Market,x,,-90'].join('\n'),
+  );
+  expect(result).toMatchObject({
+    createdCount: 0,
+    errors: [{rowNumber: 1202, column: 'lat'}],
+  });
+  expect(await readCatalog()).toBe(originalCatalog);
+});
+
+test('a file that is not UTF-8 is refused until its encoding is named', async () => {
+  const file = Buffer.from('name,regions\nMarch\xe9 d\x92Or,CA', 'latin1');
+  expect(
+    (await importTestFile(server, 'retailers', file)).errors[0]?.message,
+  ).toContain('"CSV UTF-8"');
+  await importTestFile(server, 'retailers', file, {encoding: 'windows-1252'});
+  expect(await readCatalog()).toContain('Marché d’Or');
+});
+
+test('USDA rows with an unknown retailer or no coordinates are counted and skipped', async () => {
+  const file = [
+    'Record_ID,Store_Name,Store_Street_Address,City,State,Zip_Code,County,Latitude,Longitude',
+    '1,EXAMPLE MKT  206,1 Oak St,Allston,MA,2134,SUFFOLK,42.35,-71.13',
+    '2,Example Market 9,2 Oak St,Allston,MA,2134,SUFFOLK,0,0',
+    '3,Example Market 10,3 Oak St,Allston,MA,2134,SUFFOLK,,',
+    '4,Corner Deli,4 Oak St,Allston,MA,2134,SUFFOLK,42.35,-71.13',
+  ].join('\n');
+  expect(await importTestFile(server, 'stores', file)).toMatchObject({
+    createdCount: 1,
+    skippedCounts: {unknownRetailer: 1, noCoordinates: 2},
+  });
+});
