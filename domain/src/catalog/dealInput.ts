@@ -1,12 +1,20 @@
 import {z} from 'zod';
 import {circularDealSchema} from '../circulars';
-import {calendarDateSchema, formatCents, parseAmountCents} from '../common';
+import {
+  calendarDateSchema,
+  countDaysBetween,
+  formatCents,
+  parseAmountCents,
+} from '../common';
 import {
   createLineSchema,
   DATE_MESSAGE,
   DATE_ORDER_MESSAGE,
   retailerIdSchema,
 } from './fields';
+
+/** Refuses a week whose dates were written day first, such as 01/03 to 07/03. */
+const MAX_DEAL_DAY_COUNT = 92;
 
 /** A spreadsheet saves "$1.50" as 1.5. Other wording, such as "2 for $5", is kept. */
 function formatPriceText(priceText: string): string {
@@ -27,7 +35,15 @@ export const dealInputSchema = z
   .refine(({weekStart, weekEnd}) => weekStart <= weekEnd, {
     path: ['weekEnd'],
     error: DATE_ORDER_MESSAGE,
-  });
+  })
+  .refine(
+    ({weekStart, weekEnd}) =>
+      countDaysBetween(weekStart, weekEnd) < MAX_DEAL_DAY_COUNT,
+    {
+      path: ['weekEnd'],
+      error: `A deal runs for at most ${MAX_DEAL_DAY_COUNT} days. Check the order of month and day`,
+    },
+  );
 export type DealInput = z.output<typeof dealInputSchema>;
 
 export const catalogDealSchema = circularDealSchema.extend({

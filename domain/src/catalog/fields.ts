@@ -35,7 +35,7 @@ export const retailerIdSchema = z
 export const numberTextSchema = z
   .string()
   .overwrite(text => text.trim().replace('\u2212', '-').replace(',', '.'))
-  .regex(/^[-+]?(\d+(\.\d*)?|\.\d+)$/, 'Enter a number')
+  .regex(/^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d\d?)?$/i, 'Enter a number')
   .transform(Number);
 
 export function splitList(

@@ -103,6 +103,10 @@ const offerFields = {
   cashBack: z.boolean(),
   couponCode: createLineSchema(40)
     .regex(/^[ -~]*$/, 'A barcode cannot hold accents or special symbols')
+    .refine(
+      code => !/^\d([.,]\d+)?E\+\d+$/i.test(code),
+      'A spreadsheet rounded this code through scientific notation. Format the column as Text and enter it again',
+    )
     .nullable()
     .transform(code => code || null),
   terms: z

@@ -1,4 +1,4 @@
-import {splitList, type Retailer} from '@cartpenny/domain';
+import {calendarDateSchema, splitList, type Retailer} from '@cartpenny/domain';
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
 import {FieldError} from '../catalogChange';
@@ -8,9 +8,9 @@ dayjs.extend(customParseFormat);
 
 /** Formats after separators become spaces and leading zeros are removed. */
 const DATE_FORMATS = [
-  'YYYY M D',
   'M D YYYY',
   'M D YY',
+  'YYYY M D',
   'MMM D YYYY',
   'MMMM D YYYY',
   'D MMM YYYY',
@@ -33,6 +33,9 @@ const REGION_BY_NAME = new Map([
 
 /** Returns the calendar date of an ISO, US or written-out date. */
 export function parseDateCell(field: string, cell: string): string {
+  if (calendarDateSchema.safeParse(cell).success) {
+    return cell;
+  }
   const text = cell
     .slice(0, MAX_DATE_LENGTH)
     .replace(DAY_BOUNDARY_PATTERN, '')
@@ -46,7 +49,9 @@ export function parseDateCell(field: string, cell: string): string {
   if (!date.isValid()) {
     throw new FieldError(
       field,
-      'Enter a date as year-month-day (2027-03-31) or month/day/year (3/31/2027)',
+      /^\d{5}$/.test(cell)
+        ? 'The spreadsheet saved this date as a number. Format the column as Date'
+        : 'Enter a date as year-month-day (2027-03-31) or month/day/year (3/31/2027)',
     );
   }
   return date.format('YYYY-MM-DD');

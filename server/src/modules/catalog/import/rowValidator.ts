@@ -8,6 +8,7 @@ import type {KeyedRecord, RowImporter} from './fileLayout';
 
 const MAX_REPORTED_ERROR_COUNT = 200;
 const MAX_REPORTED_TEXT_LENGTH = 200;
+const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(DIV\/0|REF|VALUE|NUM|NULL)!)$/;
 /** 52 bits, which a number holds exactly. */
 const DIGEST_HEX_LENGTH = 13;
 
@@ -43,10 +44,17 @@ export class RowValidator {
       return null;
     }
     const cells: Record<string, string> = {};
-    for (const field of this.fields) {
-      cells[field] = this.getCell(row.cells, field) ?? '';
-    }
     try {
+      for (const field of this.fields) {
+        const cell = this.getCell(row.cells, field) ?? '';
+        if (FORMULA_ERROR_PATTERN.test(cell)) {
+          throw new FieldError(
+            field,
+            "The cell holds a formula's error. Correct it in the spreadsheet",
+          );
+        }
+        cells[field] = cell;
+      }
       const record = this.importer.parseRow(cells);
       if (typeof record !== 'string') {
         return this.registerRecord(row, record) ? record : null;

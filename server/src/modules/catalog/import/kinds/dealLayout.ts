@@ -30,12 +30,12 @@ export const DEAL_LAYOUT: FileLayout<
           weekEnd: parseDateCell('weekEnd', cells.weekEnd),
         });
         return {
-          ...deal,
           importKey: createImportKey(
             deal.retailerId,
             deal.weekStart,
             deal.title,
           ),
+          ...deal,
         };
       },
       writeBatch: records =>

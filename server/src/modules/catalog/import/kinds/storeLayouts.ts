@@ -78,7 +78,7 @@ export const STORE_LAYOUT: FileLayout<StoreField, StoreRecord> = {
         if (mismatch) {
           throw new FieldError('retailerId', mismatch);
         }
-        return {...store, importKey: createStoreKey(store, cells.id)};
+        return {importKey: createStoreKey(store, cells.id), ...store};
       },
       writeBatch: records => writeStores(scope, records),
     };
@@ -122,12 +122,12 @@ export const USDA_STORE_LAYOUT: FileLayout<
           throw new FieldError('id', "Enter USDA's record number");
         }
         return {
+          importKey: `usda:${Number(cells.id)}`,
           ...storeFormSchema.parse({
-            ...cells,
             retailerId: retailer.id,
             region: USDA_REGION,
+            ...cells,
           }),
-          importKey: `usda:${Number(cells.id)}`,
         };
       },
       writeBatch: records => writeStores(scope, records),
