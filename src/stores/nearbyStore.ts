@@ -1,11 +1,93 @@
+import {getErrorCode} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {
+  StoreSearchService,
+  type SearchTarget,
+  type StoreSearch,
+} from '../services/stores/StoreSearchService';
 import type {StoreDependencies} from './storeDependencies';
 
-export interface NearbyState {}
+export const NEARBY_TASK_NAME = 'nearby-stores';
+
+export interface NearbyState {
+  /** The latest successful search. A failed one leaves it in place. */
+  search: StoreSearch | null;
+  isSearching: boolean;
+  /** Set if the latest search failed. */
+  failure: {errorCode: string; target: SearchTarget} | null;
+  /** Never rejects. A later call supersedes an earlier one. */
+  searchStores(target: SearchTarget): Promise<void>;
+  /** Searches for `preferredTarget`, the latest target or the device, unless that would show a permission prompt. */
+  refreshSearch(preferredTarget?: SearchTarget): Promise<void>;
+}
 export type NearbyStore = StoreApi<NearbyState>;
 
-export function createNearbyStore(
-  _dependencies: StoreDependencies,
-): NearbyStore {
-  return createStore<NearbyState>(() => ({}));
+export function createNearbyStore({
+  services,
+  session,
+}: StoreDependencies): NearbyStore {
+  const searchService = new StoreSearchService(services);
+  let latestSearchId = 0;
+  let previousRegionTarget: SearchTarget | undefined;
+
+  const store = createStore<NearbyState>((setState, getState) => ({
+    search: null,
+    isSearching: false,
+    failure: null,
+
+    async searchStores(target) {
+      const searchId = ++latestSearchId;
+      const {region} = session.getState();
+      setState({isSearching: true, failure: null});
+      try {
+        const search = await searchService.searchStores(region, target);
+        if (searchId === latestSearchId) {
+          setState({search, isSearching: false});
+          await searchService.saveSearch(region, search);
+        }
+      } catch (error) {
+        if (searchId === latestSearchId) {
+          setState({
+            isSearching: false,
+            failure: {errorCode: getErrorCode(error), target},
+          });
+        }
+      }
+    },
+
+    async refreshSearch(preferredTarget) {
+      const permissionStatus =
+        await services.device.permissions.checkPermission('location');
+      const {search, isSearching, searchStores} = getState();
+      const target = preferredTarget ?? search?.target ?? {kind: 'device'};
+      if (
+        !isSearching &&
+        (target.kind !== 'device' || permissionStatus === 'granted')
+      ) {
+        await searchStores(target);
+      }
+    },
+  }));
+
+  services.sync.registerTask({
+    name: NEARBY_TASK_NAME,
+    isPublic: true,
+    isRegional: true,
+    async load() {
+      previousRegionTarget = store.getState().search?.target;
+      const search = await searchService.loadSearch(session.getState().region);
+      latestSearchId++;
+      store.setState({search, isSearching: false, failure: null});
+    },
+    /** Repeats the search in a new region, or after it failed for lack of a connection. */
+    async run() {
+      const {failure, refreshSearch} = store.getState();
+      const target = failure?.errorCode === 'network_error' ? failure.target : previousRegionTarget;
+      previousRegionTarget = undefined;
+      if (target) {
+        await refreshSearch(target);
+      }
+    },
+  });
+  return store;
 }

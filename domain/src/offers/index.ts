@@ -1,3 +1,4 @@
 export * from './formatExpiry';
 export * from './offer';
 export * from './activationRules';
+export * from './offerFilter';

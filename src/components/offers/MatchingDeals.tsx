@@ -1,30 +1,25 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import AppButton from '../AppButton';
 import AppText from '../AppText';
 import Row from '../Row';
-import RowGroup from '../RowGroup';
 import DealSummary from './DealSummary';
+import PagedRowGroup from './PagedRowGroup';
 import {useCircularSync} from './useCircularSync';
 import {useMatchingDeals} from './useMatchingDeals';
-
-const PAGE_SIZE = 12;
 
 /** A card of this week's circular deals that satisfy list items; nothing if there are none. */
 export default function MatchingDeals({
   itemTexts,
 }: {
   itemTexts: string[];
-}): ReactElement | null {
+}): ReactElement {
   useCircularSync();
-  const matches = useMatchingDeals(itemTexts);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  if (matches.length === 0) {
-    return null;
-  }
   return (
-    <RowGroup title="On sale this week">
-      {matches.slice(0, visibleCount).map(({deal, itemText}) => (
+    <PagedRowGroup
+      title="On sale this week"
+      items={useMatchingDeals(itemTexts)}
+      pageSize={12}
+      renderItem={({deal, itemText}) => (
         <Row key={deal.id} style={styles.row}>
           <DealSummary deal={deal} isRetailerShown />
           <AppText
@@ -35,15 +30,8 @@ export default function MatchingDeals({
             For {itemText}
           </AppText>
         </Row>
-      ))}
-      {matches.length > visibleCount && (
-        <AppButton
-          type="clear"
-          title="Show more deals"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
       )}
-    </RowGroup>
+    />
   );
 }
 

@@ -1,6 +1,122 @@
-import type {ReactElement} from 'react';
+import {AISLES, findAisle, type CircularDeal} from '@cartpenny/domain';
+import {useMemo, useState, type ReactElement} from 'react';
+import {SectionList, StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import InitialAvatar from '../../components/InitialAvatar';
+import {layoutStyles} from '../../components/layoutStyles';
+import AddToListSheet from '../../components/lists/AddToListSheet';
+import LoadState from '../../components/LoadState';
+import {useCircularSync} from '../../components/offers/useCircularSync';
+import OfflineBanner from '../../components/OfflineBanner';
+import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import StateView from '../../components/StateView';
+import {useAppStore} from '../../context/RuntimeContext';
+import type {StackScreenProps} from '../../navigation/types';
+import DealCard from './circulars/DealCard';
+import {describeCircular} from './circulars/describeCircular';
+import SectionToolbar from './SectionToolbar';
 
-export default function CircularScreen(): ReactElement {
-  return <Screen />;
+function groupByAisle(
+  deals: CircularDeal[],
+): {key: string; title: string; data: CircularDeal[]}[] {
+  const {compare} = new Intl.Collator('en');
+  const aisles = deals.map(({title}) => findAisle(title));
+  return AISLES.map(aisle => ({
+    key: aisle.id,
+    title: aisle.label,
+    data: deals
+      .filter((_deal, index) => aisles[index] === aisle)
+      .sort((left, right) => compare(left.title, right.title)),
+  })).filter(({data}) => data.length > 0);
 }
+
+export default function CircularScreen({
+  navigation,
+  route,
+}: StackScreenProps<'Circular'>): ReactElement {
+  const {retailerId} = route.params;
+  const retailer = useAppStore(
+    'offers',
+    state => state.retailersById[retailerId],
+  );
+  const deals = useAppStore(
+    'circulars',
+    state => state.dealsByRetailerId[retailerId],
+  );
+  const hasFeed = useAppStore('circulars', state => state.hasFeed);
+  const sync = useCircularSync();
+  const sections = useMemo(() => groupByAisle(deals ?? []), [deals]);
+  const [dealToAdd, setDealToAdd] = useState<CircularDeal | null>(null);
+
+  return (
+    <Screen>
+      {retailer && deals && (
+        <SectionToolbar>
+          <Row gap={12}>
+            <InitialAvatar name={retailer.name} size={44} />
+            <View style={layoutStyles.fill}>
+              <AppText variant="heading" role="heading">
+                {retailer.name}
+              </AppText>
+              <AppText color="secondaryText">{describeCircular(deals)}</AppText>
+            </View>
+          </Row>
+        </SectionToolbar>
+      )}
+      {hasFeed && (
+        <OfflineBanner
+          message="Showing saved deals."
+          errorCode={sync.errorCode}
+        />
+      )}
+      <SectionList
+        sections={sections}
+        renderSectionHeader={({section}) => (
+          <AppText variant="title" role="heading" style={styles.aisle}>
+            {section.title}
+          </AppText>
+        )}
+        renderItem={({item}) => (
+          <DealCard deal={item} isRetailerShown={false} onAdd={setDealToAdd} />
+        )}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={16}
+        contentContainerStyle={layoutStyles.cardList}
+        refreshing={sync.isRefreshing}
+        onRefresh={sync.refresh}
+        ListEmptyComponent={
+          hasFeed ? (
+            <StateView
+              icon="newspaper"
+              title="No deals this week"
+              message="This store hasn't posted a new circular yet."
+              action={{
+                label: 'See other circulars',
+                onPress: () =>
+                  navigation.popTo('Tabs', {
+                    screen: 'Offers',
+                    params: {section: 'circulars'},
+                  }),
+              }}
+            />
+          ) : (
+            <LoadState
+              subject="this circular"
+              errorCode={sync.errorCode}
+              onRetry={sync.refresh}
+            />
+          )
+        }
+      />
+      {dealToAdd && (
+        <AddToListSheet
+          text={dealToAdd.title}
+          onClose={() => setDealToAdd(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({aisle: {paddingLeft: 4}});

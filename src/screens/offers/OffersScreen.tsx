@@ -1,58 +1,72 @@
-import type {ReactElement} from 'react';
-import {FlatList} from 'react-native';
+import {getRegionName, isSupportedRegion} from '@cartpenny/domain';
+import {useState, type ReactElement} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {layoutStyles} from '../../components/layoutStyles';
-import LoadState from '../../components/LoadState';
-import OfferCard from '../../components/offers/OfferCard';
-import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
 import StateView from '../../components/StateView';
-import TabHeader from '../../components/TabHeader';
 import {useAppStore} from '../../context/RuntimeContext';
-import {useOfferActivation} from '../../hooks/useOfferActivation';
-import {useSyncTasks} from '../../hooks/useSyncTasks';
-import {ACTIVATION_TASK_NAME, OFFER_TASK_NAME} from '../../stores/offerStore';
+import type {TabScreenProps} from '../../navigation/types';
+import CircularsSection from './circulars/CircularsSection';
+import OfferFeed from './feed/OfferFeed';
+import StoresSection from './stores/StoresSection';
+import TopTabs from './TopTabs';
 
-const TASK_NAMES = [OFFER_TASK_NAME, ACTIVATION_TASK_NAME];
+const SECTIONS = [
+  {value: 'offers', title: 'Offers', Content: OfferFeed},
+  {value: 'circulars', title: 'Circulars', Content: CircularsSection},
+  {value: 'stores', title: 'Stores', Content: StoresSection},
+] as const;
 
-export default function OffersScreen(): ReactElement {
-  const offers = useAppStore('offers', state => state.offers);
-  const hasFeed = useAppStore('offers', state => state.hasFeed);
-  const sync = useSyncTasks(TASK_NAMES);
-  const handleActivate = useOfferActivation();
+export default function OffersScreen({
+  navigation,
+  route,
+}: TabScreenProps<'Offers'>): ReactElement {
+  const region = useAppStore('session', state => state.region);
+  const selectedSection = route.params?.section ?? 'offers';
+  // A section mounts when first opened and then stays mounted, so that it keeps its filters.
+  const [mountedSections, setMountedSections] = useState([selectedSection]);
+  if (!mountedSections.includes(selectedSection)) {
+    setMountedSections([...mountedSections, selectedSection]);
+  }
 
   return (
     <Screen>
-      <TabHeader title="Offers" />
-      {hasFeed && (
-        <OfflineBanner
-          message="Showing saved offers."
-          errorCode={sync.errorCode}
-        />
-      )}
-      <FlatList
-        data={offers}
-        renderItem={({item}) => (
-          <OfferCard offer={item} onActivate={handleActivate} />
-        )}
-        contentContainerStyle={layoutStyles.cardList}
-        refreshing={sync.isRefreshing}
-        onRefresh={sync.refresh}
-        ListEmptyComponent={
-          hasFeed ? (
-            <StateView
-              icon="local-offer"
-              title="No offers right now"
-              message="New offers arrive every week."
-            />
-          ) : (
-            <LoadState
-              subject="offers"
-              errorCode={sync.errorCode}
-              onRetry={sync.refresh}
-            />
-          )
-        }
+      <TopTabs
+        tabs={SECTIONS}
+        selectedValue={selectedSection}
+        onSelect={section => {
+          Keyboard.dismiss();
+          navigation.setParams({section});
+        }}
       />
+      {isSupportedRegion(region) ? (
+        SECTIONS.filter(({value}) => mountedSections.includes(value)).map(
+          ({value, Content}) => (
+            <View
+              key={value}
+              style={
+                value === selectedSection ? layoutStyles.fill : styles.hidden
+              }>
+              <Content key={region} />
+            </View>
+          ),
+        )
+      ) : (
+        <ScrollContent>
+          <StateView
+            icon="public-off"
+            title="Not in your region yet"
+            message={`Offers, circulars and stores are available in the United States and Canada. Your region is ${getRegionName(region)}.`}
+            action={{
+              label: 'Change region',
+              onPress: () => navigation.navigate('Region'),
+            }}
+          />
+        </ScrollContent>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({hidden: {display: 'none'}});

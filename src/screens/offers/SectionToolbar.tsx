@@ -1,0 +1,29 @@
+import {makeStyles} from '@rneui/themed';
+import type {PropsWithChildren, ReactElement} from 'react';
+import {View} from 'react-native';
+
+/** A strip that pins a search field, and optional chips, above a list. */
+export default function SectionToolbar({
+  chips,
+  children,
+}: PropsWithChildren<{chips?: ReactElement}>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.strip}>
+      <View style={[styles.field, chips && styles.fieldAboveChips]}>
+        {children}
+      </View>
+      {chips}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  strip: {
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  field: {padding: 10},
+  fieldAboveChips: {paddingBottom: 2},
+}));

@@ -1,0 +1,56 @@
+import type {Offer} from '@cartpenny/domain';
+import {useNavigation} from '@react-navigation/native';
+import {Card} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import ActionPill from '../../../components/ActionPill';
+import AppText from '../../../components/AppText';
+import InitialAvatar from '../../../components/InitialAvatar';
+import {layoutStyles} from '../../../components/layoutStyles';
+import Row from '../../../components/Row';
+import {useAppStore} from '../../../context/RuntimeContext';
+
+export default function EligibleRetailers({
+  offer,
+}: {
+  offer: Offer;
+}): ReactElement {
+  const navigation = useNavigation();
+  const retailers = useAppStore('offers', state => state.retailers);
+  return (
+    <Card>
+      <Row style={styles.header}>
+        <AppText variant="title" role="heading" style={layoutStyles.fill}>
+          Eligible stores
+        </AppText>
+        <ActionPill
+          title="Map"
+          icon="place"
+          label="Find stores on the map"
+          onPress={() =>
+            navigation.navigate(
+              'Tabs',
+              {screen: 'Offers', params: {section: 'stores'}},
+              {pop: true},
+            )
+          }
+        />
+      </Row>
+      <Row isWrapping gap={12}>
+        {retailers
+          .filter(({id}) => offer.retailerIds.includes(id))
+          .map(({id, name}) => (
+            <Row key={id} style={styles.retailer}>
+              <InitialAvatar name={name} />
+              <AppText style={layoutStyles.shrink}>{name}</AppText>
+            </Row>
+          ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {marginVertical: -10},
+  retailer: {flexGrow: 1, flexBasis: '45%'},
+});

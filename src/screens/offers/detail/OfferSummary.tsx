@@ -1,0 +1,73 @@
+import {
+  CLEARING_PERIOD_HOURS,
+  formatCount,
+  formatDateTime,
+  OFFER_CATEGORY_LABELS,
+  type Offer,
+} from '@cartpenny/domain';
+import {Card, Divider} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../../components/AppText';
+import DetailRow from '../../../components/DetailRow';
+import OfferImage from '../../../components/offers/OfferImage';
+import {useOfferStatus} from '../../../components/offers/useOfferStatus';
+import Row from '../../../components/Row';
+import StatusLabel from '../../../components/StatusLabel';
+import {useDevice} from '../../../context/RuntimeContext';
+import CouponCode from './CouponCode';
+
+export default function OfferSummary({offer}: {offer: Offer}): ReactElement {
+  const {activation, activationAppearance, amountText, expiryText} =
+    useOfferStatus(offer);
+  const isExpired = new Date(offer.endsAt) < useDevice().clock.now();
+  const limitText = `${offer.maxPerUser} per person`;
+  return (
+    <Card>
+      <Row gap={15}>
+        <OfferImage offer={offer} size={112} />
+        <View style={styles.text}>
+          <AppText variant="caption" color="secondaryText">
+            {offer.cashBack ? 'Cash back' : 'Coupon'} ·{' '}
+            {OFFER_CATEGORY_LABELS[offer.category]}
+          </AppText>
+          <AppText variant="figure" color={offer.cashBack ? 'success' : 'link'}>
+            {amountText}
+          </AppText>
+          <AppText variant="title" role="heading">
+            {offer.title}
+          </AppText>
+          <StatusLabel
+            {...((!isExpired && activationAppearance) || {
+              title: expiryText,
+              tone: 'neutral',
+            })}
+          />
+        </View>
+      </Row>
+      {activation?.couponCode && !isExpired ? (
+        <CouponCode code={activation.couponCode} />
+      ) : (
+        <Divider />
+      )}
+      <DetailRow label="Buy" value={formatCount(offer.minQuantity, 'item')} />
+      <DetailRow
+        label="Limit"
+        value={
+          activation?.redeemedCount
+            ? `${limitText}, ${activation.redeemedCount} used`
+            : limitText
+        }
+      />
+      <DetailRow label="Valid until" value={formatDateTime(offer.endsAt)} />
+      {offer.cashBack && (
+        <DetailRow
+          label="Processing time"
+          value={`${CLEARING_PERIOD_HOURS} hours after approval`}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({text: {flex: 1, gap: 4}});

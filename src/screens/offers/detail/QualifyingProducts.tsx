@@ -1,0 +1,61 @@
+import {formatGtin, type Offer} from '@cartpenny/domain';
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, type ReactElement} from 'react';
+import MenuRow from '../../../components/MenuRow';
+import PagedRowGroup from '../../../components/offers/PagedRowGroup';
+import RowGroup from '../../../components/RowGroup';
+import {useAppStore} from '../../../context/RuntimeContext';
+import {useAsyncValue} from '../../../hooks/useAsyncValue';
+
+const TITLE = 'Qualifying products';
+
+function ProductRow({
+  gtin,
+  fallbackName,
+}: {
+  gtin: string;
+  fallbackName: string;
+}): ReactElement {
+  const navigation = useNavigation();
+  const barcode = formatGtin(gtin);
+  const lookUpProduct = useAppStore('products', state => state.lookUpProduct);
+  const {value: lookup} = useAsyncValue(
+    useCallback(() => lookUpProduct(barcode), [barcode, lookUpProduct]),
+  );
+  const product = lookup?.status === 'found' ? lookup.product : undefined;
+  return (
+    <MenuRow
+      title={product?.name ?? fallbackName}
+      subtitle={`Barcode ${barcode}`}
+      onPress={
+        product && (() => navigation.navigate('ProductDetail', {barcode}))
+      }
+    />
+  );
+}
+
+export default function QualifyingProducts({
+  offer,
+}: {
+  offer: Offer;
+}): ReactElement {
+  return offer.productBarcodes.length === 0 ? (
+    <RowGroup title={TITLE}>
+      <MenuRow
+        title={offer.title}
+        subtitle={
+          offer.brand ? `${offer.brand} brand only` : 'Any brand qualifies'
+        }
+      />
+    </RowGroup>
+  ) : (
+    <PagedRowGroup
+      title={TITLE}
+      items={offer.productBarcodes}
+      pageSize={5}
+      renderItem={gtin => (
+        <ProductRow key={gtin} gtin={gtin} fallbackName={offer.title} />
+      )}
+    />
+  );
+}

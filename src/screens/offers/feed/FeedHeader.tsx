@@ -1,0 +1,70 @@
+import {
+  formatCount,
+  OFFER_SORT_LABELS,
+  type OfferSort,
+} from '@cartpenny/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../../components/AppText';
+import Row from '../../../components/Row';
+import {useAppStore} from '../../../context/RuntimeContext';
+import {useOffersByRetailer} from '../useOffersByRetailer';
+import OptionPill from './OptionPill';
+
+const SORT_OPTIONS = Object.entries(OFFER_SORT_LABELS).map(
+  ([value, title]) => ({value: value as OfferSort, title}),
+);
+
+interface FeedHeaderProps {
+  offerCount: number;
+  retailerId: string | null;
+  sort: OfferSort;
+  onRetailerChange(retailerId: string | null): void;
+  onSortChange(sort: OfferSort): void;
+}
+
+export default function FeedHeader({
+  offerCount,
+  retailerId,
+  sort,
+  onRetailerChange,
+  onSortChange,
+}: FeedHeaderProps): ReactElement {
+  const retailers = useAppStore('offers', state => state.retailers);
+  const offersByRetailerId = useOffersByRetailer();
+  const retailerOptions = retailers.flatMap(({id, name}) => {
+    const offers = offersByRetailerId[id];
+    return offers
+      ? {value: id, title: name, subtitle: formatCount(offers.length, 'offer')}
+      : [];
+  });
+  return (
+    <Row gap={6} style={styles.header}>
+      <AppText color="secondaryText" aria-live="polite" style={styles.count}>
+        {formatCount(offerCount, 'offer')}
+      </AppText>
+      <OptionPill
+        label="Store"
+        icon="storefront"
+        options={[{value: null, title: 'All stores'}, ...retailerOptions]}
+        selectedValue={retailerId}
+        onSelect={onRetailerChange}
+      />
+      {/* The wrapper leaves all shrinking to the store pill. */}
+      <View>
+        <OptionPill
+          label="Sort by"
+          icon="swap-vert"
+          options={SORT_OPTIONS}
+          selectedValue={sort}
+          onSelect={onSortChange}
+        />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {marginVertical: -8},
+  count: {flexGrow: 1, flexShrink: 0, paddingLeft: 4},
+});

@@ -1,0 +1,176 @@
+import {
+  EMPTY_OFFER_FILTER,
+  filterOffers,
+  sortOffers,
+  type Offer,
+  type OfferFilter,
+  type OfferSort,
+} from '@cartpenny/domain';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {FlatList} from 'react-native';
+import {layoutStyles} from '../../../components/layoutStyles';
+import LoadState from '../../../components/LoadState';
+import OfferCard from '../../../components/offers/OfferCard';
+import OfflineBanner from '../../../components/OfflineBanner';
+import SearchField from '../../../components/SearchField';
+import StateView from '../../../components/StateView';
+import {useAppStore} from '../../../context/RuntimeContext';
+import {useOfferActivation} from '../../../hooks/useOfferActivation';
+import {useOfferMatcher} from '../../../hooks/useOfferMatcher';
+import SectionToolbar from '../SectionToolbar';
+import {useOfferSync} from '../useOfferSync';
+import FeedHeader from './FeedHeader';
+import FilterChips from './FilterChips';
+
+/** A shorter query is an incomplete word, so it skips the matcher. */
+const MIN_PRODUCT_NAME_LENGTH = 3;
+
+function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
+  const offers = useAppStore('offers', state => state.offers);
+  const activations = useAppStore(
+    'offers',
+    state => state.activationsByOfferId,
+  );
+  const matcher = useOfferMatcher();
+  const offersById = useAppStore('offers', state => state.offersById);
+  // An activated offer can be outside the feed: opened by a link, or ended but still claimable.
+  const sourceOffers = useMemo(
+    () => (filter.isActivatedOnly ? Object.values(offersById) : offers),
+    [filter.isActivatedOnly, offers, offersById],
+  );
+  const sortedOffers = useMemo(
+    () => sortOffers(sourceOffers, sort),
+    [sourceOffers, sort],
+  );
+  return useMemo(
+    () =>
+      filterOffers(
+        sortedOffers,
+        filter,
+        activations,
+        filter.query.length >= MIN_PRODUCT_NAME_LENGTH
+          ? matcher.findOfferIds(filter.query)
+          : [],
+      ),
+    [activations, filter, matcher, sortedOffers],
+  );
+}
+
+export default function OfferFeed(): ReactElement {
+  const hasFeed = useAppStore('offers', state => state.hasFeed);
+  const hasOffers = useAppStore('offers', state => state.offers.length > 0);
+  const hasActivations = useAppStore(
+    'offers',
+    state => Object.keys(state.activationsByOfferId).length > 0,
+  );
+  const sync = useOfferSync();
+  const handleActivate = useOfferActivation();
+  const listRef = useRef<FlatList<Offer>>(null);
+  const [filter, setFilter] = useState(EMPTY_OFFER_FILTER);
+  const [sort, setSort] = useState<OfferSort>('newest');
+  const visibleOffers = useVisibleOffers(useDeferredValue(filter), sort);
+
+  function handleFilterChange(changes: Partial<OfferFilter>): void {
+    setFilter(previous => ({...previous, ...changes}));
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }
+
+  const renderOffer = useCallback(
+    ({item}: {item: Offer}) => (
+      <OfferCard offer={item} onActivate={handleActivate} />
+    ),
+    [handleActivate],
+  );
+
+  function renderEmptyState(): ReactElement {
+    if (!hasFeed) {
+      return (
+        <LoadState
+          subject="offers"
+          errorCode={sync.errorCode}
+          onRetry={sync.refresh}
+        />
+      );
+    }
+    if (!hasOffers) {
+      return (
+        <StateView
+          icon="local-offer"
+          title="No offers right now"
+          message="New offers arrive every week."
+          action={{label: 'Check again', onPress: sync.refresh}}
+        />
+      );
+    }
+    const action = {
+      label: 'Show all offers',
+      onPress: () => handleFilterChange(EMPTY_OFFER_FILTER),
+    };
+    return filter.isActivatedOnly && !hasActivations ? (
+      <StateView
+        icon="check-circle-outline"
+        title="Nothing activated yet"
+        message="Activate offers before you shop, and find them here in the store."
+        action={action}
+      />
+    ) : (
+      <StateView
+        icon="search-off"
+        title="No matching offers"
+        message="Try another word or fewer filters."
+        action={action}
+      />
+    );
+  }
+
+  return (
+    <>
+      {hasOffers && (
+        <SectionToolbar
+          chips={<FilterChips filter={filter} onChange={handleFilterChange} />}>
+          <SearchField
+            label="Search offers"
+            value={filter.query}
+            onChange={query => handleFilterChange({query})}
+          />
+        </SectionToolbar>
+      )}
+      {hasFeed && (
+        <OfflineBanner
+          message="Showing saved offers."
+          errorCode={sync.errorCode}
+        />
+      )}
+      <FlatList
+        ref={listRef}
+        data={visibleOffers}
+        renderItem={renderOffer}
+        initialNumToRender={8}
+        windowSize={7}
+        contentContainerStyle={layoutStyles.cardList}
+        keyboardShouldPersistTaps="handled"
+        refreshing={sync.isRefreshing}
+        onRefresh={sync.refresh}
+        ListHeaderComponent={
+          hasOffers ? (
+            <FeedHeader
+              offerCount={visibleOffers.length}
+              retailerId={filter.retailerId}
+              sort={sort}
+              onRetailerChange={retailerId => handleFilterChange({retailerId})}
+              onSortChange={setSort}
+            />
+          ) : null
+        }
+        ListEmptyComponent={renderEmptyState()}
+      />
+    </>
+  );
+}
