@@ -82,7 +82,10 @@ export function createNearbyStore({
     /** Repeats the search in a new region, or after it failed for lack of a connection. */
     async run() {
       const {failure, refreshSearch} = store.getState();
-      const target = failure?.errorCode === 'network_error' ? failure.target : previousRegionTarget;
+      const target =
+        failure?.errorCode === 'network_error'
+          ? failure.target
+          : previousRegionTarget;
       previousRegionTarget = undefined;
       if (target) {
         await refreshSearch(target);

@@ -84,7 +84,10 @@ function decodePlace(line: string): Place {
 export function decodeGeometry({layers, places}: EncodedGeometry): MapGeometry {
   return {
     layers: Object.fromEntries(
-      Object.entries(layers).map(([name, shapes]) => [name, shapes.map(decodeShape)]),
+      Object.entries(layers).map(([name, shapes]) => [
+        name,
+        shapes.map(decodeShape),
+      ]),
     ) as MapGeometry['layers'],
     places: places.split('\n').map(decodePlace),
   };

@@ -1,0 +1,92 @@
+import {DEAL_PAGE_SIZE} from '@cartpenny/domain';
+import {
+  createTestRetailer,
+  startTestServer,
+  type TestServer,
+} from '../../dev/testing';
+import {startTestApp, type TestApp} from '../../dev/testing/testApp';
+import {CIRCULAR_TASK_NAME} from './circularStore';
+
+let server: TestServer;
+let app: TestApp;
+
+async function insertDeals(
+  titles,
+  {region = 'US', weekStart = '2040-03-01', weekEnd = '2040-03-07'} = {},
+) {
+  const {id: retailerId} = await createTestRetailer(server, {
+    regions: [region],
+  });
+  await server.database
+    .insertInto('circularDeals')
+    .values(
+      titles.map(title => ({
+        retailerId,
+        title,
+        priceText: '$1',
+        weekStart,
+        weekEnd,
+      })),
+    )
+    .execute();
+}
+
+async function syncDealTitles() {
+  await app.services.sync.runTask(CIRCULAR_TASK_NAME);
+  return Object.values(app.stores.circulars.getState().dealsByRetailerId)
+    .flat()
+    .map(({title}) => title);
+}
+
+beforeAll(async () => {
+  server = await startTestServer();
+  // March 7 in Chicago; March 8 in New York and in UTC.
+  await server.setTime('2040-03-08T05:30:00Z');
+});
+beforeEach(async () => {
+  await server.database.deleteFrom('circularDeals').execute();
+  app = await startTestApp(server);
+});
+afterEach(() => app.stop());
+afterAll(() => server.stop());
+
+test("the week follows the shopper's local date", async () => {
+  await insertDeals(['Milk']);
+  await insertDeals(['Eggs'], {weekStart: '2040-03-08', weekEnd: '2040-03-14'});
+  expect(await syncDealTitles()).toEqual(['Milk']);
+  app.device.locale.setTimeZone('America/New_York');
+  expect(await syncDealTitles()).toEqual(['Eggs']);
+});
+
+test('every page survives an offline restart, until the deals end', async () => {
+  await insertDeals(
+    Array.from(
+      {length: DEAL_PAGE_SIZE + 1},
+      (_value, index) => `Deal ${index}`,
+    ),
+  );
+  await syncDealTitles();
+  app.device.network.setConnected(false);
+  await app.restart();
+  expect(await syncDealTitles()).toHaveLength(DEAL_PAGE_SIZE + 1);
+  app.device.locale.setTimeZone('America/New_York');
+  expect(await syncDealTitles()).toEqual([]);
+});
+
+test('edits and region changes replace the deals, and an unchanged feed keeps its state', async () => {
+  await insertDeals(['Milk']);
+  await insertDeals(['Maple Syrup'], {region: 'CA'});
+  await syncDealTitles();
+  const state = app.stores.circulars.getState();
+  await syncDealTitles();
+  expect(app.stores.circulars.getState()).toBe(state);
+
+  await server.database
+    .updateTable('circularDeals')
+    .set({title: 'Oat Milk'})
+    .where('title', '=', 'Milk')
+    .execute();
+  expect(await syncDealTitles()).toEqual(['Oat Milk']);
+  await app.stores.session.getState().changeRegion('CA');
+  expect(await syncDealTitles()).toEqual(['Maple Syrup']);
+});
