@@ -44,7 +44,7 @@ function createAppTheme(mode: ThemeMode, palette: Palette): CreateThemeOptions {
         },
         wrapperStyle: {gap: 12},
       },
-      Divider: {width: 1},
+      Divider: {width: 1, color: palette.border},
     },
   });
 }
