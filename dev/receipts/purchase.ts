@@ -26,6 +26,7 @@ export interface Purchase {
 /** What a receipt format can print. */
 export interface PurchaseOptions {
   descriptionLength: number;
+  isTitleCase?: boolean;
   /** Omitted by a format that prints no item codes. */
   createItemCode?(random: SeededRandom, isWeighed: boolean): string;
   features: ('quantity' | 'weight' | 'discount' | 'deposit' | 'void')[];
@@ -81,6 +82,9 @@ function generateItem(
   return {
     description: random
       .getElement(isWeighed ? WEIGHED_PRODUCTS : PACKAGED_PRODUCTS)
+      .replace(/\B[A-Z]/g, letter =>
+        options.isTitleCase ? letter.toLowerCase() : letter,
+      )
       .slice(0, options.descriptionLength)
       .trim(),
     itemCode: options.createItemCode?.(random, isWeighed) ?? '',

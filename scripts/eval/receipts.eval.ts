@@ -13,7 +13,7 @@ interface ReceiptLabel {
   retailer: string | null;
   purchaseDate: string | null;
   totalCents: number | null;
-  lines: {description: string; amountCents: number}[];
+  lines: {description: string; amountCents: number}[] | null;
 }
 
 interface ReceiptResult {
@@ -52,19 +52,18 @@ function calculateScores(results: ReceiptResult[]): Scores {
       ).length / legibleResults.length
     );
   }
+  const linePairs = results.flatMap(({label, extraction}) =>
+    label.lines ? [{expected: label.lines, actual: extraction.lines}] : [],
+  );
   const correctLineCount = sumBy(
-    results,
-    ({label, extraction}) =>
-      label.lines.length -
-      compareLines(label.lines, extraction.lines).missingLines.length,
+    linePairs,
+    ({expected, actual}) =>
+      expected.length - compareLines(expected, actual).missingLines.length,
   );
   return {
     lineF1:
       (2 * correctLineCount) /
-      sumBy(
-        results,
-        ({label, extraction}) => label.lines.length + extraction.lines.length,
-      ),
+      sumBy(linePairs, ({expected, actual}) => expected.length + actual.length),
     date: calculateAccuracy('purchaseDate', 'purchaseDate'),
     total: calculateAccuracy('totalCents', 'totalCents'),
     retailer: calculateAccuracy('retailer', 'retailerName'),

@@ -211,15 +211,12 @@ export const SUPERMARKET_FORMATS: ReceiptFormat[] = [
   },
   {
     retailerName: 'Aldi',
+    isTitleCase: true,
     descriptionLength: 20,
     features: ['quantity', 'weight'],
     printHeader: () => printStoreHeader('ALDI'),
     printItem: item => [
-      printAmountRow(
-        item.description.replace(/\B[A-Z]/g, letter => letter.toLowerCase()),
-        item.amountCents,
-        ' FA',
-      ),
+      printAmountRow(item.description, item.amountCents, ' FA'),
       printQuantityRow(item),
     ],
     printFooter: purchase => [

@@ -22,7 +22,7 @@ interface Alignment {
 }
 
 const UNMATCHED_COST = 2;
-const OFFSET_WEIGHT = 0.7;
+const OFFSET_WEIGHT = 0.4;
 const OFFSET_CHANGE_WEIGHT = 6;
 const BEAM_WIDTH = 12;
 

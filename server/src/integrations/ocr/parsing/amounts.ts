@@ -13,7 +13,7 @@ const DIGITS_BY_LOOKALIKE: Record<string, string> = {
 /** Tax flags, of which OCR reads O and B as digits, and words that follow a price. */
 const SUFFIX = String.raw`(?: ?(?:[A-Z*<>#+]{1,2}\d?|SALE|USD|TFA|[018])){0,2}(?: \d)?[^A-Z\d%]{0,3}`;
 const TRAILING_AMOUNT_PATTERN = new RegExp(
-  String.raw`(?<sign>(?<![A-Z\d-])- ?|\()?(?:\$ ?(?<innerSign>-)?)?(?<![\d.])(?<number>\d{0,4}\.\d\d)(?! ?(?:OZ|LB|Z\b|L\b))(?<trailingSign> ?-| ?CR\b)?(?<suffix>${SUFFIX})$`,
+  String.raw`(?<sign>(?<![A-Z\d-])- ?|\()?(?:\$ ?(?<innerSign>-)?)?(?<![\d.])(?<number>\d{0,4}\.\d\d)(?! ?(?:[O0]Z|LB|Z\b|L\b))(?<trailingSign> ?-| ?CR\b)?(?<suffix>${SUFFIX})$`,
   'i',
 );
 

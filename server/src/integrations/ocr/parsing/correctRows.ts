@@ -1,4 +1,4 @@
-import {sumBy} from '../statistics';
+import {maxBy} from '../statistics';
 import {isSameProduct} from './parseItems';
 import {parseRow} from './parseRow';
 import {getAmountConfidence, type ReceiptRow} from './receiptRow';
@@ -103,6 +103,13 @@ function listCorrections(
     .slice(0, MAX_CORRECTION_COUNT);
 }
 
+function getProbability(combination: Correction[]): number {
+  return combination.reduce(
+    (product, {probability}) => (product * probability) / 2,
+    1,
+  );
+}
+
 function listCombinations(corrections: Correction[]): Correction[][] {
   let combinations: Correction[][] = [[]];
   for (const correction of corrections.slice(0, MAX_COMBINED_COUNT)) {
@@ -116,16 +123,12 @@ function listCombinations(corrections: Correction[]): Correction[][] {
       ...extensible.map(combination => [...combination, correction]),
     ];
   }
-  const getProbability = (combination: Correction[]): number =>
-    Math.exp(sumBy(combination, ({probability}) => Math.log(probability / 2)));
   return [
     ...combinations.slice(1),
     ...corrections.slice(MAX_COMBINED_COUNT).map(correction => [correction]),
-  ]
-    .filter(
-      combination => getProbability(combination) >= MIN_COMBINATION_PROBABILITY,
-    )
-    .sort((left, right) => getProbability(right) - getProbability(left));
+  ].filter(
+    combination => getProbability(combination) >= MIN_COMBINATION_PROBABILITY,
+  );
 }
 
 /**
@@ -137,25 +140,31 @@ export function correctRows(
   reconciliation: Reconciliation,
   otherRows: ReceiptRow[],
 ): Reconciliation {
-  let best = reconciliation;
-  for (const combination of listCombinations(
+  const candidates = listCombinations(
     listCorrections(reconciliation, otherRows),
-  )) {
-    const corrected = reconcileRows(
-      combination.reduce(
-        (rows, {rowIndex, row}) => rows.with(rowIndex, row),
-        reconciliation.rows,
+  )
+    .map(combination => ({
+      ...reconcileRows(
+        combination.reduce(
+          (rows, {rowIndex, row}) => rows.with(rowIndex, row),
+          reconciliation.rows,
+        ),
       ),
+      probability: getProbability(combination),
+    }))
+    .filter(({isReconciled, matchesSubtotal}) =>
+      reconciliation.matchesSubtotal
+        ? isReconciled && matchesSubtotal
+        : isReconciled || matchesSubtotal,
     );
-    if (
-      corrected.isReconciled &&
-      (corrected.matchesSubtotal || !reconciliation.matchesSubtotal)
-    ) {
-      return corrected;
-    }
-    if (corrected.matchesSubtotal && !best.matchesSubtotal) {
-      best = corrected;
-    }
-  }
-  return best;
+  const reconciledCandidates = candidates.filter(
+    ({isReconciled}) => isReconciled,
+  );
+  // The weight favors a total that the tender rows confirm.
+  return (
+    maxBy(
+      reconciledCandidates.length > 0 ? reconciledCandidates : candidates,
+      ({probability, totalWeight}) => Math.log(probability) + 2 * totalWeight,
+    ) ?? reconciliation
+  );
 }

@@ -25,6 +25,9 @@ const DEADLINE_PATTERN =
 /** The lead in score that the best date needs over a different one. */
 const MIN_SCORE_MARGIN = 0.1;
 const MIN_DATE_CONFIDENCE = 0.4;
+/** "2/07/19" can be "12/07/19" with a faded digit, so it reaches the margin only if it is read twice. */
+const UNPADDED_MONTH_PATTERN = /(?<![\d/OoIl])[12]\/\d\d?\//;
+const UNPADDED_MONTH_SCORE = 0.6 * MIN_SCORE_MARGIN;
 
 function findDates(text: string): {date: CalendarDate; prefix: string}[] {
   const normalizedText = text.replace(
@@ -64,7 +67,13 @@ export function findPurchaseDate(rows: ReceiptRow[]): CalendarDate | null {
           : TIME_PATTERN.test(`${previousText} ${rows[index + 1]?.text}`)
             ? 2
             : 1;
-        scores.set(date, (scores.get(date) ?? 0) + weight * confidence);
+        scores.set(
+          date,
+          (scores.get(date) ?? 0) +
+            (UNPADDED_MONTH_PATTERN.test(row.text)
+              ? UNPADDED_MONTH_SCORE
+              : weight * confidence),
+        );
       }
     }
   });

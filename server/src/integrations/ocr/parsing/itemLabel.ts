@@ -1,7 +1,7 @@
 import {replaceDigitLookalikes} from './amounts';
 
 export interface ItemLabel {
-  /** Empty if the label has no word. */
+  /** Empty if the label has neither a word nor a second barcode, which stands in for a missing name. */
   description: string;
   itemCode: string | null;
   /** From a prefix such as "2 x" or "2 QTY". */
@@ -21,7 +21,7 @@ const MISREAD_LETTER_O_PATTERN =
 const UNIT_COUNT_PATTERN =
   /^\(?([1-9]\d?)(?: ?QTY ?| ?[xX@] | ?x(?=[A-Z])|\) ?)/;
 const TRAILING_FLAGS_PATTERN =
-  /(?: (?:[FTNt]|NF|TF|FN|FT|FC|PC|t [A-Z]|\$?\d*\.\d\d|\$))+$/;
+  /(?: (?:NF|TF|FN|FT|FC|PC|t [A-Z]|\$?\d*\.\d\d|\$))+$/;
 
 /** Splits the text before an item's price into description, item code and count. */
 export function parseItemLabel(label: string): ItemLabel {
@@ -38,7 +38,9 @@ export function parseItemLabel(label: string): ItemLabel {
     .replace(MISREAD_LETTER_O_PATTERN, zeros => 'O'.repeat(zeros.length))
     .replace(/^WT |^[^A-Za-z\d#]+|[ .,:*_-]+$/g, '');
   return {
-    description: /[a-z].*[a-z]|[a-z]\d/i.test(description) ? description : '',
+    description: /[a-z].*[a-z]|[a-z]\d|^\d{10,}$/i.test(description)
+      ? description
+      : '',
     itemCode: codeMatch
       ? replaceDigitLookalikes(codeMatch.groups!.code!)
       : null,

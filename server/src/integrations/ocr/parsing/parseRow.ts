@@ -15,9 +15,12 @@ export interface RowContent extends ItemLabel {
 const BROKEN_PRICE_PATTERN =
   /^(\$?\d{1,3})(?:[ '-]|:(?=\d\d ?[A-Z]$))(\d\d(?: ?[A-Z]{1,2})?)$/i;
 
+const TAX_FLAG_PATTERN = /^[FTNt]$/;
+
 /** Parses the texts of a row's boxes, given from left to right. */
 export function parseRow(boxTexts: string[]): RowContent {
   const text = boxTexts
+    .filter((boxText, index) => index === 0 || !TAX_FLAG_PATTERN.test(boxText))
     .map(boxText =>
       normalizeAmounts(boxText.replace(BROKEN_PRICE_PATTERN, '$1.$2')),
     )

@@ -1,0 +1,178 @@
+import {receiptExtractionSchema} from '@cartpenny/domain';
+import fc from 'fast-check';
+import {
+  GENERATED_RETAILER_NAMES,
+  generateReceipt,
+} from '../../../../../dev/receipts';
+import {printAmountRow as printRow} from '../../../../../dev/receipts/formats/receiptFormat';
+import {createPage} from '../testing/createPage';
+import {parseReceipt} from './parseReceipt';
+
+const retailers = [...GENERATED_RETAILER_NAMES, 'Giant', 'Giant Eagle'].map(
+  name => ({name, aliases: []}),
+);
+
+function parsePages(...pages) {
+  return parseReceipt([pages], retailers);
+}
+
+function parseRows(...segments) {
+  return parsePages(...segments.map(rows => createPage(rows)));
+}
+
+test.each(GENERATED_RETAILER_NAMES)(
+  'parses any curled %s receipt',
+  retailerName => {
+    fc.assert(
+      fc.property(fc.nat(), fc.integer({min: -40, max: 40}), (seed, curl) => {
+        const {rows, expected} = generateReceipt(seed, {retailerName});
+        expect(
+          parsePages(createPage(rows, x => curl * (x / 520) ** 2)),
+        ).toMatchObject({...expected, isReconciled: true});
+      }),
+      {seed: 1, numRuns: 6, endOnFailure: true},
+    );
+  },
+);
+
+test('merges overlapping segments without doubling or dropping lines', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(),
+      fc.integer({min: 10, max: 22}),
+      fc.nat(6),
+      (seed, splitIndex, overlapCount) => {
+        const {rows, expected} = generateReceipt(seed, {itemCount: 20});
+        expect(
+          parseRows(
+            rows.slice(0, splitIndex + overlapCount),
+            rows.slice(splitIndex),
+          ),
+        ).toMatchObject(expected);
+      },
+    ),
+    {seed: 1, numRuns: 32, endOnFailure: true},
+  );
+});
+
+test.each([3, 4, 5, 6])(
+  'counts %i repeats across a segment boundary by the total',
+  count => {
+    const repeats = Array(3).fill(printRow('YOGURT', 125));
+    expect(
+      parseRows(repeats, [...repeats, printRow('TOTAL', count * 125)]).lines,
+    ).toHaveLength(count);
+  },
+);
+
+test('returns a valid extraction, reconciled only if it adds up, for any text', () => {
+  const token = fc.oneof(
+    fc.string({maxLength: 6}),
+    fc.constantFrom(
+      'TOTAL',
+      'SUBTOTAL',
+      'TAX',
+      'VOID',
+      'CASH',
+      'MILK',
+      '0 @',
+      '2 @',
+      '1.00',
+      '2.00',
+      '1.00-',
+      '.50',
+      '02/30/24',
+      '012345678901',
+      ' ',
+    ),
+  );
+  fc.assert(
+    fc.property(
+      fc.array(fc.array(token, {maxLength: 4}).map(tokens => tokens.join(' '))),
+      rows => {
+        const {lines, isReconciled, adjustmentCents, totalCents} =
+          receiptExtractionSchema.parse(parseRows(rows));
+        const sumCents = lines.reduce(
+          (sum, line) => sum + line.amountCents,
+          adjustmentCents,
+        );
+        expect(isReconciled).toBe(lines.length > 0 && sumCents === totalCents);
+      },
+    ),
+    {seed: 1, numRuns: 300},
+  );
+});
+
+test('keeps prices on their rows when a crease shifts the column by over half a row', () => {
+  const {rows, expected} = generateReceipt(3, {
+    retailerName: "Trader Joe's",
+    itemCount: 12,
+  });
+  const page = createPage(rows);
+  for (const box of page.boxes.filter(({left}) => left > 390)) {
+    box.centerYs = box.centerYs.map(y => y + 18);
+  }
+  expect(parsePages(page)).toMatchObject(expected);
+});
+
+describe('arithmetic', () => {
+  const misreadRows = [
+    printRow('BREAD', 269),
+    printRow('MILK', 300),
+    printRow('TOTAL', 559),
+  ];
+
+  test('selects the reading that adds up', () => {
+    const page = createPage(misreadRows);
+    page.boxes[1].alternatives = [
+      {text: '2.89', confidence: 0.3},
+      {text: '2.59', confidence: 0.1},
+    ];
+    expect(parsePages(page)).toMatchObject({
+      isReconciled: true,
+      lines: [{amountCents: 259}, {amountCents: 300}],
+    });
+  });
+
+  test('reports a difference that no reading explains', () => {
+    expect(parseRows(misreadRows)).toMatchObject({
+      isReconciled: false,
+      totalCents: 559,
+      lines: [{amountCents: 269}, {amountCents: 300}],
+    });
+  });
+
+  test('corrects a price from its quantity row', () => {
+    expect(
+      parseRows([printRow('LIMES', 160), '  3 @ 0.50', printRow('TOTAL', 150)])
+        .lines,
+    ).toMatchObject([{quantity: 3, amountCents: 150}]);
+  });
+
+  test('gives no total for a receipt that is cut off above it', () => {
+    expect(
+      parseRows([printRow('MILK', 300), printRow('SUBTOTAL', 300)]),
+    ).toMatchObject({totalCents: null, isReconciled: false});
+  });
+});
+
+test.each([
+  [['Return by 05/06/24', '03/07/2414:22'], '2024-03-07'],
+  [['2024-03-07 09:15'], '2024-03-07'],
+  [['07 Mar 2024'], '2024-03-07'],
+  [['Returns accepted until', '05/06/2024'], null],
+  [['03/05/24 10:15', '03/06/24 10:15'], null],
+  [['02/30/24 10:15'], null],
+  [['217-555-0142'], null],
+])('reads the purchase date of %j as %s', (rows, expectedDate) => {
+  expect(parseRows(rows).purchaseDate).toBe(expectedDate);
+});
+
+test.each([
+  [['WAL*MART'], 'Walmart'],
+  [['SAFEHAY'], 'Safeway'],
+  [['GIANT EAGLE'], 'Giant Eagle'],
+  [['CORNER MARKET', '12 KROGER ROAD', printRow('TARGET GIFT BOX', 500)], null],
+])('reads the retailer of %j as %s', (rows, expectedName) => {
+  expect(parseRows(rows).retailerName).toBe(expectedName);
+});
