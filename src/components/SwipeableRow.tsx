@@ -15,6 +15,8 @@ import IconButton from './IconButton';
 import Touchable, {type TouchableProps} from './Touchable';
 
 const ACTION_WIDTH = 56;
+/** A gesture that first travels this far vertically is a scroll or a drag, however it drifts sideways later. */
+const MAX_VERTICAL_OFFSET = 12;
 
 const IsSwipedContext = createContext(false);
 
@@ -77,6 +79,7 @@ export default function SwipeableRow({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      failOffsetY={[-MAX_VERTICAL_OFFSET, MAX_VERTICAL_OFFSET]}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}>

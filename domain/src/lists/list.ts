@@ -63,11 +63,14 @@ export const itemFormSchema = z.object({
     ),
 });
 
+/** A response can carry a thousand items, so their strings are validated only on the way in. */
 export const listItemSchema = itemFieldsSchema.extend({
-  id: idSchema,
+  id: z.string(),
+  text: z.string(),
+  barcode: z.string().nullable(),
   /** Null after that user's account is deleted. */
-  updatedBy: idSchema.nullable(),
-  updatedAt: instantSchema,
+  updatedBy: z.string().nullable(),
+  updatedAt: z.string(),
 });
 export type ListItem = z.infer<typeof listItemSchema>;
 

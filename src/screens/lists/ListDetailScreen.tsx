@@ -1,6 +1,4 @@
-import {useLayoutEffect, useState, type ReactElement} from 'react';
-import IconButton from '../../components/IconButton';
-import Row from '../../components/Row';
+import {useState, type ReactElement} from 'react';
 import Screen from '../../components/Screen';
 import {useAppStore} from '../../context/RuntimeContext';
 import {useSignedInAction} from '../../hooks/useSignedInAction';
@@ -8,6 +6,7 @@ import type {StackScreenProps} from '../../navigation/types';
 import ItemEntryBar from './detail/ItemEntryBar';
 import ItemList from './detail/ItemList';
 import ListMenuSheet from './detail/ListMenuSheet';
+import {useListHeader} from './detail/useListHeader';
 import {useTemporaryValue} from './detail/useTemporaryValue';
 import ListFormDialog from './ListFormDialog';
 import ListSyncStatus from './ListSyncStatus';
@@ -16,28 +15,6 @@ import {useList} from './useList';
 import {useListRemoval} from './useListRemoval';
 
 const HIGHLIGHT_DURATION_MS = 2000;
-
-function createHeaderButtons(
-  onShare: () => void,
-  onOpenMenu: () => void,
-): () => ReactElement {
-  return () => (
-    <Row gap={0}>
-      <IconButton
-        icon="person-add"
-        label="Share"
-        color="onFill"
-        onPress={() => onShare()}
-      />
-      <IconButton
-        icon="more-vert"
-        label="List options"
-        color="onFill"
-        onPress={onOpenMenu}
-      />
-    </Row>
-  );
-}
 
 export default function ListDetailScreen({
   navigation,
@@ -57,16 +34,7 @@ export default function ListDetailScreen({
   );
   const handleOverlayClose = (): void => setOverlay(null);
 
-  const listName = list?.name;
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      title: listName ?? 'List',
-      headerRight:
-        listName === undefined
-          ? undefined
-          : createHeaderButtons(handleShare, () => setOverlay('menu')),
-    });
-  }, [handleShare, listName, navigation]);
+  useListHeader(list?.name, handleShare, () => setOverlay('menu'));
 
   if (!list) {
     return (

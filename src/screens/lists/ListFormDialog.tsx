@@ -69,7 +69,7 @@ export default function ListFormDialog({
         onSubmitEditing={() => handleSubmit()}
       />
       {!list && (
-        <Row isWrapping gap={4} role="radiogroup" aria-label="List type">
+        <Row isWrapping gap={6} role="radiogroup" aria-label="List type">
           {LIST_TYPES.map(type => (
             <ChoiceChip
               key={type}

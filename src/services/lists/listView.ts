@@ -14,6 +14,25 @@ import type {BaseList} from './ListRepository';
 
 const VISIBLE_ITEM_FIELDS = [...ITEM_FIELDS, 'updatedBy', 'updatedAt'] as const;
 
+const latestMerges = new WeakMap<
+  ListOperation,
+  Record<'item' | 'mergedItem', ItemRecord | undefined>
+>();
+
+/** Memoizes `mergeItemOperation`, because every edit merges all queued operations again. */
+function mergeItemOnce(
+  item: ItemRecord | undefined,
+  operation: ListOperation,
+  userId: string,
+): ItemRecord | undefined {
+  let merge = latestMerges.get(operation);
+  if (!merge || merge.item !== item) {
+    merge = {item, mergedItem: mergeItemOperation(item, operation, userId)};
+    latestMerges.set(operation, merge);
+  }
+  return merge.mergedItem;
+}
+
 export function mergeOperations(
   base: BaseList | undefined,
   operations: ListOperation[],
@@ -25,7 +44,7 @@ export function mergeOperations(
     list = mergeListOperation(list, operation, userId);
     if ('itemId' in operation.edit) {
       const {itemId} = operation.edit;
-      const item = mergeItemOperation(
+      const item = mergeItemOnce(
         changedItemsById.get(itemId) ?? base?.itemsById.get(itemId),
         operation,
         userId,

@@ -2,7 +2,7 @@ import {HOUR_MS} from '@cartpenny/domain';
 import type {RouteHandlers} from '../../http/routeHandler';
 import type {RateLimit} from '../../security/rateLimiter';
 import {listHeaders} from './changeRepository';
-import {applyListOperations, pollListChanges} from './listService';
+import {applyListOperations} from './listService';
 import {
   createInvite,
   joinList,
@@ -10,6 +10,7 @@ import {
   previewInviteAsUser,
   removeMember,
 } from './memberService';
+import {pollListChanges} from './pollService';
 import {createPreparedQueryRunner} from './queryRunner';
 
 const INVITE_LIMIT: RateLimit = {

@@ -10,6 +10,7 @@ import {lockUser} from '../auth/userRepository';
 import {exportUserLists} from './changeRepository';
 import {listJobHandlers} from './listJobs';
 import {prepareListsForAccountDeletion} from './listRepository';
+import {deliverToLocalPolls, pollListChanges} from './pollService';
 import {
   createAddEdit,
   createTestList,
@@ -72,6 +73,21 @@ test('a poll misses no item of four concurrent writers', async () => {
     (await getChanges(owner)).items.map(({id}) => id).sort(),
   );
   expect(receivedIds).toHaveLength(60);
+});
+
+test("a commit is not delivered to a stranger's poll that is still being authorized", async () => {
+  const stranger = await createTestUser(server);
+  const changes = await getChanges(owner);
+  const query = {since: changes.list.revision - 1, timeoutSeconds: 25};
+  const poll = pollListChanges(
+    server.context,
+    stranger.id,
+    listId,
+    query,
+    new AbortController().signal,
+  );
+  deliverToLocalPolls(changes);
+  await expect(poll).rejects.toMatchObject({code: 'list_not_found'});
 });
 
 test("a revision ahead of the server's receives the whole list", async () => {

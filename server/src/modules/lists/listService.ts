@@ -1,7 +1,5 @@
 import {
-  createListNotFoundError,
   MAX_LIST_COUNT,
-  SECOND_MS,
   type ListChanges,
   type ListOperation,
   type OperationResult,
@@ -15,10 +13,10 @@ import {ListBatch} from './ListBatch';
 import {
   countUserLists,
   eraseListContent,
-  getListTopic,
   insertList,
   lockList,
 } from './listRepository';
+import {deliverToLocalPolls} from './pollService';
 import {
   createPreparedQueryRunner,
   createQueryRunner,
@@ -45,18 +43,20 @@ async function applyBatchOptimistically(
   const list = {...state.list, ...batch.list};
   if (batch.newOperations.length > 0) {
     list.revision++;
+    const items = [...batch.changedItemsById.values()];
     const isWritten =
       !list.deleted &&
       (await writeBatch(
         runQuery,
         list,
-        [...batch.changedItemsById.values()],
+        items,
         batch.newOperations,
         request.receivedAt,
       ));
     if (!isWritten) {
       return null;
     }
+    deliverToLocalPolls({list, items, isReset: false});
   }
   return {
     results,
@@ -138,34 +138,4 @@ export async function applyListOperations(
     results: outcomes.flatMap(({results}) => results),
     changes: outcomes.flatMap(({changes}) => changes ?? []),
   };
-}
-
-export async function getListChanges(
-  runQuery: QueryRunner,
-  userId: string,
-  listId: string,
-  since: number,
-): Promise<ListChanges> {
-  const changes = await findListChanges(runQuery, userId, listId, since);
-  if (!changes) {
-    throw createListNotFoundError(listId);
-  }
-  return changes;
-}
-
-export function pollListChanges(
-  context: ServerContext,
-  userId: string,
-  listId: string,
-  {since, timeoutSeconds}: {since: number; timeoutSeconds: number},
-  signal: AbortSignal,
-): Promise<ListChanges> {
-  return context.changeFeed.pollForChanges({
-    topic: getListTopic(listId),
-    timeoutMs: timeoutSeconds * SECOND_MS,
-    signal,
-    readResult: () =>
-      getListChanges(createPreparedQueryRunner(context), userId, listId, since),
-    hasChanges: ({list}) => list.revision !== since,
-  });
 }

@@ -29,7 +29,7 @@ import {
   lockList,
   publishRevision,
 } from './listRepository';
-import {getListChanges} from './listService';
+import {getListChanges} from './pollService';
 import {createQueryRunner} from './queryRunner';
 
 async function lockListAsMember(

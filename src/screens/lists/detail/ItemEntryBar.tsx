@@ -10,9 +10,9 @@ import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {
   AccessibilityInfo,
   Keyboard,
+  Platform,
   View,
   type TextInput,
-  type TextInputKeyPressEvent,
 } from 'react-native';
 import IconButton from '../../../components/IconButton';
 import {describeAdditions} from '../../../components/lists/listTexts';
@@ -23,6 +23,7 @@ import type {UndoableEdit} from '../../../services/lists/listActions';
 import {describeError} from '../../../utils/errorMessages';
 import InlineField from '../InlineField';
 import ItemSuggestions from './ItemSuggestions';
+import {MAX_SCROLLED_CELL_COUNT} from './useScrollToItem';
 import {useTemporaryValue} from './useTemporaryValue';
 
 const NOTICE_DURATION_MS = 7000;
@@ -58,6 +59,7 @@ export default function ItemEntryBar({
 
   const handleChange = (text: string): void => {
     setDraft(text);
+    setIsEntering(true);
     setErrorMessage(null);
     setNotice(null);
   };
@@ -75,7 +77,11 @@ export default function ItemEntryBar({
       const message = describeAdditions(additions);
       onItemsAdded(additions.map(({item}) => item.id));
       AccessibilityInfo.announceForAccessibility(message);
-      if (additions.length > 1 || additions[0]?.outcome !== 'added') {
+      const isShownAsNewRow =
+        additions.length === 1 &&
+        additions[0]?.outcome === 'added' &&
+        list.items.length <= MAX_SCROLLED_CELL_COUNT;
+      if (!isShownAsNewRow) {
         setNotice({message, undo});
       }
     } catch (error) {
@@ -91,13 +97,6 @@ export default function ItemEntryBar({
       setErrorMessage('Enter a name for the item');
     } else {
       Keyboard.dismiss();
-    }
-  };
-  // react-native-web ignores submitBehavior and inserts a line break unless the key event is cancelled.
-  const handleKeyPress = (event: TextInputKeyPressEvent): void => {
-    if (event.cancelable && event.nativeEvent.key === 'Enter') {
-      event.preventDefault();
-      handleSubmit();
     }
   };
   const handleUndo = useAction(() => {
@@ -133,15 +132,11 @@ export default function ItemEntryBar({
           autoFocus={list.items.length === 0}
           // A single-line field would turn the line breaks of a pasted list into spaces.
           multiline
-          numberOfLines={1}
           submitBehavior="submit"
           enterKeyHint="done"
           onFocus={() => setIsEntering(true)}
-          onChangeText={text => {
-            setIsEntering(true);
-            handleChange(text);
-          }}
-          onKeyPress={handleKeyPress}
+          onChangeText={handleChange}
+          numberOfLines={Platform.select({web: 1})}
           onSubmitEditing={handleSubmit}>
           {draft === '' ? (
             <IconButton

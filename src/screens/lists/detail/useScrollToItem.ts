@@ -5,6 +5,8 @@ import type {ListCell} from './listCells';
 
 /** Lets the list measure newly rendered cells. */
 const LAYOUT_DELAY_MS = 60;
+/** Reaching an unmeasured cell renders every cell before it, so the list stays where it is for a more distant one. */
+export const MAX_SCROLLED_CELL_COUNT = 30;
 
 interface ScrollProps extends Pick<
   FlatListProps<ListCell>,
@@ -38,7 +40,14 @@ export function useScrollToItem(
 
   return {
     ref: listRef,
-    onScrollToIndexFailed({index, averageItemLength}) {
+    onScrollToIndexFailed({
+      index,
+      averageItemLength,
+      highestMeasuredFrameIndex,
+    }) {
+      if (index - highestMeasuredFrameIndex > MAX_SCROLLED_CELL_COUNT) {
+        return;
+      }
       listRef.current?.scrollToOffset({
         offset: index * averageItemLength,
         animated: false,

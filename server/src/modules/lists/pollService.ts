@@ -1,0 +1,72 @@
+import {
+  createListNotFoundError,
+  SECOND_MS,
+  type ListChanges,
+} from '@cartpenny/domain';
+import {EventEmitter} from 'node:events';
+import type {ServerContext} from '../../context';
+import {findListChanges} from './changeRepository';
+import {getListTopic} from './listRepository';
+import {createPreparedQueryRunner, type QueryRunner} from './queryRunner';
+
+/** Emits, under a list's id, the changes of each revision that this process commits. */
+const localCommits = new EventEmitter<
+  Record<string, [ListChanges]>
+>().setMaxListeners(0);
+
+/** Answers this process's waiting polls without a query. Other processes' polls wake by NOTIFY and read the changes. */
+export function deliverToLocalPolls(changes: ListChanges): void {
+  localCommits.emit(changes.list.id, changes);
+}
+
+export async function getListChanges(
+  runQuery: QueryRunner,
+  userId: string,
+  listId: string,
+  since: number,
+): Promise<ListChanges> {
+  const changes = await findListChanges(runQuery, userId, listId, since);
+  if (!changes) {
+    throw createListNotFoundError(listId);
+  }
+  return changes;
+}
+
+export function pollListChanges(
+  context: ServerContext,
+  userId: string,
+  listId: string,
+  {since, timeoutSeconds}: {since: number; timeoutSeconds: number},
+  signal: AbortSignal,
+): Promise<ListChanges> {
+  return new Promise((resolve, reject) => {
+    const delivery = new AbortController();
+    const handleCommit = (changes: ListChanges): void => {
+      const {revision, members} = changes.list;
+      if (
+        revision === since + 1 &&
+        members.some(member => member.userId === userId)
+      ) {
+        resolve(changes);
+        delivery.abort();
+      }
+    };
+    localCommits.on(listId, handleCommit);
+    context.changeFeed
+      .pollForChanges({
+        topic: getListTopic(listId),
+        timeoutMs: timeoutSeconds * SECOND_MS,
+        signal: AbortSignal.any([signal, delivery.signal]),
+        readResult: () =>
+          getListChanges(
+            createPreparedQueryRunner(context),
+            userId,
+            listId,
+            since,
+          ),
+        hasChanges: ({list}) => list.revision !== since,
+      })
+      .then(resolve, reject)
+      .finally(() => localCommits.off(listId, handleCommit));
+  });
+}
