@@ -16,7 +16,7 @@ import {RETAILER_LAYOUT} from './kinds/retailerLayout';
 import {STORE_LAYOUT, USDA_STORE_LAYOUT} from './kinds/storeLayouts';
 import {RowValidator} from './rowValidator';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 250;
 
 const LAYOUTS_BY_KIND: Record<ImportKind, FileLayout[]> = {
   retailers: [RETAILER_LAYOUT],
