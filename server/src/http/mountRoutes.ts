@@ -7,6 +7,7 @@ import type {Express, RequestHandler, Response} from 'express';
 import type {ServerContext} from '../context';
 import {handlerTable} from '../modules/handlers';
 import {authorizeRequest} from './authorizeRequest';
+import {getClientAddress} from './clientAddress';
 import {parseInput} from './parseInput';
 import {readJsonBody, readUploadedFile} from './readBody';
 import type {FileResponse} from './routeHandler';
@@ -51,7 +52,7 @@ function createRequestHandler(
     const routeRequest = {
       user,
       ticketToken: request.get(TICKET_TOKEN_HEADER) ?? null,
-      ipAddress: request.ip ?? '',
+      ipAddress: getClientAddress(request),
       params:
         route.params && parseInput(route.params, request.params, 'params'),
       query: route.query && parseInput(route.query, request.query, 'query'),
