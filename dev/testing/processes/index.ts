@@ -1,0 +1,3 @@
+export * from './databaseProxy';
+export * from './serverProcess';
+export * from './testCluster';
