@@ -1,5 +1,5 @@
 import {formatCount, type CircularDeal} from '@cartpenny/domain';
-import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
 import AppText from '../../../components/AppText';
 import {layoutStyles} from '../../../components/layoutStyles';
@@ -11,6 +11,7 @@ import SearchField from '../../../components/SearchField';
 import StateView from '../../../components/StateView';
 import {useAppStore} from '../../../context/RuntimeContext';
 import SectionToolbar from '../SectionToolbar';
+import {useDebouncedQuery} from '../useDebouncedQuery';
 import CircularCard from './CircularCard';
 import DealCard from './DealCard';
 
@@ -66,7 +67,7 @@ export default function CircularsSection(): ReactElement {
   const {hasFeed, dealsByRetailerId} = useAppStore('circulars', state => state);
   const sync = useCircularSync();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query.trim());
+  const debouncedQuery = useDebouncedQuery(query);
   const hasDeals = Object.keys(dealsByRetailerId).length > 0;
 
   return (
@@ -86,7 +87,7 @@ export default function CircularsSection(): ReactElement {
           errorCode={sync.errorCode}
         />
       )}
-      {deferredQuery === '' ? (
+      {debouncedQuery === '' ? (
         <FlatList
           data={retailers.filter(({id}) => id in dealsByRetailerId)}
           renderItem={({item}) => (
@@ -114,7 +115,7 @@ export default function CircularsSection(): ReactElement {
           }
         />
       ) : (
-        <DealResults query={deferredQuery} onClear={() => setQuery('')} />
+        <DealResults query={debouncedQuery} onClear={() => setQuery('')} />
       )}
     </>
   );

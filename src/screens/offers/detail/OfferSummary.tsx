@@ -1,7 +1,8 @@
 import {
   CLEARING_PERIOD_HOURS,
   formatCount,
-  formatDateTime,
+  formatDate,
+  getOfferEndDate,
   OFFER_CATEGORY_LABELS,
   type Offer,
 } from '@cartpenny/domain';
@@ -20,7 +21,8 @@ import CouponCode from './CouponCode';
 export default function OfferSummary({offer}: {offer: Offer}): ReactElement {
   const {activation, activationAppearance, amountText, expiryText} =
     useOfferStatus(offer);
-  const isExpired = new Date(offer.endsAt) < useDevice().clock.now();
+  const {clock, locale} = useDevice();
+  const isExpired = new Date(offer.endsAt) < clock.now();
   const limitText = `${offer.maxPerUser} per person`;
   return (
     <Card>
@@ -59,7 +61,10 @@ export default function OfferSummary({offer}: {offer: Offer}): ReactElement {
             : limitText
         }
       />
-      <DetailRow label="Valid until" value={formatDateTime(offer.endsAt)} />
+      <DetailRow
+        label="Valid through"
+        value={formatDate(getOfferEndDate(offer.endsAt, locale.getTimeZone()))}
+      />
       {offer.cashBack && (
         <DetailRow
           label="Processing time"

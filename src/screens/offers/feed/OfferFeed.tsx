@@ -6,14 +6,7 @@ import {
   type OfferFilter,
   type OfferSort,
 } from '@cartpenny/domain';
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import {useCallback, useMemo, useRef, useState, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
 import {layoutStyles} from '../../../components/layoutStyles';
 import LoadState from '../../../components/LoadState';
@@ -25,6 +18,7 @@ import {useAppStore} from '../../../context/RuntimeContext';
 import {useOfferActivation} from '../../../hooks/useOfferActivation';
 import {useOfferMatcher} from '../../../hooks/useOfferMatcher';
 import SectionToolbar from '../SectionToolbar';
+import {useDebouncedQuery} from '../useDebouncedQuery';
 import {useOfferSync} from '../useOfferSync';
 import FeedHeader from './FeedHeader';
 import FilterChips from './FilterChips';
@@ -33,6 +27,8 @@ import FilterChips from './FilterChips';
 const MIN_PRODUCT_NAME_LENGTH = 3;
 
 function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
+  const {category, retailerId, isActivatedOnly} = filter;
+  const query = useDebouncedQuery(filter.query);
   const offers = useAppStore('offers', state => state.offers);
   const activations = useAppStore(
     'offers',
@@ -42,8 +38,8 @@ function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
   const offersById = useAppStore('offers', state => state.offersById);
   // An activated offer can be outside the feed: opened by a link, or ended but still claimable.
   const sourceOffers = useMemo(
-    () => (filter.isActivatedOnly ? Object.values(offersById) : offers),
-    [filter.isActivatedOnly, offers, offersById],
+    () => (isActivatedOnly ? Object.values(offersById) : offers),
+    [isActivatedOnly, offers, offersById],
   );
   const sortedOffers = useMemo(
     () => sortOffers(sourceOffers, sort),
@@ -53,13 +49,21 @@ function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
     () =>
       filterOffers(
         sortedOffers,
-        filter,
+        {query, category, retailerId, isActivatedOnly},
         activations,
-        filter.query.length >= MIN_PRODUCT_NAME_LENGTH
-          ? matcher.findOfferIds(filter.query)
+        query.length >= MIN_PRODUCT_NAME_LENGTH
+          ? matcher.findOfferIds(query)
           : [],
       ),
-    [activations, filter, matcher, sortedOffers],
+    [
+      activations,
+      category,
+      isActivatedOnly,
+      matcher,
+      query,
+      retailerId,
+      sortedOffers,
+    ],
   );
 }
 
@@ -75,7 +79,7 @@ export default function OfferFeed(): ReactElement {
   const listRef = useRef<FlatList<Offer>>(null);
   const [filter, setFilter] = useState(EMPTY_OFFER_FILTER);
   const [sort, setSort] = useState<OfferSort>('newest');
-  const visibleOffers = useVisibleOffers(useDeferredValue(filter), sort);
+  const visibleOffers = useVisibleOffers(filter, sort);
 
   function handleFilterChange(changes: Partial<OfferFilter>): void {
     setFilter(previous => ({...previous, ...changes}));
@@ -153,7 +157,7 @@ export default function OfferFeed(): ReactElement {
         data={visibleOffers}
         renderItem={renderOffer}
         initialNumToRender={8}
-        windowSize={7}
+        windowSize={5}
         contentContainerStyle={layoutStyles.cardList}
         keyboardShouldPersistTaps="handled"
         refreshing={sync.isRefreshing}
