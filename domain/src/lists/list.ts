@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {gtinSchema, idSchema, instantSchema} from '../common';
+import {replaceUnprintableCharacters} from '../scans';
 
 export const MAX_LIST_COUNT = 100;
 export const MAX_LIST_ITEM_COUNT = 1000;
@@ -15,7 +16,9 @@ export type ListType = (typeof LIST_TYPES)[number];
 
 /** Returns `text` on one line, without the control characters and lone surrogates that the API refuses. */
 function sanitizeLine(text: string): string {
-  return text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
+  return replaceUnprintableCharacters(text)
+    .replace(/[\s\ufffd]+/g, ' ')
+    .trim();
 }
 
 /** Returns `text` as valid item text, truncated with an ellipsis if it exceeds MAX_ITEM_TEXT_LENGTH. */
