@@ -1,7 +1,7 @@
 import {RECEIPT_REFUSAL_MESSAGES, rejectReasonSchema} from '@cartpenny/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {Stack, Typography} from '@mui/material';
-import type {ReactElement} from 'react';
+import {useId, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 import FormDialog from '../../components/FormDialog';
@@ -35,11 +35,15 @@ export default function RejectDialog({
   onReject,
   onClose,
 }: RejectDialogProps): ReactElement {
-  const {control, handleSubmit, setFocus} = useForm({
+  const {control, handleSubmit} = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {reason: ''},
   });
-  useShortcut('T', () => setFocus('reason'), {isInDialog: true});
+  // The form's `setFocus` is deferred, and would lose the first typed characters.
+  const reasonId = useId();
+  useShortcut('T', () => document.getElementById(reasonId)?.focus(), {
+    isInDialog: true,
+  });
   return (
     <FormDialog
       title="Reject receipt"
@@ -72,6 +76,7 @@ export default function RejectDialog({
       <FormTextField
         control={control}
         name="reason"
+        id={reasonId}
         label="Another reason"
         autoComplete="off"
         slotProps={{input: {endAdornment: <KeyHint label="T" />}}}

@@ -5,13 +5,7 @@ import {
   type OfferReopening,
   type ReviewDecision,
 } from '@cartpenny/domain';
-import {
-  afterAll,
-  afterEach,
-  beforeAll,
-  beforeEach,
-  expect,
-} from '@jest/globals';
+import {afterAll, afterEach, beforeAll, beforeEach} from '@jest/globals';
 import {
   createTestOffer,
   createTestUser,
@@ -23,7 +17,7 @@ import {
   submitTestReceipt,
   type TestReceiptOptions,
 } from '../../receipts/testing/submitTestReceipt';
-import {checkLedgerInvariants} from '../../rewards/ledgerInvariants';
+import {expectValidLedger} from '../../rewards/testing/expectValidLedger';
 import {decideTestReceipt} from './decideTestReceipt';
 
 /** Each test has two reviewers, a shopper and an offer of its own, and must leave the ledger valid. */
@@ -45,12 +39,7 @@ export class ReviewFixture {
       this.shopper = await createTestUser(this.server);
       this.offer = await createTestOffer(this.server, {maxPerUser: 5});
     });
-    afterEach(async () => {
-      const results = await checkLedgerInvariants(this.server.database);
-      expect(
-        results.filter(({violatingIds}) => violatingIds.length > 0),
-      ).toEqual([]);
-    });
+    afterEach(() => expectValidLedger(this.server));
     afterAll(() => this.server.stop());
   }
 
