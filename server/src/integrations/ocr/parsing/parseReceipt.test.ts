@@ -16,6 +16,10 @@ function parsePages(...pages) {
   return parseReceipt([pages], retailers);
 }
 
+function parseTwoReadings(page) {
+  return parseReceipt([[page], [page]], retailers);
+}
+
 function parseRows(...segments) {
   return parsePages(...segments.map(rows => createPage(rows)));
 }
@@ -128,7 +132,7 @@ describe('arithmetic', () => {
       {text: '2.89', confidence: 0.3},
       {text: '2.59', confidence: 0.1},
     ];
-    expect(parsePages(page)).toMatchObject({
+    expect(parseTwoReadings(page)).toMatchObject({
       isReconciled: true,
       lines: [{amountCents: 259}, {amountCents: 300}],
     });
@@ -144,8 +148,13 @@ describe('arithmetic', () => {
 
   test('corrects a price from its quantity row', () => {
     expect(
-      parseRows([printRow('LIMES', 160), '  3 @ 0.50', printRow('TOTAL', 150)])
-        .lines,
+      parseTwoReadings(
+        createPage([
+          printRow('LIMES', 160),
+          '  3 @ 0.50',
+          printRow('TOTAL', 150),
+        ]),
+      ).lines,
     ).toMatchObject([{quantity: 3, amountCents: 150}]);
   });
 

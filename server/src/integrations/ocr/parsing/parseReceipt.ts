@@ -85,11 +85,13 @@ export function parseReceipt(
 ): ReceiptExtraction {
   const uncorrected = readings.map(reconcilePages);
   const rowsByReading = uncorrected.map(({rows}) => rows);
-  const candidates = uncorrected.some(({isReconciled}) => isReconciled)
-    ? uncorrected
-    : uncorrected.map(candidate =>
-        correctRows(candidate, rowsByReading.flat()),
-      );
+  // Reading the images again is more reliable than a correction, so it comes first.
+  const candidates =
+    readings.length === 1 || uncorrected.some(({isReconciled}) => isReconciled)
+      ? uncorrected
+      : uncorrected.map(candidate =>
+          correctRows(candidate, rowsByReading.flat()),
+        );
   const best = maxBy(candidates, scoreReconciliation)!;
   const pages = readings[candidates.indexOf(best)]!;
   return {

@@ -25,7 +25,7 @@ export function parseRow(boxTexts: string[]): RowContent {
       normalizeAmounts(boxText.replace(BROKEN_PRICE_PATTERN, '$1.$2')),
     )
     .join(' ')
-    .replace(/(?<=\d\.) (?=\d\d\b(?!\.))/g, '');
+    .replace(/(?<=\d\.) (?=\d\d(?![\d.]))/g, '');
   const {quantity, remainder} = splitQuantity(text);
   const {label, amountCents} = splitTrailingAmount(remainder);
   const labelKind = classifyLabel(label);

@@ -66,7 +66,9 @@ export function parseTotals(summaryRows: ReceiptRow[]): Totals {
     upperRows.filter(
       row =>
         ['tax', 'fee', 'discount'].includes(row.kind) ||
-        (row.kind === 'description' && /[a-z%]/i.test(row.text)),
+        (row.kind === 'description' &&
+          /[a-z%]/i.test(row.text) &&
+          row.amountCents! < (subtotalsCents[0] ?? Infinity) / 2),
     ),
   );
 
@@ -94,7 +96,7 @@ export function parseTotals(summaryRows: ReceiptRow[]): Totals {
   );
   const changeCents = Math.abs(selectRows('change')[0]?.amountCents ?? 0);
   addEvidence(
-    [...tendersCents, sumBy(tendersCents, cents => cents)].map(
+    [...tendersCents, sumBy([...new Set(tendersCents)], cents => cents)].map(
       cents => cents - changeCents,
     ),
     0.8,

@@ -40,7 +40,8 @@ export function reconcileRows(rows: ReceiptRow[]): Reconciliation {
     summaryRows.some(
       row =>
         row.kind !== 'subtotal' &&
-        (row.kind === 'change' || Math.abs(row.amountCents ?? 0) === cents),
+        ((row.kind === 'change' && row.amountCents !== 0) ||
+          Math.abs(row.amountCents ?? 0) === cents),
     );
 
   const candidates = [...totalWeights].map(([cents, weight]) => ({

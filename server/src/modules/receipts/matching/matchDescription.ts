@@ -11,7 +11,7 @@ const IGNORED_WORDS = new Set(
 /** Letters of the product name that a description must abbreviate, beside the brand. */
 const MIN_PRODUCT_LETTER_COUNT = 3;
 
-function splitWords(text: string): string[] {
+export function splitWords(text: string): string[] {
   return normalizeSearchText(text).match(/[a-z]+|\d+/g) ?? [];
 }
 
@@ -34,6 +34,10 @@ function isAbbreviation(token: string, word: string): boolean {
     return true;
   }
   const [initial, ...letters] = token;
+  // Most pairs fail this test, which spares them the compilation of a pattern.
+  if (initial !== word[0] || !letters.every(letter => word.includes(letter))) {
+    return false;
+  }
   if (!/[aeiou]/.test(letters.join(''))) {
     return new RegExp(
       `^${[initial, ...letters].join('[aeiouy]*(?:[a-z][aeiouy]*){0,2}')}`,
@@ -114,7 +118,7 @@ function removeBrand(tokens: string[], brandWords: string[]): string[][] {
 }
 
 /**
- * Returns a function that scores a receipt description against an offer: the
+ * Returns a function that scores a description's words against an offer: the
  * number of product letters that agree, or 0 for no match. A match starts with
  * the brand, and then has no word that the title lacks, unless it also has
  * every word of the title (a flavor of "Chobani Yogurt").
@@ -122,7 +126,7 @@ function removeBrand(tokens: string[], brandWords: string[]): string[][] {
 export function createDescriptionScorer(offer: {
   title: string;
   brand: string;
-}): (description: string) => number {
+}): (tokens: string[]) => number {
   const brandWords = splitWords(offer.brand);
   const productWords = splitWords(offer.title).filter(
     word => isSignificant(word) && !brandWords.includes(word),
@@ -151,10 +155,8 @@ export function createDescriptionScorer(offer: {
     return isMatch ? letterCount : 0;
   }
 
-  return description => {
-    const tokens = splitWords(description);
-    return brandWords[0] && tokens[0]?.[0] === brandWords[0][0]
+  return tokens =>
+    brandWords[0] && tokens[0]?.[0] === brandWords[0][0]
       ? Math.max(0, ...removeBrand(tokens, brandWords).map(scoreProduct))
       : 0;
-  };
 }

@@ -1,6 +1,10 @@
 import type {ReceiptLine} from '@cartpenny/domain';
 import {getGtinReadings, stripLeadingZeros} from './itemCodes';
-import {createDescriptionScorer, getAliasKey} from './matchDescription';
+import {
+  createDescriptionScorer,
+  getAliasKey,
+  splitWords,
+} from './matchDescription';
 
 export interface MatchableOffer {
   id: string;
@@ -32,8 +36,16 @@ export interface OfferMatch {
   quantity: number;
 }
 
+/** What is compared of a line, computed once for all offers. */
+interface LineKeys {
+  gtins: string[];
+  itemNumber: string;
+  aliasKey: string;
+  words: string[];
+}
+
 /** Scores a line against one offer by each method; 0 is no match. */
-type OfferScorer = Record<MatchMethod, (line: ReceiptLine) => number>;
+type OfferScorer = Record<MatchMethod, (line: LineKeys) => number>;
 
 function createOfferScorer(offer: MatchableOffer): OfferScorer {
   const barcodes = new Set(offer.productBarcodes);
@@ -43,14 +55,10 @@ function createOfferScorer(offer: MatchableOffer): OfferScorer {
   const aliasKeys = new Set(offer.aliases.map(getAliasKey).filter(Boolean));
   const scoreDescription = createDescriptionScorer(offer);
   return {
-    barcode: line =>
-      Number(
-        getGtinReadings(line.itemCode ?? '').some(gtin => barcodes.has(gtin)),
-      ),
-    item_number: line =>
-      Number(itemNumbers.has(stripLeadingZeros(line.itemCode ?? ''))),
-    alias: line => Number(aliasKeys.has(getAliasKey(line.description))),
-    description: line => scoreDescription(line.description),
+    barcode: line => Number(line.gtins.some(gtin => barcodes.has(gtin))),
+    item_number: line => Number(itemNumbers.has(line.itemNumber)),
+    alias: line => Number(aliasKeys.has(line.aliasKey)),
+    description: line => scoreDescription(line.words),
   };
 }
 
@@ -59,8 +67,14 @@ function matchLine(
   line: ReceiptLine,
   scorers: OfferScorer[],
 ): {method: MatchMethod; offerIndex: number}[] {
+  const keys = {
+    gtins: getGtinReadings(line.itemCode ?? ''),
+    itemNumber: stripLeadingZeros(line.itemCode ?? ''),
+    aliasKey: getAliasKey(line.description),
+    words: splitWords(line.description),
+  };
   for (const method of MATCH_METHODS) {
-    const scores = scorers.map(scorer => scorer[method](line));
+    const scores = scorers.map(scorer => scorer[method](keys));
     const bestScore = Math.max(0, ...scores);
     if (bestScore > 0) {
       return scores.flatMap((score, offerIndex) =>
