@@ -1,4 +1,5 @@
 import type {RunTask} from './ocrThread';
+import type {ReadingPass} from './readPage';
 import type {TextArea} from './recognition/detectText';
 import type {GrayImage} from './recognition/grayImage';
 import {getBoxWidth, getCenterY, type TextBox} from './textBox';
@@ -57,7 +58,7 @@ export async function detectPage(
   runTask: RunTask,
   image: GrayImage,
   area: TextArea,
-  textThickness: number,
+  {textThickness, verticalStretch = 1}: ReadingPass,
 ): Promise<TextBox[]> {
   const width = area.right - area.left;
   const height = area.bottom - area.top;
@@ -68,7 +69,12 @@ export async function detectPage(
   );
   // An even count keeps two threads equally busy.
   const tileCount =
-    2 * Math.ceil((width * height * scale ** 2) / MAX_TILE_PIXEL_COUNT / 2);
+    2 *
+    Math.ceil(
+      (width * height * scale ** 2 * verticalStretch) /
+        MAX_TILE_PIXEL_COUNT /
+        2,
+    );
   const tiles = await Promise.all(
     Array.from({length: tileCount}, async (_, tileIndex) => {
       const top = area.top + (height * tileIndex) / tileCount;
@@ -82,6 +88,7 @@ export async function detectPage(
           bottom: bottom + TILE_OVERLAP / scale,
         },
         scale,
+        scale * verticalStretch,
       );
       // Two tiles can disagree slightly about a center, so both keep a box on their border.
       return boxes.filter(

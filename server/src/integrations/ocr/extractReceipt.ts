@@ -5,7 +5,7 @@ import {orientPage} from './orientPage';
 import {readPage, type DetectedPage, type ReadingPass} from './readPage';
 import type {KnownRetailer} from './receiptExtractor';
 import {calculateMedian} from './statistics';
-import {getCenterY} from './textBox';
+import {getCenterY, type RecognizedPage} from './textBox';
 
 export const FIRST_PASS: ReadingPass = {
   textThickness: 8,
@@ -27,6 +27,13 @@ export const SECOND_PASS: ReadingPass = {
   ],
   minConfidence: 0.95,
 };
+
+/** Whether detection fuses tightly spaced rows varies with the scale, so each retry uses another. */
+const RETRY_PASSES: ReadingPass[] = [
+  SECOND_PASS,
+  {...FIRST_PASS, textThickness: 10, verticalStretch: 1.6},
+  {...FIRST_PASS, textThickness: 17},
+];
 
 /** Detects at a low resolution, at which the model finds letters as large as a logo's. */
 const LOGO_PASS: ReadingPass = {...FIRST_PASS, textThickness: 3};
@@ -50,7 +57,7 @@ async function detectAgain(
   return {
     image,
     area,
-    boxes: await detectPage(runTask, image, extendedArea, pass.textThickness),
+    boxes: await detectPage(runTask, image, extendedArea, pass),
   };
 }
 
@@ -73,6 +80,19 @@ async function findRetailerByLogo(
   return (await runTask('parseReceipt', [[logoPage]], retailers)).retailerName;
 }
 
+function needsRetry(
+  {isReconciled, purchaseDate, totalCents, lines}: ReceiptExtraction,
+  readingCount: number,
+): boolean {
+  if (readingCount === 1) {
+    return (
+      !isReconciled || !purchaseDate || lines.some(line => !line.description)
+    );
+  }
+  // A photo without a total cannot reconcile at any scale.
+  return !isReconciled && totalCents !== null;
+}
+
 /** Reads the images again only if the first reading is incomplete or fails the receipt's arithmetic. */
 export async function extractReceipt(
   runTask: RunTask,
@@ -87,26 +107,24 @@ export async function extractReceipt(
   const firstReading = await Promise.all(
     pages.map(page => readPage(runTask, page, FIRST_PASS)),
   );
-  let extraction = await runTask('parseReceipt', [firstReading], retailers);
-  if (
-    !extraction.isReconciled ||
-    !extraction.purchaseDate ||
-    extraction.lines.some(line => !line.description)
-  ) {
-    const secondReading = await Promise.all(
-      pages.map(async page =>
-        readPage(
-          runTask,
-          page && (await detectAgain(runTask, page, SECOND_PASS)),
-          SECOND_PASS,
+  const readings: [RecognizedPage[], ...RecognizedPage[][]] = [firstReading];
+  let extraction = await runTask('parseReceipt', readings, retailers);
+  for (const pass of RETRY_PASSES) {
+    if (!needsRetry(extraction, readings.length)) {
+      break;
+    }
+    readings.push(
+      await Promise.all(
+        pages.map(async page =>
+          readPage(
+            runTask,
+            page && (await detectAgain(runTask, page, pass)),
+            pass,
+          ),
         ),
       ),
     );
-    extraction = await runTask(
-      'parseReceipt',
-      [firstReading, secondReading],
-      retailers,
-    );
+    extraction = await runTask('parseReceipt', readings, retailers);
   }
   if (pages[0]) {
     extraction.retailerName ??= await findRetailerByLogo(

@@ -101,7 +101,7 @@ export async function orientPage(
     const detectedPage = {
       image,
       area,
-      boxes: await detectPage(runTask, image, area, pass.textThickness),
+      boxes: await detectPage(runTask, image, area, pass),
     };
     for (const page of [detectedPage, invertPage(detectedPage)]) {
       const score = await scoreOrientation(runTask, page, pass);

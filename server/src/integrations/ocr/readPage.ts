@@ -15,6 +15,7 @@ export interface DetectedPage {
 export interface ReadingPass {
   /** The thickness to which text components are scaled for detection, in pixels. */
   textThickness: number;
+  verticalStretch?: number;
   /** The first crop is always read, and the others only for a reading below `minConfidence`. */
   crops: [CropVariant, ...CropVariant[]];
   minConfidence: number;

@@ -1,6 +1,7 @@
 const DIGITS_BY_LOOKALIKE: Record<string, string> = {
   O: '0',
   o: '0',
+  C: '0',
   D: '0',
   Q: '0',
   I: '1',
@@ -18,7 +19,7 @@ const TRAILING_AMOUNT_PATTERN = new RegExp(
 );
 
 export function replaceDigitLookalikes(text: string): string {
-  return text.replace(/[OoDQIlSBZ]/g, letter => DIGITS_BY_LOOKALIKE[letter]!);
+  return text.replace(/[OoCDQIlSBZ]/g, letter => DIGITS_BY_LOOKALIKE[letter]!);
 }
 
 /** Rewrites the amounts in a row as plain decimals, undoing the usual misreads. */

@@ -10,7 +10,7 @@ export interface ItemLabel {
 
 /** In order of precedence: a barcode, a leading item number, a trailing item number or PLU. */
 const ITEM_CODE_PATTERNS = [
-  /(?<code>(?:(?<![A-Z])O)?\d[\dOIlBSD]{6,12}\d)(?!\d)(?: ?[A-Z]{1,2}){0,2}\W*$/,
+  /(?<code>(?:(?<![A-Z])O)?\d[\dOIlBSDC]{6,12}\d)(?!\d)(?: ?[A-Z]{1,2}){0,2}\W*$/,
   /^(?:[A-Z]{1,2} ?|\W+)?(?<code>\d{8,14}|\d{4,7}(?= |[A-Z]{3}))/,
   /(?<code>\d{8,14})/,
   /(?:^| )#?(?<code>\d{4,7})(?: [A-Z]{1,2})?$/,

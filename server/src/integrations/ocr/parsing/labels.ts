@@ -102,6 +102,7 @@ const FUZZY_LABELS: [LabelKind, string][] = [
   ['total', 'GRANDTOTAL'],
   ['total', 'ORDERTOTAL'],
   ['tax', 'SALESTAX'],
+  ['tender', 'CHARGE'],
   ['change', 'CHANGE'],
   ['change', 'CHANGEDUE'],
   ['tender', 'MASTERCARD'],

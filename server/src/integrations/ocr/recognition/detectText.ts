@@ -28,16 +28,17 @@ async function detectComponents(
   textAngle: number,
   {left, top, right, bottom}: Bounds,
   scale: number,
+  verticalScale: number = scale,
 ): Promise<TextComponent[]> {
   const getInputSize = (size: number): number =>
-    Math.ceil((size * scale) / SIZE_MULTIPLE) * SIZE_MULTIPLE;
-  const width = getInputSize(right - left);
+    Math.ceil(size / SIZE_MULTIPLE) * SIZE_MULTIPLE;
+  const width = getInputSize((right - left) * scale);
   const samples = sampleImage(image, textAngle, {
     left,
     columnTops: Array(width).fill(top),
-    rowCount: getInputSize(bottom - top),
+    rowCount: getInputSize((bottom - top) * verticalScale),
     columnStep: 1 / scale,
-    rowStep: 1 / scale,
+    rowStep: 1 / verticalScale,
   });
   for (let index = 0; index < samples.length; index++) {
     samples[index] = samples[index]! / 127.5 - 1;
@@ -155,12 +156,13 @@ export async function locateText(
   };
 }
 
-/** Detects the boxes within `area`, magnified by `scale`. */
+/** Detects the boxes within `area`, magnified by `scale` and `verticalScale`. */
 export async function detectBoxes(
   models: Models,
   image: GrayImage,
   area: TextArea,
   scale: number,
+  verticalScale: number,
 ): Promise<TextBox[]> {
   const components = await detectComponents(
     models,
@@ -168,11 +170,12 @@ export async function detectBoxes(
     area.textAngle,
     area,
     scale,
+    verticalScale,
   );
   return components.map(fitTextBox).map(box => ({
     left: area.left + box.left / scale,
     right: area.left + box.right / scale,
-    height: box.height / scale,
-    centerYs: box.centerYs.map(y => area.top + y / scale),
+    height: box.height / verticalScale,
+    centerYs: box.centerYs.map(y => area.top + y / verticalScale),
   }));
 }
