@@ -84,14 +84,17 @@ export function buildListView(
   if (!list || list.deleted) {
     return undefined;
   }
-  const itemsById = new Map(base?.itemsById);
-  changedItemsById.forEach(item => itemsById.set(item.id, item));
+  const liveItems = [...(base?.itemsById.values() ?? [])]
+    .filter(item => !changedItemsById.has(item.id))
+    .concat([...changedItemsById.values()])
+    .filter(item => !item.deleted);
 
   // Starting from the previous order leaves the sort nearly nothing to do.
   const items: ListItem[] = [];
   for (const previousItem of previousView?.items ?? []) {
-    const item = itemsById.get(previousItem.id);
-    itemsById.delete(previousItem.id);
+    const item =
+      changedItemsById.get(previousItem.id) ??
+      base?.itemsById.get(previousItem.id);
     if (item && !item.deleted) {
       const isUnchanged =
         item === previousItem ||
@@ -99,7 +102,10 @@ export function buildListView(
       items.push(isUnchanged ? previousItem : item);
     }
   }
-  items.push(...[...itemsById.values()].filter(item => !item.deleted));
+  if (items.length < liveItems.length) {
+    const previousIds = new Set(items.map(item => item.id));
+    items.push(...liveItems.filter(item => !previousIds.has(item.id)));
+  }
   items.sort(compareItemOrder);
 
   const {id, ownerId, name, type, createdAt, updatedAt} = list;
