@@ -6,12 +6,21 @@ import {startHttpServer} from './http/startHttpServer';
 import {startWorker} from './jobs/worker';
 import {exitWithError} from './startupError';
 
-const SHUTDOWN_GRACE_PERIOD_MS = 10_000;
+const REQUEST_GRACE_PERIOD_MS = 10_000;
+/** Shorter than the 30 s after which Kubernetes sends SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 async function runServer(): Promise<void> {
   loadEnvironmentFile();
   const config = parseEnvironment(configSchema, process.env);
   const context = await createServerContext(config);
+  const handleFatalError = (error: unknown): never => {
+    context.logger.fatal({error}, 'server failed');
+    process.exit(1);
+  };
+  // Node's own report prints every property of an error, including request headers and row values.
+  process.on('uncaughtException', handleFatalError);
+
   const hasApi = config.PROCESS_ROLE !== 'worker';
   if (hasApi) {
     // An unreadable blocklist stops start-up instead of the first link check.
@@ -29,7 +38,9 @@ async function runServer(): Promise<void> {
           config.METRICS_HOST,
         );
   const worker =
-    config.PROCESS_ROLE === 'api' ? null : await startWorker(context);
+    config.PROCESS_ROLE === 'api'
+      ? null
+      : await startWorker(context, handleFatalError);
 
   const stopSignal = new Promise(resolve =>
     process.on('SIGINT', resolve).on('SIGTERM', resolve),
@@ -43,9 +54,14 @@ async function runServer(): Promise<void> {
     'server started',
   );
   context.logger.info({signal: await stopSignal}, 'server stopping');
+  setTimeout(
+    handleFatalError,
+    SHUTDOWN_TIMEOUT_MS,
+    new Error(`shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`),
+  ).unref();
   // Closing the change feed answers the waiting long polls, which would otherwise use up the grace period.
   await Promise.all([
-    apiServer?.stop(SHUTDOWN_GRACE_PERIOD_MS),
+    apiServer?.stop(REQUEST_GRACE_PERIOD_MS),
     metricsServer?.stop(),
     context.changeFeed.close(),
     worker?.stop(),

@@ -5,7 +5,9 @@ import type {Logger} from 'pino';
 import {StartupError} from '../startupError';
 import type {Database, Tables} from './schema';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
+/** The operating system's default leaves a half-open connection undetected for two hours. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // pg takes its default user from $USER, which can be unset. psql uses the operating-system user.
 pg.defaults.user ??= userInfo().username;
@@ -25,6 +27,7 @@ export function createClientConfig(databaseUrl: string): ClientConfig {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: typeParsers,
   };
 }
@@ -85,12 +88,15 @@ export async function connectPool(
 /** Returns true if a query failed because PostgreSQL is unreachable, overloaded or over the statement timeout. */
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) {
-    // Classes 08 (connection), 40 (deadlock), 53 (resources) and 57 (shutdown, timeout).
-    return /^(08|40|53|57)/.test(error.code ?? '');
+    // Classes 08 (connection), 40 (deadlock), 53 (resources) and 57 (shutdown, timeout);
+    // 25006 (a demoted primary) and 25P03 (idle transaction timeout).
+    return /^(08|40|53|57|25006|25P03)/.test(error.code ?? '');
   }
   const {code = '', message = ''} = Object(error) as NodeJS.ErrnoException;
   return (
-    /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT)$/.test(code) ||
+    /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/.test(
+      code,
+    ) ||
     /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/.test(
       message,
     )

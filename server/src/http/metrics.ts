@@ -12,6 +12,24 @@ const DATABASE_GAUGES = [
       'select count(*) as value from graphile_worker.jobs where run_at <= now() and locked_at is null and attempts < max_attempts',
   },
   {
+    name: 'cartpenny_jobs_retrying',
+    help: 'Jobs that failed and will run again',
+    query:
+      'select count(*) as value from graphile_worker.jobs where last_error is not null and attempts < max_attempts',
+  },
+  {
+    name: 'cartpenny_decisions_overdue',
+    help: 'Review decisions that should have taken effect over two minutes ago',
+    query:
+      "select count(*) as value from review_decisions where status = 'scheduled' and apply_at < now() - interval '2 minutes'",
+  },
+  {
+    name: 'cartpenny_payouts_overdue',
+    help: 'Payouts whose next attempt was due over two minutes ago',
+    query:
+      "select count(*) as value from payouts where next_attempt_at < now() - interval '2 minutes'",
+  },
+  {
     name: 'cartpenny_receipts_waiting',
     help: 'Receipts that await a decision',
     query:

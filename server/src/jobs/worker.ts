@@ -1,14 +1,23 @@
+import {SECOND_MS} from '@cartpenny/domain';
 import {
   parseCronItems,
   run,
   runOnce,
+  type Runner,
   type RunnerOptions,
+  type WorkerEvents,
 } from 'graphile-worker';
+import {EventEmitter, once} from 'node:events';
+import {setTimeout as delay} from 'node:timers/promises';
 import type {ServerContext} from '../context';
 import {jobHandlers} from '../modules/jobHandlers';
 import {createJobLogger} from './jobLogger';
+import {startWatchdog} from './watchdog';
 
 const POLL_INTERVAL_MS = 500;
+const RESTART_DELAY_MS = SECOND_MS;
+/** Each tick replaces the waiting job and its due time, so at equal priority a backlog would postpone it forever. */
+const PERIODIC_JOB_PRIORITY = -2;
 
 export interface RunningWorker {
   /** Waits for running jobs to finish. */
@@ -32,23 +41,72 @@ function createRunnerOptions(context: ServerContext): RunnerOptions {
   };
 }
 
-export function startWorker(context: ServerContext): Promise<RunningWorker> {
+function startRunner(
+  context: ServerContext,
+  events: WorkerEvents,
+): Promise<Runner> {
   return run({
     ...createRunnerOptions(context),
+    events,
+    // Without batching, a failure to record a job's result is an unhandled rejection. With it, the runner stops.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     parsedCronItems: parseCronItems(
       jobHandlers.flatMap(({name, schedule}) =>
         schedule
-          ? [
-              {
-                task: name,
-                match: schedule,
-                options: {maxAttempts: 1, jobKey: name},
+          ? {
+              task: name,
+              match: schedule,
+              options: {
+                maxAttempts: 1,
+                jobKey: name,
+                priority: PERIODIC_JOB_PRIORITY,
               },
-            ]
+            }
           : [],
       ),
     ),
   });
+}
+
+/** Runs jobs until stopped, replacing a runner that a database failure ends. Calls `onStall` if polling hangs. */
+export async function startWorker(
+  context: ServerContext,
+  onStall: (error: Error) => void = () => {},
+): Promise<RunningWorker> {
+  const {config, logger} = context;
+  const events = new EventEmitter() as WorkerEvents;
+  const stopController = new AbortController();
+  const stopRequest = once(stopController.signal, 'abort');
+  let runner: Runner | null = await startRunner(context, events);
+  const watchdog = startWatchdog(events, config, onStall);
+
+  async function restartUntilStopped(): Promise<void> {
+    for (;;) {
+      await Promise.race([
+        runner?.promise ?? delay(RESTART_DELAY_MS),
+        stopRequest,
+      ]);
+      if (stopController.signal.aborted) {
+        break;
+      }
+      watchdog.recordActivity();
+      runner = await startRunner(context, events).catch((error: unknown) => {
+        logger.warn({error}, 'restarting the job runner failed');
+        return null;
+      });
+    }
+    watchdog.stop();
+    // `stop` rejects if the runner is already stopping.
+    await Promise.allSettled([runner?.stop(), runner?.promise]);
+  }
+
+  const restartLoop = restartUntilStopped();
+  return {
+    stop() {
+      stopController.abort();
+      return restartLoop;
+    },
+  };
 }
 
 /** Runs every job that is due, then resolves. */

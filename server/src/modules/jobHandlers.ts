@@ -1,4 +1,5 @@
 import type {JobHandler} from '../jobs/job';
+import {queueJobHandlers} from '../jobs/queueJobs';
 import {accountJobHandlers} from './accounts/accountJobs';
 import {authJobHandlers} from './auth/authJobs';
 import {catalogJobHandlers} from './catalog/catalogJobs';
@@ -16,6 +17,7 @@ export const jobHandlers: JobHandler[] = [
   ...listJobHandlers,
   ...mediaJobHandlers,
   ...payoutJobHandlers,
+  ...queueJobHandlers,
   ...receiptJobHandlers,
   ...reviewJobHandlers,
   ...ticketJobHandlers,
