@@ -27,7 +27,7 @@ export const payoutAccountInputSchema = payoutAccountSchema.extend({
 export const payoutSchema = z.object({
   id: idSchema,
   method: payoutMethodSchema,
-  /** Null once the account is deleted and the payout is final. */
+  /** Null once the account is deleted and the payout is final, or if the payout was recreated after a restore. */
   destination: z.string().nullable(),
   amountCents: centsSchema,
   status: z.enum(['requested', 'sent', 'failed']),

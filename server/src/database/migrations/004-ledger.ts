@@ -5,7 +5,7 @@ export const ledgerMigration = `
     user_id uuid not null,
     idempotency_key uuid not null,
     method text not null check (method in ('paypal', 'venmo')),
-    destination text check (destination is not null or status <> 'requested'),
+    destination text check (destination is not null or status <> 'requested' or needs_staff),
     amount_cents integer not null check (amount_cents > 0),
     status text not null check (status in ('requested', 'sent', 'failed')),
     external_id text,

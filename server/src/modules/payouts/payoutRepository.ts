@@ -9,6 +9,7 @@ import {
 import type {Database, Tables} from '../../database/schema';
 
 export type PayoutRow = Selectable<Tables['payouts']> & Payout;
+export type NewPayout = Insertable<Tables['payouts']>;
 export type PayoutChanges = Updateable<Tables['payouts']>;
 
 const MAX_UNRESOLVED_PAYOUT_COUNT = 500;
@@ -29,7 +30,7 @@ function selectPayouts(
 
 export function insertPayout(
   transaction: Database,
-  payout: Insertable<Tables['payouts']>,
+  payout: NewPayout,
 ): Promise<PayoutRow> {
   return transaction
     .insertInto('payouts')
@@ -93,6 +94,24 @@ export async function listOverduePayoutIds(
     .where('nextAttemptAt', '<=', dueBefore.toISOString())
     .execute();
   return rows.map(({id}) => id);
+}
+
+/** Hands to staff every unsettled payout that has no PayPal batch id to poll. */
+export function assignUnconfirmedPayouts(
+  transaction: Database,
+): Promise<{id: string}[]> {
+  return transaction
+    .updateTable('payouts')
+    .set({
+      needsStaff: true,
+      nextAttemptAt: null,
+      attemptCount: sql`attempt_count + 1`,
+      providerStatus: 'DATABASE_RESTORED',
+    })
+    .where('status', '=', 'requested')
+    .where('externalId', 'is', null)
+    .returning('id')
+    .execute();
 }
 
 export function listUnresolvedPayouts(

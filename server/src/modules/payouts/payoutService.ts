@@ -8,6 +8,7 @@ import {
   type PayoutAccount,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
+import type {Database} from '../../database/schema';
 import {lockUser} from '../auth/userRepository';
 import {assertCashBackRegion} from '../auth/userService';
 import {insertEntry} from '../rewards/ledgerRepository';
@@ -18,6 +19,7 @@ import {
   insertPayout,
   savePayoutAccount,
   updatePayout,
+  type NewPayout,
 } from './payoutRepository';
 import {enqueuePayoutJob} from './processingService';
 import {withLockedPayout} from './settlementService';
@@ -39,6 +41,23 @@ function assertSameRequest(payout: Payout, request: PayoutRequest): void {
       `idempotencyKey ${request.idempotencyKey} was used with different parameters`,
     );
   }
+}
+
+export async function insertPayoutWithDebit(
+  transaction: Database,
+  newPayout: Omit<NewPayout, 'status'>,
+): Promise<Payout> {
+  const payout = await insertPayout(transaction, {
+    ...newPayout,
+    status: 'requested',
+  });
+  await insertEntry(transaction, {
+    userId: payout.userId,
+    amountCents: -payout.amountCents,
+    payoutId: payout.id,
+    createdAt: payout.createdAt,
+  });
+  return payout;
 }
 
 /** Commits the payout, its debit and its job together. The user lock keeps concurrent requests within the balance. */
@@ -75,17 +94,10 @@ export function requestPayout(
         {availableCents},
       );
     }
-    const payout = await insertPayout(transaction, {
+    const payout = await insertPayoutWithDebit(transaction, {
       ...request,
       userId,
-      status: 'requested',
       nextAttemptAt: now,
-      createdAt: now,
-    });
-    await insertEntry(transaction, {
-      userId,
-      amountCents: -amountCents,
-      payoutId: payout.id,
       createdAt: now,
     });
     await savePayoutAccount(transaction, userId, request);

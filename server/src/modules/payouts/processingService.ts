@@ -15,6 +15,9 @@ import {settlePayout, withLockedPayout} from './settlementService';
 /** A cancellation and a read, each of which can renew its token and repeat. */
 const MAX_REQUESTS_PER_ATTEMPT = 8;
 
+/** `reconcile-payouts` reads these lines: after a restore, only they link a lost payout to its user. */
+export const PAYOUT_LOG_MESSAGE = 'sending payout';
+
 export const processPayoutJob = defineJob<{payoutId: string}>(
   'process_payout',
   {priority: -1},
@@ -99,6 +102,11 @@ async function runAttempt(
   ) {
     return {status: 'requested', changes: {}, nextAttemptDelayMs: null};
   }
+  const {id, userId, idempotencyKey, method, amountCents, createdAt} = payout;
+  context.logger.info(
+    {payoutId: id, userId, idempotencyKey, method, amountCents, createdAt},
+    PAYOUT_LOG_MESSAGE,
+  );
   const outcome = await context.payPal.sendPayout({
     ...payout,
     destination: payout.destination,
