@@ -7,8 +7,23 @@ import express, {
 import multer, {MulterError} from 'multer';
 
 export const MAX_JSON_BYTE_SIZE = 1024 * 1024;
+const MAX_MULTIPART_OVERHEAD_BYTE_SIZE = 64 * 1024;
 
 const parseJson = express.json({limit: MAX_JSON_BYTE_SIZE});
+
+/** The parsers read an oversized body to its end before they refuse it. */
+function isDeclaredLarger(request: Request, maxByteSize: number): boolean {
+  return Number(request.get('Content-Length')) > maxByteSize;
+}
+
+function createFileSizeError(maxByteSize: number): ApiError {
+  return new ApiError(
+    413,
+    'file_too_large',
+    `file must be at most ${maxByteSize} bytes`,
+    {maxByteSize},
+  );
+}
 
 function runMiddleware(
   middleware: RequestHandler,
@@ -26,6 +41,13 @@ export async function readJsonBody(
   request: Request,
   response: Response,
 ): Promise<unknown> {
+  if (isDeclaredLarger(request, MAX_JSON_BYTE_SIZE)) {
+    throw new ApiError(
+      413,
+      'request_too_large',
+      `body must be at most ${MAX_JSON_BYTE_SIZE} bytes`,
+    );
+  }
   await runMiddleware(parseJson, request, response);
   return request.body;
 }
@@ -35,6 +57,11 @@ export async function readUploadedFile(
   response: Response,
   maxByteSize: number,
 ): Promise<Buffer> {
+  if (
+    isDeclaredLarger(request, maxByteSize + MAX_MULTIPART_OVERHEAD_BYTE_SIZE)
+  ) {
+    throw createFileSizeError(maxByteSize);
+  }
   const parseUpload = multer({
     limits: {fileSize: maxByteSize, files: 1, fields: 8, fieldSize: 1024},
   }).single(UPLOAD_FIELD_NAME);
@@ -42,12 +69,7 @@ export async function readUploadedFile(
     await runMiddleware(parseUpload, request, response);
   } catch (error) {
     throw error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
-      ? new ApiError(
-          413,
-          'file_too_large',
-          `file must be at most ${maxByteSize} bytes`,
-          {maxByteSize},
-        )
+      ? createFileSizeError(maxByteSize)
       : new ApiError(
           400,
           'invalid_request',

@@ -56,13 +56,10 @@ function hashCode(
   return calculateHmac(config.HMAC_SECRET, purpose, email, code);
 }
 
-export async function sendCode(
+async function mailNewCode(
   context: ServerContext,
   request: CodeRequest,
 ): Promise<void> {
-  for (const [limit, subject] of listRateLimits('request', request)) {
-    await context.rateLimiter.consumeQuota(limit, subject);
-  }
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
     SIGN_IN_CODE_LENGTH,
     '0',
@@ -83,6 +80,28 @@ export async function sendCode(
       `Your Cartpenny ${request.purpose} code is ${code}.\n\n` +
       `It works once and expires in ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. If you didn't ask for it, you can ignore this e-mail.`,
   });
+}
+
+export async function sendCode(
+  context: ServerContext,
+  request: CodeRequest,
+): Promise<void> {
+  const {rateLimiter} = context;
+  const rateLimits = listRateLimits('request', request);
+  for (const [limit, subject] of rateLimits) {
+    await rateLimiter.consumeQuota(limit, subject);
+  }
+  try {
+    await mailNewCode(context, request);
+  } catch (error) {
+    // Retries during an SMTP outage must not lock the address out afterwards. The IP limit still bounds them.
+    for (const [limit, subject] of rateLimits) {
+      if (subject !== request.ipAddress) {
+        await rateLimiter.refundQuota(limit, subject);
+      }
+    }
+    throw error;
+  }
 }
 
 /** Uses up the code. A wrong, expired, used or exhausted code gives one error, which reveals nothing about the address. */

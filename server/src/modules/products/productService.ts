@@ -156,6 +156,6 @@ export async function lookUpProduct(
     : new ApiError(
         503,
         'product_lookup_failed',
-        `lookup of barcode ${gtin} ended with status ${status}`,
+        `Open Food Facts lookup ended with status ${status}`,
       );
 }
