@@ -5,21 +5,14 @@ import {
   createTestUser,
   waitUntil,
 } from '../../../dev/testing';
-import {lockUser} from '../modules/auth/userRepository';
 import {createTestList} from '../modules/lists/testing/listFactories';
 import {requestTestPayout} from '../modules/payouts/testing/requestTestPayout';
 import {connectUser} from './testing/connectUser';
 import {setUpCluster} from './testing/setUpCluster';
 import {startListPoll} from './testing/startListPoll';
+import {waitForBlockedQuery, withUserLock} from './testing/userLock';
 
 const cluster = setUpCluster();
-
-function withUserLock(user, action) {
-  return cluster.server.database.transaction().execute(async transaction => {
-    await lockUser(transaction, user.id);
-    return action();
-  });
-}
 
 test('missing and weak settings stop start-up and are named without their values', async () => {
   const error = await cluster
@@ -72,7 +65,7 @@ test('a statement that outlasts STATEMENT_TIMEOUT_MS gives a 503 and changes not
   const user = await createTestUser(cluster.server);
   await createTestCredit(cluster.server, user, 500);
   await expect(
-    withUserLock(user, () =>
+    withUserLock(cluster.server, user, () =>
       requestTestPayout(connectUser(user, apiProcess), 500),
     ),
   ).rejects.toMatchObject({status: 503, code: 'database_unavailable'});
@@ -87,21 +80,18 @@ test('SIGTERM answers long polls, finishes requests in progress and exits with 0
   const listId = await createTestList(user);
   const poll = await startListPoll(server, serverProcess, user, listId);
 
-  const {payoutResponse} = await withUserLock(user, async () => {
-    const response = requestTestPayout(connectUser(user, serverProcess), 500);
-    await waitUntil(async () => {
-      const {rows} = await sql`
-        select from pg_stat_activity
-        where datname = current_database() and wait_event_type = 'Lock'`.execute(
-        server.database,
-      );
-      return rows.length > 0;
-    });
-    void serverProcess.stop('SIGTERM');
-    // The poll's timeout exceeds the grace period, after which both requests would be cut.
-    expect((await poll.response).list.revision).toBe(poll.revision);
-    return {payoutResponse: response};
-  });
+  const {payoutResponse} = await withUserLock(
+    cluster.server,
+    user,
+    async () => {
+      const response = requestTestPayout(connectUser(user, serverProcess), 500);
+      await waitForBlockedQuery(server);
+      void serverProcess.stop('SIGTERM');
+      // The poll's timeout exceeds the grace period, after which both requests would be cut.
+      expect((await poll.response).list.revision).toBe(poll.revision);
+      return {payoutResponse: response};
+    },
+  );
 
   expect((await payoutResponse).status).toBe('requested');
   expect(await serverProcess.exitCode).toBe(0);

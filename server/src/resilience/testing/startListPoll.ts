@@ -8,7 +8,7 @@ import {
 import type {ServerProcess} from '../../../../dev/testing/processes';
 import {CHANNEL_NAME} from '../../database/changeFeed';
 
-/** Starts the first long poll of `apiProcess`, and resolves once the process listens for changes. */
+/** Starts a long poll on `apiProcess`, and resolves once a process listens for changes. */
 export async function startListPoll(
   {database}: TestServer,
   apiProcess: ServerProcess,
@@ -19,7 +19,6 @@ export async function startListPoll(
   const {
     list: {revision},
   } = await user.api.lists.getChanges({params, query: {}});
-  const startTime = new Date();
   const response = createTestApi(apiProcess, user.token).lists.getChanges({
     params,
     query: {since: revision, timeoutSeconds: 25},
@@ -27,8 +26,9 @@ export async function startListPoll(
   await waitUntil(async () => {
     const {rows} = await sql`
       select from pg_stat_activity
-      where datname = current_database() and query = ${`listen ${CHANNEL_NAME}`}
-        and state = 'idle' and backend_start >= ${startTime}`.execute(database);
+      where datname = current_database() and query = ${`listen ${CHANNEL_NAME}`} and state = 'idle'`.execute(
+      database,
+    );
     return rows.length > 0;
   });
   return {revision, response};
