@@ -82,7 +82,7 @@ export default function PhotoCamera({
         <MediaButton
           role="switch"
           aria-checked={isTorchOn}
-          title="Torch"
+          title="Flashlight"
           icon={isTorchOn ? 'flashlight-on' : 'flashlight-off'}
           disabled={!camera}
           onPress={() => setIsTorchOn(!isTorchOn)}
