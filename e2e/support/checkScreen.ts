@@ -9,6 +9,13 @@ const PHONE_VIEWPORTS = [
   {width: 390, height: 844},
 ];
 const THEME_TRANSITION_MS = 350;
+const MIN_TOUCH_SIZE = 48;
+const LARGE_TEXT_SCALE = 2;
+/** Omits the header's back link and the switch input, which the phone's system draws. */
+const CONTROL_SELECTOR =
+  ':is(button, textarea, input, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]):not(input[role=switch], [aria-hidden=true] *)';
+/** Icons, avatars, badges, chart labels and tabs limit their scale on the phone. */
+const FIXED_TEXT_SELECTOR = '[aria-hidden=true], [role=img], [role=tab]';
 
 async function expectAccessible(page: Page, name: string): Promise<void> {
   const {violations} = await new AxeBuilder({page})
@@ -26,30 +33,78 @@ async function expectAccessible(page: Page, name: string): Promise<void> {
   expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
 }
 
+async function expectTouchTargets(page: Page, name: string): Promise<void> {
+  const smallTargets = await page
+    .locator(CONTROL_SELECTOR)
+    .filter({visible: true})
+    .evaluateAll(
+      (controls, minSize) =>
+        controls.flatMap(control => {
+          const {width, height} = control.getBoundingClientRect();
+          return Math.round(Math.min(width, height)) < minSize
+            ? `${control.ariaLabel ?? control.textContent}: ${width} x ${height}`
+            : [];
+        }),
+      MIN_TOUCH_SIZE,
+    );
+  expect.soft(smallTargets, `touch targets of ${name}`).toEqual([]);
+}
+
+/** Scales text as a phone's font setting does, which the browser has no equivalent of. */
+async function captureLargeText(page: Page, name: string): Promise<void> {
+  const animations = await page.evaluateHandle(
+    ([fixedSelector, scale]) =>
+      [...document.querySelectorAll('[dir=auto], [dir=auto] span')]
+        .filter(element => !element.closest(fixedSelector))
+        .map(element => {
+          const {fontSize, lineHeight} = getComputedStyle(element);
+          return {element, fontSize, lineHeight};
+        })
+        .map(({element, fontSize, lineHeight}) =>
+          // An animation overrides the styles without changing what React owns.
+          element.animate(
+            {
+              fontSize: `calc(${fontSize} * ${scale})`,
+              ...(lineHeight !== 'normal' && {
+                lineHeight: `calc(${lineHeight} * ${scale})`,
+              }),
+            },
+            {fill: 'forwards'},
+          ),
+        ),
+    [FIXED_TEXT_SELECTOR, LARGE_TEXT_SCALE] as const,
+  );
+  await captureScreenshot(page, `${name}-large-text`);
+  await animations.evaluate(list => list.forEach(animation => animation.cancel()));
+}
+
+async function captureScreenshot(page: Page, fileName: string): Promise<void> {
+  await page.waitForTimeout(THEME_TRANSITION_MS);
+  await page.screenshot({path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`)});
+}
+
 /**
  * Marks a state of a screen. `npm run screenshots` audits it with axe and
- * captures it in both themes, and at both phone widths; other runs skip it.
+ * captures it in both themes. For the app, it also measures the touch targets
+ * and captures both phone widths and 200% text. Other runs skip it.
  */
 export async function checkScreen(page: Page, name: string): Promise<void> {
   if (test.info().project.name !== 'screenshots') {
     return;
   }
   const originalViewport = page.viewportSize()!;
+  const isPhone = originalViewport.width <= 900;
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({colorScheme});
-    for (const viewport of originalViewport.width > 900
-      ? [originalViewport]
-      : PHONE_VIEWPORTS) {
+    for (const viewport of isPhone ? PHONE_VIEWPORTS : [originalViewport]) {
       await page.setViewportSize(viewport);
-      await page.waitForTimeout(THEME_TRANSITION_MS);
-      await page.screenshot({
-        path: path.join(
-          OUTPUT_DIRECTORY,
-          `${name}-${colorScheme}-${viewport.width}.png`,
-        ),
-      });
+      await captureScreenshot(page, `${name}-${colorScheme}-${viewport.width}`);
     }
     await expectAccessible(page, `${name} (${colorScheme})`);
+  }
+  if (isPhone) {
+    await expectTouchTargets(page, name);
+    await captureLargeText(page, name);
   }
   await page.setViewportSize(originalViewport);
 }
