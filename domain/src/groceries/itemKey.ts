@@ -1,4 +1,5 @@
 import {normalizeSearchText} from '../common';
+import {memoizeByKey} from './collections';
 import {resolveItemAlias} from './taxonomy/wordClasses';
 import {stemWord} from './tokens';
 
@@ -15,3 +16,6 @@ export function getItemKey(text: string): string {
     .replace(/[ -]/g, '');
   return key || text.trim();
 }
+
+/** `getItemKey` for texts that are compared repeatedly. */
+export const getCachedItemKey = memoizeByKey(getItemKey);

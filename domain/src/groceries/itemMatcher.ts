@@ -1,6 +1,7 @@
-import {calculateCheckDigit, normalizeGtin} from '../common';
+import {normalizeGtin} from '../common';
 import {appendToIndex, createLazyGetter, memoizeByKey} from './collections';
-import {getItemKey} from './itemKey';
+import {getGtinReadings} from './itemCodes';
+import {getCachedItemKey} from './itemKey';
 import {
   hasAllTerms,
   hasQueryBrands,
@@ -8,15 +9,18 @@ import {
   type ItemQuery,
 } from './itemQuery';
 import {createProductProfile, type ProductProfile} from './productProfile';
-import {expandReceiptText} from './receiptText';
-import {isKnownWord} from './spelling';
+import {getReceiptProfile} from './receiptProfile';
 import type {ProductType} from './taxonomy/taxonomy';
-import {isDescriptor} from './taxonomy/wordClasses';
 
 export interface MatchableItem {
   id: string;
   text: string;
   barcode: string | null;
+}
+
+export interface MatchableLine {
+  description: string;
+  itemCode: string | null;
 }
 
 export interface ItemMatcher {
@@ -27,10 +31,9 @@ export interface ItemMatcher {
     brand: string | null;
   }): string[];
   /** Returns only the items whose every word the line confirms, best first. */
-  findItemIdsForReceiptLine(line: {
-    description: string;
-    itemCode: string | null;
-  }): string[];
+  findItemIdsForReceiptLine(line: MatchableLine): string[];
+  /** Returns the items that have the line's barcode or text. */
+  findExactItemIds(line: MatchableLine): string[];
 }
 
 interface IndexedItem {
@@ -46,10 +49,15 @@ interface ItemIndex {
 }
 
 // A matcher is rebuilt after each list edit, when nearly all texts are unchanged.
-const parseItemText = memoizeByKey(text => ({
-  query: parseItemQuery(text),
-  key: getItemKey(text),
-}));
+const getItemQuery = memoizeByKey(text => parseItemQuery(text));
+
+/** True for an item such as "fruit", whose varieties are different products. */
+export function isGenericItem(text: string): boolean {
+  const {primaryType, modifiers, brandKeys} = getItemQuery(text);
+  return (
+    Boolean(primaryType?.isGeneric) && modifiers.length + brandKeys.length === 0
+  );
+}
 
 function buildItemIndex(items: readonly MatchableItem[]): ItemIndex {
   const index: ItemIndex = {
@@ -58,8 +66,8 @@ function buildItemIndex(items: readonly MatchableItem[]): ItemIndex {
     idsByKey: new Map(),
   };
   for (const {id, text, barcode} of items) {
-    const {query, key} = parseItemText(text);
-    appendToIndex(index.idsByKey, key, id);
+    const query = getItemQuery(text);
+    appendToIndex(index.idsByKey, getCachedItemKey(text), id);
     if (barcode) {
       appendToIndex(index.idsByBarcode, normalizeGtin(barcode) ?? barcode, id);
     }
@@ -109,15 +117,8 @@ function findExactIds(
       barcode =>
         index.idsByBarcode.get(normalizeGtin(barcode) ?? barcode) ?? [],
     ),
-    ...(index.idsByKey.get(getItemKey(text)) ?? []),
+    ...(index.idsByKey.get(getCachedItemKey(text)) ?? []),
   ];
-}
-
-/** Some retailers print a UPC without its check digit. Shorter codes are their own item numbers. */
-function getReceiptBarcodes(itemCode: string | null): string[] {
-  return itemCode && /^\d{11,14}$/.test(itemCode)
-    ? [itemCode, itemCode + calculateCheckDigit(itemCode)]
-    : [];
 }
 
 /** Creates a matcher that indexes `items` on its first lookup. */
@@ -125,6 +126,8 @@ export function createItemMatcher(
   items: readonly MatchableItem[],
 ): ItemMatcher {
   const getIndex = createLazyGetter(() => buildItemIndex(items));
+  const findExactItemIds = ({description, itemCode}: MatchableLine): string[] =>
+    findExactIds(getIndex(), getGtinReadings(itemCode ?? ''), description);
   return {
     findItemIds({barcode, name, brand}) {
       const profile = createProductProfile(name ?? '', brand, null);
@@ -137,31 +140,15 @@ export function createItemMatcher(
         ]),
       ];
     },
-    findItemIdsForReceiptLine({description, itemCode}) {
-      const ids = findExactIds(
-        getIndex(),
-        getReceiptBarcodes(itemCode),
-        description,
-      );
-      const tokens = expandReceiptText(description);
-      const lastNoun = tokens.filter(token => !isDescriptor(token)).pop();
-      // An unresolved last word may be the product, and the words before it only its flavor.
-      if (!lastNoun || isKnownWord(lastNoun)) {
-        const profile = createProductProfile(
-          tokens.map(token => token.word).join(' '),
-          null,
-          null,
-        );
-        ids.push(
-          ...findIdsByProfile(
-            getIndex(),
-            profile,
-            query =>
-              !profile.isUncertain && hasAllTerms(profile, query.modifiers),
-          ),
-        );
-      }
-      return [...new Set(ids)];
+    findExactItemIds,
+    findItemIdsForReceiptLine(line) {
+      const profile = getReceiptProfile(line.description);
+      const typeIds = profile
+        ? findIdsByProfile(getIndex(), profile, query =>
+            hasAllTerms(profile, query.modifiers),
+          )
+        : [];
+      return [...new Set([...findExactItemIds(line), ...typeIds])];
     },
   };
 }

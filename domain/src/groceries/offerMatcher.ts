@@ -23,6 +23,8 @@ export interface MatchableOffer {
 export interface OfferMatcher {
   /** Returns the offers whose product satisfies the item: matches by `barcode` first, then by `text`. */
   findOfferIds(text: string, barcode?: string | null): string[];
+  /** Returns the offers on the item's product type, whatever brand or flavor the item names. */
+  findSimilarOfferIds(text: string): readonly string[];
 }
 
 interface IndexedOffer {
@@ -134,6 +136,17 @@ export function createOfferMatcher(
     return [...new Set(findOffers(index, query).map(offer => offer.id))];
   });
   return {
+    findSimilarOfferIds: memoizeByKey(text => {
+      const query = parseItemQuery(text);
+      const type = query.primaryType;
+      return findOffersByType(getIndex(), {
+        ...query,
+        types: type && !type.isGeneric ? [type] : [],
+        brandKeys: [],
+        modifiers: [],
+        requiredModifiers: [],
+      }).map(offer => offer.id);
+    }),
     findOfferIds(text, barcode) {
       const barcodeIds =
         barcode && getIndex().idsByBarcode.get(normalizeGtin(barcode));

@@ -9,6 +9,10 @@ import {getPhraseKey, getStems, tokenizeText, type Token} from './tokens';
 export interface ProductProfile {
   /** The product's types, with their ancestors and groups. */
   types: Set<ProductType>;
+  /** The types that the text names; more than one for "A or B". */
+  namedTypes: ProductType[];
+  /** The stems that narrow the named types, such as flavors. */
+  modifiers: string[];
   /** Types of which the text names no particular variety. */
   unrestrictedTypes: ProductType[];
   /** The stems and brand keys of the title and the brand. */
@@ -49,6 +53,18 @@ const parseBrand = memoizeByKey(brand => {
     terms: names.flatMap(tokens => [getPhraseKey(tokens), ...getStems(tokens)]),
   };
 });
+
+/** True if the product's name or brand states `brand`. */
+export function hasStatedBrand(
+  profile: ProductProfile,
+  brand: string,
+): boolean {
+  const {tokens} = parseBrand(brand);
+  return (
+    profile.terms.has(getPhraseKey(tokens)) ||
+    tokens.every(({stem}) => profile.terms.has(stem))
+  );
+}
 
 function removeSequence(tokens: Token[], sequence: Token[]): Token[] {
   const startIndex = tokens.findIndex((_token, index) =>
@@ -120,6 +136,8 @@ export function createProductProfile(
     (modifiers.length === 0 && !classification.isImpliedByBrand);
   return {
     types,
+    namedTypes,
+    modifiers: getStems(modifiers),
     unrestrictedTypes: isUnrestricted
       ? namedTypes.filter(
           type => ![...types].some(other => other.ancestors.includes(type)),

@@ -7,6 +7,8 @@ import {tokenizeText, type Token} from './tokens';
 const MIN_ABBREVIATION_LENGTH = 3;
 const MIN_TRUNCATION_LENGTH = 4;
 const TAX_FLAG_PATTERN = / [FNOTX]$/;
+/** A size joined to a clipped unit or to the previous word: "25Z", "CAKE4.25Z", "4OZ8S". */
+const JOINED_SIZE_PATTERN = /(?:\d+(?:\.\d+)?(?:OZ|[PSZ]))+\b/gi;
 
 const getAbbreviations = createLazyGetter(
   () => new Map(Object.entries(receiptWords.abbreviations)),
@@ -45,18 +47,25 @@ function expandToken(token: Token, index: number, tokens: Token[]): Token {
   if (token.stem.length < MIN_ABBREVIATION_LENGTH || isKnownWord(token)) {
     return token;
   }
-  const [best, second] = findExpansions(token.stem)
+  const isAmbiguous = receiptWords.ambiguousWords.includes(token.word);
+  const [best, second] = findExpansions(isAmbiguous ? token.word : token.stem)
     .map(expansion => ({
       expansion,
       length: measurePhraseLength(tokens, index, expansion),
     }))
     .sort((left, right) => right.length - left.length);
-  return best && best.length !== second?.length ? best.expansion : token;
+  // "SAUS" is sauce or sausage, so only a phrase such as "ITAL SAUS" resolves it.
+  const minLength = isAmbiguous ? 2 : 0;
+  return best && best.length >= minLength && best.length !== second?.length
+    ? best.expansion
+    : token;
 }
 
 /** Returns the words of "GV BNLS CHKN BRST" as "boneless chicken breast". */
 export function expandReceiptText(description: string): Token[] {
-  return tokenizeText(description.replace(TAX_FLAG_PATTERN, ''))
+  return tokenizeText(
+    description.replace(TAX_FLAG_PATTERN, '').replace(JOINED_SIZE_PATTERN, ' '),
+  )
     .filter(
       ({word}, index) => index > 0 || !receiptWords.storeBrands.includes(word),
     )

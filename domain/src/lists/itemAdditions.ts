@@ -1,6 +1,5 @@
 import {normalizeGtin} from '../common';
-import {getItemKey} from '../groceries';
-import {memoizeByKey} from '../groceries/collections';
+import {getCachedItemKey} from '../groceries';
 import {
   fitItemText,
   MAX_ITEM_POSITION,
@@ -25,9 +24,6 @@ export interface ItemAddition {
   item: IdentifiedItem;
   previousItem: IdentifiedItem | null;
 }
-
-/** `getItemKey` for the texts of a list, which each addition compares again. */
-export const getCachedItemKey = memoizeByKey(getItemKey);
 
 function createItemEdits({item, previousItem}: ItemAddition): ItemEdit[] {
   const {id: itemId, text, barcode, quantity, checked, position} = item;

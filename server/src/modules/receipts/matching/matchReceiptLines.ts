@@ -1,5 +1,8 @@
-import type {ReceiptLine} from '@cartpenny/domain';
-import {getGtinReadings, stripLeadingZeros} from './itemCodes';
+import {
+  getGtinReadings,
+  stripLeadingZeros,
+  type ReceiptLine,
+} from '@cartpenny/domain';
 import {
   createDescriptionScorer,
   getAliasKey,

@@ -1,8 +1,4 @@
-import {
-  calculateCheckDigit,
-  expandUpcE,
-  normalizeGtin,
-} from '@cartpenny/domain';
+import {calculateCheckDigit, expandUpcE, normalizeGtin} from '../common';
 
 /** Shorter codes are PLUs or retailers' item numbers, except for a complete EAN-8 or UPC-E. */
 const MIN_BARCODE_LENGTH = 10;
