@@ -37,6 +37,8 @@ export function CodeScannerView({
           .catch(() => null);
         const codes = frame ? await detectCodes(frame) : [];
         if (isScanning && codes.length > 0) {
+          // The aisle benchmark measures from this event.
+          window.dispatchEvent(new Event('codesdecoded'));
           handleCodes(codes);
         }
         await new Promise(resolve => setTimeout(resolve, SCAN_INTERVAL_MS));

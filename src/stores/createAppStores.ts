@@ -38,6 +38,8 @@ export interface AppStores {
 
 export function createAppStores(dependencies: StoreDependencies): AppStores {
   const offers = createOfferStore(dependencies);
+  const lists = createListStore(dependencies);
+  const products = createProductStore(dependencies);
   return {
     session: dependencies.session,
     settings: dependencies.settings,
@@ -45,14 +47,14 @@ export function createAppStores(dependencies: StoreDependencies): AppStores {
     offers,
     receipts: createReceiptStore({...dependencies, offers}),
     rewards: createRewardStore(dependencies),
-    lists: createListStore(dependencies),
+    lists,
     scans: createScanStore(dependencies),
-    products: createProductStore(dependencies),
+    products,
     circulars: createCircularStore(dependencies),
     nearby: createNearbyStore(dependencies),
     account: createAccountStore(dependencies),
     tickets: createTicketStore(dependencies),
     notifications: createNotificationStore({...dependencies, offers}),
-    trip: createTripStore(dependencies),
+    trip: createTripStore({...dependencies, lists, offers, products}),
   };
 }

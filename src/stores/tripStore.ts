@@ -1,9 +1,135 @@
+import {MINUTE_MS, SECOND_MS} from '@cartpenny/domain';
+import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {
+  AisleScanService,
+  type AisleScan,
+  type TripSources,
+} from '../services/trip/AisleScanService';
+import {listTripGtins} from '../services/trip/listTripGtins';
+import {createListIndexGetter} from '../services/trip/matchers';
+import type {ScanEdit, ScanTarget} from '../services/trip/scanEdits';
+import type {ListStore} from './listStore';
+import type {OfferStore} from './offerStore';
+import type {ProductStore} from './productStore';
 import type {StoreDependencies} from './storeDependencies';
 
-export interface TripState {}
+export type {AisleScan, ScanEdit, ScanTarget};
+export const TRIP_TASK_NAME = 'trip';
+
+const CACHE_KEY = 'trip';
+const MAX_CONFIRMATION_COUNT = 200;
+const PREFETCH_DEBOUNCE_MS = SECOND_MS;
+/** The server obtains only a few new products a minute. */
+const PREFETCH_RETRY_MS = 1.5 * MINUTE_MS;
+
+const choicesSchema = z.object({
+  retailerIdsByListId: z.record(z.string(), z.string()),
+  /** Values of `getConfirmationKey`, oldest first. */
+  confirmationKeys: z.array(z.string()),
+});
+type TripChoices = z.infer<typeof choicesSchema>;
+
+export interface TripState
+  extends
+    TripChoices,
+    Pick<TripSources, 'getListIndex'>,
+    Omit<AisleScanService, 'changes' | 'retryLookups'> {
+  /** The open scanner's recent scans, newest first. */
+  scans: AisleScan[];
+  selectRetailer(listId: string, retailerId: string): Promise<void>;
+  addConfirmations(keys: string[]): Promise<void>;
+}
 export type TripStore = StoreApi<TripState>;
 
-export function createTripStore(_dependencies: StoreDependencies): TripStore {
-  return createStore<TripState>(() => ({}));
+export function createTripStore({
+  services,
+  lists,
+  offers,
+  products,
+}: StoreDependencies & {
+  lists: ListStore;
+  offers: OfferStore;
+  products: ProductStore;
+}): TripStore {
+  const {cache, signal, sync} = services;
+  const sources: TripSources = {
+    getLists: lists.getState,
+    getListIndex: createListIndexGetter(),
+    getOffers: offers.getState,
+    getProducts: products.getState,
+  };
+  const scanService = new AisleScanService(sources);
+
+  const store = createStore<TripState>((_setState, getState) => ({
+    scans: [],
+    retailerIdsByListId: {},
+    confirmationKeys: [],
+    getListIndex: sources.getListIndex,
+    scanBarcode: (listId, gtin, target) =>
+      scanService.scanBarcode(listId, gtin, target),
+    retryScan: scanId => scanService.retryScan(scanId),
+    nameScan: (scanId, name) => scanService.nameScan(scanId, name),
+    undoScan: scanId => scanService.undoScan(scanId),
+    addUnits: (scanId, unitCount) => scanService.addUnits(scanId, unitCount),
+    replaceItem: scanId => scanService.replaceItem(scanId),
+    clearScans: () => scanService.clearScans(),
+    selectRetailer: (listId, retailerId) =>
+      saveChoices({
+        retailerIdsByListId: {
+          ...getState().retailerIdsByListId,
+          [listId]: retailerId,
+        },
+      }),
+    addConfirmations: keys =>
+      saveChoices({
+        confirmationKeys: [...getState().confirmationKeys, ...keys].slice(
+          -MAX_CONFIRMATION_COUNT,
+        ),
+      }),
+  }));
+
+  function saveChoices(changes: Partial<TripChoices>): Promise<void> {
+    store.setState(changes);
+    return cache.writeValue(CACHE_KEY, choicesSchema.parse(store.getState()));
+  }
+
+  sync.registerTask({
+    name: TRIP_TASK_NAME,
+    isPublic: true,
+    load: async () =>
+      store.setState((await cache.readValue(CACHE_KEY, choicesSchema)) ?? {}),
+    async run() {
+      await scanService.retryLookups();
+      const {prefetchProducts} = products.getState();
+      if (
+        (await prefetchProducts(listTripGtins(sources))) > 0 &&
+        !prefetchTimer
+      ) {
+        schedulePrefetch(PREFETCH_RETRY_MS);
+      }
+    },
+  });
+
+  let prefetchTimer: ReturnType<typeof setTimeout> | undefined;
+  function schedulePrefetch(delayMs: number = PREFETCH_DEBOUNCE_MS): void {
+    clearTimeout(prefetchTimer);
+    if (!signal.aborted) {
+      prefetchTimer = setTimeout(() => {
+        prefetchTimer = undefined;
+        void sync.runTask(TRIP_TASK_NAME);
+      }, delayMs);
+    }
+  }
+  signal.addEventListener('abort', () => clearTimeout(prefetchTimer));
+  lists.subscribe(
+    (state, previousState) =>
+      state.lists !== previousState.lists && schedulePrefetch(),
+  );
+  offers.subscribe(
+    (state, previousState) =>
+      state.offers !== previousState.offers && schedulePrefetch(),
+  );
+  scanService.changes.subscribe(scans => store.setState({scans}));
+  return store;
 }

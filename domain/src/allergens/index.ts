@@ -1,2 +1,3 @@
 export * from './allergen';
 export * from './checkAllergens';
+export * from './allergenAlerts';

@@ -3,6 +3,7 @@ import {DAY_MS, expandUpcE, instantSchema, normalizeGtin} from '../common';
 import {nutriScoreSchema} from './nutriScore';
 
 export const PRODUCT_CACHE_TTL_MS = 7 * DAY_MS;
+export const MAX_PRODUCT_BATCH_SIZE = 200;
 
 export const productFactsSchema = z.object({
   name: z.string().nullable(),

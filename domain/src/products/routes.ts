@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {RouteGroup} from '../api';
-import {parseBarcode, productSchema} from './product';
+import {gtinSchema} from '../common';
+import {MAX_PRODUCT_BATCH_SIZE, parseBarcode, productSchema} from './product';
 
 export const productRoutes = {
   getProduct: {
@@ -18,5 +19,17 @@ export const productRoutes = {
         ),
     }),
     response: productSchema,
+  },
+  prefetchProducts: {
+    summary: 'Get many products for offline use',
+    method: 'POST',
+    path: '/products/prefetch',
+    access: 'public',
+    body: z.object({gtins: z.array(gtinSchema).max(MAX_PRODUCT_BATCH_SIZE)}),
+    response: z.object({
+      products: z.array(productSchema),
+      /** The barcodes to ask for again later. Any other omitted barcode has no data. */
+      pendingGtins: z.array(z.string()),
+    }),
   },
 } satisfies RouteGroup;

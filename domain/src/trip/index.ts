@@ -1,1 +1,4 @@
-export {};
+export * from './checkout';
+export * from './offerRules';
+export * from './receiptItems';
+export * from './scannedOffers';

@@ -19,6 +19,8 @@ import {VisibleCodeTracker} from './VisibleCodeTracker';
 interface LiveScannerProps extends PropsWithChildren {
   /** Says what to point the camera at. */
   hint: string;
+  /** For a camera that shares the screen: the flashlight is beside the window. */
+  isCompact?: boolean;
   /** Stops the camera, as while a dialog covers it. */
   isPaused?: boolean;
   /** Receives the codes that have just entered the view; never an empty list. A rejection shows in a toast. */
@@ -27,6 +29,7 @@ interface LiveScannerProps extends PropsWithChildren {
 
 function ScannerCamera({
   hint,
+  isCompact,
   isPaused,
   onCodesScanned,
   children,
@@ -79,8 +82,12 @@ function ScannerCamera({
         onCodesDecoded={handleFrame}
         onError={() => setHasFailed(true)}
       />
-      <Viewfinder hint={hint}>
-        <TorchSwitch isOn={isTorchOn} onChange={setIsTorchOn} />
+      <Viewfinder hint={hint} isCompact={isCompact}>
+        <TorchSwitch
+          isCompact={isCompact}
+          isOn={isTorchOn}
+          onChange={setIsTorchOn}
+        />
         {children}
       </Viewfinder>
     </View>

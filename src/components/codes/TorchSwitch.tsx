@@ -6,11 +6,13 @@ import Touchable from '../Touchable';
 
 interface TorchSwitchProps {
   isOn: boolean;
+  isCompact?: boolean;
   onChange(isOn: boolean): void;
 }
 
 export default function TorchSwitch({
   isOn,
+  isCompact,
   onChange,
 }: TorchSwitchProps): ReactElement {
   const styles = useStyles();
@@ -19,16 +21,22 @@ export default function TorchSwitch({
       role="switch"
       aria-checked={isOn}
       aria-label="Flashlight"
-      style={[styles.control, isOn && styles.checkedControl]}
+      style={[
+        styles.control,
+        isCompact && styles.compactControl,
+        isOn && styles.checkedControl,
+      ]}
       onPress={() => onChange(!isOn)}>
       <AppIcon
         name={isOn ? 'flashlight-on' : 'flashlight-off'}
         size={20}
         color="onFill"
       />
-      <AppText variant="label" color="onFill">
-        Flashlight
-      </AppText>
+      {!isCompact && (
+        <AppText variant="label" color="onFill">
+          Flashlight
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -45,6 +53,7 @@ const useStyles = makeStyles(({colors}) => ({
     borderColor: colors.neutralFill,
     backgroundColor: colors.scrim,
   },
+  compactControl: {paddingHorizontal: 0, justifyContent: 'center'},
   checkedControl: {
     borderColor: colors.primaryFill,
     backgroundColor: colors.primaryFill,

@@ -7,29 +7,31 @@ const CORNER_BORDER_WIDTH = 4;
 const CORNER_RADIUS = 8;
 const CORNER_OFFSET = -3;
 
-/** Dims the camera picture around a clear window, with `hint` above it and the children below. */
+/** Dims the camera picture around a clear window, with `hint` above it and the children below, or beside it if `isCompact`. */
 export default function Viewfinder({
   hint,
+  isCompact,
   children,
-}: PropsWithChildren<{hint: string}>): ReactElement {
+}: PropsWithChildren<{hint: string; isCompact?: boolean}>): ReactElement {
   const styles = useStyles();
   return (
     <View style={StyleSheet.absoluteFill}>
-      <View style={[styles.mask, styles.header]}>
+      <View
+        style={[styles.mask, styles.header, isCompact && styles.compactHeader]}>
         <AppText color="onFill" isCentered style={styles.hint}>
           {hint}
         </AppText>
       </View>
       <View style={styles.windowRow}>
-        <View style={styles.mask} />
-        <View style={styles.window}>
+        <View style={[styles.mask, styles.side]} />
+        <View style={[styles.window, isCompact && styles.compactWindow]}>
           {Object.entries(cornerStyles).map(([name, cornerStyle]) => (
             <View key={name} style={[styles.corner, cornerStyle]} />
           ))}
         </View>
-        <View style={styles.mask} />
+        <View style={[styles.mask, styles.side]}>{isCompact && children}</View>
       </View>
-      <View style={[styles.mask, styles.footer]}>{children}</View>
+      <View style={[styles.mask, styles.footer]}>{!isCompact && children}</View>
     </View>
   );
 }
@@ -71,7 +73,10 @@ const useStyles = makeStyles(({colors}) => ({
     backgroundColor: colors.scrim,
   },
   windowRow: {flexDirection: 'row', flexBasis: 250, flexShrink: 1, zIndex: 1},
-  window: {width: '74%', maxWidth: 320},
+  window: {width: '74%', maxWidth: 320, zIndex: 1},
+  compactHeader: {padding: 6},
+  compactWindow: {width: '62%'},
+  side: {flexBasis: 0, justifyContent: 'flex-end'},
   corner: {
     position: 'absolute',
     width: 32,

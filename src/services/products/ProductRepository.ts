@@ -4,22 +4,24 @@ import {
   type Product,
 } from '@cartpenny/domain';
 import {GUEST_USER_ID} from '../accountServices';
-import {replaceRows} from '../database/bulkStatements';
+import {queryByValues, replaceRows} from '../database/bulkStatements';
 import type {SqlExecutor} from '../database/Database';
 
 /** The products that one account has seen. They reveal its scans, so signing out erases them. */
 export class ProductRepository {
   constructor(private readonly userId: string) {}
 
-  async findProduct(
+  async findProducts(
     executor: SqlExecutor,
-    gtin: string,
-  ): Promise<Product | null> {
-    const [row] = await executor.query<{product_json: string}>(
-      'SELECT product_json FROM products WHERE user_id = ? AND gtin = ?',
-      [this.userId, gtin],
+    gtins: string[],
+  ): Promise<Product[]> {
+    const rows = await queryByValues<{product_json: string}>(
+      executor,
+      'SELECT product_json FROM products WHERE user_id = ? AND gtin IN',
+      [this.userId],
+      gtins,
     );
-    return row ? JSON.parse(row.product_json) : null;
+    return rows.map(row => JSON.parse(row.product_json));
   }
 
   saveProducts(executor: SqlExecutor, products: Product[]): Promise<void> {

@@ -46,13 +46,17 @@ export class ProductService {
   }
 
   private async resolveLookup(gtin: string): Promise<ProductLookup> {
+    return (await this.findLocalProduct(gtin)) ?? this.requestProduct(gtin);
+  }
+
+  async findLocalProduct(gtin: string): Promise<ProductLookup | undefined> {
     if (isStoreLabel(gtin)) {
       return {status: 'store_label'};
     }
     const {database, device} = this.services;
-    const product = await this.repository.findProduct(database, gtin);
+    const [product] = await this.repository.findProducts(database, [gtin]);
     if (!product) {
-      return this.requestProduct(gtin);
+      return undefined;
     }
     if (!isProductFresh(product, device.clock.now())) {
       // The stale copy stays in use if the refresh fails.

@@ -4,6 +4,7 @@ import {
   isProductFresh,
   isStoreLabel,
   MINUTE_MS,
+  normalizeGtin,
   SECOND_MS,
   type Product,
 } from '@cartpenny/domain';
@@ -23,7 +24,7 @@ import {
 
 /** Open Food Facts allows this many reads a minute per IP address. */
 const MAX_REQUEST_COUNT = 15;
-/** Refreshing stale products stops earlier, leaving the other reads to products with no data. */
+/** Refreshing and prefetching stop earlier, leaving the other reads to scans of products with no data. */
 const MAX_REFRESH_REQUEST_COUNT = 8;
 /** A request can arrive as late as its timeout, so the sliding window is that much longer than a minute. */
 const RATE_WINDOW_MS = MINUTE_MS + REQUEST_TIMEOUT_MS;
@@ -158,4 +159,43 @@ export async function lookUpProduct(
         'product_lookup_failed',
         `Open Food Facts lookup ended with status ${status}`,
       );
+}
+
+/** Returns the cached products among `gtins`, stale or not, after reading a few of the others. */
+export async function prefetchProducts(
+  context: ServerContext,
+  requestedGtins: string[],
+): Promise<{products: Product[]; pendingGtins: string[]}> {
+  const {database, clock} = context;
+  const gtins = [...new Set(requestedGtins)].filter(
+    gtin => !isStoreLabel(gtin),
+  );
+  async function readCache(): ReturnType<typeof prefetchProducts> {
+    const products = await findProducts(database, gtins);
+    const requests = await listRequestsSince(
+      database,
+      new Date(clock.now().getTime() - MISS_TTL_MS),
+    );
+    const resolvedGtins = new Set([
+      ...products.map(({barcode}) => normalizeGtin(barcode)),
+      ...requests.flatMap(({gtin, status}) =>
+        status === 'not_found' ? gtin : [],
+      ),
+    ]);
+    return {
+      products,
+      pendingGtins: gtins.filter(gtin => !resolvedGtins.has(gtin)),
+    };
+  }
+
+  const result = await readCache();
+  if (result.pendingGtins.length === 0) {
+    return result;
+  }
+  await Promise.all(
+    result.pendingGtins
+      .slice(0, MAX_REFRESH_REQUEST_COUNT)
+      .map(gtin => refreshProduct(context, gtin, MAX_REFRESH_REQUEST_COUNT)),
+  );
+  return readCache();
 }

@@ -1,4 +1,8 @@
-import type {ListItem} from '@cartpenny/domain';
+import {
+  formatCents,
+  type ListItem,
+  type PurchasedLine,
+} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppIcon from '../../../components/AppIcon';
@@ -9,6 +13,7 @@ import Row from '../../../components/Row';
 export interface ItemCaptionsProps {
   item: ListItem;
   couponText: string | null;
+  lastPurchase: PurchasedLine | undefined;
   /** Who last changed the item; null on a private list. */
   editorName: string | null;
 }
@@ -16,6 +21,7 @@ export interface ItemCaptionsProps {
 /** The line beneath an item's text. */
 export default function ItemCaptions({
   couponText,
+  lastPurchase,
   editorName,
 }: ItemCaptionsProps): ReactElement {
   return (
@@ -27,6 +33,12 @@ export default function ItemCaptions({
             {couponText}
           </AppText>
         </Row>
+      )}
+      {lastPurchase && (
+        <AppText variant="caption" style={layoutStyles.shrink}>
+          Last {formatCents(lastPurchase.unitCents)}
+          {lastPurchase.retailerName && ` at ${lastPurchase.retailerName}`}
+        </AppText>
       )}
       {editorName !== null && (
         <AppText

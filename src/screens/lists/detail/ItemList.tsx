@@ -10,6 +10,8 @@ import {layoutStyles} from '../../../components/layoutStyles';
 import StateView from '../../../components/StateView';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
+import CheckoutCard from '../trip/CheckoutCard';
+import {useLastPurchases} from '../trip/useLastPurchases';
 import {useCurrentUserId} from '../useList';
 import {useListOffers, type OfferMatch} from '../useListOffers';
 import CheckedItemActions from './CheckedItemActions';
@@ -67,6 +69,7 @@ export default function ItemList({
   );
   const moveItem = useAppStore('lists', state => state.moveItem);
   const offers = useListOffers(list.items);
+  const purchasesByItemId = useLastPurchases(list);
   const [editedItem, setEditedItem] = useState<ListItem | null>(null);
 
   // New data cancels a drag, so other members' changes wait until the drop.
@@ -105,11 +108,14 @@ export default function ItemList({
         isMovable={cell.isMovable}
         isHighlighted={isActive || Boolean(addedItemIds?.includes(cell.key))}
         couponText={describeCoupons(offers.matchesByItemId.get(cell.key))}
+        lastPurchase={purchasesByItemId.get(cell.key)}
         editorName={findEditorName(list, cell.item, currentUserId)}
         commands={commands}
         onDragStart={onDragStart}
         onDragEnd={onDragEnd}
       />
+    ) : cell.kind === 'checkout' ? (
+      <CheckoutCard list={list} matches={offers.matches} />
     ) : (
       <SectionHeading title={cell.title}>
         {cell.kind === 'checkedHeading' && <CheckedItemActions list={list} />}

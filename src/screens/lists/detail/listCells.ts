@@ -11,7 +11,10 @@ export interface ItemCellData {
 
 export type ListCell =
   | ItemCellData
+  | {kind: 'checkout'; key: string}
   | {kind: 'aisleHeading' | 'checkedHeading'; key: string; title: string};
+
+const CHECKOUT_CELL: ListCell = {kind: 'checkout', key: 'checkout'};
 
 function createItemCells(items: ListItem[], isMovable: boolean): ListCell[] {
   return items.map((item, index) => ({
@@ -35,7 +38,7 @@ function createSection(
     : [];
 }
 
-/** Returns the unchecked items, in the user's order or by aisle, and then the checked ones. */
+/** Returns the unchecked items, in the user's order or by aisle, then the checkout card and the checked items. */
 export function buildListCells(
   items: ListItem[],
   isGroupedByAisle: boolean,
@@ -55,6 +58,7 @@ export function buildListCells(
           ),
         )
       : createItemCells(uncheckedItems, true)),
+    ...(items.length > 0 ? [CHECKOUT_CELL] : []),
     ...createSection(
       'checkedHeading',
       'checked',

@@ -1,6 +1,8 @@
 import {formatGtin, type Offer} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import AllergenAlerts from '../../../components/allergens/AllergenAlerts';
 import MenuRow from '../../../components/MenuRow';
 import PagedRowGroup from '../../../components/offers/PagedRowGroup';
 import RowGroup from '../../../components/RowGroup';
@@ -24,13 +26,16 @@ function ProductRow({
   );
   const product = lookup?.status === 'found' ? lookup.product : undefined;
   return (
-    <MenuRow
-      title={product?.name ?? fallbackName}
-      subtitle={`Barcode ${barcode}`}
-      onPress={
-        product && (() => navigation.navigate('ProductDetail', {barcode}))
-      }
-    />
+    <>
+      <MenuRow
+        title={product?.name ?? fallbackName}
+        subtitle={`Barcode ${barcode}`}
+        onPress={
+          product && (() => navigation.navigate('ProductDetail', {barcode}))
+        }
+      />
+      <AllergenAlerts lookup={lookup} style={styles.alerts} />
+    </>
   );
 }
 
@@ -41,12 +46,15 @@ export default function QualifyingProducts({
 }): ReactElement {
   return offer.productBarcodes.length === 0 ? (
     <RowGroup title={TITLE}>
-      <MenuRow
-        title={offer.title}
-        subtitle={
-          offer.brand ? `${offer.brand} brand only` : 'Any brand qualifies'
-        }
-      />
+      <>
+        <MenuRow
+          title={offer.title}
+          subtitle={
+            offer.brand ? `${offer.brand} brand only` : 'Any brand qualifies'
+          }
+        />
+        <AllergenAlerts lookup={{status: 'no_data'}} style={styles.alerts} />
+      </>
     </RowGroup>
   ) : (
     <PagedRowGroup
@@ -59,3 +67,7 @@ export default function QualifyingProducts({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  alerts: {paddingHorizontal: 15, paddingBottom: 12},
+});

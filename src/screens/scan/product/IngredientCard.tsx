@@ -1,15 +1,26 @@
-import {splitIngredients, type Product} from '@cartpenny/domain';
+import {
+  listAllergenAlerts,
+  splitIngredients,
+  type Product,
+} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import {useMemo, type ReactElement} from 'react';
+import AllergenMark from '../../../components/allergens/AllergenMark';
+import {useAllergenIds} from '../../../components/allergens/useAllergenIds';
 import AppText from '../../../components/AppText';
 
-/** The ingredient list, with allergens in bold as on a label. */
+/** The ingredient list, with allergens in bold as on a label and the shopper's own highlighted. */
 export default function IngredientCard({
   product,
 }: {
   product: Product;
 }): ReactElement {
+  const allergenIds = useAllergenIds();
   const segments = useMemo(() => splitIngredients(product), [product]);
+  const alertWords = useMemo(
+    () => listAllergenAlerts(product, allergenIds).flatMap(({words}) => words),
+    [allergenIds, product],
+  );
   return (
     <Card>
       <AppText variant="title" role="heading">
@@ -22,7 +33,10 @@ export default function IngredientCard({
       ) : (
         <AppText selectable>
           {segments.map(({text, isAllergen}, index) =>
-            isAllergen ? (
+            isAllergen &&
+            alertWords.some(word => text.toLowerCase().includes(word)) ? (
+              <AllergenMark key={index} text={text} />
+            ) : isAllergen ? (
               <AppText key={index} variant="label">
                 {text}
               </AppText>

@@ -1,6 +1,7 @@
 import {formatGtin, isStoreLabel} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
+import AllergenAlerts from '../../../components/allergens/AllergenAlerts';
 import AppText from '../../../components/AppText';
 import OfflineBanner from '../../../components/OfflineBanner';
 import ScreenFooter from '../../../components/ScreenFooter';
@@ -21,6 +22,7 @@ export default function ProductView({gtin}: {gtin: string}): ReactElement {
     <>
       {product && <OfflineBanner message="Showing saved details." />}
       <ScrollContent>
+        {lookup && <AllergenAlerts lookup={lookup} />}
         {lookup?.status === 'found' ? (
           <ProductOverview product={lookup.product} />
         ) : (

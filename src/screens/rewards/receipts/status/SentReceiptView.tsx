@@ -15,6 +15,7 @@ import {useDevice} from '../../../../context/RuntimeContext';
 import {APPEARANCE_BY_STATUS} from '../receiptAppearance';
 import ClaimResults from './ClaimResults';
 import ItemsCard from './ItemsCard';
+import ListComparisonCard from './ListComparisonCard';
 import OverviewCard from './OverviewCard';
 import TimelineCard from './TimelineCard';
 import {listSentSteps} from './timelineSteps';
@@ -78,6 +79,7 @@ export default function SentReceiptView({
           <TimelineCard steps={listSentSteps(receipt, clock.now())} />
         )}
         {claims.length > 0 && <ClaimResults receipt={receipt} />}
+        <ListComparisonCard receipt={receipt} />
         <ItemsCard receipt={receipt} />
         {imageKeys.length > 0 && (
           <Card>

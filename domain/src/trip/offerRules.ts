@@ -1,0 +1,61 @@
+import {getCalendarDate} from '../common';
+import {
+  findActivationRefusal,
+  type Activation,
+  type ActivationRefusal,
+  type Offer,
+} from '../offers';
+import {findClaimRefusal, type ClaimRefusal} from '../receipts';
+
+/** A purchase that the shopper is about to make. */
+export interface TripContext {
+  /** Null until the shopper chooses a store. */
+  retailerId: string | null;
+  region: string;
+  now: Date;
+  timeZone: string;
+  activationsByOfferId: Record<string, Activation>;
+  /** One element per claim on a receipt that is queued or awaits review. */
+  pendingOfferIds: readonly string[];
+}
+
+export type TripRefusal = ClaimRefusal | ActivationRefusal;
+
+/** Returns why buying now cannot earn `offer` even if it is activated first, or null. */
+export function findTripRefusal(
+  offer: Offer,
+  {
+    retailerId,
+    region,
+    now,
+    timeZone,
+    activationsByOfferId,
+    pendingOfferIds,
+  }: TripContext,
+): TripRefusal | null {
+  const activation = activationsByOfferId[offer.id];
+  return (
+    (activation ? null : findActivationRefusal(offer, region, now)) ??
+    findClaimRefusal(
+      // A register coupon has the same stores and dates as a claim.
+      {...offer, cashBack: true},
+      {
+        activatedAt: activation?.activatedAt ?? now.toISOString(),
+        redeemedCount:
+          (activation?.redeemedCount ?? 0) +
+          pendingOfferIds.filter(id => id === offer.id).length,
+      },
+      {retailerId, purchaseDate: getCalendarDate(now, timeZone), timeZone},
+    )
+  );
+}
+
+/** True if a product that `productBarcodes` omits cannot qualify. */
+export function isLimitedToBarcodes({brand, productBarcodes}: Offer): boolean {
+  return brand !== null && productBarcodes.length > 0;
+}
+
+/** An activation keeps the amount that was promised. */
+export function getPromisedCents(offer: Offer, context: TripContext): number {
+  return (context.activationsByOfferId[offer.id] ?? offer).amountCents;
+}

@@ -1,0 +1,230 @@
+import fc from 'fast-check';
+import {getCalendarDate} from '../common';
+import {createItemMatcher, createOfferMatcher} from '../groceries';
+import {findClaimRefusal} from '../receipts';
+import {getConfirmationKey, summarizeCheckout} from './checkout';
+import {compareReceiptWithList, findLastPurchases} from './receiptItems';
+import {findScannedOffers} from './scannedOffers';
+
+const OFFER_GTIN = '00036000291452';
+const OTHER_GTIN = '00048000002150';
+const NOW = '2027-03-10T20:00:00.000Z';
+
+const createOffer = (overrides = {}) => ({
+  id: 'offer',
+  title: 'Meadowbell Greek Yogurt, 32 oz',
+  brand: 'Meadowbell',
+  category: 'dairy',
+  productBarcodes: [OFFER_GTIN],
+  amountCents: 150,
+  minQuantity: 1,
+  maxPerUser: 1,
+  retailerIds: ['store'],
+  regions: ['US'],
+  cashBack: true,
+  terms: '',
+  startsAt: '2027-03-01T08:00:00.000Z',
+  endsAt: '2027-04-01T06:59:59.000Z',
+  ...overrides,
+});
+const createContext = (overrides = {}, activation = {}) => ({
+  retailerId: 'store',
+  region: 'US',
+  now: new Date(NOW),
+  timeZone: 'America/Los_Angeles',
+  pendingOfferIds: [],
+  activationsByOfferId: activation
+    ? {
+        offer: {
+          activatedAt: NOW,
+          amountCents: 100,
+          redeemedCount: 0,
+          ...activation,
+        },
+      }
+    : {},
+  ...overrides,
+});
+const createItem = (text, overrides = {}) => ({
+  id: text,
+  text,
+  barcode: null,
+  quantity: 1,
+  checked: true,
+  updatedAt: NOW,
+  ...overrides,
+});
+const ANY_BRAND = {title: 'Greek Yogurt', brand: null, productBarcodes: []};
+
+test.each([
+  [OFFER_GTIN, 'Meadowbell Greek Yogurt', {}, [['exact', null]]],
+  [
+    OFFER_GTIN,
+    null,
+    {retailerIds: ['other']},
+    [['exact', 'ineligible_retailer']],
+  ],
+  [OTHER_GTIN, 'Chobani Greek Yogurt', {}, [['other_brand', null]]],
+  [OTHER_GTIN, 'Chobani Greek Yogurt', {retailerIds: ['other']}, []],
+  [OTHER_GTIN, 'Meadowbell Greek Yogurt, 5 oz', {}, [['other_variety', null]]],
+  [OTHER_GTIN, 'Chobani Greek Yogurt', ANY_BRAND, [['likely', null]]],
+  [OTHER_GTIN, 'Meadowbell Whole Milk', {}, []],
+  [OTHER_GTIN, null, {}, []],
+])(
+  'scanning %s (%s) against %j gives %j',
+  (gtin, productText, overrides, expected) => {
+    const offer = createOffer(overrides);
+    expect(
+      findScannedOffers(
+        {gtin, productText, itemText: productText},
+        createOfferMatcher([offer]),
+        {offer},
+        createContext(),
+      ).map(({match, refusal}) => [match, refusal]),
+    ).toEqual(expected);
+  },
+);
+
+test.each([
+  [{}, {barcode: OFFER_GTIN}, 'in_cart', 100],
+  [{}, {barcode: OTHER_GTIN}, undefined, 0],
+  [{}, {barcode: OTHER_GTIN, checked: false}, 'unchecked', 0],
+  [{}, {}, 'unconfirmed', 0],
+  [{minQuantity: 2}, {barcode: OFFER_GTIN}, 'below_minimum', 0],
+  [{cashBack: false}, {barcode: OFFER_GTIN}, 'in_cart', 0],
+  [ANY_BRAND, {}, 'unconfirmed', 0],
+  [ANY_BRAND, {text: 'greek yogurt'}, 'in_cart', 100],
+  [
+    {...ANY_BRAND, terms: '24 oz or larger'},
+    {text: 'greek yogurt'},
+    'unconfirmed',
+    0,
+  ],
+])(
+  'the offer %j with the item %j is %s',
+  (offer, item, expectedStatus, expectedCents) => {
+    const {lines, readyCents} = summarizeCheckout(
+      [{offer: createOffer(offer), items: [createItem('yogurt', item)]}],
+      [],
+      createContext(),
+    );
+    expect([lines[0]?.status, readyCents]).toEqual([
+      expectedStatus,
+      expectedCents,
+    ]);
+  },
+);
+
+test('a confirmation counts until the item is edited', () => {
+  const offer = createOffer();
+  const item = createItem('yogurt');
+  const getReadyCents = currentItem =>
+    summarizeCheckout(
+      [{offer, items: [currentItem]}],
+      [getConfirmationKey(offer, item)],
+      createContext(),
+    ).readyCents;
+  expect(getReadyCents(item)).toBe(100);
+  expect(getReadyCents({...item, updatedAt: '2027-03-17T20:00:00.000Z'})).toBe(
+    0,
+  );
+});
+
+test('cash back is ready exactly when review would credit it', () => {
+  const countArbitrary = fc.integer({min: 1, max: 3});
+  fc.assert(
+    fc.property(
+      fc.record({
+        cashBack: fc.boolean(),
+        minQuantity: countArbitrary,
+        maxPerUser: countArbitrary,
+        retailerIds: fc.constantFrom(['store'], ['other']),
+        endsAt: fc.constantFrom(
+          '2027-03-08T07:59:59.000Z',
+          '2027-04-01T06:59:59.000Z',
+        ),
+      }),
+      fc.option(fc.record({redeemedCount: fc.nat(1)})),
+      fc.array(fc.constant('offer'), {maxLength: 1}),
+      fc.array(
+        fc.record({
+          barcode: fc.constantFrom(OFFER_GTIN, OTHER_GTIN, null),
+          quantity: countArbitrary,
+          checked: fc.boolean(),
+        }),
+      ),
+      (overrides, activation, pendingOfferIds, itemFields) => {
+        const offer = createOffer(overrides);
+        const context = createContext({pendingOfferIds}, activation);
+        const items = itemFields.map(fields => createItem('yogurt', fields));
+        const unitCount = items
+          .filter(({barcode, checked}) => checked && barcode === OFFER_GTIN)
+          .reduce((sum, {quantity}) => sum + quantity, 0);
+        const refusal = findClaimRefusal(
+          offer,
+          activation && {
+            activatedAt: NOW,
+            redeemedCount: activation.redeemedCount + pendingOfferIds.length,
+          },
+          {...context, purchaseDate: getCalendarDate(NOW, context.timeZone)},
+        );
+        expect(
+          summarizeCheckout([{offer, items}], [], context).readyCents,
+        ).toBe(!refusal && unitCount >= offer.minQuantity ? 100 : 0);
+      },
+    ),
+    {seed: 8, numRuns: 1000},
+  );
+});
+
+test('one receipt line accounts for one item, and unchecked items without a line are missing', () => {
+  const items = [
+    ...['milk', 'whole milk', 'bread'].map(text =>
+      createItem(text, {checked: false}),
+    ),
+    createItem('the usual', {barcode: OTHER_GTIN}),
+    createItem('eggs'),
+  ];
+  const lines = [
+    {description: 'WHOLE MILK GAL', itemCode: null},
+    {description: 'WHOLE MILK GAL', itemCode: null},
+    {description: 'GNV YLWFN', itemCode: '4800000215'},
+  ];
+  const {purchasedItems, missingItems} = compareReceiptWithList(
+    lines,
+    items,
+    createItemMatcher(items),
+  );
+  expect(purchasedItems.map(({id}) => id)).toEqual(['whole milk', 'the usual']);
+  expect(missingItems.map(({id}) => id)).toEqual(['milk', 'bread']);
+});
+
+test('an item has a last price only if its latest match is unambiguous', () => {
+  const items = ['milk', 'cheese', 'cheddar', 'fruit', 'bananas'].map(text =>
+    createItem(text),
+  );
+  const lines = [
+    ['WHOLE MILK', 379, '2027-03-09'],
+    ['SHRP CHEDDAR', 429, '2027-03-09'],
+    ['SWISS CHEESE', 519, '2027-03-09'],
+    ['ORG BANANAS', 210, '2027-03-09'],
+    ['BANANAS', 149, '2027-03-09'],
+    ['2% MILK', 349, '2027-03-01'],
+  ].map(([description, unitCents, purchaseDate]) => ({
+    description,
+    unitCents,
+    purchaseDate,
+    itemCode: null,
+    retailerId: 'store',
+  }));
+  expect(
+    Array.from(
+      findLastPurchases(lines, items, createItemMatcher(items)),
+      ([id, {unitCents}]) => [id, unitCents],
+    ),
+  ).toEqual([
+    ['milk', 379],
+    ['cheddar', 429],
+    ['bananas', 149],
+  ]);
+});

@@ -1,0 +1,15 @@
+import {getAllergenLabel, type AllergenAlert} from '@cartpenny/domain';
+
+export function describeAlert({status, allergenIds}: AllergenAlert): string {
+  const joinNames = (conjunction: string): string =>
+    allergenIds
+      .map(id => getAllergenLabel(id).toLowerCase())
+      .join(', ')
+      .replace(/, ([^,]+)$/, ` ${conjunction} $1`);
+  return {
+    contains: `Contains ${joinNames('and')}`,
+    may_contain: `May contain ${joinNames('and')}`,
+    none_listed: `None listed: ${joinNames('and')}. Check the package.`,
+    no_data: `No data on ${joinNames('or')}. Check the package.`,
+  }[status];
+}

@@ -1,0 +1,108 @@
+import {
+  formatCents,
+  formatCount,
+  getConfirmationKey,
+  MAX_ITEM_QUANTITY,
+  sumLineCents,
+  type CheckoutLine,
+} from '@cartpenny/domain';
+import {useNavigation} from '@react-navigation/native';
+import {useUndoToast} from '../../../components/lists/useUndoToast';
+import {useAppStore} from '../../../context/RuntimeContext';
+import {useAction} from '../../../hooks/useAction';
+import {useOfferActivation} from '../../../hooks/useOfferActivation';
+import type {ActionLineProps} from './ActionLine';
+
+/** Returns what the shopper can still do before paying, each with its one-tap fix. */
+export function useCheckoutActions(
+  listId: string,
+  lines: CheckoutLine[],
+): (ActionLineProps & {id: string})[] {
+  const navigation = useNavigation();
+  const showUndoToast = useUndoToast();
+  const activateOffers = useOfferActivation();
+  const updateItem = useAppStore('lists', state => state.updateItem);
+  const addConfirmations = useAction(
+    useAppStore('trip', state => state.addConfirmations),
+  );
+
+  // The item is unchecked, because the extra units are not in the cart yet.
+  const addMissingUnits = useAction(
+    async ({items, missingCount}: CheckoutLine) => {
+      const {id, text, quantity, checked} =
+        items.find(item => !item.checked) ?? items[0]!;
+      const nextQuantity = Math.min(quantity + missingCount, MAX_ITEM_QUANTITY);
+      await updateItem(listId, id, {quantity: nextQuantity, checked: false});
+      showUndoToast(`${text} ×${nextQuantity} is on your list`, {
+        undo: () => updateItem(listId, id, {quantity, checked}),
+      });
+    },
+  );
+
+  function describeLine(line: CheckoutLine): ActionLineProps | null {
+    const {offer, status, items, missingCount, isActivated} = line;
+    const amountText = formatCents(line.amountCents);
+    const onOpen = (): void =>
+      navigation.navigate('OfferDetail', {offerId: offer.id});
+    const offerProps = {detail: offer.title, onOpen};
+    if (status === 'below_minimum') {
+      return {
+        ...offerProps,
+        tone: 'info',
+        icon: 'add-shopping-cart',
+        title: `Buy ${missingCount} more ${items[0]!.text} for ${amountText}`,
+        action: {
+          label: `Add ${missingCount}`,
+          onPress: () => addMissingUnits(line),
+        },
+      };
+    }
+    if (status === 'unconfirmed') {
+      return {
+        ...offerProps,
+        tone: 'info',
+        icon: 'help-outline',
+        title: `${amountText} if you picked this one`,
+        action: {
+          label: 'I did',
+          onPress: () =>
+            addConfirmations(
+              items
+                .filter(item => item.checked)
+                .map(item => getConfirmationKey(offer, item)),
+            ),
+        },
+      };
+    }
+    return status === 'in_cart' && isActivated && !offer.cashBack
+      ? {
+          detail: offer.title,
+          tone: 'success',
+          icon: 'confirmation-number',
+          title: `${amountText} off at the register`,
+          action: {label: 'Show code', onPress: onOpen},
+        }
+      : null;
+  }
+
+  const actions = lines.flatMap(line => {
+    const action = describeLine(line);
+    return action ? {...action, id: line.offer.id} : [];
+  });
+  const inactiveLines = lines.filter(({isActivated}) => !isActivated);
+  if (inactiveLines.length > 0) {
+    const itemTexts = new Set(inactiveLines.map(({items}) => items[0]!.text));
+    actions.unshift({
+      id: 'activation',
+      tone: 'warning',
+      title: `${formatCount(inactiveLines.length, 'offer')} not activated`,
+      detail: `${formatCents(sumLineCents(inactiveLines))} on ${[...itemTexts].join(', ')}`,
+      action: {
+        label: 'Activate',
+        isPrimary: true,
+        onPress: () => activateOffers(inactiveLines.map(({offer}) => offer)),
+      },
+    });
+  }
+  return actions;
+}

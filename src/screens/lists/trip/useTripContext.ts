@@ -1,0 +1,61 @@
+import {isAwaitingDecision, type TripContext} from '@cartpenny/domain';
+import {useEffect, useMemo} from 'react';
+import {useAppStore, useDevice} from '../../../context/RuntimeContext';
+
+/** Returns one offer id per undecided claim. These count against an offer's limit before they are credited. */
+function usePendingOfferIds(): string[] {
+  const receiptList = useAppStore('receipts', state => state.receiptList);
+  const receiptsById = useAppStore('receipts', state => state.receiptsById);
+  const unsentReceipts = useAppStore('receipts', state => state.unsentReceipts);
+  const refreshReceipt = useAppStore('receipts', state => state.refreshReceipt);
+  // A refresh replaces receiptList, so the effect depends on a value that it leaves equal.
+  const joinedReceiptIds = (receiptList?.receipts ?? [])
+    .filter(({status}) => isAwaitingDecision(status))
+    .map(({id}) => id)
+    .join();
+  const receiptIds = useMemo(
+    () => joinedReceiptIds.split(',').filter(Boolean),
+    [joinedReceiptIds],
+  );
+
+  useEffect(() => {
+    // Offline, each call publishes the cached receipt before it rejects.
+    void Promise.allSettled(receiptIds.map(refreshReceipt));
+  }, [receiptIds, refreshReceipt]);
+
+  return useMemo(
+    () => [
+      ...unsentReceipts.flatMap(({submission}) => submission?.offerIds ?? []),
+      ...receiptIds
+        .flatMap(id => receiptsById[id]?.claims ?? [])
+        .map(({offerId}) => offerId),
+    ],
+    [receiptIds, receiptsById, unsentReceipts],
+  );
+}
+
+/** Describes a purchase made now, at the store chosen for the list. */
+export function useTripContext(listId: string): TripContext {
+  const {clock, locale} = useDevice();
+  const region = useAppStore('session', state => state.region);
+  const selectedId = useAppStore(
+    'trip',
+    state => state.retailerIdsByListId[listId],
+  );
+  const retailer = useAppStore(
+    'offers',
+    state => state.retailersById[selectedId ?? ''],
+  );
+  const activationsByOfferId = useAppStore(
+    'offers',
+    state => state.activationsByOfferId,
+  );
+  return {
+    retailerId: retailer?.regions.includes(region) ? retailer.id : null,
+    region,
+    now: clock.now(),
+    timeZone: locale.getTimeZone(),
+    activationsByOfferId,
+    pendingOfferIds: usePendingOfferIds(),
+  };
+}

@@ -1,0 +1,47 @@
+import {
+  createItemMatcher,
+  createOfferMatcher,
+  type ItemMatcher,
+  type ListItem,
+  type MatchableItem,
+  type Offer,
+  type OfferMatcher,
+  type ShoppingList,
+} from '@cartpenny/domain';
+
+const matchersByFeed = new WeakMap<Offer[], OfferMatcher>();
+
+/** Returns the matcher of a feed. All callers share one index. */
+export function getOfferMatcher(offers: Offer[]): OfferMatcher {
+  const matcher = matchersByFeed.get(offers) ?? createOfferMatcher(offers);
+  matchersByFeed.set(offers, matcher);
+  return matcher;
+}
+
+export interface ListIndex {
+  items: readonly MatchableItem[];
+  matcher: ItemMatcher;
+}
+
+function isIndexCurrent(index: ListIndex, items: ListItem[]): boolean {
+  return (
+    index.items.length === items.length &&
+    index.items.every(({id, text, barcode}, itemIndex) => {
+      const item = items[itemIndex];
+      return item?.id === id && item.text === text && item.barcode === barcode;
+    })
+  );
+}
+
+/** Returns a getter whose result keeps its identity while items are only checked or counted. */
+export function createListIndexGetter(): (list: ShoppingList) => ListIndex {
+  const indexesByListId = new Map<string, ListIndex>();
+  return ({id, items}) => {
+    let index = indexesByListId.get(id);
+    if (!index || !isIndexCurrent(index, items)) {
+      index = {items, matcher: createItemMatcher(items)};
+      indexesByListId.set(id, index);
+    }
+    return index;
+  };
+}

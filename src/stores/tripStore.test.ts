@@ -1,0 +1,189 @@
+import {HOUR_MS} from '@cartpenny/domain';
+import {
+  createTestGtin,
+  createTestOffer,
+  startTestServer,
+  waitUntil,
+} from '../../dev/testing';
+import {
+  createSharedList,
+  getItems,
+  getListState,
+  startSignedInApp,
+  stopApps,
+} from '../services/lists/testing/listApps';
+import {OFFER_TASK_NAME} from './offerStore';
+import {TRIP_TASK_NAME} from './tripStore';
+
+let server;
+let app;
+let listId;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+beforeEach(async () => {
+  await server.advanceClock(HOUR_MS);
+  app = await startSignedInApp(server);
+  listId = await createSharedList([app], ['milk']);
+});
+afterEach(stopApps);
+
+const getTrip = () => app.stores.trip.getState();
+const listRows = () =>
+  getItems(app, listId).map(({text, barcode, quantity, checked}) => [
+    text,
+    barcode,
+    quantity,
+    checked,
+  ]);
+
+function addProduct(name) {
+  const gtin = createTestGtin();
+  server.openFoodFacts.addProduct(gtin, {product_name: name});
+  return gtin;
+}
+
+async function scanBarcode(gtin, target = 'cart') {
+  await getTrip().scanBarcode(listId, gtin, target);
+  return waitUntil(() => getTrip().scans[0].lookup && getTrip().scans[0]);
+}
+
+test('a scan checks off its item or adds the product, and each undo applies once', async () => {
+  const [milkGtin, candyGtin] = ['Whole Milk', 'Milk Chocolate'].map(
+    addProduct,
+  );
+  const milkScan = await scanBarcode(milkGtin);
+  const candyScan = await scanBarcode(candyGtin);
+  expect((await scanBarcode(milkGtin)).edit.outcome).toBe('already_checked');
+  await getTrip().addUnits(milkScan.id, 1);
+  expect(listRows()).toEqual([
+    ['milk', milkGtin, 2, true],
+    ['Milk Chocolate', candyGtin, 1, true],
+  ]);
+
+  await Promise.all(
+    [milkScan, candyScan, candyScan].map(({id}) => getTrip().undoScan(id)),
+  );
+  expect(listRows()).toEqual([['milk', null, 1, false]]);
+});
+
+test('a second brand is added, and can replace the first', async () => {
+  const [firstGtin, secondGtin] = [
+    'Horizon Whole Milk',
+    'Meadowbell Whole Milk',
+  ].map(addProduct);
+  await scanBarcode(firstGtin);
+  const {id} = await scanBarcode(secondGtin);
+  expect(listRows()).toHaveLength(2);
+  await getTrip().replaceItem(id);
+  expect(listRows()).toEqual([['milk', secondGtin, 1, true]]);
+  await getTrip().undoScan(id);
+  expect(listRows()).toEqual([['milk', firstGtin, 1, true]]);
+});
+
+test('a scan for the list adds an unchecked item, or restores a checked one', async () => {
+  const [milkGtin, teaGtin] = ['Whole Milk', 'Green Tea'].map(addProduct);
+  await scanBarcode(milkGtin);
+  await scanBarcode(milkGtin, 'list');
+  await scanBarcode(teaGtin, 'list');
+  expect(listRows()).toEqual([
+    ['milk', milkGtin, 1, false],
+    ['Green Tea', teaGtin, 1, false],
+  ]);
+});
+
+test('an unknown barcode is recognized once it is named, and a store label is not saved', async () => {
+  const gtin = createTestGtin();
+  const scan = await scanBarcode(gtin);
+  expect(scan).toMatchObject({lookup: {status: 'no_data'}, edit: null});
+  await getTrip().nameScan(scan.id, 'Tissues');
+  expect((await scanBarcode(gtin)).edit.item.text).toBe('Tissues');
+
+  await getTrip().nameScan((await scanBarcode('00212345005999')).id, 'milk');
+  expect(listRows()).toEqual([
+    ['milk', null, 1, true],
+    ['Tissues', gtin, 1, true],
+  ]);
+});
+
+test('a scan shows before a slow lookup ends, and a skipped scan ignores the reply', async () => {
+  const gtins = ['Green Tea', 'Whole Milk'].map(addProduct);
+  server.openFoodFacts.behavior = 'hanging';
+  for (const gtin of gtins) {
+    await getTrip().scanBarcode(listId, gtin, 'cart');
+  }
+  expect(getTrip().scans[0]).toMatchObject({lookup: undefined, edit: null});
+  await getTrip().undoScan(getTrip().scans[1].id);
+  server.openFoodFacts.resumeReplies();
+  await Promise.all(getTrip().scans.map(({id}) => getTrip().retryScan(id)));
+  expect(listRows()).toEqual([['milk', gtins[1], 1, true]]);
+});
+
+test("offline, a scan uses a prefetched product or an offer's title, and the rest resolves on reconnection", async () => {
+  const [milkGtin, chipGtin, teaGtin] = [
+    'Whole Milk',
+    'Chips',
+    'Green Tea',
+  ].map(addProduct);
+  await createTestOffer(server, {
+    title: 'Meadowbell Whole Milk',
+    productBarcodes: [milkGtin],
+  });
+  await createTestOffer(server, {
+    title: 'Meadowbell Potato Chips',
+    category: 'snacks',
+    productBarcodes: [chipGtin],
+  });
+  await app.services.sync.runTask(OFFER_TASK_NAME);
+  await app.services.sync.runTask(TRIP_TASK_NAME);
+  app.device.network.setConnected(false);
+
+  expect(await scanBarcode(milkGtin)).toMatchObject({
+    lookup: {status: 'found'},
+    edit: {outcome: 'checked'},
+  });
+  expect(await scanBarcode(chipGtin)).toMatchObject({
+    lookup: {status: 'offline'},
+    edit: {item: {text: 'Meadowbell Potato Chips'}},
+  });
+  expect(await scanBarcode(teaGtin)).toMatchObject({
+    lookup: {status: 'offline'},
+    edit: null,
+  });
+  app.device.network.setConnected(true);
+  await waitUntil(() =>
+    getTrip().scans.every(({lookup}) => lookup.status === 'found'),
+  );
+  expect(listRows().map(([text]) => text)).toEqual([
+    'milk',
+    'Meadowbell Potato Chips',
+    'Green Tea',
+  ]);
+});
+
+test('prefetching leaves provider reads for live scans, and completes later', async () => {
+  const gtins = [
+    createTestGtin(),
+    ...Array.from({length: 11}, () => addProduct('Oats')),
+  ];
+  const {prefetchProducts, findLocalProduct} = app.stores.products.getState();
+  expect(await prefetchProducts(gtins)).toBe(4);
+  expect(await prefetchProducts(gtins)).toBe(4);
+  expect((await scanBarcode(addProduct('Green Tea'))).lookup.status).toBe(
+    'found',
+  );
+  await server.advanceClock(HOUR_MS / 2);
+  expect(await prefetchProducts(gtins)).toBe(0);
+  expect((await findLocalProduct(gtins[11])).status).toBe('found');
+});
+
+test('a scan whose edit fails keeps the product for the allergen check', async () => {
+  await getListState(app).deleteList(listId);
+  expect(await scanBarcode(addProduct('Peanuts'))).toMatchObject({
+    lookup: {status: 'found'},
+    edit: null,
+    errorCode: expect.any(String),
+  });
+});
