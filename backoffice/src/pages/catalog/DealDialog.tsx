@@ -22,7 +22,7 @@ export default function DealDialog({
 }: EditorProps<CatalogDeal>): ReactElement {
   const retailerOptions = useRetailerOptions();
   const today = dayjs().format('YYYY-MM-DD');
-  const {control, handleSubmit, setError} = useForm({
+  const {control, formState, handleSubmit, setError} = useForm({
     resolver: zodResolver(dealInputSchema),
     defaultValues: row ?? {
       retailerId: '',
@@ -45,6 +45,7 @@ export default function DealDialog({
     <FormDialog
       title={row ? 'Edit deal' : 'New deal'}
       submitLabel="Save"
+      isDirty={formState.isDirty}
       isSubmitting={mutation.isPending}
       onSubmit={handleSubmit(input => mutation.mutate(input))}
       onClose={onClose}>

@@ -18,7 +18,7 @@ export default function RetailerDialog({
   row,
   onClose,
 }: EditorProps<CatalogRetailer>): ReactElement {
-  const {control, handleSubmit, setError} = useForm({
+  const {control, formState, handleSubmit, setError} = useForm({
     resolver: zodResolver(retailerFormSchema),
     defaultValues: {
       name: row?.name ?? '',
@@ -39,6 +39,7 @@ export default function RetailerDialog({
     <FormDialog
       title={row ? 'Edit retailer' : 'New retailer'}
       submitLabel="Save"
+      isDirty={formState.isDirty}
       isSubmitting={mutation.isPending}
       onSubmit={handleSubmit(input => mutation.mutate(input))}
       onClose={onClose}>

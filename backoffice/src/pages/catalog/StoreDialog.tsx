@@ -24,7 +24,7 @@ export default function StoreDialog({
   onClose,
 }: EditorProps<CatalogStore>): ReactElement {
   const retailerOptions = useRetailerOptions();
-  const {control, handleSubmit, setError} = useForm({
+  const {control, formState, handleSubmit, setError} = useForm({
     resolver: zodResolver(storeFormSchema),
     defaultValues: {
       retailerId: '',
@@ -52,6 +52,7 @@ export default function StoreDialog({
     <FormDialog
       title={row ? 'Edit store' : 'New store'}
       submitLabel="Save"
+      isDirty={formState.isDirty}
       isSubmitting={mutation.isPending}
       onSubmit={handleSubmit(input => mutation.mutate(input))}
       onClose={onClose}>

@@ -40,6 +40,7 @@ export default function SettlementDialog({
     <FormDialog
       title={`Settle a payout of ${formatCents(payout.amountCents)}`}
       submitLabel="Record result"
+      isDirty={form.formState.isDirty}
       isSubmitting={settlement.isPending}
       onSubmit={form.handleSubmit(values => settlement.mutate(values))}
       onClose={onClose}>

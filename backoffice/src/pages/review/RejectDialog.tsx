@@ -35,7 +35,7 @@ export default function RejectDialog({
   onReject,
   onClose,
 }: RejectDialogProps): ReactElement {
-  const {control, handleSubmit} = useForm({
+  const {control, formState, handleSubmit} = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {reason: ''},
   });
@@ -48,6 +48,8 @@ export default function RejectDialog({
     <FormDialog
       title="Reject receipt"
       submitLabel="Reject"
+      isDirty={formState.isDirty}
+      isDestructive
       isSubmitting={isSubmitting}
       onSubmit={handleSubmit(({reason}) => onReject(reason))}
       onClose={onClose}>

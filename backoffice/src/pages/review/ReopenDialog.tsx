@@ -75,6 +75,7 @@ export default function ReopenDialog({
       title={`Credit ${offer.title}`}
       submitLabel={`Credit ${amount}`}
       maxWidth={evidence.duplicates.length > 0 ? 'lg' : 'md'}
+      isDirty={correction !== undefined}
       isSubmitting={mutation.isPending}
       onSubmit={event => {
         event.preventDefault();

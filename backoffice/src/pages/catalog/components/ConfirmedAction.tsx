@@ -39,6 +39,7 @@ export default function ConfirmedAction({
           title={`${verb} ${recordName}?`}
           submitLabel={verb}
           maxWidth="xs"
+          isDestructive
           isSubmitting={mutation.isPending}
           onClose={() => setIsOpen(false)}
           onSubmit={event => {

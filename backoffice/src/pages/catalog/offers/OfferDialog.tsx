@@ -49,7 +49,7 @@ function OfferForm({
 }: EditorProps<CatalogOfferDetail>): ReactElement {
   const retailerOptions = useRetailerOptions();
   const isUploading = useIsMutating({mutationKey: IMAGE_MUTATION_KEY}) > 0;
-  const {control, handleSubmit, setError} = useForm<
+  const {control, formState, handleSubmit, setError} = useForm<
     OfferFormValues,
     unknown,
     OfferInput
@@ -74,6 +74,7 @@ function OfferForm({
       title={offer ? 'Edit offer' : 'New offer'}
       submitLabel="Save"
       maxWidth="lg"
+      isDirty={formState.isDirty}
       isSubmitting={mutation.isPending || isUploading}
       onSubmit={handleSubmit(input => mutation.mutate(input))}
       onClose={onClose}>

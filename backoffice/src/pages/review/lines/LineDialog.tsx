@@ -22,7 +22,7 @@ export default function LineDialog({
   onSave,
   onClose,
 }: LineDialogProps): ReactElement {
-  const {control, handleSubmit} = useForm({
+  const {control, formState, handleSubmit} = useForm({
     resolver: zodResolver(receiptLineFormSchema),
     defaultValues: {
       description: line?.description ?? '',
@@ -36,6 +36,7 @@ export default function LineDialog({
       title={line ? 'Edit line' : 'Add line'}
       submitLabel="Save"
       maxWidth="xs"
+      isDirty={formState.isDirty}
       isSubmitting={false}
       onSubmit={handleSubmit(values =>
         onSave({...values, region: line?.region ?? null}),
