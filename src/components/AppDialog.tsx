@@ -1,15 +1,11 @@
 import {Dialog, makeStyles} from '@rneui/themed';
-import type {PropsWithChildren, ReactElement} from 'react';
-import {
-  Modal,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ModalProps,
-} from 'react-native';
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {Modal, Platform, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FullWindowOverlay} from 'react-native-screens';
 import type {LabeledAction} from '../context/DialogContext';
+import {useDiscardConfirmation} from '../hooks/useDiscardConfirmation';
+import {useKeyboardDismissal} from '../hooks/useKeyboardDismissal';
 import AppButton from './AppButton';
 import AppText from './AppText';
 import Row from './Row';
@@ -24,14 +20,25 @@ interface AppDialogProps {
     isDestructive?: boolean;
     isLoading?: boolean;
   };
+  /** True makes the backdrop and Android's back button ask before they cancel. */
+  isDirty?: boolean;
   onCancel(): void;
 }
 
 /** iOS cannot present a Modal over a sibling Modal, or a picker while one is closing. */
-function WindowOverlay({children}: ModalProps): ReactElement {
+function WindowOverlay({
+  children,
+  onRequestClose,
+}: {
+  children: ReactNode;
+  onRequestClose(): void;
+}): ReactElement {
   return (
     <FullWindowOverlay>
-      <View aria-modal style={StyleSheet.absoluteFill}>
+      <View
+        aria-modal
+        style={StyleSheet.absoluteFill}
+        onAccessibilityEscape={onRequestClose}>
         {children}
       </View>
     </FullWindowOverlay>
@@ -43,10 +50,14 @@ export default function AppDialog({
   title,
   cancelLabel = 'Cancel',
   confirmAction,
+  isDirty = false,
   onCancel,
   children,
 }: PropsWithChildren<AppDialogProps>): ReactElement {
   const styles = useStyles();
+  const {top, bottom} = useSafeAreaInsets();
+  const confirmDiscard = useDiscardConfirmation(isDirty);
+  useKeyboardDismissal();
   return (
     <Dialog
       isVisible
@@ -58,8 +69,8 @@ export default function AppDialog({
       }
       pressableProps={BACKDROP_PROPS}
       backdropStyle={styles.backdrop}
-      overlayStyle={styles.dialog}
-      onBackdropPress={onCancel}>
+      overlayStyle={[styles.dialog, {marginTop: top, marginBottom: bottom}]}
+      onBackdropPress={() => confirmDiscard(onCancel)}>
       <AppText variant="heading" role="heading">
         {title}
       </AppText>
@@ -94,7 +105,8 @@ const useStyles = makeStyles(({colors}) => ({
   dialog: {
     width: '88%',
     maxWidth: 420,
-    maxHeight: '85%',
+    maxHeight: '90%',
+    flexShrink: 1,
     gap: 16,
     borderRadius: 10,
     backgroundColor: colors.dialog,

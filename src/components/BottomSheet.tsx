@@ -1,8 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import {makeStyles, Overlay} from '@rneui/themed';
 import type {PropsWithChildren, ReactElement} from 'react';
+import type {Modal} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BACKDROP_PROPS} from './AppDialog';
+import AppModal from './AppModal';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import {layoutStyles} from './layoutStyles';
@@ -24,6 +26,7 @@ export default function BottomSheet({
     <Overlay
       isVisible={useIsFocused()}
       aria-label={title}
+      ModalComponent={AppModal as unknown as typeof Modal}
       pressableProps={BACKDROP_PROPS}
       backdropStyle={styles.backdrop}
       overlayStyle={[styles.sheet, {paddingBottom: useSafeAreaInsets().bottom}]}

@@ -1,10 +1,11 @@
 import {
-  useCallback,
+  useEffect,
   useMemo,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import {AccessibilityInfo} from 'react-native';
 import {
   DialogContext,
   type ConfirmationOptions,
@@ -12,7 +13,10 @@ import {
 } from '../context/DialogContext';
 import AppDialog from './AppDialog';
 import AppText from './AppText';
-import Toast, {type ToastContent} from './Toast';
+import ToastLayer, {ToastContext, type ToastContent} from './ToastLayer';
+
+const TOAST_DURATION_MS = 4000;
+const TOAST_WITH_ACTION_DURATION_MS = 7000;
 
 interface PendingConfirmation extends ConfirmationOptions {
   resolve(isConfirmed: boolean): void;
@@ -31,12 +35,33 @@ export default function DialogProvider({
         new Promise(resolve =>
           setConfirmations(queue => [...queue, {...options, resolve}]),
         ),
-      showToast: (message, action) => setToast({message, action}),
+      showToast: (message, action) =>
+        setToast({
+          message,
+          action: action && {
+            label: action.label,
+            onPress() {
+              setToast(null);
+              action.onPress();
+            },
+          },
+        }),
     }),
     [],
   );
 
-  const handleToastDismiss = useCallback(() => setToast(null), []);
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? TOAST_WITH_ACTION_DURATION_MS : TOAST_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
   const handleAnswer = (isConfirmed: boolean): void => {
     setConfirmations(queue => queue.filter(queued => queued !== confirmation));
     confirmation?.resolve(isConfirmed);
@@ -44,8 +69,10 @@ export default function DialogProvider({
 
   return (
     <DialogContext value={dialogs}>
-      {children}
-      {toast && <Toast content={toast} onDismiss={handleToastDismiss} />}
+      <ToastContext value={toast}>
+        {children}
+        <ToastLayer />
+      </ToastContext>
       {confirmation && (
         <AppDialog
           title={confirmation.title}

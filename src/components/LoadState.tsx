@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {usePalette} from '../context/theme';
 import {describeErrorCode} from '../utils/errorMessages';
+import SignInPrompt from './SignInPrompt';
 import StateView from './StateView';
 
 interface LoadStateProps {
@@ -11,7 +12,7 @@ interface LoadStateProps {
   onRetry(): void;
 }
 
-/** Stands in for content that has not loaded: a spinner, or the failure with Retry. */
+/** Stands in for content that has not loaded: a spinner, a way to sign in, or the failure with Retry. */
 export default function LoadState({
   subject,
   errorCode,
@@ -27,6 +28,9 @@ export default function LoadState({
         style={styles.spinner}
       />
     );
+  }
+  if (errorCode === 'unauthenticated') {
+    return <SignInPrompt subject={subject} />;
   }
   return (
     <StateView

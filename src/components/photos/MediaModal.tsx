@@ -1,7 +1,8 @@
 import {makeStyles} from '@rneui/themed';
 import type {PropsWithChildren, ReactElement} from 'react';
-import {Modal, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import AppModal from '../AppModal';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import {layoutStyles} from '../layoutStyles';
@@ -21,7 +22,7 @@ export default function MediaModal({
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   return (
-    <Modal aria-label={title} onRequestClose={onClose}>
+    <AppModal aria-label={title} onRequestClose={onClose}>
       <View style={[styles.layer, {paddingTop: top, paddingBottom: bottom}]}>
         <Row style={styles.header}>
           <AppText
@@ -40,7 +41,7 @@ export default function MediaModal({
         </Row>
         {children}
       </View>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -22,9 +22,9 @@ export default function PhotoImage({
   resizeMode = 'cover',
   style,
 }: PhotoImageProps): ReactElement {
-  const {value: uri, errorCode} = usePhotoUri(source);
+  const uri = usePhotoUri(source);
   const [undecodableUri, setUndecodableUri] = useState<string | null>(null);
-  const isLoading = uri === undefined && errorCode === null;
+  const isLoading = uri === undefined;
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {uri && uri !== undecodableUri ? (

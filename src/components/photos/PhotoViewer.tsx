@@ -5,7 +5,7 @@ import AppText from '../AppText';
 import Row from '../Row';
 import MediaButton from './MediaButton';
 import MediaModal from './MediaModal';
-import {usePhotoUri, type PhotoSource} from './usePhotoUri';
+import {usePhotoUris, type PhotoSource} from './usePhotoUri';
 
 export interface PhotoActions {
   onRetake?(index: number): void;
@@ -18,41 +18,53 @@ interface PhotoViewerProps extends PhotoActions {
   onClose(): void;
 }
 
-function ZoomablePhoto({
-  source,
-  onClose,
-}: {
-  source: PhotoSource;
+interface PhotoPagerProps {
+  photos: PhotoSource[];
+  index: number;
+  onIndexChange(index: number): void;
   onClose(): void;
-}): ReactElement {
-  const {value: uri, errorCode} = usePhotoUri(source);
+}
+
+function PhotoPager({
+  photos,
+  index,
+  onIndexChange,
+  onClose,
+}: PhotoPagerProps): ReactElement {
+  const uris = usePhotoUris(photos);
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const pages = (uris ?? []).flatMap((url, photoIndex) =>
+    url ? {url, photoIndex} : [],
+  );
+  const pageIndex = pages.findIndex(({photoIndex}) => photoIndex === index);
   return (
     <View
       style={styles.stage}
       onLayout={event => setLayout(event.nativeEvent.layout)}>
-      {uri ? (
-        // The viewer reads its images once and ignores a change of height.
+      {pageIndex >= 0 ? (
+        // The viewer ignores a change of height.
         <ImageViewer
-          key={`${uri} ${layout?.height}`}
-          imageUrls={[{url: uri}]}
+          key={layout?.height}
+          imageUrls={pages}
+          index={pageIndex}
           enableSwipeDown
           saveToLocalByLongPress={false}
           renderIndicator={() => <View />}
+          onChange={(nextPageIndex = 0) =>
+            onIndexChange(pages[nextPageIndex]?.photoIndex ?? index)
+          }
           onCancel={onClose}
         />
       ) : (
         <AppText variant="large" color="onFill" isCentered>
-          {uri === undefined && errorCode === null
-            ? 'Loading…'
-            : "Couldn't load this photo."}
+          {uris ? "Couldn't load this photo." : 'Loading…'}
         </AppText>
       )}
     </View>
   );
 }
 
-/** Shows photos full screen. Pinch or double-tap zooms, and a swipe down closes. */
+/** Shows photos full screen. Pinch or double-tap zooms, a sideways swipe pages and a swipe down closes. */
 export default function PhotoViewer({
   photos,
   initialIndex,
@@ -70,7 +82,12 @@ export default function PhotoViewer({
     <MediaModal
       title={hasPages ? `Photo ${index + 1} of ${photos.length}` : 'Photo'}
       onClose={onClose}>
-      <ZoomablePhoto source={photos[index] ?? {}} onClose={onClose} />
+      <PhotoPager
+        photos={photos}
+        index={index}
+        onIndexChange={setIndex}
+        onClose={onClose}
+      />
       <Row gap={0}>
         {hasPages && (
           <MediaButton

@@ -1,6 +1,7 @@
 import {useCallback} from 'react';
 import {useAccountScope} from '../../context/RuntimeContext';
-import {useAsyncValue, type AsyncValue} from '../../hooks/useAsyncValue';
+import {useAsyncValue} from '../../hooks/useAsyncValue';
+import type {AccountServices} from '../../services/accountServices';
 
 /** Where a photo is. The first of `uri`, `path` and `key` that is set is used. */
 export interface PhotoSource {
@@ -14,23 +15,47 @@ export interface PhotoSource {
   ticketToken?: string;
 }
 
-/** Resolves a photo to a URI for `<Image>`, or to null if its file is missing. An uploaded one is downloaded once. */
-export function usePhotoUri({
-  uri,
-  path,
-  key,
-  ticketToken,
-}: PhotoSource): AsyncValue<string | null> {
-  const {device, media} = useAccountScope().services;
+async function resolvePhotoUri(
+  {device, media}: AccountServices,
+  {uri, path, key, ticketToken}: PhotoSource,
+): Promise<string | null> {
+  if (uri) {
+    return uri;
+  }
+  if (path) {
+    return device.files.getFileUri(path);
+  }
+  return key ? media.getImageUri(key, ticketToken) : null;
+}
+
+/**
+ * Resolves each photo to a URI for `<Image>`, or to null if it cannot be read.
+ * The result is undefined until all have settled. An uploaded photo is downloaded once.
+ */
+export function usePhotoUris(
+  sources: PhotoSource[],
+): (string | null)[] | undefined {
+  const {services} = useAccountScope();
+  // Callers build `sources` on each render, so the dependency is its content.
+  const sourcesJson = JSON.stringify(sources, [
+    'uri',
+    'path',
+    'key',
+    'ticketToken',
+  ]);
   return useAsyncValue(
-    useCallback(async () => {
-      if (uri) {
-        return uri;
-      }
-      if (path) {
-        return device.files.getFileUri(path);
-      }
-      return key ? media.getImageUri(key, ticketToken) : null;
-    }, [device, key, media, path, ticketToken, uri]),
-  );
+    useCallback(
+      () =>
+        Promise.all(
+          (JSON.parse(sourcesJson) as PhotoSource[]).map(source =>
+            resolvePhotoUri(services, source).catch(() => null),
+          ),
+        ),
+      [services, sourcesJson],
+    ),
+  ).value;
+}
+
+export function usePhotoUri(source: PhotoSource): string | null | undefined {
+  return usePhotoUris([source])?.[0];
 }

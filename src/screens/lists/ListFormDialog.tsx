@@ -57,6 +57,7 @@ export default function ListFormDialog({
     <AppDialog
       title={list ? 'Rename list' : 'New list'}
       confirmAction={{label: list ? 'Save' : 'Create', onPress: handleSubmit}}
+      isDirty={form.formState.isDirty}
       onCancel={onClose}>
       <FormField
         control={form.control}

@@ -45,6 +45,7 @@ export default function DisplayNameDialog({
         isLoading: form.formState.isSubmitting,
         onPress: handleSubmit,
       }}
+      isDirty={form.formState.isDirty}
       onCancel={onClose}>
       <FormField
         control={form.control}

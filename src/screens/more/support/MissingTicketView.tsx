@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
 import LoadState from '../../../components/LoadState';
+import SignInPrompt from '../../../components/SignInPrompt';
 import StateView from '../../../components/StateView';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useAsyncValue} from '../../../hooks/useAsyncValue';
@@ -18,6 +19,10 @@ export default function MissingTicketView({
   const {value: hasRefreshed} = useAsyncValue(
     useCallback(() => runTask(TICKET_TASK_NAME).then(() => true), [runTask]),
   );
+  const sessionStatus = useAppStore('session', state => state.status);
+  if (sessionStatus !== 'signed_in') {
+    return <SignInPrompt subject="this ticket" />;
+  }
   return hasRefreshed && sync.errorCode === null ? (
     <StateView
       icon="search-off"

@@ -18,6 +18,7 @@ import ScrollContent from '../../../components/ScrollContent';
 import SummaryFigures from '../../../components/SummaryFigures';
 import {useDialogs} from '../../../context/DialogContext';
 import {useAppStore} from '../../../context/RuntimeContext';
+import {useBackConfirmation} from '../../../hooks/useDiscardConfirmation';
 import type {StackScreenProps} from '../../../navigation/types';
 import type {RewardOverview} from '../../../services/rewards/RewardService';
 import {describeError, describeErrorCode} from '../../../utils/errorMessages';
@@ -49,7 +50,8 @@ function CashOutForm({
       ),
     },
   });
-  const {errors, isSubmitting} = form.formState;
+  const {errors, isDirty, isSubmitting} = form.formState;
+  useBackConfirmation(isDirty && !isSubmitting);
 
   const handleSubmit = form.handleSubmit(async input => {
     const isConfirmed = await requestConfirmation({

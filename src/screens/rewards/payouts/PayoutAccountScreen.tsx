@@ -12,6 +12,7 @@ import ScrollContent from '../../../components/ScrollContent';
 import {useDialogs} from '../../../context/DialogContext';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useExclusiveAction} from '../../../hooks/useAction';
+import {useBackConfirmation} from '../../../hooks/useDiscardConfirmation';
 import PayoutAccountFields from './PayoutAccountFields';
 import {getAccountFormValues} from './payoutForm';
 import RewardOverviewGate from './RewardOverviewGate';
@@ -40,6 +41,7 @@ function PayoutAccountForm({
       navigation.goBack();
     },
   );
+  useBackConfirmation(form.formState.isDirty && !isSaving);
 
   return (
     <FormProvider {...form}>

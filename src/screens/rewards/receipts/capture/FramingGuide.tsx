@@ -40,7 +40,7 @@ export default function FramingGuide({
   previousPath,
 }: FramingGuideProps): ReactElement {
   const styles = useStyles();
-  const {value: previousUri} = usePhotoUri({path: previousPath});
+  const previousUri = usePhotoUri({path: previousPath});
   return (
     <View style={styles.guide}>
       {previousUri ? <PreviousEdge uri={previousUri} /> : null}
