@@ -96,7 +96,12 @@ export function createNotificationStore(
         ? Object.values(activationsByOfferId)
         : [];
       return scheduler.applyPlan(
-        planExpiryReminders(activations, offersById, device.clock.now()),
+        planExpiryReminders(
+          activations,
+          offersById,
+          device.clock.now(),
+          device.locale.getTimeZone(),
+        ),
       );
     },
   });

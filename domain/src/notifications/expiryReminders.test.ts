@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getDayEndInstant} from '../catalog/offerDates';
 import {HOUR_MS} from '../common';
 import {planExpiryReminders} from './expiryReminders';
 
@@ -18,11 +19,17 @@ function planReminders(cases, now = NOW) {
     amountCents: 150,
     redeemedCount,
   }));
-  return planExpiryReminders(activations, {...offers}, now);
+  return planExpiryReminders(
+    activations,
+    {...offers},
+    now,
+    Intl.DateTimeFormat().resolvedOptions().timeZone,
+  );
 }
 
 test.each([
   ['2027-03-10T23:59', '2027-03-09T10:00', 'tomorrow'],
+  [getDayEndInstant('2027-03-10'), '2027-03-09T10:00', 'tomorrow'],
   ['2027-03-01T23:59', '2027-03-01T10:00', 'today'],
 ])(
   'an offer that ends at %s has a reminder at %s',

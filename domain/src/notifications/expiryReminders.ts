@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
-import {formatCents, formatCount} from '../common';
+import {getOfferEndDate} from '../catalog/offerDates';
+import {formatCents, formatCount, type CalendarDate} from '../common';
 import type {Activation, Offer} from '../offers';
 
 export const EXPIRY_REMINDER_ID_PREFIX = 'offer-reminder:';
@@ -18,14 +19,17 @@ export interface ExpiryReminder {
 
 type RemindedOffer = Pick<Offer, 'id' | 'title' | 'endsAt' | 'maxPerUser'>;
 type RemindedActivation = Omit<Activation, 'couponCode'>;
-type ExpiringOffer = RemindedOffer & {amountCents: number};
+type ExpiringOffer = RemindedOffer & {
+  amountCents: number;
+  endDate: CalendarDate;
+};
 
 /** The result does not depend on the current time, so an offer is never scheduled a second time. */
 function findReminderTimeMs(
   activatedAt: string,
-  endsAt: string,
+  {endsAt, endDate}: ExpiringOffer,
 ): number | undefined {
-  const lastMorning = dayjs(endsAt).startOf('day').hour(REMINDER_HOUR);
+  const lastMorning = dayjs(endDate).hour(REMINDER_HOUR);
   return [lastMorning.subtract(1, 'day'), lastMorning]
     .find(time => time.isAfter(activatedAt) && time.isBefore(endsAt))
     ?.valueOf();
@@ -39,7 +43,7 @@ function createReminder(
   const amount = formatCents(
     offers.reduce((sumCents, {amountCents}) => sumCents + amountCents, 0),
   );
-  const dayName = dayjs(timeMs).isSame(firstOffer.endsAt, 'day')
+  const dayName = dayjs(timeMs).isSame(firstOffer.endDate, 'day')
     ? 'today'
     : 'tomorrow';
   return {
@@ -67,6 +71,7 @@ export function planExpiryReminders(
   activations: RemindedActivation[],
   offersById: Record<string, RemindedOffer>,
   now: Date,
+  timeZone: string,
 ): ExpiryReminder[] {
   const offersByTimeMs = new Map<number, [ExpiringOffer, ...ExpiringOffer[]]>();
   for (const {
@@ -83,10 +88,15 @@ export function planExpiryReminders(
     ) {
       continue;
     }
-    const timeMs = findReminderTimeMs(activatedAt, offer.endsAt);
+    const expiringOffer = {
+      ...offer,
+      amountCents,
+      endDate: getOfferEndDate(offer.endsAt, timeZone),
+    };
+    const timeMs = findReminderTimeMs(activatedAt, expiringOffer);
     if (timeMs !== undefined) {
       offersByTimeMs.set(timeMs, [
-        {...offer, amountCents},
+        expiringOffer,
         ...(offersByTimeMs.get(timeMs) ?? []),
       ]);
     }

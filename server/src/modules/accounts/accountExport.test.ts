@@ -3,7 +3,7 @@ import {startTestServer} from '../../../../dev/testing';
 import {createPopulatedAccount} from './testing/createPopulatedAccount';
 
 /** These tables hold only revision counters and operation ids. */
-const SYNC_STATE_TABLES = ['listOperations', 'scanHistories'];
+const SYNC_STATE_TABLES = ['listBatches', 'scanHistories'];
 
 let server, user, records;
 

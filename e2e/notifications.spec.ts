@@ -1,0 +1,79 @@
+import {
+  createTestCredit,
+  createTestOffer,
+  createTestUser,
+} from '../dev/testing';
+import {requestTestPayout} from '../server/src/modules/payouts/testing/requestTestPayout';
+import {
+  createTestTicket,
+  sendTestReply,
+} from '../server/src/modules/tickets/testing/ticketFactories';
+import {expect, getButton, getText, openTab, test} from './support';
+
+async function pressNotification(page, title) {
+  const id = await page.waitForFunction(
+    expectedTitle =>
+      window.cartpennyDevice
+        .getState()
+        .displayedNotifications.find(message =>
+          message.title.includes(expectedTitle),
+        )?.id,
+    title,
+  );
+  await page.evaluate(
+    value => window.cartpennyDevice.pressNotification(value),
+    id,
+  );
+}
+
+const getDeviceState = page =>
+  page.evaluate(() => window.cartpennyDevice.getState());
+const getPermission = async page =>
+  (await getDeviceState(page)).permissions.notifications;
+
+test('the first activation asks for permission, and each notification shows once and opens its screen', async ({
+  server,
+  openApp,
+}) => {
+  const offer = await createTestOffer(server);
+  const user = await createTestUser(server);
+  const admin = await createTestUser(server, {role: 'admin'});
+  const page = await openApp({email: user.email});
+  await openTab(page, 'Offers');
+  expect(await getPermission(page)).toBe('requestable');
+  await getButton(page, `Activate ${offer.title}`).click();
+  await expect.poll(() => getPermission(page)).toBe('granted');
+
+  const showAt = await page.waitForFunction(
+    () => window.cartpennyDevice.getState().scheduledNotifications[0]?.showAt,
+  );
+  await page.evaluate(
+    instant =>
+      window.cartpennyDevice.setClockOffset(Date.parse(instant) - Date.now()),
+    showAt,
+  );
+  await pressNotification(page, 'Your $1.50 offer expires tomorrow');
+  await expect(getText(page, offer.terms)).toBeVisible();
+
+  const ticket = await createTestTicket(user.api);
+  await sendTestReply(admin, ticket.id, 'It clears tomorrow.');
+  await pressNotification(page, 'Support replied');
+  await expect(getText(page, 'It clears tomorrow.')).toBeVisible();
+
+  await createTestCredit(server, user, 600);
+  for (const [outcome, amountCents, title] of [
+    ['refuse', 600, 'Cash out failed'],
+    ['success', 500, 'Cash out sent'],
+  ]) {
+    server.payPal.outcome = outcome;
+    await requestTestPayout(user, amountCents);
+    await pressNotification(page, title);
+    await expect(
+      getText(page, `$${amountCents / 100}.00`).first(),
+    ).toBeVisible();
+  }
+  const {events} = await getDeviceState(page);
+  expect(events.filter(({type}) => type === 'notificationShown')).toHaveLength(
+    4,
+  );
+});
