@@ -1,5 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {createTestImage, uploadTestImage} from '../../../../dev/testing';
+import {
+  createTestImage,
+  createTestRetailer,
+  uploadTestImage,
+} from '../../../../dev/testing';
 import {applyDecision} from './creditService';
 import {scheduleTestDecision} from './testing/decideTestReceipt';
 import {createApproval, ReviewFixture} from './testing/reviewFixture';
@@ -202,4 +206,16 @@ describe('reopening', () => {
       fixture.reopenOffer(copy, {}, fixture.otherReviewer),
     ).rejects.toMatchObject({code: 'own_receipt'});
   });
+});
+
+test('a decision takes effect although its retailer is deleted during the undo window', async () => {
+  const {id} = await fixture.submitReceipt();
+  const retailer = await createTestRetailer(fixture.server);
+  const request = await scheduleTestDecision(fixture.reviewer, id, {
+    retailerId: retailer.id,
+    rejectReason: 'This store is not eligible',
+  });
+  await fixture.otherReviewer.api.catalog.deleteRetailer({params: retailer});
+  await applyConcurrently([request]);
+  expect((await fixture.getReceipt(id)).status).toBe('rejected');
 });

@@ -17,6 +17,7 @@ import {creditOffer, type CreditResult} from '../rewards/ledgerService';
 import {saveConfirmedAliases} from './matchService';
 import {recordOutcome, type OfferCredit} from './outcomeService';
 import {
+  isRetailerMissing,
   lockShopperAndReceipt,
   withReviewableReceipt,
   type LockedReceipt,
@@ -136,7 +137,10 @@ export function applyDecision(
       {
         reviewerId,
         action: decision.rejectReason ? 'receipt.reject' : 'receipt.approve',
-        purchase: decision,
+        // An admin can delete an unused retailer during the undo window.
+        purchase: (await isRetailerMissing(transaction, decision.retailerId))
+          ? {...decision, retailerId: null}
+          : decision,
         rejectReason,
         credits,
         auditDetails: {decisionId, acknowledgedFlagIds},

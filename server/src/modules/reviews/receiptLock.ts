@@ -50,12 +50,19 @@ export function withReviewableReceipt<Result>(
   });
 }
 
+export async function isRetailerMissing(
+  database: Database,
+  retailerId: string | null,
+): Promise<boolean> {
+  const retailers = await listRetailers(database);
+  return retailerId !== null && !retailers.some(({id}) => id === retailerId);
+}
+
 export async function assertRetailerExists(
   database: Database,
   {retailerId}: PurchaseValues,
 ): Promise<void> {
-  const retailers = await listRetailers(database);
-  if (retailerId !== null && !retailers.some(({id}) => id === retailerId)) {
+  if (await isRetailerMissing(database, retailerId)) {
     const message = `retailerId ${retailerId} does not exist`;
     throw new ApiError(422, 'retailer_not_found', message);
   }

@@ -1,0 +1,95 @@
+import {getCalendarDate} from '@cartpenny/domain';
+import {
+  createTestCredit,
+  createTestOffer,
+  createTestRetailer,
+  uploadTestImage,
+  type TestServer,
+  type TestUser,
+} from '../../../../../dev/testing';
+import {
+  createAddEdit,
+  createTestList,
+  sendEdits,
+} from '../../../modules/lists/testing/listFactories';
+import {updatePayout} from '../../../modules/payouts/payoutRepository';
+import {requestTestPayout} from '../../../modules/payouts/testing/requestTestPayout';
+import {
+  finishTestExtraction,
+  submitTestReceipt,
+} from '../../../modules/receipts/testing/submitTestReceipt';
+import {createScanOperation} from '../../../modules/scans/testing/createScanOperation';
+import {createTestTicket} from '../../../modules/tickets/testing/ticketFactories';
+
+function memoizeResult<Result>(createResult: () => Result): () => Result {
+  let result: Result | undefined;
+  return () => (result ??= createResult());
+}
+
+/** Real resources of one shopper, each created on first use. */
+export class SampleResources {
+  constructor(
+    readonly server: TestServer,
+    readonly shopper: TestUser,
+    readonly admin: TestUser,
+  ) {}
+
+  getToday = () => getCalendarDate(this.server.clock.now(), 'UTC');
+
+  getRetailerId = memoizeResult(
+    async () => (await createTestRetailer(this.server)).id,
+  );
+
+  getOffer = memoizeResult(async () =>
+    createTestOffer(this.server, {retailerIds: [await this.getRetailerId()]}),
+  );
+
+  /** The image already has an OCR result, so that using it enqueues no OCR job. */
+  getImageKey = memoizeResult(async () => {
+    const key = await uploadTestImage(this.shopper);
+    await finishTestExtraction(this.server, this.shopper, [key], {});
+    return key;
+  });
+
+  getReceipt = memoizeResult(async () =>
+    submitTestReceipt(this.server, this.shopper, {
+      offers: [await this.getOffer()],
+    }),
+  );
+
+  /** The payout is unclaimed and needs staff, so that it can be canceled or settled. */
+  getPayoutId = memoizeResult(async () => {
+    await createTestCredit(this.server, this.shopper, 500);
+    const {id} = await requestTestPayout(this.shopper, 500);
+    await updatePayout(this.server.database, id, {
+      providerStatus: 'UNCLAIMED',
+      needsStaff: true,
+      nextAttemptAt: null,
+    });
+    return id;
+  });
+
+  getList = memoizeResult(async () => {
+    const listId = await createTestList(this.shopper, {members: [this.admin]});
+    const edit = createAddEdit('Milk');
+    await sendEdits(this.shopper, listId, [edit]);
+    return {listId, itemId: edit.itemId};
+  });
+
+  getInviteToken = memoizeResult(async () => {
+    const params = {listId: await createTestList(this.admin)};
+    return (await this.admin.api.lists.createInvite({params})).token;
+  });
+
+  getScanId = memoizeResult(async () => {
+    const operation = createScanOperation();
+    await this.shopper.api.scans.applyOperations({
+      body: {operations: [operation]},
+    });
+    return operation.scan.id;
+  });
+
+  getTicketId = memoizeResult(
+    async () => (await createTestTicket(this.shopper.api)).id,
+  );
+}
