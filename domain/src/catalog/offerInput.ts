@@ -49,7 +49,8 @@ function createBoundarySchema(
       if (calendarDateSchema.safeParse(value).success) {
         return convertDate(value);
       }
-      return zonedTimeSchema.safeParse(value).success
+      return zonedTimeSchema.safeParse(value).success &&
+        calendarDateSchema.safeParse(value.split('T')[0]).success
         ? new Date(value).toISOString()
         : null;
     })

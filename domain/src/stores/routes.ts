@@ -9,7 +9,8 @@ const MAX_STORE_COUNT = 200;
 /** Plain coercion would read an empty parameter as 0 degrees. */
 const degreesSchema = z
   .union([z.number(), z.string().trim().min(1).max(32)])
-  .transform(Number);
+  // Rounding to a millimeter keeps a tiny value from underflowing in PostgreSQL's trigonometry.
+  .transform(degrees => Number(Number(degrees).toFixed(8)));
 
 export const storeRoutes = {
   listStores: {

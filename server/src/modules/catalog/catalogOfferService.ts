@@ -48,9 +48,12 @@ export async function getOfferDetail(
 async function attachReferences(
   transaction: Database,
   staffUserId: string,
-  {imageKey, retailerIds, regions}: OfferInput,
+  {imageKey, retailerIds, regions, receiptTerms}: OfferInput,
 ): Promise<void> {
   await assertRetailersUsable(transaction, 'retailerIds', retailerIds, regions);
+  await assertRetailersUsable(transaction, 'receiptTerms', [
+    ...new Set(receiptTerms.map(({retailerId}) => retailerId)),
+  ]);
   if (
     imageKey &&
     !(await isOfferImage(transaction, imageKey)) &&
