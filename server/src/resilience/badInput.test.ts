@@ -12,7 +12,9 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-test.each(entries.filter(({route}) => route.params || route.query || route.body))(
+test.each(
+  entries.filter(({route}) => route.params || route.query || route.body),
+)(
   '$route.method $route.path gives no server error with any one field corrupted',
   async entry => {
     const callers = {
@@ -40,11 +42,15 @@ test('the jobs that the accepted requests enqueued succeed', async () => {
   // Each import starts a thread, and has tests of its own.
   await sql`
     select graphile_worker.complete_jobs(array_agg(id))
-    from graphile_worker.jobs where task_identifier = 'import_catalog_upload'`.execute(server.database);
+    from graphile_worker.jobs where task_identifier = 'import_catalog_upload'`.execute(
+    server.database,
+  );
   await server.advanceClock(MINUTE_MS);
   await server.runJobs();
   const {rows} = await sql`
-    select task_identifier, last_error from graphile_worker.jobs where last_error is not null`.execute(server.database);
+    select task_identifier, last_error from graphile_worker.jobs where last_error is not null`.execute(
+    server.database,
+  );
   expect(rows).toEqual([]);
   await expectValidLedger(server);
 });

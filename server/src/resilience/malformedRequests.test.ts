@@ -1,7 +1,11 @@
 import {listRouteEntries} from '@cartpenny/domain';
 import {randomUUID} from 'node:crypto';
 import {gzipSync} from 'node:zlib';
-import {createTestImage, createTestUser, startTestServer} from '../../../dev/testing';
+import {
+  createTestImage,
+  createTestUser,
+  startTestServer,
+} from '../../../dev/testing';
 import {MAX_JSON_BYTE_SIZE} from '../http/readBody';
 import {
   createMultipartBody,
@@ -15,7 +19,15 @@ const routes = listRouteEntries().map(({route}) => ({
 }));
 const OVERSIZED_JSON = JSON.stringify(['x'.repeat(MAX_JSON_BYTE_SIZE)]);
 const URL_VALUES = [
-  ...['', '\0', '\ud800', '../..', '<script>', '1e999.1e999', 'x'.repeat(5000)].map(encodeUrlValue),
+  ...[
+    '',
+    '\0',
+    '\ud800',
+    '../..',
+    '<script>',
+    '1e999.1e999',
+    'x'.repeat(5000),
+  ].map(encodeUrlValue),
   '%',
 ];
 
@@ -43,7 +55,9 @@ async function listStatuses({method, samplePath}, requests) {
 }
 
 /** No body follows, so only a refusal by the declared length can answer. */
-const UNSENT_GIGABYTE = {headers: {'Content-Length': 2 ** 30, Connection: 'close'}};
+const UNSENT_GIGABYTE = {
+  headers: {'Content-Length': 2 ** 30, Connection: 'close'},
+};
 
 test.each(routes.filter(({body}) => body))(
   '$method $path refuses malformed and oversized JSON',
@@ -86,7 +100,13 @@ test.each(routes.filter(({upload}) => upload))(
 );
 
 test('the public pages give no server error and echo no markup', async () => {
-  const paths = ['/invites/', '/delete-account?email=', '/backoffice/', '/backoffice/assets/', '/'];
+  const paths = [
+    '/invites/',
+    '/delete-account?email=',
+    '/backoffice/',
+    '/backoffice/assets/',
+    '/',
+  ];
   const forms = ['email', 'code', 'confirmation'].flatMap(step =>
     ['step', 'email', 'code', 'token'].flatMap(fieldName =>
       [...URL_VALUES, `a&${fieldName}=b`].map(value =>

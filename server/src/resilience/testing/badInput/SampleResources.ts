@@ -1,9 +1,9 @@
 import {getCalendarDate} from '@cartpenny/domain';
+import {randomUUID} from 'node:crypto';
 import {
   createTestCredit,
   createTestOffer,
   createTestRetailer,
-  uploadTestImage,
   type TestServer,
   type TestUser,
 } from '../../../../../dev/testing';
@@ -12,6 +12,7 @@ import {
   createTestList,
   sendEdits,
 } from '../../../modules/lists/testing/listFactories';
+import {insertMedia} from '../../../modules/media/mediaRepository';
 import {updatePayout} from '../../../modules/payouts/payoutRepository';
 import {requestTestPayout} from '../../../modules/payouts/testing/requestTestPayout';
 import {
@@ -34,11 +35,33 @@ export class SampleResources {
     readonly admin: TestUser,
   ) {}
 
+  /** Writes a media row with no file, which is much quicker than an upload. */
+  insertImage = async ({id: userId}: TestUser) => {
+    const key = randomUUID();
+    await insertMedia(this.server.database, {
+      key,
+      userId,
+      ticketId: null,
+      contentHash: key,
+      width: 120,
+      height: 160,
+      createdAt: this.server.clock.now(),
+    });
+    return key;
+  };
+
   getToday = () => getCalendarDate(this.server.clock.now(), 'UTC');
 
-  getRetailerId = memoizeResult(
-    async () => (await createTestRetailer(this.server)).id,
-  );
+  /** One retailer serves every sample, because many handlers read all retailers. */
+  getRetailerId = memoizeResult(async () => {
+    const name = 'Sample Market';
+    const retailer = await this.server.database
+      .selectFrom('retailers')
+      .select('id')
+      .where('name', '=', name)
+      .executeTakeFirst();
+    return (retailer ?? (await createTestRetailer(this.server, {name}))).id;
+  });
 
   getOffer = memoizeResult(async () =>
     createTestOffer(this.server, {retailerIds: [await this.getRetailerId()]}),
@@ -46,7 +69,7 @@ export class SampleResources {
 
   /** The image already has an OCR result, so that using it enqueues no OCR job. */
   getImageKey = memoizeResult(async () => {
-    const key = await uploadTestImage(this.shopper);
+    const key = await this.insertImage(this.shopper);
     await finishTestExtraction(this.server, this.shopper, [key], {});
     return key;
   });
@@ -54,6 +77,7 @@ export class SampleResources {
   getReceipt = memoizeResult(async () =>
     submitTestReceipt(this.server, this.shopper, {
       offers: [await this.getOffer()],
+      imageKeys: [await this.insertImage(this.shopper)],
     }),
   );
 

@@ -1,4 +1,8 @@
-import {ApiError, type RouteDefinition, type RouteEntry} from '@cartpenny/domain';
+import {
+  ApiError,
+  type RouteDefinition,
+  type RouteEntry,
+} from '@cartpenny/domain';
 import {sql} from 'kysely';
 import {parse as parseQueryString} from 'node:querystring';
 import {inspect} from 'node:util';
@@ -18,7 +22,11 @@ import {
   type SampleField,
 } from './createSampleRequest';
 import {SampleResources} from './SampleResources';
-import {createMultipartBody, encodeUrlValue, sendRawRequest} from './sendRawRequest';
+import {
+  createMultipartBody,
+  encodeUrlValue,
+  sendRawRequest,
+} from './sendRawRequest';
 
 /** Node refuses a longer URL before Express sees it. */
 const MAX_URL_VALUE_LENGTH = 1500;
@@ -60,7 +68,9 @@ function isRefusedBySchema(
 ): boolean {
   try {
     const value =
-      location === 'body' ? input.body : parseQueryString(encodeQuery(input[location]));
+      location === 'body'
+        ? input.body
+        : parseQueryString(encodeQuery(input[location]));
     parseInput(route[location]!, value, location);
     return false;
   } catch (error) {
@@ -80,11 +90,11 @@ export async function callRoute(
   );
   await sql`delete from rate_limits`.execute(server.database);
   return sendRawRequest(server, path.startsWith('/staff/') ? admin : shopper, {
-      method: route.method,
-      path: `${path}?${encodeQuery(query)}`,
-      body: JSON.stringify(body),
-      ...(route.upload && createMultipartBody(await createTestImage())),
-    });
+    method: route.method,
+    path: `${path}?${encodeQuery(query)}`,
+    body: JSON.stringify(body),
+    ...(route.upload && createMultipartBody(await createTestImage())),
+  });
 }
 
 /** Corrupts each field of the route's valid requests in turn, and describes each response that is a server error. */
@@ -126,7 +136,10 @@ export async function corruptRoute(
     for (const field of fields) {
       const {path, schema} = field;
       const location = path[0] as 'params' | 'query' | 'body';
-      if (corruptedSchemas.has(schema) || (path.length === 1 && location !== 'body')) {
+      if (
+        corruptedSchemas.has(schema) ||
+        (path.length === 1 && location !== 'body')
+      ) {
         continue;
       }
       corruptedSchemas.add(schema);

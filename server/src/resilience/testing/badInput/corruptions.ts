@@ -48,7 +48,9 @@ function listBoundaries({schema, value}: SampleField): unknown[] {
   if (Array.isArray(value)) {
     const [item] = value;
     const uppercaseItem = JSON.parse(
-      JSON.stringify(item ?? null).replace(/[\da-f-]{36}/g, id => id.toUpperCase()),
+      JSON.stringify(item ?? null).replace(/[\da-f-]{36}/g, id =>
+        id.toUpperCase(),
+      ),
     );
     return [
       [],

@@ -16,7 +16,9 @@ export interface SampleField {
 
 export function describeInput({route}: RouteEntry): JsonSchema {
   const {params, query, body} = route;
-  const schemas = Object.entries({params, query, body}).filter(([, schema]) => schema);
+  const schemas = Object.entries({params, query, body}).filter(
+    ([, schema]) => schema,
+  );
   return z.toJSONSchema(z.object(Object.fromEntries(schemas)), {
     io: 'input',
     unrepresentable: 'any',
@@ -56,7 +58,10 @@ export async function createSampleRequest(
   const fields: SampleField[] = [];
 
   async function createValue(schema: JsonSchema, path: SampleField['path']) {
-    const value = await findSampleFactory(entry, path)?.(resources, variantIndex);
+    const value = await findSampleFactory(entry, path)?.(
+      resources,
+      variantIndex,
+    );
     if (schema.type === 'array' && !Array.isArray(value)) {
       return [await createField(schema.items as JsonSchema, [...path, 0])];
     }

@@ -1,9 +1,11 @@
 import {addCalendarDays, type RouteEntry} from '@cartpenny/domain';
+import {randomUUID} from 'node:crypto';
 import {NUTELLA_BARCODE} from '../../../../../dev/fakes/fakeOpenFoodFacts';
 import {
   activateTestOffers,
   createTestCredit,
   createTestOffer,
+  createTestRetailer,
   createUploadForm,
   uploadTestImage,
 } from '../../../../../dev/testing';
@@ -14,16 +16,21 @@ import {
 import type {SampleResources} from './SampleResources';
 
 /** Returns undefined to leave the value to the schema. */
-type SampleFactory = (resources: SampleResources, variantIndex: number) => unknown;
+type SampleFactory = (
+  resources: SampleResources,
+  variantIndex: number,
+) => unknown;
 
 /** For fields that exclude one another: overrides the field in one of the route's samples. */
 function overrideInVariant(index: number, value: unknown): SampleFactory {
-  return (_resources, variantIndex) => variantIndex === index ? value : undefined;
+  return (_resources, variantIndex) =>
+    variantIndex === index ? value : undefined;
 }
+
+let nextTotalCents = 100;
 
 const STORE_FIELDS = {
   name: 'Main Street',
-  address: '1 Main St',
   city: 'Chicago',
   state: 'IL',
   postalCode: '60601',
@@ -55,12 +62,23 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
       return offer.id;
     },
   ],
-  [/^catalog\.\w+Offer\.params\.id$|offerIds?$/i, async ({getOffer}) => (await getOffer()).id],
-  [/Retailer\.params\.id$|retailerIds?$/, ({getRetailerId}) => getRetailerId()],
+  [
+    /^catalog\.\w+Offer\.params\.id$|offerIds?$/i,
+    async ({getOffer}) => (await getOffer()).id,
+  ],
+  [
+    /Retailer\.params\.id$/,
+    async ({server}) => (await createTestRetailer(server)).id,
+  ],
+  [/retailerIds?$/, ({getRetailerId}) => getRetailerId()],
   [
     /Store\.params\.id$/,
     async ({admin, getRetailerId}) => {
-      const body = {...STORE_FIELDS, retailerId: await getRetailerId()};
+      const body = {
+        ...STORE_FIELDS,
+        address: randomUUID(),
+        retailerId: await getRetailerId(),
+      };
       return (await admin.api.catalog.createStore({body})).id;
     },
   ],
@@ -69,7 +87,7 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
     async ({admin, getRetailerId, getToday}) => {
       const body = {
         retailerId: await getRetailerId(),
-        title: 'Apples',
+        title: randomUUID(),
         priceText: '$1',
         weekStart: getToday(),
         weekEnd: getToday(),
@@ -90,9 +108,11 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
   [
     /getOfferImage\.params\.key$/,
     async ({server, admin}) =>
-      (await createTestOffer(server, {imageKey: await uploadTestImage(admin)})).imageKey,
+      (await createTestOffer(server, {imageKey: await uploadTestImage(admin)}))
+        .imageKey,
   ],
-  [/\.imageKey$/, ({admin}) => uploadTestImage(admin)],
+  [/getImage\.params\.key$/, ({shopper}) => uploadTestImage(shopper)],
+  [/\.imageKey$/, ({admin, insertImage}) => insertImage(admin)],
   [/\.(key|imageKeys)$/, ({getImageKey}) => getImageKey()],
   [
     /reopenOffer\.params\.receiptId$/,
@@ -105,14 +125,23 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
   [
     /undoDecision\.params\.decisionId$/,
     async ({admin, getReceipt}) =>
-      (await scheduleTestDecision(admin, (await getReceipt()).id)).params.decisionId,
+      (await scheduleTestDecision(admin, (await getReceipt()).id)).params
+        .decisionId,
   ],
-  [/receiptIds?$|listReceipts\.query\.cursor$/i, async ({getReceipt}) => (await getReceipt()).id],
-  [/^reviews\..+\.totalCents$/, async ({getReceipt}) => (await getReceipt()).totalCents],
+  [
+    /receiptIds?$|listReceipts\.query\.cursor$/i,
+    async ({getReceipt}) => (await getReceipt()).id,
+  ],
+  [
+    /^reviews\..+\.totalCents$/,
+    async ({getReceipt}) => (await getReceipt()).totalCents,
+  ],
+  [/\.totalCents$/, () => nextTotalCents++],
   [/\.payoutId$/, ({getPayoutId}) => getPayoutId()],
   [
     /requestPayout\.body\.amountCents$/,
-    ({server, shopper}) => createTestCredit(server, shopper, 500).then(() => 500),
+    ({server, shopper}) =>
+      createTestCredit(server, shopper, 500).then(() => 500),
   ],
   [/\.listId$/, async ({getList}) => (await getList()).listId],
   [/\.itemId$/, async ({getList}) => (await getList()).itemId],

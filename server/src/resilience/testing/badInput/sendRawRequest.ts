@@ -1,4 +1,8 @@
-import {request, type IncomingMessage, type OutgoingHttpHeaders} from 'node:http';
+import {
+  request,
+  type IncomingMessage,
+  type OutgoingHttpHeaders,
+} from 'node:http';
 import {text} from 'node:stream/consumers';
 
 export interface RawRequest {
@@ -10,7 +14,10 @@ export interface RawRequest {
 
 /** Encodes a lone surrogate as the invalid UTF-8 that a careless client would send. */
 export function encodeUrlValue(value: unknown): string {
-  return String(value).split('\ud800').map(encodeURIComponent).join('%ED%A0%80');
+  return String(value)
+    .split('\ud800')
+    .map(encodeURIComponent)
+    .join('%ED%A0%80');
 }
 
 export function createMultipartBody(
