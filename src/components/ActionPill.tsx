@@ -37,7 +37,7 @@ export default function ActionPill({
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  target: {justifyContent: 'center', flexShrink: 1},
+  target: {justifyContent: 'center', flexShrink: 1, paddingVertical: 4},
   pill: {
     paddingHorizontal: 10,
     paddingVertical: 5,

@@ -39,7 +39,7 @@ export default function ChoiceChip({
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  target: {justifyContent: 'center'},
+  target: {justifyContent: 'center', paddingVertical: 4},
   chip: {
     paddingHorizontal: 15,
     paddingVertical: 8,

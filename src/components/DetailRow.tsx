@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import AppText from './AppText';
 import Row from './Row';
 
-/** A label at the left and its value at the right. */
+/** A label at the left and its value at the right, or below it if both do not fit. */
 export default function DetailRow({
   label,
   value,
@@ -12,7 +12,7 @@ export default function DetailRow({
   value: string;
 }): ReactElement {
   return (
-    <Row gap={12} style={styles.row}>
+    <Row isWrapping gap={12} style={styles.row}>
       <AppText color="secondaryText">{label}</AppText>
       <AppText variant="label" selectable style={styles.value}>
         {value}
@@ -22,6 +22,6 @@ export default function DetailRow({
 }
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'flex-start'},
-  value: {flex: 1, textAlign: 'right'},
+  row: {rowGap: 0},
+  value: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
 });

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {usePalette} from '../context/theme';
@@ -12,7 +13,18 @@ interface LoadStateProps {
   onRetry(): void;
 }
 
-/** Stands in for content that has not loaded: a spinner, a way to sign in, or the failure with Retry. */
+function NotFoundView({subject}: {subject: string}): ReactElement {
+  return (
+    <StateView
+      icon="search-off"
+      title={`Couldn't find ${subject}`}
+      message="It was removed, or it belongs to another account."
+      action={{label: 'Go back', onPress: useNavigation().goBack}}
+    />
+  );
+}
+
+/** Stands in for content that has not loaded: a spinner, or the failure and what to do next. */
 export default function LoadState({
   subject,
   errorCode,
@@ -28,6 +40,9 @@ export default function LoadState({
         style={styles.spinner}
       />
     );
+  }
+  if (errorCode === 'not_found') {
+    return <NotFoundView subject={subject} />;
   }
   if (errorCode === 'unauthenticated') {
     return <SignInPrompt subject={subject} />;

@@ -27,16 +27,20 @@ export default function Notice({
   const {color} = TONES[tone];
   return (
     <Row
+      isWrapping
+      gap={0}
       style={[
         styles.notice,
         {backgroundColor: usePalette()[color] + TINT_ALPHA},
       ]}>
-      <AppIcon name={icon} size={20} color={color} />
-      <AppText
-        role={tone === 'error' ? 'alert' : undefined}
-        style={[styles.message, !action && styles.lastChild]}>
-        {message}
-      </AppText>
+      <Row style={styles.content}>
+        <AppIcon name={icon} size={20} color={color} />
+        <AppText
+          role={tone === 'error' ? 'alert' : undefined}
+          style={styles.message}>
+          {message}
+        </AppText>
+      </Row>
       {action && (
         <AppButton type="clear" title={action.label} onPress={action.onPress} />
       )}
@@ -45,7 +49,7 @@ export default function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: {paddingLeft: 12, borderRadius: 8},
+  notice: {justifyContent: 'flex-end', borderRadius: 8},
+  content: {flexGrow: 1, flexBasis: '68%', paddingLeft: 12, paddingRight: 8},
   message: {flex: 1, paddingVertical: 10},
-  lastChild: {paddingRight: 12},
 });

@@ -14,6 +14,8 @@ declare module '@rneui/themed' {
 }
 
 export const MIN_TOUCH_SIZE = 48;
+/** The largest font scale of text in fixed columns, whose values are also available at full scale. */
+export const MAX_COLUMN_TEXT_SCALE = 1.2;
 export const PRESSED_OPACITY = 0.6;
 
 function createAppTheme(mode: ThemeMode, palette: Palette): CreateThemeOptions {

@@ -10,11 +10,14 @@ import StatusLabel from '../StatusLabel';
 interface DealSummaryProps {
   deal: CircularDeal;
   isRetailerShown: boolean;
+  /** Says why the deal is shown here. */
+  note?: string;
 }
 
 export default function DealSummary({
   deal,
   isRetailerShown,
+  note,
 }: DealSummaryProps): ReactElement {
   const retailerName = useAppStore(
     'offers',
@@ -36,9 +39,9 @@ export default function DealSummary({
       </Row>
       <AppText>{deal.title}</AppText>
       <AppText variant="caption" color="secondaryText">
-        {isRetailerShown && retailerName
-          ? `${retailerName} · ${endText}`
-          : endText}
+        {[isRetailerShown && retailerName, endText, note]
+          .filter(Boolean)
+          .join(' · ')}
       </AppText>
     </View>
   );

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import AppText from '../AppText';
 import Row from '../Row';
 import DealSummary from './DealSummary';
 import PagedRowGroup from './PagedRowGroup';
@@ -21,14 +20,7 @@ export default function MatchingDeals({
       pageSize={12}
       renderItem={({deal, itemText}) => (
         <Row key={deal.id} style={styles.row}>
-          <DealSummary deal={deal} isRetailerShown />
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={3}
-            style={styles.itemText}>
-            For {itemText}
-          </AppText>
+          <DealSummary deal={deal} isRetailerShown note={`For ${itemText}`} />
         </Row>
       )}
     />
@@ -37,5 +29,4 @@ export default function MatchingDeals({
 
 const styles = StyleSheet.create({
   row: {paddingHorizontal: 15, paddingVertical: 10},
-  itemText: {maxWidth: '30%', textAlign: 'right'},
 });

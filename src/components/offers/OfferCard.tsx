@@ -77,7 +77,8 @@ const styles = StyleSheet.create({
   row: {justifyContent: 'flex-end'},
   summary: {
     flexGrow: 1,
-    flexBasis: 170,
+    // Large text widens the button, which then wraps below the summary.
+    flexBasis: '62%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -92,7 +92,7 @@ export default function PhotoStrip({
 
 const useStyles = makeStyles(({colors}) => ({
   tile: {
-    width: TILE_SIZE,
+    minWidth: TILE_SIZE,
     minHeight: TILE_SIZE,
     borderRadius: 8,
     borderWidth: 1,
@@ -103,6 +103,7 @@ const useStyles = makeStyles(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
+    paddingHorizontal: 6,
     borderStyle: 'dashed',
     borderColor: colors.link,
     backgroundColor: colors.card,

@@ -32,6 +32,10 @@ export default function RewardsScreen({
 }: TabScreenProps<'Rewards'>): ReactElement {
   const {status, region} = useAppStore('session', state => state);
   const overview = useAppStore('rewards', state => state.overview);
+  const hasUnsentReceipts = useAppStore(
+    'receipts',
+    state => state.unsentReceipts.length > 0,
+  );
   const sync = useSyncTasks(TASK_NAMES, POLL_INTERVAL_MS);
   const isUS = isCashBackRegion(region);
 
@@ -89,11 +93,12 @@ export default function RewardsScreen({
               />
             )}
             {isUS && overview?.entries.length === 0 && <CashBackGuide />}
-            <ReceiptsSection />
+            {/* Without an overview, each section would repeat its spinner or error. */}
+            {(overview || hasUnsentReceipts) && <ReceiptsSection />}
+            {overview && <SpendingSection />}
             {overview && overview.entries.length > 0 && (
               <ActivitySection overview={overview} />
             )}
-            <SpendingSection />
           </>
         )}
         <View style={styles.buttonClearance} />

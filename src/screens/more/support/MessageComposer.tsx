@@ -55,7 +55,8 @@ export default function MessageComposer({
           multiline
           readOnly={isSending}
           value={message}
-          style={[styles.input, message === '' && styles.emptyInput]}
+          numberOfLines={message === '' ? 1 : undefined}
+          style={styles.input}
           onChangeText={handleTextChange}
         />
         <AppButton
@@ -86,5 +87,4 @@ const useStyles = makeStyles(({colors}) => ({
     color: colors.text,
     fontSize: 16,
   },
-  emptyInput: {height: MIN_TOUCH_SIZE},
 }));

@@ -8,6 +8,7 @@ import AppText from '../../../components/AppText';
 import InitialAvatar from '../../../components/InitialAvatar';
 import {layoutStyles} from '../../../components/layoutStyles';
 import Row from '../../../components/Row';
+import {MAX_COLUMN_TEXT_SCALE} from '../../../context/theme';
 import CardRow from '../CardRow';
 import {describeCircular} from './describeCircular';
 
@@ -38,13 +39,20 @@ export default function CircularCard({
           </View>
           <AppIcon name="chevron-right" />
         </Row>
-        <Row gap={6} style={styles.previews}>
+        <Row aria-hidden gap={6} style={styles.previews}>
           {deals.slice(0, PREVIEW_DEAL_COUNT).map(({id, title, priceText}) => (
             <View key={id} style={styles.preview}>
-              <AppText variant="label" color="link" numberOfLines={2}>
+              <AppText
+                variant="label"
+                color="link"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_COLUMN_TEXT_SCALE}>
                 {priceText}
               </AppText>
-              <AppText variant="caption" numberOfLines={2}>
+              <AppText
+                variant="caption"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_COLUMN_TEXT_SCALE}>
                 {title}
               </AppText>
             </View>

@@ -1,5 +1,5 @@
 import {formatCount, type CircularDeal} from '@cartpenny/domain';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
 import AppText from '../../../components/AppText';
 import {layoutStyles} from '../../../components/layoutStyles';
@@ -11,7 +11,6 @@ import SearchField from '../../../components/SearchField';
 import StateView from '../../../components/StateView';
 import {useAppStore} from '../../../context/RuntimeContext';
 import SectionToolbar from '../SectionToolbar';
-import {useDebouncedQuery} from '../useDebouncedQuery';
 import CircularCard from './CircularCard';
 import DealCard from './DealCard';
 
@@ -67,7 +66,7 @@ export default function CircularsSection(): ReactElement {
   const {hasFeed, dealsByRetailerId} = useAppStore('circulars', state => state);
   const sync = useCircularSync();
   const [query, setQuery] = useState('');
-  const debouncedQuery = useDebouncedQuery(query);
+  const deferredQuery = useDeferredValue(query.trim());
   const hasDeals = Object.keys(dealsByRetailerId).length > 0;
 
   return (
@@ -87,7 +86,7 @@ export default function CircularsSection(): ReactElement {
           errorCode={sync.errorCode}
         />
       )}
-      {debouncedQuery === '' ? (
+      {deferredQuery === '' ? (
         <FlatList
           data={retailers.filter(({id}) => id in dealsByRetailerId)}
           renderItem={({item}) => (
@@ -115,7 +114,7 @@ export default function CircularsSection(): ReactElement {
           }
         />
       ) : (
-        <DealResults query={debouncedQuery} onClear={() => setQuery('')} />
+        <DealResults query={deferredQuery} onClear={() => setQuery('')} />
       )}
     </>
   );

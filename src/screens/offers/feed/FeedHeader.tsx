@@ -6,6 +6,7 @@ import {
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
+import {layoutStyles} from '../../../components/layoutStyles';
 import Row from '../../../components/Row';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useOffersByRetailer} from '../useOffersByRetailer';
@@ -39,32 +40,34 @@ export default function FeedHeader({
       : [];
   });
   return (
-    <Row gap={6} style={styles.header}>
+    <Row isWrapping gap={0} style={styles.header}>
       <AppText color="secondaryText" aria-live="polite" style={styles.count}>
         {formatCount(offerCount, 'offer')}
       </AppText>
-      <OptionPill
-        label="Store"
-        icon="storefront"
-        options={[{value: null, title: 'All stores'}, ...retailerOptions]}
-        selectedValue={retailerId}
-        onSelect={onRetailerChange}
-      />
-      {/* The wrapper leaves all shrinking to the store pill. */}
-      <View>
+      <Row gap={6} style={layoutStyles.shrink}>
         <OptionPill
-          label="Sort by"
-          icon="swap-vert"
-          options={SORT_OPTIONS}
-          selectedValue={sort}
-          onSelect={onSortChange}
+          label="Store"
+          icon="storefront"
+          options={[{value: null, title: 'All stores'}, ...retailerOptions]}
+          selectedValue={retailerId}
+          onSelect={onRetailerChange}
         />
-      </View>
+        {/* The wrapper leaves all shrinking to the store pill. */}
+        <View>
+          <OptionPill
+            label="Sort by"
+            icon="swap-vert"
+            options={SORT_OPTIONS}
+            selectedValue={sort}
+            onSelect={onSortChange}
+          />
+        </View>
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   header: {marginVertical: -8},
-  count: {flexGrow: 1, flexShrink: 0, paddingLeft: 4},
+  count: {flexGrow: 1, padding: 4},
 });

@@ -6,7 +6,14 @@ import {
   type OfferFilter,
   type OfferSort,
 } from '@cartpenny/domain';
-import {useCallback, useMemo, useRef, useState, type ReactElement} from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {FlatList} from 'react-native';
 import {layoutStyles} from '../../../components/layoutStyles';
 import LoadState from '../../../components/LoadState';
@@ -18,7 +25,6 @@ import {useAppStore} from '../../../context/RuntimeContext';
 import {useOfferActivation} from '../../../hooks/useOfferActivation';
 import {useOfferMatcher} from '../../../hooks/useOfferMatcher';
 import SectionToolbar from '../SectionToolbar';
-import {useDebouncedQuery} from '../useDebouncedQuery';
 import {useOfferSync} from '../useOfferSync';
 import FeedHeader from './FeedHeader';
 import FilterChips from './FilterChips';
@@ -27,8 +33,7 @@ import FilterChips from './FilterChips';
 const MIN_PRODUCT_NAME_LENGTH = 3;
 
 function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
-  const {category, retailerId, isActivatedOnly} = filter;
-  const query = useDebouncedQuery(filter.query);
+  const {query, category, retailerId, isActivatedOnly} = filter;
   const offers = useAppStore('offers', state => state.offers);
   const activations = useAppStore(
     'offers',
@@ -79,7 +84,11 @@ export default function OfferFeed(): ReactElement {
   const listRef = useRef<FlatList<Offer>>(null);
   const [filter, setFilter] = useState(EMPTY_OFFER_FILTER);
   const [sort, setSort] = useState<OfferSort>('newest');
-  const visibleOffers = useVisibleOffers(filter, sort);
+  const deferredQuery = useDeferredValue(filter.query.trim());
+  const visibleOffers = useVisibleOffers(
+    {...filter, query: deferredQuery},
+    sort,
+  );
 
   function handleFilterChange(changes: Partial<OfferFilter>): void {
     setFilter(previous => ({...previous, ...changes}));
@@ -154,6 +163,7 @@ export default function OfferFeed(): ReactElement {
       )}
       <FlatList
         ref={listRef}
+        aria-busy={deferredQuery !== filter.query.trim()}
         data={visibleOffers}
         renderItem={renderOffer}
         initialNumToRender={8}

@@ -9,7 +9,7 @@ import {BarChart} from 'react-native-gifted-charts';
 import AppText from '../../../components/AppText';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
-import {usePalette} from '../../../context/theme';
+import {MAX_COLUMN_TEXT_SCALE, usePalette} from '../../../context/theme';
 import {formatMonth, formatShortMonth} from './months';
 
 const BAR_AREA_HEIGHT = 120;
@@ -80,17 +80,22 @@ export default function SpendingChart({
         {months.map(spending => {
           const {month, totalCents, receiptCount} = spending;
           const isSelected = month === selectedMonth;
-          const color = isSelected ? 'link' : 'secondaryText';
+          const labelProps = {
+            color: isSelected ? 'link' : 'secondaryText',
+            maxFontSizeMultiplier: MAX_COLUMN_TEXT_SCALE,
+            numberOfLines: 1,
+            'aria-hidden': true,
+          } as const;
           return (
             <Touchable
               key={month}
               aria-label={`${formatMonth(month)}: ${formatCents(totalCents)}, ${formatCount(receiptCount, 'receipt')}`}
               style={styles.column}
               onPress={() => onSelect(spending)}>
-              <AppText variant={isSelected ? 'label' : 'body'} color={color}>
+              <AppText variant={isSelected ? 'label' : 'body'} {...labelProps}>
                 {formatShortMonth(month)}
               </AppText>
-              <AppText variant="caption" color={color} numberOfLines={1}>
+              <AppText variant="caption" {...labelProps}>
                 {formatRoundedAmount(totalCents)}
               </AppText>
             </Touchable>
