@@ -1,5 +1,5 @@
 import {MINUTE_MS, SECOND_MS} from '@cartpenny/domain';
-import {createEmitter} from './emitter';
+import {Emitter} from '../utils/emitter';
 import type {
   NotificationFeed,
   NotificationMessage,
@@ -49,7 +49,7 @@ export function createFeedPushService(
   network: NetworkMonitor,
   lifecycle: LifecycleMonitor,
 ): PushService {
-  const messages = createEmitter<NotificationMessage>();
+  const messages = new Emitter<NotificationMessage>();
   return {
     onMessage: messages.subscribe,
     register(feed) {

@@ -37,7 +37,7 @@ export class MediaService {
     private readonly account: MediaAccount,
   ) {}
 
-  /** Copies a photo to persistent storage and returns its path. */
+  /** Moves a photo to persistent storage and returns its path. */
   async savePhoto({uri, byteSize}: TemporaryImage): Promise<string> {
     if (byteSize > MAX_IMAGE_BYTE_SIZE) {
       throw new ApiError(

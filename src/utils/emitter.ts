@@ -2,14 +2,14 @@ export class Emitter<Event = void> {
   private readonly listeners = new Set<(event: Event) => void>();
 
   /** Returns the function that removes `listener`. */
-  subscribe(listener: (event: Event) => void): () => void {
+  readonly subscribe = (listener: (event: Event) => void): (() => void) => {
     this.listeners.add(listener);
     return () => {
       this.listeners.delete(listener);
     };
-  }
+  };
 
-  emit(event: Event): void {
-    this.listeners.forEach(listener => listener(event));
-  }
+  readonly emit = (event: Event): void => {
+    [...this.listeners].forEach(listener => listener(event));
+  };
 }

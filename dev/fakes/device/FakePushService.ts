@@ -4,11 +4,11 @@ import type {
   PushService,
   Unsubscribe,
 } from '../../../src/device';
-import {createEmitter} from '../../../src/device/emitter';
+import {Emitter} from '../../../src/utils/emitter';
 
 /** Delivers messages only on demand, so that a test has no background request. */
 export class FakePushService implements PushService {
-  private readonly messages = createEmitter<NotificationMessage>();
+  private readonly messages = new Emitter<NotificationMessage>();
   private feed: NotificationFeed | null = null;
 
   readonly onMessage = this.messages.subscribe;

@@ -8,7 +8,7 @@ import type {
   SharedFile,
   ShareService,
 } from '../../../src/device';
-import {createEmitter} from '../../../src/device/emitter';
+import {Emitter} from '../../../src/utils/emitter';
 import {
   assertPermission,
   getEvents,
@@ -35,7 +35,7 @@ export function createFakeActionServices(
   store: DeviceStore,
   initialUrl: string | null,
 ): FakeActionServices {
-  const deepLinks = createEmitter<string>();
+  const deepLinks = new Emitter<string>();
   return {
     contacts: {
       async addContact(contact) {

@@ -3,7 +3,7 @@ import type {
   LocalNotificationService,
   NotificationMessage,
 } from '../../../src/device';
-import {createEmitter} from '../../../src/device/emitter';
+import {Emitter} from '../../../src/utils/emitter';
 import {
   getEvents,
   recordEvent,
@@ -27,7 +27,7 @@ export function createFakeNotificationService(
   clock: Clock,
   initialUrl: string | null,
 ): FakeNotificationService {
-  const presses = createEmitter<string>();
+  const presses = new Emitter<string>();
 
   function removeNotifications(ids: string[]): void {
     const isKept = ({id}: NotificationMessage): boolean => !ids.includes(id);

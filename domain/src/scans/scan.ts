@@ -50,7 +50,6 @@ export type ScanRecord = z.infer<typeof scanRecordSchema>;
 export const syncedScanSchema = scanRecordSchema.extend({
   createdRevision: z.int(),
 });
-export type SyncedScan = z.infer<typeof syncedScanSchema>;
 
 export const scanOperationSchema = z.discriminatedUnion('type', [
   z.object({id: idSchema, type: z.literal('create'), scan: scanRecordSchema}),

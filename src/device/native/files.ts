@@ -1,6 +1,5 @@
 import {
   CachesDirectoryPath,
-  copyFile,
   DocumentDirectoryPath,
   downloadFile,
   exists,
@@ -57,7 +56,7 @@ async function getFileUri(path: string): Promise<string | null> {
 export const files: FileStorage = {
   saveImage: (sourceUri, path) =>
     writeAtomically(path, temporaryPath =>
-      copyFile(parseFileUri(sourceUri), temporaryPath),
+      moveFile(parseFileUri(sourceUri), temporaryPath),
     ),
   downloadFile: (fromUrl, headers, path) =>
     writeAtomically(path, async toFile => {

@@ -5,7 +5,7 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
-import {createEmitter} from '../emitter';
+import {Emitter} from '../../utils/emitter';
 import type {
   LocalNotificationService,
   NotificationMessage,
@@ -14,7 +14,7 @@ import {memoizeAsync} from './memoizeAsync';
 
 const CHANNEL_ID = 'updates';
 
-const presses = createEmitter<string>();
+const presses = new Emitter<string>();
 
 const createChannel = memoizeAsync(() =>
   notifee.createChannel({id: CHANNEL_ID, name: 'Updates and reminders'}),
