@@ -10,8 +10,8 @@ export type CommitFault = 'lose_request' | 'lose_reply';
 
 export interface DatabaseProxy {
   databaseUrl: string;
-  /** `refusing` resets new connections. `dropping` keeps connections open and discards their requests. */
-  behavior: 'normal' | 'refusing' | 'dropping';
+  /** `refusing` resets new connections. */
+  behavior: 'normal' | 'refusing';
   /** Each COMMIT consumes the first entry. Null lets that COMMIT through. */
   commitFaults: (CommitFault | null)[];
   commitFaultCount: number;
@@ -52,7 +52,7 @@ export async function startDatabaseProxy(
       }
       if (commitFault === 'lose_request') {
         closeSockets();
-      } else if (proxy.behavior !== 'dropping') {
+      } else {
         upstreamSocket.write(chunk);
       }
     });
