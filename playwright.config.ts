@@ -3,8 +3,11 @@ import {findChromium} from './e2e/support/findChromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  // Both projects run every test. See e2e/support/checkScreen.ts.
-  projects: [{name: 'e2e'}, {name: 'screenshots', timeout: 600_000}],
+  // The screenshots project runs every test, and also a spec that only captures. See e2e/support/checkScreen.ts.
+  projects: [
+    {name: 'e2e', testIgnore: 'loadStates.spec.ts'},
+    {name: 'screenshots', timeout: 600_000},
+  ],
   globalSetup: require.resolve('./e2e/support/globalSetup.ts'),
   fullyParallel: true,
   workers: 2,

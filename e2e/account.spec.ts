@@ -80,7 +80,17 @@ test('a user changes their name and region, exports their data and signs out eve
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Name Alex')).toBeVisible();
 
+  await getButton(page, /^Payout account/).click();
+  await page.getByRole('textbox').fill('alex@example.com');
+  await checkScreen(page, 'account-payout');
+  await goBack(page);
+  await checkScreen(page, 'account-payout-discard');
+  await getButton(page, 'Keep editing').click();
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, /PayPal · alex@example.com/)).toBeVisible();
+
   await getButton(page, /^Region/).click();
+  await checkScreen(page, 'account-region');
   await getText(page, /^Canada$/).click();
   await expect(getText(page, US_ONLY_MESSAGE)).toBeVisible();
   await goBack(page);

@@ -59,6 +59,9 @@ test('an admin fills an empty catalog, and a shopper sees all of it', async ({
   await checkScreen(admin, 'catalog-empty');
   await getButton(admin, 'New retailer').click();
   await fillFields(dialog, {Name: "Marlowe's", 'Other names': 'MRLW Foods'});
+  await admin.keyboard.press('Escape');
+  await checkScreen(admin, 'catalog-discard');
+  await getButton(admin, 'Keep editing').click();
   await submitDialog(dialog);
 
   await openSection(admin, 'Offers');

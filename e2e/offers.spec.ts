@@ -191,4 +191,7 @@ test('circulars compare prices and add a deal to a list, offline too', async ({
   await expect(
     page.getByRole('checkbox', {name: /Boneless Chicken Breast/}),
   ).toBeVisible();
+  await getButton(page, /Coupons for this list/).click();
+  await expect(getText(page, 'On sale this week')).toBeVisible();
+  await checkScreen(page, 'lists-coupons-deals');
 });

@@ -1,12 +1,15 @@
 import {DAY_MS} from '@cartpenny/domain';
+import {randomUUID} from 'node:crypto';
 import {createTestCredit, createTestUser} from '../dev/testing';
 import {requestTestPayout} from '../server/src/modules/payouts/testing/requestTestPayout';
 import {
   checkScreen,
+  completeSignIn,
   expect,
   getButton,
   getText,
   goBack,
+  openLink,
   openTab,
   setConnected,
   test,
@@ -160,19 +163,31 @@ test('an admin settles a payout that PayPal blocked', async ({
   });
 });
 
-test('Rewards explains cash back to a guest, and its US limit to a shopper in Canada', async ({
+test('a guest is asked to sign in by Rewards and by private links, and a shopper in Canada sees the US limit', async ({
   server,
   openApp,
 }) => {
-  const guestPage = await openApp();
-  await openTab(guestPage, 'Rewards');
-  await expect(getButton(guestPage, 'Sign in to start earning')).toBeVisible();
-  await checkScreen(guestPage, 'rewards-guest');
-
-  const page = await openApp(
-    await createTestUser(server, {region: 'CA'}).then(({email}) => ({email})),
-  );
+  const page = await openApp();
   await openTab(page, 'Rewards');
+  await expect(getButton(page, 'Sign in to start earning')).toBeVisible();
+  await checkScreen(page, 'rewards-guest');
+
+  for (const subject of ['list', 'receipt', 'ticket']) {
+    await openLink(page, `cartpenny://${subject}s/${randomUUID()}`);
+    await expect(getText(page, `Sign in to see this ${subject}`)).toBeVisible();
+    await checkScreen(page, `${subject}-link-guest`);
+    await goBack(page);
+  }
+  await openLink(page, `cartpenny://payouts/${randomUUID()}`);
+  await getButton(page, 'Sign in').waitFor();
+  await checkScreen(page, 'payout-link-guest');
+  await getButton(page, 'Sign in').click();
+  const {email} = await createTestUser(server, {region: 'CA'});
+  await completeSignIn(page, server, email);
+  await expect(getText(page, "Couldn't find this cash out")).toBeVisible();
+  await checkScreen(page, 'payout-not-found');
+  await getButton(page, 'Go back').click();
+
   await expect(
     getText(page, 'Cash back is available in the United States only'),
   ).toBeVisible();

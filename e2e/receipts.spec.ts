@@ -109,6 +109,7 @@ test('R1: OCR prefills an evening receipt, which shows 31 August and counts in A
   const page = await openApp({email: user.email});
   await openCapture(page);
   await takePhoto(page, await renderReceipt(server, 0), 'receipts-camera');
+  await getButton(page, 'Continue').waitFor();
   await checkScreen(page, 'receipts-preview');
   await getButton(page, 'Continue').click();
 
@@ -191,6 +192,16 @@ test('an offline receipt in two sections survives restarts, warns of its deadlin
   );
   await checkScreen(page, 'receipts-draft-offline');
 
+  await getButton(page, /^Photo 1/).click();
+  const viewer = page.getByRole('dialog');
+  await viewer.locator('img').waitFor({state: 'attached'});
+  await page.mouse.move(330, 400);
+  await page.mouse.down();
+  await page.mouse.move(60, 400, {steps: 10});
+  await page.mouse.up();
+  await expect(viewer).toContainText('Photo 2 of 2');
+  await getButton(page, 'Close').click();
+
   await page.reload();
   await openTab(page, 'Rewards');
   await getButton(page, /Draft/).click();
@@ -202,6 +213,10 @@ test('an offline receipt in two sections survives restarts, warns of its deadlin
   await checkScreen(page, 'receipts-queued');
 
   await page.reload();
+  await openTab(page, 'More');
+  await getButton(page, /^Sync/).click();
+  await checkScreen(page, 'sync-receipts');
+  await goBack(page);
   await openTab(page, 'Rewards');
   await getButton(page, /Waiting to upload.*to send this receipt/).click();
   await setConnected(page, true);

@@ -22,6 +22,7 @@ test('acceptance 4: a barcode with no data says so and can be added to a list', 
   await checkScreen(page, 'product-no-data');
   await getButton(page, 'Add to list').click();
   await page.getByRole('textbox', {name: 'Item name'}).fill('Tissues');
+  await checkScreen(page, 'lists-add-sheet-unnamed');
   await getButton(page, /Groceries/).click();
   await expect(page.getByRole('alert')).toContainText('Tissues');
 });
@@ -64,6 +65,7 @@ test('P1: a UPC-A shows its facts and offer after a retry, offline too, and is o
   await expect(getButton(page, `Activate ${title}`)).toBeVisible();
   await checkScreen(page, 'product-offline-saved');
   await getButton(page, 'Add to list').click();
+  await checkScreen(page, 'lists-add-sheet');
   await getButton(page, /Groceries/).click();
   await expect(page.getByRole('alert')).toContainText('Quantity is now 2');
 });

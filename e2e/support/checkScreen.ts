@@ -75,7 +75,9 @@ async function captureLargeText(page: Page, name: string): Promise<void> {
     [FIXED_TEXT_SELECTOR, LARGE_TEXT_SCALE] as const,
   );
   await captureScreenshot(page, `${name}-large-text`);
-  await animations.evaluate(list => list.forEach(animation => animation.cancel()));
+  await animations.evaluate(list =>
+    list.forEach(animation => animation.cancel()),
+  );
 }
 
 async function captureScreenshot(page: Page, fileName: string): Promise<void> {

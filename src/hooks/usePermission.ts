@@ -15,15 +15,9 @@ export function usePermission(name: PermissionName): PermissionControl {
   const {lifecycle, permissions} = useDevice();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
-  const checkPermission = useAction(async () => {
-    const checkedStatus = await permissions.checkPermission(name);
-    // Android reports `blocked` only as the result of a request.
-    setStatus(previous =>
-      previous === 'blocked' && checkedStatus === 'requestable'
-        ? previous
-        : checkedStatus,
-    );
-  });
+  const checkPermission = useAction(async () =>
+    setStatus(await permissions.checkPermission(name)),
+  );
   useEffect(
     () =>
       lifecycle.subscribe(isForeground => isForeground && checkPermission()),
