@@ -83,6 +83,13 @@ test('a second brand is added, and can replace the first', async () => {
   expect(listRows()).toEqual([['milk', firstGtin, 1, true]]);
 });
 
+test('another product with the same name keeps the checked quantity', async () => {
+  const [firstGtin, secondGtin] = ['Skyr', 'Skyr'].map(addProduct);
+  await getTrip().addUnits((await scanBarcode(firstGtin)).id, 2);
+  await scanBarcode(secondGtin);
+  expect(listRows()[1]).toEqual(['Skyr', secondGtin, 3, true]);
+});
+
 test('a scan for the list adds an unchecked item, or restores a checked one', async () => {
   const [milkGtin, teaGtin] = ['Whole Milk', 'Green Tea'].map(addProduct);
   await scanBarcode(milkGtin);

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import Screen from '../../components/Screen';
 import {useAppStore} from '../../context/RuntimeContext';
@@ -22,6 +23,7 @@ export default function ListDetailScreen({
 }: StackScreenProps<'ListDetail'>): ReactElement {
   const {listId} = route.params;
   const list = useList(listId);
+  const isFocused = useIsFocused();
   const pollErrorCode = useAppStore('lists', state => state.pollErrorCode);
   const getRemovalAction = useListRemoval(useReturnToLists());
   const [overlay, setOverlay] = useState<'menu' | 'rename' | null>(null);
@@ -46,7 +48,7 @@ export default function ListDetailScreen({
   return (
     <Screen>
       <ListSyncStatus errorCode={pollErrorCode} />
-      <ItemList list={list} addedItemIds={addedItemIds} />
+      <ItemList isFocused={isFocused} list={list} addedItemIds={addedItemIds} />
       <ItemEntryBar list={list} onItemsAdded={setAddedItemIds} />
       {overlay === 'menu' && (
         <ListMenuSheet

@@ -132,17 +132,21 @@ export class AisleScanService {
   }
 
   addUnits(scanId: string, unitCount: number): Promise<void> {
-    return this.updateScan(scanId, async scan => ({
-      ...scan,
-      edit:
-        scan.edit &&
-        (await increaseQuantity(
-          this.sources.getLists(),
-          scan.listId,
-          scan.edit,
-          unitCount,
-        )),
-    }));
+    return this.updateScan(scanId, async scan => {
+      const {listId, edit} = scan;
+      if (!edit) {
+        return scan;
+      }
+      const lists = this.sources.getLists();
+      // Another scan or member may have changed the quantity since this edit.
+      const item =
+        lists.listsById[listId]?.items.find(({id}) => id === edit.item.id) ??
+        edit.item;
+      return {
+        ...scan,
+        edit: await increaseQuantity(lists, listId, {...edit, item}, unitCount),
+      };
+    });
   }
 
   /** Makes an added product the one that `replaceableItem` stands for. */

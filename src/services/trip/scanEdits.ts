@@ -1,4 +1,5 @@
 import {
+  getCachedItemKey,
   MAX_ITEM_QUANTITY,
   type ItemAddition,
   type ListItem,
@@ -58,7 +59,12 @@ export async function commitScanEdit(
   const cartItem =
     matchedItems.find(item => barcode !== null && item.barcode === barcode) ??
     matchedItems.find(item => !item.checked) ??
-    matchedItems.find(item => item.barcode === null);
+    // A list holds one item per text, so a product with the same name cannot be added beside it.
+    matchedItems.find(
+      item =>
+        item.barcode === null ||
+        getCachedItemKey(item.text) === getCachedItemKey(text),
+    );
   if (target === 'cart' && cartItem) {
     return checkScannedItem(actions, listId, cartItem, barcode);
   }

@@ -4,7 +4,7 @@ import {
   type ListItem,
   type ShoppingList,
 } from '@cartpenny/domain';
-import {useMemo, useState, type ReactElement} from 'react';
+import {memo, useMemo, useState, type ReactElement} from 'react';
 import DragList, {type DragListRenderItemInfo} from 'react-native-draglist';
 import {layoutStyles} from '../../../components/layoutStyles';
 import StateView from '../../../components/StateView';
@@ -33,6 +33,7 @@ interface ItemListProps {
   list: ShoppingList;
   /** The items to highlight and scroll to. */
   addedItemIds: string[] | null;
+  isFocused: boolean;
 }
 
 function describeCoupons(matches: OfferMatch[] = []): string | null {
@@ -58,10 +59,7 @@ function findEditorName(
     : (members.find(({userId}) => userId === updatedBy)?.displayName ?? null);
 }
 
-export default function ItemList({
-  list,
-  addedItemIds,
-}: ItemListProps): ReactElement {
+function ItemList({list, addedItemIds}: ItemListProps): ReactElement {
   const currentUserId = useCurrentUserId();
   const isGrouped = useAppStore(
     'settings',
@@ -158,3 +156,6 @@ export default function ItemList({
     </>
   );
 }
+
+// Behind the aisle scanner, rendering each edit would delay the scan's feedback.
+export default memo(ItemList, (_previousProps, {isFocused}) => !isFocused);

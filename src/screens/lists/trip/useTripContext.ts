@@ -1,6 +1,7 @@
 import {isAwaitingDecision, type TripContext} from '@cartpenny/domain';
 import {useEffect, useMemo} from 'react';
 import {useAppStore, useDevice} from '../../../context/RuntimeContext';
+import {ACTIVATION_TASK_NAME} from '../../../stores/offerStore';
 
 /** Returns one offer id per undecided claim. These count against an offer's limit before they are credited. */
 function usePendingOfferIds(): string[] {
@@ -8,6 +9,7 @@ function usePendingOfferIds(): string[] {
   const receiptsById = useAppStore('receipts', state => state.receiptsById);
   const unsentReceipts = useAppStore('receipts', state => state.unsentReceipts);
   const refreshReceipt = useAppStore('receipts', state => state.refreshReceipt);
+  const runTask = useAppStore('sync', state => state.runTask);
   // A refresh replaces receiptList, so the effect depends on a value that it leaves equal.
   const joinedReceiptIds = (receiptList?.receipts ?? [])
     .filter(({status}) => isAwaitingDecision(status))
@@ -21,7 +23,9 @@ function usePendingOfferIds(): string[] {
   useEffect(() => {
     // Offline, each call publishes the cached receipt before it rejects.
     void Promise.allSettled(receiptIds.map(refreshReceipt));
-  }, [receiptIds, refreshReceipt]);
+    // A claim that is no longer pending may have raised redeemedCount.
+    void runTask(ACTIVATION_TASK_NAME);
+  }, [receiptIds, refreshReceipt, runTask]);
 
   return useMemo(
     () => [
