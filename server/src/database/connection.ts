@@ -3,6 +3,7 @@ import {userInfo} from 'node:os';
 import pg, {type ClientConfig, type Pool, type PoolConfig} from 'pg';
 import type {Logger} from 'pino';
 import {StartupError} from '../startupError';
+import {createKyselyPool} from './preparedQuery';
 import type {Database, Tables} from './schema';
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
@@ -15,12 +16,20 @@ pg.defaults.user ??= userInfo().username;
 const {DATE, INT8, TIMESTAMPTZ} = pg.types.builtins;
 const parseTimestamp: (value: string) => Date =
   pg.types.getTypeParser(TIMESTAMPTZ);
+const UTC_TIMESTAMP_PATTERN = /^([\d-]{10}) ([\d:]{8})\.?(\d{0,3})\d*\+00$/;
+
+/** Rewrites a UTC server's text directly, which is several times faster than a round trip through Date. */
+function convertToInstant(timestamp: string): string {
+  const match = UTC_TIMESTAMP_PATTERN.exec(timestamp);
+  return match
+    ? `${match[1]}T${match[2]}.${match[3]!.padEnd(3, '0')}Z`
+    : parseTimestamp(timestamp).toISOString();
+}
+
 const typeParsers = new pg.TypeOverrides();
 typeParsers.setTypeParser(DATE, value => value);
 typeParsers.setTypeParser(INT8, Number);
-typeParsers.setTypeParser(TIMESTAMPTZ, value =>
-  parseTimestamp(value).toISOString(),
-);
+typeParsers.setTypeParser(TIMESTAMPTZ, convertToInstant);
 
 export function createClientConfig(databaseUrl: string): ClientConfig {
   return {
@@ -105,7 +114,7 @@ export function isDatabaseUnavailable(error: unknown): boolean {
 
 export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({pool}),
+    dialect: new PostgresDialect({pool: createKyselyPool(pool)}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });
 }

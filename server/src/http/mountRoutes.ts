@@ -4,6 +4,7 @@ import {
   type RouteDefinition,
 } from '@cartpenny/domain';
 import type {Express, RequestHandler, Response} from 'express';
+import {z} from 'zod';
 import type {ServerContext} from '../context';
 import {handlerTable} from '../modules/handlers';
 import {authorizeRequest} from './authorizeRequest';
@@ -39,6 +40,18 @@ function sendFile(
         : 'no-store',
     },
   });
+}
+
+/** A compiled schema gives the same results and errors through generated code. */
+function compileSchemas(route: RouteDefinition): RouteDefinition {
+  const {params, query, body, response} = route;
+  return {
+    ...route,
+    params: params && z.compile(params),
+    query: query && z.compile(query),
+    body: body && z.compile(body),
+    response: response === 'file' ? response : z.compile(response),
+  };
 }
 
 function createRequestHandler(
@@ -84,7 +97,11 @@ export function mountRoutes(app: Express, context: ServerContext): void {
     >;
     app[method](
       route.path,
-      createRequestHandler(context, route, handlers[groupName]![routeName]!),
+      createRequestHandler(
+        context,
+        compileSchemas(route),
+        handlers[groupName]![routeName]!,
+      ),
     );
   }
 }

@@ -1,3 +1,9 @@
+import {createBatchedLookup} from '../../database/batchedLookup';
+import {
+  createOpaqueArray,
+  prepareQuery,
+  type Placeholders,
+} from '../../database/preparedQuery';
 import type {Database} from '../../database/schema';
 import {addDerivedUserFields, type StoredUser} from './userRepository';
 
@@ -27,17 +33,31 @@ export async function insertSession(
     .execute();
 }
 
+const selectSessionUsers = prepareQuery(
+  ({keys}: Placeholders<{keys: string[]}>, database) =>
+    database
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['id', 'authSubject', 'email', 'displayName', 'staffRoles'])
+      .select(['region', 'regionChangedAt', 'createdAt'])
+      .select(['tokenHash', 'signedInAt', 'lastContactAt', 'previousContactAt'])
+      .where(
+        'tokenHash',
+        '=',
+        database.fn.any(createOpaqueArray(keys, 'text')),
+      ),
+);
+
+const findSessionRow = createBatchedLookup(
+  selectSessionUsers,
+  row => row.tokenHash,
+);
+
 export async function findSessionUser(
   database: Database,
   tokenHash: string,
 ): Promise<SessionUser | null> {
-  const row = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
-    .select(['tokenHash', 'signedInAt', 'lastContactAt', 'previousContactAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const row = await findSessionRow(database, tokenHash);
   return row ? addDerivedUserFields(row) : null;
 }
 

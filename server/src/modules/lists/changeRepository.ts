@@ -7,8 +7,8 @@ import {
   type ShoppingList,
 } from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
+import {prepareQuery, type Placeholders} from '../../database/preparedQuery';
 import type {Database} from '../../database/schema';
-import {createQueryRunner, type QueryRunner} from './queryRunner';
 
 function formatInstant(column: string): string {
   return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -38,50 +38,64 @@ export function selectItemArray(
 }
 
 /** A device at revision 0 has no items, so it needs no tombstones. */
-export function filterChangedItems(since: number): RawBuilder<boolean> {
-  return since > 0 ? sql`revision > ${since}` : sql`not deleted`;
+export function filterChangedItems(
+  since: RawBuilder<number>,
+): RawBuilder<boolean> {
+  return sql`revision > ${since} and (not deleted or ${since}::bigint > 0)`;
 }
 
-function filterByMember(userId: string): RawBuilder<boolean> {
+function filterByMember(userId: RawBuilder<string>): RawBuilder<boolean> {
   return sql`id in (select list_id from list_members where user_id = ${userId})`;
 }
 
 /** One statement reads a list's revision and its items, so that both come from one snapshot. */
 function selectLists(
   listCondition: RawBuilder<unknown>,
-  since: number,
-): RawBuilder<{value: {list: ListHeader; items: ItemRecord[]}}> {
+  since: RawBuilder<number>,
+): RawBuilder<{list: ListHeader; items: ItemRecord[]}> {
   const items = selectItemArray(
     sql`list_id = lists.id and ${filterChangedItems(since)}`,
   );
-  return sql`select json_build_object('list', ${HEADER_OBJECT}, 'items', ${items}) as value
+  return sql`select ${HEADER_OBJECT} as list, ${items} as items
     from lists where ${listCondition} order by created_at, id`;
 }
 
-export function listHeaders(
-  runQuery: QueryRunner,
+const selectHeaders = prepareQuery(
+  ({userId}: Placeholders<{userId: string}>) =>
+    sql<{
+      list: ListHeader;
+    }>`select ${HEADER_OBJECT} as list from lists where ${filterByMember(userId)}`,
+);
+
+export async function listHeaders(
+  database: Database,
   userId: string,
 ): Promise<ListHeader[]> {
-  return runQuery<ListHeader>(
-    sql`select ${HEADER_OBJECT} as value from lists where ${filterByMember(userId)}`,
-  );
+  return (await selectHeaders(database, {userId})).map(({list}) => list);
 }
+
+const selectChanges = prepareQuery(
+  ({
+    userId,
+    listId,
+    since,
+  }: Placeholders<{userId: string; listId: string; since: number}>) =>
+    selectLists(sql`id = ${listId} and ${filterByMember(userId)}`, since),
+);
 
 /** Returns null unless the user is a member. */
 export async function findListChanges(
-  runQuery: QueryRunner,
+  database: Database,
   userId: string,
   listId: string,
   since: number,
 ): Promise<ListChanges | null> {
-  const [changes] = await runQuery(
-    selectLists(sql`id = ${listId} and ${filterByMember(userId)}`, since),
-  );
+  const [changes] = await selectChanges(database, {userId, listId, since});
   if (!changes) {
     return null;
   }
   if (since > changes.list.revision) {
-    const snapshot = await findListChanges(runQuery, userId, listId, 0);
+    const snapshot = await findListChanges(database, userId, listId, 0);
     return snapshot && {...snapshot, isReset: true};
   }
   return {...changes, isReset: false};
@@ -92,9 +106,10 @@ export async function exportUserLists(
   database: Database,
   userId: string,
 ): Promise<ShoppingList[]> {
-  const rows = await createQueryRunner(database)(
-    selectLists(filterByMember(userId), 0),
-  );
+  const {rows} = await selectLists(
+    filterByMember(sql.val(userId)),
+    sql.val(0),
+  ).execute(database);
   return rows.map(({list, items}) =>
     shoppingListSchema.parse({...list, items: items.sort(compareItemOrder)}),
   );

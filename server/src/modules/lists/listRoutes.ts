@@ -10,8 +10,7 @@ import {
   previewInviteAsUser,
   removeMember,
 } from './memberService';
-import {pollListChanges} from './pollService';
-import {createPreparedQueryRunner} from './queryRunner';
+import {getListChanges, pollListChanges} from './pollService';
 
 const INVITE_LIMIT: RateLimit = {
   name: 'list-invite',
@@ -21,7 +20,7 @@ const INVITE_LIMIT: RateLimit = {
 
 export const listHandlers: RouteHandlers<'lists'> = {
   listLists: async (context, {user}) => ({
-    lists: await listHeaders(createPreparedQueryRunner(context), user.id),
+    lists: await listHeaders(context.database, user.id),
     serverTime: context.clock.now().toISOString(),
   }),
 
@@ -37,16 +36,18 @@ export const listHandlers: RouteHandlers<'lists'> = {
 
   joinList: (context, {user, body}) => joinList(context, user.id, body.token),
 
-  getChanges: async (context, {user, params, query, createAbortSignal}) => ({
-    ...(await pollListChanges(
-      context,
-      user.id,
-      params.listId,
-      query,
-      createAbortSignal(),
-    )),
-    serverTime: context.clock.now().toISOString(),
-  }),
+  async getChanges(context, {user, params, query, createAbortSignal}) {
+    const changes = await (query.timeoutSeconds > 0
+      ? pollListChanges(
+          context,
+          user.id,
+          params.listId,
+          query,
+          createAbortSignal(),
+        )
+      : getListChanges(context.database, user.id, params.listId, query.since));
+    return {serverTime: context.clock.now().toISOString(), ...changes};
+  },
 
   async createInvite(context, {user, params}) {
     await context.rateLimiter.consumeQuota(INVITE_LIMIT, user.id);

@@ -17,11 +17,6 @@ import {
   lockList,
 } from './listRepository';
 import {deliverToLocalPolls} from './pollService';
-import {
-  createPreparedQueryRunner,
-  createQueryRunner,
-  type QueryRunner,
-} from './queryRunner';
 
 interface BatchOutcome {
   results: OperationResult[];
@@ -31,10 +26,10 @@ interface BatchOutcome {
 
 /** Applies a member's edits in two statements. Returns null if the batch needs `applyBatchUnderLock`. */
 async function applyBatchOptimistically(
-  runQuery: QueryRunner,
+  database: Database,
   request: BatchRequest,
 ): Promise<BatchOutcome | null> {
-  const state = await readBatchState(runQuery, request);
+  const state = await readBatchState(database, request);
   const batch = new ListBatch(request, state, false);
   if (!state.list || !batch.isMember || request.since > state.list.revision) {
     return null;
@@ -47,7 +42,7 @@ async function applyBatchOptimistically(
     const isWritten =
       !list.deleted &&
       (await writeBatch(
-        runQuery,
+        database,
         list,
         items,
         batch.newOperations,
@@ -70,14 +65,13 @@ async function applyBatchUnderLock(
   request: BatchRequest,
 ): Promise<BatchOutcome> {
   const {userId, listId, since, operations, receivedAt} = request;
-  const runQuery = createQueryRunner(transaction);
   // The user's lock keeps concurrent creates and joins within MAX_LIST_COUNT.
   const canCreateList =
     operations.some(({edit}) => edit.kind === 'createList') &&
     (await lockUser(transaction, userId)) !== null &&
     (await countUserLists(transaction, userId)) < MAX_LIST_COUNT;
   await lockList(transaction, listId);
-  const state = await readBatchState(runQuery, request);
+  const state = await readBatchState(transaction, request);
   const batch = new ListBatch(request, state, canCreateList);
   const results = batch.applyOperations();
 
@@ -88,7 +82,7 @@ async function applyBatchUnderLock(
     const list = {...batch.list, revision: (state.list?.revision ?? 0) + 1};
     if (
       !(await writeBatch(
-        runQuery,
+        transaction,
         list,
         [...batch.changedItemsById.values()],
         batch.newOperations,
@@ -104,7 +98,7 @@ async function applyBatchUnderLock(
   }
   return {
     results,
-    changes: await findListChanges(runQuery, userId, listId, since),
+    changes: await findListChanges(transaction, userId, listId, since),
   };
 }
 
@@ -125,10 +119,7 @@ export async function applyListOperations(
       receivedAt: context.clock.now(),
     };
     outcomes.push(
-      (await applyBatchOptimistically(
-        createPreparedQueryRunner(context),
-        request,
-      )) ??
+      (await applyBatchOptimistically(context.database, request)) ??
         (await context.database
           .transaction()
           .execute(transaction => applyBatchUnderLock(transaction, request))),

@@ -30,7 +30,6 @@ import {
   publishRevision,
 } from './listRepository';
 import {getListChanges} from './pollService';
-import {createQueryRunner} from './queryRunner';
 
 async function lockListAsMember(
   transaction: Database,
@@ -145,7 +144,7 @@ export function joinList(
       await insertMember(transaction, listId, userId, 'editor', now);
       await publishRevision(transaction, listId);
     }
-    return getListChanges(createQueryRunner(transaction), userId, listId, 0);
+    return getListChanges(transaction, userId, listId, 0);
   });
 }
 

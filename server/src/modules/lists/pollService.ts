@@ -5,9 +5,9 @@ import {
 } from '@cartpenny/domain';
 import {EventEmitter} from 'node:events';
 import type {ServerContext} from '../../context';
+import type {Database} from '../../database/schema';
 import {findListChanges} from './changeRepository';
 import {getListTopic} from './listRepository';
-import {createPreparedQueryRunner, type QueryRunner} from './queryRunner';
 
 /** Emits, under a list's id, the changes of each revision that this process commits. */
 const localCommits = new EventEmitter<
@@ -20,12 +20,12 @@ export function deliverToLocalPolls(changes: ListChanges): void {
 }
 
 export async function getListChanges(
-  runQuery: QueryRunner,
+  database: Database,
   userId: string,
   listId: string,
   since: number,
 ): Promise<ListChanges> {
-  const changes = await findListChanges(runQuery, userId, listId, since);
+  const changes = await findListChanges(database, userId, listId, since);
   if (!changes) {
     throw createListNotFoundError(listId);
   }
@@ -58,12 +58,7 @@ export function pollListChanges(
         timeoutMs: timeoutSeconds * SECOND_MS,
         signal: AbortSignal.any([signal, delivery.signal]),
         readResult: () =>
-          getListChanges(
-            createPreparedQueryRunner(context),
-            userId,
-            listId,
-            since,
-          ),
+          getListChanges(context.database, userId, listId, since),
         hasChanges: ({list}) => list.revision !== since,
       })
       .then(resolve, reject)

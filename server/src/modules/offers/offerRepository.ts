@@ -1,53 +1,59 @@
 import {offerSchema, type Offer} from '@cartpenny/domain';
 import {sql, type Selectable, type SelectQueryBuilder} from 'kysely';
+import {prepareQuery, type Placeholders} from '../../database/preparedQuery';
 import type {Database, Tables} from '../../database/schema';
 
 const OFFER_COLUMNS = offerSchema.keyof().options;
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
-function selectCurrentOffers(
-  database: Database,
-  region: string,
-  now: Date,
-): SelectQueryBuilder<Tables, 'offers', object> {
-  return database
-    .selectFrom('offers')
-    .where(sql<boolean>`${region} = any(regions)`)
-    .where('startsAt', '<=', now.toISOString())
-    .where('endsAt', '>=', now.toISOString());
+interface FeedQuery {
+  region: string;
+  now: Date;
 }
 
-interface OfferPageQuery {
-  region: string;
+interface FeedPageQuery extends FeedQuery {
   /** The id of the previous page's last offer. */
   cursor?: string;
   limit: number;
 }
 
-export function listCurrentOffers(
+function selectCurrentOffers(
+  {region, now}: Placeholders<FeedQuery>,
   database: Database,
-  {region, cursor, limit}: OfferPageQuery,
-  now: Date,
-): Promise<Offer[]> {
-  const query = selectCurrentOffers(database, region, now)
-    .select(OFFER_COLUMNS)
-    .orderBy('id')
-    .limit(limit);
-  return (cursor ? query.where('id', '>', cursor) : query).execute();
+): SelectQueryBuilder<Tables, 'offers', object> {
+  return database
+    .selectFrom('offers')
+    .where(sql<boolean>`${region} = any(regions)`)
+    .where(sql<boolean>`${now} between starts_at and ends_at`);
 }
 
-export async function calculateFeedVersion(
-  database: Database,
-  region: string,
-  now: Date,
-): Promise<string> {
-  const {version} = await selectCurrentOffers(database, region, now)
-    .select(
+export const listCurrentOffers = prepareQuery(
+  (query: Placeholders<FeedPageQuery>, database) =>
+    selectCurrentOffers(query, database)
+      .select(OFFER_COLUMNS)
+      .where(
+        'id',
+        '>',
+        sql<string>`coalesce(${query.cursor}::uuid, ${NIL_UUID})`,
+      )
+      .orderBy('id')
+      .limit(query.limit),
+);
+
+const selectFeedVersion = prepareQuery(
+  (query: Placeholders<FeedQuery>, database) =>
+    selectCurrentOffers(query, database).select(
       sql<string>`coalesce(sum(hashint8extended(revision, 0)), 0)::text`.as(
         'version',
       ),
-    )
-    .executeTakeFirstOrThrow();
-  return version;
+    ),
+);
+
+export async function calculateFeedVersion(
+  database: Database,
+  query: FeedQuery,
+): Promise<string> {
+  return (await selectFeedVersion(database, query))[0]!.version;
 }
 
 export function findOffers(

@@ -11,21 +11,20 @@ import {
 
 export const offerHandlers: RouteHandlers<'offers'> = {
   async listOffers({database, clock}, {user, query}) {
-    const offers = await listCurrentOffers(
-      database,
-      {...query, region: user?.region ?? query.region},
-      clock.now(),
-    );
+    const offers = await listCurrentOffers(database, {
+      ...query,
+      region: user?.region ?? query.region,
+      now: clock.now(),
+    });
     return {offers, nextCursor: offers[query.limit - 1]?.id ?? null};
   },
 
   async getFeedVersion({database, clock}, {user, query}) {
     return {
-      version: await calculateFeedVersion(
-        database,
-        user?.region ?? query.region,
-        clock.now(),
-      ),
+      version: await calculateFeedVersion(database, {
+        region: user?.region ?? query.region,
+        now: clock.now(),
+      }),
     };
   },
 
