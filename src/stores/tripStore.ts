@@ -7,7 +7,10 @@ import {
   type TripSources,
 } from '../services/trip/AisleScanService';
 import {listTripGtins} from '../services/trip/listTripGtins';
-import {createListIndexGetter} from '../services/trip/matchers';
+import {
+  createListIndexGetter,
+  indexOffersInBatches,
+} from '../services/trip/matchers';
 import type {ScanEdit, ScanTarget} from '../services/trip/scanEdits';
 import type {ListStore} from './listStore';
 import type {OfferStore} from './offerStore';
@@ -94,13 +97,21 @@ export function createTripStore({
     return cache.writeValue(CACHE_KEY, choicesSchema.parse(store.getState()));
   }
 
+  let isLaunchRun = true;
   sync.registerTask({
     name: TRIP_TASK_NAME,
     isPublic: true,
     load: async () =>
       store.setState((await cache.readValue(CACHE_KEY, choicesSchema)) ?? {}),
     async run() {
+      // Matching builds the taxonomy and the offer index, which must not delay the first screen.
+      if (isLaunchRun) {
+        isLaunchRun = false;
+        schedulePrefetch();
+        return;
+      }
       await scanService.retryLookups();
+      await indexOffersInBatches(offers.getState().offers, signal);
       const {prefetchProducts} = products.getState();
       if (
         (await prefetchProducts(listTripGtins(sources))) > 0 &&

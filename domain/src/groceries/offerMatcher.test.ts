@@ -26,6 +26,14 @@ test.each([
   expect(scoreMatching(matchingCases).f1).toBeGreaterThanOrEqual(0.95);
 });
 
+test('a lookup completes a partial index', () => {
+  const titles = ['Whole Milk', 'Skim Milk', 'Organic Milk'];
+  const matcher = createOfferMatcher(titles.map(title => createOffer(title)));
+  expect(matcher.indexNextOffers(2)).toBe(true);
+  expect(matcher.findSimilarOfferIds('milk')).toEqual(titles);
+  expect(matcher.indexNextOffers(2)).toBe(false);
+});
+
 test('matches by barcode precede matches by text', () => {
   const matcher = createOfferMatcher([
     createOffer('Whole Milk'),

@@ -25,6 +25,8 @@ export interface OfferMatcher {
   findOfferIds(text: string, barcode?: string | null): string[];
   /** Returns the offers on the item's product type, whatever brand or flavor the item names. */
   findSimilarOfferIds(text: string): readonly string[];
+  /** Indexes up to `offerCount` more offers ahead of the first lookup, and returns whether any remain. */
+  indexNextOffers(offerCount: number): boolean;
 }
 
 interface IndexedOffer {
@@ -40,14 +42,20 @@ interface OfferIndex {
   brandTerms: Set<string>;
 }
 
-function buildOfferIndex(offers: readonly MatchableOffer[]): OfferIndex {
-  const index: OfferIndex = {
+function createEmptyIndex(): OfferIndex {
+  return {
     byType: new Map(),
     byUnrestrictedType: new Map(),
     byTerm: new Map(),
     idsByBarcode: new Map(),
     brandTerms: new Set(),
   };
+}
+
+function addToIndex(
+  index: OfferIndex,
+  offers: readonly MatchableOffer[],
+): void {
   for (const {id, title, brand, category, productBarcodes} of offers) {
     const profile = createProductProfile(title, brand, category);
     const offer = {id, profile};
@@ -61,7 +69,6 @@ function buildOfferIndex(offers: readonly MatchableOffer[]): OfferIndex {
       appendToIndex(index.idsByBarcode, barcode, id),
     );
   }
-  return index;
 }
 
 function findOffersByTerms(
@@ -127,7 +134,20 @@ function findOffersByType(index: OfferIndex, query: ItemQuery): IndexedOffer[] {
 export function createOfferMatcher(
   offers: readonly MatchableOffer[],
 ): OfferMatcher {
-  const getIndex = createLazyGetter(() => buildOfferIndex(offers));
+  const partialIndex = createEmptyIndex();
+  let indexedCount = 0;
+  function indexNextOffers(offerCount: number): boolean {
+    addToIndex(
+      partialIndex,
+      offers.slice(indexedCount, indexedCount + offerCount),
+    );
+    indexedCount += offerCount;
+    return indexedCount < offers.length;
+  }
+  const getIndex = createLazyGetter(() => {
+    indexNextOffers(offers.length);
+    return partialIndex;
+  });
   const findIdsByText = memoizeByKey(text => {
     const index = getIndex();
     const query = parseItemQuery(text, stem => index.byTerm.has(stem));
@@ -136,6 +156,7 @@ export function createOfferMatcher(
     return [...new Set(findOffers(index, query).map(offer => offer.id))];
   });
   return {
+    indexNextOffers,
     findSimilarOfferIds: memoizeByKey(text => {
       const query = parseItemQuery(text);
       const type = query.primaryType;

@@ -9,6 +9,8 @@ import {
   type ShoppingList,
 } from '@cartpenny/domain';
 
+const INDEX_BATCH_SIZE = 100;
+
 const matchersByFeed = new WeakMap<Offer[], OfferMatcher>();
 
 /** Returns the matcher of a feed. All callers share one index. */
@@ -16,6 +18,17 @@ export function getOfferMatcher(offers: Offer[]): OfferMatcher {
   const matcher = matchersByFeed.get(offers) ?? createOfferMatcher(offers);
   matchersByFeed.set(offers, matcher);
   return matcher;
+}
+
+/** Builds a feed's index in batches, between which the JavaScript thread can handle input. */
+export async function indexOffersInBatches(
+  offers: Offer[],
+  signal: AbortSignal,
+): Promise<void> {
+  const matcher = getOfferMatcher(offers);
+  while (!signal.aborted && matcher.indexNextOffers(INDEX_BATCH_SIZE)) {
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
+  }
 }
 
 export interface ListIndex {
