@@ -92,6 +92,8 @@ test('a user changes their name and region, exports their data and signs out eve
   await getButton(page, /^Region/).click();
   await checkScreen(page, 'account-region');
   await getText(page, /^Canada$/).click();
+  await getButton(page, /^Payout account/).click();
+  await getButton(page, 'Remove this account').click();
   await expect(getText(page, US_ONLY_MESSAGE)).toBeVisible();
   await goBack(page);
   await openTab(page, 'Offers');

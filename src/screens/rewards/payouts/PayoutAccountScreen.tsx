@@ -73,9 +73,10 @@ function PayoutAccountForm({
 }
 
 export default function PayoutAccountScreen(): ReactElement {
+  // A user who has left the US can still remove a linked account.
   return (
     <Screen>
-      <RewardOverviewGate>
+      <RewardOverviewGate isUSOnly={false}>
         {({payoutAccount}) => (
           <PayoutAccountForm linkedAccount={payoutAccount} />
         )}

@@ -7,16 +7,18 @@ import {useSyncTasks} from '../../../hooks/useSyncTasks';
 import type {RewardOverview} from '../../../services/rewards/RewardService';
 import {REWARD_TASK_NAMES} from '../../../stores/rewardStore';
 
-/** Shows its children to a US shopper once the balance and payout account are known. */
+/** Shows its children once the balance and payout account are known. */
 export default function RewardOverviewGate({
+  isUSOnly = true,
   children,
 }: {
+  isUSOnly?: boolean;
   children(overview: RewardOverview): ReactElement;
 }): ReactElement {
   const overview = useAppStore('rewards', state => state.overview);
   const region = useAppStore('session', state => state.region);
   const {errorCode, refresh} = useSyncTasks(REWARD_TASK_NAMES);
-  if (!isCashBackRegion(region)) {
+  if (isUSOnly && !isCashBackRegion(region)) {
     return (
       <StateView
         icon="public"

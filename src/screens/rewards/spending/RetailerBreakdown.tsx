@@ -4,10 +4,9 @@ import {
   type MonthlySpending,
 } from '@cartpenny/domain';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import InitialAvatar from '../../../components/InitialAvatar';
-import {layoutStyles} from '../../../components/layoutStyles';
 import Row from '../../../components/Row';
 
 export default function RetailerBreakdown({
@@ -23,9 +22,14 @@ export default function RetailerBreakdown({
           (100 * retailer.totalCents) / Math.max(spending.totalCents, 1),
         );
         return (
-          <Row key={retailer.retailerId} accessible gap={12}>
+          <Row
+            key={retailer.retailerId}
+            accessible
+            isWrapping
+            gap={12}
+            style={styles.row}>
             <InitialAvatar name={name} />
-            <View style={layoutStyles.fill}>
+            <View style={styles.name}>
               <AppText variant="large">{name}</AppText>
               <AppText variant="caption" color="secondaryText">
                 {formatCount(retailer.receiptCount, 'receipt')} · {percentage}%
@@ -40,3 +44,8 @@ export default function RetailerBreakdown({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {justifyContent: 'flex-end', rowGap: 0},
+  name: {flexGrow: 1, flexBasis: '54%'},
+});
