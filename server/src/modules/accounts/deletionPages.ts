@@ -9,6 +9,7 @@ import {
 import {Router, urlencoded} from 'express';
 import {z} from 'zod';
 import type {ServerContext} from '../../context';
+import {getClientAddress} from '../../http/clientAddress';
 import {parseInput} from '../../http/parseInput';
 import {renderPage} from '../../http/renderPage';
 import {calculateHmac, hashToken} from '../../security/secrets';
@@ -152,7 +153,10 @@ export function createDeletionPages(context: ServerContext): Router {
       response.set('Cache-Control', 'no-store');
       try {
         response.send(
-          await submitForm(context, {...form, ipAddress: request.ip ?? ''}),
+          await submitForm(context, {
+            ...form,
+            ipAddress: getClientAddress(request),
+          }),
         );
       } catch (error) {
         const errorMessage = MESSAGE_BY_ERROR_CODE[getErrorCode(error)];
