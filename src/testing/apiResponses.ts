@@ -1,0 +1,179 @@
+import {getCalendarDate} from '@cartpenny/domain';
+
+/** The id of the user and of the one record of each resource. */
+export const RECORD_ID = '7b1f6a54-58a1-4a0e-9d7e-0d1c2b3a4f5e';
+export const PRODUCT_GTIN = '00036000291452';
+export const INVITE_TOKEN = 'a'.repeat(32);
+export const NOW = new Date('2027-01-07T18:00:00.000Z');
+
+const id = RECORD_ID;
+const time = NOW.toISOString();
+const date = getCalendarDate(NOW, 'UTC');
+
+const user = {
+  id,
+  email: 'dana@example.com',
+  displayName: 'Dana',
+  region: 'US',
+  isUS: true,
+  staffRoles: [],
+  createdAt: time,
+};
+const retailer = {retailerId: id, retailerName: 'Harvest Lane'};
+const totals = {totalCents: 6244, cashBackCents: 100, receiptCount: 1};
+const credit = {
+  offerId: id,
+  offerTitle: 'Whole Milk',
+  amountCents: 100,
+  availableAt: time,
+};
+const balance = {
+  pendingCents: 0,
+  availableCents: 1225,
+  earnedCents: 1225,
+  nextClearing: null,
+};
+const position = {lat: 41.92, lng: -87.65};
+const offer = {
+  id,
+  title: 'Whole Milk',
+  brand: null,
+  category: 'dairy',
+  imageKey: id,
+  productBarcodes: [PRODUCT_GTIN],
+  amountCents: 100,
+  minQuantity: 1,
+  maxPerUser: 2,
+  retailerIds: [id],
+  regions: ['US'],
+  cashBack: true,
+  terms: 'Any size.',
+  startsAt: time,
+  endsAt: '2027-02-01T00:00:00.000Z',
+};
+const receipt = {
+  ...retailer,
+  ...totals,
+  id,
+  status: 'approved',
+  purchaseDate: date,
+  submittedAt: time,
+  imageKeys: [id],
+  rejectReason: null,
+  decidedAt: time,
+  isExtracting: false,
+  lines: [
+    {
+      description: 'WHL MILK',
+      itemCode: null,
+      quantity: 1,
+      amountCents: 449,
+      region: null,
+    },
+  ],
+  claims: [{...credit, result: 'credited', rejectReason: null}],
+};
+const ticket = {
+  id,
+  contactEmail: user.email,
+  status: 'open',
+  attachmentKey: null,
+  receiptId: id,
+  payoutId: null,
+  revision: 1,
+  createdAt: time,
+  updatedAt: time,
+  messages: [
+    {id, author: 'shopper', text: 'Where is my money?', createdAt: time},
+  ],
+};
+
+/** Response bodies that fill each screen. The API client validates them against the route table. */
+export const RESPONSES_BY_PATH: Record<string, object> = {
+  '/auth/code': {},
+  '/auth/verify': {token: 'token', user},
+  '/me': user,
+  '/retailers': {retailers: [{id, name: 'Harvest Lane', regions: ['US']}]},
+  '/offers/version': {version: '1'},
+  '/offers': {offers: [offer], nextCursor: null},
+  '/circulars/version': {version: '1'},
+  '/circulars': {
+    deals: [
+      {
+        id,
+        retailerId: id,
+        title: 'Milk, 1 gal',
+        priceText: '$2.49',
+        weekStart: date,
+        weekEnd: date,
+      },
+    ],
+    nextCursor: null,
+  },
+  '/stores': {
+    origin: position,
+    placeName: null,
+    stores: [
+      {
+        ...position,
+        id,
+        retailerId: id,
+        name: 'Harvest Lane',
+        address: '2029 Union St',
+        city: 'Chicago',
+        state: 'IL',
+        postalCode: '60614',
+        region: 'US',
+        distanceKm: 0,
+      },
+    ],
+  },
+  [`/products/${PRODUCT_GTIN}`]: {
+    barcode: PRODUCT_GTIN,
+    name: 'Whole Milk',
+    brand: 'Meadowbell',
+    packageSize: null,
+    imageUrl: null,
+    ingredients: 'Milk',
+    allergens: ['milk'],
+    traces: [],
+    nutriScore: 'b',
+    source: 'open_food_facts_api',
+    fetchedAt: time,
+  },
+  '/rewards': balance,
+  '/rewards/entries': {
+    entries: [
+      {
+        ...credit,
+        id,
+        receiptId: id,
+        state: 'available',
+        payout: null,
+        createdAt: time,
+      },
+    ],
+    nextCursor: null,
+  },
+  '/receipts': {receipts: [receipt], nextCursor: null},
+  [`/receipts/${id}`]: receipt,
+  '/receipts/spending': {
+    months: [
+      {...totals, month: '2027-01', retailers: [{...totals, ...retailer}]},
+    ],
+  },
+  '/payouts/account': {account: null},
+  [`/payouts/${id}`]: {
+    id,
+    method: 'paypal',
+    destination: user.email,
+    amountCents: 500,
+    status: 'sent',
+    isUnclaimed: false,
+    isCancelRequested: false,
+    externalId: 'BATCH',
+    createdAt: time,
+    settledAt: time,
+  },
+  '/tickets': {tickets: [ticket]},
+};
