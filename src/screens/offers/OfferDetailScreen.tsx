@@ -66,8 +66,8 @@ export default function OfferDetailScreen({
     <Screen>
       <ScrollContent>
         <OfferSummary offer={offer} />
-        <EligibleRetailers offer={offer} />
         <QualifyingProducts offer={offer} />
+        <EligibleRetailers offer={offer} />
         {offer.terms !== '' && (
           <Card>
             <AppText variant="title" role="heading">

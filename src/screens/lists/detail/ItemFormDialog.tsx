@@ -69,6 +69,7 @@ export default function ItemFormDialog({
 
   return (
     <AppDialog
+      isDirty={form.formState.isDirty}
       title="Edit item"
       confirmAction={{label: 'Save', onPress: handleSubmit}}
       onCancel={onClose}>

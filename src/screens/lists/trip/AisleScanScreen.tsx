@@ -29,6 +29,7 @@ import ScanGuide from './ScanGuide';
 import {useScanAnnouncements} from './useScanAnnouncements';
 import {useTripContext} from './useTripContext';
 
+const INDEXING_DELAY_MS = 200;
 const TARGET_TITLES: Record<ScanTarget, string> = {
   cart: 'Check off',
   list: 'Add to list',
@@ -51,6 +52,7 @@ function AisleScanner({
   const scans = useAppStore('trip', state => state.scans);
   const scanBarcode = useAppStore('trip', state => state.scanBarcode);
   const clearScans = useAppStore('trip', state => state.clearScans);
+  const getListIndex = useAppStore('trip', state => state.getListIndex);
   const [target, setTarget] = useState<ScanTarget>(
     items.length > 0 ? 'cart' : 'list',
   );
@@ -59,6 +61,19 @@ function AisleScanner({
   const latestScanId = scans[0]?.id;
 
   useScanAnnouncements(scans);
+  // A lookup builds the item index, which would otherwise delay the next scan.
+  useEffect(() => {
+    const timer = setTimeout(
+      () =>
+        getListIndex(list).matcher.findItemIds({
+          barcode: null,
+          name: null,
+          brand: null,
+        }),
+      INDEXING_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [getListIndex, list]);
   useEffect(() => clearScans, [clearScans]);
   useEffect(() => {
     scrollViewRef.current?.scrollTo({y: 0, animated: false});

@@ -30,6 +30,7 @@ export default function ItemNameDialog({
   );
   return (
     <AppDialog
+      isDirty={form.formState.isDirty}
       title="What is this item?"
       confirmAction={{label: 'Save', onPress: handleSubmit}}
       onCancel={onClose}>
