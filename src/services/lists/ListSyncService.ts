@@ -37,7 +37,8 @@ export class ListSyncService {
     this.clock = new EditClock(services);
     this.queue = new OutboxQueue(services, {
       name: LIST_QUEUE_NAME,
-      sendBatch: operations => this.sendBatch(operations),
+      sendBatch: (operations, previousResponse) =>
+        this.sendBatch(operations, previousResponse),
       applyBatch: (transaction, {operations, response}) =>
         replica.settleOperations(transaction, operations, async () => {
           if (response) {
@@ -173,12 +174,19 @@ export class ListSyncService {
     }
   }
 
-  private async sendBatch(operations: ListOperation[]): Promise<BatchResponse> {
+  private async sendBatch(
+    operations: ListOperation[],
+    previousResponse: BatchResponse | null,
+  ): Promise<BatchResponse> {
     const requestEpoch = this.replica.epoch;
-    const revisions = getListIds(operations).map(listId => ({
-      listId,
-      since: this.replica.getRevision(listId),
-    }));
+    const revisions = getListIds(operations).map(listId => {
+      const since = this.replica.getRevision(listId);
+      // The replica can discard the response for a list that it lacks, so that list is requested whole.
+      const unstoredChanges = previousResponse?.changes.find(
+        ({list}) => list.id === listId && since > 0,
+      );
+      return {listId, since: unstoredChanges?.list.revision ?? since};
+    });
     const response = await this.clock.measureOffset(() =>
       this.services.api.lists.applyOperations({body: {operations, revisions}}),
     );

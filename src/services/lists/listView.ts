@@ -84,17 +84,13 @@ export function buildListView(
   if (!list || list.deleted) {
     return undefined;
   }
-  const liveItems = [...(base?.itemsById.values() ?? [])]
-    .filter(item => !changedItemsById.has(item.id))
-    .concat([...changedItemsById.values()])
-    .filter(item => !item.deleted);
+  const findItem = (itemId: string): ItemRecord | undefined =>
+    changedItemsById.get(itemId) ?? base?.itemsById.get(itemId);
 
   // Starting from the previous order leaves the sort nearly nothing to do.
   const items: ListItem[] = [];
   for (const previousItem of previousView?.items ?? []) {
-    const item =
-      changedItemsById.get(previousItem.id) ??
-      base?.itemsById.get(previousItem.id);
+    const item = findItem(previousItem.id);
     if (item && !item.deleted) {
       const isUnchanged =
         item === previousItem ||
@@ -102,9 +98,17 @@ export function buildListView(
       items.push(isUnchanged ? previousItem : item);
     }
   }
-  if (items.length < liveItems.length) {
+  const addedIds = [...changedItemsById.keys()].filter(
+    itemId => !base?.itemsById.has(itemId),
+  );
+  if (items.length < (base?.itemsById.size ?? 0) + addedIds.length) {
     const previousIds = new Set(items.map(item => item.id));
-    items.push(...liveItems.filter(item => !previousIds.has(item.id)));
+    for (const itemId of [...(base?.itemsById.keys() ?? []), ...addedIds]) {
+      const item = findItem(itemId)!;
+      if (!item.deleted && !previousIds.has(itemId)) {
+        items.push(item);
+      }
+    }
   }
   items.sort(compareItemOrder);
 

@@ -7,6 +7,8 @@ import type {AccountServices} from '../accountServices';
 import type {SqlExecutor, Transaction} from '../database/Database';
 import type {NewOutboxEntry} from './OutboxRepository';
 
+const MAX_READ_AHEAD_COUNT = 4 * MAX_OPERATION_BATCH_SIZE;
+
 export interface SettledBatch<Operation, Response> {
   operations: Operation[];
   results: OperationResult[];
@@ -17,8 +19,14 @@ export interface SettledBatch<Operation, Response> {
 interface OutboxQueueOptions<Operation, Response> {
   /** Also the name of the queue's sync task. */
   name: string;
-  /** The server must apply a repeated operation once, since a lost response causes a resend. */
-  sendBatch(operations: Operation[]): Promise<Response>;
+  /**
+   * The server must apply a repeated operation once, since a lost response causes a resend.
+   * `previousResponse` may be unstored now, but is stored before this request's response.
+   */
+  sendBatch(
+    operations: Operation[],
+    previousResponse: Response | null,
+  ): Promise<Response>;
   /** Runs in the transaction that takes the batch out of the queue. */
   applyBatch(
     transaction: Transaction,
@@ -26,6 +34,10 @@ interface OutboxQueueOptions<Operation, Response> {
   ): Promise<void>;
   /** Runs in the transaction that puts refused operations back in the queue. */
   applyRetry?(transaction: Transaction): Promise<void>;
+}
+
+function waitForMacrotask(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
 }
 
 /** Sends one resource's operations from the outbox, in order and in batches. */
@@ -75,7 +87,7 @@ export class OutboxQueue<
     for (;;) {
       const operations = await this.listWaitingOperations(
         this.services.database,
-        MAX_OPERATION_BATCH_SIZE,
+        MAX_READ_AHEAD_COUNT,
       );
       if (operations.length === 0) {
         return;
@@ -84,28 +96,68 @@ export class OutboxQueue<
     }
   }
 
-  /** Bisects a request that is refused as a whole, so that one invalid operation blocks no other. */
-  private async sendOperations(operations: Operation[]): Promise<void> {
-    let batch: SettledBatch<Operation, Response>;
+  /** Bisects a batch that is too large or refused as a whole, so that one invalid operation blocks no other. */
+  private async sendOperations(waitingOperations: Operation[]): Promise<void> {
+    const unsentBatches = [waitingOperations];
+    let batch: SettledBatch<Operation, Response> | null = null;
+    while (unsentBatches.length > 0) {
+      const operations = unsentBatches.shift()!;
+      batch = await (batch
+        ? this.attemptBatchWhileStoring(operations, batch)
+        : this.attemptBatch(operations, null));
+      if (!batch) {
+        const middleIndex = Math.ceil(operations.length / 2);
+        unsentBatches.unshift(
+          operations.slice(0, middleIndex),
+          operations.slice(middleIndex),
+        );
+      }
+    }
+    await this.storeBatch(batch!);
+  }
+
+  /** Overlaps the device's work with the server's. Only one request is in flight, so the order holds. */
+  private async attemptBatchWhileStoring(
+    operations: Operation[],
+    previousBatch: SettledBatch<Operation, Response>,
+  ): Promise<SettledBatch<Operation, Response> | null> {
+    const attempt = this.attemptBatch(operations, previousBatch.response);
+    // The request must leave before storing occupies the JavaScript thread.
+    const commit = waitForMacrotask().then(() =>
+      this.storeBatch(previousBatch),
+    );
+    await Promise.allSettled([attempt, commit]);
+    await commit;
+    return attempt;
+  }
+
+  /** Returns null if `operations` must be sent in smaller batches. */
+  private async attemptBatch(
+    operations: Operation[],
+    previousResponse: Response | null,
+  ): Promise<SettledBatch<Operation, Response> | null> {
+    if (operations.length > MAX_OPERATION_BATCH_SIZE) {
+      return null;
+    }
     try {
-      const response = await this.options.sendBatch(operations);
-      batch = {operations, results: response.results, response};
+      const response = await this.options.sendBatch(
+        operations,
+        previousResponse,
+      );
+      return {operations, results: response.results, response};
     } catch (error) {
       if (!isPermanentRefusal(error)) {
         throw error;
       }
-      if (operations.length > 1) {
-        const middleIndex = Math.ceil(operations.length / 2);
-        await this.sendOperations(operations.slice(0, middleIndex));
-        return this.sendOperations(operations.slice(middleIndex));
-      }
-      batch = {
-        operations,
-        results: operations.map(({id}) => ({id, error: error.toJSON()})),
-        response: null,
-      };
+      const results = operations.map(({id}) => ({id, error: error.toJSON()}));
+      return operations.length > 1
+        ? null
+        : {operations, results, response: null};
     }
-    await this.services.database.runTransaction(async transaction => {
+  }
+
+  private storeBatch(batch: SettledBatch<Operation, Response>): Promise<void> {
+    return this.services.database.runTransaction(async transaction => {
       await this.services.outbox.recordResults(transaction, batch.results);
       await this.options.applyBatch(transaction, batch);
     });
