@@ -64,5 +64,5 @@ export const offersMigration = `
     redeemed_count integer not null check (redeemed_count >= 0),
     primary key (auth_subject, offer_id)
   );
-  create index on redemptions (offer_id);
+  create index on redemptions (offer_id, redeemed_count);
 `;

@@ -1,5 +1,7 @@
 export const catalogMigration = `
   create index on stores (name, id);
+  -- Sums an offer's cost without reading the ledger's rows.
+  create index on reward_entries (offer_id, amount_cents);
 
   create table catalog_imports (
     id uuid primary key default gen_random_uuid(),
