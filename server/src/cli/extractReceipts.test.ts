@@ -7,10 +7,15 @@ test.each([
     Buffer.from("\ufeffTrader Joe's \r\n\r\n Smart, Inc.\r\n"),
   ],
   ['a spreadsheet export', Buffer.from('Trader Joe\'s,,\r,,\r"Smart, Inc.",,')],
-  ['UTF-16', Buffer.from("\ufeffTrader Joe's\r\nSmart, Inc.", 'utf16le')],
 ])('reads retailer names from %s', (_, bytes) => {
   expect(parseRetailerFile(bytes).map(({name}) => name)).toEqual([
     "Trader Joe's",
     'Smart, Inc.',
   ]);
+});
+
+test('rejects a retailer file that is not UTF-8', () => {
+  expect(() =>
+    parseRetailerFile(Buffer.from('\ufeffKroger', 'utf16le')),
+  ).toThrow('utf-8');
 });

@@ -1,19 +1,13 @@
 import {readFile} from 'node:fs/promises';
 import type {Command} from 'commander';
-import {parse as parseCsv} from 'csv-parse/sync';
 import {createReceiptExtractor, type KnownRetailer} from '../integrations/ocr';
 
-/** Reads one name per line. A spreadsheet's export can quote a name and end a line with empty cells. */
+/** Reads one name per line of UTF-8. A spreadsheet's export can quote a name and end a line with empty cells. */
 export function parseRetailerFile(bytes: Buffer): KnownRetailer[] {
-  const records: string[][] = parseCsv(bytes, {
-    bom: true,
-    delimiter: '\t',
-    quote: false,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-  });
-  return records
-    .map(cells => cells.join(' ').replace(/^[\s,;]+|[\s,;]+$/g, ''))
+  return new TextDecoder('utf-8', {fatal: true})
+    .decode(bytes)
+    .split(/[\r\n]+/)
+    .map(line => line.replace(/^[\s,;]+|[\s,;]+$/g, ''))
     .map(
       line => /^"(.*)"$/.exec(line)?.[1]?.replaceAll('""', '"').trim() ?? line,
     )
@@ -60,7 +54,7 @@ export function registerExtractReceipts(program: Command): void {
     .description('read receipt images and print one JSON line for each')
     .requiredOption(
       '--retailers <file>',
-      'text file with one retailer name per line',
+      'UTF-8 text file with one retailer name per line',
     )
     .argument('<images...>', 'JPEG, PNG, WebP or HEIC files, one receipt each')
     .action(extractReceipts);
