@@ -70,6 +70,32 @@ function calculateScores(results: ReceiptResult[]): Scores {
   };
 }
 
+function listErrors({label, extraction}: ReceiptResult): string[] {
+  const fieldErrors = [
+    [label.retailer, extraction.retailerName],
+    [label.purchaseDate, extraction.purchaseDate],
+    [label.totalCents, extraction.totalCents],
+  ]
+    .filter(([expected, actual]) => expected !== null && expected !== actual)
+    .map(([expected, actual]) => `expected ${expected}, got ${actual}`);
+  if (!label.lines) {
+    return fieldErrors;
+  }
+  const {missingLines, extraLines} = compareLines(
+    label.lines,
+    extraction.lines,
+  );
+  return [
+    ...fieldErrors,
+    ...missingLines.map(
+      line => `missing "${line.description}" ${line.amountCents}`,
+    ),
+    ...extraLines.map(
+      line => `extra "${line.description}" ${line.amountCents}`,
+    ),
+  ];
+}
+
 /** Prints the scores and returns whether each reaches its minimum. */
 function reportScores(
   title: string,
@@ -87,6 +113,11 @@ function reportScores(
   console.log(
     `${title}: ${values.join(', ')}, reconciled ${results.filter(({extraction}) => extraction.isReconciled).length}/${results.length}`,
   );
+  for (const result of results) {
+    for (const error of listErrors(result)) {
+      console.log(`  ${result.label.file}: ${error}`);
+    }
+  }
   return missedNames.length === 0;
 }
 
