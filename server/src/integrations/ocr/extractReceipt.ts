@@ -2,7 +2,13 @@ import type {ReceiptExtraction} from '@cartpenny/domain';
 import {detectPage} from './detectPage';
 import type {RunTask} from './ocrThread';
 import {orientPage} from './orientPage';
-import {readPage, type DetectedPage, type ReadingPass} from './readPage';
+import {classifyLabel} from './parsing/labels';
+import {
+  readPage,
+  removeFooter,
+  type DetectedPage,
+  type ReadingPass,
+} from './readPage';
 import type {KnownRetailer} from './receiptExtractor';
 import {calculateMedian} from './statistics';
 import {getCenterY, type RecognizedPage} from './textBox';
@@ -80,17 +86,45 @@ async function findRetailerByLogo(
   return (await runTask('parseReceipt', [[logoPage]], retailers)).retailerName;
 }
 
+/** Reads a receipt's pages in order. Only the last can have a footer to skip. */
+async function readPages(
+  runTask: RunTask,
+  pages: (DetectedPage | null)[],
+  pass: ReadingPass,
+  previousReadings: RecognizedPage[][],
+  retailers: KnownRetailer[],
+): Promise<RecognizedPage[]> {
+  const reading: RecognizedPage[] = [];
+  const isComplete = (partialPage: RecognizedPage): Promise<boolean> =>
+    runTask(
+      'isReceiptComplete',
+      [...previousReadings, [...reading, partialPage]],
+      retailers,
+    );
+  for (const [index, page] of pages.entries()) {
+    const isLastPage = index === pages.length - 1;
+    reading.push(
+      await readPage(runTask, page, pass, isLastPage ? isComplete : undefined),
+    );
+  }
+  return reading;
+}
+
 function needsRetry(
   {isReconciled, purchaseDate, totalCents, lines}: ReceiptExtraction,
-  readingCount: number,
+  readings: RecognizedPage[][],
 ): boolean {
-  if (readingCount === 1) {
+  if (readings.length === 1) {
     return (
       !isReconciled || !purchaseDate || lines.some(line => !line.description)
     );
   }
-  // A photo without a total cannot reconcile at any scale.
-  return !isReconciled && totalCents !== null;
+  const hasTotalLabel = readings
+    .flat()
+    .flatMap(page => page.boxes)
+    .some(({text}) => ['total', 'change'].includes(classifyLabel(text)));
+  // A photo that is cut off above the total cannot reconcile at any scale.
+  return !isReconciled && (totalCents !== null || hasTotalLabel);
 }
 
 /** Reads the images again only if the first reading is incomplete or fails the receipt's arithmetic. */
@@ -104,25 +138,32 @@ export async function extractReceipt(
       orientPage(runTask, await runTask('decodeImage', bytes), FIRST_PASS),
     ),
   );
-  const firstReading = await Promise.all(
-    pages.map(page => readPage(runTask, page, FIRST_PASS)),
+  const firstReading = await readPages(
+    runTask,
+    pages,
+    FIRST_PASS,
+    [],
+    retailers,
   );
   const readings: [RecognizedPage[], ...RecognizedPage[][]] = [firstReading];
   let extraction = await runTask('parseReceipt', readings, retailers);
   for (const pass of RETRY_PASSES) {
-    if (!needsRetry(extraction, readings.length)) {
+    if (!needsRetry(extraction, readings)) {
       break;
     }
+    const detectedPages = await Promise.all(
+      pages.map(async page => page && detectAgain(runTask, page, pass)),
+    );
+    const lastPage = detectedPages.at(-1);
+    const {retailerName, purchaseDate, totalCents} = extraction;
+    if (lastPage && retailerName && purchaseDate && totalCents !== null) {
+      detectedPages[pages.length - 1] = removeFooter(
+        lastPage,
+        firstReading.at(-1)!,
+      );
+    }
     readings.push(
-      await Promise.all(
-        pages.map(async page =>
-          readPage(
-            runTask,
-            page && (await detectAgain(runTask, page, pass)),
-            pass,
-          ),
-        ),
-      ),
+      await readPages(runTask, detectedPages, pass, readings, retailers),
     );
     extraction = await runTask('parseReceipt', readings, retailers);
   }

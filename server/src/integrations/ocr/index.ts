@@ -23,8 +23,6 @@ export function createReceiptExtractor({
     return createThreadPool(__dirname, 'ocrThread', {
       minThreads: OCR_THREAD_COUNT,
       maxThreads: OCR_THREAD_COUNT,
-      // Queued tasks keep a thread busy while its last result travels back.
-      concurrentTasksPerWorker: 8,
       workerData: {modelDirectory},
     });
   }

@@ -1,4 +1,4 @@
-import {parseReceipt} from './parsing/parseReceipt';
+import {isReceiptComplete, parseReceipt} from './parsing/parseReceipt';
 import {detectBoxes, locateText} from './recognition/detectText';
 import {decodeImage} from './recognition/grayImage';
 import {loadModels, type Models} from './recognition/models';
@@ -21,6 +21,7 @@ const tasks = {
   locateText: bindModels(locateText),
   detectBoxes: bindModels(detectBoxes),
   recognizeBox: bindModels(recognizeBox),
+  isReceiptComplete,
   parseReceipt,
 };
 

@@ -1,10 +1,11 @@
 import {detectPage} from './detectPage';
 import type {RunTask} from './ocrThread';
 import type {DetectedPage, ReadingPass} from './readPage';
+import type {DecodedText} from './recognition/decodeText';
 import type {TextArea} from './recognition/detectText';
 import type {GrayImage} from './recognition/grayImage';
 import {sumBy} from './statistics';
-import {getBoxWidth, type TextBox} from './textBox';
+import {getBoxWidth, getCenterY, type TextBox} from './textBox';
 
 const OVERVIEW_PIXEL_COUNTS = [200_000, 450_000];
 /** Thinner components mean that the overview is too small to show every row. */
@@ -51,34 +52,48 @@ function invertPage({image, area, boxes}: DetectedPage): DetectedPage {
   };
 }
 
-/** Returns how well a few boxes read, from 0 to 1. */
-async function scoreOrientation(
+async function readProbeBoxes(
   runTask: RunTask,
   {image, area, boxes}: DetectedPage,
   pass: ReadingPass,
-): Promise<number> {
-  // Boxes of about a dozen characters are cheap, and unlike prices they rarely read well both ways.
+): Promise<Map<TextBox, DecodedText>> {
+  // Boxes of about a dozen characters are cheap, and unlike prices they rarely
+  // read well both ways. Upper boxes rank first because the footer is often skipped.
   const getProbeRank = (box: TextBox): number =>
-    Math.abs(getBoxWidth(box) / box.height - 6);
-  const scores = await Promise.all(
-    boxes
-      .toSorted((left, right) => getProbeRank(left) - getProbeRank(right))
-      .slice(0, PROBE_BOX_COUNT)
-      .map(async box => {
-        const {text, meanProbability} = await runTask(
-          'recognizeBox',
-          image,
-          area.textAngle,
-          box,
-          pass.crops[0],
-        );
-        return (
-          meanProbability *
-          Math.min(1, (text.length * box.height) / getBoxWidth(box))
-        );
-      }),
+    Math.abs(getBoxWidth(box) / box.height - 6) +
+    (6 * (getCenterY(box) - area.top)) / (area.bottom - area.top);
+  return new Map(
+    await Promise.all(
+      boxes
+        .toSorted((left, right) => getProbeRank(left) - getProbeRank(right))
+        .slice(0, PROBE_BOX_COUNT)
+        .map(
+          async box =>
+            [
+              box,
+              await runTask(
+                'recognizeBox',
+                image,
+                area.textAngle,
+                box,
+                pass.crops[0],
+              ),
+            ] as const,
+        ),
+    ),
   );
-  return sumBy(scores, score => score) / PROBE_BOX_COUNT;
+}
+
+/** Returns how well the boxes read, from 0 to 1. */
+function scoreOrientation(probeReadings: Map<TextBox, DecodedText>): number {
+  return (
+    sumBy(
+      [...probeReadings],
+      ([box, {text, meanProbability}]) =>
+        meanProbability *
+        Math.min(1, (text.length * box.height) / getBoxWidth(box)),
+    ) / PROBE_BOX_COUNT
+  );
 }
 
 /**
@@ -104,12 +119,13 @@ export async function orientPage(
       boxes: await detectPage(runTask, image, area, pass),
     };
     for (const page of [detectedPage, invertPage(detectedPage)]) {
-      const score = await scoreOrientation(runTask, page, pass);
+      const probeReadings = await readProbeBoxes(runTask, page, pass);
+      const score = scoreOrientation(probeReadings);
       if (score >= MIN_UPRIGHT_SCORE) {
-        return page;
+        return {...page, probeReadings};
       }
       if (score > bestScore) {
-        bestPage = page;
+        bestPage = {...page, probeReadings};
         bestScore = score;
       }
     }

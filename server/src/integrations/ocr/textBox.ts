@@ -60,6 +60,19 @@ export function getCenterY(
   return startY + (box.centerYs[index + 1]! - startY) * (position - index);
 }
 
+/** Returns `box` with its left edge moved to `left`, and its center line extrapolated. */
+export function extendBoxLeft(box: TextBox, left: number): TextBox {
+  const segmentWidth = (box.right - left) / (box.centerYs.length - 1);
+  return {
+    left,
+    right: box.right,
+    height: box.height,
+    centerYs: box.centerYs.map((_, index) =>
+      getCenterY(box, left + index * segmentWidth),
+    ),
+  };
+}
+
 export function getCorners(box: TextBox): Point[] {
   return [box.left, box.right].flatMap(x =>
     [-0.5, 0.5].map(offset => ({

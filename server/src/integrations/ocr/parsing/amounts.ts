@@ -35,7 +35,7 @@ export function normalizeAmounts(text: string): string {
     )
     .replace(/(?<=(?:^|[ $])\d{1,3}) \.(?=\d\d)/g, '.')
     .replace(
-      /(?<=^|[ $])[\dOoIlB]{1,3}\.[\dOoDQIlSBZ]{2}(?![a-z\d]{2})/g,
+      /(?<=^|[ $])[\dOoIlB]{1,3}\.[\dOoCDQIlSBZ]{2}(?![a-z\d]{2})/g,
       amount =>
         /\d.*\d|^0/.test(amount) && !/Z$/.test(amount)
           ? replaceDigitLookalikes(amount)

@@ -51,7 +51,7 @@ function listRowChanges(
     changes.push([
       parseRow([
         row.text.replace(
-          /(?<=[ $]\d{1,3})\W?(?=\d\d(?: ?[A-Z]{1,2}| 0)?$)/,
+          /(?<=[ $]\d{1,3})\W?(?=\d\d(?: ?[A-Z]{1,2}| 0)?$)|(?<= )(?=\d\d ?[A-Z]$)/,
           '.',
         ),
       ]),

@@ -13,23 +13,33 @@ const DATE_PATTERNS = [
   String.raw`(?<!\d)(?<year>20\d\d)[-/.](?<month>\d\d)[-/.](?<day>\d\d)`,
   String.raw`(?<!/)(?<month>[01]\d|(?<!\d)\d) ?/ ?(?<day>\d\d?) ?/ ?${YEAR}`,
   String.raw`(?<![\d.-])(?<month>\d\d?)[-.](?<day>\d\d?)[-.]${YEAR}(?![-.]\d)`,
-  String.raw`${MONTH_NAME}\.? ?(?<day>\d\d?)(?:ST|ND|RD|TH)?(?:[,.' ]+|(?=20\d\d))${YEAR}`,
+  String.raw`${MONTH_NAME}[,.' ]{0,3}(?<day>\d\d?)(?:ST|ND|RD|TH)?(?:[,.' ]+|(?=20\d\d))${YEAR}`,
   String.raw`(?<![\d:])(?<day>\d\d?)[ -]?${MONTH_NAME}[ ,'-]*${YEAR}`,
   // One slash read as 1 or 7.
   String.raw`(?<![\d/])(?=\d{0,5}/)(?<month>[01]\d)[/17](?<day>[0-3]\d)[/17]${YEAR}`,
 ].map(source => new RegExp(source, 'gi'));
 
-const TIME_PATTERN = /\d ?: ?[0-5]\d/;
+export const TIME_PATTERN = /\d ?: ?[0-5]\d/;
 const DEADLINE_PATTERN =
   /EXP(?:IR|\b)|RETURN|THRU|THROUGH|UNTIL|VALID|BEFORE|AFTER|\bBY\W*$|\bENDS?\b|SINCE|AS ?OF|BIRTH|\bDOB\b|REDEEM/i;
 /** The lead in score that the best date needs over a different one. */
 const MIN_SCORE_MARGIN = 0.1;
 const MIN_DATE_CONFIDENCE = 0.4;
-/** "2/07/19" can be "12/07/19" with a faded digit, so it reaches the margin only if it is read twice. */
-const UNPADDED_MONTH_PATTERN = /(?<![\d/OoIl])[12]\/\d\d?\//;
-const UNPADDED_MONTH_SCORE = 0.6 * MIN_SCORE_MARGIN;
+/** An unconfirmed date with a possibly truncated month reaches the margin only if it is read twice. */
+const UNCONFIRMED_MONTH_SCORE = 0.6 * MIN_SCORE_MARGIN;
+/** A gap or mark beside a one-digit month, or a month that the same register pads with a zero. */
+const LOST_MONTH_DIGIT_PATTERN =
+  /(?:(?<!\d)1 |(?<!\S)[.,'`!|Il][12]|0\d)\/\d\d?\/\d\d/;
+const REFERENCE_NUMBER_PATTERN = /\d(?:[ -]{0,2}\d){13,}/g;
 
-function findDates(text: string): {date: CalendarDate; prefix: string}[] {
+interface PrintedDate {
+  date: CalendarDate;
+  /** The date if the month has lost a leading 1: "2/07/19" can be a faded "12/07/19". */
+  untruncatedDate: CalendarDate | null;
+  prefix: string;
+}
+
+function findDates(text: string): PrintedDate[] {
   const normalizedText = text.replace(
     /[\dOoIlSB]{1,2}\/[\dOoIlSB]{1,2}\/[\dOoIlSB]{2}/g,
     replaceDigitLookalikes,
@@ -40,24 +50,71 @@ function findDates(text: string): {date: CalendarDate; prefix: string}[] {
       const monthNumber = MONTH_NAMES.indexOf(month.toUpperCase()) + 1 || month;
       const date = `${year.padStart(4, '20')}-${String(monthNumber).padStart(2, '0')}-${day.padStart(2, '0')}`;
       return date < '2060' && calendarDateSchema.safeParse(date).success
-        ? [{date, prefix: normalizedText.slice(0, match.index)}]
+        ? [
+            {
+              date,
+              untruncatedDate: /^[12]$/.test(month)
+                ? date.replace('-0', '-1')
+                : null,
+              prefix: normalizedText.slice(0, match.index),
+            },
+          ]
         : [];
     }),
   );
   return datesByPattern.find(dates => dates.length > 0) ?? [];
 }
 
+/** Tests whether a row prints `date` with its full month, or embeds it in a transaction number, as many registers do. */
+function isDateConfirmed(date: CalendarDate, rows: ReceiptRow[]): boolean {
+  const [year, month, day] = date.slice(2).split('-');
+  const digitPattern = new RegExp(
+    `${year}${month}${day}|${month}${day}(?:20)?${year}`,
+  );
+  return (
+    calendarDateSchema.safeParse(date).success &&
+    rows.some(
+      ({text}) =>
+        findDates(text).some(
+          other => other.date === date && other.untruncatedDate === null,
+        ) ||
+        text
+          .match(REFERENCE_NUMBER_PATTERN)
+          ?.some(number => digitPattern.test(number.replace(/\D/g, ''))),
+    )
+  );
+}
+
+/** Returns null if the month can be truncated and `rows` do not confirm exactly one of its two values. */
+function resolveMonth(
+  {date, untruncatedDate}: PrintedDate,
+  rows: ReceiptRow[],
+): CalendarDate | null {
+  if (untruncatedDate === null) {
+    return date;
+  }
+  const confirmedDates = [date, untruncatedDate].filter(candidate =>
+    isDateConfirmed(candidate, rows),
+  );
+  return confirmedDates.length === 1 ? confirmedDates[0]! : null;
+}
+
 /** Prefers a date that is printed with a time, or repeatedly. Returns null if two dates are equally likely. */
 export function findPurchaseDate(rows: ReceiptRow[]): CalendarDate | null {
   const scores = new Map<CalendarDate, number>();
+  const unconfirmedScore = rows.some(({text}) =>
+    LOST_MONTH_DIGIT_PATTERN.test(text),
+  )
+    ? 0
+    : UNCONFIRMED_MONTH_SCORE;
   rows.forEach((row, index) => {
     const previousText = rows[index - 1]?.text ?? '';
     const hasTime = TIME_PATTERN.test(row.text);
-    for (const {date, prefix} of findDates(row.text)) {
+    for (const printedDate of findDates(row.text)) {
       const {confidence} =
         row.boxes.find(box => findDates(box.text).length > 0) ?? row.boxes[0]!;
       const isDeadline =
-        DEADLINE_PATTERN.test(prefix) ||
+        DEADLINE_PATTERN.test(printedDate.prefix) ||
         (!hasTime &&
           DEADLINE_PATTERN.test(previousText) &&
           findDates(previousText).length === 0);
@@ -67,12 +124,12 @@ export function findPurchaseDate(rows: ReceiptRow[]): CalendarDate | null {
           : TIME_PATTERN.test(`${previousText} ${rows[index + 1]?.text}`)
             ? 2
             : 1;
+        const resolvedDate = resolveMonth(printedDate, rows);
+        const date = resolvedDate ?? printedDate.date;
         scores.set(
           date,
           (scores.get(date) ?? 0) +
-            (UNPADDED_MONTH_PATTERN.test(row.text)
-              ? UNPADDED_MONTH_SCORE
-              : weight * confidence),
+            (resolvedDate ? weight * confidence : unconfirmedScore),
         );
       }
     }

@@ -13,8 +13,16 @@ const PHRASES_BY_RETAILER = new Map([
   ['WHOLEFOODS', ['WFMCOM']],
 ]);
 
+interface RetailerMatch {
+  name: string;
+  /** The header, or a row such as "Thank you for shopping at", spells the name. */
+  isCertain: boolean;
+}
+
 const HEADER_ROW_COUNT = 8;
 const MIN_SCORE = 0.9;
+const MIN_ALTERNATIVE_CONFIDENCE = 0.6;
+const MIN_CERTAIN_MENTION_SCORE = 1.8;
 /** A shorter name is also a common word, or one letter away from one. */
 const MIN_FUZZY_LENGTH = 6;
 const MIN_PARTIAL_LENGTH = 10;
@@ -89,7 +97,7 @@ function listNameKeys({name, aliases}: KnownRetailer): string[] {
 export function findRetailer(
   readings: ReceiptRow[][],
   retailers: KnownRetailer[],
-): string | null {
+): RetailerMatch | null {
   const mentions = readings.flatMap(rows => {
     const firstPriceIndex = rows.findIndex(row => row.amountCents !== null);
     return rows.flatMap((row, index) => {
@@ -109,9 +117,16 @@ export function findRetailer(
         isHeader && nextRow && !/\d/.test(nextRow.text)
           ? `${row.text} ${nextRow.text}`
           : row.text;
+      // The crops of a stylized logo disagree, and the most probable one need not spell it.
+      const alternativeTexts = isHeader
+        ? row.boxes
+            .flatMap(box => box.alternatives)
+            .filter(({confidence}) => confidence >= MIN_ALTERNATIVE_CONFIDENCE)
+            .map(alternative => alternative.text)
+        : [];
       return [
         {
-          phraseKeys: listPhraseKeys(text),
+          phraseKeys: [text, ...alternativeTexts].flatMap(listPhraseKeys),
           weight: isHeader
             ? 2 + 2 / (1 + index)
             : SELF_REFERENCE_PATTERN.test(text)
@@ -123,8 +138,7 @@ export function findRetailer(
   });
   const candidates = retailers.map(retailer => {
     const nameKeys = listNameKeys(retailer);
-    const score = sumBy(
-      mentions,
+    const mentionScores = mentions.map(
       ({phraseKeys, weight}) =>
         // The length term makes "Giant Eagle" outrank "Giant".
         weight *
@@ -140,12 +154,20 @@ export function findRetailer(
           ),
         ),
     );
-    return {name: retailer.name, score};
+    return {
+      name: retailer.name,
+      score: sumBy(mentionScores, score => score),
+      isCertain: mentionScores.some(
+        (score, index) =>
+          score >=
+          Math.max(MIN_CERTAIN_MENTION_SCORE, 0.9 * mentions[index]!.weight),
+      ),
+    };
   });
   return (
     maxBy(
       candidates.filter(({score}) => score >= MIN_SCORE),
       ({score}) => score,
-    )?.name ?? null
+    ) ?? null
   );
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../../../dev/receipts';
 import {printAmountRow as printRow} from '../../../../../dev/receipts/formats/receiptFormat';
 import {createPage} from '../testing/createPage';
-import {parseReceipt} from './parseReceipt';
+import {isReceiptComplete, parseReceipt} from './parseReceipt';
 
 const retailers = [...GENERATED_RETAILER_NAMES, 'Giant', 'Giant Eagle'].map(
   name => ({name, aliases: []}),
@@ -158,6 +158,20 @@ describe('arithmetic', () => {
     ).toMatchObject([{quantity: 3, amountCents: 150}]);
   });
 
+  test('reads amounts whose decimal point is another mark', () => {
+    expect(
+      parseRows([
+        "COOKIE                  '89F",
+        'MILK                   3.00F',
+        'TOTAL                  3:89',
+      ]),
+    ).toMatchObject({
+      isReconciled: true,
+      totalCents: 389,
+      lines: [{amountCents: 89}, {amountCents: 300}],
+    });
+  });
+
   test('gives no total for a receipt that is cut off above it', () => {
     expect(
       parseRows([printRow('MILK', 300), printRow('SUBTOTAL', 300)]),
@@ -173,6 +187,16 @@ test.each([
   [['03/05/24 10:15', '03/06/24 10:15'], null],
   [['02/30/24 10:15'], null],
   [['217-555-0142'], null],
+  [['MARCH .7, 2024'], '2024-03-07'],
+  [['3/14/25 9:30'], '2025-03-14'],
+  [['1/14/25 9:30'], null],
+  [['1/14/25 9:30', '1/14/25 9:30'], '2025-01-14'],
+  [['1 /14/25 9:30', '1/14/25 9:30'], null],
+  [['2/14/25 9:30', '2/14/25 9:30', 'RETURN BY 03/14/26'], null],
+  [['1/14/25 9:30', 'REF 0420-7733-2511-1408'], '2025-11-14'],
+  [['1/14/25 9:30', 'REF 0420 7733 011425 08'], '2025-01-14'],
+  [['2/14/25 9:30', 'DATE 12/14/25'], '2025-12-14'],
+  [['1/31/25 9:30', 'REF 0420-7733-2511-3108'], null],
 ])('reads the purchase date of %j as %s', (rows, expectedDate) => {
   expect(parseRows(rows).purchaseDate).toBe(expectedDate);
 });
@@ -184,4 +208,29 @@ test.each([
   [['CORNER MARKET', '12 KROGER ROAD', printRow('TARGET GIFT BOX', 500)], null],
 ])('reads the retailer of %j as %s', (rows, expectedName) => {
   expect(parseRows(rows).retailerName).toBe(expectedName);
+});
+
+test.each([
+  ['every field', 'SAFEWAY', '03/07/24 14:22', 300, true],
+  ['a misspelled retailer', 'SAFEHAY', '03/07/24 14:22', 300, false],
+  ['no date', 'SAFEWAY', '14:22', 300, false],
+  ['a possibly truncated month', 'SAFEWAY', '2/07/24 14:22', 300, false],
+  ['a different total', 'SAFEWAY', '03/07/24 14:22', 500, false],
+])(
+  'decides whether to skip the footer below rows with %s',
+  (_, retailerRow, dateRow, totalCents, expected) => {
+    const page = createPage([
+      retailerRow,
+      dateRow,
+      printRow('MILK', 300),
+      printRow('TOTAL', totalCents),
+    ]);
+    expect(isReceiptComplete([[page]], retailers)).toBe(expected);
+  },
+);
+
+test('finds the retailer in an alternative reading of the logo', () => {
+  const page = createPage(['Gnt', printRow('MILK', 300)]);
+  page.boxes[0].alternatives = [{text: 'Giant', confidence: 0.7}];
+  expect(parsePages(page).retailerName).toBe('Giant');
 });

@@ -78,6 +78,20 @@ function scoreReconciliation({
   );
 }
 
+/** Tests whether `readings` give every field, so that the rows below them need not be read. */
+export function isReceiptComplete(
+  readings: RecognizedPage[][],
+  retailers: KnownRetailer[],
+): boolean {
+  const candidates = readings.map(reconcilePages);
+  const rowsByReading = candidates.map(({rows}) => rows);
+  return (
+    candidates.at(-1)!.isReconciled &&
+    findPurchaseDate(rowsByReading.flat()) !== null &&
+    findRetailer(rowsByReading, retailers)?.isCertain === true
+  );
+}
+
 /** Parses a receipt from one or more readings. A reading has one page for each of the receipt's images. */
 export function parseReceipt(
   readings: [RecognizedPage[], ...RecognizedPage[][]],
@@ -95,7 +109,7 @@ export function parseReceipt(
   const best = maxBy(candidates, scoreReconciliation)!;
   const pages = readings[candidates.indexOf(best)]!;
   return {
-    retailerName: findRetailer(rowsByReading, retailers),
+    retailerName: findRetailer(rowsByReading, retailers)?.name ?? null,
     purchaseDate: findPurchaseDate(rowsByReading.flat()),
     totalCents: (best.isReconciled
       ? best

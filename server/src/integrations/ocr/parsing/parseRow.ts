@@ -15,6 +15,11 @@ export interface RowContent extends ItemLabel {
 const BROKEN_PRICE_PATTERN =
   /^(\$?\d{1,3})(?:[ '-]|:(?=\d\d ?[A-Z]$))(\d\d(?: ?[A-Z]{1,2})?)$/i;
 
+/** A price under a dollar whose leading point was read as another mark: "'89F". */
+const BROKEN_CENTS_PATTERN = /^[':,](?=\d\d ?[A-Z]$)/i;
+/** A total whose point was read as a colon: "TOTAL 18:57". */
+const BROKEN_TOTAL_PATTERN = /(?<=^\W*(?:SUB ?)?.OTAL\W+\d{1,4}):(?=\d\d$)/i;
+
 const TAX_FLAG_PATTERN = /^[FTNt]$/;
 
 /** Parses the texts of a row's boxes, given from left to right. */
@@ -22,9 +27,14 @@ export function parseRow(boxTexts: string[]): RowContent {
   const text = boxTexts
     .filter((boxText, index) => index === 0 || !TAX_FLAG_PATTERN.test(boxText))
     .map(boxText =>
-      normalizeAmounts(boxText.replace(BROKEN_PRICE_PATTERN, '$1.$2')),
+      normalizeAmounts(
+        boxText
+          .replace(BROKEN_PRICE_PATTERN, '$1.$2')
+          .replace(BROKEN_CENTS_PATTERN, '.'),
+      ),
     )
     .join(' ')
+    .replace(BROKEN_TOTAL_PATTERN, '.')
     .replace(/(?<=\d\.) (?=\d\d(?![\d.]))/g, '');
   const {quantity, remainder} = splitQuantity(text);
   const {label, amountCents} = splitTrailingAmount(remainder);

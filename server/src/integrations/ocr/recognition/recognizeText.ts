@@ -7,6 +7,7 @@ import type {Models} from './models';
 export interface CropVariant {
   heightScale: number;
   widthStretch: number;
+  removesShadows?: boolean;
 }
 
 const INPUT_HEIGHT = 48;
@@ -31,12 +32,25 @@ function normalizeContrast(samples: Float32Array): void {
   }
 }
 
+/** Divides each column by its brightest sample, which is the paper, so that a shadow's edge within the crop disappears. */
+function removeShadows(samples: Float32Array, columnCount: number): void {
+  for (let column = 0; column < columnCount; column++) {
+    let paperBrightness = 1;
+    for (let index = column; index < samples.length; index += columnCount) {
+      paperBrightness = Math.max(paperBrightness, samples[index]!);
+    }
+    for (let index = column; index < samples.length; index += columnCount) {
+      samples[index] = (255 * samples[index]!) / paperBrightness;
+    }
+  }
+}
+
 export async function recognizeBox(
   models: Models,
   image: GrayImage,
   textAngle: number,
   box: TextBox,
-  {heightScale, widthStretch}: CropVariant,
+  {heightScale, widthStretch, removesShadows}: CropVariant,
 ): Promise<DecodedText> {
   const height = box.height * heightScale;
   const rowStep = height / INPUT_HEIGHT;
@@ -57,6 +71,9 @@ export async function recognizeBox(
     columnStep,
     rowStep,
   });
+  if (removesShadows) {
+    removeShadows(samples, columnCount);
+  }
   normalizeContrast(samples);
   const {values, dimensions} = await models.runRecognition(
     samples,
