@@ -3,6 +3,7 @@ import express, {type Express} from 'express';
 import helmet from 'helmet';
 
 import type {ServerContext} from '../context';
+import {createBatchingLogger} from '../logger';
 import {createDeletionPages} from '../modules/accounts/deletionPages';
 import {createInvitePages} from '../modules/lists/invitePages';
 import {mountAppAssociation} from './appAssociation';
@@ -19,7 +20,7 @@ export function createHttpApp(context: ServerContext): Express {
     .set('trust proxy', context.config.TRUSTED_PROXIES);
   let openApiDocument: object | undefined;
 
-  app.use(createRequestLogger(context.logger));
+  app.use(createRequestLogger(createBatchingLogger(context.config.LOG_LEVEL)));
   app.use(
     helmet({
       contentSecurityPolicy: {
