@@ -1,14 +1,27 @@
 import {configSchema, loadEnvironmentFile, parseEnvironment} from './config';
-import {closeServerContext, createServerContext} from './context';
+import {
+  closeServerContext,
+  createServerContext,
+  type ServerContext,
+} from './context';
 import {createHttpApp} from './http/createHttpApp';
+import {createMessageClasses} from './http/messageClasses';
 import {createMetricsApp} from './http/metrics';
-import {startHttpServer} from './http/startHttpServer';
+import {startHttpServer, type RunningHttpServer} from './http/startHttpServer';
 import {startWorker} from './jobs/worker';
 import {exitWithError} from './startupError';
 
 const REQUEST_GRACE_PERIOD_MS = 10_000;
 /** Shorter than the 30 s after which Kubernetes sends SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+function startApiServer(context: ServerContext): Promise<RunningHttpServer> {
+  // An unreadable blocklist stops start-up instead of the first link check.
+  context.getBlocklist();
+  const {PORT, HOST} = context.config;
+  const app = createHttpApp(context);
+  return startHttpServer(app, PORT, HOST, createMessageClasses(app));
+}
 
 async function runServer(): Promise<void> {
   loadEnvironmentFile();
@@ -21,14 +34,8 @@ async function runServer(): Promise<void> {
   // Node's own report prints every property of an error, including request headers and row values.
   process.on('uncaughtException', handleFatalError);
 
-  const hasApi = config.PROCESS_ROLE !== 'worker';
-  if (hasApi) {
-    // An unreadable blocklist stops start-up instead of the first link check.
-    context.getBlocklist();
-  }
-  const apiServer = hasApi
-    ? await startHttpServer(createHttpApp(context), config.PORT, config.HOST)
-    : null;
+  const apiServer =
+    config.PROCESS_ROLE === 'worker' ? null : await startApiServer(context);
   const metricsServer =
     config.METRICS_PORT === undefined
       ? null
