@@ -8,6 +8,8 @@ import type {AddressInfo} from 'node:net';
 import {StartupError} from '../startupError';
 
 const IDLE_CHECK_INTERVAL_MS = 20;
+/** Thousands of polls reconnect together after a restart, and Node's default queue holds 511. */
+const LISTEN_BACKLOG = 8192;
 
 export interface RunningHttpServer {
   url: string;
@@ -26,7 +28,7 @@ export async function startHttpServer(
   const server = createServer(
     {keepAliveTimeout: 65_000, ...options},
     listener,
-  ).listen(port, host);
+  ).listen(port, host, LISTEN_BACKLOG);
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(
       `Cannot listen on ${host}:${port} (${error.code}): stop the process that uses it, or set another port in .env.`,
