@@ -17,6 +17,8 @@ const DATE_PATTERNS = [
   String.raw`(?<![\d:])(?<day>\d\d?)[ -]?${MONTH_NAME}[ ,'-]*${YEAR}`,
   // One slash read as 1 or 7.
   String.raw`(?<![\d/])(?=\d{0,5}/)(?<month>[01]\d)[/17](?<day>[0-3]\d)[/17]${YEAR}`,
+  // Both slashes misread. The century and the time tell it from a serial number.
+  String.raw`(?<!\d)(?<month>[01]\d)[17](?<day>[0-3]\d)[17](?<year>20\d\d) \d\d?:\d\d`,
 ].map(source => new RegExp(source, 'gi'));
 
 export const TIME_PATTERN = /\d ?: ?[0-5]\d/;

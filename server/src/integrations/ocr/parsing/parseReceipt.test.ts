@@ -162,7 +162,7 @@ describe('arithmetic', () => {
     expect(
       parseRows([
         "COOKIE                  '89F",
-        'MILK                   3.00F',
+        'MILK                3.  .00F',
         'TOTAL                  3:89',
       ]),
     ).toMatchObject({
@@ -171,6 +171,21 @@ describe('arithmetic', () => {
       lines: [{amountCents: 89}, {amountCents: 300}],
     });
   });
+
+  test.each(['CHANGE', printRow('CHANGE', 179)])(
+    'does not derive a total from a misread tax above %j',
+    changeRow => {
+      expect(
+        parseRows([
+          printRow('MILK', 300),
+          printRow('SUBTOTAL', 300),
+          printRow('TAX', 121),
+          printRow('CASH', 500),
+          changeRow,
+        ]),
+      ).toMatchObject({totalCents: null, isReconciled: false});
+    },
+  );
 
   test('gives no total for a receipt that is cut off above it', () => {
     expect(
@@ -188,6 +203,8 @@ test.each([
   [['02/30/24 10:15'], null],
   [['217-555-0142'], null],
   [['MARCH .7, 2024'], '2024-03-07'],
+  [['0370772024 10:15'], '2024-03-07'],
+  [['REF 0370772024'], null],
   [['3/14/25 9:30'], '2025-03-14'],
   [['1/14/25 9:30'], null],
   [['1/14/25 9:30', '1/14/25 9:30'], '2025-01-14'],

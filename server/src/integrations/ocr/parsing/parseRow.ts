@@ -16,7 +16,7 @@ const BROKEN_PRICE_PATTERN =
   /^(\$?\d{1,3})(?:[ '-]|:(?=\d\d ?[A-Z]$))(\d\d(?: ?[A-Z]{1,2})?)$/i;
 
 /** A price under a dollar whose leading point was read as another mark: "'89F". */
-const BROKEN_CENTS_PATTERN = /^[':,](?=\d\d ?[A-Z]$)/i;
+const BROKEN_CENTS_PATTERN = /^[':,.] ?(?=\d\d ?[A-Z]$)/i;
 /** A total whose point was read as a colon: "TOTAL 18:57". */
 const BROKEN_TOTAL_PATTERN = /(?<=^\W*(?:SUB ?)?.OTAL\W+\d{1,4}):(?=\d\d$)/i;
 
@@ -35,7 +35,7 @@ export function parseRow(boxTexts: string[]): RowContent {
     )
     .join(' ')
     .replace(BROKEN_TOTAL_PATTERN, '.')
-    .replace(/(?<=\d\.) (?=\d\d(?![\d.]))/g, '');
+    .replace(/(?<=\d\.) \.?(?=\d\d(?![\d.]))/g, '');
   const {quantity, remainder} = splitQuantity(text);
   const {label, amountCents} = splitTrailingAmount(remainder);
   const labelKind = classifyLabel(label);

@@ -36,12 +36,15 @@ export function reconcileRows(rows: ReceiptRow[]): Reconciliation {
   const computedTotals = bodySums.flatMap(bodySum =>
     adjustmentSums.map(summarySum => itemCents + bodySum + summarySum),
   );
+  const changeCents = Math.abs(
+    summaryRows.find(row => row.kind === 'change')?.amountCents ?? 0,
+  );
+  // The item sum and the subtotal share the tax row, so they cannot confirm a total that no row prints.
   const isPrinted = (cents: number): boolean =>
     summaryRows.some(
       row =>
         row.kind !== 'subtotal' &&
-        ((row.kind === 'change' && row.amountCents !== 0) ||
-          Math.abs(row.amountCents ?? 0) === cents),
+        [cents, cents + changeCents].includes(Math.abs(row.amountCents ?? 0)),
     );
 
   const candidates = [...totalWeights].map(([cents, weight]) => ({
