@@ -40,7 +40,10 @@ export function pollListChanges(
   signal: AbortSignal,
 ): Promise<ListChanges> {
   return new Promise((resolve, reject) => {
-    const delivery = new AbortController();
+    const controller = new AbortController();
+    // The default reason is a DOMException, whose stack trace would delay the response.
+    const stopPolling = (): void => controller.abort('stopped');
+    signal.addEventListener('abort', stopPolling);
     const handleCommit = (changes: ListChanges): void => {
       const {revision, members} = changes.list;
       if (
@@ -48,7 +51,7 @@ export function pollListChanges(
         members.some(member => member.userId === userId)
       ) {
         resolve(changes);
-        delivery.abort();
+        stopPolling();
       }
     };
     localCommits.on(listId, handleCommit);
@@ -56,7 +59,7 @@ export function pollListChanges(
       .pollForChanges({
         topic: getListTopic(listId),
         timeoutMs: timeoutSeconds * SECOND_MS,
-        signal: AbortSignal.any([signal, delivery.signal]),
+        signal: signal.aborted ? signal : controller.signal,
         readResult: () =>
           getListChanges(context.database, userId, listId, since),
         hasChanges: ({list}) => list.revision !== since,

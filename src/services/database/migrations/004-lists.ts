@@ -11,5 +11,5 @@ export const listsMigration: string[] = [
     item_id TEXT NOT NULL,
     item_json TEXT NOT NULL,
     PRIMARY KEY (user_id, list_id, item_id)
-  )`,
+  ) WITHOUT ROWID`,
 ];
