@@ -14,7 +14,8 @@ import type {Database} from '../../database/schema';
 import {lockUser, type StoredUser} from '../auth/userRepository';
 import {assertCashBackRegion} from '../auth/userService';
 import {listActivations} from '../offers/activationRepository';
-import {findOffers, listRetailers} from '../offers/offerRepository';
+import {findOffers} from '../offers/offerRepository';
+import {assertRetailerExists} from '../offers/retailerService';
 import {listEligibleOffers} from './claimService';
 import {applyExtraction, startExtraction} from './extractionService';
 import {assertImagesOwned} from './imageOwnership';
@@ -43,16 +44,7 @@ async function assertValidPurchase(
       `purchaseDate must be today or at most ${RECEIPT_WINDOW_DAYS} days earlier in ${timeZone}, received ${purchaseDate}`,
     );
   }
-  if (
-    retailerId !== null &&
-    !(await listRetailers(transaction)).some(({id}) => id === retailerId)
-  ) {
-    throw new ApiError(
-      422,
-      'retailer_not_found',
-      `retailerId ${retailerId} does not exist`,
-    );
-  }
+  await assertRetailerExists(transaction, {retailerId});
 }
 
 async function checkSelectedOffers(

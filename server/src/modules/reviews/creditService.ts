@@ -14,10 +14,10 @@ import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {updateReceipt} from '../receipts/receiptRepository';
 import {creditOffer, type CreditResult} from '../rewards/ledgerService';
+import {isRetailerMissing} from '../offers/retailerService';
 import {saveConfirmedAliases} from './matchService';
 import {recordOutcome, type OfferCredit} from './outcomeService';
 import {
-  isRetailerMissing,
   lockShopperAndReceipt,
   withReviewableReceipt,
   type LockedReceipt,

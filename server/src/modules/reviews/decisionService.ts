@@ -14,8 +14,9 @@ import type {Database} from '../../database/schema';
 import {defineJob} from '../../jobs/job';
 import {recordAuditEntry} from '../audit/auditRepository';
 import {updateReceipt, type StoredReceipt} from '../receipts/receiptRepository';
+import {assertRetailerExists} from '../offers/retailerService';
 import {saveLeases} from './leaseRepository';
-import {assertRetailerExists, withReviewableReceipt} from './receiptLock';
+import {withReviewableReceipt} from './receiptLock';
 import {
   findDecision,
   insertDecision,

@@ -1,11 +1,6 @@
-import {
-  ApiError,
-  createNotFoundError,
-  type PurchaseValues,
-} from '@cartpenny/domain';
+import {ApiError, createNotFoundError} from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
 import {lockUser, type StoredUser} from '../auth/userRepository';
-import {listRetailers} from '../offers/offerRepository';
 import type {StoredReceipt} from '../receipts/receiptRepository';
 import {findReceiptOwner, lockReceipt} from './reviewRepository';
 
@@ -48,22 +43,4 @@ export function withReviewableReceipt<Result>(
     }
     return action(locked);
   });
-}
-
-export async function isRetailerMissing(
-  database: Database,
-  retailerId: string | null,
-): Promise<boolean> {
-  const retailers = await listRetailers(database);
-  return retailerId !== null && !retailers.some(({id}) => id === retailerId);
-}
-
-export async function assertRetailerExists(
-  database: Database,
-  {retailerId}: PurchaseValues,
-): Promise<void> {
-  if (await isRetailerMissing(database, retailerId)) {
-    const message = `retailerId ${retailerId} does not exist`;
-    throw new ApiError(422, 'retailer_not_found', message);
-  }
 }
