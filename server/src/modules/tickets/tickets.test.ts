@@ -8,6 +8,7 @@ import {
   createUploadForm,
   startTestServer,
   uploadTestImage,
+  waitUntil,
 } from '../../../../dev/testing';
 import {requestTestPayout} from '../payouts/testing/requestTestPayout';
 import {
@@ -199,8 +200,12 @@ test('a repeated reply reaches the app, the feed and the mailbox once, as text, 
   server.mailbox.isAvailable = false;
   await server.runJobs();
   server.mailbox.isAvailable = true;
-  await server.advanceClock(HOUR_MS);
-  await server.runJobs();
+  // runJobs can resolve while the failed job is still locked, and a locked job is not rescheduled.
+  await waitUntil(async () => {
+    await server.advanceClock(HOUR_MS);
+    await server.runJobs();
+    return server.mailbox.listMessages(ticket.contactEmail).length > 0;
+  });
 
   expect(server.mailbox.listMessages(ticket.contactEmail)).toMatchObject([
     {text: expect.stringContaining(message)},
