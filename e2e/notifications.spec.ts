@@ -8,23 +8,14 @@ import {
   createTestTicket,
   sendTestReply,
 } from '../server/src/modules/tickets/testing/ticketFactories';
-import {expect, getButton, getText, openTab, test} from './support';
-
-async function pressNotification(page, title) {
-  const id = await page.waitForFunction(
-    expectedTitle =>
-      window.cartpennyDevice
-        .getState()
-        .displayedNotifications.find(message =>
-          message.title.includes(expectedTitle),
-        )?.id,
-    title,
-  );
-  await page.evaluate(
-    value => window.cartpennyDevice.pressNotification(value),
-    id,
-  );
-}
+import {
+  expect,
+  getButton,
+  getText,
+  openTab,
+  pressNotification,
+  test,
+} from './support';
 
 const getDeviceState = page =>
   page.evaluate(() => window.cartpennyDevice.getState());

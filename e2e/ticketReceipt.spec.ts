@@ -2,22 +2,13 @@ import {CLEARING_PERIOD_MS} from '@cartpenny/domain';
 import {createTestOffer, createTestUser} from '../dev/testing';
 import {submitTestReceipt} from '../server/src/modules/receipts/testing/submitTestReceipt';
 import {decideTestReceipt} from '../server/src/modules/reviews/testing/decideTestReceipt';
-import {checkScreen, expect, getButton, test} from './support';
-
-async function pressNotificationByUrl(page, url) {
-  const id = await page.waitForFunction(
-    expectedUrl =>
-      window.cartpennyDevice
-        .getState()
-        .displayedNotifications.find(message => message.url === expectedUrl)
-        ?.id,
-    url,
-  );
-  await page.evaluate(
-    value => window.cartpennyDevice.pressNotification(value),
-    id,
-  );
-}
+import {
+  checkScreen,
+  expect,
+  getButton,
+  pressNotification,
+  test,
+} from './support';
 
 test('a reviewer credits a rejected offer from its ticket once, and the shopper is notified', async ({
   server,
@@ -38,7 +29,7 @@ test('a reviewer credits a rejected offer from its ticket once, and the shopper 
     receipt.id,
     {rejectReason: 'Too blurry'},
   );
-  await pressNotificationByUrl(page, `cartpenny://receipts/${receipt.id}`);
+  await pressNotification(page, `cartpenny://receipts/${receipt.id}`);
   await getButton(page, /^Get help/).click();
   await page
     .getByRole('textbox', {name: 'Message'})
@@ -74,7 +65,7 @@ test('a reviewer credits a rejected offer from its ticket once, and the shopper 
   await page.evaluate(() => window.cartpennyDevice.setForeground(false));
   await server.advanceClock(CLEARING_PERIOD_MS);
   await page.evaluate(() => window.cartpennyDevice.setForeground(true));
-  await pressNotificationByUrl(page, 'cartpenny://rewards');
+  await pressNotification(page, 'cartpenny://rewards');
   await expect(
     page.getByRole('tab', {name: 'Rewards', selected: true}),
   ).toBeVisible();

@@ -80,3 +80,23 @@ export async function presentImage(
     image && `data:${mimeType};base64,${image.toString('base64')}`,
   );
 }
+
+/** Waits for the notification with this link, or with this text in its title, and presses it. */
+export async function pressNotification(
+  page: Page,
+  urlOrTitle: string,
+): Promise<void> {
+  const id = await page.waitForFunction(
+    text =>
+      window.cartpennyDevice
+        .getState()
+        .displayedNotifications.find(
+          ({url, title}) => url === text || title.includes(text),
+        )?.id,
+    urlOrTitle,
+  );
+  await page.evaluate(
+    value => window.cartpennyDevice.pressNotification(value!),
+    id,
+  );
+}

@@ -42,7 +42,7 @@ export default function CameraPermissionGate({
         <StateView
           icon="no-photography"
           title="No camera available"
-          message="You can still choose a picture from your library."
+          message="Everything else in Cartpenny works without one."
         />
       );
     default:
