@@ -25,7 +25,13 @@ export async function openTab(
 }
 
 export async function goBack(page: Page): Promise<void> {
-  await page.getByLabel(/back$/i).filter({visible: true}).click();
+  const backLink = (await page
+    .getByLabel(/back$/i)
+    .filter({visible: true})
+    .elementHandle())!;
+  await backLink.click();
+  // The header pops the screen only after the click has returned.
+  await backLink.waitForElementState('hidden');
 }
 
 /** Completes the sign-in form that is showing, in the app or in the back office. */
