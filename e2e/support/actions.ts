@@ -25,13 +25,11 @@ export async function openTab(
 }
 
 export async function goBack(page: Page): Promise<void> {
-  const backLink = (await page
-    .getByLabel(/back$/i)
-    .filter({visible: true})
-    .elementHandle())!;
-  await backLink.click();
-  // The header pops the screen only after the click has returned.
-  await backLink.waitForElementState('hidden');
+  await page.getByLabel(/back$/i).filter({visible: true}).click();
+  // The header handles the press on the next animation frame.
+  await page.evaluate(
+    () => new Promise(resolve => requestAnimationFrame(resolve)),
+  );
 }
 
 /** Completes the sign-in form that is showing, in the app or in the back office. */
