@@ -3,9 +3,9 @@ import {findChromium} from './e2e/support/findChromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  // The screenshots project runs every test, and also a spec that only captures. See e2e/support/checkScreen.ts.
+  // The screenshots project runs every test, and also e2e/states, which only captures. See e2e/support/checkScreen.ts.
   projects: [
-    {name: 'e2e', testIgnore: 'loadStates.spec.ts'},
+    {name: 'e2e', testIgnore: 'states/**'},
     {name: 'screenshots', timeout: 600_000},
   ],
   globalSetup: require.resolve('./e2e/support/globalSetup.ts'),

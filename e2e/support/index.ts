@@ -1,4 +1,5 @@
 export {expect} from '@playwright/test';
 export * from './actions';
+export * from './checkLoadStates';
 export * from './checkScreen';
 export * from './fixtures';

@@ -1,7 +1,7 @@
-import type {Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
-import {createTestUser} from '../dev/testing';
+import {createTestUser} from '../../dev/testing';
 import {
+  checkLoadStates,
   checkScreen,
   completeSignIn,
   expect,
@@ -11,28 +11,7 @@ import {
   openTab,
   signIn,
   test,
-} from './support';
-
-const DATA_URL_PATTERN = /\/(api\/(?!auth\/)|staff\/)/;
-
-/** Audits a screen while its requests hang, and again after they fail. */
-async function checkLoadStates(
-  page: Page,
-  name: string,
-  openScreen: () => Promise<unknown>,
-) {
-  await page.route(DATA_URL_PATTERN, () => {});
-  await page.reload();
-  await openScreen();
-  await expect(page.getByRole('progressbar').first()).toBeVisible();
-  await checkScreen(page, `${name}-loading`);
-
-  await page.route(DATA_URL_PATTERN, route => route.abort());
-  await page.reload();
-  await openScreen();
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await checkScreen(page, `${name}-load-failed`);
-}
+} from '../support';
 
 test('each screen that downloads shows a spinner and then Retry', async ({
   server,

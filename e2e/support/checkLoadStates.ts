@@ -1,0 +1,24 @@
+import {expect, type Page} from '@playwright/test';
+import {getButton} from './actions';
+import {checkScreen} from './checkScreen';
+
+const DATA_URL_PATTERN = /\/(api\/(?!auth\/)|staff\/)/;
+
+/** Audits a screen while its requests hang, and again after they fail. */
+export async function checkLoadStates(
+  page: Page,
+  name: string,
+  openScreen: () => Promise<unknown>,
+): Promise<void> {
+  await page.route(DATA_URL_PATTERN, () => {});
+  await page.reload();
+  await openScreen();
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await checkScreen(page, `${name}-loading`);
+
+  await page.route(DATA_URL_PATTERN, route => route.abort());
+  await page.reload();
+  await openScreen();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await checkScreen(page, `${name}-load-failed`);
+}
