@@ -4,7 +4,6 @@ import {
   checkLoadStates,
   checkScreen,
   completeSignIn,
-  expect,
   getButton,
   getText,
   openLink,
