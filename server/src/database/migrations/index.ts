@@ -9,6 +9,7 @@ import {storesMigration} from './008-stores';
 import {catalogMigration} from './009-catalog';
 import {supportMigration} from './010-support';
 import {notificationsMigration} from './011-notifications';
+import {productRequestClientsMigration} from './012-product-request-clients';
 
 /** SQL scripts by name, applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -23,4 +24,5 @@ export const migrationScripts: Record<string, string> = {
   '009-catalog': catalogMigration,
   '010-support': supportMigration,
   '011-notifications': notificationsMigration,
+  '012-product-request-clients': productRequestClientsMigration,
 };

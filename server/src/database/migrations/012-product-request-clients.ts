@@ -1,0 +1,3 @@
+export const productRequestClientsMigration = `
+  alter table product_requests add column client_key text, add column address_key text;
+`;
