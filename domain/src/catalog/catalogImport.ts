@@ -12,6 +12,14 @@ export const IMPORT_KINDS = [
 ] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
+/** The orders of a numeric date that ends in its year. */
+export const DATE_ORDERS = ['month-first', 'day-first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+export const DATE_ORDER_LABELS: Record<DateOrder, string> = {
+  'month-first': 'month/day/year',
+  'day-first': 'day/month/year',
+};
+
 const importErrorSchema = z.object({
   /** As a spreadsheet numbers rows; null for an error in the whole file. */
   rowNumber: z.int().nullable(),

@@ -4,6 +4,7 @@ export interface ImportColumn {
   /** The documented heading, then the others that are accepted. Case, spaces and punctuation are ignored. */
   headings: readonly [string, ...string[]];
   isRequired?: boolean;
+  isDate?: boolean;
   description: string;
 }
 
@@ -18,7 +19,8 @@ const FIRST_DAY_COLUMN = {
     'valid_from',
   ],
   isRequired: true,
-  description: 'The first day, like 2027-03-01 or 3/1/2027',
+  isDate: true,
+  description: 'The first day, like 2027-03-15 or 3/15/2027',
 } as const;
 
 const LAST_DAY_COLUMN = {
@@ -33,6 +35,7 @@ const LAST_DAY_COLUMN = {
     'expires',
   ],
   isRequired: true,
+  isDate: true,
   description: 'The last day, included',
 } as const;
 

@@ -14,7 +14,6 @@ import {
   DATE_MESSAGE,
   DATE_ORDER_MESSAGE,
   marketsSchema,
-  numberTextSchema,
   retailerIdSchema,
 } from './fields';
 import {
@@ -37,6 +36,13 @@ const countSchema = z
   .int(COUNT_MESSAGE)
   .min(1, COUNT_MESSAGE)
   .max(99, COUNT_MESSAGE);
+/** Accepts "2" and "2.00", but not "2,000", which is not 2 in every locale. */
+const countTextSchema = z
+  .string()
+  .trim()
+  .regex(/^\d+([.,]00?)?$/, COUNT_MESSAGE)
+  .transform(text => parseInt(text, 10))
+  .pipe(countSchema);
 
 /** Accepts an instant, or a calendar date that `convertDate` converts to one. */
 function createBoundarySchema(
@@ -167,8 +173,8 @@ export const offerFormSchema = z
       .string()
       .transform(parseAmountCents)
       .pipe(offerFields.amountCents),
-    minQuantity: numberTextSchema.pipe(countSchema),
-    maxPerUser: numberTextSchema.pipe(countSchema),
+    minQuantity: countTextSchema,
+    maxPerUser: countTextSchema,
   })
   .superRefine(checkOffer);
 

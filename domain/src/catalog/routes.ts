@@ -3,6 +3,7 @@ import type {RouteGroup} from '../api';
 import {idSchema} from '../common';
 import {
   catalogImportSchema,
+  DATE_ORDERS,
   IMPORT_KINDS,
   MAX_IMPORT_BYTE_SIZE,
 } from './catalogImport';
@@ -172,6 +173,7 @@ export const catalogRoutes = {
       fileName: z.string().max(255),
       mode: z.enum(['dry_run', 'write']),
       encoding: z.string().max(40).default('utf-8'),
+      dateOrder: z.enum(DATE_ORDERS).optional(),
     }),
     upload: {maxByteSize: MAX_IMPORT_BYTE_SIZE},
     response: recordIdSchema,

@@ -186,6 +186,27 @@ test('the worker imports an upload, then deletes the file', async () => {
   ).toEqual([]);
 });
 
+test("the worker applies an upload's date order", async () => {
+  const {id: retailerId, name} = await createTestRetailer(server);
+  await admin.api.catalog.startImport({
+    query: {
+      kind: 'circulars',
+      fileName: 'deals.csv',
+      mode: 'write',
+      dateOrder: 'day-first',
+    },
+    formData: createUploadForm(
+      `retailer,title,price,start,end\n${name},Limes,$1,1/3/2027,2/3/2027`,
+    ),
+  });
+  await server.runJobs();
+  expect(
+    await admin.api.catalog.listDeals({query: {retailerId}}),
+  ).toMatchObject({
+    rows: [{weekStart: '2027-03-01', weekEnd: '2027-03-02'}],
+  });
+});
+
 test("a killed worker's import is reported as interrupted, and never runs later", async () => {
   const params = await uploadRetailer('Interrupted Foods');
   await saveProgress(

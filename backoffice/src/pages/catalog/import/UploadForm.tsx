@@ -1,4 +1,12 @@
-import {MAX_IMPORT_BYTE_SIZE, type ImportKind} from '@cartpenny/domain';
+import {
+  DATE_ORDER_LABELS,
+  DATE_ORDERS,
+  IMPORT_COLUMNS,
+  MAX_IMPORT_BYTE_SIZE,
+  type DateOrder,
+  type ImportColumn,
+  type ImportKind,
+} from '@cartpenny/domain';
 import {
   Button,
   Card,
@@ -10,6 +18,7 @@ import {
 import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {api} from '../../../api';
+import FieldRow from '../components/FieldRow';
 import FileButton from '../components/FileButton';
 import {createUploadRequest} from '../uploadRequest';
 import {IMPORT_KIND_DETAILS} from './importKinds';
@@ -32,11 +41,15 @@ export default function UploadForm({
 }: UploadFormProps): ReactElement {
   const [selectedFile, setSelectedFile] = useState<File | null>(null);
   const [encoding, setEncoding] = useState('utf-8');
+  const [dateOrder, setDateOrder] = useState<DateOrder>();
+  const hasDates = Object.values<ImportColumn>(IMPORT_COLUMNS[kind]).some(
+    ({isDate}) => isDate,
+  );
   const upload = useMutation({
     mutationFn: async ({file, mode}: {file: File; mode: 'dry_run' | 'write'}) =>
       api.catalog.startImport({
         ...(await createUploadRequest(file, MAX_IMPORT_BYTE_SIZE)),
-        query: {kind, mode, encoding, fileName: file.name},
+        query: {kind, mode, encoding, dateOrder, fileName: file.name},
       }),
     onSuccess: ({id}) => onQueued(id),
   });
@@ -63,10 +76,12 @@ export default function UploadForm({
           sx={{flex: 1}}>
           {selectedFile?.name ?? 'No file chosen'}
         </Typography>
+      </Stack>
+      <FieldRow>
         <TextField
           select
           label="Encoding"
-          sx={{width: 170}}
+          sx={{width: 200}}
           value={encoding}
           onChange={event => setEncoding(event.target.value)}>
           {Object.entries(ENCODING_LABELS).map(([value, label]) => (
@@ -75,7 +90,24 @@ export default function UploadForm({
             </MenuItem>
           ))}
         </TextField>
-      </Stack>
+        {hasDates && (
+          <TextField
+            select
+            label="Date order"
+            sx={{width: 200}}
+            value={dateOrder ?? 'automatic'}
+            onChange={({target}) =>
+              setDateOrder(DATE_ORDERS.find(order => order === target.value))
+            }>
+            <MenuItem value="automatic">Automatic</MenuItem>
+            {DATE_ORDERS.map(order => (
+              <MenuItem key={order} value={order}>
+                {DATE_ORDER_LABELS[order]}
+              </MenuItem>
+            ))}
+          </TextField>
+        )}
+      </FieldRow>
       <Stack direction="row" spacing={1} sx={{justifyContent: 'flex-end'}}>
         {(['dry_run', 'write'] as const).map(mode => (
           <Button

@@ -1,4 +1,5 @@
 import type {
+  CalendarDate,
   ImportColumn,
   Retailer,
   RetailerInput,
@@ -30,6 +31,8 @@ export interface ImportScope {
   retailers: (Retailer & RetailerInput)[];
   /** The fields that the file has columns for. An update leaves the others unchanged. */
   presentFields: string[];
+  /** Parses a date in the file's date order, or throws a FieldError. */
+  parseDateCell(field: string, cell: string): CalendarDate;
 }
 
 /** One arrangement of columns that a kind of record can be imported from. */

@@ -1,13 +1,19 @@
 import {IMPORT_KINDS, type ImportKind} from '@cartpenny/domain';
 import {parse} from 'csv-parse/sync';
 import {sql} from 'kysely';
-import {startTestServer, type TestServer} from '../../../../../dev/testing';
+import {
+  createTestUser,
+  startTestServer,
+  type TestServer,
+} from '../../../../../dev/testing';
 import {importTestFile, readTemplate} from '../testing/importTestFile';
 
 let server: TestServer;
 
 async function clearCatalog() {
-  await sql`delete from offers; delete from retailers`.execute(server.database);
+  await sql`delete from activations; delete from offers; delete from retailers`.execute(
+    server.database,
+  );
 }
 
 async function importTemplates(convertFile = (text: string) => text) {
@@ -107,7 +113,12 @@ test.each(IMPORT_KINDS)('importing %s again changes nothing', async kind => {
   });
 });
 
-test('a dry run counts the changes, and an update keeps absent columns', async () => {
+test('a dry run counts the changes, and an update keeps absent columns, also of an activated coupon', async () => {
+  const {id: userId} = await createTestUser(server);
+  await sql`insert into activations (user_id, offer_id, amount_cents, activated_at, received_at)
+    select ${userId}, id, amount_cents, starts_at, starts_at from offers`.execute(
+    server.database,
+  );
   const originalCatalog = await readCatalog();
   const file =
     'id,title,category,amount,retailers,start,end\nspring-2,"Example Penne, 16 oz",pantry,.80,Sample Foods,3/15/27,4/15/27';
@@ -136,13 +147,15 @@ test.each<[ImportKind, string, string, number, string | null, string]>([
   [
     'circulars',
     '2027-03-10,2027-03-16',
-    '01/03/2027,07/03/2027',
+    '2027-01-03,2027-07-03',
     2,
     'end_date',
-    'order of month and day',
+    'at most 92 days',
   ],
   ['offers', '1.50', '150', 2, 'amount', '$100.00'],
-  ['offers', '2027-03-31', '31/03/2027', 2, 'end_date', 'month/day/year'],
+  ['offers', '2027-03-31', '04/05/2027', 2, null, 'ambiguous'],
+  ['offers', '2027-03-31', '2/30/2027', 2, 'end_date', 'year-month-day'],
+  ['offers', ',1,2,', ',1,"1,000",', 2, 'max_per_user', 'from 1 to 99'],
   ['offers', '2027-03-31', '2027-02-28', 2, 'end_date', 'before the first day'],
   ['offers', 'PENNE75', '', 3, 'coupon_code', 'cashier'],
   ['offers', 'min_quantity', 'min_quantiy', 1, null, 'Rename it'],

@@ -1,4 +1,4 @@
-import type {ImportKind, ImportResult} from '@cartpenny/domain';
+import type {DateOrder, ImportKind, ImportResult} from '@cartpenny/domain';
 import {setImmediate} from 'node:timers/promises';
 import type {DatabaseContext} from '../../../context';
 import type {Database} from '../../../database/schema';
@@ -7,6 +7,7 @@ import {listRetailers} from '../../offers/offerRepository';
 import {lockRetailers} from '../catalogRepository';
 import {listIgnoredColumns} from './csvHeader';
 import {openCsv} from './csvReader';
+import {DateParser} from './dateParser';
 import type {FileLayout, KeyedRecord} from './fileLayout';
 import {analyzeStores, lockImports} from './importRepository';
 import {createEmptyResult, createFailedResult, FileError} from './importResult';
@@ -14,6 +15,7 @@ import {DEAL_LAYOUT} from './kinds/dealLayout';
 import {OFFER_LAYOUT} from './kinds/offerLayout';
 import {RETAILER_LAYOUT} from './kinds/retailerLayout';
 import {STORE_LAYOUT, USDA_STORE_LAYOUT} from './kinds/storeLayouts';
+import {RowBuffer} from './rowBuffer';
 import {RowValidator} from './rowValidator';
 
 const BATCH_SIZE = 250;
@@ -28,6 +30,8 @@ const LAYOUTS_BY_KIND: Record<ImportKind, FileLayout[]> = {
 export interface ImportOptions {
   kind: ImportKind;
   encoding: string;
+  /** By default, the file's own dates determine it. */
+  dateOrder?: DateOrder;
   isDryRun: boolean;
   /** Null for an operator's command. */
   staffUserId: string | null;
@@ -36,13 +40,15 @@ export interface ImportOptions {
 async function writeRows(
   transaction: Database,
   chunks: AsyncIterable<Uint8Array>,
-  {kind, encoding}: ImportOptions,
+  {kind, encoding, dateOrder}: ImportOptions,
 ): Promise<ImportResult> {
   const {header, rows} = await openCsv(chunks, encoding, LAYOUTS_BY_KIND[kind]);
+  const dateParser = new DateParser(header, dateOrder);
   const importer = await header.layout.createImporter({
     transaction,
     retailers: await listRetailers(transaction),
     presentFields: [...header.columnIndexes.keys()],
+    parseDateCell: (field, cell) => dateParser.parseCell(field, cell),
   });
   const result = {
     ...createEmptyResult(),
@@ -60,7 +66,10 @@ async function writeRows(
   const batch: KeyedRecord[] = [];
   let pendingWrite = Promise.resolve();
   try {
-    for await (const row of rows) {
+    for await (const row of dateParser.deferAmbiguousRows(
+      rows,
+      new RowBuffer(transaction),
+    )) {
       result.rowCount++;
       const record = validator.validateRow(row);
       if (

@@ -1,6 +1,7 @@
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../../database/schema';
 import type {CatalogTable} from '../catalogRepository';
+import type {CsvRow} from './csvReader';
 import type {WriteCounts} from './fileLayout';
 
 export interface Upsert<Field extends string> {
@@ -67,6 +68,31 @@ export async function upsertRecords<Field extends string>(
 export function countWrites(rows: WrittenRow[]): WriteCounts {
   const createdCount = rows.filter(({isCreated}) => isCreated).length;
   return {createdCount, updatedCount: rows.length - createdCount};
+}
+
+/** Stores `rows` until the transaction ends. */
+export async function insertRowBatch(
+  transaction: Database,
+  batchIndex: number,
+  rows: CsvRow[],
+): Promise<void> {
+  await sql`create temporary table if not exists buffered_rows (batch_index int primary key, rows_json text) on commit drop`.execute(
+    transaction,
+  );
+  await sql`insert into buffered_rows values (${batchIndex}, ${JSON.stringify(rows)})`.execute(
+    transaction,
+  );
+}
+
+export async function readRowBatch(
+  transaction: Database,
+  batchIndex: number,
+): Promise<CsvRow[]> {
+  const {rows} = await sql<{rowsJson: string}>`
+    select rows_json from buffered_rows where batch_index = ${batchIndex}`.execute(
+    transaction,
+  );
+  return JSON.parse(rows[0]!.rowsJson);
 }
 
 /** Without fresh statistics, the planner can ignore the location index after a large import. */

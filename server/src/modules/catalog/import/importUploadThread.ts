@@ -1,4 +1,4 @@
-import type {Clock} from '@cartpenny/domain';
+import type {Clock, DateOrder} from '@cartpenny/domain';
 import type {Config} from '../../../config';
 import {connectPool, createDatabase} from '../../../database/connection';
 import {createLogger} from '../../../logger';
@@ -14,7 +14,7 @@ import {
 const CONNECTION_COUNT = 2;
 
 export interface ImportTask {
-  upload: ImportRow;
+  upload: ImportRow & {dateOrder?: DateOrder};
   config: Pick<Config, 'DATABASE_URL' | 'LOG_LEVEL'>;
   /** The worker's clock minus the system's, because a Clock cannot be sent to a thread. */
   clockOffsetMs: number;

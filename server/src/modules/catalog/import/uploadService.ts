@@ -21,11 +21,15 @@ const INTERRUPTED_RESULT = createFailedResult(
   new FileError('The import was interrupted. Upload the file again'),
 );
 
-export const importUploadJob = defineJob<RecordId>('import_catalog_upload');
+type ImportJobPayload = RecordId & Pick<ImportOptions, 'dateOrder'>;
+
+export const importUploadJob = defineJob<ImportJobPayload>(
+  'import_catalog_upload',
+);
 
 export function queueImport(
   {database, clock}: ServerContext,
-  options: ImportOptions & {fileName: string},
+  {dateOrder, ...options}: ImportOptions & {fileName: string},
   file: Buffer,
 ): Promise<RecordId> {
   return database.transaction().execute(async transaction => {
@@ -34,7 +38,7 @@ export function queueImport(
       {...options, createdAt: clock.now()},
       file,
     );
-    await importUploadJob.enqueue(transaction, {id});
+    await importUploadJob.enqueue(transaction, {id, dateOrder});
     return {id};
   });
 }
@@ -42,7 +46,7 @@ export function queueImport(
 /** Imports in a thread, because the worker can share its event loop with the API. */
 export async function runQueuedImport(
   {database, clock, config, logger}: ServerContext,
-  {id}: RecordId,
+  {id, dateOrder}: ImportJobPayload,
 ): Promise<void> {
   const upload = await findImport(database, id);
   if (!upload || upload.result) {
@@ -56,7 +60,7 @@ export async function runQueuedImport(
   );
   try {
     await threadPool.run({
-      upload,
+      upload: {...upload, dateOrder},
       config: {DATABASE_URL: config.DATABASE_URL, LOG_LEVEL: config.LOG_LEVEL},
       clockOffsetMs: clock.now().getTime() - Date.now(),
     });

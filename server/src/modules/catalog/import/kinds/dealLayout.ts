@@ -5,7 +5,7 @@ import {
 } from '@cartpenny/domain';
 import {createImportKey} from '../../importKeys';
 import {RetailerIndex} from '../../retailerIndex';
-import {parseDateCell, parseRetailerCell} from '../cellParsers';
+import {parseRetailerCell} from '../cellParsers';
 import type {FileLayout, KeyedRecord} from '../fileLayout';
 import {countWrites, upsertRecords} from '../importRepository';
 
@@ -15,7 +15,7 @@ export const DEAL_LAYOUT: FileLayout<
 > = {
   columns: IMPORT_COLUMNS.circulars,
   identityDescription: 'retailer, title and first day',
-  async createImporter({transaction, retailers}) {
+  async createImporter({transaction, retailers, parseDateCell}) {
     const retailerIndex = new RetailerIndex(retailers);
     return {
       parseRow(cells) {

@@ -16,11 +16,8 @@ import {
   findRegionMismatch,
   type RetailerIndex,
 } from '../../retailerIndex';
-import {
-  parseDateCell,
-  parseRegionsCell,
-  parseRetailerCell,
-} from '../cellParsers';
+import {parseRegionsCell, parseRetailerCell} from '../cellParsers';
+import type {ImportScope} from '../fileLayout';
 
 export type OfferField = keyof typeof IMPORT_COLUMNS.offers;
 type OfferCells = Record<OfferField, string>;
@@ -60,12 +57,6 @@ function parseCashBack({cashBack, couponCode}: OfferCells): boolean {
     throw new FieldError('cashBack', 'Enter Cash back or Coupon');
   }
   return isCashBack;
-}
-
-function parseBoundary(field: OfferField, cells: OfferCells): string {
-  return ZONED_TIME_PATTERN.test(cells[field])
-    ? cells[field]
-    : parseDateCell(field, cells[field]);
 }
 
 function parseRetailers(
@@ -116,7 +107,12 @@ function parseReceiptTerms(
 export function parseOfferCells(
   cells: OfferCells,
   retailerIndex: RetailerIndex,
+  parseDateCell: ImportScope['parseDateCell'],
 ): OfferInput {
+  const parseBoundary = (field: OfferField): string =>
+    ZONED_TIME_PATTERN.test(cells[field])
+      ? cells[field]
+      : parseDateCell(field, cells[field]);
   const retailers = parseRetailers(cells.retailerIds, retailerIndex);
   const offer = offerFormSchema.parse({
     ...cells,
@@ -129,8 +125,8 @@ export function parseOfferCells(
     regions: cells.regions
       ? parseRegionsCell(cells.regions)
       : retailers.flatMap(({regions}) => regions),
-    startsAt: parseBoundary('startsAt', cells),
-    endsAt: parseBoundary('endsAt', cells),
+    startsAt: parseBoundary('startsAt'),
+    endsAt: parseBoundary('endsAt'),
     receiptTerms: [
       ...parseReceiptTerms('receiptAliases', cells, retailers, retailerIndex),
       ...parseReceiptTerms('itemNumbers', cells, retailers, retailerIndex),

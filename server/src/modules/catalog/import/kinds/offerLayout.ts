@@ -72,11 +72,21 @@ export const OFFER_LAYOUT: FileLayout<OfferField, OfferRecord> = {
   async createImporter(scope) {
     const retailerIndex = new RetailerIndex(scope.retailers);
     const activatedTypes = await findActivatedOfferTypes(scope.transaction);
+    const hasTypeColumn = TYPE_FIELDS.some(field =>
+      scope.presentFields.includes(field),
+    );
     return {
       parseRow(cells) {
-        const offer = parseOfferCells(cells, retailerIndex);
+        const offer = parseOfferCells(
+          cells,
+          retailerIndex,
+          scope.parseDateCell,
+        );
         const importKey = createOfferKey(offer, cells.id);
-        if (activatedTypes.get(importKey) === !offer.cashBack) {
+        if (
+          hasTypeColumn &&
+          activatedTypes.get(importKey) === !offer.cashBack
+        ) {
           throw createTypeChangeError();
         }
         return {...offer, importKey};
