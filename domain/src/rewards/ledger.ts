@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {HOUR_MS, idSchema, instantSchema} from '../common';
+import {HOUR_MS, idSchema, instantSchema, MINUTE_MS} from '../common';
 import {payoutSchema} from '../payouts';
 
 export const CLEARING_PERIOD_HOURS = 48;
@@ -54,26 +54,34 @@ function sumAmounts(amounts: LedgerAmount[]): number {
   return amounts.reduce((sumCents, {amountCents}) => sumCents + amountCents, 0);
 }
 
+/** The credits of one receipt clear milliseconds apart, so those within a minute of the first count together. */
+function findNextClearing(
+  pendingAmounts: LedgerAmount[],
+): Balance['nextClearing'] {
+  if (pendingAmounts.length === 0) {
+    return null;
+  }
+  const getClearingTimeMs = ({availableAt}: LedgerAmount): number =>
+    Date.parse(availableAt!);
+  const firstTimeMs = Math.min(...pendingAmounts.map(getClearingTimeMs));
+  const nextAmounts = pendingAmounts.filter(
+    amount => getClearingTimeMs(amount) - firstTimeMs < MINUTE_MS,
+  );
+  const lastTimeMs = Math.max(...nextAmounts.map(getClearingTimeMs));
+  return {
+    amountCents: sumAmounts(nextAmounts),
+    availableAt: new Date(lastTimeMs).toISOString(),
+  };
+}
+
 export function calculateBalance(amounts: LedgerAmount[], now: Date): Balance {
   const filterByState = (...states: RewardEntry['state'][]): LedgerAmount[] =>
     amounts.filter(amount => states.includes(getRewardState(amount, now)));
   const pendingAmounts = filterByState('pending');
-  const [nextAvailableAt] = pendingAmounts
-    .map(({availableAt}) => availableAt)
-    .sort();
   return {
     pendingCents: sumAmounts(pendingAmounts),
     availableCents: sumAmounts(filterByState('available', 'paid')),
     earnedCents: sumAmounts(filterByState('pending', 'available')),
-    nextClearing: nextAvailableAt
-      ? {
-          availableAt: nextAvailableAt,
-          amountCents: sumAmounts(
-            pendingAmounts.filter(
-              ({availableAt}) => availableAt === nextAvailableAt,
-            ),
-          ),
-        }
-      : null,
+    nextClearing: findNextClearing(pendingAmounts),
   };
 }

@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@cartpenny/domain';
 import {sql} from 'kysely';
 import {randomUUID} from 'node:crypto';
 import {
@@ -151,6 +152,20 @@ describe('outcomes', () => {
         {result: 'credited'},
         {result: 'rejected', rejectReason: 'Wrong size'},
       ],
+    });
+  });
+
+  test("the balance reports all of one receipt's credits as clearing next", async () => {
+    const {id} = await fixture.submitReceipt({
+      offers: [fixture.offer, await fixture.createOffer()],
+    });
+    await fixture.decideReceipt(id);
+    await fixture.server.advanceClock(HOUR_MS);
+    await fixture.decideReceipt((await fixture.submitReceipt()).id);
+
+    expect(await fixture.shopper.api.rewards.getBalance()).toMatchObject({
+      pendingCents: 375,
+      nextClearing: {amountCents: 225},
     });
   });
 
