@@ -50,7 +50,11 @@ function listReviewSteps(
     detail: decidedAt ? formatDateTime(decidedAt) : '',
     state: status === 'rejected' ? 'failed' : 'done',
   };
-  const availableAt = claims.find(claim => claim.availableAt)?.availableAt;
+  // A reopened offer clears later than the others.
+  const availableAt = claims
+    .flatMap(claim => claim.availableAt ?? [])
+    .sort()
+    .pop();
   if (!availableAt) {
     return [decisionStep];
   }
