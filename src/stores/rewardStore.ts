@@ -22,10 +22,12 @@ const INITIAL_ENTRY_COUNT = 5;
 export interface RewardState {
   /** Null until it has been downloaded once. */
   overview: RewardOverview | null;
+  /** The payouts that were requested or opened since launch. */
+  payoutsById: Record<string, Payout>;
   loadMoreEntries(): Promise<void>;
   requestPayout(input: CashOutInput): Promise<Payout>;
-  fetchPayout(payoutId: string): Promise<Payout>;
-  cancelPayout(payoutId: string): Promise<Payout>;
+  refreshPayout(payoutId: string): Promise<void>;
+  cancelPayout(payoutId: string): Promise<void>;
   /** Null unlinks the account. */
   savePayoutAccount(account: PayoutAccount | null): Promise<void>;
 }
@@ -40,8 +42,15 @@ export function createRewardStore(
   const cashOutService = new CashOutService(services);
   let entryCount = INITIAL_ENTRY_COUNT;
 
+  function recordPayout(payout: Payout): void {
+    store.setState(({payoutsById}) => ({
+      payoutsById: {...payoutsById, [payout.id]: payout},
+    }));
+  }
+
   const store = createStore<RewardState>(() => ({
     overview: null,
+    payoutsById: {},
 
     loadMoreEntries() {
       entryCount += REWARD_PAGE_SIZE;
@@ -51,6 +60,7 @@ export function createRewardStore(
     async requestPayout(input) {
       try {
         const payout = await cashOutService.requestPayout(input);
+        recordPayout(payout);
         void requestNotificationPermission(dependencies);
         return payout;
       } finally {
@@ -59,9 +69,11 @@ export function createRewardStore(
       }
     },
 
-    fetchPayout: payoutId => api.payouts.getPayout({params: {payoutId}}),
+    refreshPayout: payoutId =>
+      api.payouts.getPayout({params: {payoutId}}).then(recordPayout),
 
-    cancelPayout: payoutId => api.payouts.cancelPayout({params: {payoutId}}),
+    cancelPayout: payoutId =>
+      api.payouts.cancelPayout({params: {payoutId}}).then(recordPayout),
 
     async savePayoutAccount(account) {
       await (account

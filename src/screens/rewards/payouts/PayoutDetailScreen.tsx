@@ -3,11 +3,9 @@ import {
   formatDateTime,
   formatPayoutDestination,
   PAYOUT_METHOD_LABELS,
-  SECOND_MS,
 } from '@cartpenny/domain';
-import {useIsFocused} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
-import {useCallback, useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import AppButton from '../../../components/AppButton';
 import DetailRow from '../../../components/DetailRow';
 import LoadState from '../../../components/LoadState';
@@ -19,11 +17,9 @@ import {TONES} from '../../../components/tones';
 import {useDialogs} from '../../../context/DialogContext';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useExclusiveAction} from '../../../hooks/useAction';
-import {useAsyncValue} from '../../../hooks/useAsyncValue';
 import type {StackScreenProps} from '../../../navigation/types';
 import {getPayoutAppearance} from './payoutAppearance';
-
-const POLL_INTERVAL_MS = 2 * SECOND_MS;
+import {usePayout} from './usePayout';
 
 export default function PayoutDetailScreen({
   navigation,
@@ -31,27 +27,8 @@ export default function PayoutDetailScreen({
 }: StackScreenProps<'PayoutDetail'>): ReactElement {
   const {payoutId} = route.params;
   const {requestConfirmation} = useDialogs();
-  const {overview, fetchPayout, cancelPayout} = useAppStore(
-    'rewards',
-    state => state,
-  );
-  const {
-    value: fetchedPayout,
-    errorCode,
-    reload,
-  } = useAsyncValue(
-    useCallback(() => fetchPayout(payoutId), [fetchPayout, payoutId]),
-  );
-  const payout =
-    fetchedPayout ??
-    overview?.entries.find(entry => entry.payout?.id === payoutId)?.payout;
-
-  const isPolling = useIsFocused() && fetchedPayout?.status === 'requested';
-  useEffect(() => {
-    // Each response, successful or not, schedules the next request.
-    const timer = isPolling ? setTimeout(reload, POLL_INTERVAL_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [errorCode, fetchedPayout, isPolling, reload]);
+  const cancelPayout = useAppStore('rewards', state => state.cancelPayout);
+  const {payout, sync} = usePayout(payoutId);
 
   const [handleCancel, isCanceling] = useExclusiveAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -61,7 +38,7 @@ export default function PayoutDetailScreen({
       confirmLabel: 'Cancel it',
     });
     if (isConfirmed) {
-      await cancelPayout(payoutId).finally(reload);
+      await cancelPayout(payoutId);
     }
   });
 
@@ -69,8 +46,8 @@ export default function PayoutDetailScreen({
     return (
       <LoadState
         subject="this cash out"
-        errorCode={errorCode}
-        onRetry={reload}
+        errorCode={sync.errorCode}
+        onRetry={sync.refresh}
       />
     );
   }
@@ -84,9 +61,9 @@ export default function PayoutDetailScreen({
     <Screen>
       <OfflineBanner
         message="This status may be out of date."
-        errorCode={errorCode}
+        errorCode={sync.errorCode}
       />
-      <ScrollContent>
+      <ScrollContent sync={sync}>
         <Card>
           <StateView
             icon={icon}

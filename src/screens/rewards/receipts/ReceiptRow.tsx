@@ -13,11 +13,8 @@ import StatusLabel from '../../../components/StatusLabel';
 import Touchable from '../../../components/Touchable';
 import type {UnsentReceipt} from '../../../services/receipts/unsentReceipt';
 import {describeErrorCode} from '../../../utils/errorMessages';
-import {
-  APPEARANCE_BY_STATUS,
-  useUnsentOverview,
-  type ReceiptOverview,
-} from './receiptAppearance';
+import {APPEARANCE_BY_STATUS, type ReceiptOverview} from './receiptAppearance';
+import {useUnsentOverview} from './useUnsentOverview';
 
 interface OverviewRowProps extends ReceiptOverview {
   note?: string | null;

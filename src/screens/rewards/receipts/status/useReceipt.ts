@@ -1,14 +1,8 @@
-import {
-  getErrorCode,
-  isAwaitingDecision,
-  SECOND_MS,
-  type Receipt,
-} from '@cartpenny/domain';
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {isAwaitingDecision, SECOND_MS, type Receipt} from '@cartpenny/domain';
+import {useCallback} from 'react';
 import {useAppStore} from '../../../../context/RuntimeContext';
-import {useExclusiveAction} from '../../../../hooks/useAction';
 import type {SyncControl} from '../../../../hooks/useSyncTasks';
+import {usePolling} from '../../usePolling';
 
 const EXTRACTION_POLL_INTERVAL_MS = 2 * SECOND_MS;
 const DECISION_POLL_INTERVAL_MS = 5 * SECOND_MS;
@@ -22,7 +16,7 @@ function getPollIntervalMs(receipt: Receipt | undefined): number | null {
     : null;
 }
 
-/** Loads a sent receipt, and polls it while it can still change and its screen is in front. */
+/** Loads a sent receipt, and polls it while it can still change. */
 export function useReceipt(receiptId: string): {
   receipt: Receipt | undefined;
   sync: SyncControl;
@@ -32,39 +26,9 @@ export function useReceipt(receiptId: string): {
     state => state.receiptsById[receiptId],
   );
   const refreshReceipt = useAppStore('receipts', state => state.refreshReceipt);
-  const canPoll = useAppStore(
-    'sync',
-    state => state.isForeground && state.isConnected,
+  const sync = usePolling(
+    useCallback(() => refreshReceipt(receiptId), [receiptId, refreshReceipt]),
+    getPollIntervalMs(receipt),
   );
-  const [errorCode, setErrorCode] = useState<string | null>(null);
-  const pollIntervalMs = getPollIntervalMs(receipt);
-
-  const loadReceipt = useCallback(
-    () =>
-      refreshReceipt(receiptId)
-        .then(() => null, getErrorCode)
-        .then(setErrorCode),
-    [receiptId, refreshReceipt],
-  );
-  const [refresh, isRefreshing] = useExclusiveAction(loadReceipt);
-
-  useFocusEffect(
-    useCallback(() => {
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      let isActive = canPoll;
-      // Each request follows the previous reply, so that a slow reply cannot overwrite a newer one.
-      async function pollReceipt(): Promise<void> {
-        await loadReceipt();
-        if (isActive && pollIntervalMs !== null) {
-          timer = setTimeout(pollReceipt, pollIntervalMs);
-        }
-      }
-      void pollReceipt();
-      return () => {
-        isActive = false;
-        clearTimeout(timer);
-      };
-    }, [canPoll, loadReceipt, pollIntervalMs]),
-  );
-  return {receipt, sync: {errorCode, isRefreshing, refresh}};
+  return {receipt, sync};
 }

@@ -1,0 +1,28 @@
+import {SECOND_MS, type Payout} from '@cartpenny/domain';
+import {useCallback} from 'react';
+import {useAppStore} from '../../../context/RuntimeContext';
+import type {SyncControl} from '../../../hooks/useSyncTasks';
+import {usePolling} from '../usePolling';
+
+const POLL_INTERVAL_MS = 2 * SECOND_MS;
+
+/** Loads a payout, and polls it until it is settled. The copy in the cached ledger shows offline. */
+export function usePayout(payoutId: string): {
+  payout: Payout | undefined;
+  sync: SyncControl;
+} {
+  const {overview, payoutsById, refreshPayout} = useAppStore(
+    'rewards',
+    state => state,
+  );
+  const copies = [
+    payoutsById[payoutId],
+    overview?.entries.find(entry => entry.payout?.id === payoutId)?.payout,
+  ].flatMap(copy => copy ?? []);
+  const payout = copies.find(({settledAt}) => settledAt) ?? copies[0];
+  const sync = usePolling(
+    useCallback(() => refreshPayout(payoutId), [payoutId, refreshPayout]),
+    payout?.status === 'requested' ? POLL_INTERVAL_MS : null,
+  );
+  return {payout, sync};
+}
