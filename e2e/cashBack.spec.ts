@@ -10,6 +10,12 @@ import {
   openTab,
   test,
 } from './support';
+import {
+  expectAfterOcr,
+  openReceiptCapture,
+  pickPhotos,
+  submitCashOut,
+} from './support/rewardActions';
 
 test('a guest goes from activating an offer to a PayPal payout', async ({
   server,
@@ -19,7 +25,6 @@ test('a guest goes from activating an offer to a PayPal payout', async ({
   const purchaseDate = '2031-05-14';
   const retailerName = 'Harvest Lane';
   const gtin = '00860947108227';
-  const total = '12.49';
   const photo = await renderReceiptImage({
     retailerName,
     purchaseDate,
@@ -43,18 +48,11 @@ test('a guest goes from activating an offer to a PayPal payout', async ({
   await completeSignIn(page, server, 'sam@example.com');
   await expect(getButton(page, 'Activate Emberly Coffee')).toBeHidden();
 
-  await openTab(page, 'Rewards');
-  await getButton(page, 'Add receipt').click();
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Library').click(),
-  ]);
-  await fileChooser.setFiles({
-    name: 'receipt.jpg',
-    mimeType: 'image/jpeg',
-    buffer: photo,
-  });
-  await expect(page.getByRole('textbox', {name: 'Total'})).toHaveValue(total);
+  await openReceiptCapture(page);
+  await pickPhotos(page, [photo]);
+  await expectAfterOcr(page.getByRole('textbox', {name: 'Total'})).toHaveValue(
+    '12.49',
+  );
   await expect(getText(page, 'Found on your receipt')).toBeVisible();
   await getButton(page, 'Submit receipt').click();
   await expect(getText(page, /^Received$/)).toBeVisible();
@@ -68,12 +66,7 @@ test('a guest goes from activating an offer to a PayPal payout', async ({
   await expect(
     page.getByRole('group', {name: 'Available $6.00'}),
   ).toBeVisible();
-  await getButton(page, 'Cash out').click();
-  await page
-    .getByRole('textbox', {name: 'E-mail or mobile number'})
-    .fill('Sam@Example.com');
-  await getButton(page, 'Cash out').click();
-  await getButton(page, 'Confirm').click();
+  await submitCashOut(page, 'Sam@Example.com');
   await expect(page.getByRole('heading', {name: 'Sent'})).toBeVisible();
   expect(server.payPal.sumPaidCents('sam@example.com')).toBe(600);
 });

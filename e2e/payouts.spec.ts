@@ -14,6 +14,7 @@ import {
   setConnected,
   test,
 } from './support';
+import {submitCashOut} from './support/rewardActions';
 
 async function openRewards({server, openApp}, availableCents) {
   const user = await createTestUser(server, {email: 'dana.reyes@example.com'});
@@ -22,15 +23,6 @@ async function openRewards({server, openApp}, availableCents) {
   const page = await openApp({email: user.email});
   await openTab(page, 'Rewards');
   return page;
-}
-
-async function confirmCashOut(page) {
-  await getButton(page, 'Cash out').click();
-  await page
-    .getByRole('textbox', {name: 'E-mail or mobile number'})
-    .fill('dana@example.com');
-  await getButton(page, 'Cash out').click();
-  await getButton(page, 'Confirm').click();
 }
 
 test('acceptance 10: an available balance of 400 disables Cash out and shows the minimum', async ({
@@ -62,7 +54,7 @@ test('acceptance 11: a refused payout fails and restores the available balance',
 }) => {
   server.payPal.outcome = 'refuse';
   const page = await openRewards({server, openApp}, 725);
-  await confirmCashOut(page);
+  await submitCashOut(page, 'dana@example.com');
   await expect(page.getByRole('heading', {name: 'Failed'})).toBeVisible();
   await checkScreen(page, 'payout-failed');
 
@@ -118,7 +110,7 @@ test('a Venmo cash-out validates its fields, repeats the destination and is reme
 test('a shopper cancels an unclaimed payout', async ({server, openApp}) => {
   server.payPal.outcome = 'unclaimed';
   const page = await openRewards({server, openApp}, 500);
-  await confirmCashOut(page);
+  await submitCashOut(page, 'dana@example.com');
   await expect(page.getByRole('heading', {name: 'Unclaimed'})).toBeVisible();
   await checkScreen(page, 'payout-unclaimed');
   await getButton(page, 'Cancel cash out').click();
@@ -128,6 +120,32 @@ test('a shopper cancels an unclaimed payout', async ({server, openApp}) => {
   await expect(
     page.getByRole('group', {name: 'Available $5.00'}),
   ).toBeVisible();
+});
+
+test('a payout that is opened offline reloads after reconnection', async ({
+  server,
+  openApp,
+}) => {
+  server.payPal.outcome = 'unclaimed';
+  const page = await openRewards({server, openApp}, 500);
+  await submitCashOut(page, 'dana@example.com');
+  await page.getByRole('heading', {name: 'Unclaimed'}).waitFor();
+  await goBack(page);
+  const payoutRow = getButton(page, /To PayPal.*Unclaimed/);
+  await payoutRow.waitFor();
+  await setConnected(page, false);
+  await payoutRow.click();
+  const offlineBanner = getText(page, 'This status may be out of date');
+  await expect(offlineBanner).toBeVisible();
+  await checkScreen(page, 'payout-offline');
+
+  server.payPal.batches[0].itemStatus = 'SUCCESS';
+  await server.advanceClock(DAY_MS);
+  await setConnected(page, true);
+
+  await expect(page.getByRole('heading', {name: 'Sent'})).toBeVisible();
+  await expect(offlineBanner).toBeHidden();
+  await checkScreen(page, 'payout-sent');
 });
 
 test('an admin settles a payout that PayPal blocked', async ({

@@ -32,6 +32,11 @@ import {
   setConnected,
   test,
 } from './support';
+import {
+  expectAfterOcr,
+  openReceiptCapture,
+  pickPhotos,
+} from './support/rewardActions';
 
 const TIME_ZONE = 'America/Los_Angeles';
 const HEIC_PATH =
@@ -69,31 +74,12 @@ function renderReceipt(server: TestServer, ageDays: number, options = {}) {
   );
 }
 
-async function openCapture(page: Page) {
-  await openTab(page, 'Rewards');
-  await getButton(page, 'Add receipt').click();
-}
-
 async function takePhoto(page: Page, image: Buffer, screenName?: string) {
   await presentImage(page, image, 'image/jpeg');
   if (screenName) {
     await checkScreen(page, screenName);
   }
   await getButton(page, 'Take photo').click();
-}
-
-async function pickFiles(page: Page, buffers: Buffer[]) {
-  const chooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Library').click();
-  await (
-    await chooser
-  ).setFiles(
-    buffers.map(buffer => ({
-      name: 'photo.jpg',
-      mimeType: 'image/jpeg',
-      buffer,
-    })),
-  );
 }
 
 const getField = (page: Page, name: string) =>
@@ -107,13 +93,13 @@ test('R1: OCR prefills an evening receipt, which shows 31 August and counts in A
   const {user} = await createShopper(server);
   await server.setTime('2027-08-31T19:00:00-07:00');
   const page = await openApp({email: user.email});
-  await openCapture(page);
+  await openReceiptCapture(page);
   await takePhoto(page, await renderReceipt(server, 0), 'receipts-camera');
   await getButton(page, 'Continue').waitFor();
   await checkScreen(page, 'receipts-preview');
   await getButton(page, 'Continue').click();
 
-  await expect(getField(page, 'Total')).toHaveValue('18.70');
+  await expectAfterOcr(getField(page, 'Total')).toHaveValue('18.70');
   await expect(getField(page, 'Purchase date')).toHaveValue('08/31/2027');
   await expect(getButton(page, 'Store: Harvest Lane')).toBeVisible();
   await expect(page.getByRole('checkbox', {name: 'Yogurt'})).toBeChecked();
@@ -150,9 +136,9 @@ test('acceptance 8: a receipt dated 20 days ago is refused with a date error', a
 }) => {
   const {user} = await createShopper(server);
   const page = await openApp({email: user.email});
-  await openCapture(page);
-  await pickFiles(page, [await renderReceipt(server, 20)]);
-  await expect(getField(page, 'Total')).toHaveValue('18.70');
+  await openReceiptCapture(page);
+  await pickPhotos(page, [await renderReceipt(server, 20)]);
+  await expectAfterOcr(getField(page, 'Total')).toHaveValue('18.70');
   await getButton(page, 'Submit receipt').click();
 
   await expect(getField(page, 'Purchase date')).toBeFocused();
@@ -173,7 +159,7 @@ test('an offline receipt in two sections survives restarts, warns of its deadlin
   await server.advanceClock(13 * DAY_MS);
   const {activations} = await user.api.offers.listActivations();
   const page = await openApp({email: user.email});
-  await openCapture(page);
+  await openReceiptCapture(page);
   await takePhoto(
     page,
     await renderReceipt(server, 13, {verticalRange: [0, 0.6]}),
@@ -220,7 +206,9 @@ test('an offline receipt in two sections survives restarts, warns of its deadlin
   await openTab(page, 'Rewards');
   await getButton(page, /Waiting to upload.*to send this receipt/).click();
   await setConnected(page, true);
-  await expect(page.getByLabel('Expected cash back $1.50')).toBeVisible();
+  await expectAfterOcr(
+    page.getByLabel('Expected cash back $1.50'),
+  ).toBeVisible();
   expect(
     (await user.api.receipts.listReceipts({query: {}})).receipts,
   ).toMatchObject([{status: 'submitted', totalCents: 1870}]);
@@ -240,10 +228,10 @@ test('each unusable photo and a duplicate get a clear error, and the draft is ke
   const page = await openApp({email: user.email});
   const addSections = async (buffers: Buffer[]) => {
     await getButton(page, 'Add section').click();
-    await pickFiles(page, buffers);
+    await pickPhotos(page, buffers);
   };
-  await openCapture(page);
-  await pickFiles(page, [
+  await openReceiptCapture(page);
+  await pickPhotos(page, [
     photo,
     Buffer.from('not an image'),
     photo.subarray(0, photo.length / 2),
@@ -265,7 +253,7 @@ test('each unusable photo and a duplicate get a clear error, and the draft is ke
     await expect(getButton(page, 'Remove')).toHaveCount(remainingCount);
   }
 
-  await expect(getButton(page, 'Store: Harvest Lane')).toBeVisible();
+  await expectAfterOcr(getButton(page, 'Store: Harvest Lane')).toBeVisible();
   await expect(getField(page, 'Total')).toHaveValue('$20.5');
   await getButton(page, 'Submit receipt').click();
   await expect(getText(page, "You've already sent a receipt")).toBeVisible();
@@ -297,14 +285,16 @@ test('with no camera and no offers, PNG, HEIC and WebP files are saved for spend
   await page.evaluate(() =>
     window.cartpennyDevice.setPermission('camera', 'blocked'),
   );
-  await openCapture(page);
+  await openReceiptCapture(page);
   await expect(getButton(page, 'Open settings')).toBeVisible();
   await checkScreen(page, 'receipts-camera-blocked');
-  await pickFiles(page, [
+  await pickPhotos(page, [
     await blankImage.png().toBuffer(),
     await readFile(HEIC_PATH),
   ]);
-  await expect(getText(page, "We couldn't read the items")).toBeVisible();
+  await expectAfterOcr(
+    getText(page, "We couldn't read the items"),
+  ).toBeVisible();
   await getButton(page, /^Store/).click();
   await checkScreen(page, 'receipts-store-sheet');
   await page.getByRole('radio', {name: 'Harvest Lane'}).click();
@@ -323,7 +313,7 @@ test('with no camera and no offers, PNG, HEIC and WebP files are saved for spend
   await goBack(page);
   await retakePhoto();
   const upload = page.waitForResponse('**/media');
-  await pickFiles(page, [await blankImage.webp().toBuffer()]);
+  await pickPhotos(page, [await blankImage.webp().toBuffer()]);
   const {key} = await (await upload).json();
   await checkScreen(page, 'receipts-draft-unreadable');
   await getButton(page, 'Save for spending only').click();

@@ -18,6 +18,7 @@ import {
 } from '../server/src/modules/reviews/testing/reviewScenario';
 import {checkLedgerInvariants} from '../server/src/modules/rewards/ledgerInvariants';
 import {checkScreen, getButton, getText, openTab, test} from './support';
+import {expectAfterOcr} from './support/rewardActions';
 
 async function pressKeys(page: Page, ...keys: string[]) {
   for (const key of keys) {
@@ -55,6 +56,7 @@ test('acceptance 9: an approved 150-cent offer is pending in Rewards and its rec
   });
 
   const page = await openBackOffice('reviewer');
+  await expectAfterOcr(page.getByRole('list', {name: 'Lines'})).toBeVisible();
   await expectTotal(page, '$31.26');
   await expect(page.getByText('1 receipt waiting · oldest')).toBeVisible();
   await checkScreen(page, 'review-clean');
@@ -265,6 +267,7 @@ test('a sideways photo starts upright, and a selected line is highlighted on its
   const getHighlightSize = async () =>
     (await page.getByTestId('line-highlight').boundingBox())!;
 
+  await expectAfterOcr(page.getByRole('list', {name: 'Lines'})).toBeVisible();
   await page.getByRole('button', {name: 'JASMINE RICE'}).click();
 
   await expect(

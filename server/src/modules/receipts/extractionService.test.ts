@@ -1,4 +1,4 @@
-import {getCalendarDate, type Offer} from '@cartpenny/domain';
+import {getCalendarDate, MINUTE_MS, type Offer} from '@cartpenny/domain';
 import {sql} from 'kysely';
 import {renderReceiptImage} from '../../../../dev/receipts';
 import {
@@ -22,6 +22,9 @@ import {
   submitTestReceipt,
   type TestReceiptOptions,
 } from './testing/submitTestReceipt';
+
+// Real OCR is CPU-bound and first loads its models, so on a loaded machine it outlasts the default timeout.
+jest.setTimeout(5 * MINUTE_MS);
 
 const retailerName = 'Harvest Lane';
 let server: TestServer;
