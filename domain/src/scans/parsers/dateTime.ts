@@ -1,4 +1,4 @@
-export const DAY_MS = 86_400_000;
+import {DAY_MS} from '../../common';
 
 export interface DateTimeValue {
   /** The written date and time, as epoch milliseconds if it were UTC. */

@@ -1,5 +1,6 @@
+import {DAY_MS} from '../../common';
 import {type Component, getTexts} from './contentLines';
-import {convertTimeToMs, DAY_MS, parseDateTime} from './dateTime';
+import {convertTimeToMs, parseDateTime} from './dateTime';
 import {splitOnce} from './escapes';
 import type {TimeZone} from './timeZone';
 

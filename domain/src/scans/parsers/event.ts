@@ -1,3 +1,4 @@
+import {DAY_MS} from '../../common';
 import type {EventContent} from '../scanContent';
 import {
   type Component,
@@ -5,7 +6,7 @@ import {
   getTexts,
   type Property,
 } from './contentLines';
-import {DAY_MS, type Duration, parseDateTime, parseDuration} from './dateTime';
+import {type Duration, parseDateTime, parseDuration} from './dateTime';
 import {findEmbeddedTimeZone} from './embeddedTimeZone';
 import {
   convertToInstantMs,

@@ -1,4 +1,4 @@
-import {DAY_MS} from './dateTime';
+import {DAY_MS} from '../../common';
 
 export interface TimeZone {
   /** Returns wall-clock time minus UTC at `instantMs`. */
