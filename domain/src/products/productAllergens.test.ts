@@ -23,11 +23,16 @@ test('P3: missing data differs from none listed', () => {
   ).toEqual({contains: [], mayContain: [], hasData: true});
 });
 
-test('segments cover the text once, even where allergens overlap', () => {
-  const ingredients = 'Sugar, wheat, salt, milk';
-  const segments = splitIngredients({...EMPTY_PRODUCT, ingredients});
+test('segments cover the text once, and mark only the selected allergens as selected', () => {
+  const ingredients = 'Sugar, wheat, peanuts, nuts, salt';
+  const segments = splitIngredients({...EMPTY_PRODUCT, ingredients}, [
+    'nuts',
+    'wheat',
+  ]);
   expect(segments.map(({text}) => text).join('')).toBe(ingredients);
-  expect(
-    segments.filter(({isAllergen}) => isAllergen).map(({text}) => text),
-  ).toEqual(['wheat', 'milk']);
+  expect(segments.filter(({kind}) => kind !== 'plain')).toEqual([
+    {text: 'wheat', kind: 'selected_allergen'},
+    {text: 'peanuts', kind: 'allergen'},
+    {text: 'nuts', kind: 'selected_allergen'},
+  ]);
 });

@@ -17,7 +17,7 @@ export interface AllergenSummary {
 
 export interface IngredientSegment {
   text: string;
-  isAllergen: boolean;
+  kind: 'plain' | 'allergen' | 'selected_allergen';
 }
 
 /** Joins the provider's tags with the allergens that the ingredients name, since tags are often missing. */
@@ -46,27 +46,33 @@ export function summarizeAllergens(product: AllergenFacts): AllergenSummary {
   };
 }
 
-/** Splits the ingredient text at the mentions of `allergenIds`. The segments concatenate to the whole text. */
+/** Splits the ingredient text at the mentions of allergens. The segments concatenate to the whole text. */
 export function splitIngredients(
   product: AllergenFacts,
-  allergenIds: readonly AllergenId[] = ALL_ALLERGEN_IDS,
+  selectedIds: readonly AllergenId[],
 ): IngredientSegment[] {
   const ingredients = product.ingredients ?? '';
-  const ranges = checkAllergens(product, allergenIds)
-    .flatMap(check => check.ranges)
-    .sort((left, right) => left.start - right.start);
+  const checks = checkAllergens(product, ALL_ALLERGEN_IDS);
+  const kindsByOffset = Array<IngredientSegment['kind']>(
+    ingredients.length,
+  ).fill('plain');
+  checks
+    .flatMap(({ranges}) => ranges)
+    .forEach(({start, end}) => kindsByOffset.fill('allergen', start, end));
+  checks
+    .filter(({allergenId}) => selectedIds.includes(allergenId))
+    .flatMap(({ranges}) => ranges)
+    .forEach(({start, end}) =>
+      kindsByOffset.fill('selected_allergen', start, end),
+    );
+
   const segments: IngredientSegment[] = [];
-  let offset = 0;
-  function appendSegment(end: number, isAllergen: boolean): void {
-    if (end > offset) {
-      segments.push({text: ingredients.slice(offset, end), isAllergen});
-      offset = end;
+  let start = 0;
+  kindsByOffset.forEach((kind, offset) => {
+    if (kind !== kindsByOffset[offset + 1]) {
+      segments.push({text: ingredients.slice(start, offset + 1), kind});
+      start = offset + 1;
     }
-  }
-  for (const {start, end} of ranges) {
-    appendSegment(start, false);
-    appendSegment(end, true);
-  }
-  appendSegment(ingredients.length, false);
+  });
   return segments;
 }

@@ -1,8 +1,4 @@
-import {
-  listAllergenAlerts,
-  splitIngredients,
-  type Product,
-} from '@cartpenny/domain';
+import {splitIngredients, type Product} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import {useMemo, type ReactElement} from 'react';
 import AllergenMark from '../../../components/allergens/AllergenMark';
@@ -16,9 +12,8 @@ export default function IngredientCard({
   product: Product;
 }): ReactElement {
   const allergenIds = useAllergenIds();
-  const segments = useMemo(() => splitIngredients(product), [product]);
-  const alertWords = useMemo(
-    () => listAllergenAlerts(product, allergenIds).flatMap(({words}) => words),
+  const segments = useMemo(
+    () => splitIngredients(product, allergenIds),
     [allergenIds, product],
   );
   return (
@@ -32,11 +27,10 @@ export default function IngredientCard({
         </AppText>
       ) : (
         <AppText selectable>
-          {segments.map(({text, isAllergen}, index) =>
-            isAllergen &&
-            alertWords.some(word => text.toLowerCase().includes(word)) ? (
+          {segments.map(({text, kind}, index) =>
+            kind === 'selected_allergen' ? (
               <AllergenMark key={index} text={text} />
-            ) : isAllergen ? (
+            ) : kind === 'allergen' ? (
               <AppText key={index} variant="label">
                 {text}
               </AppText>
