@@ -12,9 +12,8 @@ const EMPTY_ADDRESS = {
 };
 
 export const contacts: ContactService = {
-  // The library's form drops `note`: Android ignores it, and iOS needs a restricted entitlement.
   async addContact({name = '', ...contact}) {
-    const nameParts = name.split(/\s+/);
+    const nameParts = name.trim().split(/\s+/);
     const familyName = nameParts.length > 1 ? nameParts.pop() : '';
     const savedContact = await Contacts.openContactForm({
       displayName: name,
@@ -23,6 +22,8 @@ export const contacts: ContactService = {
       familyName,
       company: contact.organization ?? '',
       jobTitle: contact.jobTitle ?? '',
+      // On iOS the library reads `note` only after iosEnableNotesUsage, which needs an entitlement from Apple.
+      note: contact.note,
       phoneNumbers: contact.phones.map(number => ({label: 'main', number})),
       emailAddresses: contact.emails.map(email => ({label: 'other', email})),
       urlAddresses: contact.urls.map(url => ({label: 'homepage', url})),

@@ -1,4 +1,5 @@
 import {createActionUrl} from '@cartpenny/domain';
+import {Platform} from 'react-native';
 import {useDialogs} from '../../../context/DialogContext';
 import {useDevice} from '../../../context/RuntimeContext';
 import type {FieldContent} from './contentFields';
@@ -38,6 +39,18 @@ export function useContentAction(content: FieldContent): ContentAction {
     return status === 'granted';
   }
 
+  function reportAddedContact(note: string | undefined): void {
+    // The app lacks the entitlement that iOS requires to write a contact's note.
+    if (note && Platform.OS === 'ios') {
+      showToast('Added to your contacts, without the note', {
+        label: 'Copy note',
+        onPress: () => copyText(note),
+      });
+    } else {
+      showToast('Added to your contacts');
+    }
+  }
+
   switch (content.contentType) {
     case 'contact':
       return {
@@ -47,7 +60,7 @@ export function useContentAction(content: FieldContent): ContentAction {
             (await obtainPermission('contacts')) &&
             (await contacts.addContact(content))
           ) {
-            showToast('Added to your contacts');
+            reportAddedContact(content.note);
           }
         },
       };
