@@ -8,6 +8,7 @@ import {
   type ScanQuery,
 } from '../services/scans/ScanRepository';
 import {ScanService} from '../services/scans/ScanService';
+import {ScanSync} from '../services/scans/ScanSync';
 import type {StoreDependencies} from './storeDependencies';
 
 export {SCAN_TASK_NAME} from '../services/scans/ScanSync';
@@ -17,6 +18,8 @@ export type {Scan};
 export interface ScanState {
   /** Increases whenever a scan changes, here or on another device. */
   changeCount: number;
+  /** False for a guest, and until the account's first download completes. */
+  hasDownloadedHistory: boolean;
   findScan(scanId: string): Promise<Scan | null>;
   listScans(query: ScanQuery): Promise<Scan[]>;
   countScans(): Promise<ScanCounts>;
@@ -32,9 +35,11 @@ export type ScanStore = StoreApi<ScanState>;
 export function createScanStore({services}: StoreDependencies): ScanStore {
   const {database, userId} = services;
   const repository = new ScanRepository(userId);
-  const scanService = new ScanService(services, repository);
+  const sync = new ScanSync(services, repository);
+  const scanService = new ScanService(services, repository, sync);
   const store = createStore<ScanState>(() => ({
     changeCount: 0,
+    hasDownloadedHistory: false,
     findScan: scanId => repository.findScan(database, scanId),
     listScans: query => repository.listScans(database, query),
     countScans: () => repository.countScans(database),
@@ -46,8 +51,11 @@ export function createScanStore({services}: StoreDependencies): ScanStore {
     clearScans: () => scanService.clearScans(),
     checkLink: (scanId, url) => scanService.checkLink(scanId, url),
   }));
-  scanService.changes.subscribe(() =>
-    store.setState(({changeCount}) => ({changeCount: changeCount + 1})),
+  sync.changes.subscribe(() =>
+    store.setState(({changeCount}) => ({
+      changeCount: changeCount + 1,
+      hasDownloadedHistory: sync.hasDownloadedHistory,
+    })),
   );
   return store;
 }

@@ -64,6 +64,7 @@ export const scanOperationSchema = z.discriminatedUnion('type', [
     id: idSchema,
     type: z.literal('set_verdict'),
     scanId: idSchema,
+    /** `unknown` does not replace `unsafe`. */
     linkVerdict: linkVerdictSchema,
   }),
   z.object({

@@ -7,7 +7,6 @@ import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import SegmentedControl from '../../components/SegmentedControl';
-import StateView from '../../components/StateView';
 import {useAppStore, useDevice} from '../../context/RuntimeContext';
 import {useDialogs} from '../../context/DialogContext';
 import {useAction} from '../../hooks/useAction';
@@ -15,6 +14,7 @@ import {useSyncTasks} from '../../hooks/useSyncTasks';
 import type {StackScreenProps} from '../../navigation/types';
 import {SCAN_TASK_NAME, type Scan} from '../../stores/scanStore';
 import ClearHistoryButton from './history/ClearHistoryButton';
+import EmptyHistory from './history/EmptyHistory';
 import HistoryRow from './history/HistoryRow';
 import {useOpenScan} from './useOpenScan';
 import {useScanHistory} from './useScanHistory';
@@ -61,6 +61,12 @@ export default function HistoryScreen({
     'session',
     state => state.status === 'signed_in',
   );
+  const hasDownloadedHistory = useAppStore(
+    'scans',
+    state => state.hasDownloadedHistory,
+  );
+  const isAwaitingDownload =
+    isSignedIn && !hasDownloadedHistory && scans?.length === 0;
   const deleteScan = useAppStore('scans', state => state.deleteScan);
   const restoreScan = useAction(
     useAppStore('scans', state => state.restoreScan),
@@ -80,33 +86,22 @@ export default function HistoryScreen({
     });
   });
 
-  const emptyState = searchText.trim() ? (
-    <StateView
-      icon="search-off"
-      title="No matches"
-      message="Try a name, a brand, a website or a barcode."
-    />
-  ) : isFavoritesOnly ? (
-    <StateView
-      icon="star-border"
-      title="No favorites yet"
-      message="Tap the star on a scan to keep it here."
+  const emptyState = isAwaitingDownload ? (
+    <LoadState
+      subject="your history"
+      errorCode={sync.isRefreshing ? null : sync.errorCode}
+      onRetry={sync.refresh}
     />
   ) : (
-    <StateView
-      icon="qr-code-scanner"
-      title="No scans yet"
-      message="Every code you scan is saved here."
-      action={{
-        label: 'Scan a code',
-        onPress: () => navigation.popTo('Tabs', {screen: 'Scan'}),
-      }}
+    <EmptyHistory
+      isSearching={searchText.trim() !== ''}
+      isFavoritesOnly={isFavoritesOnly}
     />
   );
 
   return (
     <Screen>
-      {isSignedIn && (
+      {isSignedIn && !isAwaitingDownload && (
         <OfflineBanner
           message="Changes will sync later."
           errorCode={sync.errorCode}
@@ -143,7 +138,7 @@ export default function HistoryScreen({
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           windowSize={7}
-          refreshing={sync.isRefreshing}
+          refreshing={sync.isRefreshing && !isAwaitingDownload}
           onRefresh={isSignedIn ? sync.refresh : undefined}
           onEndReached={loadNextPage}
         />

@@ -155,8 +155,13 @@ export class ScanRepository {
         );
       case 'set_verdict':
         return executor.query(
-          'UPDATE scans SET link_verdict = ? WHERE user_id = ? AND id = ?',
-          [operation.linkVerdict, this.userId, operation.scanId],
+          "UPDATE scans SET link_verdict = ? WHERE user_id = ? AND id = ? AND (? <> 'unknown' OR link_verdict IS NOT 'unsafe')",
+          [
+            operation.linkVerdict,
+            this.userId,
+            operation.scanId,
+            operation.linkVerdict,
+          ],
         );
       case 'delete':
         return this.deleteScans(executor, operation.scanIds);

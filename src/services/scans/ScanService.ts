@@ -10,7 +10,6 @@ import {
   type ScanOperation,
 } from '@cartpenny/domain';
 import type {DecodedCode} from '../../device';
-import type {Emitter} from '../../utils/emitter';
 import {generateId} from '../../utils/generateId';
 import {GUEST_USER_ID, type AccountServices} from '../accountServices';
 import type {Transaction} from '../database/Database';
@@ -18,7 +17,7 @@ import {ProductRepository} from '../products/ProductRepository';
 import type {NewOutboxEntry} from '../sync/OutboxRepository';
 import {requestLinkVerdict} from './requestLinkVerdict';
 import {ScanRepository, type Scan} from './ScanRepository';
-import {SCAN_TASK_NAME, ScanSync} from './ScanSync';
+import {SCAN_TASK_NAME, type ScanSync} from './ScanSync';
 
 type ScanEdit = NewOutboxEntry<ScanOperation>;
 
@@ -47,19 +46,20 @@ function createInsertEdit(
 }
 
 export class ScanService {
-  readonly changes: Emitter;
-  private readonly sync: ScanSync;
-
   constructor(
     private readonly services: AccountServices,
     private readonly repository: ScanRepository,
+    private readonly sync: ScanSync,
   ) {
-    this.sync = new ScanSync(services, repository);
-    this.changes = this.sync.changes;
     services.sync.registerTask({
       name: SCAN_TASK_NAME,
-      load: services.isGuest ? undefined : () => this.importGuestScans(),
-      run: () => this.sync.syncScans(),
+      load: async () => {
+        if (!services.isGuest) {
+          await this.importGuestScans();
+          await sync.loadDownloadState();
+        }
+      },
+      run: () => sync.syncScans(),
     });
   }
 
@@ -129,10 +129,14 @@ export class ScanService {
   /** One operation covers every scan that came through the feed. Only the others are deleted by id. */
   clearScans(): Promise<void> {
     return this.commitEdits(async transaction => {
-      const {revision} = await this.sync.readCursor(transaction);
+      const cursor = await this.sync.readCursor(transaction);
       const scanIds = await this.repository.listUnconfirmedIds(transaction);
       const operations: ScanOperation[] = [
-        {id: generateId(), type: 'clear', throughRevision: revision},
+        {
+          id: generateId(),
+          type: 'clear',
+          throughRevision: cursor?.revision ?? 0,
+        },
       ];
       while (scanIds.length > 0) {
         operations.push({
@@ -148,16 +152,18 @@ export class ScanService {
     });
   }
 
-  /** Checks `url` and stores the verdict. A failed check does not lift an earlier `unsafe`. */
+  /** Checks `url` and stores the verdict, and never rejects. A failed check does not lift an earlier `unsafe`. */
   async checkLink(scanId: string, url: string): Promise<LinkVerdict> {
     const verdict = await requestLinkVerdict(this.services.api, url);
-    const scan = await this.repository.findScan(this.services.database, scanId);
+    // The caller needs the verdict even if SQLite fails; the next check stores it again.
+    const scan = await this.repository
+      .findScan(this.services.database, scanId)
+      .catch(() => null);
     const linkVerdict =
       verdict === 'unknown' && scan?.linkVerdict === 'unsafe'
         ? 'unsafe'
         : verdict;
     if (scan && scan.linkVerdict !== linkVerdict) {
-      // The caller needs the verdict even if storing it fails; the next check stores it again.
       await this.commitEdits(() => [
         {
           operation: {

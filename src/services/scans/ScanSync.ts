@@ -36,6 +36,8 @@ function splitIntoRequests(operations: ScanOperation[]): ScanOperation[][] {
 export class ScanSync {
   /** Emits after each commit that changes the scans. */
   readonly changes = new Emitter();
+  /** False until the device has read the account's feed, so an empty history may not be the account's. */
+  hasDownloadedHistory = false;
   private readonly queue: OutboxQueue<
     ScanOperation,
     {results: OperationResult[]}
@@ -76,13 +78,17 @@ export class ScanSync {
     transaction.onCommit(() => this.changes.emit());
   }
 
-  async readCursor(executor?: SqlExecutor): Promise<FeedCursor> {
-    const cursor = await this.services.cache.readValue(
+  readCursor(executor?: SqlExecutor): Promise<FeedCursor | null> {
+    return this.services.cache.readValue(
       CURSOR_CACHE_KEY,
       cursorSchema,
       executor,
     );
-    return cursor ?? {revision: 0, clearedRevision: 0};
+  }
+
+  async loadDownloadState(): Promise<void> {
+    this.hasDownloadedHistory = Boolean(await this.readCursor());
+    this.changes.emit();
   }
 
   async syncScans(): Promise<void> {
@@ -98,10 +104,13 @@ export class ScanSync {
     const {api, cache, database, userId} = this.services;
     const cursor = await this.readCursor();
     const batchCountAtRequest = this.settledBatchCount;
-    const page = await api.scans.listChanges({query: {since: cursor.revision}});
+    const page = await api.scans.listChanges({
+      query: {since: cursor?.revision ?? 0},
+    });
     const {revision, clearedRevision} = page;
     if (
-      revision === cursor.revision &&
+      this.hasDownloadedHistory &&
+      revision === cursor?.revision &&
       clearedRevision === cursor.clearedRevision
     ) {
       return false;
@@ -131,7 +140,10 @@ export class ScanSync {
         {revision, clearedRevision},
         transaction,
       );
-      transaction.onCommit(() => this.changes.emit());
+      transaction.onCommit(() => {
+        this.hasDownloadedHistory ||= !page.hasMore;
+        this.changes.emit();
+      });
       return page.hasMore;
     });
   }

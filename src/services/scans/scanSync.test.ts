@@ -137,6 +137,38 @@ test('a device with a slow clock can still change a favorite', async () => {
   expect(await listScans(first)).toMatchObject([{isFavorite: false}]);
 });
 
+test("a failed link check does not replace another device's unsafe verdict", async () => {
+  const [first, second] = [await startApp(), await startApp()];
+  const {id, rawValue} = await recordScan(first, 'https://recipes.example/');
+  await syncApps(first, second);
+  second.device.network.setConnected(false);
+  server.switches.isUnsafeVerdictForced = true;
+  for (const app of [first, second]) {
+    await getScanState(app).checkLink(id, rawValue);
+  }
+  await syncApps(first, second, first);
+  for (const app of [first, second]) {
+    expect(await listScans(app)).toMatchObject([{linkVerdict: 'unsafe'}]);
+  }
+});
+
+test('an empty history counts as downloaded once the feed was read, also after a restart', async () => {
+  const app = await startApp({});
+  app.device.http.interceptor = (config, sendRequest) =>
+    config.url === '/scans'
+      ? Promise.reject(createNetworkError(config))
+      : sendRequest();
+  await app.signIn(user.email);
+  await syncApps(app);
+  expect(getScanState(app).hasDownloadedHistory).toBe(false);
+  app.device.http.interceptor = null;
+  await syncApps(app);
+  expect(getScanState(app).hasDownloadedHistory).toBe(true);
+  app.device.network.setConnected(false);
+  await app.restart();
+  expect(getScanState(app).hasDownloadedHistory).toBe(true);
+});
+
 test('a delayed page does not bring a deleted scan back', async () => {
   const app = await startApp();
   await syncApps(app);

@@ -1,5 +1,6 @@
 import {
   SCAN_PAGE_SIZE,
+  type LinkVerdict,
   type ScanOperation,
   type ScanRecord,
 } from '@cartpenny/domain';
@@ -98,7 +99,10 @@ export async function updateScan(
     .updateTable('scans')
     .set(
       update.type === 'set_verdict'
-        ? {revision, linkVerdict: update.linkVerdict}
+        ? {
+            revision,
+            linkVerdict: sql<LinkVerdict>`case when link_verdict = 'unsafe' and ${update.linkVerdict === 'unknown'} then link_verdict else ${update.linkVerdict} end`,
+          }
         : {
             revision,
             isFavorite: sql<boolean>`case when favorite_changed_at < ${update.changedAt} then ${update.isFavorite} else is_favorite end`,

@@ -17,9 +17,7 @@ export function useLinkVerdict(scanId: string, url: string): LinkCheck {
   useEffect(() => {
     let isCurrent = true;
     setVerdict('checking');
-    void checkLink(scanId, url)
-      .catch((): LinkVerdict => 'unknown')
-      .then(result => isCurrent && setVerdict(result));
+    void checkLink(scanId, url).then(result => isCurrent && setVerdict(result));
     return () => {
       isCurrent = false;
     };
