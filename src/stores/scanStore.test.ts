@@ -1,5 +1,5 @@
-import {DAY_MS} from '@cartpenny/domain';
-import {startTestServer, waitUntil} from '../../dev/testing';
+import {DAY_MS, MINUTE_MS} from '@cartpenny/domain';
+import {createTestGtin, startTestServer, waitUntil} from '../../dev/testing';
 import {startTestApp} from '../../dev/testing/testApp';
 
 const NUTELLA_GTIN = '03017620422003';
@@ -98,6 +98,13 @@ test('a new check replaces the verdict, but a failed one keeps unsafe', async ()
   expect(verdicts).toEqual(['safe', 'unknown', 'unsafe', 'unsafe', 'safe']);
 });
 
+test('an unsafe verdict is reported even if SQLite fails', async () => {
+  const {id, rawValue} = await recordScan('https://recipes.example/');
+  server.switches.isUnsafeVerdictForced = true;
+  await app.services.database.query('DROP TABLE scans');
+  expect(await scans.checkLink(id, rawValue)).toBe('unsafe');
+});
+
 test('a lookup tells no data, a store label, a failure and offline apart', async () => {
   expect(await lookUpProduct('036000291452')).toEqual({status: 'no_data'});
   server.openFoodFacts.behavior = 'failing';
@@ -133,4 +140,31 @@ test('a product seen before needs no network, and refreshes in the background on
       app.stores.products.getState().lookupsByGtin[NUTELLA_GTIN].product
         .name === 'Nutella spread',
   );
+});
+
+test('rate-limited lookups repeat automatically', async () => {
+  await server.advanceClock(2 * MINUTE_MS);
+  await Promise.all(
+    Array.from({length: 10}, () => lookUpProduct(createTestGtin())),
+  );
+  const setTimeoutSpy = jest.spyOn(global, 'setTimeout');
+  const gtins = [createTestGtin(), createTestGtin()];
+  for (const gtin of gtins) {
+    server.openFoodFacts.addProduct(gtin, {product_name: 'Oats'});
+    expect(await lookUpProduct(gtin)).toEqual({
+      status: 'failed',
+      errorCode: 'rate_limited',
+      isRetryScheduled: true,
+    });
+  }
+  const [retryLookups, delayMs] = setTimeoutSpy.mock.lastCall;
+  setTimeoutSpy.mockRestore();
+
+  await server.advanceClock(delayMs + MINUTE_MS);
+  await retryLookups();
+  const {lookupsByGtin} = app.stores.products.getState();
+  expect(gtins.map(gtin => lookupsByGtin[gtin].status)).toEqual([
+    'found',
+    'found',
+  ]);
 });

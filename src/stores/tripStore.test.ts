@@ -176,8 +176,8 @@ test('prefetching leaves provider reads for live scans, and completes later', as
     ...Array.from({length: 11}, () => addProduct('Oats')),
   ];
   const {prefetchProducts, findLocalProduct} = app.stores.products.getState();
-  expect(await prefetchProducts(gtins)).toBe(4);
-  expect(await prefetchProducts(gtins)).toBe(4);
+  expect(await prefetchProducts(gtins)).toBe(6);
+  expect(await prefetchProducts(gtins)).toBe(6);
   expect((await scanBarcode(addProduct('Green Tea'))).lookup.status).toBe(
     'found',
   );

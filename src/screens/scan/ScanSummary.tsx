@@ -24,7 +24,7 @@ export default function ScanSummary({
   const isLink = content.contentType === 'url';
   return (
     <Row gap={12} style={styles.summary}>
-      <ScanThumbnail icon={icon} imageUrl={product?.imageUrl} size={48} />
+      <ScanThumbnail icon={icon} product={product} size={48} />
       <View style={layoutStyles.fill}>
         {/* Truncation would hide the end of a host, which names its owner. */}
         <AppText variant="title" numberOfLines={isLink ? undefined : 2}>

@@ -1,21 +1,26 @@
+import type {Product} from '@cartpenny/domain';
 import {makeStyles} from '@rneui/themed';
 import {useState, type ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import AppIcon, {type IconName} from '../../components/AppIcon';
+import {useDevice} from '../../context/RuntimeContext';
+import {getImageUrl} from './product/getImageUrl';
 
 interface ScanThumbnailProps {
   icon: IconName;
-  imageUrl?: string | null;
+  product?: Product | null;
   size: number;
 }
 
 /** A product's picture, or `icon` while it is missing or loading. */
 export default function ScanThumbnail({
   icon,
-  imageUrl,
+  product,
   size,
 }: ScanThumbnailProps): ReactElement {
   const styles = useStyles();
+  const {apiUrl} = useDevice().http;
+  const imageUrl = product && getImageUrl(product, apiUrl);
   const [loadedUrl, setLoadedUrl] = useState('');
   const isLoaded = loadedUrl === imageUrl;
   return (

@@ -1,7 +1,9 @@
 import {
+  ApiError,
   getErrorCode,
   isProductFresh,
   isStoreLabel,
+  SECOND_MS,
   type Product,
 } from '@cartpenny/domain';
 import {Emitter} from '../../utils/emitter';
@@ -15,34 +17,66 @@ export type ProductLookup =
   | {status: 'store_label'}
   /** The device has neither a connection nor a copy of the product. */
   | {status: 'offline'}
-  | {status: 'failed'; errorCode: string};
+  /** With `isRetryScheduled`, the server has reached a rate limit and the lookup repeats automatically. */
+  | {status: 'failed'; errorCode: string; isRetryScheduled?: true};
 
 export class ProductService {
   /** Emits each result, including that of a background refresh. */
   readonly lookups = new Emitter<{gtin: string; lookup: ProductLookup}>();
   private readonly repository: ProductRepository;
   private readonly requestsByGtin = new Map<string, Promise<ProductLookup>>();
+  /** The lookups that await `retryTimer`, oldest first. */
+  private readonly deferredGtins = new Set<string>();
+  private retryTimer?: ReturnType<typeof setTimeout>;
   private isConnected = true;
 
   constructor(private readonly services: AccountServices) {
     this.repository = new ProductRepository(services.userId);
-    services.signal.addEventListener(
-      'abort',
-      services.device.network.subscribe(isConnected => {
-        this.isConnected = isConnected;
-      }),
-    );
+    const unsubscribe = services.device.network.subscribe(isConnected => {
+      this.isConnected = isConnected;
+    });
+    services.signal.addEventListener('abort', () => {
+      unsubscribe();
+      clearTimeout(this.retryTimer);
+    });
   }
 
   async lookUpProduct(gtin: string): Promise<ProductLookup> {
-    const lookup = await this.resolveLookup(gtin).catch(
-      (error: unknown): ProductLookup =>
-        this.isConnected
-          ? {status: 'failed', errorCode: getErrorCode(error)}
-          : {status: 'offline'},
+    this.deferredGtins.delete(gtin);
+    const lookup = await this.resolveLookup(gtin).catch((error: unknown) =>
+      this.handleFailure(gtin, error),
     );
     this.lookups.emit({gtin, lookup});
     return lookup;
+  }
+
+  private handleFailure(gtin: string, error: unknown): ProductLookup {
+    if (!this.isConnected) {
+      return {status: 'offline'};
+    }
+    const errorCode = getErrorCode(error);
+    const retryAfterSeconds =
+      error instanceof ApiError && error.details.retryAfterSeconds;
+    if (typeof retryAfterSeconds !== 'number' || this.services.signal.aborted) {
+      return {status: 'failed', errorCode};
+    }
+    this.deferredGtins.add(gtin);
+    clearTimeout(this.retryTimer);
+    this.retryTimer = setTimeout(
+      () => this.retryDeferredLookups(),
+      retryAfterSeconds * SECOND_MS,
+    );
+    return {status: 'failed', errorCode, isRetryScheduled: true};
+  }
+
+  /** Starts with the newest lookup, which is the one on screen, and stops at the first refusal. */
+  private async retryDeferredLookups(): Promise<void> {
+    for (const gtin of [...this.deferredGtins].reverse()) {
+      await this.lookUpProduct(gtin);
+      if (this.deferredGtins.has(gtin)) {
+        return;
+      }
+    }
   }
 
   private async resolveLookup(gtin: string): Promise<ProductLookup> {

@@ -1,5 +1,7 @@
 import {SECOND_MS} from '@cartpenny/domain';
 import axios, {type AxiosInstance} from 'axios';
+import {Agent} from 'node:https';
+import sharp from 'sharp';
 import {version} from '../../../package.json';
 import type {Config} from '../../config';
 import {
@@ -11,14 +13,34 @@ import {
 
 export const REQUEST_TIMEOUT_MS = 6 * SECOND_MS;
 const MAX_RESPONSE_BYTE_SIZE = 1024 * 1024;
+const IMAGE_FORMATS = ['jpeg', 'png', 'webp'];
+const MAX_IMAGE_PIXEL_COUNT = 4_000_000;
+/** The longer side, in pixels, of the provider's display size. */
+const IMAGE_SIZE = 400;
+/** The provider asks for few concurrent image downloads. */
+const MAX_IMAGE_SOCKET_COUNT = 4;
+
+/** `world.openfoodfacts.org` and its staging domain serve photos from sibling hosts. Any other server must serve its own. */
+function listImageOrigins(apiUrl: string): string[] {
+  const {origin} = new URL(apiUrl);
+  return ['images', 'static'].map(label =>
+    origin.replace(/[\w-]+(?=\.openfoodfacts\.(org|net)$)/, label),
+  );
+}
 
 export class OpenFoodFactsClient {
   private readonly http: AxiosInstance;
+  private readonly imageOrigins: string[];
+  private readonly imageAgent = new Agent({
+    keepAlive: true,
+    maxSockets: MAX_IMAGE_SOCKET_COUNT,
+  });
 
   constructor(
     config: Pick<Config, 'OPEN_FOOD_FACTS_URL' | 'MAIL_FROM'>,
     private readonly timeoutMs: number = REQUEST_TIMEOUT_MS,
   ) {
+    this.imageOrigins = listImageOrigins(config.OPEN_FOOD_FACTS_URL);
     this.http = axios.create({
       baseURL: config.OPEN_FOOD_FACTS_URL,
       headers: {'User-Agent': `Cartpenny/${version} (${config.MAIL_FROM})`},
@@ -39,5 +61,36 @@ export class OpenFoodFactsClient {
         ({status, data}) => mapReply(status, data),
         (error: unknown) => ({status: 'failed', reason: String(error)}),
       );
+  }
+
+  /** `url` must be in WHATWG serialization, as `ProductFacts.imageUrl` is. */
+  isImageUrlAllowed(url: string): boolean {
+    return this.imageOrigins.some(origin => url.startsWith(`${origin}/`));
+  }
+
+  /** Downloads a `url` that `isImageUrlAllowed` accepts, and re-encodes it as a JPEG. Rejects on any other reply, including a redirect. */
+  async fetchImage(url: string): Promise<Buffer> {
+    const {data} = await this.http.get<Buffer>(url, {
+      responseType: 'arraybuffer',
+      httpsAgent: this.imageAgent,
+      validateStatus: status => status === 200,
+      signal: AbortSignal.timeout(this.timeoutMs),
+    });
+    const image = sharp(data, {
+      autoOrient: true,
+      failOn: 'error',
+      limitInputPixels: MAX_IMAGE_PIXEL_COUNT,
+    });
+    const {format} = await image.metadata();
+    if (!IMAGE_FORMATS.includes(format)) {
+      throw new Error(
+        `image format must be one of ${IMAGE_FORMATS.join(', ')}, received ${format}`,
+      );
+    }
+    return image
+      .resize(IMAGE_SIZE, IMAGE_SIZE, {fit: 'inside', withoutEnlargement: true})
+      .flatten({background: 'white'})
+      .jpeg()
+      .toBuffer();
   }
 }

@@ -1,4 +1,4 @@
-import {sql, type Selectable} from 'kysely';
+import {sql, type Insertable, type Selectable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 
 export type ProductRequest = Selectable<Tables['productRequests']>;
@@ -31,17 +31,17 @@ export function listRequestsSince(
     .selectFrom('productRequests')
     .selectAll()
     .where('requestedAt', '>', since.toISOString())
+    .orderBy('requestedAt')
     .execute();
 }
 
 export function insertRequest(
   transaction: Database,
-  gtin: string,
-  requestedAt: Date,
+  request: Omit<Insertable<Tables['productRequests']>, 'status'>,
 ): Promise<ProductRequest> {
   return transaction
     .insertInto('productRequests')
-    .values({gtin, status: 'pending', requestedAt})
+    .values({...request, status: 'pending'})
     .returningAll()
     .executeTakeFirstOrThrow();
 }

@@ -14,5 +14,8 @@ export interface ProductTables {
     gtin: string;
     status: 'pending' | ProductReply['status'];
     requestedAt: InstantColumn;
+    /** HMACs from `createQuotaKeys`. Null in a row that predates the columns. */
+    clientKey: string | null;
+    addressKey: string | null;
   };
 }

@@ -13,7 +13,7 @@ import {
 import {closeServerContext, createServerContext} from '../../context';
 import {OpenFoodFactsClient} from '../../integrations/openFoodFacts/openFoodFactsClient';
 import {importProducts} from './importService';
-import {lookUpProduct} from './productService';
+import {lookUpProduct, prefetchProducts} from './productService';
 
 let server;
 let provider;
@@ -46,7 +46,7 @@ function addProduct(name = 'Oats') {
   const gtin = createTestGtin();
   provider.addProduct(gtin, {
     product_name: name,
-    image_url: 'https://images.example/oats.jpg',
+    image_url: `${server.context.config.OPEN_FOOD_FACTS_URL}/oats.jpg`,
   });
   return gtin;
 }
@@ -161,7 +161,12 @@ describe('with two processes', () => {
 
   const lookUpAll = gtins =>
     Promise.allSettled(
-      gtins.map((gtin, index) => lookUpProduct(contexts[index % 2], gtin)),
+      gtins.map((gtin, index) =>
+        lookUpProduct(contexts[index % 2], gtin, {
+          user: null,
+          ipAddress: `192.0.2.${index}`,
+        }),
+      ),
     );
 
   test('concurrent lookups of a barcode share one read', async () => {
@@ -185,6 +190,90 @@ describe('with two processes', () => {
     await server.advanceClock(30 * SECOND_MS);
     await lookUpNewProducts(30);
     expect(provider.requests).toHaveLength(16);
+  });
+});
+
+describe('the share of reads', () => {
+  const createCaller = (addressIndex, userId) => ({
+    user: userId ? {id: userId} : null,
+    ipAddress: `192.0.2.${addressIndex}`,
+  });
+  const addProducts = () => Array.from({length: 16}, () => addProduct());
+
+  async function countAllowedLookups(caller) {
+    const results = await Promise.allSettled(
+      addProducts().map(gtin => lookUpProduct(server.context, gtin, caller)),
+    );
+    return results.filter(({value}) => value).length;
+  }
+
+  test.each([
+    ['guests on three addresses', [[1], [1], [2], [3]], [10, 0, 4, 1]],
+    [
+      'accounts on one address',
+      [[1, 'a'], [1, 'b'], [1, 'c'], [2]],
+      [10, 2, 0, 2],
+    ],
+    [
+      'one account on two addresses',
+      [
+        [1, 'a'],
+        [2, 'a'],
+      ],
+      [10, 0],
+    ],
+  ])('limits %s', async (_title, callers, expectedCounts) => {
+    const counts = [];
+    for (const caller of callers) {
+      counts.push(await countAllowedLookups(createCaller(...caller)));
+    }
+    expect(counts).toEqual(expectedCounts);
+  });
+
+  test("a prefetch leaves reads to other prefetches and to the caller's lookups", async () => {
+    const countPrefetchedProducts = async caller =>
+      (await prefetchProducts(server.context, addProducts(), caller)).products
+        .length;
+    expect(await countPrefetchedProducts(createCaller(1))).toBe(6);
+    expect(await countPrefetchedProducts(createCaller(2))).toBe(2);
+    expect(await countAllowedLookups(createCaller(1))).toBe(5);
+  });
+
+  test('a request logged without keys counts against the server alone', async () => {
+    const requestedAt = server.clock.now();
+    await server.database
+      .insertInto('productRequests')
+      .values(
+        addProducts().map(gtin => ({gtin, status: 'failed', requestedAt})),
+      )
+      .execute();
+    await expect(getProduct(addProduct())).rejects.toMatchObject({
+      code: 'product_lookup_failed',
+      details: {retryAfterSeconds: expect.any(Number)},
+    });
+  });
+
+  test('a refused client still gets cached results, and may read after retryAfterSeconds', async () => {
+    const staleGtin = addProduct();
+    await getProduct(staleGtin);
+    await server.advanceClock(8 * DAY_MS);
+    const [missingGtin, freshGtin, newGtin] = [
+      createTestGtin(),
+      addProduct(),
+      addProduct(),
+    ];
+    await Promise.all([missingGtin, freshGtin].map(getOutcome));
+    await server.advanceClock(20 * SECOND_MS);
+    await Promise.all(addProducts().map(getOutcome));
+
+    const refusal = await getProduct(newGtin).catch(error => error);
+    expect(refusal).toMatchObject({status: 429, code: 'rate_limited'});
+    expect(refusal.details.retryAfterSeconds).toBeLessThanOrEqual(46);
+    expect(
+      await Promise.all([missingGtin, freshGtin, staleGtin].map(getOutcome)),
+    ).toEqual(['product_not_found', 'Oats', 'Oats']);
+    await server.advanceClock(refusal.details.retryAfterSeconds * SECOND_MS);
+    expect(await getOutcome(newGtin)).toBe('Oats');
   });
 });
 
@@ -230,6 +319,7 @@ describe('import', () => {
   test("replaces the API's data only once it is stale, and keeps its image", async () => {
     const gtin = addProduct();
     const {imageUrl} = await getProduct(gtin);
+    expect(imageUrl).not.toBeNull();
     await importFile('export.jsonl', createLine(gtin));
     expect(await getOutcome(gtin)).toBe('Oats');
     await server.advanceClock(7 * DAY_MS);

@@ -11,9 +11,10 @@ import {
   type ScanOperation,
   type ScanRecord,
 } from '@cartpenny/domain';
+import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {lockUser} from '../auth/userRepository';
-import {findProducts} from '../products/productRepository';
+import {listCachedProducts} from '../products/productService';
 import {
   clearScans,
   countOtherScans,
@@ -32,10 +33,11 @@ const HISTORY_FULL_ERROR = new ApiError(
 ).toJSON();
 
 export async function listScanChanges(
-  database: Database,
+  context: ServerContext,
   userId: string,
   since: number,
 ): Promise<RouteResponse<RouteTable['scans']['listChanges']>> {
+  const {database} = context;
   const rows = await listChangedScans(database, userId, since);
   const {clearedRevision} = await findHistory(database, userId);
   const scans = rows.flatMap(({escapedValue, ...row}) =>
@@ -47,7 +49,7 @@ export async function listScanChanges(
   });
   return {
     scans,
-    products: gtins.length > 0 ? await findProducts(database, gtins) : [],
+    products: gtins.length > 0 ? await listCachedProducts(context, gtins) : [],
     deletedIds: rows.flatMap(row => (row.escapedValue === null ? row.id : [])),
     clearedRevision,
     revision: rows.at(-1)?.revision ?? since,

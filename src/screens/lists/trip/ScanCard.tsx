@@ -39,7 +39,7 @@ function ScanHeader({scan}: {scan: AisleScan}): ReactElement {
         onPress={() => navigation.navigate('ProductDetail', {barcode})}>
         <ScanThumbnail
           icon="shopping-basket"
-          imageUrl={lookup?.status === 'found' ? lookup.product.imageUrl : null}
+          product={lookup?.status === 'found' ? lookup.product : null}
           size={48}
         />
         <View style={layoutStyles.fill}>

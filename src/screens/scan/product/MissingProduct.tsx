@@ -41,7 +41,13 @@ export default function MissingProduct({
         />
       );
     default:
-      return (
+      return lookup?.isRetryScheduled ? (
+        <StateView
+          icon="hourglass-empty"
+          title="This one needs a minute"
+          message="We can only look up a few new products at a time. The details will appear here by themselves."
+        />
+      ) : (
         <LoadState
           subject="this product"
           errorCode={lookup?.errorCode ?? null}

@@ -14,13 +14,13 @@ export default function ProductOverview({
 }: {
   product: Product;
 }): ReactElement {
-  const {brand, packageSize, imageUrl, barcode, nutriScore} = product;
+  const {brand, packageSize, barcode, nutriScore} = product;
   const name = product.name ?? 'Unnamed product';
   const subtitle = [brand, packageSize].filter(Boolean).join(' · ');
   return (
     <Card>
       <Row gap={15} style={styles.header}>
-        <ScanThumbnail icon="shopping-basket" imageUrl={imageUrl} size={104} />
+        <ScanThumbnail icon="shopping-basket" product={product} size={104} />
         <View style={styles.text}>
           <AppText
             variant={name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}

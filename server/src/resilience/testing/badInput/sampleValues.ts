@@ -1,6 +1,7 @@
 import {addCalendarDays, type RouteEntry} from '@cartpenny/domain';
 import {randomUUID} from 'node:crypto';
 import {NUTELLA_BARCODE} from '../../../../../dev/fakes/fakeOpenFoodFacts';
+import {SEED_OFFERS} from '../../../../../dev/seed/catalog';
 import {
   activateTestOffers,
   createTestCredit,
@@ -160,6 +161,14 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
   [/\.(date|purchaseDate|weekStart|weekEnd)$/, ({getToday}) => getToday()],
   [/\.endsAt$/, ({getToday}) => `${addCalendarDays(getToday(), 30)}T00:00:00Z`],
   [/At$/, ({server}) => server.clock.now().toISOString()],
+  [
+    /getProductImage\.params\.barcode$/,
+    async ({shopper}) => {
+      const {barcode} = SEED_OFFERS[0]!.products[0];
+      return (await shopper.api.products.getProduct({params: {barcode}}))
+        .barcode;
+    },
+  ],
   [/(barcode|gtin)s?$/i, () => NUTELLA_BARCODE.padStart(14, '0')],
   [/\.url$/, () => 'https://example.com/path'],
   [/\.regions?$/, () => 'US'],
