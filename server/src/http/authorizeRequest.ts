@@ -1,36 +1,44 @@
 import {
   ApiError,
+  createNotFoundError,
   hasStaffRole,
   TICKET_TOKEN_HEADER,
   type AccessPolicy,
 } from '@cartpenny/domain';
 import type {Request} from 'express';
 import type {ServerContext} from '../context';
-import type {SessionUser} from '../modules/auth/sessionRepository';
 import {authenticateToken} from '../modules/auth/sessionService';
+import {findTicketIdByToken} from '../modules/tickets/ticketRepository';
+import type {Caller} from './routeHandler';
 
-/** Enforces the part of `policy` that depends on no resource, and returns the signed-in user, if any. */
+/** Verifies the request's credentials and enforces the part of `policy` that depends on no resource. */
 export async function authorizeRequest(
   context: ServerContext,
   request: Request,
   policy: AccessPolicy,
-): Promise<SessionUser | null> {
-  const token = /^Bearer +(\S+)$/i.exec(
+): Promise<Caller> {
+  const sessionToken = /^Bearer +(\S+)$/i.exec(
     request.headers.authorization ?? '',
   )?.[1];
-  const user = token ? await authenticateToken(context, token) : null;
-  if (
-    policy === 'public' ||
-    (policy === 'ticket' && request.get(TICKET_TOKEN_HEADER))
-  ) {
-    return user;
+  const ticketToken = policy === 'ticket' && request.get(TICKET_TOKEN_HEADER);
+  const user = sessionToken
+    ? await authenticateToken(context, sessionToken)
+    : null;
+  const guestTicketId = ticketToken
+    ? await findTicketIdByToken(context.database, ticketToken)
+    : undefined;
+  if (policy === 'public' || guestTicketId) {
+    return {user, guestTicketId};
   }
   if (!user) {
-    throw new ApiError(
-      401,
-      'unauthenticated',
-      'Authorization header must carry a valid bearer token',
-    );
+    // The app deletes its copy of a guest's ticket on this 404.
+    throw ticketToken
+      ? createNotFoundError('ticket', `of ${TICKET_TOKEN_HEADER}`)
+      : new ApiError(
+          401,
+          'unauthenticated',
+          'Authorization header must carry a valid bearer token',
+        );
   }
   if (
     policy !== 'user' &&
@@ -40,5 +48,5 @@ export async function authorizeRequest(
   ) {
     throw new ApiError(403, 'forbidden', `route requires the ${policy} role`);
   }
-  return user;
+  return {user, guestTicketId};
 }

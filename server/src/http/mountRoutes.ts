@@ -1,8 +1,4 @@
-import {
-  listRouteEntries,
-  TICKET_TOKEN_HEADER,
-  type RouteDefinition,
-} from '@cartpenny/domain';
+import {listRouteEntries, type RouteDefinition} from '@cartpenny/domain';
 import type {Express, RequestHandler, Response} from 'express';
 import {z} from 'zod';
 import type {ServerContext} from '../context';
@@ -61,10 +57,14 @@ function createRequestHandler(
 ): RequestHandler {
   return async (request, response) => {
     // Authorization comes first, so that a refused caller's body is never buffered.
-    const user = await authorizeRequest(context, request, route.access);
+    const {user, guestTicketId} = await authorizeRequest(
+      context,
+      request,
+      route.access,
+    );
     const routeRequest = {
       user,
-      ticketToken: request.get(TICKET_TOKEN_HEADER) ?? null,
+      guestTicketId,
       ipAddress: getClientAddress(request),
       params:
         route.params && parseInput(route.params, request.params, 'params'),

@@ -9,6 +9,13 @@ export interface FileResponse {
   isPublic: boolean;
 }
 
+/** The identities that a request has proved. */
+export interface Caller {
+  user: SessionUser | null;
+  /** The ticket whose token the request carries, on a `ticket` route. */
+  guestTicketId: string | undefined;
+}
+
 /** A request that has passed the route's access policy and schemas. */
 export type RouteRequest<Route> = {
   [Key in RouteInputKey<Route>]: z.output<Route[Key]>;
@@ -16,8 +23,7 @@ export type RouteRequest<Route> = {
   user: Route extends {access: 'public' | 'ticket'}
     ? SessionUser | null
     : SessionUser;
-  /** The unverified token of a guest's ticket. The handler of a `ticket` route must check it. */
-  ticketToken: string | null;
+  guestTicketId: Caller['guestTicketId'];
   ipAddress: string;
   file: Route extends {upload: object} ? Buffer : undefined;
   /** Returns a signal that aborts when the client disconnects. */

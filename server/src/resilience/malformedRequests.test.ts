@@ -1,4 +1,4 @@
-import {listRouteEntries} from '@cartpenny/domain';
+import {listRouteEntries, TICKET_TOKEN_HEADER} from '@cartpenny/domain';
 import {randomUUID} from 'node:crypto';
 import {gzipSync} from 'node:zlib';
 import {
@@ -96,6 +96,27 @@ test.each(routes.filter(({upload}) => upload))(
         UNSENT_GIGABYTE,
       ]),
     ).toEqual([400, 400, 400, 400, 400, 400, 400, 413, 413]);
+  },
+);
+
+test.each(routes.filter(({access}) => access === 'ticket'))(
+  '$method $path refuses an unknown ticket token without waiting for the body',
+  async ({method, samplePath, upload}) => {
+    const {status} = await sendRawRequest(
+      server,
+      {token: ''},
+      {
+        method,
+        path: samplePath,
+        headers: {
+          ...(upload && createMultipartBody('').headers),
+          [TICKET_TOKEN_HEADER]: 'unknown-token',
+          'Content-Length': 1000,
+          Connection: 'close',
+        },
+      },
+    );
+    expect(status).toBe(404);
   },
 );
 

@@ -1,7 +1,6 @@
-import {createNotFoundError, HOUR_MS} from '@cartpenny/domain';
+import {HOUR_MS} from '@cartpenny/domain';
 import type {RouteHandlers} from '../../http/routeHandler';
 import type {RateLimit} from '../../security/rateLimiter';
-import {findTicketIdByToken} from '../tickets/ticketRepository';
 import {getReadableImagePath, storeImage} from './mediaService';
 
 const USER_UPLOAD_LIMIT: RateLimit = {
@@ -17,30 +16,19 @@ const GUEST_UPLOAD_LIMIT: RateLimit = {
 };
 
 export const mediaHandlers: RouteHandlers<'media'> = {
-  async uploadImage(context, {user, ticketToken, ipAddress, file}) {
-    const ticketId = await findTicketIdByToken(context.database, ticketToken);
-    if (ticketId) {
-      for (const subject of [ticketId, ipAddress]) {
-        await context.rateLimiter.consumeQuota(GUEST_UPLOAD_LIMIT, subject);
-      }
-      return {key: await storeImage(context, null, file, ticketId)};
+  async uploadImage(context, {user, guestTicketId, ipAddress, file}) {
+    if (user && !guestTicketId) {
+      await context.rateLimiter.consumeQuota(USER_UPLOAD_LIMIT, user.id);
+      return {key: await storeImage(context, user.id, file)};
     }
-    if (!user) {
-      throw createNotFoundError('ticket', 'of the given token');
+    for (const subject of [guestTicketId!, ipAddress]) {
+      await context.rateLimiter.consumeQuota(GUEST_UPLOAD_LIMIT, subject);
     }
-    await context.rateLimiter.consumeQuota(USER_UPLOAD_LIMIT, user.id);
-    return {key: await storeImage(context, user.id, file)};
+    return {key: await storeImage(context, null, file, guestTicketId)};
   },
 
-  async getImage(context, {user, ticketToken, params}) {
-    const ticketId = await findTicketIdByToken(context.database, ticketToken);
-    return {
-      filePath: await getReadableImagePath(
-        context,
-        {user, ticketId},
-        params.key,
-      ),
-      isPublic: false,
-    };
-  },
+  getImage: async (context, {params, ...caller}) => ({
+    filePath: await getReadableImagePath(context, caller, params.key),
+    isPublic: false,
+  }),
 };

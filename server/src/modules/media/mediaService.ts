@@ -3,10 +3,10 @@ import {
   DAY_MS,
   hasStaffRole,
   HOUR_MS,
-  type User,
 } from '@cartpenny/domain';
 import {hash, randomUUID} from 'node:crypto';
 import type {ServerContext} from '../../context';
+import type {Caller} from '../../http/routeHandler';
 import {defineJob} from '../../jobs/job';
 import {
   deleteMediaIfUnreferenced,
@@ -69,12 +69,12 @@ export function isUploadedBy(
 
 export async function getReadableImagePath(
   {database, mediaStorage}: ServerContext,
-  {user, ticketId}: {user: User | null; ticketId?: string},
+  {user, guestTicketId}: Caller,
   key: string,
 ): Promise<string> {
   const media = await findMedia(database, key);
   const isStaff = hasStaffRole(user?.staffRoles ?? [], 'staff');
-  if (!media || !(isStaff || isUploadedBy(media, user?.id, ticketId))) {
+  if (!media || !(isStaff || isUploadedBy(media, user?.id, guestTicketId))) {
     throw createNotFoundError('image', key);
   }
   return mediaStorage.getImagePath(key);

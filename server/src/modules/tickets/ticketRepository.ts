@@ -7,7 +7,7 @@ import {sql, type Insertable, type Selectable, type Updateable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 import {hashToken} from '../../security/secrets';
 
-export type TicketRow = Selectable<Tables['tickets']>;
+type TicketRow = Selectable<Tables['tickets']>;
 export type StoredTicket = TicketRow & Ticket;
 
 const MAX_LISTED_TICKET_COUNT = 100;
@@ -51,11 +51,8 @@ export async function findTicket(
 
 export async function findTicketIdByToken(
   database: Database,
-  token: string | null,
+  token: string,
 ): Promise<string | undefined> {
-  if (!token) {
-    return undefined;
-  }
   const row = await database
     .selectFrom('tickets')
     .select('id')

@@ -23,14 +23,14 @@ export const ticketHandlers: RouteHandlers<'tickets'> = {
     return {};
   },
 
-  getTicket: ({database}, {params, ...credentials}) =>
-    getOwnTicket(database, credentials, params.ticketId),
+  getTicket: ({database}, {params, ...caller}) =>
+    getOwnTicket(database, caller, params.ticketId),
 
-  addMessage: (context, {params, body, ...credentials}) =>
-    addShopperMessage(context, credentials, params.ticketId, body),
+  addMessage: (context, {params, body, ...caller}) =>
+    addShopperMessage(context, caller, params.ticketId, body),
 
-  attachScreenshot: (context, {params, body, ...credentials}) =>
-    attachScreenshot(context, credentials, params.ticketId, body.key),
+  attachScreenshot: (context, {params, body, ...caller}) =>
+    attachScreenshot(context, caller, params.ticketId, body.key),
 
   async searchTickets({database}, {query}) {
     const [tickets, countByStatus] = await Promise.all([

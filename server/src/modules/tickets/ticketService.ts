@@ -6,12 +6,11 @@ import {
   type Ticket,
   type TicketMessage,
   type TicketReply,
-  type User,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
+import type {Caller} from '../../http/routeHandler';
 import type {RateLimit} from '../../security/rateLimiter';
-import {hashToken} from '../../security/secrets';
 import {lockUser} from '../auth/userRepository';
 import {findMedia, transferTicketMedia} from '../media/mediaRepository';
 import {isUploadedBy} from '../media/mediaService';
@@ -29,21 +28,13 @@ const MESSAGE_LIMIT: RateLimit = {
   windowMs: HOUR_MS,
 };
 
-export interface TicketCredentials {
-  user: User | null;
-  ticketToken: string | null;
-}
-
 export async function getOwnTicket(
   database: Database,
-  {user, ticketToken}: TicketCredentials,
+  {user, guestTicketId}: Caller,
   ticketId: string,
 ): Promise<StoredTicket> {
   const ticket = await findTicket(database, ticketId);
-  const isOwner = ticket?.userId
-    ? ticket.userId === user?.id
-    : ticketToken !== null && ticket?.tokenHash === hashToken(ticketToken);
-  if (!ticket || !isOwner) {
+  if (!ticket || (ticket.userId !== user?.id && ticket.id !== guestTicketId)) {
     throw createNotFoundError('ticket', ticketId);
   }
   return ticket;
@@ -106,11 +97,11 @@ export async function appendMessage(
 
 export async function addShopperMessage(
   {database, clock, rateLimiter}: ServerContext,
-  credentials: TicketCredentials,
+  caller: Caller,
   ticketId: string,
   {id, message}: TicketReply,
 ): Promise<Ticket> {
-  await getOwnTicket(database, credentials, ticketId);
+  await getOwnTicket(database, caller, ticketId);
   await rateLimiter.consumeQuota(MESSAGE_LIMIT, ticketId);
   await withLockedTicket(database, ticketId, async (transaction, ticket) => {
     await appendMessage(transaction, ticket, {
@@ -120,16 +111,16 @@ export async function addShopperMessage(
       createdAt: clock.now().toISOString(),
     });
   });
-  return getOwnTicket(database, credentials, ticketId);
+  return getOwnTicket(database, caller, ticketId);
 }
 
 export async function attachScreenshot(
   {database}: ServerContext,
-  credentials: TicketCredentials,
+  caller: Caller,
   ticketId: string,
   key: string,
 ): Promise<Ticket> {
-  await getOwnTicket(database, credentials, ticketId);
+  await getOwnTicket(database, caller, ticketId);
   await withLockedTicket(database, ticketId, async (transaction, ticket) => {
     const media = await findMedia(transaction, key);
     if (!media || !isUploadedBy(media, ticket.userId ?? undefined, ticketId)) {
@@ -137,7 +128,7 @@ export async function attachScreenshot(
     }
     await updateTicket(transaction, ticketId, {attachmentKey: key});
   });
-  return getOwnTicket(database, credentials, ticketId);
+  return getOwnTicket(database, caller, ticketId);
 }
 
 export function claimTickets(
