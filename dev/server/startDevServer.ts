@@ -11,8 +11,11 @@ import {
   type ServerContext,
 } from '../../server/src/context';
 import {createHttpApp} from '../../server/src/http/createHttpApp';
-import {startHttpServer} from '../../server/src/http/startHttpServer';
-import {startWorker} from '../../server/src/jobs/worker';
+import {
+  startHttpServer,
+  type RunningHttpServer,
+} from '../../server/src/http/startHttpServer';
+import {startWorker, type RunningWorker} from '../../server/src/jobs/worker';
 import {FakeClock} from '../fakes/fakeClock';
 import {createDatabaseIfMissing} from './databaseSetup';
 import {startFakeServices, type FakeServices} from './startFakeServices';
@@ -35,7 +38,7 @@ export interface DevServer extends FakeServices {
   advanceClock(durationMs: number): Promise<void>;
 }
 
-interface DevServerOptions {
+export interface DevServerOptions {
   /** Defaults to a free port. */
   port?: number;
   hasWorker: boolean;
@@ -44,60 +47,79 @@ interface DevServerOptions {
   prepare?(context: ServerContext): Promise<unknown>;
 }
 
-/** Creates and migrates the database at `environment.DATABASE_URL`, and starts the server on it. */
+async function advanceQueuedJobs(
+  {database}: ServerContext,
+  durationMs: number,
+): Promise<void> {
+  await sql`
+    select graphile_worker.reschedule_jobs(array[id], run_at => run_at - ${durationMs} * interval '1 millisecond')
+    from graphile_worker.jobs`.execute(database);
+}
+
+/** Creates and migrates the database at `environment.DATABASE_URL`, and starts the server on it. A failure leaves nothing running. */
 export async function startDevServer(
   environment: Environment & {DATABASE_URL: string},
   {port, hasWorker, clock = new FakeClock(), prepare}: DevServerOptions,
 ): Promise<DevServer> {
   await createDatabaseIfMissing(environment.DATABASE_URL);
   const fakes = await startFakeServices();
-  // PUBLIC_URL depends on the port, so the server listens before its app exists.
-  let handleRequest: RequestListener = (_request, response) =>
-    response.writeHead(503).end();
-  const httpServer = await startHttpServer(
-    (request, response) => handleRequest(request, response),
-    port,
-  );
-  const serverEnvironment = {
-    ...DEFAULT_ENVIRONMENT,
-    ...fakes.environment,
-    PUBLIC_URL: httpServer.url,
-    ...environment,
-  };
-
   const switches = {isUnsafeVerdictForced: false};
-  const realContext = await createServerContext(
-    parseEnvironment(configSchema, serverEnvironment),
-    clock,
-  );
-  const context: ServerContext = {
-    ...realContext,
-    getBlocklist: () =>
-      switches.isUnsafeVerdictForced
-        ? {checkUrl: () => 'unsafe'}
-        : realContext.getBlocklist(),
-  };
-  await prepare?.(context);
-  handleRequest = createHttpApp(context);
-  const worker = hasWorker ? await startWorker(context) : null;
+  let httpServer: RunningHttpServer | undefined;
+  let realContext: ServerContext | undefined;
+  let worker: RunningWorker | undefined;
 
-  return {
-    ...fakes,
-    environment: serverEnvironment,
-    url: httpServer.url,
-    context,
-    clock,
-    handleRequest,
-    switches,
-    async advanceClock(durationMs) {
-      clock.offsetMs += durationMs;
-      await sql`
-        select graphile_worker.reschedule_jobs(array[id], run_at => run_at - ${durationMs} * interval '1 millisecond')
-        from graphile_worker.jobs`.execute(context.database);
-    },
-    async stop() {
-      await Promise.all([httpServer.stop(), fakes.stop(), worker?.stop()]);
-      await closeServerContext(context);
-    },
-  };
+  async function stop(): Promise<void> {
+    await Promise.all([httpServer?.stop(), fakes.stop(), worker?.stop()]);
+    if (realContext) {
+      await closeServerContext(realContext);
+    }
+  }
+
+  try {
+    // PUBLIC_URL depends on the port, so the server listens before its app exists.
+    let handleRequest: RequestListener = (_request, response) =>
+      response.writeHead(503).end();
+    httpServer = await startHttpServer(
+      (request, response) => handleRequest(request, response),
+      port,
+    );
+    const serverEnvironment = {
+      ...DEFAULT_ENVIRONMENT,
+      ...fakes.environment,
+      PUBLIC_URL: httpServer.url,
+      ...environment,
+    };
+    realContext = await createServerContext(
+      parseEnvironment(configSchema, serverEnvironment),
+      clock,
+    );
+    const {getBlocklist} = realContext;
+    const context: ServerContext = {
+      ...realContext,
+      getBlocklist: () =>
+        switches.isUnsafeVerdictForced
+          ? {checkUrl: () => 'unsafe'}
+          : getBlocklist(),
+    };
+    await prepare?.(context);
+    handleRequest = createHttpApp(context);
+    worker = hasWorker ? await startWorker(context) : undefined;
+    return {
+      ...fakes,
+      environment: serverEnvironment,
+      url: httpServer.url,
+      context,
+      clock,
+      handleRequest,
+      switches,
+      advanceClock(durationMs) {
+        clock.offsetMs += durationMs;
+        return advanceQueuedJobs(context, durationMs);
+      },
+      stop,
+    };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 }

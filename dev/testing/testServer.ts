@@ -1,13 +1,18 @@
+import {runOnce} from 'graphile-worker';
 import {randomBytes} from 'node:crypto';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import type {Environment} from '../../server/src/config';
 import type {Database} from '../../server/src/database/schema';
-import {runDueJobs} from '../../server/src/jobs/worker';
+import {createRunnerOptions} from '../../server/src/jobs/worker';
 import {dropDatabase, replaceDatabaseName} from '../server/databaseSetup';
 import {readDevEnvironment} from '../server/devEnvironment';
-import {startDevServer, type DevServer} from '../server/startDevServer';
+import {
+  startDevServer,
+  type DevServer,
+  type DevServerOptions,
+} from '../server/startDevServer';
 
 export interface TestServer extends DevServer {
   database: Database;
@@ -16,15 +21,14 @@ export interface TestServer extends DevServer {
   setTime(instant: string): Promise<void>;
 }
 
-export interface TestServerOptions {
-  hasWorker?: boolean;
+interface TestServerOptions extends Partial<DevServerOptions> {
   environment?: Environment;
 }
 
 /** Starts the real server on a free port, with a database and a media directory that `stop` removes. */
 export async function startTestServer({
-  hasWorker = false,
   environment,
+  ...options
 }: TestServerOptions = {}): Promise<TestServer> {
   const {DATABASE_URL, TEST_LOG_LEVEL = 'silent'} = readDevEnvironment();
   const databaseUrl = replaceDatabaseName(
@@ -32,6 +36,11 @@ export async function startTestServer({
     `cartpenny_test_${randomBytes(6).toString('hex')}`,
   );
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'cartpenny-media-'));
+  const removeData = (): Promise<unknown> =>
+    Promise.all([
+      dropDatabase(databaseUrl),
+      rm(mediaDirectory, {recursive: true, force: true}),
+    ]);
   const server = await startDevServer(
     {
       DATABASE_URL: databaseUrl,
@@ -39,20 +48,20 @@ export async function startTestServer({
       LOG_LEVEL: TEST_LOG_LEVEL,
       ...environment,
     },
-    {hasWorker},
-  );
+    {hasWorker: false, ...options},
+  ).catch(async (error: unknown) => {
+    await removeData();
+    throw error;
+  });
   return {
     ...server,
     database: server.context.database,
-    runJobs: () => runDueJobs(server.context),
+    runJobs: () => runOnce(createRunnerOptions(server.context)),
     setTime: instant =>
       server.advanceClock(Date.parse(instant) - server.clock.now().getTime()),
     async stop() {
       await server.stop();
-      await Promise.all([
-        dropDatabase(databaseUrl),
-        rm(mediaDirectory, {recursive: true, force: true}),
-      ]);
+      await removeData();
     },
   };
 }

@@ -15,6 +15,8 @@ export interface DatabaseProxy {
   /** Each COMMIT consumes the first entry. Null lets that COMMIT through. */
   commitFaults: (CommitFault | null)[];
   commitFaultCount: number;
+  /** A reply that contains this text is lost with its connection. */
+  lostReplyText?: string;
   resetConnections(): void;
   stop(): Promise<void>;
 }
@@ -57,7 +59,10 @@ export async function startDatabaseProxy(
       }
     });
     upstreamSocket.on('data', chunk =>
-      commitFault === 'lose_reply' ? closeSockets() : clientSocket.write(chunk),
+      commitFault === 'lose_reply' ||
+      (proxy.lostReplyText && chunk.includes(proxy.lostReplyText))
+        ? closeSockets()
+        : clientSocket.write(chunk),
     );
   }
 

@@ -31,8 +31,14 @@ export async function startTestCluster(): Promise<TestCluster> {
     '.cache/server-builds',
     randomUUID(),
   );
-  await buildServer(buildDirectory);
-  const server = await startTestServer();
+  const removeBuild = (): Promise<void> =>
+    rm(buildDirectory, {recursive: true, force: true});
+  const server = await buildServer(buildDirectory)
+    .then(() => startTestServer())
+    .catch(async (error: unknown) => {
+      await removeBuild();
+      throw error;
+    });
   const processes: NodeProcess[] = [];
 
   function spawnScript(
@@ -71,7 +77,7 @@ export async function startTestCluster(): Promise<TestCluster> {
     async stop() {
       await killProcesses();
       await server.stop();
-      await rm(buildDirectory, {recursive: true, force: true});
+      await removeBuild();
     },
   };
 }

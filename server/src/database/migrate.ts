@@ -1,6 +1,5 @@
 import {runMigrations} from 'graphile-worker';
 import {Migrator, sql, type Migration} from 'kysely';
-
 import type {Logger} from 'pino';
 import {createJobLogger} from '../jobs/jobLogger';
 import {connectPool, createDatabase} from './connection';

@@ -23,7 +23,7 @@ export interface JobHandler {
   run(context: ServerContext, payload: never): Promise<void>;
 }
 
-export interface JobType<Payload> {
+interface JobType<Payload> {
   /** The job becomes visible to workers when `transaction` commits. */
   enqueue(
     transaction: Database,

@@ -1,10 +1,16 @@
 import {DAY_MS} from '@cartpenny/domain';
 import {sql} from 'kysely';
+import {unlockAbandonedJobs} from './heartbeat';
 import type {JobHandler} from './job';
 
 const EXHAUSTED_JOB_RETENTION_MS = 7 * DAY_MS;
 
 export const queueJobHandlers: JobHandler[] = [
+  {
+    name: 'unlock_abandoned_jobs',
+    schedule: '* * * * *',
+    run: unlockAbandonedJobs,
+  },
   {
     // The queue never deletes a job with no attempts left, which includes a killed worker's replaced job.
     name: 'delete_exhausted_jobs',

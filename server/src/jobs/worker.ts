@@ -2,7 +2,6 @@ import {SECOND_MS} from '@cartpenny/domain';
 import {
   parseCronItems,
   run,
-  runOnce,
   type Runner,
   type RunnerOptions,
   type WorkerEvents,
@@ -11,20 +10,23 @@ import {EventEmitter, once} from 'node:events';
 import {setTimeout as delay} from 'node:timers/promises';
 import type {ServerContext} from '../context';
 import {jobHandlers} from '../modules/jobHandlers';
+import {startHeartbeat} from './heartbeat';
 import {createJobLogger} from './jobLogger';
 import {startWatchdog} from './watchdog';
 
 const POLL_INTERVAL_MS = 500;
-const RESTART_DELAY_MS = SECOND_MS;
+const MIN_RESTART_INTERVAL_MS = SECOND_MS;
 /** Each tick replaces the waiting job and its due time, so at equal priority a backlog would postpone it forever. */
 const PERIODIC_JOB_PRIORITY = -2;
+/** A daily job that a crash interrupts must not wait for its next tick. */
+const PERIODIC_JOB_ATTEMPT_COUNT = 2;
 
 export interface RunningWorker {
   /** Waits for running jobs to finish. */
   stop(): Promise<void>;
 }
 
-function createRunnerOptions(context: ServerContext): RunnerOptions {
+export function createRunnerOptions(context: ServerContext): RunnerOptions {
   return {
     pgPool: context.pool,
     logger: createJobLogger(context.logger),
@@ -57,7 +59,7 @@ function startRunner(
               task: name,
               match: schedule,
               options: {
-                maxAttempts: 1,
+                maxAttempts: PERIODIC_JOB_ATTEMPT_COUNT,
                 jobKey: name,
                 priority: PERIODIC_JOB_PRIORITY,
               },
@@ -77,13 +79,21 @@ export async function startWorker(
   const events = new EventEmitter() as WorkerEvents;
   const stopController = new AbortController();
   const stopRequest = once(stopController.signal, 'abort');
+  const stopHeartbeat = startHeartbeat(context, events);
   let runner: Runner | null = await startRunner(context, events);
   const watchdog = startWatchdog(events, config, onStall);
+  // A poll whose reply was lost may have locked a job, which is unlocked only once its pool has ended.
+  events.on('worker:getJob:error', stopRunner);
+
+  async function stopRunner(): Promise<void> {
+    // `stop` rejects if the runner is already stopping.
+    await Promise.allSettled([runner?.stop(), runner?.promise]);
+  }
 
   async function restartUntilStopped(): Promise<void> {
     for (;;) {
       await Promise.race([
-        runner?.promise ?? delay(RESTART_DELAY_MS),
+        Promise.all([runner?.promise, delay(MIN_RESTART_INTERVAL_MS)]),
         stopRequest,
       ]);
       if (stopController.signal.aborted) {
@@ -96,8 +106,8 @@ export async function startWorker(
       });
     }
     watchdog.stop();
-    // `stop` rejects if the runner is already stopping.
-    await Promise.allSettled([runner?.stop(), runner?.promise]);
+    await stopRunner();
+    stopHeartbeat();
   }
 
   const restartLoop = restartUntilStopped();
@@ -107,9 +117,4 @@ export async function startWorker(
       return restartLoop;
     },
   };
-}
-
-/** Runs every job that is due, then resolves. */
-export function runDueJobs(context: ServerContext): Promise<void> {
-  return runOnce(createRunnerOptions(context));
 }

@@ -5,6 +5,7 @@ import {
   waitUntil,
 } from '../../../dev/testing';
 import {startDatabaseProxy} from '../../../dev/testing/processes';
+import {runPeriodicJob} from '../jobs/testing/runPeriodicJob';
 import {
   createAddEdit,
   createTestList,
@@ -12,7 +13,6 @@ import {
 } from '../modules/lists/testing/listFactories';
 import {requestTestPayout} from '../modules/payouts/testing/requestTestPayout';
 import {connectUser} from './testing/connectUser';
-import {runPeriodicJob} from '../jobs/testing/runPeriodicJob';
 import {setUpCluster} from './testing/setUpCluster';
 import {startListPoll} from './testing/startListPoll';
 import {waitForBlockedQuery, withUserLock} from './testing/userLock';

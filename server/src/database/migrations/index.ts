@@ -10,6 +10,7 @@ import {catalogMigration} from './009-catalog';
 import {supportMigration} from './010-support';
 import {notificationsMigration} from './011-notifications';
 import {productRequestClientsMigration} from './012-product-request-clients';
+import {heartbeatsMigration} from './013-heartbeats';
 
 /** SQL scripts by name, applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -25,4 +26,5 @@ export const migrationScripts: Record<string, string> = {
   '010-support': supportMigration,
   '011-notifications': notificationsMigration,
   '012-product-request-clients': productRequestClientsMigration,
+  '013-heartbeats': heartbeatsMigration,
 };
