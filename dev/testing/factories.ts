@@ -65,9 +65,9 @@ export async function createTestUser(
     await findOrCreateUser(context, email, region),
     {displayName},
   );
-  const staffRoles = role
-    ? await setStaffRole(context, email, role, true)
-    : user.staffRoles;
+  const staffRoles =
+    (role && (await setStaffRole(context, email, role, true))) ??
+    user.staffRoles;
   const token = await createSession(context, user.id);
   return {...user, staffRoles, token, api: createTestApi(server, token)};
 }

@@ -1,6 +1,7 @@
 import {emailSchema, STAFF_ROLES, type StaffRole} from '@cartpenny/domain';
 import {Argument, InvalidArgumentError, type Command} from 'commander';
 import {setStaffRole} from '../modules/auth/userService';
+import {StartupError} from '../startupError';
 import {runWithDatabase} from './runWithDatabase';
 
 const STAFF_COMMANDS = [
@@ -41,6 +42,11 @@ export function registerStaffCommands(program: Command): void {
             role,
             isGranted,
           );
+          if (!staffRoles) {
+            throw new StartupError(
+              `No account has the address ${email}. Nothing was changed.`,
+            );
+          }
           console.log(`Roles of ${email}: ${staffRoles.join(', ') || 'none'}`);
         }),
       );

@@ -112,6 +112,17 @@ test('create-staff makes the first admin, who signs in with an e-mailed code', a
   expect(user.staffRoles).toEqual(['admin']);
 });
 
+test('revoke-staff fails for a mistyped address', async () => {
+  expect(
+    await cluster.runCommand('revoke-staff', 'typo@example.com', 'admin'),
+  ).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining(
+      'No account has the address typo@example.com',
+    ),
+  });
+});
+
 test('verify-ledger exits with 1 and names a payout that disagrees with its debit', async () => {
   const {server} = cluster;
   const user = await createTestUser(server);

@@ -4,7 +4,7 @@ import {
   createTestUser,
   startTestServer,
 } from '../../../../dev/testing';
-import {authJobHandlers} from './authJobs';
+import {runPeriodicJob} from '../../jobs/testing/runPeriodicJob';
 import {consumeCode, sendCode} from './signInCodeService';
 import {getAuthSubject, setStaffRole} from './userService';
 
@@ -184,7 +184,7 @@ test('the clean-up job deletes only expired codes and sessions', async () => {
   const user = await createTestUser(server);
   const code = await requestCode(user.email);
 
-  await authJobHandlers[0].run(server.context);
+  await runPeriodicJob(server.context, 'delete_expired_credentials');
   expect(
     await server.database.selectFrom('sessions').select('userId').execute(),
   ).toEqual([{userId: user.id}]);
@@ -201,4 +201,13 @@ test("an operator's new staff account receives its auth subject at sign-in", asy
     staffRoles: ['reviewer'],
     authSubject: getAuthSubject(server.context, email),
   });
+});
+
+test('a concurrent grant does not restore a revoked role', async () => {
+  const {api, email} = await createTestUser(server, {role: 'admin'});
+  await Promise.all([
+    setStaffRole(server.context, email, 'admin', false),
+    setStaffRole(server.context, email, 'support', true),
+  ]);
+  expect((await api.auth.getCurrentUser()).staffRoles).toEqual(['support']);
 });

@@ -19,7 +19,7 @@ import {getAuthSubject} from './userService';
 const MAX_CODE_ATTEMPT_COUNT = 5;
 
 /** A code is valid only for the purpose that its e-mail names. */
-export type CodePurpose = 'sign-in' | 'account deletion';
+type CodePurpose = 'sign-in' | 'account deletion';
 
 export interface CodeRequest {
   email: string;

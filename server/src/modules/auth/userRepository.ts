@@ -33,6 +33,18 @@ export async function findOrInsertUser(
   return addDerivedUserFields(row);
 }
 
+export async function findUserIdByEmail(
+  database: Database,
+  email: string,
+): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return row?.id;
+}
+
 export async function updateUser(
   database: Database,
   userId: string,

@@ -11,6 +11,8 @@ import {recordAuditEntry} from '../audit/auditRepository';
 import {
   addDerivedUserFields,
   findOrInsertUser,
+  findUserIdByEmail,
+  lockUser,
   updateUser,
   type StoredUser,
 } from './userRepository';
@@ -76,18 +78,24 @@ export async function updateProfile(
   return addDerivedUserFields({...user, ...changes});
 }
 
-/** Grants or revokes a role, creating the account if needed. Returns the user's resulting roles. */
+/** Grants a role, creating the account if needed, or revokes it. Returns the resulting roles, or null if there is no account. */
 export async function setStaffRole(
   context: DatabaseContext,
   email: string,
   role: StaffRole,
   isGranted: boolean,
-): Promise<StaffRole[]> {
+): Promise<StaffRole[] | null> {
   // Commands have no HMAC_SECRET, so a new account's subject is provisional until its first sign-in.
-  const user = await findOrCreateSubject(context, email, email);
-  const otherRoles = user.staffRoles.filter(heldRole => heldRole !== role);
-  const staffRoles = isGranted ? [...otherRoles, role] : otherRoles;
-  await context.database.transaction().execute(async transaction => {
+  const userId = isGranted
+    ? (await findOrCreateSubject(context, email, email)).id
+    : await findUserIdByEmail(context.database, email);
+  return context.database.transaction().execute(async transaction => {
+    const user = userId && (await lockUser(transaction, userId));
+    if (!user) {
+      return null;
+    }
+    const otherRoles = user.staffRoles.filter(heldRole => heldRole !== role);
+    const staffRoles = isGranted ? [...otherRoles, role] : otherRoles;
     await updateUser(transaction, user.id, {staffRoles});
     await recordAuditEntry(transaction, {
       staffUserId: null,
@@ -96,8 +104,8 @@ export async function setStaffRole(
       details: {role},
       createdAt: context.clock.now(),
     });
+    return staffRoles;
   });
-  return staffRoles;
 }
 
 export function assertCashBackRegion(user: User): void {
