@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {instantSchema} from '../common';
 
 export const ACCOUNT_EXPORT_VERSION = 1;
+export const EXPORT_LINK_LIFETIME_DAYS = 7;
 
 export const accountExportSchema = z.object({
   version: z.int(),

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import type {RouteGroup} from '../api';
-import {emptyResponseSchema} from '../common';
+import {emptyResponseSchema, idSchema} from '../common';
 import {accountExportSchema} from './accountExport';
 import {deletionPreviewSchema} from './deletionPreview';
 
@@ -11,6 +11,15 @@ export const accountRoutes = {
     path: '/me/export',
     access: 'user',
     response: accountExportSchema,
+  },
+  getExportedImage: {
+    summary: 'Read an image through the signed address that an export lists',
+    method: 'GET',
+    path: '/exported-images/:key',
+    access: 'public',
+    params: z.object({key: idSchema}),
+    query: z.object({signature: z.string().max(100)}),
+    response: 'file',
   },
   previewDeletion: {
     summary: 'Get the money and shared lists that deletion would affect',

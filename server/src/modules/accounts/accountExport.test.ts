@@ -1,3 +1,4 @@
+import {DAY_MS} from '@cartpenny/domain';
 import {sql} from 'kysely';
 import {startTestServer} from '../../../../dev/testing';
 import {createPopulatedAccount} from './testing/createPopulatedAccount';
@@ -55,11 +56,26 @@ test("the export has the user's texts, and no secret or other user's text", () =
   );
 });
 
-test('each exported image can be downloaded', async () => {
+test('an image link opens only its image, without a session, until it expires or the account is deleted', async () => {
+  const fetchStatus = async url => (await fetch(url, {method: 'HEAD'})).status;
   for (const {url} of records.media) {
-    const response = await fetch(url, {
-      headers: {Authorization: `Bearer ${user.token}`},
-    });
-    expect((await response.blob()).type).toBe('image/jpeg');
+    expect((await (await fetch(url)).blob()).type).toBe('image/jpeg');
   }
+  const [image, otherImage] = records.media;
+  expect(await fetchStatus(image.url.replace(image.key, otherImage.key))).toBe(
+    404,
+  );
+  expect(
+    await fetchStatus(image.url.replace('signature=', 'signature=9')),
+  ).toBe(404);
+
+  await server.advanceClock(6 * DAY_MS);
+  expect(await fetchStatus(image.url)).toBe(200);
+  await server.advanceClock(2 * DAY_MS);
+  expect(await fetchStatus(image.url)).toBe(404);
+
+  const [{url}] = (await user.api.accounts.exportAccount()).records.media;
+  expect(await fetchStatus(url)).toBe(200);
+  await user.api.accounts.deleteAccount();
+  expect(await fetchStatus(url)).toBe(404);
 });

@@ -2,18 +2,6 @@ import type {DeletionPreview} from '@cartpenny/domain';
 import {sql} from 'kysely';
 import type {Database} from '../../database/schema';
 
-export async function findUserIdByEmail(
-  database: Database,
-  email: string,
-): Promise<string | undefined> {
-  const row = await database
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', email)
-    .executeTakeFirst();
-  return row?.id;
-}
-
 export async function sumUnsettledPayoutCents(
   database: Database,
   userId: string,

@@ -3,7 +3,7 @@ import {version} from '../../../package.json';
 import type {RouteHandlers} from '../../http/routeHandler';
 import type {RateLimit} from '../../security/rateLimiter';
 import {deleteAccount, previewDeletion} from './deletionService';
-import {exportAccount} from './exportService';
+import {exportAccount, getExportedImagePath} from './exportService';
 
 const EXPORT_LIMIT: RateLimit = {
   name: 'account-export',
@@ -16,6 +16,11 @@ export const accountHandlers: RouteHandlers<'accounts'> = {
     await context.rateLimiter.consumeQuota(EXPORT_LIMIT, user.id);
     return exportAccount(context, user);
   },
+
+  getExportedImage: async (context, {params, query}) => ({
+    filePath: await getExportedImagePath(context, params.key, query.signature),
+    isPublic: false,
+  }),
 
   previewDeletion: (context, {user}) => previewDeletion(context, user.id),
 

@@ -12,13 +12,16 @@ import type {ServerContext} from '../../context';
 import {getClientAddress} from '../../http/clientAddress';
 import {parseInput} from '../../http/parseInput';
 import {renderPage} from '../../http/renderPage';
-import {calculateHmac, hashToken} from '../../security/secrets';
+import {
+  createSignature,
+  isValidSignature,
+} from '../../security/expiringSignature';
 import {
   consumeCode,
   sendCode,
   type CodeRequest,
 } from '../auth/signInCodeService';
-import {findUserIdByEmail} from './accountRepository';
+import {findUserIdByEmail} from '../auth/userRepository';
 import {
   deleteAccount,
   deleteGuestData,
@@ -34,6 +37,7 @@ import {
 
 const PAGE_PATH = '/delete-account';
 const PAGE_TITLE = 'Delete your account';
+const CONFIRMATION_PURPOSE = 'deletion-confirmation';
 const CONFIRMATION_LIFETIME_MS = 10 * MINUTE_MS;
 
 const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
@@ -52,21 +56,6 @@ const formSchema = z.object({
   token: z.string().default(''),
 });
 type Submission = z.infer<typeof formSchema> & {ipAddress: string};
-
-/** Proves a verified code to the last step, so that the warning can come between the two. */
-function createConfirmationToken(
-  {config}: ServerContext,
-  userId: string,
-  expiresAtMs: number,
-): string {
-  const signature = calculateHmac(
-    config.HMAC_SECRET,
-    'deletion-confirmation',
-    userId,
-    expiresAtMs,
-  );
-  return [userId, expiresAtMs, signature].join('.');
-}
 
 function createCodeRequest({email, ipAddress}: Submission): CodeRequest {
   const address = emailSchema.safeParse(email).data;
@@ -106,7 +95,8 @@ async function submitCode(
     title: `${PAGE_TITLE}?`,
     email,
     warnings: listDeletionWarnings(await previewDeletion(context, userId)),
-    token: createConfirmationToken(context, userId, expiresAtMs),
+    // Proves the verified code to the last step, so that the warning can come between the two.
+    token: `${userId}.${createSignature(context, CONFIRMATION_PURPOSE, userId, expiresAtMs)}`,
   });
 }
 
@@ -114,14 +104,8 @@ async function submitConfirmation(
   context: ServerContext,
   {token}: Submission,
 ): Promise<string> {
-  const [userId = '', expiry] = token.split('.');
-  const expiresAtMs = Number(expiry);
-  const expectedToken = createConfirmationToken(context, userId, expiresAtMs);
-  // Comparing hashes keeps the comparison time independent of the signature.
-  if (
-    hashToken(token) !== hashToken(expectedToken) ||
-    expiresAtMs < context.clock.now().getTime()
-  ) {
+  const [, userId = '', signature = ''] = /^(.*?)\.(.*)$/.exec(token) ?? [];
+  if (!isValidSignature(context, CONFIRMATION_PURPOSE, userId, signature)) {
     throw new ApiError(
       400,
       'invalid_confirmation',

@@ -1,13 +1,23 @@
 import {
   ACCOUNT_EXPORT_VERSION,
+  ApiError,
   buildRoutePath,
+  DAY_MS,
+  EXPORT_LINK_LIFETIME_DAYS,
   routeTable,
   type AccountExport,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
+import {
+  createSignature,
+  isValidSignature,
+} from '../../security/expiringSignature';
 import type {StoredUser} from '../auth/userRepository';
+import {findMedia} from '../media/mediaRepository';
 import {findOfferTitles, findRetailerNames} from './accountRepository';
 import {readUserRecords, type ExportedRecord} from './exportRepository';
+
+const IMAGE_LINK_PURPOSE = 'exported-image';
 
 function listReferencedIds(
   records: ExportedRecord[],
@@ -18,11 +28,50 @@ function listReferencedIds(
   );
 }
 
+/** The link is signed, because the browser that opens it has no session token. */
+function createImageLink(
+  context: ServerContext,
+  key: string,
+): {url: string; urlExpiresAt: string} {
+  const expiresAtMs =
+    context.clock.now().getTime() + EXPORT_LINK_LIFETIME_DAYS * DAY_MS;
+  const path = buildRoutePath(routeTable.accounts.getExportedImage, {key});
+  const signature = createSignature(
+    context,
+    IMAGE_LINK_PURPOSE,
+    key,
+    expiresAtMs,
+  );
+  return {
+    url: `${context.config.PUBLIC_URL}${path}?signature=${signature}`,
+    urlExpiresAt: new Date(expiresAtMs).toISOString(),
+  };
+}
+
+export async function getExportedImagePath(
+  context: ServerContext,
+  key: string,
+  signature: string,
+): Promise<string> {
+  if (
+    !isValidSignature(context, IMAGE_LINK_PURPOSE, key, signature) ||
+    !(await findMedia(context.database, key))
+  ) {
+    throw new ApiError(
+      404,
+      'not_found',
+      `the link to image ${key} is invalid or has expired; export the account again for a new link`,
+    );
+  }
+  return context.mediaStorage.getImagePath(key);
+}
+
 /** Returns the user's records, with the names of the offers and retailers that they reference. */
 export async function exportAccount(
-  {database, clock, config}: ServerContext,
+  context: ServerContext,
   user: StoredUser,
 ): Promise<AccountExport> {
+  const {database, clock} = context;
   const {media = [], ...recordsByTable} = await readUserRecords(database, user);
   const records = Object.values(recordsByTable).flat();
   const [offers, retailers] = await Promise.all([
@@ -36,8 +85,7 @@ export async function exportAccount(
       ...recordsByTable,
       media: media.map(image => ({
         ...image,
-        url:
-          config.PUBLIC_URL + buildRoutePath(routeTable.media.getImage, image),
+        ...createImageLink(context, String(image.key)),
       })),
       offers,
       retailers,

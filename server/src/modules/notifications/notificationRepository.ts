@@ -2,7 +2,7 @@ import {sql, type Selectable} from 'kysely';
 import {publishChange} from '../../database/changeFeed';
 import type {Database, Tables} from '../../database/schema';
 
-export interface NewNotification {
+interface NewNotification {
   userId: string;
   title: string;
   body: string;

@@ -4,6 +4,7 @@ import {
   createTestCredit,
   createTestOffer,
   createTestRetailer,
+  uploadTestImage,
   type TestServer,
   type TestUser,
 } from '../../../../../dev/testing';
@@ -72,6 +73,15 @@ export class SampleResources {
     const key = await this.insertImage(this.shopper);
     await finishTestExtraction(this.server, this.shopper, [key], {});
     return key;
+  });
+
+  getExportedImage = memoizeResult(async () => {
+    const key = await uploadTestImage(this.shopper);
+    const {records} = await this.shopper.api.accounts.exportAccount();
+    const {url} = (records.media as {key: string; url: string}[]).find(
+      image => image.key === key,
+    )!;
+    return {key, signature: new URL(url).searchParams.get('signature')!};
   });
 
   getReceipt = memoizeResult(async () =>

@@ -113,6 +113,14 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
         .imageKey,
   ],
   [/getImage\.params\.key$/, ({shopper}) => uploadTestImage(shopper)],
+  [
+    /getExportedImage\.params\.key$/,
+    async ({getExportedImage}) => (await getExportedImage()).key,
+  ],
+  [
+    /\.signature$/,
+    async ({getExportedImage}) => (await getExportedImage()).signature,
+  ],
   [/\.imageKey$/, ({admin, insertImage}) => insertImage(admin)],
   [/\.(key|imageKeys)$/, ({getImageKey}) => getImageKey()],
   [

@@ -5,14 +5,14 @@ import {
 } from 'node:http';
 import {text} from 'node:stream/consumers';
 
-export interface RawRequest {
+interface RawRequest {
   method: string;
   path: string;
   headers?: OutgoingHttpHeaders;
   body?: string | Buffer;
 }
 
-/** Encodes a lone surrogate as the invalid UTF-8 that a careless client would send. */
+/** Encodes a lone surrogate as invalid UTF-8, where `encodeURIComponent` would throw. */
 export function encodeUrlValue(value: unknown): string {
   return String(value)
     .split('\ud800')

@@ -1,7 +1,7 @@
 import type {JobHandler} from '../../jobs/job';
-import {deleteExpiredNotifications} from '../notifications/notificationService';
+import {deleteExpiredNotifications} from './notificationService';
 
-export const accountJobHandlers: JobHandler[] = [
+export const notificationJobHandlers: JobHandler[] = [
   {
     name: 'delete_expired_notifications',
     schedule: '40 8 * * *',
