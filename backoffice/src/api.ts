@@ -14,7 +14,7 @@ export const useSessionStore = create<{token: string | null}>()(
   }),
 );
 
-export function clearSession(): void {
+function clearSession(): void {
   useSessionStore.setState({token: null});
   queryClient.clear();
 }

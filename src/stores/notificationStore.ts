@@ -6,7 +6,7 @@ import {ReminderScheduler} from '../services/notifications/ReminderScheduler';
 import type {OfferState, OfferStore} from './offerStore';
 import type {StoreDependencies} from './storeDependencies';
 
-export const REMINDER_TASK_NAME = 'expiry-reminders';
+const REMINDER_TASK_NAME = 'expiry-reminders';
 const PROMPT_KEY = 'notification-prompt-shown';
 
 type NotificationDependencies = Pick<

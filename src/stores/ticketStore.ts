@@ -17,7 +17,7 @@ import type {StoreDependencies} from './storeDependencies';
 
 export const TICKET_TASK_NAME = 'tickets';
 
-export type DraftText = {message: string; contactEmail?: string};
+type DraftText = {message: string; contactEmail?: string};
 
 /** Returns the key of a new ticket's draft. A reply's draft has its ticket's id as key. */
 export function getTicketDraftKey({receiptId, payoutId}: TicketLink): string {

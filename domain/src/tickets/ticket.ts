@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {emailSchema, idSchema, instantSchema} from '../common';
 import {payoutSchema} from '../payouts';
 
-export const MIN_TICKET_MESSAGE_LENGTH = 10;
+const MIN_TICKET_MESSAGE_LENGTH = 10;
 export const MAX_TICKET_MESSAGE_LENGTH = 2000;
 /** A shopper cannot add to a conversation of this length. */
 export const MAX_TICKET_MESSAGE_COUNT = 200;
@@ -57,7 +57,7 @@ export const ticketReplyFormSchema = z.object({
 export const ticketReplySchema = ticketReplyFormSchema.extend({id: idSchema});
 export type TicketReply = z.infer<typeof ticketReplySchema>;
 
-export const ticketMessageSchema = z.object({
+const ticketMessageSchema = z.object({
   id: idSchema,
   author: z.enum(['shopper', 'support']),
   text: z.string(),

@@ -1,7 +1,7 @@
 import express, {Router} from 'express';
 import path from 'node:path';
 
-export const BACK_OFFICE_DIRECTORY = path.join(
+const BACK_OFFICE_DIRECTORY = path.join(
   path.dirname(require.resolve('@cartpenny/backoffice/package.json')),
   'dist',
 );

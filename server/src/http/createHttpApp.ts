@@ -1,7 +1,6 @@
 import {ApiError} from '@cartpenny/domain';
 import express, {type Express} from 'express';
 import helmet from 'helmet';
-
 import type {ServerContext} from '../context';
 import {createBatchingLogger} from '../logger';
 import {createDeletionPages} from '../modules/accounts/deletionPages';

@@ -9,7 +9,7 @@ const CODE_BY_STATUS: Record<number, string> = {
   413: 'request_too_large',
 };
 
-export function convertToApiError(error: unknown): ApiError {
+function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }

@@ -62,7 +62,7 @@ test.each([
   [6, 270],
   [8, 90],
 ])(
-  'R2: EXIF orientation %i is upright for the reviewer, with no EXIF data',
+  'EXIF orientation %i is upright for the reviewer, with no EXIF data',
   async (orientation, angle) => {
     const photo = await sharp(await encodeImage('png'))
       .rotate(angle)

@@ -4,7 +4,7 @@ import path from 'node:path';
 import {createThreadPool} from '../threadPool';
 import type {NormalizationResult} from './normalizeImageThread';
 
-export interface ImageSize {
+interface ImageSize {
   width: number;
   height: number;
 }

@@ -5,7 +5,7 @@ import {openImage} from './openImage';
 const MAX_STORED_PIXEL_COUNT = 12_500_000;
 const JPEG_QUALITY = 88;
 
-export interface NormalizedImage {
+interface NormalizedImage {
   bytes: Uint8Array;
   width: number;
   height: number;
