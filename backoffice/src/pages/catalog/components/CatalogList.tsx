@@ -27,14 +27,9 @@ import QueryView from '../../../components/QueryView';
 import {CATALOG_QUERY_KEY, useRetailerOptions} from '../catalogQueries';
 import DataTable, {type TableColumn} from './DataTable';
 import OptionFilter from './OptionFilter';
+import type {EditorProps} from './RecordDialog';
 
 const SEARCH_DELAY_MS = 250;
-
-export interface EditorProps<Row> {
-  /** Null for a new record. */
-  row: Row | null;
-  onClose(): void;
-}
 
 interface CatalogListProps<Row, Phase> {
   title: string;

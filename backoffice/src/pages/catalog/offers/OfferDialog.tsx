@@ -1,11 +1,8 @@
 import {
-  OFFER_CATEGORY_LABELS,
   offerFormSchema,
   type CatalogOffer,
   type CatalogOfferDetail,
-  type OfferInput,
 } from '@cartpenny/domain';
-import {zodResolver} from '@hookform/resolvers/zod';
 import {
   Box,
   Dialog,
@@ -16,159 +13,57 @@ import {
 } from '@mui/material';
 import {useIsMutating, useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
 import {api} from '../../../api';
-import FormDialog from '../../../components/FormDialog';
-import FormTextField from '../../../components/FormTextField';
 import QueryView from '../../../components/QueryView';
-import {
-  REGION_OPTIONS,
-  useCatalogMutation,
-  useRetailerOptions,
-} from '../catalogQueries';
-import type {EditorProps} from '../components/CatalogList';
-import FieldRow, {DATE_FIELD_PROPS} from '../components/FieldRow';
-import FormOptionField from '../components/FormOptionField';
-import {
-  createFormValues,
-  createOfferUpdate,
-  type OfferFormValues,
-} from './offerForm';
+import RecordDialog, {type EditorProps} from '../components/RecordDialog';
+import {createFormValues, createOfferUpdate} from './offerForm';
+import OfferFields from './OfferFields';
 import OfferImageField, {IMAGE_MUTATION_KEY} from './OfferImageField';
 import OfferPreview from './OfferPreview';
-import ReceiptTermFields from './ReceiptTermFields';
-import RewardFields from './RewardFields';
-
-const CATEGORY_OPTIONS = Object.entries(OFFER_CATEGORY_LABELS).map(
-  ([value, label]) => ({value, label}),
-);
 
 function OfferForm({
   row: offer,
   onClose,
 }: EditorProps<CatalogOfferDetail>): ReactElement {
-  const retailerOptions = useRetailerOptions();
   const isUploading = useIsMutating({mutationKey: IMAGE_MUTATION_KEY}) > 0;
-  const {control, formState, handleSubmit, setError} = useForm<
-    OfferFormValues,
-    unknown,
-    OfferInput
-  >({
-    resolver: zodResolver(offerFormSchema),
-    defaultValues: createFormValues(offer),
-  });
-  const mutation = useCatalogMutation({
-    sendChange: (body: OfferInput) =>
-      offer
-        ? api.catalog.updateOffer({
-            params: {id: offer.id},
-            body: createOfferUpdate(offer, body),
-          })
-        : api.catalog.createOffer({body}),
-    successMessage: 'Offer saved',
-    setError,
-    onSuccess: onClose,
-  });
   return (
-    <FormDialog
-      title={offer ? 'Edit offer' : 'New offer'}
-      submitLabel="Save"
+    <RecordDialog
+      recordType="Offer"
+      row={offer}
+      schema={offerFormSchema}
+      defaultValues={createFormValues(offer)}
       maxWidth="lg"
-      isDirty={formState.isDirty}
-      isSubmitting={mutation.isPending || isUploading}
-      onSubmit={handleSubmit(input => mutation.mutate(input))}
+      isBusy={isUploading}
+      createRecord={api.catalog.createOffer}
+      updateRecord={({params, body}) =>
+        api.catalog.updateOffer({params, body: createOfferUpdate(offer!, body)})
+      }
       onClose={onClose}>
-      <Box
-        sx={{
-          display: 'grid',
-          gridTemplateColumns: {md: 'minmax(0, 1fr) 380px'},
-          alignItems: 'start',
-          gap: 3,
-        }}>
-        <Stack spacing={2}>
-          <Typography variant="h2" component="h3">
-            Product
-          </Typography>
-          <FormTextField
-            control={control}
-            name="title"
-            label="Title"
-            placeholder="The brand, product and size, without the amount"
-            autoFocus
-          />
-          <FieldRow>
-            <FormTextField
-              control={control}
-              name="brand"
-              label="Brand"
-              placeholder="Empty if any brand qualifies"
-            />
-            <FormOptionField
-              control={control}
-              name="category"
-              label="Category"
-              options={CATEGORY_OPTIONS}
-            />
-          </FieldRow>
-          <FormTextField
-            control={control}
-            name="productBarcodes"
-            label="Barcodes"
-            multiline
-            maxRows={4}
-            helperText="UPC or EAN codes, separated by commas or new lines"
-          />
-          <Typography variant="h2" component="h3">
-            Reward
-          </Typography>
-          <RewardFields control={control} />
-          <Typography variant="h2" component="h3">
-            Where and when
-          </Typography>
-          <FormOptionField
-            control={control}
-            name="retailerIds"
-            label="Retailers"
-            options={retailerOptions}
-          />
-          <FormOptionField
-            control={control}
-            name="regions"
-            label="Regions"
-            options={REGION_OPTIONS}
-          />
-          <FieldRow>
-            <FormTextField
-              control={control}
-              name="startsAt"
-              label="First day"
-              {...DATE_FIELD_PROPS}
-            />
-            <FormTextField
-              control={control}
-              name="endsAt"
-              label="Last day"
-              helperText="Includes the whole day in every time zone"
-              {...DATE_FIELD_PROPS}
-            />
-          </FieldRow>
-          <ReceiptTermFields control={control} />
-        </Stack>
-        <Stack spacing={2} sx={{position: 'sticky', top: 8}}>
-          <Typography variant="h2" component="h3">
-            In the app
-          </Typography>
-          <OfferPreview control={control} />
-          <OfferImageField control={control} />
-          {Boolean(offer?.activationCount) && (
-            <Typography variant="body2" color="textSecondary">
-              Shoppers who have already activated this offer keep the amount
-              that they saw.
+      {control => (
+        <Box
+          sx={{
+            display: 'grid',
+            gridTemplateColumns: {md: 'minmax(0, 1fr) 380px'},
+            alignItems: 'start',
+            gap: 3,
+          }}>
+          <OfferFields control={control} />
+          <Stack spacing={2} sx={{position: 'sticky', top: 8}}>
+            <Typography variant="h2" component="h3">
+              In the app
             </Typography>
-          )}
-        </Stack>
-      </Box>
-    </FormDialog>
+            <OfferPreview control={control} />
+            <OfferImageField control={control} />
+            {Boolean(offer?.activationCount) && (
+              <Typography variant="body2" color="textSecondary">
+                Shoppers who have already activated this offer keep the amount
+                that they saw.
+              </Typography>
+            )}
+          </Stack>
+        </Box>
+      )}
+    </RecordDialog>
   );
 }
 
