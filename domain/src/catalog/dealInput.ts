@@ -13,7 +13,7 @@ import {
   retailerIdSchema,
 } from './fields';
 
-/** Refuses a week whose dates were written day first, such as 01/03 to 07/03. */
+/** Refuses a week whose month and day were swapped, as in January 3 to July 3. */
 const MAX_DEAL_DAY_COUNT = 92;
 
 /** A spreadsheet saves "$1.50" as 1.5. Other wording, such as "2 for $5", is kept. */

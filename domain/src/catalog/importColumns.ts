@@ -175,7 +175,8 @@ export const IMPORT_COLUMNS = {
     title: {
       headings: ['title', 'product', 'item', 'deal'],
       isRequired: true,
-      description: 'The product and size',
+      description:
+        'The product and size, like "Whole milk, 1 gal". Unit prices need the size',
     },
     priceText: {
       headings: ['price', 'price_text', 'sale_price'],

@@ -2,29 +2,40 @@ import {normalizeSearchText, splitSearchTerms} from '../common';
 import {createOfferMatcher} from '../groceries';
 import {createLazyGetter} from '../groceries/collections';
 import type {CircularDeal} from './circularDeal';
-import {parseUnitPrice, type UnitPrice} from './unitPrice';
+import {splitPackageSize} from './packageSize';
+import {calculateUnitPrice, type UnitPrice} from './unitPrice';
 
-const UNIT_ORDER = ['item', 'pound', undefined];
+const DIMENSION_ORDER = ['volume', 'weight', 'count', undefined];
 
+/** Results are ordered by dimension, then by unit price. Deals without one come last. */
 export interface DealIndex {
-  /** Returns the deals whose title has every term of `query`, or whose product satisfies it, cheapest first. */
+  /** Returns the deals whose title has every term of `query`, or whose product satisfies it. */
   searchDeals(query: string): CircularDeal[];
-  /** Returns the deals whose product satisfies a list item, cheapest first. */
+  /** Returns the deals whose product satisfies a list item. */
   matchDeals(itemText: string): CircularDeal[];
-  /** True if no deal with the same title and unit is cheaper, and one costs more. */
-  hasLowestPrice(deal: CircularDeal): boolean;
+  getUnitPrice(deal: CircularDeal): UnitPrice | null;
+  /** True if no deal for the same product, in any size, has a lower unit price, and one has a higher. */
+  hasLowestUnitPrice(deal: CircularDeal): boolean;
 }
 
 interface DealEntry {
   deal: CircularDeal;
   searchText: string;
+  productName: string;
   price: UnitPrice | null;
+}
+
+function createEntry(deal: CircularDeal): DealEntry {
+  const searchText = normalizeSearchText(deal.title);
+  const {productName, size} = splitPackageSize(searchText);
+  const price = calculateUnitPrice(deal.priceText, size);
+  return {deal, searchText, productName, price};
 }
 
 function compareByPrice(left: DealEntry, right: DealEntry): number {
   return (
-    UNIT_ORDER.indexOf(left.price?.unit) -
-      UNIT_ORDER.indexOf(right.price?.unit) ||
+    DIMENSION_ORDER.indexOf(left.price?.dimension) -
+      DIMENSION_ORDER.indexOf(right.price?.dimension) ||
     (left.price?.cents ?? 0) - (right.price?.cents ?? 0)
   );
 }
@@ -32,9 +43,9 @@ function compareByPrice(left: DealEntry, right: DealEntry): number {
 function findLowestPriceIds(sortedEntries: DealEntry[]): Set<string> {
   const lowestPriceIds = new Set<string>();
   const cheapestByProduct = new Map<string, {cents: number; ids: string[]}>();
-  for (const {deal, searchText, price} of sortedEntries) {
+  for (const {deal, productName, price} of sortedEntries) {
     if (price) {
-      const productKey = `${price.unit} ${searchText}`;
+      const productKey = `${price.dimension} ${productName}`;
       const cheapest = cheapestByProduct.get(productKey) ?? {
         cents: price.cents,
         ids: [],
@@ -56,13 +67,7 @@ export function createDealIndex(deals: readonly CircularDeal[]): DealIndex {
     deals.map(({id, title}) => ({id, title, brand: null, category: null})),
   );
   const getEntries = createLazyGetter(() =>
-    deals
-      .map(deal => ({
-        deal,
-        searchText: normalizeSearchText(deal.title),
-        price: parseUnitPrice(deal.priceText),
-      }))
-      .sort(compareByPrice),
+    deals.map(createEntry).sort(compareByPrice),
   );
   const getEntriesById = createLazyGetter(
     () => new Map(getEntries().map(entry => [entry.deal.id, entry])),
@@ -89,6 +94,7 @@ export function createDealIndex(deals: readonly CircularDeal[]): DealIndex {
         .flatMap(id => getEntriesById().get(id) ?? [])
         .sort(compareByPrice)
         .map(({deal}) => deal),
-    hasLowestPrice: deal => getLowestPriceIds().has(deal.id),
+    getUnitPrice: deal => getEntriesById().get(deal.id)?.price ?? null,
+    hasLowestUnitPrice: deal => getLowestPriceIds().has(deal.id),
   };
 }

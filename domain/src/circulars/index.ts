@@ -1,2 +1,3 @@
 export * from './circularDeal';
 export * from './dealSearch';
+export {formatUnitPrice} from './unitPrice';

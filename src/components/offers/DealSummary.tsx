@@ -1,4 +1,8 @@
-import {formatShortDate, type CircularDeal} from '@cartpenny/domain';
+import {
+  formatShortDate,
+  formatUnitPrice,
+  type CircularDeal,
+} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppStore} from '../../context/RuntimeContext';
@@ -23,9 +27,9 @@ export default function DealSummary({
     'offers',
     state => state.retailersById[deal.retailerId]?.name,
   );
-  const hasLowestPrice = useAppStore('circulars', state =>
-    state.dealIndex.hasLowestPrice(deal),
-  );
+  const region = useAppStore('session', state => state.region);
+  const dealIndex = useAppStore('circulars', state => state.dealIndex);
+  const unitPrice = dealIndex.getUnitPrice(deal);
   const endText = `Ends ${formatShortDate(deal.weekEnd)}`;
   return (
     <View accessible style={styles.summary}>
@@ -33,8 +37,10 @@ export default function DealSummary({
         <AppText variant="heading" color="link" style={layoutStyles.shrink}>
           {deal.priceText}
         </AppText>
-        {hasLowestPrice && (
-          <StatusLabel title="Lowest" tone="success" icon="trending-down" />
+        {unitPrice && (
+          <AppText color="secondaryText">
+            {formatUnitPrice(unitPrice, region)}
+          </AppText>
         )}
       </Row>
       <AppText>{deal.title}</AppText>
@@ -43,6 +49,13 @@ export default function DealSummary({
           .filter(Boolean)
           .join(' · ')}
       </AppText>
+      {dealIndex.hasLowestUnitPrice(deal) && (
+        <StatusLabel
+          title="Lowest unit price"
+          tone="success"
+          icon="trending-down"
+        />
+      )}
     </View>
   );
 }

@@ -8,7 +8,7 @@ export interface MatchingDeal {
   itemText: string;
 }
 
-/** Returns this week's deals that satisfy a list item: each once, in item order, then cheapest first. */
+/** Returns this week's deals that satisfy a list item: each once, in item order, then by unit price. */
 export function useMatchingDeals(itemTexts: string[]): MatchingDeal[] {
   const dealIndex = useAppStore('circulars', state => state.dealIndex);
   return useMemo(() => {

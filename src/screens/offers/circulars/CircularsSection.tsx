@@ -37,8 +37,7 @@ function DealResults({
         ListHeaderComponent={
           deals.length > 1 ? (
             <AppText color="secondaryText" aria-live="polite">
-              {formatCount(deals.length, 'deal')}, by price per item, then per
-              pound
+              {formatCount(deals.length, 'deal')}, by unit price where known
             </AppText>
           ) : null
         }
