@@ -1,11 +1,13 @@
 import {
+  DATE_ORDERS,
   IMPORT_KINDS,
   SECOND_MS,
   summarizeImport,
+  type DateOrder,
   type ImportError,
   type ImportKind,
 } from '@cartpenny/domain';
-import {Argument, type Command} from 'commander';
+import {Argument, Option, type Command} from 'commander';
 import {createReadStream} from 'node:fs';
 import {stat} from 'node:fs/promises';
 import {importCatalog} from '../modules/catalog/import/importCatalog';
@@ -13,6 +15,12 @@ import {StartupError} from '../startupError';
 import {runWithDatabase} from './runWithDatabase';
 
 const PROGRESS_INTERVAL_MS = 2 * SECOND_MS;
+
+interface ImportCatalogOptions {
+  dryRun: boolean;
+  encoding: string;
+  dateOrder?: DateOrder;
+}
 
 async function* readWithProgress(filePath: string): AsyncGenerator<Buffer> {
   try {
@@ -49,17 +57,23 @@ export function registerImportCatalog(program: Command): void {
     .argument('<file>', 'the CSV file')
     .option('--dry-run', 'report the result without saving', false)
     .option('--encoding <name>', "the file's encoding", 'utf-8')
+    .addOption(
+      new Option(
+        '--date-order <order>',
+        "how to read a date like 03/04/2027; by default, the file's other dates decide",
+      ).choices(DATE_ORDERS),
+    )
     .action(
       (
         kind: ImportKind,
         filePath: string,
-        {dryRun, encoding}: {dryRun: boolean; encoding: string},
+        {dryRun, encoding, dateOrder}: ImportCatalogOptions,
       ) =>
         runWithDatabase(async context => {
           const result = await importCatalog(
             context,
             readWithProgress(filePath),
-            {kind, encoding, isDryRun: dryRun, staffUserId: null},
+            {kind, encoding, dateOrder, isDryRun: dryRun, staffUserId: null},
           );
           const summary = summarizeImport(result, dryRun);
           if (result.errorCount > 0) {
