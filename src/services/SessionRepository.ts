@@ -8,7 +8,7 @@ const TOKEN_KEY = 'session-token';
 
 export interface Session {
   user: User;
-  /** Null if the keychain has lost it. The user's local data is kept for their next sign-in. */
+  /** Null if the keychain has lost it or cannot decrypt it. The user's local data is kept for their next sign-in. */
   token: string | null;
 }
 
@@ -26,7 +26,9 @@ export class SessionRepository {
     return row
       ? {
           user: JSON.parse(row.user_json),
-          token: await this.device.keychain.getItem(TOKEN_KEY),
+          token: await this.device.keychain
+            .getItem(TOKEN_KEY)
+            .catch(() => null),
         }
       : null;
   }

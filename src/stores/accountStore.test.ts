@@ -44,7 +44,8 @@ async function startPopulatedApp(marker) {
   app = await startTestApp(server, {email: user.email});
   await app.services.sync.runAllTasks();
   app.device.network.setConnected(false);
-  const {lists, offers, tickets} = app.stores;
+  const {lists, offers, settings, tickets} = app.stores;
+  await settings.getState().updateSettings({allergenIds: ['milk']});
   await offers.getState().activateOffers([await createTestOffer(server)]);
   await lists.getState().createList({name: `${marker} unsent`, type: 'event'});
   const draftKey = getTicketDraftKey({});
@@ -70,6 +71,7 @@ async function expectEmptyNextAccount(tracePattern) {
   await app.signIn(nextUser.email);
   await app.services.sync.runAllTasks();
   expect(dumpStores()).not.toMatch(tracePattern);
+  expect(app.stores.settings.getState().allergenIds).toEqual([]);
   expect(app.device.notifications.scheduledMessages).toEqual([]);
   const {records} = await nextUser.api.accounts.exportAccount();
   expect(Object.keys(records).filter(name => records[name].length > 0)).toEqual(
@@ -88,6 +90,21 @@ test("after A's session expires and B signs in, nothing of A's is visible or sen
   const {user, tracePattern} = await startPopulatedApp('quillon');
   await user.api.auth.signOutEverywhere();
   await expectEmptyNextAccount(tracePattern);
+});
+
+test('an unreadable keychain expires the session, and signing in again keeps the local data', async () => {
+  const {email} = await createTestUser(server);
+  app = await startTestApp(server, {email});
+  await app.stores.settings.getState().updateSettings({allergenIds: ['milk']});
+  const restartedDevice = app.device.restart();
+  restartedDevice.keychain.getItem = () =>
+    Promise.reject(new Error('decryption failed'));
+  app.device.restart = () => restartedDevice;
+  await app.restart();
+  expect(app.stores.session.getState().status).toBe('expired');
+
+  await app.signIn(email);
+  expect(app.stores.settings.getState().allergenIds).toEqual(['milk']);
 });
 
 test.each(['deleteAccount', 'signOutEverywhere'])(

@@ -37,6 +37,10 @@ export function createSessionStore(
     regionSchema.safeParse(device.locale.getRegion()).data ??
     DEFAULT_REGION;
 
+  /** Allergens are a device setting, but the next user must not see them. */
+  const clearAllergens = (): Promise<void> =>
+    settings.getState().updateSettings({allergenIds: []});
+
   async function applyUser(user: User | null): Promise<void> {
     const previousRegion = store.getState().region;
     store.setState({user, region: user?.region ?? getGuestRegion()});
@@ -62,6 +66,9 @@ export function createSessionStore(
         const {user, token} = await api.auth.verifyCode({
           body: {email, code, region: getState().region},
         });
+        if (session && session.user.email !== user.email) {
+          await clearAllergens();
+        }
         await switcher.sessionRepository.saveSession(user, token);
         await switcher.openAccount({user, token});
       },
@@ -71,8 +78,7 @@ export function createSessionStore(
         createAppApi(device.http, {token: session?.token})
           .auth.signOut()
           .catch(() => {});
-        // Allergens are a device setting, but the next user must not see them.
-        await settings.getState().updateSettings({allergenIds: []});
+        await clearAllergens();
         await switcher.eraseAccount(services.userId);
       },
 

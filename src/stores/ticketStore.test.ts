@@ -113,6 +113,19 @@ test('a refused screenshot leaves the ticket sent and can be replaced', async ()
   ]);
 });
 
+test('a ticket that the server has erased leaves no waiting screenshot on the device', async () => {
+  await attachImage();
+  dropResponses(/^\/media$/);
+  await getState().sendTicket({}, TEXT);
+  await syncTickets();
+  expect(app.device.files.blobsByPath.size).toBe(1);
+
+  await server.database.deleteFrom('tickets').execute();
+  await syncTickets();
+  expect(getState().tickets).toEqual([]);
+  expect(app.device.files.blobsByPath.size).toBe(0);
+});
+
 test('a guest is notified of a reply once', async () => {
   const ticketId = await getState().sendTicket({}, TEXT);
   await sendTestReply(

@@ -111,17 +111,22 @@ export class TicketSyncService {
   ): Promise<void> {
     const requestedById = indexBy(requestedTickets, 'id');
     const serverById = indexBy(serverTickets, 'id');
-    const deletedIds = Object.keys(requestedById).filter(id => !serverById[id]);
+    const deletedTickets = requestedTickets.filter(({id}) => !serverById[id]);
     const changedTickets = serverTickets.filter(
       ({id, revision}) => revision !== requestedById[id]?.revision,
     );
-    if (deletedIds.length + changedTickets.length > 0) {
+    if (deletedTickets.length + changedTickets.length > 0) {
       await this.ticketService.commitChanges(async repository => {
-        await repository.deleteTickets(deletedIds);
+        await repository.deleteTickets(deletedTickets.map(({id}) => id));
         for (const ticket of changedTickets) {
           await repository.saveTicket(ticket);
         }
       });
+    }
+    for (const {screenshotPath} of deletedTickets) {
+      if (screenshotPath) {
+        await this.services.device.files.removePath(screenshotPath);
+      }
     }
   }
 }

@@ -10,6 +10,7 @@ import {StyleSheet} from 'react-native';
 import {z} from 'zod';
 import AppButton from '../../../components/AppButton';
 import FormField from '../../../components/FormField';
+import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import StateView from '../../../components/StateView';
 import {useDialogs} from '../../../context/DialogContext';
@@ -31,6 +32,14 @@ export default function CodeForm({
   const {showToast} = useDialogs();
   const signIn = useAppStore('session', state => state.signIn);
   const requestCode = useAppStore('session', state => state.requestCode);
+  const isOtherAccount = useAppStore(
+    'session',
+    ({user}) => user !== null && user.email !== email,
+  );
+  const hasAllergenAlerts = useAppStore(
+    'settings',
+    state => state.allergenIds.length > 0,
+  );
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {code: ''},
@@ -54,9 +63,15 @@ export default function CodeForm({
       <StateView
         icon="mark-email-read"
         iconColor="link"
-        title="Check your e-mail"
+        title="Check your inbox"
         message={`We sent a code to ${email}. It expires in ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
       />
+      {isOtherAccount && hasAllergenAlerts && (
+        <Notice
+          tone="warning"
+          message="Signing in to a different account turns off the allergen alerts on this phone."
+        />
+      )}
       <FormField
         control={form.control}
         name="code"
