@@ -3,7 +3,9 @@ import {
   createTestCredit,
   createTestOffer,
   createTestUser,
+  uploadTestImage,
 } from '../dev/testing';
+import {createPopulatedAccount} from '../server/src/modules/accounts/testing/createPopulatedAccount';
 import {createTestList} from '../server/src/modules/lists/testing/listFactories';
 import {requestTestPayout} from '../server/src/modules/payouts/testing/requestTestPayout';
 import {
@@ -13,6 +15,7 @@ import {
   getText,
   goBack,
   openTab,
+  signIn,
   test,
 } from './support';
 
@@ -68,6 +71,7 @@ test('a user changes their name and region, exports their data and signs out eve
     regions: ['CA'],
     cashBack: false,
   });
+  await uploadTestImage(user);
   const page = await openApp({email: user.email});
   await checkScreen(page, 'more-long-name');
   await getButton(page, /^Account/).click();
@@ -102,15 +106,16 @@ test('a user changes their name and region, exports their data and signs out eve
   await openTab(page, 'More');
   await getButton(page, /^Account/).click();
   await getButton(page, 'Export my data').click();
+  await checkScreen(page, 'account-export');
   await getButton(page, 'Export').click();
   const sharedFile = await page.waitForFunction(
     () =>
       window.cartpennyDevice.events.find(({type}) => type === 'fileShared')
         ?.file,
   );
-  expect(JSON.parse((await sharedFile.jsonValue()).content)).toMatchObject({
-    records: {users: [{displayName: 'Alex', region: 'CA'}]},
-  });
+  const {records} = JSON.parse((await sharedFile.jsonValue()).content);
+  expect(records.users).toMatchObject([{displayName: 'Alex', region: 'CA'}]);
+  await expect(await page.request.get(records.media[0].url)).toBeOK();
 
   await getButton(page, 'Sign out everywhere').click();
   await getButton(page, 'Sign out').click();
@@ -118,6 +123,63 @@ test('a user changes their name and region, exports their data and signs out eve
   await expect(user.api.auth.getCurrentUser()).rejects.toMatchObject({
     status: 401,
   });
+});
+
+test("after A signs out and B signs in, no screen shows anything of A's", async ({
+  server,
+  openApp,
+}) => {
+  const {user} = await createPopulatedAccount(server, 'zephyrine');
+  const page = await openApp({email: user.email});
+  const visitScreens = async expectText => {
+    await openTab(page, 'Lists');
+    await expectText('zephyrine list', 'No lists yet');
+    await openTab(page, 'Rewards');
+    await expectText('$7.00', '$0.00');
+    await openTab(page, 'Scan');
+    await getButton(page, 'History').click();
+    await expectText('zephyrine scan', 'No scans yet');
+    await goBack(page);
+    await openTab(page, 'More');
+    await getButton(page, /^Support/).click();
+    await expectText('zephyrine question', 'How can we help?');
+    await goBack(page);
+  };
+  await visitScreens(text => expect(getText(page, text).first()).toBeVisible());
+
+  await getButton(page, 'Sign out').click();
+  await checkScreen(page, 'more-sign-out');
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await expect(getButton(page, 'Sign out')).toHaveCount(0);
+  await signIn(page, server, 'sam@example.com');
+  await visitScreens(async (text, emptyStateText) => {
+    await expect(getText(page, emptyStateText).first()).toBeVisible();
+    // Unlike getText, this includes the mounted screens behind the current one.
+    await expect(page.getByText(text)).toHaveCount(0);
+  });
+  await expect(page.locator('body')).not.toContainText(/zephyrine/i);
+});
+
+test('a region change that ends after Back closes no other screen', async ({
+  openApp,
+}) => {
+  const page = await openApp({email: 'sam@example.com'});
+  await getButton(page, /^Account/).click();
+  await getButton(page, /^Region/).click();
+  const heldRoute = new Promise(resolve =>
+    page.route('**/api/me', route =>
+      route.request().method() === 'PATCH' ? resolve(route) : route.continue(),
+    ),
+  );
+  await getText(page, /^Canada$/).click();
+  await goBack(page);
+  await (await heldRoute).continue();
+  await page.unrouteAll();
+  await expect(getButton(page, 'Region Canada')).toBeVisible();
+  await getButton(page, /^Name/).click();
+  await page.getByRole('textbox', {name: 'Name'}).fill('Alex');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Name Alex')).toBeVisible();
 });
 
 test('deletion in the app first names the balance and the shared lists', async ({
@@ -164,6 +226,7 @@ test('deletion on the web page needs the e-mailed code and signs the phone out',
   await page.getByLabel('6-digit code').fill('12');
   await getButton(page, 'Continue').click();
   await expect(page.getByRole('alert')).toContainText('That code is wrong');
+  await checkScreen(page, 'account-web-code');
   await page
     .getByLabel('6-digit code')
     .fill(server.mailbox.getLatestCode(user.email));
@@ -172,6 +235,7 @@ test('deletion on the web page needs the e-mailed code and signs the phone out',
   await checkScreen(page, 'account-web-warning');
   await getButton(page, 'Delete my account').click();
   await expect(page.getByRole('heading')).toHaveText('Account deleted');
+  await checkScreen(page, 'account-web-deleted');
 
   await openTab(phone, 'Lists');
   await openTab(phone, 'More');

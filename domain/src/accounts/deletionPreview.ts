@@ -51,7 +51,7 @@ export function listDeletionWarnings({
       kind: 'erasedData',
       title: 'Your data is erased for good',
       lines: [
-        'Your profile, lists, scans, receipts, photos and support tickets are deleted, and every device is signed out.',
+        'Your profile, lists, scans, receipts, photos and support tickets are deleted, and every device is signed out. The photo links in a data export stop working.',
       ],
     },
     {

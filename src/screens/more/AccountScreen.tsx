@@ -1,4 +1,4 @@
-import {formatDate} from '@cartpenny/domain';
+import {EXPORT_LINK_LIFETIME_DAYS, formatDate} from '@cartpenny/domain';
 import {useState, type ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 import AppText from '../../components/AppText';
@@ -7,7 +7,7 @@ import OfflineBanner from '../../components/OfflineBanner';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import StateView from '../../components/StateView';
+import SignInPrompt from '../../components/SignInPrompt';
 import {useDialogs} from '../../context/DialogContext';
 import {useAppStore} from '../../context/RuntimeContext';
 import {usePalette} from '../../context/theme';
@@ -31,8 +31,7 @@ export default function AccountScreen({
   const [handleExport, isExporting] = useExclusiveAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Export your data?',
-      message:
-        'The file holds your profile, lists, scans, receipts, rewards, payouts and tickets, with a list of your photos. Anyone you share it with can read it.',
+      message: `The file holds your profile, lists, scans, receipts, rewards, payouts and tickets, with links that open your photos for ${EXPORT_LINK_LIFETIME_DAYS} days. Anyone you share it with can see them.`,
       confirmLabel: 'Export',
     });
     if (isConfirmed) {
@@ -41,17 +40,7 @@ export default function AccountScreen({
   });
 
   if (!user || status !== 'signed_in') {
-    return (
-      <StateView
-        icon="lock-outline"
-        title="Your session has ended"
-        message="Sign in again to manage your account."
-        action={{
-          label: 'Sign in',
-          onPress: () => navigation.navigate('SignIn'),
-        }}
-      />
-    );
+    return <SignInPrompt subject="your account" />;
   }
   return (
     <Screen>

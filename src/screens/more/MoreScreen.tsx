@@ -85,6 +85,7 @@ export default function MoreScreen({
         </RowGroup>
         {status !== 'guest' && (
           <AppButton
+            type="outline"
             title="Sign out"
             icon="logout"
             isDestructive

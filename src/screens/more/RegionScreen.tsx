@@ -6,6 +6,7 @@ import {
   SUPPORTED_REGIONS,
 } from '@cartpenny/domain';
 import {useMemo, type ReactElement} from 'react';
+import OfflineBanner from '../../components/OfflineBanner';
 import OptionList, {type Option} from '../../components/OptionList';
 import Screen from '../../components/Screen';
 import {useAppStore} from '../../context/RuntimeContext';
@@ -33,17 +34,23 @@ function listRegionOptions(): Option<string>[] {
 export default function RegionScreen({
   navigation,
 }: StackScreenProps<'Region'>): ReactElement {
-  const currentRegion = useAppStore('session', state => state.region);
-  const changeRegion = useAppStore('session', state => state.changeRegion);
+  const {
+    user,
+    region: currentRegion,
+    changeRegion,
+  } = useAppStore('session', state => state);
   const options = useMemo(() => listRegionOptions(), []);
 
   const [handleSelect] = useExclusiveAction(async (region: string) => {
     await changeRegion(region);
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
 
   return (
     <Screen>
+      {user && <OfflineBanner message="Connect to change your region." />}
       <OptionList
         options={options}
         selectedValue={currentRegion}

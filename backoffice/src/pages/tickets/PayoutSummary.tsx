@@ -27,7 +27,7 @@ export default function PayoutSummary({
     Settled: payout.settledAt && formatDateTime(payout.settledAt),
     'PayPal status': payout.providerStatus,
     'PayPal batch': payout.externalId,
-    'Payout id': payout.id,
+    'Payout ID': payout.id,
   };
   return (
     <Card sx={{p: 2}}>

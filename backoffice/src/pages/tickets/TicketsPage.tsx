@@ -9,6 +9,7 @@ import {
 import ForumIcon from '@mui/icons-material/ForumOutlined';
 import InboxIcon from '@mui/icons-material/InboxOutlined';
 import {
+  Alert,
   Box,
   Card,
   Pagination,
@@ -70,8 +71,8 @@ export default function TicketsPage(): ReactElement {
               value={status ?? 'all'}
               sx={{px: 1.5, color: 'text.secondary'}}
               onClick={() => updateFilter({status})}>
-              {status ? TICKET_STATUS_LABELS[status] : 'All'} (
-              {countTickets(status)})
+              {status ? TICKET_STATUS_LABELS[status] : 'All'}
+              {inboxQuery.data && ` (${countTickets(status)})`}
             </ToggleButton>
           ))}
         </ToggleButtonGroup>
@@ -85,6 +86,12 @@ export default function TicketsPage(): ReactElement {
           onChange={event => updateFilter({search: event.target.value})}
         />
       </PageHeader>
+      {inboxQuery.isRefetchError && (
+        <Alert severity="warning" sx={{mb: 2}}>
+          Can't reach the server. New tickets and messages will show when it's
+          back.
+        </Alert>
+      )}
       <Stack direction="row" sx={{flex: 1, minHeight: 0, gap: 2}}>
         <Card sx={{width: 320, flexShrink: 0, overflow: 'auto'}}>
           <QueryView query={inboxQuery}>
@@ -94,11 +101,11 @@ export default function TicketsPage(): ReactElement {
               ) : (
                 <EmptyState
                   Icon={InboxIcon}
-                  title={filter.search ? 'No matches' : 'Nothing here'}
+                  title={filter.search ? 'No matches' : 'No tickets'}
                   message={
                     filter.search
                       ? 'Try other words or another status.'
-                      : 'No ticket has this status.'
+                      : 'New ones show here by themselves.'
                   }
                 />
               )

@@ -14,7 +14,7 @@ export default function MessageBubble({
   return (
     <View style={[styles.message, isOwn && styles.ownMessage]}>
       <AppText variant="caption" color="secondaryText">
-        {isOwn ? 'You' : 'Cartpenny support'} · {formatDateTime(createdAt)}
+        {isOwn ? 'You' : 'Support'} · {formatDateTime(createdAt)}
       </AppText>
       <View
         style={[
