@@ -15,6 +15,8 @@ import {
 
 /** Refuses a week whose month and day were swapped, as in January 3 to July 3. */
 const MAX_DEAL_DAY_COUNT = 92;
+/** What people and programs write for a missing value. */
+const PLACEHOLDER_PATTERN = /^(n\/?a|nan|inf|null|none|tb[ad]|[-–—?]+)$/i;
 
 /** A spreadsheet saves "$1.50" as 1.5. Other wording, such as "2 for $5", is kept. */
 function formatPriceText(priceText: string): string {
@@ -28,7 +30,9 @@ export const dealInputSchema = z
   .object({
     retailerId: retailerIdSchema,
     title: createLineSchema(120, 'Enter the product'),
-    priceText: createLineSchema(60, 'Enter a price').overwrite(formatPriceText),
+    priceText: createLineSchema(60, 'Enter a price')
+      .refine(text => !PLACEHOLDER_PATTERN.test(text), 'Enter a price')
+      .overwrite(formatPriceText),
     weekStart: dateSchema,
     weekEnd: dateSchema,
   })

@@ -1,7 +1,7 @@
 import {HOUR_MS, isCashBackRegion} from '../common';
 import type {Offer} from './offer';
 
-export const MAX_ACTIVATION_DELAY_MS = 72 * HOUR_MS;
+const MAX_ACTIVATION_DELAY_MS = 72 * HOUR_MS;
 
 export type ActivationRefusal =
   'us_only' | 'offer_not_in_region' | 'offer_not_started' | 'offer_expired';

@@ -2,7 +2,7 @@ import type {Coordinates} from '../common';
 
 export const EARTH_RADIUS_KM = 6371.0088;
 
-export interface DistanceUnit {
+interface DistanceUnit {
   symbol: string;
   lengthKm: number;
 }

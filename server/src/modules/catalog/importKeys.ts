@@ -24,8 +24,8 @@ export function createStoreKey(
   storeNumber?: string,
 ): string {
   if (storeNumber) {
-    // A spreadsheet drops leading zeros.
-    return createImportKey(retailerId, storeNumber.replace(/^#?0*/, ''));
+    // A spreadsheet drops leading zeros, and an export can write 206 as 206.0.
+    return createImportKey(retailerId, storeNumber.replace(/^#?0*|\.0$/g, ''));
   }
   return address && city
     ? createImportKey(retailerId, address, city, state)

@@ -7,6 +7,8 @@ import type {FileLayout} from './fileLayout';
 import {FileError} from './importResult';
 
 const HEADER_SEARCH_LENGTH = 32_768;
+/** A larger exponent is left for the schemas to refuse, because it can hide lost digits. */
+const SMALL_SCIENTIFIC_NUMBER_PATTERN = /^\d[.,]\d+E[-+]0[0-2]$/i;
 
 export interface CsvRow {
   rowNumber: number;
@@ -40,9 +42,12 @@ async function* decodeText(
   }
 }
 
-/** Removes padding, and the `="…"` or apostrophe that keeps a number as text in a spreadsheet. */
+/** Removes padding, the `="…"` or apostrophe that keeps a number as text in a spreadsheet, and scientific notation. */
 function cleanCell(cell: string): string {
-  return cell.trim().replace(/^="(.*)"$|^'(?=[-\d])/, '$1');
+  const text = cell.trim().replace(/^="(.*)"$|^'(?=[-\d])/, '$1');
+  return SMALL_SCIENTIFIC_NUMBER_PATTERN.test(text)
+    ? String(Number(text.replace(',', '.')))
+    : text;
 }
 
 async function* readRows(

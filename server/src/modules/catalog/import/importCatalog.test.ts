@@ -89,6 +89,10 @@ test.each<[string, (text: string) => string]>([
     'other spellings of amounts',
     text => text.replace(',1.50,', ',$1.50,').replace('$3.50', '3.5'),
   ],
+  [
+    'amounts in scientific notation',
+    text => text.replace(',0.75,', ',7.5E-01,').replace('$3.50', '3.50E+00'),
+  ],
   ['US dates', text => text.replace(/2027-0(\d)-0?(\d+)/g, '$1/$2/2027')],
   ['written dates', text => text.replace(/2027-03-(\d+)/g, '$1-MAR-27')],
   [
@@ -112,6 +116,16 @@ test.each(IMPORT_KINDS)('importing %s again changes nothing', async kind => {
     errorCount: 0,
   });
 });
+
+test.each(['#0206', '206.0'])(
+  'the store number %s matches store 206',
+  async storeNumber => {
+    const file = readTemplate('stores').replace('206', storeNumber);
+    expect(await importTestFile(server, 'stores', file)).toMatchObject({
+      unchangedCount: 2,
+    });
+  },
+);
 
 test('a dry run counts the changes, and an update keeps absent columns, also of an activated coupon', async () => {
   const {id: userId} = await createTestUser(server);
@@ -143,6 +157,7 @@ test.each<[ImportKind, string, string, number, string | null, string]>([
   ],
   ['offers', 'PENNE75', '8.11E+15', 3, 'coupon_code', 'scientific notation'],
   ['offers', '2027-03-31', '46477', 2, 'end_date', 'as a number'],
+  ['circulars', '$1.99/lb', 'NaN', 2, 'price', 'Enter a price'],
   ['circulars', '$1.99/lb', '#N/A', 2, 'price', "formula's error"],
   [
     'circulars',
@@ -224,7 +239,7 @@ test('a file that is not UTF-8 is refused until its encoding is named', async ()
 test('USDA rows with an unknown retailer or no coordinates are counted and skipped', async () => {
   const file = [
     'Record_ID,Store_Name,Store_Street_Address,City,State,Zip_Code,County,Latitude,Longitude',
-    '1,EXAMPLE MKT  206,1 Oak St,Allston,MA,2134,SUFFOLK,42.35,-71.13',
+    '1.0,EXAMPLE MKT  206,1 Oak St,Allston,MA,2134,SUFFOLK,42.35,-71.13',
     '2,Example Market 9,2 Oak St,Allston,MA,2134,SUFFOLK,0,0',
     '3,Example Market 10,3 Oak St,Allston,MA,2134,SUFFOLK,,',
     '4,Corner Deli,4 Oak St,Allston,MA,2134,SUFFOLK,42.35,-71.13',

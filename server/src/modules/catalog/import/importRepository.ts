@@ -4,7 +4,7 @@ import type {CatalogTable} from '../catalogRepository';
 import type {CsvRow} from './csvReader';
 import type {WriteCounts} from './fileLayout';
 
-export interface Upsert<Field extends string> {
+interface Upsert<Field extends string> {
   table: CatalogTable;
   conflictTarget: string;
   insertedFields: readonly Field[];
@@ -14,7 +14,7 @@ export interface Upsert<Field extends string> {
   updateExpressions?: Partial<Record<Field, string>>;
 }
 
-export interface WrittenRow {
+interface WrittenRow {
   id: string;
   isCreated: boolean;
 }

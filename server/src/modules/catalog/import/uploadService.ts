@@ -23,8 +23,10 @@ const INTERRUPTED_RESULT = createFailedResult(
 
 type ImportJobPayload = RecordId & Pick<ImportOptions, 'dateOrder'>;
 
+/** Few attempts, because the file itself can be what kills the worker. */
 export const importUploadJob = defineJob<ImportJobPayload>(
   'import_catalog_upload',
+  {maxAttemptCount: 3},
 );
 
 export function queueImport(

@@ -118,7 +118,7 @@ export const USDA_STORE_LAYOUT: FileLayout<
         ) {
           return 'noCoordinates';
         }
-        if (!/^\d{1,15}$/.test(cells.id)) {
+        if (!/^\d{1,15}(\.0+)?$/.test(cells.id)) {
           throw new FieldError('id', "Enter USDA's record number");
         }
         return {
