@@ -51,6 +51,8 @@ test('acceptance 7: in Canada, a cash-back offer cannot be activated and says wh
   await expect(getButton(page, 'Activate')).toBeDisabled();
 
   await openLink(page, `cartpenny://offers/${randomUUID()}`);
+  await getButton(page, 'Browse offers').waitFor();
+  await checkScreen(page, 'offer-missing');
   await getButton(page, 'Browse offers').click();
   await expectOffers(page, ['Greek Yogurt']);
 });
@@ -174,6 +176,9 @@ test('circulars compare prices and add a deal to a list, offline too', async ({
   await page.reload();
   await openTab(page, 'Offers');
   await page.getByRole('tab', {name: 'Circulars'}).click();
+  await page.getByRole('searchbox').fill('saffron');
+  await expect(getText(page, 'Not on sale this week')).toBeVisible();
+  await checkScreen(page, 'circulars-no-match');
   await page.getByRole('searchbox').fill('chicken');
   const prices = getText(page, /^\$[\d.]+\/lb$/);
   await expect(getText(page, 'Lowest')).toHaveCount(1);

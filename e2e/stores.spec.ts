@@ -42,7 +42,7 @@ test('the map shows the stores around the user, pans, zooms and opens a store', 
   await checkScreen(page, 'stores-start');
   await getButton(page, 'Use my location').click();
   await expect(getText(page, /\d+ stores near you/)).toBeVisible();
-  await expect(getButton(page, / mi$/).first()).toContainText(
+  await expect(getButton(page, /\d mi /).first()).toContainText(
     stores[0]!.address,
   );
   const pin = page.getByTestId(`pin-${store.id}`);
@@ -122,6 +122,8 @@ test('with location denied, a typed code finds stores, and the result stays offl
   await checkScreen(page, 'stores-distant');
 
   await searchPostalCode(page, 'm5v 3l9');
+  await getButton(page, 'Change').waitFor();
+  await checkScreen(page, 'stores-other-country');
   await getButton(page, 'Change').click();
   await page.getByRole('radio', {name: 'Canada'}).click();
   await expect(getText(page, 'stores near Downtown Toronto')).toBeVisible();
@@ -130,6 +132,10 @@ test('with location denied, a typed code finds stores, and the result stays offl
   await page.reload();
   await openStores(page);
   await expect(getText(page, 'Showing your last search')).toBeVisible();
-  await expect(getButton(page, /^Maplecart.* km$/).first()).toBeVisible();
+  await expect(getButton(page, /^Maplecart.* km /).first()).toBeVisible();
   await checkScreen(page, 'stores-offline');
+  await searchPostalCode(page, 'M5');
+  await getButton(page, 'Find stores near me').click();
+  await expect(page.getByRole('textbox')).toHaveValue('');
+  await expect(getText(page, 'Enter a ZIP code')).toBeHidden();
 });

@@ -38,6 +38,10 @@ async function syncDealTitles() {
     .map(({title}) => title);
 }
 
+function changeRegion(region: string) {
+  return app.stores.session.getState().changeRegion(region);
+}
+
 beforeAll(async () => {
   server = await startTestServer();
   // March 7 in Chicago; March 8 in New York and in UTC.
@@ -73,9 +77,8 @@ test('every page survives an offline restart, until the deals end', async () => 
   expect(await syncDealTitles()).toEqual([]);
 });
 
-test('edits and region changes replace the deals, and an unchanged feed keeps its state', async () => {
+test('an edit replaces the deals, and an unchanged feed keeps its state', async () => {
   await insertDeals(['Milk']);
-  await insertDeals(['Maple Syrup'], {region: 'CA'});
   await syncDealTitles();
   const state = app.stores.circulars.getState();
   await syncDealTitles();
@@ -87,6 +90,30 @@ test('edits and region changes replace the deals, and an unchanged feed keeps it
     .where('title', '=', 'Milk')
     .execute();
   expect(await syncDealTitles()).toEqual(['Oat Milk']);
-  await app.stores.session.getState().changeRegion('CA');
-  expect(await syncDealTitles()).toEqual(['Maple Syrup']);
+});
+
+test.each([undefined, 'dana@example.com'])(
+  'a region change replaces the deals, with account %s',
+  async email => {
+    await insertDeals(['Milk']);
+    await insertDeals(['Maple Syrup'], {region: 'CA'});
+    await app.stop();
+    app = await startTestApp(server, {email});
+    expect(await syncDealTitles()).toEqual(['Milk']);
+    await changeRegion('CA');
+    expect(await syncDealTitles()).toEqual(['Maple Syrup']);
+    await changeRegion('DE');
+    expect(await syncDealTitles()).toEqual([]);
+  },
+);
+
+test('offline, a region shows only its own stored deals', async () => {
+  await insertDeals(['Milk']);
+  await syncDealTitles();
+  app.device.network.setConnected(false);
+  await changeRegion('CA');
+  expect(await syncDealTitles()).toEqual([]);
+  expect(app.stores.circulars.getState().hasFeed).toBe(false);
+  await changeRegion('US');
+  expect(await syncDealTitles()).toEqual(['Milk']);
 });

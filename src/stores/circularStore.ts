@@ -16,7 +16,7 @@ import type {StoreDependencies} from './storeDependencies';
 export const CIRCULAR_TASK_NAME = 'circulars';
 
 /** The region's deals that run on the device's local date. */
-export interface CircularState {
+interface CircularState {
   /** False until the deals have been read from the device or downloaded. */
   hasFeed: boolean;
   dealsByRetailerId: Record<string, CircularDeal[]>;

@@ -1,9 +1,16 @@
 import {startTestServer, waitUntil, type TestServer} from '../../dev/testing';
 import {startTestApp, type TestApp} from '../../dev/testing/testApp';
+import {insertTestStores} from '../../server/src/modules/stores/testing/insertTestStores';
+import {NEARBY_TASK_NAME} from './nearbyStore';
 
 let server: TestServer;
 let app: TestApp;
 const getState = () => app.stores.nearby.getState();
+
+async function changeRegion(region: string) {
+  await app.stores.session.getState().changeRegion(region);
+  await app.services.sync.runTask(NEARBY_TASK_NAME);
+}
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -49,4 +56,23 @@ test('a search made offline runs on reconnection', async () => {
   app.device.network.setConnected(true);
   await waitUntil(() => getState().search !== null);
   expect(getState().failure).toBeNull();
+});
+
+test("a region change repeats the search among the new region's stores", async () => {
+  await insertTestStores(server, [{lat: 42.33, lng: -83.05}], 'US');
+  await insertTestStores(server, [{lat: 42.31, lng: -83.04}], 'CA');
+  await getState().searchStores({kind: 'device'});
+  expect(getState().search.stores).toMatchObject([{region: 'US'}]);
+  await changeRegion('CA');
+  expect(getState().search.stores).toMatchObject([{region: 'CA'}]);
+});
+
+test('each region keeps its own postal code', async () => {
+  await getState().searchStores({kind: 'postalCode', postalCode: '02134'});
+  await changeRegion('CA');
+  expect(getState().search).toBeNull();
+  await getState().searchStores({kind: 'postalCode', postalCode: 'K0K'});
+  expect(getState().search.placeName).toBe('Picton, Ontario K0K');
+  await changeRegion('US');
+  expect(getState().search.placeName).toBe('Allston, MA 02134');
 });

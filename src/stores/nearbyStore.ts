@@ -1,6 +1,7 @@
 import {getErrorCode} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {
+  isForeignPostalCode,
   StoreSearchService,
   type SearchTarget,
   type StoreSearch,
@@ -9,7 +10,7 @@ import type {StoreDependencies} from './storeDependencies';
 
 export const NEARBY_TASK_NAME = 'nearby-stores';
 
-export interface NearbyState {
+interface NearbyState {
   /** The latest successful search. A failed one leaves it in place. */
   search: StoreSearch | null;
   isSearching: boolean;
@@ -74,8 +75,11 @@ export function createNearbyStore({
     isPublic: true,
     isRegional: true,
     async load() {
-      previousRegionTarget = store.getState().search?.target;
-      const search = await searchService.loadSearch(session.getState().region);
+      const {region} = session.getState();
+      const target = store.getState().search?.target;
+      previousRegionTarget =
+        target && isForeignPostalCode(target, region) ? undefined : target;
+      const search = await searchService.loadSearch(region);
       latestSearchId++;
       store.setState({search, isSearching: false, failure: null});
     },

@@ -2,7 +2,7 @@ import type {CircularDeal} from '@cartpenny/domain';
 import {useMemo} from 'react';
 import {useAppStore} from '../../context/RuntimeContext';
 
-export interface MatchingDeal {
+interface MatchingDeal {
   deal: CircularDeal;
   /** The first of `itemTexts` that the deal satisfies. */
   itemText: string;

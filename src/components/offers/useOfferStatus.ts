@@ -9,7 +9,7 @@ import type {LocalActivation} from '../../services/offers/ActivationService';
 import {describeErrorCode} from '../../utils/errorMessages';
 import type {StatusAppearance} from '../tones';
 
-export interface OfferStatus {
+interface OfferStatus {
   activation: LocalActivation | undefined;
   /** Null until the offer is activated. */
   activationAppearance: StatusAppearance | null;

@@ -23,7 +23,7 @@ export interface LocalActivation extends Activation {
   isWaiting: boolean;
 }
 
-export interface ActivationSnapshot {
+interface ActivationSnapshot {
   activations: LocalActivation[];
   offers: Offer[];
 }

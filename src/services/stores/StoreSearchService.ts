@@ -1,6 +1,7 @@
 import {
   ApiError,
   coordinatesSchema,
+  getPostalCodeRegion,
   NO_RESPONSE_STATUS,
   storeSearchResultSchema,
   type Coordinates,
@@ -22,6 +23,16 @@ const storeSearchSchema = storeSearchResultSchema.extend({
   target: searchTargetSchema,
 });
 export type StoreSearch = z.infer<typeof storeSearchSchema>;
+
+export function isForeignPostalCode(
+  target: SearchTarget,
+  region: string,
+): boolean {
+  return (
+    target.kind === 'postalCode' &&
+    getPostalCodeRegion(target.postalCode) !== region
+  );
+}
 
 function getCacheKey(region: string): string {
   return `store-search-${region}`;

@@ -17,6 +17,11 @@ const COLUMNS: TableColumn<CatalogStore>[] = [
   },
 ];
 
+/** Many stores share their retailer's name. */
+function describeStore({name, address}: CatalogStore): string {
+  return address ? `${name} at ${address}` : name;
+}
+
 export default function StoresPage(): ReactElement {
   return (
     <CatalogList
@@ -26,11 +31,11 @@ export default function StoresPage(): ReactElement {
       Editor={StoreDialog}
       columns={COLUMNS}
       fetchPage={api.catalog.listStores}
-      getName={row => row.name}
+      getName={describeStore}
       renderAction={row => (
         <ConfirmedAction
           verb="Delete"
-          recordName={row.name}
+          recordName={describeStore(row)}
           consequence="Shoppers will no longer see it on the map. A file that still lists it adds it again."
           sendChange={() => api.catalog.deleteStore({params: {id: row.id}})}
         />

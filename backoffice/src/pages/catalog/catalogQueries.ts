@@ -32,7 +32,7 @@ export function useRetailerOptions(): Option[] {
   return data ?? [];
 }
 
-export function refreshCatalog(): Promise<void> {
+function refreshCatalog(): Promise<void> {
   return queryClient.invalidateQueries({queryKey: [CATALOG_QUERY_KEY]});
 }
 

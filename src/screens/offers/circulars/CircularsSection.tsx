@@ -73,7 +73,7 @@ export default function CircularsSection(): ReactElement {
       {hasDeals && (
         <SectionToolbar>
           <SearchField
-            label="Compare prices across stores"
+            label="Compare prices"
             value={query}
             onChange={setQuery}
           />

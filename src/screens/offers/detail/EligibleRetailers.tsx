@@ -52,5 +52,5 @@ export default function EligibleRetailers({
 
 const styles = StyleSheet.create({
   header: {marginVertical: -10},
-  retailer: {flexGrow: 1, minWidth: '45%', flexShrink: 1},
+  retailer: {minWidth: '45%', flexShrink: 1},
 });

@@ -20,10 +20,12 @@ export default function PostalCodeForm(): ReactElement {
   const {search, failure, searchStores} = useAppStore('nearby', state => state);
   const {control, handleSubmit, reset, setError, clearErrors} = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: {
+    // The field follows the search, which a region change replaces, unless the user has typed.
+    values: {
       postalCode:
         search?.target.kind === 'postalCode' ? search.target.postalCode : '',
     },
+    resetOptions: {keepDirtyValues: true, keepErrors: true},
     reValidateMode: 'onSubmit',
   });
 
@@ -40,7 +42,7 @@ export default function PostalCodeForm(): ReactElement {
 
   function handleLocate(): void {
     Keyboard.dismiss();
-    reset({postalCode: ''});
+    reset({postalCode: ''}, {keepDirtyValues: false, keepErrors: false});
     void searchStores({kind: 'device'});
   }
 

@@ -1,9 +1,9 @@
-import {getPostalCodeRegion} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import Notice from '../../../components/Notice';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {usePermission} from '../../../hooks/usePermission';
+import {isForeignPostalCode} from '../../../services/stores/StoreSearchService';
 import {describeErrorCode} from '../../../utils/errorMessages';
 
 /** Says why a search failed, or why its stores are in another country. */
@@ -36,10 +36,7 @@ export default function SearchNotice(): ReactElement | null {
       />
     );
   }
-  if (
-    search?.target.kind === 'postalCode' &&
-    getPostalCodeRegion(search.target.postalCode) !== region
-  ) {
+  if (search && isForeignPostalCode(search.target, region)) {
     return (
       <Notice
         tone="info"

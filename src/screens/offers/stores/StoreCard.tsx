@@ -4,10 +4,11 @@ import {
   type StoreLocation,
 } from '@cartpenny/domain';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import InitialAvatar from '../../../components/InitialAvatar';
 import {layoutStyles} from '../../../components/layoutStyles';
+import Row from '../../../components/Row';
 import {useAppStore} from '../../../context/RuntimeContext';
 import CardRow from '../CardRow';
 
@@ -26,6 +27,7 @@ export default function StoreCard({
     'circulars',
     state => state.dealsByRetailerId[store.retailerId]?.length,
   );
+  const address = [store.address, store.city].filter(Boolean).join(', ');
   const savingsText = [
     offerCount && formatCount(offerCount, 'offer'),
     dealCount && formatCount(dealCount, 'deal'),
@@ -36,19 +38,25 @@ export default function StoreCard({
     <CardRow onPress={onPress}>
       <InitialAvatar name={store.name} size={40} />
       <View style={layoutStyles.fill}>
-        <AppText variant="title">{store.name}</AppText>
-        <AppText color="secondaryText" numberOfLines={2}>
-          {[store.address, store.city].filter(Boolean).join(', ')}
-        </AppText>
+        <Row isWrapping style={styles.titleRow}>
+          <AppText variant="title" style={layoutStyles.shrink}>
+            {store.name}
+          </AppText>
+          <AppText variant="label">
+            {formatDistance(store.distanceKm, store.region)}
+          </AppText>
+        </Row>
+        {address !== '' && <AppText color="secondaryText">{address}</AppText>}
         {savingsText !== '' && (
           <AppText variant="label" color="success">
             {savingsText}
           </AppText>
         )}
       </View>
-      <AppText variant="label">
-        {formatDistance(store.distanceKm, store.region)}
-      </AppText>
     </CardRow>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: {justifyContent: 'space-between', rowGap: 0},
+});

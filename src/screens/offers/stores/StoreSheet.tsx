@@ -39,7 +39,9 @@ export default function StoreSheet({
     'circulars',
     state => state.dealsByRetailerId[store.retailerId],
   );
-  const address = formatStoreAddress(store);
+  const address =
+    formatStoreAddress(store) ||
+    `${store.lat.toFixed(4)}, ${store.lng.toFixed(4)}`;
   const handleShare = useAction(() =>
     share.shareText(`${store.name}, ${address}`),
   );

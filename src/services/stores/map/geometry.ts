@@ -14,7 +14,7 @@ export type LayerName =
   | 'states'
   | 'countries';
 
-export type PlaceKind = 'town' | 'district' | 'state' | 'water';
+type PlaceKind = 'town' | 'district' | 'state' | 'water';
 
 /** The format of assets/map/geometry.json. Points are written by `encodePoints`. */
 export interface EncodedGeometry {
@@ -50,7 +50,7 @@ export function encodePoints(points: Point[]): string {
     .join(',');
 }
 
-export function decodePoints(encodedPoints: string): Point[] {
+function decodePoints(encodedPoints: string): Point[] {
   const deltas = encodedPoints.split(',');
   const points: Point[] = [];
   for (let index = 0, x = 0, y = 0; index < deltas.length; index += 2) {

@@ -20,7 +20,7 @@ const LABEL_SPACING = 20;
 
 export const LABEL_HALO_WIDTH = 3;
 
-export interface MapLabel {
+interface MapLabel {
   text: string;
   /** The centre of the baseline, in the frame's pixels. */
   x: number;

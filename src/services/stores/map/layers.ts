@@ -23,7 +23,7 @@ const URBAN_VERTEX_COUNT = 14;
 const WORLD_WIDTH_KM = getWorldWidthKm(40);
 
 /** The attributes of one SVG path. */
-export interface MapLayer {
+interface MapLayer {
   id: string;
   pathData: string;
   fill: string;

@@ -19,7 +19,7 @@ import type {z} from 'zod';
 const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 const DEFAULT_DURATION_DAYS = 30;
 
-export type OfferFormValues = z.input<typeof offerFormSchema>;
+type OfferFormValues = z.input<typeof offerFormSchema>;
 type OfferPeriod = Pick<Offer, 'startsAt' | 'endsAt'>;
 
 export interface OfferFormProps {
