@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {idSchema} from '../common';
 import {errorBodySchema} from './apiError';
 
 /** The most outbox operations that one request carries. */
@@ -7,7 +6,7 @@ export const MAX_OPERATION_BATCH_SIZE = 500;
 
 /** The outcome of one outbox operation: `error` is null if it was applied, now or by an earlier request. */
 export const operationResultSchema = z.object({
-  id: idSchema,
+  id: z.string(),
   error: errorBodySchema.nullable(),
 });
 export type OperationResult = z.infer<typeof operationResultSchema>;

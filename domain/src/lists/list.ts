@@ -126,6 +126,12 @@ export const listChangesSchema = z.object({
 });
 export type ListChanges = z.infer<typeof listChangesSchema>;
 
+export const batchChangesSchema = listChangesSchema.extend({
+  /** Null if the caller set `canMergeItems`, and merging its operations into revision `since` gives the server's items. */
+  items: listChangesSchema.shape.items.nullable(),
+});
+export type BatchChanges = z.infer<typeof batchChangesSchema>;
+
 export const shoppingListSchema = listHeaderSchema
   .omit({nameVersion: true, deleted: true, revision: true})
   .extend({items: z.array(listItemSchema)});

@@ -115,8 +115,21 @@ test.each([
     const list = {updatedAt: new Date(listTimeMs).toISOString()};
     expect(
       Date.parse(
-        clampOperationTime(list, createUpdate(timeMs, 'a', {}), 100).updatedAt,
+        clampOperationTime(
+          list,
+          createUpdate(timeMs, 'a', {}),
+          new Date(100).toISOString(),
+        ).updatedAt,
       ),
     ).toBe(expectedMs);
+  },
+);
+
+test.each(['2026-01-01T00:00:00Z', '2026-01-01T00:00:00.000400Z'])(
+  'the time %s gets three decimals, so that versions compare as strings',
+  updatedAt => {
+    expect(
+      clampOperationTime(undefined, {updatedAt}, '2027-01-01T00:00:00.000Z'),
+    ).toEqual({updatedAt: '2026-01-01T00:00:00.000Z'});
   },
 );

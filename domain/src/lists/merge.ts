@@ -18,17 +18,26 @@ export function getNextEditTimeMs(
   return list ? Math.max(nowMs, Date.parse(list.updatedAt) + 1) : nowMs;
 }
 
-/** Treats a future `updatedAt` as an edit made on arrival, so that a fast clock cannot win later conflicts. */
+/**
+ * Treats a future `updatedAt` as an edit made on arrival, so that a fast clock cannot win later conflicts.
+ * The result has the format of `toISOString`, as `receivedAt` must. Returns `operation` itself if nothing changes.
+ */
 export function clampOperationTime(
   list: ListRecord | undefined,
   operation: ListOperation,
-  nowMs: number,
+  receivedAt: string,
 ): ListOperation {
-  const timeMs = Math.min(
-    Date.parse(operation.updatedAt),
-    getNextEditTimeMs(list, nowMs),
-  );
-  return {...operation, updatedAt: new Date(timeMs).toISOString()};
+  const {updatedAt: sentAt} = operation;
+  if (sentAt.length === receivedAt.length && sentAt <= receivedAt) {
+    return operation;
+  }
+  const updatedAt = new Date(
+    Math.min(
+      Date.parse(sentAt),
+      getNextEditTimeMs(list, Date.parse(receivedAt)),
+    ),
+  ).toISOString();
+  return updatedAt === sentAt ? operation : {...operation, updatedAt};
 }
 
 /** Returns the list after any operation on it or its items. A deleted list never changes. */

@@ -1,5 +1,9 @@
 import {z} from 'zod';
-import {ApiError} from '../api';
+import {
+  ApiError,
+  createOperationBatchSchema,
+  MAX_OPERATION_BATCH_SIZE,
+} from '../api';
 import {idSchema, instantSchema} from '../common';
 import {
   itemFieldsSchema,
@@ -37,6 +41,18 @@ export const listOperationSchema = z.object({
   edit: listEditSchema,
 });
 export type ListOperation = z.infer<typeof listOperationSchema>;
+
+export const listBatchSchema = createOperationBatchSchema(
+  listOperationSchema,
+).extend({
+  revisions: z
+    .array(z.object({listId: idSchema, since: z.int().min(0)}))
+    .max(MAX_OPERATION_BATCH_SIZE)
+    .default([]),
+  /** True if the caller runs `mergeItemOperation` itself, so that the response need not repeat its edits. */
+  canMergeItems: z.boolean().default(false),
+});
+export type ListBatchBody = z.infer<typeof listBatchSchema>;
 
 const LIMIT_MESSAGES = {
   list_limit: `a user can be a member of at most ${MAX_LIST_COUNT} lists`,

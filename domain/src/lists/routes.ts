@@ -1,14 +1,9 @@
 import {z} from 'zod';
-import {
-  createOperationBatchSchema,
-  MAX_OPERATION_BATCH_SIZE,
-  operationResultSchema,
-  type RouteGroup,
-} from '../api';
+import {operationResultSchema, type RouteGroup} from '../api';
 import {emptyResponseSchema, idSchema, instantSchema} from '../common';
 import {invitePreviewSchema, inviteSchema, inviteTokenSchema} from './invite';
-import {listChangesSchema, listHeaderSchema} from './list';
-import {listOperationSchema} from './operation';
+import {batchChangesSchema, listChangesSchema, listHeaderSchema} from './list';
+import {listBatchSchema} from './operation';
 
 const MAX_POLL_TIMEOUT_SECONDS = 25;
 
@@ -30,16 +25,11 @@ export const listRoutes = {
     method: 'POST',
     path: '/lists/operations',
     access: 'user',
-    body: createOperationBatchSchema(listOperationSchema).extend({
-      revisions: z
-        .array(z.object({listId: idSchema, since: z.int().min(0)}))
-        .max(MAX_OPERATION_BATCH_SIZE)
-        .default([]),
-    }),
+    body: listBatchSchema,
     response: z.object({
       results: z.array(operationResultSchema),
       /** One entry for each list of the batch that the user can still read. */
-      changes: z.array(listChangesSchema),
+      changes: z.array(batchChangesSchema),
       serverTime: instantSchema,
     }),
   },

@@ -1,4 +1,5 @@
 import type {
+  BatchChanges,
   ItemRecord,
   ListChanges,
   ListOperation,
@@ -113,6 +114,27 @@ export class ListReplica {
     });
     await storeResponse();
     transaction.onCommit(() => this.updateViews(getListIds(operations)));
+  }
+
+  /** Stores the server's answer to `operations`, and merges them itself if the answer omits the items. */
+  async storeBatchChanges(
+    transaction: Transaction,
+    {list, items, isReset}: BatchChanges,
+    operations: ListOperation[],
+    requestEpoch: number,
+  ): Promise<void> {
+    // At any other revision, a poll has already stored the result, or the list was replaced or removed.
+    if (!items && this.getRevision(list.id) !== list.revision - 1) {
+      return;
+    }
+    items ??= [
+      ...mergeOperations(
+        this.baseListsById.get(list.id),
+        operations.filter(({listId}) => listId === list.id),
+        this.userId,
+      ).changedItemsById.values(),
+    ];
+    await this.storeChanges(transaction, {list, items, isReset}, requestEpoch);
   }
 
   /** Ignores `changes` that are older than the stored list. */

@@ -1,7 +1,7 @@
 import {
   getErrorCode,
   SECOND_MS,
-  type ListChanges,
+  type BatchChanges,
   type ListEdit,
   type ListOperation,
   type OperationResult,
@@ -21,7 +21,7 @@ const POLL_TIMEOUT_MARGIN_MS = 10 * SECOND_MS;
 
 interface BatchResponse {
   results: OperationResult[];
-  changes: ListChanges[];
+  changes: BatchChanges[];
   requestEpoch: number;
 }
 
@@ -188,7 +188,9 @@ export class ListSyncService {
       return {listId, since: unstoredChanges?.list.revision ?? since};
     });
     const response = await this.clock.measureOffset(() =>
-      this.services.api.lists.applyOperations({body: {operations, revisions}}),
+      this.services.api.lists.applyOperations({
+        body: {operations, revisions, canMergeItems: true},
+      }),
     );
     return {...response, requestEpoch};
   }
@@ -205,7 +207,12 @@ export class ListSyncService {
     for (const listId of getListIds(operations)) {
       const listChanges = changes.find(({list}) => list.id === listId);
       if (listChanges) {
-        await replica.storeChanges(transaction, listChanges, requestEpoch);
+        await replica.storeBatchChanges(
+          transaction,
+          listChanges,
+          operations,
+          requestEpoch,
+        );
       } else {
         // A deletion is final, so no later response can supersede it.
         const epoch = deletedListIds.includes(listId)

@@ -218,7 +218,8 @@ async function runSteps(apps, steps, faults) {
     });
     app.device.network.setConnected(false);
     await app.restart();
-    expect(getItems(app, listId).map(selectFields)).toEqual(serverItems);
+    // The stored records include the versions that later merges depend on.
+    expect(getItems(app, listId)).toEqual(changes.items);
   }
 }
 

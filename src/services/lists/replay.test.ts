@@ -12,7 +12,6 @@ import {
 } from './testing/listApps';
 
 const ITEM_TEXTS = createTexts('Item', MAX_OPERATION_BATCH_SIZE + 2);
-const BATCH_SIZE = ITEM_TEXTS.length / 2;
 
 let server;
 
@@ -22,7 +21,7 @@ beforeAll(async () => {
 afterEach(stopApps);
 afterAll(() => server.stop());
 
-/** Sends two batches, checks the stored list, and returns the item count of each response. */
+/** Sends two batches, checks the stored list, and returns the item count of each response, or null if it omits the items. */
 async function replayTwoBatches(handleSecondRequest = (_app, _config) => {}) {
   const app = await startSignedInApp(server);
   const listId = await createSharedList([app]);
@@ -36,7 +35,7 @@ async function replayTwoBatches(handleSecondRequest = (_app, _config) => {}) {
       handleSecondRequest(app, config);
     }
     const response = await sendRequest();
-    itemCounts.push(JSON.parse(response.data).changes[0].items.length);
+    itemCounts.push(JSON.parse(response.data).changes[0].items?.length ?? null);
     return response;
   };
   await addTexts(app, listId, ITEM_TEXTS);
@@ -51,15 +50,15 @@ async function replayTwoBatches(handleSecondRequest = (_app, _config) => {}) {
   return itemCounts;
 }
 
-test('a batch sent before the previous response is stored does not download that response again', async () => {
-  expect(await replayTwoBatches()).toEqual([BATCH_SIZE, BATCH_SIZE]);
+test('no response repeats the edits, even for a batch sent before the previous response is stored', async () => {
+  expect(await replayTwoBatches()).toEqual([null, null]);
 });
 
 test('an acknowledged batch is stored although the next request fails', async () => {
   const itemCounts = await replayTwoBatches((_app, config) => {
     throw createNetworkError(config);
   });
-  expect(itemCounts).toEqual([BATCH_SIZE, BATCH_SIZE]);
+  expect(itemCounts).toEqual([null, null]);
 });
 
 test('if storing a response fails, the next response is discarded and both batches are resent', async () => {
@@ -73,5 +72,5 @@ test('if storing a response fails, the next response is discarded and both batch
       return Promise.reject(new Error('disk is full'));
     };
   });
-  expect(itemCounts).toEqual([BATCH_SIZE, BATCH_SIZE, ITEM_TEXTS.length, 0]);
+  expect(itemCounts).toEqual([null, null, ITEM_TEXTS.length, 0]);
 });

@@ -29,6 +29,8 @@ export class ListBatch {
   readonly newOperations: ListOperation[] = [];
   /** False for the creator of a list that is not yet stored. */
   readonly isMember: boolean;
+  /** True while the device's own merge of the operations gives the same items as this one. */
+  isReproducible: boolean;
   private readonly appliedIds: Set<string>;
   private readonly itemsById: Map<string, ItemRecord>;
   private itemCount: number;
@@ -42,6 +44,7 @@ export class ListBatch {
     this.isMember = Boolean(
       state.list?.members.some(({userId}) => userId === request.userId),
     );
+    this.isReproducible = request.since === state.list?.revision;
     this.appliedIds = new Set(state.appliedIds);
     this.itemsById = new Map(state.items.map(item => [item.id, item]));
     this.itemCount = state.itemCount;
@@ -54,26 +57,6 @@ export class ListBatch {
     }));
   }
 
-  /** Returns the refusal, or null if the operation is applied now or was applied earlier. */
-  private applyOperation(operation: ListOperation): ApiError | null {
-    if (this.appliedIds.has(operation.id)) {
-      return null;
-    }
-    const refusal = this.findRefusal(operation);
-    if (!refusal) {
-      this.mergeOperation(
-        clampOperationTime(
-          this.list,
-          operation,
-          this.request.receivedAt.getTime(),
-        ),
-      );
-      this.appliedIds.add(operation.id);
-      this.newOperations.push(operation);
-    }
-    return refusal;
-  }
-
   /** Returns the items that changed after the device's revision, including by this batch. */
   listItemChanges(): ItemRecord[] {
     const earlierChanges = this.state.items.filter(
@@ -81,6 +64,30 @@ export class ListBatch {
         revision > this.request.since && !this.changedItemsById.has(id),
     );
     return [...earlierChanges, ...this.changedItemsById.values()];
+  }
+
+  /** Returns the refusal, or null if the operation is applied now or was applied earlier. */
+  private applyOperation(operation: ListOperation): ApiError | null {
+    const isRepeated = this.appliedIds.has(operation.id);
+    const refusal = isRepeated ? null : this.findRefusal(operation);
+    if (isRepeated || refusal) {
+      this.isReproducible = false;
+      return refusal;
+    }
+    const {edit} = operation;
+    const clampedOperation = clampOperationTime(
+      this.list,
+      operation,
+      this.request.receivedAt,
+    );
+    // A device can lack the tombstone that makes the server ignore an addition.
+    this.isReproducible &&=
+      clampedOperation === operation &&
+      !(edit.kind === 'addItem' && this.itemsById.has(edit.itemId));
+    this.mergeOperation(clampedOperation);
+    this.appliedIds.add(operation.id);
+    this.newOperations.push(operation);
+    return null;
   }
 
   private findRefusal({listId, edit}: ListOperation): ApiError | null {

@@ -20,7 +20,7 @@ export interface BatchRequest {
   listId: string;
   since: number;
   operations: ListOperation[];
-  receivedAt: Date;
+  receivedAt: string;
 }
 
 export interface BatchState {
@@ -86,7 +86,7 @@ interface StoredBatch extends StoredList {
   itemsJson: string;
   operationIds: string[];
   maxUpdatedAt: Date;
-  appliedAt: Date;
+  appliedAt: string;
   topic: string;
 }
 
@@ -125,7 +125,7 @@ export async function writeBatch(
   list: StoredList,
   items: ItemRecord[],
   operations: ListOperation[],
-  appliedAt: Date,
+  appliedAt: string,
 ): Promise<boolean> {
   const rows = await insertBatch(database, {
     itemsJson: JSON.stringify(items),

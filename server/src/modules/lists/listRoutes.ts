@@ -24,8 +24,8 @@ export const listHandlers: RouteHandlers<'lists'> = {
     serverTime: context.clock.now().toISOString(),
   }),
 
-  applyOperations: async (context, {user, body: {operations, revisions}}) => ({
-    ...(await applyListOperations(context, user.id, operations, revisions)),
+  applyOperations: async (context, {user, body}) => ({
+    ...(await applyListOperations(context, user.id, body)),
     serverTime: context.clock.now().toISOString(),
   }),
 

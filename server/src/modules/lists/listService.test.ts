@@ -161,6 +161,53 @@ test('an edit from the future loses to a later edit, also when it is replayed', 
   ]);
 });
 
+test("a response omits the items only if the caller's own merge gives them", async () => {
+  const sendOperation = async (
+    operation,
+    revisionLag = 0,
+    canMergeItems = true,
+  ) => {
+    const since = (await getChanges(owner)).list.revision - revisionLag;
+    const {changes} = await owner.api.lists.applyOperations({
+      body: {
+        operations: [operation],
+        revisions: [{listId, since}],
+        canMergeItems,
+      },
+    });
+    return changes[0].items;
+  };
+  const addition = createAddEdit('Milk');
+  const createUpdate = (quantity, overrides) =>
+    createTestOperation(
+      listId,
+      createUpdateEdit(addition, {quantity}),
+      overrides,
+    );
+  const deletion = createTestOperation(listId, {
+    kind: 'deleteItem',
+    itemId: addition.itemId,
+  });
+
+  expect(await sendOperation(createTestOperation(listId, addition))).toBeNull();
+  expect(await sendOperation(createUpdate(2), 0, false)).toMatchObject([
+    {quantity: 2},
+  ]);
+  expect(await sendOperation(createUpdate(3), 1)).toMatchObject([
+    {quantity: 3},
+  ]);
+  expect(
+    await sendOperation(
+      createUpdate(4, {updatedAt: '2099-01-01T00:00:00.000Z'}),
+    ),
+  ).toMatchObject([{quantity: 4}]);
+  expect(await sendOperation(deletion)).toBeNull();
+  expect(await sendOperation(deletion)).toEqual([]);
+  expect(await sendOperation(createTestOperation(listId, addition))).toEqual(
+    [],
+  );
+});
+
 test('only members edit, only the owner deletes, and a refusal blocks no other operation', async () => {
   const stranger = await createTestUser(server);
   const edits = [CREATE_EDIT, {kind: 'deleteList'}, createAddEdit('Milk')];

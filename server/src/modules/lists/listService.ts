@@ -1,7 +1,7 @@
 import {
   MAX_LIST_COUNT,
-  type ListChanges,
-  type ListOperation,
+  type BatchChanges,
+  type ListBatchBody,
   type OperationResult,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
@@ -21,13 +21,14 @@ import {deliverToLocalPolls} from './pollService';
 interface BatchOutcome {
   results: OperationResult[];
   /** Null if the user cannot read the list. */
-  changes: ListChanges | null;
+  changes: BatchChanges | null;
 }
 
 /** Applies a member's edits in two statements. Returns null if the batch needs `applyBatchUnderLock`. */
 async function applyBatchOptimistically(
   database: Database,
   request: BatchRequest,
+  canMergeItems: boolean,
 ): Promise<BatchOutcome | null> {
   const state = await readBatchState(database, request);
   const batch = new ListBatch(request, state, false);
@@ -53,10 +54,9 @@ async function applyBatchOptimistically(
     }
     deliverToLocalPolls({list, items, isReset: false});
   }
-  return {
-    results,
-    changes: {list, items: batch.listItemChanges(), isReset: false},
-  };
+  const items =
+    canMergeItems && batch.isReproducible ? null : batch.listItemChanges();
+  return {results, changes: {list, items, isReset: false}};
 }
 
 /** Applies any batch: one that creates or deletes the list, is refused, or lost a race with another. */
@@ -77,7 +77,7 @@ async function applyBatchUnderLock(
 
   if (batch.list && batch.newOperations.length > 0) {
     if (!state.list) {
-      await insertList(transaction, batch.list, receivedAt);
+      await insertList(transaction, batch.list, new Date(receivedAt));
     }
     const list = {...batch.list, revision: (state.list?.revision ?? 0) + 1};
     if (
@@ -106,9 +106,8 @@ async function applyBatchUnderLock(
 export async function applyListOperations(
   context: ServerContext,
   userId: string,
-  operations: ListOperation[],
-  revisions: {listId: string; since: number}[] = [],
-): Promise<{results: OperationResult[]; changes: ListChanges[]}> {
+  {operations, revisions, canMergeItems}: ListBatchBody,
+): Promise<{results: OperationResult[]; changes: BatchChanges[]}> {
   const outcomes: BatchOutcome[] = [];
   for (const listId of new Set(operations.map(entry => entry.listId))) {
     const request = {
@@ -116,10 +115,14 @@ export async function applyListOperations(
       listId,
       since: revisions.find(entry => entry.listId === listId)?.since ?? 0,
       operations: operations.filter(entry => entry.listId === listId),
-      receivedAt: context.clock.now(),
+      receivedAt: context.clock.now().toISOString(),
     };
     outcomes.push(
-      (await applyBatchOptimistically(context.database, request)) ??
+      (await applyBatchOptimistically(
+        context.database,
+        request,
+        canMergeItems,
+      )) ??
         (await context.database
           .transaction()
           .execute(transaction => applyBatchUnderLock(transaction, request))),
