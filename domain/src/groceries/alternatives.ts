@@ -1,7 +1,6 @@
-import {HEAD_RANKS, type Clause, type Head} from './clauses';
+import {findPreviousSpan, HEAD_RANKS, type Clause, type Head} from './clauses';
 import {findSpans} from './phraseSpans';
 import type {ProductType} from './taxonomy/taxonomy';
-import {isDescriptor} from './taxonomy/wordClasses';
 import type {Token} from './tokens';
 
 /** Returns the type named across the boundary of two token lists, as in "Apple" + "Juice". */
@@ -42,13 +41,12 @@ export function findSharedNounType(
 
 /** Returns how many leading clauses form an "A, B or C" list. "16 oz or larger" is no such list. */
 export function countAlternativeClauses(clauses: Clause[]): number {
-  return (
-    clauses
-      .map(
-        ({separator, tokens}) =>
-          separator === 'or' && !tokens.every(isDescriptor),
-      )
-      .lastIndexOf(true) + 1
+  return clauses.reduce(
+    (count, {separator, tokens}, index) =>
+      separator === 'or' && !tokens.every(token => token.isDescriptor)
+        ? index + 1
+        : count,
+    0,
   );
 }
 
@@ -84,7 +82,7 @@ function findCoordinatedType({
   type,
   rank,
 }: Head): ProductType | null {
-  const previousSpan = clause.spans[clause.spans.indexOf(span) - 1];
+  const previousSpan = findPreviousSpan(clause, span);
   const isCoordinated =
     previousSpan?.phrase.kind === 'type' &&
     previousSpan.phrase.type?.aisleId === type.aisleId &&
@@ -102,7 +100,7 @@ export function findAlternativeTypes(
   primary: Head,
 ): ProductType[] {
   const primaryIndex = heads.indexOf(primary);
-  return clauses
+  const types = clauses
     .slice(0, countAlternativeClauses(clauses))
     .map((clause, index) =>
       index === primaryIndex
@@ -113,7 +111,7 @@ export function findAlternativeTypes(
             primary,
             index < primaryIndex,
           ),
-    )
-    .concat(findCoordinatedType(primary))
-    .filter(type => type !== null);
+    );
+  types.push(findCoordinatedType(primary));
+  return types.filter(type => type !== null);
 }

@@ -12,14 +12,15 @@ import {
   type Head,
 } from './clauses';
 import {applyDepartment, isFood} from './departments';
+import {canExtendSuffix, type PhraseSpan} from './phraseSpans';
 import {
   getTaxonomy,
   isSameOrSubtype,
   type Phrase,
   type ProductType,
 } from './taxonomy/taxonomy';
-import {getWordClasses, isDescriptor} from './taxonomy/wordClasses';
-import {isNumber, type Token} from './tokens';
+import {getWordClasses} from './taxonomy/wordClasses';
+import type {Token} from './tokens';
 
 export interface Classification {
   /** More than one for "A or B"; empty if the text names no known product. */
@@ -32,6 +33,10 @@ export interface Classification {
   modifiers: Token[];
   /** Words outside brands and prepositional phrases. */
   subjectTokens: Token[];
+}
+
+function isBrand(phrase: Phrase): boolean {
+  return phrase.kind === 'brand';
 }
 
 /** Drops "with honey" and "in water". A preposition before any product, as in "Save $1 on", drops nothing. */
@@ -61,11 +66,12 @@ function resolveSplitCompound(
   const noun = span.phrase.isMultiWord
     ? type.ancestors[0]?.stems.join('')
     : span.phrase.key;
-  if (!noun || !span.phrase.key.endsWith(noun)) {
+  if (!noun || !span.phrase.key.endsWith(noun) || !canExtendSuffix(noun)) {
     return type;
   }
+  const {phrasesByKey} = getTaxonomy();
   return tokens.reduce((resolvedType, {stem}) => {
-    const phrase = getTaxonomy().phrasesByKey.get(stem + noun);
+    const phrase = phrasesByKey.get(stem + noun);
     const isSibling =
       span.phrase.isMultiWord &&
       phrase?.type?.ancestors[0] === type.ancestors[0];
@@ -137,25 +143,39 @@ function isOverriddenByBrand(
   );
 }
 
-/** Returns the brands of a clause. A one-word brand after an adjective implies no type: "Golden Crest Honey" is honey. */
-function findBrands({spans, tokens}: Clause): Phrase[] {
-  return spans
-    .filter(span => span.phrase.kind === 'brand')
-    .map(({phrase, startIndex, endIndex}, index) => {
-      const previousToken = tokens[startIndex - 1];
-      const isInsideName =
-        index === 0 &&
-        endIndex < tokens.length &&
-        previousToken &&
-        !isNumber(previousToken) &&
-        !getWordClasses().salesWords.has(previousToken.stem);
-      return isInsideName &&
-        !phrase.isMultiWord &&
-        phrase.type &&
-        !isFood(phrase.type)
-        ? {...phrase, type: null}
-        : phrase;
-    });
+/** True for a one-word non-food brand after an adjective, which implies no type: "Golden Crest Honey" is honey. */
+function isInsideUnknownName(
+  {spans, tokens}: Clause,
+  span: PhraseSpan,
+): boolean {
+  const {isMultiWord, type} = span.phrase;
+  const previousToken = tokens[span.startIndex - 1];
+  return (
+    !isMultiWord &&
+    type !== null &&
+    !isFood(type) &&
+    span === spans.find(({phrase}) => isBrand(phrase)) &&
+    span.endIndex < tokens.length &&
+    previousToken !== undefined &&
+    !previousToken.isNumber &&
+    !getWordClasses().salesWords.has(previousToken.stem)
+  );
+}
+
+function findBrands(clauses: Clause[], statedBrands: Phrase[]): Phrase[] {
+  let brands = statedBrands;
+  clauses.forEach(clause =>
+    clause.spans.forEach(span => {
+      const {phrase} = span;
+      if (isBrand(phrase)) {
+        brands = [
+          ...brands,
+          isInsideUnknownName(clause, span) ? {...phrase, type: null} : phrase,
+        ];
+      }
+    }),
+  );
+  return brands;
 }
 
 function getTokensOutside(
@@ -163,17 +183,48 @@ function getTokensOutside(
   isExcluded: (phrase: Phrase) => boolean,
 ): Token[] {
   const outsideTokens: Token[] = [];
-  for (const {tokens, spans} of clauses) {
-    let startIndex = 0;
-    for (const span of spans) {
-      if (isExcluded(span.phrase)) {
-        outsideTokens.push(...tokens.slice(startIndex, span.startIndex));
-        startIndex = span.endIndex;
+  clauses.forEach(({tokens, spans}) => {
+    let spanIndex = 0;
+    for (let index = 0; index < tokens.length; index++) {
+      const span = spans[spanIndex]?.startIndex === index && spans[spanIndex++];
+      if (span && isExcluded(span.phrase)) {
+        index = span.endIndex - 1;
+      } else {
+        outsideTokens.push(tokens[index]!);
       }
     }
-    outsideTokens.push(...tokens.slice(startIndex));
-  }
+  });
   return outsideTokens;
+}
+
+/** Returns the types that `primary` and its alternatives name, or none if `brand` overrides them. */
+function findNamedTypes(
+  clauses: Clause[],
+  heads: (Head | null)[],
+  primary: Head,
+  subjectTokens: Token[],
+  brand: Phrase | undefined,
+  category: string | null,
+): ProductType[] {
+  const primaryType = resolveSplitCompound(
+    primary,
+    countAlternativeClauses(clauses) > 0
+      ? getTokensOutside([primary.clause], isBrand)
+      : subjectTokens,
+  );
+  if (
+    primaryType === primary.type &&
+    brand &&
+    isOverriddenByBrand(primary, brand, category)
+  ) {
+    return [];
+  }
+  return [
+    brand?.type && !brand.isWeak && isSameOrSubtype(brand.type, primaryType)
+      ? brand.type
+      : primaryType,
+    ...findAlternativeTypes(clauses, heads, primary),
+  ];
 }
 
 /** Finds the product types that `tokens` name. `statedBrands` are brands given apart from the text. */
@@ -183,38 +234,17 @@ export function classifyText(
   statedBrands: Phrase[] = [],
 ): Classification {
   const clauses = selectSubjectClauses(splitClauses(tokens));
-  const brands = statedBrands.concat(...clauses.map(findBrands));
+  const brands = findBrands(clauses, statedBrands);
   const brand = brands.filter(({type}) => type).pop();
   const brandType = brand?.type ?? null;
-  const subjectTokens = getTokensOutside(
-    clauses,
-    phrase => phrase.kind === 'brand',
-  );
+  const subjectTokens = getTokensOutside(clauses, isBrand);
   const heads = clauses.map(clause => findHead(clause, category));
   const primary = selectPrimaryHead(heads, brandType, category);
-
-  let namedTypes: ProductType[] = [];
-  if (primary) {
-    const primaryType = resolveSplitCompound(
-      primary,
-      countAlternativeClauses(clauses) > 0
-        ? getTokensOutside([primary.clause], phrase => phrase.kind === 'brand')
-        : subjectTokens,
-    );
-    if (
-      primaryType !== primary.type ||
-      !brand ||
-      !isOverriddenByBrand(primary, brand, category)
-    ) {
-      namedTypes = [
-        brandType && !brand?.isWeak && isSameOrSubtype(brandType, primaryType)
-          ? brandType
-          : primaryType,
-        ...findAlternativeTypes(clauses, heads, primary),
-      ];
-    }
-  }
-  const isImpliedByBrand = namedTypes.length === 0 && brandType !== null;
+  const namedTypes = primary
+    ? findNamedTypes(clauses, heads, primary, subjectTokens, brand, category)
+    : [];
+  const head = namedTypes.length > 0 ? primary : null;
+  const isImpliedByBrand = !head && brandType !== null;
   const types = applyDepartment(
     isImpliedByBrand ? [brandType] : namedTypes,
     tokens,
@@ -223,16 +253,9 @@ export function classifyText(
   const modifiers = getTokensOutside(
     clauses,
     phrase =>
-      phrase.kind === 'brand' ||
-      (namedTypes.length > 0 && phrase === primary?.span.phrase) ||
+      phrase === head?.span.phrase ||
+      isBrand(phrase) ||
       types.some(type => phrase.type && isSameOrSubtype(type, phrase.type)),
-  ).filter(token => !isDescriptor(token));
-  return {
-    types,
-    head: namedTypes.length > 0 ? primary : null,
-    isImpliedByBrand,
-    brands,
-    modifiers,
-    subjectTokens,
-  };
+  ).filter(token => !token.isDescriptor);
+  return {types, head, isImpliedByBrand, brands, modifiers, subjectTokens};
 }

@@ -1,7 +1,7 @@
 import {isFood} from './departments';
 import {findSpans, type PhraseSpan} from './phraseSpans';
 import type {ProductType} from './taxonomy/taxonomy';
-import {getWordClasses, isDescriptor} from './taxonomy/wordClasses';
+import {getWordClasses} from './taxonomy/wordClasses';
 import type {Token} from './tokens';
 
 export interface Clause {
@@ -58,30 +58,37 @@ export function splitClauses(tokens: readonly Token[]): Clause[] {
   return clauses;
 }
 
+export function findPreviousSpan(
+  {spans}: Clause,
+  span: PhraseSpan,
+): PhraseSpan | undefined {
+  const index = spans.indexOf(span);
+  return index > 0 ? spans[index - 1] : undefined;
+}
+
 function isFollowedByUnknownNoun(clause: Clause, span: PhraseSpan): boolean {
   const nextToken = clause.tokens[span.endIndex];
   return (
     nextToken !== undefined &&
     span === clause.spans[clause.spans.length - 1] &&
-    !isDescriptor(nextToken) &&
+    !nextToken.isDescriptor &&
     !getWordClasses().dietary.has(nextToken.stem) &&
     !/(ed|ly|less)$/.test(nextToken.word)
   );
 }
 
 /** True for "bars" in "Lemon Bars", and false for a package, as in "Garlic Cloves". */
-function isFormOfIngredient(
-  {spans, tokens}: Clause,
-  span: PhraseSpan,
-): boolean {
-  const previousSpan = spans[spans.indexOf(span) - 1];
+function isFormOfIngredient(clause: Clause, span: PhraseSpan): boolean {
+  const previousSpan = findPreviousSpan(clause, span);
   const previousType = previousSpan?.phrase.type;
   return (
     previousSpan?.endIndex === span.startIndex &&
     previousSpan.phrase.kind !== 'brand' &&
     (!previousType ||
       (previousType.role !== 'product' && isFood(previousType))) &&
-    !tokens.slice(span.startIndex, span.endIndex).every(isDescriptor)
+    !clause.tokens
+      .slice(span.startIndex, span.endIndex)
+      .every(token => token.isDescriptor)
   );
 }
 

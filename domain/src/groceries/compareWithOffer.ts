@@ -17,17 +17,18 @@ export function compareWithOffer(
   productText: string,
   offer: MatchableOffer,
 ): 'same' | 'other_brand' | 'other_variety' {
-  const product = getTextProfile(productText);
-  if (offer.brand && !hasStatedBrand(product, offer.brand)) {
+  if (offer.brand && !hasStatedBrand(productText, offer.brand)) {
     return 'other_brand';
   }
+  const product = getTextProfile(productText);
   const profile =
     profilesByOffer.get(offer) ??
     createProductProfile(offer.title, offer.brand, offer.category);
   profilesByOffer.set(offer, profile);
   const {namedTypes, modifiers, isAnyVariety} = profile;
   const hasType =
-    namedTypes.length === 0 || namedTypes.some(type => product.types.has(type));
+    namedTypes.length === 0 ||
+    namedTypes.some(type => product.types.includes(type));
   return hasType && (isAnyVariety || hasAllTerms(product, modifiers))
     ? 'same'
     : 'other_variety';

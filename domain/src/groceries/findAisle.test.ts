@@ -14,6 +14,7 @@ test.each([
   ['moth balls', 'cleaning'],
   ['bodywash', 'personalCare'],
   ['treats for the dog', 'pet'],
+  ['Sam’s favorite', 'other'],
   ['ukulele', 'other'],
   ['', 'other'],
 ])('%j is in the aisle %s', (text, expectedAisleId) => {

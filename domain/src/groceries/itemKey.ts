@@ -1,7 +1,7 @@
 import {normalizeSearchText} from '../common';
 import {memoizeByKey} from './collections';
+import {stemWord} from './stemWord';
 import {resolveItemAlias} from './taxonomy/wordClasses';
-import {stemWord} from './tokens';
 
 /**
  * Returns a value that is equal for two spellings of one list item. It ignores

@@ -3,7 +3,7 @@ import {createItemMatcher} from './itemMatcher';
 import {noisyTextArbitrary, PROPERTY_OPTIONS} from './testing/arbitraries';
 
 const itemTexts =
-  'milk,2% milk,whole milk,chocolate,chicken,chicken breast,bananas,organic bananas,eggs,butter,peanut butter,cheese,chips,tp,potatoes,water,cheerios,cereal,coke,strawberries'.split(
+  'milk,2% milk,whole milk,chocolate,chicken,chicken breast,bananas,organic bananas,eggs,butter,peanut butter,cheese,chips,tp,potatoes,water,cheerios,cereal,coke,strawberries,bread,white bread,fruit punch,lotion'.split(
     ',',
   );
 const matcher = createItemMatcher([
@@ -49,6 +49,17 @@ test.each([
   ['CROCK POT', []],
   ['EGG DYE', []],
   ['WATER GUN', []],
+  ['HINT STRAWBERRY', []],
+  ['SUAVE STRAWBERRY', []],
+  ['DRISCOLL STRAWBERRIES', ['strawberries']],
+  ['SWANSON CHICKEN 32OZ', []],
+  ['BROCCOLI CHEDDAR', []],
+  ['GATORADE FRT PNCH', []],
+  ['POTATO BAGS', []],
+  ['WATER BOTTLE STEEL', []],
+  ['ROLL EGG', []],
+  ['HNY WHT BRD', ['bread']],
+  ['CRV', []],
 ])('the receipt line %s matches %j', (description, expectedIds) => {
   expect(
     matcher.findItemIdsForReceiptLine({description, itemCode: null}),

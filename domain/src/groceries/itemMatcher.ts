@@ -87,7 +87,7 @@ function buildItemIndex(items: readonly MatchableItem[]): ItemIndex {
 /** Scores a specific item above a general one, and lowers it for each word that the product lacks. */
 function scoreItem({query}: IndexedItem, profile: ProductProfile): number {
   return query.modifiers.reduce(
-    (score, stem) => score + (profile.terms.has(stem) ? 1 : -2),
+    (score, stem) => score + (profile.terms.includes(stem) ? 1 : -2),
     (query.primaryType?.ancestors.length ?? 0) + query.brandKeys.length,
   );
 }
@@ -99,9 +99,10 @@ function findIdsByProfile(
 ): string[] {
   const terms = ['', ...profile.terms];
   return [...profile.types, null]
-    .flatMap(type =>
-      terms.flatMap(term => index.byTypeAndTerm.get(type)?.get(term) ?? []),
-    )
+    .flatMap(type => {
+      const byTerm = index.byTypeAndTerm.get(type);
+      return byTerm ? terms.flatMap(term => byTerm.get(term) ?? []) : [];
+    })
     .filter(({query}) => hasQueryBrands(profile, query) && isMatch(query))
     .sort((left, right) => scoreItem(right, profile) - scoreItem(left, profile))
     .map(item => item.id);

@@ -57,7 +57,7 @@ export function hasQueryBrands(
   profile: ProductProfile,
   {brandKeys, primaryType}: ItemQuery,
 ): boolean {
-  const [type] = profile.types;
+  const type = profile.types[0];
   return (
     hasAllTerms(profile, brandKeys) &&
     (!type || !primaryType || isFood(type) === isFood(primaryType))
@@ -68,5 +68,5 @@ export function hasAllTerms(
   profile: ProductProfile,
   terms: readonly string[],
 ): boolean {
-  return terms.every(term => profile.terms.has(term));
+  return terms.every(term => profile.terms.includes(term));
 }

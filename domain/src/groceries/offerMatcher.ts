@@ -7,7 +7,7 @@ import {
   type ItemQuery,
 } from './itemQuery';
 import {createProductProfile, type ProductProfile} from './productProfile';
-import {findCorrections} from './spelling';
+import {createCorrectionFinder} from './spelling';
 import {getTaxonomy, type ProductType} from './taxonomy/taxonomy';
 import {getWordClasses} from './taxonomy/wordClasses';
 
@@ -74,6 +74,7 @@ function addToIndex(
 function findOffersByTerms(
   index: OfferIndex,
   query: ItemQuery,
+  findBrandCorrections: (term: string) => string[],
 ): IndexedOffer[] {
   const wholeKey = query.stems.join('');
   if (query.brandKeys.length === 0 && index.brandTerms.has(wholeKey)) {
@@ -82,7 +83,7 @@ function findOffersByTerms(
   const terms = [...query.brandKeys, ...query.requiredModifiers].map(term =>
     index.byTerm.has(term) || getTaxonomy().phrasesByKey.has(term)
       ? term
-      : (findCorrections(term, [...index.brandTerms])[0] ?? term),
+      : (findBrandCorrections(term)[0] ?? term),
   );
   return (index.byTerm.get(terms[0] ?? '') ?? []).filter(
     ({profile}) =>
@@ -148,12 +149,17 @@ export function createOfferMatcher(
     indexNextOffers(offers.length);
     return partialIndex;
   });
+  const getBrandCorrectionFinder = createLazyGetter(() =>
+    createCorrectionFinder(getIndex().brandTerms),
+  );
   const findIdsByText = memoizeByKey(text => {
     const index = getIndex();
     const query = parseItemQuery(text, stem => index.byTerm.has(stem));
-    const findOffers =
-      query.types.length > 0 ? findOffersByType : findOffersByTerms;
-    return [...new Set(findOffers(index, query).map(offer => offer.id))];
+    const matches =
+      query.types.length > 0
+        ? findOffersByType(index, query)
+        : findOffersByTerms(index, query, getBrandCorrectionFinder());
+    return [...new Set(matches.map(offer => offer.id))];
   });
   return {
     indexNextOffers,

@@ -4,8 +4,8 @@ import {
   findSpans,
   MAX_PHRASE_TOKEN_COUNT,
 } from './phraseSpans';
-import {isAdjective} from './taxonomy/wordClasses';
-import {tokenizeText} from './tokens';
+import {getWordClasses} from './taxonomy/wordClasses';
+import {tokenizeText, type Token} from './tokens';
 
 const LIST_MARKER_PATTERN =
   /^(?:[-–—*+>•‣⁃·∙■-◿☐-☒✓✔✅⬜]\ufe0f? ?|\[[ x✓]?\] ?|\( ?\) ?|\d{1,3}(?:\) ?|\. |\.(?=[a-z]|$)))+/i;
@@ -18,6 +18,10 @@ const PUNCTUATION_ONLY_PATTERN = /^[ -/:-@[-`{-~\u2000-\u206f]*$/;
 const FRACTION_PATTERN = /^(?:a|one) (?:half|quarter)\b/i;
 const AMOUNT_END_PATTERN =
   /\b(?:\d+|one|two|three|four|five|pounds?|lbs?|gallons?|cups?|dozen)$/i;
+
+function isAdjective({stem, isNumber, isPlural}: Token): boolean {
+  return isNumber || (!isPlural && getWordClasses().adjectives.has(stem));
+}
 
 /** True if the "and" between the texts is inside a number, a product name or a flavor of a product. */
 function isCompound(leftText: string, rightText: string): boolean {

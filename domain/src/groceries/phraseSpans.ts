@@ -1,7 +1,9 @@
+import {appendToIndex, createLazyGetter, memoizeByKey} from './collections';
 import {getTaxonomy, type Phrase} from './taxonomy/taxonomy';
 import type {Token} from './tokens';
 
 export const MAX_PHRASE_TOKEN_COUNT = 6;
+const ENDING_LENGTH = 4;
 
 export interface PhraseSpan {
   phrase: Phrase;
@@ -10,20 +12,39 @@ export interface PhraseSpan {
   endIndex: number;
 }
 
+const getKeysByEnding = createLazyGetter(() => {
+  const index = new Map<string, string[]>();
+  getTaxonomy().phrasesByKey.forEach(({key}) =>
+    appendToIndex(index, key.slice(-ENDING_LENGTH), key),
+  );
+  return index;
+});
+
+/** False if no longer phrase key ends in `suffix`, so that prepending words finds nothing. */
+export const canExtendSuffix = memoizeByKey(
+  suffix =>
+    suffix.length < ENDING_LENGTH ||
+    (getKeysByEnding().get(suffix.slice(-ENDING_LENGTH)) ?? []).some(
+      key => key.length > suffix.length && key.endsWith(suffix),
+    ),
+);
+
 /** Returns the longest taxonomy phrase that ends just before `endIndex`. */
 export function findSpanEndingAt(
   tokens: readonly Token[],
   endIndex: number,
 ): PhraseSpan | null {
   const {phrasesByKey} = getTaxonomy();
-  const minIndex = Math.max(0, endIndex - MAX_PHRASE_TOKEN_COUNT);
   let span: PhraseSpan | null = null;
   let key = '';
-  for (let startIndex = endIndex - 1; startIndex >= minIndex; startIndex--) {
-    key = tokens[startIndex]?.stem + key;
+  for (let startIndex = endIndex - 1; startIndex >= 0; startIndex--) {
+    key = tokens[startIndex]!.stem + key;
     const phrase = phrasesByKey.get(key);
     if (phrase) {
       span = {phrase, startIndex, endIndex};
+    }
+    if (!canExtendSuffix(key)) {
+      break;
     }
   }
   return span;

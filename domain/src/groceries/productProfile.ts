@@ -8,19 +8,17 @@ import {getPhraseKey, getStems, tokenizeText, type Token} from './tokens';
 /** What an offer, a scanned product or a receipt line sells. */
 export interface ProductProfile {
   /** The product's types, with their ancestors and groups. */
-  types: Set<ProductType>;
+  types: ProductType[];
   /** The types that the text names; more than one for "A or B". */
   namedTypes: ProductType[];
   /** The stems that narrow the named types, such as flavors. */
   modifiers: string[];
   /** Types of which the text names no particular variety. */
   unrestrictedTypes: ProductType[];
-  /** The stems and brand keys of the title and the brand. */
-  terms: Set<string>;
+  /** The title's stems without descriptors, and `brandTerms`. A term may repeat. */
+  terms: string[];
   brandTerms: string[];
   isAnyVariety: boolean;
-  /** True if an unknown noun follows the name of the type. */
-  isUncertain: boolean;
 }
 
 const EXCLUSION_PATTERN =
@@ -54,42 +52,64 @@ const parseBrand = memoizeByKey(brand => {
   };
 });
 
-/** True if the product's name or brand states `brand`. */
-export function hasStatedBrand(
-  profile: ProductProfile,
-  brand: string,
-): boolean {
-  const {tokens} = parseBrand(brand);
+/** True if `productText` has every word of `brand`, or the whole of it with other spacing. */
+export function hasStatedBrand(productText: string, brand: string): boolean {
+  const {tokens: brandTokens} = parseBrand(brand);
+  const tokens = tokenizeText(productText);
+  const terms = [
+    ...getStems(tokens),
+    ...findSpans(tokens).map(({phrase}) => phrase.key),
+  ];
   return (
-    profile.terms.has(getPhraseKey(tokens)) ||
-    tokens.every(({stem}) => profile.terms.has(stem))
+    terms.includes(getPhraseKey(brandTokens)) ||
+    brandTokens.every(({stem}) => terms.includes(stem))
   );
 }
 
 function removeSequence(tokens: Token[], sequence: Token[]): Token[] {
-  const startIndex = tokens.findIndex((_token, index) =>
-    sequence.every(({stem}, offset) => tokens[index + offset]?.stem === stem),
+  const firstStem = sequence[0]?.stem;
+  const startIndex = tokens.findIndex(
+    (token, index) =>
+      token.stem === firstStem &&
+      sequence.every(({stem}, offset) => tokens[index + offset]?.stem === stem),
   );
   return startIndex < 0
     ? tokens
-    : [
-        ...tokens.slice(0, startIndex),
-        ...tokens.slice(startIndex + sequence.length),
-      ];
+    : tokens
+        .slice(0, startIndex)
+        .concat(tokens.slice(startIndex + sequence.length));
 }
 
-/** Finds the types in the tree of `type` whose words all occur, as "2% milk" does in "2% Filtered Milk". */
-function findVarieties(type: ProductType, tokens: Token[]): ProductType[] {
-  const stems = [...getStems(tokens), ...type.stems];
-  const varieties: ProductType[] = [];
-  for (const firstStem of stems) {
-    for (const name of type.relatedNames.get(firstStem) ?? []) {
-      if (name.stems.every(stem => stems.includes(stem))) {
-        varieties.push(name.type);
-      }
-    }
+/** Appends `type`, its ancestors and their groups to `types`, each once. */
+function appendWithSupertypes(types: ProductType[], type: ProductType): void {
+  if (!types.includes(type)) {
+    types.push(type);
+    type.groups.forEach(group => appendWithSupertypes(types, group));
+    type.ancestors.forEach(ancestor => appendWithSupertypes(types, ancestor));
   }
-  return varieties;
+}
+
+/** Adds the supertypes, and each related type whose words all occur, as "2% milk" does in "2% Filtered Milk". */
+function expandTypes(
+  namedTypes: ProductType[],
+  tokens: Token[],
+): ProductType[] {
+  const types: ProductType[] = [];
+  namedTypes.forEach(type => {
+    appendWithSupertypes(types, type);
+    if (type.relatedNames.size === 0) {
+      return;
+    }
+    const stems = getStems(tokens).concat(type.stems);
+    stems.forEach(firstStem =>
+      type.relatedNames.get(firstStem)?.forEach(name => {
+        if (name.stems.every(stem => stems.includes(stem))) {
+          appendWithSupertypes(types, name.type);
+        }
+      }),
+    );
+  });
+  return types;
 }
 
 export function createProductProfile(
@@ -109,27 +129,15 @@ export function createProductProfile(
     classification = classifyText(tokens, category);
   }
   const {brands, head, modifiers, subjectTokens} = classification;
-  const isUncertain = head?.isUncertain ?? false;
   // "Beef Wellington" is a dish outside the taxonomy, not beef.
   const isUnknownDish =
-    isUncertain &&
-    head?.type.role === 'ingredient' &&
+    head?.isUncertain &&
+    head.type.role === 'ingredient' &&
     !head.span.phrase.isMultiWord &&
     !brands.some(({type}) => type?.aisleId === head.type.aisleId);
   const namedTypes = isUnknownDish ? [] : classification.types;
-  const brandTerms = [...statedBrand.terms, ...brands.map(({key}) => key)];
-  const types = new Set<ProductType>();
-  for (const namedType of namedTypes) {
-    for (const type of [
-      namedType,
-      ...findVarieties(namedType, subjectTokens),
-    ]) {
-      for (const member of [type, ...type.ancestors]) {
-        types.add(member);
-        member.groups.forEach(group => types.add(group));
-      }
-    }
-  }
+  const types = expandTypes(namedTypes, subjectTokens);
+  const brandTerms = statedBrand.terms.concat(brands.map(({key}) => key));
   const isAnyVariety = ANY_VARIETY_PATTERN.test(title);
   const isUnrestricted =
     isAnyVariety ||
@@ -140,12 +148,13 @@ export function createProductProfile(
     modifiers: getStems(modifiers),
     unrestrictedTypes: isUnrestricted
       ? namedTypes.filter(
-          type => ![...types].some(other => other.ancestors.includes(type)),
+          type => !types.some(other => other.ancestors.includes(type)),
         )
       : [],
-    terms: new Set([...getStems(tokens), ...brandTerms]),
+    terms: getStems(tokens.filter(token => !token.isDescriptor)).concat(
+      brandTerms,
+    ),
     brandTerms,
     isAnyVariety,
-    isUncertain,
   };
 }

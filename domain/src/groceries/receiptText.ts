@@ -2,7 +2,7 @@ import {appendToIndex, createLazyGetter, memoizeByKey} from './collections';
 import {isKnownWord, measurePhraseLength} from './spelling';
 import receiptWords from './taxonomy/receiptWords.json';
 import {getTaxonomy} from './taxonomy/taxonomy';
-import {tokenizeText, type Token} from './tokens';
+import {createToken, tokenizeText, type Token} from './tokens';
 
 const MIN_ABBREVIATION_LENGTH = 3;
 const MIN_TRUNCATION_LENGTH = 4;
@@ -18,7 +18,7 @@ const getTokensByInitial = createLazyGetter(() => {
   const {typeWords, brandWords} = getTaxonomy();
   const index = new Map<string, Token[]>();
   new Map([...brandWords, ...typeWords]).forEach((word, stem) =>
-    appendToIndex(index, stem.charAt(0), {word, stem, isPlural: false}),
+    appendToIndex(index, stem.charAt(0), createToken(word)),
   );
   return index;
 });
@@ -54,8 +54,9 @@ function expandToken(token: Token, index: number, tokens: Token[]): Token {
       length: measurePhraseLength(tokens, index, expansion),
     }))
     .sort((left, right) => right.length - left.length);
-  // "SAUS" is sauce or sausage, so only a phrase such as "ITAL SAUS" resolves it.
-  const minLength = isAmbiguous ? 2 : 0;
+  // "SAUS" is sauce or sausage, and three letters fit too many words, so only a phrase such as "ITAL SAUS" resolves them.
+  const minLength =
+    isAmbiguous || token.word.length === MIN_ABBREVIATION_LENGTH ? 2 : 0;
   return best && best.length >= minLength && best.length !== second?.length
     ? best.expansion
     : token;

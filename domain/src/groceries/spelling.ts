@@ -2,31 +2,17 @@ import {distance} from 'fastest-levenshtein';
 import {appendToIndex, createLazyGetter, memoizeByKey} from './collections';
 import {findSpans} from './phraseSpans';
 import {getTaxonomy} from './taxonomy/taxonomy';
-import {getWordClasses, isDescriptor} from './taxonomy/wordClasses';
-import type {Token} from './tokens';
+import {getWordClasses} from './taxonomy/wordClasses';
+import {createToken, type Token} from './tokens';
 
 const MIN_CORRECTED_LENGTH = 4;
 const MIN_SUBSTITUTION_LENGTH = 7;
 const MIN_TWO_EDIT_LENGTH = 9;
 
-const getStemsByInitial = createLazyGetter(() => {
-  const {typeWords, brandWords, phrasesByKey} = getTaxonomy();
-  const index = new Map<string, string[]>();
-  for (const stem of new Set([
-    ...typeWords.keys(),
-    ...getWordClasses().dietary,
-    ...brandWords.keys(),
-    ...phrasesByKey.keys(),
-  ])) {
-    appendToIndex(index, stem.charAt(0), stem);
-  }
-  return index;
-});
-
 export function isKnownWord(token: Token): boolean {
   const {typeWords, brandWords, phrasesByKey} = getTaxonomy();
   return (
-    isDescriptor(token) ||
+    token.isDescriptor ||
     [typeWords, brandWords, phrasesByKey, getWordClasses().dietary].some(
       words => words.has(token.stem),
     )
@@ -75,23 +61,34 @@ function calculateTypoCost(typedStem: string, stem: string): number {
   return isPlausible ? editCount + 0.5 : Infinity;
 }
 
-/** Returns the `stems` of which `typedStem` is a plausible misspelling, closest first. */
-export function findCorrections(
-  typedStem: string,
-  stems: readonly string[],
-): string[] {
-  return stems
-    .filter(stem => calculateTypoCost(typedStem, stem) < Infinity)
-    .sort(
-      (left, right) =>
-        calculateTypoCost(typedStem, left) -
-        calculateTypoCost(typedStem, right),
-    );
+/** Creates a function that returns the `stems` of which its argument is a plausible misspelling, closest first. */
+export function createCorrectionFinder(
+  stems: ReadonlySet<string>,
+): (typedStem: string) => string[] {
+  const stemsByInitial = new Map<string, string[]>();
+  stems.forEach(stem => appendToIndex(stemsByInitial, stem.charAt(0), stem));
+  return memoizeByKey(typedStem =>
+    (stemsByInitial.get(typedStem.charAt(0)) ?? [])
+      .filter(stem => calculateTypoCost(typedStem, stem) < Infinity)
+      .sort(
+        (left, right) =>
+          calculateTypoCost(typedStem, left) -
+          calculateTypoCost(typedStem, right),
+      ),
+  );
 }
 
-const findTaxonomyCorrections = memoizeByKey(stem =>
-  findCorrections(stem, getStemsByInitial().get(stem.charAt(0)) ?? []),
-);
+const getTaxonomyCorrectionFinder = createLazyGetter(() => {
+  const {typeWords, brandWords, phrasesByKey} = getTaxonomy();
+  return createCorrectionFinder(
+    new Set([
+      ...typeWords.keys(),
+      ...getWordClasses().dietary,
+      ...brandWords.keys(),
+      ...phrasesByKey.keys(),
+    ]),
+  );
+});
 
 /** Returns the length of the phrase that covers `tokens[index]` once it is replaced, or 0. */
 export function measurePhraseLength(
@@ -114,15 +111,15 @@ export function correctSpelling(
 ): Token[] {
   return tokens.map((token, index) => {
     if (
-      token.word.length < MIN_CORRECTED_LENGTH ||
+      token.stem.length < MIN_CORRECTED_LENGTH ||
       isKnownWord(token) ||
       isProtected(token.stem) ||
       measurePhraseLength(tokens, index, token) > 0
     ) {
       return token;
     }
-    const [correction] = findTaxonomyCorrections(token.stem)
-      .map(stem => ({...token, stem}))
+    const [correction] = getTaxonomyCorrectionFinder()(token.stem)
+      .map(stem => createToken(token.word, stem))
       .sort(
         (left, right) =>
           measurePhraseLength(tokens, index, right) -

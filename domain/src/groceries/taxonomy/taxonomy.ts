@@ -1,5 +1,5 @@
 import {appendToIndex, createLazyGetter} from '../collections';
-import {getPhraseKey, getStems, tokenizeText} from '../tokens';
+import {getPhraseKey, tokenizeText} from '../tokens';
 import {AISLE_FILES, type TypeEntry} from './aisleFiles';
 import type {AisleId} from './aisleList';
 import phrases from './phrases.json';
@@ -44,29 +44,65 @@ interface Taxonomy {
   brandWords: Map<string, string>;
 }
 
+/** Returns the stems of `name`. */
 function addPhrase(
   taxonomy: Taxonomy,
   name: string,
   kind: Phrase['kind'],
   type: ProductType | null,
 ): string[] {
-  const tokens = tokenizeText(name);
-  const key = getPhraseKey(tokens);
+  const words = kind === 'brand' ? taxonomy.brandWords : taxonomy.typeWords;
+  const stems = tokenizeText(name).map(({stem, word}) => {
+    words.set(stem, word);
+    return stem;
+  });
+  const key = stems.join('');
   if (!taxonomy.phrasesByKey.has(key)) {
     taxonomy.phrasesByKey.set(key, {
       key,
       kind,
       type,
       isWeak: false,
-      isMultiWord: tokens.length > 1,
+      isMultiWord: stems.length > 1,
     });
   }
   if (kind === 'brand') {
     taxonomy.brandNames.push(name);
   }
-  const words = kind === 'brand' ? taxonomy.brandWords : taxonomy.typeWords;
-  tokens.forEach(token => words.set(token.stem, token.word));
-  return getStems(tokens);
+  return stems;
+}
+
+function addType(
+  taxonomy: Taxonomy,
+  joinedNames: string,
+  aisleId: keyof typeof AISLE_FILES,
+  parent?: ProductType,
+): ProductType {
+  const names = joinedNames.split('|');
+  const type: ProductType = {
+    name: names[0]!,
+    synonyms: names.slice(1),
+    stems: [],
+    aisleId,
+    categories: AISLE_FILES[aisleId].categories,
+    ancestors: parent ? [parent].concat(parent.ancestors) : [],
+    groups: [],
+    role: 'product',
+    isGeneric: false,
+    isForm: false,
+    relatedNames: parent?.relatedNames ?? new Map(),
+  };
+  taxonomy.types.push(type);
+  names.forEach((name, index) => {
+    const stems = addPhrase(taxonomy, name, 'type', type);
+    if (index === 0) {
+      type.stems = stems;
+    }
+    if (stems.length > 1) {
+      appendToIndex(type.relatedNames, stems[0]!, {stems, type});
+    }
+  });
+  return type;
 }
 
 function addTypes(
@@ -76,36 +112,13 @@ function addTypes(
   parent?: ProductType,
 ): void {
   for (const entry of entries) {
-    const groups: [string, TypeEntry[] | undefined][] =
-      typeof entry === 'string' ? [[entry, []]] : Object.entries(entry);
-    for (const [joinedNames, subtypes = []] of groups) {
-      const [name = '', ...synonyms] = joinedNames.split('|');
-      const type: ProductType = {
-        name,
-        synonyms,
-        stems: getStems(tokenizeText(name)),
-        aisleId,
-        categories: AISLE_FILES[aisleId].categories,
-        ancestors: parent ? [parent, ...parent.ancestors] : [],
-        groups: [],
-        role: 'product',
-        isGeneric: false,
-        isForm: false,
-        relatedNames: parent?.relatedNames ?? new Map(),
-      };
-      taxonomy.types.push(type);
-      for (const typeName of [name, ...synonyms]) {
-        const [firstStem = '', ...stems] = addPhrase(
-          taxonomy,
-          typeName,
-          'type',
-          type,
-        );
-        if (stems.length > 0) {
-          appendToIndex(type.relatedNames, firstStem, {stems, type});
-        }
+    if (typeof entry === 'string') {
+      addType(taxonomy, entry, aisleId, parent);
+    } else {
+      for (const [joinedNames, subtypes = []] of Object.entries(entry)) {
+        const type = addType(taxonomy, joinedNames, aisleId, parent);
+        addTypes(taxonomy, subtypes, aisleId, type);
       }
-      addTypes(taxonomy, subtypes, aisleId, type);
     }
   }
 }

@@ -1,9 +1,9 @@
 import {createLazyGetter} from '../collections';
-import {getStems, isNumber, tokenizeText, type Token} from '../tokens';
+import {stemWord} from '../stemWord';
 import lexicon from './lexicon.json';
 
 function createStemSet(...lines: string[]): Set<string> {
-  return new Set(getStems(tokenizeText(lines.join(' '))));
+  return new Set(lines.join(' ').split(' ').map(stemWord));
 }
 
 export const getWordClasses = createLazyGetter(() => ({
@@ -25,18 +25,6 @@ export const getWordClasses = createLazyGetter(() => ({
   prepositions: createStemSet(...lexicon.prepositions),
   flavorMarkers: createStemSet(...lexicon.flavorMarkers),
 }));
-
-/** True for a number, unit, package, cut or sales word: one that never changes the product type. */
-export function isDescriptor(token: Token): boolean {
-  return getWordClasses().descriptors.has(token.stem) || isNumber(token);
-}
-
-export function isAdjective(token: Token): boolean {
-  return (
-    isNumber(token) ||
-    (!token.isPlural && getWordClasses().adjectives.has(token.stem))
-  );
-}
 
 const getItemAliases = createLazyGetter(
   () => new Map(Object.entries(lexicon.itemAliases)),
