@@ -168,6 +168,7 @@ test('without the camera, a photo can hold no code or several', async ({
 
   await scanPhoto(page, Buffer.from('not an image'));
   await expect(getText(page, "Couldn't open this photo")).toBeVisible();
+  await checkScreen(page, 'scan-photo-failed');
   await getButton(page, 'Cancel').click();
 
   const photo = sharp({

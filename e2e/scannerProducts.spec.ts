@@ -44,7 +44,9 @@ test('P1: a UPC-A shows its facts and offer after a retry, offline too, and is o
   server.openFoodFacts.behavior = 'hanging';
   await getButton(page, 'Retry').click();
   await expect(page.getByLabel('Loading this product')).toBeVisible();
+  const imageResponse = page.waitForResponse(/\/api\/products\/\d+\/image/);
   server.openFoodFacts.resumeReplies();
+  expect((await imageResponse).status()).toBe(200);
   await expect(page.getByRole('heading', {name: title})).toBeVisible();
   await expect(getText(page, 'Nutri-Score A')).toBeVisible();
   await expect(page.getByRole('group', {name: 'Contains'})).toContainText(
