@@ -48,16 +48,20 @@ test("a link's title ends with its true host", () => {
 test.each([
   ['2027-03-06', '2027-03-07', 'Sat, Mar 6, 2027 (all day)'],
   ['2027-03-06', '2027-03-08', 'Sat, Mar 6, 2027 – Sun, Mar 7, 2027 (all day)'],
-  ['2027-03-06T09:00:00', '2027-03-06T09:00:00', 'Sat, Mar 6, 2027, 9:00 AM'],
+  [
+    '2027-03-06T09:00:00',
+    '2027-03-06T09:00:00',
+    'Sat, Mar 6, 2027, 9:00\u00a0AM',
+  ],
   [
     '2027-03-06T09:00:00',
     '2027-03-06T13:00:00',
-    'Sat, Mar 6, 2027, 9:00 AM – 1:00 PM',
+    'Sat, Mar 6, 2027, 9:00\u00a0AM – 1:00\u00a0PM',
   ],
   [
     '2027-03-06T22:00:00',
     '2027-03-07T01:00:00',
-    'Sat, Mar 6, 2027, 10:00 PM – Sun, Mar 7, 2027, 1:00 AM',
+    'Sat, Mar 6, 2027, 10:00\u00a0PM – Sun, Mar 7, 2027, 1:00\u00a0AM',
   ],
 ])('formats an event from %s to %s', (start, end, expectedText) => {
   expect(formatEventTime({start, end, allDay: !start.includes('T')})).toBe(

@@ -4,7 +4,7 @@ import type {EventContent, ScanContent} from './scanContent';
 
 const MAX_TITLE_LENGTH = 120;
 const DATE_FORMAT = 'ddd, MMM D, YYYY';
-const TIME_FORMAT = 'h:mm A';
+export const TIME_FORMAT = 'h:mm\u00a0A';
 
 /** Replaces lone surrogates, and control characters other than tabs and line breaks, with U+FFFD. */
 export function replaceUnprintableCharacters(text: string): string {

@@ -1,3 +1,4 @@
+import {TIME_FORMAT} from '@cartpenny/domain';
 import {makeStyles} from '@rneui/themed';
 import dayjs from 'dayjs';
 import {memo, type ReactElement} from 'react';
@@ -59,7 +60,7 @@ function HistoryRow({
               onPress={() => onOpen(scan)}>
               <ScanSummary
                 scan={scan}
-                caption={dayjs(scan.scannedAt).format('h:mm A')}
+                caption={dayjs(scan.scannedAt).format(TIME_FORMAT)}
               />
             </SwipeableTouchable>
             <SwipeableTouchable

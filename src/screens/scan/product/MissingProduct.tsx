@@ -45,7 +45,7 @@ export default function MissingProduct({
         <StateView
           icon="hourglass-empty"
           title="This one needs a minute"
-          message="We can only look up a few new products at a time. The details will appear here by themselves."
+          message="We can only look up a few new products at a time. We'll try again automatically."
         />
       ) : (
         <LoadState

@@ -52,7 +52,7 @@ export default function NutriScoreScale({
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  text: {flexGrow: 1, flexBasis: 110},
+  text: {flexGrow: 1, flexShrink: 1},
   segment: {width: 26, height: 34},
   firstSegment: {borderTopLeftRadius: 10, borderBottomLeftRadius: 10},
   lastSegment: {borderTopRightRadius: 10, borderBottomRightRadius: 10},

@@ -6,11 +6,11 @@ import {useDialogs} from '../../../context/DialogContext';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useExclusiveAction} from '../../../hooks/useAction';
 import type {Scan} from '../../../stores/scanStore';
+import {useOpenUrl} from '../useOpenUrl';
 import FieldRow from './FieldRow';
 import ResultLayout from './ResultLayout';
 import SafetyBadge from './SafetyBadge';
 import {useLinkVerdict} from './useLinkVerdict';
-import {useOpenUrl} from '../useOpenUrl';
 
 interface LinkResultProps {
   scan: Scan;

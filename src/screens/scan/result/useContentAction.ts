@@ -2,9 +2,9 @@ import {createActionUrl} from '@cartpenny/domain';
 import {Platform} from 'react-native';
 import {useDialogs} from '../../../context/DialogContext';
 import {useDevice} from '../../../context/RuntimeContext';
+import {useOpenUrl} from '../useOpenUrl';
 import type {FieldContent} from './contentFields';
 import {useCopyText} from './useCopyText';
-import {useOpenUrl} from '../useOpenUrl';
 
 interface ContentAction {
   title: string;
@@ -27,7 +27,7 @@ export function useContentAction(content: FieldContent): ContentAction {
     if (status === 'blocked') {
       const isConfirmed = await requestConfirmation({
         title: `Allow access to your ${name}`,
-        message: `Cartpenny needs it to add this to your ${name}. You can turn it on in Settings.`,
+        message: `To add this to your ${name}, turn on access for Cartpenny in Settings.`,
         confirmLabel: 'Open settings',
       });
       if (isConfirmed) {
