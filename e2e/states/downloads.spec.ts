@@ -4,6 +4,7 @@ import {
   checkLoadStates,
   checkScreen,
   completeSignIn,
+  DATA_URL_PATTERN,
   getButton,
   getText,
   openLink,

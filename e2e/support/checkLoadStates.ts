@@ -2,7 +2,7 @@ import {expect, type Page} from '@playwright/test';
 import {getButton} from './actions';
 import {checkScreen} from './checkScreen';
 
-const DATA_URL_PATTERN = /\/(api\/(?!auth\/)|staff\/)/;
+export const DATA_URL_PATTERN = /\/(api\/(?!auth\/)|staff\/)/;
 
 /** Audits a screen while its requests hang, and again after they fail. */
 export async function checkLoadStates(
