@@ -7,7 +7,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import {View, type AccessibilityProps} from 'react-native';
+import {Platform, View, type AccessibilityProps} from 'react-native';
 import {Swipeable} from 'react-native-gesture-handler';
 import type {LabeledAction} from '../context/DialogContext';
 import type {IconName} from './AppIcon';
@@ -79,6 +79,7 @@ export default function SwipeableRow({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      useNativeAnimations={Platform.OS !== 'web'}
       failOffsetY={[-MAX_VERTICAL_OFFSET, MAX_VERTICAL_OFFSET]}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
