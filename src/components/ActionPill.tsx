@@ -28,7 +28,7 @@ export default function ActionPill({
       onPress={() => onPress()}>
       <Row gap={4} style={styles.pill}>
         <AppIcon name={icon} size={16} color="link" />
-        <AppText color="link" numberOfLines={1} style={layoutStyles.shrink}>
+        <AppText color="link" numberOfLines={2} style={layoutStyles.shrink}>
           {title}
         </AppText>
       </Row>

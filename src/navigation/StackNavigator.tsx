@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import AppHeaderTitle from '../components/AppHeaderTitle';
 import {usePalette} from '../context/theme';
 import JoinListScreen from '../screens/lists/JoinListScreen';
 import ListCouponsScreen from '../screens/lists/ListCouponsScreen';
@@ -33,6 +34,10 @@ import type {RootStackParamList} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+function renderTitle({children}: {children: string}): ReactElement {
+  return <AppHeaderTitle>{children}</AppHeaderTitle>;
+}
+
 export default function StackNavigator(): ReactElement {
   const palette = usePalette();
   return (
@@ -40,7 +45,7 @@ export default function StackNavigator(): ReactElement {
       screenOptions={{
         headerStyle: {backgroundColor: palette.primaryFill},
         headerTintColor: palette.onFill,
-        headerTitleStyle: {fontWeight: 'bold'},
+        headerTitle: renderTitle,
         headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',
       }}>
