@@ -45,7 +45,10 @@ jobs:
           ORG_GRADLE_PROJECT_CARTPENNY_KEYSTORE_PASSWORD: ${{ secrets.CARTPENNY_KEYSTORE_PASSWORD }}
           ORG_GRADLE_PROJECT_CARTPENNY_KEY_ALIAS: ${{ secrets.CARTPENNY_KEY_ALIAS }}
           ORG_GRADLE_PROJECT_CARTPENNY_KEY_PASSWORD: ${{ secrets.CARTPENNY_KEY_PASSWORD }}
-        run: ./gradlew :app:assembleRelease :app:bundleRelease
+        # Separate invocations, because a bundle task disables the ABI splits.
+        run: |
+          ./gradlew :app:assembleRelease
+          ./gradlew :app:bundleRelease
 
       - uses: actions/upload-artifact@v4
         with:
