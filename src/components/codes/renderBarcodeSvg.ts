@@ -18,7 +18,7 @@ import {
 } from 'bwip-js/generic';
 import {createBarcodeOptions, type BarcodeFormat} from './barcodeOptions';
 
-// Named imports let a bundler drop the library's other symbologies.
+// Named imports let Vite drop the library's other symbologies; Metro bundles them all.
 const ENCODERS_BY_ID: Record<string, typeof code128> = {
   azteccode,
   code128,
