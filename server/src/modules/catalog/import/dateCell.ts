@@ -20,6 +20,7 @@ const UNAMBIGUOUS_FORMATS = [
 ];
 const MAX_DATE_LENGTH = 60;
 const MONTH_COUNT = 12;
+const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 const NUMERIC_DATE_PATTERN = /^(\d\d?) (\d\d?) (\d\d|\d{4})$/;
 const DAY_BOUNDARY_PATTERN =
   /[ T](0?0:00(:00(\.0+)?)?|12:00(:00)?\sAM|23:59(:59)?|11:59(:59)?\sPM)$/i;
@@ -55,7 +56,11 @@ function createDate(
 }
 
 export function parseDateReadings(cell: string): DateReadings {
-  if (calendarDateSchema.safeParse(cell).success) {
+  // The pattern comes first because a failed schema check is slow.
+  if (
+    ISO_DATE_PATTERN.test(cell) &&
+    calendarDateSchema.safeParse(cell).success
+  ) {
     return {'month-first': cell, 'day-first': cell};
   }
   const text = normalizeDateCell(cell);
