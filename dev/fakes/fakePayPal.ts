@@ -44,7 +44,7 @@ const createRequestSchema = z.object({
   ]),
 });
 
-export interface FakeBatch {
+interface FakeBatch {
   batchId: string;
   senderBatchId: string;
   itemId: string;

@@ -35,7 +35,7 @@ import type {StoreDependencies} from './storeDependencies';
 /** The tasks behind ReceiptsSection and SpendingSection. The queue retries on its own. */
 export const RECEIPT_TASK_NAMES = [RECEIPT_LIST_TASK_NAME, SPENDING_TASK_NAME];
 
-export interface ReceiptState extends ReceiptHistory {
+interface ReceiptState extends ReceiptHistory {
   /** Drafts and queued receipts, newest first. */
   unsentReceipts: UnsentReceipt[];
   uploadProgress: UploadProgress | null;

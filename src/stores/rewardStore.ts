@@ -19,7 +19,7 @@ const REWARD_TASK_NAME = 'rewards';
 export const REWARD_TASK_NAMES = [REWARD_TASK_NAME];
 const INITIAL_ENTRY_COUNT = 5;
 
-export interface RewardState {
+interface RewardState {
   /** Null until it has been downloaded once. */
   overview: RewardOverview | null;
   /** The payouts that were requested or opened since launch. */

@@ -6,7 +6,7 @@ export const MIN_PAYOUT_CENTS = 500;
 /** PayPal's limit for one payout item. */
 export const MAX_PAYOUT_CENTS = 2_000_000;
 
-export const payoutMethodSchema = z.enum(['paypal', 'venmo']);
+const payoutMethodSchema = z.enum(['paypal', 'venmo']);
 export type PayoutMethod = z.infer<typeof payoutMethodSchema>;
 
 export const PAYOUT_METHOD_LABELS: Record<PayoutMethod, string> = {
@@ -60,7 +60,7 @@ export const payoutSettlementSchema = z.object({
 });
 export type PayoutSettlement = z.infer<typeof payoutSettlementSchema>;
 
-export type PayoutAmountRefusal =
+type PayoutAmountRefusal =
   'below_minimum' | 'above_maximum' | 'insufficient_balance';
 
 export function findPayoutAmountRefusal(

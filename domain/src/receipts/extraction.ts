@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {calendarDateSchema} from '../common';
 
 /** A rectangle on one of a receipt's images, in fractions of that image's EXIF-oriented size. */
-export const imageRegionSchema = z.object({
+const imageRegionSchema = z.object({
   imageIndex: z.int(),
   x: z.number(),
   y: z.number(),

@@ -25,7 +25,7 @@ const spendingTotalsSchema = z.object({
   receiptCount: z.int(),
 });
 
-export const retailerSpendingSchema = spendingTotalsSchema.extend({
+const retailerSpendingSchema = spendingTotalsSchema.extend({
   retailerId: idSchema.nullable(),
   retailerName: z.string().nullable(),
 });

@@ -7,7 +7,7 @@ import {
 } from '../common';
 
 export const MAX_RECEIPT_IMAGE_COUNT = 5;
-export const MAX_PREFILL_TIMEOUT_SECONDS = 15;
+const MAX_PREFILL_TIMEOUT_SECONDS = 15;
 const MAX_OFFER_ID_COUNT = 500;
 
 const imageKeysSchema = z

@@ -26,7 +26,7 @@ export const RECEIPT_REFUSAL_MESSAGES = {
   purchase_date_too_old: `This receipt was sent more than ${RECEIPT_WINDOW_DAYS} days after the purchase`,
   purchase_date_in_future: 'This receipt is dated after the day it was sent',
 } as const;
-export type ReceiptRefusal = keyof typeof RECEIPT_REFUSAL_MESSAGES;
+type ReceiptRefusal = keyof typeof RECEIPT_REFUSAL_MESSAGES;
 
 export type OfferRefusal = ClaimRefusal | 'quantity_too_low';
 

@@ -1,6 +1,6 @@
 import type {Database} from '../../database/schema';
 
-export interface NewAuditEntry {
+interface NewAuditEntry {
   /** Null for an operator's command. */
   staffUserId: string | null;
   /** `resource.verb`, such as `receipt.approve`. */

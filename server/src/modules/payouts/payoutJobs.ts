@@ -11,7 +11,7 @@ export const payoutJobHandlers: JobHandler[] = [
     processPayout(context, payoutId),
   ),
   {
-    // The queue keeps a killed worker's job locked for four hours.
+    // Covers a job that is still locked by a killed worker, is in a long backoff or has no attempts left.
     name: 'resume_overdue_payouts',
     schedule: '* * * * *',
     async run({database, clock}) {

@@ -24,7 +24,7 @@ import {
 import {enqueuePayoutJob} from './processingService';
 import {withLockedPayout} from './settlementService';
 
-export interface PayoutRequest extends PayoutAccount {
+interface PayoutRequest extends PayoutAccount {
   amountCents: number;
   idempotencyKey: string;
 }

@@ -149,13 +149,13 @@ test.each(['refuse', 'item_failed'])(
 );
 
 test('a timeout before the payout request restores the balance', async () => {
-  const silentServer = await startHttpServer(() => {});
+  const unresponsiveServer = await startHttpServer(() => {});
   const payout = await requestTestPayout(user, 500);
   await processWithConfig(payout, {
-    PAYPAL_URL: silentServer.url,
+    PAYPAL_URL: unresponsiveServer.url,
     PAYPAL_TIMEOUT_MS: 100,
   });
-  await silentServer.stop();
+  await unresponsiveServer.stop();
   expect(await readOutcome(payout)).toEqual(RESTORED);
 });
 

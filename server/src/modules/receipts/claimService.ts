@@ -8,10 +8,7 @@ import {
 } from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
 import type {StoredUser} from '../auth/userRepository';
-import {
-  listActivations,
-  type StoredActivation,
-} from '../offers/activationRepository';
+import {listActivations} from '../offers/activationRepository';
 import {findOffers, listRetailers} from '../offers/offerRepository';
 import {matchReceiptLines, type OfferMatch} from './matching/matchReceiptLines';
 import {
@@ -20,17 +17,12 @@ import {
   type StoredReceipt,
 } from './receiptRepository';
 
-export interface ActivatedOffer {
-  offer: Offer;
-  activation: StoredActivation;
-}
-
 /** Lists the user's activated offers that `purchase` can earn. */
 export async function listEligibleOffers(
   database: Database,
   user: Pick<StoredUser, 'id' | 'authSubject'>,
   purchase: ClaimedPurchase,
-): Promise<ActivatedOffer[]> {
+): Promise<Offer[]> {
   // The extra day covers the start of purchaseDate in any time zone.
   const minEndsAt = new Date(Date.parse(purchase.purchaseDate) - DAY_MS);
   const activations = await listActivations(database, user, minEndsAt);
@@ -38,11 +30,10 @@ export async function listEligibleOffers(
     activations.map(activation => [activation.offerId, activation]),
   );
   const offers = await findOffers(database, [...activationsByOfferId.keys()]);
-  return offers
-    .map(offer => ({offer, activation: activationsByOfferId.get(offer.id)!}))
-    .filter(
-      ({offer, activation}) => !findClaimRefusal(offer, activation, purchase),
-    );
+  return offers.filter(
+    offer =>
+      !findClaimRefusal(offer, activationsByOfferId.get(offer.id), purchase),
+  );
 }
 
 /** Matches `lines` to `offers`, with the aliases and item numbers of `retailerId` if it is known. */
@@ -94,9 +85,10 @@ export async function claimMatchedOffers(
   const retailerId =
     receipt.retailerId ??
     (await findExtractedRetailerId(transaction, extraction));
-  const offers = (
-    await listEligibleOffers(transaction, lockedUser, {...receipt, retailerId})
-  ).map(({offer}) => offer);
+  const offers = await listEligibleOffers(transaction, lockedUser, {
+    ...receipt,
+    retailerId,
+  });
   const matches = await matchOffersToLines(
     transaction,
     extraction.lines,

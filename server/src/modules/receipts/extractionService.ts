@@ -156,7 +156,7 @@ export async function runExtraction(
   }
 }
 
-/** Enqueues the extractions of killed workers again, and deletes results that no prefill still needs. */
+/** Enqueues overdue extractions again, and deletes results that no prefill still needs. */
 export async function sweepExtractions({
   database,
   clock,

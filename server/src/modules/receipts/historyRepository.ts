@@ -1,10 +1,10 @@
-import type {
-  PurchasedLine,
-  Receipt,
-  ReceiptSummary,
-  RetailerSpending,
+import {
+  receiptSummarySchema,
+  type PurchasedLine,
+  type Receipt,
+  type ReceiptSummary,
+  type RetailerSpending,
 } from '@cartpenny/domain';
-import {receiptSummarySchema} from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../database/schema';
 
@@ -12,7 +12,7 @@ type ReceiptView = Omit<Receipt, 'claims'>;
 
 const SUMMARY_COLUMNS = receiptSummarySchema.keyof().options;
 
-export interface HistoryScope {
+interface HistoryScope {
   userId: string;
   now: Date;
 }

@@ -2,7 +2,7 @@ import {ApiError} from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
 import {lockOwnedImageKeys} from './receiptRepository';
 
-/** A dropped image and another user's look alike. `details.imageKeys` tells the client which to upload again. */
+/** A dropped image and another user's give the same error. `details.imageKeys` tells the client which to upload again. */
 export async function assertImagesOwned(
   database: Database,
   userId: string,

@@ -97,9 +97,7 @@ async function chooseInitialStatus(
   const candidates = submission.shouldMatchOffers
     ? await listEligibleOffers(transaction, user, submission)
     : [];
-  return candidates.some(
-    ({offer}) => !submission.declinedOfferIds.includes(offer.id),
-  )
+  return candidates.some(({id}) => !submission.declinedOfferIds.includes(id))
     ? 'submitted'
     : 'spending_only';
 }

@@ -31,7 +31,7 @@ export function findReceiptWithImages(
     .executeTakeFirst();
 }
 
-export interface PurchaseReading {
+interface PurchaseReading {
   retailerId: string | null;
   purchaseDate: CalendarDate | null;
   totalCents: number | null;

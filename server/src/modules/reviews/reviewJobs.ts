@@ -6,7 +6,7 @@ import {listOverdueDecisions} from './reviewRepository';
 export const reviewJobHandlers: JobHandler[] = [
   applyDecisionJob.createHandler(applyDecision),
   {
-    // The queue keeps a killed worker's job locked for four hours.
+    // Covers a job that is still locked by a killed worker, is in a long backoff or has no attempts left.
     name: 'resume_overdue_decisions',
     schedule: '* * * * *',
     async run({database, clock}) {

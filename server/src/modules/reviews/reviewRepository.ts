@@ -3,7 +3,7 @@ import type {Insertable, Selectable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 import type {NewClaim, StoredReceipt} from '../receipts/receiptRepository';
 
-export type StoredDecision = Selectable<Tables['reviewDecisions']>;
+type StoredDecision = Selectable<Tables['reviewDecisions']>;
 
 export interface DecisionKey {
   receiptId: string;

@@ -46,7 +46,7 @@ const VIOLATION_QUERIES: Record<string, RawBuilder<{id: string}>> = {
     group by users.id, offer_id having count(*) > coalesce(max(redeemed_count), 0)`,
 };
 
-export interface InvariantResult {
+interface InvariantResult {
   invariant: string;
   violatingIds: string[];
 }

@@ -3,7 +3,7 @@ import {sql, type Insertable, type Selectable} from 'kysely';
 import {prepareQuery, type Placeholders} from '../../database/preparedQuery';
 import type {Database, Tables} from '../../database/schema';
 
-export type EntryRow = Selectable<Tables['rewardEntries']> &
+type EntryRow = Selectable<Tables['rewardEntries']> &
   LedgerAmount & {offerTitle: string | null};
 
 const isReversed = sql<boolean>`reversed_at is not null`;

@@ -24,7 +24,7 @@ import {
 } from './ledgerRepository';
 
 /** A receipt whose retailer, date and total are all known. */
-export interface CreditableReceipt extends ClaimedPurchase {
+interface CreditableReceipt extends ClaimedPurchase {
   id: string;
   retailerId: string;
   totalCents: number;
