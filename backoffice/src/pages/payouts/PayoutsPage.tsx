@@ -1,13 +1,12 @@
 import {
   formatCents,
   formatDateTime,
-  formatPayoutDestination,
-  PAYOUT_METHOD_LABELS,
   SECOND_MS,
   type StaffPayout,
 } from '@cartpenny/domain';
 import TaskAltIcon from '@mui/icons-material/TaskAlt';
 import {
+  Alert,
   Button,
   Card,
   Chip,
@@ -23,6 +22,12 @@ import {api} from '../../api';
 import EmptyState from '../../components/EmptyState';
 import PageHeader from '../../components/PageHeader';
 import QueryView from '../../components/QueryView';
+import {describeError} from '../../describeError';
+import {
+  describeDestination,
+  describeProviderStatus,
+  describeShopper,
+} from './describePayout';
 import SettlementDialog from './SettlementDialog';
 
 function PayoutRow({
@@ -35,16 +40,18 @@ function PayoutRow({
   return (
     <TableRow>
       <TableCell>{formatDateTime(payout.createdAt)}</TableCell>
-      <TableCell>{payout.userEmail ?? 'Deleted account'}</TableCell>
-      <TableCell>
-        {PAYOUT_METHOD_LABELS[payout.method]} ·{' '}
-        {formatPayoutDestination(payout.destination ?? '')}
-      </TableCell>
+      <TableCell>{describeShopper(payout)}</TableCell>
+      <TableCell>{describeDestination(payout)}</TableCell>
       <TableCell align="right" sx={{fontWeight: 700}}>
         {formatCents(payout.amountCents)}
       </TableCell>
       <TableCell>
-        <Chip size="small" label={payout.providerStatus ?? 'Queued'} />
+        <Chip
+          size="small"
+          variant="outlined"
+          color={payout.needsStaff ? 'warning' : 'default'}
+          label={describeProviderStatus(payout)}
+        />
       </TableCell>
       <TableCell align="right">{payout.attemptCount}</TableCell>
       <TableCell sx={{color: 'text.secondary'}}>
@@ -55,7 +62,7 @@ function PayoutRow({
         ) : payout.externalId ? (
           'Waiting for PayPal'
         ) : (
-          'Resending automatically'
+          'Sending automatically'
         )}
       </TableCell>
     </TableRow>
@@ -80,6 +87,11 @@ export default function PayoutsPage(): ReactElement {
   return (
     <>
       <PageHeader title="Unresolved payouts" />
+      {query.isRefetchError && (
+        <Alert severity="error" sx={{mb: 1}}>
+          {describeError(query.error)}
+        </Alert>
+      )}
       <QueryView query={query}>
         {({payouts}) => (
           <Card>

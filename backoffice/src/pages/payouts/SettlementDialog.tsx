@@ -5,7 +5,14 @@ import {
   type StaffPayout,
 } from '@cartpenny/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {Alert, MenuItem} from '@mui/material';
+import {
+  Alert,
+  MenuItem,
+  Table,
+  TableBody,
+  TableCell,
+  TableRow,
+} from '@mui/material';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
@@ -13,6 +20,7 @@ import {api} from '../../api';
 import FormDialog from '../../components/FormDialog';
 import FormTextField from '../../components/FormTextField';
 import {showToast} from '../../toast';
+import {describeDestination, describeShopper} from './describePayout';
 
 interface SettlementDialogProps {
   payout: StaffPayout;
@@ -35,6 +43,12 @@ export default function SettlementDialog({
       onClose();
     },
   });
+  const valuesByLabel = {
+    Shopper: describeShopper(payout),
+    Destination: describeDestination(payout),
+    'Sender batch id': payout.id,
+    'PayPal batch id': payout.externalId ?? 'Not received',
+  };
 
   return (
     <FormDialog
@@ -44,9 +58,24 @@ export default function SettlementDialog({
       isSubmitting={settlement.isPending}
       onSubmit={form.handleSubmit(values => settlement.mutate(values))}
       onClose={onClose}>
+      <Table size="small">
+        <TableBody>
+          {Object.entries(valuesByLabel).map(([label, value]) => (
+            <TableRow key={label}>
+              <TableCell
+                component="th"
+                scope="row"
+                sx={{pl: 0, color: 'text.secondary'}}>
+                {label}
+              </TableCell>
+              <TableCell sx={{overflowWrap: 'anywhere'}}>{value}</TableCell>
+            </TableRow>
+          ))}
+        </TableBody>
+      </Table>
       <Alert severity="warning">
-        Look up sender batch id <b>{payout.id}</b> in PayPal first. Recording a
-        paid payout as not paid gives the shopper the money twice.
+        Look this payout up in PayPal first. Recording a paid payout as not paid
+        gives the shopper the money twice.
       </Alert>
       <FormTextField
         select

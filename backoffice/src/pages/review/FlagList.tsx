@@ -30,7 +30,7 @@ export default function FlagList({
       {flags.map(({id, isSerious, message}) => (
         <Alert
           key={id}
-          severity={isSerious ? 'error' : 'warning'}
+          severity={isSerious ? 'error' : 'info'}
           sx={{py: 0, px: 1.5, overflowWrap: 'anywhere'}}>
           {message}
         </Alert>

@@ -29,7 +29,7 @@ const gridStyle = {
 const columnStyle = {display: 'flex', flexDirection: 'column'};
 
 /** Shortcuts work only outside fields. React also bubbles a dialog's events here, although it is outside the form. */
-function leaveField({key, target, currentTarget}: KeyboardEvent): void {
+function blurField({key, target, currentTarget}: KeyboardEvent): void {
   if (
     (key === 'Enter' || key === 'Escape') &&
     target instanceof HTMLInputElement &&
@@ -75,7 +75,7 @@ export default function ReceiptReview({
         ref={formRef}
         aria-label="Receipt review"
         sx={gridStyle}
-        onKeyDown={leaveField}
+        onKeyDown={blurField}
         onSubmit={event => event.preventDefault()}>
         <PhotoPanel
           receipt={receipt}

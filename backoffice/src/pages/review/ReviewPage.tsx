@@ -36,7 +36,7 @@ export default function ReviewPage(): ReactElement {
         <Box role="status">
           {undoableDecision && (
             <UndoNotice
-              sent={undoableDecision}
+              sentDecision={undoableDecision}
               isDisabled={isPending}
               onUndo={() => undoDecision(undoableDecision)}
             />

@@ -21,13 +21,13 @@ function describeDecision({receipt, decision}: SentDecision): string {
 }
 
 interface UndoNoticeProps {
-  sent: SentDecision;
+  sentDecision: SentDecision;
   isDisabled: boolean;
   onUndo(): void;
 }
 
 export default function UndoNotice({
-  sent,
+  sentDecision,
   isDisabled,
   onUndo,
 }: UndoNoticeProps): ReactElement {
@@ -37,7 +37,7 @@ export default function UndoNotice({
         direction="row"
         sx={{alignItems: 'center', gap: 1, pl: 1.5, pr: 0.5}}>
         <Typography variant="body2" noWrap sx={{maxWidth: 400}}>
-          {describeDecision(sent)}
+          {describeDecision(sentDecision)}
         </Typography>
         <ShortcutButton
           shortcut="Z"
@@ -48,7 +48,7 @@ export default function UndoNotice({
         </ShortcutButton>
       </Stack>
       <Box
-        key={sent.decisionId}
+        key={sentDecision.decisionId}
         sx={{
           height: 3,
           bgcolor: 'primary.main',

@@ -34,7 +34,7 @@ interface Decisions {
   undoableDecision: SentDecision | undefined;
   isPending: boolean;
   decideReceipt(input: DecisionInput): void;
-  undoDecision(sent: SentDecision): void;
+  undoDecision(sentDecision: SentDecision): void;
 }
 
 /** Waits for the evidence of a correction, because a reviewer can type a value and decide before it arrives. */
@@ -68,9 +68,9 @@ export function useDecisions(): Decisions {
   );
   // A retry after a lost reply reuses its id, so the server answers it as a success.
   const unconfirmedIdsByContent = useRef(new Map<string, string>()).current;
-  const closeUndoWindow = (sent: SentDecision): void =>
+  const closeUndoWindow = (sentDecision: SentDecision): void =>
     setUndoableDecisions(decisions =>
-      decisions.filter(other => other !== sent),
+      decisions.filter(other => other !== sentDecision),
     );
 
   const decisionMutation = useMutation({
@@ -88,21 +88,21 @@ export function useDecisions(): Decisions {
       unconfirmedIdsByContent.clear();
       return {decisionId, receipt, decision};
     },
-    onSuccess(sent) {
-      setUndoableDecisions(decisions => [...decisions, sent]);
-      setTimeout(() => closeUndoWindow(sent), REVIEW_UNDO_WINDOW_MS);
-      return removeReceipt(sent.receipt.id);
+    onSuccess(sentDecision) {
+      setUndoableDecisions(decisions => [...decisions, sentDecision]);
+      setTimeout(() => closeUndoWindow(sentDecision), REVIEW_UNDO_WINDOW_MS);
+      return removeReceipt(sentDecision.receipt.id);
     },
     onError: handleError,
   });
 
   const undoMutation = useMutation({
-    async mutationFn(sent: SentDecision) {
-      const {receipt, decisionId} = sent;
+    async mutationFn(sentDecision: SentDecision) {
+      const {receipt, decisionId} = sentDecision;
       await api.reviews.undoDecision({
         params: {receiptId: receipt.id, decisionId},
       });
-      closeUndoWindow(sent);
+      closeUndoWindow(sentDecision);
       await restoreReceipt(receipt);
     },
     onError: handleError,

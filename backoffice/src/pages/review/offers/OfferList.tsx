@@ -50,7 +50,7 @@ export default function OfferList({
           key={offerDraft.offerId}
           draft={offerDraft}
           edit={editsByOfferId[offerDraft.offerId] ?? {}}
-          number={index + 1}
+          offerNumber={index + 1}
           lines={decision.lines}
           selectedLineIndex={selectedLineIndex}
           onSelectLine={onSelectLine}

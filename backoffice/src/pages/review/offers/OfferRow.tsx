@@ -55,7 +55,7 @@ interface OfferRowProps {
   draft: OfferDraft;
   edit: OfferEdit;
   /** Starts at 1, and is the offer's shortcut. */
-  number: number;
+  offerNumber: number;
   lines: ReceiptLine[];
   selectedLineIndex: number | null;
   onSelectLine(index: number): void;
@@ -65,7 +65,7 @@ interface OfferRowProps {
 export default function OfferRow({
   draft,
   edit,
-  number,
+  offerNumber,
   lines,
   selectedLineIndex,
   onSelectLine,
@@ -98,9 +98,9 @@ export default function OfferRow({
       onEdit({isApproved: result !== 'approved'});
     }
   };
-  const isEnabled = number <= MAX_SHORTCUT_NUMBER;
-  useShortcut(String(number), toggleResult, {isEnabled});
-  useShortcut(`shift+${number}`, toggleLineLink, {isEnabled});
+  const isEnabled = offerNumber <= MAX_SHORTCUT_NUMBER;
+  useShortcut(String(offerNumber), toggleResult, {isEnabled});
+  useShortcut(`shift+${offerNumber}`, toggleLineLink, {isEnabled});
 
   return (
     <Card
@@ -174,7 +174,7 @@ export default function OfferRow({
                   Refuse
                 </ToggleButton>
               </ToggleButtonGroup>
-              {isEnabled && <KeyHint label={String(number)} />}
+              {isEnabled && <KeyHint label={String(offerNumber)} />}
             </>
           )}
           {selectedLineIndex !== null && (
