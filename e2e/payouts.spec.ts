@@ -14,7 +14,7 @@ import {
   setConnected,
   test,
 } from './support';
-import {submitCashOut} from './support/rewardActions';
+import {scrollToTop, submitCashOut} from './support/rewardActions';
 
 async function openRewards({server, openApp}, availableCents) {
   const user = await createTestUser(server, {email: 'dana.reyes@example.com'});
@@ -101,25 +101,38 @@ test('a Venmo cash-out validates its fields, repeats the destination and is reme
   await expect(
     page.getByRole('group', {name: 'Available $7.00'}),
   ).toBeVisible();
+  await checkScreen(page, 'rewards-balance');
+  await scrollToTop(getButton(page, /To Venmo.*Sent/));
   await checkScreen(page, 'rewards-activity');
   await getButton(page, 'Cash out').click();
   await expect(destinationField).toHaveValue('(312) 555-0142');
   await expect(page.getByRole('radio', {name: 'Venmo'})).toBeChecked();
 });
 
-test('a shopper cancels an unclaimed payout', async ({server, openApp}) => {
+test('a shopper cancels an unclaimed payout, and Cash out again offers the restored balance', async ({
+  server,
+  openApp,
+}) => {
   server.payPal.outcome = 'unclaimed';
-  const page = await openRewards({server, openApp}, 500);
+  const page = await openRewards({server, openApp}, 725);
   await submitCashOut(page, 'dana@example.com');
   await expect(page.getByRole('heading', {name: 'Unclaimed'})).toBeVisible();
   await checkScreen(page, 'payout-unclaimed');
   await getButton(page, 'Cancel cash out').click();
+  // Delays the balance, so that the form opens on the cached $0.00.
+  const amountField = page.getByRole('textbox', {name: 'Amount'});
+  await page.route('**/api/rewards', route =>
+    amountField.waitFor().then(() => route.continue()),
+  );
   await getButton(page, 'Cancel it').click();
   await expect(page.getByRole('heading', {name: 'Canceled'})).toBeVisible();
+
+  await getButton(page, 'Cash out again').click();
+
+  await expect(amountField).toHaveValue('7.25');
+  await page.unrouteAll({behavior: 'wait'});
   await goBack(page);
-  await expect(
-    page.getByRole('group', {name: 'Available $5.00'}),
-  ).toBeVisible();
+  await expect(getButton(page, /To PayPal.*Canceled/)).toBeVisible();
 });
 
 test('a payout that is opened offline reloads after reconnection', async ({
@@ -210,5 +223,6 @@ test('a guest is asked to sign in by Rewards and by private links, and a shopper
     getText(page, 'Cash back is available in the United States only'),
   ).toBeVisible();
   await expect(getButton(page, 'Add receipt')).toBeHidden();
+  await expect(getButton(page, 'Change region')).toBeVisible();
   await checkScreen(page, 'rewards-canada');
 });

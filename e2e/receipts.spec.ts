@@ -36,6 +36,7 @@ import {
   expectAfterOcr,
   openReceiptCapture,
   pickPhotos,
+  scrollToTop,
 } from './support/rewardActions';
 
 const TIME_ZONE = 'America/Los_Angeles';
@@ -386,9 +387,7 @@ test("Rewards pages receipts, and a bar of the chart opens its month's receipts"
   await checkScreen(page, 'receipts-month-picker');
   await page.getByRole('radio', {name: 'Jul'}).click();
   await expect(page.getByLabel('Spent $350.82')).toBeVisible();
-  await getButton(page, 'Next month').evaluate(button =>
-    button.scrollIntoView(),
-  );
+  await scrollToTop(getButton(page, 'Next month'));
   await checkScreen(page, 'receipts-spending');
   await getButton(page, 'August 2027: $293.86, 4 receipts').click();
   const sheet = page.getByRole('dialog');
@@ -398,6 +397,6 @@ test("Rewards pages receipts, and a bar of the chart opens its month's receipts"
   await expect(
     getText(page, "This product isn't on the receipt"),
   ).toBeVisible();
-  await expect(getText(page, 'Pending until Aug 30')).toBeVisible();
+  await expect(getText(page, /^Available Aug 30/)).toBeVisible();
   await checkScreen(page, 'receipts-partly-approved');
 });

@@ -46,3 +46,8 @@ export async function submitCashOut(
   await getButton(page, 'Cash out').click();
   await getButton(page, 'Confirm').click();
 }
+
+/** Scrolls until `locator` is as near the top of the screen as it can be. */
+export function scrollToTop(locator: Locator): Promise<void> {
+  return locator.evaluate(element => element.scrollIntoView());
+}

@@ -14,7 +14,7 @@ import StateView from '../../components/StateView';
 import TabHeader from '../../components/TabHeader';
 import {useAppStore} from '../../context/RuntimeContext';
 import {useSignedInAction} from '../../hooks/useSignedInAction';
-import {useSyncTasks} from '../../hooks/useSyncTasks';
+import {useSyncTasks, type SyncControl} from '../../hooks/useSyncTasks';
 import type {TabScreenProps} from '../../navigation/types';
 import {RECEIPT_TASK_NAMES} from '../../stores/receiptStore';
 import {REWARD_TASK_NAMES} from '../../stores/rewardStore';
@@ -23,18 +23,74 @@ import BalanceCard from './BalanceCard';
 import CashBackGuide from './CashBackGuide';
 import ReceiptsSection from './receipts/ReceiptsSection';
 import SpendingSection from './spending/SpendingSection';
+import UnsupportedRegionView from './UnsupportedRegionView';
 
 const TASK_NAMES = [...REWARD_TASK_NAMES, ...RECEIPT_TASK_NAMES];
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
+
+function GuestContent({onSignIn}: {onSignIn(): void}): ReactElement {
+  return (
+    <>
+      <Card>
+        <StateView
+          icon="savings"
+          iconColor="success"
+          title="Get cash back on groceries"
+          message="Turn the receipts you already get into real money."
+          action={{label: 'Sign in to start earning', onPress: onSignIn}}
+        />
+      </Card>
+      <CashBackGuide />
+    </>
+  );
+}
+
+function AccountContent({
+  isUS,
+  sync,
+}: {
+  isUS: boolean;
+  sync: SyncControl;
+}): ReactElement {
+  const overview = useAppStore('rewards', state => state.overview);
+  const hasUnsentReceipts = useAppStore(
+    'receipts',
+    state => state.unsentReceipts.length > 0,
+  );
+  if (!overview) {
+    return (
+      <>
+        <LoadState
+          subject="your rewards"
+          errorCode={sync.errorCode}
+          onRetry={sync.refresh}
+        />
+        {hasUnsentReceipts && <ReceiptsSection />}
+      </>
+    );
+  }
+  const hasEntries = overview.entries.length > 0;
+  return (
+    <>
+      {!isUS && <Notice tone="info" icon="public" message={US_ONLY_MESSAGE} />}
+      <BalanceCard balance={overview.balance} isUS={isUS} />
+      <ReceiptsSection />
+      {isUS && !hasEntries && <CashBackGuide />}
+      <SpendingSection />
+      {hasEntries && <ActivitySection overview={overview} />}
+    </>
+  );
+}
 
 export default function RewardsScreen({
   navigation,
 }: TabScreenProps<'Rewards'>): ReactElement {
   const {status, region} = useAppStore('session', state => state);
-  const overview = useAppStore('rewards', state => state.overview);
-  const hasUnsentReceipts = useAppStore(
+  const hasOverview = useAppStore('rewards', state => state.overview !== null);
+  const hasReceipts = useAppStore(
     'receipts',
-    state => state.unsentReceipts.length > 0,
+    ({unsentReceipts, receiptList}) =>
+      unsentReceipts.length > 0 || Boolean(receiptList?.receipts.length),
   );
   const sync = useSyncTasks(TASK_NAMES, POLL_INTERVAL_MS);
   const isUS = isCashBackRegion(region);
@@ -48,16 +104,13 @@ export default function RewardsScreen({
   return (
     <Screen>
       <TabHeader title="Rewards" />
-      {overview && (
+      {hasOverview && isUS && (
         <OfflineBanner
           message="Receipts you add are sent later."
           errorCode={sync.errorCode}
         />
       )}
       <ScrollContent sync={sync}>
-        {!isUS && (
-          <Notice tone="info" icon="public" message={US_ONLY_MESSAGE} />
-        )}
         {status === 'expired' && (
           <Notice
             tone="warning"
@@ -65,41 +118,12 @@ export default function RewardsScreen({
             action={{label: 'Sign in', onPress: handleSignIn}}
           />
         )}
-        {status === 'guest' ? (
-          <>
-            <Card>
-              <StateView
-                icon="savings"
-                iconColor="success"
-                title="Get cash back on groceries"
-                message="Turn the receipts you already get into real money."
-                action={{
-                  label: 'Sign in to start earning',
-                  onPress: handleSignIn,
-                }}
-              />
-            </Card>
-            <CashBackGuide />
-          </>
+        {!isUS && !hasReceipts ? (
+          <UnsupportedRegionView />
+        ) : status === 'guest' ? (
+          <GuestContent onSignIn={handleSignIn} />
         ) : (
-          <>
-            {overview ? (
-              <BalanceCard balance={overview.balance} isUS={isUS} />
-            ) : (
-              <LoadState
-                subject="your rewards"
-                errorCode={sync.errorCode}
-                onRetry={sync.refresh}
-              />
-            )}
-            {isUS && overview?.entries.length === 0 && <CashBackGuide />}
-            {/* Without an overview, each section would repeat its spinner or error. */}
-            {(overview || hasUnsentReceipts) && <ReceiptsSection />}
-            {overview && <SpendingSection />}
-            {overview && overview.entries.length > 0 && (
-              <ActivitySection overview={overview} />
-            )}
-          </>
+          <AccountContent isUS={isUS} sync={sync} />
         )}
         <View style={styles.buttonClearance} />
       </ScrollContent>

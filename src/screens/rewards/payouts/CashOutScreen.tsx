@@ -2,16 +2,18 @@ import {
   formatCents,
   formatDecimalAmount,
   formatPayoutDestination,
+  isCashBackRegion,
   MAX_PAYOUT_CENTS,
   PAYOUT_METHOD_LABELS,
 } from '@cartpenny/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {Card} from '@rneui/themed';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import AppButton from '../../../components/AppButton';
 import FormField from '../../../components/FormField';
 import Notice from '../../../components/Notice';
+import OfflineBanner from '../../../components/OfflineBanner';
 import Screen from '../../../components/Screen';
 import ScreenFooter from '../../../components/ScreenFooter';
 import ScrollContent from '../../../components/ScrollContent';
@@ -22,6 +24,7 @@ import {useBackConfirmation} from '../../../hooks/useDiscardConfirmation';
 import type {StackScreenProps} from '../../../navigation/types';
 import type {RewardOverview} from '../../../services/rewards/RewardService';
 import {describeError, describeErrorCode} from '../../../utils/errorMessages';
+import UnsupportedRegionView from '../UnsupportedRegionView';
 import PayoutAccountFields from './PayoutAccountFields';
 import {createCashOutSchema, getAccountFormValues} from './payoutForm';
 import RewardOverviewGate from './RewardOverviewGate';
@@ -40,23 +43,35 @@ function CashOutForm({
 }: CashOutFormProps): ReactElement {
   const {requestConfirmation} = useDialogs();
   const requestPayout = useAppStore('rewards', state => state.requestPayout);
+  const defaultAmount = formatDecimalAmount(
+    Math.min(availableCents, MAX_PAYOUT_CENTS),
+  );
   const form = useForm({
     resolver: zodResolver(createCashOutSchema(availableCents)),
     mode: 'onTouched',
     defaultValues: {
       ...getAccountFormValues(payoutAccount),
-      amountCents: formatDecimalAmount(
-        Math.min(availableCents, MAX_PAYOUT_CENTS),
-      ),
+      amountCents: defaultAmount,
     },
   });
-  const {errors, isDirty, isSubmitting} = form.formState;
+  const {errors, dirtyFields, isDirty, isSubmitting, submitCount} =
+    form.formState;
   useBackConfirmation(isDirty && !isSubmitting);
+
+  // The form opens on the cached balance. The amount follows a refresh until it is edited or submitted, since a retry must repeat it.
+  const {resetField} = form;
+  const isAmountPristine =
+    !dirtyFields.amountCents && !isSubmitting && submitCount === 0;
+  useEffect(() => {
+    if (isAmountPristine) {
+      resetField('amountCents', {defaultValue: defaultAmount});
+    }
+  }, [defaultAmount, isAmountPristine, resetField]);
 
   const handleSubmit = form.handleSubmit(async input => {
     const isConfirmed = await requestConfirmation({
       title: `Send ${formatCents(input.amountCents)}?`,
-      message: `To this ${PAYOUT_METHOD_LABELS[input.method]} account:\n${formatPayoutDestination(input.destination)}\n\nMoney sent to someone else can't be recovered.`,
+      message: `To this ${PAYOUT_METHOD_LABELS[input.method]} account:\n${formatPayoutDestination(input.destination)}\n\nCheck that it's yours. Money sent to someone else can't be recovered.`,
       confirmLabel: 'Confirm',
     });
     if (isConfirmed) {
@@ -70,6 +85,7 @@ function CashOutForm({
 
   return (
     <FormProvider {...form}>
+      <OfflineBanner message="Reconnect to cash out." />
       <ScrollContent>
         <Card>
           <SummaryFigures
@@ -112,9 +128,13 @@ function CashOutForm({
 export default function CashOutScreen({
   navigation,
 }: StackScreenProps<'CashOut'>): ReactElement {
+  const region = useAppStore('session', state => state.region);
+  if (!isCashBackRegion(region)) {
+    return <UnsupportedRegionView />;
+  }
   return (
     <Screen>
-      <RewardOverviewGate>
+      <RewardOverviewGate subject="your balance">
         {overview => (
           <CashOutForm
             overview={overview}

@@ -6,6 +6,7 @@ import type {ReactElement} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
+import OfflineBanner from '../../../components/OfflineBanner';
 import Screen from '../../../components/Screen';
 import ScreenFooter from '../../../components/ScreenFooter';
 import ScrollContent from '../../../components/ScrollContent';
@@ -45,6 +46,7 @@ function PayoutAccountForm({
 
   return (
     <FormProvider {...form}>
+      <OfflineBanner message="Reconnect to save changes." />
       <ScrollContent>
         <Card>
           <AppText variant="title" role="heading">
@@ -73,10 +75,10 @@ function PayoutAccountForm({
 }
 
 export default function PayoutAccountScreen(): ReactElement {
-  // A user who has left the US can still remove a linked account.
+  // The region is not checked, so that a user who has left the US can remove a linked account.
   return (
     <Screen>
-      <RewardOverviewGate isUSOnly={false}>
+      <RewardOverviewGate subject="your payout account">
         {({payoutAccount}) => (
           <PayoutAccountForm linkedAccount={payoutAccount} />
         )}

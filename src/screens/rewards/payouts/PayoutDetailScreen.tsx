@@ -78,12 +78,20 @@ export default function PayoutDetailScreen({
               onPress={handleCancel}
             />
           )}
+          {payout.status === 'failed' && (
+            <AppButton
+              title="Cash out again"
+              onPress={() => navigation.replace('CashOut')}
+            />
+          )}
         </Card>
         <Card>
           <DetailRow label="Amount" value={formatCents(payout.amountCents)} />
           <DetailRow
             label={PAYOUT_METHOD_LABELS[payout.method]}
-            value={formatPayoutDestination(payout.destination ?? '')}
+            value={formatPayoutDestination(
+              payout.destination ?? 'Your account',
+            )}
           />
           <DetailRow
             label="Requested"

@@ -1,10 +1,11 @@
-import {isCashBackRegion, US_ONLY_MESSAGE} from '@cartpenny/domain';
+import {isCashBackRegion} from '@cartpenny/domain';
 import {useState, type ReactElement} from 'react';
 import Screen from '../../../components/Screen';
 import StateView from '../../../components/StateView';
 import {useAppStore} from '../../../context/RuntimeContext';
 import type {StackScreenProps} from '../../../navigation/types';
 import {generateId} from '../../../utils/generateId';
+import UnsupportedRegionView from '../UnsupportedRegionView';
 import CaptureFlow from './capture/CaptureFlow';
 
 export default function ReceiptCaptureScreen({
@@ -17,17 +18,7 @@ export default function ReceiptCaptureScreen({
   const receiptId = params?.receiptId ?? newReceiptId;
 
   if (!isCashBackRegion(region)) {
-    return (
-      <StateView
-        icon="public-off"
-        title="Not available in your region"
-        message={US_ONLY_MESSAGE}
-        action={{
-          label: 'Change region',
-          onPress: () => navigation.navigate('Region'),
-        }}
-      />
-    );
+    return <UnsupportedRegionView />;
   }
   if (isGuest) {
     return (

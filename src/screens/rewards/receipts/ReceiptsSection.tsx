@@ -42,13 +42,16 @@ export default function ReceiptsSection(): ReactElement {
         <ReceiptRow key={receipt.id} receipt={receipt} />
       ))}
       {receiptList === null && (
-        <TaskLoadState subject="receipts" taskName={RECEIPT_LIST_TASK_NAME} />
+        <TaskLoadState
+          subject="your receipts"
+          taskName={RECEIPT_LIST_TASK_NAME}
+        />
       )}
       {receiptList && receipts.length + unsentReceipts.length === 0 && (
         <MenuRow
           icon="receipt-long"
           title="No receipts yet"
-          subtitle="Activate offers before you shop, then add your receipt to get cash back."
+          subtitle="Add one after your next trip, and follow its review here."
         />
       )}
       {(rowCount < receipts.length || Boolean(receiptList?.nextCursor)) && (

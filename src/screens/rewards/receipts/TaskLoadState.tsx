@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import LoadState from '../../../components/LoadState';
 import {useAppStore} from '../../../context/RuntimeContext';
 
-/** Stands in for data that a sync task has not downloaded yet. */
+/** The placeholder for data that a sync task has not downloaded yet. */
 export default function TaskLoadState({
   subject,
   taskName,

@@ -51,7 +51,13 @@ export default function MonthReceiptsSheet({
           </View>
         </>
       ) : (
-        <LoadState subject="receipts" errorCode={errorCode} onRetry={reload} />
+        <ScrollView>
+          <LoadState
+            subject="these receipts"
+            errorCode={errorCode}
+            onRetry={reload}
+          />
+        </ScrollView>
       )}
     </BottomSheet>
   );

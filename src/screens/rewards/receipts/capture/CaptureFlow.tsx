@@ -28,7 +28,7 @@ interface CaptureFlowProps {
   onSubmitted(): void;
 }
 
-/** Leads from the camera, through a preview of each photo, to the draft's form. */
+/** Shows the camera, then a preview of each photo, then the draft's form. */
 export default function CaptureFlow({
   receiptId,
   retailerId,

@@ -71,20 +71,23 @@ function ClaimRow({
         />
         <OfferImage offer={offer} size={40} />
         <View style={layoutStyles.fill}>
-          <AppText numberOfLines={3}>{offer.title}</AppText>
-          {note !== '' && (
+          <AppText>{offer.title}</AppText>
+          <Row isWrapping style={styles.details}>
             <AppText
-              variant="caption"
-              color={refusal ? 'warning' : 'secondaryText'}>
-              {note}
+              variant="title"
+              color={isSelected ? 'success' : 'secondaryText'}>
+              {formatCents(amountCents)}
             </AppText>
-          )}
+            {note !== '' && (
+              <AppText
+                variant="caption"
+                color={refusal ? 'warning' : 'secondaryText'}
+                style={layoutStyles.shrink}>
+                {note}
+              </AppText>
+            )}
+          </Row>
         </View>
-        <AppText
-          variant="title"
-          color={isSelected ? 'success' : 'secondaryText'}>
-          {formatCents(amountCents)}
-        </AppText>
       </Row>
     </Touchable>
   );
@@ -105,7 +108,7 @@ export default function ClaimPicker({
       matchedQuantity > 0 ||
       index < COLLAPSED_ROW_COUNT,
   );
-  const advice = describeSelection(claims, hasMatches);
+  const hint = describeSelection(claims, hasMatches);
   const handleToggle = useAction(({offer, isSelected}: DraftClaim) =>
     selectOffer(receiptId, offer.id, !isSelected),
   );
@@ -122,9 +125,9 @@ export default function ClaimPicker({
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {advice !== '' && (
+      {hint !== '' && (
         <AppText color="secondaryText" style={styles.row}>
-          {advice}
+          {hint}
         </AppText>
       )}
     </RowGroup>
@@ -133,4 +136,5 @@ export default function ClaimPicker({
 
 const styles = StyleSheet.create({
   row: {paddingHorizontal: 15, paddingVertical: 10},
+  details: {rowGap: 0},
 });

@@ -45,7 +45,7 @@ export default function FramingGuide({
     <View style={styles.guide}>
       {previousUri ? <PreviousEdge uri={previousUri} /> : null}
       <View style={styles.edges} />
-      <View style={styles.advice}>
+      <View style={styles.hint}>
         <AppText variant="title" color="onFill" isCentered>
           {photoIndex === 0
             ? 'Fit the receipt between the lines'
@@ -79,7 +79,7 @@ const useStyles = makeStyles(({colors}) => ({
     borderRightWidth: 2,
     borderColor: colors.onFill,
   },
-  advice: {
+  hint: {
     paddingTop: 12,
     paddingHorizontal: 15,
     backgroundColor: colors.mediaBackground,

@@ -22,23 +22,25 @@ export default function ClaimResults({
     <RowGroup title="Offers">
       {receipt.claims.map(
         ({offerId, offerTitle, amountCents, result, rejectReason}) => (
-          <Row key={offerId} gap={12} style={styles.row}>
-            <View style={styles.text}>
-              <AppText variant="large">{offerTitle}</AppText>
+          <View key={offerId} style={styles.claim}>
+            <AppText variant="large">{offerTitle}</AppText>
+            <Row isWrapping style={styles.result}>
               <StatusLabel {...APPEARANCE_BY_RESULT[result]} />
-              {rejectReason !== null &&
-                rejectReason !== receipt.rejectReason && (
-                  <AppText color="secondaryText">{rejectReason}</AppText>
-                )}
-            </View>
-            <AppText
-              variant="title"
-              color={result === 'credited' ? 'success' : 'secondaryText'}
-              style={result === 'rejected' && styles.rejectedAmount}>
-              {result === 'credited' ? '+' : ''}
-              {formatCents(amountCents)}
-            </AppText>
-          </Row>
+              <AppText
+                variant="title"
+                color={result === 'credited' ? 'success' : 'secondaryText'}
+                style={[
+                  styles.amount,
+                  result === 'rejected' && styles.rejectedAmount,
+                ]}>
+                {result === 'credited' ? '+' : ''}
+                {formatCents(amountCents)}
+              </AppText>
+            </Row>
+            {rejectReason !== null && rejectReason !== receipt.rejectReason && (
+              <AppText color="secondaryText">{rejectReason}</AppText>
+            )}
+          </View>
         ),
       )}
     </RowGroup>
@@ -46,7 +48,8 @@ export default function ClaimResults({
 }
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'flex-start', paddingHorizontal: 15, paddingVertical: 12},
-  text: {flex: 1, gap: 2},
+  claim: {gap: 2, paddingHorizontal: 15, paddingVertical: 12},
+  result: {rowGap: 0},
+  amount: {marginLeft: 'auto'},
   rejectedAmount: {textDecorationLine: 'line-through'},
 });

@@ -1,4 +1,4 @@
-import {isAwaitingDecision} from '@cartpenny/domain';
+import {countSubmissionDaysLeft, isAwaitingDecision} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
@@ -27,7 +27,7 @@ export default function SentReceiptView({
   receiptId: string;
 }): ReactElement {
   const navigation = useNavigation();
-  const {clock} = useDevice();
+  const {clock, locale} = useDevice();
   const {receipt, sync} = useReceipt(receiptId);
   if (!receipt) {
     return (
@@ -39,7 +39,11 @@ export default function SentReceiptView({
     );
   }
 
-  const {status, rejectReason, claims, imageKeys} = receipt;
+  const {status, rejectReason, claims, imageKeys, purchaseDate} = receipt;
+  const now = clock.now();
+  const canRetake =
+    status === 'rejected' &&
+    countSubmissionDaysLeft(purchaseDate, now, locale.getTimeZone()) >= 0;
   return (
     <>
       <OfflineBanner
@@ -51,18 +55,16 @@ export default function SentReceiptView({
           {...receipt}
           appearance={APPEARANCE_BY_STATUS[status]}
           isDecided={!isAwaitingDecision(status)}>
-          {status === 'rejected' && (
-            <>
-              {rejectReason !== null && (
-                <Notice tone="error" message={rejectReason} />
-              )}
-              <AppButton
-                type="outline"
-                icon="photo-camera"
-                title="Retake and send again"
-                onPress={() => navigation.navigate('ReceiptCapture')}
-              />
-            </>
+          {rejectReason !== null && (
+            <Notice tone="error" message={rejectReason} />
+          )}
+          {canRetake && (
+            <AppButton
+              type="outline"
+              icon="photo-camera"
+              title="Retake and send again"
+              onPress={() => navigation.navigate('ReceiptCapture')}
+            />
           )}
           {status === 'spending_only' && (
             <Notice
@@ -76,7 +78,7 @@ export default function SentReceiptView({
           )}
         </OverviewCard>
         {status !== 'spending_only' && (
-          <TimelineCard steps={listSentSteps(receipt, clock.now())} />
+          <TimelineCard steps={listSentSteps(receipt, now)} />
         )}
         {claims.length > 0 && <ClaimResults receipt={receipt} />}
         <ListComparisonCard receipt={receipt} />

@@ -1,6 +1,6 @@
 import {listSentSteps} from './timelineSteps';
 
-test('a receipt with a reopened offer is ready to cash out when its last credit clears', () => {
+test('the cash back of a receipt with a reopened offer is pending until its last credit clears', () => {
   const receipt = {
     status: 'partially_approved',
     submittedAt: '2027-03-01T12:00:00.000Z',

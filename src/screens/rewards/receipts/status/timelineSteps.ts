@@ -18,7 +18,7 @@ const REVIEW_STEP: TimelineStep = {
   state: 'upcoming',
 };
 const CLEARING_STEP: TimelineStep = {
-  title: 'Ready to cash out',
+  title: 'Cash back available',
   detail: `${CLEARING_PERIOD_HOURS} hours after approval`,
   state: 'upcoming',
 };
@@ -58,14 +58,16 @@ function listReviewSteps(
   if (!availableAt) {
     return [decisionStep];
   }
-  const isCleared = new Date(availableAt) <= now;
+  const clearingTime = formatDateTime(availableAt);
   return [
     decisionStep,
-    {
-      ...CLEARING_STEP,
-      detail: `${isCleared ? '' : 'Pending until '}${formatDateTime(availableAt)}`,
-      state: isCleared ? 'done' : 'current',
-    },
+    new Date(availableAt) <= now
+      ? {...CLEARING_STEP, detail: clearingTime, state: 'done'}
+      : {
+          title: 'Cash back pending',
+          detail: `Available ${clearingTime}`,
+          state: 'current',
+        },
   ];
 }
 
