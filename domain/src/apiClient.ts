@@ -47,9 +47,13 @@ interface UntypedInput extends RequestOptions {
   formData?: FormData;
 }
 
-function convertToApiError(error: unknown): ApiError {
+async function convertToApiError(error: unknown): Promise<ApiError> {
   const response = isAxiosError(error) ? error.response : undefined;
-  const errorBody = errorBodySchema.safeParse(response?.data).data;
+  const body: unknown =
+    response?.config.responseType === 'arraybuffer'
+      ? await new Response(response.data).json().catch(() => null)
+      : response?.data;
+  const errorBody = errorBodySchema.safeParse(body).data;
   if (response && errorBody) {
     return new ApiError(
       response.status,
@@ -87,8 +91,8 @@ async function callRoute(
       onUploadProgress:
         onUploadProgress && (event => onUploadProgress(event.progress ?? 0)),
     })
-    .catch((error: unknown) => {
-      throw convertToApiError(error);
+    .catch(async (error: unknown) => {
+      throw await convertToApiError(error);
     });
   if (route.response === 'file') {
     return response.data;
