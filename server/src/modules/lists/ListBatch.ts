@@ -46,7 +46,7 @@ export class ListBatch {
     );
     this.isReproducible = request.since === state.list?.revision;
     this.appliedIds = new Set(state.appliedIds);
-    this.itemsById = new Map(state.items.map(item => [item.id, item]));
+    this.itemsById = new Map(state.addressedItems.map(item => [item.id, item]));
     this.itemCount = state.itemCount;
   }
 
@@ -59,9 +59,8 @@ export class ListBatch {
 
   /** Returns the items that changed after the device's revision, including by this batch. */
   listItemChanges(): ItemRecord[] {
-    const earlierChanges = this.state.items.filter(
-      ({id, revision}) =>
-        revision > this.request.since && !this.changedItemsById.has(id),
+    const earlierChanges = this.state.unseenItems.filter(
+      ({id}) => !this.changedItemsById.has(id),
     );
     return [...earlierChanges, ...this.changedItemsById.values()];
   }

@@ -1,17 +1,17 @@
 import type {ItemRecord, ListHeader, ListOperation} from '@cartpenny/domain';
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import {CHANNEL_NAME} from '../../database/changeFeed';
-import {
-  createOpaqueArray,
-  prepareQuery,
-  type Placeholders,
-} from '../../database/preparedQuery';
+import {prepareQuery, type Placeholders} from '../../database/preparedQuery';
 import type {Database} from '../../database/schema';
+import {filterChangedItems, HEADER_OBJECT} from './changeRepository';
 import {
-  filterChangedItems,
-  HEADER_OBJECT,
-  selectItemArray,
-} from './changeRepository';
+  decodeItem,
+  encodeItem,
+  expandItemTuples,
+  selectItemTuples,
+  TUPLE_COLUMNS,
+  type ItemTuple,
+} from './itemTuple';
 import {getListTopic, type StoredList} from './listRepository';
 
 /** One user's operations on one list, from a device that has revision `since`. */
@@ -23,29 +23,37 @@ export interface BatchRequest {
   receivedAt: string;
 }
 
-export interface BatchState {
+export interface BatchState<Item = ItemRecord> {
   list: ListHeader | null;
   /** Zero if the batch adds no item. */
   itemCount: number;
   /** The batch's operations that an earlier request applied. */
   appliedIds: string[];
-  /** The items that the batch addresses, and those that the device lacks. */
-  items: (ItemRecord & {revision: number})[];
+  /** The items that the batch addresses. */
+  addressedItems: Item[];
+  /** The items that changed after the device's revision. */
+  unseenItems: Item[];
 }
 
 function listTimesMs(operations: ListOperation[]): number[] {
   return operations.map(({updatedAt}) => Date.parse(updatedAt));
 }
 
+/** Parses comma-separated ids on first use. The subquery also hides their count, so that one plan serves every batch. */
+function parseIds(ids: RawBuilder<string>): RawBuilder<string[]> {
+  return sql`(select string_to_array(${ids}, ',')::uuid[])`;
+}
+
 interface StateQuery {
   listId: string;
   since: number;
-  operationIds: string[];
-  itemIds: string[];
+  operationIds: string;
+  itemIds: string;
   hasAdditions: boolean;
   minUpdatedAt: Date;
 }
 
+/** `is true` keeps the operation ids out of a join, so that they are parsed only if an earlier batch can contain one. */
 const selectBatchState = prepareQuery(
   ({
     listId,
@@ -54,15 +62,15 @@ const selectBatchState = prepareQuery(
     itemIds,
     hasAdditions,
     minUpdatedAt,
-  }: Placeholders<StateQuery>) => sql<BatchState>`select
+  }: Placeholders<StateQuery>) => sql<BatchState<ItemTuple>>`select
     (select ${HEADER_OBJECT} from lists where id = ${listId}) as list,
     (select count(*) from list_items where ${hasAdditions} and list_id = ${listId} and not deleted) as item_count,
     array(
-      select unnest(operation_ids) from list_batches where list_id = ${listId} and max_updated_at >= ${minUpdatedAt}
-      intersect select unnest(${createOpaqueArray(operationIds, 'uuid')})) as applied_ids,
-    ${selectItemArray(sql`list_id = ${listId} and id in (
-      select unnest(${createOpaqueArray(itemIds, 'uuid')})
-      union all select id from list_items where list_id = ${listId} and ${filterChangedItems(since)})`)} as items`,
+      select id from list_batches, unnest(operation_ids) id
+      where list_id = ${listId} and max_updated_at >= ${minUpdatedAt}
+        and (id in (select unnest(${parseIds(operationIds)}))) is true) as applied_ids,
+    ${selectItemTuples(sql`list_id = ${listId} and id in (select unnest(${parseIds(itemIds)}))`)} as addressed_items,
+    ${selectItemTuples(sql`list_id = ${listId} and ${filterChangedItems(since)}`)} as unseen_items`,
 );
 
 export async function readBatchState(
@@ -72,19 +80,23 @@ export async function readBatchState(
   const [state] = await selectBatchState(database, {
     listId,
     since,
-    operationIds: operations.map(({id}) => id),
-    itemIds: operations.flatMap(({edit}) =>
-      'itemId' in edit ? edit.itemId : [],
-    ),
+    operationIds: operations.map(({id}) => id).join(),
+    itemIds: operations
+      .flatMap(({edit}) => ('itemId' in edit ? edit.itemId : []))
+      .join(),
     hasAdditions: operations.some(({edit}) => edit.kind === 'addItem'),
     minUpdatedAt: new Date(Math.min(...listTimesMs(operations))),
   });
-  return state!;
+  return {
+    ...state!,
+    addressedItems: state!.addressedItems.map(decodeItem),
+    unseenItems: state!.unseenItems.map(decodeItem),
+  };
 }
 
 interface StoredBatch extends StoredList {
-  itemsJson: string;
-  operationIds: string[];
+  tuplesJson: string;
+  operationIds: string;
   maxUpdatedAt: Date;
   appliedAt: string;
   topic: string;
@@ -98,12 +110,8 @@ const insertBatch = prepareQuery(
       where id = ${batch.id} and revision + 1 = ${batch.revision}
       returning id, revision
     ), written_items as (
-      insert into list_items (list_id, revision, id, text, barcode, quantity, checked, position,
-        deleted, versions, updated_by, updated_at)
-      select list.*, item.*
-      from list, jsonb_to_recordset(${batch.itemsJson}) as item(id uuid, text text, barcode text,
-        quantity integer, checked boolean, "position" double precision, deleted boolean,
-        versions jsonb, "updatedBy" uuid, "updatedAt" timestamptz)
+      insert into list_items (list_id, revision, ${TUPLE_COLUMNS})
+      select list.*, item.* from list, ${expandItemTuples(batch.tuplesJson)} item
       on conflict (id, list_id) do update set
         revision = excluded.revision, text = excluded.text, barcode = excluded.barcode,
         quantity = excluded.quantity, checked = excluded.checked, position = excluded.position,
@@ -111,7 +119,7 @@ const insertBatch = prepareQuery(
         updated_by = excluded.updated_by, updated_at = excluded.updated_at
     ), written_batch as (
       insert into list_batches (list_id, revision, operation_ids, max_updated_at, applied_at)
-      select list.*, ${batch.operationIds}, ${batch.maxUpdatedAt}, ${batch.appliedAt} from list
+      select list.*, ${parseIds(batch.operationIds)}, ${batch.maxUpdatedAt}, ${batch.appliedAt} from list
     )
     select pg_notify(${CHANNEL_NAME}, ${batch.topic}) from list`,
 );
@@ -128,8 +136,8 @@ export async function writeBatch(
   appliedAt: string,
 ): Promise<boolean> {
   const rows = await insertBatch(database, {
-    itemsJson: JSON.stringify(items),
-    operationIds: operations.map(({id}) => id),
+    tuplesJson: JSON.stringify(items.map(encodeItem)),
+    operationIds: operations.map(({id}) => id).join(),
     maxUpdatedAt: new Date(Math.max(...listTimesMs(operations))),
     appliedAt,
     topic: getListTopic(list.id),

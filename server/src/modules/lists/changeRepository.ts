@@ -1,7 +1,6 @@
 import {
   compareItemOrder,
   shoppingListSchema,
-  type ItemRecord,
   type ListChanges,
   type ListHeader,
   type ShoppingList,
@@ -9,10 +8,8 @@ import {
 import {sql, type RawBuilder} from 'kysely';
 import {prepareQuery, type Placeholders} from '../../database/preparedQuery';
 import type {Database} from '../../database/schema';
-
-function formatInstant(column: string): string {
-  return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
+import {formatInstant} from './formatInstant';
+import {decodeItem, selectItemTuples, type ItemTuple} from './itemTuple';
 
 /** The ListHeader of the current row of `lists`. */
 export const HEADER_OBJECT = sql.raw(`json_build_object(
@@ -24,18 +21,6 @@ export const HEADER_OBJECT = sql.raw(`json_build_object(
       'userId', user_id, 'role', role, 'joinedAt', ${formatInstant('joined_at')},
       'displayName', (select display_name from users where users.id = user_id))
     from list_members where list_id = lists.id order by role desc, joined_at, user_id))`);
-
-const ITEM_COLUMNS =
-  sql.raw(`id, text, barcode, quantity, checked, position, deleted, versions, revision,
-  updated_by as "updatedBy", ${formatInstant('updated_at')} as "updatedAt"`);
-
-/** Returns a subquery for the rows of list_items that satisfy `condition`, as one JSON array. */
-export function selectItemArray(
-  condition: RawBuilder<unknown>,
-): RawBuilder<unknown> {
-  return sql`(select coalesce(json_agg(item), '[]')
-    from (select ${ITEM_COLUMNS} from list_items where ${condition}) item)`;
-}
 
 /** A device at revision 0 has no items, so it needs no tombstones. */
 export function filterChangedItems(
@@ -52,11 +37,11 @@ function filterByMember(userId: RawBuilder<string>): RawBuilder<boolean> {
 function selectLists(
   listCondition: RawBuilder<unknown>,
   since: RawBuilder<number>,
-): RawBuilder<{list: ListHeader; items: ItemRecord[]}> {
-  const items = selectItemArray(
+): RawBuilder<{list: ListHeader; tuples: ItemTuple[]}> {
+  const tuples = selectItemTuples(
     sql`list_id = lists.id and ${filterChangedItems(since)}`,
   );
-  return sql`select ${HEADER_OBJECT} as list, ${items} as items
+  return sql`select ${HEADER_OBJECT} as list, ${tuples} as tuples
     from lists where ${listCondition} order by created_at, id`;
 }
 
@@ -90,15 +75,15 @@ export async function findListChanges(
   listId: string,
   since: number,
 ): Promise<ListChanges | null> {
-  const [changes] = await selectChanges(database, {userId, listId, since});
-  if (!changes) {
+  const [row] = await selectChanges(database, {userId, listId, since});
+  if (!row) {
     return null;
   }
-  if (since > changes.list.revision) {
+  if (since > row.list.revision) {
     const snapshot = await findListChanges(database, userId, listId, 0);
     return snapshot && {...snapshot, isReset: true};
   }
-  return {...changes, isReset: false};
+  return {list: row.list, items: row.tuples.map(decodeItem), isReset: false};
 }
 
 /** Returns the lists of which the user is a member, for the data export. */
@@ -110,7 +95,10 @@ export async function exportUserLists(
     filterByMember(sql.val(userId)),
     sql.val(0),
   ).execute(database);
-  return rows.map(({list, items}) =>
-    shoppingListSchema.parse({...list, items: items.sort(compareItemOrder)}),
+  return rows.map(({list, tuples}) =>
+    shoppingListSchema.parse({
+      ...list,
+      items: tuples.map(decodeItem).sort(compareItemOrder),
+    }),
   );
 }
