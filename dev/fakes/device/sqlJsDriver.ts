@@ -34,8 +34,11 @@ export function createSqlJsDriver(
   openDatabase: () => Promise<Database>,
 ): SqlJsDriver {
   let databasePromise: Promise<Database> | undefined;
+  // The file is in memory, so a journal file would add no durability.
   const getDatabase = (): Promise<Database> =>
-    (databasePromise ??= openDatabase());
+    (databasePromise ??= openDatabase().then(database =>
+      database.run('PRAGMA journal_mode = MEMORY'),
+    ));
 
   let isInTransaction = false;
 

@@ -7,19 +7,29 @@ function createPlaceholderList(count: number): string {
   return `(${Array(count).fill('?').join(',')})`;
 }
 
-/** Inserts rows that share their columns, replacing any row with the same key. */
+/** Inserts rows that have the same columns, replacing any row with the same key. `sharedValues` go into every row. */
 export async function replaceRows(
   executor: SqlExecutor,
   tableName: string,
   rows: SqlRow[],
+  sharedValues: SqlRow = {},
 ): Promise<void> {
+  const sharedColumns = Object.keys(sharedValues);
   const columns = Object.keys(rows[0] ?? {});
-  const chunkSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
+  // A numbered parameter is bound once, and each `?` takes the next unused number.
+  const rowSql = `(${[...sharedColumns.map((_column, index) => `?${index + 1}`), ...columns.map(() => '?')].join(',')})`;
+  const chunkSize = Math.floor(
+    (MAX_PARAMETER_COUNT - sharedColumns.length) / columns.length,
+  );
   for (let startIndex = 0; startIndex < rows.length; startIndex += chunkSize) {
     const chunk = rows.slice(startIndex, startIndex + chunkSize);
+    const parameters = Object.values(sharedValues);
+    for (const row of chunk) {
+      columns.forEach(column => parameters.push(row[column] ?? null));
+    }
     await executor.query(
-      `INSERT OR REPLACE INTO ${tableName} (${columns.join(',')}) VALUES ${Array(chunk.length).fill(createPlaceholderList(columns.length)).join(',')}`,
-      chunk.flatMap(row => columns.map(column => row[column] ?? null)),
+      `INSERT OR REPLACE INTO ${tableName} (${[...sharedColumns, ...columns].join(',')}) VALUES ${Array(chunk.length).fill(rowSql).join(',')}`,
+      parameters,
     );
   }
 }

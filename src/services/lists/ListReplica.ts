@@ -104,16 +104,27 @@ export class ListReplica {
   async settleOperations(
     transaction: Transaction,
     operations: ListOperation[],
-    storeResponse: () => Promise<void>,
+    storeResponse: (queuedOperations: ListOperation[]) => Promise<void>,
   ): Promise<void> {
     const settledIds = new Set(operations.map(({id}) => id));
+    const previousLists = new Map(this.baseListsById);
     transaction.onCommit(() => {
       this.queuedOperations = this.queuedOperations.filter(
         ({id}) => !settledIds.has(id),
       );
     });
-    await storeResponse();
-    transaction.onCommit(() => this.updateViews(getListIds(operations)));
+    // The replica's own copies of the operations have memoized merges.
+    await storeResponse(
+      this.queuedOperations.filter(({id}) => settledIds.has(id)),
+    );
+    // Storing or removing a list has already updated its view.
+    transaction.onCommit(() =>
+      this.updateViews(
+        getListIds(operations).filter(
+          id => this.baseListsById.get(id) === previousLists.get(id),
+        ),
+      ),
+    );
   }
 
   /** Stores the server's answer to `operations`, and merges them itself if the answer omits the items. */

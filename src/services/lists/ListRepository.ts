@@ -43,17 +43,20 @@ export class ListRepository {
     removedItemIds: string[],
   ): Promise<void> {
     const keyColumns = {user_id: this.userId, list_id: header.id};
-    await replaceRows(executor, 'lists', [
-      {header_json: JSON.stringify(header), ...keyColumns},
-    ]);
+    await replaceRows(
+      executor,
+      'lists',
+      [{header_json: JSON.stringify(header)}],
+      keyColumns,
+    );
     await replaceRows(
       executor,
       'list_items',
       changedItems.map(item => ({
         item_id: item.id,
         item_json: JSON.stringify(item),
-        ...keyColumns,
       })),
+      keyColumns,
     );
     await queryByValues(
       executor,

@@ -40,11 +40,19 @@ export class ListSyncService {
       sendBatch: (operations, previousResponse) =>
         this.sendBatch(operations, previousResponse),
       applyBatch: (transaction, {operations, response}) =>
-        replica.settleOperations(transaction, operations, async () => {
-          if (response) {
-            await this.storeBatchResponse(transaction, operations, response);
-          }
-        }),
+        replica.settleOperations(
+          transaction,
+          operations,
+          async queuedOperations => {
+            if (response) {
+              await this.storeBatchResponse(
+                transaction,
+                queuedOperations,
+                response,
+              );
+            }
+          },
+        ),
       applyRetry: transaction => this.loadReplica(transaction),
     });
   }

@@ -41,18 +41,19 @@ export class OutboxRepository {
     queueName: string,
     entries: NewOutboxEntry<{id: string}>[],
   ): Promise<void> {
-    const createdAt = this.clock.now().toISOString();
     await replaceRows(
       transaction,
       'outbox',
       entries.map(({operation, description}) => ({
         id: operation.id,
-        user_id: this.userId,
-        queue_name: queueName,
         operation_json: JSON.stringify(operation),
         description,
-        created_at: createdAt,
       })),
+      {
+        user_id: this.userId,
+        queue_name: queueName,
+        created_at: this.clock.now().toISOString(),
+      },
     );
     transaction.onCommit(() => this.changes.emit());
   }
@@ -75,7 +76,7 @@ export class OutboxRepository {
     transaction: Transaction,
     results: OperationResult[],
   ): Promise<void> {
-    const appliedIds = results.flatMap(({id, error}) => (error ? [] : id));
+    const appliedIds = results.filter(({error}) => !error).map(({id}) => id);
     await queryByValues(
       transaction,
       'DELETE FROM outbox WHERE id IN',
