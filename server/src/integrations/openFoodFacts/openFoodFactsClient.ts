@@ -19,14 +19,12 @@ const MAX_IMAGE_PIXEL_COUNT = 4_000_000;
 const IMAGE_SIZE = 400;
 /** The provider asks for few concurrent image downloads. */
 const MAX_IMAGE_SOCKET_COUNT = 4;
-
-/** `world.openfoodfacts.org` and its staging domain serve photos from sibling hosts. Any other server must serve its own. */
-function listImageOrigins(apiUrl: string): string[] {
-  const {origin} = new URL(apiUrl);
-  return ['images', 'static'].map(label =>
-    origin.replace(/[\w-]+(?=\.openfoodfacts\.(org|net)$)/, label),
-  );
-}
+/** The provider's production and staging photo hosts, which a mirror's replies and an imported export also name. */
+const PROVIDER_IMAGE_ORIGINS = [
+  'https://images.openfoodfacts.org',
+  'https://static.openfoodfacts.org',
+  'https://images.openfoodfacts.net',
+];
 
 export class OpenFoodFactsClient {
   private readonly http: AxiosInstance;
@@ -40,7 +38,10 @@ export class OpenFoodFactsClient {
     config: Pick<Config, 'OPEN_FOOD_FACTS_URL' | 'MAIL_FROM'>,
     private readonly timeoutMs: number = REQUEST_TIMEOUT_MS,
   ) {
-    this.imageOrigins = listImageOrigins(config.OPEN_FOOD_FACTS_URL);
+    this.imageOrigins = [
+      ...PROVIDER_IMAGE_ORIGINS,
+      new URL(config.OPEN_FOOD_FACTS_URL).origin,
+    ];
     this.http = axios.create({
       baseURL: config.OPEN_FOOD_FACTS_URL,
       headers: {'User-Agent': `Cartpenny/${version} (${config.MAIL_FROM})`},

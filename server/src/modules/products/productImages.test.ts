@@ -113,9 +113,9 @@ test.each([
   ['http://images.openfoodfacts.org/a.jpg', false],
   ['https://images.openfoodfacts.org.other.example/a.jpg', false],
   ['https://images.openfoodfacts.org@other.example/a.jpg', false],
-])('isImageUrlAllowed(%s) is %s for the production API', (url, expected) => {
+])('isImageUrlAllowed(%s) is %s behind a mirror', (url, expected) => {
   const client = new OpenFoodFactsClient({
-    OPEN_FOOD_FACTS_URL: 'https://world.openfoodfacts.org',
+    OPEN_FOOD_FACTS_URL: 'https://mirror.example',
   });
   expect(client.isImageUrlAllowed(url)).toBe(expected);
 });
