@@ -5,6 +5,7 @@ import type {KeyValueStorage, SqlDriver} from '../../src/device';
 import {createSqlJsDriver} from '../fakes/device/sqlJsDriver';
 import type {BlobStore} from '../fakes/device/storage';
 import {storageNamespace} from './browserState';
+import {persistChanges} from './persistChanges';
 
 const DATABASE_KEY = 'database';
 
@@ -27,7 +28,6 @@ export function createLocalKeyValueStorage(name: string): KeyValueStorage {
   };
 }
 
-/** Writes the database file to IndexedDB after each committed change. */
 export function createPersistentSqlDriver(): SqlDriver {
   const driver = createSqlJsDriver(async () => {
     const [{Database}, content] = await Promise.all([
@@ -36,16 +36,9 @@ export function createPersistentSqlDriver(): SqlDriver {
     ]);
     return new Database(content);
   });
-
-  return {
-    async executeStatement(sql, parameters) {
-      const rows = await driver.executeStatement(sql, parameters);
-      if (!driver.isInTransaction && !/^\s*SELECT\b/i.test(sql)) {
-        await set(DATABASE_KEY, await driver.exportDatabase(), valueStore);
-      }
-      return rows;
-    },
-  };
+  return persistChanges(driver, content =>
+    set(DATABASE_KEY, content, valueStore),
+  );
 }
 
 export async function clearStorage(): Promise<void> {
