@@ -45,6 +45,8 @@ async function compileBytecode(bundlePath: string): Promise<string> {
     '-O',
     '-w',
     '-emit-binary',
+    // As in both release builds, this moves the debug information out of the bytecode.
+    '-output-source-map',
     `-out=${bytecodePath}`,
     bundlePath,
   ]);

@@ -57,3 +57,4 @@ jobs:
           path: |
             android/app/build/outputs/apk/release/*.apk
             android/app/build/outputs/bundle/release/*.aab
+            android/app/build/generated/sourcemaps/react/release/*.map

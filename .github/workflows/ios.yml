@@ -45,4 +45,6 @@ jobs:
         with:
           name: cartpenny-ios
           if-no-files-found: error
-          path: ios/build/Cartpenny.xcarchive.tar.gz
+          path: |
+            ios/build/Cartpenny.xcarchive.tar.gz
+            ios/main.jsbundle.map
