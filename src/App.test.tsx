@@ -153,6 +153,12 @@ test('every tab and stack screen renders with native components', async () => {
   await submitField('Add items', 'milk');
   const {listId} = await closeScreen();
 
+  // A link to the screen in front opens no second copy.
+  await act(async () => device.links.receiveUrl(`cartpenny://lists/${listId}`));
+  await act(async () => device.links.receiveUrl(`cartpenny://lists/${listId}`));
+  expect(stack.getState().routes).toHaveLength(2);
+  await closeScreen();
+
   for (const [name, text] of Object.entries(EXPECTED_TEXTS_BY_SCREEN)) {
     await navigate(name, {
       scanId,

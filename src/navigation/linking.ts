@@ -4,6 +4,7 @@ import {
   type PathConfigMap,
 } from '@react-navigation/native';
 import {useEffect} from 'react';
+import {shallow} from 'zustand/shallow';
 import {useDevice} from '../context/RuntimeContext';
 import {useAction} from '../hooks/useAction';
 import type {RootStackParamList} from './types';
@@ -28,11 +29,13 @@ const LINKED_SCREENS: PathConfigMap<RootStackParamList> = {
   TicketDetail: 'tickets/:ticketId',
 };
 
+interface LinkedRoute {
+  name: string;
+  params?: object;
+}
+
 /** Returns the route that `url` names, or null. A link's query is ignored, so that it cannot set other parameters. */
-export function parseAppUrl(
-  url: string,
-  apiUrl: string,
-): {name: string; params?: object} | null {
+export function parseAppUrl(url: string, apiUrl: string): LinkedRoute | null {
   const prefix = [APP_URL_PREFIX, `${apiUrl}/`].find(candidate =>
     url.startsWith(candidate),
   );
@@ -50,6 +53,12 @@ export function parseAppUrl(
   };
 }
 
+function isSameRoute(route: LinkedRoute, otherRoute?: LinkedRoute): boolean {
+  return (
+    route.name === otherRoute?.name && shallow(route.params, otherRoute.params)
+  );
+}
+
 /** Opens deep links and pressed notifications over the current screen, once the navigator is ready. */
 export function useAppLinks(
   navigation: NavigationContainerRef<RootStackParamList>,
@@ -60,7 +69,8 @@ export function useAppLinks(
     async (urlRequest: string | Promise<string | null>) => {
       const url = await urlRequest;
       const route = url && parseAppUrl(url, http.apiUrl);
-      if (route) {
+      // The press that launches the app can arrive both as the initial URL and as an event.
+      if (route && !isSameRoute(route, navigation.getCurrentRoute())) {
         navigation.dispatch({
           type: route.name === 'Tabs' ? 'POP_TO' : 'PUSH',
           payload: route,

@@ -15,6 +15,8 @@ import {memoizeAsync} from './memoizeAsync';
 const CHANNEL_ID = 'updates';
 
 const presses = new Emitter<string>();
+/** iOS reports the press that launched the app as an event, which can precede the first subscriber. */
+let latestPressedUrl: string | null = null;
 
 const createChannel = memoizeAsync(() =>
   notifee.createChannel({id: CHANNEL_ID, name: 'Updates and reminders'}),
@@ -28,6 +30,7 @@ function getUrl(notification: Notification | undefined): string | null {
 async function handleEvent({type, detail}: Event): Promise<void> {
   const url = getUrl(detail.notification);
   if (type === EventType.PRESS && url) {
+    latestPressedUrl = url;
     presses.emit(url);
   }
 }
@@ -74,6 +77,7 @@ export const notifications: LocalNotificationService = {
   },
   cancelAllNotifications: () => notifee.cancelAllNotifications(),
   getInitialUrl: async () =>
+    latestPressedUrl ??
     getUrl((await notifee.getInitialNotification())?.notification),
   subscribe: presses.subscribe,
 };
