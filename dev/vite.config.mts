@@ -46,11 +46,11 @@ export default defineConfig(({mode}) => ({
   },
   server: {
     host: '127.0.0.1',
-    port: Number(process.env.DEV_APP_PORT ?? 5173),
+    port: Number(process.env.DEV_APP_PORT || 5173),
     strictPort: true,
     proxy: {
-      ...createProxy('/api', process.env.PORT ?? '3000'),
-      ...createProxy('/dev-api', process.env.DEV_CONTROL_PORT ?? '3001'),
+      ...createProxy('/api', process.env.PORT || '3000'),
+      ...createProxy('/dev-api', process.env.DEV_CONTROL_PORT || '3001'),
     },
   },
 }));

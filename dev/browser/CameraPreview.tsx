@@ -85,7 +85,7 @@ export function CameraPreview({
   );
 
   return (
-    <View style={[styles.container, style]} testID="camera-preview" aria-hidden>
+    <View style={[styles.container, style]} aria-hidden>
       {isActive && imageUrl ? (
         <img
           ref={imageRef}

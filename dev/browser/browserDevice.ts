@@ -49,7 +49,6 @@ export function createBrowserDevice(): {
   const notifications = createFakeNotificationService(
     deviceStore,
     browserClock,
-    null,
   );
   setInterval(notifications.showDueNotifications, SECOND_MS);
   clockStore.subscribe(notifications.showDueNotifications);

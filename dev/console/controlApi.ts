@@ -10,7 +10,7 @@ import axios from 'axios';
 
 export const CONTROL_API_URL = '/dev-api';
 
-export interface Sample {
+interface Sample {
   label: string;
   imagePath: string;
 }

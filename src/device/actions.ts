@@ -27,10 +27,12 @@ export interface SharedFile {
   encoding: 'utf8' | 'base64';
 }
 
-/** Both methods resolve if the user dismisses the share sheet. */
+/** Sharing resolves if the user dismisses the share sheet. */
 export interface ShareService {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Removes the copy that `shareFile` keeps for the receiving app. */
+  removeSharedFiles(): Promise<void>;
 }
 
 export interface LinkService {

@@ -12,7 +12,6 @@ export class FakePushService implements PushService {
   private feed: NotificationFeed | null = null;
 
   readonly onMessage = this.messages.subscribe;
-  readonly deliverMessage = this.messages.emit;
 
   get isRegistered(): boolean {
     return this.feed !== null;
@@ -33,7 +32,7 @@ export class FakePushService implements PushService {
       throw new Error('pollFeed requires a registered feed');
     }
     const messages = await this.feed.readMessages(new AbortController().signal);
-    messages.forEach(this.deliverMessage);
+    messages.forEach(this.messages.emit);
     return messages;
   }
 }

@@ -1,13 +1,4 @@
-import type {
-  CalendarEventInput,
-  CalendarService,
-  ClipboardService,
-  ContactInput,
-  ContactService,
-  LinkService,
-  SharedFile,
-  ShareService,
-} from '../../../src/device';
+import type {DeviceServices, LinkService} from '../../../src/device';
 import {Emitter} from '../../../src/utils/emitter';
 import {
   assertPermission,
@@ -16,16 +7,11 @@ import {
   type DeviceStore,
 } from './deviceState';
 
-export interface FakeActionServices {
-  contacts: ContactService & {readonly addedContacts: ContactInput[]};
-  calendar: CalendarService & {readonly addedEvents: CalendarEventInput[]};
-  clipboard: ClipboardService;
-  share: ShareService & {
-    readonly sharedTexts: string[];
-    readonly sharedFiles: SharedFile[];
-  };
+export interface FakeActionServices extends Pick<
+  DeviceServices,
+  'contacts' | 'calendar' | 'clipboard' | 'share'
+> {
   links: LinkService & {
-    readonly openedUrls: string[];
     /** Delivers a deep link to the running app. */
     receiveUrl(url: string): void;
   };
@@ -33,7 +19,7 @@ export interface FakeActionServices {
 
 export function createFakeActionServices(
   store: DeviceStore,
-  initialUrl: string | null,
+  initialUrl: string | null = null,
 ): FakeActionServices {
   const deepLinks = new Emitter<string>();
   return {
@@ -43,17 +29,11 @@ export function createFakeActionServices(
         recordEvent(store, {type: 'contactAdded', contact});
         return true;
       },
-      get addedContacts() {
-        return getEvents(store, 'contactAdded').map(({contact}) => contact);
-      },
     },
     calendar: {
       async addEvent(event) {
         assertPermission(store, 'calendar');
         recordEvent(store, {type: 'calendarEventAdded', event});
-      },
-      get addedEvents() {
-        return getEvents(store, 'calendarEventAdded').map(({event}) => event);
       },
     },
     clipboard: {
@@ -63,21 +43,16 @@ export function createFakeActionServices(
     share: {
       shareText: async text => recordEvent(store, {type: 'textShared', text}),
       shareFile: async file => recordEvent(store, {type: 'fileShared', file}),
-      get sharedTexts() {
-        return getEvents(store, 'textShared').map(({text}) => text);
-      },
-      get sharedFiles() {
-        return getEvents(store, 'fileShared').map(({file}) => file);
-      },
+      removeSharedFiles: async () =>
+        store.setState(({events}) => ({
+          events: events.filter(({type}) => type !== 'fileShared'),
+        })),
     },
     links: {
       openUrl: async url => recordEvent(store, {type: 'urlOpened', url}),
       getInitialUrl: async () => initialUrl,
       subscribe: deepLinks.subscribe,
       receiveUrl: deepLinks.emit,
-      get openedUrls() {
-        return getEvents(store, 'urlOpened').map(({url}) => url);
-      },
     },
   };
 }

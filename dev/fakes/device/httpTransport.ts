@@ -7,7 +7,7 @@ import {
 import type {HttpTransport, NetworkMonitor} from '../../../src/device';
 
 /** Calls `sendRequest` late to delay a request, twice to repeat it, or throws `createNetworkError(config)` to drop it or its response. */
-export type RequestInterceptor = (
+type RequestInterceptor = (
   config: InternalAxiosRequestConfig,
   sendRequest: () => Promise<AxiosResponse>,
 ) => Promise<AxiosResponse>;

@@ -5,11 +5,7 @@ import {createStore} from 'zustand/vanilla';
 import type {DeviceServices, FileStorage} from '../../../src/device';
 import {createFakeActionServices, type FakeActionServices} from './actions';
 import {createFakeCameraServices, type FakeCameraServices} from './camera';
-import {
-  DEFAULT_DEVICE_STATE,
-  type DeviceEvent,
-  type DeviceState,
-} from './deviceState';
+import {DEFAULT_DEVICE_STATE, type DeviceState} from './deviceState';
 import {FakePushService} from './FakePushService';
 import {
   createFakeHttpTransport,
@@ -29,17 +25,9 @@ import {
 import {createFakeSystemServices, type FakeSystemServices} from './system';
 
 export {createTemporaryImage} from './storage';
-export type {RequestInterceptor} from './httpTransport';
-export {createNetworkError, FakePushService, type DeviceEvent};
+export {createNetworkError};
 
-export interface LaunchOptions {
-  /** The deep link that launches the app. */
-  initialUrl?: string;
-  /** The link of the notification that launches the app. */
-  initialNotificationUrl?: string;
-}
-
-export interface FakeDeviceOptions extends LaunchOptions {
+interface FakeDeviceOptions {
   /** Without it, each request that `http.interceptor` does not answer fails with a network error. */
   apiUrl?: string;
   clock?: Clock;
@@ -57,11 +45,10 @@ export type FakeDevice = DeviceServices &
     files: FileStorage & {blobsByPath: Map<string, Blob>};
     notifications: FakeNotificationService;
     push: FakePushService;
-    getEvents(): DeviceEvent[];
     /** Kills the app's process: its requests are aborted, and its HTTP and SQL calls never settle. */
     terminate(): void;
     /** Terminates the process and returns the services of a new one on the committed storage. */
-    restart(options?: LaunchOptions): FakeDevice;
+    restart(): FakeDevice;
   };
 
 interface DeviceSnapshot {
@@ -115,7 +102,7 @@ function launchProcess(
 
   return {
     ...system,
-    ...createFakeActionServices(store, options.initialUrl ?? null),
+    ...createFakeActionServices(store),
     ...createFakeCameraServices(),
     appInfo: {version: '1.0.0', buildNumber: '1', systemDescription: 'Test 1'},
     clock,
@@ -128,26 +115,18 @@ function launchProcess(
     settingsStorage,
     files: {...createBlobFileStorage(blobsByPath, http.adapter), blobsByPath},
     MapView: null,
-    notifications: createFakeNotificationService(
-      store,
-      clock,
-      options.initialNotificationUrl ?? null,
-    ),
+    notifications: createFakeNotificationService(store, clock),
     push: new FakePushService(),
-    getEvents: () => store.getState().events,
     terminate,
-    restart(launchOptions) {
+    restart() {
       terminate();
-      return launchProcess(
-        {apiUrl, clock, ...launchOptions},
-        {
-          state: {...store.getState(), isForeground: true},
-          database: driver.exportDatabase(),
-          keychain: keychain.entries,
-          settings: settingsStorage.entries,
-          blobsByPath,
-        },
-      );
+      return launchProcess(options, {
+        state: {...store.getState(), isForeground: true},
+        database: driver.exportDatabase(),
+        keychain: keychain.entries,
+        settings: settingsStorage.entries,
+        blobsByPath,
+      });
     },
   };
 }

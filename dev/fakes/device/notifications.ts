@@ -14,8 +14,6 @@ import {
 export interface FakeNotificationService extends LocalNotificationService {
   /** Every notification shown so far, including replaced and cancelled ones. */
   readonly shownMessages: NotificationMessage[];
-  /** The notifications that are in the tray now. */
-  readonly displayedMessages: NotificationMessage[];
   readonly scheduledMessages: ScheduledNotification[];
   /** Shows each scheduled notification whose `showAt` has passed on the device's clock. */
   showDueNotifications(): void;
@@ -25,7 +23,6 @@ export interface FakeNotificationService extends LocalNotificationService {
 export function createFakeNotificationService(
   store: DeviceStore,
   clock: Clock,
-  initialUrl: string | null,
 ): FakeNotificationService {
   const presses = new Emitter<string>();
 
@@ -66,13 +63,10 @@ export function createFakeNotificationService(
     async cancelAllNotifications() {
       store.setState({displayedNotifications: [], scheduledNotifications: []});
     },
-    getInitialUrl: async () => initialUrl,
+    getInitialUrl: async () => null,
     subscribe: presses.subscribe,
     get shownMessages() {
       return getEvents(store, 'notificationShown').map(({message}) => message);
-    },
-    get displayedMessages() {
-      return store.getState().displayedNotifications;
     },
     get scheduledMessages() {
       return store.getState().scheduledNotifications;

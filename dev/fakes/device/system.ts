@@ -30,12 +30,11 @@ export interface FakeSystemServices {
     setPromptResult(name: PermissionName, status: PermissionStatus): void;
     /** One entry per system prompt shown. */
     readonly requestedNames: PermissionName[];
-    readonly settingsOpenCount: number;
   };
   location: LocationProvider & {
     setPosition(position: Coordinates | null): void;
   };
-  haptics: HapticService & {feedbackTypes: string[]};
+  haptics: HapticService;
 }
 
 function createFakePermissions(
@@ -67,16 +66,12 @@ function createFakePermissions(
     get requestedNames() {
       return getEvents(store, 'permissionRequested').map(({name}) => name);
     },
-    get settingsOpenCount() {
-      return getEvents(store, 'settingsOpened').length;
-    },
   };
 }
 
 export function createFakeSystemServices(
   store: DeviceStore,
 ): FakeSystemServices {
-  const feedbackTypes: string[] = [];
   return {
     network: {
       subscribe: listener => observeState(store, 'isConnected', listener),
@@ -104,6 +99,6 @@ export function createFakeSystemServices(
       },
       setPosition: location => store.setState({location}),
     },
-    haptics: {feedbackTypes, triggerFeedback: type => feedbackTypes.push(type)},
+    haptics: {triggerFeedback() {}},
   };
 }
