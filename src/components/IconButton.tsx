@@ -1,6 +1,7 @@
 import type {Palette} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {DISABLED_OPACITY} from '../context/theme';
 import AppIcon, {type IconName} from './AppIcon';
 import Touchable, {type TouchableProps} from './Touchable';
 
@@ -34,5 +35,5 @@ export default function IconButton({
 
 const styles = StyleSheet.create({
   button: {alignItems: 'center', justifyContent: 'center'},
-  disabled: {opacity: 0.4},
+  disabled: {opacity: DISABLED_OPACITY},
 });

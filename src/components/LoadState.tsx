@@ -24,7 +24,7 @@ function NotFoundView({subject}: {subject: string}): ReactElement {
   );
 }
 
-/** Stands in for content that has not loaded: a spinner, or the failure and what to do next. */
+/** The placeholder of content that has not loaded: a spinner, or the failure and what to do next. */
 export default function LoadState({
   subject,
   errorCode,

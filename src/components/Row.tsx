@@ -15,7 +15,13 @@ export default function Row({
   return (
     <View
       {...viewProps}
-      style={[styles.row, {gap}, isWrapping && styles.wrapping, style]}
+      // In the browser, an inline `gap` would override the `rowGap` of `style`.
+      style={[
+        styles.row,
+        {columnGap: gap, rowGap: gap},
+        isWrapping && styles.wrapping,
+        style,
+      ]}
     />
   );
 }

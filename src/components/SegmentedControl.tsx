@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-export interface ChoiceProps<Value extends string> {
+interface SegmentedControlProps<Value extends string> {
   /** What a screen reader announces for the group. */
   label: string;
   /** The title of each value, in display order. */
@@ -18,7 +18,7 @@ export default function SegmentedControl<Value extends string>({
   titles,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>

@@ -7,7 +7,7 @@ interface SignInPromptProps {
   subject: string;
 }
 
-/** Stands in for an account's content that a link opened without a session. */
+/** Replaces an account's content when a link opens it without a session. */
 export default function SignInPrompt({
   subject,
 }: SignInPromptProps): ReactElement {

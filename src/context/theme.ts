@@ -17,6 +17,7 @@ export const MIN_TOUCH_SIZE = 48;
 /** The largest font scale of text in fixed columns, whose values are also available at full scale. */
 export const MAX_COLUMN_TEXT_SCALE = 1.2;
 export const PRESSED_OPACITY = 0.6;
+export const DISABLED_OPACITY = 0.4;
 
 function createAppTheme(mode: ThemeMode, palette: Palette): CreateThemeOptions {
   // The kit's components read these names: `white` is a surface and `black` is text, in either mode.

@@ -3,7 +3,7 @@ import {useDevice} from '../context/RuntimeContext';
 import type {PermissionName, PermissionStatus} from '../device';
 import {useAction} from './useAction';
 
-export interface PermissionControl {
+interface PermissionControl {
   /** Null until the first check completes. */
   status: PermissionStatus | null;
   requestPermission(): Promise<void>;

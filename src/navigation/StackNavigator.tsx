@@ -48,6 +48,8 @@ export default function StackNavigator(): ReactElement {
         headerTitle: renderTitle,
         headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',
+        // iOS 26 would put the white buttons on pale glass.
+        headerRightBackgroundVisible: false,
       }}>
       <Stack.Screen
         name="Tabs"

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {DISABLED_OPACITY} from '../../context/theme';
 import AppIcon, {type IconName} from '../AppIcon';
 import AppText from '../AppText';
 import Touchable, {type TouchableProps} from '../Touchable';
@@ -30,5 +31,5 @@ export default function MediaButton({
 
 const styles = StyleSheet.create({
   button: {flex: 1, alignItems: 'center', gap: 4, paddingVertical: 12},
-  disabled: {opacity: 0.4},
+  disabled: {opacity: DISABLED_OPACITY},
 });

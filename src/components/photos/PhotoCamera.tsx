@@ -3,6 +3,7 @@ import {makeStyles} from '@rneui/themed';
 import {useState, type PropsWithChildren, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppStore, useDevice} from '../../context/RuntimeContext';
+import {DISABLED_OPACITY} from '../../context/theme';
 import type {PhotoCameraHandle, TemporaryImage} from '../../device';
 import {useExclusiveAction} from '../../hooks/useAction';
 import CameraPermissionGate from '../CameraPermissionGate';
@@ -105,5 +106,5 @@ const useStyles = makeStyles(({colors}) => ({
     borderColor: colors.onFill,
   },
   shutterDisc: {flex: 1, borderRadius: 28, backgroundColor: colors.onFill},
-  disabled: {opacity: 0.4},
+  disabled: {opacity: DISABLED_OPACITY},
 }));

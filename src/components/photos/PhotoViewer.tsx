@@ -57,7 +57,9 @@ function PhotoPager({
         />
       ) : (
         <AppText variant="large" color="onFill" isCentered>
-          {uris ? "Couldn't load this photo." : 'Loading…'}
+          {uris
+            ? "Couldn't load this photo.\nCheck your connection and reopen it."
+            : 'Loading…'}
         </AppText>
       )}
     </View>

@@ -17,7 +17,7 @@ const messagesByCode: Record<string, string> = {
   ...ticketErrorMessages,
 };
 
-/** Returns the shopper's words for an API error code. */
+/** Returns the user-facing message of an API error code. */
 export function describeErrorCode(code: string): string {
   return messagesByCode[code] ?? 'Something went wrong. Please try again.';
 }
