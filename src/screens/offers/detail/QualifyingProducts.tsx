@@ -1,13 +1,12 @@
 import {formatGtin, type Offer} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AllergenAlerts from '../../../components/allergens/AllergenAlerts';
 import MenuRow from '../../../components/MenuRow';
 import PagedRowGroup from '../../../components/offers/PagedRowGroup';
 import RowGroup from '../../../components/RowGroup';
-import {useAppStore} from '../../../context/RuntimeContext';
-import {useAsyncValue} from '../../../hooks/useAsyncValue';
+import {useProductLookup} from '../../scan/product/useProductLookup';
 
 const TITLE = 'Qualifying products';
 
@@ -20,10 +19,7 @@ function ProductRow({
 }): ReactElement {
   const navigation = useNavigation();
   const barcode = formatGtin(gtin);
-  const lookUpProduct = useAppStore('products', state => state.lookUpProduct);
-  const {value: lookup} = useAsyncValue(
-    useCallback(() => lookUpProduct(barcode), [barcode, lookUpProduct]),
-  );
+  const {lookup} = useProductLookup(gtin);
   const product = lookup?.status === 'found' ? lookup.product : undefined;
   return (
     <>
