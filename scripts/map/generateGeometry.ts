@@ -191,11 +191,9 @@ function encodeLayers(): EncodedGeometry['layers'] {
 
 const encodedGeometry: EncodedGeometry = {
   layers: encodeLayers(),
-  places: listPlaces()
-    .map(({kind, name, population, point}) =>
-      [kind, name, population, encodePoints([point])].join('|'),
-    )
-    .join('\n'),
+  places: listPlaces().map(({kind, name, population, point}) =>
+    [kind, name, population, encodePoints([point])].join('|'),
+  ),
 };
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(encodedGeometry)}\n`);
 console.log(`Wrote ${path.relative(process.cwd(), OUTPUT_PATH)}`);

@@ -19,8 +19,8 @@ type PlaceKind = 'town' | 'district' | 'state' | 'water';
 /** The format of assets/map/geometry.json. Points are written by `encodePoints`. */
 export interface EncodedGeometry {
   layers: Record<LayerName, string[]>;
-  /** One `kind|name|population|point` line per place, in descending label priority. */
-  places: string;
+  /** One `kind|name|population|point` string per place, in descending label priority. Hermes would store them joined as UTF-16, at twice the size. */
+  places: string[];
 }
 
 /** A polygon ring or a line, in world coordinates. */
@@ -89,6 +89,6 @@ export function decodeGeometry({layers, places}: EncodedGeometry): MapGeometry {
         shapes.map(decodeShape),
       ]),
     ) as MapGeometry['layers'],
-    places: places.split('\n').map(decodePlace),
+    places: places.map(decodePlace),
   };
 }
