@@ -71,11 +71,7 @@ export function createSqlJsDriver(
       if (isInTransaction) {
         runStatement(database, 'ROLLBACK', []);
       }
-      const [pragma] = queryRows(database, 'PRAGMA foreign_keys', []);
-      // export() reopens the connection, which resets its pragmas.
-      const content = database.export();
-      database.run(`PRAGMA foreign_keys = ${pragma?.foreign_keys}`);
-      return content;
+      return database.export();
     },
   };
 }
