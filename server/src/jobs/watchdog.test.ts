@@ -11,6 +11,9 @@ test.each([
   [['job:start', 'job:start', 3600], 0],
   [['job:start', 'job:start', 3610, 'job:complete', 39], 0],
   [['job:start', 'job:start', 3610, 'job:complete', 41], 1],
+  [['job:start', 'pool:gracefulShutdown', 3600], 0],
+  [['pool:gracefulShutdown', 41], 1],
+  [['pool:gracefulShutdown', 'pool:create', 'job:start', 41], 1],
 ])('events and seconds %j report %i stalls', (steps, expectedCount) => {
   const events = new EventEmitter();
   const onStall = jest.fn();

@@ -22,6 +22,7 @@ export function startWatchdog(
   const timeoutMs = CONNECTION_TIMEOUT_MS + 2 * config.STATEMENT_TIMEOUT_MS;
   let runningJobCount = 0;
   let inactiveMs = 0;
+  let jobCapacity = config.WORKER_CONCURRENCY;
   const recordActivity = (jobCountChange: number = 0): void => {
     runningJobCount += jobCountChange;
     inactiveMs = 0;
@@ -30,10 +31,13 @@ export function startWatchdog(
   events.on('worker:getJob:error', () => recordActivity());
   events.on('job:start', () => recordActivity(1));
   events.on('job:complete', () => recordActivity(-1));
+  // A stopping pool does not poll while it finishes its jobs.
+  events.on('pool:gracefulShutdown', () => (jobCapacity = 1));
+  events.on('pool:create', () => (jobCapacity = config.WORKER_CONCURRENCY));
 
   const timer = setInterval(() => {
     inactiveMs += CHECK_INTERVAL_MS;
-    if (inactiveMs > timeoutMs && runningJobCount < config.WORKER_CONCURRENCY) {
+    if (inactiveMs > timeoutMs && runningJobCount < jobCapacity) {
       onStall(new Error(`no poll of the job queue ended in ${timeoutMs} ms`));
     }
   }, CHECK_INTERVAL_MS);
