@@ -5,7 +5,9 @@ import {
   startTestServer,
 } from '../../../../dev/testing';
 import {runPeriodicJob} from '../../jobs/testing/runPeriodicJob';
+import {waitForBlockedQuery} from '../../resilience/testing/userLock';
 import {consumeCode, sendCode} from './signInCodeService';
+import {updateUser} from './userRepository';
 import {getAuthSubject, setStaffRole} from './userService';
 
 let server;
@@ -203,11 +205,12 @@ test("an operator's new staff account receives its auth subject at sign-in", asy
   });
 });
 
-test('a concurrent grant does not restore a revoked role', async () => {
-  const {api, email} = await createTestUser(server, {role: 'admin'});
-  await Promise.all([
-    setStaffRole(server.context, email, 'admin', false),
-    setStaffRole(server.context, email, 'support', true),
-  ]);
-  expect((await api.auth.getCurrentUser()).staffRoles).toEqual(['support']);
+test('a role change does not restore a concurrently revoked role', async () => {
+  const {id, email} = await createTestUser(server, {role: 'admin'});
+  const transaction = await server.database.startTransaction().execute();
+  await updateUser(transaction, id, {staffRoles: []});
+  const roleChange = setStaffRole(server.context, email, 'support', false);
+  await waitForBlockedQuery(server);
+  await transaction.commit().execute();
+  expect(await roleChange).toEqual([]);
 });
