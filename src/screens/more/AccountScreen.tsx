@@ -31,7 +31,7 @@ export default function AccountScreen({
   const [handleExport, isExporting] = useExclusiveAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Export your data?',
-      message: `The file holds your profile, lists, scans, receipts, rewards, payouts and tickets, with links that open your photos for ${EXPORT_LINK_LIFETIME_DAYS} days. Anyone you share it with can see them.`,
+      message: `The file holds your profile, lists, scans, receipts, rewards, payouts and tickets, with links that open your photos for ${EXPORT_LINK_LIFETIME_DAYS} days. Anyone you share it with can see all of it.`,
       confirmLabel: 'Export',
     });
     if (isConfirmed) {

@@ -105,7 +105,7 @@ export default function TicketsPage(): ReactElement {
                   message={
                     filter.search
                       ? 'Try other words or another status.'
-                      : 'New ones show here by themselves.'
+                      : 'Try another status, or wait for a new one.'
                   }
                 />
               )
@@ -125,11 +125,13 @@ export default function TicketsPage(): ReactElement {
           {selectedId ? (
             <TicketDetail key={selectedId} ticketId={selectedId} />
           ) : (
-            <EmptyState
-              Icon={ForumIcon}
-              title="Choose a ticket"
-              message="Open tickets are listed by longest wait."
-            />
+            Boolean(inboxQuery.data?.tickets.length) && (
+              <EmptyState
+                Icon={ForumIcon}
+                title="Choose a ticket"
+                message="Open tickets are listed by longest wait."
+              />
+            )
           )}
         </Box>
       </Stack>
