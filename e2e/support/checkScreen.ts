@@ -55,7 +55,10 @@ async function expectTouchTargets(page: Page, name: string): Promise<void> {
   expect.soft(smallTargets, `touch targets of ${name}`).toEqual([]);
 }
 
-async function expectUnclippedPlaceholders(page: Page, name: string): Promise<void> {
+async function expectUnclippedPlaceholders(
+  page: Page,
+  name: string,
+): Promise<void> {
   const clippedPlaceholders = await page
     .locator('input[placeholder]')
     .filter({visible: true})
@@ -67,7 +70,9 @@ async function expectUnclippedPlaceholders(page: Page, name: string): Promise<vo
         return width > input.clientWidth ? input.placeholder : [];
       }),
     );
-  expect.soft(clippedPlaceholders, `clipped placeholders of ${name}`).toEqual([]);
+  expect
+    .soft(clippedPlaceholders, `clipped placeholders of ${name}`)
+    .toEqual([]);
 }
 
 /** Scales text as a phone's font setting does, which the browser has no equivalent of. */
@@ -77,7 +82,9 @@ async function captureLargeText(page: Page, name: string): Promise<void> {
       [...document.querySelectorAll('[dir=auto], [dir=auto] span')]
         .map(element => {
           const {fontSize, lineHeight} = getComputedStyle(element);
-          const [, scale] = scales.find(([selector]) => element.closest(selector))!;
+          const [, scale] = scales.find(([selector]) =>
+            element.closest(selector),
+          )!;
           return {element, fontSize, lineHeight, scale};
         })
         .map(({element, fontSize, lineHeight, scale}) =>
