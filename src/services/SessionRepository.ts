@@ -50,10 +50,11 @@ export class SessionRepository {
     );
   }
 
-  /** Removes the user's token, rows, photos and notifications from the device. */
+  /** Removes the user's token, rows, photos, exported files and notifications from the device. */
   async eraseAccount(userId: string): Promise<void> {
     await this.device.keychain.removeItem(TOKEN_KEY);
     await this.device.files.removePath(getUserDirectory(userId));
+    await this.device.share.removeSharedFiles();
     await eraseUserRows(this.database, userId);
     await this.device.notifications.cancelAllNotifications();
   }

@@ -81,7 +81,9 @@ async function expectEmptyNextAccount(tracePattern) {
 
 test("after A signs out and B signs in, nothing of A's is stored, visible or sent as B", async () => {
   const {tracePattern} = await startPopulatedApp('zephyrine');
+  const removalSpy = jest.spyOn(app.device.share, 'removeSharedFiles');
   await app.stores.session.getState().signOut();
+  expect(removalSpy).toHaveBeenCalled();
   await expectEmptyNextAccount(tracePattern);
   expect(await dumpDeviceStorage()).not.toMatch(tracePattern);
 });

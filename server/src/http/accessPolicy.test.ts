@@ -28,7 +28,7 @@ function createPlaceholderInput({path}) {
 function requestStatus(api, route, input = createPlaceholderInput(route)) {
   return api[route.groupName][route.routeName](input).then(
     () => 200,
-    error => error.details.httpStatus ?? error.status,
+    error => error.status,
   );
 }
 
