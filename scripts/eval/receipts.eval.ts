@@ -1,4 +1,3 @@
-import {createHash} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {ReceiptExtraction} from '@cartpenny/domain';
@@ -22,51 +21,58 @@ interface ReceiptResult {
 }
 
 const MIN_SCORES = {lineF1: 0.96, date: 0.95, total: 0.95, retailer: 0.95};
-type Scores = typeof MIN_SCORES;
-const SCORE_NAMES = Object.keys(MIN_SCORES) as (keyof Scores)[];
+type ScoreName = keyof typeof MIN_SCORES;
+const SCORE_NAMES = Object.keys(MIN_SCORES) as ScoreName[];
 const ROTATIONS_DEGREES = [90, 180, 10];
 const MAX_ROTATION_LOSS = 0.03;
-const HOLDOUT_COUNT = 8;
-const HOLDOUT_SEED = 7;
 
-function selectHoldout(results: ReceiptResult[]): ReceiptResult[] {
-  const getSortKey = ({label}: ReceiptResult): string =>
-    createHash('sha256').update(`${HOLDOUT_SEED}:${label.file}`).digest('hex');
-  return results
-    .toSorted((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1))
-    .slice(0, HOLDOUT_COUNT);
+interface Score {
+  value: number;
+  countText: string;
 }
 
-function calculateScores(results: ReceiptResult[]): Scores {
-  function calculateAccuracy(
-    labelField: keyof ReceiptLabel,
-    extractionField: keyof ReceiptExtraction,
-  ): number {
-    const legibleResults = results.filter(
-      ({label}) => label[labelField] !== null,
-    );
-    return (
-      legibleResults.filter(
-        ({label, extraction}) =>
-          label[labelField] === extraction[extractionField],
-      ).length / legibleResults.length
-    );
-  }
+function calculateAccuracy(
+  results: ReceiptResult[],
+  labelField: keyof ReceiptLabel,
+  extractionField: keyof ReceiptExtraction,
+): Score {
+  const legibleResults = results.filter(
+    ({label}) => label[labelField] !== null,
+  );
+  const correctCount = legibleResults.filter(
+    ({label, extraction}) => label[labelField] === extraction[extractionField],
+  ).length;
+  return {
+    value: correctCount / legibleResults.length,
+    countText: `${correctCount}/${legibleResults.length}`,
+  };
+}
+
+function calculateLineF1(results: ReceiptResult[]): Score {
   const linePairs = results.flatMap(({label, extraction}) =>
     label.lines ? [{expected: label.lines, actual: extraction.lines}] : [],
   );
-  const correctLineCount = sumBy(
-    linePairs,
-    ({expected, actual}) =>
-      expected.length - compareLines(expected, actual).missingLines.length,
-  );
+  const expectedCount = sumBy(linePairs, ({expected}) => expected.length);
+  const actualCount = sumBy(linePairs, ({actual}) => actual.length);
+  const correctCount =
+    expectedCount -
+    sumBy(
+      linePairs,
+      ({expected, actual}) =>
+        compareLines(expected, actual).missingLines.length,
+    );
   return {
-    lineF1:
-      (2 * correctLineCount) /
-      sumBy(linePairs, ({expected, actual}) => expected.length + actual.length),
-    date: calculateAccuracy('purchaseDate', 'purchaseDate'),
-    total: calculateAccuracy('totalCents', 'totalCents'),
-    retailer: calculateAccuracy('retailer', 'retailerName'),
+    value: (2 * correctCount) / (expectedCount + actualCount),
+    countText: `${correctCount}/${expectedCount}, ${actualCount - correctCount} extra`,
+  };
+}
+
+function calculateScores(results: ReceiptResult[]): Record<ScoreName, Score> {
+  return {
+    lineF1: calculateLineF1(results),
+    date: calculateAccuracy(results, 'purchaseDate', 'purchaseDate'),
+    total: calculateAccuracy(results, 'totalCents', 'totalCents'),
+    retailer: calculateAccuracy(results, 'retailer', 'retailerName'),
   };
 }
 
@@ -77,7 +83,7 @@ function listErrors({label, extraction}: ReceiptResult): string[] {
     [label.totalCents, extraction.totalCents],
   ]
     .filter(([expected, actual]) => expected !== null && expected !== actual)
-    .map(([expected, actual]) => `expected ${expected}, got ${actual}`);
+    .map(([expected, actual]) => `expected ${expected}, received ${actual}`);
   if (!label.lines) {
     return fieldErrors;
   }
@@ -100,15 +106,15 @@ function listErrors({label, extraction}: ReceiptResult): string[] {
 function reportScores(
   title: string,
   results: ReceiptResult[],
-  getMinimum: (name: keyof Scores) => number,
+  getMinimum: (name: ScoreName) => number,
 ): boolean {
   const scores = calculateScores(results);
   const missedNames = SCORE_NAMES.filter(
-    name => scores[name] < getMinimum(name),
+    name => scores[name].value < getMinimum(name),
   );
   const values = SCORE_NAMES.map(
     name =>
-      `${name} ${scores[name].toFixed(3)}${missedNames.includes(name) ? ' (MISSED)' : ''}`,
+      `${name} ${scores[name].value.toFixed(3)} (${scores[name].countText})${missedNames.includes(name) ? ' MISSED' : ''}`,
   );
   console.log(
     `${title}: ${values.join(', ')}, reconciled ${results.filter(({extraction}) => extraction.isReconciled).length}/${results.length}`,
@@ -160,13 +166,12 @@ export async function runEvaluation(dataDirectory: string): Promise<boolean> {
     const verdicts = [
       reportScores('upright', uprightResults, name => MIN_SCORES[name]),
     ];
-    reportScores('holdout subset', selectHoldout(uprightResults), () => 0);
     for (const degrees of ROTATIONS_DEGREES) {
       verdicts.push(
         reportScores(
           `rotated ${degrees} degrees`,
           await extractReceipts(degrees),
-          name => uprightScores[name] - MAX_ROTATION_LOSS,
+          name => uprightScores[name].value - MAX_ROTATION_LOSS,
         ),
       );
     }
