@@ -1,11 +1,3 @@
-export {
-  GENERATED_RETAILER_NAMES,
-  generateReceipt,
-  type GeneratedReceipt,
-} from './generateReceipt';
+export {GENERATED_RETAILER_NAMES, generateReceipt} from './generateReceipt';
 export {generateDistortions, type PhotoOptions} from './photographPaper';
-export {
-  renderPrintedRows,
-  renderReceiptImage,
-  type ReceiptContent,
-} from './renderReceiptImage';
+export {renderPrintedRows, renderReceiptImage} from './renderReceiptImage';

@@ -1,3 +1,4 @@
+import Mustache from 'mustache';
 import sharp from 'sharp';
 import {COLUMN_COUNT, type PrintedRow} from './formats/receiptFormat';
 
@@ -18,14 +19,8 @@ const COLUMN_WIDTH = FONT_SIZE * 0.602 * GLYPH_WIDTH_SCALE;
 const ROW_HEIGHT = 30;
 const MARGIN = 36;
 
-function escapeXml(text: string): string {
-  return text
-    .replace(/[<>&]/g, character => `&#${character.charCodeAt(0)};`)
-    .replace(/\p{Cc}/gu, ' ');
-}
-
 function drawText(text: string, baseline: number, color: string): string {
-  return `<text transform="translate(${MARGIN} ${baseline}) scale(${GLYPH_WIDTH_SCALE} 1)" fill="${color}" xml:space="preserve">${escapeXml(text)}</text>`;
+  return `<text transform="translate(${MARGIN} ${baseline}) scale(${GLYPH_WIDTH_SCALE} 1)" fill="${color}" xml:space="preserve">${Mustache.escape(text)}</text>`;
 }
 
 function drawRow(
@@ -41,7 +36,7 @@ function drawRow(
       56,
       (paperWidth - 2 * MARGIN) / (row.text.length * 0.75),
     );
-    return `<text x="${paperWidth / 2}" y="${baseline - 14}" text-anchor="middle" font-family="${LOGO_FONT_FAMILY}" font-size="${fontSize}" font-weight="bold">${escapeXml(row.text)}</text>`;
+    return `<text x="${paperWidth / 2}" y="${baseline - 14}" text-anchor="middle" font-family="${LOGO_FONT_FAMILY}" font-size="${fontSize}" font-weight="bold">${Mustache.escape(row.text)}</text>`;
   }
   const amountIndex = row.text.lastIndexOf(' ');
   return [

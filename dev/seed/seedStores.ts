@@ -1,6 +1,7 @@
 import {addCalendarDays, getCalendarDate} from '@cartpenny/domain';
 import type {ServerContext} from '../../server/src/context';
 import {SEED_RETAILERS} from './catalog';
+import {createSeedId} from './catalog/seedId';
 import {createSeedDeals} from './stores/seedDeals';
 import {createSeedStores} from './stores/seedLocations';
 
@@ -31,7 +32,7 @@ export async function seedStores({
     })),
   ).map((deal, index) => ({
     ...deal,
-    id: `5eed0003-0000-4000-8000-${String(index).padStart(12, '0')}`,
+    id: createSeedId('deal', index),
   }));
   await database.transaction().execute(async transaction => {
     await transaction

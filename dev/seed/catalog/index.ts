@@ -1,4 +1,3 @@
 export {renderOfferImage} from './illustrations/renderOfferImage';
-export type {SeedProduct} from './offers/offerDefinition';
 export * from './retailers';
 export * from './seedOffer';

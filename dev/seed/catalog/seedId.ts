@@ -1,4 +1,4 @@
-const ID_PREFIXES = {retailer: '5eed0001', offer: '5eed0002'};
+const ID_PREFIXES = {retailer: '5eed0001', offer: '5eed0002', deal: '5eed0003'};
 
 export function createSeedId(
   kind: keyof typeof ID_PREFIXES,

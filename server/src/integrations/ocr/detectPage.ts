@@ -1,8 +1,17 @@
 import type {RunTask} from './ocrThread';
-import type {ReadingPass} from './readPage';
+import type {ReadingPass} from './readingPasses';
+import type {DecodedText} from './recognition/decodeText';
 import type {TextArea} from './recognition/detectText';
 import type {GrayImage} from './recognition/grayImage';
 import {getBoxWidth, getCenterY, type TextBox} from './textBox';
+
+export interface DetectedPage {
+  image: GrayImage;
+  area: TextArea;
+  boxes: TextBox[];
+  /** The first crop's reading of each box that was read to orient the page. */
+  probeReadings?: Map<TextBox, DecodedText>;
+}
 
 const MAX_DETECTION_PIXEL_COUNT = 5_000_000;
 const MAX_DETECTION_WIDTH = 1600;

@@ -1,48 +1,18 @@
 import type {ReceiptExtraction} from '@cartpenny/domain';
-import {detectPage} from './detectPage';
+import {detectPage, type DetectedPage} from './detectPage';
 import type {RunTask} from './ocrThread';
 import {orientPage} from './orientPage';
 import {classifyLabel} from './parsing/labels';
 import {
-  readPage,
-  removeFooter,
-  type DetectedPage,
+  FIRST_PASS,
+  LOGO_PASS,
+  RETRY_PASSES,
   type ReadingPass,
-} from './readPage';
+} from './readingPasses';
+import {readPage, removeFooter} from './readPage';
 import type {KnownRetailer} from './receiptExtractor';
 import {calculateMedian} from './statistics';
 import {getCenterY, type RecognizedPage} from './textBox';
-
-export const FIRST_PASS: ReadingPass = {
-  textThickness: 8,
-  crops: [
-    {heightScale: 1, widthStretch: 1},
-    {heightScale: 1.2, widthStretch: 1.4},
-    {heightScale: 0.88, widthStretch: 1.15},
-  ],
-  minConfidence: 0.8,
-};
-
-/** Detects at a higher resolution, which finds faint prices and separates touching rows. */
-export const SECOND_PASS: ReadingPass = {
-  textThickness: 12,
-  crops: [
-    {heightScale: 1.1, widthStretch: 1.3},
-    {heightScale: 1.3, widthStretch: 1.7},
-    {heightScale: 0.95, widthStretch: 1},
-  ],
-  minConfidence: 0.95,
-};
-
-/** Whether detection fuses tightly spaced rows varies with the scale, so each retry uses another. */
-const RETRY_PASSES: ReadingPass[] = [
-  SECOND_PASS,
-  {...FIRST_PASS, textThickness: 10, verticalStretch: 1.6},
-  {...FIRST_PASS, textThickness: 17},
-];
-
-/** Detects at a low resolution, at which the model finds letters as large as a logo's. */
-const LOGO_PASS: ReadingPass = {...FIRST_PASS, textThickness: 3};
 
 /** The margin, in text thicknesses, that later passes add for rows that the overview missed. */
 const EXTRA_MARGIN = 40;

@@ -1,9 +1,9 @@
+import Piscina from 'piscina';
 import {isReceiptComplete, parseReceipt} from './parsing/parseReceipt';
 import {detectBoxes, locateText} from './recognition/detectText';
 import {decodeImage} from './recognition/grayImage';
 import {loadModels, type Models} from './recognition/models';
 import {recognizeBox} from './recognition/recognizeText';
-import Piscina from 'piscina';
 
 let modelsPromise: Promise<Models> | undefined;
 

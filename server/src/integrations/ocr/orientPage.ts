@@ -1,6 +1,6 @@
-import {detectPage} from './detectPage';
+import {detectPage, type DetectedPage} from './detectPage';
 import type {RunTask} from './ocrThread';
-import type {DetectedPage, ReadingPass} from './readPage';
+import type {ReadingPass} from './readingPasses';
 import type {DecodedText} from './recognition/decodeText';
 import type {TextArea} from './recognition/detectText';
 import type {GrayImage} from './recognition/grayImage';
@@ -31,7 +31,7 @@ async function locateText(
   return area;
 }
 
-/** Returns `page` turned by half a turn. */
+/** Returns `page` rotated by 180 degrees. */
 function invertPage({image, area, boxes}: DetectedPage): DetectedPage {
   return {
     image,

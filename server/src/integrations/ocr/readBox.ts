@@ -1,5 +1,6 @@
+import type {DetectedPage} from './detectPage';
 import type {RunTask} from './ocrThread';
-import type {DetectedPage, ReadingPass} from './readPage';
+import type {ReadingPass} from './readingPasses';
 import type {DecodedText} from './recognition/decodeText';
 import type {CropVariant} from './recognition/recognizeText';
 import {maxBy, sumBy} from './statistics';

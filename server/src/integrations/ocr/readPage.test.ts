@@ -1,4 +1,4 @@
-import {FIRST_PASS} from './extractReceipt';
+import {FIRST_PASS} from './readingPasses';
 import {readPage} from './readPage';
 import {createPage} from './testing/createPage';
 

@@ -1,30 +1,12 @@
+import type {DetectedPage} from './detectPage';
 import {mapConcurrently} from './mapConcurrently';
 import type {RunTask} from './ocrThread';
 import {TIME_PATTERN} from './parsing/findPurchaseDate';
 import {readBox, type DecodedBox} from './readBox';
+import type {ReadingPass} from './readingPasses';
 import type {DecodedText} from './recognition/decodeText';
-import type {TextArea} from './recognition/detectText';
-import type {GrayImage} from './recognition/grayImage';
-import type {CropVariant} from './recognition/recognizeText';
 import {calculateMedian, sumBy} from './statistics';
 import {getCenterY, type RecognizedPage, type TextBox} from './textBox';
-
-export interface DetectedPage {
-  image: GrayImage;
-  area: TextArea;
-  boxes: TextBox[];
-  /** The first crop's reading of each box that was read to orient the page. */
-  probeReadings?: Map<TextBox, DecodedText>;
-}
-
-export interface ReadingPass {
-  /** The thickness to which text components are scaled for detection, in pixels. */
-  textThickness: number;
-  verticalStretch?: number;
-  /** The first crop is always read, and the others only for a reading below `minConfidence`. */
-  crops: [CropVariant, ...CropVariant[]];
-  minConfidence: number;
-}
 
 const MIN_TEXT_PROBABILITY = 0.45;
 const MAX_STACKED_ROW_COUNT = 4;

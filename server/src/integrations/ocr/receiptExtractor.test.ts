@@ -28,7 +28,7 @@ const receipt = {
 
 afterAll(() => extractor.close());
 
-async function storeRotated(degrees, orientation) {
+async function renderRotatedImage(degrees, orientation) {
   return sharp(await renderReceiptImage(receipt))
     .rotate(degrees)
     .withMetadata({orientation})
@@ -46,7 +46,7 @@ test.each([
   async (orientation, storedDegrees) => {
     expect(
       await extractor.extractReceipt(
-        [await storeRotated(storedDegrees, orientation)],
+        [await renderRotatedImage(storedDegrees, orientation)],
         retailers,
       ),
     ).toMatchObject({
@@ -63,7 +63,7 @@ test.each([
 
 test('reports the rotation of a sideways photo and locates lines in it', async () => {
   const {imageRotationDegrees, lines} = await extractor.extractReceipt(
-    [await storeRotated(90, 1)],
+    [await renderRotatedImage(90, 1)],
     retailers,
   );
   expect(imageRotationDegrees).toEqual([270]);

@@ -64,8 +64,8 @@ function subtractAngles(angle: number, referenceAngle: number): number {
 
 /**
  * Finds the angle, size and extent of the text in an overview of about
- * `pixelCount` pixels, turned by `viewAngle`. The angle can be wrong by half a
- * turn. Returns null if the overview shows no text.
+ * `pixelCount` pixels, rotated by `viewAngle`. The angle can be wrong by 180
+ * degrees. Returns null if the overview shows no text.
  */
 export async function locateText(
   models: Models,
