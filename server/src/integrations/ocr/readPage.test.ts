@@ -33,6 +33,15 @@ test('stops in the footer, and not at a total that more amounts follow', async (
   expect(runTask.mock.calls.length).toBeLessThan(page.boxes.length);
 });
 
+test('reads a page of dense text without parsing it after every box', async () => {
+  const page = createDetectedPage(Array(300).fill('DEPARTS 10:15'));
+  const runTask = async (_name, _image, _angle, box) => createReading(box.text);
+  const isComplete = jest.fn(async () => false);
+  const {boxes} = await readPage(runTask, page, FIRST_PASS, isComplete);
+  expect(boxes).toHaveLength(300);
+  expect(isComplete.mock.calls.length).toBeLessThan(100);
+});
+
 test('reads a truncated date again with a margin that ends at the previous box', async () => {
   const page = createDetectedPage(['LANE 1  /14/25']);
   const runTask = async (_name, _image, _angle, box) =>

@@ -17,6 +17,8 @@ const MIN_HEADING_LENGTH = 8;
 const CONCURRENT_BOX_COUNT = 3;
 /** This many consecutive boxes without an amount can be the start of the footer. */
 const FOOTER_BOX_COUNT = 3;
+/** Each check parses the whole page, so unlimited checks take minutes on a page of dense text. */
+const MAX_COMPLETION_CHECK_COUNT = 60;
 /** In box heights. */
 const FOOTER_MARGIN = 4;
 const AMOUNT_PATTERN = /[.,] ?\d\d(?!\d)/;
@@ -101,6 +103,7 @@ export async function readPage(
   };
   const textHeight = calculateMedian(page.boxes.map(box => box.height));
   let unpricedBoxCount = 0;
+  let checkCount = 0;
   for await (const rows of mapConcurrently(
     page.boxes.toSorted(
       (upper, lower) => getCenterY(upper) - getCenterY(lower),
@@ -119,6 +122,7 @@ export async function readPage(
     if (
       unpricedBoxCount >= FOOTER_BOX_COUNT &&
       recognizedPage.boxes.some(({text}) => TIME_PATTERN.test(text)) &&
+      checkCount++ < MAX_COMPLETION_CHECK_COUNT &&
       (await isComplete?.(recognizedPage))
     ) {
       break;
