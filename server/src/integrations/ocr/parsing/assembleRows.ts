@@ -2,7 +2,7 @@ import {calculateMedian} from '../statistics';
 import {getBoxWidth, getCenterY, type RecognizedBox} from '../textBox';
 import {alignPrices} from './alignPrices';
 import {parseRow, type RowContent} from './parseRow';
-import {createRowTracer} from './slopeField';
+import {createRowTracer, type TraceRow} from './slopeField';
 
 /** Boxes of one row, from left to right. */
 type Fragment = RecognizedBox[];
@@ -69,13 +69,11 @@ function getLabelCost(label: RowContent): number {
   return label.kind === 'note' ? 0 : -0.8;
 }
 
-/** Groups a page's boxes into rows, from top to bottom, following curl and creases. */
-export function assembleRows(boxes: RecognizedBox[]): RecognizedBox[][] {
-  const textHeight = calculateMedian(boxes.map(box => box.height));
-  const centerX = calculateMedian(boxes.map(box => (box.left + box.right) / 2));
-  const traceRow = createRowTracer(boxes, textHeight);
-
-  const measureOffset: MeasureOffset = (leftFragment, rightFragment) => {
+function createOffsetMeasure(
+  traceRow: TraceRow,
+  textHeight: number,
+): MeasureOffset {
+  return (leftFragment, rightFragment) => {
     const left = leftFragment.at(-1)!;
     const right = rightFragment[0]!;
     // The ends of a center line are extrapolated, so the row is traced from inside the boxes.
@@ -94,19 +92,30 @@ export function assembleRows(boxes: RecognizedBox[]): RecognizedBox[][] {
       Math.max(textHeight, Math.min(left.height, right.height))
     );
   };
+}
 
-  function sortFromTop(fragments: Fragment[], referenceX: number): Fragment[] {
-    return fragments
-      .map(fragment => {
-        const box =
-          fragment.find(({right}) => right >= referenceX) ?? fragment.at(-1)!;
-        const x = Math.max(box.left, Math.min(box.right, referenceX));
-        return {fragment, y: traceRow({x, y: getCenterY(box, x)}, referenceX)};
-      })
-      .sort((upper, lower) => upper.y - lower.y)
-      .map(({fragment}) => fragment);
-  }
+function sortFromTop(
+  traceRow: TraceRow,
+  fragments: Fragment[],
+  referenceX: number,
+): Fragment[] {
+  return fragments
+    .map(fragment => {
+      const box =
+        fragment.find(({right}) => right >= referenceX) ?? fragment.at(-1)!;
+      const x = Math.max(box.left, Math.min(box.right, referenceX));
+      return {fragment, y: traceRow({x, y: getCenterY(box, x)}, referenceX)};
+    })
+    .sort((upper, lower) => upper.y - lower.y)
+    .map(({fragment}) => fragment);
+}
 
+/** Groups a page's boxes into rows, from top to bottom, following curl and creases. */
+export function assembleRows(boxes: RecognizedBox[]): RecognizedBox[][] {
+  const textHeight = calculateMedian(boxes.map(box => box.height));
+  const centerX = calculateMedian(boxes.map(box => (box.left + box.right) / 2));
+  const traceRow = createRowTracer(boxes, textHeight);
+  const measureOffset = createOffsetMeasure(traceRow, textHeight);
   const fragments = joinFragments(
     boxes.map(box => [box]),
     measureOffset,
@@ -129,10 +138,12 @@ export function assembleRows(boxes: RecognizedBox[]): RecognizedBox[][] {
     fragment[0]!.left > priceX &&
     fragment.every(box => box.text.length <= 2);
   const prices = sortFromTop(
+    traceRow,
     joinFragments(priceFragments, measureOffset, Infinity),
     priceX,
   );
   const labels = sortFromTop(
+    traceRow,
     joinFragments(
       fragments.filter(
         fragment =>
@@ -157,6 +168,7 @@ export function assembleRows(boxes: RecognizedBox[]): RecognizedBox[][] {
     })),
   );
   return sortFromTop(
+    traceRow,
     [
       ...labels.map((label, labelIndex) => [
         ...label,

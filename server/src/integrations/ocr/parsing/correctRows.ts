@@ -1,5 +1,5 @@
 import {maxBy} from '../statistics';
-import {isSameProduct} from './parseItems';
+import {isSameProduct, type Item} from './parseItems';
 import {parseRow} from './parseRow';
 import {getAmountConfidence, type ReceiptRow} from './receiptRow';
 import {reconcileRows, type Reconciliation} from './reconcile';
@@ -19,14 +19,73 @@ const MIN_COMBINATION_PROBABILITY = 0.005;
 
 type RowChange = [fields: Partial<ReceiptRow>, probability: number];
 
+/** The position of the point in "3 49 F", "349" or "89 F". */
+const LOST_DECIMAL_POINT_PATTERN =
+  /(?<=[ $]\d{1,3})\W?(?=\d\d(?: ?[A-Z]{1,2}| 0)?$)|(?<= )(?=\d\d ?[A-Z]$)/;
+
+/** Lists the amounts that other rows and readings give for the same text. */
+function listRepeatedAmounts(
+  row: ReceiptRow,
+  otherRows: ReceiptRow[],
+): RowChange[] {
+  const errorProbability =
+    row.amountCents === null ? 0.5 : 1.1 - getAmountConfidence(row);
+  return otherRows
+    .filter(
+      other =>
+        other.amountCents !== null &&
+        other.kind === row.kind &&
+        (isSameProduct(row, other) ||
+          calculateSimilarity(row.text, other.text) >= 0.7),
+    )
+    .map(({amountCents}) => [{amountCents}, errorProbability]);
+}
+
+/** Lists the changes to `row`, which holds the price of `item`. */
+function listItemChanges(
+  row: ReceiptRow,
+  item: Item,
+  items: Item[],
+): RowChange[] {
+  if (item.quantity) {
+    const {expectedCents} = item.quantity;
+    return expectedCents ? [[{amountCents: expectedCents}, 0.6]] : [];
+  }
+  const isUncertain = !row.isInPriceColumn || !item.description;
+  // Recognition drops a minus sign more often than any other character.
+  const changes: RowChange[] = [
+    [{amountCents: -item.amountCents}, isUncertain ? 0.5 : 0.02],
+  ];
+  if (isUncertain || (!item.itemCode && item === items[0])) {
+    changes.push([{kind: 'note'}, isUncertain ? 0.6 : 0.02]);
+  }
+  if (item === items.at(-1) && !item.itemCode) {
+    changes.push([{kind: 'subtotal'}, 0.1]);
+  }
+  return changes;
+}
+
+/** Tests for a total or tender above a greater total, which can be a product: "BALL", "CHARGER", "TENDERS". */
+function canBeProduct(row: ReceiptRow, rows: ReceiptRow[]): boolean {
+  return (
+    ['total', 'tender', 'change'].includes(row.kind) &&
+    rows
+      .slice(rows.indexOf(row))
+      .some(
+        ({kind, amountCents}) =>
+          kind === 'total' && (amountCents ?? 0) > row.amountCents!,
+      )
+  );
+}
+
 /** Lists other readings of `row`. Each has evidence of its own: no amount is derived from the total. */
 function listRowChanges(
   row: ReceiptRow,
-  {items}: Reconciliation,
+  {rows, items}: Reconciliation,
   otherRows: ReceiptRow[],
 ): RowChange[] {
   const texts = row.boxes.map(box => box.text);
-  const item = items.find(({rows}) => rows.includes(row));
+  const item = items.find(candidate => candidate.rows.includes(row));
   const changes = row.boxes.flatMap((box, boxIndex) =>
     box.alternatives.map(({text, confidence}): RowChange => [
       parseRow(texts.with(boxIndex, text)),
@@ -36,41 +95,19 @@ function listRowChanges(
   if (item && row.amountCents === null) {
     return changes;
   }
-  const doubt = row.amountCents === null ? 0.5 : 1.1 - getAmountConfidence(row);
-  for (const other of otherRows) {
-    if (
-      other.amountCents !== null &&
-      other.kind === row.kind &&
-      (isSameProduct(row, other) ||
-        calculateSimilarity(row.text, other.text) >= 0.7)
-    ) {
-      changes.push([{amountCents: other.amountCents}, doubt]);
-    }
-  }
+  changes.push(...listRepeatedAmounts(row, otherRows));
   if (row.amountCents === null) {
     changes.push([
-      parseRow([
-        row.text.replace(
-          /(?<=[ $]\d{1,3})\W?(?=\d\d(?: ?[A-Z]{1,2}| 0)?$)|(?<= )(?=\d\d ?[A-Z]$)/,
-          '.',
-        ),
-      ]),
+      parseRow([row.text.replace(LOST_DECIMAL_POINT_PATTERN, '.')]),
       0.5,
     ]);
-  }
-  if (item?.quantity?.expectedCents) {
-    changes.push([{amountCents: item.quantity.expectedCents}, 0.6]);
-  }
-  if (item && !item.quantity) {
-    const isDoubtful = !row.isInPriceColumn || !item.description;
-    if (isDoubtful || (!item.itemCode && item === items[0])) {
-      changes.push([{kind: 'note'}, isDoubtful ? 0.6 : 0.02]);
-    }
-    if (item === items.at(-1) && !item.itemCode) {
-      changes.push([{kind: 'subtotal'}, 0.1]);
-    }
-    // A minus sign is the easiest character to lose.
-    changes.push([{amountCents: -item.amountCents}, isDoubtful ? 0.5 : 0.02]);
+  } else if (item) {
+    changes.push(...listItemChanges(row, item, items));
+  } else if (row.kind === 'description' && row.description) {
+    // A check mark beside a price is read as a minus sign.
+    changes.push([{amountCents: Math.abs(row.amountCents)}, 0.35]);
+  } else if (canBeProduct(row, rows)) {
+    changes.push([{kind: 'description'}, 0.2]);
   }
   return changes;
 }

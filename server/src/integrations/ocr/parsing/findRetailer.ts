@@ -4,10 +4,11 @@ import {maxBy, sumBy} from '../statistics';
 import type {ReceiptRow} from './receiptRow';
 import {getTextKey} from './textSimilarity';
 
-/** Slogans and programs that identify a chain whose logo is a picture, by the key of its name. */
+/** Slogans, programs and full names that identify a chain whose logo reads badly, by the key of its name. */
 const PHRASES_BY_RETAILER = new Map([
   ['WALMART', ['SAVEMONEYLIVEBETTER']],
   ['TARGET', ['EXPECTMOREPAYLESS', 'REDCARD', 'INFORMTARGET']],
+  ['COSTCO', ['COSTCOWHOLESALE']],
   ['CVS', ['EXTRACARE', 'CVSPHARMACY']],
   ['PUBLIX', ['WHERESHOPPINGISAPLEASURE']],
   ['WHOLEFOODS', ['WFMCOM']],
@@ -32,11 +33,15 @@ const SELF_REFERENCE_PATTERN = /THANK|SHOPPING|WELCOME|WWW|\.COM/i;
 const GENERIC_SUFFIX_PATTERN =
   /(?: (?:markets?|supermarkets?|wholesale|pharmacy|stores?|supercenter|inc\.?))+$/i;
 
+/** Recognition confuses i and l, so keys do not distinguish them. */
+function foldLookalikes(key: string): string {
+  return key.replaceAll('L', 'I');
+}
+
 /** Returns the keys of every run of up to five words, since OCR splits and joins words freely. */
 function listPhraseKeys(text: string): string[] {
   const words =
-    text
-      .toUpperCase()
+    foldLookalikes(text.toUpperCase())
       .replace(/(?<=[A-Z])0|0(?=[A-Z])/g, 'O')
       .match(/[A-Z]+|\d+/g) ?? [];
   return words.flatMap((_, start) =>
@@ -90,7 +95,9 @@ function listNameKeys({name, aliases}: KnownRetailer): string[] {
     ...new Set(
       keys.flatMap(key => [key, ...(PHRASES_BY_RETAILER.get(key) ?? [])]),
     ),
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    .map(foldLookalikes);
 }
 
 /** Returns the retailer that the header or footer names. Priced rows are ignored, because stores sell other chains' brands and gift cards. */

@@ -11,7 +11,7 @@ export interface ItemLabel {
 /** In order of precedence: a barcode, a leading item number, a trailing item number or PLU. */
 const ITEM_CODE_PATTERNS = [
   /(?<code>(?:(?<![A-Z])O)?\d[\dOIlBSDC]{6,12}\d)(?!\d)(?: ?[A-Z]{1,2}){0,2}\W*$/,
-  /^(?:[A-Z]{1,2} ?|\W+)?(?<code>\d{8,14}|\d{4,7}(?= |[A-Z]{3}))/,
+  /^[A-Z]{0,2}\W*(?<code>\d{8,14}|\d{4,7}(?= |[A-Z]{3}))/,
   /(?<code>\d{8,14})/,
   /(?:^| )#?(?<code>\d{4,7})(?: [A-Z]{1,2})?$/,
 ];
@@ -21,7 +21,7 @@ const MISREAD_LETTER_O_PATTERN =
 const UNIT_COUNT_PATTERN =
   /^\(?([1-9]\d?)(?: ?QTY ?| ?[xX@] | ?x(?=[A-Z])|\) ?)/;
 const TRAILING_FLAGS_PATTERN =
-  /(?: (?:NF|TF|FN|FT|FC|PC|t [A-Z]|\$?\d*\.\d\d|\$))+$/;
+  /(?: (?:NF|TF|FN|FT|FC|PC|BC|NP|t [A-Z]|<?[A-Z](?:,[A-Z])*>|\$?\d*\.\d\d|\$))+$/;
 
 /** Splits the text before an item's price into description, item code and count. */
 export function parseItemLabel(label: string): ItemLabel {

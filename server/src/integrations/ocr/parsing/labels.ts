@@ -73,7 +73,7 @@ const LETTER_PATTERNS: [LabelKind, RegExp][] = [
   ],
   [
     'fee',
-    /DEPOSIT|REDE?MP|(?:BAG|BOTTLE|BTL|CONTAINER|RECYCLING|RECYCLE|SERVICE|DELIVERY|ENVIRO|ECO)(?:FEE|CHARGE|DEP)|(?:CHECKOUT|CARRYOUT|SINGLEUSE)BAG|^(?:PAPER|PLASTIC)BAGS?$|^BAG$|DONATION|^ROUNDING$|^TIP$|GRATUITY/,
+    /DEPOSIT|REDE?MP(?![AEI])|(?:BAG|BOTTLE|BTL|CONTAINER|RECYCLING|RECYCLE|SERVICE|DELIVERY|ENVIRO|ECO)(?:FEE|CHARGE|DEP)|(?:CHECKOUT|CARRYOUT|SINGLEUSE)BAG|^(?:PAPER|PLASTIC)BAGS?$|^BAG$|DONATION|^ROUNDING$|^TIP$|GRATUITY/,
   ],
   [
     'department',
@@ -88,7 +88,10 @@ const LETTER_PATTERNS: [LabelKind, RegExp][] = [
 const WORD_PATTERNS: [LabelKind, RegExp][] = [
   ['fee', /^\W*CRV|\bCRV\W*$|\bFEES?\b|^\W*(?:\w+ )?DEP\b/i],
   ['tax', /(?<!\bNON?.)\bTAX(?![A-Z])/i],
-  ['discount', /\b(?:E?CPN|PROMO)\b|^\W*(?:DISC|MFR|MFG)\b|[\d%] ?OFF\b/i],
+  [
+    'discount',
+    /\b(?:E?CPN|PROMO)\b|^\W*(?:DISC|MFR|MFG)\b|%.*\bDISC\b|[\d%] ?OFF\b/i,
+  ],
   ['tender', /^\W*(?:VISA|MASTERCARD|AMEX|DEBIT)\b(?! GIFT)/i],
 ];
 
@@ -109,6 +112,7 @@ const FUZZY_LABELS: [LabelKind, string][] = [
   ['note', 'RETURNVALUE'],
   ['note', 'REGULARPRICE'],
   ['note', 'YOUSAVED'],
+  ['note', 'PRICEYOUPAY'],
   ['note', 'TAREWEIGHTLB'],
   ['discount', 'PROMOTION'],
   ['discount', 'CARDSAVINGS'],
@@ -116,6 +120,7 @@ const FUZZY_LABELS: [LabelKind, string][] = [
   ['void', 'VOIDEDENTRY'],
   ['void', 'VOIDEDITEM'],
   ['fee', 'CAREDMPVAL'],
+  ['fee', 'CAREDEMPVA'],
 ];
 
 export function classifyLabel(label: string): LabelKind {

@@ -154,7 +154,9 @@ function attachWrappedRows(rows: ReceiptRow[], items: Item[]): void {
 /** A leading number is a count only if nearly every item has one; otherwise it is part of a name, as in "7 UP". */
 function extractCountColumn(items: Item[]): void {
   const matches = items.map(item =>
-    /^([1-9]\d?) (.+)|^(1)([A-Z]{2}.*)/.exec(item.description)?.filter(Boolean),
+    /^(?:F )?([1-9]\d?) (.+)|^(1)([A-Z]{2}.*)/
+      .exec(item.description)
+      ?.filter(Boolean),
   );
   if (
     matches.filter(Boolean).length < 0.6 * items.length ||
@@ -179,6 +181,28 @@ function getEntryKind({kind, text}: ReceiptRow): ReceiptRow['kind'] {
   return /TAXABLE|NON/i.test(text) ? 'description' : 'fee';
 }
 
+/** Returns the index of the item that `entry` reverses, or -1. */
+function findVoidedIndex(
+  items: Item[],
+  entry: Item,
+  upperRow: ReceiptRow | undefined,
+): number {
+  const kind = getEntryKind(entry.rows[0]!);
+  const isNegative = entry.amountCents < 0;
+  const isMarkedVoid =
+    kind === 'void' ||
+    (upperRow?.kind === 'void' && upperRow.amountCents === null);
+  if (!isMarkedVoid && !(kind === 'description' && isNegative)) {
+    return -1;
+  }
+  return items.findLastIndex(
+    item =>
+      item.amountCents === Math.abs(entry.amountCents) &&
+      (isSameProduct(entry, item) ||
+        (isMarkedVoid && (isNegative || kind === 'void'))),
+  );
+}
+
 export function parseItems(rows: ReceiptRow[]): ReceiptBody {
   const items: Item[] = [];
   const adjustmentRows: ReceiptRow[] = [];
@@ -188,19 +212,11 @@ export function parseItems(rows: ReceiptRow[]): ReceiptBody {
     }
     const item = createItem(collectEntryRows(rows, index), row.amountCents);
     const kind = getEntryKind(item.rows[0]!);
-    const isMarkedVoid =
-      kind === 'void' ||
-      (rows[index - item.rows.length]?.kind === 'void' &&
-        rows[index - item.rows.length]?.amountCents === null);
-    const voidedIndex =
-      isMarkedVoid || (kind === 'description' && item.amountCents < 0)
-        ? items.findLastIndex(
-            other =>
-              other.amountCents === Math.abs(item.amountCents) &&
-              (isSameProduct(item, other) ||
-                (isMarkedVoid && (item.amountCents < 0 || kind === 'void'))),
-          )
-        : -1;
+    const voidedIndex = findVoidedIndex(
+      items,
+      item,
+      rows[index - item.rows.length],
+    );
     if (voidedIndex >= 0) {
       items.splice(voidedIndex, 1);
     } else if (kind === 'fee' || kind === 'discount' || item.amountCents < 0) {
@@ -213,6 +229,10 @@ export function parseItems(rows: ReceiptRow[]): ReceiptBody {
       (kind === 'description' || kind === 'department') &&
       (item.description || (row.isInPriceColumn && !row.quantity))
     ) {
+      // Of two amounts below one description, the first is a unit price.
+      if (item.rows.length > 2 && items.at(-1)?.rows[1] === item.rows[1]) {
+        items.pop();
+      }
       items.push(item);
     }
   });

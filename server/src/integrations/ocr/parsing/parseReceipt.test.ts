@@ -187,11 +187,91 @@ describe('arithmetic', () => {
     },
   );
 
+  test.each(['BALL', 'CHARGER', 'TENDERS', 'TOTAL', 'RED EMPIRE APPLES'])(
+    'keeps a product named %s, and the lines below it',
+    description => {
+      const page = createPage([
+        printRow('MILK', 300),
+        printRow(description, 249),
+        printRow('BREAD', 200),
+        printRow('TOTAL', 749),
+        printRow('VISA', 749),
+      ]);
+      expect(parseTwoReadings(page)).toMatchObject({
+        totalCents: 749,
+        lines: [{amountCents: 300}, {description}, {amountCents: 200}],
+      });
+    },
+  );
+
+  test('ignores check marks that were read as minus signs', () => {
+    const page = createPage([
+      printRow('MILK', 300, '-'),
+      printRow('EGGS', 449),
+      printRow('BREAD', 215, ' -'),
+      printRow('TOTAL', 964),
+    ]);
+    expect(parseTwoReadings(page).lines).toHaveLength(3);
+  });
+
+  test.each([
+    [1098, ['LAGER', 'CIDER']],
+    [1278, ['LAGER', 'PER BOTTLE', 'CIDER', 'PER CAN']],
+  ])(
+    'decides by a total of %i whether rows left of the price column are lines',
+    (totalCents, expectedDescriptions) => {
+      const {lines} = parseRows([
+        printRow('LAGER', 599),
+        '  PER BOTTLE 1.00',
+        printRow('CIDER', 499),
+        '  PER CAN 0.80',
+        printRow('TOTAL', totalCents),
+      ]);
+      expect(lines.map(line => line.description)).toEqual(expectedDescriptions);
+    },
+  );
+
   test('gives no total for a receipt that is cut off above it', () => {
     expect(
       parseRows([printRow('MILK', 300), printRow('SUBTOTAL', 300)]),
     ).toMatchObject({totalCents: null, isReconciled: false});
   });
+});
+
+test.each([
+  [[printRow('PEARS', '$312')], [{amountCents: 312}]],
+  [[printRow('PEARS', '085', ' F')], [{amountCents: 85}]],
+  [[printRow('PEARS', '3:75')], [{amountCents: 375}]],
+  [['WIN UP TO  $500'], []],
+  [[printRow('LANE', '312')], []],
+  [[printRow('LANE 7', '6:45P')], []],
+  [[printRow('LANE 7', '09:45A')], []],
+  [[printRow('PEARS', 312), '   4 0.78'], [{quantity: 4}]],
+  [[printRow('PEARS    4  $0.78', 312)], [{description: 'PEARS', quantity: 4}]],
+  [
+    ['PEARS', printRow('   4  0.78', 312)],
+    [{description: 'PEARS', quantity: 4}],
+  ],
+  [
+    [printRow('DIAPERS SZ 4  9.99', 899)],
+    [{description: 'DIAPERS SZ 4', quantity: 1}],
+  ],
+  [
+    ['PEARS', '      $0.78', printRow('', 312)],
+    [{description: 'PEARS', amountCents: 312}],
+  ],
+  [
+    [printRow('E.  731205 PEARS', 312)],
+    [{description: 'PEARS', itemCode: '731205'}],
+  ],
+  [[printRow('WOOD GLUE <A,S>', 312)], [{description: 'WOOD GLUE'}]],
+  [[printRow('CA RE EMP VA', 30)], []],
+  [[printRow('PRICE YOU PAV', 250)], []],
+  [[printRow('5% SENIOR DISC', 15)], []],
+])('reads the item rows %j as %j', (rows, expectedLines) => {
+  expect(
+    parseRows([printRow('MILK', 300), ...rows]).lines.slice(1),
+  ).toMatchObject(expectedLines);
 });
 
 test.each([
@@ -221,6 +301,9 @@ test.each([
 test.each([
   [['WAL*MART'], 'Walmart'],
   [['SAFEHAY'], 'Safeway'],
+  [['Aldl'], 'Aldi'],
+  [['CSTCD', 'WHOLESALE'], 'Costco'],
+  [['BAY WHOLESALE'], null],
   [['GIANT EAGLE'], 'Giant Eagle'],
   [['CORNER MARKET', '12 KROGER ROAD', printRow('TARGET GIFT BOX', 500)], null],
 ])('reads the retailer of %j as %s', (rows, expectedName) => {

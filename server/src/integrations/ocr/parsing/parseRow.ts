@@ -1,7 +1,16 @@
-import {normalizeAmounts, splitTrailingAmount} from './amounts';
+import {
+  normalizeAmounts,
+  splitTrailingAmount,
+  type TrailingAmount,
+} from './amounts';
 import {parseItemLabel, type ItemLabel} from './itemLabel';
 import {classifyLabel, type LabelKind} from './labels';
-import {isPriceDetail, splitQuantity, type Quantity} from './quantities';
+import {
+  isPriceDetail,
+  splitQuantity,
+  splitUnmarkedQuantity,
+  type Quantity,
+} from './quantities';
 
 /** What one printed row says, without regard to its neighbors. */
 export interface RowContent extends ItemLabel {
@@ -11,9 +20,9 @@ export interface RowContent extends ItemLabel {
   quantity: Quantity | null;
 }
 
-/** A box that holds only a price whose decimal point was misread or lost: "2:79 F", "$2 79". */
+/** A box that holds only a price whose decimal point was misread or lost: "2:79 F", "$2 79", but not the time "4:16P". */
 const BROKEN_PRICE_PATTERN =
-  /^(\$?\d{1,3})(?:[ '-]|:(?=\d\d ?[A-Z]$))(\d\d(?: ?[A-Z]{1,2})?)$/i;
+  /^(?!0\d)(\$?\d{1,3})(?:[ '-]|:(?=[6-9]|\d\d ?[A-OQ-Z]$))(\d\d(?: ?[A-Z]{1,2})?)$/i;
 
 /** A price under a dollar whose leading point was read as another mark: "'89F". */
 const BROKEN_CENTS_PATTERN = /^[':,.] ?(?=\d\d ?[A-Z]$)/i;
@@ -22,9 +31,8 @@ const BROKEN_TOTAL_PATTERN = /(?<=^\W*(?:SUB ?)?.OTAL\W+\d{1,4}):(?=\d\d$)/i;
 
 const TAX_FLAG_PATTERN = /^[FTNt]$/;
 
-/** Parses the texts of a row's boxes, given from left to right. */
-export function parseRow(boxTexts: string[]): RowContent {
-  const text = boxTexts
+function joinBoxTexts(boxTexts: string[]): string {
+  return boxTexts
     .filter((boxText, index) => index === 0 || !TAX_FLAG_PATTERN.test(boxText))
     .map(boxText =>
       normalizeAmounts(
@@ -36,8 +44,24 @@ export function parseRow(boxTexts: string[]): RowContent {
     .join(' ')
     .replace(BROKEN_TOTAL_PATTERN, '.')
     .replace(/(?<=\d\.) \.?(?=\d\d(?![\d.]))/g, '');
+}
+
+function splitRowText(
+  text: string,
+): TrailingAmount & {quantity: Quantity | null} {
   const {quantity, remainder} = splitQuantity(text);
   const {label, amountCents} = splitTrailingAmount(remainder);
+  if (quantity || amountCents === null) {
+    return {label, amountCents, quantity};
+  }
+  const unmarked = splitUnmarkedQuantity(label, amountCents);
+  return {label: unmarked.remainder, amountCents, quantity: unmarked.quantity};
+}
+
+/** Parses the texts of a row's boxes, given from left to right. */
+export function parseRow(boxTexts: string[]): RowContent {
+  const text = joinBoxTexts(boxTexts);
+  const {label, amountCents, quantity} = splitRowText(text);
   const labelKind = classifyLabel(label);
   if (
     labelKind === 'description' &&

@@ -1,7 +1,6 @@
 import {sumBy} from '../statistics';
 import {listAdjustmentSums} from './adjustments';
 import {parseCents} from './amounts';
-import type {LabelKind} from './labels';
 import {getAmountConfidence, type ReceiptRow} from './receiptRow';
 
 export interface Totals {
@@ -39,11 +38,30 @@ function normalizeSummaryRows(rows: ReceiptRow[]): ReceiptRow[] {
   });
 }
 
+/** Returns each tender, and their sum, less the change. */
+function listPayments(rows: ReceiptRow[]): {
+  paymentsCents: number[];
+  repeatedPaymentsCents: number[];
+} {
+  const tendersCents = rows
+    .filter(row => row.kind === 'tender')
+    .map(row => Math.abs(row.amountCents!));
+  const changeCents = Math.abs(
+    rows.find(row => row.kind === 'change')?.amountCents ?? 0,
+  );
+  return {
+    paymentsCents: [
+      ...tendersCents,
+      sumBy([...new Set(tendersCents)], cents => cents),
+    ].map(cents => cents - changeCents),
+    repeatedPaymentsCents: tendersCents
+      .filter((cents, index) => tendersCents.indexOf(cents) < index)
+      .map(cents => cents - changeCents),
+  };
+}
+
 export function parseTotals(summaryRows: ReceiptRow[]): Totals {
   const rows = normalizeSummaryRows(summaryRows);
-  const selectRows = (kind: LabelKind): ReceiptRow[] =>
-    rows.filter(row => row.kind === kind);
-
   // Of consecutive totals ("Order Total", tax, "Grand Total"), the last before the tender is final.
   const firstTotalIndex = rows.findIndex(row => row.kind === 'total');
   const tenderIndex = rows.findIndex(
@@ -83,30 +101,17 @@ export function parseTotals(summaryRows: ReceiptRow[]): Totals {
       );
     }
   }
-  for (const row of selectRows('total').filter(
-    totalRow => !upperRows.includes(totalRow),
+  for (const row of rows.filter(
+    other => other.kind === 'total' && !upperRows.includes(other),
   )) {
     addEvidence(
       [Math.abs(row.amountCents!)],
       (row === rows[totalIndex] ? 2 : 1) * getAmountConfidence(row),
     );
   }
-  const tendersCents = selectRows('tender').map(row =>
-    Math.abs(row.amountCents!),
-  );
-  const changeCents = Math.abs(selectRows('change')[0]?.amountCents ?? 0);
-  addEvidence(
-    [...tendersCents, sumBy([...new Set(tendersCents)], cents => cents)].map(
-      cents => cents - changeCents,
-    ),
-    0.8,
-  );
-  addEvidence(
-    tendersCents
-      .filter((cents, index) => tendersCents.indexOf(cents) < index)
-      .map(cents => cents - changeCents),
-    0.6,
-  );
+  const {paymentsCents, repeatedPaymentsCents} = listPayments(rows);
+  addEvidence(paymentsCents, 0.8);
+  addEvidence(repeatedPaymentsCents, 0.6);
   addEvidence(
     subtotalsCents.slice(0, 1).map(cents => cents + adjustmentSums[0]!),
     1.25,

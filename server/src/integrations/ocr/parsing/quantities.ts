@@ -1,8 +1,15 @@
+import {parseCents} from './amounts';
+
 export interface Quantity {
   /** 1 for a weight. */
   unitCount: number;
   /** The quantity times the unit price, or null if either is illegible. */
   expectedCents: number | null;
+}
+
+interface QuantitySplit {
+  quantity: Quantity | null;
+  remainder: string;
 }
 
 const PRICE = String.raw`\$? ?(?<price>\d{0,3}\.\d\d)`;
@@ -20,10 +27,7 @@ const COUNT_PATTERN = new RegExp(
 );
 
 /** Finds "2 @ 1.34", "1 @ 2 FOR 1.50" or "1.52 lb @ 0.59 /lb", and returns the text around it. */
-export function splitQuantity(text: string): {
-  quantity: Quantity | null;
-  remainder: string;
-} {
+export function splitQuantity(text: string): QuantitySplit {
   const match = WEIGHT_PATTERN.exec(text) ?? COUNT_PATTERN.exec(text);
   if (!match) {
     return {quantity: null, remainder: text};
@@ -32,8 +36,7 @@ export function splitQuantity(text: string): {
     match.groups!;
   const unitCount = Number(leadingCount ?? count ?? 1);
   const unitCents =
-    Math.round(100 * Number(offerPrice ?? price)) /
-    Number(offerSize ?? groupSize ?? 1);
+    parseCents(offerPrice ?? price!) / Number(offerSize ?? groupSize ?? 1);
   return {
     quantity: {
       unitCount,
@@ -41,6 +44,32 @@ export function splitQuantity(text: string): {
     },
     remainder: text.replace(match[0], ' ').replace(/ +/g, ' ').trim(),
   };
+}
+
+/** A count and a unit price in columns, or around an "@" that was lost. */
+const COLUMN_QUANTITY_PATTERN =
+  /(?:^| )(?<count>[1-9]\d?) (?:\W )?\$?(?<price>\d{0,3}\.\d\d)$/;
+
+/** Finds a quantity without "@" at the end of `label`: "LIMES 3 0.50" before 1.50, or "3" before the unit price. */
+export function splitUnmarkedQuantity(
+  label: string,
+  amountCents: number,
+): QuantitySplit {
+  if (/^[2-9]$/.test(label)) {
+    const unitCount = Number(label);
+    return {
+      quantity: {unitCount, expectedCents: unitCount * amountCents},
+      remainder: '',
+    };
+  }
+  const match = COLUMN_QUANTITY_PATTERN.exec(label);
+  const unitCount = Number(match?.groups!.count);
+  return match && unitCount * parseCents(match.groups!.price!) === amountCents
+    ? {
+        quantity: {unitCount, expectedCents: amountCents},
+        remainder: label.slice(0, match.index),
+      }
+    : {quantity: null, remainder: label};
 }
 
 /** Tests for a label that only qualifies a price: "was 4.09 now", or a quantity too garbled to parse. */

@@ -22,7 +22,7 @@ export interface Reconciliation {
 const MIN_TOTAL_WEIGHT = 1.3;
 const ITEM_SUM_WEIGHT = 1.25;
 
-export function reconcileRows(rows: ReceiptRow[]): Reconciliation {
+function calculateReconciliation(rows: ReceiptRow[]): Reconciliation {
   const {bodyRows, summaryRows} = splitSections(rows);
   const {items, adjustmentRows} = parseItems(bodyRows);
   const {subtotalsCents, adjustmentSums, totalWeights} =
@@ -73,4 +73,22 @@ export function reconcileRows(rows: ReceiptRow[]): Reconciliation {
     isReconciled,
     matchesSubtotal: items.length > 0 && matchedSubtotalCents !== undefined,
   };
+}
+
+/**
+ * Registers print unit prices and savings under many labels, left of the price
+ * column. Such rows are notes if the receipt adds up only without them.
+ */
+export function reconcileRows(rows: ReceiptRow[]): Reconciliation {
+  const reconciliation = calculateReconciliation(rows);
+  const insetRows = reconciliation.items
+    .filter(item => !item.rows.some(row => row.isInPriceColumn))
+    .flatMap(item => item.rows.filter(row => row.amountCents !== null));
+  if (reconciliation.isReconciled || insetRows.length === 0) {
+    return reconciliation;
+  }
+  const alternative = calculateReconciliation(
+    rows.map(row => (insetRows.includes(row) ? {...row, kind: 'note'} : row)),
+  );
+  return alternative.isReconciled ? alternative : reconciliation;
 }

@@ -7,7 +7,7 @@ export interface Sections {
   summaryRows: ReceiptRow[];
 }
 
-export function isPricedItemRow(row: ReceiptRow): boolean {
+function isPricedItemRow(row: ReceiptRow): boolean {
   return row.kind === 'description' && row.amountCents !== null;
 }
 
