@@ -6,59 +6,73 @@ import {
 } from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppButton from '../../components/AppButton';
+import AppIcon, {type IconName} from '../../components/AppIcon';
 import AppText from '../../components/AppText';
-import MenuRow from '../../components/MenuRow';
+import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
+import Touchable from '../../components/Touchable';
 import {useAppStore} from '../../context/RuntimeContext';
 import {useExclusiveAction} from '../../hooks/useAction';
 import type {RewardOverview} from '../../services/rewards/RewardService';
 import {getPayoutAppearance} from './payouts/payoutAppearance';
 
+const AMOUNT_COLOR_BY_STATE = {
+  pending: 'success',
+  available: 'success',
+  paid: 'error',
+  reversed: 'secondaryText',
+} as const;
+
+function getEntryAppearance({payout, offerTitle, state}: RewardEntry): {
+  icon: IconName;
+  title: string;
+  status: string;
+} {
+  if (payout) {
+    return {
+      icon: 'payments',
+      title: `To ${PAYOUT_METHOD_LABELS[payout.method]}`,
+      status: getPayoutAppearance(payout).title,
+    };
+  }
+  const title = offerTitle ?? 'Cash back';
+  return state === 'pending'
+    ? {icon: 'schedule', title, status: 'Pending'}
+    : {icon: 'local-offer', title, status: 'Cash back'};
+}
+
 function ActivityRow({entry}: {entry: RewardEntry}): ReactElement {
   const navigation = useNavigation();
   const {payout, receiptId, state} = entry;
-  const date = formatShortDate(entry.createdAt);
-  const amount = formatCents(entry.amountCents);
-
-  if (payout) {
-    const isReversed = state === 'reversed';
-    return (
-      <MenuRow
-        icon="payments"
-        title={`To ${PAYOUT_METHOD_LABELS[payout.method]}`}
-        subtitle={`${date} · ${getPayoutAppearance(payout).title}`}
-        trailingElement={
-          <AppText
-            variant="title"
-            color={isReversed ? 'secondaryText' : 'error'}
-            style={isReversed && styles.reversedAmount}>
-            {amount}
-          </AppText>
-        }
-        onPress={() =>
-          navigation.navigate('PayoutDetail', {payoutId: payout.id})
-        }
-      />
-    );
-  }
+  const {icon, title, status} = getEntryAppearance(entry);
+  const handlePress = (): void => {
+    if (payout) {
+      navigation.navigate('PayoutDetail', {payoutId: payout.id});
+    } else if (receiptId) {
+      navigation.navigate('ReceiptStatus', {receiptId});
+    }
+  };
   return (
-    <MenuRow
-      icon={state === 'pending' ? 'schedule' : 'local-offer'}
-      title={entry.offerTitle ?? 'Cash back'}
-      subtitle={`${date} · ${state === 'pending' ? 'Pending' : 'Cash back'}`}
-      trailingElement={
-        <AppText variant="title" color="success">
-          +{amount}
+    <Touchable onPress={handlePress}>
+      <Row isWrapping gap={12} style={styles.row}>
+        <AppIcon name={icon} color="link" />
+        <View style={styles.text}>
+          <AppText variant="large">{title}</AppText>
+          <AppText color="secondaryText">
+            {formatShortDate(entry.createdAt)} · {status}
+          </AppText>
+        </View>
+        <AppText
+          variant="title"
+          color={AMOUNT_COLOR_BY_STATE[state]}
+          style={state === 'reversed' && styles.reversedAmount}>
+          {payout ? '' : '+'}
+          {formatCents(entry.amountCents)}
         </AppText>
-      }
-      onPress={
-        receiptId
-          ? () => navigation.navigate('ReceiptStatus', {receiptId})
-          : undefined
-      }
-    />
+      </Row>
+    </Touchable>
   );
 }
 
@@ -88,5 +102,12 @@ export default function ActivitySection({
 }
 
 const styles = StyleSheet.create({
+  row: {
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingHorizontal: 15,
+    paddingVertical: 10,
+  },
+  text: {flexGrow: 1, flexBasis: '56%'},
   reversedAmount: {textDecorationLine: 'line-through'},
 });
