@@ -18,27 +18,13 @@ import {
   setConnected,
   test,
 } from './support';
+import {addItems, createList, getEntryField} from './support/listActions';
 
 const DANA_EMAIL = 'dana.reyes@example.com';
 const SAM_EMAIL = 'sam.okafor@example.com';
 
-const getEntryField = (page: Page) =>
-  page.getByRole('textbox', {name: 'Add items'});
-
 const getItem = (page: Page, text: string) =>
   page.getByRole('checkbox', {name: text});
-
-async function addItems(page: Page, entry: string) {
-  await getEntryField(page).fill(entry);
-  await getEntryField(page).press('Enter');
-}
-
-async function createList(page: Page, name: string) {
-  await openTab(page, 'Lists');
-  await getButton(page, 'New list').click();
-  await page.getByRole('textbox', {name: 'List name'}).fill(name);
-  await getButton(page, 'Create').click();
-}
 
 async function expectItems(page: Page, expectedTexts: string[]) {
   await expect
@@ -161,8 +147,10 @@ test('a guest adds, checks, reorders, edits and deletes items', async ({
   ]);
 
   await getButton(page, 'Edit eggs').click();
-  await page.getByRole('textbox', {name: 'Item name'}).fill('brown eggs');
   await getButton(page, 'Increase quantity').click();
+  await page.mouse.click(5, 5);
+  await getButton(page, 'Keep editing').click();
+  await page.getByRole('textbox', {name: 'Item name'}).fill('brown eggs');
   await getButton(page, 'Move up').click();
   await checkScreen(page, 'lists-item-form');
   await getButton(page, 'Save').click();

@@ -20,6 +20,7 @@ import {
 } from '../src/services/lists/testing/listApps';
 import {
   checkScreen,
+  completeSignIn,
   expect,
   getButton,
   getText,
@@ -29,6 +30,7 @@ import {
   setConnected,
   test,
 } from './support';
+import {addItems, createList, openList} from './support/listActions';
 
 async function createCatalog(server: TestServer) {
   const {id} = await createTestRetailer(server, {name: 'Harvest Lane'});
@@ -56,21 +58,12 @@ async function createCatalog(server: TestServer) {
   };
 }
 
-async function createList(
-  server: TestServer,
-  emails: string[],
-  texts: string[],
-) {
+async function seedList(server: TestServer, emails: string[], texts: string[]) {
   await createSharedList(
     await Promise.all(emails.map(email => startSignedInApp(server, {email}))),
     texts,
   );
   stopApps();
-}
-
-async function openList(page: Page) {
-  await openTab(page, 'Lists');
-  await getButton(page, /^Groceries,/).click();
 }
 
 /** Returns the scan's card, and later the newest one. */
@@ -100,7 +93,7 @@ test('acceptance 13: two members make a trip, offline in the store, through to t
   const {milk, yogurt, cookies, eggs} = await createCatalog(server);
   const shopper = await createTestUser(server, {displayName: 'Maya'});
   const partner = await createTestUser(server, {displayName: 'Sam'});
-  await createList(
+  await seedList(
     server,
     [shopper.email, partner.email],
     ['milk', 'yogurt', 'eggs', 'onions', 'bread'],
@@ -242,7 +235,7 @@ test('a scan tells the offer’s product from another brand, and swaps it', asyn
     product_name: 'Organic Grass-Fed Ultra-Pasteurized Whole Milk',
     brands: 'Horizon',
   });
-  await createList(server, ['maya@example.com'], ['milk', 'bread']);
+  await seedList(server, ['maya@example.com'], ['milk', 'bread']);
   const page = await openApp({email: 'maya@example.com'});
   await openList(page);
   await getButton(page, 'Scan a barcode').click();
@@ -259,7 +252,7 @@ test('a scan tells the offer’s product from another brand, and swaps it', asyn
   await expect(card).toContainText('Not valid at this store');
   await scanProduct(page, createTestGtin());
   await getButton(card, 'Check off bread').click();
-  await expect(getText(page, 'All done · 2 items')).toBeVisible();
+  await expect(getText(page, 'All done')).toBeVisible();
 });
 
 test('a guest adds products by barcode, names an unknown one and sees allergens everywhere', async ({
@@ -268,10 +261,7 @@ test('a guest adds products by barcode, names an unknown one and sees allergens 
 }) => {
   const {cookies} = await createCatalog(server);
   const page = await openApp();
-  await openTab(page, 'Lists');
-  await getButton(page, 'New list').click();
-  await page.getByRole('dialog').getByRole('textbox').fill('Pantry');
-  await page.keyboard.press('Enter');
+  await createList(page, 'Pantry');
   await page.evaluate(() => {
     window.cartpennyDevice.setPermission('camera', 'blocked');
   });
@@ -318,4 +308,22 @@ test('a guest adds products by barcode, names an unknown one and sees allergens 
   ).toBeVisible();
   await expect(getText(page, /\bsafe\b/i)).toHaveCount(0);
   await checkScreen(page, 'trip-offer');
+});
+
+test('a guest who activates at checkout keeps the store and the activation after signing in', async ({
+  server,
+  openApp,
+}) => {
+  await createCatalog(server);
+  const page = await openApp();
+  await createList(page, 'Groceries');
+  await addItems(page, 'milk');
+  await getCheckbox(page, 'milk').click();
+  await getButton(page, 'Choose store').click();
+  await page.getByRole('radio', {name: 'Harvest Lane'}).click();
+  await checkScreen(page, 'trip-checkout-all-done');
+  await getButton(page, 'Activate').click();
+  await completeSignIn(page, server, 'maya@example.com');
+  await getButton(page, 'I did').click();
+  await expectFigure(page, 'Ready $0.75');
 });

@@ -186,6 +186,27 @@ test('prefetching leaves provider reads for live scans, and completes later', as
   expect((await findLocalProduct(gtins[11])).status).toBe('found');
 });
 
+test('a scan whose lookup failed takes the result of a later lookup', async () => {
+  const gtin = addProduct('Whole Milk');
+  server.openFoodFacts.behavior = 'failing';
+  expect((await scanBarcode(gtin)).lookup.status).toBe('failed');
+  server.openFoodFacts.behavior = 'normal';
+  await app.stores.products.getState().lookUpProduct(gtin);
+  await waitUntil(() => getTrip().scans[0].edit);
+  expect(listRows()).toEqual([['milk', gtin, 1, true]]);
+});
+
+test('a scan in progress when the scanner closes is applied and leaves no card', async () => {
+  const [milkGtin, teaGtin] = ['Whole Milk', 'Green Tea'].map(addProduct);
+  await app.stores.products.getState().lookUpProduct(milkGtin);
+  const scanPromise = getTrip().scanBarcode(listId, milkGtin, 'cart');
+  getTrip().clearScans();
+  await scanPromise;
+  await scanBarcode(teaGtin);
+  expect(getTrip().scans.map(({gtin}) => gtin)).toEqual([teaGtin]);
+  expect(listRows()[0]).toEqual(['milk', milkGtin, 1, true]);
+});
+
 test('a scan whose edit fails keeps the product for the allergen check', async () => {
   await getListState(app).deleteList(listId);
   expect(await scanBarcode(addProduct('Peanuts'))).toMatchObject({

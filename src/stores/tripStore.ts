@@ -1,6 +1,8 @@
 import {MINUTE_MS, SECOND_MS} from '@cartpenny/domain';
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {GUEST_USER_ID} from '../services/accountServices';
+import {CacheRepository} from '../services/CacheRepository';
 import {
   AisleScanService,
   type AisleScan,
@@ -37,7 +39,10 @@ export interface TripState
   extends
     TripChoices,
     Pick<TripSources, 'getListIndex'>,
-    Omit<AisleScanService, 'changes' | 'retryLookups'> {
+    Omit<
+      AisleScanService,
+      'changes' | 'retryLookups' | 'replaceFailedLookups'
+    > {
   /** The open scanner's recent scans, newest first. */
   scans: AisleScan[];
   selectRetailer(listId: string, retailerId: string): Promise<void>;
@@ -55,7 +60,7 @@ export function createTripStore({
   offers: OfferStore;
   products: ProductStore;
 }): TripStore {
-  const {cache, signal, sync} = services;
+  const {cache, database, signal, sync} = services;
   const sources: TripSources = {
     getLists: lists.getState,
     getListIndex: createListIndexGetter(),
@@ -97,12 +102,25 @@ export function createTripStore({
     return cache.writeValue(CACHE_KEY, choicesSchema.parse(store.getState()));
   }
 
+  /** A guest's lists keep their ids at sign-in, so they keep their stores too. */
+  async function loadChoices(): Promise<void> {
+    const guestCache = new CacheRepository(database, GUEST_USER_ID);
+    const guestChoices = await guestCache.readValue(CACHE_KEY, choicesSchema);
+    const choices = await cache.readValue(CACHE_KEY, choicesSchema);
+    store.setState({
+      ...choices,
+      retailerIdsByListId: {
+        ...guestChoices?.retailerIdsByListId,
+        ...choices?.retailerIdsByListId,
+      },
+    });
+  }
+
   let isLaunchRun = true;
   sync.registerTask({
     name: TRIP_TASK_NAME,
     isPublic: true,
-    load: async () =>
-      store.setState((await cache.readValue(CACHE_KEY, choicesSchema)) ?? {}),
+    load: loadChoices,
     async run() {
       // Matching builds the taxonomy and the offer index, which must not delay the first screen.
       if (isLaunchRun) {
@@ -140,6 +158,9 @@ export function createTripStore({
   offers.subscribe(
     (state, previousState) =>
       state.offers !== previousState.offers && schedulePrefetch(),
+  );
+  products.subscribe(({lookupsByGtin}) =>
+    scanService.replaceFailedLookups(lookupsByGtin),
   );
   scanService.changes.subscribe(scans => store.setState({scans}));
   return store;

@@ -22,7 +22,7 @@ import {
 import {getWordClasses} from './taxonomy/wordClasses';
 import type {Token} from './tokens';
 
-export interface Classification {
+interface Classification {
   /** More than one for "A or B"; empty if the text names no known product. */
   types: ProductType[];
   isImpliedByBrand: boolean;

@@ -7,7 +7,7 @@ import {
   type TripRefusal,
 } from './offerRules';
 
-export interface ScannedProduct {
+interface ScannedProduct {
   gtin: string;
   /** The brand and name; null if the product is unknown. */
   productText: string | null;

@@ -8,7 +8,7 @@ import {MIN_TOUCH_SIZE, usePalette} from '../../context/theme';
 
 interface InlineFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
-  /** The placeholder and the accessible name. */
+  /** The accessible name, and the default placeholder. */
   label: string;
   icon: IconName;
   errorMessage: string | null;

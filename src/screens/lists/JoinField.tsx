@@ -32,6 +32,7 @@ export default function JoinField(): ReactElement {
     <Card containerStyle={styles.card}>
       <InlineField
         label="Paste an invite link"
+        placeholder="Invite link"
         icon="link"
         errorMessage={errorMessage}
         value={text}

@@ -7,6 +7,7 @@ import AppText from '../../components/AppText';
 import {layoutStyles} from '../../components/layoutStyles';
 import {describeItemCounts} from '../../components/lists/listTexts';
 import {LIST_TYPE_APPEARANCES} from '../../components/lists/listTypes';
+import Row from '../../components/Row';
 import SwipeableRow, {
   createAccessibilityActions,
   SwipeableTouchable,
@@ -47,16 +48,15 @@ export default function ListCard({
               />
             </View>
             <View style={layoutStyles.fill}>
-              <AppText variant="title" numberOfLines={2}>
-                {list.name}
-              </AppText>
-              <AppText color="secondaryText">{countText}</AppText>
+              <AppText variant="title">{list.name}</AppText>
+              <Row isWrapping gap={0}>
+                <AppText color="secondaryText" style={styles.count}>
+                  {countText}
+                </AppText>
+                {isShared && <MemberAvatars members={list.members} />}
+              </Row>
             </View>
-            {isShared ? (
-              <MemberAvatars members={list.members} />
-            ) : (
-              <AppIcon name="chevron-right" />
-            )}
+            <AppIcon name="chevron-right" />
           </SwipeableTouchable>
         </View>
       </SwipeableRow>
@@ -73,5 +73,6 @@ const useStyles = makeStyles(({colors}) => ({
   },
   surface: {backgroundColor: colors.card},
   content: {flexDirection: 'row', alignItems: 'center', gap: 12, padding: 15},
+  count: {flexGrow: 1, paddingRight: 8},
   icon: {padding: 10, borderRadius: 8, backgroundColor: colors.selected},
 }));

@@ -9,6 +9,7 @@ import {RuntimeContext} from '../../context/RuntimeContext';
 import {APP_THEMES} from '../../context/theme';
 import {startAppRuntime} from '../../stores/appRuntime';
 import ItemCaptions from './detail/ItemCaptions';
+import ItemCell from './detail/ItemCell';
 import ListDetailScreen from './ListDetailScreen';
 
 const Stack = createNativeStackNavigator();
@@ -17,8 +18,8 @@ const Stack = createNativeStackNavigator();
 const getChildPropsByText = () =>
   new Map(
     screen
-      .UNSAFE_getAllByType(ItemCaptions)
-      .map(({props}) => [props.item.text, props]),
+      .UNSAFE_getAllByType(ItemCell)
+      .map(cell => [cell.props.item.text, cell.findByType(ItemCaptions).props]),
   );
 
 test("checking an item in a 500-item list re-renders no other item's row", async () => {

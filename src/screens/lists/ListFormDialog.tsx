@@ -66,7 +66,10 @@ export default function ListFormDialog({
     if (list) {
       await renameList(list.id, fields.name);
     } else {
-      navigation.navigate('ListDetail', {listId: await createList(fields)});
+      const listId = await createList(fields);
+      // An open dialog would keep the focus from the new list's entry field.
+      onClose();
+      navigation.navigate('ListDetail', {listId});
     }
   }
 

@@ -54,7 +54,11 @@ function InviteView({
 
   if (!invite) {
     return (
-      <LoadState subject="an invite" errorCode={errorCode} onRetry={reload} />
+      <LoadState
+        subject="the invite link"
+        errorCode={errorCode}
+        onRetry={reload}
+      />
     );
   }
   return (

@@ -37,13 +37,13 @@ export default function ListsScreen({
   const [form, setForm] = useState<{list?: ShoppingList} | null>(null);
 
   const handleCreate = (): void => setForm({});
-  const isLoading =
-    !hasRefreshed && sessionStatus === 'signed_in' && sync.errorCode === null;
+  const isAwaitingDownload =
+    lists.length === 0 && !hasRefreshed && sessionStatus === 'signed_in';
 
   return (
     <Screen>
       <TabHeader title="Lists" />
-      <ListSyncStatus errorCode={sync.errorCode} />
+      {!isAwaitingDownload && <ListSyncStatus errorCode={sync.errorCode} />}
       <ScrollContent sync={sync}>
         <JoinField />
         {lists.map(list => (
@@ -62,10 +62,10 @@ export default function ListsScreen({
           />
         ))}
         {lists.length === 0 &&
-          (isLoading ? (
+          (isAwaitingDownload ? (
             <LoadState
               subject="your lists"
-              errorCode={null}
+              errorCode={sync.errorCode}
               onRetry={sync.refresh}
             />
           ) : (

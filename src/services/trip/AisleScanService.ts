@@ -71,27 +71,23 @@ export class AisleScanService {
     target: ScanTarget,
   ): Promise<void> {
     const id = generateId();
-    const lookup = await this.sources.getProducts().findLocalProduct(gtin);
     await this.mutex.runExclusive(async () => {
-      const scan = await this.applyLookup(
-        {
-          id,
-          listId,
-          gtin,
-          target,
-          lookup,
-          label: null,
-          edit: null,
-          errorCode: null,
-          isUndone: false,
-        },
-        lookup,
-      );
+      const scan = await this.applyLookup({
+        id,
+        listId,
+        gtin,
+        target,
+        lookup: await this.sources.getProducts().findLocalProduct(gtin),
+        label: null,
+        edit: null,
+        errorCode: null,
+        isUndone: false,
+      });
       this.publishScans([scan, ...this.scans].slice(0, MAX_SCAN_COUNT));
+      if (!scan.lookup) {
+        void this.retryScan(id);
+      }
     });
-    if (!lookup) {
-      void this.retryScan(id);
-    }
   }
 
   /** Repeats the lookup, and the edit if there is none yet. Never rejects. */
@@ -99,7 +95,9 @@ export class AisleScanService {
     const gtin = this.scans.find(({id}) => id === scanId)?.gtin;
     if (gtin) {
       const lookup = await this.sources.getProducts().lookUpProduct(gtin);
-      await this.updateScan(scanId, scan => this.applyLookup(scan, lookup));
+      await this.updateScan(scanId, scan =>
+        this.applyLookup({...scan, lookup}),
+      );
     }
   }
 
@@ -112,6 +110,22 @@ export class AisleScanService {
         )
         .map(({id}) => this.retryScan(id)),
     );
+  }
+
+  /** Gives each scan whose lookup failed the result of a later lookup, such as an automatic retry. */
+  async replaceFailedLookups(
+    lookupsByGtin: Record<string, ProductLookup>,
+  ): Promise<void> {
+    for (const {id, gtin, lookup: previousLookup} of this.scans) {
+      const lookup = lookupsByGtin[gtin];
+      if (
+        previousLookup?.status === 'failed' &&
+        lookup &&
+        lookup !== previousLookup
+      ) {
+        await this.updateScan(id, scan => this.applyLookup({...scan, lookup}));
+      }
+    }
   }
 
   /** Applies a scan of an unknown product under the name that the shopper gave it. */
@@ -167,8 +181,9 @@ export class AisleScanService {
     });
   }
 
+  /** Waits for a scan in progress, so that its card does not reappear in the next scanner. */
   clearScans(): void {
-    this.publishScans([]);
+    void this.mutex.runExclusive(() => this.publishScans([]));
   }
 
   private publishScans(scans: AisleScan[]): void {
@@ -190,10 +205,7 @@ export class AisleScanService {
     });
   }
 
-  private findLabel(
-    gtin: string,
-    lookup: ProductLookup | undefined,
-  ): AisleScan['label'] {
+  private findLabel({gtin, lookup}: AisleScan): AisleScan['label'] {
     if (lookup?.status === 'found' && lookup.product.name) {
       return {name: lookup.product.name, brand: lookup.product.brand};
     }
@@ -204,15 +216,8 @@ export class AisleScanService {
   }
 
   /** A failed edit is part of the result, so that the allergen check still shows. */
-  private async applyLookup(
-    previousScan: AisleScan,
-    lookup: ProductLookup | undefined,
-  ): Promise<AisleScan> {
-    const scan = {
-      ...previousScan,
-      lookup,
-      label: this.findLabel(previousScan.gtin, lookup),
-    };
+  private async applyLookup(unlabeledScan: AisleScan): Promise<AisleScan> {
+    const scan = {...unlabeledScan, label: this.findLabel(unlabeledScan)};
     try {
       return {
         ...scan,

@@ -22,7 +22,7 @@ export interface ScanEdit extends UndoableEdit {
   replaceableItem?: ListItem;
 }
 
-export interface ScannedItem {
+interface ScannedItem {
   text: string;
   /** Null for a store label, whose digits include a weight or price. */
   barcode: string | null;

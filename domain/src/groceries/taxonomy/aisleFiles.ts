@@ -27,7 +27,7 @@ import spices from './aisles/spices.json';
 /** "name|synonym|synonym", or an object that maps such a string to its subtypes. */
 export type TypeEntry = string | {[names: string]: TypeEntry[] | undefined};
 
-export interface AisleFile {
+interface AisleFile {
   /** The offer categories in which the aisle's products are listed. */
   categories: string[];
   types: TypeEntry[];

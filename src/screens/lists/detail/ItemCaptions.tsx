@@ -1,8 +1,4 @@
-import {
-  formatCents,
-  type ListItem,
-  type PurchasedLine,
-} from '@cartpenny/domain';
+import {formatCents, type PurchasedLine} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppIcon from '../../../components/AppIcon';
@@ -11,7 +7,6 @@ import {layoutStyles} from '../../../components/layoutStyles';
 import Row from '../../../components/Row';
 
 export interface ItemCaptionsProps {
-  item: ListItem;
   couponText: string | null;
   lastPurchase: PurchasedLine | undefined;
   /** Who last changed the item; null on a private list. */

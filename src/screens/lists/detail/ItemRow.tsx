@@ -1,3 +1,4 @@
+import type {ListItem} from '@cartpenny/domain';
 import {makeStyles} from '@rneui/themed';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
@@ -15,6 +16,7 @@ import ItemCaptions, {type ItemCaptionsProps} from './ItemCaptions';
 import type {ItemCommands} from './useItemCommands';
 
 export interface ItemRowProps extends ItemCaptionsProps {
+  item: ListItem;
   commands: ItemCommands;
   isMovable: boolean;
   isHighlighted: boolean;
@@ -23,6 +25,7 @@ export interface ItemRowProps extends ItemCaptionsProps {
 }
 
 function ItemRow({
+  item,
   commands,
   isMovable,
   isHighlighted,
@@ -31,7 +34,6 @@ function ItemRow({
   ...captionProps
 }: ItemRowProps): ReactElement {
   const styles = useStyles();
-  const {item} = captionProps;
   const swipeActions: SwipeAction[] = [
     {label: 'Edit', icon: 'edit', onPress: () => commands.editItem(item)},
     {

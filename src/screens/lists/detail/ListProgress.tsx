@@ -1,15 +1,14 @@
 import {formatCount, type ShoppingList} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import AppText from '../../../components/AppText';
+import {StyleSheet} from 'react-native';
 import ChoiceChip from '../../../components/ChoiceChip';
-import ProgressBar from '../../../components/ProgressBar';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Touchable from '../../../components/Touchable';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
+import ItemProgress from '../ItemProgress';
 import MemberAvatars from '../MemberAvatars';
 
 export default function ListProgress({
@@ -26,22 +25,11 @@ export default function ListProgress({
   const handleGroupingToggle = useAction(() =>
     updateSettings({isListGroupedByAisle: !isGrouped}),
   );
-  const checkedCount = items.filter(item => item.checked).length;
 
   return (
     <RowGroup>
-      <Row style={styles.row}>
-        <View style={styles.progress}>
-          <AppText variant="label">
-            {checkedCount === items.length
-              ? 'All done'
-              : `${items.length - checkedCount} of ${items.length} left`}
-          </AppText>
-          <ProgressBar
-            label="Items checked"
-            fraction={checkedCount / items.length}
-          />
-        </View>
+      <Row isWrapping style={styles.row}>
+        <ItemProgress items={items} />
         {members.length > 1 && (
           <Touchable
             aria-label={formatCount(members.length, 'member')}
@@ -63,6 +51,5 @@ export default function ListProgress({
 
 const styles = StyleSheet.create({
   row: {paddingLeft: 15, paddingRight: 10, paddingVertical: 6},
-  progress: {flex: 1, gap: 4, paddingBottom: 4},
   members: {justifyContent: 'center'},
 });

@@ -1,6 +1,6 @@
 import {AISLES, findAisle, type ListItem} from '@cartpenny/domain';
 
-export interface ItemCellData {
+interface ItemCellData {
   kind: 'item';
   key: string;
   item: ListItem;

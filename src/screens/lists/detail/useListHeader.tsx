@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationOptions} from '@react-navigation/native-stack';
 import {useLayoutEffect} from 'react';
 import {useWindowDimensions} from 'react-native';
-import AppText from '../../../components/AppText';
+import AppHeaderTitle from '../../../components/AppHeaderTitle';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import {MIN_TOUCH_SIZE} from '../../../context/theme';
@@ -20,14 +20,7 @@ function createHeaderOptions(
   return {
     title,
     headerTitle: () => (
-      <AppText
-        variant="heading"
-        color="onFill"
-        role="heading"
-        numberOfLines={1}
-        style={{maxWidth}}>
-        {title}
-      </AppText>
+      <AppHeaderTitle style={{maxWidth}}>{title}</AppHeaderTitle>
     ),
     headerRight: () => (
       <Row gap={0}>

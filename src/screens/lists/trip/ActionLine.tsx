@@ -26,7 +26,7 @@ export default function ActionLine({
   onOpen,
 }: ActionLineProps): ReactElement {
   const content = (
-    <Row gap={10} style={layoutStyles.fill}>
+    <Row gap={10} style={styles.content}>
       <AppIcon name={icon} color={TONES[tone].color} />
       <View style={layoutStyles.fill}>
         <AppText variant="label">{title}</AppText>
@@ -37,9 +37,9 @@ export default function ActionLine({
     </Row>
   );
   return (
-    <Row>
+    <Row isWrapping style={styles.line}>
       {onOpen ? (
-        <Touchable style={styles.target} onPress={onOpen}>
+        <Touchable style={styles.content} onPress={onOpen}>
           {content}
         </Touchable>
       ) : (
@@ -56,4 +56,7 @@ export default function ActionLine({
   );
 }
 
-const styles = StyleSheet.create({target: {flex: 1, flexDirection: 'row'}});
+const styles = StyleSheet.create({
+  line: {justifyContent: 'flex-end'},
+  content: {flexGrow: 1, flexBasis: '58%', flexDirection: 'row'},
+});

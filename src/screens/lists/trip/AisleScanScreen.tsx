@@ -1,15 +1,12 @@
 import {parseScanContent, type ShoppingList} from '@cartpenny/domain';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import AppText from '../../../components/AppText';
+import AppButton from '../../../components/AppButton';
 import LiveScanner from '../../../components/codes/LiveScanner';
 import {layoutStyles} from '../../../components/layoutStyles';
-import {describeItemCounts} from '../../../components/lists/listTexts';
-import ProgressBar from '../../../components/ProgressBar';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import ScreenFooter from '../../../components/ScreenFooter';
-import AppButton from '../../../components/AppButton';
 import SegmentedControl from '../../../components/SegmentedControl';
 import {useDialogs} from '../../../context/DialogContext';
 import {useAppStore} from '../../../context/RuntimeContext';
@@ -20,6 +17,7 @@ import {
 } from '../../../hooks/useOfferActivation';
 import type {StackScreenProps} from '../../../navigation/types';
 import type {ScanTarget} from '../../../stores/tripStore';
+import ItemProgress from '../ItemProgress';
 import MissingList from '../MissingList';
 import {useList} from '../useList';
 import ItemNameDialog from './ItemNameDialog';
@@ -102,17 +100,8 @@ function AisleScanner({
           onCodesScanned={handleCodes}
         />
       </View>
-      <Row gap={12} style={styles.status}>
-        <View style={styles.progress}>
-          <AppText variant="label">{describeItemCounts(list)}</AppText>
-          <ProgressBar
-            label="Items checked"
-            fraction={
-              items.filter(item => item.checked).length /
-              Math.max(items.length, 1)
-            }
-          />
-        </View>
+      <Row isWrapping style={styles.status}>
+        <ItemProgress items={items} />
         <RetailerPicker listId={listId} retailerId={context.retailerId} />
       </Row>
       <ScrollView
@@ -179,7 +168,6 @@ const styles = StyleSheet.create({
   // No flexBasis, so that the taller permission message is not clipped.
   camera: {flexGrow: 1, minHeight: '27%'},
   status: {paddingLeft: 15, paddingRight: 10, paddingVertical: 4},
-  progress: {flex: 1, minWidth: '45%', gap: 4, paddingVertical: 4},
   results: {flexGrow: 1, flexShrink: 1, flexBasis: 220},
   cards: {paddingTop: 0},
 });

@@ -16,6 +16,10 @@ import AppText from '../../../components/AppText';
 import Row from '../../../components/Row';
 import SummaryFigures from '../../../components/SummaryFigures';
 import {useAppStore} from '../../../context/RuntimeContext';
+import {
+  useOfferActivation,
+  type ActivateOffers,
+} from '../../../hooks/useOfferActivation';
 import {useSignedInAction} from '../../../hooks/useSignedInAction';
 import type {OfferMatch} from '../useListOffers';
 import ActionLine from './ActionLine';
@@ -28,11 +32,13 @@ const ACTION_PAGE_SIZE = 4;
 function CheckoutSummary({
   list,
   checkout: {lines, readyCents},
+  onActivate,
 }: {
   list: ShoppingList;
   checkout: Checkout;
+  onActivate: ActivateOffers;
 }): ReactElement {
-  const actions = useCheckoutActions(list.id, lines);
+  const actions = useCheckoutActions(list.id, lines, onActivate);
   const [visibleCount, setVisibleCount] = useState(ACTION_PAGE_SIZE);
   if (lines.length === 0) {
     return (
@@ -91,6 +97,8 @@ export default function CheckoutCard({
   const context = useTripContext(list.id);
   const confirmationKeys = useAppStore('trip', state => state.confirmationKeys);
   const {retailerId, region} = context;
+  // Signing in unmounts CheckoutSummary, which therefore cannot resume a guest's activation.
+  const activateOffers = useOfferActivation();
   const handleCapture = useSignedInAction('add a receipt', () =>
     navigation.navigate('ReceiptCapture', {
       retailerId: retailerId ?? undefined,
@@ -128,7 +136,11 @@ export default function CheckoutCard({
           Choose your store to see what this trip earns.
         </AppText>
       ) : (
-        <CheckoutSummary list={list} checkout={summarizeRetailer(retailerId)} />
+        <CheckoutSummary
+          list={list}
+          checkout={summarizeRetailer(retailerId)}
+          onActivate={activateOffers}
+        />
       )}
       {canAddReceipt && (
         <AppButton

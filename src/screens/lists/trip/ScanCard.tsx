@@ -44,12 +44,12 @@ function ScanHeader({scan}: {scan: AisleScan}): ReactElement {
         />
         <View style={layoutStyles.fill}>
           <StatusLabel {...getScanAppearance(scan)} />
-          <AppText variant="title" numberOfLines={2}>
+          <AppText variant="title" numberOfLines={3}>
             {item?.text ?? productText}
             {item && item.quantity > 1 && !isUndone && ` ×${item.quantity}`}
           </AppText>
           {item && item.text !== productText && (
-            <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+            <AppText variant="caption" color="secondaryText" numberOfLines={2}>
               {productText}
             </AppText>
           )}
@@ -88,6 +88,15 @@ function ScanFailure({
   }
   if (!lookup || lookup.status === 'found') {
     return null;
+  }
+  if (lookup.status === 'failed' && lookup.isRetryScheduled) {
+    return (
+      <Notice
+        tone="info"
+        icon="hourglass-empty"
+        message="This one needs a minute. Its details will appear here."
+      />
+    );
   }
   const message = MISSING_PRODUCT_MESSAGES[lookup.status];
   return lookup.status === 'failed' ? (

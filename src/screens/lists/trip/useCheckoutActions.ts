@@ -10,17 +10,17 @@ import {useNavigation} from '@react-navigation/native';
 import {useUndoToast} from '../../../components/lists/useUndoToast';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
-import {useOfferActivation} from '../../../hooks/useOfferActivation';
+import type {ActivateOffers} from '../../../hooks/useOfferActivation';
 import type {ActionLineProps} from './ActionLine';
 
 /** Returns what the shopper can still do before paying, each with its one-tap fix. */
 export function useCheckoutActions(
   listId: string,
   lines: CheckoutLine[],
+  activateOffers: ActivateOffers,
 ): (ActionLineProps & {id: string})[] {
   const navigation = useNavigation();
   const showUndoToast = useUndoToast();
-  const activateOffers = useOfferActivation();
   const updateItem = useAppStore('lists', state => state.updateItem);
   const addConfirmations = useAction(
     useAppStore('trip', state => state.addConfirmations),

@@ -19,9 +19,7 @@ export default function OutboxRow({
     <Row gap={12} style={styles.row}>
       <AppIcon name={icon} color={color} />
       <View style={layoutStyles.fill}>
-        <AppText variant="large" numberOfLines={3}>
-          {description}
-        </AppText>
+        <AppText variant="large">{description}</AppText>
         <AppText color={color}>
           {errorCode === null
             ? formatDateTime(createdAt)

@@ -1,0 +1,77 @@
+import {seedOffers} from '../../dev/seed/seedOffers';
+import {seedStores} from '../../dev/seed/seedStores';
+import {createTestOffer, createTestUser} from '../../dev/testing';
+import {
+  createAddEdit,
+  createTestList,
+  sendEdits,
+} from '../../server/src/modules/lists/testing/listFactories';
+import {
+  checkLoadStates,
+  checkScreen,
+  getButton,
+  getText,
+  goBack,
+  openTab,
+  test,
+} from '../support';
+import {addItems, createList, openList} from '../support/listActions';
+
+test('Lists and Invite show a spinner and then Retry', async ({openApp}) => {
+  const page = await openApp({email: 'dana.reyes@example.com'});
+  await checkLoadStates(page, 'lists', () => openTab(page, 'Lists'));
+  await createList(page, 'Groceries');
+  await getButton(page, 'Share').waitFor();
+  await checkLoadStates(page, 'lists-invite', async () => {
+    await openList(page);
+    await getButton(page, 'Share').click();
+  });
+});
+
+test('a guest sees where lists are saved, and List Coupons shows a spinner and then Retry', async ({
+  server,
+  openApp,
+}) => {
+  await seedOffers(server.context);
+  await seedStores(server.context);
+  const page = await openApp();
+  // Without the offer feed, only a circular's deal leads to List Coupons.
+  await page.route('**/api/offers?*', route => route.abort());
+  await Promise.all([
+    page.waitForEvent('load'),
+    page.evaluate(() => {
+      void window.cartpennyDevice.resetDevice();
+    }),
+  ]);
+  await createList(page, 'Groceries');
+  await addItems(page, 'chicken breast');
+  await getButton(page, /^Coupons for this list/).waitFor();
+  await goBack(page);
+  await checkScreen(page, 'lists-guest');
+  await openTab(page, 'More');
+  await getButton(page, /^Sync/).click();
+  await checkScreen(page, 'sync-guest');
+  await checkLoadStates(page, 'lists-coupons', async () => {
+    await openList(page);
+    await getButton(page, /^Coupons for this list/).click();
+  });
+});
+
+test('List Coupons is empty once a member deletes the matching item', async ({
+  server,
+  openApp,
+}) => {
+  await createTestOffer(server, {title: 'Meadowbell Whole Milk'});
+  const user = await createTestUser(server);
+  const listId = await createTestList(user);
+  const addition = createAddEdit('Milk');
+  await sendEdits(user, listId, [addition]);
+  const page = await openApp({email: user.email});
+  await openList(page);
+  await getButton(page, /^Coupons for this list/).click();
+  await sendEdits(user, listId, [
+    {kind: 'deleteItem', itemId: addition.itemId},
+  ]);
+  await getText(page, 'No coupons for this list').waitFor();
+  await checkScreen(page, 'lists-coupons-empty');
+});
