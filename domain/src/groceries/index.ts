@@ -1,10 +1,9 @@
 export {findAisle} from './findAisle';
-export type {ParsedItem} from './itemCount';
-export {getCachedItemKey, getItemKey} from './itemKey';
+export {getCachedItemKey} from './itemKey';
 export * from './itemMatcher';
 export * from './offerMatcher';
 export {parseItemEntry} from './parseItemEntry';
 export {suggestItems} from './suggestItems';
-export {AISLES, type Aisle, type AisleId} from './taxonomy/aisleList';
+export {AISLES} from './taxonomy/aisleList';
 export * from './compareWithOffer';
 export * from './itemCodes';
