@@ -229,8 +229,8 @@ export function parseItems(rows: ReceiptRow[]): ReceiptBody {
       (kind === 'description' || kind === 'department') &&
       (item.description || (row.isInPriceColumn && !row.quantity))
     ) {
-      // Of two amounts below one description, the first is a unit price.
-      if (item.rows.length > 2 && items.at(-1)?.rows[1] === item.rows[1]) {
+      // Of two amounts for one description, the first is a unit price.
+      if (items.at(-1)?.rows[0] === item.rows[0]) {
         items.pop();
       }
       items.push(item);

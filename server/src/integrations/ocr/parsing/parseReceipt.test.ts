@@ -265,6 +265,7 @@ test.each([
     [{description: 'PEARS', itemCode: '731205'}],
   ],
   [[printRow('WOOD GLUE <A,S>', 312)], [{description: 'WOOD GLUE'}]],
+  [['PEARS  $0.78', printRow('', 312)], [{amountCents: 312}]],
   [[printRow('CA RE EMP VA', 30)], []],
   [[printRow('PRICE YOU PAV', 250)], []],
   [[printRow('5% SENIOR DISC', 15)], []],
