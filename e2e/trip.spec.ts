@@ -31,6 +31,7 @@ import {
   test,
 } from './support';
 import {addItems, createList, openList} from './support/listActions';
+import {expectAfterOcr} from './support/rewardActions';
 
 async function createCatalog(server: TestServer) {
   const {id} = await createTestRetailer(server, {name: 'Harvest Lane'});
@@ -182,9 +183,9 @@ test('acceptance 13: two members make a trip, offline in the store, through to t
     await expect(getButton(page, 'Store: Harvest Lane')).toBeVisible();
     await setConnected(page, true);
     await expect(getCheckbox(partnerPage, 'yogurt ×2')).toBeChecked();
-    await expect(page.getByRole('textbox', {name: 'Total'})).toHaveValue(
-      '24.18',
-    );
+    await expectAfterOcr(
+      page.getByRole('textbox', {name: 'Total'}),
+    ).toHaveValue('24.18');
     await getButton(page, 'Submit receipt').click();
 
     await expectFigure(page, 'Expected cash back $3.25');
