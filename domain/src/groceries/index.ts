@@ -1,5 +1,5 @@
 export {findAisle} from './findAisle';
-export {getCachedItemKey} from './itemKey';
+export {getItemKey} from './itemKey';
 export * from './itemMatcher';
 export * from './offerMatcher';
 export {parseItemEntry} from './parseItemEntry';

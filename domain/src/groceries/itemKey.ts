@@ -3,11 +3,7 @@ import {memoizeByKey} from './collections';
 import {stemWord} from './stemWord';
 import {resolveItemAlias} from './taxonomy/wordClasses';
 
-/**
- * Returns a value that is equal for two spellings of one list item. It ignores
- * case, Unicode form, accents, spacing and plural endings, and keeps numbers.
- */
-export function getItemKey(text: string): string {
+function createItemKey(text: string): string {
   const normalizedText = normalizeSearchText(text.replace(/[™®\u200b]/g, ''));
   const key = resolveItemAlias(normalizedText.replace(/[.!? ]+$/, ''))
     .replace(/&/g, ' and ')
@@ -17,5 +13,8 @@ export function getItemKey(text: string): string {
   return key || text.trim();
 }
 
-/** `getItemKey` for texts that are compared repeatedly. */
-export const getCachedItemKey = memoizeByKey(getItemKey);
+/**
+ * Returns a value that is equal for two spellings of one list item. It ignores
+ * case, Unicode form, accents, spacing and plural endings, and keeps numbers.
+ */
+export const getItemKey = memoizeByKey(createItemKey);

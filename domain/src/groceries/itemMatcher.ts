@@ -1,7 +1,7 @@
 import {normalizeGtin} from '../common';
 import {appendToIndex, createLazyGetter, memoizeByKey} from './collections';
 import {getGtinReadings} from './itemCodes';
-import {getCachedItemKey} from './itemKey';
+import {getItemKey} from './itemKey';
 import {
   hasAllTerms,
   hasQueryBrands,
@@ -67,7 +67,7 @@ function buildItemIndex(items: readonly MatchableItem[]): ItemIndex {
   };
   for (const {id, text, barcode} of items) {
     const query = getItemQuery(text);
-    appendToIndex(index.idsByKey, getCachedItemKey(text), id);
+    appendToIndex(index.idsByKey, getItemKey(text), id);
     if (barcode) {
       appendToIndex(index.idsByBarcode, normalizeGtin(barcode) ?? barcode, id);
     }
@@ -118,7 +118,7 @@ function findExactIds(
       barcode =>
         index.idsByBarcode.get(normalizeGtin(barcode) ?? barcode) ?? [],
     ),
-    ...(index.idsByKey.get(getCachedItemKey(text)) ?? []),
+    ...(index.idsByKey.get(getItemKey(text)) ?? []),
   ];
 }
 

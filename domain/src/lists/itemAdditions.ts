@@ -1,5 +1,5 @@
 import {normalizeGtin} from '../common';
-import {getCachedItemKey} from '../groceries';
+import {getItemKey} from '../groceries';
 import {
   fitItemText,
   MAX_ITEM_POSITION,
@@ -50,7 +50,7 @@ export function planItemAdditions(
   const itemsByKey = new Map<string, IdentifiedItem>();
   const itemsByBarcode = new Map<string | null, IdentifiedItem>();
   const indexItem = (item: IdentifiedItem, barcode = item.barcode): void => {
-    itemsByKey.set(getCachedItemKey(item.text), item);
+    itemsByKey.set(getItemKey(item.text), item);
     if (barcode) {
       itemsByBarcode.set(barcode, item);
     }
@@ -66,7 +66,7 @@ export function planItemAdditions(
     const text = fitItemText(newItem.text);
     const barcode = normalizeGtin(newItem.barcode ?? '');
     const barcodeMatch = itemsByBarcode.get(barcode);
-    const keyMatch = itemsByKey.get(getCachedItemKey(text));
+    const keyMatch = itemsByKey.get(getItemKey(text));
     const match =
       [barcodeMatch, keyMatch].find(item => item?.checked === false) ??
       barcodeMatch ??

@@ -1,4 +1,4 @@
-import {getCachedItemKey} from '@cartpenny/domain';
+import {getItemKey} from '@cartpenny/domain';
 import {z} from 'zod';
 import {Emitter} from '../../utils/emitter';
 import {GUEST_USER_ID, type AccountServices} from '../accountServices';
@@ -38,10 +38,10 @@ export class PastItemService {
     transaction: Transaction,
     newTexts: string[],
   ): Promise<void> {
-    const newKeys = new Set(newTexts.map(text => getCachedItemKey(text)));
+    const newKeys = new Set(newTexts.map(getItemKey));
     const texts = [
       ...newTexts,
-      ...this.texts.filter(text => !newKeys.has(getCachedItemKey(text))),
+      ...this.texts.filter(text => !newKeys.has(getItemKey(text))),
     ].slice(0, MAX_PAST_ITEM_COUNT);
     await this.services.cache.writeValue(CACHE_KEY, texts, transaction);
     transaction.onCommit(() => this.changes.emit((this.texts = texts)));

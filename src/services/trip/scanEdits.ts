@@ -1,5 +1,5 @@
 import {
-  getCachedItemKey,
+  getItemKey,
   MAX_ITEM_QUANTITY,
   type ItemAddition,
   type ListItem,
@@ -62,8 +62,7 @@ export async function commitScanEdit(
     // A list holds one item per text, so a product with the same name cannot be added beside it.
     matchedItems.find(
       item =>
-        item.barcode === null ||
-        getCachedItemKey(item.text) === getCachedItemKey(text),
+        item.barcode === null || getItemKey(item.text) === getItemKey(text),
     );
   if (target === 'cart' && cartItem) {
     return checkScannedItem(actions, listId, cartItem, barcode);

@@ -1,5 +1,5 @@
 import {
-  getCachedItemKey,
+  getItemKey,
   parseItemEntry,
   suggestItems,
   type ListItem,
@@ -31,15 +31,11 @@ export default function ItemSuggestions({
   const {knownTexts, missingTexts} = useMemo(() => {
     const texts = [...pastItemTexts, ...items.map(({text}) => text)];
     const uncheckedKeys = new Set(
-      items
-        .filter(item => !item.checked)
-        .map(({text}) => getCachedItemKey(text)),
+      items.filter(item => !item.checked).map(({text}) => getItemKey(text)),
     );
     return {
       knownTexts: texts,
-      missingTexts: texts.filter(
-        text => !uncheckedKeys.has(getCachedItemKey(text)),
-      ),
+      missingTexts: texts.filter(text => !uncheckedKeys.has(getItemKey(text))),
     };
   }, [items, pastItemTexts]);
   if (draft.length > MAX_COMPLETED_DRAFT_LENGTH) {
