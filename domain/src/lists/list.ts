@@ -5,7 +5,7 @@ import {replaceUnprintableCharacters} from '../scans';
 export const MAX_LIST_COUNT = 100;
 export const MAX_LIST_ITEM_COUNT = 1000;
 export const MAX_LIST_MEMBER_COUNT = 20;
-export const MAX_LIST_NAME_LENGTH = 60;
+const MAX_LIST_NAME_LENGTH = 60;
 export const MAX_ITEM_TEXT_LENGTH = 120;
 export const MAX_ITEM_QUANTITY = 99;
 export const MAX_ITEM_POSITION = 1e9;

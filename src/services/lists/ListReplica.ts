@@ -22,10 +22,11 @@ export class ListReplica {
    * so that a late response can neither restore a removed list nor remove a new one.
    */
   epoch = 0;
+  /** The outbox's waiting list operations. A change replaces the array. */
+  queuedOperations: ListOperation[] = [];
   private readonly epochsByListId = new Map<string, number>();
   private readonly repository: ListRepository;
   private baseListsById = new Map<string, BaseList>();
-  private queuedOperations: ListOperation[] = [];
   private readonly uncommittedEdits = new Set<ListOperation[]>();
 
   constructor(private readonly userId: string) {
@@ -104,7 +105,7 @@ export class ListReplica {
   async settleOperations(
     transaction: Transaction,
     operations: ListOperation[],
-    storeResponse: (queuedOperations: ListOperation[]) => Promise<void>,
+    storeResponse: () => Promise<void>,
   ): Promise<void> {
     const settledIds = new Set(operations.map(({id}) => id));
     const previousLists = new Map(this.baseListsById);
@@ -113,10 +114,7 @@ export class ListReplica {
         ({id}) => !settledIds.has(id),
       );
     });
-    // The replica's own copies of the operations have memoized merges.
-    await storeResponse(
-      this.queuedOperations.filter(({id}) => settledIds.has(id)),
-    );
+    await storeResponse();
     // Storing or removing a list has already updated its view.
     transaction.onCommit(() =>
       this.updateViews(

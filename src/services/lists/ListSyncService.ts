@@ -39,20 +39,13 @@ export class ListSyncService {
       name: LIST_QUEUE_NAME,
       sendBatch: (operations, previousResponse) =>
         this.sendBatch(operations, previousResponse),
+      getCachedOperations: () => replica.queuedOperations,
       applyBatch: (transaction, {operations, response}) =>
-        replica.settleOperations(
-          transaction,
-          operations,
-          async queuedOperations => {
-            if (response) {
-              await this.storeBatchResponse(
-                transaction,
-                queuedOperations,
-                response,
-              );
-            }
-          },
-        ),
+        replica.settleOperations(transaction, operations, async () => {
+          if (response) {
+            await this.storeBatchResponse(transaction, operations, response);
+          }
+        }),
       applyRetry: transaction => this.loadReplica(transaction),
     });
   }

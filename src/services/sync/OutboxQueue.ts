@@ -9,7 +9,7 @@ import type {NewOutboxEntry} from './OutboxRepository';
 
 const MAX_READ_AHEAD_COUNT = 4 * MAX_OPERATION_BATCH_SIZE;
 
-export interface SettledBatch<Operation, Response> {
+interface SettledBatch<Operation, Response> {
   operations: Operation[];
   results: OperationResult[];
   /** Null if the server refused the whole request. */
@@ -27,6 +27,8 @@ interface OutboxQueueOptions<Operation, Response> {
     operations: Operation[],
     previousResponse: Response | null,
   ): Promise<Response>;
+  /** Returns the waiting operations from a copy in memory that every commit updates, which saves a query. */
+  getCachedOperations?(): Operation[];
   /** Runs in the transaction that takes the batch out of the queue. */
   applyBatch(
     transaction: Transaction,
@@ -85,10 +87,12 @@ export class OutboxQueue<
 
   private async drainQueue(): Promise<void> {
     for (;;) {
-      const operations = await this.listWaitingOperations(
-        this.services.database,
-        MAX_READ_AHEAD_COUNT,
-      );
+      const operations =
+        this.options.getCachedOperations?.() ??
+        (await this.listWaitingOperations(
+          this.services.database,
+          MAX_READ_AHEAD_COUNT,
+        ));
       if (operations.length === 0) {
         return;
       }

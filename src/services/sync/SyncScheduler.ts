@@ -3,7 +3,7 @@ import {Emitter} from '../../utils/emitter';
 
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
-export interface SyncTask {
+interface SyncTask {
   name: string;
   /** True if `run` needs no session. */
   isPublic?: boolean;
