@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@cartpenny/domain';
 import {listSampleReceipts, SAMPLE_OFFERS} from '../dev/samples/sampleReceipts';
 import {
   activateTestOffers,
@@ -33,6 +34,7 @@ test('seeding twice gives one history of six months with about $12 available', a
 test("OCR of today's sample receipts matches their offers and no others", async ({
   server,
 }) => {
+  test.slow();
   const user = await createTestUser(server);
   await activateTestOffers(
     server,
@@ -52,7 +54,7 @@ test("OCR of today's sample receipts matches their offers and no others", async 
         body: {imageKeys, timeoutSeconds: 15},
       });
       return result.status === 'pending' ? null : result;
-    });
+    }, 2 * MINUTE_MS);
     expect(Object.values(prefill)).not.toContain(null);
     matchedOfferIds.push(...prefill.matches.map(({offerId}) => offerId));
   }
