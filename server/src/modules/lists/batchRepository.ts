@@ -3,7 +3,7 @@ import {sql, type RawBuilder} from 'kysely';
 import {CHANNEL_NAME} from '../../database/changeFeed';
 import {prepareQuery, type Placeholders} from '../../database/preparedQuery';
 import type {Database} from '../../database/schema';
-import {filterChangedItems, HEADER_OBJECT} from './changeRepository';
+import {HEADER_OBJECT, selectChangedItems} from './changeRepository';
 import {
   decodeItem,
   encodeItem,
@@ -44,6 +44,15 @@ function parseIds(ids: RawBuilder<string>): RawBuilder<string[]> {
   return sql`(select string_to_array(${ids}, ',')::uuid[])`;
 }
 
+/** `offset 0` forces one key lookup per id. The planner assumes a short list and otherwise scans all its items and tombstones. */
+function lookUpItems(
+  listId: RawBuilder<string>,
+  itemIds: RawBuilder<string>,
+): RawBuilder<unknown> {
+  return sql`unnest(${parseIds(itemIds)}) item_id,
+    lateral (select * from list_items where id = item_id and list_id = ${listId} offset 0) item`;
+}
+
 interface StateQuery {
   listId: string;
   since: number;
@@ -69,8 +78,8 @@ const selectBatchState = prepareQuery(
       select id from list_batches, unnest(operation_ids) id
       where list_id = ${listId} and max_updated_at >= ${minUpdatedAt}
         and (id in (select unnest(${parseIds(operationIds)}))) is true) as applied_ids,
-    ${selectItemTuples(sql`list_id = ${listId} and id in (select unnest(${parseIds(itemIds)}))`)} as addressed_items,
-    ${selectItemTuples(sql`list_id = ${listId} and ${filterChangedItems(since)}`)} as unseen_items`,
+    ${selectItemTuples(lookUpItems(listId, itemIds))} as addressed_items,
+    ${selectChangedItems(listId, since)} as unseen_items`,
 );
 
 export async function readBatchState(

@@ -23,10 +23,13 @@ export const HEADER_OBJECT = sql.raw(`json_build_object(
     from list_members where list_id = lists.id order by role desc, joined_at, user_id))`);
 
 /** A device at revision 0 has no items, so it needs no tombstones. */
-export function filterChangedItems(
+export function selectChangedItems(
+  listId: RawBuilder<string>,
   since: RawBuilder<number>,
-): RawBuilder<boolean> {
-  return sql`revision > ${since} and (not deleted or ${since}::bigint > 0)`;
+): RawBuilder<ItemTuple[]> {
+  return selectItemTuples(
+    sql`list_items where list_id = ${listId} and revision > ${since} and (not deleted or ${since}::bigint > 0)`,
+  );
 }
 
 function filterByMember(userId: RawBuilder<string>): RawBuilder<boolean> {
@@ -38,9 +41,7 @@ function selectLists(
   listCondition: RawBuilder<unknown>,
   since: RawBuilder<number>,
 ): RawBuilder<{list: ListHeader; tuples: ItemTuple[]}> {
-  const tuples = selectItemTuples(
-    sql`list_id = lists.id and ${filterChangedItems(since)}`,
-  );
+  const tuples = selectChangedItems(sql`lists.id`, since);
   return sql`select ${HEADER_OBJECT} as list, ${tuples} as tuples
     from lists where ${listCondition} order by created_at, id`;
 }

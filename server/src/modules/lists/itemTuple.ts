@@ -52,12 +52,12 @@ export function decodeItem(tuple: ItemTuple): ItemRecord {
   };
 }
 
-/** Returns a subquery for the rows of list_items that satisfy `condition`, as one JSON array of tuples. */
+/** Returns a subquery for the list_items rows that `fromClause` gives, as one JSON array of tuples. */
 export function selectItemTuples(
-  condition: RawBuilder<unknown>,
+  fromClause: RawBuilder<unknown>,
 ): RawBuilder<ItemTuple[]> {
   const columns = sql.raw(`${LEADING_COLUMNS}, ${formatInstant('updated_at')}`);
-  return sql`(select coalesce(json_agg(json_build_array(${columns})), '[]') from list_items where ${condition})`;
+  return sql`(select coalesce(json_agg(json_build_array(${columns})), '[]') from ${fromClause})`;
 }
 
 /** Returns a subquery with one row of TUPLE_COLUMNS for each tuple in `tuplesJson`. */
