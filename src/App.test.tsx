@@ -8,6 +8,8 @@ import {
 import {setMaxListeners} from 'node:events';
 import App from '../App';
 import {createFakeDevice} from '../dev/fakes/device';
+import Row from './components/Row';
+import ToastLayer from './components/ToastLayer';
 import ScanScreen from './screens/scan/ScanScreen';
 import {
   INVITE_TOKEN,
@@ -36,7 +38,7 @@ const EXPECTED_TEXTS_BY_SCREEN = {
   ListDetail: 'Coupons for this list',
   ListCoupons: 'On sale this week',
   ListMembers: 'Invite someone',
-  ListInvite: "Couldn't load an invite",
+  ListInvite: "Couldn't load the invite link",
   JoinList: "Couldn't load this invite",
   AisleScan: 'Done',
   OfferDetail: 'Any size.',
@@ -151,7 +153,21 @@ test('every tab and stack screen renders with native components', async () => {
   await pressButton('New list');
   await submitField('List name', 'Groceries');
   await submitField('Add items', 'milk');
+  await pressButton('List options');
+  await act(async () => fireEvent.press(screen.getByText('Copy as text')));
   const {listId} = await closeScreen();
+
+  // A toast clears the focused tab's floating button. The tab bar's layout is FRAME.
+  for (const [name, marginBottom] of Object.entries({
+    Lists: FRAME.height + 96,
+    Rewards: FRAME.height + 96,
+    More: INSETS.bottom + 80,
+  })) {
+    await navigate(name);
+    expect(
+      screen.UNSAFE_getByType(ToastLayer).findByType(Row).props.style,
+    ).toContainEqual({marginBottom});
+  }
 
   // A link to the screen in front opens no second copy.
   await act(async () => device.links.receiveUrl(`cartpenny://lists/${listId}`));

@@ -1,4 +1,5 @@
 import {
+  useCallback,
   useEffect,
   useMemo,
   useState,
@@ -13,7 +14,11 @@ import {
 } from '../context/DialogContext';
 import AppDialog from './AppDialog';
 import AppText from './AppText';
-import ToastLayer, {ToastContext, type ToastContent} from './ToastLayer';
+import ToastLayer, {
+  RaiseToastsContext,
+  ToastContext,
+  type ToastContent,
+} from './ToastLayer';
 
 const TOAST_DURATION_MS = 4000;
 const TOAST_WITH_ACTION_DURATION_MS = 7000;
@@ -50,6 +55,18 @@ export default function DialogProvider({
     [],
   );
 
+  const [toastOffsets, setToastOffsets] = useState<number[]>([]);
+  const raiseToasts = useCallback((bottomOffset: number) => {
+    setToastOffsets(offsets => [...offsets, bottomOffset]);
+    // Remove one entry only: the next screen can add an equal offset first.
+    return () =>
+      setToastOffsets(offsets =>
+        offsets.filter(
+          (_offset, index) => index !== offsets.indexOf(bottomOffset),
+        ),
+      );
+  }, []);
+
   useEffect(() => {
     if (!toast) {
       return;
@@ -70,8 +87,8 @@ export default function DialogProvider({
   return (
     <DialogContext value={dialogs}>
       <ToastContext value={toast}>
-        {children}
-        <ToastLayer />
+        <RaiseToastsContext value={raiseToasts}>{children}</RaiseToastsContext>
+        <ToastLayer bottomOffsets={toastOffsets} />
       </ToastContext>
       {confirmation && (
         <AppDialog

@@ -1,7 +1,11 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useFocusEffect} from '@react-navigation/native';
 import {makeStyles} from '@rneui/themed';
-import type {ReactElement} from 'react';
+import {useCallback, useContext, type ReactElement} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppIcon, {type IconName} from './AppIcon';
 import AppText from './AppText';
+import {RaiseToastsContext} from './ToastLayer';
 import Touchable from './Touchable';
 
 /** The bottom padding that lets a list scroll clear of the button. */
@@ -15,12 +19,26 @@ interface FloatingButtonProps {
   onPress(): void;
 }
 
+/** Keeps toasts above the button while its screen is focused. */
+function useToastClearance(): void {
+  const raiseToasts = useContext(RaiseToastsContext);
+  const {bottom} = useSafeAreaInsets();
+  const barHeight = useContext(BottomTabBarHeightContext) ?? bottom;
+  useFocusEffect(
+    useCallback(
+      () => raiseToasts?.(barHeight + FLOATING_BUTTON_CLEARANCE),
+      [barHeight, raiseToasts],
+    ),
+  );
+}
+
 export default function FloatingButton({
   label,
   icon = 'add',
   isExtended,
   onPress,
 }: FloatingButtonProps): ReactElement {
+  useToastClearance();
   return (
     <Touchable
       aria-label={label}

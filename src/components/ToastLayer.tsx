@@ -8,7 +8,7 @@ import Row from './Row';
 import Touchable from './Touchable';
 
 /** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 80;
+const MIN_BOTTOM_OFFSET = 80;
 
 export interface ToastContent {
   message: string;
@@ -17,13 +17,22 @@ export interface ToastContent {
 
 export const ToastContext = createContext<ToastContent | null>(null);
 
-function Toast({message, action}: ToastContent): ReactElement {
+/** Keeps toasts at least `bottomOffset` above the window's bottom edge, until the returned function is called. */
+type RaiseToasts = (bottomOffset: number) => () => void;
+
+export const RaiseToastsContext = createContext<RaiseToasts | null>(null);
+
+function Toast({
+  message,
+  action,
+  bottomOffsets,
+}: ToastContent & {bottomOffsets: number[]}): ReactElement {
+  const marginBottom = Math.max(
+    useSafeAreaInsets().bottom + MIN_BOTTOM_OFFSET,
+    ...bottomOffsets,
+  );
   return (
-    <Row
-      style={[
-        styles.toast,
-        {marginBottom: useSafeAreaInsets().bottom + BOTTOM_OFFSET},
-      ]}>
+    <Row style={[styles.toast, {marginBottom}]}>
       <AppText role="alert" color="onFill" style={styles.message}>
         {message}
       </AppText>
@@ -42,7 +51,11 @@ function Toast({message, action}: ToastContent): ReactElement {
  * Shows the toasts raised since it mounted. A Modal covers the app's layer, so it needs its own.
  * The layer outlives each toast, because KeyboardAvoidingView ignores a keyboard that is open when it mounts.
  */
-export default function ToastLayer(): ReactElement {
+export default function ToastLayer({
+  bottomOffsets = [],
+}: {
+  bottomOffsets?: number[];
+}): ReactElement {
   const toast = useContext(ToastContext);
   const [initialToast] = useState(toast);
   return (
@@ -52,7 +65,9 @@ export default function ToastLayer(): ReactElement {
         styles.layer,
         toast?.action ? styles.interactiveLayer : styles.inertLayer,
       ]}>
-      {toast && toast !== initialToast && <Toast {...toast} />}
+      {toast && toast !== initialToast && (
+        <Toast {...toast} bottomOffsets={bottomOffsets} />
+      )}
     </KeyboardAvoidingView>
   );
 }
