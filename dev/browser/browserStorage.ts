@@ -11,6 +11,8 @@ const DATABASE_KEY = 'database';
 
 export const valueStore = createStore(`${storageNamespace}:values`, 'values');
 const fileStore = createStore(`${storageNamespace}:files`, 'files');
+/** The app runs until the page reloads, and must not save its database again. */
+let isCleared = false;
 
 export const indexedDbBlobStore: BlobStore = {
   get: path => get<Blob>(path, fileStore),
@@ -36,12 +38,15 @@ export function createPersistentSqlDriver(): SqlDriver {
     ]);
     return new Database(content);
   });
-  return persistChanges(driver, content =>
-    set(DATABASE_KEY, content, valueStore),
-  );
+  return persistChanges(driver, async content => {
+    if (!isCleared) {
+      await set(DATABASE_KEY, content, valueStore);
+    }
+  });
 }
 
 export async function clearStorage(): Promise<void> {
+  isCleared = true;
   await Promise.all([clear(valueStore), clear(fileStore)]);
   Object.keys(localStorage)
     .filter(key => key.startsWith(`${storageNamespace}:`))

@@ -9,6 +9,7 @@ import {
   getText,
   openLink,
   openTab,
+  reinstallApp,
   signIn,
   test,
 } from '../support';
@@ -19,12 +20,7 @@ test('each screen that downloads shows a spinner and then Retry', async ({
 }) => {
   const page = await openApp();
   await page.route(DATA_URL_PATTERN, route => route.abort());
-  await Promise.all([
-    page.waitForEvent('load'),
-    page.evaluate(() => {
-      void window.cartpennyDevice.resetDevice();
-    }),
-  ]);
+  await reinstallApp(page);
   await signIn(page, server, 'dana.reyes@example.com');
 
   for (const [name, path] of Object.entries({

@@ -13,6 +13,7 @@ import {
   getText,
   goBack,
   openTab,
+  reinstallApp,
   test,
 } from '../support';
 import {addItems, createList, openList} from '../support/listActions';
@@ -37,12 +38,7 @@ test('a guest sees where lists are saved, and List Coupons shows a spinner and t
   const page = await openApp();
   // Without the offer feed, only a circular's deal leads to List Coupons.
   await page.route('**/api/offers?*', route => route.abort());
-  await Promise.all([
-    page.waitForEvent('load'),
-    page.evaluate(() => {
-      void window.cartpennyDevice.resetDevice();
-    }),
-  ]);
+  await reinstallApp(page);
   await createList(page, 'Groceries');
   await addItems(page, 'chicken breast');
   await getButton(page, /^Coupons for this list/).waitFor();

@@ -104,3 +104,13 @@ export async function pressNotification(
     id,
   );
 }
+
+/** Erases the device's storage and waits for the app to start again. */
+export async function reinstallApp(page: Page): Promise<void> {
+  await Promise.all([
+    page.waitForEvent('load'),
+    page.evaluate(() => {
+      void window.cartpennyDevice.resetDevice();
+    }),
+  ]);
+}
