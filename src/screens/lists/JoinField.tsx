@@ -4,9 +4,9 @@ import {Card} from '@rneui/themed';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppButton from '../../components/AppButton';
+import InlineField from '../../components/InlineField';
 import {useDevice} from '../../context/RuntimeContext';
 import {useAction} from '../../hooks/useAction';
-import InlineField from './InlineField';
 
 export default function JoinField(): ReactElement {
   const navigation = useNavigation();

@@ -22,8 +22,14 @@ const getChildPropsByText = () =>
       .map(cell => [cell.props.item.text, cell.findByType(ItemCaptions).props]),
   );
 
+let runtime;
+
+beforeAll(async () => {
+  runtime = await startAppRuntime(createFakeDevice());
+});
+afterAll(() => runtime.stop());
+
 test("checking an item in a 500-item list re-renders no other item's row", async () => {
-  const runtime = await startAppRuntime(createFakeDevice());
   const listStore = runtime.getState().stores.lists;
   const {createList, addItems, updateItem} = listStore.getState();
   const listId = await createList({name: 'Groceries', type: 'grocery'});
@@ -50,25 +56,20 @@ test("checking an item in a 500-item list re-renders no other item's row", async
       </RuntimeContext>
     </ThemeProvider>,
   );
-  try {
-    const checkbox = await screen.findByRole('checkbox', {name: 'Item 0'});
-    const initialPropsByText = getChildPropsByText();
-    const listChangedRows = () => {
-      const propsByText = getChildPropsByText();
-      return [...initialPropsByText]
-        .filter(([text, props]) => propsByText.get(text) !== props)
-        .map(([text]) => text);
-    };
-    expect(initialPropsByText.size).toBeGreaterThan(10);
+  const checkbox = await screen.findByRole('checkbox', {name: 'Item 0'});
+  const initialPropsByText = getChildPropsByText();
+  const listChangedRows = () => {
+    const propsByText = getChildPropsByText();
+    return [...initialPropsByText]
+      .filter(([text, props]) => propsByText.get(text) !== props)
+      .map(([text]) => text);
+  };
+  expect(initialPropsByText.size).toBeGreaterThan(10);
 
-    await act(async () => fireEvent.press(checkbox));
-    expect(listStore.getState().listsById[listId].items[0].checked).toBe(true);
-    expect(listChangedRows()).toEqual(['Item 0']);
+  await act(async () => fireEvent.press(checkbox));
+  expect(listStore.getState().listsById[listId].items[0].checked).toBe(true);
+  expect(listChangedRows()).toEqual(['Item 0']);
 
-    await act(() => updateItem(listId, additions[3].item.id, {quantity: 2}));
-    expect(listChangedRows()).toEqual(['Item 0', 'Item 3']);
-  } finally {
-    screen.unmount();
-    runtime.stop();
-  }
+  await act(() => updateItem(listId, additions[3].item.id, {quantity: 2}));
+  expect(listChangedRows()).toEqual(['Item 0', 'Item 3']);
 });

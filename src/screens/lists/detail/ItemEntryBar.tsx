@@ -15,13 +15,13 @@ import {
   type TextInput,
 } from 'react-native';
 import IconButton from '../../../components/IconButton';
+import InlineField from '../../../components/InlineField';
 import {describeAdditions} from '../../../components/lists/listTexts';
 import Notice from '../../../components/Notice';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
 import type {UndoableEdit} from '../../../services/lists/listActions';
 import {describeError} from '../../../utils/errorMessages';
-import InlineField from '../InlineField';
 import ItemSuggestions from './ItemSuggestions';
 import {MAX_SCROLLED_CELL_COUNT} from './useScrollToItem';
 import {useTemporaryValue} from './useTemporaryValue';

@@ -1,24 +1,24 @@
 import {makeStyles} from '@rneui/themed';
 import type {PropsWithChildren, ReactElement, Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
-import AppIcon, {type IconName} from '../../components/AppIcon';
-import AppText from '../../components/AppText';
-import Row from '../../components/Row';
-import {MIN_TOUCH_SIZE, usePalette} from '../../context/theme';
+import {MIN_TOUCH_SIZE, usePalette} from '../context/theme';
+import AppIcon, {type IconName} from './AppIcon';
+import AppText from './AppText';
+import Row from './Row';
 
 interface InlineFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
   /** The accessible name, and the default placeholder. */
   label: string;
   icon: IconName;
-  errorMessage: string | null;
+  errorMessage?: string | null;
 }
 
-/** A one-line field that acts on submission. Its children are its buttons. */
+/** A one-line field outside a form. Its children are its buttons. */
 export default function InlineField({
   label,
   icon,
-  errorMessage,
+  errorMessage = null,
   children,
   ...inputProps
 }: PropsWithChildren<InlineFieldProps>): ReactElement {
