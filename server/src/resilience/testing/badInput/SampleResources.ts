@@ -1,4 +1,4 @@
-import {getCalendarDate} from '@cartpenny/domain';
+import {getCalendarDate, MAX_LIST_COUNT} from '@cartpenny/domain';
 import {randomUUID} from 'node:crypto';
 import {
   createTestCredit,
@@ -104,6 +104,11 @@ export class SampleResources {
   });
 
   getList = memoizeResult(async () => {
+    // One route's samples can outnumber the lists that a user may have.
+    await this.server.context.pool.query(
+      'delete from lists where id in (select id from lists where owner_id = $1 order by created_at desc offset $2)',
+      [this.shopper.id, MAX_LIST_COUNT - 1],
+    );
     const listId = await createTestList(this.shopper, {members: [this.admin]});
     const edit = createAddEdit('Milk');
     await sendEdits(this.shopper, listId, [edit]);
