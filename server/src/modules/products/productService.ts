@@ -14,7 +14,7 @@ import {
   refreshProduct,
   type RefreshResult,
 } from './refreshService';
-import {MAX_REQUEST_COUNTS, type Caller} from './requestQuota';
+import {MAX_REQUEST_COUNTS, type QuotaSubject} from './requestQuota';
 
 /** Returns the cached products among `gtins` in the form that clients receive. */
 export async function listCachedProducts(
@@ -62,7 +62,7 @@ function createLookupError(gtin: string, result: RefreshResult): ApiError {
 export async function lookUpProduct(
   context: ServerContext,
   gtin: string,
-  caller: Caller,
+  caller: QuotaSubject,
 ): Promise<Product> {
   if (isStoreLabel(gtin)) {
     throw new ApiError(
@@ -93,7 +93,7 @@ export async function lookUpProduct(
 export async function prefetchProducts(
   context: ServerContext,
   requestedGtins: string[],
-  caller: Caller,
+  caller: QuotaSubject,
 ): Promise<{products: Product[]; pendingGtins: string[]}> {
   const {database, clock} = context;
   const gtins = [...new Set(requestedGtins)].filter(

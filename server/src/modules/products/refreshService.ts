@@ -17,7 +17,7 @@ import {
   createQuotaKeys,
   findQuotaRefusal,
   RATE_WINDOW_MS,
-  type Caller,
+  type QuotaSubject,
   type QuotaRefusal,
   type RequestPriority,
 } from './requestQuota';
@@ -44,7 +44,7 @@ function getTopic(gtin: string): string {
 async function reserveRequest(
   {database, clock, config}: ServerContext,
   gtin: string,
-  caller: Caller,
+  caller: QuotaSubject,
   priority: RequestPriority,
 ): Promise<ProductRequest | 'reused' | QuotaRefusal> {
   const keys = createQuotaKeys(config.HMAC_SECRET, caller, priority);
@@ -114,7 +114,7 @@ async function sendRequest(
 export async function refreshProduct(
   context: ServerContext,
   gtin: string,
-  caller: Caller,
+  caller: QuotaSubject,
   priority: RequestPriority,
 ): Promise<RefreshResult> {
   const reservation = await reserveRequest(context, gtin, caller, priority);

@@ -20,7 +20,7 @@ const SHARE_FACTORS = [
   ['addressKey', 4],
 ] as const;
 
-export interface Caller {
+export interface QuotaSubject {
   user: {id: string} | null;
   ipAddress: string;
 }
@@ -40,7 +40,7 @@ export interface QuotaRefusal {
 
 export function createQuotaKeys(
   hmacSecret: string,
-  {user, ipAddress}: Caller,
+  {user, ipAddress}: QuotaSubject,
   priority: RequestPriority,
 ): QuotaKeys {
   const createKey = (...values: string[]): string =>
