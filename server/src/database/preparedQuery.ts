@@ -54,10 +54,8 @@ export function prepareQuery<Values, Row>(
  */
 export function createOpaqueArray(
   placeholder: RawBuilder<string[]>,
-  elementType: 'text' | 'uuid',
 ): RawBuilder<string[]> {
-  const arrayType = sql.raw(`${elementType}[]`);
-  return sql`(select ${placeholder}::${arrayType})::${arrayType}`;
+  return sql`(select ${placeholder}::text[])::text[]`;
 }
 
 /** Returns `pool` for Kysely's driver, which sends only unnamed statements, with `prepareQuery`'s statements named. */

@@ -41,11 +41,7 @@ const selectSessionUsers = prepareQuery(
       .select(['id', 'authSubject', 'email', 'displayName', 'staffRoles'])
       .select(['region', 'regionChangedAt', 'createdAt'])
       .select(['tokenHash', 'signedInAt', 'lastContactAt', 'previousContactAt'])
-      .where(
-        'tokenHash',
-        '=',
-        database.fn.any(createOpaqueArray(keys, 'text')),
-      ),
+      .where('tokenHash', '=', database.fn.any(createOpaqueArray(keys))),
 );
 
 const findSessionRow = createBatchedLookup(
