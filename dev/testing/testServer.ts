@@ -25,16 +25,21 @@ interface TestServerOptions extends Partial<DevServerOptions> {
   environment?: Environment;
 }
 
+/** Returns the address of a database that does not exist yet. */
+export function generateDatabaseUrl(): string {
+  return replaceDatabaseName(
+    readDevEnvironment().DATABASE_URL,
+    `cartpenny_test_${randomBytes(6).toString('hex')}`,
+  );
+}
+
 /** Starts the real server on a free port, with a database and a media directory that `stop` removes. */
 export async function startTestServer({
   environment,
   ...options
 }: TestServerOptions = {}): Promise<TestServer> {
-  const {DATABASE_URL, TEST_LOG_LEVEL = 'silent'} = readDevEnvironment();
-  const databaseUrl = replaceDatabaseName(
-    DATABASE_URL,
-    `cartpenny_test_${randomBytes(6).toString('hex')}`,
-  );
+  const {TEST_LOG_LEVEL = 'silent'} = readDevEnvironment();
+  const databaseUrl = environment?.DATABASE_URL ?? generateDatabaseUrl();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'cartpenny-media-'));
   const removeData = (): Promise<unknown> =>
     Promise.all([

@@ -7,7 +7,7 @@ import {migrationScripts} from './migrations';
 
 const MIGRATION_LOCK_ID = 7_301_001;
 
-async function getMigrations(): Promise<Record<string, Migration>> {
+export async function getMigrations(): Promise<Record<string, Migration>> {
   return Object.fromEntries(
     Object.entries(migrationScripts).map(
       ([name, script]): [string, Migration] => [

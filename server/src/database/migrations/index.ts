@@ -11,6 +11,7 @@ import {supportMigration} from './010-support';
 import {notificationsMigration} from './011-notifications';
 import {productRequestClientsMigration} from './012-product-request-clients';
 import {heartbeatsMigration} from './013-heartbeats';
+import {listItemTuplesMigration} from './014-list-item-tuples';
 
 /** SQL scripts by name, applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrationScripts: Record<string, string> = {
   '011-notifications': notificationsMigration,
   '012-product-request-clients': productRequestClientsMigration,
   '013-heartbeats': heartbeatsMigration,
+  '014-list-item-tuples': listItemTuplesMigration,
 };

@@ -93,13 +93,13 @@ test("deletion leaves no trace of the user's address, name, text or images", asy
   });
   expect(
     (await member.api.accounts.exportAccount()).records.lists,
-  ).toMatchObject([
-    {
+  ).toMatchObject(
+    ['Milk', 'Eggs'].map(text => ({
       name: 'Groceries',
       members: [{userId: member.id}],
-      items: [{text: 'Milk'}],
-    },
-  ]);
+      items: [{text}],
+    })),
+  );
 });
 
 test('a payout with an unknown outcome at deletion is paid exactly once', async () => {

@@ -3,6 +3,7 @@ import {sql, type RawBuilder} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 import type {StoredUser} from '../auth/userRepository';
 import {exportUserLists} from '../lists/changeRepository';
+import {exportEditedItems} from '../lists/editorRepository';
 
 interface ExportRule<ColumnName = string> {
   /** Selects the user's rows. The default compares `user_id`. */
@@ -24,10 +25,7 @@ const EXPORT_RULES: {
   },
   sessions: {omittedColumns: ['tokenHash']},
   listMembers: {},
-  listItems: {
-    createCondition: ({id}) => sql`updated_by = ${id} and not deleted`,
-    omittedColumns: ['versions', 'revision', 'deleted'],
-  },
+  formerListEditors: {},
   listInvites: {
     createCondition: ({id}) => sql`created_by = ${id} or used_by = ${id}`,
     omittedColumns: ['tokenHash'],
@@ -89,6 +87,7 @@ export function readUserRecords(
     .execute(async transaction => {
       const recordsByTable: Record<string, ExportedRecord[]> = {
         lists: await exportUserLists(transaction, user.id),
+        listItems: await exportEditedItems(transaction, user.id),
       };
       for (const [tableName, rule] of Object.entries<ExportRule>(
         EXPORT_RULES,

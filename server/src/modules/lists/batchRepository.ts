@@ -1,18 +1,19 @@
 import type {ItemRecord, ListHeader, ListOperation} from '@cartpenny/domain';
-import {sql, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import {CHANNEL_NAME} from '../../database/changeFeed';
 import {prepareQuery, type Placeholders} from '../../database/preparedQuery';
 import type {Database} from '../../database/schema';
-import {HEADER_OBJECT, selectChangedItems} from './changeRepository';
+import {HEADER_OBJECT} from './changeRepository';
 import {
-  decodeItem,
-  encodeItem,
-  expandItemTuples,
-  selectItemTuples,
-  TUPLE_COLUMNS,
-  type ItemTuple,
-} from './itemTuple';
+  encodeItemColumns,
+  selectChangedItems,
+  selectItemsById,
+  upsertItems,
+  type ItemColumns,
+} from './itemRepository';
+import {decodeItem, type ItemTuple} from './itemTuple';
 import {getListTopic, type StoredList} from './listRepository';
+import {parseIds} from './parseIds';
 
 /** One user's operations on one list, from a device that has revision `since`. */
 export interface BatchRequest {
@@ -39,20 +40,6 @@ function listTimesMs(operations: ListOperation[]): number[] {
   return operations.map(({updatedAt}) => Date.parse(updatedAt));
 }
 
-/** Parses comma-separated ids on first use. The subquery also hides their count, so that one plan serves every batch. */
-function parseIds(ids: RawBuilder<string>): RawBuilder<string[]> {
-  return sql`(select string_to_array(${ids}, ',')::uuid[])`;
-}
-
-/** `offset 0` forces one key lookup per id. The planner assumes a short list and otherwise scans all its items and tombstones. */
-function lookUpItems(
-  listId: RawBuilder<string>,
-  itemIds: RawBuilder<string>,
-): RawBuilder<unknown> {
-  return sql`unnest(${parseIds(itemIds)}) item_id,
-    lateral (select * from list_items where id = item_id and list_id = ${listId} offset 0) item`;
-}
-
 interface StateQuery {
   listId: string;
   since: number;
@@ -73,13 +60,13 @@ const selectBatchState = prepareQuery(
     minUpdatedAt,
   }: Placeholders<StateQuery>) => sql<BatchState<ItemTuple>>`select
     (select ${HEADER_OBJECT} from lists where id = ${listId}) as list,
-    (select count(*) from list_items where ${hasAdditions} and list_id = ${listId} and not deleted) as item_count,
+    (select count(*) from list_items where ${hasAdditions} and list_id = ${listId} and tombstone_revision is null) as item_count,
     array(
       select id from list_batches, unnest(operation_ids) id
       where list_id = ${listId} and max_updated_at >= ${minUpdatedAt}
         and (id in (select unnest(${parseIds(operationIds)}))) is true) as applied_ids,
-    ${selectItemTuples(lookUpItems(listId, itemIds))} as addressed_items,
-    ${selectChangedItems(listId, since)} as unseen_items`,
+    ${selectItemsById(listId, itemIds)} as addressed_items,
+    coalesce((select ${selectChangedItems(since)} from lists where id = ${listId}), '[]') as unseen_items`,
 );
 
 export async function readBatchState(
@@ -103,8 +90,7 @@ export async function readBatchState(
   };
 }
 
-interface StoredBatch extends StoredList {
-  tuplesJson: string;
+interface StoredBatch extends StoredList, ItemColumns {
   operationIds: string;
   maxUpdatedAt: Date;
   appliedAt: string;
@@ -119,13 +105,7 @@ const insertBatch = prepareQuery(
       where id = ${batch.id} and revision + 1 = ${batch.revision}
       returning id, revision
     ), written_items as (
-      insert into list_items (list_id, revision, ${TUPLE_COLUMNS})
-      select list.*, item.* from list, ${expandItemTuples(batch.tuplesJson)} item
-      on conflict (id, list_id) do update set
-        revision = excluded.revision, text = excluded.text, barcode = excluded.barcode,
-        quantity = excluded.quantity, checked = excluded.checked, position = excluded.position,
-        deleted = excluded.deleted, versions = excluded.versions,
-        updated_by = excluded.updated_by, updated_at = excluded.updated_at
+      ${upsertItems(sql`list`, batch)}
     ), written_batch as (
       insert into list_batches (list_id, revision, operation_ids, max_updated_at, applied_at)
       select list.*, ${parseIds(batch.operationIds)}, ${batch.maxUpdatedAt}, ${batch.appliedAt} from list
@@ -145,11 +125,11 @@ export async function writeBatch(
   appliedAt: string,
 ): Promise<boolean> {
   const rows = await insertBatch(database, {
-    tuplesJson: JSON.stringify(items.map(encodeItem)),
     operationIds: operations.map(({id}) => id).join(),
     maxUpdatedAt: new Date(Math.max(...listTimesMs(operations))),
     appliedAt,
     topic: getListTopic(list.id),
+    ...encodeItemColumns(items),
     ...list,
   });
   return rows.length > 0;

@@ -8,8 +8,13 @@ import {
 import {sql, type RawBuilder} from 'kysely';
 import {prepareQuery, type Placeholders} from '../../database/preparedQuery';
 import type {Database} from '../../database/schema';
-import {formatInstant} from './formatInstant';
-import {decodeItem, selectItemTuples, type ItemTuple} from './itemTuple';
+import {selectChangedItems} from './itemRepository';
+import {decodeItem, type ItemTuple} from './itemTuple';
+
+/** Returns SQL that prints the timestamp in `column` as `Date.toISOString` does. */
+function formatInstant(column: string): string {
+  return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
 
 /** The ListHeader of the current row of `lists`. */
 export const HEADER_OBJECT = sql.raw(`json_build_object(
@@ -22,16 +27,6 @@ export const HEADER_OBJECT = sql.raw(`json_build_object(
       'displayName', (select display_name from users where users.id = user_id))
     from list_members where list_id = lists.id order by role desc, joined_at, user_id))`);
 
-/** A device at revision 0 has no items, so it needs no tombstones. */
-export function selectChangedItems(
-  listId: RawBuilder<string>,
-  since: RawBuilder<number>,
-): RawBuilder<ItemTuple[]> {
-  return selectItemTuples(
-    sql`list_items where list_id = ${listId} and revision > ${since} and (not deleted or ${since}::bigint > 0)`,
-  );
-}
-
 function filterByMember(userId: RawBuilder<string>): RawBuilder<boolean> {
   return sql`id in (select list_id from list_members where user_id = ${userId})`;
 }
@@ -41,7 +36,7 @@ function selectLists(
   listCondition: RawBuilder<unknown>,
   since: RawBuilder<number>,
 ): RawBuilder<{list: ListHeader; tuples: ItemTuple[]}> {
-  const tuples = selectChangedItems(sql`lists.id`, since);
+  const tuples = selectChangedItems(since);
   return sql`select ${HEADER_OBJECT} as list, ${tuples} as tuples
     from lists where ${listCondition} order by created_at, id`;
 }

@@ -1,6 +1,8 @@
 import type {ListMember, ListRecord} from '@cartpenny/domain';
+import {sql} from 'kysely';
 import {publishChange} from '../../database/changeFeed';
 import type {Database} from '../../database/schema';
+import {anonymizeItems, selectEditedListIds} from './editorRepository';
 
 export type StoredList = ListRecord & {revision: number};
 
@@ -48,19 +50,17 @@ export async function eraseListContent(
     .execute();
 }
 
-/** Increments the list's revision and wakes its polls. Returns undefined if the row no longer exists. */
+/** Increments the list's revision and wakes its polls. */
 export async function publishRevision(
   transaction: Database,
   listId: string,
-): Promise<number | undefined> {
-  const row = await transaction
+): Promise<void> {
+  await transaction
     .updateTable('lists')
     .set(builder => ({revision: builder('revision', '+', 1)}))
     .where('id', '=', listId)
-    .returning('revision')
-    .executeTakeFirst();
+    .execute();
   await publishChange(transaction, getListTopic(listId));
-  return row?.revision;
 }
 
 export async function insertMember(
@@ -121,26 +121,11 @@ export async function prepareListsForAccountDeletion(
   userId: string,
 ): Promise<void> {
   // A fixed lock order prevents a deadlock between two deletions.
-  const rows = await transaction
-    .selectFrom('listMembers')
-    .select('listId')
-    .where('userId', '=', userId)
-    .union(
-      transaction
-        .selectFrom('listItems')
-        .select('listId')
-        .where('updatedBy', '=', userId),
-    )
-    .orderBy('listId')
-    .execute();
+  const {rows} = await sql<{listId: string}>`
+    ${selectEditedListIds(userId)} order by list_id`.execute(transaction);
   for (const {listId} of rows) {
-    const revision = await publishRevision(transaction, listId);
+    await publishRevision(transaction, listId);
     await deleteMember(transaction, listId, userId);
-    await transaction
-      .updateTable('listItems')
-      .set({updatedBy: null, revision})
-      .where('listId', '=', listId)
-      .where('updatedBy', '=', userId)
-      .execute();
+    await anonymizeItems(transaction, listId, userId);
   }
 }

@@ -1,5 +1,6 @@
-import type {ItemRecord, ListMember, ListRecord} from '@cartpenny/domain';
+import type {ListMember, ListRecord} from '@cartpenny/domain';
 import type {InstantColumn, JsonColumn} from '../../database/columns';
+import type {ItemTuple} from './itemTuple';
 
 export interface ListTables {
   /** A deleted list keeps its row, so that a replayed create cannot restore it. */
@@ -10,12 +11,17 @@ export interface ListTables {
     role: ListMember['role'];
     joinedAt: InstantColumn;
   };
-  listItems: Omit<ItemRecord, 'versions'> & {
+  listItems: {
     listId: string;
-    versions: JsonColumn<ItemRecord['versions']>;
+    id: string;
     /** The list's revision at the item's latest change. */
     revision: number;
+    /** The revision that deleted the item. It is indexed instead of `revision`, so that an edit writes no index entry. */
+    tombstoneRevision: number | null;
+    tuple: JsonColumn<ItemTuple>;
   };
+  /** Users whose id was on an item when their membership ended. Account deletion and export find those items by it. */
+  formerListEditors: {userId: string; listId: string};
   /** The operations applied at each revision. `maxUpdatedAt` is their latest time as sent, which bounds the search for a replay. */
   listBatches: {
     listId: string;

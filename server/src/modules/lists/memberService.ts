@@ -14,6 +14,7 @@ import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {generateToken, hashToken} from '../../security/secrets';
 import {lockUser} from '../auth/userRepository';
+import {recordFormerEditor} from './editorRepository';
 import {
   findInvite,
   insertInvite,
@@ -167,6 +168,7 @@ export function removeMember(
       );
     }
     await deleteMember(transaction, listId, memberId);
+    await recordFormerEditor(transaction, listId, memberId);
     await publishRevision(transaction, listId);
   });
 }

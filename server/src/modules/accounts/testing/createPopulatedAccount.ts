@@ -62,6 +62,11 @@ export async function createPopulatedAccount(
   await user.api.lists.createInvite({params: {listId}});
   const joinedListId = await createTestList(member, {members: [user]});
   await sendEdits(user, joinedListId, [createAddEdit('Milk')]);
+  const formerListId = await createTestList(member, {members: [user]});
+  await sendEdits(user, formerListId, [createAddEdit('Eggs')]);
+  await user.api.lists.removeMember({
+    params: {listId: formerListId, userId: user.id},
+  });
   await createFavoriteScan(server, user, `${marker} scan`);
 
   await createTestCredit(server, user, 1200);

@@ -1,0 +1,74 @@
+import {fitItemText, MAX_ITEM_POSITION} from '@cartpenny/domain';
+import fc from 'fast-check';
+import {sql} from 'kysely';
+import {createTestUser, startTestServer} from '../../../../dev/testing';
+import {
+  createAddEdit,
+  createTestList,
+  sendEdits,
+} from './testing/listFactories';
+
+let server, owner;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  owner = await createTestUser(server);
+});
+afterAll(() => server.stop());
+
+const getItems = async listId =>
+  (await owner.api.lists.getChanges({params: {listId}, query: {}})).items;
+
+test('any valid fields are read as they were written', async () => {
+  const textUnit = fc.oneof(
+    fc.constantFrom(',', '"', '\\', '\\n', '\\u0000', '[', ']', 'null'),
+    fc.string({unit: 'binary', maxLength: 2}),
+  );
+  const itemFields = fc.record({
+    text: fc.string({unit: textUnit}).map(text => fitItemText(`a${text}`)),
+    checked: fc.boolean(),
+    position: fc
+      .double({min: -MAX_ITEM_POSITION, max: MAX_ITEM_POSITION, noNaN: true})
+      .filter(position => !Object.is(position, -0)),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(itemFields, {minLength: 1}), async fieldSets => {
+      const listId = await createTestList(owner);
+      const edits = fieldSets.map(fields => createAddEdit('', fields));
+      await sendEdits(owner, listId, edits);
+      const items = await getItems(listId);
+      expect(items).toHaveLength(edits.length);
+      for (const {itemId, fields} of edits) {
+        expect(items.find(({id}) => id === itemId)).toMatchObject(fields);
+      }
+    }),
+    {seed: 20270108, numRuns: 30},
+  );
+});
+
+test('checking every item of a list leaves each row on its page, as a HOT update needs', async () => {
+  const member = await createTestUser(server);
+  await sql`truncate list_items`.execute(server.database);
+  const listId = await createTestList(owner, {
+    itemTexts: Array(200).fill('Milk'),
+    members: [member],
+  });
+  const readPageNumbers = async () =>
+    (
+      await sql`select (ctid::text::point)[0] from list_items order by id`.execute(
+        server.database,
+      )
+    ).rows;
+  const previousPageNumbers = await readPageNumbers();
+  const errorCodes = await sendEdits(
+    member,
+    listId,
+    (await getItems(listId)).map(({id}) => ({
+      kind: 'updateItem',
+      itemId: id,
+      fields: {checked: true},
+    })),
+  );
+  expect(errorCodes).toEqual(Array(200).fill(null));
+  expect(await readPageNumbers()).toEqual(previousPageNumbers);
+});
