@@ -4,6 +4,7 @@ import type {
   OutboxEntry,
 } from '../services/sync/OutboxRepository';
 import type {TaskStatus} from '../services/sync/SyncScheduler';
+import {waitForMacrotask} from '../utils/waitForMacrotask';
 import type {StoreDependencies} from './storeDependencies';
 
 const OUTBOX_TASK_NAME = 'outbox-counts';
@@ -69,7 +70,11 @@ export function createSyncStore({
   sync.registerTask({
     name: OUTBOX_TASK_NAME,
     isPublic: true,
-    run: async () => store.setState(await outbox.countEntries()),
+    async run() {
+      // A new entry's request leaves first.
+      await waitForMacrotask();
+      store.setState(await outbox.countEntries());
+    },
     countUnsentChanges: async () => (await outbox.countEntries()).waitingCount,
   });
   outbox.changes.subscribe(() => sync.runTask(OUTBOX_TASK_NAME));

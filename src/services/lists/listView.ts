@@ -57,6 +57,20 @@ export function mergeOperations(
   return {list, changedItemsById};
 }
 
+const equalItems = new WeakMap<ListItem, ListItem>();
+
+/** Memoizes the comparison, because every later view repeats it for each item whose edit the server has confirmed. */
+function reuseEqualItem(item: ListItem, previousItem: ListItem): ListItem {
+  if (item === previousItem || equalItems.get(item) === previousItem) {
+    return previousItem;
+  }
+  if (VISIBLE_ITEM_FIELDS.some(field => item[field] !== previousItem[field])) {
+    return item;
+  }
+  equalItems.set(item, previousItem);
+  return previousItem;
+}
+
 function reuseEqualArray<Element>(
   elements: Element[],
   previousElements: Element[] | undefined,
@@ -92,10 +106,7 @@ export function buildListView(
   for (const previousItem of previousView?.items ?? []) {
     const item = findItem(previousItem.id);
     if (item && !item.deleted) {
-      const isUnchanged =
-        item === previousItem ||
-        VISIBLE_ITEM_FIELDS.every(field => item[field] === previousItem[field]);
-      items.push(isUnchanged ? previousItem : item);
+      items.push(reuseEqualItem(item, previousItem));
     }
   }
   const addedIds = [...changedItemsById.keys()].filter(

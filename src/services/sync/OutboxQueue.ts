@@ -3,6 +3,7 @@ import {
   MAX_OPERATION_BATCH_SIZE,
   type OperationResult,
 } from '@cartpenny/domain';
+import {waitForMacrotask} from '../../utils/waitForMacrotask';
 import type {AccountServices} from '../accountServices';
 import type {SqlExecutor, Transaction} from '../database/Database';
 import type {NewOutboxEntry} from './OutboxRepository';
@@ -36,10 +37,6 @@ interface OutboxQueueOptions<Operation, Response> {
   ): Promise<void>;
   /** Runs in the transaction that puts refused operations back in the queue. */
   applyRetry?(transaction: Transaction): Promise<void>;
-}
-
-function waitForMacrotask(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
 }
 
 /** Sends one resource's operations from the outbox, in order and in batches. */

@@ -8,6 +8,7 @@ import {
   type OfferMatcher,
   type ShoppingList,
 } from '@cartpenny/domain';
+import {waitForMacrotask} from '../../utils/waitForMacrotask';
 
 const INDEX_BATCH_SIZE = 100;
 
@@ -27,7 +28,7 @@ export async function indexOffersInBatches(
 ): Promise<void> {
   const matcher = getOfferMatcher(offers);
   while (!signal.aborted && matcher.indexNextOffers(INDEX_BATCH_SIZE)) {
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await waitForMacrotask();
   }
 }
 
