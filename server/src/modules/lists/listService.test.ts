@@ -86,7 +86,7 @@ test("a commit is not delivered to a stranger's poll that is still being authori
     query,
     new AbortController().signal,
   );
-  deliverToLocalPolls(changes);
+  deliverToLocalPolls(changes, owner.id);
   await expect(poll).rejects.toMatchObject({code: 'list_not_found'});
 });
 

@@ -52,7 +52,7 @@ async function applyBatchOptimistically(
     if (!isWritten) {
       return null;
     }
-    deliverToLocalPolls({list, items, isReset: false});
+    deliverToLocalPolls({list, items, isReset: false}, request.userId);
   }
   const items =
     canMergeItems && batch.isReproducible ? null : batch.listItemChanges();

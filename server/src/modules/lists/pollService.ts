@@ -4,6 +4,7 @@ import {
   type ListChanges,
 } from '@cartpenny/domain';
 import {EventEmitter} from 'node:events';
+import {setImmediate as waitForImmediate} from 'node:timers/promises';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {findListChanges} from './changeRepository';
@@ -11,12 +12,15 @@ import {getListTopic} from './listRepository';
 
 /** Emits, under a list's id, the changes of each revision that this process commits. */
 const localCommits = new EventEmitter<
-  Record<string, [ListChanges]>
+  Record<string, [changes: ListChanges, authorId: string]>
 >().setMaxListeners(0);
 
 /** Answers this process's waiting polls without a query. Other processes' polls wake by NOTIFY and read the changes. */
-export function deliverToLocalPolls(changes: ListChanges): void {
-  localCommits.emit(changes.list.id, changes);
+export function deliverToLocalPolls(
+  changes: ListChanges,
+  authorId: string,
+): void {
+  localCommits.emit(changes.list.id, changes, authorId);
 }
 
 export async function getListChanges(
@@ -44,13 +48,14 @@ export function pollListChanges(
     // The default reason is a DOMException, whose stack trace would delay the response.
     const stopPolling = (): void => controller.abort('stopped');
     signal.addEventListener('abort', stopPolling);
-    const handleCommit = (changes: ListChanges): void => {
+    const handleCommit = (changes: ListChanges, authorId: string): void => {
       const {revision, members} = changes.list;
       if (
         revision === since + 1 &&
         members.some(member => member.userId === userId)
       ) {
-        resolve(changes);
+        // The author already sees the edit, so the other members are answered first.
+        resolve(userId === authorId ? waitForImmediate(changes) : changes);
         stopPolling();
       }
     };
