@@ -8,7 +8,8 @@ import type {
 import {Emitter} from '../../utils/emitter';
 import type {Transaction} from '../database/Database';
 import {ListRepository, type BaseList} from './ListRepository';
-import {buildListView, mergeOperations} from './listView';
+import {ListViewBuilder} from './ListViewBuilder';
+import {mergeOperations} from './mergeOperations';
 
 /**
  * Mirrors the stored lists and the queued operations in memory. The user sees each stored list
@@ -27,6 +28,7 @@ export class ListReplica {
   private readonly epochsByListId = new Map<string, number>();
   private readonly repository: ListRepository;
   private baseListsById = new Map<string, BaseList>();
+  private readonly viewBuildersById = new Map<string, ListViewBuilder>();
   private readonly uncommittedEdits = new Set<ListOperation[]>();
 
   constructor(private readonly userId: string) {
@@ -174,6 +176,7 @@ export class ListReplica {
       const itemsById = base?.itemsById ?? new Map<string, ItemRecord>();
       keptItems.forEach(item => itemsById.set(item.id, item));
       removedIds.forEach(id => itemsById.delete(id));
+      this.viewBuildersById.get(header.id)?.invalidateItems(items);
       this.baseListsById.set(header.id, {header, itemsById});
       if (!base) {
         this.advanceEpoch(header.id);
@@ -222,18 +225,19 @@ export class ListReplica {
     const operations = this.queuedOperations.concat(...this.uncommittedEdits);
     let hasChanges = false;
     for (const listId of new Set(listIds)) {
-      const previousView = this.viewsById.get(listId);
-      const view = buildListView(
+      const builder =
+        this.viewBuildersById.get(listId) ?? new ListViewBuilder(this.userId);
+      const view = builder.buildView(
         this.baseListsById.get(listId),
         operations.filter(operation => operation.listId === listId),
-        this.userId,
-        previousView,
       );
-      hasChanges ||= view !== previousView;
+      hasChanges ||= view !== this.viewsById.get(listId);
       if (view) {
         this.viewsById.set(listId, view);
+        this.viewBuildersById.set(listId, builder);
       } else {
         this.viewsById.delete(listId);
+        this.viewBuildersById.delete(listId);
       }
     }
     if (hasChanges) {

@@ -13,7 +13,7 @@ import {describeOperations} from './describeOperations';
 import {EditClock} from './EditClock';
 import {getListIds, type ListReplica} from './ListReplica';
 import {ListRepository} from './ListRepository';
-import {buildListView} from './listView';
+import {ListViewBuilder} from './ListViewBuilder';
 
 export const LIST_QUEUE_NAME = 'list-queue';
 /** How much longer than the server's hold a poll may take. */
@@ -151,7 +151,7 @@ export class ListSyncService {
   private async importGuestLists(transaction: Transaction): Promise<void> {
     const repository = new ListRepository(GUEST_USER_ID);
     for (const [listId, base] of await repository.readLists(transaction)) {
-      const list = buildListView(base, [], GUEST_USER_ID)!;
+      const list = new ListViewBuilder(GUEST_USER_ID).buildView(base, [])!;
       const [creation, ...additions] = this.clock.createOperations(
         listId,
         list,
