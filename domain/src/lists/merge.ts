@@ -63,14 +63,27 @@ export function mergeListOperation(
   if (list.deleted || edit.kind === 'createList') {
     return list;
   }
-  const mergedList = {
-    ...list,
+  const isRenamed =
+    edit.kind === 'renameList' && getVersion(operation) >= list.nameVersion;
+  // A replay runs this once per operation, and a literal is several times faster than a spread.
+  return {
+    id: list.id,
+    ownerId: list.ownerId,
+    name: isRenamed ? edit.name : list.name,
+    nameVersion: isRenamed ? getVersion(operation) : list.nameVersion,
+    type: list.type,
     deleted: edit.kind === 'deleteList',
+    createdAt: list.createdAt,
     updatedAt: updatedAt > list.updatedAt ? updatedAt : list.updatedAt,
   };
-  return edit.kind === 'renameList' && getVersion(operation) >= list.nameVersion
-    ? {...mergedList, name: edit.name, nameVersion: getVersion(operation)}
-    : mergedList;
+}
+
+function isLatestVersion(
+  {versions}: ItemRecord,
+  field: keyof ItemFields,
+  version: string,
+): boolean {
+  return version >= (versions[field] ?? versions.created);
 }
 
 function mergeItemFields(
@@ -80,22 +93,23 @@ function mergeItemFields(
   userId: string,
 ): ItemRecord {
   const version = getVersion(operation);
-  const isLatest = (field: keyof ItemFields): boolean =>
-    version >= (item.versions[field] ?? item.versions.created);
   const winningFields = ITEM_FIELDS.filter(
-    field => fields[field] !== undefined && isLatest(field),
+    field =>
+      fields[field] !== undefined && isLatestVersion(item, field, version),
   );
   if (winningFields.length === 0) {
     return item;
   }
-  const mergedItem = {...item, versions: {...item.versions}};
+  const mergedItem = {...item};
+  // V8 is slow to add a property to the result of a spread.
+  mergedItem.versions = Object.assign({}, item.versions);
   for (const field of winningFields) {
-    Object.assign(mergedItem, {[field]: fields[field]});
+    (mergedItem[field] as unknown) = fields[field];
     mergedItem.versions[field] = version;
   }
   if (
     winningFields.some(field => field !== 'position') &&
-    CONTENT_FIELDS.every(isLatest)
+    CONTENT_FIELDS.every(field => isLatestVersion(item, field, version))
   ) {
     mergedItem.updatedBy = userId;
     mergedItem.updatedAt = operation.updatedAt;
