@@ -1,6 +1,12 @@
+const SELECT_ITEMS = `select list_id, id, revision,
+    json_build_array(id, text, barcode, quantity, checked, position, deleted, versions, updated_by,
+      to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+  from previous_list_items`;
+
 /**
- * An edit changes no indexed column, and the fill factor leaves each page room for a new version
- * of all its rows. PostgreSQL can then update a whole list without writing an index entry (HOT).
+ * An edit changes no indexed column of list_items, and the fill factor leaves each page room for a
+ * new version of all its rows. PostgreSQL can then update a whole list without writing an index
+ * entry (HOT). Tombstones accumulate and are not edited, so they have a fully packed table.
  */
 export const listItemTuplesMigration = `
   alter table list_items rename to previous_list_items;
@@ -9,14 +15,12 @@ export const listItemTuplesMigration = `
     list_id uuid not null,
     id uuid not null,
     revision bigint not null,
-    tombstone_revision bigint,
     tuple json not null
   ) with (fillfactor = 40);
-  insert into list_items
-    select list_id, id, revision, case when deleted then revision end,
-      json_build_array(id, text, barcode, quantity, checked, position, deleted, versions, updated_by,
-        to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
-    from previous_list_items order by list_id, deleted;
+  insert into list_items ${SELECT_ITEMS} where not deleted order by list_id;
+
+  create table list_item_tombstones (like list_items);
+  insert into list_item_tombstones ${SELECT_ITEMS} where deleted;
 
   create table former_list_editors (
     user_id uuid not null references users on delete cascade,
@@ -32,7 +36,10 @@ export const listItemTuplesMigration = `
   alter table list_items
     add primary key (list_id, id),
     add foreign key (list_id) references lists on delete cascade;
-  create index on list_items (list_id, tombstone_revision);
+  alter table list_item_tombstones
+    add primary key (id, list_id),
+    add foreign key (list_id) references lists on delete cascade;
+  create index on list_item_tombstones (list_id, revision);
 
   alter table list_batches alter operation_ids set storage external;
 `;

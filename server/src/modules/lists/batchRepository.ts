@@ -4,16 +4,16 @@ import {CHANNEL_NAME} from '../../database/changeFeed';
 import {prepareQuery, type Placeholders} from '../../database/preparedQuery';
 import type {Database} from '../../database/schema';
 import {HEADER_OBJECT} from './changeRepository';
+import {joinIds, parseIds} from './idList';
 import {
+  buildItemWrites,
   encodeItemColumns,
   selectChangedItems,
   selectItemsById,
-  upsertItems,
   type ItemColumns,
 } from './itemRepository';
 import {decodeItem, type ItemTuple} from './itemTuple';
 import {getListTopic, type StoredList} from './listRepository';
-import {parseIds} from './parseIds';
 
 /** One user's operations on one list, from a device that has revision `since`. */
 export interface BatchRequest {
@@ -60,7 +60,7 @@ const selectBatchState = prepareQuery(
     minUpdatedAt,
   }: Placeholders<StateQuery>) => sql<BatchState<ItemTuple>>`select
     (select ${HEADER_OBJECT} from lists where id = ${listId}) as list,
-    (select count(*) from list_items where ${hasAdditions} and list_id = ${listId} and tombstone_revision is null) as item_count,
+    (select count(*) from list_items where ${hasAdditions} and list_id = ${listId}) as item_count,
     array(
       select id from list_batches, unnest(operation_ids) id
       where list_id = ${listId} and max_updated_at >= ${minUpdatedAt}
@@ -76,7 +76,7 @@ export async function readBatchState(
   const [state] = await selectBatchState(database, {
     listId,
     since,
-    operationIds: operations.map(({id}) => id).join(),
+    operationIds: joinIds(operations),
     itemIds: operations
       .flatMap(({edit}) => ('itemId' in edit ? edit.itemId : []))
       .join(),
@@ -104,9 +104,7 @@ const insertBatch = prepareQuery(
         deleted = ${batch.deleted}, updated_at = ${batch.updatedAt}
       where id = ${batch.id} and revision + 1 = ${batch.revision}
       returning id, revision
-    ), written_items as (
-      ${upsertItems(sql`list`, batch)}
-    ), written_batch as (
+    ), ${buildItemWrites(batch)}, written_batch as (
       insert into list_batches (list_id, revision, operation_ids, max_updated_at, applied_at)
       select list.*, ${parseIds(batch.operationIds)}, ${batch.maxUpdatedAt}, ${batch.appliedAt} from list
     )
@@ -125,7 +123,7 @@ export async function writeBatch(
   appliedAt: string,
 ): Promise<boolean> {
   const rows = await insertBatch(database, {
-    operationIds: operations.map(({id}) => id).join(),
+    operationIds: joinIds(operations),
     maxUpdatedAt: new Date(Math.max(...listTimesMs(operations))),
     appliedAt,
     topic: getListTopic(list.id),

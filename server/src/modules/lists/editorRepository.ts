@@ -1,6 +1,7 @@
 import {listItemSchema, type ListItem} from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../database/schema';
+import {ITEMS_AND_TOMBSTONES} from './itemRepository';
 import {decodeItem, UPDATED_BY_INDEX} from './itemTuple';
 
 function filterByEditor(userId: string): RawBuilder<boolean> {
@@ -20,7 +21,7 @@ export async function recordFormerEditor(
   userId: string,
 ): Promise<void> {
   await sql`insert into former_list_editors (user_id, list_id)
-    select ${userId}, list_id from list_items where list_id = ${listId} and ${filterByEditor(userId)} limit 1
+    select ${userId}, list_id from ${ITEMS_AND_TOMBSTONES} where list_id = ${listId} and ${filterByEditor(userId)} limit 1
     on conflict do nothing`.execute(transaction);
 }
 
@@ -30,11 +31,13 @@ export async function anonymizeItems(
   listId: string,
   userId: string,
 ): Promise<void> {
-  await sql`update list_items set
-      tuple = jsonb_set(tuple::jsonb, ${[UPDATED_BY_INDEX]}, 'null'), revision = lists.revision
-    from lists where lists.id = list_id and list_id = ${listId} and ${filterByEditor(userId)}`.execute(
-    transaction,
-  );
+  for (const tableName of ['list_items', 'list_item_tombstones']) {
+    await sql`update ${sql.table(tableName)} set
+        tuple = jsonb_set(tuple::jsonb, ${[UPDATED_BY_INDEX]}, 'null'), revision = lists.revision
+      from lists where lists.id = list_id and list_id = ${listId} and ${filterByEditor(userId)}`.execute(
+      transaction,
+    );
+  }
 }
 
 /** Returns the items that the user changed last, for the data export. */
@@ -46,7 +49,6 @@ export async function exportEditedItems(
     .selectFrom('listItems')
     .select(['listId', 'tuple'])
     .where('listId', 'in', selectEditedListIds(userId))
-    .where('tombstoneRevision', 'is', null)
     .where(filterByEditor(userId))
     .execute();
   return rows.map(({listId, tuple}) => ({

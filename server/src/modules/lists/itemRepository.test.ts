@@ -2,6 +2,7 @@ import {fitItemText, MAX_ITEM_POSITION} from '@cartpenny/domain';
 import fc from 'fast-check';
 import {sql} from 'kysely';
 import {createTestUser, startTestServer} from '../../../../dev/testing';
+import {ITEMS_AND_TOMBSTONES} from './itemRepository';
 import {
   createAddEdit,
   createTestList,
@@ -44,6 +45,21 @@ test('any valid fields are read as they were written', async () => {
     }),
     {seed: 20270108, numRuns: 30},
   );
+});
+
+test("deleting a list erases its items' and tombstones' text", async () => {
+  const listId = await createTestList(owner, {itemTexts: ['Milk', 'Eggs']});
+  const countRows = async () =>
+    (
+      await sql`select from ${ITEMS_AND_TOMBSTONES} where list_id = ${listId}`.execute(
+        server.database,
+      )
+    ).rows.length;
+  const [{id: itemId}] = await getItems(listId);
+  await sendEdits(owner, listId, [{kind: 'deleteItem', itemId}]);
+  expect(await countRows()).toBe(2);
+  await sendEdits(owner, listId, [{kind: 'deleteList'}]);
+  expect(await countRows()).toBe(0);
 });
 
 test('checking every item of a list leaves each row on its page, as a HOT update needs', async () => {

@@ -1,8 +1,12 @@
 import type {ItemRecord} from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Placeholders} from '../../database/preparedQuery';
+import {joinIds, parseIds} from './idList';
 import {encodeItem, type ItemTuple} from './itemTuple';
-import {parseIds} from './parseIds';
+
+export const ITEMS_AND_TOMBSTONES = sql`(
+  select list_id, id, tuple from list_items
+  union all select list_id, id, tuple from list_item_tombstones) stored_items`;
 
 function aggregateTuples(
   fromClause: RawBuilder<unknown>,
@@ -10,13 +14,13 @@ function aggregateTuples(
   return sql`(select coalesce(json_agg(tuple), '[]') from ${fromClause})`;
 }
 
-/** `offset 0` forces one key lookup per id. The planner assumes a short list and otherwise scans all its items and tombstones. */
+/** `limit 1` forces one key lookup per id. The planner assumes a short list and otherwise scans all its items and tombstones. */
 export function selectItemsById(
   listId: RawBuilder<string>,
   itemIds: RawBuilder<string>,
 ): RawBuilder<ItemTuple[]> {
   return aggregateTuples(sql`unnest(${parseIds(itemIds)}) item_id,
-    lateral (select tuple from list_items where id = item_id and list_id = ${listId} offset 0) item`);
+    lateral (select tuple from ${ITEMS_AND_TOMBSTONES} where id = item_id and list_id = ${listId} limit 1) item`);
 }
 
 /**
@@ -26,12 +30,10 @@ export function selectItemsById(
 export function selectChangedItems(
   since: RawBuilder<number>,
 ): RawBuilder<ItemTuple[]> {
+  const isChanged = sql`list_id = lists.id and revision > ${since}`;
   return aggregateTuples(sql`(
-      select revision, tuple from list_items
-      where list_id = lists.id and tombstone_revision is null and revision > ${since}
-      union all
-      select revision, tuple from list_items
-      where list_id = lists.id and tombstone_revision > ${since} and ${since}::bigint > 0
+      select revision, tuple from list_items where ${isChanged}
+      union all select revision, tuple from list_item_tombstones where ${isChanged} and ${since}::bigint > 0
       order by revision
     ) item where lists.revision > ${since}`);
 }
@@ -39,30 +41,50 @@ export function selectChangedItems(
 /** One delimited string per column, which pg and PostgreSQL pass faster than an escaped array. */
 export interface ItemColumns {
   itemIds: string;
-  deletedFlags: string;
-  tupleLines: string;
+  itemTuples: string;
+  tombstoneIds: string;
+  tombstoneTuples: string;
 }
 
-export function encodeItemColumns(items: ItemRecord[]): ItemColumns {
+/** JSON.stringify escapes every line feed in an item, so a line feed can separate the tuples. */
+function joinTuples(items: ItemRecord[]): string {
+  return items.map(item => JSON.stringify(encodeItem(item))).join('\n');
+}
+
+export function encodeItemColumns(records: ItemRecord[]): ItemColumns {
+  const items = records.filter(({deleted}) => !deleted);
+  const tombstones = records.filter(({deleted}) => deleted);
   return {
-    itemIds: items.map(({id}) => id).join(),
-    deletedFlags: items.map(({deleted}) => deleted).join(),
-    // JSON.stringify escapes every line feed in an item.
-    tupleLines: items.map(item => JSON.stringify(encodeItem(item))).join('\n'),
+    itemIds: joinIds(items),
+    itemTuples: joinTuples(items),
+    tombstoneIds: joinIds(tombstones),
+    tombstoneTuples: joinTuples(tombstones),
   };
 }
 
-/** Stores the items under the `id` and `revision` of the row of `listRelation`, or nothing if it has no row. */
-export function upsertItems(
-  listRelation: RawBuilder<unknown>,
-  {itemIds, deletedFlags, tupleLines}: Placeholders<ItemColumns>,
+function selectItemRows(
+  ids: RawBuilder<string>,
+  tuples: RawBuilder<string>,
 ): RawBuilder<unknown> {
-  return sql`insert into list_items (list_id, id, revision, tombstone_revision, tuple)
-    select list.id, item.id, list.revision, case when item.deleted then list.revision end, item.tuple::json
-    from ${listRelation} list, unnest(
-      ${parseIds(itemIds)},
-      (select string_to_array(${deletedFlags}, ',')::boolean[]),
-      (select string_to_array(${tupleLines}, chr(10)))) item (id, deleted, tuple)
-    on conflict (list_id, id) do update set
-      revision = excluded.revision, tombstone_revision = excluded.tombstone_revision, tuple = excluded.tuple`;
+  return sql`select list.id, item.id, list.revision, item.tuple::json
+    from list, unnest(${parseIds(ids)}, (select string_to_array(${tuples}, chr(10)))) item (id, tuple)`;
+}
+
+/** Returns CTEs that store the items under the `id` and `revision` of the CTE `list`, or nothing if it has no row. */
+export function buildItemWrites({
+  itemIds,
+  itemTuples,
+  tombstoneIds,
+  tombstoneTuples,
+}: Placeholders<ItemColumns>): RawBuilder<unknown> {
+  return sql`written_items as (
+      insert into list_items (list_id, id, revision, tuple) ${selectItemRows(itemIds, itemTuples)}
+      on conflict (list_id, id) do update set revision = excluded.revision, tuple = excluded.tuple
+    ), written_tombstones as (
+      insert into list_item_tombstones (list_id, id, revision, tuple) ${selectItemRows(tombstoneIds, tombstoneTuples)}
+      returning id
+    ), deleted_items as (
+      delete from list_items where ${tombstoneIds} <> '' and list_id = (select id from list)
+        and id = any(array(select id from written_tombstones))
+    )`;
 }

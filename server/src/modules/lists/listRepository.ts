@@ -40,7 +40,12 @@ export async function eraseListContent(
   transaction: Database,
   listId: string,
 ): Promise<void> {
-  for (const table of ['listItems', 'listMembers'] as const) {
+  for (const table of [
+    'listItems',
+    'listItemTombstones',
+    'listMembers',
+    'formerListEditors',
+  ] as const) {
     await transaction.deleteFrom(table).where('listId', '=', listId).execute();
   }
   await transaction

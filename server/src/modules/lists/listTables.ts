@@ -16,10 +16,9 @@ export interface ListTables {
     id: string;
     /** The list's revision at the item's latest change. */
     revision: number;
-    /** The revision that deleted the item. It is indexed instead of `revision`, so that an edit writes no index entry. */
-    tombstoneRevision: number | null;
     tuple: JsonColumn<ItemTuple>;
   };
+  listItemTombstones: ListTables['listItems'];
   /** Users whose id was on an item when their membership ended. Account deletion and export find those items by it. */
   formerListEditors: {userId: string; listId: string};
   /** The operations applied at each revision. `maxUpdatedAt` is their latest time as sent, which bounds the search for a replay. */
