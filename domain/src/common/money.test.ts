@@ -11,6 +11,8 @@ test.each([
   ['19.99', 1999],
   ['1,234', 123400],
   ['1,234.56 USD', 123456],
+  ['1.250,00', 125000],
+  ['1\u00a0250,5 $', 125050],
   ['5$', 500],
   ['5 dollars', 500],
   ['007', 700],
@@ -29,6 +31,7 @@ test.each([
   '5 5',
   'five',
   '1,23,456',
+  '1.250,000',
   '1000000.01',
 ])('parseAmountCents(%j) returns null', input => {
   expect(parseAmountCents(input)).toBeNull();

@@ -18,11 +18,13 @@ export function formatCents(amountCents: number): string {
 }
 
 const GROUPED_AMOUNT_PATTERN = /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{0,2}))?$/;
+/** The cents are required, because "1.250" can also be a fraction of a cent. */
+const DECIMAL_COMMA_PATTERN = /^([1-9]\d{0,2}(?:[.\s]\d{3})+),(\d{1,2})$/;
 const PLAIN_AMOUNT_PATTERN = /^(\d*)(?:[.,](\d{0,2}))?$/;
 
 /**
- * Parses a typed dollar amount, such as "5", "$5.00", "5.5", "5,50" or
- * "1,234.56 USD", to cents. Returns null for a negative amount, a fraction of
+ * Parses a typed dollar amount, such as "5", "$5.00", "5.5", "5,50", "1.250,00"
+ * or "1,234.56 USD", to cents. Returns null for a negative amount, a fraction of
  * a cent, an amount over MAX_AMOUNT_CENTS or any other text.
  */
 export function parseAmountCents(input: string): number | null {
@@ -32,11 +34,12 @@ export function parseAmountCents(input: string): number | null {
     .trim();
   const match =
     GROUPED_AMOUNT_PATTERN.exec(amountText) ??
+    DECIMAL_COMMA_PATTERN.exec(amountText) ??
     PLAIN_AMOUNT_PATTERN.exec(amountText);
   if (!match || !/\d/.test(amountText)) {
     return null;
   }
   const [, dollars = '', cents = ''] = match;
-  const amountCents = Number(dollars.replace(/,/g, '') + cents.padEnd(2, '0'));
+  const amountCents = Number(dollars.replace(/\D/g, '') + cents.padEnd(2, '0'));
   return amountCents <= MAX_AMOUNT_CENTS ? amountCents : null;
 }
