@@ -49,6 +49,8 @@ export const reviewDecisionSchema = receiptCorrectionSchema
       .max(MAX_DECISION_ENTRY_COUNT)
       .default([]),
     acknowledgedFlagIds: flagIdsSchema,
+    /** True if the receipt had lines when the reviewer decided, so that an empty `lines` removes them. */
+    hasReviewedLines: z.boolean().default(false),
   })
   .refine(
     ({rejectReason, approvedOffers}) =>

@@ -134,6 +134,7 @@ export function createReviewDraft(
       .filter(({result, offer}) => result === 'refused' && offer.claim)
       .map(({offerId, reason}) => ({offerId, reason})),
     acknowledgedFlagIds: edits.acknowledgedFlagIds ?? [],
+    hasReviewedLines: receipt.lines.length > 0,
   };
   return {
     decision,

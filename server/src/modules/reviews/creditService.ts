@@ -126,7 +126,7 @@ export function applyDecision(
       ? []
       : await creditApprovedOffers(context, locked, decision);
     // A decision made before OCR ended has no lines, and must not erase those that OCR added since.
-    if (lines.length > 0) {
+    if (lines.length > 0 || decision.hasReviewedLines) {
       await updateReceipt(transaction, receiptId, {
         lines: JSON.stringify(lines),
       });

@@ -134,6 +134,18 @@ describe('the undo window', () => {
 });
 
 describe('outcomes', () => {
+  test('the shopper sees no line after the reviewer removes them all', async () => {
+    const {id, lines} = await fixture.submitReceipt();
+    expect(lines).not.toEqual([]);
+
+    const receipt = await fixture.decideReceipt(id, {
+      lines: [],
+      rejectReason: 'Not a receipt',
+    });
+
+    expect(receipt).toMatchObject({status: 'rejected', lines: []});
+  });
+
   test('a refused offer has its reason on a partially approved receipt', async () => {
     const otherOffer = await fixture.createOffer();
     const {id} = await fixture.submitReceipt({
