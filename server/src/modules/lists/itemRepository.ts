@@ -66,8 +66,8 @@ function selectItemRows(
   ids: RawBuilder<string>,
   tuples: RawBuilder<string>,
 ): RawBuilder<unknown> {
-  return sql`select list.id, item.id, list.revision, item.tuple::json
-    from list, unnest(${parseIds(ids)}, (select string_to_array(${tuples}, chr(10)))) item (id, tuple)`;
+  return sql`select list.id, item.id::uuid, list.revision, item.tuple::json
+    from list, rows from (string_to_table(${ids}, ','), string_to_table(${tuples}, chr(10))) item (id, tuple)`;
 }
 
 /** Returns CTEs that store the items under the `id` and `revision` of the CTE `list`, or nothing if it has no row. */
