@@ -49,6 +49,17 @@ test('a slow position does not replace a later search', async () => {
   expect(getState().search.placeName).toBe('Allston, MA 02134');
 });
 
+test('a result survives if the app is killed as soon as it shows', async () => {
+  await new Promise(resolve => {
+    app.stores.nearby.subscribe(
+      ({search}) => search && resolve(app.device.terminate()),
+    );
+    void getState().searchStores({kind: 'postalCode', postalCode: '02134'});
+  });
+  await app.restart();
+  expect(getState().search).toMatchObject({placeName: 'Allston, MA 02134'});
+});
+
 test('a search made offline runs on reconnection', async () => {
   app.device.network.setConnected(false);
   await getState().searchStores({kind: 'postalCode', postalCode: '02134'});

@@ -43,8 +43,12 @@ export function createNearbyStore({
       try {
         const search = await searchService.searchStores(region, target);
         if (searchId === latestSearchId) {
-          setState({search, isSearching: false});
-          await searchService.saveSearch(region, search);
+          // Saving comes first, so that a visible result survives a restart. It shows even if saving fails.
+          await searchService.saveSearch(region, search).finally(() => {
+            if (searchId === latestSearchId) {
+              setState({search, isSearching: false});
+            }
+          });
         }
       } catch (error) {
         if (searchId === latestSearchId) {
