@@ -41,5 +41,6 @@ export const listItemTuplesMigration = `
     add foreign key (list_id) references lists on delete cascade;
   create index on list_item_tombstones (list_id, revision);
 
+  -- Random ids do not compress.
   alter table list_batches alter operation_ids set storage external;
 `;

@@ -77,6 +77,7 @@ export function buildItemWrites({
   tombstoneIds,
   tombstoneTuples,
 }: Placeholders<ItemColumns>): RawBuilder<unknown> {
+  // The comparison of `tombstoneIds` skips the scan of list_items if the batch deletes nothing.
   return sql`written_items as (
       insert into list_items (list_id, id, revision, tuple) ${selectItemRows(itemIds, itemTuples)}
       on conflict (list_id, id) do update set revision = excluded.revision, tuple = excluded.tuple
