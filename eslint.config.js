@@ -1,5 +1,6 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const {importX, createNodeResolver} = require('eslint-plugin-import-x');
+const {readdirSync} = require('node:fs');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
@@ -52,6 +53,25 @@ const FORBIDDEN_IMPORTS = [
   ],
 ];
 
+const MODULE_DIRECTORY = 'server/src/modules';
+
+/** Server code outside a module imports only that module's index.ts. */
+const MODULE_ZONES = readdirSync(`${__dirname}/${MODULE_DIRECTORY}`, {
+  withFileTypes: true,
+})
+  .filter(entry => entry.isDirectory())
+  .map(({name}) => ({
+    target: [
+      'server/src/*',
+      'server/src/!(modules)/**',
+      `${MODULE_DIRECTORY}/*`,
+      `${MODULE_DIRECTORY}/!(${name})/**`,
+    ],
+    from: `${MODULE_DIRECTORY}/${name}`,
+    except: ['./index.ts'],
+    message: `Import ${MODULE_DIRECTORY}/${name}/index.ts instead.`,
+  }));
+
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 
 module.exports = [
@@ -100,7 +120,10 @@ module.exports = [
         'error',
         {
           basePath: __dirname,
-          zones: FORBIDDEN_IMPORTS.map(([target, from]) => ({target, from})),
+          zones: [
+            ...FORBIDDEN_IMPORTS.map(([target, from]) => ({target, from})),
+            ...MODULE_ZONES,
+          ],
         },
       ],
     },

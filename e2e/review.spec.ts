@@ -16,7 +16,7 @@ import {
   OTHER_LINES,
   RETAILER_NAME,
 } from '../server/src/modules/reviews/testing/reviewScenario';
-import {checkLedgerInvariants} from '../server/src/modules/rewards/ledgerInvariants';
+import {checkLedgerInvariants} from '../server/src/modules/ledger/ledgerInvariants';
 import {checkScreen, getButton, getText, openTab, test} from './support';
 import {expectAfterOcr} from './support/rewardActions';
 

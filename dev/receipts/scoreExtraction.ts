@@ -1,4 +1,4 @@
-import {calculateSimilarity} from '../../server/src/integrations/ocr/parsing/textSimilarity';
+import {calculateSimilarity} from '../../server/src/modules/receipts/grammar/textSimilarity';
 
 interface ScoredLine {
   description: string;

@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import type {ServerContext} from '../../server/src/context';
 import {lockUser} from '../../server/src/modules/auth/userRepository';
 import {insertActivations} from '../../server/src/modules/offers/activationRepository';
-import {creditOffer} from '../../server/src/modules/rewards/ledgerService';
+import {creditOffer} from '../../server/src/modules/ledger/ledgerService';
 
 export interface ApprovedReceipt {
   id?: string;

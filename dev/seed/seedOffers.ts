@@ -1,7 +1,7 @@
 import {DAY_MS} from '@cartpenny/domain';
 import {existsSync} from 'node:fs';
 import type {ServerContext} from '../../server/src/context';
-import {storeImage} from '../../server/src/modules/media/mediaService';
+import {saveImage} from '../../server/src/modules/media/mediaService';
 import {findOffers} from '../../server/src/modules/offers/offerRepository';
 import {
   renderOfferImage,
@@ -22,7 +22,7 @@ async function seedOffer(
     imageKey:
       storedKey && existsSync(mediaStorage.getImagePath(storedKey))
         ? storedKey
-        : await storeImage(
+        : await saveImage(
             context,
             null,
             await renderOfferImage({...offer, illustration}),
@@ -36,7 +36,7 @@ async function seedOffer(
     .onConflict(conflict => conflict.column('id').doUpdateSet(renewedColumns))
     .execute();
   await database
-    .insertInto('offerReceiptTerms')
+    .insertInto('offerReceiptIdentifiers')
     .values(
       offer.retailerIds.flatMap(retailerId =>
         products.map(({receiptText}) => ({

@@ -2,7 +2,7 @@ import {DAY_MS, getCalendarDate, type Offer} from '@cartpenny/domain';
 import {randomUUID} from 'node:crypto';
 import type {ServerContext} from '../../server/src/context';
 import {findOrCreateUser} from '../../server/src/modules/auth/userService';
-import {storeImage} from '../../server/src/modules/media/mediaService';
+import {saveImage} from '../../server/src/modules/media/mediaService';
 import {findOffers} from '../../server/src/modules/offers/offerRepository';
 import {findReceipt} from '../../server/src/modules/receipts/receiptRepository';
 import {renderReceiptImage} from '../receipts';
@@ -97,7 +97,7 @@ async function seedReceipt(
     offers: await Promise.all(
       offers.map(offer => findOrCreatePastOffer(context, offer, approvedAt)),
     ),
-    imageKeys: [await storeImage(context, userId, image)],
+    imageKeys: [await saveImage(context, userId, image)],
     lines: basket.lines.map(line => ({itemCode: null, region: null, ...line})),
   });
 }

@@ -12,9 +12,9 @@ afterAll(() => server.stop());
 test('seeding again adds no stores and makes the same deals current', async () => {
   const api = createTestApi(server);
   const listIds = async () => ({
-    storeIds: (await api.stores.listStores({query: {zip: '60614'}})).stores.map(
-      ({id}) => id,
-    ),
+    storeIds: (
+      await api.storeLocator.listStores({query: {zip: '60614'}})
+    ).stores.map(({id}) => id),
     dealIds: (await api.circulars.listDeals({query: {}})).deals.map(
       ({id}) => id,
     ),

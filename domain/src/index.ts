@@ -20,6 +20,6 @@ export * from './reviews';
 export * from './rewards';
 export * from './routeTable';
 export * from './scans';
-export * from './stores';
+export * from './storeLocator';
 export * from './tickets';
 export * from './trip';

@@ -14,7 +14,7 @@ import {receiptRoutes} from './receipts/routes';
 import {reviewRoutes} from './reviews/routes';
 import {rewardRoutes} from './rewards/routes';
 import {scanRoutes} from './scans/routes';
-import {storeRoutes} from './stores/routes';
+import {storeLocatorRoutes} from './storeLocator/routes';
 import {ticketRoutes} from './tickets/routes';
 
 /** Every API route. Server validation, the typed clients and `/openapi.json` derive from it. */
@@ -31,7 +31,7 @@ export const routeTable = {
   scans: scanRoutes,
   links: linkRoutes,
   products: productRoutes,
-  stores: storeRoutes,
+  storeLocator: storeLocatorRoutes,
   circulars: circularRoutes,
   catalog: catalogRoutes,
   tickets: ticketRoutes,

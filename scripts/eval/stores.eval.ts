@@ -104,7 +104,9 @@ export async function runEvaluation(dataDirectory: string): Promise<boolean> {
       `Assigned to the expected retailer: ${assignedCount} of ${expectedRows.length}, with ${storedRows.length - assignedCount} unexpected`,
     );
 
-    const {origin, stores} = await createTestApi(server).stores.listStores({
+    const {origin, stores} = await createTestApi(
+      server,
+    ).storeLocator.listStores({
       query: {zip: ZIP_CODE, limit: NEAREST_STORE_COUNT},
     });
     const distancesById = new Map(

@@ -13,13 +13,13 @@ import {
   encodePoints,
   type EncodedGeometry,
   type Place,
-} from '../../src/services/stores/map/geometry';
+} from '../../src/components/map/geometry';
 import {
   calculateBounds,
   hasOverlap,
   projectCoordinates,
   type Point,
-} from '../../src/services/stores/map/projection';
+} from '../../src/components/map/projection';
 
 const OUTPUT_PATH = path.join(__dirname, '../../src/assets/map/geometry.json');
 const CENSUS_COUNTRY_IDS = ['USA', 'PRI', 'VIR'];

@@ -3,8 +3,8 @@ import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
 import {exitWithError} from '../../server/src/startupError';
-import {bundledGeometry} from '../../src/services/stores/map/bundledGeometry';
-import {MIN_ZOOM} from '../../src/services/stores/map/viewport';
+import {bundledGeometry} from '../../src/components/map/bundledGeometry';
+import {MIN_ZOOM} from '../../src/components/map/viewport';
 import {createTileRenderer, listTiles} from './tileSvg';
 
 const MAX_TILE_ZOOM = 9;

@@ -1,10 +1,10 @@
 import sharp from 'sharp';
-import {bundledGeometry} from '../../src/services/stores/map/bundledGeometry';
-import {MAP_COLORS} from '../../src/services/stores/map/mapColors';
+import {bundledGeometry} from '../../src/components/map/bundledGeometry';
+import {MAP_COLORS} from '../../src/components/map/mapColors';
 import {
   projectCoordinates,
   TILE_SIZE,
-} from '../../src/services/stores/map/projection';
+} from '../../src/components/map/projection';
 import {createTileRenderer, listTiles} from './tileSvg';
 
 const ZOOM = 7;

@@ -1,18 +1,18 @@
 import Mustache from 'mustache';
-import type {MapGeometry} from '../../src/services/stores/map/geometry';
+import type {MapGeometry} from '../../src/components/map/geometry';
 import {
   createMapLabels,
   LABEL_HALO_WIDTH,
-} from '../../src/services/stores/map/labels';
-import {createMapLayers} from '../../src/services/stores/map/layers';
-import {MAP_COLORS} from '../../src/services/stores/map/mapColors';
+} from '../../src/components/map/labels';
+import {createMapLayers} from '../../src/components/map/layers';
+import {MAP_COLORS} from '../../src/components/map/mapColors';
 import {
   createBounds,
   getWorldSize,
   hasOverlap,
   TILE_SIZE,
   type Point,
-} from '../../src/services/stores/map/projection';
+} from '../../src/components/map/projection';
 
 /** Tiles are rendered within this many tiles of a named place. */
 const COVERAGE_RADIUS = 2;

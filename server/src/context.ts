@@ -8,13 +8,14 @@ import {migrateDatabase} from './database/migrate';
 import type {Database} from './database/schema';
 import {Mailer} from './integrations/mailer';
 import {MediaStorage} from './integrations/media/mediaStorage';
-import {createReceiptExtractor} from './integrations/ocr';
-import type {ReceiptExtractor} from './integrations/ocr/receiptExtractor';
+import {
+  createReceiptExtractor,
+  type ReceiptExtractor,
+} from './modules/receipts';
 import {OpenFoodFactsClient} from './integrations/openFoodFacts/openFoodFactsClient';
 import {PayPalClient} from './integrations/payPal/payPalClient';
 import {createLogger} from './logger';
-import type {Blocklist} from './modules/links/blocklist';
-import {loadBlocklist} from './modules/links/loadBlocklist';
+import {loadBlocklist, type Blocklist} from './modules/links';
 import {RateLimiter} from './security/rateLimiter';
 
 /** Releases the row locks of a frozen or disconnected process. */

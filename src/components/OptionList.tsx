@@ -1,4 +1,4 @@
-import {normalizeSearchText, splitSearchTerms} from '@cartpenny/domain';
+import {normalizeSearchText, splitSearchWords} from '@cartpenny/domain';
 import {Divider, makeStyles} from '@rneui/themed';
 import {useState, type ReactElement} from 'react';
 import {FlatList, View} from 'react-native';
@@ -32,7 +32,7 @@ export default function OptionList<Value extends string | null>({
 }: OptionListProps<Value>): ReactElement {
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const terms = splitSearchTerms(query);
+  const searchWords = splitSearchWords(query);
   return (
     <>
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
@@ -42,7 +42,9 @@ export default function OptionList<Value extends string | null>({
       )}
       <FlatList
         data={options.filter(({title}) =>
-          terms.every(term => normalizeSearchText(title).includes(term)),
+          searchWords.every(searchWord =>
+            normalizeSearchText(title).includes(searchWord),
+          ),
         )}
         keyExtractor={({value}) => String(value)}
         keyboardShouldPersistTaps="handled"

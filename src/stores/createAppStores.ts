@@ -1,7 +1,10 @@
 import {createAccountStore, type AccountStore} from './accountStore';
 import {createCircularStore, type CircularStore} from './circularStore';
 import {createListStore, type ListStore} from './listStore';
-import {createNearbyStore, type NearbyStore} from './nearbyStore';
+import {
+  createStoreLocatorStore,
+  type StoreLocatorStore,
+} from './storeLocatorStore';
 import {
   createNotificationStore,
   type NotificationStore,
@@ -29,7 +32,7 @@ export interface AppStores {
   scans: ScanStore;
   products: ProductStore;
   circulars: CircularStore;
-  nearby: NearbyStore;
+  storeLocator: StoreLocatorStore;
   account: AccountStore;
   tickets: TicketStore;
   notifications: NotificationStore;
@@ -51,7 +54,7 @@ export function createAppStores(dependencies: StoreDependencies): AppStores {
     scans: createScanStore(dependencies),
     products,
     circulars: createCircularStore(dependencies),
-    nearby: createNearbyStore(dependencies),
+    storeLocator: createStoreLocatorStore(dependencies),
     account: createAccountStore(dependencies),
     tickets: createTicketStore(dependencies),
     notifications: createNotificationStore({...dependencies, offers}),

@@ -2,12 +2,12 @@ import {calculateDistanceKm, type Coordinates} from '@cartpenny/domain';
 import type {Insertable} from 'kysely';
 import zipcodes, {type ZipCode} from 'zipcodes';
 import type {Tables} from '../../../server/src/database/schema';
-import {bundledGeometry} from '../../../src/services/stores/map/bundledGeometry';
-import type {Shape} from '../../../src/services/stores/map/geometry';
+import {bundledGeometry} from '../../../src/components/map/bundledGeometry';
+import type {Shape} from '../../../src/components/map/geometry';
 import {
   hasOverlap,
   projectCoordinates,
-} from '../../../src/services/stores/map/projection';
+} from '../../../src/components/map/projection';
 import {SEED_RETAILERS} from '../catalog';
 
 const METRO_RADIUS_KM = 22;

@@ -6,7 +6,7 @@ import {
 } from './phraseIndex';
 import {isSentenceBoundary, type Token} from './tokenize';
 
-/** A phrase that sets the meaning of the allergen terms after it. */
+/** A phrase that sets the meaning of the allergen keywords after it. */
 export type Cue = PhraseMatch<
   'declaration' | 'precaution' | 'negation' | 'listNegation' | 'disclaimer'
 >;

@@ -1,6 +1,6 @@
 import type {AllergenId} from './allergen';
 import {findCues, markDisclaimedTokens, markPrecautionaryTokens} from './cues';
-import {findTerms} from './findTerms';
+import {findKeywords} from './findKeywords';
 import {markNegatedTokens} from './negation';
 import {tokenize} from './tokenize';
 
@@ -15,12 +15,12 @@ export interface AllergenMention {
 /** Returns the words of `text` that indicate an allergen's presence. Mentions can overlap. */
 export function findMentions(text: string): AllergenMention[] {
   const tokens = tokenize(text);
-  const terms = findTerms(tokens);
+  const keywords = findKeywords(tokens);
   const cues = findCues(tokens);
-  const isNegated = markNegatedTokens(tokens, terms, cues);
+  const isNegated = markNegatedTokens(tokens, keywords, cues);
   const isPrecautionary = markPrecautionaryTokens(tokens, cues);
   const isDisclaimed = markDisclaimedTokens(tokens, cues);
-  return terms
+  return keywords
     .filter(
       ({startIndex}) => !isNegated[startIndex] || isDisclaimed[startIndex],
     )

@@ -7,8 +7,8 @@ import {
   type TokenSpan,
 } from './tokenize';
 
-/** Maps a token index to the `endIndex` of the longest allergen term that starts there. */
-type TermEndIndexes = Map<number, number>;
+/** Maps a token index to the `endIndex` of the longest allergen keyword that starts there. */
+type KeywordEndIndexes = Map<number, number>;
 
 const DISJUNCTIONS = ['or', 'nor', 'ou', 'ni', 'o'];
 const CONJUNCTIONS = [...DISJUNCTIONS, 'and', 'et', 'y'];
@@ -30,7 +30,7 @@ const WORDS_BOUND_TO_FREE = [
   'of',
 ];
 
-/** Returns whether "free" at `index` negates the term before it. */
+/** Returns whether "free" at `index` negates the keyword before it. */
 function isFreeSuffix(tokens: Token[], index: number): boolean {
   const nextToken = tokens[index + 1];
   return (
@@ -94,62 +94,63 @@ function parseList(
 }
 
 /**
- * Returns the terms that `cue` negates. Ingredients are also separated by commas, so a negation
+ * Returns the keywords that `cue` negates. Ingredients are also separated by commas, so a negation
  * extends over a list only where the wording rules out a list of ingredients.
  */
 function findCueScope(
   tokens: Token[],
   cue: Cue,
   limitIndex: number,
-  termEndIndexes: TermEndIndexes,
+  keywordEndIndexes: KeywordEndIndexes,
 ): TokenSpan[] {
   const {items, conjunction = ''} = parseList(tokens, {
     startIndex: cue.endIndex,
     endIndex: limitIndex,
   });
-  const termItems = items.filter(
-    item => termEndIndexes.get(item.startIndex) === item.endIndex,
+  const keywordItems = items.filter(
+    item => keywordEndIndexes.get(item.startIndex) === item.endIndex,
   );
-  const hasOnlyTerms = termItems.length === items.length;
+  const hasOnlyKeywords = keywordItems.length === items.length;
   const isDisjunction = DISJUNCTIONS.includes(conjunction);
   const isStatement =
     cue.value === 'listNegation' && startsStatement(tokens, cue.startIndex);
   const isListNegated = isStatement
-    ? hasOnlyTerms || isDisjunction
-    : hasOnlyTerms && isDisjunction;
+    ? hasOnlyKeywords || isDisjunction
+    : hasOnlyKeywords && isDisjunction;
 
   const adjacentEndIndex =
-    continuesPhrase(tokens[cue.endIndex]) && termEndIndexes.get(cue.endIndex);
+    continuesPhrase(tokens[cue.endIndex]) &&
+    keywordEndIndexes.get(cue.endIndex);
   return [
     ...(adjacentEndIndex
       ? [{startIndex: cue.endIndex, endIndex: adjacentEndIndex}]
       : []),
-    ...(isListNegated ? termItems : []),
+    ...(isListNegated ? keywordItems : []),
   ];
 }
 
-/** Returns, per token, whether it belongs to a term that the text declares absent. */
+/** Returns, per token, whether it belongs to a keyword that the text declares absent. */
 export function markNegatedTokens(
   tokens: Token[],
-  terms: TokenSpan[],
+  keywords: TokenSpan[],
   cues: Cue[],
 ): boolean[] {
-  const termEndIndexes: TermEndIndexes = new Map();
-  for (const {startIndex, endIndex} of terms) {
-    termEndIndexes.set(
+  const keywordEndIndexes: KeywordEndIndexes = new Map();
+  for (const {startIndex, endIndex} of keywords) {
+    keywordEndIndexes.set(
       startIndex,
-      Math.max(endIndex, termEndIndexes.get(startIndex) ?? 0),
+      Math.max(endIndex, keywordEndIndexes.get(startIndex) ?? 0),
     );
   }
   const negatedSpans = [
-    ...terms.filter(({endIndex}) => isFreeSuffix(tokens, endIndex)),
+    ...keywords.filter(({endIndex}) => isFreeSuffix(tokens, endIndex)),
     ...cues.flatMap((cue, cueIndex) =>
       cue.value === 'negation' || cue.value === 'listNegation'
         ? findCueScope(
             tokens,
             cue,
             cues[cueIndex + 1]?.startIndex ?? tokens.length,
-            termEndIndexes,
+            keywordEndIndexes,
           )
         : [],
     ),

@@ -27,7 +27,7 @@ import {
 const MAX_OFFER_AMOUNT_CENTS = 10_000;
 const MAX_BARCODE_COUNT = 500;
 const MAX_RETAILER_COUNT = 500;
-const MAX_RECEIPT_TERM_COUNT = 2000;
+const MAX_RECEIPT_IDENTIFIER_COUNT = 2000;
 const COUNT_MESSAGE = 'Enter a whole number from 1 to 99';
 const AMOUNT_MESSAGE = `Enter an amount from $0.01 to ${formatCents(MAX_OFFER_AMOUNT_CENTS)}`;
 
@@ -64,7 +64,7 @@ function createBoundarySchema(
     .pipe(instantSchema);
 }
 
-export const receiptTermSchema = z
+export const receiptIdentifierSchema = z
   .object({
     retailerId: retailerIdSchema,
     kind: z.enum(['alias', 'item_number'], 'Choose how to match'),
@@ -78,11 +78,11 @@ export const receiptTermSchema = z
     path: ['value'],
     error: 'An item number has only digits, letters and hyphens',
   });
-export type ReceiptTerm = z.infer<typeof receiptTermSchema>;
+export type ReceiptIdentifier = z.infer<typeof receiptIdentifierSchema>;
 
-const receiptTermsSchema = z
-  .array(receiptTermSchema)
-  .max(MAX_RECEIPT_TERM_COUNT);
+const receiptIdentifiersSchema = z
+  .array(receiptIdentifierSchema)
+  .max(MAX_RECEIPT_IDENTIFIER_COUNT);
 
 const offerFields = {
   title: createLineSchema(120, 'Enter a title'),
@@ -122,8 +122,8 @@ const offerFields = {
     .max(2000, 'Use at most 2,000 characters'),
   startsAt: createBoundarySchema(getDayStartInstant),
   endsAt: createBoundarySchema(getDayEndInstant),
-  /** Added to the stored terms, so that a save keeps those that reviewers added. */
-  receiptTerms: receiptTermsSchema,
+  /** Added to the stored identifiers, so that a save keeps those that reviewers added. */
+  receiptTerms: receiptIdentifiersSchema,
 };
 
 export type OfferInput = z.output<z.ZodObject<typeof offerFields>>;
@@ -160,7 +160,7 @@ export const offerInputSchema = z.object(offerFields).superRefine(checkOffer);
 export const offerUpdateSchema = offerInputSchema.safeExtend({
   /** The revision that was edited. A save over a later one is refused. */
   revision: z.int(),
-  removedReceiptTerms: receiptTermsSchema,
+  removedReceiptTerms: receiptIdentifiersSchema,
 });
 export type OfferUpdate = z.output<typeof offerUpdateSchema>;
 
@@ -193,7 +193,7 @@ export type CatalogOffer = z.infer<typeof catalogOfferSchema>;
 
 export const catalogOfferDetailSchema = catalogOfferSchema.extend({
   receiptTerms: z.array(
-    z.object({...receiptTermSchema.shape, value: z.string()}),
+    z.object({...receiptIdentifierSchema.shape, value: z.string()}),
   ),
 });
 export type CatalogOfferDetail = z.infer<typeof catalogOfferDetailSchema>;

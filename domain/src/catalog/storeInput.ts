@@ -3,7 +3,7 @@ import {
   getPostalCodeRegion,
   normalizePostalCode,
   storeLocationSchema,
-} from '../stores';
+} from '../storeLocator';
 import {
   createLineSchema,
   marketSchema,

@@ -1,4 +1,4 @@
-import {normalizeSearchText, splitSearchTerms} from '../common';
+import {normalizeSearchText, splitSearchWords} from '../common';
 import {createOfferMatcher} from '../groceries';
 import {createLazyGetter} from '../groceries/collections';
 import type {CircularDeal} from './circularDeal';
@@ -9,7 +9,7 @@ const DIMENSION_ORDER = ['volume', 'weight', 'count', undefined];
 
 /** Results are ordered by dimension, then by unit price. Deals without one come last. */
 export interface DealIndex {
-  /** Returns the deals whose title has every term of `query`, or whose product satisfies it. */
+  /** Returns the deals whose title has every word of `query`, or whose product satisfies it. */
   searchDeals(query: string): CircularDeal[];
   /** Returns the deals whose product satisfies a list item. */
   matchDeals(itemText: string): CircularDeal[];
@@ -78,13 +78,13 @@ export function createDealIndex(deals: readonly CircularDeal[]): DealIndex {
 
   return {
     searchDeals(query) {
-      const terms = splitSearchTerms(query);
+      const searchWords = splitSearchWords(query);
       const matchedIds = new Set(matcher.findOfferIds(query));
       return getEntries()
         .filter(
           ({deal, searchText}) =>
             matchedIds.has(deal.id) ||
-            terms.every(term => searchText.includes(term)),
+            searchWords.every(searchWord => searchText.includes(searchWord)),
         )
         .map(({deal}) => deal);
     },

@@ -13,8 +13,8 @@ export function normalizeSearchText(text: string): string {
   return normalizeText(text).replace(/['\u2019]/g, '');
 }
 
-/** Splits a search query into terms. A record matches if its search text contains every term. */
-export function splitSearchTerms(query: string): string[] {
+/** Splits a search query into words. A record matches if its search text contains every word. */
+export function splitSearchWords(query: string): string[] {
   return normalizeSearchText(query).split(' ').filter(Boolean);
 }
 

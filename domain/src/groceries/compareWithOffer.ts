@@ -1,5 +1,5 @@
 import {memoizeByKey} from './collections';
-import {hasAllTerms} from './itemQuery';
+import {hasAllKeywords} from './itemQuery';
 import type {MatchableOffer} from './offerMatcher';
 import {
   createProductProfile,
@@ -29,7 +29,7 @@ export function compareWithOffer(
   const hasType =
     namedTypes.length === 0 ||
     namedTypes.some(type => product.types.includes(type));
-  return hasType && (isAnyVariety || hasAllTerms(product, modifiers))
+  return hasType && (isAnyVariety || hasAllKeywords(product, modifiers))
     ? 'same'
     : 'other_variety';
 }

@@ -3,7 +3,7 @@ import {appendToIndex, createLazyGetter, memoizeByKey} from './collections';
 import {getGtinReadings} from './itemCodes';
 import {getItemKey} from './itemKey';
 import {
-  hasAllTerms,
+  hasAllKeywords,
   hasQueryBrands,
   parseItemQuery,
   type ItemQuery,
@@ -42,8 +42,8 @@ interface IndexedItem {
 }
 
 interface ItemIndex {
-  /** By type (null for none), then by one term that the item requires (empty for none). */
-  byTypeAndTerm: Map<ProductType | null, Map<string, IndexedItem[]>>;
+  /** By type (null for none), then by one keyword that the item requires (empty for none). */
+  byTypeAndKeyword: Map<ProductType | null, Map<string, IndexedItem[]>>;
   idsByBarcode: Map<string, string[]>;
   idsByKey: Map<string, string[]>;
 }
@@ -61,7 +61,7 @@ export function isGenericItem(text: string): boolean {
 
 function buildItemIndex(items: readonly MatchableItem[]): ItemIndex {
   const index: ItemIndex = {
-    byTypeAndTerm: new Map(),
+    byTypeAndKeyword: new Map(),
     idsByBarcode: new Map(),
     idsByKey: new Map(),
   };
@@ -71,14 +71,14 @@ function buildItemIndex(items: readonly MatchableItem[]): ItemIndex {
     if (barcode) {
       appendToIndex(index.idsByBarcode, normalizeGtin(barcode) ?? barcode, id);
     }
-    const term = query.brandKeys[0] ?? query.requiredModifiers[0] ?? '';
-    for (const type of query.types.length === 0 && term
+    const keyword = query.brandKeys[0] ?? query.requiredModifiers[0] ?? '';
+    for (const type of query.types.length === 0 && keyword
       ? [null]
       : query.types) {
-      const byTerm =
-        index.byTypeAndTerm.get(type) ?? new Map<string, IndexedItem[]>();
-      index.byTypeAndTerm.set(type, byTerm);
-      appendToIndex(byTerm, term, {id, query});
+      const byKeyword =
+        index.byTypeAndKeyword.get(type) ?? new Map<string, IndexedItem[]>();
+      index.byTypeAndKeyword.set(type, byKeyword);
+      appendToIndex(byKeyword, keyword, {id, query});
     }
   }
   return index;
@@ -87,7 +87,7 @@ function buildItemIndex(items: readonly MatchableItem[]): ItemIndex {
 /** Scores a specific item above a general one, and lowers it for each word that the product lacks. */
 function scoreItem({query}: IndexedItem, profile: ProductProfile): number {
   return query.modifiers.reduce(
-    (score, stem) => score + (profile.terms.includes(stem) ? 1 : -2),
+    (score, stem) => score + (profile.keywords.includes(stem) ? 1 : -2),
     (query.primaryType?.ancestors.length ?? 0) + query.brandKeys.length,
   );
 }
@@ -97,11 +97,13 @@ function findIdsByProfile(
   profile: ProductProfile,
   isMatch: (query: ItemQuery) => boolean,
 ): string[] {
-  const terms = ['', ...profile.terms];
+  const keywords = ['', ...profile.keywords];
   return [...profile.types, null]
     .flatMap(type => {
-      const byTerm = index.byTypeAndTerm.get(type);
-      return byTerm ? terms.flatMap(term => byTerm.get(term) ?? []) : [];
+      const byKeyword = index.byTypeAndKeyword.get(type);
+      return byKeyword
+        ? keywords.flatMap(keyword => byKeyword.get(keyword) ?? [])
+        : [];
     })
     .filter(({query}) => hasQueryBrands(profile, query) && isMatch(query))
     .sort((left, right) => scoreItem(right, profile) - scoreItem(left, profile))
@@ -136,7 +138,7 @@ export function createItemMatcher(
         ...new Set([
           ...findExactIds(getIndex(), barcode ? [barcode] : [], name ?? ''),
           ...findIdsByProfile(getIndex(), profile, query =>
-            hasAllTerms(profile, query.requiredModifiers),
+            hasAllKeywords(profile, query.requiredModifiers),
           ),
         ]),
       ];
@@ -146,7 +148,7 @@ export function createItemMatcher(
       const profile = getReceiptProfile(line.description);
       const typeIds = profile
         ? findIdsByProfile(getIndex(), profile, query =>
-            hasAllTerms(profile, query.modifiers),
+            hasAllKeywords(profile, query.modifiers),
           )
         : [];
       return [...new Set([...findExactItemIds(line), ...typeIds])];

@@ -59,14 +59,14 @@ export function hasQueryBrands(
 ): boolean {
   const type = profile.types[0];
   return (
-    hasAllTerms(profile, brandKeys) &&
+    hasAllKeywords(profile, brandKeys) &&
     (!type || !primaryType || isFood(type) === isFood(primaryType))
   );
 }
 
-export function hasAllTerms(
+export function hasAllKeywords(
   profile: ProductProfile,
-  terms: readonly string[],
+  keywords: readonly string[],
 ): boolean {
-  return terms.every(term => profile.terms.includes(term));
+  return keywords.every(keyword => profile.keywords.includes(keyword));
 }

@@ -1,7 +1,7 @@
 import {normalizeGtin} from '../common';
 import {appendToIndex, createLazyGetter, memoizeByKey} from './collections';
 import {
-  hasAllTerms,
+  hasAllKeywords,
   hasQueryBrands,
   parseItemQuery,
   type ItemQuery,
@@ -37,18 +37,18 @@ interface IndexedOffer {
 interface OfferIndex {
   byType: Map<ProductType, IndexedOffer[]>;
   byUnrestrictedType: Map<ProductType, IndexedOffer[]>;
-  byTerm: Map<string, IndexedOffer[]>;
+  byKeyword: Map<string, IndexedOffer[]>;
   idsByBarcode: Map<string | null, string[]>;
-  brandTerms: Set<string>;
+  brandKeywords: Set<string>;
 }
 
 function createEmptyIndex(): OfferIndex {
   return {
     byType: new Map(),
     byUnrestrictedType: new Map(),
-    byTerm: new Map(),
+    byKeyword: new Map(),
     idsByBarcode: new Map(),
-    brandTerms: new Set(),
+    brandKeywords: new Set(),
   };
 }
 
@@ -63,59 +63,63 @@ function addToIndex(
     profile.unrestrictedTypes.forEach(type =>
       appendToIndex(index.byUnrestrictedType, type, offer),
     );
-    profile.terms.forEach(term => appendToIndex(index.byTerm, term, offer));
-    profile.brandTerms.forEach(term => index.brandTerms.add(term));
+    profile.keywords.forEach(keyword =>
+      appendToIndex(index.byKeyword, keyword, offer),
+    );
+    profile.brandKeywords.forEach(keyword => index.brandKeywords.add(keyword));
     productBarcodes?.forEach(barcode =>
       appendToIndex(index.idsByBarcode, barcode, id),
     );
   }
 }
 
-function findOffersByTerms(
+function findOffersByKeywords(
   index: OfferIndex,
   query: ItemQuery,
-  findBrandCorrections: (term: string) => string[],
+  findBrandCorrections: (keyword: string) => string[],
 ): IndexedOffer[] {
   const wholeKey = query.stems.join('');
-  if (query.brandKeys.length === 0 && index.brandTerms.has(wholeKey)) {
-    return index.byTerm.get(wholeKey) ?? [];
+  if (query.brandKeys.length === 0 && index.brandKeywords.has(wholeKey)) {
+    return index.byKeyword.get(wholeKey) ?? [];
   }
-  const terms = [...query.brandKeys, ...query.requiredModifiers].map(term =>
-    index.byTerm.has(term) || getTaxonomy().phrasesByKey.has(term)
-      ? term
-      : (findBrandCorrections(term)[0] ?? term),
+  const keywords = [...query.brandKeys, ...query.requiredModifiers].map(
+    keyword =>
+      index.byKeyword.has(keyword) || getTaxonomy().phrasesByKey.has(keyword)
+        ? keyword
+        : (findBrandCorrections(keyword)[0] ?? keyword),
   );
-  return (index.byTerm.get(terms[0] ?? '') ?? []).filter(
+  return (index.byKeyword.get(keywords[0] ?? '') ?? []).filter(
     ({profile}) =>
       hasQueryBrands(profile, query) &&
       ((profile.isAnyVariety && query.primaryType) ||
-        hasAllTerms(profile, terms)),
+        hasAllKeywords(profile, keywords)),
   );
 }
 
 function findOffersByType(index: OfferIndex, query: ItemQuery): IndexedOffer[] {
   const {dietary} = getWordClasses();
-  const brandTerms = [
+  const brandKeywords = [
     ...query.brandKeys,
     ...query.modifiers.filter(
       stem =>
-        index.brandTerms.has(stem) &&
+        index.brandKeywords.has(stem) &&
         !dietary.has(stem) &&
         !getTaxonomy().typeWords.has(stem),
     ),
   ];
-  const dietaryTerms = query.requiredModifiers.filter(stem =>
+  const dietaryKeywords = query.requiredModifiers.filter(stem =>
     dietary.has(stem),
   );
   const hasBrand = (profile: ProductProfile): boolean =>
-    hasAllTerms(profile, brandTerms) ||
-    (profile.brandTerms.length === 0 && profile.unrestrictedTypes.length > 0);
+    hasAllKeywords(profile, brandKeywords) ||
+    (profile.brandKeywords.length === 0 &&
+      profile.unrestrictedTypes.length > 0);
   const hasVariety = (profile: ProductProfile, type: ProductType): boolean =>
-    hasAllTerms(profile, query.requiredModifiers) ||
+    hasAllKeywords(profile, query.requiredModifiers) ||
     (!type.isGeneric &&
       (profile.isAnyVariety ||
         (profile.unrestrictedTypes.includes(type) &&
-          hasAllTerms(profile, dietaryTerms))));
+          hasAllKeywords(profile, dietaryKeywords))));
 
   return query.types.flatMap(type =>
     [
@@ -150,15 +154,15 @@ export function createOfferMatcher(
     return partialIndex;
   });
   const getBrandCorrectionFinder = createLazyGetter(() =>
-    createCorrectionFinder(getIndex().brandTerms),
+    createCorrectionFinder(getIndex().brandKeywords),
   );
   const findIdsByText = memoizeByKey(text => {
     const index = getIndex();
-    const query = parseItemQuery(text, stem => index.byTerm.has(stem));
+    const query = parseItemQuery(text, stem => index.byKeyword.has(stem));
     const matches =
       query.types.length > 0
         ? findOffersByType(index, query)
-        : findOffersByTerms(index, query, getBrandCorrectionFinder());
+        : findOffersByKeywords(index, query, getBrandCorrectionFinder());
     return [...new Set(matches.map(offer => offer.id))];
   });
   return {

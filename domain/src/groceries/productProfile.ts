@@ -15,9 +15,9 @@ export interface ProductProfile {
   modifiers: string[];
   /** Types of which the text names no particular variety. */
   unrestrictedTypes: ProductType[];
-  /** The title's stems without descriptors, and `brandTerms`. A term may repeat. */
-  terms: string[];
-  brandTerms: string[];
+  /** The title's stems without descriptors, and `brandKeywords`. A keyword may repeat. */
+  keywords: string[];
+  brandKeywords: string[];
   isAnyVariety: boolean;
 }
 
@@ -48,7 +48,10 @@ const parseBrand = memoizeByKey(brand => {
   return {
     tokens: names[0] ?? [],
     phrases: names.flatMap(findKnownBrands),
-    terms: names.flatMap(tokens => [getPhraseKey(tokens), ...getStems(tokens)]),
+    keywords: names.flatMap(tokens => [
+      getPhraseKey(tokens),
+      ...getStems(tokens),
+    ]),
   };
 });
 
@@ -56,13 +59,13 @@ const parseBrand = memoizeByKey(brand => {
 export function hasStatedBrand(productText: string, brand: string): boolean {
   const {tokens: brandTokens} = parseBrand(brand);
   const tokens = tokenizeText(productText);
-  const terms = [
+  const keywords = [
     ...getStems(tokens),
     ...findSpans(tokens).map(({phrase}) => phrase.key),
   ];
   return (
-    terms.includes(getPhraseKey(brandTokens)) ||
-    brandTokens.every(({stem}) => terms.includes(stem))
+    keywords.includes(getPhraseKey(brandTokens)) ||
+    brandTokens.every(({stem}) => keywords.includes(stem))
   );
 }
 
@@ -137,7 +140,7 @@ export function createProductProfile(
     !brands.some(({type}) => type?.aisleId === head.type.aisleId);
   const namedTypes = isUnknownDish ? [] : classification.types;
   const types = expandTypes(namedTypes, subjectTokens);
-  const brandTerms = statedBrand.terms.concat(brands.map(({key}) => key));
+  const brandKeywords = statedBrand.keywords.concat(brands.map(({key}) => key));
   const isAnyVariety = ANY_VARIETY_PATTERN.test(title);
   const isUnrestricted =
     isAnyVariety ||
@@ -151,10 +154,10 @@ export function createProductProfile(
           type => !types.some(other => other.ancestors.includes(type)),
         )
       : [],
-    terms: getStems(tokens.filter(token => !token.isDescriptor)).concat(
-      brandTerms,
+    keywords: getStems(tokens.filter(token => !token.isDescriptor)).concat(
+      brandKeywords,
     ),
-    brandTerms,
+    brandKeywords,
     isAnyVariety,
   };
 }

@@ -1,4 +1,4 @@
-import {normalizeSearchText, splitSearchTerms} from '../common';
+import {normalizeSearchText, splitSearchWords} from '../common';
 import type {Offer, OfferCategory} from './offer';
 
 export const OFFER_SORT_LABELS = {
@@ -48,7 +48,7 @@ export function sortOffers(offers: readonly Offer[], sort: OfferSort): Offer[] {
 }
 
 /**
- * An offer satisfies the query if its title and brand have every term, or if it
+ * An offer satisfies the query if its title and brand have every word, or if it
  * is in `matchedIds`, the offer matcher's result for the query.
  */
 export function filterOffers(
@@ -57,14 +57,16 @@ export function filterOffers(
   activationsByOfferId: Record<string, unknown>,
   matchedIds: readonly string[],
 ): Offer[] {
-  const terms = splitSearchTerms(query);
+  const searchWords = splitSearchWords(query);
   const matchedIdSet = new Set(matchedIds);
   return offers.filter(
     offer =>
       (category === null || offer.category === category) &&
       (retailerId === null || offer.retailerIds.includes(retailerId)) &&
       (!isActivatedOnly || offer.id in activationsByOfferId) &&
-      (terms.every(term => getSearchText(offer).includes(term)) ||
+      (searchWords.every(searchWord =>
+        getSearchText(offer).includes(searchWord),
+      ) ||
         matchedIdSet.has(offer.id)),
   );
 }

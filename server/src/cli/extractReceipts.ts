@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import type {Command} from 'commander';
-import {createReceiptExtractor, type KnownRetailer} from '../integrations/ocr';
+import {createReceiptExtractor, type KnownRetailer} from '../modules/receipts';
 
 /** Reads one name per line of UTF-8. A spreadsheet's export can quote a name and end a line with empty cells. */
 export function parseRetailerFile(bytes: Buffer): KnownRetailer[] {

@@ -10,7 +10,7 @@ import {
 import {Argument, Option, type Command} from 'commander';
 import {createReadStream} from 'node:fs';
 import {stat} from 'node:fs/promises';
-import {importCatalog} from '../modules/catalog/import/importCatalog';
+import {importCatalog} from '../modules/catalog';
 import {StartupError} from '../startupError';
 import {runWithDatabase} from './runWithDatabase';
 

@@ -1,6 +1,6 @@
 import {formatCount} from '@cartpenny/domain';
 import type {Command} from 'commander';
-import {importProducts} from '../modules/products/importService';
+import {importProducts} from '../modules/products';
 import {StartupError} from '../startupError';
 import {runWithDatabase} from './runWithDatabase';
 

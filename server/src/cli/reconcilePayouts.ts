@@ -1,11 +1,11 @@
 import type {Command} from 'commander';
 import {open} from 'node:fs/promises';
-import {PAYOUT_LOG_MESSAGE} from '../modules/payouts/processingService';
 import {
   loggedPayoutSchema,
+  PAYOUT_LOG_MESSAGE,
   reconcilePayouts,
   type LoggedPayout,
-} from '../modules/payouts/reconciliationService';
+} from '../modules/payouts';
 import {StartupError} from '../startupError';
 import {runWithDatabase} from './runWithDatabase';
 

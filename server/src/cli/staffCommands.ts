@@ -1,6 +1,6 @@
 import {emailSchema, STAFF_ROLES, type StaffRole} from '@cartpenny/domain';
 import {Argument, InvalidArgumentError, type Command} from 'commander';
-import {setStaffRole} from '../modules/auth/userService';
+import {setStaffRole} from '../modules/auth';
 import {StartupError} from '../startupError';
 import {runWithDatabase} from './runWithDatabase';
 

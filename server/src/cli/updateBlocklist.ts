@@ -3,13 +3,14 @@ import path from 'node:path';
 import {formatCount} from '@cartpenny/domain';
 import {type Command, Option} from 'commander';
 import {
-  type BlocklistFile,
   getBundledBlocklistPath,
+  parseFeed,
   readBlocklistFile,
   readLines,
   writeBlocklistFile,
-} from '../modules/links/blocklistFile';
-import {type FeedResult, parseFeed} from '../modules/links/feedParser';
+  type BlocklistFile,
+  type FeedResult,
+} from '../modules/links';
 
 interface UpdateBlocklistOptions {
   output?: string;

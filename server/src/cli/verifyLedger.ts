@@ -1,5 +1,5 @@
 import type {Command} from 'commander';
-import {checkLedgerInvariants} from '../modules/rewards/ledgerInvariants';
+import {checkLedgerInvariants} from '../modules/ledger';
 import {runWithDatabase} from './runWithDatabase';
 
 const MAX_PRINTED_ID_COUNT = 20;

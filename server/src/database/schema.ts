@@ -1,20 +1,20 @@
 import type {Kysely} from 'kysely';
-import type {AuditTables} from '../modules/audit/auditTables';
-import type {AuthTables} from '../modules/auth/authTables';
-import type {CatalogTables} from '../modules/catalog/catalogTables';
-import type {CircularTables} from '../modules/circulars/circularTables';
-import type {ListTables} from '../modules/lists/listTables';
-import type {MediaTables} from '../modules/media/mediaTables';
-import type {NotificationTables} from '../modules/notifications/notificationTables';
-import type {OfferTables} from '../modules/offers/offerTables';
-import type {PayoutTables} from '../modules/payouts/payoutTables';
-import type {ProductTables} from '../modules/products/productTables';
-import type {ReceiptTables} from '../modules/receipts/receiptTables';
-import type {ReviewTables} from '../modules/reviews/reviewTables';
-import type {RewardTables} from '../modules/rewards/rewardTables';
-import type {ScanTables} from '../modules/scans/scanTables';
-import type {StoreTables} from '../modules/stores/storeTables';
-import type {TicketTables} from '../modules/tickets/ticketTables';
+import type {AuditTables} from '../modules/audit';
+import type {AuthTables} from '../modules/auth';
+import type {CatalogTables} from '../modules/catalog';
+import type {CircularTables} from '../modules/circulars';
+import type {ListTables} from '../modules/lists';
+import type {MediaTables} from '../modules/media';
+import type {NotificationTables} from '../modules/notifications';
+import type {OfferTables} from '../modules/offers';
+import type {PayoutTables} from '../modules/payouts';
+import type {ProductTables} from '../modules/products';
+import type {ReceiptTables} from '../modules/receipts';
+import type {ReviewTables} from '../modules/reviews';
+import type {LedgerTables} from '../modules/ledger';
+import type {ScanTables} from '../modules/scans';
+import type {StoreLocatorTables} from '../modules/storeLocator';
+import type {TicketTables} from '../modules/tickets';
 
 export interface Tables
   extends
@@ -30,9 +30,9 @@ export interface Tables
     ProductTables,
     ReceiptTables,
     ReviewTables,
-    RewardTables,
+    LedgerTables,
     ScanTables,
-    StoreTables,
+    StoreLocatorTables,
     TicketTables {}
 
 /** The connection pool or a transaction. Names are camelCase here and snake_case in PostgreSQL. */

@@ -7,8 +7,8 @@ import {
 } from '@cartpenny/domain';
 import type {Request} from 'express';
 import type {ServerContext} from '../context';
-import {authenticateToken} from '../modules/auth/sessionService';
-import {findTicketIdByToken} from '../modules/tickets/ticketRepository';
+import {authenticateToken} from '../modules/auth';
+import {findTicketIdByToken} from '../modules/tickets';
 import type {Caller} from './routeHandler';
 
 /** Verifies the request's credentials and enforces the part of `policy` that depends on no resource. */

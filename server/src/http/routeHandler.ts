@@ -1,7 +1,7 @@
 import type {RouteInputKey, RouteTable} from '@cartpenny/domain';
 import type {z} from 'zod';
 import type {ServerContext} from '../context';
-import type {SessionUser} from '../modules/auth/sessionRepository';
+import type {SessionUser} from '../modules/auth';
 
 /** The result of a route whose response is `'file'`. A file's content never changes. */
 export interface FileResponse {

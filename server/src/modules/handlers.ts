@@ -1,22 +1,22 @@
 import type {RouteTable} from '@cartpenny/domain';
 import type {RouteHandlers} from '../http/routeHandler';
-import {accountHandlers} from './accounts/accountRoutes';
-import {authHandlers} from './auth/authRoutes';
-import {catalogHandlers} from './catalog/catalogRoutes';
-import {circularHandlers} from './circulars/circularRoutes';
-import {linkHandlers} from './links/linkRoutes';
-import {listHandlers} from './lists/listRoutes';
-import {mediaHandlers} from './media/mediaRoutes';
-import {notificationHandlers} from './notifications/notificationRoutes';
-import {offerHandlers} from './offers/offerRoutes';
-import {payoutHandlers} from './payouts/payoutRoutes';
-import {productHandlers} from './products/productRoutes';
-import {receiptHandlers} from './receipts/receiptRoutes';
-import {reviewHandlers} from './reviews/reviewRoutes';
-import {rewardHandlers} from './rewards/rewardRoutes';
-import {scanHandlers} from './scans/scanRoutes';
-import {storeHandlers} from './stores/storeRoutes';
-import {ticketHandlers} from './tickets/ticketRoutes';
+import {accountHandlers} from './accounts';
+import {authHandlers} from './auth';
+import {catalogHandlers} from './catalog';
+import {circularHandlers} from './circulars';
+import {linkHandlers} from './links';
+import {listHandlers} from './lists';
+import {mediaHandlers} from './media';
+import {notificationHandlers} from './notifications';
+import {offerHandlers} from './offers';
+import {payoutHandlers} from './payouts';
+import {productHandlers} from './products';
+import {receiptHandlers} from './receipts';
+import {reviewHandlers} from './reviews';
+import {rewardHandlers} from './rewards';
+import {scanHandlers} from './scans';
+import {storeLocatorHandlers} from './storeLocator';
+import {ticketHandlers} from './tickets';
 
 export const handlerTable: {[Group in keyof RouteTable]: RouteHandlers<Group>} =
   {
@@ -32,7 +32,7 @@ export const handlerTable: {[Group in keyof RouteTable]: RouteHandlers<Group>} =
     scans: scanHandlers,
     links: linkHandlers,
     products: productHandlers,
-    stores: storeHandlers,
+    storeLocator: storeLocatorHandlers,
     circulars: circularHandlers,
     catalog: catalogHandlers,
     tickets: ticketHandlers,

@@ -1,14 +1,14 @@
 import type {JobHandler} from '../jobs/job';
 import {queueJobHandlers} from '../jobs/queueJobs';
-import {authJobHandlers} from './auth/authJobs';
-import {catalogJobHandlers} from './catalog/catalogJobs';
-import {listJobHandlers} from './lists/listJobs';
-import {mediaJobHandlers} from './media/mediaJobs';
-import {notificationJobHandlers} from './notifications/notificationJobs';
-import {payoutJobHandlers} from './payouts/payoutJobs';
-import {receiptJobHandlers} from './receipts/receiptJobs';
-import {reviewJobHandlers} from './reviews/reviewJobs';
-import {ticketJobHandlers} from './tickets/ticketJobs';
+import {authJobHandlers} from './auth';
+import {catalogJobHandlers} from './catalog';
+import {listJobHandlers} from './lists';
+import {mediaJobHandlers} from './media';
+import {notificationJobHandlers} from './notifications';
+import {payoutJobHandlers} from './payouts';
+import {receiptJobHandlers} from './receipts';
+import {reviewJobHandlers} from './reviews';
+import {ticketJobHandlers} from './tickets';
 
 export const jobHandlers: JobHandler[] = [
   ...authJobHandlers,

@@ -9,7 +9,7 @@ import {useAppStore} from '../../context/RuntimeContext';
 import type {TabScreenProps} from '../../navigation/types';
 import CircularsSection from './circulars/CircularsSection';
 import OfferFeed from './feed/OfferFeed';
-import StoresSection from './stores/StoresSection';
+import StoresSection from './storeLocator/StoresSection';
 import TopTabs from './TopTabs';
 
 const SECTIONS = [

@@ -83,7 +83,7 @@ export class ListReplica {
   }
 
   /** Merges a guest's operations into the stored list, since no server confirms them. */
-  async storeGuestOperations(
+  async saveGuestOperations(
     transaction: Transaction,
     listId: string,
     operations: ListOperation[],
@@ -95,7 +95,7 @@ export class ListReplica {
     );
     transaction.onCommit(() => this.uncommittedEdits.delete(operations));
     await (list && !list.deleted
-      ? this.storeChanges(transaction, {
+      ? this.saveChanges(transaction, {
           list: {...list, revision: 0, members: []},
           items: [...changedItemsById.values()],
           isReset: false,
@@ -103,11 +103,11 @@ export class ListReplica {
       : this.removeList(transaction, listId));
   }
 
-  /** Replaces answered operations by the changes that `storeResponse` stores, with no view in between. */
+  /** Replaces answered operations by the changes that `saveResponse` stores, with no view in between. */
   async settleOperations(
     transaction: Transaction,
     operations: ListOperation[],
-    storeResponse: () => Promise<void>,
+    saveResponse: () => Promise<void>,
   ): Promise<void> {
     const settledIds = new Set(operations.map(({id}) => id));
     const previousLists = new Map(this.baseListsById);
@@ -116,7 +116,7 @@ export class ListReplica {
         ({id}) => !settledIds.has(id),
       );
     });
-    await storeResponse();
+    await saveResponse();
     // Storing or removing a list has already updated its view.
     transaction.onCommit(() =>
       this.updateViews(
@@ -128,7 +128,7 @@ export class ListReplica {
   }
 
   /** Stores the server's answer to `operations`, and merges them itself if the answer omits the items. */
-  async storeBatchChanges(
+  async saveBatchChanges(
     transaction: Transaction,
     {list, items, isReset}: BatchChanges,
     operations: ListOperation[],
@@ -145,11 +145,11 @@ export class ListReplica {
         this.userId,
       ).changedItemsById.values(),
     ];
-    await this.storeChanges(transaction, {list, items, isReset}, requestEpoch);
+    await this.saveChanges(transaction, {list, items, isReset}, requestEpoch);
   }
 
   /** Ignores `changes` that are older than the stored list. */
-  async storeChanges(
+  async saveChanges(
     transaction: Transaction,
     {list: header, items, isReset}: ListChanges,
     requestEpoch: number = this.epoch,

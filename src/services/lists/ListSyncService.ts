@@ -43,7 +43,7 @@ export class ListSyncService {
       applyBatch: (transaction, {operations, response}) =>
         replica.settleOperations(transaction, operations, async () => {
           if (response) {
-            await this.storeBatchResponse(transaction, operations, response);
+            await this.saveBatchResponse(transaction, operations, response);
           }
         }),
       applyRetry: transaction => this.loadReplica(transaction),
@@ -76,7 +76,7 @@ export class ListSyncService {
       services.database.runTransaction(async transaction => {
         await writeRelatedRows?.(transaction);
         if (services.isGuest) {
-          return replica.storeGuestOperations(transaction, listId, operations);
+          return replica.saveGuestOperations(transaction, listId, operations);
         }
         replica.markQueued(transaction, operations);
         return this.queue.enqueueOperations(
@@ -98,7 +98,7 @@ export class ListSyncService {
         if (!list) {
           await replica.removeList(transaction, listId, requestEpoch);
         } else if (list.revision === replica.getRevision(listId)) {
-          await replica.storeChanges(transaction, {
+          await replica.saveChanges(transaction, {
             list,
             items: [],
             isReset: false,
@@ -135,7 +135,7 @@ export class ListSyncService {
       .catch(ignoreListNotFound);
     await database.runTransaction(transaction =>
       changes
-        ? replica.storeChanges(transaction, changes, requestEpoch)
+        ? replica.saveChanges(transaction, changes, requestEpoch)
         : replica.removeList(transaction, listId, requestEpoch),
     );
   }
@@ -196,7 +196,7 @@ export class ListSyncService {
     return {...response, requestEpoch};
   }
 
-  private async storeBatchResponse(
+  private async saveBatchResponse(
     transaction: Transaction,
     operations: ListOperation[],
     {changes, requestEpoch}: BatchResponse,
@@ -208,7 +208,7 @@ export class ListSyncService {
     for (const listId of getListIds(operations)) {
       const listChanges = changes.find(({list}) => list.id === listId);
       if (listChanges) {
-        await replica.storeBatchChanges(
+        await replica.saveBatchChanges(
           transaction,
           listChanges,
           operations,

@@ -32,7 +32,7 @@ const stepArbitrary = fc.record({
 
 const getVisibleFields = item => listItemSchema.parse(item);
 
-function storeOperations(builder, base, operations) {
+function saveOperations(builder, base, operations) {
   const {changedItemsById} = mergeOperations(base, operations, 'member');
   changedItemsById.forEach((item, id) =>
     item.deleted ? base.itemsById.delete(id) : base.itemsById.set(id, item),
@@ -58,7 +58,7 @@ test('each view equals a full rebuild, and its unchanged parts keep their identi
         if (isReset) {
           base.itemsById = new Map();
         }
-        storeOperations(builder, base, storedOperations);
+        saveOperations(builder, base, storedOperations);
         const view = builder.buildView(base, queuedOperations);
 
         expect(view.items.map(getVisibleFields)).toEqual(

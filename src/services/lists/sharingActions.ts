@@ -50,7 +50,7 @@ export function createSharingActions(
       const changes = await api.lists.joinList({body: {token}});
       replica.advanceEpoch(changes.list.id);
       await database.runTransaction(transaction =>
-        replica.storeChanges(transaction, changes),
+        replica.saveChanges(transaction, changes),
       );
       return changes.list.id;
     },

@@ -56,7 +56,7 @@ export class OfferFeedService {
       offers.push(...page.offers);
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
-    await this.storeFeed(region, {version, offers});
+    await this.saveFeed(region, {version, offers});
     return {version, offers};
   }
 
@@ -74,7 +74,7 @@ export class OfferFeedService {
     return response.retailers;
   }
 
-  private storeFeed(
+  private saveFeed(
     region: string,
     {version, offers}: OfferFeed,
   ): Promise<void> {

@@ -1,7 +1,7 @@
 import {
   createScanSearchText,
   parseScanContent,
-  splitSearchTerms,
+  splitSearchWords,
   unescapeScanValue,
   type Product,
   type ScanContent,
@@ -55,11 +55,13 @@ export class ScanRepository {
     executor: SqlExecutor,
     {searchText = '', isFavoritesOnly, cursor, limit}: ScanQuery,
   ): Promise<Scan[]> {
-    const conditions = splitSearchTerms(searchText).map((term): Condition => [
-      '(instr(scans.search_text, ?) OR instr(products.search_text, ?))',
-      term,
-      term,
-    ]);
+    const conditions = splitSearchWords(searchText).map(
+      (searchWord): Condition => [
+        '(instr(scans.search_text, ?) OR instr(products.search_text, ?))',
+        searchWord,
+        searchWord,
+      ],
+    );
     if (isFavoritesOnly) {
       conditions.push(['is_favorite = 1']);
     }

@@ -114,7 +114,7 @@ export class OutboxQueue<
         );
       }
     }
-    await this.storeBatch(batch!);
+    await this.saveBatch(batch!);
   }
 
   /** Overlaps the device's work with the server's. Only one request is in flight, so the order holds. */
@@ -124,9 +124,7 @@ export class OutboxQueue<
   ): Promise<SettledBatch<Operation, Response> | null> {
     const attempt = this.attemptBatch(operations, previousBatch.response);
     // The request must leave before storing occupies the JavaScript thread.
-    const commit = waitForMacrotask().then(() =>
-      this.storeBatch(previousBatch),
-    );
+    const commit = waitForMacrotask().then(() => this.saveBatch(previousBatch));
     await Promise.allSettled([attempt, commit]);
     await commit;
     return attempt;
@@ -157,7 +155,7 @@ export class OutboxQueue<
     }
   }
 
-  private storeBatch(batch: SettledBatch<Operation, Response>): Promise<void> {
+  private saveBatch(batch: SettledBatch<Operation, Response>): Promise<void> {
     return this.services.database.runTransaction(async transaction => {
       await this.services.outbox.recordResults(transaction, batch.results);
       await this.options.applyBatch(transaction, batch);

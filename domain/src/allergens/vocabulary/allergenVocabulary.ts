@@ -5,11 +5,11 @@
  */
 export interface AllergenVocabulary {
   /** The allergen, and ingredients made from it. */
-  terms: string;
+  keywords: string;
   /** Match inside any word, which covers compounds and missing spaces. */
   roots?: string;
   /** Foods that are usually, but not always, made with the allergen. */
-  possibleTerms?: string;
+  possibleKeywords?: string;
   /** Phrases inside which a match does not denote the allergen. */
   exclusions?: string;
 }

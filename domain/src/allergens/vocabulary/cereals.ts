@@ -16,14 +16,14 @@ const SHARED_EXCLUSIONS = `buckwheat, buck wheat, ble noir, trigo sarraceno, gra
   farina di riso|mais, masa harina, pasta de|di, corn|maize gluten, gluten de mais|maiz`;
 
 export const WHEAT_VOCABULARY: AllergenVocabulary = {
-  terms: `flour, semolina, durum, spelt, farro, emmer, einkorn, kamut, khorasan, triticale, triticum,
+  keywords: `flour, semolina, durum, spelt, farro, emmer, einkorn, kamut, khorasan, triticale, triticum,
     bulgur, bulghur, couscous, farina, freekeh, seitan, graham, matzo, matzah, atta, maida, panko,
     bread, breadcrumb, crouton, rusk,
     ble, froment, epeautre, farine, semoule, boulgour, chapelure,
     trigo, espelta, harina, semola, cuscus, pan rallado|molido,
     frumento, grano duro|tenero`,
   roots: 'wheat, weizen, dinkel',
-  possibleTerms: `gluten, bran, pasta, macaroni, spaghetti, orzo, noodle, udon, cracker, cookie, biscuit,
+  possibleKeywords: `gluten, bran, pasta, macaroni, spaghetti, orzo, noodle, udon, cracker, cookie, biscuit,
     wafer, pretzel, soy|soya sauce, shoyu, teriyaki, sauce soja|soya, sauce|salsa de soja|soya, galleta`,
   exclusions: `${SHARED_EXCLUSIONS}, oat|barley|rye|malt flour|bran,
     farine de|d avoine|orge|seigle, harina de avena|cebada|centeno`,
@@ -31,11 +31,11 @@ export const WHEAT_VOCABULARY: AllergenVocabulary = {
 
 /** Includes oats, as EU and Canadian law do, unless the label calls them gluten-free. */
 export const GLUTEN_VOCABULARY: AllergenVocabulary = {
-  terms: `${WHEAT_VOCABULARY.terms},
+  keywords: `${WHEAT_VOCABULARY.keywords},
     gluten, barley, rye, oat, oatmeal, oatmilk, malt, malted, beer, brewer|brewer-s yeast,
     orge, seigle, avoine, malte, biere, cebada, centeno, avena, malta, cerveza, segale`,
   roots: `${WHEAT_VOCABULARY.roots}, gerste, roggen, hafer`,
-  possibleTerms: WHEAT_VOCABULARY.possibleTerms,
+  possibleKeywords: WHEAT_VOCABULARY.possibleKeywords,
   exclusions: `${SHARED_EXCLUSIONS}, root|ginger beer, rice|corn malt,
     gluten-free oat|oatmeal|oat-flour|oat-bran, gluten-free rolled|whole|organic|whole-grain|whole-grain-rolled oat|oat-flour,
     avoine sans gluten, avena sin gluten`,

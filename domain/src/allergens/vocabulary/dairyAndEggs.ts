@@ -8,7 +8,7 @@ const SPANISH_PLANT_SOURCES =
   'coco|almendra|soja|soya|arroz|avena|cacahuate|cacahuete|mani';
 
 export const MILK_VOCABULARY: AllergenVocabulary = {
-  terms: `dairy, milk chocolate, butter, butterfat, butteroil, buttercream, cream, half and half,
+  keywords: `dairy, milk chocolate, butter, butterfat, butteroil, buttercream, cream, half and half,
     curd, ghee, yogurt, yoghurt, yogourt, kefir, skyr, quark, labneh, paneer, khoa, custard,
     lactalbumin, lactoalbumin, lactoglobulin, lactoferrin, lactulose, recaldent, ganache, gelato,
     asiago, brie, burrata, camembert, cheddar, colby, comte, cotija, edam, emmental, emmentaler, feta,
@@ -21,7 +21,7 @@ export const MILK_VOCABULARY: AllergenVocabulary = {
     requeson, cuajada, yogur, parmesano, cajeta,
     latte, lattosio, burro, panna, formaggio, sahne, kase, laktose`,
   roots: 'milk, whey, casein, cheese, lactose, milch, molke',
-  possibleTerms:
+  possibleKeywords:
     'butterscotch, toffee, fudge, nougat, creamer, pesto, white chocolate, chocolat blanc, chocolate blanco',
   exclusions: `${PLANT_MILK_SOURCES} milk|butter, soymilk, oatmilk, almondmilk, coconutmilk, cashewmilk, ricemilk,
     cocoa|cacao|shea|peanut|pecan|pistachio|walnut|sesame|sunflower|seed|apple|mango|illipe|kokum butter,
@@ -36,14 +36,14 @@ export const MILK_VOCABULARY: AllergenVocabulary = {
 };
 
 export const EGG_VOCABULARY: AllergenVocabulary = {
-  terms: `egg, eggnog, eggwhite, eggyolk, eggshell, yolk, albumen, albumin, ovalbumin, ovoglobulin, ovomucin,
+  keywords: `egg, eggnog, eggwhite, eggyolk, eggshell, yolk, albumen, albumin, ovalbumin, ovoglobulin, ovomucin,
     ovomucoid, ovotransferrin, ovovitellin, vitellin, livetin, lysozyme, e 1105, mayonnaise, mayo,
     meringue, hollandaise, omelet, omelette,
     oeuf, albumine, ovalbumine, ovoproduit,
     huevo, yema, albumina, ovoalbumina, ovoproducto, lisozima, mayonesa, merengue,
     ei, eier, eigelb, uovo, uova`,
   roots: 'vollei, huhnerei',
-  possibleTerms: 'aioli, alioli, custard, nougat, surimi, brioche',
+  possibleKeywords: 'aioli, alioli, custard, nougat, surimi, brioche',
   exclusions: `egg plant, vegan|egg-free|eggless mayonnaise|mayo, milk|serum albumin,
     yema de esparrago`,
 };

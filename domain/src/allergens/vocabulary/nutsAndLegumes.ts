@@ -1,15 +1,15 @@
 import type {AllergenVocabulary} from './allergenVocabulary';
 
 export const PEANUT_VOCABULARY: AllergenVocabulary = {
-  terms: `groundnut, ground|monkey|beer nut, arachis, goober, mandelona,
+  keywords: `groundnut, ground|monkey|beer nut, arachis, goober, mandelona,
     arachide, cacahuete, cacahouete, cacahuate, mani, manies, arachidi`,
   roots: 'peanut, erdnuss',
-  possibleTerms: 'mixed nut, satay',
+  possibleKeywords: 'mixed nut, satay',
 };
 
 /** Coconut is not a tree nut on US, EU or Canadian labels. */
 export const TREE_NUT_VOCABULARY: AllergenVocabulary = {
-  terms: `nut, tree nut, treenut, filbert, cobnut, pecan, chestnut, beechnut, brazilnut, pinenut, pignoli,
+  keywords: `nut, tree nut, treenut, filbert, cobnut, pecan, chestnut, beechnut, brazilnut, pinenut, pignoli,
     marzipan, praline, gianduja, frangipane, nutella,
     noix, fruit a coque|ecale, amande, noisette, aveline, cajou, anacarde, pistache, pacane, pignon,
     chataigne, creme|puree de marron, massepain, pralin,
@@ -18,22 +18,22 @@ export const TREE_NUT_VOCABULARY: AllergenVocabulary = {
     nocciola, nocciole, mandorla, mandorle, noci, pistacchi, pistacchio, nusse, mandel, mandeln`,
   roots:
     'almond, cashew, hazelnut, walnut, pistachio, macadamia, haselnuss, walnuss, pistazie, schalenfrucht',
-  possibleTerms: 'nougat, pesto, baklava, amaretti, turron',
+  possibleKeywords: 'nougat, pesto, baklava, amaretti, turron',
   exclusions: `tiger|coco|pea|monkey|kola|cola|corn|soy|dough nut, butter nut squash, water chestnut,
     noix de coco|muscade|saint-jacques|st-jacques|petoncle|jambon|veau|kola, noix muscade, chataigne d eau,
     nuez moscada, nuez de coco|cola, castana de agua`,
 };
 
 export const SOY_VOCABULARY: AllergenVocabulary = {
-  terms:
+  keywords:
     'edamame, tofu, bean curd, tempeh, miso, natto, okara, yuba, kinako, shoyu, tamari, teriyaki',
   roots: 'soy, soja, soia',
-  possibleTerms: `textured|hydrolyzed|hydrolysed vegetable|plant protein, tvp, hvp, hoisin,
+  possibleKeywords: `textured|hydrolyzed|hydrolysed vegetable|plant protein, tvp, hvp, hoisin,
     proteine vegetale hydrolysee, proteina vegetal hidrolizada`,
   exclusions: 'soyeux, soyeuse',
 };
 
 export const LUPIN_VOCABULARY: AllergenVocabulary = {
-  terms: 'altramuz, altramuces, tarwi',
+  keywords: 'altramuz, altramuces, tarwi',
   roots: 'lupin',
 };

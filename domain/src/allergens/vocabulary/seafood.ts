@@ -1,7 +1,7 @@
 import type {AllergenVocabulary} from './allergenVocabulary';
 
 export const FISH_VOCABULARY: AllergenVocabulary = {
-  terms: `albacore, anchovy, anchovies, barramundi, basa, bass, seabass, bonito, bream, capelin, carp, caviar,
+  keywords: `albacore, anchovy, anchovies, barramundi, basa, bass, seabass, bonito, bream, capelin, carp, caviar,
     cod, eel, flounder, grouper, haddock, hake, halibut, herring, hoki, isinglass, katsuobushi, kipper, lox,
     mackerel, mahi, marlin, menhaden, mullet, pangasius, perch, pike, pilchard, plaice, pollack, pollock, roe,
     salmon, sardine, skipjack, snapper, sole, sprat, sturgeon, surimi, swai, tilapia, trout, tuna, turbot,
@@ -12,31 +12,31 @@ export const FISH_VOCABULARY: AllergenVocabulary = {
     lubina, merluza, sardina, trucha,
     lachs, pesce, tonno, acciughe`,
   roots: 'fish, fisch',
-  possibleTerms:
+  possibleKeywords:
     'seafood, worcestershire, worcester sauce, caesar dressing, dashi',
   exclusions:
     'shellfish, shell fish, crayfish, crawfish, cuttlefish, jellyfish',
 };
 
 export const CRUSTACEAN_VOCABULARY: AllergenVocabulary = {
-  terms: `crustacean, crustacea, shellfish, shell fish, crab, crabmeat, crawfish, crayfish, krill, langoustine, prawn, scampi,
+  keywords: `crustacean, crustacea, shellfish, shell fish, crab, crabmeat, crawfish, crayfish, krill, langoustine, prawn, scampi,
     crustace, crabe, crevette, ecrevisse, homard, langouste,
     crustaceo, marisco, bogavante, camaron, camarones, cangrejo, cigala, gamba, jaiba, langosta, langostino,
     krebstiere, garnelen, crostacei, gamberi`,
   roots: 'shrimp, lobster',
-  possibleTerms: 'seafood, fruit de mer, surimi, glucosamine, chitosan',
+  possibleKeywords: 'seafood, fruit de mer, surimi, glucosamine, chitosan',
   exclusions: 'crab apple',
 };
 
 export const MOLLUSC_VOCABULARY: AllergenVocabulary = {
-  terms: `mollusc, mollusk, abalone, calamari, clam, cockle, conch, cuttlefish, mussel, octopus, oyster,
+  keywords: `mollusc, mollusk, abalone, calamari, clam, cockle, conch, cuttlefish, mussel, octopus, oyster,
     quahog, scallop, snail, squid, whelk,
     mollusque, bulot, calmar, encornet, escargot, huitre, moule, palourde, petoncle, pieuvre, poulpe,
     saint|st jacques, seiche,
     molusco, almeja, berberecho, calamar, calamares, caracol, caracoles, mejillon, mejillones, ostion, ostiones, ostra,
     pota, pulpo, sepia, vieira,
     weichtiere, molluschi`,
-  possibleTerms: 'shellfish, shell fish, seafood, fruit de mer, marisco',
+  possibleKeywords: 'shellfish, shell fish, seafood, fruit de mer, marisco',
   exclusions:
     'oyster mushroom|cracker, crustacean shellfish, moule a la louche',
 };

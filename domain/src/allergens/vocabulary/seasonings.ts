@@ -1,26 +1,26 @@
 import type {AllergenVocabulary} from './allergenVocabulary';
 
 export const SESAME_VOCABULARY: AllergenVocabulary = {
-  terms:
+  keywords:
     'tahini, tahina, tahin, tahine, tehina, benne, benniseed, gingelly, gomasio, gomashio, ajonjoli',
   roots: 'sesam',
-  possibleTerms:
+  possibleKeywords:
     'halva, halvah, hummus, houmous, zaatar, za atar, furikake, baba ghanoush',
 };
 
 export const MUSTARD_VOCABULARY: AllergenVocabulary = {
-  terms: 'dijon, moutarde, mostaza, senf, senfsaat, senape',
+  keywords: 'dijon, moutarde, mostaza, senf, senfsaat, senape',
   roots: 'mustard',
 };
 
 export const CELERY_VOCABULARY: AllergenVocabulary = {
-  terms: 'celeriac, celeri, apio, apionabo, sedano',
+  keywords: 'celeriac, celeri, apio, apionabo, sedano',
   roots: 'celery, sellerie',
-  possibleTerms: 'mirepoix',
+  possibleKeywords: 'mirepoix',
 };
 
 export const SULPHITE_VOCABULARY: AllergenVocabulary = {
-  terms: `sulfur|sulphur dioxide, sulfurous|sulphurous acid, so 2, e|ins 220|221|222|223|224|225|226|227|228,
+  keywords: `sulfur|sulphur dioxide, sulfurous|sulphurous acid, so 2, e|ins 220|221|222|223|224|225|226|227|228,
     anhydride sulfureux, dioxyde de soufre, anhidrido sulfuroso, dioxido|bioxido de azufre,
     schwefeldioxid, anidride solforosa`,
   roots: 'sulfit, sulphit, solfit',

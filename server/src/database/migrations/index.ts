@@ -12,6 +12,7 @@ import {notificationsMigration} from './011-notifications';
 import {productRequestClientsMigration} from './012-product-request-clients';
 import {heartbeatsMigration} from './013-heartbeats';
 import {listItemTuplesMigration} from './014-list-item-tuples';
+import {receiptIdentifiersMigration} from './015-receipt-identifiers';
 
 /** SQL scripts by name, applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -29,4 +30,5 @@ export const migrationScripts: Record<string, string> = {
   '012-product-request-clients': productRequestClientsMigration,
   '013-heartbeats': heartbeatsMigration,
   '014-list-item-tuples': listItemTuplesMigration,
+  '015-receipt-identifiers': receiptIdentifiersMigration,
 };

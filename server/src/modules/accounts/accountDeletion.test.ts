@@ -8,7 +8,7 @@ import {
 } from '../../../../dev/testing';
 import {listStoredImageKeys} from '../media/testing/listStoredImageKeys';
 import {requestTestPayout} from '../payouts/testing/requestTestPayout';
-import {expectValidLedger} from '../rewards/testing/expectValidLedger';
+import {expectValidLedger} from '../ledger/testing/expectValidLedger';
 import {createPopulatedAccount} from './testing/createPopulatedAccount';
 
 let server;

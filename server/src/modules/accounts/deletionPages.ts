@@ -18,10 +18,10 @@ import {
 } from '../../security/expiringSignature';
 import {
   consumeCode,
+  findUserIdByEmail,
   sendCode,
   type CodeRequest,
-} from '../auth/signInCodeService';
-import {findUserIdByEmail} from '../auth/userRepository';
+} from '../auth';
 import {
   deleteAccount,
   deleteGuestData,

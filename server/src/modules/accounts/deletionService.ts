@@ -1,12 +1,12 @@
 import type {DeletionPreview} from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
-import {lockUser} from '../auth/userRepository';
-import {prepareListsForAccountDeletion} from '../lists/listRepository';
-import {removeOrphanedFilesJob} from '../media/mediaService';
-import {erasePayoutDestinations} from '../payouts/payoutRepository';
-import {getBalance} from '../rewards/ledgerService';
-import {deleteGuestTickets} from '../tickets/ticketRepository';
+import {lockUser} from '../auth';
+import {prepareListsForAccountDeletion} from '../lists';
+import {removeOrphanedFilesJob} from '../media';
+import {erasePayoutDestinations} from '../payouts';
+import {getBalance} from '../ledger';
+import {deleteGuestTickets} from '../tickets';
 import {
   deletePendingCode,
   deleteUser,

@@ -1,9 +1,8 @@
 import {unescapeScanValue} from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
-import type {StoredUser} from '../auth/userRepository';
-import {exportUserLists} from '../lists/changeRepository';
-import {exportEditedItems} from '../lists/editorRepository';
+import type {StoredUser} from '../auth';
+import {exportEditedItems, exportUserLists} from '../lists';
 
 interface ExportRule<ColumnName = string> {
   /** Selects the user's rows. The default compares `user_id`. */

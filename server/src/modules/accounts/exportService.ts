@@ -12,8 +12,8 @@ import {
   createSignature,
   isValidSignature,
 } from '../../security/expiringSignature';
-import type {StoredUser} from '../auth/userRepository';
-import {findMedia} from '../media/mediaRepository';
+import type {StoredUser} from '../auth';
+import {findMedia} from '../media';
 import {findOfferTitles, findRetailerNames} from './accountRepository';
 import {readUserRecords, type ExportedRecord} from './exportRepository';
 

@@ -5,7 +5,7 @@ import {
   startTestServer,
 } from '../../../../dev/testing';
 import {runPeriodicJob} from '../../jobs/testing/runPeriodicJob';
-import {waitForBlockedQuery} from '../../resilience/testing/userLock';
+import {waitForBlockedQuery} from '../../../test/resilience/testing/userLock';
 import {consumeCode, sendCode} from './signInCodeService';
 import {updateUser} from './userRepository';
 import {getAuthSubject, setStaffRole} from './userService';

@@ -7,7 +7,7 @@ import {
 } from '@cartpenny/domain';
 import type {DatabaseContext, ServerContext} from '../../context';
 import {calculateHmac} from '../../security/secrets';
-import {recordAuditEntry} from '../audit/auditRepository';
+import {recordAuditEntry} from '../audit';
 import {
   addDerivedUserFields,
   findOrInsertUser,

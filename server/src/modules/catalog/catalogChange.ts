@@ -1,8 +1,8 @@
 import {ApiError, createNotFoundError} from '@cartpenny/domain';
 import type {DatabaseContext} from '../../context';
 import type {Database} from '../../database/schema';
-import {recordAuditEntry} from '../audit/auditRepository';
-import {listRetailers} from '../offers/offerRepository';
+import {recordAuditEntry} from '../audit';
+import {listRetailers} from '../offers';
 import {lockRetailers, type RecordId} from './catalogRepository';
 import {findRegionMismatch} from './retailerIndex';
 

@@ -3,13 +3,13 @@ import type {
   CatalogPage,
   CatalogQuery,
   OfferPhase,
-  ReceiptTerm,
+  ReceiptIdentifier,
 } from '@cartpenny/domain';
 import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 import {createSearchCondition, selectPage} from './pageQueries';
 
-type StoredReceiptTerm = Tables['offerReceiptTerms'];
+type StoredReceiptIdentifier = Tables['offerReceiptIdentifiers'];
 
 function createPhaseExpression(now: Date): RawBuilder<OfferPhase> {
   return sql`case when ends_at < ${now} then 'ended' when starts_at > ${now} then 'scheduled' else 'live' end`;
@@ -107,12 +107,12 @@ export async function findActivatedOfferTypes(
   return new Map(rows.map(({importKey, cashBack}) => [importKey, cashBack]));
 }
 
-export function listReceiptTerms(
+export function listReceiptIdentifiers(
   database: Database,
   offerId: string,
-): Promise<ReceiptTerm[]> {
+): Promise<ReceiptIdentifier[]> {
   return database
-    .selectFrom('offerReceiptTerms')
+    .selectFrom('offerReceiptIdentifiers')
     .select(['retailerId', 'kind', 'value'])
     .where('offerId', '=', offerId)
     .orderBy('retailerId')
@@ -121,28 +121,30 @@ export function listReceiptTerms(
     .execute();
 }
 
-function selectTermValues(terms: StoredReceiptTerm[]): RawBuilder<unknown> {
-  return sql`select * from json_to_recordset(${JSON.stringify(terms)})
-    as term("offerId" uuid, "retailerId" uuid, kind text, value text)`;
+function selectIdentifierValues(
+  identifiers: StoredReceiptIdentifier[],
+): RawBuilder<unknown> {
+  return sql`select * from json_to_recordset(${JSON.stringify(identifiers)})
+    as identifier("offerId" uuid, "retailerId" uuid, kind text, value text)`;
 }
 
-/** Returns the offer id of each term that was not stored already. */
-export async function insertReceiptTerms(
+/** Returns the offer id of each identifier that was not stored already. */
+export async function insertReceiptIdentifiers(
   database: Database,
-  terms: StoredReceiptTerm[],
+  identifiers: StoredReceiptIdentifier[],
 ): Promise<string[]> {
   const {rows} = await sql<{offerId: string}>`
-    insert into offer_receipt_terms (offer_id, retailer_id, kind, value) ${selectTermValues(terms)}
+    insert into offer_receipt_identifiers (offer_id, retailer_id, kind, value) ${selectIdentifierValues(identifiers)}
     on conflict do nothing returning offer_id`.execute(database);
   return rows.map(({offerId}) => offerId);
 }
 
-export async function deleteReceiptTerms(
+export async function deleteReceiptIdentifiers(
   database: Database,
-  terms: StoredReceiptTerm[],
+  identifiers: StoredReceiptIdentifier[],
 ): Promise<void> {
-  await sql`delete from offer_receipt_terms
-    where (offer_id, retailer_id, kind, trim(value)) in (${selectTermValues(terms)})`.execute(
+  await sql`delete from offer_receipt_identifiers
+    where (offer_id, retailer_id, kind, trim(value)) in (${selectIdentifierValues(identifiers)})`.execute(
     database,
   );
 }

@@ -7,7 +7,7 @@ import {
 } from '@cartpenny/domain';
 import type {DatabaseContext} from '../../context';
 import type {Database} from '../../database/schema';
-import {isOfferImage} from '../offers/offerRepository';
+import {isOfferImage} from '../offers';
 import {
   applyChange,
   assertRetailersUsable,
@@ -15,12 +15,12 @@ import {
   type CatalogChange,
 } from './catalogChange';
 import {
-  deleteReceiptTerms,
+  deleteReceiptIdentifiers,
   detachUpload,
   findCatalogOffer,
   findOfferIds,
-  insertReceiptTerms,
-  listReceiptTerms,
+  insertReceiptIdentifiers,
+  listReceiptIdentifiers,
   lockCatalogOffer,
 } from './catalogOfferRepository';
 import {insertRecord, updateRecord, type RecordId} from './catalogRepository';
@@ -41,7 +41,7 @@ export async function getOfferDetail(
   if (!offer) {
     throw createNotFoundError('offer', id);
   }
-  return {...offer, receiptTerms: await listReceiptTerms(database, id)};
+  return {...offer, receiptTerms: await listReceiptIdentifiers(database, id)};
 }
 
 /** An offer's image is public, so it must be the admin's own upload and never a shopper's photo. */
@@ -90,9 +90,9 @@ export function createOffer(
         ...columns,
         importKey: isKeyUsed ? null : importKey,
       });
-      await insertReceiptTerms(
+      await insertReceiptIdentifiers(
         transaction,
-        receiptTerms.map(term => ({...term, offerId: id})),
+        receiptTerms.map(identifier => ({...identifier, offerId: id})),
       );
       return {id};
     },
@@ -129,13 +129,13 @@ export function updateOffer(
       if (offer.cashBack !== update.cashBack && offer.activationCount > 0) {
         throw createTypeChangeError();
       }
-      await deleteReceiptTerms(
+      await deleteReceiptIdentifiers(
         transaction,
-        removedReceiptTerms.map(term => ({...term, offerId})),
+        removedReceiptTerms.map(identifier => ({...identifier, offerId})),
       );
-      await insertReceiptTerms(
+      await insertReceiptIdentifiers(
         transaction,
-        receiptTerms.map(term => ({...term, offerId})),
+        receiptTerms.map(identifier => ({...identifier, offerId})),
       );
       return updateRecord(transaction, 'offers', offerId, {
         ...columns,

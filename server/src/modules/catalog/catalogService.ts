@@ -6,7 +6,7 @@ import {
 } from '@cartpenny/domain';
 import pg from 'pg';
 import type {DatabaseContext} from '../../context';
-import {listRetailers} from '../offers/offerRepository';
+import {listRetailers} from '../offers';
 import {
   applyChange,
   assertRetailersUsable,

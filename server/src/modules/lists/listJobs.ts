@@ -1,5 +1,5 @@
 import type {JobHandler} from '../../jobs/job';
-import {SESSION_IDLE_TIMEOUT_MS} from '../auth/sessionService';
+import {SESSION_IDLE_TIMEOUT_MS} from '../auth';
 import {deleteBatches} from './batchRepository';
 
 export const listJobHandlers: JobHandler[] = [

@@ -6,7 +6,7 @@ import {
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
-import {lockUser} from '../auth/userRepository';
+import {lockUser} from '../auth';
 import {readBatchState, writeBatch, type BatchRequest} from './batchRepository';
 import {findListChanges} from './changeRepository';
 import {ListBatch} from './ListBatch';

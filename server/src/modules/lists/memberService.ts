@@ -13,7 +13,7 @@ import {
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {generateToken, hashToken} from '../../security/secrets';
-import {lockUser} from '../auth/userRepository';
+import {lockUser} from '../auth';
 import {recordFormerEditor} from './editorRepository';
 import {
   findInvite,

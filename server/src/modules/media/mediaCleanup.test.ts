@@ -13,7 +13,7 @@ import {createTestTicket} from '../tickets/testing/ticketFactories';
 import {
   deleteAbandonedUploads,
   removeOrphanedFiles,
-  storeImage,
+  saveImage,
   UNREFERENCED_MEDIA_LIFETIME_MS,
 } from './mediaService';
 import {listStoredImageKeys} from './testing/listStoredImageKeys';
@@ -49,7 +49,7 @@ test('only old uploads that nothing references are deleted', async () => {
 test('an upload whose account is deleted before its row is written leaves no file', async () => {
   const initialKeys = await listStoredImageKeys(server);
   await expect(
-    storeImage(server.context, randomUUID(), await createTestImage()),
+    saveImage(server.context, randomUUID(), await createTestImage()),
   ).rejects.toThrow('foreign key');
   await server.advanceClock(HOUR_MS);
   await removeOrphanedFiles(server.context);

@@ -1,7 +1,7 @@
 import {HOUR_MS} from '@cartpenny/domain';
 import type {RouteHandlers} from '../../http/routeHandler';
 import type {RateLimit} from '../../security/rateLimiter';
-import {getReadableImagePath, storeImage} from './mediaService';
+import {getReadableImagePath, saveImage} from './mediaService';
 
 const USER_UPLOAD_LIMIT: RateLimit = {
   name: 'media-upload',
@@ -19,12 +19,12 @@ export const mediaHandlers: RouteHandlers<'media'> = {
   async uploadImage(context, {user, guestTicketId, ipAddress, file}) {
     if (user && !guestTicketId) {
       await context.rateLimiter.consumeQuota(USER_UPLOAD_LIMIT, user.id);
-      return {key: await storeImage(context, user.id, file)};
+      return {key: await saveImage(context, user.id, file)};
     }
     for (const subject of [guestTicketId!, ipAddress]) {
       await context.rateLimiter.consumeQuota(GUEST_UPLOAD_LIMIT, subject);
     }
-    return {key: await storeImage(context, null, file, guestTicketId)};
+    return {key: await saveImage(context, null, file, guestTicketId)};
   },
 
   getImage: async (context, {params, ...caller}) => ({

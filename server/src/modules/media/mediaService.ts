@@ -30,7 +30,7 @@ export const removeOrphanedFilesJob = defineJob<object>(
  * Stores an image and returns its key. The file is written before its row, so that no row lacks its file,
  * and counts as orphaned until then, so that a crash or an account deletion in between leaves no file.
  */
-export async function storeImage(
+export async function saveImage(
   {database, mediaStorage, clock}: ServerContext,
   userId: string | null,
   uploadedBytes: Buffer,

@@ -5,8 +5,7 @@ import {
   type NotificationQuery,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
-import type {SessionUser} from '../auth/sessionRepository';
-import {lockUser} from '../auth/userRepository';
+import {lockUser, type SessionUser} from '../auth';
 import {
   assignBatchNumber,
   deleteNotificationsBefore,

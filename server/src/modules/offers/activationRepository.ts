@@ -1,7 +1,7 @@
 import type {Activation} from '@cartpenny/domain';
 import {sql, type Expression, type Insertable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
-import type {StoredUser} from '../auth/userRepository';
+import type {StoredUser} from '../auth';
 
 export type NewActivation = Insertable<Tables['activations']>;
 

@@ -11,8 +11,7 @@ import {
   type OperationResult,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
-import type {SessionUser} from '../auth/sessionRepository';
-import type {StoredUser} from '../auth/userRepository';
+import type {SessionUser, StoredUser} from '../auth';
 import {
   insertActivations,
   listActivations,

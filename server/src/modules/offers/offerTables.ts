@@ -23,7 +23,7 @@ export interface OfferTables {
     revision: Generated<number>;
   };
   /** How a retailer's receipts print an offer's products. */
-  offerReceiptTerms: {
+  offerReceiptIdentifiers: {
     offerId: string;
     retailerId: string;
     kind: 'alias' | 'item_number';

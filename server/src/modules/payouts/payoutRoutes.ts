@@ -1,7 +1,7 @@
 import {HOUR_MS} from '@cartpenny/domain';
 import type {RouteHandlers} from '../../http/routeHandler';
 import type {RateLimit} from '../../security/rateLimiter';
-import {assertCashBackRegion} from '../auth/userService';
+import {assertCashBackRegion} from '../auth';
 import {
   deletePayoutAccount,
   findPayoutAccount,

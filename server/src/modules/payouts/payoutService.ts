@@ -9,10 +9,8 @@ import {
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
-import {lockUser} from '../auth/userRepository';
-import {assertCashBackRegion} from '../auth/userService';
-import {insertEntry} from '../rewards/ledgerRepository';
-import {getBalance} from '../rewards/ledgerService';
+import {assertCashBackRegion, lockUser} from '../auth';
+import {getBalance, insertEntry} from '../ledger';
 import {
   findPayoutByKey,
   findPayouts,

@@ -7,7 +7,7 @@ import {
 } from '../../../../dev/testing';
 import {startHttpServer} from '../../http/startHttpServer';
 import {PayPalClient} from '../../integrations/payPal/payPalClient';
-import {expectValidLedger} from '../rewards/testing/expectValidLedger';
+import {expectValidLedger} from '../ledger/testing/expectValidLedger';
 import {RESEND_PERIOD_MS} from './payoutTransitions';
 import {processPayout} from './processingService';
 import {requestTestPayout} from './testing/requestTestPayout';

@@ -1,7 +1,7 @@
 import {idSchema, instantSchema, payoutSchema} from '@cartpenny/domain';
 import {z} from 'zod';
 import type {DatabaseContext} from '../../context';
-import {recordAuditEntry} from '../audit/auditRepository';
+import {recordAuditEntry} from '../audit';
 import {assignUnconfirmedPayouts, findPayouts} from './payoutRepository';
 import {insertPayoutWithDebit} from './payoutService';
 

@@ -8,10 +8,10 @@ import {
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
-import {recordAuditEntry} from '../audit/auditRepository';
-import {lockUser} from '../auth/userRepository';
-import {createNotification} from '../notifications/notificationRepository';
-import {reverseDebit} from '../rewards/ledgerRepository';
+import {recordAuditEntry} from '../audit';
+import {lockUser} from '../auth';
+import {createNotification} from '../notifications';
+import {reverseDebit} from '../ledger';
 import {
   erasePayoutDestinations,
   findPayouts,

@@ -7,13 +7,12 @@ import {
   type ReceiptLine,
 } from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
-import type {StoredUser} from '../auth/userRepository';
-import {listActivations} from '../offers/activationRepository';
-import {findOffers, listRetailers} from '../offers/offerRepository';
+import type {StoredUser} from '../auth';
+import {findOffers, listActivations, listRetailers} from '../offers';
 import {matchReceiptLines, type OfferMatch} from './matching/matchReceiptLines';
 import {
   insertClaims,
-  listReceiptTerms,
+  listReceiptIdentifiers,
   type StoredReceipt,
 } from './receiptRepository';
 
@@ -44,8 +43,8 @@ export async function matchOffersToLines(
   retailerId: string | null,
 ): Promise<OfferMatch[]> {
   const offerIds = offers.map(({id}) => id);
-  const terms = retailerId
-    ? await listReceiptTerms(database, retailerId, offerIds)
+  const identifiers = retailerId
+    ? await listReceiptIdentifiers(database, retailerId, offerIds)
     : [];
   const matchableOffersById = new Map(
     offers.map(offer => [
@@ -58,7 +57,7 @@ export async function matchOffersToLines(
       },
     ]),
   );
-  for (const {offerId, kind, value} of terms) {
+  for (const {offerId, kind, value} of identifiers) {
     const offer = matchableOffersById.get(offerId)!;
     (kind === 'alias' ? offer.aliases : offer.itemNumbers).push(value);
   }

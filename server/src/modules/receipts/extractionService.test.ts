@@ -102,12 +102,12 @@ test('a waiting prefill is answered when OCR ends', async () => {
 
 test("the prefill matches by the chosen retailer's aliases and item numbers", async () => {
   const otherRetailer = await createTestRetailer(server);
-  const term = {offerId: offer.id, retailerId: otherRetailer.id};
+  const identifier = {offerId: offer.id, retailerId: otherRetailer.id};
   await server.database
-    .insertInto('offerReceiptTerms')
+    .insertInto('offerReceiptIdentifiers')
     .values([
-      {...term, kind: 'alias', value: 'MB TUB'},
-      {...term, kind: 'item_number', value: '4471'},
+      {...identifier, kind: 'alias', value: 'MB TUB'},
+      {...identifier, kind: 'item_number', value: '4471'},
     ])
     .execute();
   const imageKeys = [await uploadTestImage(user)];
@@ -134,7 +134,7 @@ test("the prefill matches by the chosen retailer's aliases and item numbers", as
 test('a receipt sent before OCR claims the eligible, undeclined offers that OCR finds', async () => {
   const declinedOffer = await createActivatedOffer();
   const shortOffer = await createActivatedOffer({minQuantity: 2});
-  const otherStoreOffer = await createActivatedOffer({
+  const otherRetailerOffer = await createActivatedOffer({
     retailerIds: [],
     title: 'Paper Towels',
   });
@@ -151,7 +151,7 @@ test('a receipt sent before OCR claims the eligible, undeclined offers that OCR 
       offer,
       declinedOffer,
       {...shortOffer, minQuantity: 1},
-      otherStoreOffer,
+      otherRetailerOffer,
     ].map(createOfferLine),
   });
 

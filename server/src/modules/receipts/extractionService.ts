@@ -9,8 +9,8 @@ import type {ServerContext} from '../../context';
 import {publishChange} from '../../database/changeFeed';
 import type {Database} from '../../database/schema';
 import {defineJob} from '../../jobs/job';
-import {lockUser, type StoredUser} from '../auth/userRepository';
-import {listRetailers} from '../offers/offerRepository';
+import {lockUser, type StoredUser} from '../auth';
+import {listRetailers} from '../offers';
 import {claimMatchedOffers} from './claimService';
 import {
   deleteFinishedExtractions,

@@ -7,9 +7,8 @@ import {
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {RateLimit} from '../../security/rateLimiter';
-import {lockUser, type StoredUser} from '../auth/userRepository';
-import {assertCashBackRegion} from '../auth/userService';
-import {listActivatedOffers} from '../offers/activationService';
+import {assertCashBackRegion, lockUser, type StoredUser} from '../auth';
+import {listActivatedOffers} from '../offers';
 import {findExtractedRetailerId, matchOffersToLines} from './claimService';
 import {
   findExtraction,

@@ -138,13 +138,13 @@ export async function lockOwnedImageKeys(
   return rows.map(({key}) => key);
 }
 
-export function listReceiptTerms(
+export function listReceiptIdentifiers(
   database: Database,
   retailerId: string,
   offerIds: string[],
-): Promise<Tables['offerReceiptTerms'][]> {
+): Promise<Tables['offerReceiptIdentifiers'][]> {
   return database
-    .selectFrom('offerReceiptTerms')
+    .selectFrom('offerReceiptIdentifiers')
     .selectAll()
     .where('retailerId', '=', retailerId)
     .where(sql<boolean>`offer_id = any(${offerIds})`)

@@ -11,11 +11,8 @@ import {
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
-import {lockUser, type StoredUser} from '../auth/userRepository';
-import {assertCashBackRegion} from '../auth/userService';
-import {listActivations} from '../offers/activationRepository';
-import {findOffers} from '../offers/offerRepository';
-import {assertRetailerExists} from '../offers/retailerService';
+import {assertCashBackRegion, lockUser, type StoredUser} from '../auth';
+import {assertRetailerExists, findOffers, listActivations} from '../offers';
 import {listEligibleOffers} from './claimService';
 import {applyExtraction, startExtraction} from './extractionService';
 import {assertImagesOwned} from './imageOwnership';

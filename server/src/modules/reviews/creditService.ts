@@ -12,9 +12,9 @@ import {
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
-import {updateReceipt} from '../receipts/receiptRepository';
-import {creditOffer, type CreditResult} from '../rewards/ledgerService';
-import {isRetailerMissing} from '../offers/retailerService';
+import {updateReceipt} from '../receipts';
+import {creditOffer, type CreditResult} from '../ledger';
+import {isRetailerMissing} from '../offers';
 import {saveConfirmedAliases} from './matchService';
 import {recordOutcome, type OfferCredit} from './outcomeService';
 import {

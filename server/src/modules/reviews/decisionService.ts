@@ -12,9 +12,9 @@ import {isDeepStrictEqual} from 'node:util';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {defineJob} from '../../jobs/job';
-import {recordAuditEntry} from '../audit/auditRepository';
-import {updateReceipt, type StoredReceipt} from '../receipts/receiptRepository';
-import {assertRetailerExists} from '../offers/retailerService';
+import {recordAuditEntry} from '../audit';
+import {updateReceipt, type StoredReceipt} from '../receipts';
+import {assertRetailerExists} from '../offers';
 import {saveLeases} from './leaseRepository';
 import {withReviewableReceipt} from './receiptLock';
 import {

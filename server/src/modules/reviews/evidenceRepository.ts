@@ -5,7 +5,7 @@ import type {
 } from '@cartpenny/domain';
 import {sql} from 'kysely';
 import type {Database} from '../../database/schema';
-import type {StoredReceipt} from '../receipts/receiptRepository';
+import type {StoredReceipt} from '../receipts';
 
 const MAX_DUPLICATE_COUNT = 10;
 

@@ -5,8 +5,8 @@ import {
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
-import {recordAuditEntry} from '../audit/auditRepository';
-import {lockUser} from '../auth/userRepository';
+import {recordAuditEntry} from '../audit';
+import {lockUser} from '../auth';
 import {
   countWaitingReceipts,
   lockNextReceiptIds,

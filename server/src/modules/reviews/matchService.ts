@@ -8,9 +8,8 @@ import {
   type ReviewOffer,
 } from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
-import {findOffers} from '../offers/offerRepository';
-import {matchOffersToLines} from '../receipts/claimService';
-import {getAliasKey} from '../receipts/matching/matchDescription';
+import {findOffers} from '../offers';
+import {getAliasKey, matchOffersToLines} from '../receipts';
 import {insertAlias} from './reviewRepository';
 
 const MIN_ALIAS_LETTER_COUNT = 4;

@@ -5,9 +5,9 @@ import {
   type ReceiptClaim,
   type ReceiptStatus,
 } from '@cartpenny/domain';
-import {recordAuditEntry} from '../audit/auditRepository';
-import {createNotification} from '../notifications/notificationRepository';
-import {listClaims, updateReceipt} from '../receipts/receiptRepository';
+import {recordAuditEntry} from '../audit';
+import {createNotification} from '../notifications';
+import {listClaims, updateReceipt} from '../receipts';
 import type {LockedReceipt} from './receiptLock';
 
 export interface OfferCredit {

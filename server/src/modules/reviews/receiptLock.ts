@@ -1,7 +1,7 @@
 import {ApiError, createNotFoundError} from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
-import {lockUser, type StoredUser} from '../auth/userRepository';
-import type {StoredReceipt} from '../receipts/receiptRepository';
+import {lockUser, type StoredUser} from '../auth';
+import type {StoredReceipt} from '../receipts';
 import {findReceiptOwner, lockReceipt} from './reviewRepository';
 
 /** A transaction that holds the locks of a shopper and of one of their receipts. */

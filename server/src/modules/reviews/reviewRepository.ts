@@ -1,7 +1,7 @@
 import type {DecisionStatus} from '@cartpenny/domain';
 import type {Insertable, Selectable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
-import type {NewClaim, StoredReceipt} from '../receipts/receiptRepository';
+import type {NewClaim, StoredReceipt} from '../receipts';
 
 type StoredDecision = Selectable<Tables['reviewDecisions']>;
 
@@ -94,10 +94,10 @@ export async function saveClaim(
 
 export async function insertAlias(
   transaction: Database,
-  alias: Omit<Tables['offerReceiptTerms'], 'kind'>,
+  alias: Omit<Tables['offerReceiptIdentifiers'], 'kind'>,
 ): Promise<void> {
   await transaction
-    .insertInto('offerReceiptTerms')
+    .insertInto('offerReceiptIdentifiers')
     .values({...alias, kind: 'alias'})
     .onConflict(conflict => conflict.doNothing())
     .execute();

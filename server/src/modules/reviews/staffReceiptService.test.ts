@@ -161,7 +161,7 @@ describe('flags', () => {
 describe('aliases', () => {
   const listAliases = () =>
     fixture.server.database
-      .selectFrom('offerReceiptTerms')
+      .selectFrom('offerReceiptIdentifiers')
       .selectAll()
       .where('offerId', '=', fixture.offer.id)
       .execute();

@@ -11,11 +11,13 @@ import {
   type StaffReceipt,
 } from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
-import type {StoredUser} from '../auth/userRepository';
-import {listActivations} from '../offers/activationRepository';
-import {findOffers} from '../offers/offerRepository';
-import {findExtractedRetailerId} from '../receipts/claimService';
-import {listClaims, type StoredReceipt} from '../receipts/receiptRepository';
+import type {StoredUser} from '../auth';
+import {findOffers, listActivations} from '../offers';
+import {
+  findExtractedRetailerId,
+  listClaims,
+  type StoredReceipt,
+} from '../receipts';
 import {
   findReceiptWithImages,
   listSuspectedDuplicates,

@@ -1,5 +1,6 @@
 import type {RouteHandlers} from '../../http/routeHandler';
-import {getBalance, listRewardEntries} from './ledgerService';
+import {getBalance} from '../ledger';
+import {listRewardEntries} from './activityService';
 
 export const rewardHandlers: RouteHandlers<'rewards'> = {
   getBalance: ({database, clock}, {user}) =>

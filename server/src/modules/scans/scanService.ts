@@ -13,8 +13,8 @@ import {
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
-import {lockUser} from '../auth/userRepository';
-import {listCachedProducts} from '../products/productService';
+import {lockUser} from '../auth';
+import {listCachedProducts} from '../products';
 import {
   clearScans,
   countOtherScans,

@@ -11,20 +11,20 @@ import type {Database} from '../../database/schema';
 
 const EXCERPT_LENGTH = 160;
 
-/** Every term must occur in the reference, an address, the name or a message. `strpos` has no wildcards to escape. */
+/** Every word must occur in the reference, an address, the name or a message. `strpos` has no wildcards to escape. */
 function createSearchCondition(search: string): RawBuilder<boolean> {
-  const termConditions = (search.match(/\S+/g) ?? []).map(
-    term => sql`(
+  const searchWordConditions = (search.match(/\S+/g) ?? []).map(
+    searchWord => sql`(
       strpos(
         lower(concat_ws(' ', '#' || left(tickets.id::text, 8), tickets.contact_email, users.email, users.display_name)),
-        lower(${term})
+        lower(${searchWord})
       ) > 0
       or exists (
         select from ticket_messages
-        where ticket_id = tickets.id and strpos(search_text, ${normalizeSearchText(term)}) > 0
+        where ticket_id = tickets.id and strpos(search_text, ${normalizeSearchText(searchWord)}) > 0
       ))`,
   );
-  return sql`${sql.join([sql`true`, ...termConditions], sql` and `)}`;
+  return sql`${sql.join([sql`true`, ...searchWordConditions], sql` and `)}`;
 }
 
 /** Lists open tickets by longest wait, and others by latest change. */

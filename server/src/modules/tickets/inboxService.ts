@@ -7,9 +7,9 @@ import {
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import {defineJob} from '../../jobs/job';
-import {recordAuditEntry} from '../audit/auditRepository';
-import {createNotification} from '../notifications/notificationRepository';
-import {findPayouts} from '../payouts/payoutRepository';
+import {recordAuditEntry} from '../audit';
+import {createNotification} from '../notifications';
+import {findPayouts} from '../payouts';
 import {findTicketAccount} from './inboxRepository';
 import {findTicket, updateTicket} from './ticketRepository';
 import {appendMessage, withLockedTicket} from './ticketService';

@@ -11,7 +11,7 @@ import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import type {RateLimit} from '../../security/rateLimiter';
 import {calculateHmac, hashToken} from '../../security/secrets';
-import {lockUser} from '../auth/userRepository';
+import {lockUser} from '../auth';
 import {
   findTicket,
   insertTicket,
@@ -91,7 +91,7 @@ async function assertLinksOwned(
   }
 }
 
-function storeTicket(
+function saveTicket(
   context: ServerContext,
   user: User | null,
   newTicket: NewTicket,
@@ -135,7 +135,7 @@ export async function createTicket(
   let ticket = await findTicket(database, newTicket.id);
   if (!ticket) {
     await consumeCreationQuotas(context, creator, newTicket.contactEmail);
-    await storeTicket(context, creator.user, newTicket);
+    await saveTicket(context, creator.user, newTicket);
     ticket = await findTicket(database, newTicket.id);
   }
   // An id is not a secret, so only a request that repeats the content counts as a retry.

@@ -11,9 +11,8 @@ import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import type {Caller} from '../../http/routeHandler';
 import type {RateLimit} from '../../security/rateLimiter';
-import {lockUser} from '../auth/userRepository';
-import {findMedia, transferTicketMedia} from '../media/mediaRepository';
-import {isUploadedBy} from '../media/mediaService';
+import {lockUser} from '../auth';
+import {findMedia, isUploadedBy, transferTicketMedia} from '../media';
 import {
   findTicket,
   insertTicketMessage,

@@ -71,7 +71,7 @@ export default function OfferDialog({
   row,
   onClose,
 }: EditorProps<CatalogOffer>): ReactElement {
-  // The offer is fetched once per edit: a refetch would replace the revision and terms that the save is compared with.
+  // The offer is fetched once per edit: a refetch would replace the revision and identifiers that the save is compared with.
   const query = useQuery({
     queryKey: ['editedOffer', row?.id],
     queryFn: () => row && api.catalog.getOffer({params: {id: row.id}}),

@@ -6,7 +6,7 @@ import {REGION_OPTIONS, useRetailerOptions} from '../catalogQueries';
 import FieldRow, {DATE_FIELD_PROPS} from '../components/FieldRow';
 import FormOptionField from '../components/FormOptionField';
 import type {OfferFormProps} from './offerForm';
-import ReceiptTermFields from './ReceiptTermFields';
+import ReceiptIdentifierFields from './ReceiptIdentifierFields';
 import RewardFields from './RewardFields';
 
 const CATEGORY_OPTIONS = Object.entries(OFFER_CATEGORY_LABELS).map(
@@ -83,7 +83,7 @@ export default function OfferFields({control}: OfferFormProps): ReactElement {
           {...DATE_FIELD_PROPS}
         />
       </FieldRow>
-      <ReceiptTermFields control={control} />
+      <ReceiptIdentifierFields control={control} />
     </Stack>
   );
 }

@@ -11,7 +11,7 @@ import {
   type offerFormSchema,
   type OfferInput,
   type OfferUpdate,
-  type ReceiptTerm,
+  type ReceiptIdentifier,
 } from '@cartpenny/domain';
 import type {Control, DefaultValues} from 'react-hook-form';
 import type {z} from 'zod';
@@ -69,17 +69,17 @@ export function createFormValues(
   };
 }
 
-function subtractTerms(
-  terms: ReceiptTerm[],
-  excludedTerms: ReceiptTerm[],
-): ReceiptTerm[] {
-  return terms.filter(
+function subtractIdentifiers(
+  identifiers: ReceiptIdentifier[],
+  excludedIdentifiers: ReceiptIdentifier[],
+): ReceiptIdentifier[] {
+  return identifiers.filter(
     ({retailerId, kind, value}) =>
-      !excludedTerms.some(
-        term =>
-          term.retailerId === retailerId &&
-          term.kind === kind &&
-          term.value === value,
+      !excludedIdentifiers.some(
+        identifier =>
+          identifier.retailerId === retailerId &&
+          identifier.kind === kind &&
+          identifier.value === value,
       ),
   );
 }
@@ -97,7 +97,10 @@ export function createOfferUpdate(
       .startsAt,
     endsAt: (storedDates.endsAt === enteredDates.endsAt ? offer : input).endsAt,
     revision: offer.revision,
-    receiptTerms: subtractTerms(input.receiptTerms, offer.receiptTerms),
-    removedReceiptTerms: subtractTerms(offer.receiptTerms, input.receiptTerms),
+    receiptTerms: subtractIdentifiers(input.receiptTerms, offer.receiptTerms),
+    removedReceiptTerms: subtractIdentifiers(
+      offer.receiptTerms,
+      input.receiptTerms,
+    ),
   };
 }

@@ -34,7 +34,7 @@ async function readCatalog() {
     union all select (to_jsonb(offers) - '{id,retailer_ids,revision}'::text[])::text from offers
     union all select (to_jsonb(stores) - '{id,retailer_id,import_key}'::text[])::text from stores
     union all select (to_jsonb(circular_deals) - '{id,retailer_id}'::text[])::text from circular_deals
-    union all select concat_ws(' ', name, kind, value) from offer_receipt_terms join retailers on id = retailer_id
+    union all select concat_ws(' ', name, kind, value) from offer_receipt_identifiers join retailers on id = retailer_id
     order by 1`.execute(server.database);
   return rows.map(({content}) => content).join('\n');
 }

@@ -17,7 +17,7 @@ import {
   submitTestReceipt,
   type TestReceiptOptions,
 } from '../../receipts/testing/submitTestReceipt';
-import {expectValidLedger} from '../../rewards/testing/expectValidLedger';
+import {expectValidLedger} from '../../ledger/testing/expectValidLedger';
 import {decideTestReceipt} from './decideTestReceipt';
 
 /** Each test has two reviewers, a shopper and an offer of its own, and must leave the ledger valid. */

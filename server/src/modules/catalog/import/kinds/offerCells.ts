@@ -2,12 +2,12 @@ import {
   OFFER_CATEGORIES,
   OFFER_CATEGORY_LABELS,
   offerFormSchema,
-  receiptTermSchema,
+  receiptIdentifierSchema,
   splitList,
   type IMPORT_COLUMNS,
   type OfferCategory,
   type OfferInput,
-  type ReceiptTerm,
+  type ReceiptIdentifier,
   type Retailer,
 } from '@cartpenny/domain';
 import {FieldError} from '../../catalogChange';
@@ -23,7 +23,7 @@ export type OfferField = keyof typeof IMPORT_COLUMNS.offers;
 type OfferCells = Record<OfferField, string>;
 
 const ZONED_TIME_PATTERN = /^[\d-]{10}T[\d:.]+(Z|[+-]\d\d:\d\d)$/;
-const TERM_KIND_BY_FIELD = {
+const IDENTIFIER_KIND_BY_FIELD = {
   receiptAliases: 'alias',
   itemNumbers: 'item_number',
 } as const;
@@ -71,27 +71,27 @@ function parseRetailers(
     .map(name => parseRetailerCell('retailerIds', name, retailerIndex));
 }
 
-function parseReceiptTerms(
-  field: keyof typeof TERM_KIND_BY_FIELD,
+function parseReceiptIdentifiers(
+  field: keyof typeof IDENTIFIER_KIND_BY_FIELD,
   cells: OfferCells,
   retailers: Retailer[],
   retailerIndex: RetailerIndex,
-): ReceiptTerm[] {
-  const kind = TERM_KIND_BY_FIELD[field];
+): ReceiptIdentifier[] {
+  const kind = IDENTIFIER_KIND_BY_FIELD[field];
   return splitList(cells[field]).flatMap(entry => {
     const [, retailerName, value = entry] = /^([^:]+):(.*)$/.exec(entry) ?? [];
-    const termRetailers = retailerName
+    const identifierRetailers = retailerName
       ? [parseRetailerCell(field, retailerName, retailerIndex)]
       : retailers;
     // The same number is another product at another retailer.
-    if (kind === 'item_number' && termRetailers.length > 1) {
+    if (kind === 'item_number' && identifierRetailers.length > 1) {
       throw new FieldError(
         field,
         `Name each number's retailer, like "${retailers[0]!.name}: ${entry}"`,
       );
     }
-    return termRetailers.map(({id}) => {
-      const {data, error} = receiptTermSchema.safeParse({
+    return identifierRetailers.map(({id}) => {
+      const {data, error} = receiptIdentifierSchema.safeParse({
         retailerId: id,
         kind,
         value,
@@ -128,8 +128,18 @@ export function parseOfferCells(
     startsAt: parseBoundary('startsAt'),
     endsAt: parseBoundary('endsAt'),
     receiptTerms: [
-      ...parseReceiptTerms('receiptAliases', cells, retailers, retailerIndex),
-      ...parseReceiptTerms('itemNumbers', cells, retailers, retailerIndex),
+      ...parseReceiptIdentifiers(
+        'receiptAliases',
+        cells,
+        retailers,
+        retailerIndex,
+      ),
+      ...parseReceiptIdentifiers(
+        'itemNumbers',
+        cells,
+        retailers,
+        retailerIndex,
+      ),
     ],
   });
   const mismatch = findRegionMismatch(retailers, offer.regions);

@@ -7,7 +7,7 @@ import {createTypeChangeError} from '../../catalogOfferService';
 import {
   findActivatedOfferTypes,
   findOfferIds,
-  insertReceiptTerms,
+  insertReceiptIdentifiers,
 } from '../../catalogOfferRepository';
 import {createOfferKey} from '../../importKeys';
 import {RetailerIndex} from '../../retailerIndex';
@@ -52,16 +52,19 @@ async function writeOffers(
     transaction,
     records.map(({importKey}) => importKey),
   );
-  const idsWithNewTerms = await insertReceiptTerms(
+  const idsWithNewIdentifiers = await insertReceiptIdentifiers(
     transaction,
     records.flatMap(({importKey, receiptTerms}) =>
-      receiptTerms.map(term => ({...term, offerId: offerIds.get(importKey)!})),
+      receiptTerms.map(identifier => ({
+        ...identifier,
+        offerId: offerIds.get(importKey)!,
+      })),
     ),
   );
   const {createdCount} = countWrites(writtenRows);
   const changedIds = new Set([
     ...writtenRows.map(({id}) => id),
-    ...idsWithNewTerms,
+    ...idsWithNewIdentifiers,
   ]);
   return {createdCount, updatedCount: changedIds.size - createdCount};
 }

@@ -1,0 +1,3 @@
+export * from './distance';
+export * from './postalCode';
+export * from './storeLocation';

@@ -1,3 +1,0 @@
-export * from './distance';
-export * from './postalCode';
-export * from './store';

@@ -1,0 +1,129 @@
+import {calculateMedian, sumBy} from './statistics';
+import type {Reading} from './textBox';
+import type {Models} from './models';
+
+export interface DecodedText extends Reading {
+  meanProbability: number;
+  alternatives: Reading[];
+}
+
+interface Glyph {
+  character: string;
+  probability: number;
+  firstStep: number;
+  lastStep: number;
+  /** The model's output at the step where `character` is most probable. */
+  classProbabilities: Float32Array;
+}
+
+const MIN_ALTERNATIVE_PROBABILITY = 0.01;
+/** The distance between glyphs, in character pitches, from which they are separate words. */
+const MIN_WORD_DISTANCE = 1.7;
+
+function isDigit(character: string): boolean {
+  return character >= '0' && character <= '9';
+}
+
+function decodeGlyphs(
+  values: Float32Array,
+  classCount: number,
+  alphabet: Models['alphabet'],
+): Glyph[] {
+  const glyphs: Glyph[] = [];
+  for (let step = 0; step < values.length / classCount; step++) {
+    const classProbabilities = values.subarray(
+      step * classCount,
+      (step + 1) * classCount,
+    );
+    const {character, classIndex} = alphabet.reduce((best, entry) =>
+      classProbabilities[entry.classIndex]! >
+      classProbabilities[best.classIndex]!
+        ? entry
+        : best,
+    );
+    const probability = classProbabilities[classIndex]!;
+    const previous = glyphs.at(-1);
+    if (previous?.character === character && previous.lastStep === step - 1) {
+      Object.assign(
+        previous,
+        {lastStep: step},
+        probability > previous.probability && {probability, classProbabilities},
+      );
+    } else if (character !== '') {
+      glyphs.push({
+        character,
+        probability,
+        firstStep: step,
+        lastStep: step,
+        classProbabilities,
+      });
+    }
+  }
+  return glyphs;
+}
+
+/** The model often omits spaces. Receipts are monospaced, so the distance between glyphs restores them. */
+function restoreSpaces(glyphs: Glyph[]): string[] {
+  const positions = glyphs.map(glyph => (glyph.firstStep + glyph.lastStep) / 2);
+  const distances = positions
+    .slice(1)
+    .map((position, index) => position - positions[index]!);
+  const medianDistance = calculateMedian(distances);
+  const letterDistances = distances.filter(
+    distance => distance <= 1.5 * medianDistance,
+  );
+  const pitch =
+    sumBy(letterDistances, distance => distance) / letterDistances.length;
+  return glyphs.map(({character}, index) =>
+    index > 0 && distances[index - 1]! >= MIN_WORD_DISTANCE * pitch
+      ? ` ${character}`
+      : character,
+  );
+}
+
+function joinCharacters(characters: string[]): string {
+  return characters.join('').replace(/ +/g, ' ').trim();
+}
+
+/** Decodes CTC output greedily. Each alternative replaces one character with a less probable digit. */
+export function decodeText(
+  values: Float32Array,
+  classCount: number,
+  alphabet: Models['alphabet'],
+): DecodedText {
+  const glyphs = decodeGlyphs(values, classCount, alphabet);
+  const characters = restoreSpaces(glyphs);
+  const visibleGlyphs = glyphs.filter(glyph => glyph.character !== ' ');
+  const digitGlyphs = glyphs.filter(glyph => isDigit(glyph.character));
+  const digitClasses = alphabet.filter(entry => isDigit(entry.character));
+  const meanProbability =
+    sumBy(visibleGlyphs, glyph => glyph.probability) /
+    Math.max(1, visibleGlyphs.length);
+  return {
+    text: joinCharacters(characters),
+    confidence:
+      digitGlyphs.length > 0
+        ? Math.min(...digitGlyphs.map(glyph => glyph.probability))
+        : meanProbability,
+    meanProbability,
+    alternatives: glyphs.flatMap((glyph, index) =>
+      digitClasses.flatMap(({character, classIndex}) => {
+        const confidence = glyph.classProbabilities[classIndex]!;
+        return character !== glyph.character &&
+          confidence >= MIN_ALTERNATIVE_PROBABILITY
+          ? [
+              {
+                text: joinCharacters(
+                  characters.with(
+                    index,
+                    characters[index]!.slice(0, -1) + character,
+                  ),
+                ),
+                confidence,
+              },
+            ]
+          : [];
+      }),
+    ),
+  };
+}

@@ -1,0 +1,2 @@
+export {accountHandlers} from './accountRoutes';
+export {createDeletionPages} from './deletionPages';

@@ -1,0 +1,2 @@
+export {recordAuditEntry} from './auditRepository';
+export type {AuditTables} from './auditTables';

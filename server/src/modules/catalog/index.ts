@@ -1,0 +1,4 @@
+export {catalogJobHandlers} from './catalogJobs';
+export {catalogHandlers} from './catalogRoutes';
+export type {CatalogTables} from './catalogTables';
+export {importCatalog} from './import/importCatalog';

@@ -1,0 +1,2 @@
+export {circularHandlers} from './circularRoutes';
+export type {CircularTables} from './circularTables';

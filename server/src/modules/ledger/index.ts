@@ -1,0 +1,4 @@
+export {checkLedgerInvariants} from './ledgerInvariants';
+export {insertEntry, listEntries, reverseDebit} from './ledgerRepository';
+export {creditOffer, getBalance, type CreditResult} from './ledgerService';
+export type {LedgerTables} from './ledgerTables';

@@ -1,0 +1,4 @@
+export {notificationJobHandlers} from './notificationJobs';
+export {createNotification} from './notificationRepository';
+export {notificationHandlers} from './notificationRoutes';
+export type {NotificationTables} from './notificationTables';

@@ -1,0 +1,4 @@
+export {importProducts} from './importService';
+export {productHandlers} from './productRoutes';
+export {listCachedProducts} from './productService';
+export type {ProductTables} from './productTables';

@@ -1,0 +1,207 @@
+import {maxBy} from '../../../integrations/ocr/statistics';
+import {isSameProduct, type Item} from './parseItems';
+import {parseRow} from './parseRow';
+import {getAmountConfidence, type ReceiptRow} from './receiptRow';
+import {reconcileRows, type Reconciliation} from './reconcile';
+import {calculateSimilarity} from './textSimilarity';
+
+interface Correction {
+  rowIndex: number;
+  row: ReceiptRow;
+  probability: number;
+}
+
+const MAX_CORRECTION_COUNT = 80;
+/** Among many combinations one would fit by chance, so only the most probable corrections are combined. */
+const MAX_COMBINED_COUNT = 12;
+const MAX_COMBINATION_SIZE = 3;
+const MIN_COMBINATION_PROBABILITY = 0.005;
+
+type RowChange = [fields: Partial<ReceiptRow>, probability: number];
+
+/** The position of the point in "3 49 F", "349" or "89 F". */
+const LOST_DECIMAL_POINT_PATTERN =
+  /(?<=[ $]\d{1,3})\W?(?=\d\d(?: ?[A-Z]{1,2}| 0)?$)|(?<= )(?=\d\d ?[A-Z]$)/;
+
+/** Lists the amounts that other rows and readings give for the same text. */
+function listRepeatedAmounts(
+  row: ReceiptRow,
+  otherRows: ReceiptRow[],
+): RowChange[] {
+  const errorProbability =
+    row.amountCents === null ? 0.5 : 1.1 - getAmountConfidence(row);
+  return otherRows
+    .filter(
+      other =>
+        other.amountCents !== null &&
+        other.kind === row.kind &&
+        (isSameProduct(row, other) ||
+          calculateSimilarity(row.text, other.text) >= 0.7),
+    )
+    .map(({amountCents}) => [{amountCents}, errorProbability]);
+}
+
+/** Lists the changes to `row`, which holds the price of `item`. */
+function listItemChanges(
+  row: ReceiptRow,
+  item: Item,
+  items: Item[],
+): RowChange[] {
+  if (item.quantity) {
+    const {expectedCents} = item.quantity;
+    return expectedCents ? [[{amountCents: expectedCents}, 0.6]] : [];
+  }
+  const isUncertain = !row.isInPriceColumn || !item.description;
+  // Recognition drops a minus sign more often than any other character.
+  const changes: RowChange[] = [
+    [{amountCents: -item.amountCents}, isUncertain ? 0.5 : 0.02],
+  ];
+  if (isUncertain || (!item.itemCode && item === items[0])) {
+    changes.push([{kind: 'note'}, isUncertain ? 0.6 : 0.02]);
+  }
+  if (item === items.at(-1) && !item.itemCode) {
+    changes.push([{kind: 'subtotal'}, 0.1]);
+  }
+  return changes;
+}
+
+/** Tests for a total or tender above a greater total, which can be a product: "BALL", "CHARGER", "TENDERS". */
+function canBeProduct(row: ReceiptRow, rows: ReceiptRow[]): boolean {
+  return (
+    ['total', 'tender', 'change'].includes(row.kind) &&
+    rows
+      .slice(rows.indexOf(row))
+      .some(
+        ({kind, amountCents}) =>
+          kind === 'total' && (amountCents ?? 0) > row.amountCents!,
+      )
+  );
+}
+
+/** Lists other readings of `row`. Each has evidence of its own: no amount is derived from the total. */
+function listRowChanges(
+  row: ReceiptRow,
+  {rows, items}: Reconciliation,
+  otherRows: ReceiptRow[],
+): RowChange[] {
+  const texts = row.boxes.map(box => box.text);
+  const item = items.find(candidate => candidate.rows.includes(row));
+  const changes = row.boxes.flatMap((box, boxIndex) =>
+    box.alternatives.map(({text, confidence}): RowChange => [
+      parseRow(texts.with(boxIndex, text)),
+      confidence,
+    ]),
+  );
+  if (item && row.amountCents === null) {
+    return changes;
+  }
+  changes.push(...listRepeatedAmounts(row, otherRows));
+  if (row.amountCents === null) {
+    changes.push([
+      parseRow([row.text.replace(LOST_DECIMAL_POINT_PATTERN, '.')]),
+      0.5,
+    ]);
+  } else if (item) {
+    changes.push(...listItemChanges(row, item, items));
+  } else if (row.kind === 'description' && row.description) {
+    // A check mark beside a price is read as a minus sign.
+    changes.push([{amountCents: Math.abs(row.amountCents)}, 0.35]);
+  } else if (canBeProduct(row, rows)) {
+    changes.push([{kind: 'description'}, 0.2]);
+  }
+  return changes;
+}
+
+function listCorrections(
+  reconciliation: Reconciliation,
+  otherRows: ReceiptRow[],
+): Correction[] {
+  const corrections = reconciliation.rows
+    .flatMap((row, rowIndex) =>
+      listRowChanges(row, reconciliation, otherRows).map(
+        ([fields, probability]) => ({
+          rowIndex,
+          row: {...row, ...fields},
+          probability,
+        }),
+      ),
+    )
+    .sort((left, right) => right.probability - left.probability);
+  const getKey = (row: ReceiptRow, rowIndex: number): string =>
+    `${rowIndex} ${row.kind} ${row.amountCents}`;
+  const knownKeys = new Set(reconciliation.rows.map(getKey));
+  return corrections
+    .filter(
+      ({row, rowIndex}) =>
+        row.amountCents !== null &&
+        !knownKeys.has(getKey(row, rowIndex)) &&
+        knownKeys.add(getKey(row, rowIndex)),
+    )
+    .slice(0, MAX_CORRECTION_COUNT);
+}
+
+function getProbability(combination: Correction[]): number {
+  return combination.reduce(
+    (product, {probability}) => (product * probability) / 2,
+    1,
+  );
+}
+
+function listCombinations(corrections: Correction[]): Correction[][] {
+  let combinations: Correction[][] = [[]];
+  for (const correction of corrections.slice(0, MAX_COMBINED_COUNT)) {
+    const extensible = combinations.filter(
+      combination =>
+        combination.length < MAX_COMBINATION_SIZE &&
+        combination.every(({rowIndex}) => rowIndex !== correction.rowIndex),
+    );
+    combinations = [
+      ...combinations,
+      ...extensible.map(combination => [...combination, correction]),
+    ];
+  }
+  return [
+    ...combinations.slice(1),
+    ...corrections.slice(MAX_COMBINED_COUNT).map(correction => [correction]),
+  ].filter(
+    combination => getProbability(combination) >= MIN_COMBINATION_PROBABILITY,
+  );
+}
+
+/**
+ * Returns the most probable correction that makes the receipt add up to its
+ * total, or failing that to its subtotal; otherwise `reconciliation` itself.
+ * `otherRows` are all rows of all readings of the same images.
+ */
+export function correctRows(
+  reconciliation: Reconciliation,
+  otherRows: ReceiptRow[],
+): Reconciliation {
+  const candidates = listCombinations(
+    listCorrections(reconciliation, otherRows),
+  )
+    .map(combination => ({
+      ...reconcileRows(
+        combination.reduce(
+          (rows, {rowIndex, row}) => rows.with(rowIndex, row),
+          reconciliation.rows,
+        ),
+      ),
+      probability: getProbability(combination),
+    }))
+    .filter(({isReconciled, matchesSubtotal}) =>
+      reconciliation.matchesSubtotal
+        ? isReconciled && matchesSubtotal
+        : isReconciled || matchesSubtotal,
+    );
+  const reconciledCandidates = candidates.filter(
+    ({isReconciled}) => isReconciled,
+  );
+  // The weight favors a total that the tender rows confirm.
+  return (
+    maxBy(
+      reconciledCandidates.length > 0 ? reconciledCandidates : candidates,
+      ({probability, totalWeight}) => Math.log(probability) + 2 * totalWeight,
+    ) ?? reconciliation
+  );
+}

@@ -1,0 +1,16 @@
+export {findExtractedRetailerId, matchOffersToLines} from './claimService';
+export {getAliasKey} from './matching/matchDescription';
+export {
+  createReceiptExtractor,
+  type KnownRetailer,
+} from './reading/createReceiptExtractor';
+export type {ReceiptExtractor} from './reading/receiptExtractor';
+export {receiptJobHandlers} from './receiptJobs';
+export {
+  listClaims,
+  updateReceipt,
+  type NewClaim,
+  type StoredReceipt,
+} from './receiptRepository';
+export {receiptHandlers} from './receiptRoutes';
+export type {ReceiptTables} from './receiptTables';

@@ -1,0 +1,48 @@
+import {availableParallelism} from 'node:os';
+import type Piscina from 'piscina';
+import {createThreadPool} from '../../../integrations/threadPool';
+import {extractReceipt} from './extractReceipt';
+import type {OcrTask, RunTask} from './ocrThread';
+import type {ReceiptExtractor} from './receiptExtractor';
+
+export type {KnownRetailer, ReceiptExtractor} from './receiptExtractor';
+
+/** Each thread holds its own copy of both models. */
+export const OCR_THREAD_COUNT = Math.min(2, availableParallelism());
+
+/** Threads start, and load the models, on the first extraction. */
+export function createReceiptExtractor({
+  modelDirectory,
+}: {modelDirectory?: string} = {}): ReceiptExtractor {
+  let pool: Piscina<OcrTask> | undefined;
+  let isClosed = false;
+
+  function startPool(): Piscina<OcrTask> {
+    // Native code does not see a worker's process.env, so this is set before the workers start.
+    process.env.ORT_DISABLE_TELEMETRY = '1';
+    return createThreadPool(__dirname, 'ocrThread', {
+      minThreads: OCR_THREAD_COUNT,
+      maxThreads: OCR_THREAD_COUNT,
+      workerData: {modelDirectory},
+    });
+  }
+
+  const runTask: RunTask = (name, ...taskArguments) => {
+    if (isClosed) {
+      return Promise.reject(new Error('ReceiptExtractor is closed'));
+    }
+    pool ??= startPool();
+    return pool.run({name, taskArguments});
+  };
+
+  return {
+    extractReceipt: (images, retailers) =>
+      extractReceipt(runTask, images, retailers),
+    async close() {
+      if (!isClosed) {
+        isClosed = true;
+        await pool?.close();
+      }
+    },
+  };
+}

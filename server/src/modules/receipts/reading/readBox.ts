@@ -1,0 +1,111 @@
+import type {DetectedPage} from './detectPage';
+import type {RunTask} from './ocrThread';
+import type {ReadingPass} from './readingPasses';
+import type {DecodedText} from '../../../integrations/ocr/decodeText';
+import type {CropVariant} from '../../../integrations/ocr/recognizeText';
+import {maxBy, sumBy} from '../../../integrations/ocr/statistics';
+import {
+  extendBoxLeft,
+  getCenterY,
+  type TextBox,
+} from '../../../integrations/ocr/textBox';
+
+export type DecodedBox = TextBox & DecodedText;
+
+/** A date at the start of a box, whose month can have lost a digit or both. */
+const TRUNCATED_DATE_PATTERN = /^\D?[012]?(?<dayAndYear>\/\d\d?\/\d\d)/;
+/** In box heights; about three characters. */
+const DATE_MARGIN = 1.3;
+const MIN_EXTENDED_DATE_CONFIDENCE = 0.7;
+
+/** Returns the reading whose numbers the other readings support most, with the others as its alternatives. */
+function mergeReadings(readings: DecodedText[]): DecodedText {
+  const getNumbers = ({text}: DecodedText): string =>
+    text.replace(/[^\d.]/g, '');
+  const bestReading = maxBy(
+    readings,
+    reading =>
+      reading.meanProbability +
+      sumBy(readings, other =>
+        getNumbers(other) === getNumbers(reading) ? other.confidence : 0,
+      ),
+  )!;
+  return {
+    ...bestReading,
+    alternatives: readings
+      .flatMap(({text, confidence, alternatives}) => [
+        {text, confidence},
+        ...alternatives,
+      ])
+      .filter(({text}) => text !== bestReading.text),
+  };
+}
+
+/** Detection can end a box at a shadow's edge or a faint digit. Reads a truncated date again with a left margin. */
+async function extendTruncatedDate(
+  runTask: RunTask,
+  {image, area, boxes}: DetectedPage,
+  box: DecodedBox,
+  {crops}: ReadingPass,
+): Promise<DecodedBox> {
+  const dayAndYear = TRUNCATED_DATE_PATTERN.exec(box.text)?.groups!.dayAndYear;
+  if (!dayAndYear) {
+    return box;
+  }
+  // The margin stops at the previous box, whose last digit would join the month.
+  const previousBoxes = boxes.filter(
+    other =>
+      other.left < box.left &&
+      Math.abs(getCenterY(other, other.right) - getCenterY(box, box.left)) <
+        box.height / 2,
+  );
+  const extendedBox = extendBoxLeft(
+    box,
+    Math.max(
+      box.left - DATE_MARGIN * box.height,
+      ...previousBoxes.map(({right}) => Math.min(right, box.left)),
+    ),
+  );
+  const readings = await Promise.all(
+    crops.map(crop =>
+      runTask('recognizeBox', image, area.textAngle, extendedBox, {
+        ...crop,
+        removesShadows: true,
+      }),
+    ),
+  );
+  const datePattern = new RegExp(`^\\D*(?:0?[1-9]|1[012])${dayAndYear}`);
+  const dateReadings = readings.filter(
+    ({text, confidence}) =>
+      datePattern.test(text) && confidence >= MIN_EXTENDED_DATE_CONFIDENCE,
+  );
+  return dateReadings.length > 0
+    ? {...extendedBox, ...mergeReadings(dateReadings)}
+    : box;
+}
+
+export async function readBox(
+  runTask: RunTask,
+  page: DetectedPage,
+  box: TextBox,
+  pass: ReadingPass,
+): Promise<DecodedBox> {
+  const [firstCrop, ...otherCrops] = pass.crops;
+  const recognizeCrop = (crop: CropVariant): Promise<DecodedText> =>
+    runTask('recognizeBox', page.image, page.area.textAngle, box, crop);
+  const firstReading =
+    page.probeReadings?.get(box) ?? (await recognizeCrop(firstCrop));
+  const hasNumber = /[.,/-] ?\d\d|\d{9}/.test(firstReading.text);
+  const isConfident =
+    Math.min(
+      hasNumber ? firstReading.confidence : 1,
+      firstReading.meanProbability,
+    ) >= pass.minConfidence;
+  const reading = isConfident
+    ? firstReading
+    : mergeReadings([
+        firstReading,
+        ...(await Promise.all(otherCrops.map(recognizeCrop))),
+      ]);
+  return extendTruncatedDate(runTask, page, {...box, ...reading}, pass);
+}

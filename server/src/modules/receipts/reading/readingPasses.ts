@@ -1,0 +1,41 @@
+import type {CropVariant} from '../../../integrations/ocr/recognizeText';
+
+export interface ReadingPass {
+  /** The thickness to which text components are scaled for detection, in pixels. */
+  textThickness: number;
+  verticalStretch?: number;
+  /** The first crop is always read, and the others only for a reading below `minConfidence`. */
+  crops: [CropVariant, ...CropVariant[]];
+  minConfidence: number;
+}
+
+export const FIRST_PASS: ReadingPass = {
+  textThickness: 8,
+  crops: [
+    {heightScale: 1, widthStretch: 1},
+    {heightScale: 1.2, widthStretch: 1.4},
+    {heightScale: 0.88, widthStretch: 1.15},
+  ],
+  minConfidence: 0.8,
+};
+
+/** Detects at a higher resolution, which finds faint prices and separates touching rows. */
+const SECOND_PASS: ReadingPass = {
+  textThickness: 12,
+  crops: [
+    {heightScale: 1.1, widthStretch: 1.3},
+    {heightScale: 1.3, widthStretch: 1.7},
+    {heightScale: 0.95, widthStretch: 1},
+  ],
+  minConfidence: 0.95,
+};
+
+/** Whether detection fuses tightly spaced rows varies with the scale, so each retry uses another. */
+export const RETRY_PASSES: ReadingPass[] = [
+  SECOND_PASS,
+  {...FIRST_PASS, textThickness: 10, verticalStretch: 1.6},
+  {...FIRST_PASS, textThickness: 17},
+];
+
+/** Detects at a low resolution, at which the model finds letters as large as a logo's. */
+export const LOGO_PASS: ReadingPass = {...FIRST_PASS, textThickness: 3};

@@ -1,0 +1,3 @@
+export {reviewJobHandlers} from './reviewJobs';
+export {reviewHandlers} from './reviewRoutes';
+export type {ReviewTables} from './reviewTables';

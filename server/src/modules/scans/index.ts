@@ -1,0 +1,2 @@
+export {scanHandlers} from './scanRoutes';
+export type {ScanTables} from './scanTables';

@@ -1,0 +1,2 @@
+export {storeLocatorHandlers} from './storeLocatorRoutes';
+export type {StoreLocatorTables} from './storeLocatorTables';

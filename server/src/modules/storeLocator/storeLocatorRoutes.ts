@@ -1,0 +1,7 @@
+import type {RouteHandlers} from '../../http/routeHandler';
+import {searchStores} from './storeLocatorService';
+
+export const storeLocatorHandlers: RouteHandlers<'storeLocator'> = {
+  listStores: ({database}, {user, query}) =>
+    searchStores(database, {...query, region: user?.region ?? query.region}),
+};
