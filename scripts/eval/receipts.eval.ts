@@ -1,10 +1,10 @@
+import {sumBy} from 'es-toolkit';
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {ReceiptExtraction} from '@cartpenny/domain';
 import sharp from 'sharp';
 import {compareLines} from '../../dev/receipts/scoreExtraction';
 import {createReceiptExtractor} from '../../server/src/modules/receipts/reading/createReceiptExtractor';
-import {sumBy} from '../../server/src/integrations/ocr/statistics';
 
 /** A null field is illegible and is not scored. */
 interface ReceiptLabel {

@@ -23,18 +23,3 @@ function serializeError(error: unknown): object {
 export function createLogger(level: LevelWithSilent): Logger {
   return pino({level, serializers: {error: serializeError}});
 }
-
-/**
- * Writes the lines of one event-loop iteration in one system call. A crash loses those
- * lines, so a line that recovery depends on must use `createLogger`.
- */
-export function createBatchingLogger(level: LevelWithSilent): Logger {
-  const destination = pino.destination();
-  const lines: string[] = [];
-  const write = (line: string): void => {
-    if (lines.push(line) === 1) {
-      setImmediate(() => destination.write(lines.splice(0).join('')));
-    }
-  };
-  return pino({level}, {write});
-}

@@ -5,7 +5,6 @@ import {
   type ServerContext,
 } from './context';
 import {createHttpApp} from './http/createHttpApp';
-import {createMessageClasses} from './http/messageClasses';
 import {createMetricsApp} from './http/metrics';
 import {startHttpServer, type RunningHttpServer} from './http/startHttpServer';
 import {startWorker} from './jobs/worker';
@@ -19,8 +18,7 @@ function startApiServer(context: ServerContext): Promise<RunningHttpServer> {
   // An unreadable blocklist stops start-up instead of the first link check.
   context.getBlocklist();
   const {PORT, HOST} = context.config;
-  const app = createHttpApp(context);
-  return startHttpServer(app, PORT, HOST, createMessageClasses(app));
+  return startHttpServer(createHttpApp(context), PORT, HOST);
 }
 
 async function runServer(): Promise<void> {

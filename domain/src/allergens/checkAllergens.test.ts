@@ -129,7 +129,7 @@ describe.each(Object.entries(CASES))('%s', (_title, cases) => {
   });
 });
 
-test('P4: flags cashews, but not tigernuts, nutmeg or butternut squash, and keeps a tag', () => {
+test('flags cashews, but not tigernuts, nutmeg or butternut squash, and keeps a tag', () => {
   const ingredients = 'tigernuts, tiger nuts, nutmeg, butternut squash';
   expect(getStatus({ingredients}, 'nuts')).toBe('none_listed');
   expect(getStatus({ingredients: `${ingredients}, cashews`}, 'nuts')).toBe(
@@ -141,7 +141,7 @@ test('P4: flags cashews, but not tigernuts, nutmeg or butternut squash, and keep
 });
 
 test.each([null, '', ' - ', 'молоко, сахар, E322'])(
-  'P3: ingredients %j without tags give no_data',
+  'ingredients %j without tags give no_data',
   ingredients => {
     expect(getStatus({ingredients}, 'milk')).toBe('no_data');
   },

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {getItemKey} from './itemKey';
 import {PROPERTY_OPTIONS, typeNameArbitrary} from './testing/arbitraries';
 
-test('L8: case and Unicode form do not change the key', () => {
+test('case and Unicode form do not change the key', () => {
   expect(
     new Set(['Öl', 'öl', 'öl'.normalize('NFD')].map(getItemKey)).size,
   ).toBe(1);

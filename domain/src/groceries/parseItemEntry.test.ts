@@ -18,7 +18,7 @@ test.each([...cases, ...extendedCases])(
   },
 );
 
-test.each(['milk 0.5 l', '1/2 gallon milk'])('L9: %s stays whole', text => {
+test.each(['milk 0.5 l', '1/2 gallon milk'])('%s stays whole', text => {
   expect(parseItemEntry(text)).toEqual([{text, quantity: 1}]);
 });
 

@@ -16,7 +16,7 @@ test('adds allergens that only the ingredients name, and keeps every tag', () =>
   });
 });
 
-test('P3: missing data differs from none listed', () => {
+test('missing data differs from none listed', () => {
   expect(summarizeAllergens(EMPTY_PRODUCT).hasData).toBe(false);
   expect(
     summarizeAllergens({...EMPTY_PRODUCT, ingredients: 'Lettuce'}),

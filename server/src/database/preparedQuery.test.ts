@@ -1,6 +1,5 @@
 import {sql} from 'kysely';
 import {startTestServer, type TestServer} from '../../../dev/testing';
-import {createBatchedLookup} from './batchedLookup';
 import {prepareQuery, type Placeholders} from './preparedQuery';
 
 let server: TestServer;
@@ -29,26 +28,6 @@ test("a prepared query binds values by name and reuses one statement on the tran
       where statement like '%signed_difference'`.execute(transaction);
     expect(rows).toEqual([{callCount: 2}]);
   }));
-
-test('concurrent lookups share a query, and a lookup never joins a query that has started', async () => {
-  const batches: string[][] = [];
-  let lateLookup: Promise<unknown> | undefined;
-  const findRow = createBatchedLookup<{key: string; queryCount: number}>(
-    async (database, {keys}) => {
-      const queryCount = batches.push([...keys]);
-      lateLookup ??= findRow(database, 'a');
-      return ['b', 'a'].map(key => ({key, queryCount}));
-    },
-    row => row.key,
-  );
-  expect(
-    await Promise.all(
-      ['a', 'b', 'c'].map(key => findRow(server.database, key)),
-    ),
-  ).toEqual([{key: 'a', queryCount: 1}, {key: 'b', queryCount: 1}, undefined]);
-  expect(await lateLookup).toEqual({key: 'a', queryCount: 2});
-  expect(batches).toEqual([['a', 'b', 'c'], ['a']]);
-});
 
 test.each(['UTC', 'Asia/Kolkata'])(
   'timestamps are ISO instants in server time zone %s',

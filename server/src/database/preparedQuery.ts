@@ -48,16 +48,6 @@ export function prepareQuery<Values, Row>(
   };
 }
 
-/**
- * Hides an array's length from the planner. PostgreSQL otherwise plans a prepared statement on every
- * call, because its reusable plan assumes ten elements and so appears costlier than a plan for one.
- */
-export function createOpaqueArray(
-  placeholder: RawBuilder<string[]>,
-): RawBuilder<string[]> {
-  return sql`(select ${placeholder}::text[])::text[]`;
-}
-
 /** Returns `pool` for Kysely's driver, which sends only unnamed statements, with `prepareQuery`'s statements named. */
 export function createKyselyPool(pool: Pool): PostgresPool {
   return {

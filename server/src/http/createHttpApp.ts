@@ -2,7 +2,6 @@ import {ApiError} from '@cartpenny/domain';
 import express, {type Express} from 'express';
 import helmet from 'helmet';
 import type {ServerContext} from '../context';
-import {createBatchingLogger} from '../logger';
 import {createDeletionPages} from '../modules/accounts';
 import {createInvitePages} from '../modules/lists';
 import {mountAppAssociation} from './appAssociation';
@@ -19,7 +18,7 @@ export function createHttpApp(context: ServerContext): Express {
     .set('trust proxy', context.config.TRUSTED_PROXIES);
   let openApiDocument: object | undefined;
 
-  app.use(createRequestLogger(createBatchingLogger(context.config.LOG_LEVEL)));
+  app.use(createRequestLogger(context.logger));
   app.use(
     helmet({
       contentSecurityPolicy: {

@@ -1,9 +1,5 @@
 import {once} from 'node:events';
-import {
-  createServer,
-  type RequestListener,
-  type ServerOptions,
-} from 'node:http';
+import {createServer, type RequestListener} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {StartupError} from '../startupError';
 
@@ -22,13 +18,13 @@ export async function startHttpServer(
   listener: RequestListener,
   port: number = 0,
   host: string = '127.0.0.1',
-  options: ServerOptions = {},
 ): Promise<RunningHttpServer> {
   // Longer than a load balancer's usual 60 s idle timeout, so that the server never closes a connection being reused.
-  const server = createServer(
-    {keepAliveTimeout: 65_000, ...options},
-    listener,
-  ).listen(port, host, LISTEN_BACKLOG);
+  const server = createServer({keepAliveTimeout: 65_000}, listener).listen(
+    port,
+    host,
+    LISTEN_BACKLOG,
+  );
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(
       `Cannot listen on ${host}:${port} (${error.code}): stop the process that uses it, or set another port in .env.`,

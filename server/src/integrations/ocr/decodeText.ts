@@ -1,4 +1,4 @@
-import {calculateMedian, sumBy} from './statistics';
+import {median, sumBy} from 'es-toolkit';
 import type {Reading} from './textBox';
 import type {Models} from './models';
 
@@ -68,7 +68,7 @@ function restoreSpaces(glyphs: Glyph[]): string[] {
   const distances = positions
     .slice(1)
     .map((position, index) => position - positions[index]!);
-  const medianDistance = calculateMedian(distances);
+  const medianDistance = median(distances);
   const letterDistances = distances.filter(
     distance => distance <= 1.5 * medianDistance,
   );

@@ -1,4 +1,4 @@
-import {calculateMedian, maxBy, sumBy} from './statistics';
+import {median, maxBy, sumBy} from 'es-toolkit';
 import {getBounds, rotatePoint, type Bounds, type TextBox} from './textBox';
 import {sampleImage, type GrayImage} from './grayImage';
 import type {Models} from './models';
@@ -120,10 +120,8 @@ export async function locateText(
   }
   const textAngle =
     dominantAngle +
-    calculateMedian(
-      rowAxes.map(axis => subtractAngles(axis.angle, dominantAngle)),
-    );
-  const textThickness = calculateMedian(rowAxes.map(axis => axis.thickness));
+    median(rowAxes.map(axis => subtractAngles(axis.angle, dominantAngle)));
+  const textThickness = median(rowAxes.map(axis => axis.thickness));
   const textBounds = getBounds(
     selectParallelAxes(textAngle, 1.5).flatMap(({center, length}) => {
       const {x, y} = rotatePoint(center, -textAngle);

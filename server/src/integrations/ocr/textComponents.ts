@@ -1,4 +1,4 @@
-import {sumBy} from './statistics';
+import {sumBy} from 'es-toolkit';
 import type {Point, TextBox} from './textBox';
 
 /** The pixels of one connected area of the detection model's output: the core of a run of text. */

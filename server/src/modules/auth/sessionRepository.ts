@@ -1,9 +1,4 @@
-import {createBatchedLookup} from '../../database/batchedLookup';
-import {
-  createOpaqueArray,
-  prepareQuery,
-  type Placeholders,
-} from '../../database/preparedQuery';
+import {prepareQuery, type Placeholders} from '../../database/preparedQuery';
 import type {Database} from '../../database/schema';
 import {addDerivedUserFields, type StoredUser} from './userRepository';
 
@@ -34,26 +29,21 @@ export async function insertSession(
 }
 
 const selectSessionUsers = prepareQuery(
-  ({keys}: Placeholders<{keys: string[]}>, database) =>
+  ({tokenHash}: Placeholders<{tokenHash: string}>, database) =>
     database
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .select(['id', 'authSubject', 'email', 'displayName', 'staffRoles'])
       .select(['region', 'regionChangedAt', 'createdAt'])
       .select(['tokenHash', 'signedInAt', 'lastContactAt', 'previousContactAt'])
-      .where('tokenHash', '=', database.fn.any(createOpaqueArray(keys))),
-);
-
-const findSessionRow = createBatchedLookup(
-  selectSessionUsers,
-  row => row.tokenHash,
+      .where('tokenHash', '=', tokenHash),
 );
 
 export async function findSessionUser(
   database: Database,
   tokenHash: string,
 ): Promise<SessionUser | null> {
-  const row = await findSessionRow(database, tokenHash);
+  const [row] = await selectSessionUsers(database, {tokenHash});
   return row ? addDerivedUserFields(row) : null;
 }
 

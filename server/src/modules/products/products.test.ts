@@ -78,7 +78,7 @@ test("the fake has every seeded offer's products", async () => {
   }
 });
 
-test('P1: every spelling of a GTIN is one product and one read', async () => {
+test('every spelling of a GTIN is one product and one read', async () => {
   provider.addProduct('049000006346', {product_name: 'Cola'});
   for (const barcode of [
     '049000006346',
@@ -94,7 +94,7 @@ test('P1: every spelling of a GTIN is one product and one read', async () => {
   expect(provider.requests.map(({code}) => code)).toEqual(['0049000006346']);
 });
 
-test('P2: a store label or an invalid code is never looked up', async () => {
+test('a store label or an invalid code is never looked up', async () => {
   provider.addProduct('212345004999', {product_name: 'Unrelated cheese'});
   expect(await getOutcome('212345004999')).toBe('store_label');
   expect(await getOutcome('3017620422004')).toBe('invalid_request');

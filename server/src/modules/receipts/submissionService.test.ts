@@ -38,7 +38,7 @@ const expectRefusal = (options: TestReceiptOptions, code: string) =>
 const countReceipts = async () =>
   (await user.api.receipts.listReceipts({query: {}})).receipts.length;
 
-test('R1: an evening purchase on 31 August in Los Angeles qualifies and counts in August', async () => {
+test('an evening purchase on 31 August in Los Angeles qualifies and counts in August', async () => {
   await activateTestOffers(server, user, [offer]);
   await server.setTime('2027-08-31T19:00:00-07:00');
 

@@ -1,4 +1,4 @@
-import {sumBy} from '../../../integrations/ocr/statistics';
+import {sumBy} from 'es-toolkit';
 import type {ReceiptRow} from './receiptRow';
 import {calculateSimilarity} from './textSimilarity';
 

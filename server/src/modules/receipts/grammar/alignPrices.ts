@@ -1,4 +1,4 @@
-import {maxBy} from '../../../integrations/ocr/statistics';
+import {maxBy} from 'es-toolkit';
 
 export interface LabelCandidate {
   /** Increases down the page. */

@@ -1,4 +1,4 @@
-import {calculateMedian} from '../../../integrations/ocr/statistics';
+import {median} from 'es-toolkit';
 import {
   getBoxWidth,
   getCenterY,
@@ -116,8 +116,8 @@ function sortFromTop(
 
 /** Groups a page's boxes into rows, from top to bottom, following curl and creases. */
 export function assembleRows(boxes: RecognizedBox[]): RecognizedBox[][] {
-  const textHeight = calculateMedian(boxes.map(box => box.height));
-  const centerX = calculateMedian(boxes.map(box => (box.left + box.right) / 2));
+  const textHeight = median(boxes.map(box => box.height));
+  const centerX = median(boxes.map(box => (box.left + box.right) / 2));
   const traceRow = createRowTracer(boxes, textHeight);
   const measureOffset = createOffsetMeasure(traceRow, textHeight);
   const fragments = joinFragments(
@@ -133,9 +133,7 @@ export function assembleRows(boxes: RecognizedBox[]): RecognizedBox[][] {
       !/[a-z]{3}.*\d/i.test(text)
     );
   });
-  const priceX = calculateMedian(
-    priceFragments.map(fragment => fragment[0]!.left),
-  );
+  const priceX = median(priceFragments.map(fragment => fragment[0]!.left));
   // A tax flag that is detached from its price would end the label's row before the price.
   const isDetachedFlag = (fragment: Fragment): boolean =>
     priceFragments.length > 0 &&
@@ -180,6 +178,6 @@ export function assembleRows(boxes: RecognizedBox[]): RecognizedBox[][] {
       ]),
       ...prices.filter((_, priceIndex) => labelIndexes[priceIndex] === null),
     ],
-    calculateMedian(labels.map(label => label[0]!.left)) + 2 * textHeight,
+    median(labels.map(label => label[0]!.left)) + 2 * textHeight,
   );
 }

@@ -1,4 +1,4 @@
-import {maxBy} from '../../../integrations/ocr/statistics';
+import {maxBy} from 'es-toolkit';
 import {isSameProduct, type Item} from './parseItems';
 import {parseRow} from './parseRow';
 import {getAmountConfidence, type ReceiptRow} from './receiptRow';

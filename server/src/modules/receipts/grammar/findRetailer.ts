@@ -1,6 +1,6 @@
+import {maxBy, sumBy} from 'es-toolkit';
 import {distance} from 'fastest-levenshtein';
 import type {KnownRetailer} from '../reading/receiptExtractor';
-import {maxBy, sumBy} from '../../../integrations/ocr/statistics';
 import type {ReceiptRow} from './receiptRow';
 import {getTextKey} from './textSimilarity';
 

@@ -1,4 +1,4 @@
-import {maxBy} from '../../../integrations/ocr/statistics';
+import {maxBy} from 'es-toolkit';
 import type {ReceiptRow} from './receiptRow';
 import {calculateSimilarity} from './textSimilarity';
 

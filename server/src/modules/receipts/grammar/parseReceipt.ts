@@ -4,8 +4,8 @@ import {
   type ReceiptExtraction,
   type ReceiptLine,
 } from '@cartpenny/domain';
+import {maxBy, sumBy} from 'es-toolkit';
 import type {KnownRetailer} from '../reading/receiptExtractor';
-import {maxBy, sumBy} from '../../../integrations/ocr/statistics';
 import {
   getBounds,
   getCorners,

@@ -1,4 +1,4 @@
-import {sumBy} from '../../../integrations/ocr/statistics';
+import {sumBy} from 'es-toolkit';
 import {listAdjustmentSums} from './adjustments';
 import {parseCents} from './amounts';
 import {getAmountConfidence, type ReceiptRow} from './receiptRow';

@@ -1,4 +1,4 @@
-import {calculateMedian} from '../../../integrations/ocr/statistics';
+import {median} from 'es-toolkit';
 import type {
   RecognizedBox,
   RecognizedPage,
@@ -51,7 +51,7 @@ export function readRows(
   page: RecognizedPage,
   imageIndex: number,
 ): ReceiptRow[] {
-  const textHeight = calculateMedian(page.boxes.map(box => box.height));
+  const textHeight = median(page.boxes.map(box => box.height));
   const rows = assembleRows(page.boxes)
     .map(boxes => ({
       ...parseRow(boxes.map(box => box.text)),

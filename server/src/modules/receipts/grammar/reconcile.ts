@@ -1,4 +1,4 @@
-import {maxBy, sumBy} from '../../../integrations/ocr/statistics';
+import {maxBy, sumBy} from 'es-toolkit';
 import {listAdjustmentSums} from './adjustments';
 import {parseItems, type Item} from './parseItems';
 import {parseTotals} from './parseTotals';

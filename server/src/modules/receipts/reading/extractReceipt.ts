@@ -1,4 +1,5 @@
 import type {ReceiptExtraction} from '@cartpenny/domain';
+import {median} from 'es-toolkit';
 import {detectPage, type DetectedPage} from './detectPage';
 import type {RunTask} from './ocrThread';
 import {orientPage} from './orientPage';
@@ -11,7 +12,6 @@ import {
 } from './readingPasses';
 import {readPage, removeFooter} from './readPage';
 import type {KnownRetailer} from './receiptExtractor';
-import {calculateMedian} from '../../../integrations/ocr/statistics';
 import {
   getCenterY,
   type RecognizedPage,
@@ -45,7 +45,7 @@ async function findRetailerByLogo(
   page: DetectedPage,
   retailers: KnownRetailer[],
 ): Promise<string | null> {
-  const minHeight = 1.3 * calculateMedian(page.boxes.map(box => box.height));
+  const minHeight = 1.3 * median(page.boxes.map(box => box.height));
   const headerBottom = page.area.top + 0.7 * (page.area.right - page.area.left);
   const {boxes} = await detectAgain(runTask, page, LOGO_PASS);
   const logoBoxes = boxes.filter(

@@ -1,10 +1,10 @@
+import {sumBy} from 'es-toolkit';
 import {detectPage, type DetectedPage} from './detectPage';
 import type {RunTask} from './ocrThread';
 import type {ReadingPass} from './readingPasses';
 import type {DecodedText} from '../../../integrations/ocr/decodeText';
 import type {TextArea} from '../../../integrations/ocr/detectText';
 import type {GrayImage} from '../../../integrations/ocr/grayImage';
-import {sumBy} from '../../../integrations/ocr/statistics';
 import {
   getBoxWidth,
   getCenterY,

@@ -1,9 +1,9 @@
+import {maxBy, sumBy} from 'es-toolkit';
 import type {DetectedPage} from './detectPage';
 import type {RunTask} from './ocrThread';
 import type {ReadingPass} from './readingPasses';
 import type {DecodedText} from '../../../integrations/ocr/decodeText';
 import type {CropVariant} from '../../../integrations/ocr/recognizeText';
-import {maxBy, sumBy} from '../../../integrations/ocr/statistics';
 import {
   extendBoxLeft,
   getCenterY,

@@ -1,11 +1,10 @@
+import {limitAsync, median, sortBy, sumBy} from 'es-toolkit';
 import type {DetectedPage} from './detectPage';
-import {mapConcurrently} from './mapConcurrently';
 import type {RunTask} from './ocrThread';
 import {TIME_PATTERN} from '../grammar/findPurchaseDate';
 import {readBox, type DecodedBox} from './readBox';
 import type {ReadingPass} from './readingPasses';
 import type {DecodedText} from '../../../integrations/ocr/decodeText';
-import {calculateMedian, sumBy} from '../../../integrations/ocr/statistics';
 import {
   getCenterY,
   type RecognizedPage,
@@ -105,16 +104,22 @@ export async function readPage(
     textAngle: page.area.textAngle,
     boxes: [],
   };
-  const textHeight = calculateMedian(page.boxes.map(box => box.height));
+  const textHeight = median(page.boxes.map(box => box.height));
   let unpricedBoxCount = 0;
   let checkCount = 0;
-  for await (const rows of mapConcurrently(
-    page.boxes.toSorted(
-      (upper, lower) => getCenterY(upper) - getCenterY(lower),
+  let isFooterReached = false;
+  const readings = sortBy(page.boxes, [getCenterY]).map(
+    limitAsync(
+      async (box: TextBox) =>
+        isFooterReached
+          ? []
+          : readRowsOfBox(runTask, page, box, pass, textHeight),
+      CONCURRENT_BOX_COUNT,
     ),
-    CONCURRENT_BOX_COUNT,
-    box => readRowsOfBox(runTask, page, box, pass, textHeight),
-  )) {
+  );
+  // Marks the readings as handled, since the loop awaits none after a failure or the footer.
+  void Promise.allSettled(readings);
+  for await (const rows of readings) {
     recognizedPage.boxes.push(
       ...rows.filter(row => row.meanProbability >= MIN_TEXT_PROBABILITY),
     );
@@ -129,6 +134,7 @@ export async function readPage(
       checkCount++ < MAX_COMPLETION_CHECK_COUNT &&
       (await isComplete?.(recognizedPage))
     ) {
+      isFooterReached = true;
       break;
     }
   }

@@ -42,7 +42,7 @@ test.each([
   [6, 270],
   [8, 90],
 ])(
-  'R2: reads EXIF orientation %i as upright',
+  'reads EXIF orientation %i as upright',
   async (orientation, storedDegrees) => {
     expect(
       await extractor.extractReceipt(
