@@ -20,8 +20,6 @@ import {RateLimiter} from './security/rateLimiter';
 
 /** Releases the row locks of a frozen or disconnected process. */
 const IDLE_TRANSACTION_TIMEOUT_MS = MINUTE_MS;
-/** Longer than pg's 10 seconds, because a new connection parses and plans every prepared statement again. */
-const IDLE_CONNECTION_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** What an operator command needs. Its only required setting is DATABASE_URL. */
 export interface DatabaseContext {
@@ -65,7 +63,6 @@ export async function createServerContext(
     config,
     {
       max: config.DATABASE_POOL_SIZE,
-      idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
       statement_timeout: config.STATEMENT_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     },

@@ -1,4 +1,3 @@
-import {prepareQuery, type Placeholders} from '../../database/preparedQuery';
 import type {Database} from '../../database/schema';
 import {addDerivedUserFields, type StoredUser} from './userRepository';
 
@@ -28,22 +27,17 @@ export async function insertSession(
     .execute();
 }
 
-const selectSessionUsers = prepareQuery(
-  ({tokenHash}: Placeholders<{tokenHash: string}>, database) =>
-    database
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['id', 'authSubject', 'email', 'displayName', 'staffRoles'])
-      .select(['region', 'regionChangedAt', 'createdAt'])
-      .select(['tokenHash', 'signedInAt', 'lastContactAt', 'previousContactAt'])
-      .where('tokenHash', '=', tokenHash),
-);
-
 export async function findSessionUser(
   database: Database,
   tokenHash: string,
 ): Promise<SessionUser | null> {
-  const [row] = await selectSessionUsers(database, {tokenHash});
+  const row = await database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select(['tokenHash', 'signedInAt', 'lastContactAt', 'previousContactAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
   return row ? addDerivedUserFields(row) : null;
 }
 

@@ -1,6 +1,5 @@
 import type {LedgerAmount} from '@cartpenny/domain';
 import {sql, type Insertable, type Selectable} from 'kysely';
-import {prepareQuery, type Placeholders} from '../../database/preparedQuery';
 import type {Database, Tables} from '../../database/schema';
 
 type EntryRow = Selectable<Tables['rewardEntries']> &
@@ -38,22 +37,26 @@ export async function reverseDebit(
 }
 
 /** Sums a user's entries by state, and pending credits by clearing time, so that the result stays small. */
-export const sumLedgerAmounts = prepareQuery(
-  ({userId, now}: Placeholders<{userId: string; now: Date}>, database) =>
-    database
-      .selectFrom('rewardEntries')
-      .select([
-        sql<number>`sum(amount_cents)`.as('amountCents'),
-        sql<string | null>`max(available_at)`.as('availableAt'),
-        isReversed.as('isReversed'),
-      ])
-      .where('userId', '=', userId)
-      .groupBy([
-        isReversed,
-        sql`available_at is null`,
-        sql`greatest(available_at, ${now})`,
-      ]),
-);
+export function sumLedgerAmounts(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<LedgerAmount[]> {
+  return database
+    .selectFrom('rewardEntries')
+    .select([
+      sql<number>`sum(amount_cents)`.as('amountCents'),
+      sql<string | null>`max(available_at)`.as('availableAt'),
+      isReversed.as('isReversed'),
+    ])
+    .where('userId', '=', userId)
+    .groupBy([
+      isReversed,
+      sql`available_at is null`,
+      sql`greatest(available_at, ${now})`,
+    ])
+    .execute();
+}
 
 export function listEntries(
   database: Database,

@@ -81,5 +81,5 @@ export async function getBalance(
   userId: string,
   now: Date,
 ): Promise<Balance> {
-  return calculateBalance(await sumLedgerAmounts(database, {userId, now}), now);
+  return calculateBalance(await sumLedgerAmounts(database, userId, now), now);
 }

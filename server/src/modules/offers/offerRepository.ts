@@ -1,6 +1,5 @@
 import {offerSchema, type Offer} from '@cartpenny/domain';
 import {sql, type Selectable, type SelectQueryBuilder} from 'kysely';
-import {prepareQuery, type Placeholders} from '../../database/preparedQuery';
 import type {Database, Tables} from '../../database/schema';
 
 const OFFER_COLUMNS = offerSchema.keyof().options;
@@ -18,8 +17,8 @@ interface FeedPageQuery extends FeedQuery {
 }
 
 function selectCurrentOffers(
-  {region, now}: Placeholders<FeedQuery>,
   database: Database,
+  {region, now}: FeedQuery,
 ): SelectQueryBuilder<Tables, 'offers', object> {
   return database
     .selectFrom('offers')
@@ -27,33 +26,30 @@ function selectCurrentOffers(
     .where(sql<boolean>`${now} between starts_at and ends_at`);
 }
 
-export const listCurrentOffers = prepareQuery(
-  (query: Placeholders<FeedPageQuery>, database) =>
-    selectCurrentOffers(query, database)
-      .select(OFFER_COLUMNS)
-      .where(
-        'id',
-        '>',
-        sql<string>`coalesce(${query.cursor}::uuid, ${NIL_UUID})`,
-      )
-      .orderBy('id')
-      .limit(query.limit),
-);
-
-const selectFeedVersion = prepareQuery(
-  (query: Placeholders<FeedQuery>, database) =>
-    selectCurrentOffers(query, database).select(
-      sql<string>`coalesce(sum(hashint8extended(revision, 0)), 0)::text`.as(
-        'version',
-      ),
-    ),
-);
+export function listCurrentOffers(
+  database: Database,
+  query: FeedPageQuery,
+): Promise<Offer[]> {
+  return selectCurrentOffers(database, query)
+    .select(OFFER_COLUMNS)
+    .where('id', '>', query.cursor ?? NIL_UUID)
+    .orderBy('id')
+    .limit(query.limit)
+    .execute();
+}
 
 export async function calculateFeedVersion(
   database: Database,
   query: FeedQuery,
 ): Promise<string> {
-  return (await selectFeedVersion(database, query))[0]!.version;
+  const {version} = await selectCurrentOffers(database, query)
+    .select(
+      sql<string>`coalesce(sum(hashint8extended(revision, 0)), 0)::text`.as(
+        'version',
+      ),
+    )
+    .executeTakeFirstOrThrow();
+  return version;
 }
 
 export function findOffers(
