@@ -13,6 +13,6 @@ test.each([
   ['9798888017364', false],
   ['96385074', false],
   ['19527318405627', false],
-])('P2: isStoreLabel of %s is %s', (barcode, expected) => {
+])('isStoreLabel of %s is %s', (barcode, expected) => {
   expect(isStoreLabel(barcode.padStart(14, '0'))).toBe(expected);
 });
