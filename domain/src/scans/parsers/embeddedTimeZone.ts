@@ -136,7 +136,11 @@ function calculateOffsetMs(
       ).observance.offsetFromMs;
 }
 
-/** Returns the zone of the VTIMEZONE called `timeZoneId`, or null if it is absent or invalid. */
+/**
+ * Returns the zone of the VTIMEZONE called `timeZoneId`, or null if it is absent or invalid.
+ * ical.js 2.2 is unsuitable: it expands rules without bound, reads one value per RDATE,
+ * and is an hour off RFC 5545 for repeated and skipped times.
+ */
 export function findEmbeddedTimeZone(
   components: Component[],
   timeZoneId: string,
