@@ -65,6 +65,7 @@ function calculateTypoCost(typedStem: string, stem: string): number {
 export function createCorrectionFinder(
   stems: ReadonlySet<string>,
 ): (typedStem: string) => string[] {
+  // The first letter is never corrected.
   const stemsByInitial = new Map<string, string[]>();
   stems.forEach(stem => appendToIndex(stemsByInitial, stem.charAt(0), stem));
   return memoizeByKey(typedStem =>

@@ -47,6 +47,7 @@ function calculateReconciliation(rows: ReceiptRow[]): Reconciliation {
         [cents, cents + changeCents].includes(Math.abs(row.amountCents ?? 0)),
     );
 
+  // The total row, the tender less change, the subtotal plus tax and the item sum each add weight.
   const candidates = [...totalWeights].map(([cents, weight]) => ({
     cents,
     weight:
