@@ -19,6 +19,7 @@ import {
   setStaffRole,
   updateProfile,
 } from '../../server/src/modules/auth/userService';
+import {buildOfferFields} from '../seed/offerFactory';
 import type {DevServer} from '../server/startDevServer';
 
 let sequenceNumber = 0;
@@ -97,20 +98,11 @@ export async function createTestOffer(
   return server.context.database
     .insertInto('offers')
     .values({
-      title: 'Meadowbell Greek Yogurt',
-      brand: 'Meadowbell',
-      category: 'dairy',
+      ...buildOfferFields({cashBack: overrides.cashBack ?? true}),
       productBarcodes: [createTestGtin()],
-      amountCents: 150,
-      minQuantity: 1,
-      maxPerUser: 1,
       retailerIds: overrides.retailerIds ?? [
         (await createTestRetailer(server)).id,
       ],
-      regions: ['US'],
-      cashBack: true,
-      couponCode: overrides.cashBack === false ? 'SAVE150' : null,
-      terms: 'Any flavor, 24 oz or larger.',
       startsAt: new Date(nowMs - 30 * DAY_MS),
       endsAt: new Date(nowMs + 30 * DAY_MS),
       ...overrides,

@@ -1,4 +1,5 @@
 import {getCalendarDate} from '@cartpenny/domain';
+import {buildOffer} from '../../dev/seed/offerFactory';
 
 /** The id of the user and of the one record of each resource. */
 export const RECORD_ID = '7b1f6a54-58a1-4a0e-9d7e-0d1c2b3a4f5e';
@@ -34,23 +35,19 @@ const balance = {
   nextClearing: null,
 };
 const position = {lat: 41.92, lng: -87.65};
-const offer = {
+const offer = buildOffer({
   id,
   title: 'Whole Milk',
   brand: null,
-  category: 'dairy',
   imageKey: id,
   productBarcodes: [PRODUCT_GTIN],
   amountCents: 100,
-  minQuantity: 1,
   maxPerUser: 2,
   retailerIds: [id],
-  regions: ['US'],
-  cashBack: true,
   terms: 'Any size.',
   startsAt: time,
   endsAt: '2027-02-01T00:00:00.000Z',
-};
+});
 const receipt = {
   ...retailer,
   ...totals,

@@ -2,20 +2,18 @@ import {
   calculateCheckDigit,
   DEFAULT_REGION,
   OFFER_CATEGORIES,
-  type Offer,
   type OfferCategory,
 } from '@cartpenny/domain';
+import {buildOfferFields, type OfferFields} from '../offerFactory';
 import type {Illustration} from './illustrations/renderOfferImage';
 import {DEFINITIONS_BY_CATEGORY} from './offers';
 import type {OfferDefinition, SeedProduct} from './offers/offerDefinition';
 import {SEED_RETAILERS} from './retailers';
 import {createSeedId} from './seedId';
 
-export interface SeedOffer extends Omit<
-  Offer,
-  'imageKey' | 'startsAt' | 'endsAt'
-> {
-  couponCode: string | null;
+/** Seeding replaces `imageKey`, `startsAt` and `endsAt`. */
+export interface SeedOffer extends OfferFields {
+  id: string;
   daysSinceStart: number;
   daysUntilEnd: number;
   illustration: Illustration;
@@ -36,10 +34,9 @@ function createSeedOffer(
   const barcodeDigits = `00860947${10_000 + serialNumber * 137}`;
   const barcode = barcodeDigits + calculateCheckDigit(barcodeDigits);
   return {
+    ...buildOfferFields(),
     id: createSeedId('offer', serialNumber),
     category,
-    minQuantity: 1,
-    maxPerUser: 1,
     ...fields,
     cashBack,
     couponCode: cashBack ? null : `CP${482_000 + serialNumber * 311}`,

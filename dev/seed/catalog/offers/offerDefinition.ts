@@ -1,3 +1,4 @@
+import type {OfferFields} from '../../offerFactory';
 import type {Illustration} from '../illustrations/renderOfferImage';
 
 export interface SeedProduct {
@@ -16,15 +17,12 @@ export interface SeedProduct {
 }
 
 /** Omitted fields default to a US cash-back offer on one unit, once per user. */
-export interface OfferDefinition {
+export interface OfferDefinition extends Partial<OfferFields> {
   /** Unique and permanent: the id, barcode, retailers and dates derive from it. */
   serialNumber: number;
   title: string;
   brand: string | null;
   amountCents: number;
-  minQuantity?: number;
-  maxPerUser?: number;
-  cashBack?: boolean;
   region?: string;
   isAtAllRetailers?: boolean;
   terms: string;

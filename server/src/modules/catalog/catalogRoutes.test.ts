@@ -1,4 +1,5 @@
 import {HOUR_MS, type OfferInput} from '@cartpenny/domain';
+import {buildOfferInput} from '../../../../dev/seed/offerFactory';
 import {
   activateTestOffers,
   createTestRetailer,
@@ -27,25 +28,15 @@ afterAll(() => server.stop());
 async function createOffer(overrides: Partial<OfferInput> = {}) {
   const retailer = await createTestRetailer(server);
   const params = await admin.api.catalog.createOffer({
-    body: {
+    body: buildOfferInput({
       title: `Yogurt at ${retailer.name}`,
       brand: null,
-      category: 'dairy',
-      imageKey: null,
-      productBarcodes: [],
-      amountCents: 150,
-      minQuantity: 1,
-      maxPerUser: 1,
       retailerIds: [retailer.id],
-      regions: ['US'],
-      cashBack: true,
-      couponCode: null,
-      terms: '',
       startsAt: '2020-01-01',
       endsAt: '2099-01-01',
       receiptTerms: [{retailerId: retailer.id, kind: 'alias', value: 'OLD'}],
       ...overrides,
-    },
+    }),
   });
   const offer = await admin.api.catalog.getOffer({params});
   return {
