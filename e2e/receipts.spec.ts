@@ -86,7 +86,7 @@ async function takePhoto(page: Page, image: Buffer, screenName?: string) {
 const getField = (page: Page, name: string) =>
   page.getByRole('textbox', {name});
 
-test('R1: OCR prefills an evening receipt, which shows 31 August and counts in August', async ({
+test('OCR prefills an evening receipt, which shows 31 August and counts in August', async ({
   server,
   openApp,
 }) => {

@@ -121,7 +121,7 @@ test('ten receipts are cleared by keyboard alone', async ({
   }
 });
 
-test('R3: a reviewer sees that lines sum to $61 on a $54 receipt, corrects them and approves', async ({
+test('a reviewer sees that lines sum to $61 on a $54 receipt, corrects them and approves', async ({
   server,
   openBackOffice,
 }) => {

@@ -190,7 +190,7 @@ test('without the camera, a photo can hold no code or several', async ({
   await expect(page.getByRole('heading', {name: 'Nutella'})).toBeVisible();
 });
 
-test('S1: a favorite shared as an image decodes to the same value and format', async ({
+test('a favorite shared as an image decodes to the same value and format', async ({
   openApp,
 }) => {
   const page = await openApp();

@@ -27,7 +27,7 @@ test('acceptance 4: a barcode with no data says so and can be added to a list', 
   await expect(page.getByRole('alert')).toContainText('Tissues');
 });
 
-test('P1: a UPC-A shows its facts and offer after a retry, offline too, and is one list item', async ({
+test('a UPC-A shows its facts and offer after a retry, offline too, and is one list item', async ({
   openApp,
   server,
 }) => {
@@ -72,7 +72,7 @@ test('P1: a UPC-A shows its facts and offer after a retry, offline too, and is o
   await expect(page.getByRole('alert')).toContainText('Quantity is now 2');
 });
 
-test('P2, P3: a store label and missing data never look like no allergens', async ({
+test('a store label and missing data never look like no allergens', async ({
   openApp,
   server,
 }) => {

@@ -94,11 +94,11 @@ test('the ledger agrees with a simple model after every command', async () => {
         }
       },
     ),
-    {seed: 20270107, numRuns: 10},
+    {seed: 20270107, numRuns: 30},
   );
   expect(observedOutcomes.size).toBe(4);
   await expectValidLedger(server);
-});
+}, 180_000);
 
 function approvePurchase(user, offer, totalCents) {
   return insertApprovedReceipt(server.context, {

@@ -40,7 +40,7 @@ describe('flags', () => {
     });
   });
 
-  test('R3: lines that sum to $61 on a $54 receipt warn until they are corrected', async () => {
+  test('lines that sum to $61 on a $54 receipt warn until they are corrected', async () => {
     const offerLine = {...createOfferLine(fixture.offer), amountCents: 5300};
     const receipt = await fixture.submitReceipt({
       totalCents: 5400,
