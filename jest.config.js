@@ -1,13 +1,17 @@
 const ignoredPaths = ['/node_modules/', '/dist/', '<rootDir>/.cache/'];
 
+// Test data need not survive a crash of PostgreSQL, so commits do not wait for the disk.
+process.env.PGOPTIONS ??= '-c synchronous_commit=off';
+
 module.exports = {
   testTimeout: 60_000,
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/dev/testing/jest/sequencer.js',
   projects: [
     {
       // Domain rules, the server on PostgreSQL, and the app's services and stores.
       displayName: 'node',
-      testEnvironment: 'node',
+      testEnvironment: '<rootDir>/dev/testing/jest/environment.js',
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ignoredPaths,
       transform: {

@@ -18,7 +18,7 @@ export function replaceDatabaseName(
 }
 
 /** Runs `runStatements` on the maintenance database of the server at `databaseUrl`. */
-async function withMaintenanceClient(
+export async function withMaintenanceClient(
   databaseUrl: string,
   runStatements: (client: pg.Client, databaseName: string) => Promise<unknown>,
 ): Promise<void> {
@@ -46,13 +46,30 @@ async function withMaintenanceClient(
   }
 }
 
+/** Waits for the advisory lock `lockName`. It is released when `client` disconnects, also if its process is killed. */
+export async function acquireSessionLock(
+  client: pg.Client,
+  lockName: string,
+): Promise<void> {
+  await client.query('select pg_advisory_lock(hashtextextended($1, 0))', [
+    lockName,
+  ]);
+}
+
+export async function hasDatabase(
+  client: pg.Client,
+  databaseName: string,
+): Promise<boolean> {
+  const {rowCount} = await client.query(
+    'select from pg_database where datname = $1',
+    [databaseName],
+  );
+  return rowCount === 1;
+}
+
 export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   return withMaintenanceClient(databaseUrl, async (client, databaseName) => {
-    const {rowCount} = await client.query(
-      'select from pg_database where datname = $1',
-      [databaseName],
-    );
-    if (rowCount === 0) {
+    if (!(await hasDatabase(client, databaseName))) {
       await client.query(
         `create database ${pg.escapeIdentifier(databaseName)}`,
       );

@@ -43,6 +43,8 @@ export interface DevServerOptions {
   port?: number;
   hasWorker: boolean;
   clock?: FakeClock;
+  /** Replace the server's own, so that successive servers reuse their threads. The caller closes them. */
+  sharedServices?: Pick<ServerContext, 'mediaStorage' | 'receiptExtractor'>;
   /** Runs on the migrated database before the server answers requests. */
   prepare?(context: ServerContext): Promise<unknown>;
 }
@@ -59,7 +61,13 @@ async function advanceQueuedJobs(
 /** Creates and migrates the database at `environment.DATABASE_URL`, and starts the server on it. A failure leaves nothing running. */
 export async function startDevServer(
   environment: Environment & {DATABASE_URL: string},
-  {port, hasWorker, clock = new FakeClock(), prepare}: DevServerOptions,
+  {
+    port,
+    hasWorker,
+    clock = new FakeClock(),
+    sharedServices,
+    prepare,
+  }: DevServerOptions,
 ): Promise<DevServer> {
   await createDatabaseIfMissing(environment.DATABASE_URL);
   const fakes = await startFakeServices();
@@ -96,6 +104,7 @@ export async function startDevServer(
     const {getBlocklist} = realContext;
     const context: ServerContext = {
       ...realContext,
+      ...sharedServices,
       getBlocklist: () =>
         switches.isUnsafeVerdictForced
           ? {checkUrl: () => 'unsafe'}

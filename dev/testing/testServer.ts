@@ -1,18 +1,18 @@
 import {runOnce} from 'graphile-worker';
-import {randomBytes} from 'node:crypto';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import type {Environment} from '../../server/src/config';
 import type {Database} from '../../server/src/database/schema';
 import {createRunnerOptions} from '../../server/src/jobs/worker';
-import {dropDatabase, replaceDatabaseName} from '../server/databaseSetup';
+import {dropDatabase} from '../server/databaseSetup';
 import {readDevEnvironment} from '../server/devEnvironment';
 import {
   startDevServer,
   type DevServer,
   type DevServerOptions,
 } from '../server/startDevServer';
+import {cloneTemplateIfMissing, generateDatabaseUrl} from './testDatabase';
 
 export interface TestServer extends DevServer {
   database: Database;
@@ -25,14 +25,6 @@ interface TestServerOptions extends Partial<DevServerOptions> {
   environment?: Environment;
 }
 
-/** Returns the address of a database that does not exist yet. */
-export function generateDatabaseUrl(): string {
-  return replaceDatabaseName(
-    readDevEnvironment().DATABASE_URL,
-    `cartpenny_test_${randomBytes(6).toString('hex')}`,
-  );
-}
-
 /** Starts the real server on a free port, with a database and a media directory that `stop` removes. */
 export async function startTestServer({
   environment,
@@ -40,6 +32,7 @@ export async function startTestServer({
 }: TestServerOptions = {}): Promise<TestServer> {
   const {TEST_LOG_LEVEL = 'silent'} = readDevEnvironment();
   const databaseUrl = environment?.DATABASE_URL ?? generateDatabaseUrl();
+  await cloneTemplateIfMissing(databaseUrl);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'cartpenny-media-'));
   const removeData = (): Promise<unknown> =>
     Promise.all([

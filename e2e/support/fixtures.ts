@@ -7,15 +7,20 @@ import {
   type Page,
 } from '@playwright/test';
 import express from 'express';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {createControlApp} from '../../dev/server/createControlApp';
 import {PROJECT_DIRECTORY} from '../../dev/server/devEnvironment';
+import type {DevServerOptions} from '../../dev/server/startDevServer';
 import {
   createTestUser,
   startTestServer,
   type TestServer,
 } from '../../dev/testing';
 import {startHttpServer} from '../../server/src/http/startHttpServer';
+import {MediaStorage} from '../../server/src/integrations/media/mediaStorage';
+import {createReceiptExtractor} from '../../server/src/modules/receipts';
 import {completeSignIn, signIn} from './actions';
 
 interface Fixtures {
@@ -32,10 +37,39 @@ interface Fixtures {
   ): Promise<Page>;
 }
 
-export const test = baseTest.extend<Fixtures>({
-  // Playwright reads a fixture's dependencies from its destructuring pattern.
-  async server({}, provide) {
-    const server = await startTestServer({hasWorker: true});
+interface WorkerFixtures {
+  mediaDirectory: string;
+  /** A worker's tests share the image and OCR threads, which take seconds to start. */
+  sharedServices: DevServerOptions['sharedServices'];
+}
+
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
+  mediaDirectory: [
+    // Playwright reads a fixture's dependencies from its destructuring pattern.
+    async ({}, provide) => {
+      const directory = await mkdtemp(path.join(tmpdir(), 'cartpenny-media-'));
+      await provide(directory);
+      await rm(directory, {recursive: true, force: true});
+    },
+    {scope: 'worker'},
+  ],
+
+  sharedServices: [
+    async ({mediaDirectory}, provide) => {
+      const mediaStorage = new MediaStorage(mediaDirectory);
+      const receiptExtractor = createReceiptExtractor();
+      await provide({mediaStorage, receiptExtractor});
+      await Promise.all([mediaStorage.close(), receiptExtractor.close()]);
+    },
+    {scope: 'worker'},
+  ],
+
+  async server({mediaDirectory, sharedServices}, provide) {
+    const server = await startTestServer({
+      hasWorker: true,
+      sharedServices,
+      environment: {MEDIA_DIRECTORY: mediaDirectory},
+    });
     await provide(server);
     await server.stop();
   },

@@ -1,9 +1,8 @@
-import {randomUUID} from 'node:crypto';
-import {rm} from 'node:fs/promises';
 import path from 'node:path';
 import {buildServer} from '../../../scripts/buildServer';
 import type {Environment} from '../../../server/src/config';
 import {PROJECT_DIRECTORY} from '../../server/devEnvironment';
+import {buildIfStale} from '../buildIfStale';
 import {startTestServer, type TestServer} from '../testServer';
 import {
   spawnNodeProcess,
@@ -11,6 +10,8 @@ import {
   type NodeProcess,
   type ServerProcess,
 } from './serverProcess';
+
+const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/server-build');
 
 /** Processes of the production build that share one test database, media directory and set of fakes. */
 export interface TestCluster {
@@ -26,19 +27,12 @@ export interface TestCluster {
 }
 
 export async function startTestCluster(): Promise<TestCluster> {
-  const buildDirectory = path.join(
-    PROJECT_DIRECTORY,
-    '.cache/server-builds',
-    randomUUID(),
-  );
-  const removeBuild = (): Promise<void> =>
-    rm(buildDirectory, {recursive: true, force: true});
-  const server = await buildServer(buildDirectory)
-    .then(() => startTestServer())
-    .catch(async (error: unknown) => {
-      await removeBuild();
-      throw error;
-    });
+  await buildIfStale({
+    inputPaths: ['server'],
+    outputDirectory: BUILD_DIRECTORY,
+    runBuild: () => buildServer(BUILD_DIRECTORY),
+  });
+  const server = await startTestServer();
   const processes: NodeProcess[] = [];
 
   function spawnScript(
@@ -47,7 +41,7 @@ export async function startTestCluster(): Promise<TestCluster> {
     environment?: Environment,
   ): NodeProcess {
     const nodeProcess = spawnNodeProcess(
-      path.join(buildDirectory, fileName),
+      path.join(BUILD_DIRECTORY, fileName),
       scriptArguments,
       {
         ...server.environment,
@@ -77,7 +71,6 @@ export async function startTestCluster(): Promise<TestCluster> {
     async stop() {
       await killProcesses();
       await server.stop();
-      await removeBuild();
     },
   };
 }
