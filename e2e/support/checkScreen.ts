@@ -1,18 +1,22 @@
-import {AxeBuilder} from '@axe-core/playwright';
 import {expect, test, type Page} from '@playwright/test';
 import path from 'node:path';
 import {PROJECT_DIRECTORY} from '../../dev/server/devEnvironment';
+import {
+  listAxeViolations,
+  listClippedPlaceholders,
+  listSmallTouchTargets,
+} from './screenAudits';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/screenshots');
 const PHONE_VIEWPORTS = [
   {width: 320, height: 640},
   {width: 390, height: 844},
 ];
-const THEME_TRANSITION_MS = 350;
-const MIN_TOUCH_SIZE = 48;
-/** Omits the header's back link and the switch input, which the phone's system draws. */
-const CONTROL_SELECTOR =
-  ':is(button, textarea, input, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]):not(input[role=switch], [aria-hidden=true] *)';
+const TRANSITION_DURATION_MS = 350;
+const RENDER_TIMEOUT_MS = 1000;
+/** The axe rules whose result depends on the theme. */
+const COLOR_RULE_IDS = ['color-contrast', 'link-in-text-block'];
+const SCREEN_NAME_PATTERN = new RegExp(process.env.SCREENS ?? '');
 /** The browser ignores `allowFontScaling` and `maxFontSizeMultiplier`, so this repeats them. The first match applies. */
 const FONT_SCALES: [selector: string, scale: number][] = [
   // Icons, avatars, badges, chart labels and tabs.
@@ -22,61 +26,55 @@ const FONT_SCALES: [selector: string, scale: number][] = [
   ['*', 2],
 ];
 
-async function expectAccessible(page: Page, name: string): Promise<void> {
-  const {violations} = await new AxeBuilder({page})
-    .setLegacyMode()
-    .options({resultTypes: ['violations']})
-    .analyze();
-  const seriousViolations = violations
-    .filter(({impact}) => impact === 'serious' || impact === 'critical')
-    .flatMap(({id, nodes}) =>
-      nodes.map(
-        ({html, failureSummary}) =>
-          `${id}: ${html.slice(0, 300)} ${failureSummary}`,
-      ),
-    );
-  expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
+/** Resolves after two frames with no DOM change, finite animation or loading image, or after `RENDER_TIMEOUT_MS`. */
+function waitForRender(page: Page): Promise<void> {
+  return page.evaluate(async timeoutMs => {
+    const deadline = performance.now() + timeoutMs;
+    let idleFrameCount = 0;
+    const observer = new MutationObserver(() => (idleFrameCount = 0));
+    observer.observe(document, {
+      attributes: true,
+      characterData: true,
+      childList: true,
+      subtree: true,
+    });
+    while (idleFrameCount <= 2 && performance.now() < deadline) {
+      await new Promise(resolve => requestAnimationFrame(resolve));
+      const isAnimating = document
+        .getAnimations()
+        .some(
+          ({playState, effect}) =>
+            playState === 'running' &&
+            effect?.getTiming().iterations !== Infinity,
+        );
+      const isLoading = [...document.images].some(
+        ({complete, loading}) => !complete && loading !== 'lazy',
+      );
+      idleFrameCount = isAnimating || isLoading ? 0 : idleFrameCount + 1;
+    }
+    observer.disconnect();
+  }, RENDER_TIMEOUT_MS);
 }
 
-async function expectTouchTargets(page: Page, name: string): Promise<void> {
-  const smallTargets = await page
-    .locator(CONTROL_SELECTOR)
-    .filter({visible: true})
-    .evaluateAll(
-      (controls, minSize) =>
-        controls.flatMap(control => {
-          const {width, height} = control.getBoundingClientRect();
-          return Math.round(Math.min(width, height)) < minSize
-            ? `${control.ariaLabel ?? control.textContent}: ${width} x ${height}`
-            : [];
-        }),
-      MIN_TOUCH_SIZE,
-    );
-  expect.soft(smallTargets, `touch targets of ${name}`).toEqual([]);
-}
-
-async function expectUnclippedPlaceholders(
+/** A transition that starts during an audit gives false contrast and size results, so a failed audit is repeated once. */
+async function expectNoViolations(
   page: Page,
-  name: string,
+  description: string,
+  listViolations: (page: Page) => Promise<string[]>,
 ): Promise<void> {
-  const clippedPlaceholders = await page
-    .locator('input[placeholder]')
-    .filter({visible: true})
-    .evaluateAll((inputs: HTMLInputElement[]) =>
-      inputs.flatMap(input => {
-        const context = document.createElement('canvas').getContext('2d')!;
-        context.font = getComputedStyle(input).font;
-        const {width} = context.measureText(input.placeholder);
-        return width > input.clientWidth ? input.placeholder : [];
-      }),
-    );
-  expect
-    .soft(clippedPlaceholders, `clipped placeholders of ${name}`)
-    .toEqual([]);
+  if ((await listViolations(page)).length > 0) {
+    await page.waitForTimeout(TRANSITION_DURATION_MS);
+    await waitForRender(page);
+    expect.soft(await listViolations(page), description).toEqual([]);
+  }
+}
+
+function isCaptureEnabled(): boolean {
+  return test.info().project.name === 'screenshots';
 }
 
 /** Scales text as a phone's font setting does, which the browser has no equivalent of. */
-async function captureLargeText(page: Page, name: string): Promise<void> {
+async function checkLargeText(page: Page, name: string): Promise<void> {
   const animations = await page.evaluateHandle(
     scales =>
       [...document.querySelectorAll('[dir=auto], [dir=auto] span')]
@@ -101,40 +99,65 @@ async function captureLargeText(page: Page, name: string): Promise<void> {
         ),
     FONT_SCALES,
   );
-  await captureScreenshot(page, `${name}-large-text`);
-  await expectUnclippedPlaceholders(page, name);
+  if (isCaptureEnabled()) {
+    await captureScreenshot(page, `${name}-large-text`);
+  }
+  await expectNoViolations(
+    page,
+    `clipped placeholders of ${name}`,
+    listClippedPlaceholders,
+  );
   await animations.evaluate(list =>
     list.forEach(animation => animation.cancel()),
   );
 }
 
 async function captureScreenshot(page: Page, fileName: string): Promise<void> {
-  await page.waitForTimeout(THEME_TRANSITION_MS);
+  await waitForRender(page);
   await page.screenshot({path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`)});
 }
 
 /**
- * Marks a state of a screen. `npm run screenshots` audits it with axe and
- * captures it in both themes. For the app, it also captures both phone widths
- * and 200% text, and measures touch targets and placeholders. Other runs skip it.
+ * Marks a state of a screen. The `audit` project checks it with axe in both
+ * themes and, for the app, measures touch targets and placeholders at 200% text.
+ * The `screenshots` project also captures it, for the app at both phone widths.
+ * The variable SCREENS, a regular expression, restricts both to matching names.
  */
 export async function checkScreen(page: Page, name: string): Promise<void> {
-  if (test.info().project.name !== 'screenshots') {
+  if (test.info().project.name === 'e2e' || !SCREEN_NAME_PATTERN.test(name)) {
     return;
   }
   const originalViewport = page.viewportSize()!;
   const isPhone = originalViewport.width <= 900;
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({colorScheme});
-    for (const viewport of isPhone ? PHONE_VIEWPORTS : [originalViewport]) {
-      await page.setViewportSize(viewport);
-      await captureScreenshot(page, `${name}-${colorScheme}-${viewport.width}`);
+    if (isCaptureEnabled()) {
+      for (const viewport of isPhone ? PHONE_VIEWPORTS : [originalViewport]) {
+        await page.setViewportSize(viewport);
+        await captureScreenshot(
+          page,
+          `${name}-${colorScheme}-${viewport.width}`,
+        );
+      }
+      await page.setViewportSize(originalViewport);
     }
-    await expectAccessible(page, `${name} (${colorScheme})`);
+    await waitForRender(page);
+    await expectNoViolations(
+      page,
+      `accessibility of ${name} (${colorScheme})`,
+      () =>
+        listAxeViolations(
+          page,
+          colorScheme === 'dark' ? COLOR_RULE_IDS : undefined,
+        ),
+    );
   }
   if (isPhone) {
-    await expectTouchTargets(page, name);
-    await captureLargeText(page, name);
+    await expectNoViolations(
+      page,
+      `touch targets of ${name}`,
+      listSmallTouchTargets,
+    );
+    await checkLargeText(page, name);
   }
-  await page.setViewportSize(originalViewport);
 }
