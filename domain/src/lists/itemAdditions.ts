@@ -1,7 +1,10 @@
+import {pick} from 'es-toolkit';
 import {normalizeGtin} from '../common';
 import {getItemKey} from '../groceries';
 import {
+  DEFAULT_ITEM_FIELDS,
   fitItemText,
+  ITEM_FIELDS,
   MAX_ITEM_POSITION,
   MAX_ITEM_QUANTITY,
   type ItemFields,
@@ -26,7 +29,7 @@ export interface ItemAddition {
 }
 
 function createItemEdits({item, previousItem}: ItemAddition): ItemEdit[] {
-  const {id: itemId, text, barcode, quantity, checked, position} = item;
+  const {id: itemId, barcode, quantity} = item;
   if (previousItem?.id === itemId) {
     const fields = {
       quantity,
@@ -34,7 +37,7 @@ function createItemEdits({item, previousItem}: ItemAddition): ItemEdit[] {
     };
     return [{kind: 'updateItem', itemId, fields}];
   }
-  const fields = {text, barcode, quantity, checked, position};
+  const fields = pick(item, ITEM_FIELDS);
   const addition: ItemEdit = {kind: 'addItem', itemId, fields};
   return previousItem
     ? [{kind: 'deleteItem', itemId: previousItem.id}, addition]
@@ -81,8 +84,10 @@ export function planItemAdditions(
         outcome: match ? 'restored' : 'added',
         // A restored item has a new id, so that another member's queued "Clear checked" cannot delete it.
         item: {
+          ...(match
+            ? pick(match, ITEM_FIELDS)
+            : {...DEFAULT_ITEM_FIELDS, text}),
           id: generateId(),
-          text: match?.text ?? text,
           barcode: barcode ?? match?.barcode ?? null,
           quantity: 0,
           checked: false,

@@ -1,3 +1,4 @@
+import {mapValues} from 'es-toolkit';
 import {z} from 'zod';
 import {gtinSchema, idSchema, instantSchema} from '../common';
 import {replaceUnprintableCharacters} from '../scans';
@@ -46,6 +47,7 @@ export const listFieldsSchema = z.object({
 });
 export type ListFields = z.infer<typeof listFieldsSchema>;
 
+/** The fields that sync separately. None may have `.default()`, which would overwrite it in every partial update. */
 export const itemFieldsSchema = z.object({
   text: createLineSchema(MAX_ITEM_TEXT_LENGTH, 'Enter a name for the item'),
   barcode: gtinSchema.nullable(),
@@ -54,6 +56,15 @@ export const itemFieldsSchema = z.object({
   position: z.number().min(-MAX_ITEM_POSITION).max(MAX_ITEM_POSITION),
 });
 export type ItemFields = z.infer<typeof itemFieldsSchema>;
+
+export const ITEM_FIELDS = itemFieldsSchema.keyof().options;
+
+/** The value of each field that an addition omits, or that an earlier app version did not save. */
+export const DEFAULT_ITEM_FIELDS: Omit<ItemFields, 'text' | 'position'> = {
+  barcode: null,
+  quantity: 1,
+  checked: false,
+};
 
 export const itemFormSchema = z.object({
   text: itemFieldsSchema.shape.text,
@@ -83,11 +94,7 @@ export const itemRecordSchema = listItemSchema.extend({
   /** The version of each field's latest edit. An unedited field has the version `created`. */
   versions: z.object({
     created: z.string(),
-    text: z.string().optional(),
-    barcode: z.string().optional(),
-    quantity: z.string().optional(),
-    checked: z.string().optional(),
-    position: z.string().optional(),
+    ...mapValues(itemFieldsSchema.shape, () => z.string().optional()),
   }),
 });
 export type ItemRecord = z.infer<typeof itemRecordSchema>;
@@ -125,12 +132,6 @@ export const listChangesSchema = z.object({
   isReset: z.boolean(),
 });
 export type ListChanges = z.infer<typeof listChangesSchema>;
-
-export const batchChangesSchema = listChangesSchema.extend({
-  /** Null if the caller set `canMergeItems`, and merging its operations into revision `since` gives the server's items. */
-  items: listChangesSchema.shape.items.nullable(),
-});
-export type BatchChanges = z.infer<typeof batchChangesSchema>;
 
 export const shoppingListSchema = listHeaderSchema
   .omit({nameVersion: true, deleted: true, revision: true})

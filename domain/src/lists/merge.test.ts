@@ -1,9 +1,11 @@
 import fc from 'fast-check';
+import {DEFAULT_ITEM_FIELDS, ITEM_FIELDS} from './list';
 import {
   clampOperationTime,
   mergeItemOperation,
   mergeListOperation,
 } from './merge';
+import {listEditSchema} from './operation';
 
 const FIELDS = {
   text: 'Milk',
@@ -87,6 +89,32 @@ test('each field keeps its latest edit, the device id breaks a tie, and a move n
   });
 });
 
+test.each(ITEM_FIELDS)(
+  'an edit of %s changes that field and no other',
+  field => {
+    const item = mergeAll(mergeItemOperation, [addition]);
+    const update = createUpdate(1, 'a', {[field]: 'edited'});
+    expect(mergeAll(mergeItemOperation, [addition, update])).toEqual({
+      ...item,
+      [field]: 'edited',
+      updatedAt: field === 'position' ? item.updatedAt : update.updatedAt,
+      versions: {...item.versions, [field]: `${update.updatedAt} a`},
+    });
+  },
+);
+
+test('an omitted field gets its default in an addition, and stays omitted in an update', () => {
+  const itemId = '5d2c8a90-41b7-4e0c-8f3a-9b7e6d5c4a22';
+  const fields = {text: 'Milk', position: 1};
+  const edit = listEditSchema.parse({kind: 'addItem', itemId, fields});
+  expect(
+    mergeAll(mergeItemOperation, [createOperation(0, 'a', edit)]),
+  ).toMatchObject({...DEFAULT_ITEM_FIELDS, ...fields});
+  expect(
+    listEditSchema.parse({kind: 'updateItem', itemId, fields}).fields,
+  ).toEqual(fields);
+});
+
 test('the latest rename wins, and a deleted list stays deleted', () => {
   const renames = [
     createOperation(9, 'a', {kind: 'renameList', name: 'Latest'}),
@@ -115,11 +143,8 @@ test.each([
     const list = {updatedAt: new Date(listTimeMs).toISOString()};
     expect(
       Date.parse(
-        clampOperationTime(
-          list,
-          createUpdate(timeMs, 'a', {}),
-          new Date(100).toISOString(),
-        ).updatedAt,
+        clampOperationTime(list, createUpdate(timeMs, 'a', {}), new Date(100))
+          .updatedAt,
       ),
     ).toBe(expectedMs);
   },
@@ -129,7 +154,7 @@ test.each(['2026-01-01T00:00:00Z', '2026-01-01T00:00:00.000400Z'])(
   'the time %s gets three decimals, so that versions compare as strings',
   updatedAt => {
     expect(
-      clampOperationTime(undefined, {updatedAt}, '2027-01-01T00:00:00.000Z'),
+      clampOperationTime(undefined, {updatedAt}, new Date('2027-01-01')),
     ).toEqual({updatedAt: '2026-01-01T00:00:00.000Z'});
   },
 );

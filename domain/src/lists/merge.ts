@@ -1,9 +1,15 @@
-import type {ItemFields, ItemRecord, ListRecord} from './list';
+import {pick} from 'es-toolkit';
+import {
+  DEFAULT_ITEM_FIELDS,
+  ITEM_FIELDS,
+  type ItemFields,
+  type ItemRecord,
+  type ListRecord,
+} from './list';
 import type {ListOperation} from './operation';
 
 /** The fields whose edit sets `updatedBy`. Moving or renumbering an item does not. */
-const CONTENT_FIELDS = ['text', 'barcode', 'quantity', 'checked'] as const;
-export const ITEM_FIELDS = [...CONTENT_FIELDS, 'position'] as const;
+const CONTENT_FIELDS = ITEM_FIELDS.filter(field => field !== 'position');
 
 /** Versions compare as strings: by `updatedAt`, then by `deviceId`. */
 function getVersion({updatedAt, deviceId}: ListOperation): string {
@@ -19,25 +25,19 @@ export function getNextEditTimeMs(
 }
 
 /**
- * Treats a future `updatedAt` as an edit made on arrival, so that a fast clock cannot win later conflicts.
- * The result has the format of `toISOString`, as `receivedAt` must. Returns `operation` itself if nothing changes.
+ * Treats a future `updatedAt` as an edit made at `receivedAt`, so that a fast clock cannot win later conflicts.
+ * The result has the format of `toISOString`.
  */
 export function clampOperationTime(
   list: ListRecord | undefined,
   operation: ListOperation,
-  receivedAt: string,
+  receivedAt: Date,
 ): ListOperation {
-  const {updatedAt: sentAt} = operation;
-  if (sentAt.length === receivedAt.length && sentAt <= receivedAt) {
-    return operation;
-  }
-  const updatedAt = new Date(
-    Math.min(
-      Date.parse(sentAt),
-      getNextEditTimeMs(list, Date.parse(receivedAt)),
-    ),
-  ).toISOString();
-  return updatedAt === sentAt ? operation : {...operation, updatedAt};
+  const timeMs = Math.min(
+    Date.parse(operation.updatedAt),
+    getNextEditTimeMs(list, receivedAt.getTime()),
+  );
+  return {...operation, updatedAt: new Date(timeMs).toISOString()};
 }
 
 /** Returns the list after any operation on it or its items. A deleted list never changes. */
@@ -65,25 +65,12 @@ export function mergeListOperation(
   }
   const isRenamed =
     edit.kind === 'renameList' && getVersion(operation) >= list.nameVersion;
-  // A replay runs this once per operation, and a literal is several times faster than a spread.
   return {
-    id: list.id,
-    ownerId: list.ownerId,
-    name: isRenamed ? edit.name : list.name,
-    nameVersion: isRenamed ? getVersion(operation) : list.nameVersion,
-    type: list.type,
+    ...list,
+    ...(isRenamed && {name: edit.name, nameVersion: getVersion(operation)}),
     deleted: edit.kind === 'deleteList',
-    createdAt: list.createdAt,
     updatedAt: updatedAt > list.updatedAt ? updatedAt : list.updatedAt,
   };
-}
-
-function isLatestVersion(
-  {versions}: ItemRecord,
-  field: keyof ItemFields,
-  version: string,
-): boolean {
-  return version >= (versions[field] ?? versions.created);
 }
 
 function mergeItemFields(
@@ -93,28 +80,28 @@ function mergeItemFields(
   userId: string,
 ): ItemRecord {
   const version = getVersion(operation);
-  const winningFields = ITEM_FIELDS.filter(
-    field =>
-      fields[field] !== undefined && isLatestVersion(item, field, version),
-  );
+  const isEdited = (field: keyof ItemFields): boolean =>
+    fields[field] !== undefined;
+  const isLatest = (field: keyof ItemFields): boolean =>
+    version >= (item.versions[field] ?? item.versions.created);
+  const winningFields = ITEM_FIELDS.filter(isEdited).filter(isLatest);
   if (winningFields.length === 0) {
     return item;
   }
-  const mergedItem = {...item};
-  // V8 is slow to add a property to the result of a spread.
-  mergedItem.versions = Object.assign({}, item.versions);
-  for (const field of winningFields) {
-    (mergedItem[field] as unknown) = fields[field];
-    mergedItem.versions[field] = version;
-  }
-  if (
-    winningFields.some(field => field !== 'position') &&
-    CONTENT_FIELDS.every(field => isLatestVersion(item, field, version))
-  ) {
-    mergedItem.updatedBy = userId;
-    mergedItem.updatedAt = operation.updatedAt;
-  }
-  return mergedItem;
+  const isLatestContentEdit =
+    CONTENT_FIELDS.some(isEdited) && CONTENT_FIELDS.every(isLatest);
+  return {
+    ...item,
+    ...pick(fields, winningFields),
+    ...(isLatestContentEdit && {
+      updatedBy: userId,
+      updatedAt: operation.updatedAt,
+    }),
+    versions: {
+      ...item.versions,
+      ...Object.fromEntries(winningFields.map(field => [field, version])),
+    },
+  };
 }
 
 /**
@@ -135,6 +122,7 @@ export function mergeItemOperation(
           updatedAt: operation.updatedAt,
           deleted: false,
           versions: {created: getVersion(operation)},
+          ...DEFAULT_ITEM_FIELDS,
           ...edit.fields,
         }
       : undefined;

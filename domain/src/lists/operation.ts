@@ -20,7 +20,7 @@ export const listEditSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('addItem'),
     itemId: idSchema,
-    fields: itemFieldsSchema,
+    fields: itemFieldsSchema.partial().required({text: true, position: true}),
   }),
   z.object({
     kind: z.literal('updateItem'),
@@ -49,8 +49,6 @@ export const listBatchSchema = createOperationBatchSchema(
     .array(z.object({listId: idSchema, since: z.int().min(0)}))
     .max(MAX_OPERATION_BATCH_SIZE)
     .default([]),
-  /** True if the caller runs `mergeItemOperation` itself, so that the response need not repeat its edits. */
-  canMergeItems: z.boolean().default(false),
 });
 export type ListBatchBody = z.infer<typeof listBatchSchema>;
 

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {operationResultSchema, type RouteGroup} from '../api';
 import {emptyResponseSchema, idSchema, instantSchema} from '../common';
 import {invitePreviewSchema, inviteSchema, inviteTokenSchema} from './invite';
-import {batchChangesSchema, listChangesSchema, listHeaderSchema} from './list';
+import {listChangesSchema, listHeaderSchema} from './list';
 import {listBatchSchema} from './operation';
 
 const MAX_POLL_TIMEOUT_SECONDS = 25;
@@ -29,7 +29,7 @@ export const listRoutes = {
     response: z.object({
       results: z.array(operationResultSchema),
       /** One entry for each list of the batch that the user can still read. */
-      changes: z.array(batchChangesSchema),
+      changes: z.array(listChangesSchema),
       serverTime: instantSchema,
     }),
   },

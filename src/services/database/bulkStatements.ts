@@ -1,3 +1,4 @@
+import {chunk} from 'es-toolkit';
 import type {SqlRow, SqlValue} from '../../device';
 import type {SqlExecutor} from './Database';
 
@@ -14,22 +15,18 @@ export async function replaceRows(
   rows: SqlRow[],
   sharedValues: SqlRow = {},
 ): Promise<void> {
-  const sharedColumns = Object.keys(sharedValues);
-  const columns = Object.keys(rows[0] ?? {});
-  // A numbered parameter is bound once, and each `?` takes the next unused number.
-  const rowSql = `(${[...sharedColumns.map((_column, index) => `?${index + 1}`), ...columns.map(() => '?')].join(',')})`;
-  const chunkSize = Math.floor(
-    (MAX_PARAMETER_COUNT - sharedColumns.length) / columns.length,
-  );
-  for (let startIndex = 0; startIndex < rows.length; startIndex += chunkSize) {
-    const chunk = rows.slice(startIndex, startIndex + chunkSize);
-    const parameters = Object.values(sharedValues);
-    for (const row of chunk) {
-      columns.forEach(column => parameters.push(row[column] ?? null));
-    }
+  if (rows.length === 0) {
+    return;
+  }
+  const columns = Object.keys({...sharedValues, ...rows[0]});
+  const placeholders = createPlaceholderList(columns.length);
+  const chunkSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
+  for (const rowChunk of chunk(rows, chunkSize)) {
     await executor.query(
-      `INSERT OR REPLACE INTO ${tableName} (${[...sharedColumns, ...columns].join(',')}) VALUES ${Array(chunk.length).fill(rowSql).join(',')}`,
-      parameters,
+      `INSERT OR REPLACE INTO ${tableName} (${columns.join()}) VALUES ${rowChunk.map(() => placeholders).join()}`,
+      rowChunk.flatMap(row =>
+        columns.map(column => row[column] ?? sharedValues[column] ?? null),
+      ),
     );
   }
 }
@@ -43,16 +40,11 @@ export async function queryByValues<Row = SqlRow>(
 ): Promise<Row[]> {
   const chunkSize = MAX_PARAMETER_COUNT - prefixParameters.length;
   const rowChunks: Row[][] = [];
-  for (
-    let startIndex = 0;
-    startIndex < values.length;
-    startIndex += chunkSize
-  ) {
-    const chunk = values.slice(startIndex, startIndex + chunkSize);
+  for (const valueChunk of chunk(values, chunkSize)) {
     rowChunks.push(
       await executor.query<Row>(
-        `${sqlPrefix} ${createPlaceholderList(chunk.length)}`,
-        [...prefixParameters, ...chunk],
+        `${sqlPrefix} ${createPlaceholderList(valueChunk.length)}`,
+        [...prefixParameters, ...valueChunk],
       ),
     );
   }

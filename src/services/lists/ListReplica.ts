@@ -1,5 +1,4 @@
 import type {
-  BatchChanges,
   ItemRecord,
   ListChanges,
   ListOperation,
@@ -7,8 +6,8 @@ import type {
 } from '@cartpenny/domain';
 import {Emitter} from '../../utils/emitter';
 import type {Transaction} from '../database/Database';
+import {buildListView} from './buildListView';
 import {ListRepository, type BaseList} from './ListRepository';
-import {ListViewBuilder} from './ListViewBuilder';
 import {mergeOperations} from './mergeOperations';
 
 /**
@@ -23,12 +22,11 @@ export class ListReplica {
    * so that a late response can neither restore a removed list nor remove a new one.
    */
   epoch = 0;
-  /** The outbox's waiting list operations. A change replaces the array. */
-  queuedOperations: ListOperation[] = [];
+  /** The outbox's waiting list operations. */
+  private queuedOperations: ListOperation[] = [];
   private readonly epochsByListId = new Map<string, number>();
   private readonly repository: ListRepository;
   private baseListsById = new Map<string, BaseList>();
-  private readonly viewBuildersById = new Map<string, ListViewBuilder>();
   private readonly uncommittedEdits = new Set<ListOperation[]>();
 
   constructor(private readonly userId: string) {
@@ -59,7 +57,7 @@ export class ListReplica {
     });
   }
 
-  /** Shows `operations` at once while `commit` stores them, and takes them back if it rejects. */
+  /** Shows `operations` at once while `commit` saves them, and takes them back if it rejects. */
   async applyOptimistically(
     operations: ListOperation[],
     commit: () => Promise<void>,
@@ -103,49 +101,20 @@ export class ListReplica {
       : this.removeList(transaction, listId));
   }
 
-  /** Replaces answered operations by the changes that `saveResponse` stores, with no view in between. */
+  /** Replaces answered operations by the changes that `saveResponse` saves, with no view in between. */
   async settleOperations(
     transaction: Transaction,
     operations: ListOperation[],
     saveResponse: () => Promise<void>,
   ): Promise<void> {
     const settledIds = new Set(operations.map(({id}) => id));
-    const previousLists = new Map(this.baseListsById);
     transaction.onCommit(() => {
       this.queuedOperations = this.queuedOperations.filter(
         ({id}) => !settledIds.has(id),
       );
     });
     await saveResponse();
-    // Storing or removing a list has already updated its view.
-    transaction.onCommit(() =>
-      this.updateViews(
-        getListIds(operations).filter(
-          id => this.baseListsById.get(id) === previousLists.get(id),
-        ),
-      ),
-    );
-  }
-
-  /** Stores the server's answer to `operations`, and merges them itself if the answer omits the items. */
-  async saveBatchChanges(
-    transaction: Transaction,
-    {list, items, isReset}: BatchChanges,
-    operations: ListOperation[],
-    requestEpoch: number,
-  ): Promise<void> {
-    // At any other revision, a poll has already stored the result, or the list was replaced or removed.
-    if (!items && this.getRevision(list.id) !== list.revision - 1) {
-      return;
-    }
-    items ??= [
-      ...mergeOperations(
-        this.baseListsById.get(list.id),
-        operations.filter(({listId}) => listId === list.id),
-        this.userId,
-      ).changedItemsById.values(),
-    ];
-    await this.saveChanges(transaction, {list, items, isReset}, requestEpoch);
+    transaction.onCommit(() => this.updateViews(getListIds(operations)));
   }
 
   /** Ignores `changes` that are older than the stored list. */
@@ -176,7 +145,6 @@ export class ListReplica {
       const itemsById = base?.itemsById ?? new Map<string, ItemRecord>();
       keptItems.forEach(item => itemsById.set(item.id, item));
       removedIds.forEach(id => itemsById.delete(id));
-      this.viewBuildersById.get(header.id)?.invalidateItems(items);
       this.baseListsById.set(header.id, {header, itemsById});
       if (!base) {
         this.advanceEpoch(header.id);
@@ -225,19 +193,17 @@ export class ListReplica {
     const operations = this.queuedOperations.concat(...this.uncommittedEdits);
     let hasChanges = false;
     for (const listId of new Set(listIds)) {
-      const builder =
-        this.viewBuildersById.get(listId) ?? new ListViewBuilder(this.userId);
-      const view = builder.buildView(
+      const view = buildListView(
         this.baseListsById.get(listId),
         operations.filter(operation => operation.listId === listId),
+        this.userId,
+        this.viewsById.get(listId),
       );
       hasChanges ||= view !== this.viewsById.get(listId);
       if (view) {
         this.viewsById.set(listId, view);
-        this.viewBuildersById.set(listId, builder);
       } else {
         this.viewsById.delete(listId);
-        this.viewBuildersById.delete(listId);
       }
     }
     if (hasChanges) {

@@ -1,4 +1,8 @@
-import type {ItemRecord, ListHeader} from '@cartpenny/domain';
+import {
+  DEFAULT_ITEM_FIELDS,
+  type ItemRecord,
+  type ListHeader,
+} from '@cartpenny/domain';
 import {queryByValues, replaceRows} from '../database/bulkStatements';
 import type {SqlExecutor} from '../database/Database';
 
@@ -30,7 +34,10 @@ export class ListRepository {
       ]),
     );
     for (const row of itemRows) {
-      const item: ItemRecord = JSON.parse(row.item_json);
+      const item: ItemRecord = {
+        ...DEFAULT_ITEM_FIELDS,
+        ...JSON.parse(row.item_json),
+      };
       listsById.get(row.list_id)?.itemsById.set(item.id, item);
     }
     return listsById;

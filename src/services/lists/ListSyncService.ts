@@ -1,7 +1,7 @@
 import {
   getErrorCode,
   SECOND_MS,
-  type BatchChanges,
+  type ListChanges,
   type ListEdit,
   type ListOperation,
   type OperationResult,
@@ -9,11 +9,11 @@ import {
 import {GUEST_USER_ID, type AccountServices} from '../accountServices';
 import type {Transaction} from '../database/Database';
 import {OutboxQueue} from '../sync/OutboxQueue';
+import {buildListView} from './buildListView';
 import {describeOperations} from './describeOperations';
 import {EditClock} from './EditClock';
 import {getListIds, type ListReplica} from './ListReplica';
 import {ListRepository} from './ListRepository';
-import {ListViewBuilder} from './ListViewBuilder';
 
 export const LIST_QUEUE_NAME = 'list-queue';
 /** How much longer than the server's hold a poll may take. */
@@ -21,11 +21,11 @@ const POLL_TIMEOUT_MARGIN_MS = 10 * SECOND_MS;
 
 interface BatchResponse {
   results: OperationResult[];
-  changes: BatchChanges[];
+  changes: ListChanges[];
   requestEpoch: number;
 }
 
-/** Stores edits, sends them through the outbox and downloads other devices' changes. */
+/** Saves edits, sends them through the outbox and downloads other devices' changes. */
 export class ListSyncService {
   private readonly clock: EditClock;
   private readonly queue: OutboxQueue<ListOperation, BatchResponse>;
@@ -37,9 +37,7 @@ export class ListSyncService {
     this.clock = new EditClock(services);
     this.queue = new OutboxQueue(services, {
       name: LIST_QUEUE_NAME,
-      sendBatch: (operations, previousResponse) =>
-        this.sendBatch(operations, previousResponse),
-      getCachedOperations: () => replica.queuedOperations,
+      sendBatch: operations => this.sendBatch(operations),
       applyBatch: (transaction, {operations, response}) =>
         replica.settleOperations(transaction, operations, async () => {
           if (response) {
@@ -113,7 +111,7 @@ export class ListSyncService {
     );
   }
 
-  /** Stores the list's changes, or removes the list if the user has lost access. With `poll`, waits for a change. */
+  /** Saves the list's changes, or removes the list if the user has lost access. With `poll`, waits for a change. */
   async fetchChanges(
     listId: string,
     poll?: {timeoutSeconds: number; signal: AbortSignal},
@@ -151,7 +149,7 @@ export class ListSyncService {
   private async importGuestLists(transaction: Transaction): Promise<void> {
     const repository = new ListRepository(GUEST_USER_ID);
     for (const [listId, base] of await repository.readLists(transaction)) {
-      const list = new ListViewBuilder(GUEST_USER_ID).buildView(base, [])!;
+      const list = buildListView(base, [], GUEST_USER_ID)!;
       const [creation, ...additions] = this.clock.createOperations(
         listId,
         list,
@@ -175,22 +173,15 @@ export class ListSyncService {
     }
   }
 
-  private async sendBatch(
-    operations: ListOperation[],
-    previousResponse: BatchResponse | null,
-  ): Promise<BatchResponse> {
+  private async sendBatch(operations: ListOperation[]): Promise<BatchResponse> {
     const requestEpoch = this.replica.epoch;
-    const revisions = getListIds(operations).map(listId => {
-      const since = this.replica.getRevision(listId);
-      // The replica can discard the response for a list that it lacks, so that list is requested whole.
-      const unstoredChanges = previousResponse?.changes.find(
-        ({list}) => list.id === listId && since > 0,
-      );
-      return {listId, since: unstoredChanges?.list.revision ?? since};
-    });
+    const revisions = getListIds(operations).map(listId => ({
+      listId,
+      since: this.replica.getRevision(listId),
+    }));
     const response = await this.clock.measureOffset(() =>
       this.services.api.lists.applyOperations({
-        body: {operations, revisions, canMergeItems: true},
+        body: {operations, revisions},
       }),
     );
     return {...response, requestEpoch};
@@ -208,12 +199,7 @@ export class ListSyncService {
     for (const listId of getListIds(operations)) {
       const listChanges = changes.find(({list}) => list.id === listId);
       if (listChanges) {
-        await replica.saveBatchChanges(
-          transaction,
-          listChanges,
-          operations,
-          requestEpoch,
-        );
+        await replica.saveChanges(transaction, listChanges, requestEpoch);
       } else {
         // A deletion is final, so no later response can supersede it.
         const epoch = deletedListIds.includes(listId)

@@ -221,6 +221,7 @@ async function runSteps(apps, steps, faults) {
     // The stored records include the versions that later merges depend on.
     expect(getItems(app, listId)).toEqual(changes.items);
   }
+  await getListState(apps[0]).deleteList(listId);
 }
 
 test('three devices converge and lose no edit through restarts, network faults and wrong clocks', async () => {
@@ -238,6 +239,6 @@ test('three devices converge and lose no edit through restarts, network faults a
       fc.array(faultArbitrary, {minLength: 23, maxLength: 23}),
       (steps, faults) => runSteps(apps, steps, faults),
     ),
-    {seed: 3, numRuns: 4, unbiased: true, endOnFailure: true},
+    {seed: 3, numRuns: 12, unbiased: true, endOnFailure: true},
   );
 });

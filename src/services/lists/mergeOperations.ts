@@ -7,25 +7,6 @@ import {
 } from '@cartpenny/domain';
 import type {BaseList} from './ListRepository';
 
-const latestMerges = new WeakMap<
-  ListOperation,
-  Record<'item' | 'mergedItem', ItemRecord | undefined>
->();
-
-/** Memoizes `mergeItemOperation`, because every edit merges all queued operations again. */
-function mergeItemOnce(
-  item: ItemRecord | undefined,
-  operation: ListOperation,
-  userId: string,
-): ItemRecord | undefined {
-  let merge = latestMerges.get(operation);
-  if (!merge || merge.item !== item) {
-    merge = {item, mergedItem: mergeItemOperation(item, operation, userId)};
-    latestMerges.set(operation, merge);
-  }
-  return merge.mergedItem;
-}
-
 export function mergeOperations(
   base: BaseList | undefined,
   operations: ListOperation[],
@@ -37,7 +18,7 @@ export function mergeOperations(
     list = mergeListOperation(list, operation, userId);
     if ('itemId' in operation.edit) {
       const {itemId} = operation.edit;
-      const item = mergeItemOnce(
+      const item = mergeItemOperation(
         changedItemsById.get(itemId) ?? base?.itemsById.get(itemId),
         operation,
         userId,

@@ -21,7 +21,7 @@ beforeAll(async () => {
 afterEach(stopApps);
 afterAll(() => server.stop());
 
-/** Sends two batches, checks the stored list, and returns the item count of each response, or null if it omits the items. */
+/** Sends two batches, checks the stored list, and returns the item count of each response. */
 async function replayTwoBatches(handleSecondRequest = (_app, _config) => {}) {
   const app = await startSignedInApp(server);
   const listId = await createSharedList([app]);
@@ -35,7 +35,7 @@ async function replayTwoBatches(handleSecondRequest = (_app, _config) => {}) {
       handleSecondRequest(app, config);
     }
     const response = await sendRequest();
-    itemCounts.push(JSON.parse(response.data).changes[0].items?.length ?? null);
+    itemCounts.push(JSON.parse(response.data).changes[0].items.length);
     return response;
   };
   await addTexts(app, listId, ITEM_TEXTS);
@@ -50,18 +50,18 @@ async function replayTwoBatches(handleSecondRequest = (_app, _config) => {}) {
   return itemCounts;
 }
 
-test('no response repeats the edits, even for a batch sent before the previous response is stored', async () => {
-  expect(await replayTwoBatches()).toEqual([null, null]);
+test('a long queue is sent in full batches, and each response has only the items of its batch', async () => {
+  expect(await replayTwoBatches()).toEqual([MAX_OPERATION_BATCH_SIZE, 2]);
 });
 
-test('an acknowledged batch is stored although the next request fails', async () => {
+test('an acknowledged batch is saved although the next request fails', async () => {
   const itemCounts = await replayTwoBatches((_app, config) => {
     throw createNetworkError(config);
   });
-  expect(itemCounts).toEqual([null, null]);
+  expect(itemCounts).toEqual([MAX_OPERATION_BATCH_SIZE, 2]);
 });
 
-test('if storing a response fails, the next response is discarded and both batches are resent', async () => {
+test('a batch whose response cannot be saved is sent again', async () => {
   const itemCounts = await replayTwoBatches(({device: {sql}}) => {
     const {executeStatement} = sql;
     sql.executeStatement = (text, parameters) => {
@@ -72,5 +72,5 @@ test('if storing a response fails, the next response is discarded and both batch
       return Promise.reject(new Error('disk is full'));
     };
   });
-  expect(itemCounts).toEqual([null, null, ITEM_TEXTS.length, 0]);
+  expect(itemCounts).toEqual([MAX_OPERATION_BATCH_SIZE, 2, 2]);
 });

@@ -47,7 +47,7 @@ function setConnected(isConnected, ...apps) {
   apps.forEach(app => app.device.network.setConnected(isConnected));
 }
 
-test('L1: items checked during a slow poll never show unchecked again', async () => {
+test('items checked during a slow poll never show unchecked again', async () => {
   const listId = await createSharedList([appA, appB], createTexts('Item', 5));
   const itemIds = getItems(appA, listId).map(({id}) => id);
   // The delayed poll response carries all five items, unchecked.
@@ -83,7 +83,7 @@ test('L1: items checked during a slow poll never show unchecked again', async ()
 });
 
 test.each(['older', 'newer'])(
-  "L2: an item deleted offline stays deleted after a restart and another member's %s edit",
+  "an item deleted offline stays deleted after a restart and another member's %s edit",
   async editAge => {
     const listId = await createSharedList([appA, appB], ['Milk', 'Eggs']);
     const milkId = findItem(appA, listId, 'Milk').id;
@@ -110,7 +110,7 @@ test.each(['older', 'newer'])(
   },
 );
 
-test('L2: an unacknowledged addition does not restore an item that another member deleted', async () => {
+test('an unacknowledged addition does not restore an item that another member deleted', async () => {
   const listId = await createSharedList([appA, appB]);
   const heldResponses = holdResponses(appA, ({method}) => method === 'post');
   await addTexts(appA, listId, ['Milk']);
@@ -129,7 +129,7 @@ test('L2: an unacknowledged addition does not restore an item that another membe
   expect([getTexts(appA, listId), getTexts(appB, listId)]).toEqual([[], []]);
 });
 
-test('L2: a late response does not restore a deleted list', async () => {
+test('a late response does not restore a deleted list', async () => {
   const listId = await createSharedList([appA, appB]);
   await addTexts(appB, listId, ['Milk']);
   await syncApps(appB);
@@ -146,7 +146,7 @@ test('L2: a late response does not restore a deleted list', async () => {
   expect(getListState(appA).lists).toEqual([]);
 });
 
-test('L3: a list opens and accepts edits while every request hangs', async () => {
+test('a list opens and accepts edits while every request hangs', async () => {
   const listId = await createSharedList([appA], ['Milk']);
   setConnected(false, appA);
   await appA.restart();
@@ -166,7 +166,7 @@ test('L3: a list opens and accepts edits while every request hangs', async () =>
   ]);
 });
 
-test('L3: a late refresh does not remove a list that was created meanwhile', async () => {
+test('a late refresh does not remove a list that was created meanwhile', async () => {
   await syncApps(appA);
   const heldResponses = holdResponses(appA, ({url}) => url === '/lists');
   const refresh = appA.services.sync.runTask('lists');
@@ -179,7 +179,7 @@ test('L3: a late refresh does not remove a list that was created meanwhile', asy
   expect(getListState(appA).lists).toMatchObject([{name: 'Party'}]);
 });
 
-test('L4: with half of all responses lost, the session survives and each addition applies once', async () => {
+test('with half of all responses lost, the session survives and each addition applies once', async () => {
   const listId = await createSharedList([appA, appB]);
   let responseCount = 0;
   appA.device.http.interceptor = async (config, sendRequest) => {
@@ -203,7 +203,7 @@ test('L4: with half of all responses lost, the session survives and each additio
   ]);
 });
 
-test('L5: the outbox drains with no connectivity event, and a refused request blocks no other edit', async () => {
+test('the outbox drains with no connectivity event, and a refused request blocks no other edit', async () => {
   const listId = await createSharedList([appA, appB]);
   appA.device.http.interceptor = config =>
     Promise.reject(createNetworkError(config));
@@ -227,7 +227,7 @@ test('L5: the outbox drains with no connectivity event, and a refused request bl
 });
 
 test.each(['A', 'B'])(
-  'L6: offline additions of two members all survive when %s syncs first',
+  'offline additions of two members all survive when %s syncs first',
   async firstName => {
     const listId = await createSharedList([appA, appB]);
     setConnected(false, appA, appB);
@@ -244,7 +244,7 @@ test.each(['A', 'B'])(
   },
 );
 
-test("L7: a move and another member's check survive an older poll response that arrives last", async () => {
+test("a move and another member's check survive an older poll response that arrives last", async () => {
   const listId = await createSharedList(
     [appA, appB],
     ['Milk', 'Eggs', 'Bread'],
@@ -273,7 +273,7 @@ test("L7: a move and another member's check survive an older poll response that 
   }
 });
 
-test('L8: another case or Unicode form of a name raises the quantity and says so', async () => {
+test('another case or Unicode form of a name raises the quantity and says so', async () => {
   const listId = await createSharedList([appA], ['Öl']);
   for (const text of ['öl', 'Öl'.normalize('NFD')]) {
     const {additions} = await addTexts(appA, listId, [text]);
@@ -282,7 +282,7 @@ test('L8: another case or Unicode form of a name raises the quantity and says so
   expect(getItems(appA, listId)).toMatchObject([{text: 'Öl', quantity: 3}]);
 });
 
-test('L9: decimal and fractional amounts stay in the text', async () => {
+test('decimal and fractional amounts stay in the text', async () => {
   const listId = await createSharedList([appA]);
   await getListState(appA).addItems(
     listId,
@@ -294,7 +294,7 @@ test('L9: decimal and fractional amounts stay in the text', async () => {
   ]);
 });
 
-test('P1: a UPC-A and its EAN-13 form are one list item', async () => {
+test('a UPC-A and its EAN-13 form are one list item', async () => {
   const listId = await createSharedList([appA]);
   await getListState(appA).addItems(listId, [
     {text: 'Tissues', barcode: '036000291452'},

@@ -3,12 +3,9 @@ import {
   MAX_OPERATION_BATCH_SIZE,
   type OperationResult,
 } from '@cartpenny/domain';
-import {waitForMacrotask} from '../../utils/waitForMacrotask';
 import type {AccountServices} from '../accountServices';
 import type {SqlExecutor, Transaction} from '../database/Database';
 import type {NewOutboxEntry} from './OutboxRepository';
-
-const MAX_READ_AHEAD_COUNT = 4 * MAX_OPERATION_BATCH_SIZE;
 
 interface SettledBatch<Operation, Response> {
   operations: Operation[];
@@ -20,16 +17,8 @@ interface SettledBatch<Operation, Response> {
 interface OutboxQueueOptions<Operation, Response> {
   /** Also the name of the queue's sync task. */
   name: string;
-  /**
-   * The server must apply a repeated operation once, since a lost response causes a resend.
-   * `previousResponse` may be unstored now, but is stored before this request's response.
-   */
-  sendBatch(
-    operations: Operation[],
-    previousResponse: Response | null,
-  ): Promise<Response>;
-  /** Returns the waiting operations from a copy in memory that every commit updates, which saves a query. */
-  getCachedOperations?(): Operation[];
+  /** The server must apply a repeated operation once, since a lost response causes a resend. */
+  sendBatch(operations: Operation[]): Promise<Response>;
   /** Runs in the transaction that takes the batch out of the queue. */
   applyBatch(
     transaction: Transaction,
@@ -84,12 +73,10 @@ export class OutboxQueue<
 
   private async drainQueue(): Promise<void> {
     for (;;) {
-      const operations =
-        this.options.getCachedOperations?.() ??
-        (await this.listWaitingOperations(
-          this.services.database,
-          MAX_READ_AHEAD_COUNT,
-        ));
+      const operations = await this.listWaitingOperations(
+        this.services.database,
+        MAX_OPERATION_BATCH_SIZE,
+      );
       if (operations.length === 0) {
         return;
       }
@@ -97,61 +84,23 @@ export class OutboxQueue<
     }
   }
 
-  /** Bisects a batch that is too large or refused as a whole, so that one invalid operation blocks no other. */
-  private async sendOperations(waitingOperations: Operation[]): Promise<void> {
-    const unsentBatches = [waitingOperations];
-    let batch: SettledBatch<Operation, Response> | null = null;
-    while (unsentBatches.length > 0) {
-      const operations = unsentBatches.shift()!;
-      batch = await (batch
-        ? this.attemptBatchWhileStoring(operations, batch)
-        : this.attemptBatch(operations, null));
-      if (!batch) {
-        const middleIndex = Math.ceil(operations.length / 2);
-        unsentBatches.unshift(
-          operations.slice(0, middleIndex),
-          operations.slice(middleIndex),
-        );
-      }
-    }
-    await this.saveBatch(batch!);
-  }
-
-  /** Overlaps the device's work with the server's. Only one request is in flight, so the order holds. */
-  private async attemptBatchWhileStoring(
-    operations: Operation[],
-    previousBatch: SettledBatch<Operation, Response>,
-  ): Promise<SettledBatch<Operation, Response> | null> {
-    const attempt = this.attemptBatch(operations, previousBatch.response);
-    // The request must leave before storing occupies the JavaScript thread.
-    const commit = waitForMacrotask().then(() => this.saveBatch(previousBatch));
-    await Promise.allSettled([attempt, commit]);
-    await commit;
-    return attempt;
-  }
-
-  /** Returns null if `operations` must be sent in smaller batches. */
-  private async attemptBatch(
-    operations: Operation[],
-    previousResponse: Response | null,
-  ): Promise<SettledBatch<Operation, Response> | null> {
-    if (operations.length > MAX_OPERATION_BATCH_SIZE) {
-      return null;
-    }
+  /** Bisects a batch that is refused as a whole, so that one invalid operation blocks no other. */
+  private async sendOperations(operations: Operation[]): Promise<void> {
     try {
-      const response = await this.options.sendBatch(
-        operations,
-        previousResponse,
-      );
-      return {operations, results: response.results, response};
+      const response = await this.options.sendBatch(operations);
+      await this.saveBatch({operations, results: response.results, response});
     } catch (error) {
       if (!isPermanentRefusal(error)) {
         throw error;
       }
-      const results = operations.map(({id}) => ({id, error: error.toJSON()}));
-      return operations.length > 1
-        ? null
-        : {operations, results, response: null};
+      if (operations.length > 1) {
+        const middleIndex = Math.ceil(operations.length / 2);
+        await this.sendOperations(operations.slice(0, middleIndex));
+        await this.sendOperations(operations.slice(middleIndex));
+      } else {
+        const results = operations.map(({id}) => ({id, error: error.toJSON()}));
+        await this.saveBatch({operations, results, response: null});
+      }
     }
   }
 

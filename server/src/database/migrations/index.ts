@@ -13,6 +13,7 @@ import {productRequestClientsMigration} from './012-product-request-clients';
 import {heartbeatsMigration} from './013-heartbeats';
 import {listItemTuplesMigration} from './014-list-item-tuples';
 import {receiptIdentifiersMigration} from './015-receipt-identifiers';
+import {listItemColumnsMigration} from './016-list-item-columns';
 
 /** SQL scripts by name, applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -31,4 +32,5 @@ export const migrationScripts: Record<string, string> = {
   '013-heartbeats': heartbeatsMigration,
   '014-list-item-tuples': listItemTuplesMigration,
   '015-receipt-identifiers': receiptIdentifiersMigration,
+  '016-list-item-columns': listItemColumnsMigration,
 };

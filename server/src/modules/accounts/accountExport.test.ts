@@ -3,12 +3,8 @@ import {sql} from 'kysely';
 import {startTestServer} from '../../../../dev/testing';
 import {createPopulatedAccount} from './testing/createPopulatedAccount';
 
-/** These tables hold only revision counters, operation ids and deleted items. */
-const SYNC_STATE_TABLES = [
-  'listBatches',
-  'listItemTombstones',
-  'scanHistories',
-];
+/** These tables hold only revision counters and operation ids. */
+const SYNC_STATE_TABLES = ['listBatches', 'scanHistories'];
 
 let server, user, records;
 

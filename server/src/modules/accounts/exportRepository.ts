@@ -2,7 +2,7 @@ import {unescapeScanValue} from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 import type {StoredUser} from '../auth';
-import {exportEditedItems, exportUserLists} from '../lists';
+import {exportUserLists} from '../lists';
 
 interface ExportRule<ColumnName = string> {
   /** Selects the user's rows. The default compares `user_id`. */
@@ -24,7 +24,10 @@ const EXPORT_RULES: {
   },
   sessions: {omittedColumns: ['tokenHash']},
   listMembers: {},
-  formerListEditors: {},
+  listItems: {
+    createCondition: ({id}) => sql`updated_by = ${id} and not deleted`,
+    omittedColumns: ['deleted', 'versions', 'revision'],
+  },
   listInvites: {
     createCondition: ({id}) => sql`created_by = ${id} or used_by = ${id}`,
     omittedColumns: ['tokenHash'],
@@ -86,7 +89,6 @@ export function readUserRecords(
     .execute(async transaction => {
       const recordsByTable: Record<string, ExportedRecord[]> = {
         lists: await exportUserLists(transaction, user.id),
-        listItems: await exportEditedItems(transaction, user.id),
       };
       for (const [tableName, rule] of Object.entries<ExportRule>(
         EXPORT_RULES,

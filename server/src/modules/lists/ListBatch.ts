@@ -12,7 +12,27 @@ import {
   type ListRecord,
   type OperationResult,
 } from '@cartpenny/domain';
-import type {BatchRequest, BatchState} from './batchRepository';
+
+/** One user's operations on one list, from a device that has revision `since`. */
+export interface BatchRequest {
+  userId: string;
+  listId: string;
+  since: number;
+  operations: ListOperation[];
+  receivedAt: Date;
+}
+
+export interface BatchState {
+  list: ListRecord | undefined;
+  canCreateList: boolean;
+  memberIds: string[];
+  /** The ids of operations that an earlier request applied. */
+  appliedIds: string[];
+  /** The items that the batch addresses. */
+  items: ItemRecord[];
+  /** Zero if the batch adds no item. */
+  itemCount: number;
+}
 
 export function createOwnerOnlyError(listId: string): ApiError {
   return new ApiError(
@@ -27,10 +47,6 @@ export class ListBatch {
   list: ListRecord | undefined;
   readonly changedItemsById = new Map<string, ItemRecord>();
   readonly newOperations: ListOperation[] = [];
-  /** False for the creator of a list that is not yet stored. */
-  readonly isMember: boolean;
-  /** True while the device's own merge of the operations gives the same items as this one. */
-  isReproducible: boolean;
   private readonly appliedIds: Set<string>;
   private readonly itemsById: Map<string, ItemRecord>;
   private itemCount: number;
@@ -38,15 +54,10 @@ export class ListBatch {
   constructor(
     private readonly request: BatchRequest,
     private readonly state: BatchState,
-    private readonly canCreateList: boolean,
   ) {
-    this.list = state.list ?? undefined;
-    this.isMember = Boolean(
-      state.list?.members.some(({userId}) => userId === request.userId),
-    );
-    this.isReproducible = request.since === state.list?.revision;
+    this.list = state.list;
     this.appliedIds = new Set(state.appliedIds);
-    this.itemsById = new Map(state.addressedItems.map(item => [item.id, item]));
+    this.itemsById = new Map(state.items.map(item => [item.id, item]));
     this.itemCount = state.itemCount;
   }
 
@@ -57,33 +68,16 @@ export class ListBatch {
     }));
   }
 
-  /** Returns the items that changed after the device's revision, including by this batch. */
-  listItemChanges(): ItemRecord[] {
-    const earlierChanges = this.state.unseenItems.filter(
-      ({id}) => !this.changedItemsById.has(id),
-    );
-    return [...earlierChanges, ...this.changedItemsById.values()];
-  }
-
   /** Returns the refusal, or null if the operation is applied now or was applied earlier. */
   private applyOperation(operation: ListOperation): ApiError | null {
     const isRepeated = this.appliedIds.has(operation.id);
     const refusal = isRepeated ? null : this.findRefusal(operation);
     if (isRepeated || refusal) {
-      this.isReproducible = false;
       return refusal;
     }
-    const {edit} = operation;
-    const clampedOperation = clampOperationTime(
-      this.list,
-      operation,
-      this.request.receivedAt,
+    this.mergeOperation(
+      clampOperationTime(this.list, operation, this.request.receivedAt),
     );
-    // A device can lack the tombstone that makes the server ignore an addition.
-    this.isReproducible &&=
-      clampedOperation === operation &&
-      !(edit.kind === 'addItem' && this.itemsById.has(edit.itemId));
-    this.mergeOperation(clampedOperation);
     this.appliedIds.add(operation.id);
     this.newOperations.push(operation);
     return null;
@@ -92,13 +86,17 @@ export class ListBatch {
   private findRefusal({listId, edit}: ListOperation): ApiError | null {
     const {list} = this;
     if (!list && edit.kind === 'createList') {
-      return this.canCreateList ? null : createListLimitError('list_limit');
+      return this.state.canCreateList
+        ? null
+        : createListLimitError('list_limit');
     }
     const isOwner = list?.ownerId === this.request.userId;
     if (isOwner && (edit.kind === 'createList' || edit.kind === 'deleteList')) {
       return null;
     }
-    if (!list || list.deleted || !(isOwner || this.isMember)) {
+    const isMember =
+      isOwner || this.state.memberIds.includes(this.request.userId);
+    if (!list || list.deleted || !isMember) {
       return createListNotFoundError(listId);
     }
     if (edit.kind === 'deleteList') {
@@ -124,7 +122,8 @@ export class ListBatch {
       if (mergedItem && mergedItem !== item) {
         this.itemsById.set(mergedItem.id, mergedItem);
         this.changedItemsById.set(mergedItem.id, mergedItem);
-        this.itemCount += Number(!item) - Number(mergedItem.deleted);
+        this.itemCount +=
+          Number(item?.deleted ?? true) - Number(mergedItem.deleted);
       }
     }
   }

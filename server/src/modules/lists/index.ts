@@ -1,7 +1,8 @@
-export {exportUserLists} from './changeRepository';
-export {exportEditedItems} from './editorRepository';
+export {
+  exportUserLists,
+  prepareListsForAccountDeletion,
+} from './accountDataService';
 export {createInvitePages} from './invitePages';
 export {listJobHandlers} from './listJobs';
-export {prepareListsForAccountDeletion} from './listRepository';
 export {listHandlers} from './listRoutes';
 export type {ListTables} from './listTables';

@@ -1,91 +1,92 @@
-import type {ItemRecord} from '@cartpenny/domain';
-import {sql, type RawBuilder} from 'kysely';
-import type {Placeholders} from '../../database/preparedQuery';
-import {joinIds, parseIds} from './idList';
-import {encodeItem, type ItemTuple} from './itemTuple';
+import {itemRecordSchema, type ItemRecord} from '@cartpenny/domain';
+import type {Database} from '../../database/schema';
 
-export const ITEMS_AND_TOMBSTONES = sql`(
-  select list_id, id, tuple from list_items
-  union all select list_id, id, tuple from list_item_tombstones) stored_items`;
+const ITEM_COLUMNS = itemRecordSchema.keyof().options;
 
-function aggregateTuples(
-  fromClause: RawBuilder<unknown>,
-): RawBuilder<ItemTuple[]> {
-  return sql`(select coalesce(json_agg(tuple), '[]') from ${fromClause})`;
+export function findItems(
+  database: Database,
+  listId: string,
+  itemIds: string[],
+): Promise<ItemRecord[]> {
+  return database
+    .selectFrom('listItems')
+    .select(ITEM_COLUMNS)
+    .where('listId', '=', listId)
+    .where('id', '=', ({fn, val}) => fn.any(val(itemIds)))
+    .execute();
 }
 
-/** `limit 1` forces one key lookup per id. The planner assumes a short list and otherwise scans all its items and tombstones. */
-export function selectItemsById(
-  listId: RawBuilder<string>,
-  itemIds: RawBuilder<string>,
-): RawBuilder<ItemTuple[]> {
-  return aggregateTuples(sql`unnest(${parseIds(itemIds)}) item_id,
-    lateral (select tuple from ${ITEMS_AND_TOMBSTONES} where id = item_id and list_id = ${listId} limit 1) item`);
+/** Returns the items that changed after revision `since`. */
+export function listChangedItems(
+  database: Database,
+  listId: string,
+  since: number,
+  includesTombstones: boolean,
+): Promise<ItemRecord[]> {
+  return database
+    .selectFrom('listItems')
+    .select(ITEM_COLUMNS)
+    .where('listId', '=', listId)
+    .where('revision', '>', since)
+    .$if(!includesTombstones, query => query.where('deleted', '=', false))
+    .orderBy('revision')
+    .orderBy('position')
+    .execute();
 }
 
-/**
- * Selects the items of the current row of `lists` that changed after revision `since`.
- * A device at revision 0 has no items, so it needs no tombstones.
- */
-export function selectChangedItems(
-  since: RawBuilder<number>,
-): RawBuilder<ItemTuple[]> {
-  const isChanged = sql`list_id = lists.id and revision > ${since}`;
-  return aggregateTuples(sql`(
-      select revision, tuple from list_items where ${isChanged}
-      union all select revision, tuple from list_item_tombstones where ${isChanged} and ${since}::bigint > 0
-      order by revision
-    ) item where lists.revision > ${since}`);
+export async function countItems(
+  database: Database,
+  listId: string,
+): Promise<number> {
+  const {itemCount} = await database
+    .selectFrom('listItems')
+    .select(({fn}) => fn.countAll<number>().as('itemCount'))
+    .where('listId', '=', listId)
+    .where('deleted', '=', false)
+    .executeTakeFirstOrThrow();
+  return itemCount;
 }
 
-/** One delimited string per column, which pg and PostgreSQL pass faster than an escaped array. */
-export interface ItemColumns {
-  itemIds: string;
-  itemTuples: string;
-  tombstoneIds: string;
-  tombstoneTuples: string;
+export async function saveItems(
+  transaction: Database,
+  listId: string,
+  revision: number,
+  items: ItemRecord[],
+): Promise<void> {
+  if (items.length === 0) {
+    return;
+  }
+  await transaction
+    .insertInto('listItems')
+    .values(
+      items.map(item => ({
+        listId,
+        revision,
+        ...item,
+        versions: JSON.stringify(item.versions),
+      })),
+    )
+    .onConflict(conflict =>
+      conflict.columns(['listId', 'id']).doUpdateSet(({ref}) => ({
+        revision,
+        ...Object.fromEntries(
+          ITEM_COLUMNS.map(column => [column, ref(`excluded.${column}`)]),
+        ),
+      })),
+    )
+    .execute();
 }
 
-/** JSON.stringify escapes every line feed in an item, so a line feed can separate the tuples. */
-function joinTuples(items: ItemRecord[]): string {
-  return items.map(item => JSON.stringify(encodeItem(item))).join('\n');
-}
-
-export function encodeItemColumns(records: ItemRecord[]): ItemColumns {
-  const items = records.filter(({deleted}) => !deleted);
-  const tombstones = records.filter(({deleted}) => deleted);
-  return {
-    itemIds: joinIds(items),
-    itemTuples: joinTuples(items),
-    tombstoneIds: joinIds(tombstones),
-    tombstoneTuples: joinTuples(tombstones),
-  };
-}
-
-function selectItemRows(
-  ids: RawBuilder<string>,
-  tuples: RawBuilder<string>,
-): RawBuilder<unknown> {
-  return sql`select list.id, item.id::uuid, list.revision, item.tuple::json
-    from list, rows from (string_to_table(${ids}, ','), string_to_table(${tuples}, chr(10))) item (id, tuple)`;
-}
-
-/** Returns CTEs that store the items under the `id` and `revision` of the CTE `list`, or nothing if it has no row. */
-export function buildItemWrites({
-  itemIds,
-  itemTuples,
-  tombstoneIds,
-  tombstoneTuples,
-}: Placeholders<ItemColumns>): RawBuilder<unknown> {
-  // The comparison of `tombstoneIds` skips the scan of list_items if the batch deletes nothing.
-  return sql`written_items as (
-      insert into list_items (list_id, id, revision, tuple) ${selectItemRows(itemIds, itemTuples)}
-      on conflict (list_id, id) do update set revision = excluded.revision, tuple = excluded.tuple
-    ), written_tombstones as (
-      insert into list_item_tombstones (list_id, id, revision, tuple) ${selectItemRows(tombstoneIds, tombstoneTuples)}
-      returning id
-    ), deleted_items as (
-      delete from list_items where ${tombstoneIds} <> '' and list_id = (select id from list)
-        and id = any(array(select id from written_tombstones))
-    )`;
+export async function anonymizeItems(
+  transaction: Database,
+  listId: string,
+  revision: number,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('listItems')
+    .set({updatedBy: null, revision})
+    .where('listId', '=', listId)
+    .where('updatedBy', '=', userId)
+    .execute();
 }

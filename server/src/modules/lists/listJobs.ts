@@ -1,6 +1,6 @@
 import type {JobHandler} from '../../jobs/job';
 import {SESSION_IDLE_TIMEOUT_MS} from '../auth';
-import {deleteBatches} from './batchRepository';
+import {deleteBatches} from './listRepository';
 
 export const listJobHandlers: JobHandler[] = [
   {

@@ -1,10 +1,11 @@
-import type {ListMember, ListRecord} from '@cartpenny/domain';
-import {sql} from 'kysely';
+import type {
+  ListHeader,
+  ListMember,
+  ListOperation,
+  ListRecord,
+} from '@cartpenny/domain';
 import {publishChange} from '../../database/changeFeed';
 import type {Database} from '../../database/schema';
-import {anonymizeItems, selectEditedListIds} from './editorRepository';
-
-export type StoredList = ListRecord & {revision: number};
 
 export function getListTopic(listId: string): string {
   return `lists:${listId}`;
@@ -14,13 +15,61 @@ export function getListTopic(listId: string): string {
 export function lockList(
   transaction: Database,
   listId: string,
-): Promise<StoredList | undefined> {
+): Promise<ListRecord | undefined> {
   return transaction
     .selectFrom('lists')
     .selectAll()
     .where('id', '=', listId)
     .forNoKeyUpdate()
     .executeTakeFirst();
+}
+
+/** Returns the lists of which the user is a member, oldest first, or only `listId` among them. */
+export async function listHeaders(
+  database: Database,
+  memberId: string,
+  listId?: string,
+): Promise<ListHeader[]> {
+  const rows = await database
+    .selectFrom('listMembers as membership')
+    .innerJoin('lists', 'lists.id', 'membership.listId')
+    .innerJoin('listMembers as member', 'member.listId', 'lists.id')
+    .innerJoin('users', 'users.id', 'member.userId')
+    .selectAll('lists')
+    .select(['member.userId', 'member.role', 'member.joinedAt', 'displayName'])
+    .where('membership.userId', '=', memberId)
+    .$if(listId !== undefined, query => query.where('lists.id', '=', listId!))
+    .orderBy('lists.createdAt')
+    .orderBy('member.role', 'desc')
+    .orderBy('member.joinedAt')
+    .orderBy('member.userId')
+    .execute();
+  const headersById = new Map<string, ListHeader>();
+  for (const {userId, displayName, role, joinedAt, ...list} of rows) {
+    const members = headersById.get(list.id)?.members ?? [];
+    members.push({userId, displayName, role, joinedAt});
+    headersById.set(list.id, {...list, members});
+  }
+  return [...headersById.values()];
+}
+
+/** Returns the lists of which the user is a member or an item's latest editor. */
+export async function listJoinedOrEditedListIds(
+  database: Database,
+  userId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('listMembers')
+    .select('listId')
+    .where('userId', '=', userId)
+    .union(
+      database
+        .selectFrom('listItems')
+        .select('listId')
+        .where('updatedBy', '=', userId),
+    )
+    .execute();
+  return rows.map(({listId}) => listId);
 }
 
 export async function insertList(
@@ -40,12 +89,7 @@ export async function eraseListContent(
   transaction: Database,
   listId: string,
 ): Promise<void> {
-  for (const table of [
-    'listItems',
-    'listItemTombstones',
-    'listMembers',
-    'formerListEditors',
-  ] as const) {
+  for (const table of ['listItems', 'listMembers'] as const) {
     await transaction.deleteFrom(table).where('listId', '=', listId).execute();
   }
   await transaction
@@ -55,17 +99,20 @@ export async function eraseListContent(
     .execute();
 }
 
-/** Increments the list's revision and wakes its polls. */
+/** Saves `changes` under a new revision and wakes the list's polls. Returns that revision, or undefined if the list has no row. */
 export async function publishRevision(
   transaction: Database,
   listId: string,
-): Promise<void> {
-  await transaction
+  changes: Partial<ListRecord> = {},
+): Promise<number | undefined> {
+  const list = await transaction
     .updateTable('lists')
-    .set(builder => ({revision: builder('revision', '+', 1)}))
+    .set(builder => ({...changes, revision: builder('revision', '+', 1)}))
     .where('id', '=', listId)
-    .execute();
+    .returning('revision')
+    .executeTakeFirst();
   await publishChange(transaction, getListTopic(listId));
+  return list?.revision;
 }
 
 export async function insertMember(
@@ -117,20 +164,55 @@ export async function countUserLists(
   return listCount;
 }
 
-/**
- * Removes a user from lists and items under new revisions, so that other members' devices see it.
- * Call it after `lockUser`, in the transaction that deletes the user; the cascade then deletes the owned lists.
- */
-export async function prepareListsForAccountDeletion(
+function listTimesMs(operations: ListOperation[]): number[] {
+  return operations.map(({updatedAt}) => Date.parse(updatedAt));
+}
+
+/** Returns the operation ids of each earlier batch that applied one of `operations`. */
+export async function findAppliedOperationIds(
+  database: Database,
+  listId: string,
+  operations: ListOperation[],
+): Promise<string[]> {
+  const batches = await database
+    .selectFrom('listBatches')
+    .select('operationIds')
+    .where('listId', '=', listId)
+    .where(
+      'maxUpdatedAt',
+      '>=',
+      new Date(Math.min(...listTimesMs(operations))).toISOString(),
+    )
+    .where('operationIds', '&&', ({val}) => val(operations.map(({id}) => id)))
+    .execute();
+  return batches.flatMap(({operationIds}) => operationIds);
+}
+
+export async function insertBatch(
   transaction: Database,
-  userId: string,
+  listId: string,
+  revision: number,
+  operations: ListOperation[],
+  appliedAt: Date,
 ): Promise<void> {
-  // A fixed lock order prevents a deadlock between two deletions.
-  const {rows} = await sql<{listId: string}>`
-    ${selectEditedListIds(userId)} order by list_id`.execute(transaction);
-  for (const {listId} of rows) {
-    await publishRevision(transaction, listId);
-    await deleteMember(transaction, listId, userId);
-    await anonymizeItems(transaction, listId, userId);
-  }
+  await transaction
+    .insertInto('listBatches')
+    .values({
+      listId,
+      revision,
+      operationIds: operations.map(({id}) => id),
+      maxUpdatedAt: new Date(Math.max(...listTimesMs(operations))),
+      appliedAt,
+    })
+    .execute();
+}
+
+export async function deleteBatches(
+  database: Database,
+  appliedBefore: Date,
+): Promise<void> {
+  await database
+    .deleteFrom('listBatches')
+    .where('appliedAt', '<', appliedBefore.toISOString())
+    .execute();
 }

@@ -1,7 +1,8 @@
 import {HOUR_MS} from '@cartpenny/domain';
 import type {RouteHandlers} from '../../http/routeHandler';
 import type {RateLimit} from '../../security/rateLimiter';
-import {listHeaders} from './changeRepository';
+import {getListChanges, pollListChanges} from './changeService';
+import {listHeaders} from './listRepository';
 import {applyListOperations} from './listService';
 import {
   createInvite,
@@ -10,7 +11,6 @@ import {
   previewInviteAsUser,
   removeMember,
 } from './memberService';
-import {getListChanges, pollListChanges} from './pollService';
 
 const INVITE_LIMIT: RateLimit = {
   name: 'list-invite',

@@ -1,113 +1,98 @@
 import {
   MAX_LIST_COUNT,
-  type BatchChanges,
   type ListBatchBody,
+  type ListChanges,
   type OperationResult,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {lockUser} from '../auth';
-import {readBatchState, writeBatch, type BatchRequest} from './batchRepository';
-import {findListChanges} from './changeRepository';
-import {ListBatch} from './ListBatch';
+import {findListChanges} from './changeService';
+import {countItems, findItems, saveItems} from './itemRepository';
+import {ListBatch, type BatchRequest, type BatchState} from './ListBatch';
 import {
   countUserLists,
   eraseListContent,
+  findAppliedOperationIds,
+  insertBatch,
   insertList,
+  listMemberIds,
   lockList,
+  publishRevision,
 } from './listRepository';
-import {deliverToLocalPolls} from './pollService';
 
 interface BatchOutcome {
   results: OperationResult[];
   /** Null if the user cannot read the list. */
-  changes: BatchChanges | null;
+  changes: ListChanges | null;
 }
 
-/** Applies a member's edits in two statements. Returns null if the batch needs `applyBatchUnderLock`. */
-async function applyBatchOptimistically(
-  database: Database,
-  request: BatchRequest,
-  canMergeItems: boolean,
-): Promise<BatchOutcome | null> {
-  const state = await readBatchState(database, request);
-  const batch = new ListBatch(request, state, false);
-  if (!state.list || !batch.isMember || request.since > state.list.revision) {
-    return null;
-  }
-  const results = batch.applyOperations();
-  const list = {...state.list, ...batch.list};
-  if (batch.newOperations.length > 0) {
-    list.revision++;
-    const items = [...batch.changedItemsById.values()];
-    const isWritten =
-      !list.deleted &&
-      (await writeBatch(
-        database,
-        list,
-        items,
-        batch.newOperations,
-        request.receivedAt,
-      ));
-    if (!isWritten) {
-      return null;
-    }
-    deliverToLocalPolls({list, items, isReset: false}, request.userId);
-  }
-  const items =
-    canMergeItems && batch.isReproducible ? null : batch.listItemChanges();
-  return {results, changes: {list, items, isReset: false}};
+async function lockBatchState(
+  transaction: Database,
+  {userId, listId, operations}: BatchRequest,
+): Promise<BatchState> {
+  const editKinds = new Set(operations.map(({edit}) => edit.kind));
+  const itemIds = operations.flatMap(({edit}) =>
+    'itemId' in edit ? edit.itemId : [],
+  );
+  // The user's lock keeps concurrent creates and joins within MAX_LIST_COUNT.
+  const canCreateList =
+    editKinds.has('createList') &&
+    (await lockUser(transaction, userId)) !== null &&
+    (await countUserLists(transaction, userId)) < MAX_LIST_COUNT;
+  const list = await lockList(transaction, listId);
+  return {
+    list,
+    canCreateList,
+    memberIds: await listMemberIds(transaction, listId),
+    appliedIds: await findAppliedOperationIds(transaction, listId, operations),
+    items: await findItems(transaction, listId, itemIds),
+    itemCount: editKinds.has('addItem')
+      ? await countItems(transaction, listId)
+      : 0,
+  };
 }
 
-/** Applies any batch: one that creates or deletes the list, is refused, or lost a race with another. */
-async function applyBatchUnderLock(
+async function applyBatch(
   transaction: Database,
   request: BatchRequest,
 ): Promise<BatchOutcome> {
-  const {userId, listId, since, operations, receivedAt} = request;
-  // The user's lock keeps concurrent creates and joins within MAX_LIST_COUNT.
-  const canCreateList =
-    operations.some(({edit}) => edit.kind === 'createList') &&
-    (await lockUser(transaction, userId)) !== null &&
-    (await countUserLists(transaction, userId)) < MAX_LIST_COUNT;
-  await lockList(transaction, listId);
-  const state = await readBatchState(transaction, request);
-  const batch = new ListBatch(request, state, canCreateList);
+  const {userId, listId, since, receivedAt} = request;
+  const state = await lockBatchState(transaction, request);
+  const batch = new ListBatch(request, state);
   const results = batch.applyOperations();
+  const {list, changedItemsById, newOperations} = batch;
 
-  if (batch.list && batch.newOperations.length > 0) {
+  if (list && newOperations.length > 0) {
     if (!state.list) {
-      await insertList(transaction, batch.list, new Date(receivedAt));
+      await insertList(transaction, list, receivedAt);
     }
-    const list = {...batch.list, revision: (state.list?.revision ?? 0) + 1};
-    if (
-      !(await writeBatch(
-        transaction,
-        list,
-        [...batch.changedItemsById.values()],
-        batch.newOperations,
-        receivedAt,
-      ))
-    ) {
-      // The list was created after `lockList` found no row to lock.
-      return applyBatchUnderLock(transaction, request);
-    }
+    const revision = (await publishRevision(transaction, listId, list))!;
+    await insertBatch(transaction, listId, revision, newOperations, receivedAt);
+    await saveItems(transaction, listId, revision, [
+      ...changedItemsById.values(),
+    ]);
     if (list.deleted) {
       await eraseListContent(transaction, listId);
     }
   }
-  return {
-    results,
-    changes: await findListChanges(transaction, userId, listId, since),
-  };
+  // A device at revision 0 can download the list before this response arrives, so it needs tombstones too.
+  const changes = await findListChanges(
+    transaction,
+    userId,
+    listId,
+    since,
+    true,
+  );
+  return {results, changes};
 }
 
 /** Commits each list separately, so that no request holds two lists' locks. `results` are grouped by list. */
 export async function applyListOperations(
-  context: ServerContext,
+  {database, clock}: ServerContext,
   userId: string,
-  {operations, revisions, canMergeItems}: ListBatchBody,
-): Promise<{results: OperationResult[]; changes: BatchChanges[]}> {
+  {operations, revisions}: ListBatchBody,
+): Promise<{results: OperationResult[]; changes: ListChanges[]}> {
   const outcomes: BatchOutcome[] = [];
   for (const listId of new Set(operations.map(entry => entry.listId))) {
     const request = {
@@ -115,17 +100,12 @@ export async function applyListOperations(
       listId,
       since: revisions.find(entry => entry.listId === listId)?.since ?? 0,
       operations: operations.filter(entry => entry.listId === listId),
-      receivedAt: context.clock.now().toISOString(),
+      receivedAt: clock.now(),
     };
     outcomes.push(
-      (await applyBatchOptimistically(
-        context.database,
-        request,
-        canMergeItems,
-      )) ??
-        (await context.database
-          .transaction()
-          .execute(transaction => applyBatchUnderLock(transaction, request))),
+      await database
+        .transaction()
+        .execute(transaction => applyBatch(transaction, request)),
     );
   }
   return {

@@ -1,6 +1,5 @@
-import type {ListMember, ListRecord} from '@cartpenny/domain';
+import type {ItemRecord, ListMember, ListRecord} from '@cartpenny/domain';
 import type {InstantColumn, JsonColumn} from '../../database/columns';
-import type {ItemTuple} from './itemTuple';
 
 export interface ListTables {
   /** A deleted list keeps its row, so that a replayed create cannot restore it. */
@@ -11,16 +10,13 @@ export interface ListTables {
     role: ListMember['role'];
     joinedAt: InstantColumn;
   };
-  listItems: {
+  /** One column per key of `itemRecordSchema`. A deleted item keeps its row as a tombstone. */
+  listItems: Omit<ItemRecord, 'versions'> & {
     listId: string;
-    id: string;
     /** The list's revision at the item's latest change. */
     revision: number;
-    tuple: JsonColumn<ItemTuple>;
+    versions: JsonColumn<ItemRecord['versions']>;
   };
-  listItemTombstones: ListTables['listItems'];
-  /** Users whose id was on an item when their membership ended. Account deletion and export find those items by it. */
-  formerListEditors: {userId: string; listId: string};
   /** The operations applied at each revision. `maxUpdatedAt` is their latest time as sent, which bounds the search for a replay. */
   listBatches: {
     listId: string;

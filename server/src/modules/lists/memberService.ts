@@ -14,7 +14,7 @@ import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {generateToken, hashToken} from '../../security/secrets';
 import {lockUser} from '../auth';
-import {recordFormerEditor} from './editorRepository';
+import {getListChanges} from './changeService';
 import {
   findInvite,
   insertInvite,
@@ -30,7 +30,6 @@ import {
   lockList,
   publishRevision,
 } from './listRepository';
-import {getListChanges} from './pollService';
 
 async function lockListAsMember(
   transaction: Database,
@@ -168,7 +167,6 @@ export function removeMember(
       );
     }
     await deleteMember(transaction, listId, memberId);
-    await recordFormerEditor(transaction, listId, memberId);
     await publishRevision(transaction, listId);
   });
 }

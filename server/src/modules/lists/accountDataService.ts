@@ -1,0 +1,46 @@
+import {
+  compareItemOrder,
+  shoppingListSchema,
+  type ShoppingList,
+} from '@cartpenny/domain';
+import type {Database} from '../../database/schema';
+import {anonymizeItems, listChangedItems} from './itemRepository';
+import {
+  deleteMember,
+  listHeaders,
+  listJoinedOrEditedListIds,
+  publishRevision,
+} from './listRepository';
+
+export async function exportUserLists(
+  transaction: Database,
+  userId: string,
+): Promise<ShoppingList[]> {
+  const lists: ShoppingList[] = [];
+  for (const list of await listHeaders(transaction, userId)) {
+    const items = await listChangedItems(transaction, list.id, 0, false);
+    lists.push(
+      shoppingListSchema.parse({...list, items: items.sort(compareItemOrder)}),
+    );
+  }
+  return lists;
+}
+
+/**
+ * Removes a user from lists and items under new revisions, so that other members' devices see it.
+ * Call it after `lockUser`, in the transaction that deletes the user; the cascade then deletes the owned lists.
+ */
+export async function prepareListsForAccountDeletion(
+  transaction: Database,
+  userId: string,
+): Promise<void> {
+  const listIds = await listJoinedOrEditedListIds(transaction, userId);
+  // A fixed lock order prevents a deadlock between two deletions.
+  for (const listId of listIds.sort()) {
+    const revision = await publishRevision(transaction, listId);
+    if (revision !== undefined) {
+      await deleteMember(transaction, listId, userId);
+      await anonymizeItems(transaction, listId, revision, userId);
+    }
+  }
+}
