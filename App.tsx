@@ -1,7 +1,9 @@
 import {ThemeProvider} from '@rneui/themed';
+import {QueryClientProvider} from '@tanstack/react-query';
 import {
   useCallback,
   useEffect,
+  useState,
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
@@ -16,9 +18,8 @@ import ErrorBoundary, {ErrorFallback} from './src/components/ErrorBoundary';
 import {RuntimeContext} from './src/context/RuntimeContext';
 import {APP_THEMES} from './src/context/theme';
 import type {DeviceServices} from './src/device';
-import {useAsyncValue} from './src/hooks/useAsyncValue';
 import RootNavigator from './src/navigation/RootNavigator';
-import {startAppRuntime} from './src/stores/appRuntime';
+import {startAppRuntime, type AppRuntime} from './src/stores/appRuntime';
 import type {SettingsStore} from './src/stores/settingsStore';
 
 /** Follows the system until the settings have loaded and name a theme. */
@@ -40,11 +41,13 @@ export default function App({
 }: {
   services: DeviceServices;
 }): ReactElement {
-  const {
-    value: runtime,
-    errorCode,
-    reload,
-  } = useAsyncValue(useCallback(() => startAppRuntime(services), [services]));
+  const [runtime, setRuntime] = useState<AppRuntime>();
+  const [hasFailed, setHasFailed] = useState(false);
+  const startRuntime = useCallback(() => {
+    setHasFailed(false);
+    startAppRuntime(services).then(setRuntime, () => setHasFailed(true));
+  }, [services]);
+  useEffect(startRuntime, [startRuntime]);
   const themeMode = useThemeMode(runtime?.getState().stores.settings);
   useEffect(() => runtime?.stop, [runtime]);
 
@@ -54,18 +57,20 @@ export default function App({
       key={runtime ? 'started' : 'starting'}
       theme={APP_THEMES[themeMode]}>
       <ErrorBoundary subject="Cartpenny">
-        {errorCode !== null && (
-          <ErrorFallback subject="Cartpenny" onRetry={reload} />
+        {hasFailed && (
+          <ErrorFallback subject="Cartpenny" onRetry={startRuntime} />
         )}
         {runtime && (
           <RuntimeContext value={runtime}>
-            <GestureHandlerRootView>
-              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <DialogProvider>
-                  <RootNavigator />
-                </DialogProvider>
-              </SafeAreaProvider>
-            </GestureHandlerRootView>
+            <QueryClientProvider client={runtime.queryClient}>
+              <GestureHandlerRootView>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                  <DialogProvider>
+                    <RootNavigator />
+                  </DialogProvider>
+                </SafeAreaProvider>
+              </GestureHandlerRootView>
+            </QueryClientProvider>
           </RuntimeContext>
         )}
       </ErrorBoundary>

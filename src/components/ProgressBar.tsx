@@ -1,4 +1,5 @@
 import {LinearProgress} from '@rneui/themed';
+import {clamp} from 'es-toolkit/math/clamp';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {usePalette} from '../context/theme';
@@ -14,7 +15,7 @@ export default function ProgressBar({
   fraction,
 }: ProgressBarProps): ReactElement {
   const palette = usePalette();
-  const value = Math.min(Math.max(fraction, 0), 1);
+  const value = clamp(fraction, 0, 1);
   return (
     <LinearProgress
       value={value}

@@ -1,6 +1,7 @@
 import {createContext, useContext} from 'react';
 import {useStore, type ExtractState, type StoreApi} from 'zustand';
 import type {DeviceServices} from '../device';
+import type {AppServices} from '../services/appServices';
 import type {AccountScope, AppRuntime} from '../stores/appRuntime';
 import type {AppStores} from '../stores/createAppStores';
 
@@ -14,8 +15,12 @@ export function useAccountScope(): AccountScope {
   return useStore(runtime);
 }
 
+export function useServices(): AppServices {
+  return useAccountScope().services;
+}
+
 export function useDevice(): DeviceServices {
-  return useAccountScope().services.device;
+  return useServices().device;
 }
 
 type AppStates = {[Name in keyof AppStores]: ExtractState<AppStores[Name]>};

@@ -1,6 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {useAppStore} from '../context/RuntimeContext';
+import {useAppStore, useServices} from '../context/RuntimeContext';
 import {useExclusiveAction} from './useAction';
 
 export interface SyncControl {
@@ -19,7 +19,7 @@ export function useSyncTasks(
   taskNames: readonly string[],
   pollIntervalMs?: number,
 ): SyncControl {
-  const runTask = useAppStore('sync', state => state.runTask);
+  const {sync} = useServices();
   const isForeground = useAppStore('sync', state => state.isForeground);
   const errorCode = useAppStore(
     'sync',
@@ -29,8 +29,8 @@ export function useSyncTasks(
         .find(Boolean) ?? null,
   );
   const runTasks = useCallback(
-    () => Promise.all(taskNames.map(runTask)),
-    [runTask, taskNames],
+    () => Promise.all(taskNames.map(name => sync.runTask(name))),
+    [sync, taskNames],
   );
   const [refresh, isRefreshing] = useExclusiveAction(runTasks);
 

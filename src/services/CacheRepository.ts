@@ -12,7 +12,7 @@ export class CacheRepository {
     private readonly userId: string,
   ) {}
 
-  /** Returns null if there is no value, or if an earlier release stored one that `schema` rejects. */
+  /** Returns null if there is no value, or if an earlier release saved one that `schema` rejects. */
   async readValue<Value>(
     key: string,
     schema: z.ZodType<Value>,

@@ -3,6 +3,7 @@ import axios, {isAxiosError} from 'axios';
 import type {HttpTransport} from '../device';
 
 const REQUEST_TIMEOUT_MS = 20_000;
+export const BULK_REQUEST_TIMEOUT_MS = 120_000;
 
 interface AppApiOptions {
   token?: string | null;

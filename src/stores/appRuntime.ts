@@ -1,9 +1,9 @@
+import type {QueryClient} from '@tanstack/react-query';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {DeviceServices} from '../device';
-import {
-  createAccountServices,
-  type AccountServices,
-} from '../services/accountServices';
+import {createAccountServices} from '../services/accountServices';
+import {createAppServices, type AppServices} from '../services/appServices';
+import {createQueryClient} from '../services/createQueryClient';
 import {openDatabase} from '../services/database/openDatabase';
 import {SessionRepository, type Session} from '../services/SessionRepository';
 import {createAppStores, type AppStores} from './createAppStores';
@@ -11,12 +11,13 @@ import {createSessionStore, type AccountSwitcher} from './sessionStore';
 import {loadSettingsStore} from './settingsStore';
 
 export interface AccountScope {
-  services: AccountServices;
+  services: AppServices;
   stores: AppStores;
 }
 
 /** Holds the current account's services and stores. A change of account replaces them all, so none can leak state. */
 export interface AppRuntime extends StoreApi<AccountScope> {
+  queryClient: QueryClient;
   stop(): void;
 }
 
@@ -29,6 +30,7 @@ export async function startAppRuntime(
     loadSettingsStore(device.settingsStorage),
   ]);
   const sessionRepository = new SessionRepository(device, database);
+  const queryClient = createQueryClient(device);
   let scopeController = new AbortController();
 
   const switcher: AccountSwitcher = {
@@ -50,14 +52,16 @@ export async function startAppRuntime(
   async function createScope(session: Session | null): Promise<AccountScope> {
     scopeController.abort();
     scopeController = new AbortController();
-    const services = createAccountServices(
-      device,
-      database,
-      session,
-      scopeController.signal,
+    const services = createAppServices(
+      createAccountServices(device, database, session, scopeController.signal),
+      {
+        getLists: () => stores.lists.getState(),
+        getOffers: () => stores.offers.getState(),
+      },
     );
-    const stores = createAppStores({
+    const stores: AppStores = createAppStores({
       services,
+      queryClient,
       settings,
       session: createSessionStore(services, settings, session, switcher),
     });
@@ -67,5 +71,14 @@ export async function startAppRuntime(
 
   const initialScope = await createScope(await sessionRepository.loadSession());
   const scopeStore = createStore<AccountScope>(() => initialScope);
-  return {...scopeStore, stop: () => scopeController.abort()};
+  // A mounted query keeps its first client, and screens stay mounted at sign-in, so the cache is cleared instead of replaced.
+  scopeStore.subscribe(() => queryClient.clear());
+  return {
+    ...scopeStore,
+    queryClient,
+    stop() {
+      scopeController.abort();
+      queryClient.clear();
+    },
+  };
 }

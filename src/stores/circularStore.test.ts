@@ -107,7 +107,7 @@ test.each([undefined, 'dana@example.com'])(
   },
 );
 
-test('offline, a region shows only its own stored deals', async () => {
+test('offline, a region shows only its own saved deals', async () => {
   await insertDeals(['Milk']);
   await syncDealTitles();
   app.device.network.setConnected(false);

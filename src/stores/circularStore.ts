@@ -6,6 +6,7 @@ import {
   type CircularDeal,
   type DealIndex,
 } from '@cartpenny/domain';
+import {groupBy} from 'es-toolkit/array/groupBy';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {
   CircularService,
@@ -25,13 +26,9 @@ interface CircularState {
 export type CircularStore = StoreApi<CircularState>;
 
 function createCircularState(deals?: CircularDeal[]): CircularState {
-  const dealsByRetailerId: Record<string, CircularDeal[]> = {};
-  deals?.forEach(deal =>
-    (dealsByRetailerId[deal.retailerId] ??= []).push(deal),
-  );
   return {
     hasFeed: deals !== undefined,
-    dealsByRetailerId,
+    dealsByRetailerId: groupBy(deals ?? [], deal => deal.retailerId),
     dealIndex: createDealIndex(deals ?? []),
   };
 }

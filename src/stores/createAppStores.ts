@@ -1,14 +1,10 @@
-import {createAccountStore, type AccountStore} from './accountStore';
 import {createCircularStore, type CircularStore} from './circularStore';
 import {createListStore, type ListStore} from './listStore';
+import {startNotifications} from './notifications';
 import {
   createStoreLocatorStore,
   type StoreLocatorStore,
 } from './storeLocatorStore';
-import {
-  createNotificationStore,
-  type NotificationStore,
-} from './notificationStore';
 import {createOfferStore, type OfferStore} from './offerStore';
 import {createProductStore, type ProductStore} from './productStore';
 import {createReceiptStore, type ReceiptStore} from './receiptStore';
@@ -33,9 +29,7 @@ export interface AppStores {
   products: ProductStore;
   circulars: CircularStore;
   storeLocator: StoreLocatorStore;
-  account: AccountStore;
   tickets: TicketStore;
-  notifications: NotificationStore;
   trip: TripStore;
 }
 
@@ -43,6 +37,7 @@ export function createAppStores(dependencies: StoreDependencies): AppStores {
   const offers = createOfferStore(dependencies);
   const lists = createListStore(dependencies);
   const products = createProductStore(dependencies);
+  startNotifications({...dependencies, offers});
   return {
     session: dependencies.session,
     settings: dependencies.settings,
@@ -55,9 +50,7 @@ export function createAppStores(dependencies: StoreDependencies): AppStores {
     products,
     circulars: createCircularStore(dependencies),
     storeLocator: createStoreLocatorStore(dependencies),
-    account: createAccountStore(dependencies),
     tickets: createTicketStore(dependencies),
-    notifications: createNotificationStore({...dependencies, offers}),
     trip: createTripStore({...dependencies, lists, offers, products}),
   };
 }

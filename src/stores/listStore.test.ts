@@ -115,7 +115,7 @@ test('adding raises a quantity or restores a checked item under a new id, and un
   ]);
 });
 
-test('an edit shows before it is stored, and is taken back if storing fails', async () => {
+test('an edit shows before it is saved, and is taken back if saving fails', async () => {
   const app = await startSignedInApp(server);
   const listId = await createSharedList([app], ['Milk']);
   const {executeStatement} = app.device.sql;
@@ -206,16 +206,16 @@ test('edits that the server refused for lack of room are kept, and apply on retr
   await syncApps(owner);
   member.device.network.setConnected(true);
   await syncApps(member);
-  const memberSync = member.stores.sync.getState();
-  expect(await memberSync.listOutboxEntries()).toMatchObject([
+  const {outbox} = member.services;
+  expect(await outbox.listEntries(100)).toMatchObject([
     {errorCode: 'item_limit'},
     {errorCode: 'item_not_found'},
   ]);
 
   await undo();
   await syncApps(owner);
-  await memberSync.retryRefusedEntries();
+  await outbox.retryRefusedEntries();
   await syncApps(member, owner);
   expect(getItems(owner, listId)).toMatchObject([{text: 'Milk', quantity: 2}]);
-  expect(await memberSync.listOutboxEntries()).toEqual([]);
+  expect(await outbox.listEntries(100)).toEqual([]);
 });

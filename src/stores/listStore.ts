@@ -1,4 +1,5 @@
 import type {ShoppingList} from '@cartpenny/domain';
+import {keyBy} from 'es-toolkit/array/keyBy';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {
   createListActions,
@@ -15,7 +16,6 @@ import {
   createSharingActions,
   type SharingActions,
 } from '../services/lists/sharingActions';
-import {indexBy} from '../utils/indexBy';
 import type {StoreDependencies} from './storeDependencies';
 
 export {LIST_QUEUE_NAME};
@@ -60,7 +60,7 @@ export function createListStore({services}: StoreDependencies): ListStore {
     const lists = [...replica.viewsById.values()].sort((left, right) =>
       left.createdAt + left.id < right.createdAt + right.id ? -1 : 1,
     );
-    store.setState({lists, listsById: indexBy(lists, 'id')});
+    store.setState({lists, listsById: keyBy(lists, ({id}) => id)});
   });
   poller.results.subscribe(pollErrorCode => store.setState({pollErrorCode}));
   pastItems.changes.subscribe(pastItemTexts => store.setState({pastItemTexts}));

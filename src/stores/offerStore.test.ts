@@ -98,7 +98,7 @@ test('a refused activation blocks no other and keeps its reason', async () => {
   expect(Object.values(getOfferState().activationsByOfferId)).toMatchObject([
     {offerId: offer.id, isWaiting: false},
   ]);
-  expect(await app.stores.sync.getState().listOutboxEntries()).toMatchObject([
+  expect(await app.services.outbox.listEntries(100)).toMatchObject([
     {errorCode: 'invalid_request'},
     {errorCode: 'offer_not_in_region'},
   ]);

@@ -4,6 +4,7 @@ import {
   type Offer,
   type Retailer,
 } from '@cartpenny/domain';
+import {keyBy} from 'es-toolkit/array/keyBy';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {
   ActivationService,
@@ -13,7 +14,6 @@ import {
   OfferFeedService,
   type OfferFeed,
 } from '../services/offers/OfferFeedService';
-import {indexBy} from '../utils/indexBy';
 import type {StoreDependencies} from './storeDependencies';
 
 export const OFFER_TASK_NAME = 'offers';
@@ -32,7 +32,6 @@ export interface OfferState {
   retailersById: Record<string, Retailer>;
   /** Queues the activations that the rules allow, and rejects if they allow none. */
   activateOffers(offers: Offer[]): Promise<void>;
-  fetchOffer(offerId: string): Promise<Offer>;
 }
 export type OfferStore = StoreApi<OfferState>;
 
@@ -40,7 +39,7 @@ export function createOfferStore({
   services,
   session,
 }: StoreDependencies): OfferStore {
-  const {api, device, sync} = services;
+  const {device, sync} = services;
   const feedService = new OfferFeedService(services);
   const activationService = new ActivationService(services);
   let feed: OfferFeed | null = null;
@@ -76,12 +75,10 @@ export function createOfferStore({
         newOffers.filter((_offer, index) => !refusals[index]),
       );
     },
-
-    fetchOffer: offerId => api.offers.getOffer({params: {offerId}}),
   }));
 
   function indexOffers(): Record<string, Offer> {
-    return indexBy([...activatedOffers, ...(feed?.offers ?? [])], 'id');
+    return keyBy([...activatedOffers, ...(feed?.offers ?? [])], ({id}) => id);
   }
 
   function applyFeed(nextFeed: OfferFeed | null): void {
@@ -106,7 +103,7 @@ export function createOfferStore({
       getFeed(region),
       retailerRequest,
     ]);
-    store.setState({retailers, retailersById: indexBy(retailers, 'id')});
+    store.setState({retailers, retailersById: keyBy(retailers, ({id}) => id)});
     if (region === session.getState().region) {
       applyFeed(nextFeed);
     }
@@ -138,7 +135,7 @@ export function createOfferStore({
   activationService.snapshots.subscribe(({activations, offers}) => {
     activatedOffers = offers;
     store.setState({
-      activationsByOfferId: indexBy(activations, 'offerId'),
+      activationsByOfferId: keyBy(activations, ({offerId}) => offerId),
       offersById: indexOffers(),
     });
   });

@@ -53,7 +53,7 @@ const createImages = (length: number) =>
     ),
   );
 const addPhotos = async (count = 1) =>
-  getState().addPhotos(receiptId, await createImages(count));
+  app.services.receiptDrafts.addPhotos(receiptId, await createImages(count));
 const submitDraft = (totalCents: number | null = null) =>
   getState().submitDraft(receiptId, {
     purchaseDate: getCalendarDate(server.clock.now(), 'UTC'),
@@ -110,7 +110,7 @@ test('an offline receipt survives a restart, waits for its offline activation an
   await addPhotos(2);
   await submitDraft();
   await app.restart();
-  expect(await app.stores.sync.getState().countUnsentChanges()).toBe(2);
+  expect(await app.services.sync.countUnsentChanges()).toBe(2);
 
   app.device.http.interceptor = (config, sendRequest) =>
     config.url === '/offers/activations'
@@ -125,7 +125,7 @@ test('an offline receipt survives a restart, waits for its offline activation an
   await finishTestExtraction(server, user, imageKeys, {
     lines: [createOfferLine(offer)],
   });
-  await getState().refreshReceipt(receiptId);
+  await app.services.receiptHistory.refreshReceipt(receiptId);
   expect(getState().receiptsById[receiptId]).toMatchObject({
     status: 'submitted',
     cashBackCents: 150,
@@ -150,7 +150,7 @@ test('a kill during the second upload keeps the first and sends once', async () 
   ]);
 });
 
-test('after a lost reply the receipt cannot be edited, and is stored once', async () => {
+test('after a lost reply the receipt cannot be edited, and is saved once', async () => {
   app.device.http.interceptor = async (config, sendRequest) => {
     const response = await sendRequest();
     if (config.method === 'post' && config.url === '/receipts') {
@@ -161,7 +161,9 @@ test('after a lost reply the receipt cannot be edited, and is stored once', asyn
   await addPhotos();
   await submitDraft();
   await waitUntil(() => getDraft().errorCode === 'network_error');
-  await expect(getState().reopenReceipt(receiptId)).rejects.toMatchObject({
+  await expect(
+    app.services.receiptDrafts.reopenReceipt(receiptId),
+  ).rejects.toMatchObject({
     code: 'receipt_already_sent',
   });
   await app.restart();
@@ -185,7 +187,7 @@ test('a photo that the server has dropped is uploaded again', async () => {
 test('a refused photo returns a queued receipt to a draft until it is retaken', async () => {
   app.device.network.setConnected(false);
   await addPhotos();
-  await getState().addPhotos(receiptId, [
+  await app.services.receiptDrafts.addPhotos(receiptId, [
     createTemporaryImage(Buffer.from('not an image')),
   ]);
   await submitDraft();
@@ -199,7 +201,7 @@ test('a refused photo returns a queued receipt to a draft until it is retaken', 
   await expect(submitDraft()).rejects.toMatchObject({
     code: 'unsupported_image',
   });
-  await getState().addPhotos(receiptId, await createImages(1), {
+  await app.services.receiptDrafts.addPhotos(receiptId, await createImages(1), {
     replacedPath: getDraft().photos[1]!.path,
   });
   await submitDraft();
@@ -232,13 +234,15 @@ test('receipts, spending and purchased lines are available offline, and sign-out
   const {id, totalCents} = await submitTestReceipt(server, user, {
     offers: [offer],
   });
-  await getState().refreshReceipt(id);
-  await app.stores.sync.getState().runAllTasks();
+  await app.services.receiptHistory.refreshReceipt(id);
+  await app.services.sync.runAllTasks();
   app.device.network.setConnected(false);
   await app.restart();
   await addPhotos();
 
-  await expect(getState().refreshReceipt(id)).rejects.toMatchObject({
+  await expect(
+    app.services.receiptHistory.refreshReceipt(id),
+  ).rejects.toMatchObject({
     code: 'network_error',
   });
   expect(getState()).toMatchObject({

@@ -1,15 +1,9 @@
-import type {ReceiptFormOutput, ReceiptSummary} from '@cartpenny/domain';
+import type {ReceiptFormOutput} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {TemporaryImage} from '../device';
 import {buildSubmission} from '../services/receipts/draftClaims';
 import {PrefillService} from '../services/receipts/PrefillService';
 import {
-  ReceiptDraftService,
-  type AddPhotoOptions,
-} from '../services/receipts/ReceiptDraftService';
-import {
   EMPTY_HISTORY,
-  ReceiptHistoryService,
   type ReceiptHistory,
 } from '../services/receipts/ReceiptHistoryService';
 import {
@@ -27,8 +21,7 @@ import type {
   EnteredValues,
   UnsentReceipt,
 } from '../services/receipts/unsentReceipt';
-import {UnsentReceiptRepository} from '../services/receipts/UnsentReceiptRepository';
-import {requestNotificationPermission} from './notificationStore';
+import {requestNotificationPermission} from './notifications';
 import type {OfferStore} from './offerStore';
 import type {StoreDependencies} from './storeDependencies';
 
@@ -39,27 +32,9 @@ interface ReceiptState extends ReceiptHistory {
   /** Drafts and queued receipts, newest first. */
   unsentReceipts: UnsentReceipt[];
   uploadProgress: UploadProgress | null;
-  /** Creates the draft with its first photo. */
-  addPhotos(
-    receiptId: string,
-    images: TemporaryImage[],
-    options?: AddPhotoOptions,
-  ): Promise<void>;
-  removePhoto(receiptId: string, path: string): Promise<void>;
   enterValues(receiptId: string, values: EnteredValues): Promise<void>;
-  selectOffer(
-    receiptId: string,
-    offerId: string,
-    isSelected: boolean,
-  ): Promise<void>;
   /** Resolves once the draft is queued, without waiting for the network. */
   submitDraft(receiptId: string, values: ReceiptFormOutput): Promise<void>;
-  /** Returns a queued receipt to a draft. */
-  reopenReceipt(receiptId: string): Promise<void>;
-  deleteUnsentReceipt(receiptId: string): Promise<void>;
-  refreshReceipt(receiptId: string): Promise<void>;
-  loadNextPage(): Promise<void>;
-  fetchMonthReceipts(month: string): Promise<ReceiptSummary[]>;
 }
 export type ReceiptStore = StoreApi<ReceiptState>;
 
@@ -68,37 +43,27 @@ export function createReceiptStore({
   settings,
   offers,
 }: StoreDependencies & {offers: OfferStore}): ReceiptStore {
-  const {device, sync} = services;
-  const repository = new UnsentReceiptRepository(services);
-  const history = new ReceiptHistoryService(services);
-  const drafts = new ReceiptDraftService(services, repository);
+  const {device, receiptDrafts, receiptHistory, sync} = services;
+  const repository = services.unsentReceipts;
   const prefills = new PrefillService(services, repository, offers.getState);
   const queue = new ReceiptQueue(services, repository, receipt =>
-    history.recordReceipt(receipt),
+    receiptHistory.recordReceipt(receipt),
   );
 
   const store = createStore<ReceiptState>(() => ({
     ...EMPTY_HISTORY,
     unsentReceipts: [],
     uploadProgress: null,
-    addPhotos: (receiptId, images, options) =>
-      drafts.addPhotos(receiptId, images, options),
-    removePhoto: (receiptId, path) => drafts.removePhoto(receiptId, path),
 
     async enterValues(receiptId, values) {
-      await drafts.editDraft(receiptId, {enteredValues: values});
+      await receiptDrafts.editDraft(receiptId, {enteredValues: values});
       if (values.retailerId !== undefined) {
         void sync.runTask(PREFILL_TASK_NAME);
       }
     },
 
-    selectOffer: (receiptId, offerId, isSelected) =>
-      drafts.editDraft(receiptId, {
-        selectionByOfferId: {[offerId]: isSelected},
-      }),
-
     async submitDraft(receiptId, values) {
-      await drafts.enqueueDraft(receiptId, draft =>
+      await receiptDrafts.enqueueDraft(receiptId, draft =>
         buildSubmission(
           draft,
           offers.getState(),
@@ -108,12 +73,6 @@ export function createReceiptStore({
       );
       void requestNotificationPermission({services, settings});
     },
-
-    reopenReceipt: receiptId => drafts.reopenReceipt(receiptId),
-    deleteUnsentReceipt: receiptId => drafts.deleteReceipt(receiptId),
-    refreshReceipt: receiptId => history.refreshReceipt(receiptId),
-    loadNextPage: () => history.loadNextPage(),
-    fetchMonthReceipts: month => history.fetchMonthReceipts(month),
   }));
 
   sync.registerTask({
@@ -128,22 +87,22 @@ export function createReceiptStore({
   });
   sync.registerTask({
     name: RECEIPT_LIST_TASK_NAME,
-    load: () => history.loadHistory(),
-    run: () => history.refreshList(),
+    load: () => receiptHistory.loadHistory(),
+    run: () => receiptHistory.refreshList(),
   });
   sync.registerTask({
     name: SPENDING_TASK_NAME,
-    run: () => history.refreshSpending(),
+    run: () => receiptHistory.refreshSpending(),
   });
   sync.registerTask({
     name: PURCHASED_LINE_TASK_NAME,
-    run: () => history.refreshPurchasedLines(),
+    run: () => receiptHistory.refreshPurchasedLines(),
   });
 
   repository.changes.subscribe(unsentReceipts =>
     store.setState({unsentReceipts}),
   );
-  history.changes.subscribe(changes => store.setState(changes));
+  receiptHistory.changes.subscribe(changes => store.setState(changes));
   queue.progressChanges.subscribe(uploadProgress =>
     store.setState({uploadProgress}),
   );

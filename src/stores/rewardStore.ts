@@ -12,7 +12,7 @@ import {
   RewardService,
   type RewardOverview,
 } from '../services/rewards/RewardService';
-import {requestNotificationPermission} from './notificationStore';
+import {requestNotificationPermission} from './notifications';
 import type {StoreDependencies} from './storeDependencies';
 
 const REWARD_TASK_NAME = 'rewards';

@@ -14,7 +14,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 beforeEach(async () => {
   app = await startTestApp(server);
-  scans = app.stores.scans.getState();
+  scans = app.services.scans;
 });
 afterEach(() => {
   jest.useRealTimers();
@@ -23,8 +23,7 @@ afterEach(() => {
 
 const recordScan = (rawValue, format = 'qr') =>
   scans.recordScan({rawValue, format});
-const lookUpProduct = barcode =>
-  app.stores.products.getState().lookUpProduct(barcode);
+const lookUpProduct = barcode => app.services.products.lookUpProduct(barcode);
 const hangRequests = () =>
   (app.device.http.interceptor = () => new Promise(() => {}));
 

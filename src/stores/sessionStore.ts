@@ -1,7 +1,7 @@
 import {DEFAULT_REGION, regionSchema, type User} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {AccountServices} from '../services/accountServices';
-import {createAppApi} from '../services/createAppApi';
+import {BULK_REQUEST_TIMEOUT_MS, createAppApi} from '../services/createAppApi';
 import type {Session, SessionRepository} from '../services/SessionRepository';
 import type {SettingsStore} from './settingsStore';
 
@@ -14,6 +14,8 @@ export interface SessionState {
   signIn(email: string, code: string): Promise<void>;
   /** Erases the account from the device, with or without a connection. */
   signOut(): Promise<void>;
+  signOutEverywhere(): Promise<void>;
+  deleteAccount(): Promise<void>;
   changeRegion(region: string): Promise<void>;
   changeDisplayName(displayName: string): Promise<void>;
 }
@@ -80,6 +82,16 @@ export function createSessionStore(
           .catch(() => {});
         await clearAllergens();
         await switcher.eraseAccount(services.userId);
+      },
+
+      async signOutEverywhere() {
+        await api.auth.signOutEverywhere();
+        await getState().signOut();
+      },
+
+      async deleteAccount() {
+        await api.accounts.deleteAccount({timeoutMs: BULK_REQUEST_TIMEOUT_MS});
+        await getState().signOut();
       },
 
       async changeRegion(region) {

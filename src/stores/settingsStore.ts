@@ -25,11 +25,11 @@ export type SettingsStore = StoreApi<SettingsState>;
 export async function loadSettingsStore(
   storage: KeyValueStorage,
 ): Promise<SettingsStore> {
-  const storedSettings = settingsSchema.parse(
+  const savedSettings = settingsSchema.parse(
     JSON.parse((await storage.getItem(SETTINGS_KEY)) ?? '{}'),
   );
   return createStore<SettingsState>((setState, getState) => ({
-    ...storedSettings,
+    ...savedSettings,
     async updateSettings(changes) {
       setState(changes);
       await storage.setItem(

@@ -1,26 +1,15 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {
-  OutboxCounts,
-  OutboxEntry,
-} from '../services/sync/OutboxRepository';
+import type {OutboxCounts} from '../services/sync/OutboxRepository';
 import type {TaskStatus} from '../services/sync/SyncScheduler';
 import {waitForMacrotask} from '../utils/waitForMacrotask';
 import type {StoreDependencies} from './storeDependencies';
 
 const OUTBOX_TASK_NAME = 'outbox-counts';
-const MAX_LISTED_ENTRY_COUNT = 200;
 
 export interface SyncState extends OutboxCounts {
   isConnected: boolean;
   isForeground: boolean;
   statusByTask: Record<string, TaskStatus>;
-  runTask(name: string): Promise<void>;
-  runAllTasks(): Promise<void>;
-  countUnsentChanges(): Promise<number>;
-  listOutboxEntries(): Promise<OutboxEntry[]>;
-  dismissOutboxEntry(id: string): Promise<void>;
-  dismissRefusedEntries(): Promise<void>;
-  retryRefusedEntries(): Promise<void>;
 }
 export type SyncStore = StoreApi<SyncState>;
 
@@ -34,13 +23,6 @@ export function createSyncStore({
     statusByTask: {},
     waitingCount: 0,
     refusedCount: 0,
-    runTask: name => sync.runTask(name),
-    runAllTasks: () => sync.runAllTasks(),
-    countUnsentChanges: () => sync.countUnsentChanges(),
-    listOutboxEntries: () => outbox.listEntries(MAX_LISTED_ENTRY_COUNT),
-    dismissOutboxEntry: id => outbox.dismissEntry(id),
-    dismissRefusedEntries: () => outbox.dismissRefusedEntries(),
-    retryRefusedEntries: () => outbox.retryRefusedEntries(),
   }));
 
   function updateCondition(

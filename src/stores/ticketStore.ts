@@ -1,4 +1,5 @@
 import {createReplyNotification, type TicketLink} from '@cartpenny/domain';
+import {keyBy} from 'es-toolkit/array/keyBy';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {TemporaryImage} from '../device';
 import type {
@@ -8,11 +9,7 @@ import type {
 import {TicketService} from '../services/tickets/TicketService';
 import {TicketSyncService} from '../services/tickets/TicketSyncService';
 import {generateId} from '../utils/generateId';
-import {indexBy} from '../utils/indexBy';
-import {
-  requestNotificationPermission,
-  showNotification,
-} from './notificationStore';
+import {requestNotificationPermission, showNotification} from './notifications';
 import type {StoreDependencies} from './storeDependencies';
 
 export const TICKET_TASK_NAME = 'tickets';
@@ -136,7 +133,7 @@ export function createTicketStore(
     store.getState().tickets.filter(({token}) => token || isSignedIn());
 
   ticketService.snapshots.subscribe(tickets => {
-    const previousById = indexBy(store.getState().tickets, 'id');
+    const previousById = keyBy(store.getState().tickets, ({id}) => id);
     store.setState({tickets});
     // A guest has no notification feed.
     for (const {id, token, unreadReplyId} of tickets) {
@@ -160,7 +157,7 @@ export function createTicketStore(
     async load() {
       await ticketService.loadTickets();
       const drafts = await ticketService.repository.listDrafts();
-      store.setState({draftsByKey: indexBy(drafts, 'key')});
+      store.setState({draftsByKey: keyBy(drafts, ({key}) => key)});
     },
     async run() {
       if (isSignedIn()) {

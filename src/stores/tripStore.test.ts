@@ -46,7 +46,7 @@ function addProduct(name) {
 }
 
 async function scanBarcode(gtin, target = 'cart') {
-  await getTrip().scanBarcode(listId, gtin, target);
+  await app.services.aisleScans.scanBarcode(listId, gtin, target);
   return waitUntil(() => getTrip().scans[0].lookup && getTrip().scans[0]);
 }
 
@@ -57,14 +57,16 @@ test('a scan checks off its item or adds the product, and each undo applies once
   const milkScan = await scanBarcode(milkGtin);
   const candyScan = await scanBarcode(candyGtin);
   expect((await scanBarcode(milkGtin)).edit.outcome).toBe('already_checked');
-  await getTrip().addUnits(milkScan.id, 1);
+  await app.services.aisleScans.addUnits(milkScan.id, 1);
   expect(listRows()).toEqual([
     ['milk', milkGtin, 2, true],
     ['Milk Chocolate', candyGtin, 1, true],
   ]);
 
   await Promise.all(
-    [milkScan, candyScan, candyScan].map(({id}) => getTrip().undoScan(id)),
+    [milkScan, candyScan, candyScan].map(({id}) =>
+      app.services.aisleScans.undoScan(id),
+    ),
   );
   expect(listRows()).toEqual([['milk', null, 1, false]]);
 });
@@ -77,15 +79,15 @@ test('a second brand is added, and can replace the first', async () => {
   await scanBarcode(firstGtin);
   const {id} = await scanBarcode(secondGtin);
   expect(listRows()).toHaveLength(2);
-  await getTrip().replaceItem(id);
+  await app.services.aisleScans.replaceItem(id);
   expect(listRows()).toEqual([['milk', secondGtin, 1, true]]);
-  await getTrip().undoScan(id);
+  await app.services.aisleScans.undoScan(id);
   expect(listRows()).toEqual([['milk', firstGtin, 1, true]]);
 });
 
 test('another product with the same name keeps the checked quantity', async () => {
   const [firstGtin, secondGtin] = ['Skyr', 'Skyr'].map(addProduct);
-  await getTrip().addUnits((await scanBarcode(firstGtin)).id, 2);
+  await app.services.aisleScans.addUnits((await scanBarcode(firstGtin)).id, 2);
   await scanBarcode(secondGtin);
   expect(listRows()[1]).toEqual(['Skyr', secondGtin, 3, true]);
 });
@@ -105,10 +107,13 @@ test('an unknown barcode is recognized once it is named, and a store label is no
   const gtin = createTestGtin();
   const scan = await scanBarcode(gtin);
   expect(scan).toMatchObject({lookup: {status: 'no_data'}, edit: null});
-  await getTrip().nameScan(scan.id, 'Tissues');
+  await app.services.aisleScans.nameScan(scan.id, 'Tissues');
   expect((await scanBarcode(gtin)).edit.item.text).toBe('Tissues');
 
-  await getTrip().nameScan((await scanBarcode('00212345005999')).id, 'milk');
+  await app.services.aisleScans.nameScan(
+    (await scanBarcode('00212345005999')).id,
+    'milk',
+  );
   expect(listRows()).toEqual([
     ['milk', null, 1, true],
     ['Tissues', gtin, 1, true],
@@ -119,12 +124,14 @@ test('a scan shows before a slow lookup ends, and a skipped scan ignores the rep
   const gtins = ['Green Tea', 'Whole Milk'].map(addProduct);
   server.openFoodFacts.behavior = 'hanging';
   for (const gtin of gtins) {
-    await getTrip().scanBarcode(listId, gtin, 'cart');
+    await app.services.aisleScans.scanBarcode(listId, gtin, 'cart');
   }
   expect(getTrip().scans[0]).toMatchObject({lookup: undefined, edit: null});
-  await getTrip().undoScan(getTrip().scans[1].id);
+  await app.services.aisleScans.undoScan(getTrip().scans[1].id);
   server.openFoodFacts.resumeReplies();
-  await Promise.all(getTrip().scans.map(({id}) => getTrip().retryScan(id)));
+  await Promise.all(
+    getTrip().scans.map(({id}) => app.services.aisleScans.retryScan(id)),
+  );
   expect(listRows()).toEqual([['milk', gtins[1], 1, true]]);
 });
 
@@ -175,15 +182,15 @@ test('prefetching leaves provider reads for live scans, and completes later', as
     createTestGtin(),
     ...Array.from({length: 11}, () => addProduct('Oats')),
   ];
-  const {prefetchProducts, findLocalProduct} = app.stores.products.getState();
-  expect(await prefetchProducts(gtins)).toBe(6);
-  expect(await prefetchProducts(gtins)).toBe(6);
+  const {productPrefetcher, products} = app.services;
+  expect(await productPrefetcher.prefetchProducts(gtins)).toBe(6);
+  expect(await productPrefetcher.prefetchProducts(gtins)).toBe(6);
   expect((await scanBarcode(addProduct('Green Tea'))).lookup.status).toBe(
     'found',
   );
   await server.advanceClock(HOUR_MS / 2);
-  expect(await prefetchProducts(gtins)).toBe(0);
-  expect((await findLocalProduct(gtins[11])).status).toBe('found');
+  expect(await productPrefetcher.prefetchProducts(gtins)).toBe(0);
+  expect((await products.findLocalProduct(gtins[11])).status).toBe('found');
 });
 
 test('a scan whose lookup failed takes the result of a later lookup', async () => {
@@ -191,16 +198,20 @@ test('a scan whose lookup failed takes the result of a later lookup', async () =
   server.openFoodFacts.behavior = 'failing';
   expect((await scanBarcode(gtin)).lookup.status).toBe('failed');
   server.openFoodFacts.behavior = 'normal';
-  await app.stores.products.getState().lookUpProduct(gtin);
+  await app.services.products.lookUpProduct(gtin);
   await waitUntil(() => getTrip().scans[0].edit);
   expect(listRows()).toEqual([['milk', gtin, 1, true]]);
 });
 
 test('a scan in progress when the scanner closes is applied and leaves no card', async () => {
   const [milkGtin, teaGtin] = ['Whole Milk', 'Green Tea'].map(addProduct);
-  await app.stores.products.getState().lookUpProduct(milkGtin);
-  const scanPromise = getTrip().scanBarcode(listId, milkGtin, 'cart');
-  getTrip().clearScans();
+  await app.services.products.lookUpProduct(milkGtin);
+  const scanPromise = app.services.aisleScans.scanBarcode(
+    listId,
+    milkGtin,
+    'cart',
+  );
+  app.services.aisleScans.clearScans();
   await scanPromise;
   await scanBarcode(teaGtin);
   expect(getTrip().scans.map(({gtin}) => gtin)).toEqual([teaGtin]);

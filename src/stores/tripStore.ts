@@ -3,16 +3,9 @@ import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {GUEST_USER_ID} from '../services/accountServices';
 import {CacheRepository} from '../services/CacheRepository';
-import {
-  AisleScanService,
-  type AisleScan,
-  type TripSources,
-} from '../services/trip/AisleScanService';
+import type {AisleScan} from '../services/trip/AisleScanService';
 import {listTripGtins} from '../services/trip/listTripGtins';
-import {
-  createListIndexGetter,
-  indexOffersInBatches,
-} from '../services/trip/matchers';
+import {indexOffersInBatches} from '../services/trip/matchers';
 import type {ScanEdit, ScanTarget} from '../services/trip/scanEdits';
 import type {ListStore} from './listStore';
 import type {OfferStore} from './offerStore';
@@ -35,14 +28,7 @@ const choicesSchema = z.object({
 });
 type TripChoices = z.infer<typeof choicesSchema>;
 
-export interface TripState
-  extends
-    TripChoices,
-    Pick<TripSources, 'getListIndex'>,
-    Omit<
-      AisleScanService,
-      'changes' | 'retryLookups' | 'replaceFailedLookups'
-    > {
+export interface TripState extends TripChoices {
   /** The open scanner's recent scans, newest first. */
   scans: AisleScan[];
   selectRetailer(listId: string, retailerId: string): Promise<void>;
@@ -60,28 +46,13 @@ export function createTripStore({
   offers: OfferStore;
   products: ProductStore;
 }): TripStore {
-  const {cache, database, signal, sync} = services;
-  const sources: TripSources = {
-    getLists: lists.getState,
-    getListIndex: createListIndexGetter(),
-    getOffers: offers.getState,
-    getProducts: products.getState,
-  };
-  const scanService = new AisleScanService(sources);
+  const {aisleScans, cache, database, productPrefetcher, signal, sync} =
+    services;
 
   const store = createStore<TripState>((_setState, getState) => ({
     scans: [],
     retailerIdsByListId: {},
     confirmationKeys: [],
-    getListIndex: sources.getListIndex,
-    scanBarcode: (listId, gtin, target) =>
-      scanService.scanBarcode(listId, gtin, target),
-    retryScan: scanId => scanService.retryScan(scanId),
-    nameScan: (scanId, name) => scanService.nameScan(scanId, name),
-    undoScan: scanId => scanService.undoScan(scanId),
-    addUnits: (scanId, unitCount) => scanService.addUnits(scanId, unitCount),
-    replaceItem: scanId => scanService.replaceItem(scanId),
-    clearScans: () => scanService.clearScans(),
     selectRetailer: (listId, retailerId) =>
       saveChoices({
         retailerIdsByListId: {
@@ -102,7 +73,7 @@ export function createTripStore({
     return cache.writeValue(CACHE_KEY, choicesSchema.parse(store.getState()));
   }
 
-  /** A guest's lists keep their ids at sign-in, so they keep their stores too. */
+  /** A guest's lists keep their ids at sign-in, so they keep their retailers too. */
   async function loadChoices(): Promise<void> {
     const guestCache = new CacheRepository(database, GUEST_USER_ID);
     const guestChoices = await guestCache.readValue(CACHE_KEY, choicesSchema);
@@ -128,11 +99,14 @@ export function createTripStore({
         schedulePrefetch();
         return;
       }
-      await scanService.retryLookups();
+      await aisleScans.retryLookups();
       await indexOffersInBatches(offers.getState().offers, signal);
-      const {prefetchProducts} = products.getState();
+      const gtins = listTripGtins({
+        getLists: lists.getState,
+        getOffers: offers.getState,
+      });
       if (
-        (await prefetchProducts(listTripGtins(sources))) > 0 &&
+        (await productPrefetcher.prefetchProducts(gtins)) > 0 &&
         !prefetchTimer
       ) {
         schedulePrefetch(PREFETCH_RETRY_MS);
@@ -160,8 +134,8 @@ export function createTripStore({
       state.offers !== previousState.offers && schedulePrefetch(),
   );
   products.subscribe(({lookupsByGtin}) =>
-    scanService.replaceFailedLookups(lookupsByGtin),
+    aisleScans.replaceFailedLookups(lookupsByGtin),
   );
-  scanService.changes.subscribe(scans => store.setState({scans}));
+  aisleScans.changes.subscribe(scans => store.setState({scans}));
   return store;
 }

@@ -1,6 +1,6 @@
 import type {CodeFormat} from '@cartpenny/domain';
+import {useQuery} from '@tanstack/react-query';
 import {
-  useCallback,
   useImperativeHandle,
   useRef,
   type ReactElement,
@@ -10,10 +10,9 @@ import {
 import {Platform, StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, {parse} from 'react-native-svg';
-import {useAsyncValue} from '../../hooks/useAsyncValue';
 import ErrorBoundary from '../ErrorBoundary';
-import LoadState from '../LoadState';
 import Notice from '../Notice';
+import QueryLoadState from '../QueryLoadState';
 import type {BarcodeFormat} from './barcodeOptions';
 import {CODE_FORMAT_LABELS} from './formatLabels';
 
@@ -91,22 +90,20 @@ function BarcodeImage({
   format,
   ref,
 }: CodeImageProps<BarcodeFormat>): ReactElement {
-  const {
-    value: drawing,
-    errorCode,
-    reload,
-  } = useAsyncValue(
-    useCallback(async () => {
+  const query = useQuery({
+    queryKey: ['barcode-drawing', format, value],
+    async queryFn() {
       const {renderBarcodeSvg} = await import('./renderBarcodeSvg');
       const {props, children} = parse(renderBarcodeSvg(value, format))!;
       const viewBox = String(props.viewBox);
       const [, , width = 1, height = 1] = viewBox.split(' ').map(Number);
       return {viewBox, aspectRatio: width / height, children};
-    }, [format, value]),
-  );
-  const svgRef = useExportedSvg(ref, drawing?.aspectRatio);
+    },
+    staleTime: Infinity,
+  });
+  const svgRef = useExportedSvg(ref, query.data?.aspectRatio);
 
-  if (errorCode !== null) {
+  if (query.isError) {
     return (
       <Notice
         tone="warning"
@@ -114,10 +111,10 @@ function BarcodeImage({
       />
     );
   }
-  if (!drawing) {
-    return <LoadState subject="the code" errorCode={null} onRetry={reload} />;
+  if (!query.data) {
+    return <QueryLoadState subject="the code" query={query} />;
   }
-  const {viewBox, aspectRatio, children} = drawing;
+  const {viewBox, aspectRatio, children} = query.data;
   return (
     <View
       accessible

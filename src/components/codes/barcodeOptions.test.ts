@@ -52,7 +52,7 @@ test.each(
     expectedText,
   })),
 )(
-  'S1: $format $value decodes again',
+  '$format $value decodes again',
   async ({format, value, expectedFormat, expectedText}) => {
     const results = await readBarcodes(
       new Uint8Array(await renderCodeImage(value, format)),

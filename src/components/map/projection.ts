@@ -3,6 +3,7 @@ import {
   EARTH_RADIUS_KM,
   type Coordinates,
 } from '@cartpenny/domain';
+import {clamp} from 'es-toolkit/math/clamp';
 
 export const TILE_SIZE = 256;
 
@@ -18,9 +19,7 @@ export function getWorldSize(zoom: number): number {
 
 /** Returns Web Mercator world coordinates: 0 to 1, from the north-west corner. */
 export function projectCoordinates({lat, lng}: Coordinates): Point {
-  const radians = convertToRadians(
-    Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)),
-  );
+  const radians = convertToRadians(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE));
   return [lng / 360 + 0.5, 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI)];
 }
 

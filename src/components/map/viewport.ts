@@ -1,4 +1,5 @@
 import {getDistanceUnit, type Coordinates} from '@cartpenny/domain';
+import {clamp} from 'es-toolkit/math/clamp';
 import type {MapViewport} from '../../device';
 import {
   calculateBounds,
@@ -29,13 +30,9 @@ export interface MapTransform {
   scale: number;
 }
 
-function clampValue(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
-}
-
 /** Limits `scale` to the zoom range. */
 export function clampScale({zoom}: MapViewport, scale: number): number {
-  return clampValue(scale, 2 ** (MIN_ZOOM - zoom), 2 ** (MAX_ZOOM - zoom));
+  return clamp(scale, 2 ** (MIN_ZOOM - zoom), 2 ** (MAX_ZOOM - zoom));
 }
 
 /** Returns the position of `coordinates` in pixels from the map's centre. */
@@ -55,11 +52,11 @@ export function transformViewport(
   viewport: MapViewport,
   {x, y, scale}: MapTransform,
 ): MapViewport {
-  const zoom = clampValue(viewport.zoom + Math.log2(scale), MIN_ZOOM, MAX_ZOOM);
+  const zoom = clamp(viewport.zoom + Math.log2(scale), MIN_ZOOM, MAX_ZOOM);
   const [centerX, centerY] = projectCoordinates(viewport.center);
   const center = unprojectPoint([
-    clampValue(centerX - x / getWorldSize(zoom), 0, 1),
-    clampValue(centerY - y / getWorldSize(zoom), 0, 1),
+    clamp(centerX - x / getWorldSize(zoom), 0, 1),
+    clamp(centerY - y / getWorldSize(zoom), 0, 1),
   ]);
   return {center, zoom};
 }
@@ -78,11 +75,7 @@ export function fitViewport(
   );
   return {
     center: unprojectPoint([(minX + maxX) / 2, (minY + maxY) / 2]),
-    zoom: clampValue(
-      Math.log2(worldSize / TILE_SIZE),
-      MIN_ZOOM,
-      MAX_FITTED_ZOOM,
-    ),
+    zoom: clamp(Math.log2(worldSize / TILE_SIZE), MIN_ZOOM, MAX_FITTED_ZOOM),
   };
 }
 

@@ -7,8 +7,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {usePhotoUri, type PhotoSource} from '../../queries/photos';
 import AppIcon from '../AppIcon';
-import {usePhotoUri, type PhotoSource} from './usePhotoUri';
 
 interface PhotoImageProps {
   source: PhotoSource;

@@ -2,13 +2,13 @@ import {makeStyles} from '@rneui/themed';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {usePalette} from '../../context/theme';
+import type {PhotoSource} from '../../queries/photos';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import Row from '../Row';
 import Touchable from '../Touchable';
 import PhotoImage from './PhotoImage';
 import PhotoViewer, {type PhotoActions} from './PhotoViewer';
-import type {PhotoSource} from './usePhotoUri';
 
 const TILE_SIZE = 80;
 

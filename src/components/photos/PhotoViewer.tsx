@@ -1,11 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View, type LayoutRectangle} from 'react-native';
 import ImageViewer from 'react-native-image-zoom-viewer';
+import {usePhotoUris, type PhotoSource} from '../../queries/photos';
 import AppText from '../AppText';
 import Row from '../Row';
 import MediaButton from './MediaButton';
 import MediaModal from './MediaModal';
-import {usePhotoUris, type PhotoSource} from './usePhotoUri';
 
 export interface PhotoActions {
   onRetake?(index: number): void;

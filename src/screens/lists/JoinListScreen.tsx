@@ -1,17 +1,17 @@
 import {INVITE_REFUSAL_TEXTS} from '@cartpenny/domain';
-import {useCallback, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import AppButton from '../../components/AppButton';
-import LoadState from '../../components/LoadState';
 import Notice from '../../components/Notice';
+import QueryLoadState from '../../components/QueryLoadState';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScrollContent from '../../components/ScrollContent';
 import StateView from '../../components/StateView';
 import {useAppStore} from '../../context/RuntimeContext';
 import {useExclusiveAction} from '../../hooks/useAction';
-import {useAsyncValue} from '../../hooks/useAsyncValue';
 import {useSignedInAction} from '../../hooks/useSignedInAction';
 import type {StackScreenProps} from '../../navigation/types';
+import {useInvitePreviewQuery} from '../../queries/invites';
 import {describeError} from '../../utils/errorMessages';
 import {useReturnToLists} from './MissingList';
 
@@ -24,17 +24,11 @@ export default function JoinListScreen({
     'session',
     state => state.status === 'signed_in',
   );
-  const previewInvite = useAppStore('lists', state => state.previewInvite);
   const joinList = useAppStore('lists', state => state.joinList);
   const returnToLists = useReturnToLists();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const {
-    value: preview,
-    errorCode,
-    reload,
-  } = useAsyncValue(
-    useCallback(() => previewInvite(token), [previewInvite, token]),
-  );
+  const query = useInvitePreviewQuery(token);
+  const preview = query.data;
 
   const openList = (listId: string): void =>
     navigation.replace('ListDetail', {listId});
@@ -50,13 +44,7 @@ export default function JoinListScreen({
 
   function renderPreview(): ReactElement {
     if (!preview) {
-      return (
-        <LoadState
-          subject="this invite"
-          errorCode={errorCode}
-          onRetry={reload}
-        />
-      );
+      return <QueryLoadState subject="this invite" query={query} />;
     }
     switch (preview.status) {
       case 'valid':

@@ -1,22 +1,22 @@
 import {formatShortDate, type ShoppingList} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
-import {useCallback, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
 import CodeImage from '../../components/codes/CodeImage';
 import IconButton from '../../components/IconButton';
 import {layoutStyles} from '../../components/layoutStyles';
-import LoadState from '../../components/LoadState';
 import Notice from '../../components/Notice';
+import QueryLoadState from '../../components/QueryLoadState';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScrollContent from '../../components/ScrollContent';
 import {useDialogs} from '../../context/DialogContext';
-import {useAppStore, useDevice} from '../../context/RuntimeContext';
+import {useDevice} from '../../context/RuntimeContext';
 import {useAction} from '../../hooks/useAction';
-import {useAsyncValue} from '../../hooks/useAsyncValue';
 import type {StackScreenProps} from '../../navigation/types';
+import {useNewInviteQuery} from '../../queries/invites';
 import MissingList from './MissingList';
 import {useList} from './useList';
 
@@ -35,14 +35,8 @@ function InviteView({
 }: InviteViewProps): ReactElement {
   const {clipboard, share} = useDevice();
   const {showToast} = useDialogs();
-  const createInvite = useAppStore('lists', state => state.createInvite);
-  const {
-    value: invite,
-    errorCode,
-    reload,
-  } = useAsyncValue(
-    useCallback(() => createInvite(list.id), [createInvite, list.id]),
-  );
+  const query = useNewInviteQuery(list.id);
+  const invite = query.data;
 
   const handleShare = useAction((url: string) =>
     share.shareText(`Join my list “${list.name}” on Cartpenny: ${url}`),
@@ -53,13 +47,7 @@ function InviteView({
   });
 
   if (!invite) {
-    return (
-      <LoadState
-        subject="the invite link"
-        errorCode={errorCode}
-        onRetry={reload}
-      />
-    );
+    return <QueryLoadState subject="the invite link" query={query} />;
   }
   return (
     <>

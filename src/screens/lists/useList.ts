@@ -1,7 +1,7 @@
 import type {ShoppingList} from '@cartpenny/domain';
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {useAccountScope, useAppStore} from '../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../context/RuntimeContext';
 
 /** Returns a list, and receives other members' changes while the screen is in front. */
 export function useList(listId: string): ShoppingList | undefined {
@@ -24,5 +24,5 @@ export function useList(listId: string): ShoppingList | undefined {
 
 /** Returns the id that the current user's lists and edits carry, also for a guest. */
 export function useCurrentUserId(): string {
-  return useAccountScope().services.userId;
+  return useServices().userId;
 }

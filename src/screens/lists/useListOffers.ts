@@ -1,4 +1,5 @@
 import type {ListItem, Offer} from '@cartpenny/domain';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import {useMemo} from 'react';
 import {useAppStore} from '../../context/RuntimeContext';
 import {useOfferMatcher} from '../../hooks/useOfferMatcher';
@@ -53,7 +54,7 @@ export function useListOffers(items: ListItem[]): ListOffers {
     return {
       matches,
       matchesByItemId,
-      totalCents: matches.reduce((sum, match) => sum + match.amountCents, 0),
+      totalCents: sumBy(matches, match => match.amountCents),
     };
   }, [activationsByOfferId, items, matcher, offersById]);
 }

@@ -10,16 +10,14 @@ import MenuRow from '../../components/MenuRow';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import {useAppStore, useDevice} from '../../context/RuntimeContext';
+import {useDevice} from '../../context/RuntimeContext';
 import {useAction} from '../../hooks/useAction';
-import {useAsyncValue} from '../../hooks/useAsyncValue';
+import {useServerVersionQuery} from '../../queries/account';
 import {DATA_CREDITS} from './dataCredits';
 
 export default function AboutScreen(): ReactElement {
   const {appInfo, links} = useDevice();
-  const {value: serverVersion, errorCode} = useAsyncValue(
-    useAppStore('account', state => state.fetchServerVersion),
-  );
+  const {data: serverVersion, isError} = useServerVersionQuery();
   const handleOpenUrl = useAction((url: string) => links.openUrl(url));
 
   return (
@@ -42,7 +40,7 @@ export default function AboutScreen(): ReactElement {
           />
           <DetailRow
             label="Server version"
-            value={serverVersion ?? (errorCode ? 'Unavailable' : 'Checking…')}
+            value={serverVersion ?? (isError ? 'Unavailable' : 'Checking…')}
           />
         </Card>
         <RowGroup title="Data credits">

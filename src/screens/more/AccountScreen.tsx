@@ -9,10 +9,11 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import SignInPrompt from '../../components/SignInPrompt';
 import {useDialogs} from '../../context/DialogContext';
-import {useAppStore} from '../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../context/RuntimeContext';
 import {usePalette} from '../../context/theme';
 import {useExclusiveAction} from '../../hooks/useAction';
 import type {StackScreenProps} from '../../navigation/types';
+import {shareAccountExport} from '../../services/accounts/shareAccountExport';
 import DisplayNameDialog from './DisplayNameDialog';
 import PayoutAccountRow from './PayoutAccountRow';
 import RegionRow from './RegionRow';
@@ -24,7 +25,7 @@ export default function AccountScreen({
   const palette = usePalette();
   const {requestConfirmation} = useDialogs();
   const {user, status} = useAppStore('session', state => state);
-  const shareExport = useAppStore('account', state => state.shareExport);
+  const services = useServices();
   const [isEditingName, setIsEditingName] = useState(false);
 
   const handleSignOutEverywhere = useSignOut('everywhere');
@@ -35,7 +36,7 @@ export default function AccountScreen({
       confirmLabel: 'Export',
     });
     if (isConfirmed) {
-      await shareExport();
+      await shareAccountExport(services);
     }
   });
 

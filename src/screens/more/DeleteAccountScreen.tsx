@@ -6,20 +6,20 @@ import {
   type Palette,
 } from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppButton from '../../components/AppButton';
 import AppIcon, {type IconName} from '../../components/AppIcon';
 import AppText from '../../components/AppText';
-import LoadState from '../../components/LoadState';
+import QueryLoadState from '../../components/QueryLoadState';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import {useDialogs} from '../../context/DialogContext';
-import {useAppStore} from '../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../context/RuntimeContext';
 import {useExclusiveAction} from '../../hooks/useAction';
-import {useAsyncValue} from '../../hooks/useAsyncValue';
 import type {StackScreenProps} from '../../navigation/types';
+import {useDeletionPreviewQuery} from '../../queries/account';
 
 const WARNING_ICONS: Record<
   DeletionWarning['kind'],
@@ -49,23 +49,14 @@ export default function DeleteAccountScreen({
 }: StackScreenProps<'DeleteAccount'>): ReactElement {
   const {requestConfirmation, showToast} = useDialogs();
   const user = useAppStore('session', state => state.user);
-  const {deleteAccount, fetchDeletionPreview} = useAppStore(
-    'account',
-    state => state,
-  );
-  const {
-    value: preview,
-    errorCode,
-    reload,
-  } = useAsyncValue(fetchDeletionPreview);
-  useEffect(
-    () => navigation.addListener('focus', reload),
-    [navigation, reload],
-  );
+  const deleteAccount = useAppStore('session', state => state.deleteAccount);
+  const {api} = useServices();
+  const query = useDeletionPreviewQuery();
+  const preview = query.data;
 
   const [handleDelete, isDeleting] = useExclusiveAction(async () => {
     // A receipt can be approved while the screen is open.
-    const {availableCents, pendingCents} = await fetchDeletionPreview();
+    const {availableCents, pendingCents} = await api.accounts.previewDeletion();
     const forfeitedCents = availableCents + pendingCents;
     const isConfirmed = await requestConfirmation({
       title: 'Delete your account?',
@@ -80,13 +71,7 @@ export default function DeleteAccountScreen({
   });
 
   if (!preview) {
-    return (
-      <LoadState
-        subject="your account"
-        errorCode={errorCode}
-        onRetry={reload}
-      />
-    );
+    return <QueryLoadState subject="your account" query={query} />;
   }
   return (
     <Screen>

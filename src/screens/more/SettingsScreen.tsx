@@ -7,10 +7,11 @@ import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import SegmentedControl from '../../components/SegmentedControl';
-import {useAppStore} from '../../context/RuntimeContext';
+import {useAppStore, useAccountScope} from '../../context/RuntimeContext';
 import {useAction} from '../../hooks/useAction';
 import {usePermission} from '../../hooks/usePermission';
 import type {StackScreenProps} from '../../navigation/types';
+import {setNotificationsEnabled} from '../../stores/notifications';
 import SwitchRow from './SwitchRow';
 
 const THEME_TITLES = {system: 'System', light: 'Light', dark: 'Dark'};
@@ -19,10 +20,7 @@ export default function SettingsScreen({
   navigation,
 }: StackScreenProps<'Settings'>): ReactElement {
   const settings = useAppStore('settings', state => state);
-  const setNotificationsEnabled = useAppStore(
-    'notifications',
-    state => state.setNotificationsEnabled,
-  );
+  const {services, stores} = useAccountScope();
   const permission = usePermission('notifications');
   const isPermissionMissing =
     permission.status === 'blocked' || permission.status === 'requestable';
@@ -32,7 +30,10 @@ export default function SettingsScreen({
     if (areEnabled && permission.status === 'requestable') {
       await permission.requestPermission();
     }
-    await setNotificationsEnabled(areEnabled);
+    await setNotificationsEnabled(
+      {services, settings: stores.settings},
+      areEnabled,
+    );
   });
 
   return (

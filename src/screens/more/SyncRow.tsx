@@ -13,16 +13,16 @@ const IDLE_SUBTITLES = {
 
 /** Counts queued edits and waiting uploads, again after each change of sync state while the screen has focus. */
 function useUnsentCount(): number {
-  const {sync} = useAccountScope().stores;
+  const {services, stores} = useAccountScope();
   const [unsentCount, setUnsentCount] = useState(0);
   const updateCount = useAction(async () =>
-    setUnsentCount(await sync.getState().countUnsentChanges()),
+    setUnsentCount(await services.sync.countUnsentChanges()),
   );
   useFocusEffect(
     useCallback(() => {
       void updateCount();
-      return sync.subscribe(() => updateCount());
-    }, [sync, updateCount]),
+      return stores.sync.subscribe(() => updateCount());
+    }, [stores, updateCount]),
   );
   return unsentCount;
 }

@@ -1,6 +1,6 @@
 import {formatCount} from '@cartpenny/domain';
 import {useDialogs} from '../../context/DialogContext';
-import {useAppStore} from '../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../context/RuntimeContext';
 import {useExclusiveAction} from '../../hooks/useAction';
 
 const PROMPTS = {
@@ -21,20 +21,17 @@ export function useSignOut(scope: keyof typeof PROMPTS): () => Promise<void> {
   const {requestConfirmation} = useDialogs();
   const signOut = useAppStore('session', state => state.signOut);
   const signOutEverywhere = useAppStore(
-    'account',
+    'session',
     state => state.signOutEverywhere,
   );
-  const countUnsentChanges = useAppStore(
-    'sync',
-    state => state.countUnsentChanges,
-  );
+  const {sync} = useServices();
   const hasAllergenAlerts = useAppStore(
     'settings',
     state => state.allergenIds.length > 0,
   );
 
   const [handleSignOut] = useExclusiveAction(async () => {
-    const unsentCount = await countUnsentChanges();
+    const unsentCount = await sync.countUnsentChanges();
     const {title, message} = PROMPTS[scope];
     const consequence =
       unsentCount > 0

@@ -1,14 +1,15 @@
+import {getErrorCode} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
-import {useCallback, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
-import LoadState from '../../components/LoadState';
+import QueryLoadState from '../../components/QueryLoadState';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import StateView from '../../components/StateView';
 import {useAppStore} from '../../context/RuntimeContext';
-import {useAsyncValue} from '../../hooks/useAsyncValue';
 import {useOfferActivation} from '../../hooks/useOfferActivation';
 import type {StackScreenProps} from '../../navigation/types';
+import {useOfferQuery} from '../../queries/offers';
 import EligibleRetailers from './detail/EligibleRetailers';
 import OfferFooter from './detail/OfferFooter';
 import OfferSummary from './detail/OfferSummary';
@@ -24,26 +25,16 @@ export default function OfferDetailScreen({
   route,
 }: StackScreenProps<'OfferDetail'>): ReactElement {
   const {offerId} = route.params;
-  const storedOffer = useAppStore('offers', state => state.offersById[offerId]);
-  const fetchOffer = useAppStore('offers', state => state.fetchOffer);
+  const savedOffer = useAppStore('offers', state => state.offersById[offerId]);
   useOfferSync();
   const handleActivate = useOfferActivation();
-  const {
-    value: fetchedOffer,
-    errorCode,
-    reload,
-  } = useAsyncValue(
-    useCallback(
-      async () => storedOffer ?? fetchOffer(offerId),
-      [fetchOffer, offerId, storedOffer],
-    ),
-  );
-  const offer = storedOffer ?? fetchedOffer;
+  const query = useOfferQuery(offerId, {enabled: !savedOffer});
+  const offer = savedOffer ?? query.data;
 
   if (!offer) {
     return (
       <Screen>
-        {errorCode !== null && MISSING_OFFER_CODES.includes(errorCode) ? (
+        {MISSING_OFFER_CODES.includes(getErrorCode(query.error)) ? (
           <StateView
             icon="search-off"
             title="This offer is no longer available"
@@ -53,11 +44,7 @@ export default function OfferDetailScreen({
             }}
           />
         ) : (
-          <LoadState
-            subject="this offer"
-            errorCode={errorCode}
-            onRetry={reload}
-          />
+          <QueryLoadState subject="this offer" query={query} />
         )}
       </Screen>
     );

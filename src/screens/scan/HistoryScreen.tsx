@@ -4,20 +4,25 @@ import {useLayoutEffect, useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import LoadState from '../../components/LoadState';
 import OfflineBanner from '../../components/OfflineBanner';
+import QueryLoadState from '../../components/QueryLoadState';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import SegmentedControl from '../../components/SegmentedControl';
-import {useAppStore, useDevice} from '../../context/RuntimeContext';
+import {
+  useAppStore,
+  useDevice,
+  useServices,
+} from '../../context/RuntimeContext';
 import {useDialogs} from '../../context/DialogContext';
 import {useAction} from '../../hooks/useAction';
 import {useSyncTasks} from '../../hooks/useSyncTasks';
 import type {StackScreenProps} from '../../navigation/types';
+import {useScanHistoryQuery} from '../../queries/scans';
 import {SCAN_TASK_NAME, type Scan} from '../../stores/scanStore';
 import ClearHistoryButton from './history/ClearHistoryButton';
 import EmptyHistory from './history/EmptyHistory';
 import HistoryRow from './history/HistoryRow';
 import {useOpenScan} from './useOpenScan';
-import {useScanHistory} from './useScanHistory';
 
 const PAGE_SIZE = 50;
 const POLL_INTERVAL_MS = 10_000;
@@ -51,11 +56,12 @@ export default function HistoryScreen({
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<keyof typeof FILTER_TITLES>('all');
   const isFavoritesOnly = filter === 'favorites';
-  const {scans, errorCode, loadNextPage, reload} = useScanHistory({
+  const query = useScanHistoryQuery({
     searchText,
     isFavoritesOnly,
-    pageSize: PAGE_SIZE,
+    limit: PAGE_SIZE,
   });
+  const {data: scans, hasNextPage, isFetching, fetchNextPage} = query;
   const sync = useSyncTasks(TASK_NAMES, POLL_INTERVAL_MS);
   const isSignedIn = useAppStore(
     'session',
@@ -67,19 +73,19 @@ export default function HistoryScreen({
   );
   const isAwaitingDownload =
     isSignedIn && !hasDownloadedHistory && scans?.length === 0;
-  const deleteScan = useAppStore('scans', state => state.deleteScan);
-  const restoreScan = useAction(
-    useAppStore('scans', state => state.restoreScan),
+  const services = useServices();
+  const restoreScan = useAction((scan: Scan) =>
+    services.scans.restoreScan(scan),
   );
-  const setFavorite = useAction(
-    useAppStore('scans', state => state.setFavorite),
+  const setFavorite = useAction((scan: Scan, isFavorite: boolean) =>
+    services.scans.setFavorite(scan, isFavorite),
   );
   const openScan = useOpenScan();
 
   useLayoutEffect(() => navigation.setOptions(HEADER_OPTIONS), [navigation]);
 
   const handleDelete = useAction(async (scan: Scan) => {
-    await deleteScan(scan);
+    await services.scans.deleteScan(scan);
     showToast('Scan deleted', {
       label: 'Undo',
       onPress: () => restoreScan(scan),
@@ -140,14 +146,10 @@ export default function HistoryScreen({
           windowSize={7}
           refreshing={sync.isRefreshing && !isAwaitingDownload}
           onRefresh={isSignedIn ? sync.refresh : undefined}
-          onEndReached={loadNextPage}
+          onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
         />
       ) : (
-        <LoadState
-          subject="your history"
-          errorCode={errorCode}
-          onRetry={reload}
-        />
+        <QueryLoadState subject="your history" query={query} />
       )}
     </Screen>
   );

@@ -2,15 +2,15 @@ import {parseBarcode} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import Screen from '../../components/Screen';
 import type {StackScreenProps} from '../../navigation/types';
+import {useScanQuery} from '../../queries/scans';
 import ProductView from './product/ProductView';
 import ScanHeaderActions from './ScanHeaderActions';
-import {useScan} from './useScan';
 
 export default function ProductDetailScreen({
   route,
 }: StackScreenProps<'ProductDetail'>): ReactElement {
   const {barcode, scanId} = route.params;
-  const {value: scan} = useScan(scanId);
+  const {data: scan} = useScanQuery(scanId);
   return (
     <Screen>
       {scan && <ScanHeaderActions scan={scan} />}

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect, useState, type ReactElement} from 'react';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
-import {useAppStore} from '../../context/RuntimeContext';
+import {useServices} from '../../context/RuntimeContext';
 import {useAction} from '../../hooks/useAction';
 import type {Scan} from '../../stores/scanStore';
 import ShareSheet from './ShareSheet';
@@ -14,8 +14,9 @@ export default function ScanHeaderActions({
   scan: Scan;
 }): ReactElement | null {
   const navigation = useNavigation();
-  const setFavorite = useAction(
-    useAppStore('scans', state => state.setFavorite),
+  const {scans} = useServices();
+  const toggleFavorite = useAction(() =>
+    scans.setFavorite(scan, !scan.isFavorite),
   );
   const [isSharing, setIsSharing] = useState(false);
 
@@ -28,7 +29,7 @@ export default function ScanHeaderActions({
           icon={scan.isFavorite ? 'star' : 'star-border'}
           label="Favorite"
           color="onFill"
-          onPress={() => setFavorite(scan, !scan.isFavorite)}
+          onPress={toggleFavorite}
         />
         <IconButton
           icon="share"
@@ -40,7 +41,7 @@ export default function ScanHeaderActions({
     );
     navigation.setOptions({headerRight: renderButtons});
     return () => navigation.setOptions({headerRight: undefined});
-  }, [navigation, scan, setFavorite]);
+  }, [navigation, scan, toggleFavorite]);
 
   return isSharing ? (
     <ShareSheet scan={scan} onClose={() => setIsSharing(false)} />

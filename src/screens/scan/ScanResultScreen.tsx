@@ -1,23 +1,22 @@
 import type {ReactElement} from 'react';
-import LoadState from '../../components/LoadState';
+import QueryLoadState from '../../components/QueryLoadState';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
 import type {StackScreenProps} from '../../navigation/types';
+import {useScanQuery} from '../../queries/scans';
 import ProductView from './product/ProductView';
 import ContentResult from './result/ContentResult';
 import LinkResult from './result/LinkResult';
 import ScanHeaderActions from './ScanHeaderActions';
-import {useScan} from './useScan';
 
 export default function ScanResultScreen({
   navigation,
   route,
 }: StackScreenProps<'ScanResult'>): ReactElement {
-  const {value: scan, errorCode, reload} = useScan(route.params.scanId);
+  const query = useScanQuery(route.params.scanId);
+  const scan = query.data;
   if (scan === undefined) {
-    return (
-      <LoadState subject="this scan" errorCode={errorCode} onRetry={reload} />
-    );
+    return <QueryLoadState subject="this scan" query={query} />;
   }
   if (scan === null) {
     return (

@@ -5,31 +5,31 @@ import LiveScanner from '../../components/codes/LiveScanner';
 import Screen from '../../components/Screen';
 import TabHeader from '../../components/TabHeader';
 import Touchable from '../../components/Touchable';
-import {useAppStore, useDevice} from '../../context/RuntimeContext';
+import {useDevice, useServices} from '../../context/RuntimeContext';
 import type {DecodedCode} from '../../device';
 import {useAction, useExclusiveAction} from '../../hooks/useAction';
 import type {TabScreenProps} from '../../navigation/types';
+import {useScanHistoryQuery} from '../../queries/scans';
 import CodeChoiceDialog from './capture/CodeChoiceDialog';
 import ImageScanDialog from './capture/ImageScanDialog';
 import ScanSummary from './ScanSummary';
 import {useOpenScan} from './useOpenScan';
-import {useScanHistory} from './useScanHistory';
 
 export default function ScanScreen({
   navigation,
 }: TabScreenProps<'Scan'>): ReactElement {
   const styles = useStyles();
   const {imagePicker} = useDevice();
-  const recordScan = useAppStore('scans', state => state.recordScan);
+  const {scans} = useServices();
   const openScan = useOpenScan();
-  const latestScan = useScanHistory({pageSize: 1}).scans?.[0];
+  const latestScan = useScanHistoryQuery({limit: 1}).data?.[0];
   const [imageUri, setImageUri] = useState<string>();
   const [candidateCodes, setCandidateCodes] = useState<DecodedCode[]>();
 
   const [selectCode, isSaving] = useExclusiveAction(
     async (code: DecodedCode) => {
       setCandidateCodes(undefined);
-      openScan(await recordScan(code));
+      openScan(await scans.recordScan(code));
     },
   );
   const handleCodes = useAction((codes: DecodedCode[]) => {

@@ -26,7 +26,7 @@ export class CircularService {
     return rows[0] ? {region, version: rows[0].version, deals} : null;
   }
 
-  /** Returns `knownFeed` if it holds the deals of `date`, and otherwise downloads and stores them. */
+  /** Returns `knownFeed` if it holds the deals of `date`, and otherwise downloads and saves them. */
   async refreshFeed(
     region: string,
     date: CalendarDate,

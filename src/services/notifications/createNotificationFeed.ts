@@ -7,7 +7,7 @@ const CURSOR_KEY = 'notification-cursor';
 const REQUEST_TIMEOUT_MS = (MAX_FEED_TIMEOUT_SECONDS + 15) * SECOND_MS;
 const cursorSchema = z.int();
 
-/** The cursor is stored before its messages are returned, so that a restart repeats none. */
+/** The cursor is saved before its messages are returned, so that a restart repeats none. */
 export function createNotificationFeed({
   api,
   cache,

@@ -85,7 +85,7 @@ export class ActivationService {
     const batchCountAtRequest = this.confirmedBatchCount;
     const response = await api.offers.listActivations();
     await database.runTransaction(async transaction => {
-      // A batch confirmed meanwhile has stored a list that can be newer than this one.
+      // A batch confirmed meanwhile has saved a list that can be newer than this one.
       if (batchCountAtRequest === this.confirmedBatchCount) {
         await cache.writeValue(CACHE_KEY, response, transaction);
         await this.publishSnapshot(transaction);

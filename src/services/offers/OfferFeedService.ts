@@ -4,13 +4,14 @@ import {
   type Offer,
   type Retailer,
 } from '@cartpenny/domain';
+import {chunk} from 'es-toolkit/array/chunk';
 import type {AccountServices} from '../accountServices';
 import {replaceRows} from '../database/bulkStatements';
 
 const RETAILERS_CACHE_KEY = 'retailers';
 
-/** Keeps a stored row far below the 2 MB that Android can read. */
-const STORED_PAGE_SIZE = 50;
+/** Keeps a saved row far below the 2 MB that Android can read. */
+const OFFERS_PER_ROW = 50;
 
 export interface OfferFeed {
   version: string;
@@ -37,7 +38,7 @@ export class OfferFeedService {
       : null;
   }
 
-  /** Returns `knownFeed` if it is current, and otherwise downloads and stores the feed. */
+  /** Returns `knownFeed` if it is current, and otherwise downloads and saves the feed. */
   async refreshFeed(
     region: string,
     knownFeed: OfferFeed | null,
@@ -78,17 +79,13 @@ export class OfferFeedService {
     region: string,
     {version, offers}: OfferFeed,
   ): Promise<void> {
-    const pageCount = Math.max(1, Math.ceil(offers.length / STORED_PAGE_SIZE));
-    const rows = Array.from({length: pageCount}, (_value, pageIndex) => ({
+    // An empty feed needs a row for its version.
+    const pages = offers.length > 0 ? chunk(offers, OFFERS_PER_ROW) : [[]];
+    const rows = pages.map((page, pageIndex) => ({
       region,
       page_index: pageIndex,
       feed_version: version,
-      offers_json: JSON.stringify(
-        offers.slice(
-          pageIndex * STORED_PAGE_SIZE,
-          (pageIndex + 1) * STORED_PAGE_SIZE,
-        ),
-      ),
+      offers_json: JSON.stringify(page),
     }));
     return this.services.database.runTransaction(async transaction => {
       await transaction.query('DELETE FROM offer_pages WHERE region = ?', [

@@ -3,6 +3,7 @@ import {
   getErrorCode,
   isProductFresh,
   isStoreLabel,
+  parseBarcode,
   SECOND_MS,
   type Product,
 } from '@cartpenny/domain';
@@ -41,7 +42,12 @@ export class ProductService {
     });
   }
 
-  async lookUpProduct(gtin: string): Promise<ProductLookup> {
+  /** Takes any GTIN spelling and never rejects. A product seen before resolves from SQLite, without waiting for the network. */
+  async lookUpProduct(barcode: string): Promise<ProductLookup> {
+    const gtin = parseBarcode(barcode);
+    if (!gtin) {
+      return {status: 'no_data'};
+    }
     this.deferredGtins.delete(gtin);
     const lookup = await this.resolveLookup(gtin).catch((error: unknown) =>
       this.handleFailure(gtin, error),
@@ -83,6 +89,7 @@ export class ProductService {
     return (await this.findLocalProduct(gtin)) ?? this.requestProduct(gtin);
   }
 
+  /** Resolves with undefined if only the server can answer. */
   async findLocalProduct(gtin: string): Promise<ProductLookup | undefined> {
     if (isStoreLabel(gtin)) {
       return {status: 'store_label'};

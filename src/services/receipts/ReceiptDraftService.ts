@@ -23,7 +23,7 @@ function assertNotSent(receipt: UnsentReceipt | undefined): undefined {
     throw new ApiError(
       409,
       'receipt_already_sent',
-      `receipt ${receipt.id} may already be stored on the server`,
+      `receipt ${receipt.id} may already be saved on the server`,
     );
   }
 }

@@ -126,7 +126,7 @@ export class ReceiptHistoryService {
     );
   }
 
-  /** Stores a receipt from the server. If it has changed, so has the rest of the history. */
+  /** Saves a receipt from the server. If it has changed, so has the rest of the history. */
   async recordReceipt(receipt: Receipt): Promise<void> {
     const {cache, sync} = this.services;
     const knownReceipt = this.history.receiptsById[receipt.id];

@@ -41,7 +41,7 @@ function isRetry(
 export class CashOutService {
   constructor(private readonly services: AccountServices) {}
 
-  /** Stores the idempotency key until the server responds, so that a retry pays once, even after a restart. */
+  /** Saves the idempotency key until the server responds, so that a retry pays once, even after a restart. */
   async requestPayout(input: CashOutInput): Promise<Payout> {
     const {api, cache, device} = this.services;
     const nowMs = device.clock.now().getTime();

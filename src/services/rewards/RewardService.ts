@@ -24,7 +24,7 @@ export class RewardService {
     return this.services.cache.readValue(CACHE_KEY, overviewSchema);
   }
 
-  /** Downloads and stores the balance, the payout account and the latest `entryCount` entries. */
+  /** Downloads and saves the balance, the payout account and the latest `entryCount` entries. */
   async refreshOverview(entryCount: number): Promise<RewardOverview> {
     const {api, cache} = this.services;
     // The balance is read last, so that it includes the effect of every payout status in the entries.

@@ -16,8 +16,13 @@ import type {Transaction} from '../database/Database';
 import {ProductRepository} from '../products/ProductRepository';
 import type {NewOutboxEntry} from '../sync/OutboxRepository';
 import {requestLinkVerdict} from './requestLinkVerdict';
-import {ScanRepository, type Scan} from './ScanRepository';
-import {SCAN_TASK_NAME, type ScanSync} from './ScanSync';
+import {
+  ScanRepository,
+  type Scan,
+  type ScanCounts,
+  type ScanQuery,
+} from './ScanRepository';
+import {SCAN_TASK_NAME, ScanSync} from './ScanSync';
 
 type ScanEdit = NewOutboxEntry<ScanOperation>;
 
@@ -46,21 +51,34 @@ function createInsertEdit(
 }
 
 export class ScanService {
-  constructor(
-    private readonly services: AccountServices,
-    private readonly repository: ScanRepository,
-    private readonly sync: ScanSync,
-  ) {
+  readonly sync: ScanSync;
+  private readonly repository: ScanRepository;
+
+  constructor(private readonly services: AccountServices) {
+    this.repository = new ScanRepository(services.userId);
+    this.sync = new ScanSync(services, this.repository);
     services.sync.registerTask({
       name: SCAN_TASK_NAME,
       load: async () => {
         if (!services.isGuest) {
           await this.importGuestScans();
-          await sync.loadDownloadState();
+          await this.sync.loadDownloadState();
         }
       },
-      run: () => sync.syncScans(),
+      run: () => this.sync.syncScans(),
     });
+  }
+
+  findScan(scanId: string): Promise<Scan | null> {
+    return this.repository.findScan(this.services.database, scanId);
+  }
+
+  listScans(query: ScanQuery): Promise<Scan[]> {
+    return this.repository.listScans(this.services.database, query);
+  }
+
+  countScans(): Promise<ScanCounts> {
+    return this.repository.countScans(this.services.database);
   }
 
   async recordScan({rawValue, format}: DecodedCode): Promise<Scan> {
@@ -152,13 +170,11 @@ export class ScanService {
     });
   }
 
-  /** Checks `url` and stores the verdict, and never rejects. A failed check does not lift an earlier `unsafe`. */
+  /** Checks `url` and saves the verdict, and never rejects. A failed check does not lift an earlier `unsafe`. */
   async checkLink(scanId: string, url: string): Promise<LinkVerdict> {
     const verdict = await requestLinkVerdict(this.services.api, url);
-    // The caller needs the verdict even if SQLite fails; the next check stores it again.
-    const scan = await this.repository
-      .findScan(this.services.database, scanId)
-      .catch(() => null);
+    // The caller needs the verdict even if SQLite fails; the next check saves it again.
+    const scan = await this.findScan(scanId).catch(() => null);
     const linkVerdict =
       verdict === 'unknown' && scan?.linkVerdict === 'unsafe'
         ? 'unsafe'

@@ -27,9 +27,9 @@ async function startApp(options = {email: user.email}) {
 
 const getScanState = app => app.stores.scans.getState();
 const recordScan = (app, rawValue, format = 'qr') =>
-  getScanState(app).recordScan({rawValue, format});
+  app.services.scans.recordScan({rawValue, format});
 const listScans = (app, query) =>
-  getScanState(app).listScans({limit: 5000, ...query});
+  app.services.scans.listScans({limit: 5000, ...query});
 const listValues = async (app, query) =>
   (await listScans(app, query)).map(({rawValue}) => rawValue).sort();
 
@@ -43,8 +43,8 @@ async function syncApps(...syncedApps) {
 test("sign-in binds a guest's scans and products to the account, and sign-out erases them", async () => {
   const first = await startApp({});
   const scan = await recordScan(first, '3017620422003', 'ean13');
-  await getScanState(first).setFavorite(scan, true);
-  await first.stores.products.getState().lookUpProduct(scan.rawValue);
+  await first.services.scans.setFavorite(scan, true);
+  await first.services.products.lookUpProduct(scan.rawValue);
   expect(scan.localOnly).toBe(true);
 
   await first.signIn(user.email);
@@ -107,7 +107,7 @@ test('Clear all is one operation, and spares a scan that the device has not seen
   }
   const [first, second] = [await startApp(), await startApp()];
   await syncApps(first, second);
-  expect(await getScanState(second).countScans()).toEqual({
+  expect(await second.services.scans.countScans()).toEqual({
     scanCount: 800,
     favoriteCount: 0,
   });
@@ -115,7 +115,7 @@ test('Clear all is one operation, and spares a scan that the device has not seen
   first.device.network.setConnected(false);
   await recordScan(second, 'Unseen');
   await syncApps(second);
-  await getScanState(first).clearScans();
+  await first.services.scans.clearScans();
   expect(await first.services.outbox.countEntries()).toMatchObject({
     waitingCount: 1,
   });
@@ -130,9 +130,9 @@ test('a device with a slow clock can still change a favorite', async () => {
     email: user.email,
     clock: {now: () => new Date(Date.now() - DAY_MS)},
   });
-  await getScanState(first).setFavorite(await recordScan(first, 'Note'), true);
+  await first.services.scans.setFavorite(await recordScan(first, 'Note'), true);
   await syncApps(first, second);
-  await getScanState(second).setFavorite((await listScans(second))[0], false);
+  await second.services.scans.setFavorite((await listScans(second))[0], false);
   await syncApps(second, first);
   expect(await listScans(first)).toMatchObject([{isFavorite: false}]);
 });
@@ -144,7 +144,7 @@ test("a failed link check does not replace another device's unsafe verdict", asy
   second.device.network.setConnected(false);
   server.switches.isUnsafeVerdictForced = true;
   for (const app of [first, second]) {
-    await getScanState(app).checkLink(id, rawValue);
+    await app.services.scans.checkLink(id, rawValue);
   }
   await syncApps(first, second, first);
   for (const app of [first, second]) {
@@ -182,7 +182,7 @@ test('a delayed page does not bring a deleted scan back', async () => {
   };
   const scan = await recordScan(app, 'Note');
   await waitUntil(() => releases.length === 1);
-  await getScanState(app).deleteScan(scan);
+  await app.services.scans.deleteScan(scan);
   await waitUntil(
     async () => (await app.services.outbox.countEntries()).waitingCount === 0,
   );
@@ -226,12 +226,12 @@ test('two devices converge under outages and lost responses, and lose no scan', 
           if (type === 'scan') {
             expectedIds.add((await recordScan(app, 'Note')).id);
           } else if (type === 'favorite' && scan) {
-            await getScanState(app).setFavorite(scan, !scan.isFavorite);
+            await app.services.scans.setFavorite(scan, !scan.isFavorite);
           } else if (type === 'delete' && scan) {
-            await getScanState(app).deleteScan(scan);
+            await app.services.scans.deleteScan(scan);
             expectedIds.delete(scan.id);
           } else if (type === 'clear') {
-            await getScanState(app).clearScans();
+            await app.services.scans.clearScans();
             scans.forEach(({id}) => expectedIds.delete(id));
           } else if (type === 'sync') {
             await syncApps(app);

@@ -1,4 +1,5 @@
 import {getErrorCode, isPermanentRefusal, SECOND_MS} from '@cartpenny/domain';
+import {sum} from 'es-toolkit/math/sum';
 import {Emitter} from '../../utils/emitter';
 
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
@@ -104,7 +105,7 @@ export class SyncScheduler {
     const counts = await Promise.all(
       this.listTasks().map(task => task.countUnsentChanges?.() ?? 0),
     );
-    return counts.reduce((sum, count) => sum + count, 0);
+    return sum(counts);
   }
 
   private listTasks(): SyncTask[] {

@@ -67,7 +67,7 @@ export class TicketRepository {
       );
   }
 
-  /** Stores the server's copy of a ticket, unless a later revision is stored. */
+  /** Saves the server's copy of a ticket, unless a later revision is saved. */
   async saveTicket(ticket: Ticket): Promise<void> {
     const {id, revision} = ticket;
     const values = [JSON.stringify(ticket), revision, this.userId, id];

@@ -15,7 +15,7 @@ export function createTicketRequest({id, token}: LocalTicket): {
   return {params: {ticketId: id}, ticketToken: token ?? undefined};
 }
 
-/** Stores one account's tickets and sends its drafts. A draft is deleted only when the server has acknowledged it. */
+/** Saves one account's tickets and sends its drafts. A draft is deleted only when the server has acknowledged it. */
 export class TicketService {
   readonly snapshots = new Emitter<LocalTicket[]>();
   readonly repository: TicketRepository;

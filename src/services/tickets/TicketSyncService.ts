@@ -5,7 +5,7 @@ import {
   MAX_TICKET_CLAIM_COUNT,
   type Ticket,
 } from '@cartpenny/domain';
-import {indexBy} from '../../utils/indexBy';
+import {keyBy} from 'es-toolkit/array/keyBy';
 import type {AccountServices} from '../accountServices';
 import type {LocalTicket} from './TicketRepository';
 import {createTicketRequest, type TicketService} from './TicketService';
@@ -104,13 +104,13 @@ export class TicketSyncService {
     await device.files.removePath(path);
   }
 
-  /** `requestedTickets` were stored before the request, so a ticket created meanwhile is not deleted. */
+  /** `requestedTickets` were saved before the request, so a ticket created meanwhile is not deleted. */
   private async replaceTickets(
     requestedTickets: LocalTicket[],
     serverTickets: Ticket[],
   ): Promise<void> {
-    const requestedById = indexBy(requestedTickets, 'id');
-    const serverById = indexBy(serverTickets, 'id');
+    const requestedById = keyBy(requestedTickets, ({id}) => id);
+    const serverById = keyBy(serverTickets, ({id}) => id);
     const deletedTickets = requestedTickets.filter(({id}) => !serverById[id]);
     const changedTickets = serverTickets.filter(
       ({id, revision}) => revision !== requestedById[id]?.revision,

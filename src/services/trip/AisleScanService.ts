@@ -10,8 +10,8 @@ import {Mutex} from 'async-mutex';
 import {Emitter} from '../../utils/emitter';
 import {generateId} from '../../utils/generateId';
 import type {ListActions} from '../lists/listActions';
-import type {ProductLookup} from '../products/ProductService';
-import {getOfferMatcher, type ListIndex} from './matchers';
+import type {ProductLookup, ProductService} from '../products/ProductService';
+import {createListIndexGetter, getOfferMatcher} from './matchers';
 import {
   checkScannedItem,
   commitScanEdit,
@@ -43,12 +43,7 @@ export interface TripSources {
     lists: ShoppingList[];
     listsById: Record<string, ShoppingList>;
   };
-  getListIndex(list: ShoppingList): ListIndex;
   getOffers(): {offers: Offer[]; offersById: Record<string, Offer>};
-  getProducts(): {
-    findLocalProduct(gtin: string): Promise<ProductLookup | undefined>;
-    lookUpProduct(barcode: string): Promise<ProductLookup>;
-  };
 }
 
 function getItemBarcode({gtin}: AisleScan): string | null {
@@ -58,11 +53,15 @@ function getItemBarcode({gtin}: AisleScan): string | null {
 export class AisleScanService {
   /** Emits the recent scans, newest first. */
   readonly changes = new Emitter<AisleScan[]>();
+  readonly getListIndex = createListIndexGetter();
   /** Serializes edits, so that a double tap or a late lookup cannot apply a scan twice. */
   private readonly mutex = new Mutex();
   private scans: AisleScan[] = [];
 
-  constructor(private readonly sources: TripSources) {}
+  constructor(
+    private readonly products: ProductService,
+    private readonly sources: TripSources,
+  ) {}
 
   /** Resolves once the result from local data is published. A weak signal cannot delay it. */
   async scanBarcode(
@@ -77,7 +76,7 @@ export class AisleScanService {
         listId,
         gtin,
         target,
-        lookup: await this.sources.getProducts().findLocalProduct(gtin),
+        lookup: await this.products.findLocalProduct(gtin),
         label: null,
         edit: null,
         errorCode: null,
@@ -94,7 +93,7 @@ export class AisleScanService {
   async retryScan(scanId: string): Promise<void> {
     const gtin = this.scans.find(({id}) => id === scanId)?.gtin;
     if (gtin) {
-      const lookup = await this.sources.getProducts().lookUpProduct(gtin);
+      const lookup = await this.products.lookUpProduct(gtin);
       await this.updateScan(scanId, scan =>
         this.applyLookup({...scan, lookup}),
       );
@@ -237,8 +236,7 @@ export class AisleScanService {
       throw createListNotFoundError(listId);
     }
     const barcode = getItemBarcode(scan);
-    const matchedItems = this.sources
-      .getListIndex(list)
+    const matchedItems = this.getListIndex(list)
       .matcher.findItemIds({barcode, name: null, brand: null, ...label})
       .flatMap(
         (itemId): ListItem | [] =>

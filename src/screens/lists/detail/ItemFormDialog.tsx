@@ -3,6 +3,7 @@ import {
   MAX_ITEM_QUANTITY,
   type ListItem,
 } from '@cartpenny/domain';
+import {clamp} from 'es-toolkit/math/clamp';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
@@ -31,7 +32,7 @@ function QuantityField(
   });
   const handleStep = (step: number): void => {
     const quantity = (Math.floor(Number(field.value)) || 0) + step;
-    field.onChange(String(Math.min(Math.max(quantity, 1), MAX_ITEM_QUANTITY)));
+    field.onChange(String(clamp(quantity, 1, MAX_ITEM_QUANTITY)));
   };
   return (
     <FormField

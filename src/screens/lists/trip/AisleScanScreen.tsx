@@ -9,7 +9,7 @@ import Screen from '../../../components/Screen';
 import ScreenFooter from '../../../components/ScreenFooter';
 import SegmentedControl from '../../../components/SegmentedControl';
 import {useDialogs} from '../../../context/DialogContext';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../../context/RuntimeContext';
 import type {DecodedCode} from '../../../device';
 import {
   useOfferActivation,
@@ -48,9 +48,7 @@ function AisleScanner({
   const {showToast} = useDialogs();
   const context = useTripContext(listId);
   const scans = useAppStore('trip', state => state.scans);
-  const scanBarcode = useAppStore('trip', state => state.scanBarcode);
-  const clearScans = useAppStore('trip', state => state.clearScans);
-  const getListIndex = useAppStore('trip', state => state.getListIndex);
+  const {aisleScans} = useServices();
   const [target, setTarget] = useState<ScanTarget>(
     items.length > 0 ? 'cart' : 'list',
   );
@@ -63,7 +61,7 @@ function AisleScanner({
   useEffect(() => {
     const timer = setTimeout(
       () =>
-        getListIndex(list).matcher.findItemIds({
+        aisleScans.getListIndex(list).matcher.findItemIds({
           barcode: null,
           name: null,
           brand: null,
@@ -71,8 +69,8 @@ function AisleScanner({
       INDEXING_DELAY_MS,
     );
     return () => clearTimeout(timer);
-  }, [getListIndex, list]);
-  useEffect(() => clearScans, [clearScans]);
+  }, [aisleScans, list]);
+  useEffect(() => () => aisleScans.clearScans(), [aisleScans]);
   useEffect(() => {
     scrollViewRef.current?.scrollTo({y: 0, animated: false});
   }, [latestScanId]);
@@ -86,7 +84,7 @@ function AisleScanner({
       showToast("That code isn't a product barcode");
     }
     for (const gtin of new Set(gtins)) {
-      await scanBarcode(listId, gtin, target);
+      await aisleScans.scanBarcode(listId, gtin, target);
     }
   }
 

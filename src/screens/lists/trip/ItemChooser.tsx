@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import ActionPill from '../../../components/ActionPill';
 import Row from '../../../components/Row';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useServices} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
 import type {AisleScan} from '../../../stores/tripStore';
 
@@ -21,7 +21,10 @@ export default function ItemChooser({
   items,
   onNameRequest,
 }: ItemChooserProps): ReactElement {
-  const nameScan = useAction(useAppStore('trip', state => state.nameScan));
+  const {aisleScans} = useServices();
+  const nameScan = useAction((name: string) =>
+    aisleScans.nameScan(scan.id, name),
+  );
   return (
     <Row isWrapping style={styles.choices}>
       <ActionPill
@@ -38,7 +41,7 @@ export default function ItemChooser({
             icon="radio-button-unchecked"
             title={text}
             label={`Check off ${text}`}
-            onPress={() => nameScan(scan.id, text)}
+            onPress={() => nameScan(text)}
           />
         ))}
     </Row>

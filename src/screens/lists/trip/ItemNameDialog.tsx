@@ -2,7 +2,7 @@ import {itemFieldsSchema} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import FormDialog from '../../../components/FormDialog';
 import FormField from '../../../components/FormField';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useServices} from '../../../context/RuntimeContext';
 
 const formSchema = itemFieldsSchema.pick({text: true});
 
@@ -15,13 +15,13 @@ export default function ItemNameDialog({
   scanId,
   onClose,
 }: ItemNameDialogProps): ReactElement {
-  const nameScan = useAppStore('trip', state => state.nameScan);
+  const {aisleScans} = useServices();
   return (
     <FormDialog
       title="What is this item?"
       schema={formSchema}
       defaultValues={{text: ''}}
-      onSubmit={({text}) => nameScan(scanId, text)}
+      onSubmit={({text}) => aisleScans.nameScan(scanId, text)}
       onClose={onClose}>
       {fieldProps => (
         <FormField

@@ -11,7 +11,7 @@ import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import StatusLabel from '../../../components/StatusLabel';
 import Touchable from '../../../components/Touchable';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useServices} from '../../../context/RuntimeContext';
 import {useAction, useExclusiveAction} from '../../../hooks/useAction';
 import type {AisleScan} from '../../../stores/tripStore';
 import {describeErrorCode} from '../../../utils/errorMessages';
@@ -28,7 +28,8 @@ import {
 function ScanHeader({scan}: {scan: AisleScan}): ReactElement {
   const {id, gtin, edit, lookup, isUndone} = scan;
   const navigation = useNavigation();
-  const undoScan = useAction(useAppStore('trip', state => state.undoScan));
+  const {aisleScans} = useServices();
+  const undoScan = useAction(() => aisleScans.undoScan(id));
   const barcode = formatGtin(gtin);
   const productText = getProductText(scan) ?? `Barcode ${barcode}`;
   const item = edit?.item;
@@ -59,7 +60,7 @@ function ScanHeader({scan}: {scan: AisleScan}): ReactElement {
         <AppButton
           type="clear"
           title={edit ? 'Undo' : 'Skip'}
-          onPress={() => undoScan(id)}
+          onPress={undoScan}
         />
       )}
     </Row>
@@ -71,8 +72,10 @@ function ScanFailure({
 }: {
   scan: AisleScan;
 }): ReactElement | null {
-  const retryScan = useAppStore('trip', state => state.retryScan);
-  const [handleRetry, isRetrying] = useExclusiveAction(() => retryScan(id));
+  const {aisleScans} = useServices();
+  const [handleRetry, isRetrying] = useExclusiveAction(() =>
+    aisleScans.retryScan(id),
+  );
   const action = {
     label: isRetrying ? 'Retrying…' : 'Retry',
     onPress: handleRetry,
@@ -112,10 +115,9 @@ function ScanAlternative({
 }: {
   scan: AisleScan;
 }): ReactElement | null {
-  const addUnits = useAction(useAppStore('trip', state => state.addUnits));
-  const replaceItem = useAction(
-    useAppStore('trip', state => state.replaceItem),
-  );
+  const {aisleScans} = useServices();
+  const addUnit = useAction(() => aisleScans.addUnits(id, 1));
+  const replaceItem = useAction(() => aisleScans.replaceItem(id));
   if (edit?.replaceableItem) {
     return (
       <ActionLine
@@ -123,7 +125,7 @@ function ScanAlternative({
         icon="swap-horiz"
         title="Buying this instead?"
         detail={`You already checked off ${edit.replaceableItem.text}`}
-        action={{label: 'Swap', onPress: () => replaceItem(id)}}
+        action={{label: 'Swap', onPress: replaceItem}}
       />
     );
   }
@@ -133,7 +135,7 @@ function ScanAlternative({
       icon="add-shopping-cart"
       title="Buying another?"
       detail={`Your list has ${edit.item.quantity}`}
-      action={{label: 'One more', onPress: () => addUnits(id, 1)}}
+      action={{label: 'One more', onPress: addUnit}}
     />
   ) : null;
 }

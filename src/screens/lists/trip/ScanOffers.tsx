@@ -7,7 +7,7 @@ import {
 } from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import AppText from '../../../components/AppText';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
 import type {ActivateOffers} from '../../../hooks/useOfferActivation';
 import {useOfferMatcher} from '../../../hooks/useOfferMatcher';
@@ -31,7 +31,10 @@ export default function ScanOffers({
   const {id, gtin, edit} = scan;
   const hasFeed = useAppStore('offers', state => state.hasFeed);
   const offersById = useAppStore('offers', state => state.offersById);
-  const addUnits = useAction(useAppStore('trip', state => state.addUnits));
+  const {aisleScans} = useServices();
+  const addUnits = useAction((unitCount: number) =>
+    aisleScans.addUnits(id, unitCount),
+  );
   const scannedOffers = findScannedOffers(
     {
       gtin,
@@ -69,7 +72,7 @@ export default function ScanOffers({
         {...scannedOffer}
         unitCount={countOfferUnits(scannedOffer.offer)}
         onActivate={onActivate}
-        onAddUnits={unitCount => addUnits(id, unitCount)}
+        onAddUnits={addUnits}
       />
     ))
   );

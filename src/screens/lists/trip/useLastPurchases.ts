@@ -4,7 +4,7 @@ import {
   type ShoppingList,
 } from '@cartpenny/domain';
 import {useMemo} from 'react';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../../context/RuntimeContext';
 import {useSyncTasks} from '../../../hooks/useSyncTasks';
 import {PURCHASED_LINE_TASK_NAME} from '../../../services/receipts/taskNames';
 
@@ -16,10 +16,7 @@ export function useLastPurchases(
 ): Map<string, PurchasedLine> {
   useSyncTasks(TASK_NAMES);
   const lines = useAppStore('receipts', state => state.purchasedLines);
-  const {items, matcher} = useAppStore(
-    'trip',
-    state => state.getListIndex,
-  )(list);
+  const {items, matcher} = useServices().aisleScans.getListIndex(list);
   return useMemo(
     () => findLastPurchases(lines, items, matcher),
     [items, lines, matcher],

@@ -1,6 +1,10 @@
 import {isAwaitingDecision, type TripContext} from '@cartpenny/domain';
 import {useEffect, useMemo} from 'react';
-import {useAppStore, useDevice} from '../../../context/RuntimeContext';
+import {
+  useAppStore,
+  useDevice,
+  useServices,
+} from '../../../context/RuntimeContext';
 import {ACTIVATION_TASK_NAME} from '../../../stores/offerStore';
 
 /** Returns one offer id per undecided claim. These count against an offer's limit before they are credited. */
@@ -8,8 +12,7 @@ function usePendingOfferIds(): string[] {
   const receiptList = useAppStore('receipts', state => state.receiptList);
   const receiptsById = useAppStore('receipts', state => state.receiptsById);
   const unsentReceipts = useAppStore('receipts', state => state.unsentReceipts);
-  const refreshReceipt = useAppStore('receipts', state => state.refreshReceipt);
-  const runTask = useAppStore('sync', state => state.runTask);
+  const {receiptHistory, sync} = useServices();
   // A refresh replaces receiptList, so the effect depends on a value that it leaves equal.
   const joinedReceiptIds = (receiptList?.receipts ?? [])
     .filter(({status}) => isAwaitingDecision(status))
@@ -22,10 +25,12 @@ function usePendingOfferIds(): string[] {
 
   useEffect(() => {
     // Offline, each call publishes the cached receipt before it rejects.
-    void Promise.allSettled(receiptIds.map(refreshReceipt));
+    void Promise.allSettled(
+      receiptIds.map(id => receiptHistory.refreshReceipt(id)),
+    );
     // A claim that is no longer pending may have raised redeemedCount.
-    void runTask(ACTIVATION_TASK_NAME);
-  }, [receiptIds, refreshReceipt, runTask]);
+    void sync.runTask(ACTIVATION_TASK_NAME);
+  }, [receiptHistory, receiptIds, sync]);
 
   return useMemo(
     () => [
@@ -38,7 +43,7 @@ function usePendingOfferIds(): string[] {
   );
 }
 
-/** Describes a purchase made now, at the store chosen for the list. */
+/** Describes a purchase made now, at the retailer chosen for the list. */
 export function useTripContext(listId: string): TripContext {
   const {clock, locale} = useDevice();
   const region = useAppStore('session', state => state.region);

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, type ReactElement} from 'react';
+import {useQuery} from '@tanstack/react-query';
+import {useId, type ReactElement} from 'react';
 import LoadState from '../../../components/LoadState';
 import SignInPrompt from '../../../components/SignInPrompt';
 import StateView from '../../../components/StateView';
-import {useAppStore} from '../../../context/RuntimeContext';
-import {useAsyncValue} from '../../../hooks/useAsyncValue';
+import {useAppStore, useServices} from '../../../context/RuntimeContext';
 import type {SyncControl} from '../../../hooks/useSyncTasks';
 import {TICKET_TASK_NAME} from '../../../stores/ticketStore';
 
@@ -15,10 +15,11 @@ export default function MissingTicketView({
   sync: SyncControl;
 }): ReactElement {
   const navigation = useNavigation();
-  const runTask = useAppStore('sync', state => state.runTask);
-  const {value: hasRefreshed} = useAsyncValue(
-    useCallback(() => runTask(TICKET_TASK_NAME).then(() => true), [runTask]),
-  );
+  const services = useServices();
+  const {data: hasRefreshed} = useQuery({
+    queryKey: ['ticket-refresh', useId()],
+    queryFn: () => services.sync.runTask(TICKET_TASK_NAME).then(() => true),
+  });
   const sessionStatus = useAppStore('session', state => state.status);
   if (sessionStatus !== 'signed_in') {
     return <SignInPrompt subject="this ticket" />;

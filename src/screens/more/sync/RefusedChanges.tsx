@@ -6,7 +6,7 @@ import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import {useDialogs} from '../../../context/DialogContext';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
 import type {OutboxEntry} from '../../../services/sync/OutboxRepository';
 import OutboxRow from './OutboxRow';
@@ -18,16 +18,9 @@ export default function RefusedChanges({
 }): ReactElement {
   const {requestConfirmation} = useDialogs();
   const refusedCount = useAppStore('sync', state => state.refusedCount);
-  const dismissRefusedEntries = useAppStore(
-    'sync',
-    state => state.dismissRefusedEntries,
-  );
-  const handleRetry = useAction(
-    useAppStore('sync', state => state.retryRefusedEntries),
-  );
-  const handleDiscard = useAction(
-    useAppStore('sync', state => state.dismissOutboxEntry),
-  );
+  const {outbox} = useServices();
+  const handleRetry = useAction(() => outbox.retryRefusedEntries());
+  const handleDiscard = useAction((id: string) => outbox.dismissEntry(id));
 
   const handleDiscardAll = useAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -38,7 +31,7 @@ export default function RefusedChanges({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await dismissRefusedEntries();
+      await outbox.dismissRefusedEntries();
     }
   });
 

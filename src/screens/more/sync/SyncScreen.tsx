@@ -1,6 +1,6 @@
 import {formatCount} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import AppButton from '../../../components/AppButton';
 import MenuRow from '../../../components/MenuRow';
 import Notice from '../../../components/Notice';
@@ -11,10 +11,10 @@ import ScreenFooter from '../../../components/ScreenFooter';
 import ScrollContent from '../../../components/ScrollContent';
 import StateView from '../../../components/StateView';
 import SummaryFigures from '../../../components/SummaryFigures';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../../context/RuntimeContext';
 import {useExclusiveAction} from '../../../hooks/useAction';
-import {useAsyncValue} from '../../../hooks/useAsyncValue';
 import {useSignedInAction} from '../../../hooks/useSignedInAction';
+import {useOutboxEntriesQuery} from '../../../queries/outbox';
 import {PREFILL_TASK_NAME} from '../../../services/receipts/taskNames';
 import type {SyncState} from '../../../stores/syncStore';
 import {describeErrorCode} from '../../../utils/errorMessages';
@@ -36,10 +36,12 @@ export default function SyncScreen(): ReactElement {
   const sync = useAppStore('sync', state => state);
   const unsentReceipts = useAppStore('receipts', state => state.unsentReceipts);
   const {waitingCount, refusedCount} = sync;
-  const {value: entries = [], reload} = useAsyncValue(sync.listOutboxEntries);
-  useEffect(reload, [reload, waitingCount, refusedCount]);
+  const {data: entries = []} = useOutboxEntriesQuery();
+  const services = useServices();
 
-  const [syncAll, isSyncing] = useExclusiveAction(sync.runAllTasks);
+  const [syncAll, isSyncing] = useExclusiveAction(() =>
+    services.sync.runAllTasks(),
+  );
   const handleSync = useSignedInAction('sync', syncAll);
 
   if (sessionStatus === 'guest') {

@@ -6,7 +6,7 @@ import AllergenAlerts from '../../../components/allergens/AllergenAlerts';
 import MenuRow from '../../../components/MenuRow';
 import PagedRowGroup from '../../../components/offers/PagedRowGroup';
 import RowGroup from '../../../components/RowGroup';
-import {useProductLookup} from '../../scan/product/useProductLookup';
+import {useProductLookup} from '../../../queries/products';
 
 const TITLE = 'Qualifying products';
 

@@ -52,7 +52,7 @@ export default function FeedHeader({
           selectedValue={retailerId}
           onSelect={onRetailerChange}
         />
-        {/* The wrapper leaves all shrinking to the store pill. */}
+        {/* The wrapper leaves all shrinking to the retailer pill. */}
         <View>
           <OptionPill
             label="Sort by"

@@ -1,13 +1,13 @@
 import type {Coordinates} from '@cartpenny/domain';
 import {useTheme} from '@rneui/themed';
+import {useQuery} from '@tanstack/react-query';
 import {useMemo, type ReactElement} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Svg, {Circle, G} from 'react-native-svg';
-import LoadState from '../../../components/LoadState';
+import QueryLoadState from '../../../components/QueryLoadState';
 import {MIN_TOUCH_SIZE, usePalette} from '../../../context/theme';
 import type {MapViewProps} from '../../../device';
-import {useAsyncValue} from '../../../hooks/useAsyncValue';
 import type {MapGeometry} from '../../../components/map/geometry';
 import {MAP_COLORS} from '../../../components/map/mapColors';
 import {layOutMarkers, ORIGIN_RADIUS} from '../../../components/map/markers';
@@ -42,7 +42,11 @@ export default function SvgMap({
 }: SvgMapProps): ReactElement {
   const palette = usePalette();
   const colors = MAP_COLORS[useTheme().theme.mode];
-  const {value: geometry, errorCode, reload} = useAsyncValue(loadMapGeometry);
+  const geometryQuery = useQuery({
+    queryKey: ['map-geometry'],
+    queryFn: loadMapGeometry,
+    staleTime: Infinity,
+  });
 
   const {frame, markers, originPoint, obstacles} = useMemo(
     () =>
@@ -77,10 +81,8 @@ export default function SvgMap({
     onTap: handleTap,
   });
 
-  if (!geometry) {
-    return (
-      <LoadState subject="the map" errorCode={errorCode} onRetry={reload} />
-    );
+  if (!geometryQuery.data) {
+    return <QueryLoadState subject="the map" query={geometryQuery} />;
   }
   return (
     <GestureDetector gesture={gestures.gesture}>
@@ -92,7 +94,7 @@ export default function SvgMap({
         <Animated.View aria-hidden style={[styles.drawing, gestures.style]}>
           <Svg width={frame.width} height={frame.height}>
             <BaseMap
-              geometry={geometry}
+              geometry={geometryQuery.data}
               frame={frame}
               colors={colors}
               obstacles={obstacles}

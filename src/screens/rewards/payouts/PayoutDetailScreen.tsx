@@ -18,8 +18,8 @@ import {useDialogs} from '../../../context/DialogContext';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useExclusiveAction} from '../../../hooks/useAction';
 import type {StackScreenProps} from '../../../navigation/types';
+import {usePayout} from '../../../queries/payouts';
 import {getPayoutAppearance} from './payoutAppearance';
-import {usePayout} from './usePayout';
 
 export default function PayoutDetailScreen({
   navigation,

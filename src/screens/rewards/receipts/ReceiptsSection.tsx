@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 import AppButton from '../../../components/AppButton';
 import MenuRow from '../../../components/MenuRow';
 import RowGroup from '../../../components/RowGroup';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../../context/RuntimeContext';
 import {useExclusiveAction} from '../../../hooks/useAction';
 import {RECEIPT_LIST_TASK_NAME} from '../../../services/receipts/taskNames';
 import ReceiptRow, {UnsentReceiptRow} from './ReceiptRow';
@@ -15,7 +15,7 @@ const INITIAL_ROW_COUNT = 3;
 export default function ReceiptsSection(): ReactElement {
   const unsentReceipts = useAppStore('receipts', state => state.unsentReceipts);
   const receiptList = useAppStore('receipts', state => state.receiptList);
-  const loadNextPage = useAppStore('receipts', state => state.loadNextPage);
+  const {receiptHistory} = useServices();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   // After a lost reply, a receipt is in both lists until the retry.
   const receipts = (receiptList?.receipts ?? []).filter(
@@ -24,7 +24,7 @@ export default function ReceiptsSection(): ReactElement {
 
   const [handleShowMore, isLoadingMore] = useExclusiveAction(async () => {
     if (rowCount >= receipts.length) {
-      await loadNextPage();
+      await receiptHistory.loadNextPage();
     }
     setRowCount(
       rowCount < receipts.length

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import LoadState from '../../../components/LoadState';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../../context/RuntimeContext';
 
 /** The placeholder for data that a sync task has not downloaded yet. */
 export default function TaskLoadState({
@@ -10,7 +10,7 @@ export default function TaskLoadState({
   subject: string;
   taskName: string;
 }): ReactElement {
-  const runTask = useAppStore('sync', state => state.runTask);
+  const {sync} = useServices();
   const errorCode = useAppStore(
     'sync',
     state => state.statusByTask[taskName]?.errorCode ?? null,
@@ -23,7 +23,7 @@ export default function TaskLoadState({
     <LoadState
       subject={subject}
       errorCode={isSignedIn ? errorCode : 'unauthenticated'}
-      onRetry={() => runTask(taskName)}
+      onRetry={() => sync.runTask(taskName)}
     />
   );
 }

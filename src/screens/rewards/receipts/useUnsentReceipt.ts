@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDialogs} from '../../../context/DialogContext';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
 import type {UnsentReceipt} from '../../../services/receipts/unsentReceipt';
 
@@ -21,10 +21,7 @@ export function useCanUpload(): boolean {
 export function useReceiptDeletion(receiptId: string): () => Promise<void> {
   const navigation = useNavigation();
   const {requestConfirmation} = useDialogs();
-  const deleteReceipt = useAppStore(
-    'receipts',
-    state => state.deleteUnsentReceipt,
-  );
+  const {receiptDrafts} = useServices();
   return useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Discard this receipt?',
@@ -33,7 +30,7 @@ export function useReceiptDeletion(receiptId: string): () => Promise<void> {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteReceipt(receiptId);
+      await receiptDrafts.deleteReceipt(receiptId);
       navigation.goBack();
     }
   });

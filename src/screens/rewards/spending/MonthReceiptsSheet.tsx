@@ -1,12 +1,12 @@
 import {formatCents, formatCount} from '@cartpenny/domain';
 import {Divider} from '@rneui/themed';
-import {Fragment, useCallback, type ReactElement} from 'react';
+import {sumBy} from 'es-toolkit/math/sumBy';
+import {Fragment, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import BottomSheet from '../../../components/BottomSheet';
 import DetailRow from '../../../components/DetailRow';
-import LoadState from '../../../components/LoadState';
-import {useAppStore} from '../../../context/RuntimeContext';
-import {useAsyncValue} from '../../../hooks/useAsyncValue';
+import QueryLoadState from '../../../components/QueryLoadState';
+import {useMonthReceiptsQuery} from '../../../queries/receipts';
 import ReceiptRow from '../receipts/ReceiptRow';
 import {formatMonth} from './months';
 
@@ -17,17 +17,8 @@ export default function MonthReceiptsSheet({
   month: string;
   onClose(): void;
 }): ReactElement {
-  const fetchReceipts = useAppStore(
-    'receipts',
-    state => state.fetchMonthReceipts,
-  );
-  const {
-    value: receipts,
-    errorCode,
-    reload,
-  } = useAsyncValue(
-    useCallback(() => fetchReceipts(month), [fetchReceipts, month]),
-  );
+  const query = useMonthReceiptsQuery(month);
+  const receipts = query.data;
   return (
     <BottomSheet title={formatMonth(month)} onClose={onClose}>
       {receipts ? (
@@ -45,18 +36,14 @@ export default function MonthReceiptsSheet({
             <DetailRow
               label={formatCount(receipts.length, 'receipt')}
               value={formatCents(
-                receipts.reduce((sum, row) => sum + (row.totalCents ?? 0), 0),
+                sumBy(receipts, receipt => receipt.totalCents ?? 0),
               )}
             />
           </View>
         </>
       ) : (
         <ScrollView>
-          <LoadState
-            subject="these receipts"
-            errorCode={errorCode}
-            onRetry={reload}
-          />
+          <QueryLoadState subject="these receipts" query={query} />
         </ScrollView>
       )}
     </BottomSheet>

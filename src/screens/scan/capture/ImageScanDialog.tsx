@@ -1,11 +1,12 @@
 import {makeStyles} from '@rneui/themed';
-import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {useQuery} from '@tanstack/react-query';
+import {uniqBy} from 'es-toolkit/array/uniqBy';
+import {useEffect, useState, type ReactElement} from 'react';
 import {Animated, Image, Platform, StyleSheet, View} from 'react-native';
 import AppDialog from '../../../components/AppDialog';
 import AppText from '../../../components/AppText';
 import {useDevice} from '../../../context/RuntimeContext';
 import type {DecodedCode} from '../../../device';
-import {useAsyncValue} from '../../../hooks/useAsyncValue';
 
 const PREVIEW_HEIGHT = 200;
 const SWEEP_DURATION_MS = 2000;
@@ -47,24 +48,20 @@ export default function ImageScanDialog({
 }: ImageScanDialogProps): ReactElement {
   const styles = useStyles();
   const {haptics, imageDecoder} = useDevice();
-  const {value: codes, errorCode} = useAsyncValue(
-    useCallback(
-      () => imageDecoder.decodeCodes(imageUri),
-      [imageDecoder, imageUri],
-    ),
-  );
+  const {data: codes, isError} = useQuery({
+    queryKey: ['image-codes', imageUri],
+    queryFn: () => imageDecoder.decodeCodes(imageUri),
+  });
 
   useEffect(() => {
     if (codes?.length) {
       haptics.triggerFeedback('success');
-      onCodesFound([
-        ...new Map(codes.map(code => [code.rawValue, code])).values(),
-      ]);
+      onCodesFound(uniqBy(codes, code => code.rawValue));
     }
   }, [codes, haptics, onCodesFound]);
 
   const retryAction = {label: 'Choose another', onPress: onPickImage};
-  if (errorCode !== null) {
+  if (isError) {
     return (
       <AppDialog
         title="Couldn't open this photo"

@@ -4,19 +4,18 @@ import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import {useDialogs} from '../../../context/DialogContext';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useServices} from '../../../context/RuntimeContext';
 import {useExclusiveAction} from '../../../hooks/useAction';
-import {useScanHistory} from '../useScanHistory';
+import {useScanHistoryQuery} from '../../../queries/scans';
 
 /** A header button that shows while the history has a scan, whatever the filter. */
 export default function ClearHistoryButton(): ReactElement | null {
   const {requestConfirmation} = useDialogs();
-  const countScans = useAppStore('scans', state => state.countScans);
-  const clearScans = useAppStore('scans', state => state.clearScans);
-  const latestScan = useScanHistory({pageSize: 1}).scans?.[0];
+  const {scans} = useServices();
+  const latestScan = useScanHistoryQuery({limit: 1}).data?.[0];
 
   const [clearHistory] = useExclusiveAction(async () => {
-    const {scanCount, favoriteCount} = await countScans();
+    const {scanCount, favoriteCount} = await scans.countScans();
     const favorites =
       favoriteCount > 0
         ? `, including ${formatCount(favoriteCount, 'favorite')},`
@@ -29,7 +28,7 @@ export default function ClearHistoryButton(): ReactElement | null {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await clearScans();
+      await scans.clearScans();
     }
   });
 

@@ -6,6 +6,7 @@ import AppText from '../../../components/AppText';
 import OfflineBanner from '../../../components/OfflineBanner';
 import ScreenFooter from '../../../components/ScreenFooter';
 import ScrollContent from '../../../components/ScrollContent';
+import {useProductLookup} from '../../../queries/products';
 import AddToListButton from '../AddToListButton';
 import AllergenCard from './AllergenCard';
 import IngredientCard from './IngredientCard';
@@ -13,7 +14,6 @@ import MissingProduct from './MissingProduct';
 import ProductCredit from './ProductCredit';
 import ProductOffers from './ProductOffers';
 import ProductOverview from './ProductOverview';
-import {useProductLookup} from './useProductLookup';
 
 export default function ProductView({gtin}: {gtin: string}): ReactElement {
   const {lookup, retryLookup} = useProductLookup(gtin);

@@ -7,7 +7,7 @@ test.each([
   [`${ROUTE_URL}?version=1`, `${ROUTE_URL}?version=1`],
   ['https://provider.example/front.jpg', ROUTE_URL],
   [null, null],
-])('the stored imageUrl %s loads from %s', (imageUrl, expectedUrl) => {
+])('the saved imageUrl %s loads from %s', (imageUrl, expectedUrl) => {
   expect(getImageUrl({barcode: '3017620422003', imageUrl}, API_URL)).toBe(
     expectedUrl,
   );

@@ -5,12 +5,12 @@ import AppText from '../../../components/AppText';
 import {useDialogs} from '../../../context/DialogContext';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useExclusiveAction} from '../../../hooks/useAction';
+import {useLinkVerdict} from '../../../queries/scans';
 import type {Scan} from '../../../stores/scanStore';
 import {useOpenUrl} from '../useOpenUrl';
 import FieldRow from './FieldRow';
 import ResultLayout from './ResultLayout';
 import SafetyBadge from './SafetyBadge';
-import {useLinkVerdict} from './useLinkVerdict';
 
 interface LinkResultProps {
   scan: Scan;

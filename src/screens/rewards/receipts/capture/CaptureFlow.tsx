@@ -4,7 +4,7 @@ import {useEffect, useState, type ReactElement} from 'react';
 import ImageSourceChooser from '../../../../components/photos/ImageSourceChooser';
 import PhotoCamera from '../../../../components/photos/PhotoCamera';
 import {useDialogs} from '../../../../context/DialogContext';
-import {useAccountScope, useAppStore} from '../../../../context/RuntimeContext';
+import {useAccountScope} from '../../../../context/RuntimeContext';
 import type {TemporaryImage} from '../../../../device';
 import {useAction} from '../../../../hooks/useAction';
 import {useSyncTasks} from '../../../../hooks/useSyncTasks';
@@ -23,7 +23,7 @@ const TASK_NAMES = [ACTIVATION_TASK_NAME, OFFER_TASK_NAME];
 
 interface CaptureFlowProps {
   receiptId: string;
-  /** The store of a new draft. */
+  /** The retailer of a new draft. */
   retailerId?: string;
   onSubmitted(): void;
 }
@@ -37,7 +37,6 @@ export default function CaptureFlow({
   const navigation = useNavigation();
   const {services, stores} = useAccountScope();
   const {showToast} = useDialogs();
-  const addPhotos = useAppStore('receipts', state => state.addPhotos);
   const draft = useUnsentReceipt(receiptId);
   const photos = draft?.photos ?? [];
   const [step, setStep] = useState<'camera' | 'preview' | 'form'>(
@@ -70,7 +69,7 @@ export default function CaptureFlow({
   );
 
   const saveImages = (images: TemporaryImage[]): Promise<void> =>
-    addPhotos(receiptId, images, {
+    services.receiptDrafts.addPhotos(receiptId, images, {
       replacedPath: currentPhoto?.path,
       initialValues: retailerId ? {retailerId} : {},
     });

@@ -9,7 +9,7 @@ import OfferImage from '../../../../components/offers/OfferImage';
 import Row from '../../../../components/Row';
 import RowGroup from '../../../../components/RowGroup';
 import Touchable from '../../../../components/Touchable';
-import {useAppStore} from '../../../../context/RuntimeContext';
+import {useServices} from '../../../../context/RuntimeContext';
 import {useAction} from '../../../../hooks/useAction';
 import type {DraftClaim} from '../../../../services/receipts/draftClaims';
 
@@ -99,7 +99,7 @@ export default function ClaimPicker({
   claims,
   hasMatches,
 }: ClaimPickerProps): ReactElement {
-  const selectOffer = useAppStore('receipts', state => state.selectOffer);
+  const {receiptDrafts} = useServices();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleClaims = claims.filter(
     ({matchedQuantity, isSelected}, index) =>
@@ -110,7 +110,9 @@ export default function ClaimPicker({
   );
   const hint = describeSelection(claims, hasMatches);
   const handleToggle = useAction(({offer, isSelected}: DraftClaim) =>
-    selectOffer(receiptId, offer.id, !isSelected),
+    receiptDrafts.editDraft(receiptId, {
+      selectionByOfferId: {[offer.id]: !isSelected},
+    }),
   );
 
   return (

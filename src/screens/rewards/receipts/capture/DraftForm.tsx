@@ -5,6 +5,7 @@ import {
   parseTypedDate,
 } from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import type {ReactElement} from 'react';
 import AppButton from '../../../../components/AppButton';
 import AppText from '../../../../components/AppText';
@@ -13,7 +14,11 @@ import OfflineBanner from '../../../../components/OfflineBanner';
 import Row from '../../../../components/Row';
 import ScreenFooter from '../../../../components/ScreenFooter';
 import ScrollContent from '../../../../components/ScrollContent';
-import {useAppStore, useDevice} from '../../../../context/RuntimeContext';
+import {
+  useAppStore,
+  useDevice,
+  useServices,
+} from '../../../../context/RuntimeContext';
 import {useAction, useExclusiveAction} from '../../../../hooks/useAction';
 import {
   getDraftValues,
@@ -43,7 +48,7 @@ export default function DraftForm({
 }: DraftFormProps): ReactElement {
   const {clock, haptics, locale} = useDevice();
   const offers = useAppStore('offers', state => state);
-  const removePhoto = useAppStore('receipts', state => state.removePhoto);
+  const {receiptDrafts} = useServices();
   const submitDraft = useAppStore('receipts', state => state.submitDraft);
   const formControl = useDraftForm(draft);
 
@@ -60,9 +65,8 @@ export default function DraftForm({
       ? today
       : parsedDate,
   });
-  const expectedCents = claims.reduce(
-    (sum, {isSelected, amountCents}) => sum + (isSelected ? amountCents : 0),
-    0,
+  const expectedCents = sumBy(claims, claim =>
+    claim.isSelected ? claim.amountCents : 0,
   );
   const hasMatches = hasCurrentMatches(draft, offers);
   const isSpendingOnly =
@@ -70,7 +74,7 @@ export default function DraftForm({
 
   const handleDiscard = useReceiptDeletion(draft.id);
   const handleRemove = useAction((index: number) =>
-    removePhoto(draft.id, draft.photos[index]?.path ?? ''),
+    receiptDrafts.removePhoto(draft.id, draft.photos[index]?.path ?? ''),
   );
   const [handleSubmit, isSubmitting] = useExclusiveAction(
     formControl.form.handleSubmit(async values => {

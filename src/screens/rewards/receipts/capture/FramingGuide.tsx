@@ -1,9 +1,9 @@
 import {makeStyles} from '@rneui/themed';
-import {useCallback, type ReactElement} from 'react';
+import {useQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
 import {Image, View} from 'react-native';
 import AppText from '../../../../components/AppText';
-import {usePhotoUri} from '../../../../components/photos/usePhotoUri';
-import {useAsyncValue} from '../../../../hooks/useAsyncValue';
+import {usePhotoUri} from '../../../../queries/photos';
 
 interface FramingGuideProps {
   photoIndex: number;
@@ -13,19 +13,13 @@ interface FramingGuideProps {
 /** The bottom edge of the previous section, which shows where the next one starts. */
 function PreviousEdge({uri}: {uri: string}): ReactElement {
   const styles = useStyles();
-  const {value: aspectRatio} = useAsyncValue(
-    useCallback(
-      () =>
-        new Promise<number>((resolve, reject) =>
-          Image.getSize(
-            uri,
-            (width, height) => resolve(width / height),
-            reject,
-          ),
-        ),
-      [uri],
-    ),
-  );
+  const {data: aspectRatio} = useQuery({
+    queryKey: ['image-aspect-ratio', uri],
+    queryFn: () =>
+      new Promise<number>((resolve, reject) =>
+        Image.getSize(uri, (width, height) => resolve(width / height), reject),
+      ),
+  });
   return (
     <View aria-hidden style={styles.previousEdge}>
       {aspectRatio !== undefined && (

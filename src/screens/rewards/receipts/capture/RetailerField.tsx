@@ -18,7 +18,7 @@ export default function RetailerField({
 }: {
   receiptId: string;
   retailerId: string | null;
-  /** True once the shopper has chosen, when a null `retailerId` means an unlisted store. */
+  /** True once the shopper has chosen, when a null `retailerId` means an unlisted retailer. */
   isEntered: boolean;
 }): ReactElement {
   const styles = useStyles();

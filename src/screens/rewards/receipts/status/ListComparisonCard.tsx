@@ -14,7 +14,7 @@ import {useUndoToast} from '../../../../components/lists/useUndoToast';
 import Row from '../../../../components/Row';
 import StatusLabel from '../../../../components/StatusLabel';
 import type {StatusAppearance} from '../../../../components/tones';
-import {useAppStore} from '../../../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../../../context/RuntimeContext';
 import {useAction} from '../../../../hooks/useAction';
 
 const MAX_NAMED_ITEM_COUNT = 20;
@@ -47,7 +47,7 @@ export default function ListComparisonCard({
   const showUndoToast = useUndoToast();
   const lists = useAppStore('lists', state => state.lists);
   const setItemsChecked = useAppStore('lists', state => state.setItemsChecked);
-  const getListIndex = useAppStore('trip', state => state.getListIndex);
+  const {getListIndex} = useServices().aisleScans;
   const [selectedListId, setSelectedListId] = useState<string | null>(null);
   const comparisons = useMemo(
     () =>

@@ -12,6 +12,7 @@ import PhotoStrip from '../../../../components/photos/PhotoStrip';
 import RowGroup from '../../../../components/RowGroup';
 import ScrollContent from '../../../../components/ScrollContent';
 import {useDevice} from '../../../../context/RuntimeContext';
+import {useReceipt} from '../../../../queries/receipts';
 import {APPEARANCE_BY_STATUS} from '../receiptAppearance';
 import ClaimResults from './ClaimResults';
 import ItemsCard from './ItemsCard';
@@ -19,7 +20,6 @@ import ListComparisonCard from './ListComparisonCard';
 import OverviewCard from './OverviewCard';
 import TimelineCard from './TimelineCard';
 import {listSentSteps} from './timelineSteps';
-import {useReceipt} from './useReceipt';
 
 export default function SentReceiptView({
   receiptId,

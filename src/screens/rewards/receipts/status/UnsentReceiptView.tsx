@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import type {ReactElement} from 'react';
 import AppButton from '../../../../components/AppButton';
 import AppText from '../../../../components/AppText';
@@ -8,7 +9,7 @@ import Notice from '../../../../components/Notice';
 import OfflineBanner from '../../../../components/OfflineBanner';
 import RowGroup from '../../../../components/RowGroup';
 import ScrollContent from '../../../../components/ScrollContent';
-import {useAppStore} from '../../../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../../../context/RuntimeContext';
 import {useAction} from '../../../../hooks/useAction';
 import {RECEIPT_QUEUE_TASK_NAME} from '../../../../services/receipts/taskNames';
 import type {UnsentReceipt} from '../../../../services/receipts/unsentReceipt';
@@ -26,7 +27,7 @@ function FailureNotice({
   receipt: UnsentReceipt;
 }): ReactElement | null {
   const navigation = useNavigation();
-  const runTask = useAppStore('sync', state => state.runTask);
+  const services = useServices();
   const isConnected = useAppStore('sync', state => state.isConnected);
   const isExpired = useAppStore('session', state => state.status === 'expired');
   if (isRefused && errorCode) {
@@ -49,7 +50,10 @@ function FailureNotice({
     <Notice
       tone="warning"
       message={describeErrorCode(errorCode)}
-      action={{label: 'Retry', onPress: () => runTask(RECEIPT_QUEUE_TASK_NAME)}}
+      action={{
+        label: 'Retry',
+        onPress: () => services.sync.runTask(RECEIPT_QUEUE_TASK_NAME),
+      }}
     />
   ) : null;
 }
@@ -64,17 +68,17 @@ export default function UnsentReceiptView({
 }): ReactElement {
   const {submission} = receipt;
   const {deadlineWarning, ...overview} = useUnsentOverview(receipt);
-  const reopenReceipt = useAppStore('receipts', state => state.reopenReceipt);
+  const {receiptDrafts} = useServices();
   const expectedCents = useAppStore('offers', ({activationsByOfferId}) =>
-    (submission?.offerIds ?? []).reduce(
-      (sum, id) => sum + (activationsByOfferId[id]?.amountCents ?? 0),
-      0,
+    sumBy(
+      submission?.offerIds ?? [],
+      id => activationsByOfferId[id]?.amountCents ?? 0,
     ),
   );
 
   const handleDiscard = useReceiptDeletion(receipt.id);
   const handleEdit = useAction(async () => {
-    await reopenReceipt(receipt.id);
+    await receiptDrafts.reopenReceipt(receipt.id);
     onReopened();
   });
 

@@ -79,7 +79,7 @@ async function expectEmptyNextAccount(tracePattern) {
   );
 }
 
-test("after A signs out and B signs in, nothing of A's is stored, visible or sent as B", async () => {
+test("after A signs out and B signs in, nothing of A's is saved, visible or sent as B", async () => {
   const {tracePattern} = await startPopulatedApp('zephyrine');
   const removalSpy = jest.spyOn(app.device.share, 'removeSharedFiles');
   await app.stores.session.getState().signOut();
@@ -115,7 +115,7 @@ test.each(['deleteAccount', 'signOutEverywhere'])(
     const {user, tracePattern} = await startPopulatedApp(
       actionName.toLowerCase(),
     );
-    const runAction = app.stores.account.getState()[actionName];
+    const runAction = app.stores.session.getState()[actionName];
     await expect(runAction()).rejects.toMatchObject({code: 'network_error'});
     expect(dumpStores()).toMatch(tracePattern);
 

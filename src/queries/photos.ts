@@ -1,7 +1,6 @@
-import {useCallback} from 'react';
-import {useAccountScope} from '../../context/RuntimeContext';
-import {useAsyncValue} from '../../hooks/useAsyncValue';
-import type {AccountServices} from '../../services/accountServices';
+import {useQuery} from '@tanstack/react-query';
+import {useServices} from '../context/RuntimeContext';
+import type {AccountServices} from '../services/accountServices';
 
 /** Where a photo is. The first of `uri`, `path` and `key` that is set is used. */
 export interface PhotoSource {
@@ -35,25 +34,24 @@ async function resolvePhotoUri(
 export function usePhotoUris(
   sources: PhotoSource[],
 ): (string | null)[] | undefined {
-  const {services} = useAccountScope();
-  // Callers build `sources` on each render, so the dependency is its content.
-  const sourcesJson = JSON.stringify(sources, [
-    'uri',
-    'path',
-    'key',
-    'ticketToken',
-  ]);
-  return useAsyncValue(
-    useCallback(
-      () =>
-        Promise.all(
-          (JSON.parse(sourcesJson) as PhotoSource[]).map(source =>
-            resolvePhotoUri(services, source).catch(() => null),
-          ),
+  const services = useServices();
+  return useQuery({
+    queryKey: [
+      'photo-uris',
+      sources.map(({uri, path, key, ticketToken}) => [
+        uri,
+        path,
+        key,
+        ticketToken,
+      ]),
+    ],
+    queryFn: () =>
+      Promise.all(
+        sources.map(source =>
+          resolvePhotoUri(services, source).catch(() => null),
         ),
-      [services, sourcesJson],
-    ),
-  ).value;
+      ),
+  }).data;
 }
 
 export function usePhotoUri(source: PhotoSource): string | null | undefined {

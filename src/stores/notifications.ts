@@ -1,5 +1,4 @@
 import {planExpiryReminders} from '@cartpenny/domain';
-import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {NotificationMessage} from '../device';
 import {createNotificationFeed} from '../services/notifications/createNotificationFeed';
 import {ReminderScheduler} from '../services/notifications/ReminderScheduler';
@@ -14,10 +13,13 @@ type NotificationDependencies = Pick<
   'services' | 'settings'
 >;
 
-export interface NotificationState {
-  setNotificationsEnabled(areEnabled: boolean): Promise<void>;
+export async function setNotificationsEnabled(
+  {services, settings}: NotificationDependencies,
+  areNotificationsEnabled: boolean,
+): Promise<void> {
+  await settings.getState().updateSettings({areNotificationsEnabled});
+  await services.sync.runTask(REMINDER_TASK_NAME);
 }
-export type NotificationStore = StoreApi<NotificationState>;
 
 /** Shows the system prompt once per device. Call it after an action that leads to a notification. Never rejects. */
 export async function requestNotificationPermission({
@@ -75,9 +77,10 @@ function hasNewLocalActivation(
   );
 }
 
-export function createNotificationStore(
+/** Shows the account's notifications and keeps its expiry reminders scheduled. */
+export function startNotifications(
   dependencies: StoreDependencies & {offers: OfferStore},
-): NotificationStore {
+): void {
   const {services, session, settings, offers} = dependencies;
   const {device, sync} = services;
   const scheduler = new ReminderScheduler(services);
@@ -112,11 +115,4 @@ export function createNotificationStore(
     }
     await sync.runTask(REMINDER_TASK_NAME);
   });
-
-  return createStore<NotificationState>(() => ({
-    async setNotificationsEnabled(areNotificationsEnabled) {
-      await settings.getState().updateSettings({areNotificationsEnabled});
-      await sync.runTask(REMINDER_TASK_NAME);
-    },
-  }));
 }

@@ -1,8 +1,7 @@
 import {SECOND_MS, type Payout} from '@cartpenny/domain';
-import {useCallback} from 'react';
-import {useAppStore} from '../../../context/RuntimeContext';
-import type {SyncControl} from '../../../hooks/useSyncTasks';
-import {usePolling} from '../usePolling';
+import {useAppStore} from '../context/RuntimeContext';
+import type {SyncControl} from '../hooks/useSyncTasks';
+import {useRecordRefresh} from './useRecordRefresh';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 
@@ -20,9 +19,10 @@ export function usePayout(payoutId: string): {
     overview?.entries.find(entry => entry.payout?.id === payoutId)?.payout,
   ].flatMap(copy => copy ?? []);
   const payout = copies.find(({settledAt}) => settledAt) ?? copies[0];
-  const sync = usePolling(
-    useCallback(() => refreshPayout(payoutId), [payoutId, refreshPayout]),
-    payout?.status === 'requested' ? POLL_INTERVAL_MS : null,
+  const sync = useRecordRefresh(
+    ['payout', payoutId],
+    () => refreshPayout(payoutId),
+    payout?.status === 'requested' ? POLL_INTERVAL_MS : false,
   );
   return {payout, sync};
 }

@@ -10,6 +10,7 @@ import {
   createTestTicket,
   sendTestReply,
 } from '../../server/src/modules/tickets/testing/ticketFactories';
+import {setNotificationsEnabled} from './notifications';
 
 let server, agent, user, app;
 
@@ -27,7 +28,10 @@ afterAll(() => server.stop());
 const listShownUrls = () =>
   app.device.notifications.shownMessages.map(({url}) => url);
 const setEnabled = areEnabled =>
-  app.stores.notifications.getState().setNotificationsEnabled(areEnabled);
+  setNotificationsEnabled(
+    {services: app.services, settings: app.stores.settings},
+    areEnabled,
+  );
 
 async function answerNewTicket() {
   const {id} = await createTestTicket(user.api);
