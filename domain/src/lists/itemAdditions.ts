@@ -1,4 +1,4 @@
-import {pick} from 'es-toolkit';
+import {pick} from 'es-toolkit/object/pick';
 import {normalizeGtin} from '../common';
 import {getItemKey} from '../groceries';
 import {

@@ -1,4 +1,4 @@
-import {mapValues} from 'es-toolkit';
+import {mapValues} from 'es-toolkit/object/mapValues';
 import {z} from 'zod';
 import {gtinSchema, idSchema, instantSchema} from '../common';
 import {replaceUnprintableCharacters} from '../scans';

@@ -1,4 +1,4 @@
-import {pick} from 'es-toolkit';
+import {pick} from 'es-toolkit/object/pick';
 import {
   DEFAULT_ITEM_FIELDS,
   ITEM_FIELDS,

@@ -1,4 +1,4 @@
-import {chunk} from 'es-toolkit';
+import {chunk} from 'es-toolkit/array/chunk';
 import type {SqlRow, SqlValue} from '../../device';
 import type {SqlExecutor} from './Database';
 

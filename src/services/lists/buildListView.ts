@@ -3,7 +3,7 @@ import {
   type ListOperation,
   type ShoppingList,
 } from '@cartpenny/domain';
-import {isEqual} from 'es-toolkit';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import type {BaseList} from './ListRepository';
 import {mergeOperations} from './mergeOperations';
 

@@ -221,7 +221,7 @@ test('the outbox drains with no connectivity event, and a refused request blocks
 
   expect(getTexts(appA, listId)).toEqual(['Milk', 'Eggs']);
   expect(getTexts(appB, listId)).toEqual(['Milk', 'Eggs']);
-  expect(await appA.stores.sync.getState().listOutboxEntries()).toMatchObject([
+  expect(await appA.services.outbox.listEntries(100)).toMatchObject([
     {description: 'Add “Invalid” to Groceries', errorCode: 'invalid_request'},
   ]);
 });
