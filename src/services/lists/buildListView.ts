@@ -1,11 +1,25 @@
 import {
   compareItemOrder,
+  listItemSchema,
+  type ListItem,
   type ListOperation,
   type ShoppingList,
 } from '@cartpenny/domain';
 import {isEqual} from 'es-toolkit/predicate/isEqual';
 import type {BaseList} from './ListRepository';
 import {mergeOperations} from './mergeOperations';
+
+const VISIBLE_ITEM_KEYS = listItemSchema.keyof().options;
+
+function reuseEqualItem(
+  item: ListItem,
+  previousItem: ListItem = item,
+): ListItem {
+  return item === previousItem ||
+    VISIBLE_ITEM_KEYS.every(key => item[key] === previousItem[key])
+    ? previousItem
+    : item;
+}
 
 function reuseIfEqual<Value>(value: Value, previousValue?: Value): Value {
   return isEqual(value, previousValue) ? previousValue! : value;
@@ -28,10 +42,11 @@ export function buildListView(
   const previousItemsById = new Map(
     previousView?.items.map(item => [item.id, item]),
   );
-  const itemsById = new Map([...(base?.itemsById ?? []), ...changedItemsById]);
+  const itemsById = new Map(base?.itemsById);
+  changedItemsById.forEach(item => itemsById.set(item.id, item));
   const items = [...itemsById.values()]
     .filter(({deleted}) => !deleted)
-    .map(item => reuseIfEqual(item, previousItemsById.get(item.id)))
+    .map(item => reuseEqualItem(item, previousItemsById.get(item.id)))
     .sort(compareItemOrder);
   const {id, ownerId, name, type, createdAt, updatedAt} = list;
   return reuseIfEqual(
