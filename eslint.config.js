@@ -39,8 +39,15 @@ const FORBIDDEN_IMPORTS = [
   ['src/components', ['src/screens']],
   [
     ['src/stores', 'src/services', 'src/device'],
-    ['src/screens', 'src/components', 'src/navigation', 'src/context'],
+    [
+      'src/screens',
+      'src/components',
+      'src/navigation',
+      'src/context',
+      'src/queries',
+    ],
   ],
+  ['src/queries', ['src/screens', 'src/components']],
   [['src/services', 'src/device'], ['src/stores']],
   ['src/device', ['src/services']],
   [
@@ -185,6 +192,11 @@ module.exports = [
           selector:
             'MemberExpression[property.name=/^(map|filter|flatMap|reduce|find|some|every|forEach|take|drop|toArray)$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]',
           message: 'Hermes does not implement iterator helpers.',
+        },
+        {
+          selector: 'ImportDeclaration[source.value=/^es-toolkit(.[a-z]+)?$/]',
+          message:
+            'Metro bundles whole modules: import es-toolkit/<category>/<function>.',
         },
       ],
     },
