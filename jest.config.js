@@ -1,11 +1,17 @@
+const {availableParallelism} = require('node:os');
+
+/** Each worker's server opens up to a dozen of PostgreSQL's default 100 connections. */
+const MAX_WORKER_COUNT = 6;
 const ignoredPaths = ['/node_modules/', '/dist/', '<rootDir>/.cache/'];
 
 // Test data need not survive a crash of PostgreSQL, so commits do not wait for the disk.
 process.env.PGOPTIONS ??= '-c synchronous_commit=off';
+// Tests get a copy of process.env, which ONNX Runtime's native code does not read.
+process.env.ORT_DISABLE_TELEMETRY = '1';
 
 module.exports = {
   testTimeout: 60_000,
-  maxWorkers: '100%',
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testSequencer: '<rootDir>/dev/testing/jest/sequencer.js',
   projects: [
     {

@@ -99,9 +99,7 @@ async function checkLargeText(page: Page, name: string): Promise<void> {
         ),
     FONT_SCALES,
   );
-  if (isCaptureEnabled()) {
-    await captureScreenshot(page, `${name}-large-text`);
-  }
+  await captureScreenshot(page, `${name}-large-text`);
   await expectNoViolations(
     page,
     `clipped placeholders of ${name}`,
@@ -119,8 +117,9 @@ async function captureScreenshot(page: Page, fileName: string): Promise<void> {
 
 /**
  * Marks a state of a screen. The `audit` project checks it with axe in both
- * themes and, for the app, measures touch targets and placeholders at 200% text.
- * The `screenshots` project also captures it, for the app at both phone widths.
+ * themes and, for the app, measures touch targets. The `screenshots` project also
+ * captures it: for the app, at both phone widths and at 200% text, where it measures
+ * placeholders, whose width depends on the installed fonts.
  * The variable SCREENS, a regular expression, restricts both to matching names.
  */
 export async function checkScreen(page: Page, name: string): Promise<void> {
@@ -158,6 +157,8 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
       `touch targets of ${name}`,
       listSmallTouchTargets,
     );
-    await checkLargeText(page, name);
+    if (isCaptureEnabled()) {
+      await checkLargeText(page, name);
+    }
   }
 }
