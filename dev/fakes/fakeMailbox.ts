@@ -21,6 +21,7 @@ export async function startFakeMailbox(): Promise<FakeMailbox> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    greetingDelay: 0,
     onConnect: (_session, callback) =>
       callback(
         mailbox.isAvailable ? null : new Error('mailbox is unavailable'),

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {buildOffer} from '../../../dev/seed/offerFactory';
 import {getCalendarDate} from '../common';
 import {createItemMatcher, createOfferMatcher} from '../groceries';
 import {findClaimRefusal} from '../receipts';
@@ -10,23 +11,16 @@ const OFFER_GTIN = '00036000291452';
 const OTHER_GTIN = '00048000002150';
 const NOW = '2027-03-10T20:00:00.000Z';
 
-const createOffer = (overrides = {}) => ({
-  id: 'offer',
-  title: 'Meadowbell Greek Yogurt, 32 oz',
-  brand: 'Meadowbell',
-  category: 'dairy',
-  productBarcodes: [OFFER_GTIN],
-  amountCents: 150,
-  minQuantity: 1,
-  maxPerUser: 1,
-  retailerIds: ['store'],
-  regions: ['US'],
-  cashBack: true,
-  terms: '',
-  startsAt: '2027-03-01T08:00:00.000Z',
-  endsAt: '2027-04-01T06:59:59.000Z',
-  ...overrides,
-});
+const createOffer = (overrides = {}) =>
+  buildOffer({
+    title: 'Meadowbell Greek Yogurt, 32 oz',
+    productBarcodes: [OFFER_GTIN],
+    retailerIds: ['store'],
+    terms: '',
+    startsAt: '2027-03-01T08:00:00.000Z',
+    endsAt: '2027-04-01T06:59:59.000Z',
+    ...overrides,
+  });
 const createContext = (overrides = {}, activation = {}) => ({
   retailerId: 'store',
   region: 'US',
