@@ -1,4 +1,4 @@
-import {normalizeSearchText} from '@cartpenny/domain';
+import {normalizeSearchText} from '../common';
 
 /** Words of offer titles and receipt descriptions that identify no product. */
 const IGNORED_WORDS = new Set(

@@ -1,0 +1,98 @@
+import {
+  assignUnits,
+  compareEvidence,
+  getMinQuantity,
+  type Assignment,
+} from './assignUnits';
+import {createCandidateFinder} from './findCandidates';
+import {
+  MATCH_AMBIGUITIES,
+  type ClaimableLine,
+  type ClaimableOffer,
+  type OfferMatch,
+} from './offerMatch';
+
+function countUnits(assignments: readonly Assignment[]): number {
+  return assignments.reduce((sum, {unitCount}) => sum + unitCount, 0);
+}
+
+/** Offers that share a code or an alias need no choice once each has its own units. */
+function findTiedOfferIds(
+  assignment: Assignment,
+  isEarned: (offer: ClaimableOffer) => boolean,
+): string[] {
+  return assignment.line.candidates
+    .filter(
+      other =>
+        other.offer !== assignment.offer &&
+        compareEvidence(other, assignment) === 0 &&
+        (other.method === 'description' || !isEarned(other.offer)),
+    )
+    .map(({offer}) => offer.id);
+}
+
+function createMatch(
+  offer: ClaimableOffer,
+  assignments: Assignment[],
+  isEarned: (offer: ClaimableOffer) => boolean,
+): OfferMatch {
+  const unambiguousAssignments = assignments.filter(
+    assignment =>
+      assignment.ambiguities.length === 0 &&
+      findTiedOfferIds(assignment, isEarned).length === 0,
+  );
+  // An ambiguous surplus line does not affect an offer that other lines earn.
+  const requiredAssignments =
+    countUnits(unambiguousAssignments) >= getMinQuantity(offer)
+      ? unambiguousAssignments
+      : assignments;
+  const tiedOfferIds = new Set(
+    requiredAssignments.flatMap(assignment =>
+      findTiedOfferIds(assignment, isEarned),
+    ),
+  );
+  return {
+    offerId: offer.id,
+    method: assignments[0]!.method,
+    lineIndexes: assignments
+      .map(({line}) => line.lineIndex)
+      .sort((left, right) => left - right),
+    quantity: countUnits(assignments),
+    ambiguities: MATCH_AMBIGUITIES.filter(ambiguity =>
+      ambiguity === 'tied_offers'
+        ? tiedOfferIds.size > 0
+        : requiredAssignments.some(({ambiguities}) =>
+            ambiguities.includes(ambiguity),
+          ),
+    ),
+    tiedOfferIds: [...tiedOfferIds].sort(),
+  };
+}
+
+/**
+ * Returns one match for each offer that a line earns, in the order of `offers`.
+ * One bought unit earns one offer, and a line with a negative amount earns none.
+ */
+export function matchReceiptLines(
+  lines: readonly ClaimableLine[],
+  offers: readonly ClaimableOffer[],
+): OfferMatch[] {
+  const findCandidates = createCandidateFinder(offers);
+  const assignmentsByOffer = assignUnits(
+    lines.map((line, lineIndex) => ({
+      lineIndex,
+      // A weighed item is one unit.
+      unitCount: Number.isInteger(line.quantity) ? line.quantity : 1,
+      sortKey: [line.description, line.itemCode, line.quantity].join('\n'),
+      candidates: line.amountCents < 0 ? [] : findCandidates(line),
+    })),
+  );
+  const isEarned = (offer: ClaimableOffer): boolean =>
+    countUnits(assignmentsByOffer.get(offer) ?? []) >= getMinQuantity(offer);
+  return offers.flatMap(offer => {
+    const assignments = assignmentsByOffer.get(offer) ?? [];
+    return assignments.length > 0
+      ? [createMatch(offer, assignments, isEarned)]
+      : [];
+  });
+}
