@@ -15,6 +15,7 @@ export * from './notifications';
 export * from './offers';
 export * from './payouts';
 export * from './products';
+export * from './receiptLines';
 export * from './receipts';
 export * from './reviews';
 export * from './rewards';

@@ -1,15 +1,16 @@
 import {
   DAY_MS,
   findClaimRefusal,
+  matchReceiptLines,
   type ClaimedPurchase,
   type Offer,
+  type OfferMatch,
   type ReceiptExtraction,
   type ReceiptLine,
 } from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
 import type {StoredUser} from '../auth';
 import {findOffers, listActivations, listRetailers} from '../offers';
-import {matchReceiptLines, type OfferMatch} from './matching/matchReceiptLines';
 import {
   insertClaims,
   listReceiptIdentifiers,
@@ -51,7 +52,6 @@ export async function matchOffersToLines(
       offer.id,
       {
         ...offer,
-        brand: offer.brand ?? '',
         aliases: [] as string[],
         itemNumbers: [] as string[],
       },

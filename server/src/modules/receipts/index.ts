@@ -1,5 +1,4 @@
 export {findExtractedRetailerId, matchOffersToLines} from './claimService';
-export {getAliasKey} from './matching/matchDescription';
 export {
   createReceiptExtractor,
   type KnownRetailer,

@@ -1,5 +1,6 @@
 import {
   findClaimRefusal,
+  getAliasKey,
   type Offer,
   type OfferApproval,
   type ReceiptCorrection,
@@ -9,7 +10,7 @@ import {
 } from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
 import {findOffers} from '../offers';
-import {getAliasKey, matchOffersToLines} from '../receipts';
+import {matchOffersToLines} from '../receipts';
 import {insertAlias} from './reviewRepository';
 
 const MIN_ALIAS_LETTER_COUNT = 4;
