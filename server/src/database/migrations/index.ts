@@ -14,6 +14,18 @@ import {heartbeatsMigration} from './013-heartbeats';
 import {listItemTuplesMigration} from './014-list-item-tuples';
 import {receiptIdentifiersMigration} from './015-receipt-identifiers';
 import {listItemColumnsMigration} from './016-list-item-columns';
+import {sessionsMigration} from './017-sessions';
+import {operationsMigration} from './018-operations';
+import {offerVersionsMigration} from './019-offer-versions';
+import {correctionsMigration} from './020-corrections';
+import {purchasesMigration} from './021-purchases';
+import {catalogImportsMigration} from './022-catalog-imports';
+import {reportsMigration} from './023-reports';
+import {householdsMigration} from './024-households';
+import {digitalReceiptsMigration} from './025-digital-receipts';
+import {spendingMigration} from './026-spending';
+import {preferencesMigration} from './027-preferences';
+import {catalogChangesMigration} from './028-catalog-changes';
 
 /** SQL scripts by name, applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -33,4 +45,16 @@ export const migrationScripts: Record<string, string> = {
   '014-list-item-tuples': listItemTuplesMigration,
   '015-receipt-identifiers': receiptIdentifiersMigration,
   '016-list-item-columns': listItemColumnsMigration,
+  '017-sessions': sessionsMigration,
+  '018-operations': operationsMigration,
+  '019-offer-versions': offerVersionsMigration,
+  '020-corrections': correctionsMigration,
+  '021-purchases': purchasesMigration,
+  '022-catalog-imports': catalogImportsMigration,
+  '023-reports': reportsMigration,
+  '024-households': householdsMigration,
+  '025-digital-receipts': digitalReceiptsMigration,
+  '026-spending': spendingMigration,
+  '027-preferences': preferencesMigration,
+  '028-catalog-changes': catalogChangesMigration,
 };
