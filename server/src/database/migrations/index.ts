@@ -26,6 +26,7 @@ import {digitalReceiptsMigration} from './025-digital-receipts';
 import {spendingMigration} from './026-spending';
 import {preferencesMigration} from './027-preferences';
 import {catalogChangesMigration} from './028-catalog-changes';
+import {nutrientsMigration} from './029-nutrients';
 
 /** SQL scripts by name, applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -57,4 +58,5 @@ export const migrationScripts: Record<string, string> = {
   '026-spending': spendingMigration,
   '027-preferences': preferencesMigration,
   '028-catalog-changes': catalogChangesMigration,
+  '029-nutrients': nutrientsMigration,
 };
