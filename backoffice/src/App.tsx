@@ -1,22 +1,27 @@
 import {hasStaffRole} from '@cartpenny/domain';
 import LockIcon from '@mui/icons-material/LockOutlined';
 import {useQuery} from '@tanstack/react-query';
-import type {ReactElement} from 'react';
+import {Suspense, type ReactElement} from 'react';
 import {Navigate, Route, Routes} from 'react-router';
-import {api, useSessionStore} from './api';
+import {api, CURRENT_USER_QUERY_KEY, useSessionStore} from './api';
 import EmptyState from './components/EmptyState';
 import Layout from './components/Layout';
+import PageSpinner from './components/navigation/PageSpinner';
 import QueryView from './components/QueryView';
 import {CurrentUserContext} from './currentUser';
 import SignInPage from './pages/signIn/SignInPage';
 import {SECTIONS} from './sections';
 
+/** A page that sends no request of its own still closes this soon after its role or session is revoked. */
+const ACCESS_CHECK_INTERVAL_MS = 10_000;
+
 export default function App(): ReactElement {
   const isSignedIn = useSessionStore(state => state.token !== null);
   const userQuery = useQuery({
-    queryKey: ['currentUser'],
+    queryKey: CURRENT_USER_QUERY_KEY,
     queryFn: () => api.auth.getCurrentUser(),
     enabled: isSignedIn,
+    refetchInterval: ACCESS_CHECK_INTERVAL_MS,
   });
   if (!isSignedIn) {
     return (
@@ -36,7 +41,15 @@ export default function App(): ReactElement {
             <CurrentUserContext value={user}>
               <Routes>
                 {sections.map(({path, Page}) => (
-                  <Route key={path} path={`${path}/*`} element={<Page />} />
+                  <Route
+                    key={path}
+                    path={`${path}/*`}
+                    element={
+                      <Suspense key={path} fallback={<PageSpinner />}>
+                        <Page />
+                      </Suspense>
+                    }
+                  />
                 ))}
                 <Route
                   path="*"

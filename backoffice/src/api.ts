@@ -1,10 +1,12 @@
-import {createApiClient} from '@cartpenny/domain';
+import {createApiClient, getErrorCode} from '@cartpenny/domain';
 import axios, {isAxiosError} from 'axios';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 import {queryClient} from './queryClient';
 
 const REQUEST_TIMEOUT_MS = 20_000;
+const REVOCATION_RETRY_DELAY_MS = 5000;
+export const CURRENT_USER_QUERY_KEY = ['currentUser'];
 
 /** The token lasts as long as the browser tab, because staff can share a computer. */
 export const useSessionStore = create<{token: string | null}>()(
@@ -17,6 +19,8 @@ export const useSessionStore = create<{token: string | null}>()(
 function clearSession(): void {
   useSessionStore.setState({token: null});
   queryClient.clear();
+  // A page that is not loaded cannot remove its own saved state.
+  sessionStorage.clear();
 }
 
 const http = axios.create({timeout: REQUEST_TIMEOUT_MS});
@@ -26,14 +30,34 @@ http.interceptors.request.use(config => {
   return config;
 });
 http.interceptors.response.use(undefined, (error: unknown) => {
-  if (isAxiosError(error) && error.response?.status === 401) {
+  const status = isAxiosError(error) && error.response?.status;
+  if (status === 401) {
     clearSession();
+  } else if (status === 403) {
+    void queryClient.invalidateQueries({queryKey: CURRENT_USER_QUERY_KEY});
   }
   throw error;
 });
 
 export const api = createApiClient(http);
 
-export async function signOut(): Promise<void> {
-  await api.auth.signOut().finally(clearSession);
+/** Retries for as long as the tab is open. */
+function revokeToken(token: string | null): void {
+  createApiClient(
+    axios.create({
+      timeout: REQUEST_TIMEOUT_MS,
+      headers: {Authorization: `Bearer ${token}`},
+    }),
+  )
+    .auth.signOut()
+    .catch((error: unknown) => {
+      if (getErrorCode(error) !== 'unauthenticated') {
+        setTimeout(() => revokeToken(token), REVOCATION_RETRY_DELAY_MS);
+      }
+    });
+}
+
+export function signOut(): void {
+  revokeToken(useSessionStore.getState().token);
+  clearSession();
 }

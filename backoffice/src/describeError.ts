@@ -1,17 +1,18 @@
-import {getErrorCode} from '@cartpenny/domain';
+import type {ErrorMessages} from './errors/commonMessages';
+import {findErrorMessage} from './errors/findErrorMessage';
 
-const MESSAGE_BY_CODE: Record<string, string> = {
-  network_error: "Can't reach the server. Check your connection and try again.",
-  invalid_code: 'That code is wrong or has expired.',
-  rate_limited: 'Too many tries. Wait a while and try again.',
-  mail_unavailable: "The e-mail couldn't be sent. Try again in a minute.",
-  database_unavailable: 'The server is busy. Try again in a minute.',
-  unauthenticated: 'Your session has ended. Sign in again.',
-  forbidden: "Your role doesn't allow this.",
-  own_payout: 'Another admin must settle your own payout.',
-};
+/** A page adds its codes by exporting `errorMessages` from an `errorMessages.ts` in its directory. */
+const pageMessages: ErrorMessages = Object.assign(
+  {},
+  ...Object.values(
+    import.meta.glob<ErrorMessages>('./pages/**/errorMessages.ts', {
+      eager: true,
+      import: 'errorMessages',
+    }),
+  ),
+);
 
-/** Staff see the server's technical message where there is no plainer one. */
-export function describeError(error: Error): string {
-  return MESSAGE_BY_CODE[getErrorCode(error)] ?? error.message;
+/** Returns the staff-facing message of any error. */
+export function describeError(error: unknown): string {
+  return findErrorMessage(error, pageMessages);
 }

@@ -1,29 +1,67 @@
 import type {StaffRole} from '@cartpenny/domain';
 import type {ComponentType} from 'react';
-import CircularsPage from './pages/catalog/CircularsPage';
-import ImportPage from './pages/catalog/ImportPage';
-import OffersPage from './pages/catalog/OffersPage';
-import RetailersPage from './pages/catalog/RetailersPage';
-import StoresPage from './pages/catalog/StoresPage';
-import PayoutsPage from './pages/payouts/PayoutsPage';
-import ReviewPage from './pages/review/ReviewPage';
-import TicketsPage from './pages/tickets/TicketsPage';
+import {createLazyPage} from './components/navigation/createLazyPage';
+import type {SectionLink} from './components/navigation/SectionMenu';
 
-export interface Section {
-  title: string;
-  /** The page also handles the paths below this one. */
-  path: string;
+export interface Section extends SectionLink {
   role: StaffRole | 'staff';
   Page: ComponentType;
 }
 
+/** In navigation order. Daily work has no group, so that it is one click away. */
 export const SECTIONS: Section[] = [
-  {title: 'Receipts', path: '/receipts', role: 'reviewer', Page: ReviewPage},
-  {title: 'Tickets', path: '/tickets', role: 'staff', Page: TicketsPage},
-  {title: 'Payouts', path: '/payouts', role: 'admin', Page: PayoutsPage},
-  {title: 'Offers', path: '/offers', role: 'admin', Page: OffersPage},
-  {title: 'Retailers', path: '/retailers', role: 'admin', Page: RetailersPage},
-  {title: 'Stores', path: '/stores', role: 'admin', Page: StoresPage},
-  {title: 'Circulars', path: '/circulars', role: 'admin', Page: CircularsPage},
-  {title: 'Import', path: '/import', role: 'admin', Page: ImportPage},
+  {
+    title: 'Receipts',
+    path: '/receipts',
+    role: 'reviewer',
+    Page: createLazyPage(() => import('./pages/review/ReviewPage')),
+  },
+  {
+    title: 'Tickets',
+    path: '/tickets',
+    role: 'staff',
+    Page: createLazyPage(() => import('./pages/tickets/TicketsPage')),
+  },
+  {
+    title: 'Payouts',
+    path: '/payouts',
+    group: 'Money',
+    role: 'admin',
+    Page: createLazyPage(() => import('./pages/payouts/PayoutsPage')),
+  },
+  {
+    title: 'Offers',
+    path: '/offers',
+    group: 'Catalog',
+    role: 'admin',
+    Page: createLazyPage(() => import('./pages/catalog/OffersPage')),
+  },
+  {
+    title: 'Retailers',
+    path: '/retailers',
+    group: 'Catalog',
+    role: 'admin',
+    Page: createLazyPage(() => import('./pages/catalog/RetailersPage')),
+  },
+  {
+    title: 'Stores',
+    path: '/stores',
+    group: 'Catalog',
+    role: 'admin',
+    Page: createLazyPage(() => import('./pages/catalog/StoresPage')),
+  },
+  {
+    title: 'Circulars',
+    path: '/circulars',
+    group: 'Catalog',
+    role: 'admin',
+    Page: createLazyPage(() => import('./pages/catalog/CircularsPage')),
+  },
+  {
+    title: 'Import',
+    path: '/import',
+    group: 'Catalog',
+    role: 'admin',
+    Page: createLazyPage(() => import('./pages/catalog/ImportPage')),
+  },
 ];

@@ -1,28 +1,20 @@
 import {AppBar, Box, Button, Toolbar, Typography} from '@mui/material';
-import {useMutation} from '@tanstack/react-query';
 import type {PropsWithChildren, ReactElement} from 'react';
-import {NavLink} from 'react-router';
 import {signOut} from '../api';
+import Navigation from './navigation/Navigation';
+import type {SectionLink} from './navigation/SectionMenu';
+import {tabStyle} from './navigation/tabStyle';
 
 interface LayoutProps {
-  links?: {title: string; path: string}[];
+  links?: SectionLink[];
   userEmail?: string;
 }
-
-const linkStyle = {
-  px: 1.5,
-  minHeight: 56,
-  borderRadius: 0,
-  borderBlock: '3px solid transparent',
-  '&.active': {borderBottomColor: 'currentColor'},
-};
 
 export default function Layout({
   links = [],
   userEmail,
   children,
 }: PropsWithChildren<LayoutProps>): ReactElement {
-  const signOutMutation = useMutation({mutationFn: signOut});
   return (
     <Box sx={{display: 'flex', flexDirection: 'column', height: '100vh'}}>
       <AppBar position="static" elevation={0} enableColorOnDark>
@@ -32,22 +24,13 @@ export default function Layout({
           <Typography sx={{fontSize: 18, fontWeight: 700}}>
             Cartpenny
           </Typography>
-          <Box component="nav" sx={{flexGrow: 1}}>
-            {links.map(({title, path}) => (
-              <Button
-                key={path}
-                component={NavLink}
-                to={path}
-                color="inherit"
-                sx={linkStyle}>
-                {title}
-              </Button>
-            ))}
-          </Box>
+          <Navigation links={links} />
           {userEmail && (
             <>
-              <Typography variant="body2">{userEmail}</Typography>
-              <Button color="inherit" onClick={() => signOutMutation.mutate()}>
+              <Typography variant="body2" noWrap sx={{maxWidth: 280}}>
+                {userEmail}
+              </Typography>
+              <Button color="inherit" sx={tabStyle} onClick={signOut}>
                 Sign out
               </Button>
             </>

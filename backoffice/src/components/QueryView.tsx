@@ -1,19 +1,21 @@
-import {Alert, Button, CircularProgress} from '@mui/material';
+import {isPermanentRefusal} from '@cartpenny/domain';
+import {Alert, Button} from '@mui/material';
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {describeError} from '../describeError';
+import PageSpinner from './navigation/PageSpinner';
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data>;
   children(data: Data): ReactNode;
 }
 
-/** Shows a query's data, its failure with Retry, or a spinner. */
+/** Shows a query's data, its failure with Retry, or a spinner. Data stays through an outage, but not after a refusal. */
 export default function QueryView<Data>({
   query,
   children,
 }: QueryViewProps<Data>): ReactNode {
-  if (query.data !== undefined) {
+  if (query.data !== undefined && !isPermanentRefusal(query.error)) {
     return children(query.data);
   }
   return query.error ? (
@@ -27,9 +29,6 @@ export default function QueryView<Data>({
       {describeError(query.error)}
     </Alert>
   ) : (
-    <CircularProgress
-      aria-label="Loading"
-      sx={{display: 'block', mx: 'auto', my: 8}}
-    />
+    <PageSpinner />
   );
 }

@@ -37,7 +37,7 @@ export default function SignInPage(): ReactElement {
       }
     } catch (error) {
       form.setError(isCodeSent ? 'code' : 'email', {
-        message: describeError(error as Error),
+        message: describeError(error),
       });
     }
   });

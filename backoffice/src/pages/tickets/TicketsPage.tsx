@@ -1,4 +1,5 @@
 import {
+  isPermanentRefusal,
   MAX_TICKET_SEARCH_LENGTH,
   TICKET_PAGE_SIZE,
   TICKET_STATUS_LABELS,
@@ -86,7 +87,7 @@ export default function TicketsPage(): ReactElement {
           onChange={event => updateFilter({search: event.target.value})}
         />
       </PageHeader>
-      {inboxQuery.isRefetchError && (
+      {inboxQuery.isRefetchError && !isPermanentRefusal(inboxQuery.error) && (
         <Alert severity="warning" sx={{mb: 2}}>
           Can't reach the server. New tickets and messages will show when it's
           back.
