@@ -4,12 +4,19 @@ import {renderOfferImage, SEED_OFFERS} from '../dev/seed/catalog';
 import {seedOffers} from '../dev/seed/seedOffers';
 import {seedStores} from '../dev/seed/seedStores';
 import {createTestCredit, createTestUser} from '../dev/testing';
-import {checkScreen, getButton, getText, openTab, test} from './support';
+import {
+  checkScreen,
+  getButton,
+  getText,
+  openTab,
+  selectSection,
+  test,
+} from './support';
 
 const YOGURT = SEED_OFFERS.find(({title}) => title.includes('Greek Yogurt'))!;
 
 async function openSection(page: Page, name: string) {
-  await page.getByRole('link', {name, exact: true}).click();
+  await selectSection(page, name);
   await page.getByRole('heading', {name, exact: true}).waitFor();
   await expect(page.getByRole('progressbar')).toBeHidden();
 }

@@ -10,6 +10,7 @@ import {
   getText,
   openTab,
   setConnected,
+  selectSection,
   test,
 } from '../support';
 
@@ -66,7 +67,7 @@ test('an import with ambiguous dates asks for their order', async ({
 }) => {
   await createTestRetailer(server, {name: 'Maplecart'});
   const page = await openBackOffice('admin');
-  await page.getByRole('link', {name: 'Import'}).click();
+  await selectSection(page, 'Import');
   await page.getByRole('tab', {name: 'Circulars'}).click();
   await page.locator('input[type=file]').setInputFiles({
     name: 'weekly-deals.csv',
@@ -91,7 +92,7 @@ test('the catalog pages show a spinner and then Retry', async ({
   const page = await openBackOffice('admin');
   for (const name of ['Offers', 'Import']) {
     await checkLoadStates(page, `catalog-${name.toLowerCase()}`, () =>
-      page.getByRole('link', {name}).click(),
+      selectSection(page, name),
     );
   }
 });
