@@ -22,8 +22,9 @@ export type RewardEntry = z.infer<typeof rewardEntrySchema>;
 
 export const balanceSchema = z.object({
   pendingCents: z.int(),
+  /** Negative while the user owes a reversed credit that was already paid out. */
   availableCents: z.int(),
-  /** The sum of all credits. */
+  /** The sum of the credits that are not reversed. */
   earnedCents: z.int(),
   /** The pending money that clears first. */
   nextClearing: z
@@ -44,8 +45,11 @@ export function getRewardState(
   {availableAt, isReversed}: LedgerAmount,
   now: Date,
 ): RewardEntry['state'] {
+  if (isReversed) {
+    return 'reversed';
+  }
   if (availableAt === null) {
-    return isReversed ? 'reversed' : 'paid';
+    return 'paid';
   }
   return new Date(availableAt) > now ? 'pending' : 'available';
 }

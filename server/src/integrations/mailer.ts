@@ -13,8 +13,10 @@ export interface MailMessage {
 /** Sends plain-text e-mail, so that users' text is never interpreted as markup. */
 export class Mailer {
   private readonly transport: Transporter;
+  private readonly senderDomain: string;
 
   constructor(smtpUrl: string, senderAddress: string) {
+    this.senderDomain = senderAddress.split('@').at(-1)!;
     this.transport = createTransport(
       {
         url: smtpUrl,
@@ -28,9 +30,13 @@ export class Mailer {
     );
   }
 
-  async sendMail(message: MailMessage): Promise<void> {
+  /** `messageId` is the local part of the Message-ID header, which is random by default. */
+  async sendMail(message: MailMessage, messageId?: string): Promise<void> {
     try {
-      await this.transport.sendMail(message);
+      await this.transport.sendMail({
+        ...message,
+        messageId: messageId && `<${messageId}@${this.senderDomain}>`,
+      });
     } catch (error) {
       // The SMTP reply can quote the recipient, so only the error code is reported.
       throw new ApiError(

@@ -1,1 +1,74 @@
-export const correctionsMigration = '';
+export const correctionsMigration = `
+  create table sent_mails (
+    message_id text primary key,
+    sent_at timestamptz not null
+  );
+
+  alter table reward_entries
+    add column forfeited_at timestamptz,
+    drop constraint is_credit_or_debit,
+    add constraint is_credit_or_debit check (
+      (amount_cents > 0 and available_at is not null and payout_id is null
+        and (num_nulls(offer_id, purchase_fingerprint) = 0
+          or num_nonnulls(receipt_id, offer_id, purchase_fingerprint) = 0))
+      or (amount_cents < 0 and payout_id is not null
+        and num_nonnulls(receipt_id, offer_id, purchase_fingerprint, available_at) = 0)
+    );
+
+  -- The time of an earlier deletion was not recorded, so the account's last ledger change stands for it.
+  update reward_entries set forfeited_at = deleted_accounts.changed_at
+  from (
+    select user_id, max(greatest(created_at, reversed_at)) as changed_at from reward_entries
+    where not exists (select from users where users.id = user_id) group by user_id
+  ) deleted_accounts
+  where reward_entries.user_id = deleted_accounts.user_id and reversed_at is null;
+
+  create index on reward_entries (created_at);
+  create index on reward_entries (available_at) where available_at is not null;
+  create index on reward_entries (reversed_at) where reversed_at is not null;
+  create index on reward_entries (forfeited_at) where forfeited_at is not null;
+
+  -- Every change of the liability. The rows up to an instant sum to the liability then, and never change.
+  create view ledger_movements (occurred_at, kind, entry_id, user_id, offer_id, pending_cents, available_cents) as
+    select created_at, case when offer_id is null then 'goodwill' else 'credit' end, id, user_id, offer_id, amount_cents, 0
+    from reward_entries where amount_cents > 0
+    union all
+    select available_at, 'clearing', id, user_id, offer_id, -amount_cents, amount_cents
+    from reward_entries where available_at <= coalesce(forfeited_at, reversed_at, 'infinity')
+    union all
+    select reversed_at, 'reversal', id, user_id, offer_id,
+      case when available_at > reversed_at then -amount_cents else 0 end,
+      case when available_at > reversed_at then 0 else -amount_cents end
+    from reward_entries where amount_cents > 0 and reversed_at is not null
+    union all
+    select created_at, 'payout', id, user_id, offer_id, 0, amount_cents
+    from reward_entries where amount_cents < 0
+    union all
+    select reversed_at, 'payout_return', id, user_id, offer_id, 0, -amount_cents
+    from reward_entries where amount_cents < 0 and reversed_at is not null
+    union all
+    select forfeited_at, 'forfeiture', id, user_id, offer_id,
+      case when available_at > forfeited_at then -amount_cents else 0 end,
+      case when available_at > forfeited_at then 0 else -amount_cents end
+    from reward_entries where forfeited_at is not null
+    union all
+    select reversed_at, 'forfeiture', id, user_id, offer_id, 0, amount_cents
+    from reward_entries where forfeited_at is not null and reversed_at is not null;
+
+  create table corrections (
+    id uuid primary key default gen_random_uuid(),
+    user_id uuid not null references users on delete cascade,
+    kind text not null check (kind in ('reversal', 'goodwill', 'suspension', 'restoration')),
+    entry_id uuid references reward_entries check ((entry_id is not null) = (kind in ('reversal', 'goodwill'))),
+    reason text check (reason is not null or kind = 'restoration'),
+    created_at timestamptz not null,
+    unique (entry_id, kind)
+  );
+  create index on corrections (user_id, created_at);
+
+  create table suspensions (
+    auth_subject text primary key,
+    correction_id uuid unique references corrections on delete set null,
+    created_at timestamptz not null
+  );
+`;

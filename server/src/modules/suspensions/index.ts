@@ -1,0 +1,7 @@
+export {
+  deleteSuspension,
+  findSuspension,
+  insertSuspension,
+} from './suspensionRepository';
+export {assertNotSuspended, isSuspended} from './suspensionService';
+export type {SuspensionTables} from './suspensionTables';
