@@ -7,6 +7,7 @@ export * from './brand';
 export * from './catalog';
 export * from './circulars';
 export * from './common';
+export * from './corrections';
 export * from './groceries';
 export * from './links';
 export * from './lists';

@@ -14,6 +14,7 @@ import type {ReviewTables} from '../modules/reviews';
 import type {LedgerTables} from '../modules/ledger';
 import type {ScanTables} from '../modules/scans';
 import type {StoreLocatorTables} from '../modules/storeLocator';
+import type {SuspensionTables} from '../modules/suspensions';
 import type {TicketTables} from '../modules/tickets';
 
 export interface Tables
@@ -33,6 +34,7 @@ export interface Tables
     LedgerTables,
     ScanTables,
     StoreLocatorTables,
+    SuspensionTables,
     TicketTables {}
 
 /** The connection pool or a transaction. Names are camelCase here and snake_case in PostgreSQL. */

@@ -6,7 +6,8 @@ import {
   type TicketReply,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
-import {defineJob} from '../../jobs/job';
+import type {MailMessage} from '../../integrations/mailer';
+import {defineMailJob} from '../../jobs/mailJob';
 import {recordAuditEntry} from '../audit';
 import {createNotification} from '../notifications';
 import {findPayouts} from '../payouts';
@@ -19,7 +20,10 @@ interface ReplyReference {
   messageId: string;
 }
 
-export const mailReplyJob = defineJob<ReplyReference>('mail_ticket_reply');
+export const mailReplyJob = defineMailJob(
+  'mail_ticket_reply',
+  composeReplyMail,
+);
 
 export async function getStaffTicket(
   {database}: ServerContext,
@@ -94,19 +98,20 @@ export function setTicketStatus(
 }
 
 /** The e-mail quotes nothing that the shopper wrote, so a ticket cannot relay text to a third party. */
-export async function mailReply(
-  {database, mailer}: ServerContext,
+async function composeReplyMail(
+  {database}: ServerContext,
   {ticketId, messageId}: ReplyReference,
-): Promise<void> {
+): Promise<MailMessage | null> {
   const ticket = await findTicket(database, ticketId);
   const reply = ticket?.messages.find(({id}) => id === messageId);
-  if (ticket && reply) {
-    await mailer.sendMail({
-      to: ticket.contactEmail,
-      subject: `Cartpenny support replied to ticket ${formatTicketReference(ticketId)}`,
-      text:
-        `${reply.text}\n\nCartpenny support\n\n` +
-        "To answer, open Cartpenny and go to More, then Support. If you didn't contact us, you can ignore this e-mail.",
-    });
+  if (!ticket || !reply) {
+    return null;
   }
+  return {
+    to: ticket.contactEmail,
+    subject: `Cartpenny support replied to ticket ${formatTicketReference(ticketId)}`,
+    text:
+      `${reply.text}\n\nCartpenny support\n\n` +
+      "To answer, open Cartpenny and go to More, then Support. If you didn't contact us, you can ignore this e-mail.",
+  };
 }

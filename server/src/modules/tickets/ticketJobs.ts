@@ -1,6 +1,4 @@
 import type {JobHandler} from '../../jobs/job';
-import {mailReply, mailReplyJob} from './inboxService';
+import {mailReplyJob} from './inboxService';
 
-export const ticketJobHandlers: JobHandler[] = [
-  mailReplyJob.createHandler(mailReply),
-];
+export const ticketJobHandlers: JobHandler[] = [mailReplyJob.handler];
