@@ -12,13 +12,13 @@ const VALID_ENVIRONMENT = {
   PAYPAL_CLIENT_SECRET: 'secret',
 };
 
-test('defaults listen on loopback and trust no proxy', () => {
+test('defaults listen on loopback and trust only a proxy there', () => {
   expect(
     parseEnvironment(configSchema, {...VALID_ENVIRONMENT, PORT: ''}),
   ).toMatchObject({
     HOST: '127.0.0.1',
     PORT: 3000,
-    TRUSTED_PROXIES: [],
+    TRUSTED_PROXIES: ['loopback'],
     PUBLIC_URL: 'https://cartpenny.example',
   });
 });

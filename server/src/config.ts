@@ -26,16 +26,18 @@ const secureUrlSchema = z
     'must use https unless its host is loopback',
   )
   .transform(url => url.replace(/\/+$/, ''));
+const pageUrlSchema = z.url({protocol: /^https?$/});
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 function createListSchema(
   itemSchema: z.ZodType<string, string>,
+  defaultItems: string[] = [],
 ): z.ZodType<string[]> {
   return z
     .string()
     .transform(text => text.split(',').map(item => item.trim()))
     .pipe(z.array(itemSchema))
-    .default([]);
+    .default(defaultItems);
 }
 
 const proxySchema = z.union(
@@ -60,7 +62,7 @@ export const configSchema = z.object({
   PORT: portSchema.default(3000),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
-  TRUSTED_PROXIES: createListSchema(proxySchema),
+  TRUSTED_PROXIES: createListSchema(proxySchema, ['loopback']),
   PUBLIC_URL: secureUrlSchema,
   HMAC_SECRET: z.string().refine(isStrongSecret, WEAK_SECRET_MESSAGE),
   MEDIA_DIRECTORY: z.string(),
@@ -86,6 +88,8 @@ export const configSchema = z.object({
     .string()
     .refine(existsSync, 'must be an existing file')
     .optional(),
+  PRIVACY_POLICY_URL: pageUrlSchema.optional(),
+  TERMS_URL: pageUrlSchema.optional(),
   APPLE_TEAM_ID: z
     .string()
     .regex(/^[A-Z\d]{10}$/, 'must be 10 capital letters and digits')

@@ -16,6 +16,7 @@ import {OpenFoodFactsClient} from './integrations/openFoodFacts/openFoodFactsCli
 import {PayPalClient} from './integrations/payPal/payPalClient';
 import {createLogger} from './logger';
 import {loadBlocklist, type Blocklist} from './modules/links';
+import {ConcurrencyLimiter} from './security/ConcurrencyLimiter';
 import {RateLimiter} from './security/rateLimiter';
 
 /** Releases the row locks of a frozen or disconnected process. */
@@ -34,6 +35,7 @@ export interface ServerContext extends DatabaseContext {
   config: Config;
   changeFeed: ChangeFeed;
   rateLimiter: RateLimiter;
+  concurrencyLimiter: ConcurrencyLimiter;
   mailer: Mailer;
   mediaStorage: MediaStorage;
   receiptExtractor: ReceiptExtractor;
@@ -74,6 +76,7 @@ export async function createServerContext(
     config,
     changeFeed: new ChangeFeed(config.DATABASE_URL, databaseContext.logger),
     rateLimiter: new RateLimiter(databaseContext.pool, config.HMAC_SECRET),
+    concurrencyLimiter: new ConcurrencyLimiter(),
     mailer: new Mailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStorage: new MediaStorage(config.MEDIA_DIRECTORY),
     receiptExtractor: createReceiptExtractor({

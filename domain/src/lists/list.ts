@@ -128,8 +128,10 @@ export const listChangesSchema = z.object({
   list: listHeaderSchema,
   /** The items that changed after the requested revision, with tombstones. */
   items: z.array(itemRecordSchema),
-  /** True if the requested revision is ahead of the server's, as after a database restore. `items` is then complete. */
+  /** True if `items` is the whole list and replaces the device's copy: after a database restore, or after more than MAX_LIST_ITEM_COUNT changes. */
   isReset: z.boolean(),
+  /** True if a restore caused the reset, so that a missing item may never have been deleted. */
+  isRestored: z.boolean().optional(),
 });
 export type ListChanges = z.infer<typeof listChangesSchema>;
 

@@ -16,6 +16,11 @@ export async function publishChange(
   await sql`select pg_notify(${CHANNEL_NAME}, ${topic})`.execute(transaction);
 }
 
+/** Publish on this topic when a session of the user ends, so that its polls are refused at once. */
+export function getSessionTopic(userId: string): string {
+  return `sessions:${userId}`;
+}
+
 interface PollOptions<Result> {
   topic: string;
   timeoutMs: number;
@@ -36,6 +41,19 @@ export class ChangeFeed {
     private readonly logger: Logger,
   ) {}
 
+  /** Calls `listener` on each change of `topic`, and whenever one may have been missed, until the returned function is called. */
+  subscribe(topic: string, listener: () => void): () => void {
+    this.listenLoop ??= this.listenUntilClosed();
+    const listeners = this.listenersByTopic.get(topic) ?? new Set();
+    this.listenersByTopic.set(topic, listeners.add(listener));
+    return () => {
+      listeners.delete(listener);
+      if (listeners.size === 0) {
+        this.listenersByTopic.delete(topic);
+      }
+    };
+  }
+
   /** Resolves with the first result that has changes, or with the last result on timeout, abort or shutdown. */
   async pollForChanges<Result>({
     topic,
@@ -44,7 +62,6 @@ export class ChangeFeed {
     readResult,
     hasChanges,
   }: PollOptions<Result>): Promise<Result> {
-    this.listenLoop ??= this.listenUntilClosed();
     let isStale = false;
     let isExpired = timeoutMs <= 0 || signal.aborted;
     let resume = (): void => {};
@@ -57,8 +74,7 @@ export class ChangeFeed {
       resume();
     };
     // Subscribe before the first read, so that no commit falls between the read and the wait.
-    const listeners = this.listenersByTopic.get(topic) ?? new Set();
-    this.listenersByTopic.set(topic, listeners.add(handleChange));
+    const unsubscribe = this.subscribe(topic, handleChange);
     const timer = setTimeout(handleExpiry, timeoutMs);
     signal.addEventListener('abort', handleExpiry);
     try {
@@ -80,10 +96,7 @@ export class ChangeFeed {
     } finally {
       clearTimeout(timer);
       signal.removeEventListener('abort', handleExpiry);
-      listeners.delete(handleChange);
-      if (listeners.size === 0) {
-        this.listenersByTopic.delete(topic);
-      }
+      unsubscribe();
     }
   }
 

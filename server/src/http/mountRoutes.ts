@@ -1,27 +1,33 @@
 import {listRouteEntries, type RouteDefinition} from '@cartpenny/domain';
+import {once} from 'es-toolkit';
 import type {Express, RequestHandler, Response} from 'express';
 import {z} from 'zod';
 import type {ServerContext} from '../context';
 import {handlerTable} from '../modules/handlers';
 import {authorizeRequest} from './authorizeRequest';
 import {getClientAddress} from './clientAddress';
+import {holdLongPoll, isLongPoll} from './holdLongPoll';
 import {parseInput} from './parseInput';
 import {readJsonBody, readUploadedFile} from './readBody';
-import type {FileResponse} from './routeHandler';
+import type {Caller, FileResponse} from './routeHandler';
 
 type UntypedHandler = (
   context: ServerContext,
   request: never,
 ) => Promise<unknown>;
 
-function createDisconnectSignal(response: Response): AbortSignal {
+/** Returns a controller that aborts when the client disconnects. */
+function createRequestController(response: Response): AbortController {
   const controller = new AbortController();
+  if (response.destroyed) {
+    controller.abort();
+  }
   response.once('close', () => {
     if (!response.writableFinished) {
       controller.abort();
     }
   });
-  return controller.signal;
+  return controller;
 }
 
 function sendFile(
@@ -56,12 +62,11 @@ function createRequestHandler(
   handler: UntypedHandler,
 ): RequestHandler {
   return async (request, response) => {
+    const authorize = (): Promise<Caller> =>
+      authorizeRequest(context, request, route.access);
+    const getController = once(() => createRequestController(response));
     // Authorization comes first, so that a refused caller's body is never buffered.
-    const {user, guestTicketId} = await authorizeRequest(
-      context,
-      request,
-      route.access,
-    );
+    const {user, guestTicketId} = await authorize();
     const routeRequest = {
       user,
       guestTicketId,
@@ -75,9 +80,19 @@ function createRequestHandler(
       file:
         route.upload &&
         (await readUploadedFile(request, response, route.upload.maxByteSize)),
-      createAbortSignal: (): AbortSignal => createDisconnectSignal(response),
+      createAbortSignal: (): AbortSignal => getController().signal,
     };
-    const result = await handler(context, routeRequest as never);
+    const runHandler = (): Promise<unknown> =>
+      handler(context, routeRequest as never);
+    const result = await (user &&
+    isLongPoll(routeRequest.query ?? routeRequest.body)
+      ? holdLongPoll(context, {
+          user,
+          runHandler,
+          authorize,
+          abort: () => getController().abort(),
+        })
+      : runHandler());
     if (route.response === 'file') {
       sendFile(response, result as FileResponse);
     } else {

@@ -9,6 +9,13 @@ export interface RateLimit {
   windowMs: number;
 }
 
+export function createRateLimitError(
+  message: string,
+  retryAfterSeconds: number,
+): ApiError {
+  return new ApiError(429, 'rate_limited', message, {retryAfterSeconds});
+}
+
 /** Fixed-window counters that every process shares. Subjects, such as addresses, are stored as HMACs. */
 export class RateLimiter {
   private readonly limitersByName = new Map<string, RateLimiterPostgres>();
@@ -18,21 +25,21 @@ export class RateLimiter {
     private readonly hmacSecret: string,
   ) {}
 
-  /** Counts one use by `subject` and throws a 429 ApiError past the limit. Call it outside a transaction. */
-  async consumeQuota(limit: RateLimit, subject: string): Promise<void> {
+  /** Counts `useCount` uses by `subject` and throws a 429 ApiError past the limit. Call it outside a transaction. */
+  async consumeQuota(
+    limit: RateLimit,
+    subject: string,
+    useCount: number = 1,
+  ): Promise<void> {
     try {
-      await this.getLimiter(limit).consume(this.hashSubject(subject));
+      await this.getLimiter(limit).consume(this.hashSubject(subject), useCount);
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) {
         throw rejection;
       }
-      throw new ApiError(
-        429,
-        'rate_limited',
-        `${limit.name} allows ${limit.maxCount} requests per ${limit.windowMs / SECOND_MS} s`,
-        {
-          retryAfterSeconds: Math.ceil(rejection.msBeforeNext / SECOND_MS),
-        },
+      throw createRateLimitError(
+        `${limit.name} is limited to ${limit.maxCount} per ${limit.windowMs / SECOND_MS} s`,
+        Math.ceil(rejection.msBeforeNext / SECOND_MS),
       );
     }
   }

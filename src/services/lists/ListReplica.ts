@@ -1,6 +1,7 @@
 import type {
   ItemRecord,
   ListChanges,
+  ListHeader,
   ListOperation,
   ShoppingList,
 } from '@cartpenny/domain';
@@ -18,12 +19,12 @@ export class ListReplica {
   readonly viewChanges = new Emitter();
   readonly viewsById = new Map<string, ShoppingList>();
   /**
-   * Increases whenever a list is added to or removed from the device. A request notes it when it starts,
+   * Increases whenever a list is added, replaced or removed. A request notes it when it starts,
    * so that a late response can neither restore a removed list nor remove a new one.
    */
   epoch = 0;
   /** The outbox's waiting list operations. */
-  private queuedOperations: ListOperation[] = [];
+  queuedOperations: ListOperation[] = [];
   private readonly epochsByListId = new Map<string, number>();
   private readonly repository: ListRepository;
   private baseListsById = new Map<string, BaseList>();
@@ -123,15 +124,10 @@ export class ListReplica {
     {list: header, items, isReset}: ListChanges,
     requestEpoch: number = this.epoch,
   ): Promise<void> {
-    const base = isReset ? undefined : this.baseListsById.get(header.id);
-    // Display names change without a new revision, so an equal revision is compared by content.
-    const isObsolete = base
-      ? header.revision < base.header.revision ||
-        JSON.stringify(header) === JSON.stringify(base.header)
-      : this.isSuperseded(header.id, requestEpoch);
-    if (isObsolete) {
+    if (this.isObsolete(header, isReset, requestEpoch)) {
       return;
     }
+    const base = isReset ? undefined : this.baseListsById.get(header.id);
     if (isReset) {
       await this.repository.deleteList(transaction, header.id);
     }
@@ -172,6 +168,22 @@ export class ListReplica {
   /** Stops every request that has already started from adding or removing the list. */
   advanceEpoch(listId: string): void {
     this.epochsByListId.set(listId, ++this.epoch);
+  }
+
+  private isObsolete(
+    header: ListHeader,
+    isReset: boolean,
+    requestEpoch: number,
+  ): boolean {
+    const storedHeader = this.baseListsById.get(header.id)?.header;
+    const isSuperseded = this.isSuperseded(header.id, requestEpoch);
+    if (!storedHeader) {
+      return isSuperseded;
+    }
+    // Display names change without a new revision, so an equal revision is compared by content.
+    return header.revision < storedHeader.revision
+      ? !isReset || isSuperseded
+      : !isReset && JSON.stringify(header) === JSON.stringify(storedHeader);
   }
 
   private isSuperseded(listId: string, requestEpoch: number): boolean {

@@ -14,6 +14,7 @@ import {describeOperations} from './describeOperations';
 import {EditClock} from './EditClock';
 import {getListIds, type ListReplica} from './ListReplica';
 import {ListRepository} from './ListRepository';
+import {recoverLostItems} from './recoverLostItems';
 
 export const LIST_QUEUE_NAME = 'list-queue';
 /** How much longer than the server's hold a poll may take. */
@@ -133,9 +134,36 @@ export class ListSyncService {
       .catch(ignoreListNotFound);
     await database.runTransaction(transaction =>
       changes
-        ? replica.saveChanges(transaction, changes, requestEpoch)
+        ? this.saveChanges(transaction, changes, requestEpoch)
         : replica.removeList(transaction, listId, requestEpoch),
     );
+  }
+
+  private async saveChanges(
+    transaction: Transaction,
+    changes: ListChanges,
+    requestEpoch: number,
+  ): Promise<void> {
+    const {replica} = this;
+    const list = replica.viewsById.get(changes.list.id);
+    await replica.saveChanges(transaction, changes, requestEpoch);
+    if (!changes.isRestored || !list) {
+      return;
+    }
+    const {obsoleteOperations, newOperations} = recoverLostItems(
+      list,
+      replica.queuedOperations,
+      changes.items,
+    );
+    await this.services.outbox.recordResults(
+      transaction,
+      obsoleteOperations.map(({id}) => ({id, error: null})),
+    );
+    await this.queue.enqueueOperations(
+      transaction,
+      describeOperations(newOperations, list),
+    );
+    await this.loadReplica(transaction);
   }
 
   private async loadReplica(transaction: Transaction): Promise<void> {
@@ -199,7 +227,7 @@ export class ListSyncService {
     for (const listId of getListIds(operations)) {
       const listChanges = changes.find(({list}) => list.id === listId);
       if (listChanges) {
-        await replica.saveChanges(transaction, listChanges, requestEpoch);
+        await this.saveChanges(transaction, listChanges, requestEpoch);
       } else {
         // A deletion is final, so no later response can supersede it.
         const epoch = deletedListIds.includes(listId)

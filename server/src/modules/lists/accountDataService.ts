@@ -4,7 +4,7 @@ import {
   type ShoppingList,
 } from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
-import {anonymizeItems, listChangedItems} from './itemRepository';
+import {anonymizeItems, listCurrentItems} from './itemRepository';
 import {
   deleteMember,
   listHeaders,
@@ -18,7 +18,7 @@ export async function exportUserLists(
 ): Promise<ShoppingList[]> {
   const lists: ShoppingList[] = [];
   for (const list of await listHeaders(transaction, userId)) {
-    const items = await listChangedItems(transaction, list.id, 0, false);
+    const items = await listCurrentItems(transaction, list.id);
     lists.push(
       shoppingListSchema.parse({...list, items: items.sort(compareItemOrder)}),
     );

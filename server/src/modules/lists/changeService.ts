@@ -1,11 +1,13 @@
 import {
   createListNotFoundError,
+  MAX_LIST_ITEM_COUNT,
   SECOND_MS,
   type ListChanges,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
+import {decodeCursor} from '../../database/generation';
 import type {Database} from '../../database/schema';
-import {listChangedItems} from './itemRepository';
+import {findChangedItems, listCurrentItems} from './itemRepository';
 import {getListTopic, listHeaders} from './listRepository';
 
 /**
@@ -17,23 +19,31 @@ export async function findListChanges(
   userId: string,
   listId: string,
   since: number,
-  includesTombstones: boolean = since > 0,
+  hasDeviceCopy: boolean = since > 0,
 ): Promise<ListChanges | null> {
   const [list] = await listHeaders(database, userId, listId);
   if (!list) {
     return null;
   }
-  const isReset = since > list.revision;
-  const items =
-    since === list.revision
-      ? []
-      : await listChangedItems(
+  if (since === list.revision) {
+    return {list, items: [], isReset: false};
+  }
+  const sinceRevision = decodeCursor(list.generation, since);
+  const changedItems =
+    hasDeviceCopy && sinceRevision !== null && since < list.revision
+      ? await findChangedItems(
           database,
           listId,
-          isReset ? 0 : since,
-          includesTombstones && !isReset,
-        );
-  return {list, items, isReset};
+          sinceRevision,
+          MAX_LIST_ITEM_COUNT,
+        )
+      : null;
+  return {
+    list,
+    items: changedItems ?? (await listCurrentItems(database, listId)),
+    isReset: hasDeviceCopy && !changedItems,
+    isRestored: sinceRevision === null,
+  };
 }
 
 export async function getListChanges(

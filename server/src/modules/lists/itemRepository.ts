@@ -16,22 +16,38 @@ export function findItems(
     .execute();
 }
 
-/** Returns the items that changed after revision `since`. */
-export function listChangedItems(
+/** Returns the list's items without its tombstones. */
+export function listCurrentItems(
   database: Database,
   listId: string,
-  since: number,
-  includesTombstones: boolean,
 ): Promise<ItemRecord[]> {
   return database
     .selectFrom('listItems')
     .select(ITEM_COLUMNS)
     .where('listId', '=', listId)
-    .where('revision', '>', since)
-    .$if(!includesTombstones, query => query.where('deleted', '=', false))
+    .where('deleted', '=', false)
     .orderBy('revision')
     .orderBy('position')
     .execute();
+}
+
+/** Returns the items and tombstones that changed after `revision`, or null if they exceed `maxCount`. */
+export async function findChangedItems(
+  database: Database,
+  listId: string,
+  revision: number,
+  maxCount: number,
+): Promise<ItemRecord[] | null> {
+  const items = await database
+    .selectFrom('listItems')
+    .select(ITEM_COLUMNS)
+    .where('listId', '=', listId)
+    .where('revision', '>', revision)
+    .orderBy('revision')
+    .orderBy('position')
+    .limit(maxCount + 1)
+    .execute();
+  return items.length > maxCount ? null : items;
 }
 
 export async function countItems(

@@ -5,7 +5,11 @@ import type {
   ListRecord,
 } from '@cartpenny/domain';
 import {publishChange} from '../../database/changeFeed';
+import {CURRENT_GENERATION} from '../../database/generation';
 import type {Database} from '../../database/schema';
+
+/** `revision` is a cursor: the stored revision plus `generation`. */
+type StoredListHeader = ListHeader & {generation: number};
 
 export function getListTopic(listId: string): string {
   return `lists:${listId}`;
@@ -29,7 +33,7 @@ export async function listHeaders(
   database: Database,
   memberId: string,
   listId?: string,
-): Promise<ListHeader[]> {
+): Promise<StoredListHeader[]> {
   const rows = await database
     .selectFrom('listMembers as membership')
     .innerJoin('lists', 'lists.id', 'membership.listId')
@@ -37,6 +41,7 @@ export async function listHeaders(
     .innerJoin('users', 'users.id', 'member.userId')
     .selectAll('lists')
     .select(['member.userId', 'member.role', 'member.joinedAt', 'displayName'])
+    .select(CURRENT_GENERATION.as('generation'))
     .where('membership.userId', '=', memberId)
     .$if(listId !== undefined, query => query.where('lists.id', '=', listId!))
     .orderBy('lists.createdAt')
@@ -44,11 +49,15 @@ export async function listHeaders(
     .orderBy('member.joinedAt')
     .orderBy('member.userId')
     .execute();
-  const headersById = new Map<string, ListHeader>();
+  const headersById = new Map<string, StoredListHeader>();
   for (const {userId, displayName, role, joinedAt, ...list} of rows) {
     const members = headersById.get(list.id)?.members ?? [];
     members.push({userId, displayName, role, joinedAt});
-    headersById.set(list.id, {...list, members});
+    headersById.set(list.id, {
+      ...list,
+      revision: list.generation + list.revision,
+      members,
+    });
   }
   return [...headersById.values()];
 }

@@ -1,5 +1,6 @@
 import {HOUR_MS} from '@cartpenny/domain';
 import type {RouteHandlers} from '../../http/routeHandler';
+import {consumeOperationQuota} from '../../security/operationQuota';
 import type {RateLimit} from '../../security/rateLimiter';
 import {getListChanges, pollListChanges} from './changeService';
 import {listHeaders} from './listRepository';
@@ -24,10 +25,18 @@ export const listHandlers: RouteHandlers<'lists'> = {
     serverTime: context.clock.now().toISOString(),
   }),
 
-  applyOperations: async (context, {user, body}) => ({
-    ...(await applyListOperations(context, user.id, body)),
-    serverTime: context.clock.now().toISOString(),
-  }),
+  async applyOperations(context, {user, body}) {
+    await consumeOperationQuota(
+      context.rateLimiter,
+      'list',
+      user.id,
+      body.operations.length,
+    );
+    return {
+      ...(await applyListOperations(context, user.id, body)),
+      serverTime: context.clock.now().toISOString(),
+    };
+  },
 
   previewInvite: (context, {user, params: {token}}) =>
     user

@@ -1,9 +1,12 @@
 import {
+  ApiError,
   MAX_LIST_COUNT,
+  MAX_LIST_ITEM_COUNT,
   type ListBatchBody,
   type ListChanges,
   type OperationResult,
 } from '@cartpenny/domain';
+import {sumBy} from 'es-toolkit';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {lockUser} from '../auth';
@@ -20,6 +23,8 @@ import {
   lockList,
   publishRevision,
 } from './listRepository';
+
+const MAX_RESPONSE_ITEM_COUNT = 10 * MAX_LIST_ITEM_COUNT;
 
 interface BatchOutcome {
   results: OperationResult[];
@@ -87,6 +92,18 @@ async function applyBatch(
   return {results, changes};
 }
 
+/** The outbox halves a refused request, and the operations that it sends again apply once. */
+function assertResponseSize(outcomes: BatchOutcome[]): void {
+  const itemCount = sumBy(outcomes, ({changes}) => changes?.items.length ?? 0);
+  if (itemCount > MAX_RESPONSE_ITEM_COUNT) {
+    throw new ApiError(
+      413,
+      'request_too_large',
+      `the changes of the addressed lists exceed ${MAX_RESPONSE_ITEM_COUNT} items; repeat the operations with fewer lists per request`,
+    );
+  }
+}
+
 /** Commits each list separately, so that no request holds two lists' locks. `results` are grouped by list. */
 export async function applyListOperations(
   {database, clock}: ServerContext,
@@ -107,6 +124,7 @@ export async function applyListOperations(
         .transaction()
         .execute(transaction => applyBatch(transaction, request)),
     );
+    assertResponseSize(outcomes);
   }
   return {
     results: outcomes.flatMap(({results}) => results),

@@ -35,11 +35,15 @@ export async function createNotification(
   }
 }
 
-/** Lists the notifications after `cursor` and the due ones that have no batch number, oldest first. */
+/** Lists the notifications after `lastBatchNumber` and the due ones that have no batch number, oldest first. */
 export function listUnreadNotifications(
   database: Database,
   userId: string,
-  {cursor, startAt, now}: {cursor: number; startAt: string; now: Date},
+  {
+    lastBatchNumber,
+    startAt,
+    now,
+  }: {lastBatchNumber: number; startAt: string; now: Date},
 ): Promise<Selectable<Tables['notifications']>[]> {
   return database
     .selectFrom('notifications')
@@ -47,7 +51,7 @@ export function listUnreadNotifications(
     .where('userId', '=', userId)
     .where('deliverAt', '>=', startAt)
     .where(expression =>
-      expression('batchNumber', '>', cursor).or(
+      expression('batchNumber', '>', lastBatchNumber).or(
         expression('batchNumber', 'is', null).and(
           'deliverAt',
           '<=',

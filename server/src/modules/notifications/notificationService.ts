@@ -5,6 +5,7 @@ import {
   type NotificationQuery,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
+import {decodeCursor, readGeneration} from '../../database/generation';
 import {lockUser, type SessionUser} from '../auth';
 import {
   assignBatchNumber,
@@ -26,14 +27,19 @@ async function readPage(
 ): Promise<NotificationPage> {
   const {database, clock} = context;
   const now = clock.now();
+  const generation = await readGeneration(database);
+  const lastBatchNumber = decodeCursor(generation, cursor) ?? 0;
   const messages = await listUnreadNotifications(database, user.id, {
-    cursor,
+    lastBatchNumber,
     startAt: user.signedInAt,
     now,
   });
   const batchNumbers = messages.map(({batchNumber}) => batchNumber);
   if (batchNumbers.every(batchNumber => batchNumber !== null)) {
-    return {messages, cursor: Math.max(cursor, ...batchNumbers)};
+    return {
+      messages,
+      cursor: generation + Math.max(lastBatchNumber, ...batchNumbers),
+    };
   }
   await database.transaction().execute(async transaction => {
     await lockUser(transaction, user.id);

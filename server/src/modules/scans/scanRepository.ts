@@ -7,7 +7,7 @@ import {
 import {sql, type Selectable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 
-type ScanHistory = Tables['scanHistories'];
+export type ScanHistory = Selectable<Tables['scanHistories']>;
 type ScanUpdate = Extract<ScanOperation, {scanId: string}>;
 
 export async function findHistory(
@@ -19,7 +19,9 @@ export async function findHistory(
     .selectAll()
     .where('userId', '=', userId)
     .executeTakeFirst();
-  return history ?? {userId, revision: 0, clearedRevision: 0};
+  return (
+    history ?? {userId, revision: 0, clearedRevision: 0, restoredRevision: 0}
+  );
 }
 
 export async function saveHistory(
@@ -30,6 +32,15 @@ export async function saveHistory(
     .insertInto('scanHistories')
     .values(history)
     .onConflict(conflict => conflict.column('userId').doUpdateSet(history))
+    .execute();
+}
+
+export async function recordRestoredRevisions(
+  transaction: Database,
+): Promise<void> {
+  await transaction
+    .updateTable('scanHistories')
+    .set(({ref}) => ({restoredRevision: ref('revision')}))
     .execute();
 }
 

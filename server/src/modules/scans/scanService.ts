@@ -12,6 +12,7 @@ import {
   type ScanRecord,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
+import {decodeCursor, readGeneration} from '../../database/generation';
 import type {Database} from '../../database/schema';
 import {lockUser} from '../auth';
 import {listCachedProducts} from '../products';
@@ -24,6 +25,7 @@ import {
   listChangedScans,
   saveHistory,
   updateScan,
+  type ScanHistory,
 } from './scanRepository';
 
 const HISTORY_FULL_ERROR = new ApiError(
@@ -32,16 +34,28 @@ const HISTORY_FULL_ERROR = new ApiError(
   `an account holds at most ${MAX_SYNCED_SCAN_COUNT} scans`,
 ).toJSON();
 
+/**
+ * A cursor from before a restore restarts the feed. The device's earlier copies are then all under `clearedRevision`,
+ * which is a cursor of the new generation, so it keeps only the scans that the feed sends again.
+ */
 export async function listScanChanges(
   context: ServerContext,
   userId: string,
   since: number,
 ): Promise<RouteResponse<RouteTable['scans']['listChanges']>> {
   const {database} = context;
-  const rows = await listChangedScans(database, userId, since);
+  const generation = await readGeneration(database);
+  const sinceRevision = decodeCursor(generation, since) ?? 0;
+  const rows = await listChangedScans(database, userId, sinceRevision);
   const {clearedRevision} = await findHistory(database, userId);
   const scans = rows.flatMap(({escapedValue, ...row}) =>
-    escapedValue === null ? [] : {...row, escapedValue},
+    escapedValue === null
+      ? []
+      : {
+          ...row,
+          escapedValue,
+          createdRevision: generation + row.createdRevision,
+        },
   );
   const gtins = scans.flatMap(({escapedValue, format}) => {
     const content = parseScanContent(unescapeScanValue(escapedValue), format);
@@ -51,8 +65,8 @@ export async function listScanChanges(
     scans,
     products: gtins.length > 0 ? await listCachedProducts(context, gtins) : [],
     deletedIds: rows.flatMap(row => (row.escapedValue === null ? row.id : [])),
-    clearedRevision,
-    revision: rows.at(-1)?.revision ?? since,
+    clearedRevision: generation + clearedRevision,
+    revision: generation + (rows.at(-1)?.revision ?? sinceRevision),
     hasMore: rows.length === SCAN_PAGE_SIZE,
   };
 }
@@ -74,6 +88,20 @@ async function limitToCapacity(
     scans.map(({id}) => id),
   );
   return scans.slice(0, Math.max(0, MAX_SYNCED_SCAN_COUNT - scanCount));
+}
+
+/** Returns the latest revision that a device at `cursor` has received. */
+async function findReceivedRevision(
+  transaction: Database,
+  history: ScanHistory,
+  cursor: number,
+): Promise<number> {
+  const generation = await readGeneration(transaction, cursor);
+  const isCurrent = generation === (await readGeneration(transaction));
+  return Math.min(
+    cursor - generation,
+    isCurrent ? history.revision : history.restoredRevision,
+  );
 }
 
 export function applyScanOperations(
@@ -108,7 +136,11 @@ export function applyScanOperations(
       } else if (operation.type === 'clear') {
         clearedRevision = Math.max(
           clearedRevision,
-          Math.min(operation.throughRevision, history.revision),
+          await findReceivedRevision(
+            transaction,
+            history,
+            operation.throughRevision,
+          ),
         );
       } else if (operation.type !== 'create') {
         await updateScan(transaction, userId, operation, ++revision);
@@ -117,7 +149,7 @@ export function applyScanOperations(
     if (clearedRevision > history.clearedRevision) {
       await clearScans(transaction, userId, clearedRevision);
     }
-    await saveHistory(transaction, {userId, revision, clearedRevision});
+    await saveHistory(transaction, {...history, revision, clearedRevision});
 
     const acceptedScans = new Set(newScans);
     return operations.map(operation => ({

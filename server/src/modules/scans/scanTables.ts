@@ -1,8 +1,15 @@
 import type {CodeFormat, LinkVerdict} from '@cartpenny/domain';
+import type {Generated} from 'kysely';
 import type {InstantColumn} from '../../database/columns';
 
 export interface ScanTables {
-  scanHistories: {userId: string; revision: number; clearedRevision: number};
+  scanHistories: {
+    userId: string;
+    revision: number;
+    clearedRevision: number;
+    /** The value that `revision` had in the latest restored backup. */
+    restoredRevision: Generated<number>;
+  };
   scans: {
     userId: string;
     id: string;

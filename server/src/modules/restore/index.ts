@@ -1,0 +1,1 @@
+export {invalidateClientState} from './restoreService';
