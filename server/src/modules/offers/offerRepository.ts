@@ -1,5 +1,6 @@
 import {offerSchema, type Offer} from '@cartpenny/domain';
 import {sql, type Selectable, type SelectQueryBuilder} from 'kysely';
+import {CURRENT_GENERATION} from '../../database/generation';
 import type {Database, Tables} from '../../database/schema';
 
 const OFFER_COLUMNS = offerSchema.keyof().options;
@@ -44,7 +45,7 @@ export async function calculateFeedVersion(
 ): Promise<string> {
   const {version} = await selectCurrentOffers(database, query)
     .select(
-      sql<string>`coalesce(sum(hashint8extended(revision, 0)), 0)::text`.as(
+      sql<string>`coalesce(sum(hashint8extended(revision, ${CURRENT_GENERATION})), 0)::text`.as(
         'version',
       ),
     )

@@ -4,6 +4,7 @@ import {
   type TicketMessage,
 } from '@cartpenny/domain';
 import {sql, type Insertable, type Selectable, type Updateable} from 'kysely';
+import {readGeneration} from '../../database/generation';
 import type {Database, Tables} from '../../database/schema';
 import {hashToken} from '../../security/secrets';
 
@@ -29,8 +30,10 @@ async function loadMessages(
     )
     .orderBy('sequenceNumber')
     .execute();
+  const generation = await readGeneration(database);
   return rows.map(row => ({
     ...row,
+    revision: generation + row.revision,
     messages: messages.filter(({ticketId}) => ticketId === row.id),
   }));
 }
