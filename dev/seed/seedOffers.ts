@@ -29,6 +29,7 @@ async function seedOffer(
           ),
     startsAt: new Date(nowMs - daysSinceStart * DAY_MS),
     endsAt: new Date(nowMs + daysUntilEnd * DAY_MS),
+    isEndedEarly: false,
   };
   await database
     .insertInto('offers')

@@ -13,6 +13,7 @@ import {
   type CircularFeed,
 } from '../services/circulars/CircularService';
 import type {StoreDependencies} from './storeDependencies';
+import type {TodayStore} from './todayStore';
 
 export const CIRCULAR_TASK_NAME = 'circulars';
 
@@ -36,7 +37,8 @@ function createCircularState(deals?: CircularDeal[]): CircularState {
 export function createCircularStore({
   services,
   session,
-}: StoreDependencies): CircularStore {
+  today,
+}: StoreDependencies & {today: TodayStore}): CircularStore {
   const {clock, locale} = services.device;
   const circularService = new CircularService(services);
   const store = createStore<CircularState>(() => createCircularState());
@@ -76,6 +78,10 @@ export function createCircularStore({
         await circularService.refreshFeed(region, getLocalDate(), knownFeed),
       );
     },
+  });
+  today.subscribe(() => {
+    applyFeed(feed);
+    void services.sync.runTask(CIRCULAR_TASK_NAME);
   });
   return store;
 }

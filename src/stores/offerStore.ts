@@ -1,10 +1,12 @@
 import {
   ApiError,
+  createPhaseGetter,
   findActivationRefusal,
   type Offer,
   type Retailer,
 } from '@cartpenny/domain';
 import {keyBy} from 'es-toolkit/array/keyBy';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {
   ActivationService,
@@ -15,6 +17,7 @@ import {
   type OfferFeed,
 } from '../services/offers/OfferFeedService';
 import type {StoreDependencies} from './storeDependencies';
+import type {TodayStore} from './todayStore';
 
 export const OFFER_TASK_NAME = 'offers';
 export const ACTIVATION_TASK_NAME = 'activations';
@@ -22,7 +25,7 @@ export const ACTIVATION_TASK_NAME = 'activations';
 export interface OfferState {
   /** False until the region's feed has been downloaded once. */
   hasFeed: boolean;
-  /** The region's unexpired offers. The array keeps its identity until they change. */
+  /** The region's offers that run today, activated ones as they were activated. The array keeps its identity until they change. */
   offers: Offer[];
   /** The feed and the activated offers, including ended ones that a receipt can still claim. */
   offersById: Record<string, Offer>;
@@ -30,6 +33,7 @@ export interface OfferState {
   /** The retailers of all regions, by name. */
   retailers: Retailer[];
   retailersById: Record<string, Retailer>;
+  activationEvents: Pick<ActivationService, 'refusals' | 'termChanges'>;
   /** Queues the activations that the rules allow, and rejects if they allow none. */
   activateOffers(offers: Offer[]): Promise<void>;
 }
@@ -38,7 +42,8 @@ export type OfferStore = StoreApi<OfferState>;
 export function createOfferStore({
   services,
   session,
-}: StoreDependencies): OfferStore {
+  today,
+}: StoreDependencies & {today: TodayStore}): OfferStore {
   const {device, sync} = services;
   const feedService = new OfferFeedService(services);
   const activationService = new ActivationService(services);
@@ -52,6 +57,7 @@ export function createOfferStore({
     activationsByOfferId: {},
     retailers: [],
     retailersById: {},
+    activationEvents: activationService,
 
     async activateOffers(offers) {
       const newOffers = offers.filter(
@@ -62,6 +68,7 @@ export function createOfferStore({
           offer,
           session.getState().region,
           device.clock.now(),
+          device.locale.getTimeZone(),
         ),
       );
       if (refusals[0] && refusals.every(Boolean)) {
@@ -77,20 +84,38 @@ export function createOfferStore({
     },
   }));
 
-  function indexOffers(): Record<string, Offer> {
-    return keyBy([...activatedOffers, ...(feed?.offers ?? [])], ({id}) => id);
+  function combineOffers(): Pick<OfferState, 'offers' | 'offersById'> {
+    const {region} = session.getState();
+    const getPhase = createPhaseGetter(
+      device.clock.now(),
+      device.locale.getTimeZone(),
+    );
+    const activatedIds = new Set(activatedOffers.map(({id}) => id));
+    const offersById = keyBy(feed?.offers ?? [], ({id}) => id);
+    for (const offer of activatedOffers) {
+      // Keeping the feed's equal object keeps `offers`, and so the matcher's index.
+      if (!isEqual(offer, offersById[offer.id])) {
+        offersById[offer.id] = offer;
+      }
+    }
+    const offers = (feed ? Object.values(offersById) : []).filter(
+      offer =>
+        offer.regions.includes(region) &&
+        getPhase(offer, activatedIds.has(offer.id)) === 'live',
+    );
+    const previousOffers = store.getState().offers;
+    const isUnchanged =
+      offers.length === previousOffers.length &&
+      offers.every((offer, index) => offer === previousOffers[index]);
+    return {offers: isUnchanged ? previousOffers : offers, offersById};
   }
 
   function applyFeed(nextFeed: OfferFeed | null): void {
-    const now = device.clock.now().toISOString();
-    const offers = nextFeed?.offers.filter(({endsAt}) => endsAt >= now) ?? [];
-    if (nextFeed !== feed || offers.length !== store.getState().offers.length) {
-      feed = nextFeed;
-      store.setState({
-        hasFeed: feed !== null,
-        offers,
-        offersById: indexOffers(),
-      });
+    const previousFeed = feed;
+    feed = nextFeed;
+    const {offers, offersById} = combineOffers();
+    if (feed !== previousFeed || offers !== store.getState().offers) {
+      store.setState({hasFeed: feed !== null, offers, offersById});
     }
   }
 
@@ -136,8 +161,12 @@ export function createOfferStore({
     activatedOffers = offers;
     store.setState({
       activationsByOfferId: keyBy(activations, ({offerId}) => offerId),
-      offersById: indexOffers(),
+      ...combineOffers(),
     });
+  });
+  today.subscribe(() => {
+    applyFeed(feed);
+    void sync.runTask(OFFER_TASK_NAME);
   });
   return store;
 }

@@ -11,6 +11,14 @@ import type {OfferDefinition, SeedProduct} from './offers/offerDefinition';
 import {SEED_RETAILERS} from './retailers';
 import {createSeedId} from './seedId';
 
+const AUTOMATIC_CATEGORIES: OfferCategory[] = [
+  'produce',
+  'bakery',
+  'beverages',
+  'snacks',
+];
+const BUDGETED_REDEMPTION_COUNT = 2000;
+
 /** Seeding replaces `imageKey`, `startsAt` and `endsAt`. */
 export interface SeedOffer extends OfferFields {
   id: string;
@@ -37,6 +45,12 @@ function createSeedOffer(
     ...buildOfferFields(),
     id: createSeedId('offer', serialNumber),
     category,
+    ...(cashBack && {
+      reviewMode: AUTOMATIC_CATEGORIES.includes(category)
+        ? 'automatic'
+        : 'manual',
+      budgetCents: fields.amountCents * BUDGETED_REDEMPTION_COUNT,
+    }),
     ...fields,
     cashBack,
     couponCode: cashBack ? null : `CP${482_000 + serialNumber * 311}`,

@@ -50,6 +50,10 @@ const importResultSchema = z.object({
   unchangedCount: z.int(),
   skippedCounts: z.record(skipReasonSchema, z.int()),
   ignoredColumns: z.array(z.string()),
+  /** The file's cash-back offers that have no budget, with the first titles. Absent if there are none. */
+  unbudgetedOffers: z
+    .object({count: z.int(), titles: z.array(z.string())})
+    .optional(),
   /** Nothing is written unless this is 0. */
   errorCount: z.int(),
   /** The first errors only. */
@@ -69,6 +73,19 @@ export const catalogImportSchema = z.object({
   createdAt: instantSchema,
 });
 export type CatalogImport = z.infer<typeof catalogImportSchema>;
+
+function describeUnbudgetedOffers({unbudgetedOffers}: ImportResult): string[] {
+  if (!unbudgetedOffers) {
+    return [];
+  }
+  const {count, titles} = unbudgetedOffers;
+  const otherCount = count - titles.length;
+  const otherText =
+    otherCount > 0 ? `; and ${formatCount(otherCount, 'other')}` : '';
+  return [
+    `${formatCount(count, 'cash-back offer has', 'cash-back offers have')} no budget: ${titles.join('; ')}${otherText}.`,
+  ];
+}
 
 /** Returns the outcome in one sentence, then one line for each kind of omission. */
 export function summarizeImport(
@@ -99,5 +116,6 @@ export function summarizeImport(
     ...(result.ignoredColumns.length > 0
       ? [`Columns ignored: ${result.ignoredColumns.join(', ')}.`]
       : []),
+    ...describeUnbudgetedOffers(result),
   ];
 }

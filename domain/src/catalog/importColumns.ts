@@ -119,6 +119,18 @@ export const IMPORT_COLUMNS = {
       headings: ['max_per_user', 'limit_per_shopper', 'limit'],
       description: 'Redemptions per shopper; 1 by default',
     },
+    budgetCents: {
+      headings: ['budget', 'budget_usd', 'total_budget'],
+      description: 'In dollars, like 5,000; empty or No limit for none',
+    },
+    maxActivationCount: {
+      headings: ['max_activations', 'max_activation_count', 'activation_limit'],
+      description: 'How many shoppers can activate it; empty for no limit',
+    },
+    reviewMode: {
+      headings: ['review_mode'],
+      description: 'Manual, the default, or Automatic',
+    },
     regions: {
       headings: ['regions', 'region', 'country'],
       description: "By default, the retailers' regions",

@@ -1,3 +1,4 @@
+export * from './budget';
 export * from './catalogImport';
 export * from './catalogPage';
 export * from './dealInput';

@@ -5,9 +5,10 @@ import {
   gtinSchema,
   idSchema,
   instantSchema,
+  MAX_AMOUNT_CENTS,
   parseAmountCents,
 } from '../common';
-import {OFFER_CATEGORIES, offerSchema} from '../offers';
+import {OFFER_CATEGORIES, OFFER_PHASES, offerSchema, REVIEW_MODES} from '../offers';
 import {barcodeListSchema} from './barcodeList';
 import {
   createLineSchema,
@@ -28,8 +29,12 @@ const MAX_OFFER_AMOUNT_CENTS = 10_000;
 const MAX_BARCODE_COUNT = 500;
 const MAX_RETAILER_COUNT = 500;
 const MAX_RECEIPT_IDENTIFIER_COUNT = 2000;
+const MAX_ACTIVATION_COUNT = 100_000_000;
 const COUNT_MESSAGE = 'Enter a whole number from 1 to 99';
 const AMOUNT_MESSAGE = `Enter an amount from $0.01 to ${formatCents(MAX_OFFER_AMOUNT_CENTS)}`;
+const BUDGET_MESSAGE = `Enter a budget up to ${formatCents(MAX_AMOUNT_CENTS)}, or "No limit"`;
+const ACTIVATION_COUNT_MESSAGE =
+  'Enter a whole number of shoppers, or leave it empty';
 
 const zonedTimeSchema = z.iso.datetime({offset: true});
 const countSchema = z
@@ -43,6 +48,26 @@ const countTextSchema = z
   .regex(/^\d+([.,]00?)?$/, COUNT_MESSAGE)
   .transform(text => parseInt(text, 10))
   .pipe(countSchema);
+const budgetSchema = z
+  .int(BUDGET_MESSAGE)
+  .min(1, BUDGET_MESSAGE)
+  .max(MAX_AMOUNT_CENTS, BUDGET_MESSAGE);
+const activationCountSchema = z
+  .int(ACTIVATION_COUNT_MESSAGE)
+  .min(1, ACTIVATION_COUNT_MESSAGE)
+  .max(MAX_ACTIVATION_COUNT, ACTIVATION_COUNT_MESSAGE);
+/** Accepts "5000", "5,000", "5 000" and "5000.0". Empty text is no limit. */
+const activationCountTextSchema = z
+  .string()
+  .trim()
+  .regex(
+    /^((\d+|[1-9]\d{0,2}([,\s]\d{3})+)([.,]00?)?)?$/,
+    ACTIVATION_COUNT_MESSAGE,
+  )
+  .transform(text =>
+    text ? parseInt(text.replace(/[,\s](?=\d{3})/g, ''), 10) : null,
+  )
+  .pipe(activationCountSchema.nullable());
 
 /** Accepts an instant, or a calendar date that `convertDate` converts to one. */
 function createBoundarySchema(
@@ -122,6 +147,10 @@ const offerFields = {
     .max(2000, 'Use at most 2,000 characters'),
   startsAt: createBoundarySchema(getDayStartInstant),
   endsAt: createBoundarySchema(getDayEndInstant),
+  // An update that omits one of the next three keeps the stored value.
+  reviewMode: z.enum(REVIEW_MODES, 'Enter Manual or Automatic').optional(),
+  budgetCents: budgetSchema.nullish(),
+  maxActivationCount: activationCountSchema.nullish(),
   /** Added to the stored identifiers, so that a save keeps those that reviewers added. */
   receiptTerms: receiptIdentifiersSchema,
 };
@@ -175,23 +204,39 @@ export const offerFormSchema = z
       .pipe(offerFields.amountCents),
     minQuantity: countTextSchema,
     maxPerUser: countTextSchema,
+    /** Null is an explicit "No limit"; empty text is refused. */
+    budgetCents: z
+      .string()
+      .transform(parseAmountCents)
+      .pipe(budgetSchema)
+      .nullable(),
+    maxActivationCount: activationCountTextSchema,
   })
   .superRefine(checkOffer);
-
-export const OFFER_PHASES = ['live', 'scheduled', 'ended'] as const;
-export type OfferPhase = (typeof OFFER_PHASES)[number];
 
 export const catalogOfferSchema = offerSchema.extend({
   couponCode: z.string().nullable(),
   revision: z.int(),
   phase: z.enum(OFFER_PHASES),
+  /** True in phase `ended` too, while shoppers keep a version with a later last day. */
+  isEndable: z.boolean(),
   activationCount: z.int(),
+  maxActivationCount: z.int().nullable(),
+  /** True once the activations have reached `maxActivationCount`. */
+  isFull: z.boolean(),
   redemptionCount: z.int(),
+  budgetCents: z.int().nullable(),
+  /** Credits, pending ones included, less reversals. */
   costCents: z.int(),
+  inReviewCents: z.int(),
+  /** The cost if every shopper who has activated the offer redeems it to their limit. */
+  worstCaseCents: z.int(),
 });
 export type CatalogOffer = z.infer<typeof catalogOfferSchema>;
 
 export const catalogOfferDetailSchema = catalogOfferSchema.extend({
+  /** The activations that keep an earlier version. */
+  earlierActivationCount: z.int(),
   receiptTerms: z.array(
     z.object({...receiptIdentifierSchema.shape, value: z.string()}),
   ),

@@ -1,16 +1,24 @@
 import {HOUR_MS, isCashBackRegion} from '../common';
 import type {Offer} from './offer';
+import {createPhaseGetter} from './offerPhase';
 
 const MAX_ACTIVATION_DELAY_MS = 72 * HOUR_MS;
 
 export type ActivationRefusal =
   'us_only' | 'offer_not_in_region' | 'offer_not_started' | 'offer_expired';
 
+const REFUSAL_BY_PHASE = {
+  scheduled: 'offer_not_started',
+  live: null,
+  ended: 'offer_expired',
+} as const;
+
 /** Returns why a user in `region` cannot activate `offer` at `activatedAt`, or null if they can. */
 export function findActivationRefusal(
   offer: Pick<Offer, 'cashBack' | 'regions' | 'startsAt' | 'endsAt'>,
   region: string,
   activatedAt: Date,
+  timeZone: string | undefined,
 ): ActivationRefusal | null {
   if (offer.cashBack && !isCashBackRegion(region)) {
     return 'us_only';
@@ -18,10 +26,7 @@ export function findActivationRefusal(
   if (!offer.regions.includes(region)) {
     return 'offer_not_in_region';
   }
-  if (activatedAt < new Date(offer.startsAt)) {
-    return 'offer_not_started';
-  }
-  return activatedAt > new Date(offer.endsAt) ? 'offer_expired' : null;
+  return REFUSAL_BY_PHASE[createPhaseGetter(activatedAt, timeZone)(offer)];
 }
 
 /**

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {centsSchema, idSchema, instantSchema} from '../common';
+import {centsSchema, idSchema, instantSchema, timeZoneSchema} from '../common';
 
 export const MAX_OFFER_PAGE_SIZE = 500;
 
@@ -23,6 +23,10 @@ export const OFFER_CATEGORIES = Object.keys(
 ) as OfferCategory[];
 export const offerCategorySchema = z.enum(OFFER_CATEGORIES);
 
+/** With `automatic`, the server approves a receipt on which nothing is in doubt. */
+export const REVIEW_MODES = ['manual', 'automatic'] as const;
+export type ReviewMode = (typeof REVIEW_MODES)[number];
+
 export const retailerSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -45,6 +49,8 @@ export const offerSchema = z.object({
   retailerIds: z.array(idSchema),
   regions: z.array(z.string()),
   cashBack: z.boolean(),
+  /** The default is for offers that a device saved without it. */
+  reviewMode: z.enum(REVIEW_MODES).default('manual'),
   terms: z.string(),
   startsAt: instantSchema,
   endsAt: instantSchema,
@@ -56,6 +62,7 @@ export const activationSchema = z.object({
   activatedAt: instantSchema,
   /** The offer's amount at activation, which later edits do not change. */
   amountCents: centsSchema,
+  /** Counts every account of the shopper's mailbox. */
   redeemedCount: z.int(),
   /** The code to show at checkout; null for a cash-back offer. */
   couponCode: z.string().nullable(),
@@ -66,5 +73,7 @@ export const activationOperationSchema = z.object({
   id: idSchema,
   offerId: idSchema,
   activatedAt: instantSchema,
+  /** The device's time zone, in which the offer's days are judged. */
+  timeZone: timeZoneSchema.optional(),
 });
 export type ActivationOperation = z.infer<typeof activationOperationSchema>;

@@ -43,7 +43,7 @@ export const offerRoutes = {
   },
   listActivations: {
     summary:
-      "List the user's activations that a receipt can still claim, with their offers",
+      "List the user's activations that a receipt can still claim, with their offers as activated",
     method: 'GET',
     path: '/offers/activations',
     access: 'user',
@@ -73,7 +73,7 @@ export const offerRoutes = {
     response: 'file',
   },
   getOffer: {
-    summary: 'Get an offer of any region',
+    summary: 'Get an offer of any region, as the user activated it if they have',
     method: 'GET',
     path: '/offers/:offerId',
     access: 'public',

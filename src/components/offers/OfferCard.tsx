@@ -21,8 +21,9 @@ interface OfferCardProps {
 
 function OfferCard({offer, note, onActivate}: OfferCardProps): ReactElement {
   const navigation = useNavigation();
-  const {activationAppearance, refusalMessage, amountText, expiryText} =
+  const {activationAppearance, refusalMessage, endMessage, amountText, periodText} =
     useOfferStatus(offer);
+  const caption = endMessage ?? refusalMessage ?? note;
   return (
     <Card containerStyle={styles.card} wrapperStyle={styles.content}>
       <Row isWrapping style={styles.row}>
@@ -41,8 +42,8 @@ function OfferCard({offer, note, onActivate}: OfferCardProps): ReactElement {
             <AppText numberOfLines={3}>{offer.title}</AppText>
             <AppText variant="caption" color="secondaryText">
               {offer.minQuantity > 1
-                ? `Buy ${offer.minQuantity} · ${expiryText}`
-                : expiryText}
+                ? `Buy ${offer.minQuantity} · ${periodText}`
+                : periodText}
             </AppText>
           </View>
         </Touchable>
@@ -60,9 +61,9 @@ function OfferCard({offer, note, onActivate}: OfferCardProps): ReactElement {
           )}
         </View>
       </Row>
-      {(refusalMessage ?? note) !== undefined && (
+      {caption !== undefined && (
         <AppText variant="caption" color="secondaryText">
-          {refusalMessage ?? note}
+          {caption}
         </AppText>
       )}
     </Card>

@@ -14,6 +14,7 @@ import {api} from '../../api';
 import CatalogList from './components/CatalogList';
 import ConfirmedAction from './components/ConfirmedAction';
 import type {TableColumn} from './components/DataTable';
+import BudgetMeter from './offers/BudgetMeter';
 import OfferDialog from './offers/OfferDialog';
 import {getOfferDates} from './offers/offerForm';
 import OfferThumbnail, {getOfferImageUrl} from './offers/OfferThumbnail';
@@ -26,6 +27,7 @@ const PHASE_CHIPS: Record<
   scheduled: {label: 'Scheduled', color: 'info'},
   ended: {label: 'Ended', color: 'default'},
 };
+const FULL_CHIP = {label: 'Full', color: 'warning'} as const;
 const PHASE_OPTIONS = OFFER_PHASES.map(value => ({
   value,
   label: PHASE_CHIPS[value].label,
@@ -34,7 +36,7 @@ const PHASE_OPTIONS = OFFER_PHASES.map(value => ({
 const COLUMNS: TableColumn<CatalogOffer>[] = [
   {
     heading: 'Offer',
-    renderCell: ({imageKey, title, category, cashBack}) => (
+    renderCell: ({imageKey, title, category, cashBack, reviewMode}) => (
       <Stack direction="row" spacing={1.5} sx={{alignItems: 'center'}}>
         <OfferThumbnail
           imageUrl={imageKey && getOfferImageUrl(imageKey)}
@@ -45,6 +47,7 @@ const COLUMNS: TableColumn<CatalogOffer>[] = [
           <Typography variant="body2" color="textSecondary">
             {OFFER_CATEGORY_LABELS[category]} ·{' '}
             {cashBack ? 'Cash back' : 'Checkout coupon'}
+            {cashBack && reviewMode === 'automatic' && ' · Automatic'}
           </Typography>
         </div>
       </Stack>
@@ -57,8 +60,8 @@ const COLUMNS: TableColumn<CatalogOffer>[] = [
   },
   {
     heading: 'Status',
-    renderCell: ({phase}) => (
-      <Chip size="small" variant="outlined" {...PHASE_CHIPS[phase]} />
+    renderCell: ({phase, isFull}) => (
+      <Chip size="small" variant="outlined" {...(isFull && phase === 'live' ? FULL_CHIP : PHASE_CHIPS[phase])} />
     ),
   },
   {
@@ -71,7 +74,11 @@ const COLUMNS: TableColumn<CatalogOffer>[] = [
   {
     heading: 'Activations',
     align: 'right',
-    renderCell: ({activationCount}) => activationCount.toLocaleString(),
+    renderCell: ({activationCount, maxActivationCount}) =>
+      [activationCount, maxActivationCount ?? []]
+        .flat()
+        .map(count => count.toLocaleString())
+        .join(' of '),
   },
   // A checkout coupon is redeemed at the retailer, which reports nothing back.
   {
@@ -81,12 +88,39 @@ const COLUMNS: TableColumn<CatalogOffer>[] = [
       cashBack ? redemptionCount.toLocaleString() : '–',
   },
   {
-    heading: 'Cost',
+    heading: 'Spent',
     align: 'right',
     renderCell: ({cashBack, costCents}) =>
       cashBack ? <b>{formatCents(costCents)}</b> : '–',
   },
+  {
+    heading: 'In review',
+    align: 'right',
+    renderCell: ({cashBack, inReviewCents}) =>
+      cashBack ? formatCents(inReviewCents) : '–',
+  },
+  {
+    heading: 'Worst case',
+    align: 'right',
+    renderCell: ({cashBack, worstCaseCents}) =>
+      cashBack ? formatCents(worstCaseCents) : '–',
+  },
+  {
+    heading: 'Budget',
+    align: 'right',
+    renderCell: offer => (offer.cashBack ? <BudgetMeter offer={offer} /> : '–'),
+  },
 ];
+
+function describeEnd({phase, cashBack, activationCount}: CatalogOffer): string {
+  if (phase === 'scheduled' && activationCount === 0) {
+    return 'It will not start. A new last day schedules it again.';
+  }
+  const remainingUse = cashBack
+    ? 'claim purchases made up to today'
+    : 'use their code today';
+  return `${phase === 'live' ? 'It leaves the app now.' : 'It still runs for shoppers who activated it before its dates changed.'} Shoppers who activated it are told, and can still ${remainingUse}.`;
+}
 
 export default function OffersPage(): ReactElement {
   return (
@@ -99,13 +133,13 @@ export default function OffersPage(): ReactElement {
       phaseOptions={PHASE_OPTIONS}
       fetchPage={api.catalog.listOffers}
       getName={row => row.title}
-      renderAction={({id, title, phase}) =>
-        phase !== 'ended' && (
+      renderAction={offer =>
+        offer.isEndable && (
           <ConfirmedAction
             verb="End"
-            recordName={title}
-            consequence="It leaves the app now. Shoppers who activated it can still claim purchases made up to today."
-            sendChange={() => api.catalog.endOffer({params: {id}})}
+            recordName={offer.title}
+            consequence={describeEnd(offer)}
+            sendChange={() => api.catalog.endOffer({params: {id: offer.id}})}
           />
         )
       }

@@ -7,12 +7,14 @@ import type {
 } from '@cartpenny/domain';
 import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
+import {selectBudgetUsage} from '../budgets';
+import {selectIsEndable} from '../offers';
 import {createSearchCondition, selectPage} from './pageQueries';
 
-type StoredReceiptIdentifier = Tables['offerReceiptIdentifiers'];
+type StoredReceiptIdentifier = ReceiptIdentifier & {offerId: string};
 
 function createPhaseExpression(now: Date): RawBuilder<OfferPhase> {
-  return sql`case when ends_at < ${now} then 'ended' when starts_at > ${now} then 'scheduled' else 'live' end`;
+  return sql`case when is_ended_early or ends_at < ${now} then 'ended' when starts_at > ${now} then 'scheduled' else 'live' end`;
 }
 
 function selectOffers(
@@ -24,16 +26,15 @@ function selectOffers(
     .selectAll()
     .select([
       createPhaseExpression(now).as('phase'),
+      selectIsEndable(now).as('isEndable'),
       sql<number>`(select count(*) from activations where offer_id = offers.id)`.as(
         'activationCount',
       ),
       sql<number>`(select coalesce(sum(redeemed_count), 0) from redemptions where offer_id = offers.id)`.as(
         'redemptionCount',
       ),
-      sql<number>`(select coalesce(sum(amount_cents), 0) from reward_entries where offer_id = offers.id)`.as(
-        'costCents',
-      ),
-    ]);
+    ])
+    .select(selectBudgetUsage(now));
 }
 
 /** Lists offers, most recently changed first. */
@@ -78,6 +79,40 @@ export function lockCatalogOffer(
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirst();
+}
+
+/** Counts the activations whose terms differ from those that a shopper would get now. An addition is no difference. */
+export async function countEarlierActivations(
+  database: Database,
+  offerId: string,
+): Promise<number> {
+  const {rows} = await sql<{count: number}>`
+    select count(*) from activations
+    join offer_versions kept on (kept.offer_id, kept.version) = (activations.offer_id, activations.offer_version)
+    join offers on offers.id = kept.offer_id
+    where offers.id = ${offerId} and not (
+      (activations.amount_cents, kept.title, kept.brand, kept.min_quantity, kept.max_per_user, kept.coupon_code, kept.terms)
+        is not distinct from
+      (offers.amount_cents, offers.title, offers.brand, offers.min_quantity, offers.max_per_user, offers.coupon_code, offers.terms)
+      and kept.product_barcodes <@ offers.product_barcodes and kept.retailer_ids <@ offers.retailer_ids
+      and kept.starts_at >= offers.starts_at and kept.ends_at <= offers.ends_at)`.execute(
+    database,
+  );
+  return rows[0]!.count;
+}
+
+export async function listUnbudgetedTitles(
+  database: Database,
+  offerIds: string[],
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('offers')
+    .select('title')
+    .where(sql<boolean>`id = any(${offerIds})`)
+    .where(sql<boolean>`cash_back and budget_cents is null`)
+    .orderBy('title')
+    .execute();
+  return rows.map(({title}) => title);
 }
 
 /** Maps each of `importKeys` that an offer has to that offer's id. */
@@ -128,15 +163,20 @@ function selectIdentifierValues(
     as identifier("offerId" uuid, "retailerId" uuid, kind text, value text)`;
 }
 
-/** Returns the offer id of each identifier that was not stored already. */
+/** Stores identifiers of their offers' current products. Returns the offer id of each one that was not stored already. */
 export async function insertReceiptIdentifiers(
   database: Database,
   identifiers: StoredReceiptIdentifier[],
 ): Promise<string[]> {
-  const {rows} = await sql<{offerId: string}>`
-    insert into offer_receipt_identifiers (offer_id, retailer_id, kind, value) ${selectIdentifierValues(identifiers)}
-    on conflict do nothing returning offer_id`.execute(database);
-  return rows.map(({offerId}) => offerId);
+  // xmax is 0 in a row that the statement inserted.
+  const {rows} = await sql<{offerId: string; isCreated: boolean}>`
+    insert into offer_receipt_identifiers as stored (offer_id, retailer_id, kind, value, offer_version)
+    select distinct identifier.*, version from (${selectIdentifierValues(identifiers)}) identifier
+    join offers on id = "offerId"
+    on conflict (offer_id, retailer_id, kind, value) do update set offer_version = excluded.offer_version
+    where stored.offer_version <> excluded.offer_version
+    returning offer_id, xmax = 0 as is_created`.execute(database);
+  return rows.filter(({isCreated}) => isCreated).map(({offerId}) => offerId);
 }
 
 export async function deleteReceiptIdentifiers(

@@ -1,13 +1,17 @@
 import {
   ApiError,
   createNotFoundError,
+  formatCents,
+  type CatalogOffer,
   type CatalogOfferDetail,
   type OfferInput,
   type OfferUpdate,
 } from '@cartpenny/domain';
+import {pick} from 'es-toolkit';
 import type {DatabaseContext} from '../../context';
 import type {Database} from '../../database/schema';
-import {isOfferImage} from '../offers';
+import {applyBudgets} from '../budgets';
+import {endOfferEarly, isOfferImage} from '../offers';
 import {
   applyChange,
   assertRetailersUsable,
@@ -15,6 +19,7 @@ import {
   type CatalogChange,
 } from './catalogChange';
 import {
+  countEarlierActivations,
   deleteReceiptIdentifiers,
   detachUpload,
   findCatalogOffer,
@@ -41,7 +46,7 @@ export async function getOfferDetail(
   if (!offer) {
     throw createNotFoundError('offer', id);
   }
-  return {...offer, receiptTerms: await listReceiptIdentifiers(database, id)};
+  return {...offer, earlierActivationCount: await countEarlierActivations(database, id), receiptTerms: await listReceiptIdentifiers(database, id)};
 }
 
 /** An offer's image is public, so it must be the admin's own upload and never a shopper's photo. */
@@ -63,14 +68,31 @@ async function attachReferences(
   }
 }
 
-function getAuditDetails({
-  amountCents,
-  minQuantity,
-  maxPerUser,
-  startsAt,
-  endsAt,
-}: OfferInput): Record<string, unknown> {
-  return {amountCents, minQuantity, maxPerUser, startsAt, endsAt};
+function getAuditDetails(input: OfferInput): Record<string, unknown> {
+  return pick(input, [
+    'amountCents',
+    'minQuantity',
+    'maxPerUser',
+    'startsAt',
+    'endsAt',
+    'reviewMode',
+    'budgetCents',
+    'maxActivationCount',
+  ]);
+}
+
+/** Refuses a restart that the budget would end again at once. */
+function assertBudgetRemains(
+  offer: CatalogOffer,
+  {budgetCents = offer.budgetCents}: OfferUpdate,
+): void {
+  const usedCents = offer.costCents + offer.inReviewCents;
+  if (budgetCents !== null && usedCents >= budgetCents) {
+    throw new FieldError(
+      'budgetCents',
+      `${formatCents(usedCents)} is spent or in review. Raise the budget to restart the offer`,
+    );
+  }
 }
 
 export function createOffer(
@@ -111,11 +133,8 @@ export function updateOffer(
     {...change, resourceName: 'offer', details: getAuditDetails(update)},
     async transaction => {
       await attachReferences(transaction, change.staffUserId, update);
-      const offer = await lockCatalogOffer(
-        transaction,
-        offerId,
-        context.clock.now(),
-      );
+      const now = context.clock.now();
+      const offer = await lockCatalogOffer(transaction, offerId, now);
       if (!offer) {
         return undefined;
       }
@@ -129,6 +148,15 @@ export function updateOffer(
       if (offer.cashBack !== update.cashBack && offer.activationCount > 0) {
         throw createTypeChangeError();
       }
+      const hasNewEnd = update.endsAt !== offer.endsAt;
+      if (hasNewEnd && !offer.isEndable && new Date(update.endsAt) >= now) {
+        assertBudgetRemains(offer, update);
+      }
+      await updateRecord(transaction, 'offers', offerId, {
+        ...columns,
+        ...(hasNewEnd && {isEndedEarly: false}),
+        editedAt: now,
+      });
       await deleteReceiptIdentifiers(
         transaction,
         removedReceiptTerms.map(identifier => ({...identifier, offerId})),
@@ -137,15 +165,12 @@ export function updateOffer(
         transaction,
         receiptTerms.map(identifier => ({...identifier, offerId})),
       );
-      return updateRecord(transaction, 'offers', offerId, {
-        ...columns,
-        ...(update.endsAt !== offer.endsAt && {isEndedEarly: false}),
-      });
+      await applyBudgets(transaction, [offerId], now);
+      return offer;
     },
   );
 }
 
-/** Removes the offer from the feed. Purchases up to today can still be claimed. */
 export function endOffer(
   context: DatabaseContext,
   change: Required<CatalogChange>,
@@ -156,16 +181,10 @@ export function endOffer(
     async transaction => {
       const now = context.clock.now();
       const offer = await lockCatalogOffer(transaction, change.id, now);
-      if (!offer || offer.phase === 'ended') {
-        return offer;
+      if (offer) {
+        await endOfferEarly(transaction, offer.id, now);
       }
-      // `endsAt` is inclusive.
-      const endsAt = new Date(now.getTime() - 1);
-      return updateRecord(transaction, 'offers', offer.id, {
-        startsAt: offer.phase === 'scheduled' ? endsAt : offer.startsAt,
-        endsAt,
-        isEndedEarly: true,
-      });
+      return offer;
     },
   );
 }

@@ -127,7 +127,7 @@ export async function isRetailerReferenced(
   id: string,
 ): Promise<boolean> {
   const {rows} = await sql`
-    select from offers where ${id} = any(retailer_ids)
+    select from offer_versions where ${id} = any(retailer_ids)
     union all select from receipts where retailer_id = ${id}
     limit 1`.execute(database);
   return rows.length > 0;

@@ -1,13 +1,22 @@
-import type {Activation} from '@cartpenny/domain';
+import type {Offer} from '@cartpenny/domain';
 import {sql, type Expression, type Insertable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
-import type {StoredUser} from '../auth';
+import {OFFER_COLUMNS} from './offerRepository';
 
 export type NewActivation = Insertable<Tables['activations']>;
 
-export type StoredActivation = Activation & {receivedAt: string};
+/** An activation with its offer's current columns. */
+export interface ActivationRow extends Offer {
+  couponCode: string | null;
+  version: number;
+  offerVersion: number;
+  activatedCents: number;
+  activatedAt: string;
+  receivedAt: string;
+  redeemedCount: number;
+}
 
-/** An existing activation keeps its time and amount. */
+/** An existing activation keeps its time and version. */
 export async function insertActivations(
   database: Database,
   activations: NewActivation[],
@@ -26,50 +35,85 @@ export async function insertActivations(
   }
 }
 
-type ActivationOwner = Pick<StoredUser, 'id' | 'authSubject'>;
-
-function selectActivations(
+export async function listFullOfferIds(
   database: Database,
-  user: ActivationOwner,
+  offerIds: string[],
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('offers')
+    .select('id')
+    .where(sql<boolean>`id = any(${offerIds}) and is_full`)
+    .execute();
+  return rows.map(({id}) => id);
+}
+
+export async function markFullOffers(
+  transaction: Database,
+  offerIds: string[],
+): Promise<void> {
+  await sql`
+    update offers set is_full = true
+    where id = any(${offerIds}) and not is_full
+      and max_activation_count <= (select count(*) from activations where offer_id = offers.id)`.execute(
+    transaction,
+  );
+}
+
+function selectActivationRows(
+  database: Database,
+  userId: string,
   condition: Expression<boolean>,
-): Promise<StoredActivation[]> {
+): Promise<ActivationRow[]> {
   return database
     .selectFrom('activations')
     .innerJoin('offers', 'offers.id', 'activations.offerId')
     .leftJoin('redemptions', join =>
       join
         .onRef('redemptions.offerId', '=', 'activations.offerId')
-        .on('authSubject', '=', user.authSubject),
+        .on(
+          'redemptions.authSubject',
+          '=',
+          sql<string>`(select coalesce(mailbox_subject, auth_subject) from users where id = ${userId})`,
+        ),
     )
+    .select(OFFER_COLUMNS.map(column => `offers.${column}` as const))
     .select([
-      'activations.offerId',
+      'couponCode',
+      'version',
+      'offerVersion',
+      'activations.amountCents as activatedCents',
       'activatedAt',
       'receivedAt',
-      'activations.amountCents',
-      'couponCode',
       sql<number>`coalesce(redeemed_count, 0)`.as('redeemedCount'),
     ])
-    .where('userId', '=', user.id)
+    .where('userId', '=', userId)
     .where(condition)
     .orderBy('activatedAt', 'desc')
     .execute();
 }
 
-/** Lists the user's activations of offers that end at or after `minEndsAt`, newest first. */
-export function listActivations(
+export function listActivationRows(
   database: Database,
-  user: ActivationOwner,
+  userId: string,
   minEndsAt: Date,
-): Promise<StoredActivation[]> {
-  return selectActivations(database, user, sql`offers.ends_at >= ${minEndsAt}`);
+): Promise<ActivationRow[]> {
+  return selectActivationRows(
+    database,
+    userId,
+    sql`${minEndsAt} <= (
+      select max(ends_at) from offer_versions
+      where offer_id = activations.offer_id and version >= activations.offer_version)`,
+  );
 }
 
-export async function findActivation(
+export function findActivationRows(
   database: Database,
-  user: ActivationOwner,
-  offerId: string,
-): Promise<StoredActivation | undefined> {
-  return (
-    await selectActivations(database, user, sql`offers.id = ${offerId}`)
-  )[0];
+  userId: string,
+  offerIds: string[],
+): Promise<ActivationRow[]> {
+  return selectActivationRows(
+    database,
+    userId,
+    sql`activations.offer_id = any(${offerIds})`,
+  );
 }

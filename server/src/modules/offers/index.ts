@@ -1,6 +1,30 @@
-export {findActivation, listActivations} from './activationRepository';
 export {listActivatedOffers} from './activationService';
-export {findOffers, isOfferImage, listRetailers} from './offerRepository';
+export {selectIsEndable} from './endRepository';
+export {endOfferEarly, offerJobHandlers} from './endService';
+export {
+  insertReceiptAlias,
+  listReceiptIdentifiers,
+} from './identifierRepository';
+export {assignMissingMailboxes, lockMailbox} from './mailboxService';
+export {
+  findOffers,
+  isOfferImage,
+  listOffersOnDate,
+  listRetailers,
+  lockLimitedOffers,
+} from './offerRepository';
 export {offerHandlers} from './offerRoutes';
 export type {OfferTables} from './offerTables';
+export {incrementRedeemedCount} from './redemptionRepository';
 export {assertRetailerExists, isRetailerMissing} from './retailerService';
+export {
+  findActivation,
+  findShopperOffers,
+  getMinClaimableEndsAt,
+  listActivations,
+  listShopperOffers,
+  type ActivatedOffer,
+  type ShopperOffer,
+  type StoredActivation,
+} from './shopperOffers';
+export {honoredUntil, selectActivatedTitle} from './versionRepository';

@@ -1,9 +1,9 @@
-import {offerSchema, type Offer} from '@cartpenny/domain';
+import {DAY_MS, getOfferEndDate, getOfferStartDate, offerSchema, type CalendarDate, type Offer} from '@cartpenny/domain';
 import {sql, type Selectable, type SelectQueryBuilder} from 'kysely';
 import {CURRENT_GENERATION} from '../../database/generation';
 import type {Database, Tables} from '../../database/schema';
 
-const OFFER_COLUMNS = offerSchema.keyof().options;
+export const OFFER_COLUMNS = offerSchema.keyof().options;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 interface FeedQuery {
@@ -17,13 +17,23 @@ interface FeedPageQuery extends FeedQuery {
   limit: number;
 }
 
-function selectCurrentOffers(
+/** Selects the region's offers that accept activations during their dates. */
+function selectOpenOffers(
   database: Database,
-  {region, now}: FeedQuery,
+  region: string,
 ): SelectQueryBuilder<Tables, 'offers', object> {
   return database
     .selectFrom('offers')
     .where(sql<boolean>`${region} = any(regions)`)
+    .where(sql<boolean>`not is_ended_early and not is_full`);
+}
+
+/** Selects the offers that are live in any time zone. The app keeps those of its own day. */
+function selectCurrentOffers(
+  database: Database,
+  {region, now}: FeedQuery,
+): SelectQueryBuilder<Tables, 'offers', object> {
+  return selectOpenOffers(database, region)
     .where(sql<boolean>`${now} between starts_at and ends_at`);
 }
 
@@ -37,6 +47,32 @@ export function listCurrentOffers(
     .orderBy('id')
     .limit(query.limit)
     .execute();
+}
+
+/** Lists the open cash-back offers that run on `date` in `timeZone`, at `retailerId` unless it is null. */
+export async function listOffersOnDate(
+  database: Database,
+  region: string,
+  date: CalendarDate,
+  timeZone: string,
+  retailerId: string | null,
+): Promise<Offer[]> {
+  // These bounds contain `date` in any time zone.
+  const minInstant = new Date(Date.parse(date) - DAY_MS).toISOString();
+  const maxInstant = new Date(Date.parse(date) + 2 * DAY_MS).toISOString();
+  const offers = await selectOpenOffers(database, region)
+    .select(OFFER_COLUMNS)
+    .where('cashBack', '=', true)
+    .where(sql<boolean>`retailer_ids @> ${retailerId ? [retailerId] : []}`)
+    .where('startsAt', '<', maxInstant)
+    .where('endsAt', '>', minInstant)
+    .execute();
+  return offers.filter(
+    ({startsAt, endsAt}) =>
+      (startsAt < minInstant ||
+        getOfferStartDate(startsAt, timeZone) <= date) &&
+      (endsAt > maxInstant || getOfferEndDate(endsAt, timeZone) >= date),
+  );
 }
 
 export async function calculateFeedVersion(
@@ -62,6 +98,43 @@ export function findOffers(
     .select(OFFER_COLUMNS)
     .where(sql<boolean>`id = any(${offerIds})`)
     .execute();
+}
+
+/** True if the offer was ended before it started, so that its dates never applied. */
+export async function isOfferCanceled(
+  database: Database,
+  offerId: string,
+): Promise<boolean> {
+  const {rows} = await sql`
+    select from offers join offer_versions on (offer_id, offer_versions.version) = (id, offers.version)
+    where id = ${offerId} and offer_versions.ends_at < offers.ends_at`.execute(
+    database,
+  );
+  return rows.length > 0;
+}
+
+/**
+ * Locks a limit of each offer that has one, and returns those offers' ids.
+ * The locks are advisory, because an import holds the offers' rows for its whole duration.
+ */
+export async function lockLimitedOffers(
+  transaction: Database,
+  limitColumn: 'budgetCents' | 'maxActivationCount',
+  offerIds: string[],
+): Promise<string[]> {
+  const rows = await transaction
+    .selectFrom('offers')
+    .select([
+      'id',
+      sql`pg_advisory_xact_lock(hashtext(${limitColumn}), hashtext(id::text))`.as(
+        'lock',
+      ),
+    ])
+    .where(sql<boolean>`id = any(${offerIds})`)
+    .where(limitColumn, 'is not', null)
+    .orderBy('id')
+    .execute();
+  return rows.map(({id}) => id);
 }
 
 export async function isOfferImage(

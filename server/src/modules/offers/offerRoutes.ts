@@ -3,11 +3,12 @@ import type {RouteHandlers} from '../../http/routeHandler';
 import {activateOffers, listActivatedOffers} from './activationService';
 import {
   calculateFeedVersion,
-  findOffers,
+  isOfferCanceled,
   isOfferImage,
   listCurrentOffers,
   listRetailers,
 } from './offerRepository';
+import {findShopperOffers} from './shopperOffers';
 
 export const offerHandlers: RouteHandlers<'offers'> = {
   async listOffers({database, clock}, {user, query}) {
@@ -40,9 +41,12 @@ export const offerHandlers: RouteHandlers<'offers'> = {
     return {filePath: mediaStorage.getImagePath(key), isPublic: true};
   },
 
-  async getOffer({database}, {params: {offerId}}) {
-    const [offer] = await findOffers(database, [offerId]);
-    if (!offer) {
+  async getOffer({database}, {user, params: {offerId}}) {
+    const [offer] = await findShopperOffers(database, user?.id, [offerId]);
+    if (
+      !offer ||
+      (!offer.activation && (await isOfferCanceled(database, offerId)))
+    ) {
       throw createNotFoundError('offer', offerId);
     }
     return offer;

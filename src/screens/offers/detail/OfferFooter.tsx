@@ -1,6 +1,6 @@
-import {isCashBackRegion, type Offer} from '@cartpenny/domain';
+import {isCashBackRegion, SECOND_MS, type Offer} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppButton from '../../../components/AppButton';
 import AddToListSheet from '../../../components/lists/AddToListSheet';
@@ -10,6 +10,9 @@ import Row from '../../../components/Row';
 import ScreenFooter from '../../../components/ScreenFooter';
 import {useAppStore} from '../../../context/RuntimeContext';
 import type {ActivateOffers} from '../../../hooks/useOfferActivation';
+
+/** "Add receipt" takes the position of "Activate" only after this, so that a double tap cannot press it. */
+const CONFIRMATION_DURATION_MS = SECOND_MS;
 
 interface OfferFooterProps {
   offer: Offer;
@@ -22,12 +25,20 @@ export default function OfferFooter({
 }: OfferFooterProps): ReactElement {
   const navigation = useNavigation();
   const region = useAppStore('session', state => state.region);
-  const {activation, refusalMessage} = useOfferStatus(offer);
+  const {activation, isClaimable, refusalMessage, endMessage} = useOfferStatus(offer);
   const [isListSheetOpen, setIsListSheetOpen] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  useEffect(() => {
+    const timer = isConfirming
+      ? setTimeout(() => setIsConfirming(false), CONFIRMATION_DURATION_MS)
+      : undefined;
+    return () => clearTimeout(timer);
+  }, [isConfirming]);
+  const message = endMessage ?? refusalMessage;
   return (
     <ScreenFooter>
-      {refusalMessage !== null && (
-        <Notice tone="warning" message={refusalMessage} />
+      {message !== null && (
+        <Notice tone={endMessage ? 'info' : 'warning'} message={message} />
       )}
       {activation?.isWaiting && (
         <Notice
@@ -46,25 +57,27 @@ export default function OfferFooter({
           style={styles.button}
           onPress={() => setIsListSheetOpen(true)}
         />
-        {!activation && (
+        {(!activation || isConfirming) && (
           <AppButton
-            title="Activate"
-            isDisabled={refusalMessage !== null}
+            title={activation ? 'Done' : 'Activate'}
+            icon={activation && 'check-circle'}
+            isDisabled={activation !== undefined || refusalMessage !== null}
             style={styles.button}
-            onPress={() => onActivate([offer])}
+            onPress={() => {
+              setIsConfirming(true);
+              void onActivate([offer]);
+            }}
           />
         )}
-        {offer.cashBack &&
-          activation &&
-          activation.redeemedCount < offer.maxPerUser && (
-            <AppButton
-              title="Add receipt"
-              icon="photo-camera"
-              isDisabled={!isCashBackRegion(region)}
-              style={styles.button}
-              onPress={() => navigation.navigate('ReceiptCapture')}
-            />
-          )}
+        {isClaimable && !isConfirming && (
+          <AppButton
+            title="Add receipt"
+            icon="photo-camera"
+            isDisabled={!isCashBackRegion(region)}
+            style={styles.button}
+            onPress={() => navigation.navigate('ReceiptCapture')}
+          />
+        )}
       </Row>
       {isListSheetOpen && (
         <AddToListSheet

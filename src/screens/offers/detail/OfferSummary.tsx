@@ -3,6 +3,7 @@ import {
   formatCount,
   formatDate,
   getOfferEndDate,
+  getOfferStartDate,
   OFFER_CATEGORY_LABELS,
   type Offer,
 } from '@cartpenny/domain';
@@ -19,10 +20,10 @@ import {useDevice} from '../../../context/RuntimeContext';
 import CouponCode from './CouponCode';
 
 export default function OfferSummary({offer}: {offer: Offer}): ReactElement {
-  const {activation, activationAppearance, amountText, expiryText} =
+  const {activation, activationAppearance, phase, amountText, periodText} =
     useOfferStatus(offer);
-  const {clock, locale} = useDevice();
-  const isExpired = new Date(offer.endsAt) < clock.now();
+  const timeZone = useDevice().locale.getTimeZone();
+  const isExpired = phase === 'ended';
   const limitText = `${offer.maxPerUser} per person`;
   return (
     <Card>
@@ -41,7 +42,7 @@ export default function OfferSummary({offer}: {offer: Offer}): ReactElement {
           </AppText>
           <StatusLabel
             {...((!isExpired && activationAppearance) || {
-              title: expiryText,
+              title: periodText,
               tone: 'neutral',
             })}
           />
@@ -61,15 +62,27 @@ export default function OfferSummary({offer}: {offer: Offer}): ReactElement {
             : limitText
         }
       />
+      {phase === 'scheduled' && (
+        <DetailRow
+          label="First day"
+          value={formatDate(getOfferStartDate(offer.startsAt, timeZone))}
+        />
+      )}
       <DetailRow
         label="Valid through"
-        value={formatDate(getOfferEndDate(offer.endsAt, locale.getTimeZone()))}
+        value={formatDate(getOfferEndDate(offer.endsAt, timeZone))}
       />
       {offer.cashBack && (
+        <>
         <DetailRow
           label="Processing time"
+          value={offer.reviewMode === 'automatic' ? 'Usually seconds' : 'Usually 1–2 days'}
+        />
+        <DetailRow
+          label="Available"
           value={`${CLEARING_PERIOD_HOURS} hours after approval`}
         />
+        </>
       )}
     </Card>
   );

@@ -12,6 +12,10 @@ import RowGroup from '../../../components/RowGroup';
 export default function RedemptionSteps({offer}: {offer: Offer}): ReactElement {
   const {activation} = useOfferStatus(offer);
   const amount = formatCents((activation ?? offer).amountCents);
+  const reviewText =
+    offer.reviewMode === 'automatic'
+      ? 'A person checks your first receipt. After that, most are approved automatically.'
+      : 'A person checks each receipt.';
   return (
     <RowGroup title="How it works">
       <MenuRow icon="touch-app" title="1. Activate before you shop" />
@@ -23,7 +27,7 @@ export default function RedemptionSteps({offer}: {offer: Offer}): ReactElement {
         <MenuRow
           icon="receipt-long"
           title="3. Add your receipt"
-          subtitle={`Send it within ${RECEIPT_WINDOW_DAYS} days to get ${amount}.`}
+          subtitle={`Send it within ${RECEIPT_WINDOW_DAYS} days to get ${amount}. ${reviewText}`}
         />
       ) : (
         <MenuRow

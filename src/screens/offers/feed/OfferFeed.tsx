@@ -1,11 +1,13 @@
 import {
   EMPTY_OFFER_FILTER,
   filterOffers,
+  getOfferEndDate,
   sortOffers,
   type Offer,
   type OfferFilter,
   type OfferSort,
 } from '@cartpenny/domain';
+import {partition} from 'es-toolkit/array/partition';
 import {
   useCallback,
   useDeferredValue,
@@ -14,16 +16,18 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {FlatList} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {layoutStyles} from '../../../components/layoutStyles';
 import LoadState from '../../../components/LoadState';
 import OfferCard from '../../../components/offers/OfferCard';
+import RefusedActivations from '../../../components/offers/RefusedActivations';
 import OfflineBanner from '../../../components/OfflineBanner';
 import SearchField from '../../../components/SearchField';
 import StateView from '../../../components/StateView';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useAppStore, useDevice} from '../../../context/RuntimeContext';
 import {useOfferActivation} from '../../../hooks/useOfferActivation';
 import {useOfferMatcher} from '../../../hooks/useOfferMatcher';
+import {useToday} from '../../../hooks/useToday';
 import SectionToolbar from '../SectionToolbar';
 import {useOfferSync} from '../useOfferSync';
 import FeedHeader from './FeedHeader';
@@ -41,19 +45,27 @@ function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
   );
   const matcher = useOfferMatcher();
   const offersById = useAppStore('offers', state => state.offersById);
-  // An activated offer can be outside the feed: opened by a link, or ended but still claimable.
+  const today = useToday();
+  const timeZone = useDevice().locale.getTimeZone();
+  const sortedOffers = useMemo(() => sortOffers(offers, sort), [offers, sort]);
+  // An activated offer can be outside the feed: of another region, or ended, which puts it last.
   const sourceOffers = useMemo(
-    () => (isActivatedOnly ? Object.values(offersById) : offers),
-    [isActivatedOnly, offers, offersById],
-  );
-  const sortedOffers = useMemo(
-    () => sortOffers(sourceOffers, sort),
-    [sourceOffers, sort],
+    () =>
+      isActivatedOnly
+        ? partition(
+            sortOffers(
+              Object.keys(activations).flatMap(id => offersById[id] ?? []),
+              sort,
+            ),
+            ({endsAt}) => getOfferEndDate(endsAt, timeZone) >= today,
+          ).flat()
+        : sortedOffers,
+    [activations, isActivatedOnly, offersById, sort, sortedOffers, timeZone, today],
   );
   return useMemo(
     () =>
       filterOffers(
-        sortedOffers,
+        sourceOffers,
         {query, category, retailerId, isActivatedOnly},
         activations,
         query.length >= MIN_PRODUCT_NAME_LENGTH
@@ -67,17 +79,21 @@ function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
       matcher,
       query,
       retailerId,
-      sortedOffers,
+      sourceOffers,
     ],
   );
 }
 
 export default function OfferFeed(): ReactElement {
   const hasFeed = useAppStore('offers', state => state.hasFeed);
-  const hasOffers = useAppStore('offers', state => state.offers.length > 0);
   const hasActivations = useAppStore(
     'offers',
     state => Object.keys(state.activationsByOfferId).length > 0,
+  );
+  // An ended offer that can still be claimed is under Activated only.
+  const hasOffers = useAppStore(
+    'offers',
+    state => state.offers.length > 0 || (hasFeed && hasActivations),
   );
   const sync = useOfferSync();
   const handleActivate = useOfferActivation();
@@ -172,8 +188,10 @@ export default function OfferFeed(): ReactElement {
         keyboardShouldPersistTaps="handled"
         refreshing={sync.isRefreshing}
         onRefresh={sync.refresh}
-        ListHeaderComponent={
-          hasOffers ? (
+        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={<>
+          <RefusedActivations />
+          {hasOffers && (
             <FeedHeader
               offerCount={visibleOffers.length}
               retailerId={filter.retailerId}
@@ -181,10 +199,12 @@ export default function OfferFeed(): ReactElement {
               onRetailerChange={retailerId => handleFilterChange({retailerId})}
               onSortChange={setSort}
             />
-          ) : null
+          )}</>
         }
         ListEmptyComponent={renderEmptyState()}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({header: {gap: 10}});

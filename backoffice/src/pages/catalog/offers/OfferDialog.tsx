@@ -20,6 +20,7 @@ import {createFormValues, createOfferUpdate} from './offerForm';
 import OfferFields from './OfferFields';
 import OfferImageField, {IMAGE_MUTATION_KEY} from './OfferImageField';
 import OfferPreview from './OfferPreview';
+import OfferUsage from './OfferUsage';
 
 function OfferForm({
   row: offer,
@@ -54,12 +55,7 @@ function OfferForm({
             </Typography>
             <OfferPreview control={control} />
             <OfferImageField control={control} />
-            {Boolean(offer?.activationCount) && (
-              <Typography variant="body2" color="textSecondary">
-                Shoppers who have already activated this offer keep the amount
-                that they saw.
-              </Typography>
-            )}
+            {offer && <OfferUsage offer={offer} />}
           </Stack>
         </Box>
       )}

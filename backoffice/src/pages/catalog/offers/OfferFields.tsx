@@ -5,6 +5,7 @@ import FormTextField from '../../../components/FormTextField';
 import {REGION_OPTIONS, useRetailerOptions} from '../catalogQueries';
 import FieldRow, {DATE_FIELD_PROPS} from '../components/FieldRow';
 import FormOptionField from '../components/FormOptionField';
+import BudgetFields from './BudgetFields';
 import type {OfferFormProps} from './offerForm';
 import ReceiptIdentifierFields from './ReceiptIdentifierFields';
 import RewardFields from './RewardFields';
@@ -54,6 +55,10 @@ export default function OfferFields({control}: OfferFormProps): ReactElement {
       </Typography>
       <RewardFields control={control} />
       <Typography variant="h2" component="h3">
+        Limits and review
+      </Typography>
+      <BudgetFields control={control} />
+      <Typography variant="h2" component="h3">
         Where and when
       </Typography>
       <FormOptionField
@@ -79,7 +84,7 @@ export default function OfferFields({control}: OfferFormProps): ReactElement {
           control={control}
           name="endsAt"
           label="Last day"
-          helperText="Includes the whole day in every time zone"
+          helperText="Until midnight in each shopper's time zone"
           {...DATE_FIELD_PROPS}
         />
       </FieldRow>

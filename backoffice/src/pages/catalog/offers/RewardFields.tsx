@@ -1,8 +1,8 @@
-import {InputAdornment, MenuItem, TextField} from '@mui/material';
+import {MenuItem, TextField} from '@mui/material';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import FormTextField from '../../../components/FormTextField';
-import FieldRow from '../components/FieldRow';
+import FieldRow, {DOLLAR_FIELD_PROPS} from '../components/FieldRow';
 import type {OfferFormProps} from './offerForm';
 
 export default function RewardFields({control}: OfferFormProps): ReactElement {
@@ -11,6 +11,7 @@ export default function RewardFields({control}: OfferFormProps): ReactElement {
     fieldState: {error},
   } = useController({control, name: 'cashBack'});
   const {field: couponCode} = useController({control, name: 'couponCode'});
+  const {field: budget} = useController({control, name: 'budgetCents'});
   return (
     <>
       <FieldRow>
@@ -23,7 +24,9 @@ export default function RewardFields({control}: OfferFormProps): ReactElement {
           error={error !== undefined}
           helperText={error?.message}
           onChange={event => {
-            cashBack.onChange(event.target.value === 'cash_back');
+            const isCashBack = event.target.value === 'cash_back';
+            cashBack.onChange(isCashBack);
+            budget.onChange(isCashBack ? '' : null);
             couponCode.onChange('');
           }}>
           <MenuItem value="cash_back">Cash back</MenuItem>
@@ -33,13 +36,7 @@ export default function RewardFields({control}: OfferFormProps): ReactElement {
           control={control}
           name="amountCents"
           label="Amount"
-          slotProps={{
-            input: {
-              startAdornment: (
-                <InputAdornment position="start">$</InputAdornment>
-              ),
-            },
-          }}
+          {...DOLLAR_FIELD_PROPS}
         />
         <FormTextField
           control={control}

@@ -7,9 +7,9 @@ import {
   getOfferEndDate,
   getOfferStartDate,
   type CatalogOfferDetail,
-  type Offer,
   type offerFormSchema,
   type OfferInput,
+  type OfferPeriod,
   type OfferUpdate,
   type ReceiptIdentifier,
 } from '@cartpenny/domain';
@@ -20,7 +20,6 @@ const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 const DEFAULT_DURATION_DAYS = 30;
 
 type OfferFormValues = z.input<typeof offerFormSchema>;
-type OfferPeriod = Pick<Offer, 'startsAt' | 'endsAt'>;
 
 export interface OfferFormProps {
   control: Control<OfferFormValues, unknown, OfferInput>;
@@ -47,6 +46,8 @@ export function createFormValues(
       amountCents: formatDecimalAmount(offer.amountCents),
       minQuantity: String(offer.minQuantity),
       maxPerUser: String(offer.maxPerUser),
+      budgetCents: offer.budgetCents === null ? null : formatDecimalAmount(offer.budgetCents),
+      maxActivationCount: String(offer.maxActivationCount ?? ''),
     };
   }
   const today = getCalendarDate(new Date(), TIME_ZONE);
@@ -58,6 +59,9 @@ export function createFormValues(
     amountCents: '',
     minQuantity: '1',
     maxPerUser: '1',
+    budgetCents: '',
+    maxActivationCount: '',
+    reviewMode: 'manual',
     retailerIds: [],
     regions: [DEFAULT_REGION],
     cashBack: true,

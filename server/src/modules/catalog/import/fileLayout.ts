@@ -1,6 +1,7 @@
 import type {
   CalendarDate,
   ImportColumn,
+  ImportResult,
   Retailer,
   RetailerInput,
   SkipReason,
@@ -28,6 +29,9 @@ export interface RowImporter<
 
 export interface ImportScope {
   transaction: Database;
+  now: Date;
+  /** An importer adds the findings that only its kind of record has. */
+  result: ImportResult;
   retailers: (Retailer & RetailerInput)[];
   /** The fields that the file has columns for. An update leaves the others unchanged. */
   presentFields: string[];

@@ -41,19 +41,22 @@ async function writeRows(
   transaction: Database,
   chunks: AsyncIterable<Uint8Array>,
   {kind, encoding, dateOrder}: ImportOptions,
+  now: Date,
 ): Promise<ImportResult> {
   const {header, rows} = await openCsv(chunks, encoding, LAYOUTS_BY_KIND[kind]);
   const dateParser = new DateParser(header, dateOrder);
-  const importer = await header.layout.createImporter({
-    transaction,
-    retailers: await listRetailers(transaction),
-    presentFields: [...header.columnIndexes.keys()],
-    parseDateCell: (field, cell) => dateParser.parseCell(field, cell),
-  });
   const result = {
     ...createEmptyResult(),
     ignoredColumns: listIgnoredColumns(header),
   };
+  const importer = await header.layout.createImporter({
+    transaction,
+    now,
+    result,
+    retailers: await listRetailers(transaction),
+    presentFields: [...header.columnIndexes.keys()],
+    parseDateCell: (field, cell) => dateParser.parseCell(field, cell),
+  });
   const validator = new RowValidator(header, importer, result);
 
   async function writeBatch(records: KeyedRecord[]): Promise<void> {
@@ -114,7 +117,7 @@ export async function importCatalog(
       transaction,
       kind === 'retailers' ? 'share row exclusive' : 'share',
     );
-    const result = await writeRows(transaction, chunks, options);
+    const result = await writeRows(transaction, chunks, options, clock.now());
     if (!isDryRun && result.errorCount === 0) {
       const {rowCount, createdCount, updatedCount} = result;
       await recordAuditEntry(transaction, {

@@ -10,6 +10,8 @@ interface Upsert<Field extends string> {
   insertedFields: readonly Field[];
   /** An existing row keeps its other values. */
   updatedFields: string[];
+  /** Set in a row that `updatedFields` change, and no change in themselves. */
+  timestampFields?: Field[];
   /** SQL expressions that an update uses in place of the record's values. */
   updateExpressions?: Partial<Record<Field, string>>;
 }
@@ -34,6 +36,7 @@ export async function upsertRecords<Field extends string>(
     conflictTarget,
     insertedFields,
     updatedFields,
+    timestampFields = [],
     updateExpressions,
   }: Upsert<Field>,
   records: Record<NoInfer<Field>, unknown>[],
@@ -47,20 +50,19 @@ export async function upsertRecords<Field extends string>(
     ),
   );
   const fields = insertedFields.filter(field => updatedFields.includes(field));
-  const newValues = sql.join(
-    fields.map(field => {
-      const expression = updateExpressions?.[field];
-      return expression ? sql.raw(expression) : sql.ref(`excluded.${field}`);
-    }),
-  );
+  const assignedFields = [...fields, ...timestampFields];
+  const getNewValue = (field: Field): RawBuilder<unknown> => {
+    const expression = updateExpressions?.[field];
+    return expression ? sql.raw(expression) : sql.ref(`excluded.${field}`);
+  };
   // xmax is 0 in a row that the statement inserted.
   const result = await sql<WrittenRow>`
     insert into ${sql.table(table)} as stored (${joinReferences(insertedFields)})
     select ${joinReferences(insertedFields)}
     from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})
     on conflict (${sql.raw(conflictTarget)}) do update
-    set (${joinReferences(fields)}) = row(${newValues})
-    where row(${joinReferences(fields, 'stored.')}) is distinct from row(${newValues})
+    set (${joinReferences(assignedFields)}) = row(${sql.join(assignedFields.map(getNewValue))})
+    where row(${joinReferences(fields, 'stored.')}) is distinct from row(${sql.join(fields.map(getNewValue))})
     returning id, xmax = 0 as is_created`.execute(transaction);
   return result.rows;
 }

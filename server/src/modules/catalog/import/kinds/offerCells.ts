@@ -23,6 +23,7 @@ export type OfferField = keyof typeof IMPORT_COLUMNS.offers;
 type OfferCells = Record<OfferField, string>;
 
 const ZONED_TIME_PATTERN = /^[\d-]{10}T[\d:.]+(Z|[+-]\d\d:\d\d)$/;
+const NO_LIMIT_KEYS = ['nolimit', 'none', 'unlimited'];
 const IDENTIFIER_KIND_BY_FIELD = {
   receiptAliases: 'alias',
   itemNumbers: 'item_number',
@@ -57,6 +58,13 @@ function parseCashBack({cashBack, couponCode}: OfferCells): boolean {
     throw new FieldError('cashBack', 'Enter Cash back or Coupon');
   }
   return isCashBack;
+}
+
+/** Returns null for a cell that sets no limit. */
+function parseLimitCell(cell: string): string | null {
+  return cell === '' || NO_LIMIT_KEYS.includes(createNameKey(cell))
+    ? null
+    : cell;
 }
 
 function parseRetailers(
@@ -121,6 +129,10 @@ export function parseOfferCells(
     cashBack: parseCashBack(cells),
     minQuantity: cells.minQuantity || '1',
     maxPerUser: cells.maxPerUser || '1',
+    reviewMode:
+      cells.reviewMode.toLowerCase().replace(/^auto$/, 'automatic') || 'manual',
+    budgetCents: parseLimitCell(cells.budgetCents),
+    maxActivationCount: parseLimitCell(cells.maxActivationCount) ?? '',
     retailerIds: retailers.map(({id}) => id),
     regions: cells.regions
       ? parseRegionsCell(cells.regions)

@@ -1,13 +1,16 @@
 import {
   IMPORT_COLUMNS,
   offerInputSchema,
+  type ImportResult,
   type OfferInput,
 } from '@cartpenny/domain';
+import {applyBudgets} from '../../../budgets';
 import {createTypeChangeError} from '../../catalogOfferService';
 import {
   findActivatedOfferTypes,
   findOfferIds,
   insertReceiptIdentifiers,
+  listUnbudgetedTitles,
 } from '../../catalogOfferRepository';
 import {createOfferKey} from '../../importKeys';
 import {RetailerIndex} from '../../retailerIndex';
@@ -25,9 +28,23 @@ type OfferRecord = OfferInput & KeyedRecord;
 const OFFER_FIELDS = offerInputSchema.keyof().exclude(['receiptTerms']).options;
 /** These determine each other, so they change together. */
 const TYPE_FIELDS = ['cashBack', 'couponCode'];
+const MAX_REPORTED_TITLE_COUNT = 20;
+
+function reportUnbudgetedOffers(
+  result: ImportResult,
+  batchTitles: string[],
+): void {
+  const {count = 0, titles = []} = result.unbudgetedOffers ?? {};
+  if (batchTitles.length > 0) {
+    result.unbudgetedOffers = {
+      count: count + batchTitles.length,
+      titles: [...titles, ...batchTitles].slice(0, MAX_REPORTED_TITLE_COUNT),
+    };
+  }
+}
 
 async function writeOffers(
-  {transaction, presentFields}: ImportScope,
+  {transaction, now, result, presentFields}: ImportScope,
   records: OfferRecord[],
 ): Promise<WriteCounts> {
   const writtenRows = await upsertRecords(
@@ -35,7 +52,8 @@ async function writeOffers(
     {
       table: 'offers',
       conflictTarget: 'import_key',
-      insertedFields: [...OFFER_FIELDS, 'importKey'],
+      insertedFields: [...OFFER_FIELDS, 'importKey', 'editedAt'],
+      timestampFields: ['editedAt'],
       updatedFields: presentFields.flatMap(field =>
         TYPE_FIELDS.includes(field) ? TYPE_FIELDS : field,
       ),
@@ -46,7 +64,7 @@ async function writeOffers(
           'case when stored.is_ended_early then stored.ends_at else excluded.ends_at end',
       },
     },
-    records,
+    records.map(record => ({...record, editedAt: now})),
   );
   const offerIds = await findOfferIds(
     transaction,
@@ -61,9 +79,15 @@ async function writeOffers(
       })),
     ),
   );
+  const writtenIds = writtenRows.map(({id}) => id);
+  await applyBudgets(transaction, writtenIds, now);
+  reportUnbudgetedOffers(
+    result,
+    await listUnbudgetedTitles(transaction, [...offerIds.values()]),
+  );
   const {createdCount} = countWrites(writtenRows);
   const changedIds = new Set([
-    ...writtenRows.map(({id}) => id),
+    ...writtenIds,
     ...idsWithNewIdentifiers,
   ]);
   return {createdCount, updatedCount: changedIds.size - createdCount};

@@ -1,0 +1,92 @@
+import type {BudgetUsage} from '@cartpenny/domain';
+import {sql, type AliasedRawBuilder} from 'kysely';
+import type {Database, Tables} from '../../database/schema';
+import {getMinClaimableEndsAt, honoredUntil} from '../offers';
+
+export interface OfferBudget extends BudgetUsage {
+  id: string;
+  title: string;
+}
+
+const offerCredits = sql`from reward_entries credit where credit.offer_id = offers.id and credit.reversed_at is null`;
+
+const costCents = sql<number>`(select coalesce(sum(credit.amount_cents), 0) ${offerCredits})`;
+
+const inReviewCents = sql<number>`(
+  select coalesce(sum(activations.amount_cents), 0) from receipt_claims
+  join receipts on receipts.id = receipt_claims.receipt_id
+  join activations on (activations.user_id, activations.offer_id) = (receipts.user_id, offers.id)
+  where receipt_claims.offer_id = offers.id and receipt_claims.result = 'pending')`;
+
+/** Every activation redeemed to its limit, and the credits of deleted accounts, which have no activation. */
+const maxCostCents = sql<number>`(
+  select coalesce(sum(activations.amount_cents * offer_versions.max_per_user), 0) from activations
+  join offer_versions using (offer_id)
+  where offer_id = offers.id and offer_versions.version = activations.offer_version
+) + (
+  select coalesce(sum(credit.amount_cents), 0) ${offerCredits}
+    and credit.user_id not in (select user_id from activations where offer_id = offers.id))`;
+
+/** The money figures of the selected row of `offers`. */
+export function selectBudgetUsage(
+  now: Date,
+): [AliasedRawBuilder<number, 'costCents'>, AliasedRawBuilder<number, 'inReviewCents'>, AliasedRawBuilder<number, 'worstCaseCents'>] {
+  return [
+    costCents.as('costCents'),
+    inReviewCents.as('inReviewCents'),
+    sql<number>`case when cash_back and ${honoredUntil} >= ${getMinClaimableEndsAt(now)}
+      then ${maxCostCents} else ${costCents} + ${inReviewCents} end`.as(
+      'worstCaseCents',
+    ),
+  ];
+}
+
+/** Omits the offers that have no budget. */
+export function listBudgets(
+  database: Database,
+  offerIds: string[],
+): Promise<OfferBudget[]> {
+  return database
+    .selectFrom('offers')
+    .select([
+      'id',
+      'title',
+      'budgetCents',
+      costCents.as('costCents'),
+      inReviewCents.as('inReviewCents'),
+    ])
+    .where(sql<boolean>`id = any(${offerIds})`)
+    .where('budgetCents', 'is not', null)
+    .$narrowType<{budgetCents: number}>()
+    .orderBy('id')
+    .execute();
+}
+
+export function listAdmins(
+  database: Database,
+): Promise<{id: string; email: string}[]> {
+  return database
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where(sql<boolean>`'admin' = any(staff_roles)`)
+    .execute();
+}
+
+/** Returns false if this budget has already reached `alert.percent`. */
+export async function saveAlert(
+  transaction: Database,
+  alert: Tables['budgetAlerts'],
+): Promise<boolean> {
+  const savedRow = await transaction
+    .insertInto('budgetAlerts')
+    .values(alert)
+    .onConflict(conflict =>
+      conflict
+        .columns(['offerId', 'budgetCents'])
+        .doUpdateSet({percent: alert.percent})
+        .where('budgetAlerts.percent', '<', alert.percent),
+    )
+    .returning('offerId')
+    .executeTakeFirst();
+  return savedRow !== undefined;
+}

@@ -1,0 +1,67 @@
+import {BUDGET_WARNING_PERCENT, calculateBudgetPercent} from '@cartpenny/domain';
+import type {Database} from '../../database/schema';
+import {recordAuditEntry} from '../audit';
+import {endOfferEarly, lockLimitedOffers} from '../offers';
+import {budgetMailJob} from './budgetMail';
+import {listAdmins, listBudgets, saveAlert, type OfferBudget} from './budgetRepository';
+
+/** Highest first: a claim that passes both sends one alert. */
+const ALERT_PERCENTS = [100, BUDGET_WARNING_PERCENT];
+
+async function applyBudget(
+  transaction: Database,
+  budget: OfferBudget,
+  now: Date,
+): Promise<void> {
+  const {id: offerId, budgetCents, costCents, inReviewCents} = budget;
+  const usedPercent = calculateBudgetPercent(budget);
+  if (
+    usedPercent >= 100 &&
+    (await endOfferEarly(transaction, offerId, now))
+  ) {
+    await recordAuditEntry(transaction, {
+      staffUserId: null,
+      action: 'offer.end',
+      subjectId: offerId,
+      details: {budgetCents, costCents, inReviewCents},
+      createdAt: now,
+    });
+  }
+  const percent = ALERT_PERCENTS.find(threshold => usedPercent >= threshold);
+  const alert = percent && {offerId, budgetCents, percent};
+  if (alert && (await saveAlert(transaction, alert))) {
+    for (const admin of await listAdmins(transaction)) {
+      await budgetMailJob.enqueue(transaction, {...alert, adminId: admin.id});
+    }
+  }
+}
+
+/** As `enforceBudgets`, for a transaction that has written these offers and so must not wait for a claim's lock. */
+export async function applyBudgets(
+  transaction: Database,
+  offerIds: string[],
+  now: Date,
+): Promise<void> {
+  if (offerIds.length > 0) {
+    for (const budget of await listBudgets(transaction, offerIds)) {
+      await applyBudget(transaction, budget, now);
+    }
+  }
+}
+
+/**
+ * Ends each offer whose credits and claims in review reach its budget, and alerts the admins. It refuses
+ * no claim. Call it as the last step of a transaction that adds claims or credits: the locks that
+ * let each transaction count the earlier ones' rows are held until it commits.
+ */
+export async function enforceBudgets(
+  transaction: Database,
+  offerIds: string[],
+  now: Date,
+): Promise<void> {
+  await applyBudgets(
+    transaction,
+    await lockLimitedOffers(transaction, 'budgetCents', offerIds),
+    now,
+  );
+}
