@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {RouteGroup} from '../api';
 import {idSchema} from '../common';
+import {OFFER_PHASES} from '../offers';
 import {
   catalogImportSchema,
   DATE_ORDERS,
@@ -12,7 +13,6 @@ import {catalogDealSchema, dealInputSchema} from './dealInput';
 import {
   catalogOfferDetailSchema,
   catalogOfferSchema,
-  OFFER_PHASES,
   offerInputSchema,
   offerUpdateSchema,
 } from './offerInput';

@@ -49,8 +49,7 @@ export const offerSchema = z.object({
   retailerIds: z.array(idSchema),
   regions: z.array(z.string()),
   cashBack: z.boolean(),
-  /** The default is for offers that a device saved without it. */
-  reviewMode: z.enum(REVIEW_MODES).default('manual'),
+  reviewMode: z.enum(REVIEW_MODES),
   terms: z.string(),
   startsAt: instantSchema,
   endsAt: instantSchema,

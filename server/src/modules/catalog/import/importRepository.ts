@@ -39,7 +39,7 @@ export async function upsertRecords<Field extends string>(
     timestampFields = [],
     updateExpressions,
   }: Upsert<Field>,
-  records: Record<NoInfer<Field>, unknown>[],
+  records: Partial<Record<NoInfer<Field>, unknown>>[],
 ): Promise<WrittenRow[]> {
   const columnNames = insertedFields.map(field =>
     field.replace(/[A-Z]/g, '_$&').toLowerCase(),
