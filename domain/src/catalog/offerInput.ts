@@ -8,7 +8,12 @@ import {
   MAX_AMOUNT_CENTS,
   parseAmountCents,
 } from '../common';
-import {OFFER_CATEGORIES, OFFER_PHASES, offerSchema, REVIEW_MODES} from '../offers';
+import {
+  OFFER_CATEGORIES,
+  OFFER_PHASES,
+  offerSchema,
+  REVIEW_MODES,
+} from '../offers';
 import {barcodeListSchema} from './barcodeList';
 import {
   createLineSchema,

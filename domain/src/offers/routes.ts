@@ -73,7 +73,8 @@ export const offerRoutes = {
     response: 'file',
   },
   getOffer: {
-    summary: 'Get an offer of any region, as the user activated it if they have',
+    summary:
+      'Get an offer of any region, as the user activated it if they have',
     method: 'GET',
     path: '/offers/:offerId',
     access: 'public',

@@ -21,8 +21,13 @@ interface OfferCardProps {
 
 function OfferCard({offer, note, onActivate}: OfferCardProps): ReactElement {
   const navigation = useNavigation();
-  const {activationAppearance, refusalMessage, endMessage, amountText, periodText} =
-    useOfferStatus(offer);
+  const {
+    activationAppearance,
+    refusalMessage,
+    endMessage,
+    amountText,
+    periodText,
+  } = useOfferStatus(offer);
   const caption = endMessage ?? refusalMessage ?? note;
   return (
     <Card containerStyle={styles.card} wrapperStyle={styles.content}>

@@ -79,7 +79,9 @@ export class ActivationService {
           await services.cache.writeValue(CACHE_KEY, response, transaction);
         }
         await this.publishSnapshot(transaction);
-        transaction.onCommit(() => this.publishOutcomes(operations, results, response?.offers ?? []));
+        transaction.onCommit(() =>
+          this.publishOutcomes(operations, results, response?.offers ?? []),
+        );
       },
     });
   }
@@ -111,7 +113,13 @@ export class ActivationService {
       await this.queue.enqueueOperations(
         transaction,
         offers.map(offer => ({
-          operation: {id: generateId(), offerId: offer.id, activatedAt, timeZone, offer},
+          operation: {
+            id: generateId(),
+            offerId: offer.id,
+            activatedAt,
+            timeZone,
+            offer,
+          },
           description: describeActivation(offer),
         })),
       );

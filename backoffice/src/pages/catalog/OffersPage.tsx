@@ -61,7 +61,11 @@ const COLUMNS: TableColumn<CatalogOffer>[] = [
   {
     heading: 'Status',
     renderCell: ({phase, isFull}) => (
-      <Chip size="small" variant="outlined" {...(isFull && phase === 'live' ? FULL_CHIP : PHASE_CHIPS[phase])} />
+      <Chip
+        size="small"
+        variant="outlined"
+        {...(isFull && phase === 'live' ? FULL_CHIP : PHASE_CHIPS[phase])}
+      />
     ),
   },
   {

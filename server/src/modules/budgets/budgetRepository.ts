@@ -30,7 +30,11 @@ const maxCostCents = sql<number>`(
 /** The money figures of the selected row of `offers`. */
 export function selectBudgetUsage(
   now: Date,
-): [AliasedRawBuilder<number, 'costCents'>, AliasedRawBuilder<number, 'inReviewCents'>, AliasedRawBuilder<number, 'worstCaseCents'>] {
+): [
+  AliasedRawBuilder<number, 'costCents'>,
+  AliasedRawBuilder<number, 'inReviewCents'>,
+  AliasedRawBuilder<number, 'worstCaseCents'>,
+] {
   return [
     costCents.as('costCents'),
     inReviewCents.as('inReviewCents'),

@@ -1,9 +1,17 @@
-import {BUDGET_WARNING_PERCENT, calculateBudgetPercent} from '@cartpenny/domain';
+import {
+  BUDGET_WARNING_PERCENT,
+  calculateBudgetPercent,
+} from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
 import {recordAuditEntry} from '../audit';
 import {endOfferEarly, lockLimitedOffers} from '../offers';
 import {budgetMailJob} from './budgetMail';
-import {listAdmins, listBudgets, saveAlert, type OfferBudget} from './budgetRepository';
+import {
+  listAdmins,
+  listBudgets,
+  saveAlert,
+  type OfferBudget,
+} from './budgetRepository';
 
 /** Highest first: a claim that passes both sends one alert. */
 const ALERT_PERCENTS = [100, BUDGET_WARNING_PERCENT];
@@ -15,10 +23,7 @@ async function applyBudget(
 ): Promise<void> {
   const {id: offerId, budgetCents, costCents, inReviewCents} = budget;
   const usedPercent = calculateBudgetPercent(budget);
-  if (
-    usedPercent >= 100 &&
-    (await endOfferEarly(transaction, offerId, now))
-  ) {
+  if (usedPercent >= 100 && (await endOfferEarly(transaction, offerId, now))) {
     await recordAuditEntry(transaction, {
       staffUserId: null,
       action: 'offer.end',

@@ -46,7 +46,11 @@ export async function getOfferDetail(
   if (!offer) {
     throw createNotFoundError('offer', id);
   }
-  return {...offer, earlierActivationCount: await countEarlierActivations(database, id), receiptTerms: await listReceiptIdentifiers(database, id)};
+  return {
+    ...offer,
+    earlierActivationCount: await countEarlierActivations(database, id),
+    receiptTerms: await listReceiptIdentifiers(database, id),
+  };
 }
 
 /** An offer's image is public, so it must be the admin's own upload and never a shopper's photo. */

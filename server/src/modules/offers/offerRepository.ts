@@ -1,4 +1,11 @@
-import {DAY_MS, getOfferEndDate, getOfferStartDate, offerSchema, type CalendarDate, type Offer} from '@cartpenny/domain';
+import {
+  DAY_MS,
+  getOfferEndDate,
+  getOfferStartDate,
+  offerSchema,
+  type CalendarDate,
+  type Offer,
+} from '@cartpenny/domain';
 import {sql, type Selectable, type SelectQueryBuilder} from 'kysely';
 import {CURRENT_GENERATION} from '../../database/generation';
 import type {Database, Tables} from '../../database/schema';
@@ -33,8 +40,9 @@ function selectCurrentOffers(
   database: Database,
   {region, now}: FeedQuery,
 ): SelectQueryBuilder<Tables, 'offers', object> {
-  return selectOpenOffers(database, region)
-    .where(sql<boolean>`${now} between starts_at and ends_at`);
+  return selectOpenOffers(database, region).where(
+    sql<boolean>`${now} between starts_at and ends_at`,
+  );
 }
 
 export function listCurrentOffers(

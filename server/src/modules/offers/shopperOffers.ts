@@ -91,7 +91,9 @@ export async function findShopperOffers(
   userId: string | undefined,
   offerIds: string[],
 ): Promise<ShopperOffer[]> {
-  const rows = userId ? await findActivationRows(database, userId, offerIds) : [];
+  const rows = userId
+    ? await findActivationRows(database, userId, offerIds)
+    : [];
   const otherIds = offerIds.filter(id => !rows.some(row => row.id === id));
   const otherOffers =
     otherIds.length > 0 ? await findOffers(database, otherIds) : [];

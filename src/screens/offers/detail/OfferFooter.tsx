@@ -25,7 +25,8 @@ export default function OfferFooter({
 }: OfferFooterProps): ReactElement {
   const navigation = useNavigation();
   const region = useAppStore('session', state => state.region);
-  const {activation, isClaimable, refusalMessage, endMessage} = useOfferStatus(offer);
+  const {activation, isClaimable, refusalMessage, endMessage} =
+    useOfferStatus(offer);
   const [isListSheetOpen, setIsListSheetOpen] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   useEffect(() => {

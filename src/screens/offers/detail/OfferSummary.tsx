@@ -74,14 +74,18 @@ export default function OfferSummary({offer}: {offer: Offer}): ReactElement {
       />
       {offer.cashBack && (
         <>
-        <DetailRow
-          label="Processing time"
-          value={offer.reviewMode === 'automatic' ? 'Usually seconds' : 'Usually 1–2 days'}
-        />
-        <DetailRow
-          label="Available"
-          value={`${CLEARING_PERIOD_HOURS} hours after approval`}
-        />
+          <DetailRow
+            label="Processing time"
+            value={
+              offer.reviewMode === 'automatic'
+                ? 'Usually seconds'
+                : 'Usually 1–2 days'
+            }
+          />
+          <DetailRow
+            label="Available"
+            value={`${CLEARING_PERIOD_HOURS} hours after approval`}
+          />
         </>
       )}
     </Card>

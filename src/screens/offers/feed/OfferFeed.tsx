@@ -60,7 +60,15 @@ function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
             ({endsAt}) => getOfferEndDate(endsAt, timeZone) >= today,
           ).flat()
         : sortedOffers,
-    [activations, isActivatedOnly, offersById, sort, sortedOffers, timeZone, today],
+    [
+      activations,
+      isActivatedOnly,
+      offersById,
+      sort,
+      sortedOffers,
+      timeZone,
+      today,
+    ],
   );
   return useMemo(
     () =>
@@ -189,17 +197,21 @@ export default function OfferFeed(): ReactElement {
         refreshing={sync.isRefreshing}
         onRefresh={sync.refresh}
         ListHeaderComponentStyle={styles.header}
-        ListHeaderComponent={<>
-          <RefusedActivations />
-          {hasOffers && (
-            <FeedHeader
-              offerCount={visibleOffers.length}
-              retailerId={filter.retailerId}
-              sort={sort}
-              onRetailerChange={retailerId => handleFilterChange({retailerId})}
-              onSortChange={setSort}
-            />
-          )}</>
+        ListHeaderComponent={
+          <>
+            <RefusedActivations />
+            {hasOffers && (
+              <FeedHeader
+                offerCount={visibleOffers.length}
+                retailerId={filter.retailerId}
+                sort={sort}
+                onRetailerChange={retailerId =>
+                  handleFilterChange({retailerId})
+                }
+                onSortChange={setSort}
+              />
+            )}
+          </>
         }
         ListEmptyComponent={renderEmptyState()}
       />

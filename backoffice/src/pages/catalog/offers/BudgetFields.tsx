@@ -1,9 +1,4 @@
-import {
-  Checkbox,
-  FormControlLabel,
-  MenuItem,
-  TextField,
-} from '@mui/material';
+import {Checkbox, FormControlLabel, MenuItem, TextField} from '@mui/material';
 import type {ReactElement} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import FormTextField from '../../../components/FormTextField';

@@ -46,7 +46,10 @@ export function createFormValues(
       amountCents: formatDecimalAmount(offer.amountCents),
       minQuantity: String(offer.minQuantity),
       maxPerUser: String(offer.maxPerUser),
-      budgetCents: offer.budgetCents === null ? null : formatDecimalAmount(offer.budgetCents),
+      budgetCents:
+        offer.budgetCents === null
+          ? null
+          : formatDecimalAmount(offer.budgetCents),
       maxActivationCount: String(offer.maxActivationCount ?? ''),
     };
   }

@@ -31,7 +31,7 @@ async function importTemplates(convertFile = (text: string) => text) {
 async function readCatalog() {
   const {rows} = await sql<{content: string}>`
     select (to_jsonb(retailers) - 'id')::text as content from retailers
-    union all select (to_jsonb(offers) - '{id,retailer_ids,revision}'::text[])::text from offers
+    union all select (to_jsonb(offers) - '{id,retailer_ids,revision,version,edited_at}'::text[])::text from offers
     union all select (to_jsonb(stores) - '{id,retailer_id,import_key}'::text[])::text from stores
     union all select (to_jsonb(circular_deals) - '{id,retailer_id}'::text[])::text from circular_deals
     union all select concat_ws(' ', name, kind, value) from offer_receipt_identifiers join retailers on id = retailer_id
@@ -58,6 +58,9 @@ test('the templates import with the values that they state', async () => {
   const catalog = await readCatalog();
   for (const expectedText of [
     '"amount_cents": 150',
+    '"budget_cents": 500000',
+    '"max_activation_count": 10000',
+    '"review_mode": "automatic"',
     '["00012345678905", "00012345678912"]',
     '"coupon_code": "PENNE75"',
     '"postal_code": "02134-1001"',
@@ -92,6 +95,13 @@ test.each<[string, (text: string) => string]>([
   [
     'amounts in scientific notation',
     text => text.replace(',0.75,', ',7.5E-01,').replace('$3.50', '3.50E+00'),
+  ],
+  [
+    'other spellings of limits',
+    text =>
+      text
+        .replace('5000.00,,Automatic', '"$5,000",Unlimited,AUTO')
+        .replace(',,10000,', ',No limit,"10,000",manual'),
   ],
   ['US dates', text => text.replace(/2027-0(\d)-0?(\d+)/g, '$1/$2/2027')],
   ['written dates', text => text.replace(/2027-03-(\d+)/g, '$1-MAR-27')],

@@ -86,10 +86,7 @@ async function writeOffers(
     await listUnbudgetedTitles(transaction, [...offerIds.values()]),
   );
   const {createdCount} = countWrites(writtenRows);
-  const changedIds = new Set([
-    ...writtenIds,
-    ...idsWithNewIdentifiers,
-  ]);
+  const changedIds = new Set([...writtenIds, ...idsWithNewIdentifiers]);
   return {createdCount, updatedCount: changedIds.size - createdCount};
 }
 
