@@ -1,7 +1,7 @@
 import {DEFAULT_REGION, type Offer, type OfferInput} from '@cartpenny/domain';
 
 /** The fields that an admin enters and the `offers` table stores. */
-export type OfferFields = Omit<OfferInput, 'receiptTerms'>;
+export type OfferFields = Required<Omit<OfferInput, 'receiptTerms'>>;
 
 /** The seed, the tests and the benchmarks take every offer field's default from here. */
 const DEFAULT_OFFER_FIELDS: OfferFields = {
@@ -17,6 +17,9 @@ const DEFAULT_OFFER_FIELDS: OfferFields = {
   regions: [DEFAULT_REGION],
   cashBack: true,
   couponCode: null,
+  reviewMode: 'manual',
+  budgetCents: null,
+  maxActivationCount: null,
   terms: 'Any flavor, 24 oz or larger.',
   startsAt: '2020-01-01T00:00:00.000Z',
   endsAt: '2099-01-01T00:00:00.000Z',

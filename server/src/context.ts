@@ -16,6 +16,7 @@ import {OpenFoodFactsClient} from './integrations/openFoodFacts/openFoodFactsCli
 import {PayPalClient} from './integrations/payPal/payPalClient';
 import {createLogger} from './logger';
 import {loadBlocklist, type Blocklist} from './modules/links';
+import {assignMissingMailboxes} from './modules/offers';
 import {ConcurrencyLimiter} from './security/ConcurrencyLimiter';
 import {RateLimiter} from './security/rateLimiter';
 
@@ -70,6 +71,7 @@ export async function createServerContext(
     },
     clock,
   );
+  await assignMissingMailboxes(config, databaseContext.database);
   let blocklist: Blocklist | undefined;
   return {
     ...databaseContext,

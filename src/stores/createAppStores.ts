@@ -12,6 +12,7 @@ import {createRewardStore, type RewardStore} from './rewardStore';
 import {createScanStore, type ScanStore} from './scanStore';
 import {createSyncStore, type SyncStore} from './syncStore';
 import {createTicketStore, type TicketStore} from './ticketStore';
+import {createTodayStore, type TodayStore} from './todayStore';
 import {createTripStore, type TripStore} from './tripStore';
 import type {SessionStore} from './sessionStore';
 import type {SettingsStore} from './settingsStore';
@@ -21,6 +22,7 @@ export interface AppStores {
   session: SessionStore;
   settings: SettingsStore;
   sync: SyncStore;
+  today: TodayStore;
   offers: OfferStore;
   receipts: ReceiptStore;
   rewards: RewardStore;
@@ -34,7 +36,8 @@ export interface AppStores {
 }
 
 export function createAppStores(dependencies: StoreDependencies): AppStores {
-  const offers = createOfferStore(dependencies);
+  const today = createTodayStore(dependencies);
+  const offers = createOfferStore({...dependencies, today});
   const lists = createListStore(dependencies);
   const products = createProductStore(dependencies);
   startNotifications({...dependencies, offers});
@@ -42,13 +45,14 @@ export function createAppStores(dependencies: StoreDependencies): AppStores {
     session: dependencies.session,
     settings: dependencies.settings,
     sync: createSyncStore(dependencies),
+    today,
     offers,
     receipts: createReceiptStore({...dependencies, offers}),
     rewards: createRewardStore(dependencies),
     lists,
     scans: createScanStore(dependencies),
     products,
-    circulars: createCircularStore(dependencies),
+    circulars: createCircularStore({...dependencies, today}),
     storeLocator: createStoreLocatorStore(dependencies),
     tickets: createTicketStore(dependencies),
     trip: createTripStore({...dependencies, lists, offers, products}),

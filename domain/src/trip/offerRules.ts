@@ -35,7 +35,7 @@ export function findTripRefusal(
 ): TripRefusal | null {
   const activation = activationsByOfferId[offer.id];
   return (
-    (activation ? null : findActivationRefusal(offer, region, now)) ??
+    (activation ? null : findActivationRefusal(offer, region, now, timeZone)) ??
     findClaimRefusal(
       // A register coupon has the same stores and dates as a claim.
       {...offer, cashBack: true},

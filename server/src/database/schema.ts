@@ -1,6 +1,7 @@
 import type {Kysely} from 'kysely';
 import type {AuditTables} from '../modules/audit';
 import type {AuthTables} from '../modules/auth';
+import type {BudgetTables} from '../modules/budgets';
 import type {CatalogTables} from '../modules/catalog';
 import type {CircularTables} from '../modules/circulars';
 import type {ListTables} from '../modules/lists';
@@ -21,6 +22,7 @@ export interface Tables
   extends
     AuditTables,
     AuthTables,
+    BudgetTables,
     CatalogTables,
     CircularTables,
     ListTables,

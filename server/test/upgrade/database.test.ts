@@ -66,9 +66,12 @@ function convertRows({
   };
 }
 
-/** Drops the current time and sorts a list's changed items, whose order is unspecified. */
-const normalizeBody = ({serverTime: _serverTime, ...body}) =>
-  body.items ? {...body, items: sortBy(body.items, ['id'])} : body;
+/** Drops the current time and sorts changed items and offers, whose order is unspecified. */
+const normalizeBody = ({serverTime: _serverTime, ...body}) => ({
+  ...body,
+  ...(body.items && {items: sortBy(body.items, ['id'])}),
+  ...(body.offers && {offers: sortBy(body.offers, ['id'])}),
+});
 
 test('every table keeps its rows and their values', () => {
   for (const [tableName, expectedRows] of Object.entries(

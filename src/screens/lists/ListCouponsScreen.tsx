@@ -30,7 +30,7 @@ const TASK_NAMES = [OFFER_TASK_NAME, ACTIVATION_TASK_NAME];
 
 function CouponList({items}: {items: ListItem[]}): ReactElement {
   const navigation = useNavigation();
-  const {clock} = useDevice();
+  const {clock, locale} = useDevice();
   const sync = useSyncTasks(TASK_NAMES);
   const region = useAppStore('session', state => state.region);
   const hasFeed = useAppStore('offers', state => state.hasFeed);
@@ -42,7 +42,8 @@ function CouponList({items}: {items: ListItem[]}): ReactElement {
     .filter(match => !match.isActivated)
     .map(({offer}) => offer);
   const activatableOffers = inactiveOffers.filter(
-    offer => !findActivationRefusal(offer, region, clock.now()),
+    offer =>
+      !findActivationRefusal(offer, region, clock.now(), locale.getTimeZone()),
   );
 
   return (

@@ -20,7 +20,7 @@ const EXPORT_RULES: {
 } = {
   users: {
     createCondition: ({id}) => sql`id = ${id}`,
-    omittedColumns: ['authSubject'],
+    omittedColumns: ['authSubject', 'mailboxSubject'],
   },
   sessions: {omittedColumns: ['tokenHash']},
   listMembers: {},
@@ -43,7 +43,8 @@ const EXPORT_RULES: {
   },
   activations: {},
   redemptions: {
-    createCondition: ({authSubject}) => sql`auth_subject = ${authSubject}`,
+    createCondition: user =>
+      sql`auth_subject = ${user.mailboxSubject ?? user.authSubject}`,
     omittedColumns: ['authSubject'],
   },
   receipts: {omittedColumns: ['reviewerId', 'leaseExpiresAt']},

@@ -7,6 +7,8 @@ export interface AuthTables {
     id: Generated<string>;
     /** An HMAC of the e-mail address. Limits that must survive account deletion are keyed by it. */
     authSubject: string;
+    /** The auth subject of the mailbox's normalized address, which keys redemption counts. Null until it is first needed. */
+    mailboxSubject: string | null;
     email: string;
     displayName: string;
     region: string;

@@ -5,4 +5,8 @@ export type {SessionUser} from './sessionRepository';
 export {authenticateToken, SESSION_IDLE_TIMEOUT_MS} from './sessionService';
 export {consumeCode, sendCode, type CodeRequest} from './signInCodeService';
 export {findUserIdByEmail, lockUser, type StoredUser} from './userRepository';
-export {assertCashBackRegion, setStaffRole} from './userService';
+export {
+  assertCashBackRegion,
+  getAuthSubject,
+  setStaffRole,
+} from './userService';

@@ -17,7 +17,10 @@ import {
   type StoredUser,
 } from './userRepository';
 
-export function getAuthSubject({config}: ServerContext, email: string): string {
+export function getAuthSubject(
+  {config}: Pick<ServerContext, 'config'>,
+  email: string,
+): string {
   return calculateHmac(config.HMAC_SECRET, 'auth-subject', email);
 }
 

@@ -41,9 +41,10 @@ const VIOLATION_QUERIES: Record<string, RawBuilder<{id: string}>> = {
     where receipts.user_id <> credit.user_id or receipts.status not in ('approved', 'partially_approved')`,
   'redemption counts cover every credit': sql`
     select users.id from reward_entries credit join users on users.id = credit.user_id
-    left join redemptions using (auth_subject, offer_id)
+    left join redemptions on redemptions.offer_id = credit.offer_id
+      and redemptions.auth_subject = coalesce(users.mailbox_subject, users.auth_subject)
     where credit.amount_cents > 0
-    group by users.id, offer_id having count(*) > coalesce(max(redeemed_count), 0)`,
+    group by users.id, credit.offer_id having count(*) > coalesce(max(redeemed_count), 0)`,
 };
 
 interface InvariantResult {

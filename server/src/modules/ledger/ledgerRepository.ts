@@ -1,6 +1,7 @@
 import type {LedgerAmount} from '@cartpenny/domain';
 import {sql, type Insertable, type Selectable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
+import {selectActivatedTitle} from '../offers';
 
 type EntryRow = Selectable<Tables['rewardEntries']> &
   LedgerAmount & {offerTitle: string | null};
@@ -66,9 +67,11 @@ export function listEntries(
 ): Promise<EntryRow[]> {
   return database
     .selectFrom('rewardEntries')
-    .leftJoin('offers', 'offers.id', 'rewardEntries.offerId')
     .selectAll('rewardEntries')
-    .select(['offers.title as offerTitle', isReversed.as('isReversed')])
+    .select([
+      selectActivatedTitle(userId, 'rewardEntries.offerId').as('offerTitle'),
+      isReversed.as('isReversed'),
+    ])
     .where('userId', '=', userId)
     .where(
       'sequenceNumber',
@@ -77,21 +80,5 @@ export function listEntries(
     )
     .orderBy('sequenceNumber', 'desc')
     .limit(limit)
-    .execute();
-}
-
-export async function incrementRedeemedCount(
-  transaction: Database,
-  authSubject: string,
-  offerId: string,
-): Promise<void> {
-  await transaction
-    .insertInto('redemptions')
-    .values({authSubject, offerId, redeemedCount: 1})
-    .onConflict(conflict =>
-      conflict
-        .columns(['authSubject', 'offerId'])
-        .doUpdateSet({redeemedCount: sql`redemptions.redeemed_count + 1`}),
-    )
     .execute();
 }

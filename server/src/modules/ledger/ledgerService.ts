@@ -10,12 +10,12 @@ import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {calculateHmac} from '../../security/secrets';
 import type {StoredUser} from '../auth';
-import {findActivation, findOffers} from '../offers';
 import {
+  findShopperOffers,
   incrementRedeemedCount,
-  insertEntry,
-  sumLedgerAmounts,
-} from './ledgerRepository';
+  lockMailbox,
+} from '../offers';
+import {insertEntry, sumLedgerAmounts} from './ledgerRepository';
 
 /** A receipt whose retailer, date and total are all known. */
 interface CreditableReceipt extends ClaimedPurchase {
@@ -30,8 +30,8 @@ export type CreditResult =
 
 /**
  * Credits the amount promised at activation, if the offer's rules allow it.
- * `lockedUser` must come from `lockUser` in `transaction`: that lock keeps
- * concurrent approvals within `maxPerUser`.
+ * `lockedUser` must come from `lockUser` in `transaction`: it precedes the
+ * mailbox lock, which keeps concurrent approvals within `maxPerUser`.
  */
 export async function creditOffer(
   {config, clock}: ServerContext,
@@ -40,18 +40,20 @@ export async function creditOffer(
   receipt: CreditableReceipt,
   offerId: string,
 ): Promise<CreditResult> {
-  const [offer] = await findOffers(transaction, [offerId]);
-  const activation = await findActivation(transaction, lockedUser, offerId);
-  if (!offer || !activation) {
+  const mailboxSubject = await lockMailbox(config, transaction, lockedUser);
+  const [offer] = await findShopperOffers(transaction, lockedUser.id, [
+    offerId,
+  ]);
+  if (!offer?.activation) {
     return {refusal: 'not_activated'};
   }
-  const refusal = findClaimRefusal(offer, activation, receipt);
+  const refusal = findClaimRefusal(offer, offer.activation, receipt);
   if (refusal) {
     return {refusal};
   }
   const now = clock.now();
   const credit = {
-    amountCents: activation.amountCents,
+    amountCents: offer.amountCents,
     availableAt: new Date(now.getTime() + CLEARING_PERIOD_MS),
   };
   const isInserted = await insertEntry(transaction, {
@@ -72,7 +74,7 @@ export async function creditOffer(
   if (!isInserted) {
     return {refusal: 'already_credited'};
   }
-  await incrementRedeemedCount(transaction, lockedUser.authSubject, offerId);
+  await incrementRedeemedCount(transaction, mailboxSubject, offerId);
   return {refusal: null, ...credit};
 }
 

@@ -142,7 +142,7 @@ export function listReceiptIdentifiers(
   database: Database,
   retailerId: string,
   offerIds: string[],
-): Promise<Tables['offerReceiptIdentifiers'][]> {
+): Promise<Selectable<Tables['offerReceiptIdentifiers']>[]> {
   return database
     .selectFrom('offerReceiptIdentifiers')
     .selectAll()

@@ -94,7 +94,7 @@ export async function saveClaim(
 
 export async function insertAlias(
   transaction: Database,
-  alias: Omit<Tables['offerReceiptIdentifiers'], 'kind'>,
+  alias: Omit<Tables['offerReceiptIdentifiers'], 'kind' | 'offerVersion'>,
 ): Promise<void> {
   await transaction
     .insertInto('offerReceiptIdentifiers')

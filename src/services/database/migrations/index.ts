@@ -5,6 +5,7 @@ import {listsMigration} from './004-lists';
 import {scansMigration} from './005-scans';
 import {circularsMigration} from './006-circulars';
 import {supportMigration} from './007-support';
+import {reviewModesMigration} from './019-review-modes';
 
 /**
  * Statements by migration name, applied in this order. A released migration never changes.
@@ -18,4 +19,5 @@ export const migrations: Record<string, string[]> = {
   '005-scans': scansMigration,
   '006-circulars': circularsMigration,
   '007-support': supportMigration,
+  '019-review-modes': reviewModesMigration,
 };
