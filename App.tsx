@@ -19,6 +19,7 @@ import {RuntimeContext} from './src/context/RuntimeContext';
 import {APP_THEMES} from './src/context/theme';
 import type {DeviceServices} from './src/device';
 import RootNavigator from './src/navigation/RootNavigator';
+import GuestDataDialog from './src/screens/more/signIn/GuestDataDialog';
 import {startAppRuntime, type AppRuntime} from './src/stores/appRuntime';
 import type {SettingsStore} from './src/stores/settingsStore';
 
@@ -67,6 +68,7 @@ export default function App({
                 <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                   <DialogProvider>
                     <RootNavigator />
+                    <GuestDataDialog />
                   </DialogProvider>
                 </SafeAreaProvider>
               </GestureHandlerRootView>

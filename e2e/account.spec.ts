@@ -95,6 +95,15 @@ test('a user changes their name and region, exports their data and signs out eve
 
   await getButton(page, /^Region/).click();
   await checkScreen(page, 'account-region');
+  for (const [query, expectedName] of [
+    ['USA', 'United States'],
+    ['u.s.', 'United States'],
+    ['britain', 'United Kingdom'],
+    ['canada', 'Canada'],
+  ]) {
+    await page.getByRole('searchbox').fill(query);
+    await expect(page.getByRole('radio').first()).toContainText(expectedName);
+  }
   await getText(page, /^Canada$/).click();
   await getButton(page, /^Payout account/).click();
   await getButton(page, 'Remove this account').click();
@@ -237,9 +246,7 @@ test('deletion on the web page needs the e-mailed code and signs the phone out',
   await expect(page.getByRole('heading')).toHaveText('Account deleted');
   await checkScreen(page, 'account-web-deleted');
 
-  await openTab(phone, 'Lists');
-  await openTab(phone, 'More');
-  await expect(getText(phone, 'Your session has ended')).toBeVisible();
+  await expect(getText(phone, 'Your account has been deleted')).toBeVisible();
   await expect(getButton(phone, 'Sign in')).toHaveCount(1);
-  await checkScreen(phone, 'more-expired');
+  await checkScreen(phone, 'more-deleted');
 });

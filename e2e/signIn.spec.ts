@@ -87,7 +87,7 @@ test('a revoked session keeps a queued activation until the user signs in again'
 
   await user.api.auth.signOutEverywhere();
   await setConnected(page, true);
-  await openTab(page, 'More');
+  await getText(page, 'signed out on all devices').waitFor();
   await getButton(page, 'Sign in').click();
   await completeSignIn(page, server, user.email);
   await expect
@@ -95,4 +95,31 @@ test('a revoked session keeps a queued activation until the user signs in again'
       server.database.selectFrom('activations').select('userId').execute(),
     )
     .toEqual([{userId: user.id}]);
+});
+
+test("Sign In and About link to the operator's privacy policy and terms", async ({
+  server,
+  openApp,
+}) => {
+  const urls = {
+    PRIVACY_POLICY_URL: 'https://cartpenny.example/privacy',
+    TERMS_URL: 'https://cartpenny.example/terms',
+  };
+  Object.assign(server.context.config, urls);
+  const page = await openApp();
+  await openTab(page, 'More');
+  await getButton(page, 'Sign in').click();
+  await getButton(page, 'Privacy policy').click();
+  await checkScreen(page, 'sign-in-legal');
+  await goBack(page);
+  await getButton(page, /^About/).click();
+  await getButton(page, 'Terms of service').click();
+  await checkScreen(page, 'more-about-legal');
+  expect(
+    await page.evaluate(() =>
+      window.cartpennyDevice.events
+        .filter(({type}) => type === 'urlOpened')
+        .map(({url}) => url),
+    ),
+  ).toEqual(Object.values(urls));
 });

@@ -118,8 +118,9 @@ test("a guest sends a ticket after a failed try, reads the agent's reply and kee
   await expect(getField(page, 'Reply')).toHaveValue('');
   await checkScreen(page, 'support-conversation');
 
-  await getButton(inbox, 'Close ticket').click();
+  await inbox.reload();
   await expect(inbox.getByRole('log')).toContainText('That fixed it, thanks.');
+  await getButton(inbox, 'Close ticket').click();
   await expect(getButton(inbox, 'Closed (1)')).toBeVisible();
   await getButton(inbox, 'Reopen ticket').click();
   await expect(getButton(inbox, 'Open (1)')).toBeVisible();

@@ -39,10 +39,13 @@ test('the account screens while offline and after the session ends', async ({
   await checkScreen(page, 'account-region-offline');
   await goBack(page);
 
-  await user.api.auth.signOutEverywhere();
+  await server.database.deleteFrom('sessions').execute();
   await setConnected(page, true);
   await getText(page, 'Sign in to see your account').waitFor();
   await checkScreen(page, 'account-expired');
+  await goBack(page);
+  await getText(page, 'Your session has ended').waitFor();
+  await checkScreen(page, 'more-expired');
   await getButton(page, 'Sign in').click();
   await page.getByRole('textbox', {name: 'E-mail'}).fill('sam@example.com');
   await getButton(page, 'Send code').click();

@@ -14,6 +14,8 @@ export interface Option<Value> {
   value: Value;
   title: string;
   subtitle?: string;
+  /** What a search matches, if more than the title. */
+  searchText?: string;
 }
 
 interface OptionListProps<Value> {
@@ -41,9 +43,9 @@ export default function OptionList<Value extends string | null>({
         </View>
       )}
       <FlatList
-        data={options.filter(({title}) =>
+        data={options.filter(({title, searchText = title}) =>
           searchWords.every(searchWord =>
-            normalizeSearchText(title).includes(searchWord),
+            normalizeSearchText(searchText).includes(searchWord),
           ),
         )}
         keyExtractor={({value}) => String(value)}

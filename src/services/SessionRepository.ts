@@ -1,8 +1,10 @@
 import type {User} from '@cartpenny/domain';
 import type {DeviceServices} from '../device';
 import type {Database} from './database/Database';
-import {eraseUserRows} from './database/eraseUserRows';
 import {getUserDirectory} from './MediaService';
+import {FormerSessionRepository} from './sessions/FormerSessionRepository';
+import {revokeToken} from './sessions/revokeToken';
+import {eraseUserRows} from './sessions/userRows';
 
 const TOKEN_KEY = 'session-token';
 
@@ -14,10 +16,14 @@ export interface Session {
 
 /** Keeps the token in the keychain and the user in SQLite, since the iOS keychain outlives an uninstall. */
 export class SessionRepository {
+  private readonly formerSessions: FormerSessionRepository;
+
   constructor(
     private readonly device: DeviceServices,
     private readonly database: Database,
-  ) {}
+  ) {
+    this.formerSessions = new FormerSessionRepository(device.keychain);
+  }
 
   async loadSession(): Promise<Session | null> {
     const [row] = await this.database.query<{user_json: string}>(
@@ -41,6 +47,7 @@ export class SessionRepository {
       user.id,
       JSON.stringify(user),
     ]);
+    await this.formerSessions.detachUser(user.id);
   }
 
   async updateUser(user: User): Promise<void> {
@@ -50,12 +57,41 @@ export class SessionRepository {
     );
   }
 
-  /** Removes the user's token, rows, photos, exported files and notifications from the device. */
+  /** Leaves the device with no session. The account's rows and photos stay, hidden. */
+  async closeSession({user, token}: Session): Promise<void> {
+    const {keychain, notifications, share} = this.device;
+    await this.formerSessions.addSession({userId: user.id, token});
+    await this.database
+      .query('DELETE FROM session_user')
+      .finally(() => keychain.removeItem(TOKEN_KEY));
+    await notifications.cancelAllNotifications();
+    await share.removeSharedFiles();
+  }
+
+  async isAccountHidden(userId: string): Promise<boolean> {
+    return (await this.formerSessions.listSessions()).some(
+      session => session.userId === userId,
+    );
+  }
+
+  /** Removes the rows and photos of an account whose session is closed. */
   async eraseAccount(userId: string): Promise<void> {
-    await this.device.keychain.removeItem(TOKEN_KEY);
     await this.device.files.removePath(getUserDirectory(userId));
-    await this.device.share.removeSharedFiles();
     await eraseUserRows(this.database, userId);
-    await this.device.notifications.cancelAllNotifications();
+    await this.formerSessions.detachUser(userId);
+  }
+
+  /** Revokes the sessions that were closed offline, and erases the hidden accounts that have since been deleted. */
+  async syncFormerSessions(): Promise<void> {
+    for (const {token, userId} of await this.formerSessions.listSessions()) {
+      const endReason = token && (await revokeToken(this.device.http, token));
+      if (userId && endReason !== 'deleted') {
+        continue;
+      }
+      if (userId) {
+        await this.eraseAccount(userId);
+      }
+      await this.formerSessions.removeDetachedSession(token);
+    }
   }
 }

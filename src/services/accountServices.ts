@@ -1,4 +1,4 @@
-import type {ApiClient} from '@cartpenny/domain';
+import type {ApiClient, SessionEndReason} from '@cartpenny/domain';
 import type {DeviceServices} from '../device';
 import {Emitter} from '../utils/emitter';
 import {CacheRepository} from './CacheRepository';
@@ -19,7 +19,8 @@ export interface AccountServices {
   isGuest: boolean;
   /** Aborts when this account stops being the current one. `api` and `database` then reject. */
   signal: AbortSignal;
-  sessionExpiry: Emitter;
+  /** Emits for each request that the server refuses as unauthenticated. */
+  sessionEnds: Emitter<SessionEndReason>;
   api: ApiClient;
   database: Database;
   cache: CacheRepository;
@@ -36,14 +37,14 @@ export function createAccountServices(
 ): AccountServices {
   const userId = session?.user.id ?? GUEST_USER_ID;
   const token = session?.token ?? null;
-  const sessionExpiry = new Emitter();
+  const sessionEnds = new Emitter<SessionEndReason>();
   let isAuthenticated = token !== null;
   const api = createAppApi(device.http, {
     token,
     signal,
-    onUnauthenticated() {
+    onUnauthenticated(reason) {
       isAuthenticated = false;
-      sessionExpiry.emit();
+      sessionEnds.emit(reason);
     },
   });
   const database = rootDatabase.bindToSignal(signal);
@@ -52,7 +53,7 @@ export function createAccountServices(
     userId,
     isGuest: session === null,
     signal,
-    sessionExpiry,
+    sessionEnds,
     api,
     database,
     cache: new CacheRepository(database, userId),

@@ -1,4 +1,9 @@
-import {createApiClient, type ApiClient} from '@cartpenny/domain';
+import {
+  createApiClient,
+  sessionEndReasonSchema,
+  type ApiClient,
+  type SessionEndReason,
+} from '@cartpenny/domain';
 import axios, {isAxiosError} from 'axios';
 import type {HttpTransport} from '../device';
 
@@ -8,7 +13,7 @@ export const BULK_REQUEST_TIMEOUT_MS = 120_000;
 interface AppApiOptions {
   token?: string | null;
   signal?: AbortSignal;
-  onUnauthenticated?(): void;
+  onUnauthenticated?(reason: SessionEndReason): void;
 }
 
 export function createAuthorizationHeaders(
@@ -37,7 +42,9 @@ export function createAppApi(
       isAxiosError(error) &&
       error.response?.data?.code === 'unauthenticated'
     ) {
-      onUnauthenticated?.();
+      onUnauthenticated?.(
+        sessionEndReasonSchema.parse(error.response.data.details?.reason),
+      );
     }
     throw error;
   });

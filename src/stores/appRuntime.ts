@@ -1,14 +1,17 @@
 import type {QueryClient} from '@tanstack/react-query';
+import {Mutex} from 'async-mutex';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {DeviceServices} from '../device';
 import {createAccountServices} from '../services/accountServices';
 import {createAppServices, type AppServices} from '../services/appServices';
 import {createQueryClient} from '../services/createQueryClient';
 import {openDatabase} from '../services/database/openDatabase';
-import {SessionRepository, type Session} from '../services/SessionRepository';
+import {SessionRepository} from '../services/SessionRepository';
 import {createAppStores, type AppStores} from './createAppStores';
-import {createSessionStore, type AccountSwitcher} from './sessionStore';
+import {createSessionStore} from './sessionStore';
+import {SessionSwitcher} from './sessionSwitcher';
 import {loadSettingsStore} from './settingsStore';
+import {countTicketDrafts} from './ticketStore';
 
 export interface AccountScope {
   services: AppServices;
@@ -19,6 +22,19 @@ export interface AccountScope {
 export interface AppRuntime extends StoreApi<AccountScope> {
   queryClient: QueryClient;
   stop(): void;
+}
+
+async function hasGuestData({
+  services,
+  stores,
+}: AccountScope): Promise<boolean> {
+  const ticketState = stores.tickets.getState();
+  return (
+    services.isGuest &&
+    (stores.lists.getState().lists.length > 0 ||
+      ticketState.tickets.length + countTicketDrafts(ticketState) > 0 ||
+      (await services.scans.listScans({limit: 1})).length > 0)
+  );
 }
 
 /** Resolves once local data is loaded, without waiting for the network. */
@@ -32,26 +48,30 @@ export async function startAppRuntime(
   const sessionRepository = new SessionRepository(device, database);
   const queryClient = createQueryClient(device);
   let scopeController = new AbortController();
+  let isStopped = false;
+  const scopeMutex = new Mutex();
 
-  const switcher: AccountSwitcher = {
-    sessionRepository,
-    openAccount: async session =>
-      scopeStore.setState(await createScope(session)),
-    async eraseAccount(userId) {
+  const switcher = new SessionSwitcher(sessionRepository, database, settings, {
+    hasGuestData: (): Promise<boolean> => hasGuestData(scopeStore.getState()),
+    replaceScope(changeStorage): Promise<void> {
       scopeController.abort();
-      try {
-        await sessionRepository.eraseAccount(userId);
-      } finally {
-        scopeStore.setState(
-          await createScope(await sessionRepository.loadSession()),
-        );
-      }
+      return scopeMutex.runExclusive(async () => {
+        // A replacement that was ahead in the queue has started another scope.
+        scopeController.abort();
+        try {
+          await changeStorage();
+        } finally {
+          if (!isStopped) {
+            scopeStore.setState(await createScope());
+          }
+        }
+      });
     },
-  };
+  });
 
-  async function createScope(session: Session | null): Promise<AccountScope> {
-    scopeController.abort();
+  async function createScope(): Promise<AccountScope> {
     scopeController = new AbortController();
+    const session = await sessionRepository.loadSession();
     const services = createAppServices(
       createAccountServices(device, database, session, scopeController.signal),
       {
@@ -69,7 +89,7 @@ export async function startAppRuntime(
     return {services, stores};
   }
 
-  const initialScope = await createScope(await sessionRepository.loadSession());
+  const initialScope = await createScope();
   const scopeStore = createStore<AccountScope>(() => initialScope);
   // A mounted query keeps its first client, and screens stay mounted at sign-in, so the cache is cleared instead of replaced.
   scopeStore.subscribe(() => queryClient.clear());
@@ -77,6 +97,7 @@ export async function startAppRuntime(
     ...scopeStore,
     queryClient,
     stop() {
+      isStopped = true;
       scopeController.abort();
       queryClient.clear();
     },

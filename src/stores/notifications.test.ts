@@ -10,6 +10,7 @@ import {
   createTestTicket,
   sendTestReply,
 } from '../../server/src/modules/tickets/testing/ticketFactories';
+import {waitForMacrotask} from '../utils/waitForMacrotask';
 import {setNotificationsEnabled} from './notifications';
 
 let server, agent, user, app;
@@ -27,6 +28,8 @@ afterAll(() => server.stop());
 
 const listShownUrls = () =>
   app.device.notifications.shownMessages.map(({url}) => url);
+const listDisplayedMessages = () =>
+  app.device.store.getState().displayedNotifications;
 const setEnabled = areEnabled =>
   setNotificationsEnabled(
     {services: app.services, settings: app.stores.settings},
@@ -42,6 +45,7 @@ async function answerNewTicket() {
 async function deliverNewReply() {
   const url = await answerNewTicket();
   await app.device.push.pollFeed();
+  await waitForMacrotask();
   return url;
 }
 
@@ -92,9 +96,11 @@ test('permission is requested at the first activation, and not again after a dis
   expect(app.device.permissions.requestedNames).toEqual(['notifications']);
 });
 
-test("another user's sign-in after a session expiry cancels the reminders", async () => {
+test("another user's sign-in after a session expiry cancels the reminders and empties the tray", async () => {
   await activateNewOffer();
-  await user.api.auth.signOutEverywhere();
+  await deliverNewReply();
+  await waitUntil(() => listDisplayedMessages().length === 1);
+  await server.database.deleteFrom('sessions').execute();
   await app.services.sync.runAllTasks();
   expect(app.device.push.isRegistered).toBe(false);
   expect(app.device.notifications.scheduledMessages).toHaveLength(1);
@@ -102,6 +108,43 @@ test("another user's sign-in after a session expiry cancels the reminders", asyn
   await app.signIn('other@example.com');
   await app.services.sync.runAllTasks();
   expect(app.device.notifications.scheduledMessages).toEqual([]);
+  expect(listDisplayedMessages()).toEqual([]);
+});
+
+test.each([
+  ['an activation', activateNewOffer],
+  ['an open ticket', () => createTestTicket(user.api)],
+])(
+  'a second phone asks for permission once when the account has %s',
+  async (_subject, createSubject) => {
+    await createSubject();
+    app.stop();
+    app = await startTestApp(server, {email: user.email});
+    await app.services.sync.runAllTasks();
+    expect(app.device.permissions.requestedNames).toEqual(['notifications']);
+  },
+);
+
+test("a phone's first message asks for permission and then shows", async () => {
+  await app.services.sync.runAllTasks();
+  const expectedUrl = await deliverNewReply();
+  expect(listShownUrls()).toEqual([expectedUrl]);
+});
+
+test('US reminders stop in Canada and resume in the US', async () => {
+  await activateNewOffer();
+  for (const [region, expectedCount] of [
+    ['CA', 0],
+    ['US', 1],
+  ]) {
+    expect(app.device.notifications.scheduledMessages).not.toHaveLength(
+      expectedCount,
+    );
+    await app.stores.session.getState().changeRegion(region);
+    await waitUntil(
+      () => app.device.notifications.scheduledMessages.length === expectedCount,
+    );
+  }
 });
 
 test('an expiry reminder shows once', async () => {

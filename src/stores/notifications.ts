@@ -1,12 +1,18 @@
-import {planExpiryReminders} from '@cartpenny/domain';
+import {
+  findActivationRefusal,
+  planExpiryReminders,
+  type Offer,
+} from '@cartpenny/domain';
+import {Mutex} from 'async-mutex';
 import type {NotificationMessage} from '../device';
 import {createNotificationFeed} from '../services/notifications/createNotificationFeed';
 import {ReminderScheduler} from '../services/notifications/ReminderScheduler';
-import type {OfferState, OfferStore} from './offerStore';
+import type {OfferStore} from './offerStore';
 import type {StoreDependencies} from './storeDependencies';
 
 const REMINDER_TASK_NAME = 'expiry-reminders';
 const PROMPT_KEY = 'notification-prompt-shown';
+const promptMutex = new Mutex();
 
 type NotificationDependencies = Pick<
   StoreDependencies,
@@ -21,22 +27,23 @@ export async function setNotificationsEnabled(
   await services.sync.runTask(REMINDER_TASK_NAME);
 }
 
-/** Shows the system prompt once per device. Call it after an action that leads to a notification. Never rejects. */
+/** Shows the system prompt once per device. Call it when the account, on any device, has done something that leads to a notification. Never rejects. */
 export async function requestNotificationPermission({
   services: {device},
   settings,
 }: NotificationDependencies): Promise<void> {
-  try {
-    if (
-      settings.getState().areNotificationsEnabled &&
-      !(await device.settingsStorage.getItem(PROMPT_KEY))
-    ) {
-      await device.settingsStorage.setItem(PROMPT_KEY, 'true');
-      await device.permissions.requestPermission('notifications');
-    }
-  } catch {
+  await promptMutex
+    .runExclusive(async () => {
+      if (
+        settings.getState().areNotificationsEnabled &&
+        !(await device.settingsStorage.getItem(PROMPT_KEY))
+      ) {
+        await device.settingsStorage.setItem(PROMPT_KEY, 'true');
+        await device.permissions.requestPermission('notifications');
+      }
+    })
     // The Settings screen offers the prompt again.
-  }
+    .catch(() => {});
 }
 
 /** Shows `message` if the setting allows it. Never rejects, since each message's screen has the same news. */
@@ -53,10 +60,12 @@ export async function showNotification(
 
 function startFeed(dependencies: StoreDependencies): void {
   const {services} = dependencies;
-  const {device, sessionExpiry, signal, sync} = services;
+  const {device, sessionEnds, signal, sync} = services;
   const subscriptions = [
     device.push.onMessage(message => {
-      void showNotification(dependencies, message);
+      void requestNotificationPermission(dependencies).then(() =>
+        showNotification(dependencies, message),
+      );
       void sync.runAllTasks();
     }),
     device.push.register(createNotificationFeed(services)),
@@ -64,16 +73,13 @@ function startFeed(dependencies: StoreDependencies): void {
   const stopFeed = (): void =>
     subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
   signal.addEventListener('abort', stopFeed);
-  sessionExpiry.subscribe(stopFeed);
+  sessionEnds.subscribe(stopFeed);
 }
 
-function hasNewLocalActivation(
-  state: OfferState,
-  previousState: OfferState,
-): boolean {
-  return Object.values(state.activationsByOfferId).some(
-    ({offerId, isWaiting}) =>
-      isWaiting && !previousState.activationsByOfferId[offerId],
+function isOfferInRegion(offer: Offer | undefined, region: string): boolean {
+  return (
+    offer !== undefined &&
+    !findActivationRefusal(offer, region, new Date(offer.startsAt))
   );
 }
 
@@ -92,11 +98,14 @@ export function startNotifications(
   sync.registerTask({
     name: REMINDER_TASK_NAME,
     isPublic: true,
+    isRegional: true,
     run() {
       hasLoaded = true;
       const {activationsByOfferId, offersById} = offers.getState();
       const activations = settings.getState().areNotificationsEnabled
-        ? Object.values(activationsByOfferId)
+        ? Object.values(activationsByOfferId).filter(({offerId}) =>
+            isOfferInRegion(offersById[offerId], session.getState().region),
+          )
         : [];
       return scheduler.applyPlan(
         planExpiryReminders(
@@ -108,9 +117,9 @@ export function startNotifications(
       );
     },
   });
-  offers.subscribe(async (state, previousState) => {
+  offers.subscribe(async ({activationsByOfferId}) => {
     // iOS can refuse to schedule a notification before the permission is granted.
-    if (hasLoaded && hasNewLocalActivation(state, previousState)) {
+    if (hasLoaded && Object.keys(activationsByOfferId).length > 0) {
       await requestNotificationPermission(dependencies);
     }
     await sync.runTask(REMINDER_TASK_NAME);

@@ -1,12 +1,20 @@
-import {DEFAULT_REGION, regionSchema, type User} from '@cartpenny/domain';
+import {
+  DEFAULT_REGION,
+  getErrorCode,
+  regionSchema,
+  type User,
+} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {AccountServices} from '../services/accountServices';
-import {BULK_REQUEST_TIMEOUT_MS, createAppApi} from '../services/createAppApi';
-import type {Session, SessionRepository} from '../services/SessionRepository';
+import {BULK_REQUEST_TIMEOUT_MS} from '../services/createAppApi';
+import type {Session} from '../services/SessionRepository';
+import type {CloseReason, SessionSwitcher} from './sessionSwitcher';
 import type {SettingsStore} from './settingsStore';
 
+const PROFILE_TASK_NAME = 'profile';
+
 export interface SessionState {
-  /** `expired` keeps the user's local data and queued changes until they sign in again. */
+  /** `expired` keeps the user's local data and queued changes until they sign in again. A revoked or deleted account becomes `guest`. */
   status: 'guest' | 'signed_in' | 'expired';
   user: User | null;
   region: string;
@@ -16,32 +24,52 @@ export interface SessionState {
   signOut(): Promise<void>;
   signOutEverywhere(): Promise<void>;
   deleteAccount(): Promise<void>;
+  /** Adds the guest's data that sign-in withheld to the account. */
+  importGuestData(): Promise<void>;
   changeRegion(region: string): Promise<void>;
   changeDisplayName(displayName: string): Promise<void>;
 }
 export type SessionStore = StoreApi<SessionState>;
 
-export interface AccountSwitcher {
-  sessionRepository: SessionRepository;
-  openAccount(session: Session): Promise<void>;
-  eraseAccount(userId: string): Promise<void>;
-}
-
 export function createSessionStore(
   services: AccountServices,
   settings: SettingsStore,
   session: Session | null,
-  switcher: AccountSwitcher,
+  switcher: SessionSwitcher,
 ): SessionStore {
-  const {api, device, sync} = services;
+  const {api, device, signal, sync} = services;
+  let closure: Promise<void> | undefined;
+  let requestedCloseReason: CloseReason | undefined;
   const getGuestRegion = (): string =>
     settings.getState().guestRegion ??
     regionSchema.safeParse(device.locale.getRegion()).data ??
     DEFAULT_REGION;
 
-  /** Allergens are a device setting, but the next user must not see them. */
-  const clearAllergens = (): Promise<void> =>
-    settings.getState().updateSettings({allergenIds: []});
+  async function closeAccount(reason: CloseReason): Promise<void> {
+    if (session && !signal.aborted) {
+      closure = switcher.closeAccount(session, reason);
+    }
+    await closure;
+  }
+
+  /** Closes the account after a request that ends all its sessions. If the response is lost, the profile task reveals the outcome. */
+  async function closeAfterRequest(
+    reason: CloseReason,
+    sendRequest: () => Promise<unknown>,
+  ): Promise<void> {
+    requestedCloseReason = reason;
+    try {
+      await sendRequest();
+    } catch (error) {
+      await sync.runTask(PROFILE_TASK_NAME);
+      if (!closure) {
+        throw error;
+      }
+    } finally {
+      requestedCloseReason = undefined;
+    }
+    await closeAccount(reason);
+  }
 
   async function applyUser(user: User | null): Promise<void> {
     const previousRegion = store.getState().region;
@@ -68,31 +96,20 @@ export function createSessionStore(
         const {user, token} = await api.auth.verifyCode({
           body: {email, code, region: getState().region},
         });
-        if (session && session.user.email !== user.email) {
-          await clearAllergens();
-        }
-        await switcher.sessionRepository.saveSession(user, token);
-        await switcher.openAccount({user, token});
+        await switcher.openAccount(user, token);
       },
 
-      async signOut() {
-        // A separate client outlives this account's services. If the request fails, the unused session expires.
-        createAppApi(device.http, {token: session?.token})
-          .auth.signOut()
-          .catch(() => {});
-        await clearAllergens();
-        await switcher.eraseAccount(services.userId);
-      },
+      signOut: () => closeAccount('signed_out'),
 
-      async signOutEverywhere() {
-        await api.auth.signOutEverywhere();
-        await getState().signOut();
-      },
+      signOutEverywhere: () =>
+        closeAfterRequest('signed_out', () => api.auth.signOutEverywhere()),
 
-      async deleteAccount() {
-        await api.accounts.deleteAccount({timeoutMs: BULK_REQUEST_TIMEOUT_MS});
-        await getState().signOut();
-      },
+      deleteAccount: () =>
+        closeAfterRequest('deleted', () =>
+          api.accounts.deleteAccount({timeoutMs: BULK_REQUEST_TIMEOUT_MS}),
+        ),
+
+      importGuestData: () => switcher.importWithheldData(),
 
       async changeRegion(region) {
         if (session) {
@@ -108,20 +125,40 @@ export function createSessionStore(
     }),
   );
 
-  services.sessionExpiry.subscribe(() =>
-    store.setState({status: session ? 'expired' : 'guest'}),
-  );
+  async function refreshProfile(): Promise<void> {
+    const userAtRequest = store.getState().user;
+    const user = session && (await api.auth.getCurrentUser());
+    // An edit that finished meanwhile is newer than this response.
+    if (store.getState().user === userAtRequest) {
+      await applyUser(user);
+    }
+  }
+
+  services.sessionEnds.subscribe(reason => {
+    if (reason === 'expired') {
+      store.setState({status: session ? 'expired' : 'guest'});
+      return;
+    }
+    const isOwnRevocation =
+      reason === 'revoked' && requestedCloseReason === 'signed_out';
+    // The former-sessions task repeats a failed erasure of a deleted account.
+    closeAccount(isOwnRevocation ? 'signed_out' : reason).catch(() => {});
+  });
   sync.registerTask({
-    name: 'profile',
-    isPublic: services.isGuest,
-    async run() {
-      const userAtRequest = store.getState().user;
-      const user = session && (await api.auth.getCurrentUser());
-      // An edit that finished meanwhile is newer than this response.
-      if (store.getState().user === userAtRequest) {
-        await applyUser(user);
-      }
-    },
+    name: PROFILE_TASK_NAME,
+    // An expired session keeps asking, because its account can be revoked or deleted later.
+    isPublic: true,
+    run: () =>
+      refreshProfile().catch((error: unknown) => {
+        if (getErrorCode(error) !== 'unauthenticated') {
+          throw error;
+        }
+      }),
+  });
+  sync.registerTask({
+    name: 'former-sessions',
+    isPublic: true,
+    run: () => switcher.sessionRepository.syncFormerSessions(),
   });
   return store;
 }

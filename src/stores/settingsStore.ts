@@ -1,10 +1,12 @@
 import {regionSchema} from '@cartpenny/domain';
+import {union} from 'es-toolkit/array/union';
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {KeyValueStorage} from '../device';
 
 const SETTINGS_KEY = 'settings';
 
+/** A setting belongs to the current user, and leaves with them, unless `personalSettingsSchema` omits it. */
 const settingsSchema = z.object({
   themeMode: z.enum(['system', 'light', 'dark']).catch('system'),
   areNotificationsEnabled: z.boolean().catch(true),
@@ -13,15 +15,37 @@ const settingsSchema = z.object({
   guestRegion: regionSchema.nullable().catch(null),
   allergenIds: z.array(z.string()).catch([]),
   isListGroupedByAisle: z.boolean().catch(false),
+  /** What the user has yet to acknowledge about the latest change of account. */
+  accountNotice: z
+    .enum(['revoked', 'deleted', 'guest_data'])
+    .nullable()
+    .catch(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;
+
+export const personalSettingsSchema = settingsSchema.omit({
+  themeMode: true,
+  guestRegion: true,
+  accountNotice: true,
+});
+type PersonalSettings = z.infer<typeof personalSettingsSchema>;
+
+/** Returns a returning user's settings. An allergen chosen meanwhile stays, so that no alert ends unnoticed. */
+export function mergePersonalSettings(
+  savedSettings: PersonalSettings,
+  {allergenIds}: PersonalSettings,
+): PersonalSettings {
+  return {
+    ...savedSettings,
+    allergenIds: union(savedSettings.allergenIds, allergenIds),
+  };
+}
 
 export interface SettingsState extends Settings {
   updateSettings(changes: Partial<Settings>): Promise<void>;
 }
 export type SettingsStore = StoreApi<SettingsState>;
 
-/** Loads the preferences of this device, which belong to no account. */
 export async function loadSettingsStore(
   storage: KeyValueStorage,
 ): Promise<SettingsStore> {

@@ -81,7 +81,7 @@ test("a guest's ticket, waiting screenshot and draft join the account and leave 
   const user = await createTestUser(server);
   await app.signIn(user.email);
   await syncTickets();
-  expect(await app.services.sync.countUnsentChanges()).toBe(1);
+  expect(await app.services.sync.countUnsentChanges()).toBe(2);
 
   app.device.http.interceptor = null;
   await syncTickets();
@@ -144,4 +144,81 @@ test('a guest is notified of a reply once', async () => {
   expect(getState().tickets).toMatchObject([
     {status: 'answered', unreadReplyId: null},
   ]);
+});
+
+async function sendWithLostResponse() {
+  dropResponses(/^\/tickets$/);
+  await expect(getState().sendTicket({}, TEXT)).rejects.toMatchObject({
+    code: 'network_error',
+  });
+}
+
+test.each([
+  ['guest', null],
+  ['user', 'editor@example.com'],
+])(
+  "a %s's ticket that is edited after a lost response stays one ticket",
+  async (_sender, email) => {
+    if (email) {
+      await app.signIn(email);
+    }
+    await sendWithLostResponse();
+    await app.restart();
+    await syncTickets();
+    const editedText = {
+      contactEmail: 'sam@example.org',
+      message: 'The scanner freezes in the dark.',
+    };
+    await getState().saveDraftText(DRAFT_KEY, editedText);
+    await getState().sendTicket({}, editedText);
+
+    expect(
+      await server.database
+        .selectFrom('tickets')
+        .select('contactEmail')
+        .execute(),
+    ).toEqual([{contactEmail: editedText.contactEmail}]);
+    expect(getState().tickets).toMatchObject([
+      {messages: [{text: TEXT.message}, {text: editedText.message}]},
+    ]);
+  },
+);
+
+test('a draft can be sent after the session of its lost attempt has expired', async () => {
+  await app.signIn('expired@example.com');
+  await sendWithLostResponse();
+  await server.database.deleteFrom('sessions').execute();
+  app.device.http.interceptor = null;
+  const id = await getState().sendTicket({}, TEXT);
+  expect(getState().tickets).toMatchObject([{id, token: expect.any(String)}]);
+});
+
+test('a draft counts as an unsent change until it is emptied', async () => {
+  await getState().saveDraftText(DRAFT_KEY, TEXT);
+  expect(await app.services.sync.countUnsentChanges()).toBe(1);
+  await getState().saveDraftText(DRAFT_KEY, {message: ' '});
+  expect(await app.services.sync.countUnsentChanges()).toBe(0);
+});
+
+test('a read reply stays read after a new sign-in, and when another device read it', async () => {
+  const user = await createTestUser(server);
+  const agent = await createTestUser(server, {role: 'support'});
+  await app.signIn(user.email);
+  const ticketId = await getState().sendTicket({}, TEXT);
+  const fetchUnreadReplyId = async () => {
+    await syncTickets();
+    return getState().tickets[0].unreadReplyId;
+  };
+  await sendTestReply(agent, ticketId);
+  await getState().markReplyRead(ticketId, await fetchUnreadReplyId());
+  await app.stores.session.getState().signOut();
+  await app.signIn(user.email);
+  expect(await fetchUnreadReplyId()).toBeNull();
+
+  await sendTestReply(agent, ticketId);
+  await user.api.tickets.markReplyRead({
+    params: {ticketId},
+    body: {replyId: await fetchUnreadReplyId()},
+  });
+  expect(await fetchUnreadReplyId()).toBeNull();
 });

@@ -1,4 +1,8 @@
-import {createReplyNotification, type TicketLink} from '@cartpenny/domain';
+import {
+  createReplyNotification,
+  getErrorCode,
+  type TicketLink,
+} from '@cartpenny/domain';
 import {keyBy} from 'es-toolkit/array/keyBy';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {TemporaryImage} from '../device';
@@ -13,12 +17,13 @@ import {requestNotificationPermission, showNotification} from './notifications';
 import type {StoreDependencies} from './storeDependencies';
 
 export const TICKET_TASK_NAME = 'tickets';
+const NEW_TICKET_KEY_PREFIX = 'new:';
 
 type DraftText = {message: string; contactEmail?: string};
 
 /** Returns the key of a new ticket's draft. A reply's draft has its ticket's id as key. */
 export function getTicketDraftKey({receiptId, payoutId}: TicketLink): string {
-  return `new:${receiptId ?? payoutId ?? ''}`;
+  return NEW_TICKET_KEY_PREFIX + (receiptId ?? payoutId ?? '');
 }
 
 export interface TicketState {
@@ -40,6 +45,16 @@ export interface TicketState {
 }
 export type TicketStore = StoreApi<TicketState>;
 
+/** Counts the drafts that have content and can still be opened. */
+export function countTicketDrafts({draftsByKey, tickets}: TicketState): number {
+  return Object.entries(draftsByKey).filter(
+    ([key, draft]) =>
+      (draft?.message.trim() || draft?.screenshotPath) &&
+      (key.startsWith(NEW_TICKET_KEY_PREFIX) ||
+        tickets.some(({id}) => id === key)),
+  ).length;
+}
+
 export function createTicketStore(
   dependencies: StoreDependencies,
 ): TicketStore {
@@ -59,23 +74,41 @@ export function createTicketStore(
     changes: Partial<TicketDraft>,
   ): Promise<TicketDraft> {
     const previousDraft = store.getState().draftsByKey[key];
-    const content = {
+    const draft = {
+      id: generateId(),
+      editKey: null,
       contactEmail: null,
       message: '',
       screenshotPath: null,
       ...previousDraft,
       ...changes,
     };
-    const hasSameText =
-      content.message === previousDraft?.message &&
-      content.contactEmail === previousDraft.contactEmail;
-    const draft = {
-      ...content,
-      id: hasSameText ? previousDraft.id : generateId(),
-    };
+    if (
+      !key.startsWith(NEW_TICKET_KEY_PREFIX) &&
+      draft.message !== previousDraft?.message
+    ) {
+      draft.id = generateId();
+    }
     setDraft(key, draft);
     await ticketService.repository.saveDraft(key, draft);
     return draft;
+  }
+
+  async function submitDraft(
+    link: TicketLink,
+    changes: Required<DraftText> & {id?: string},
+  ): Promise<string> {
+    const draftKey = getTicketDraftKey(link);
+    const draft = await updateDraft(draftKey, {
+      ...changes,
+      editKey:
+        store.getState().draftsByKey[draftKey]?.editKey ??
+        `${changes.contactEmail} ${changes.message}`,
+    });
+    await ticketService.createTicket(draftKey, draft, link);
+    setDraft(draftKey, undefined);
+    void sync.runTask(TICKET_TASK_NAME);
+    return draft.id;
   }
 
   const store: TicketStore = createStore<TicketState>(
@@ -94,15 +127,13 @@ export function createTicketStore(
         }
       },
 
-      async sendTicket(link, text) {
-        const draftKey = getTicketDraftKey(link);
-        const draft = await updateDraft(draftKey, text);
-        await ticketService.createTicket(draftKey, draft, link);
-        setDraft(draftKey, undefined);
-        void sync.runTask(TICKET_TASK_NAME);
-        void requestNotificationPermission(dependencies);
-        return draft.id;
-      },
+      sendTicket: (link, text) =>
+        submitDraft(link, text).catch((error: unknown) =>
+          // The earlier attempt's ticket is out of reach, as after its session expired.
+          getErrorCode(error) === 'ticket_id_reused'
+            ? submitDraft(link, {...text, id: generateId()})
+            : Promise.reject(error),
+        ),
 
       async sendMessage(ticket, message) {
         const draft = await updateDraft(ticket.id, {message});
@@ -121,10 +152,12 @@ export function createTicketStore(
         void sync.runTask(TICKET_TASK_NAME);
       },
 
-      markReplyRead: (ticketId, replyId) =>
-        ticketService.commitChanges(repository =>
+      async markReplyRead(ticketId, replyId) {
+        await ticketService.commitChanges(repository =>
           repository.updateTicket(ticketId, {read_reply_id: replyId}),
-        ),
+        );
+        await sync.runTask(TICKET_TASK_NAME);
+      },
     }),
   );
 
@@ -167,9 +200,14 @@ export function createTicketStore(
         await syncService.refreshGuestTickets(listAccessibleTickets());
       }
       store.setState({hasRefreshed: true});
+      if (listAccessibleTickets().some(({status}) => status === 'open')) {
+        void requestNotificationPermission(dependencies);
+      }
+      await syncService.reportReadReplies(listAccessibleTickets());
       await syncService.uploadScreenshots(listAccessibleTickets());
     },
     countUnsentChanges: async () =>
+      countTicketDrafts(store.getState()) +
       store.getState().tickets.filter(({screenshotPath}) => screenshotPath)
         .length,
   });

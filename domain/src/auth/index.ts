@@ -1,2 +1,3 @@
+export * from './sessionEnd';
 export * from './signInCode';
 export * from './user';

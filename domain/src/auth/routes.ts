@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {RouteGroup} from '../api';
 import {emailSchema, emptyResponseSchema, regionSchema} from '../common';
+import {legalLinksSchema} from './legalLinks';
 import {signInCodeSchema} from './signInCode';
 import {displayNameSchema, userSchema} from './user';
 
@@ -57,5 +58,12 @@ export const authRoutes = {
       region: regionSchema.optional(),
     }),
     response: userSchema,
+  },
+  getLegalLinks: {
+    summary: "Get the addresses of the operator's privacy policy and terms",
+    method: 'GET',
+    path: '/legal',
+    access: 'public',
+    response: legalLinksSchema,
   },
 } satisfies RouteGroup;

@@ -1,13 +1,13 @@
 import {z} from 'zod';
 import {STAFF_ROLES} from '../api';
-import {idSchema, instantSchema} from '../common';
+import {hasVisibleText, idSchema, instantSchema} from '../common';
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 
 export const displayNameSchema = z
   .string()
   .trim()
-  .min(1, 'Enter a name')
+  .refine(hasVisibleText, 'Enter a name')
   .max(
     MAX_DISPLAY_NAME_LENGTH,
     `Use ${MAX_DISPLAY_NAME_LENGTH} characters or fewer`,

@@ -9,14 +9,19 @@ export const US_ONLY_MESSAGE =
 
 const namesByRegion: Record<string, string | string[]> = {
   ...countryNames.countries,
-  US: 'United States',
+  US: ['United States', ...countryNames.countries.US],
 };
 
 /** Every ISO 3166-1 alpha-2 code. */
 export const REGIONS: readonly string[] = Object.keys(namesByRegion);
 
+/** Returns the region's usual name, then its other names and abbreviations, then its code. */
+export function listRegionNames(region: string): string[] {
+  return [namesByRegion[region] ?? [], region].flat();
+}
+
 export function getRegionName(region: string): string {
-  return [namesByRegion[region]].flat()[0] ?? region;
+  return listRegionNames(region)[0]!;
 }
 
 export function isCashBackRegion(region: string): boolean {

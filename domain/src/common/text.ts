@@ -26,3 +26,11 @@ export function formatCount(
 ): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }
+
+/** Excludes spaces, controls, lone combining marks, zero-width characters, fillers and the blank Braille pattern. */
+const VISIBLE_CHARACTER_PATTERN =
+  /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
+
+export function hasVisibleText(text: string): boolean {
+  return VISIBLE_CHARACTER_PATTERN.test(text);
+}

@@ -4,10 +4,12 @@ import {emptyResponseSchema, idSchema} from '../common';
 import {
   MAX_TICKET_CLAIM_COUNT,
   newTicketSchema,
+  staffReplySchema,
   staffTicketSchema,
   ticketReplySchema,
   ticketSchema,
   ticketSearchSchema,
+  ticketStatusChangeSchema,
   ticketStatusSchema,
   ticketSummarySchema,
 } from './ticket';
@@ -17,7 +19,7 @@ const ticketParamsSchema = z.object({ticketId: idSchema});
 export const ticketRoutes = {
   createTicket: {
     summary:
-      "Open a ticket; a guest receives the ticket's token, and an identical request returns the same ticket",
+      "Open a ticket; a guest receives the ticket's token, and a repeated request returns the same ticket",
     method: 'POST',
     path: '/tickets',
     access: 'public',
@@ -58,6 +60,15 @@ export const ticketRoutes = {
     body: ticketReplySchema,
     response: ticketSchema,
   },
+  markReplyRead: {
+    summary: 'Record that the shopper has read a reply',
+    method: 'PUT',
+    path: '/tickets/:ticketId/read-reply',
+    access: 'ticket',
+    params: ticketParamsSchema,
+    body: z.object({replyId: idSchema}),
+    response: ticketSchema,
+  },
   attachScreenshot: {
     summary: 'Attach an uploaded image',
     method: 'PUT',
@@ -93,7 +104,7 @@ export const ticketRoutes = {
     path: '/staff/tickets/:ticketId/replies',
     access: 'support',
     params: ticketParamsSchema,
-    body: ticketReplySchema,
+    body: staffReplySchema,
     response: emptyResponseSchema,
   },
   setTicketStatus: {
@@ -102,7 +113,7 @@ export const ticketRoutes = {
     path: '/staff/tickets/:ticketId/status',
     access: 'support',
     params: ticketParamsSchema,
-    body: z.object({status: ticketStatusSchema.exclude(['answered'])}),
+    body: ticketStatusChangeSchema,
     response: emptyResponseSchema,
   },
 } satisfies RouteGroup;

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {emailSchema, idSchema, instantSchema} from '../common';
+import {emailSchema, hasVisibleText, idSchema, instantSchema} from '../common';
 import {payoutSchema} from '../payouts';
 
 const MIN_TICKET_MESSAGE_LENGTH = 10;
@@ -33,11 +33,18 @@ export const ticketFormSchema = z.object({
       MIN_TICKET_MESSAGE_LENGTH,
       `Tell us a little more: at least ${MIN_TICKET_MESSAGE_LENGTH} characters`,
     )
+    .refine(hasVisibleText, 'Write a message')
     .max(MAX_TICKET_MESSAGE_LENGTH, MAX_LENGTH_MESSAGE),
 });
 
 export const newTicketSchema = ticketFormSchema.extend({
   id: idSchema,
+  /** A value that only the sender knows. A request that repeats it and `id` with other content amends the ticket. */
+  editKey: z
+    .string()
+    .min(MIN_TICKET_MESSAGE_LENGTH)
+    .max(2 * MAX_TICKET_MESSAGE_LENGTH)
+    .optional(),
   receiptId: idSchema.optional(),
   payoutId: idSchema.optional(),
   /** The app's version and operating system. */
@@ -50,12 +57,26 @@ export const ticketReplyFormSchema = z.object({
   message: z
     .string()
     .trim()
-    .min(1, 'Write a message')
+    .refine(hasVisibleText, 'Write a message')
     .max(MAX_TICKET_MESSAGE_LENGTH, MAX_LENGTH_MESSAGE),
 });
 
 export const ticketReplySchema = ticketReplyFormSchema.extend({id: idSchema});
 export type TicketReply = z.infer<typeof ticketReplySchema>;
+
+/** The revision that the agent is looking at. The request is refused if the ticket has changed since. */
+const seenRevisionSchema = z.int().min(0).optional();
+
+export const staffReplySchema = ticketReplySchema.extend({
+  seenRevision: seenRevisionSchema,
+});
+export type StaffReply = z.infer<typeof staffReplySchema>;
+
+export const ticketStatusChangeSchema = z.object({
+  status: ticketStatusSchema.exclude(['answered']),
+  seenRevision: seenRevisionSchema,
+});
+export type TicketStatusChange = z.infer<typeof ticketStatusChangeSchema>;
 
 const ticketMessageSchema = z.object({
   id: idSchema,
@@ -81,6 +102,8 @@ const ticketHeaderSchema = z.object({
 export const ticketSchema = ticketHeaderSchema.extend({
   /** Oldest first. The first is the message that opened the ticket. */
   messages: z.array(ticketMessageSchema),
+  /** The latest reply that the shopper has read on any device. It does not affect `revision`. */
+  readReplyId: idSchema.nullish(),
 });
 export type Ticket = z.infer<typeof ticketSchema>;
 

@@ -7,7 +7,7 @@ import {
 } from '@cartpenny/domain';
 import type {Request} from 'express';
 import type {ServerContext} from '../context';
-import {authenticateToken} from '../modules/auth';
+import {authenticateToken, createUnauthenticatedError} from '../modules/auth';
 import {findTicketIdByToken} from '../modules/tickets';
 import type {Caller} from './routeHandler';
 
@@ -34,11 +34,7 @@ export async function authorizeRequest(
     // The app deletes its copy of a guest's ticket on this 404.
     throw ticketToken
       ? createNotFoundError('ticket', `of ${TICKET_TOKEN_HEADER}`)
-      : new ApiError(
-          401,
-          'unauthenticated',
-          'Authorization header must carry a valid bearer token',
-        );
+      : await createUnauthenticatedError(context, sessionToken);
   }
   if (
     policy !== 'user' &&

@@ -5,33 +5,31 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
-import {Emitter} from '../../utils/emitter';
 import type {
   LocalNotificationService,
   NotificationMessage,
 } from '../notifications';
+import {createPressedUrls, type NotificationPress} from '../pressedUrls';
 import {memoizeAsync} from './memoizeAsync';
 
 const CHANNEL_ID = 'updates';
-
-const presses = new Emitter<string>();
-/** iOS reports the press that launched the app as an event, which can precede the first subscriber. */
-let latestPressedUrl: string | null = null;
 
 const createChannel = memoizeAsync(() =>
   notifee.createChannel({id: CHANNEL_ID, name: 'Updates and reminders'}),
 );
 
-function getUrl(notification: Notification | undefined): string | null {
-  const url = notification?.data?.url;
-  return typeof url === 'string' ? url : null;
+function parsePress({id, data}: Notification = {}): NotificationPress | null {
+  return id && typeof data?.url === 'string' ? {id, url: data.url} : null;
 }
 
+const {recordPress, getInitialUrl, subscribe} = createPressedUrls(async () =>
+  parsePress((await notifee.getInitialNotification())?.notification),
+);
+
 async function handleEvent({type, detail}: Event): Promise<void> {
-  const url = getUrl(detail.notification);
-  if (type === EventType.PRESS && url) {
-    latestPressedUrl = url;
-    presses.emit(url);
+  const press = type === EventType.PRESS && parsePress(detail.notification);
+  if (press) {
+    recordPress(press);
   }
 }
 
@@ -76,8 +74,6 @@ export const notifications: LocalNotificationService = {
     await Promise.all(ids.map(id => notifee.cancelNotification(id)));
   },
   cancelAllNotifications: () => notifee.cancelAllNotifications(),
-  getInitialUrl: async () =>
-    latestPressedUrl ??
-    getUrl((await notifee.getInitialNotification())?.notification),
-  subscribe: presses.subscribe,
+  getInitialUrl,
+  subscribe,
 };

@@ -12,13 +12,40 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import {useDevice} from '../../context/RuntimeContext';
 import {useAction} from '../../hooks/useAction';
-import {useServerVersionQuery} from '../../queries/account';
+import {useLegalLinks, useServerVersionQuery} from '../../queries/account';
 import {DATA_CREDITS} from './dataCredits';
+
+/** ML Kit's terms require the app to tell its users this. */
+const SCANNER_DISCLOSURE = {
+  title: 'Google ML Kit',
+  description:
+    'Reads codes on your phone. It sends Google usage and performance metrics, but no images.',
+  url: 'https://developers.google.com/ml-kit/terms',
+};
 
 export default function AboutScreen(): ReactElement {
   const {appInfo, links} = useDevice();
   const {data: serverVersion, isError} = useServerVersionQuery();
   const handleOpenUrl = useAction((url: string) => links.openUrl(url));
+  const legalLinks = useLegalLinks();
+
+  const renderLink = ({
+    title,
+    description,
+    url,
+  }: {
+    title: string;
+    description?: string;
+    url: string;
+  }): ReactElement => (
+    <MenuRow
+      key={title}
+      title={title}
+      subtitle={description}
+      trailingElement={<AppIcon name="open-in-new" size={20} />}
+      onPress={() => handleOpenUrl(url)}
+    />
+  );
 
   return (
     <Screen>
@@ -43,17 +70,10 @@ export default function AboutScreen(): ReactElement {
             value={serverVersion ?? (isError ? 'Unavailable' : 'Checking…')}
           />
         </Card>
-        <RowGroup title="Data credits">
-          {DATA_CREDITS.map(({title, description, url}) => (
-            <MenuRow
-              key={url}
-              title={title}
-              subtitle={description}
-              trailingElement={<AppIcon name="open-in-new" size={20} />}
-              onPress={() => handleOpenUrl(url)}
-            />
-          ))}
+        <RowGroup title="Privacy">
+          {[...legalLinks, SCANNER_DISCLOSURE].map(renderLink)}
         </RowGroup>
+        <RowGroup title="Data credits">{DATA_CREDITS.map(renderLink)}</RowGroup>
       </ScrollContent>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import {
   formatCents,
+  getErrorCode,
   listDeletionWarnings,
   MIN_PAYOUT_CENTS,
   type DeletionWarning,
@@ -65,8 +66,13 @@ export default function DeleteAccountScreen({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteAccount();
-      showToast('Your account has been deleted.');
+      await deleteAccount().catch((error: unknown) =>
+        getErrorCode(error) === 'network_error'
+          ? showToast(
+              "We couldn't confirm the deletion. If it went through, we'll tell you when you reconnect.",
+            )
+          : Promise.reject(error),
+      );
     }
   });
 

@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
 import MenuRow from '../../components/MenuRow';
-import Notice from '../../components/Notice';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
@@ -12,6 +11,7 @@ import {useAppStore, useDevice} from '../../context/RuntimeContext';
 import type {TabScreenProps} from '../../navigation/types';
 import ProfileCard from './ProfileCard';
 import RegionRow from './RegionRow';
+import SessionEndNotice from './SessionEndNotice';
 import SyncRow from './SyncRow';
 import {useTicketSync} from './support/useTicketSync';
 import {useSignOut} from './useSignOut';
@@ -33,12 +33,7 @@ export default function MoreScreen({
       <TabHeader title="More" />
       <ScrollContent>
         <ProfileCard>
-          {status === 'expired' && (
-            <Notice
-              tone="warning"
-              message="Your session has ended. Sign in again to sync your changes, or sign out to remove your data from this phone."
-            />
-          )}
+          <SessionEndNotice />
           {status !== 'signed_in' && (
             <AppButton
               title="Sign in"
@@ -79,7 +74,7 @@ export default function MoreScreen({
           <MenuRow
             icon="info-outline"
             title="About"
-            subtitle="Versions and data credits"
+            subtitle="Versions, privacy and data credits"
             onPress={() => navigation.navigate('About')}
           />
         </RowGroup>

@@ -2,6 +2,7 @@ import {
   getRegionName,
   isCashBackRegion,
   isSupportedRegion,
+  listRegionNames,
   REGIONS,
   SUPPORTED_REGIONS,
 } from '@cartpenny/domain';
@@ -13,16 +14,23 @@ import {useAppStore} from '../../context/RuntimeContext';
 import {useExclusiveAction} from '../../hooks/useAction';
 import type {StackScreenProps} from '../../navigation/types';
 
-function listRegionOptions(): Option<string>[] {
-  const supportedOptions = SUPPORTED_REGIONS.map(region => ({
+function createRegionOption(region: string): Option<string> {
+  return {
     value: region,
     title: getRegionName(region),
+    searchText: listRegionNames(region).join(' '),
+  };
+}
+
+function listRegionOptions(): Option<string>[] {
+  const supportedOptions = SUPPORTED_REGIONS.map(region => ({
+    ...createRegionOption(region),
     subtitle: isCashBackRegion(region)
       ? 'Cash back, coupons and circulars'
       : 'Coupons and circulars',
   }));
   const otherOptions = REGIONS.filter(region => !isSupportedRegion(region)).map(
-    region => ({value: region, title: getRegionName(region)}),
+    createRegionOption,
   );
   const {compare} = new Intl.Collator('en');
   return [

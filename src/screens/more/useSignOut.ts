@@ -2,6 +2,7 @@ import {formatCount} from '@cartpenny/domain';
 import {useDialogs} from '../../context/DialogContext';
 import {useAppStore, useServices} from '../../context/RuntimeContext';
 import {useExclusiveAction} from '../../hooks/useAction';
+import {countTicketDrafts} from '../../stores/ticketStore';
 
 const PROMPTS = {
   device: {
@@ -29,6 +30,7 @@ export function useSignOut(scope: keyof typeof PROMPTS): () => Promise<void> {
     'settings',
     state => state.allergenIds.length > 0,
   );
+  const draftCount = useAppStore('tickets', countTicketDrafts);
 
   const [handleSignOut] = useExclusiveAction(async () => {
     const unsentCount = await sync.countUnsentChanges();
@@ -39,9 +41,15 @@ export function useSignOut(scope: keyof typeof PROMPTS): () => Promise<void> {
         : message;
     const isConfirmed = await requestConfirmation({
       title,
-      message: hasAllergenAlerts
-        ? `${consequence} Your allergen alerts on this phone will be turned off.`
-        : consequence,
+      message: [
+        consequence,
+        draftCount > 0 &&
+          `That includes ${formatCount(draftCount, 'message')} to support.`,
+        hasAllergenAlerts &&
+          'Your allergen alerts on this phone will be turned off.',
+      ]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: 'Sign out',
       isDestructive: true,
     });

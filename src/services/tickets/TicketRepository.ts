@@ -12,14 +12,18 @@ export interface LocalTicket extends Ticket {
   screenshotPath: string | null;
   /** Why the server refused the screenshot. */
   screenshotErrorCode: string | null;
-  /** The id of the last message, if support wrote it and this device has not shown it. */
+  /** The id of the last message, if support wrote it and no device has shown it. */
   unreadReplyId: string | null;
+  /** The id of the last message, if this device has shown it and the server does not know. */
+  unreportedReplyId: string | null;
 }
 
 /** The unsent content of a new ticket or of a reply. */
 export interface TicketDraft {
-  /** The idempotency id. It changes with the text, so that only an identical request repeats it. */
+  /** The idempotency id. A reply's changes with its text; a new ticket's never does, so an edit cannot open a second one. */
   id: string;
+  /** The content of the first attempt to send a new ticket. It proves the sender, since `generateId` yields no secret. */
+  editKey: string | null;
   contactEmail: string | null;
   message: string;
   screenshotPath: string | null;
@@ -35,15 +39,18 @@ type LocalColumns = {
 function convertRow(row: LocalColumns & {ticket_json: string}): LocalTicket {
   const ticket: Ticket = JSON.parse(row.ticket_json);
   const lastMessage = ticket.messages.at(-1);
+  const replyId =
+    lastMessage?.author === 'support' && lastMessage.id !== ticket.readReplyId
+      ? lastMessage.id
+      : null;
+  const isShown = replyId === row.read_reply_id;
   return {
     ...ticket,
     token: row.token,
     screenshotPath: row.screenshot_path,
     screenshotErrorCode: row.screenshot_error_code,
-    unreadReplyId:
-      lastMessage?.author === 'support' && lastMessage.id !== row.read_reply_id
-        ? lastMessage.id
-        : null,
+    unreadReplyId: isShown ? null : replyId,
+    unreportedReplyId: isShown ? replyId : null,
   };
 }
 
@@ -76,7 +83,7 @@ export class TicketRepository {
       values,
     );
     await this.executor.query(
-      'UPDATE tickets SET ticket_json = ?, revision = ? WHERE user_id = ? AND id = ? AND revision < ?',
+      'UPDATE tickets SET ticket_json = ?, revision = ? WHERE user_id = ? AND id = ? AND revision <= ?',
       [...values, revision],
     );
   }
@@ -103,7 +110,7 @@ export class TicketRepository {
 
   listDrafts(): Promise<(TicketDraft & {key: string})[]> {
     return this.executor.query(
-      'SELECT key, id, message, contact_email AS contactEmail, screenshot_path AS screenshotPath FROM ticket_drafts WHERE user_id = ?',
+      'SELECT key, id, edit_key AS editKey, message, contact_email AS contactEmail, screenshot_path AS screenshotPath FROM ticket_drafts WHERE user_id = ?',
       [this.userId],
     );
   }
@@ -114,6 +121,7 @@ export class TicketRepository {
         user_id: this.userId,
         key,
         id: draft.id,
+        edit_key: draft.editKey,
         contact_email: draft.contactEmail,
         message: draft.message,
         screenshot_path: draft.screenshotPath,

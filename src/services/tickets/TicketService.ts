@@ -45,7 +45,7 @@ export class TicketService {
 
   async createTicket(
     draftKey: string,
-    {id, contactEmail, message, screenshotPath}: TicketDraft,
+    {id, editKey, contactEmail, message, screenshotPath}: TicketDraft,
     link: TicketLink,
   ): Promise<void> {
     const {api, device} = this.services;
@@ -55,6 +55,7 @@ export class TicketService {
       body: {
         ...link,
         id,
+        editKey: editKey ?? undefined,
         contactEmail: contactEmail ?? '',
         message,
         appDescription: appDescription.slice(0, MAX_APP_DESCRIPTION_LENGTH),

@@ -55,6 +55,20 @@ export class TicketSyncService {
     await this.replaceTickets(guestTickets, responses.flat());
   }
 
+  async reportReadReplies(localTickets: LocalTicket[]): Promise<void> {
+    for (const ticket of localTickets) {
+      if (ticket.unreportedReplyId) {
+        const updatedTicket = await this.services.api.tickets.markReplyRead({
+          ...createTicketRequest(ticket),
+          body: {replyId: ticket.unreportedReplyId},
+        });
+        await this.ticketService.commitChanges(repository =>
+          repository.saveTicket(updatedTicket),
+        );
+      }
+    }
+  }
+
   async uploadScreenshots(localTickets: LocalTicket[]): Promise<void> {
     for (const ticket of localTickets) {
       if (ticket.screenshotPath) {
@@ -113,7 +127,9 @@ export class TicketSyncService {
     const serverById = keyBy(serverTickets, ({id}) => id);
     const deletedTickets = requestedTickets.filter(({id}) => !serverById[id]);
     const changedTickets = serverTickets.filter(
-      ({id, revision}) => revision !== requestedById[id]?.revision,
+      ({id, revision, readReplyId}) =>
+        revision !== requestedById[id]?.revision ||
+        readReplyId !== requestedById[id].readReplyId,
     );
     if (deletedTickets.length + changedTickets.length > 0) {
       await this.ticketService.commitChanges(async repository => {

@@ -11,7 +11,7 @@ import {saveReplyDraft, useReplyDrafts} from './replyDrafts';
 import {refetchTickets} from './ticketQueries';
 
 export default function ReplyForm({
-  ticket: {id: ticketId, contactEmail},
+  ticket: {id: ticketId, contactEmail, revision},
 }: {
   ticket: StaffTicket;
 }): ReactElement {
@@ -20,10 +20,15 @@ export default function ReplyForm({
   const errorMessage = draft?.message.trim() && error?.issues[0]?.message;
   const {mutate: sendReply, isPending} = useMutation({
     mutationFn: (body: TicketReply) =>
-      api.tickets.replyToTicket({params: {ticketId}, body}),
-    async onSuccess() {
+      api.tickets.replyToTicket({
+        params: {ticketId},
+        body: {...body, seenRevision: revision},
+      }),
+    async onSettled(_response, failure) {
       await refetchTickets();
-      saveReplyDraft(ticketId, '');
+      if (!failure) {
+        saveReplyDraft(ticketId, '');
+      }
     },
   });
 

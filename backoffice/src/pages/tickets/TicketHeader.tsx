@@ -16,7 +16,7 @@ interface TicketHeaderProps {
 }
 
 export default function TicketHeader({
-  ticket: {id, account, appDescription, contactEmail, status},
+  ticket: {id, account, appDescription, contactEmail, revision, status},
   canChangeStatus,
 }: TicketHeaderProps): ReactElement {
   const isClosed = status === 'closed';
@@ -24,9 +24,9 @@ export default function TicketHeader({
     mutationFn: () =>
       api.tickets.setTicketStatus({
         params: {ticketId: id},
-        body: {status: isClosed ? 'open' : 'closed'},
+        body: {status: isClosed ? 'open' : 'closed', seenRevision: revision},
       }),
-    onSuccess: refetchTickets,
+    onSettled: refetchTickets,
   });
   return (
     <Box sx={{p: 2, overflowWrap: 'anywhere'}}>

@@ -43,6 +43,7 @@ const CONFIRMATION_LIFETIME_MS = 10 * MINUTE_MS;
 const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
   invalid_email: 'Enter an e-mail address, like name@example.com',
   invalid_code: 'That code is wrong or has expired.',
+  too_many_attempts: 'Too many tries. Get a new code.',
   invalid_confirmation:
     'That page has expired, and nothing was deleted. Get a new code.',
   rate_limited: 'Too many tries. Wait a while and try again.',

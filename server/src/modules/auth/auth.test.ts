@@ -81,16 +81,16 @@ test('a code expires after 10 minutes', async () => {
 });
 
 test.each([
-  [4, 'fulfilled'],
-  [5, 'rejected'],
+  [4, {status: 'fulfilled'}],
+  [5, {reason: {code: 'too_many_attempts'}}],
 ])(
-  'after %i concurrent wrong attempts the right code is %s',
-  async (attemptCount, expectedStatus) => {
+  'after %i concurrent wrong attempts the right code gives %j',
+  async (attemptCount, expectedResult) => {
     const email = `attempts${attemptCount}@example.com`;
     const code = await requestCode(email);
     await sendWrongCodes(email, code, attemptCount);
     expect(await Promise.allSettled([verifyCode(email, code)])).toMatchObject([
-      {status: expectedStatus},
+      expectedResult,
     ]);
   },
 );
@@ -111,6 +111,24 @@ test('the attempt limit survives a resend and does not lock out another IP addre
       code,
     ),
   ).resolves.toBeUndefined();
+});
+
+test('a request whose mail fails leaves the delivered code valid', async () => {
+  const email = 'outage@example.com';
+  const code = await requestCode(email);
+  server.mailbox.isAvailable = false;
+  await expect(requestCode(email)).rejects.toMatchObject({
+    code: 'mail_unavailable',
+  });
+  server.mailbox.isAvailable = true;
+  expect(await verifyCode(email, code)).toMatchObject({user: {email}});
+});
+
+test('a server without legal addresses reports none', async () => {
+  expect(await guest.auth.getLegalLinks()).toEqual({
+    privacyPolicyUrl: null,
+    termsUrl: null,
+  });
 });
 
 test('a deletion code does not sign in', async () => {

@@ -1,5 +1,5 @@
 import type {RouteHandlers} from '../../http/routeHandler';
-import {deleteSession, deleteUserSessions} from './sessionRepository';
+import {revokeSessions} from './sessionRepository';
 import {createSession} from './sessionService';
 import {consumeCode, sendCode} from './signInCodeService';
 import {findOrCreateUser, updateProfile} from './userService';
@@ -17,12 +17,15 @@ export const authHandlers: RouteHandlers<'auth'> = {
   },
 
   async signOut({database}, {user}) {
-    await deleteSession(database, user.tokenHash);
+    await revokeSessions(database, {
+      userId: user.id,
+      tokenHash: user.tokenHash,
+    });
     return {};
   },
 
   async signOutEverywhere({database}, {user}) {
-    await deleteUserSessions(database, user.id);
+    await revokeSessions(database, {userId: user.id});
     return {};
   },
 
@@ -30,4 +33,9 @@ export const authHandlers: RouteHandlers<'auth'> = {
 
   updateCurrentUser: (context, {user, body}) =>
     updateProfile(context, user, body),
+
+  getLegalLinks: async ({config}) => ({
+    privacyPolicyUrl: config.PRIVACY_POLICY_URL ?? null,
+    termsUrl: config.TERMS_URL ?? null,
+  }),
 };

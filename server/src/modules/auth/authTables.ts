@@ -30,6 +30,16 @@ export interface AuthTables {
     /** The value that `lastContactAt` had before its latest update. */
     previousContactAt: InstantColumn;
   };
+  /**
+   * A trigger adds a row for each deleted session, so that its device can learn of a
+   * revocation or account deletion however long it has been away.
+   */
+  endedSessions: {
+    tokenHash: string;
+    /** Null once the account is deleted. */
+    userId: string | null;
+    isRevoked: Generated<boolean>;
+  };
   /** The layout that rate-limiter-flexible requires. `expire` is in epoch milliseconds. */
   rateLimits: {key: string; points: number; expire: number | null};
 }

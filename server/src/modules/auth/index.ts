@@ -2,7 +2,11 @@ export {authJobHandlers} from './authJobs';
 export {authHandlers} from './authRoutes';
 export type {AuthTables} from './authTables';
 export type {SessionUser} from './sessionRepository';
-export {authenticateToken, SESSION_IDLE_TIMEOUT_MS} from './sessionService';
+export {
+  authenticateToken,
+  createUnauthenticatedError,
+  SESSION_IDLE_TIMEOUT_MS,
+} from './sessionService';
 export {consumeCode, sendCode, type CodeRequest} from './signInCodeService';
 export {findUserIdByEmail, lockUser, type StoredUser} from './userRepository';
 export {

@@ -1,5 +1,10 @@
+import type {SessionEndReason} from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
-import {addDerivedUserFields, type StoredUser} from './userRepository';
+import {
+  addDerivedUserFields,
+  lockUser,
+  type StoredUser,
+} from './userRepository';
 
 export interface SessionUser extends StoredUser {
   tokenHash: string;
@@ -53,21 +58,38 @@ export async function recordSessionContact(
     .execute();
 }
 
-export async function deleteSession(
+/** Revokes the sessions that match `filter`, expired ones included. */
+export function revokeSessions(
   database: Database,
-  tokenHash: string,
+  filter: {userId: string; tokenHash?: string},
 ): Promise<void> {
-  await database
-    .deleteFrom('sessions')
-    .where('tokenHash', '=', tokenHash)
-    .execute();
+  return database.transaction().execute(async transaction => {
+    await lockUser(transaction, filter.userId);
+    await transaction
+      .deleteFrom('sessions')
+      .where(({and}) => and(filter))
+      .execute();
+    await transaction
+      .updateTable('endedSessions')
+      .set({isRevoked: true})
+      .where(({and}) => and({...filter, isRevoked: false}))
+      .execute();
+  });
 }
 
-export async function deleteUserSessions(
+export async function findSessionEndReason(
   database: Database,
-  userId: string,
-): Promise<void> {
-  await database.deleteFrom('sessions').where('userId', '=', userId).execute();
+  tokenHash: string,
+): Promise<SessionEndReason> {
+  const row = await database
+    .selectFrom('endedSessions')
+    .select(['userId', 'isRevoked'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (row?.userId === null) {
+    return 'deleted';
+  }
+  return row?.isRevoked ? 'revoked' : 'expired';
 }
 
 export async function deleteIdleSessions(

@@ -1,7 +1,8 @@
-import {DAY_MS, MINUTE_MS} from '@cartpenny/domain';
+import {ApiError, DAY_MS, MINUTE_MS} from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import {generateToken, hashToken} from '../../security/secrets';
 import {
+  findSessionEndReason,
   findSessionUser,
   insertSession,
   recordSessionContact,
@@ -55,4 +56,19 @@ export async function authenticateToken(
     previousContactAt: user.lastContactAt,
     lastContactAt: now.toISOString(),
   };
+}
+
+/** Returns the 401 for a request whose `token` is missing or was refused by `authenticateToken`. */
+export async function createUnauthenticatedError(
+  {database}: ServerContext,
+  token: string | undefined,
+): Promise<ApiError> {
+  return new ApiError(
+    401,
+    'unauthenticated',
+    'Authorization header must carry a valid bearer token',
+    token
+      ? {reason: await findSessionEndReason(database, hashToken(token))}
+      : {},
+  );
 }

@@ -14,21 +14,20 @@ export async function replaceSignInCode(
     .execute();
 }
 
-/** Atomically counts an attempt. Returns false if there is no unexpired code with attempts left. */
+/** Atomically counts an attempt and returns the total, or null if there is no unexpired code. */
 export async function countCodeAttempt(
   database: Database,
   authSubject: string,
-  maxAttemptCount: number,
   now: Date,
-): Promise<boolean> {
-  const {numUpdatedRows} = await database
+): Promise<number | null> {
+  const row = await database
     .updateTable('signInCodes')
     .set(expression => ({attemptCount: expression('attemptCount', '+', 1)}))
     .where('authSubject', '=', authSubject)
-    .where('attemptCount', '<', maxAttemptCount)
     .where('expiresAt', '>', now.toISOString())
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+    .returning('attemptCount')
+    .executeTakeFirst();
+  return row?.attemptCount ?? null;
 }
 
 /** Returns true for exactly one caller that presents the stored hash. */

@@ -67,12 +67,6 @@ async function mailNewCode(
   const expiresAt = new Date(
     context.clock.now().getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS,
   );
-  await replaceSignInCode(
-    context.database,
-    getAuthSubject(context, request.email),
-    hashCode(context, request, code),
-    expiresAt,
-  );
   await context.mailer.sendMail({
     to: request.email,
     subject: `Your Cartpenny ${request.purpose} code`,
@@ -80,6 +74,13 @@ async function mailNewCode(
       `Your Cartpenny ${request.purpose} code is ${code}.\n\n` +
       `It works once and expires in ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. If you didn't ask for it, you can ignore this e-mail.`,
   });
+  // Stored last, so that a failed delivery leaves the previous code valid.
+  await replaceSignInCode(
+    context.database,
+    getAuthSubject(context, request.email),
+    hashCode(context, request, code),
+    expiresAt,
+  );
 }
 
 export async function sendCode(
@@ -104,7 +105,7 @@ export async function sendCode(
   }
 }
 
-/** Uses up the code. A wrong, expired, used or exhausted code gives one error, which reveals nothing about the address. */
+/** Uses up the code. No error reveals whether the address has an account. */
 export async function consumeCode(
   context: ServerContext,
   request: CodeRequest,
@@ -116,13 +117,20 @@ export async function consumeCode(
     await rateLimiter.consumeQuota(limit, subject);
   }
   const authSubject = getAuthSubject(context, request.email);
+  const attemptCount = await countCodeAttempt(
+    database,
+    authSubject,
+    clock.now(),
+  );
+  if (attemptCount !== null && attemptCount > MAX_CODE_ATTEMPT_COUNT) {
+    throw new ApiError(
+      400,
+      'too_many_attempts',
+      `code allows ${MAX_CODE_ATTEMPT_COUNT} attempts; request a new one`,
+    );
+  }
   const isAccepted =
-    (await countCodeAttempt(
-      database,
-      authSubject,
-      MAX_CODE_ATTEMPT_COUNT,
-      clock.now(),
-    )) &&
+    attemptCount !== null &&
     (await deleteMatchingCode(
       database,
       authSubject,

@@ -1,9 +1,11 @@
 import {
-  createNotFoundError,
+  ApiError,
   createReplyNotification,
   formatTicketReference,
+  type StaffReply,
   type StaffTicket,
-  type TicketReply,
+  type Ticket,
+  type TicketStatusChange,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {MailMessage} from '../../integrations/mailer';
@@ -12,7 +14,7 @@ import {recordAuditEntry} from '../audit';
 import {createNotification} from '../notifications';
 import {findPayouts} from '../payouts';
 import {findTicketAccount} from './inboxRepository';
-import {findTicket, updateTicket} from './ticketRepository';
+import {findTicket, getTicket, updateTicket} from './ticketRepository';
 import {appendMessage, withLockedTicket} from './ticketService';
 
 interface ReplyReference {
@@ -29,10 +31,7 @@ export async function getStaffTicket(
   {database}: ServerContext,
   ticketId: string,
 ): Promise<StaffTicket> {
-  const ticket = await findTicket(database, ticketId);
-  if (!ticket) {
-    throw createNotFoundError('ticket', ticketId);
-  }
+  const ticket = await getTicket(database, ticketId);
   const {userId, payoutId} = ticket;
   const [account, [payout = null]] = await Promise.all([
     userId ? findTicketAccount(database, userId) : null,
@@ -41,11 +40,25 @@ export async function getStaffTicket(
   return {...ticket, account, payout};
 }
 
+/** Answering or closing takes a ticket out of the open queue, which must not bury a message that the agent has not seen. */
+function assertRevisionSeen(
+  {id, revision}: Ticket,
+  seenRevision: number = revision,
+): void {
+  if (seenRevision !== revision) {
+    throw new ApiError(
+      409,
+      'ticket_changed',
+      `ticket ${id} is at revision ${revision}, received seenRevision ${seenRevision}`,
+    );
+  }
+}
+
 export function replyToTicket(
   {database, clock}: ServerContext,
   staffUserId: string,
   ticketId: string,
-  {id: messageId, message}: TicketReply,
+  {id: messageId, message, seenRevision}: StaffReply,
 ): Promise<void> {
   return withLockedTicket(database, ticketId, async (transaction, ticket) => {
     const now = clock.now();
@@ -58,6 +71,7 @@ export function replyToTicket(
     if (!isAppended) {
       return;
     }
+    assertRevisionSeen(ticket, seenRevision);
     await mailReplyJob.enqueue(transaction, {ticketId, messageId});
     if (ticket.userId) {
       await createNotification(transaction, {
@@ -80,12 +94,13 @@ export function setTicketStatus(
   {database, clock}: ServerContext,
   staffUserId: string,
   ticketId: string,
-  status: 'open' | 'closed',
+  {status, seenRevision}: TicketStatusChange,
 ): Promise<void> {
   return withLockedTicket(database, ticketId, async (transaction, ticket) => {
     if (ticket.status === status) {
       return;
     }
+    assertRevisionSeen(ticket, seenRevision);
     const now = clock.now();
     await updateTicket(transaction, ticketId, {status, updatedAt: now});
     await recordAuditEntry(transaction, {
@@ -112,6 +127,6 @@ async function composeReplyMail(
     subject: `Cartpenny support replied to ticket ${formatTicketReference(ticketId)}`,
     text:
       `${reply.text}\n\nCartpenny support\n\n` +
-      "To answer, open Cartpenny and go to More, then Support. If you didn't contact us, you can ignore this e-mail.",
+      "Replies to this e-mail don't reach your ticket. To answer, open Cartpenny and go to More, then Support. If you didn't contact us, you can ignore this e-mail.",
   };
 }

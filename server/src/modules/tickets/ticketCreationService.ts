@@ -7,6 +7,7 @@ import {
   type Ticket,
   type User,
 } from '@cartpenny/domain';
+import {randomUUID} from 'node:crypto';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import type {RateLimit} from '../../security/rateLimiter';
@@ -14,10 +15,14 @@ import {calculateHmac, hashToken} from '../../security/secrets';
 import {lockUser} from '../auth';
 import {
   findTicket,
+  getTicket,
   insertTicket,
   insertTicketMessage,
   isOwnedByUser,
+  updateTicket,
+  type StoredTicket,
 } from './ticketRepository';
+import {appendMessage, MESSAGE_LIMIT, withLockedTicket} from './ticketService';
 
 const GUEST_IP_LIMIT: RateLimit = {
   name: 'ticket-create-ip',
@@ -48,15 +53,11 @@ function deriveTicketToken(
   return calculateHmac(config.HMAC_SECRET, 'ticket-token', id, createdAt);
 }
 
-async function consumeCreationQuotas(
+async function consumeAddressQuota(
   {rateLimiter}: ServerContext,
-  {user, ipAddress}: TicketCreator,
+  user: User | null,
   contactEmail: string,
 ): Promise<void> {
-  await rateLimiter.consumeQuota(
-    user ? USER_LIMIT : GUEST_IP_LIMIT,
-    user?.id ?? ipAddress,
-  );
   if (contactEmail !== user?.email) {
     // Addresses that differ by a "+tag" or by dots can reach one mailbox.
     await rateLimiter.consumeQuota(
@@ -96,7 +97,7 @@ function saveTicket(
   user: User | null,
   newTicket: NewTicket,
 ): Promise<void> {
-  const {message, ...fields} = newTicket;
+  const {message, editKey, ...fields} = newTicket;
   const {id} = fields;
   const createdAt = context.clock.now().toISOString();
   return context.database.transaction().execute(async transaction => {
@@ -110,6 +111,7 @@ function saveTicket(
       tokenHash: user
         ? null
         : hashToken(deriveTicketToken(context, {id, createdAt})),
+      editKeyHash: editKey && hashToken(editKey),
       status: 'open',
       createdAt,
       updatedAt: createdAt,
@@ -125,34 +127,84 @@ function saveTicket(
   });
 }
 
+function hasMessage({messages}: Ticket, message: string): boolean {
+  return messages.some(
+    ({author, text}) => author === 'shopper' && text === message,
+  );
+}
+
+/** An id is not a secret, so a guest must also repeat the edit key or the original content. */
+function isTicketCreator(
+  ticket: StoredTicket,
+  user: User | null,
+  {editKey, contactEmail, message}: NewTicket,
+): boolean {
+  if (ticket.userId !== null) {
+    return ticket.userId === user?.id;
+  }
+  return (
+    (editKey !== undefined && ticket.editKeyHash === hashToken(editKey)) ||
+    (ticket.contactEmail === contactEmail &&
+      ticket.messages[0]?.text === message)
+  );
+}
+
+/** Applies what the shopper edited after a lost response. Changed text is appended, because an agent may have read the original. */
+async function amendTicket(
+  context: ServerContext,
+  user: User | null,
+  {id, contactEmail, message}: NewTicket,
+  previousTicket: Ticket,
+): Promise<void> {
+  const {database, clock, rateLimiter} = context;
+  const hasNewAddress = contactEmail !== previousTicket.contactEmail;
+  if (!hasNewAddress && hasMessage(previousTicket, message)) {
+    return;
+  }
+  await rateLimiter.consumeQuota(MESSAGE_LIMIT, id);
+  if (hasNewAddress) {
+    await consumeAddressQuota(context, user, contactEmail);
+  }
+  await withLockedTicket(database, id, async (transaction, ticket) => {
+    await updateTicket(transaction, id, {contactEmail});
+    if (!hasMessage(ticket, message)) {
+      await appendMessage(transaction, ticket, {
+        id: randomUUID(),
+        author: 'shopper',
+        text: message,
+        createdAt: clock.now().toISOString(),
+      });
+    }
+  });
+}
+
 /** Sends no e-mail, because the contact address is unverified. */
 export async function createTicket(
   context: ServerContext,
-  creator: TicketCreator,
+  {user, ipAddress}: TicketCreator,
   newTicket: NewTicket,
 ): Promise<{ticket: Ticket; token: string | null}> {
-  const {database} = context;
-  let ticket = await findTicket(database, newTicket.id);
-  if (!ticket) {
-    await consumeCreationQuotas(context, creator, newTicket.contactEmail);
-    await saveTicket(context, creator.user, newTicket);
-    ticket = await findTicket(database, newTicket.id);
+  const {database, rateLimiter} = context;
+  const {id, contactEmail} = newTicket;
+  if (!(await findTicket(database, id))) {
+    await rateLimiter.consumeQuota(
+      user ? USER_LIMIT : GUEST_IP_LIMIT,
+      user?.id ?? ipAddress,
+    );
+    await consumeAddressQuota(context, user, contactEmail);
+    await saveTicket(context, user, newTicket);
   }
-  // An id is not a secret, so only a request that repeats the content counts as a retry.
-  if (
-    !ticket ||
-    (ticket.userId !== null && ticket.userId !== creator.user?.id) ||
-    ticket.contactEmail !== newTicket.contactEmail ||
-    ticket.messages[0]?.text !== newTicket.message
-  ) {
+  const ticket = await getTicket(database, id);
+  if (!isTicketCreator(ticket, user, newTicket)) {
     throw new ApiError(
       409,
       'ticket_id_reused',
-      `id ${newTicket.id} was used with different parameters`,
+      `id ${id} was used with different parameters`,
     );
   }
+  await amendTicket(context, user, newTicket, ticket);
   return {
-    ticket,
+    ticket: await getTicket(database, id),
     token: ticket.userId ? null : deriveTicketToken(context, ticket),
   };
 }

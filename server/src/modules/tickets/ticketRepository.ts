@@ -1,4 +1,5 @@
 import {
+  createNotFoundError,
   normalizeSearchText,
   type Ticket,
   type TicketMessage,
@@ -50,6 +51,18 @@ export async function findTicket(
     .$if(isLocked, query => query.forNoKeyUpdate())
     .execute();
   return (await loadMessages(database, rows))[0];
+}
+
+export async function getTicket(
+  database: Database,
+  ticketId: string,
+  options?: {isLocked: boolean},
+): Promise<StoredTicket> {
+  const ticket = await findTicket(database, ticketId, options);
+  if (!ticket) {
+    throw createNotFoundError('ticket', ticketId);
+  }
+  return ticket;
 }
 
 export async function findTicketIdByToken(
@@ -114,6 +127,18 @@ export async function updateTicket(
   await transaction
     .updateTable('tickets')
     .set({...changes, revision: sql`revision + 1`})
+    .where('id', '=', ticketId)
+    .execute();
+}
+
+export async function setReadReplyId(
+  transaction: Database,
+  ticketId: string,
+  readReplyId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('tickets')
+    .set({readReplyId})
     .where('id', '=', ticketId)
     .execute();
 }

@@ -8,6 +8,7 @@ import {
   attachScreenshot,
   claimTickets,
   getOwnTicket,
+  markReplyRead,
 } from './ticketService';
 
 export const ticketHandlers: RouteHandlers<'tickets'> = {
@@ -29,6 +30,9 @@ export const ticketHandlers: RouteHandlers<'tickets'> = {
   addMessage: (context, {params, body, ...caller}) =>
     addShopperMessage(context, caller, params.ticketId, body),
 
+  markReplyRead: (context, {params, body, ...caller}) =>
+    markReplyRead(context, caller, params.ticketId, body.replyId),
+
   attachScreenshot: (context, {params, body, ...caller}) =>
     attachScreenshot(context, caller, params.ticketId, body.key),
 
@@ -49,7 +53,7 @@ export const ticketHandlers: RouteHandlers<'tickets'> = {
   },
 
   async setTicketStatus(context, {user, params, body}) {
-    await setTicketStatus(context, user.id, params.ticketId, body.status);
+    await setTicketStatus(context, user.id, params.ticketId, body);
     return {};
   },
 };

@@ -15,13 +15,15 @@ import {lockUser} from '../auth';
 import {findMedia, isUploadedBy, transferTicketMedia} from '../media';
 import {
   findTicket,
+  getTicket,
   insertTicketMessage,
+  setReadReplyId,
   transferGuestTickets,
   updateTicket,
   type StoredTicket,
 } from './ticketRepository';
 
-const MESSAGE_LIMIT: RateLimit = {
+export const MESSAGE_LIMIT: RateLimit = {
   name: 'ticket-message',
   maxCount: 30,
   windowMs: HOUR_MS,
@@ -50,10 +52,7 @@ export function withLockedTicket(
     if (userId) {
       await lockUser(transaction, userId);
     }
-    const ticket = await findTicket(transaction, ticketId, {isLocked: true});
-    if (!ticket) {
-      throw createNotFoundError('ticket', ticketId);
-    }
+    const ticket = await getTicket(transaction, ticketId, {isLocked: true});
     await modifyTicket(transaction, ticket);
   });
 }
@@ -109,6 +108,25 @@ export async function addShopperMessage(
       text: message,
       createdAt: clock.now().toISOString(),
     });
+  });
+  return getOwnTicket(database, caller, ticketId);
+}
+
+/** Ignores a `replyId` that is unknown, or earlier than the one that another device has reported. */
+export async function markReplyRead(
+  {database}: ServerContext,
+  caller: Caller,
+  ticketId: string,
+  replyId: string,
+): Promise<Ticket> {
+  await getOwnTicket(database, caller, ticketId);
+  await withLockedTicket(database, ticketId, async (transaction, ticket) => {
+    const messageIds = ticket.messages.map(({id}) => id);
+    if (
+      messageIds.indexOf(replyId) > messageIds.indexOf(ticket.readReplyId ?? '')
+    ) {
+      await setReadReplyId(transaction, ticketId, replyId);
+    }
   });
   return getOwnTicket(database, caller, ticketId);
 }

@@ -8,12 +8,14 @@ export interface TicketTables {
     userId: string | null;
     /** Set exactly while the ticket belongs to a guest. */
     tokenHash: string | null;
+    editKeyHash: string | null;
     contactEmail: string;
     status: TicketStatus;
     attachmentKey: string | null;
     receiptId: string | null;
     payoutId: string | null;
     appDescription: string | null;
+    readReplyId: string | null;
     revision: Generated<number>;
     createdAt: InstantColumn;
     updatedAt: InstantColumn;

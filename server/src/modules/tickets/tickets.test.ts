@@ -278,3 +278,66 @@ test('the inbox filters by status and searches names, addresses, references and 
     countByStatus: {open: 2, answered: 1, closed: 0},
   });
 });
+
+test('an agent can neither close nor answer over an unseen message, and can repeat a reply', async () => {
+  const {request, revision} = await createTestTicket(guest);
+  const {revision: latestRevision} = await guest.tickets.addMessage({
+    ...request,
+    body: {id: randomUUID(), message: 'Wait!'},
+  });
+  const replyId = randomUUID();
+  const sendReply = seenRevision =>
+    agent.api.tickets.replyToTicket({
+      ...request,
+      body: {id: replyId, message: 'Done', seenRevision},
+    });
+  const expectedError = {code: 'ticket_changed'};
+  await expect(sendReply(revision)).rejects.toMatchObject(expectedError);
+  await expect(
+    agent.api.tickets.setTicketStatus({
+      ...request,
+      body: {status: 'closed', seenRevision: revision},
+    }),
+  ).rejects.toMatchObject(expectedError);
+  expect(await guest.tickets.getTicket(request)).toMatchObject({
+    status: 'open',
+    messages: [{}, {}],
+  });
+
+  await sendReply(latestRevision);
+  await sendReply(latestRevision);
+  expect((await guest.tickets.getTicket(request)).messages).toHaveLength(3);
+});
+
+test("only the edit key amends a guest's ticket, once per text", async () => {
+  const body = createTicketBody({editKey: randomUUID()});
+  await guest.tickets.createTicket({body});
+  const editedBody = {...body, message: 'A corrected message'};
+  await expect(
+    guest.tickets.createTicket({body: {...editedBody, editKey: randomUUID()}}),
+  ).rejects.toMatchObject({code: 'ticket_id_reused'});
+  const responses = await Promise.all(
+    [1, 2].map(() => guest.tickets.createTicket({body: editedBody})),
+  );
+  for (const {ticket} of responses) {
+    expect(ticket.messages).toMatchObject([
+      {text: body.message},
+      {text: editedBody.message},
+    ]);
+  }
+});
+
+test('a late report of an earlier reply does not make a later one unread', async () => {
+  const {id, request} = await createTestTicket(guest);
+  await sendTestReply(agent, id);
+  await sendTestReply(agent, id);
+  const [, firstReply, secondReply] = (await guest.tickets.getTicket(request))
+    .messages;
+  for (const replyId of [secondReply.id, firstReply.id, randomUUID()]) {
+    expect(
+      await guest.tickets.markReplyRead({...request, body: {replyId}}),
+    ).toMatchObject({
+      readReplyId: secondReply.id,
+    });
+  }
+});

@@ -7,6 +7,7 @@ import {useAppStore} from '../../../context/RuntimeContext';
 import type {StackScreenProps} from '../../../navigation/types';
 import CodeForm from './CodeForm';
 import EmailForm from './EmailForm';
+import LegalLinks from './LegalLinks';
 
 export default function SignInScreen({
   navigation,
@@ -48,6 +49,7 @@ export default function SignInScreen({
             />
           )}
         </Card>
+        <LegalLinks />
       </ScrollContent>
     </Screen>
   );

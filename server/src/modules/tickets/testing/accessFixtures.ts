@@ -12,6 +12,10 @@ export const accessFixtures: AccessFixtures = {
     ...(await createTicketRequest(server, owner)),
     body: {id: randomUUID(), message: 'Any news?'},
   }),
+  markReplyRead: async (server, owner) => ({
+    ...(await createTicketRequest(server, owner)),
+    body: {replyId: randomUUID()},
+  }),
   attachScreenshot: async (server, owner) => ({
     ...(await createTicketRequest(server, owner)),
     body: {key: await uploadTestImage(owner)},
