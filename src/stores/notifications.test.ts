@@ -28,8 +28,6 @@ afterAll(() => server.stop());
 
 const listShownUrls = () =>
   app.device.notifications.shownMessages.map(({url}) => url);
-const listDisplayedMessages = () =>
-  app.device.store.getState().displayedNotifications;
 const setEnabled = areEnabled =>
   setNotificationsEnabled(
     {services: app.services, settings: app.stores.settings},
@@ -99,7 +97,7 @@ test('permission is requested at the first activation, and not again after a dis
 test("another user's sign-in after a session expiry cancels the reminders and empties the tray", async () => {
   await activateNewOffer();
   await deliverNewReply();
-  await waitUntil(() => listDisplayedMessages().length === 1);
+  const [{id}] = app.device.notifications.shownMessages;
   await server.database.deleteFrom('sessions').execute();
   await app.services.sync.runAllTasks();
   expect(app.device.push.isRegistered).toBe(false);
@@ -108,7 +106,9 @@ test("another user's sign-in after a session expiry cancels the reminders and em
   await app.signIn('other@example.com');
   await app.services.sync.runAllTasks();
   expect(app.device.notifications.scheduledMessages).toEqual([]);
-  expect(listDisplayedMessages()).toEqual([]);
+  expect(() => app.device.notifications.pressNotification(id)).toThrow(
+    'No notification',
+  );
 });
 
 test.each([

@@ -207,7 +207,6 @@ export function createTicketStore(
       await syncService.uploadScreenshots(listAccessibleTickets());
     },
     countUnsentChanges: async () =>
-      countTicketDrafts(store.getState()) +
       store.getState().tickets.filter(({screenshotPath}) => screenshotPath)
         .length,
   });

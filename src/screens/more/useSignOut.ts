@@ -31,9 +31,11 @@ export function useSignOut(scope: keyof typeof PROMPTS): () => Promise<void> {
     state => state.allergenIds.length > 0,
   );
   const draftCount = useAppStore('tickets', countTicketDrafts);
+  const refusedCount = useAppStore('sync', state => state.refusedCount);
 
   const [handleSignOut] = useExclusiveAction(async () => {
-    const unsentCount = await sync.countUnsentChanges();
+    const unsentCount =
+      (await sync.countUnsentChanges()) + refusedCount + draftCount;
     const {title, message} = PROMPTS[scope];
     const consequence =
       unsentCount > 0

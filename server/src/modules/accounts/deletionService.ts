@@ -1,5 +1,6 @@
 import type {DeletionPreview} from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
+import {getSessionTopic, publishChange} from '../../database/changeFeed';
 import type {Database} from '../../database/schema';
 import {lockUser} from '../auth';
 import {prepareListsForAccountDeletion} from '../lists';
@@ -48,6 +49,7 @@ export function deleteAccount(
       await deletePendingCode(transaction, user.authSubject);
       await deleteUser(transaction, userId);
       await deleteGuestData(transaction, user.email);
+      await publishChange(transaction, getSessionTopic(userId));
     }
   });
 }

@@ -1,4 +1,5 @@
 import type {SessionEndReason} from '@cartpenny/domain';
+import {getSessionTopic, publishChange} from '../../database/changeFeed';
 import type {Database} from '../../database/schema';
 import {
   addDerivedUserFields,
@@ -74,6 +75,7 @@ export function revokeSessions(
       .set({isRevoked: true})
       .where(({and}) => and({...filter, isRevoked: false}))
       .execute();
+    await publishChange(transaction, getSessionTopic(filter.userId));
   });
 }
 

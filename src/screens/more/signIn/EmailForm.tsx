@@ -50,7 +50,7 @@ export default function EmailForm({
         name="email"
         label="E-mail"
         icon="mail-outline"
-        placeholder="name@example.com"
+        placeholder="you@email.com"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -74,7 +74,7 @@ export default function TicketFormScreen({
             label="Contact e-mail"
             icon="mail-outline"
             hint="We'll answer here and at this address."
-            placeholder="name@example.com"
+            placeholder="you@email.com"
             inputMode="email"
             autoComplete="email"
             autoCapitalize="none"

@@ -51,6 +51,7 @@ export async function createPopulatedAccount(
     email: `${marker}@example.com`,
     displayName: `${marker} name`,
   });
+  await (await createTestUser(server, {email: user.email})).api.auth.signOut();
   const member = await createTestUser(server);
   const admin = await createTestUser(server, {role: 'admin'});
 
