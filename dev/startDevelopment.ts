@@ -17,6 +17,8 @@ async function startDevelopment(): Promise<void> {
     MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, 'media'),
     // The browser app recognizes only invite links on its own API address.
     PUBLIC_URL: `http://127.0.0.1:${process.env.DEV_APP_PORT || 5173}/api`,
+    PRIVACY_POLICY_URL: 'https://cartpenny.example/privacy',
+    TERMS_URL: 'https://cartpenny.example/terms',
     ...readDevEnvironment(),
   };
   const server = await startDevServer(environment, {

@@ -5,6 +5,7 @@ import {createFakeDevice} from '../../dev/fakes/device';
 import {DialogContext} from '../context/DialogContext';
 import {RuntimeContext} from '../context/RuntimeContext';
 import {startAppRuntime} from '../stores/appRuntime';
+import {RESPONSES_BY_PATH} from '../testing/apiResponses';
 import {useServerVersionQuery} from './account';
 import {useScanHistoryQuery, useScanQuery} from './scans';
 import {useRecordRefresh} from './useRecordRefresh';
@@ -54,15 +55,23 @@ test('offline, a local read succeeds and a request fails without pausing', async
 
 test("a change of account drops a mounted query's data and refetches it", async () => {
   let version = '1.0.0';
-  device.http.interceptor = async (config, sendRequest) =>
-    config.url.includes('version')
-      ? {data: {version}, status: 200, headers: {}, config}
-      : sendRequest();
+  device.http.interceptor = async (config, sendRequest) => {
+    const data = {
+      '/version': {version},
+      '/auth/verify': {token: 'token', user: RESPONSES_BY_PATH['/me']},
+    }[config.url];
+    return data ? {data, status: 200, headers: {}, config} : sendRequest();
+  };
   const result = renderQuery(() => useServerVersionQuery().data);
   await waitFor(() => expect(result.current).toBe('1.0.0'));
 
   version = '2.0.0';
-  await act(() => runtime.getState().stores.session.getState().signOut());
+  await act(() =>
+    runtime
+      .getState()
+      .stores.session.getState()
+      .signIn('dana@example.com', '123456'),
+  );
   expect(result.current).not.toBe('1.0.0');
   await waitFor(() => expect(result.current).toBe('2.0.0'));
 });

@@ -1,4 +1,5 @@
 import {
+  hasVisibleText,
   LIST_TYPES,
   listFieldsSchema,
   type ListFields,
@@ -13,6 +14,11 @@ import FormField from '../../components/FormField';
 import {LIST_TYPE_APPEARANCES} from '../../components/lists/listTypes';
 import Row from '../../components/Row';
 import {useAppStore} from '../../context/RuntimeContext';
+
+const formSchema = listFieldsSchema.refine(({name}) => hasVisibleText(name), {
+  path: ['name'],
+  error: 'Enter a name for the list',
+});
 
 function ListFormFields({
   isTypeEditable,
@@ -77,7 +83,7 @@ export default function ListFormDialog({
     <FormDialog
       title={list ? 'Rename list' : 'New list'}
       submitLabel={list ? 'Save' : 'Create'}
-      schema={listFieldsSchema}
+      schema={formSchema}
       defaultValues={{name: list?.name ?? '', type: list?.type ?? 'grocery'}}
       onSubmit={handleSubmit}
       onClose={onClose}>

@@ -23,6 +23,7 @@ const EXPORT_RULES: {
     omittedColumns: ['authSubject', 'mailboxSubject'],
   },
   sessions: {omittedColumns: ['tokenHash']},
+  endedSessions: {omittedColumns: ['tokenHash']},
   listMembers: {},
   listItems: {
     createCondition: ({id}) => sql`updated_by = ${id} and not deleted`,
@@ -69,7 +70,7 @@ const EXPORT_RULES: {
     ],
   },
   payoutAccounts: {},
-  tickets: {omittedColumns: ['tokenHash', 'revision']},
+  tickets: {omittedColumns: ['tokenHash', 'editKeyHash', 'revision']},
   ticketMessages: {
     createCondition: ({id}) =>
       sql`ticket_id in (select id from tickets where user_id = ${id})`,

@@ -6,6 +6,7 @@ import {scansMigration} from './005-scans';
 import {circularsMigration} from './006-circulars';
 import {supportMigration} from './007-support';
 import {reviewModesMigration} from './019-review-modes';
+import {ticketEditsMigration} from './017-ticket-edits';
 
 /**
  * Statements by migration name, applied in this order. A released migration never changes.
@@ -20,4 +21,5 @@ export const migrations: Record<string, string[]> = {
   '006-circulars': circularsMigration,
   '007-support': supportMigration,
   '019-review-modes': reviewModesMigration,
+  '017-ticket-edits': ticketEditsMigration,
 };

@@ -157,6 +157,15 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
   [/\.userId$/, ({admin}) => admin.id],
   [/\.token$/, ({getInviteToken}) => getInviteToken()],
   [/\.scanIds?$/, ({getScanId}) => getScanId()],
+  [
+    /\.seenRevision$/,
+    async ({admin, getTicketId}) =>
+      (
+        await admin.api.tickets.getStaffTicket({
+          params: {ticketId: await getTicketId()},
+        })
+      ).revision,
+  ],
   [/\.ticketId$/, ({getTicketId}) => getTicketId()],
   [
     /verifyCode\.body\.code$/,
