@@ -1,5 +1,5 @@
 import {
-  findActivationRefusal,
+  isCashBackRegion,
   planExpiryReminders,
   type Offer,
 } from '@cartpenny/domain';
@@ -79,7 +79,8 @@ function startFeed(dependencies: StoreDependencies): void {
 function isOfferInRegion(offer: Offer | undefined, region: string): boolean {
   return (
     offer !== undefined &&
-    !findActivationRefusal(offer, region, new Date(offer.startsAt))
+    offer.regions.includes(region) &&
+    (!offer.cashBack || isCashBackRegion(region))
   );
 }
 
