@@ -5,8 +5,8 @@ import {listsMigration} from './004-lists';
 import {scansMigration} from './005-scans';
 import {circularsMigration} from './006-circulars';
 import {supportMigration} from './007-support';
-import {reviewModesMigration} from './019-review-modes';
 import {ticketEditsMigration} from './017-ticket-edits';
+import {reviewModesMigration} from './019-review-modes';
 
 /**
  * Statements by migration name, applied in this order. A released migration never changes.
@@ -20,6 +20,6 @@ export const migrations: Record<string, string[]> = {
   '005-scans': scansMigration,
   '006-circulars': circularsMigration,
   '007-support': supportMigration,
-  '019-review-modes': reviewModesMigration,
   '017-ticket-edits': ticketEditsMigration,
+  '019-review-modes': reviewModesMigration,
 };
