@@ -8,15 +8,34 @@ import {seedReceipts} from './seedReceipts';
 import {seedStores} from './seedStores';
 import {TEST_LOGINS} from './testLogins';
 
-/** Runs at every start: it adds what is missing and moves the seeded dates to the current week. */
-export async function seedDatabase(context: ServerContext): Promise<void> {
+async function seedLogins(context: ServerContext): Promise<void> {
   for (const {email, region, role} of TEST_LOGINS) {
     const user = await findOrCreateUser(context, email, region);
     if (role && !user.staffRoles.includes(role)) {
       await setStaffRole(context, email, role, true);
     }
   }
-  await seedOffers(context);
-  await seedStores(context);
-  await seedReceipts(context);
+}
+
+/**
+ * Runs at every start: it adds what is missing and moves the seeded dates to the current week.
+ * Once people have used the database, a step can conflict with their changes, which then stay as they are.
+ */
+export async function seedDatabase(context: ServerContext): Promise<void> {
+  const existingUser = await context.database
+    .selectFrom('users')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  for (const runStep of [seedLogins, seedOffers, seedStores, seedReceipts]) {
+    await runStep(context).catch((error: unknown) => {
+      if (!existingUser) {
+        throw error;
+      }
+      context.logger.warn(
+        {error, step: runStep.name},
+        'demo data was not renewed',
+      );
+    });
+  }
 }

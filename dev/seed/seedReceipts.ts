@@ -38,14 +38,22 @@ const PAST_TRIPS: PastTrip[] = [
   [1, 0, 13, 1],
 ];
 
-/** Returns the seeded offer if it had started by `purchasedAt`, and otherwise an earlier run of it. */
+/**
+ * Returns the seeded offer if it had started by `purchasedAt` and has no redemption, and otherwise an earlier run of it.
+ * Redemptions outlive an account, so a shopper who was deleted could not earn the same offer again.
+ */
 async function findOrCreatePastOffer(
   {database}: ServerContext,
   {id}: SeedOffer,
   purchasedAt: Date,
 ): Promise<Offer> {
   const offer = (await findOffers(database, [id]))[0]!;
-  if (new Date(offer.startsAt) <= purchasedAt) {
+  const redemption = await database
+    .selectFrom('redemptions')
+    .select('offerId')
+    .where('offerId', '=', id)
+    .executeTakeFirst();
+  if (!redemption && new Date(offer.startsAt) <= purchasedAt) {
     return offer;
   }
   return database

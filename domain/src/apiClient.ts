@@ -33,10 +33,16 @@ type RouteCall<Route> = keyof RouteInput<Route> extends never
       input: RouteInput<Route> & RequestOptions,
     ) => Promise<RouteResponse<Route>>;
 
+/** Calling a download route reads the file into memory. A phone passes its address to the platform's downloader. */
+type DownloadMembers<Route> = Route extends {download: object}
+  ? {getUrl(input: RouteInput<Route>): string}
+  : unknown;
+
 /** One function per route, grouped by resource. Each rejects with an ApiError. */
 export type ApiClient = {
   [Group in keyof RouteTable]: {
-    [Name in keyof RouteTable[Group]]: RouteCall<RouteTable[Group][Name]>;
+    [Name in keyof RouteTable[Group]]: RouteCall<RouteTable[Group][Name]> &
+      DownloadMembers<RouteTable[Group][Name]>;
   };
 };
 
@@ -111,9 +117,13 @@ async function callRoute(
 export function createApiClient(http: AxiosInstance): ApiClient {
   const client: Record<string, Record<string, unknown>> = {};
   for (const {groupName, routeName, route} of listRouteEntries()) {
-    (client[groupName] ??= {})[routeName] = (
-      input: UntypedInput = {},
-    ): Promise<unknown> => callRoute(http, route, input);
+    (client[groupName] ??= {})[routeName] = Object.assign(
+      (input: UntypedInput = {}) => callRoute(http, route, input),
+      route.download && {
+        getUrl: ({params, query}: UntypedInput): string =>
+          http.getUri({url: buildRoutePath(route, params), params: query}),
+      },
+    );
   }
   return client as ApiClient;
 }

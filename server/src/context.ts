@@ -18,10 +18,15 @@ import {createLogger} from './logger';
 import {loadBlocklist, type Blocklist} from './modules/links';
 import {assignMissingMailboxes} from './modules/offers';
 import {ConcurrencyLimiter} from './security/ConcurrencyLimiter';
+import {FairQueue} from './security/FairQueue';
 import {RateLimiter} from './security/rateLimiter';
 
 /** Releases the row locks of a frozen or disconnected process. */
 const IDLE_TRANSACTION_TIMEOUT_MS = MINUTE_MS;
+/** Each holds its file in memory. */
+const MAX_PROCESSED_UPLOAD_COUNT = 6;
+/** Each holds a connection of the pool, which has at least four. */
+const MAX_GENERATED_DOWNLOAD_COUNT = 2;
 
 /** What an operator command needs. Its only required setting is DATABASE_URL. */
 export interface DatabaseContext {
@@ -37,6 +42,8 @@ export interface ServerContext extends DatabaseContext {
   changeFeed: ChangeFeed;
   rateLimiter: RateLimiter;
   concurrencyLimiter: ConcurrencyLimiter;
+  uploadQueue: FairQueue;
+  downloadQueue: FairQueue;
   mailer: Mailer;
   mediaStorage: MediaStorage;
   receiptExtractor: ReceiptExtractor;
@@ -79,6 +86,8 @@ export async function createServerContext(
     changeFeed: new ChangeFeed(config.DATABASE_URL, databaseContext.logger),
     rateLimiter: new RateLimiter(databaseContext.pool, config.HMAC_SECRET),
     concurrencyLimiter: new ConcurrencyLimiter(),
+    uploadQueue: new FairQueue(MAX_PROCESSED_UPLOAD_COUNT),
+    downloadQueue: new FairQueue(MAX_GENERATED_DOWNLOAD_COUNT),
     mailer: new Mailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStorage: new MediaStorage(config.MEDIA_DIRECTORY),
     receiptExtractor: createReceiptExtractor({

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {instantSchema} from '../common';
+import {getCalendarDate, instantSchema} from '../common';
 
 export const ACCOUNT_EXPORT_VERSION = 1;
 export const EXPORT_LINK_LIFETIME_DAYS = 7;
@@ -10,4 +10,7 @@ export const accountExportSchema = z.object({
   /** The user's records, by kind. */
   records: z.record(z.string(), z.array(z.unknown())),
 });
-export type AccountExport = z.infer<typeof accountExportSchema>;
+
+export function getExportFileName(exportedAt: Date, timeZone: string): string {
+  return `cartpenny-data-${getCalendarDate(exportedAt, timeZone)}.json`;
+}

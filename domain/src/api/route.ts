@@ -29,6 +29,8 @@ export interface RouteDefinition {
   body?: z.ZodType;
   /** Set if the request is multipart, with one file in UPLOAD_FIELD_NAME. */
   upload?: {maxByteSize: number};
+  /** Set if the response is an attachment of any size, written in chunks. `response` describes it if it is JSON. */
+  download?: {contentType: string};
   response: z.ZodType | 'file';
 }
 

@@ -8,8 +8,9 @@ import {authorizeRequest} from './authorizeRequest';
 import {getClientAddress} from './clientAddress';
 import {holdLongPoll, isLongPoll} from './holdLongPoll';
 import {parseInput} from './parseInput';
-import {readJsonBody, readUploadedFile} from './readBody';
-import type {Caller, FileResponse} from './routeHandler';
+import {readJsonBody} from './readBody';
+import type {Caller, DownloadResponse, FileResponse} from './routeHandler';
+import {receiveUpload, sendDownload} from './transfers';
 
 type UntypedHandler = (
   context: ServerContext,
@@ -77,22 +78,36 @@ function createRequestHandler(
       body:
         route.body &&
         parseInput(route.body, await readJsonBody(request, response), 'body'),
-      file:
-        route.upload &&
-        (await readUploadedFile(request, response, route.upload.maxByteSize)),
       createAbortSignal: (): AbortSignal => getController().signal,
     };
-    const runHandler = (): Promise<unknown> =>
-      handler(context, routeRequest as never);
-    const result = await (user &&
-    isLongPoll(routeRequest.query ?? routeRequest.body)
-      ? holdLongPoll(context, {
-          user,
-          runHandler,
-          authorize,
-          abort: () => getController().abort(),
-        })
-      : runHandler());
+    const runHandler = (file?: Buffer): Promise<unknown> =>
+      handler(context, {...routeRequest, file} as never);
+    const subject = user?.id ?? routeRequest.ipAddress;
+    const transfer = {context, request, response, subject};
+    if (route.download) {
+      return sendDownload(
+        transfer,
+        route.download.contentType,
+        runHandler as () => Promise<DownloadResponse>,
+      );
+    }
+    let result: unknown;
+    if (route.upload) {
+      result = await receiveUpload(
+        transfer,
+        route.upload.maxByteSize,
+        runHandler,
+      );
+    } else if (user && isLongPoll(routeRequest.query ?? routeRequest.body)) {
+      result = await holdLongPoll(context, {
+        user,
+        runHandler,
+        authorize,
+        abort: () => getController().abort(),
+      });
+    } else {
+      result = await runHandler();
+    }
     if (route.response === 'file') {
       sendFile(response, result as FileResponse);
     } else {

@@ -79,7 +79,7 @@ function describeOperation({groupName, routeName, route}: RouteEntry): object {
         description: 'Success',
         content:
           route.response === 'file'
-            ? {'image/jpeg': {}}
+            ? {[route.download?.contentType ?? 'image/jpeg']: {}}
             : describeJsonContent(route.response, 'output'),
       },
       default: {

@@ -4,7 +4,8 @@ import express, {
   type RequestHandler,
   type Response,
 } from 'express';
-import multer, {MulterError} from 'multer';
+import multer, {MulterError, type StorageEngine} from 'multer';
+import type {TemporaryFile} from '../integrations/media/TemporaryFile';
 
 export const MAX_JSON_BYTE_SIZE = 1024 * 1024;
 const MAX_MULTIPART_OVERHEAD_BYTE_SIZE = 64 * 1024;
@@ -52,22 +53,51 @@ export async function readJsonBody(
   return request.body;
 }
 
+/** Stops the work for a client that has disconnected. */
+export function assertConnected(response: Response): void {
+  if (response.destroyed) {
+    throw new ApiError(408, 'request_aborted', 'the client disconnected');
+  }
+}
+
+function createStorageEngine(file: TemporaryFile): StorageEngine {
+  return {
+    async _handleFile(_request, {stream}, callback) {
+      try {
+        for await (const chunk of stream) {
+          await file.appendChunk(chunk);
+        }
+        callback(null, {});
+      } catch (error) {
+        callback(error);
+      }
+    },
+    _removeFile: (_request, _file, callback) => callback(null),
+  };
+}
+
 export async function readUploadedFile(
   request: Request,
   response: Response,
   maxByteSize: number,
-): Promise<Buffer> {
+  file: TemporaryFile,
+): Promise<void> {
+  assertConnected(response);
   if (
     isDeclaredLarger(request, maxByteSize + MAX_MULTIPART_OVERHEAD_BYTE_SIZE)
   ) {
     throw createFileSizeError(maxByteSize);
   }
   const parseUpload = multer({
+    storage: createStorageEngine(file),
     limits: {fileSize: maxByteSize, files: 1, fields: 8, fieldSize: 1024},
   }).single(UPLOAD_FIELD_NAME);
   try {
     await runMiddleware(parseUpload, request, response);
   } catch (error) {
+    if (error instanceof ApiError) {
+      throw error;
+    }
     throw error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
       ? createFileSizeError(maxByteSize)
       : new ApiError(
@@ -83,5 +113,4 @@ export async function readUploadedFile(
       `request must be multipart with a file in the "${UPLOAD_FIELD_NAME}" field`,
     );
   }
-  return request.file.buffer;
 }

@@ -9,6 +9,15 @@ export interface FileResponse {
   isPublic: boolean;
 }
 
+/** The result of a route with `download`. */
+export interface DownloadResponse {
+  fileName: string;
+  /** Produces the file in order, awaiting each write. Use one transaction at a time, and `readRowBatches` for its rows. */
+  writeContent(writeChunk: ChunkWriter): Promise<void>;
+}
+
+export type ChunkWriter = (chunk: string | Uint8Array) => Promise<void>;
+
 /** The identities that a request has proved. */
 export interface Caller {
   user: SessionUser | null;
@@ -30,9 +39,11 @@ export type RouteRequest<Route> = {
   createAbortSignal(): AbortSignal;
 };
 
-type RouteResult<Route> = Route extends {response: z.ZodType}
-  ? z.input<Route['response']>
-  : FileResponse;
+type RouteResult<Route> = Route extends {download: object}
+  ? DownloadResponse
+  : Route extends {response: z.ZodType}
+    ? z.input<Route['response']>
+    : FileResponse;
 
 /** The handlers of one group of the route table. A missing handler does not compile. */
 export type RouteHandlers<Group extends keyof RouteTable> = {

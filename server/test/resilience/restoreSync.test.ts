@@ -14,7 +14,7 @@ import {
 } from '../../../src/services/lists/testing/listApps';
 import {SCAN_TASK_NAME} from '../../../src/services/scans/ScanSync';
 import {createNotification} from '../../src/modules/notifications';
-import {invalidateClientState} from '../../src/modules/restore';
+import {finishRestore} from '../../src/modules/restore';
 import {createScanOperation} from '../../src/modules/scans/testing/createScanOperation';
 import {createTestTicket} from '../../src/modules/tickets/testing/ticketFactories';
 import {backUpTables} from './testing/backUpTables';
@@ -37,7 +37,7 @@ async function createBackup() {
   return async (...apps) => {
     apps.forEach(app => app.device.network.setConnected(false));
     await restoreTables();
-    await invalidateClientState(server.context);
+    await finishRestore(server.context, []);
     user = await createTestUser(server, {email: user.email});
   };
 }

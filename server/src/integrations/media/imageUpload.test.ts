@@ -23,6 +23,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
+const readFixture = name => readFile(path.join(__dirname, 'fixtures', name));
 const encodeImage = format => sharp(RED_CORNER_SVG).toFormat(format).toBuffer();
 const padImage = async byteSize =>
   Buffer.concat([await encodeImage('jpeg')], byteSize);
@@ -50,10 +51,33 @@ test.each([
   ['JPEG', () => encodeImage('jpeg')],
   ['PNG', () => encodeImage('png')],
   ['WebP', () => encodeImage('webp')],
-  ['HEIC', () => readFile(path.join(__dirname, 'fixtures/red-corner.heic'))],
+  ['HEIC', () => readFixture('red-corner.heic')],
   ['a file of exactly 10 MB', () => padImage(MAX_IMAGE_BYTE_SIZE)],
 ])('%s is accepted whatever its file name', async (_name, createBytes) => {
   expect(await describeStoredImage(await createBytes())).toEqual(UPRIGHT_JPEG);
+});
+
+// As on an iPhone, the tiles overhang the image, which is rotated by 90°. The first tile is red.
+test.each([
+  ['tiled-rotated.heic', 150, 200, 64],
+  ['tiled-48mp.heic', 3061, 4082, 259],
+])('%s is stored upright at %ix%i', async (name, width, height, tileSize) => {
+  const key = await uploadTestImage(user, await readFixture(name));
+  const {data, info} = await sharp(
+    await server.context.mediaStorage.readImage(key),
+  )
+    .raw()
+    .toBuffer({resolveWithObject: true});
+  expect(info).toMatchObject({width, height});
+  const isRed = (x, y) => {
+    const [red, green] = data.subarray(3 * (y * width + x));
+    return red - green > 150;
+  };
+  expect([
+    isRed(width - tileSize + 4, tileSize - 4),
+    isRed(width - tileSize - 4, tileSize - 4),
+    isRed(width - tileSize + 4, tileSize + 4),
+  ]).toEqual([true, false, false]);
 });
 
 test.each([
@@ -87,6 +111,21 @@ test.each([
       ),
   ],
   ['an 11 MB file', 'file_too_large', () => padImage(11 * 1024 * 1024)],
+  [
+    'a damaged HEIC',
+    'corrupt_image',
+    async () => (await readFixture('tiled-48mp.heic')).fill(0, 8500),
+  ],
+  [
+    'a 56 megapixel image that decodes only as a whole',
+    'too_many_pixels',
+    () =>
+      sharp({
+        create: {width: 8000, height: 7000, channels: 3, background: 'white'},
+      })
+        .jpeg({progressive: true})
+        .toBuffer(),
+  ],
   [
     'a 64 megapixel image',
     'too_many_pixels',

@@ -1,25 +1,36 @@
-import {ApiError, MINUTE_MS} from '@cartpenny/domain';
+import {ApiError, MINUTE_MS, SECOND_MS} from '@cartpenny/domain';
 import {mkdir, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
+import type Piscina from 'piscina';
 import {createThreadPool} from '../threadPool';
+import {
+  calculateFrameByteSize,
+  readImageMetadata,
+  type ImageSize,
+} from './imageLimits';
 import type {NormalizationResult} from './normalizeImageThread';
+import {throwStorageError} from './storageError';
 
-interface ImageSize {
-  width: number;
-  height: number;
+/** A 13-megapixel photo in 8-bit RGB. */
+const MAX_ORDINARY_FRAME_BYTE_SIZE = 40_000_000;
+
+function createDecoder(
+  concurrentTasksPerWorker: number,
+  idleTimeout: number,
+): Piscina<Uint8Array, NormalizationResult> {
+  return createThreadPool(__dirname, 'normalizeImageThread', {
+    minThreads: 0,
+    maxThreads: 1,
+    concurrentTasksPerWorker,
+    idleTimeout,
+  });
 }
 
 /** Stores each image as `<directory>/<first two characters of key>/<key>.jpg`. */
 export class MediaStorage {
-  private readonly threadPool = createThreadPool<
-    Uint8Array,
-    NormalizationResult
-  >(__dirname, 'normalizeImageThread', {
-    minThreads: 0,
-    maxThreads: 1,
-    concurrentTasksPerWorker: 2,
-    idleTimeout: 5 * MINUTE_MS,
-  });
+  private readonly decoder = createDecoder(2, 5 * MINUTE_MS);
+  /** Takes one image at a time, and ends soon after, since WebAssembly memory never shrinks. */
+  private readonly largeImageDecoder = createDecoder(1, SECOND_MS);
 
   constructor(private readonly directory: string) {}
 
@@ -29,7 +40,14 @@ export class MediaStorage {
 
   /** Validates, normalizes and durably writes an upload. Throws an ApiError if it is not a usable image. */
   async saveImage(key: string, uploadedBytes: Uint8Array): Promise<ImageSize> {
-    const result = await this.threadPool.run(uploadedBytes);
+    const frameByteSize = calculateFrameByteSize(
+      await readImageMetadata(uploadedBytes),
+    );
+    const decoder =
+      frameByteSize > MAX_ORDINARY_FRAME_BYTE_SIZE
+        ? this.largeImageDecoder
+        : this.decoder;
+    const result = await decoder.run(uploadedBytes);
     if ('refusal' in result) {
       const {status, code, message} = result.refusal;
       throw new ApiError(status, code, message);
@@ -39,11 +57,7 @@ export class MediaStorage {
       await mkdir(path.dirname(imagePath), {recursive: true, mode: 0o750});
       await writeFile(imagePath, result.bytes, {flush: true, mode: 0o640});
     } catch (error) {
-      throw new ApiError(
-        503,
-        'storage_unavailable',
-        `writing to MEDIA_DIRECTORY failed with ${(error as NodeJS.ErrnoException).code}`,
-      );
+      throwStorageError(error);
     }
     return {width: result.width, height: result.height};
   }
@@ -56,7 +70,7 @@ export class MediaStorage {
     return rm(this.getImagePath(key), {force: true});
   }
 
-  close(): Promise<void> {
-    return this.threadPool.close();
+  async close(): Promise<void> {
+    await Promise.all([this.decoder.close(), this.largeImageDecoder.close()]);
   }
 }

@@ -1,9 +1,12 @@
 import {ApiError, type ErrorBody} from '@cartpenny/domain';
+import sharp from 'sharp';
+import {calculateStoredScale} from './imageLimits';
 import {openImage} from './openImage';
 
-/** Keeps small print legible on a long receipt while bounding storage and OCR memory. */
-const MAX_STORED_PIXEL_COUNT = 12_500_000;
 const JPEG_QUALITY = 88;
+
+// No upload is decoded twice, so libvips's cache would only hold memory.
+sharp.cache(false);
 
 interface NormalizedImage {
   bytes: Uint8Array;
@@ -21,13 +24,9 @@ export default async function normalizeImage(
 ): Promise<NormalizationResult> {
   try {
     const image = await openImage(uploadedBytes);
-    const {width, height} = (await image.metadata()).autoOrient;
-    const scale = Math.min(
-      1,
-      Math.sqrt(MAX_STORED_PIXEL_COUNT / (width * height)),
-    );
+    const size = (await image.metadata()).autoOrient;
     const {data, info} = await image
-      .resize({width: Math.ceil(width * scale)})
+      .resize({width: Math.ceil(size.width * calculateStoredScale(size))})
       .flatten({background: 'white'})
       .jpeg({quality: JPEG_QUALITY})
       .toBuffer({resolveWithObject: true});

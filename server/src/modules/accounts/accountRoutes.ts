@@ -1,9 +1,9 @@
-import {HOUR_MS} from '@cartpenny/domain';
+import {getExportFileName, HOUR_MS} from '@cartpenny/domain';
 import {version} from '../../../package.json';
 import type {RouteHandlers} from '../../http/routeHandler';
 import type {RateLimit} from '../../security/rateLimiter';
 import {deleteAccount, previewDeletion} from './deletionService';
-import {exportAccount, getExportedImagePath} from './exportService';
+import {getExportedImagePath, writeAccountExport} from './exportService';
 
 const EXPORT_LIMIT: RateLimit = {
   name: 'account-export',
@@ -14,7 +14,10 @@ const EXPORT_LIMIT: RateLimit = {
 export const accountHandlers: RouteHandlers<'accounts'> = {
   async exportAccount(context, {user}) {
     await context.rateLimiter.consumeQuota(EXPORT_LIMIT, user.id);
-    return exportAccount(context, user);
+    return {
+      fileName: getExportFileName(context.clock.now(), 'UTC'),
+      writeContent: writeChunk => writeAccountExport(context, user, writeChunk),
+    };
   },
 
   getExportedImage: async (context, {params, query}) => ({

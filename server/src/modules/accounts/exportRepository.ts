@@ -1,5 +1,6 @@
 import {unescapeScanValue} from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
+import {readRowBatches} from '../../database/readRowBatches';
 import type {Database, Tables} from '../../database/schema';
 import type {StoredUser} from '../auth';
 import {exportUserLists} from '../lists';
@@ -13,6 +14,11 @@ interface ExportRule<ColumnName = string> {
 }
 
 export type ExportedRecord = Record<string, unknown>;
+
+export interface RecordKind {
+  name: string;
+  batches: AsyncIterable<ExportedRecord[]> | ExportedRecord[][];
+}
 
 /** A new column is exported by default, and a test fails if a table with personal rows has no rule. */
 const EXPORT_RULES: {
@@ -80,34 +86,32 @@ const EXPORT_RULES: {
   media: {omittedColumns: ['contentHash', 'ticketId']},
 };
 
-/** Reads every table in one snapshot, so that the records agree with each other. */
-export function readUserRecords(
-  database: Database,
+async function* readTableBatches(
+  transaction: Database,
   user: StoredUser,
-): Promise<Record<string, ExportedRecord[]>> {
-  return database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async transaction => {
-      const recordsByTable: Record<string, ExportedRecord[]> = {
-        lists: await exportUserLists(transaction, user.id),
-      };
-      for (const [tableName, rule] of Object.entries<ExportRule>(
-        EXPORT_RULES,
-      )) {
-        const condition =
-          rule.createCondition?.(user) ?? sql`user_id = ${user.id}`;
-        const {rows} = await sql<ExportedRecord>`
-          select * from ${sql.table(tableName)} where ${condition}`.execute(
-          transaction,
-        );
-        for (const row of rows) {
-          rule.omittedColumns?.forEach(column => delete row[column]);
-        }
-        recordsByTable[tableName] = rule.convertRow
-          ? rows.map(rule.convertRow)
-          : rows;
-      }
-      return recordsByTable;
-    });
+  tableName: string,
+  {createCondition, omittedColumns = [], convertRow}: ExportRule,
+): AsyncGenerator<ExportedRecord[]> {
+  const condition = createCondition?.(user) ?? sql`user_id = ${user.id}`;
+  for await (const rows of readRowBatches(
+    transaction,
+    sql<ExportedRecord>`select * from ${sql.table(tableName)} where ${condition}`,
+  )) {
+    for (const row of rows) {
+      omittedColumns.forEach(column => delete row[column]);
+    }
+    yield convertRow ? rows.map(convertRow) : rows;
+  }
+}
+
+/** Yields each kind of the user's records. A table is read only as its batches are consumed. */
+export async function* readUserRecords(
+  transaction: Database,
+  user: StoredUser,
+): AsyncGenerator<RecordKind> {
+  const lists = await exportUserLists(transaction, user.id);
+  yield {name: 'lists', batches: lists.map(list => [list])};
+  for (const [name, rule] of Object.entries<ExportRule>(EXPORT_RULES)) {
+    yield {name, batches: readTableBatches(transaction, user, name, rule)};
+  }
 }

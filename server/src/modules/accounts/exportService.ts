@@ -5,9 +5,11 @@ import {
   DAY_MS,
   EXPORT_LINK_LIFETIME_DAYS,
   routeTable,
-  type AccountExport,
 } from '@cartpenny/domain';
+import {isString} from 'es-toolkit';
 import type {ServerContext} from '../../context';
+import type {Database} from '../../database/schema';
+import type {ChunkWriter} from '../../http/routeHandler';
 import {
   createSignature,
   isValidSignature,
@@ -15,18 +17,13 @@ import {
 import type {StoredUser} from '../auth';
 import {findMedia} from '../media';
 import {findOfferTitles, findRetailerNames} from './accountRepository';
-import {readUserRecords, type ExportedRecord} from './exportRepository';
+import {
+  readUserRecords,
+  type ExportedRecord,
+  type RecordKind,
+} from './exportRepository';
 
 const IMAGE_LINK_PURPOSE = 'exported-image';
-
-function listReferencedIds(
-  records: ExportedRecord[],
-  column: string,
-): string[] {
-  return [...new Set(records.map(record => record[column]))].filter(
-    id => typeof id === 'string',
-  );
-}
 
 /** The link is signed, because the browser that opens it has no session token. */
 function createImageLink(
@@ -66,29 +63,79 @@ export async function getExportedImagePath(
   return context.mediaStorage.getImagePath(key);
 }
 
-/** Returns the user's records, with the names of the offers and retailers that they reference. */
-export async function exportAccount(
+/** Yields the user's records, then the names of the offers and retailers that they reference. */
+async function* readExportedRecords(
+  context: ServerContext,
+  transaction: Database,
+  user: StoredUser,
+): AsyncGenerator<RecordKind> {
+  const offerIds = new Set<unknown>();
+  const retailerIds = new Set<unknown>();
+
+  async function* completeBatches({
+    name,
+    batches,
+  }: RecordKind): AsyncGenerator<ExportedRecord[]> {
+    for await (const records of batches) {
+      for (const record of records) {
+        offerIds.add(record.offerId);
+        retailerIds.add(record.retailerId);
+        if (name === 'media') {
+          Object.assign(record, createImageLink(context, String(record.key)));
+        }
+      }
+      yield records;
+    }
+  }
+
+  for await (const kind of readUserRecords(transaction, user)) {
+    yield {name: kind.name, batches: completeBatches(kind)};
+  }
+  yield {
+    name: 'offers',
+    batches: [
+      await findOfferTitles(transaction, [...offerIds].filter(isString)),
+    ],
+  };
+  yield {
+    name: 'retailers',
+    batches: [
+      await findRetailerNames(transaction, [...retailerIds].filter(isString)),
+    ],
+  };
+}
+
+/** Writes the JSON of `accountExportSchema`, one record per line, from one snapshot so that the records agree. */
+export function writeAccountExport(
   context: ServerContext,
   user: StoredUser,
-): Promise<AccountExport> {
-  const {database, clock} = context;
-  const {media = [], ...recordsByTable} = await readUserRecords(database, user);
-  const records = Object.values(recordsByTable).flat();
-  const [offers, retailers] = await Promise.all([
-    findOfferTitles(database, listReferencedIds(records, 'offerId')),
-    findRetailerNames(database, listReferencedIds(records, 'retailerId')),
-  ]);
-  return {
-    version: ACCOUNT_EXPORT_VERSION,
-    exportedAt: clock.now().toISOString(),
-    records: {
-      ...recordsByTable,
-      media: media.map(image => ({
-        ...image,
-        ...createImageLink(context, String(image.key)),
-      })),
-      offers,
-      retailers,
-    },
-  };
+  writeChunk: ChunkWriter,
+): Promise<void> {
+  const exportedAt = context.clock.now().toISOString();
+  return context.database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async transaction => {
+      let kindPrefix = `{"version":${ACCOUNT_EXPORT_VERSION},"exportedAt":"${exportedAt}","records":{`;
+      for await (const {name, batches} of readExportedRecords(
+        context,
+        transaction,
+        user,
+      )) {
+        await writeChunk(`${kindPrefix}\n"${name}":[`);
+        kindPrefix = '\n],';
+        let recordCount = 0;
+        for await (const records of batches) {
+          await writeChunk(
+            records
+              .map(
+                record =>
+                  `${recordCount++ > 0 ? ',' : ''}\n${JSON.stringify(record)}`,
+              )
+              .join(''),
+          );
+        }
+      }
+      await writeChunk('\n]}}\n');
+    });
 }

@@ -1,1 +1,1 @@
-export {invalidateClientState} from './restoreService';
+export {finishRestore} from './restoreService';

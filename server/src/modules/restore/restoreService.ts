@@ -1,16 +1,32 @@
 import type {DatabaseContext} from '../../context';
 import {startGeneration} from '../../database/generation';
+import {setStaffRole, type StoredUser} from '../auth';
+import {reconcilePayouts} from '../payouts';
 import {recordRestoredRevisions} from '../scans';
+import {deleteCredentials, listStaff} from './restoreRepository';
 
-/** Invalidates what clients hold from before a restore: their cursors, sessions and sign-in codes. */
-export function invalidateClientState({
-  database,
-}: DatabaseContext): Promise<void> {
-  return database.transaction().execute(async transaction => {
+/**
+ * Makes a restored database safe to serve, and is safe to repeat. The backup lacks later sign-outs and revocations,
+ * so every session ends and only `staffEmails` keep their roles. Returns the others, with the roles that they lost.
+ */
+export async function finishRestore(
+  context: DatabaseContext,
+  staffEmails: string[],
+): Promise<Pick<StoredUser, 'email' | 'staffRoles'>[]> {
+  await context.database.transaction().execute(async transaction => {
     await startGeneration(transaction);
     await recordRestoredRevisions(transaction);
-    // An unknown token counts as expired, so phones keep their data and queued edits.
-    await transaction.deleteFrom('sessions').execute();
-    await transaction.deleteFrom('signInCodes').execute();
+    await deleteCredentials(transaction);
   });
+  await reconcilePayouts(context, []);
+  const keptEmails = staffEmails.map(email => email.trim().toLowerCase());
+  const revokedStaff = (await listStaff(context.database)).filter(
+    ({email}) => !keptEmails.includes(email),
+  );
+  for (const {email, staffRoles} of revokedStaff) {
+    for (const role of staffRoles) {
+      await setStaffRole(context, email, role, false);
+    }
+  }
+  return revokedStaff;
 }

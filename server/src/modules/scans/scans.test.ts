@@ -1,8 +1,8 @@
 import {MAX_SCAN_LENGTH, MAX_SYNCED_SCAN_COUNT} from '@cartpenny/domain';
-import {sql} from 'kysely';
 import {randomUUID} from 'node:crypto';
 import {createTestUser, startTestServer} from '../../../../dev/testing';
 import {createScanOperation} from './testing/createScanOperation';
+import {insertTestScans} from './testing/insertTestScans';
 
 let server;
 let user;
@@ -96,15 +96,7 @@ test('refuses a value over the length limit', async () => {
 });
 
 test('a full history refuses only the scans past the limit', async () => {
-  const revision = MAX_SYNCED_SCAN_COUNT - 1;
-  await server.database
-    .insertInto('scanHistories')
-    .values({userId: user.id, revision, clearedRevision: 0})
-    .execute();
-  await sql`
-    insert into scans
-    select ${user.id}, lpad(revision::text, 32, '0')::uuid, 'Note', 'qr', null, false, now(), now(), revision, revision
-    from generate_series(1, ${revision}) as revision`.execute(server.database);
+  await insertTestScans(server, user.id, MAX_SYNCED_SCAN_COUNT - 1, 13);
   const {results} = await applyOperations(
     user,
     createScanOperation(),
