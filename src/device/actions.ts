@@ -20,9 +20,12 @@ export interface ClipboardService {
   readText(): Promise<string>;
 }
 
-export interface SharedFile {
+export interface FileDescription {
   fileName: string;
   mimeType: string;
+}
+
+export interface SharedFile extends FileDescription {
   content: string;
   encoding: 'utf8' | 'base64';
 }
@@ -31,7 +34,9 @@ export interface SharedFile {
 export interface ShareService {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
-  /** Removes the copy that `shareFile` keeps for the receiving app. */
+  /** Shares the file at a `FileStorage` URI without reading it, and may move it from there. */
+  shareLocalFile(uri: string, description: FileDescription): Promise<void>;
+  /** Removes the copy that sharing a file keeps for the receiving app. */
   removeSharedFiles(): Promise<void>;
 }
 

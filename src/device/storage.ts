@@ -23,7 +23,7 @@ export type UploadPart = Blob | {uri: string; name: string; type: string};
 export interface FileStorage {
   /** Moves a temporary image to `path`, creating its directories, so that sign-out leaves no copy. */
   saveImage(sourceUri: string, path: string): Promise<void>;
-  /** Saves the response body at `path`. Rejects and leaves no file unless the status is 200. */
+  /** Saves the response body at `path`. Unless the status is 200, rejects with any `status` and leaves no file. */
   downloadFile(
     url: string,
     headers: Record<string, string>,

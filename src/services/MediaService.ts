@@ -9,7 +9,7 @@ import {
   type ApiClient,
   type RequestOptions,
 } from '@cartpenny/domain';
-import type {DeviceServices, TemporaryImage} from '../device';
+import type {DeviceServices, FileDescription, TemporaryImage} from '../device';
 import {generateId} from '../utils/generateId';
 import {createAuthorizationHeaders} from './createAppApi';
 import {AccountClosedError} from './database/Database';
@@ -27,7 +27,7 @@ interface MediaAccount {
   signal: AbortSignal;
 }
 
-/** One account's photos: saved on the device, uploaded, and cached after download. */
+/** One account's files: saved on the device, uploaded and downloaded. */
 export class MediaService {
   private readonly downloadsByKey = new Map<string, Promise<string | null>>();
 
@@ -77,6 +77,35 @@ export class MediaService {
       );
     this.downloadsByKey.set(key, download);
     return download;
+  }
+
+  /** Saves a download route's response to a file, never in memory, and opens the share sheet with it. */
+  async shareDownload(
+    url: string,
+    description: FileDescription,
+  ): Promise<void> {
+    const {files, share} = this.device;
+    const path = `${getUserDirectory(this.account.userId)}/downloads/${generateId()}`;
+    try {
+      await files.downloadFile(
+        url,
+        createAuthorizationHeaders(this.account.token),
+        path,
+      );
+    } catch (error) {
+      if (Object(error).status === 429) {
+        throw new ApiError(429, 'rate_limited', String(error));
+      }
+      // The platform reports no error body, so an API call finds out whether the connection or the session ended.
+      await this.api.auth.getCurrentUser();
+      throw error;
+    }
+    try {
+      await this.discardIfAccountClosed(path);
+      await share.shareLocalFile((await files.getFileUri(path))!, description);
+    } finally {
+      await files.removePath(path);
+    }
   }
 
   private async downloadImage(

@@ -43,6 +43,13 @@ export function createFakeActionServices(
     share: {
       shareText: async text => recordEvent(store, {type: 'textShared', text}),
       shareFile: async file => recordEvent(store, {type: 'fileShared', file}),
+      async shareLocalFile(uri, description) {
+        const content = await (await fetch(uri)).text();
+        recordEvent(store, {
+          type: 'fileShared',
+          file: {...description, content, encoding: 'utf8'},
+        });
+      },
       removeSharedFiles: async () =>
         store.setState(({events}) => ({
           events: events.filter(({type}) => type !== 'fileShared'),

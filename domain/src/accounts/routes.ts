@@ -10,6 +10,7 @@ export const accountRoutes = {
     method: 'GET',
     path: '/me/export',
     access: 'user',
+    download: {contentType: 'application/json'},
     response: accountExportSchema,
   },
   getExportedImage: {

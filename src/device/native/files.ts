@@ -7,8 +7,12 @@ import {
   moveFile,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import {MINUTE_MS} from '@cartpenny/domain';
 import uuid from 'react-native-uuid';
 import type {FileStorage} from '../storage';
+
+/** The server writes a whole export before it sends the first byte. */
+const READ_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export function formatFileUri(absolutePath: string): string {
   return `file://${encodeURI(absolutePath)}`;
@@ -60,10 +64,17 @@ export const files: FileStorage = {
     ),
   downloadFile: (fromUrl, headers, path) =>
     writeAtomically(path, async toFile => {
-      const {statusCode} = await downloadFile({fromUrl, toFile, headers})
-        .promise;
+      const {statusCode} = await downloadFile({
+        fromUrl,
+        toFile,
+        headers,
+        readTimeout: READ_TIMEOUT_MS,
+      }).promise;
       if (statusCode !== 200) {
-        throw new Error(`Download of "${path}" returned status ${statusCode}`);
+        throw Object.assign(
+          new Error(`Download of "${path}" returned status ${statusCode}`),
+          {status: statusCode},
+        );
       }
     }),
   getFileUri,

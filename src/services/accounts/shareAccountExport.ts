@@ -1,28 +1,22 @@
-import {getCalendarDate} from '@cartpenny/domain';
+import {getExportFileName} from '@cartpenny/domain';
 import type {AccountServices} from '../accountServices';
-import {BULK_REQUEST_TIMEOUT_MS} from '../createAppApi';
 
 /** Opens the share sheet with the account's data as a JSON file. */
 export async function shareAccountExport({
   api,
   device,
+  media,
   sync,
 }: AccountServices): Promise<void> {
   // Queued changes are sent first, so that the export includes them.
   if ((await sync.countUnsentChanges()) > 0) {
     await sync.runAllTasks();
   }
-  const accountExport = await api.accounts.exportAccount({
-    timeoutMs: BULK_REQUEST_TIMEOUT_MS,
-  });
-  const exportDate = getCalendarDate(
-    accountExport.exportedAt,
-    device.locale.getTimeZone(),
-  );
-  await device.share.shareFile({
-    fileName: `cartpenny-data-${exportDate}.json`,
+  await media.shareDownload(api.accounts.exportAccount.getUrl({}), {
+    fileName: getExportFileName(
+      device.clock.now(),
+      device.locale.getTimeZone(),
+    ),
     mimeType: 'application/json',
-    content: JSON.stringify(accountExport, null, 2),
-    encoding: 'utf8',
   });
 }
