@@ -13,6 +13,7 @@ const UNITS: [namePattern: string, Dimension, amount: number][] = [
   ['(?:fl\\.?|fluid) ?(?:oz|ounces?)', 'volume', FLUID_OUNCE_MILLILITRES],
   ['qts?|quarts?', 'volume', 32 * FLUID_OUNCE_MILLILITRES],
   ['gal|gallons?', 'volume', 128 * FLUID_OUNCE_MILLILITRES],
+  ['pt|pints?', 'volume', 16 * FLUID_OUNCE_MILLILITRES],
   ['ml', 'volume', 1],
   ['l|lit(?:er|re)s?', 'volume', 1000],
   ['oz|ounces?', 'weight', OUNCE_GRAMS],

@@ -1,7 +1,12 @@
 import {findTypeByName, type ProductType} from './taxonomy/taxonomy';
 import type {Token} from './tokens';
 
-const NON_FOOD_CATEGORIES = ['household', 'personal_care', 'baby', 'pet'];
+export const NON_FOOD_CATEGORIES = [
+  'household',
+  'personal_care',
+  'baby',
+  'pet',
+];
 const SPECIES_BY_STEM = new Map([
   ['dog', 'dog'],
   ['puppi', 'dog'],

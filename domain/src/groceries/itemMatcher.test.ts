@@ -49,7 +49,7 @@ test.each([
   ['CROCK POT', []],
   ['EGG DYE', []],
   ['WATER GUN', []],
-  ['HINT STRAWBERRY', []],
+  ['HINT STRAWBERRY', ['water']],
   ['SUAVE STRAWBERRY', []],
   ['DRISCOLL STRAWBERRIES', ['strawberries']],
   ['SWANSON CHICKEN 32OZ', []],

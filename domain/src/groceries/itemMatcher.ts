@@ -1,4 +1,5 @@
 import {normalizeGtin} from '../common';
+import {getLineProfile} from '../receiptLines/lineProfile';
 import {appendToIndex, createLazyGetter, memoizeByKey} from './collections';
 import {getGtinReadings} from './itemCodes';
 import {getItemKey} from './itemKey';
@@ -9,7 +10,7 @@ import {
   type ItemQuery,
 } from './itemQuery';
 import {createProductProfile, type ProductProfile} from './productProfile';
-import {getReceiptProfile} from './receiptProfile';
+import {areFormsCompatible} from './storageForm';
 import type {ProductType} from './taxonomy/taxonomy';
 
 export interface MatchableItem {
@@ -32,6 +33,8 @@ export interface ItemMatcher {
   }): string[];
   /** Returns only the items whose every word the line confirms, best first. */
   findItemIdsForReceiptLine(line: MatchableLine): string[];
+  /** Returns those of them that the line's price applies to: fresh spinach does not price "frozen spinach". */
+  findPricedItemIds(line: MatchableLine): string[];
   /** Returns the items that have the line's barcode or text. */
   findExactItemIds(line: MatchableLine): string[];
 }
@@ -84,19 +87,31 @@ function buildItemIndex(items: readonly MatchableItem[]): ItemIndex {
   return index;
 }
 
+/** True if the item states no storage form, or that of the product, which is fresh by default. */
+function hasStorageForm(
+  profile: ProductProfile,
+  {storageForm}: ItemQuery,
+): boolean {
+  return areFormsCompatible(profile.storageForm ?? 'fresh', storageForm);
+}
+
 /** Scores a specific item above a general one, and lowers it for each word that the product lacks. */
 function scoreItem({query}: IndexedItem, profile: ProductProfile): number {
   return query.modifiers.reduce(
     (score, stem) => score + (profile.keywords.includes(stem) ? 1 : -2),
-    (query.primaryType?.ancestors.length ?? 0) + query.brandKeys.length,
+    (query.primaryType?.ancestors.length ?? 0) +
+      query.brandKeys.length +
+      (hasStorageForm(profile, query)
+        ? Number(query.storageForm !== null)
+        : -2),
   );
 }
 
-function findIdsByProfile(
+function findItemsByProfile(
   index: ItemIndex,
   profile: ProductProfile,
   isMatch: (query: ItemQuery) => boolean,
-): string[] {
+): IndexedItem[] {
   const keywords = ['', ...profile.keywords];
   return [...profile.types, null]
     .flatMap(type => {
@@ -105,9 +120,31 @@ function findIdsByProfile(
         ? keywords.flatMap(keyword => byKeyword.get(keyword) ?? [])
         : [];
     })
-    .filter(({query}) => hasQueryBrands(profile, query) && isMatch(query))
-    .sort((left, right) => scoreItem(right, profile) - scoreItem(left, profile))
-    .map(item => item.id);
+    .filter(
+      ({query}) =>
+        hasQueryBrands(profile, query) &&
+        areFormsCompatible(profile.storageForm, query.storageForm) &&
+        isMatch(query),
+    )
+    .sort(
+      (left, right) => scoreItem(right, profile) - scoreItem(left, profile),
+    );
+}
+
+function findItemsForLine(
+  index: ItemIndex,
+  {description}: MatchableLine,
+): IndexedItem[] {
+  const profile = getLineProfile(description);
+  return profile
+    ? findItemsByProfile(index, profile, query =>
+        hasAllKeywords(profile, query.modifiers),
+      )
+    : [];
+}
+
+function listIds(exactIds: string[], items: IndexedItem[]): string[] {
+  return [...new Set([...exactIds, ...items.map(({id}) => id)])];
 }
 
 function findExactIds(
@@ -134,24 +171,28 @@ export function createItemMatcher(
   return {
     findItemIds({barcode, name, brand}) {
       const profile = createProductProfile(name ?? '', brand, null);
-      return [
-        ...new Set([
-          ...findExactIds(getIndex(), barcode ? [barcode] : [], name ?? ''),
-          ...findIdsByProfile(getIndex(), profile, query =>
-            hasAllKeywords(profile, query.requiredModifiers),
-          ),
-        ]),
-      ];
+      return listIds(
+        findExactIds(getIndex(), barcode ? [barcode] : [], name ?? ''),
+        findItemsByProfile(getIndex(), profile, query =>
+          hasAllKeywords(profile, query.requiredModifiers),
+        ),
+      );
     },
     findExactItemIds,
-    findItemIdsForReceiptLine(line) {
-      const profile = getReceiptProfile(line.description);
-      const typeIds = profile
-        ? findIdsByProfile(getIndex(), profile, query =>
-            hasAllKeywords(profile, query.modifiers),
-          )
-        : [];
-      return [...new Set([...findExactItemIds(line), ...typeIds])];
+    findItemIdsForReceiptLine: line =>
+      listIds(findExactItemIds(line), findItemsForLine(getIndex(), line)),
+    findPricedItemIds(line) {
+      const lineItems = findItemsForLine(getIndex(), line).filter(({query}) =>
+        hasStorageForm(getLineProfile(line.description)!, query),
+      );
+      // Beside "frozen spinach", the item "spinach" means the fresh kind.
+      const preservedItems = lineItems.filter(
+        ({query}) => (query.storageForm ?? 'fresh') !== 'fresh',
+      );
+      return listIds(
+        findExactItemIds(line),
+        preservedItems.length > 0 ? preservedItems : lineItems,
+      );
     },
   };
 }

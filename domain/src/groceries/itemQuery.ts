@@ -2,6 +2,7 @@ import {classifyText} from './classifyText';
 import {isFood} from './departments';
 import type {ProductProfile} from './productProfile';
 import {correctSpelling} from './spelling';
+import {findStorageForm, type StorageForm} from './storageForm';
 import {getTaxonomy, type ProductType} from './taxonomy/taxonomy';
 import {getWordClasses, resolveItemAlias} from './taxonomy/wordClasses';
 import {getStems, tokenizeText} from './tokens';
@@ -18,6 +19,7 @@ export interface ItemQuery {
   /** The modifiers without which a product does not satisfy the item. */
   requiredModifiers: string[];
   stems: string[];
+  storageForm: StorageForm | null;
 }
 
 /** Remarks that name what is not wanted: "(not skim)", "no pulp". */
@@ -36,6 +38,7 @@ export function parseItemQuery(
   const classification = classifyText(tokens);
   const types = classification.isImpliedByBrand ? [] : classification.types;
   const modifiers = getStems(classification.modifiers);
+  const stems = getStems(tokens);
   const isTypeSufficient = classification.types.some(type => !type.isGeneric);
   return {
     types,
@@ -48,7 +51,8 @@ export function parseItemQuery(
         getTaxonomy().phrasesByKey.has(stem) ||
         getWordClasses().dietary.has(stem),
     ),
-    stems: getStems(tokens),
+    stems,
+    storageForm: findStorageForm(types[0], stems),
   };
 }
 

@@ -8,6 +8,7 @@ import {
 } from './itemQuery';
 import {createProductProfile, type ProductProfile} from './productProfile';
 import {createCorrectionFinder} from './spelling';
+import {areFormsCompatible} from './storageForm';
 import {getTaxonomy, type ProductType} from './taxonomy/taxonomy';
 import {getWordClasses} from './taxonomy/wordClasses';
 
@@ -131,7 +132,12 @@ function findOffersByType(index: OfferIndex, query: ItemQuery): IndexedOffer[] {
             (profile.isAnyVariety && ancestor === type.ancestors[0]),
         ),
       ),
-    ].filter(({profile}) => hasBrand(profile) && hasVariety(profile, type)),
+    ].filter(
+      ({profile}) =>
+        hasBrand(profile) &&
+        hasVariety(profile, type) &&
+        areFormsCompatible(profile.storageForm, query.storageForm),
+    ),
   );
 }
 

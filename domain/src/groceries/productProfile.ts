@@ -1,6 +1,7 @@
 import {classifyText} from './classifyText';
 import {memoizeByKey} from './collections';
 import {findSpans} from './phraseSpans';
+import {findStorageForm, type StorageForm} from './storageForm';
 import type {Phrase, ProductType} from './taxonomy/taxonomy';
 import {getWordClasses} from './taxonomy/wordClasses';
 import {getPhraseKey, getStems, tokenizeText, type Token} from './tokens';
@@ -19,12 +20,19 @@ export interface ProductProfile {
   keywords: string[];
   brandKeywords: string[];
   isAnyVariety: boolean;
+  storageForm: StorageForm | null;
 }
 
-const EXCLUSION_PATTERN =
+const FORMS_BY_CATEGORY = new Map([
+  ['produce', 'fresh'],
+  ['frozen', 'frozen'],
+  ['pantry', 'canned'],
+]);
+
+export const EXCLUSION_PATTERN =
   /\b(?:exclud\w+|excl|except|not valid|not including|does not include)\b[^)]*/gi;
-const ANY_VARIETY_PATTERN =
-  /\b(?:(?:any|all|select|selected) (?:variet|flavor|scent|kind|type|fat)|assorted)/i;
+export const ANY_VARIETY_PATTERN =
+  /\b(?:(?:any|all|select|selected) (?:variet|flavor|scent|kind|type|fat|shape|style|cut|roast)|assorted)/i;
 
 function findKnownBrands(tokens: Token[]): Phrase[] {
   const spans = findSpans(tokens).filter(span => span.phrase.kind === 'brand');
@@ -93,7 +101,7 @@ function appendWithSupertypes(types: ProductType[], type: ProductType): void {
 }
 
 /** Adds the supertypes, and each related type whose words all occur, as "2% milk" does in "2% Filtered Milk". */
-function expandTypes(
+export function expandTypes(
   namedTypes: ProductType[],
   tokens: Token[],
 ): ProductType[] {
@@ -159,5 +167,10 @@ export function createProductProfile(
     ),
     brandKeywords,
     isAnyVariety,
+    storageForm:
+      findStorageForm(namedTypes[0], getStems(tokens)) ??
+      findStorageForm(namedTypes[0], [
+        FORMS_BY_CATEGORY.get(category ?? '') ?? '',
+      ]),
   };
 }

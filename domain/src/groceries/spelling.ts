@@ -9,7 +9,7 @@ const MIN_CORRECTED_LENGTH = 4;
 const MIN_SUBSTITUTION_LENGTH = 7;
 const MIN_TWO_EDIT_LENGTH = 9;
 
-export function isKnownWord(token: Token): boolean {
+function isKnownWord(token: Token): boolean {
   const {typeWords, brandWords, phrasesByKey} = getTaxonomy();
   return (
     token.isDescriptor ||
@@ -92,7 +92,7 @@ const getTaxonomyCorrectionFinder = createLazyGetter(() => {
 });
 
 /** Returns the length of the phrase that covers `tokens[index]` once it is replaced, or 0. */
-export function measurePhraseLength(
+function measurePhraseLength(
   tokens: Token[],
   index: number,
   replacement: Token,

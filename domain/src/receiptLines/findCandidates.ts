@@ -1,10 +1,14 @@
 import {appendToIndex} from '../groceries/collections';
 import {getGtinReadings, stripLeadingZeros} from '../groceries/itemCodes';
-import {
-  createDescriptionScorer,
-  getAliasKey,
-  splitWords,
-} from './matchDescription';
+import {stemWord} from '../groceries/stemWord';
+import type {ProductType} from '../groceries/taxonomy/taxonomy';
+import type {Brand} from './brands';
+import {listPrintedBrands} from './compareBrand';
+import {createBrandFinder} from './findBrand';
+import {getAliasKey} from './lineText';
+import {matchDescription} from './matchDescription';
+import {getOfferTerms, type OfferTerms} from './offerTerms';
+import {readReceiptLine, type LineReading} from './readReceiptLine';
 import type {Candidate, ClaimableLine, ClaimableOffer} from './offerMatch';
 
 /** In descending order of reliability. */
@@ -54,26 +58,80 @@ function createIdentifierLookup(
       .find(candidates => candidates.length > 0) ?? [];
 }
 
-/** Creates a function that returns the offers that a line can earn. */
+interface IndexedOffer {
+  offer: ClaimableOffer;
+  terms: OfferTerms;
+}
+
+/** Creates a function that returns the offers that share a brand with a line or, for any brand, a type or a word. */
+function createOfferLookup(
+  offers: readonly ClaimableOffer[],
+): (line: LineReading) => Set<IndexedOffer> {
+  const byBrand = new Map<Brand, IndexedOffer[]>();
+  const byTypeOrStem = new Map<ProductType | string, IndexedOffer[]>();
+  for (const offer of offers) {
+    const terms = getOfferTerms(offer);
+    const entry = {offer, terms};
+    if (terms.brand) {
+      new Set(listPrintedBrands(terms)).forEach(brand =>
+        appendToIndex(byBrand, brand, entry),
+      );
+    } else {
+      [...terms.types, ...terms.stems].forEach(key =>
+        appendToIndex(byTypeOrStem, key, entry),
+      );
+    }
+  }
+  const findBrands = createBrandFinder(byBrand.keys());
+  return ({tokens, product: {types, words}}) =>
+    new Set([
+      ...findBrands(tokens).flatMap(({brand}) => byBrand.get(brand)!),
+      ...[
+        ...types
+          .flatMap(type => [type, ...type.ancestors])
+          .flatMap(type => [type, ...type.groups]),
+        ...words.flatMap(({text, costsByStem}) => [
+          stemWord(text),
+          ...costsByStem.keys(),
+        ]),
+      ].flatMap(key => byTypeOrStem.get(key) ?? []),
+    ]);
+}
+
+/**
+ * Creates a function that returns the offers that a line can earn. A line that has
+ * one offer's code or alias matches by description only the offers for any brand.
+ */
 export function createCandidateFinder(
   offers: readonly ClaimableOffer[],
 ): (line: ClaimableLine) => Candidate[] {
   const findByIdentifier = createIdentifierLookup(offers);
-  const scorers = offers.map(({title, brand}) =>
-    createDescriptionScorer({title, brand: brand ?? ''}),
-  );
+  const findOffers = createOfferLookup(offers);
   return line => {
     const candidates = findByIdentifier(line);
-    const words = splitWords(line.description);
-    return candidates.length > 0
-      ? candidates
-      : offers
-          .map((offer, index): Candidate => ({
-            offer,
-            method: 'description',
-            score: scorers[index]!(words),
-            ambiguities: [],
-          }))
-          .filter(({score}) => score > 0);
+    const identifiedOffers = candidates.map(({offer}) => offer);
+    const hasBarcode = getGtinReadings(line.itemCode ?? '').length > 0;
+    const reading = readReceiptLine(line.description);
+    findOffers(reading).forEach(({offer, terms}) => {
+      const isEligible =
+        identifiedOffers.length === 0 ||
+        (!terms.brand && !identifiedOffers.includes(offer));
+      const match = isEligible ? matchDescription(reading, terms) : null;
+      if (match) {
+        const isUnlisted =
+          hasBarcode &&
+          terms.brand !== null &&
+          offer.productBarcodes.length > 0;
+        candidates.push({
+          offer,
+          method: 'description',
+          score: match.score,
+          ambiguities: isUnlisted
+            ? [...match.ambiguities, 'unlisted_barcode']
+            : match.ambiguities,
+        });
+      }
+    });
+    return candidates;
   };
 }

@@ -1,4 +1,4 @@
-export {getAliasKey} from './matchDescription';
+export {getAliasKey} from './lineText';
 export {matchReceiptLines} from './matchReceiptLines';
 export {
   MATCH_AMBIGUITIES,

@@ -1,162 +1,221 @@
-import {normalizeSearchText} from '../common';
+import type {ProductType} from '../groceries/taxonomy/taxonomy';
+import type {Brand} from './brands';
+import {isListedType} from './brandTypes';
+import {compareBrand} from './compareBrand';
+import {compareType} from './compareType';
+import {compareVariety} from './compareVariety';
+import {isNumeric} from './lineText';
+import type {Candidate, MatchAmbiguity} from './offerMatch';
+import type {OfferTerms} from './offerTerms';
+import {readProduct, type ProductReading} from './readProduct';
+import type {LineReading} from './readReceiptLine';
+import {compareSizes, isInRange} from './sizes';
+import {getVocabulary, listNameStems} from './vocabulary';
 
-/** Words of offer titles and receipt descriptions that identify no product. */
-const IGNORED_WORDS = new Set(
-  `a an and any all or of on the with for n w buy get save off select variety varieties
-   size sizes oz z fl lb lbs ct pk pack count gal qt pt ml l g kg ea`.split(
-    /\s+/,
-  ),
-);
-
-/** Letters of the product name that a description must abbreviate, beside the brand. */
-const MIN_PRODUCT_LETTER_COUNT = 3;
-
-export function splitWords(text: string): string[] {
-  return normalizeSearchText(text).match(/[a-z]+|\d+/g) ?? [];
+/** How a line shows the offer's product: by its type, by a broader type, or only by other words of the title. */
+interface ProductEvidence {
+  kind: 'same' | 'broader' | 'words';
+  /** The type whose names the line need not spell out. */
+  impliedType: ProductType | undefined;
 }
 
-function isSignificant(word: string): boolean {
-  return !IGNORED_WORDS.has(word) && !/^\d/.test(word);
-}
+const BRAND_SCORE = 100;
+const CONFIRMATION_SCORE = 10;
 
-/** Returns the key under which descriptions and aliases are compared. OCR loses spaces, so the key has none. */
-export function getAliasKey(description: string): string {
-  return splitWords(description).join('');
-}
-
-/**
- * Tests for a truncation ("choc"), a plural, or a contraction ("ygrt", "pnut").
- * A contraction that drops a consonant has no vowels, which separates "btr"
- * from "beer" as abbreviations of "butter" and "better".
- */
-function isAbbreviation(token: string, word: string): boolean {
-  if (word.startsWith(token) || token === `${word}s` || token === `${word}es`) {
-    return true;
+function findTypeEvidence(
+  {types}: ProductReading,
+  stems: ReadonlySet<string>,
+  terms: OfferTerms,
+): ProductEvidence | null {
+  const pairs = types.flatMap(lineType =>
+    terms.types.map(offerType => ({
+      lineType,
+      offerType,
+      result: compareType(lineType, stems, offerType),
+    })),
+  );
+  const same = pairs.find(({result}) => result === 'same');
+  if (same) {
+    return {kind: 'same', impliedType: same.offerType};
   }
-  const [initial, ...letters] = token;
-  // Most pairs fail this test, which spares them the compilation of a pattern.
-  if (initial !== word[0] || !letters.every(letter => word.includes(letter))) {
+  // "BEEF" or "SAUCE" says too little unless a national brand narrows it.
+  const isNarrowed = terms.brand !== null && terms.brand.kind !== 'store';
+  const broader = pairs.find(
+    ({result, lineType}) =>
+      result === 'broader' && (isNarrowed || !lineType.isGeneric),
+  );
+  return broader
+    ? {
+        kind: 'broader',
+        impliedType: broader.offerType.ancestors[0] ?? broader.lineType,
+      }
+    : null;
+}
+
+/** True if a line that does not name the offer's type consists of other words of its title: "EMBERLINE DARK". */
+function hasWordEvidence(
+  {words, head, types}: ProductReading,
+  brand: Brand | null,
+  terms: OfferTerms,
+): boolean {
+  const {neutralWords} = getVocabulary();
+  const isNeutral = (stem: string): boolean => neutralWords.has(stem);
+  const expectedWords = words.filter(
+    ({isExpected, text}) => isExpected && text.length > 1,
+  );
+  const otherWords = words.filter(
+    ({isExpected, text, stems}) =>
+      !isExpected &&
+      text.length > 2 &&
+      !isNumeric(text) &&
+      !stems.some(isNeutral),
+  );
+  const isHeadExpected =
+    head?.wordIndexes.every(index => words[index]!.isExpected) ?? true;
+  if (terms.types.length === 0) {
+    const isBrandOnly =
+      terms.brand !== null &&
+      terms.alternatives.some(stems => stems.every(isNeutral));
+    return isBrandOnly || (expectedWords.length > 0 && isHeadExpected);
+  }
+  if (
+    !terms.brand ||
+    !isHeadExpected ||
+    expectedWords.map(({text}) => text).join('').length < 4
+  ) {
     return false;
   }
-  if (!/[aeiou]/.test(letters.join(''))) {
-    return new RegExp(
-      `^${[initial, ...letters].join('[aeiouy]*(?:[a-z][aeiouy]*){0,2}')}`,
-    ).test(word);
-  }
-  return (
-    token.length >= 4 &&
-    word.length >= token.length + 1 &&
-    new RegExp(
-      `^${[...token].map(letter => `${letter}+`).join('[aeiou]*')}`,
-    ).test(word)
-  );
-}
-
-/** Returns the words that `token` abbreviates, alone or run together ("grkygrt"), or null. */
-function expandToken(
-  token: string,
-  words: string[],
-  minPartLength: number,
-): string[] | null {
-  const wholeWord = words.find(word => isAbbreviation(token, word));
-  if (wholeWord) {
-    return [wholeWord];
-  }
-  for (
-    let length = token.length - minPartLength;
-    length >= minPartLength;
-    length--
-  ) {
-    const wordIndex = words.findIndex(word =>
-      isAbbreviation(token.slice(0, length), word),
-    );
-    const remainingWords =
-      wordIndex < 0
-        ? null
-        : expandToken(
-            token.slice(length),
-            words.slice(wordIndex + 1),
-            minPartLength,
-          );
-    if (remainingWords) {
-      return [words[wordIndex]!, ...remainingWords];
-    }
-  }
-  return null;
-}
-
-function isBrandAbbreviation(text: string, brandWords: string[]): boolean {
-  const brand = brandWords.join('');
-  if (text === brand) {
-    return true;
-  }
-  const significantWords = brandWords.filter(word => !IGNORED_WORDS.has(word));
-  // A short truncation is often a word of its own: "gold" is not "Goldfish", but "chob" is "Chobani".
-  const minLength = brand.startsWith(text)
-    ? Math.max(4, Math.floor(brand.length / 2) + 1)
-    : 3;
-  return (
-    text.length >= minLength &&
-    text.length <= brand.length + 1 &&
-    expandToken(text, significantWords, 1)?.length === significantWords.length
-  );
-}
-
-/** Returns the tokens after the brand, for each way in which `tokens` can start with it. */
-function removeBrand(tokens: string[], brandWords: string[]): string[][] {
-  const brand = brandWords.join('');
-  return tokens.slice(0, brandWords.length + 1).flatMap((_, index) => {
-    const text = tokens.slice(0, index + 1).join('');
-    const remainingTokens = tokens.slice(index + 1);
-    if (isBrandAbbreviation(text, brandWords)) {
-      return [remainingTokens];
-    }
-    return text.startsWith(brand)
-      ? [[text.slice(brand.length), ...remainingTokens]]
-      : [];
-  });
-}
-
-/**
- * Returns a function that scores a description's words against an offer: the
- * number of product letters that agree, or 0 for no match. A match starts with
- * the brand, and then has no word that the title lacks, unless it also has
- * every word of the title (a flavor of "Chobani Yogurt").
- */
-export function createDescriptionScorer(offer: {
-  title: string;
-  brand: string;
-}): (tokens: string[]) => number {
-  const brandWords = splitWords(offer.brand);
-  const productWords = splitWords(offer.title).filter(
-    word => isSignificant(word) && !brandWords.includes(word),
-  );
-
-  function scoreProduct(tokens: string[]): number {
-    const matchedWords = new Set<string>();
-    let letterCount = 0;
-    let hasUnmatchedToken = false;
-    for (const token of tokens.filter(
-      word => word.length > 1 && isSignificant(word),
-    )) {
-      const words = expandToken(
-        token,
-        productWords.filter(word => !matchedWords.has(word)),
-        3,
+  if (!head) {
+    const isOtherTypeImplied =
+      types.length > 0 &&
+      expectedWords.every(({stems}) =>
+        stems.some(stem => getVocabulary().adjectives.has(stem)),
       );
-      words?.forEach(word => matchedWords.add(word));
-      letterCount += words ? token.length : 0;
-      hasUnmatchedToken ||= !words;
-    }
-    const isMatch =
-      letterCount >= MIN_PRODUCT_LETTER_COUNT &&
-      (!hasUnmatchedToken ||
-        productWords.every(word => matchedWords.has(word)));
-    return isMatch ? letterCount : 0;
+    const unexpectedCount = words.filter(
+      ({isExpected, text}) =>
+        !isExpected && text.length > 2 && !isNumeric(text),
+    ).length;
+    return (
+      !isOtherTypeImplied &&
+      (brand?.kind === 'store'
+        ? expectedWords.length > 2 * unexpectedCount
+        : expectedWords.length >= otherWords.length)
+    );
   }
+  // "PUBLIX LT VANILLA" can be yogurt, whereas "KROGER MILK" is no almond milk.
+  const isFlavor = head.type.role !== 'product' || head.isWeak;
+  const isOfferNoun = terms.types.some(
+    ({stems}) => stems[stems.length - 1] === head.stems[head.stems.length - 1],
+  );
+  const hasMoreWords = expectedWords.some(
+    word =>
+      !head.wordIndexes.includes(words.indexOf(word)) &&
+      !word.stems.includes('organic') &&
+      (head.type.role === 'flavor' || !word.stems.some(isNeutral)),
+  );
+  return (
+    otherWords.length === 0 &&
+    !isListedType(types[0]!, brand) &&
+    (brand?.kind === 'store'
+      ? isFlavor && hasMoreWords && !isOfferNoun
+      : hasMoreWords ||
+        head.type.role === 'flavor' ||
+        (isOfferNoun && head.type.role === 'product'))
+  );
+}
 
-  return tokens =>
-    brandWords[0] && tokens[0]?.[0] === brandWords[0][0]
-      ? Math.max(0, ...removeBrand(tokens, brandWords).map(scoreProduct))
-      : 0;
+function isExcluded(
+  line: LineReading,
+  stems: ReadonlySet<string>,
+  {exclusions}: OfferTerms,
+): boolean {
+  return exclusions.some(
+    exclusion =>
+      (exclusion.stems.length > 0 &&
+        exclusion.stems.every(stem => stems.has(stem))) ||
+      exclusion.sizes.some(range =>
+        line.sizes.some(size => isInRange(size, range)),
+      ),
+  );
+}
+
+/** Compares a line with an offer's brand, size, type and variety. Returns null if one of them differs. */
+export function matchDescription(
+  line: LineReading,
+  terms: OfferTerms,
+): Pick<Candidate, 'score' | 'ambiguities'> | null {
+  const size = compareSizes(line.sizes, terms.sizes);
+  const lineBrands = size === 'different' ? null : compareBrand(line, terms);
+  if (!lineBrands) {
+    return null;
+  }
+  const {brands, productTokens} = lineBrands;
+  const brand = brands[brands.length - 1] ?? null;
+  const product = readProduct(productTokens, brand, terms);
+  const stems = new Set([
+    ...product.words.flatMap(word => word.stems),
+    ...brands.flatMap(other =>
+      other === terms.brand || !terms.brand
+        ? other.stems.filter(stem => stem === 'organic')
+        : other.stems,
+    ),
+    ...(brand?.isFrozen ? ['frozen'] : []),
+  ]);
+  const evidence: ProductEvidence | null =
+    findTypeEvidence(product, stems, terms) ??
+    (hasWordEvidence(product, brand, terms)
+      ? {kind: 'words', impliedType: terms.types[0]}
+      : null);
+  const isUnsupported = terms.brand
+    ? !lineBrands.isCertain &&
+      !product.head &&
+      !product.words.some(word => word.isExpected)
+    : product.confidence === 'low';
+  if (!evidence || isUnsupported || isExcluded(line, stems, terms)) {
+    return null;
+  }
+  const impliedStems = [
+    ...(evidence.impliedType ? listNameStems(evidence.impliedType) : []),
+    ...(terms.brand ? brands.flatMap(other => other.stems) : []),
+  ];
+  const variety = compareVariety(
+    {words: product.words, stems, impliedStems},
+    terms,
+  );
+  // The name of a brand with several products does not identify a particular one.
+  const isBareBrand =
+    product.words.length === 0 &&
+    line.sizes.length === 0 &&
+    product.confidence !== 'high' &&
+    evidence.kind === 'broader' &&
+    !terms.isAnyVariety;
+  if (!variety || isBareBrand) {
+    return null;
+  }
+  const isWeak =
+    !lineBrands.isCertain ||
+    (terms.types.length > 0 &&
+      (evidence.kind === 'words' || product.confidence !== 'high'));
+  const conditions: [MatchAmbiguity, boolean][] = [
+    ['unconfirmed_size', size === 'unconfirmed'],
+    [
+      'unconfirmed_variety',
+      !variety.isConfirmed || evidence.kind === 'broader',
+    ],
+    ['weak_description', isWeak],
+  ];
+  const ambiguities = conditions
+    .filter(([, isMet]) => isMet)
+    .map(([ambiguity]) => ambiguity);
+  return {
+    ambiguities,
+    // An unconfirmed size costs nothing, so that offers which differ only in size tie.
+    score:
+      (terms.brand ? BRAND_SCORE : 0) -
+      CONFIRMATION_SCORE *
+        ambiguities.filter(ambiguity => ambiguity !== 'unconfirmed_size')
+          .length +
+      variety.sharedStemCount +
+      Number(size === 'confirmed'),
+  };
 }

@@ -40,8 +40,8 @@ export function compareReceiptWithList(
 }
 
 /**
- * Returns the latest purchase of each item, by item id. `lines` must be newest first. An item
- * is omitted if lines with different prices fit it equally well on that day at that store.
+ * Returns the latest purchase of each item, by item id. `lines` must be newest first. Of several
+ * lines of that day and store, the item takes one that fits no other item better, then the cheapest.
  */
 export function findLastPurchases(
   lines: readonly PurchasedLine[],
@@ -50,7 +50,7 @@ export function findLastPurchases(
 ): Map<string, PurchasedLine> {
   const linesByItemId = new Map<string, PurchasedLine[]>();
   for (const line of lines) {
-    for (const id of matcher.findItemIdsForReceiptLine(line)) {
+    for (const id of matcher.findPricedItemIds(line)) {
       const latestLine = linesByItemId.get(id)?.[0] ?? line;
       if (
         line.purchaseDate === latestLine.purchaseDate &&
@@ -69,12 +69,15 @@ export function findLastPurchases(
     const exactLines = itemLines.filter(line =>
       matcher.findExactItemIds(line).includes(id),
     );
-    const [line, ...otherLines] =
-      exactLines.length > 0 || isGenericItem(text) ? exactLines : itemLines;
-    if (
-      line &&
-      otherLines.every(({unitCents}) => unitCents === line.unitCents)
-    ) {
+    const getRank = (line: PurchasedLine): number =>
+      matcher.findPricedItemIds(line).indexOf(id);
+    const [line] = (
+      exactLines.length > 0 || isGenericItem(text) ? exactLines : itemLines
+    ).sort(
+      (left, right) =>
+        getRank(left) - getRank(right) || left.unitCents - right.unitCents,
+    );
+    if (line) {
       purchasesByItemId.set(id, line);
     }
   }

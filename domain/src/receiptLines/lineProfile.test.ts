@@ -1,10 +1,10 @@
-import typeNamesByLine from './fixtures/receipt-lines.json';
-import {getReceiptProfile} from './receiptProfile';
-import {findTypeByName, isSameOrSubtype} from './taxonomy/taxonomy';
+import typeNamesByLine from './fixtures/line-types.json';
+import {getLineProfile} from './lineProfile';
+import {findTypeByName, isSameOrSubtype} from '../groceries/taxonomy/taxonomy';
 
 test('most receipt lines get a type, and none gets a wrong one', () => {
   const results = Object.entries(typeNamesByLine).flatMap(([line, typeName]) =>
-    (getReceiptProfile(line)?.namedTypes ?? []).map(type => ({
+    (getLineProfile(line)?.namedTypes ?? []).map(type => ({
       line,
       typeName: type.name,
       isCorrect:

@@ -1,0 +1,177 @@
+import {createLazyGetter, memoizeByKey} from '../groceries/collections';
+import {stemWord} from '../groceries/stemWord';
+import {
+  findTypeByName,
+  getTaxonomy,
+  type ProductType,
+} from '../groceries/taxonomy/taxonomy';
+import data from './data/brands.json';
+import {normalizeProductText, splitTokens} from './lineText';
+import {getType, getVocabulary} from './vocabulary';
+
+export interface Brand {
+  name: string;
+  stems: string[];
+  /** The key of the name, then those of its usual abbreviations. */
+  keys: string[];
+  /**
+   * A store brand sells everything, and the range of an unlisted brand is unknown.
+   * The name of a specialized brand implies its first type, and that of a diversified brand none.
+   */
+  kind: 'store' | 'unlisted' | 'specialized' | 'diversified';
+  types: ProductType[];
+  /** Names that receipts print without the brand, as "Goldfish" without "Pepperidge Farm". */
+  productLines: Brand[];
+  makers: Brand[];
+  isFrozen: boolean;
+}
+
+const MAX_NAME_TOKEN_COUNT = 6;
+
+/** Joins `tokens` without a possessive or plural ending. */
+export function getBrandKey(tokens: readonly string[]): string {
+  const text = tokens.join('');
+  return text.length > 3 && text.endsWith('s') ? text.slice(0, -1) : text;
+}
+
+function splitName(name: string): string[] {
+  return splitTokens(normalizeProductText(name));
+}
+
+/** Returns "horizon" for "horizon organic". */
+function removeGenericSuffix(tokens: string[]): string[] {
+  const isGeneric =
+    tokens.length > 1 &&
+    getVocabulary().genericBrandWords.has(stemWord(tokens[tokens.length - 1]!));
+  return isGeneric ? removeGenericSuffix(tokens.slice(0, -1)) : tokens;
+}
+
+function createBrand(
+  [name = '', ...abbreviations]: string[],
+  kind: Brand['kind'],
+  types: ProductType[],
+): Brand {
+  const tokens = splitName(name);
+  return {
+    name,
+    stems: tokens.map(stemWord),
+    keys: [tokens, ...abbreviations.map(text => text.split(' '))].map(
+      getBrandKey,
+    ),
+    kind,
+    types,
+    productLines: [],
+    makers: [],
+    isFrozen: false,
+  };
+}
+
+function listBrands(): Brand[] {
+  const createBrands = (
+    typeNamesByBrand: Record<string, string>,
+    kind: Brand['kind'],
+  ): Brand[] =>
+    Object.entries(typeNamesByBrand).map(([names, typeNames]) =>
+      createBrand(names.split('|'), kind, typeNames.split('|').map(getType)),
+    );
+  return [
+    ...data.storeBrands.map(names =>
+      createBrand(names.split('|'), 'store', []),
+    ),
+    ...createBrands(data.diversifiedBrands, 'diversified'),
+    ...createBrands(data.specializedBrands, 'specialized'),
+    ...Object.entries(data.brandsByType).flatMap(([typeName, names]) =>
+      names
+        .split('|')
+        .map(name => createBrand([name], 'specialized', [getType(typeName)])),
+    ),
+    ...getTaxonomy().brandNames.map(name => {
+      const type = findTypeByName(name);
+      return type
+        ? createBrand([name], 'specialized', [type])
+        : createBrand([name], 'unlisted', []);
+    }),
+  ];
+}
+
+/** The brands of the receipt data, and those of the taxonomy that it does not redefine. */
+export const getBrandRegistry = createLazyGetter(() => {
+  const brands: Brand[] = [];
+  const brandsByKey = new Map<string, Brand>();
+  for (const brand of listBrands()) {
+    if (!brandsByKey.has(brand.keys[0]!)) {
+      brands.push(brand);
+      // Titles use the longer alternative names, such as "Coke" and "Kirkland".
+      brand.keys
+        .filter(
+          (key, index) =>
+            index === 0 || (key.length > 3 && !brandsByKey.has(key)),
+        )
+        .forEach(key => brandsByKey.set(key, brand));
+    }
+  }
+  const getBrand = (name: string): Brand => {
+    const brand = brandsByKey.get(getBrandKey(splitName(name)));
+    if (!brand) {
+      throw new Error(`name must be a known brand, received "${name}"`);
+    }
+    return brand;
+  };
+  for (const [makerName, names] of Object.entries(data.productLines)) {
+    const maker = getBrand(makerName);
+    maker.productLines = names.split('|').map(getBrand);
+    maker.productLines.forEach(({makers}) => makers.push(maker));
+  }
+  for (const name of data.frozenBrands.split('|')) {
+    getBrand(name).isFrozen = true;
+  }
+  return {brands, brandsByKey};
+});
+
+/** Returns the known brand that a catalog calls `name`, else an unlisted one, or null for any brand. */
+export const resolveBrand = memoizeByKey((name): Brand | null => {
+  if (/^(?:any(?: brand)?)?$/i.test(name.trim())) {
+    return null;
+  }
+  const {brandsByKey} = getBrandRegistry();
+  const tokens = splitName(name);
+  return (
+    brandsByKey.get(getBrandKey(tokens)) ??
+    brandsByKey.get(getBrandKey(removeGenericSuffix(tokens))) ??
+    findBaseBrand(tokens) ??
+    createBrand([name], 'unlisted', [])
+  );
+});
+
+/** Returns the first known brand of a name that only adds varieties or product lines to it: "Diet Coke", "Purina Friskies". */
+function findBaseBrand(tokens: readonly string[]): Brand | undefined {
+  const {adjectives, allWords} = getVocabulary();
+  const names = findSpelledBrands(tokens);
+  const isExplained = tokens.every(
+    token =>
+      adjectives.has(stemWord(token)) ||
+      names.some(name => name.tokens.includes(token)),
+  );
+  return isExplained
+    ? names.find(
+        name =>
+          name.tokens.length > 1 || !allWords.has(stemWord(name.tokens[0]!)),
+      )?.brand
+    : undefined;
+}
+
+/** Returns the known brands that `tokens` spell in full, with their tokens. */
+export function findSpelledBrands(
+  tokens: readonly string[],
+): {brand: Brand; tokens: string[]}[] {
+  const {brandsByKey} = getBrandRegistry();
+  return tokens.flatMap((_, startIndex) =>
+    tokens
+      .slice(startIndex, startIndex + MAX_NAME_TOKEN_COUNT)
+      .flatMap((_token, offset) => {
+        const nameTokens = tokens.slice(startIndex, startIndex + offset + 1);
+        const brand = brandsByKey.get(getBrandKey(nameTokens));
+        return brand ? [{brand, tokens: nameTokens}] : [];
+      }),
+  );
+}

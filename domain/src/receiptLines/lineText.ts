@@ -1,0 +1,47 @@
+import {normalizeSearchText} from '../common';
+
+/** Bounds the work per line. */
+export const MAX_TOKEN_COUNT = 24;
+const MAX_TEXT_LENGTH = 300;
+const CONNECTORS = ['and', 'n', 'the'];
+const LETTERS_BY_DIGIT: Record<string, string> = {
+  0: 'o',
+  1: 'i',
+  5: 's',
+  8: 'b',
+};
+/** A digit that OCR read for a letter: "CR1SPS", "0RANGE". */
+const MISREAD_DIGIT_PATTERN =
+  /[a-z][0158](?=[a-z])|\b[05](?=[a-z]{3})|[a-z]{3}0(?![\d.%])/g;
+
+/** Returns the key under which descriptions and aliases are compared. OCR loses spaces, so the key has none. */
+export function getAliasKey(description: string): string {
+  return normalizeSearchText(description).replace(/[^a-z\d]/g, '');
+}
+
+export function normalizeProductText(text: string): string {
+  // Trademark signs are removed first because NFKD expands them to letters.
+  return normalizeSearchText(
+    text.slice(0, MAX_TEXT_LENGTH).replace(/[™℠®]/g, ''),
+  );
+}
+
+/** Splits normalized text into words and numbers, without connectors. */
+export function splitTokens(text: string): string[] {
+  const tokens = text
+    .replace(/\bw\/(?![a-z]\b)/g, ' with ')
+    .replace(/\b[a-z]&[a-z]/g, '$& ')
+    .replace(/vv/g, 'w')
+    .replace(/(\d) ?(?:pct|percent|%)/g, '$1%')
+    .replace(MISREAD_DIGIT_PATTERN, match =>
+      match.replace(/\d/, digit => LETTERS_BY_DIGIT[digit]!),
+    )
+    .match(/[a-z]{1,30}|\d+(?:\.\d+)?%?/g);
+  return (tokens ?? [])
+    .filter(token => !CONNECTORS.includes(token))
+    .slice(0, MAX_TOKEN_COUNT);
+}
+
+export function isNumeric(token: string): boolean {
+  return token.charAt(0) <= '9';
+}

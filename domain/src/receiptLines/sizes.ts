@@ -1,0 +1,273 @@
+import {
+  createQuantity,
+  FLUID_OUNCE_MILLILITRES,
+  OUNCE_GRAMS,
+} from '../circulars/packageSize';
+
+/** A size or a range of sizes. Receipts do not tell ounces from fluid ounces, so both are a measure. */
+export interface SizeRange {
+  dimension: 'measure' | 'count';
+  /** In ounces or items. */
+  min: number;
+  max: number;
+}
+
+export type SizeComparison =
+  'confirmed' | 'unstated' | 'unconfirmed' | 'different';
+
+const UNITS_BY_ABBREVIATION: Record<string, string> = {
+  z: 'oz',
+  o: 'oz',
+  fz: 'oz',
+  fo: 'oz',
+  '#': 'lb',
+  ltr: 'l',
+  lt: 'l',
+  gl: 'gal',
+  ga: 'gal',
+  dz: 'doz',
+  p: 'pk',
+  pc: 'ct',
+  r: 'ct',
+  rl: 'ct',
+  mr: 'ct',
+  cnt: 'ct',
+  packs: 'pk',
+  bags: 'ct',
+};
+const NUMBER = '(\\d*\\.?\\d+)';
+const UNIT =
+  '((?:fl\\.? ?|fluid )?(?:oz|ounces?)|lbs?|pounds?|gal(?:lons?)?|qts?|quarts?|pt|pints?|ml|lit(?:er|re)s?|ltr|kg|grams?|count|cnt|ct|packs?|pk|rolls?|bags|doz(?:en)?|f[zo]|g[la]|lt|dz|pc|rl|mr|[zolgpr#])';
+const LOWER_BOUND =
+  '\\+|(?:or|and|&) (?:larger|more|greater|bigger|higher|above|over|up)\\b|min(?:imum)?\\b';
+const UPPER_BOUND =
+  '(?:or|and|&) (?:smaller|less|fewer|lower|under|below)\\b|max(?:imum)?\\b';
+/** "at least 12 oz", "10-12 oz", "10 oz to 1 lb", "6 or 12 ct", "32 oz or larger". */
+const TITLE_SIZE_PATTERN = new RegExp(
+  `(?:\\b(?:(at least|over|min(?:imum)?\\.?(?: of)?|(?:larger|more) than)|(up to|under|(?:smaller|less) than)) )?` +
+    `(?:${NUMBER}(?:[ -]?${UNIT}\\.?)? ?(-|–|to|through|or) ?)?${NUMBER}(\\+)?[ -]?(?:(?:mega|double|triple|family) )?${UNIT}(?![a-z])\\.?` +
+    `(?:(?: (?:bag|bottle|box|can|carton|jar|pack|package|size|tub)(?:e?s)?)?,? ?(?:(${LOWER_BOUND})|(${UPPER_BOUND})))?`,
+  'g',
+);
+/** "14OZ", "CAKE4.25Z", "4-12FZ", "6X710ML". */
+const LINE_SIZE_PATTERN = new RegExp(
+  `(?:(\\d+) ?[-x/] ?)?${NUMBER}([ -]?)${UNIT}(?![a-z])`,
+  'g',
+);
+const HALF_PATTERN =
+  /\b(?:(?:1\/2|half|hlf)[ -]?(?=gal|gl\b|ga\b|doz|pint|pt\b|lb)|(hg|hgal|hgl)\b)/g;
+const NUMBERLESS_UNIT_PATTERN =
+  /(^|[^\d\s.-] ?)\b(gal|gallons?|gl|quarts?|qt|pints?|dozen|doz|dz)\b/g;
+/** A smaller weight in grams is a nutrient: "20G PROTEIN". */
+const MIN_GRAMS = 43;
+const NOMINAL_TOLERANCE = 0.03;
+const LIMIT_TOLERANCE = 0.005;
+/** A container of this many ounces is not sold in packs of MIN_MULTIPACK_COUNT. */
+const MIN_BULK_OUNCES = 32;
+const MIN_MULTIPACK_COUNT = 4;
+
+function spellOutAmounts(text: string): string {
+  return text
+    .replace(HALF_PATTERN, (_, halfGallon?: string) =>
+      halfGallon ? '0.5 gal' : '0.5 ',
+    )
+    .replace(NUMBERLESS_UNIT_PATTERN, '$1 1 $2');
+}
+
+function createSize(amount: string, unit: string): SizeRange | null {
+  const quantity = createQuantity(
+    Number(amount),
+    UNITS_BY_ABBREVIATION[unit] ?? unit,
+  );
+  if (
+    !quantity ||
+    quantity.amount === 0 ||
+    (unit === 'g' && quantity.amount < MIN_GRAMS)
+  ) {
+    return null;
+  }
+  const value =
+    quantity.amount /
+    {weight: OUNCE_GRAMS, volume: FLUID_OUNCE_MILLILITRES, count: 1}[
+      quantity.dimension
+    ];
+  return {
+    dimension: quantity.dimension === 'count' ? 'count' : 'measure',
+    min: value,
+    max: value,
+  };
+}
+
+/** Splits a normalized description into its sizes and its other text. */
+export function extractLineSizes(description: string): {
+  text: string;
+  sizes: SizeRange[];
+} {
+  const sizes: (SizeRange | null)[] = [];
+  const text = spellOutAmounts(description).replace(
+    LINE_SIZE_PATTERN,
+    (
+      match,
+      count: string | undefined,
+      amount: string,
+      separator: string,
+      unit: string,
+      offset: number,
+      source: string,
+    ) => {
+      // A separate letter is a unit only at the end: "365 L EGG" has no litres.
+      if (
+        separator &&
+        /^(?:.|lt|pc|mr)$/.test(unit) &&
+        offset + match.length < source.length
+      ) {
+        return match;
+      }
+      sizes.push(
+        createSize(amount, unit),
+        count ? createSize(count, 'ct') : null,
+      );
+      // OCR reads "18OZ" as "180Z".
+      if (unit === 'z' && amount.endsWith('0')) {
+        sizes.push(createSize(amount.slice(0, -1), unit));
+      }
+      return ' ';
+    },
+  );
+  return {text, sizes: sizes.filter(size => size !== null)};
+}
+
+/** Splits a normalized title into the sizes that qualify and its other text. */
+export function extractTitleSizes(title: string): {
+  text: string;
+  sizes: SizeRange[];
+} {
+  const sizes: SizeRange[] = [];
+  const text = spellOutAmounts(title).replace(
+    TITLE_SIZE_PATTERN,
+    (_, ...groups: (string | undefined)[]) => {
+      const [
+        minPrefix,
+        maxPrefix,
+        firstAmount,
+        firstUnit,
+        separator,
+        amount,
+        plus,
+        unit,
+        minSuffix,
+        maxSuffix,
+      ] = groups;
+      const size = createSize(amount!, unit!);
+      const firstSize = firstAmount
+        ? createSize(firstAmount, firstUnit ?? unit!)
+        : null;
+      const isRange =
+        separator !== 'or' &&
+        size !== null &&
+        firstSize?.dimension === size.dimension &&
+        firstSize.min < size.min;
+      if (firstSize && !isRange) {
+        sizes.push(firstSize);
+      }
+      if (size) {
+        sizes.push({
+          dimension: size.dimension,
+          min: (maxPrefix ?? maxSuffix) ? 0 : (isRange ? firstSize : size).min,
+          max: (minPrefix ?? plus ?? minSuffix) ? Infinity : size.max,
+        });
+      }
+      return ' ';
+    },
+  );
+  return {text, sizes};
+}
+
+export function isInRange(
+  {dimension, min: amount}: SizeRange,
+  range: SizeRange,
+): boolean {
+  const tolerance =
+    range.min === range.max ? NOMINAL_TOLERANCE : LIMIT_TOLERANCE;
+  return (
+    dimension === range.dimension &&
+    amount >= range.min * (1 - tolerance) &&
+    amount <= range.max * (1 + tolerance)
+  );
+}
+
+function findSize(
+  sizes: readonly SizeRange[],
+  dimension: SizeRange['dimension'],
+): SizeRange | undefined {
+  return sizes.find(size => size.dimension === dimension);
+}
+
+/** True if one measure in `sizes` is the total of the multipack `packSizes`. */
+function isPackTotal(
+  sizes: readonly SizeRange[],
+  packSizes: readonly SizeRange[],
+): boolean {
+  const total =
+    (findSize(packSizes, 'count')?.min ?? NaN) *
+    (findSize(packSizes, 'measure')?.min ?? NaN);
+  return sizes.some(
+    size =>
+      size.min === size.max &&
+      isInRange(size, {dimension: 'measure', min: total, max: total}),
+  );
+}
+
+function isBulkAndMultipack(
+  bulkSizes: readonly SizeRange[],
+  packSizes: readonly SizeRange[],
+): boolean {
+  return (
+    bulkSizes.every(
+      ({dimension, min}) => dimension === 'measure' && min >= MIN_BULK_OUNCES,
+    ) &&
+    packSizes.every(
+      ({dimension, min}) => dimension === 'count' && min >= MIN_MULTIPACK_COUNT,
+    )
+  );
+}
+
+/**
+ * Compares a line's sizes with an offer's. Most lines show none: that leaves
+ * a limit such as "32 oz or larger" unconfirmed, and a plain "32 oz" unstated.
+ */
+export function compareSizes(
+  lineSizes: readonly SizeRange[],
+  ranges: readonly SizeRange[],
+): SizeComparison {
+  if (ranges.length === 0 || lineSizes.length === 0) {
+    return ranges.some(({min, max}) => min !== max)
+      ? 'unconfirmed'
+      : 'unstated';
+  }
+  if (isPackTotal(lineSizes, ranges) || isPackTotal(ranges, lineSizes)) {
+    return 'confirmed';
+  }
+  const comparableSizes = lineSizes.filter(({dimension}) =>
+    findSize(ranges, dimension),
+  );
+  if (comparableSizes.length === 0) {
+    return isBulkAndMultipack(lineSizes, ranges) ||
+      isBulkAndMultipack(ranges, lineSizes)
+      ? 'different'
+      : 'unconfirmed';
+  }
+  const fittingSizes = comparableSizes.filter(size =>
+    ranges.some(range => isInRange(size, range)),
+  );
+  if (
+    !comparableSizes.every(({dimension}) => findSize(fittingSizes, dimension))
+  ) {
+    return 'different';
+  }
+  // One of the two readings of "140Z" meets a limit by chance.
+  return fittingSizes.length < comparableSizes.length &&
+    ranges.some(({min, max}) => min !== max)
+    ? 'unconfirmed'
+    : 'confirmed';
+}
