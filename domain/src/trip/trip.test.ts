@@ -193,7 +193,7 @@ test('one receipt line accounts for one item, and unchecked items without a line
   expect(missingItems.map(({id}) => id)).toEqual(['milk', 'bread']);
 });
 
-test('an item has a last price only if its latest match is unambiguous', () => {
+test('an item takes its last price from the latest line that fits it best', () => {
   const items = ['milk', 'cheese', 'cheddar', 'fruit', 'bananas'].map(text =>
     createItem(text),
   );
@@ -218,6 +218,7 @@ test('an item has a last price only if its latest match is unambiguous', () => {
     ),
   ).toEqual([
     ['milk', 379],
+    ['cheese', 519],
     ['cheddar', 429],
     ['bananas', 149],
   ]);
