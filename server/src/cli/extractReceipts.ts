@@ -25,7 +25,7 @@ async function extractReceipts(
   });
   for (const imagePath of imagePaths) {
     try {
-      const {retailerName, purchaseDate, totalCents, lines} =
+      const {retailerName, purchaseDate, totalCents, isPurchase, lines} =
         await extractor.extractReceipt([await readFile(imagePath)], retailers);
       console.log(
         JSON.stringify({
@@ -33,11 +33,15 @@ async function extractReceipts(
           retailerName,
           purchaseDate,
           totalCents,
-          lines: lines.map(({description, itemCode, amountCents}) => ({
-            description,
-            itemCode,
-            amountCents,
-          })),
+          isPurchase,
+          lines: lines.map(
+            ({description, itemCode, quantity, amountCents}) => ({
+              description,
+              itemCode,
+              quantity,
+              amountCents,
+            }),
+          ),
         }),
       );
     } catch (error) {

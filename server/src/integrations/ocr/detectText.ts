@@ -1,5 +1,11 @@
 import {median, maxBy, sumBy} from 'es-toolkit';
-import {getBounds, rotatePoint, type Bounds, type TextBox} from './textBox';
+import {
+  getBounds,
+  getImageBounds,
+  rotatePoint,
+  type Bounds,
+  type TextBox,
+} from './textBox';
 import {sampleImage, type GrayImage} from './grayImage';
 import type {Models} from './models';
 import {
@@ -22,6 +28,16 @@ const SIZE_MULTIPLE = 32;
 const MAX_OVERVIEW_SIDE = 4096;
 const MAX_ANGLE_DEVIATION = 0.35;
 
+/** Gives each sample the brightness of the darkest of itself and its horizontal neighbors. */
+function widenStrokes(samples: Float32Array): void {
+  let previous = samples[0]!;
+  for (let index = 0; index < samples.length - 1; index++) {
+    const current = samples[index]!;
+    samples[index] = Math.min(previous, current, samples[index + 1]!);
+    previous = current;
+  }
+}
+
 async function detectComponents(
   models: Models,
   image: GrayImage,
@@ -29,6 +45,7 @@ async function detectComponents(
   {left, top, right, bottom}: Bounds,
   scale: number,
   verticalScale: number = scale,
+  widensStrokes: boolean = false,
 ): Promise<TextComponent[]> {
   const getInputSize = (size: number): number =>
     Math.ceil(size / SIZE_MULTIPLE) * SIZE_MULTIPLE;
@@ -40,20 +57,15 @@ async function detectComponents(
     columnStep: 1 / scale,
     rowStep: 1 / verticalScale,
   });
+  if (widensStrokes) {
+    widenStrokes(samples);
+  }
   for (let index = 0; index < samples.length; index++) {
     samples[index] = samples[index]! / 127.5 - 1;
   }
   return findTextComponents(
     (await models.runDetection(samples, width)).values,
     width,
-  );
-}
-
-function getImageBounds({width, height}: GrayImage, textAngle: number): Bounds {
-  return getBounds(
-    [0, width].flatMap(x =>
-      [0, height].map(y => rotatePoint({x, y}, -textAngle)),
-    ),
   );
 }
 
@@ -161,6 +173,7 @@ export async function detectBoxes(
   area: TextArea,
   scale: number,
   verticalScale: number,
+  widensStrokes?: boolean,
 ): Promise<TextBox[]> {
   const components = await detectComponents(
     models,
@@ -169,6 +182,7 @@ export async function detectBoxes(
     area,
     scale,
     verticalScale,
+    widensStrokes,
   );
   return components.map(fitTextBox).map(box => ({
     left: area.left + box.left / scale,

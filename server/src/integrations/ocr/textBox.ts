@@ -92,3 +92,15 @@ export function getBounds(points: Point[]): Bounds {
     bottom: Math.max(...ys),
   };
 }
+
+/** Returns the extent of a whole image in page coordinates. */
+export function getImageBounds(
+  {width, height}: {width: number; height: number},
+  textAngle: number,
+): Bounds {
+  return getBounds(
+    [0, width].flatMap(x =>
+      [0, height].map(y => rotatePoint({x, y}, -textAngle)),
+    ),
+  );
+}

@@ -1,10 +1,16 @@
-import {sumBy} from 'es-toolkit';
+import {sumBy, uniqBy, xor} from 'es-toolkit';
 import type {ReceiptRow} from './receiptRow';
 import {calculateSimilarity} from './textSimilarity';
 
 const MAX_OPTIONAL_GROUP_COUNT = 4;
 
-function getSignedCents({kind, amountCents}: ReceiptRow): number {
+/** One choice of the adjustment rows that count toward the total. */
+export interface AdjustmentSet {
+  appliedRows: ReceiptRow[];
+  cents: number;
+}
+
+export function getSignedCents({kind, amountCents}: ReceiptRow): number {
   return kind === 'discount' ? -Math.abs(amountCents!) : amountCents!;
 }
 
@@ -15,13 +21,15 @@ function isAppliedByDefault(row: ReceiptRow): boolean {
 }
 
 /**
- * Returns the sums that tax, fee and discount rows can have, most probable
+ * Returns the sets of tax, fee and discount rows that can apply, most probable
  * first. A row can be informational (savings already in the price, a total of
  * other rows), and rows with the same label are either all applied or all not.
  */
-export function listAdjustmentSums(rows: ReceiptRow[]): number[] {
+export function listAdjustmentSets(rows: ReceiptRow[]): AdjustmentSet[] {
   const groups: ReceiptRow[][] = [];
-  for (const row of rows.filter(({kind}) => kind !== 'fee')) {
+  for (const row of rows.filter(
+    ({kind, text}) => kind !== 'fee' || /TOTAL/i.test(text),
+  )) {
     const group = groups.find(
       ([first]) =>
         first!.kind === row.kind &&
@@ -34,23 +42,20 @@ export function listAdjustmentSums(rows: ReceiptRow[]): number[] {
       groups.push([row]);
     }
   }
-  let sums = [sumBy(rows.filter(isAppliedByDefault), getSignedCents)];
+  let rowSets = [rows.filter(isAppliedByDefault)];
   for (const group of groups.slice(0, MAX_OPTIONAL_GROUP_COUNT)) {
-    const changeCents =
-      sumBy(group, getSignedCents) * (isAppliedByDefault(group[0]!) ? -1 : 1);
-    sums = [...sums, ...sums.map(sum => sum + changeCents)];
+    rowSets = [...rowSets, ...rowSets.map(rowSet => xor(rowSet, group))];
   }
-  const sumRows = (isApplied: (row: ReceiptRow) => boolean): number =>
-    sumBy(
-      rows.filter(row => row.kind !== 'discount' || isApplied(row)),
-      getSignedCents,
-    );
-  return [
-    ...new Set([
-      ...sums,
-      sumRows(() => true),
-      sumRows(() => false),
-      sumRows(row => row.amountCents! < 0),
-    ]),
-  ];
+  return uniqBy(
+    [
+      ...rowSets,
+      rows,
+      rows.filter(row => row.kind !== 'discount'),
+      rows.filter(row => row.kind !== 'discount' || row.amountCents! < 0),
+    ].map(appliedRows => ({
+      appliedRows,
+      cents: sumBy(appliedRows, getSignedCents),
+    })),
+    ({cents}) => cents,
+  );
 }

@@ -2,6 +2,7 @@ const DIGITS_BY_LOOKALIKE: Record<string, string> = {
   O: '0',
   o: '0',
   C: '0',
+  c: '0',
   D: '0',
   Q: '0',
   I: '1',
@@ -12,14 +13,14 @@ const DIGITS_BY_LOOKALIKE: Record<string, string> = {
 };
 
 /** Tax flags, of which OCR reads O and B as digits, and words that follow a price. */
-const SUFFIX = String.raw`(?: ?(?:[A-Z*<>#+]{1,2}\d?|SALE|USD|TFA|[018])){0,2}(?: \d)?[^A-Z\d%]{0,3}`;
+const SUFFIX = String.raw`(?:[ .]?(?:[A-Z*<>#+]{1,2}\d?|SALE|USD|TFA|[018])){0,2}(?: \d)?[^A-Z\d%]{0,3}`;
 const TRAILING_AMOUNT_PATTERN = new RegExp(
   String.raw`(?<sign>(?<![A-Z\d-])- ?|\()?(?:\$ ?(?<innerSign>-)?)?(?<![\d.])(?<number>\d{0,4}\.\d\d)(?! ?(?:[O0]Z|LB|Z\b|L\b))(?<trailingSign> ?-| ?CR\b)?(?<suffix>${SUFFIX})$`,
   'i',
 );
 
 export function replaceDigitLookalikes(text: string): string {
-  return text.replace(/[OoCDQIlSBZ]/g, letter => DIGITS_BY_LOOKALIKE[letter]!);
+  return text.replace(/[OoCcDQIlSBZ]/g, letter => DIGITS_BY_LOOKALIKE[letter]!);
 }
 
 /** Rewrites the amounts in a row as plain decimals, undoing the usual misreads. */
@@ -34,10 +35,11 @@ export function normalizeAmounts(text: string): string {
       '.',
     )
     .replace(/(?<=(?:^|[ $])\d{1,3}) \.(?=\d\d)/g, '.')
+    .replace(/(?<=\d\.\d) (?=\d(?: ?[A-Z])?$)/, '')
     .replace(
-      /(?<=^|[ $])[\dOoIlB]{1,3}\.[\dOoCDQIlSBZ]{2}(?![a-z\d]{2})/g,
+      /(?<=^|[ $])[\dOoIlB]{1,3}\.[\dOoCcDQIlSBZ]{2}(?![a-z\d]{2})/g,
       amount =>
-        /\d.*\d|^0/.test(amount) && !/Z$/.test(amount)
+        /\d.*\d|^0|\d\.[OCDQ]{2}/i.test(amount) && !/Z$/.test(amount)
           ? replaceDigitLookalikes(amount)
           : amount,
     );

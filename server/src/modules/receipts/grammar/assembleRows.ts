@@ -19,6 +19,8 @@ const MAX_ADJACENT_GAP = 1.5;
 const MAX_JOIN_OFFSET = 0.5;
 const MAX_PRICE_OFFSET = 1.5;
 
+const FLAGGED_PRICE_PATTERN = /^\d+\.\d\d ?[A-Z]$/;
+
 function parseFragment(fragment: Fragment): RowContent {
   return parseRow(fragment.map(box => box.text));
 }
@@ -114,6 +116,27 @@ function sortFromTop(
     .map(({fragment}) => fragment);
 }
 
+/** Only an item's price has a tax flag. Moves one from a savings row to an adjacent item that has no price. */
+function reassignFlaggedPrices(rows: Fragment[]): Fragment[] {
+  const needsPrice = (row: Fragment | undefined): boolean => {
+    const content = row && parseFragment(row);
+    return (
+      content?.kind === 'description' &&
+      content.amountCents === null &&
+      content.description.length > 3
+    );
+  };
+  for (const [index, row] of rows.entries()) {
+    if (
+      FLAGGED_PRICE_PATTERN.test(row.at(-1)!.text) &&
+      ['discount', 'note'].includes(parseFragment(row).kind)
+    ) {
+      [rows[index - 1], rows[index + 1]].find(needsPrice)?.push(row.pop()!);
+    }
+  }
+  return rows;
+}
+
 /** Groups a page's boxes into rows, from top to bottom, following curl and creases. */
 export function assembleRows(boxes: RecognizedBox[]): RecognizedBox[][] {
   const textHeight = median(boxes.map(box => box.height));
@@ -169,7 +192,7 @@ export function assembleRows(boxes: RecognizedBox[]): RecognizedBox[][] {
         .filter(({offset}) => Math.abs(offset) <= MAX_PRICE_OFFSET),
     })),
   );
-  return sortFromTop(
+  const rows = sortFromTop(
     traceRow,
     [
       ...labels.map((label, labelIndex) => [
@@ -180,4 +203,5 @@ export function assembleRows(boxes: RecognizedBox[]): RecognizedBox[][] {
     ],
     median(labels.map(label => label[0]!.left)) + 2 * textHeight,
   );
+  return reassignFlaggedPrices(rows);
 }

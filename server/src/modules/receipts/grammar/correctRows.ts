@@ -1,4 +1,4 @@
-import {maxBy} from 'es-toolkit';
+import {maxBy, sumBy} from 'es-toolkit';
 import {isSameProduct, type Item} from './parseItems';
 import {parseRow} from './parseRow';
 import {getAmountConfidence, type ReceiptRow} from './receiptRow';
@@ -22,6 +22,9 @@ type RowChange = [fields: Partial<ReceiptRow>, probability: number];
 /** The position of the point in "3 49 F", "349" or "89 F". */
 const LOST_DECIMAL_POINT_PATTERN =
   /(?<=[ $]\d{1,3})\W?(?=\d\d(?: ?[A-Z]{1,2}| 0)?$)|(?<= )(?=\d\d ?[A-Z]$)/;
+
+/** Store, manufacturer's, vendor's and digital coupons. */
+const COUPON_PREFIX_PATTERN = /^\W*[SMVD]C /;
 
 /** Lists the amounts that other rows and readings give for the same text. */
 function listRepeatedAmounts(
@@ -51,7 +54,10 @@ function listItemChanges(
     const {expectedCents} = item.quantity;
     return expectedCents ? [[{amountCents: expectedCents}, 0.6]] : [];
   }
-  const isUncertain = !row.isInPriceColumn || !item.description;
+  const isUncertain =
+    !row.isInPriceColumn ||
+    !item.description ||
+    COUPON_PREFIX_PATTERN.test(row.text);
   // Recognition drops a minus sign more often than any other character.
   const changes: RowChange[] = [
     [{amountCents: -item.amountCents}, isUncertain ? 0.5 : 0.02],
@@ -168,9 +174,32 @@ function listCombinations(corrections: Correction[]): Correction[][] {
   );
 }
 
+/** Gives a row without a price that of another line of the same product, unless the lines would then exceed the total. */
+function copyRepeatedPrices(reconciliation: Reconciliation): Reconciliation {
+  const {rows, items, totalCents} = reconciliation;
+  const itemRows = new Set(items.flatMap(item => item.rows));
+  const result = reconcileRows(
+    rows.map(row => {
+      const item =
+        row.kind === 'description' &&
+        row.amountCents === null &&
+        !itemRows.has(row) &&
+        items.find(other => !other.quantity && isSameProduct(row, other));
+      return item
+        ? {...row, amountCents: item.amountCents, isInPriceColumn: true}
+        : row;
+    }),
+  );
+  const sumCents =
+    sumBy(result.items, item => item.amountCents) + result.adjustmentCents;
+  return reconciliation.matchesSubtotal || sumCents > (totalCents ?? Infinity)
+    ? reconciliation
+    : result;
+}
+
 /**
  * Returns the most probable correction that makes the receipt add up to its
- * total, or failing that to its subtotal; otherwise `reconciliation` itself.
+ * total, or failing that to its subtotal.
  * `otherRows` are all rows of all readings of the same images.
  */
 export function correctRows(
@@ -202,6 +231,6 @@ export function correctRows(
     maxBy(
       reconciledCandidates.length > 0 ? reconciledCandidates : candidates,
       ({probability, totalWeight}) => Math.log(probability) + 2 * totalWeight,
-    ) ?? reconciliation
+    ) ?? copyRepeatedPrices(reconciliation)
   );
 }

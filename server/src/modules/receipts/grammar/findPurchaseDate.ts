@@ -27,21 +27,24 @@ const DEADLINE_PATTERN =
 /** The lead in score that the best date needs over a different one. */
 const MIN_SCORE_MARGIN = 0.1;
 const MIN_DATE_CONFIDENCE = 0.4;
-/** An unconfirmed date with a possibly truncated month reaches the margin only if it is read twice. */
+/** A date with this score reaches the margin only if it is read twice. */
 const UNCONFIRMED_MONTH_SCORE = 0.6 * MIN_SCORE_MARGIN;
-/** A gap or mark beside a one-digit month, or a month that the same register pads with a zero. */
+/** A gap or mark beside a one-digit month. */
 const LOST_MONTH_DIGIT_PATTERN =
-  /(?:(?<!\d)1 |(?<!\S)[.,'`!|Il][12]|0\d)\/\d\d?\/\d\d/;
+  /(?:(?<!\d)1 |(?<!\S)[.,'`!|Il][12])\/\d\d?\/\d\d/;
+const PADDED_MONTH_PATTERN = /0\d\/\d\d?\/\d\d/;
 const REFERENCE_NUMBER_PATTERN = /\d(?:[ -]{0,2}\d){13,}/g;
 
 interface PrintedDate {
   date: CalendarDate;
   /** The date if the month has lost a leading 1: "2/07/19" can be a faded "12/07/19". */
   untruncatedDate: CalendarDate | null;
+  text: string;
   prefix: string;
+  suffix: string;
 }
 
-function findDates(text: string): PrintedDate[] {
+export function findDates(text: string): PrintedDate[] {
   const normalizedText = text.replace(
     /[\dOoIlSB]{1,2}\/[\dOoIlSB]{1,2}\/[\dOoIlSB]{2}/g,
     replaceDigitLookalikes,
@@ -58,7 +61,9 @@ function findDates(text: string): PrintedDate[] {
               untruncatedDate: /^[12]$/.test(month)
                 ? date.replace('-0', '-1')
                 : null,
+              text: match[0],
               prefix: normalizedText.slice(0, match.index),
+              suffix: normalizedText.slice(match.index + match[0].length),
             },
           ]
         : [];
@@ -101,14 +106,40 @@ function resolveMonth(
   return confirmedDates.length === 1 ? confirmedDates[0]! : null;
 }
 
+/** Scores a January or February date that no row confirms, by the signs that its month lost a digit. */
+function scoreUnconfirmedDate(
+  {date, untruncatedDate, text}: PrintedDate,
+  rows: ReceiptRow[],
+): number {
+  // A deadline cannot precede the purchase.
+  const hasEarlyDeadline = rows
+    .flatMap(row => findDates(row.text))
+    .some(
+      other =>
+        other.untruncatedDate === null &&
+        other.date > date &&
+        other.date < untruncatedDate!,
+    );
+  if (hasEarlyDeadline) {
+    return 1;
+  }
+  const hasUnpaddedDay = /^\d\D\d\D/.test(text);
+  if (
+    rows.some(
+      row =>
+        LOST_MONTH_DIGIT_PATTERN.test(row.text) ||
+        (!hasUnpaddedDay && PADDED_MONTH_PATTERN.test(row.text)),
+    )
+  ) {
+    return 0;
+  }
+  // Most registers that pad the day also pad the month.
+  return /^\d\D0/.test(text) ? UNCONFIRMED_MONTH_SCORE : 2 * MIN_SCORE_MARGIN;
+}
+
 /** Prefers a date that is printed with a time, or repeatedly. Returns null if two dates are equally likely. */
 export function findPurchaseDate(rows: ReceiptRow[]): CalendarDate | null {
   const scores = new Map<CalendarDate, number>();
-  const unconfirmedScore = rows.some(({text}) =>
-    LOST_MONTH_DIGIT_PATTERN.test(text),
-  )
-    ? 0
-    : UNCONFIRMED_MONTH_SCORE;
   rows.forEach((row, index) => {
     const previousText = rows[index - 1]?.text ?? '';
     const hasTime = TIME_PATTERN.test(row.text);
@@ -131,7 +162,9 @@ export function findPurchaseDate(rows: ReceiptRow[]): CalendarDate | null {
         scores.set(
           date,
           (scores.get(date) ?? 0) +
-            (resolvedDate ? weight * confidence : unconfirmedScore),
+            (resolvedDate
+              ? weight * confidence
+              : scoreUnconfirmedDate(printedDate, rows)),
         );
       }
     }

@@ -2,41 +2,23 @@ import {maxBy, sumBy} from 'es-toolkit';
 import {distance} from 'fastest-levenshtein';
 import type {KnownRetailer} from '../reading/receiptExtractor';
 import type {ReceiptRow} from './receiptRow';
+import {foldLookalikes, listRetailerKeys} from './retailerKeys';
 import {getTextKey} from './textSimilarity';
-
-/** Slogans, programs and full names that identify a chain whose logo reads badly, by the key of its name. */
-const PHRASES_BY_RETAILER = new Map([
-  ['WALMART', ['SAVEMONEYLIVEBETTER']],
-  ['TARGET', ['EXPECTMOREPAYLESS', 'REDCARD', 'INFORMTARGET']],
-  ['COSTCO', ['COSTCOWHOLESALE']],
-  ['CVS', ['EXTRACARE', 'CVSPHARMACY']],
-  ['PUBLIX', ['WHERESHOPPINGISAPLEASURE']],
-  ['WHOLEFOODS', ['WFMCOM']],
-]);
-
-interface RetailerMatch {
-  name: string;
-  /** The header, or a row such as "Thank you for shopping at", spells the name. */
-  isCertain: boolean;
-}
 
 const HEADER_ROW_COUNT = 8;
 const MIN_SCORE = 0.9;
 const MIN_ALTERNATIVE_CONFIDENCE = 0.6;
-const MIN_CERTAIN_MENTION_SCORE = 1.8;
+/** The score of a part of a name, which is below that of any whole name. */
+const PARTIAL_NAME_SCORE = 0.9;
 /** A shorter name is also a common word, or one letter away from one. */
 const MIN_FUZZY_LENGTH = 6;
 const MIN_PARTIAL_LENGTH = 10;
 const STREET_ADDRESS_PATTERN =
   /^\d+ .*\b(?:ST|STREET|RD|ROAD|AVE|AVENUE|BLVD|DR|DRIVE|WAY|HWY|PKWY|LN|LANE)\b/i;
 const SELF_REFERENCE_PATTERN = /THANK|SHOPPING|WELCOME|WWW|\.COM/i;
-const GENERIC_SUFFIX_PATTERN =
-  /(?: (?:markets?|supermarkets?|wholesale|pharmacy|stores?|supercenter|inc\.?))+$/i;
-
-/** Recognition confuses i and l, so keys do not distinguish them. */
-function foldLookalikes(key: string): string {
-  return key.replaceAll('L', 'I');
-}
+/** What a web address adds to a short name, with L folded to I. */
+const NAME_AFFIXES_PATTERN =
+  /^(?:WWW)?(?:MY|SHOP|TEII|TAIKTO)? (?:FOODS?|MARKETS?|STORES?|IISTENS|SURVEY|FEEDBACK|COM)*$/;
 
 /** Returns the keys of every run of up to five words, since OCR splits and joins words freely. */
 function listPhraseKeys(text: string): string[] {
@@ -56,10 +38,7 @@ function scorePhrase(phraseKey: string, nameKey: string): number {
     return 1;
   }
   if (nameKey.length < MIN_FUZZY_LENGTH) {
-    return phraseKey.startsWith(nameKey) &&
-      /^(?:FOODS?|MARKET|STORES?|COM)$/.test(phraseKey.slice(nameKey.length))
-      ? 1
-      : 0;
+    return Number(NAME_AFFIXES_PATTERN.test(phraseKey.replace(nameKey, ' ')));
   }
   if (phraseKey.includes(nameKey)) {
     return 0.9;
@@ -83,28 +62,11 @@ function scorePhrase(phraseKey: string, nameKey: string): number {
     : 0;
 }
 
-function listNameKeys({name, aliases}: KnownRetailer): string[] {
-  const keys = [name, ...aliases]
-    .flatMap(text => [
-      text,
-      text.replace(GENERIC_SUFFIX_PATTERN, ''),
-      text.replace(/ and /i, ' '),
-    ])
-    .map(getTextKey);
-  return [
-    ...new Set(
-      keys.flatMap(key => [key, ...(PHRASES_BY_RETAILER.get(key) ?? [])]),
-    ),
-  ]
-    .filter(Boolean)
-    .map(foldLookalikes);
-}
-
 /** Returns the retailer that the header or footer names. Priced rows are ignored, because stores sell other chains' brands and gift cards. */
 export function findRetailer(
   readings: ReceiptRow[][],
   retailers: KnownRetailer[],
-): RetailerMatch | null {
+): string | null {
   const mentions = readings.flatMap(rows => {
     const firstPriceIndex = rows.findIndex(row => row.amountCents !== null);
     return rows.flatMap((row, index) => {
@@ -134,6 +96,7 @@ export function findRetailer(
       return [
         {
           phraseKeys: [text, ...alternativeTexts].flatMap(listPhraseKeys),
+          logoKey: isHeader ? foldLookalikes(getTextKey(row.text)) : '',
           weight: isHeader
             ? 2 + 2 / (1 + index)
             : SELF_REFERENCE_PATTERN.test(text)
@@ -144,37 +107,27 @@ export function findRetailer(
     });
   });
   const candidates = retailers.map(retailer => {
-    const nameKeys = listNameKeys(retailer);
-    const mentionScores = mentions.map(
-      ({phraseKeys, weight}) =>
-        // The length term makes "Giant Eagle" outrank "Giant".
-        weight *
-        Math.max(
-          0,
-          ...nameKeys.map(
-            nameKey =>
-              (1 + nameKey.length / 100) *
-              Math.max(
-                0,
-                ...phraseKeys.map(phraseKey => scorePhrase(phraseKey, nameKey)),
-              ),
+    const {nameKeys, shortKeys, contextKeys} = listRetailerKeys(retailer);
+    const score = sumBy(mentions, ({phraseKeys, logoKey, weight}) => {
+      const hasPartialName =
+        shortKeys.includes(logoKey) ||
+        phraseKeys.some(key => contextKeys.has(key));
+      // The length term makes "Giant Eagle" outrank "Giant".
+      const nameScores = nameKeys.map(
+        nameKey =>
+          (1 + nameKey.length / 100) *
+          Math.max(
+            0,
+            ...phraseKeys.map(phraseKey => scorePhrase(phraseKey, nameKey)),
           ),
-        ),
-    );
-    return {
-      name: retailer.name,
-      score: sumBy(mentionScores, score => score),
-      isCertain: mentionScores.some(
-        (score, index) =>
-          score >=
-          Math.max(MIN_CERTAIN_MENTION_SCORE, 0.9 * mentions[index]!.weight),
-      ),
-    };
+      );
+      return (
+        weight *
+        Math.max(hasPartialName ? PARTIAL_NAME_SCORE : 0, ...nameScores)
+      );
+    });
+    return {name: retailer.name, score};
   });
-  return (
-    maxBy(
-      candidates.filter(({score}) => score >= MIN_SCORE),
-      ({score}) => score,
-    ) ?? null
-  );
+  const best = maxBy(candidates, ({score}) => score);
+  return best && best.score >= MIN_SCORE ? best.name : null;
 }

@@ -10,8 +10,8 @@ export interface ItemLabel {
 
 /** In order of precedence: a barcode, a leading item number, a trailing item number or PLU. */
 const ITEM_CODE_PATTERNS = [
-  /(?<code>(?:(?<![A-Z])O)?\d[\dOIlBSDC]{6,12}\d)(?!\d)(?: ?[A-Z]{1,2}){0,2}\W*$/,
-  /^[A-Z]{0,2}\W*(?<code>\d{8,14}|\d{4,7}(?= |[A-Z]{3}))/,
+  /(?<code>(?:(?<![A-Z])O)?\d[\dOIlBSDC]{6,12}\d)(?!\d)(?: ?[A-Z]{1,2})?(?: [A-Z]{1,2}| \d)?\W*$/,
+  /^[A-Z]{0,2}\W*(?<code>\d{8,14}|\d{4,7}(?= |[A-Z]{3})|\d{5,7}(?=[A-Z]))/,
   /(?<code>\d{8,14})/,
   /(?:^| )#?(?<code>\d{4,7})(?: [A-Z]{1,2})?$/,
 ];
@@ -20,11 +20,18 @@ const MISREAD_LETTER_O_PATTERN =
   /(?<![\d.])0{1,2}(?=[A-Z])|(?<=[A-Z]{2})0{1,2}(?![\d.%])|(?<=\d\d|\.\d)0(?=Z\b)/g;
 const UNIT_COUNT_PATTERN =
   /^\(?([1-9]\d?)(?: ?QTY ?| ?[xX@] | ?x(?=[A-Z])|\) ?)/;
+/** Tax, benefit and loyalty markers, and a unit price. */
 const TRAILING_FLAGS_PATTERN =
-  /(?: (?:NF|TF|FN|FT|FC|PC|BC|NP|t [A-Z]|<?[A-Z](?:,[A-Z])*>|\$?\d*\.\d\d|\$))+$/;
+  /(?: (?:NF|TF|FN|FT|FC|PC|BC|NP|QA|AC|T?FW|t ?[A-Z]|<?[A-Z](?:,[A-Z])*>|<\+|-[$Ss]|\$?\d*\.\d\d|\$))+$/;
+/** A loyalty marker touches a description that fills its 18 columns. Words such as MAC and COGNAC also end in AC. */
+const ATTACHED_MARKER_PATTERN =
+  /(?<=^.{16,18}[A-Z])(?:PC|QA|NP|-[$S]|(?<![MPNLSVTZRI])AC)$/;
+/** Some registers print the marker between the item code and the description. */
+const MARKER_AFTER_CODE_PATTERN = /(?<=^\d{8,14}) ?(?:PC|XP|NP|QA) (?=\S{2})/;
 
 /** Splits the text before an item's price into description, item code and count. */
-export function parseItemLabel(label: string): ItemLabel {
+export function parseItemLabel(markedLabel: string): ItemLabel {
+  const label = markedLabel.replace(MARKER_AFTER_CODE_PATTERN, ' ');
   const codeMatch = ITEM_CODE_PATTERNS.map(pattern => pattern.exec(label)).find(
     Boolean,
   );
@@ -36,7 +43,8 @@ export function parseItemLabel(label: string): ItemLabel {
     .replace(UNIT_COUNT_PATTERN, '')
     .replace(TRAILING_FLAGS_PATTERN, '')
     .replace(MISREAD_LETTER_O_PATTERN, zeros => 'O'.repeat(zeros.length))
-    .replace(/^WT |^[^A-Za-z\d#]+|[ .,:*_-]+$/g, '');
+    .replace(/^\W*W[TI] |^[^A-Za-z\d#]+|[ .,:*_-]+$/g, '')
+    .replace(ATTACHED_MARKER_PATTERN, '');
   return {
     description: /[a-z].*[a-z]|[a-z]\d|^\d{10,}$/i.test(description)
       ? description

@@ -13,7 +13,8 @@ export type LabelKind =
   | 'department'
   | 'description';
 
-function createPhrasePattern(
+/** Matches letters that consist of one of `requiredWords` among any of `optionalWords`. */
+export function createPhrasePattern(
   requiredWords: string,
   optionalWords: string,
 ): RegExp {
@@ -27,6 +28,8 @@ function createPhrasePattern(
  * label, because products are also named TOTAL, BALANCE or CASHEWS.
  */
 const LETTER_PATTERNS: [LabelKind, RegExp][] = [
+  // An item that was rung up by its department.
+  ['description', /^(?:GROCERY|PRODUCE|MEAT|DELI|BAKERY)(?:NON)?TAXABLE$/],
   [
     'void',
     createPhrasePattern(
@@ -37,7 +40,7 @@ const LETTER_PATTERNS: [LabelKind, RegExp][] = [
   [
     'subtotal',
     createPhrasePattern(
-      'SUBTOTAL|SUBTTL|SUBTOT|SUBTL|NETSALES?|MERCHANDISETOTAL',
+      'SUBTOTAL|SUBTTL|SUBTOT|SUBTL|NETSALES?|MERCHANDISETOTAL|TOTAL(?:BEFORE|AFTER)(?:SAVINGS|DISCOUNTS)|TOTALBEFORETAX',
       'SALE|ITEMS?|YOUR|ORDER|AFTER|BEFORE|SAVINGS',
     ),
   ],
@@ -48,15 +51,15 @@ const LETTER_PATTERNS: [LabelKind, RegExp][] = [
   [
     'tax',
     createPhrasePattern(
-      'TAX|TAXES|TAXABLE|HST|GST|PST',
-      'TOTAL|SALES?|STATE|CITY|COUNTY|LOCAL|NON|FOOD|GROCERY|LIQUOR|LOW?|HI|HIGH|RATE|ON|OF|DUE|PAID|AND|FEES|AMOUNT',
+      'TAX|TAXES|TAXABLE',
+      'TOTAL|SALES?|STATE|CITY|COUNTY|LOCAL|NON|FOOD|GROCERY|LIQUOR|LOW?|HI|HIGH|RATE|ON|OF|DUE|PAID|AND|FEES?|AMOUNT',
     ),
   ],
   [
     'total',
     createPhrasePattern(
       'TOTAL|BALANCE|BAL|AMOUNTDUE|AMTDUE|TOTL',
-      'GRAND|ORDER|SALES?|PURCHASE|DUE|TO|PAY|AMOUNT|YOUR|NET|TRANSACTION|INVOICE|USD|FOR|ITEMS?',
+      'GRAND|ORDER|SALES?|PURCHASE|DUE|TO|PAY|AMOUNT|YOUR|NET|TRANSACTION|INVOICE|USD|FOR|ITEMS?|REFUND|RETURN',
     ),
   ],
   ['change', createPhrasePattern('CHANGE|CASHBACK', 'DUE|CASH|YOUR|AMOUNT')],
@@ -64,16 +67,16 @@ const LETTER_PATTERNS: [LabelKind, RegExp][] = [
     'tender',
     createPhrasePattern(
       'CASH|VISA|MASTERCARD|MCARD|AMEX|AMERICANEXPRESS|DISCOVER|DISCV|DEBIT|CREDIT|EBT|TEND|TENDER|TENDERED|PAYMENT|PAID|CHARGE|AMOUNT|PURCHASE|CHECK|FOODSTAMPS?|USD',
-      'CARD|US|EFT|ACCT|SALE|TOTAL|FOOD|SNAP|CHIP|GIFT|SHOP|MC|APPROVED|FROM|PRIMARY|PAY|X+',
+      'CARD|US|EFT|ACCT|SALE|TOTAL|FOOD|SNAP|CHIP|GIFT|SHOP|MC|APPROVED|FROM|PRIMARY|PAY|REFUND(?:ED)?|TO|EPS|X',
     ),
   ],
   [
     'discount',
-    /COUPON|SAVING|DISCOUNT|PROMOTION|PRIMEEXTRA|PRIMEMEMBER|MARKDOWN|REBATE|LOYALTY|EXTRABUCK|CARTWHEEL|TARGETCIRCLE|MPERKS|BONUSBUY|^.?(?:ON)?SALE.?$|^SPECIALS$|^SAVED?$/,
+    /COUPON|SAVING|SA[VUY][IL]?[NHM]GS|DISCOUNT|PROMOTION|PRIMEEXTRA|PRIMEMEMBER|MARKDOWN|REBATE|LOYALTY|EXTRABUCK|CARTWHEEL|TARGETCIRCLE|MPERKS|BONUSBUY|^.?(?:ON)?SALE.?$|^SPECIALS$|^SAVED?$/,
   ],
   [
     'fee',
-    /DEPOSIT|REDE?MP(?![AEI])|(?:BAG|BOTTLE|BTL|CONTAINER|RECYCLING|RECYCLE|SERVICE|DELIVERY|ENVIRO|ECO)(?:FEE|CHARGE|DEP)|(?:CHECKOUT|CARRYOUT|SINGLEUSE)BAG|^(?:PAPER|PLASTIC)BAGS?$|^BAG$|DONATION|^ROUNDING$|^TIP$|GRATUITY/,
+    /DEPOSIT|REDE?MP(?![AEI])|(?:BAG|BOTTLE|BTL|CONTAINER|RECYCLING|RECYCLE|SERVICE|DELIVERY|ENVIRO|ECO)(?:FEE|CHARGE|DEP)|(?:CHECKOUT|CARRYOUT|SINGLEUSE)BAG|^(?:PAPER|PLASTIC)BAGS?$|^BAG$|DONATION|^ROUND(?:ING|UP)$|^.{0,2}HANDL.NG.?$|^TIP$|GRATUITY/,
   ],
   [
     'department',
@@ -86,13 +89,23 @@ const LETTER_PATTERNS: [LabelKind, RegExp][] = [
 
 /** Patterns for words that are too short to find without their boundaries. */
 const WORD_PATTERNS: [LabelKind, RegExp][] = [
-  ['fee', /^\W*CRV|\bCRV\W*$|\bFEES?\b|^\W*(?:\w+ )?DEP\b/i],
-  ['tax', /(?<!\bNON?.)\bTAX(?![A-Z])/i],
+  [
+    'fee',
+    /^\W*CRV|\bCRV\W*$|(?<![CT]OF )\bFEES?\b|^\W*(?:\w+ )?DEP\b(?!.*[A-Z]{3})/i,
+  ],
+  ['tax', /(?<!\bNON?.)\bTAX(?![A-Z])|^[^A-Z]*(?:\w\W+)?[GHP]ST[^A-Z]*$/i],
   [
     'discount',
     /\b(?:E?CPN|PROMO)\b|^\W*(?:DISC|MFR|MFG)\b|%.*\bDISC\b|[\d%] ?OFF\b/i,
   ],
-  ['tender', /^\W*(?:VISA|MASTERCARD|AMEX|DEBIT)\b(?! GIFT)/i],
+  [
+    'tender',
+    /^\W*(?:VISA|MASTERCARD|AMEX|DEBIT)\b(?! GIFT)|^(?:MASTER|(?:APPLE|GOOGLE) ?PAY)\W*$/i,
+  ],
+  [
+    'note',
+    /\*{4} ?\d{3,4}$|FUEL ?P(?:OIN)?TS|AGE ?(?:RESTRICT|VERIF)|\(G\).*\(T\)/i,
+  ],
 ];
 
 /** Labels that are recognized in spite of one wrong letter in five. */
@@ -104,6 +117,9 @@ const FUZZY_LABELS: [LabelKind, string][] = [
   ['total', 'BALANCEDUE'],
   ['total', 'GRANDTOTAL'],
   ['total', 'ORDERTOTAL'],
+  ['total', 'TOTALSALE'],
+  ['total', 'BALANCETOPAY'],
+  ['subtotal', 'SALESUBTOTAL'],
   ['tax', 'SALESTAX'],
   ['tender', 'CHARGE'],
   ['change', 'CHANGE'],
@@ -117,19 +133,28 @@ const FUZZY_LABELS: [LabelKind, string][] = [
   ['discount', 'PROMOTION'],
   ['discount', 'CARDSAVINGS'],
   ['discount', 'TOTALSAVINGS'],
+  ['discount', 'MEMBERSAVINGS'],
   ['void', 'VOIDEDENTRY'],
   ['void', 'VOIDEDITEM'],
   ['fee', 'CAREDMPVAL'],
   ['fee', 'CAREDEMPVA'],
 ];
 
+/** Returns the letters of `label` in upper case, with those that were read as digits. */
+export function getLabelLetters(label: string): string {
+  return (
+    label
+      .replace(/(?<=[a-z])1(?=[a-z])|(?<=ota)1/g, 'l')
+      .toUpperCase()
+      .replace(/(?<=[A-Z] ?)0(?= ?[A-Z])/g, 'O')
+      // OCR reads a run of asterisks as X or K.
+      .replace(/^[*XK ]{2,}(?=BAL|TOT|SUB)|\b[XK]*\*[*XK]*(?![A-Z])|X{3,}/g, '')
+      .replace(/[^A-Z]/g, '')
+  );
+}
+
 export function classifyLabel(label: string): LabelKind {
-  const letters = label
-    .toUpperCase()
-    .replace(/(?<=[A-Z] ?)0(?= ?[A-Z])/g, 'O')
-    // OCR reads a run of asterisks as X or K.
-    .replace(/^[*XK ]{2,}(?=BAL|TOT|SUB)/, '')
-    .replace(/[^A-Z]/g, '');
+  const letters = getLabelLetters(label);
   const match =
     LETTER_PATTERNS.find(([, pattern]) => pattern.test(letters)) ??
     WORD_PATTERNS.find(([, pattern]) => pattern.test(label)) ??

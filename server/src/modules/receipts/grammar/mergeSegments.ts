@@ -8,6 +8,12 @@ interface Overlap {
   pairs: [upperIndex: number, lowerIndex: number][];
 }
 
+export interface MergedSegments {
+  rows: ReceiptRow[];
+  /** The images that share no row with the image above them. */
+  detachedImageIndexes: number[];
+}
+
 const MIN_ROW_SIMILARITY = 0.75;
 const GAP_PENALTY = 0.8;
 /** A photo's edge cuts through its outermost rows, so they can be unreadable. */
@@ -75,25 +81,68 @@ function findOverlaps(
   return overlaps.filter(({score, pairs}) => pairs.length > 0 && score > -2);
 }
 
+/** Returns about the number of rows that end `upperRows` and also begin `lowerRows`. */
+export function scoreOverlap(
+  upperRows: ReceiptRow[],
+  lowerRows: ReceiptRow[],
+): number {
+  return Math.max(
+    0,
+    ...findOverlaps(upperRows, lowerRows).map(({score}) => score),
+  );
+}
+
+/** Returns the length of the longest common subsequence of two segments. */
+export function countCommonRows(
+  firstRows: ReceiptRow[],
+  secondRows: ReceiptRow[],
+): number {
+  let counts: number[] = Array(secondRows.length + 1).fill(0);
+  for (const first of firstRows) {
+    const previous = counts;
+    counts = [0];
+    for (const [index, second] of secondRows.entries()) {
+      const isSameRow = scoreRowPair(first, second) >= MIN_ROW_SIMILARITY;
+      counts.push(
+        Math.max(
+          counts[index]!,
+          previous[index + 1]!,
+          previous[index]! + Number(isSameRow),
+        ),
+      );
+    }
+  }
+  return counts.at(-1)!;
+}
+
 /**
- * Returns the ways to join segments into one receipt, most probable first.
+ * Returns the ways to join ordered, non-empty segments, most probable first.
  * Where an overlap holds only repeats of one item, the text cannot tell how
  * many there are, and the caller decides by the receipt's arithmetic.
  */
 export function mergeSegments([
   firstRows = [],
   ...otherSegments
-]: ReceiptRow[][]): ReceiptRow[][] {
-  let candidates = [{rows: firstRows, score: 0}];
+]: ReceiptRow[][]): MergedSegments[] {
+  let candidates = [
+    {rows: firstRows, detachedImageIndexes: [] as number[], score: 0},
+  ];
   for (const lowerRows of otherSegments) {
     candidates = candidates
-      .flatMap(({rows, score}) => {
+      .flatMap(({rows, detachedImageIndexes, score}) => {
         const startIndex = Math.max(
           0,
           rows.length - lowerRows.length - EDGE_ROW_COUNT,
         );
         return [
-          {rows: [...rows, ...lowerRows], score},
+          {
+            rows: [...rows, ...lowerRows],
+            detachedImageIndexes: [
+              ...detachedImageIndexes,
+              lowerRows[0]!.imageIndex,
+            ],
+            score,
+          },
           ...findOverlaps(rows.slice(startIndex), lowerRows).map(overlap => {
             // The middle of the overlap is farthest from both photos' edges.
             const [upperIndex, lowerIndex] =
@@ -103,6 +152,7 @@ export function mergeSegments([
                 ...rows.slice(0, startIndex + upperIndex),
                 ...lowerRows.slice(lowerIndex),
               ],
+              detachedImageIndexes,
               score: score + overlap.score,
             };
           }),
@@ -111,5 +161,5 @@ export function mergeSegments([
       .sort((left, right) => right.score - left.score)
       .slice(0, MAX_CANDIDATE_COUNT);
   }
-  return candidates.map(({rows}) => rows);
+  return candidates;
 }

@@ -1,4 +1,5 @@
 import {getCenterY} from '../../../integrations/ocr/textBox';
+import {extractLeadingColumn} from './leadingColumn';
 import {agreesWithQuantity, type Quantity} from './quantities';
 import type {ReceiptRow} from './receiptRow';
 import {calculateSimilarity} from './textSimilarity';
@@ -23,17 +24,21 @@ function isUnpricedLabel(row: ReceiptRow | undefined): row is ReceiptRow {
 }
 
 function isQuantityRow(row: ReceiptRow): boolean {
-  return (
-    row.kind === 'description' &&
-    row.quantity !== null &&
-    row.description === ''
-  );
+  // A weight can share its row with the tare, which makes the row a note.
+  return row.kind === 'note'
+    ? row.quantity?.weight !== undefined
+    : row.kind === 'description' &&
+        row.quantity !== null &&
+        row.description === '';
 }
 
 /** Returns the rows of the entry whose price is on `rows[index]`; its description can be up to three rows above. */
 function collectEntryRows(rows: ReceiptRow[], index: number): ReceiptRow[] {
   const row = rows[index]!;
-  if (row.description.length > 2 || row.kind !== 'description') {
+  if (
+    row.description.length > (row.itemCode ? 1 : 2) ||
+    row.kind !== 'description'
+  ) {
     return [row];
   }
   for (
@@ -89,7 +94,8 @@ function attachQuantityRows(rows: ReceiptRow[], items: Item[]): void {
       return [];
     }
     const neighbors = [
-      itemsByRow.get(rows[index - 1]!),
+      // A note such as the tare can stand between an item and its weight.
+      itemsByRow.get(rows[index - (rows[index - 1]?.kind === 'note' ? 2 : 1)]!),
       itemsByRow.get(rows[index + 1]!),
     ];
     return [
@@ -120,7 +126,7 @@ function attachQuantityRows(rows: ReceiptRow[], items: Item[]): void {
   }
 }
 
-/** Appends an indented row of plain words to the description above it. */
+/** Appends an indented row of plain words to the description above it. Below a row with a unit price, such a row is a second name. */
 function attachWrappedRows(rows: ReceiptRow[], items: Item[]): void {
   const itemRows = new Set(items.flatMap(item => item.rows));
   for (const item of items) {
@@ -133,7 +139,8 @@ function attachWrappedRows(rows: ReceiptRow[], items: Item[]): void {
       nextRow.itemCode ||
       item.itemCode ||
       /\d\.\d|@/.test(nextRow.text) ||
-      !lastRow.description
+      !lastRow.description ||
+      /\.\d\d .*\.\d\d/.test(lastRow.text)
     ) {
       continue;
     }
@@ -151,29 +158,7 @@ function attachWrappedRows(rows: ReceiptRow[], items: Item[]): void {
   }
 }
 
-/** A leading number is a count only if nearly every item has one; otherwise it is part of a name, as in "7 UP". */
-function extractCountColumn(items: Item[]): void {
-  const matches = items.map(item =>
-    /^(?:F )?([1-9]\d?) (.+)|^(1)([A-Z]{2}.*)/
-      .exec(item.description)
-      ?.filter(Boolean),
-  );
-  if (
-    matches.filter(Boolean).length < 0.6 * items.length ||
-    !matches.some(match => match?.[1] === '1')
-  ) {
-    return;
-  }
-  items.forEach((item, index) => {
-    const [, count, description] = matches[index] ?? [];
-    if (description) {
-      item.description = description;
-      item.quantity ??= {unitCount: Number(count), expectedCents: null};
-    }
-  });
-}
-
-/** Among the items, "GROCERY NON TAXABLE" is an item rung up by department, and a tax is part of the subtotal. */
+/** Among the items, "NON TAXABLE" is an item rung up by department, and a tax is part of the subtotal. */
 function getEntryKind({kind, text}: ReceiptRow): ReceiptRow['kind'] {
   if (kind !== 'tax') {
     return kind;
@@ -238,6 +223,6 @@ export function parseItems(rows: ReceiptRow[]): ReceiptBody {
   });
   attachQuantityRows(rows, items);
   attachWrappedRows(rows, items);
-  extractCountColumn(items);
+  extractLeadingColumn(items);
   return {items, adjustmentRows};
 }

@@ -1,66 +1,30 @@
 import {
   MAX_RECEIPT_LINE_COUNT,
-  type ImageRegion,
   type ReceiptExtraction,
-  type ReceiptLine,
 } from '@cartpenny/domain';
-import {maxBy, sumBy} from 'es-toolkit';
+import {maxBy, meanBy, sumBy} from 'es-toolkit';
 import type {KnownRetailer} from '../reading/receiptExtractor';
-import {
-  getBounds,
-  getCorners,
-  rotatePoint,
-  type RecognizedPage,
-} from '../../../integrations/ocr/textBox';
+import type {RecognizedPage} from '../../../integrations/ocr/textBox';
 import {correctRows} from './correctRows';
+import {findSavingsCents} from './discounts';
+import {findPhotoProblem} from './findPhotoProblem';
 import {findPurchaseDate} from './findPurchaseDate';
 import {findRetailer} from './findRetailer';
-import {mergeSegments} from './mergeSegments';
+import {findPurchaseTime, findTransactionNumber} from './findTransaction';
+import {joinPages} from './joinPages';
+import {findNonPurchaseReason} from './nonPurchase';
 import type {Item} from './parseItems';
-import {getAmountConfidence, readRows} from './receiptRow';
-import {reconcileRows, type Reconciliation} from './reconcile';
+import {createAdjustments, createLines} from './receiptLines';
+import type {Reconciliation} from './reconcile';
 
-const MAX_DESCRIPTION_LENGTH = 200;
+/** Fragments of one row read with high confidence, but lose the characters between them. */
+const FRAGMENT_PENALTY = 0.02;
 
-function getRegion({rows}: Item, pages: RecognizedPage[]): ImageRegion {
-  const {imageIndex} = rows[0]!;
-  const {imageWidth, imageHeight, textAngle} = pages[imageIndex]!;
-  const clampFraction = (value: number): number =>
-    Math.max(0, Math.min(1, value));
-  const {left, top, right, bottom} = getBounds(
-    rows
-      .filter(row => row.imageIndex === imageIndex)
-      .flatMap(row => row.boxes.flatMap(getCorners))
-      .map(corner => rotatePoint(corner, textAngle))
-      .map(({x, y}) => ({
-        x: clampFraction(x / imageWidth),
-        y: clampFraction(y / imageHeight),
-      })),
-  );
-  return {
-    imageIndex,
-    x: left,
-    y: top,
-    width: right - left,
-    height: bottom - top,
-  };
-}
-
-function createLine(item: Item, pages: RecognizedPage[]): ReceiptLine {
-  return {
-    description: item.description.slice(0, MAX_DESCRIPTION_LENGTH),
-    itemCode: item.itemCode,
-    quantity: item.quantity?.unitCount ?? 1,
-    amountCents: item.amountCents,
-    region: getRegion(item, pages),
-  };
-}
-
-function reconcilePages(pages: RecognizedPage[]): Reconciliation {
-  const candidates = mergeSegments(pages.map(readRows)).map(reconcileRows);
-  return maxBy(candidates, ({isReconciled, matchesSubtotal}) =>
-    isReconciled ? 2 : Number(matchesSubtotal),
-  )!;
+function scoreLegibility({description, rows}: Item): number {
+  const boxes = rows.flatMap(row => row.boxes);
+  return description
+    ? meanBy(boxes, box => box.confidence) - FRAGMENT_PENALTY * boxes.length
+    : 0;
 }
 
 function scoreReconciliation({
@@ -68,60 +32,65 @@ function scoreReconciliation({
   matchesSubtotal,
   items,
 }: Reconciliation): number {
-  const legibleItemCount = sumBy(items, item =>
-    item.description ? getAmountConfidence(item.rows.at(-1)!) : 0,
-  );
   return (
     (2 * Number(isReconciled) + Number(matchesSubtotal)) *
       MAX_RECEIPT_LINE_COUNT +
-    legibleItemCount
+    sumBy(items, scoreLegibility)
   );
 }
 
-/** Tests whether `readings` give every field, so that the rows below them need not be read. */
-export function isReceiptComplete(
-  readings: RecognizedPage[][],
-  retailers: KnownRetailer[],
-): boolean {
-  const candidates = readings.map(reconcilePages);
-  const rowsByReading = candidates.map(({rows}) => rows);
-  return (
-    candidates.at(-1)!.isReconciled &&
-    findPurchaseDate(rowsByReading.flat()) !== null &&
-    findRetailer(rowsByReading, retailers)?.isCertain === true
-  );
-}
-
-/** Parses a receipt from one or more readings. A reading has one page for each of the receipt's images. */
+/**
+ * Parses a receipt from one or more readings of positioned text. A reading has
+ * one page for each of the receipt's images, in the order in which they were sent.
+ */
 export function parseReceipt(
   readings: [RecognizedPage[], ...RecognizedPage[][]],
   retailers: KnownRetailer[],
-): ReceiptExtraction {
-  const uncorrected = readings.map(reconcilePages);
-  const rowsByReading = uncorrected.map(({rows}) => rows);
+): Required<ReceiptExtraction> {
+  const uncorrected = readings.map(joinPages);
+  const rowsByReading = uncorrected.flatMap(({rows, repeatedSegments}) => [
+    rows,
+    ...repeatedSegments,
+  ]);
+  const allRows = rowsByReading.flat();
   // Reading the images again is more reliable than a correction, so it comes first.
   const candidates =
     readings.length === 1 || uncorrected.some(({isReconciled}) => isReconciled)
       ? uncorrected
-      : uncorrected.map(candidate =>
-          correctRows(candidate, rowsByReading.flat()),
-        );
+      : uncorrected.map(candidate => ({
+          ...candidate,
+          ...correctRows(candidate, allRows),
+        }));
   const best = maxBy(candidates, scoreReconciliation)!;
-  const pages = readings[candidates.indexOf(best)]!;
+  const {totalCents} = best.isReconciled
+    ? best
+    : maxBy(candidates, ({totalWeight}) => totalWeight)!;
+  const purchaseDate = findPurchaseDate(allRows);
+  // Only the first reading is certain to include the footer.
+  const firstRows = uncorrected[0]!.printedRows;
+  const nonPurchaseReason =
+    findNonPurchaseReason(best.printedRows) ??
+    (best.printedRows === firstRows ? null : findNonPurchaseReason(firstRows));
   return {
-    retailerName: findRetailer(rowsByReading, retailers)?.name ?? null,
-    purchaseDate: findPurchaseDate(rowsByReading.flat()),
-    totalCents: (best.isReconciled
-      ? best
-      : maxBy(candidates, ({totalWeight}) => totalWeight)!
-    ).totalCents,
+    retailerName: findRetailer(rowsByReading, retailers),
+    purchaseDate,
+    purchaseTime: findPurchaseTime(allRows, purchaseDate),
+    transactionNumber: findTransactionNumber(allRows, purchaseDate),
+    isPurchase: nonPurchaseReason === null,
+    nonPurchaseReason,
+    totalCents,
+    savingsCents: findSavingsCents(best.rows) ?? findSavingsCents(firstRows),
     adjustmentCents: best.adjustmentCents,
     isReconciled: best.isReconciled,
-    lines: best.items
-      .slice(0, MAX_RECEIPT_LINE_COUNT)
-      .map(item => createLine(item, pages)),
-    imageRotationDegrees: pages.map(
+    lines: createLines(best),
+    adjustments: createAdjustments(best),
+    imageRotationDegrees: best.pages.map(
       ({textAngle}) => ((8 - Math.round(textAngle / (Math.PI / 2))) % 4) * 90,
     ),
+    imageOrder: best.imageOrder,
+    photoProblem:
+      best.isReconciled || nonPurchaseReason
+        ? null
+        : findPhotoProblem(best, totalCents),
   };
 }

@@ -30,6 +30,10 @@ const BROKEN_CENTS_PATTERN = /^[':,.] ?(?=\d\d ?[A-Z]$)/i;
 const BROKEN_TOTAL_PATTERN = /(?<=^\W*(?:SUB ?)?.OTAL\W+\d{1,4}):(?=\d\d$)/i;
 
 const TAX_FLAG_PATTERN = /^[FTNt]$/;
+/** The "-$" that marks a sale price. It stands apart from the price, unlike the sign of "-$1.00". */
+const SALE_MARKER_PATTERN = / ?- ?\$(?=$| \d*\.\d\d ?[A-Z]$)/;
+/** A bag at this price or less is a checkout bag, whatever the store calls it. */
+const MAX_BAG_FEE_CENTS = 25;
 
 function joinBoxTexts(boxTexts: string[]): string {
   return boxTexts
@@ -39,8 +43,9 @@ function joinBoxTexts(boxTexts: string[]): string {
         boxText
           .replace(BROKEN_PRICE_PATTERN, '$1.$2')
           .replace(BROKEN_CENTS_PATTERN, '.'),
-      ),
+      ).replace(SALE_MARKER_PATTERN, ''),
     )
+    .filter(Boolean)
     .join(' ')
     .replace(BROKEN_TOTAL_PATTERN, '.')
     .replace(/(?<=\d\.) \.?(?=\d\d(?![\d.]))/g, '');
@@ -82,9 +87,16 @@ export function parseRow(boxTexts: string[]): RowContent {
   const isProduct =
     (labelKind === 'department' && amountCents !== null) ||
     (hasBarcode && (labelKind === 'total' || labelKind === 'department'));
+  const isBagFee =
+    labelKind === 'description' &&
+    /BAGS?\b/i.test(label) &&
+    amountCents !== null &&
+    amountCents > 0 &&
+    amountCents <=
+      MAX_BAG_FEE_CENTS * (quantity?.unitCount ?? itemLabel.unitCount ?? 1);
   return {
     text,
-    kind: isProduct ? 'description' : labelKind,
+    kind: isBagFee ? 'fee' : isProduct ? 'description' : labelKind,
     amountCents,
     quantity,
     ...itemLabel,

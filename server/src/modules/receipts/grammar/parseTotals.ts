@@ -1,12 +1,13 @@
 import {sumBy} from 'es-toolkit';
-import {listAdjustmentSums} from './adjustments';
+import {listAdjustmentSets, type AdjustmentSet} from './adjustments';
 import {parseCents} from './amounts';
 import {getAmountConfidence, type ReceiptRow} from './receiptRow';
 
 export interface Totals {
   subtotalsCents: number[];
-  /** The sums that tax, fees and discounts below the items can have, most probable first. */
-  adjustmentSums: number[];
+  /** The tax, fee and discount rows between the items and the total. */
+  adjustmentRows: ReceiptRow[];
+  adjustmentSets: AdjustmentSet[];
   /** The weight of the evidence for each amount that could be the total. */
   totalWeights: Map<number, number>;
 }
@@ -80,15 +81,14 @@ export function parseTotals(summaryRows: ReceiptRow[]): Totals {
     .filter(row => row.kind === 'subtotal' || row.kind === 'total')
     .map(row => row.amountCents!);
   // Whatever else stands between the subtotal and the total is a tax or discount under another name.
-  const adjustmentSums = listAdjustmentSums(
-    upperRows.filter(
-      row =>
-        ['tax', 'fee', 'discount'].includes(row.kind) ||
-        (row.kind === 'description' &&
-          /[a-z%]/i.test(row.text) &&
-          row.amountCents! < (subtotalsCents[0] ?? Infinity) / 2),
-    ),
+  const adjustmentRows = upperRows.filter(
+    row =>
+      ['tax', 'fee', 'discount'].includes(row.kind) ||
+      (row.kind === 'description' &&
+        /[a-z%]/i.test(row.text) &&
+        row.amountCents! < (subtotalsCents[0] ?? Infinity) / 2),
   );
+  const adjustmentSets = listAdjustmentSets(adjustmentRows);
 
   const totalWeights = new Map<number, number>();
   function addEvidence(amountsCents: number[], weight: number): void {
@@ -113,8 +113,8 @@ export function parseTotals(summaryRows: ReceiptRow[]): Totals {
   addEvidence(paymentsCents, 0.8);
   addEvidence(repeatedPaymentsCents, 0.6);
   addEvidence(
-    subtotalsCents.slice(0, 1).map(cents => cents + adjustmentSums[0]!),
+    subtotalsCents.slice(0, 1).map(cents => cents + adjustmentSets[0]!.cents),
     1.25,
   );
-  return {subtotalsCents, adjustmentSums, totalWeights};
+  return {subtotalsCents, adjustmentRows, adjustmentSets, totalWeights};
 }

@@ -1,3 +1,4 @@
+import type {ReceiptLine} from '@cartpenny/domain';
 import {parseCents} from './amounts';
 
 export interface Quantity {
@@ -5,6 +6,7 @@ export interface Quantity {
   unitCount: number;
   /** The quantity times the unit price, or null if either is illegible. */
   expectedCents: number | null;
+  weight?: ReceiptLine['weight'];
 }
 
 interface QuantitySplit {
@@ -17,14 +19,23 @@ const WEIGHT_UNIT = String.raw`(?:[l1I|!]\s?[b6h]s?|kg|oz)\.?`;
 /** OCR reads "@" as any round character, or drops it. */
 const MISREAD_AT = '[@0869aeQGBO&#]';
 
+/** The "1/" or "1 lb /" before a unit price, whose slash can be read as 7. */
+const PER_UNIT = String.raw`1 ?(?:${WEIGHT_UNIT} ?/?|/|7(?= )) ?`;
+
 const WEIGHT_PATTERN = new RegExp(
-  String.raw`(?<![\d.])(?<weight>\d{0,2}\.\d{2,3}) ?(?:${WEIGHT_UNIT} ?(?:@|AT|${MISREAD_AT} |(?=.*/))|@(?=.*/ ?${WEIGHT_UNIT})) ?(?:1 ?${WEIGHT_UNIT} ?/? ?)?${PRICE}(?: ?(?:/|per)? ?${WEIGHT_UNIT})?`,
+  String.raw`(?<![\d.])(?<weight>\d{0,2}\.\d{2,3})(?: ?\([\d.]+\))? ?(?:${WEIGHT_UNIT}(?: NET)? ?(?:@|AT|X|${MISREAD_AT} |(?=.*/))|@(?=.*/ ?${WEIGHT_UNIT})) ?(?:${PER_UNIT})?${PRICE}(?: ?(?:/|per)? ?${WEIGHT_UNIT})?`,
   'i',
 );
 const COUNT_PATTERN = new RegExp(
-  String.raw`(?:^\W*(?:QTY:? ?)?(?<leadingCount>[1-9]\d?) ?(?:EA|QTY)? ?(?:@|AT|X|(?<=QTY ?)|${MISREAD_AT} |[aeQ]|(?=\$?[\d.]+ ?/?EA)(?<= ))|(?<=[ (])(?<count>[1-9]\d?) ?(?:EA|QTY)? ?(?:@|X(?= ?\$?[\d.]+ .*\.\d\d))) ?(?:(?<groupSize>[1-9]\d?) ?(?:/|F[O0]R|(?<=QTY.* )) ?)?${PRICE}(?: ?/? ?EA(?:CH)?)?(?: ?or ?(?<offerSize>[1-9]\d?) ?/ ?\$?(?<offerPrice>\d*\.\d\d))?\)?`,
+  String.raw`(?:^\W*(?:QTY:? ?)?(?<leadingCount>[1-9]\d?) ?(?:EA\.?|QTY)? ?(?:@|AT|X|(?<=QTY ?|EA\. ?)|${MISREAD_AT} |[aeQ]|(?=\$?[\d.]+ ?/?EA)(?<= ))|(?<=[ (])(?<count>[1-9]\d?) ?(?:EA|QTY)? ?(?:@|X(?= ?\$?[\d.]+ .*\.\d\d))) ?(?:(?<groupSize>[1-9]\d?) ?(?:/|F[O0]R|7 |(?<=QTY.* )) ?)?${PRICE}(?: ?/? ?EA(?:CH)?)?(?: ?or ?(?<offerSize>[1-9]\d?) ?/ ?\$?(?<offerPrice>\d*\.\d\d))?\)?`,
   'i',
 );
+
+function parseWeight(valueText: string, unitText: string): Quantity['weight'] {
+  const value = Number(valueText);
+  const unit = /kg/i.test(unitText) ? 'kg' : /oz/i.test(unitText) ? 'oz' : 'lb';
+  return value > 0 ? {value, unit} : undefined;
+}
 
 /** Finds "2 @ 1.34", "1 @ 2 FOR 1.50" or "1.52 lb @ 0.59 /lb", and returns the text around it. */
 export function splitQuantity(text: string): QuantitySplit {
@@ -41,6 +52,7 @@ export function splitQuantity(text: string): QuantitySplit {
     quantity: {
       unitCount,
       expectedCents: Math.round(unitCents * Number(weight ?? unitCount)),
+      weight: weight ? parseWeight(weight, match[0]) : undefined,
     },
     remainder: text.replace(match[0], ' ').replace(/ +/g, ' ').trim(),
   };
@@ -50,7 +62,29 @@ export function splitQuantity(text: string): QuantitySplit {
 const COLUMN_QUANTITY_PATTERN =
   /(?:^| )(?<count>[1-9]\d?) (?:\W )?\$?(?<price>\d{0,3}\.\d\d)$/;
 
-/** Finds a quantity without "@" at the end of `label`: "LIMES 3 0.50" before 1.50, or "3" before the unit price. */
+/** A count or weight column, a description and a unit price. */
+const LEADING_QUANTITY_PATTERN =
+  /^(?:(?<weight>\d{0,2}\.\d{2,3})|(?<count>[1-9]\d?)) (?<description>.*[a-z].*) \$?(?<price>\d{0,3}\.\d\d)$/i;
+
+function splitLeadingQuantity(
+  label: string,
+  amountCents: number,
+): QuantitySplit {
+  const {weight, count, description, price} =
+    LEADING_QUANTITY_PATTERN.exec(label)?.groups ?? {};
+  const quantity = {
+    unitCount: Number(count ?? 1),
+    expectedCents: Math.round(
+      Number(weight ?? count) * parseCents(price ?? ''),
+    ),
+    weight: weight ? parseWeight(weight, 'lb') : undefined,
+  };
+  return description && agreesWithQuantity(quantity, amountCents)
+    ? {quantity, remainder: description}
+    : {quantity: null, remainder: label};
+}
+
+/** Finds a quantity without "@" in `label`: "LIMES 3 0.50" or "3 LIMES 0.50" before 1.50, or "3" before the unit price. */
 export function splitUnmarkedQuantity(
   label: string,
   amountCents: number,
@@ -69,7 +103,7 @@ export function splitUnmarkedQuantity(
         quantity: {unitCount, expectedCents: amountCents},
         remainder: label.slice(0, match.index),
       }
-    : {quantity: null, remainder: label};
+    : splitLeadingQuantity(label, amountCents);
 }
 
 /** Tests for a label that only qualifies a price: "was 4.09 now", or a quantity too garbled to parse. */

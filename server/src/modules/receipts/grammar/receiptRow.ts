@@ -5,6 +5,7 @@ import type {
 } from '../../../integrations/ocr/textBox';
 import {assembleRows} from './assembleRows';
 import {parseRow, type RowContent} from './parseRow';
+import {calculateSimilarity} from './textSimilarity';
 
 export interface ReceiptRow extends RowContent {
   imageIndex: number;
@@ -21,52 +22,104 @@ const MAX_COLUMN_INSET = 3;
 const INTEGER_PRICE_PATTERN =
   /^(?=\$|.*[A-Z]$)(\$?[\dO]\d?)(\d\d(?: ?[A-Z])?)$/;
 
+/** A price that handwriting or a stamp follows: "8.792304". */
+const OVERWRITTEN_PRICE_PATTERN =
+  /^(\$?\d{1,3})[.,](\d\d)(?![.\d]* ?%|\.\d).+$/;
+/** One or two letters that are not a unit. */
+const MARKER_PATTERN = /^(?!OZ|LB|EA|CT|PK|KG|ML|CR|AT|X$)[A-Z]{1,2}$/i;
+/** In text heights; wider than one space. */
+const MIN_MARKER_GAP = 0.7;
+const MIN_REPEATED_LABEL_SIMILARITY = 0.7;
+
 type UnalignedRow = Omit<ReceiptRow, 'isInPriceColumn'>;
 
-/** Restores the point only if the number ends where a price in `upperRows` ends. */
-function restoreDecimalPoint(
+/** Repairs a malformed price only if it is aligned with a price in `neighborRows`. */
+function repairPrice(
   row: UnalignedRow,
-  upperRows: UnalignedRow[],
+  neighborRows: UnalignedRow[],
 ): UnalignedRow {
-  const {text, right, height} = row.boxes.at(-1)!;
-  const isPrice =
-    INTEGER_PRICE_PATTERN.test(text) &&
-    upperRows.some(
+  const lastBox = row.boxes.at(-1)!;
+  const isAligned = (edge: 'left' | 'right'): boolean =>
+    neighborRows.some(
       ({amountCents, boxes}) =>
-        amountCents !== null && Math.abs(boxes.at(-1)!.right - right) < height,
+        amountCents !== null &&
+        Math.abs(boxes.at(-1)![edge] - lastBox[edge]) < lastBox.height,
     );
-  return isPrice
+  const pattern = [
+    isAligned('right') && INTEGER_PRICE_PATTERN,
+    isAligned('left') && row.amountCents === null && OVERWRITTEN_PRICE_PATTERN,
+  ].find(candidate => candidate && candidate.test(lastBox.text));
+  return pattern
     ? {
         ...row,
         ...parseRow(
           row.boxes
             .map(box => box.text)
-            .with(-1, text.replace(INTEGER_PRICE_PATTERN, '$1.$2')),
+            .with(-1, lastBox.text.replace(pattern, '$1.$2')),
         ),
       }
     : row;
 }
 
+/** Removes a tax or loyalty marker that has its own column to the right of the description. */
+function removeMarkers(boxes: RecognizedBox[]): RecognizedBox[] {
+  return boxes.filter((box, index) => {
+    const previous = boxes[index - 1];
+    return !(
+      previous &&
+      MARKER_PATTERN.test(box.text) &&
+      /[a-z]{3}/i.test(previous.text) &&
+      box.left - previous.right > MIN_MARKER_GAP * box.height
+    );
+  });
+}
+
+/** Gives a misread savings row or note the kind of the rows that it resembles. */
+function inferKind(row: ReceiptRow, labelRows: ReceiptRow[]): ReceiptRow {
+  if (row.kind !== 'description' || row.amountCents === null) {
+    return row;
+  }
+  const isStoreCoupon = !row.isInPriceColumn && row.boxes[0]!.text === 'SC';
+  const similarRow = labelRows.find(
+    ({description, isInPriceColumn, amountCents}) =>
+      isInPriceColumn === row.isInPriceColumn &&
+      Math.sign(amountCents!) === Math.sign(row.amountCents!) &&
+      calculateSimilarity(description, row.description) >=
+        MIN_REPEATED_LABEL_SIMILARITY &&
+      // A coupon can repeat the name of its product.
+      !description.includes(row.description),
+  );
+  return {
+    ...row,
+    kind: isStoreCoupon ? 'discount' : (similarRow?.kind ?? row.kind),
+  };
+}
+
+/** Converts a page of positioned text, from any source, into classified rows. */
 export function readRows(
   page: RecognizedPage,
   imageIndex: number,
 ): ReceiptRow[] {
   const textHeight = median(page.boxes.map(box => box.height));
   const rows = assembleRows(page.boxes)
+    .map(removeMarkers)
     .map(boxes => ({
       ...parseRow(boxes.map(box => box.text)),
       imageIndex,
       boxes,
     }))
     .map((row, index, allRows) =>
-      restoreDecimalPoint(
+      repairPrice(
         row,
-        allRows.slice(Math.max(0, index - NEIGHBOR_COUNT), index),
+        allRows.slice(
+          Math.max(0, index - NEIGHBOR_COUNT),
+          index + NEIGHBOR_COUNT,
+        ),
       ),
     );
   const pricedRows = rows.filter(row => row.amountCents !== null);
   const rightEdges = pricedRows.map(row => row.boxes.at(-1)!.right);
-  return rows.map(row => {
+  const alignedRows = rows.map(row => {
     const index = pricedRows.indexOf(row);
     const columnEdge = Math.max(
       ...rightEdges.slice(
@@ -81,6 +134,11 @@ export function readRows(
         rightEdges[index]! >= columnEdge - MAX_COLUMN_INSET * textHeight,
     };
   });
+  const labelRows = alignedRows.filter(
+    ({kind, amountCents}) =>
+      amountCents !== null && (kind === 'discount' || kind === 'note'),
+  );
+  return alignedRows.map(row => inferKind(row, labelRows));
 }
 
 /** Returns the confidence of the last box with digits, which holds the row's amount. */

@@ -1,5 +1,5 @@
 import {maxBy, sumBy} from 'es-toolkit';
-import {listAdjustmentSums} from './adjustments';
+import {listAdjustmentSets} from './adjustments';
 import {parseItems, type Item} from './parseItems';
 import {parseTotals} from './parseTotals';
 import type {ReceiptRow} from './receiptRow';
@@ -12,6 +12,9 @@ export interface Reconciliation {
   totalCents: number | null;
   totalWeight: number;
   adjustmentCents: number;
+  adjustmentRows: ReceiptRow[];
+  /** The `adjustmentRows` that add up to `adjustmentCents`. */
+  appliedRows: ReceiptRow[];
   /** The items and adjustments add up to the total. */
   isReconciled: boolean;
   /** The items add up to a printed subtotal. */
@@ -25,16 +28,18 @@ const ITEM_SUM_WEIGHT = 1.25;
 function calculateReconciliation(rows: ReceiptRow[]): Reconciliation {
   const {bodyRows, summaryRows} = splitSections(rows);
   const {items, adjustmentRows} = parseItems(bodyRows);
-  const {subtotalsCents, adjustmentSums, totalWeights} =
-    parseTotals(summaryRows);
+  const totals = parseTotals(summaryRows);
   const itemCents = sumBy(items, item => item.amountCents);
-  const bodySums = listAdjustmentSums(adjustmentRows);
+  const bodySets = listAdjustmentSets(adjustmentRows);
   // Some registers apply item discounts below the subtotal, as one "total savings" row.
-  const matchedSubtotalCents = subtotalsCents.find(cents =>
-    bodySums.includes(cents - itemCents),
+  const matchesSubtotal = bodySets.some(({cents}) =>
+    totals.subtotalsCents.includes(itemCents + cents),
   );
-  const computedTotals = bodySums.flatMap(bodySum =>
-    adjustmentSums.map(summarySum => itemCents + bodySum + summarySum),
+  const combinations = bodySets.flatMap(bodySet =>
+    totals.adjustmentSets.map(summarySet => [bodySet, summarySet]),
+  );
+  const computedTotals = combinations.map(
+    sets => itemCents + sumBy(sets, ({cents}) => cents),
   );
   const changeCents = Math.abs(
     summaryRows.find(row => row.kind === 'change')?.amountCents ?? 0,
@@ -48,7 +53,7 @@ function calculateReconciliation(rows: ReceiptRow[]): Reconciliation {
     );
 
   // The total row, the tender less change, the subtotal plus tax and the item sum each add weight.
-  const candidates = [...totalWeights].map(([cents, weight]) => ({
+  const candidates = [...totals.totalWeights].map(([cents, weight]) => ({
     cents,
     weight:
       weight +
@@ -64,15 +69,21 @@ function calculateReconciliation(rows: ReceiptRow[]): Reconciliation {
     total !== undefined &&
     items.length > 0 &&
     computedTotals.includes(total.cents);
+  const combinationIndex = isReconciled
+    ? computedTotals.indexOf(total.cents)
+    : 0;
   return {
     rows,
     items,
     totalCents: total?.cents ?? null,
     totalWeight: total?.weight ?? 0,
-    adjustmentCents:
-      (isReconciled ? total.cents : computedTotals[0]!) - itemCents,
+    adjustmentCents: computedTotals[combinationIndex]! - itemCents,
+    adjustmentRows: [...adjustmentRows, ...totals.adjustmentRows],
+    appliedRows: combinations[combinationIndex]!.flatMap(
+      set => set.appliedRows,
+    ),
     isReconciled,
-    matchesSubtotal: items.length > 0 && matchedSubtotalCents !== undefined,
+    matchesSubtotal: items.length > 0 && matchesSubtotal,
   };
 }
 

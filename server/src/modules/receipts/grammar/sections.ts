@@ -1,3 +1,4 @@
+import {takeWhile} from 'es-toolkit';
 import type {ReceiptRow} from './receiptRow';
 
 export interface Sections {
@@ -7,8 +8,26 @@ export interface Sections {
   summaryRows: ReceiptRow[];
 }
 
-function isPricedItemRow(row: ReceiptRow): boolean {
+export function isPricedItemRow(row: ReceiptRow): boolean {
   return row.kind === 'description' && row.amountCents !== null;
+}
+
+/** A telephone number, a state and ZIP code, or a street address. */
+const ADDRESS_PATTERN =
+  /\d{3}\W{1,3}\d{3}\W{1,3}\d{4}|\b[A-Z]{2},? \d{5}(?:-\d{4})?$|^\d+ .* (?:ST|STREET|RD|ROAD|AVE|AVENUE|BLVD|DRIVE|HWY|PKWY)\b/i;
+const MIN_HEADER_ROW_COUNT = 4;
+
+/** Tests whether `rows` begin with a store's header. */
+export function hasHeader(rows: ReceiptRow[]): boolean {
+  const upperRows = takeWhile(rows, row => row.amountCents === null);
+  const firstPricedRow = rows[upperRows.length];
+  return (
+    upperRows
+      .slice(0, 2 * MIN_HEADER_ROW_COUNT)
+      .some(({text}) => ADDRESS_PATTERN.test(text)) ||
+    (upperRows.length >= MIN_HEADER_ROW_COUNT &&
+      firstPricedRow?.kind === 'description')
+  );
 }
 
 /** Splits rows at the first total after the items. A subtotal that another one follows is only a running total. */

@@ -15,6 +15,8 @@ export interface DetectedPage {
   boxes: TextBox[];
   /** The first crop's reading of each box that was read to orient the page. */
   probeReadings?: Map<TextBox, DecodedText>;
+  /** All four orientations have been tried. */
+  isReoriented?: boolean;
 }
 
 const MAX_DETECTION_PIXEL_COUNT = 5_000_000;
@@ -71,7 +73,7 @@ export async function detectPage(
   runTask: RunTask,
   image: GrayImage,
   area: TextArea,
-  {textThickness, verticalStretch = 1}: ReadingPass,
+  {textThickness, verticalStretch = 1, widensStrokes}: ReadingPass,
 ): Promise<TextBox[]> {
   const width = area.right - area.left;
   const height = area.bottom - area.top;
@@ -102,6 +104,7 @@ export async function detectPage(
         },
         scale,
         scale * verticalStretch,
+        widensStrokes,
       );
       // Two tiles can disagree slightly about a center, so both keep a box on their border.
       return boxes.filter(

@@ -2,7 +2,7 @@ import type {ReceiptExtraction} from '@cartpenny/domain';
 import {median} from 'es-toolkit';
 import {detectPage, type DetectedPage} from './detectPage';
 import type {RunTask} from './ocrThread';
-import {orientPage} from './orientPage';
+import {orientPage, reorientPage} from './orientPage';
 import {classifyLabel} from '../grammar/labels';
 import {
   FIRST_PASS,
@@ -10,15 +10,24 @@ import {
   RETRY_PASSES,
   type ReadingPass,
 } from './readingPasses';
-import {readPage, removeFooter} from './readPage';
+import {fuseBoxes} from './fuseBoxes';
+import {measureCharacterPitch, type DecodedBox} from './readBox';
+import {hasAmount, readPage, removeFooter, type DecodedPage} from './readPage';
+import {scanPriceColumn} from './scanPriceColumn';
 import type {KnownRetailer} from './receiptExtractor';
-import {
-  getCenterY,
-  type RecognizedPage,
-} from '../../../integrations/ocr/textBox';
+import {getCenterY, getImageBounds} from '../../../integrations/ocr/textBox';
 
 /** The margin, in text thicknesses, that later passes add for rows that the overview missed. */
 const EXTRA_MARGIN = 40;
+/** A greater text thickness, in character widths, is an overestimate from an overview in which rows fused. */
+const MAX_THICKNESS_IN_CHARACTERS = 1.8;
+const USUAL_THICKNESS_IN_CHARACTERS = 1.4;
+
+/** An image with its orientation, or null if it has no text, and its first reading. */
+interface OrientedImage {
+  page: DetectedPage | null;
+  firstReading: DecodedPage;
+}
 
 async function detectAgain(
   runTask: RunTask,
@@ -26,10 +35,11 @@ async function detectAgain(
   pass: ReadingPass,
 ): Promise<DetectedPage> {
   const margin = EXTRA_MARGIN * area.textThickness;
+  const {top, bottom} = getImageBounds(image, area.textAngle);
   const extendedArea = {
     ...area,
-    top: area.top - margin,
-    bottom: area.bottom + margin,
+    top: Math.min(top, area.top - margin),
+    bottom: Math.max(bottom, area.bottom + margin),
     left: area.left - margin / 4,
     right: area.right + margin / 4,
   };
@@ -59,91 +69,156 @@ async function findRetailerByLogo(
   return (await runTask('parseReceipt', [[logoPage]], retailers)).retailerName;
 }
 
-/** Reads a receipt's pages in order. Only the last can have a footer to skip. */
-async function readPages(
+/** Orients and reads an image. The other orientations are tried before a reading without amounts is accepted. */
+async function readImage(
   runTask: RunTask,
-  pages: (DetectedPage | null)[],
-  pass: ReadingPass,
-  previousReadings: RecognizedPage[][],
-  retailers: KnownRetailer[],
-): Promise<RecognizedPage[]> {
-  const reading: RecognizedPage[] = [];
-  const isComplete = (partialPage: RecognizedPage): Promise<boolean> =>
-    runTask(
-      'isReceiptComplete',
-      [...previousReadings, [...reading, partialPage]],
-      retailers,
-    );
-  for (const [index, page] of pages.entries()) {
-    const isLastPage = index === pages.length - 1;
-    reading.push(
-      await readPage(runTask, page, pass, isLastPage ? isComplete : undefined),
-    );
+  bytes: Uint8Array,
+): Promise<OrientedImage> {
+  let page = await orientPage(
+    runTask,
+    await runTask('decodeImage', bytes),
+    FIRST_PASS,
+  );
+  let firstReading = await readPage(runTask, page, FIRST_PASS);
+  if (page && !page.isReoriented && !firstReading.boxes.some(hasAmount)) {
+    const otherPage = await reorientPage(runTask, page, FIRST_PASS);
+    const otherReading = await readPage(runTask, otherPage, FIRST_PASS);
+    if (otherReading.boxes.some(hasAmount)) {
+      page = otherPage;
+      firstReading = otherReading;
+    }
   }
-  return reading;
+  const pitch = measureCharacterPitch(firstReading.boxes);
+  if (
+    page &&
+    pitch &&
+    page.area.textThickness > MAX_THICKNESS_IN_CHARACTERS * pitch
+  ) {
+    page = {
+      ...page,
+      area: {
+        ...page.area,
+        textThickness: USUAL_THICKNESS_IN_CHARACTERS * pitch,
+      },
+    };
+  }
+  return {page, firstReading};
 }
 
-function needsRetry(
-  {isReconciled, purchaseDate, totalCents, lines}: ReceiptExtraction,
-  readings: RecognizedPage[][],
+async function readImageAgain(
+  runTask: RunTask,
+  {page, firstReading}: OrientedImage,
+  pass: ReadingPass,
+  skipsFooter: boolean,
+): Promise<DecodedPage> {
+  const detectedPage = page && (await detectAgain(runTask, page, pass));
+  return readPage(
+    runTask,
+    detectedPage && skipsFooter
+      ? removeFooter(detectedPage, firstReading)
+      : detectedPage,
+    pass,
+  );
+}
+
+function hasAllLines({isReconciled, lines}: ReceiptExtraction): boolean {
+  return isReconciled && lines.every(line => line.description);
+}
+
+/** A photo that is cut off above the total, or a missing section, cannot reconcile at any scale. */
+function canReconcile(
+  {totalCents, photoProblem}: ReceiptExtraction,
+  pages: DecodedPage[],
 ): boolean {
-  if (readings.length === 1) {
-    return (
-      !isReconciled || !purchaseDate || lines.some(line => !line.description)
+  return totalCents === null
+    ? pages
+        .flatMap(page => page.boxes)
+        .some(({text}) => ['total', 'change'].includes(classifyLabel(text)))
+    : photoProblem?.kind !== 'missing_section';
+}
+
+/**
+ * Reads the images in further passes until the lines add up. The grammar gets
+ * each pass's reading, and one that is fused from the best boxes of them all.
+ */
+async function retryExtraction(
+  runTask: RunTask,
+  images: OrientedImage[],
+  firstExtraction: ReceiptExtraction,
+  retailers: KnownRetailer[],
+): Promise<ReceiptExtraction> {
+  const readings: [DecodedPage[], ...DecodedPage[][]] = [
+    images.map(image => image.firstReading),
+  ];
+  let scannedPrices: DecodedBox[][] = [];
+  const fuseReadings = (): DecodedPage[] =>
+    readings[0].map((page, index) => ({
+      ...page,
+      boxes: fuseBoxes([
+        ...readings.flatMap(reading => reading[index]!.boxes),
+        ...(scannedPrices[index] ?? []),
+      ]),
+    }));
+  const parseReadings = (): Promise<ReceiptExtraction> =>
+    runTask('parseReceipt', [...readings, fuseReadings()], retailers);
+
+  let extraction = firstExtraction;
+  for (const [passIndex, pass] of RETRY_PASSES.entries()) {
+    const {retailerName, purchaseDate, totalCents, imageOrder} = extraction;
+    const footerIndex =
+      retailerName && purchaseDate && totalCents !== null
+        ? imageOrder?.at(-1)
+        : null;
+    readings.push(
+      await Promise.all(
+        images.map((image, index) =>
+          readImageAgain(runTask, image, pass, index === footerIndex),
+        ),
+      ),
     );
+    extraction = await parseReadings();
+    if (passIndex === 0 && !extraction.isReconciled) {
+      scannedPrices = await Promise.all(
+        fuseReadings().map(({boxes}, index) => {
+          const {page} = images[index]!;
+          return page ? scanPriceColumn(runTask, page, boxes) : [];
+        }),
+      );
+      extraction = await parseReadings();
+    }
+    if (
+      passIndex === 0
+        ? hasAllLines(extraction)
+        : extraction.isReconciled || !canReconcile(extraction, readings.flat())
+    ) {
+      break;
+    }
   }
-  const hasTotalLabel = readings
-    .flat()
-    .flatMap(page => page.boxes)
-    .some(({text}) => ['total', 'change'].includes(classifyLabel(text)));
-  // A photo that is cut off above the total cannot reconcile at any scale.
-  return !isReconciled && (totalCents !== null || hasTotalLabel);
+  return extraction;
 }
 
 /** Reads the images again only if the first reading is incomplete or fails the receipt's arithmetic. */
 export async function extractReceipt(
   runTask: RunTask,
-  images: Uint8Array[],
+  encodedImages: Uint8Array[],
   retailers: KnownRetailer[],
 ): Promise<ReceiptExtraction> {
-  const pages = await Promise.all(
-    images.map(async bytes =>
-      orientPage(runTask, await runTask('decodeImage', bytes), FIRST_PASS),
-    ),
+  const images = await Promise.all(
+    encodedImages.map(bytes => readImage(runTask, bytes)),
   );
-  const firstReading = await readPages(
-    runTask,
-    pages,
-    FIRST_PASS,
-    [],
+  let extraction: ReceiptExtraction = await runTask(
+    'parseReceipt',
+    [images.map(image => image.firstReading)],
     retailers,
   );
-  const readings: [RecognizedPage[], ...RecognizedPage[][]] = [firstReading];
-  let extraction = await runTask('parseReceipt', readings, retailers);
-  for (const pass of RETRY_PASSES) {
-    if (!needsRetry(extraction, readings)) {
-      break;
-    }
-    const detectedPages = await Promise.all(
-      pages.map(async page => page && detectAgain(runTask, page, pass)),
-    );
-    const lastPage = detectedPages.at(-1);
-    const {retailerName, purchaseDate, totalCents} = extraction;
-    if (lastPage && retailerName && purchaseDate && totalCents !== null) {
-      detectedPages[pages.length - 1] = removeFooter(
-        lastPage,
-        firstReading.at(-1)!,
-      );
-    }
-    readings.push(
-      await readPages(runTask, detectedPages, pass, readings, retailers),
-    );
-    extraction = await runTask('parseReceipt', readings, retailers);
+  if (!hasAllLines(extraction) || !extraction.purchaseDate) {
+    extraction = await retryExtraction(runTask, images, extraction, retailers);
   }
-  if (pages[0]) {
+  const topPage = images[extraction.imageOrder?.[0] ?? 0]?.page;
+  if (topPage) {
     extraction.retailerName ??= await findRetailerByLogo(
       runTask,
-      pages[0],
+      topPage,
       retailers,
     );
   }

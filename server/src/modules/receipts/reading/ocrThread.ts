@@ -1,5 +1,5 @@
 import Piscina from 'piscina';
-import {isReceiptComplete, parseReceipt} from '../grammar/parseReceipt';
+import {parseReceipt} from '../grammar/parseReceipt';
 import {detectBoxes, locateText} from '../../../integrations/ocr/detectText';
 import {decodeImage} from '../../../integrations/ocr/grayImage';
 import {loadModels, type Models} from '../../../integrations/ocr/models';
@@ -21,7 +21,6 @@ const tasks = {
   locateText: bindModels(locateText),
   detectBoxes: bindModels(detectBoxes),
   recognizeBox: bindModels(recognizeBox),
-  isReceiptComplete,
   parseReceipt,
 };
 

@@ -1,4 +1,4 @@
-import {sumBy} from 'es-toolkit';
+import {maxBy, sumBy} from 'es-toolkit';
 import {detectPage, type DetectedPage} from './detectPage';
 import type {RunTask} from './ocrThread';
 import type {ReadingPass} from './readingPasses';
@@ -8,6 +8,7 @@ import type {GrayImage} from '../../../integrations/ocr/grayImage';
 import {
   getBoxWidth,
   getCenterY,
+  getImageBounds,
   type TextBox,
 } from '../../../integrations/ocr/textBox';
 
@@ -16,6 +17,13 @@ const OVERVIEW_PIXEL_COUNTS = [200_000, 450_000];
 const MIN_OVERVIEW_THICKNESS = 3.5;
 const PROBE_BOX_COUNT = 8;
 const MIN_UPRIGHT_SCORE = 0.9;
+const MIN_LEGIBLE_SCORE = 0.7;
+/** The overview overestimates the size of dense print by up to this factor. */
+const DENSE_PRINT_MAGNIFICATION = 1.8;
+
+interface ScoredPage extends DetectedPage {
+  score: number;
+}
 
 async function locateText(
   runTask: RunTask,
@@ -100,6 +108,53 @@ function scoreOrientation(probeReadings: Map<TextBox, DecodedText>): number {
   );
 }
 
+/** Detects the text in `area`, and returns it upright or inverted, whichever reads better. */
+async function detectAlongAxis(
+  runTask: RunTask,
+  image: GrayImage,
+  area: TextArea,
+  pass: ReadingPass,
+): Promise<ScoredPage> {
+  const detectedPage = {
+    image,
+    area,
+    boxes: await detectPage(runTask, image, area, pass),
+  };
+  const candidates: ScoredPage[] = [];
+  for (const page of [detectedPage, invertPage(detectedPage)]) {
+    const probeReadings = await readProbeBoxes(runTask, page, pass);
+    const score = scoreOrientation(probeReadings);
+    candidates.push({...page, probeReadings, score});
+    if (score >= MIN_UPRIGHT_SCORE) {
+      break;
+    }
+  }
+  return maxBy(candidates, ({score}) => score)!;
+}
+
+/** Tries all four orientations of the whole image at a higher resolution, whichever axis the overview found. */
+export async function reorientPage(
+  runTask: RunTask,
+  {image, area}: DetectedPage,
+  pass: ReadingPass,
+): Promise<ScoredPage> {
+  const candidates = await Promise.all(
+    [area.textAngle, area.textAngle - Math.PI / 2].map(textAngle =>
+      detectAlongAxis(
+        runTask,
+        image,
+        {
+          ...getImageBounds(image, textAngle),
+          textAngle,
+          textThickness: area.textThickness / DENSE_PRINT_MAGNIFICATION,
+        },
+        {...pass, widensStrokes: true},
+      ),
+    ),
+  );
+  return {...maxBy(candidates, ({score}) => score)!, isReoriented: true};
+}
+
 /**
  * Detects the text of `image` in the orientation in which it reads best, or
  * returns null if there is none. The model can take the columns of a sideways
@@ -110,29 +165,23 @@ export async function orientPage(
   image: GrayImage,
   pass: ReadingPass,
 ): Promise<DetectedPage | null> {
-  let bestPage = null;
-  let bestScore = 0;
+  const candidates: ScoredPage[] = [];
   for (const viewAngle of [0, Math.PI / 2]) {
     const area = await locateText(runTask, image, viewAngle);
-    if (!area) {
-      continue;
-    }
-    const detectedPage = {
-      image,
-      area,
-      boxes: await detectPage(runTask, image, area, pass),
-    };
-    for (const page of [detectedPage, invertPage(detectedPage)]) {
-      const probeReadings = await readProbeBoxes(runTask, page, pass);
-      const score = scoreOrientation(probeReadings);
-      if (score >= MIN_UPRIGHT_SCORE) {
-        return {...page, probeReadings};
+    if (area) {
+      const page = await detectAlongAxis(runTask, image, area, pass);
+      if (page.score >= MIN_UPRIGHT_SCORE) {
+        return page;
       }
-      if (score > bestScore) {
-        bestPage = {...page, probeReadings};
-        bestScore = score;
-      }
+      candidates.push(page);
     }
   }
-  return bestPage;
+  const bestPage = maxBy(candidates, ({score}) => score);
+  if (!bestPage || bestPage.score >= MIN_LEGIBLE_SCORE) {
+    return bestPage ?? null;
+  }
+  const reorientedPage = await reorientPage(runTask, bestPage, pass);
+  return reorientedPage.score > bestPage.score
+    ? reorientedPage
+    : {...bestPage, isReoriented: true};
 }

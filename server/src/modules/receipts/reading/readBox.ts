@@ -1,4 +1,4 @@
-import {maxBy, sumBy} from 'es-toolkit';
+import {maxBy, median, sumBy} from 'es-toolkit';
 import type {DetectedPage} from './detectPage';
 import type {RunTask} from './ocrThread';
 import type {ReadingPass} from './readingPasses';
@@ -6,6 +6,7 @@ import type {DecodedText} from '../../../integrations/ocr/decodeText';
 import type {CropVariant} from '../../../integrations/ocr/recognizeText';
 import {
   extendBoxLeft,
+  getBoxWidth,
   getCenterY,
   type TextBox,
 } from '../../../integrations/ocr/textBox';
@@ -17,6 +18,16 @@ const TRUNCATED_DATE_PATTERN = /^\D?[012]?(?<dayAndYear>\/\d\d?\/\d\d)/;
 /** In box heights; about three characters. */
 const DATE_MARGIN = 1.3;
 const MIN_EXTENDED_DATE_CONFIDENCE = 0.7;
+const MIN_PITCH_SAMPLE_LENGTH = 8;
+
+/** Returns the median width of a character in image pixels, or null if no box is long enough to tell. */
+export function measureCharacterPitch(boxes: DecodedBox[]): number | null {
+  // A box's margins add about one character.
+  const pitches = boxes
+    .filter(({text}) => text.length >= MIN_PITCH_SAMPLE_LENGTH)
+    .map(box => getBoxWidth(box) / (box.text.length + 1));
+  return pitches.length > 0 ? median(pitches) : null;
+}
 
 /** Returns the reading whose numbers the other readings support most, with the others as its alternatives. */
 function mergeReadings(readings: DecodedText[]): DecodedText {

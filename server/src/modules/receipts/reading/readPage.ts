@@ -1,30 +1,38 @@
-import {limitAsync, median, sortBy, sumBy} from 'es-toolkit';
+import {median, sortBy, sumBy} from 'es-toolkit';
 import type {DetectedPage} from './detectPage';
 import type {RunTask} from './ocrThread';
-import {TIME_PATTERN} from '../grammar/findPurchaseDate';
+import {classifyLabel} from '../grammar/labels';
 import {readBox, type DecodedBox} from './readBox';
-import type {ReadingPass} from './readingPasses';
+import {FOOTER_CROP, type ReadingPass} from './readingPasses';
 import type {DecodedText} from '../../../integrations/ocr/decodeText';
 import {
   getCenterY,
+  type Reading,
   type RecognizedPage,
   type TextBox,
 } from '../../../integrations/ocr/textBox';
+
+export interface DecodedPage extends RecognizedPage {
+  boxes: DecodedBox[];
+}
 
 const MIN_TEXT_PROBABILITY = 0.45;
 const MAX_STACKED_ROW_COUNT = 4;
 const MIN_STACKED_ROW_PROBABILITY = 0.75;
 const MIN_HEADING_PROBABILITY = 0.93;
 const MIN_HEADING_LENGTH = 8;
-/** One more than the threads, so that a finished thread finds a queued box. */
-const CONCURRENT_BOX_COUNT = 3;
-/** This many consecutive boxes without an amount can be the start of the footer. */
-const FOOTER_BOX_COUNT = 3;
-/** Each check parses the whole page, so unlimited checks take minutes on a page of dense text. */
-const MAX_COMPLETION_CHECK_COUNT = 60;
+/** More than the threads, so that a finished thread finds a queued box. */
+const CONCURRENT_BOX_COUNT = 5;
 /** In box heights. */
 const FOOTER_MARGIN = 4;
 const AMOUNT_PATTERN = /[.,] ?\d\d(?!\d)/;
+/** Footer text that must be exact: an amount, date, time or transaction number, or a sign of a non-purchase. */
+const FOOTER_FIELD_PATTERN =
+  /\d[.:/] ?\d\d?(?!\d)|\d-\d\d?-\d|\b20\d\d\b|\b(?:TRA?N|TRX|TXN|TICKET|REC|RFN|TC ?#|TR ?#).*\d\d|V[O0].?D|SUSP|CANCE|DECL|NPAID/i;
+
+export function hasAmount({text}: Reading): boolean {
+  return AMOUNT_PATTERN.test(text);
+}
 
 /** Detection can fuse the prices of tightly spaced rows. Returns the rows that `box` would then hold, or none. */
 function splitStackedRows(box: TextBox, textHeight: number): TextBox[] {
@@ -58,7 +66,7 @@ async function readRowsOfBox(
   if (
     whole.meanProbability >= MIN_HEADING_PROBABILITY &&
     whole.text.length >= MIN_HEADING_LENGTH &&
-    !AMOUNT_PATTERN.test(whole.text)
+    !hasAmount(whole)
   ) {
     return [whole];
   }
@@ -81,62 +89,75 @@ export function removeFooter(
   page: DetectedPage,
   {boxes}: RecognizedPage,
 ): DetectedPage {
-  const lastAmountBox = boxes.findLast(({text}) => AMOUNT_PATTERN.test(text));
+  const lastAmountBox = boxes.findLast(hasAmount);
   const bottom = lastAmountBox
     ? getCenterY(lastAmountBox) + FOOTER_MARGIN * lastAmountBox.height
     : Infinity;
   return {...page, boxes: page.boxes.filter(box => getCenterY(box) < bottom)};
 }
 
-/** Reads from top to bottom. Skips the footer if `isComplete` accepts the boxes above it. */
+/** Reads a narrow crop of `box`, and the usual crops only if that shows a field. */
+async function readFooterBox(
+  runTask: RunTask,
+  page: DetectedPage,
+  box: TextBox,
+  pass: ReadingPass,
+  textHeight: number,
+): Promise<DecodedBox[]> {
+  const reading =
+    page.probeReadings?.get(box) ??
+    (await runTask(
+      'recognizeBox',
+      page.image,
+      page.area.textAngle,
+      box,
+      FOOTER_CROP,
+    ));
+  return FOOTER_FIELD_PATTERN.test(reading.text)
+    ? readRowsOfBox(runTask, page, box, pass, textHeight)
+    : [{...box, ...reading}];
+}
+
+/** Reads from top to bottom. The footer starts at the first tender or change below a total. */
 export async function readPage(
   runTask: RunTask,
   page: DetectedPage | null,
   pass: ReadingPass,
-  isComplete?: (partialPage: RecognizedPage) => Promise<boolean>,
-): Promise<RecognizedPage> {
+): Promise<DecodedPage> {
   if (!page) {
     return {imageWidth: 0, imageHeight: 0, textAngle: 0, boxes: []};
   }
-  const recognizedPage: RecognizedPage = {
+  const textHeight = median(page.boxes.map(box => box.height));
+  const unreadBoxes = sortBy(page.boxes, [getCenterY]);
+  const pendingReadings: Promise<DecodedBox[]>[] = [];
+  const boxes: DecodedBox[] = [];
+  let hasTotal = false;
+  let isInFooter = false;
+  // Results are consumed in order, so the start of the footer does not depend on thread timing.
+  while (unreadBoxes.length + pendingReadings.length > 0) {
+    const readRows =
+      isInFooter && pass.skimsFooter ? readFooterBox : readRowsOfBox;
+    for (const box of unreadBoxes.splice(
+      0,
+      CONCURRENT_BOX_COUNT - pendingReadings.length,
+    )) {
+      pendingReadings.push(readRows(runTask, page, box, pass, textHeight));
+    }
+    // Marks the readings as handled, since the loop awaits none after a failure.
+    void Promise.allSettled(pendingReadings);
+    for (const box of await pendingReadings.shift()!) {
+      if (box.meanProbability >= MIN_TEXT_PROBABILITY) {
+        const kind = classifyLabel(box.text);
+        isInFooter ||= hasTotal && (kind === 'tender' || kind === 'change');
+        hasTotal ||= kind === 'total' || kind === 'subtotal';
+        boxes.push(box);
+      }
+    }
+  }
+  return {
     imageWidth: page.image.width,
     imageHeight: page.image.height,
     textAngle: page.area.textAngle,
-    boxes: [],
+    boxes,
   };
-  const textHeight = median(page.boxes.map(box => box.height));
-  let unpricedBoxCount = 0;
-  let checkCount = 0;
-  let isFooterReached = false;
-  const readings = sortBy(page.boxes, [getCenterY]).map(
-    limitAsync(
-      async (box: TextBox) =>
-        isFooterReached
-          ? []
-          : readRowsOfBox(runTask, page, box, pass, textHeight),
-      CONCURRENT_BOX_COUNT,
-    ),
-  );
-  // Marks the readings as handled, since the loop awaits none after a failure or the footer.
-  void Promise.allSettled(readings);
-  for await (const rows of readings) {
-    recognizedPage.boxes.push(
-      ...rows.filter(row => row.meanProbability >= MIN_TEXT_PROBABILITY),
-    );
-    // A tax flag or currency sign in its own box is not footer text.
-    unpricedBoxCount = rows.some(({text}) => AMOUNT_PATTERN.test(text))
-      ? 0
-      : unpricedBoxCount + rows.filter(({text}) => text.length > 2).length;
-    // Until a time has been read, a date with a time can still follow and outrank the others.
-    if (
-      unpricedBoxCount >= FOOTER_BOX_COUNT &&
-      recognizedPage.boxes.some(({text}) => TIME_PATTERN.test(text)) &&
-      checkCount++ < MAX_COMPLETION_CHECK_COUNT &&
-      (await isComplete?.(recognizedPage))
-    ) {
-      isFooterReached = true;
-      break;
-    }
-  }
-  return recognizedPage;
 }

@@ -4,12 +4,19 @@ export interface ReadingPass {
   /** The thickness to which text components are scaled for detection, in pixels. */
   textThickness: number;
   verticalStretch?: number;
+  /** Widens strokes before detection, which joins the characters of thin or faint print into rows. */
+  widensStrokes?: boolean;
+  /** Reads the footer with `FOOTER_CROP`. */
+  skimsFooter?: boolean;
   /** The first crop is always read, and the others only for a reading below `minConfidence`. */
   crops: [CropVariant, ...CropVariant[]];
   minConfidence: number;
 }
 
-export const FIRST_PASS: ReadingPass = {
+/** Recognition time is proportional to a crop's width. At this width words stay legible, but repeated digits merge. */
+export const FOOTER_CROP: CropVariant = {heightScale: 1, widthStretch: 0.55};
+
+const BASE_PASS: ReadingPass = {
   textThickness: 8,
   crops: [
     {heightScale: 1, widthStretch: 1},
@@ -18,6 +25,8 @@ export const FIRST_PASS: ReadingPass = {
   ],
   minConfidence: 0.8,
 };
+
+export const FIRST_PASS: ReadingPass = {...BASE_PASS, skimsFooter: true};
 
 /** Detects at a higher resolution, which finds faint prices and separates touching rows. */
 const SECOND_PASS: ReadingPass = {
@@ -33,9 +42,10 @@ const SECOND_PASS: ReadingPass = {
 /** Whether detection fuses tightly spaced rows varies with the scale, so each retry uses another. */
 export const RETRY_PASSES: ReadingPass[] = [
   SECOND_PASS,
-  {...FIRST_PASS, textThickness: 10, verticalStretch: 1.6},
-  {...FIRST_PASS, textThickness: 17},
+  {...BASE_PASS, textThickness: 12, widensStrokes: true},
+  {...BASE_PASS, textThickness: 10, verticalStretch: 1.6},
+  {...BASE_PASS, textThickness: 17},
 ];
 
 /** Detects at a low resolution, at which the model finds letters as large as a logo's. */
-export const LOGO_PASS: ReadingPass = {...FIRST_PASS, textThickness: 3};
+export const LOGO_PASS: ReadingPass = {...BASE_PASS, textThickness: 3};

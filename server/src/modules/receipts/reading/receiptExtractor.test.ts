@@ -76,7 +76,7 @@ test('reports the rotation of a sideways photo and locates lines in it', async (
   });
 });
 
-test('reads a creased, shadowed receipt from two overlapping photos', async () => {
+test('reads a creased, shadowed receipt from two overlapping photos, sent bottom first', async () => {
   const {rows, expected} = generateReceipt(5, {
     retailerName: 'Walmart',
     itemCount: 30,
@@ -99,11 +99,15 @@ test('reads a creased, shadowed receipt from two overlapping photos', async () =
       verticalRange: [0.46, 1],
     }),
   ]);
-  const {lines, ...fields} = await extractor.extractReceipt(images, retailers);
+  const {lines, ...fields} = await extractor.extractReceipt(
+    images.toReversed(),
+    retailers,
+  );
   expect(fields).toMatchObject({
     totalCents: expected.totalCents,
     isReconciled: true,
-    imageRotationDegrees: [0, 180],
+    imageRotationDegrees: [180, 0],
+    imageOrder: [1, 0],
   });
   expect(compareLines(expected.lines, lines)).toEqual({
     missingLines: [],

@@ -7,7 +7,7 @@ export interface KnownRetailer {
 
 export interface ReceiptExtractor {
   /**
-   * Reads one receipt from its segments, which are encoded images in top-to-bottom order.
+   * Reads one receipt from its segments, which are encoded images in any order.
    * `retailerName` of the result is the `name` of one of `retailers`, or null.
    */
   extractReceipt(

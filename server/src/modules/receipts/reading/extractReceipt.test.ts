@@ -1,0 +1,83 @@
+import {printAmountRow as printRow} from '../../../../../dev/receipts/formats/receiptFormat';
+import {getCenterY} from '../../../integrations/ocr/textBox';
+import {parseReceipt} from '../grammar/parseReceipt';
+import {extractReceipt} from './extractReceipt';
+import {createPage} from './testing/createPage';
+
+const {boxes} = createPage([
+  '03/07/24 14:22',
+  printRow('RYE BREAD', 259),
+  printRow('SKIM MILK', 300),
+  printRow('PLUM JELLY', 415),
+  printRow('SEA SALT', 126),
+  printRow('TOTAL', 1100),
+]);
+const expected = {
+  isReconciled: true,
+  lines: ['RYE BREAD', 'SKIM MILK', 'PLUM JELLY', 'SEA SALT'].map(
+    description => ({description}),
+  ),
+};
+
+/** Simulates models that read `boxes` only upright. `isDetected` receives a box and the detection scale. */
+function extractWithFakeModels({isDetected = () => true, overviewAngle = 0}) {
+  const tasks = {
+    decodeImage: () => ({width: 600, height: 240}),
+    locateText: () => ({
+      left: 0,
+      top: 0,
+      right: 600,
+      bottom: 240,
+      textAngle: overviewAngle,
+      textThickness: 16,
+      overviewScale: 1,
+    }),
+    detectBoxes: (_image, _area, scale) =>
+      boxes.filter(box => isDetected(box, scale)),
+    recognizeBox: (_image, textAngle, crop) => {
+      const box = boxes.find(
+        other =>
+          textAngle === 0 &&
+          other.left >= crop.left &&
+          other.right <= crop.right &&
+          Math.abs(getCenterY(other) - getCenterY(crop)) < 6,
+      );
+      const confidence = box ? 0.99 : 0;
+      return {
+        text: box?.text ?? '',
+        confidence,
+        meanProbability: confidence,
+        alternatives: [],
+      };
+    },
+    parseReceipt,
+  };
+  return extractReceipt(
+    async (name, ...taskArguments) => tasks[name](...taskArguments),
+    [new Uint8Array()],
+    [],
+  );
+}
+
+test('tries the other orientations of a receipt that was judged sideways', async () => {
+  expect(
+    await extractWithFakeModels({overviewAngle: Math.PI / 2}),
+  ).toMatchObject({...expected, imageRotationDegrees: [0]});
+});
+
+test('reads prices that detection misses at every scale', async () => {
+  expect(
+    await extractWithFakeModels({
+      isDetected: ({text}) => !['3.00', '4.15'].includes(text),
+    }),
+  ).toMatchObject(expected);
+});
+
+test('combines rows that were each detected at a different scale', async () => {
+  expect(
+    await extractWithFakeModels({
+      isDetected: ({text}, scale) =>
+        text !== (scale > 0.5 ? 'SKIM MILK' : 'SEA SALT'),
+    }),
+  ).toMatchObject(expected);
+});
