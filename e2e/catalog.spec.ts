@@ -82,6 +82,7 @@ test('an admin fills an empty catalog, and a shopper sees all of it', async ({
     Brand: 'Meadowbell',
     Barcodes: '36000291452',
     Amount: '1.5',
+    Budget: '5,000',
   });
   await selectOption(dialog, 'Category', 'Dairy & eggs');
   await selectOption(dialog, 'Retailers', "Marlowe's");

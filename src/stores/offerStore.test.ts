@@ -1,7 +1,18 @@
-import {DAY_MS, HOUR_MS, MAX_OFFER_PAGE_SIZE} from '@cartpenny/domain';
+import {
+  DAY_MS,
+  getDayEndInstant,
+  getDayStartInstant,
+  HOUR_MS,
+  MAX_OFFER_PAGE_SIZE,
+} from '@cartpenny/domain';
 import {AxiosError} from 'axios';
-import {createTestOffer, startTestServer} from '../../dev/testing';
+import {
+  createTestOffer,
+  createTestUser,
+  startTestServer,
+} from '../../dev/testing';
 import {startTestApp} from '../../dev/testing/testApp';
+import {editTestOffer} from '../../server/src/modules/catalog/testing/editTestOffer';
 
 let server;
 let app;
@@ -102,4 +113,57 @@ test('a refused activation blocks no other and keeps its reason', async () => {
     {errorCode: 'invalid_request'},
     {errorCode: 'offer_not_in_region'},
   ]);
+});
+
+test("offers follow the device's date on resume, offline too", async () => {
+  await server.setTime('2028-03-01T20:45:00-06:00');
+  const offer = await createTestOffer(server, {
+    startsAt: getDayStartInstant('2028-03-02'),
+    endsAt: getDayEndInstant('2028-03-02'),
+  });
+  app = await startTestApp(server);
+  jest
+    .spyOn(app.device.locale, 'getTimeZone')
+    .mockReturnValue('America/Chicago');
+  await runAllTasks();
+  expect(getOfferState().offers).toEqual([]);
+
+  app.device.network.setConnected(false);
+  for (const [date, expectedOffers] of [
+    ['2028-03-02', [{id: offer.id}]],
+    ['2028-03-03', []],
+  ]) {
+    app.device.lifecycle.setForeground(false);
+    await server.setTime(`${date}T00:30:00-06:00`);
+    app.device.lifecycle.setForeground(true);
+    expect(app.stores.today.getState().date).toBe(date);
+    expect(getOfferState().offers).toMatchObject(expectedOffers);
+  }
+});
+
+test('lists and scans match an offer as it was activated, also after it fills', async () => {
+  await server.setTime('2029-03-01T15:00:00Z');
+  const offer = await createTestOffer(server, {maxActivationCount: 1});
+  app = await startTestApp(server, {email: 'versions@example.com'});
+  await runAllTasks();
+  await getOfferState().activateOffers(getOfferState().offers);
+  await runAllTasks();
+  const admin = await createTestUser(server, {role: 'admin'});
+  for (const maxActivationCount of [1, 2]) {
+    await editTestOffer(admin, offer, {minQuantity: 3, maxActivationCount});
+    await runAllTasks();
+    expect(getOfferState().offers).toMatchObject([{minQuantity: 1}]);
+  }
+});
+
+test('activating from an outdated feed reports the changed terms', async () => {
+  const offers = [await createTestOffer(server), await createTestOffer(server)];
+  app = await startTestApp(server, {email: 'outdated@example.com'});
+  const admin = await createTestUser(server, {role: 'admin'});
+  await editTestOffer(admin, offers[0], {amountCents: 25});
+  const handleChange = jest.fn();
+  getOfferState().activationEvents.termChanges.subscribe(handleChange);
+  await getOfferState().activateOffers(offers);
+  await runAllTasks();
+  expect(handleChange.mock.calls).toMatchObject([[{amountCents: 25}]]);
 });

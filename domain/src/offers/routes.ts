@@ -20,6 +20,8 @@ export const offerRoutes = {
     path: '/offers',
     access: 'public',
     query: regionQuerySchema.extend({
+      /** `current` ignores the user's activations, for a copy that accounts share. */
+      terms: z.enum(['activated', 'current']).default('activated'),
       cursor: idSchema.optional(),
       limit: z.coerce
         .number<number>()

@@ -52,7 +52,7 @@ export class OfferFeedService {
     let cursor: string | undefined;
     do {
       const page = await api.offers.listOffers({
-        query: {region, cursor, limit: MAX_OFFER_PAGE_SIZE},
+        query: {region, cursor, terms: 'current', limit: MAX_OFFER_PAGE_SIZE},
       });
       offers.push(...page.offers);
       cursor = page.nextCursor ?? undefined;

@@ -72,7 +72,12 @@ const COLUMNS: TableColumn<CatalogOffer>[] = [
     heading: 'Dates',
     renderCell: offer => {
       const {startsAt, endsAt} = getOfferDates(offer);
-      return `${formatShortDate(startsAt)} – ${formatDate(endsAt)}`;
+      return (
+        <Typography variant="body2" noWrap>
+          {formatShortDate(startsAt)} – <br />
+          {formatDate(endsAt)}
+        </Typography>
+      );
     },
   },
   {

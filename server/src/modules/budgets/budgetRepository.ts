@@ -25,7 +25,7 @@ const maxCostCents = sql<number>`(
   where offer_id = offers.id and offer_versions.version = activations.offer_version
 ) + (
   select coalesce(sum(credit.amount_cents), 0) ${offerCredits}
-    and credit.user_id not in (select user_id from activations where offer_id = offers.id))`;
+    and not exists (select from activations where offer_id = offers.id and user_id = credit.user_id))`;
 
 /** The money figures of the selected row of `offers`. */
 export function selectBudgetUsage(

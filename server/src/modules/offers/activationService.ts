@@ -95,6 +95,10 @@ async function insertWithinLimits(
     'maxActivationCount',
     activations.map(({offerId}) => offerId),
   );
+  if (limitedIds.length === 0) {
+    await insertActivations(transaction, activations);
+    return [];
+  }
   const fullIds = await listFullOfferIds(transaction, limitedIds);
   await insertActivations(
     transaction,

@@ -48,17 +48,19 @@ export async function markEndNotified(
   endedAt: string,
   limit: number,
 ): Promise<EndedActivation[]> {
+  const isUnnotified = sql`(end_notified_at >= ${endedAt}) is not true`;
+  // Users are locked before their activations, as account deletion locks them.
   const {rows} = await sql<EndedActivation>`
     with batch as (
       select user_id, title, cash_back from activations
       join offer_versions using (offer_id)
-      where offer_id = ${offerId} and version = offer_version
-        and (end_notified_at >= ${endedAt}) is not true
+      join users on users.id = user_id
+      where offer_id = ${offerId} and version = offer_version and ${isUnnotified}
         and (select is_ended_early from offers where id = ${offerId})
-      limit ${limit} for no key update of activations
+      limit ${limit} for key share of users
     )
     update activations set end_notified_at = ${endedAt} from batch
-    where activations.offer_id = ${offerId} and activations.user_id = batch.user_id
+    where activations.offer_id = ${offerId} and activations.user_id = batch.user_id and ${isUnnotified}
     returning batch.*`.execute(transaction);
   return rows;
 }

@@ -53,7 +53,7 @@ function notifyActivators(
         deliverAt: clock.now(),
       });
     }
-    if (activations.length === NOTIFICATION_BATCH_SIZE) {
+    if (activations.length > 0) {
       await notifyActivatorsJob.enqueue(transaction, {offerId, endedAt});
     }
   });

@@ -48,9 +48,9 @@ function selectCurrentOffers(
 export function listCurrentOffers(
   database: Database,
   query: FeedPageQuery,
-): Promise<Offer[]> {
+): Promise<(Offer & {version: number})[]> {
   return selectCurrentOffers(database, query)
-    .select(OFFER_COLUMNS)
+    .select([...OFFER_COLUMNS, 'version'])
     .where('id', '>', query.cursor ?? NIL_UUID)
     .orderBy('id')
     .limit(query.limit)

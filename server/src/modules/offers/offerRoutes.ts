@@ -8,7 +8,7 @@ import {
   listCurrentOffers,
   listRetailers,
 } from './offerRepository';
-import {findShopperOffers} from './shopperOffers';
+import {findShopperOffers, substituteActivatedOffers} from './shopperOffers';
 
 export const offerHandlers: RouteHandlers<'offers'> = {
   async listOffers({database, clock}, {user, query}) {
@@ -17,7 +17,13 @@ export const offerHandlers: RouteHandlers<'offers'> = {
       region: user?.region ?? query.region,
       now: clock.now(),
     });
-    return {offers, nextCursor: offers[query.limit - 1]?.id ?? null};
+    return {
+      offers:
+        user && query.terms === 'activated'
+          ? await substituteActivatedOffers(database, user.id, offers)
+          : offers,
+      nextCursor: offers[query.limit - 1]?.id ?? null,
+    };
   },
 
   async getFeedVersion({database, clock}, {user, query}) {

@@ -6,7 +6,7 @@ import {
   type Activation,
   type Offer,
 } from '@cartpenny/domain';
-import {pick} from 'es-toolkit';
+import {keyBy, pick} from 'es-toolkit';
 import type {Database} from '../../database/schema';
 import {
   findActivationRows,
@@ -101,6 +101,24 @@ export async function findShopperOffers(
     ...(await applyVersions(database, rows)),
     ...otherOffers.map(offer => ({...offer, activation: null})),
   ];
+}
+
+/** Replaces each of `offers` that the user activated before an edit with their version. */
+export async function substituteActivatedOffers(
+  database: Database,
+  userId: string,
+  offers: (Offer & {version: number})[],
+): Promise<Offer[]> {
+  const editedIds = offers.filter(({version}) => version > 1).map(({id}) => id);
+  if (editedIds.length === 0) {
+    return offers;
+  }
+  const rows = await findActivationRows(database, userId, editedIds);
+  const activatedById = keyBy(
+    await applyVersions(database, rows),
+    ({id}) => id,
+  );
+  return offers.map(offer => activatedById[offer.id] ?? offer);
 }
 
 /** @deprecated Use listShopperOffers. */
