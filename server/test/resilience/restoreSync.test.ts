@@ -171,3 +171,18 @@ test("neither the offer feed's version nor a ticket's revision repeats after a r
   expect(current.version).not.toBe(lost.version);
   expect(current.revision).toBeGreaterThan(lost.revision);
 });
+
+test('an account that was deleted after the backup is deleted again', async () => {
+  const deletedUser = await createTestUser(server);
+  const restoreBackup = await createBackup();
+  await deletedUser.api.accounts.deleteAccount();
+  await restoreBackup();
+  await server.runJobs();
+
+  const users = await server.database
+    .selectFrom('users')
+    .select('id')
+    .execute();
+  expect(users).toContainEqual({id: user.id});
+  expect(users).not.toContainEqual({id: deletedUser.id});
+});

@@ -1,1 +1,2 @@
+export {restoreJobHandlers} from './restoreJobs';
 export {finishRestore} from './restoreService';

@@ -1,9 +1,24 @@
-import type {DatabaseContext} from '../../context';
+import type {DatabaseContext, ServerContext} from '../../context';
 import {startGeneration} from '../../database/generation';
+import {listDeletedUserIds} from '../../integrations/media/deletionMarkers';
+import {defineJob} from '../../jobs/job';
+import {deleteAccount} from '../accounts';
 import {setStaffRole, type StoredUser} from '../auth';
 import {reconcilePayouts} from '../payouts';
 import {recordRestoredRevisions} from '../scans';
 import {deleteCredentials, listStaff} from './restoreRepository';
+
+export const repeatDeletionsJob = defineJob<object>('repeat_account_deletions');
+
+export async function repeatAccountDeletions(
+  context: ServerContext,
+): Promise<void> {
+  for (const userId of await listDeletedUserIds(
+    context.config.MEDIA_DIRECTORY,
+  )) {
+    await deleteAccount(context, userId);
+  }
+}
 
 /**
  * Makes a restored database safe to serve, and is safe to repeat. The backup lacks later sign-outs and revocations,
@@ -17,6 +32,7 @@ export async function finishRestore(
     await startGeneration(transaction);
     await recordRestoredRevisions(transaction);
     await deleteCredentials(transaction);
+    await repeatDeletionsJob.enqueue(transaction, {});
   });
   await reconcilePayouts(context, []);
   const keptEmails = staffEmails.map(email => email.trim().toLowerCase());
