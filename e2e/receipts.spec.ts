@@ -246,7 +246,7 @@ test('each unusable photo and a duplicate get a clear error, and the draft is ke
   await expect(getText(page, 'That photo is over 10 MB')).toBeVisible();
   await expect(getText(page, "Photo 2: That file isn't a photo")).toBeVisible();
   await expect(getText(page, 'Photo 3: That photo is damaged')).toBeVisible();
-  await expect(getText(page, /Photo 4: .* 60 megapixels/)).toBeVisible();
+  await expect(getText(page, /Photo 4: .* megapixels/)).toBeVisible();
   await getField(page, 'Total').fill('$20.5');
   await checkScreen(page, 'receipts-photo-errors');
   for (const remainingCount of [2, 1, 0]) {

@@ -9,6 +9,7 @@ import {notificationJobHandlers} from './notifications';
 import {offerJobHandlers} from './offers';
 import {payoutJobHandlers} from './payouts';
 import {receiptJobHandlers} from './receipts';
+import {restoreJobHandlers} from './restore';
 import {reviewJobHandlers} from './reviews';
 import {ticketJobHandlers} from './tickets';
 
@@ -23,6 +24,7 @@ export const jobHandlers: JobHandler[] = [
   ...payoutJobHandlers,
   ...queueJobHandlers,
   ...receiptJobHandlers,
+  ...restoreJobHandlers,
   ...reviewJobHandlers,
   ...ticketJobHandlers,
 ];

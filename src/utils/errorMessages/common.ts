@@ -16,7 +16,7 @@ export const commonErrorMessages = {
   file_too_large:
     'That photo is over 10 MB. Retake it or choose a smaller one.',
   too_many_pixels:
-    'That photo is over 60 megapixels. Retake it at a lower resolution.',
+    'That photo has too many megapixels. Retake it at a lower resolution.',
   unsupported_image:
     "That file isn't a photo. Use a JPEG, PNG, WebP or HEIC image.",
   corrupt_image:

@@ -2,6 +2,7 @@ import type {DeletionPreview} from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import {getSessionTopic, publishChange} from '../../database/changeFeed';
 import type {Database} from '../../database/schema';
+import {writeDeletionMarker} from '../../integrations/media/deletionMarkers';
 import {lockUser} from '../auth';
 import {prepareListsForAccountDeletion} from '../lists';
 import {removeOrphanedFilesJob} from '../media';
@@ -37,11 +38,11 @@ export async function deleteGuestData(
 }
 
 /** Does nothing if the account is already deleted. A payout in progress continues. */
-export function deleteAccount(
-  {database}: ServerContext,
+export async function deleteAccount(
+  {database, config, logger}: ServerContext,
   userId: string,
 ): Promise<void> {
-  return database.transaction().execute(async transaction => {
+  await database.transaction().execute(async transaction => {
     const user = await lockUser(transaction, userId);
     if (user) {
       await erasePayoutDestinations(transaction, userId);
@@ -52,4 +53,8 @@ export function deleteAccount(
       await publishChange(transaction, getSessionTopic(userId));
     }
   });
+  await writeDeletionMarker(config.MEDIA_DIRECTORY, userId).catch(
+    (error: unknown) =>
+      logger.error({error, userId}, 'deletion marker was not written'),
+  );
 }

@@ -1,2 +1,3 @@
 export {accountHandlers} from './accountRoutes';
 export {createDeletionPages} from './deletionPages';
+export {deleteAccount} from './deletionService';
