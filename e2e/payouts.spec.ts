@@ -107,6 +107,56 @@ test('a Venmo cash-out validates its fields, repeats the destination and is reme
   await getButton(page, 'Cash out').click();
   await expect(destinationField).toHaveValue('(312) 555-0142');
   await expect(page.getByRole('radio', {name: 'Venmo'})).toBeChecked();
+  await page.getByRole('radio', {name: 'PayPal'}).click();
+  await expect(destinationField).toHaveValue('');
+  await page.getByRole('radio', {name: 'Venmo'}).click();
+  await expect(destinationField).toHaveValue('(312) 555-0142');
+});
+
+test('a cash-out whose reply is lost is shown once a refresh finds it, and the next one is new', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openRewards({server, openApp}, 1000);
+  const cashOutFiveDollars = async () => {
+    await getButton(page, 'Cash out').click();
+    await page
+      .getByRole('textbox', {name: 'E-mail or mobile number'})
+      .fill('dana@example.com');
+    await page.getByRole('textbox', {name: 'Amount'}).fill('5');
+    await getButton(page, 'Cash out').click();
+    await getButton(page, 'Confirm').click();
+  };
+  await getText(page, 'Ready to cash out').waitFor();
+  await page.route('**/api/rewards/entries*', route => route.abort());
+  await page.route('**/api/payouts', route =>
+    route.fetch().then(() => route.abort()),
+  );
+  await cashOutFiveDollars();
+  await expect(page.getByRole('alert')).toContainText("can't tell yet");
+  await checkScreen(page, 'cash-out-unconfirmed');
+
+  await setConnected(page, false);
+  await page.unrouteAll();
+  await setConnected(page, true);
+  await expect(page.getByRole('heading', {name: 'Sent'})).toBeVisible();
+  await goBack(page);
+  await cashOutFiveDollars();
+  await expect.poll(() => server.payPal.sumPaidCents()).toBe(1000);
+});
+
+test('a shopper who moves to Canada is not told that the balance is ready', async ({
+  server,
+  openApp,
+}) => {
+  const user = await createTestUser(server);
+  await createTestCredit(server, user, 725);
+  await user.api.auth.updateCurrentUser({body: {region: 'CA'}});
+  const page = await openApp({email: user.email});
+  await openTab(page, 'Rewards');
+  await expect(getButton(page, 'Cash out')).toBeDisabled();
+  await expect(getText(page, 'Ready to cash out')).toBeHidden();
+  await checkScreen(page, 'rewards-canada-balance');
 });
 
 test('a shopper cancels an unclaimed payout, and Cash out again offers the restored balance', async ({
@@ -180,15 +230,14 @@ test('an admin settles a payout that PayPal blocked', async ({
 
   const page = await openBackOffice('admin');
   await page.getByRole('link', {name: 'Payouts'}).click();
-  await getButton(page, 'Settle').waitFor();
-  await checkScreen(page, 'backoffice-payouts');
+  await getButton(page, /^Review: /).click();
   await getButton(page, 'Settle').click();
   await page.getByRole('combobox', {name: "PayPal's result"}).click();
   await page.getByRole('option', {name: 'Not paid'}).click();
   await page.getByLabel('PayPal transaction or case id').fill('PP-CASE-1042');
   await checkScreen(page, 'backoffice-payout-settlement');
   await getButton(page, 'Record result').click();
-  await expect(page.getByText('Every payout is settled')).toBeVisible();
+  await expect(page.getByRole('row', {name: /Failed.*Blocked/})).toBeVisible();
   expect(await user.api.rewards.getBalance()).toMatchObject({
     availableCents: 900,
   });

@@ -1,4 +1,11 @@
-import {parseAmountCents} from '@cartpenny/domain';
+import {
+  DAY_MS,
+  HOUR_MS,
+  parseAmountCents,
+  systemClock,
+  type Clock,
+} from '@cartpenny/domain';
+import {chunk} from 'es-toolkit';
 import express, {type Express, type Request, type Response} from 'express';
 import {randomBytes} from 'node:crypto';
 import {z} from 'zod';
@@ -23,11 +30,37 @@ const ITEM_STATUS_BY_OUTCOME: Partial<Record<PayoutOutcome, string>> = {
   item_failed: 'FAILED',
 };
 
+const ERROR_NAME_BY_ITEM_STATUS: Record<string, string> = {
+  UNCLAIMED: 'RECEIVER_UNREGISTERED',
+  FAILED: 'RECEIVER_ACCOUNT_INVALID',
+};
+
+/** An item that failed or was blocked moved no money, and is not in the history. */
+const TRANSACTION_STATUS_BY_ITEM_STATUS: Record<string, string> = {
+  SUCCESS: 'S',
+  UNCLAIMED: 'P',
+  RETURNED: 'V',
+  REFUNDED: 'V',
+};
+
+const BATCH_ID_RETENTION_MS = 30 * DAY_MS;
+const HISTORY_LAG_MS = 3 * HOUR_MS;
+
+const searchQuerySchema = z
+  .object({
+    start_date: z.iso.datetime().transform(Date.parse),
+    end_date: z.iso.datetime().transform(Date.parse),
+    page_size: z.coerce.number().int().min(1).max(500),
+    page: z.coerce.number().int().min(1),
+  })
+  .refine(query => query.end_date - query.start_date <= 31 * DAY_MS);
+
 const createRequestSchema = z.object({
   sender_batch_header: z.object({sender_batch_id: z.string().max(256)}),
   items: z.tuple([
     z
       .object({
+        sender_item_id: z.string().max(63).optional(),
         amount: z.object({
           currency: z.literal('USD'),
           value: z.string().regex(/^\d+\.\d\d$/),
@@ -50,6 +83,7 @@ interface FakeBatch {
   itemId: string;
   itemStatus: string;
   item: z.infer<typeof createRequestSchema>['items'][0];
+  createdAtMs?: number;
 }
 
 function generateId(): string {
@@ -79,22 +113,45 @@ function describeBatchHeader(
 }
 
 function describeItem({batchId, itemId, itemStatus, item}: FakeBatch): object {
+  const errorName = ERROR_NAME_BY_ITEM_STATUS[itemStatus];
   return {
     payout_item_id: itemId,
+    transaction_id: `TXN${itemId}`,
+    errors: errorName && {
+      name: errorName,
+      message: errorName,
+      debug_id: batchId.toLowerCase(),
+    },
     payout_batch_id: batchId,
     transaction_status: itemStatus,
     payout_item: item,
   };
 }
 
-/** The PayPal Payouts v1 endpoints that the server calls, with a selectable outcome. */
+function describeTransaction({itemId, itemStatus, item}: FakeBatch): object {
+  return {
+    transaction_info: {
+      transaction_id: `TXN${itemId}`,
+      transaction_event_code: 'T0001',
+      transaction_status: TRANSACTION_STATUS_BY_ITEM_STATUS[itemStatus],
+      transaction_amount: {
+        currency_code: 'USD',
+        value: `-${item.amount.value}`,
+      },
+      custom_field: item.sender_item_id,
+    },
+  };
+}
+
+/** The PayPal endpoints that the server calls, with a selectable outcome. A receiver "unregistered…" has no account. */
 export class FakePayPal {
   outcome: PayoutOutcome = 'success';
+  canSearchTransactions = true;
   readonly batches: FakeBatch[] = [];
   readonly accessTokens = new Set<string>();
   readonly app: Express = express();
 
-  constructor() {
+  constructor(private readonly clock: Clock = systemClock) {
     this.app.post(
       '/v1/oauth2/token',
       express.urlencoded(),
@@ -116,6 +173,9 @@ export class FakePayPal {
     this.app.post(
       '/v1/payments/payouts-item/:itemId/cancel',
       (request, response) => this.cancelItem(request.params.itemId, response),
+    );
+    this.app.get('/v1/reporting/transactions', (request, response) =>
+      this.searchTransactions(request, response),
     );
   }
 
@@ -167,8 +227,11 @@ export class FakePayPal {
       return sendError(response, 422, 'INSUFFICIENT_FUNDS');
     }
     const senderBatchId = body.sender_batch_header.sender_batch_id;
+    const nowMs = this.clock.now().getTime();
     const earlierBatch = this.batches.find(
-      batch => batch.senderBatchId === senderBatchId,
+      batch =>
+        batch.senderBatchId === senderBatchId &&
+        nowMs - (batch.createdAtMs ?? nowMs) < BATCH_ID_RETENTION_MS,
     );
     if (earlierBatch) {
       return sendError(response, 400, 'USER_BUSINESS_ERROR', [
@@ -186,12 +249,16 @@ export class FakePayPal {
         },
       ]);
     }
+    const [item] = body.items;
     const batch = {
       batchId: generateId(),
       senderBatchId,
       itemId: generateId(),
-      itemStatus: ITEM_STATUS_BY_OUTCOME[outcome] ?? 'SUCCESS',
-      item: body.items[0],
+      itemStatus:
+        ITEM_STATUS_BY_OUTCOME[outcome] ??
+        (item.receiver.startsWith('unregistered') ? 'UNCLAIMED' : 'SUCCESS'),
+      item,
+      createdAtMs: nowMs,
     };
     this.batches.push(batch);
     if (outcome === 'pay_and_lose_reply') {
@@ -211,6 +278,34 @@ export class FakePayPal {
     response.json({
       batch_header: describeBatchHeader(batch, 'SUCCESS'),
       items: [describeItem(batch)],
+    });
+  }
+
+  private searchTransactions(request: Request, response: Response): void {
+    const query = searchQuerySchema.safeParse(request.query).data;
+    if (!this.canSearchTransactions) {
+      return sendError(response, 403, 'NOT_AUTHORIZED');
+    }
+    if (!query) {
+      return sendError(response, 400, 'INVALID_REQUEST');
+    }
+    const refreshedAtMs = this.clock.now().getTime() - HISTORY_LAG_MS;
+    const pages = chunk(
+      this.batches.filter(
+        ({createdAtMs = 0, itemStatus}) =>
+          itemStatus in TRANSACTION_STATUS_BY_ITEM_STATUS &&
+          createdAtMs >= query.start_date &&
+          createdAtMs <= Math.min(query.end_date, refreshedAtMs),
+      ),
+      query.page_size,
+    );
+    response.json({
+      transaction_details:
+        pages[query.page - 1]?.map(describeTransaction) ?? [],
+      last_refreshed_datetime: new Date(refreshedAtMs)
+        .toISOString()
+        .replace(/\.\d+Z/, '+0000'),
+      total_pages: pages.length,
     });
   }
 

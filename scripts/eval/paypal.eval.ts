@@ -1,4 +1,4 @@
-import {systemClock} from '@cartpenny/domain';
+import {formatSenderItemId, systemClock} from '@cartpenny/domain';
 import Ajv from 'ajv';
 import axios from 'axios';
 import {randomUUID} from 'node:crypto';
@@ -14,7 +14,10 @@ import {
 
 const ORDERS: PayoutOrder[] = (['paypal', 'venmo'] as const).flatMap(method =>
   ['dana@example.com', '3125550142'].map(destination => ({
-    id: randomUUID(),
+    senderItemId: formatSenderItemId(
+      {id: randomUUID(), userId: randomUUID()},
+      999_999,
+    ),
     method,
     destination,
     amountCents: 123_405,

@@ -4,6 +4,7 @@ import type {SyncControl} from '../hooks/useSyncTasks';
 import {useRecordRefresh} from './useRecordRefresh';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
+const DELAYED_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 /** Loads a payout, and polls it until it is settled. The copy in the cached ledger shows offline. */
 export function usePayout(payoutId: string): {
@@ -22,7 +23,8 @@ export function usePayout(payoutId: string): {
   const sync = useRecordRefresh(
     ['payout', payoutId],
     () => refreshPayout(payoutId),
-    payout?.status === 'requested' ? POLL_INTERVAL_MS : false,
+    payout?.status === 'requested' &&
+      (payout.isDelayed ? DELAYED_POLL_INTERVAL_MS : POLL_INTERVAL_MS),
   );
   return {payout, sync};
 }

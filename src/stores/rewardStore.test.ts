@@ -1,4 +1,4 @@
-import {DAY_MS} from '@cartpenny/domain';
+import {DAY_MS, HOUR_MS} from '@cartpenny/domain';
 import {createNetworkError} from '../../dev/fakes/device';
 import {
   createTestCredit,
@@ -6,6 +6,7 @@ import {
   startTestServer,
 } from '../../dev/testing';
 import {startTestApp} from '../../dev/testing/testApp';
+import {requestTestPayout} from '../../server/src/modules/payouts/testing/requestTestPayout';
 
 let server;
 let user;
@@ -39,14 +40,45 @@ async function requestPayoutAndDropResponse() {
   await expect(requestPayout()).rejects.toMatchObject({code: 'network_error'});
 }
 
-test('a cash-out retried after a lost response and a restart pays once', async () => {
+test('a cash-out retried after a lost response and a restart, before any refresh, pays once', async () => {
   await requestPayoutAndDropResponse();
+  app.device.network.setConnected(false);
   await app.restart();
+  app.device.http.interceptor = (config, sendRequest) =>
+    config.method === 'get'
+      ? Promise.reject(createNetworkError(config))
+      : sendRequest();
+  app.device.network.setConnected(true);
   await requestPayout();
   expect(await getAvailableCents()).toBe(1500);
 
   await requestPayout();
   expect(await getAvailableCents()).toBe(1000);
+});
+
+test('a refresh shows the payout of a lost response, and the same cash-out is then a new one', async () => {
+  await requestPayoutAndDropResponse();
+  await server.advanceClock(3 * HOUR_MS);
+  app.device.http.interceptor = null;
+  await app.services.sync.runTask('rewards');
+  const {confirmedPayout} = app.stores.rewards.getState();
+  expect(confirmedPayout).toMatchObject({amountCents: 500});
+
+  expect((await requestPayout()).id).not.toBe(confirmedPayout.id);
+  expect(await getAvailableCents()).toBe(1000);
+});
+
+test("a refresh does not take another phone's equal cash-out for a request that never arrived", async () => {
+  app.device.http.interceptor = config =>
+    Promise.reject(createNetworkError(config));
+  await expect(requestPayout()).rejects.toMatchObject({code: 'network_error'});
+  await requestTestPayout(user, 500);
+  app.device.http.interceptor = null;
+  await app.services.sync.runTask('rewards');
+  expect(app.stores.rewards.getState()).toMatchObject({
+    confirmedPayout: null,
+    overview: {balance: {availableCents: 1500}},
+  });
 });
 
 test('the same cash-out a week after a lost response is a new payout', async () => {

@@ -18,12 +18,17 @@ import type {StoreDependencies} from './storeDependencies';
 const REWARD_TASK_NAME = 'rewards';
 export const REWARD_TASK_NAMES = [REWARD_TASK_NAME];
 const INITIAL_ENTRY_COUNT = 5;
+/** How far back the payout of an unanswered request is looked for. */
+const SEARCHED_ENTRY_COUNT = 4 * REWARD_PAGE_SIZE;
 
 interface RewardState {
   /** Null until it has been downloaded once. */
   overview: RewardOverview | null;
   /** The payouts that were requested or opened since launch. */
   payoutsById: Record<string, Payout>;
+  /** The payout of a request that had no response, from when a refresh finds it until the user has seen it. */
+  confirmedPayout: Payout | null;
+  dismissConfirmedPayout(): void;
   loadMoreEntries(): Promise<void>;
   requestPayout(input: CashOutInput): Promise<Payout>;
   refreshPayout(payoutId: string): Promise<void>;
@@ -48,9 +53,12 @@ export function createRewardStore(
     }));
   }
 
-  const store = createStore<RewardState>(() => ({
+  const store = createStore<RewardState>(setState => ({
     overview: null,
     payoutsById: {},
+    confirmedPayout: null,
+
+    dismissConfirmedPayout: () => setState({confirmedPayout: null}),
 
     loadMoreEntries() {
       entryCount += REWARD_PAGE_SIZE;
@@ -87,10 +95,19 @@ export function createRewardStore(
     name: REWARD_TASK_NAME,
     load: async () =>
       store.setState({overview: await rewardService.loadOverview()}),
-    run: async () =>
+    async run() {
+      const confirmedPayout = await cashOutService.resolvePendingRequest(
+        async () =>
+          (await rewardService.fetchEntries(SEARCHED_ENTRY_COUNT)).entries,
+      );
+      if (confirmedPayout) {
+        recordPayout(confirmedPayout);
+        store.setState({confirmedPayout});
+      }
       store.setState({
         overview: await rewardService.refreshOverview(entryCount),
-      }),
+      });
+    },
   });
   return store;
 }

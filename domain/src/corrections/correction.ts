@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {hasStaffRole, type StaffRole} from '../api';
 import {DAY_MS, idSchema, instantSchema} from '../common';
+import {normalizeMailbox} from '../offers';
 
 export const MAX_CORRECTION_REASON_LENGTH = 300;
 
@@ -15,6 +16,14 @@ export function getGoodwillLimitCents(
   return hasStaffRole(staffRoles, 'admin')
     ? MAX_ADMIN_GOODWILL_CENTS
     : MAX_SUPPORT_GOODWILL_CENTS;
+}
+
+/** An account under another spelling of a staff member's mailbox is also their own. */
+export function isOwnAccount(
+  staffUser: {email: string},
+  shopper: {email: string},
+): boolean {
+  return normalizeMailbox(staffUser.email) === normalizeMailbox(shopper.email);
 }
 
 /** Text that staff write and the shopper reads. */
@@ -40,3 +49,11 @@ export const suspensionSchema = z.object({
   createdAt: instantSchema,
 });
 export type Suspension = z.infer<typeof suspensionSchema>;
+
+/** The sum of the credits that were reversed for one reason. */
+export const reversalSchema = z.object({
+  amountCents: z.int(),
+  reason: z.string(),
+  reversedAt: instantSchema,
+});
+export type Reversal = z.infer<typeof reversalSchema>;

@@ -1,2 +1,4 @@
 export * from './destination';
 export * from './payout';
+export * from './senderIds';
+export * from './staffPayout';

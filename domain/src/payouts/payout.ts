@@ -34,31 +34,20 @@ export const payoutSchema = z.object({
   /** True while the money waits for a receiver that has no account. The user can then cancel. */
   isUnclaimed: z.boolean(),
   isCancelRequested: z.boolean(),
+  /** True while the payout waits for an admin's release. */
+  isHeld: z.boolean().default(false),
+  /** True while the payout is held, paused, overdue or with staff. */
+  isDelayed: z.boolean().default(false),
+  /** Why Cartpenny, and not PayPal, declined to send it, in the shopper's words. */
+  failureMessage: z.string().nullable().default(null),
+  /** Lets a client recognize the payout of a request whose response it lost. */
+  idempotencyKey: z.string().optional(),
   /** PayPal's batch id. */
   externalId: z.string().nullable(),
   createdAt: instantSchema,
   settledAt: instantSchema.nullable(),
 });
 export type Payout = z.infer<typeof payoutSchema>;
-
-export const staffPayoutSchema = payoutSchema.extend({
-  userEmail: z.string().nullable(),
-  /** PayPal's latest item status or error name. */
-  providerStatus: z.string().nullable(),
-  attemptCount: z.int(),
-  /** True once automatic processing has stopped. Only then can staff settle the payout. */
-  needsStaff: z.boolean(),
-});
-export type StaffPayout = z.infer<typeof staffPayoutSchema>;
-
-export const payoutSettlementSchema = z.object({
-  status: z.enum(['sent', 'failed'], "Choose PayPal's result"),
-  reference: z
-    .string()
-    .trim()
-    .regex(/^[\w-]{4,64}$/, "Enter PayPal's transaction or case id"),
-});
-export type PayoutSettlement = z.infer<typeof payoutSettlementSchema>;
 
 type PayoutAmountRefusal =
   'below_minimum' | 'above_maximum' | 'insufficient_balance';

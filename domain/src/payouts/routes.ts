@@ -1,13 +1,22 @@
 import {z} from 'zod';
 import type {RouteGroup} from '../api';
 import {centsSchema, emptyResponseSchema, idSchema} from '../common';
+import {suspensionSchema} from '../corrections';
 import {
   payoutAccountInputSchema,
   payoutAccountSchema,
   payoutSchema,
-  payoutSettlementSchema,
-  staffPayoutSchema,
 } from './payout';
+import {
+  payoutReconciliationSchema,
+  payoutRefusalSchema,
+  payoutReleaseSchema,
+  payoutSearchSchema,
+  payoutSettingsSchema,
+  payoutSettlementSchema,
+  staffPayoutDetailSchema,
+  staffPayoutSchema,
+} from './staffPayout';
 
 const payoutParamsSchema = z.object({payoutId: idSchema});
 
@@ -24,11 +33,14 @@ export const payoutRoutes = {
     response: payoutSchema,
   },
   getAccount: {
-    summary: 'Get the linked payout account',
+    summary: 'Get the linked payout account, and any suspension',
     method: 'GET',
     path: '/payouts/account',
     access: 'user',
-    response: z.object({account: payoutAccountSchema.nullable()}),
+    response: z.object({
+      account: payoutAccountSchema.nullable(),
+      suspension: suspensionSchema.optional(),
+    }),
   },
   linkAccount: {
     summary: 'Link a payout account',
@@ -61,12 +73,44 @@ export const payoutRoutes = {
     params: payoutParamsSchema,
     response: payoutSchema,
   },
-  listUnresolvedPayouts: {
-    summary: 'List payouts with no final result, those that need staff first',
+  searchPayouts: {
+    summary: 'Search payouts, those that need an admin first',
     method: 'GET',
     path: '/staff/payouts',
     access: 'admin',
-    response: z.object({payouts: z.array(staffPayoutSchema)}),
+    query: payoutSearchSchema,
+    response: z.object({
+      payouts: z.array(staffPayoutSchema),
+      hasNextPage: z.boolean(),
+      /** Counts every payout that needs an admin, whatever the search. */
+      actionableCount: z.int(),
+    }),
+  },
+  getStaffPayout: {
+    summary: 'Get a payout with the other accounts that used its destination',
+    method: 'GET',
+    path: '/staff/payouts/:payoutId',
+    access: 'admin',
+    params: payoutParamsSchema,
+    response: staffPayoutDetailSchema,
+  },
+  releasePayout: {
+    summary: 'Send a held payout',
+    method: 'POST',
+    path: '/staff/payouts/:payoutId/release',
+    access: 'admin',
+    params: payoutParamsSchema,
+    body: payoutReleaseSchema,
+    response: emptyResponseSchema,
+  },
+  refusePayout: {
+    summary: 'Fail a held payout and restore its funds',
+    method: 'POST',
+    path: '/staff/payouts/:payoutId/refusal',
+    access: 'admin',
+    params: payoutParamsSchema,
+    body: payoutRefusalSchema,
+    response: emptyResponseSchema,
   },
   settlePayout: {
     summary: "Record PayPal's result for a payout that needs staff",
@@ -75,6 +119,30 @@ export const payoutRoutes = {
     access: 'admin',
     params: payoutParamsSchema,
     body: payoutSettlementSchema,
+    response: emptyResponseSchema,
+  },
+  getSettings: {
+    summary: 'Get the pause switch, the hold amount and open reconciliations',
+    method: 'GET',
+    path: '/staff/payout-settings',
+    access: 'admin',
+    response: payoutSettingsSchema.extend({
+      reconciliations: z.array(payoutReconciliationSchema),
+    }),
+  },
+  updateSettings: {
+    summary: 'Pause or resume all payouts, or change the hold amount',
+    method: 'PATCH',
+    path: '/staff/payout-settings',
+    access: 'admin',
+    body: payoutSettingsSchema.partial(),
+    response: payoutSettingsSchema,
+  },
+  completeReconciliations: {
+    summary: 'Confirm that the restored database has every payout of PayPal',
+    method: 'POST',
+    path: '/staff/payout-reconciliations/completion',
+    access: 'admin',
     response: emptyResponseSchema,
   },
 } satisfies RouteGroup;

@@ -16,6 +16,11 @@ export const rewardEntrySchema = z.object({
   state: z.enum(['pending', 'available', 'paid', 'reversed']),
   availableAt: instantSchema.nullable(),
   payout: payoutSchema.nullable(),
+  /** Set on a goodwill credit only. */
+  goodwillReason: z.string().nullable().default(null),
+  /** Set on a reversed credit only. */
+  reversalReason: z.string().nullable().default(null),
+  reversedAt: instantSchema.nullable().default(null),
   createdAt: instantSchema,
 });
 export type RewardEntry = z.infer<typeof rewardEntrySchema>;

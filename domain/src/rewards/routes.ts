@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {RouteGroup} from '../api';
+import {reversalSchema} from '../corrections';
 import {balanceSchema, rewardEntrySchema} from './ledger';
 
 export const rewardRoutes = {
@@ -21,6 +22,8 @@ export const rewardRoutes = {
     response: z.object({
       entries: z.array(rewardEntrySchema),
       nextCursor: z.int().nullable(),
+      /** The latest reversals of the past week, whichever page has their credits. */
+      recentReversals: z.array(reversalSchema).default([]),
     }),
   },
 } satisfies RouteGroup;

@@ -49,7 +49,7 @@ export function registerReconcilePayouts(program: Command): void {
   program
     .command('reconcile-payouts')
     .description(
-      'after a restore, and before any process starts, debit the payouts that the backup lacks',
+      "after a restore, debit the payouts that the backup lacks from workers' logs, where PayPal's history cannot be used",
     )
     .argument('[logFiles...]', "every worker's log since the backup")
     .action(async (filePaths: string[]) => {

@@ -25,7 +25,13 @@ const AMOUNT_COLOR_BY_STATE = {
   reversed: 'secondaryText',
 } as const;
 
-function getEntryAppearance({payout, offerTitle, state}: RewardEntry): {
+function getEntryAppearance({
+  payout,
+  offerTitle,
+  state,
+  goodwillReason,
+  reversedAt,
+}: RewardEntry): {
   icon: IconName;
   title: string;
   status: string;
@@ -37,9 +43,21 @@ function getEntryAppearance({payout, offerTitle, state}: RewardEntry): {
       status: getPayoutAppearance(payout).title,
     };
   }
-  const title = offerTitle ?? 'Cash back';
-  return state === 'pending'
-    ? {icon: 'schedule', title, status: 'Pending'}
+  const title = goodwillReason
+    ? 'Credit from Cartpenny'
+    : (offerTitle ?? 'Cash back');
+  if (reversedAt) {
+    return {
+      icon: 'undo',
+      title,
+      status: `Reversed ${formatShortDate(reversedAt)}`,
+    };
+  }
+  if (state === 'pending') {
+    return {icon: 'schedule', title, status: 'Pending'};
+  }
+  return goodwillReason
+    ? {icon: 'savings', title, status: 'Credit'}
     : {icon: 'local-offer', title, status: 'Cash back'};
 }
 
@@ -47,6 +65,7 @@ function ActivityRow({entry}: {entry: RewardEntry}): ReactElement {
   const navigation = useNavigation();
   const {payout, receiptId, state} = entry;
   const {icon, title, status} = getEntryAppearance(entry);
+  const reason = entry.reversalReason ?? entry.goodwillReason;
   const handlePress = (): void => {
     if (payout) {
       navigation.navigate('PayoutDetail', {payoutId: payout.id});
@@ -54,25 +73,29 @@ function ActivityRow({entry}: {entry: RewardEntry}): ReactElement {
       navigation.navigate('ReceiptStatus', {receiptId});
     }
   };
-  return (
-    <Touchable onPress={handlePress}>
-      <Row isWrapping gap={12} style={styles.row}>
-        <AppIcon name={icon} color="link" />
-        <View style={styles.text}>
-          <AppText variant="large">{title}</AppText>
-          <AppText color="secondaryText">
-            {formatShortDate(entry.createdAt)} · {status}
-          </AppText>
-        </View>
-        <AppText
-          variant="title"
-          color={AMOUNT_COLOR_BY_STATE[state]}
-          style={state === 'reversed' && styles.reversedAmount}>
-          {payout ? '' : '+'}
-          {formatCents(entry.amountCents)}
+  const content = (
+    <Row isWrapping gap={12} style={styles.row}>
+      <AppIcon name={icon} color="link" />
+      <View style={styles.text}>
+        <AppText variant="large">{title}</AppText>
+        <AppText color="secondaryText">
+          {formatShortDate(entry.createdAt)} · {status}
         </AppText>
-      </Row>
-    </Touchable>
+        {reason !== null && <AppText>{reason}</AppText>}
+      </View>
+      <AppText
+        variant="title"
+        color={AMOUNT_COLOR_BY_STATE[state]}
+        style={state === 'reversed' && styles.reversedAmount}>
+        {payout ? '' : '+'}
+        {formatCents(entry.amountCents)}
+      </AppText>
+    </Row>
+  );
+  return payout || receiptId ? (
+    <Touchable onPress={handlePress}>{content}</Touchable>
+  ) : (
+    content
   );
 }
 

@@ -19,59 +19,71 @@ import {describeErrorCode} from '../../utils/errorMessages';
 
 interface BalanceCardProps {
   balance: Balance;
-  isUS: boolean;
+  /** False outside the United States and during a suspension. */
+  canCashOut: boolean;
 }
 
 export default function BalanceCard({
   balance: {availableCents, pendingCents, earnedCents, nextClearing},
-  isUS,
+  canCashOut,
 }: BalanceCardProps): ReactElement {
   const navigation = useNavigation();
   const handleCashOut = useSignedInAction('cash out', () =>
     navigation.navigate('CashOut'),
   );
   const missingCents = MIN_PAYOUT_CENTS - availableCents;
+  const debtCents = Math.max(0, -availableCents);
 
   return (
     <Card>
       <SummaryFigures
         figures={[
-          {
-            label: 'Available',
-            value: formatCents(availableCents),
-            color: 'success',
-          },
+          debtCents > 0
+            ? {label: 'You owe', value: formatCents(debtCents), color: 'error'}
+            : {
+                label: 'Available',
+                value: formatCents(availableCents),
+                color: 'success',
+              },
           {label: 'Pending', value: formatCents(pendingCents)},
           {label: 'Lifetime', value: formatCents(earnedCents)},
         ]}
       />
-      <View style={styles.progress}>
-        <ProgressBar
-          label="Progress to the cash-out minimum"
-          fraction={availableCents / MIN_PAYOUT_CENTS}
+      {debtCents > 0 && (
+        <Notice
+          tone="warning"
+          message={`You cashed out ${formatCents(debtCents)} more than you've now earned. We'll take it from your next cash back, so there's nothing to pay.`}
         />
-        <Row isWrapping style={styles.captions}>
-          <AppText color="secondaryText">
-            {missingCents > 0
-              ? `${formatCents(missingCents)} to go`
-              : 'Ready to cash out'}
-          </AppText>
-          <AppText color="secondaryText">
-            {describeErrorCode('below_minimum')}
-          </AppText>
-        </Row>
-      </View>
+      )}
+      {canCashOut && debtCents === 0 && (
+        <View style={styles.progress}>
+          <ProgressBar
+            label="Progress to the cash-out minimum"
+            fraction={availableCents / MIN_PAYOUT_CENTS}
+          />
+          <Row isWrapping style={styles.captions}>
+            <AppText color="secondaryText">
+              {missingCents > 0
+                ? `${formatCents(missingCents)} to go`
+                : 'Ready to cash out'}
+            </AppText>
+            <AppText color="secondaryText">
+              {describeErrorCode('below_minimum')}
+            </AppText>
+          </Row>
+        </View>
+      )}
       {nextClearing && (
         <Notice
           tone="info"
           icon="schedule"
-          message={`${formatCents(nextClearing.amountCents)} becomes available ${formatDateTime(nextClearing.availableAt)}`}
+          message={`${formatCents(nextClearing.amountCents)} ${debtCents > 0 ? 'counts toward that' : 'becomes available'} ${formatDateTime(nextClearing.availableAt)}`}
         />
       )}
       <AppButton
         title="Cash out"
         icon="payments"
-        isDisabled={missingCents > 0 || !isUS}
+        isDisabled={missingCents > 0 || !canCashOut}
         onPress={handleCashOut}
       />
     </Card>

@@ -1,8 +1,9 @@
 import {
   balanceSchema,
   payoutAccountSchema,
+  reversalSchema,
   rewardEntrySchema,
-  type RewardEntry,
+  suspensionSchema,
 } from '@cartpenny/domain';
 import {z} from 'zod';
 import type {AccountServices} from '../accountServices';
@@ -14,6 +15,8 @@ const overviewSchema = z.object({
   entries: z.array(rewardEntrySchema),
   hasMoreEntries: z.boolean(),
   payoutAccount: payoutAccountSchema.nullable(),
+  recentReversals: z.array(reversalSchema).default([]),
+  suspension: suspensionSchema.optional(),
 });
 export type RewardOverview = z.infer<typeof overviewSchema>;
 
@@ -28,30 +31,33 @@ export class RewardService {
   async refreshOverview(entryCount: number): Promise<RewardOverview> {
     const {api, cache} = this.services;
     // The balance is read last, so that it includes the effect of every payout status in the entries.
-    const [entries, {account}] = await Promise.all([
-      this.fetchEntries(entryCount + 1),
-      api.payouts.getAccount(),
-    ]);
+    const [{entries, recentReversals}, {account, suspension}] =
+      await Promise.all([
+        this.fetchEntries(entryCount + 1),
+        api.payouts.getAccount(),
+      ]);
     const overview = {
       balance: await api.rewards.getBalance(),
       entries: entries.slice(0, entryCount),
       hasMoreEntries: entries.length > entryCount,
       payoutAccount: account,
+      recentReversals,
+      suspension,
     };
     await cache.writeValue(CACHE_KEY, overview);
     return overview;
   }
 
-  private async fetchEntries(minEntryCount: number): Promise<RewardEntry[]> {
-    const entries: RewardEntry[] = [];
-    let cursor: number | undefined;
-    do {
-      const page = await this.services.api.rewards.listEntries({
-        query: {cursor},
-      });
+  async fetchEntries(
+    minEntryCount: number,
+  ): Promise<Pick<RewardOverview, 'entries' | 'recentReversals'>> {
+    const {api} = this.services;
+    let page = await api.rewards.listEntries({query: {}});
+    const {entries} = page;
+    while (page.nextCursor && entries.length < minEntryCount) {
+      page = await api.rewards.listEntries({query: {cursor: page.nextCursor}});
       entries.push(...page.entries);
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor && entries.length < minEntryCount);
-    return entries;
+    }
+    return {entries, recentReversals: page.recentReversals};
   }
 }

@@ -1,92 +1,90 @@
-import {
-  formatCents,
-  formatDateTime,
-  SECOND_MS,
-  type StaffPayout,
-} from '@cartpenny/domain';
-import TaskAltIcon from '@mui/icons-material/TaskAlt';
+import {MAX_PAYOUT_SEARCH_LENGTH, type PayoutSearch} from '@cartpenny/domain';
+import WalletIcon from '@mui/icons-material/AccountBalanceWalletOutlined';
 import {
   Alert,
-  Button,
   Card,
-  Chip,
-  Table,
-  TableBody,
-  TableCell,
-  TableHead,
-  TableRow,
+  Pagination,
+  TextField,
+  ToggleButton,
+  ToggleButtonGroup,
 } from '@mui/material';
-import {useQuery} from '@tanstack/react-query';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
+import {useSearchParams} from 'react-router';
 import {api} from '../../api';
 import EmptyState from '../../components/EmptyState';
 import PageHeader from '../../components/PageHeader';
 import QueryView from '../../components/QueryView';
 import {describeError} from '../../describeError';
-import {
-  describeDestination,
-  describeProviderStatus,
-  describeShopper,
-} from './describePayout';
-import SettlementDialog from './SettlementDialog';
+import PayoutControls from './PayoutControls';
+import PayoutDialog from './PayoutDialog';
+import {PAYOUT_QUERY_KEY, PAYOUT_REFETCH_INTERVAL_MS} from './payoutQueries';
+import PayoutTable from './PayoutTable';
 
-function PayoutRow({
-  payout,
-  onSettle,
-}: {
-  payout: StaffPayout;
-  onSettle(): void;
-}): ReactElement {
-  return (
-    <TableRow>
-      <TableCell>{formatDateTime(payout.createdAt)}</TableCell>
-      <TableCell>{describeShopper(payout)}</TableCell>
-      <TableCell>{describeDestination(payout)}</TableCell>
-      <TableCell align="right" sx={{fontWeight: 700}}>
-        {formatCents(payout.amountCents)}
-      </TableCell>
-      <TableCell>
-        <Chip
-          size="small"
-          variant="outlined"
-          color={payout.needsStaff ? 'warning' : 'default'}
-          label={describeProviderStatus(payout)}
-        />
-      </TableCell>
-      <TableCell align="right">{payout.attemptCount}</TableCell>
-      <TableCell sx={{color: 'text.secondary'}}>
-        {payout.needsStaff ? (
-          <Button variant="contained" size="small" onClick={onSettle}>
-            Settle
-          </Button>
-        ) : payout.externalId ? (
-          'Waiting for PayPal'
-        ) : (
-          'Sending automatically'
-        )}
-      </TableCell>
-    </TableRow>
-  );
-}
+const FILTER_LABELS: Record<PayoutSearch['filter'], string> = {
+  all: 'All',
+  actionable: 'To review',
+  unresolved: 'Unresolved',
+  sent: 'Sent',
+  failed: 'Failed',
+};
 
+/** `?search=` sets the initial search, for links from other pages. */
 export default function PayoutsPage(): ReactElement {
-  const query = useQuery({
-    queryKey: ['unresolvedPayouts'],
-    queryFn: () => api.payouts.listUnresolvedPayouts(),
-    refetchInterval: 10 * SECOND_MS,
+  const [searchParams] = useSearchParams();
+  const [criteria, setCriteria] = useState<PayoutSearch>({
+    filter: 'all',
+    search: searchParams.get('search') ?? '',
+    pageIndex: 0,
   });
-  const [selectedPayout, setSelectedPayout] = useState<StaffPayout | null>(
-    null,
-  );
+  const [openPayoutId, setOpenPayoutId] = useState<string | null>(null);
+  const query = useQuery({
+    queryKey: [PAYOUT_QUERY_KEY, criteria],
+    queryFn: ({signal}) => api.payouts.searchPayouts({query: criteria, signal}),
+    placeholderData: keepPreviousData,
+    refetchInterval: PAYOUT_REFETCH_INTERVAL_MS,
+  });
 
-  const handleDialogClose = (): void => {
-    setSelectedPayout(null);
-    void query.refetch();
-  };
+  const updateCriteria = (changes: Partial<PayoutSearch>): void =>
+    setCriteria({...criteria, pageIndex: 0, ...changes});
+  const isFiltered = criteria.filter !== 'all' || criteria.search !== '';
+  const pageCount = criteria.pageIndex + (query.data?.hasNextPage ? 2 : 1);
 
   return (
     <>
-      <PageHeader title="Unresolved payouts" />
+      <PageHeader title="Payouts">
+        <ToggleButtonGroup
+          exclusive
+          size="small"
+          color="primary"
+          aria-label="Status"
+          value={criteria.filter}
+          onChange={(_event, filter: PayoutSearch['filter'] | null) =>
+            filter && updateCriteria({filter})
+          }>
+          {Object.entries(FILTER_LABELS).map(([filter, label]) => (
+            <ToggleButton
+              key={filter}
+              value={filter}
+              sx={{px: 1.5, color: 'text.secondary'}}>
+              {label}
+              {filter === 'actionable' &&
+                query.data &&
+                ` (${query.data.actionableCount})`}
+            </ToggleButton>
+          ))}
+        </ToggleButtonGroup>
+        <TextField
+          type="search"
+          label="Search"
+          placeholder="E-mail, destination or any id"
+          value={criteria.search}
+          slotProps={{htmlInput: {maxLength: MAX_PAYOUT_SEARCH_LENGTH}}}
+          sx={{width: 300}}
+          onChange={event => updateCriteria({search: event.target.value})}
+        />
+      </PageHeader>
+      <PayoutControls />
       {query.isRefetchError && (
         <Alert severity="error" sx={{mb: 1}}>
           {describeError(query.error)}
@@ -95,41 +93,37 @@ export default function PayoutsPage(): ReactElement {
       <QueryView query={query}>
         {({payouts}) => (
           <Card>
-            {payouts.length === 0 ? (
-              <EmptyState
-                Icon={TaskAltIcon}
-                title="Every payout is settled"
-                message="A payout appears here until PayPal gives its final result."
-              />
+            {payouts.length > 0 ? (
+              <PayoutTable payouts={payouts} onOpen={setOpenPayoutId} />
             ) : (
-              <Table>
-                <TableHead>
-                  <TableRow>
-                    <TableCell>Requested</TableCell>
-                    <TableCell>Shopper</TableCell>
-                    <TableCell>Destination</TableCell>
-                    <TableCell align="right">Amount</TableCell>
-                    <TableCell>PayPal status</TableCell>
-                    <TableCell align="right">Attempts</TableCell>
-                    <TableCell>Next step</TableCell>
-                  </TableRow>
-                </TableHead>
-                <TableBody>
-                  {payouts.map(payout => (
-                    <PayoutRow
-                      key={payout.id}
-                      payout={payout}
-                      onSettle={() => setSelectedPayout(payout)}
-                    />
-                  ))}
-                </TableBody>
-              </Table>
+              <EmptyState
+                Icon={WalletIcon}
+                title={isFiltered ? 'No matching payouts' : 'No payouts yet'}
+                message={
+                  isFiltered
+                    ? 'Try another status, a whole id or the start of an address.'
+                    : "Every shopper's cash-out will appear here."
+                }
+              />
+            )}
+            {pageCount > 1 && (
+              <Pagination
+                count={pageCount}
+                page={criteria.pageIndex + 1}
+                sx={{p: 1.5}}
+                onChange={(_event, page) =>
+                  updateCriteria({pageIndex: page - 1})
+                }
+              />
             )}
           </Card>
         )}
       </QueryView>
-      {selectedPayout && (
-        <SettlementDialog payout={selectedPayout} onClose={handleDialogClose} />
+      {openPayoutId && (
+        <PayoutDialog
+          payoutId={openPayoutId}
+          onClose={() => setOpenPayoutId(null)}
+        />
       )}
     </>
   );

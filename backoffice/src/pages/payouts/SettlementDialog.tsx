@@ -2,28 +2,20 @@ import {
   formatCents,
   payoutSettlementSchema,
   type PayoutSettlement,
-  type StaffPayout,
+  type StaffPayoutDetail,
 } from '@cartpenny/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {
-  Alert,
-  MenuItem,
-  Table,
-  TableBody,
-  TableCell,
-  TableRow,
-} from '@mui/material';
-import {useMutation} from '@tanstack/react-query';
+import {Alert, MenuItem} from '@mui/material';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {api} from '../../api';
 import FormDialog from '../../components/FormDialog';
 import FormTextField from '../../components/FormTextField';
-import {showToast} from '../../toast';
-import {describeDestination, describeShopper} from './describePayout';
+import PayoutDetails from './PayoutDetails';
+import {usePayoutMutation} from './payoutQueries';
 
 interface SettlementDialogProps {
-  payout: StaffPayout;
+  payout: StaffPayoutDetail;
   onClose(): void;
 }
 
@@ -35,20 +27,12 @@ export default function SettlementDialog({
     resolver: zodResolver(payoutSettlementSchema),
     defaultValues: {reference: ''},
   });
-  const settlement = useMutation({
-    mutationFn: (body: PayoutSettlement) =>
+  const settlement = usePayoutMutation(
+    (body: PayoutSettlement) =>
       api.payouts.settlePayout({params: {payoutId: payout.id}, body}),
-    onSuccess() {
-      showToast('Payout settled.');
-      onClose();
-    },
-  });
-  const valuesByLabel = {
-    Shopper: describeShopper(payout),
-    Destination: describeDestination(payout),
-    'Sender batch id': payout.id,
-    'PayPal batch id': payout.externalId ?? 'Not received',
-  };
+    'Payout settled.',
+    onClose,
+  );
 
   return (
     <FormDialog
@@ -58,21 +42,7 @@ export default function SettlementDialog({
       isSubmitting={settlement.isPending}
       onSubmit={form.handleSubmit(values => settlement.mutate(values))}
       onClose={onClose}>
-      <Table size="small">
-        <TableBody>
-          {Object.entries(valuesByLabel).map(([label, value]) => (
-            <TableRow key={label}>
-              <TableCell
-                component="th"
-                scope="row"
-                sx={{pl: 0, color: 'text.secondary'}}>
-                {label}
-              </TableCell>
-              <TableCell sx={{overflowWrap: 'anywhere'}}>{value}</TableCell>
-            </TableRow>
-          ))}
-        </TableBody>
-      </Table>
+      <PayoutDetails payout={payout} />
       <Alert severity="warning">
         Look this payout up in PayPal first. Recording a paid payout as not paid
         gives the shopper the money twice.

@@ -71,4 +71,45 @@ export const correctionsMigration = `
     correction_id uuid unique references corrections on delete set null,
     created_at timestamptz not null
   );
+
+  alter table payouts
+    add column destination_fingerprint text,
+    add column hold_reasons text[] not null default '{}',
+    add column is_held boolean not null default false,
+    add column delayed_at timestamptz,
+    add column failure_message text,
+    add column sender_item_id text,
+    add column batch_ordinal integer,
+    add column first_sent_at timestamptz,
+    add column is_recovered boolean not null default false,
+    add column external_transaction_id text,
+    add column provider_reason text,
+    add column provider_debug_id text;
+
+  -- PayPal knows existing payouts by their id. Their fingerprints need HMAC_SECRET, so the server adds them.
+  update payouts set sender_item_id = id, first_sent_at = case when attempt_count > 0 then created_at end;
+
+  create index on payouts (destination_fingerprint);
+  create index on payouts (user_id) where destination_fingerprint is null and destination is not null;
+  create index on payouts ((is_held or needs_staff), created_at);
+  create index on payouts (status, (is_held or needs_staff), created_at);
+  create index on payouts (sender_item_id text_pattern_ops);
+  create index on payouts (destination text_pattern_ops);
+  create index on payouts using gin ((array[external_id, external_item_id, external_transaction_id, provider_debug_id]));
+  create index users_email_prefix_idx on users (email text_pattern_ops);
+
+  create table payout_settings (
+    is_singleton boolean primary key default true check (is_singleton),
+    is_paused boolean not null,
+    hold_above_cents integer not null check (hold_above_cents >= 0)
+  );
+  insert into payout_settings (is_paused, hold_above_cents) values (false, 20000);
+
+  create table payout_reconciliations (
+    id uuid primary key default gen_random_uuid(),
+    backup_at timestamptz not null,
+    restored_at timestamptz not null,
+    unmatched_transaction_ids text[],
+    completed_at timestamptz
+  );
 `;

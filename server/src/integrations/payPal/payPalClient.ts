@@ -1,7 +1,9 @@
 import {
   formatDecimalAmount,
+  getSenderBatchId,
   isEmailDestination,
   MINUTE_MS,
+  parseAmountCents,
   SECOND_MS,
   type Clock,
   type PayoutMethod,
@@ -13,10 +15,22 @@ import axios, {
   type AxiosResponse,
 } from 'axios';
 import type {Config} from '../../config';
-import {batchResponseSchema, tokenResponseSchema} from './payPalSchemas';
-import {classifySendResponse, type SendOutcome} from './sendOutcome';
+import {
+  batchResponseSchema,
+  errorResponseSchema,
+  tokenResponseSchema,
+  transactionPageSchema,
+  type TransactionPage,
+} from './payPalSchemas';
+import {
+  classifySendResponse,
+  getErrorDetails,
+  type ErrorDetails,
+  type SendOutcome,
+} from './sendOutcome';
 
 const TOKEN_EXPIRY_MARGIN_MS = MINUTE_MS;
+const TRANSACTION_PAGE_SIZE = 500;
 
 /** Errors that occur before any byte of a request is written. */
 const CONNECT_ERROR_CODES = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN'];
@@ -30,8 +44,8 @@ type PayPalConfig = Pick<
 >;
 
 export interface PayoutOrder {
-  /** PayPal pays one id at most once in 30 days. */
-  id: string;
+  /** Determines the `sender_batch_id`, which PayPal pays at most once in 30 days. */
+  senderItemId: string;
   method: PayoutMethod;
   destination: string;
   amountCents: number;
@@ -39,26 +53,30 @@ export interface PayoutOrder {
 
 export interface PayoutItemState {
   itemId: string | null;
+  transactionId: string | null;
   /** The item's `transaction_status`, or DENIED or CANCELED for a batch that paid nothing. */
   status: string;
+  details: ErrorDetails;
+  /** The order as PayPal received it; null while the batch lists no item. */
+  order: PayoutOrder | null;
 }
 
 class TokenRequestError extends Error {}
 
 export function buildPayoutBody({
-  id,
+  senderItemId,
   method,
   destination,
   amountCents,
 }: PayoutOrder): object {
   return {
     sender_batch_header: {
-      sender_batch_id: id,
+      sender_batch_id: getSenderBatchId(senderItemId),
       email_subject: 'Your Cartpenny cash back',
     },
     items: [
       {
-        sender_item_id: id,
+        sender_item_id: senderItemId,
         amount: {
           currency: 'USD',
           value: formatDecimalAmount(amountCents).replaceAll(',', ''),
@@ -95,7 +113,7 @@ export class PayPalClient {
       const {status, data} = await this.sendAuthorizedRequest({
         method: 'POST',
         url: '/v1/payments/payouts',
-        headers: {'PayPal-Request-Id': order.id},
+        headers: {'PayPal-Request-Id': order.senderItemId},
         data: buildPayoutBody(order),
       });
       return classifySendResponse(status, data);
@@ -122,8 +140,21 @@ export class PayPalClient {
     }
     const [item] = batch.items ?? [];
     const batchStatus = batch.batch_header.batch_status;
+    const order = item?.payout_item;
+    const amountCents = order && parseAmountCents(order.amount.value);
     return {
       itemId: item?.payout_item_id ?? null,
+      transactionId: item?.transaction_id ?? null,
+      details: getErrorDetails(item?.errors ?? batch.batch_header.errors),
+      order:
+        order && amountCents
+          ? {
+              senderItemId: order.sender_item_id,
+              method: order.recipient_wallet === 'VENMO' ? 'venmo' : 'paypal',
+              destination: order.receiver,
+              amountCents,
+            }
+          : null,
       status:
         batchStatus === 'DENIED' || batchStatus === 'CANCELED'
           ? batchStatus
@@ -131,13 +162,40 @@ export class PayPalClient {
     };
   }
 
-  /** Asks for an unclaimed item's return. The item's state shows the result, since the receiver can claim it first. */
-  async cancelItem(itemId: string): Promise<void> {
-    await this.sendAuthorizedRequest({
+  /** Asks for an unclaimed item's return. Returns PayPal's refusal, if any: the receiver can claim the item first. */
+  async cancelItem(itemId: string): Promise<ErrorDetails | null> {
+    const {status, data} = await this.sendAuthorizedRequest({
       method: 'POST',
       url: `/v1/payments/payouts-item/${encodeURIComponent(itemId)}/cancel`,
       data: {},
     });
+    return status < 300
+      ? null
+      : getErrorDetails(errorResponseSchema.safeParse(data).data);
+  }
+
+  /** Reads one page of Transaction Search v1, which the PayPal app must have permission for. */
+  async searchTransactions(
+    startAt: Date,
+    endAt: Date,
+    pageNumber: number,
+  ): Promise<TransactionPage> {
+    const {status, data} = await this.sendAuthorizedRequest({
+      url: '/v1/reporting/transactions',
+      params: {
+        start_date: startAt.toISOString(),
+        end_date: endAt.toISOString(),
+        page_size: TRANSACTION_PAGE_SIZE,
+        page: pageNumber,
+      },
+    });
+    const page = transactionPageSchema.safeParse(data).data;
+    if (!page) {
+      throw new Error(
+        `PayPal transaction search returned status ${status} and ${errorResponseSchema.safeParse(data).data?.name ?? 'no page'}`,
+      );
+    }
+    return page;
   }
 
   private sendRequest(

@@ -4,16 +4,26 @@ import {
   type ErrorResponse,
 } from './payPalSchemas';
 
+/** What staff need to trace an error with PayPal. PayPal's free text is left out, since it can quote the receiver. */
+export interface ErrorDetails {
+  providerReason: string | null;
+  providerDebugId: string | null;
+}
+
 /**
  * What one attempt to create a payout established:
- * - `accepted`: PayPal has the batch, from this attempt or an earlier one. It is not yet paid.
+ * - `accepted`: PayPal has a batch with this id, from an earlier request if `isDuplicate`. It is not yet paid.
  * - `refused`: this attempt created nothing.
  * - `unknown`: this attempt may have created the batch.
  * - `duplicate`: PayPal has the batch and did not give its id.
  */
 export type SendOutcome =
-  | {kind: 'accepted'; batchId: string}
-  | {kind: 'refused' | 'unknown' | 'duplicate'; reason: string};
+  | {kind: 'accepted'; batchId: string; isDuplicate: boolean}
+  | {
+      kind: 'refused' | 'unknown' | 'duplicate';
+      reason: string;
+      details?: ErrorDetails;
+    };
 
 const INCONCLUSIVE_STATUSES = [408, 409, 429];
 const INCONCLUSIVE_ERROR_NAMES = [
@@ -21,6 +31,18 @@ const INCONCLUSIVE_ERROR_NAMES = [
   'PREVIOUS_REQUEST_IN_PROGRESS',
   'REQUEST_TIMEOUT_EXCEEDED',
 ];
+
+export function getErrorDetails(error?: ErrorResponse | null): ErrorDetails {
+  const fieldNames = error?.details
+    .flatMap(({field}) => field || [])
+    .join(', ');
+  return {
+    providerReason: error
+      ? error.name + (fieldNames && ` (${fieldNames})`)
+      : null,
+    providerDebugId: error?.debug_id ?? null,
+  };
+}
 
 function findLinkedBatchId({
   details,
@@ -47,15 +69,20 @@ export function classifySendResponse(
 ): SendOutcome {
   const batch = batchResponseSchema.safeParse(body).data;
   if (status < 300 && batch) {
-    return {kind: 'accepted', batchId: batch.batch_header.payout_batch_id};
+    return {
+      kind: 'accepted',
+      batchId: batch.batch_header.payout_batch_id,
+      isDuplicate: false,
+    };
   }
   const error = errorResponseSchema.safeParse(body).data;
   const linkedBatchId = error && findLinkedBatchId(error);
   if (linkedBatchId) {
-    return {kind: 'accepted', batchId: linkedBatchId};
+    return {kind: 'accepted', batchId: linkedBatchId, isDuplicate: true};
   }
+  const details = getErrorDetails(error);
   if (error && isDuplicateError(error)) {
-    return {kind: 'duplicate', reason: 'DUPLICATE_WITHOUT_LINK'};
+    return {kind: 'duplicate', reason: 'DUPLICATE_WITHOUT_LINK', details};
   }
   const reason = error?.name ?? `HTTP_${status}`;
   const isRefusal =
@@ -63,5 +90,5 @@ export function classifySendResponse(
     status < 500 &&
     !INCONCLUSIVE_STATUSES.includes(status) &&
     !INCONCLUSIVE_ERROR_NAMES.includes(reason);
-  return {kind: isRefusal ? 'refused' : 'unknown', reason};
+  return {kind: isRefusal ? 'refused' : 'unknown', reason, details};
 }

@@ -1,5 +1,8 @@
+import type {Reversal} from '@cartpenny/domain';
 import {sql, type Insertable, type Selectable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
+
+const MAX_RECENT_REVERSAL_COUNT = 3;
 
 export type CorrectionRow = Selectable<Tables['corrections']>;
 
@@ -25,6 +28,29 @@ export function findCorrection(
     .select('amountCents')
     .where('corrections.id', '=', correctionId)
     .executeTakeFirst();
+}
+
+/** The activity lists a reversal at its credit's date, which can be many pages back. */
+export function listRecentReversals(
+  database: Database,
+  userId: string,
+  createdAfter: Date,
+): Promise<Reversal[]> {
+  return database
+    .selectFrom('corrections')
+    .innerJoin('rewardEntries', 'rewardEntries.id', 'corrections.entryId')
+    .select([
+      sql<string>`reason`.as('reason'),
+      sql<number>`sum(amount_cents)`.as('amountCents'),
+      sql<string>`max(corrections.created_at)`.as('reversedAt'),
+    ])
+    .where('corrections.userId', '=', userId)
+    .where('kind', '=', 'reversal')
+    .where('corrections.createdAt', '>', createdAfter.toISOString())
+    .groupBy('reason')
+    .orderBy(sql`max(corrections.created_at)`, 'desc')
+    .limit(MAX_RECENT_REVERSAL_COUNT)
+    .execute();
 }
 
 /** Returns the credits that this call reversed. */
@@ -100,7 +126,7 @@ export async function sumGoodwillCents(
   return amountCents;
 }
 
-/** Removes the balance of an account that is being deleted from the liability. The caller holds the user lock. */
+/** Removes the balance of a deleted account from the liability. The caller holds the user lock. */
 export async function forfeitBalance(
   transaction: Database,
   userId: string,
@@ -110,6 +136,7 @@ export async function forfeitBalance(
     .updateTable('rewardEntries')
     .set({forfeitedAt: sql`greatest(created_at, ${now})`})
     .where('userId', '=', userId)
+    .where('forfeitedAt', 'is', null)
     .where('reversedAt', 'is', null)
     .execute();
 }

@@ -4,6 +4,7 @@ export {
   forfeitBalance,
   hasReversal,
   insertCorrection,
+  listRecentReversals,
   sumGoodwillCents,
   type CorrectionRow,
 } from './correctionRepository';

@@ -1,10 +1,11 @@
-import type {LedgerAmount} from '@cartpenny/domain';
-import {sql, type Insertable, type Selectable} from 'kysely';
+import type {LedgerAmount, RewardEntry} from '@cartpenny/domain';
+import {sql, type Insertable, type RawBuilder, type Selectable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 import {selectActivatedTitle} from '../offers';
 
 type EntryRow = Selectable<Tables['rewardEntries']> &
-  LedgerAmount & {offerTitle: string | null};
+  LedgerAmount &
+  Pick<RewardEntry, 'offerTitle' | 'goodwillReason' | 'reversalReason'>;
 
 const isReversed = sql<boolean>`reversed_at is not null`;
 
@@ -31,7 +32,7 @@ export async function reverseDebit(
 ): Promise<void> {
   await transaction
     .updateTable('rewardEntries')
-    .set({reversedAt: now})
+    .set({reversedAt: sql`greatest(created_at, ${now})`})
     .where('payoutId', '=', payoutId)
     .where('reversedAt', 'is', null)
     .execute();
@@ -59,6 +60,12 @@ export function sumLedgerAmounts(
     .execute();
 }
 
+function selectReason(
+  kind: 'goodwill' | 'reversal',
+): RawBuilder<string | null> {
+  return sql`(select reason from corrections where entry_id = reward_entries.id and kind = ${kind})`;
+}
+
 export function listEntries(
   database: Database,
   userId: string,
@@ -70,6 +77,8 @@ export function listEntries(
     .selectAll('rewardEntries')
     .select([
       selectActivatedTitle(userId, 'rewardEntries.offerId').as('offerTitle'),
+      selectReason('goodwill').as('goodwillReason'),
+      selectReason('reversal').as('reversalReason'),
       isReversed.as('isReversed'),
     ])
     .where('userId', '=', userId)

@@ -1,5 +1,10 @@
+export {listDestinationAccounts} from './destinationRepository';
+export {
+  calculateDestinationFingerprint,
+  closeRewardAccount,
+} from './destinationService';
 export {payoutJobHandlers} from './payoutJobs';
-export {erasePayoutDestinations, findPayouts} from './payoutRepository';
+export {findPayouts} from './payoutRepository';
 export {payoutHandlers} from './payoutRoutes';
 export type {PayoutTables} from './payoutTables';
 export {PAYOUT_LOG_MESSAGE} from './processingService';
@@ -8,3 +13,4 @@ export {
   reconcilePayouts,
   type LoggedPayout,
 } from './reconciliationService';
+export {holdUnsentPayouts} from './transitionService';

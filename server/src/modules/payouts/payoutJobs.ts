@@ -1,10 +1,17 @@
 import type {JobHandler} from '../../jobs/job';
-import {listOverduePayoutIds} from './payoutRepository';
+import {addMissingFingerprints} from './destinationService';
 import {
-  enqueuePayoutJob,
-  processPayout,
-  processPayoutJob,
-} from './processingService';
+  mailAdminReminderJob,
+  mailPayoutJob,
+  remindAdmins,
+} from './notificationService';
+import {listOverduePayoutIds} from './payoutRepository';
+import {processPayout} from './processingService';
+import {
+  readHistoryJob,
+  recoverPayoutsFromHistory,
+} from './reconciliationService';
+import {enqueuePayoutJob, processPayoutJob} from './transitionService';
 
 export const payoutJobHandlers: JobHandler[] = [
   processPayoutJob.createHandler((context, {payoutId}) =>
@@ -23,4 +30,16 @@ export const payoutJobHandlers: JobHandler[] = [
       }
     },
   },
+  {
+    ...readHistoryJob.createHandler(recoverPayoutsFromHistory),
+    schedule: '*/30 * * * *',
+  },
+  {
+    name: 'fingerprint_payout_destinations',
+    schedule: '* * * * *',
+    run: ({config, database}) => addMissingFingerprints(config, database),
+  },
+  {name: 'remind_payout_admins', schedule: '*/10 * * * *', run: remindAdmins},
+  mailPayoutJob.handler,
+  mailAdminReminderJob.handler,
 ];

@@ -1,4 +1,4 @@
-import type {Payout, PayoutAccount, StaffPayout} from '@cartpenny/domain';
+import type {Payout} from '@cartpenny/domain';
 import {
   sql,
   type Insertable,
@@ -12,20 +12,24 @@ export type PayoutRow = Selectable<Tables['payouts']> & Payout;
 export type NewPayout = Insertable<Tables['payouts']>;
 export type PayoutChanges = Updateable<Tables['payouts']>;
 
-const MAX_UNRESOLVED_PAYOUT_COUNT = 500;
+const isUnsent = sql<boolean>`status = 'requested' and first_sent_at is null and not needs_staff`;
 
-const isUnclaimed =
+const DERIVED_COLUMNS = [
   sql<boolean>`status = 'requested' and provider_status is not distinct from 'UNCLAIMED'`.as(
     'isUnclaimed',
-  );
+  ),
+  sql<boolean>`status = 'requested' and (needs_staff or delayed_at is not null)`.as(
+    'isDelayed',
+  ),
+];
 
-function selectPayouts(
+export function selectPayouts(
   database: Database,
 ): SelectQueryBuilder<Tables, 'payouts', PayoutRow> {
   return database
     .selectFrom('payouts')
     .selectAll('payouts')
-    .select(isUnclaimed);
+    .select(DERIVED_COLUMNS);
 }
 
 export function insertPayout(
@@ -36,7 +40,7 @@ export function insertPayout(
     .insertInto('payouts')
     .values(payout)
     .returningAll()
-    .returning(isUnclaimed)
+    .returning(DERIVED_COLUMNS)
     .executeTakeFirstOrThrow();
 }
 
@@ -50,7 +54,7 @@ export function updatePayout(
     .set(changes)
     .where('id', '=', payoutId)
     .returningAll()
-    .returning(isUnclaimed)
+    .returning(DERIVED_COLUMNS)
     .executeTakeFirstOrThrow();
 }
 
@@ -96,83 +100,97 @@ export async function listOverduePayoutIds(
   return rows.map(({id}) => id);
 }
 
-/** Hands to staff every unsettled payout that has no PayPal batch id to poll. */
-export function assignUnconfirmedPayouts(
+/** Stands in for the user lock of a deleted account. */
+export async function lockUserPayouts(
   transaction: Database,
+  userId: string,
+): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`payouts:${userId}`}, 0))`.execute(
+    transaction,
+  );
+}
+
+/** Lists the user's unsettled payouts that PayPal cannot have. */
+export function listUnsentPayouts(
+  database: Database,
+  userId: string,
+): Promise<PayoutRow[]> {
+  return selectPayouts(database)
+    .where('userId', '=', userId)
+    .where(isUnsent)
+    .execute();
+}
+
+/** Skips a payout that is locked, since its worker decides on its next attempt. */
+export function markUnsentPayoutsDue(
+  transaction: Database,
+  now: Date,
+  userId?: string,
 ): Promise<{id: string}[]> {
   return transaction
     .updateTable('payouts')
-    .set({
-      needsStaff: true,
-      nextAttemptAt: null,
-      attemptCount: sql`attempt_count + 1`,
-      providerStatus: 'DATABASE_RESTORED',
-    })
-    .where('status', '=', 'requested')
-    .where('externalId', 'is', null)
+    .set({nextAttemptAt: now})
+    .where(
+      'id',
+      'in',
+      transaction
+        .selectFrom('payouts')
+        .select('id')
+        .where(isUnsent)
+        .where('nextAttemptAt', '>', now.toISOString())
+        .$if(userId !== undefined, query => query.where('userId', '=', userId!))
+        .forNoKeyUpdate()
+        .skipLocked(),
+    )
     .returning('id')
     .execute();
 }
 
-export function listUnresolvedPayouts(
-  database: Database,
-): Promise<StaffPayout[]> {
-  return selectPayouts(database)
-    .leftJoin('users', 'users.id', 'payouts.userId')
-    .select('users.email as userEmail')
-    .where('status', '=', 'requested')
-    .orderBy('needsStaff', 'desc')
-    .orderBy('payouts.createdAt')
-    .limit(MAX_UNRESOLVED_PAYOUT_COUNT)
-    .execute();
+/** Returns null while it is unknown whether PayPal has the user's latest ordinal. */
+export async function findNextBatchOrdinal(
+  transaction: Database,
+  userId: string,
+): Promise<number | null> {
+  const {batchOrdinal, isUnconfirmed} = await transaction
+    .selectFrom('payouts')
+    .select([
+      sql<number>`coalesce(max(batch_ordinal), 0) + 1`.as('batchOrdinal'),
+      sql<
+        boolean | null
+      >`bool_or(status = 'requested' and num_nonnulls(external_id, external_transaction_id) = 0)`.as(
+        'isUnconfirmed',
+      ),
+    ])
+    .where('userId', '=', userId)
+    .where('batchOrdinal', 'is not', null)
+    .executeTakeFirstOrThrow();
+  return isUnconfirmed ? null : batchOrdinal;
 }
 
-/** Erases the destinations of a deleted account's final payouts. One in progress keeps its own until it settles. */
-export async function erasePayoutDestinations(
+export async function sumRequestedCents(
+  database: Database,
+  userId: string,
+  createdAfter: Date,
+): Promise<number> {
+  const {requestedCents} = await database
+    .selectFrom('payouts')
+    .select(sql<number>`coalesce(sum(amount_cents), 0)`.as('requestedCents'))
+    .where('userId', '=', userId)
+    .where('status', '<>', 'failed')
+    .where('createdAt', '>', createdAfter.toISOString())
+    .executeTakeFirstOrThrow();
+  return requestedCents;
+}
+
+/** Erases the personal data of a deleted account's final payouts. One in progress keeps its own until it settles. */
+export async function anonymizeFinalPayouts(
   transaction: Database,
   userId: string,
 ): Promise<void> {
   await transaction
     .updateTable('payouts')
-    .set({destination: null})
+    .set({destination: null, failureMessage: null})
     .where('userId', '=', userId)
     .where('status', '<>', 'requested')
-    .execute();
-}
-
-export async function findPayoutAccount(
-  database: Database,
-  userId: string,
-): Promise<PayoutAccount | null> {
-  return (
-    (await database
-      .selectFrom('payoutAccounts')
-      .select(['method', 'destination'])
-      .where('userId', '=', userId)
-      .executeTakeFirst()) ?? null
-  );
-}
-
-export async function savePayoutAccount(
-  database: Database,
-  userId: string,
-  {method, destination}: PayoutAccount,
-): Promise<void> {
-  await database
-    .insertInto('payoutAccounts')
-    .values({userId, method, destination})
-    .onConflict(conflict =>
-      conflict.column('userId').doUpdateSet({method, destination}),
-    )
-    .execute();
-}
-
-export async function deletePayoutAccount(
-  database: Database,
-  userId: string,
-): Promise<void> {
-  await database
-    .deleteFrom('payoutAccounts')
-    .where('userId', '=', userId)
     .execute();
 }

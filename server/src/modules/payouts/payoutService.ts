@@ -1,26 +1,39 @@
 import {
   ApiError,
   createNotFoundError,
+  DAY_MS,
   findPayoutAmountRefusal,
   MAX_PAYOUT_CENTS,
   MIN_PAYOUT_CENTS,
   type Payout,
   type PayoutAccount,
+  type PayoutHoldReason,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {assertCashBackRegion, lockUser} from '../auth';
-import {getBalance, insertEntry} from '../ledger';
+import {getBalance} from '../ledger';
+import {assertNotSuspended} from '../suspensions';
+import {isDestinationShared} from './destinationRepository';
+import {
+  addMissingFingerprints,
+  calculateDestinationFingerprint,
+} from './destinationService';
 import {
   findPayoutByKey,
   findPayouts,
-  insertPayout,
-  savePayoutAccount,
+  sumRequestedCents,
   updatePayout,
-  type NewPayout,
+  type PayoutRow,
 } from './payoutRepository';
-import {enqueuePayoutJob} from './processingService';
-import {withLockedPayout} from './settlementService';
+import {getHoldTransition, getWaitingTransition} from './payoutTransitions';
+import {getPayoutSettings} from './settingsRepository';
+import {
+  applyTransition,
+  enqueuePayoutJob,
+  insertPayoutWithDebit,
+  withLockedPayout,
+} from './transitionService';
 
 interface PayoutRequest extends PayoutAccount {
   amountCents: number;
@@ -41,29 +54,33 @@ function assertSameRequest(payout: Payout, request: PayoutRequest): void {
   }
 }
 
-export async function insertPayoutWithDebit(
+/** The amount is that of the past 24 hours, this payout included, so that splitting a cash-out avoids no hold. */
+async function listHoldReasons(
   transaction: Database,
-  newPayout: Omit<NewPayout, 'status'>,
-): Promise<Payout> {
-  const payout = await insertPayout(transaction, {
-    ...newPayout,
-    status: 'requested',
-  });
-  await insertEntry(transaction, {
-    userId: payout.userId,
-    amountCents: -payout.amountCents,
-    payoutId: payout.id,
-    createdAt: payout.createdAt,
-  });
-  return payout;
+  {userId, destinationFingerprint}: PayoutRow,
+  now: Date,
+): Promise<PayoutHoldReason[]> {
+  const reasons: PayoutHoldReason[] = [];
+  if (await isDestinationShared(transaction, userId, destinationFingerprint!)) {
+    reasons.push('shared_destination');
+  }
+  const {holdAboveCents} = await getPayoutSettings(transaction);
+  const periodStart = new Date(now.getTime() - DAY_MS);
+  if (
+    (await sumRequestedCents(transaction, userId, periodStart)) > holdAboveCents
+  ) {
+    reasons.push('over_amount');
+  }
+  return reasons;
 }
 
-/** Commits the payout, its debit and its job together. The user lock keeps concurrent requests within the balance. */
-export function requestPayout(
-  {database, clock}: ServerContext,
+/** Commits the payout, its debit and its job or hold together. The user lock keeps concurrent requests within the balance. */
+export async function requestPayout(
+  {database, clock, config}: ServerContext,
   userId: string,
   request: PayoutRequest,
 ): Promise<Payout> {
+  await addMissingFingerprints(config, database);
   return database.transaction().execute(async transaction => {
     const user = await lockUser(transaction, userId);
     if (!user) {
@@ -79,6 +96,7 @@ export function requestPayout(
       return existingPayout;
     }
     assertCashBackRegion(user);
+    await assertNotSuspended(transaction, user);
 
     const now = clock.now();
     const {amountCents} = request;
@@ -92,15 +110,28 @@ export function requestPayout(
         {availableCents},
       );
     }
-    const payout = await insertPayoutWithDebit(transaction, {
-      ...request,
-      userId,
-      nextAttemptAt: now,
-      createdAt: now,
-    });
-    await savePayoutAccount(transaction, userId, request);
-    await enqueuePayoutJob(transaction, payout.id);
-    return payout;
+    const payout = await insertPayoutWithDebit(
+      transaction,
+      {
+        ...request,
+        userId,
+        destinationFingerprint: calculateDestinationFingerprint(
+          config,
+          request.destination,
+        ),
+        createdAt: now,
+      },
+      now,
+    );
+    const holdReasons = await listHoldReasons(transaction, payout, now);
+    return applyTransition(
+      transaction,
+      payout,
+      holdReasons.length > 0
+        ? getHoldTransition(payout, holdReasons)
+        : getWaitingTransition(0),
+      now,
+    );
   });
 }
 
@@ -123,28 +154,24 @@ export async function cancelPayout(
   payoutId: string,
 ): Promise<Payout> {
   await getOwnPayout(context, userId, payoutId);
-  return withLockedPayout(
-    context.database,
-    payoutId,
-    async (transaction, payout) => {
-      if (payout.isCancelRequested) {
-        return payout;
-      }
-      if (!payout.isUnclaimed) {
-        throw new ApiError(
-          409,
-          'payout_not_cancelable',
-          `payout ${payoutId} is not unclaimed`,
-        );
-      }
-      await enqueuePayoutJob(transaction, payoutId);
-      return updatePayout(transaction, payoutId, {
-        isCancelRequested: true,
-        needsStaff: false,
-        nextAttemptAt: context.clock.now(),
-        // Supersedes a poll in progress, whose result would otherwise postpone the cancellation.
-        attemptCount: payout.attemptCount + 1,
-      });
-    },
-  );
+  return withLockedPayout(context, payoutId, async (transaction, payout) => {
+    if (payout.isCancelRequested) {
+      return payout;
+    }
+    if (!payout.isUnclaimed) {
+      throw new ApiError(
+        409,
+        'payout_not_cancelable',
+        `payout ${payoutId} is not unclaimed`,
+      );
+    }
+    await enqueuePayoutJob(transaction, payoutId);
+    return updatePayout(transaction, payoutId, {
+      isCancelRequested: true,
+      needsStaff: false,
+      nextAttemptAt: context.clock.now(),
+      // Supersedes a poll in progress, whose result would otherwise postpone the cancellation.
+      attemptCount: payout.attemptCount + 1,
+    });
+  });
 }

@@ -1,9 +1,20 @@
-import {DAY_MS, HOUR_MS, SECOND_MS, type Payout} from '@cartpenny/domain';
+import {
+  DAY_MS,
+  HOUR_MS,
+  SECOND_MS,
+  type Payout,
+  type PayoutHoldReason,
+} from '@cartpenny/domain';
+import {union} from 'es-toolkit';
 import type {PayoutItemState} from '../../integrations/payPal/payPalClient';
-import type {SendOutcome} from '../../integrations/payPal/sendOutcome';
+import {
+  getErrorDetails,
+  type SendOutcome,
+} from '../../integrations/payPal/sendOutcome';
 import type {PayoutChanges, PayoutRow} from './payoutRepository';
 
-/** Far inside the 30 days for which PayPal remembers a `sender_batch_id`. */
+/** How long PayPal remembers a `sender_batch_id`. */
+export const BATCH_ID_RETENTION_MS = 30 * DAY_MS;
 export const RESEND_PERIOD_MS = 3 * DAY_MS;
 /** PayPal returns an unclaimed item after 30 days. */
 const POLL_PERIOD_MS = 40 * DAY_MS;
@@ -21,7 +32,7 @@ const UNPAID_STATUSES = [
   'CANCELED',
 ];
 
-/** The result of one attempt. A `requested` payout with no further attempt goes to staff. */
+/** A change of state. A `requested` payout that has no further attempt and is not held goes to staff. */
 export interface PayoutTransition {
   status: Payout['status'];
   changes: PayoutChanges;
@@ -37,28 +48,54 @@ function calculateBackoffMs(attemptCount: number): number {
   );
 }
 
+export function getFinalTransition(
+  status: 'sent' | 'failed',
+  changes: PayoutChanges = {},
+): PayoutTransition {
+  return {status, changes, nextAttemptDelayMs: null};
+}
+
+export function getWaitingTransition(
+  nextAttemptDelayMs: number | null,
+  changes: PayoutChanges = {},
+): PayoutTransition {
+  return {status: 'requested', changes, nextAttemptDelayMs};
+}
+
+export function getHoldTransition(
+  {holdReasons}: Pick<PayoutRow, 'holdReasons'>,
+  addedReasons: PayoutHoldReason[],
+): PayoutTransition {
+  return getWaitingTransition(null, {
+    isHeld: true,
+    holdReasons: union(holdReasons, addedReasons),
+  });
+}
+
 export function getSendTransition(
   {attemptCount}: AttemptedPayout,
   outcome: SendOutcome,
+  isFirstSend: boolean,
 ): PayoutTransition {
   if (outcome.kind === 'accepted') {
-    return {
-      status: 'requested',
-      changes: {externalId: outcome.batchId, providerStatus: 'PENDING'},
-      nextAttemptDelayMs: 0,
-    };
+    return getWaitingTransition(0, {
+      ...getErrorDetails(null),
+      externalId: outcome.batchId,
+      providerStatus: 'PENDING',
+    });
   }
-  const changes = {providerStatus: outcome.reason};
-  // Only an unknown outcome leads to a second attempt, and refusing that one does not show that the first failed.
-  if (outcome.kind === 'refused' && attemptCount === 1) {
-    return {status: 'failed', changes, nextAttemptDelayMs: null};
-  }
-  return {
-    status: 'requested',
-    changes,
-    nextAttemptDelayMs:
-      outcome.kind === 'duplicate' ? null : calculateBackoffMs(attemptCount),
+  const changes = {
+    ...(outcome.details ?? getErrorDetails(null)),
+    providerStatus: outcome.reason,
   };
+  // Only an unknown outcome leads to a second send, and refusing that one does not show that the first failed.
+  if (outcome.kind === 'refused' && isFirstSend) {
+    return getFinalTransition('failed', changes);
+  }
+  return getWaitingTransition(
+    outcome.kind === 'duplicate' ? null : calculateBackoffMs(attemptCount),
+    changes,
+  );
 }
 
 /** `item` is null if PayPal could not be read. */
@@ -68,7 +105,12 @@ export function getPollTransition(
   ageMs: number,
 ): PayoutTransition {
   const changes = item
-    ? {providerStatus: item.status, externalItemId: item.itemId}
+    ? {
+        ...item.details,
+        providerStatus: item.status,
+        externalItemId: item.itemId,
+        externalTransactionId: item.transactionId,
+      }
     : {};
   if (item && UNPAID_STATUSES.includes(item.status)) {
     return {status: 'failed', changes, nextAttemptDelayMs: null};

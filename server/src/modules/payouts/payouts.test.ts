@@ -1,4 +1,4 @@
-import {DAY_MS, HOUR_MS} from '@cartpenny/domain';
+import {DAY_MS, getSenderBatchId, HOUR_MS} from '@cartpenny/domain';
 import {randomUUID} from 'node:crypto';
 import {
   createTestCredit,
@@ -8,12 +8,14 @@ import {
 import {startHttpServer} from '../../http/startHttpServer';
 import {PayPalClient} from '../../integrations/payPal/payPalClient';
 import {expectValidLedger} from '../ledger/testing/expectValidLedger';
+import {mailPayoutJob} from './notificationService';
 import {RESEND_PERIOD_MS} from './payoutTransitions';
 import {processPayout} from './processingService';
 import {requestTestPayout} from './testing/requestTestPayout';
 
 let server;
 let user;
+let admin;
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -22,6 +24,7 @@ afterAll(() => server.stop());
 beforeEach(async () => {
   server.payPal.outcome = 'success';
   user = await createTestUser(server);
+  admin = await createTestUser(server, {role: 'admin'});
   await createTestCredit(server, user, 800);
 });
 afterEach(() => expectValidLedger(server));
@@ -52,7 +55,20 @@ async function readOutcome({id: payoutId}) {
 }
 
 const findBatch = payout =>
-  server.payPal.batches.find(({senderBatchId}) => senderBatchId === payout.id);
+  server.payPal.batches.find(({item}) =>
+    item.sender_item_id.endsWith(payout.id.slice(0, 8)),
+  );
+
+const listMailSubjects = () =>
+  server.mailbox
+    .listMessages(user.email)
+    .map(({subject}) => subject)
+    .filter(subject => subject.startsWith('Cash out'));
+
+const listNotificationTitles = async () =>
+  (await user.api.notifications.readFeed({query: {}})).messages.map(
+    ({title}) => title,
+  );
 
 const PAID = {status: 'sent', availableCents: 300, paidCents: 500};
 const RESTORED = {status: 'failed', availableCents: 800, paidCents: 0};
@@ -124,6 +140,10 @@ test('Venmo is sent as a wallet, and the account is remembered', async () => {
   const payout = await requestTestPayout(user, 123_405, {
     method: 'venmo',
     destination: '1 (312) 555-0142',
+  });
+  await admin.api.payouts.releasePayout({
+    params: {payoutId: payout.id},
+    body: {holdReasons: ['over_amount']},
   });
   await server.runJobs();
   expect(findBatch(payout).item).toMatchObject({
@@ -232,7 +252,6 @@ test('staff can settle a payout only after resending stops, and only once', asyn
   const payout = await requestTestPayout(user, 500);
   server.payPal.outcome = 'pay_and_lose_reply';
   await processPayout(server.context, payout.id);
-  const admin = await createTestUser(server, {role: 'admin'});
   const settlePayout = (staff, status) =>
     staff.api.payouts.settlePayout({
       params: {payoutId: payout.id},
@@ -244,7 +263,7 @@ test('staff can settle a payout only after resending stops, and only once', asyn
 
   await runJobsAfter(RESEND_PERIOD_MS + HOUR_MS);
   expect(
-    (await admin.api.payouts.listUnresolvedPayouts()).payouts,
+    (await admin.api.payouts.searchPayouts({query: {}})).payouts,
   ).toMatchObject([{id: payout.id, needsStaff: true, userEmail: user.email}]);
   await expect(
     settlePayout(
@@ -268,3 +287,114 @@ test('staff can settle a payout only after resending stops, and only once', asyn
     {staffUserId: admin.id, action: 'payout.settle', details: {status: 'sent'}},
   ]);
 });
+
+test('a canceled cash-out to a mistyped address links nothing and changes no linked account', async () => {
+  async function cashOutAndCancel() {
+    const {id} = await requestTestPayout(user, 500, {
+      destination: `unregistered-${user.email}`,
+    });
+    await server.runJobs();
+    await user.api.payouts.cancelPayout({params: {payoutId: id}});
+    await server.runJobs();
+    return (await user.api.payouts.getAccount()).account;
+  }
+  expect(await cashOutAndCancel()).toBeNull();
+  const body = {method: 'paypal', destination: user.email};
+  await user.api.payouts.linkAccount({body});
+  expect(await cashOutAndCancel()).toEqual(body);
+});
+
+test('a payout with no answer from PayPal becomes delayed, and its user is told once', async () => {
+  const payout = await requestTestPayout(user, 500);
+  const params = {payoutId: payout.id};
+  server.payPal.outcome = 'pay_and_lose_reply';
+  await processPayout(server.context, payout.id);
+  expect((await user.api.payouts.getPayout({params})).isDelayed).toBe(false);
+
+  for (const durationMs of [2 * HOUR_MS, 4 * DAY_MS]) {
+    await runJobsAfter(durationMs, 'refuse');
+    expect((await user.api.payouts.getPayout({params})).isDelayed).toBe(true);
+    expect(await listNotificationTitles()).toEqual(['Cash out delayed']);
+  }
+  await admin.api.payouts.settlePayout({
+    params,
+    body: {status: 'sent', reference: 'CASE-2'},
+  });
+  await server.runJobs();
+  expect(listMailSubjects()).toEqual([
+    'Cash out sent: $5.00',
+    'Cash out delayed: $5.00',
+  ]);
+});
+
+test.each([
+  ['success', 'sent'],
+  ['item_failed', 'failed'],
+])(
+  'outcome %s is e-mailed once, even if its job runs again',
+  async (outcome, event) => {
+    const {id: payoutId} = await requestTestPayout(user, 500);
+    await runJobsAfter(0, outcome);
+    await mailPayoutJob.enqueue(server.database, {event, payoutId});
+    await runJobsAfter(8 * DAY_MS);
+    expect(listMailSubjects()).toEqual([`Cash out ${event}: $5.00`]);
+  },
+);
+
+test('a mail that is sent again after a failure keeps its Message-ID', async () => {
+  const {id: payoutId} = await requestTestPayout(user, 500);
+  const sendMail = jest.fn().mockRejectedValueOnce(new Error('reply lost'));
+  const runMailJob = () =>
+    mailPayoutJob.handler.run(
+      {...server.context, mailer: {sendMail}},
+      {payoutId, event: 'requested'},
+    );
+  await expect(runMailJob()).rejects.toThrow('reply lost');
+  await runMailJob();
+  const [firstId, secondId] = sendMail.mock.calls.map(
+    ([, messageId]) => messageId,
+  );
+  expect(firstId).toMatch(/^[\da-f]{64}$/);
+  expect(secondId).toBe(firstId);
+});
+
+test.each([
+  ['refuse', 'INSUFFICIENT_FUNDS'],
+  ['item_failed', 'RECEIVER_ACCOUNT_INVALID'],
+])(
+  "staff find a payout with outcome %s by each id and address, with PayPal's reason",
+  async (outcome, providerReason) => {
+    const destination = `wallet.${user.email}`;
+    const {id: payoutId} = await requestTestPayout(user, 500, {destination});
+    await runJobsAfter(0, outcome);
+    const payout = await admin.api.payouts.getStaffPayout({params: {payoutId}});
+    expect(payout).toMatchObject({
+      providerReason,
+      providerDebugId: expect.any(String),
+    });
+    const searchPayoutIds = async (search, filter = 'all') =>
+      (
+        await admin.api.payouts.searchPayouts({query: {search, filter}})
+      ).payouts.map(({id}) => id);
+
+    for (const search of [
+      payoutId,
+      user.id,
+      ` ${user.email.toUpperCase()} `,
+      destination.slice(0, -4),
+      destination.replace('@', '+tag@'),
+      getSenderBatchId(payout.senderItemId),
+      payout.externalId,
+      payout.externalItemId,
+      payout.externalTransactionId,
+      payout.providerDebugId,
+    ].filter(Boolean)) {
+      expect([search, await searchPayoutIds(search)]).toEqual([
+        search,
+        [payoutId],
+      ]);
+    }
+    expect(await searchPayoutIds(payoutId, 'sent')).toEqual([]);
+    expect(await searchPayoutIds('%')).toEqual([]);
+  },
+);

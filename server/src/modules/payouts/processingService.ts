@@ -1,66 +1,67 @@
 import {SECOND_MS} from '@cartpenny/domain';
+import {pick} from 'es-toolkit';
 import type {ServerContext} from '../../context';
-import type {Database} from '../../database/schema';
 import type {PayoutItemState} from '../../integrations/payPal/payPalClient';
-import {defineJob} from '../../jobs/job';
 import {updatePayout, type PayoutRow} from './payoutRepository';
 import {
   getPollTransition,
   getSendTransition,
+  getWaitingTransition,
   RESEND_PERIOD_MS,
   type PayoutTransition,
 } from './payoutTransitions';
-import {settlePayout, withLockedPayout} from './settlementService';
+import {recoverPayout} from './recoveryService';
+import {prepareSend} from './sendPreparationService';
+import {
+  applyTransition,
+  enqueuePayoutJob,
+  withLockedPayout,
+} from './transitionService';
 
-/** A cancellation and a read, each of which can renew its token and repeat. */
+/** A send or a cancellation, and a read, each of which can renew its token and repeat. */
 const MAX_REQUESTS_PER_ATTEMPT = 8;
 
-/** `reconcile-payouts` reads these lines: after a restore, only they link a lost payout to its user. */
+/** `reconcile-payouts` can read these lines where PayPal's transaction history is not available. */
 export const PAYOUT_LOG_MESSAGE = 'sending payout';
 
-export const processPayoutJob = defineJob<{payoutId: string}>(
-  'process_payout',
-  {priority: -1},
-);
-
-export function enqueuePayoutJob(
-  transaction: Database,
-  payoutId: string,
-  delayMs: number = 0,
-): Promise<void> {
-  return processPayoutJob.enqueue(
-    transaction,
-    {payoutId},
-    {key: payoutId, delayMs},
-  );
-}
+type Attempt = PayoutRow & {isFirstSend: boolean};
 
 /**
  * Commits the attempt and its lease before PayPal is called, so that a crash
  * counts as an unknown outcome. Returns null if no attempt is due.
  */
 function beginAttempt(
-  {database, clock, config}: ServerContext,
+  context: ServerContext,
   payoutId: string,
-): Promise<PayoutRow | null> {
-  return withLockedPayout(database, payoutId, async (transaction, payout) => {
+): Promise<Attempt | null> {
+  return withLockedPayout(context, payoutId, async (transaction, payout) => {
     if (payout.nextAttemptAt === null) {
       return null;
     }
-    const nowMs = clock.now().getTime();
-    const remainingMs = Date.parse(payout.nextAttemptAt) - nowMs;
+    const now = context.clock.now();
+    const remainingMs = Date.parse(payout.nextAttemptAt) - now.getTime();
     if (remainingMs > 0) {
       await enqueuePayoutJob(transaction, payoutId, remainingMs);
       return null;
     }
+    const preparation =
+      payout.externalId === null
+        ? await prepareSend(transaction, payout, now)
+        : {changes: {}};
+    if ('transition' in preparation) {
+      await applyTransition(transaction, payout, preparation.transition, now);
+      return null;
+    }
     const leaseMs =
-      MAX_REQUESTS_PER_ATTEMPT * config.PAYPAL_TIMEOUT_MS + SECOND_MS;
+      MAX_REQUESTS_PER_ATTEMPT * context.config.PAYPAL_TIMEOUT_MS + SECOND_MS;
     // This job resumes the payout if the worker dies. Finishing the attempt replaces it.
     await enqueuePayoutJob(transaction, payoutId, leaseMs);
-    return updatePayout(transaction, payoutId, {
+    const attempt = await updatePayout(transaction, payoutId, {
+      ...preparation.changes,
       attemptCount: payout.attemptCount + 1,
-      nextAttemptAt: new Date(nowMs + leaseMs),
+      nextAttemptAt: new Date(now.getTime() + leaseMs),
     });
+    return {...attempt, isFirstSend: payout.firstSentAt === null};
   });
 }
 
@@ -75,7 +76,13 @@ async function readItemState(
       payout.isUnclaimed &&
       payout.externalItemId
     ) {
-      await payPal.cancelItem(payout.externalItemId);
+      const refusal = await payPal.cancelItem(payout.externalItemId);
+      if (refusal) {
+        logger.warn(
+          {payoutId: payout.id, ...refusal},
+          'PayPal refused to cancel payout',
+        );
+      }
     }
     return await payPal.getItemState(batchId);
   } catch (error) {
@@ -84,68 +91,82 @@ async function readItemState(
   }
 }
 
+/** PayPal already has the attempt's batch id: from an earlier attempt, or from a payout that a restore lost. */
+async function resolveDuplicateBatch(
+  context: ServerContext,
+  attempt: Attempt,
+  batchId: string,
+): Promise<PayoutTransition> {
+  const item = await readItemState(context, attempt, batchId);
+  const transition = getPollTransition(attempt, item, 0);
+  transition.changes.externalId = batchId;
+  const order = item?.order;
+  if (
+    order
+      ? order.senderItemId === attempt.senderItemId
+      : transition.status === 'failed'
+  ) {
+    return transition;
+  }
+  if (order) {
+    // This also supersedes the attempt, and its payout starts again with the next ordinal.
+    await recoverPayout(context, order, transition);
+  }
+  return getSendTransition(
+    attempt,
+    {kind: 'unknown', reason: 'DUPLICATE_NOT_IDENTIFIED'},
+    false,
+  );
+}
+
 async function runAttempt(
   context: ServerContext,
-  payout: PayoutRow,
+  attempt: Attempt,
 ): Promise<PayoutTransition> {
-  const ageMs = context.clock.now().getTime() - Date.parse(payout.createdAt);
-  if (payout.externalId !== null) {
+  const {clock, logger, payPal} = context;
+  const {id: payoutId, externalId, destination, senderItemId} = attempt;
+  const ageMs =
+    clock.now().getTime() -
+    Date.parse(attempt.firstSentAt ?? attempt.createdAt);
+  if (externalId !== null) {
     return getPollTransition(
-      payout,
-      await readItemState(context, payout, payout.externalId),
+      attempt,
+      await readItemState(context, attempt, externalId),
       ageMs,
     );
   }
   if (
-    payout.destination === null ||
-    (payout.attemptCount > 1 && ageMs > RESEND_PERIOD_MS)
+    destination === null ||
+    senderItemId === null ||
+    ageMs > RESEND_PERIOD_MS
   ) {
-    return {status: 'requested', changes: {}, nextAttemptDelayMs: null};
+    return getWaitingTransition(null);
   }
-  const {id, userId, idempotencyKey, method, amountCents, createdAt} = payout;
-  context.logger.info(
-    {payoutId: id, userId, idempotencyKey, method, amountCents, createdAt},
+  logger.info(
+    {
+      payoutId,
+      ...pick(attempt, [
+        'userId',
+        'idempotencyKey',
+        'senderItemId',
+        'method',
+        'amountCents',
+        'createdAt',
+      ]),
+    },
     PAYOUT_LOG_MESSAGE,
   );
-  const outcome = await context.payPal.sendPayout({
-    ...payout,
-    destination: payout.destination,
+  const outcome = await payPal.sendPayout({
+    ...attempt,
+    destination,
+    senderItemId,
   });
   if (outcome.kind !== 'accepted') {
-    context.logger.warn(
-      {payoutId: payout.id, ...outcome},
-      'PayPal did not confirm payout',
-    );
+    logger.warn({payoutId, ...outcome}, 'PayPal did not confirm payout');
+  } else if (outcome.isDuplicate && attempt.batchOrdinal !== null) {
+    return resolveDuplicateBatch(context, attempt, outcome.batchId);
   }
-  return getSendTransition(payout, outcome);
-}
-
-function finishAttempt(
-  {database, clock}: ServerContext,
-  attempt: PayoutRow,
-  {status, changes, nextAttemptDelayMs}: PayoutTransition,
-): Promise<void> {
-  return withLockedPayout(database, attempt.id, async (transaction, payout) => {
-    if (payout.attemptCount !== attempt.attemptCount) {
-      // The lease expired and another attempt began, so this result may be outdated.
-      return;
-    }
-    const now = clock.now();
-    await updatePayout(transaction, payout.id, {
-      ...changes,
-      needsStaff: status === 'requested' && nextAttemptDelayMs === null,
-      nextAttemptAt:
-        nextAttemptDelayMs === null
-          ? null
-          : new Date(now.getTime() + nextAttemptDelayMs),
-    });
-    if (status !== 'requested' && status !== payout.status) {
-      await settlePayout(transaction, payout, status, now);
-    }
-    if (nextAttemptDelayMs !== null) {
-      await enqueuePayoutJob(transaction, payout.id, nextAttemptDelayMs);
-    }
-  });
+  return getSendTransition(attempt, outcome, attempt.isFirstSend);
 }
 
 /** Advances a payout by one exchange with PayPal. No transaction is open during the exchange. */
@@ -154,7 +175,19 @@ export async function processPayout(
   payoutId: string,
 ): Promise<void> {
   const attempt = await beginAttempt(context, payoutId);
-  if (attempt) {
-    await finishAttempt(context, attempt, await runAttempt(context, attempt));
+  if (!attempt) {
+    return;
   }
+  const transition = await runAttempt(context, attempt);
+  await withLockedPayout(context, payoutId, async (transaction, payout) => {
+    // If the lease expired or the attempt was superseded, its result may be outdated.
+    if (payout.attemptCount === attempt.attemptCount) {
+      await applyTransition(
+        transaction,
+        payout,
+        transition,
+        context.clock.now(),
+      );
+    }
+  });
 }

@@ -1,4 +1,5 @@
 import {
+  ApiError,
   formatCents,
   formatDecimalAmount,
   formatPayoutDestination,
@@ -8,8 +9,10 @@ import {
 } from '@cartpenny/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {Card} from '@rneui/themed';
-import {useEffect, type ReactElement} from 'react';
+import {clamp} from 'es-toolkit/math/clamp';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
+import {View} from 'react-native';
 import AppButton from '../../../components/AppButton';
 import FormField from '../../../components/FormField';
 import Notice from '../../../components/Notice';
@@ -24,10 +27,19 @@ import {useBackConfirmation} from '../../../hooks/useDiscardConfirmation';
 import type {StackScreenProps} from '../../../navigation/types';
 import type {RewardOverview} from '../../../services/rewards/RewardService';
 import {describeError, describeErrorCode} from '../../../utils/errorMessages';
+import SuspensionCard from '../SuspensionCard';
 import UnsupportedRegionView from '../UnsupportedRegionView';
+import ConfirmedPayoutNotice from './ConfirmedPayoutNotice';
 import PayoutAccountFields from './PayoutAccountFields';
 import {createCashOutSchema, getAccountFormValues} from './payoutForm';
 import RewardOverviewGate from './RewardOverviewGate';
+
+const UNKNOWN_OUTCOME_MESSAGE =
+  "We can't tell yet if this went through. Trying again won't send it twice.";
+
+function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.status >= 400 && error.status < 500;
+}
 
 interface CashOutFormProps {
   overview: RewardOverview;
@@ -42,9 +54,12 @@ function CashOutForm({
   onRequested,
 }: CashOutFormProps): ReactElement {
   const {requestConfirmation} = useDialogs();
-  const requestPayout = useAppStore('rewards', state => state.requestPayout);
+  const {requestPayout, confirmedPayout, dismissConfirmedPayout} = useAppStore(
+    'rewards',
+    state => state,
+  );
   const defaultAmount = formatDecimalAmount(
-    Math.min(availableCents, MAX_PAYOUT_CENTS),
+    clamp(availableCents, 0, MAX_PAYOUT_CENTS),
   );
   const form = useForm({
     resolver: zodResolver(createCashOutSchema(availableCents)),
@@ -56,7 +71,22 @@ function CashOutForm({
   });
   const {errors, dirtyFields, isDirty, isSubmitting, submitCount} =
     form.formState;
-  useBackConfirmation(isDirty && !isSubmitting);
+
+  // A payout that a refresh finds while the form is open replaces the form, where a retry would now pay again.
+  const [initialConfirmedPayout] = useState(confirmedPayout);
+  const foundPayoutId =
+    confirmedPayout === initialConfirmedPayout
+      ? undefined
+      : confirmedPayout?.id;
+  const isResolvedRef = useRef(false);
+  useBackConfirmation(isDirty && !isSubmitting && !foundPayoutId);
+  useEffect(() => {
+    if (foundPayoutId && !isResolvedRef.current) {
+      isResolvedRef.current = true;
+      onRequested(foundPayoutId);
+      dismissConfirmedPayout();
+    }
+  }, [foundPayoutId, onRequested, dismissConfirmedPayout]);
 
   // The form opens on the cached balance. The amount follows a refresh until it is edited or submitted, since a retry must repeat it.
   const {resetField} = form;
@@ -74,11 +104,16 @@ function CashOutForm({
       message: `To this ${PAYOUT_METHOD_LABELS[input.method]} account:\n${formatPayoutDestination(input.destination)}\n\nCheck that it's yours. Money sent to someone else can't be recovered.`,
       confirmLabel: 'Confirm',
     });
-    if (isConfirmed) {
+    if (isConfirmed && !isResolvedRef.current) {
       await requestPayout(input).then(
         payout => onRequested(payout.id),
         (error: unknown) =>
-          form.setError('root', {message: describeError(error)}),
+          form.setError(
+            'root',
+            isRefusal(error)
+              ? {message: describeError(error)}
+              : {type: 'unknown_outcome'},
+          ),
       );
     }
   });
@@ -87,6 +122,7 @@ function CashOutForm({
     <FormProvider {...form}>
       <OfflineBanner message="Reconnect to cash out." />
       <ScrollContent>
+        <ConfirmedPayoutNotice />
         <Card>
           <SummaryFigures
             figures={[
@@ -112,6 +148,11 @@ function CashOutForm({
         </Card>
       </ScrollContent>
       <ScreenFooter>
+        {errors.root?.type === 'unknown_outcome' && (
+          <View role="alert">
+            <Notice tone="warning" message={UNKNOWN_OUTCOME_MESSAGE} />
+          </View>
+        )}
         {errors.root?.message !== undefined && (
           <Notice tone="error" message={errors.root.message} />
         )}
@@ -135,14 +176,20 @@ export default function CashOutScreen({
   return (
     <Screen>
       <RewardOverviewGate subject="your balance">
-        {overview => (
-          <CashOutForm
-            overview={overview}
-            onRequested={payoutId =>
-              navigation.replace('PayoutDetail', {payoutId})
-            }
-          />
-        )}
+        {overview =>
+          overview.suspension ? (
+            <ScrollContent>
+              <SuspensionCard suspension={overview.suspension} />
+            </ScrollContent>
+          ) : (
+            <CashOutForm
+              overview={overview}
+              onRequested={payoutId =>
+                navigation.replace('PayoutDetail', {payoutId})
+              }
+            />
+          )
+        }
       </RewardOverviewGate>
     </Screen>
   );

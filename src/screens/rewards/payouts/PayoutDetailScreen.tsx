@@ -78,7 +78,7 @@ export default function PayoutDetailScreen({
               onPress={handleCancel}
             />
           )}
-          {payout.status === 'failed' && (
+          {payout.status === 'failed' && payout.failureMessage === null && (
             <AppButton
               title="Cash out again"
               onPress={() => navigation.replace('CashOut')}

@@ -6,6 +6,9 @@ export function getPayoutAppearance({
   method,
   isUnclaimed,
   isCancelRequested,
+  isHeld,
+  isDelayed,
+  failureMessage,
 }: Payout): StatusAppearance & {explanation: string} {
   const provider = PAYOUT_METHOD_LABELS[method];
   if (status === 'sent') {
@@ -13,6 +16,13 @@ export function getPayoutAppearance({
       title: 'Sent',
       tone: 'success',
       explanation: `The money is in your ${provider} account.`,
+    };
+  }
+  if (failureMessage !== null) {
+    return {
+      title: 'Not sent',
+      tone: 'error',
+      explanation: `We didn't send this cash out or take it from your balance. ${failureMessage}`,
     };
   }
   if (status === 'failed') {
@@ -36,11 +46,20 @@ export function getPayoutAppearance({
       explanation: `The money returns to your balance as soon as ${provider} releases it.`,
     };
   }
-  return isUnclaimed
+  if (isUnclaimed) {
+    return {
+      title: 'Unclaimed',
+      tone: 'warning',
+      explanation: `No ${provider} account uses this e-mail or number. Add it to yours within 30 days, or cancel to get the money back now.`,
+    };
+  }
+  return isDelayed
     ? {
-        title: 'Unclaimed',
+        title: isHeld ? 'On hold' : 'Delayed',
         tone: 'warning',
-        explanation: `No ${provider} account uses this e-mail or number. Add it to yours within 30 days, or cancel to get the money back now.`,
+        icon: 'schedule',
+        explanation:
+          "Your money is held for you, and we're checking this cash out. We'll tell you when that's done.",
       }
     : {
         title: 'Processing',

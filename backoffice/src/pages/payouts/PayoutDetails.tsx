@@ -1,0 +1,72 @@
+import {
+  formatCents,
+  formatCount,
+  formatDateTime,
+  getSenderBatchId,
+  type StaffPayoutDetail,
+} from '@cartpenny/domain';
+import {Stack, Typography} from '@mui/material';
+import type {ReactElement} from 'react';
+import {
+  describeDestination,
+  describeHoldReasons,
+  describeProviderStatus,
+  describeShopper,
+  getStatusAppearance,
+} from './describePayout';
+import DetailList from './DetailList';
+
+export default function PayoutDetails({
+  payout,
+}: {
+  payout: StaffPayoutDetail;
+}): ReactElement {
+  const {senderItemId, relatedAccounts} = payout;
+  return (
+    <Stack useFlexGap spacing={2}>
+      <DetailList
+        valuesByLabel={{
+          Status: getStatusAppearance(payout).label,
+          [payout.isHeld ? 'Held because' : 'Was held because']:
+            describeHoldReasons(payout),
+          'Reason given': payout.failureMessage,
+          Shopper: describeShopper(payout),
+          'Available balance':
+            payout.userEmail && formatCents(payout.availableCents),
+          Destination: describeDestination(payout),
+          Requested: formatDateTime(payout.createdAt),
+          Settled: payout.settledAt && formatDateTime(payout.settledAt),
+          'PayPal status': describeProviderStatus(payout),
+          'PayPal batch id': payout.externalId,
+          'PayPal item id': payout.externalItemId,
+          'PayPal transaction': payout.externalTransactionId,
+          'PayPal debug id': payout.providerDebugId,
+          'Sender batch id': senderItemId && getSenderBatchId(senderItemId),
+          'Sender item id': senderItemId,
+          'Payout id': payout.id,
+          'Shopper id': payout.userId,
+        }}
+      />
+      {relatedAccounts.length > 0 && (
+        <div>
+          <Typography variant="h2" component="h3">
+            Other accounts with this destination
+          </Typography>
+          <Stack component="ul" spacing={0.5} sx={{mt: 1, mb: 0, pl: 2.5}}>
+            {relatedAccounts.map(account => (
+              <Typography
+                key={account.userId}
+                component="li"
+                variant="body2"
+                sx={{overflowWrap: 'anywhere'}}>
+                <strong>{describeShopper(account)}</strong>:{' '}
+                {formatCount(account.payoutCount, 'cash-out')},{' '}
+                {formatCents(account.sentCents)} sent
+              </Typography>
+            ))}
+          </Stack>
+        </div>
+      )}
+    </Stack>
+  );
+}
