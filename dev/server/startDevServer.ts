@@ -70,7 +70,7 @@ export async function startDevServer(
   }: DevServerOptions,
 ): Promise<DevServer> {
   await createDatabaseIfMissing(environment.DATABASE_URL);
-  const fakes = await startFakeServices();
+  const fakes = await startFakeServices(clock);
   const switches = {isUnsafeVerdictForced: false};
   let httpServer: RunningHttpServer | undefined;
   let realContext: ServerContext | undefined;

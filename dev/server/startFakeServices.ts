@@ -1,3 +1,4 @@
+import type {Clock} from '@cartpenny/domain';
 import type {Environment} from '../../server/src/config';
 import {startHttpServer} from '../../server/src/http/startHttpServer';
 import {startFakeMailbox, type FakeMailbox} from '../fakes/fakeMailbox';
@@ -13,8 +14,8 @@ export interface FakeServices {
   stop(): Promise<void>;
 }
 
-export async function startFakeServices(): Promise<FakeServices> {
-  const payPal = new FakePayPal();
+export async function startFakeServices(clock?: Clock): Promise<FakeServices> {
+  const payPal = new FakePayPal(clock);
   const openFoodFacts = new FakeOpenFoodFacts();
   const [mailbox, payPalServer, openFoodFactsServer] = await Promise.all([
     startFakeMailbox(),

@@ -3,6 +3,7 @@ import type {RouteDefinition, RouteGroup} from './api';
 import {authRoutes} from './auth/routes';
 import {catalogRoutes} from './catalog/routes';
 import {circularRoutes} from './circulars/routes';
+import {correctionRoutes} from './corrections/routes';
 import {linkRoutes} from './links/routes';
 import {listRoutes} from './lists/routes';
 import {mediaRoutes} from './media/routes';
@@ -27,6 +28,7 @@ export const routeTable = {
   reviews: reviewRoutes,
   rewards: rewardRoutes,
   payouts: payoutRoutes,
+  corrections: correctionRoutes,
   lists: listRoutes,
   scans: scanRoutes,
   links: linkRoutes,

@@ -87,9 +87,9 @@ test('the Payouts page is empty, then shows a spinner and then Retry', async ({
 }) => {
   const page = await openBackOffice('admin');
   await page.getByRole('link', {name: 'Payouts'}).click();
-  await page.getByText('Every payout is settled').waitFor();
+  await page.getByText('No payouts yet').waitFor();
   await checkScreen(page, 'backoffice-payouts-empty');
   await checkLoadStates(page, 'backoffice-payouts', () =>
-    page.getByRole('heading', {name: 'Unresolved payouts'}).waitFor(),
+    page.getByRole('heading', {name: 'Payouts', exact: true}).waitFor(),
   );
 });

@@ -46,9 +46,6 @@ export const commonMessages: ErrorMessages = {
   too_many_pixels: 'That image has too many pixels. Choose a smaller one.',
   unsupported_image: 'Choose a JPEG, PNG, WebP or HEIC image.',
   corrupt_image: "That image is damaged and can't be opened.",
-  own_payout: 'Another admin must settle your own payout.',
-  payout_not_settleable:
-    'That payout is already settled, or is still being sent automatically.',
   offer_changed:
     'Someone changed this offer after you opened it. Open it again to see their changes.',
   retailer_in_use:

@@ -1,6 +1,7 @@
 import {Command} from 'commander';
 import {loadEnvironmentFile} from '../config';
 import {exitWithError} from '../startupError';
+import {registerCheckServices} from './checkServices';
 import {registerExtractReceipts} from './extractReceipts';
 import {registerFinishRestore} from './finishRestore';
 import {registerImportCatalog} from './importCatalog';
@@ -23,4 +24,5 @@ registerVerifyLedger(program);
 registerFinishRestore(program);
 registerReconcilePayouts(program);
 registerExtractReceipts(program);
+registerCheckServices(program);
 program.parseAsync().catch(exitWithError);

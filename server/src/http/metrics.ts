@@ -42,9 +42,8 @@ const DATABASE_GAUGES = [
   },
   {
     name: 'cartpenny_payouts_needing_staff',
-    help: 'Payouts that an admin must settle',
-    query:
-      "select count(*) as value from payouts where status = 'requested' and needs_staff",
+    help: 'Payouts that an admin must settle, release or refuse',
+    query: 'select count(*) as value from payouts where is_held or needs_staff',
   },
 ];
 

@@ -4,6 +4,7 @@ import {accountHandlers} from './accounts';
 import {authHandlers} from './auth';
 import {catalogHandlers} from './catalog';
 import {circularHandlers} from './circulars';
+import {correctionHandlers} from './corrections';
 import {linkHandlers} from './links';
 import {listHandlers} from './lists';
 import {mediaHandlers} from './media';
@@ -28,6 +29,7 @@ export const handlerTable: {[Group in keyof RouteTable]: RouteHandlers<Group>} =
     reviews: reviewHandlers,
     rewards: rewardHandlers,
     payouts: payoutHandlers,
+    corrections: correctionHandlers,
     lists: listHandlers,
     scans: scanHandlers,
     links: linkHandlers,

@@ -19,7 +19,7 @@ import type {TabScreenProps} from '../../navigation/types';
 import {RECEIPT_TASK_NAMES} from '../../stores/receiptStore';
 import {REWARD_TASK_NAMES} from '../../stores/rewardStore';
 import ActivitySection from './ActivitySection';
-import BalanceCard from './BalanceCard';
+import BalanceSection from './BalanceSection';
 import CashBackGuide from './CashBackGuide';
 import ReceiptsSection from './receipts/ReceiptsSection';
 import SpendingSection from './spending/SpendingSection';
@@ -73,7 +73,7 @@ function AccountContent({
   return (
     <>
       {!isUS && <Notice tone="info" icon="public" message={US_ONLY_MESSAGE} />}
-      <BalanceCard balance={overview.balance} isUS={isUS} />
+      <BalanceSection overview={overview} isUS={isUS} />
       <ReceiptsSection />
       {isUS && !hasEntries && <CashBackGuide />}
       <SpendingSection />
@@ -87,6 +87,10 @@ export default function RewardsScreen({
 }: TabScreenProps<'Rewards'>): ReactElement {
   const {status, region} = useAppStore('session', state => state);
   const hasOverview = useAppStore('rewards', state => state.overview !== null);
+  const isSuspended = useAppStore(
+    'rewards',
+    state => state.overview?.suspension !== undefined,
+  );
   const hasReceipts = useAppStore(
     'receipts',
     ({unsentReceipts, receiptList}) =>
@@ -127,7 +131,7 @@ export default function RewardsScreen({
         )}
         <View style={styles.buttonClearance} />
       </ScrollContent>
-      {isUS && (
+      {isUS && !isSuspended && (
         <FloatingButton
           isExtended
           icon="photo-camera"

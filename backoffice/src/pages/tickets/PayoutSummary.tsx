@@ -5,14 +5,10 @@ import {
   PAYOUT_METHOD_LABELS,
   type StaffTicket,
 } from '@cartpenny/domain';
-import {Box, Card, Typography} from '@mui/material';
-import {Fragment, type ReactElement} from 'react';
-
-const STATUS_LABELS = {
-  requested: 'In progress',
-  sent: 'Sent',
-  failed: 'Failed, funds restored',
-};
+import {Card, Typography} from '@mui/material';
+import type {ReactElement} from 'react';
+import {getStatusAppearance} from '../payouts/describePayout';
+import DetailList from '../payouts/DetailList';
 
 export default function PayoutSummary({
   payout,
@@ -20,7 +16,10 @@ export default function PayoutSummary({
   payout: NonNullable<StaffTicket['payout']>;
 }): ReactElement {
   const valuesByLabel = {
-    Status: payout.isUnclaimed ? 'Unclaimed' : STATUS_LABELS[payout.status],
+    Status:
+      getStatusAppearance(payout).label +
+      (payout.status === 'failed' ? ', funds restored' : ''),
+    Reason: payout.failureMessage,
     Method: PAYOUT_METHOD_LABELS[payout.method],
     To: payout.destination && formatPayoutDestination(payout.destination),
     Requested: formatDateTime(payout.createdAt),
@@ -31,33 +30,10 @@ export default function PayoutSummary({
   };
   return (
     <Card sx={{p: 2}}>
-      <Typography variant="h2">
+      <Typography variant="h2" sx={{mb: 2}}>
         Payout of {formatCents(payout.amountCents)}
       </Typography>
-      <Box
-        component="dl"
-        sx={{
-          display: 'grid',
-          gridTemplateColumns: 'auto 1fr',
-          gap: '8px 16px',
-          mb: 0,
-        }}>
-        {Object.entries(valuesByLabel)
-          .filter(([, value]) => value)
-          .map(([label, value]) => (
-            <Fragment key={label}>
-              <Typography component="dt" variant="body2" color="textSecondary">
-                {label}
-              </Typography>
-              <Typography
-                component="dd"
-                variant="body2"
-                sx={{overflowWrap: 'anywhere'}}>
-                {value}
-              </Typography>
-            </Fragment>
-          ))}
-      </Box>
+      <DetailList valuesByLabel={valuesByLabel} />
     </Card>
   );
 }

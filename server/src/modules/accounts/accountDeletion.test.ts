@@ -83,6 +83,7 @@ test("deletion leaves no trace of the user's address, name, text or images", asy
   expect(listPaidAmounts(user.email)).toEqual(['6.00']);
   expect(await findTablesContaining('zephyrine')).toEqual([]);
   expect(await findTablesContaining(user.id)).toEqual([
+    'audit_entries',
     'payouts',
     'reward_entries',
   ]);

@@ -6,7 +6,7 @@ import {writeDeletionMarker} from '../../integrations/media/deletionMarkers';
 import {lockUser} from '../auth';
 import {prepareListsForAccountDeletion} from '../lists';
 import {removeOrphanedFilesJob} from '../media';
-import {erasePayoutDestinations} from '../payouts';
+import {closeRewardAccount} from '../payouts';
 import {getBalance} from '../ledger';
 import {deleteGuestTickets} from '../tickets';
 import {
@@ -39,13 +39,14 @@ export async function deleteGuestData(
 
 /** Does nothing if the account is already deleted. A payout in progress continues. */
 export async function deleteAccount(
-  {database, config, logger}: ServerContext,
+  context: ServerContext,
   userId: string,
 ): Promise<void> {
+  const {database, config, logger} = context;
   await database.transaction().execute(async transaction => {
     const user = await lockUser(transaction, userId);
     if (user) {
-      await erasePayoutDestinations(transaction, userId);
+      await closeRewardAccount(context, transaction, userId);
       await prepareListsForAccountDeletion(transaction, userId);
       await deletePendingCode(transaction, user.authSubject);
       await deleteUser(transaction, userId);

@@ -8,7 +8,12 @@ export {
   SESSION_IDLE_TIMEOUT_MS,
 } from './sessionService';
 export {consumeCode, sendCode, type CodeRequest} from './signInCodeService';
-export {findUserIdByEmail, lockUser, type StoredUser} from './userRepository';
+export {
+  findUserIdByEmail,
+  listAdmins,
+  lockUser,
+  type StoredUser,
+} from './userRepository';
 export {
   assertCashBackRegion,
   getAuthSubject,

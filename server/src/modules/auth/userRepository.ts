@@ -73,3 +73,13 @@ export async function lockUser(
     .executeTakeFirst();
   return row ? addDerivedUserFields(row) : null;
 }
+
+export function listAdmins(
+  database: Database,
+): Promise<{id: string; email: string}[]> {
+  return database
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where(sql<boolean>`'admin' = any(staff_roles)`)
+    .execute();
+}

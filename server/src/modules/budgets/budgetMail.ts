@@ -1,7 +1,8 @@
 import {formatCents} from '@cartpenny/domain';
 import type {JobHandler} from '../../jobs/job';
 import {defineMailJob} from '../../jobs/mailJob';
-import {listAdmins, listBudgets} from './budgetRepository';
+import {listAdmins} from '../auth';
+import {listBudgets} from './budgetRepository';
 import type {BudgetTables} from './budgetTables';
 
 type BudgetMail = BudgetTables['budgetAlerts'] & {adminId: string};

@@ -66,16 +66,6 @@ export function listBudgets(
     .execute();
 }
 
-export function listAdmins(
-  database: Database,
-): Promise<{id: string; email: string}[]> {
-  return database
-    .selectFrom('users')
-    .select(['id', 'email'])
-    .where(sql<boolean>`'admin' = any(staff_roles)`)
-    .execute();
-}
-
 /** Returns false if this budget has already reached `alert.percent`. */
 export async function saveAlert(
   transaction: Database,

@@ -3,15 +3,11 @@ import {
   calculateBudgetPercent,
 } from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
+import {listAdmins} from '../auth';
 import {recordAuditEntry} from '../audit';
 import {endOfferEarly, lockLimitedOffers} from '../offers';
 import {budgetMailJob} from './budgetMail';
-import {
-  listAdmins,
-  listBudgets,
-  saveAlert,
-  type OfferBudget,
-} from './budgetRepository';
+import {listBudgets, saveAlert, type OfferBudget} from './budgetRepository';
 
 /** Highest first: a claim that passes both sends one alert. */
 const ALERT_PERCENTS = [100, BUDGET_WARNING_PERCENT];

@@ -10,6 +10,7 @@ import {
   type TestServer,
   type TestUser,
 } from '../../../../../dev/testing';
+import {createCreditEntry} from '../../ledger/testing/createCreditEntry';
 import {
   createAddEdit,
   createTestList,
@@ -82,6 +83,13 @@ export async function createPopulatedAccount(
   await uploadTestImage(user);
   const payout = await requestTestPayout(user, 500, {
     destination: `${marker}.paypal@example.com`,
+  });
+  await user.api.payouts.linkAccount({
+    body: {method: 'paypal', destination: user.email},
+  });
+  await admin.api.corrections.reverseCredit({
+    params: {entryId: await createCreditEntry(server, user, 100)},
+    body: {reason: `${marker} correction`},
   });
 
   for (const [api, link] of [

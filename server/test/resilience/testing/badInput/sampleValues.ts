@@ -10,6 +10,8 @@ import {
   createUploadForm,
   uploadTestImage,
 } from '../../../../../dev/testing';
+import {createCreditEntry} from '../../../../src/modules/ledger/testing/createCreditEntry';
+import {createHeldPayout} from '../../../../src/modules/payouts/testing/createHeldPayout';
 import {
   decideTestReceipt,
   scheduleTestDecision,
@@ -146,6 +148,16 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
     async ({getReceipt}) => (await getReceipt()).totalCents,
   ],
   [/\.totalCents$/, () => nextTotalCents++],
+  [
+    /(release|refuse)Payout\.params\.payoutId$/,
+    ({server, shopper}) => createHeldPayout(server, shopper),
+  ],
+  [/\.holdReasons$/, () => 'over_amount'],
+  [/^corrections\..+\.shopperId$/, ({shopper}) => shopper.id],
+  [
+    /reverseCredit\.params\.entryId$/,
+    ({server, shopper}) => createCreditEntry(server, shopper, 100),
+  ],
   [/\.payoutId$/, ({getPayoutId}) => getPayoutId()],
   [
     /requestPayout\.body\.amountCents$/,
