@@ -27,6 +27,9 @@ async function createUserWithBalance(server) {
     name: 'Weekly groceries',
     members: [await createTestUser(server)],
   });
+  await user.api.payouts.linkAccount({
+    body: {method: 'paypal', destination: user.email},
+  });
   server.payPal.outcome = 'unclaimed';
   await requestTestPayout(user, 500);
   return user;

@@ -107,8 +107,8 @@ test('debug logs hold no tokens, codes, addresses, scans or locations, even afte
     destination: PHONE_NUMBER,
   });
   await waitForLog(/PayPal did not confirm payout/);
-  await installFailingTrigger('update', 'payouts');
   await requestTestPayout(user, 500, {destination: EMAIL});
+  await installFailingTrigger('update', 'payouts');
   await waitForLog(/process_payout.+"job failed"/);
   await serverProcess.stop();
 
