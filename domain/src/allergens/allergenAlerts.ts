@@ -18,7 +18,7 @@ export interface AllergenAlert {
   /** True for `contains` and `may_contain`. */
   isWarning: boolean;
   allergenIds: AllergenId[];
-  /** The distinct ingredient words that name these allergens, in lower case. */
+  /** The distinct words of the ingredients, or else of the name, that indicate these allergens, in lower case. */
   words: string[];
 }
 
@@ -37,8 +37,12 @@ export function listAllergenAlerts(
   return STATUSES_BY_SEVERITY.map(status => {
     const statusChecks = checks.filter(check => check.status === status);
     const words = statusChecks
-      .flatMap(({ranges}) => ranges)
-      .map(({start, end}) => ingredients.slice(start, end).toLowerCase());
+      .flatMap(({ranges, nameWords = []}) =>
+        ranges.length > 0
+          ? ranges.map(({start, end}) => ingredients.slice(start, end))
+          : nameWords,
+      )
+      .map(word => word.toLowerCase().replace(/\s+/g, ' '));
     return {
       status,
       isWarning: status === 'contains' || status === 'may_contain',

@@ -1,5 +1,7 @@
 import type {AllergenId} from './allergen';
+import {assessLabel} from './assessLabel';
 import {type AllergenMention, findMentions} from './findMentions';
+import {type Label, parseLabel} from './parseLabel';
 
 /** `none_listed` never means that the product is free from the allergen. */
 export type AllergenStatus =
@@ -14,26 +16,22 @@ export interface IngredientRange {
 export interface AllergenCheck {
   allergenId: AllergenId;
   status: AllergenStatus;
-  /** Ascending and disjoint. Empty if only a tag indicates the allergen. */
+  /** Ascending and disjoint. Empty if only a tag or the name indicates the allergen. */
   ranges: IngredientRange[];
+  /** The words of the product's name that indicate the allergen, if any do. */
+  nameWords?: string[];
 }
 
 export interface AllergenFacts {
+  name?: string | null;
   ingredients: string | null;
   /** Names from `normalizeAllergenTags`. */
   allergens: readonly string[];
   traces: readonly string[];
 }
 
-/** Greek to Southeast Asian scripts, and CJK. */
-const NON_LATIN_LETTER_PATTERN = /[\u0370-\u1cff\u3040-\ud7af]/g;
-
-/** The vocabulary covers Latin script only, so finding nothing in other text is no evidence. */
-function isSearchable(ingredients: string): boolean {
-  return (
-    (ingredients.match(/[a-z]/gi)?.length ?? 0) >
-    (ingredients.match(NON_LATIN_LETTER_PATTERN)?.length ?? 0)
-  );
+function findTextMentions(text: string): AllergenMention[] {
+  return findMentions(parseLabel(text));
 }
 
 function mergeRanges(mentions: AllergenMention[]): IngredientRange[] {
@@ -52,41 +50,57 @@ function mergeRanges(mentions: AllergenMention[]): IngredientRange[] {
 }
 
 /**
- * Returns one result per element of `allergenIds`, in order. The strongest evidence from the tags
- * and the ingredient text sets the status, so the text never removes or weakens a tag.
+ * Returns one result per element of `allergenIds`, in order. The strongest evidence from the tags,
+ * the ingredient text and the name sets the status, so no text removes or weakens a tag.
  */
 export function checkAllergens(
   product: AllergenFacts,
   allergenIds: readonly AllergenId[],
 ): AllergenCheck[] {
-  const ingredients = product.ingredients ?? '';
-  const textMentions = findMentions(ingredients);
+  if (allergenIds.length === 0) {
+    return [];
+  }
+  const ingredients = parseLabel(product.ingredients ?? '');
+  const name = parseLabel(product.name ?? '');
+  const labelKind = assessLabel(ingredients);
+  const ingredientMentions = findMentions(ingredients);
+  const nameMentions = findMentions(name);
   // Tags are searched as text, because free-text tags such as "noisettes" also name allergens.
-  const allMentions = [
-    ...textMentions,
-    ...product.allergens.flatMap(findMentions),
+  const declaredMentions = [
+    ...ingredientMentions,
+    ...product.allergens.flatMap(findTextMentions),
     ...product.traces
-      .flatMap(findMentions)
+      .flatMap(findTextMentions)
       .map(mention => ({...mention, isCertain: false})),
   ];
-  const hasData = product.allergens.length > 0 || isSearchable(ingredients);
-
-  function getStatus(mentions: AllergenMention[]): AllergenStatus {
-    if (mentions.length === 0) {
-      return hasData ? 'none_listed' : 'no_data';
-    }
-    return mentions.some(({isCertain}) => isCertain)
-      ? 'contains'
-      : 'may_contain';
-  }
 
   return allergenIds.map(allergenId => {
-    const isRelevant = (mention: AllergenMention): boolean =>
-      mention.allergenId === allergenId;
+    const isRelevant = (match: {allergenId: AllergenId}): boolean =>
+      match.allergenId === allergenId;
+    const isDeclaredAbsent = ({keywords, isNegated}: Label): boolean =>
+      keywords.some(match => isRelevant(match) && isNegated[match.startIndex]);
+    const isUnderstood =
+      labelKind === 'list' ||
+      (labelKind === 'statement' && isDeclaredAbsent(ingredients));
+    // An understood list overrules what a name only suggests, as "Cookies" and "Dairy-free ice cream" do.
+    const nameWords = nameMentions
+      .filter(isRelevant)
+      .filter(
+        ({isCertain}) => !isUnderstood || (isCertain && !isDeclaredAbsent(name)),
+      )
+      .map(({start, end}) => name.text.slice(start, end));
+    const mentions = declaredMentions.filter(isRelevant);
+    let status: AllergenStatus = isUnderstood ? 'none_listed' : 'no_data';
+    if (mentions.some(({isCertain}) => isCertain)) {
+      status = 'contains';
+    } else if (mentions.length + nameWords.length > 0) {
+      status = 'may_contain';
+    }
     return {
       allergenId,
-      status: getStatus(allMentions.filter(isRelevant)),
-      ranges: mergeRanges(textMentions.filter(isRelevant)),
+      status,
+      ranges: mergeRanges(ingredientMentions.filter(isRelevant)),
+      ...(nameWords.length > 0 && {nameWords}),
     };
   });
 }

@@ -27,17 +27,19 @@ const LIST_NEGATIONS = `contain no, not|t contain|process|handle, free from|of, 
 const DISCLAIMERS =
   'not, cannot, can t, isn t, unable, pas, non garanti|garantie, no es|garantiza|garantizamos';
 
+export const CUE_PHRASES: [list: string, kind: Cue['value']][] = [
+  [DECLARATIONS, 'declaration'],
+  [PRECAUTIONS, 'precaution'],
+  [NEGATIONS, 'negation'],
+  [LIST_NEGATIONS, 'listNegation'],
+  [DISCLAIMERS, 'disclaimer'],
+];
+
 let cueIndex: PhraseIndex<Cue['value']> | undefined;
 
 /** Returns the leftmost-longest cues, so that "may contain" is not also read as "contain". */
 export function findCues(tokens: Token[]): Cue[] {
-  cueIndex ??= createPhraseIndex<Cue['value']>([
-    [DECLARATIONS, 'declaration'],
-    [PRECAUTIONS, 'precaution'],
-    [NEGATIONS, 'negation'],
-    [LIST_NEGATIONS, 'listNegation'],
-    [DISCLAIMERS, 'disclaimer'],
-  ]);
+  cueIndex ??= createPhraseIndex(CUE_PHRASES);
   const cues: Cue[] = [];
   for (const cue of findPhrases(tokens, cueIndex)) {
     if (cues.at(-1)?.startIndex === cue.startIndex) {

@@ -1,25 +1,22 @@
 import type {AllergenId} from './allergen';
-import {findCues, markDisclaimedTokens, markPrecautionaryTokens} from './cues';
-import {findKeywords} from './findKeywords';
-import {markNegatedTokens} from './negation';
-import {tokenize} from './tokenize';
+import type {Label} from './parseLabel';
 
 export interface AllergenMention {
   allergenId: AllergenId;
-  /** False in a precautionary statement, and for a food that only usually has the allergen. */
+  /** False in a precautionary statement, for a misspelling, and for a food that only usually has the allergen. */
   isCertain: boolean;
   start: number;
   end: number;
 }
 
-/** Returns the words of `text` that indicate an allergen's presence. Mentions can overlap. */
-export function findMentions(text: string): AllergenMention[] {
-  const tokens = tokenize(text);
-  const keywords = findKeywords(tokens);
-  const cues = findCues(tokens);
-  const isNegated = markNegatedTokens(tokens, keywords, cues);
-  const isPrecautionary = markPrecautionaryTokens(tokens, cues);
-  const isDisclaimed = markDisclaimedTokens(tokens, cues);
+/** Returns the words of a label that indicate an allergen's presence. Mentions can overlap. */
+export function findMentions({
+  tokens,
+  keywords,
+  isNegated,
+  isPrecautionary,
+  isDisclaimed,
+}: Label): AllergenMention[] {
   return keywords
     .filter(
       ({startIndex}) => !isNegated[startIndex] || isDisclaimed[startIndex],

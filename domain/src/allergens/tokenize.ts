@@ -8,6 +8,8 @@ export interface Token {
   separator: string;
   start: number;
   end: number;
+  /** The word as written, if `word` is a guess at its spelling. */
+  misspelling?: string;
 }
 
 /** Token indexes; `endIndex` is exclusive. */

@@ -11,7 +11,7 @@ const ALL_ALLERGEN_IDS = ALLERGENS.map(({id}) => id);
 export interface AllergenSummary {
   contains: string[];
   mayContain: string[];
-  /** False if there is nothing to search. True with empty lists means "none listed", never "free from". */
+  /** False without an ingredient list that was understood. True with empty lists means "none listed", never "free from". */
   hasData: boolean;
 }
 
@@ -30,7 +30,7 @@ export function summarizeAllergens(product: AllergenFacts): AllergenSummary {
     ...new Set([
       ...tags,
       ...checks.flatMap(check =>
-        check.status === status && check.ranges.length > 0
+        check.status === status && (check.ranges.length > 0 || check.nameWords)
           ? check.allergenId
           : [],
       ),

@@ -10,6 +10,8 @@ export interface AllergenVocabulary {
   roots?: string;
   /** Foods that are usually, but not always, made with the allergen. */
   possibleKeywords?: string;
+  /** As `possibleKeywords`, unless the label goes on to list what the dish is made of. */
+  dishes?: string;
   /** Phrases inside which a match does not denote the allergen. */
   exclusions?: string;
 }

@@ -1,17 +1,18 @@
 import type {AllergenVocabulary} from './allergenVocabulary';
 
 export const PEANUT_VOCABULARY: AllergenVocabulary = {
-  keywords: `groundnut, ground|monkey|beer nut, arachis, goober, mandelona,
+  keywords: `groundnut, ground|monkey|beer|pea nut, arachis, goober, mandelona,
     arachide, cacahuete, cacahouete, cacahuate, mani, manies, arachidi`,
   roots: 'peanut, erdnuss',
   possibleKeywords: 'mixed nut, satay',
+  dishes: 'trail mix',
 };
 
 /** Coconut is not a tree nut on US, EU or Canadian labels. */
 export const TREE_NUT_VOCABULARY: AllergenVocabulary = {
   keywords: `nut, tree nut, treenut, filbert, cobnut, pecan, chestnut, beechnut, brazilnut, pinenut, pignoli,
     marzipan, praline, gianduja, frangipane, nutella,
-    noix, fruit a coque|ecale, amande, noisette, aveline, cajou, anacarde, pistache, pacane, pignon,
+    noix, fruit|fruit-sec a coque|ecale, amande, noisette, aveline, cajou, anacarde, pistache, pacane, pignon,
     chataigne, creme|puree de marron, massepain, pralin,
     nuez, nueces, fruto seco, fruto de|con cascara, almendra, avellana, anacardo, maranon, pistacho,
     pacana, pecana, pinon, pinones, castana, mazapan,
@@ -19,6 +20,7 @@ export const TREE_NUT_VOCABULARY: AllergenVocabulary = {
   roots:
     'almond, cashew, hazelnut, walnut, pistachio, macadamia, haselnuss, walnuss, pistazie, schalenfrucht',
   possibleKeywords: 'nougat, pesto, baklava, amaretti, turron',
+  dishes: 'trail mix, nougatine, fruit sec',
   exclusions: `tiger|coco|pea|monkey|kola|cola|corn|soy|dough nut, butter nut squash, water chestnut,
     noix de coco|muscade|saint-jacques|st-jacques|petoncle|jambon|veau|kola, noix muscade, chataigne d eau,
     nuez moscada, nuez de coco|cola, castana de agua`,
@@ -26,7 +28,7 @@ export const TREE_NUT_VOCABULARY: AllergenVocabulary = {
 
 export const SOY_VOCABULARY: AllergenVocabulary = {
   keywords:
-    'edamame, tofu, bean curd, tempeh, miso, natto, okara, yuba, kinako, shoyu, tamari, teriyaki',
+    'soya, soybean, soyabean, edamame, tofu, bean curd, tempeh, miso, natto, okara, yuba, kinako, shoyu, shoyou, tamari, teriyaki',
   roots: 'soy, soja, soia',
   possibleKeywords: `textured|hydrolyzed|hydrolysed vegetable|plant protein, tvp, hvp, hoisin,
     proteine vegetale hydrolysee, proteina vegetal hidrolizada`,

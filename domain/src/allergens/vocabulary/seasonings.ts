@@ -2,7 +2,7 @@ import type {AllergenVocabulary} from './allergenVocabulary';
 
 export const SESAME_VOCABULARY: AllergenVocabulary = {
   keywords:
-    'tahini, tahina, tahin, tahine, tehina, benne, benniseed, gingelly, gomasio, gomashio, ajonjoli',
+    'tahini, tahina, tahin, tahine, tehina, benne, benniseed, gingelly, gomasio, gomashio, sesame, sesamo, ajonjoli',
   roots: 'sesam',
   possibleKeywords:
     'halva, halvah, hummus, houmous, zaatar, za atar, furikake, baba ghanoush',
@@ -21,7 +21,9 @@ export const CELERY_VOCABULARY: AllergenVocabulary = {
 
 export const SULPHITE_VOCABULARY: AllergenVocabulary = {
   keywords: `sulfur|sulphur dioxide, sulfurous|sulphurous acid, so 2, e|ins 220|221|222|223|224|225|226|227|228,
-    anhydride sulfureux, dioxyde de soufre, anhidrido sulfuroso, dioxido|bioxido de azufre,
+    sulfite, sulphite, bisulfite, bisulphite, disulfite, metabisulfite, metabisulphite, sulfiting, sulphiting, sulfito,
+    bisulfito, metabisulfito, anhydride sulfureux, dioxyde de soufre, anhidrido sulfuroso, dioxido|bioxido de azufre,
     schwefeldioxid, anidride solforosa`,
   roots: 'sulfit, sulphit, solfit',
+  possibleKeywords: 'sulfur, sulphur, sulfured, sulphured, soufre, sulfureux, azufre, sulfuroso',
 };

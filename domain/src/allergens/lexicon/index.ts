@@ -1,0 +1,113 @@
+import {CUE_PHRASES} from '../cues';
+import {VOCABULARIES} from '../vocabulary';
+import {ENGLISH_LEXICON} from './english';
+import {FRENCH_LEXICON} from './french';
+import type {LanguageLexicon} from './languageLexicon';
+import {SPANISH_LEXICON} from './spanish';
+
+/** Sets of inflected words. */
+interface Lexicon {
+  knownWords: Set<string>;
+  /** The words that name an ingredient by themselves. */
+  ingredientWords: Set<string>;
+  /** The words that indicate an allergen by themselves. */
+  allergenWords: Set<string>;
+  /** The `allergenWords` whose misspellings warn. */
+  allergenNames: Set<string>;
+  wholeFoodsByVarietyPosition: Record<
+    LanguageLexicon['varietyPosition'],
+    Set<string>
+  >;
+}
+
+/** Rarer keywords are omitted because ordinary words resemble them, as "melted" resembles "malted". */
+const ALLERGEN_NAMES = `milk whey casein caseinate lactose cheese cream butter buttermilk yogurt egg albumen peanut groundnut nut almond
+  cashew hazelnut walnut pecan pistachio macadamia wheat flour semolina gluten barley rye oat soy soya soybean sesame tahini fish anchovy
+  anchovies salmon sardine tuna shellfish shrimp prawn crab lobster crustacean mollusc mollusk oyster scallop mustard celery lupin sulfite
+  sulphite bisulfite metabisulfite metabisulphite
+  lait lactoserum beurre creme fromage oeuf arachide cacahuete noix amande noisette pistache ble farine seigle avoine soja poisson
+  crevette crustace mollusque moutarde celeri
+  leche lactosa mantequilla queso huevo cacahuate mani nuez nueces almendra avellana pistacho trigo harina cebada centeno sesamo
+  ajonjoli pescado camaron crustaceo molusco mostaza apio sulfito`;
+
+function splitWords(text: string = ''): string[] {
+  return text.match(/[a-z]+/g) ?? [];
+}
+
+/** Returns the one-word phrases of a list in the notation of `AllergenVocabulary`. */
+function listSingleWords(...lists: (string | undefined)[]): string[] {
+  return lists
+    .join(',')
+    .split(',')
+    .flatMap(phrase => (/\S[\s-]+\S/.test(phrase) ? [] : splitWords(phrase)));
+}
+
+function createLexicon(): Lexicon {
+  const knownWords = new Set<string>();
+  const ingredientWords = new Set<string>();
+  const allergenWords = new Set<string>();
+  const allergenNames = new Set<string>();
+  const wholeFoods = {before: new Set<string>(), after: new Set<string>()};
+
+  function addWords(
+    words: string[],
+    listPlurals: LanguageLexicon['listPlurals'],
+    ...sets: Set<string>[]
+  ): void {
+    const forms = words.concat(words.flatMap(listPlurals));
+    for (const set of [knownWords, ...sets]) {
+      forms.forEach(form => set.add(form));
+    }
+  }
+
+  for (const language of [ENGLISH_LEXICON, FRENCH_LEXICON, SPANISH_LEXICON]) {
+    const {listPlurals, getFeminineForm, varietyPosition} = language;
+    const descriptors = splitWords(language.descriptors);
+    addWords(
+      splitWords(language.wholeFoods),
+      listPlurals,
+      ingredientWords,
+      wholeFoods[varietyPosition],
+    );
+    addWords(splitWords(language.ingredients), listPlurals, ingredientWords);
+    addWords(descriptors, listPlurals);
+    if (getFeminineForm) {
+      addWords(descriptors.map(getFeminineForm), listPlurals);
+    }
+  }
+  // Phrases ignore a final `s` and no other inflection, so no other form of their words is known.
+  const listPlurals = (word: string): string[] => word.endsWith('s') ? [] : [`${word}s`];
+  for (const vocabulary of Object.values(VOCABULARIES)) {
+    const {keywords, roots, possibleKeywords} = vocabulary;
+    addWords(splitWords(Object.values(vocabulary).join()), listPlurals);
+    addWords(listSingleWords(possibleKeywords), listPlurals, allergenWords);
+    addWords(
+      listSingleWords(keywords, roots),
+      listPlurals,
+      ingredientWords,
+      allergenWords,
+    );
+  }
+  addWords(
+    CUE_PHRASES.flatMap(([list]) => splitWords(list)),
+    listPlurals,
+  );
+  addWords(splitWords(ALLERGEN_NAMES), listPlurals, allergenNames);
+  return {
+    allergenNames,
+    knownWords,
+    ingredientWords,
+    allergenWords,
+    wholeFoodsByVarietyPosition: wholeFoods,
+  };
+}
+
+let lexicon: Lexicon | undefined;
+
+export function getLexicon(): Lexicon {
+  return (lexicon ??= createLexicon());
+}
+
+export function isKnownWord(word: string): boolean {
+  return getLexicon().knownWords.has(word) || /^\d+$/.test(word);
+}
