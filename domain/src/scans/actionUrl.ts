@@ -1,5 +1,5 @@
-import {decodePercentEscapes} from './parsers/escapes';
 import type {EmailContent, PhoneContent, SmsContent} from './scanContent';
+import type {LocationTarget} from './textTarget';
 
 /** Percent-encodes `value`, except for `literalCharacters`. */
 function encodeComponent(
@@ -47,7 +47,7 @@ export function createActionUrl(
 ): string {
   switch (content.contentType) {
     case 'phone':
-      return `tel:${encodePhoneNumber(decodePercentEscapes(content.number), '+,;=')}`;
+      return `tel:${encodePhoneNumber(content.number, '+,;=')}`;
     case 'email':
       return `mailto:${encodeAddresses(content.to)}${formatQuery({
         cc: encodeAddresses(content.cc),
@@ -66,4 +66,13 @@ export function createActionUrl(
       return `sms:${numbers.join(',')}${query}`;
     }
   }
+}
+
+/** Returns the URL that opens the maps app. iOS does not handle `geo:`. */
+export function createMapUrl({coordinates = '', query = ''}: LocationTarget, platform: string): string {
+  // Without a query, neither app shows a pin.
+  const q = encodeComponent(query || coordinates, ',');
+  return platform === 'ios'
+    ? `https://maps.apple.com/${formatQuery({ll: coordinates, q})}`
+    : `geo:${coordinates || '0,0'}${formatQuery({q})}`;
 }

@@ -5,7 +5,6 @@ import {
   parseBareAddress,
   parseMailto,
   parseSms,
-  parseSmsTo,
   parseTel,
 } from './parsers/messages';
 import {parseProduct} from './parsers/product';
@@ -34,7 +33,7 @@ const PARSERS_BY_PREFIX: Record<
   MEBKM: parseMebkm,
   MECARD: parseMecard,
   SMS: parseSms,
-  SMSTO: parseSmsTo,
+  SMSTO: parseSms,
   TEL: parseTel,
   URL: payload => parseBareUrl(payload.trim()),
   WIFI: parseWifi,

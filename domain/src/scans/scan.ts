@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {codeFormatSchema, idSchema, instantSchema} from '../common';
 import {linkVerdictSchema} from '../links';
 import {MAX_SCAN_LENGTH} from './parseScanContent';
+import {isSignInSecret} from './signInSecret';
 
 export const MAX_SYNCED_SCAN_COUNT = 100_000;
 export const MAX_DELETED_SCAN_COUNT = 500;
@@ -80,3 +81,11 @@ export const scanOperationSchema = z.discriminatedUnion('type', [
   }),
 ]);
 export type ScanOperation = z.infer<typeof scanOperationSchema>;
+
+/** The app does not send such an operation, and the server acknowledges one without storing it. */
+export function containsSignInSecret(operation: ScanOperation): boolean {
+  return (
+    operation.type === 'create' &&
+    isSignInSecret(unescapeScanValue(operation.scan.escapedValue))
+  );
+}

@@ -13,13 +13,18 @@ export const scanContentTypeSchema = z.enum([
 ]);
 export type ScanContentType = z.infer<typeof scanContentTypeSchema>;
 
-export interface UrlContent {
-  contentType: 'url';
+export interface WebLink {
   /** An http or https URL in WHATWG serialization. */
   url: string;
   /** The host that a browser connects to, in ASCII. */
   host: string;
 }
+
+export interface UrlContent extends WebLink {
+  contentType: 'url';
+}
+
+export type PhoneType = 'mobile' | 'home' | 'work' | 'main' | 'home fax' | 'work fax' | 'pager';
 
 export interface ContactContent {
   contentType: 'contact';
@@ -27,11 +32,17 @@ export interface ContactContent {
   organization?: string;
   jobTitle?: string;
   phones: string[];
+  /** The type of the number at the same index of `phones`. */
+  phoneTypes: (PhoneType | null)[];
   emails: string[];
   addresses: string[];
   /** Unvalidated text of any scheme. */
   urls: string[];
   note?: string;
+  /** `month` starts at 1. */
+  birthday?: {year?: number; month: number; day: number};
+  /** The code's further contacts. */
+  otherEntries?: ContactContent[];
 }
 
 export interface PhoneContent {
@@ -54,6 +65,18 @@ export interface SmsContent {
   body?: string;
 }
 
+export interface Recurrence {
+  frequency: 'daily' | 'weekly' | 'monthly' | 'yearly';
+  interval: number;
+  /** iCalendar codes, such as `MO`. */
+  weekdays?: string[];
+  /** Selects one of a month's `weekdays`: 1 to 5, or -1 for the last. */
+  position?: number;
+  count?: number;
+  /** The latest start, in the format of a timed event's `start`. */
+  until?: string;
+}
+
 export interface EventContent {
   contentType: 'event';
   title?: string;
@@ -64,6 +87,15 @@ export interface EventContent {
   allDay: boolean;
   location?: string;
   description?: string;
+  /** Unvalidated text of any scheme. */
+  url?: string;
+  /** The IANA zone in which the event repeats. */
+  timeZone?: string;
+  recurrence?: Recurrence;
+  /** The RRULE, RDATE and EXDATE lines of a schedule that `recurrence` cannot express. */
+  customSchedule?: string;
+  /** The code's further events. */
+  otherEntries?: EventContent[];
 }
 
 export interface WifiContent {
@@ -84,6 +116,8 @@ export interface ProductContent {
   contentType: 'product';
   /** A GTIN-14 with a valid check digit. */
   gtin: string;
+  /** The address of a GS1 Digital Link. */
+  link?: WebLink;
 }
 
 export type ScanContent =

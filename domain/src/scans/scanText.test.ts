@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import {formatEventTime} from './eventText';
 import {parseScanContent} from './parseScanContent';
 import {escapeScanValue, unescapeScanValue} from './scan';
-import {createScanSearchText, formatEventTime, getScanTitle} from './scanText';
+import {createScanSearchText, getScanTitle} from './scanText';
 
 test('any value survives escaping, and every stored text is free of NUL and lone surrogates', () => {
   const unit = fc.constantFrom(

@@ -1,10 +1,33 @@
-import dayjs from 'dayjs';
 import {formatGtin, normalizeSearchText} from '../common';
-import type {EventContent, ScanContent} from './scanContent';
+import {joinParts} from './parsers/fields';
+import type {ScanContent, ScanContentType, TextContent} from './scanContent';
+import {findTextTarget, type TextTarget} from './textTarget';
+
+/** A content type, refined by what a text refers to. */
+export type ScanKind = ScanContentType | TextTarget['kind'];
 
 const MAX_TITLE_LENGTH = 120;
-const DATE_FORMAT = 'ddd, MMM D, YYYY';
-export const TIME_FORMAT = 'h:mm\u00a0A';
+const SEARCH_WORDS_BY_KIND: Record<ScanKind, string> = {
+  url: 'links url website',
+  link: 'links url website text',
+  contact: 'contacts vcard',
+  phone: 'phone number',
+  email: 'emails e-mail',
+  sms: 'sms text message',
+  event: 'events calendar',
+  wifi: 'wifi wi-fi network',
+  text: 'text',
+  product: 'products barcode',
+  location: 'location map',
+  authenticator: 'authenticator setup 2fa',
+  passkey: 'passkey sign-in',
+  secret: 'sign-in code',
+};
+const UNSEARCHED_FIELDS = ['contentType', 'password', 'phoneTypes', 'recurrence', 'timeZone'];
+
+export function getScanKind(content: ScanContent): ScanKind {
+  return findTextTarget(content)?.kind ?? content.contentType;
+}
 
 /** Replaces lone surrogates, and control characters other than tabs and line breaks, with U+FFFD. */
 export function replaceUnprintableCharacters(text: string): string {
@@ -12,6 +35,17 @@ export function replaceUnprintableCharacters(text: string): string {
     /[\ud800-\udbff][\udc00-\udfff]|[^\t\n\r -~\u00a0-\ud7ff\ue000-\uffff]/g,
     match => (match.length === 2 ? match : '\ufffd'),
   );
+}
+
+/** Returns a text without its sign-in secret, since a title can become a shared list item. */
+function describeText(content: TextContent): string {
+  const target = findTextTarget(content);
+  if (!target || target.kind === 'link') {
+    return content.text;
+  }
+  return target.kind === 'location'
+    ? (target.query ?? target.coordinates ?? '')
+    : (joinParts([target.issuer, target.account], ': ') ?? 'Sign-in code');
 }
 
 function findTitle(content: ScanContent): string | undefined {
@@ -36,7 +70,7 @@ function findTitle(content: ScanContent): string | undefined {
     case 'wifi':
       return content.ssid;
     case 'text':
-      return content.text;
+      return describeText(content);
     case 'product':
       return formatGtin(content.gtin);
   }
@@ -56,33 +90,33 @@ export function getScanTitle(content: ScanContent): string {
   );
 }
 
-/** Returns the text that a history search matches: every field but a Wi-Fi password. */
+function listStrings(value: unknown): string[] {
+  if (typeof value === 'string') {
+    return [value];
+  }
+  return Object.entries(value ?? {}).flatMap(([key, field]) =>
+    UNSEARCHED_FIELDS.includes(key) ? [] : listStrings(field),
+  );
+}
+
+/** Returns the digits of each phone number in `text`. Ten digits gain the US country code, so that either form matches. */
+function listPhoneDigits(text: string): string[] {
+  return (text.match(/\d[\d ().-]{5,}\d/g) ?? []).map(number =>
+    number.replace(/\D/g, '').replace(/^\d{10}$/, '1$&'),
+  );
+}
+
+/** Returns the text that a history search matches: the kind of code, and every field but passwords and secrets. */
 export function createScanSearchText(
   content: ScanContent,
   rawValue: string,
 ): string {
-  const values = Object.entries(content)
-    .filter(([key]) => key !== 'contentType' && key !== 'password')
-    .flatMap(([, value]: [string, unknown]) => value)
-    .filter(value => typeof value === 'string');
-  // The printed digits of a UPC-E are not a substring of its GTIN.
+  const values = content.contentType === 'text' ? [describeText(content)] : listStrings(content);
   const text = [
+    SEARCH_WORDS_BY_KIND[getScanKind(content)],
     ...values,
-    content.contentType === 'product' ? rawValue : '',
+    // The printed digits of a UPC-E are not a substring of its GTIN.
+    ...(content.contentType === 'product' ? [rawValue] : values.flatMap(listPhoneDigits)),
   ].join(' ');
   return normalizeSearchText(replaceUnprintableCharacters(text));
-}
-
-/** Returns an event's range in the device's time zone. */
-export function formatEventTime({start, end, allDay}: EventContent): string {
-  const startTime = dayjs(start);
-  const endTime = allDay ? dayjs(end).subtract(1, 'day') : dayjs(end);
-  const format = allDay ? DATE_FORMAT : `${DATE_FORMAT}, ${TIME_FORMAT}`;
-  const endText = endTime.format(
-    endTime.isSame(startTime, 'day') ? TIME_FORMAT : format,
-  );
-  const range =
-    startTime.format(format) +
-    (endTime.isAfter(startTime) ? ` – ${endText}` : '');
-  return allDay ? `${range} (all day)` : range;
 }

@@ -14,9 +14,17 @@ export interface Component {
   children: Component[];
 }
 
-function parseParameter(parameter: string): [string, string] {
-  const [name, value] = splitOnce(parameter, /[=]/);
-  return [name.trim().toUpperCase(), value.replace(/"/g, '').trim()];
+/** Repeated TYPE parameters become one comma-separated value. */
+function parseParameters(parameters: string[]): Map<string, string> {
+  const valuesByName = new Map<string, string>();
+  for (const parameter of parameters) {
+    const [writtenName, writtenValue] = splitOnce(parameter, /[=]/);
+    const name = writtenName.trim().toUpperCase();
+    const value = writtenValue.replace(/"/g, '').trim();
+    const earlierValue = name === 'TYPE' && valuesByName.get(name);
+    valuesByName.set(name, earlierValue ? `${earlierValue},${value}` : value);
+  }
+  return valuesByName;
 }
 
 function parseProperty(line: string): Property | null {
@@ -36,7 +44,7 @@ function parseProperty(line: string): Property | null {
           name: groupedName
             .slice(groupedName.lastIndexOf('.') + 1)
             .toUpperCase(),
-          parameters: new Map(parameters.map(parseParameter)),
+          parameters: parseParameters(parameters),
           encodedValue: line.slice(startIndex),
         };
       }
@@ -122,7 +130,7 @@ export function parseComponents(text: string): Component[] {
   return components;
 }
 
-function decodeText(encodedText: string, property: Property): string {
+export function decodeText(encodedText: string, property: Property): string {
   const text = isQuotedPrintable(property)
     ? decodeQuotedPrintable(encodedText, property.parameters.get('CHARSET'))
     : encodedText;

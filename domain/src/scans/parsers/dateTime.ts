@@ -1,4 +1,8 @@
 import {DAY_MS} from '../../common';
+import type {ContactContent} from '../scanContent';
+
+/** Apple writes this leap year for a birthday without one. */
+const OMITTED_YEAR = '1604';
 
 export interface DateTimeValue {
   /** The written date and time, as epoch milliseconds if it were UTC. */
@@ -53,4 +57,17 @@ export function parseDuration(value: string): Duration | null {
     wallClockMs: (Number(weeks) * 7 + Number(days)) * DAY_MS,
     elapsedMs: convertTimeToMs(hours, minutes, seconds),
   };
+}
+
+/** Parses `YYYY-MM-DD` or `--MM-DD`. Hyphens are optional, and a time is ignored. */
+export function parseBirthday(value: string = ''): ContactContent['birthday'] {
+  const [, year = OMITTED_YEAR, month, day] =
+    /^(?:(\d{4})[-/.]?|--)(\d\d)[-/.]?(\d\d)(?:T|$)/.exec(value.trim()) ?? [];
+  return parseDateTime(`${year}${month}${day}`)
+    ? {
+        ...(year !== OMITTED_YEAR && {year: Number(year)}),
+        month: Number(month),
+        day: Number(day),
+      }
+    : undefined;
 }

@@ -1,7 +1,7 @@
 import {DAY_MS} from '../../common';
 import {type Component, getTexts} from './contentLines';
 import {convertTimeToMs, parseDateTime} from './dateTime';
-import {splitOnce} from './escapes';
+import {parseRuleParts, WEEKDAYS} from './recurrence';
 import type {TimeZone} from './timeZone';
 
 /** A STANDARD or DAYLIGHT block. Its onsets are wall-clock times at `offsetFromMs`. */
@@ -12,8 +12,6 @@ interface Observance {
   listedOnsetsMs: number[];
   ruleParts: Map<string, string>;
 }
-
-const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
 function getYear(timeMs: number): number {
   return new Date(timeMs).getUTCFullYear();
@@ -43,11 +41,8 @@ function parseObservance(component: Component): Observance | null {
     getTexts(component, 'DTSTART')[0] ?? '',
     offsetFromMs,
   );
-  const rule = getTexts(component, 'RRULE')[0]?.trim().toUpperCase();
-  const ruleParts = new Map(
-    rule?.split(';').map(part => splitOnce(part, /[=]/)),
-  );
-  if (firstOnsetMs === null || (rule && ruleParts.get('FREQ') !== 'YEARLY')) {
+  const ruleParts = parseRuleParts(getTexts(component, 'RRULE')[0]);
+  if (firstOnsetMs === null || (ruleParts.size > 0 && ruleParts.get('FREQ') !== 'YEARLY')) {
     return null;
   }
   const listedOnsetsMs = getTexts(component, 'RDATE')

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {formatRecurrence} from '../eventText';
 import {parseScanContent} from '../parseScanContent';
 
 const createBlock = (name, ...lines) =>
@@ -196,4 +197,55 @@ test.each([
   expect(parseEmbeddedStart('90000101T120000', [observance])).toBe(
     expectedStart,
   );
+});
+
+test.each([
+  ['Eastern Standard Time', '13:00'],
+  ['"(UTC-08:00) Pacific Time (US & Canada)"', '16:00'],
+  ['US Mountain Standard Time', '16:00'],
+  ['Central Standard Time (Mexico)', '15:00'],
+  ['GMT Standard Time', '08:00'],
+  ['W. Europe Standard Time', '07:00'],
+  ['/mozilla.org/20050126_1/America/Chicago', '14:00'],
+])('9:00 in July in the zone %s is %s UTC', (timeZoneId, expectedTime) => {
+  expect(parseCalendar(`DTSTART;TZID=${timeZoneId}:20270706T090000`).start).toBe(`2027-07-06T${expectedTime}:00Z`);
+});
+
+const parseRule = rule => parseCalendar(`DTSTART:20270706T090000\nRRULE:${rule}`);
+
+test.each([
+  ['FREQ=DAILY;COUNT=3;', 'Every day, 3 times'],
+  ['freq=weekly;interval=2;byday=tu,th;wkst=su', 'Every 2 weeks on Tuesday, Thursday'],
+  ['FREQ=DAILY;BYDAY=MO,TU', 'Every week on Monday, Tuesday'],
+  ['FREQ=MONTHLY;BYDAY=1TU;UNTIL=20271207', 'Every month on the first Tuesday, until Dec 7, 2027'],
+  ['FREQ=MONTHLY;BYDAY=TU;BYSETPOS=-1', 'Every month on the last Tuesday'],
+  ['FREQ=YEARLY;BYMONTH=7;BYMONTHDAY=6', 'Every year'],
+])('the rule %s reads %j', (rule, expectedText) => {
+  expect(formatRecurrence(parseRule(rule).recurrence)).toBe(expectedText);
+});
+
+test.each([
+  'FREQ=HOURLY',
+  'FREQ=MONTHLY;BYMONTHDAY=6,20',
+  'FREQ=MONTHLY;BYDAY=1TU,3TU',
+  'FREQ=YEARLY;BYMONTH=7;BYDAY=1TU',
+  'FREQ=WEEKLY;BYDAY=XX',
+  'FREQ=WEEKLY;UNTIL=soon',
+  'FREQ=WEEKLY\nEXDATE:20270713T090000',
+])('the schedule %j is kept as written', rule => {
+  const {recurrence, customSchedule} = parseRule(rule);
+  expect([recurrence, customSchedule]).toEqual([undefined, `RRULE:${rule}`]);
+});
+
+test("an event keeps its URL, the zone of its recurrence and the code's other events", () => {
+  expect(
+    parseCalendar(
+      'DTSTART;TZID=Central Standard Time:20270706T090000\nRRULE:FREQ=WEEKLY;UNTIL=20270727\nURL:https://market.example/\nEND:VEVENT\nBEGIN:VEVENT\nDTSTART:20270801',
+    ),
+  ).toMatchObject({
+    url: 'https://market.example/',
+    timeZone: 'America/Chicago',
+    recurrence: {until: '2027-07-28T04:59:59Z'},
+    otherEntries: [{start: '2027-08-01'}],
+  });
 });

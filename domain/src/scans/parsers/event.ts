@@ -1,4 +1,4 @@
-import {DAY_MS} from '../../common';
+import {DAY_MS, SECOND_MS} from '../../common';
 import type {EventContent} from '../scanContent';
 import {
   type Component,
@@ -8,12 +8,16 @@ import {
 } from './contentLines';
 import {type Duration, parseDateTime, parseDuration} from './dateTime';
 import {findEmbeddedTimeZone} from './embeddedTimeZone';
+import {combineEntries} from './fields';
+import {parseRecurrence, parseRuleParts} from './recurrence';
 import {
   convertToInstantMs,
-  findIanaTimeZone,
+  findNamedTimeZone,
   type TimeZone,
   UTC_TIME_ZONE,
 } from './timeZone';
+
+const SCHEDULE_PROPERTY_NAMES = ['RRULE', 'RDATE', 'EXDATE', 'EXRULE'];
 
 interface EventTime {
   wallClockMs: number;
@@ -36,9 +40,9 @@ function parseEventTime(
   if (isDate || isUtc || !timeZoneId) {
     return {wallClockMs, isDate, timeZone: isUtc ? UTC_TIME_ZONE : null};
   }
-  const timeZone =
-    findEmbeddedTimeZone(components, timeZoneId) ??
-    findIanaTimeZone(timeZoneId);
+  const namedZone = findNamedTimeZone(timeZoneId);
+  const embeddedZone = findEmbeddedTimeZone(components, timeZoneId);
+  const timeZone = embeddedZone ? {...namedZone, ...embeddedZone} : namedZone;
   return timeZone && {wallClockMs, isDate, timeZone};
 }
 
@@ -102,10 +106,37 @@ function formatPeriod(
   ];
 }
 
-export function parseEvent(components: Component[]): EventContent | null {
-  const event = components.find(({name}) => name === 'VEVENT');
-  const startTime =
-    event && parseEventTime(getProperties(event, 'DTSTART')[0], components);
+/** A date includes its whole day, and a value without `Z` is in the start's zone. */
+function parseUntil(value: string, start: EventTime): string | undefined {
+  const until = parseDateTime(value);
+  if (!until) {
+    return undefined;
+  }
+  const timeZone = until.isUtc && !start.isDate ? UTC_TIME_ZONE : start.timeZone;
+  const wallClockMs = until.wallClockMs + (until.isDate ? DAY_MS - SECOND_MS : 0);
+  return formatDateTime(resolveTimeMs({wallClockMs, isDate: false, timeZone}), timeZone !== null);
+}
+
+function parseSchedule(
+  event: Component,
+  start: EventTime,
+): Pick<EventContent, 'recurrence' | 'timeZone' | 'customSchedule'> {
+  const lines = SCHEDULE_PROPERTY_NAMES.flatMap(name =>
+    getTexts(event, name).map(value => `${name}:${value}`),
+  );
+  if (lines.length === 0) {
+    return {};
+  }
+  const parts = parseRuleParts(getTexts(event, 'RRULE')[0]);
+  const recurrence = parseRecurrence(parts, new Date(start.wallClockMs));
+  const until = parseUntil(parts.get('UNTIL') ?? '', start);
+  return recurrence && lines.length === 1 && (until || !parts.has('UNTIL'))
+    ? {recurrence: {...recurrence, until}, timeZone: start.timeZone?.ianaName}
+    : {customSchedule: lines.join('\n')};
+}
+
+function parseEventComponent(event: Component, components: Component[]): EventContent | null {
+  const startTime = parseEventTime(getProperties(event, 'DTSTART')[0], components);
   if (!startTime) {
     return null;
   }
@@ -125,5 +156,13 @@ export function parseEvent(components: Component[]): EventContent | null {
     allDay: startTime.isDate,
     location: getTexts(event, 'LOCATION')[0],
     description: getTexts(event, 'DESCRIPTION')[0],
+    url: getTexts(event, 'URL')[0],
+    ...parseSchedule(event, startTime),
   };
+}
+
+export function parseEvent(components: Component[]): EventContent | null {
+  return combineEntries(
+    components.filter(({name}) => name === 'VEVENT').map(event => parseEventComponent(event, components)),
+  );
 }

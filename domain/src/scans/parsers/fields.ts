@@ -42,3 +42,12 @@ export function rejectEmpty<Content extends ScanContent>(
   );
   return hasValue ? content : null;
 }
+
+/** Returns the first of a code's `entries`, with the other valid ones attached. */
+export function combineEntries<Entry extends {otherEntries?: Entry[]}>(
+  entries: (Entry | null)[],
+): Entry | null {
+  const [firstEntry = null, ...remainingEntries] = entries;
+  const otherEntries = remainingEntries.filter(entry => entry !== null);
+  return firstEntry && otherEntries.length > 0 ? {...firstEntry, otherEntries} : firstEntry;
+}

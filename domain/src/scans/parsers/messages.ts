@@ -6,7 +6,7 @@ import {type Field, getFirstValue, getValues, rejectEmpty} from './fields';
 const ADDRESS_PATTERN =
   /^[\w\u00c0-\u024f.!$%&'*+=^`{|}~-]+@(?:[a-z\d\u00c0-\u024f-]+\.)+[a-z][a-z\d-]+$/i;
 
-function parseQuery(query: string): Field[] {
+export function parseQuery(query: string): Field[] {
   return query.split('&').map(parameter => {
     const [name, value] = splitOnce(parameter, /[=]/);
     return {
@@ -24,7 +24,7 @@ export function splitRecipients(lists: string[]): string[] {
 }
 
 export function parseTel(payload: string): PhoneContent | null {
-  return payload ? {contentType: 'phone', number: payload} : null;
+  return payload ? {contentType: 'phone', number: decodePercentEscapes(payload)} : null;
 }
 
 export function parseBareAddress(value: string): EmailContent | null {
@@ -53,24 +53,21 @@ export function parseMailto(payload: string): EmailContent | null {
   });
 }
 
-export function parseSmsTo(payload: string): SmsContent | null {
-  const [number, body] = splitOnce(payload, /:/);
-  return rejectEmpty({
-    contentType: 'sms',
-    numbers: number ? [number] : [],
-    body: body || undefined,
-  });
-}
-
+/**
+ * Parses `sms:` and `SMSTO:` alike, because generators mix their layouts. The recipients end at a
+ * colon, before a literal body, or at the first parameter.
+ */
 export function parseSms(payload: string): SmsContent | null {
-  const [path, query] = splitOnce(payload, /[?&]/);
-  // Some generators write the SMSTO layout after `sms:`.
-  if (path.includes(':')) {
-    return parseSmsTo(payload);
-  }
+  const [path, remainder] = splitOnce(payload, /[:?&]|;(?=[a-z-]+=)/i);
+  const hasLiteralBody = payload[path.length] === ':';
+  const fields = hasLiteralBody
+    ? [{name: 'BODY', value: remainder}]
+    : parseQuery(`&${remainder}`.replace(/[&;?](?=body=)/i, '&'));
+  // iOS writes several recipients as `sms://open?addresses=…`.
+  const recipients = decodePercentEscapes(path).replace(/^\/+(open$)?|\/$/gi, '');
   return rejectEmpty({
     contentType: 'sms',
-    numbers: splitRecipients([decodePercentEscapes(path)]),
-    body: getFirstValue(parseQuery(query), 'BODY'),
+    numbers: splitRecipients([...recipients.split(';'), ...getValues(fields, 'ADDRESSES')]),
+    body: getFirstValue(fields, 'BODY'),
   });
 }

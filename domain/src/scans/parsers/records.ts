@@ -1,10 +1,12 @@
 import type {
   ContactContent,
   EmailContent,
+  PhoneType,
   ProductContent,
   UrlContent,
   WifiContent,
 } from '../scanContent';
+import {parseBirthday} from './dateTime';
 import {normalizeLineBreaks, splitOnce, splitUnescaped} from './escapes';
 import {
   type Field,
@@ -15,6 +17,12 @@ import {
 } from './fields';
 import {splitRecipients} from './messages';
 import {parseUrl} from './url';
+
+const BIZCARD_PHONE_TYPES = new Map<string, PhoneType>([
+  ['B', 'work'],
+  ['M', 'mobile'],
+  ['F', 'work fax'],
+]);
 
 function removeEscapes(value: string): string {
   return value.replace(/\\([\s\S])/g, '$1');
@@ -35,12 +43,8 @@ function parseRecord(
   });
 }
 
-/** Reads the undecoded N field, since only an unescaped comma separates `Family,Given`. */
-function parseMecardName(payload: string): string | undefined {
-  const escapedName = getFirstValue(
-    parseRecord(payload, value => value),
-    'N',
-  );
+/** Takes the undecoded N field, since only an unescaped comma separates `Family,Given`. */
+function parseMecardName(escapedName: string | undefined): string | undefined {
   if (!escapedName) {
     return undefined;
   }
@@ -52,23 +56,36 @@ function parseMecardName(payload: string): string | undefined {
     : familyName;
 }
 
+/** An ADR field is free text, or comma-separated components of which some are empty. */
+function parseMecardAddress(escapedAddress: string): string | undefined {
+  const components = splitUnescaped(escapedAddress, ',').map(decodeText);
+  return components.every(component => component.trim())
+    ? components.join()
+    : joinParts(components, ', ');
+}
+
 export function parseMecard(payload: string): ContactContent | null {
   const fields = parseRecord(payload);
+  const escapedFields = parseRecord(payload, value => value);
+  const phones = getValues(fields, 'TEL');
   return rejectEmpty({
     contentType: 'contact',
-    name: parseMecardName(payload),
+    name: parseMecardName(getFirstValue(escapedFields, 'N')),
     organization: getFirstValue(fields, 'ORG'),
     jobTitle: getFirstValue(fields, 'TITLE'),
-    phones: getValues(fields, 'TEL'),
+    phones,
+    phoneTypes: phones.map(() => null),
     emails: getValues(fields, 'EMAIL'),
-    addresses: getValues(fields, 'ADR'),
+    addresses: getValues(escapedFields, 'ADR').flatMap(address => parseMecardAddress(address) ?? []),
     urls: getValues(fields, 'URL'),
     note: getValues(fields, 'NOTE').join('\n') || undefined,
+    birthday: parseBirthday(getFirstValue(fields, 'BDAY')),
   });
 }
 
 export function parseBizcard(payload: string): ContactContent | null {
   const fields = parseRecord(payload);
+  const phoneFields = fields.filter(({name, value}) => value && BIZCARD_PHONE_TYPES.has(name));
   return rejectEmpty({
     contentType: 'contact',
     name: joinParts(
@@ -77,7 +94,8 @@ export function parseBizcard(payload: string): ContactContent | null {
     ),
     organization: getFirstValue(fields, 'C'),
     jobTitle: getFirstValue(fields, 'T'),
-    phones: getValues(fields, 'B', 'M', 'F'),
+    phones: phoneFields.map(({value}) => value),
+    phoneTypes: phoneFields.map(({name}) => BIZCARD_PHONE_TYPES.get(name)!),
     emails: getValues(fields, 'E'),
     addresses: getValues(fields, 'A'),
     urls: [],

@@ -1,11 +1,13 @@
 import {DAY_MS} from '../../common';
+import {convertWindowsTimeZone} from './windowsTimeZones';
 
 export interface TimeZone {
+  ianaName?: string;
   /** Returns wall-clock time minus UTC at `instantMs`. */
   getOffsetMs(instantMs: number): number;
 }
 
-export const UTC_TIME_ZONE: TimeZone = {getOffsetMs: () => 0};
+export const UTC_TIME_ZONE: TimeZone = {ianaName: 'UTC', getOffsetMs: () => 0};
 
 /** Holds valid names only, so the size of the time zone database bounds it. */
 const timeZonesByName = new Map<string, TimeZone>();
@@ -22,6 +24,7 @@ function createIntlTimeZone(name: string): TimeZone {
     second: 'numeric',
   });
   return {
+    ianaName: formatter.resolvedOptions().timeZone,
     getOffsetMs(instantMs) {
       const [month = 1, day = 1, year = 0, hour = 0, minute = 0, second = 0] =
         formatter.format(new Date(instantMs)).match(/\d+/g)?.map(Number) ?? [];
@@ -34,7 +37,7 @@ function createIntlTimeZone(name: string): TimeZone {
 }
 
 /** Returns a zone of the platform's IANA database, or null if `name` is unknown. */
-export function findIanaTimeZone(name: string): TimeZone | null {
+function findIanaTimeZone(name: string): TimeZone | null {
   const cacheKey = name.toLowerCase();
   try {
     const timeZone = timeZonesByName.get(cacheKey) ?? createIntlTimeZone(name);
@@ -43,6 +46,14 @@ export function findIanaTimeZone(name: string): TimeZone | null {
   } catch {
     return null;
   }
+}
+
+/** Resolves an IANA name, also after a vendor's prefix such as `/mozilla.org/20050126_1/`, or a Windows name. */
+export function findNamedTimeZone(name: string): TimeZone | null {
+  return (
+    findIanaTimeZone(name.replace(/^\/([^/]+\.[^/]+\/(\d[^/]*\/|Tzfile\/)?)?/, '')) ??
+    findIanaTimeZone(convertWindowsTimeZone(name) ?? name)
+  );
 }
 
 /** As in RFC 5545, a repeated or skipped `wallClockMs` takes the offset from before the transition. */
