@@ -4,6 +4,8 @@ import {renderOfferImage, SEED_OFFERS} from '../seed/catalog';
 
 export const NUTELLA_BARCODE = '3017620422003';
 
+const ERROR_STATUSES = {failing: 500, overloaded: 503, throttling: 429};
+
 interface FakeProduct {
   record: ProviderRecord;
   renderImage?(): Promise<Buffer>;
@@ -18,7 +20,7 @@ function normalizeCode(barcode: string): string {
 /** Version 3 of the Open Food Facts product API, with the seeded offers' products and Nutella. */
 export class FakeOpenFoodFacts {
   readonly app: Express = express();
-  behavior: 'normal' | 'failing' | 'throttling' | 'hanging' = 'normal';
+  behavior: 'normal' | 'hanging' | keyof typeof ERROR_STATUSES = 'normal';
   readonly requests: {code: string; userAgent?: string}[] = [];
   private readonly productsByCode = new Map<string, FakeProduct>();
   private readonly pendingReplies: (() => void)[] = [];
@@ -49,6 +51,15 @@ export class FakeOpenFoodFacts {
       allergens_tags: ['en:milk', 'en:nuts', 'en:soybeans'],
       traces_tags: [],
       nutriscore_grade: 'e',
+      nutriments: {
+        'energy-kcal_100g': 539,
+        sugars_100g: 56.3,
+        'saturated-fat_100g': 10.6,
+        salt_100g: 0.107,
+        fiber_100g: 0,
+        proteins_100g: 6.3,
+      },
+      nutrient_levels: {sugars: 'high', 'saturated-fat': 'high', salt: 'low'},
     });
 
     this.app.get('/api/v3/product/:code', (request, response) => {
@@ -94,7 +105,7 @@ export class FakeOpenFoodFacts {
       this.pendingReplies.push(() => this.sendReply(request, response));
     } else if (this.behavior !== 'normal') {
       response
-        .status(this.behavior === 'failing' ? 503 : 429)
+        .status(ERROR_STATUSES[this.behavior])
         .send('<h1>Try again later</h1>');
     } else if (!product) {
       response

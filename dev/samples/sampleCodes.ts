@@ -65,6 +65,15 @@ export function listSampleCodes(now: Date): Sample[] {
       `BEGIN:VEVENT\nSUMMARY:Farmers market\nDTSTART:${eventDate}T090000\nDTEND:${eventDate}T130000\nLOCATION:Lincoln Park\nEND:VEVENT`,
     ),
     createSample('Wi-Fi network', 'WIFI:T:WPA;S:Corner Cafe;P:espresso-42;;'),
+    createSample(
+      'Product with a link',
+      `https://brand.example/01/0${NUTELLA_BARCODE}`,
+    ),
+    createSample('Location', 'geo:41.9214,-87.6337?q=Farmers%20market'),
+    createSample(
+      'Authenticator setup',
+      'otpauth://totp/Corner%20Cafe:maria@bakery.example?secret=JBSWY3DPEHPK3PXP',
+    ),
     createSample('Loyalty card', 'MEMBER-20417788', 'code128'),
   ];
 }

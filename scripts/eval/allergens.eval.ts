@@ -2,6 +2,7 @@ import {
   checkAllergens,
   listAllergenAlerts,
   selectAllergenIds,
+  summarizeAllergens,
   type ProductFacts,
 } from '@cartpenny/domain';
 import {readdirSync, readFileSync} from 'node:fs';
@@ -24,12 +25,21 @@ export async function runEvaluation(dataDirectory: string): Promise<boolean> {
     `${UNTAGGED_PEANUT_BARCODE} (${peanutFacts?.allergens.length} allergen tags): peanut warning "${alert?.status}", from the words ${alert?.words.join(', ')}`,
   );
 
-  const results = readdirSync(directory)
+  const products = readdirSync(directory)
     .filter(fileName => fileName.endsWith('.json'))
-    .flatMap(fileName => readFacts(path.join(directory, fileName)) ?? [])
-    .flatMap(facts =>
-      checkAllergens(facts, selectAllergenIds(facts.allergens)),
-    );
+    .flatMap(fileName => readFacts(path.join(directory, fileName)) ?? []);
+  const labels = products.filter(({ingredients}) => ingredients);
+  const unreadLabels = labels.filter(
+    facts => !summarizeAllergens(facts).hasData,
+  );
+  console.log(
+    `Ingredient lists understood: ${labels.length - unreadLabels.length} of ${labels.length}`,
+  );
+  unreadLabels.forEach(({name}) => console.log(`  not understood: ${name}`));
+
+  const results = products.flatMap(facts =>
+    checkAllergens(facts, selectAllergenIds(facts.allergens)),
+  );
   const warningCount = results.filter(
     ({status}) => status === 'contains',
   ).length;

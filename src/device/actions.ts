@@ -41,7 +41,7 @@ export interface ShareService {
 }
 
 export interface LinkService {
-  /** Opens an http, https, tel, mailto or sms URL in another app. Rejects if no app handles it. */
+  /** Opens a web, phone, mail, message, map or authenticator URL in another app. Rejects if no app handles it. */
   openUrl(url: string): Promise<void>;
   /** Returns the deep link that launched the app. */
   getInitialUrl(): Promise<string | null>;

@@ -34,11 +34,13 @@ export function useScanHistoryQuery(
   });
 }
 
+export interface LinkCheck {
+  verdict: LinkVerdict | 'checking';
+  repeatCheck(): void;
+}
+
 /** Checks a link on mount, since a saved verdict can be outdated, and again when the connection changes. */
-export function useLinkVerdict(
-  scanId: string,
-  url: string,
-): {verdict: LinkVerdict | 'checking'; repeatCheck(): void} {
+export function useLinkVerdict(scanId: string, url: string): LinkCheck {
   const {scans} = useServices();
   const isConnected = useAppStore('sync', state => state.isConnected);
   const {data, isFetching, refetch} = useQuery({

@@ -1,6 +1,7 @@
 import {DAY_MS, MINUTE_MS} from '@cartpenny/domain';
 import {createTestGtin, startTestServer, waitUntil} from '../../dev/testing';
 import {startTestApp} from '../../dev/testing/testApp';
+import {SCAN_PRODUCTS_TASK_NAME} from './scanStore';
 
 const NUTELLA_GTIN = '03017620422003';
 
@@ -56,9 +57,16 @@ test.each([
   ['_', 0],
   ['secret', 0],
   ['0036000291452', 1],
+  ['3125550199', 1],
+  ['(312) 555-0199', 1],
+  ['+17735550100', 1],
+  ['wifi', 1],
+  ['Wi-Fi', 1],
+  ['contact', 1],
 ])('search for %j finds %d scans', async (searchText, expectedCount) => {
   await recordScan("WIFI:T:WPA;S:Joe's Café;P:secret;;");
   await recordScan('100% juice');
+  await recordScan('MECARD:N:Lee;TEL:+1 312 555 0199;TEL:773.555.0100;;');
   await recordScan('036000291452', 'upc_a');
   expect(await scans.listScans({searchText, limit: 50})).toHaveLength(
     expectedCount,
@@ -95,6 +103,40 @@ test('a new check replaces the verdict, but a failed one keeps unsafe', async ()
     verdicts.push(await scans.checkLink(id, rawValue));
   }
   expect(verdicts).toEqual(['safe', 'unknown', 'unsafe', 'unsafe', 'safe']);
+});
+
+test('offline, a new scan of an unsafe URL is unsafe, also after Clear all', async () => {
+  const checkNewScan = async url =>
+    scans.checkLink((await recordScan(url)).id, url);
+  server.switches.isUnsafeVerdictForced = true;
+  await checkNewScan('https://prizes.example/a');
+  await scans.clearScans();
+  app.device.network.setConnected(false);
+  expect(await checkNewScan('https://prizes.example/a')).toBe('unsafe');
+  expect(await checkNewScan('http://bank@prizes.example/a#top')).toBe('unsafe');
+  expect(await checkNewScan('https://prizes.example/b')).toBe('unknown');
+});
+
+test('products scanned offline are named after reconnection, and a miss is requested once', async () => {
+  app.device.network.setConnected(false);
+  await recordScan(createTestGtin(), 'itf');
+  const gtin = createTestGtin();
+  server.openFoodFacts.addProduct(gtin, {product_name: 'Oats'});
+  const {id} = await recordScan(gtin, 'itf');
+  app.device.network.setConnected(true);
+  await waitUntil(
+    async () => (await scans.findScan(id)).product?.name === 'Oats',
+  );
+  await app.services.sync.runAllTasks();
+
+  const urls = [];
+  app.device.http.interceptor = (config, sendRequest) => {
+    urls.push(config.url);
+    return sendRequest();
+  };
+  await app.restart();
+  await app.services.sync.runTask(SCAN_PRODUCTS_TASK_NAME);
+  expect(urls).not.toContain('/products/prefetch');
 });
 
 test('an unsafe verdict is reported even if SQLite fails', async () => {

@@ -2,6 +2,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {StoreDependencies} from './storeDependencies';
 
 export type {Scan} from '../services/scans/ScanRepository';
+export {SCAN_PRODUCTS_TASK_NAME} from '../services/scans/ScanService';
 export {SCAN_TASK_NAME} from '../services/scans/ScanSync';
 export const SCAN_QUERY_ROOT = 'scans';
 

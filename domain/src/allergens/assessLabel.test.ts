@@ -80,12 +80,15 @@ test.each([
   ['rnilk', 'milk', 'may_contain'],
   ['seasme', 'sesame', 'may_contain'],
   ['wholeeggs', 'eggs', 'may_contain'],
-])('the broken word %j warns of %s, and is marked whole', (word, allergenId, status) => {
-  const ingredients = `Sugar, ${word}, salt`;
-  expect(checkAllergens({...NO_FACTS, ingredients}, [allergenId])).toEqual([
-    {allergenId, status, ranges: [{start: 7, end: 7 + word.length}]},
-  ]);
-});
+])(
+  'the broken word %j warns of %s, and is marked whole',
+  (word, allergenId, status) => {
+    const ingredients = `Sugar, ${word}, salt`;
+    expect(checkAllergens({...NO_FACTS, ingredients}, [allergenId])).toEqual([
+      {allergenId, status, ranges: [{start: 7, end: 7 + word.length}]},
+    ]);
+  },
+);
 
 test.each(['coco-\nnut', 'nut-\nmeg', 'butter- nut squash'])(
   'the hyphenated word %j is no tree nut',
@@ -115,7 +118,11 @@ test('a garbled allergen gives none_listed only if it spells other ingredients',
     ['sesame', 'sesame'],
     ['shrimp', 'crustaceans'],
   ];
-  const edit = fc.tuple(fc.nat(), fc.nat(1), fc.constantFrom(...'abcdefghijklmnopqrstuvwxyz'));
+  const edit = fc.tuple(
+    fc.nat(),
+    fc.nat(1),
+    fc.constantFrom(...'abcdefghijklmnopqrstuvwxyz'),
+  );
   fc.assert(
     fc.property(
       fc.constantFrom(...names),
@@ -123,14 +130,19 @@ test('a garbled allergen gives none_listed only if it spells other ingredients',
       ([name, allergenId], edits) => {
         const word = edits.reduce((text, [offset, deleteCount, letter]) => {
           const index = offset % text.length;
-          return text.slice(0, index) + letter + text.slice(index + deleteCount);
+          return (
+            text.slice(0, index) + letter + text.slice(index + deleteCount)
+          );
         }, name);
         const spelledWords = parseLabel(word).tokens.map(token => token.word);
         fc.pre(
           spelledWords.join('') !== word ||
             !spelledWords.every(part => getLexicon().ingredientWords.has(part)),
         );
-        expect([word, getStatus({ingredients: `Sugar, ${word}, salt`}, allergenId)]).not.toContain('none_listed');
+        expect([
+          word,
+          getStatus({ingredients: `Sugar, ${word}, salt`}, allergenId),
+        ]).not.toContain('none_listed');
       },
     ),
     {seed: 1, numRuns: 2000},
@@ -150,10 +162,15 @@ test.each([
   ['Dairy-free ice cream', 'Coconut, sugar', 'milk', 'none_listed'],
   ['Cookies', 'Rice flour, sugar', 'wheat', 'none_listed'],
   ['Cookies', null, 'wheat', 'may_contain'],
-])('the name %j with ingredients %j gives %s %s', (name, ingredients, allergenId, status) => {
-  expect(getStatus({name, ingredients}, allergenId)).toBe(status);
-});
+])(
+  'the name %j with ingredients %j gives %s %s',
+  (name, ingredients, allergenId, status) => {
+    expect(getStatus({name, ingredients}, allergenId)).toBe(status);
+  },
+);
 
 test("an alert quotes the name's word", () => {
-  expect(listAllergenAlerts({...NO_FACTS, name: 'Peanut Bar'}, ['peanuts'])).toMatchObject([{isWarning: true, words: ['peanut']}]);
+  expect(
+    listAllergenAlerts({...NO_FACTS, name: 'Peanut Bar'}, ['peanuts']),
+  ).toMatchObject([{isWarning: true, words: ['peanut']}]);
 });

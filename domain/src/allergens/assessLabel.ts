@@ -15,7 +15,8 @@ export type LabelKind = 'list' | 'statement' | 'unreadable';
 /** Letters of other scripts, emoji and U+FFFD. Additives' names use the Greek α to δ and μ. */
 const UNREADABLE_CHARACTER_PATTERN =
   /[\u0250-\u02af\u0370-\u03b0\u03b5-\u03bb\u03bd-\u1fff\u2c00-\ufaff\ufb07-\ufdff\ufe70-\ufefc\uff21-\ufffd]/;
-const TRUNCATION_PATTERN = /(\.\.\.|\u2026|\b(and|et|y) (more|others?( ingredients)?|autres|otros|m[aá]s))\W*$/i;
+const TRUNCATION_PATTERN =
+  /(\.\.\.|\u2026|\b(and|et|y) (more|others?( ingredients)?|autres|otros|m[aá]s))\W*$/i;
 const CONJUNCTIONS = splitList(
   'and, or, with, in, from, et, ou, avec, a, au, aux, y, o, con, al',
 );
@@ -91,13 +92,20 @@ function namesIngredient(words: string[]): boolean {
 
 export function assessLabel(label: Label): LabelKind {
   const {text, tokens, isNegated, isPrecautionary} = label;
-  if (UNREADABLE_CHARACTER_PATTERN.test(text) || TRUNCATION_PATTERN.test(text.slice(-40))) {
+  if (
+    UNREADABLE_CHARACTER_PATTERN.test(text) ||
+    TRUNCATION_PATTERN.test(text.slice(-40))
+  ) {
     return 'unreadable';
   }
   const isRemark = markRemarkTokens(label);
   const isReadable =
-    splitItems(tokens, isRemark).every(words => words.every(isKnownWord) || namesVariety(words)) &&
-    !tokens.some((_token, index) => !isRemark[index] && isSuspectToken(tokens, index));
+    splitItems(tokens, isRemark).every(
+      words => words.every(isKnownWord) || namesVariety(words),
+    ) &&
+    !tokens.some(
+      (_token, index) => !isRemark[index] && isSuspectToken(tokens, index),
+    );
   if (!isReadable) {
     return 'unreadable';
   }
@@ -110,5 +118,7 @@ export function assessLabel(label: Label): LabelKind {
       isPrecautionary[index]! ||
       (isDeclaration && getLexicon().allergenWords.has(word)),
   );
-  return splitItems(tokens, isOutsideList).some(namesIngredient) ? 'list' : 'statement';
+  return splitItems(tokens, isOutsideList).some(namesIngredient)
+    ? 'list'
+    : 'statement';
 }

@@ -86,7 +86,8 @@ export function checkAllergens(
     const nameWords = nameMentions
       .filter(isRelevant)
       .filter(
-        ({isCertain}) => !isUnderstood || (isCertain && !isDeclaredAbsent(name)),
+        ({isCertain}) =>
+          !isUnderstood || (isCertain && !isDeclaredAbsent(name)),
       )
       .map(({start, end}) => name.text.slice(start, end));
     const mentions = declaredMentions.filter(isRelevant);

@@ -8,11 +8,17 @@ import {
 import {continuesPhrase, type Token, type TokenSpan} from './tokenize';
 import {VOCABULARIES} from './vocabulary';
 
-const PHRASE_KINDS = ['keywords', 'possibleKeywords', 'dishes', 'exclusions'] as const;
+const PHRASE_KINDS = [
+  'keywords',
+  'possibleKeywords',
+  'dishes',
+  'exclusions',
+] as const;
 const SUBLIST_LOOKAHEAD_TOKEN_COUNT = 16;
 const MAX_SUBLIST_LOOKAHEAD_LENGTH = 200;
 /** The rest of a dish's name and its percentage, then a bracket or colon and two ingredients. */
-const SUBLIST_PATTERN = /^([^,;([:]|,(?=\d)|\([\d\s.,%]+\))*[([:][^)\]]*[a-z][^)\]]*,/;
+const SUBLIST_PATTERN =
+  /^([^,;([:]|,(?=\d)|\([\d\s.,%]+\))*[([:][^)\]]*[a-z][^)\]]*,/;
 
 interface PhraseMeaning {
   allergenId: AllergenId;

@@ -1,4 +1,9 @@
-import {type Cue, findCues, markDisclaimedTokens, markPrecautionaryTokens} from './cues';
+import {
+  type Cue,
+  findCues,
+  markDisclaimedTokens,
+  markPrecautionaryTokens,
+} from './cues';
 import {findKeywords, type KeywordMatch} from './findKeywords';
 import {markNegatedTokens} from './negation';
 import {repairTokens} from './repairTokens';

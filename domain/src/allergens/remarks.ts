@@ -6,13 +6,13 @@ import {isSentenceBoundary} from './tokenize';
 const REMARKS = `distributed|manufactured|produced|packed|packaged|bottled|imported|made|certified by|for, certified organic by, dist,
   made|packed|packaged|grown|produced|bottled|caught|farmed in, product|produce of, imported from, origin, country of,
   store, storage, keep refrigerated|frozen|cool|in|away|out|chilled, refrigerate, once opened, best before|by|if|served, use by|within, shake well|before,
-  see ingredient|highlighted, find out, visit, for more|best, www, http, trademark, registered, rainforest alliance, protective atmosphere,
+  see ingredient|highlighted, find out, visit, for more|best, more info|information, www, http, trademark, registered, rainforest alliance, protective atmosphere,
   direction, instruction, add water|milk|boiling|hot|cold, mix with, mode d emploi, modo de,
   although every|extra|great, whilst every, nutrition, nutritional information|value, serving size|per, per serving, calories, daily value, typical value,
   good|excellent|significant source, rich|high|low in,
   origine, provenance, fabrique|elabore|conditionne|transforme|produit|cultive|cultivee|eleve|elevee|prepare|cuisine en|au|par, fabrique|elabore|conditionne|cultive|peche dans, peche|pechee en,
   distribue|importe par, conditionne|conditionnee|emballe sous, sous atmosphere, conserver, consommer, apres ouverture, agiter, certifie|certifiee|verifie par|rainforest|utz,
-  en savoir plus, plus d information|info, valeur nutritionnelle|nutritive|energetique|moyenne, information|declaration nutritionnelle, information en gras, malgre, conseil de|d, riche en,
+  en savoir plus, plus d information|info, ne pas|jamais recongeler, voir ingredient|les-ingredient, valeur nutritionnelle|nutritive|energetique|moyenne, information|declaration nutritionnelle, information en gras, malgre, conseil de|d, riche en,
   origen, hecho|elaborado|fabricado|envasado|producido|distribuido|importado en|por|para, conservar, conservese, mantener, mantengase, consumir, consumase, una vez abierto, agitar, agitese,
   informacion|valor|valores nutricional|nutrimental|nutricionales|energetico|medios`;
 
@@ -22,10 +22,19 @@ let remarkIndex: PhraseIndex<true> | undefined;
  * Returns, per token, whether it is in a remark. A remark in a sentence's first clause lasts to the
  * sentence's end, and any other to the next punctuation. A statement of contents ends both.
  */
-export function markRemarkTokens({tokens, cues, isPrecautionary}: Label): boolean[] {
+export function markRemarkTokens({
+  tokens,
+  cues,
+  isPrecautionary,
+}: Label): boolean[] {
   remarkIndex ??= createPhraseIndex([[REMARKS, true]]);
+  // Most of these phrases' words are unknown, so they can have been corrected to others.
+  const writtenTokens = tokens.map(token => ({
+    ...token,
+    word: token.misspelling ?? token.word,
+  }));
   const remarkIndexes = new Set(
-    findPhrases(tokens, remarkIndex).map(({startIndex}) => startIndex),
+    findPhrases(writtenTokens, remarkIndex).map(({startIndex}) => startIndex),
   );
   const declarationIndexes = new Set(
     cues.flatMap(cue => (cue.value === 'declaration' ? cue.startIndex : [])),

@@ -56,11 +56,18 @@ function findLookalike(word: string): string | undefined {
 export function listNeighbors(word: string): string[] {
   const {knownWords} = getLexicon();
   const edits: string[] = [];
-  for (let index = 0; index <= Math.min(word.length, MAX_WORD_LENGTH); index++) {
+  for (
+    let index = 0;
+    index <= Math.min(word.length, MAX_WORD_LENGTH);
+    index++
+  ) {
     const head = word.slice(0, index);
     const tail = word.slice(index);
     const rest = tail.slice(1);
-    edits.push(head + rest, head + rest.charAt(0) + tail.charAt(0) + rest.slice(1));
+    edits.push(
+      head + rest,
+      head + rest.charAt(0) + tail.charAt(0) + rest.slice(1),
+    );
     for (const letter of ALPHABET) {
       edits.push(head + letter + tail, head + letter + rest);
     }
@@ -85,7 +92,10 @@ function findCorrection(word: string): string[] | undefined {
   if (lookalike) {
     return [lookalike];
   }
-  if (word.length < MIN_ALLERGEN_CORRECTION_LENGTH - 1 || word.length > MAX_WORD_LENGTH) {
+  if (
+    word.length < MIN_ALLERGEN_CORRECTION_LENGTH - 1 ||
+    word.length > MAX_WORD_LENGTH
+  ) {
     return undefined;
   }
   const neighbors = listNeighbors(word);
@@ -96,14 +106,19 @@ function findCorrection(word: string): string[] | undefined {
         neighbor.length >= MIN_ALLERGEN_CORRECTION_LENGTH,
     );
     // An ambiguous word stays unknown, which prevents `none_listed` without a false warning.
-    return name && neighbors.every(neighbor => allergenWords.has(neighbor) || neighbor.length < word.length)
+    return name &&
+      neighbors.every(
+        neighbor =>
+          allergenWords.has(neighbor) || neighbor.length < word.length,
+      )
       ? [name]
       : undefined;
   }
   if (neighbors[0] && word.length >= MIN_CORRECTION_LENGTH) {
     return [neighbors[0]];
   }
-  const lastIndex = word.length >= MIN_SPLIT_LENGTH ? word.length - MIN_PART_LENGTH : 0;
+  const lastIndex =
+    word.length >= MIN_SPLIT_LENGTH ? word.length - MIN_PART_LENGTH : 0;
   for (let index = MIN_PART_LENGTH; index <= lastIndex; index++) {
     const parts = [word.slice(0, index), word.slice(index)];
     if (parts.every(isSeparablePart)) {
@@ -124,7 +139,11 @@ function findJoinedWord(
   for (let index = startIndex + 1; index < tokens.length; index++) {
     const {word, separator} = tokens[index]!;
     text += word;
-    if (text.length > MAX_WORD_LENGTH || !WORD_GAP_PATTERN.test(separator) && !HYPHENATION_PATTERN.test(separator)) {
+    if (
+      text.length > MAX_WORD_LENGTH ||
+      (!WORD_GAP_PATTERN.test(separator) &&
+        !HYPHENATION_PATTERN.test(separator))
+    ) {
       break;
     }
     hasFragment ||= !isKnownWord(word) || HYPHENATION_PATTERN.test(separator);
@@ -139,7 +158,9 @@ function findJoinedWord(
       joinedWord = {word: text, endIndex};
     } else if (!isSpaced) {
       const lookalike = findLookalike(text);
-      joinedWord = lookalike ? {word: lookalike, misspelling: text, endIndex} : joinedWord;
+      joinedWord = lookalike
+        ? {word: lookalike, misspelling: text, endIndex}
+        : joinedWord;
     }
   }
   return joinedWord;
@@ -149,12 +170,16 @@ function findJoinedWord(
 export function repairTokens(tokens: Token[]): Token[] {
   const repairedTokens: Token[] = [];
   let correctionCount = 0;
-  for (let index = 0; index < tokens.length; ) {
+  for (let index = 0; index < tokens.length;) {
     const token = tokens[index]!;
     const joinedWord = findJoinedWord(tokens, index);
     if (joinedWord) {
       const {endIndex, ...repair} = joinedWord;
-      repairedTokens.push({...token, ...repair, end: tokens[endIndex - 1]!.end});
+      repairedTokens.push({
+        ...token,
+        ...repair,
+        end: tokens[endIndex - 1]!.end,
+      });
       index = endIndex;
       continue;
     }

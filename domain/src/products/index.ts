@@ -1,3 +1,4 @@
+export * from './nutrients';
 export * from './nutriScore';
 export * from './product';
 export * from './productAllergens';

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {DAY_MS, expandUpcE, instantSchema, normalizeGtin} from '../common';
+import {nutrientsSchema} from './nutrients';
 import {nutriScoreSchema} from './nutriScore';
 
 export const PRODUCT_CACHE_TTL_MS = 7 * DAY_MS;
@@ -11,12 +12,14 @@ export const productFactsSchema = z.object({
   /** As printed, such as "32 oz". */
   packageSize: z.string().nullable(),
   imageUrl: z.string().nullable(),
+  /** Keeps its line breaks, which can separate ingredients. */
   ingredients: z.string().nullable(),
   /** Names from `normalizeAllergenTags`. An empty list never means "free from". */
   allergens: z.array(z.string()),
   /** The allergens that the product may contain. */
   traces: z.array(z.string()),
   nutriScore: nutriScoreSchema.nullable(),
+  nutrients: nutrientsSchema.nullish(),
 });
 export type ProductFacts = z.infer<typeof productFactsSchema>;
 

@@ -17,7 +17,10 @@ test.each([
   ['sms:+13125550142;?&body=JOIN', 'sms:+13125550142?body=JOIN'],
   ['sms:+13125550142;body=JOIN', 'sms:+13125550142?body=JOIN'],
   ['smsto:55555?body=JOIN', 'sms:55555?body=JOIN'],
-  ['SMSTO:+13125550142,+13125550143:Hi', 'sms:+13125550142,+13125550143?body=Hi'],
+  [
+    'SMSTO:+13125550142,+13125550143:Hi',
+    'sms:+13125550142,+13125550143?body=Hi',
+  ],
   ['sms://1;2/?body=a;body=b', 'sms:1,2?body=a%3Bbody%3Db'],
   ['sms:7042;phone-context=+1312?body=Hi', 'sms:7042?body=Hi'],
   ['sms://open?addresses=1,2&body=Hi', 'sms:1,2?body=Hi'],

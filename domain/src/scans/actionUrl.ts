@@ -69,7 +69,10 @@ export function createActionUrl(
 }
 
 /** Returns the URL that opens the maps app. iOS does not handle `geo:`. */
-export function createMapUrl({coordinates = '', query = ''}: LocationTarget, platform: string): string {
+export function createMapUrl(
+  {coordinates = '', query = ''}: LocationTarget,
+  platform: string,
+): string {
   // Without a query, neither app shows a pin.
   const q = encodeComponent(query || coordinates, ',');
   return platform === 'ios'

@@ -5,7 +5,12 @@ import type {EventContent, Recurrence} from './scanContent';
 
 const DATE_FORMAT = 'ddd, MMM D, YYYY';
 export const TIME_FORMAT = 'h:mm\u00a0A';
-const UNITS_BY_FREQUENCY = {daily: 'day', weekly: 'week', monthly: 'month', yearly: 'year'};
+const UNITS_BY_FREQUENCY = {
+  daily: 'day',
+  weekly: 'week',
+  monthly: 'month',
+  yearly: 'year',
+};
 const POSITION_NAMES = ['first', 'second', 'third', 'fourth', 'fifth'];
 
 /** Returns an event's range in the device's time zone. */
@@ -23,7 +28,14 @@ export function formatEventTime({start, end, allDay}: EventContent): string {
 }
 
 /** Returns text such as "Every 2 weeks on Tuesday, 10 times". */
-export function formatRecurrence({frequency, interval, weekdays, position, count, until}: Recurrence): string {
+export function formatRecurrence({
+  frequency,
+  interval,
+  weekdays,
+  position,
+  count,
+  until,
+}: Recurrence): string {
   const unit = UNITS_BY_FREQUENCY[frequency];
   const dayNames = weekdays
     ?.map(weekday => dayjs().day(WEEKDAYS.indexOf(weekday)).format('dddd'))

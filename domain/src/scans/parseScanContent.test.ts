@@ -33,7 +33,12 @@ test.each([
   ['MECARD:N:Reed,;;', {name: 'Reed'}],
   [
     'BIZCARD:F:3;X:Reed;M:2;B:1;T:Buyer',
-    {name: 'Reed', phones: ['3', '2', '1'], phoneTypes: ['work fax', 'mobile', 'work'], jobTitle: 'Buyer'},
+    {
+      name: 'Reed',
+      phones: ['3', '2', '1'],
+      phoneTypes: ['work fax', 'mobile', 'work'],
+      jobTitle: 'Buyer',
+    },
   ],
   [
     createVcard('FN:', 'N:Reed;Ana', 'TITLE:Buyer'),
@@ -65,18 +70,40 @@ test.each([
   ['tel:%2B13125550142', {number: '+13125550142'}],
   [
     'https://news.example/2026/01/12345670',
-    {gtin: '00000012345670', link: {url: 'https://news.example/2026/01/12345670', host: 'news.example'}},
+    {
+      gtin: '00000012345670',
+      link: {
+        url: 'https://news.example/2026/01/12345670',
+        host: 'news.example',
+      },
+    },
   ],
   [
     'MECARD:N:Reed;ADR:,,12 Main St,Chicago;ADR:,,;ADR:1 Elm,Gary;BDAY:19800229;;',
-    {addresses: ['12 Main St, Chicago', '1 Elm,Gary'], birthday: {year: 1980, month: 2, day: 29}},
+    {
+      addresses: ['12 Main St, Chicago', '1 Elm,Gary'],
+      birthday: {year: 1980, month: 2, day: 29},
+    },
   ],
   [
-    createVcard('TEL;type=WORK;type=VOICE:1', 'TEL;CELL:2', 'TEL;HOME:', 'TEL;TYPE="fax,home":3', 'TEL:4', 'BDAY:--02-29'),
-    {phoneTypes: ['work', 'mobile', 'home fax', null], birthday: {month: 2, day: 29}},
+    createVcard(
+      'TEL;type=WORK;type=VOICE:1',
+      'TEL;CELL:2',
+      'TEL;HOME:',
+      'TEL;TYPE="fax,home":3',
+      'TEL:4',
+      'BDAY:--02-29',
+    ),
+    {
+      phoneTypes: ['work', 'mobile', 'home fax', null],
+      birthday: {month: 2, day: 29},
+    },
   ],
   [createVcard('FN:Ana', 'BDAY:1981-02-29'), {birthday: undefined}],
-  [`${createVcard('FN:Ana')}\n${createVcard('FN:Sam')}`, {name: 'Ana', otherEntries: [{name: 'Sam'}]}],
+  [
+    `${createVcard('FN:Ana')}\n${createVcard('FN:Sam')}`,
+    {name: 'Ana', otherEntries: [{name: 'Sam'}]},
+  ],
   [
     'mailto:a@x.test?bcc=d@x.test&to=b@x.test,,c@x.test',
     {to: ['a@x.test', 'b@x.test', 'c@x.test'], cc: [], bcc: ['d@x.test']},

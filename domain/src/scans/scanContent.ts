@@ -24,7 +24,8 @@ export interface UrlContent extends WebLink {
   contentType: 'url';
 }
 
-export type PhoneType = 'mobile' | 'home' | 'work' | 'main' | 'home fax' | 'work fax' | 'pager';
+export type PhoneType =
+  'mobile' | 'home' | 'work' | 'main' | 'home fax' | 'work fax' | 'pager';
 
 export interface ContactContent {
   contentType: 'contact';

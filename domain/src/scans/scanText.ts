@@ -23,7 +23,13 @@ const SEARCH_WORDS_BY_KIND: Record<ScanKind, string> = {
   passkey: 'passkey sign-in',
   secret: 'sign-in code',
 };
-const UNSEARCHED_FIELDS = ['contentType', 'password', 'phoneTypes', 'recurrence', 'timeZone'];
+const UNSEARCHED_FIELDS = [
+  'contentType',
+  'password',
+  'phoneTypes',
+  'recurrence',
+  'timeZone',
+];
 
 export function getScanKind(content: ScanContent): ScanKind {
   return findTextTarget(content)?.kind ?? content.contentType;
@@ -111,12 +117,17 @@ export function createScanSearchText(
   content: ScanContent,
   rawValue: string,
 ): string {
-  const values = content.contentType === 'text' ? [describeText(content)] : listStrings(content);
+  const values =
+    content.contentType === 'text'
+      ? [describeText(content)]
+      : listStrings(content);
   const text = [
     SEARCH_WORDS_BY_KIND[getScanKind(content)],
     ...values,
     // The printed digits of a UPC-E are not a substring of its GTIN.
-    ...(content.contentType === 'product' ? [rawValue] : values.flatMap(listPhoneDigits)),
+    ...(content.contentType === 'product'
+      ? [rawValue]
+      : values.flatMap(listPhoneDigits)),
   ].join(' ');
   return normalizeSearchText(replaceUnprintableCharacters(text));
 }

@@ -23,14 +23,14 @@ export interface SecretTarget {
 
 /** What a code of content type `text` refers to. */
 export type TextTarget =
-  | ({kind: 'link'} & WebLink)
-  | LocationTarget
-  | SecretTarget;
+  ({kind: 'link'} & WebLink) | LocationTarget | SecretTarget;
 
 function parseLocation(value: string): LocationTarget | null {
   const [path, queryString] = splitOnce(value, /\?/);
   const match =
-    /^geo:(?:\/\/)? ?([+-]?\d+(?:\.\d+)?), ?([+-]?\d+(?:\.\d+)?)(?:[,;]|$)/i.exec(path);
+    /^geo:(?:\/\/)? ?([+-]?\d+(?:\.\d+)?), ?([+-]?\d+(?:\.\d+)?)(?:[,;]|$)/i.exec(
+      path,
+    );
   const [latitude, longitude] = [Number(match?.[1]), Number(match?.[2])];
   if (!match || Math.abs(latitude) > 90 || Math.abs(longitude) > 180) {
     return null;
@@ -54,7 +54,9 @@ function parseSecret(value: string): SecretTarget {
   }
   const [, scheme = '', address = ''] = match;
   const [path, query] = splitOnce(address, /\?/);
-  const labelParts = decodePercentEscapes(path.split('/').slice(3).join('/')).split(':');
+  const labelParts = decodePercentEscapes(
+    path.split('/').slice(3).join('/'),
+  ).split(':');
   const account = labelParts.pop()?.trim() || undefined;
   return {
     kind: 'authenticator',

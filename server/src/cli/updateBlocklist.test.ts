@@ -38,7 +38,7 @@ function runUpdate(feedText, ...options) {
 }
 
 test('writes a list that the server loads, and reports skipped lines', () => {
-  runUpdate('\ufeffhttps://a.test/get?id=1\r\n@@||b.test^\r\n');
+  runUpdate('\ufeffhttps://a.test/get?id=1\r\n@@||b.test^\r\n', '--no-bundled');
   const blocklist = loadBlocklist(outputPath);
   expect(blocklist.checkUrl('https://a.test/get?id=1')).toBe('unsafe');
   expect(blocklist.checkUrl('https://a.test/get?id=2')).toBe('safe');
@@ -48,15 +48,15 @@ test('writes a list that the server loads, and reports skipped lines', () => {
   expect(readdirSync(directory)).toEqual(['feed.txt', 'list.txt.gz']);
 });
 
-test('replaces the entries unless --keep-existing is given', () => {
-  runUpdate('a.test');
-  runUpdate('c.test');
-  runUpdate('b.test\nc.test', '--keep-existing');
+test('replaces earlier imports unless --keep-existing is given', () => {
+  runUpdate('a.test', '--no-bundled');
+  runUpdate('c.test', '--no-bundled');
+  runUpdate('b.test\nc.test', '--no-bundled', '--keep-existing');
   expect(readBlocklistFile(outputPath).entries).toEqual(['b.test', 'c.test']);
 });
 
-test('--keep-existing starts a new file from the bundled entries and credits', () => {
-  runUpdate('a.test', '--keep-existing');
+test('keeps the bundled entries and credits by default', () => {
+  runUpdate('a.test');
   const bundledList = readBlocklistFile(getBundledBlocklistPath());
   const {comments, entries} = readBlocklistFile(outputPath);
   expect(entries).toHaveLength(bundledList.entries.length + 1);
@@ -67,7 +67,7 @@ test.each([
   ['<html>Too many requests</html>', 'found none'],
   ['id,url\n1,https://b.test/a\n2,"https://c.te', 'Quote Not Closed'],
 ])('the feed %j leaves the list unchanged', (feedText, expectedMessage) => {
-  runUpdate('a.test');
+  runUpdate('a.test', '--no-bundled');
   expect(() => runUpdate(feedText)).toThrow(expectedMessage);
   expect(readBlocklistFile(outputPath).entries).toEqual(['a.test']);
 });

@@ -15,6 +15,7 @@ import {
 interface UpdateBlocklistOptions {
   output?: string;
   keepExisting?: boolean;
+  bundled: boolean;
 }
 
 const MAX_REPORTED_LINE_COUNT = 5;
@@ -61,11 +62,14 @@ function importFeed(filePath: string, command: Command): string[] {
   }
 }
 
-/** A new `outputPath` starts from the bundled list, which the server used until now. */
-function readExistingList(outputPath: string): BlocklistFile {
-  return readBlocklistFile(
-    existsSync(outputPath) ? outputPath : getBundledBlocklistPath(),
-  );
+function readKeptLists(
+  outputPath: string,
+  {bundled, keepExisting}: UpdateBlocklistOptions,
+): BlocklistFile[] {
+  return [
+    ...(bundled ? [getBundledBlocklistPath()] : []),
+    ...(keepExisting && existsSync(outputPath) ? [outputPath] : []),
+  ].map(readBlocklistFile);
 }
 
 function updateBlocklist(
@@ -74,9 +78,7 @@ function updateBlocklist(
   command: Command,
 ): void {
   const outputPath = options.output || getBundledBlocklistPath();
-  const existingList = options.keepExisting
-    ? readExistingList(outputPath)
-    : {comments: [], entries: []};
+  const keptLists = readKeptLists(outputPath, options);
   const importedEntries = filePaths.flatMap(filePath =>
     importFeed(filePath, command),
   );
@@ -85,10 +87,18 @@ function updateBlocklist(
     filePath => `Source: ${path.basename(filePath)}, imported ${importDate}`,
   );
   const entries = [
-    ...new Set([...existingList.entries, ...importedEntries]),
+    ...new Set([
+      ...keptLists.flatMap(list => list.entries),
+      ...importedEntries,
+    ]),
   ].sort();
   writeBlocklistFile(outputPath, {
-    comments: [...new Set([...existingList.comments, ...sourceComments])],
+    comments: [
+      ...new Set([
+        ...keptLists.flatMap(list => list.comments),
+        ...sourceComments,
+      ]),
+    ],
     entries,
   });
   console.log(
@@ -110,9 +120,7 @@ export function registerUpdateBlocklist(program: Command): void {
         'file to replace (default: the bundled list)',
       ).env('BLOCKLIST_PATH'),
     )
-    .option(
-      '--keep-existing',
-      'add to the current entries instead of replacing them',
-    )
+    .option('--keep-existing', "also keep the output file's current entries")
+    .option('--no-bundled', 'leave out the entries of the bundled list')
     .action(updateBlocklist);
 }

@@ -1,4 +1,8 @@
-import {listAllergenAlerts, type AllergenAlert} from '@cartpenny/domain';
+import {
+  listAllergenAlerts,
+  type AllergenAlert,
+  type AllergenId,
+} from '@cartpenny/domain';
 import {useMemo, type ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {usePalette} from '../../context/theme';
@@ -49,19 +53,22 @@ function AllergenWarning({alert}: {alert: AllergenAlert}): ReactElement {
 interface AllergenAlertsProps {
   /** Undefined while loading. */
   lookup: ProductLookup | undefined;
+  /** The shopper's own by default. */
+  allergenIds?: readonly AllergenId[];
   style?: StyleProp<ViewStyle>;
 }
 
-/** States every one of the shopper's allergens, including those that cannot be checked. */
+/** States every allergen, including those that cannot be checked. */
 export default function AllergenAlerts({
   lookup,
+  allergenIds,
   style,
 }: AllergenAlertsProps): ReactElement | null {
-  const allergenIds = useAllergenIds();
+  const personalIds = useAllergenIds();
   const facts = lookup?.status === 'found' ? lookup.product : null;
   const alerts = useMemo(
-    () => listAllergenAlerts(facts, allergenIds),
-    [allergenIds, facts],
+    () => listAllergenAlerts(facts, allergenIds ?? personalIds),
+    [allergenIds, facts, personalIds],
   );
   if (alerts.length === 0) {
     return null;

@@ -1,6 +1,6 @@
 import {getAllergenLabel, type AllergenAlert} from '@cartpenny/domain';
 
-export function describeAlert({status, allergenIds}: AllergenAlert): string {
+export function summarizeAlert({status, allergenIds}: AllergenAlert): string {
   const joinNames = (conjunction: string): string =>
     allergenIds
       .map(id => getAllergenLabel(id).toLowerCase())
@@ -9,7 +9,13 @@ export function describeAlert({status, allergenIds}: AllergenAlert): string {
   return {
     contains: `Contains ${joinNames('and')}`,
     may_contain: `May contain ${joinNames('and')}`,
-    none_listed: `None listed: ${joinNames('and')}. Check the package.`,
-    no_data: `No data on ${joinNames('or')}. Check the package.`,
+    none_listed: `None listed: ${joinNames('and')}`,
+    no_data: `No data on ${joinNames('or')}`,
   }[status];
+}
+
+export function describeAlert(alert: AllergenAlert): string {
+  return (
+    summarizeAlert(alert) + (alert.isWarning ? '' : '. Check the package.')
+  );
 }

@@ -1,7 +1,7 @@
 import {Platform} from 'react-native';
 import type {Calendar} from 'react-native-calendar-events';
 import type {CalendarService} from '../actions';
-import {convertEventDates} from './eventDates';
+import {convertEventSchedule} from './eventDates';
 
 /** Android has no default calendar, and the library's fallback id may be read-only or absent. */
 function findWritableCalendarId(allCalendars: Calendar[]): string {
@@ -20,9 +20,13 @@ export const calendar: CalendarService = {
     // Load after the permission is granted: an EKEventStore created earlier sees no calendars.
     const {default: CalendarEvents} =
       await import('react-native-calendar-events');
-    const {title = '', location = '', description = '', allDay} = event;
+    const {title = '', location = '', allDay} = event;
+    // The library ignores `url` on Android, and on iOS encodes its `%` and `#` again.
+    const description = [event.description, event.url, event.customSchedule]
+      .filter(Boolean)
+      .join('\n\n');
     await CalendarEvents.saveEvent(title, {
-      ...convertEventDates(event, Platform.OS),
+      ...convertEventSchedule(event, Platform.OS),
       allDay,
       location,
       ...(Platform.OS === 'android'

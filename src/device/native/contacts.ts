@@ -24,7 +24,11 @@ export const contacts: ContactService = {
       jobTitle: contact.jobTitle ?? '',
       // On iOS the library reads `note` only after iosEnableNotesUsage, which needs an entitlement from Apple.
       note: contact.note,
-      phoneNumbers: contact.phones.map(number => ({label: 'main', number})),
+      phoneNumbers: contact.phones.map((number, index) => ({
+        label: contact.phoneTypes[index] ?? 'main',
+        number,
+      })),
+      birthday: contact.birthday,
       emailAddresses: contact.emails.map(email => ({label: 'other', email})),
       urlAddresses: contact.urls.map(url => ({label: 'homepage', url})),
       postalAddresses: contact.addresses.map(address => ({

@@ -30,8 +30,8 @@ const SYSTEM_PERMISSIONS: Record<
   : {
       camera: [ANDROID.CAMERA],
       location: [ANDROID.ACCESS_COARSE_LOCATION],
-      // The system form writes the contact; the library then reads it back.
-      contacts: [ANDROID.READ_CONTACTS],
+      // The system form writes the contact, and the patched library does not read it back.
+      contacts: [],
       calendar: [ANDROID.READ_CALENDAR, ANDROID.WRITE_CALENDAR],
     };
 

@@ -18,15 +18,22 @@ import {useAction} from '../../hooks/useAction';
 import {useSyncTasks} from '../../hooks/useSyncTasks';
 import type {StackScreenProps} from '../../navigation/types';
 import {useScanHistoryQuery} from '../../queries/scans';
-import {SCAN_TASK_NAME, type Scan} from '../../stores/scanStore';
+import {
+  SCAN_PRODUCTS_TASK_NAME,
+  SCAN_TASK_NAME,
+  type Scan,
+} from '../../stores/scanStore';
 import ClearHistoryButton from './history/ClearHistoryButton';
 import EmptyHistory from './history/EmptyHistory';
 import HistoryRow from './history/HistoryRow';
+import SourceCaption from './product/SourceCaption';
 import {useOpenScan} from './useOpenScan';
 
 const PAGE_SIZE = 50;
 const POLL_INTERVAL_MS = 10_000;
+const PRODUCT_RETRY_INTERVAL_MS = 30_000;
 const TASK_NAMES = [SCAN_TASK_NAME];
+const PRODUCT_TASK_NAMES = [SCAN_PRODUCTS_TASK_NAME];
 const FILTER_TITLES = {all: 'All', favorites: 'Favorites'};
 const HEADER_OPTIONS = {
   headerRight: (): ReactElement => <ClearHistoryButton />,
@@ -63,6 +70,7 @@ export default function HistoryScreen({
   });
   const {data: scans, hasNextPage, isFetching, fetchNextPage} = query;
   const sync = useSyncTasks(TASK_NAMES, POLL_INTERVAL_MS);
+  useSyncTasks(PRODUCT_TASK_NAMES, PRODUCT_RETRY_INTERVAL_MS);
   const isSignedIn = useAppStore(
     'session',
     state => state.status === 'signed_in',
@@ -151,6 +159,7 @@ export default function HistoryScreen({
       ) : (
         <QueryLoadState subject="your history" query={query} />
       )}
+      {scans?.some(({product}) => product) && <SourceCaption />}
     </Screen>
   );
 }

@@ -14,7 +14,11 @@ export default function ProductDetailScreen({
   return (
     <Screen>
       {scan && <ScanHeaderActions scan={scan} />}
-      <ProductView key={barcode} gtin={parseBarcode(barcode) ?? barcode} />
+      <ProductView
+        key={barcode}
+        gtin={parseBarcode(barcode) ?? barcode}
+        scan={scan}
+      />
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import type {TabScreenProps} from '../../navigation/types';
 import {useScanHistoryQuery} from '../../queries/scans';
 import CodeChoiceDialog from './capture/CodeChoiceDialog';
 import ImageScanDialog from './capture/ImageScanDialog';
+import SourceCaption from './product/SourceCaption';
 import ScanSummary from './ScanSummary';
 import {useOpenScan} from './useOpenScan';
 
@@ -66,6 +67,7 @@ export default function ScanScreen({
             style={styles.latestScan}
             onPress={() => openScan(latestScan)}>
             <ScanSummary scan={latestScan} caption="Last scan" />
+            {latestScan.product && <SourceCaption />}
           </Touchable>
         )}
       </LiveScanner>

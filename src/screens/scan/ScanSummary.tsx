@@ -1,6 +1,8 @@
 import {getScanTitle} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import AllergenFlags from '../../components/allergens/AllergenFlags';
+import {useAllergenIds} from '../../components/allergens/useAllergenIds';
 import AppText from '../../components/AppText';
 import {layoutStyles} from '../../components/layoutStyles';
 import Row from '../../components/Row';
@@ -21,6 +23,7 @@ export default function ScanSummary({
   caption,
 }: ScanSummaryProps): ReactElement {
   const {icon, label} = getContentAppearance(content);
+  const allergenIds = useAllergenIds();
   const isLink = content.contentType === 'url';
   return (
     <Row gap={12} style={styles.summary}>
@@ -33,6 +36,9 @@ export default function ScanSummary({
         <AppText variant="caption" color="secondaryText" numberOfLines={2}>
           {product?.brand ?? label} · {caption}
         </AppText>
+        {content.contentType === 'product' && (
+          <AllergenFlags product={product} allergenIds={allergenIds} />
+        )}
         {linkVerdict === 'unsafe' && (
           <StatusLabel title="Unsafe" tone="error" icon="gpp-bad" />
         )}

@@ -1,7 +1,8 @@
 import {
+  getScanKind,
   isStoreLabel,
   type ScanContent,
-  type ScanContentType,
+  type ScanKind,
 } from '@cartpenny/domain';
 import type {IconName} from '../../components/AppIcon';
 
@@ -10,7 +11,7 @@ interface ContentAppearance {
   icon: IconName;
 }
 
-const APPEARANCES_BY_TYPE: Record<ScanContentType, ContentAppearance> = {
+const APPEARANCES_BY_KIND: Record<ScanKind, ContentAppearance> = {
   url: {label: 'Link', icon: 'link'},
   contact: {label: 'Contact', icon: 'person'},
   phone: {label: 'Phone number', icon: 'call'},
@@ -20,10 +21,15 @@ const APPEARANCES_BY_TYPE: Record<ScanContentType, ContentAppearance> = {
   wifi: {label: 'Wi-Fi network', icon: 'wifi'},
   text: {label: 'Text', icon: 'notes'},
   product: {label: 'Product', icon: 'shopping-basket'},
+  link: {label: 'Text with a link', icon: 'link'},
+  location: {label: 'Location', icon: 'place'},
+  authenticator: {label: 'Authenticator setup', icon: 'lock'},
+  passkey: {label: 'Passkey sign-in', icon: 'key'},
+  secret: {label: 'Private code', icon: 'lock'},
 };
 
 export function getContentAppearance(content: ScanContent): ContentAppearance {
   return content.contentType === 'product' && isStoreLabel(content.gtin)
     ? {label: 'Store label', icon: 'scale'}
-    : APPEARANCES_BY_TYPE[content.contentType];
+    : APPEARANCES_BY_KIND[getScanKind(content)];
 }

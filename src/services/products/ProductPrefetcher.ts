@@ -4,6 +4,7 @@ import {
   MAX_PRODUCT_BATCH_SIZE,
   normalizeGtin,
 } from '@cartpenny/domain';
+import {difference} from 'es-toolkit/array/difference';
 import type {AccountServices} from '../accountServices';
 import {ProductRepository} from './ProductRepository';
 
@@ -56,6 +57,11 @@ export class ProductPrefetcher {
       body: {gtins},
     });
     await this.repository.saveProducts(database, products);
+    const foundGtins = products.map(({barcode}) => normalizeGtin(barcode)!);
+    await this.repository.saveMisses(
+      database,
+      difference(gtins, [...foundGtins, ...pendingGtins]),
+    );
     return pendingGtins;
   }
 }

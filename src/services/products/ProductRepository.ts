@@ -39,6 +39,15 @@ export class ProductRepository {
     );
   }
 
+  /** Records that `gtins` have no data, so that History does not request them again. */
+  saveMisses(executor: SqlExecutor, gtins: string[]): Promise<void> {
+    return replaceRows(
+      executor,
+      'missing_products',
+      gtins.map(gtin => ({user_id: this.userId, gtin})),
+    );
+  }
+
   async deleteProduct(executor: SqlExecutor, gtin: string): Promise<void> {
     await executor.query(
       'DELETE FROM products WHERE user_id = ? AND gtin = ?',
@@ -47,9 +56,11 @@ export class ProductRepository {
   }
 
   async importGuestProducts(executor: SqlExecutor): Promise<void> {
-    await executor.query(
-      'UPDATE OR REPLACE products SET user_id = ? WHERE user_id = ?',
-      [this.userId, GUEST_USER_ID],
-    );
+    for (const tableName of ['products', 'missing_products']) {
+      await executor.query(
+        `UPDATE OR REPLACE ${tableName} SET user_id = ? WHERE user_id = ?`,
+        [this.userId, GUEST_USER_ID],
+      );
+    }
   }
 }

@@ -130,6 +130,7 @@ export class ProductService {
         throw error;
       }
       await this.repository.deleteProduct(database, gtin);
+      await this.repository.saveMisses(database, [gtin]);
       return {status: 'no_data'};
     }
   }

@@ -1,6 +1,9 @@
 import {
   createScanSearchText,
+  findScanLink,
+  isSignInSecret,
   parseScanContent,
+  SCAN_PAGE_SIZE,
   splitSearchWords,
   unescapeScanValue,
   type Product,
@@ -12,6 +15,7 @@ import type {SqlValue} from '../../device';
 import {GUEST_USER_ID} from '../accountServices';
 import {queryByValues, replaceRows} from '../database/bulkStatements';
 import type {SqlExecutor} from '../database/Database';
+import {UnsafeLinkRepository} from './UnsafeLinkRepository';
 
 export interface Scan extends Omit<ScanRecord, 'escapedValue'> {
   rawValue: string;
@@ -35,11 +39,25 @@ export interface ScanCounts {
   favoriteCount: number;
 }
 
-type ScanRow = Omit<ScanRecord, 'isFavorite'> & {
-  isFavorite: number;
-  productJson: string | null;
-};
+type ScanRow = Omit<ScanRecord, 'isFavorite'> & {isFavorite: number};
 type Condition = [sql: string, ...parameters: SqlValue[]];
+
+const RECORD_COLUMNS = `id, escaped_value AS escapedValue, format, link_verdict AS linkVerdict, is_favorite AS isFavorite,
+  favorite_changed_at AS favoriteChangedAt, scanned_at AS scannedAt`;
+
+/** Part of a phone number also matches without its punctuation. */
+function createSearchCondition(searchWord: string): Condition {
+  const sql = 'instr(scans.search_text, ?) OR instr(products.search_text, ?)';
+  const digits = searchWord.replace(/[+().-]/g, '');
+  return digits !== searchWord && /^\d+$/.test(digits)
+    ? [
+        `(${sql} OR instr(scans.search_text, ?))`,
+        searchWord,
+        searchWord,
+        digits,
+      ]
+    : [`(${sql})`, searchWord, searchWord];
+}
 
 /** One account's scans in SQLite. */
 export class ScanRepository {
@@ -55,13 +73,7 @@ export class ScanRepository {
     executor: SqlExecutor,
     {searchText = '', isFavoritesOnly, cursor, limit}: ScanQuery,
   ): Promise<Scan[]> {
-    const conditions = splitSearchWords(searchText).map(
-      (searchWord): Condition => [
-        '(instr(scans.search_text, ?) OR instr(products.search_text, ?))',
-        searchWord,
-        searchWord,
-      ],
-    );
+    const conditions = splitSearchWords(searchText).map(createSearchCondition);
     if (isFavoritesOnly) {
       conditions.push(['is_favorite = 1']);
     }
@@ -84,6 +96,29 @@ export class ScanRepository {
     return counts!;
   }
 
+  async countDeviceOnlyScans(executor: SqlExecutor): Promise<number> {
+    const [row] = await executor.query<{scanCount: number}>(
+      'SELECT count(*) AS scanCount FROM scans WHERE user_id = ? AND created_revision IS NULL AND is_device_only = 1',
+      [this.userId],
+    );
+    return row!.scanCount;
+  }
+
+  /** Lists the barcodes of the latest `limit` scans that no lookup has answered. */
+  async listUnresolvedGtins(
+    executor: SqlExecutor,
+    limit: number,
+  ): Promise<string[]> {
+    const rows = await executor.query<{gtin: string}>(
+      `SELECT DISTINCT gtin
+       FROM (SELECT user_id, gtin FROM scans WHERE user_id = ? ORDER BY scanned_at DESC LIMIT ${limit})
+       LEFT JOIN products USING (user_id, gtin) LEFT JOIN missing_products USING (user_id, gtin)
+       WHERE gtin IS NOT NULL AND products.gtin IS NULL AND missing_products.gtin IS NULL`,
+      [this.userId],
+    );
+    return rows.map(({gtin}) => gtin);
+  }
+
   /** Lists the scans that the server's feed has not yet returned. */
   async listUnconfirmedIds(executor: SqlExecutor): Promise<string[]> {
     const rows = await executor.query<{id: string}>(
@@ -93,13 +128,20 @@ export class ScanRepository {
     return rows.map(({id}) => id);
   }
 
-  saveRecords(
+  async saveRecords(
     executor: SqlExecutor,
-    records: (ScanRecord & {createdRevision?: number})[],
+    records: (ScanRecord & {createdRevision?: number | null})[],
   ): Promise<void> {
+    const unsafeUrls: string[] = [];
     const rows = records.map(record => {
       const rawValue = unescapeScanValue(record.escapedValue);
       const content = parseScanContent(rawValue, record.format);
+      const isDeviceOnly = isSignInSecret(rawValue);
+      const unsafeLink =
+        record.linkVerdict === 'unsafe' && findScanLink(content);
+      if (unsafeLink) {
+        unsafeUrls.push(unsafeLink.url);
+      }
       return {
         id: record.id,
         user_id: this.userId,
@@ -109,12 +151,33 @@ export class ScanRepository {
         is_favorite: Number(record.isFavorite),
         favorite_changed_at: record.favoriteChangedAt,
         scanned_at: record.scannedAt,
-        created_revision: record.createdRevision ?? null,
+        created_revision: isDeviceOnly
+          ? null
+          : (record.createdRevision ?? null),
+        is_device_only: Number(isDeviceOnly),
+        is_indexed: 1,
         search_text: createScanSearchText(content, rawValue),
         escaped_value: record.escapedValue,
       };
     });
-    return replaceRows(executor, 'scans', rows);
+    await replaceRows(executor, 'scans', rows);
+    await new UnsafeLinkRepository(this.userId).saveUrls(executor, unsafeUrls);
+  }
+
+  /** Recomputes the derived columns of one page of outdated rows. Resolves with their number. */
+  async reindexScans(executor: SqlExecutor): Promise<number> {
+    const rows = await executor.query<
+      ScanRow & {createdRevision: number | null}
+    >(
+      `SELECT ${RECORD_COLUMNS}, created_revision AS createdRevision
+       FROM scans WHERE user_id = ? AND is_indexed = 0 LIMIT ${SCAN_PAGE_SIZE}`,
+      [this.userId],
+    );
+    await this.saveRecords(
+      executor,
+      rows.map(row => ({...row, isFavorite: Boolean(row.isFavorite)})),
+    );
+    return rows.length;
   }
 
   async deleteScans(executor: SqlExecutor, ids: string[]): Promise<void> {
@@ -177,9 +240,8 @@ export class ScanRepository {
     conditions: Condition[],
     limit: number,
   ): Promise<Scan[]> {
-    const rows = await executor.query<ScanRow>(
-      `SELECT id, escaped_value AS escapedValue, format, link_verdict AS linkVerdict, is_favorite AS isFavorite,
-         favorite_changed_at AS favoriteChangedAt, scanned_at AS scannedAt, product_json AS productJson
+    const rows = await executor.query<ScanRow & {productJson: string | null}>(
+      `SELECT ${RECORD_COLUMNS}, product_json AS productJson
        FROM scans LEFT JOIN products USING (user_id, gtin)
        WHERE ${['scans.user_id = ?', ...conditions.map(([sql]) => sql)].join(' AND ')}
        ORDER BY scanned_at DESC, id DESC LIMIT ${limit}`,

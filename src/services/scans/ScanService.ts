@@ -1,5 +1,6 @@
 import {
   ApiError,
+  containsSignInSecret,
   escapeScanValue,
   getScanTitle,
   MAX_DELETED_SCAN_COUNT,
@@ -13,6 +14,7 @@ import type {DecodedCode} from '../../device';
 import {generateId} from '../../utils/generateId';
 import {GUEST_USER_ID, type AccountServices} from '../accountServices';
 import type {Transaction} from '../database/Database';
+import {ProductPrefetcher} from '../products/ProductPrefetcher';
 import {ProductRepository} from '../products/ProductRepository';
 import type {NewOutboxEntry} from '../sync/OutboxRepository';
 import {requestLinkVerdict} from './requestLinkVerdict';
@@ -23,6 +25,12 @@ import {
   type ScanQuery,
 } from './ScanRepository';
 import {SCAN_TASK_NAME, ScanSync} from './ScanSync';
+import {UnsafeLinkRepository} from './UnsafeLinkRepository';
+
+export const SCAN_PRODUCTS_TASK_NAME = 'scan-products';
+const SCAN_INDEX_TASK_NAME = 'scan-index';
+/** An older scan gets its product when it is opened. */
+const MAX_PREFETCHED_SCAN_COUNT = 1000;
 
 type ScanEdit = NewOutboxEntry<ScanOperation>;
 
@@ -53,9 +61,14 @@ function createInsertEdit(
 export class ScanService {
   readonly sync: ScanSync;
   private readonly repository: ScanRepository;
+  private readonly unsafeLinks: UnsafeLinkRepository;
+  private readonly prefetcher: ProductPrefetcher;
+  private isIndexed = false;
 
   constructor(private readonly services: AccountServices) {
     this.repository = new ScanRepository(services.userId);
+    this.unsafeLinks = new UnsafeLinkRepository(services.userId);
+    this.prefetcher = new ProductPrefetcher(services);
     this.sync = new ScanSync(services, this.repository);
     services.sync.registerTask({
       name: SCAN_TASK_NAME,
@@ -65,7 +78,21 @@ export class ScanService {
           await this.sync.loadDownloadState();
         }
       },
-      run: () => this.sync.syncScans(),
+      run: async () => {
+        // Indexing detaches sign-in secrets from the feed, which could otherwise delete them.
+        await this.reindexScans();
+        await this.sync.syncScans();
+      },
+    });
+    services.sync.registerTask({
+      name: SCAN_INDEX_TASK_NAME,
+      isPublic: true,
+      run: () => this.reindexScans(),
+    });
+    services.sync.registerTask({
+      name: SCAN_PRODUCTS_TASK_NAME,
+      isPublic: true,
+      run: () => this.downloadProducts(),
     });
   }
 
@@ -79,6 +106,10 @@ export class ScanService {
 
   countScans(): Promise<ScanCounts> {
     return this.repository.countScans(this.services.database);
+  }
+
+  countDeviceOnlyScans(): Promise<number> {
+    return this.repository.countDeviceOnlyScans(this.services.database);
   }
 
   async recordScan({rawValue, format}: DecodedCode): Promise<Scan> {
@@ -170,15 +201,14 @@ export class ScanService {
     });
   }
 
-  /** Checks `url` and saves the verdict, and never rejects. A failed check does not lift an earlier `unsafe`. */
+  /** Checks `url` and saves the verdict, and never rejects. A failed check does not lift an earlier `unsafe` of that URL. */
   async checkLink(scanId: string, url: string): Promise<LinkVerdict> {
     const verdict = await requestLinkVerdict(this.services.api, url);
     // The caller needs the verdict even if SQLite fails; the next check saves it again.
     const scan = await this.findScan(scanId).catch(() => null);
-    const linkVerdict =
-      verdict === 'unknown' && scan?.linkVerdict === 'unsafe'
-        ? 'unsafe'
-        : verdict;
+    const linkVerdict = await this.mergeVerdict(url, verdict).catch(
+      () => verdict,
+    );
     if (scan && scan.linkVerdict !== linkVerdict) {
       await this.commitEdits(() => [
         {
@@ -195,6 +225,57 @@ export class ScanService {
     return linkVerdict;
   }
 
+  /** Saves a completed check of `url`, and answers a failed one from the saved checks. */
+  private async mergeVerdict(
+    url: string,
+    verdict: LinkVerdict,
+  ): Promise<LinkVerdict> {
+    const {database} = this.services;
+    // Indexing fills `unsafeLinks` from the scans of an earlier version.
+    await this.reindexScans();
+    if (verdict === 'unknown') {
+      return (await this.unsafeLinks.hasUrl(database, url))
+        ? 'unsafe'
+        : verdict;
+    }
+    await (verdict === 'unsafe'
+      ? this.unsafeLinks.saveUrls(database, [url])
+      : this.unsafeLinks.deleteUrl(database, url));
+    return verdict;
+  }
+
+  private async reindexScans(): Promise<void> {
+    const reindexPage = (): Promise<number> =>
+      this.services.database.runTransaction(transaction =>
+        this.repository.reindexScans(transaction),
+      );
+    while (!this.isIndexed && (await reindexPage()) > 0) {
+      this.sync.changes.emit();
+    }
+    this.isIndexed = true;
+  }
+
+  /** Completes scans whose lookup failed, such as those made offline. */
+  private async downloadProducts(): Promise<void> {
+    const gtins = await this.repository.listUnresolvedGtins(
+      this.services.database,
+      MAX_PREFETCHED_SCAN_COUNT,
+    );
+    if ((await this.prefetcher.prefetchProducts(gtins)) < gtins.length) {
+      this.sync.changes.emit();
+    }
+  }
+
+  private publishEdits(
+    transaction: Transaction,
+    edits: ScanEdit[],
+  ): Promise<void> {
+    return this.sync.publishEdits(
+      transaction,
+      edits.filter(({operation}) => !containsSignInSecret(operation)),
+    );
+  }
+
   private commitEdits(
     createEdits: (transaction: Transaction) => ScanEdit[] | Promise<ScanEdit[]>,
   ): Promise<void> {
@@ -203,7 +284,7 @@ export class ScanService {
       for (const {operation} of edits) {
         await this.repository.applyOperation(transaction, operation);
       }
-      await this.sync.publishEdits(transaction, edits);
+      await this.publishEdits(transaction, edits);
     });
   }
 
@@ -216,6 +297,7 @@ export class ScanService {
           limit: SCAN_PAGE_SIZE,
         });
         if (scans.length === 0) {
+          await this.unsafeLinks.importGuestUrls(transaction);
           return new ProductRepository(userId).importGuestProducts(transaction);
         }
         const edits = scans.map(createInsertEdit);
@@ -227,7 +309,7 @@ export class ScanService {
           transaction,
           edits.map(({operation}) => operation.scan),
         );
-        await this.sync.publishEdits(transaction, edits);
+        await this.publishEdits(transaction, edits);
       }
     });
   }

@@ -1,4 +1,9 @@
-import {SECOND_MS, type ApiClient, type LinkVerdict} from '@cartpenny/domain';
+import {
+  isSignInSecret,
+  SECOND_MS,
+  type ApiClient,
+  type LinkVerdict,
+} from '@cartpenny/domain';
 
 const LINK_CHECK_TIMEOUT_MS = 4 * SECOND_MS;
 
@@ -11,7 +16,7 @@ export async function requestLinkVerdict(
   const timer = setTimeout(() => controller.abort(), LINK_CHECK_TIMEOUT_MS);
   try {
     const {verdict} = await api.links.checkLink({
-      body: {url},
+      body: {url: isSignInSecret(url) ? new URL(url).origin : url},
       signal: controller.signal,
     });
     return verdict;

@@ -69,6 +69,31 @@ test("sign-in binds a guest's scans and products to the account, and sign-out er
   ).toEqual([]);
 });
 
+test('a sign-in secret is in no request: not at guest import, a scan, Undo or a link check', async () => {
+  const secret = 'otpauth://totp/ana?secret=JBSWY3DP';
+  const url = `https://qr.example/?text=${encodeURIComponent(secret)}`;
+  const app = await startApp({});
+  const bodies = [];
+  app.device.http.interceptor = (config, sendRequest) => {
+    bodies.push(config.data);
+    return sendRequest();
+  };
+  const guestScan = await recordScan(app, secret);
+  await app.signIn(user.email);
+  await app.services.scans.deleteScan(guestScan);
+  await app.services.scans.restoreScan(guestScan);
+  await app.services.scans.checkLink((await recordScan(app, url)).id, url);
+  await recordScan(app, 'Locker 12');
+  await syncApps(app);
+
+  expect(JSON.stringify(bodies)).toContain('Locker 12');
+  expect(JSON.stringify(bodies)).not.toContain('JBSWY3DP');
+  expect(await listValues(app)).toEqual(['Locker 12', url, secret]);
+  expect(await app.services.scans.countDeviceOnlyScans()).toBe(2);
+  await app.services.scans.clearScans();
+  expect(await listValues(app)).toEqual([]);
+});
+
 test('binary and maximum-length values sync exactly, with no refused request', async () => {
   const values = [
     '\0',

@@ -76,7 +76,8 @@ function createLexicon(): Lexicon {
     }
   }
   // Phrases ignore a final `s` and no other inflection, so no other form of their words is known.
-  const listPlurals = (word: string): string[] => word.endsWith('s') ? [] : [`${word}s`];
+  const listPlurals = (word: string): string[] =>
+    word.endsWith('s') ? [] : [`${word}s`];
   for (const vocabulary of Object.values(VOCABULARIES)) {
     const {keywords, roots, possibleKeywords} = vocabulary;
     addWords(splitWords(Object.values(vocabulary).join()), listPlurals);

@@ -25,5 +25,6 @@ export const SULPHITE_VOCABULARY: AllergenVocabulary = {
     bisulfito, metabisulfito, anhydride sulfureux, dioxyde de soufre, anhidrido sulfuroso, dioxido|bioxido de azufre,
     schwefeldioxid, anidride solforosa`,
   roots: 'sulfit, sulphit, solfit',
-  possibleKeywords: 'sulfur, sulphur, sulfured, sulphured, soufre, sulfureux, azufre, sulfuroso',
+  possibleKeywords:
+    'sulfur, sulphur, sulfured, sulphured, soufre, sulfureux, azufre, sulfuroso',
 };

@@ -42,7 +42,10 @@ function parseObservance(component: Component): Observance | null {
     offsetFromMs,
   );
   const ruleParts = parseRuleParts(getTexts(component, 'RRULE')[0]);
-  if (firstOnsetMs === null || (ruleParts.size > 0 && ruleParts.get('FREQ') !== 'YEARLY')) {
+  if (
+    firstOnsetMs === null ||
+    (ruleParts.size > 0 && ruleParts.get('FREQ') !== 'YEARLY')
+  ) {
     return null;
   }
   const listedOnsetsMs = getTexts(component, 'RDATE')

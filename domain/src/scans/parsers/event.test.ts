@@ -208,16 +208,25 @@ test.each([
   ['W. Europe Standard Time', '07:00'],
   ['/mozilla.org/20050126_1/America/Chicago', '14:00'],
 ])('9:00 in July in the zone %s is %s UTC', (timeZoneId, expectedTime) => {
-  expect(parseCalendar(`DTSTART;TZID=${timeZoneId}:20270706T090000`).start).toBe(`2027-07-06T${expectedTime}:00Z`);
+  expect(
+    parseCalendar(`DTSTART;TZID=${timeZoneId}:20270706T090000`).start,
+  ).toBe(`2027-07-06T${expectedTime}:00Z`);
 });
 
-const parseRule = rule => parseCalendar(`DTSTART:20270706T090000\nRRULE:${rule}`);
+const parseRule = rule =>
+  parseCalendar(`DTSTART:20270706T090000\nRRULE:${rule}`);
 
 test.each([
   ['FREQ=DAILY;COUNT=3;', 'Every day, 3 times'],
-  ['freq=weekly;interval=2;byday=tu,th;wkst=su', 'Every 2 weeks on Tuesday, Thursday'],
+  [
+    'freq=weekly;interval=2;byday=tu,th;wkst=su',
+    'Every 2 weeks on Tuesday, Thursday',
+  ],
   ['FREQ=DAILY;BYDAY=MO,TU', 'Every week on Monday, Tuesday'],
-  ['FREQ=MONTHLY;BYDAY=1TU;UNTIL=20271207', 'Every month on the first Tuesday, until Dec 7, 2027'],
+  [
+    'FREQ=MONTHLY;BYDAY=1TU;UNTIL=20271207',
+    'Every month on the first Tuesday, until Dec 7, 2027',
+  ],
   ['FREQ=MONTHLY;BYDAY=TU;BYSETPOS=-1', 'Every month on the last Tuesday'],
   ['FREQ=YEARLY;BYMONTH=7;BYMONTHDAY=6', 'Every year'],
 ])('the rule %s reads %j', (rule, expectedText) => {

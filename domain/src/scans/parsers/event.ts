@@ -112,9 +112,14 @@ function parseUntil(value: string, start: EventTime): string | undefined {
   if (!until) {
     return undefined;
   }
-  const timeZone = until.isUtc && !start.isDate ? UTC_TIME_ZONE : start.timeZone;
-  const wallClockMs = until.wallClockMs + (until.isDate ? DAY_MS - SECOND_MS : 0);
-  return formatDateTime(resolveTimeMs({wallClockMs, isDate: false, timeZone}), timeZone !== null);
+  const timeZone =
+    until.isUtc && !start.isDate ? UTC_TIME_ZONE : start.timeZone;
+  const wallClockMs =
+    until.wallClockMs + (until.isDate ? DAY_MS - SECOND_MS : 0);
+  return formatDateTime(
+    resolveTimeMs({wallClockMs, isDate: false, timeZone}),
+    timeZone !== null,
+  );
 }
 
 function parseSchedule(
@@ -135,8 +140,14 @@ function parseSchedule(
     : {customSchedule: lines.join('\n')};
 }
 
-function parseEventComponent(event: Component, components: Component[]): EventContent | null {
-  const startTime = parseEventTime(getProperties(event, 'DTSTART')[0], components);
+function parseEventComponent(
+  event: Component,
+  components: Component[],
+): EventContent | null {
+  const startTime = parseEventTime(
+    getProperties(event, 'DTSTART')[0],
+    components,
+  );
   if (!startTime) {
     return null;
   }
@@ -163,6 +174,8 @@ function parseEventComponent(event: Component, components: Component[]): EventCo
 
 export function parseEvent(components: Component[]): EventContent | null {
   return combineEntries(
-    components.filter(({name}) => name === 'VEVENT').map(event => parseEventComponent(event, components)),
+    components
+      .filter(({name}) => name === 'VEVENT')
+      .map(event => parseEventComponent(event, components)),
   );
 }

@@ -49,5 +49,7 @@ export function combineEntries<Entry extends {otherEntries?: Entry[]}>(
 ): Entry | null {
   const [firstEntry = null, ...remainingEntries] = entries;
   const otherEntries = remainingEntries.filter(entry => entry !== null);
-  return firstEntry && otherEntries.length > 0 ? {...firstEntry, otherEntries} : firstEntry;
+  return firstEntry && otherEntries.length > 0
+    ? {...firstEntry, otherEntries}
+    : firstEntry;
 }

@@ -24,7 +24,9 @@ export function splitRecipients(lists: string[]): string[] {
 }
 
 export function parseTel(payload: string): PhoneContent | null {
-  return payload ? {contentType: 'phone', number: decodePercentEscapes(payload)} : null;
+  return payload
+    ? {contentType: 'phone', number: decodePercentEscapes(payload)}
+    : null;
 }
 
 export function parseBareAddress(value: string): EmailContent | null {
@@ -64,10 +66,16 @@ export function parseSms(payload: string): SmsContent | null {
     ? [{name: 'BODY', value: remainder}]
     : parseQuery(`&${remainder}`.replace(/[&;?](?=body=)/i, '&'));
   // iOS writes several recipients as `sms://open?addresses=…`.
-  const recipients = decodePercentEscapes(path).replace(/^\/+(open$)?|\/$/gi, '');
+  const recipients = decodePercentEscapes(path).replace(
+    /^\/+(open$)?|\/$/gi,
+    '',
+  );
   return rejectEmpty({
     contentType: 'sms',
-    numbers: splitRecipients([...recipients.split(';'), ...getValues(fields, 'ADDRESSES')]),
+    numbers: splitRecipients([
+      ...recipients.split(';'),
+      ...getValues(fields, 'ADDRESSES'),
+    ]),
     body: getFirstValue(fields, 'BODY'),
   });
 }

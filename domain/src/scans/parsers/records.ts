@@ -76,7 +76,9 @@ export function parseMecard(payload: string): ContactContent | null {
     phones,
     phoneTypes: phones.map(() => null),
     emails: getValues(fields, 'EMAIL'),
-    addresses: getValues(escapedFields, 'ADR').flatMap(address => parseMecardAddress(address) ?? []),
+    addresses: getValues(escapedFields, 'ADR').flatMap(
+      address => parseMecardAddress(address) ?? [],
+    ),
     urls: getValues(fields, 'URL'),
     note: getValues(fields, 'NOTE').join('\n') || undefined,
     birthday: parseBirthday(getFirstValue(fields, 'BDAY')),
@@ -85,7 +87,9 @@ export function parseMecard(payload: string): ContactContent | null {
 
 export function parseBizcard(payload: string): ContactContent | null {
   const fields = parseRecord(payload);
-  const phoneFields = fields.filter(({name, value}) => value && BIZCARD_PHONE_TYPES.has(name));
+  const phoneFields = fields.filter(
+    ({name, value}) => value && BIZCARD_PHONE_TYPES.has(name),
+  );
   return rejectEmpty({
     contentType: 'contact',
     name: joinParts(

@@ -25,7 +25,9 @@ export function parseRecurrence(
   parts: Map<string, string>,
   start: Date,
 ): Recurrence | null {
-  const frequency = FREQUENCIES.find(name => name === parts.get('FREQ')?.toLowerCase());
+  const frequency = FREQUENCIES.find(
+    name => name === parts.get('FREQ')?.toLowerCase(),
+  );
   const [, ordinal, weekdayList = parts.get('BYDAY')] =
     /^(-1|\+?[1-5])(\w\w)$/.exec(parts.get('BYDAY') ?? '') ?? [];
   const weekdays = weekdayList?.split(',');
@@ -34,12 +36,18 @@ export function parseRecurrence(
   // Outlook repeats the start's day and month in the rule.
   const impliedParts = [
     frequency === 'yearly' && `BYMONTH=${start.getUTCMonth() + 1}`,
-    (frequency === 'monthly' || parts.has('BYMONTH')) && !weekdays && `BYMONTHDAY=${start.getUTCDate()}`,
+    (frequency === 'monthly' || parts.has('BYMONTH')) &&
+      !weekdays &&
+      `BYMONTHDAY=${start.getUTCDate()}`,
   ];
-  const isWeekly = frequency === 'weekly' || (frequency === 'daily' && interval === 1);
+  const isWeekly =
+    frequency === 'weekly' || (frequency === 'daily' && interval === 1);
   // iOS cannot set WKST, which changes the dates only of such a rule.
   const dependsOnWeekStart =
-    parts.get('WKST') === 'SU' && interval > 1 && weekdays?.includes('SU') && weekdays.length > 1;
+    parts.get('WKST') === 'SU' &&
+    interval > 1 &&
+    weekdays?.includes('SU') &&
+    weekdays.length > 1;
   const isSupported =
     Array.from(parts, part => part.join('=')).every(
       part => SUPPORTED_PART_PATTERN.test(part) || impliedParts.includes(part),

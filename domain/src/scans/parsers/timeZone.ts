@@ -51,8 +51,9 @@ function findIanaTimeZone(name: string): TimeZone | null {
 /** Resolves an IANA name, also after a vendor's prefix such as `/mozilla.org/20050126_1/`, or a Windows name. */
 export function findNamedTimeZone(name: string): TimeZone | null {
   return (
-    findIanaTimeZone(name.replace(/^\/([^/]+\.[^/]+\/(\d[^/]*\/|Tzfile\/)?)?/, '')) ??
-    findIanaTimeZone(convertWindowsTimeZone(name) ?? name)
+    findIanaTimeZone(
+      name.replace(/^\/([^/]+\.[^/]+\/(\d[^/]*\/|Tzfile\/)?)?/, ''),
+    ) ?? findIanaTimeZone(convertWindowsTimeZone(name) ?? name)
   );
 }
 

@@ -28,7 +28,9 @@ export function parseUrl(value: string): UrlContent | ProductContent | null {
   }
   const gtin = findDigitalLinkGtin(url.pathname);
   const link = {url: url.href, host: url.hostname};
-  return gtin ? {contentType: 'product', gtin, link} : {contentType: 'url', ...link};
+  return gtin
+    ? {contentType: 'product', gtin, link}
+    : {contentType: 'url', ...link};
 }
 
 /** Parses an undelimited URL. With whitespace, `value` is a sentence that starts with a link. */
@@ -59,7 +61,10 @@ export function findTextLink(text: string): WebLink | null {
     (words.length === 1 || isSpacedLink(text, words));
   const address = isWholeText
     ? text
-    : words.find(word => EXPLICIT_LINK_PATTERN.test(word))?.replace(/[.,;:!?]$/, '');
-  const url = address && parseWebUrl(address.replace(/^(?!https?:)/i, 'https://'));
+    : words
+        .find(word => EXPLICIT_LINK_PATTERN.test(word))
+        ?.replace(/[.,;:!?]$/, '');
+  const url =
+    address && parseWebUrl(address.replace(/^(?!https?:)/i, 'https://'));
   return url ? {url: url.href, host: url.hostname} : null;
 }

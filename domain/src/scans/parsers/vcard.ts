@@ -1,5 +1,12 @@
 import type {ContactContent, PhoneType} from '../scanContent';
-import {type Component, decodeText, getProperties, getStructuredTexts, getTexts, type Property} from './contentLines';
+import {
+  type Component,
+  decodeText,
+  getProperties,
+  getStructuredTexts,
+  getTexts,
+  type Property,
+} from './contentLines';
 import {parseBirthday} from './dateTime';
 import {combineEntries, joinParts, rejectEmpty} from './fields';
 
@@ -18,9 +25,14 @@ const PHONE_TYPES: [phoneType: PhoneType, ...vcardTypes: string[]][] = [
 
 function findPhoneType({parameters}: Property): PhoneType | null {
   // vCard 2.1 writes types as parameters without a value.
-  const types = [...parameters.keys(), ...(parameters.get('TYPE') ?? '').toUpperCase().split(/\W+/)];
+  const types = [
+    ...parameters.keys(),
+    ...(parameters.get('TYPE') ?? '').toUpperCase().split(/\W+/),
+  ];
   return (
-    PHONE_TYPES.find(([, ...vcardTypes]) => vcardTypes.every(type => types.includes(type)))?.[0] ?? null
+    PHONE_TYPES.find(([, ...vcardTypes]) =>
+      vcardTypes.every(type => types.includes(type)),
+    )?.[0] ?? null
   );
 }
 
@@ -59,5 +71,7 @@ function parseCard(card: Component): ContactContent | null {
 }
 
 export function parseVcard(components: Component[]): ContactContent | null {
-  return combineEntries(components.filter(({name}) => name === 'VCARD').map(parseCard));
+  return combineEntries(
+    components.filter(({name}) => name === 'VCARD').map(parseCard),
+  );
 }

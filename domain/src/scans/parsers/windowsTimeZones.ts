@@ -43,7 +43,10 @@ const WINDOWS_TIME_ZONES = `
 export function convertWindowsTimeZone(name: string): string | undefined {
   const prefix = `${name
     .toLowerCase()
-    .replace(/^\((utc|gmt)[^)]*\) ?| (standard |daylight )?time\b| \(us (&|and) canada\)$/g, '')}=`;
+    .replace(
+      /^\((utc|gmt)[^)]*\) ?| (standard |daylight )?time\b| \(us (&|and) canada\)$/g,
+      '',
+    )}=`;
   return WINDOWS_TIME_ZONES.trim()
     .split(/,\s+/)
     .find(entry => entry.toLowerCase().startsWith(prefix))

@@ -35,7 +35,10 @@ export class OpenFoodFactsClient {
   });
 
   constructor(
-    config: Pick<Config, 'OPEN_FOOD_FACTS_URL' | 'MAIL_FROM'>,
+    config: Pick<
+      Config,
+      'OPEN_FOOD_FACTS_URL' | 'OPEN_FOOD_FACTS_CONTACT' | 'MAIL_FROM'
+    >,
     private readonly timeoutMs: number = REQUEST_TIMEOUT_MS,
   ) {
     this.imageOrigins = [
@@ -44,7 +47,9 @@ export class OpenFoodFactsClient {
     ];
     this.http = axios.create({
       baseURL: config.OPEN_FOOD_FACTS_URL,
-      headers: {'User-Agent': `Cartpenny/${version} (${config.MAIL_FROM})`},
+      headers: {
+        'User-Agent': `Cartpenny/${version} (${config.OPEN_FOOD_FACTS_CONTACT ?? config.MAIL_FROM})`,
+      },
       maxContentLength: MAX_RESPONSE_BYTE_SIZE,
       maxRedirects: 0,
       validateStatus: null,

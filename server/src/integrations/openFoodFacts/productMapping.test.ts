@@ -1,4 +1,4 @@
-import {productFactsSchema} from '@cartpenny/domain';
+import {checkAllergens, productFactsSchema} from '@cartpenny/domain';
 import fc from 'fast-check';
 import {parseExportLine} from './exportReader';
 import {mapRecord, mapReply, PRODUCT_FIELDS} from './productMapping';
@@ -27,6 +27,46 @@ test('prefers English text, and removes markup', () => {
   });
 });
 
+test('ingredients on separate lines stay separate', () => {
+  const facts = mapRecord({
+    ingredients_text: 'Coconut \r\n\r\nMilk\u2028Sugar',
+  });
+  expect(facts.ingredients).toBe('Coconut\nMilk\nSugar');
+  expect(checkAllergens(facts, ['milk'])[0].status).toBe('contains');
+});
+
+test('a list that is cut at the length limit gives no_data', () => {
+  const facts = mapRecord({ingredients_text: `${'salt,'.repeat(4000)}peanuts`});
+  expect(checkAllergens(facts, ['peanuts'])[0].status).toBe('no_data');
+});
+
+test.each([
+  {
+    nutriments: {
+      sugars_100g: '5.5',
+      salt_100g: 450,
+      fiber_100g: '',
+      proteins_100g: null,
+    },
+  },
+  {
+    nutrition: {
+      aggregated_set: {
+        per: '100g',
+        nutrients: {sugars: {value: 5.5}, salt: {}},
+      },
+    },
+  },
+])('maps the plausible nutrients of %j', fields => {
+  expect(
+    mapRecord({
+      product_name: 'Oats',
+      nutrient_levels: {sugars: 'moderate'},
+      ...fields,
+    }).nutrients,
+  ).toEqual({sugars: {amount: 5.5, level: 'moderate'}});
+});
+
 test.each(['Ferrero, Nutella', 'NUTELLA,Ferrero'])(
   'brands %j give the maker',
   brands => {
@@ -42,7 +82,8 @@ test.each([
   [404, {status: 'failure'}, 'not_found'],
   [404, '<h1>Not Found</h1>', 'failed'],
   [200, '<h1>Maintenance</h1>', 'failed'],
-  [503, {status: 'failure'}, 'failed'],
+  [500, {status: 'failure'}, 'failed'],
+  [503, {status: 'failure'}, 'overloaded'],
   [429, '<h1>Too Many Requests</h1>', 'throttled'],
 ])('HTTP %d with %j is %s', (httpStatus, body, expectedStatus) => {
   expect(mapReply(httpStatus, body).status).toBe(expectedStatus);

@@ -7,11 +7,18 @@ import {
   type ProductFacts,
 } from '@cartpenny/domain';
 import {z} from 'zod';
+import {mapNutrients, nutrientFieldsSchema} from './nutrientMapping';
 
 export type ProductReply =
   | {status: 'found'; facts: ProductFacts}
   | {status: 'not_found'}
-  | {status: 'throttled' | 'failed'; reason: string};
+  | {status: 'throttled' | 'overloaded' | 'failed'; reason: string};
+
+/** The provider answers 429 at this server's rate limit, and 503 at its global one. */
+const LIMIT_STATUSES: Record<number, 'throttled' | 'overloaded'> = {
+  429: 'throttled',
+  503: 'overloaded',
+};
 
 const MAX_LABEL_LENGTH = 300;
 const MAX_INGREDIENTS_LENGTH = 20_000;
@@ -34,6 +41,25 @@ function cleanText(text: string, maxLength: number = MAX_LABEL_LENGTH): string {
     .toWellFormed();
 }
 
+function cleanIngredients(text: string): string {
+  return (
+    text
+      // Contributors mark allergens with underscores.
+      .replaceAll('_', '')
+      .split(/[\n\v\f\r\u0085\u2028\u2029]/)
+      .map(line => cleanText(line, Infinity))
+      .filter(Boolean)
+      .join('\n')
+  );
+}
+
+/** The ellipsis keeps a truncated list from counting as complete. */
+function limitIngredients(text: string): string {
+  return text.length > MAX_INGREDIENTS_LENGTH
+    ? `${text.slice(0, MAX_INGREDIENTS_LENGTH - 1).toWellFormed()}…`
+    : text;
+}
+
 // Any field can be absent, empty or of another type.
 const textSchema = z.string().default('').catch('');
 const tagsSchema = z.array(textSchema).default([]).catch([]);
@@ -51,9 +77,14 @@ const recordSchema = z.object({
   traces_tags: tagsSchema,
   nutriscore_grade: textSchema,
 });
-export type ProviderRecord = Partial<z.output<typeof recordSchema>>;
+export type ProviderRecord = Partial<
+  z.output<typeof recordSchema> & z.output<typeof nutrientFieldsSchema>
+>;
 
-export const PRODUCT_FIELDS = ['code', ...Object.keys(recordSchema.shape)];
+export const PRODUCT_FIELDS = [
+  'code',
+  ...Object.keys({...recordSchema.shape, ...nutrientFieldsSchema.shape}),
+];
 
 /** Matches the envelopes of API versions 2 and 3. */
 const hitSchema = z.object({product: z.looseObject({})});
@@ -87,17 +118,16 @@ export function mapRecord(providerRecord: object): ProductFacts | null {
   const record = recordSchema.parse(providerRecord);
   const name =
     cleanText(record.product_name_en) || cleanText(record.product_name);
-  // Contributors mark allergens with underscores.
-  const ingredients = (
-    record.ingredients_text_en.trim() || record.ingredients_text
-  ).replaceAll('_', '');
-  const facts: ProductFacts = {
+  const ingredients = cleanIngredients(
+    record.ingredients_text_en.trim() || record.ingredients_text,
+  );
+  const facts: Omit<ProductFacts, 'nutrients'> = {
     name: name || null,
     brand: selectBrand(record.brands, name),
     packageSize: cleanText(record.quantity) || null,
     imageUrl:
       parseWebUrl(record.image_front_url || record.image_url)?.href ?? null,
-    ingredients: cleanText(ingredients, MAX_INGREDIENTS_LENGTH) || null,
+    ingredients: limitIngredients(ingredients) || null,
     allergens: mapTags(record.allergens_tags),
     traces: mapTags(record.traces_tags),
     nutriScore:
@@ -105,11 +135,11 @@ export function mapRecord(providerRecord: object): ProductFacts | null {
         grade => grade === record.nutriscore_grade.trim().toLowerCase(),
       ) ?? null,
   };
-  // A package size alone does not identify a product.
+  // A package size or nutrients alone do not identify a product.
   return Object.values({...facts, packageSize: null}).some(
     value => value?.length,
   )
-    ? facts
+    ? {...facts, nutrients: mapNutrients(providerRecord)}
     : null;
 }
 
@@ -127,7 +157,7 @@ export function mapReply(httpStatus: number, body: unknown): ProductReply {
     return {status: 'not_found'};
   }
   return {
-    status: httpStatus === 429 ? 'throttled' : 'failed',
+    status: LIMIT_STATUSES[httpStatus] ?? 'failed',
     reason: `unexpected reply with HTTP status ${httpStatus}`,
   };
 }

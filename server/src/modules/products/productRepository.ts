@@ -32,17 +32,18 @@ export async function saveProducts(
     ...facts,
   }));
   await sql`
-    insert into products (gtin, name, brand, package_size, image_url, ingredients, allergens, traces, nutri_score, source, fetched_at)
+    insert into products (gtin, name, brand, package_size, image_url, ingredients, allergens, traces, nutri_score, nutrients, source, fetched_at)
     select facts.*, ${source}, ${fetchedAt}
     from json_to_recordset(${JSON.stringify(records)}) as facts (
       gtin text, name text, brand text, "packageSize" text, "imageUrl" text,
-      ingredients text, allergens text[], traces text[], "nutriScore" text
+      ingredients text, allergens text[], traces text[], "nutriScore" text, nutrients jsonb
     )
     on conflict (gtin) do update set
       name = excluded.name, brand = excluded.brand, package_size = excluded.package_size,
       image_url = coalesce(excluded.image_url, case when ${isExport} then products.image_url end),
       ingredients = excluded.ingredients, allergens = excluded.allergens, traces = excluded.traces,
-      nutri_score = excluded.nutri_score, source = excluded.source, fetched_at = excluded.fetched_at
+      nutri_score = excluded.nutri_score, nutrients = excluded.nutrients,
+      source = excluded.source, fetched_at = excluded.fetched_at
     where not ${isExport} or products.source = excluded.source
       or products.fetched_at <= ${new Date(fetchedAt.getTime() - PRODUCT_CACHE_TTL_MS)}
   `.execute(database);

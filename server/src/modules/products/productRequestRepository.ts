@@ -35,6 +35,20 @@ export function listRequestsSince(
     .execute();
 }
 
+export async function countAddressRequests(
+  database: Database,
+  addressKey: string,
+  since: Date,
+): Promise<number> {
+  const {requestCount} = await database
+    .selectFrom('productRequests')
+    .select(({fn}) => fn.countAll<number>().as('requestCount'))
+    .where('addressKey', '=', addressKey)
+    .where('requestedAt', '>', since.toISOString())
+    .executeTakeFirstOrThrow();
+  return requestCount;
+}
+
 export function insertRequest(
   transaction: Database,
   request: Omit<Insertable<Tables['productRequests']>, 'status'>,

@@ -64,6 +64,7 @@ test('returns Nutella and identifies the app to the provider', async () => {
     brand: 'Ferrero',
     allergens: ['milk', 'nuts', 'soy'],
     nutriScore: 'e',
+    nutrients: {energy: {amount: 539}, sugars: {amount: 56.3, level: 'high'}},
   });
   expect(provider.requests[0].userAgent).toMatch(
     /^Cartpenny\/[\d.]+ \(.+@.+\)$/,
@@ -139,6 +140,18 @@ test('stops reading for a minute after a 429', async () => {
   await server.advanceClock(2 * MINUTE_MS);
   expect(await getOutcome(gtin)).toBe('Oats');
   expect(provider.requests).toHaveLength(2);
+});
+
+test('stops reading for a minute after a second 503', async () => {
+  const gtin = addProduct();
+  provider.behavior = 'overloaded';
+  for (let index = 0; index < 3; index++) {
+    await getOutcome(gtin);
+  }
+  expect(provider.requests).toHaveLength(2);
+  provider.behavior = 'normal';
+  await server.advanceClock(2 * MINUTE_MS);
+  expect(await getOutcome(gtin)).toBe('Oats');
 });
 
 test('a request that hangs times out', async () => {
@@ -228,6 +241,16 @@ describe('the share of reads', () => {
       counts.push(await countAllowedLookups(createCaller(...caller)));
     }
     expect(counts).toEqual(expectedCounts);
+  });
+
+  test('addresses that read without pause soon leave reads to a new one', async () => {
+    for (let minute = 0; minute < 14; minute++) {
+      await server.advanceClock(2 * MINUTE_MS);
+      for (const addressIndex of [1, 2, 3]) {
+        await countAllowedLookups(createCaller(addressIndex));
+      }
+    }
+    expect(await countAllowedLookups(createCaller(4))).toBe(5);
   });
 
   test("a prefetch leaves reads to other prefetches and to the caller's lookups", async () => {

@@ -5,6 +5,7 @@ import type {Database} from '../../database/schema';
 import {REQUEST_TIMEOUT_MS} from '../../integrations/openFoodFacts/openFoodFactsClient';
 import {deleteProduct, saveProducts} from './productRepository';
 import {
+  countAddressRequests,
   deleteRequestsBefore,
   findLatestRequest,
   insertRequest,
@@ -16,6 +17,7 @@ import {
 import {
   createQuotaKeys,
   findQuotaRefusal,
+  HEAVY_ADDRESS_REQUEST_COUNT,
   RATE_WINDOW_MS,
   type QuotaSubject,
   type QuotaRefusal,
@@ -31,6 +33,7 @@ const REUSE_DURATIONS_MS: Record<ProductRequest['status'], number> = {
   found: LEASE_DURATION_MS,
   not_found: MISS_TTL_MS,
   throttled: 0,
+  overloaded: 0,
   failed: 0,
 };
 
@@ -48,6 +51,13 @@ async function reserveRequest(
   priority: RequestPriority,
 ): Promise<ProductRequest | 'reused' | QuotaRefusal> {
   const keys = createQuotaKeys(config.HMAC_SECRET, caller, priority);
+  const addressRequestCount = await countAddressRequests(
+    database,
+    keys.addressKey,
+    new Date(clock.now().getTime() - HOUR_MS),
+  );
+  const quotaPriority =
+    addressRequestCount < HEAVY_ADDRESS_REQUEST_COUNT ? priority : 'background';
 
   async function checkRequestLog(
     executor: Database,
@@ -63,7 +73,7 @@ async function reserveRequest(
       Math.max(0, nowMs - Date.parse(latest.requestedAt)) <
         REUSE_DURATIONS_MS[latest.status]
       ? 'reused'
-      : findQuotaRefusal(recentRequests, keys, priority, nowMs);
+      : findQuotaRefusal(recentRequests, keys, quotaPriority, nowMs);
   }
 
   // The first check takes no lock, so that refused callers do not delay the others.

@@ -20,6 +20,11 @@ const SHARE_FACTORS = [
   ['addressKey', 4],
 ] as const;
 
+/** A single 503 is usually transient. */
+const MAX_OVERLOAD_REPLY_COUNT = 1;
+/** An address with this many reads in an hour gets the background limit, which leaves the other reads to lighter users. */
+export const HEAVY_ADDRESS_REQUEST_COUNT = 40;
+
 export interface QuotaSubject {
   user: {id: string} | null;
   ipAddress: string;
@@ -64,7 +69,9 @@ export function findQuotaRefusal(
     const unusedCount = MAX_REQUEST_COUNTS[priority] - requests.length;
     if (
       unusedCount <= 0 ||
-      requests.some(({status}) => status === 'throttled')
+      requests.some(({status}) => status === 'throttled') ||
+      requests.filter(({status}) => status === 'overloaded').length >
+        MAX_OVERLOAD_REPLY_COUNT
     ) {
       return 'server';
     }

@@ -1,17 +1,23 @@
-import {splitIngredients, type Product} from '@cartpenny/domain';
+import {
+  splitIngredients,
+  type AllergenId,
+  type Product,
+} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import {useMemo, type ReactElement} from 'react';
 import AllergenMark from '../../../components/allergens/AllergenMark';
-import {useAllergenIds} from '../../../components/allergens/useAllergenIds';
 import AppText from '../../../components/AppText';
 
-/** The ingredient list, with allergens in bold as on a label and the shopper's own highlighted. */
+interface IngredientCardProps {
+  product: Product;
+  allergenIds: readonly AllergenId[];
+}
+
+/** The ingredient list, with allergens in bold as on a label and `allergenIds` highlighted. */
 export default function IngredientCard({
   product,
-}: {
-  product: Product;
-}): ReactElement {
-  const allergenIds = useAllergenIds();
+  allergenIds,
+}: IngredientCardProps): ReactElement {
   const segments = useMemo(
     () => splitIngredients(product, allergenIds),
     [allergenIds, product],

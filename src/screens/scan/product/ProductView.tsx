@@ -1,31 +1,45 @@
-import {formatGtin, isStoreLabel} from '@cartpenny/domain';
+import {findScanLink, formatGtin, isStoreLabel} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import AllergenAlerts from '../../../components/allergens/AllergenAlerts';
+import {useAllergenIds} from '../../../components/allergens/useAllergenIds';
 import AppText from '../../../components/AppText';
 import OfflineBanner from '../../../components/OfflineBanner';
 import ScreenFooter from '../../../components/ScreenFooter';
 import ScrollContent from '../../../components/ScrollContent';
 import {useProductLookup} from '../../../queries/products';
+import type {Scan} from '../../../stores/scanStore';
 import AddToListButton from '../AddToListButton';
 import AllergenCard from './AllergenCard';
 import IngredientCard from './IngredientCard';
 import MissingProduct from './MissingProduct';
+import NutrientCard from './NutrientCard';
 import ProductCredit from './ProductCredit';
+import ProductLinkCard from './ProductLinkCard';
 import ProductOffers from './ProductOffers';
 import ProductOverview from './ProductOverview';
 
-export default function ProductView({gtin}: {gtin: string}): ReactElement {
+interface ProductViewProps {
+  gtin: string;
+  scan?: Scan | null;
+}
+
+export default function ProductView({
+  gtin,
+  scan,
+}: ProductViewProps): ReactElement {
+  const link = scan && findScanLink(scan.content);
+  const allergenIds = useAllergenIds();
   const {lookup, retryLookup} = useProductLookup(gtin);
   const product = lookup?.status === 'found' ? lookup.product : undefined;
   return (
     <>
       {product && <OfflineBanner message="Showing saved details." />}
       <ScrollContent>
-        {lookup && <AllergenAlerts lookup={lookup} />}
-        {lookup?.status === 'found' ? (
-          <ProductOverview product={lookup.product} />
-        ) : (
+        {lookup && <AllergenAlerts lookup={lookup} allergenIds={allergenIds} />}
+        {product && <ProductOverview product={product} />}
+        {link && <ProductLinkCard scanId={scan.id} link={link} />}
+        {lookup?.status !== 'found' && (
           <Card>
             <MissingProduct lookup={lookup} onRetry={retryLookup} />
             <AppText color="secondaryText" isCentered selectable>
@@ -37,7 +51,8 @@ export default function ProductView({gtin}: {gtin: string}): ReactElement {
         <ProductOffers gtin={gtin} productName={product?.name ?? ''} />
         {product && (
           <>
-            <IngredientCard product={product} />
+            <NutrientCard product={product} />
+            <IngredientCard product={product} allergenIds={allergenIds} />
             <ProductCredit product={product} />
           </>
         )}

@@ -1,4 +1,4 @@
-import {formatDateTime, getScanTitle} from '@cartpenny/domain';
+import {formatDateTime, getScanTitle, isSignInSecret} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import type {ComponentProps, PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -7,6 +7,7 @@ import AppText from '../../../components/AppText';
 import CodeImage from '../../../components/codes/CodeImage';
 import {CODE_FORMAT_LABELS} from '../../../components/codes/formatLabels';
 import {layoutStyles} from '../../../components/layoutStyles';
+import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import ScreenFooter from '../../../components/ScreenFooter';
 import ScrollContent from '../../../components/ScrollContent';
@@ -43,6 +44,13 @@ export default function ResultLayout({
             </View>
           </Row>
           {children}
+          {isSignInSecret(scan.rawValue) && (
+            <Notice
+              tone="info"
+              icon="lock"
+              message="This code can unlock an account, so it stays on this phone and never syncs."
+            />
+          )}
         </Card>
         <Card>
           <CodeImage value={scan.rawValue} format={scan.format} />

@@ -1,4 +1,9 @@
-import {createActionUrl} from '@cartpenny/domain';
+import {
+  createActionUrl,
+  createMapUrl,
+  findTextTarget,
+  type TextContent,
+} from '@cartpenny/domain';
 import {Platform} from 'react-native';
 import {useDialogs} from '../../../context/DialogContext';
 import {useDevice} from '../../../context/RuntimeContext';
@@ -14,7 +19,10 @@ interface ContentAction {
 const URL_ACTION_TITLES = {phone: 'Call', email: 'Compose', sms: 'Message'};
 
 /** Returns the main action for `content`. It asks for a permission only when it runs. */
-export function useContentAction(content: FieldContent): ContentAction {
+export function useContentAction(
+  content: FieldContent,
+  onAdded?: () => void,
+): ContentAction {
   const {calendar, contacts, permissions} = useDevice();
   const {requestConfirmation, showToast} = useDialogs();
   const copyText = useCopyText();
@@ -51,6 +59,25 @@ export function useContentAction(content: FieldContent): ContentAction {
     }
   }
 
+  function createTextAction(textContent: TextContent): ContentAction {
+    const target = findTextTarget(textContent);
+    if (target?.kind === 'location') {
+      return {
+        title: 'Open map',
+        runAction: () => openUrl(createMapUrl(target, Platform.OS)),
+      };
+    }
+    // A web link opens only through `useLinkAction`, after its check.
+    const url = target?.kind !== 'link' && target?.url;
+    return url
+      ? {
+          title:
+            target.kind === 'passkey' ? 'Use passkey' : 'Open authenticator',
+          runAction: () => openUrl(url),
+        }
+      : {title: 'Copy', runAction: () => copyText(textContent.text)};
+  }
+
   switch (content.contentType) {
     case 'contact':
       return {
@@ -60,6 +87,7 @@ export function useContentAction(content: FieldContent): ContentAction {
             (await obtainPermission('contacts')) &&
             (await contacts.addContact(content))
           ) {
+            onAdded?.();
             reportAddedContact(content.note);
           }
         },
@@ -70,6 +98,7 @@ export function useContentAction(content: FieldContent): ContentAction {
         async runAction() {
           if (await obtainPermission('calendar')) {
             await calendar.addEvent(content);
+            onAdded?.();
             showToast('Added to your calendar');
           }
         },
@@ -80,7 +109,7 @@ export function useContentAction(content: FieldContent): ContentAction {
         runAction: () => copyText(content.password || content.ssid),
       };
     case 'text':
-      return {title: 'Copy', runAction: () => copyText(content.text)};
+      return createTextAction(content);
     default:
       return {
         title: URL_ACTION_TITLES[content.contentType],
