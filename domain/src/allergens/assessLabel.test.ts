@@ -161,6 +161,7 @@ test.each([
   ['Peanut-free spread', null, 'peanuts', 'no_data'],
   ['Dairy-free ice cream', 'Coconut, sugar', 'milk', 'none_listed'],
   ['Cookies', 'Rice flour, sugar', 'wheat', 'none_listed'],
+  ['Fufu flour', 'Plantain, cassava', 'wheat', 'none_listed'],
   ['Cookies', null, 'wheat', 'may_contain'],
 ])(
   'the name %j with ingredients %j gives %s %s',

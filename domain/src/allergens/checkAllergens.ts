@@ -30,6 +30,10 @@ export interface AllergenFacts {
   traces: readonly string[];
 }
 
+/** Names use these for foods of any source, as in "Fufu flour" and "Cookie butter". */
+const GENERIC_NAME_PATTERN =
+  /^(flour|farine|harina|bread|beer|butter|cream|cr[eè]me|crema)s?$/i;
+
 function findTextMentions(text: string): AllergenMention[] {
   return findMentions(parseLabel(text));
 }
@@ -85,11 +89,14 @@ export function checkAllergens(
     // An understood list overrules what a name only suggests, as "Cookies" and "Dairy-free ice cream" do.
     const nameWords = nameMentions
       .filter(isRelevant)
-      .filter(
-        ({isCertain}) =>
-          !isUnderstood || (isCertain && !isDeclaredAbsent(name)),
-      )
-      .map(({start, end}) => name.text.slice(start, end));
+      .flatMap(({start, end, isCertain}) => {
+        const word = name.text.slice(start, end);
+        const isSuggestion =
+          !isCertain ||
+          GENERIC_NAME_PATTERN.test(word) ||
+          isDeclaredAbsent(name);
+        return isUnderstood && isSuggestion ? [] : word;
+      });
     const mentions = declaredMentions.filter(isRelevant);
     let status: AllergenStatus = isUnderstood ? 'none_listed' : 'no_data';
     if (mentions.some(({isCertain}) => isCertain)) {

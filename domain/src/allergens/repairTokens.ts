@@ -11,6 +11,7 @@ const MIN_ALLERGEN_CORRECTION_LENGTH = 6;
 const MIN_CORRECTION_LENGTH = 7;
 const MIN_SPLIT_LENGTH = 8;
 const MIN_PART_LENGTH = 3;
+const SHORT_PARTS = ['and', 'fat', 'gum', 'non', 'oil', 'red', 'sea'];
 
 /** A hyphen at a line end, also after the line break has become a space. */
 const HYPHENATION_PATTERN = /^_*[-\u00ac\u2010\u2011]\s+_*$/;
@@ -75,12 +76,14 @@ export function listNeighbors(word: string): string[] {
   return edits.filter(edit => edit !== word && knownWords.has(edit));
 }
 
-/** Excludes short plurals and rare allergen keywords, which occur inside unrelated words. */
+/** Excludes most short words and rare allergen keywords, which occur inside unrelated words. */
 function isSeparablePart(part: string): boolean {
   const {allergenNames, allergenWords} = getLexicon();
   return (
     isKnownWord(part) &&
-    part.replace(/s$/, '').length >= MIN_PART_LENGTH &&
+    (part.replace(/s$/, '').length > MIN_PART_LENGTH ||
+      allergenNames.has(part) ||
+      SHORT_PARTS.includes(part)) &&
     allergenWords.has(part) === allergenNames.has(part)
   );
 }

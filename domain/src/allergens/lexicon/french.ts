@@ -23,17 +23,17 @@ export const FRENCH_LEXICON: LanguageLexicon = {
     cebette cedrat cepe cerf cerfeuil chanterelle chanvre chevreuil chicon chicoree chlorophylle chlorophylline
     chlorure choucroute ciboule ciboulette cidre citrique citronnelle citrouille cive cochenille coco coing
     collagene colza combava concombre coprah coriandre cornichon corossol coton courgette cranberry cresson cuivre
-    cumin curcuma curcumine cynorrhodon dextrine diamidon dinde dindonneau dioxyde dipotassique disodique eau
-    echalotte eglantier epinard erable estragon ethylique fenouil fenugrec fer ferreux ferrique ferrocyanure feve
-    feverole flageolet folique fumarique gelatine gellane gelose genevrier genievre gentiane gingembre girofle
-    girolle goyave grenade griotte groseille guarana haricot houblon hydrogenocarbonate hydroxyde inuline iode
-    iodure jambonneau jasmin karite kasha kirsch lactique lapin lard lardon laurier lavande lecithine legume
-    levure limette lin litchi lithothamne liveche luteine lyciet mache macis madere magret mais malique
-    maltodextrine manioc marjolaine matricaire melasse melisse mesclun mogette monoacetyltartrique monosodique
-    morille mungo mure murier muscade nameko natamycine navet neohesperidine niacine norbixine oeillette oie
-    origan ortie oseille oxyde palme palmier palmiste panais pantothenique papaye pasteque patate pavot pectine
-    pentasodique persil pholiote phosphorique phytosterol pintade pissenlit plasma pleurote poireau pois
-    polyphenol porto potassique potimarron potiron presure propolis quetsche radis raifort reglisse rhubarbe
+    cumin curcuma curcumine cynorrhodon dextrine diamidon dicalcique dinde dindonneau dioxyde dipotassique
+    disodique eau echalotte eglantier epinard erable estragon ethylique fenouil fenugrec fer ferreux ferrique
+    ferrocyanure feve feverole flageolet folique fumarique gelatine gellane gelose genevrier genievre gentiane
+    gingembre girofle girolle goyave grenade griotte groseille guarana haricot houblon hydrogenocarbonate
+    hydroxyde inuline iode iodure jambonneau jasmin karite kasha kirsch lactique lapin lard lardon laurier lavande
+    lecithine legume levure limette lin litchi lithothamne liveche luteine lyciet mache macis madere magret mais
+    malique maltodextrine manioc marjolaine matricaire melasse melisse mesclun mogette monoacetyltartrique
+    monosodique morille mungo mure murier muscade nameko natamycine navet neohesperidine niacine norbixine
+    oeillette oie origan ortie oseille oxyde palme palmier palmiste panais pantothenique papaye pasteque patate
+    pavot pectine pentasodique persil pholiote phosphorique phytosterol pintade pissenlit plasma pleurote poireau
+    pois polyphenol porto potassique potimarron potiron presure propolis quetsche radis raifort reglisse rhubarbe
     riboflavine riesling rocou romanesco romarin roquette roucou saccharose safran saindoux salsifis sanglier
     sarrasin sarriette sauge scarole shimeji silice silicium sirop sodique sorbique sorgho souchet soude spiruline
     sucre sultanine sureau tamarin tartrique tetrasodique thym tilleul titane topinambour tournesol tricalcique
@@ -49,34 +49,34 @@ export const FRENCH_LEXICON: LanguageLexicon = {
     blanc blanche blanchi bleu bloc blond bois boisson boite bolognaise bonbon bouillon boulanger boulangere
     boulangerie boule boulette bouquet bourgogne bovin boyau braise brasse brebis bresil bretagne breton brisure
     brochette broye brun brunoise brut bufflonne bulbe cacaote calibre camargue candi capsule caramel caramelise
-    carre casse ce cellule cellulosique cereale cerneau certification certifie cervelas ces cet cette ceylan chair
-    chaleur chalut charcuterie charentes charge charolais chaud chene chevre chez chiche chimique chine chinois
-    chipolata chocolat choix chorizo ciel cinq cire cireux clair classique clou coagulant coagulation coeur
-    collagenique colorant colore comme commerce commun complet compose composition compote compris concasse
-    concentre condense condimentaire conditionne confiserie confit confiture conformement congele conjonctif
-    conservateur conservation conserve consommation contenant contenir contiennent contient controle copeau coppa
-    coquille corail correcteur cote couche couenne couleur coulis coupe couverture cremeux crepine cristallise
-    cristaux croquant croustillant croute cru crudite cube cueilli cuillere cuisine cuisse cuisson cuit culinaire
-    cultive curry danemark dans de decafeine decongele decoquille decor decortique decouenne degraisse delicieux
-    demeter demi demineralise denerve denoyaute denree depellicule des desactive deshuile deshydrate desodorise
-    desosse deux devitalise distille dominicaine dont dore dorure dose double douce doux drageifie du dur durable
-    echine eclat ecocert ecorce ecosse ecrase ecreme edulcorant effet effile egalement egoutte egrene egruge
-    egypte el elabore elementaire elevage eleve emince emonde emulsifiant en encre enrichi enrobage enrobant
-    enrobe ensemble entier entierement entre enveloppe environ enzyme epais epaisse epaississant epaule epepine
-    epi epice epluche epuise equateur equeute equilibre equitable equivalent escalope espagne espece espelette
-    essence essentiel est ester et etats etoile etre etuve europeen evapore eventuel exceptionnel excessif
-    exclusivement exhausteur exotique exprime exsude exterieur extra extrait extrude fabrique facon faible faire
-    fao farce farci fecule ferme ferment fermente fermier fermiere feuille fibre filet filiere filtre fin finement
-    fini flambe fleurette flocon fluide foie foisonne fond fondant fondu fongique fonte forme fort fouette
-    fourrage fourre fr fragment fraiche frais francais francfort frise frit friture froid fruit fumage fume fumee
-    fumet garni garniture gaz gazeifie gazeux geant gelee gelifiant gelifie gelule genetiquement geographique
-    germe gesier gibier glacage glace gluant gomme gorge gourmand gousse gout gr grace grain graine graisse gramme
-    grand granule gras grasse gratinage grec grece grecque grenadine grenaille grille gris gros grosse groupe
-    gruau grue guerande guimauve hache hanout haut herbe hetre hors huile humain humectant humidite hydrate
-    hydrogene hydrolyse iberique igp il inde indication indique inferieur information infuse infusion ingredient
-    instantane intense interne inverti irlande isigny isolat isole issu issus italie italien j jamaique jarret
-    jaune jeune joue julienne jura jus kenya ketchup kilo knack la label labellise lamelle landes langue laniere
-    lanka laque lave laxatif le leger legume legumineuse les leur levant lever lingot liqueur liquide liste local
+    carre casse categorie ce cellule cellulosique cereale cerneau certification certifie cervelas ces cet cette
+    ceylan chair chaleur chalut charcuterie charentes charge charolais chaud chene chevre chez chiche chimique
+    chine chinois chipolata chocolat choix chorizo ciel cinq cire cireux clair classique clou coagulant
+    coagulation coeur collagenique colorant colore comme commerce commun complet compose composition compote
+    compris concasse concentre condense condimentaire conditionne confiserie confit confiture conformement congele
+    conjonctif conservateur conservation conserve consommation contenant contenir contiennent contient controle
+    copeau coppa coquille corail correcteur cote couche couenne couleur coulis coupe couverture cremeux crepine
+    cristallise cristaux croquant croustillant croute cru crudite cube cueilli cuillere cuisine cuisse cuisson
+    cuit culinaire cultive curry danemark dans de decafeine decongele decoquille decor decortique decouenne
+    degraisse delicieux demeter demi demineralise denerve denoyaute denree depellicule des desactive deshuile
+    deshydrate desodorise desosse deux devitalise distille dominicaine dont dore dorure dose double douce doux
+    drageifie du dur durable echine eclat ecocert ecorce ecosse ecrase ecreme edulcorant effet effile egalement
+    egoutte egrene egruge egypte el elabore elementaire elevage eleve emince emonde emulsifiant en encre enrichi
+    enrobage enrobant enrobe ensemble entier entierement entre enveloppe environ enzyme epais epaisse epaississant
+    epaule epepine epi epice epluche epuise equateur equeute equilibre equitable equivalent escalope espagne
+    espece espelette essence essentiel est ester et etats etoile etre etuve europeen evapore eventuel exceptionnel
+    excessif exclusivement exhausteur exotique exprime exsude exterieur extra extrait extrude fabrique facon
+    faible faire fao farce farci fecule ferme ferment fermente fermier fermiere feuille fibre filet filiere filtre
+    fin finement fini flambe fleurette flocon fluide foie foisonne fond fondant fondu fongique fonte forme fort
+    fouette fourrage fourre fr fragment fraiche frais francais francfort frise frit friture froid fruit fumage
+    fume fumee fumet garni garniture gaz gazeifie gazeux geant gelee gelifiant gelifie gelule genetiquement
+    geographique germe gesier gibier glacage glace gluant gomme gorge gourmand gousse gout gr grace grain graine
+    graisse gramme grand granule gras grasse gratinage grec grece grecque grenadine grenaille grille gris gros
+    grosse groupe gruau grue guerande guimauve hache hanout haut herbe hetre hors huile humain humectant humidite
+    hydrate hydrogene hydrolyse iberique igp il inde indication indique inferieur information infuse infusion
+    ingredient instantane intense interne inverti irlande isigny isolat isole issu issus italie italien j jamaique
+    jarret jaune jeune joue julienne jura jus kenya ketchup kilo knack la label labellise lamelle landes langue
+    laniere lanka laque lave laxatif le leger legumineuse les leur levant lever lingot liqueur liquide liste local
     loire long longue lors lyon lyophilise m macedoine macere maigre mais maison majuscule manchon mange manipule
     marc marin marinade marine maroc masse massique matiere maturation maturite maxi mecaniquement melange mer
     merguez meule mexicain mexique mi microbien miette mignon mijote mineral minimum mis mixe mixte modene modifie
@@ -100,6 +100,6 @@ export const FRENCH_LEXICON: LanguageLexicon = {
     tegument tendre teneur terre tete thailandais thermise tissu toaste torrefie total totalement totalite touche
     toulouse tous tout trace tradition traditionnel traite traitement tranche transforme trempe tres trevise trie
     triple trois turquie ue uht un une uni union uniquement unis utilisant utilise vache vapeur variable vegetal
-    vegetarien vendee veritable vert viande vie viennois vierge vigne vinaigrette violet visqueux vitamine vivant
-    vol volume zeste zone`,
+    vegetarien vendee veritable vert viande vie vieilli viennois vierge vigne vinaigrette violet visqueux vitamine
+    vivant vol volume zeste zone`,
 };

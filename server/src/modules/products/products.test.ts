@@ -244,7 +244,7 @@ describe('the share of reads', () => {
   });
 
   test('addresses that read without pause soon leave reads to a new one', async () => {
-    for (let minute = 0; minute < 14; minute++) {
+    for (let minute = 0; minute < 15; minute++) {
       await server.advanceClock(2 * MINUTE_MS);
       for (const addressIndex of [1, 2, 3]) {
         await countAllowedLookups(createCaller(addressIndex));
