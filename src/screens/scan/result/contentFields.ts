@@ -95,7 +95,7 @@ function getValuesByLabel(content: FieldContent): ValuesByLabel {
         When: formatEventTime(content),
         Repeats: content.recurrence
           ? formatRecurrence(content.recurrence)
-          : content.customSchedule,
+          : content.customSchedule && 'On a custom schedule',
         Where: content.location,
         Website: content.url,
         Details: content.description,
