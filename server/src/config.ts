@@ -77,6 +77,7 @@ export const configSchema = z.object({
     .min(100)
     .max(30_000)
     .default(20_000),
+  OPEN_FOOD_FACTS_CONTACT: z.email().optional(),
   OPEN_FOOD_FACTS_URL: secureUrlSchema.default(
     'https://world.openfoodfacts.org',
   ),

@@ -25,7 +25,7 @@ export function useSignOut(scope: keyof typeof PROMPTS): () => Promise<void> {
     'session',
     state => state.signOutEverywhere,
   );
-  const {sync} = useServices();
+  const {scans, sync} = useServices();
   const hasAllergenAlerts = useAppStore(
     'settings',
     state => state.allergenIds.length > 0,
@@ -36,6 +36,7 @@ export function useSignOut(scope: keyof typeof PROMPTS): () => Promise<void> {
   const [handleSignOut] = useExclusiveAction(async () => {
     const unsentCount =
       (await sync.countUnsentChanges()) + refusedCount + draftCount;
+    const secretCount = await scans.countDeviceOnlyScans();
     const {title, message} = PROMPTS[scope];
     const consequence =
       unsentCount > 0
@@ -47,6 +48,8 @@ export function useSignOut(scope: keyof typeof PROMPTS): () => Promise<void> {
         consequence,
         draftCount > 0 &&
           `That includes ${formatCount(draftCount, 'message')} to support.`,
+        secretCount > 0 &&
+          `${formatCount(secretCount, 'scanned sign-in code')} saved only on this phone will be erased.`,
         hasAllergenAlerts &&
           'Your allergen alerts on this phone will be turned off.',
       ]

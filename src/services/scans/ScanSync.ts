@@ -1,4 +1,9 @@
-import type {OperationResult, ScanOperation} from '@cartpenny/domain';
+import {
+  containsSignInSecret,
+  type OperationResult,
+  type ScanOperation,
+} from '@cartpenny/domain';
+import {partition} from 'es-toolkit/array/partition';
 import {z} from 'zod';
 import {Emitter} from '../../utils/emitter';
 import type {AccountServices} from '../accountServices';
@@ -51,8 +56,13 @@ export class ScanSync {
     this.queue = new OutboxQueue(services, {
       name: SCAN_QUEUE_NAME,
       async sendBatch(batch) {
-        const results: OperationResult[] = [];
-        for (const operations of splitIntoRequests(batch)) {
+        // Version 1.2 queued sign-in secrets, which leave the outbox unsent.
+        const [secrets, sendable] = partition(batch, containsSignInSecret);
+        const results = secrets.map(({id}): OperationResult => ({
+          id,
+          error: null,
+        }));
+        for (const operations of splitIntoRequests(sendable)) {
           const response = await services.api.scans.applyOperations({
             body: {operations},
           });

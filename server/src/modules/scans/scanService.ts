@@ -1,5 +1,6 @@
 import {
   ApiError,
+  containsSignInSecret,
   createNotFoundError,
   MAX_SYNCED_SCAN_COUNT,
   parseScanContent,
@@ -122,7 +123,9 @@ export function applyScanOperations(
       transaction,
       userId,
       operations.flatMap(operation =>
-        operation.type === 'create' ? operation.scan : [],
+        operation.type === 'create' && !containsSignInSecret(operation)
+          ? operation.scan
+          : [],
       ),
       revision,
     );
@@ -155,7 +158,9 @@ export function applyScanOperations(
     return operations.map(operation => ({
       id: operation.id,
       error:
-        operation.type === 'create' && !acceptedScans.has(operation.scan)
+        operation.type === 'create' &&
+        !acceptedScans.has(operation.scan) &&
+        !containsSignInSecret(operation)
           ? HISTORY_FULL_ERROR
           : null,
     }));

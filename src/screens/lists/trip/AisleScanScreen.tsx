@@ -17,6 +17,7 @@ import {
 } from '../../../hooks/useOfferActivation';
 import type {StackScreenProps} from '../../../navigation/types';
 import type {ScanTarget} from '../../../stores/tripStore';
+import SourceCaption from '../../scan/product/SourceCaption';
 import ItemProgress from '../ItemProgress';
 import MissingList from '../MissingList';
 import {useList} from '../useList';
@@ -117,6 +118,9 @@ function AisleScanner({
             onNameRequest={setUnnamedScanId}
           />
         ))}
+        {scans.some(({lookup}) => lookup?.status === 'found') && (
+          <SourceCaption />
+        )}
       </ScrollView>
       <ScreenFooter>
         <Row>

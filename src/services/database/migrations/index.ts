@@ -5,6 +5,7 @@ import {listsMigration} from './004-lists';
 import {scansMigration} from './005-scans';
 import {circularsMigration} from './006-circulars';
 import {supportMigration} from './007-support';
+import {scanIndexMigration} from './016-scan-index';
 import {ticketEditsMigration} from './017-ticket-edits';
 import {reviewModesMigration} from './019-review-modes';
 
@@ -20,6 +21,7 @@ export const migrations: Record<string, string[]> = {
   '005-scans': scansMigration,
   '006-circulars': circularsMigration,
   '007-support': supportMigration,
+  '016-scan-index': scanIndexMigration,
   '017-ticket-edits': ticketEditsMigration,
   '019-review-modes': reviewModesMigration,
 };
