@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {calendarDateSchema, idSchema, instantSchema} from '../common';
-import {receiptLineSchema} from './extraction';
+import {nonPurchaseReasonSchema, receiptLineSchema} from './extraction';
+import {missedOfferSchema} from './missedOffers';
 
 export const RECEIPT_PAGE_SIZE = 20;
 
@@ -45,6 +46,7 @@ export const receiptClaimSchema = z.object({
 });
 export type ReceiptClaim = z.infer<typeof receiptClaimSchema>;
 
+/** The defaults complete a receipt that an earlier version of the app cached. */
 export const receiptSchema = receiptSummarySchema.extend({
   imageKeys: z.array(idSchema),
   /** Text for the shopper. */
@@ -54,6 +56,12 @@ export const receiptSchema = receiptSummarySchema.extend({
   isExtracting: z.boolean(),
   lines: z.array(receiptLineSchema),
   claims: z.array(receiptClaimSchema),
+  /** True from the end of OCR until the server has approved the receipt or queued it for a reviewer. */
+  isScreening: z.boolean().default(false),
+  nonPurchaseReason: nonPurchaseReasonSchema.nullable().default(null),
+  missedOffers: z.array(missedOfferSchema).default([]),
+  /** For a rejected receipt, its retake or the shopper's other receipt of the same purchase. */
+  otherReceiptId: idSchema.nullable().default(null),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 

@@ -65,4 +65,13 @@ export const receiptRoutes = {
     params: z.object({receiptId: idSchema}),
     response: receiptSchema,
   },
+  claimMissedOffers: {
+    summary:
+      "Claim an undecided receipt's missed offers that have since been activated",
+    method: 'POST',
+    path: '/receipts/:receiptId/claims',
+    access: 'owner',
+    params: z.object({receiptId: idSchema}),
+    response: receiptSchema,
+  },
 } satisfies RouteGroup;

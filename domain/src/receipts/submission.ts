@@ -5,6 +5,8 @@ import {
   idSchema,
   timeZoneSchema,
 } from '../common';
+import {nonPurchaseReasonSchema, photoProblemSchema} from './extraction';
+import {missedOfferSchema} from './missedOffers';
 
 export const MAX_RECEIPT_IMAGE_COUNT = 5;
 const MAX_PREFILL_TIMEOUT_SECONDS = 15;
@@ -22,10 +24,12 @@ export const prefillRequestSchema = z.object({
   imageKeys: imageKeysSchema,
   /** The shopper's choice, which selects the aliases and item numbers. Null uses the OCR result. */
   retailerId: idSchema.nullable().default(null),
+  timeZone: timeZoneSchema.default('UTC'),
   timeoutSeconds: z.int().min(0).max(MAX_PREFILL_TIMEOUT_SECONDS).default(0),
 });
 export type PrefillRequest = z.infer<typeof prefillRequestSchema>;
 
+/** The optional fields are absent until OCR completes, and from drafts saved before 2.0.0. */
 export const receiptPrefillSchema = z.object({
   status: z.enum(['pending', 'completed', 'failed']),
   retailerId: idSchema.nullable(),
@@ -33,7 +37,16 @@ export const receiptPrefillSchema = z.object({
   totalCents: z.int().nullable(),
   lineCount: z.int(),
   /** The user's activated offers that have a line, with the units bought. */
-  matches: z.array(z.object({offerId: idSchema, quantity: z.int()})),
+  matches: z.array(
+    z.object({
+      offerId: idSchema,
+      quantity: z.int(),
+      tiedOfferIds: missedOfferSchema.shape.tiedOfferIds.optional(),
+    }),
+  ),
+  missedOffers: z.array(missedOfferSchema).optional(),
+  nonPurchaseReason: nonPurchaseReasonSchema.nullish(),
+  photoProblem: photoProblemSchema.nullish(),
 });
 export type ReceiptPrefill = z.infer<typeof receiptPrefillSchema>;
 
@@ -60,5 +73,7 @@ export const receiptSubmissionSchema = z.object({
   /** True also claims each eligible offer that OCR finds, except `declinedOfferIds`. */
   shouldMatchOffers: z.boolean().default(true),
   declinedOfferIds: offerIdsSchema,
+  /** The shopper's rejected receipt that this one replaces. Any other id is ignored. */
+  retakenReceiptId: idSchema.optional(),
 });
 export type ReceiptSubmission = z.infer<typeof receiptSubmissionSchema>;

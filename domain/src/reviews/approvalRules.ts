@@ -3,14 +3,14 @@ import {
   findClaimRefusal,
   findPurchaseDateRefusal,
   isAwaitingDecision,
-  RECEIPT_WINDOW_DAYS,
-  type ClaimRefusal,
+  RECEIPT_REFUSAL_MESSAGES,
   type ReceiptLine,
+  type ReceiptRefusal,
 } from '../receipts';
-import type {OfferApproval, OfferReopening, ReviewDecision} from './decision';
+import type {OfferApproval, OfferReopening, PurchaseCorrection, ReviewDecision} from './decision';
 import {
-  createDuplicateFlag,
   hasUnacknowledgedFlag,
+  listReopeningFlags,
   listReviewFlags,
 } from './flags';
 import {
@@ -19,16 +19,16 @@ import {
   type ReviewOffer,
   type StaffReceipt,
 } from './staffReceipt';
+import {hasUnusedUnits, listApprovalsWithoutUnits} from './unitRule';
 
-/** Why a whole receipt earns nothing, in the words that the shopper sees. */
-export const RECEIPT_REFUSAL_MESSAGES = {
-  duplicate_receipt: 'This receipt was already submitted',
-  purchase_date_too_old: `This receipt was sent more than ${RECEIPT_WINDOW_DAYS} days after the purchase`,
-  purchase_date_in_future: 'This receipt is dated after the day it was sent',
-} as const;
-type ReceiptRefusal = keyof typeof RECEIPT_REFUSAL_MESSAGES;
+/** Text for the shopper. */
+const OFFER_REFUSAL_MESSAGES = {
+  ...CLAIM_REFUSAL_MESSAGES,
+  not_a_purchase: RECEIPT_REFUSAL_MESSAGES.not_a_purchase,
+  unit_already_used: 'This item earned another offer. One item earns one offer',
+};
 
-export type OfferRefusal = ClaimRefusal | 'quantity_too_low';
+export type OfferRefusal = keyof typeof OFFER_REFUSAL_MESSAGES | 'quantity_too_low';
 
 export type ApprovalRefusal =
   | ReceiptRefusal
@@ -48,7 +48,7 @@ export function describeOfferRefusal(
 ): string {
   return refusal === 'quantity_too_low'
     ? `This offer needs ${minQuantity} on one receipt`
-    : CLAIM_REFUSAL_MESSAGES[refusal];
+    : OFFER_REFUSAL_MESSAGES[refusal];
 }
 
 function isSamePurchase(left: PurchaseValues, right: PurchaseValues): boolean {
@@ -68,7 +68,7 @@ export function findReceiptRefusal(
     duplicate =>
       duplicate.isSameShopper &&
       isCreditedStatus(duplicate.status) &&
-      (duplicate.hasSameImage || isSamePurchase(duplicate, purchase)),
+      (duplicate.basis === 'image' || duplicate.basis === 'transaction' || isSamePurchase(duplicate, purchase)),
   );
   return isDuplicate
     ? 'duplicate_receipt'
@@ -92,11 +92,17 @@ export function countOfferUnits(
 }
 
 export function findOfferRefusal(
-  {offers, timeZone}: StaffReceipt,
-  purchase: PurchaseValues,
+  {offers, timeZone, extraction, isPurchaseConfirmed}: StaffReceipt,
+  purchase: PurchaseCorrection,
   offerId: string,
   unitCount: number,
 ): OfferRefusal | null {
+  if (
+    extraction?.isPurchase === false &&
+    !(purchase.isPurchaseConfirmed || isPurchaseConfirmed)
+  ) {
+    return 'not_a_purchase';
+  }
   const offer = offers.find(({id}) => id === offerId);
   if (!offer?.activation) {
     return 'not_activated';
@@ -147,7 +153,8 @@ function findOffersRefusal(
           countOfferUnits(lines, approval),
         ),
       )
-      .find(Boolean) ?? null
+      .find(Boolean) ??
+ (listApprovalsWithoutUnits(receipt, lines, approvedOffers).length > 0 ? 'unit_already_used' : null)
   );
 }
 
@@ -182,11 +189,16 @@ export function findReopeningRefusal(
     return 'purchase_values_final';
   }
   const {offerId, countedQuantity, acknowledgedFlagIds} = reopening;
-  const flags = receipt.evidence.duplicates.map(createDuplicateFlag);
+  const flags = listReopeningFlags(receipt, reopening);
+  const creditedApprovals = receipt.offers.flatMap(({claim, minQuantity}) =>
+    claim?.result === 'credited' ? {...claim, countedQuantity: minQuantity} : [],
+  );
+  const approval = {offerId, countedQuantity, lineIndexes: []};
   return (
     findReceiptRefusal(receipt, reopening) ??
     findMissingValue(reopening) ??
     findOfferRefusal(receipt, reopening, offerId, countedQuantity) ??
+ (hasUnusedUnits(receipt, receipt.lines, creditedApprovals, approval) ? null : 'unit_already_used') ??
     (hasUnacknowledgedFlag(flags, acknowledgedFlagIds)
       ? 'flags_not_acknowledged'
       : null)

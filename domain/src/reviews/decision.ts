@@ -5,7 +5,7 @@ import {purchaseValuesSchema} from './staffReceipt';
 
 export const REVIEW_UNDO_WINDOW_MS = 5 * SECOND_MS;
 export const MAX_REJECT_REASON_LENGTH = 200;
-const MAX_DECISION_ENTRY_COUNT = 1000;
+export const MAX_DECISION_ENTRY_COUNT = 1000;
 
 /** Text for the shopper. */
 export const rejectReasonSchema = z
@@ -17,7 +17,13 @@ export const rejectReasonSchema = z
     `Use ${MAX_REJECT_REASON_LENGTH} characters or fewer`,
   );
 
-export const receiptCorrectionSchema = purchaseValuesSchema.extend({
+const purchaseCorrectionSchema = purchaseValuesSchema.extend({
+  /** True overrules an OCR result that says the receipt is not a purchase. */
+  isPurchaseConfirmed: z.boolean().optional(),
+});
+export type PurchaseCorrection = z.infer<typeof purchaseCorrectionSchema>;
+
+export const receiptCorrectionSchema = purchaseCorrectionSchema.extend({
   lines: z.array(receiptLineSchema).max(MAX_RECEIPT_LINE_COUNT),
 });
 export type ReceiptCorrection = z.infer<typeof receiptCorrectionSchema>;
@@ -73,7 +79,7 @@ export type ReviewDecision = z.infer<typeof reviewDecisionSchema>;
 export const decisionStatusSchema = z.enum(['scheduled', 'applied', 'undone']);
 export type DecisionStatus = z.infer<typeof decisionStatusSchema>;
 
-export const offerReopeningSchema = purchaseValuesSchema.extend({
+export const offerReopeningSchema = purchaseCorrectionSchema.extend({
   ...offerApprovalSchema.omit({lineIndexes: true}).shape,
   acknowledgedFlagIds: flagIdsSchema,
   /** The support ticket that prompted the credit, for the audit log. */

@@ -1,3 +1,5 @@
+import {difference} from 'es-toolkit/array/difference';
+import {partition} from 'es-toolkit/array/partition';
 import {
   countOfferUnits,
   describeOfferRefusal,
@@ -11,13 +13,15 @@ import type {
   ReceiptCorrection,
   ReviewDecision,
 } from './decision';
-import {listReviewFlags, type ReviewFlag} from './flags';
+import type {ReviewFlag} from './flagKinds';
+import {listReviewFlags} from './flags';
 import {
   getInitialPurchase,
   type ReviewLineMatch,
   type ReviewOffer,
   type StaffReceipt,
 } from './staffReceipt';
+import {hasUnusedUnits, listApprovalsWithoutUnits} from './unitRule';
 
 /** Text for the shopper. The first one is the default. */
 export const OFFER_REFUSAL_PRESETS = [
@@ -51,6 +55,7 @@ export interface OfferDraft extends OfferApproval {
   reason: string;
   /** Null if the reviewer chose the lines, or there are none. */
   matchMethod: ReviewLineMatch['method'] | null;
+  ambiguities: ReviewLineMatch['ambiguities'];
   unitCount: number;
 }
 
@@ -87,9 +92,13 @@ function createOfferDraft(
   };
   const unitCount = countOfferUnits(correction.lines, approval);
   const refusal = findOfferRefusal(receipt, correction, offer.id, unitCount);
-  // OCR can miss a line, so only a person refuses a claim that has none.
-  const isSuggested =
-    approval.lineIndexes.length > 0 ? !offer.isDeclined : undefined;
+  const suggestedMatch = edit.lineIndexes ? undefined : match;
+  const ambiguities = suggestedMatch?.ambiguities ?? [];
+  // OCR can miss a line, so only a person refuses a claim that has none. A person also breaks a tie.
+  const needsChoice =
+    approval.lineIndexes.length === 0 ||
+    (ambiguities.includes('tied_offers') && !offer.isDeclined);
+  const isSuggested = needsChoice ? undefined : !offer.isDeclined;
   const isApproved = refusal ? false : (edit.isApproved ?? isSuggested);
   const decidedResult = isApproved ? 'approved' : 'refused';
   return {
@@ -100,9 +109,41 @@ function createOfferDraft(
     reason: refusal
       ? describeOfferRefusal(refusal, offer)
       : edit.reason?.trim() || OFFER_REFUSAL_PRESETS[0],
-    matchMethod: edit.lineIndexes ? null : (match?.method ?? null),
+    matchMethod: suggestedMatch?.method ?? null,
+    ambiguities,
     unitCount,
   };
+}
+
+/** Refuses each offer whose units an approved one has. The reviewer's approvals precede the suggested ones. */
+function applyUnitRule(
+  receipt: StaffReceipt,
+  {lines}: ReceiptCorrection,
+  drafts: OfferDraft[],
+  editsByOfferId: ReviewEdits['offers'] = {},
+): OfferDraft[] {
+  const approvedDrafts = partition(
+    drafts.filter(({result}) => result === 'approved'),
+    ({offerId}) => editsByOfferId[offerId]?.isApproved === true,
+  ).flat();
+  const earnedDrafts = difference(
+    approvedDrafts,
+    listApprovalsWithoutUnits(receipt, lines, approvedDrafts),
+  );
+  const refusal = 'unit_already_used';
+  return drafts.map(draft =>
+    draft.refusal ||
+    editsByOfferId[draft.offerId]?.isApproved === false ||
+    earnedDrafts.includes(draft) ||
+    hasUnusedUnits(receipt, lines, earnedDrafts, draft)
+      ? draft
+      : {
+          ...draft,
+          result: 'refused',
+          refusal,
+          reason: describeOfferRefusal(refusal, draft.offer),
+        },
+  );
 }
 
 /** Combines the suggestions with `edits` and runs every rule. `receipt.evidence` must be that of the edited values. */
@@ -111,7 +152,7 @@ export function createReviewDraft(
   edits: ReviewEdits = {},
 ): ReviewDraft {
   const correction = getReceiptCorrection(receipt, edits);
-  const offers = receipt.offers.flatMap(offer => {
+  const drafts = receipt.offers.flatMap(offer => {
     const match = receipt.evidence.matches.find(
       ({offerId}) => offerId === offer.id,
     );
@@ -120,6 +161,7 @@ export function createReviewDraft(
       ? [createOfferDraft(receipt, correction, offer, match, edit)]
       : [];
   });
+  const offers = applyUnitRule(receipt, correction, drafts, edits.offers);
   const decision: ReviewDecision = {
     ...correction,
     rejectReason: null,
@@ -140,7 +182,8 @@ export function createReviewDraft(
     decision,
     offers,
     flags: listReviewFlags(receipt, decision),
-    refusal: findApprovalRefusal(receipt, decision),
+    refusal: findApprovalRefusal(receipt, decision) ??
+ (offers.some(({result}) => result === 'undecided') ? 'offer_undecided' : null),
   };
 }
 
@@ -167,13 +210,4 @@ export function removeReviewLine(
     correction: {...edits.correction, lines},
     offers: Object.fromEntries(offers),
   };
-}
-
-export function sumApprovedCents(
-  {offers}: StaffReceipt,
-  {approvedOffers}: ReviewDecision,
-): number {
-  return offers
-    .filter(({id}) => approvedOffers.some(({offerId}) => offerId === id))
-    .reduce((sum, {activation}) => sum + (activation?.amountCents ?? 0), 0);
 }

@@ -8,22 +8,23 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '../common';
-import type {ReceiptLine} from '../receipts';
-import type {ReceiptCorrection, ReviewDecision} from './decision';
-import type {StaffReceipt, SuspectedDuplicate} from './staffReceipt';
+import type {NonPurchaseReason, ReceiptLine} from '../receipts';
+import type {OfferReopening, ReceiptCorrection, ReviewDecision} from './decision';
+import {listDuplicateFlags} from './duplicateFlags';
+import type {ReviewFlag} from './flagKinds';
+import {listPriceFlags} from './priceFlags';
+import type {StaffReceipt} from './staffReceipt';
 
 /** A shorter delay is latency or a device's clock error. */
 const MIN_ACTIVATION_DELAY_MS = 10 * MINUTE_MS;
 const RECENT_REGION_CHANGE_MS = 30 * DAY_MS;
 
-export interface ReviewFlag {
-  /** The kind, then `:` and the offer or receipt if the kind can repeat. */
-  id: string;
-  /** An approval must acknowledge each serious flag by id. */
-  isSerious: boolean;
-  /** Text for the reviewer. */
-  message: string;
-}
+export const NON_PURCHASE_LABELS: Record<NonPurchaseReason, string> = {
+  return: 'a return',
+  voided: 'a voided sale',
+  suspended: 'a suspended sale',
+  unpaid: 'an unpaid sale',
+};
 
 /** Returns a duration in its largest whole unit, such as "3 hours". */
 export function formatElapsedTime(durationMs: number): string {
@@ -42,22 +43,6 @@ export function sumLineAmounts(lines: ReceiptLine[]): number {
   return lines.reduce((sumCents, line) => sumCents + line.amountCents, 0);
 }
 
-export function createDuplicateFlag(duplicate: SuspectedDuplicate): ReviewFlag {
-  const {isSameShopper, hasSameImage, status} = duplicate;
-  const isRetake = isSameShopper && !hasSameImage && status === 'rejected';
-  const sharedPart = hasSameImage ? 'photo' : 'store, date and total';
-  const source = isSameShopper
-    ? 'another receipt from this shopper'
-    : `a receipt from another account, ${duplicate.shopperEmail}`;
-  return {
-    id: `duplicate:${duplicate.id}`,
-    isSerious: !isRetake,
-    message: isRetake
-      ? 'Another photo of this purchase was rejected.'
-      : `Same ${sharedPart} as ${source}.`,
-  };
-}
-
 function listExtractionFlags(receipt: StaffReceipt): ReviewFlag[] {
   const {extraction} = receipt;
   if (!extraction) {
@@ -68,39 +53,52 @@ function listExtractionFlags(receipt: StaffReceipt): ReviewFlag[] {
     return [{id: 'no_extraction', isSerious: true, message}];
   }
   const compareValues = <Value>(
-    id: string,
+    field: 'retailer' | 'date' | 'total',
     enteredValue: Value | null,
     extractedValue: Value | null,
     describe: (entered: Value, extracted: Value) => string,
-  ): ReviewFlag[] =>
-    enteredValue !== null &&
-    extractedValue !== null &&
-    enteredValue !== extractedValue
-      ? [{id, isSerious: true, message: describe(enteredValue, extractedValue)}]
-      : [];
+  ): ReviewFlag[] => {
+    if (enteredValue === null || enteredValue === extractedValue) {
+      return [];
+    }
+    if (extractedValue === null) {
+      const message = `The shopper entered a ${field === 'retailer' ? 'store' : field} that OCR didn't read. Find it on the photo.`;
+      return [{id: `${field}_unread`, isSerious: true, message}];
+    }
+    const message = describe(enteredValue, extractedValue);
+    return [{id: `${field}_differs`, isSerious: true, message}];
+  };
   return [
     ...compareValues(
-      'retailer_differs',
+      'retailer',
       receipt.retailerId,
       extraction.retailerId,
       () =>
         `The shopper chose another store; OCR read ${extraction.retailerName}.`,
     ),
     ...compareValues(
-      'date_differs',
+      'date',
       receipt.purchaseDate,
       extraction.purchaseDate,
       (entered, extracted) =>
         `The shopper entered ${formatDate(entered)}; OCR read ${formatDate(extracted)}.`,
     ),
     ...compareValues(
-      'total_differs',
+      'total',
       receipt.totalCents,
       extraction.totalCents,
       (entered, extracted) =>
         `The shopper entered ${formatCents(entered)}; OCR read ${formatCents(extracted)}.`,
     ),
   ];
+}
+
+function listNonPurchaseFlags({extraction}: StaffReceipt): ReviewFlag[] {
+  if (extraction?.isPurchase !== false) {
+    return [];
+  }
+  const message = `OCR read this as ${NON_PURCHASE_LABELS[extraction.nonPurchaseReason ?? 'return']}, which earns nothing.`;
+  return [{id: 'not_a_purchase', isSerious: true, message}];
 }
 
 function listArithmeticFlags(
@@ -126,7 +124,7 @@ function listActivationFlags(
   {offers, timeZone}: StaffReceipt,
   {approvedOffers, purchaseDate}: ReviewDecision,
 ): ReviewFlag[] {
-  return offers.flatMap(({id, title, activation}) => {
+  return offers.flatMap(({id, title, activation}): ReviewFlag[] => {
     if (!activation || !approvedOffers.some(({offerId}) => offerId === id)) {
       return [];
     }
@@ -165,12 +163,30 @@ export function listReviewFlags(
   decision: ReviewDecision,
 ): ReviewFlag[] {
   return [
-    ...receipt.evidence.duplicates.map(createDuplicateFlag),
+    ...listNonPurchaseFlags(receipt),
+    ...listDuplicateFlags(receipt.evidence),
     ...listExtractionFlags(receipt),
+    ...listPriceFlags(receipt, decision),
     ...listRegionFlags(receipt),
     ...listActivationFlags(receipt, decision),
     ...listArithmeticFlags(receipt, decision),
   ].sort((left, right) => Number(right.isSerious) - Number(left.isSerious));
+}
+
+/** A reviewer has already checked a decided receipt's values, so only what a new credit can get wrong is flagged. */
+export function listReopeningFlags(
+  receipt: StaffReceipt,
+  {offerId, countedQuantity, totalCents}: Omit<OfferReopening, 'acknowledgedFlagIds'>,
+): ReviewFlag[] {
+  return [
+    ...listNonPurchaseFlags(receipt),
+    ...listDuplicateFlags(receipt.evidence),
+    ...listPriceFlags(receipt, {
+      lines: receipt.lines,
+      totalCents,
+      approvedOffers: [{offerId, countedQuantity, lineIndexes: []}],
+    }),
+  ];
 }
 
 export function hasUnacknowledgedFlag(

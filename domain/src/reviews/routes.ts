@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {RouteGroup} from '../api';
 import {emptyResponseSchema, idSchema} from '../common';
+import {approvalSettingsSchema, sampleCheckSchema, samplePageSchema} from './automaticApproval';
 import {
   decisionStatusSchema,
   offerReopeningSchema,
@@ -8,6 +9,7 @@ import {
   reviewDecisionSchema,
 } from './decision';
 import {leaseRequestSchema, reviewQueueSchema} from './queue';
+import {decidedReceiptPageSchema, decidedReceiptQuerySchema, reviewStatisticsSchema, statisticsQuerySchema} from './reports';
 import {reviewEvidenceSchema, staffReceiptSchema} from './staffReceipt';
 
 const receiptParamsSchema = z.object({receiptId: idSchema});
@@ -73,5 +75,54 @@ export const reviewRoutes = {
     params: receiptParamsSchema,
     body: offerReopeningSchema,
     response: staffReceiptSchema,
+  },
+  searchDecidedReceipts: {
+    summary: 'List one page of decided receipts, latest decision first',
+    method: 'GET',
+    path: '/staff/receipts',
+    access: 'reviewer',
+    query: decidedReceiptQuerySchema,
+    response: decidedReceiptPageSchema,
+  },
+  getStatistics: {
+    summary:
+      "Get the queue's age, decision times, decisions per reviewer and the sampled error rate",
+    method: 'GET',
+    path: '/staff/review-statistics',
+    access: 'reviewer',
+    query: statisticsQuerySchema,
+    response: reviewStatisticsSchema,
+  },
+  listSamples: {
+    summary: 'List the sampled automatic approvals that nobody has checked',
+    method: 'GET',
+    path: '/staff/approval-samples',
+    access: 'reviewer',
+    response: samplePageSchema,
+  },
+  checkSample: {
+    summary:
+      'Confirm a sampled automatic approval, or reverse its wrong credits',
+    method: 'PUT',
+    path: '/staff/approval-samples/:receiptId',
+    access: 'reviewer',
+    params: receiptParamsSchema,
+    body: sampleCheckSchema,
+    response: emptyResponseSchema,
+  },
+  getApprovalSettings: {
+    summary: 'Get the settings of automatic approval',
+    method: 'GET',
+    path: '/staff/approval-settings',
+    access: 'admin',
+    response: approvalSettingsSchema,
+  },
+  updateApprovalSettings: {
+    summary: 'Change the limits of automatic approval, or switch it off',
+    method: 'PUT',
+    path: '/staff/approval-settings',
+    access: 'admin',
+    body: approvalSettingsSchema,
+    response: approvalSettingsSchema,
   },
 } satisfies RouteGroup;

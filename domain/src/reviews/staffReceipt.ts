@@ -1,3 +1,4 @@
+import {sumBy} from 'es-toolkit/math/sumBy';
 import {z} from 'zod';
 import {userSchema} from '../auth';
 import {
@@ -7,6 +8,7 @@ import {
   instantSchema,
 } from '../common';
 import {activationSchema, offerSchema} from '../offers';
+import {MATCH_AMBIGUITIES} from '../receiptLines/offerMatch';
 import {
   receiptClaimSchema,
   receiptExtractionSchema,
@@ -14,6 +16,7 @@ import {
   receiptStatusSchema,
   type ReceiptStatus,
 } from '../receipts';
+import {queueReasonSchema} from './queueReasons';
 
 /** The three values that identify a purchase. */
 export const purchaseValuesSchema = z.object({
@@ -40,11 +43,14 @@ const receiptHeaderSchema = purchaseValuesSchema.extend({
   images: z.array(reviewImageSchema),
 });
 
+/** The strongest thing that two receipts share. `values` is the retailer, date and total. */
+const duplicateBasisSchema = z.enum(['image', 'transaction', 'values', 'lines']);
+export type DuplicateBasis = z.infer<typeof duplicateBasisSchema>;
+
 const suspectedDuplicateSchema = receiptHeaderSchema.extend({
   shopperEmail: z.string(),
   isSameShopper: z.boolean(),
-  /** False if only the retailer, date and total agree. */
-  hasSameImage: z.boolean(),
+  basis: duplicateBasisSchema,
 });
 export type SuspectedDuplicate = z.infer<typeof suspectedDuplicateSchema>;
 
@@ -52,22 +58,32 @@ const lineMatchSchema = z.object({
   offerId: idSchema,
   method: z.enum(['barcode', 'item_number', 'alias', 'description']),
   lineIndexes: z.array(z.int()),
+  ambiguities: z.array(z.enum(MATCH_AMBIGUITIES)),
 });
 export type ReviewLineMatch = z.infer<typeof lineMatchSchema>;
 
 /** The inputs of the review rules that need the database and change with a correction. */
 export const reviewEvidenceSchema = z.object({
+  /** Tied offers each have the line. */
   matches: z.array(lineMatchSchema),
+  /** The offers that match only lines which a better match has taken. */
+  outrankedMatches: z.array(lineMatchSchema),
   duplicates: z.array(suspectedDuplicateSchema),
+  /** The fingerprints that deleted receipts and accounts have left. */
+  deletedDuplicates: z.array(
+    z.object({id: idSchema, basis: duplicateBasisSchema, isCredited: z.boolean()}),
+  ),
 });
 export type ReviewEvidence = z.infer<typeof reviewEvidenceSchema>;
 
 const reviewOfferSchema = offerSchema.omit({productBarcodes: true}).extend({
+  /** `redeemedCount` includes the approvals of other receipts that are in their undo window. */
   activation: activationSchema
     .omit({couponCode: true})
     .extend({receivedAt: instantSchema})
     .nullable(),
-  claim: receiptClaimSchema.nullable(),
+  /** `lineIndexes` are the lines that a credit was linked to. */
+  claim: receiptClaimSchema.extend({lineIndexes: z.array(z.int())}).nullable(),
   /** True if the shopper deselected the offer before submitting. */
   isDeclined: z.boolean(),
 });
@@ -78,6 +94,9 @@ export const staffReceiptSchema = receiptHeaderSchema.extend({
   decidedAt: instantSchema.nullable(),
   rejectReason: z.string().nullable(),
   isExtracting: z.boolean(),
+  isScreening: z.boolean(),
+  isPurchaseConfirmed: z.boolean(),
+  queueReasons: z.array(queueReasonSchema),
   extraction: receiptExtractionSchema
     .omit({lines: true, imageRotationDegrees: true})
     .extend({retailerId: idSchema.nullable()})
@@ -108,4 +127,14 @@ export function getInitialPurchase(
       centsSchema.safeParse(receipt.extraction?.totalCents).data ??
       null,
   };
+}
+
+export function sumApprovedCents(
+  {offers}: StaffReceipt,
+  {approvedOffers}: {approvedOffers: {offerId: string}[]},
+): number {
+  return sumBy(
+    offers.filter(({id}) => approvedOffers.some(({offerId}) => offerId === id)),
+    ({activation}) => activation?.amountCents ?? 0,
+  );
 }

@@ -1,6 +1,7 @@
 import {z} from 'zod';
-import {parseAmountCents} from '../common';
+import {formatCents, parseAmountCents} from '../common';
 import {receiptLineSchema} from '../receipts';
+import {approvalSettingsSchema, MAX_APPROVAL_LIMIT_CENTS} from './automaticApproval';
 
 const lineShape = receiptLineSchema.shape;
 
@@ -40,5 +41,23 @@ export const receiptLineFormSchema = z.object({
     lineShape.amountCents,
     parseAmountCents,
     'Enter an amount, like 4.99',
+  ),
+});
+
+const settingsShape = approvalSettingsSchema.shape;
+const limitFieldSchema = createTextFieldSchema(
+  settingsShape.maxReceiptCents,
+  parseAmountCents,
+  `Enter an amount from $0.01 to ${formatCents(MAX_APPROVAL_LIMIT_CENTS)}`,
+);
+
+/** Converts typed text to the fields of `approvalSettingsSchema`. */
+export const approvalSettingsFormSchema = approvalSettingsSchema.extend({
+  maxReceiptCents: limitFieldSchema,
+  maxPeriodCents: limitFieldSchema,
+  samplePercent: createTextFieldSchema(
+    settingsShape.samplePercent,
+    text => Number(text.replace(/%$/, '')),
+    'Enter a whole number from 1 to 100',
   ),
 });
