@@ -27,7 +27,7 @@ export const receiptSummarySchema = z.object({
   retailerName: z.string().nullable(),
   purchaseDate: calendarDateSchema,
   totalCents: z.int().nullable(),
-  /** The sum of the pending and credited claims. */
+  /** The sum of the pending claims and unreversed credits. */
   cashBackCents: z.int(),
   submittedAt: instantSchema,
 });
@@ -41,8 +41,10 @@ export const receiptClaimSchema = z.object({
   result: z.enum(['pending', 'credited', 'rejected']),
   /** Text for the shopper. */
   rejectReason: z.string().nullable(),
-  /** When the credit clears; null unless the claim is credited. */
+  /** When the credit clears; null unless the claim has an unreversed credit. */
   availableAt: instantSchema.nullable(),
+  /** Text for the shopper; null unless staff have reversed the credit. */
+  reversalReason: z.string().nullable().default(null),
 });
 export type ReceiptClaim = z.infer<typeof receiptClaimSchema>;
 

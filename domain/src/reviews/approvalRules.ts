@@ -33,6 +33,7 @@ export type OfferRefusal = keyof typeof OFFER_REFUSAL_MESSAGES | 'quantity_too_l
 export type ApprovalRefusal =
   | ReceiptRefusal
   | OfferRefusal
+  | 'account_suspended'
   | 'retailer_required'
   | 'total_required'
   | 'offer_undecided'
@@ -113,10 +114,11 @@ export function findOfferRefusal(
   );
 }
 
-function findMissingValue({
-  retailerId,
-  totalCents,
-}: PurchaseValues): ApprovalRefusal | null {
+/** Returns why no offer at all can be credited, or null. */
+function findCreditRefusal({shopper}: StaffReceipt, {retailerId, totalCents}: PurchaseValues): ApprovalRefusal | null {
+ if (shopper.isSuspended) {
+ return 'account_suspended';
+}
   if (retailerId === null) {
     return 'retailer_required';
   }
@@ -165,7 +167,7 @@ export function findApprovalRefusal(
 ): ApprovalRefusal | null {
   return (
     findReceiptRefusal(receipt, decision) ??
-    (decision.approvedOffers.length > 0 ? findMissingValue(decision) : null) ??
+    (decision.approvedOffers.length > 0 ? findCreditRefusal(receipt, decision) : null) ??
     findOffersRefusal(receipt, decision) ??
     (hasUnacknowledgedFlag(
       listReviewFlags(receipt, decision),
@@ -196,7 +198,7 @@ export function findReopeningRefusal(
   const approval = {offerId, countedQuantity, lineIndexes: []};
   return (
     findReceiptRefusal(receipt, reopening) ??
-    findMissingValue(reopening) ??
+    findCreditRefusal(receipt, reopening) ??
     findOfferRefusal(receipt, reopening, offerId, countedQuantity) ??
  (hasUnusedUnits(receipt, receipt.lines, creditedApprovals, approval) ? null : 'unit_already_used') ??
     (hasUnacknowledgedFlag(flags, acknowledgedFlagIds)

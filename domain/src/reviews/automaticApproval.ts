@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {idSchema, instantSchema} from '../common';
-import {MAX_DECISION_ENTRY_COUNT, rejectReasonSchema} from './decision';
+import {correctionReasonSchema} from '../corrections/correction';
+import {MAX_DECISION_ENTRY_COUNT} from './decision';
 import type {ReviewDraft} from './draft';
 import {queueReasonSchema, type QueueReason} from './queueReasons';
 import {sumApprovedCents, type StaffReceipt} from './staffReceipt';
@@ -30,7 +31,7 @@ export type SamplePage = z.infer<typeof samplePageSchema>;
 export const sampleCheckSchema = z.object({
   /** The credits to reverse, each with a reason for the shopper. Empty if the approval was correct. */
   reversals: z
-    .array(z.object({offerId: idSchema, reason: rejectReasonSchema}))
+    .array(z.object({offerId: idSchema, reason: correctionReasonSchema}))
     .max(MAX_DECISION_ENTRY_COUNT),
 });
 export type SampleCheck = z.infer<typeof sampleCheckSchema>;
@@ -38,7 +39,6 @@ export type SampleCheck = z.infer<typeof sampleCheckSchema>;
 export interface ShopperHistory {
   hasApprovalByPerson: boolean;
   hasReversal: boolean;
-  isSuspended: boolean;
   /** The sum of the shopper's automatic approvals within APPROVAL_PERIOD_DAYS. */
   periodCents: number;
 }
@@ -73,7 +73,7 @@ export function listQueueReasons(
     ),
     no_earlier_approval: !history.hasApprovalByPerson,
     has_reversal: history.hasReversal,
-    suspended: history.isSuspended,
+    suspended: receipt.shopper.isSuspended,
     over_receipt_limit: approvedCents > settings.maxReceiptCents,
     over_period_limit:
       history.periodCents + approvedCents > settings.maxPeriodCents,

@@ -68,7 +68,7 @@ export interface ReviewDraft {
 }
 
 export function getReceiptCorrection(
-  receipt: StaffReceipt,
+  receipt: Omit<StaffReceipt, 'evidence'>,
   edits: ReviewEdits,
 ): ReceiptCorrection {
   return {

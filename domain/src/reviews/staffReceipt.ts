@@ -104,7 +104,7 @@ export const staffReceiptSchema = receiptHeaderSchema.extend({
   lines: z.array(receiptLineSchema),
   shopper: userSchema
     .pick({id: true, email: true, region: true, createdAt: true})
-    .extend({regionChangedAt: instantSchema.nullable()}),
+    .extend({regionChangedAt: instantSchema.nullable(), isSuspended: z.boolean()}),
   /** The claimed offers, and the shopper's other activated cash-back offers. */
   offers: z.array(reviewOfferSchema),
   evidence: reviewEvidenceSchema,

@@ -7,11 +7,11 @@ export const purchasesMigration = `
     add missed_offers jsonb not null default '[]',
     add is_purchase_confirmed boolean not null default false,
     add retaken_receipt_id uuid references receipts on delete set null;
+  update receipts set is_screening = true where status in ('submitted', 'in_review') and not is_extracting;
   create index on receipts (retaken_receipt_id) where retaken_receipt_id is not null;
   create index on receipts (submitted_at) where is_screening;
   create index on receipts (decided_at, id) where decided_at is not null;
   drop index receipts_expr_idx;
-  drop index media_content_hash_idx;
   create index users_email_prefix_idx on users (email text_pattern_ops);
 
   alter table receipt_claims add line_indexes integer[] not null default '{}';

@@ -1,39 +1,56 @@
 import {
+  CASH_BACK_REGION,
+  CLAIM_REFUSAL_MESSAGES,
   DAY_MS,
   findClaimRefusal,
   matchReceiptLines,
   type ClaimedPurchase,
+  type MissedOffer,
   type Offer,
   type OfferMatch,
   type ReceiptExtraction,
   type ReceiptLine,
 } from '@cartpenny/domain';
+import {keyBy, partition, unionBy} from 'es-toolkit';
 import type {Database} from '../../database/schema';
-import type {StoredUser} from '../auth';
-import {findOffers, listActivations, listRetailers} from '../offers';
+import {enforceBudgets} from '../budgets';
 import {
-  insertClaims,
+  listOffersOnDate,
   listReceiptIdentifiers,
-  type StoredReceipt,
-} from './receiptRepository';
+  listRetailers,
+  listShopperOffers,
+  type ActivatedOffer,
+  type ShopperOffer,
+} from '../offers';
+import {listClaimedOfferIds} from './receiptRepository';
+
+/** Lists the user's activated cash-back offers that had not ended before `purchaseDate`. */
+export async function listClaimableOffers(
+  database: Database,
+  userId: string,
+  {purchaseDate}: Pick<ClaimedPurchase, 'purchaseDate'>,
+): Promise<ActivatedOffer[]> {
+  // The extra day covers the start of purchaseDate in any time zone.
+  const minEndsAt = new Date(Date.parse(purchaseDate) - DAY_MS);
+  const offers = await listShopperOffers(database, userId, minEndsAt);
+  return offers.filter(({cashBack}) => cashBack);
+}
+
+export function isEligibleOffer(
+  offer: ShopperOffer,
+  purchase: ClaimedPurchase,
+): boolean {
+  return !findClaimRefusal(offer, offer.activation ?? undefined, purchase);
+}
 
 /** Lists the user's activated offers that `purchase` can earn. */
 export async function listEligibleOffers(
   database: Database,
-  user: Pick<StoredUser, 'id' | 'authSubject'>,
+  userId: string,
   purchase: ClaimedPurchase,
 ): Promise<Offer[]> {
-  // The extra day covers the start of purchaseDate in any time zone.
-  const minEndsAt = new Date(Date.parse(purchase.purchaseDate) - DAY_MS);
-  const activations = await listActivations(database, user, minEndsAt);
-  const activationsByOfferId = new Map(
-    activations.map(activation => [activation.offerId, activation]),
-  );
-  const offers = await findOffers(database, [...activationsByOfferId.keys()]);
-  return offers.filter(
-    offer =>
-      !findClaimRefusal(offer, activationsByOfferId.get(offer.id), purchase),
-  );
+  const offers = await listClaimableOffers(database, userId, purchase);
+  return offers.filter(offer => isEligibleOffer(offer, purchase));
 }
 
 /** Matches `lines` to `offers`, with the aliases and item numbers of `retailerId` if it is known. */
@@ -43,18 +60,16 @@ export async function matchOffersToLines(
   offers: Offer[],
   retailerId: string | null,
 ): Promise<OfferMatch[]> {
-  const offerIds = offers.map(({id}) => id);
+  if (lines.length === 0 || offers.length === 0) {
+    return [];
+  }
   const identifiers = retailerId
-    ? await listReceiptIdentifiers(database, retailerId, offerIds)
+    ? await listReceiptIdentifiers(database, retailerId, offers)
     : [];
   const matchableOffersById = new Map(
     offers.map(offer => [
       offer.id,
-      {
-        ...offer,
-        aliases: [] as string[],
-        itemNumbers: [] as string[],
-      },
+      {...offer, aliases: [] as string[], itemNumbers: [] as string[]},
     ]),
   );
   for (const {offerId, kind, value} of identifiers) {
@@ -74,39 +89,107 @@ export async function findExtractedRetailerId(
   );
 }
 
-/** Claims each eligible, undeclined offer that `extraction` shows in its minimum quantity. */
-export async function claimMatchedOffers(
-  transaction: Database,
-  lockedUser: StoredUser,
-  receipt: StoredReceipt,
-  extraction: ReceiptExtraction,
-): Promise<void> {
-  const retailerId =
-    receipt.retailerId ??
-    (await findExtractedRetailerId(transaction, extraction));
-  const offers = await listEligibleOffers(transaction, lockedUser, {
-    ...receipt,
-    retailerId,
+interface PurchaseMatches {
+  /** The matches of activated offers, eligible or not, in any quantity. */
+  matches: OfferMatch[];
+  /** The eligible offers that the lines show in their minimum quantity. */
+  earnedOfferIds: string[];
+  missedOffers: MissedOffer[];
+}
+
+/**
+ * Matches the eligible ones of `activatedOffers` first. The lines that earn nothing are then
+ * matched to the others and to the retailer's unactivated offers. A non-purchase matches nothing.
+ */
+export async function matchPurchase(
+  database: Database,
+  activatedOffers: ActivatedOffer[],
+  purchase: ClaimedPurchase & {declinedOfferIds?: string[]},
+  extraction: ReceiptExtraction | null,
+): Promise<PurchaseMatches> {
+  if (extraction?.isPurchase === false) {
+    return {matches: [], earnedOfferIds: [], missedOffers: []};
+  }
+  const {retailerId, purchaseDate, timeZone, declinedOfferIds} = purchase;
+  const lines = extraction?.lines ?? [];
+  const retailerOffers =
+    retailerId && lines.length > 0
+      ? await listOffersOnDate(
+          database,
+          CASH_BACK_REGION,
+          purchaseDate,
+          timeZone,
+          retailerId,
+        )
+      : [];
+  const offers = unionBy<ShopperOffer, string>(
+    activatedOffers,
+    retailerOffers.map(offer => ({...offer, activation: null})),
+    ({id}) => id,
+  );
+  const offersById = keyBy(offers, ({id}) => id);
+  const [eligibleOffers, otherOffers] = partition(offers, offer =>
+    isEligibleOffer(offer, purchase),
+  );
+  const hasMinQuantity = ({offerId, quantity}: OfferMatch): boolean =>
+    quantity >= offersById[offerId]!.minQuantity;
+  const createMissedOffer = (
+    offer: ShopperOffer,
+    tiedOfferIds: string[],
+  ): MissedOffer => ({
+    offerId: offer.id,
+    offerTitle: offer.title,
+    amountCents: offer.amountCents,
+    reason:
+      CLAIM_REFUSAL_MESSAGES[
+        findClaimRefusal(offer, offer.activation ?? undefined, purchase)!
+      ],
+    isActivated: offer.activation !== null,
+    tiedOfferIds,
   });
-  const matches = await matchOffersToLines(
-    transaction,
-    extraction.lines,
-    offers,
+
+  const eligibleMatches = await matchOffersToLines(
+    database,
+    lines,
+    eligibleOffers.filter(({id}) => !declinedOfferIds?.includes(id)),
     retailerId,
   );
-  const matchedOffers = offers.filter(
-    ({id, minQuantity}) =>
-      !receipt.declinedOfferIds.includes(id) &&
-      matches.some(
-        ({offerId, quantity}) => offerId === id && quantity >= minQuantity,
-      ),
+  const earnedMatches = eligibleMatches.filter(hasMinQuantity);
+  const earningIndexes = earnedMatches.flatMap(match => match.lineIndexes);
+  const otherMatches = await matchOffersToLines(
+    database,
+    lines.filter((_line, index) => !earningIndexes.includes(index)),
+    otherOffers,
+    retailerId,
   );
-  await insertClaims(
-    transaction,
-    matchedOffers.map(({id}) => ({
-      receiptId: receipt.id,
-      offerId: id,
-      result: 'pending',
-    })),
-  );
+  return {
+    matches: [...eligibleMatches, ...otherMatches].filter(
+      ({offerId}) => offersById[offerId]!.activation,
+    ),
+    earnedOfferIds: earnedMatches.map(({offerId}) => offerId),
+    // Without lines, any offer that was activated too late can be the one that the shopper expects.
+    missedOffers:
+      lines.length === 0
+        ? otherOffers
+            .map(offer => createMissedOffer(offer, []))
+            .filter(
+              ({reason}) =>
+                reason === CLAIM_REFUSAL_MESSAGES.activated_after_purchase,
+            )
+        : otherMatches
+            .filter(hasMinQuantity)
+            .map(({offerId, tiedOfferIds}) =>
+              createMissedOffer(offersById[offerId]!, tiedOfferIds),
+            ),
+  };
+}
+
+/** Ends the offers whose budget the receipts' claims have used up. It must be the last step of `transaction`. */
+export async function enforceClaimBudgets(
+  transaction: Database,
+  receiptIds: string[],
+  now: Date,
+): Promise<void> {
+  const offerIds = await listClaimedOfferIds(transaction, receiptIds);
+  await enforceBudgets(transaction, offerIds, now);
 }

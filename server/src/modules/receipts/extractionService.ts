@@ -9,9 +9,9 @@ import type {ServerContext} from '../../context';
 import {publishChange} from '../../database/changeFeed';
 import type {Database} from '../../database/schema';
 import {defineJob} from '../../jobs/job';
-import {lockUser, type StoredUser} from '../auth';
+import {lockUser} from '../auth';
 import {listRetailers} from '../offers';
-import {claimMatchedOffers} from './claimService';
+import {enforceClaimBudgets, findExtractedRetailerId, listClaimableOffers, matchPurchase} from './claimService';
 import {
   deleteFinishedExtractions,
   findExtraction,
@@ -22,11 +22,14 @@ import {
   type ExtractionInput,
   type StoredExtraction,
 } from './extractionRepository';
+import {saveFingerprints} from './fingerprints/fingerprintService';
 import {
+ insertClaims,
   lockExtractingReceipts,
   updateReceipt,
   type StoredReceipt,
 } from './receiptRepository';
+import {enqueueScreening} from './screeningJob';
 
 export const EXTRACTION_TIMEOUT_MS = 2 * MINUTE_MS;
 /** Bounds the restarts that an image which crashes the worker can cause. */
@@ -76,35 +79,52 @@ export async function startExtraction(
   return extraction;
 }
 
-/** Copies an OCR result, or null for a failure, to a receipt. A reviewer's lines and decision stay. */
+/**
+ * Copies an OCR result, or null for a failure, to a receipt, claims what it shows and starts the screening.
+ * A reviewer's lines and decision stay. `transaction` must hold the user lock.
+ */
 export async function applyExtraction(
+  {config}: ServerContext,
   transaction: Database,
-  lockedUser: StoredUser,
   receipt: StoredReceipt,
   result: ReceiptExtraction | null,
 ): Promise<void> {
-  await updateReceipt(transaction, receipt.id, {
+  const {id: receiptId, userId, status} = receipt;
+  const retailerId =
+    receipt.retailerId ?? (await findExtractedRetailerId(transaction, result));
+  const {earnedOfferIds, missedOffers} = await matchPurchase(
+    transaction,
+    await listClaimableOffers(transaction, userId, receipt),
+    {...receipt, retailerId},
+    result,
+  );
+  await updateReceipt(transaction, receiptId, {
     isExtracting: false,
+    isScreening: isAwaitingDecision(status),
     extraction: result && JSON.stringify(result),
+    missedOffers: JSON.stringify(missedOffers),
     ...(result &&
       receipt.lines.length === 0 && {lines: JSON.stringify(result.lines)}),
   });
-  if (
-    result &&
-    receipt.shouldMatchOffers &&
-    isAwaitingDecision(receipt.status)
-  ) {
-    await claimMatchedOffers(transaction, lockedUser, receipt, result);
+  await saveFingerprints(config, transaction, [receiptId]);
+  if (isAwaitingDecision(status)) {
+    if (receipt.shouldMatchOffers) {
+      await insertClaims(
+        transaction,
+        earnedOfferIds.map(offerId => ({receiptId, offerId, result: 'pending'})),
+      );
+    }
+    await enqueueScreening(transaction, receiptId);
   }
 }
 
 /** The user lock orders this against a submission, so that one of the two applies the result. */
 export function finishExtraction(
-  database: Database,
+  context: ServerContext,
   extraction: StoredExtraction,
   result: ReceiptExtraction | null,
 ): Promise<void> {
-  return database.transaction().execute(async transaction => {
+  return context.database.transaction().execute(async transaction => {
     const user = await lockUser(transaction, extraction.userId);
     if (
       !user ||
@@ -114,9 +134,10 @@ export function finishExtraction(
     }
     const receipts = await lockExtractingReceipts(transaction, extraction);
     for (const receipt of receipts) {
-      await applyExtraction(transaction, user, receipt, result);
+      await applyExtraction(context, transaction, receipt, result);
     }
     await publishChange(transaction, getExtractionTopic(extraction.id));
+ await enforceClaimBudgets(transaction, receipts.map(({id}) => id), context.clock.now());
   });
 }
 
@@ -152,7 +173,7 @@ export async function runExtraction(
       extraction.attemptCount <= MAX_ATTEMPT_COUNT
         ? await recognizeImages(context, extraction)
         : null;
-    await finishExtraction(context.database, extraction, result);
+    await finishExtraction(context, extraction, result);
   }
 }
 

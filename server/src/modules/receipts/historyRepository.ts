@@ -8,7 +8,7 @@ import {
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../database/schema';
 
-type ReceiptView = Omit<Receipt, 'claims'>;
+type ReceiptView = Omit<Receipt, 'claims' | 'otherReceiptId'>;
 
 const SUMMARY_COLUMNS = receiptSummarySchema.keyof().options;
 
@@ -21,7 +21,8 @@ interface HistoryScope {
 function selectReceipts({userId, now}: HistoryScope): RawBuilder<ReceiptView> {
   return sql`(
     select receipts.id, purchase_date, submitted_at, decided_at, image_keys,
-      receipts.reject_reason, is_extracting, lines,
+      receipts.reject_reason, is_extracting, is_screening, lines, missed_offers,
+      case when not is_purchase_confirmed then extraction->>'nonPurchaseReason' end as non_purchase_reason,
       retailers.id as retailer_id, retailers.name as retailer_name,
       coalesce(total_cents, (extraction->>'totalCents')::bigint) as total_cents,
       case when status = 'in_review' and lease_expires_at <= ${now}
@@ -29,7 +30,9 @@ function selectReceipts({userId, now}: HistoryScope): RawBuilder<ReceiptView> {
       (select coalesce(sum(amount_cents), 0)
         from receipt_claims join activations using (offer_id)
         where receipt_id = receipts.id and activations.user_id = receipts.user_id
-          and result <> 'rejected') as cash_back_cents
+          and result <> 'rejected'
+          and not exists (select from reward_entries as entries where entries.receipt_id = receipts.id
+            and entries.offer_id = receipt_claims.offer_id and reversed_at is not null)) as cash_back_cents
     from receipts
     left join retailers on retailers.id = coalesce(retailer_id,
       (select id from retailers where lower(name) = lower(extraction->>'retailerName')))

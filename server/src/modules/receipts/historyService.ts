@@ -10,7 +10,10 @@ import {
   type Receipt,
   type ReceiptPage,
 } from '@cartpenny/domain';
+import type {Config} from '../../config';
 import type {ServerContext} from '../../context';
+import type {Database} from '../../database/schema';
+import {findDuplicates} from './fingerprints/fingerprintService';
 import {
   findReceiptView,
   listLatestLines,
@@ -18,7 +21,7 @@ import {
   sumPurchases,
   type ReceiptPageQuery,
 } from './historyRepository';
-import {listClaims} from './receiptRepository';
+import {findLatestRetakeId, listClaims} from './receiptRepository';
 
 const PURCHASED_LINE_MONTH_COUNT = 6;
 
@@ -26,9 +29,20 @@ function getStartMonth(now: Date, pastMonthCount: number): string {
   return addCalendarMonths(getCalendarMonth(now, 'UTC'), -pastMonthCount);
 }
 
+async function findOtherReceiptId(
+  config: Config,
+  database: Database,
+  receiptId: string,
+): Promise<string | null> {
+  const duplicate = (await findDuplicates(config, database, receiptId)).find(
+    ({isSameShopper, status}) => isSameShopper && status !== 'rejected',
+  );
+  return duplicate?.receiptId ?? (await findLatestRetakeId(database, receiptId)) ?? null;
+}
+
 /** Reads from one snapshot, so that the status and the claims agree during a concurrent decision. */
 export function getOwnReceipt(
-  {database, clock}: ServerContext,
+  {config, database, clock}: ServerContext,
   userId: string,
   receiptId: string,
 ): Promise<Receipt> {
@@ -42,7 +56,11 @@ export function getOwnReceipt(
         throw createNotFoundError('receipt', receiptId);
       }
       const claims = await listClaims(transaction, {id: receiptId, userId});
-      return {...receipt, claims};
+      return {
+ ...receipt, claims,
+ missedOffers: receipt.missedOffers.filter(missed => claims.every(({offerId}) => offerId !== missed.offerId)),
+ otherReceiptId: receipt.status === 'rejected' ? await findOtherReceiptId(config, transaction, receiptId) : null,
+};
     });
 }
 

@@ -1,4 +1,6 @@
-export {findExtractedRetailerId, matchOffersToLines} from './claimService';
+export {enforceClaimBudgets, findExtractedRetailerId, isEligibleOffer, matchOffersToLines} from './claimService';
+export {backfillFingerprints, findDuplicates, saveFingerprints} from './fingerprints/fingerprintService';
+export {getOwnReceipt} from './historyService';
 export {
   createReceiptExtractor,
   type KnownRetailer,
@@ -6,10 +8,13 @@ export {
 export type {ReceiptExtractor} from './reading/receiptExtractor';
 export {receiptJobHandlers} from './receiptJobs';
 export {
+  findReceipt,
   listClaims,
+ lockReceipt,
   updateReceipt,
   type NewClaim,
   type StoredReceipt,
 } from './receiptRepository';
 export {receiptHandlers} from './receiptRoutes';
 export type {ReceiptTables} from './receiptTables';
+export {enqueueScreening, screenReceiptJob} from './screeningJob';

@@ -1,6 +1,10 @@
 import {
-  EMPTY_PREFILL,
+  addCalendarDays,
+ EMPTY_PREFILL,
+ findPurchaseDateRefusal,
+ getCalendarDate,
   HOUR_MS,
+  RECEIPT_WINDOW_DAYS,
   SECOND_MS,
   type PrefillRequest,
   type ReceiptPrefill,
@@ -8,8 +12,7 @@ import {
 import type {ServerContext} from '../../context';
 import type {RateLimit} from '../../security/rateLimiter';
 import {assertCashBackRegion, lockUser, type StoredUser} from '../auth';
-import {listActivatedOffers} from '../offers';
-import {findExtractedRetailerId, matchOffersToLines} from './claimService';
+import {findExtractedRetailerId, listClaimableOffers, matchPurchase} from './claimService';
 import {
   findExtraction,
   type ExtractionInput,
@@ -39,11 +42,11 @@ async function startPrefillExtraction(
 export async function requestPrefill(
   context: ServerContext,
   user: StoredUser,
-  {imageKeys, retailerId, timeoutSeconds}: PrefillRequest,
+  {imageKeys, retailerId, timeZone, timeoutSeconds}: PrefillRequest,
   signal: AbortSignal,
 ): Promise<ReceiptPrefill> {
   assertCashBackRegion(user);
-  const {database, changeFeed} = context;
+  const {database, changeFeed, clock} = context;
   const input = {userId: user.id, imageKeys};
   const {id} =
     (await findExtraction(database, input)) ??
@@ -59,21 +62,31 @@ export async function requestPrefill(
     return {...EMPTY_PREFILL, status: extraction?.status ?? 'pending'};
   }
   const {result} = extraction;
-  const [extractedRetailerId, {offers}] = await Promise.all([
-    findExtractedRetailerId(database, result),
-    listActivatedOffers(context, user),
-  ]);
+  const extractedRetailerId = await findExtractedRetailerId(database, result);
+  const today = getCalendarDate(clock.now(), timeZone);
+  const purchaseDate =
+    result.purchaseDate &&
+    !findPurchaseDateRefusal(result.purchaseDate, clock.now(), timeZone)
+      ? result.purchaseDate
+      : today;
+  const {matches, missedOffers} = await matchPurchase(
+    database,
+    // The shopper can still change the date to any within the window.
+    await listClaimableOffers(database, user.id, {
+      purchaseDate: addCalendarDays(today, -RECEIPT_WINDOW_DAYS),
+    }),
+    {retailerId: retailerId ?? extractedRetailerId, purchaseDate, timeZone},
+    result,
+  );
   return {
     status: 'completed',
     retailerId: extractedRetailerId,
     purchaseDate: result.purchaseDate,
     totalCents: result.totalCents,
     lineCount: result.lines.length,
-    matches: await matchOffersToLines(
-      database,
-      result.lines,
-      offers.filter(({cashBack}) => cashBack),
-      retailerId ?? extractedRetailerId,
-    ),
+    matches,
+ missedOffers,
+ nonPurchaseReason: result.nonPurchaseReason,
+ photoProblem: result.photoProblem,
   };
 }

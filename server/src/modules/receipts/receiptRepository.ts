@@ -1,6 +1,7 @@
 import type {CalendarDate, ReceiptClaim} from '@cartpenny/domain';
 import {sql, type Insertable, type Selectable, type Updateable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
+import {selectActivatedTitle} from '../offers';
 
 export type StoredReceipt = Selectable<Tables['receipts']>;
 export type NewClaim = Insertable<Tables['receiptClaims']>;
@@ -13,6 +14,18 @@ export function findReceipt(
     .selectFrom('receipts')
     .selectAll()
     .where('id', '=', receiptId)
+    .executeTakeFirst();
+}
+
+export function lockReceipt(
+  transaction: Database,
+  receiptId: string,
+): Promise<StoredReceipt | undefined> {
+  return transaction
+    .selectFrom('receipts')
+    .selectAll()
+    .where('id', '=', receiptId)
+    .forNoKeyUpdate()
     .executeTakeFirst();
 }
 
@@ -92,7 +105,7 @@ export async function insertClaims(
 export function listClaims(
   database: Database,
   receipt: Pick<StoredReceipt, 'id' | 'userId'>,
-): Promise<ReceiptClaim[]> {
+): Promise<(ReceiptClaim & {lineIndexes: number[]})[]> {
   return database
     .selectFrom('receiptClaims as claims')
     .innerJoin('offers', 'offers.id', 'claims.offerId')
@@ -106,15 +119,20 @@ export function listClaims(
         .onRef('entries.offerId', '=', 'claims.offerId')
         .onRef('entries.receiptId', '=', 'claims.receiptId'),
     )
+    .leftJoin('corrections as reversals', join =>
+      join.onRef('reversals.entryId', '=', 'entries.id').on('reversals.kind', '=', 'reversal'),
+    )
     .select(({fn}) => [
       'claims.offerId',
-      'offers.title as offerTitle',
+      selectActivatedTitle(receipt.userId, 'claims.offerId').as('offerTitle'),
       fn
         .coalesce('activations.amountCents', 'offers.amountCents')
         .as('amountCents'),
       'claims.result',
       'claims.rejectReason',
-      'entries.availableAt',
+      'claims.lineIndexes',
+ 'reversals.reason as reversalReason',
+ sql<string | null>`case when entries.reversed_at is null then entries.available_at end`.as('availableAt'),
     ])
     .where('claims.receiptId', '=', receipt.id)
     .orderBy('claims.result')
@@ -138,15 +156,30 @@ export async function lockOwnedImageKeys(
   return rows.map(({key}) => key);
 }
 
-export function listReceiptIdentifiers(
+/** Lists the offers of the receipts' pending and credited claims. */
+export async function listClaimedOfferIds(
   database: Database,
-  retailerId: string,
-  offerIds: string[],
-): Promise<Selectable<Tables['offerReceiptIdentifiers']>[]> {
-  return database
-    .selectFrom('offerReceiptIdentifiers')
-    .selectAll()
-    .where('retailerId', '=', retailerId)
-    .where(sql<boolean>`offer_id = any(${offerIds})`)
+  receiptIds: string[],
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('receiptClaims')
+    .select('offerId')
+    .distinct()
+    .where(sql<boolean>`receipt_id = any(${receiptIds})`)
+    .where('result', '<>', 'rejected')
     .execute();
+  return rows.map(({offerId}) => offerId);
+}
+
+export async function findLatestRetakeId(
+  database: Database,
+  receiptId: string,
+): Promise<string | undefined> {
+  const retake = await database
+    .selectFrom('receipts')
+    .select('id')
+    .where('retakenReceiptId', '=', receiptId)
+    .orderBy('submittedAt', 'desc')
+    .executeTakeFirst();
+  return retake?.id;
 }

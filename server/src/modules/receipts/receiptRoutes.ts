@@ -7,6 +7,7 @@ import {
   listOwnReceipts,
   listPurchasedLines,
 } from './historyService';
+import {claimMissedOffers} from './missedOfferService';
 import {requestPrefill} from './prefillService';
 import {submitReceipt} from './submissionService';
 
@@ -39,4 +40,9 @@ export const receiptHandlers: RouteHandlers<'receipts'> = {
 
   getReceipt: (context, {user, params}) =>
     getOwnReceipt(context, user.id, params.receiptId),
+
+  async claimMissedOffers(context, {user, params}) {
+    await claimMissedOffers(context, user.id, params.receiptId);
+    return getOwnReceipt(context, user.id, params.receiptId);
+  },
 };

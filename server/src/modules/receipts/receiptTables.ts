@@ -1,5 +1,8 @@
 import type {
   CalendarDate,
+  FlagKind,
+ MissedOffer,
+ QueueReason,
   ReceiptClaim,
   ReceiptExtraction,
   ReceiptLine,
@@ -8,6 +11,20 @@ import type {
 } from '@cartpenny/domain';
 import type {ColumnType, Generated} from 'kysely';
 import type {InstantColumn, JsonColumn} from '../../database/columns';
+
+/** HMACs that recognise a purchase and hold no identity. */
+export interface PurchaseFingerprint {
+  /** Of each uploaded file. */
+  imageHashes: string[];
+  /** Of the retailer, date and total. */
+  valueHashes: string[];
+  /** Of the retailer and date. The remaining hashes are compared only within one of these. */
+  dayHashes: string[];
+  /** Of each distinct description and price. */
+  lineHashes: string[];
+  timeHash: string | null;
+  transactionNumberHash: string | null;
+}
 
 export interface ReceiptTables {
   receipts: {
@@ -31,6 +48,16 @@ export interface ReceiptTables {
     extraction: JsonColumn<ReceiptExtraction> | null;
     /** The OCR lines with the reviewer's corrections. */
     lines: ColumnType<ReceiptLine[], string | undefined, string>;
+    /** True if a reviewer overruled an OCR result that is not a purchase. */
+    isPurchaseConfirmed: Generated<boolean>;
+    missedOffers: ColumnType<MissedOffer[], string | undefined, string>;
+    /** True from the end of OCR until the server has approved or queued the receipt. */
+    isScreening: Generated<boolean>;
+    queueReasons: Generated<QueueReason[]>;
+    /** The flags at the latest screening, for the queue's filter. The rules compute their own. */
+    flagKinds: Generated<FlagKind[]>;
+    /** The shopper's rejected receipt that this one replaces. */
+    retakenReceiptId: string | null;
     submittedAt: InstantColumn;
     reviewerId: string | null;
     leaseExpiresAt: InstantColumn | null;
@@ -41,7 +68,17 @@ export interface ReceiptTables {
     offerId: string;
     result: ReceiptClaim['result'];
     rejectReason: string | null;
+    /** The lines that a credit was linked to. */
+    lineIndexes: Generated<number[]>;
   };
+  purchaseFingerprints: PurchaseFingerprint & {
+    id: Generated<string>;
+    /** Null after the deletion of the receipt or its account. */
+    receiptId: string | null;
+    isCredited: boolean;
+  };
+  /** The receipts stored before 2.0.0 whose fingerprints are still to be computed. */
+  unfingerprintedReceipts: {receiptId: string};
   /** One OCR run of one sequence of images, shared by the prefill and the submission. */
   receiptExtractions: {
     id: Generated<string>;

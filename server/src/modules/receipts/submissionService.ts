@@ -7,14 +7,17 @@ import {
   RECEIPT_WINDOW_DAYS,
   type ClaimedPurchase,
   type ClaimRefusal,
+  type PurchaseValues,
   type ReceiptSubmission,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {assertCashBackRegion, lockUser, type StoredUser} from '../auth';
-import {assertRetailerExists, findOffers, listActivations} from '../offers';
-import {listEligibleOffers} from './claimService';
+import {assertRetailerExists, findShopperOffers} from '../offers';
+import {assertNotSuspended, isSuspended} from '../suspensions';
+import {enforceClaimBudgets, listEligibleOffers} from './claimService';
 import {applyExtraction, startExtraction} from './extractionService';
+import {saveFingerprints} from './fingerprints/fingerprintService';
 import {assertImagesOwned} from './imageOwnership';
 import {
   findReceipt,
@@ -50,7 +53,7 @@ async function checkSelectedOffers(
   purchase: ClaimedPurchase,
   offerIds: string[],
 ): Promise<SelectedOffer[]> {
-  const offers = await findOffers(transaction, offerIds);
+  const offers = await findShopperOffers(transaction, user.id, offerIds);
   if (offers.length < new Set(offerIds).size) {
     throw new ApiError(
       422,
@@ -58,15 +61,11 @@ async function checkSelectedOffers(
       'offerIds contains an offer that does not exist',
     );
   }
-  const minEndsAt = offers.map(({endsAt}) => endsAt).sort()[0];
-  const activations = minEndsAt
-    ? await listActivations(transaction, user, new Date(minEndsAt))
-    : [];
   return offers.map(offer => ({
     offerId: offer.id,
     refusal: findClaimRefusal(
       offer,
-      activations.find(({offerId}) => offerId === offer.id),
+      offer.activation ?? undefined,
       purchase,
     ),
   }));
@@ -80,6 +79,7 @@ async function chooseInitialStatus(
   selectedOffers: SelectedOffer[],
 ): Promise<'submitted' | 'spending_only'> {
   if (selectedOffers.some(({refusal}) => refusal === null)) {
+ await assertNotSuspended(transaction, user);
     return 'submitted';
   }
   const [refusedOffer] = selectedOffers;
@@ -91,8 +91,8 @@ async function chooseInitialStatus(
       {offers: selectedOffers},
     );
   }
-  const candidates = submission.shouldMatchOffers
-    ? await listEligibleOffers(transaction, user, submission)
+  const candidates = submission.shouldMatchOffers && !(await isSuspended(transaction, user))
+    ? await listEligibleOffers(transaction, user.id, submission)
     : [];
   return candidates.some(({id}) => !submission.declinedOfferIds.includes(id))
     ? 'submitted'
@@ -100,10 +100,10 @@ async function chooseInitialStatus(
 }
 
 /** A purchase that was kept for spending only can be submitted again for cash back. */
-async function assertNotDuplicate(
+export async function assertNotDuplicate(
   transaction: Database,
   userId: string,
-  {retailerId, purchaseDate, totalCents}: ReceiptSubmission,
+  {id: receiptId, retailerId, purchaseDate, totalCents}: PurchaseValues & {id: string},
   isForCashBack: boolean,
 ): Promise<void> {
   if (retailerId === null || totalCents === null) {
@@ -111,7 +111,7 @@ async function assertNotDuplicate(
   }
   const purchase = {userId, retailerId, purchaseDate, totalCents};
   const duplicate = (await listDuplicateReceipts(transaction, purchase)).find(
-    ({status}) => !(isForCashBack && status === 'spending_only'),
+    ({id, status}) => id !== receiptId && !(isForCashBack && status === 'spending_only'),
   );
   if (duplicate) {
     throw new ApiError(
@@ -123,12 +123,26 @@ async function assertNotDuplicate(
   }
 }
 
+async function findRetakenReceiptId(
+  transaction: Database,
+  userId: string,
+  {retakenReceiptId}: ReceiptSubmission,
+): Promise<string | null> {
+  const receipt = retakenReceiptId
+    ? await findReceipt(transaction, retakenReceiptId)
+    : undefined;
+  return receipt?.userId === userId && receipt.status === 'rejected'
+    ? receipt.id
+    : null;
+}
+
 /** The user lock serializes the idempotency and duplicate checks. A replay passes even if the rules now refuse it. */
 export function submitReceipt(
-  {database, clock}: ServerContext,
+  context: ServerContext,
   userId: string,
   submission: ReceiptSubmission,
 ): Promise<void> {
+  const {config, database, clock} = context;
   const {offerIds, ...columns} = submission;
   return database.transaction().execute(async transaction => {
     const user = await lockUser(transaction, userId);
@@ -165,6 +179,7 @@ export function submitReceipt(
       ...columns,
       userId,
       status,
+      retakenReceiptId: await findRetakenReceiptId(transaction, userId, submission),
       isExtracting: true,
       submittedAt: now,
     });
@@ -185,8 +200,11 @@ export function submitReceipt(
       })),
     );
     const extraction = await startExtraction(transaction, receipt, now);
-    if (extraction.status !== 'pending') {
-      await applyExtraction(transaction, user, receipt, extraction.result);
+    if (extraction.status === 'pending') {
+      await saveFingerprints(config, transaction, [receipt.id]);
+    } else {
+      await applyExtraction(context, transaction, receipt, extraction.result);
     }
+    await enforceClaimBudgets(transaction, [receipt.id], now);
   });
 }

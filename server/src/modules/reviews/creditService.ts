@@ -5,6 +5,7 @@ import {
   findReopeningRefusal,
   RECEIPT_REFUSAL_MESSAGES,
   type ApprovalRefusal,
+  type OfferApproval,
   type OfferReopening,
   type PurchaseValues,
   type ReviewDecision,
@@ -28,14 +29,14 @@ import {
   setDecisionStatus,
   type DecisionKey,
 } from './reviewRepository';
-import {getUnmatchedReceipt} from './staffReceiptService';
+import {getStaffReceipt} from './staffReceiptService';
 
 /** Credits an offer, or rejects its claim with the reason that the ledger gives. */
 async function creditClaim(
   context: ServerContext,
   {transaction, shopper, receipt}: LockedReceipt,
   {retailerId, purchaseDate, totalCents}: PurchaseValues,
-  offerId: string,
+  {offerId, lineIndexes}: Omit<OfferApproval, 'countedQuantity'>,
 ): Promise<CreditResult> {
   if (retailerId === null || totalCents === null) {
     throw new Error(
@@ -52,6 +53,7 @@ async function creditClaim(
   await saveClaim(transaction, {
     receiptId: receipt.id,
     offerId,
+ lineIndexes,
     result: result.refusal ? 'rejected' : 'credited',
     rejectReason: result.refusal && CLAIM_REFUSAL_MESSAGES[result.refusal],
   });
@@ -62,6 +64,7 @@ async function creditApprovedOffers(
   context: ServerContext,
   locked: LockedReceipt,
   decision: ReviewDecision,
+ shouldSaveAliases: boolean,
 ): Promise<OfferCredit[]> {
   const {approvedOffers, retailerId, lines} = decision;
   const credits: OfferCredit[] = [];
@@ -70,15 +73,13 @@ async function creditApprovedOffers(
     left.offerId.localeCompare(right.offerId),
   )) {
     const {offerId} = approval;
-    const result = await creditClaim(context, locked, decision, offerId);
-    if (!result.refusal) {
-      credits.push({...result, offerId});
-      await saveConfirmedAliases(
-        locked.transaction,
-        retailerId!,
-        lines,
-        approval,
-      );
+    const result = await creditClaim(context, locked, decision, approval);
+    if (result.refusal) {
+      continue;
+    }
+    credits.push({...result, offerId});
+    if (shouldSaveAliases) {
+      await saveConfirmedAliases(locked.transaction, locked.shopper.id, retailerId!, lines, approval);
     }
   }
   return credits;
@@ -102,7 +103,48 @@ async function rejectClaims(
   }
 }
 
-/** Applies a scheduled decision. The duplicate and limit rules run again, because another decision can have come first. */
+/**
+ * Credits and rejects the claims of `receipt` by `decision`. `author` is null for an automatic approval.
+ * The duplicate and limit rules run again, because another decision can have come first.
+ */
+export async function settleReceipt(
+  context: ServerContext,
+  locked: LockedReceipt,
+  receipt: StaffReceipt,
+  decision: ReviewDecision,
+  author: {reviewerId: string; decisionId: string} | null,
+): Promise<void> {
+  const {transaction} = locked;
+  const {lines, acknowledgedFlagIds} = decision;
+  const refusal = findReceiptRefusal(receipt, decision);
+  const rejectReason =
+    decision.rejectReason ?? (refusal && RECEIPT_REFUSAL_MESSAGES[refusal]);
+
+  await rejectClaims(transaction, receipt, {...decision, rejectReason});
+  const credits = rejectReason
+    ? []
+    : await creditApprovedOffers(context, locked, decision, author !== null);
+  // A decision made before OCR ended has no lines, and must not erase those that OCR added since.
+  if (lines.length > 0 || decision.hasReviewedLines) {
+    await updateReceipt(transaction, receipt.id, {
+      lines: JSON.stringify(lines),
+    });
+  }
+  const action = decision.rejectReason ? 'receipt.reject' : 'receipt.approve';
+  await recordOutcome(context, locked, {
+    reviewerId: author?.reviewerId ?? null,
+    action: author ? action : 'receipt.approve_automatically',
+    // An admin can delete an unused retailer during the undo window.
+    purchase: (await isRetailerMissing(transaction, decision.retailerId))
+      ? {...decision, retailerId: null}
+      : decision,
+    rejectReason,
+    credits,
+    auditDetails: {decisionId: author?.decisionId, acknowledgedFlagIds},
+  });
+}
+
+/** Applies a scheduled decision. An approval for a shopper who has since been suspended returns to the queue. */
 export function applyDecision(
   context: ServerContext,
   key: DecisionKey,
@@ -115,38 +157,14 @@ export function applyDecision(
       return;
     }
     const {content: decision, reviewerId} = stored;
-    const {lines, acknowledgedFlagIds} = decision;
-    const receipt = await getUnmatchedReceipt(transaction, receiptId, decision);
-    const refusal = findReceiptRefusal(receipt, decision);
-    const rejectReason =
-      decision.rejectReason ?? (refusal && RECEIPT_REFUSAL_MESSAGES[refusal]);
-
-    await rejectClaims(transaction, receipt, {...decision, rejectReason});
-    const credits = rejectReason
-      ? []
-      : await creditApprovedOffers(context, locked, decision);
-    // A decision made before OCR ended has no lines, and must not erase those that OCR added since.
-    if (lines.length > 0 || decision.hasReviewedLines) {
-      await updateReceipt(transaction, receiptId, {
-        lines: JSON.stringify(lines),
-      });
+    const receipt = await getStaffReceipt(context.config, transaction, receiptId, decision);
+    if (receipt.shopper.isSuspended && decision.approvedOffers.length > 0) {
+      await setDecisionStatus(transaction, key, 'undone');
+      await updateReceipt(transaction, receiptId, {status: 'submitted', reviewerId: null});
+      return;
     }
     await setDecisionStatus(transaction, key, 'applied');
-    await recordOutcome(
-      locked,
-      {
-        reviewerId,
-        action: decision.rejectReason ? 'receipt.reject' : 'receipt.approve',
-        // An admin can delete an unused retailer during the undo window.
-        purchase: (await isRetailerMissing(transaction, decision.retailerId))
-          ? {...decision, retailerId: null}
-          : decision,
-        rejectReason,
-        credits,
-        auditDetails: {decisionId, acknowledgedFlagIds},
-      },
-      context.clock.now(),
-    );
+    await settleReceipt(context, locked, receipt, decision, {reviewerId, decisionId});
   });
 }
 
@@ -169,7 +187,8 @@ export function reopenOffer(
     reviewerId,
     receiptId,
     async locked => {
-      const receipt = await getUnmatchedReceipt(
+      const receipt = await getStaffReceipt(
+ context.config,
         locked.transaction,
         receiptId,
         reopening,
@@ -182,12 +201,12 @@ export function reopenOffer(
       if (refusal) {
         throw createRefusalError(refusal);
       }
-      const result = await creditClaim(context, locked, reopening, offerId);
+      const result = await creditClaim(context, locked, reopening, {offerId, lineIndexes: []});
       if (result.refusal) {
         throw createRefusalError(result.refusal);
       }
       await recordOutcome(
-        locked,
+ context, locked,
         {
           reviewerId,
           action: 'receipt.reopen',
@@ -196,7 +215,6 @@ export function reopenOffer(
           credits: [{...result, offerId}],
           auditDetails: {ticketId, acknowledgedFlagIds},
         },
-        context.clock.now(),
       );
     },
   );

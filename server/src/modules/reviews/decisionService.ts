@@ -23,7 +23,7 @@ import {
   setDecisionStatus,
   type DecisionKey,
 } from './reviewRepository';
-import {getUnmatchedReceipt} from './staffReceiptService';
+import {getStaffReceipt} from './staffReceiptService';
 
 /** The extra second lets an undo from the end of the window reach the server. */
 export const DECISION_DELAY_MS = REVIEW_UNDO_WINDOW_MS + SECOND_MS;
@@ -66,7 +66,7 @@ function assertDecidable(
 
 /** Checks and stores a decision. Nothing that the shopper sees changes until the job applies it. */
 export function scheduleDecision(
-  {database, clock}: ServerContext,
+  {config, database, clock}: ServerContext,
   reviewerId: string,
   key: DecisionKey,
   decision: ReviewDecision,
@@ -98,7 +98,7 @@ export function scheduleDecision(
       const refusal =
         decision.rejectReason === null &&
         findApprovalRefusal(
-          await getUnmatchedReceipt(transaction, receiptId, decision),
+          await getStaffReceipt(config, transaction, receiptId, decision),
           decision,
         );
       if (refusal) {

@@ -1,6 +1,12 @@
-import {REVIEW_LEASE_MS} from '@cartpenny/domain';
+import {QUEUE_AGE_BOUNDS_MS, REVIEW_LEASE_MS, type FlagFilter, type ReviewQueue, type ReviewStatistics} from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../database/schema';
+
+const isWaiting = sql<boolean>`(status in ('submitted', 'in_review')
+  and (status = 'submitted' or lease_expires_at is not null))`;
+/** The filters that select a receipt. Its flags are unknown until its screening. */
+const flagFilters = sql<FlagFilter[]>`(case
+  when flag_kinds = '{}' and not (is_extracting or is_screening) then '{none}' else flag_kinds end)`;
 
 /** Also true after the lease expires, until another reviewer takes the receipt. */
 function isHeldBy(reviewerId: string): RawBuilder<boolean> {
@@ -34,7 +40,7 @@ export function lockRenewableReceipts(
 export async function lockNextReceiptIds(
   transaction: Database,
   reviewerId: string,
-  {excludedIds, limit}: {excludedIds: string[]; limit: number},
+  {excludedIds, flagFilter, limit}: {excludedIds: string[]; flagFilter?: FlagFilter; limit: number},
   now: Date,
 ): Promise<string[]> {
   const rows = await transaction
@@ -42,6 +48,7 @@ export async function lockNextReceiptIds(
     .select('id')
     .where(isFreeFor(reviewerId, now))
     .where(sql<boolean>`id <> all(${excludedIds})`)
+    .$if(flagFilter !== undefined, query => query.where(sql<boolean>`${flagFilter} = any(${flagFilters})`))
     .orderBy('isExtracting')
     .orderBy('submittedAt')
     .limit(limit)
@@ -81,16 +88,41 @@ export async function releaseLeases(
     .execute();
 }
 
-export function countWaitingReceipts(
+/** Counts every receipt without a decision, whoever holds it. */
+export async function measureQueue(
   database: Database,
-): Promise<{waitingCount: number; oldestSubmittedAt: string | null}> {
-  return database
+  now: Date,
+): Promise<Pick<ReviewStatistics, 'waitingCounts' | 'oldestAgeMs'>> {
+  const cutoffs = [
+    'infinity',
+    ...QUEUE_AGE_BOUNDS_MS.map(ageMs => new Date(now.getTime() - ageMs)),
+  ];
+  const counts = cutoffs.map(
+    (cutoff, index) =>
+      sql`count(*) filter (where submitted_at <= ${cutoff} and submitted_at > ${cutoffs[index + 1] ?? '-infinity'})`,
+  );
+  const {waitingCounts, oldestSubmittedAt} = await database
     .selectFrom('receipts')
     .select(({fn}) => [
-      fn.countAll<number>().as('waitingCount'),
+      sql<number[]>`array[${sql.join(counts)}]::integer[]`.as('waitingCounts'),
       fn.min<string | null>('submittedAt').as('oldestSubmittedAt'),
     ])
-    .where(sql<boolean>`status in ('submitted', 'in_review')`)
-    .where(sql<boolean>`(status = 'submitted' or lease_expires_at is not null)`)
+    .where(isWaiting)
     .executeTakeFirstOrThrow();
+  return {
+    waitingCounts,
+    oldestAgeMs:
+      oldestSubmittedAt === null
+        ? null
+        : Math.max(0, now.getTime() - Date.parse(oldestSubmittedAt)),
+  };
+}
+
+export async function countWaitingFlags(
+  database: Database,
+): Promise<ReviewQueue['flagCounts']> {
+  const {rows} = await sql<ReviewQueue['flagCounts'][number]>`
+    select flag_filter, count(*) from receipts, unnest(${flagFilters}) as flag_filter
+    where ${isWaiting} group by flag_filter`.execute(database);
+  return rows;
 }

@@ -3,14 +3,16 @@ import {
   type LeaseRequest,
   type ReviewQueue,
 } from '@cartpenny/domain';
+import {sum} from 'es-toolkit';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {recordAuditEntry} from '../audit';
 import {lockUser} from '../auth';
 import {
-  countWaitingReceipts,
+  countWaitingFlags,
   lockNextReceiptIds,
   lockRenewableReceipts,
+  measureQueue,
   releaseLeases,
   saveLeases,
 } from './leaseRepository';
@@ -19,7 +21,7 @@ import {findStaffReceipt} from './staffReceiptService';
 async function replaceLeases(
   transaction: Database,
   reviewerId: string,
-  {receiptIds, skippedReceiptIds}: LeaseRequest,
+  {receiptIds, skippedReceiptIds, flagFilter}: LeaseRequest,
   now: Date,
 ): Promise<string[]> {
   // Serializes one reviewer's requests, so that together they stay within REVIEW_LEASE_COUNT.
@@ -37,6 +39,7 @@ async function replaceLeases(
     reviewerId,
     {
       excludedIds: [...retainedIds, ...skippedReceiptIds],
+      flagFilter,
       limit: REVIEW_LEASE_COUNT - retainedIds.length,
     },
     now,
@@ -57,7 +60,7 @@ async function replaceLeases(
 }
 
 export async function leaseReceipts(
-  {database, clock}: ServerContext,
+  {config, database, clock}: ServerContext,
   reviewerId: string,
   request: LeaseRequest,
 ): Promise<ReviewQueue> {
@@ -67,16 +70,15 @@ export async function leaseReceipts(
     .execute(transaction =>
       replaceLeases(transaction, reviewerId, request, now),
     );
-  const [{waitingCount, oldestSubmittedAt}, ...receipts] = await Promise.all([
-    countWaitingReceipts(database),
-    ...leasedIds.map(id => findStaffReceipt(database, id)),
+  const [{waitingCounts, oldestAgeMs}, flagCounts, ...receipts] = await Promise.all([
+    measureQueue(database, now),
+    countWaitingFlags(database),
+    ...leasedIds.map(id => findStaffReceipt(config, database, id)),
   ]);
   return {
     receipts: receipts.filter(receipt => receipt !== undefined),
-    waitingCount,
-    oldestAgeMs:
-      oldestSubmittedAt === null
-        ? null
-        : Math.max(0, now.getTime() - Date.parse(oldestSubmittedAt)),
+    waitingCount: sum(waitingCounts),
+    flagCounts,
+    oldestAgeMs,
   };
 }

@@ -1,59 +1,78 @@
 import {
-  findClaimRefusal,
   getAliasKey,
-  type Offer,
+  type MatchAmbiguity,
   type OfferApproval,
+  type OfferMatch,
   type ReceiptCorrection,
   type ReceiptLine,
-  type ReviewLineMatch,
+  type ReviewEvidence,
   type ReviewOffer,
 } from '@cartpenny/domain';
+import {partition, uniqBy} from 'es-toolkit';
 import type {Database} from '../../database/schema';
-import {findOffers} from '../offers';
-import {matchOffersToLines} from '../receipts';
-import {insertAlias} from './reviewRepository';
+import {findShopperOffers, insertReceiptAlias, type ShopperOffer} from '../offers';
+import {isEligibleOffer, matchOffersToLines} from '../receipts';
 
 const MIN_ALIAS_LETTER_COUNT = 4;
+const SHARED_DESCRIPTION_AMBIGUITIES: MatchAmbiguity[] = ['unconfirmed_size', 'unconfirmed_variety'];
 
-/** A line goes to its best offer only, so ineligible offers are matched apart and take no line from an eligible one. */
+export type MatchableReviewOffer = ShopperOffer & ReviewOffer;
+
+function omitMatchedOffers(offers: ShopperOffer[], matches: OfferMatch[]): ShopperOffer[] {
+  return offers.filter(({id}) => matches.every(({offerId}) => offerId !== id));
+}
+
+/** A unit goes to its best offer only, so ineligible offers are matched apart and take none from an eligible one. */
 export async function suggestMatches(
   database: Database,
-  offers: (Offer & ReviewOffer)[],
+  offers: MatchableReviewOffer[],
   {lines, retailerId, purchaseDate}: ReceiptCorrection,
   timeZone: string,
-): Promise<ReviewLineMatch[]> {
-  const purchase = {retailerId, purchaseDate, timeZone};
-  const eligibleOffers: Offer[] = [];
-  const refusedClaimedOffers: Offer[] = [];
-  for (const offer of offers) {
-    if (!findClaimRefusal(offer, offer.activation ?? undefined, purchase)) {
-      eligibleOffers.push(offer);
-    } else if (offer.claim) {
-      refusedClaimedOffers.push(offer);
-    }
+): Promise<Pick<ReviewEvidence, 'matches' | 'outrankedMatches'>> {
+  async function matchWithTies(group: ShopperOffer[]): Promise<OfferMatch[]> {
+    const matches = await matchOffersToLines(database, lines, group, retailerId);
+    const tiedMatches = matches.flatMap(match =>
+      match.tiedOfferIds.map(offerId => ({...match, offerId})),
+    );
+    return uniqBy([...matches, ...tiedMatches], ({offerId}) => offerId);
   }
-  const matches: ReviewLineMatch[] = [];
-  for (const group of [eligibleOffers, refusedClaimedOffers]) {
-    if (group.length > 0) {
-      matches.push(
-        ...(await matchOffersToLines(database, lines, group, retailerId)),
-      );
-    }
+  async function matchRepeatedly(group: ShopperOffer[]): Promise<OfferMatch[]> {
+    const matches = await matchWithTies(group);
+    return matches.length === 0
+      ? []
+      : [...matches, ...(await matchRepeatedly(omitMatchedOffers(group, matches)))];
   }
-  return matches;
+
+  const [eligibleOffers, refusedOffers] = partition(offers, offer =>
+    isEligibleOffer(offer, {retailerId, purchaseDate, timeZone}),
+  );
+  const matches = [
+    ...(await matchWithTies(eligibleOffers)),
+    ...(await matchRepeatedly(refusedOffers.filter(({claim}) => claim))),
+  ];
+  return {
+    matches,
+    outrankedMatches: await matchRepeatedly(omitMatchedOffers(eligibleOffers, matches)),
+  };
 }
 
 /**
  * Stores the descriptions of an approval's lines as the retailer's aliases of the offer. A description
- * that other products can share is omitted: one beside a matching code, or one on an unapproved line too.
+ * that other products can share is omitted: one beside a matching code, one on an unapproved line too,
+ * or one without the offer's size or variety.
  */
 export async function saveConfirmedAliases(
   transaction: Database,
+  userId: string,
   retailerId: string,
   lines: ReceiptLine[],
   {offerId, lineIndexes}: OfferApproval,
 ): Promise<void> {
-  const offers = await findOffers(transaction, [offerId]);
+  const [offer] = await findShopperOffers(transaction, userId, [offerId]);
+ if (!offer?.activation) {
+ return;
+}
+ const activatedOffer = {...offer, activation: offer.activation};
   const otherKeys = new Set(
     lines
       .filter((_line, index) => !lineIndexes.includes(index))
@@ -64,16 +83,17 @@ export async function saveConfirmedAliases(
     const [match] = await matchOffersToLines(
       transaction,
       [line],
-      offers,
+      [offer],
       retailerId,
     );
     if (
       (!match || match.method === 'description') &&
+ !match?.ambiguities.some(ambiguity => SHARED_DESCRIPTION_AMBIGUITIES.includes(ambiguity)) &&
       !otherKeys.has(key) &&
       key.replace(/\d/g, '').length >= MIN_ALIAS_LETTER_COUNT
     ) {
       const value = line.description.trim();
-      await insertAlias(transaction, {offerId, retailerId, value});
+      await insertReceiptAlias(transaction, activatedOffer, retailerId, value);
     }
   }
 }

@@ -1,14 +1,19 @@
 import {
   CLEARING_PERIOD_HOURS,
   formatCents,
+  type PurchaseCorrection,
   type PurchaseValues,
   type ReceiptClaim,
   type ReceiptStatus,
 } from '@cartpenny/domain';
+import {sumBy} from 'es-toolkit';
+import type {ServerContext} from '../../context';
 import {recordAuditEntry} from '../audit';
 import {createNotification} from '../notifications';
-import {listClaims, updateReceipt} from '../receipts';
+import {enforceClaimBudgets, listClaims, saveFingerprints, updateReceipt} from '../receipts';
 import type {LockedReceipt} from './receiptLock';
+import {mailRejectionJob} from './rejectionMail';
+import {insertOutcome} from './reviewRepository';
 
 export interface OfferCredit {
   offerId: string;
@@ -17,9 +22,10 @@ export interface OfferCredit {
 }
 
 interface ReviewOutcome {
-  reviewerId: string;
-  action: 'receipt.approve' | 'receipt.reject' | 'receipt.reopen';
-  purchase: PurchaseValues;
+  /** Null for an automatic approval. */
+  reviewerId: string | null;
+  action: 'receipt.approve' | 'receipt.approve_automatically' | 'receipt.reject' | 'receipt.reopen';
+  purchase: PurchaseCorrection;
   rejectReason: string | null;
   /** The credits that this action made. */
   credits: OfferCredit[];
@@ -71,21 +77,26 @@ function describeOutcome(
     : {title: 'Receipt partly approved', body: creditText};
 }
 
+function sumCredits({credits}: ReviewOutcome): number {
+ return sumBy(credits, ({amountCents}) => amountCents);
+}
+
 async function notifyShopper(
   {transaction, shopper, receipt}: LockedReceipt,
   outcome: ReviewOutcome,
   status: ReceiptStatus,
   now: Date,
 ): Promise<void> {
-  const amount = formatCents(
-    outcome.credits.reduce((sum, {amountCents}) => sum + amountCents, 0),
-  );
+  const amount = formatCents(sumCredits(outcome));
   await createNotification(transaction, {
     userId: shopper.id,
     ...describeOutcome(outcome, status, amount),
     url: `cartpenny://receipts/${receipt.id}`,
     deliverAt: now,
   });
+  if (status === 'rejected') {
+ await mailRejectionJob.enqueue(transaction, {receiptId: receipt.id});
+}
   const lastCredit = outcome.credits.at(-1);
   if (lastCredit) {
     await createNotification(transaction, {
@@ -100,10 +111,12 @@ async function notifyShopper(
 
 /** Derives the receipt's status from its settled claims, writes the audit entry and notifies the shopper. */
 export async function recordOutcome(
-  locked: LockedReceipt,
+ {config, clock}: ServerContext,
+ locked: LockedReceipt,
   outcome: ReviewOutcome,
-  now: Date,
 ): Promise<void> {
+ const now = clock.now();
+ const {isPurchaseConfirmed} = outcome.purchase;
   const {transaction, receipt} = locked;
   const claims = await listClaims(transaction, receipt);
   const {status, rejectReason} = deriveResult(claims, outcome.rejectReason);
@@ -114,7 +127,21 @@ export async function recordOutcome(
     rejectReason,
     reviewerId: outcome.reviewerId,
     decidedAt: now,
+    isScreening: false,
+    ...(isPurchaseConfirmed && {isPurchaseConfirmed}),
   });
+  await saveFingerprints(config, transaction, [receipt.id]);
+  if (outcome.action !== 'receipt.reopen') {
+    await insertOutcome(transaction, {
+      receiptId: receipt.id,
+      isAutomatic: outcome.reviewerId === null,
+      reviewerId: outcome.reviewerId,
+      status,
+      creditedCents: sumCredits(outcome),
+      submittedAt: receipt.submittedAt,
+      decidedAt: now,
+    });
+  }
   await recordAuditEntry(transaction, {
     staffUserId: outcome.reviewerId,
     action: outcome.action,
@@ -124,6 +151,7 @@ export async function recordOutcome(
       status,
       previousPurchase: pickPurchaseValues(receipt),
       purchase,
+ isPurchaseConfirmed,
       credits: outcome.credits.map(({offerId, amountCents}) => ({
         offerId,
         amountCents,
@@ -135,4 +163,5 @@ export async function recordOutcome(
     createdAt: now,
   });
   await notifyShopper(locked, {...outcome, rejectReason}, status, now);
+ await enforceClaimBudgets(transaction, [receipt.id], now);
 }

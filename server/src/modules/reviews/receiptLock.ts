@@ -1,8 +1,8 @@
 import {ApiError, createNotFoundError} from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
 import {lockUser, type StoredUser} from '../auth';
-import type {StoredReceipt} from '../receipts';
-import {findReceiptOwner, lockReceipt} from './reviewRepository';
+import {lockReceipt, type StoredReceipt} from '../receipts';
+import {findReceiptOwner} from './reviewRepository';
 
 /** A transaction that holds the locks of a shopper and of one of their receipts. */
 export interface LockedReceipt {

@@ -1,6 +1,10 @@
 import type {JobHandler} from '../../jobs/job';
+import {screenReceiptJob} from '../receipts';
+import {listScreeningReceiptIds} from './automatic/approvalRepository';
+import {screenReceipt} from './automatic/screeningService';
 import {applyDecision} from './creditService';
 import {applyDecisionJob, enqueueDecision} from './decisionService';
+import {mailRejectionJob} from './rejectionMail';
 import {listOverdueDecisions} from './reviewRepository';
 
 export const reviewJobHandlers: JobHandler[] = [
@@ -15,4 +19,16 @@ export const reviewJobHandlers: JobHandler[] = [
       }
     },
   },
+  screenReceiptJob.createHandler((context, {receiptId}) => screenReceipt(context, receiptId)),
+  {
+    // The key keeps a receipt whose screening fails from adding a job every minute.
+    name: 'resume_screenings',
+    schedule: '* * * * *',
+    async run({database}) {
+      for (const receiptId of await listScreeningReceiptIds(database)) {
+        await screenReceiptJob.enqueue(database, {receiptId}, {key: receiptId});
+      }
+    },
+  },
+  mailRejectionJob.handler,
 ];

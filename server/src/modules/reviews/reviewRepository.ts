@@ -1,7 +1,7 @@
 import type {DecisionStatus} from '@cartpenny/domain';
 import type {Insertable, Selectable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
-import type {NewClaim, StoredReceipt} from '../receipts';
+import type {NewClaim} from '../receipts';
 
 type StoredDecision = Selectable<Tables['reviewDecisions']>;
 
@@ -22,18 +22,6 @@ export function findReceiptOwner(
     .executeTakeFirst();
 }
 
-export function lockReceipt(
-  transaction: Database,
-  receiptId: string,
-): Promise<StoredReceipt | undefined> {
-  return transaction
-    .selectFrom('receipts')
-    .selectAll()
-    .where('id', '=', receiptId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-}
-
 export async function insertDecision(
   transaction: Database,
   decision: Insertable<Tables['reviewDecisions']>,
@@ -50,6 +38,18 @@ export function findDecision(
     .selectAll()
     .where(({and}) => and({receiptId, id: decisionId}))
     .executeTakeFirst();
+}
+
+export async function hasDecision(
+  database: Database,
+  receiptId: string,
+): Promise<boolean> {
+  const decision = await database
+    .selectFrom('reviewDecisions')
+    .select('id')
+    .where('receiptId', '=', receiptId)
+    .executeTakeFirst();
+  return decision !== undefined;
 }
 
 export async function setDecisionStatus(
@@ -79,7 +79,7 @@ export function listOverdueDecisions(
 /** Inserts a claim, or replaces its result. */
 export async function saveClaim(
   transaction: Database,
-  claim: Required<NewClaim>,
+  claim: NewClaim,
 ): Promise<void> {
   await transaction
     .insertInto('receiptClaims')
@@ -87,18 +87,14 @@ export async function saveClaim(
     .onConflict(conflict =>
       conflict
         .columns(['receiptId', 'offerId'])
-        .doUpdateSet({result: claim.result, rejectReason: claim.rejectReason}),
+        .doUpdateSet(claim),
     )
     .execute();
 }
 
-export async function insertAlias(
+export async function insertOutcome(
   transaction: Database,
-  alias: Omit<Tables['offerReceiptIdentifiers'], 'kind' | 'offerVersion'>,
+  outcome: Insertable<Tables['reviewOutcomes']>,
 ): Promise<void> {
-  await transaction
-    .insertInto('offerReceiptIdentifiers')
-    .values({...alias, kind: 'alias'})
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
+  await transaction.insertInto('reviewOutcomes').values(outcome).execute();
 }

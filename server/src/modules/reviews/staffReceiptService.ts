@@ -1,56 +1,63 @@
 import {
   createNotFoundError,
   DAY_MS,
-  getInitialPurchase,
   getReceiptCorrection,
   RECEIPT_WINDOW_DAYS,
-  type Offer,
   type PurchaseValues,
   type ReceiptCorrection,
-  type ReviewOffer,
   type StaffReceipt,
 } from '@cartpenny/domain';
+import {difference} from 'es-toolkit';
+import type {Config} from '../../config';
 import type {Database} from '../../database/schema';
-import type {StoredUser} from '../auth';
-import {findOffers, listActivations} from '../offers';
+import {findShopperOffers, listShopperOffers} from '../offers';
 import {
+  findDuplicates,
   findExtractedRetailerId,
   listClaims,
   type StoredReceipt,
 } from '../receipts';
+import {isSuspended} from '../suspensions';
 import {
-  findReceiptWithImages,
-  listSuspectedDuplicates,
+  findReceiptsWithImages,
+  listScheduledOfferIds,
 } from './evidenceRepository';
-import {suggestMatches} from './matchService';
+import {suggestMatches, type MatchableReviewOffer} from './matchService';
 import {findReceiptOwner} from './reviewRepository';
 
 /** Covers every date to which a reviewer can correct the purchase, in any time zone. */
 const ACTIVATION_LOOKBACK_MS = (RECEIPT_WINDOW_DAYS + 2) * DAY_MS;
 
+type Correction = PurchaseValues & Partial<ReceiptCorrection>;
+
 /** Returns the claimed offers first. */
 async function listReviewOffers(
   database: Database,
-  shopper: Pick<StoredUser, 'id' | 'authSubject'>,
   receipt: StoredReceipt,
-): Promise<(Offer & ReviewOffer)[]> {
+): Promise<MatchableReviewOffer[]> {
   const claims = await listClaims(database, receipt);
-  const activations = await listActivations(
+  // Read before the counts: a decision that is applied in between is then counted twice, not omitted.
+  const scheduledOfferIds = await listScheduledOfferIds(database, receipt);
+  const activatedOffers = await listShopperOffers(
     database,
-    shopper,
+    receipt.userId,
     new Date(Date.parse(receipt.submittedAt) - ACTIVATION_LOOKBACK_MS),
   );
-  const activationsByOfferId = new Map(
-    activations.map(activation => [activation.offerId, activation]),
-  );
-  const offers = await findOffers(
-    database,
-    [...claims, ...activations].map(({offerId}) => offerId),
-  );
-  return offers
-    .map(offer => ({
+  const otherOfferIds = difference(
+ claims.map(({offerId}) => offerId), activatedOffers.map(({id}) => id));
+  const otherOffers =
+    otherOfferIds.length > 0
+      ? await findShopperOffers(database, receipt.userId, otherOfferIds)
+      : [];
+  return [...activatedOffers, ...otherOffers]
+    .map(({activation, ...offer}) => ({
       ...offer,
-      activation: activationsByOfferId.get(offer.id) ?? null,
+      activation: activation && {
+        ...activation,
+        redeemedCount:
+          activation.redeemedCount +
+          scheduledOfferIds.filter(id => id === offer.id).length,
+      },
       claim: claims.find(({offerId}) => offerId === offer.id) ?? null,
       isDeclined: receipt.declinedOfferIds.includes(offer.id),
     }))
@@ -63,84 +70,70 @@ async function listReviewOffers(
     );
 }
 
-type UnmatchedReceipt = Omit<StaffReceipt, 'offers'> & {
-  offers: (Offer & ReviewOffer)[];
-};
-
-async function findUnmatchedReceipt(
+/** Returns all that the review rules read. The evidence is that of `correction`, or else of the receipt's own values. */
+export async function findStaffReceipt(
+  config: Config,
   database: Database,
   receiptId: string,
-  correction?: PurchaseValues,
-): Promise<UnmatchedReceipt | undefined> {
-  const receipt = await findReceiptWithImages(database, receiptId);
+  correction?: Correction,
+): Promise<StaffReceipt | undefined> {
+  const duplicates = await findDuplicates(
+    config,
+    database,
+    receiptId,
+    correction,
+  );
+  const rows = await findReceiptsWithImages(database, [
+    receiptId,
+    ...duplicates.flatMap(duplicate => duplicate.receiptId ?? []),
+  ]);
+  const row = rows.find(({id}) => id === receiptId);
   const shopper = await findReceiptOwner(database, receiptId);
-  if (!receipt || !shopper) {
+  if (!row || !shopper) {
     return undefined;
   }
-  const extraction = receipt.extraction && {
-    ...receipt.extraction,
-    retailerId: await findExtractedRetailerId(database, receipt.extraction),
+  const receipt = {
+    ...row,
+    extraction: row.extraction && {
+      ...row.extraction,
+      retailerId: await findExtractedRetailerId(database, row.extraction),
+    },
+    shopper: {...shopper, isSuspended: await isSuspended(database, shopper)},
+    offers: await listReviewOffers(database, row),
   };
-  const values = correction ?? getInitialPurchase({...receipt, extraction});
-  const duplicates = await listSuspectedDuplicates(
-    database,
-    receipt,
-    extraction ? [values, extraction] : [values],
-  );
-  const offers = await listReviewOffers(database, shopper, receipt);
   return {
     ...receipt,
-    extraction,
-    shopper,
-    offers,
-    evidence: {matches: [], duplicates},
+    evidence: {
+      ...(await suggestMatches(
+        database,
+        receipt.offers,
+        getReceiptCorrection(receipt, {correction}),
+        receipt.timeZone,
+      )),
+      duplicates: duplicates.flatMap(duplicate =>
+        rows
+          .filter(({id}) => id === duplicate.receiptId)
+          .map(duplicateRow => ({...duplicate, ...duplicateRow})),
+      ),
+      deletedDuplicates: duplicates.filter(duplicate => !duplicate.receiptId),
+    },
   };
 }
 
-async function addMatches(
-  database: Database,
-  receipt: UnmatchedReceipt,
-  correction?: ReceiptCorrection,
-): Promise<StaffReceipt> {
-  const matches = await suggestMatches(
-    database,
-    receipt.offers,
-    getReceiptCorrection(receipt, {correction}),
-    receipt.timeZone,
-  );
-  return {...receipt, evidence: {...receipt.evidence, matches}};
-}
-
-/** Returns all that the approval rules read. Line matches are only suggestions, and the slowest part. */
-export async function getUnmatchedReceipt(
+export async function getStaffReceipt(
+  config: Config,
   database: Database,
   receiptId: string,
-  correction?: PurchaseValues,
-): Promise<UnmatchedReceipt> {
-  const receipt = await findUnmatchedReceipt(database, receiptId, correction);
+  correction?: Correction,
+): Promise<StaffReceipt> {
+  const receipt = await findStaffReceipt(
+    config,
+    database,
+    receiptId,
+    correction,
+  );
   if (!receipt) {
     throw createNotFoundError('receipt', receiptId);
   }
   return receipt;
-}
-
-/** The evidence is that of `correction`, or else of the receipt's own values. */
-export async function getStaffReceipt(
-  database: Database,
-  receiptId: string,
-  correction?: ReceiptCorrection,
-): Promise<StaffReceipt> {
-  return addMatches(
-    database,
-    await getUnmatchedReceipt(database, receiptId, correction),
-    correction,
-  );
-}
-
-export async function findStaffReceipt(
-  database: Database,
-  receiptId: string,
-): Promise<StaffReceipt | undefined> {
-  const receipt = await findUnmatchedReceipt(database, receiptId);
-  return receipt && addMatches(database, receipt);
 }

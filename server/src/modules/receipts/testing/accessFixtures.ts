@@ -1,8 +1,11 @@
 import type {AccessFixtures} from '../../../http/testing/accessFixture';
 import {submitTestReceipt} from './submitTestReceipt';
 
+const createReceiptInput: AccessFixtures[string] = async (server, owner) => ({
+  params: {receiptId: (await submitTestReceipt(server, owner)).id},
+});
+
 export const accessFixtures: AccessFixtures = {
-  getReceipt: async (server, owner) => ({
-    params: {receiptId: (await submitTestReceipt(server, owner)).id},
-  }),
+  getReceipt: createReceiptInput,
+  claimMissedOffers: createReceiptInput,
 };

@@ -43,14 +43,15 @@ export function createOfferLine(offer: Offer): ReceiptLine {
 
 /** Records the OCR result of `imageKeys`, or a failure for null, as the worker would. */
 export async function finishTestExtraction(
-  {context: {database, clock}}: DevServer,
+  {context}: DevServer,
   user: {id: string},
   imageKeys: string[],
   extraction: Partial<ReceiptExtraction> | null,
 ): Promise<void> {
+  const {database, clock} = context;
   const input = {userId: user.id, imageKeys};
   await finishExtraction(
-    database,
+    context,
     (await findExtraction(database, input)) ??
       (await insertExtraction(database, input, clock.now())),
     extraction && {

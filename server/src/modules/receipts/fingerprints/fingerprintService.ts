@@ -1,0 +1,68 @@
+import {isCreditedStatus, type PurchaseValues} from '@cartpenny/domain';
+import type {Config} from '../../../config';
+import type {Database} from '../../../database/schema';
+import {createFingerprint} from './createFingerprint';
+import {
+  listFingerprintMatches,
+  listFingerprintSources,
+  takeUnfingerprintedReceiptIds,
+  upsertFingerprints,
+  type FingerprintMatch,
+} from './fingerprintRepository';
+
+const BACKFILL_BATCH_SIZE = 500;
+
+/** Stores the fingerprints of the receipts' current values. Call it in every transaction that changes them. */
+export async function saveFingerprints(
+  {HMAC_SECRET}: Config,
+  transaction: Database,
+  receiptIds: string[],
+): Promise<void> {
+  const sources = await listFingerprintSources(transaction, receiptIds);
+  await upsertFingerprints(
+    transaction,
+    sources.map(source => ({
+      ...createFingerprint(HMAC_SECRET, source, 'storage'),
+      receiptId: source.id,
+      isCredited: isCreditedStatus(source.status),
+    })),
+  );
+}
+
+/** Lists the suspected duplicates of a receipt, with `correction` in place of its entered values. */
+export async function findDuplicates(
+  {HMAC_SECRET}: Config,
+  database: Database,
+  receiptId: string,
+  correction?: PurchaseValues,
+): Promise<FingerprintMatch[]> {
+  const [source] = await listFingerprintSources(database, [receiptId]);
+  return source
+    ? listFingerprintMatches(
+        database,
+        source,
+        createFingerprint(HMAC_SECRET, {...source, ...correction}, 'lookup'),
+      )
+    : [];
+}
+
+/** Fingerprints the receipts stored before 2.0.0. It must end before a request can delete one or submit its copy. */
+export async function backfillFingerprints({
+  config,
+  database,
+}: {
+  config: Config;
+  database: Database;
+}): Promise<void> {
+  let batchSize: number;
+  do {
+    batchSize = await database.transaction().execute(async transaction => {
+      const receiptIds = await takeUnfingerprintedReceiptIds(
+        transaction,
+        BACKFILL_BATCH_SIZE,
+      );
+      await saveFingerprints(config, transaction, receiptIds);
+      return receiptIds.length;
+    });
+  } while (batchSize > 0);
+}
