@@ -9,10 +9,14 @@ import {useAppStore, useServices} from '../context/RuntimeContext';
 import type {SyncControl} from '../hooks/useSyncTasks';
 import {useRecordRefresh} from './useRecordRefresh';
 
+const SCREENING_POLL_INTERVAL_MS = SECOND_MS;
 const EXTRACTION_POLL_INTERVAL_MS = 2 * SECOND_MS;
 const DECISION_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 function getPollIntervalMs(receipt: Receipt | undefined): number | false {
+  if (receipt?.isScreening) {
+ return SCREENING_POLL_INTERVAL_MS;
+}
   if (receipt?.isExtracting) {
     return EXTRACTION_POLL_INTERVAL_MS;
   }

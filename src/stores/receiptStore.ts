@@ -35,6 +35,7 @@ interface ReceiptState extends ReceiptHistory {
   enterValues(receiptId: string, values: EnteredValues): Promise<void>;
   /** Resolves once the draft is queued, without waiting for the network. */
   submitDraft(receiptId: string, values: ReceiptFormOutput): Promise<void>;
+  claimMissedOffers(receiptId: string): Promise<void>;
 }
 export type ReceiptStore = StoreApi<ReceiptState>;
 
@@ -73,6 +74,8 @@ export function createReceiptStore({
       );
       void requestNotificationPermission({services, settings});
     },
+
+ claimMissedOffers: receiptId => queue.claimMissedOffers(receiptId),
   }));
 
   sync.registerTask({

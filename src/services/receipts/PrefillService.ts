@@ -61,6 +61,7 @@ export class PrefillService {
         body: {
           imageKeys,
           retailerId: enteredValues.retailerId,
+          timeZone: this.services.device.locale.getTimeZone(),
           timeoutSeconds: POLL_TIMEOUT_SECONDS,
         },
       });

@@ -16,6 +16,8 @@ export interface AddPhotoOptions {
   replacedPath?: string;
   /** The values of a new draft. */
   initialValues?: EnteredValues;
+  /** The rejected receipt that a new draft replaces. */
+ retakenReceiptId?: string;
 }
 
 function assertNotSent(receipt: UnsentReceipt | undefined): undefined {
@@ -131,13 +133,14 @@ export class ReceiptDraftService {
   private async addPhoto(
     receiptId: string,
     image: TemporaryImage,
-    {replacedPath, initialValues = {}}: AddPhotoOptions,
+    {replacedPath, initialValues = {}, retakenReceiptId}: AddPhotoOptions,
   ): Promise<void> {
     const {device, media} = this.services;
     const path = await media.savePhoto(image);
     const emptyDraft: UnsentReceipt = {
       id: receiptId,
       createdAt: device.clock.now().toISOString(),
+      retakenReceiptId,
       photos: [],
       enteredValues: initialValues,
       selectionByOfferId: {},

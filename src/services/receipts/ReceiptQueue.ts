@@ -51,6 +51,14 @@ export class ReceiptQueue {
     }
   }
 
+  /** Claims a sent receipt's missed offers, whose activations must be queued or confirmed. */
+  async claimMissedOffers(receiptId: string): Promise<void> {
+    await this.flushActivations();
+    await this.recordReceipt(
+      await this.services.api.receipts.claimMissedOffers({params: {receiptId}}),
+    );
+  }
+
   private async uploadPhotos(receiptId: string): Promise<void> {
     for (;;) {
       const path = this.repository

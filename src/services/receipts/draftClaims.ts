@@ -4,9 +4,11 @@ import {
   formatTypedDate,
   type ClaimedPurchase,
   type ClaimRefusal,
+  type MissedOffer,
   type Offer,
   type ReceiptFormOutput,
 } from '@cartpenny/domain';
+import {difference} from 'es-toolkit/array/difference';
 import type {LocalActivation} from '../offers/ActivationService';
 import type {
   EnteredValues,
@@ -25,6 +27,8 @@ export interface DraftClaim {
   refusal: ClaimRefusal | null;
   /** The units that OCR found. */
   matchedQuantity: number;
+  /** The other offers that fit the same item, of which it earns one. */
+  tiedOfferIds: string[];
   isSelected: boolean;
 }
 
@@ -52,7 +56,7 @@ export function getMatchInput(
   return [enteredValues.retailerId, ...confirmedOfferIds.sort()].join();
 }
 
-/** Returns true if the draft shows the OCR matches of every activated offer. */
+/** Returns true if the draft shows the OCR matches of every activated offer, from a complete reading. */
 export function hasCurrentMatches(
   draft: UnsentReceipt,
   offers: ActivatedOffers,
@@ -60,6 +64,7 @@ export function hasCurrentMatches(
   return (
     draft.prefill?.status === 'completed' &&
     draft.prefill.lineCount > 0 &&
+ !draft.prefill.photoProblem &&
     draft.prefill.matchInput === getMatchInput(draft, offers) &&
     !Object.values(offers.activationsByOfferId).some(({isWaiting}) => isWaiting)
   );
@@ -71,6 +76,7 @@ export function listDraftClaims(
   {offersById, activationsByOfferId}: ActivatedOffers,
   purchase: ClaimedPurchase,
 ): DraftClaim[] {
+ const matchedOfferIds = prefill?.matches.map(({offerId}) => offerId) ?? [];
   return Object.values(activationsByOfferId)
     .flatMap(activation => {
       const offer = offersById[activation.offerId];
@@ -78,9 +84,17 @@ export function listDraftClaims(
         return [];
       }
       const refusal = findClaimRefusal(offer, activation, purchase);
-      const matchedQuantity =
-        prefill?.matches.find(({offerId}) => offerId === offer.id)?.quantity ??
-        0;
+      const ownMatch = prefill?.matches.find(({offerId}) => offerId === offer.id);
+      const match = ownMatch ?? prefill?.matches.find(other => other.tiedOfferIds?.includes(offer.id));
+      const matchedQuantity = match?.quantity ?? 0;
+      // A tied offer with a match of its own has units of its own.
+      const tiedOfferIds = match
+        ? [match.offerId, ...difference(match.tiedOfferIds ?? [], matchedOfferIds)].filter(id => id !== offer.id)
+        : [];
+      const isSuggested =
+        ownMatch !== undefined &&
+        matchedQuantity >= offer.minQuantity &&
+        !tiedOfferIds.some(id => selectionByOfferId[id]);
       const selection = selectionByOfferId[offer.id];
       const isExpected =
         selection ||
@@ -93,8 +107,9 @@ export function listDraftClaims(
             amountCents: activation.amountCents,
             refusal,
             matchedQuantity,
+ tiedOfferIds,
             isSelected:
-              !refusal && (selection ?? matchedQuantity >= offer.minQuantity),
+              !refusal && (selection ?? isSuggested),
           };
     })
     .sort(
@@ -103,6 +118,16 @@ export function listDraftClaims(
         Number(left.refusal !== null) - Number(right.refusal !== null) ||
         left.offer.title.localeCompare(right.offer.title),
     );
+}
+
+/** Lists the offers that are on the draft's receipt and not activated. */
+export function listUnactivatedOffers(
+  {prefill}: UnsentReceipt,
+  {activationsByOfferId}: ActivatedOffers,
+): MissedOffer[] {
+  return (prefill?.missedOffers ?? []).filter(
+    ({offerId, isActivated}) => !isActivated && !activationsByOfferId[offerId],
+  );
 }
 
 export function buildSubmission(
@@ -116,6 +141,7 @@ export function buildSubmission(
   const claims = listDraftClaims(draft, offers, purchase);
   return {
     ...purchase,
+ retakenReceiptId: draft.retakenReceiptId,
     offerIds: claims.flatMap(({offer, isSelected}) =>
       isSelected ? offer.id : [],
     ),

@@ -23,6 +23,8 @@ export type QueuedSubmission = Omit<ReceiptSubmission, 'id' | 'imageKeys'>;
 export interface UnsentReceipt {
   id: string;
   createdAt: string;
+  /** The rejected receipt that this one replaces. */
+  retakenReceiptId?: string;
   photos: ReceiptPhoto[];
   enteredValues: EnteredValues;
   /** The shopper's selections, which override the OCR matches. */

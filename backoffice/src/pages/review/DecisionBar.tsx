@@ -1,13 +1,15 @@
 import {formatCents, type ApprovalRefusal} from '@cartpenny/domain';
 import {Stack, Typography} from '@mui/material';
 import type {ReactElement} from 'react';
-import {REFUSAL_MESSAGES} from './refusalMessages';
+import {REFUSAL_MESSAGES} from './errorMessages';
 import ShortcutButton from './shortcuts/ShortcutButton';
 
 interface DecisionBarProps {
   approvedCents: number;
   refusal: ApprovalRefusal | null;
   isPending: boolean;
+  /** False just after the receipt appears, when a repeated key press would approve it unseen. */
+  isViewed: boolean;
   onApprove(): void;
   onReject(): void;
   onSkip(): void;
@@ -17,6 +19,7 @@ export default function DecisionBar({
   approvedCents,
   refusal,
   isPending,
+ isViewed,
   onApprove,
   onReject,
   onSkip,
@@ -35,7 +38,7 @@ export default function DecisionBar({
         shortcut="A"
         variant="contained"
         size="large"
-        disabled={isPending || refusal !== null}
+        disabled={isPending || !isViewed || refusal !== null}
         onClick={onApprove}>
         {approvedCents > 0
           ? `Approve ${formatCents(approvedCents)}`

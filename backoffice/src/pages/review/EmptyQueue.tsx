@@ -22,7 +22,7 @@ export default function EmptyQueue({queue}: {queue: QueueState}): ReactElement {
       <EmptyState
         Icon={DoneIcon}
         title="Nothing for you right now"
-        message="The remaining receipts are with other reviewers, skipped by you, or your own."
+        message={`The remaining receipts are ${queue.flagFilter ? 'hidden by the filter, ' : ''}with other reviewers, skipped by you, or your own.`}
       />
       {queue.skippedReceiptIds.length > 0 && (
         <Button

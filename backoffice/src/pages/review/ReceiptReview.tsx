@@ -10,13 +10,17 @@ import {Alert, Box, Card, Divider, Stack} from '@mui/material';
 import {useRef, useState, type KeyboardEvent, type ReactElement} from 'react';
 import DecisionBar from './DecisionBar';
 import FlagList from './FlagList';
+import AdjustmentList from './lines/AdjustmentList';
 import LineList from './lines/LineList';
 import OfferList from './offers/OfferList';
 import PhotoPanel from './photos/PhotoPanel';
+import PurchaseConfirmation from './PurchaseConfirmation';
 import PurchaseFields from './PurchaseFields';
+import QueueReasonNote from './QueueReasonNote';
 import RejectDialog from './RejectDialog';
 import {useCorrectedEvidence} from './reviewQueries';
 import ShortcutLegend from './shortcuts/ShortcutLegend';
+import {MIN_VIEW_DURATION_MS, useHasElapsed} from './useHasElapsed';
 
 const gridStyle = {
   display: 'grid',
@@ -64,6 +68,10 @@ export default function ReceiptReview({
   const [selectedLineIndex, setSelectedLineIndex] = useState<number | null>(
     null,
   );
+  const [adjustmentIndex, setAdjustmentIndex] = useState<number | null>(null);
+  const adjustments = receipt.extraction?.adjustments ?? [];
+  const selectedRow = decision.lines[selectedLineIndex ?? -1] ?? adjustments[adjustmentIndex ?? -1];
+  const isViewed = useHasElapsed(MIN_VIEW_DURATION_MS) || Object.keys(edits).length > 0;
   const [isRejecting, setIsRejecting] = useState(false);
   const correctReceipt = (changes: Partial<ReceiptCorrection>): void =>
     onEdit({correction: {...edits.correction, ...changes}});
@@ -79,7 +87,7 @@ export default function ReceiptReview({
         onSubmit={event => event.preventDefault()}>
         <PhotoPanel
           receipt={receipt}
-          highlight={decision.lines[selectedLineIndex ?? -1]?.region ?? null}
+          highlight={selectedRow?.region ?? null}
         />
         <Card sx={columnStyle}>
           <Box sx={{px: 1.5, py: 2}}>
@@ -100,8 +108,9 @@ export default function ReceiptReview({
             onRemove={index => {
               onEdit(removeReviewLine(receipt, edits, index));
               setSelectedLineIndex(null);
-            }}
-          />
+            }}>
+<AdjustmentList adjustments={adjustments} selectedIndex={selectedLineIndex === null ? adjustmentIndex : null} onSelect={index => {setAdjustmentIndex(index); setSelectedLineIndex(null);}} />
+</LineList>
         </Card>
         <Card sx={columnStyle}>
           <Stack spacing={1.5} sx={{flex: 1, overflowY: 'auto', p: 1.5}}>
@@ -117,6 +126,8 @@ export default function ReceiptReview({
                 onEdit({acknowledgedFlagIds})
               }
             />
+<PurchaseConfirmation receipt={receipt} isConfirmed={decision.isPurchaseConfirmed} onChange={isPurchaseConfirmed => correctReceipt({isPurchaseConfirmed})} />
+<QueueReasonNote receipt={receipt} />
             <OfferList
               receipt={receipt}
               draft={draft}

@@ -5,13 +5,11 @@ import {
   getInitialPurchase,
 } from '@cartpenny/domain';
 import {Card, Stack, Typography} from '@mui/material';
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {api} from '../../api';
 import QueryView from '../../components/QueryView';
 import ClaimList from './ClaimList';
 import ImageViewer from './photos/ImageViewer';
-import {REVIEW_QUERY_KEY, useRetailers} from './reviewQueries';
+import {useReceiptQuery, useRetailers} from './reviewQueries';
 import StatusLabel from './StatusLabel';
 
 interface ReceiptSummaryProps {
@@ -26,10 +24,7 @@ export default function ReceiptSummary({
   ticketId,
 }: ReceiptSummaryProps): ReactElement {
   const retailers = useRetailers();
-  const query = useQuery({
-    queryKey: [...REVIEW_QUERY_KEY, 'receipt', receiptId],
-    queryFn: () => api.reviews.getReceipt({params: {receiptId}}),
-  });
+  const query = useReceiptQuery(receiptId);
   return (
     <QueryView query={query}>
       {receipt => {

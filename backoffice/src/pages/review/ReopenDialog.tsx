@@ -1,9 +1,9 @@
 import {
-  createDuplicateFlag,
   formatCents,
   getInitialPurchase,
   isCreditedStatus,
-  type PurchaseValues,
+  listReopeningFlags,
+  type PurchaseCorrection,
   type ReviewOffer,
   type StaffReceipt,
 } from '@cartpenny/domain';
@@ -12,13 +12,14 @@ import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {api} from '../../api';
 import FormDialog from '../../components/FormDialog';
+import {describeError} from '../../describeError';
 import {queryClient} from '../../queryClient';
 import {showToast} from '../../toast';
 import FlagList from './FlagList';
 import UnitCountField from './offers/UnitCountField';
 import PhotoPanel from './photos/PhotoPanel';
+import PurchaseConfirmation from './PurchaseConfirmation';
 import PurchaseFields from './PurchaseFields';
-import {describeReviewError} from './refusalMessages';
 import {REVIEW_QUERY_KEY, useCorrectedEvidence} from './reviewQueries';
 
 const gridStyle = {
@@ -41,7 +42,7 @@ export default function ReopenDialog({
   ticketId,
   onClose,
 }: ReopenDialogProps): ReactElement {
-  const [correction, setCorrection] = useState<Partial<PurchaseValues>>();
+  const [correction, setCorrection] = useState<Partial<PurchaseCorrection>>();
   const [countedQuantity, setCountedQuantity] = useState(offer.minQuantity);
   const [acknowledgedFlagIds, setAcknowledgedFlagIds] = useState<string[]>([]);
   const {evidence} = useCorrectedEvidence(receipt, correction);
@@ -95,24 +96,25 @@ export default function ReopenDialog({
               onChange={changes => setCorrection({...correction, ...changes})}
             />
           )}
-          {offer.minQuantity > 1 && (
+          {(offer.minQuantity > 1 || isCreditedStatus(receipt.status)) && (
             <UnitCountField
               unitCount={countedQuantity}
               onChange={setCountedQuantity}
             />
           )}
           <FlagList
-            flags={evidence.duplicates.map(createDuplicateFlag)}
+            flags={listReopeningFlags({...receipt, evidence}, {...purchase, offerId: offer.id, countedQuantity})}
             acknowledgedFlagIds={acknowledgedFlagIds}
             isInDialog
             onAcknowledge={setAcknowledgedFlagIds}
           />
+<PurchaseConfirmation receipt={receipt} isConfirmed={correction?.isPurchaseConfirmed} onChange={isPurchaseConfirmed => setCorrection({...correction, isPurchaseConfirmed})} />
           <Typography variant="body2" color="textSecondary">
             The shopper is credited and notified at once. This can't be undone.
           </Typography>
           {mutation.error && (
             <Alert severity="error">
-              {describeReviewError(mutation.error)}
+              {describeError(mutation.error)}
             </Alert>
           )}
         </Stack>

@@ -1,82 +1,59 @@
-import {
-  formatCount,
-  formatElapsedTime,
-  type ReviewEdits,
-} from '@cartpenny/domain';
-import {Alert, Box, Stack, Typography} from '@mui/material';
-import {useState, type ReactElement} from 'react';
-import PageHeader from '../../components/PageHeader';
-import QueryView from '../../components/QueryView';
-import {describeError} from '../../describeError';
-import EmptyQueue from './EmptyQueue';
-import ReceiptReview from './ReceiptReview';
-import UndoNotice from './UndoNotice';
-import {useDecisions} from './useDecisions';
-import {skipReceipt, useReviewQueue, type QueueState} from './useReviewQueue';
+import {hasStaffRole} from '@cartpenny/domain';
+import {Chip, Stack, Tab, Tabs} from '@mui/material';
+import type {ReactElement} from 'react';
+import {Link, Navigate, Route, Routes, useParams} from 'react-router';
+import {useCurrentUser} from '../../currentUser';
+import ApprovalSettingsPage from './automatic/ApprovalSettingsPage';
+import SamplesPage from './automatic/SamplesPage';
+import QueuePage from './QueuePage';
+import DecidedReceiptsPage from './reports/DecidedReceiptsPage';
+import StatisticsPage from './reports/StatisticsPage';
+import {useSamplesQuery} from './reviewQueries';
 
-function describeQueue({waitingCount, oldestAgeMs}: QueueState): string {
-  const depth = `${formatCount(waitingCount, 'receipt')} waiting`;
-  return oldestAgeMs === null
-    ? depth
-    : `${depth} · oldest sent ${formatElapsedTime(oldestAgeMs)} ago`;
-}
+const TABS = [
+  {path: '', label: 'Queue', role: 'reviewer', Page: QueuePage},
+  {path: 'samples', label: 'Samples', role: 'reviewer', Page: SamplesPage},
+  {path: 'decided', label: 'Decided', role: 'reviewer', Page: DecidedReceiptsPage},
+  {path: 'statistics', label: 'Statistics', role: 'reviewer', Page: StatisticsPage},
+  {path: 'settings', label: 'Automatic approval', role: 'admin', Page: ApprovalSettingsPage},
+] as const;
 
 export default function ReviewPage(): ReactElement {
-  const {query, isIdle} = useReviewQueue();
-  const {undoableDecision, isPending, decideReceipt, undoDecision} =
-    useDecisions();
-  // Edits outlive a receipt's screen, so that an undo or a skip loses none.
-  const [editsById, setEditsById] = useState<Record<string, ReviewEdits>>({});
-  const receipt = query.data?.receipts[0];
-  const edits = (receipt && editsById[receipt.id]) ?? {};
-
+  const {staffRoles} = useCurrentUser();
+  const [currentPath] = (useParams()['*'] ?? '').split('/');
+  const sampleCount = useSamplesQuery().data?.uncheckedCount ?? 0;
+  const tabs = TABS.filter(({role}) => hasStaffRole(staffRoles, role));
+  if (!tabs.some(({path}) => path === currentPath)) {
+    return <Navigate to="/receipts" replace />;
+  }
   return (
-    <Stack sx={{height: '100%', minHeight: 560, minWidth: 1080}}>
-      <PageHeader title="Receipt queue">
-        <Box role="status">
-          {undoableDecision && (
-            <UndoNotice
-              sentDecision={undoableDecision}
-              isDisabled={isPending}
-              onUndo={() => undoDecision(undoableDecision)}
-            />
-          )}
-        </Box>
-        <Typography color="textSecondary">
-          {isIdle
-            ? 'Paused while you are away'
-            : query.data && describeQueue(query.data)}
-        </Typography>
-      </PageHeader>
-      {query.isRefetchError && (
-        <Alert severity="error" sx={{mb: 1}}>
-          {describeError(query.error)}
-        </Alert>
-      )}
-      <QueryView query={query}>
-        {queue =>
-          receipt ? (
-            <ReceiptReview
-              key={receipt.id}
-              receipt={receipt}
-              edits={edits}
-              isPending={isPending}
-              onEdit={changes =>
-                setEditsById({
-                  ...editsById,
-                  [receipt.id]: {...edits, ...changes},
-                })
-              }
-              onDecide={rejectReason =>
-                decideReceipt({receipt, edits, rejectReason})
-              }
-              onSkip={() => skipReceipt(receipt.id)}
-            />
-          ) : (
-            <EmptyQueue queue={queue} />
-          )
-        }
-      </QueryView>
+    <Stack sx={{height: '100%'}}>
+      <Tabs
+        aria-label="Receipts"
+        value={currentPath}
+        sx={{flexShrink: 0, minHeight: 40, mt: -1.5, mb: 1.5, borderBottom: 1, borderColor: 'divider'}}>
+        {tabs.map(({path, label}) => (
+          <Tab
+            key={path}
+            component={Link}
+            to={`/receipts/${path}`}
+            value={path}
+            label={label}
+            iconPosition="end"
+            icon={
+              path === 'samples' && sampleCount > 0 ? (
+                <Chip component="span" size="small" color="warning" label={sampleCount} />
+              ) : undefined
+            }
+            sx={{minHeight: 40, py: 0, textTransform: 'none'}}
+          />
+        ))}
+      </Tabs>
+      <Routes>
+        {tabs.map(({path, Page}) => (
+          <Route key={path} path={path && `${path}/*`} element={<Page />} />
+        ))}
+      </Routes>
     </Stack>
   );
 }

@@ -4,6 +4,7 @@ import ApprovedIcon from '@mui/icons-material/CheckCircle';
 import SpendingIcon from '@mui/icons-material/ReceiptLong';
 import PartialIcon from '@mui/icons-material/Rule';
 import WaitingIcon from '@mui/icons-material/Schedule';
+import ReversedIcon from '@mui/icons-material/Undo';
 import {Stack} from '@mui/material';
 import type {ReactElement} from 'react';
 
@@ -24,12 +25,17 @@ const STYLE_BY_STATUS = {
   },
   pending: {label: 'Waiting', Icon: WaitingIcon, color: 'text.secondary'},
   credited: {label: 'Credited', Icon: ApprovedIcon, color: 'success.main'},
+  reversed: {label: 'Reversed', Icon: ReversedIcon, color: 'error.main'},
 };
+
+export function getStatusText(status: ReceiptStatus): string {
+ return STYLE_BY_STATUS[status].label;
+}
 
 export default function StatusLabel({
   status,
 }: {
-  status: ReceiptStatus | ReceiptClaim['result'];
+  status: ReceiptStatus | ReceiptClaim['result'] | 'reversed';
 }): ReactElement {
   const {label, Icon, color} = STYLE_BY_STATUS[status];
   return (

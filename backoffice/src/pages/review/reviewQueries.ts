@@ -1,10 +1,12 @@
 import {
   getReceiptCorrection,
   MINUTE_MS,
+ SECOND_MS,
   type ReceiptCorrection,
   type Retailer,
   type ReviewEdits,
   type ReviewEvidence,
+  type SamplePage,
   type StaffReceipt,
 } from '@cartpenny/domain';
 import {
@@ -12,11 +14,35 @@ import {
   queryOptions,
   useQuery,
   type UseQueryOptions,
+ type UseQueryResult,
 } from '@tanstack/react-query';
 import {api} from '../../api';
 
 /** The prefix of every query that a decision or a credit can outdate. */
 export const REVIEW_QUERY_KEY = ['review'];
+
+/** Other staff and the server decide receipts too. */
+const REFETCH_INTERVAL_MS = 10 * SECOND_MS;
+
+export function getReceiptPath(receiptId: string): string {
+  return `/receipts/decided/${receiptId}`;
+}
+
+export function useReceiptQuery(receiptId: string): UseQueryResult<StaffReceipt> {
+  return useQuery({
+    queryKey: [...REVIEW_QUERY_KEY, 'receipt', receiptId],
+    queryFn: () => api.reviews.getReceipt({params: {receiptId}}),
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
+}
+
+export function useSamplesQuery(): UseQueryResult<SamplePage> {
+  return useQuery({
+    queryKey: [...REVIEW_QUERY_KEY, 'samples'],
+    queryFn: () => api.reviews.listSamples(),
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
+}
 
 export function useRetailers(): Retailer[] {
   const {data} = useQuery({

@@ -8,11 +8,12 @@ import {
   type StaffReceipt,
 } from '@cartpenny/domain';
 import {useMutation} from '@tanstack/react-query';
+import {without} from 'es-toolkit';
 import {useRef, useState} from 'react';
 import {api} from '../../api';
+import {describeError} from '../../describeError';
 import {queryClient} from '../../queryClient';
 import {showToast} from '../../toast';
-import {describeReviewError} from './refusalMessages';
 import {createEvidenceQuery, REVIEW_QUERY_KEY} from './reviewQueries';
 import {removeReceipt, restoreReceipt} from './useReviewQueue';
 
@@ -32,9 +33,12 @@ interface DecisionInput {
 interface Decisions {
   /** The latest decision whose undo window is open. */
   undoableDecision: SentDecision | undefined;
+  /** The approvals whose outcome the reviewer does not know yet. */
+  unconfirmedApprovals: SentDecision[];
   isPending: boolean;
   decideReceipt(input: DecisionInput): void;
   undoDecision(sentDecision: SentDecision): void;
+  dismissApproval(sentDecision: SentDecision): void;
 }
 
 /** Waits for the evidence of a correction, because a reviewer can type a value and decide before it arrives. */
@@ -55,7 +59,7 @@ async function createDecision({
 }
 
 async function handleError(error: Error): Promise<void> {
-  showToast(describeReviewError(error), 'error');
+  showToast(describeError(error), 'error');
   if (isPermanentRefusal(error)) {
     await queryClient.invalidateQueries({queryKey: REVIEW_QUERY_KEY});
   }
@@ -66,11 +70,13 @@ export function useDecisions(): Decisions {
   const [undoableDecisions, setUndoableDecisions] = useState<SentDecision[]>(
     [],
   );
+  const [unconfirmedApprovals, setUnconfirmedApprovals] = useState<SentDecision[]>([]);
+ const dismissApproval = (sentDecision: SentDecision): void => setUnconfirmedApprovals(approvals => without(approvals, sentDecision));
   // A retry after a lost reply reuses its id, so the server answers it as a success.
   const unconfirmedIdsByContent = useRef(new Map<string, string>()).current;
   const closeUndoWindow = (sentDecision: SentDecision): void =>
     setUndoableDecisions(decisions =>
-      decisions.filter(other => other !== sentDecision),
+      without(decisions, sentDecision),
     );
 
   const decisionMutation = useMutation({
@@ -90,6 +96,9 @@ export function useDecisions(): Decisions {
     },
     onSuccess(sentDecision) {
       setUndoableDecisions(decisions => [...decisions, sentDecision]);
+      if (sentDecision.decision.approvedOffers.length > 0) {
+ setUnconfirmedApprovals(approvals => [...approvals, sentDecision]);
+}
       setTimeout(() => closeUndoWindow(sentDecision), REVIEW_UNDO_WINDOW_MS);
       return removeReceipt(sentDecision.receipt.id);
     },
@@ -103,6 +112,7 @@ export function useDecisions(): Decisions {
         params: {receiptId: receipt.id, decisionId},
       });
       closeUndoWindow(sentDecision);
+      dismissApproval(sentDecision);
       await restoreReceipt(receipt);
     },
     onError: handleError,
@@ -110,6 +120,8 @@ export function useDecisions(): Decisions {
 
   return {
     undoableDecision: undoableDecisions.at(-1),
+    unconfirmedApprovals,
+ dismissApproval,
     isPending: decisionMutation.isPending || undoMutation.isPending,
     decideReceipt: decisionMutation.mutate,
     undoDecision: undoMutation.mutate,

@@ -3,6 +3,7 @@ import {
   MINUTE_MS,
   REVIEW_LEASE_COUNT,
   SECOND_MS,
+  type FlagFilter,
   type ReviewQueue,
   type StaffReceipt,
 } from '@cartpenny/domain';
@@ -17,13 +18,14 @@ import {useIsIdle} from './useIsIdle';
 
 const queryKey = [...REVIEW_QUERY_KEY, 'queue'];
 const RENEWAL_INTERVAL_MS = 10 * SECOND_MS;
-/** Applies while the queue is empty or OCR is running. */
+/** Applies while the queue is empty or the server is still reading or screening the receipt. */
 const SHORT_RENEWAL_INTERVAL_MS = 2 * SECOND_MS;
 /** An unattended page stops renewing, so that its receipts return to the queue. */
 const IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
 
 export interface QueueState extends ReviewQueue {
   skippedReceiptIds: string[];
+  flagFilter: FlagFilter | undefined;
   /** True from a local change until the server's reply. */
   isProvisional: boolean;
 }
@@ -41,11 +43,11 @@ function sendInOrder<Result>(
 
 async function renewLeases(signal: AbortSignal): Promise<QueueState> {
   signal.throwIfAborted();
-  const {receipts = [], skippedReceiptIds = []} =
+  const {receipts = [], skippedReceiptIds = [], flagFilter} =
     queryClient.getQueryData<QueueState>(queryKey) ?? {};
   const receiptIds = receipts.map(({id}) => id);
   const queue = await api.reviews.leaseReceipts({
-    body: {receiptIds, skippedReceiptIds},
+    body: {receiptIds, skippedReceiptIds, flagFilter},
   });
   const isReplaced = receiptIds[0] && receiptIds[0] !== queue.receipts[0]?.id;
   if (isReplaced && !signal.aborted && !queryClient.isMutating()) {
@@ -54,7 +56,7 @@ async function renewLeases(signal: AbortSignal): Promise<QueueState> {
       'error',
     );
   }
-  return {...queue, skippedReceiptIds, isProvisional: false};
+  return {...queue, skippedReceiptIds, flagFilter, isProvisional: false};
 }
 
 /** Shows a change at once, then lets the server fill the queue again. */
@@ -99,6 +101,10 @@ export function restoreSkippedReceipts(): Promise<void> {
   return updateQueue(() => ({skippedReceiptIds: []}));
 }
 
+export function filterQueue(flagFilter: FlagFilter | undefined): Promise<void> {
+ return updateQueue(() => ({receipts: [], flagFilter}));
+}
+
 /** A failure is ignored, because the leases then expire. */
 function releaseReceipts(): void {
   if (useSessionStore.getState().token) {
@@ -117,10 +123,10 @@ export function useReviewQueue(): {
     queryFn: ({signal}) => sendInOrder(() => renewLeases(signal)),
     enabled: !isIdle,
     gcTime: 0,
-    refetchInterval: ({state}) =>
-      state.data?.receipts[0]?.isExtracting === false
-        ? RENEWAL_INTERVAL_MS
-        : SHORT_RENEWAL_INTERVAL_MS,
+    refetchInterval({state}) {
+ const receipt = state.data?.receipts[0];
+ return !receipt || receipt.isExtracting || receipt.isScreening ? SHORT_RENEWAL_INTERVAL_MS : RENEWAL_INTERVAL_MS;
+},
   });
   const imageKeys = query.data?.receipts
     .flatMap(receipt => [receipt, ...receipt.evidence.duplicates.slice(0, 1)])

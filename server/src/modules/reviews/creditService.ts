@@ -124,6 +124,10 @@ export async function settleReceipt(
   const credits = rejectReason
     ? []
     : await creditApprovedOffers(context, locked, decision, author !== null);
+  if (!author && credits.length < decision.approvedOffers.length) {
+    // Another account of the mailbox has just reached a limit. The job's retry sees that and queues the receipt.
+    throw new Error(`the ledger refused an automatic credit on receipt ${receipt.id}`);
+  }
   // A decision made before OCR ended has no lines, and must not erase those that OCR added since.
   if (lines.length > 0 || decision.hasReviewedLines) {
     await updateReceipt(transaction, receipt.id, {

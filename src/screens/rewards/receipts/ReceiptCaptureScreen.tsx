@@ -40,6 +40,7 @@ export default function ReceiptCaptureScreen({
         key={receiptId}
         receiptId={receiptId}
         retailerId={params?.retailerId}
+        retakenReceiptId={params?.retakenReceiptId}
         onSubmitted={() => navigation.replace('ReceiptStatus', {receiptId})}
       />
     </Screen>

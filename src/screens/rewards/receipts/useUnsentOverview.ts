@@ -14,13 +14,28 @@ import {useCanUpload} from './useUnsentReceipt';
 
 const DEADLINE_WARNING_DAYS = 3;
 
+/** The refusals of the purchase itself, which stand unless a value was mistyped. */
+const TITLE_BY_FINAL_REFUSAL: Record<string, string> = {
+  duplicate_receipt: 'Already sent',
+  purchase_date_too_old: 'Too old to send',
+  activated_after_purchase: 'Not eligible',
+  outside_offer_period: 'Not eligible',
+  limit_reached: 'Not eligible',
+  us_only: 'Not sent',
+  account_suspended: 'Not sent',
+};
+
+export function needsFix({isRefused, errorCode}: UnsentReceipt): boolean {
+  return isRefused && !TITLE_BY_FINAL_REFUSAL[errorCode ?? ''];
+}
+
 function getUnsentAppearance(
   {submission, errorCode, isRefused}: UnsentReceipt,
   canUpload: boolean,
 ): StatusAppearance {
   if (!submission) {
     return isRefused
-      ? {title: 'Needs a fix', tone: 'error'}
+      ? {title: TITLE_BY_FINAL_REFUSAL[errorCode ?? ''] ?? 'Needs a fix', tone: 'error'}
       : {title: 'Draft', tone: 'neutral', icon: 'edit'};
   }
   return canUpload && errorCode === null
@@ -42,7 +57,7 @@ function describeDeadline(daysLeft: number): string | null {
 
 export function useUnsentOverview(
   receipt: UnsentReceipt,
-): ReceiptOverview & {deadlineWarning: string | null} {
+): ReceiptOverview & {deadlineWarning: string | null; isTooOld: boolean} {
   const {clock, locale} = useDevice();
   const values = {...getDraftValues(receipt), ...receipt.submission};
   const canUpload = useCanUpload();
@@ -56,13 +71,13 @@ export function useUnsentOverview(
     values.purchaseDate,
     getCalendarDate(now, timeZone),
   );
+  const daysLeft = purchaseDate === null ? Infinity : countSubmissionDaysLeft(purchaseDate, now, timeZone);
   return {
     retailerName,
     purchaseDate,
     totalCents: parseAmountCents(values.total),
     appearance: getUnsentAppearance(receipt, canUpload),
-    deadlineWarning:
-      purchaseDate &&
-      describeDeadline(countSubmissionDaysLeft(purchaseDate, now, timeZone)),
+    deadlineWarning: describeDeadline(daysLeft),
+ isTooOld: daysLeft < 0,
   };
 }

@@ -7,7 +7,7 @@ import {
   type ReviewDraft,
 } from '@cartpenny/domain';
 import {Divider, List, Stack, Typography} from '@mui/material';
-import {useState, type ReactElement} from 'react';
+import {useState, type PropsWithChildren, type ReactElement} from 'react';
 import ShortcutButton from '../shortcuts/ShortcutButton';
 import {useShortcut} from '../shortcuts/useShortcut';
 import LineDialog from './LineDialog';
@@ -53,7 +53,8 @@ export default function LineList({
   onSelect,
   onChange,
   onRemove,
-}: LineListProps): ReactElement {
+children,
+}: PropsWithChildren<LineListProps>): ReactElement {
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const options = {isEnabled: lines.length > 0, isRepeatable: true};
   useShortcut(
@@ -134,6 +135,7 @@ export default function LineList({
           ))}
         </List>
       )}
+{children}
       <Divider />
       <Stack spacing={0.5} sx={{p: 1.5}}>
         <SumRow

@@ -1,4 +1,4 @@
-import type {OfferDraft, ReceiptLine} from '@cartpenny/domain';
+import type {MatchAmbiguity, OfferDraft, ReceiptLine} from '@cartpenny/domain';
 import {Link, Stack, Typography} from '@mui/material';
 import type {ReactElement} from 'react';
 
@@ -9,6 +9,14 @@ const LABEL_BY_MATCH_METHOD = {
   description: 'Similar name',
 };
 
+const MESSAGE_BY_AMBIGUITY: Record<MatchAmbiguity, string> = {
+  tied_offers: 'Other offers fit this line too. Approve the one that was bought.',
+  unconfirmed_size: "The line doesn't show the size.",
+  unconfirmed_variety: "The line doesn't show the variety.",
+  weak_description: 'Few letters of the line match.',
+  unlisted_barcode: "The line's barcode isn't one of the offer's.",
+};
+
 interface OfferEvidenceProps {
   draft: OfferDraft;
   lines: ReceiptLine[];
@@ -16,7 +24,7 @@ interface OfferEvidenceProps {
 }
 
 export default function OfferEvidence({
-  draft: {offer, lineIndexes, matchMethod, unitCount, result},
+  draft: {offer, lineIndexes, matchMethod, ambiguities, unitCount, result},
   lines,
   onSelectLine,
 }: OfferEvidenceProps): ReactElement {
@@ -48,6 +56,7 @@ export default function OfferEvidence({
           {lines[index]?.description} {lines[index]?.itemCode}
         </Link>
       ))}
+{result !== 'refused' && ambiguities.length > 0 && (<Typography variant="body2" color="warning">{ambiguities.map(ambiguity => MESSAGE_BY_AMBIGUITY[ambiguity]).join(' ')}</Typography>)}
     </Stack>
   );
 }

@@ -20,7 +20,7 @@ import {
   Typography,
 } from '@mui/material';
 import {useRef, type ReactElement} from 'react';
-import {REFUSAL_MESSAGES} from '../refusalMessages';
+import {REFUSAL_MESSAGES} from '../errorMessages';
 import KeyHint from '../shortcuts/KeyHint';
 import {useShortcut} from '../shortcuts/useShortcut';
 import OfferEvidence from './OfferEvidence';

@@ -1,6 +1,7 @@
 import {useHotkeys} from 'react-hotkeys-hook';
 
-const TEXT_FIELD_SELECTOR = 'input:not([type=checkbox]), textarea';
+/** An open menu takes typed letters too. */
+const TEXT_FIELD_SELECTOR = 'input:not([type=checkbox]), textarea, [role=listbox], [role=option]';
 
 interface ShortcutOptions {
   isEnabled?: boolean;

@@ -25,6 +25,8 @@ interface CaptureFlowProps {
   receiptId: string;
   /** The retailer of a new draft. */
   retailerId?: string;
+  /** The rejected receipt that a new draft replaces. */
+  retakenReceiptId?: string;
   onSubmitted(): void;
 }
 
@@ -32,6 +34,7 @@ interface CaptureFlowProps {
 export default function CaptureFlow({
   receiptId,
   retailerId,
+ retakenReceiptId,
   onSubmitted,
 }: CaptureFlowProps): ReactElement | null {
   const navigation = useNavigation();
@@ -71,6 +74,7 @@ export default function CaptureFlow({
   const saveImages = (images: TemporaryImage[]): Promise<void> =>
     services.receiptDrafts.addPhotos(receiptId, images, {
       replacedPath: currentPhoto?.path,
+      retakenReceiptId,
       initialValues: retailerId ? {retailerId} : {},
     });
   const handleCapture = async (image: TemporaryImage): Promise<void> => {

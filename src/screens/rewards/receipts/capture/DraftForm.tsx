@@ -24,8 +24,10 @@ import {
   getDraftValues,
   hasCurrentMatches,
   listDraftClaims,
+ listUnactivatedOffers,
 } from '../../../../services/receipts/draftClaims';
 import type {UnsentReceipt} from '../../../../services/receipts/unsentReceipt';
+import MissedOffersCard from '../MissedOffersCard';
 import UnsentPhotos from '../UnsentPhotos';
 import {useReceiptDeletion} from '../useUnsentReceipt';
 import ClaimPicker from './ClaimPicker';
@@ -57,17 +59,19 @@ export default function DraftForm({
   const today = getCalendarDate(now, timeZone);
   const {retailerId, purchaseDate} = getDraftValues(draft);
   const parsedDate = parseTypedDate(purchaseDate, today) ?? today;
+  const dateRefusal = findPurchaseDateRefusal(parsedDate, now, timeZone);
   const claims = listDraftClaims(draft, offers, {
     retailerId,
     timeZone,
     // An unusable date has its own error, so it does not also disqualify every offer.
-    purchaseDate: findPurchaseDateRefusal(parsedDate, now, timeZone)
+    purchaseDate: dateRefusal
       ? today
       : parsedDate,
   });
   const expectedCents = sumBy(claims, claim =>
     claim.isSelected ? claim.amountCents : 0,
   );
+  const unactivatedOffers = dateRefusal ? [] : listUnactivatedOffers(draft, offers);
   const hasMatches = hasCurrentMatches(draft, offers);
   const isSpendingOnly =
     expectedCents === 0 && (hasMatches || claims.every(claim => claim.refusal));
@@ -98,8 +102,9 @@ export default function DraftForm({
             onRetake={onChoosePhoto}
             onRemove={handleRemove}
           />
-          <DraftNotice draft={draft} />
+          <DraftNotice draft={draft} onChoosePhoto={onChoosePhoto} />
         </Card>
+<MissedOffersCard missedOffers={unactivatedOffers} canActivate={parsedDate === today} onClaim={offerIds => receiptDrafts.editDraft(draft.id, {selectionByOfferId: Object.fromEntries(offerIds.map(id => [id, true]))})} />
         <Card>
           <RetailerField
             receiptId={draft.id}
@@ -108,11 +113,11 @@ export default function DraftForm({
           />
           <PurchaseFields {...formControl} today={today} />
         </Card>
-        <ClaimPicker
+{!dateRefusal && (claims.length > 0 || unactivatedOffers.length === 0) && <ClaimPicker
           receiptId={draft.id}
           claims={claims}
           hasMatches={hasMatches}
-        />
+        />}
         <AppButton
           type="clear"
           title="Discard receipt"
@@ -121,7 +126,7 @@ export default function DraftForm({
         />
       </ScrollContent>
       <ScreenFooter>
-        {expectedCents > 0 && (
+        {expectedCents > 0 && !dateRefusal && (
           <Row role="status">
             <AppText variant="large" style={layoutStyles.fill}>
               Expected cash back

@@ -6,13 +6,17 @@ import {
   type UnsentReceipt,
 } from '../../../../services/receipts/unsentReceipt';
 import {describeErrorCode} from '../../../../utils/errorMessages';
+import {describeNonPurchase, getPhotoAdvice} from '../readingMessages';
 import {useCanUpload} from '../useUnsentReceipt';
 
-/** Says why the server refused the draft, or how far OCR is. */
+/** Says why the server refused the draft, how far OCR is, or what it could not read. */
 export default function DraftNotice({
   draft,
+ onChoosePhoto,
 }: {
   draft: UnsentReceipt;
+  /** Receives the index of a photo to retake, or the photo count to add one. */
+ onChoosePhoto(index: number): void;
 }): ReactElement | null {
   const canUpload = useCanUpload();
   const {prefill, errorCode} = draft;
@@ -34,6 +38,9 @@ export default function DraftNotice({
       />
     ) : null;
   }
+  if (prefill.nonPurchaseReason) {
+ return <Notice tone="warning" message={describeNonPurchase(prefill.nonPurchaseReason)} />;
+}
   if (prefill.lineCount === 0) {
     return (
       <Notice
@@ -42,15 +49,20 @@ export default function DraftNotice({
       />
     );
   }
-  return prefill.totalCents === null ? (
+  if (prefill.totalCents === null) {
+    return <Notice tone="warning" message="We can't see the total. If the receipt goes on, add the next section." />;
+  }
+  const summary = `We read ${formatCount(prefill.lineCount, 'item')}`;
+  if (!prefill.photoProblem) {
+    return <Notice tone="success" message={`${summary}. Check the details below.`} />;
+  }
+  const photoCount = draft.photos.length;
+  const {message, actionLabel, photoIndex} = getPhotoAdvice(prefill.photoProblem, photoCount);
+  return (
     <Notice
       tone="warning"
-      message="We can't see the total. If the receipt goes on, add the next section."
-    />
-  ) : (
-    <Notice
-      tone="success"
-      message={`We read ${formatCount(prefill.lineCount, 'item')}. Check the details below.`}
+      message={`${summary}, but the prices don't add up to the total. ${message}`}
+      action={{label: actionLabel, onPress: () => onChoosePhoto(photoIndex ?? photoCount)}}
     />
   );
 }

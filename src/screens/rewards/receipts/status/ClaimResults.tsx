@@ -7,42 +7,43 @@ import RowGroup from '../../../../components/RowGroup';
 import StatusLabel from '../../../../components/StatusLabel';
 import type {StatusAppearance} from '../../../../components/tones';
 
-const APPEARANCE_BY_RESULT: Record<ReceiptClaim['result'], StatusAppearance> = {
+const APPEARANCE_BY_RESULT: Record<ReceiptClaim['result'] | 'reversed', StatusAppearance> = {
   pending: {title: 'Waiting for review', tone: 'neutral'},
   credited: {title: 'Credited', tone: 'success'},
   rejected: {title: 'Not credited', tone: 'error', icon: 'cancel'},
+  reversed: {title: 'Reversed', tone: 'error', icon: 'cancel'},
 };
 
-export default function ClaimResults({
-  receipt,
-}: {
-  receipt: Receipt;
-}): ReactElement {
+function ClaimResult({claim, receipt}: {claim: ReceiptClaim; receipt: Receipt}): ReactElement {
+  const result = claim.reversalReason ? 'reversed' : claim.result;
+  const reason = claim.reversalReason ?? claim.rejectReason;
+  const appearance = APPEARANCE_BY_RESULT[result];
+  return (
+    <View style={styles.claim}>
+      <AppText variant="large">{claim.offerTitle}</AppText>
+      <Row isWrapping style={styles.result}>
+        <StatusLabel {...appearance} />
+        <AppText
+          variant="title"
+          color={result === 'credited' ? 'success' : 'secondaryText'}
+          style={[styles.amount, appearance.tone === 'error' && styles.rejectedAmount]}>
+          {result === 'credited' ? '+' : ''}
+          {formatCents(claim.amountCents)}
+        </AppText>
+      </Row>
+      {reason !== null && reason !== receipt.rejectReason && (
+        <AppText color="secondaryText">{reason}</AppText>
+      )}
+    </View>
+  );
+}
+
+export default function ClaimResults({receipt}: {receipt: Receipt}): ReactElement {
   return (
     <RowGroup title="Offers">
-      {receipt.claims.map(
-        ({offerId, offerTitle, amountCents, result, rejectReason}) => (
-          <View key={offerId} style={styles.claim}>
-            <AppText variant="large">{offerTitle}</AppText>
-            <Row isWrapping style={styles.result}>
-              <StatusLabel {...APPEARANCE_BY_RESULT[result]} />
-              <AppText
-                variant="title"
-                color={result === 'credited' ? 'success' : 'secondaryText'}
-                style={[
-                  styles.amount,
-                  result === 'rejected' && styles.rejectedAmount,
-                ]}>
-                {result === 'credited' ? '+' : ''}
-                {formatCents(amountCents)}
-              </AppText>
-            </Row>
-            {rejectReason !== null && rejectReason !== receipt.rejectReason && (
-              <AppText color="secondaryText">{rejectReason}</AppText>
-            )}
-          </View>
-        ),
-      )}
+      {receipt.claims.map(claim => (
+        <ClaimResult key={claim.offerId} claim={claim} receipt={receipt} />
+      ))}
     </RowGroup>
   );
 }

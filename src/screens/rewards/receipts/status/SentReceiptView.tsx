@@ -1,5 +1,5 @@
-import {countSubmissionDaysLeft, isAwaitingDecision} from '@cartpenny/domain';
-import {useNavigation} from '@react-navigation/native';
+import {canRetakeReceipt, getCalendarDate, isAwaitingDecision} from '@cartpenny/domain';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import AppButton from '../../../../components/AppButton';
@@ -11,8 +11,10 @@ import OfflineBanner from '../../../../components/OfflineBanner';
 import PhotoStrip from '../../../../components/photos/PhotoStrip';
 import RowGroup from '../../../../components/RowGroup';
 import ScrollContent from '../../../../components/ScrollContent';
-import {useDevice} from '../../../../context/RuntimeContext';
+import {useAppStore, useDevice} from '../../../../context/RuntimeContext';
 import {useReceipt} from '../../../../queries/receipts';
+import MissedOffersCard from '../MissedOffersCard';
+import {describeNonPurchase} from '../readingMessages';
 import {APPEARANCE_BY_STATUS} from '../receiptAppearance';
 import ClaimResults from './ClaimResults';
 import ItemsCard from './ItemsCard';
@@ -29,6 +31,7 @@ export default function SentReceiptView({
   const navigation = useNavigation();
   const {clock, locale} = useDevice();
   const {receipt, sync} = useReceipt(receiptId);
+  const claimMissedOffers = useAppStore('receipts', state => state.claimMissedOffers);
   if (!receipt) {
     return (
       <LoadState
@@ -39,11 +42,9 @@ export default function SentReceiptView({
     );
   }
 
-  const {status, rejectReason, claims, imageKeys, purchaseDate} = receipt;
+  const {status, rejectReason, claims, imageKeys, purchaseDate, otherReceiptId, nonPurchaseReason} = receipt;
   const now = clock.now();
-  const canRetake =
-    status === 'rejected' &&
-    countSubmissionDaysLeft(purchaseDate, now, locale.getTimeZone()) >= 0;
+  const timeZone = locale.getTimeZone();
   return (
     <>
       <OfflineBanner
@@ -58,12 +59,14 @@ export default function SentReceiptView({
           {rejectReason !== null && (
             <Notice tone="error" message={rejectReason} />
           )}
-          {canRetake && (
+          {nonPurchaseReason !== null && rejectReason === null && (<Notice tone="warning" message={describeNonPurchase(nonPurchaseReason)} />)}
+{otherReceiptId !== null && (<AppButton type="outline" title="See your other receipt" onPress={() => navigation.dispatch(StackActions.push('ReceiptStatus', {receiptId: otherReceiptId}))} />)}
+{canRetakeReceipt(receipt, now, timeZone) && (
             <AppButton
               type="outline"
               icon="photo-camera"
               title="Retake and send again"
-              onPress={() => navigation.navigate('ReceiptCapture')}
+              onPress={() => navigation.navigate('ReceiptCapture', {retakenReceiptId: receiptId})}
             />
           )}
           {status === 'spending_only' && (
@@ -81,6 +84,7 @@ export default function SentReceiptView({
           <TimelineCard steps={listSentSteps(receipt, now)} />
         )}
         {claims.length > 0 && <ClaimResults receipt={receipt} />}
+<MissedOffersCard missedOffers={receipt.missedOffers} canActivate={receipt.decidedAt === null && purchaseDate === getCalendarDate(now, timeZone)} onClaim={() => claimMissedOffers(receiptId)} />
         <ListComparisonCard receipt={receipt} />
         <ItemsCard receipt={receipt} />
         {imageKeys.length > 0 && (

@@ -15,7 +15,7 @@ import {RECEIPT_QUEUE_TASK_NAME} from '../../../../services/receipts/taskNames';
 import type {UnsentReceipt} from '../../../../services/receipts/unsentReceipt';
 import {describeErrorCode} from '../../../../utils/errorMessages';
 import UnsentPhotos from '../UnsentPhotos';
-import {useUnsentOverview} from '../useUnsentOverview';
+import {needsFix, useUnsentOverview} from '../useUnsentOverview';
 import {useReceiptDeletion} from '../useUnsentReceipt';
 import OverviewCard from './OverviewCard';
 import TimelineCard from './TimelineCard';
@@ -67,7 +67,7 @@ export default function UnsentReceiptView({
   onReopened(): void;
 }): ReactElement {
   const {submission} = receipt;
-  const {deadlineWarning, ...overview} = useUnsentOverview(receipt);
+  const {deadlineWarning, isTooOld, ...overview} = useUnsentOverview(receipt);
   const {receiptDrafts} = useServices();
   const expectedCents = useAppStore('offers', ({activationsByOfferId}) =>
     sumBy(
@@ -88,13 +88,13 @@ export default function UnsentReceiptView({
       <ScrollContent>
         <OverviewCard
           {...overview}
-          cashBackCents={expectedCents}
+          cashBackCents={isTooOld ? 0 : expectedCents}
           isDecided={false}>
           <FailureNotice receipt={receipt} />
           {submission && deadlineWarning !== null && (
             <Notice tone="warning" message={deadlineWarning} />
           )}
-          {!submission && (
+          {needsFix(receipt) && (
             <AppButton title="Fix receipt" onPress={handleEdit} />
           )}
         </OverviewCard>
@@ -113,7 +113,7 @@ export default function UnsentReceiptView({
         </Card>
         {!receipt.isOutcomeUnknown && (
           <RowGroup>
-            {submission && (
+            {!needsFix(receipt) && (
               <MenuRow icon="edit" title="Edit receipt" onPress={handleEdit} />
             )}
             <MenuRow

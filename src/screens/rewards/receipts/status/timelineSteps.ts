@@ -35,14 +35,15 @@ export function listQueuedSteps(isForCashBack: boolean): TimelineStep[] {
 }
 
 function listReviewSteps(
-  {status, decidedAt, claims}: Receipt,
+  {status, decidedAt, claims, isExtracting, isScreening}: Receipt,
   now: Date,
 ): TimelineStep[] {
   if (isAwaitingDecision(status)) {
+    const waitingDetail = isExtracting || isScreening ? 'Checking your receipt…' : 'Waiting for a reviewer';
     const detail =
       status === 'in_review'
         ? 'A reviewer is checking it now'
-        : 'Waiting for a reviewer';
+        : waitingDetail;
     return [{...REVIEW_STEP, detail, state: 'current'}, CLEARING_STEP];
   }
   const decisionStep: TimelineStep = {

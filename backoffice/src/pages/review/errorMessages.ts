@@ -1,9 +1,8 @@
 import {
-  getErrorCode,
   RECEIPT_WINDOW_DAYS,
   type ApprovalRefusal,
 } from '@cartpenny/domain';
-import {describeError} from '../../describeError';
+import type {ErrorMessages} from '../../errors/commonMessages';
 
 /** Text for the reviewer. */
 export const REFUSAL_MESSAGES: Record<ApprovalRefusal, string> = {
@@ -27,17 +26,17 @@ export const REFUSAL_MESSAGES: Record<ApprovalRefusal, string> = {
   ineligible_retailer: 'Not valid at this store.',
   limit_reached: "The shopper has reached this offer's limit.",
   already_credited: 'This purchase has already earned this offer.',
+  unit_already_used: 'Its item has earned another offer. One item earns one offer.',
+  not_a_purchase: 'Only a completed purchase earns cash back.',
+  account_suspended: "This shopper is suspended and can't be credited.",
   quantity_too_low: 'Too few units for this offer.',
 };
 
-const MESSAGE_BY_CODE: Record<string, string> = {
+export const errorMessages: ErrorMessages = {
   ...REFUSAL_MESSAGES,
   own_receipt: 'Another reviewer must decide your own receipt.',
   already_decided: 'That receipt was already decided.',
   receipt_leased: 'Another reviewer has that receipt now.',
+  sample_already_checked: 'Another reviewer has checked that sample, with a different result.',
   undo_expired: 'Too late to undo: that decision has taken effect.',
 };
-
-export function describeReviewError(error: Error): string {
-  return MESSAGE_BY_CODE[getErrorCode(error)] ?? describeError(error);
-}
