@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '@cartpenny/domain';
-import {listSampleReceipts, SAMPLE_OFFERS} from '../dev/samples/sampleReceipts';
+import {listSampleReceipts, LOCAL_TIME_ZONE, SAMPLE_OFFERS} from '../dev/samples/sampleReceipts';
 import {
   activateTestOffers,
   createTestUser,
@@ -10,6 +10,8 @@ import {SEED_OFFERS} from '../dev/seed/catalog';
 import {seedOffers} from '../dev/seed/seedOffers';
 import {seedReceipts} from '../dev/seed/seedReceipts';
 import {RETURNING_SHOPPER_EMAIL} from '../dev/seed/testLogins';
+import {submitTestReceipt} from '../server/src/modules/receipts/testing/submitTestReceipt';
+import {createApprovedShopper} from '../server/src/modules/reviews/testing/automaticApprovals';
 import {expect, test} from './support';
 
 // These need no browser, but drawing receipts is many times slower in Jest's sandbox.
@@ -41,9 +43,9 @@ test("OCR of today's sample receipts matches their offers and no others", async 
     user,
     SEED_OFFERS.filter(({regions}) => regions.includes('US')),
   );
-  const [shortSample, , ...segments] = listSampleReceipts(server.clock.now());
+  const [shortSample, , top, bottom] = listSampleReceipts(server.clock.now());
   const matchedOfferIds = [];
-  for (const samples of [[shortSample!], segments]) {
+  for (const samples of [[shortSample!], [top!, bottom!]]) {
     const imageKeys = await Promise.all(
       samples.map(async sample =>
         uploadTestImage(user, await sample.renderImage()),
@@ -61,4 +63,26 @@ test("OCR of today's sample receipts matches their offers and no others", async 
   expect(matchedOfferIds.sort()).toEqual(
     SAMPLE_OFFERS.map(({id}) => id).sort(),
   );
+});
+
+test('the coffee sample is approved automatically, and the yogurt sample waits for a reviewer', async ({server}) => {
+  test.slow();
+  const user = await createApprovedShopper(server);
+  await activateTestOffers(server, user, SAMPLE_OFFERS);
+  const samples = listSampleReceipts(server.clock.now());
+  for (const [product, expectedStatus] of [['coffee', 'approved'], ['yogurt', 'submitted']]) {
+    const sample = samples.find(({label}) => label.includes(product))!;
+    const {id} = await submitTestReceipt(server, user, {
+      imageKeys: [await uploadTestImage(user, await sample.renderImage())],
+      timeZone: LOCAL_TIME_ZONE,
+      totalCents: null,
+      shouldMatchOffers: true,
+      extraction: 'pending',
+    });
+    const {status} = await waitUntil(async () => {
+      const receipt = await user.api.receipts.getReceipt({params: {receiptId: id}});
+      return receipt.isExtracting || receipt.isScreening ? null : receipt;
+    }, 2 * MINUTE_MS);
+    expect(status).toBe(expectedStatus);
+  }
 });

@@ -146,6 +146,7 @@ test('acceptance 8: a receipt dated 20 days ago is refused with a date error', a
   await expect(page.getByRole('alert')).toContainText(
     'That date is more than 14 days ago',
   );
+  await expect(getText(page, 'Expected cash back')).toBeHidden();
   await checkScreen(page, 'receipts-date-error');
   expect((await user.api.receipts.listReceipts({query: {}})).receipts).toEqual(
     [],
@@ -259,7 +260,7 @@ test('each unusable photo and a duplicate get a clear error, and the draft is ke
   await getButton(page, 'Submit receipt').click();
   await expect(getText(page, "You've already sent a receipt")).toBeVisible();
   await checkScreen(page, 'receipts-refused');
-  await getButton(page, 'Fix receipt').click();
+  await getButton(page, 'Edit receipt').click();
 
   await setConnected(page, false);
   await addSections(Array(4).fill(await createTestImage()));

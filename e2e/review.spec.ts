@@ -109,6 +109,9 @@ test('ten receipts are cleared by keyboard alone', async ({
   await expect(page.getByText('10 receipts waiting')).toBeVisible();
   for (const [index, [, keys]] of cases.entries()) {
     await expectTotal(page, `$20.0${index}`);
+    if (keys[0] === 'a') {
+ await expect(getButton(page, /^Approve \$/)).toBeEnabled();
+}
     await pressKeys(page, ...keys);
   }
   await expectEmptyQueue(page);

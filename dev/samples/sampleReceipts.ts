@@ -36,6 +36,8 @@ function createSamplePurchase(
 
 const DAIRY_PURCHASE = createSamplePurchase(0, /Yogurt|Whole Milk|Eggs/, 4);
 const LONG_PURCHASE = createSamplePurchase(1, /Coffee|Bread|Cereal|Chips/, 22);
+/** All of its offers are approved automatically. */
+const SNACK_PURCHASE = createSamplePurchase(1, /Coffee|Chips/, 1);
 
 /** The offers that the samples earn. */
 export const SAMPLE_OFFERS = [
@@ -72,5 +74,6 @@ export function listSampleReceipts(now: Date): Sample[] {
         seed: index + 1,
       }),
     ),
+ createSample(SNACK_PURCHASE, 0, 'coffee, chips'),
   ];
 }

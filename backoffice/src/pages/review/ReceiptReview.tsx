@@ -141,6 +141,7 @@ export default function ReceiptReview({
             approvedCents={sumApprovedCents(receipt, decision)}
             refusal={refusal}
             isPending={isPending}
+ isViewed={isViewed}
             onApprove={() =>
               formRef.current?.reportValidity() && onDecide(null)
             }

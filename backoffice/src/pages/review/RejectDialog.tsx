@@ -20,6 +20,7 @@ const PRESET_REASONS = [
   "This store isn't part of your offers",
   "This isn't a store receipt",
   "We couldn't verify this receipt",
+  RECEIPT_REFUSAL_MESSAGES.not_a_purchase,
 ];
 
 const formSchema = z.object({reason: rejectReasonSchema});

@@ -22,7 +22,7 @@ import {
   type ActivatedOffer,
   type ShopperOffer,
 } from '../offers';
-import {listClaimedOfferIds} from './receiptRepository';
+import {insertClaims, listClaimedOfferIds} from './receiptRepository';
 
 /** Lists the user's activated cash-back offers that had not ended before `purchaseDate`. */
 export async function listClaimableOffers(
@@ -92,8 +92,8 @@ export async function findExtractedRetailerId(
 interface PurchaseMatches {
   /** The matches of activated offers, eligible or not, in any quantity. */
   matches: OfferMatch[];
-  /** The eligible offers that the lines show in their minimum quantity. */
-  earnedOfferIds: string[];
+  /** The matches of eligible offers that have their minimum quantity. */
+  earnedMatches: OfferMatch[];
   missedOffers: MissedOffer[];
 }
 
@@ -108,7 +108,7 @@ export async function matchPurchase(
   extraction: ReceiptExtraction | null,
 ): Promise<PurchaseMatches> {
   if (extraction?.isPurchase === false) {
-    return {matches: [], earnedOfferIds: [], missedOffers: []};
+    return {matches: [], earnedMatches: [], missedOffers: []};
   }
   const {retailerId, purchaseDate, timeZone, declinedOfferIds} = purchase;
   const lines = extraction?.lines ?? [];
@@ -166,7 +166,7 @@ export async function matchPurchase(
     matches: [...eligibleMatches, ...otherMatches].filter(
       ({offerId}) => offersById[offerId]!.activation,
     ),
-    earnedOfferIds: earnedMatches.map(({offerId}) => offerId),
+    earnedMatches,
     // Without lines, any offer that was activated too late can be the one that the shopper expects.
     missedOffers:
       lines.length === 0
@@ -182,6 +182,21 @@ export async function matchPurchase(
               createMissedOffer(offersById[offerId]!, tiedOfferIds),
             ),
   };
+}
+
+/** Claims each match, unless the shopper has chosen an offer that ties with it. */
+export async function claimMatches(
+  transaction: Database,
+  receiptId: string,
+  matches: OfferMatch[],
+): Promise<void> {
+  const claimedOfferIds = await listClaimedOfferIds(transaction, [receiptId]);
+  await insertClaims(
+    transaction,
+    matches
+      .filter(({tiedOfferIds}) => !tiedOfferIds.some(id => claimedOfferIds.includes(id)))
+      .map(({offerId}) => ({receiptId, offerId, result: 'pending'})),
+  );
 }
 
 /** Ends the offers whose budget the receipts' claims have used up. It must be the last step of `transaction`. */

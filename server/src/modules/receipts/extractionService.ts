@@ -11,7 +11,7 @@ import type {Database} from '../../database/schema';
 import {defineJob} from '../../jobs/job';
 import {lockUser} from '../auth';
 import {listRetailers} from '../offers';
-import {enforceClaimBudgets, findExtractedRetailerId, listClaimableOffers, matchPurchase} from './claimService';
+import {claimMatches, enforceClaimBudgets, findExtractedRetailerId, listClaimableOffers, matchPurchase} from './claimService';
 import {
   deleteFinishedExtractions,
   findExtraction,
@@ -24,7 +24,6 @@ import {
 } from './extractionRepository';
 import {saveFingerprints} from './fingerprints/fingerprintService';
 import {
- insertClaims,
   lockExtractingReceipts,
   updateReceipt,
   type StoredReceipt,
@@ -92,7 +91,7 @@ export async function applyExtraction(
   const {id: receiptId, userId, status} = receipt;
   const retailerId =
     receipt.retailerId ?? (await findExtractedRetailerId(transaction, result));
-  const {earnedOfferIds, missedOffers} = await matchPurchase(
+  const {earnedMatches, missedOffers} = await matchPurchase(
     transaction,
     await listClaimableOffers(transaction, userId, receipt),
     {...receipt, retailerId},
@@ -109,10 +108,7 @@ export async function applyExtraction(
   await saveFingerprints(config, transaction, [receiptId]);
   if (isAwaitingDecision(status)) {
     if (receipt.shouldMatchOffers) {
-      await insertClaims(
-        transaction,
-        earnedOfferIds.map(offerId => ({receiptId, offerId, result: 'pending'})),
-      );
+await claimMatches(transaction, receiptId, earnedMatches);
     }
     await enqueueScreening(transaction, receiptId);
   }

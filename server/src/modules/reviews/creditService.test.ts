@@ -61,9 +61,14 @@ describe('concurrency', () => {
       Array.from({length: 6}, () => fixture.submitReceipt({offers})),
     );
 
-    expect(await approveConcurrently(receipts)).toEqual(
-      Array(4).fill("You've reached this offer's limit"),
+    const results = await Promise.allSettled(
+      receipts.map(({id}) =>
+        scheduleTestDecision(fixture.reviewer, id, {approvedOffers: [createApproval(offers[0], [0])], refusedOffers: []}),
+      ),
     );
+    await applyConcurrently(results.flatMap(({value}) => value ?? []));
+
+    expect(results.flatMap(({reason}) => reason?.code ?? [])).toEqual(Array(4).fill('limit_reached'));
     expect(await fixture.getEarnedCents()).toBe(2 * 75);
   });
 

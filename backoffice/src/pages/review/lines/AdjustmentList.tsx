@@ -1,5 +1,5 @@
 import {
-  formatDecimalAmount,
+  formatCents,
   type ReceiptAdjustment,
 } from '@cartpenny/domain';
 import {List, ListItem, ListItemButton, Typography} from '@mui/material';
@@ -34,7 +34,7 @@ export default function AdjustmentList({
             <Typography
               variant="body2"
               sx={{ml: 'auto', flexShrink: 0, fontVariantNumeric: 'tabular-nums'}}>
-              {isApplied ? formatDecimalAmount(amountCents) : 'not counted'}
+              {isApplied ? formatCents(amountCents) : 'not counted'}
             </Typography>
           </ListItemButton>
         </ListItem>

@@ -39,7 +39,7 @@ export default function LineDialog({
       isDirty={formState.isDirty}
       isSubmitting={false}
       onSubmit={handleSubmit(values =>
-        onSave({...values, region: line?.region ?? null}),
+        onSave({region: null, ...line, ...values}),
       )}
       onClose={onClose}>
       <FormTextField

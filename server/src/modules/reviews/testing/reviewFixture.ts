@@ -1,6 +1,6 @@
 import {
-  createDuplicateFlag,
   getInitialPurchase,
+ listReopeningFlags,
   type Offer,
   type OfferReopening,
   type ReviewDecision,
@@ -65,13 +65,17 @@ export class ReviewFixture {
     return this.shopper.api.receipts.getReceipt({params: {receiptId}});
   }
 
+  getStaffReceipt(receiptId: string) {
+ return this.reviewer.api.reviews.getReceipt({params: {receiptId}});
+}
+
   /** Returns the receipt as its shopper then sees it. */
   async decideReceipt(receiptId: string, overrides?: Partial<ReviewDecision>) {
     await decideTestReceipt(this.server, this.reviewer, receiptId, overrides);
     return this.getReceipt(receiptId);
   }
 
-  /** Reopens `offer` with the receipt's own values and every suspected duplicate acknowledged. */
+  /** Reopens `offer` with the receipt's own values and every flag acknowledged. */
   async reopenOffer(
     {id}: {id: string},
     overrides: Partial<OfferReopening> = {},
@@ -79,16 +83,13 @@ export class ReviewFixture {
   ) {
     const params = {receiptId: id};
     const receipt = await api.reviews.getReceipt({params});
-    const flags = receipt.evidence.duplicates.map(createDuplicateFlag);
-    return api.reviews.reopenOffer({
-      params,
-      body: {
-        ...getInitialPurchase(receipt),
-        offerId: this.offer.id,
-        acknowledgedFlagIds: flags.map(flag => flag.id),
-        ...overrides,
-      },
-    });
+    const reopening = {...getInitialPurchase(receipt), offerId: this.offer.id, countedQuantity: 1, ...overrides};
+    const flags = listReopeningFlags(receipt, reopening);
+    return api.reviews.reopenOffer({params, body: {acknowledgedFlagIds: flags.map(flag => flag.id), ...reopening}});
+  }
+
+  suspendShopper() {
+    return this.server.database.insertInto('suspensions').values({authSubject: this.shopper.authSubject, createdAt: this.server.clock.now()}).execute();
   }
 
   async getEarnedCents() {
