@@ -1,10 +1,36 @@
 import {getCalendarDate} from '@cartpenny/domain';
 import {renderReceiptImage} from '../dev/receipts';
-import {createTestImage, createTestOffer, createTestRetailer, createTestUser, activateTestOffers, uploadTestImage, type TestServer} from '../dev/testing';
-import {createTestLine, submitTestReceipt} from '../server/src/modules/receipts/testing/submitTestReceipt';
-import {createApprovedShopper, createTestSample} from '../server/src/modules/reviews/testing/automaticApprovals';
-import {checkScreen, expect, getButton, getText, goBack, openTab, test} from './support';
-import {expectAfterOcr, openReceiptCapture, pickPhotos} from './support/rewardActions';
+import {
+  createTestImage,
+  createTestOffer,
+  createTestRetailer,
+  createTestUser,
+  activateTestOffers,
+  uploadTestImage,
+  type TestServer,
+} from '../dev/testing';
+import {
+  createTestLine,
+  submitTestReceipt,
+} from '../server/src/modules/receipts/testing/submitTestReceipt';
+import {
+  createApprovedShopper,
+  createTestSample,
+} from '../server/src/modules/reviews/testing/automaticApprovals';
+import {
+  checkScreen,
+  expect,
+  getButton,
+  getText,
+  goBack,
+  openTab,
+  test,
+} from './support';
+import {
+  expectAfterOcr,
+  openReceiptCapture,
+  pickPhotos,
+} from './support/rewardActions';
 
 const TIME_ZONE = 'America/Los_Angeles';
 const retailerName = 'Harvest Lane';
@@ -12,10 +38,16 @@ const YOGURT_LINE = {description: 'MEADOWBELL GRK YOGURT', amountCents: 599};
 
 async function createOffer(server: TestServer, overrides = {}) {
   const {id} = await createTestRetailer(server, {name: retailerName});
-  return createTestOffer(server, {retailerIds: [id], reviewMode: 'automatic', maxPerUser: 5, ...overrides});
+  return createTestOffer(server, {
+    retailerIds: [id],
+    reviewMode: 'automatic',
+    maxPerUser: 5,
+    ...overrides,
+  });
 }
 
-const getToday = ({clock}: TestServer) => getCalendarDate(clock.now(), TIME_ZONE);
+const getToday = ({clock}: TestServer) =>
+  getCalendarDate(clock.now(), TIME_ZONE);
 const renderPhoto = (server: TestServer) =>
   renderReceiptImage({
     retailerName,
@@ -23,14 +55,19 @@ const renderPhoto = (server: TestServer) =>
     lines: [YOGURT_LINE, {description: 'YELLOW ONIONS 3LB', amountCents: 329}],
   });
 
-test('acceptance 14: a photo becomes pending cash back with no reviewer', async ({server, openApp}) => {
+test('acceptance 14: a photo becomes pending cash back with no reviewer', async ({
+  server,
+  openApp,
+}) => {
   await createOffer(server);
   const shopper = await createApprovedShopper(server);
   const page = await openApp({email: shopper.email});
   await openReceiptCapture(page);
   await pickPhotos(page, [await renderPhoto(server)]);
 
-  await expectAfterOcr(getButton(page, 'Activate and claim $1.50')).toBeVisible();
+  await expectAfterOcr(
+    getButton(page, 'Activate and claim $1.50'),
+  ).toBeVisible();
   await checkScreen(page, 'approval-unactivated');
   await getButton(page, 'Activate and claim $1.50').click();
   await expect(page.getByRole('checkbox', {name: 'Yogurt'})).toBeChecked();
@@ -40,14 +77,26 @@ test('acceptance 14: a photo becomes pending cash back with no reviewer', async 
   await checkScreen(page, 'approval-credited');
   await goBack(page);
   await expect(page.getByRole('group', {name: 'Pending $1.50'})).toBeVisible();
-  expect(await server.database.selectFrom('auditEntries').select(['action', 'staffUserId']).execute()).toEqual([
-    {action: 'receipt.approve_automatically', staffUserId: null},
-  ]);
+  expect(
+    await server.database
+      .selectFrom('auditEntries')
+      .select(['action', 'staffUserId'])
+      .execute(),
+  ).toEqual([{action: 'receipt.approve_automatically', staffUserId: null}]);
 });
 
-test('a draft names the photo to retake, and selects one of the offers that tie', async ({server, openApp}) => {
-  const largeOffer = await createOffer(server, {title: 'Meadowbell Greek Yogurt, 32 oz'});
-  const smallOffer = await createTestOffer(server, {retailerIds: largeOffer.retailerIds, title: 'Meadowbell Greek Yogurt, 5.3 oz', amountCents: 25});
+test('a draft names the photo to retake, and selects one of the offers that tie', async ({
+  server,
+  openApp,
+}) => {
+  const largeOffer = await createOffer(server, {
+    title: 'Meadowbell Greek Yogurt, 32 oz',
+  });
+  const smallOffer = await createTestOffer(server, {
+    retailerIds: largeOffer.retailerIds,
+    title: 'Meadowbell Greek Yogurt, 5.3 oz',
+    amountCents: 25,
+  });
   const shopper = await createTestUser(server);
   await activateTestOffers(server, shopper, [largeOffer, smallOffer]);
   server.context.receiptExtractor = {
@@ -67,17 +116,26 @@ test('a draft names the photo to retake, and selects one of the offers that tie'
   await openReceiptCapture(page);
   await pickPhotos(page, [await createTestImage(), await createTestImage()]);
 
-  await expect(getText(page, "the prices don't add up to the total")).toBeVisible();
+  await expect(
+    getText(page, "the prices don't add up to the total"),
+  ).toBeVisible();
   await checkScreen(page, 'approval-retake-advice');
-  await expect(page.getByRole('checkbox', {checked: true})).toHaveText([/32 oz/]);
+  await expect(page.getByRole('checkbox', {checked: true})).toHaveText([
+    /32 oz/,
+  ]);
   await page.getByRole('checkbox', {name: '5.3 oz'}).click();
-  await expect(page.getByRole('checkbox', {checked: true})).toHaveText([/5\.3 oz/]);
+  await expect(page.getByRole('checkbox', {checked: true})).toHaveText([
+    /5\.3 oz/,
+  ]);
   await checkScreen(page, 'approval-tied-offers');
   await getButton(page, 'Retake photo 2').click();
   await expect(page.getByRole('dialog')).toContainText('Retake photo 2');
 });
 
-test("one tap claims the offer that today's saved receipt missed", async ({server, openApp}) => {
+test("one tap claims the offer that today's saved receipt missed", async ({
+  server,
+  openApp,
+}) => {
   const offer = await createOffer(server);
   const shopper = await createApprovedShopper(server);
   await submitTestReceipt(server, shopper, {
@@ -97,10 +155,17 @@ test("one tap claims the offer that today's saved receipt missed", async ({serve
   await expect(getText(page, /^Credited$/)).toBeVisible();
 });
 
-test('an admin reverses a wrong sample, finds it, sees the error rate and switches automatic approval off', async ({server, openBackOffice}) => {
+test('an admin reverses a wrong sample, finds it, sees the error rate and switches automatic approval off', async ({
+  server,
+  openBackOffice,
+}) => {
   const offers = [await createOffer(server)];
   const shopper = await createApprovedShopper(server);
-  await createTestSample(server, shopper, {offers, totalCents: 928, imageKeys: [await uploadTestImage(shopper, await renderPhoto(server))]});
+  await createTestSample(server, shopper, {
+    offers,
+    totalCents: 928,
+    imageKeys: [await uploadTestImage(shopper, await renderPhoto(server))],
+  });
   await createTestSample(server, shopper, {offers, totalCents: 2000});
   const page = await openBackOffice('admin');
   const selectTab = (name: string) => page.getByRole('tab', {name}).click();
@@ -128,8 +193,12 @@ test('an admin reverses a wrong sample, finds it, sees the error rate and switch
   await expect(page.getByRole('searchbox')).toHaveValue('9.28');
 
   await selectTab('Statistics');
-  await expect(page.getByRole('region', {name: 'Sampled error rate'})).toContainText('50%');
-  await expect(page.getByRole('region', {name: 'Automatic share'})).toContainText('66.7%');
+  await expect(
+    page.getByRole('region', {name: 'Sampled error rate'}),
+  ).toContainText('50%');
+  await expect(
+    page.getByRole('region', {name: 'Automatic share'}),
+  ).toContainText('66.7%');
   await checkScreen(page, 'approval-statistics');
 
   await selectTab('Automatic approval');
@@ -138,5 +207,7 @@ test('an admin reverses a wrong sample, finds it, sees the error rate and switch
   await getButton(page, 'Save').click();
   await expect(page.getByText('Automatic approval is off')).toBeVisible();
   await checkScreen(page, 'approval-settings');
-  expect(await server.database.selectFrom('approvalSettings').selectAll().execute()).toMatchObject([{isEnabled: false, maxReceiptCents: 1250}]);
+  expect(
+    await server.database.selectFrom('approvalSettings').selectAll().execute(),
+  ).toMatchObject([{isEnabled: false, maxReceiptCents: 1250}]);
 });

@@ -1,5 +1,9 @@
 import {MINUTE_MS} from '@cartpenny/domain';
-import {listSampleReceipts, LOCAL_TIME_ZONE, SAMPLE_OFFERS} from '../dev/samples/sampleReceipts';
+import {
+  listSampleReceipts,
+  LOCAL_TIME_ZONE,
+  SAMPLE_OFFERS,
+} from '../dev/samples/sampleReceipts';
 import {
   activateTestOffers,
   createTestUser,
@@ -65,12 +69,17 @@ test("OCR of today's sample receipts matches their offers and no others", async 
   );
 });
 
-test('the coffee sample is approved automatically, and the yogurt sample waits for a reviewer', async ({server}) => {
+test('the coffee sample is approved automatically, and the yogurt sample waits for a reviewer', async ({
+  server,
+}) => {
   test.slow();
   const user = await createApprovedShopper(server);
   await activateTestOffers(server, user, SAMPLE_OFFERS);
   const samples = listSampleReceipts(server.clock.now());
-  for (const [product, expectedStatus] of [['coffee', 'approved'], ['yogurt', 'submitted']]) {
+  for (const [product, expectedStatus] of [
+    ['coffee', 'approved'],
+    ['yogurt', 'submitted'],
+  ]) {
     const sample = samples.find(({label}) => label.includes(product))!;
     const {id} = await submitTestReceipt(server, user, {
       imageKeys: [await uploadTestImage(user, await sample.renderImage())],
@@ -80,7 +89,9 @@ test('the coffee sample is approved automatically, and the yogurt sample waits f
       extraction: 'pending',
     });
     const {status} = await waitUntil(async () => {
-      const receipt = await user.api.receipts.getReceipt({params: {receiptId: id}});
+      const receipt = await user.api.receipts.getReceipt({
+        params: {receiptId: id},
+      });
       return receipt.isExtracting || receipt.isScreening ? null : receipt;
     }, 2 * MINUTE_MS);
     expect(status).toBe(expectedStatus);

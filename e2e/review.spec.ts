@@ -110,8 +110,8 @@ test('ten receipts are cleared by keyboard alone', async ({
   for (const [index, [, keys]] of cases.entries()) {
     await expectTotal(page, `$20.0${index}`);
     if (keys[0] === 'a') {
- await expect(getButton(page, /^Approve \$/)).toBeEnabled();
-}
+      await expect(getButton(page, /^Approve \$/)).toBeEnabled();
+    }
     await pressKeys(page, ...keys);
   }
   await expectEmptyQueue(page);

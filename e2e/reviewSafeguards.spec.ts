@@ -3,7 +3,10 @@ import {DECISION_DELAY_MS} from '../server/src/modules/reviews/decisionService';
 import {createReviewScenario} from '../server/src/modules/reviews/testing/reviewScenario';
 import {checkScreen, expect, getButton, test} from './support';
 
-test('a repeated A leaves the next receipt undecided, and a reviewer is told of an approval that credited nothing', async ({server, openBackOffice}) => {
+test('a repeated A leaves the next receipt undecided, and a reviewer is told of an approval that credited nothing', async ({
+  server,
+  openBackOffice,
+}) => {
   const {shopper, submitReceipt} = await createReviewScenario(server);
   await submitReceipt({totalCents: 1000});
   await submitReceipt({totalCents: 2000});
@@ -17,7 +20,9 @@ test('a repeated A leaves the next receipt undecided, and a reviewer is told of 
         observer.disconnect();
         setTimeout(() => {
           for (const type of ['keydown', 'keyup']) {
-            document.dispatchEvent(new KeyboardEvent(type, {key: 'a', code: 'KeyA'}));
+            document.dispatchEvent(
+              new KeyboardEvent(type, {key: 'a', code: 'KeyA'}),
+            );
           }
         }, 200);
       }
@@ -25,17 +30,29 @@ test('a repeated A leaves the next receipt undecided, and a reviewer is told of 
     observer.observe(document.body, {childList: true, subtree: true});
   });
   await page.keyboard.press('a');
-  await expect(page.getByRole('textbox', {name: 'Total'})).toHaveValue('$20.00');
+  await expect(page.getByRole('textbox', {name: 'Total'})).toHaveValue(
+    '$20.00',
+  );
   await expect(getButton(page, 'Approve $1.50')).toBeEnabled();
-  expect(await server.database.selectFrom('reviewDecisions').select('id').execute()).toHaveLength(1);
+  expect(
+    await server.database.selectFrom('reviewDecisions').select('id').execute(),
+  ).toHaveLength(1);
 
-  await server.database.insertInto('suspensions').values({authSubject: shopper.authSubject, createdAt: server.clock.now()}).execute();
+  await server.database
+    .insertInto('suspensions')
+    .values({authSubject: shopper.authSubject, createdAt: server.clock.now()})
+    .execute();
   await server.advanceClock(DECISION_DELAY_MS);
-  await expect(page.getByText('was not credited in full')).toContainText('suspended');
+  await expect(page.getByText('was not credited in full')).toContainText(
+    'suspended',
+  );
   await checkScreen(page, 'approval-outcome-alert');
 });
 
-test('the queue is filtered to a return, which shows its adjustments and pays only if OCR is overruled', async ({server, openBackOffice}) => {
+test('the queue is filtered to a return, which shows its adjustments and pays only if OCR is overruled', async ({
+  server,
+  openBackOffice,
+}) => {
   const {yogurt, submitReceipt} = await createReviewScenario(server);
   const region = {imageIndex: 0, x: 0.1, y: 0.4, width: 0.8, height: 0.05};
   await submitReceipt();
@@ -46,11 +63,21 @@ test('the queue is filtered to a return, which shows its adjustments and pays on
       nonPurchaseReason: 'return',
       lines: [{...createOfferLine(yogurt), discountCents: 300}],
       adjustmentCents: -300,
-      adjustments: [{kind: 'discount', text: 'Promotion -3.00', amountCents: -300, isApplied: true, region}],
+      adjustments: [
+        {
+          kind: 'discount',
+          text: 'Promotion -3.00',
+          amountCents: -300,
+          isApplied: true,
+          region,
+        },
+      ],
     },
   });
   const page = await openBackOffice('reviewer');
-  await expect(page.getByText('an offer is set to manual review')).toBeVisible();
+  await expect(
+    page.getByText('an offer is set to manual review'),
+  ).toBeVisible();
 
   await page.getByRole('combobox', {name: 'Show'}).click();
   await page.getByRole('option', {name: 'Not a purchase (1)'}).click();

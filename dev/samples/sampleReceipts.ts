@@ -74,6 +74,6 @@ export function listSampleReceipts(now: Date): Sample[] {
         seed: index + 1,
       }),
     ),
- createSample(SNACK_PURCHASE, 0, 'coffee, chips'),
+    createSample(SNACK_PURCHASE, 0, 'coffee, chips'),
   ];
 }

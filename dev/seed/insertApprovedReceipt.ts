@@ -1,9 +1,12 @@
 import {getCalendarDate, type Offer, type ReceiptLine} from '@cartpenny/domain';
+import {sumBy} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import type {ServerContext} from '../../server/src/context';
 import {lockUser} from '../../server/src/modules/auth/userRepository';
 import {insertActivations} from '../../server/src/modules/offers/activationRepository';
 import {creditOffer} from '../../server/src/modules/ledger/ledgerService';
+import {saveFingerprints} from '../../server/src/modules/receipts';
+import {insertOutcome} from '../../server/src/modules/reviews/reviewRepository';
 
 export interface ApprovedReceipt {
   id?: string;
@@ -13,6 +16,7 @@ export interface ApprovedReceipt {
   /** The time of activation, purchase, submission and approval. */
   approvedAt: Date;
   offers: Pick<Offer, 'id' | 'amountCents'>[];
+  reviewerId?: string;
   timeZone?: string;
   imageKeys?: string[];
   lines?: ReceiptLine[];
@@ -28,6 +32,7 @@ export function insertApprovedReceipt(
     totalCents,
     approvedAt,
     offers,
+    reviewerId,
     timeZone = 'UTC',
     imageKeys = [],
     lines = [],
@@ -61,7 +66,7 @@ export function insertApprovedReceipt(
         lines: JSON.stringify(lines),
         submittedAt: approvedAt,
         ...(offers.length > 0
-          ? {status: 'approved', decidedAt: approvedAt}
+          ? {status: 'approved', decidedAt: approvedAt, reviewerId}
           : {status: 'spending_only'}),
       })
       .execute();
@@ -82,6 +87,18 @@ export function insertApprovedReceipt(
         .insertInto('receiptClaims')
         .values({receiptId: id, offerId: offer.id, result: 'credited'})
         .execute();
+    }
+    await saveFingerprints(context.config, transaction, [id]);
+    if (offers.length > 0) {
+      await insertOutcome(transaction, {
+        receiptId: id,
+        isAutomatic: false,
+        reviewerId,
+        status: 'approved',
+        creditedCents: sumBy(offers, ({amountCents}) => amountCents),
+        submittedAt: approvedAt,
+        decidedAt: approvedAt,
+      });
     }
     return id;
   });

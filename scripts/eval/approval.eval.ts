@@ -1,4 +1,8 @@
-import {offerCategorySchema, type Offer, type ReceiptExtraction} from '@cartpenny/domain';
+import {
+  offerCategorySchema,
+  type Offer,
+  type ReceiptExtraction,
+} from '@cartpenny/domain';
 import {countBy, sortBy, uniq} from 'es-toolkit';
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
@@ -10,13 +14,22 @@ import {
   type TestServer,
   type TestUser,
 } from '../../dev/testing';
-import {findReceipt, type StoredReceipt} from '../../server/src/modules/receipts';
+import {
+  findReceipt,
+  type StoredReceipt,
+} from '../../server/src/modules/receipts';
 import {
   submitTestReceipt,
   type TestReceiptOptions,
 } from '../../server/src/modules/receipts/testing/submitTestReceipt';
 import {createApprovedShopper} from '../../server/src/modules/reviews/testing/automaticApprovals';
-import {addMarker, cropBelowLines, NON_PURCHASE_MARKERS, raiseFirstPrice, rotateImage} from './approvalCopies';
+import {
+  addMarker,
+  cropBelowLines,
+  NON_PURCHASE_MARKERS,
+  raiseFirstPrice,
+  rotateImage,
+} from './approvalCopies';
 // Model-written: one offer for a product of each receipt, with no barcode or alias.
 import offersByFile from './approvalOffers.json';
 
@@ -32,9 +45,14 @@ interface ReceiptLabel {
   lines: {description: string}[] | null;
 }
 
-type CompleteLabel = {[Field in keyof ReceiptLabel]: NonNullable<ReceiptLabel[Field]>};
+type CompleteLabel = {
+  [Field in keyof ReceiptLabel]: NonNullable<ReceiptLabel[Field]>;
+};
 
-type Submitter = (image?: Buffer, options?: TestReceiptOptions) => Promise<StoredReceipt & {shopper: TestUser}>;
+type Submitter = (
+  image?: Buffer,
+  options?: TestReceiptOptions,
+) => Promise<StoredReceipt & {shopper: TestUser}>;
 
 interface CopyResult {
   file: string;
@@ -43,12 +61,23 @@ interface CopyResult {
 }
 
 function isComplete(label: ReceiptLabel): label is CompleteLabel {
-  return Boolean(label.retailer && label.purchaseDate && label.totalCents && label.lines?.length);
+  return Boolean(
+    label.retailer &&
+    label.purchaseDate &&
+    label.totalCents &&
+    label.lines?.length,
+  );
 }
 
 /** A receipt with no written offer gets one that is titled as its first line. */
-function createOffer(server: TestServer, {file, lines}: CompleteLabel, retailerId: string): Promise<Offer> {
-  const {title, brand, category} = offersByFile[file as keyof typeof offersByFile] ?? {
+function createOffer(
+  server: TestServer,
+  {file, lines}: CompleteLabel,
+  retailerId: string,
+): Promise<Offer> {
+  const {title, brand, category} = offersByFile[
+    file as keyof typeof offersByFile
+  ] ?? {
     title: lines[0]!.description,
     brand: null,
     category: 'pantry',
@@ -65,7 +94,11 @@ function createOffer(server: TestServer, {file, lines}: CompleteLabel, retailerI
 }
 
 /** Each submission comes from a new shopper, who enters the labelled values and selects no offer. */
-function createSubmitter(server: TestServer, {purchaseDate, totalCents}: CompleteLabel, offer: Offer): Submitter {
+function createSubmitter(
+  server: TestServer,
+  {purchaseDate, totalCents}: CompleteLabel,
+  offer: Offer,
+): Submitter {
   return async (image, options) => {
     const shopper = await createApprovedShopper(server);
     const {id} = await submitTestReceipt(server, shopper, {
@@ -93,15 +126,32 @@ async function submitCopies(
 ): Promise<CopyResult[]> {
   const copies = [
     ['same file', 'duplicate', image, {extraction}],
-    ['raised price', 'duplicate', undefined, {extraction: raiseFirstPrice(extraction), totalCents: totalCents + 10}],
+    [
+      'raised price',
+      'duplicate',
+      undefined,
+      {extraction: raiseFirstPrice(extraction), totalCents: totalCents + 10},
+    ],
     ['another photo', 'duplicate', await rotateImage(image), {}],
-    ['cropped, other total', 'total_', await cropBelowLines(image, extraction), {totalCents: totalCents + 137}],
-    ['non-purchase', 'not_a_purchase', await addMarker(image, extraction, marker), {}],
+    [
+      'cropped, other total',
+      'total_',
+      await cropBelowLines(image, extraction),
+      {totalCents: totalCents + 137},
+    ],
+    [
+      'non-purchase',
+      'not_a_purchase',
+      await addMarker(image, extraction, marker),
+      {},
+    ],
   ] as const;
   const results: CopyResult[] = [];
   for (const [kind, flagPrefix, copy, options] of copies) {
     const {decidedAt, flagKinds} = await submitReceipt(copy, options);
-    const queueResult = flagKinds.some(flag => flag.startsWith(flagPrefix)) ? 'recognised' : 'queued for another reason';
+    const queueResult = flagKinds.some(flag => flag.startsWith(flagPrefix))
+      ? 'recognised'
+      : 'queued for another reason';
     results.push({file, kind, result: decidedAt ? 'APPROVED' : queueResult});
   }
   return results;
@@ -109,23 +159,34 @@ async function submitCopies(
 
 export async function runEvaluation(dataDirectory: string): Promise<boolean> {
   const directory = path.join(dataDirectory, 'receipts');
-  const allLabels: ReceiptLabel[] = JSON.parse(await readFile(path.join(directory, 'labels.json'), 'utf8'));
+  const allLabels: ReceiptLabel[] = JSON.parse(
+    await readFile(path.join(directory, 'labels.json'), 'utf8'),
+  );
   const labels = sortBy(allLabels.filter(isComplete), ['purchaseDate']);
   const server = await startTestServer();
   const copyResults: CopyResult[] = [];
   let approvedCount = 0;
   try {
     const retailers = await Promise.all(
-      uniq(labels.map(label => label.retailer)).map(name => createTestRetailer(server, {name})),
+      uniq(labels.map(label => label.retailer)).map(name =>
+        createTestRetailer(server, {name}),
+      ),
     );
     for (const [index, label] of labels.entries()) {
       await server.setTime(`${label.purchaseDate}T20:00:00Z`);
       const {id} = retailers.find(({name}) => name === label.retailer)!;
-      const submitReceipt = createSubmitter(server, label, await createOffer(server, label, id));
+      const submitReceipt = createSubmitter(
+        server,
+        label,
+        await createOffer(server, label, id),
+      );
       const image = await readFile(path.join(directory, label.file));
-      const {status, queueReasons, flagKinds, extraction, shopper} = await submitReceipt(image);
+      const {status, queueReasons, flagKinds, extraction, shopper} =
+        await submitReceipt(image);
       if (status !== 'approved') {
-        console.log(`  ${label.file}: ${[...queueReasons, ...flagKinds].join(', ')}`);
+        console.log(
+          `  ${label.file}: ${[...queueReasons, ...flagKinds].join(', ')}`,
+        );
         continue;
       }
       approvedCount++;
@@ -134,17 +195,24 @@ export async function runEvaluation(dataDirectory: string): Promise<boolean> {
       // Each copy is compared with the deleted original alone.
       const submitCopy: Submitter = async (...input) => {
         const copy = await submitReceipt(...input);
-        await server.database.deleteFrom('purchaseFingerprints').where('receiptId', '=', copy.id).execute();
+        await server.database
+          .deleteFrom('purchaseFingerprints')
+          .where('receiptId', '=', copy.id)
+          .execute();
         return copy;
       };
-      copyResults.push(...(await submitCopies(submitCopy, label, image, extraction!, marker)));
+      copyResults.push(
+        ...(await submitCopies(submitCopy, label, image, extraction!, marker)),
+      );
     }
   } finally {
     await server.stop();
   }
 
   const isShareMet = approvedCount >= MIN_APPROVED_SHARE * labels.length;
-  console.log(`approved with no person: ${approvedCount}/${labels.length} complete receipts${isShareMet ? '' : ' MISSED'}`);
+  console.log(
+    `approved with no person: ${approvedCount}/${labels.length} complete receipts${isShareMet ? '' : ' MISSED'}`,
+  );
   const counts = countBy(copyResults, ({kind, result}) => `${kind}, ${result}`);
   for (const [name, count] of Object.entries(counts).sort()) {
     console.log(`${name}: ${count}/${approvedCount}`);

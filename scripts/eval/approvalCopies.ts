@@ -10,22 +10,40 @@ export const NON_PURCHASE_MARKERS = [
 
 /** Returns the receipt as another photo of it would show it. */
 export function rotateImage(image: Buffer): Promise<Buffer> {
-  return sharp(image).autoOrient().rotate(3, {background: '#777'}).jpeg().toBuffer();
+  return sharp(image)
+    .autoOrient()
+    .rotate(3, {background: '#777'})
+    .jpeg()
+    .toBuffer();
 }
 
 /** Cuts the image off below its last item, which removes the total. */
-export async function cropBelowLines(image: Buffer, {lines}: ReceiptExtraction): Promise<Buffer> {
+export async function cropBelowLines(
+  image: Buffer,
+  {lines}: ReceiptExtraction,
+): Promise<Buffer> {
   const {width, height} = (await sharp(image).metadata()).autoOrient;
-  const bottom = Math.max(...lines.map(({region}) => region!.y + region!.height));
+  const bottom = Math.max(
+    ...lines.map(({region}) => region!.y + region!.height),
+  );
   return sharp(image)
     .autoOrient()
-    .extract({left: 0, top: 0, width, height: Math.min(height, Math.ceil(bottom * height))})
+    .extract({
+      left: 0,
+      top: 0,
+      width,
+      height: Math.min(height, Math.ceil(bottom * height)),
+    })
     .jpeg()
     .toBuffer();
 }
 
 /** Prints `marker` above the receipt, at about the size of its item rows. */
-export async function addMarker(image: Buffer, {lines}: ReceiptExtraction, marker: string): Promise<Buffer> {
+export async function addMarker(
+  image: Buffer,
+  {lines}: ReceiptExtraction,
+  marker: string,
+): Promise<Buffer> {
   const {width} = (await sharp(image).metadata()).autoOrient;
   const region = lines[0]!.region!;
   const {pixels, ...size} = await renderPaper([marker]);
@@ -42,7 +60,9 @@ export async function addMarker(image: Buffer, {lines}: ReceiptExtraction, marke
 }
 
 /** Returns what OCR reads from a copy whose first price and total are 10 cents higher. */
-export function raiseFirstPrice(extraction: ReceiptExtraction): ReceiptExtraction {
+export function raiseFirstPrice(
+  extraction: ReceiptExtraction,
+): ReceiptExtraction {
   const [line, ...otherLines] = extraction.lines;
   return {
     ...extraction,

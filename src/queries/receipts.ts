@@ -15,8 +15,8 @@ const DECISION_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 function getPollIntervalMs(receipt: Receipt | undefined): number | false {
   if (receipt?.isScreening) {
- return SCREENING_POLL_INTERVAL_MS;
-}
+    return SCREENING_POLL_INTERVAL_MS;
+  }
   if (receipt?.isExtracting) {
     return EXTRACTION_POLL_INTERVAL_MS;
   }

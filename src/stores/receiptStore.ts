@@ -75,7 +75,7 @@ export function createReceiptStore({
       void requestNotificationPermission({services, settings});
     },
 
- claimMissedOffers: receiptId => queue.claimMissedOffers(receiptId),
+    claimMissedOffers: receiptId => queue.claimMissedOffers(receiptId),
   }));
 
   sync.registerTask({

@@ -7,7 +7,12 @@ import {
   type ReceiptLine,
   type ReceiptRefusal,
 } from '../receipts';
-import type {OfferApproval, OfferReopening, PurchaseCorrection, ReviewDecision} from './decision';
+import type {
+  OfferApproval,
+  OfferReopening,
+  PurchaseCorrection,
+  ReviewDecision,
+} from './decision';
 import {
   hasUnacknowledgedFlag,
   listReopeningFlags,
@@ -28,7 +33,8 @@ const OFFER_REFUSAL_MESSAGES = {
   unit_already_used: 'This item earned another offer. One item earns one offer',
 };
 
-export type OfferRefusal = keyof typeof OFFER_REFUSAL_MESSAGES | 'quantity_too_low';
+export type OfferRefusal =
+  keyof typeof OFFER_REFUSAL_MESSAGES | 'quantity_too_low';
 
 export type ApprovalRefusal =
   | ReceiptRefusal
@@ -69,7 +75,9 @@ export function findReceiptRefusal(
     duplicate =>
       duplicate.isSameShopper &&
       isCreditedStatus(duplicate.status) &&
-      (duplicate.basis === 'image' || duplicate.basis === 'transaction' || isSamePurchase(duplicate, purchase)),
+      (duplicate.basis === 'image' ||
+        duplicate.basis === 'transaction' ||
+        isSamePurchase(duplicate, purchase)),
   );
   return isDuplicate
     ? 'duplicate_receipt'
@@ -115,10 +123,13 @@ export function findOfferRefusal(
 }
 
 /** Returns why no offer at all can be credited, or null. */
-function findCreditRefusal({shopper}: StaffReceipt, {retailerId, totalCents}: PurchaseValues): ApprovalRefusal | null {
- if (shopper.isSuspended) {
- return 'account_suspended';
-}
+function findCreditRefusal(
+  {shopper}: StaffReceipt,
+  {retailerId, totalCents}: PurchaseValues,
+): ApprovalRefusal | null {
+  if (shopper.isSuspended) {
+    return 'account_suspended';
+  }
   if (retailerId === null) {
     return 'retailer_required';
   }
@@ -156,7 +167,9 @@ function findOffersRefusal(
         ),
       )
       .find(Boolean) ??
- (listApprovalsWithoutUnits(receipt, lines, approvedOffers).length > 0 ? 'unit_already_used' : null)
+    (listApprovalsWithoutUnits(receipt, lines, approvedOffers).length > 0
+      ? 'unit_already_used'
+      : null)
   );
 }
 
@@ -167,7 +180,9 @@ export function findApprovalRefusal(
 ): ApprovalRefusal | null {
   return (
     findReceiptRefusal(receipt, decision) ??
-    (decision.approvedOffers.length > 0 ? findCreditRefusal(receipt, decision) : null) ??
+    (decision.approvedOffers.length > 0
+      ? findCreditRefusal(receipt, decision)
+      : null) ??
     findOffersRefusal(receipt, decision) ??
     (hasUnacknowledgedFlag(
       listReviewFlags(receipt, decision),
@@ -193,14 +208,18 @@ export function findReopeningRefusal(
   const {offerId, countedQuantity, acknowledgedFlagIds} = reopening;
   const flags = listReopeningFlags(receipt, reopening);
   const creditedApprovals = receipt.offers.flatMap(({claim, minQuantity}) =>
-    claim?.result === 'credited' ? {...claim, countedQuantity: minQuantity} : [],
+    claim?.result === 'credited'
+      ? {...claim, countedQuantity: minQuantity}
+      : [],
   );
   const approval = {offerId, countedQuantity, lineIndexes: []};
   return (
     findReceiptRefusal(receipt, reopening) ??
     findCreditRefusal(receipt, reopening) ??
     findOfferRefusal(receipt, reopening, offerId, countedQuantity) ??
- (hasUnusedUnits(receipt, receipt.lines, creditedApprovals, approval) ? null : 'unit_already_used') ??
+    (hasUnusedUnits(receipt, receipt.lines, creditedApprovals, approval)
+      ? null
+      : 'unit_already_used') ??
     (hasUnacknowledgedFlag(flags, acknowledgedFlagIds)
       ? 'flags_not_acknowledged'
       : null)

@@ -182,8 +182,11 @@ export function createReviewDraft(
     decision,
     offers,
     flags: listReviewFlags(receipt, decision),
-    refusal: findApprovalRefusal(receipt, decision) ??
- (offers.some(({result}) => result === 'undecided') ? 'offer_undecided' : null),
+    refusal:
+      findApprovalRefusal(receipt, decision) ??
+      (offers.some(({result}) => result === 'undecided')
+        ? 'offer_undecided'
+        : null),
   };
 }
 

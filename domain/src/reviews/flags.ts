@@ -9,7 +9,11 @@ import {
   MINUTE_MS,
 } from '../common';
 import type {NonPurchaseReason, ReceiptLine} from '../receipts';
-import type {OfferReopening, ReceiptCorrection, ReviewDecision} from './decision';
+import type {
+  OfferReopening,
+  ReceiptCorrection,
+  ReviewDecision,
+} from './decision';
 import {listDuplicateFlags} from './duplicateFlags';
 import type {ReviewFlag} from './flagKinds';
 import {listPriceFlags} from './priceFlags';
@@ -176,7 +180,11 @@ export function listReviewFlags(
 /** A reviewer has already checked a decided receipt's values, so only what a new credit can get wrong is flagged. */
 export function listReopeningFlags(
   receipt: StaffReceipt,
-  {offerId, countedQuantity, totalCents}: Omit<OfferReopening, 'acknowledgedFlagIds'>,
+  {
+    offerId,
+    countedQuantity,
+    totalCents,
+  }: Omit<OfferReopening, 'acknowledgedFlagIds'>,
 ): ReviewFlag[] {
   return [
     ...listNonPurchaseFlags(receipt),

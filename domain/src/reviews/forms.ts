@@ -1,7 +1,10 @@
 import {z} from 'zod';
 import {formatCents, parseAmountCents} from '../common';
 import {receiptLineSchema} from '../receipts';
-import {approvalSettingsSchema, MAX_APPROVAL_LIMIT_CENTS} from './automaticApproval';
+import {
+  approvalSettingsSchema,
+  MAX_APPROVAL_LIMIT_CENTS,
+} from './automaticApproval';
 
 const lineShape = receiptLineSchema.shape;
 

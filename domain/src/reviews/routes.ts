@@ -1,7 +1,11 @@
 import {z} from 'zod';
 import type {RouteGroup} from '../api';
 import {emptyResponseSchema, idSchema} from '../common';
-import {approvalSettingsSchema, sampleCheckSchema, samplePageSchema} from './automaticApproval';
+import {
+  approvalSettingsSchema,
+  sampleCheckSchema,
+  samplePageSchema,
+} from './automaticApproval';
 import {
   decisionStatusSchema,
   offerReopeningSchema,
@@ -9,7 +13,12 @@ import {
   reviewDecisionSchema,
 } from './decision';
 import {leaseRequestSchema, reviewQueueSchema} from './queue';
-import {decidedReceiptPageSchema, decidedReceiptQuerySchema, reviewStatisticsSchema, statisticsQuerySchema} from './reports';
+import {
+  decidedReceiptPageSchema,
+  decidedReceiptQuerySchema,
+  reviewStatisticsSchema,
+  statisticsQuerySchema,
+} from './reports';
 import {reviewEvidenceSchema, staffReceiptSchema} from './staffReceipt';
 
 const receiptParamsSchema = z.object({receiptId: idSchema});

@@ -44,7 +44,12 @@ const receiptHeaderSchema = purchaseValuesSchema.extend({
 });
 
 /** The strongest thing that two receipts share. `values` is the retailer, date and total. */
-const duplicateBasisSchema = z.enum(['image', 'transaction', 'values', 'lines']);
+const duplicateBasisSchema = z.enum([
+  'image',
+  'transaction',
+  'values',
+  'lines',
+]);
 export type DuplicateBasis = z.infer<typeof duplicateBasisSchema>;
 
 const suspectedDuplicateSchema = receiptHeaderSchema.extend({
@@ -71,7 +76,11 @@ export const reviewEvidenceSchema = z.object({
   duplicates: z.array(suspectedDuplicateSchema),
   /** The fingerprints that deleted receipts and accounts have left. */
   deletedDuplicates: z.array(
-    z.object({id: idSchema, basis: duplicateBasisSchema, isCredited: z.boolean()}),
+    z.object({
+      id: idSchema,
+      basis: duplicateBasisSchema,
+      isCredited: z.boolean(),
+    }),
   ),
 });
 export type ReviewEvidence = z.infer<typeof reviewEvidenceSchema>;
@@ -104,7 +113,10 @@ export const staffReceiptSchema = receiptHeaderSchema.extend({
   lines: z.array(receiptLineSchema),
   shopper: userSchema
     .pick({id: true, email: true, region: true, createdAt: true})
-    .extend({regionChangedAt: instantSchema.nullable(), isSuspended: z.boolean()}),
+    .extend({
+      regionChangedAt: instantSchema.nullable(),
+      isSuspended: z.boolean(),
+    }),
   /** The claimed offers, and the shopper's other activated cash-back offers. */
   offers: z.array(reviewOfferSchema),
   evidence: reviewEvidenceSchema,

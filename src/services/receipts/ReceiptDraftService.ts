@@ -17,7 +17,7 @@ export interface AddPhotoOptions {
   /** The values of a new draft. */
   initialValues?: EnteredValues;
   /** The rejected receipt that a new draft replaces. */
- retakenReceiptId?: string;
+  retakenReceiptId?: string;
 }
 
 function assertNotSent(receipt: UnsentReceipt | undefined): undefined {

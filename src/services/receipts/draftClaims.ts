@@ -64,7 +64,7 @@ export function hasCurrentMatches(
   return (
     draft.prefill?.status === 'completed' &&
     draft.prefill.lineCount > 0 &&
- !draft.prefill.photoProblem &&
+    !draft.prefill.photoProblem &&
     draft.prefill.matchInput === getMatchInput(draft, offers) &&
     !Object.values(offers.activationsByOfferId).some(({isWaiting}) => isWaiting)
   );
@@ -76,7 +76,7 @@ export function listDraftClaims(
   {offersById, activationsByOfferId}: ActivatedOffers,
   purchase: ClaimedPurchase,
 ): DraftClaim[] {
- const matchedOfferIds = prefill?.matches.map(({offerId}) => offerId) ?? [];
+  const matchedOfferIds = prefill?.matches.map(({offerId}) => offerId) ?? [];
   return Object.values(activationsByOfferId)
     .flatMap(activation => {
       const offer = offersById[activation.offerId];
@@ -84,12 +84,19 @@ export function listDraftClaims(
         return [];
       }
       const refusal = findClaimRefusal(offer, activation, purchase);
-      const ownMatch = prefill?.matches.find(({offerId}) => offerId === offer.id);
-      const match = ownMatch ?? prefill?.matches.find(other => other.tiedOfferIds?.includes(offer.id));
+      const ownMatch = prefill?.matches.find(
+        ({offerId}) => offerId === offer.id,
+      );
+      const match =
+        ownMatch ??
+        prefill?.matches.find(other => other.tiedOfferIds?.includes(offer.id));
       const matchedQuantity = match?.quantity ?? 0;
       // A tied offer with a match of its own has units of its own.
       const tiedOfferIds = match
-        ? [match.offerId, ...difference(match.tiedOfferIds ?? [], matchedOfferIds)].filter(id => id !== offer.id)
+        ? [
+            match.offerId,
+            ...difference(match.tiedOfferIds ?? [], matchedOfferIds),
+          ].filter(id => id !== offer.id)
         : [];
       const isSuggested =
         ownMatch !== undefined &&
@@ -107,9 +114,8 @@ export function listDraftClaims(
             amountCents: activation.amountCents,
             refusal,
             matchedQuantity,
- tiedOfferIds,
-            isSelected:
-              !refusal && (selection ?? isSuggested),
+            tiedOfferIds,
+            isSelected: !refusal && (selection ?? isSuggested),
           };
     })
     .sort(
@@ -141,7 +147,7 @@ export function buildSubmission(
   const claims = listDraftClaims(draft, offers, purchase);
   return {
     ...purchase,
- retakenReceiptId: draft.retakenReceiptId,
+    retakenReceiptId: draft.retakenReceiptId,
     offerIds: claims.flatMap(({offer, isSelected}) =>
       isSelected ? offer.id : [],
     ),

@@ -10,7 +10,8 @@ export const receiptErrorMessages = {
   upload_expired: 'The photos are being uploaded again.',
   activations_unsent: 'Waiting for your activated offers to be sent first.',
   receipt_already_sent: 'This receipt has already been sent.',
-  already_decided: 'This receipt has already been reviewed. Choose Get help to add an offer to it.',
+  already_decided:
+    'This receipt has already been reviewed. Choose Get help to add an offer to it.',
   duplicate_receipt:
     "You've already sent a receipt with this store, date and total.",
   retailer_not_found: 'That store is no longer listed. Choose another.',

@@ -57,8 +57,16 @@ export default function ClaimList({
                 <span>{offer.title}</span>
                 <span>{formatCents(offer.claim.amountCents)}</span>
               </Stack>
-              <StatusLabel status={offer.claim.reversalReason ? 'reversed' : offer.claim.result} />
-{offer.claim.reversalReason && (<Typography variant="body2" color="textSecondary">{offer.claim.reversalReason}</Typography>)}
+              <StatusLabel
+                status={
+                  offer.claim.reversalReason ? 'reversed' : offer.claim.result
+                }
+              />
+              {offer.claim.reversalReason && (
+                <Typography variant="body2" color="textSecondary">
+                  {offer.claim.reversalReason}
+                </Typography>
+              )}
               {offer.claim.rejectReason !== receipt.rejectReason && (
                 <Typography variant="body2" color="textSecondary">
                   {offer.claim.rejectReason}

@@ -19,7 +19,7 @@ export default function DecisionBar({
   approvedCents,
   refusal,
   isPending,
- isViewed,
+  isViewed,
   onApprove,
   onReject,
   onSkip,

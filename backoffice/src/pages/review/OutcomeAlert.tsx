@@ -28,7 +28,8 @@ function listRefusalReasons(
   return uniq(
     decision.approvedOffers.flatMap(
       ({offerId}) =>
-        receipt.offers.find(({id}) => id === offerId)?.claim?.rejectReason ?? [],
+        receipt.offers.find(({id}) => id === offerId)?.claim?.rejectReason ??
+        [],
     ),
   );
 }
@@ -50,7 +51,9 @@ export default function OutcomeAlert({
     enabled: useHasElapsed(REVIEW_UNDO_WINDOW_MS + POLL_INTERVAL_MS),
     gcTime: 0,
     refetchInterval: ({state}) =>
-      !state.error && !listRefusalReasons(sentDecision, state.data) && POLL_INTERVAL_MS,
+      !state.error &&
+      !listRefusalReasons(sentDecision, state.data) &&
+      POLL_INTERVAL_MS,
   });
   const reasons = listRefusalReasons(sentDecision, data);
   const isCredited = reasons?.length === 0;
@@ -61,12 +64,19 @@ export default function OutcomeAlert({
   }, [isCredited, onClose, sentDecision]);
 
   return reasons && !isCredited ? (
-    <Alert severity="warning" sx={{mb: 1}} onClose={() => onClose(sentDecision)}>
+    <Alert
+      severity="warning"
+      sx={{mb: 1}}
+      onClose={() => onClose(sentDecision)}>
       Your approval of {formatCents(sumApprovedCents(receipt, decision))} for{' '}
-      <Link component={RouterLink} to={getReceiptPath(receipt.id)} color="inherit">
+      <Link
+        component={RouterLink}
+        to={getReceiptPath(receipt.id)}
+        color="inherit">
         {receipt.shopper.email}
       </Link>{' '}
-      was not credited in full: {reasons.map(reason => `“${reason}”`).join(', ')}.
+      was not credited in full:{' '}
+      {reasons.map(reason => `“${reason}”`).join(', ')}.
     </Alert>
   ) : null;
 }

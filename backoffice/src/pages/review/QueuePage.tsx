@@ -25,8 +25,14 @@ function describeQueue({waitingCount, oldestAgeMs}: QueueState): string {
 
 export default function QueuePage(): ReactElement {
   const {query, isIdle} = useReviewQueue();
-  const {undoableDecision, unconfirmedApprovals, dismissApproval, isPending, decideReceipt, undoDecision} =
-    useDecisions();
+  const {
+    undoableDecision,
+    unconfirmedApprovals,
+    dismissApproval,
+    isPending,
+    decideReceipt,
+    undoDecision,
+  } = useDecisions();
   // Edits outlive a receipt's screen, so that an undo or a skip loses none.
   const [editsById, setEditsById] = useState<Record<string, ReviewEdits>>({});
   const receipt = query.data?.receipts[0];
@@ -49,9 +55,15 @@ export default function QueuePage(): ReactElement {
             ? 'Paused while you are away'
             : query.data && describeQueue(query.data)}
         </Typography>
-{query.data && <FlagFilterField queue={query.data} />}
+        {query.data && <FlagFilterField queue={query.data} />}
       </PageHeader>
-{unconfirmedApprovals.map(sentDecision => (<OutcomeAlert key={sentDecision.decisionId} sentDecision={sentDecision} onClose={dismissApproval} />))}
+      {unconfirmedApprovals.map(sentDecision => (
+        <OutcomeAlert
+          key={sentDecision.decisionId}
+          sentDecision={sentDecision}
+          onClose={dismissApproval}
+        />
+      ))}
       {query.isRefetchError && (
         <Alert severity="error" sx={{mb: 1}}>
           {describeError(query.error)}

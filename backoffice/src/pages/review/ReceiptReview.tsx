@@ -70,8 +70,11 @@ export default function ReceiptReview({
   );
   const [adjustmentIndex, setAdjustmentIndex] = useState<number | null>(null);
   const adjustments = receipt.extraction?.adjustments ?? [];
-  const selectedRow = decision.lines[selectedLineIndex ?? -1] ?? adjustments[adjustmentIndex ?? -1];
-  const isViewed = useHasElapsed(MIN_VIEW_DURATION_MS) || Object.keys(edits).length > 0;
+  const selectedRow =
+    decision.lines[selectedLineIndex ?? -1] ??
+    adjustments[adjustmentIndex ?? -1];
+  const isViewed =
+    useHasElapsed(MIN_VIEW_DURATION_MS) || Object.keys(edits).length > 0;
   const [isRejecting, setIsRejecting] = useState(false);
   const correctReceipt = (changes: Partial<ReceiptCorrection>): void =>
     onEdit({correction: {...edits.correction, ...changes}});
@@ -85,10 +88,7 @@ export default function ReceiptReview({
         sx={gridStyle}
         onKeyDown={blurField}
         onSubmit={event => event.preventDefault()}>
-        <PhotoPanel
-          receipt={receipt}
-          highlight={selectedRow?.region ?? null}
-        />
+        <PhotoPanel receipt={receipt} highlight={selectedRow?.region ?? null} />
         <Card sx={columnStyle}>
           <Box sx={{px: 1.5, py: 2}}>
             <PurchaseFields
@@ -109,8 +109,17 @@ export default function ReceiptReview({
               onEdit(removeReviewLine(receipt, edits, index));
               setSelectedLineIndex(null);
             }}>
-<AdjustmentList adjustments={adjustments} selectedIndex={selectedLineIndex === null ? adjustmentIndex : null} onSelect={index => {setAdjustmentIndex(index); setSelectedLineIndex(null);}} />
-</LineList>
+            <AdjustmentList
+              adjustments={adjustments}
+              selectedIndex={
+                selectedLineIndex === null ? adjustmentIndex : null
+              }
+              onSelect={index => {
+                setAdjustmentIndex(index);
+                setSelectedLineIndex(null);
+              }}
+            />
+          </LineList>
         </Card>
         <Card sx={columnStyle}>
           <Stack spacing={1.5} sx={{flex: 1, overflowY: 'auto', p: 1.5}}>
@@ -126,8 +135,14 @@ export default function ReceiptReview({
                 onEdit({acknowledgedFlagIds})
               }
             />
-<PurchaseConfirmation receipt={receipt} isConfirmed={decision.isPurchaseConfirmed} onChange={isPurchaseConfirmed => correctReceipt({isPurchaseConfirmed})} />
-<QueueReasonNote receipt={receipt} />
+            <PurchaseConfirmation
+              receipt={receipt}
+              isConfirmed={decision.isPurchaseConfirmed}
+              onChange={isPurchaseConfirmed =>
+                correctReceipt({isPurchaseConfirmed})
+              }
+            />
+            <QueueReasonNote receipt={receipt} />
             <OfferList
               receipt={receipt}
               draft={draft}
@@ -141,7 +156,7 @@ export default function ReceiptReview({
             approvedCents={sumApprovedCents(receipt, decision)}
             refusal={refusal}
             isPending={isPending}
- isViewed={isViewed}
+            isViewed={isViewed}
             onApprove={() =>
               formRef.current?.reportValidity() && onDecide(null)
             }

@@ -103,19 +103,26 @@ export default function ReopenDialog({
             />
           )}
           <FlagList
-            flags={listReopeningFlags({...receipt, evidence}, {...purchase, offerId: offer.id, countedQuantity})}
+            flags={listReopeningFlags(
+              {...receipt, evidence},
+              {...purchase, offerId: offer.id, countedQuantity},
+            )}
             acknowledgedFlagIds={acknowledgedFlagIds}
             isInDialog
             onAcknowledge={setAcknowledgedFlagIds}
           />
-<PurchaseConfirmation receipt={receipt} isConfirmed={correction?.isPurchaseConfirmed} onChange={isPurchaseConfirmed => setCorrection({...correction, isPurchaseConfirmed})} />
+          <PurchaseConfirmation
+            receipt={receipt}
+            isConfirmed={correction?.isPurchaseConfirmed}
+            onChange={isPurchaseConfirmed =>
+              setCorrection({...correction, isPurchaseConfirmed})
+            }
+          />
           <Typography variant="body2" color="textSecondary">
             The shopper is credited and notified at once. This can't be undone.
           </Typography>
           {mutation.error && (
-            <Alert severity="error">
-              {describeError(mutation.error)}
-            </Alert>
+            <Alert severity="error">{describeError(mutation.error)}</Alert>
           )}
         </Stack>
       </Box>

@@ -13,9 +13,24 @@ import {useSamplesQuery} from './reviewQueries';
 const TABS = [
   {path: '', label: 'Queue', role: 'reviewer', Page: QueuePage},
   {path: 'samples', label: 'Samples', role: 'reviewer', Page: SamplesPage},
-  {path: 'decided', label: 'Decided', role: 'reviewer', Page: DecidedReceiptsPage},
-  {path: 'statistics', label: 'Statistics', role: 'reviewer', Page: StatisticsPage},
-  {path: 'settings', label: 'Automatic approval', role: 'admin', Page: ApprovalSettingsPage},
+  {
+    path: 'decided',
+    label: 'Decided',
+    role: 'reviewer',
+    Page: DecidedReceiptsPage,
+  },
+  {
+    path: 'statistics',
+    label: 'Statistics',
+    role: 'reviewer',
+    Page: StatisticsPage,
+  },
+  {
+    path: 'settings',
+    label: 'Automatic approval',
+    role: 'admin',
+    Page: ApprovalSettingsPage,
+  },
 ] as const;
 
 export default function ReviewPage(): ReactElement {
@@ -31,7 +46,14 @@ export default function ReviewPage(): ReactElement {
       <Tabs
         aria-label="Receipts"
         value={currentPath}
-        sx={{flexShrink: 0, minHeight: 40, mt: -1.5, mb: 1.5, borderBottom: 1, borderColor: 'divider'}}>
+        sx={{
+          flexShrink: 0,
+          minHeight: 40,
+          mt: -1.5,
+          mb: 1.5,
+          borderBottom: 1,
+          borderColor: 'divider',
+        }}>
         {tabs.map(({path, label}) => (
           <Tab
             key={path}
@@ -42,7 +64,12 @@ export default function ReviewPage(): ReactElement {
             iconPosition="end"
             icon={
               path === 'samples' && sampleCount > 0 ? (
-                <Chip component="span" size="small" color="warning" label={sampleCount} />
+                <Chip
+                  component="span"
+                  size="small"
+                  color="warning"
+                  label={sampleCount}
+                />
               ) : undefined
             }
             sx={{minHeight: 40, py: 0, textTransform: 'none'}}

@@ -29,7 +29,7 @@ const STYLE_BY_STATUS = {
 };
 
 export function getStatusText(status: ReceiptStatus): string {
- return STYLE_BY_STATUS[status].label;
+  return STYLE_BY_STATUS[status].label;
 }
 
 export default function StatusLabel({

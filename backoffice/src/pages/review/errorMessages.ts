@@ -1,7 +1,4 @@
-import {
-  RECEIPT_WINDOW_DAYS,
-  type ApprovalRefusal,
-} from '@cartpenny/domain';
+import {RECEIPT_WINDOW_DAYS, type ApprovalRefusal} from '@cartpenny/domain';
 import type {ErrorMessages} from '../../errors/commonMessages';
 
 /** Text for the reviewer. */
@@ -26,7 +23,8 @@ export const REFUSAL_MESSAGES: Record<ApprovalRefusal, string> = {
   ineligible_retailer: 'Not valid at this store.',
   limit_reached: "The shopper has reached this offer's limit.",
   already_credited: 'This purchase has already earned this offer.',
-  unit_already_used: 'Its item has earned another offer. One item earns one offer.',
+  unit_already_used:
+    'Its item has earned another offer. One item earns one offer.',
   not_a_purchase: 'Only a completed purchase earns cash back.',
   account_suspended: "This shopper is suspended and can't be credited.",
   quantity_too_low: 'Too few units for this offer.',
@@ -37,6 +35,7 @@ export const errorMessages: ErrorMessages = {
   own_receipt: 'Another reviewer must decide your own receipt.',
   already_decided: 'That receipt was already decided.',
   receipt_leased: 'Another reviewer has that receipt now.',
-  sample_already_checked: 'Another reviewer has checked that sample, with a different result.',
+  sample_already_checked:
+    'Another reviewer has checked that sample, with a different result.',
   undo_expired: 'Too late to undo: that decision has taken effect.',
 };

@@ -1,7 +1,7 @@
 import {
   getReceiptCorrection,
   MINUTE_MS,
- SECOND_MS,
+  SECOND_MS,
   type ReceiptCorrection,
   type Retailer,
   type ReviewEdits,
@@ -14,7 +14,7 @@ import {
   queryOptions,
   useQuery,
   type UseQueryOptions,
- type UseQueryResult,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 import {api} from '../../api';
 
@@ -28,7 +28,9 @@ export function getReceiptPath(receiptId: string): string {
   return `/receipts/decided/${receiptId}`;
 }
 
-export function useReceiptQuery(receiptId: string): UseQueryResult<StaffReceipt> {
+export function useReceiptQuery(
+  receiptId: string,
+): UseQueryResult<StaffReceipt> {
   return useQuery({
     queryKey: [...REVIEW_QUERY_KEY, 'receipt', receiptId],
     queryFn: () => api.reviews.getReceipt({params: {receiptId}}),

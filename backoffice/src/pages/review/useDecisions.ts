@@ -70,14 +70,15 @@ export function useDecisions(): Decisions {
   const [undoableDecisions, setUndoableDecisions] = useState<SentDecision[]>(
     [],
   );
-  const [unconfirmedApprovals, setUnconfirmedApprovals] = useState<SentDecision[]>([]);
- const dismissApproval = (sentDecision: SentDecision): void => setUnconfirmedApprovals(approvals => without(approvals, sentDecision));
+  const [unconfirmedApprovals, setUnconfirmedApprovals] = useState<
+    SentDecision[]
+  >([]);
+  const dismissApproval = (sentDecision: SentDecision): void =>
+    setUnconfirmedApprovals(approvals => without(approvals, sentDecision));
   // A retry after a lost reply reuses its id, so the server answers it as a success.
   const unconfirmedIdsByContent = useRef(new Map<string, string>()).current;
   const closeUndoWindow = (sentDecision: SentDecision): void =>
-    setUndoableDecisions(decisions =>
-      without(decisions, sentDecision),
-    );
+    setUndoableDecisions(decisions => without(decisions, sentDecision));
 
   const decisionMutation = useMutation({
     async mutationFn(input: DecisionInput): Promise<SentDecision> {
@@ -97,8 +98,8 @@ export function useDecisions(): Decisions {
     onSuccess(sentDecision) {
       setUndoableDecisions(decisions => [...decisions, sentDecision]);
       if (sentDecision.decision.approvedOffers.length > 0) {
- setUnconfirmedApprovals(approvals => [...approvals, sentDecision]);
-}
+        setUnconfirmedApprovals(approvals => [...approvals, sentDecision]);
+      }
       setTimeout(() => closeUndoWindow(sentDecision), REVIEW_UNDO_WINDOW_MS);
       return removeReceipt(sentDecision.receipt.id);
     },
@@ -121,7 +122,7 @@ export function useDecisions(): Decisions {
   return {
     undoableDecision: undoableDecisions.at(-1),
     unconfirmedApprovals,
- dismissApproval,
+    dismissApproval,
     isPending: decisionMutation.isPending || undoMutation.isPending,
     decideReceipt: decisionMutation.mutate,
     undoDecision: undoMutation.mutate,

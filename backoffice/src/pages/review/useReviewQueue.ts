@@ -43,8 +43,11 @@ function sendInOrder<Result>(
 
 async function renewLeases(signal: AbortSignal): Promise<QueueState> {
   signal.throwIfAborted();
-  const {receipts = [], skippedReceiptIds = [], flagFilter} =
-    queryClient.getQueryData<QueueState>(queryKey) ?? {};
+  const {
+    receipts = [],
+    skippedReceiptIds = [],
+    flagFilter,
+  } = queryClient.getQueryData<QueueState>(queryKey) ?? {};
   const receiptIds = receipts.map(({id}) => id);
   const queue = await api.reviews.leaseReceipts({
     body: {receiptIds, skippedReceiptIds, flagFilter},
@@ -102,7 +105,7 @@ export function restoreSkippedReceipts(): Promise<void> {
 }
 
 export function filterQueue(flagFilter: FlagFilter | undefined): Promise<void> {
- return updateQueue(() => ({receipts: [], flagFilter}));
+  return updateQueue(() => ({receipts: [], flagFilter}));
 }
 
 /** A failure is ignored, because the leases then expire. */
@@ -124,9 +127,11 @@ export function useReviewQueue(): {
     enabled: !isIdle,
     gcTime: 0,
     refetchInterval({state}) {
- const receipt = state.data?.receipts[0];
- return !receipt || receipt.isExtracting || receipt.isScreening ? SHORT_RENEWAL_INTERVAL_MS : RENEWAL_INTERVAL_MS;
-},
+      const receipt = state.data?.receipts[0];
+      return !receipt || receipt.isExtracting || receipt.isScreening
+        ? SHORT_RENEWAL_INTERVAL_MS
+        : RENEWAL_INTERVAL_MS;
+    },
   });
   const imageKeys = query.data?.receipts
     .flatMap(receipt => [receipt, ...receipt.evidence.duplicates.slice(0, 1)])

@@ -194,7 +194,10 @@ export async function claimMatches(
   await insertClaims(
     transaction,
     matches
-      .filter(({tiedOfferIds}) => !tiedOfferIds.some(id => claimedOfferIds.includes(id)))
+      .filter(
+        ({tiedOfferIds}) =>
+          !tiedOfferIds.some(id => claimedOfferIds.includes(id)),
+      )
       .map(({offerId}) => ({receiptId, offerId, result: 'pending'})),
   );
 }

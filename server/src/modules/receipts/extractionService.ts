@@ -11,7 +11,13 @@ import type {Database} from '../../database/schema';
 import {defineJob} from '../../jobs/job';
 import {lockUser} from '../auth';
 import {listRetailers} from '../offers';
-import {claimMatches, enforceClaimBudgets, findExtractedRetailerId, listClaimableOffers, matchPurchase} from './claimService';
+import {
+  claimMatches,
+  enforceClaimBudgets,
+  findExtractedRetailerId,
+  listClaimableOffers,
+  matchPurchase,
+} from './claimService';
 import {
   deleteFinishedExtractions,
   findExtraction,
@@ -108,7 +114,7 @@ export async function applyExtraction(
   await saveFingerprints(config, transaction, [receiptId]);
   if (isAwaitingDecision(status)) {
     if (receipt.shouldMatchOffers) {
-await claimMatches(transaction, receiptId, earnedMatches);
+      await claimMatches(transaction, receiptId, earnedMatches);
     }
     await enqueueScreening(transaction, receiptId);
   }
@@ -133,7 +139,11 @@ export function finishExtraction(
       await applyExtraction(context, transaction, receipt, result);
     }
     await publishChange(transaction, getExtractionTopic(extraction.id));
- await enforceClaimBudgets(transaction, receipts.map(({id}) => id), context.clock.now());
+    await enforceClaimBudgets(
+      transaction,
+      receipts.map(({id}) => id),
+      context.clock.now(),
+    );
   });
 }
 

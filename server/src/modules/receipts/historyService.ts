@@ -37,7 +37,11 @@ async function findOtherReceiptId(
   const duplicate = (await findDuplicates(config, database, receiptId)).find(
     ({isSameShopper, status}) => isSameShopper && status !== 'rejected',
   );
-  return duplicate?.receiptId ?? (await findLatestRetakeId(database, receiptId)) ?? null;
+  return (
+    duplicate?.receiptId ??
+    (await findLatestRetakeId(database, receiptId)) ??
+    null
+  );
 }
 
 /** Reads from one snapshot, so that the status and the claims agree during a concurrent decision. */
@@ -57,10 +61,16 @@ export function getOwnReceipt(
       }
       const claims = await listClaims(transaction, {id: receiptId, userId});
       return {
- ...receipt, claims,
- missedOffers: receipt.missedOffers.filter(missed => claims.every(({offerId}) => offerId !== missed.offerId)),
- otherReceiptId: receipt.status === 'rejected' ? await findOtherReceiptId(config, transaction, receiptId) : null,
-};
+        ...receipt,
+        claims,
+        missedOffers: receipt.missedOffers.filter(missed =>
+          claims.every(({offerId}) => offerId !== missed.offerId),
+        ),
+        otherReceiptId:
+          receipt.status === 'rejected'
+            ? await findOtherReceiptId(config, transaction, receiptId)
+            : null,
+      };
     });
 }
 

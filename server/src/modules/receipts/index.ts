@@ -1,5 +1,14 @@
-export {enforceClaimBudgets, findExtractedRetailerId, isEligibleOffer, matchOffersToLines} from './claimService';
-export {backfillFingerprints, findDuplicates, saveFingerprints} from './fingerprints/fingerprintService';
+export {
+  enforceClaimBudgets,
+  findExtractedRetailerId,
+  isEligibleOffer,
+  matchOffersToLines,
+} from './claimService';
+export {
+  backfillFingerprints,
+  findDuplicates,
+  saveFingerprints,
+} from './fingerprints/fingerprintService';
 export {getOwnReceipt} from './historyService';
 export {
   createReceiptExtractor,
@@ -10,7 +19,7 @@ export {receiptJobHandlers} from './receiptJobs';
 export {
   findReceipt,
   listClaims,
- lockReceipt,
+  lockReceipt,
   updateReceipt,
   type NewClaim,
   type StoredReceipt,

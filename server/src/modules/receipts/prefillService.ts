@@ -1,8 +1,8 @@
 import {
   addCalendarDays,
- EMPTY_PREFILL,
- findPurchaseDateRefusal,
- getCalendarDate,
+  EMPTY_PREFILL,
+  findPurchaseDateRefusal,
+  getCalendarDate,
   HOUR_MS,
   RECEIPT_WINDOW_DAYS,
   SECOND_MS,
@@ -12,7 +12,11 @@ import {
 import type {ServerContext} from '../../context';
 import type {RateLimit} from '../../security/rateLimiter';
 import {assertCashBackRegion, lockUser, type StoredUser} from '../auth';
-import {findExtractedRetailerId, listClaimableOffers, matchPurchase} from './claimService';
+import {
+  findExtractedRetailerId,
+  listClaimableOffers,
+  matchPurchase,
+} from './claimService';
 import {
   findExtraction,
   type ExtractionInput,
@@ -85,8 +89,8 @@ export async function requestPrefill(
     totalCents: result.totalCents,
     lineCount: result.lines.length,
     matches,
- missedOffers,
- nonPurchaseReason: result.nonPurchaseReason,
- photoProblem: result.photoProblem,
+    missedOffers,
+    nonPurchaseReason: result.nonPurchaseReason,
+    photoProblem: result.photoProblem,
   };
 }

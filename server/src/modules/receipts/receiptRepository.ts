@@ -120,7 +120,9 @@ export function listClaims(
         .onRef('entries.receiptId', '=', 'claims.receiptId'),
     )
     .leftJoin('corrections as reversals', join =>
-      join.onRef('reversals.entryId', '=', 'entries.id').on('reversals.kind', '=', 'reversal'),
+      join
+        .onRef('reversals.entryId', '=', 'entries.id')
+        .on('reversals.kind', '=', 'reversal'),
     )
     .select(({fn}) => [
       'claims.offerId',
@@ -131,8 +133,12 @@ export function listClaims(
       'claims.result',
       'claims.rejectReason',
       'claims.lineIndexes',
- 'reversals.reason as reversalReason',
- sql<string | null>`case when entries.reversed_at is null then entries.available_at end`.as('availableAt'),
+      'reversals.reason as reversalReason',
+      sql<
+        string | null
+      >`case when entries.reversed_at is null then entries.available_at end`.as(
+        'availableAt',
+      ),
     ])
     .where('claims.receiptId', '=', receipt.id)
     .orderBy('claims.result')

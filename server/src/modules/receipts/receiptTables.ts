@@ -1,8 +1,8 @@
 import type {
   CalendarDate,
   FlagKind,
- MissedOffer,
- QueueReason,
+  MissedOffer,
+  QueueReason,
   ReceiptClaim,
   ReceiptExtraction,
   ReceiptLine,

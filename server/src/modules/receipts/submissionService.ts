@@ -63,11 +63,7 @@ async function checkSelectedOffers(
   }
   return offers.map(offer => ({
     offerId: offer.id,
-    refusal: findClaimRefusal(
-      offer,
-      offer.activation ?? undefined,
-      purchase,
-    ),
+    refusal: findClaimRefusal(offer, offer.activation ?? undefined, purchase),
   }));
 }
 
@@ -79,7 +75,7 @@ async function chooseInitialStatus(
   selectedOffers: SelectedOffer[],
 ): Promise<'submitted' | 'spending_only'> {
   if (selectedOffers.some(({refusal}) => refusal === null)) {
- await assertNotSuspended(transaction, user);
+    await assertNotSuspended(transaction, user);
     return 'submitted';
   }
   const [refusedOffer] = selectedOffers;
@@ -91,9 +87,10 @@ async function chooseInitialStatus(
       {offers: selectedOffers},
     );
   }
-  const candidates = submission.shouldMatchOffers && !(await isSuspended(transaction, user))
-    ? await listEligibleOffers(transaction, user.id, submission)
-    : [];
+  const candidates =
+    submission.shouldMatchOffers && !(await isSuspended(transaction, user))
+      ? await listEligibleOffers(transaction, user.id, submission)
+      : [];
   return candidates.some(({id}) => !submission.declinedOfferIds.includes(id))
     ? 'submitted'
     : 'spending_only';
@@ -103,7 +100,12 @@ async function chooseInitialStatus(
 export async function assertNotDuplicate(
   transaction: Database,
   userId: string,
-  {id: receiptId, retailerId, purchaseDate, totalCents}: PurchaseValues & {id: string},
+  {
+    id: receiptId,
+    retailerId,
+    purchaseDate,
+    totalCents,
+  }: PurchaseValues & {id: string},
   isForCashBack: boolean,
 ): Promise<void> {
   if (retailerId === null || totalCents === null) {
@@ -111,7 +113,8 @@ export async function assertNotDuplicate(
   }
   const purchase = {userId, retailerId, purchaseDate, totalCents};
   const duplicate = (await listDuplicateReceipts(transaction, purchase)).find(
-    ({id, status}) => id !== receiptId && !(isForCashBack && status === 'spending_only'),
+    ({id, status}) =>
+      id !== receiptId && !(isForCashBack && status === 'spending_only'),
   );
   if (duplicate) {
     throw new ApiError(
@@ -179,7 +182,11 @@ export function submitReceipt(
       ...columns,
       userId,
       status,
-      retakenReceiptId: await findRetakenReceiptId(transaction, userId, submission),
+      retakenReceiptId: await findRetakenReceiptId(
+        transaction,
+        userId,
+        submission,
+      ),
       isExtracting: true,
       submittedAt: now,
     });

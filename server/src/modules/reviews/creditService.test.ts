@@ -63,12 +63,17 @@ describe('concurrency', () => {
 
     const results = await Promise.allSettled(
       receipts.map(({id}) =>
-        scheduleTestDecision(fixture.reviewer, id, {approvedOffers: [createApproval(offers[0], [0])], refusedOffers: []}),
+        scheduleTestDecision(fixture.reviewer, id, {
+          approvedOffers: [createApproval(offers[0], [0])],
+          refusedOffers: [],
+        }),
       ),
     );
     await applyConcurrently(results.flatMap(({value}) => value ?? []));
 
-    expect(results.flatMap(({reason}) => reason?.code ?? [])).toEqual(Array(4).fill('limit_reached'));
+    expect(results.flatMap(({reason}) => reason?.code ?? [])).toEqual(
+      Array(4).fill('limit_reached'),
+    );
     expect(await fixture.getEarnedCents()).toBe(2 * 75);
   });
 

@@ -53,7 +53,7 @@ async function creditClaim(
   await saveClaim(transaction, {
     receiptId: receipt.id,
     offerId,
- lineIndexes,
+    lineIndexes,
     result: result.refusal ? 'rejected' : 'credited',
     rejectReason: result.refusal && CLAIM_REFUSAL_MESSAGES[result.refusal],
   });
@@ -64,7 +64,7 @@ async function creditApprovedOffers(
   context: ServerContext,
   locked: LockedReceipt,
   decision: ReviewDecision,
- shouldSaveAliases: boolean,
+  shouldSaveAliases: boolean,
 ): Promise<OfferCredit[]> {
   const {approvedOffers, retailerId, lines} = decision;
   const credits: OfferCredit[] = [];
@@ -79,7 +79,13 @@ async function creditApprovedOffers(
     }
     credits.push({...result, offerId});
     if (shouldSaveAliases) {
-      await saveConfirmedAliases(locked.transaction, locked.shopper.id, retailerId!, lines, approval);
+      await saveConfirmedAliases(
+        locked.transaction,
+        locked.shopper.id,
+        retailerId!,
+        lines,
+        approval,
+      );
     }
   }
   return credits;
@@ -126,7 +132,9 @@ export async function settleReceipt(
     : await creditApprovedOffers(context, locked, decision, author !== null);
   if (!author && credits.length < decision.approvedOffers.length) {
     // Another account of the mailbox has just reached a limit. The job's retry sees that and queues the receipt.
-    throw new Error(`the ledger refused an automatic credit on receipt ${receipt.id}`);
+    throw new Error(
+      `the ledger refused an automatic credit on receipt ${receipt.id}`,
+    );
   }
   // A decision made before OCR ended has no lines, and must not erase those that OCR added since.
   if (lines.length > 0 || decision.hasReviewedLines) {
@@ -161,14 +169,25 @@ export function applyDecision(
       return;
     }
     const {content: decision, reviewerId} = stored;
-    const receipt = await getStaffReceipt(context.config, transaction, receiptId, decision);
+    const receipt = await getStaffReceipt(
+      context.config,
+      transaction,
+      receiptId,
+      decision,
+    );
     if (receipt.shopper.isSuspended && decision.approvedOffers.length > 0) {
       await setDecisionStatus(transaction, key, 'undone');
-      await updateReceipt(transaction, receiptId, {status: 'submitted', reviewerId: null});
+      await updateReceipt(transaction, receiptId, {
+        status: 'submitted',
+        reviewerId: null,
+      });
       return;
     }
     await setDecisionStatus(transaction, key, 'applied');
-    await settleReceipt(context, locked, receipt, decision, {reviewerId, decisionId});
+    await settleReceipt(context, locked, receipt, decision, {
+      reviewerId,
+      decisionId,
+    });
   });
 }
 
@@ -192,7 +211,7 @@ export function reopenOffer(
     receiptId,
     async locked => {
       const receipt = await getStaffReceipt(
- context.config,
+        context.config,
         locked.transaction,
         receiptId,
         reopening,
@@ -205,21 +224,21 @@ export function reopenOffer(
       if (refusal) {
         throw createRefusalError(refusal);
       }
-      const result = await creditClaim(context, locked, reopening, {offerId, lineIndexes: []});
+      const result = await creditClaim(context, locked, reopening, {
+        offerId,
+        lineIndexes: [],
+      });
       if (result.refusal) {
         throw createRefusalError(result.refusal);
       }
-      await recordOutcome(
- context, locked,
-        {
-          reviewerId,
-          action: 'receipt.reopen',
-          purchase: reopening,
-          rejectReason: null,
-          credits: [{...result, offerId}],
-          auditDetails: {ticketId, acknowledgedFlagIds},
-        },
-      );
+      await recordOutcome(context, locked, {
+        reviewerId,
+        action: 'receipt.reopen',
+        purchase: reopening,
+        rejectReason: null,
+        credits: [{...result, offerId}],
+        auditDetails: {ticketId, acknowledgedFlagIds},
+      });
     },
   );
 }

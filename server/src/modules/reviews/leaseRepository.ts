@@ -1,4 +1,10 @@
-import {QUEUE_AGE_BOUNDS_MS, REVIEW_LEASE_MS, type FlagFilter, type ReviewQueue, type ReviewStatistics} from '@cartpenny/domain';
+import {
+  QUEUE_AGE_BOUNDS_MS,
+  REVIEW_LEASE_MS,
+  type FlagFilter,
+  type ReviewQueue,
+  type ReviewStatistics,
+} from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../database/schema';
 
@@ -40,7 +46,11 @@ export function lockRenewableReceipts(
 export async function lockNextReceiptIds(
   transaction: Database,
   reviewerId: string,
-  {excludedIds, flagFilter, limit}: {excludedIds: string[]; flagFilter?: FlagFilter; limit: number},
+  {
+    excludedIds,
+    flagFilter,
+    limit,
+  }: {excludedIds: string[]; flagFilter?: FlagFilter; limit: number},
   now: Date,
 ): Promise<string[]> {
   const rows = await transaction
@@ -48,7 +58,9 @@ export async function lockNextReceiptIds(
     .select('id')
     .where(isFreeFor(reviewerId, now))
     .where(sql<boolean>`id <> all(${excludedIds})`)
-    .$if(flagFilter !== undefined, query => query.where(sql<boolean>`${flagFilter} = any(${flagFilters})`))
+    .$if(flagFilter !== undefined, query =>
+      query.where(sql<boolean>`${flagFilter} = any(${flagFilters})`),
+    )
     .orderBy('isExtracting')
     .orderBy('submittedAt')
     .limit(limit)

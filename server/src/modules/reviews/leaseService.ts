@@ -70,11 +70,12 @@ export async function leaseReceipts(
     .execute(transaction =>
       replaceLeases(transaction, reviewerId, request, now),
     );
-  const [{waitingCounts, oldestAgeMs}, flagCounts, ...receipts] = await Promise.all([
-    measureQueue(database, now),
-    countWaitingFlags(database),
-    ...leasedIds.map(id => findStaffReceipt(config, database, id)),
-  ]);
+  const [{waitingCounts, oldestAgeMs}, flagCounts, ...receipts] =
+    await Promise.all([
+      measureQueue(database, now),
+      countWaitingFlags(database),
+      ...leasedIds.map(id => findStaffReceipt(config, database, id)),
+    ]);
   return {
     receipts: receipts.filter(receipt => receipt !== undefined),
     waitingCount: sum(waitingCounts),

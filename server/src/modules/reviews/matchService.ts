@@ -10,15 +10,25 @@ import {
 } from '@cartpenny/domain';
 import {partition, uniqBy} from 'es-toolkit';
 import type {Database} from '../../database/schema';
-import {findShopperOffers, insertReceiptAlias, type ShopperOffer} from '../offers';
+import {
+  findShopperOffers,
+  insertReceiptAlias,
+  type ShopperOffer,
+} from '../offers';
 import {isEligibleOffer, matchOffersToLines} from '../receipts';
 
 const MIN_ALIAS_LETTER_COUNT = 4;
-const SHARED_DESCRIPTION_AMBIGUITIES: MatchAmbiguity[] = ['unconfirmed_size', 'unconfirmed_variety'];
+const SHARED_DESCRIPTION_AMBIGUITIES: MatchAmbiguity[] = [
+  'unconfirmed_size',
+  'unconfirmed_variety',
+];
 
 export type MatchableReviewOffer = ShopperOffer & ReviewOffer;
 
-function omitMatchedOffers(offers: ShopperOffer[], matches: OfferMatch[]): ShopperOffer[] {
+function omitMatchedOffers(
+  offers: ShopperOffer[],
+  matches: OfferMatch[],
+): ShopperOffer[] {
   return offers.filter(({id}) => matches.every(({offerId}) => offerId !== id));
 }
 
@@ -30,7 +40,12 @@ export async function suggestMatches(
   timeZone: string,
 ): Promise<Pick<ReviewEvidence, 'matches' | 'outrankedMatches'>> {
   async function matchWithTies(group: ShopperOffer[]): Promise<OfferMatch[]> {
-    const matches = await matchOffersToLines(database, lines, group, retailerId);
+    const matches = await matchOffersToLines(
+      database,
+      lines,
+      group,
+      retailerId,
+    );
     const tiedMatches = matches.flatMap(match =>
       match.tiedOfferIds.map(offerId => ({...match, offerId})),
     );
@@ -40,7 +55,10 @@ export async function suggestMatches(
     const matches = await matchWithTies(group);
     return matches.length === 0
       ? []
-      : [...matches, ...(await matchRepeatedly(omitMatchedOffers(group, matches)))];
+      : [
+          ...matches,
+          ...(await matchRepeatedly(omitMatchedOffers(group, matches))),
+        ];
   }
 
   const [eligibleOffers, refusedOffers] = partition(offers, offer =>
@@ -52,7 +70,9 @@ export async function suggestMatches(
   ];
   return {
     matches,
-    outrankedMatches: await matchRepeatedly(omitMatchedOffers(eligibleOffers, matches)),
+    outrankedMatches: await matchRepeatedly(
+      omitMatchedOffers(eligibleOffers, matches),
+    ),
   };
 }
 
@@ -69,10 +89,10 @@ export async function saveConfirmedAliases(
   {offerId, lineIndexes}: OfferApproval,
 ): Promise<void> {
   const [offer] = await findShopperOffers(transaction, userId, [offerId]);
- if (!offer?.activation) {
- return;
-}
- const activatedOffer = {...offer, activation: offer.activation};
+  if (!offer?.activation) {
+    return;
+  }
+  const activatedOffer = {...offer, activation: offer.activation};
   const otherKeys = new Set(
     lines
       .filter((_line, index) => !lineIndexes.includes(index))
@@ -88,7 +108,9 @@ export async function saveConfirmedAliases(
     );
     if (
       (!match || match.method === 'description') &&
- !match?.ambiguities.some(ambiguity => SHARED_DESCRIPTION_AMBIGUITIES.includes(ambiguity)) &&
+      !match?.ambiguities.some(ambiguity =>
+        SHARED_DESCRIPTION_AMBIGUITIES.includes(ambiguity),
+      ) &&
       !otherKeys.has(key) &&
       key.replace(/\d/g, '').length >= MIN_ALIAS_LETTER_COUNT
     ) {

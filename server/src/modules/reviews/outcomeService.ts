@@ -10,7 +10,12 @@ import {sumBy} from 'es-toolkit';
 import type {ServerContext} from '../../context';
 import {recordAuditEntry} from '../audit';
 import {createNotification} from '../notifications';
-import {enforceClaimBudgets, listClaims, saveFingerprints, updateReceipt} from '../receipts';
+import {
+  enforceClaimBudgets,
+  listClaims,
+  saveFingerprints,
+  updateReceipt,
+} from '../receipts';
 import type {LockedReceipt} from './receiptLock';
 import {mailRejectionJob} from './rejectionMail';
 import {insertOutcome} from './reviewRepository';
@@ -24,7 +29,11 @@ export interface OfferCredit {
 interface ReviewOutcome {
   /** Null for an automatic approval. */
   reviewerId: string | null;
-  action: 'receipt.approve' | 'receipt.approve_automatically' | 'receipt.reject' | 'receipt.reopen';
+  action:
+    | 'receipt.approve'
+    | 'receipt.approve_automatically'
+    | 'receipt.reject'
+    | 'receipt.reopen';
   purchase: PurchaseCorrection;
   rejectReason: string | null;
   /** The credits that this action made. */
@@ -78,7 +87,7 @@ function describeOutcome(
 }
 
 function sumCredits({credits}: ReviewOutcome): number {
- return sumBy(credits, ({amountCents}) => amountCents);
+  return sumBy(credits, ({amountCents}) => amountCents);
 }
 
 async function notifyShopper(
@@ -95,8 +104,8 @@ async function notifyShopper(
     deliverAt: now,
   });
   if (status === 'rejected') {
- await mailRejectionJob.enqueue(transaction, {receiptId: receipt.id});
-}
+    await mailRejectionJob.enqueue(transaction, {receiptId: receipt.id});
+  }
   const lastCredit = outcome.credits.at(-1);
   if (lastCredit) {
     await createNotification(transaction, {
@@ -111,12 +120,12 @@ async function notifyShopper(
 
 /** Derives the receipt's status from its settled claims, writes the audit entry and notifies the shopper. */
 export async function recordOutcome(
- {config, clock}: ServerContext,
- locked: LockedReceipt,
+  {config, clock}: ServerContext,
+  locked: LockedReceipt,
   outcome: ReviewOutcome,
 ): Promise<void> {
- const now = clock.now();
- const {isPurchaseConfirmed} = outcome.purchase;
+  const now = clock.now();
+  const {isPurchaseConfirmed} = outcome.purchase;
   const {transaction, receipt} = locked;
   const claims = await listClaims(transaction, receipt);
   const {status, rejectReason} = deriveResult(claims, outcome.rejectReason);
@@ -151,7 +160,7 @@ export async function recordOutcome(
       status,
       previousPurchase: pickPurchaseValues(receipt),
       purchase,
- isPurchaseConfirmed,
+      isPurchaseConfirmed,
       credits: outcome.credits.map(({offerId, amountCents}) => ({
         offerId,
         amountCents,
@@ -163,5 +172,5 @@ export async function recordOutcome(
     createdAt: now,
   });
   await notifyShopper(locked, {...outcome, rejectReason}, status, now);
- await enforceClaimBudgets(transaction, [receipt.id], now);
+  await enforceClaimBudgets(transaction, [receipt.id], now);
 }

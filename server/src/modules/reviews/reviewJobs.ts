@@ -19,7 +19,9 @@ export const reviewJobHandlers: JobHandler[] = [
       }
     },
   },
-  screenReceiptJob.createHandler((context, {receiptId}) => screenReceipt(context, receiptId)),
+  screenReceiptJob.createHandler((context, {receiptId}) =>
+    screenReceipt(context, receiptId),
+  ),
   {
     // The key keeps a receipt whose screening fails from adding a job every minute.
     name: 'resume_screenings',

@@ -85,9 +85,7 @@ export async function saveClaim(
     .insertInto('receiptClaims')
     .values(claim)
     .onConflict(conflict =>
-      conflict
-        .columns(['receiptId', 'offerId'])
-        .doUpdateSet(claim),
+      conflict.columns(['receiptId', 'offerId']).doUpdateSet(claim),
     )
     .execute();
 }

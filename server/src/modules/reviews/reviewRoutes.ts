@@ -1,5 +1,8 @@
 import type {RouteHandlers} from '../../http/routeHandler';
-import {getApprovalSettings, listUncheckedSamples} from './automatic/approvalRepository';
+import {
+  getApprovalSettings,
+  listUncheckedSamples,
+} from './automatic/approvalRepository';
 import {checkSample} from './automatic/sampleService';
 import {updateApprovalSettings} from './automatic/screeningService';
 import {reopenOffer} from './creditService';
@@ -39,9 +42,11 @@ export const reviewHandlers: RouteHandlers<'reviews'> = {
     return getStaffReceipt(context.config, context.database, params.receiptId);
   },
 
-  searchDecidedReceipts: ({database}, {query}) => searchDecidedReceipts(database, query),
+  searchDecidedReceipts: ({database}, {query}) =>
+    searchDecidedReceipts(database, query),
 
-  getStatistics: ({database, clock}, {query}) => calculateReviewStatistics(database, query.dayCount, clock.now()),
+  getStatistics: ({database, clock}, {query}) =>
+    calculateReviewStatistics(database, query.dayCount, clock.now()),
 
   listSamples: ({database}, {user}) => listUncheckedSamples(database, user.id),
 

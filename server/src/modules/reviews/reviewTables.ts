@@ -1,4 +1,9 @@
-import type {ApprovalSettings, DecisionStatus, ReceiptStatus, ReviewDecision} from '@cartpenny/domain';
+import type {
+  ApprovalSettings,
+  DecisionStatus,
+  ReceiptStatus,
+  ReviewDecision,
+} from '@cartpenny/domain';
 import type {Generated} from 'kysely';
 import type {InstantColumn, JsonColumn} from '../../database/columns';
 

@@ -44,7 +44,9 @@ async function listReviewOffers(
     new Date(Date.parse(receipt.submittedAt) - ACTIVATION_LOOKBACK_MS),
   );
   const otherOfferIds = difference(
- claims.map(({offerId}) => offerId), activatedOffers.map(({id}) => id));
+    claims.map(({offerId}) => offerId),
+    activatedOffers.map(({id}) => id),
+  );
   const otherOffers =
     otherOfferIds.length > 0
       ? await findShopperOffers(database, receipt.userId, otherOfferIds)

@@ -27,7 +27,8 @@ export default function MissedOffersCard({
   const offersById = useAppStore('offers', state => state.offersById);
   const activateOffers = useAppStore('offers', state => state.activateOffers);
   const claimableOffers = missedOffers.filter(
-    ({offerId, isActivated}) => canActivate && !isActivated && offersById[offerId],
+    ({offerId, isActivated}) =>
+      canActivate && !isActivated && offersById[offerId],
   );
   const [handleClaim, isClaiming] = useExclusiveAction(async () => {
     await activateOffers(
@@ -42,16 +43,28 @@ export default function MissedOffersCard({
   }
   const claimableCents = sumBy(claimableOffers, ({amountCents}) => amountCents);
   return (
-    <RowGroup title={claimableCents > 0 ? 'Offers on this receipt' : 'Offers you missed'}>
+    <RowGroup
+      title={
+        claimableCents > 0 ? 'Offers on this receipt' : 'Offers you missed'
+      }>
       {missedOffers.map(offer => (
         <View key={offer.offerId} style={styles.row}>
           <AppText>{offer.offerTitle}</AppText>
           <Row isWrapping style={styles.details}>
-            <AppText variant="title" color={claimableOffers.includes(offer) ? 'success' : 'secondaryText'}>
+            <AppText
+              variant="title"
+              color={
+                claimableOffers.includes(offer) ? 'success' : 'secondaryText'
+              }>
               {formatCents(offer.amountCents)}
             </AppText>
-            <AppText variant="caption" color="secondaryText" style={layoutStyles.shrink}>
-              {claimableOffers.includes(offer) ? 'Not activated yet' : offer.reason}
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              style={layoutStyles.shrink}>
+              {claimableOffers.includes(offer)
+                ? 'Not activated yet'
+                : offer.reason}
             </AppText>
           </Row>
         </View>
@@ -65,11 +78,13 @@ export default function MissedOffersCard({
           />
         </View>
       )}
-      {claimableCents === 0 && missedOffers.some(({isActivated}) => !isActivated) && (
-        <AppText color="secondaryText" style={styles.row}>
-          Next time, activate offers by the day you shop, before you send the receipt.
-        </AppText>
-      )}
+      {claimableCents === 0 &&
+        missedOffers.some(({isActivated}) => !isActivated) && (
+          <AppText color="secondaryText" style={styles.row}>
+            Next time, activate offers by the day you shop, before you send the
+            receipt.
+          </AppText>
+        )}
     </RowGroup>
   );
 }

@@ -15,7 +15,10 @@ interface PhotoAdvice {
   photoIndex: number | null;
 }
 
-export function getPhotoAdvice(problem: PhotoProblem, photoCount: number): PhotoAdvice {
+export function getPhotoAdvice(
+  problem: PhotoProblem,
+  photoCount: number,
+): PhotoAdvice {
   const getPhotoName = (index: number): string =>
     photoCount > 1 ? `photo ${index + 1}` : 'the photo';
   if (problem.kind === 'illegible') {

@@ -1,12 +1,12 @@
 import {
   countSubmissionDaysLeft,
   formatCount,
-  getCalendarDate,
   parseAmountCents,
   parseTypedDate,
 } from '@cartpenny/domain';
 import type {StatusAppearance} from '../../../components/tones';
 import {useAppStore, useDevice} from '../../../context/RuntimeContext';
+import {useToday} from '../../../hooks/useToday';
 import {getDraftValues} from '../../../services/receipts/draftClaims';
 import type {UnsentReceipt} from '../../../services/receipts/unsentReceipt';
 import type {ReceiptOverview} from './receiptAppearance';
@@ -35,7 +35,10 @@ function getUnsentAppearance(
 ): StatusAppearance {
   if (!submission) {
     return isRefused
-      ? {title: TITLE_BY_FINAL_REFUSAL[errorCode ?? ''] ?? 'Needs a fix', tone: 'error'}
+      ? {
+          title: TITLE_BY_FINAL_REFUSAL[errorCode ?? ''] ?? 'Needs a fix',
+          tone: 'error',
+        }
       : {title: 'Draft', tone: 'neutral', icon: 'edit'};
   }
   return canUpload && errorCode === null
@@ -67,17 +70,17 @@ export function useUnsentOverview(
   );
   const now = clock.now();
   const timeZone = values.timeZone ?? locale.getTimeZone();
-  const purchaseDate = parseTypedDate(
-    values.purchaseDate,
-    getCalendarDate(now, timeZone),
-  );
-  const daysLeft = purchaseDate === null ? Infinity : countSubmissionDaysLeft(purchaseDate, now, timeZone);
+  const purchaseDate = parseTypedDate(values.purchaseDate, useToday());
+  const daysLeft =
+    purchaseDate === null
+      ? Infinity
+      : countSubmissionDaysLeft(purchaseDate, now, timeZone);
   return {
     retailerName,
     purchaseDate,
     totalCents: parseAmountCents(values.total),
     appearance: getUnsentAppearance(receipt, canUpload),
     deadlineWarning: describeDeadline(daysLeft),
- isTooOld: daysLeft < 0,
+    isTooOld: daysLeft < 0,
   };
 }

@@ -5,7 +5,14 @@ import {
   type ApprovalSettings,
 } from '@cartpenny/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {Button, Card, FormControlLabel, Stack, Switch, Typography} from '@mui/material';
+import {
+  Button,
+  Card,
+  FormControlLabel,
+  Stack,
+  Switch,
+  Typography,
+} from '@mui/material';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
@@ -30,10 +37,13 @@ function SettingsForm({settings}: {settings: ApprovalSettings}): ReactElement {
   });
   const {field} = useController({control, name: 'isEnabled'});
   const mutation = useMutation({
-    mutationFn: (body: ApprovalSettings) => api.reviews.updateApprovalSettings({body}),
+    mutationFn: (body: ApprovalSettings) =>
+      api.reviews.updateApprovalSettings({body}),
     onSuccess(savedSettings) {
       queryClient.setQueryData(queryKey, savedSettings);
-      showToast(`Saved. Automatic approval is ${savedSettings.isEnabled ? 'on' : 'off'}.`);
+      showToast(
+        `Saved. Automatic approval is ${savedSettings.isEnabled ? 'on' : 'off'}.`,
+      );
     },
   });
   return (
@@ -85,11 +95,16 @@ function SettingsForm({settings}: {settings: ApprovalSettings}): ReactElement {
 }
 
 export default function ApprovalSettingsPage(): ReactElement {
-  const query = useQuery({queryKey, queryFn: () => api.reviews.getApprovalSettings()});
+  const query = useQuery({
+    queryKey,
+    queryFn: () => api.reviews.getApprovalSettings(),
+  });
   return (
     <>
       <PageHeader title="Automatic approval" />
-      <QueryView query={query}>{settings => <SettingsForm settings={settings} />}</QueryView>
+      <QueryView query={query}>
+        {settings => <SettingsForm settings={settings} />}
+      </QueryView>
     </>
   );
 }

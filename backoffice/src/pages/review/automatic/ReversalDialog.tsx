@@ -6,7 +6,13 @@ import {
   type SampleCheck,
 } from '@cartpenny/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {Checkbox, FormControlLabel, FormGroup, FormHelperText, Typography} from '@mui/material';
+import {
+  Checkbox,
+  FormControlLabel,
+  FormGroup,
+  FormHelperText,
+  Typography,
+} from '@mui/material';
 import {sumBy, xor} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
@@ -35,7 +41,10 @@ export default function ReversalDialog({
 }: ReversalDialogProps): ReactElement {
   const {control, formState, handleSubmit} = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: {offerIds: offers.map(({id}) => id), reason: OFFER_REFUSAL_PRESETS[0]},
+    defaultValues: {
+      offerIds: offers.map(({id}) => id),
+      reason: OFFER_REFUSAL_PRESETS[0],
+    },
   });
   const {field, fieldState} = useController({control, name: 'offerIds'});
   const amountCents = sumBy(offers, ({id, claim}) =>
@@ -65,11 +74,19 @@ export default function ReversalDialog({
             }
           />
         ))}
-        {fieldState.error && <FormHelperText error>{fieldState.error.message}</FormHelperText>}
+        {fieldState.error && (
+          <FormHelperText error>{fieldState.error.message}</FormHelperText>
+        )}
       </FormGroup>
-      <FormTextField control={control} name="reason" label="Reason for the shopper" autoComplete="off" />
+      <FormTextField
+        control={control}
+        name="reason"
+        label="Reason for the shopper"
+        autoComplete="off"
+      />
       <Typography variant="body2" color="textSecondary">
-        The shopper is told at once, and their later receipts go to a reviewer. This can't be undone.
+        The shopper is told at once, and their later receipts go to a reviewer.
+        This can't be undone.
       </Typography>
     </FormDialog>
   );

@@ -32,7 +32,10 @@ function describeCredit({claim}: ReviewOffer): string {
   if (!claim?.availableAt) {
     return `Reversed: ${claim?.reversalReason}`;
   }
-  const state = new Date(claim.availableAt) > new Date() ? 'Pending until' : 'Available since';
+  const state =
+    new Date(claim.availableAt) > new Date()
+      ? 'Pending until'
+      : 'Available since';
   return `${state} ${formatDateTime(claim.availableAt)}`;
 }
 
@@ -41,10 +44,15 @@ interface SampleReviewProps {
   onSkip?(): void;
 }
 
-export default function SampleReview({receipt, onSkip}: SampleReviewProps): ReactElement {
+export default function SampleReview({
+  receipt,
+  onSkip,
+}: SampleReviewProps): ReactElement {
   const {lines, purchaseDate, totalCents} = receipt;
   const retailer = useRetailers().find(({id}) => id === receipt.retailerId);
-  const offers = receipt.offers.filter(({claim}) => claim?.result === 'credited');
+  const offers = receipt.offers.filter(
+    ({claim}) => claim?.result === 'credited',
+  );
   const [lineIndex, setLineIndex] = useState(offers[0]?.claim?.lineIndexes[0]);
   const [isReversing, setIsReversing] = useState(false);
   const isViewed = useHasElapsed(MIN_VIEW_DURATION_MS);
@@ -55,12 +63,16 @@ export default function SampleReview({receipt, onSkip}: SampleReviewProps): Reac
       showToast(
         `${reversals.length > 0 ? 'Reversed' : 'Confirmed'} the cash back of ${receipt.shopper.email}`,
       ),
-    onSettled: () => queryClient.invalidateQueries({queryKey: REVIEW_QUERY_KEY}),
+    onSettled: () =>
+      queryClient.invalidateQueries({queryKey: REVIEW_QUERY_KEY}),
   });
 
   return (
     <Box sx={gridStyle}>
-      <PhotoPanel receipt={receipt} highlight={lines[lineIndex ?? -1]?.region ?? null} />
+      <PhotoPanel
+        receipt={receipt}
+        highlight={lines[lineIndex ?? -1]?.region ?? null}
+      />
       <Card sx={{display: 'flex', flexDirection: 'column'}}>
         <Stack spacing={1.5} sx={{flex: 1, overflowY: 'auto', p: 1.5}}>
           <div>
@@ -76,7 +88,9 @@ export default function SampleReview({receipt, onSkip}: SampleReviewProps): Reac
               aria-label={offer.title}
               spacing={0.5}
               sx={{pt: 1.5, borderTop: 1, borderColor: 'divider'}}>
-              <Stack direction="row" sx={{gap: 1, justifyContent: 'space-between', fontWeight: 700}}>
+              <Stack
+                direction="row"
+                sx={{gap: 1, justifyContent: 'space-between', fontWeight: 700}}>
                 <span>{offer.title}</span>
                 <span>{formatCents(offer.claim!.amountCents)}</span>
               </Stack>

@@ -8,10 +8,18 @@ import QueryView from '../../../components/QueryView';
 import {useReceiptQuery, useSamplesQuery} from '../reviewQueries';
 import SampleReview from './SampleReview';
 
-function Sample({receiptId, onSkip}: {receiptId: string; onSkip?(): void}): ReactElement {
+function Sample({
+  receiptId,
+  onSkip,
+}: {
+  receiptId: string;
+  onSkip?(): void;
+}): ReactElement {
   return (
     <QueryView query={useReceiptQuery(receiptId)}>
-      {receipt => <SampleReview key={receipt.id} receipt={receipt} onSkip={onSkip} />}
+      {receipt => (
+        <SampleReview key={receipt.id} receipt={receipt} onSkip={onSkip} />
+      )}
     </QueryView>
   );
 }
@@ -33,7 +41,11 @@ export default function SamplesPage(): ReactElement {
           samples.length > 0 ? (
             <Sample
               receiptId={samples[skipCount % samples.length]!.receiptId}
-              onSkip={samples.length > 1 ? () => setSkipCount(skipCount + 1) : undefined}
+              onSkip={
+                samples.length > 1
+                  ? () => setSkipCount(skipCount + 1)
+                  : undefined
+              }
             />
           ) : (
             <EmptyState

@@ -1,7 +1,4 @@
-import {
-  formatCents,
-  type ReceiptAdjustment,
-} from '@cartpenny/domain';
+import {formatCents, type ReceiptAdjustment} from '@cartpenny/domain';
 import {List, ListItem, ListItemButton, Typography} from '@mui/material';
 import type {ReactElement} from 'react';
 
@@ -21,7 +18,13 @@ export default function AdjustmentList({
     <List
       aria-label="Adjustments"
       disablePadding
-      sx={{flexShrink: 0, maxHeight: 140, overflowY: 'auto', borderTop: 1, borderColor: 'divider'}}>
+      sx={{
+        flexShrink: 0,
+        maxHeight: 140,
+        overflowY: 'auto',
+        borderTop: 1,
+        borderColor: 'divider',
+      }}>
       {adjustments.map(({text, amountCents, isApplied}, index) => (
         <ListItem key={index} disablePadding>
           <ListItemButton
@@ -33,7 +36,11 @@ export default function AdjustmentList({
             </Typography>
             <Typography
               variant="body2"
-              sx={{ml: 'auto', flexShrink: 0, fontVariantNumeric: 'tabular-nums'}}>
+              sx={{
+                ml: 'auto',
+                flexShrink: 0,
+                fontVariantNumeric: 'tabular-nums',
+              }}>
               {isApplied ? formatCents(amountCents) : 'not counted'}
             </Typography>
           </ListItemButton>

@@ -53,7 +53,7 @@ export default function LineList({
   onSelect,
   onChange,
   onRemove,
-children,
+  children,
 }: PropsWithChildren<LineListProps>): ReactElement {
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const options = {isEnabled: lines.length > 0, isRepeatable: true};
@@ -135,7 +135,7 @@ children,
           ))}
         </List>
       )}
-{children}
+      {children}
       <Divider />
       <Stack spacing={0.5} sx={{p: 1.5}}>
         <SumRow

@@ -1,4 +1,8 @@
-import {formatDecimalAmount, getPaidCents, type ReceiptLine} from '@cartpenny/domain';
+import {
+  formatDecimalAmount,
+  getPaidCents,
+  type ReceiptLine,
+} from '@cartpenny/domain';
 import OfferIcon from '@mui/icons-material/LocalOffer';
 import {ListItem, ListItemButton, Typography} from '@mui/material';
 import {memo, type ReactElement} from 'react';
@@ -54,7 +58,15 @@ function LineRow({
         <Typography
           variant="body2"
           sx={{ml: 'auto', flexShrink: 0, fontVariantNumeric: 'tabular-nums'}}>
-{Boolean(line.discountCents) && (<Typography component="span" variant="caption" color="textSecondary" sx={{mr: 1}}>paid {formatDecimalAmount(getPaidCents(line))}</Typography>)}
+          {Boolean(line.discountCents) && (
+            <Typography
+              component="span"
+              variant="caption"
+              color="textSecondary"
+              sx={{mr: 1}}>
+              paid {formatDecimalAmount(getPaidCents(line))}
+            </Typography>
+          )}
           {formatDecimalAmount(line.amountCents)}
         </Typography>
       </ListItemButton>

@@ -10,7 +10,8 @@ const LABEL_BY_MATCH_METHOD = {
 };
 
 const MESSAGE_BY_AMBIGUITY: Record<MatchAmbiguity, string> = {
-  tied_offers: 'Other offers fit this line too. Approve the one that was bought.',
+  tied_offers:
+    'Other offers fit this line too. Approve the one that was bought.',
   unconfirmed_size: "The line doesn't show the size.",
   unconfirmed_variety: "The line doesn't show the variety.",
   weak_description: 'Few letters of the line match.',
@@ -56,7 +57,13 @@ export default function OfferEvidence({
           {lines[index]?.description} {lines[index]?.itemCode}
         </Link>
       ))}
-{result !== 'refused' && ambiguities.length > 0 && (<Typography variant="body2" color="warning">{ambiguities.map(ambiguity => MESSAGE_BY_AMBIGUITY[ambiguity]).join(' ')}</Typography>)}
+      {result !== 'refused' && ambiguities.length > 0 && (
+        <Typography variant="body2" color="warning">
+          {ambiguities
+            .map(ambiguity => MESSAGE_BY_AMBIGUITY[ambiguity])
+            .join(' ')}
+        </Typography>
+      )}
     </Stack>
   );
 }

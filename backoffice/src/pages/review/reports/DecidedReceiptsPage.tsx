@@ -27,7 +27,10 @@ const SEARCH_DELAY_MS = 250;
 const STATUS_OPTIONS = decidedReceiptQuerySchema.shape.status
   .unwrap()
   .options.map(value => ({value, label: getStatusText(value)}));
-const DECIDED_BY_OPTIONS: {value: DecidedReceiptQuery['decidedBy']; label: string}[] = [
+const DECIDED_BY_OPTIONS: {
+  value: DecidedReceiptQuery['decidedBy'];
+  label: string;
+}[] = [
   {value: 'reviewer', label: 'A reviewer'},
   {value: 'server', label: 'Automatic'},
 ];
@@ -44,10 +47,14 @@ const COLUMNS: TableColumn<DecidedReceipt>[] = [
   {
     heading: 'Total',
     align: 'right',
-    renderCell: ({totalCents}) => totalCents !== null && formatCents(totalCents),
+    renderCell: ({totalCents}) =>
+      totalCents !== null && formatCents(totalCents),
   },
   {heading: 'Shopper', renderCell: ({shopperEmail}) => shopperEmail},
-  {heading: 'Result', renderCell: ({status}) => <StatusLabel status={status} />},
+  {
+    heading: 'Result',
+    renderCell: ({status}) => <StatusLabel status={status} />,
+  },
   {heading: 'Decided', renderCell: ({decidedAt}) => formatDateTime(decidedAt)},
   {
     heading: 'By',
@@ -61,7 +68,11 @@ export default function DecidedReceiptsPage(): ReactElement {
   const navigate = useNavigate();
   const [filter, setFilter] = useState<DecidedReceiptQuery>({search: ''});
   const handleSearch = useMemo(
-    () => debounce((search: string) => setFilter(current => ({...current, search})), SEARCH_DELAY_MS),
+    () =>
+      debounce(
+        (search: string) => setFilter(current => ({...current, search})),
+        SEARCH_DELAY_MS,
+      ),
     [],
   );
   const query = useInfiniteQuery({
@@ -103,7 +114,11 @@ export default function DecidedReceiptsPage(): ReactElement {
         {receipts => (
           <Card sx={{flexShrink: 0}}>
             {receipts.length > 0 ? (
-              <DataTable label="Decided receipts" columns={COLUMNS} rows={receipts} />
+              <DataTable
+                label="Decided receipts"
+                columns={COLUMNS}
+                rows={receipts}
+              />
             ) : (
               <EmptyState
                 Icon={ReceiptIcon}
@@ -116,15 +131,23 @@ export default function DecidedReceiptsPage(): ReactElement {
               />
             )}
             {query.hasNextPage && (
-              <Button fullWidth loading={query.isFetchingNextPage} onClick={() => query.fetchNextPage()}>
-                {query.isFetchNextPageError ? "Couldn't load more. Retry" : 'Show more'}
+              <Button
+                fullWidth
+                loading={query.isFetchingNextPage}
+                onClick={() => query.fetchNextPage()}>
+                {query.isFetchNextPageError
+                  ? "Couldn't load more. Retry"
+                  : 'Show more'}
               </Button>
             )}
           </Card>
         )}
       </QueryView>
       {receiptId && (
-        <ReceiptDialog receiptId={receiptId} onClose={() => navigate('/receipts/decided')} />
+        <ReceiptDialog
+          receiptId={receiptId}
+          onClose={() => navigate('/receipts/decided')}
+        />
       )}
     </>
   );

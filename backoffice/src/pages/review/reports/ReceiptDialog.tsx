@@ -1,4 +1,10 @@
-import {Button, Dialog, DialogActions, DialogContent, DialogTitle} from '@mui/material';
+import {
+  Button,
+  Dialog,
+  DialogActions,
+  DialogContent,
+  DialogTitle,
+} from '@mui/material';
 import type {ReactElement} from 'react';
 import ReceiptSummary from '../ReceiptSummary';
 
@@ -7,7 +13,10 @@ interface ReceiptDialogProps {
   onClose(): void;
 }
 
-export default function ReceiptDialog({receiptId, onClose}: ReceiptDialogProps): ReactElement {
+export default function ReceiptDialog({
+  receiptId,
+  onClose,
+}: ReceiptDialogProps): ReactElement {
   return (
     <Dialog open fullWidth maxWidth="md" onClose={onClose}>
       <DialogTitle>Receipt</DialogTitle>

@@ -4,7 +4,14 @@ import {
   QUEUE_AGE_BOUNDS_MS,
   type ReviewStatistics,
 } from '@cartpenny/domain';
-import {Box, Card, Stack, ToggleButton, ToggleButtonGroup, Typography} from '@mui/material';
+import {
+  Box,
+  Card,
+  Stack,
+  ToggleButton,
+  ToggleButtonGroup,
+  Typography,
+} from '@mui/material';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {sum} from 'es-toolkit';
 import {Fragment, useState, type ReactElement} from 'react';
@@ -16,7 +23,10 @@ import {REVIEW_QUERY_KEY} from '../reviewQueries';
 
 const DAY_COUNTS = [1, 7, 30, 90];
 const NO_VALUE = '–';
-const percentFormat = new Intl.NumberFormat('en-US', {style: 'percent', maximumFractionDigits: 1});
+const percentFormat = new Intl.NumberFormat('en-US', {
+  style: 'percent',
+  maximumFractionDigits: 1,
+});
 
 function formatDuration(durationMs: number | null): string {
   return durationMs === null ? NO_VALUE : formatElapsedTime(durationMs);
@@ -38,11 +48,31 @@ function describeAgeGroup(index: number): string {
 
 const REVIEWER_COLUMNS: TableColumn<ReviewStatistics['reviewers'][number]>[] = [
   {heading: 'Reviewer', renderCell: ({email}) => email ?? 'A former reviewer'},
-  {heading: 'Decisions', align: 'right', renderCell: row => row.decisionCount.toLocaleString()},
-  {heading: 'Approved', align: 'right', renderCell: row => row.approvedCount.toLocaleString()},
-  {heading: 'Rejected', align: 'right', renderCell: row => row.rejectedCount.toLocaleString()},
-  {heading: 'Credited', align: 'right', renderCell: row => formatCents(row.creditedCents)},
-  {heading: 'Median time to decision', align: 'right', renderCell: row => formatDuration(row.medianDurationMs)},
+  {
+    heading: 'Decisions',
+    align: 'right',
+    renderCell: row => row.decisionCount.toLocaleString(),
+  },
+  {
+    heading: 'Approved',
+    align: 'right',
+    renderCell: row => row.approvedCount.toLocaleString(),
+  },
+  {
+    heading: 'Rejected',
+    align: 'right',
+    renderCell: row => row.rejectedCount.toLocaleString(),
+  },
+  {
+    heading: 'Credited',
+    align: 'right',
+    renderCell: row => formatCents(row.creditedCents),
+  },
+  {
+    heading: 'Median time to decision',
+    align: 'right',
+    renderCell: row => formatDuration(row.medianDurationMs),
+  },
 ];
 
 interface FigureCardProps {
@@ -55,14 +85,26 @@ function FigureCard({title, value, details}: FigureCardProps): ReactElement {
   return (
     <Card component="section" aria-label={title} sx={{flex: '1 1 240px', p: 2}}>
       <Typography variant="h2">{title}</Typography>
-      <Typography sx={{my: 1, fontSize: 28, fontWeight: 700}}>{value}</Typography>
+      <Typography sx={{my: 1, fontSize: 28, fontWeight: 700}}>
+        {value}
+      </Typography>
       <Box
         component="dl"
-        sx={{display: 'grid', gridTemplateColumns: '1fr auto', gap: 0.5, m: 0, typography: 'body2'}}>
+        sx={{
+          display: 'grid',
+          gridTemplateColumns: '1fr auto',
+          gap: 0.5,
+          m: 0,
+          typography: 'body2',
+        }}>
         {details.map(([label, detail]) => (
           <Fragment key={label}>
-            <Box component="dt" sx={{color: 'text.secondary'}}>{label}</Box>
-            <Box component="dd" sx={{m: 0, textAlign: 'right'}}>{detail.toLocaleString()}</Box>
+            <Box component="dt" sx={{color: 'text.secondary'}}>
+              {label}
+            </Box>
+            <Box component="dd" sx={{m: 0, textAlign: 'right'}}>
+              {detail.toLocaleString()}
+            </Box>
           </Fragment>
         ))}
       </Box>
@@ -86,7 +128,10 @@ function Statistics({
           title="Waiting now"
           value={sum(waitingCounts).toLocaleString()}
           details={[
-            ...waitingCounts.map((count, index): [string, number] => [describeAgeGroup(index), count]),
+            ...waitingCounts.map((count, index): [string, number] => [
+              describeAgeGroup(index),
+              count,
+            ]),
             ['Oldest', formatDuration(oldestAgeMs)],
           ]}
         />
@@ -100,7 +145,10 @@ function Statistics({
         />
         <FigureCard
           title="Automatic share"
-          value={formatShare(automatic.decisionCount, automatic.decisionCount + manual.decisionCount)}
+          value={formatShare(
+            automatic.decisionCount,
+            automatic.decisionCount + manual.decisionCount,
+          )}
           details={[
             ['Approved automatically', automatic.decisionCount],
             ['Decided by reviewers', manual.decisionCount],
@@ -118,9 +166,15 @@ function Statistics({
         />
       </Stack>
       <Card>
-        <Typography variant="h2" sx={{px: 2, pt: 2}}>Decisions per reviewer</Typography>
+        <Typography variant="h2" sx={{px: 2, pt: 2}}>
+          Decisions per reviewer
+        </Typography>
         {reviewers.length > 0 ? (
-          <DataTable label="Decisions per reviewer" columns={REVIEWER_COLUMNS} rows={reviewers} />
+          <DataTable
+            label="Decisions per reviewer"
+            columns={REVIEWER_COLUMNS}
+            rows={reviewers}
+          />
         ) : (
           <Typography color="textSecondary" sx={{p: 2}}>
             No reviewer decided a receipt in this period.
@@ -141,7 +195,12 @@ export default function StatisticsPage(): ReactElement {
   return (
     <>
       <PageHeader title="Review statistics">
-        <ToggleButtonGroup exclusive size="small" color="primary" aria-label="Period" value={dayCount}>
+        <ToggleButtonGroup
+          exclusive
+          size="small"
+          color="primary"
+          aria-label="Period"
+          value={dayCount}>
           {DAY_COUNTS.map(count => (
             <ToggleButton
               key={count}
@@ -153,7 +212,9 @@ export default function StatisticsPage(): ReactElement {
           ))}
         </ToggleButtonGroup>
       </PageHeader>
-      <QueryView query={query}>{statistics => <Statistics {...statistics} />}</QueryView>
+      <QueryView query={query}>
+        {statistics => <Statistics {...statistics} />}
+      </QueryView>
     </>
   );
 }

@@ -1,7 +1,8 @@
 import {useHotkeys} from 'react-hotkeys-hook';
 
 /** An open menu takes typed letters too. */
-const TEXT_FIELD_SELECTOR = 'input:not([type=checkbox]), textarea, [role=listbox], [role=option]';
+const TEXT_FIELD_SELECTOR =
+  'input:not([type=checkbox]), textarea, [role=listbox], [role=option]';
 
 interface ShortcutOptions {
   isEnabled?: boolean;

@@ -66,7 +66,9 @@ export async function searchDecidedReceipts(
       isAutomatic.as('isAutomatic'),
     ])
     .where('receipts.decidedAt', 'is not', null)
-    .where(search ? await createSearchCondition(database, search) : sql.lit(true))
+    .where(
+      search ? await createSearchCondition(database, search) : sql.lit(true),
+    )
     .$if(status !== undefined, query =>
       query.where('receipts.status', '=', status!),
     )

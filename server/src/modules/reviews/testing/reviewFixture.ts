@@ -1,6 +1,6 @@
 import {
   getInitialPurchase,
- listReopeningFlags,
+  listReopeningFlags,
   type Offer,
   type OfferReopening,
   type ReviewDecision,
@@ -66,8 +66,8 @@ export class ReviewFixture {
   }
 
   getStaffReceipt(receiptId: string) {
- return this.reviewer.api.reviews.getReceipt({params: {receiptId}});
-}
+    return this.reviewer.api.reviews.getReceipt({params: {receiptId}});
+  }
 
   /** Returns the receipt as its shopper then sees it. */
   async decideReceipt(receiptId: string, overrides?: Partial<ReviewDecision>) {
@@ -83,13 +83,27 @@ export class ReviewFixture {
   ) {
     const params = {receiptId: id};
     const receipt = await api.reviews.getReceipt({params});
-    const reopening = {...getInitialPurchase(receipt), offerId: this.offer.id, countedQuantity: 1, ...overrides};
+    const reopening = {
+      ...getInitialPurchase(receipt),
+      offerId: this.offer.id,
+      countedQuantity: 1,
+      ...overrides,
+    };
     const flags = listReopeningFlags(receipt, reopening);
-    return api.reviews.reopenOffer({params, body: {acknowledgedFlagIds: flags.map(flag => flag.id), ...reopening}});
+    return api.reviews.reopenOffer({
+      params,
+      body: {acknowledgedFlagIds: flags.map(flag => flag.id), ...reopening},
+    });
   }
 
   suspendShopper() {
-    return this.server.database.insertInto('suspensions').values({authSubject: this.shopper.authSubject, createdAt: this.server.clock.now()}).execute();
+    return this.server.database
+      .insertInto('suspensions')
+      .values({
+        authSubject: this.shopper.authSubject,
+        createdAt: this.server.clock.now(),
+      })
+      .execute();
   }
 
   async getEarnedCents() {

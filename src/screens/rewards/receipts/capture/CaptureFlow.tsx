@@ -34,7 +34,7 @@ interface CaptureFlowProps {
 export default function CaptureFlow({
   receiptId,
   retailerId,
- retakenReceiptId,
+  retakenReceiptId,
   onSubmitted,
 }: CaptureFlowProps): ReactElement | null {
   const navigation = useNavigation();

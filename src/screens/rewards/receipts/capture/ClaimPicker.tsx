@@ -22,12 +22,19 @@ interface ClaimPickerProps {
   hasMatches: boolean;
 }
 
-function describeClaim({offer, refusal, matchedQuantity, tiedOfferIds}: DraftClaim): string {
+function describeClaim({
+  offer,
+  refusal,
+  matchedQuantity,
+  tiedOfferIds,
+}: DraftClaim): string {
   if (refusal) {
     return CLAIM_REFUSAL_MESSAGES[refusal];
   }
   if (matchedQuantity >= offer.minQuantity) {
-    return tiedOfferIds.length > 0 ? 'Same item as another offer' : 'Found on your receipt';
+    return tiedOfferIds.length > 0
+      ? 'Same item as another offer'
+      : 'Found on your receipt';
   }
   if (matchedQuantity > 0) {
     return `Buy ${offer.minQuantity} · we found ${matchedQuantity}`;
@@ -44,8 +51,8 @@ function describeSelection(claims: DraftClaim[], hasMatches: boolean): string {
     return "We'll look for these offers when we read your receipt. You can also select the ones you bought.";
   }
   if (eligibleClaims.some(({tiedOfferIds}) => tiedOfferIds.length > 0)) {
- return 'One item earns one offer. Select the one you bought, and a reviewer will check.';
-}
+    return 'One item earns one offer. Select the one you bought, and a reviewer will check.';
+  }
   return eligibleClaims.every(({isSelected}) => isSelected)
     ? ''
     : 'Did we miss something you bought? Select it and a reviewer will check.';
@@ -112,11 +119,14 @@ export default function ClaimPicker({
       index < COLLAPSED_ROW_COUNT,
   );
   const hint = describeSelection(claims, hasMatches);
-  const handleToggle = useAction(({offer, isSelected, tiedOfferIds}: DraftClaim) =>
-    receiptDrafts.editDraft(receiptId, {
-      selectionByOfferId: {
-...Object.fromEntries(tiedOfferIds.map(id => [id, false])), [offer.id]: !isSelected},
-    }),
+  const handleToggle = useAction(
+    ({offer, isSelected, tiedOfferIds}: DraftClaim) =>
+      receiptDrafts.editDraft(receiptId, {
+        selectionByOfferId: {
+          ...Object.fromEntries(tiedOfferIds.map(id => [id, false])),
+          [offer.id]: !isSelected,
+        },
+      }),
   );
 
   return (

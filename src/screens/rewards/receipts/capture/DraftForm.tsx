@@ -1,7 +1,6 @@
 import {
   findPurchaseDateRefusal,
   formatCents,
-  getCalendarDate,
   parseTypedDate,
 } from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
@@ -20,11 +19,12 @@ import {
   useServices,
 } from '../../../../context/RuntimeContext';
 import {useAction, useExclusiveAction} from '../../../../hooks/useAction';
+import {useToday} from '../../../../hooks/useToday';
 import {
   getDraftValues,
   hasCurrentMatches,
   listDraftClaims,
- listUnactivatedOffers,
+  listUnactivatedOffers,
 } from '../../../../services/receipts/draftClaims';
 import type {UnsentReceipt} from '../../../../services/receipts/unsentReceipt';
 import MissedOffersCard from '../MissedOffersCard';
@@ -56,7 +56,7 @@ export default function DraftForm({
 
   const now = clock.now();
   const timeZone = locale.getTimeZone();
-  const today = getCalendarDate(now, timeZone);
+  const today = useToday();
   const {retailerId, purchaseDate} = getDraftValues(draft);
   const parsedDate = parseTypedDate(purchaseDate, today) ?? today;
   const dateRefusal = findPurchaseDateRefusal(parsedDate, now, timeZone);
@@ -64,14 +64,14 @@ export default function DraftForm({
     retailerId,
     timeZone,
     // An unusable date has its own error, so it does not also disqualify every offer.
-    purchaseDate: dateRefusal
-      ? today
-      : parsedDate,
+    purchaseDate: dateRefusal ? today : parsedDate,
   });
   const expectedCents = sumBy(claims, claim =>
     claim.isSelected ? claim.amountCents : 0,
   );
-  const unactivatedOffers = dateRefusal ? [] : listUnactivatedOffers(draft, offers);
+  const unactivatedOffers = dateRefusal
+    ? []
+    : listUnactivatedOffers(draft, offers);
   const hasMatches = hasCurrentMatches(draft, offers);
   const isSpendingOnly =
     expectedCents === 0 && (hasMatches || claims.every(claim => claim.refusal));
@@ -104,7 +104,17 @@ export default function DraftForm({
           />
           <DraftNotice draft={draft} onChoosePhoto={onChoosePhoto} />
         </Card>
-<MissedOffersCard missedOffers={unactivatedOffers} canActivate={parsedDate === today} onClaim={offerIds => receiptDrafts.editDraft(draft.id, {selectionByOfferId: Object.fromEntries(offerIds.map(id => [id, true]))})} />
+        <MissedOffersCard
+          missedOffers={unactivatedOffers}
+          canActivate={parsedDate === today}
+          onClaim={offerIds =>
+            receiptDrafts.editDraft(draft.id, {
+              selectionByOfferId: Object.fromEntries(
+                offerIds.map(id => [id, true]),
+              ),
+            })
+          }
+        />
         <Card>
           <RetailerField
             receiptId={draft.id}
@@ -113,11 +123,14 @@ export default function DraftForm({
           />
           <PurchaseFields {...formControl} today={today} />
         </Card>
-{!dateRefusal && (claims.length > 0 || unactivatedOffers.length === 0) && <ClaimPicker
-          receiptId={draft.id}
-          claims={claims}
-          hasMatches={hasMatches}
-        />}
+        {!dateRefusal &&
+          (claims.length > 0 || unactivatedOffers.length === 0) && (
+            <ClaimPicker
+              receiptId={draft.id}
+              claims={claims}
+              hasMatches={hasMatches}
+            />
+          )}
         <AppButton
           type="clear"
           title="Discard receipt"

@@ -12,11 +12,11 @@ import {useCanUpload} from '../useUnsentReceipt';
 /** Says why the server refused the draft, how far OCR is, or what it could not read. */
 export default function DraftNotice({
   draft,
- onChoosePhoto,
+  onChoosePhoto,
 }: {
   draft: UnsentReceipt;
   /** Receives the index of a photo to retake, or the photo count to add one. */
- onChoosePhoto(index: number): void;
+  onChoosePhoto(index: number): void;
 }): ReactElement | null {
   const canUpload = useCanUpload();
   const {prefill, errorCode} = draft;
@@ -39,8 +39,13 @@ export default function DraftNotice({
     ) : null;
   }
   if (prefill.nonPurchaseReason) {
- return <Notice tone="warning" message={describeNonPurchase(prefill.nonPurchaseReason)} />;
-}
+    return (
+      <Notice
+        tone="warning"
+        message={describeNonPurchase(prefill.nonPurchaseReason)}
+      />
+    );
+  }
   if (prefill.lineCount === 0) {
     return (
       <Notice
@@ -50,19 +55,32 @@ export default function DraftNotice({
     );
   }
   if (prefill.totalCents === null) {
-    return <Notice tone="warning" message="We can't see the total. If the receipt goes on, add the next section." />;
+    return (
+      <Notice
+        tone="warning"
+        message="We can't see the total. If the receipt goes on, add the next section."
+      />
+    );
   }
   const summary = `We read ${formatCount(prefill.lineCount, 'item')}`;
   if (!prefill.photoProblem) {
-    return <Notice tone="success" message={`${summary}. Check the details below.`} />;
+    return (
+      <Notice tone="success" message={`${summary}. Check the details below.`} />
+    );
   }
   const photoCount = draft.photos.length;
-  const {message, actionLabel, photoIndex} = getPhotoAdvice(prefill.photoProblem, photoCount);
+  const {message, actionLabel, photoIndex} = getPhotoAdvice(
+    prefill.photoProblem,
+    photoCount,
+  );
   return (
     <Notice
       tone="warning"
       message={`${summary}, but the prices don't add up to the total. ${message}`}
-      action={{label: actionLabel, onPress: () => onChoosePhoto(photoIndex ?? photoCount)}}
+      action={{
+        label: actionLabel,
+        onPress: () => onChoosePhoto(photoIndex ?? photoCount),
+      }}
     />
   );
 }

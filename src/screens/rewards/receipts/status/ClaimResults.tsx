@@ -7,14 +7,23 @@ import RowGroup from '../../../../components/RowGroup';
 import StatusLabel from '../../../../components/StatusLabel';
 import type {StatusAppearance} from '../../../../components/tones';
 
-const APPEARANCE_BY_RESULT: Record<ReceiptClaim['result'] | 'reversed', StatusAppearance> = {
+const APPEARANCE_BY_RESULT: Record<
+  ReceiptClaim['result'] | 'reversed',
+  StatusAppearance
+> = {
   pending: {title: 'Waiting for review', tone: 'neutral'},
   credited: {title: 'Credited', tone: 'success'},
   rejected: {title: 'Not credited', tone: 'error', icon: 'cancel'},
   reversed: {title: 'Reversed', tone: 'error', icon: 'cancel'},
 };
 
-function ClaimResult({claim, receipt}: {claim: ReceiptClaim; receipt: Receipt}): ReactElement {
+function ClaimResult({
+  claim,
+  receipt,
+}: {
+  claim: ReceiptClaim;
+  receipt: Receipt;
+}): ReactElement {
   const result = claim.reversalReason ? 'reversed' : claim.result;
   const reason = claim.reversalReason ?? claim.rejectReason;
   const appearance = APPEARANCE_BY_RESULT[result];
@@ -26,7 +35,10 @@ function ClaimResult({claim, receipt}: {claim: ReceiptClaim; receipt: Receipt}):
         <AppText
           variant="title"
           color={result === 'credited' ? 'success' : 'secondaryText'}
-          style={[styles.amount, appearance.tone === 'error' && styles.rejectedAmount]}>
+          style={[
+            styles.amount,
+            appearance.tone === 'error' && styles.rejectedAmount,
+          ]}>
           {result === 'credited' ? '+' : ''}
           {formatCents(claim.amountCents)}
         </AppText>
@@ -38,7 +50,11 @@ function ClaimResult({claim, receipt}: {claim: ReceiptClaim; receipt: Receipt}):
   );
 }
 
-export default function ClaimResults({receipt}: {receipt: Receipt}): ReactElement {
+export default function ClaimResults({
+  receipt,
+}: {
+  receipt: Receipt;
+}): ReactElement {
   return (
     <RowGroup title="Offers">
       {receipt.claims.map(claim => (

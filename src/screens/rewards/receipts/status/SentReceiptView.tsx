@@ -1,4 +1,4 @@
-import {canRetakeReceipt, getCalendarDate, isAwaitingDecision} from '@cartpenny/domain';
+import {canRetakeReceipt, isAwaitingDecision} from '@cartpenny/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
@@ -12,6 +12,7 @@ import PhotoStrip from '../../../../components/photos/PhotoStrip';
 import RowGroup from '../../../../components/RowGroup';
 import ScrollContent from '../../../../components/ScrollContent';
 import {useAppStore, useDevice} from '../../../../context/RuntimeContext';
+import {useToday} from '../../../../hooks/useToday';
 import {useReceipt} from '../../../../queries/receipts';
 import MissedOffersCard from '../MissedOffersCard';
 import {describeNonPurchase} from '../readingMessages';
@@ -30,8 +31,12 @@ export default function SentReceiptView({
 }): ReactElement {
   const navigation = useNavigation();
   const {clock, locale} = useDevice();
+  const today = useToday();
   const {receipt, sync} = useReceipt(receiptId);
-  const claimMissedOffers = useAppStore('receipts', state => state.claimMissedOffers);
+  const claimMissedOffers = useAppStore(
+    'receipts',
+    state => state.claimMissedOffers,
+  );
   if (!receipt) {
     return (
       <LoadState
@@ -42,7 +47,15 @@ export default function SentReceiptView({
     );
   }
 
-  const {status, rejectReason, claims, imageKeys, purchaseDate, otherReceiptId, nonPurchaseReason} = receipt;
+  const {
+    status,
+    rejectReason,
+    claims,
+    imageKeys,
+    purchaseDate,
+    otherReceiptId,
+    nonPurchaseReason,
+  } = receipt;
   const now = clock.now();
   const timeZone = locale.getTimeZone();
   return (
@@ -59,14 +72,35 @@ export default function SentReceiptView({
           {rejectReason !== null && (
             <Notice tone="error" message={rejectReason} />
           )}
-          {nonPurchaseReason !== null && rejectReason === null && (<Notice tone="warning" message={describeNonPurchase(nonPurchaseReason)} />)}
-{otherReceiptId !== null && (<AppButton type="outline" title="See your other receipt" onPress={() => navigation.dispatch(StackActions.push('ReceiptStatus', {receiptId: otherReceiptId}))} />)}
-{canRetakeReceipt(receipt, now, timeZone) && (
+          {nonPurchaseReason !== null && rejectReason === null && (
+            <Notice
+              tone="warning"
+              message={describeNonPurchase(nonPurchaseReason)}
+            />
+          )}
+          {otherReceiptId !== null && (
+            <AppButton
+              type="outline"
+              title="See your other receipt"
+              onPress={() =>
+                navigation.dispatch(
+                  StackActions.push('ReceiptStatus', {
+                    receiptId: otherReceiptId,
+                  }),
+                )
+              }
+            />
+          )}
+          {canRetakeReceipt(receipt, now, timeZone) && (
             <AppButton
               type="outline"
               icon="photo-camera"
               title="Retake and send again"
-              onPress={() => navigation.navigate('ReceiptCapture', {retakenReceiptId: receiptId})}
+              onPress={() =>
+                navigation.navigate('ReceiptCapture', {
+                  retakenReceiptId: receiptId,
+                })
+              }
             />
           )}
           {status === 'spending_only' && (
@@ -84,7 +118,11 @@ export default function SentReceiptView({
           <TimelineCard steps={listSentSteps(receipt, now)} />
         )}
         {claims.length > 0 && <ClaimResults receipt={receipt} />}
-<MissedOffersCard missedOffers={receipt.missedOffers} canActivate={receipt.decidedAt === null && purchaseDate === getCalendarDate(now, timeZone)} onClaim={() => claimMissedOffers(receiptId)} />
+        <MissedOffersCard
+          missedOffers={receipt.missedOffers}
+          canActivate={receipt.decidedAt === null && purchaseDate === today}
+          onClaim={() => claimMissedOffers(receiptId)}
+        />
         <ListComparisonCard receipt={receipt} />
         <ItemsCard receipt={receipt} />
         {imageKeys.length > 0 && (

@@ -39,11 +39,12 @@ function listReviewSteps(
   now: Date,
 ): TimelineStep[] {
   if (isAwaitingDecision(status)) {
-    const waitingDetail = isExtracting || isScreening ? 'Checking your receipt…' : 'Waiting for a reviewer';
+    const waitingDetail =
+      isExtracting || isScreening
+        ? 'Checking your receipt…'
+        : 'Waiting for a reviewer';
     const detail =
-      status === 'in_review'
-        ? 'A reviewer is checking it now'
-        : waitingDetail;
+      status === 'in_review' ? 'A reviewer is checking it now' : waitingDetail;
     return [{...REVIEW_STEP, detail, state: 'current'}, CLEARING_STEP];
   }
   const decisionStep: TimelineStep = {
