@@ -22,7 +22,11 @@ import {
   type ActivatedOffer,
   type ShopperOffer,
 } from '../offers';
-import {insertClaims, listClaimedOfferIds} from './receiptRepository';
+import {
+  insertClaims,
+  listClaimedOfferIds,
+  type StoredReceipt,
+} from './receiptRepository';
 
 /** Lists the user's activated cash-back offers that had not ended before `purchaseDate`. */
 export async function listClaimableOffers(
@@ -104,13 +108,13 @@ interface PurchaseMatches {
 export async function matchPurchase(
   database: Database,
   activatedOffers: ActivatedOffer[],
-  purchase: ClaimedPurchase & {declinedOfferIds?: string[]},
+  purchase: ClaimedPurchase,
   extraction: ReceiptExtraction | null,
 ): Promise<PurchaseMatches> {
   if (extraction?.isPurchase === false) {
     return {matches: [], earnedMatches: [], missedOffers: []};
   }
-  const {retailerId, purchaseDate, timeZone, declinedOfferIds} = purchase;
+  const {retailerId, purchaseDate, timeZone} = purchase;
   const lines = extraction?.lines ?? [];
   const retailerOffers =
     retailerId && lines.length > 0
@@ -151,7 +155,7 @@ export async function matchPurchase(
   const eligibleMatches = await matchOffersToLines(
     database,
     lines,
-    eligibleOffers.filter(({id}) => !declinedOfferIds?.includes(id)),
+    eligibleOffers,
     retailerId,
   );
   const earnedMatches = eligibleMatches.filter(hasMinQuantity);
@@ -184,10 +188,10 @@ export async function matchPurchase(
   };
 }
 
-/** Claims each match, unless the shopper has chosen an offer that ties with it. */
+/** Claims each match, unless the shopper has declined it or chosen an offer that ties with it. */
 export async function claimMatches(
   transaction: Database,
-  receiptId: string,
+  {id: receiptId, declinedOfferIds}: StoredReceipt,
   matches: OfferMatch[],
 ): Promise<void> {
   const claimedOfferIds = await listClaimedOfferIds(transaction, [receiptId]);
@@ -195,7 +199,8 @@ export async function claimMatches(
     transaction,
     matches
       .filter(
-        ({tiedOfferIds}) =>
+        ({offerId, tiedOfferIds}) =>
+          !declinedOfferIds.includes(offerId) &&
           !tiedOfferIds.some(id => claimedOfferIds.includes(id)),
       )
       .map(({offerId}) => ({receiptId, offerId, result: 'pending'})),

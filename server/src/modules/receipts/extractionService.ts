@@ -114,7 +114,7 @@ export async function applyExtraction(
   await saveFingerprints(config, transaction, [receiptId]);
   if (isAwaitingDecision(status)) {
     if (receipt.shouldMatchOffers) {
-      await claimMatches(transaction, receiptId, earnedMatches);
+      await claimMatches(transaction, receipt, earnedMatches);
     }
     await enqueueScreening(transaction, receiptId);
   }

@@ -116,6 +116,7 @@ test('a receipt with a scheduled decision never returns to the queue', async () 
 
   for (const {api} of [reviewer, otherReviewer]) {
     expect(await api.reviews.leaseReceipts({body: {receiptIds}})).toEqual({
+      flagCounts: [],
       receipts: [],
       waitingCount: 0,
       oldestAgeMs: null,
