@@ -63,6 +63,7 @@ async function creditClaim(
 async function creditApprovedOffers(
   context: ServerContext,
   locked: LockedReceipt,
+  {evidence}: StaffReceipt,
   decision: ReviewDecision,
   shouldSaveAliases: boolean,
 ): Promise<OfferCredit[]> {
@@ -78,7 +79,12 @@ async function creditApprovedOffers(
       continue;
     }
     credits.push({...result, offerId});
-    if (shouldSaveAliases) {
+    // An alias would break the same tie on every later receipt, whichever product was bought.
+    const isTied = evidence.matches.some(
+      match =>
+        match.offerId === offerId && match.ambiguities.includes('tied_offers'),
+    );
+    if (shouldSaveAliases && !isTied) {
       await saveConfirmedAliases(
         locked.transaction,
         locked.shopper.id,
@@ -129,7 +135,13 @@ export async function settleReceipt(
   await rejectClaims(transaction, receipt, {...decision, rejectReason});
   const credits = rejectReason
     ? []
-    : await creditApprovedOffers(context, locked, decision, author !== null);
+    : await creditApprovedOffers(
+        context,
+        locked,
+        receipt,
+        decision,
+        author !== null,
+      );
   if (!author && credits.length < decision.approvedOffers.length) {
     // Another account of the mailbox has just reached a limit. The job's retry sees that and queues the receipt.
     throw new Error(

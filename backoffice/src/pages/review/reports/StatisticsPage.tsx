@@ -136,7 +136,7 @@ function Statistics({
           ]}
         />
         <FigureCard
-          title="Median time to a reviewer's decision"
+          title="Median time in the queue"
           value={formatDuration(manual.medianDurationMs)}
           details={[
             ['90th percentile', formatDuration(manual.p90DurationMs)],

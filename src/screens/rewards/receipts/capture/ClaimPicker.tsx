@@ -47,11 +47,11 @@ function describeSelection(claims: DraftClaim[], hasMatches: boolean): string {
   if (eligibleClaims.length === 0) {
     return 'You have no activated offers for this store and date. You can still save the receipt to track your spending.';
   }
-  if (!hasMatches) {
-    return "We'll look for these offers when we read your receipt. You can also select the ones you bought.";
-  }
   if (eligibleClaims.some(({tiedOfferIds}) => tiedOfferIds.length > 0)) {
     return 'One item earns one offer. Select the one you bought, and a reviewer will check.';
+  }
+  if (!hasMatches) {
+    return "We'll look for these offers when we read your receipt. You can also select the ones you bought.";
   }
   return eligibleClaims.every(({isSelected}) => isSelected)
     ? ''

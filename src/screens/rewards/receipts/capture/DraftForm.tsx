@@ -128,7 +128,7 @@ export default function DraftForm({
             <ClaimPicker
               receiptId={draft.id}
               claims={claims}
-              hasMatches={hasMatches}
+              hasMatches={Boolean(draft.prefill?.lineCount)}
             />
           )}
         <AppButton
