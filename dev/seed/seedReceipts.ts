@@ -10,7 +10,7 @@ import {createBasket, listCashBackOffers} from '../samples/sampleBaskets';
 import {LOCAL_TIME_ZONE, SAMPLE_OFFERS} from '../samples/sampleReceipts';
 import {SEED_RETAILERS, type SeedOffer} from './catalog';
 import {insertApprovedReceipt} from './insertApprovedReceipt';
-import {RETURNING_SHOPPER_EMAIL} from './testLogins';
+import {RETURNING_SHOPPER_EMAIL, REVIEWER_EMAIL} from './testLogins';
 
 type PastTrip = [
   ageDays: number,
@@ -98,6 +98,7 @@ async function seedReceipt(
   await insertApprovedReceipt(context, {
     id,
     userId,
+    reviewerId: (await findOrCreateUser(context, REVIEWER_EMAIL)).id,
     retailerId: retailer.id,
     totalCents: basket.totalCents,
     approvedAt,

@@ -8,6 +8,7 @@ export interface TestLogin {
 }
 
 export const RETURNING_SHOPPER_EMAIL = 'dana.reyes@example.com';
+export const REVIEWER_EMAIL = 'reviewer@example.com';
 
 /** Accounts that the seed creates. They sign in like any other, with the code from the mailbox. */
 export const TEST_LOGINS: TestLogin[] = [
@@ -27,7 +28,7 @@ export const TEST_LOGINS: TestLogin[] = [
     region: 'CA',
   },
   {
-    email: 'reviewer@example.com',
+    email: REVIEWER_EMAIL,
     description: 'Receipt reviewer',
     region: 'US',
     role: 'reviewer',

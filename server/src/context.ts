@@ -9,6 +9,7 @@ import type {Database} from './database/schema';
 import {Mailer} from './integrations/mailer';
 import {MediaStorage} from './integrations/media/mediaStorage';
 import {
+  backfillFingerprints,
   createReceiptExtractor,
   type ReceiptExtractor,
 } from './modules/receipts';
@@ -79,6 +80,7 @@ export async function createServerContext(
     clock,
   );
   await assignMissingMailboxes(config, databaseContext.database);
+  await backfillFingerprints({config, database: databaseContext.database});
   let blocklist: Blocklist | undefined;
   return {
     ...databaseContext,

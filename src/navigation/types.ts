@@ -34,7 +34,9 @@ export type RootStackParamList = {
   Circular: {retailerId: string};
 
   /** `receiptId` reopens a draft. */
-  ReceiptCapture: {receiptId?: string; retailerId?: string} | undefined;
+  ReceiptCapture:
+    | {receiptId?: string; retailerId?: string; retakenReceiptId?: string}
+    | undefined;
   ReceiptStatus: {receiptId: string};
   CashOut: undefined;
   PayoutDetail: {payoutId: string};

@@ -54,7 +54,15 @@ const EXPORT_RULES: {
       sql`auth_subject = ${user.mailboxSubject ?? user.authSubject}`,
     omittedColumns: ['authSubject'],
   },
-  receipts: {omittedColumns: ['reviewerId', 'leaseExpiresAt']},
+  receipts: {
+    omittedColumns: [
+      'reviewerId',
+      'leaseExpiresAt',
+      'isScreening',
+      'queueReasons',
+      'flagKinds',
+    ],
+  },
   receiptClaims: {
     createCondition: ({id}) =>
       sql`receipt_id in (select id from receipts where user_id = ${id})`,

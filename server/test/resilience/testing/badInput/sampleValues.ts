@@ -13,6 +13,10 @@ import {
 import {createCreditEntry} from '../../../../src/modules/ledger/testing/createCreditEntry';
 import {createHeldPayout} from '../../../../src/modules/payouts/testing/createHeldPayout';
 import {
+  createApprovedShopper,
+  createTestSample,
+} from '../../../../src/modules/reviews/testing/automaticApprovals';
+import {
   decideTestReceipt,
   scheduleTestDecision,
 } from '../../../../src/modules/reviews/testing/decideTestReceipt';
@@ -48,6 +52,8 @@ const STORE_FIELDS = {
  */
 const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
   [/\.(rejectReason|couponCode)$/, overrideInVariant(0, null)],
+  [/^reviews\..+\.lines\.amountCents$/, () => 499],
+  [/\.reversals$/, () => []],
   [/\.refusedOffers$/, overrideInVariant(0, [])],
   [/\.approvedOffers$/, overrideInVariant(1, [])],
   [/\.zip$/, (_resources, index) => [null, STORE_FIELDS.postalCode][index]],
@@ -132,6 +138,11 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
       await decideTestReceipt(server, admin, id, {rejectReason: 'Blurry'});
       return id;
     },
+  ],
+  [
+    /checkSample\.params\.receiptId$/,
+    async ({server}) =>
+      createTestSample(server, await createApprovedShopper(server)),
   ],
   [
     /undoDecision\.params\.decisionId$/,
