@@ -12,7 +12,6 @@ export const purchasesMigration = `
   create index on receipts (submitted_at) where is_screening;
   create index on receipts (decided_at, id) where decided_at is not null;
   drop index receipts_expr_idx;
-  create index users_email_prefix_idx on users (email text_pattern_ops);
 
   alter table receipt_claims add line_indexes integer[] not null default '{}';
 
