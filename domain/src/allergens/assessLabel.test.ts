@@ -28,6 +28,8 @@ test.each([
   'Sugar, amendoim oil, salt',
   'Raisins, honey roasted pinda, salt',
   'sugar pinda salt',
+  'Sugar, ou, salt',
+  'Sugar, salt and mill.',
   'Sucre, beurre de mogyoro, sel',
   'Rice, salt. May contain orzeszki.',
   'Sugar, product of Brazil, amendoim, salt',

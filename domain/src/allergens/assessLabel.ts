@@ -67,18 +67,23 @@ function namesVariety(words: string[]): boolean {
   );
 }
 
-/** Returns whether `tokens[index]` is a lone descriptor that can be a misspelled allergen, as in "sugar, mild, salt". */
+/**
+ * Returns whether `tokens[index]` is an item of one word that names no ingredient, and can be a
+ * misspelled allergen ("sugar, mild, salt") or a foreign word that equals a particle.
+ */
 function isSuspectToken(tokens: Token[], index: number): boolean {
   const {word, separator} = tokens[index]!;
   const {allergenNames, allergenWords, ingredientWords} = getLexicon();
-  return (
-    separator.includes(',') &&
-    (tokens[index + 1]?.separator.includes(',') ?? true) &&
-    word.length >= MIN_WORD_LENGTH &&
-    !ingredientWords.has(word) &&
-    !allergenWords.has(word) &&
-    listNeighbors(word).some(neighbor => allergenNames.has(neighbor))
-  );
+  const isWholeItem =
+    (separator.includes(',') ||
+      CONJUNCTIONS.includes(tokens[index - 1]?.word ?? '')) &&
+    (tokens[index + 1]?.separator.includes(',') ?? true);
+  if (!isWholeItem || ingredientWords.has(word) || allergenWords.has(word)) {
+    return false;
+  }
+  return word.length >= MIN_WORD_LENGTH
+    ? listNeighbors(word).some(neighbor => allergenNames.has(neighbor))
+    : /^[a-z]{2}$/.test(word) && separator.includes(',');
 }
 
 /** Returns false for a claim such as "no added sugar", and for a nutrient such as "sodium 10 mg". */

@@ -34,6 +34,11 @@ function splitWords(text: string = ''): string[] {
   return text.match(/[a-z]+/g) ?? [];
 }
 
+/** Inflecting letters and particles would produce words of other languages. */
+function isInflected(word: string): boolean {
+  return word.length > 2;
+}
+
 /** Returns the one-word phrases of a list in the notation of `AllergenVocabulary`. */
 function listSingleWords(...lists: (string | undefined)[]): string[] {
   return lists
@@ -54,7 +59,7 @@ function createLexicon(): Lexicon {
     listPlurals: LanguageLexicon['listPlurals'],
     ...sets: Set<string>[]
   ): void {
-    const forms = words.concat(words.flatMap(listPlurals));
+    const forms = words.concat(words.filter(isInflected).flatMap(listPlurals));
     for (const set of [knownWords, ...sets]) {
       forms.forEach(form => set.add(form));
     }
@@ -72,7 +77,10 @@ function createLexicon(): Lexicon {
     addWords(splitWords(language.ingredients), listPlurals, ingredientWords);
     addWords(descriptors, listPlurals);
     if (getFeminineForm) {
-      addWords(descriptors.map(getFeminineForm), listPlurals);
+      addWords(
+        descriptors.filter(isInflected).map(getFeminineForm),
+        listPlurals,
+      );
     }
   }
   // Phrases ignore a final `s` and no other inflection, so no other form of their words is known.

@@ -4,7 +4,7 @@ export const PEANUT_VOCABULARY: AllergenVocabulary = {
   keywords: `groundnut, ground|monkey|beer|pea nut, arachis, goober, mandelona,
     arachide, cacahuete, cacahouete, cacahuate, mani, manies, arachidi`,
   roots: 'peanut, erdnuss',
-  possibleKeywords: 'mixed nut, satay',
+  possibleKeywords: 'mixed|p nut, satay',
   dishes: 'trail mix',
 };
 
