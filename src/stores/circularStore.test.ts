@@ -2,6 +2,7 @@ import {DEAL_PAGE_SIZE} from '@cartpenny/domain';
 import {
   createTestRetailer,
   startTestServer,
+  waitUntil,
   type TestServer,
 } from '../../dev/testing';
 import {startTestApp, type TestApp} from '../../dev/testing/testApp';
@@ -60,6 +61,15 @@ test("the week follows the shopper's local date", async () => {
   expect(await syncDealTitles()).toEqual(['Milk']);
   app.device.locale.setTimeZone('America/New_York');
   expect(await syncDealTitles()).toEqual(['Eggs']);
+});
+
+test('the week changes in the foreground with no sync and no connection', async () => {
+  await insertDeals(['Milk']);
+  expect(await syncDealTitles()).toEqual(['Milk']);
+  app.device.network.setConnected(false);
+  app.device.locale.setTimeZone('America/New_York');
+  await waitUntil(() => app.stores.today.getState().date === '2040-03-08');
+  expect(app.stores.circulars.getState().dealsByRetailerId).toEqual({});
 });
 
 test('every page survives an offline restart, until the deals end', async () => {

@@ -122,9 +122,7 @@ test("offers follow the device's date on resume, offline too", async () => {
     endsAt: getDayEndInstant('2028-03-02'),
   });
   app = await startTestApp(server);
-  jest
-    .spyOn(app.device.locale, 'getTimeZone')
-    .mockReturnValue('America/Chicago');
+  app.device.locale.setTimeZone('America/Chicago');
   await runAllTasks();
   expect(getOfferState().offers).toEqual([]);
 

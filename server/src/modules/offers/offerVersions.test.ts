@@ -19,6 +19,8 @@ import {
 import {createImportKey} from '../catalog/importKeys';
 import {editTestOffer} from '../catalog/testing/editTestOffer';
 import {importTestFile} from '../catalog/testing/importTestFile';
+import {submitTestReceipt} from '../receipts/testing/submitTestReceipt';
+import {decideTestReceipt} from '../reviews/testing/decideTestReceipt';
 import {listReceiptIdentifiers} from './identifierRepository';
 import {findShopperOffers} from './shopperOffers';
 
@@ -115,6 +117,36 @@ test('an activation keeps its terms and code, and gains added barcodes, retailer
   await expect(
     admin.api.catalog.deleteRetailer({params: {id: offer.retailerIds[0]}}),
   ).rejects.toMatchObject({code: 'retailer_in_use'});
+});
+
+test('a submitted receipt is shown and paid as activated after its offers are edited', async () => {
+  const retailerIds = [(await createTestRetailer(server)).id];
+  const offers = await Promise.all(
+    [
+      ['Aged Cheddar', 100],
+      ['Greek Yogurt', 150],
+      ['Rolled Oats', 75],
+    ].map(([title, amountCents]) =>
+      createTestOffer(server, {title, amountCents, retailerIds}),
+    ),
+  );
+  const {id: receiptId} = await submitTestReceipt(server, shopper, {offers});
+  await editTestOffer(admin, offers[0], {minQuantity: 3});
+  await editTestOffer(admin, offers[1], {
+    retailerIds: [(await createTestRetailer(server)).id],
+  });
+  await editTestOffer(admin, offers[2], {
+    title: 'Dog Food',
+    productBarcodes: [createTestGtin()],
+  });
+  await decideTestReceipt(server, admin, receiptId);
+  expect(
+    await shopper.api.receipts.getReceipt({params: {receiptId}}),
+  ).toMatchObject({
+    status: 'approved',
+    cashBackCents: 325,
+    claims: offers.map(({title}) => ({offerTitle: title})),
+  });
 });
 
 test("an id that is reused for another product mixes neither product's barcodes nor aliases", async () => {
