@@ -18,10 +18,8 @@ export type {OfferTables} from './offerTables';
 export {incrementRedeemedCount} from './redemptionRepository';
 export {assertRetailerExists, isRetailerMissing} from './retailerService';
 export {
-  findActivation,
   findShopperOffers,
   getMinClaimableEndsAt,
-  listActivations,
   listShopperOffers,
   type ActivatedOffer,
   type ShopperOffer,

@@ -120,23 +120,3 @@ export async function substituteActivatedOffers(
   );
   return offers.map(offer => activatedById[offer.id] ?? offer);
 }
-
-/** @deprecated Use listShopperOffers. */
-export async function listActivations(
-  database: Database,
-  user: {id: string},
-  minEndsAt: Date,
-): Promise<StoredActivation[]> {
-  const offers = await listShopperOffers(database, user.id, minEndsAt);
-  return offers.map(({activation}) => activation);
-}
-
-/** @deprecated Use findShopperOffers. */
-export async function findActivation(
-  database: Database,
-  user: {id: string},
-  offerId: string,
-): Promise<StoredActivation | undefined> {
-  const [offer] = await findShopperOffers(database, user.id, [offerId]);
-  return offer?.activation ?? undefined;
-}
