@@ -132,7 +132,9 @@ test('fifty concurrent approvals at the edge of a budget end the offer once', as
   }
   expect(await getCatalogOffer(offer)).toMatchObject({phase: 'live'});
 
-  await Promise.all(decisionKeys.map(key => applyDecision(server.context, key)));
+  await Promise.all(
+    decisionKeys.map(key => applyDecision(server.context, key)),
+  );
   expect(await listAlertedPercents(offer)).toEqual([80, 100]);
   expect(await getCatalogOffer(offer)).toMatchObject({
     phase: 'ended',

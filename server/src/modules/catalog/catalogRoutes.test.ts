@@ -11,7 +11,6 @@ import {
   type TestUser,
 } from '../../../../dev/testing';
 import {findMedia} from '../media/mediaRepository';
-import {insertAlias} from '../reviews/reviewRepository';
 import {saveProgress} from './import/uploadRepository';
 import {sweepImports} from './import/uploadService';
 import {importTestFile} from './testing/importTestFile';
@@ -55,11 +54,15 @@ function uploadRetailer(name: string) {
 
 test("an edit keeps a reviewer's concurrent alias, and a stale edit is refused", async () => {
   const {retailer, params, body} = await createOffer();
-  await insertAlias(server.database, {
-    offerId: params.id,
-    retailerId: retailer.id,
-    value: 'REVIEWED',
-  });
+  await server.database
+    .insertInto('offerReceiptIdentifiers')
+    .values({
+      offerId: params.id,
+      retailerId: retailer.id,
+      kind: 'alias',
+      value: 'REVIEWED',
+    })
+    .execute();
   await admin.api.catalog.updateOffer({
     params,
     body: {...body, amountCents: 200},

@@ -145,7 +145,9 @@ test('a submitted receipt is shown and paid as activated after its offers are ed
   ).toMatchObject({
     status: 'approved',
     cashBackCents: 325,
-    claims: expect.arrayContaining(offers.map(({title}) => expect.objectContaining({offerTitle: title}))),
+    claims: expect.arrayContaining(
+      offers.map(({title}) => expect.objectContaining({offerTitle: title})),
+    ),
   });
 });
 
