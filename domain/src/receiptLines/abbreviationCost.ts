@@ -1,5 +1,5 @@
 import {distance} from 'fastest-levenshtein';
-import {appendToIndex} from '../groceries/collections';
+import {appendToIndex, createLazyGetter} from '../groceries/collections';
 import {stemWord} from '../groceries/stemWord';
 
 /*
@@ -13,8 +13,11 @@ const SOFT_CONSONANT_COST = 0.5;
 const CONSONANT_COST = 0.7;
 /** Abbreviations drop vowels before consonants, so "beer" does not stand for "better". */
 const KEPT_VOWEL_COST = 0.45;
+/** The first part of a compound is cut to its initial: "tbrush". */
+const COMPOUND_COST = 0.9;
 const MISREAD_LETTER_COST = 0.7;
 const TYPO_COST = 1.1;
+const MIN_MISREAD_LENGTH = 4;
 const MIN_TYPO_LENGTH = 6;
 /** Indexed by the length of the text. Short texts fit many words. */
 const SHORT_TEXT_COSTS = [Infinity, Infinity, 1.1, 0.5, 0.2];
@@ -30,6 +33,7 @@ const SIMILAR_LETTERS = [
   'cg',
   'uv',
   'vw',
+  'uw',
   'mn',
   'hm',
   'hn',
@@ -115,9 +119,13 @@ function calculateOmissionCost(
 }
 
 /** Returns the cost of reading `text` as `word` with one wrong, extra or missing letter. */
-function calculateMisreadingCost(text: string, word: string): number {
+function calculateMisreadingCost(
+  text: string,
+  word: string,
+  printedLength: number,
+): number {
   if (
-    text.length < 4 ||
+    text.length < MIN_MISREAD_LENGTH ||
     Math.abs(text.length - word.length) > 1 ||
     distance(text, word) !== 1
   ) {
@@ -132,7 +140,11 @@ function calculateMisreadingCost(text: string, word: string): number {
   if (isSimilar) {
     return MISREAD_LETTER_COST;
   }
-  return text.length >= MIN_TYPO_LENGTH ? TYPO_COST : Infinity;
+  // A word with a letter appended is another word: "clover".
+  return Math.max(text.length, printedLength - 1) >= MIN_TYPO_LENGTH &&
+    !text.startsWith(word)
+    ? TYPO_COST
+    : Infinity;
 }
 
 export function getShortTextCost(letterCount: number): number {
@@ -154,8 +166,49 @@ export function createSpellingScorer(text: string): (stem: string) => number {
             ? Infinity
             : calculateOmissionCost(textStem, stem, hasVowel) +
                 (textStem.length < 3 ? SOFT_CONSONANT_COST : 0),
-          calculateMisreadingCost(textStem, stem),
+          calculateMisreadingCost(textStem, stem, text.length),
+          textStem.length > 4 &&
+            text[0] === stem[0] &&
+            stem.endsWith(textStem.slice(1))
+            ? COMPOUND_COST
+            : Infinity,
         );
+}
+
+/** Returns each text of which `text` is a misreading by one similar or stray letter. */
+function listCorrections(text: string): string[] {
+  const mayHaveStrayLetter =
+    text.length > MIN_MISREAD_LENGTH && !/.[aeiou]./.test(text);
+  return [...text].flatMap((letter, index) => {
+    const replacements = SIMILAR_LETTERS.filter(pair =>
+      pair.includes(letter),
+    ).map(pair => pair.replace(letter, ''));
+    return index === 0
+      ? []
+      : replacements
+          .concat(mayHaveStrayLetter ? [''] : [])
+          .map(
+            replacement =>
+              text.slice(0, index) + replacement + text.slice(index + 1),
+          );
+  });
+}
+
+/** As `createSpellingScorer`, but an abbreviation may also be misread. It suits few, expected stems. */
+export function createTolerantScorer(text: string): (stem: string) => number {
+  const scoreSpelling = createSpellingScorer(text);
+  const getCorrectedScorers = createLazyGetter(() =>
+    listCorrections(text).map(createSpellingScorer),
+  );
+  return stem => {
+    const cost = scoreSpelling(stem);
+    return cost === Infinity &&
+      text[0] === stem[0] &&
+      text.length >= MIN_MISREAD_LENGTH &&
+      text.length <= stem.length
+      ? TYPO_COST + Math.min(...getCorrectedScorers().map(score => score(stem)))
+      : cost;
+  };
 }
 
 /** Indexes `values` by the two letters with which an abbreviation can start: a word's first and any later one. */

@@ -10,6 +10,9 @@ import {getVocabulary} from './vocabulary';
 /** Aisles in which a brand often sells more types than are listed for it. */
 const PERISHABLE_AISLE_IDS = ['dairy', 'meat', 'deli', 'produce'];
 
+/** Aisles whose products are named after other foods. */
+const RECIPE_AISLE_IDS = ['pet', 'baby', 'frozen'];
+
 export function areRelatedTypes(
   left: ProductType,
   right: ProductType,
@@ -25,14 +28,17 @@ export function isListedType(type: ProductType, brand: Brand | null): boolean {
 function findNamesakeTypes(
   stems: readonly string[],
   brand: Brand,
+  isProduct: boolean,
 ): ProductType[] {
   const {namesByType} = getVocabulary();
   return brand.types.flatMap((type, index) => {
-    // Only the name of a brand's main type is cut to its modifier: "SILK ALMOND".
+    // A flavor stands only for the brand's main type ("SILK ALMOND"), and a product for any ("KRUSTEAZ COOKIE").
     const isMainType = index === 0 && brand.kind === 'specialized';
     const hasStems = (name: {stems: string[]}): boolean =>
       stems.every(stem => name.stems.includes(stem)) &&
-      (isMainType || stems.includes(name.stems[name.stems.length - 1]!));
+      (isMainType ||
+        (isProduct && name.stems[0] === stems[0]) ||
+        stems.includes(name.stems[name.stems.length - 1]!));
     if (namesByType.get(type)!.some(hasStems)) {
       return [type];
     }
@@ -69,7 +75,11 @@ export function resolveBrandTypes(
   if (subtypes.length > 0) {
     return subtypes.length === 1 ? [...subtypes, type] : [type];
   }
-  const namesakeTypes = findNamesakeTypes(stems, brand);
+  const namesakeTypes = findNamesakeTypes(
+    stems,
+    brand,
+    type.role === 'product',
+  );
   if (namesakeTypes.length > 0) {
     return namesakeTypes;
   }
@@ -77,11 +87,20 @@ export function resolveBrandTypes(
   if (brand.stems.length === 1 && isCommonWord(brand.keys[0]!)) {
     return type.role === 'flavor' ? [] : [type];
   }
-  const isScent = isFood(type) && !brand.types.some(isFood);
+  const isRecipe =
+    isFood(type) &&
+    RECIPE_AISLE_IDS.includes(brand.types[0]!.aisleId) &&
+    type.aisleId !== 'frozen' &&
+    brand.kind === 'specialized';
   const isNeighbor =
     type.role === 'ingredient' &&
+    (brand.types.length > 1 || brand.types[0]!.role !== 'product') &&
     PERISHABLE_AISLE_IDS.includes(type.aisleId) &&
     brand.types[0]!.aisleId === type.aisleId;
-  const isProduct = type.role === 'product' && !isWeak && !type.isForm;
-  return !isScent && (isProduct || isNeighbor) ? [type] : [];
+  const isFlavor =
+    brand.types.length === 1 &&
+    stems.every(stem => getVocabulary().flavors.has(stem));
+  const isProduct =
+    type.role === 'product' && !isFlavor && !isWeak && !type.isForm;
+  return !isRecipe && (isProduct || isNeighbor) ? [type] : [];
 }

@@ -27,6 +27,18 @@ export interface Brand {
 }
 
 const MAX_NAME_TOKEN_COUNT = 6;
+const OPTIONAL_PREFIXES = [
+  'mrs',
+  'mr',
+  'dr',
+  'miss',
+  'aunt',
+  'uncle',
+  'la',
+  'el',
+  'st',
+  'chef',
+];
 
 /** Joins `tokens` without a possessive or plural ending. */
 export function getBrandKey(tokens: readonly string[]): string {
@@ -55,9 +67,15 @@ function createBrand(
   return {
     name,
     stems: tokens.map(stemWord),
-    keys: [tokens, ...abbreviations.map(text => text.split(' '))].map(
-      getBrandKey,
-    ),
+    keys: [
+      tokens,
+      ...abbreviations.map(text => text.split(' ')),
+      ...(tokens.length > 1 &&
+      OPTIONAL_PREFIXES.includes(tokens[0]!) &&
+      !getVocabulary().allWords.has(stemWord(tokens[1]!))
+        ? [tokens.slice(1)]
+        : []),
+    ].map(getBrandKey),
     kind,
     types,
     productLines: [],

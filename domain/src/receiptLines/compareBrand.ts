@@ -1,6 +1,8 @@
+import {MAX_CERTAIN_BRAND_COST} from './brandCost';
 import type {Brand} from './brands';
 import {isListedType} from './brandTypes';
-import {findBrand, MAX_CERTAIN_BRAND_COST, type BrandMatch} from './findBrand';
+import {isCommonWord} from './expandWords';
+import {findBrand, MAX_LISTED_COST, type BrandMatch} from './findBrand';
 import type {OfferTerms} from './offerTerms';
 import type {LineReading} from './readReceiptLine';
 
@@ -9,7 +11,13 @@ export interface LineBrands {
   brands: Brand[];
   productTokens: string[];
   isCertain: boolean;
+  /** True if the letters suggest the brand only together with a name of its product. */
+  needsProductName: boolean;
+  /** True if they identify it whatever the product. */
+  isEstablished: boolean;
 }
+
+const MAX_STANDALONE_COST = 1.9;
 
 /** Returns the brands under which a receipt can print the offer's product. */
 export function listPrintedBrands({brand, productLines}: OfferTerms): Brand[] {
@@ -49,13 +57,42 @@ function hasRivalBrand(
     return kind === 'store' || (kind === 'specialized' && !sellsType);
   }
   if (rival.letterCount > match.letterCount && rival.cost <= match.cost) {
-    return kind === 'store' || !keys[0]!.startsWith(match.brand.keys[0]!);
+    // "Kraft Singles" extends Kraft, whereas Marie Callender's is not Marie's.
+    const isExtension =
+      keys[0]!.startsWith(match.brand.keys[0]!) &&
+      rival.brand.types.some(
+        type =>
+          match.brand.kind === 'unlisted' || isListedType(type, match.brand),
+      );
+    return !isExtension;
   }
   return (
-    rival.letterCount >= match.letterCount &&
+    // Many brands share two initials.
+    rival.letterCount >= Math.max(3, match.letterCount) &&
     rival.cost + 0.5 < match.cost &&
     !match.brand.keys[0]!.startsWith(keys[0]!) &&
     (kind === 'store' || sellsType || rival.cost === 0)
+  );
+}
+
+/** True if the letters identify the brand whatever the product: not so for "KS" as Kisses. */
+function isSelfEvident(
+  {brand, cost, letterCount, isLeading}: BrandMatch,
+  {brandMatches, isBrandUnique}: LineReading,
+): boolean {
+  if (brandMatches.some(other => other.brand === brand)) {
+    return isBrandUnique || brandMatches.length > 1;
+  }
+  if (cost === 0) {
+    return letterCount > 2;
+  }
+  return (
+    isLeading &&
+    letterCount > 3 &&
+    cost <= MAX_STANDALONE_COST &&
+    brandMatches.every(
+      other => other.cost > cost || other.letterCount < letterCount,
+    )
   );
 }
 
@@ -70,6 +107,8 @@ export function compareBrand(
       brands: line.brandMatches.map(match => match.brand),
       productTokens: line.productTokens,
       isCertain: true,
+      needsProductName: false,
+      isEstablished: line.isBrandUnique,
     };
   }
   const matches: BrandMatch[] = [];
@@ -99,9 +138,21 @@ export function compareBrand(
   ) {
     return null;
   }
+  const isEstablished = ownMatches.some(match => isSelfEvident(match, line));
   return {
     brands: ownMatches.map(match => match.brand),
     productTokens,
-    isCertain: ownMatches.some(({cost}) => cost <= MAX_CERTAIN_BRAND_COST),
+    needsProductName:
+      !isEstablished &&
+      !(
+        line.brand === null &&
+        firstMatch.cost <= MAX_LISTED_COST &&
+        !isCommonWord(line.tokens[0]!)
+      ),
+    isEstablished,
+    isCertain: ownMatches.some(
+      ({cost, letterCount}) =>
+        cost <= (letterCount > 3 ? MAX_CERTAIN_BRAND_COST : MAX_LISTED_COST),
+    ),
   };
 }

@@ -24,10 +24,15 @@ export interface LineWord {
 export const MAX_LIKELY_COST = 1.3;
 /** How much costlier than the best reading of a word one may be that its context supports. */
 export const CONTEXT_MARGIN = 1.2;
+/** The margin of an expected stem, by the length of the word: the shorter it is, the more it can mean. */
+const EXPECTATION_MARGINS = [0, 0, 2, CONTEXT_MARGIN];
+const MIN_EXPECTATION_MARGIN = 0.6;
 const LIKELY_MARGIN = 0.25;
 const MAX_PART_COST = 0.9;
 const MAX_JOINED_COST = 0.6;
 const SPLIT_COST = 0.5;
+const PARTS_COST_PER_LETTER = 0.22;
+const EXPECTED_PARTS_COST_PER_LETTER = 0.55;
 const MAX_PART_COUNT = 4;
 const INFLECTION_PATTERN = /^.?(?:ed|ing)$|^[di]$/;
 
@@ -38,7 +43,7 @@ const getStemsByPrefix = createLazyGetter(() =>
 function findListedStems(text: string): string[] {
   const {stemsByAbbreviation, allWords} = getVocabulary();
   const stem = stemWord(text);
-  const isWord = allWords.has(stem) && (stem.length > 2 || stem === text);
+  const isWord = allWords.has(stem) && (stem.length > 2 || text !== `${stem}s`);
   return [
     ...(stemsByAbbreviation.get(text) ??
       (text.length > 3
@@ -49,9 +54,18 @@ function findListedStems(text: string): string[] {
   ];
 }
 
-/** True for a word of the vocabulary or one of its listed abbreviations. */
+/** True for an adjective, a product's noun or a listed abbreviation. */
 export function isCommonWord(text: string): boolean {
-  return findListedStems(text).length > 0;
+  const {adjectives, namesByLastStem, stemsByAbbreviation} = getVocabulary();
+  return (
+    stemsByAbbreviation.has(text) ||
+    findListedStems(text).some(stem => {
+      const names = namesByLastStem.get(stem) ?? [];
+      return (
+        adjectives.has(stem) || names.length > 1 || names[0]?.stems.length === 1
+      );
+    })
+  );
 }
 
 /** A complete word stands only for itself and its inflections: "corn" is not "cornbread". */
@@ -114,7 +128,12 @@ export function expandWord(
 ): LineWord {
   const word = lookUpWord(text);
   const scoreStem = getScorer(text);
-  const maxCost = Math.min(MAX_COST, word.cost + CONTEXT_MARGIN);
+  const maxCost = Math.min(
+    MAX_COST,
+    word.cost +
+      (EXPECTATION_MARGINS[text.length] ??
+        Math.max(MIN_EXPECTATION_MARGIN, 1.5 * word.cost)),
+  );
   const fittingStems = expectedStems.filter(stem => scoreStem(stem) <= maxCost);
   if (fittingStems.length === 0) {
     return word;
@@ -153,8 +172,9 @@ function findParts(
     const isPlausible =
       length > 2
         ? part.cost <= (part.isExpected ? MAX_LIKELY_COST : MAX_PART_COST)
-        : getVocabulary().stemsByAbbreviation.has(part.text) &&
-          (part.isExpected || part.stems.length === 1);
+        : part.isExpected ||
+          (getVocabulary().stemsByAbbreviation.has(part.text) &&
+            part.stems.length === 1);
     const otherParts =
       isPlausible &&
       (length === text.length
@@ -181,7 +201,9 @@ export function expandToken(
     const words = phrase
       .split(' ')
       .map(part => expandWord(part, expectedStems));
-    return word.isExpected && !words.some(({isExpected}) => isExpected)
+    return word.isExpected &&
+      word.cost <= MAX_LIKELY_COST + LIKELY_MARGIN &&
+      !words.some(({isExpected}) => isExpected)
       ? [word]
       : words;
   }
@@ -192,7 +214,10 @@ export function expandToken(
   // Any unknown name splits into short, inexact parts, so the limit grows with the length.
   const maxCost = Math.min(
     word.cost + SPLIT_COST,
-    text.length * (parts?.every(part => part.isExpected) ? 0.45 : 0.22),
+    text.length *
+      (parts?.every(part => part.isExpected)
+        ? EXPECTED_PARTS_COST_PER_LETTER
+        : PARTS_COST_PER_LETTER),
   );
   return parts && sumCosts(parts) < maxCost ? parts : [word];
 }
@@ -208,7 +233,9 @@ function isSplitWord(
     return false;
   }
   if (text.length < 5) {
-    return text.length === 2 && getVocabulary().phrasesByAbbreviation.has(text);
+    return (
+      right.length === 1 && getVocabulary().phrasesByAbbreviation.has(text)
+    );
   }
   const {cost, stems} = expandWord(text, expectedStems);
   return (
@@ -216,6 +243,29 @@ function isSplitWord(
     // "choc lt" is not "chocolate".
     !(cost > 0 && findListedStems(left).includes(stems[0]!))
   );
+}
+
+/** Reads a final letter, as in "APPLE J", as the expected stem that follows the previous word's. */
+function completeLastWord(
+  words: LineWord[],
+  expectedStems: readonly string[],
+): LineWord[] {
+  const [previousWord, lastWord] = words.slice(-2);
+  const stem =
+    previousWord?.isExpected &&
+    expectedStems[expectedStems.indexOf(previousWord.stems[0]!) + 1];
+  return stem && lastWord && !lastWord.isExpected && stem[0] === lastWord.text
+    ? [
+        ...words.slice(0, -1),
+        {
+          ...lastWord,
+          costsByStem: new Map([[stem, MAX_COST]]),
+          cost: MAX_COST,
+          stems: [stem],
+          isExpected: true,
+        },
+      ]
+    : words;
 }
 
 /** Expands the tokens of a line. An abbreviation is read as one of `expectedStems` where it can be. */
@@ -234,5 +284,5 @@ export function expandWords(
       words.push(...expandToken(token, expectedStems));
     }
   }
-  return words.slice(0, MAX_TOKEN_COUNT);
+  return completeLastWord(words.slice(0, MAX_TOKEN_COUNT), expectedStems);
 }

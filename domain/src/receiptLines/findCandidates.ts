@@ -77,9 +77,13 @@ function createOfferLookup(
         appendToIndex(byBrand, brand, entry),
       );
     } else {
-      [...terms.types, ...terms.stems].forEach(key =>
-        appendToIndex(byTypeOrStem, key, entry),
-      );
+      (terms.types.length > 0
+        ? terms.types.flatMap(type => [
+            type,
+            ...type.ancestors.filter(({isGeneric}) => !isGeneric),
+          ])
+        : terms.stems
+      ).forEach(key => appendToIndex(byTypeOrStem, key, entry));
     }
   }
   const findBrands = createBrandFinder(byBrand.keys());
@@ -90,10 +94,7 @@ function createOfferLookup(
         ...types
           .flatMap(type => [type, ...type.ancestors])
           .flatMap(type => [type, ...type.groups]),
-        ...words.flatMap(({text, costsByStem}) => [
-          stemWord(text),
-          ...costsByStem.keys(),
-        ]),
+        ...words.flatMap(({text, stems}) => [stemWord(text), ...stems]),
       ].flatMap(key => byTypeOrStem.get(key) ?? []),
     ]);
 }

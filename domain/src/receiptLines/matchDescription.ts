@@ -1,22 +1,21 @@
 import type {ProductType} from '../groceries/taxonomy/taxonomy';
-import type {Brand} from './brands';
-import {isListedType} from './brandTypes';
-import {compareBrand} from './compareBrand';
+import {areRelatedTypes} from './brandTypes';
+import {compareBrand, type LineBrands} from './compareBrand';
 import {compareType} from './compareType';
 import {compareVariety} from './compareVariety';
-import {isNumeric} from './lineText';
+import {MAX_LIKELY_COST} from './expandWords';
 import type {Candidate, MatchAmbiguity} from './offerMatch';
 import type {OfferTerms} from './offerTerms';
 import {readProduct, type ProductReading} from './readProduct';
 import type {LineReading} from './readReceiptLine';
 import {compareSizes, isInRange} from './sizes';
-import {getVocabulary, listNameStems} from './vocabulary';
+import {hasWordEvidence} from './wordEvidence';
 
 /** How a line shows the offer's product: by its type, by a broader type, or only by other words of the title. */
 interface ProductEvidence {
   kind: 'same' | 'broader' | 'words';
   /** The type whose names the line need not spell out. */
-  impliedType: ProductType | undefined;
+  sharedType: ProductType | undefined;
 }
 
 const BRAND_SCORE = 100;
@@ -36,10 +35,18 @@ function findTypeEvidence(
   );
   const same = pairs.find(({result}) => result === 'same');
   if (same) {
-    return {kind: 'same', impliedType: same.offerType};
+    return {kind: 'same', sharedType: same.offerType};
   }
   // "BEEF" or "SAUCE" says too little unless a national brand narrows it.
   const isNarrowed = terms.brand !== null && terms.brand.kind !== 'store';
+  // "Tyson Chicken, any variety" may include its nuggets.
+  const derived = pairs.find(
+    ({lineType, offerType}) =>
+      offerType.isGeneric && lineType.stems[0] === offerType.stems[0],
+  );
+  if (derived && isNarrowed && terms.isAnyVariety) {
+    return {kind: 'words', sharedType: derived.offerType};
+  }
   const broader = pairs.find(
     ({result, lineType}) =>
       result === 'broader' && (isNarrowed || !lineType.isGeneric),
@@ -47,80 +54,39 @@ function findTypeEvidence(
   return broader
     ? {
         kind: 'broader',
-        impliedType: broader.offerType.ancestors[0] ?? broader.lineType,
+        sharedType: broader.offerType.ancestors[0] ?? broader.lineType,
       }
     : null;
 }
 
-/** True if a line that does not name the offer's type consists of other words of its title: "EMBERLINE DARK". */
-function hasWordEvidence(
-  {words, head, types}: ProductReading,
-  brand: Brand | null,
+/** True if only the offer suggests `product`, as in "GRN GRAPES" read as granola, or "SB WALNUTS" as Scotch-Brite. */
+function isForcedReading(
+  line: LineReading,
+  {head, words, types}: ProductReading,
+  {needsProductName}: LineBrands,
   terms: OfferTerms,
 ): boolean {
-  const {neutralWords} = getVocabulary();
-  const isNeutral = (stem: string): boolean => neutralWords.has(stem);
-  const expectedWords = words.filter(
-    ({isExpected, text}) => isExpected && text.length > 1,
-  );
-  const otherWords = words.filter(
-    ({isExpected, text, stems}) =>
-      !isExpected &&
-      text.length > 2 &&
-      !isNumeric(text) &&
-      !stems.some(isNeutral),
-  );
-  const isHeadExpected =
-    head?.wordIndexes.every(index => words[index]!.isExpected) ?? true;
-  if (terms.types.length === 0) {
-    const isBrandOnly =
-      terms.brand !== null &&
-      terms.alternatives.some(stems => stems.every(isNeutral));
-    return isBrandOnly || (expectedWords.length > 0 && isHeadExpected);
-  }
-  if (
-    !terms.brand ||
-    !isHeadExpected ||
-    expectedWords.map(({text}) => text).join('').length < 4
-  ) {
-    return false;
-  }
+  const freeHead = line.product.head;
+  const namesOtherProduct =
+    freeHead !== null &&
+    !line.product.types.some(type =>
+      types.some(other => areRelatedTypes(type, other)),
+    );
   if (!head) {
-    const isOtherTypeImplied =
-      types.length > 0 &&
-      expectedWords.every(({stems}) =>
-        stems.some(stem => getVocabulary().adjectives.has(stem)),
-      );
-    const unexpectedCount = words.filter(
-      ({isExpected, text}) =>
-        !isExpected && text.length > 2 && !isNumeric(text),
-    ).length;
+    const freeTexts =
+      freeHead?.wordIndexes.map(index => line.product.words[index]!.text) ?? [];
     return (
-      !isOtherTypeImplied &&
-      (brand?.kind === 'store'
-        ? expectedWords.length > 2 * unexpectedCount
-        : expectedWords.length >= otherWords.length)
+      needsProductName &&
+      (!words.some(({isExpected, text}) => isExpected && text.length > 2) ||
+        (namesOtherProduct &&
+          words.some(
+            ({isExpected, text}) => !isExpected && freeTexts.includes(text),
+          )))
     );
   }
-  // "PUBLIX LT VANILLA" can be yogurt, whereas "KROGER MILK" is no almond milk.
-  const isFlavor = head.type.role !== 'product' || head.isWeak;
-  const isOfferNoun = terms.types.some(
-    ({stems}) => stems[stems.length - 1] === head.stems[head.stems.length - 1],
-  );
-  const hasMoreWords = expectedWords.some(
-    word =>
-      !head.wordIndexes.includes(words.indexOf(word)) &&
-      !word.stems.includes('organic') &&
-      (head.type.role === 'flavor' || !word.stems.some(isNeutral)),
-  );
   return (
-    otherWords.length === 0 &&
-    !isListedType(types[0]!, brand) &&
-    (brand?.kind === 'store'
-      ? isFlavor && hasMoreWords && !isOfferNoun
-      : hasMoreWords ||
-        head.type.role === 'flavor' ||
-        (isOfferNoun && head.type.role === 'product'))
+    namesOtherProduct &&
+    head.cost > freeHead.cost + (terms.brand ? MAX_LIKELY_COST : 0)
   );
 }
 
@@ -164,22 +130,18 @@ export function matchDescription(
   const evidence: ProductEvidence | null =
     findTypeEvidence(product, stems, terms) ??
     (hasWordEvidence(product, brand, terms)
-      ? {kind: 'words', impliedType: terms.types[0]}
+      ? {kind: 'words', sharedType: terms.types[0]}
       : null);
-  const isUnsupported = terms.brand
-    ? !lineBrands.isCertain &&
-      !product.head &&
-      !product.words.some(word => word.isExpected)
-    : product.confidence === 'low';
+  const isUnsupported =
+    isForcedReading(line, product, lineBrands, terms) ||
+    (product.confidence === 'low' &&
+      evidence?.kind !== 'words' &&
+      (terms.brand?.kind ?? 'store') === 'store');
   if (!evidence || isUnsupported || isExcluded(line, stems, terms)) {
     return null;
   }
-  const impliedStems = [
-    ...(evidence.impliedType ? listNameStems(evidence.impliedType) : []),
-    ...(terms.brand ? brands.flatMap(other => other.stems) : []),
-  ];
   const variety = compareVariety(
-    {words: product.words, stems, impliedStems},
+    {product, brands, stems, sharedType: evidence.sharedType},
     terms,
   );
   // The name of a brand with several products does not identify a particular one.
@@ -194,8 +156,11 @@ export function matchDescription(
   }
   const isWeak =
     !lineBrands.isCertain ||
+    (brand !== null && !lineBrands.isEstablished && !product.head) ||
     (terms.types.length > 0 &&
-      (evidence.kind === 'words' || product.confidence !== 'high'));
+      (evidence.kind === 'words' ||
+        (product.confidence !== 'high' &&
+          (terms.isTypeNamed || product.words.length > 0))));
   const conditions: [MatchAmbiguity, boolean][] = [
     ['unconfirmed_size', size === 'unconfirmed'],
     [

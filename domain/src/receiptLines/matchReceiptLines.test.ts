@@ -1,5 +1,7 @@
 import {calculateCheckDigit} from '../common';
 import fc from 'fast-check';
+import {noisyTextArbitrary} from '../groceries/testing/arbitraries';
+import labelledRows from './fixtures/line-offers.json';
 import {matchReceiptLines} from './matchReceiptLines';
 
 function createLine(description, itemCode = null, quantity = 1) {
@@ -11,6 +13,7 @@ function createOffer(fields = {}) {
     id: 'yogurt',
     title: 'Chobani Greek Yogurt',
     brand: 'Chobani',
+    category: 'dairy',
     productBarcodes: [],
     aliases: [],
     itemNumbers: [],
@@ -77,11 +80,11 @@ test('sums quantities and reports the most reliable method', () => {
   ]);
 });
 
-test('ignores empty aliases, item numbers and brands', () => {
+test('ignores empty aliases and item numbers', () => {
   expect(
     matchReceiptLines(
       [createLine('**'), createLine('GREEK YOGURT')],
-      [createOffer({brand: '', aliases: [''], itemNumbers: ['0']})],
+      [createOffer({aliases: [''], itemNumbers: ['0']})],
     ),
   ).toEqual([]);
 });
@@ -127,6 +130,10 @@ test.each([
   ['DOVE DARK CHOC BAR', 'Dove', 'Dove Beauty Bar', false],
   ['GOLD CRACKERS', 'Goldfish', 'Goldfish Crackers', false],
   ['NATURE GRANOLA', 'Nature Valley', 'Nature Valley Granola Bars', false],
+  ['GREEK YOGURT', '', 'Yogurt', true],
+  ['KS CREAM CHS', "Hershey's", "Hershey's Kisses", false],
+  ['SB WALNUTS', 'Scotch-Brite', 'Scotch-Brite Sponges', false],
+  ['CHOBANI YOGURT COUPON', 'Chobani', 'Chobani Yogurt', false],
   ['RIPTIDE PODS', 'Tide', 'Tide Pods', false],
 ])(
   'description %s for brand %s and title %s: %s',
@@ -139,3 +146,221 @@ test.each([
     ).toEqual(isMatch ? ['description'] : []);
   },
 );
+
+const sizedOffers = ['32 oz', '5.3 oz', '4-pack'].map(size =>
+  createOffer({
+    id: size,
+    title: `Meadowbell Greek Yogurt, ${size}`,
+    brand: 'Meadowbell',
+  }),
+);
+
+test('gives one unit to one of the offers that tie, and names the others', () => {
+  expect(
+    matchReceiptLines([createLine('MEADOWBELL GRK YOGURT')], sizedOffers),
+  ).toMatchObject([
+    {
+      offerId: '32 oz',
+      quantity: 1,
+      ambiguities: ['tied_offers'],
+      tiedOfferIds: ['4-pack', '5.3 oz'],
+    },
+  ]);
+});
+
+test('a printed size decides among offers', () => {
+  expect(
+    matchReceiptLines([createLine('MDWBL GRK YGRT 5.3Z')], sizedOffers),
+  ).toMatchObject([{offerId: '5.3 oz', ambiguities: []}]);
+});
+
+test.each([
+  [1, [['any', 1]]],
+  [2, [['yogurt', 2]]],
+  [
+    3,
+    [
+      ['yogurt', 2],
+      ['any', 1],
+    ],
+  ],
+])(
+  '%i units go to the offers whose minimum they reach',
+  (quantity, expected) => {
+    const offers = [
+      createOffer({minQuantity: 2}),
+      createOffer({id: 'any', title: 'Yogurt', brand: null}),
+    ];
+    expect(
+      matchReceiptLines(
+        [createLine('CHOBANI GRK YGRT', null, quantity)],
+        offers,
+      ).map(match => [match.offerId, match.quantity]),
+    ).toEqual(expected);
+  },
+);
+
+test('an offer with two lines releases the only line of another', () => {
+  const offers = [
+    createOffer({aliases: ['CHB A', 'CHB B']}),
+    createOffer({id: 'z', aliases: ['CHB A']}),
+  ];
+  expect(
+    matchReceiptLines([createLine('CHB A'), createLine('CHB B')], offers),
+  ).toMatchObject([{lineIndexes: [1]}, {lineIndexes: [0]}]);
+});
+
+test('a refunded line earns nothing', () => {
+  expect(
+    matchReceiptLines(
+      [{...createLine('CHOBANI GRK YGRT'), amountCents: -199}],
+      [createOffer()],
+    ),
+  ).toEqual([]);
+});
+
+test.each([
+  ['CHOBANI GRK YGRT', {title: 'Chobani Greek Yogurt, 32 oz'}, []],
+  [
+    'CHOBANI GRK YGRT 2LB',
+    {title: 'Chobani Greek Yogurt, 32 oz or larger'},
+    [],
+  ],
+  [
+    'CHOBANI GRK YGRT',
+    {title: 'Chobani Greek Yogurt, 32 oz or larger'},
+    ['unconfirmed_size'],
+  ],
+  [
+    'CHOBANI GRK YGRT',
+    {title: 'Chobani Peach Greek Yogurt'},
+    ['unconfirmed_variety'],
+  ],
+  [
+    'HR GRK YGRT',
+    {title: 'Greek Yogurt', brand: 'Henley Roost'},
+    ['weak_description'],
+  ],
+  [
+    'CHOBANI GRK YGRT',
+    {productBarcodes: ['00048000002150']},
+    ['unlisted_barcode'],
+  ],
+])('%s for %j has the ambiguities %j', (description, fields, ambiguities) => {
+  expect(
+    matchReceiptLines(
+      [createLine(description, '003600029145')],
+      [createOffer(fields)],
+    ),
+  ).toMatchObject([{ambiguities}]);
+});
+
+test('no unit earns two offers, in any order of lines and offers', () => {
+  const lineArbitrary = fc
+    .tuple(
+      fc.constantFrom(
+        'MEADOWBELL GRK YOGURT',
+        'MDWBL YGRT 32Z',
+        'CHOB GRK YGRT',
+        'GV YOGURT',
+        'EGGS',
+      ),
+      fc.constantFrom(null, '003600029145'),
+      fc.integer({min: 1, max: 3}),
+    )
+    .map(fields => createLine(...fields));
+  const offerArbitrary = fc.tuple(
+    fc.constantFrom(
+      ...sizedOffers,
+      createOffer(),
+      createOffer({productBarcodes: ['00036000291452']}),
+      createOffer({title: 'Yogurt', brand: null}),
+    ),
+    fc.integer({min: 1, max: 3}),
+  );
+  fc.assert(
+    fc.property(
+      fc.array(lineArbitrary, {maxLength: 5}),
+      fc.array(offerArbitrary),
+      (lines, offerFields) => {
+        const offers = offerFields.map(([offer, minQuantity], index) => ({
+          ...offer,
+          id: String(index),
+          minQuantity,
+        }));
+        const matches = matchReceiptLines(lines, offers);
+        const sumQuantities = values =>
+          values.reduce((sum, {quantity}) => sum + quantity, 0);
+        const indexSubsets = lines.reduce(
+          (subsets, _, index) =>
+            subsets.flatMap(subset => [subset, [...subset, index]]),
+          [[]],
+        );
+        for (const indexes of indexSubsets) {
+          expect(
+            sumQuantities(
+              matches.filter(({lineIndexes}) =>
+                lineIndexes.every(index => indexes.includes(index)),
+              ),
+            ),
+          ).toBeLessThanOrEqual(
+            sumQuantities(indexes.map(index => lines[index])),
+          );
+        }
+        const omitIndexes = match => ({...match, lineIndexes: null});
+        expect(
+          matchReceiptLines(lines.toReversed(), offers.toReversed())
+            .reverse()
+            .map(omitIndexes),
+        ).toEqual(matches.map(omitIndexes));
+      },
+    ),
+    {seed: 2, numRuns: 200},
+  );
+});
+
+test('any text is accepted as a description, title or brand', () => {
+  fc.assert(
+    fc.property(
+      noisyTextArbitrary,
+      noisyTextArbitrary,
+      noisyTextArbitrary,
+      (description, title, brand) => {
+        const offers = [
+          createOffer({title, brand}),
+          createOffer({id: 'any', title: description, brand: null}),
+        ];
+        expect(
+          matchReceiptLines([createLine(`${brand} ${description}`)], offers)
+            .length,
+        ).toBeLessThanOrEqual(1);
+      },
+    ),
+    {seed: 3, numRuns: 200},
+  );
+});
+
+test('labelled lines find their offers and few near misses', () => {
+  const results = labelledRows.flatMap(row => {
+    const [description, ...labels] = row.split('|');
+    return labels.flatMap((label, index) => {
+      const [brand, text] = label.includes(':')
+        ? label.split(':')
+        : ['', label];
+      const title = text.startsWith('=') ? text.slice(1) : brand + text;
+      const matches = matchReceiptLines(
+        [createLine(description)],
+        [createOffer({brand, title, category: 'pantry'})],
+      );
+      return label === '-'
+        ? []
+        : {isExpected: index === 0, isMatch: matches.length > 0};
+    });
+  });
+  const getMatchRate = isExpected => {
+    const selected = results.filter(result => result.isExpected === isExpected);
+    return selected.filter(({isMatch}) => isMatch).length / selected.length;
+  };
+  expect(getMatchRate(true)).toBeGreaterThanOrEqual(0.95);
+  expect(getMatchRate(false)).toBeLessThanOrEqual(0.02);
+});

@@ -1,19 +1,25 @@
 import {classifyText} from '../groceries/classifyText';
 import {memoizeByKey} from '../groceries/collections';
 import {NON_FOOD_CATEGORIES} from '../groceries/departments';
+import {findSpans} from '../groceries/phraseSpans';
 import {
   ANY_VARIETY_PATTERN,
   EXCLUSION_PATTERN,
 } from '../groceries/productProfile';
 import type {ProductType} from '../groceries/taxonomy/taxonomy';
-import {getStems, tokenizeText, type Token} from '../groceries/tokens';
+import {
+  createToken,
+  getStems,
+  tokenizeText,
+  type Token,
+} from '../groceries/tokens';
 import {findSpelledBrands, resolveBrand, type Brand} from './brands';
 import {isListedType, resolveBrandTypes} from './brandTypes';
 import {expandToken, isCommonWord} from './expandWords';
 import {getAliasKey, normalizeProductText, splitTokens} from './lineText';
 import type {ClaimableOffer} from './offerMatch';
 import {extractTitleSizes, type SizeRange} from './sizes';
-import {getVocabulary} from './vocabulary';
+import {getVocabulary, listNameStems} from './vocabulary';
 
 /** What an offer's title requires of a product. */
 export interface OfferTerms {
@@ -23,6 +29,8 @@ export interface OfferTerms {
   productLines: Brand[];
   /** Empty if the title names no known type. */
   types: ProductType[];
+  /** False if only the brand implies `types`. */
+  isTypeNamed: boolean;
   /** The stems of each alternative of "A or B", without the brand and "with" phrases. */
   alternatives: string[][];
   /** All stems of the title, its types and its exclusions. */
@@ -120,6 +128,20 @@ function parseExclusions(title: string): OfferTerms['exclusions'] {
   });
 }
 
+/** Reads the "and" between two products as "or": "Dressing & Dip". */
+function separateProducts(tokens: Token[]): Token[] {
+  const spans = findSpans(tokens).filter(
+    ({phrase}) => phrase.kind === 'type' && phrase.type?.role === 'product',
+  );
+  return tokens.map((token, index) =>
+    token.stem === 'and' &&
+    spans.some(({endIndex}) => endIndex === index) &&
+    spans.some(({startIndex}) => startIndex === index + 1)
+      ? createToken('or')
+      : token,
+  );
+}
+
 /** Returns the types that `tokens` name on a product of `brands`, or else those that the brands imply. */
 function findTypes(
   tokens: Token[],
@@ -127,7 +149,7 @@ function findTypes(
   brands: Brand[],
 ): ProductType[] {
   const {types, head, isImpliedByBrand} = classifyText(
-    tokens,
+    separateProducts(tokens),
     NON_FOOD_CATEGORIES.includes(category) ? category : null,
   );
   const namedTypes = (
@@ -178,7 +200,9 @@ function parseTerms(
   );
   const spelledBrands = brand ? findSpelledBrands(splitTokens(text)) : [];
   const spelledNames = spelledBrands
-    .filter(other => other.brand === brand)
+    .filter(
+      other => other.brand === brand || brand?.makers.includes(other.brand),
+    )
     .map(other => other.tokens.join(' '))
     .sort((left, right) => right.length - left.length);
   const tokens = (spelledNames.length > 0 ? spelledNames : [brandName]).reduce(
@@ -186,19 +210,26 @@ function parseTerms(
     tokenizeText(text),
   );
   const titleTypes = classifyText(tokens).types;
-  const lineNames = spelledBrands.filter(
-    ({brand: other, tokens: nameTokens}) =>
-      brand?.productLines.includes(other) ||
-      (other !== brand &&
-        brand?.kind !== 'store' &&
-        !brand?.makers.includes(other) &&
-        !nameTokens.every(isCommonWord) &&
-        !brand?.keys[0]!.startsWith(nameTokens.join('').slice(0, -1)) &&
-        (text.includes(' or ') ||
-          titleTypes.every(
-            type => type.role === 'flavor' || isListedType(type, other),
-          ))),
-  );
+  const lineNames = spelledBrands
+    .filter(
+      name =>
+        !spelledNames.some(spelledName =>
+          spelledName.includes(name.tokens.join(' ')),
+        ),
+    )
+    .filter(
+      ({brand: other, tokens: nameTokens}) =>
+        brand?.productLines.includes(other) ||
+        (other !== brand &&
+          brand?.kind !== 'store' &&
+          !brand?.makers.includes(other) &&
+          !nameTokens.every(isCommonWord) &&
+          !brand?.keys[0]!.startsWith(nameTokens.join('').slice(0, -1)) &&
+          (text.includes(' or ') ||
+            titleTypes.every(
+              type => type.role === 'flavor' || isListedType(type, other),
+            ))),
+    );
   const productLines = [...new Set(lineNames.map(name => name.brand))];
   const typeTokens = lineNames
     .map(name => name.tokens.join(' '))
@@ -223,6 +254,15 @@ function parseTerms(
     brand,
     productLines,
     types,
+    isTypeNamed:
+      types.length === 0 ||
+      types
+        .flatMap(listNameStems)
+        .some(stem =>
+          typeTokens.some(
+            token => token.stem.endsWith(stem) && stem.length > 2,
+          ),
+        ),
     alternatives: splitAlternatives(tokens).concat(
       tokens[0]?.stem === 'or' ||
         (tokens[0]?.stem === ',' && productLines.length > 0)

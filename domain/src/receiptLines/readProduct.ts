@@ -4,9 +4,17 @@ import {
   type ProductType,
 } from '../groceries/taxonomy/taxonomy';
 import {getWordClasses} from '../groceries/taxonomy/wordClasses';
+import {MAX_COST} from './abbreviationCost';
 import type {Brand} from './brands';
 import {areRelatedTypes, isListedType, resolveBrandTypes} from './brandTypes';
-import {expandWords, MAX_LIKELY_COST, type LineWord} from './expandWords';
+import {compareType} from './compareType';
+import {
+  expandToken,
+  expandWord,
+  expandWords,
+  MAX_LIKELY_COST,
+  type LineWord,
+} from './expandWords';
 import {isNumeric} from './lineText';
 import {findTypeMentions, type TypeMention} from './typeMentions';
 import {getVocabulary, listNameStems} from './vocabulary';
@@ -14,6 +22,7 @@ import {getVocabulary, listNameStems} from './vocabulary';
 /** What the words of a line, other than its brand, say of the product. */
 export interface ProductReading {
   words: LineWord[];
+  mentions: TypeMention[];
   /** The words that name the product; null if there are none. */
   head: TypeMention | null;
   /** The possible types, most likely first. Without a head, the type that the brand implies. */
@@ -121,9 +130,11 @@ function rateConfidence(
 ): ProductReading['confidence'] {
   const {mention, rank} = head;
   const type = head.types[0]!;
+  const isUnclear =
+    mention.isAmbiguous ||
+    mention.wordIndexes.some(index => words[index]!.cost === MAX_COST);
   if (isListedType(type, brand)) {
-    return mention.isAmbiguous ||
-      head.types.some(other => !areRelatedTypes(type, other))
+    return isUnclear || head.types.some(other => !areRelatedTypes(type, other))
       ? 'medium'
       : 'high';
   }
@@ -137,7 +148,12 @@ function rateConfidence(
     isModifier &&
     mention.stems.length === 1 &&
     (rivals.length > 0 ||
-      laterWords.some(({text, cost}) => text.length > 3 || cost === 0))
+      laterWords.some(
+        ({text, cost}) =>
+          cost === 0 ||
+          (text.length > 3 &&
+            (type.aisleId !== 'produce' || type.role === 'flavor')),
+      ))
   ) {
     return 'low';
   }
@@ -145,29 +161,74 @@ function rateConfidence(
     (rank <= HEAD_RANKS.flavor || (isModifier && type.isGeneric)) &&
     mention.stems.length === 1 &&
     unexplainedIndexes.length > 0;
-  const hasRival =
-    rivals.length > 0 &&
-    (rank !== HEAD_RANKS.ingredient || mention.stems.length === 1);
+  const hasRival = rivals.some(
+    ({types}) =>
+      mention.stems.length === 1 ||
+      (rank !== HEAD_RANKS.ingredient && types[0]!.aisleId !== type.aisleId),
+  );
   return hasRival ||
-    laterWords.length > 0 ||
+    (laterWords.length > 0 &&
+      !(mention.wordIndexes[0] === 0 && isPlural(mention, words))) ||
     mayBeFlavor ||
-    mention.isAmbiguous ||
+    isUnclear ||
     mention.cost > MAX_LIKELY_COST
     ? 'medium'
     : 'high';
 }
 
-/** True for a first word that only resembles a type, and is more likely an unknown brand: "COBBLE". */
-function isLikelyBrand(
+/** Counts the words read from an unknown first token, if a product's full name follows it: "PLUSHLEAF PAPER TOWELS". */
+function countBrandWords(
+  tokens: readonly string[],
+  mentions: readonly TypeMention[],
+): number {
+  const [token = ''] = tokens;
+  const wordCount = expandWord(token).cost > 0 ? expandToken(token).length : 0;
+  const isNamedLater = mentions.some(
+    ({wordIndexes}) =>
+      wordIndexes.length > 1 && Math.min(...wordIndexes) >= wordCount,
+  );
+  return isNamedLater && token.length > 3 ? wordCount : 0;
+}
+
+/** True for a word that only resembles a type: a few letters such as "PN", or an unknown brand such as "COBBLE". */
+function isChanceFit(
   {wordIndexes, cost}: TypeMention,
   words: readonly LineWord[],
+  brand: Brand | null,
 ): boolean {
+  const {text, isExpected, stems} = words[wordIndexes[0]!]!;
+  const isLikelyBrand =
+    !brand && wordIndexes[0] === 0 && /[aeiou].*[aeiou]/.test(text);
   return (
-    String(wordIndexes) === '0' &&
-    cost > 0 &&
-    !words[0]!.isExpected &&
-    /[aeiou].*[aeiou]/.test(words[0]!.text)
+    wordIndexes.length === 1 &&
+    !isExpected &&
+    (text.length === 2
+      ? cost > 0 || stems.length > 1
+      : cost > 0 && isLikelyBrand)
   );
+}
+
+/** Returns the type that `brand` implies: the one with a word of the line in its name, or else its main type. */
+function findImpliedTypes(
+  brand: Brand | null,
+  words: readonly LineWord[],
+  mentions: readonly TypeMention[],
+): ProductType[] {
+  const stems = words
+    .filter(
+      (word, index) =>
+        word.cost <= MAX_RIVAL_COST &&
+        !mentions.some(({wordIndexes}) => wordIndexes.includes(index)),
+    )
+    .flatMap(word => word.stems)
+    .filter(stem => !getVocabulary().neutralWords.has(stem));
+  const namedTypes =
+    brand?.types.filter(type =>
+      type.stems.some(stem => stems.includes(stem)),
+    ) ?? [];
+  return namedTypes.length === 0 && brand?.kind === 'specialized'
+    ? brand.types.slice(0, 1)
+    : namedTypes;
 }
 
 function getRoot(type: ProductType): ProductType {
@@ -192,7 +253,12 @@ export function readProduct(
       (isListedType(type, brand) ? BRAND_TYPE_PRIOR : 0),
   ).filter(
     (mention, _, all) =>
-      brand !== null || all.length === 1 || !isLikelyBrand(mention, words),
+      all.length === 1 ||
+      isExpectedType(mention.type) ||
+      isListedType(mention.type, brand) ||
+      (!isChanceFit(mention, words, brand) &&
+        (brand !== null ||
+          Math.max(...mention.wordIndexes) >= countBrandWords(tokens, all))),
   );
   const candidates = selectSubjectMentions(mentions, words)
     .map((mention): RankedMention => {
@@ -226,7 +292,9 @@ export function readProduct(
     isPlural(topCandidates[0].mention, words);
   const last = topCandidates[isInverted ? 0 : topCandidates.length - 1];
   if (!last) {
-    const isImplied = brand?.kind === 'specialized';
+    const types = findImpliedTypes(brand, words, mentions);
+    const isImplied =
+      brand?.kind === 'specialized' && types[0] === brand.types[0];
     const mayBeOtherType =
       words.length === 0 ||
       mentions.some(
@@ -239,10 +307,14 @@ export function readProduct(
       );
     return {
       words,
+      mentions,
       head: null,
-      types: isImplied ? brand.types.slice(0, 1) : [],
+      types,
       confidence:
-        isImplied && (brand.types.length === 1 || !mayBeOtherType)
+        isImplied &&
+        (brand.types.length === 1 ||
+          !mayBeOtherType ||
+          words.some(({isExpected, text}) => isExpected && text.length > 3))
           ? 'high'
           : 'medium',
     };
@@ -256,11 +328,12 @@ export function readProduct(
     ) ?? last;
   const rivals = topCandidates.filter(
     ({types}) =>
-      !areRelatedTypes(types[0]!, head.types[0]!) &&
+      compareType(head.types[0]!, new Set(), types[0]!) === 'different' &&
       getRoot(types[0]!) !== getRoot(head.types[0]!),
   );
   return {
     words,
+    mentions,
     head: head.mention,
     types: head.types,
     confidence: rateConfidence(head, rivals, mentions, words, brand),

@@ -1,5 +1,6 @@
 import {memoizeByKey} from '../groceries/collections';
 import {stemWord} from '../groceries/stemWord';
+import {LISTED_ABBREVIATION_COST} from './brandCost';
 import type {Brand} from './brands';
 import {isListedType} from './brandTypes';
 import {isCommonWord} from './expandWords';
@@ -16,6 +17,8 @@ export interface LineReading {
   sizes: SizeRange[];
   /** The known brand, then its product line. */
   brandMatches: BrandMatch[];
+  /** False if another brand shares the printed letters. */
+  isBrandUnique: boolean;
   /** The most specific brand of `brandMatches`. */
   brand: Brand | null;
   /** The tokens outside `brandMatches`. */
@@ -23,7 +26,7 @@ export interface LineReading {
   product: ProductReading;
 }
 
-type BrandedReading = Omit<LineReading, 'tokens' | 'sizes'>;
+type BrandedReading = Omit<LineReading, 'tokens' | 'sizes' | 'isBrandUnique'>;
 
 function readWithBrands(
   tokens: string[],
@@ -83,8 +86,15 @@ function isPlausible(
   if (firstBrand.kind === 'store') {
     return !isInTypeName;
   }
+  // An inexact spelling does not turn a clearly named product into a flavor: "MORNING TALLY CEREAL".
+  const isOtherProduct =
+    head !== null &&
+    !product.head &&
+    (head.type.role === 'product' ||
+      words[Math.max(...head.wordIndexes)]!.text.endsWith('s'));
   const isDistinct =
-    (letterCount > 3 || cost === 0) &&
+    (cost <= LISTED_ABBREVIATION_COST || !isOtherProduct) &&
+    (letterCount > 3 || cost === 0 || brandTokens.length > 1) &&
     (brandTokens.length > 1 || !brandTokens.some(isCommonWord));
   return (
     brandMatches.length > 1 ||
@@ -111,6 +121,7 @@ export const readReceiptLine = memoizeByKey((description): LineReading => {
   return {
     tokens,
     sizes,
+    isBrandUnique: readings.length === 1,
     ...(readings.find(({brandMatches}) => brandMatches.length > 1) ??
       readings[0] ??
       unbranded),

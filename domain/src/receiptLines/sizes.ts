@@ -10,6 +10,8 @@ export interface SizeRange {
   /** In ounces or items. */
   min: number;
   max: number;
+  /** True for a count of containers, as in "12-pack". */
+  isPack?: boolean;
 }
 
 export type SizeComparison =
@@ -54,6 +56,8 @@ const LINE_SIZE_PATTERN = new RegExp(
   `(?:(\\d+) ?[-x/] ?)?${NUMBER}([ -]?)${UNIT}(?![a-z])`,
   'g',
 );
+/** "2O OZ", "2OCT". */
+const MISREAD_ZERO_PATTERN = /(\d)o(?= ?(?:oz|ct|pk|lb))/g;
 const HALF_PATTERN =
   /\b(?:(?:1\/2|half|hlf)[ -]?(?=gal|gl\b|ga\b|doz|pint|pt\b|lb)|(hg|hgal|hgl)\b)/g;
 const NUMBERLESS_UNIT_PATTERN =
@@ -63,11 +67,12 @@ const MIN_GRAMS = 43;
 const NOMINAL_TOLERANCE = 0.03;
 const LIMIT_TOLERANCE = 0.005;
 /** A container of this many ounces is not sold in packs of MIN_MULTIPACK_COUNT. */
-const MIN_BULK_OUNCES = 32;
+const MIN_BULK_OUNCES = 25;
 const MIN_MULTIPACK_COUNT = 4;
 
 function spellOutAmounts(text: string): string {
   return text
+    .replace(/\bhalf(?: ?& ?| and | n | )half\b/g, '$&,')
     .replace(HALF_PATTERN, (_, halfGallon?: string) =>
       halfGallon ? '0.5 gal' : '0.5 ',
     )
@@ -95,6 +100,7 @@ function createSize(amount: string, unit: string): SizeRange | null {
     dimension: quantity.dimension === 'count' ? 'count' : 'measure',
     min: value,
     max: value,
+    isPack: /^(?:p|pk|packs?)$/.test(unit),
   };
 }
 
@@ -104,7 +110,12 @@ export function extractLineSizes(description: string): {
   sizes: SizeRange[];
 } {
   const sizes: (SizeRange | null)[] = [];
-  const text = spellOutAmounts(description).replace(
+  const text = spellOutAmounts(
+    description.replace(
+      MISREAD_ZERO_PATTERN,
+      (_, digit: string) => `${digit}0`,
+    ),
+  ).replace(
     LINE_SIZE_PATTERN,
     (
       match,
@@ -172,7 +183,7 @@ export function extractTitleSizes(title: string): {
       }
       if (size) {
         sizes.push({
-          dimension: size.dimension,
+          ...size,
           min: (maxPrefix ?? maxSuffix) ? 0 : (isRange ? firstSize : size).min,
           max: (minPrefix ?? plus ?? minSuffix) ? Infinity : size.max,
         });
@@ -226,9 +237,7 @@ function isBulkAndMultipack(
     bulkSizes.every(
       ({dimension, min}) => dimension === 'measure' && min >= MIN_BULK_OUNCES,
     ) &&
-    packSizes.every(
-      ({dimension, min}) => dimension === 'count' && min >= MIN_MULTIPACK_COUNT,
-    )
+    packSizes.every(({isPack, min}) => isPack && min >= MIN_MULTIPACK_COUNT)
   );
 }
 

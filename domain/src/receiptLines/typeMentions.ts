@@ -1,4 +1,5 @@
 import {
+  getTaxonomy,
   isSameOrSubtype,
   type ProductType,
 } from '../groceries/taxonomy/taxonomy';
@@ -47,6 +48,27 @@ function findWordIndexes(
   return indexes;
 }
 
+/** True if another product's name separates the words: "WHEAT PITA BREAD" is no wheat bread. */
+function enclosesProduct(
+  wordIndexes: readonly number[],
+  words: readonly LineWord[],
+): boolean {
+  return (
+    wordIndexes.length > 1 &&
+    words
+      .slice(Math.min(...wordIndexes), Math.max(...wordIndexes))
+      .some(word => {
+        const phrase = getTaxonomy().phrasesByKey.get(word.stems[0] ?? '');
+        return (
+          phrase?.kind === 'type' &&
+          !phrase.isWeak &&
+          phrase.type?.role === 'product' &&
+          !wordIndexes.some(index => words[index] === word)
+        );
+      })
+  );
+}
+
 function getOrderPenalty(wordIndexes: readonly number[]): number {
   const steps = wordIndexes
     .slice(1)
@@ -64,7 +86,7 @@ function createMention(
   getPrior: (type: ProductType) => number,
 ): TypeMention | null {
   const wordIndexes = findWordIndexes(name.stems, words, lastIndex);
-  if (!wordIndexes) {
+  if (!wordIndexes || enclosesProduct(wordIndexes, words)) {
     return null;
   }
   const nameWords = wordIndexes.map(index => words[index]!);
@@ -128,11 +150,15 @@ export function findTypeMentions(
 ): TypeMention[] {
   const {namesByLastStem} = getVocabulary();
   const candidates: TypeMention[] = [];
+  const isOnLine = (stem: string): boolean =>
+    words.some(({costsByStem}) => costsByStem.has(stem));
   words.forEach((word, index) =>
     word.costsByStem.forEach((cost, stem) => {
       if (cost <= word.cost + CONTEXT_MARGIN) {
         namesByLastStem.get(stem)?.forEach(name => {
-          const mention = createMention(name, words, index, getPrior);
+          const mention =
+            isOnLine(name.stems[0]!) &&
+            createMention(name, words, index, getPrior);
           if (mention) {
             candidates.push(mention);
           }

@@ -1,4 +1,8 @@
-import {appendToIndex, createLazyGetter} from '../groceries/collections';
+import {
+  appendToIndex,
+  createLazyGetter,
+  memoizeByKey,
+} from '../groceries/collections';
 import {stemWord} from '../groceries/stemWord';
 import {
   findTypeByName,
@@ -18,19 +22,19 @@ export interface TypeName {
 
 const NAME_CONNECTORS = ['and', 'of', 'on', 'the', 'in', 'de'];
 
-export function getType(name: string): ProductType {
+export const getType = memoizeByKey((name): ProductType => {
   const type = findTypeByName(name);
   if (!type) {
     throw new Error(`name must be a known type, received "${name}"`);
   }
   return type;
-}
+});
 
 function splitStems(...lines: string[]): string[] {
   return lines.join(' ').split(' ').map(stemWord);
 }
 
-function listTypeNames(): TypeName[] {
+function createTypeNames(): TypeName[] {
   const {types, phrasesByKey} = getTaxonomy();
   const createName = (type: ProductType, name: string): TypeName => {
     const stems = getStems(tokenizeText(name));
@@ -53,7 +57,7 @@ function listTypeNames(): TypeName[] {
 /** The words of receipt lines other than brands. All sets hold stems. */
 export const getVocabulary = createLazyGetter(() => {
   const {descriptors, dietary, flavorMarkers} = getWordClasses();
-  const typeNames = listTypeNames();
+  const typeNames = createTypeNames();
   const namesByLastStem = new Map<string, TypeName[]>();
   const namesByType = new Map<ProductType, TypeName[]>();
   for (const name of typeNames) {
@@ -111,6 +115,8 @@ export const getVocabulary = createLazyGetter(() => {
     adjectives,
     /** Subtypes that overlap their siblings, as shredded cheese does cheddar. */
     facetTypes: new Set(words.facetTypes.split('|').map(getType)),
+    /** Values of contrasts that a receipt need not print. */
+    unprintedWords: new Set(splitStems(words.unprintedWords)),
     nonProductWords: new Set(splitStems(words.nonProductWords)),
     genericBrandWords: new Set(splitStems(words.genericBrandWords)),
     allWords: new Set([
@@ -122,9 +128,13 @@ export const getVocabulary = createLazyGetter(() => {
   };
 });
 
-/** Returns the stems of all names of `type` and of its ancestors. */
+/** Returns all names of `type` and of its ancestors. */
+export function listTypeNames(type: ProductType): TypeName[] {
+  return [type, ...type.ancestors].flatMap(
+    namedType => getVocabulary().namesByType.get(namedType) ?? [],
+  );
+}
+
 export function listNameStems(type: ProductType): string[] {
-  return [type, ...type.ancestors]
-    .flatMap(namedType => getVocabulary().namesByType.get(namedType) ?? [])
-    .flatMap(({stems}) => stems);
+  return listTypeNames(type).flatMap(({stems}) => stems);
 }
