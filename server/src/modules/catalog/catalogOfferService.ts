@@ -11,7 +11,7 @@ import {pick} from 'es-toolkit';
 import type {DatabaseContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {applyBudgets} from '../budgets';
-import {endOfferEarly, isOfferImage} from '../offers';
+import {endOfferEarly, isCatalogImage} from '../offers';
 import {
   applyChange,
   assertRetailersUsable,
@@ -65,7 +65,7 @@ async function attachReferences(
   ]);
   if (
     imageKey &&
-    !(await isOfferImage(transaction, imageKey)) &&
+    !(await isCatalogImage(transaction, imageKey)) &&
     !(await detachUpload(transaction, imageKey, staffUserId))
   ) {
     throw new FieldError('imageKey', 'Upload the image again');

@@ -6,6 +6,8 @@ export interface StoreLocatorTables {
     retailerId: string;
     /** Identifies the store across imports. */
     importKey: string | null;
+    /** The retailer's store number: empty for none, null if only `importKey` can hold one. */
+    externalId: Generated<string | null>;
     name: string;
     address: string;
     city: string;
