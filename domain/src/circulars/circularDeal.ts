@@ -12,6 +12,8 @@ export const circularDealSchema = z.object({
   weekStart: calendarDateSchema,
   /** Inclusive. */
   weekEnd: calendarDateSchema,
+  /** `getOfferImage` serves it. */
+  imageKey: idSchema.nullish(),
 });
 export type CircularDeal = z.infer<typeof circularDealSchema>;
 

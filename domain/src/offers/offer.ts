@@ -31,6 +31,10 @@ export const retailerSchema = z.object({
   id: idSchema,
   name: z.string(),
   regions: z.array(z.string()),
+  /** `getOfferImage` serves it. */
+  logoKey: idSchema.nullish(),
+  /** The brand's color, as "#2A6F37". */
+  color: z.string().nullish(),
 });
 export type Retailer = z.infer<typeof retailerSchema>;
 

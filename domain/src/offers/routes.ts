@@ -67,7 +67,7 @@ export const offerRoutes = {
     }),
   },
   getOfferImage: {
-    summary: "Read an offer's image",
+    summary: "Read an offer's or a deal's image, or a retailer's logo",
     method: 'GET',
     path: '/offers/images/:key',
     access: 'public',

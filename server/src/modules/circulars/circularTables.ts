@@ -9,5 +9,6 @@ export interface CircularTables {
     priceText: string;
     weekStart: CalendarDate;
     weekEnd: CalendarDate;
+    imageKey: string | null;
   };
 }

@@ -25,6 +25,8 @@ export function findMedia(
 const isUnreferenced = sql<boolean>`
   not exists (select from receipts where receipts.image_keys @> array[media.key])
   and not exists (select from tickets where tickets.attachment_key = media.key)
+  and not exists (select from retailers where retailers.logo_key = media.key)
+  and not exists (select from circular_deals where circular_deals.image_key = media.key)
   and not exists (select from offers where offers.image_key = media.key)`;
 
 export async function listUnreferencedMediaKeys(

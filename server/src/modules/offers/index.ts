@@ -8,7 +8,7 @@ export {
 export {assignMissingMailboxes, lockMailbox} from './mailboxService';
 export {
   findOffers,
-  isOfferImage,
+  isCatalogImage,
   listOffersOnDate,
   listRetailers,
   lockLimitedOffers,

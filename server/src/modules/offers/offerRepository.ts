@@ -145,17 +145,16 @@ export async function lockLimitedOffers(
   return rows.map(({id}) => id);
 }
 
-export async function isOfferImage(
+export async function isCatalogImage(
   database: Database,
   key: string,
 ): Promise<boolean> {
-  const offer = await database
-    .selectFrom('offers')
-    .select('id')
-    .where('imageKey', '=', key)
-    .limit(1)
-    .executeTakeFirst();
-  return offer !== undefined;
+  const {rows} = await sql`
+    select from offers where image_key = ${key}
+    union all select from circular_deals where image_key = ${key}
+    union all select from retailers where logo_key = ${key}
+    limit 1`.execute(database);
+  return rows.length > 0;
 }
 
 export function listRetailers(

@@ -4,7 +4,7 @@ import {activateOffers, listActivatedOffers} from './activationService';
 import {
   calculateFeedVersion,
   isOfferCanceled,
-  isOfferImage,
+  isCatalogImage,
   listCurrentOffers,
   listRetailers,
 } from './offerRepository';
@@ -41,7 +41,7 @@ export const offerHandlers: RouteHandlers<'offers'> = {
     activateOffers(context, user, body.operations),
 
   async getOfferImage({database, mediaStorage}, {params: {key}}) {
-    if (!(await isOfferImage(database, key))) {
+    if (!(await isCatalogImage(database, key))) {
       throw createNotFoundError('offer image', key);
     }
     return {filePath: mediaStorage.getImagePath(key), isPublic: true};

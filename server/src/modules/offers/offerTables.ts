@@ -15,6 +15,8 @@ export interface OfferTables {
     regions: string[];
     /** Other names on receipts and in store files. */
     aliases: Generated<string[]>;
+    logoKey: string | null;
+    color: string | null;
   };
   offers: TermColumns & {
     id: Generated<string>;
@@ -28,6 +30,8 @@ export interface OfferTables {
     isEndedEarly: Generated<boolean>;
     /** Identifies the offer across imports. */
     importKey: string | null;
+    /** The operator's own id: empty for none, null if only `importKey` can hold one. */
+    externalId: Generated<string | null>;
     /** A trigger renews it on every change. */
     revision: Generated<number>;
     /** A trigger increments it on a change of the terms, and copies them to `offerVersions`. */
