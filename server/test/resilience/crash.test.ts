@@ -13,6 +13,8 @@ test('money stays exact while processes are killed, connections are cut and PayP
   expect(report.discrepancies).toEqual([]);
   expect(report.ledgerPaidCents).toBe(report.providerPaidCents);
   expect(report.providerPaidCents).toBeGreaterThan(0);
+  expect(report.automaticApprovalCount).toBeGreaterThan(0);
+  expect(report.reversalCount).toBeGreaterThan(0);
   expect(report.holdCount).toBeGreaterThan(0);
   expect(report.commitFaultCount).toBeGreaterThan(0);
 }, 240_000);

@@ -95,7 +95,10 @@ export const correctionsMigration = `
   create index on payouts (status, (is_held or needs_staff), created_at);
   create index on payouts (sender_item_id text_pattern_ops);
   create index on payouts (destination text_pattern_ops);
-  create index on payouts using gin ((array[external_id, external_item_id, external_transaction_id, provider_debug_id]));
+  create index on payouts (external_id) where external_id is not null;
+  create index on payouts (external_item_id) where external_item_id is not null;
+  create index on payouts (external_transaction_id) where external_transaction_id is not null;
+  create index on payouts (provider_debug_id) where provider_debug_id is not null;
   create index users_email_prefix_idx on users (email text_pattern_ops);
 
   create table payout_settings (

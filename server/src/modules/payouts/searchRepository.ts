@@ -34,12 +34,15 @@ function createSearchCondition(
 ): RawBuilder<boolean> {
   const id = idSchema.safeParse(search).data ?? null;
   const prefixPattern = `${search.toLowerCase().replace(/[\\%_]/g, '\\$&')}%`;
-  return sql`(
-    id = ${id} or user_id = ${id} or destination_fingerprint = ${destinationFingerprint}
-    or destination like ${prefixPattern} or sender_item_id like ${prefixPattern}
-    or array[external_id, external_item_id, external_transaction_id, provider_debug_id]
-      && ${[search.toUpperCase(), search.toLowerCase()]}
-    or user_id = any(array(select id from users where email like ${prefixPattern})))`;
+  const externalId = search.toUpperCase();
+  // The array keeps the planner from filtering every payout in the order of the page.
+  return sql`id = any(array(
+    select id from payouts where id = ${id} or user_id = ${id} or destination_fingerprint = ${destinationFingerprint}
+      or destination like ${prefixPattern} or sender_item_id like ${prefixPattern}
+      or ${externalId} in (external_id, external_item_id, external_transaction_id)
+      or provider_debug_id in (${externalId}, ${search.toLowerCase()})
+    union all
+    select payouts.id from users join payouts on user_id = users.id where email like ${prefixPattern}))`;
 }
 
 export async function searchPayouts(
