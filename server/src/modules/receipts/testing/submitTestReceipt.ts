@@ -74,12 +74,12 @@ export interface TestReceiptOptions extends Partial<ReceiptSubmission> {
   extraction?: Partial<ReceiptExtraction> | null | 'pending';
 }
 
-/** Submits a receipt through the API, dated today in UTC and with a total that no earlier one has. */
-export async function submitTestReceipt(
+/** Prepares a submission, dated today in UTC and with a total that no earlier one has. */
+export async function createTestSubmission(
   server: DevServer,
   user: TestUser,
   {offers = [], extraction = {}, ...overrides}: TestReceiptOptions = {},
-): Promise<Receipt> {
+): Promise<ReceiptSubmission> {
   if (offers.length > 0) {
     await activateTestOffers(server, user, offers);
   }
@@ -94,6 +94,7 @@ export async function submitTestReceipt(
     totalCents: nextTotalCents++,
     timeZone: 'UTC',
     offerIds: offers.map(({id}) => id),
+    declinedOfferIds: [],
     shouldMatchOffers: false,
     ...overrides,
   };
@@ -120,5 +121,14 @@ export async function submitTestReceipt(
       },
     );
   }
+  return body;
+}
+
+export async function submitTestReceipt(
+  server: DevServer,
+  user: TestUser,
+  options?: TestReceiptOptions,
+): Promise<Receipt> {
+  const body = await createTestSubmission(server, user, options);
   return user.api.receipts.submitReceipt({body});
 }
