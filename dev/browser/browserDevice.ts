@@ -4,6 +4,7 @@ import {version} from '../../package.json';
 import type {ClipboardService, DeviceServices} from '../../src/device';
 import {createFeedPushService} from '../../src/device/feedPushService';
 import {createFakeActionServices} from '../fakes/device/actions';
+import {createFakeDocumentServices} from '../fakes/device/documents';
 import {createFakeHttpTransport} from '../fakes/device/httpTransport';
 import {createFakeNotificationService} from '../fakes/device/notifications';
 import {createBlobFileStorage} from '../fakes/device/storage';
@@ -20,7 +21,7 @@ import {
 import {CodeScannerView, PhotoCameraView} from './cameraViews';
 import {imageDecoder} from './codeDetection';
 import type {DeviceControls} from './deviceControls';
-import {imagePicker} from './imagePicker';
+import {convertFiles, documentPicker, imagePicker} from './pickers';
 import {presentedImageStore, presentImage} from './presentedImage';
 
 /** Uses the system clipboard where the browser allows it, and `fallback` elsewhere. */
@@ -40,6 +41,7 @@ export function createBrowserDevice(): {
 } {
   const system = createFakeSystemServices(deviceStore);
   const actions = createFakeActionServices(deviceStore, initialUrl);
+  const {incomingDocuments} = createFakeDocumentServices();
   const network = createBrowserNetworkMonitor();
   const http = createFakeHttpTransport(
     `${location.origin}/api`,
@@ -68,6 +70,8 @@ export function createBrowserDevice(): {
     PhotoCameraView,
     imagePicker,
     imageDecoder,
+    documentPicker,
+    incomingDocuments,
     MapView: null,
     clipboard: createClipboard(actions.clipboard),
     notifications,
@@ -94,6 +98,8 @@ export function createBrowserDevice(): {
     setLocation: system.location.setPosition,
     presentImage,
     openLink: actions.links.receiveUrl,
+    shareFiles: files =>
+      incomingDocuments.receiveDocuments(convertFiles(files)),
     pressNotification: notifications.pressNotification,
     setClockOffset: offsetMs => clockStore.setState({offsetMs}),
     syncClock,

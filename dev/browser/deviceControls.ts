@@ -24,6 +24,8 @@ export interface DeviceControls {
   /** Shows an image to the camera in place of the webcam. */
   presentImage(url: string | null): void;
   openLink(url: string): void;
+  /** Shares files to the app, as another app would. */
+  shareFiles(files: File[]): void;
   pressNotification(id: string): void;
   /** Moves this device's clock alone, until the server's offset next changes. */
   setClockOffset(offsetMs: number): void;

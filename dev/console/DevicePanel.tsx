@@ -5,7 +5,7 @@ import type {PermissionName, PermissionStatus} from '../../src/device';
 import type {DeviceControls} from '../browser/deviceControls';
 import {DEFAULT_DEVICE_STATE} from '../fakes/device/deviceState';
 import {FieldGrid, SelectField, SwitchField} from './controls';
-import {Panel} from './Panel';
+import {Hint, Panel} from './Panel';
 
 const PERMISSION_LABELS: [PermissionName, string][] = [
   ['camera', 'Camera access'],
@@ -116,6 +116,22 @@ export function DevicePanel({
           <Button type="submit">Open</Button>
         </Stack>
       </form>
+      <Button component="label">
+        Share a PDF or images to the app
+        <input
+          hidden
+          multiple
+          type="file"
+          accept="application/pdf,image/*"
+          onChange={({target}) => {
+            device.shareFiles([...(target.files ?? [])]);
+            target.value = '';
+          }}
+        />
+      </Button>
+      {state.isBrightnessMaximized && (
+        <Hint>The screen is at full brightness.</Hint>
+      )}
     </Panel>
   );
 }

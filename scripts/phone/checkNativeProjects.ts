@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {readdir, readFile} from 'node:fs/promises';
 import path from 'node:path';
-import {dependencies, version} from '../../package.json';
+import {codegenConfig, dependencies, version} from '../../package.json';
 import {runCommand, runReactNativeCli} from './runCommand';
 
 export const PLATFORMS = ['android', 'ios'] as const;
@@ -69,6 +69,30 @@ async function checkCodegen(outputDirectory: string): Promise<void> {
   console.log('Codegen: generated for both platforms');
 }
 
+/** An unregistered module of the app compiles, and then crashes the app at launch. */
+async function checkAppModules(): Promise<void> {
+  const iosClassNames: Record<string, string> =
+    codegenConfig.ios.modulesProvider;
+  const [xcodeProject, androidPackage] = await Promise.all([
+    readFile('ios/Cartpenny.xcodeproj/project.pbxproj', 'utf8'),
+    readFile(
+      'android/app/src/main/java/com/cartpenny/app/AppModulesPackage.kt',
+      'utf8',
+    ),
+  ]);
+  for (const fileName of await readdir(codegenConfig.jsSrcsDir)) {
+    const {name} = path.parse(fileName);
+    assert(
+      xcodeProject.includes(`${iosClassNames[name]}.mm in Sources`),
+      `${name} needs a class in codegenConfig.ios.modulesProvider and its source in the Xcode project`,
+    );
+    assert(
+      androidPackage.includes(`${name}Spec.NAME`),
+      `${name} is missing from AppModulesPackage.kt`,
+    );
+  }
+}
+
 /** Gradle reads the version from package.json; Xcode cannot. */
 async function checkIosVersion(): Promise<void> {
   const settings = await readFile('ios/Cartpenny.xcconfig', 'utf8');
@@ -82,6 +106,7 @@ export async function checkNativeProjects(
   outputDirectory: string,
 ): Promise<void> {
   await checkIosVersion();
+  await checkAppModules();
   await checkAutolinking(await findNativeDependencies());
   await checkCodegen(outputDirectory);
 }

@@ -13,11 +13,13 @@ import type {
   ImagePicker,
   PhotoCameraViewProps,
 } from './camera';
+import type {DocumentPicker, IncomingDocumentService} from './documents';
 import type {MapViewProps} from './map';
 import type {LocalNotificationService, PushService} from './notifications';
 import type {FileStorage, KeyValueStorage, SqlDriver} from './storage';
 import type {
   AppInfo,
+  BrightnessService,
   HapticService,
   HttpTransport,
   LifecycleMonitor,
@@ -29,6 +31,7 @@ import type {
 
 export type * from './actions';
 export type * from './camera';
+export type * from './documents';
 export type * from './map';
 export type * from './notifications';
 export type * from './storage';
@@ -42,6 +45,7 @@ export interface DeviceServices {
   network: NetworkMonitor;
   lifecycle: LifecycleMonitor;
   locale: LocaleProvider;
+  brightness: BrightnessService;
   permissions: PermissionService;
   location: LocationProvider;
   haptics: HapticService;
@@ -55,6 +59,8 @@ export interface DeviceServices {
   PhotoCameraView: ComponentType<PhotoCameraViewProps>;
   imagePicker: ImagePicker;
   imageDecoder: ImageDecoder;
+  documentPicker: DocumentPicker;
+  incomingDocuments: IncomingDocumentService;
   /** Null where the platform has no usable map view; the app then draws the map as SVG. */
   MapView: ComponentType<MapViewProps> | null;
 

@@ -21,7 +21,7 @@ export type UploadPart = Blob | {uri: string; name: string; type: string};
 
 /** Persistent app-private files. Paths are relative, because the iOS container path changes on update. */
 export interface FileStorage {
-  /** Moves a temporary image to `path`, creating its directories, so that sign-out leaves no copy. */
+  /** Moves a temporary image or document to `path`, creating its directories, so that sign-out leaves no copy. */
   saveImage(sourceUri: string, path: string): Promise<void>;
   /** Saves the response body at `path`. Unless the status is 200, rejects with any `status` and leaves no file. */
   downloadFile(

@@ -54,3 +54,8 @@ export interface LocationProvider {
 export interface HapticService {
   triggerFeedback(type: 'selection' | 'success' | 'warning'): void;
 }
+
+export interface BrightnessService {
+  /** Holds the screen at full brightness until every caller has called its returned function. */
+  maximizeBrightness(): Unsubscribe;
+}

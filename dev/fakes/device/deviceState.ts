@@ -30,6 +30,7 @@ export interface ScheduledNotification extends NotificationMessage {
 export interface DeviceState {
   isConnected: boolean;
   isForeground: boolean;
+  isBrightnessMaximized: boolean;
   region: string;
   timeZone: string;
   location: Coordinates | null;
@@ -46,6 +47,7 @@ export type DeviceStore = StoreApi<DeviceState>;
 export const DEFAULT_DEVICE_STATE: DeviceState = {
   isConnected: true,
   isForeground: true,
+  isBrightnessMaximized: false,
   region: 'US',
   timeZone: 'America/Chicago',
   location: {lat: 41.8781, lng: -87.6298},

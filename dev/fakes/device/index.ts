@@ -6,6 +6,10 @@ import type {DeviceServices, FileStorage} from '../../../src/device';
 import {createFakeActionServices, type FakeActionServices} from './actions';
 import {createFakeCameraServices, type FakeCameraServices} from './camera';
 import {DEFAULT_DEVICE_STATE, type DeviceState} from './deviceState';
+import {
+  createFakeDocumentServices,
+  type FakeDocumentServices,
+} from './documents';
 import {FakePushService} from './FakePushService';
 import {
   createFakeHttpTransport,
@@ -24,6 +28,7 @@ import {
 } from './storage';
 import {createFakeSystemServices, type FakeSystemServices} from './system';
 
+export {createTemporaryDocument} from './documents';
 export {createTemporaryImage} from './storage';
 export {createNetworkError};
 
@@ -38,6 +43,7 @@ interface FakeDeviceOptions {
 export type FakeDevice = DeviceServices &
   FakeSystemServices &
   FakeActionServices &
+  FakeDocumentServices &
   FakeCameraServices & {
     http: FakeHttpTransport;
     keychain: MemoryKeyValueStorage;
@@ -103,6 +109,7 @@ function launchProcess(
   return {
     ...system,
     ...createFakeActionServices(store),
+    ...createFakeDocumentServices(),
     ...createFakeCameraServices(),
     appInfo: {version: '1.0.0', buildNumber: '1', systemDescription: 'Test 1'},
     clock,

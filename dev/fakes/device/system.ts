@@ -1,5 +1,6 @@
 import type {Coordinates} from '@cartpenny/domain';
 import type {
+  BrightnessService,
   HapticService,
   LifecycleMonitor,
   LocaleProvider,
@@ -9,6 +10,7 @@ import type {
   PermissionService,
   PermissionStatus,
 } from '../../../src/device';
+import {createSharedLock} from '../../../src/device/sharedLock';
 import {
   assertPermission,
   getEvents,
@@ -35,6 +37,7 @@ export interface FakeSystemServices {
     setPosition(position: Coordinates | null): void;
   };
   haptics: HapticService;
+  brightness: BrightnessService & {readonly isMaximized: boolean};
 }
 
 function createFakePermissions(
@@ -100,5 +103,13 @@ export function createFakeSystemServices(
       setPosition: location => store.setState({location}),
     },
     haptics: {triggerFeedback() {}},
+    brightness: {
+      maximizeBrightness: createSharedLock(isBrightnessMaximized =>
+        store.setState({isBrightnessMaximized}),
+      ),
+      get isMaximized() {
+        return store.getState().isBrightnessMaximized;
+      },
+    },
   };
 }

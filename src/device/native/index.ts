@@ -3,10 +3,12 @@ import {getAdapter} from 'axios';
 import type {DeviceServices} from '..';
 import {createFeedPushService} from '../feedPushService';
 import {appInfo} from './appInfo';
+import {brightness} from './brightness';
 import {calendar} from './calendar';
 import {clipboard} from './clipboard';
 import {CodeScannerView, imageDecoder} from './codeScanner';
 import {contacts} from './contacts';
+import {documentPicker, incomingDocuments} from './documents';
 import {files} from './files';
 import {haptics} from './haptics';
 import {imagePicker} from './imagePicker';
@@ -32,6 +34,7 @@ export const nativeServices: DeviceServices = {
   network,
   lifecycle,
   locale,
+  brightness,
   permissions,
   location,
   haptics,
@@ -43,6 +46,8 @@ export const nativeServices: DeviceServices = {
   PhotoCameraView,
   imagePicker,
   imageDecoder,
+  documentPicker,
+  incomingDocuments,
   MapView: NativeBuildSettings.isMapAvailable() ? TileMapView : null,
   contacts,
   calendar,
