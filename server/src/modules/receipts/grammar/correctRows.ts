@@ -1,9 +1,9 @@
-import {maxBy, sumBy} from 'es-toolkit';
+import {groupBy, maxBy, sumBy} from 'es-toolkit';
 import {isSameProduct, type Item} from './parseItems';
 import {parseRow} from './parseRow';
 import {getAmountConfidence, type ReceiptRow} from './receiptRow';
 import {reconcileRows, type Reconciliation} from './reconcile';
-import {calculateSimilarity} from './textSimilarity';
+import {calculateSimilarity, getTextKey} from './textSimilarity';
 
 interface Correction {
   rowIndex: number;
@@ -62,7 +62,11 @@ function listItemChanges(
   const changes: RowChange[] = [
     [{amountCents: -item.amountCents}, isUncertain ? 0.5 : 0.02],
   ];
-  if (isUncertain || (!item.itemCode && item === items[0])) {
+  if (
+    isUncertain ||
+    (!item.itemCode &&
+      (item === items[0] || items.some(other => other.itemCode)))
+  ) {
     changes.push([{kind: 'note'}, isUncertain ? 0.6 : 0.02]);
   }
   if (item === items.at(-1) && !item.itemCode) {
@@ -114,6 +118,14 @@ function listRowChanges(
     changes.push([{amountCents: Math.abs(row.amountCents)}, 0.35]);
   } else if (canBeProduct(row, rows)) {
     changes.push([{kind: 'description'}, 0.2]);
+  } else if (
+    row.kind === 'discount' &&
+    row.amountCents > 0 &&
+    row.isInPriceColumn &&
+    !/SAV|COUPON/i.test(row.text)
+  ) {
+    // A product can be named "PROMO PACK" or "DISC PADS".
+    changes.push([{kind: 'description'}, 0.15]);
   }
   return changes;
 }
@@ -174,6 +186,30 @@ function listCombinations(corrections: Correction[]): Correction[][] {
   );
 }
 
+/** A label that recurs below different items can be an unknown kind of note. Lists a combination for each such label. */
+function listRecurringNotes({rows, items}: Reconciliation): Correction[][] {
+  return Object.values(
+    groupBy(
+      items.slice(1).filter(item => !item.itemCode),
+      item => getTextKey(item.description),
+    ),
+  )
+    .filter(
+      group =>
+        group.length > 1 &&
+        !group.some(item => group.includes(items[items.indexOf(item) - 1]!)),
+    )
+    .map(group =>
+      group
+        .flatMap(item => item.rows)
+        .map(row => ({
+          rowIndex: rows.indexOf(row),
+          row: {...row, kind: 'note'},
+          probability: 1,
+        })),
+    );
+}
+
 /** Gives a row without a price that of another line of the same product, unless the lines would then exceed the total. */
 function copyRepeatedPrices(reconciliation: Reconciliation): Reconciliation {
   const {rows, items, totalCents} = reconciliation;
@@ -206,9 +242,10 @@ export function correctRows(
   reconciliation: Reconciliation,
   otherRows: ReceiptRow[],
 ): Reconciliation {
-  const candidates = listCombinations(
-    listCorrections(reconciliation, otherRows),
-  )
+  const candidates = [
+    ...listCombinations(listCorrections(reconciliation, otherRows)),
+    ...listRecurringNotes(reconciliation),
+  ]
     .map(combination => ({
       ...reconcileRows(
         combination.reduce(

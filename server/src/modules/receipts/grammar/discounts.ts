@@ -1,4 +1,5 @@
 import {parseCents} from './amounts';
+import {getLabelLetters} from './labels';
 import type {Item} from './parseItems';
 import type {ReceiptRow} from './receiptRow';
 import type {Reconciliation} from './reconcile';
@@ -9,7 +10,7 @@ const ORDER_DISCOUNT_PATTERN =
   /TOTAL|ORDER|BASKET|TRANSACTION|PURCHASE|SENIOR|MILITARY|EMPLOYEE|ASSOCIATE|TEAM|(?:BYO|OWN|REUSABLE) ?BAG|BAG ?(?:CREDIT|REFUND)/i;
 /** A discount row truncates the name of its product to no fewer characters. */
 const NAME_PREFIX_LENGTH = 8;
-const SAVINGS_PATTERN = /SAV ?(?:ED|ING)|TOTAL ?(?:DISCOUNT|COUPON)/i;
+const SAVINGS_PATTERN = /SAV(?:ED|IN)|TOTAL(?:DISCOUNT|COUPON)/;
 const CUMULATIVE_SAVINGS_PATTERN =
   /ANNUA|YEAR|YTD|LIFETIME|TO ?DATE|SINCE|MONTH|[CW]OULD|\b20\d\d\b(?!\.)/i;
 
@@ -88,7 +89,7 @@ export function findSavingsCents(rows: ReceiptRow[]): number | null {
   const summaryIndex = splitSections(rows).bodyRows.length;
   const amountsCents = rows.flatMap(({text, kind, amountCents}, index) => {
     if (
-      !SAVINGS_PATTERN.test(text) ||
+      !SAVINGS_PATTERN.test(getLabelLetters(text)) ||
       CUMULATIVE_SAVINGS_PATTERN.test(text) ||
       kind === 'subtotal' ||
       /BEFORE|AFTER/i.test(text) ||

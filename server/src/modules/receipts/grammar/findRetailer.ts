@@ -1,10 +1,20 @@
-import {maxBy, sumBy} from 'es-toolkit';
+import {maxBy, partition, sum, sumBy} from 'es-toolkit';
 import {distance} from 'fastest-levenshtein';
 import type {KnownRetailer} from '../reading/receiptExtractor';
 import type {ReceiptRow} from './receiptRow';
 import {foldLookalikes, listRetailerKeys} from './retailerKeys';
 import {getTextKey} from './textSimilarity';
 
+/** A row that can name the retailer. */
+interface Mention {
+  phraseKeys: string[];
+  /** The key of the whole row, if it is in the header. */
+  logoKey: string;
+  isHeader: boolean;
+  weight: number;
+}
+
+const MAX_REPEAT_SCORE = 0.5;
 const HEADER_ROW_COUNT = 8;
 const MIN_SCORE = 0.9;
 const MIN_ALTERNATIVE_CONFIDENCE = 0.6;
@@ -53,12 +63,13 @@ function scorePhrase(phraseKey: string, nameKey: string): number {
           phraseKey.slice(-nameKey.length),
         ]
       : [phraseKey];
+  const fuzzyScore = nameKey.length >= MIN_PARTIAL_LENGTH ? 0.7 : 0.5;
   return parts.some(
     part =>
       Math.abs(part.length - nameKey.length) <= maxDistance &&
       distance(part, nameKey) <= maxDistance,
   )
-    ? 0.5
+    ? fuzzyScore
     : 0;
 }
 
@@ -97,6 +108,7 @@ export function findRetailer(
         {
           phraseKeys: [text, ...alternativeTexts].flatMap(listPhraseKeys),
           logoKey: isHeader ? foldLookalikes(getTextKey(row.text)) : '',
+          isHeader,
           weight: isHeader
             ? 2 + 2 / (1 + index)
             : SELF_REFERENCE_PATTERN.test(text)
@@ -106,9 +118,13 @@ export function findRetailer(
       ];
     });
   });
+  const [headerMentions, footerMentions] = partition(
+    mentions,
+    ({isHeader}) => isHeader,
+  );
   const candidates = retailers.map(retailer => {
     const {nameKeys, shortKeys, contextKeys} = listRetailerKeys(retailer);
-    const score = sumBy(mentions, ({phraseKeys, logoKey, weight}) => {
+    const scoreMention = ({phraseKeys, logoKey, weight}: Mention): number => {
       const hasPartialName =
         shortKeys.includes(logoKey) ||
         phraseKeys.some(key => contextKeys.has(key));
@@ -125,8 +141,17 @@ export function findRetailer(
         weight *
         Math.max(hasPartialName ? PARTIAL_NAME_SCORE : 0, ...nameScores)
       );
-    });
-    return {name: retailer.name, score};
+    };
+    const footerScores = footerMentions.map(scoreMention);
+    // A banner's footer names its parent chain again and again, so repeats count less.
+    const footerScore = Math.min(
+      sum(footerScores),
+      readings.length * (Math.max(0, ...footerScores) + MAX_REPEAT_SCORE),
+    );
+    return {
+      name: retailer.name,
+      score: sumBy(headerMentions, scoreMention) + footerScore,
+    };
   });
   const best = maxBy(candidates, ({score}) => score);
   return best && best.score >= MIN_SCORE ? best.name : null;

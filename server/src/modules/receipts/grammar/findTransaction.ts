@@ -9,7 +9,7 @@ interface Vote {
 }
 
 const CLOCK_TIME_PATTERN =
-  /(?<![\d.]|\d:)(?<hour>[01]?\d|2[0-3]) ?: ?(?<minute>[0-5]\d)(?: ?: ?[0-5]\d)?(?: ?(?<period>[AP])(?:\.?[MNH]|(?![A-Z])))?/i;
+  /(?<![\d.]|\d:)(?<hour>[01]?\d|2[0-3]) ?: ?(?<minute>[0-5]\d)(?: ?: ?[0-5]\d)?(?: ?(?<period>[AP]|F(?=M))(?:\.?[MNH]|(?![A-Z])))?/i;
 const OPENING_HOURS_PATTERN =
   /OPEN|HOURS|DAILY|CLOSE|EXPIRES? ?(?:AT|ON)?\W*[\d/ ]+:|[AP]M ?(?:T[O0]|-) ?\d+(?::|\W*[AP]M)/i;
 
@@ -86,7 +86,7 @@ export function findPurchaseTime(
       }
       const hours = period
         ? (Number(hour) % 12) +
-          (/P/i.test(period) || Number(hour) > 12 ? 12 : 0)
+          (/[PF]/i.test(period) || Number(hour) > 12 ? 12 : 0)
         : Number(hour);
       return {
         value: `${String(hours).padStart(2, '0')}:${minute}`,
@@ -119,8 +119,8 @@ export function findTransactionNumber(
   date: CalendarDate | null,
 ): string | null {
   const finders = [
-    (row: ReceiptRow) => TRANSACTION_NUMBER_PATTERN.exec(row.text)?.[1],
     (row: ReceiptRow) => findRegisterNumbers(row, date),
+    (row: ReceiptRow) => TRANSACTION_NUMBER_PATTERN.exec(row.text)?.[1],
     ...RECEIPT_NUMBER_PATTERNS.map(
       pattern => (row: ReceiptRow) => pattern.exec(row.text)?.[1],
     ),

@@ -5,7 +5,7 @@ const MIN_COLUMN_SHARE = 0.6;
 const MIN_NUMBERED_SHARE = 0.4;
 const MIN_ASCENDING_SHARE = 0.75;
 
-const LINE_NUMBER_PATTERN = /^(\d{1,3})(?: |(?=[A-Z]{3}))(.+)/;
+const LINE_NUMBER_PATTERN = /^(\d{1,3})[.):]?(?: |(?=[A-Z]{3}))(.+)/;
 const COUNT_PATTERN = /^(?:F )?([1-9]\d?(?= )|1(?=[A-Za-z]{2})) ?(.+)/;
 /** An item number that is too short, or too garbled, to be recognized without its column. */
 const SHORT_CODE_PATTERN = /^(?:[A-Z] )?(\d{1,3}|\d{1,5}\D\d{1,5}) (.{3,})/;

@@ -17,6 +17,8 @@ describe.each([
   ['This transaction has been cancelled', 'voided'],
   ['SUSPENDED TRANSACIION #4410', 'suspended'],
   ['SALE SUSPENDED - SEE CASHIER', 'suspended'],
+  ['TRANSACTION SUSPENDED PLEASE SEE ATTENDANT', 'suspended'],
+  ['NO PAYMENT WAS COLLECTED', 'unpaid'],
   ['*** UNPAID ***', 'unpaid'],
   ['TRAINING MODE', 'unpaid'],
   ['THIS IS NOT A RECEIPT', 'unpaid'],
@@ -40,6 +42,7 @@ describe.each([
 test.each([
   [[tender, 'VISA DECLINED']],
   [['PLEASE PAY AT REGISTER']],
+  [['PAYMENT DUE AT PICKUP']],
   [[printRow('BALANCE DUE', 1348)]],
   [[printRow('AMOUNT PAID', 0)]],
   [[printRow('GIFT CARD', 500), printRow('BALANCE DUE', 848)]],
@@ -52,6 +55,9 @@ test.each([
 test.each([
   [[]],
   [['DEBIT DECLINED', tender]],
+  [[tender, 'REFUND TO ORIGINAL TENDER', 'POINTS ARE LOST IF SALE IS VOIDED']],
+  [[tender, 'VOIDS: 1', printRow('VOID TOTAL', 200)]],
+  [[tender, 'PAYMENT DECLINED', 'NETWORK ID 0071 APPR CODE 297664']],
   [[printRow('BALANCE DUE', 1348), printRow('STORE WALLET', 1348), dateRow]],
   [
     [

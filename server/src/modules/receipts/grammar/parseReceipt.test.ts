@@ -90,6 +90,59 @@ test('keeps prices on their rows when a crease shifts the column by over half a 
   expect(parsePages(page)).toMatchObject(expected);
 });
 
+test('ignores handwriting beside the paper', () => {
+  const {rows, expected} = generateReceipt(3, {
+    retailerName: 'Aldi',
+    itemCount: 12,
+  });
+  const page = createPage(rows);
+  const notes = createPage(rows.map(() => 'scribble')).boxes.map(box => ({
+    ...box,
+    left: -200,
+    right: -80,
+    confidence: 0.7,
+  }));
+  expect(parsePages({...page, boxes: [...page.boxes, ...notes]})).toMatchObject(
+    expected,
+  );
+});
+
+test.each([
+  [
+    ['1.', '2.', '3.'],
+    [1, 1, 1],
+  ],
+  [
+    ['1)', '2)', '3)'],
+    [1, 1, 1],
+  ],
+  [
+    ['001', '002', '003'],
+    [1, 1, 1],
+  ],
+  [
+    ['1', '2', '1'],
+    [1, 2, 1],
+  ],
+])(
+  'reads the leading numbers %j as the quantities %j',
+  (numbers, quantities) => {
+    const descriptions = ['CORN', 'PASTA', 'SALSA'];
+    expect(
+      parseRows(
+        descriptions.map((description, index) =>
+          printRow(`${numbers[index]} ${description}`, 300),
+        ),
+      ).lines,
+    ).toMatchObject(
+      descriptions.map((description, index) => ({
+        description,
+        quantity: quantities[index],
+      })),
+    );
+  },
+);
+
 describe('arithmetic', () => {
   const misreadRows = [
     printRow('BREAD', 269),
@@ -158,22 +211,29 @@ describe('arithmetic', () => {
     },
   );
 
-  test.each(['BALL', 'CHARGER', 'TENDERS', 'TOTAL', 'RED EMPIRE APPLES'])(
-    'keeps a product named %s, and the lines below it',
-    description => {
-      const page = createPage([
-        printRow('MILK', 300),
-        printRow(description, 249),
-        printRow('BREAD', 200),
-        printRow('TOTAL', 749),
-        printRow('VISA', 749),
-      ]);
-      expect(parseTwoReadings(page)).toMatchObject({
-        totalCents: 749,
-        lines: [{amountCents: 300}, {description}, {amountCents: 200}],
-      });
-    },
-  );
+  test.each([
+    'BALL',
+    'CHARGER',
+    'TENDERS',
+    'TOTAL',
+    'RED EMPIRE APPLES',
+    'CRV WIPER BLADE',
+    'FEE BROS BITTERS',
+    'PAPER BAGS',
+    'PROMO PACK RAZOR',
+  ])('keeps a product named %s, and the lines below it', description => {
+    const page = createPage([
+      printRow('MILK', 300),
+      printRow(description, 249),
+      printRow('BREAD', 200),
+      printRow('TOTAL', 749),
+      printRow('VISA', 749),
+    ]);
+    expect(parseTwoReadings(page)).toMatchObject({
+      totalCents: 749,
+      lines: [{amountCents: 300}, {description}, {amountCents: 200}],
+    });
+  });
 
   test('ignores check marks that were read as minus signs', () => {
     const page = createPage([
@@ -199,6 +259,38 @@ describe('arithmetic', () => {
         printRow('TOTAL', totalCents),
       ]);
       expect(lines.map(line => line.description)).toEqual(expectedDescriptions);
+    },
+  );
+
+  test('takes a recurring label for a note if the total leaves it out', () => {
+    const page = createPage([
+      printRow('SOAP', 599),
+      printRow('Exchange Worth', 434),
+      printRow('BLEACH', 919),
+      printRow('Exchange Worth', 665),
+      printRow('TOTAL', 1518),
+    ]);
+    expect(parseTwoReadings(page).lines).toMatchObject([
+      {description: 'SOAP'},
+      {description: 'BLEACH'},
+    ]);
+  });
+
+  test.each([
+    [900, [167, 300, 167]],
+    [500, [167, 300]],
+  ])(
+    'copies the price of a repeated product only within a total of %i',
+    (totalCents, expectedCents) => {
+      const page = createPage([
+        printRow('FIRM TOFU', 167),
+        printRow('MILK', 300),
+        'FIRM TOFU',
+        printRow('TOTAL', totalCents),
+      ]);
+      expect(
+        parseTwoReadings(page).lines.map(line => line.amountCents),
+      ).toEqual(expectedCents);
     },
   );
 
@@ -241,6 +333,21 @@ test.each([
   [[printRow('PRICE YOU PAV', 250)], []],
   [[printRow('5% SENIOR DISC', 15)], []],
   [[printRow('BTL DEP', 60)], []],
+  [[printRow('LAR6E EGGS6CT', 188)], [{description: 'LARGE EGGS6CT'}]],
+  [[printRow('Refund Value', 434)], []],
+  [[printRow('Dinner Ro1ls 2OCT', 434)], [{description: 'Dinner Rolls 20CT'}]],
+  [
+    ['FIG BARS', printRow('CARD SAVINGS   0.90', 289, ' B')],
+    [{description: 'FIG BARS', amountCents: 289}],
+  ],
+  [
+    [
+      printRow('GRAPES', 320),
+      ' (G) 2.50lb - (T) 0.02lb',
+      ' (N) 2.48 lb x 1.29/lb',
+    ],
+    [{weight: {value: 2.48, unit: 'lb'}}],
+  ],
   [[printRow('ICED COF FEE', 399)], [{amountCents: 399}]],
   [[printRow('ONION 3LB BAG', 299)], [{amountCents: 299}]],
   [[printRow('4100012345   GUM', 199)], [{description: 'GUM'}]],
@@ -309,6 +416,14 @@ test.each([
   [['CSTCD', 'WHOLESALE'], 'Costco'],
   [['BAY WHOLESALE'], null],
   [['GIANT EAGLE'], 'Giant Eagle'],
+  [
+    [
+      'QUEEN HOOPERS',
+      printRow('MILK', 300),
+      ...Array(4).fill('www.kroger.com'),
+    ],
+    'Queen Hoopers',
+  ],
   [[printRow('MILK', 300), 'www.giantfoodstores.com'], 'Giant'],
   [[printRow('MILK', 300), 'SC  HOOPER SAVINGS  0.50'], 'Queen Hoopers'],
   [['NORTHFIELD'], 'Northfield Farmers Market'],

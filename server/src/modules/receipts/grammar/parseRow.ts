@@ -34,6 +34,10 @@ const TAX_FLAG_PATTERN = /^[FTNt]$/;
 const SALE_MARKER_PATTERN = / ?- ?\$(?=$| \d*\.\d\d ?[A-Z]$)/;
 /** A bag at this price or less is a checkout bag, whatever the store calls it. */
 const MAX_BAG_FEE_CENTS = 25;
+const MIN_PRODUCT_CENTS = 100;
+/** Unlike "CRV" or "PAPER BAGS", these words do not occur in the names of products. */
+const EXPLICIT_FEE_PATTERN =
+  /. ?FEES?\b|^FEES?\W*$|CHARGE|DEPOSIT|^\W*TIP\b|GRATUITY|DONATION/i;
 
 function joinBoxTexts(boxTexts: string[]): string {
   return boxTexts
@@ -63,6 +67,15 @@ function splitRowText(
   return {label: unmarked.remainder, amountCents, quantity: unmarked.quantity};
 }
 
+/** Deposits and bag fees are small, or multiples of five cents. */
+function isProductNamedLikeFee(label: string, amountCents: number): boolean {
+  return (
+    amountCents >= MIN_PRODUCT_CENTS &&
+    amountCents % 5 !== 0 &&
+    !EXPLICIT_FEE_PATTERN.test(label)
+  );
+}
+
 /** Parses the texts of a row's boxes, given from left to right. */
 export function parseRow(boxTexts: string[]): RowContent {
   const text = joinBoxTexts(boxTexts);
@@ -86,10 +99,11 @@ export function parseRow(boxTexts: string[]): RowContent {
   const hasBarcode = (itemLabel.itemCode?.length ?? 0) >= 9;
   const isProduct =
     (labelKind === 'department' && amountCents !== null) ||
+    (labelKind === 'fee' && isProductNamedLikeFee(label, amountCents ?? 0)) ||
     (hasBarcode && (labelKind === 'total' || labelKind === 'department'));
   const isBagFee =
     labelKind === 'description' &&
-    /BAGS?\b/i.test(label) &&
+    /(?:BAG|SACK)S?\b/i.test(label) &&
     amountCents !== null &&
     amountCents > 0 &&
     amountCents <=

@@ -14,6 +14,7 @@ import {
 import {getSignedCents} from './adjustments';
 import {assignDiscounts} from './discounts';
 import type {JoinedReceipt} from './joinPages';
+import type {Item} from './parseItems';
 import type {ReceiptRow} from './receiptRow';
 
 const MAX_TEXT_LENGTH = 200;
@@ -40,11 +41,22 @@ function getRegion(rows: ReceiptRow[], pages: RecognizedPage[]): ImageRegion {
   };
 }
 
+/** Returns undefined for a weight that the price contradicts. A sale can take up to half off the printed unit price. */
+function getVerifiedWeight({
+  quantity,
+  amountCents,
+}: Item): ReceiptLine['weight'] {
+  const expectedCents = quantity?.expectedCents ?? 0;
+  return amountCents <= expectedCents + 1 && 2 * amountCents >= expectedCents
+    ? quantity?.weight
+    : undefined;
+}
+
 export function createLines(receipt: JoinedReceipt): ReceiptLine[] {
   const discounts = assignDiscounts(receipt);
   return receipt.items.slice(0, MAX_RECEIPT_LINE_COUNT).map(item => {
     const discountCents = discounts.get(item);
-    const weight = item.quantity?.weight;
+    const weight = getVerifiedWeight(item);
     return {
       description: item.description.slice(0, MAX_TEXT_LENGTH),
       itemCode: item.itemCode,

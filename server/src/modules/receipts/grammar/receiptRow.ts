@@ -5,6 +5,7 @@ import type {
 } from '../../../integrations/ocr/textBox';
 import {assembleRows} from './assembleRows';
 import {parseRow, type RowContent} from './parseRow';
+import {removeBackground} from './removeBackground';
 import {calculateSimilarity} from './textSimilarity';
 
 export interface ReceiptRow extends RowContent {
@@ -101,7 +102,7 @@ export function readRows(
   imageIndex: number,
 ): ReceiptRow[] {
   const textHeight = median(page.boxes.map(box => box.height));
-  const rows = assembleRows(page.boxes)
+  const rows = assembleRows(removeBackground(page.boxes))
     .map(removeMarkers)
     .map(boxes => ({
       ...parseRow(boxes.map(box => box.text)),

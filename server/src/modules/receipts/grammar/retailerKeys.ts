@@ -20,6 +20,7 @@ const PHRASES_BY_RETAILER = new Map([
   ['GROCERYOUTLET', ['BARGAINMARKET']],
   ['HARRISTEETER', ['VICCUSTOMER', 'VICSAVINGS', 'HTSURVEY']],
   ['FREDMEYER', ['FMSAVINGS']],
+  ['KINGSOOPERS', ['HOMETOWNGROCERHOMETOWNTEAM']],
   ['MEIJER', ['MPERKS']],
   ['PUBLIX', ['WHERESHOPPINGISAPLEASURE']],
   ['RITEAID', ['WITHUSITSPERSONAL']],
@@ -50,9 +51,9 @@ const CONTEXT_SUFFIXES = [
 ];
 const MIN_DISTINCTIVE_WORD_LENGTH = 5;
 
-/** Recognition confuses i and l, so keys do not distinguish them. */
+/** Recognition confuses i with l, and g with q, so keys do not distinguish them. */
 export function foldLookalikes(key: string): string {
-  return key.replaceAll('L', 'I');
+  return key.replaceAll('L', 'I').replaceAll('Q', 'G');
 }
 
 function normalizeKeys(keys: string[]): string[] {

@@ -22,6 +22,8 @@ const EXTRA_MARGIN = 40;
 /** A greater text thickness, in character widths, is an overestimate from an overview in which rows fused. */
 const MAX_THICKNESS_IN_CHARACTERS = 1.8;
 const USUAL_THICKNESS_IN_CHARACTERS = 1.4;
+/** About this many pages are read again, which keeps a long receipt within the job's timeout. */
+const RETRY_PAGE_BUDGET = 8;
 
 /** An image with its orientation, or null if it has no text, and its first reading. */
 interface OrientedImage {
@@ -162,8 +164,12 @@ async function retryExtraction(
   const parseReadings = (): Promise<ReceiptExtraction> =>
     runTask('parseReceipt', [...readings, fuseReadings()], retailers);
 
+  const passes = RETRY_PASSES.slice(
+    0,
+    Math.ceil(RETRY_PAGE_BUDGET / images.length),
+  );
   let extraction = firstExtraction;
-  for (const [passIndex, pass] of RETRY_PASSES.entries()) {
+  for (const [passIndex, pass] of passes.entries()) {
     const {retailerName, purchaseDate, totalCents, imageOrder} = extraction;
     const footerIndex =
       retailerName && purchaseDate && totalCents !== null

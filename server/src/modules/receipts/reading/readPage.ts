@@ -28,7 +28,7 @@ const FOOTER_MARGIN = 4;
 const AMOUNT_PATTERN = /[.,] ?\d\d(?!\d)/;
 /** Footer text that must be exact: an amount, date, time or transaction number, or a sign of a non-purchase. */
 const FOOTER_FIELD_PATTERN =
-  /\d[.:/] ?\d\d?(?!\d)|\d-\d\d?-\d|\b20\d\d\b|\b(?:TRA?N|TRX|TXN|TICKET|REC|RFN|TC ?#|TR ?#).*\d\d|V[O0].?D|SUSP|CANCE|DECL|NPAID/i;
+  /\d[.:/] ?\d\d?(?!\d)|\d-\d\d?-\d|\b20\d\d\b|^[\d ]{3,20}$|\b(?:TRA?N|TRX|TXN|TICKET|REC|RFN|TC ?#|TR ?#).*\d\d|V[O0].?D|SUSP|CANCE|DECL|NPAID/i;
 
 export function hasAmount({text}: Reading): boolean {
   return AMOUNT_PATTERN.test(text);

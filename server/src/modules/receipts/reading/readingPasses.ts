@@ -16,8 +16,9 @@ export interface ReadingPass {
 /** Recognition time is proportional to a crop's width. At this width words stay legible, but repeated digits merge. */
 export const FOOTER_CROP: CropVariant = {heightScale: 1, widthStretch: 0.55};
 
-const BASE_PASS: ReadingPass = {
+export const FIRST_PASS: ReadingPass = {
   textThickness: 8,
+  skimsFooter: true,
   crops: [
     {heightScale: 1, widthStretch: 1},
     {heightScale: 1.2, widthStretch: 1.4},
@@ -25,8 +26,6 @@ const BASE_PASS: ReadingPass = {
   ],
   minConfidence: 0.8,
 };
-
-export const FIRST_PASS: ReadingPass = {...BASE_PASS, skimsFooter: true};
 
 /** Detects at a higher resolution, which finds faint prices and separates touching rows. */
 const SECOND_PASS: ReadingPass = {
@@ -42,10 +41,10 @@ const SECOND_PASS: ReadingPass = {
 /** Whether detection fuses tightly spaced rows varies with the scale, so each retry uses another. */
 export const RETRY_PASSES: ReadingPass[] = [
   SECOND_PASS,
-  {...BASE_PASS, textThickness: 12, widensStrokes: true},
-  {...BASE_PASS, textThickness: 10, verticalStretch: 1.6},
-  {...BASE_PASS, textThickness: 17},
+  {...FIRST_PASS, textThickness: 12, widensStrokes: true},
+  {...FIRST_PASS, textThickness: 10, verticalStretch: 1.6},
+  {...FIRST_PASS, textThickness: 17},
 ];
 
 /** Detects at a low resolution, at which the model finds letters as large as a logo's. */
-export const LOGO_PASS: ReadingPass = {...BASE_PASS, textThickness: 3};
+export const LOGO_PASS: ReadingPass = {...FIRST_PASS, textThickness: 3};
