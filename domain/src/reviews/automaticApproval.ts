@@ -36,7 +36,10 @@ export const sampleCheckSchema = z.object({
 });
 export type SampleCheck = z.infer<typeof sampleCheckSchema>;
 
-export interface ShopperHistory {
+/** The inputs of the screening that need the database. */
+export interface ScreeningEvidence {
+  /** True if a line fits a differently titled offer of the same brand as well as its own, activated or not. */
+  hasTiedProduct: boolean;
   hasApprovalByPerson: boolean;
   hasReversal: boolean;
   /** The sum of the shopper's automatic approvals within APPROVAL_PERIOD_DAYS. */
@@ -47,7 +50,7 @@ export interface ShopperHistory {
 export function listQueueReasons(
   receipt: StaffReceipt,
   {decision, offers, flags, refusal}: ReviewDraft,
-  history: ShopperHistory,
+  evidence: ScreeningEvidence,
   settings: ApprovalSettings,
 ): QueueReason[] {
   const {extraction} = receipt;
@@ -71,12 +74,13 @@ export function listQueueReasons(
       ({result, ambiguities}) =>
         result === 'undecided' || ambiguities.length > 0,
     ),
-    no_earlier_approval: !history.hasApprovalByPerson,
-    has_reversal: history.hasReversal,
+    tied_product: evidence.hasTiedProduct,
+    no_earlier_approval: !evidence.hasApprovalByPerson,
+    has_reversal: evidence.hasReversal,
     suspended: receipt.shopper.isSuspended,
     over_receipt_limit: approvedCents > settings.maxReceiptCents,
     over_period_limit:
-      history.periodCents + approvedCents > settings.maxPeriodCents,
+      evidence.periodCents + approvedCents > settings.maxPeriodCents,
   };
   const reasons = queueReasonSchema.options.filter(
     reason => isMetByReason[reason],

@@ -13,6 +13,7 @@ export const QUEUE_REASON_MESSAGES = {
   manual_offer: 'an offer is set to manual review',
   refused_claim: 'a claim breaks a rule',
   uncertain_line: 'an offer has no certain line',
+  tied_product: "a line also fits another of the brand's offers",
   no_earlier_approval: 'no reviewer has approved this shopper before',
   has_reversal: 'the shopper has had a credit reversed',
   suspended: 'the shopper is suspended',

@@ -1,10 +1,12 @@
 import {
+  CASH_BACK_REGION,
   getAliasKey,
   type MatchAmbiguity,
   type OfferApproval,
   type OfferMatch,
   type ReceiptCorrection,
   type ReceiptLine,
+  type ReviewDraft,
   type ReviewEvidence,
   type ReviewOffer,
 } from '@cartpenny/domain';
@@ -13,6 +15,7 @@ import type {Database} from '../../database/schema';
 import {
   findShopperOffers,
   insertReceiptAlias,
+  listOffersOnDate,
   type ShopperOffer,
 } from '../offers';
 import {isEligibleOffer, matchOffersToLines} from '../receipts';
@@ -74,6 +77,56 @@ export async function suggestMatches(
       omitMatchedOffers(eligibleOffers, matches),
     ),
   };
+}
+
+/**
+ * Returns true if a line that earns an automatic offer by its text fits another product of that brand equally well.
+ * Unactivated offers count, because activating only the best-paying size does not show which one was bought.
+ */
+export async function hasTiedProduct(
+  database: Database,
+  {offers, decision: {lines, retailerId, purchaseDate}}: ReviewDraft,
+  timeZone: string,
+): Promise<boolean> {
+  const drafts = offers.filter(
+    ({offer, result, matchMethod}) =>
+      result === 'approved' &&
+      offer.reviewMode === 'automatic' &&
+      (matchMethod === 'description' || matchMethod === 'alias'),
+  );
+  if (drafts.length === 0 || retailerId === null) {
+    return false;
+  }
+  const retailerOffers = await listOffersOnDate(
+    database,
+    CASH_BACK_REGION,
+    purchaseDate,
+    timeZone,
+    retailerId,
+  );
+  for (const {offer, lineIndexes} of drafts) {
+    const brandOffers = retailerOffers.filter(
+      ({id, brand, title}) =>
+        brand === offer.brand && id !== offer.id && title !== offer.title,
+    );
+    // No retailer, because an alias can have been learned from such a line.
+    const matches = await matchOffersToLines(
+      database,
+      lineIndexes.map(index => lines[index]!),
+      [{...offer, productBarcodes: []}, ...brandOffers],
+      null,
+    );
+    if (
+      matches.some(
+        ({offerId, tiedOfferIds}) =>
+          tiedOfferIds.length > 0 &&
+          [offerId, ...tiedOfferIds].includes(offer.id),
+      )
+    ) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /**

@@ -3,7 +3,7 @@ import {
   SAMPLE_PAGE_SIZE,
   type ApprovalSettings,
   type SamplePage,
-  type ShopperHistory,
+  type ScreeningEvidence,
 } from '@cartpenny/domain';
 import {sql} from 'kysely';
 import type {Database} from '../../../database/schema';
@@ -29,7 +29,7 @@ export function getApprovalHistory(
   database: Database,
   userId: string,
   periodStart: Date,
-): Promise<Pick<ShopperHistory, 'hasApprovalByPerson' | 'periodCents'>> {
+): Promise<Pick<ScreeningEvidence, 'hasApprovalByPerson' | 'periodCents'>> {
   return database
     .selectFrom('receipts')
     .leftJoin('reviewOutcomes as outcomes', 'outcomes.receiptId', 'receipts.id')

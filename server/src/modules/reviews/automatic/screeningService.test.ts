@@ -156,6 +156,22 @@ test.each([
     }),
   ],
   [
+    ['tied_product'],
+    async () => {
+      await createOffer({
+        title: 'Hearthside Rolled Oats, 18 oz',
+        amountCents: 25,
+      });
+      return {
+        offers: [await createOffer({title: 'Hearthside Rolled Oats, 42 oz'})],
+        totalCents: 499,
+        extraction: {
+          lines: [createTestLine({description: 'HEARTHSIDE ROLLED OATS'})],
+        },
+      };
+    },
+  ],
+  [
     ['no_offer'],
     () => ({
       offerIds: [],

@@ -16,6 +16,7 @@ import {recordAuditEntry} from '../../audit';
 import {hasReversal} from '../../ledger';
 import {enqueueScreening, updateReceipt} from '../../receipts';
 import {settleReceipt} from '../creditService';
+import {hasTiedProduct} from '../matchService';
 import {lockShopperAndReceipt, type LockedReceipt} from '../receiptLock';
 import {hasDecision} from '../reviewRepository';
 import {getStaffReceipt} from '../staffReceiptService';
@@ -41,11 +42,12 @@ async function approveOrQueueReceipt(
   const periodStart = new Date(
     context.clock.now().getTime() - APPROVAL_PERIOD_DAYS * DAY_MS,
   );
-  const history = {
+  const evidence = {
     ...(await getApprovalHistory(transaction, shopper.id, periodStart)),
+    hasTiedProduct: await hasTiedProduct(transaction, draft, receipt.timeZone),
     hasReversal: await hasReversal(transaction, shopper.id),
   };
-  const queueReasons = listQueueReasons(receipt, draft, history, settings);
+  const queueReasons = listQueueReasons(receipt, draft, evidence, settings);
   await updateReceipt(transaction, receipt.id, {queueReasons});
   // A reviewer's decision, even an undone one, leaves the receipt to reviewers.
   if (queueReasons.length > 0 || (await hasDecision(transaction, receipt.id))) {
