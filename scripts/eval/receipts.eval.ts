@@ -12,6 +12,7 @@ interface ReceiptLabel {
   retailer: string | null;
   purchaseDate: string | null;
   totalCents: number | null;
+  isPurchase: boolean;
   lines: {description: string; amountCents: number}[] | null;
 }
 
@@ -20,7 +21,13 @@ interface ReceiptResult {
   extraction: ReceiptExtraction;
 }
 
-const MIN_SCORES = {lineF1: 0.96, date: 0.95, total: 0.95, retailer: 0.95};
+const MIN_SCORES = {
+  lineF1: 0.96,
+  date: 0.95,
+  total: 0.95,
+  retailer: 0.95,
+  isPurchase: 1,
+};
 type ScoreName = keyof typeof MIN_SCORES;
 const SCORE_NAMES = Object.keys(MIN_SCORES) as ScoreName[];
 const ROTATIONS_DEGREES = [90, 180, 10];
@@ -73,6 +80,7 @@ function calculateScores(results: ReceiptResult[]): Record<ScoreName, Score> {
     date: calculateAccuracy(results, 'purchaseDate', 'purchaseDate'),
     total: calculateAccuracy(results, 'totalCents', 'totalCents'),
     retailer: calculateAccuracy(results, 'retailer', 'retailerName'),
+    isPurchase: calculateAccuracy(results, 'isPurchase', 'isPurchase'),
   };
 }
 
@@ -81,6 +89,7 @@ function listErrors({label, extraction}: ReceiptResult): string[] {
     [label.retailer, extraction.retailerName],
     [label.purchaseDate, extraction.purchaseDate],
     [label.totalCents, extraction.totalCents],
+    [label.isPurchase, extraction.isPurchase],
   ]
     .filter(([expected, actual]) => expected !== null && expected !== actual)
     .map(([expected, actual]) => `expected ${expected}, received ${actual}`);
@@ -131,7 +140,7 @@ export async function runEvaluation(dataDirectory: string): Promise<boolean> {
   const receiptDirectory = path.join(dataDirectory, 'receipts');
   const labels: ReceiptLabel[] = JSON.parse(
     await readFile(path.join(receiptDirectory, 'labels.json'), 'utf8'),
-  );
+  ).map((label: object) => ({isPurchase: true, ...label}));
   const retailers = [
     ...new Set(labels.flatMap(label => label.retailer ?? [])),
   ].map(name => ({name, aliases: []}));

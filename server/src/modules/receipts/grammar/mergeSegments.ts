@@ -20,6 +20,8 @@ const GAP_PENALTY = 0.8;
 const EDGE_ROW_COUNT = 3;
 const EDGE_GAP_PENALTY = 0.3;
 const MAX_CANDIDATE_COUNT = 24;
+/** Bounds the work of scoring every pair of segments, which is quadratic in their rows. */
+const MAX_SCORED_ROW_COUNT = 60;
 
 function scoreRowPair(upper: ReceiptRow, lower: ReceiptRow): number {
   const similarity = calculateSimilarity(upper.text, lower.text);
@@ -88,7 +90,10 @@ export function scoreOverlap(
 ): number {
   return Math.max(
     0,
-    ...findOverlaps(upperRows, lowerRows).map(({score}) => score),
+    ...findOverlaps(
+      upperRows.slice(-MAX_SCORED_ROW_COUNT),
+      lowerRows.slice(0, MAX_SCORED_ROW_COUNT),
+    ).map(({score}) => score),
   );
 }
 
@@ -102,7 +107,9 @@ export function countCommonRows(
     const previous = counts;
     counts = [0];
     for (const [index, second] of secondRows.entries()) {
-      const isSameRow = scoreRowPair(first, second) >= MIN_ROW_SIMILARITY;
+      const isSameRow =
+        first.amountCents === second.amountCents &&
+        scoreRowPair(first, second) >= MIN_ROW_SIMILARITY;
       counts.push(
         Math.max(
           counts[index]!,
