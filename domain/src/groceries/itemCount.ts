@@ -2,7 +2,7 @@ import {findSpanEndingAt, MAX_PHRASE_TOKEN_COUNT} from './phraseSpans';
 import {getWordClasses} from './taxonomy/wordClasses';
 import {parseNumberWord, tokenizeText} from './tokens';
 
-export interface ParsedItem {
+export interface CountedItem {
   text: string;
   /** 1 to 99. A count outside that range stays in `text`. */
   quantity: number;
@@ -47,7 +47,7 @@ function startsWithName(text: string): boolean {
   });
 }
 
-function parseMultiplier(text: string): ParsedItem | null {
+function parseMultiplier(text: string): CountedItem | null {
   const leadingMatch = LEADING_MULTIPLIER_PATTERN.exec(text);
   const match = leadingMatch ?? TRAILING_MULTIPLIER_PATTERN.exec(text);
   if (!match) {
@@ -74,7 +74,7 @@ function startsWithMeasure(text: string): boolean {
   );
 }
 
-function parseLeadingCount(text: string): ParsedItem | null {
+function parseLeadingCount(text: string): CountedItem | null {
   const [, countText, itemText] = LEADING_COUNT_PATTERN.exec(text) ?? [];
   return !countText ||
     !itemText ||
@@ -86,7 +86,7 @@ function parseLeadingCount(text: string): ParsedItem | null {
 }
 
 /** Separates the count of one item from its text. */
-export function extractCount(text: string): ParsedItem {
+export function extractCount(text: string): CountedItem {
   const item = parseMultiplier(text) ?? parseLeadingCount(text);
   return item?.text && item.quantity >= 1 && item.quantity <= MAX_QUANTITY
     ? item

@@ -1,4 +1,5 @@
-import {extractCount, type ParsedItem} from './itemCount';
+import {LEADING_MEASURE_PATTERN} from './entry/measures';
+import {extractCount, type CountedItem} from './itemCount';
 import {
   findSpanEndingAt,
   findSpans,
@@ -89,6 +90,18 @@ function trimSegment(segment: string): string {
     .replace(/(?: ?\.){1,3}$/, '');
 }
 
+export interface ParsedItem extends CountedItem {
+  /** The measure and the preparation. */
+  note: string | null;
+}
+
+function extractMeasure({text, quantity}: CountedItem): ParsedItem {
+  const match = quantity === 1 ? LEADING_MEASURE_PATTERN.exec(text) : null;
+  return match?.[1] && match[0].length < text.length
+    ? {text: text.slice(match[0].length), quantity, note: match[1]}
+    : {text, quantity, note: null};
+}
+
 /** Splits typed, pasted or dictated text into list items. Spelling, case and accents are kept. */
 export function parseItemEntry(input: string): ParsedItem[] {
   return input
@@ -99,5 +112,6 @@ export function parseItemEntry(input: string): ParsedItem[] {
     .flatMap(segment => splitAtConjunctions(trimSegment(segment)))
     .map(trimSegment)
     .filter(text => !PUNCTUATION_ONLY_PATTERN.test(text))
-    .map(extractCount);
+    .map(extractCount)
+    .map(extractMeasure);
 }
