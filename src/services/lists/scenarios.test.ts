@@ -282,15 +282,15 @@ test('another case or Unicode form of a name raises the quantity and says so', a
   expect(getItems(appA, listId)).toMatchObject([{text: 'Öl', quantity: 3}]);
 });
 
-test('decimal and fractional amounts stay in the text', async () => {
+test('decimal and fractional amounts are not counts', async () => {
   const listId = await createSharedList([appA]);
   await getListState(appA).addItems(
     listId,
-    parseItemEntry('milk 0.5 l, 1/2 gallon milk'),
+    parseItemEntry('0.5 l cream, 1/2 gallon milk'),
   );
   expect(getItems(appA, listId)).toMatchObject([
-    {text: 'milk 0.5 l', quantity: 1},
-    {text: '1/2 gallon milk', quantity: 1},
+    {text: 'cream', quantity: 1},
+    {text: 'milk', quantity: 1},
   ]);
 });
 
