@@ -1,3 +1,4 @@
+import {expectValidLedger} from '../../server/src/modules/ledger/testing/expectValidLedger';
 import {createTestRetailer, createTestUser, startTestServer} from '../testing';
 import {seedDatabase} from './seedDatabase';
 import {RETURNING_SHOPPER_EMAIL} from './testLogins';
@@ -10,6 +11,35 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 const signIn = () => createTestUser(server, {email: RETURNING_SHOPPER_EMAIL});
+
+test('the history fills the back office with a valid ledger, and a second start adds none', async () => {
+  const {api} = await createTestUser(server, {email: 'admin@example.com'});
+  const getTotal = async () =>
+    (await api.reports.getFinanceReport({query: {interval: 'month'}})).total;
+  const total = await getTotal();
+  expect(Object.values(total.centsByKind)).not.toContain(0);
+  expect(total.closing.pendingCents).toBeGreaterThan(0);
+  expect((await api.reviews.listSamples()).uncheckedCount).toBeGreaterThan(0);
+  expect(
+    (await api.tickets.searchTickets({query: {}})).countByStatus,
+  ).toMatchObject({open: 2, answered: 1});
+  const {payouts} = await api.payouts.searchPayouts({
+    query: {filter: 'actionable'},
+  });
+  expect(payouts).toHaveLength(2);
+  const record = await api.shoppers.getRecord({
+    params: {shopperId: payouts[0].userId},
+    query: {},
+  });
+  expect(record.relatedAccounts[0].relations).toEqual([
+    'destination',
+    'mailbox',
+  ]);
+
+  await seedDatabase(server.context);
+  expect((await getTotal()).centsByKind).toEqual(total.centsByKind);
+  await expectValidLedger(server);
+}, 120_000);
 
 test('a deleted demo account returns with its balance', async () => {
   const {api} = await signIn();

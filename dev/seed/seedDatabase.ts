@@ -3,6 +3,7 @@ import {
   findOrCreateUser,
   setStaffRole,
 } from '../../server/src/modules/auth/userService';
+import {seedHistory} from './history/seedHistory';
 import {seedOffers} from './seedOffers';
 import {seedReceipts} from './seedReceipts';
 import {seedStores} from './seedStores';
@@ -27,7 +28,13 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
     .select('id')
     .limit(1)
     .executeTakeFirst();
-  for (const runStep of [seedLogins, seedOffers, seedStores, seedReceipts]) {
+  for (const runStep of [
+    seedLogins,
+    seedOffers,
+    seedStores,
+    seedReceipts,
+    seedHistory,
+  ]) {
     await runStep(context).catch((error: unknown) => {
       if (!existingUser) {
         throw error;

@@ -1,6 +1,11 @@
-import {emailSchema, STAFF_ROLES, type StaffRole} from '@cartpenny/domain';
+import {
+  emailSchema,
+  getErrorCode,
+  STAFF_ROLES,
+  type StaffRole,
+} from '@cartpenny/domain';
 import {Argument, InvalidArgumentError, type Command} from 'commander';
-import {setStaffRole} from '../modules/auth';
+import {changeStaffRole} from '../modules/staff';
 import {StartupError} from '../startupError';
 import {runWithDatabase} from './runWithDatabase';
 
@@ -10,7 +15,11 @@ const STAFF_COMMANDS = [
     description: 'grant a staff role, creating the account if needed',
     isGranted: true,
   },
-  {name: 'revoke-staff', description: 'revoke a staff role', isGranted: false},
+  {
+    name: 'revoke-staff',
+    description: "revoke a staff role, unless it is the last admin's",
+    isGranted: false,
+  },
 ];
 
 function parseEmailArgument(value: string): string {
@@ -19,6 +28,16 @@ function parseEmailArgument(value: string): string {
     throw new InvalidArgumentError('It must be an e-mail address.');
   }
   return email;
+}
+
+function explainRefusal(error: unknown, email: string): unknown {
+  const explanation = {
+    not_found: `No account has the address ${email}.`,
+    last_admin: `${email} is the only admin: run create-staff for another admin first.`,
+  }[getErrorCode(error)];
+  return explanation
+    ? new StartupError(`${explanation} Nothing was changed.`)
+    : error;
 }
 
 export function registerStaffCommands(program: Command): void {
@@ -36,17 +55,14 @@ export function registerStaffCommands(program: Command): void {
       )
       .action((email: string, role: StaffRole) =>
         runWithDatabase(async context => {
-          const staffRoles = await setStaffRole(
+          const {staffRoles} = await changeStaffRole(
             context,
-            email,
-            role,
+            null,
+            {email, role},
             isGranted,
-          );
-          if (!staffRoles) {
-            throw new StartupError(
-              `No account has the address ${email}. Nothing was changed.`,
-            );
-          }
+          ).catch((error: unknown) => {
+            throw explainRefusal(error, email);
+          });
           console.log(`Roles of ${email}: ${staffRoles.join(', ') || 'none'}`);
         }),
       );

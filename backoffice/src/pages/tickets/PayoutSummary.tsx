@@ -8,7 +8,7 @@ import {
 import {Card, Typography} from '@mui/material';
 import type {ReactElement} from 'react';
 import {getStatusAppearance} from '../payouts/describePayout';
-import DetailList from '../payouts/DetailList';
+import DetailList from '../../components/DetailList';
 
 export default function PayoutSummary({
   payout,

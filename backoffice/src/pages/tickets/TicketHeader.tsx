@@ -7,6 +7,7 @@ import {Box, Button, Stack, Typography} from '@mui/material';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {api} from '../../api';
+import ShopperLink from '../../components/ShopperLink';
 import {refetchTickets} from './ticketQueries';
 import TicketStatusChip from './TicketStatusChip';
 
@@ -47,9 +48,13 @@ export default function TicketHeader({
         )}
       </Stack>
       <Typography variant="body2" color="textSecondary">
-        {account
-          ? `${account.email} · ${getRegionName(account.region)}`
-          : "Guest. The address isn't verified, so share no account details."}
+        {account ? (
+          <>
+            <ShopperLink {...account} /> · {getRegionName(account.region)}
+          </>
+        ) : (
+          "Guest. The address isn't verified, so share no account details."
+        )}
       </Typography>
       <Typography variant="body2" color="textSecondary">
         {formatTicketReference(id)}

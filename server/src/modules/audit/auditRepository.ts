@@ -21,3 +21,17 @@ export async function recordAuditEntry(
     .values({...entry, details: JSON.stringify(entry.details ?? {})})
     .execute();
 }
+
+export async function hasRecentAuditEntry(
+  database: Database,
+  entry: Record<'staffUserId' | 'action' | 'subjectId', string>,
+  createdAfter: Date,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('auditEntries')
+    .select('id')
+    .where(({and}) => and(entry))
+    .where('createdAt', '>', createdAfter.toISOString())
+    .executeTakeFirst();
+  return row !== undefined;
+}

@@ -1,0 +1,1 @@
+export const SHOPPER_QUERY_KEY = 'shoppers';

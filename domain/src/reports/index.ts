@@ -1,0 +1,4 @@
+export * from './brandReport';
+export * from './dateRange';
+export * from './fileNames';
+export * from './financeReport';

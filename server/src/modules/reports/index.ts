@@ -1,0 +1,2 @@
+export {reportHandlers} from './reportRoutes';
+export type {ReportTables} from './reportTables';

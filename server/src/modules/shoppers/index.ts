@@ -1,0 +1,2 @@
+export {shopperHandlers} from './shopperRoutes';
+export type {ShopperTables} from './shopperTables';

@@ -1,0 +1,3 @@
+export {listStaffMembers} from './staffRepository';
+export {staffHandlers} from './staffRoutes';
+export {assertNotLastAdmin, changeStaffRole} from './staffService';
