@@ -23,11 +23,38 @@ export const SECTIONS: Section[] = [
     Page: createLazyPage(() => import('./pages/tickets/TicketsPage')),
   },
   {
+    title: 'Shoppers',
+    path: '/shoppers',
+    role: 'staff',
+    Page: createLazyPage(() => import('./pages/shoppers/ShoppersPage')),
+  },
+  {
     title: 'Payouts',
     path: '/payouts',
     group: 'Money',
     role: 'admin',
     Page: createLazyPage(() => import('./pages/payouts/PayoutsPage')),
+  },
+  {
+    title: 'Finance',
+    path: '/finance',
+    group: 'Money',
+    role: 'admin',
+    Page: createLazyPage(() => import('./pages/finance/FinancePage')),
+  },
+  {
+    title: 'Brand reports',
+    path: '/brand-reports',
+    group: 'Money',
+    role: 'admin',
+    Page: createLazyPage(() => import('./pages/reports/BrandReportPage')),
+  },
+  {
+    title: 'Statements',
+    path: '/statements',
+    group: 'Money',
+    role: 'admin',
+    Page: createLazyPage(() => import('./pages/reports/StatementPage')),
   },
   {
     title: 'Offers',
@@ -63,5 +90,19 @@ export const SECTIONS: Section[] = [
     group: 'Catalog',
     role: 'admin',
     Page: createLazyPage(() => import('./pages/catalog/ImportPage')),
+  },
+  {
+    title: 'Staff',
+    path: '/staff',
+    group: 'Admin',
+    role: 'admin',
+    Page: createLazyPage(() => import('./pages/staff/StaffPage')),
+  },
+  {
+    title: 'Audit log',
+    path: '/audit',
+    group: 'Admin',
+    role: 'admin',
+    Page: createLazyPage(() => import('./pages/audit/AuditPage')),
   },
 ];

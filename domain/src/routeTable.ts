@@ -1,5 +1,6 @@
 import {accountRoutes} from './accounts/routes';
 import type {RouteDefinition, RouteGroup} from './api';
+import {auditRoutes} from './audit/routes';
 import {authRoutes} from './auth/routes';
 import {catalogRoutes} from './catalog/routes';
 import {circularRoutes} from './circulars/routes';
@@ -12,9 +13,12 @@ import {offerRoutes} from './offers/routes';
 import {payoutRoutes} from './payouts/routes';
 import {productRoutes} from './products/routes';
 import {receiptRoutes} from './receipts/routes';
+import {reportRoutes} from './reports/routes';
 import {reviewRoutes} from './reviews/routes';
 import {rewardRoutes} from './rewards/routes';
 import {scanRoutes} from './scans/routes';
+import {shopperRoutes} from './shoppers/routes';
+import {staffRoutes} from './staff/routes';
 import {storeLocatorRoutes} from './storeLocator/routes';
 import {ticketRoutes} from './tickets/routes';
 
@@ -38,6 +42,10 @@ export const routeTable = {
   catalog: catalogRoutes,
   tickets: ticketRoutes,
   notifications: notificationRoutes,
+  shoppers: shopperRoutes,
+  reports: reportRoutes,
+  staff: staffRoutes,
+  audit: auditRoutes,
 };
 
 export type RouteTable = typeof routeTable;

@@ -1,3 +1,4 @@
+import {timeZoneSchema} from '@cartpenny/domain';
 import {existsSync} from 'node:fs';
 import {z} from 'zod';
 import {StartupError} from './startupError';
@@ -91,6 +92,10 @@ export const configSchema = z.object({
     .optional(),
   PRIVACY_POLICY_URL: pageUrlSchema.optional(),
   TERMS_URL: pageUrlSchema.optional(),
+  // PostgreSQL reads offsets and abbreviations differently from JavaScript.
+  REPORTING_TIME_ZONE: timeZoneSchema
+    .regex(/^UTC$|\//, 'must be UTC or a name such as America/Chicago')
+    .default('UTC'),
   APPLE_TEAM_ID: z
     .string()
     .regex(/^[A-Z\d]{10}$/, 'must be 10 capital letters and digits')

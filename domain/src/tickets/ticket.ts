@@ -117,7 +117,12 @@ export type TicketSummary = z.infer<typeof ticketSummarySchema>;
 
 export const staffTicketSchema = ticketSchema.extend({
   account: z
-    .object({displayName: z.string(), email: z.string(), region: z.string()})
+    .object({
+      id: idSchema,
+      displayName: z.string(),
+      email: z.string(),
+      region: z.string(),
+    })
     .nullable(),
   appDescription: z.string().nullable(),
   payout: payoutSchema

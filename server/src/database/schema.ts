@@ -11,9 +11,11 @@ import type {OfferTables} from '../modules/offers';
 import type {PayoutTables} from '../modules/payouts';
 import type {ProductTables} from '../modules/products';
 import type {ReceiptTables} from '../modules/receipts';
+import type {ReportTables} from '../modules/reports';
 import type {ReviewTables} from '../modules/reviews';
 import type {LedgerTables} from '../modules/ledger';
 import type {ScanTables} from '../modules/scans';
+import type {ShopperTables} from '../modules/shoppers';
 import type {StoreLocatorTables} from '../modules/storeLocator';
 import type {SuspensionTables} from '../modules/suspensions';
 import type {TicketTables} from '../modules/tickets';
@@ -32,9 +34,11 @@ export interface Tables
     PayoutTables,
     ProductTables,
     ReceiptTables,
+    ReportTables,
     ReviewTables,
     LedgerTables,
     ScanTables,
+    ShopperTables,
     StoreLocatorTables,
     SuspensionTables,
     TicketTables {}

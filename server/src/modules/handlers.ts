@@ -1,6 +1,7 @@
 import type {RouteTable} from '@cartpenny/domain';
 import type {RouteHandlers} from '../http/routeHandler';
 import {accountHandlers} from './accounts';
+import {auditHandlers} from './audit';
 import {authHandlers} from './auth';
 import {catalogHandlers} from './catalog';
 import {circularHandlers} from './circulars';
@@ -13,9 +14,12 @@ import {offerHandlers} from './offers';
 import {payoutHandlers} from './payouts';
 import {productHandlers} from './products';
 import {receiptHandlers} from './receipts';
+import {reportHandlers} from './reports';
 import {reviewHandlers} from './reviews';
 import {rewardHandlers} from './rewards';
 import {scanHandlers} from './scans';
+import {shopperHandlers} from './shoppers';
+import {staffHandlers} from './staff';
 import {storeLocatorHandlers} from './storeLocator';
 import {ticketHandlers} from './tickets';
 
@@ -39,4 +43,8 @@ export const handlerTable: {[Group in keyof RouteTable]: RouteHandlers<Group>} =
     catalog: catalogHandlers,
     tickets: ticketHandlers,
     notifications: notificationHandlers,
+    shoppers: shopperHandlers,
+    reports: reportHandlers,
+    staff: staffHandlers,
+    audit: auditHandlers,
   };

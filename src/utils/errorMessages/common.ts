@@ -1,4 +1,4 @@
-import {US_ONLY_MESSAGE} from '@cartpenny/domain';
+import {LAST_ADMIN_MESSAGE, US_ONLY_MESSAGE} from '@cartpenny/domain';
 
 export const commonErrorMessages = {
   network_error: "Can't reach Cartpenny. Check your connection and try again.",
@@ -8,6 +8,7 @@ export const commonErrorMessages = {
   unauthenticated: 'Your session has ended. Sign in again to continue.',
   not_found: 'This is no longer available.',
   us_only: US_ONLY_MESSAGE,
+  last_admin: LAST_ADMIN_MESSAGE,
   invalid_code:
     'That code is wrong or has expired. Check it, or get a new one.',
   too_many_attempts: 'Too many tries with that code. Get a new one.',

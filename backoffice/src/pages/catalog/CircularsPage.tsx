@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {api} from '../../api';
 import CatalogList from './components/CatalogList';
 import ConfirmedAction from './components/ConfirmedAction';
-import type {TableColumn} from './components/DataTable';
+import type {TableColumn} from '../../components/DataTable';
 import DealDialog from './DealDialog';
 
 const COLUMNS: TableColumn<CatalogDeal>[] = [

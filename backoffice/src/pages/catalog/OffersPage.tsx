@@ -13,7 +13,7 @@ import type {ReactElement} from 'react';
 import {api} from '../../api';
 import CatalogList from './components/CatalogList';
 import ConfirmedAction from './components/ConfirmedAction';
-import type {TableColumn} from './components/DataTable';
+import type {TableColumn} from '../../components/DataTable';
 import BudgetMeter from './offers/BudgetMeter';
 import OfferDialog from './offers/OfferDialog';
 import {getOfferDates} from './offers/offerForm';

@@ -8,7 +8,7 @@ import type {ReactElement} from 'react';
 import {api} from '../../api';
 import CatalogList from './components/CatalogList';
 import ConfirmedAction from './components/ConfirmedAction';
-import type {TableColumn} from './components/DataTable';
+import type {TableColumn} from '../../components/DataTable';
 import RetailerDialog from './RetailerDialog';
 
 const COLUMNS: TableColumn<CatalogRetailer>[] = [

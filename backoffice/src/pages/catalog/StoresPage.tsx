@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {api} from '../../api';
 import CatalogList from './components/CatalogList';
 import ConfirmedAction from './components/ConfirmedAction';
-import type {TableColumn} from './components/DataTable';
+import type {TableColumn} from '../../components/DataTable';
 import StoreDialog from './StoreDialog';
 
 const COLUMNS: TableColumn<CatalogStore>[] = [

@@ -7,14 +7,14 @@ import {
 } from '@cartpenny/domain';
 import {Stack, Typography} from '@mui/material';
 import type {ReactElement} from 'react';
+import ShopperLink from '../../components/ShopperLink';
 import {
   describeDestination,
   describeHoldReasons,
   describeProviderStatus,
-  describeShopper,
   getStatusAppearance,
 } from './describePayout';
-import DetailList from './DetailList';
+import DetailList from '../../components/DetailList';
 
 export default function PayoutDetails({
   payout,
@@ -30,7 +30,7 @@ export default function PayoutDetails({
           [payout.isHeld ? 'Held because' : 'Was held because']:
             describeHoldReasons(payout),
           'Reason given': payout.failureMessage,
-          Shopper: describeShopper(payout),
+          Shopper: <ShopperLink id={payout.userId} email={payout.userEmail} />,
           'Available balance':
             payout.userEmail && formatCents(payout.availableCents),
           Destination: describeDestination(payout),
@@ -59,7 +59,7 @@ export default function PayoutDetails({
                 component="li"
                 variant="body2"
                 sx={{overflowWrap: 'anywhere'}}>
-                <strong>{describeShopper(account)}</strong>:{' '}
+                <ShopperLink id={account.userId} email={account.userEmail} />:{' '}
                 {formatCount(account.payoutCount, 'cash-out')},{' '}
                 {formatCents(account.sentCents)} sent
               </Typography>

@@ -10,6 +10,7 @@ import {
   Typography,
 } from '@mui/material';
 import type {ReactElement} from 'react';
+import ShopperLink from '../../components/ShopperLink';
 import {
   describeDestination,
   describeShopper,
@@ -49,7 +50,7 @@ export default function PayoutTable({
                 {formatDateTime(payout.createdAt)}
               </TableCell>
               <TableCell sx={{overflowWrap: 'anywhere'}}>
-                {describeShopper(payout)}
+                <ShopperLink id={payout.userId} email={payout.userEmail} />
                 <Typography variant="body2" color="textSecondary">
                   {describeDestination(payout)}
                 </Typography>

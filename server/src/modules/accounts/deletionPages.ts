@@ -2,6 +2,7 @@ import {
   ApiError,
   emailSchema,
   getErrorCode,
+  LAST_ADMIN_MESSAGE,
   listDeletionWarnings,
   MINUTE_MS,
   signInCodeSchema,
@@ -46,6 +47,7 @@ const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
   too_many_attempts: 'Too many tries. Get a new code.',
   invalid_confirmation:
     'That page has expired, and nothing was deleted. Get a new code.',
+  last_admin: LAST_ADMIN_MESSAGE,
   rate_limited: 'Too many tries. Wait a while and try again.',
   mail_unavailable: "We couldn't send the e-mail. Try again in a minute.",
 };

@@ -8,6 +8,7 @@ import {prepareListsForAccountDeletion} from '../lists';
 import {removeOrphanedFilesJob} from '../media';
 import {closeRewardAccount} from '../payouts';
 import {getBalance} from '../ledger';
+import {assertNotLastAdmin} from '../staff';
 import {deleteGuestTickets} from '../tickets';
 import {
   deletePendingCode,
@@ -41,11 +42,15 @@ export async function deleteGuestData(
 export async function deleteAccount(
   context: ServerContext,
   userId: string,
+  {canDeleteLastAdmin = false}: {canDeleteLastAdmin?: boolean} = {},
 ): Promise<void> {
   const {database, config, logger} = context;
   await database.transaction().execute(async transaction => {
     const user = await lockUser(transaction, userId);
     if (user) {
+      if (!canDeleteLastAdmin) {
+        await assertNotLastAdmin(transaction, user);
+      }
       await closeRewardAccount(context, transaction, userId);
       await prepareListsForAccountDeletion(transaction, userId);
       await deletePendingCode(transaction, user.authSubject);

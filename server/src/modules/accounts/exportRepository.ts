@@ -100,6 +100,9 @@ const EXPORT_RULES: {
       sql`ticket_id in (select id from tickets where user_id = ${id})`,
     omittedColumns: ['searchText', 'sequenceNumber'],
   },
+  // A note's text is fraud evidence, and can name other accounts.
+  shopperNotes: {omittedColumns: ['authorId', 'text']},
+  userSearchWords: {omittedColumns: ['searchText']},
   notifications: {omittedColumns: ['batchNumber']},
   media: {omittedColumns: ['contentHash', 'ticketId']},
 };

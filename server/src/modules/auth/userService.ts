@@ -6,6 +6,7 @@ import {
   type User,
 } from '@cartpenny/domain';
 import type {DatabaseContext, ServerContext} from '../../context';
+import type {Database} from '../../database/schema';
 import {calculateHmac} from '../../security/secrets';
 import {recordAuditEntry} from '../audit';
 import {
@@ -81,12 +82,19 @@ export async function updateProfile(
   return addDerivedUserFields({...user, ...changes});
 }
 
+interface RoleChangeOptions {
+  /** Null for an operator's command. */
+  staffUserId?: string | null;
+  assertAllowed?(transaction: Database, lockedUser: StoredUser): Promise<void>;
+}
+
 /** Grants a role, creating the account if needed, or revokes it. Returns the resulting roles, or null if there is no account. */
 export async function setStaffRole(
   context: DatabaseContext,
   email: string,
   role: StaffRole,
   isGranted: boolean,
+  {staffUserId = null, assertAllowed}: RoleChangeOptions = {},
 ): Promise<StaffRole[] | null> {
   // Commands have no HMAC_SECRET, so a new account's subject is provisional until its first sign-in.
   const userId = isGranted
@@ -97,11 +105,15 @@ export async function setStaffRole(
     if (!user) {
       return null;
     }
+    if (user.staffRoles.includes(role) === isGranted) {
+      return user.staffRoles;
+    }
+    await assertAllowed?.(transaction, user);
     const otherRoles = user.staffRoles.filter(heldRole => heldRole !== role);
     const staffRoles = isGranted ? [...otherRoles, role] : otherRoles;
     await updateUser(transaction, user.id, {staffRoles});
     await recordAuditEntry(transaction, {
-      staffUserId: null,
+      staffUserId,
       action: isGranted ? 'staff.grant' : 'staff.revoke',
       subjectId: user.id,
       details: {role},

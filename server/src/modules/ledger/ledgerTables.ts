@@ -13,6 +13,10 @@ export interface LedgerTables {
     amountCents: number;
     receiptId: string | null;
     offerId: string | null;
+    /** A trigger copies these three from an offer credit's activation and receipt, for brand reports. */
+    offerVersion: number | null;
+    retailerId: string | null;
+    retailerName: string | null;
     /** An HMAC of the user's auth subject and the receipt's retailer, date and total. */
     purchaseFingerprint: string | null;
     availableAt: InstantColumn | null;

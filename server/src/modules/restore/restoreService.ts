@@ -6,7 +6,8 @@ import {deleteAccount} from '../accounts';
 import {setStaffRole, type StoredUser} from '../auth';
 import {reconcilePayouts} from '../payouts';
 import {recordRestoredRevisions} from '../scans';
-import {deleteCredentials, listStaff} from './restoreRepository';
+import {listStaffMembers} from '../staff';
+import {deleteCredentials} from './restoreRepository';
 
 export const repeatDeletionsJob = defineJob<object>('repeat_account_deletions');
 
@@ -16,7 +17,7 @@ export async function repeatAccountDeletions(
   for (const userId of await listDeletedUserIds(
     context.config.MEDIA_DIRECTORY,
   )) {
-    await deleteAccount(context, userId);
+    await deleteAccount(context, userId, {canDeleteLastAdmin: true});
   }
 }
 
@@ -36,7 +37,7 @@ export async function finishRestore(
   });
   await reconcilePayouts(context, []);
   const keptEmails = staffEmails.map(email => email.trim().toLowerCase());
-  const revokedStaff = (await listStaff(context.database)).filter(
+  const revokedStaff = (await listStaffMembers(context.database)).filter(
     ({email}) => !keptEmails.includes(email),
   );
   for (const {email, staffRoles} of revokedStaff) {

@@ -76,7 +76,7 @@ export async function findTicketAccount(
 ): Promise<StaffTicket['account']> {
   const account = await database
     .selectFrom('users')
-    .select(['displayName', 'email', 'region'])
+    .select(['id', 'displayName', 'email', 'region'])
     .where('id', '=', userId)
     .executeTakeFirst();
   return account ?? null;

@@ -25,8 +25,8 @@ import EmptyState from '../../../components/EmptyState';
 import PageHeader from '../../../components/PageHeader';
 import QueryView from '../../../components/QueryView';
 import {CATALOG_QUERY_KEY, useRetailerOptions} from '../catalogQueries';
-import DataTable, {type TableColumn} from './DataTable';
-import OptionFilter from './OptionFilter';
+import DataTable, {type TableColumn} from '../../../components/DataTable';
+import OptionFilter from '../../../components/OptionFilter';
 import type {EditorProps} from './RecordDialog';
 
 const SEARCH_DELAY_MS = 250;

@@ -6,7 +6,7 @@ import {
 import DownloadIcon from '@mui/icons-material/Download';
 import {Button, Card, Stack, Typography} from '@mui/material';
 import type {ReactElement} from 'react';
-import DataTable, {type TableColumn} from '../components/DataTable';
+import DataTable, {type TableColumn} from '../../../components/DataTable';
 import {IMPORT_KIND_DETAILS} from './importKinds';
 
 const COLUMNS: TableColumn<ImportColumn & {id: string}>[] = [

@@ -19,7 +19,7 @@ import {
 } from '@mui/material';
 import ExpandMoreIcon from '@mui/icons-material/ExpandMore';
 import type {ReactElement} from 'react';
-import DataTable, {type TableColumn} from '../components/DataTable';
+import DataTable, {type TableColumn} from '../../../components/DataTable';
 import {IMPORT_KIND_DETAILS} from './importKinds';
 
 const ERROR_COLUMNS: TableColumn<ImportError & {id: number}>[] = [

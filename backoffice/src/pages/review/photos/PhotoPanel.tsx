@@ -12,12 +12,14 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import ShopperLink from '../../../components/ShopperLink';
 import ShortcutButton from '../shortcuts/ShortcutButton';
 import StatusLabel from '../StatusLabel';
 import ImageViewer from './ImageViewer';
 
 interface PhotoCardProps {
   title: string;
+  sender: ReactNode;
   details: string[];
   status?: ReactNode;
   borderColor?: string;
@@ -25,6 +27,7 @@ interface PhotoCardProps {
 
 function PhotoCard({
   title,
+  sender,
   details,
   status,
   borderColor,
@@ -47,6 +50,9 @@ function PhotoCard({
           <Typography variant="h2">{title}</Typography>
           {status}
         </Stack>
+        <Typography variant="body2" color="textSecondary" noWrap>
+          {sender}
+        </Typography>
         {details.map(detail => (
           <Typography
             key={detail}
@@ -86,8 +92,8 @@ export default function PhotoPanel({
     <Stack direction="row" spacing={1} sx={{minHeight: 0}}>
       <PhotoCard
         title="This receipt"
+        sender={<ShopperLink {...shopper} opensNewTab />}
         details={[
-          shopper.email,
           `Sent ${formatDateTime(receipt.submittedAt)}`,
           `Joined ${formatDate(shopper.createdAt)}`,
         ]}>
@@ -103,8 +109,16 @@ export default function PhotoPanel({
           title="Possible duplicate"
           borderColor="warning.main"
           status={<StatusLabel status={duplicate.status} />}
+          sender={
+            duplicate.isSameShopper ? (
+              'Same shopper'
+            ) : (
+              <span title={duplicate.shopperEmail}>
+                {duplicate.shopperEmail}
+              </span>
+            )
+          }
           details={[
-            duplicate.isSameShopper ? 'Same shopper' : duplicate.shopperEmail,
             `Sent ${formatDateTime(duplicate.submittedAt)}`,
             `${duplicate.totalCents === null ? 'Bought' : formatCents(duplicate.totalCents)} on ${formatDate(duplicate.purchaseDate)}`,
           ]}>

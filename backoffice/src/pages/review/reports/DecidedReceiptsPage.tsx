@@ -8,21 +8,21 @@ import {
   type DecidedReceiptQuery,
 } from '@cartpenny/domain';
 import ReceiptIcon from '@mui/icons-material/ReceiptLong';
-import {Button, Card, debounce, Link, TextField} from '@mui/material';
+import {Card, Link} from '@mui/material';
 import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Link as RouterLink, useNavigate, useParams} from 'react-router';
 import {api} from '../../../api';
 import EmptyState from '../../../components/EmptyState';
 import PageHeader from '../../../components/PageHeader';
 import QueryView from '../../../components/QueryView';
-import DataTable, {type TableColumn} from '../../catalog/components/DataTable';
-import OptionFilter from '../../catalog/components/OptionFilter';
+import SearchField from '../../../components/SearchField';
+import ShowMoreButton from '../../../components/ShowMoreButton';
+import DataTable, {type TableColumn} from '../../../components/DataTable';
+import OptionFilter from '../../../components/OptionFilter';
 import {getReceiptPath, REVIEW_QUERY_KEY} from '../reviewQueries';
 import StatusLabel, {getStatusText} from '../StatusLabel';
 import ReceiptDialog from './ReceiptDialog';
-
-const SEARCH_DELAY_MS = 250;
 
 const STATUS_OPTIONS = decidedReceiptQuerySchema.shape.status
   .unwrap()
@@ -67,14 +67,6 @@ export default function DecidedReceiptsPage(): ReactElement {
   const {'*': receiptId} = useParams();
   const navigate = useNavigate();
   const [filter, setFilter] = useState<DecidedReceiptQuery>({search: ''});
-  const handleSearch = useMemo(
-    () =>
-      debounce(
-        (search: string) => setFilter(current => ({...current, search})),
-        SEARCH_DELAY_MS,
-      ),
-    [],
-  );
   const query = useInfiniteQuery({
     queryKey: [...REVIEW_QUERY_KEY, 'decided', filter],
     queryFn: ({pageParam: cursor, signal}) =>
@@ -89,13 +81,11 @@ export default function DecidedReceiptsPage(): ReactElement {
   return (
     <>
       <PageHeader title="Decided receipts">
-        <TextField
-          type="search"
-          label="Search"
+        <SearchField
           placeholder="E-mail, store, total or id"
-          slotProps={{htmlInput: {maxLength: MAX_RECEIPT_SEARCH_LENGTH}}}
-          sx={{width: 300}}
-          onChange={event => handleSearch(event.target.value)}
+          maxLength={MAX_RECEIPT_SEARCH_LENGTH}
+          value={filter.search}
+          onChange={search => setFilter({...filter, search})}
         />
         <OptionFilter
           label="Result"
@@ -130,16 +120,7 @@ export default function DecidedReceiptsPage(): ReactElement {
                 }
               />
             )}
-            {query.hasNextPage && (
-              <Button
-                fullWidth
-                loading={query.isFetchingNextPage}
-                onClick={() => query.fetchNextPage()}>
-                {query.isFetchNextPageError
-                  ? "Couldn't load more. Retry"
-                  : 'Show more'}
-              </Button>
-            )}
+            <ShowMoreButton query={query} />
           </Card>
         )}
       </QueryView>

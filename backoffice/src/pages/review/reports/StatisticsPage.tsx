@@ -5,7 +5,6 @@ import {
   type ReviewStatistics,
 } from '@cartpenny/domain';
 import {
-  Box,
   Card,
   Stack,
   ToggleButton,
@@ -14,11 +13,12 @@ import {
 } from '@mui/material';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {sum} from 'es-toolkit';
-import {Fragment, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {api} from '../../../api';
+import FigureCard from '../../../components/FigureCard';
 import PageHeader from '../../../components/PageHeader';
 import QueryView from '../../../components/QueryView';
-import DataTable, {type TableColumn} from '../../catalog/components/DataTable';
+import DataTable, {type TableColumn} from '../../../components/DataTable';
 import {REVIEW_QUERY_KEY} from '../reviewQueries';
 
 const DAY_COUNTS = [1, 7, 30, 90];
@@ -74,43 +74,6 @@ const REVIEWER_COLUMNS: TableColumn<ReviewStatistics['reviewers'][number]>[] = [
     renderCell: row => formatDuration(row.medianDurationMs),
   },
 ];
-
-interface FigureCardProps {
-  title: string;
-  value: string;
-  details: [label: string, value: string | number][];
-}
-
-function FigureCard({title, value, details}: FigureCardProps): ReactElement {
-  return (
-    <Card component="section" aria-label={title} sx={{flex: '1 1 240px', p: 2}}>
-      <Typography variant="h2">{title}</Typography>
-      <Typography sx={{my: 1, fontSize: 28, fontWeight: 700}}>
-        {value}
-      </Typography>
-      <Box
-        component="dl"
-        sx={{
-          display: 'grid',
-          gridTemplateColumns: '1fr auto',
-          gap: 0.5,
-          m: 0,
-          typography: 'body2',
-        }}>
-        {details.map(([label, detail]) => (
-          <Fragment key={label}>
-            <Box component="dt" sx={{color: 'text.secondary'}}>
-              {label}
-            </Box>
-            <Box component="dd" sx={{m: 0, textAlign: 'right'}}>
-              {detail.toLocaleString()}
-            </Box>
-          </Fragment>
-        ))}
-      </Box>
-    </Card>
-  );
-}
 
 function Statistics({
   waitingCounts,

@@ -108,6 +108,10 @@ export async function createPopulatedAccount(
     await api.tickets.attachScreenshot({...request, body: {key}});
     await sendTestReply(admin, id, `${marker} answer`);
   }
+  await admin.api.shoppers.addNote({
+    params: {shopperId: user.id},
+    body: {id: randomUUID(), text: `${marker} note`},
+  });
   await user.api.auth.requestCode({body: {email: user.email}});
   return {user, member, payout};
 }

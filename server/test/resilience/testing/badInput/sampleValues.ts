@@ -164,7 +164,7 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
     ({server, shopper}) => createHeldPayout(server, shopper),
   ],
   [/\.holdReasons$/, () => 'over_amount'],
-  [/^corrections\..+\.shopperId$/, ({shopper}) => shopper.id],
+  [/\.shopperId$/, ({shopper}) => shopper.id],
   [
     /reverseCredit\.params\.entryId$/,
     ({server, shopper}) => createCreditEntry(server, shopper, 100),
@@ -198,7 +198,10 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
     },
   ],
   [/\.(email|contactEmail|destination)$/, ({shopper}) => shopper.email],
-  [/\.(date|purchaseDate|weekStart|weekEnd)$/, ({getToday}) => getToday()],
+  [
+    /\.(date|purchaseDate|startDate|endDate|weekStart|weekEnd)$/,
+    ({getToday}) => getToday(),
+  ],
   [/\.endsAt$/, ({getToday}) => `${addCalendarDays(getToday(), 30)}T00:00:00Z`],
   [/At$/, ({server}) => server.clock.now().toISOString()],
   [
@@ -217,7 +220,7 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
   [/\.lat$/, () => STORE_FIELDS.lat],
   [/\.lng$/, () => STORE_FIELDS.lng],
   [/\.timeZone$/, () => 'UTC'],
-  [/\.spendingMonth$/, ({getToday}) => getToday().slice(0, 7)],
+  [/\.(month|spendingMonth)$/, ({getToday}) => getToday().slice(0, 7)],
   [/\.encoding$/, () => 'utf-8'],
   [/\.(timeoutSeconds|since|pageIndex|lineIndexes|imageIndex)$/, () => 0],
 ];
