@@ -1,0 +1,2 @@
+export {preferenceHandlers} from './preferenceRoutes';
+export type {PreferenceTables} from './preferenceTables';

@@ -1,0 +1,45 @@
+import {
+  suggestRetailers,
+  type Retailer,
+  type RetailerSuggestion,
+} from '@cartpenny/domain';
+import {useMemo} from 'react';
+import {useAppStore} from '../../context/RuntimeContext';
+
+/** Returns the retailers of the shopper's region, by name. */
+export function useRegionRetailers(): Retailer[] {
+  const retailers = useAppStore('offers', state => state.retailers);
+  const region = useAppStore('session', state => state.region);
+  return useMemo(
+    () => retailers.filter(({regions}) => regions.includes(region)),
+    [region, retailers],
+  );
+}
+
+/** Returns "My stores" in the shopper's region, by name. */
+export function useFavoriteRetailers(): Retailer[] {
+  const retailers = useRegionRetailers();
+  const favorites = useAppStore(
+    'preferences',
+    state => state.favoriteRetailers,
+  );
+  return useMemo(
+    () => retailers.filter(({id}) => favorites.has(id)),
+    [favorites, retailers],
+  );
+}
+
+export function useRetailerSuggestions(): RetailerSuggestion[] {
+  const retailers = useRegionRetailers();
+  const spendingMonths = useAppStore('receipts', state => state.spendingMonths);
+  const stores = useAppStore('storeLocator', state => state.search?.stores);
+  return useMemo(
+    () =>
+      suggestRetailers({
+        retailers,
+        spendingMonths: spendingMonths ?? [],
+        stores: stores ?? [],
+      }),
+    [retailers, spendingMonths, stores],
+  );
+}
