@@ -11,6 +11,7 @@ import {mediaRoutes} from './media/routes';
 import {notificationRoutes} from './notifications/routes';
 import {offerRoutes} from './offers/routes';
 import {payoutRoutes} from './payouts/routes';
+import {preferenceRoutes} from './preferences/routes';
 import {productRoutes} from './products/routes';
 import {receiptRoutes} from './receipts/routes';
 import {reportRoutes} from './reports/routes';
@@ -35,6 +36,7 @@ export const routeTable = {
   corrections: correctionRoutes,
   lists: listRoutes,
   scans: scanRoutes,
+  preferences: preferenceRoutes,
   links: linkRoutes,
   products: productRoutes,
   storeLocator: storeLocatorRoutes,

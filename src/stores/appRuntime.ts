@@ -8,6 +8,7 @@ import {createQueryClient} from '../services/createQueryClient';
 import {openDatabase} from '../services/database/openDatabase';
 import {SessionRepository} from '../services/SessionRepository';
 import {createAppStores, type AppStores} from './createAppStores';
+import {hasPreferences} from './preferenceStore';
 import {createSessionStore} from './sessionStore';
 import {SessionSwitcher} from './sessionSwitcher';
 import {loadSettingsStore} from './settingsStore';
@@ -32,6 +33,7 @@ async function hasGuestData({
   return (
     services.isGuest &&
     (stores.lists.getState().lists.length > 0 ||
+      hasPreferences(stores.preferences.getState()) ||
       ticketState.tickets.length + countTicketDrafts(ticketState) > 0 ||
       (await services.scans.listScans({limit: 1})).length > 0)
   );

@@ -6,6 +6,7 @@ import {
   type StoreLocatorStore,
 } from './storeLocatorStore';
 import {createOfferStore, type OfferStore} from './offerStore';
+import {createPreferenceStore, type PreferenceStore} from './preferenceStore';
 import {createProductStore, type ProductStore} from './productStore';
 import {createReceiptStore, type ReceiptStore} from './receiptStore';
 import {createRewardStore, type RewardStore} from './rewardStore';
@@ -21,6 +22,7 @@ import type {StoreDependencies} from './storeDependencies';
 export interface AppStores {
   session: SessionStore;
   settings: SettingsStore;
+  preferences: PreferenceStore;
   sync: SyncStore;
   today: TodayStore;
   offers: OfferStore;
@@ -44,6 +46,7 @@ export function createAppStores(dependencies: StoreDependencies): AppStores {
   return {
     session: dependencies.session,
     settings: dependencies.settings,
+    preferences: createPreferenceStore(dependencies),
     sync: createSyncStore(dependencies),
     today,
     offers,

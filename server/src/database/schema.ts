@@ -9,6 +9,7 @@ import type {MediaTables} from '../modules/media';
 import type {NotificationTables} from '../modules/notifications';
 import type {OfferTables} from '../modules/offers';
 import type {PayoutTables} from '../modules/payouts';
+import type {PreferenceTables} from '../modules/preferences';
 import type {ProductTables} from '../modules/products';
 import type {ReceiptTables} from '../modules/receipts';
 import type {ReportTables} from '../modules/reports';
@@ -32,6 +33,7 @@ export interface Tables
     NotificationTables,
     OfferTables,
     PayoutTables,
+    PreferenceTables,
     ProductTables,
     ReceiptTables,
     ReportTables,

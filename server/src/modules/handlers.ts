@@ -12,6 +12,7 @@ import {mediaHandlers} from './media';
 import {notificationHandlers} from './notifications';
 import {offerHandlers} from './offers';
 import {payoutHandlers} from './payouts';
+import {preferenceHandlers} from './preferences';
 import {productHandlers} from './products';
 import {receiptHandlers} from './receipts';
 import {reportHandlers} from './reports';
@@ -36,6 +37,7 @@ export const handlerTable: {[Group in keyof RouteTable]: RouteHandlers<Group>} =
     corrections: correctionHandlers,
     lists: listHandlers,
     scans: scanHandlers,
+    preferences: preferenceHandlers,
     links: linkHandlers,
     products: productHandlers,
     storeLocator: storeLocatorHandlers,

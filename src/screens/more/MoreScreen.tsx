@@ -11,6 +11,7 @@ import {useAppStore, useDevice} from '../../context/RuntimeContext';
 import type {TabScreenProps} from '../../navigation/types';
 import ProfileCard from './ProfileCard';
 import RegionRow from './RegionRow';
+import FavoriteRetailersRow from './retailers/FavoriteRetailersRow';
 import SessionEndNotice from './SessionEndNotice';
 import SyncRow from './SyncRow';
 import {useTicketSync} from './support/useTicketSync';
@@ -50,6 +51,7 @@ export default function MoreScreen({
               onPress={() => navigation.navigate('Account')}
             />
           )}
+          <FavoriteRetailersRow />
           <RegionRow />
           <SyncRow />
         </RowGroup>

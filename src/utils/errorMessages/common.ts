@@ -12,6 +12,7 @@ export const commonErrorMessages = {
   invalid_code:
     'That code is wrong or has expired. Check it, or get a new one.',
   too_many_attempts: 'Too many tries with that code. Get a new one.',
+  too_many_preferences: "Your account can't save any more choices.",
   mail_unavailable:
     "We couldn't send the e-mail. Check the address and try again in a minute.",
   file_too_large:

@@ -48,6 +48,7 @@ const EXPORT_RULES: {
       rawValue: unescapeScanValue(String(escapedValue)),
     }),
   },
+  preferences: {omittedColumns: ['editId', 'revision']},
   activations: {},
   redemptions: {
     createCondition: user =>

@@ -8,6 +8,7 @@ import {supportMigration} from './007-support';
 import {scanIndexMigration} from './016-scan-index';
 import {ticketEditsMigration} from './017-ticket-edits';
 import {reviewModesMigration} from './019-review-modes';
+import {preferencesMigration} from './027-preferences';
 
 /**
  * Statements by migration name, applied in this order. A released migration never changes.
@@ -24,4 +25,5 @@ export const migrations: Record<string, string[]> = {
   '016-scan-index': scanIndexMigration,
   '017-ticket-edits': ticketEditsMigration,
   '019-review-modes': reviewModesMigration,
+  '027-preferences': preferencesMigration,
 };

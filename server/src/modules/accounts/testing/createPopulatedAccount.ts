@@ -21,6 +21,7 @@ import {
   createTestLine,
   submitTestReceipt,
 } from '../../receipts/testing/submitTestReceipt';
+import {createPreferenceEdit} from '../../preferences/testing/createPreferenceEdit';
 import {decideTestReceipt} from '../../reviews/testing/decideTestReceipt';
 import {
   createTestTicket,
@@ -70,6 +71,9 @@ export async function createPopulatedAccount(
     params: {listId: formerListId, userId: user.id},
   });
   await createFavoriteScan(server, user, `${marker} scan`);
+  await user.api.preferences.applyOperations({
+    body: {operations: [createPreferenceEdit()]},
+  });
 
   await createTestCredit(server, user, 1200);
   await createTestCredit(server, user, 150, 'pending');

@@ -53,6 +53,9 @@ const STORE_FIELDS = {
 const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
   [/\.(rejectReason|couponCode)$/, overrideInVariant(0, null)],
   [/^reviews\..+\.lines\.amountCents$/, () => 499],
+  [/^preferences\..+\.key$/, ({getRetailerId}) => getRetailerId()],
+  [/^preferences\..+\.value$/, () => true],
+  [/^preferences\..+\.name$/, () => 'favoriteRetailers'],
   [/\.reversals$/, () => []],
   [/\.refusedOffers$/, overrideInVariant(0, [])],
   [/\.approvedOffers$/, overrideInVariant(1, [])],
