@@ -78,6 +78,30 @@ export const photoProblemSchema = z.discriminatedUnion('kind', [
 ]);
 export type PhotoProblem = z.infer<typeof photoProblemSchema>;
 
+/** `screenshot` is any image of an online order or an app's screen, including a photo of one. */
+export const receiptSourceTypeSchema = z.enum([
+  'paper',
+  'pdf',
+  'email',
+  'html',
+  'text',
+  'screenshot',
+]);
+export type ReceiptSourceType = z.infer<typeof receiptSourceTypeSchema>;
+
+export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
+export const MAX_DOCUMENT_PAGE_COUNT = 10;
+
+/** Why a file cannot be read. `too_large` also covers the parser's time and memory limits. */
+export const documentProblemSchema = z.enum([
+  'encrypted',
+  'corrupt',
+  'too_large',
+  'too_many_pages',
+  'unsupported',
+]);
+export type DocumentProblem = z.infer<typeof documentProblemSchema>;
+
 /** The extractor sets every field. The optional ones are absent from extractions stored before 2.0.0. */
 export const receiptExtractionSchema = z.object({
   retailerName: z.string().nullable(),
@@ -89,6 +113,9 @@ export const receiptExtractionSchema = z.object({
   lines: z.array(receiptLineSchema),
   /** The clockwise rotation (0, 90, 180 or 270) that makes each image upright. */
   imageRotationDegrees: z.array(z.int()),
+  sourceType: receiptSourceTypeSchema.optional(),
+  /** The digits and upper-case letters of an online order's number. Null for paper. */
+  orderNumber: z.string().nullable().optional(),
   isPurchase: z.boolean().optional(),
   /** Null if `isPurchase` is true. */
   nonPurchaseReason: nonPurchaseReasonSchema.nullable().optional(),

@@ -76,6 +76,8 @@ export function parseReceipt(
     purchaseDate,
     purchaseTime: findPurchaseTime(allRows, purchaseDate),
     transactionNumber: findTransactionNumber(allRows, purchaseDate),
+    sourceType: 'paper',
+    orderNumber: null,
     isPurchase: nonPurchaseReason === null,
     nonPurchaseReason,
     totalCents,
