@@ -1,5 +1,7 @@
+import {createTestUser} from '../dev/testing';
 import {createOfferLine} from '../server/src/modules/receipts/testing/submitTestReceipt';
 import {DECISION_DELAY_MS} from '../server/src/modules/reviews/decisionService';
+import {decideTestReceipt} from '../server/src/modules/reviews/testing/decideTestReceipt';
 import {createReviewScenario} from '../server/src/modules/reviews/testing/reviewScenario';
 import {checkScreen, expect, getButton, test} from './support';
 
@@ -90,4 +92,19 @@ test('the queue is filtered to a return, which shows its adjustments and pays on
   await checkScreen(page, 'approval-return');
   await page.getByLabel('OCR is wrong').check();
   await expect(getButton(page, 'Approve $1.50')).toBeEnabled();
+});
+
+test('an open receipt pane shows a credit that another person makes', async ({server, openBackOffice}) => {
+  const {yogurt, submitReceipt} = await createReviewScenario(server);
+  const receipt = await submitReceipt();
+  const admin = await createTestUser(server, {role: 'admin'});
+  await decideTestReceipt(server, admin, receipt.id, {rejectReason: 'Blurry'});
+  const page = await openBackOffice('reviewer');
+  await page.goto(`${server.url}/backoffice/receipts/decided/${receipt.id}`);
+  const claim = page.getByRole('group', {name: yogurt.title});
+  await expect(claim).toContainText('Rejected');
+
+  await admin.api.reviews.reopenOffer({params: {receiptId: receipt.id}, body: {...receipt, offerId: yogurt.id}});
+
+  await expect(claim).toContainText('Credited');
 });

@@ -35,6 +35,8 @@ import offersByFile from './approvalOffers.json';
 
 const MIN_APPROVED_SHARE = 0.8;
 const OFFER_AMOUNT_CENTS = 50;
+/** The copies take three quarters of the time, and do not depend on offer matching. */
+const SHOULD_SKIP_COPIES = process.env.SKIP_COPIES === '1';
 
 /** A null field is illegible. */
 interface ReceiptLabel {
@@ -190,6 +192,9 @@ export async function runEvaluation(dataDirectory: string): Promise<boolean> {
         continue;
       }
       approvedCount++;
+ if (SHOULD_SKIP_COPIES) {
+ continue;
+}
       await shopper.api.accounts.deleteAccount();
       const marker = NON_PURCHASE_MARKERS[index % NON_PURCHASE_MARKERS.length]!;
       // Each copy is compared with the deleted original alone.
