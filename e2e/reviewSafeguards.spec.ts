@@ -94,7 +94,10 @@ test('the queue is filtered to a return, which shows its adjustments and pays on
   await expect(getButton(page, 'Approve $1.50')).toBeEnabled();
 });
 
-test('an open receipt pane shows a credit that another person makes', async ({server, openBackOffice}) => {
+test('an open receipt pane shows a credit that another person makes', async ({
+  server,
+  openBackOffice,
+}) => {
   const {yogurt, submitReceipt} = await createReviewScenario(server);
   const receipt = await submitReceipt();
   const admin = await createTestUser(server, {role: 'admin'});
@@ -104,7 +107,10 @@ test('an open receipt pane shows a credit that another person makes', async ({se
   const claim = page.getByRole('group', {name: yogurt.title});
   await expect(claim).toContainText('Rejected');
 
-  await admin.api.reviews.reopenOffer({params: {receiptId: receipt.id}, body: {...receipt, offerId: yogurt.id}});
+  await admin.api.reviews.reopenOffer({
+    params: {receiptId: receipt.id},
+    body: {...receipt, offerId: yogurt.id},
+  });
 
   await expect(claim).toContainText('Credited');
 });

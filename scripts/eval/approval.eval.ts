@@ -192,9 +192,9 @@ export async function runEvaluation(dataDirectory: string): Promise<boolean> {
         continue;
       }
       approvedCount++;
- if (SHOULD_SKIP_COPIES) {
- continue;
-}
+      if (SHOULD_SKIP_COPIES) {
+        continue;
+      }
       await shopper.api.accounts.deleteAccount();
       const marker = NON_PURCHASE_MARKERS[index % NON_PURCHASE_MARKERS.length]!;
       // Each copy is compared with the deleted original alone.
