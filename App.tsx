@@ -7,7 +7,7 @@ import {
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
-import {useColorScheme} from 'react-native';
+import {Appearance, Platform, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -20,7 +20,8 @@ import {APP_THEMES} from './src/context/theme';
 import type {DeviceServices} from './src/device';
 import RootNavigator from './src/navigation/RootNavigator';
 import GuestDataDialog from './src/screens/more/signIn/GuestDataDialog';
-import {startAppRuntime, type AppRuntime} from './src/stores/appRuntime';
+import type {AppRuntime} from './src/stores/appRuntime';
+import {getAppRuntime, retainAppRuntime} from './src/stores/appRuntimeRegistry';
 import type {SettingsStore} from './src/stores/settingsStore';
 
 /** Follows the system until the settings have loaded and name a theme. */
@@ -34,6 +35,14 @@ function useThemeMode(settings: SettingsStore | undefined): 'light' | 'dark' {
     subscribe,
     () => settings?.getState().themeMode ?? 'system',
   );
+  useEffect(() => {
+    // Themes the keyboard, system sheets and Android's navigation bar. The browser has no such setting.
+    if (Platform.OS !== 'web') {
+      Appearance.setColorScheme(
+        chosenMode === 'system' ? 'unspecified' : chosenMode,
+      );
+    }
+  }, [chosenMode]);
   return chosenMode === 'system' ? systemMode : chosenMode;
 }
 
@@ -46,11 +55,11 @@ export default function App({
   const [hasFailed, setHasFailed] = useState(false);
   const startRuntime = useCallback(() => {
     setHasFailed(false);
-    startAppRuntime(services).then(setRuntime, () => setHasFailed(true));
+    getAppRuntime(services).then(setRuntime, () => setHasFailed(true));
   }, [services]);
+  useEffect(() => retainAppRuntime(services), [services]);
   useEffect(startRuntime, [startRuntime]);
   const themeMode = useThemeMode(runtime?.getState().stores.settings);
-  useEffect(() => runtime?.stop, [runtime]);
 
   return (
     // The kit applies a changed theme one frame late, so the key avoids a flash of the system theme at launch.

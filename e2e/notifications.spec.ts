@@ -9,6 +9,7 @@ import {
   sendTestReply,
 } from '../server/src/modules/tickets/testing/ticketFactories';
 import {
+  checkScreen,
   expect,
   getButton,
   getText,
@@ -67,4 +68,33 @@ test('the first activation asks for permission, and each notification shows once
   expect(events.filter(({type}) => type === 'notificationShown')).toHaveLength(
     4,
   );
+});
+
+test('a background fetch shows a support reply only while that kind is switched on', async ({
+  server,
+  openApp,
+}) => {
+  const user = await createTestUser(server);
+  const agent = await createTestUser(server, {role: 'support'});
+  const page = await openApp({email: user.email});
+  await openTab(page, 'More');
+  await getButton(page, /^Settings/).click();
+  await getButton(page, 'Allow').click();
+  const supportSwitch = page.getByRole('switch', {name: 'Support replies'});
+  const ticket = await createTestTicket(user.api);
+
+  async function fetchReplyInBackground(reply) {
+    await page.evaluate(() => window.cartpennyDevice.setForeground(false));
+    await sendTestReply(agent, ticket.id, reply);
+    await page.evaluate(() => window.cartpennyDevice.runBackgroundFetch());
+    const {displayedNotifications} = await getDeviceState(page);
+    await page.evaluate(() => window.cartpennyDevice.setForeground(true));
+    return displayedNotifications;
+  }
+
+  await supportSwitch.uncheck();
+  await checkScreen(page, 'settings-notification-kinds');
+  expect(await fetchReplyInBackground('We are checking.')).toEqual([]);
+  await supportSwitch.check();
+  expect(await fetchReplyInBackground('It clears tomorrow.')).toHaveLength(1);
 });

@@ -6,6 +6,7 @@ import {createFeedPushService} from '../../src/device/feedPushService';
 import {createFakeActionServices} from '../fakes/device/actions';
 import {createFakeDocumentServices} from '../fakes/device/documents';
 import {createFakeHttpTransport} from '../fakes/device/httpTransport';
+import {setModalDetector} from '../fakes/device/modalRule';
 import {createFakeNotificationService} from '../fakes/device/notifications';
 import {createBlobFileStorage} from '../fakes/device/storage';
 import {createFakeSystemServices} from '../fakes/device/system';
@@ -39,6 +40,13 @@ export function createBrowserDevice(): {
   services: DeviceServices;
   controls: DeviceControls;
 } {
+  // On iOS an AppDialog is not a Modal.
+  setModalDetector(
+    () =>
+      document.querySelector(
+        '[aria-modal="true"]:not([data-testid="app-dialog"])',
+      ) !== null,
+  );
   const system = createFakeSystemServices(deviceStore);
   const actions = createFakeActionServices(deviceStore, initialUrl);
   const {incomingDocuments} = createFakeDocumentServices();
@@ -92,6 +100,7 @@ export function createBrowserDevice(): {
     },
     setConnected: system.network.setConnected,
     setForeground: system.lifecycle.setForeground,
+    runBackgroundFetch: system.backgroundFetch.runFetch,
     setPermission: system.permissions.setStatus,
     setPromptResult: system.permissions.setPromptResult,
     setRegion: system.locale.setRegion,

@@ -10,11 +10,17 @@ import type {
   PhotoCameraViewProps,
 } from '../../src/device';
 import {createTemporaryImage} from '../fakes/device/storage';
+import {
+  createCameraBinding,
+  useCameraBinding,
+} from '../fakes/device/useCameraBinding';
 import {CameraPreview, type CameraPreviewHandle} from './CameraPreview';
 import {detectCodes} from './codeDetection';
 
 const SCAN_INTERVAL_MS = 150;
 const JPEG_QUALITY = 0.92;
+
+const binding = createCameraBinding();
 
 export function CodeScannerView({
   isActive,
@@ -22,12 +28,13 @@ export function CodeScannerView({
   onCodesDecoded,
   onError,
 }: CodeScannerViewProps): ReactElement {
+  const isRunning = useCameraBinding(binding) && isActive;
   const previewRef = useRef<CameraPreviewHandle>(null);
   const handleCodes = useEffectEvent(onCodesDecoded);
   const handleError = useEffectEvent(onError);
 
   useEffect(() => {
-    let isScanning = isActive;
+    let isScanning = isRunning;
 
     async function scanFrames(): Promise<void> {
       while (isScanning) {
@@ -49,9 +56,9 @@ export function CodeScannerView({
     return () => {
       isScanning = false;
     };
-  }, [isActive]);
+  }, [isRunning]);
 
-  return <CameraPreview ref={previewRef} isActive={isActive} style={style} />;
+  return <CameraPreview ref={previewRef} isActive={isRunning} style={style} />;
 }
 
 export function PhotoCameraView({
@@ -59,6 +66,7 @@ export function PhotoCameraView({
   isActive,
   style,
 }: PhotoCameraViewProps): ReactElement {
+  const isRunning = useCameraBinding(binding) && isActive;
   const previewRef = useRef<CameraPreviewHandle>(null);
 
   useImperativeHandle(
@@ -80,5 +88,5 @@ export function PhotoCameraView({
     [],
   );
 
-  return <CameraPreview ref={previewRef} isActive={isActive} style={style} />;
+  return <CameraPreview ref={previewRef} isActive={isRunning} style={style} />;
 }

@@ -16,6 +16,8 @@ export interface DeviceControls {
 
   setConnected(isConnected: boolean): void;
   setForeground(isForeground: boolean): void;
+  /** Runs the app's background fetch, which does nothing in the foreground. */
+  runBackgroundFetch(): Promise<void>;
   setPermission(name: PermissionName, status: PermissionStatus): void;
   /** Sets the user's answer to the system prompt. The default is `granted`. */
   setPromptResult(name: PermissionName, status: PermissionStatus): void;

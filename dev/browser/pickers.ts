@@ -5,9 +5,11 @@ import type {
 } from '../../src/device';
 import {DOCUMENT_EXTENSIONS} from '../../src/device/documentTypes';
 import {createTemporaryDocument} from '../fakes/device/documents';
+import {assertNoModal} from '../fakes/device/modalRule';
 import {createTemporaryImage} from '../fakes/device/storage';
 
 function pickFiles(accept: string, maxFileCount: number): Promise<File[]> {
+  assertNoModal('pickFiles');
   return new Promise(resolve => {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',

@@ -2,6 +2,7 @@ import iconFontUrl from '@react-native-vector-icons/material-icons/fonts/Materia
 import {AppRegistry} from 'react-native';
 import App from '../../App';
 import {name as appName} from '../../app.json';
+import {registerBackgroundSync} from '../../src/stores/backgroundSync';
 import {createBrowserDevice} from './browserDevice';
 
 export async function startApp(rootTag: HTMLElement): Promise<void> {
@@ -13,6 +14,7 @@ export async function startApp(rootTag: HTMLElement): Promise<void> {
   document.fonts.add(iconFont);
   await Promise.all([iconFont.load(), controls.syncClock()]);
 
+  registerBackgroundSync(services);
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {rootTag, initialProps: {services}});
 }

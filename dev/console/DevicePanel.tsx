@@ -1,11 +1,22 @@
-import {SUPPORTED_REGIONS, type Coordinates} from '@cartpenny/domain';
+import {
+  SECOND_MS,
+  SUPPORTED_REGIONS,
+  type Coordinates,
+} from '@cartpenny/domain';
 import {Button, Stack, TextField} from '@mui/material';
-import {useSyncExternalStore, type ReactElement} from 'react';
+import {
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
 import type {PermissionName, PermissionStatus} from '../../src/device';
 import type {DeviceControls} from '../browser/deviceControls';
 import {DEFAULT_DEVICE_STATE} from '../fakes/device/deviceState';
 import {FieldGrid, SelectField, SwitchField} from './controls';
 import {Hint, Panel} from './Panel';
+
+const FETCH_INTERVAL_MS = 3 * SECOND_MS;
 
 const PERMISSION_LABELS: [PermissionName, string][] = [
   ['camera', 'Camera access'],
@@ -43,6 +54,15 @@ export function DevicePanel({
     name => LOCATIONS[name]?.lat === state.location?.lat,
   );
 
+  const [isFetchEnabled, setIsFetchEnabled] = useState(false);
+  useEffect(() => {
+    if (!isFetchEnabled) {
+      return undefined;
+    }
+    const timer = setInterval(device.runBackgroundFetch, FETCH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [device, isFetchEnabled]);
+
   /** A phone changes these in its settings app, so the app sees them when it returns to the foreground. */
   function changeSystemSetting(applyChange: () => void): void {
     device.setForeground(false);
@@ -71,6 +91,11 @@ export function DevicePanel({
           label="In background"
           value={!state.isForeground}
           onChange={isBackground => device.setForeground(!isBackground)}
+        />
+        <SwitchField
+          label="Background fetch"
+          value={isFetchEnabled}
+          onChange={setIsFetchEnabled}
         />
       </FieldGrid>
       <FieldGrid>

@@ -1,5 +1,7 @@
 import {setMaxListeners} from 'node:events';
-import {startAppRuntime, type AccountScope} from '../../src/stores/appRuntime';
+import type {AccountScope, AppRuntime} from '../../src/stores/appRuntime';
+import {getAppRuntime} from '../../src/stores/appRuntimeRegistry';
+import {registerBackgroundSync} from '../../src/stores/backgroundSync';
 import {createFakeDevice} from '../fakes/device';
 import type {DevServer} from '../server/startDevServer';
 
@@ -17,6 +19,11 @@ export interface TestApp extends AccountScope {
   stop(): void;
 }
 
+function launchRuntime(device: FakeDevice): Promise<AppRuntime> {
+  registerBackgroundSync(device);
+  return getAppRuntime(device);
+}
+
 /** Launches the real stores and services on a fake device, connected to `server`. */
 export async function startTestApp(
   server: Pick<DevServer, 'url' | 'clock' | 'mailbox'>,
@@ -30,7 +37,7 @@ export async function startTestApp(
     clock: server.clock,
     ...deviceOptions,
   });
-  let runtime = await startAppRuntime(device);
+  let runtime = await launchRuntime(device);
   const app: TestApp = {
     device,
     get services() {
@@ -47,7 +54,7 @@ export async function startTestApp(
     async restart() {
       app.device = app.device.restart();
       runtime.stop();
-      runtime = await startAppRuntime(app.device);
+      runtime = await launchRuntime(app.device);
     },
     stop() {
       runtime.stop();

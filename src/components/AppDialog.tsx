@@ -1,17 +1,20 @@
 import {Dialog, makeStyles} from '@rneui/themed';
-import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {Modal, Platform, ScrollView, StyleSheet, View} from 'react-native';
+import type {PropsWithChildren, ReactElement} from 'react';
+import {Modal, Platform, ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {FullWindowOverlay} from 'react-native-screens';
 import type {LabeledAction} from '../context/DialogContext';
 import {useDiscardConfirmation} from '../hooks/useDiscardConfirmation';
 import {useKeyboardDismissal} from '../hooks/useKeyboardDismissal';
 import AppButton from './AppButton';
 import AppText from './AppText';
+import WindowOverlay from './modals/WindowOverlay';
 import Row from './Row';
 
 /** Hides a backdrop from screen readers, which use the dialog's own close button. */
 export const BACKDROP_PROPS = {accessible: false, tabIndex: -1} as const;
+
+/** React Native reads keyboard insets from the activity's window, which before Android 11 may get none under a dialog. */
+const IS_TOP_ALIGNED = Platform.OS === 'android' && Platform.Version < 30;
 
 interface AppDialogProps {
   title: string;
@@ -23,26 +26,6 @@ interface AppDialogProps {
   /** True makes the backdrop and Android's back button ask before they cancel. */
   isDirty?: boolean;
   onCancel(): void;
-}
-
-/** iOS cannot present a Modal over a sibling Modal, or a picker while one is closing. */
-function WindowOverlay({
-  children,
-  onRequestClose,
-}: {
-  children: ReactNode;
-  onRequestClose(): void;
-}): ReactElement {
-  return (
-    <FullWindowOverlay>
-      <View
-        aria-modal
-        style={StyleSheet.absoluteFill}
-        onAccessibilityEscape={onRequestClose}>
-        {children}
-      </View>
-    </FullWindowOverlay>
-  );
 }
 
 /** A dialog that shows while it is mounted. */
@@ -62,6 +45,7 @@ export default function AppDialog({
     <Dialog
       isVisible
       aria-label={title}
+      testID="app-dialog"
       ModalComponent={
         Platform.OS === 'ios'
           ? (WindowOverlay as unknown as typeof Modal)
@@ -69,7 +53,12 @@ export default function AppDialog({
       }
       pressableProps={BACKDROP_PROPS}
       backdropStyle={styles.backdrop}
-      overlayStyle={[styles.dialog, {marginTop: top, marginBottom: bottom}]}
+      overlayStyle={[
+        styles.dialog,
+        IS_TOP_ALIGNED
+          ? [styles.topAligned, {marginTop: top + 16}]
+          : {marginTop: top, marginBottom: bottom},
+      ]}
       onBackdropPress={() => confirmDiscard(onCancel)}>
       <AppText variant="heading" role="heading">
         {title}
@@ -111,6 +100,7 @@ const useStyles = makeStyles(({colors}) => ({
     borderRadius: 10,
     backgroundColor: colors.dialog,
   },
+  topAligned: {marginBottom: 'auto'},
   scroller: {flexGrow: 0},
   content: {gap: 12},
   button: {flexGrow: 1, minWidth: '46%'},

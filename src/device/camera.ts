@@ -13,6 +13,7 @@ export interface TemporaryImage {
   byteSize: number;
 }
 
+/** Mount one camera view at a time, as `useCameraOwnership` decides. */
 export interface CameraViewProps {
   /** False releases the camera. The caller must already hold the camera permission. */
   isActive: boolean;
@@ -31,7 +32,8 @@ export interface PhotoCameraHandle {
 }
 
 export interface PhotoCameraViewProps extends CameraViewProps {
-  ref: Ref<PhotoCameraHandle>;
+  /** Null until the camera has started. */
+  ref: Ref<PhotoCameraHandle | null>;
 }
 
 export interface ImagePicker {

@@ -19,6 +19,7 @@ import type {LocalNotificationService, PushService} from './notifications';
 import type {FileStorage, KeyValueStorage, SqlDriver} from './storage';
 import type {
   AppInfo,
+  BackgroundFetchService,
   BrightnessService,
   HapticService,
   HttpTransport,
@@ -44,6 +45,7 @@ export interface DeviceServices {
   http: HttpTransport;
   network: NetworkMonitor;
   lifecycle: LifecycleMonitor;
+  backgroundFetch: BackgroundFetchService;
   locale: LocaleProvider;
   brightness: BrightnessService;
   permissions: PermissionService;

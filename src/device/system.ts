@@ -59,3 +59,11 @@ export interface BrightnessService {
   /** Holds the screen at full brightness until every caller has called its returned function. */
   maximizeBrightness(): Unsubscribe;
 }
+
+export interface BackgroundFetchService {
+  /**
+   * Call once, when the bundle loads. The system runs `handleFetch` at most every 15 minutes, starts
+   * the process for it if necessary, and can suspend the process when it settles or after about 30 seconds.
+   */
+  registerHandler(handleFetch: () => Promise<void>): void;
+}

@@ -2,6 +2,8 @@ import type {QueryClient} from '@tanstack/react-query';
 import {Mutex} from 'async-mutex';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {DeviceServices} from '../device';
+import {isInForeground} from '../device/isInForeground';
+import {guardSystemSheets} from '../device/systemSheets';
 import {createAccountServices} from '../services/accountServices';
 import {createAppServices, type AppServices} from '../services/appServices';
 import {createQueryClient} from '../services/createQueryClient';
@@ -22,6 +24,8 @@ export interface AccountScope {
 /** Holds the current account's services and stores. A change of account replaces them all, so none can leak state. */
 export interface AppRuntime extends StoreApi<AccountScope> {
   queryClient: QueryClient;
+  /** Resumes a session whose token could not be read, as on a locked phone, if the keychain now returns it. */
+  recoverToken(): Promise<void>;
   stop(): void;
 }
 
@@ -41,8 +45,9 @@ async function hasGuestData({
 
 /** Resolves once local data is loaded, without waiting for the network. */
 export async function startAppRuntime(
-  device: DeviceServices,
+  deviceServices: DeviceServices,
 ): Promise<AppRuntime> {
+  const device = guardSystemSheets(deviceServices);
   const [database, settings] = await Promise.all([
     openDatabase(device.sql),
     loadSettingsStore(device.settingsStorage),
@@ -51,29 +56,42 @@ export async function startAppRuntime(
   const queryClient = createQueryClient(device);
   let scopeController = new AbortController();
   let isStopped = false;
+  let isTokenMissing = false;
+  const recoveryMutex = new Mutex();
   const scopeMutex = new Mutex();
 
   const switcher = new SessionSwitcher(sessionRepository, database, settings, {
     hasGuestData: (): Promise<boolean> => hasGuestData(scopeStore.getState()),
-    replaceScope(changeStorage): Promise<void> {
-      scopeController.abort();
-      return scopeMutex.runExclusive(async () => {
-        // A replacement that was ahead in the queue has started another scope.
-        scopeController.abort();
-        try {
-          await changeStorage();
-        } finally {
-          if (!isStopped) {
-            scopeStore.setState(await createScope());
-          }
-        }
-      });
-    },
+    replaceScope,
   });
+
+  function replaceScope(changeStorage?: () => Promise<void>): Promise<void> {
+    scopeController.abort();
+    return scopeMutex.runExclusive(async () => {
+      // A replacement that was ahead in the queue has started another scope.
+      scopeController.abort();
+      try {
+        await changeStorage?.();
+      } finally {
+        if (!isStopped) {
+          scopeStore.setState(await createScope());
+        }
+      }
+    });
+  }
+
+  function recoverToken(): Promise<void> {
+    return recoveryMutex.runExclusive(async () => {
+      if (isTokenMissing && (await sessionRepository.loadSession())?.token) {
+        await replaceScope();
+      }
+    });
+  }
 
   async function createScope(): Promise<AccountScope> {
     scopeController = new AbortController();
     const session = await sessionRepository.loadSession();
+    isTokenMissing = session?.token === null;
     const services = createAppServices(
       createAccountServices(device, database, session, scopeController.signal),
       {
@@ -88,6 +106,10 @@ export async function startAppRuntime(
       session: createSessionStore(services, settings, session, switcher),
     });
     await services.sync.start();
+    // A background launch downloads nothing. The sync store runs the tasks on entering the foreground.
+    if (isInForeground(device.lifecycle)) {
+      void services.sync.runAllTasks();
+    }
     return {services, stores};
   }
 
@@ -95,10 +117,18 @@ export async function startAppRuntime(
   const scopeStore = createStore<AccountScope>(() => initialScope);
   // A mounted query keeps its first client, and screens stay mounted at sign-in, so the cache is cleared instead of replaced.
   scopeStore.subscribe(() => queryClient.clear());
+  const unsubscribeLifecycle = device.lifecycle.subscribe(isForeground => {
+    if (isForeground) {
+      // After a failure the session shows as expired, and signing in restores it.
+      recoverToken().catch(() => {});
+    }
+  });
   return {
     ...scopeStore,
     queryClient,
+    recoverToken,
     stop() {
+      unsubscribeLifecycle();
       isStopped = true;
       scopeController.abort();
       queryClient.clear();

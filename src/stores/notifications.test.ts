@@ -11,7 +11,10 @@ import {
   sendTestReply,
 } from '../../server/src/modules/tickets/testing/ticketFactories';
 import {waitForMacrotask} from '../utils/waitForMacrotask';
-import {setNotificationsEnabled} from './notifications';
+import {
+  setNotificationKindEnabled,
+  setNotificationsEnabled,
+} from './notifications';
 
 let server, agent, user, app;
 
@@ -157,4 +160,19 @@ test('an expiry reminder shows once', async () => {
     app.device.notifications.showDueNotifications();
   }
   expect(listShownUrls()).toEqual([`cartpenny://offers/${offer.id}`]);
+});
+
+test('switching offer reminders off cancels them across a restart, and leaves other kinds on', async () => {
+  await activateNewOffer();
+  expect(app.device.notifications.scheduledMessages).toHaveLength(1);
+  await setNotificationKindEnabled(
+    {services: app.services, settings: app.stores.settings},
+    'offers',
+    false,
+  );
+  await app.restart();
+  await app.services.sync.runAllTasks();
+  expect(app.device.notifications.scheduledMessages).toEqual([]);
+  const expectedUrl = await deliverNewReply();
+  expect(listShownUrls()).toEqual([expectedUrl]);
 });

@@ -1,13 +1,17 @@
 import {
+  getNotificationKind,
+  type NotificationKind,
   isCashBackRegion,
   planExpiryReminders,
   type Offer,
 } from '@cartpenny/domain';
 import {Mutex} from 'async-mutex';
 import type {NotificationMessage} from '../device';
+import {isInForeground} from '../device/isInForeground';
 import {createNotificationFeed} from '../services/notifications/createNotificationFeed';
 import {ReminderScheduler} from '../services/notifications/ReminderScheduler';
 import type {OfferStore} from './offerStore';
+import type {SettingsStore} from './settingsStore';
 import type {StoreDependencies} from './storeDependencies';
 
 const REMINDER_TASK_NAME = 'expiry-reminders';
@@ -27,7 +31,32 @@ export async function setNotificationsEnabled(
   await services.sync.runTask(REMINDER_TASK_NAME);
 }
 
-/** Shows the system prompt once per device. Call it when the account, on any device, has done something that leads to a notification. Never rejects. */
+export async function setNotificationKindEnabled(
+  {services, settings}: NotificationDependencies,
+  kind: NotificationKind,
+  isEnabled: boolean,
+): Promise<void> {
+  const {mutedNotificationKinds, updateSettings} = settings.getState();
+  const otherKinds = mutedNotificationKinds.filter(
+    mutedKind => mutedKind !== kind,
+  );
+  await updateSettings({
+    mutedNotificationKinds: isEnabled ? otherKinds : [...otherKinds, kind],
+  });
+  await services.sync.runTask(REMINDER_TASK_NAME);
+}
+
+function isKindEnabled(
+  settings: SettingsStore,
+  kind: NotificationKind | undefined,
+): boolean {
+  const {areNotificationsEnabled, mutedNotificationKinds} = settings.getState();
+  return (
+    areNotificationsEnabled && !(kind && mutedNotificationKinds.includes(kind))
+  );
+}
+
+/** Shows the system prompt once per device, and only in the foreground. Call it when the account, on any device, has done something that leads to a notification. Never rejects. */
 export async function requestNotificationPermission({
   services: {device},
   settings,
@@ -36,6 +65,7 @@ export async function requestNotificationPermission({
     .runExclusive(async () => {
       if (
         settings.getState().areNotificationsEnabled &&
+        isInForeground(device.lifecycle) &&
         !(await device.settingsStorage.getItem(PROMPT_KEY))
       ) {
         await device.settingsStorage.setItem(PROMPT_KEY, 'true');
@@ -46,15 +76,29 @@ export async function requestNotificationPermission({
     .catch(() => {});
 }
 
-/** Shows `message` if the setting allows it. Never rejects, since each message's screen has the same news. */
+/** Shows `message` if the settings allow its kind. Never rejects, since each message's screen has the same news. */
 export async function showNotification(
   {services, settings}: NotificationDependencies,
   message: NotificationMessage,
 ): Promise<void> {
-  if (settings.getState().areNotificationsEnabled && !services.signal.aborted) {
+  if (
+    isKindEnabled(settings, getNotificationKind(message.url)) &&
+    !services.signal.aborted
+  ) {
     await services.device.notifications
       .showNotification(message)
       .catch(() => {});
+  }
+}
+
+/** Reads the feed once, without waiting for new messages. */
+export async function showUnreadNotifications(
+  dependencies: NotificationDependencies,
+): Promise<void> {
+  const {services} = dependencies;
+  const feed = createNotificationFeed(services, 0);
+  for (const message of await feed.readMessages(services.signal)) {
+    await showNotification(dependencies, message);
   }
 }
 
@@ -103,7 +147,7 @@ export function startNotifications(
     run() {
       hasLoaded = true;
       const {activationsByOfferId, offersById} = offers.getState();
-      const activations = settings.getState().areNotificationsEnabled
+      const activations = isKindEnabled(settings, 'offers')
         ? Object.values(activationsByOfferId).filter(({offerId}) =>
             isOfferInRegion(offersById[offerId], session.getState().region),
           )

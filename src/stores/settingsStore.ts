@@ -1,4 +1,4 @@
-import {regionSchema} from '@cartpenny/domain';
+import {notificationKindSchema, regionSchema} from '@cartpenny/domain';
 import {union} from 'es-toolkit/array/union';
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
@@ -10,6 +10,7 @@ const SETTINGS_KEY = 'settings';
 const settingsSchema = z.object({
   themeMode: z.enum(['system', 'light', 'dark']).catch('system'),
   areNotificationsEnabled: z.boolean().catch(true),
+  mutedNotificationKinds: z.array(notificationKindSchema).catch([]),
   areLinkWarningsEnabled: z.boolean().catch(true),
   /** The region that a guest chose; null follows the device locale. */
   guestRegion: regionSchema.nullable().catch(null),

@@ -6,6 +6,7 @@ import {
   recordEvent,
   type DeviceStore,
 } from './deviceState';
+import {assertNoModal} from './modalRule';
 
 export interface FakeActionServices extends Pick<
   DeviceServices,
@@ -25,6 +26,7 @@ export function createFakeActionServices(
   return {
     contacts: {
       async addContact(contact) {
+        assertNoModal('addContact');
         assertPermission(store, 'contacts');
         recordEvent(store, {type: 'contactAdded', contact});
         return true;
@@ -41,9 +43,16 @@ export function createFakeActionServices(
       readText: async () => getEvents(store, 'textCopied').at(-1)?.text ?? '',
     },
     share: {
-      shareText: async text => recordEvent(store, {type: 'textShared', text}),
-      shareFile: async file => recordEvent(store, {type: 'fileShared', file}),
+      async shareText(text) {
+        assertNoModal('shareText');
+        recordEvent(store, {type: 'textShared', text});
+      },
+      async shareFile(file) {
+        assertNoModal('shareFile');
+        recordEvent(store, {type: 'fileShared', file});
+      },
       async shareLocalFile(uri, description) {
+        assertNoModal('shareLocalFile');
         const content = await (await fetch(uri)).text();
         recordEvent(store, {
           type: 'fileShared',

@@ -83,7 +83,5 @@ export function convertAndroidParameters(
   if (/^\s*(INSERT|UPDATE|DELETE)\s/i.test(sql)) {
     return [...parameters];
   }
-  return parameters.map(value =>
-    Number.isSafeInteger(value) ? `${value}.0` : String(value ?? ''),
-  );
+  return parameters.map(value => String(value ?? ''));
 }

@@ -6,6 +6,7 @@ import type {
 import {resolveMimeType} from '../../../src/device/documentTypes';
 import {createIncomingDocumentService} from '../../../src/device/incomingDocuments';
 import {Emitter} from '../../../src/utils/emitter';
+import {assertNoModal} from './modalRule';
 
 export interface FakeDocumentServices {
   documentPicker: DocumentPicker & {
@@ -42,6 +43,7 @@ export function createFakeDocumentServices(): FakeDocumentServices {
   return {
     documentPicker: {
       async pickDocuments(maxDocumentCount) {
+        assertNoModal('pickDocuments');
         return selectedDocuments.splice(0).slice(0, maxDocumentCount);
       },
       selectDocuments(documents) {

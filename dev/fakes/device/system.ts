@@ -12,6 +12,10 @@ import type {
 } from '../../../src/device';
 import {createSharedLock} from '../../../src/device/sharedLock';
 import {
+  createFakeBackgroundFetchService,
+  type FakeBackgroundFetchService,
+} from './backgroundFetch';
+import {
   assertPermission,
   getEvents,
   observeState,
@@ -37,6 +41,7 @@ export interface FakeSystemServices {
     setPosition(position: Coordinates | null): void;
   };
   haptics: HapticService;
+  backgroundFetch: FakeBackgroundFetchService;
   brightness: BrightnessService & {readonly isMaximized: boolean};
 }
 
@@ -103,6 +108,7 @@ export function createFakeSystemServices(
       setPosition: location => store.setState({location}),
     },
     haptics: {triggerFeedback() {}},
+    backgroundFetch: createFakeBackgroundFetchService(),
     brightness: {
       maximizeBrightness: createSharedLock(isBrightnessMaximized =>
         store.setState({isBrightnessMaximized}),

@@ -1,2 +1,3 @@
 export * from './expiryReminders';
 export * from './feed';
+export * from './notificationKinds';

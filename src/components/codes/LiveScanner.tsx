@@ -11,6 +11,7 @@ import {useAppStore, useDevice} from '../../context/RuntimeContext';
 import type {DecodedCode} from '../../device';
 import {useAction} from '../../hooks/useAction';
 import CameraPermissionGate from '../CameraPermissionGate';
+import {useCameraOwnership} from '../photos/useCameraOwnership';
 import StateView from '../StateView';
 import TorchSwitch from './TorchSwitch';
 import Viewfinder from './Viewfinder';
@@ -42,6 +43,7 @@ function ScannerCamera({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   const isActive = isFocused && isForeground && !isPaused;
+  const hasCamera = useCameraOwnership(isActive);
 
   useLayoutEffect(() => {
     if (isActive) {
@@ -75,13 +77,15 @@ function ScannerCamera({
   }
   return (
     <View style={styles.camera}>
-      <CodeScannerView
-        isActive={isActive}
-        isTorchOn={isActive && isTorchOn}
-        style={StyleSheet.absoluteFill}
-        onCodesDecoded={handleFrame}
-        onError={() => setHasFailed(true)}
-      />
+      {hasCamera && (
+        <CodeScannerView
+          isActive={isActive}
+          isTorchOn={isActive && isTorchOn}
+          style={StyleSheet.absoluteFill}
+          onCodesDecoded={handleFrame}
+          onError={() => setHasFailed(true)}
+        />
+      )}
       <Viewfinder hint={hint} isCompact={isCompact}>
         <TorchSwitch
           isCompact={isCompact}

@@ -61,7 +61,7 @@ export default function ImageSourceChooser({
     return images.length > 0 && onPick(images);
   });
   const handleLibrary = useAction(async () => {
-    // On iOS the dialog would cover the picker, and a closing Modal would cancel it.
+    // The picker closes the camera's Modal itself.
     if (!isCameraOpen) {
       onClose();
     }

@@ -11,6 +11,7 @@ import Row from '../Row';
 import StateView from '../StateView';
 import Touchable from '../Touchable';
 import MediaButton from './MediaButton';
+import {useCameraOwnership} from './useCameraOwnership';
 
 interface PhotoCameraProps {
   /** Completes "Cartpenny uses the camera to …". */
@@ -30,6 +31,8 @@ export default function PhotoCamera({
   const {PhotoCameraView, haptics} = useDevice();
   const isFocused = useIsFocused();
   const isForeground = useAppStore('sync', state => state.isForeground);
+  const isActive = isFocused && isForeground;
+  const hasCamera = useCameraOwnership(isActive);
   const [camera, setCamera] = useState<PhotoCameraHandle | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
@@ -55,13 +58,15 @@ export default function PhotoCamera({
             />
           ) : (
             <View style={styles.preview}>
-              <PhotoCameraView
-                ref={setCamera}
-                isActive={isFocused && isForeground}
-                isTorchOn={isTorchOn}
-                style={StyleSheet.absoluteFill}
-                onError={() => setHasFailed(true)}
-              />
+              {hasCamera && (
+                <PhotoCameraView
+                  ref={setCamera}
+                  isActive={isActive}
+                  isTorchOn={isTorchOn}
+                  style={StyleSheet.absoluteFill}
+                  onError={() => setHasFailed(true)}
+                />
+              )}
               {children}
             </View>
           )}

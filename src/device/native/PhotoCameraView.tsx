@@ -1,5 +1,5 @@
 import {stat} from '@dr.pogodin/react-native-fs';
-import {useImperativeHandle, type ReactElement} from 'react';
+import {useImperativeHandle, useState, type ReactElement} from 'react';
 import {CommonResolutions, usePhotoOutput} from 'react-native-vision-camera';
 import type {PhotoCameraViewProps} from '../camera';
 import {CameraPreview} from './CameraPreview';
@@ -16,20 +16,30 @@ export function PhotoCameraView({
     targetResolution: CommonResolutions.QHD_4_3,
   });
 
-  useImperativeHandle(
+  const [isStarted, setIsStarted] = useState(false);
+  useImperativeHandle<PhotoCameraHandle | null, PhotoCameraHandle | null>(
     ref,
-    () => ({
-      async takePhoto() {
-        const {filePath} = await output.capturePhotoToFile(
-          {flashMode: 'off'},
-          {},
-        );
-        const {size} = await stat(filePath);
-        return {uri: formatFileUri(filePath), byteSize: size};
-      },
-    }),
-    [output],
+    () =>
+      isStarted
+        ? {
+            async takePhoto() {
+              const {filePath} = await output.capturePhotoToFile(
+                {flashMode: 'off'},
+                {},
+              );
+              const {size} = await stat(filePath);
+              return {uri: formatFileUri(filePath), byteSize: size};
+            },
+          }
+        : null,
+    [isStarted, output],
   );
 
-  return <CameraPreview {...previewProps} output={output} />;
+  return (
+    <CameraPreview
+      {...previewProps}
+      output={output}
+      onStartedChange={setIsStarted}
+    />
+  );
 }

@@ -1,5 +1,5 @@
 import type {CodeFormat} from '@cartpenny/domain';
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {loadImage} from 'react-native-nitro-image';
 import {
   createBarcodeScanner,
@@ -32,28 +32,49 @@ const CODE_FORMATS: Record<Exclude<BarcodeFormat, 'unknown'>, CodeFormat> = {
 // A new array on each render would reconfigure the camera session.
 const barcodeFormats: TargetBarcodeFormat[] = ['all-formats'];
 
-function convertBarcodes(barcodes: Barcode[]): DecodedCode[] {
-  return barcodes.flatMap(({rawValue, format}) =>
-    rawValue && format !== 'unknown'
-      ? [{rawValue, format: CODE_FORMATS[format]}]
-      : [],
+/** One frame can fail while the camera works. This many in a row mean that the decoder is broken. */
+const MAX_FAILED_FRAME_COUNT = 30;
+
+/** ML Kit gives no `rawValue` for bytes that are not UTF-8. The 2D symbologies default to ISO 8859-1. */
+function readValue(barcode: Barcode): string {
+  return (
+    barcode.rawValue ||
+    String.fromCharCode(
+      ...new Uint8Array(barcode.rawBytes ?? new ArrayBuffer(0)),
+    )
   );
+}
+
+function convertBarcodes(barcodes: Barcode[]): DecodedCode[] {
+  return barcodes.flatMap(barcode => {
+    const {format} = barcode;
+    const rawValue = readValue(barcode);
+    return rawValue && format !== 'unknown'
+      ? [{rawValue, format: CODE_FORMATS[format]}]
+      : [];
+  });
 }
 
 export function CodeScannerView({
   onCodesDecoded,
   ...previewProps
 }: CodeScannerViewProps): ReactElement {
+  const failedFrameCountRef = useRef(0);
   const output = useBarcodeScannerOutput({
     barcodeFormats,
     onBarcodeScanned(barcodes) {
+      failedFrameCountRef.current = 0;
       const codes = convertBarcodes(barcodes);
       // A frame can finish decoding after the view is deactivated.
       if (previewProps.isActive && codes.length > 0) {
         onCodesDecoded(codes);
       }
     },
-    onError: previewProps.onError,
+    onError(error) {
+      if (++failedFrameCountRef.current >= MAX_FAILED_FRAME_COUNT) {
+        previewProps.onError(error);
+      }
+    },
   });
   return <CameraPreview {...previewProps} output={output} />;
 }

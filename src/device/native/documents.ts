@@ -17,13 +17,12 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import {sortBy} from 'es-toolkit/array/sortBy';
-import {Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import uuid from 'react-native-uuid';
 import type {DocumentPicker, TemporaryDocument} from '../documents';
 import {resolveMimeType, UNKNOWN_MIME_TYPE} from '../documentTypes';
 import {createIncomingDocumentService} from '../incomingDocuments';
 import {formatFileUri, parseFileUri, removeIfExists} from './files';
-import {links} from './links';
 import {memoizeAsync} from './memoizeAsync';
 
 /** iOS copies an opened document here. On Android, ReceiveDocumentsActivity does. */
@@ -121,7 +120,10 @@ async function takeDocuments(directory: string): Promise<TemporaryDocument[]> {
 
 /** A link only signals an arrival. Its path is never read, so no link can make the app import one of its own files. */
 export const incomingDocuments = createIncomingDocumentService({
-  subscribe: links.subscribe,
+  subscribe(listener) {
+    const subscription = Linking.addEventListener('url', () => listener());
+    return () => subscription.remove();
+  },
   takeDocuments: async () =>
     (await exists(INBOX_DIRECTORY)) ? takeDocuments(INBOX_DIRECTORY) : [],
 });

@@ -3,6 +3,7 @@ import {getAdapter} from 'axios';
 import type {DeviceServices} from '..';
 import {createFeedPushService} from '../feedPushService';
 import {appInfo} from './appInfo';
+import {backgroundFetch} from './backgroundFetch';
 import {brightness} from './brightness';
 import {calendar} from './calendar';
 import {clipboard} from './clipboard';
@@ -33,6 +34,7 @@ export const nativeServices: DeviceServices = {
   http: {apiUrl: NativeBuildSettings.getApiUrl(), adapter: getAdapter('xhr')},
   network,
   lifecycle,
+  backgroundFetch,
   locale,
   brightness,
   permissions,

@@ -4,6 +4,7 @@ import {
   exists,
   MainBundlePath,
   mkdir,
+  readDirAssets,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
@@ -19,8 +20,14 @@ async function extractAndroidTiles(): Promise<string> {
   const markerPath = `${directory}/build-${appInfo.buildNumber}`;
   if (!(await exists(markerPath))) {
     await removeIfExists(directory);
-    await mkdir(directory);
-    await copyFileAssets(DIRECTORY_NAME, directory);
+    // Each call blocks the thread that all native modules share, including SQLite, so it copies one column.
+    for (const zoomLevel of await readDirAssets(DIRECTORY_NAME)) {
+      for (const column of await readDirAssets(zoomLevel.path)) {
+        const columnDirectory = `${DocumentDirectoryPath}/${column.path}`;
+        await mkdir(columnDirectory);
+        await copyFileAssets(column.path, columnDirectory);
+      }
+    }
     await writeFile(markerPath, '');
   }
   return directory;

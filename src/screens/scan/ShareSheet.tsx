@@ -22,7 +22,6 @@ export default function ShareSheet({
   const {share} = useDevice();
   const imageRef = useRef<CodeImageHandle>(null);
 
-  // The sheet closes last, because iOS cannot present the system's while a modal is closing.
   const [shareText] = useExclusiveAction(() =>
     share.shareText(rawValue).finally(onClose),
   );
