@@ -93,7 +93,9 @@ test('a closed app sends its queued edits and receipt, and downloads no catalog'
   const {receipts} = await user.api.receipts.listReceipts({query: {}});
   expect(receipts).toMatchObject([{id: receiptId}]);
   expect(
-    requestedPaths.filter(path => /^\/(offers|circulars|retailers)/.test(path)),
+    requestedPaths.filter(path =>
+      /^\/(offers(?!\/activations)|circulars|retailers)/.test(path),
+    ),
   ).toEqual([]);
 });
 
