@@ -32,7 +32,10 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/src/**/*.test.tsx'],
       testPathIgnorePatterns: ignoredPaths,
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/dev/fakes/device/setupJestModal.js',
+      ],
       transform: {
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
       },

@@ -80,6 +80,7 @@ export function createReceiptStore({
 
   sync.registerTask({
     name: RECEIPT_QUEUE_TASK_NAME,
+    isUpload: true,
     load: () => repository.loadReceipts(),
     run: () => queue.drainQueue(),
     countUnsentChanges: async () => repository.listReceipts().length,

@@ -39,6 +39,7 @@ export class OutboxQueue<
   ) {
     services.sync.registerTask({
       name: options.name,
+      isUpload: true,
       run: () => this.drainQueue(),
     });
     services.outbox.addRetryHandler(async transaction => {

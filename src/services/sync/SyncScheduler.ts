@@ -10,6 +10,8 @@ interface SyncTask {
   isPublic?: boolean;
   /** True if the task loads and runs again when the region changes. */
   isRegional?: boolean;
+  /** True if `run` sends the user's queued changes. A background fetch runs only these tasks. */
+  isUpload?: boolean;
   /** Reads local data before the first screen shows. It must not use the network. */
   load?(): Promise<void>;
   /** Exchanges data with the server. A rejection is retried unless it is a permanent refusal. */
@@ -59,11 +61,10 @@ export class SyncScheduler {
     this.statesByName.set(task.name, {task, errorCode: null, failureCount: 0});
   }
 
-  /** Resolves when every task has loaded its local data. The first runs continue in the background. */
+  /** Resolves when every task has loaded its local data. No task runs before then. */
   async start(): Promise<void> {
     await Promise.all(this.listTasks().map(task => task.load?.()));
     this.isStarted = true;
-    void this.runAllTasks();
   }
 
   /** Resolves, and never rejects, when a run that began after this call has finished. */
@@ -93,6 +94,11 @@ export class SyncScheduler {
 
   async runAllTasks(): Promise<void> {
     await Promise.all(this.listTasks().map(({name}) => this.runTask(name)));
+  }
+
+  async runUploadTasks(): Promise<void> {
+    const uploadTasks = this.listTasks().filter(task => task.isUpload);
+    await Promise.all(uploadTasks.map(({name}) => this.runTask(name)));
   }
 
   async reloadRegionalTasks(): Promise<void> {
