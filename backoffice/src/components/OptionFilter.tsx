@@ -3,6 +3,7 @@ import {useMemo, type ReactElement} from 'react';
 
 interface OptionFilterProps<Value> {
   label: string;
+  width?: number;
   options: {value: Value; label: string}[];
   value: Value | undefined;
   onChange(value: Value | undefined): void;
@@ -10,6 +11,7 @@ interface OptionFilterProps<Value> {
 
 export default function OptionFilter<Value>({
   label,
+  width = 200,
   options,
   value,
   onChange,
@@ -27,7 +29,7 @@ export default function OptionFilter<Value>({
     <Autocomplete
       autoHighlight
       size="small"
-      sx={{width: 200}}
+      sx={{width}}
       options={options}
       value={selectedOption}
       isOptionEqualToValue={(left, right) => left.value === right.value}

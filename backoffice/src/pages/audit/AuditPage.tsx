@@ -44,8 +44,20 @@ function createColumns(timeZone: string): TableColumn<AuditEntry>[] {
         staffEmail ??
         (staffUserId ? `Deleted account ${staffUserId}` : 'Server or operator'),
     },
-    {heading: 'Action', renderCell: ({action}) => describeAction(action)},
-    {heading: 'Subject', renderCell: entry => <AuditSubject {...entry} />},
+    {
+      heading: 'Action',
+      renderCell: ({action}) => (
+        <Box sx={{whiteSpace: 'nowrap'}}>{describeAction(action)}</Box>
+      ),
+    },
+    {
+      heading: 'Subject',
+      renderCell: entry => (
+        <Box sx={{minWidth: 260}}>
+          <AuditSubject {...entry} />
+        </Box>
+      ),
+    },
     {
       heading: 'Details',
       renderCell: ({details}) => (
@@ -91,12 +103,14 @@ function FilteredLog({today, timeZone}: ReportOptions): ReactElement {
         />
         <OptionFilter
           label="By"
+          width={270}
           options={members.map(({id, email}) => ({value: id, label: email}))}
           value={filters.staffUserId}
           onChange={staffUserId => updateFilters({staffUserId})}
         />
         <OptionFilter
           label="Action"
+          width={260}
           options={(query.data?.actions ?? []).map(value => ({
             value,
             label: describeAction(value),

@@ -20,6 +20,7 @@ export default function BrandFilter({
   return (
     <OptionFilter
       label="Brand"
+      width={260}
       options={brands.map(brand => ({value: brand, label: formatBrand(brand)}))}
       value={knownBrand ?? value}
       onChange={onChange}

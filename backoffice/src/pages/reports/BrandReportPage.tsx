@@ -161,6 +161,7 @@ function FilteredReport({today, brands}: ReportOptions): ReactElement {
         />
         <OptionFilter
           label="Retailer"
+          width={260}
           options={retailerOptions}
           value={filters.retailerId}
           onChange={retailerId => updateFilters({retailerId})}

@@ -34,7 +34,7 @@ export default function OfferFigureCards({
           value={formatFigure(activationCount)}
           details={[
             [
-              'Redemptions per 100',
+              'Redemptions per 100 activations',
               formatFigure(
                 activationCount > 0
                   ? Math.round((100 * redemptionCount) / activationCount)

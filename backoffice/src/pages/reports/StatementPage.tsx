@@ -1,5 +1,6 @@
 import {
   brandStatementQuerySchema,
+  formatBrand,
   formatCents,
   getEarlierMonth,
   getMonthRange,
@@ -26,6 +27,7 @@ import SortableTable from '../../components/SortableTable';
 import {useUrlFilters} from '../../components/useUrlFilters';
 import BrandFilter from './BrandFilter';
 import OfferFigureCards from './OfferFigureCards';
+import OfferLabel from './OfferLabel';
 import {
   createCostColumns,
   createCountColumn,
@@ -44,7 +46,9 @@ const filterSchema = brandStatementQuerySchema.partial();
 const OFFER_COLUMN: TableColumn<BrandReportRow> = {
   heading: 'Offer',
   total: 'Total',
-  renderCell: row => row.offerTitle,
+  renderCell: row => (
+    <OfferLabel offerId={row.offerId!}>{row.offerTitle}</OfferLabel>
+  ),
   getSortValue: row => row.offerTitle!,
 };
 const LINE_COLUMNS: TableColumn<BrandReportRow>[] = [
@@ -127,7 +131,12 @@ function FilteredStatement({today, brands}: ReportOptions): ReactElement {
   );
   return (
     <>
-      <PageHeader title="Statements">
+      <PageHeader
+        title={
+          brand === undefined
+            ? 'Statements'
+            : `Statement for ${formatBrand(brand)}, ${formatPeriod(month)}`
+        }>
         {brand !== undefined && (
           <DownloadButton
             fileName={getStatementFileName(

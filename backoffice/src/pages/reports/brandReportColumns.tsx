@@ -10,6 +10,7 @@ import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {Link as RouterLink} from 'react-router';
 import type {TableColumn} from '../../components/DataTable';
+import OfferLabel from './OfferLabel';
 import {
   createCostColumns,
   createCountColumn,
@@ -57,13 +58,16 @@ function createGroupColumns(query: BrandReportQuery): Column[] {
       return [
         {
           heading,
-          renderCell: row =>
-            renderReportLink(row.offerTitle!, {
-              ...query,
-              groupBy: 'retailer',
-              brand: row.brand!,
-              offerId: row.offerId!,
-            }),
+          renderCell: row => (
+            <OfferLabel offerId={row.offerId!}>
+              {renderReportLink(row.offerTitle!, {
+                ...query,
+                groupBy: 'retailer',
+                brand: row.brand!,
+                offerId: row.offerId!,
+              })}
+            </OfferLabel>
+          ),
           getSortValue: row => row.offerTitle!.toLowerCase(),
         },
         brandColumn,

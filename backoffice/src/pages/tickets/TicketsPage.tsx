@@ -9,26 +9,25 @@ import {
 } from '@cartpenny/domain';
 import ForumIcon from '@mui/icons-material/ForumOutlined';
 import InboxIcon from '@mui/icons-material/InboxOutlined';
-import {
-  Alert,
-  Box,
-  Card,
-  Pagination,
-  Stack,
-  TextField,
-  ToggleButton,
-  ToggleButtonGroup,
-} from '@mui/material';
+import {Alert, Box, Card, Pagination, Stack, TextField} from '@mui/material';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {mapValues} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useParams} from 'react-router';
 import {api} from '../../api';
+import ChoiceFilter from '../../components/ChoiceFilter';
 import EmptyState from '../../components/EmptyState';
 import PageHeader from '../../components/PageHeader';
 import QueryView from '../../components/QueryView';
 import TicketDetail from './TicketDetail';
 import TicketList from './TicketList';
 import {TICKET_QUERY_KEY, TICKET_REFETCH_INTERVAL_MS} from './ticketQueries';
+
+const FILTER_LABELS = {...TICKET_STATUS_LABELS, all: 'All'};
+
+function getStatus(choice: TicketStatus | 'all'): TicketStatus | undefined {
+  return choice === 'all' ? undefined : choice;
+}
 
 export default function TicketsPage(): ReactElement {
   const {'*': selectedId = ''} = useParams();
@@ -60,23 +59,16 @@ export default function TicketsPage(): ReactElement {
   return (
     <Stack sx={{height: '100%'}}>
       <PageHeader title="Tickets">
-        <ToggleButtonGroup
-          exclusive
-          size="small"
-          color="primary"
-          aria-label="Status"
-          value={filter.status ?? 'all'}>
-          {[...TICKET_STATUSES, undefined].map(status => (
-            <ToggleButton
-              key={status ?? 'all'}
-              value={status ?? 'all'}
-              sx={{px: 1.5, color: 'text.secondary'}}
-              onClick={() => updateFilter({status})}>
-              {status ? TICKET_STATUS_LABELS[status] : 'All'}
-              {inboxQuery.data && ` (${countTickets(status)})`}
-            </ToggleButton>
-          ))}
-        </ToggleButtonGroup>
+        <ChoiceFilter
+          label="Status"
+          labelsByValue={mapValues(FILTER_LABELS, (label, choice) =>
+            inboxQuery.data
+              ? `${label} (${countTickets(getStatus(choice))})`
+              : label,
+          )}
+          value={filter.status ?? 'all'}
+          onChange={choice => updateFilter({status: getStatus(choice)})}
+        />
         <TextField
           type="search"
           label="Search"

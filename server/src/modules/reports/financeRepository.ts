@@ -4,7 +4,7 @@ import {
   type Liability,
   type ReportRange,
 } from '@cartpenny/domain';
-import {sql} from 'kysely';
+import {sql, type Selectable} from 'kysely';
 import {selectDayStart} from '../../database/dayStart';
 import type {Database, Tables} from '../../database/schema';
 import {selectIsInRange, selectPeriodIndex} from './reportRange';
@@ -21,33 +21,50 @@ export interface MovementSum extends Liability {
   kind: Tables['ledgerMovements']['kind'];
 }
 
-/** Adds a checkpoint for each day since the latest one, so that an opening balance never sums the whole ledger. */
+/** The midnight before the first entry counts as a checkpoint of zero. */
+async function findLatestCheckpoint(
+  database: Database,
+): Promise<Selectable<Tables['liabilityCheckpoints']> | undefined> {
+  const {rows} = await sql<Selectable<Tables['liabilityCheckpoints']>>`
+    (select * from liability_checkpoints order by checkpoint_at desc limit 1)
+    union all
+    (select date_trunc('day', created_at, 'UTC'), 0, 0 from reward_entries order by created_at limit 1)
+    order by checkpoint_at desc limit 1`.execute(database);
+  return rows[0];
+}
+
+/** Adds a checkpoint for each day up to `lastDate`, so that only the first report sums the earlier ledger. */
 export async function addMissingCheckpoints(
   database: Database,
+  lastDate: CalendarDate,
   now: Date,
 ): Promise<void> {
-  let insertedCount: number;
-  do {
-    const {numAffectedRows} = await sql`
-      with previous as (
-        (select * from liability_checkpoints order by checkpoint_at desc limit 1)
-        union all
-        select date_trunc('day', min(created_at), 'UTC'), 0, 0 from reward_entries
-        order by checkpoint_at desc nulls last limit 1
-      )
+  const maxTimeMs = Math.min(
+    Date.parse(lastDate),
+    now.getTime() - MIN_CHECKPOINT_AGE_MS,
+  );
+  for (;;) {
+    const previous = await findLatestCheckpoint(database);
+    const startMs = previous ? Date.parse(previous.checkpointAt) : Infinity;
+    if (!previous || startMs + DAY_MS > maxTimeMs) {
+      return;
+    }
+    const end = new Date(
+      Math.min(maxTimeMs, startMs + CHECKPOINT_BATCH_SIZE * DAY_MS),
+    );
+    await sql`
       insert into liability_checkpoints
       select day_end,
-        previous.pending_cents + sum(movements.pending_cents) over days,
-        previous.available_cents + sum(movements.available_cents) over days
-      from previous, generate_series(1, ${sql.lit(CHECKPOINT_BATCH_SIZE)}) as day_number,
-        lateral (select checkpoint_at + day_number * interval '24 hours' as day_end) as bounds,
-        lateral (select ${movementSums} from ledger_movements
-          where occurred_at >= day_end - interval '24 hours' and occurred_at < day_end) as movements
-      where day_end <= ${new Date(now.getTime() - MIN_CHECKPOINT_AGE_MS)}
+        ${previous.pendingCents} + coalesce(sum(pending_cents) over days, 0),
+        ${previous.availableCents} + coalesce(sum(available_cents) over days, 0)
+      from generate_series(${new Date(startMs + DAY_MS)}::timestamptz, ${end}, interval '24 hours') as day_end
+      left join (
+        select date_trunc('day', occurred_at, 'UTC') + interval '24 hours' as day_end, ${movementSums}
+        from ledger_movements where occurred_at >= ${previous.checkpointAt} and occurred_at < ${end} group by 1
+      ) as movements using (day_end)
       window days as (order by day_end)
       on conflict do nothing`.execute(database);
-    insertedCount = Number(numAffectedRows);
-  } while (insertedCount === CHECKPOINT_BATCH_SIZE);
+  }
 }
 
 /** The result can be summed: the latest checkpoint before the range, if any, and the movements since. */

@@ -55,7 +55,7 @@ export async function getFinanceReport(
   const startDates = listPeriodStartDates(range, interval).filter(
     date => date <= today,
   );
-  await addMissingCheckpoints(context.database, now);
+  await addMissingCheckpoints(context.database, range.startDate, now);
   return context.database
     .transaction()
     .setIsolationLevel('repeatable read')

@@ -1,6 +1,7 @@
 import type {ShopperSummary} from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../database/schema';
+import {selectHasPayPalId} from '../payouts';
 
 /** A query of one `user_id` column. It reads one range of an index, so a limit bounds its cost. */
 export type UserIdQuery = RawBuilder<{userId: string}>;
@@ -59,13 +60,11 @@ export function selectByIdPrefix(hexDigits: string): UserIdQuery[] {
   ];
 }
 
-/** `distinct` keeps the planner from choosing a sequential scan in the hope of an early match. */
+/** `offset 0` hides the limit from the planner, which would scan the table in the hope of an early match. */
 export function selectByPayPalId(id: string): UserIdQuery {
-  return sql`select distinct user_id from (
-    select user_id from payouts where sender_item_id = ${id.toLowerCase()}
-      or array[external_id, external_item_id, external_transaction_id, provider_debug_id]
-        && ${[id.toUpperCase(), id.toLowerCase()]}
-    offset 0) as matches`;
+  return sql`select user_id from (
+    select user_id from payouts where sender_item_id = ${id.toLowerCase()} or ${selectHasPayPalId(id)} offset 0
+  ) as matches`;
 }
 
 /** Each word of `search` must start a word of the name or address. The scan follows the rarest one. */
