@@ -1,20 +1,19 @@
-import {MAX_PAYOUT_SEARCH_LENGTH, type PayoutSearch} from '@cartpenny/domain';
-import WalletIcon from '@mui/icons-material/AccountBalanceWalletOutlined';
 import {
-  Alert,
-  Card,
-  Pagination,
-  TextField,
-  ToggleButton,
-  ToggleButtonGroup,
-} from '@mui/material';
+  MAX_PAYOUT_SEARCH_LENGTH,
+  payoutSearchSchema,
+  type PayoutSearch,
+} from '@cartpenny/domain';
+import WalletIcon from '@mui/icons-material/AccountBalanceWalletOutlined';
+import {Alert, Card, Pagination} from '@mui/material';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
-import {useSearchParams} from 'react-router';
 import {api} from '../../api';
+import ChoiceFilter from '../../components/ChoiceFilter';
 import EmptyState from '../../components/EmptyState';
 import PageHeader from '../../components/PageHeader';
 import QueryView from '../../components/QueryView';
+import SearchField from '../../components/SearchField';
+import {useUrlFilters} from '../../components/useUrlFilters';
 import {describeError} from '../../describeError';
 import PayoutControls from './PayoutControls';
 import PayoutDialog from './PayoutDialog';
@@ -29,14 +28,12 @@ const FILTER_LABELS: Record<PayoutSearch['filter'], string> = {
   failed: 'Failed',
 };
 
-/** `?search=` sets the initial search, for links from other pages. */
+const criteriaSchema = payoutSearchSchema.extend({
+  filter: payoutSearchSchema.shape.filter.default('all'),
+});
+
 export default function PayoutsPage(): ReactElement {
-  const [searchParams] = useSearchParams();
-  const [criteria, setCriteria] = useState<PayoutSearch>({
-    filter: 'all',
-    search: searchParams.get('search') ?? '',
-    pageIndex: 0,
-  });
+  const [criteria, setCriteria] = useUrlFilters(criteriaSchema);
   const [openPayoutId, setOpenPayoutId] = useState<string | null>(null);
   const query = useQuery({
     queryKey: [PAYOUT_QUERY_KEY, criteria],
@@ -46,42 +43,29 @@ export default function PayoutsPage(): ReactElement {
   });
 
   const updateCriteria = (changes: Partial<PayoutSearch>): void =>
-    setCriteria({...criteria, pageIndex: 0, ...changes});
+    setCriteria({pageIndex: undefined, ...changes});
   const isFiltered = criteria.filter !== 'all' || criteria.search !== '';
   const pageCount = criteria.pageIndex + (query.data?.hasNextPage ? 2 : 1);
 
   return (
     <>
       <PageHeader title="Payouts">
-        <ToggleButtonGroup
-          exclusive
-          size="small"
-          color="primary"
-          aria-label="Status"
+        <ChoiceFilter
+          label="Status"
+          labelsByValue={{
+            ...FILTER_LABELS,
+            ...(query.data && {
+              actionable: `${FILTER_LABELS.actionable} (${query.data.actionableCount})`,
+            }),
+          }}
           value={criteria.filter}
-          onChange={(_event, filter: PayoutSearch['filter'] | null) =>
-            filter && updateCriteria({filter})
-          }>
-          {Object.entries(FILTER_LABELS).map(([filter, label]) => (
-            <ToggleButton
-              key={filter}
-              value={filter}
-              sx={{px: 1.5, color: 'text.secondary'}}>
-              {label}
-              {filter === 'actionable' &&
-                query.data &&
-                ` (${query.data.actionableCount})`}
-            </ToggleButton>
-          ))}
-        </ToggleButtonGroup>
-        <TextField
-          type="search"
-          label="Search"
+          onChange={filter => updateCriteria({filter})}
+        />
+        <SearchField
           placeholder="E-mail, destination or any id"
+          maxLength={MAX_PAYOUT_SEARCH_LENGTH}
           value={criteria.search}
-          slotProps={{htmlInput: {maxLength: MAX_PAYOUT_SEARCH_LENGTH}}}
-          sx={{width: 300}}
-          onChange={event => updateCriteria({search: event.target.value})}
+          onChange={search => updateCriteria({search: search || undefined})}
         />
       </PageHeader>
       <PayoutControls />

@@ -13,4 +13,5 @@ export {
   reconcilePayouts,
   type LoggedPayout,
 } from './reconciliationService';
+export {selectHasPayPalId} from './searchRepository';
 export {holdUnsentPayouts} from './transitionService';

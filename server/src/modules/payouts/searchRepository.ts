@@ -27,6 +27,13 @@ const CONDITION_BY_FILTER: Record<
 /** These list the longest wait first, and the others the newest payout. */
 const QUEUE_FILTERS = ['actionable', 'unresolved'];
 
+/** True for the row of `payouts` to which PayPal gave `id`. Each column has an index. */
+export function selectHasPayPalId(id: string): RawBuilder<boolean> {
+  const externalId = id.toUpperCase();
+  return sql`(${externalId} in (external_id, external_item_id, external_transaction_id)
+    or provider_debug_id in (${externalId}, ${id.toLowerCase()}))`;
+}
+
 /** Matches a whole id, a destination in any spelling, or the start of an address or sender id. Each has an index. */
 function createSearchCondition(
   search: string,
@@ -34,13 +41,11 @@ function createSearchCondition(
 ): RawBuilder<boolean> {
   const id = idSchema.safeParse(search).data ?? null;
   const prefixPattern = `${search.toLowerCase().replace(/[\\%_]/g, '\\$&')}%`;
-  const externalId = search.toUpperCase();
   // The array keeps the planner from filtering every payout in the order of the page.
   return sql`id = any(array(
     select id from payouts where id = ${id} or user_id = ${id} or destination_fingerprint = ${destinationFingerprint}
       or destination like ${prefixPattern} or sender_item_id like ${prefixPattern}
-      or ${externalId} in (external_id, external_item_id, external_transaction_id)
-      or provider_debug_id in (${externalId}, ${search.toLowerCase()})
+      or ${selectHasPayPalId(search)}
     union all
     select payouts.id from users join payouts on user_id = users.id where email like ${prefixPattern}))`;
 }
