@@ -1,4 +1,9 @@
 import {countDaysBetween, getCalendarDate, type CalendarDate} from '../common';
+import {
+  addCalendarMonths,
+  getCalendarMonth,
+  SPENDING_MONTH_COUNT,
+} from './spending';
 
 export const RECEIPT_WINDOW_DAYS = 14;
 
@@ -17,14 +22,30 @@ export function countSubmissionDaysLeft(
   );
 }
 
+/** Returns false for a date before the months that spending covers. */
+export function canKeepForSpending(
+  purchaseDate: CalendarDate,
+  now: Date,
+  timeZone: string,
+): boolean {
+  const month = getCalendarMonth(now, timeZone);
+  return (
+    purchaseDate >= `${addCalendarMonths(month, -SPENDING_MONTH_COUNT)}-01`
+  );
+}
+
 export function findPurchaseDateRefusal(
   purchaseDate: CalendarDate,
   submittedAt: Date,
   timeZone: string,
+  isSpendingOnly: boolean = false,
 ): PurchaseDateRefusal | null {
   const daysLeft = countSubmissionDaysLeft(purchaseDate, submittedAt, timeZone);
   if (daysLeft > RECEIPT_WINDOW_DAYS) {
     return 'purchase_date_in_future';
   }
-  return daysLeft < 0 ? 'purchase_date_too_old' : null;
+  const isRecent = isSpendingOnly
+    ? canKeepForSpending(purchaseDate, submittedAt, timeZone)
+    : daysLeft >= 0;
+  return isRecent ? null : 'purchase_date_too_old';
 }

@@ -4,6 +4,7 @@ export * from './extraction';
 export * from './missedOffers';
 export * from './typedDate';
 export * from './receipt';
+export * from './receiptDocument';
 export * from './receiptForm';
 export * from './retakeRule';
 export * from './spending';

@@ -1,6 +1,10 @@
 import {z} from 'zod';
 import {calendarDateSchema, idSchema, instantSchema} from '../common';
-import {nonPurchaseReasonSchema, receiptLineSchema} from './extraction';
+import {
+  nonPurchaseReasonSchema,
+  receiptLineSchema,
+  receiptSourceTypeSchema,
+} from './extraction';
 import {missedOfferSchema} from './missedOffers';
 
 export const RECEIPT_PAGE_SIZE = 20;
@@ -50,7 +54,9 @@ export type ReceiptClaim = z.infer<typeof receiptClaimSchema>;
 
 /** The defaults complete a receipt that an earlier version of the app cached. */
 export const receiptSchema = receiptSummarySchema.extend({
+  /** The photos, or a document's rendered pages. */
   imageKeys: z.array(idSchema),
+  sourceType: receiptSourceTypeSchema.default('paper'),
   /** Text for the shopper. */
   rejectReason: z.string().nullable(),
   decidedAt: instantSchema.nullable(),

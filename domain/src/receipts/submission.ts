@@ -5,17 +5,22 @@ import {
   idSchema,
   timeZoneSchema,
 } from '../common';
-import {nonPurchaseReasonSchema, photoProblemSchema} from './extraction';
+import {
+  MAX_DOCUMENT_PAGE_COUNT,
+  nonPurchaseReasonSchema,
+  photoProblemSchema,
+} from './extraction';
 import {missedOfferSchema} from './missedOffers';
 
 export const MAX_RECEIPT_IMAGE_COUNT = 5;
-const MAX_PREFILL_TIMEOUT_SECONDS = 15;
+export const MAX_EXTRACTION_POLL_SECONDS = 15;
 const MAX_OFFER_ID_COUNT = 500;
 
+/** The server accepts more than MAX_RECEIPT_IMAGE_COUNT only as the pages of one document. */
 const imageKeysSchema = z
   .array(idSchema)
   .min(1)
-  .max(MAX_RECEIPT_IMAGE_COUNT)
+  .max(MAX_DOCUMENT_PAGE_COUNT)
   .refine(keys => new Set(keys).size === keys.length, 'must be distinct');
 
 const offerIdsSchema = z.array(idSchema).max(MAX_OFFER_ID_COUNT).default([]);
@@ -25,7 +30,7 @@ export const prefillRequestSchema = z.object({
   /** The shopper's choice, which selects the aliases and item numbers. Null uses the OCR result. */
   retailerId: idSchema.nullable().default(null),
   timeZone: timeZoneSchema.default('UTC'),
-  timeoutSeconds: z.int().min(0).max(MAX_PREFILL_TIMEOUT_SECONDS).default(0),
+  timeoutSeconds: z.int().min(0).max(MAX_EXTRACTION_POLL_SECONDS).default(0),
 });
 export type PrefillRequest = z.infer<typeof prefillRequestSchema>;
 
@@ -75,5 +80,9 @@ export const receiptSubmissionSchema = z.object({
   declinedOfferIds: offerIdsSchema,
   /** The shopper's rejected receipt that this one replaces. Any other id is ignored. */
   retakenReceiptId: idSchema.optional(),
+  /** True claims no offer, and accepts a date that is too old for cash back. */
+  isSpendingOnly: z.boolean().optional(),
+  /** True claims no offer, and subtracts `totalCents` from spending. If it is absent, OCR decides. */
+  isReturn: z.boolean().optional(),
 });
 export type ReceiptSubmission = z.infer<typeof receiptSubmissionSchema>;

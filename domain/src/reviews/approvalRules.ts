@@ -21,6 +21,7 @@ import {
 import {
   isCreditedStatus,
   type PurchaseValues,
+  type ReviewEvidence,
   type ReviewOffer,
   type StaffReceipt,
 } from './staffReceipt';
@@ -66,21 +67,36 @@ function isSamePurchase(left: PurchaseValues, right: PurchaseValues): boolean {
   );
 }
 
-/** Of a shopper's two receipts for one purchase, the first to be credited stands. */
+/** Of a shopper's two receipts for one purchase, the first to be credited stands. For an order number, that holds across accounts. */
+function isCreditedElsewhere(
+  {duplicates, deletedDuplicates}: ReviewEvidence,
+  purchase: PurchaseValues,
+): boolean {
+  return (
+    deletedDuplicates.some(
+      ({basis, isCredited}) => isCredited && basis === 'order',
+    ) ||
+    duplicates.some(
+      duplicate =>
+        isCreditedStatus(duplicate.status) &&
+        (duplicate.basis === 'order' ||
+          (duplicate.isSameShopper &&
+            (duplicate.basis === 'image' ||
+              duplicate.basis === 'transaction' ||
+              isSamePurchase(duplicate, purchase)))),
+    )
+  );
+}
+
 export function findReceiptRefusal(
-  {evidence, submittedAt, timeZone}: StaffReceipt,
+  {evidence, isLate, submittedAt, timeZone}: StaffReceipt,
   purchase: PurchaseValues,
 ): ReceiptRefusal | null {
-  const isDuplicate = evidence.duplicates.some(
-    duplicate =>
-      duplicate.isSameShopper &&
-      isCreditedStatus(duplicate.status) &&
-      (duplicate.basis === 'image' ||
-        duplicate.basis === 'transaction' ||
-        isSamePurchase(duplicate, purchase)),
-  );
-  return isDuplicate
-    ? 'duplicate_receipt'
+  if (isCreditedElsewhere(evidence, purchase)) {
+    return 'duplicate_receipt';
+  }
+  return isLate
+    ? 'purchase_date_too_old'
     : findPurchaseDateRefusal(
         purchase.purchaseDate,
         new Date(submittedAt),

@@ -60,6 +60,7 @@ export function listQueueReasons(
   const approvedCents = sumApprovedCents(receipt, decision);
   const isMetByReason: Record<QueueReason, boolean> = {
     switched_off: !settings.isEnabled,
+    not_paper: (extraction?.sourceType ?? 'paper') !== 'paper',
     not_a_purchase: extraction?.isPurchase === false,
     not_read:
       !extraction?.retailerId ||

@@ -6,6 +6,7 @@ import type {
 } from './staffReceipt';
 
 const DESCRIPTION_BY_BASIS: Record<DuplicateBasis, string> = {
+  order: 'Same order number',
   image: 'Same photo',
   transaction: 'Same store, time and transaction number',
   values: 'Same store, date and total',

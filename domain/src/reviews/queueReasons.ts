@@ -5,6 +5,7 @@ export const APPROVAL_PERIOD_DAYS = 30;
 /** Why the server left a receipt to a person, in the words that the reviewer sees. */
 export const QUEUE_REASON_MESSAGES = {
   switched_off: 'automatic approval is off',
+  not_paper: "it isn't a paper receipt, so it is easy to edit",
   not_a_purchase: "it doesn't look like a purchase",
   not_read: "the store, date or total wasn't read",
   unreconciled: "the lines don't add up to the total",

@@ -45,6 +45,7 @@ const receiptHeaderSchema = purchaseValuesSchema.extend({
 
 /** The strongest thing that two receipts share. `values` is the retailer, date and total. */
 const duplicateBasisSchema = z.enum([
+  'order',
   'image',
   'transaction',
   'values',
@@ -105,6 +106,8 @@ export const staffReceiptSchema = receiptHeaderSchema.extend({
   isExtracting: z.boolean(),
   isScreening: z.boolean(),
   isPurchaseConfirmed: z.boolean(),
+  /** True if the shopper kept it for spending after the date error. */
+  isLate: z.boolean(),
   queueReasons: z.array(queueReasonSchema),
   extraction: receiptExtractionSchema
     .omit({lines: true, imageRotationDegrees: true})

@@ -10,6 +10,7 @@ import QueryView from '../../components/QueryView';
 import ClaimList from './ClaimList';
 import ImageViewer from './photos/ImageViewer';
 import {useReceiptQuery, useRetailers} from './reviewQueries';
+import SourceLabel from './SourceLabel';
 import StatusLabel from './StatusLabel';
 
 interface ReceiptSummaryProps {
@@ -63,6 +64,7 @@ export default function ReceiptSummary({
                   {receipt.decidedAt &&
                     ` · decided ${formatDateTime(receipt.decidedAt)}`}
                 </Typography>
+                <SourceLabel receipt={receipt} />
                 {receipt.rejectReason && (
                   <Typography variant="body2" color="error">
                     {receipt.rejectReason}

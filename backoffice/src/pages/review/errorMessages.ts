@@ -3,8 +3,7 @@ import type {ErrorMessages} from '../../errors/commonMessages';
 
 /** Text for the reviewer. */
 export const REFUSAL_MESSAGES: Record<ApprovalRefusal, string> = {
-  duplicate_receipt:
-    'This shopper was already credited for this purchase on another receipt.',
+  duplicate_receipt: 'This purchase was already credited on another receipt.',
   purchase_date_too_old: `The date is more than ${RECEIPT_WINDOW_DAYS} days before the receipt was sent.`,
   purchase_date_in_future: 'The date is after the day the receipt was sent.',
   retailer_required: 'Choose the store to approve.',

@@ -26,7 +26,22 @@ function createDecoder(
   });
 }
 
-/** Stores each image as `<directory>/<first two characters of key>/<key>.jpg`. */
+async function writeDurably(
+  filePath: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  try {
+    await mkdir(path.dirname(filePath), {recursive: true, mode: 0o750});
+    await writeFile(filePath, bytes, {flush: true, mode: 0o640});
+  } catch (error) {
+    throwStorageError(error);
+  }
+}
+
+/**
+ * Stores each image as `<directory>/<first two characters of key>/<key>.jpg`. A document that awaits
+ * the worker has another extension and a private path, so that no route can serve it.
+ */
 export class MediaStorage {
   private readonly decoder = createDecoder(2, 5 * MINUTE_MS);
   /** Takes one image at a time, and ends soon after, since WebAssembly memory never shrinks. */
@@ -35,7 +50,7 @@ export class MediaStorage {
   constructor(private readonly directory: string) {}
 
   getImagePath(key: string): string {
-    return path.resolve(this.directory, key.slice(0, 2), `${key}.jpg`);
+    return this.getFilePath(key, 'jpg');
   }
 
   /** Validates, normalizes and durably writes an upload. Throws an ApiError if it is not a usable image. */
@@ -52,25 +67,40 @@ export class MediaStorage {
       const {status, code, message} = result.refusal;
       throw new ApiError(status, code, message);
     }
-    const imagePath = this.getImagePath(key);
-    try {
-      await mkdir(path.dirname(imagePath), {recursive: true, mode: 0o750});
-      await writeFile(imagePath, result.bytes, {flush: true, mode: 0o640});
-    } catch (error) {
-      throwStorageError(error);
-    }
+    await writeDurably(this.getImagePath(key), result.bytes);
     return {width: result.width, height: result.height};
+  }
+
+  /** Writes a JPEG that the server rendered, unchanged. */
+  async savePage(key: string, bytes: Uint8Array): Promise<ImageSize> {
+    const {width, height} = await readImageMetadata(bytes);
+    await writeDurably(this.getImagePath(key), bytes);
+    return {width, height};
+  }
+
+  saveDocument(key: string, bytes: Uint8Array): Promise<void> {
+    return writeDurably(this.getFilePath(key, 'document'), bytes);
   }
 
   readImage(key: string): Promise<Buffer> {
     return readFile(this.getImagePath(key));
   }
 
-  removeImage(key: string): Promise<void> {
-    return rm(this.getImagePath(key), {force: true});
+  readDocument(key: string): Promise<Buffer> {
+    return readFile(this.getFilePath(key, 'document'));
+  }
+
+  /** Removes the image or document of `key`, if there is one. */
+  async removeFile(key: string): Promise<void> {
+    await rm(this.getImagePath(key), {force: true});
+    await rm(this.getFilePath(key, 'document'), {force: true});
   }
 
   async close(): Promise<void> {
     await Promise.all([this.decoder.close(), this.largeImageDecoder.close()]);
+  }
+
+  private getFilePath(key: string, extension: 'jpg' | 'document'): string {
+    return path.resolve(this.directory, key.slice(0, 2), `${key}.${extension}`);
   }
 }

@@ -1,5 +1,16 @@
 export {mediaJobHandlers} from './mediaJobs';
-export {findMedia, transferTicketMedia} from './mediaRepository';
-export {mediaHandlers} from './mediaRoutes';
-export {isUploadedBy, removeOrphanedFilesJob} from './mediaService';
+export {
+  findDocumentType,
+  findMedia,
+  transferTicketMedia,
+} from './mediaRepository';
+export {mediaHandlers, USER_UPLOAD_LIMIT} from './mediaRoutes';
+export {
+  isUploadedBy,
+  removeOrphanedFilesJob,
+  saveImage,
+  saveMediaFile,
+  savePage,
+  UNREFERENCED_MEDIA_LIFETIME_MS,
+} from './mediaService';
 export type {MediaTables} from './mediaTables';

@@ -64,10 +64,12 @@ test('the cleanup knows every column that stores a media key', async () => {
     server.database,
   );
   expect(rows.map(({name}) => name).sort()).toEqual([
+    'circular_deals.image_key',
     'offers.image_key',
     // An OCR result does not keep an unsubmitted photo.
     'receipt_extractions.image_keys',
     'receipts.image_keys',
+    'retailers.logo_key',
     'tickets.attachment_key',
   ]);
 });

@@ -21,6 +21,22 @@ export function findMedia(
     .executeTakeFirst();
 }
 
+/** Returns the type of a document that has one of these images, or an uploaded copy of one, as its page. */
+export async function findDocumentType(
+  database: Database,
+  keys: string[],
+): Promise<MediaRow['documentType']> {
+  const page = await database
+    .selectFrom('media')
+    .innerJoin('media as pages', 'pages.contentHash', 'media.contentHash')
+    .select('pages.documentType')
+    .where('media.key', 'in', keys)
+    .where('pages.documentType', 'is not', null)
+    .limit(1)
+    .executeTakeFirst();
+  return page?.documentType ?? null;
+}
+
 /** Every column that stores a media key must be listed here, or its images are deleted as abandoned. */
 const isUnreferenced = sql<boolean>`
   not exists (select from receipts where receipts.image_keys @> array[media.key])

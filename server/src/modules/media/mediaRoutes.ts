@@ -3,7 +3,7 @@ import type {RouteHandlers} from '../../http/routeHandler';
 import type {RateLimit} from '../../security/rateLimiter';
 import {getReadableImagePath, saveImage} from './mediaService';
 
-const USER_UPLOAD_LIMIT: RateLimit = {
+export const USER_UPLOAD_LIMIT: RateLimit = {
   name: 'media-upload',
   maxCount: 200,
   windowMs: HOUR_MS,

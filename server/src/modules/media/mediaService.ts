@@ -6,7 +6,9 @@ import {
 } from '@cartpenny/domain';
 import {hash, randomUUID} from 'node:crypto';
 import type {ServerContext} from '../../context';
+import type {Database} from '../../database/schema';
 import type {Caller} from '../../http/routeHandler';
+import type {ImageSize} from '../../integrations/media/imageLimits';
 import {defineJob} from '../../jobs/job';
 import {
   deleteMediaIfUnreferenced,
@@ -27,36 +29,70 @@ export const removeOrphanedFilesJob = defineJob<object>(
 );
 
 /**
- * Stores an image and returns its key. The file is written before its row, so that no row lacks its file,
- * and counts as orphaned until then, so that a crash or an account deletion in between leaves no file.
+ * Stores a file under a new key, which it returns. The file is written before its row, so that no row lacks its
+ * file, and counts as orphaned until then, so that a crash or an account deletion in between leaves no file.
  */
-export async function saveImage(
-  {database, mediaStorage, clock}: ServerContext,
+export async function saveMediaFile<Metadata>(
+  {database, clock}: ServerContext,
+  writeFile: (key: string) => Promise<Metadata>,
+  insertRow: (
+    transaction: Database,
+    key: string,
+    metadata: Metadata,
+  ) => Promise<void>,
+): Promise<string> {
+  const key = randomUUID();
+  await insertOrphanedFile(
+    database,
+    key,
+    new Date(clock.now().getTime() + MAX_UPLOAD_DURATION_MS),
+  );
+  const metadata = await writeFile(key);
+  await database.transaction().execute(async transaction => {
+    await insertRow(transaction, key, metadata);
+    await deleteOrphanedFile(transaction, key);
+  });
+  return key;
+}
+
+type ImageOrigin = Partial<
+  Pick<MediaRow, 'userId' | 'ticketId' | 'documentType' | 'documentHash'>
+>;
+
+function saveImageFile(
+  context: ServerContext,
+  origin: ImageOrigin,
+  bytes: Buffer,
+  writeFile: (key: string) => Promise<ImageSize>,
+): Promise<string> {
+  const contentHash = hash('sha256', bytes);
+  const createdAt = context.clock.now();
+  return saveMediaFile(context, writeFile, (transaction, key, size) =>
+    insertMedia(transaction, {key, ...origin, contentHash, ...size, createdAt}),
+  );
+}
+
+/** Stores an uploaded image and returns its key. */
+export function saveImage(
+  context: ServerContext,
   userId: string | null,
   uploadedBytes: Buffer,
   ticketId: string | null = null,
 ): Promise<string> {
-  const key = randomUUID();
-  const createdAt = clock.now();
-  await insertOrphanedFile(
-    database,
-    key,
-    new Date(createdAt.getTime() + MAX_UPLOAD_DURATION_MS),
+  return saveImageFile(context, {userId, ticketId}, uploadedBytes, key =>
+    context.mediaStorage.saveImage(key, uploadedBytes),
   );
-  const size = await mediaStorage.saveImage(key, uploadedBytes);
-  const contentHash = hash('sha256', uploadedBytes);
-  await database.transaction().execute(async transaction => {
-    await insertMedia(transaction, {
-      key,
-      userId,
-      ticketId,
-      contentHash,
-      ...size,
-      createdAt,
-    });
-    await deleteOrphanedFile(transaction, key);
-  });
-  return key;
+}
+
+/** Stores a document's rendered page and returns its key. */
+export function savePage(
+  context: ServerContext,
+  origin: ImageOrigin,
+  page: Buffer,
+): Promise<string> {
+  return saveImageFile(context, origin, page, key =>
+    context.mediaStorage.savePage(key, page),
+  );
 }
 
 export function isUploadedBy(
@@ -86,7 +122,7 @@ export async function removeOrphanedFiles({
   clock,
 }: ServerContext): Promise<void> {
   for (const key of await listOrphanedFileKeys(database, clock.now())) {
-    await mediaStorage.removeImage(key);
+    await mediaStorage.removeFile(key);
     await deleteOrphanedFile(database, key);
   }
 }

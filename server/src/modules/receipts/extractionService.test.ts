@@ -193,7 +193,7 @@ test("a late result keeps a reviewer's lines and decision", async () => {
 
 test('an OCR failure leaves the receipt for a reviewer', async () => {
   const {id, imageKeys} = await submitBeforeOcr();
-  await server.context.mediaStorage.removeImage(imageKeys[0]!);
+  await server.context.mediaStorage.removeFile(imageKeys[0]!);
   await server.runJobs();
 
   expect(await getReceipt(id)).toMatchObject({

@@ -7,6 +7,7 @@ export {
 export {
   backfillFingerprints,
   findDuplicates,
+  lockOrder,
   saveFingerprints,
 } from './fingerprints/fingerprintService';
 export {getOwnReceipt} from './historyService';
@@ -18,6 +19,7 @@ export type {ReceiptExtractor} from './reading/receiptExtractor';
 export {receiptJobHandlers} from './receiptJobs';
 export {
   findReceipt,
+  isReturnExpression,
   listClaims,
   lockReceipt,
   updateReceipt,

@@ -23,7 +23,7 @@ import {
   type StoredExtraction,
 } from './extractionRepository';
 import {getExtractionTopic, startExtraction} from './extractionService';
-import {assertImagesOwned} from './imageOwnership';
+import {assertUsableImages} from './imageOwnership';
 
 const EXTRACTION_LIMIT: RateLimit = {
   name: 'receipt-extraction',
@@ -38,7 +38,7 @@ async function startPrefillExtraction(
   await rateLimiter.consumeQuota(EXTRACTION_LIMIT, input.userId);
   return database.transaction().execute(async transaction => {
     await lockUser(transaction, input.userId);
-    await assertImagesOwned(transaction, input.userId, input.imageKeys);
+    await assertUsableImages(transaction, input.userId, input.imageKeys);
     return startExtraction(transaction, input, clock.now());
   });
 }

@@ -6,6 +6,10 @@ import {selectActivatedTitle} from '../offers';
 export type StoredReceipt = Selectable<Tables['receipts']>;
 export type NewClaim = Insertable<Tables['receiptClaims']>;
 
+/** Tests the row `receipts` for a return. The shopper's choice comes before OCR. */
+export const isReturnExpression = sql<boolean>`coalesce(receipts.is_return,
+  receipts.extraction->>'nonPurchaseReason' = 'return' and not receipts.is_purchase_confirmed, false)`;
+
 export function findReceipt(
   database: Database,
   receiptId: string,
@@ -73,17 +77,19 @@ interface PurchaseIdentity {
   retailerId: string;
   purchaseDate: CalendarDate;
   totalCents: number;
+  isReturn: boolean;
 }
 
 /** Lists the user's receipts of one purchase, except rejected ones, which can be retaken. */
 export function listDuplicateReceipts(
   database: Database,
-  {userId, retailerId, purchaseDate, totalCents}: PurchaseIdentity,
+  {isReturn, ...values}: PurchaseIdentity,
 ): Promise<Pick<StoredReceipt, 'id' | 'status'>[]> {
   return database
     .selectFrom('receipts')
     .select(['id', 'status'])
-    .where(({and}) => and({userId, retailerId, purchaseDate, totalCents}))
+    .where(({and}) => and(values))
+    .where(isReturnExpression, '=', isReturn)
     .where('status', '<>', 'rejected')
     .execute();
 }

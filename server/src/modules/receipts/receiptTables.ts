@@ -1,5 +1,6 @@
 import type {
   CalendarDate,
+  DocumentProblem,
   FlagKind,
   MissedOffer,
   QueueReason,
@@ -16,6 +17,8 @@ import type {InstantColumn, JsonColumn} from '../../database/columns';
 export interface PurchaseFingerprint {
   /** Of each uploaded file. */
   imageHashes: string[];
+  /** Of an online order's number, once for each scope in which it is compared. */
+  orderHashes: string[];
   /** Of the retailer, date and total. */
   valueHashes: string[];
   /** Of the retailer and date. The remaining hashes are compared only within one of these. */
@@ -58,6 +61,10 @@ export interface ReceiptTables {
     flagKinds: Generated<FlagKind[]>;
     /** The shopper's rejected receipt that this one replaces. */
     retakenReceiptId: string | null;
+    /** The shopper's choice between purchase and return. Null leaves it to OCR. */
+    isReturn: boolean | null;
+    /** True if it was too old for cash back at submission. It then stays `spending_only`, whatever date it is given. */
+    isLate: Generated<boolean>;
     submittedAt: InstantColumn;
     reviewerId: string | null;
     leaseExpiresAt: InstantColumn | null;
@@ -79,11 +86,15 @@ export interface ReceiptTables {
   };
   /** The receipts stored before 2.0.0 whose fingerprints are still to be computed. */
   unfingerprintedReceipts: {receiptId: string};
-  /** One OCR run of one sequence of images, shared by the prefill and the submission. */
+  /** One reading of a sequence of images or of a document, shared by the prefill and the submission. */
   receiptExtractions: {
     id: Generated<string>;
     userId: string;
+    /** For a document, `[id]` until its pages are rendered. */
     imageKeys: string[];
+    /** True if the input is the stored document whose key is `id`. That file exists only while `status` is `pending`. */
+    isDocument: Generated<boolean>;
+    problem: DocumentProblem | null;
     status: ReceiptPrefill['status'];
     result: JsonColumn<ReceiptExtraction> | null;
     attemptCount: Generated<number>;

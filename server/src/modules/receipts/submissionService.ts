@@ -1,6 +1,7 @@
 import {
   ApiError,
   CLAIM_REFUSAL_MESSAGES,
+  countSubmissionDaysLeft,
   createNotFoundError,
   findClaimRefusal,
   findPurchaseDateRefusal,
@@ -10,15 +11,17 @@ import {
   type PurchaseValues,
   type ReceiptSubmission,
 } from '@cartpenny/domain';
+import {omit} from 'es-toolkit';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {assertCashBackRegion, lockUser, type StoredUser} from '../auth';
 import {assertRetailerExists, findShopperOffers} from '../offers';
 import {assertNotSuspended, isSuspended} from '../suspensions';
 import {enforceClaimBudgets, listEligibleOffers} from './claimService';
+import {findExtraction} from './extractionRepository';
 import {applyExtraction, startExtraction} from './extractionService';
 import {saveFingerprints} from './fingerprints/fingerprintService';
-import {assertImagesOwned} from './imageOwnership';
+import {assertUsableImages} from './imageOwnership';
 import {
   findReceipt,
   insertClaims,
@@ -33,10 +36,15 @@ interface SelectedOffer {
 
 async function assertValidPurchase(
   transaction: Database,
-  {retailerId, purchaseDate, timeZone}: ReceiptSubmission,
+  {retailerId, purchaseDate, timeZone, isSpendingOnly}: ReceiptSubmission,
   now: Date,
 ): Promise<void> {
-  const dateRefusal = findPurchaseDateRefusal(purchaseDate, now, timeZone);
+  const dateRefusal = findPurchaseDateRefusal(
+    purchaseDate,
+    now,
+    timeZone,
+    isSpendingOnly,
+  );
   if (dateRefusal) {
     throw new ApiError(
       422,
@@ -96,7 +104,7 @@ async function chooseInitialStatus(
     : 'spending_only';
 }
 
-/** A purchase that was kept for spending only can be submitted again for cash back. */
+/** A purchase that was kept for spending only can be submitted again for cash back. Its return is no duplicate. */
 export async function assertNotDuplicate(
   transaction: Database,
   userId: string,
@@ -105,13 +113,20 @@ export async function assertNotDuplicate(
     retailerId,
     purchaseDate,
     totalCents,
-  }: PurchaseValues & {id: string},
+    isReturn,
+  }: PurchaseValues & {id: string; isReturn?: boolean | null},
   isForCashBack: boolean,
 ): Promise<void> {
   if (retailerId === null || totalCents === null) {
     return;
   }
-  const purchase = {userId, retailerId, purchaseDate, totalCents};
+  const purchase = {
+    userId,
+    retailerId,
+    purchaseDate,
+    totalCents,
+    isReturn: isReturn ?? false,
+  };
   const duplicate = (await listDuplicateReceipts(transaction, purchase)).find(
     ({id, status}) =>
       id !== receiptId && !(isForCashBack && status === 'spending_only'),
@@ -139,14 +154,31 @@ async function findRetakenReceiptId(
     : null;
 }
 
+/** Drops the claims of a submission that must earn nothing. */
+function restrictClaims(submission: ReceiptSubmission): ReceiptSubmission {
+  return submission.isSpendingOnly || submission.isReturn
+    ? {...submission, offerIds: [], shouldMatchOffers: false}
+    : submission;
+}
+
+async function isReadAsReturn(
+  transaction: Database,
+  userId: string,
+  {imageKeys}: ReceiptSubmission,
+): Promise<boolean> {
+  const extraction = await findExtraction(transaction, {userId, imageKeys});
+  return extraction?.result?.nonPurchaseReason === 'return';
+}
+
 /** The user lock serializes the idempotency and duplicate checks. A replay passes even if the rules now refuse it. */
 export function submitReceipt(
   context: ServerContext,
   userId: string,
-  submission: ReceiptSubmission,
+  request: ReceiptSubmission,
 ): Promise<void> {
   const {config, database, clock} = context;
-  const {offerIds, ...columns} = submission;
+  const submission = restrictClaims(request);
+  const {offerIds, purchaseDate, timeZone} = submission;
   return database.transaction().execute(async transaction => {
     const user = await lockUser(transaction, userId);
     if (!user) {
@@ -170,18 +202,22 @@ export function submitReceipt(
       submission,
       offers,
     );
+    const isReturn =
+      submission.isReturn ??
+      (await isReadAsReturn(transaction, userId, submission));
     await assertNotDuplicate(
       transaction,
       userId,
-      submission,
+      {...submission, isReturn},
       status === 'submitted',
     );
-    await assertImagesOwned(transaction, userId, submission.imageKeys);
+    await assertUsableImages(transaction, userId, submission.imageKeys);
 
     const receipt = await insertReceipt(transaction, {
-      ...columns,
+      ...omit(submission, ['offerIds', 'isSpendingOnly']),
       userId,
       status,
+      isLate: countSubmissionDaysLeft(purchaseDate, now, timeZone) < 0,
       retakenReceiptId: await findRetakenReceiptId(
         transaction,
         userId,

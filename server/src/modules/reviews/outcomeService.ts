@@ -138,6 +138,7 @@ export async function recordOutcome(
     decidedAt: now,
     isScreening: false,
     ...(isPurchaseConfirmed && {isPurchaseConfirmed}),
+    ...(outcome.credits.length > 0 && receipt.isReturn && {isReturn: false}),
   });
   await saveFingerprints(config, transaction, [receipt.id]);
   if (outcome.action !== 'receipt.reopen') {

@@ -1,10 +1,10 @@
 import {ApiError, createNotFoundError} from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
 import {lockUser, type StoredUser} from '../auth';
-import {lockReceipt, type StoredReceipt} from '../receipts';
+import {lockOrder, lockReceipt, type StoredReceipt} from '../receipts';
 import {findReceiptOwner} from './reviewRepository';
 
-/** A transaction that holds the locks of a shopper and of one of their receipts. */
+/** A transaction that holds the locks of a shopper, of one of their receipts and of its order number. */
 export interface LockedReceipt {
   transaction: Database;
   shopper: StoredUser;
@@ -19,7 +19,11 @@ export async function lockShopperAndReceipt(
   const owner = await findReceiptOwner(transaction, receiptId);
   const shopper = owner && (await lockUser(transaction, owner.id));
   const receipt = shopper && (await lockReceipt(transaction, receiptId));
-  return shopper && receipt ? {transaction, shopper, receipt} : null;
+  if (!shopper || !receipt) {
+    return null;
+  }
+  await lockOrder(transaction, receipt);
+  return {transaction, shopper, receipt};
 }
 
 /** Runs a reviewer's `action` on a locked receipt that is not their own. */

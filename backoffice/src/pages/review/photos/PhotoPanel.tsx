@@ -14,6 +14,7 @@ import {
 } from 'react';
 import ShopperLink from '../../../components/ShopperLink';
 import ShortcutButton from '../shortcuts/ShortcutButton';
+import SourceLabel from '../SourceLabel';
 import StatusLabel from '../StatusLabel';
 import ImageViewer from './ImageViewer';
 
@@ -92,6 +93,7 @@ export default function PhotoPanel({
     <Stack direction="row" spacing={1} sx={{minHeight: 0}}>
       <PhotoCard
         title="This receipt"
+        status={<SourceLabel receipt={receipt} />}
         sender={<ShopperLink {...shopper} opensNewTab />}
         details={[
           `Sent ${formatDateTime(receipt.submittedAt)}`,

@@ -13,6 +13,11 @@ import type {PurchaseFingerprint} from '../receiptTables';
 /** 96 bits in base64url. */
 const HASH_LENGTH = 16;
 const ANY_RETAILER = '*';
+const ALL_RETAILERS = 'all';
+/** A shorter order number, such as a pickup ticket's, repeats across a retailer's stores and days. */
+const MIN_ORDER_NUMBER_LENGTH = 6;
+/** A shorter order number can be another retailer's too. */
+const MIN_GLOBAL_ORDER_NUMBER_LENGTH = 12;
 
 export interface FingerprintSource extends StoredReceipt {
   contentHashes: string[];
@@ -22,6 +27,14 @@ export interface FingerprintSource extends StoredReceipt {
 /** Stored hashes depend on this form, so it must not change. */
 function getDescriptionKey({description}: ReceiptLine): string {
   return description.toUpperCase().replace(/[^A-Z0-9]/g, '');
+}
+
+/** Returns the order number with one form of the characters that OCR confuses, or null if it identifies no purchase. */
+export function getOrderKey({extraction}: StoredReceipt): string | null {
+  const orderNumber = extraction?.orderNumber ?? '';
+  return orderNumber.length < MIN_ORDER_NUMBER_LENGTH
+    ? null
+    : orderNumber.replaceAll('O', '0').replace(/[IL]/g, '1');
 }
 
 function listReadings<Value>(...values: (Value | null | undefined)[]): Value[] {
@@ -68,7 +81,17 @@ export function createFingerprint(
     purchaseTime && transactionNumber
       ? [...dates, `${purchaseTime} ${transactionNumber}`]
       : dates;
+  const orderKey = getOrderKey(source);
+  const orderScopes =
+    purpose === 'storage' ||
+    extractedRetailerId === null ||
+    (orderKey?.length ?? 0) >= MIN_GLOBAL_ORDER_NUMBER_LENGTH
+      ? [...possibleRetailerIds, ALL_RETAILERS]
+      : possibleRetailerIds;
   return {
+    orderHashes: orderKey
+      ? orderScopes.map(scope => hashValues('order', scope, orderKey))
+      : [],
     imageHashes: source.contentHashes.map(hash => hashValues('image', hash)),
     valueHashes: retailerIds.flatMap(retailerId =>
       occasions.flatMap(occasion =>

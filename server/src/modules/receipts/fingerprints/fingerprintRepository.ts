@@ -21,9 +21,10 @@ export function listFingerprintSources(
     .selectFrom('receipts')
     .selectAll()
     .select([
+      // Two orders can share a page of boilerplate, so a page stands for its whole document.
       sql<
         string[]
-      >`array(select content_hash from media where key = any(image_keys))`.as(
+      >`array(select distinct coalesce(document_hash, content_hash) from media where key = any(image_keys))`.as(
         'contentHashes',
       ),
       sql<
@@ -49,6 +50,7 @@ export async function upsertFingerprints(
       .values(fingerprints)
       .onConflict(conflict =>
         conflict.column('receiptId').doUpdateSet(({ref}) => ({
+          orderHashes: mergeHashes('orderHashes'),
           valueHashes: mergeHashes('valueHashes'),
           dayHashes: mergeHashes('dayHashes'),
           lineHashes: ref('excluded.lineHashes'),
@@ -77,6 +79,15 @@ export async function takeUnfingerprintedReceiptIds(
   return rows.map(({receiptId}) => receiptId);
 }
 
+export async function lockOrderKey(
+  transaction: Database,
+  orderKey: string,
+): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('order_number'), hashtext(${orderKey}))`.execute(
+    transaction,
+  );
+}
+
 export interface FingerprintMatch {
   id: string;
   /** Null if the receipt has been deleted. */
@@ -89,7 +100,7 @@ export interface FingerprintMatch {
 
 /**
  * Lists the other receipts of any account, deleted ones included, that are probably the purchase of
- * `fingerprint`. The shopper's own credited ones come first, because the duplicate rule must see them.
+ * `fingerprint`. Credited orders and the shopper's own credited ones come first, because the duplicate rule must see them.
  */
 export async function listFingerprintMatches(
   database: Database,
@@ -97,6 +108,7 @@ export async function listFingerprintMatches(
   fingerprint: PurchaseFingerprint,
 ): Promise<FingerprintMatch[]> {
   const {lineHashes, timeHash, transactionNumberHash} = fingerprint;
+  const hasSameOrder = sql`order_hashes && ${fingerprint.orderHashes}`;
   const hasSameImage = sql`image_hashes && ${fingerprint.imageHashes}`;
   const hasSameValues = sql`value_hashes && ${fingerprint.valueHashes}`;
   const isSameDay = sql`day_hashes && ${fingerprint.dayHashes}`;
@@ -110,6 +122,7 @@ export async function listFingerprintMatches(
   const {rows} = await sql<FingerprintMatch>`
     with comparisons as materialized (
       select id, receipt_id, is_credited,
+        ${hasSameOrder} as has_same_order,
         ${hasSameImage} as has_same_image,
         ${hasSameValues} as has_same_values,
         ${isSameDay} as is_same_day,
@@ -118,7 +131,7 @@ export async function listFingerprintMatches(
         cardinality(line_hashes) as hash_count,
         (select count(*) from unnest(line_hashes) as hash where hash = any(${lineHashes})) as shared_count
       from purchase_fingerprints
-      where (${hasSameImage} or ${hasSameValues} or ${isSameDay})
+      where (${hasSameOrder} or ${hasSameImage} or ${hasSameValues} or ${isSameDay})
         and receipt_id is distinct from ${receipt.id}
     )
     select comparisons.id, receipt_id, status, basis, is_credited, is_same_shopper
@@ -126,6 +139,7 @@ export async function listFingerprintMatches(
     left join receipts on receipts.id = receipt_id,
     lateral (select user_id is not distinct from ${receipt.userId} as is_same_shopper) as owners,
     lateral (select case
+      when has_same_order then 'order'
       when has_same_image then 'image'
       when has_same_time and has_same_number then 'transaction'
       when has_same_values and not ${isOtherPurchase} then 'values'
@@ -133,9 +147,10 @@ export async function listFingerprintMatches(
     end as basis) as bases
     where basis is not null
       -- Implied by basis, and applied before the join.
-      and (has_same_image or has_same_values or has_same_time or has_same_number or ${hasSimilarLines})
-      and not (is_same_shopper and status = 'spending_only')
-    order by is_same_shopper and is_credited desc, is_credited desc,
+      and (has_same_order or has_same_image or has_same_values or has_same_time or has_same_number
+        or ${hasSimilarLines})
+      and not (is_same_shopper and status = 'spending_only' and not is_late)
+    order by (is_same_shopper or has_same_order) and is_credited desc, is_credited desc,
       is_same_shopper and status = 'rejected', submitted_at, comparisons.id
     limit ${MAX_DUPLICATE_COUNT}`.execute(database);
   return rows;

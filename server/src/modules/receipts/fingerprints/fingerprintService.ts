@@ -1,10 +1,12 @@
 import {isCreditedStatus, type PurchaseValues} from '@cartpenny/domain';
 import type {Config} from '../../../config';
 import type {Database} from '../../../database/schema';
-import {createFingerprint} from './createFingerprint';
+import type {StoredReceipt} from '../receiptRepository';
+import {createFingerprint, getOrderKey} from './createFingerprint';
 import {
   listFingerprintMatches,
   listFingerprintSources,
+  lockOrderKey,
   takeUnfingerprintedReceiptIds,
   upsertFingerprints,
   type FingerprintMatch,
@@ -44,6 +46,17 @@ export async function findDuplicates(
         createFingerprint(HMAC_SECRET, {...source, ...correction}, 'lookup'),
       )
     : [];
+}
+
+/** Serializes all accounts' transactions on the order of `receipt`, so that the second sees the first one's credit. */
+export async function lockOrder(
+  transaction: Database,
+  receipt: StoredReceipt,
+): Promise<void> {
+  const orderKey = getOrderKey(receipt);
+  if (orderKey) {
+    await lockOrderKey(transaction, orderKey);
+  }
 }
 
 /** Fingerprints the receipts stored before 2.0.0. It must end before a request can delete one or submit its copy. */
