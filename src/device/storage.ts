@@ -23,6 +23,8 @@ export type UploadPart = Blob | {uri: string; name: string; type: string};
 export interface FileStorage {
   /** Moves a temporary image or document to `path`, creating its directories, so that sign-out leaves no copy. */
   saveImage(sourceUri: string, path: string): Promise<void>;
+  /** Writes `text` to `path` as UTF-8, creating its directories. */
+  saveText(text: string, path: string): Promise<void>;
   /** Saves the response body at `path`. Unless the status is 200, rejects with any `status` and leaves no file. */
   downloadFile(
     url: string,

@@ -58,6 +58,7 @@ export function createBlobFileStorage(
     async saveImage(sourceUri, path) {
       await saveBlob(path, await (await fetch(sourceUri)).blob());
     },
+    saveText: (text, path) => saveBlob(path, new Blob([text])),
     async downloadFile(url, headers, path) {
       const response = await axios.get<Blob>(url, {
         adapter,

@@ -33,6 +33,7 @@ export interface StripPhoto extends PhotoSource {
 
 interface PhotoStripProps extends PhotoActions {
   photos: StripPhoto[];
+  noun?: 'Photo' | 'Page';
   addLabel?: string;
   /** Shows the add tile. */
   onAdd?(): void;
@@ -41,6 +42,7 @@ interface PhotoStripProps extends PhotoActions {
 /** Thumbnails that open in the zoomable viewer, which holds Retake and Remove. */
 export default function PhotoStrip({
   photos,
+  noun = 'Photo',
   addLabel = 'Add photo',
   onAdd,
   ...actions
@@ -55,7 +57,7 @@ export default function PhotoStrip({
         return (
           <Touchable
             key={photo.uri ?? photo.path ?? photo.key}
-            aria-label={`Photo ${index + 1}${badge ? `, ${badge.label}` : ''}`}
+            aria-label={`${noun} ${index + 1}${badge ? `, ${badge.label}` : ''}`}
             onPress={() => setViewedIndex(index)}>
             <PhotoImage source={photo} style={styles.tile} />
             {badge && (
@@ -82,6 +84,7 @@ export default function PhotoStrip({
         <PhotoViewer
           {...actions}
           photos={photos}
+          noun={noun}
           initialIndex={viewedIndex}
           onClose={() => setViewedIndex(null)}
         />

@@ -14,6 +14,7 @@ export interface PhotoActions {
 
 interface PhotoViewerProps extends PhotoActions {
   photos: PhotoSource[];
+  noun?: string;
   initialIndex: number;
   onClose(): void;
 }
@@ -69,6 +70,7 @@ function PhotoPager({
 /** Shows photos full screen. Pinch or double-tap zooms, a sideways swipe pages and a swipe down closes. */
 export default function PhotoViewer({
   photos,
+  noun = 'Photo',
   initialIndex,
   onClose,
   onRetake,
@@ -82,7 +84,7 @@ export default function PhotoViewer({
   };
   return (
     <MediaModal
-      title={hasPages ? `Photo ${index + 1} of ${photos.length}` : 'Photo'}
+      title={hasPages ? `${noun} ${index + 1} of ${photos.length}` : noun}
       onClose={onClose}>
       <PhotoPager
         photos={photos}

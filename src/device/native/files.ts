@@ -6,6 +6,7 @@ import {
   mkdir,
   moveFile,
   unlink,
+  writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {MINUTE_MS} from '@cartpenny/domain';
 import uuid from 'react-native-uuid';
@@ -61,6 +62,10 @@ export const files: FileStorage = {
   saveImage: (sourceUri, path) =>
     writeAtomically(path, temporaryPath =>
       moveFile(parseFileUri(sourceUri), temporaryPath),
+    ),
+  saveText: (text, path) =>
+    writeAtomically(path, temporaryPath =>
+      writeFile(temporaryPath, text, 'utf8'),
     ),
   downloadFile: (fromUrl, headers, path) =>
     writeAtomically(path, async toFile => {

@@ -7,6 +7,7 @@ import {
 } from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../database/schema';
+import {isReturnExpression} from './receiptRepository';
 
 type ReceiptView = Omit<Receipt, 'claims' | 'otherReceiptId'>;
 
@@ -22,7 +23,9 @@ function selectReceipts({userId, now}: HistoryScope): RawBuilder<ReceiptView> {
   return sql`(
     select receipts.id, purchase_date, submitted_at, decided_at, image_keys,
       receipts.reject_reason, is_extracting, is_screening, lines, missed_offers,
-      case when not is_purchase_confirmed then extraction->>'nonPurchaseReason' end as non_purchase_reason,
+      case when ${isReturnExpression} then 'return'
+        when not is_purchase_confirmed then nullif(extraction->>'nonPurchaseReason', 'return') end as non_purchase_reason,
+      coalesce(extraction->>'sourceType', 'paper') as source_type,
       retailers.id as retailer_id, retailers.name as retailer_name,
       coalesce(total_cents, (extraction->>'totalCents')::bigint) as total_cents,
       case when status = 'in_review' and lease_expires_at <= ${now}

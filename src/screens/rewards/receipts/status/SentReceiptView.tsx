@@ -1,14 +1,11 @@
 import {canRetakeReceipt, isAwaitingDecision} from '@cartpenny/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import AppButton from '../../../../components/AppButton';
-import AppText from '../../../../components/AppText';
 import LoadState from '../../../../components/LoadState';
 import MenuRow from '../../../../components/MenuRow';
 import Notice from '../../../../components/Notice';
 import OfflineBanner from '../../../../components/OfflineBanner';
-import PhotoStrip from '../../../../components/photos/PhotoStrip';
 import RowGroup from '../../../../components/RowGroup';
 import ScrollContent from '../../../../components/ScrollContent';
 import {useAppStore, useDevice} from '../../../../context/RuntimeContext';
@@ -21,6 +18,7 @@ import ClaimResults from './ClaimResults';
 import ItemsCard from './ItemsCard';
 import ListComparisonCard from './ListComparisonCard';
 import OverviewCard from './OverviewCard';
+import ReceiptImagesCard from './ReceiptImagesCard';
 import TimelineCard from './TimelineCard';
 import {listSentSteps} from './timelineSteps';
 
@@ -51,7 +49,6 @@ export default function SentReceiptView({
     status,
     rejectReason,
     claims,
-    imageKeys,
     purchaseDate,
     otherReceiptId,
     nonPurchaseReason,
@@ -125,14 +122,7 @@ export default function SentReceiptView({
         />
         <ListComparisonCard receipt={receipt} />
         <ItemsCard receipt={receipt} />
-        {imageKeys.length > 0 && (
-          <Card>
-            <AppText variant="title" role="heading">
-              Photos
-            </AppText>
-            <PhotoStrip photos={imageKeys.map(key => ({key}))} />
-          </Card>
-        )}
+        <ReceiptImagesCard receipt={receipt} />
         <RowGroup>
           <MenuRow
             icon="help-outline"
