@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import type {Command} from 'commander';
+import {detectFileType} from '../integrations/documents/detectFileType';
 import {createReceiptExtractor, type KnownRetailer} from '../modules/receipts';
 
 /** Reads one name per line of UTF-8. A spreadsheet's export can quote a name and end a line with empty cells. */
@@ -25,8 +26,11 @@ async function extractReceipts(
   });
   for (const imagePath of imagePaths) {
     try {
+      const bytes = await readFile(imagePath);
       const {retailerName, purchaseDate, totalCents, isPurchase, lines} =
-        await extractor.extractReceipt([await readFile(imagePath)], retailers);
+        detectFileType(bytes) === 'image'
+          ? await extractor.extractReceipt([bytes], retailers)
+          : (await extractor.extractDocument(bytes, retailers)).extraction;
       console.log(
         JSON.stringify({
           imagePath,
@@ -55,11 +59,14 @@ async function extractReceipts(
 export function registerExtractReceipts(program: Command): void {
   program
     .command('extract-receipts')
-    .description('read receipt images and print one JSON line for each')
+    .description('read receipts and print one JSON line for each')
     .requiredOption(
       '--retailers <file>',
       'UTF-8 text file with one retailer name per line',
     )
-    .argument('<images...>', 'JPEG, PNG, WebP or HEIC files, one receipt each')
+    .argument(
+      '<receipts...>',
+      'JPEG, PNG, WebP, HEIC, PDF, .eml, HTML or text files, one receipt each',
+    )
     .action(extractReceipts);
 }

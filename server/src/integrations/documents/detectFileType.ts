@@ -16,13 +16,6 @@ const HTML_TAG_PATTERN =
   /<(?:!doctype html|html|head|body|meta|table|div|span|p|br|ul|h[1-6])(?:\s|\/?>)/i;
 const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\s\x80-\x9f]/u;
 
-/** Decodes UTF-8, or the UTF-16 that a byte order mark declares. */
-export function decodeText(bytes: Uint8Array): string {
-  return new TextDecoder(
-    bytes[0] === 0xff && bytes[1] === 0xfe ? 'utf-16le' : 'utf-8',
-  ).decode(bytes);
-}
-
 /** Returns the type that the content shows, whatever the file's name, or null for an unsupported file. */
 export function detectFileType(
   bytes: Uint8Array,
@@ -32,7 +25,7 @@ export function detectFileType(
   if (IMAGE_SIGNATURE_PATTERN.test(signature)) {
     return 'image';
   }
-  const text = decodeText(sample);
+  const text = new TextDecoder().decode(sample);
   if (MAIL_FIELD_PATTERN.test(MAIL_HEADER_PATTERN.exec(text)?.[0] ?? '')) {
     return 'email';
   }

@@ -81,6 +81,22 @@ function restoreSpaces(glyphs: Glyph[]): string[] {
   );
 }
 
+/** The digit 1 and punctuation have wide margins, so a gap beside them is no space. */
+function insertSpaces(glyphs: Glyph[], wordGapSteps: number[]): string[] {
+  return glyphs.map(({character, firstStep}, index) => {
+    const previous = glyphs[index - 1];
+    return previous &&
+      /^(?:[a-z,%&)][a-z\d&(]|[02-9][a-z])$/i.test(
+        previous.character + character,
+      ) &&
+      wordGapSteps.some(
+        step => step > previous.lastStep + 0.5 && step <= firstStep + 0.5,
+      )
+      ? ` ${character}`
+      : character;
+  });
+}
+
 function joinCharacters(characters: string[]): string {
   return characters.join('').replace(/ +/g, ' ').trim();
 }
@@ -90,9 +106,12 @@ export function decodeText(
   values: Float32Array,
   classCount: number,
   alphabet: Models['alphabet'],
+  wordGapSteps?: number[],
 ): DecodedText {
   const glyphs = decodeGlyphs(values, classCount, alphabet);
-  const characters = restoreSpaces(glyphs);
+  const characters = wordGapSteps
+    ? insertSpaces(glyphs, wordGapSteps)
+    : restoreSpaces(glyphs);
   const visibleGlyphs = glyphs.filter(glyph => glyph.character !== ' ');
   const digitGlyphs = glyphs.filter(glyph => isDigit(glyph.character));
   const digitClasses = alphabet.filter(entry => isDigit(entry.character));

@@ -1,3 +1,4 @@
+import {median} from 'es-toolkit';
 import {getBoxWidth, getCenterY, type TextBox} from './textBox';
 import {decodeText, type DecodedText} from './decodeText';
 import {sampleImage, type GrayImage} from './grayImage';
@@ -8,6 +9,8 @@ export interface CropVariant {
   heightScale: number;
   widthStretch: number;
   removesShadows?: boolean;
+  /** The type is not monospaced, so word breaks are found from blank columns. */
+  isProportional?: boolean;
 }
 
 const INPUT_HEIGHT = 48;
@@ -17,6 +20,11 @@ const MIN_STEP_COUNT = 4;
 const MAX_STEP_COUNT = 256;
 /** Limits the amplification of noise in a crop without print. */
 const MIN_CONTRAST = 48;
+const EDGE_ROW_COUNT = 6;
+/** On a scale from -1 for ink to 1 for the background. */
+const MAX_INK_LEVEL = 0.2;
+/** In columns of a crop. */
+const MIN_WORD_GAP = 9;
 
 /** Maps the darkest and brightest samples to -1 and 1, which removes shadow and fading. */
 function normalizeContrast(samples: Float32Array): void {
@@ -45,12 +53,38 @@ function removeShadows(samples: Float32Array, columnCount: number): void {
   }
 }
 
+/** Returns the center, in steps, of each run of blank columns that is much wider than those between letters. */
+function findWordGaps(samples: Float32Array, columnCount: number): number[] {
+  const background = Math.sign(
+    samples.reduce((total, sample) => total + sample, 0),
+  );
+  const inkColumns = Array<string>(columnCount).fill(' ');
+  // The outermost rows can touch the neighboring lines.
+  for (
+    let index = EDGE_ROW_COUNT * columnCount;
+    index < samples.length - EDGE_ROW_COUNT * columnCount;
+    index++
+  ) {
+    if (samples[index]! * background < MAX_INK_LEVEL) {
+      inkColumns[index % columnCount] = '#';
+    }
+  }
+  const gaps = [...inkColumns.join('').matchAll(/(?<=#) +(?=#)/g)];
+  const minWidth = Math.max(
+    MIN_WORD_GAP,
+    2 * median(gaps.map(([gap]) => gap.length)),
+  );
+  return gaps.flatMap(({0: gap, index}) =>
+    gap.length >= minWidth ? (index + gap.length / 2) / STEP_WIDTH : [],
+  );
+}
+
 export async function recognizeBox(
   models: Models,
   image: GrayImage,
   textAngle: number,
   box: TextBox,
-  {heightScale, widthStretch, removesShadows}: CropVariant,
+  {heightScale, widthStretch, removesShadows, isProportional}: CropVariant,
 ): Promise<DecodedText> {
   const height = box.height * heightScale;
   const rowStep = height / INPUT_HEIGHT;
@@ -79,5 +113,10 @@ export async function recognizeBox(
     samples,
     columnCount,
   );
-  return decodeText(values, dimensions[2]!, models.alphabet);
+  return decodeText(
+    values,
+    dimensions[2]!,
+    models.alphabet,
+    isProportional ? findWordGaps(samples, columnCount) : undefined,
+  );
 }

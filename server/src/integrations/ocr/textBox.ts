@@ -28,6 +28,8 @@ export interface Reading {
 export interface RecognizedBox extends TextBox, Reading {
   /** Less probable readings, for the receipt's arithmetic to choose from. */
   alternatives: Reading[];
+  /** The part of the text that is struck through, in fractions of its width. */
+  struckRange?: [start: number, end: number];
 }
 
 export interface RecognizedPage {

@@ -16,9 +16,17 @@ export interface JoinedReceipt extends Reconciliation {
   detachedImageIndexes: number[];
 }
 
-/** Joins pages, given in any order, in the most probable way that adds up to the total, or else to the subtotal. */
-export function joinPages(pages: RecognizedPage[]): JoinedReceipt {
-  const segments = pages.map(readRows);
+/**
+ * Joins pages, given in any order, in the most probable way that adds up to the
+ * total, or else to the subtotal. Continuous pages are only concatenated.
+ */
+export function joinPages(
+  pages: RecognizedPage[],
+  isContinuous: boolean,
+): JoinedReceipt {
+  const segments = isContinuous
+    ? [pages.flatMap(readRows)]
+    : pages.map(readRows);
   let best: JoinedReceipt | undefined;
   for (const order of orderSegments(segments)) {
     for (const {rows, detachedImageIndexes} of mergeSegments(order)) {

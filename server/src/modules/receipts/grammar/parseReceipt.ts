@@ -1,18 +1,29 @@
 import {
   MAX_RECEIPT_LINE_COUNT,
   type ReceiptExtraction,
+  type ReceiptSourceType,
 } from '@cartpenny/domain';
 import {maxBy, meanBy, sumBy} from 'es-toolkit';
 import type {KnownRetailer} from '../reading/receiptExtractor';
 import type {RecognizedPage} from '../../../integrations/ocr/textBox';
 import {correctRows} from './correctRows';
 import {findSavingsCents} from './discounts';
+import {normalizeRegisterPage, removePrintDate} from './documentPages';
 import {findPhotoProblem} from './findPhotoProblem';
 import {findPurchaseDate} from './findPurchaseDate';
 import {findRetailer} from './findRetailer';
 import {findPurchaseTime, findTransactionNumber} from './findTransaction';
-import {joinPages} from './joinPages';
+import {joinPages, type JoinedReceipt} from './joinPages';
 import {findNonPurchaseReason} from './nonPurchase';
+import {joinOrder} from './orders/joinOrder';
+import {
+  findOrderDate,
+  findOrderNonPurchaseReason,
+  findOrderNumber,
+  findOrderRetailer,
+} from './orders/orderFields';
+import {countOrderSigns, MIN_ORDER_SIGN_COUNT} from './orders/orderSigns';
+import {createRow, readLines} from './orders/textLines';
 import type {Item} from './parseItems';
 import {createAdjustments, createLines} from './receiptLines';
 import type {Reconciliation} from './reconcile';
@@ -39,15 +50,37 @@ function scoreReconciliation({
   );
 }
 
-/**
- * Parses a receipt from one or more readings of positioned text. A reading has
- * one page for each of the receipt's images, in the order in which they were sent.
- */
-export function parseReceipt(
-  readings: [RecognizedPage[], ...RecognizedPage[][]],
-  retailers: KnownRetailer[],
-): Required<ReceiptExtraction> {
-  const uncorrected = readings.map(joinPages);
+/** What one kind of layout makes of the text. */
+interface Interpretation {
+  receipt: JoinedReceipt;
+  findFields(
+    retailers: KnownRetailer[],
+  ): Pick<
+    Required<ReceiptExtraction>,
+    | 'retailerName'
+    | 'purchaseDate'
+    | 'purchaseTime'
+    | 'transactionNumber'
+    | 'orderNumber'
+    | 'nonPurchaseReason'
+    | 'totalCents'
+    | 'savingsCents'
+  >;
+}
+
+/** Item names in capitals mark a register's layout, unless the text has this many signs of an order. */
+const MIN_UPPER_CASE_ORDER_SIGN_COUNT = 4;
+
+function interpretAsRegister(
+  readings: RecognizedPage[][],
+  isDocument: boolean,
+): Interpretation {
+  const uncorrected = readings.map(pages =>
+    joinPages(
+      isDocument ? pages.map(normalizeRegisterPage) : pages,
+      isDocument,
+    ),
+  );
   const rowsByReading = uncorrected.flatMap(({rows, repeatedSegments}) => [
     rows,
     ...repeatedSegments,
@@ -62,37 +95,147 @@ export function parseReceipt(
           ...correctRows(candidate, allRows),
         }));
   const best = maxBy(candidates, scoreReconciliation)!;
-  const {totalCents} = best.isReconciled
-    ? best
-    : maxBy(candidates, ({totalWeight}) => totalWeight)!;
-  const purchaseDate = findPurchaseDate(allRows);
-  // Only the first reading is certain to include the footer.
-  const firstRows = uncorrected[0]!.printedRows;
-  const nonPurchaseReason =
-    findNonPurchaseReason(best.printedRows) ??
-    (best.printedRows === firstRows ? null : findNonPurchaseReason(firstRows));
   return {
-    retailerName: findRetailer(rowsByReading, retailers),
-    purchaseDate,
-    purchaseTime: findPurchaseTime(allRows, purchaseDate),
-    transactionNumber: findTransactionNumber(allRows, purchaseDate),
-    sourceType: 'paper',
-    orderNumber: null,
-    isPurchase: nonPurchaseReason === null,
-    nonPurchaseReason,
-    totalCents,
-    savingsCents: findSavingsCents(best.rows) ?? findSavingsCents(firstRows),
-    adjustmentCents: best.adjustmentCents,
-    isReconciled: best.isReconciled,
-    lines: createLines(best),
-    adjustments: createAdjustments(best),
-    imageRotationDegrees: best.pages.map(
+    receipt: best,
+    findFields(retailers) {
+      const {totalCents} = best.isReconciled
+        ? best
+        : maxBy(candidates, ({totalWeight}) => totalWeight)!;
+      const purchaseDate =
+        findPurchaseDate(allRows) ??
+        (isDocument
+          ? findOrderDate(readLines(readings[0]!).map(line => createRow(line)))
+          : null);
+      // Only the first reading is certain to include the footer.
+      const firstRows = uncorrected[0]!.printedRows;
+      return {
+        retailerName: findRetailer(rowsByReading, retailers),
+        purchaseDate,
+        purchaseTime: findPurchaseTime(allRows, purchaseDate),
+        transactionNumber: findTransactionNumber(allRows, purchaseDate),
+        orderNumber: null,
+        nonPurchaseReason:
+          findNonPurchaseReason(best.printedRows) ??
+          (best.printedRows === firstRows
+            ? null
+            : findNonPurchaseReason(firstRows)),
+        totalCents,
+        savingsCents:
+          findSavingsCents(best.rows) ?? findSavingsCents(firstRows),
+      };
+    },
+  };
+}
+
+function interpretAsOrder(
+  pages: RecognizedPage[],
+  isDocument: boolean,
+): Interpretation {
+  const lines = readLines(pages);
+  const receipt = joinOrder(pages, lines, isDocument);
+  return {
+    receipt,
+    findFields(retailers) {
+      const itemBoxes = new Set(
+        receipt.items.flatMap(item => item.rows[0]!.boxes),
+      );
+      const rows = lines
+        .map(line => createRow(line))
+        .filter(row => !row.boxes.some(box => itemBoxes.has(box)));
+      const purchaseDate = findOrderDate(rows);
+      return {
+        retailerName: findOrderRetailer(rows, receipt.items, retailers),
+        purchaseDate,
+        // Other times are those of a status bar, a message or a delivery.
+        purchaseTime: findPurchaseTime(
+          rows.filter(row =>
+            /(?:order|purchase|transaction|authorization) time/i.test(row.text),
+          ),
+          purchaseDate,
+        ),
+        transactionNumber: null,
+        orderNumber: findOrderNumber(rows),
+        nonPurchaseReason: findOrderNonPurchaseReason(rows),
+        totalCents: receipt.totalCents,
+        savingsCents: findSavingsCents(receipt.rows),
+      };
+    },
+  };
+}
+
+function rankInterpretation({receipt}: Interpretation): number {
+  return receipt.isReconciled || receipt.matchesSubtotal
+    ? 2
+    : Math.sign(receipt.items.length);
+}
+
+/** A file or screen can have either layout. The less probable one is taken only if it does better. */
+function interpretDigital(
+  readings: RecognizedPage[][],
+  isDocument: boolean,
+): Interpretation {
+  const order = maxBy(
+    readings.map(pages => interpretAsOrder(pages, isDocument)),
+    rankInterpretation,
+  )!;
+  const {items, pages} = order.receipt;
+  const isUpperCase =
+    2 * items.filter(item => /[a-z]{2}/.test(item.description)).length <=
+    items.length;
+  const prefersOrder =
+    countOrderSigns(pages) >=
+    (isUpperCase ? MIN_UPPER_CASE_ORDER_SIGN_COUNT : Number(!isDocument));
+  if (prefersOrder && rankInterpretation(order) === 2) {
+    return order;
+  }
+  const register = interpretAsRegister(readings, isDocument);
+  return maxBy(
+    prefersOrder ? [order, register] : [register, order],
+    rankInterpretation,
+  )!;
+}
+
+/**
+ * Parses a receipt from one or more readings of positioned text. A reading has
+ * one page for each of the receipt's images, in the order in which they were sent.
+ * An `assumedSourceType` of paper gives way if the text is that of an online order.
+ */
+export function parseReceipt(
+  readings: [RecognizedPage[], ...RecognizedPage[][]],
+  retailers: KnownRetailer[],
+  assumedSourceType: ReceiptSourceType = 'paper',
+): Required<ReceiptExtraction> {
+  const sourceType =
+    assumedSourceType === 'paper' &&
+    countOrderSigns(readings.flat()) >= MIN_ORDER_SIGN_COUNT
+      ? 'screenshot'
+      : assumedSourceType;
+  const isDocument = sourceType !== 'paper' && sourceType !== 'screenshot';
+  const {receipt, findFields} =
+    sourceType === 'paper'
+      ? interpretAsRegister(readings, false)
+      : interpretDigital(
+          sourceType === 'pdf'
+            ? readings.map(pages => pages.map(removePrintDate))
+            : readings,
+          isDocument,
+        );
+  const fields = findFields(retailers);
+  return {
+    ...fields,
+    sourceType,
+    isPurchase: fields.nonPurchaseReason === null,
+    adjustmentCents: receipt.adjustmentCents,
+    isReconciled: receipt.isReconciled,
+    lines: createLines(receipt),
+    adjustments: createAdjustments(receipt),
+    imageRotationDegrees: receipt.pages.map(
       ({textAngle}) => ((8 - Math.round(textAngle / (Math.PI / 2))) % 4) * 90,
     ),
-    imageOrder: best.imageOrder,
+    imageOrder: isDocument ? [...receipt.pages.keys()] : receipt.imageOrder,
     photoProblem:
-      best.isReconciled || nonPurchaseReason
+      isDocument || receipt.isReconciled || fields.nonPurchaseReason
         ? null
-        : findPhotoProblem(best, totalCents),
+        : findPhotoProblem(receipt, fields.totalCents),
   };
 }

@@ -76,6 +76,18 @@ function isProductNamedLikeFee(label: string, amountCents: number): boolean {
   );
 }
 
+export function isCheckoutBag(
+  label: string,
+  amountCents: number,
+  unitCount: number,
+): boolean {
+  return (
+    /(?:BAG|SACK)S?\b/i.test(label) &&
+    amountCents > 0 &&
+    amountCents <= MAX_BAG_FEE_CENTS * unitCount
+  );
+}
+
 /** Parses the texts of a row's boxes, given from left to right. */
 export function parseRow(boxTexts: string[]): RowContent {
   const text = joinBoxTexts(boxTexts);
@@ -103,11 +115,11 @@ export function parseRow(boxTexts: string[]): RowContent {
     (hasBarcode && (labelKind === 'total' || labelKind === 'department'));
   const isBagFee =
     labelKind === 'description' &&
-    /(?:BAG|SACK)S?\b/i.test(label) &&
-    amountCents !== null &&
-    amountCents > 0 &&
-    amountCents <=
-      MAX_BAG_FEE_CENTS * (quantity?.unitCount ?? itemLabel.unitCount ?? 1);
+    isCheckoutBag(
+      label,
+      amountCents ?? 0,
+      quantity?.unitCount ?? itemLabel.unitCount ?? 1,
+    );
   return {
     text,
     kind: isBagFee ? 'fee' : isProduct ? 'description' : labelKind,

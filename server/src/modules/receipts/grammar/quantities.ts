@@ -31,7 +31,10 @@ const COUNT_PATTERN = new RegExp(
   'i',
 );
 
-function parseWeight(valueText: string, unitText: string): Quantity['weight'] {
+export function parseWeight(
+  valueText: string,
+  unitText: string,
+): Quantity['weight'] {
   const value = Number(valueText);
   const unit = /kg/i.test(unitText) ? 'kg' : /oz/i.test(unitText) ? 'oz' : 'lb';
   return value > 0 ? {value, unit} : undefined;

@@ -1,6 +1,8 @@
 import {availableParallelism} from 'node:os';
 import type Piscina from 'piscina';
+import {DocumentRenderer} from '../../../integrations/documents/DocumentRenderer';
 import {createThreadPool} from '../../../integrations/threadPool';
+import {extractDocument} from './extractDocument';
 import {extractReceipt} from './extractReceipt';
 import type {OcrTask, RunTask} from './ocrThread';
 import type {ReceiptExtractor} from './receiptExtractor';
@@ -16,6 +18,7 @@ export function createReceiptExtractor({
 }: {modelDirectory?: string} = {}): ReceiptExtractor {
   let pool: Piscina<OcrTask> | undefined;
   let isClosed = false;
+  const documentRenderer = new DocumentRenderer();
 
   function startPool(): Piscina<OcrTask> {
     // Native code does not see a worker's process.env, so this is set before the workers start.
@@ -38,10 +41,17 @@ export function createReceiptExtractor({
   return {
     extractReceipt: (images, retailers) =>
       extractReceipt(runTask, images, retailers),
+    async extractDocument(bytes, retailers) {
+      const {type, pages} = await documentRenderer.renderDocument(bytes);
+      return {
+        pages: pages.map(page => Buffer.from(page.image)),
+        extraction: await extractDocument(runTask, pages, type, retailers),
+      };
+    },
     async close() {
       if (!isClosed) {
         isClosed = true;
-        await pool?.close();
+        await Promise.all([pool?.close(), documentRenderer.close()]);
       }
     },
   };

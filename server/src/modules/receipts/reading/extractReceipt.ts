@@ -4,6 +4,7 @@ import {detectPage, type DetectedPage} from './detectPage';
 import type {RunTask} from './ocrThread';
 import {orientPage, reorientPage} from './orientPage';
 import {classifyLabel} from '../grammar/labels';
+import {countOrderSigns} from '../grammar/orders/orderSigns';
 import {
   FIRST_PASS,
   LOGO_PASS,
@@ -13,6 +14,7 @@ import {
 import {fuseBoxes} from './fuseBoxes';
 import {measureCharacterPitch, type DecodedBox} from './readBox';
 import {hasAmount, readPage, removeFooter, type DecodedPage} from './readPage';
+import {getScreenAngle, isRenderedImage, readScreen} from './readScreen';
 import {scanPriceColumn} from './scanPriceColumn';
 import type {KnownRetailer} from './receiptExtractor';
 import {getCenterY, getImageBounds} from '../../../integrations/ocr/textBox';
@@ -162,7 +164,12 @@ async function retryExtraction(
       ]),
     }));
   const parseReadings = (): Promise<ReceiptExtraction> =>
-    runTask('parseReceipt', [...readings, fuseReadings()], retailers);
+    runTask(
+      'parseReceipt',
+      [...readings, fuseReadings()],
+      retailers,
+      firstExtraction.sourceType,
+    );
 
   const passes = RETRY_PASSES.slice(
     0,
@@ -212,11 +219,33 @@ export async function extractReceipt(
   const images = await Promise.all(
     encodedImages.map(bytes => readImage(runTask, bytes)),
   );
+  const firstReadings = images.map(image => image.firstReading);
   let extraction: ReceiptExtraction = await runTask(
     'parseReceipt',
-    [images.map(image => image.firstReading)],
+    [firstReadings],
     retailers,
+    images.some(({page}) => page && isRenderedImage(page))
+      ? 'screenshot'
+      : 'paper',
   );
+  if (
+    extraction.sourceType === 'screenshot' &&
+    (countOrderSigns(firstReadings) > 0 || extraction.lines.length === 0)
+  ) {
+    const screenReadings = await Promise.all(
+      images.map(({page, firstReading}) =>
+        page
+          ? readScreen(runTask, page.image, getScreenAngle(page))
+          : firstReading,
+      ),
+    );
+    return runTask(
+      'parseReceipt',
+      [screenReadings, firstReadings],
+      retailers,
+      'screenshot',
+    );
+  }
   if (!hasAllLines(extraction) || !extraction.purchaseDate) {
     extraction = await retryExtraction(runTask, images, extraction, retailers);
   }

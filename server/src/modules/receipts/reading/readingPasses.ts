@@ -46,5 +46,15 @@ export const RETRY_PASSES: ReadingPass[] = [
   {...FIRST_PASS, textThickness: 17},
 ];
 
+/** Proportional type is narrower than a register's, and a wider crop keeps its spaces. */
+export const SCREEN_PASS: ReadingPass = {
+  textThickness: 10,
+  crops: [
+    {heightScale: 1, widthStretch: 1.15, isProportional: true},
+    {heightScale: 1.2, widthStretch: 1.5, isProportional: true},
+  ],
+  minConfidence: 0.85,
+};
+
 /** Detects at a low resolution, at which the model finds letters as large as a logo's. */
 export const LOGO_PASS: ReadingPass = {...FIRST_PASS, textThickness: 3};

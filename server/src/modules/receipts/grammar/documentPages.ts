@@ -1,0 +1,84 @@
+import {sortBy} from 'es-toolkit';
+import {
+  getCenterY,
+  type RecognizedBox,
+  type RecognizedPage,
+} from '../../../integrations/ocr/textBox';
+import {MAIL_DATE_PATTERN} from './orders/orderFields';
+
+const PRINT_DATE_PATTERN =
+  /^\d\d?\/\d\d?\/\d{2,4}(?:,? \d\d?:\d\d(?:\s?[AP]M)?)?$/;
+/** In page widths. */
+const PRINT_MARGIN = 0.06;
+/** In text heights. */
+const MAX_WRAP_DISTANCE = 1.3;
+const MIN_WRAP_DISTANCE = 0.3;
+
+/** Removes the date that a browser prints in the top or bottom margin of a PDF. */
+export function removePrintDate(page: RecognizedPage): RecognizedPage {
+  const isInMargin = (box: RecognizedBox): boolean =>
+    Math.min(getCenterY(box), page.imageHeight - getCenterY(box)) <
+    PRINT_MARGIN * page.imageWidth;
+  return {
+    ...page,
+    boxes: page.boxes.filter(
+      box => !(isInMargin(box) && PRINT_DATE_PATTERN.test(box.text)),
+    ),
+  };
+}
+
+/**
+ * Returns the page as a register would print it: without a message's date, and
+ * with one box for a description that a table cell wraps above and below its price.
+ */
+export function normalizeRegisterPage(page: RecognizedPage): RecognizedPage {
+  let boxes = page.boxes.filter(box => !MAIL_DATE_PATTERN.test(box.text));
+  const measureDistance = (box: RecognizedBox, other: RecognizedBox): number =>
+    (getCenterY(box) - getCenterY(other)) / box.height;
+  const isOnLine = (box: RecognizedBox, other: RecognizedBox): boolean =>
+    Math.abs(measureDistance(box, other)) < MIN_WRAP_DISTANCE;
+  const loneBoxes = boxes.filter(
+    box =>
+      !/\d\.\d\d\b/.test(box.text) &&
+      !boxes.some(other => other !== box && isOnLine(box, other)),
+  );
+  for (const price of page.boxes.filter(box =>
+    /\d\.\d\d ?[A-Z]$/.test(box.text),
+  )) {
+    const [upper, lower] = [-1, 1].map(direction =>
+      loneBoxes.find(box => {
+        const distance = direction * measureDistance(box, price);
+        return (
+          distance > 0 && distance < MAX_WRAP_DISTANCE && boxes.includes(box)
+        );
+      }),
+    );
+    const lineBoxes = boxes.filter(box => isOnLine(box, price));
+    if (
+      !upper ||
+      !lower ||
+      Math.abs(upper.left - lower.left) > 2 ||
+      !lineBoxes.some(box => box.left < upper.left - upper.height)
+    ) {
+      continue;
+    }
+    const text = sortBy(lineBoxes, ['left'])
+      .map(box => box.text)
+      .join(' ');
+    const [, code, middle, amount] =
+      /^(\D{0,2}\d+ )(.*?)(\S+ ?[A-Z])$/.exec(text) ?? [];
+    if (code) {
+      boxes = [
+        ...boxes.filter(
+          box => box !== upper && box !== lower && !lineBoxes.includes(box),
+        ),
+        {
+          ...price,
+          left: Math.min(...lineBoxes.map(box => box.left)),
+          text: `${code}${upper.text} ${middle}${lower.text} ${amount}`,
+        },
+      ];
+    }
+  }
+  return {...page, boxes};
+}
