@@ -6,12 +6,12 @@ import serverPackage from '../server/package.json';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../server/src');
 
-/** Bundles the server, the CLI and their threads. `outputDirectory` must be inside the project, to resolve its packages. */
+/** Bundles the server, the CLI, their threads and child processes. `outputDirectory` must be inside the project, to resolve its packages. */
 export async function buildServer(outputDirectory: string): Promise<void> {
   const threadPaths = readdirSync(SOURCE_DIRECTORY, {
     recursive: true,
     encoding: 'utf8',
-  }).filter(filePath => filePath.endsWith('Thread.ts'));
+  }).filter(filePath => /(?:Thread|Process)\.ts$/.test(filePath));
   rmSync(outputDirectory, {recursive: true, force: true});
   await build({
     absWorkingDir: SOURCE_DIRECTORY,
