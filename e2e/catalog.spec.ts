@@ -1,6 +1,7 @@
 import {addCalendarDays, getCalendarDate} from '@cartpenny/domain';
 import {expect, type Locator, type Page} from '@playwright/test';
 import {renderOfferImage, SEED_OFFERS} from '../dev/seed/catalog';
+import {renderRetailerLogo} from '../dev/seed/catalog/illustrations/renderRetailerLogo';
 import {seedOffers} from '../dev/seed/seedOffers';
 import {seedStores} from '../dev/seed/seedStores';
 import {createTestCredit, createTestUser} from '../dev/testing';
@@ -189,7 +190,15 @@ test('an admin searches, edits, ends and deletes records', async ({
   await fillFields(dialog, {Name: 'Marlowes'});
   await getButton(dialog, 'Save').click();
   await expect(dialog).toContainText("already names the retailer Marlowe's");
-  await fillFields(dialog, {Name: 'Quince Corner'});
+  await fillFields(dialog, {Name: 'Quince Corner', 'Brand color': '#96650A'});
+  await chooseFile(
+    admin,
+    'Add logo',
+    'logo.jpg',
+    await renderRetailerLogo('berries', '#96650A'),
+  );
+  await expect(dialog.locator('img')).toBeVisible();
+  await checkScreen(admin, 'catalog-retailer-new');
   await submitDialog(dialog);
 
   await openSection(admin, 'Stores');
@@ -218,4 +227,12 @@ test('an admin searches, edits, ends and deletes records', async ({
   await submitDialog(dialog);
   await searchField.fill('quince');
   await expect(firstRow).toContainText('$12.50');
+  await getButton(admin, 'New deal').click();
+  await selectOption(dialog, 'Retailer', 'Quince Corner');
+  await fillFields(dialog, {Product: 'Rib Roast', Price: '11'});
+  await getButton(dialog, 'Save').click();
+  await expect(admin.getByText('This looks like “Rib roast”')).toBeVisible();
+  await checkScreen(admin, 'catalog-duplicate-warning');
+  await getButton(admin, 'Save anyway').click();
+  await expect(admin.getByRole('row')).toHaveCount(3);
 });

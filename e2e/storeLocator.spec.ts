@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import {SEED_RETAILERS} from '../dev/seed/catalog';
 import {seedOffers} from '../dev/seed/seedOffers';
 import {seedStores} from '../dev/seed/seedStores';
-import {createTestApi} from '../dev/testing';
+import {createTestApi, createTestOffer} from '../dev/testing';
 import {
   checkScreen,
   completeSignIn,
@@ -25,6 +25,15 @@ async function searchPostalCode(page: Page, postalCode: string) {
     .getByRole('textbox', {name: 'ZIP or postal code'})
     .fill(postalCode);
   await getButton(page, 'Find stores').click();
+}
+
+async function searchPannedArea(page: Page) {
+  await page.mouse.move(100, 300);
+  await page.mouse.down();
+  await page.mouse.move(200, 300, {steps: 10});
+  await page.mouse.up();
+  await getButton(page, 'Search this area').click();
+  await expect(getText(page, /stores near this spot/)).toBeVisible();
 }
 
 test('the map shows the stores around the user, pans, zooms and opens a store', async ({
@@ -50,12 +59,7 @@ test('the map shows the stores around the user, pans, zooms and opens a store', 
   await checkScreen(page, 'stores-map');
 
   const {x: initialX} = (await pin.boundingBox())!;
-  await page.mouse.move(100, 300);
-  await page.mouse.down();
-  await page.mouse.move(200, 300, {steps: 10});
-  await page.mouse.up();
-  await getButton(page, 'Search this area').click();
-  await expect(getText(page, /stores near this spot/)).toBeVisible();
+  await searchPannedArea(page);
   const pinBox = (await pin.boundingBox())!;
   expect(pinBox.x - initialX).toBeGreaterThan(70);
   expect(pinBox.x - initialX).toBeLessThan(101);
@@ -138,4 +142,44 @@ test('with location denied, a typed code finds stores, and the result stays offl
   await getButton(page, 'Find stores near me').click();
   await expect(page.getByRole('textbox')).toHaveValue('');
   await expect(getText(page, 'Enter a ZIP code')).toBeHidden();
+});
+
+test("an offer names its region's retailers, and its map shows only their stores", async ({
+  server,
+  openApp,
+}) => {
+  await server.database
+    .insertInto('retailers')
+    .values(SEED_RETAILERS)
+    .execute();
+  await seedStores(server.context);
+  const offer = await createTestOffer(server, {
+    regions: ['CA', 'US'],
+    retailerIds: SEED_RETAILERS.filter(({name}) =>
+      ['Harvest Lane', 'Maplecart'].includes(name),
+    ).map(({id}) => id),
+  });
+  const page = await openApp();
+  await openStores(page);
+  await searchPostalCode(page, '60614');
+  await expect(getText(page, 'Closest 50 stores near Chicago')).toBeVisible();
+  await checkScreen(page, 'stores-capped');
+
+  await page.getByRole('tab', {name: 'Offers'}).first().click();
+  await page
+    .getByRole('searchbox')
+    .or(page.getByRole('textbox'))
+    .fill('harvest lane dairy');
+  await getText(page, offer.title).click();
+  await expect(getText(page, 'Eligible stores')).toBeVisible();
+  await expect(getText(page, 'Maplecart')).toBeHidden();
+  await getButton(page, 'Find stores on the map').click();
+  await expect(getText(page, /^\d+ stores near Chicago/)).toBeVisible();
+  await expect(getButton(page, /^(?!Harvest Lane).*\d mi /)).toHaveCount(0);
+  await checkScreen(page, 'stores-of-offer');
+  await getButton(page, 'Show all').click();
+  await expect(getText(page, 'Closest 50 stores near Chicago')).toBeVisible();
+
+  await searchPannedArea(page);
+  await expect(page.getByRole('textbox')).toHaveValue('');
 });

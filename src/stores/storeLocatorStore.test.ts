@@ -1,4 +1,9 @@
-import {startTestServer, waitUntil, type TestServer} from '../../dev/testing';
+import {
+  createTestOffer,
+  startTestServer,
+  waitUntil,
+  type TestServer,
+} from '../../dev/testing';
 import {startTestApp, type TestApp} from '../../dev/testing/testApp';
 import {insertTestStores} from '../../server/src/modules/storeLocator/testing/insertTestStores';
 import {NEARBY_TASK_NAME} from './storeLocatorStore';
@@ -86,4 +91,31 @@ test('each region keeps its own postal code', async () => {
   expect(getState().search.placeName).toBe('Picton, Ontario K0K');
   await changeRegion('US');
   expect(getState().search.placeName).toBe('Allston, MA 02134');
+});
+
+test("an offer's search has only its stores, and offline all stores return from the saved result", async () => {
+  const offers = [await createTestOffer(server), await createTestOffer(server)];
+  await server.database
+    .insertInto('stores')
+    .values(
+      offers.map(({id, retailerIds}) => ({
+        retailerId: retailerIds[0],
+        name: id,
+        address: '',
+        city: '',
+        state: '',
+        postalCode: '',
+        region: 'US',
+        lat: 60,
+        lng: -150,
+      })),
+    )
+    .execute();
+  const listNames = () => getState().search.stores.map(({name}) => name);
+  await getState().searchStores({kind: 'area', center: {lat: 60, lng: -150}});
+  await getState().selectOffer(offers[0]);
+  expect(listNames()).toEqual([offers[0].id]);
+  app.device.network.setConnected(false);
+  await getState().selectOffer(null);
+  expect(listNames()).toContain(offers[1].id);
 });

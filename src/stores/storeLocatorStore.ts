@@ -1,4 +1,4 @@
-import {getErrorCode} from '@cartpenny/domain';
+import {getErrorCode, type Offer} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {
   isForeignPostalCode,
@@ -16,6 +16,9 @@ interface StoreLocatorState {
   isSearching: boolean;
   /** Set if the latest search failed. */
   failure: {errorCode: string; target: SearchTarget} | null;
+  /** While it is set, searches find only the stores that take this offer. */
+  offer: Offer | null;
+  selectOffer(offer: Offer | null): Promise<void>;
   /** Never rejects. A later call supersedes an earlier one. */
   searchStores(target: SearchTarget): Promise<void>;
   /** Searches for `preferredTarget`, the latest target or the device, unless that would show a permission prompt. */
@@ -35,13 +38,32 @@ export function createStoreLocatorStore({
     search: null,
     isSearching: false,
     failure: null,
+    offer: null,
+
+    async selectOffer(offer) {
+      const searchId = ++latestSearchId;
+      const {search, refreshSearch} = getState();
+      setState({offer, isSearching: false, failure: null});
+      // Without a connection, the saved result must show in place of the previous offer's stores.
+      const unfilteredSearch = search?.offerId
+        ? await searchService.loadSearch(session.getState().region)
+        : search;
+      if (searchId === latestSearchId) {
+        setState({search: unfilteredSearch});
+        await refreshSearch(search?.target);
+      }
+    },
 
     async searchStores(target) {
       const searchId = ++latestSearchId;
       const {region} = session.getState();
       setState({isSearching: true, failure: null});
       try {
-        const search = await searchService.searchStores(region, target);
+        const search = await searchService.searchStores(
+          region,
+          target,
+          getState().offer?.id,
+        );
         if (searchId === latestSearchId) {
           // Saving comes first, so that a visible result survives a restart. It shows even if saving fails.
           await searchService.saveSearch(region, search).finally(() => {
@@ -85,7 +107,7 @@ export function createStoreLocatorStore({
         target && isForeignPostalCode(target, region) ? undefined : target;
       const search = await searchService.loadSearch(region);
       latestSearchId++;
-      store.setState({search, isSearching: false, failure: null});
+      store.setState({search, isSearching: false, failure: null, offer: null});
     },
     /** Repeats the search in a new region, or after it failed for lack of a connection. */
     async run() {

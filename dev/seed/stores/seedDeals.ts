@@ -1,4 +1,5 @@
 import {formatCents} from '@cartpenny/domain';
+import type {Illustration} from '../catalog/illustrations/renderOfferImage';
 
 const DEAL_PRODUCTS: [title: string, typicalCents: number, unit?: '/lb'][] = [
   ['Strawberries, 1 lb', 300],
@@ -37,6 +38,26 @@ const DEAL_PRODUCTS: [title: string, typicalCents: number, unit?: '/lb'][] = [
   ['Extra Virgin Olive Oil, 17 fl oz', 790],
   ['Dry Dog Food, 15 lb', 1800],
 ];
+
+/** A deal's image is optional, so some products have none. */
+export const DEAL_ILLUSTRATIONS: Record<string, Illustration> = {
+  'Strawberries, 1 lb': {color: 'red', symbol: 'strawberry'},
+  Bananas: {color: 'yellow', symbol: 'bananas'},
+  'Honeycrisp Apples': {color: 'green', symbol: 'apple'},
+  'Hass Avocados': {color: 'green', symbol: 'avocado'},
+  'Baby Spinach, 5 oz': {color: 'green', symbol: 'leaf'},
+  'Boneless Chicken Breast': {color: 'orange', symbol: 'drumstick'},
+  'Atlantic Salmon Fillets': {color: 'teal', symbol: 'fish'},
+  'Thick Cut Bacon, 16 oz': {color: 'red', symbol: 'bacon'},
+  'Whole Milk, 1 gal': {container: 'jug', color: 'blue', symbol: 'drop'},
+  'Shredded Cheddar Cheese, 8 oz': {color: 'orange', symbol: 'cheese'},
+  'Salted Butter, 16 oz': {color: 'blue', symbol: 'butter'},
+  'Whole Wheat Bread, 20 oz': {color: 'brown', symbol: 'loaf'},
+  'Plain Bagels, 6 count': {color: 'yellow', symbol: 'bagel'},
+  'Ground Coffee, 12 oz': {color: 'brown', symbol: 'cup'},
+  'Vanilla Ice Cream, 48 fl oz': {color: 'pink', symbol: 'iceCream'},
+  'Frozen Pepperoni Pizza': {color: 'red', symbol: 'pizza'},
+};
 
 /** Returns a selection and prices that overlap with other retailers', so that there are prices to compare. */
 export function createSeedDeals(

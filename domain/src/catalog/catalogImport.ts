@@ -1,5 +1,12 @@
+import {sum} from 'es-toolkit/math/sum';
+import {mapValues} from 'es-toolkit/object/mapValues';
 import {z} from 'zod';
 import {formatCount, idSchema, instantSchema} from '../common';
+import {
+  CONFLICT_KINDS,
+  importErrorSchema,
+  type RowOutcome,
+} from './importPreview';
 
 export const MAX_IMPORT_BYTE_SIZE = 64 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 1_000_000;
@@ -20,27 +27,19 @@ export const DATE_ORDER_LABELS: Record<DateOrder, string> = {
   'day-first': 'day/month/year',
 };
 
-const importErrorSchema = z.object({
-  /** As a spreadsheet numbers rows; null for an error in the whole file. */
-  rowNumber: z.int().nullable(),
-  /** The file's own heading. */
-  column: z.string().nullable(),
-  value: z.string(),
-  message: z.string(),
-});
-export type ImportError = z.infer<typeof importErrorSchema>;
-
 const skipReasonSchema = z.enum([
   'unknownRetailer',
   'noCoordinates',
   'duplicate',
+  'declined',
 ]);
 export type SkipReason = z.infer<typeof skipReasonSchema>;
 
-const SKIP_REASON_LABELS: Record<SkipReason, string> = {
+export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   unknownRetailer: 'unknown retailer',
   noCoordinates: 'no usable coordinates',
   duplicate: 'same as an earlier row',
+  declined: 'your choice',
 };
 
 const importResultSchema = z.object({
@@ -48,8 +47,17 @@ const importResultSchema = z.object({
   createdCount: z.int(),
   updatedCount: z.int(),
   unchangedCount: z.int(),
-  skippedCounts: z.record(skipReasonSchema, z.int()),
+  skippedCounts: z.partialRecord(skipReasonSchema, z.int()),
+  undecidedCounts: z.partialRecord(z.enum(CONFLICT_KINDS), z.int()).optional(),
+  /** The rows that have errors. */
+  invalidCount: z.int().optional(),
   ignoredColumns: z.array(z.string()),
+  /** A workbook's other visible sheets. */
+  ignoredSheets: z.array(z.string()).optional(),
+  /** A hash of what each row does to the catalog. Absent if the file has errors. */
+  previewId: z.string().optional(),
+  /** True if the import was refused because `previewId` is not the expected one. */
+  isPreviewOutdated: z.boolean().optional(),
   /** The file's cash-back offers that have no budget, with the first titles. Absent if there are none. */
   unbudgetedOffers: z
     .object({count: z.int(), titles: z.array(z.string())})
@@ -87,35 +95,84 @@ function describeUnbudgetedOffers({unbudgetedOffers}: ImportResult): string[] {
   ];
 }
 
+export function countRowOutcomes(
+  result: ImportResult,
+): Record<RowOutcome, number> {
+  return {
+    invalid: result.invalidCount ?? 0,
+    undecided: sum(Object.values(result.undecidedCounts ?? {})),
+    updated: result.updatedCount,
+    created: result.createdCount,
+    skipped: sum(Object.values(result.skippedCounts)),
+    unchanged: result.unchangedCount,
+  };
+}
+
+export type ImportStatus =
+  'invalid' | 'outdated' | 'undecided' | 'checked' | 'saved';
+
+export function getImportStatus(
+  result: ImportResult,
+  isDryRun: boolean,
+): ImportStatus {
+  if (result.isPreviewOutdated) {
+    return 'outdated';
+  }
+  if (countRowOutcomes(result).undecided > 0) {
+    return 'undecided';
+  }
+  if (result.errorCount > 0) {
+    return 'invalid';
+  }
+  return isDryRun ? 'checked' : 'saved';
+}
+
+/** True if the result is a preview that the operator can go on to save. */
+export function isConfirmable(
+  result: ImportResult,
+  isDryRun: boolean,
+): result is ImportResult & {previewId: string} {
+  return (
+    result.previewId !== undefined &&
+    getImportStatus(result, isDryRun) !== 'saved'
+  );
+}
+
+function describeOutcome(result: ImportResult, isDryRun: boolean): string {
+  const {created, updated, unchanged, undecided} = mapValues(
+    countRowOutcomes(result),
+    count => count.toLocaleString('en-US'),
+  );
+  const counts = `${created} new, ${updated} changed, ${unchanged} unchanged`;
+  return {
+    invalid: `${formatCount(result.errorCount, 'problem')} found. Nothing was saved.`,
+    outdated:
+      'The catalog or the file changed after the check. Nothing was saved.',
+    undecided: `Checked: ${counts}, ${undecided} to decide. Nothing was saved.`,
+    checked: `Checked: ${counts}. Nothing was saved.`,
+    saved: `Imported: ${counts}.`,
+  }[getImportStatus(result, isDryRun)];
+}
+
+function describeIgnoredNames(label: string, names: string[] = []): string[] {
+  return names.length > 0 ? [`${label} ignored: ${names.join(', ')}.`] : [];
+}
+
 /** Returns the outcome in one sentence, then one line for each kind of omission. */
 export function summarizeImport(
   result: ImportResult,
   isDryRun: boolean,
 ): [outcome: string, ...omissions: string[]] {
-  if (result.errorCount > 0) {
-    return [
-      `${formatCount(result.errorCount, 'problem')} found. Nothing was saved.`,
-    ];
-  }
-  const [created, updated, unchanged] = [
-    result.createdCount,
-    result.updatedCount,
-    result.unchangedCount,
-  ].map(count => count.toLocaleString('en-US'));
-  const counts = `${created} new, ${updated} changed, ${unchanged} unchanged`;
   return [
-    isDryRun
-      ? `Checked: ${counts}. Nothing was saved.`
-      : `Imported: ${counts}.`,
-    ...skipReasonSchema.options
-      .filter(reason => result.skippedCounts[reason] > 0)
-      .map(
-        reason =>
-          `${formatCount(result.skippedCounts[reason], 'row')} skipped: ${SKIP_REASON_LABELS[reason]}.`,
-      ),
-    ...(result.ignoredColumns.length > 0
-      ? [`Columns ignored: ${result.ignoredColumns.join(', ')}.`]
-      : []),
+    describeOutcome(result, isDryRun),
+    ...skipReasonSchema.options.flatMap(reason => {
+      const count = result.skippedCounts[reason];
+      return count
+        ? `${formatCount(count, 'row')} skipped: ${SKIP_REASON_LABELS[reason]}.`
+        : [];
+    }),
+    ...describeIgnoredNames('Columns', result.ignoredColumns),
+    ...describeIgnoredNames('Sheets', result.ignoredSheets),
     ...describeUnbudgetedOffers(result),
   ];
 }

@@ -16,6 +16,25 @@ export function createLineSchema(
     .max(maxLength, `Use at most ${maxLength} characters`);
 }
 
+/** Returns the `when` of a rule across fields, which makes it run beside the errors of other fields. */
+export function requireValidFields(
+  ...fields: string[]
+): (payload: z.core.ParsePayload) => boolean {
+  return ({issues}) =>
+    issues.every(
+      ({path = []}) => path.length > 0 && !fields.includes(String(path[0])),
+    );
+}
+
+/** The operator's id of an offer, or a store's number. Empty text removes it; an update without it keeps it. */
+export const externalIdSchema = createLineSchema(200).nullish();
+
+export const saveOptionFields = {
+  /** Refuses, with 409 `confirmation_required`, a likely duplicate or the removal of a region that has stores. */
+  shouldWarn: z.boolean().optional(),
+};
+export type SaveOptions = z.output<z.ZodObject<typeof saveOptionFields>>;
+
 export const marketSchema = z
   .string()
   .refine(isSupportedRegion, `Choose ${SUPPORTED_REGIONS.join(' or ')}`);

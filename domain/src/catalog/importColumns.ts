@@ -5,6 +5,8 @@ export interface ImportColumn {
   headings: readonly [string, ...string[]];
   isRequired?: boolean;
   isDate?: boolean;
+  /** A workbook's formatted number is rounded to cents, as it is displayed. */
+  isAmount?: boolean;
   description: string;
 }
 
@@ -62,6 +64,10 @@ export const IMPORT_COLUMNS = {
       headings: ['aliases', 'alias', 'other_names'],
       description: 'Other names on receipts and in store files, separated by |',
     },
+    color: {
+      headings: ['brand_color', 'brand_colour'],
+      description: 'For map pins and circulars, like #2A6F37',
+    },
   },
   offers: {
     title: {
@@ -76,6 +82,7 @@ export const IMPORT_COLUMNS = {
     },
     amountCents: {
       headings: ['amount', 'value', 'amount_usd'],
+      isAmount: true,
       isRequired: true,
       description: 'In dollars, like 1.50 or $1.50',
     },
@@ -86,7 +93,7 @@ export const IMPORT_COLUMNS = {
     },
     startsAt: FIRST_DAY_COLUMN,
     endsAt: LAST_DAY_COLUMN,
-    id: {
+    externalId: {
       headings: ['id', 'offer_id'],
       description:
         'Your own reference, which lets a later file retitle the offer',
@@ -121,6 +128,7 @@ export const IMPORT_COLUMNS = {
     },
     budgetCents: {
       headings: ['budget', 'budget_usd', 'total_budget'],
+      isAmount: true,
       description: 'In dollars, like 5,000; empty or No limit for none',
     },
     maxActivationCount: {
@@ -158,7 +166,7 @@ export const IMPORT_COLUMNS = {
       isRequired: true,
       description: 'In degrees, like -118.3819',
     },
-    id: {
+    externalId: {
       headings: ['store_number', 'store_id', 'id'],
       description:
         "The retailer's number, which lets a later file move the store",
@@ -192,6 +200,7 @@ export const IMPORT_COLUMNS = {
     },
     priceText: {
       headings: ['price', 'price_text', 'sale_price'],
+      isAmount: true,
       isRequired: true,
       description: 'As printed, like $1.99/lb or 2 for $5',
     },

@@ -19,7 +19,9 @@ import {
   createLineSchema,
   DATE_MESSAGE,
   DATE_ORDER_MESSAGE,
+  externalIdSchema,
   marketsSchema,
+  requireValidFields,
   retailerIdSchema,
 } from './fields';
 import {
@@ -115,6 +117,7 @@ const receiptIdentifiersSchema = z
   .max(MAX_RECEIPT_IDENTIFIER_COUNT);
 
 const offerFields = {
+  externalId: externalIdSchema,
   title: createLineSchema(120, 'Enter a title'),
   brand: createLineSchema(60)
     .nullable()
@@ -162,34 +165,32 @@ const offerFields = {
 
 export type OfferInput = z.output<z.ZodObject<typeof offerFields>>;
 
-function checkOffer(
-  {cashBack, couponCode, startsAt, endsAt}: OfferInput,
-  context: z.RefinementCtx,
-): void {
-  if (cashBack !== (couponCode === null)) {
-    context.addIssue({
-      code: 'custom',
-      path: ['couponCode'],
-      message: cashBack
-        ? 'A cash-back offer has no coupon code'
-        : 'Enter the code that the cashier scans',
-    });
-  }
+const offerChecks = [
+  z.refine<OfferInput>(({cashBack, couponCode}) => !cashBack || !couponCode, {
+    path: ['couponCode'],
+    error: 'A cash-back offer has no coupon code',
+    when: requireValidFields('cashBack', 'couponCode'),
+  }),
+  z.refine<OfferInput>(({cashBack, couponCode}) => cashBack || couponCode, {
+    path: ['couponCode'],
+    error: 'Enter the code that the cashier scans',
+    when: requireValidFields('cashBack', 'couponCode'),
+  }),
   // Whole days overlap across time zones, so the instants alone would accept an end one day before the start.
-  if (
-    endsAt < startsAt ||
-    getOfferEndDate(endsAt, 'UTC') <
-      getOfferStartDate(startsAt, 'Pacific/Honolulu')
-  ) {
-    context.addIssue({
-      code: 'custom',
+  z.refine<OfferInput>(
+    ({startsAt, endsAt}) =>
+      startsAt <= endsAt &&
+      getOfferStartDate(startsAt, 'Pacific/Honolulu') <=
+        getOfferEndDate(endsAt, 'UTC'),
+    {
       path: ['endsAt'],
-      message: DATE_ORDER_MESSAGE,
-    });
-  }
-}
+      error: DATE_ORDER_MESSAGE,
+      when: requireValidFields('startsAt', 'endsAt'),
+    },
+  ),
+];
 
-export const offerInputSchema = z.object(offerFields).superRefine(checkOffer);
+export const offerInputSchema = z.object(offerFields).check(...offerChecks);
 
 export const offerUpdateSchema = offerInputSchema.safeExtend({
   /** The revision that was edited. A save over a later one is refused. */
@@ -217,9 +218,11 @@ export const offerFormSchema = z
       .nullable(),
     maxActivationCount: activationCountTextSchema,
   })
-  .superRefine(checkOffer);
+  .check(...offerChecks);
 
 export const catalogOfferSchema = offerSchema.extend({
+  /** Null if the offer's id, if it has one, is stored only as a hash. */
+  externalId: z.string().nullable(),
   couponCode: z.string().nullable(),
   revision: z.int(),
   phase: z.enum(OFFER_PHASES),

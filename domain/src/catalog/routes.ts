@@ -10,6 +10,12 @@ import {
 } from './catalogImport';
 import {catalogQuerySchema, createCatalogPageSchema} from './catalogPage';
 import {catalogDealSchema, dealInputSchema} from './dealInput';
+import {saveOptionFields} from './fields';
+import {
+  importChoicesSchema,
+  previewRowSchema,
+  ROW_OUTCOMES,
+} from './importPreview';
 import {
   catalogOfferDetailSchema,
   catalogOfferSchema,
@@ -20,6 +26,7 @@ import {catalogRetailerSchema, retailerInputSchema} from './retailerInput';
 import {catalogStoreSchema, storeInputSchema} from './storeInput';
 
 const recordIdSchema = z.object({id: idSchema});
+const previewIdSchema = z.string().max(64);
 
 export const catalogRoutes = {
   listOffers: {
@@ -43,7 +50,7 @@ export const catalogRoutes = {
     method: 'POST',
     path: '/staff/catalog/offers',
     access: 'admin',
-    body: offerInputSchema,
+    body: offerInputSchema.safeExtend(saveOptionFields),
     response: recordIdSchema,
   },
   updateOffer: {
@@ -52,7 +59,7 @@ export const catalogRoutes = {
     path: '/staff/catalog/offers/:id',
     access: 'admin',
     params: recordIdSchema,
-    body: offerUpdateSchema,
+    body: offerUpdateSchema.safeExtend(saveOptionFields),
     response: recordIdSchema,
   },
   endOffer: {
@@ -76,7 +83,7 @@ export const catalogRoutes = {
     method: 'POST',
     path: '/staff/catalog/retailers',
     access: 'admin',
-    body: retailerInputSchema,
+    body: retailerInputSchema.safeExtend(saveOptionFields),
     response: recordIdSchema,
   },
   updateRetailer: {
@@ -85,7 +92,7 @@ export const catalogRoutes = {
     path: '/staff/catalog/retailers/:id',
     access: 'admin',
     params: recordIdSchema,
-    body: retailerInputSchema,
+    body: retailerInputSchema.safeExtend(saveOptionFields),
     response: recordIdSchema,
   },
   deleteRetailer: {
@@ -110,7 +117,7 @@ export const catalogRoutes = {
     method: 'POST',
     path: '/staff/catalog/stores',
     access: 'admin',
-    body: storeInputSchema,
+    body: storeInputSchema.safeExtend(saveOptionFields),
     response: recordIdSchema,
   },
   updateStore: {
@@ -119,7 +126,7 @@ export const catalogRoutes = {
     path: '/staff/catalog/stores/:id',
     access: 'admin',
     params: recordIdSchema,
-    body: storeInputSchema,
+    body: storeInputSchema.safeExtend(saveOptionFields),
     response: recordIdSchema,
   },
   deleteStore: {
@@ -143,7 +150,7 @@ export const catalogRoutes = {
     method: 'POST',
     path: '/staff/catalog/deals',
     access: 'admin',
-    body: dealInputSchema,
+    body: dealInputSchema.safeExtend(saveOptionFields),
     response: recordIdSchema,
   },
   updateDeal: {
@@ -152,7 +159,7 @@ export const catalogRoutes = {
     path: '/staff/catalog/deals/:id',
     access: 'admin',
     params: recordIdSchema,
-    body: dealInputSchema,
+    body: dealInputSchema.safeExtend(saveOptionFields),
     response: recordIdSchema,
   },
   deleteDeal: {
@@ -164,7 +171,7 @@ export const catalogRoutes = {
     response: recordIdSchema,
   },
   startImport: {
-    summary: 'Queue the import of a CSV file',
+    summary: 'Queue the import of a CSV file or an Excel workbook',
     method: 'POST',
     path: '/staff/catalog/imports',
     access: 'admin',
@@ -174,6 +181,8 @@ export const catalogRoutes = {
       mode: z.enum(['dry_run', 'write']),
       encoding: z.string().max(40).default('utf-8'),
       dateOrder: z.enum(DATE_ORDERS).optional(),
+      sheetName: z.string().max(100).optional(),
+      previewId: previewIdSchema.optional(),
     }),
     upload: {maxByteSize: MAX_IMPORT_BYTE_SIZE},
     response: recordIdSchema,
@@ -185,6 +194,30 @@ export const catalogRoutes = {
     access: 'admin',
     params: recordIdSchema,
     response: catalogImportSchema,
+  },
+  listImportRows: {
+    summary: "List an import's rows of one outcome",
+    method: 'GET',
+    path: '/staff/catalog/imports/:id/rows',
+    access: 'admin',
+    params: recordIdSchema,
+    query: catalogQuerySchema
+      .omit({retailerId: true})
+      .extend({outcome: z.enum(ROW_OUTCOMES)}),
+    response: createCatalogPageSchema(previewRowSchema),
+  },
+  confirmImport: {
+    summary:
+      'Queue a checked file for saving, with the choices for its undecided rows',
+    method: 'POST',
+    path: '/staff/catalog/imports/:id/confirm',
+    access: 'admin',
+    params: recordIdSchema,
+    body: z.object({
+      previewId: previewIdSchema,
+      choices: importChoicesSchema.optional(),
+    }),
+    response: recordIdSchema,
   },
   listImports: {
     summary: 'List the latest imports',

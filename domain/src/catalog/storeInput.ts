@@ -6,8 +6,10 @@ import {
 } from '../storeLocator';
 import {
   createLineSchema,
+  externalIdSchema,
   marketSchema,
   numberTextSchema,
+  requireValidFields,
   retailerIdSchema,
 } from './fields';
 
@@ -25,6 +27,7 @@ export function formatStorePostalCode(text: string): string {
 // The ranges cover the US, its territories and Canada, and so refuse swapped coordinates and a lost minus sign.
 const storeFields = {
   retailerId: retailerIdSchema,
+  externalId: externalIdSchema,
   name: createLineSchema(120, 'Enter a name'),
   address: createLineSchema(200),
   city: createLineSchema(80),
@@ -47,26 +50,22 @@ const storeFields = {
 
 export type StoreInput = z.output<z.ZodObject<typeof storeFields>>;
 
-function checkPostalCode(
-  {postalCode, region}: StoreInput,
-  context: z.RefinementCtx,
-): void {
-  const code = normalizePostalCode(postalCode);
-  if (postalCode !== '' && (!code || getPostalCodeRegion(code) !== region)) {
-    context.addIssue({
-      code: 'custom',
-      path: ['postalCode'],
-      message:
-        region === 'CA'
-          ? 'Enter a postal code like M5V 3L9'
-          : 'Enter a ZIP code like 60614',
-    });
-  }
-}
+const postalCodeCheck = z.refine<StoreInput>(
+  ({postalCode, region}) => {
+    const code = normalizePostalCode(postalCode);
+    return code ? getPostalCodeRegion(code) === region : postalCode === '';
+  },
+  {
+    path: ['postalCode'],
+    error: ({input}) =>
+      (input as StoreInput).region === 'CA'
+        ? 'Enter a postal code like M5V 3L9'
+        : 'Enter a ZIP code like 60614',
+    when: requireValidFields('postalCode', 'region'),
+  },
+);
 
-export const storeInputSchema = z
-  .object(storeFields)
-  .superRefine(checkPostalCode);
+export const storeInputSchema = z.object(storeFields).check(postalCodeCheck);
 
 export const storeFormSchema = z
   .object({
@@ -74,9 +73,9 @@ export const storeFormSchema = z
     lat: numberTextSchema.pipe(storeFields.lat),
     lng: numberTextSchema.pipe(storeFields.lng),
   })
-  .superRefine(checkPostalCode);
+  .check(postalCodeCheck);
 
 export const catalogStoreSchema = storeLocationSchema
   .omit({distanceKm: true})
-  .extend({retailerName: z.string()});
+  .extend({retailerName: z.string(), externalId: z.string().nullable()});
 export type CatalogStore = z.infer<typeof catalogStoreSchema>;

@@ -1,6 +1,9 @@
-import {normalizeSearchText, splitSearchWords} from '../common';
-import {createOfferMatcher} from '../groceries';
+import {memoize} from 'es-toolkit/function/memoize';
+import {createSearchText, searchEntries} from '../catalog/catalogSearch';
+import {normalizeSearchText} from '../common';
+import {AISLES, createOfferMatcher, findAisle} from '../groceries';
 import {createLazyGetter} from '../groceries/collections';
+import {OFFER_CATEGORY_LABELS, type Retailer} from '../offers/offer';
 import type {CircularDeal} from './circularDeal';
 import {splitPackageSize} from './packageSize';
 import {calculateUnitPrice, type UnitPrice} from './unitPrice';
@@ -9,8 +12,8 @@ const DIMENSION_ORDER = ['volume', 'weight', 'count', undefined];
 
 /** Results are ordered by dimension, then by unit price. Deals without one come last. */
 export interface DealIndex {
-  /** Returns the deals whose title has every word of `query`, or whose product satisfies it. */
-  searchDeals(query: string): CircularDeal[];
+  /** Returns the deals whose title, product, aisle and retailer satisfy `query`. */
+  searchDeals(query: string, retailers?: readonly Retailer[]): CircularDeal[];
   /** Returns the deals whose product satisfies a list item. */
   matchDeals(itemText: string): CircularDeal[];
   getUnitPrice(deal: CircularDeal): UnitPrice | null;
@@ -19,6 +22,7 @@ export interface DealIndex {
 }
 
 interface DealEntry {
+  id: string;
   deal: CircularDeal;
   searchText: string;
   productName: string;
@@ -26,10 +30,10 @@ interface DealEntry {
 }
 
 function createEntry(deal: CircularDeal): DealEntry {
-  const searchText = normalizeSearchText(deal.title);
-  const {productName, size} = splitPackageSize(searchText);
+  const searchText = createSearchText(deal.title);
+  const {productName, size} = splitPackageSize(normalizeSearchText(deal.title));
   const price = calculateUnitPrice(deal.priceText, size);
-  return {deal, searchText, productName, price};
+  return {id: deal.id, deal, searchText, productName, price};
 }
 
 function compareByPrice(left: DealEntry, right: DealEntry): number {
@@ -75,19 +79,24 @@ export function createDealIndex(deals: readonly CircularDeal[]): DealIndex {
   const getLowestPriceIds = createLazyGetter(() =>
     findLowestPriceIds(getEntries()),
   );
+  const findAisleId = memoize((title: string) => findAisle(title).id);
+  // "Dairy" names its whole aisle, but "coffee" does not name "Coffee & tea".
+  const aisleGroups = AISLES.flatMap(({id, label}) =>
+    (id in OFFER_CATEGORY_LABELS ? [id, label] : [label]).map(name => ({
+      name,
+      hasEntry: ({deal}: DealEntry) => findAisleId(deal.title) === id,
+    })),
+  );
 
   return {
-    searchDeals(query) {
-      const searchWords = splitSearchWords(query);
-      const matchedIds = new Set(matcher.findOfferIds(query));
-      return getEntries()
-        .filter(
-          ({deal, searchText}) =>
-            matchedIds.has(deal.id) ||
-            searchWords.every(searchWord => searchText.includes(searchWord)),
-        )
-        .map(({deal}) => deal);
-    },
+    searchDeals: (query, retailers = []) =>
+      searchEntries(getEntries(), query, {
+        getSearchText: ({searchText}) => searchText,
+        categories: aisleGroups,
+        retailers,
+        hasRetailer: ({deal}, id) => deal.retailerId === id,
+        findProductIds: text => matcher.findOfferIds(text),
+      }).map(({deal}) => deal),
     matchDeals: itemText =>
       matcher
         .findOfferIds(itemText)

@@ -1,5 +1,11 @@
-import {normalizeSearchText, splitSearchWords} from '../common';
-import type {Offer, OfferCategory} from './offer';
+import {createSearchText, searchEntries} from '../catalog/catalogSearch';
+import {
+  OFFER_CATEGORIES,
+  OFFER_CATEGORY_LABELS,
+  type Offer,
+  type OfferCategory,
+  type Retailer,
+} from './offer';
 
 export const OFFER_SORT_LABELS = {
   newest: 'Newest',
@@ -28,12 +34,19 @@ const SORT_KEY_GETTERS: Record<OfferSort, (offer: Offer) => number> = {
   expiry: offer => Date.parse(offer.endsAt),
 };
 
+const CATEGORY_GROUPS = OFFER_CATEGORIES.flatMap(category =>
+  [category, OFFER_CATEGORY_LABELS[category]].map(name => ({
+    name,
+    hasEntry: (offer: Offer) => offer.category === category,
+  })),
+);
+
 const searchTextsByOffer = new WeakMap<Offer, string>();
 
 function getSearchText(offer: Offer): string {
   let searchText = searchTextsByOffer.get(offer);
   if (searchText === undefined) {
-    searchText = normalizeSearchText(`${offer.title} ${offer.brand ?? ''}`);
+    searchText = createSearchText(`${offer.title} ${offer.brand ?? ''}`);
     searchTextsByOffer.set(offer, searchText);
   }
   return searchText;
@@ -47,26 +60,28 @@ export function sortOffers(offers: readonly Offer[], sort: OfferSort): Offer[] {
     .map(({offer}) => offer);
 }
 
-/**
- * An offer satisfies the query if its title and brand have every word, or if it
- * is in `matchedIds`, the offer matcher's result for the query.
- */
+/** The query is compared with an offer's title, brand, product, category and retailers. */
 export function filterOffers(
   offers: readonly Offer[],
   {query, category, retailerId, isActivatedOnly}: OfferFilter,
   activationsByOfferId: Record<string, unknown>,
-  matchedIds: readonly string[],
+  retailers: readonly Retailer[],
+  matcher: {findOfferIds(text: string): string[]},
 ): Offer[] {
-  const searchWords = splitSearchWords(query);
-  const matchedIdSet = new Set(matchedIds);
-  return offers.filter(
-    offer =>
-      (category === null || offer.category === category) &&
-      (retailerId === null || offer.retailerIds.includes(retailerId)) &&
-      (!isActivatedOnly || offer.id in activationsByOfferId) &&
-      (searchWords.every(searchWord =>
-        getSearchText(offer).includes(searchWord),
-      ) ||
-        matchedIdSet.has(offer.id)),
+  return searchEntries(
+    offers.filter(
+      offer =>
+        (category === null || offer.category === category) &&
+        (retailerId === null || offer.retailerIds.includes(retailerId)) &&
+        (!isActivatedOnly || offer.id in activationsByOfferId),
+    ),
+    query,
+    {
+      getSearchText,
+      categories: CATEGORY_GROUPS,
+      retailers,
+      hasRetailer: ({retailerIds}, id) => retailerIds.includes(id),
+      findProductIds: text => matcher.findOfferIds(text),
+    },
   );
 }

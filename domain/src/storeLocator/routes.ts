@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import type {RouteGroup} from '../api';
-import {coordinatesSchema, regionQuerySchema} from '../common';
+import {coordinatesSchema, idSchema, regionQuerySchema} from '../common';
 import {postalCodeSearchSchema} from './postalCode';
-import {storeSearchResultSchema} from './storeLocation';
+import {DEFAULT_STORE_COUNT, storeSearchResultSchema} from './storeLocation';
 
 const MAX_STORE_COUNT = 200;
 
@@ -23,12 +23,14 @@ export const storeLocatorRoutes = {
       lat: degreesSchema.pipe(coordinatesSchema.shape.lat).optional(),
       lng: degreesSchema.pipe(coordinatesSchema.shape.lng).optional(),
       zip: postalCodeSearchSchema.optional(),
+      /** Lists only the stores that take this offer, as the user activated it if they have. */
+      offerId: idSchema.optional(),
       limit: z.coerce
         .number<number>()
         .int()
         .min(1)
         .max(MAX_STORE_COUNT)
-        .default(50),
+        .default(DEFAULT_STORE_COUNT),
     }),
     response: storeSearchResultSchema,
   },

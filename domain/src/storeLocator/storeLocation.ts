@@ -1,6 +1,9 @@
 import {z} from 'zod';
 import {coordinatesSchema, idSchema} from '../common';
 
+/** The number of stores that a search returns unless it sets `limit`. */
+export const DEFAULT_STORE_COUNT = 50;
+
 export const storeLocationSchema = coordinatesSchema.extend({
   id: idSchema,
   retailerId: idSchema,

@@ -21,6 +21,8 @@ export type SearchTarget = z.infer<typeof searchTargetSchema>;
 
 const storeSearchSchema = storeSearchResultSchema.extend({
   target: searchTargetSchema,
+  /** Set if the result has only the stores that take this offer. */
+  offerId: z.string().optional(),
 });
 export type StoreSearch = z.infer<typeof storeSearchSchema>;
 
@@ -49,18 +51,23 @@ export class StoreLocatorService {
     );
   }
 
-  saveSearch(region: string, search: StoreSearch): Promise<void> {
-    return this.services.cache.writeValue(getCacheKey(region), search);
+  /** One offer's stores do not replace the saved result, which stands for all stores. */
+  async saveSearch(region: string, search: StoreSearch): Promise<void> {
+    if (!search.offerId) {
+      await this.services.cache.writeValue(getCacheKey(region), search);
+    }
   }
 
   async searchStores(
     region: string,
     target: SearchTarget,
+    offerId?: string,
   ): Promise<StoreSearch> {
-    const query = {region, ...(await this.resolveTarget(target))};
+    const query = {region, offerId, ...(await this.resolveTarget(target))};
     return {
       ...(await this.services.api.storeLocator.listStores({query})),
       target,
+      offerId,
     };
   }
 

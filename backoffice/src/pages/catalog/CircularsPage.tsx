@@ -1,14 +1,27 @@
 import {formatDate, formatShortDate, type CatalogDeal} from '@cartpenny/domain';
 import NewspaperIcon from '@mui/icons-material/Newspaper';
+import {Stack} from '@mui/material';
 import type {ReactElement} from 'react';
 import {api} from '../../api';
 import CatalogList from './components/CatalogList';
 import ConfirmedAction from './components/ConfirmedAction';
 import type {TableColumn} from '../../components/DataTable';
 import DealDialog from './DealDialog';
+import OfferThumbnail, {getOfferImageUrl} from './offers/OfferThumbnail';
 
 const COLUMNS: TableColumn<CatalogDeal>[] = [
-  {heading: 'Product', renderCell: ({title}) => <b>{title}</b>},
+  {
+    heading: 'Product',
+    renderCell: ({title, imageKey}) => (
+      <Stack direction="row" spacing={1.5} sx={{alignItems: 'center'}}>
+        <OfferThumbnail
+          imageUrl={imageKey && getOfferImageUrl(imageKey)}
+          size={36}
+        />
+        <b>{title}</b>
+      </Stack>
+    ),
+  },
   {heading: 'Price', renderCell: ({priceText}) => priceText},
   {heading: 'Retailer', renderCell: ({retailerName}) => retailerName},
   {

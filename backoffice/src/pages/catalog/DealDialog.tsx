@@ -10,6 +10,7 @@ import FormTextField from '../../components/FormTextField';
 import {useRetailerOptions} from './catalogQueries';
 import FieldRow, {DATE_FIELD_PROPS} from './components/FieldRow';
 import FormOptionField from './components/FormOptionField';
+import ImageField from './components/ImageField';
 import RecordDialog, {type EditorProps} from './components/RecordDialog';
 
 export default function DealDialog({
@@ -30,6 +31,7 @@ export default function DealDialog({
           priceText: '',
           weekStart: today,
           weekEnd: addCalendarDays(today, 6),
+          imageKey: null,
         }
       }
       createRecord={api.catalog.createDeal}
@@ -72,6 +74,7 @@ export default function DealDialog({
               {...DATE_FIELD_PROPS}
             />
           </FieldRow>
+          <ImageField control={control} name="imageKey" />
         </>
       )}
     </RecordDialog>

@@ -7,7 +7,9 @@ import type {ReactElement} from 'react';
 import {api} from '../../api';
 import FormTextField from '../../components/FormTextField';
 import {REGION_OPTIONS} from './catalogQueries';
+import ColorField from './components/ColorField';
 import FormOptionField from './components/FormOptionField';
+import ImageField from './components/ImageField';
 import RecordDialog, {type EditorProps} from './components/RecordDialog';
 
 export default function RetailerDialog({
@@ -23,6 +25,8 @@ export default function RetailerDialog({
         name: row?.name ?? '',
         regions: row?.regions ?? [DEFAULT_REGION],
         aliases: row?.aliases.join('\n') ?? '',
+        color: row?.color ?? '',
+        logoKey: row?.logoKey ?? null,
       }}
       createRecord={api.catalog.createRetailer}
       updateRecord={api.catalog.updateRetailer}
@@ -44,6 +48,13 @@ export default function RetailerDialog({
             minRows={3}
             helperText="One per line, as receipts and store files print them"
           />
+          <ColorField
+            control={control}
+            name="color"
+            label="Brand color"
+            helperText="Optional. For map pins and circulars, like #2A6F37"
+          />
+          <ImageField control={control} name="logoKey" noun="logo" />
         </>
       )}
     </RecordDialog>

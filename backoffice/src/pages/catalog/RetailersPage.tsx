@@ -4,15 +4,35 @@ import {
   type CatalogRetailer,
 } from '@cartpenny/domain';
 import StorefrontIcon from '@mui/icons-material/Storefront';
+import {Avatar, Stack} from '@mui/material';
 import type {ReactElement} from 'react';
 import {api} from '../../api';
 import CatalogList from './components/CatalogList';
 import ConfirmedAction from './components/ConfirmedAction';
 import type {TableColumn} from '../../components/DataTable';
+import {getOfferImageUrl} from './offers/OfferThumbnail';
 import RetailerDialog from './RetailerDialog';
 
+function renderRetailer({name, logoKey, color}: CatalogRetailer): ReactElement {
+  return (
+    <Stack direction="row" spacing={1.5} sx={{alignItems: 'center'}}>
+      <Avatar
+        aria-hidden
+        alt=""
+        src={logoKey ? getOfferImageUrl(logoKey) : undefined}
+        sx={({palette}) => ({
+          bgcolor: color ?? palette.primary.main,
+          color: palette.getContrastText(color ?? palette.primary.main),
+        })}>
+        <StorefrontIcon />
+      </Avatar>
+      <b>{name}</b>
+    </Stack>
+  );
+}
+
 const COLUMNS: TableColumn<CatalogRetailer>[] = [
-  {heading: 'Retailer', renderCell: ({name}) => <b>{name}</b>},
+  {heading: 'Retailer', renderCell: renderRetailer},
   {
     heading: 'Regions',
     renderCell: ({regions}) => regions.map(getRegionName).join(', '),

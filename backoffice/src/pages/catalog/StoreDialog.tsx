@@ -13,6 +13,7 @@ import RecordDialog, {type EditorProps} from './components/RecordDialog';
 
 const NEW_STORE = {
   retailerId: '',
+  externalId: '',
   name: '',
   address: '',
   city: '',
@@ -34,14 +35,34 @@ export default function StoreDialog({
       row={row}
       schema={storeFormSchema}
       defaultValues={
-        row ? {...row, lat: String(row.lat), lng: String(row.lng)} : NEW_STORE
+        row
+          ? {
+              ...row,
+              externalId: row.externalId ?? '',
+              lat: String(row.lat),
+              lng: String(row.lng),
+            }
+          : NEW_STORE
       }
       createRecord={api.catalog.createStore}
       updateRecord={api.catalog.updateStore}
       onClose={onClose}>
       {control => (
         <>
-          <FormTextField control={control} name="name" label="Name" autoFocus />
+          <FieldRow>
+            <FormTextField
+              control={control}
+              name="name"
+              label="Name"
+              autoFocus
+            />
+            <FormTextField
+              control={control}
+              name="externalId"
+              label="Store number"
+              helperText="Optional. Files find the store by it"
+            />
+          </FieldRow>
           <FieldRow>
             <FormOptionField
               control={control}

@@ -10,6 +10,7 @@ import StoreDialog from './StoreDialog';
 const COLUMNS: TableColumn<CatalogStore>[] = [
   {heading: 'Store', renderCell: ({name}) => <b>{name}</b>},
   {heading: 'Retailer', renderCell: ({retailerName}) => retailerName},
+  {heading: 'Number', renderCell: ({externalId}) => externalId},
   {heading: 'Address', renderCell: formatStoreAddress},
   {
     heading: 'Coordinates',

@@ -1,4 +1,9 @@
-import {ApiError, getRegionName, SUPPORTED_REGIONS} from '@cartpenny/domain';
+import {
+  ApiError,
+  getErrorCode,
+  getRegionName,
+  SUPPORTED_REGIONS,
+} from '@cartpenny/domain';
 import {
   useMutation,
   useQuery,
@@ -41,6 +46,8 @@ interface CatalogMutationOptions<Input, Values extends FieldValues> {
   successMessage: string;
   /** Shows a refusal that names a field beside that field. */
   setError?: UseFormSetError<Values>;
+  /** Shows a refusal that the operator can override. */
+  onWarning?(message: string, input: Input): void;
   onSuccess(): void;
 }
 
@@ -48,6 +55,7 @@ export function useCatalogMutation<Input, Values extends FieldValues>({
   sendChange,
   successMessage,
   setError,
+  onWarning,
   onSuccess,
 }: CatalogMutationOptions<Input, Values>): UseMutationResult<
   unknown,
@@ -61,8 +69,10 @@ export function useCatalogMutation<Input, Values extends FieldValues>({
       onSuccess();
       void refreshCatalog();
     },
-    onError(error) {
-      if (
+    onError(error, input) {
+      if (onWarning && getErrorCode(error) === 'confirmation_required') {
+        onWarning(describeError(error), input);
+      } else if (
         setError &&
         error instanceof ApiError &&
         error.code === 'invalid_field'

@@ -43,6 +43,14 @@ function drawBrand(
   return `<text y="${y}" fill="${fill}" font-size="${fontSize}" font-family="Roboto, Helvetica, Arial, sans-serif" font-weight="700" text-anchor="middle">${Mustache.escape(brand)}</text>`;
 }
 
+/** Returns a JPEG of a square of 200 units that is centred on the origin. */
+export function renderShapes(shapes: string[]): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE_PX}" height="${IMAGE_SIZE_PX}" viewBox="-100 -100 200 200">${shapes.join('')}</svg>`;
+  return sharp(Buffer.from(svg))
+    .jpeg({quality: 95, chromaSubsampling: '4:4:4'})
+    .toBuffer();
+}
+
 /** Returns a square JPEG of the offer's product. */
 export function renderOfferImage({
   brand,
@@ -67,8 +75,5 @@ export function renderOfferImage({
       ...SYMBOLS[illustration.symbol],
     ),
   ];
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE_PX}" height="${IMAGE_SIZE_PX}" viewBox="-100 -100 200 200">${shapes.join('')}</svg>`;
-  return sharp(Buffer.from(svg))
-    .jpeg({quality: 95, chromaSubsampling: '4:4:4'})
-    .toBuffer();
+  return renderShapes(shapes);
 }

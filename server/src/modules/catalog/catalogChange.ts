@@ -2,8 +2,13 @@ import {ApiError, createNotFoundError} from '@cartpenny/domain';
 import type {DatabaseContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {recordAuditEntry} from '../audit';
-import {listRetailers} from '../offers';
-import {lockRetailers, type RecordId} from './catalogRepository';
+import {isCatalogImage, listRetailers} from '../offers';
+import {
+  detachUpload,
+  isUniqueViolation,
+  lockRetailers,
+  type RecordId,
+} from './catalogRepository';
 import {findRegionMismatch} from './retailerIndex';
 
 /** A refusal that a form shows beside `field`, and the importer reports in that field's column. */
@@ -69,4 +74,29 @@ export async function assertRetailersUsable(
   if (message) {
     throw new FieldError(field, message);
   }
+}
+
+/** A catalog image is public, so it must be the admin's own upload and never a shopper's photo. */
+export async function attachImage(
+  transaction: Database,
+  staffUserId: string,
+  field: string,
+  key: string | null | undefined,
+): Promise<void> {
+  if (
+    key &&
+    !(await isCatalogImage(transaction, key)) &&
+    !(await detachUpload(transaction, key, staffUserId))
+  ) {
+    throw new FieldError(field, 'Upload the image again');
+  }
+}
+
+export function createDuplicateHandler(
+  field: string,
+  message: string,
+): (error: unknown) => never {
+  return error => {
+    throw isUniqueViolation(error) ? new FieldError(field, message) : error;
+  };
 }

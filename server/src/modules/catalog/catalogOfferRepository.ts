@@ -2,6 +2,7 @@ import type {
   CatalogOffer,
   CatalogPage,
   CatalogQuery,
+  OfferInput,
   OfferPhase,
   ReceiptIdentifier,
 } from '@cartpenny/domain';
@@ -9,9 +10,13 @@ import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 import {selectBudgetUsage} from '../budgets';
 import {selectIsEndable} from '../offers';
+import type {StoredIdentity} from './importKeys';
 import {createSearchCondition, selectPage} from './pageQueries';
 
 type StoredReceiptIdentifier = ReceiptIdentifier & {offerId: string};
+
+export type StoredOffer = OfferInput &
+  StoredIdentity & {isEndedEarly: boolean; isActivated: boolean};
 
 function createPhaseExpression(now: Date): RawBuilder<OfferPhase> {
   return sql`case when is_ended_early or ends_at < ${now} then 'ended' when starts_at > ${now} then 'scheduled' else 'live' end`;
@@ -47,7 +52,14 @@ export function listOfferPage(
     selectOffers(database, now)
       .where(
         createSearchCondition(
-          ['title', 'brand', 'productBarcodes', 'couponCode'],
+          [
+            'title',
+            'brand',
+            'productBarcodes',
+            'couponCode',
+            'category',
+            'externalId',
+          ],
           search,
         ),
       )
@@ -101,45 +113,34 @@ export async function countEarlierActivations(
   return rows[0]!.count;
 }
 
-export async function listUnbudgetedTitles(
+export function selectStoredOffers(
   database: Database,
-  offerIds: string[],
-): Promise<string[]> {
-  const rows = await database
+): SelectQueryBuilder<Tables, 'offers', StoredOffer> {
+  return database
     .selectFrom('offers')
-    .select('title')
-    .where(sql<boolean>`id = any(${offerIds})`)
-    .where(sql<boolean>`cash_back and budget_cents is null`)
-    .orderBy('title')
-    .execute();
-  return rows.map(({title}) => title);
+    .selectAll()
+    .select([
+      // The planner would evaluate `exists` by hashing every activation.
+      sql<boolean>`(select true from activations where offer_id = offers.id order by offer_version limit 1) is not null`.as(
+        'isActivated',
+      ),
+      sql<ReceiptIdentifier[]>`to_json(array(
+        select json_build_object('retailerId', retailer_id, 'kind', kind, 'value', value)
+        from offer_receipt_identifiers where offer_id = offers.id))`.as(
+        'receiptTerms',
+      ),
+    ]);
 }
 
-/** Maps each of `importKeys` that an offer has to that offer's id. */
-export async function findOfferIds(
+export function findStoredOffers(
   database: Database,
   importKeys: string[],
-): Promise<Map<string | null, string>> {
-  const rows = await database
-    .selectFrom('offers')
-    .select(['importKey', 'id'])
+  {shouldLock}: {shouldLock: boolean},
+): Promise<StoredOffer[]> {
+  return selectStoredOffers(database)
     .where(sql<boolean>`import_key = any(${importKeys})`)
+    .$if(shouldLock, query => query.forNoKeyUpdate())
     .execute();
-  return new Map(rows.map(({importKey, id}) => [importKey, id]));
-}
-
-/** Maps the import key of each activated offer to its `cashBack`. */
-export async function findActivatedOfferTypes(
-  database: Database,
-): Promise<Map<string | null, boolean>> {
-  const rows = await database
-    .selectFrom('offers')
-    .select(['importKey', 'cashBack'])
-    .where(
-      sql<boolean>`exists (select from activations where offer_id = offers.id)`,
-    )
-    .execute();
-  return new Map(rows.map(({importKey, cashBack}) => [importKey, cashBack]));
 }
 
 export function listReceiptIdentifiers(
@@ -187,19 +188,4 @@ export async function deleteReceiptIdentifiers(
     where (offer_id, retailer_id, kind, trim(value)) in (${selectIdentifierValues(identifiers)})`.execute(
     database,
   );
-}
-
-/** Detaches an upload from its uploader, so that it outlives the account. Returns false unless `userId` uploaded it. */
-export async function detachUpload(
-  transaction: Database,
-  key: string,
-  userId: string,
-): Promise<boolean> {
-  const {numUpdatedRows} = await transaction
-    .updateTable('media')
-    .set({userId: null})
-    .where('key', '=', key)
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
 }

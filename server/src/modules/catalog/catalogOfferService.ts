@@ -6,30 +6,40 @@ import {
   type CatalogOfferDetail,
   type OfferInput,
   type OfferUpdate,
+  type SaveOptions,
 } from '@cartpenny/domain';
 import {pick} from 'es-toolkit';
 import type {DatabaseContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {applyBudgets} from '../budgets';
-import {endOfferEarly, isCatalogImage} from '../offers';
+import {endOfferEarly} from '../offers';
 import {
   applyChange,
   assertRetailersUsable,
+  attachImage,
+  createDuplicateHandler,
   FieldError,
   type CatalogChange,
 } from './catalogChange';
 import {
   countEarlierActivations,
   deleteReceiptIdentifiers,
-  detachUpload,
   findCatalogOffer,
-  findOfferIds,
+  findStoredOffers,
   insertReceiptIdentifiers,
   listReceiptIdentifiers,
   lockCatalogOffer,
 } from './catalogOfferRepository';
 import {insertRecord, updateRecord, type RecordId} from './catalogRepository';
-import {createOfferKey} from './importKeys';
+import {OFFER_RULES} from './duplicates/offerRules';
+import {assertNoDuplicate} from './duplicates/saveWarnings';
+import {createOfferKey, getIdentityUpdate} from './importKeys';
+import {describeOffer} from './recordDescriptions';
+
+const handleDuplicateId = createDuplicateHandler(
+  'externalId',
+  'Another offer has this ID',
+);
 
 export function createTypeChangeError(): FieldError {
   return new FieldError(
@@ -53,7 +63,6 @@ export async function getOfferDetail(
   };
 }
 
-/** An offer's image is public, so it must be the admin's own upload and never a shopper's photo. */
 async function attachReferences(
   transaction: Database,
   staffUserId: string,
@@ -63,13 +72,7 @@ async function attachReferences(
   await assertRetailersUsable(transaction, 'receiptTerms', [
     ...new Set(receiptTerms.map(({retailerId}) => retailerId)),
   ]);
-  if (
-    imageKey &&
-    !(await isCatalogImage(transaction, imageKey)) &&
-    !(await detachUpload(transaction, imageKey, staffUserId))
-  ) {
-    throw new FieldError('imageKey', 'Upload the image again');
-  }
+  await attachImage(transaction, staffUserId, 'imageKey', imageKey);
 }
 
 function getAuditDetails(input: OfferInput): Record<string, unknown> {
@@ -102,7 +105,7 @@ function assertBudgetRemains(
 export function createOffer(
   context: DatabaseContext,
   change: CatalogChange,
-  input: OfferInput,
+  {shouldWarn, ...input}: OfferInput & SaveOptions,
 ): Promise<RecordId> {
   const {receiptTerms, ...columns} = input;
   return applyChange(
@@ -111,24 +114,33 @@ export function createOffer(
     async transaction => {
       await attachReferences(transaction, change.staffUserId, input);
       const importKey = createOfferKey(input);
-      const isKeyUsed = (await findOfferIds(transaction, [importKey])).size > 0;
+      const [keyHolder] = await findStoredOffers(transaction, [importKey], {
+        shouldLock: false,
+      });
       const {id} = await insertRecord(transaction, 'offers', {
         ...columns,
-        importKey: isKeyUsed ? null : importKey,
+        externalId: input.externalId ?? '',
+        importKey: keyHolder && !input.externalId ? null : importKey,
       });
+      if (shouldWarn) {
+        await assertNoDuplicate(transaction, OFFER_RULES, describeOffer, {
+          ...input,
+          id,
+        });
+      }
       await insertReceiptIdentifiers(
         transaction,
         receiptTerms.map(identifier => ({...identifier, offerId: id})),
       );
       return {id};
     },
-  );
+  ).catch(handleDuplicateId);
 }
 
 export function updateOffer(
   context: DatabaseContext,
   change: Required<CatalogChange>,
-  update: OfferUpdate,
+  {shouldWarn, ...update}: OfferUpdate & SaveOptions,
 ): Promise<RecordId> {
   const {revision, receiptTerms, removedReceiptTerms, ...columns} = update;
   const offerId = change.id;
@@ -158,9 +170,16 @@ export function updateOffer(
       }
       await updateRecord(transaction, 'offers', offerId, {
         ...columns,
+        ...getIdentityUpdate(update, offer, createOfferKey),
         ...(hasNewEnd && {isEndedEarly: false}),
         editedAt: now,
       });
+      if (shouldWarn && (offer.isEndable || hasNewEnd)) {
+        await assertNoDuplicate(transaction, OFFER_RULES, describeOffer, {
+          ...update,
+          id: offerId,
+        });
+      }
       await deleteReceiptIdentifiers(
         transaction,
         removedReceiptTerms.map(identifier => ({...identifier, offerId})),
@@ -172,7 +191,7 @@ export function updateOffer(
       await applyBudgets(transaction, [offerId], now);
       return offer;
     },
-  );
+  ).catch(handleDuplicateId);
 }
 
 export function endOffer(

@@ -4,8 +4,10 @@ import type {
   CatalogQuery,
   CatalogRetailer,
   CatalogStore,
+  RetailerInput,
 } from '@cartpenny/domain';
 import {sql, type Insertable, type Updateable} from 'kysely';
+import pg from 'pg';
 import type {Database, Tables} from '../../database/schema';
 import {createSearchCondition, selectPage} from './pageQueries';
 
@@ -13,6 +15,18 @@ export type CatalogTable = 'retailers' | 'offers' | 'stores' | 'circularDeals';
 
 export interface RecordId {
   id: string;
+}
+
+export interface StoredRetailer extends RetailerInput, RecordId {
+  storeCountsByRegion: Record<string, number>;
+}
+
+const UNIQUE_VIOLATION_CODE = '23505';
+
+export function isUniqueViolation(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION_CODE
+  );
 }
 
 export function insertRecord<Table extends CatalogTable>(
@@ -83,7 +97,7 @@ export function listStorePage(
     .select('retailers.name as retailerName')
     .where(
       createSearchCondition(
-        ['stores.name', 'address', 'city', 'state', 'postalCode'],
+        ['stores.name', 'externalId', 'address', 'city', 'state', 'postalCode'],
         search,
       ),
     )
@@ -114,6 +128,36 @@ export function listDealPage(
   );
 }
 
+export function findStoredRetailers(
+  database: Database,
+  ids: string[],
+): Promise<StoredRetailer[]> {
+  return database
+    .selectFrom('retailers')
+    .selectAll()
+    .select(
+      sql<Record<string, number>>`(
+        select coalesce(json_object_agg(region, count), '{}')
+        from (select region, count(*) from stores where retailer_id = retailers.id group by region) counts)`.as(
+        'storeCountsByRegion',
+      ),
+    )
+    .where(sql<boolean>`id = any(${ids})`)
+    .execute();
+}
+
+export function lockStore(
+  transaction: Database,
+  id: string,
+): Promise<{externalId: string | null} | undefined> {
+  return transaction
+    .selectFrom('stores')
+    .select('externalId')
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
 /** Takes a lock that a change to retailers holds exclusively, because `offers.retailer_ids` and aliases have no constraint. */
 export async function lockRetailers(
   transaction: Database,
@@ -131,4 +175,19 @@ export async function isRetailerReferenced(
     union all select from receipts where retailer_id = ${id}
     limit 1`.execute(database);
   return rows.length > 0;
+}
+
+/** Detaches an upload from its uploader, so that it outlives the account. Returns false unless `userId` uploaded it. */
+export async function detachUpload(
+  transaction: Database,
+  key: string,
+  userId: string,
+): Promise<boolean> {
+  const {numUpdatedRows} = await transaction
+    .updateTable('media')
+    .set({userId: null})
+    .where('key', '=', key)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }

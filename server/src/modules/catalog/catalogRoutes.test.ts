@@ -141,7 +141,7 @@ test('stores are paged, and search words are literal', async () => {
   const {id: retailerId, name} = await createTestRetailer(server);
   const rows = Array.from(
     {length: 60},
-    (_, index) => `${name},${index + 1},Joe’s ${index + 10},40,-90`,
+    (_, index) => `${name},${index + 10},Joe’s ${index + 10},40,-90`,
   );
   await importTestFile(
     server,

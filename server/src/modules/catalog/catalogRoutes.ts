@@ -20,8 +20,9 @@ import {
   saveRetailer,
   saveStore,
 } from './catalogService';
+import {listPreviewPage} from './import/previewRepository';
 import {findImport, listLatestImports} from './import/uploadRepository';
-import {queueImport} from './import/uploadService';
+import {confirmImport, queueImport} from './import/uploadService';
 
 export const catalogHandlers: RouteHandlers<'catalog'> = {
   listOffers: ({database, clock}, {query}) =>
@@ -71,6 +72,10 @@ export const catalogHandlers: RouteHandlers<'catalog'> = {
     }
     return catalogImport;
   },
+  listImportRows: ({database}, {params, query}) =>
+    listPreviewPage(database, params.id, query),
+  confirmImport: (context, {user, params, body}) =>
+    confirmImport(context, {staffUserId: user.id, ...params}, body),
   listImports: async ({database}) => ({
     imports: await listLatestImports(database),
   }),

@@ -2,46 +2,57 @@ import {
   ApiError,
   type DealInput,
   type RetailerInput,
+  type SaveOptions,
   type StoreInput,
 } from '@cartpenny/domain';
-import pg from 'pg';
 import type {DatabaseContext} from '../../context';
+import type {Database} from '../../database/schema';
 import {listRetailers} from '../offers';
 import {
   applyChange,
   assertRetailersUsable,
+  attachImage,
+  createDuplicateHandler,
   FieldError,
   type CatalogChange,
 } from './catalogChange';
 import {
   deleteRecord,
+  findStoredRetailers,
   insertRecord,
   isRetailerReferenced,
   lockRetailers,
+  lockStore,
   updateRecord,
   type RecordId,
 } from './catalogRepository';
-import {createStoreKey} from './importKeys';
+import {DEAL_RULES} from './duplicates/dealRules';
+import {assertNoDuplicate, createWarningError} from './duplicates/saveWarnings';
+import {STORE_RULES} from './duplicates/storeRules';
+import {createStoreKey, getIdentityUpdate} from './importKeys';
+import {
+  describeDeal,
+  describeRemovedRegions,
+  describeStore,
+} from './recordDescriptions';
 import {RetailerIndex} from './retailerIndex';
 
-const UNIQUE_VIOLATION_CODE = '23505';
-
-function createDuplicateHandler(
-  field: string,
-  message: string,
-): (error: unknown) => never {
-  return error => {
-    throw error instanceof pg.DatabaseError &&
-      error.code === UNIQUE_VIOLATION_CODE
-      ? new FieldError(field, message)
-      : error;
-  };
+async function assertRegionsKept(
+  transaction: Database,
+  id: string,
+  retailer: RetailerInput,
+): Promise<void> {
+  const [stored] = await findStoredRetailers(transaction, [id]);
+  const message = stored && describeRemovedRegions(stored, retailer);
+  if (message) {
+    throw createWarningError(message);
+  }
 }
 
 export function saveRetailer(
   context: DatabaseContext,
   change: CatalogChange,
-  retailer: RetailerInput,
+  {shouldWarn, ...retailer}: RetailerInput & SaveOptions,
 ): Promise<RecordId> {
   return applyChange(
     context,
@@ -56,6 +67,15 @@ export function saveRetailer(
       );
       if (conflict) {
         throw new FieldError(conflict.field, conflict.message);
+      }
+      await attachImage(
+        transaction,
+        change.staffUserId,
+        'logoKey',
+        retailer.logoKey,
+      );
+      if (shouldWarn && change.id) {
+        await assertRegionsKept(transaction, change.id, retailer);
       }
       return change.id
         ? updateRecord(transaction, 'retailers', change.id, retailer)
@@ -85,10 +105,32 @@ export function deleteRetailer(
   );
 }
 
+async function writeStore(
+  transaction: Database,
+  id: string | undefined,
+  store: StoreInput,
+): Promise<RecordId | undefined> {
+  if (!id) {
+    return insertRecord(transaction, 'stores', {
+      ...store,
+      externalId: store.externalId ?? '',
+      importKey: createStoreKey(store),
+    });
+  }
+  const stored = await lockStore(transaction, id);
+  return (
+    stored &&
+    updateRecord(transaction, 'stores', id, {
+      ...store,
+      ...getIdentityUpdate(store, stored, createStoreKey),
+    })
+  );
+}
+
 export function saveStore(
   context: DatabaseContext,
   change: CatalogChange,
-  store: StoreInput,
+  {shouldWarn, ...store}: StoreInput & SaveOptions,
 ): Promise<RecordId> {
   return applyChange(
     context,
@@ -100,18 +142,25 @@ export function saveStore(
         [store.retailerId],
         [store.region],
       );
-      return change.id
-        ? updateRecord(transaction, 'stores', change.id, store)
-        : insertRecord(transaction, 'stores', {
-            ...store,
-            importKey: createStoreKey(store),
-          });
+      const record = await writeStore(transaction, change.id, store);
+      if (record && shouldWarn) {
+        await assertNoDuplicate(transaction, STORE_RULES, describeStore, {
+          ...store,
+          ...record,
+        });
+      }
+      return record;
     },
   ).catch(
-    createDuplicateHandler(
-      'address',
-      'This retailer already has a store that was added at this address',
-    ),
+    store.externalId || change.id
+      ? createDuplicateHandler(
+          'externalId',
+          'This retailer already has a store with this number',
+        )
+      : createDuplicateHandler(
+          'address',
+          'This retailer already has a store that was added at this address',
+        ),
   );
 }
 
@@ -129,16 +178,29 @@ export function deleteStore(
 export function saveDeal(
   context: DatabaseContext,
   change: CatalogChange,
-  deal: DealInput,
+  {shouldWarn, ...deal}: DealInput & SaveOptions,
 ): Promise<RecordId> {
   return applyChange(
     context,
     {...change, resourceName: 'deal'},
     async transaction => {
       await assertRetailersUsable(transaction, 'retailerId', [deal.retailerId]);
-      return change.id
+      await attachImage(
+        transaction,
+        change.staffUserId,
+        'imageKey',
+        deal.imageKey,
+      );
+      const record = await (change.id
         ? updateRecord(transaction, 'circularDeals', change.id, deal)
-        : insertRecord(transaction, 'circularDeals', deal);
+        : insertRecord(transaction, 'circularDeals', deal));
+      if (record && shouldWarn) {
+        await assertNoDuplicate(transaction, DEAL_RULES, describeDeal, {
+          ...deal,
+          ...record,
+        });
+      }
+      return record;
     },
   ).catch(
     createDuplicateHandler(

@@ -1,4 +1,9 @@
-import type {ImportKind, ImportResult} from '@cartpenny/domain';
+import type {
+  DateOrder,
+  ImportKind,
+  ImportResult,
+  PreviewRow,
+} from '@cartpenny/domain';
 import type {Generated} from 'kysely';
 import type {InstantColumn, JsonColumn} from '../../database/columns';
 
@@ -9,6 +14,7 @@ export interface CatalogTables {
     kind: ImportKind;
     fileName: string;
     encoding: string;
+    readOptions: JsonColumn<{dateOrder?: DateOrder; sheetName?: string}>;
     isDryRun: boolean;
     chunkCount: number;
     progress: Generated<number>;
@@ -17,6 +23,10 @@ export interface CatalogTables {
     /** The time of the last progress report; null until a worker starts the import. */
     heartbeatAt: InstantColumn | null;
   };
-  /** An uploaded file, which any worker can stream. It is deleted when its import finishes. */
+  /** An uploaded file, which any worker can stream. It is deleted once it can no longer be saved. */
   catalogImportChunks: {importId: string; chunkIndex: number; bytes: Buffer};
+  catalogImportRows: Omit<PreviewRow, 'details'> & {
+    importId: string;
+    details: JsonColumn<PreviewRow['details']>;
+  };
 }

@@ -12,7 +12,7 @@ const OTHER_TRADE_PATTERN = /^(liquors?|fuel|gas)$/;
 /** A single digit is not evidence of a chain: independent shops number their second branch. */
 const STORE_NUMBER_PATTERN = /\d\d/;
 
-function splitWords(name: string): string[] {
+export function splitWords(name: string): string[] {
   return (
     normalizeSearchText(name)
       .replaceAll('&', ' and ')

@@ -267,6 +267,7 @@ test('no sequence of edits, imports and ends lowers what a purchase already made
   const stepArbitrary = fc.record({
     action: fc.constantFrom('edit', 'import', 'edit', 'import', 'end'),
     elapsedDayCount: fc.nat(2),
+    reusedId: fc.constantFrom('update', 'add'),
     product: fc.constantFrom(
       {title: 'Meadowbell Yogurt', brand: 'Meadowbell', category: 'dairy'},
       {title: 'Waggle Dog Food', brand: 'Waggle', category: 'pet'},
@@ -306,9 +307,12 @@ test('no sequence of edits, imports and ends lowers what a purchase already made
         endsAt,
       };
       const file = `${Object.keys(row)}\n${Object.values(row)}`;
-      expect(await importTestFile(server, 'offers', file)).toMatchObject({
+      const choices = {byKind: pick(step, ['reusedId'])};
+      expect(
+        await importTestFile(server, 'offers', file, {choices}),
+      ).toMatchObject({
         errors: [],
-        createdCount: 0,
+        ...(step.reusedId === 'update' && {createdCount: 0}),
       });
     }
   }

@@ -34,16 +34,25 @@ function createRadiusCondition(
  * Lists the `limit` stores nearest to `origin` by great-circle distance. The
  * projection distorts distances, so its nearest neighbours only give a radius
  * that holds at least `limit` stores; the second query ranks all within it.
+ * A store is left out while its retailer does not operate in its region.
  */
 export async function listNearestStores(
   database: Database,
   region: string,
   origin: Coordinates,
   limit: number,
+  retailerIds?: string[],
 ): Promise<StoreLocation[]> {
   const regionStores = database
     .selectFrom('stores')
     .where('region', '=', region)
+    // The negation keeps the planner on the location index.
+    .where(
+      sql<boolean>`retailer_id not in (select id from retailers where ${region} <> all(regions))`,
+    )
+    .$if(retailerIds !== undefined, query =>
+      query.where(sql<boolean>`retailer_id = any(${retailerIds})`),
+    )
     .limit(limit);
   const candidates = await regionStores
     .select(['lat', 'lng'])

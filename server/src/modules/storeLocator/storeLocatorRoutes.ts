@@ -3,5 +3,9 @@ import {searchStores} from './storeLocatorService';
 
 export const storeLocatorHandlers: RouteHandlers<'storeLocator'> = {
   listStores: ({database}, {user, query}) =>
-    searchStores(database, {...query, region: user?.region ?? query.region}),
+    searchStores(database, {
+      ...query,
+      userId: user?.id,
+      region: user?.region ?? query.region,
+    }),
 };

@@ -1,15 +1,19 @@
 import {
   ApiError,
+  createNotFoundError,
   isSupportedRegion,
   type Coordinates,
   type StoreSearchResult,
 } from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
+import {findShopperOffers} from '../offers';
 import {findPostalArea} from './postalCodeTable';
 import {listNearestStores} from './storeLocatorRepository';
 
 interface StoreQuery extends Partial<Coordinates> {
   zip?: string;
+  offerId?: string;
+  userId?: string;
   region: string;
   limit: number;
 }
@@ -40,13 +44,34 @@ async function resolveOrigin({
   return area;
 }
 
+/** Returns undefined if the query names no offer. */
+async function listOfferRetailerIds(
+  database: Database,
+  {offerId, userId, region}: StoreQuery,
+): Promise<string[] | undefined> {
+  if (offerId === undefined) {
+    return undefined;
+  }
+  const [offer] = await findShopperOffers(database, userId, [offerId]);
+  if (!offer) {
+    throw createNotFoundError('offer', offerId);
+  }
+  return offer.regions.includes(region) ? offer.retailerIds : [];
+}
+
 export async function searchStores(
   database: Database,
   query: StoreQuery,
 ): Promise<StoreSearchResult> {
   const {origin, placeName} = await resolveOrigin(query);
   const stores = isSupportedRegion(query.region)
-    ? await listNearestStores(database, query.region, origin, query.limit)
+    ? await listNearestStores(
+        database,
+        query.region,
+        origin,
+        query.limit,
+        await listOfferRetailerIds(database, query),
+      )
     : [];
   return {origin, placeName, stores};
 }

@@ -9,6 +9,7 @@ import InitialAvatar from '../../../components/InitialAvatar';
 import {layoutStyles} from '../../../components/layoutStyles';
 import Row from '../../../components/Row';
 import {useAppStore} from '../../../context/RuntimeContext';
+import {useAction} from '../../../hooks/useAction';
 
 export default function EligibleRetailers({
   offer,
@@ -17,28 +18,43 @@ export default function EligibleRetailers({
 }): ReactElement {
   const navigation = useNavigation();
   const retailers = useAppStore('offers', state => state.retailers);
+  const region = useAppStore('session', state => state.region);
+  const selectOffer = useAction(
+    useAppStore('storeLocator', state => state.selectOffer),
+  );
+  const isInRegion = offer.regions.includes(region);
+
+  function handleOpenMap(): void {
+    void selectOffer(offer);
+    navigation.navigate(
+      'Tabs',
+      {screen: 'Offers', params: {section: 'stores'}},
+      {pop: true},
+    );
+  }
+
   return (
     <Card>
       <Row style={styles.header}>
         <AppText variant="title" role="heading" style={layoutStyles.fill}>
           Eligible stores
         </AppText>
-        <ActionPill
-          title="Map"
-          icon="place"
-          label="Find stores on the map"
-          onPress={() =>
-            navigation.navigate(
-              'Tabs',
-              {screen: 'Offers', params: {section: 'stores'}},
-              {pop: true},
-            )
-          }
-        />
+        {isInRegion && (
+          <ActionPill
+            title="Map"
+            icon="place"
+            label="Find stores on the map"
+            onPress={handleOpenMap}
+          />
+        )}
       </Row>
       <Row isWrapping gap={12}>
         {retailers
-          .filter(({id}) => offer.retailerIds.includes(id))
+          .filter(
+            ({id, regions}) =>
+              offer.retailerIds.includes(id) &&
+              (!isInRegion || regions.includes(region)),
+          )
           .map(({id, name}) => (
             <Row key={id} style={styles.retailer}>
               <InitialAvatar name={name} />

@@ -3,7 +3,7 @@ import {
   postalCodeSearchSchema,
 } from '@cartpenny/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useEffect, type ReactElement} from 'react';
+import {useCallback, useEffect, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import {z} from 'zod';
@@ -32,6 +32,18 @@ export default function PostalCodeForm(): ReactElement {
     reValidateMode: 'onSubmit',
   });
 
+  const clearField = useCallback(
+    () => reset({postalCode: ''}, {keepDirtyValues: false, keepErrors: false}),
+    [reset],
+  );
+
+  const target = search?.target;
+  useEffect(() => {
+    if (target?.kind === 'area') {
+      clearField();
+    }
+  }, [clearField, target]);
+
   useEffect(() => {
     if (failure?.errorCode === 'unknown_postal_code') {
       setError('postalCode', {message: describeErrorCode(failure.errorCode)});
@@ -45,7 +57,7 @@ export default function PostalCodeForm(): ReactElement {
 
   function handleLocate(): void {
     Keyboard.dismiss();
-    reset({postalCode: ''}, {keepDirtyValues: false, keepErrors: false});
+    clearField();
     void searchStores({kind: 'device'});
   }
 

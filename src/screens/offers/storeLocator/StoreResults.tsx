@@ -1,4 +1,5 @@
 import {
+  DEFAULT_STORE_COUNT,
   formatCount,
   formatDistance,
   type Offer,
@@ -10,6 +11,7 @@ import AppText from '../../../components/AppText';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {useAppStore} from '../../../context/RuntimeContext';
 import type {StoreSearch} from '../../../services/storeLocator/StoreLocatorService';
+import OfferFilterNotice from './OfferFilterNotice';
 import SearchNotice from './SearchNotice';
 import StoreCard from './StoreCard';
 import StoreMap from './StoreMap';
@@ -25,18 +27,29 @@ interface StoreResultsProps {
   onSelect(store: StoreLocation | undefined): void;
 }
 
+function isNearby({distanceKm}: StoreLocation): boolean {
+  return distanceKm <= NEARBY_RADIUS_KM;
+}
+
 function describeSearch(
   {target, placeName, stores}: StoreSearch,
-  nearbyCount: number,
+  shownStores: StoreLocation[],
+  offer: Offer | null,
   region: string,
 ): string {
   const originName =
     placeName ?? (target.kind === 'device' ? 'you' : 'this spot');
-  if (nearbyCount > 0) {
-    return `${formatCount(nearbyCount, 'store')} near ${originName}`;
+  if (shownStores.some(isNearby)) {
+    const summary = `${formatCount(shownStores.length, 'store')} near ${originName}`;
+    return stores.filter(isNearby).length === DEFAULT_STORE_COUNT
+      ? `Closest ${summary}. Move the map to find more.`
+      : summary;
   }
-  return stores.length > 0
-    ? `No stores within ${formatDistance(NEARBY_RADIUS_KM, region)} of ${originName}. These are the closest.`
+  if (shownStores.length > 0) {
+    return `No stores within ${formatDistance(NEARBY_RADIUS_KM, region)} of ${originName}. These are the closest.`;
+  }
+  return offer
+    ? 'No stores found for this offer. It still counts at the retailers that it names.'
     : 'No stores are listed in your region yet. Each offer names the stores that take it.';
 }
 
@@ -47,18 +60,21 @@ export default function StoreResults({
   onSelect,
 }: StoreResultsProps): ReactElement {
   const region = useAppStore('session', state => state.region);
-  const {isSearching, searchStores} = useAppStore(
+  const {offer, isSearching, searchStores} = useAppStore(
     'storeLocator',
     state => state,
   );
   const listRef = useRef<FlatList<StoreLocation>>(null);
-  const nearbyCount = search.stores.filter(
-    ({distanceKm}) => distanceKm <= NEARBY_RADIUS_KM,
-  ).length;
-  const stores = useMemo(
-    () => search.stores.slice(0, nearbyCount || DISTANT_STORE_COUNT),
-    [nearbyCount, search],
-  );
+  const stores = useMemo(() => {
+    // A saved result, which shows offline, has every retailer's stores.
+    const eligibleStores = search.stores.filter(
+      ({retailerId}) => offer?.retailerIds.includes(retailerId) ?? true,
+    );
+    return eligibleStores.slice(
+      0,
+      eligibleStores.filter(isNearby).length || DISTANT_STORE_COUNT,
+    );
+  }, [offer, search]);
 
   useEffect(
     () => listRef.current?.scrollToOffset({offset: 0, animated: false}),
@@ -71,7 +87,7 @@ export default function StoreResults({
         origin={search.origin}
         stores={stores}
         selectedStoreId={selectedStoreId}
-        isViewportKept={search.target.kind === 'area' && nearbyCount > 0}
+        isViewportKept={search.target.kind === 'area' && stores.some(isNearby)}
         onStorePress={storeId =>
           onSelect(stores.find(({id}) => id === storeId))
         }
@@ -92,6 +108,7 @@ export default function StoreResults({
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View style={styles.header}>
+            <OfferFilterNotice />
             <SearchNotice />
             <AppText
               color="secondaryText"
@@ -99,7 +116,7 @@ export default function StoreResults({
               style={styles.summary}>
               {isSearching
                 ? 'Finding stores…'
-                : describeSearch(search, nearbyCount, region)}
+                : describeSearch(search, stores, offer, region)}
             </AppText>
           </View>
         }

@@ -10,6 +10,7 @@ import {useOfferActivation} from '../../../hooks/useOfferActivation';
 import type {SearchTarget} from '../../../services/storeLocator/StoreLocatorService';
 import SectionToolbar from '../SectionToolbar';
 import {useOffersByRetailer} from '../useOffersByRetailer';
+import OfferFilterNotice from './OfferFilterNotice';
 import PostalCodeForm from './PostalCodeForm';
 import SearchNotice from './SearchNotice';
 import StoreResults from './StoreResults';
@@ -61,6 +62,7 @@ export default function StoresSection(): ReactElement {
         />
       ) : (
         <ScrollContent>
+          <OfferFilterNotice />
           <SearchNotice />
           {isSearching ? (
             <LoadState

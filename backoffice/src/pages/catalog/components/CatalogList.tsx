@@ -1,21 +1,8 @@
-import {
-  CATALOG_PAGE_SIZE,
-  type CatalogPage,
-  type CatalogQuery,
-} from '@cartpenny/domain';
+import type {CatalogPage, CatalogQuery} from '@cartpenny/domain';
 import AddIcon from '@mui/icons-material/Add';
-import {
-  Box,
-  Button,
-  Card,
-  debounce,
-  TablePagination,
-  TextField,
-  type SvgIconProps,
-} from '@mui/material';
+import {Box, Button, Card, type SvgIconProps} from '@mui/material';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {
-  useMemo,
   useState,
   type ComponentType,
   type ReactElement,
@@ -27,9 +14,9 @@ import QueryView from '../../../components/QueryView';
 import {CATALOG_QUERY_KEY, useRetailerOptions} from '../catalogQueries';
 import DataTable, {type TableColumn} from '../../../components/DataTable';
 import OptionFilter from '../../../components/OptionFilter';
+import PageControls from './PageControls';
 import type {EditorProps} from './RecordDialog';
-
-const SEARCH_DELAY_MS = 250;
+import SearchBox from './SearchBox';
 
 interface CatalogListProps<Row, Phase> {
   title: string;
@@ -44,14 +31,6 @@ interface CatalogListProps<Row, Phase> {
   }): Promise<CatalogPage<Row>>;
   getName(row: Row): string;
   renderAction(row: Row): ReactNode;
-}
-
-function formatRowRange({
-  from,
-  to,
-  count,
-}: Record<'from' | 'to' | 'count', number>): string {
-  return `${from.toLocaleString()}–${to.toLocaleString()} of ${count.toLocaleString()}`;
 }
 
 /** A page that searches, pages through and edits one type of record. */
@@ -73,15 +52,6 @@ export default function CatalogList<Row extends {id: string}, Phase = never>({
   });
   const [editor, setEditor] = useState<{row: Row | null} | null>(null);
   const retailerOptions = useRetailerOptions();
-  const handleSearch = useMemo(
-    () =>
-      debounce(
-        (search: string) =>
-          setQuery(current => ({...current, search, pageIndex: 0})),
-        SEARCH_DELAY_MS,
-      ),
-    [],
-  );
   const pageQuery = useQuery({
     queryKey: [CATALOG_QUERY_KEY, recordType, query],
     queryFn: () => fetchPage({query}),
@@ -114,11 +84,8 @@ export default function CatalogList<Row extends {id: string}, Phase = never>({
   return (
     <>
       <PageHeader title={title}>
-        <TextField
-          type="search"
-          label="Search"
-          slotProps={{htmlInput: {maxLength: 100}}}
-          onChange={event => handleSearch(event.target.value)}
+        <SearchBox
+          onSearch={search => setQuery({...query, search, pageIndex: 0})}
         />
         {hasRetailerFilter && (
           <OptionFilter
@@ -165,18 +132,10 @@ export default function CatalogList<Row extends {id: string}, Phase = never>({
                   columns={[...columns, actionColumn]}
                   rows={rows}
                 />
-                <TablePagination
-                  component="div"
-                  showFirstButton
-                  showLastButton
-                  count={totalCount}
-                  page={query.pageIndex}
-                  rowsPerPage={CATALOG_PAGE_SIZE}
-                  rowsPerPageOptions={[]}
-                  labelDisplayedRows={formatRowRange}
-                  onPageChange={(_event, pageIndex) =>
-                    setQuery({...query, pageIndex})
-                  }
+                <PageControls
+                  totalCount={totalCount}
+                  pageIndex={query.pageIndex}
+                  onChange={pageIndex => setQuery({...query, pageIndex})}
                 />
               </>
             )}

@@ -1,6 +1,8 @@
+import type {SaveOptions} from '@cartpenny/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {DialogProps} from '@mui/material';
-import type {ReactElement, ReactNode} from 'react';
+import {Typography, type DialogProps} from '@mui/material';
+import {useIsMutating} from '@tanstack/react-query';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {
   useForm,
   type Control,
@@ -10,6 +12,7 @@ import {
 import type {z} from 'zod';
 import FormDialog from '../../../components/FormDialog';
 import {useCatalogMutation} from '../catalogQueries';
+import {IMAGE_MUTATION_KEY} from './ImageField';
 
 export interface EditorProps<Row> {
   /** Null for a new record. */
@@ -25,8 +28,6 @@ interface RecordDialogProps<
   schema: z.ZodType<Input, Values>;
   defaultValues: DefaultValues<NoInfer<Values>>;
   maxWidth?: DialogProps['maxWidth'];
-  /** True while a save must wait for another request. */
-  isBusy?: boolean;
   createRecord(request: {body: NoInfer<Input>}): Promise<unknown>;
   updateRecord(request: {
     params: {id: string};
@@ -42,7 +43,6 @@ export default function RecordDialog<Values extends FieldValues, Input>({
   schema,
   defaultValues,
   maxWidth,
-  isBusy = false,
   createRecord,
   updateRecord,
   onClose,
@@ -56,23 +56,46 @@ export default function RecordDialog<Values extends FieldValues, Input>({
     resolver: zodResolver(schema),
     defaultValues,
   });
+  const isUploading = useIsMutating({mutationKey: IMAGE_MUTATION_KEY}) > 0;
+  const [warning, setWarning] = useState<{message: string; input: Input}>();
   const mutation = useCatalogMutation({
-    sendChange: (body: Input) =>
+    sendChange: (body: Input & SaveOptions) =>
       row ? updateRecord({params: {id: row.id}, body}) : createRecord({body}),
     successMessage: `${recordType} saved`,
     setError,
+    onWarning: (message, input) => setWarning({message, input}),
     onSuccess: onClose,
   });
   return (
-    <FormDialog
-      title={`${row ? 'Edit' : 'New'} ${recordType.toLowerCase()}`}
-      submitLabel="Save"
-      maxWidth={maxWidth}
-      isDirty={formState.isDirty}
-      isSubmitting={mutation.isPending || isBusy}
-      onSubmit={handleSubmit(input => mutation.mutate(input))}
-      onClose={onClose}>
-      {children(control)}
-    </FormDialog>
+    <>
+      <FormDialog
+        title={`${row ? 'Edit' : 'New'} ${recordType.toLowerCase()}`}
+        submitLabel="Save"
+        maxWidth={maxWidth}
+        isDirty={formState.isDirty}
+        isSubmitting={mutation.isPending || isUploading}
+        onSubmit={handleSubmit(input =>
+          mutation.mutate({...input, shouldWarn: true}),
+        )}
+        onClose={onClose}>
+        {children(control)}
+      </FormDialog>
+      {warning && (
+        <FormDialog
+          title={`Save this ${recordType.toLowerCase()}?`}
+          cancelLabel="Keep editing"
+          submitLabel="Save anyway"
+          maxWidth="xs"
+          isSubmitting={false}
+          onSubmit={event => {
+            event.preventDefault();
+            setWarning(undefined);
+            mutation.mutate({...warning.input, shouldWarn: false});
+          }}
+          onClose={() => setWarning(undefined)}>
+          <Typography>{warning.message}</Typography>
+        </FormDialog>
+      )}
+    </>
   );
 }

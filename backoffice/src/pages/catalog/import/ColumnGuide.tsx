@@ -20,7 +20,12 @@ export default function ColumnGuide({kind}: {kind: ImportKind}): ReactElement {
     ([id, column]) => ({id, ...column}),
   );
   return (
-    <Card>
+    // Beside the form, the guide takes the form's height and scrolls.
+    <Card
+      component="section"
+      aria-label="Column guide"
+      tabIndex={0}
+      sx={{contain: {md: 'size'}, overflow: 'auto'}}>
       <Stack
         direction="row"
         sx={{

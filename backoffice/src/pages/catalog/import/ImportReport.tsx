@@ -1,16 +1,13 @@
 import {
   formatDateTime,
-  summarizeImport,
+  getImportStatus,
   type CatalogImport,
-  type ImportError,
-  type ImportResult,
+  type ImportChoices,
 } from '@cartpenny/domain';
 import {
   Accordion,
   AccordionDetails,
   AccordionSummary,
-  Alert,
-  AlertTitle,
   Chip,
   LinearProgress,
   Stack,
@@ -18,60 +15,17 @@ import {
   type ChipProps,
 } from '@mui/material';
 import ExpandMoreIcon from '@mui/icons-material/ExpandMore';
-import type {ReactElement} from 'react';
-import DataTable, {type TableColumn} from '../../../components/DataTable';
+import {useState, type ReactElement} from 'react';
 import {IMPORT_KIND_DETAILS} from './importKinds';
-
-const ERROR_COLUMNS: TableColumn<ImportError & {id: number}>[] = [
-  {heading: 'Row', renderCell: ({rowNumber}) => rowNumber},
-  {heading: 'Column', renderCell: ({column}) => column},
-  {heading: 'Value', renderCell: ({value}) => value},
-  {heading: 'Problem', renderCell: ({message}) => message},
-];
+import ResultDetails, {STATUS_CHIPS} from './ResultDetails';
 
 function getStatusChip({
   result,
   isDryRun,
 }: CatalogImport): Pick<ChipProps, 'label' | 'color'> {
-  if (!result) {
-    return {label: isDryRun ? 'Checking' : 'Importing'};
-  }
-  if (result.errorCount > 0) {
-    return {label: 'Has problems', color: 'error'};
-  }
-  return isDryRun
-    ? {label: 'Checked', color: 'info'}
-    : {label: 'Imported', color: 'success'};
-}
-
-function ResultDetails({
-  result,
-  isDryRun,
-}: {
-  result: ImportResult;
-  isDryRun: boolean;
-}): ReactElement {
-  const {errors, errorCount} = result;
-  const [outcome, ...omissions] = summarizeImport(result, isDryRun);
-  return (
-    <>
-      <Alert
-        severity={errorCount > 0 ? 'error' : isDryRun ? 'info' : 'success'}>
-        <AlertTitle sx={{mb: 0}}>{outcome}</AlertTitle>
-        {omissions.map(line => (
-          <div key={line}>{line}</div>
-        ))}
-        {errorCount > errors.length && `The first ${errors.length} are listed.`}
-      </Alert>
-      {errorCount > 0 && (
-        <DataTable
-          label="Problems"
-          columns={ERROR_COLUMNS}
-          rows={errors.map((error, id) => ({...error, id}))}
-        />
-      )}
-    </>
-  );
+  return result
+    ? STATUS_CHIPS[getImportStatus(result, isDryRun)]
+    : {label: isDryRun ? 'Checking' : 'Importing'};
 }
 
 interface ImportReportProps {
@@ -86,6 +40,11 @@ export default function ImportReport({
   onToggle,
 }: ImportReportProps): ReactElement {
   const {fileName, kind, createdAt, progress, result, isDryRun} = catalogImport;
+  // A choice holds only for the matches that it was made for.
+  const [choicesByPreviewId, setChoicesByPreviewId] = useState<
+    Record<string, ImportChoices>
+  >({});
+  const previewId = result?.previewId ?? '';
   return (
     <Accordion
       variant="outlined"
@@ -112,7 +71,13 @@ export default function ImportReport({
       </AccordionSummary>
       <AccordionDetails sx={{pt: 0}}>
         {result ? (
-          <ResultDetails result={result} isDryRun={isDryRun} />
+          <ResultDetails
+            importId={catalogImport.id}
+            result={result}
+            isDryRun={isDryRun}
+            choices={choicesByPreviewId[previewId] ?? {}}
+            onChoose={choices => setChoicesByPreviewId({[previewId]: choices})}
+          />
         ) : (
           <LinearProgress
             aria-label={`Progress of ${fileName}`}

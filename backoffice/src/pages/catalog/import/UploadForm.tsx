@@ -2,7 +2,9 @@ import {
   DATE_ORDER_LABELS,
   DATE_ORDERS,
   IMPORT_COLUMNS,
+  isConfirmable,
   MAX_IMPORT_BYTE_SIZE,
+  type CatalogImport,
   type DateOrder,
   type ImportColumn,
   type ImportKind,
@@ -32,32 +34,59 @@ const ENCODING_LABELS = {
 
 interface UploadFormProps {
   kind: ImportKind;
+  imports: CatalogImport[];
   onQueued(importId: string): Promise<unknown>;
 }
 
 export default function UploadForm({
   kind,
+  imports,
   onQueued,
 }: UploadFormProps): ReactElement {
   const [selectedFile, setSelectedFile] = useState<File | null>(null);
   const [encoding, setEncoding] = useState('utf-8');
   const [dateOrder, setDateOrder] = useState<DateOrder>();
+  const [sheetName, setSheetName] = useState('');
+  const [latestUpload, setLatestUpload] = useState<{id: string; file: File}>();
+  const isWorkbook = /\.xls[xm]?$/i.test(selectedFile?.name ?? '');
   const hasDates = Object.values<ImportColumn>(IMPORT_COLUMNS[kind]).some(
     ({isDate}) => isDate,
   );
+
+  /** Importing a file that was just checked must do what the check showed. */
+  function findPreviewId(file: File): string | undefined {
+    const check = imports.find(({id}) => id === latestUpload?.id);
+    return file === latestUpload?.file &&
+      check?.result &&
+      isConfirmable(check.result, check.isDryRun)
+      ? check.result.previewId
+      : undefined;
+  }
+
   const upload = useMutation({
     mutationFn: async ({file, mode}: {file: File; mode: 'dry_run' | 'write'}) =>
       api.catalog.startImport({
         ...(await createUploadRequest(file, MAX_IMPORT_BYTE_SIZE)),
-        query: {kind, mode, encoding, dateOrder, fileName: file.name},
+        query: {
+          kind,
+          mode,
+          encoding,
+          dateOrder,
+          fileName: file.name,
+          sheetName: (isWorkbook && sheetName.trim()) || undefined,
+          previewId: mode === 'write' ? findPreviewId(file) : undefined,
+        },
       }),
-    onSuccess: ({id}) => onQueued(id),
+    onSuccess({id}, {file}) {
+      setLatestUpload({id, file});
+      return onQueued(id);
+    },
   });
   return (
     <Card component={Stack} spacing={2.5} sx={{p: 2}}>
       <div>
         <Typography variant="h2" gutterBottom>
-          Upload a CSV file of {kind}
+          Upload an Excel or CSV file of {kind}
         </Typography>
         <Typography variant="body2" color="textSecondary">
           {IMPORT_KIND_DETAILS[kind].note} If any row has a problem, nothing is
@@ -67,7 +96,7 @@ export default function UploadForm({
       <Stack direction="row" spacing={2} sx={{alignItems: 'center'}}>
         <FileButton
           title="Choose file"
-          accept=".csv,.tsv,.txt"
+          accept=".xlsx,.xlsm,.xls,.csv,.tsv,.txt"
           onSelect={setSelectedFile}
         />
         <Typography
@@ -78,18 +107,32 @@ export default function UploadForm({
         </Typography>
       </Stack>
       <FieldRow>
-        <TextField
-          select
-          label="Encoding"
-          sx={{width: 200}}
-          value={encoding}
-          onChange={event => setEncoding(event.target.value)}>
-          {Object.entries(ENCODING_LABELS).map(([value, label]) => (
-            <MenuItem key={value} value={value}>
-              {label}
-            </MenuItem>
-          ))}
-        </TextField>
+        {isWorkbook ? (
+          <TextField
+            label="Sheet"
+            placeholder="Automatic"
+            sx={{width: 200}}
+            slotProps={{
+              inputLabel: {shrink: true},
+              htmlInput: {maxLength: 100},
+            }}
+            value={sheetName}
+            onChange={event => setSheetName(event.target.value)}
+          />
+        ) : (
+          <TextField
+            select
+            label="Encoding"
+            sx={{width: 200}}
+            value={encoding}
+            onChange={event => setEncoding(event.target.value)}>
+            {Object.entries(ENCODING_LABELS).map(([value, label]) => (
+              <MenuItem key={value} value={value}>
+                {label}
+              </MenuItem>
+            ))}
+          </TextField>
+        )}
         {hasDates && (
           <TextField
             select

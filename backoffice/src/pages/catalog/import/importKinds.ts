@@ -11,7 +11,7 @@ export const IMPORT_KIND_DETAILS: Record<
   retailers: {
     label: 'Retailers',
     templateUrl: retailersTemplateUrl,
-    note: 'Import retailers first: the other files refer to them by name.',
+    note: 'Import retailers first: the other files refer to them by name. Add logos under Retailers afterwards.',
   },
   offers: {
     label: 'Offers',
@@ -26,6 +26,6 @@ export const IMPORT_KIND_DETAILS: Record<
   circulars: {
     label: 'Circulars',
     templateUrl: circularsTemplateUrl,
-    note: 'One row for each deal. A file can hold several retailers and weeks.',
+    note: 'One row for each deal. A file can hold several retailers and weeks. Add images under Circulars afterwards.',
   },
 };

@@ -11,14 +11,14 @@ import {
   Stack,
   Typography,
 } from '@mui/material';
-import {useIsMutating, useQuery} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {api} from '../../../api';
 import QueryView from '../../../components/QueryView';
+import ImageField from '../components/ImageField';
 import RecordDialog, {type EditorProps} from '../components/RecordDialog';
 import {createFormValues, createOfferUpdate} from './offerForm';
 import OfferFields from './OfferFields';
-import OfferImageField, {IMAGE_MUTATION_KEY} from './OfferImageField';
 import OfferPreview from './OfferPreview';
 import OfferUsage from './OfferUsage';
 
@@ -26,7 +26,6 @@ function OfferForm({
   row: offer,
   onClose,
 }: EditorProps<CatalogOfferDetail>): ReactElement {
-  const isUploading = useIsMutating({mutationKey: IMAGE_MUTATION_KEY}) > 0;
   return (
     <RecordDialog
       recordType="Offer"
@@ -34,7 +33,6 @@ function OfferForm({
       schema={offerFormSchema}
       defaultValues={createFormValues(offer)}
       maxWidth="lg"
-      isBusy={isUploading}
       createRecord={api.catalog.createOffer}
       updateRecord={({params, body}) =>
         api.catalog.updateOffer({params, body: createOfferUpdate(offer!, body)})
@@ -54,7 +52,11 @@ function OfferForm({
               In the app
             </Typography>
             <OfferPreview control={control} />
-            <OfferImageField control={control} />
+            <ImageField
+              control={control}
+              name="imageKey"
+              hasThumbnail={false}
+            />
             {offer && <OfferUsage offer={offer} />}
           </Stack>
         </Box>

@@ -42,14 +42,22 @@ export default function OfferFields({control}: OfferFormProps): ReactElement {
           options={CATEGORY_OPTIONS}
         />
       </FieldRow>
-      <FormTextField
-        control={control}
-        name="productBarcodes"
-        label="Barcodes"
-        multiline
-        maxRows={4}
-        helperText="UPC or EAN codes, separated by commas or new lines"
-      />
+      <FieldRow>
+        <FormTextField
+          control={control}
+          name="productBarcodes"
+          label="Barcodes"
+          multiline
+          maxRows={4}
+          helperText="UPC or EAN codes, separated by commas or new lines"
+        />
+        <FormTextField
+          control={control}
+          name="externalId"
+          label="ID"
+          helperText="Optional. A file's row with this id updates the offer"
+        />
+      </FieldRow>
       <Typography variant="h2" component="h3">
         Reward
       </Typography>

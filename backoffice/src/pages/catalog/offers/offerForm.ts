@@ -40,6 +40,7 @@ export function createFormValues(
     return {
       ...offer,
       ...getOfferDates(offer),
+      externalId: offer.externalId ?? '',
       brand: offer.brand ?? '',
       couponCode: offer.couponCode ?? '',
       productBarcodes: offer.productBarcodes.map(formatGtin).join(', '),
@@ -55,6 +56,7 @@ export function createFormValues(
   }
   const today = getCalendarDate(new Date(), TIME_ZONE);
   return {
+    externalId: '',
     title: '',
     brand: '',
     imageKey: null,

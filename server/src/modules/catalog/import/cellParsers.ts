@@ -1,6 +1,12 @@
-import {splitList, type Retailer} from '@cartpenny/domain';
+import {isSupportedRegion, splitList, type Retailer} from '@cartpenny/domain';
+import {pick} from 'es-toolkit';
 import {FieldError} from '../catalogChange';
-import {createNameKey, type RetailerIndex} from '../retailerIndex';
+import {
+  createNameKey,
+  findRegionMismatch,
+  type RetailerIndex,
+} from '../retailerIndex';
+import type {RowErrors} from './rowErrors';
 
 const REGION_BY_NAME = new Map([
   ['us', 'US'],
@@ -34,4 +40,25 @@ export function parseRetailerCell(
     );
   }
   return retailer;
+}
+
+/** Adds an error for a retailer that operates in none of `regions`, unless the schema refuses those. */
+export function checkRetailerRegions(
+  field: string,
+  retailers: Retailer[],
+  regions: string[],
+  errors: RowErrors,
+): void {
+  const mismatch =
+    regions.length > 0 &&
+    regions.every(isSupportedRegion) &&
+    findRegionMismatch(retailers, regions);
+  if (mismatch) {
+    errors.addError(field, mismatch);
+  }
+}
+
+/** Returns those of `fields` that `record` has. */
+export function pickFields(record: object, fields: string[]): object {
+  return pick(record as Record<string, unknown>, fields);
 }

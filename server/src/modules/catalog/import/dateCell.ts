@@ -20,6 +20,9 @@ const UNAMBIGUOUS_FORMATS = [
 ];
 const MAX_DATE_LENGTH = 60;
 const MONTH_COUNT = 12;
+const TIME_PATTERN = /[ T]\d\d?:\d\d.*$/;
+/** The days that some months lack. */
+const LATE_DAY_PATTERN = /(?<!\d)(29|3\d)(?!\d)/;
 const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 const NUMERIC_DATE_PATTERN = /^(\d\d?) (\d\d?) (\d\d|\d{4})$/;
 const DAY_BOUNDARY_PATTERN =
@@ -81,4 +84,26 @@ export function parseDateReadings(cell: string): DateReadings {
     ? parsedDate.format('YYYY-MM-DD')
     : undefined;
   return {'month-first': date, 'day-first': date};
+}
+
+function findAnyReading(cell: string): CalendarDate | undefined {
+  const readings = parseDateReadings(cell);
+  return readings['month-first'] ?? readings['day-first'];
+}
+
+/** Returns why a cell has no reading, in the operator's words. */
+export function explainInvalidDate(cell: string): string {
+  if (/^\d{5}$/.test(cell)) {
+    return 'The spreadsheet saved this date as a number. Format the column as Date';
+  }
+  const dateText = cell.slice(0, MAX_DATE_LENGTH).replace(TIME_PATTERN, '');
+  if (findAnyReading(dateText)) {
+    return 'Enter the date without a time of day';
+  }
+  const dateInMonth = findAnyReading(dateText.replace(LATE_DAY_PATTERN, '28'));
+  if (!dateInMonth) {
+    return 'Enter a date as year-month-day (2027-03-31)';
+  }
+  const month = dayjs(dateInMonth);
+  return `That day does not exist: ${month.format('MMMM YYYY')} has ${month.daysInMonth()} days`;
 }

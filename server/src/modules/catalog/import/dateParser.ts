@@ -6,9 +6,9 @@ import {
   type DateOrder,
 } from '@cartpenny/domain';
 import {FieldError} from '../catalogChange';
-import type {CsvHeader} from './csvHeader';
-import type {CsvRow} from './csvReader';
-import {parseDateReadings} from './dateCell';
+import {explainInvalidDate, parseDateReadings} from './dateCell';
+import type {FileHeader} from './files/fileHeader';
+import type {FileRow, OpenedFile} from './files/fileRow';
 import {FileError} from './importResult';
 import type {RowBuffer} from './rowBuffer';
 
@@ -21,7 +21,7 @@ export class DateParser {
   private ambiguityError?: FileError;
 
   constructor(
-    {layout, columnIndexes}: CsvHeader,
+    {layout, columnIndexes}: FileHeader,
     private order?: DateOrder,
   ) {
     this.columnIndexes = [...columnIndexes]
@@ -35,9 +35,9 @@ export class DateParser {
    * Throws a FileError if none does.
    */
   async *deferAmbiguousRows(
-    rows: AsyncIterable<CsvRow>,
-    buffer: RowBuffer,
-  ): AsyncGenerator<CsvRow> {
+    rows: OpenedFile['rows'],
+    buffer: RowBuffer<FileRow>,
+  ): AsyncGenerator<FileRow> {
     for await (const row of rows) {
       if (!this.order) {
         this.detectOrder(row);
@@ -49,7 +49,9 @@ export class DateParser {
       await buffer.addRow(row);
       if (this.order) {
         this.ambiguityError = undefined;
-        yield* buffer.readRows();
+        for await (const batch of buffer.readBatches()) {
+          yield* batch;
+        }
       }
     }
     if (this.ambiguityError) {
@@ -72,15 +74,10 @@ export class DateParser {
         `This date is ${DATE_ORDER_LABELS[cellOrder]}, but ${this.orderSource} is ${DATE_ORDER_LABELS[order]}. Write every date in one order, or as year-month-day (2027-03-31)`,
       );
     }
-    throw new FieldError(
-      field,
-      /^\d{5}$/.test(cell)
-        ? 'The spreadsheet saved this date as a number. Format the column as Date'
-        : 'Enter a date as year-month-day (2027-03-31)',
-    );
+    throw new FieldError(field, explainInvalidDate(cell));
   }
 
-  private detectOrder({rowNumber, cells}: CsvRow): void {
+  private detectOrder({rowNumber, cells}: FileRow): void {
     for (const columnIndex of this.columnIndexes) {
       const cell = cells[columnIndex] ?? '';
       const readings = parseDateReadings(cell);

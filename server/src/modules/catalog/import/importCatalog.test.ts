@@ -6,15 +6,10 @@ import {
   startTestServer,
   type TestServer,
 } from '../../../../../dev/testing';
+import {clearCatalog, readCatalog} from '../testing/catalogContent';
 import {importTestFile, readTemplate} from '../testing/importTestFile';
 
 let server: TestServer;
-
-async function clearCatalog() {
-  await sql`delete from activations; delete from offers; delete from retailers`.execute(
-    server.database,
-  );
-}
 
 async function importTemplates(convertFile = (text: string) => text) {
   for (const kind of IMPORT_KINDS) {
@@ -25,18 +20,6 @@ async function importTemplates(convertFile = (text: string) => text) {
     );
     expect(errors).toEqual([]);
   }
-}
-
-/** Returns every catalog row, without generated values. */
-async function readCatalog() {
-  const {rows} = await sql<{content: string}>`
-    select (to_jsonb(retailers) - 'id')::text as content from retailers
-    union all select (to_jsonb(offers) - '{id,retailer_ids,revision,version,edited_at}'::text[])::text from offers
-    union all select (to_jsonb(stores) - '{id,retailer_id,import_key}'::text[])::text from stores
-    union all select (to_jsonb(circular_deals) - '{id,retailer_id}'::text[])::text from circular_deals
-    union all select concat_ws(' ', name, kind, value) from offer_receipt_identifiers join retailers on id = retailer_id
-    order by 1`.execute(server.database);
-  return rows.map(({content}) => content).join('\n');
 }
 
 function replaceDelimiter(text: string, delimiter: string) {
@@ -50,12 +33,12 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 beforeEach(async () => {
-  await clearCatalog();
+  await clearCatalog(server);
   await importTemplates();
 });
 
 test('the templates import with the values that they state', async () => {
-  const catalog = await readCatalog();
+  const catalog = await readCatalog(server);
   for (const expectedText of [
     '"amount_cents": 150',
     '"budget_cents": 500000',
@@ -111,10 +94,10 @@ test.each<[string, (text: string) => string]>([
       text.replace(/0-12345-(\d+)-/g, '12345$1').replace('02134-', '2134'),
   ],
 ])('a file with %s gives the same catalog', async (_name, convertFile) => {
-  const expectedCatalog = await readCatalog();
-  await clearCatalog();
+  const expectedCatalog = await readCatalog(server);
+  await clearCatalog(server);
   await importTemplates(convertFile);
-  expect(await readCatalog()).toBe(expectedCatalog);
+  expect(await readCatalog(server)).toBe(expectedCatalog);
 });
 
 test.each(IMPORT_KINDS)('importing %s again changes nothing', async kind => {
@@ -143,15 +126,15 @@ test('a dry run counts the changes, and an update keeps absent columns, also of 
     select ${userId}, id, amount_cents, starts_at, starts_at from offers`.execute(
     server.database,
   );
-  const originalCatalog = await readCatalog();
+  const originalCatalog = await readCatalog(server);
   const file =
     'id,title,category,amount,retailers,start,end\nspring-2,"Example Penne, 16 oz",pantry,.80,Sample Foods,3/15/27,4/15/27';
   expect(
     await importTestFile(server, 'offers', file, {isDryRun: true}),
   ).toMatchObject({updatedCount: 1});
-  expect(await readCatalog()).toBe(originalCatalog);
+  expect(await readCatalog(server)).toBe(originalCatalog);
   await importTestFile(server, 'offers', file);
-  expect(await readCatalog()).toBe(
+  expect(await readCatalog(server)).toBe(
     originalCatalog.replace('"amount_cents": 75', '"amount_cents": 80'),
   );
 });
@@ -179,7 +162,17 @@ test.each<[ImportKind, string, string, number, string | null, string]>([
   ],
   ['offers', '1.50', '150', 2, 'amount', '$100.00'],
   ['offers', '2027-03-31', '04/05/2027', 2, null, 'ambiguous'],
-  ['offers', '2027-03-31', '2/30/2027', 2, 'end_date', 'year-month-day'],
+  [
+    'offers',
+    '2027-03-31',
+    '2/30/2027',
+    2,
+    'end_date',
+    'February 2027 has 28 days',
+  ],
+  ['offers', '2027-03-31', '31-Apr-27', 2, 'end_date', 'does not exist'],
+  ['offers', '2027-03-31', 'soon', 2, 'end_date', 'year-month-day'],
+  ['circulars', '$1.99/lb', '5-Feb', 2, 'price', 'is a date'],
   ['offers', ',1,2,', ',1,"1,000",', 2, 'max_per_user', 'from 1 to 99'],
   ['offers', '2027-03-31', '2027-02-28', 2, 'end_date', 'before the first day'],
   ['offers', 'PENNE75', '', 3, 'coupon_code', 'cashier'],
@@ -219,8 +212,51 @@ test.each<[ImportKind, string, string, number, string | null, string]>([
   },
 );
 
+test.each<[ImportKind, Record<string, string>]>([
+  [
+    'offers',
+    {
+      category: 'Fruit',
+      amount: 'free',
+      retailers: 'Nowhere',
+      start: '2/30/2027',
+      end: 'soon',
+      upc: '123',
+      title: '',
+    },
+  ],
+  ['stores', {retailer: 'Nowhere', lat: '-71', lng: '42', zip: 'ABC'}],
+  [
+    'circulars',
+    {retailer: '', title: '#REF!', price: '0', start: '', end: '46477'},
+  ],
+  ['retailers', {name: 'Example Mkt', regions: 'MX', brand_color: 'green'}],
+])('a row of %s lists one error for each wrong cell', async (kind, row) => {
+  const {errors} = await importTestFile(
+    server,
+    kind,
+    `${Object.keys(row)}\n${Object.values(row)}`,
+  );
+  expect(errors.map(({column}) => column)).toEqual(Object.keys(row));
+});
+
+test("the rules across a row's cells are checked beside its other errors", async () => {
+  const {errors} = await importTestFile(
+    server,
+    'offers',
+    'title,category,amount,type,code,retailers,regions,start,end\nTea,Drinks,x,Coupon,,Example Market,CA,2027-03-09,2027-03-01',
+  );
+  expect(errors.map(({column}) => column)).toEqual([
+    'category',
+    'amount',
+    'code',
+    'retailers',
+    'end',
+  ]);
+});
+
 test('an error after several batches rolls them all back', async () => {
-  const originalCatalog = await readCatalog();
+  const originalCatalog = await readCatalog(server);
   const rows = Array.from(
     {length: 1200},
     (_, index) => `Example Market,${index + 1},40,-90`,
@@ -234,7 +270,7 @@ test('an error after several batches rolls them all back', async () => {
     createdCount: 0,
     errors: [{rowNumber: 1202, column: 'lat'}],
   });
-  expect(await readCatalog()).toBe(originalCatalog);
+  expect(await readCatalog(server)).toBe(originalCatalog);
 });
 
 test('a file that is not UTF-8 is refused until its encoding is named', async () => {
@@ -243,7 +279,7 @@ test('a file that is not UTF-8 is refused until its encoding is named', async ()
     (await importTestFile(server, 'retailers', file)).errors[0]?.message,
   ).toContain('"CSV UTF-8"');
   await importTestFile(server, 'retailers', file, {encoding: 'windows-1252'});
-  expect(await readCatalog()).toContain('Marché d’Or');
+  expect(await readCatalog(server)).toContain('Marché d’Or');
 });
 
 test('USDA rows with an unknown retailer or no coordinates are counted and skipped', async () => {

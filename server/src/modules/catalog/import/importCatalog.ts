@@ -1,21 +1,31 @@
-import type {DateOrder, ImportKind, ImportResult} from '@cartpenny/domain';
+import type {
+  DateOrder,
+  ImportChoices,
+  ImportKind,
+  ImportResult,
+} from '@cartpenny/domain';
 import {setImmediate} from 'node:timers/promises';
 import type {DatabaseContext} from '../../../context';
 import type {Database} from '../../../database/schema';
 import {recordAuditEntry} from '../../audit';
 import {listRetailers} from '../../offers';
-import {lockRetailers} from '../catalogRepository';
-import {listIgnoredColumns} from './csvHeader';
-import {openCsv} from './csvReader';
+import {isUniqueViolation, lockRetailers} from '../catalogRepository';
+import {mapRetailerNames} from '../recordDescriptions';
 import {DateParser} from './dateParser';
-import type {FileLayout, KeyedRecord} from './fileLayout';
-import {analyzeStores, lockImports} from './importRepository';
-import {createEmptyResult, createFailedResult, FileError} from './importResult';
+import type {FileLayout, ImportScope, ParsedRow} from './fileLayout';
+import {listIgnoredColumns} from './files/fileHeader';
+import type {OpenedFile} from './files/fileRow';
+import {openFile, type FileOptions} from './files/openFile';
+import {ImportReport, type RowListener} from './importReport';
+import {analyzeStores, hasRecords, lockImports} from './importRepository';
+import {createFailedResult, FileError} from './importResult';
 import {DEAL_LAYOUT} from './kinds/dealLayout';
 import {OFFER_LAYOUT} from './kinds/offerLayout';
 import {RETAILER_LAYOUT} from './kinds/retailerLayout';
 import {STORE_LAYOUT, USDA_STORE_LAYOUT} from './kinds/storeLayouts';
+import {MatchApplier} from './matchApplier';
 import {RowBuffer} from './rowBuffer';
+import {RowMatcher} from './rowMatcher';
 import {RowValidator} from './rowValidator';
 
 const BATCH_SIZE = 250;
@@ -27,89 +37,106 @@ const LAYOUTS_BY_KIND: Record<ImportKind, FileLayout[]> = {
   circulars: [DEAL_LAYOUT],
 };
 
-export interface ImportOptions {
+export interface ImportOptions extends FileOptions {
   kind: ImportKind;
-  encoding: string;
   /** By default, the file's own dates determine it. */
   dateOrder?: DateOrder;
   isDryRun: boolean;
+  choices?: ImportChoices;
+  /** Refuses the import unless it does what the check with this id showed. */
+  previewId?: string;
   /** Null for an operator's command. */
   staffUserId: string | null;
 }
 
-async function writeRows(
+interface ImportHooks {
+  rowListener?: RowListener;
+  onBeforeCommit?(transaction: Database, result: ImportResult): Promise<void>;
+}
+
+async function processRows(
   transaction: Database,
-  chunks: AsyncIterable<Uint8Array>,
-  {kind, encoding, dateOrder}: ImportOptions,
+  {header, rows}: OpenedFile,
+  {dateOrder, isDryRun, choices = {}}: ImportOptions,
+  report: ImportReport,
   now: Date,
-): Promise<ImportResult> {
-  const {header, rows} = await openCsv(chunks, encoding, LAYOUTS_BY_KIND[kind]);
+): Promise<void> {
+  const {layout} = header;
+  const {result} = report;
   const dateParser = new DateParser(header, dateOrder);
-  const result = {
-    ...createEmptyResult(),
-    ignoredColumns: listIgnoredColumns(header),
-  };
-  const importer = await header.layout.createImporter({
+  const retailers = await listRetailers(transaction);
+  const scope: ImportScope = {
     transaction,
     now,
+    isDryRun,
     result,
-    retailers: await listRetailers(transaction),
+    retailers,
+    retailerNames: mapRetailerNames(retailers),
     presentFields: [...header.columnIndexes.keys()],
     parseDateCell: (field, cell) => dateParser.parseCell(field, cell),
+  };
+  const importer = layout.createImporter(scope);
+  const validator = new RowValidator(header, importer, report);
+  const matcher = new RowMatcher(
+    layout,
+    importer,
+    scope,
+    await hasRecords(transaction, layout.table),
+  );
+  const applier = new MatchApplier({
+    header,
+    importer,
+    scope,
+    matcher,
+    report,
+    choices,
   });
-  const validator = new RowValidator(header, importer, result);
+  const processBatch = async (parsedRows: ParsedRow[]): Promise<void> =>
+    applier.applyMatches(await matcher.matchByKey(parsedRows));
 
-  async function writeBatch(records: KeyedRecord[]): Promise<void> {
-    const {createdCount, updatedCount} = await importer.writeBatch(records);
-    result.createdCount += createdCount;
-    result.updatedCount += updatedCount;
-    result.unchangedCount += records.length - createdCount - updatedCount;
-  }
-
-  const batch: KeyedRecord[] = [];
-  let pendingWrite = Promise.resolve();
+  const batch: ParsedRow[] = [];
+  let pendingBatch = Promise.resolve();
   try {
     for await (const row of dateParser.deferAmbiguousRows(
       rows,
       new RowBuffer(transaction),
     )) {
       result.rowCount++;
-      const record = validator.validateRow(row);
-      if (
-        record &&
-        result.errorCount === 0 &&
-        batch.push(record) === BATCH_SIZE
-      ) {
-        await pendingWrite;
-        pendingWrite = writeBatch(batch.splice(0));
+      const parsedRow = validator.validateRow(row);
+      if (parsedRow && batch.push(parsedRow) === BATCH_SIZE) {
+        await pendingBatch;
+        pendingBatch = processBatch(batch.splice(0));
         // One turn of the event loop sends the statement, which then runs while the next batch is parsed.
-        await Promise.race([pendingWrite, setImmediate()]);
+        await Promise.race([pendingBatch, setImmediate()]);
+      }
+      if (report.hasFullBatch) {
+        await report.sendRows();
       }
     }
   } finally {
-    await pendingWrite;
+    await pendingBatch;
   }
   if (result.rowCount === 0) {
     throw new FileError('The file has no rows below its column names');
   }
-  if (result.errorCount > 0) {
-    return {...result, createdCount: 0, updatedCount: 0, unchangedCount: 0};
+  await processBatch(batch);
+  for await (const matches of matcher.matchDeferredRows()) {
+    await applier.applyMatches(matches);
+    await report.sendRows();
   }
-  await writeBatch(batch);
-  return result;
 }
 
-/** Imports a CSV file in one transaction, which a dry run or any error in the file rolls back. */
-export async function importCatalog(
+async function runImport(
   {database, clock}: Pick<DatabaseContext, 'database' | 'clock'>,
   chunks: AsyncIterable<Uint8Array>,
   options: ImportOptions,
-  onBeforeCommit?: (
-    transaction: Database,
-    result: ImportResult,
-  ) => Promise<void>,
+  {rowListener, onBeforeCommit}: ImportHooks = {},
 ): Promise<ImportResult> {
-  const {kind, isDryRun, staffUserId} = options;
+  const {kind, isDryRun, previewId, staffUserId} = options;
+  const file = await openFile(chunks, options, LAYOUTS_BY_KIND[kind]);
+  const report = new ImportReport(rowListener);
+  report.result.ignoredColumns = listIgnoredColumns(file.header);
+  report.result.ignoredSheets = file.ignoredSheets;
   const transaction = await database.startTransaction().execute();
   try {
     await lockImports(transaction);
@@ -117,7 +144,8 @@ export async function importCatalog(
       transaction,
       kind === 'retailers' ? 'share row exclusive' : 'share',
     );
-    const result = await writeRows(transaction, chunks, options, clock.now());
+    await processRows(transaction, file, options, report, clock.now());
+    const result = await report.finishResult(isDryRun, previewId);
     if (!isDryRun && result.errorCount === 0) {
       const {rowCount, createdCount, updatedCount} = result;
       await recordAuditEntry(transaction, {
@@ -134,14 +162,30 @@ export async function importCatalog(
       await transaction.commit().execute();
     }
     return result;
-  } catch (error) {
-    if (error instanceof FileError) {
-      return createFailedResult(error);
-    }
-    throw error;
   } finally {
     if (!transaction.isCommitted) {
       await transaction.rollback().execute();
     }
+  }
+}
+
+/** Imports a CSV file or a workbook in one transaction. A dry run, or a result with an error, saves nothing. */
+export async function importCatalog(
+  ...parameters: Parameters<typeof runImport>
+): Promise<ImportResult> {
+  try {
+    return await runImport(...parameters);
+  } catch (error) {
+    if (error instanceof FileError) {
+      return createFailedResult(error);
+    }
+    if (isUniqueViolation(error)) {
+      return createFailedResult(
+        new FileError(
+          'Someone added one of these records during the import. Import the file again',
+        ),
+      );
+    }
+    throw error;
   }
 }

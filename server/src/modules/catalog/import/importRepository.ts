@@ -1,97 +1,134 @@
-import {sql, type RawBuilder} from 'kysely';
-import type {Database} from '../../../database/schema';
-import type {CatalogTable} from '../catalogRepository';
-import type {CsvRow} from './csvReader';
-import type {WriteCounts} from './fileLayout';
+import type {DealInput} from '@cartpenny/domain';
+import {snakeCase, uniq} from 'es-toolkit';
+import {sql, type RawBuilder, type Selectable} from 'kysely';
+import type {Database, Tables} from '../../../database/schema';
+import type {CatalogTable, RecordId} from '../catalogRepository';
+import type {KeyedRecord} from './fileLayout';
 
-interface Upsert<Field extends string> {
-  table: CatalogTable;
-  conflictTarget: string;
-  insertedFields: readonly Field[];
-  /** An existing row keeps its other values. */
-  updatedFields: string[];
-  /** Set in a row that `updatedFields` change, and no change in themselves. */
-  timestampFields?: Field[];
-  /** SQL expressions that an update uses in place of the record's values. */
-  updateExpressions?: Partial<Record<Field, string>>;
+function joinReferences(fields: string[]): RawBuilder<unknown> {
+  return sql.join(fields.map(field => sql.ref(field)));
 }
 
-interface WrittenRow {
-  id: string;
-  isCreated: boolean;
-}
-
-function joinReferences(
-  fields: readonly string[],
-  prefix: string = '',
-): RawBuilder<unknown> {
-  return sql.join(fields.map(field => sql.ref(prefix + field)));
-}
-
-/** Inserts or updates `records` in one statement. Returns the rows that changed. */
-export async function upsertRecords<Field extends string>(
-  transaction: Database,
-  {
-    table,
-    conflictTarget,
-    insertedFields,
-    updatedFields,
-    timestampFields = [],
-    updateExpressions,
-  }: Upsert<Field>,
-  records: Partial<Record<NoInfer<Field>, unknown>>[],
-): Promise<WrittenRow[]> {
-  const columnNames = insertedFields.map(field =>
-    field.replace(/[A-Z]/g, '_$&').toLowerCase(),
-  );
-  const rows = records.map(record =>
-    Object.fromEntries(
-      insertedFields.map((field, index) => [columnNames[index], record[field]]),
+/** Returns a JSON array with the defined `fields` of each record, under their column names. */
+function serializeRecords(fields: string[], records: object[]): string {
+  const columnNames = fields.map(field => snakeCase(field));
+  return JSON.stringify(
+    records.map(record =>
+      Object.fromEntries(
+        fields.map((field, index) => [
+          columnNames[index],
+          Reflect.get(record, field),
+        ]),
+      ),
     ),
   );
-  const fields = insertedFields.filter(field => updatedFields.includes(field));
-  const assignedFields = [...fields, ...timestampFields];
-  const getNewValue = (field: Field): RawBuilder<unknown> => {
-    const expression = updateExpressions?.[field];
-    return expression ? sql.raw(expression) : sql.ref(`excluded.${field}`);
-  };
-  // xmax is 0 in a row that the statement inserted.
-  const result = await sql<WrittenRow>`
-    insert into ${sql.table(table)} as stored (${joinReferences(insertedFields)})
-    select ${joinReferences(insertedFields)}
-    from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})
-    on conflict (${sql.raw(conflictTarget)}) do update
-    set (${joinReferences(assignedFields)}) = row(${sql.join(assignedFields.map(getNewValue))})
-    where row(${joinReferences(fields, 'stored.')}) is distinct from row(${sql.join(fields.map(getNewValue))})
-    returning id, xmax = 0 as is_created`.execute(transaction);
-  return result.rows;
 }
 
-export function countWrites(rows: WrittenRow[]): WriteCounts {
-  const createdCount = rows.filter(({isCreated}) => isCreated).length;
-  return {createdCount, updatedCount: rows.length - createdCount};
+export async function hasRecords(
+  database: Database,
+  table: CatalogTable,
+): Promise<boolean> {
+  const {rows} = await sql`select from ${sql.table(table)} limit 1`.execute(
+    database,
+  );
+  return rows.length > 0;
+}
+
+export function findStores(
+  database: Database,
+  records: KeyedRecord[],
+): Promise<Selectable<Tables['stores']>[]> {
+  const importKeys = records.map(({importKey}) => importKey);
+  return database
+    .selectFrom('stores')
+    .selectAll()
+    .where(sql<boolean>`import_key = any(${importKeys})`)
+    .execute();
+}
+
+export function findDeals(
+  database: Database,
+  deals: DealInput[],
+): Promise<Selectable<Tables['circularDeals']>[]> {
+  const keysJson = serializeRecords(
+    ['retailerId', 'weekStart', 'title'],
+    deals,
+  );
+  return database
+    .selectFrom('circularDeals')
+    .selectAll()
+    .where(
+      sql<boolean>`(retailer_id, week_start, title) in (
+        select retailer_id, week_start, title from json_populate_recordset(null::circular_deals, ${keysJson}))`,
+    )
+    .execute();
+}
+
+export async function insertRecords(
+  transaction: Database,
+  table: CatalogTable,
+  fields: string[],
+  records: object[],
+): Promise<void> {
+  if (records.length > 0) {
+    await sql`
+      insert into ${sql.table(table)} (${joinReferences(fields)})
+      select ${joinReferences(fields)}
+      from json_populate_recordset(null::${sql.table(table)}, ${serializeRecords(fields, records)})`.execute(
+      transaction,
+    );
+  }
+}
+
+/** Sets only the columns that each patch has, so that a concurrent edit of the others is kept. */
+export async function patchRecords(
+  transaction: Database,
+  table: CatalogTable,
+  patches: RecordId[],
+): Promise<void> {
+  if (patches.length > 0) {
+    const fields = uniq(patches.flatMap(Object.keys));
+    const columns = joinReferences(fields.filter(field => field !== 'id'));
+    await sql`
+      update ${sql.table(table)} stored
+      set (${columns}) = (select ${columns} from jsonb_populate_record(stored, patch))
+      from jsonb_array_elements(${serializeRecords(fields, patches)}) patch
+      where stored.id = (patch ->> 'id')::uuid`.execute(transaction);
+  }
+}
+
+export async function releaseKeys(
+  transaction: Database,
+  table: CatalogTable,
+  importKeys: string[],
+): Promise<void> {
+  if (importKeys.length > 0) {
+    await sql`
+      update ${sql.table(table)} set import_key = null, external_id = ''
+      where import_key = any(${importKeys})`.execute(transaction);
+  }
 }
 
 /** Stores `rows` until the transaction ends. */
 export async function insertRowBatch(
   transaction: Database,
-  batchIndex: number,
-  rows: CsvRow[],
+  batchId: string,
+  rows: unknown[],
 ): Promise<void> {
-  await sql`create temporary table if not exists buffered_rows (batch_index int primary key, rows_json text) on commit drop`.execute(
+  await sql`create temporary table if not exists buffered_rows (batch_id uuid primary key, rows_json text) on commit drop`.execute(
     transaction,
   );
-  await sql`insert into buffered_rows values (${batchIndex}, ${JSON.stringify(rows)})`.execute(
+  await sql`insert into buffered_rows values (${batchId}, ${JSON.stringify(rows)})`.execute(
     transaction,
   );
 }
 
-export async function readRowBatch(
+export async function readRowBatch<Row>(
   transaction: Database,
-  batchIndex: number,
-): Promise<CsvRow[]> {
+  batchId: string,
+): Promise<Row[]> {
   const {rows} = await sql<{rowsJson: string}>`
-    select rows_json from buffered_rows where batch_index = ${batchIndex}`.execute(
+    select rows_json from buffered_rows where batch_id = ${batchId}`.execute(
     transaction,
   );
   return JSON.parse(rows[0]!.rowsJson);

@@ -1,8 +1,13 @@
-import type {Clock, DateOrder} from '@cartpenny/domain';
+import {
+  MAX_LISTED_IMPORT_ROW_COUNT,
+  type Clock,
+  type ImportResult,
+} from '@cartpenny/domain';
 import type {Config} from '../../../config';
 import {connectPool, createDatabase} from '../../../database/connection';
 import {createLogger} from '../../../logger';
-import {importCatalog} from './importCatalog';
+import {importCatalog, type ImportOptions} from './importCatalog';
+import {deletePreviewRows, insertPreviewRows} from './previewRepository';
 import {
   finishImport,
   readChunk,
@@ -10,11 +15,11 @@ import {
   type ImportRow,
 } from './uploadRepository';
 
-/** One connection holds the import's transaction; the other reads chunks and publishes progress. */
+/** One connection holds the import's transaction; the other reads chunks and publishes progress and rows. */
 const CONNECTION_COUNT = 2;
 
 export interface ImportTask {
-  upload: ImportRow & {dateOrder?: DateOrder};
+  upload: ImportRow & ImportOptions;
   config: Pick<Config, 'DATABASE_URL' | 'LOG_LEVEL'>;
   /** The worker's clock minus the system's, because a Clock cannot be sent to a thread. */
   clockOffsetMs: number;
@@ -41,18 +46,28 @@ export default async function importUpload({
     }
   }
 
-  try {
-    const result = await importCatalog(
-      {database, clock},
-      readChunks(),
-      upload,
-      async (transaction, committedResult) => {
-        // The result commits with the rows, so that an import reported as interrupted has saved nothing.
-        if (!(await finishImport(transaction, id, committedResult))) {
+  async function importFile(options: ImportOptions): Promise<ImportResult> {
+    await deletePreviewRows(database, id);
+    return importCatalog({database, clock}, readChunks(), options, {
+      rowListener: {
+        maxRowCount: MAX_LISTED_IMPORT_ROW_COUNT,
+        onRows: rows => insertPreviewRows(database, id, rows),
+      },
+      // The result commits with the rows, so that an import reported as interrupted has saved nothing.
+      async onBeforeCommit(transaction, result) {
+        if (!(await finishImport(transaction, id, result))) {
           throw new Error(`import ${id} already has a result`);
         }
       },
-    );
+    });
+  }
+
+  try {
+    let result = await importFile(upload);
+    if (result.isPreviewOutdated) {
+      // The choices were made for other matches, so the new preview asks for them again.
+      result = await importFile({...upload, isDryRun: true, choices: {}});
+    }
     await finishImport(database, id, result);
   } finally {
     await pool.end();

@@ -1,4 +1,4 @@
-import type {ImportResult} from '@cartpenny/domain';
+import {isConfirmable, type ImportResult} from '@cartpenny/domain';
 import type {Insertable, Selectable} from 'kysely';
 import type {Database, Tables} from '../../../database/schema';
 
@@ -91,23 +91,71 @@ export async function saveProgress(
     .execute();
 }
 
-/** Stores the result and deletes the file. Returns false if the import already has a result. */
+/** Stores the result, and deletes the file unless it can still be saved. Returns false if the import already has a result. */
 export async function finishImport(
   database: Database,
   id: string,
   result: ImportResult,
 ): Promise<boolean> {
-  const {numUpdatedRows} = await database
+  const upload = await database
     .updateTable('catalogImports')
     .set({progress: 1, result: JSON.stringify(result)})
     .where('id', '=', id)
     .where('result', 'is', null)
-    .executeTakeFirstOrThrow();
+    .returning('isDryRun')
+    .executeTakeFirst();
+  if (upload && !isConfirmable(result, upload.isDryRun)) {
+    await database
+      .deleteFrom('catalogImportChunks')
+      .where('importId', '=', id)
+      .execute();
+  }
+  return upload !== undefined;
+}
+
+export function lockImport(
+  transaction: Database,
+  id: string,
+): Promise<ImportRow | undefined> {
+  return transaction
+    .selectFrom('catalogImports')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+/** Turns a finished check into a pending import by `staffUserId`. */
+export async function reopenImport(
+  transaction: Database,
+  id: string,
+  staffUserId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('catalogImports')
+    .set({
+      staffUserId,
+      isDryRun: false,
+      progress: 0,
+      result: null,
+      heartbeatAt: null,
+    })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Deletes the files of the finished checks. */
+export async function deleteCheckedFiles(
+  database: Database,
+  createdBefore: Date,
+): Promise<void> {
   await database
     .deleteFrom('catalogImportChunks')
-    .where('importId', '=', id)
+    .using('catalogImports')
+    .whereRef('importId', '=', 'id')
+    .where('result', 'is not', null)
+    .where('createdAt', '<', createdBefore.toISOString())
     .execute();
-  return numUpdatedRows > 0;
 }
 
 export async function deleteImports(

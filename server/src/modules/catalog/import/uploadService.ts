@@ -1,27 +1,40 @@
-import {DAY_MS, MINUTE_MS} from '@cartpenny/domain';
+import {
+  ApiError,
+  createNotFoundError,
+  DAY_MS,
+  getImportStatus,
+  isConfirmable,
+  MINUTE_MS,
+} from '@cartpenny/domain';
 import type {ServerContext} from '../../../context';
 import {createThreadPool} from '../../../integrations/threadPool';
 import {defineJob} from '../../../jobs/job';
+import type {CatalogChange} from '../catalogChange';
 import type {RecordId} from '../catalogRepository';
 import type {ImportOptions} from './importCatalog';
 import {createFailedResult, FileError} from './importResult';
 import type {ImportTask} from './importUploadThread';
 import {
+  deleteCheckedFiles,
   deleteImports,
   findImport,
   finishImport,
   insertImport,
   listStalledImports,
+  lockImport,
+  reopenImport,
   saveProgress,
 } from './uploadRepository';
 
 const HEARTBEAT_TIMEOUT_MS = 10 * MINUTE_MS;
+const CONFIRMATION_PERIOD_MS = DAY_MS;
 const RETENTION_PERIOD_MS = 30 * DAY_MS;
 const INTERRUPTED_RESULT = createFailedResult(
   new FileError('The import was interrupted. Upload the file again'),
 );
 
-type ImportJobPayload = RecordId & Pick<ImportOptions, 'dateOrder'>;
+type ImportJobPayload = RecordId &
+  Pick<ImportOptions, 'dateOrder' | 'sheetName' | 'choices' | 'previewId'>;
 
 /** Few attempts, because the file itself can be what kills the worker. */
 export const importUploadJob = defineJob<ImportJobPayload>(
@@ -31,16 +44,62 @@ export const importUploadJob = defineJob<ImportJobPayload>(
 
 export function queueImport(
   {database, clock}: ServerContext,
-  {dateOrder, ...options}: ImportOptions & {fileName: string},
+  {
+    dateOrder,
+    sheetName,
+    previewId,
+    ...options
+  }: ImportOptions & {fileName: string},
   file: Buffer,
 ): Promise<RecordId> {
+  const readOptions = {dateOrder, sheetName};
   return database.transaction().execute(async transaction => {
     const id = await insertImport(
       transaction,
-      {...options, createdAt: clock.now()},
+      {
+        ...options,
+        readOptions: JSON.stringify(readOptions),
+        createdAt: clock.now(),
+      },
       file,
     );
-    await importUploadJob.enqueue(transaction, {id, dateOrder});
+    await importUploadJob.enqueue(transaction, {id, ...readOptions, previewId});
+    return {id};
+  });
+}
+
+/** Queues a checked file for saving. A repeated request changes nothing. */
+export function confirmImport(
+  {database, clock}: ServerContext,
+  {id, staffUserId}: Required<CatalogChange>,
+  confirmation: Pick<ImportOptions, 'choices' | 'previewId'>,
+): Promise<RecordId> {
+  return database.transaction().execute(async transaction => {
+    const upload = await lockImport(transaction, id);
+    if (!upload) {
+      throw createNotFoundError('import', id);
+    }
+    const {result, isDryRun, createdAt, readOptions} = upload;
+    if (!isDryRun && (!result || getImportStatus(result, false) === 'saved')) {
+      return {id};
+    }
+    if (
+      !result ||
+      !isConfirmable(result, isDryRun) ||
+      clock.now().getTime() - Date.parse(createdAt) >= CONFIRMATION_PERIOD_MS
+    ) {
+      throw new ApiError(
+        409,
+        'import_not_confirmable',
+        `import ${id} is unfinished, has errors or was uploaded over a day ago`,
+      );
+    }
+    await reopenImport(transaction, id, staffUserId);
+    await importUploadJob.enqueue(transaction, {
+      id,
+      ...readOptions,
+      ...confirmation,
+    });
     return {id};
   });
 }
@@ -48,7 +107,7 @@ export function queueImport(
 /** Imports in a thread, because the worker can share its event loop with the API. */
 export async function runQueuedImport(
   {database, clock, config, logger}: ServerContext,
-  {id, dateOrder}: ImportJobPayload,
+  {id, ...options}: ImportJobPayload,
 ): Promise<void> {
   const upload = await findImport(database, id);
   if (!upload || upload.result) {
@@ -62,7 +121,7 @@ export async function runQueuedImport(
   );
   try {
     await threadPool.run({
-      upload: {...upload, dateOrder},
+      upload: {...upload, ...options},
       config: {DATABASE_URL: config.DATABASE_URL, LOG_LEVEL: config.LOG_LEVEL},
       clockOffsetMs: clock.now().getTime() - Date.now(),
     });
@@ -74,7 +133,7 @@ export async function runQueuedImport(
   }
 }
 
-/** Fails the imports of killed workers, and deletes old results. */
+/** Fails the imports of killed workers, and deletes old files and results. */
 export async function sweepImports({
   database,
   clock,
@@ -86,5 +145,6 @@ export async function sweepImports({
   )) {
     await finishImport(database, id, INTERRUPTED_RESULT);
   }
+  await deleteCheckedFiles(database, new Date(nowMs - CONFIRMATION_PERIOD_MS));
   await deleteImports(database, new Date(nowMs - RETENTION_PERIOD_MS));
 }

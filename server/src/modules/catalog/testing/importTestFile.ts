@@ -1,4 +1,4 @@
-import type {ImportKind} from '@cartpenny/domain';
+import type {ImportKind, PreviewRow} from '@cartpenny/domain';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {Readable} from 'node:stream';
@@ -16,17 +16,29 @@ export function readTemplate(kind: ImportKind) {
   );
 }
 
-export function importTestFile(
+/** Returns the result with every row's outcome, in the file's order. */
+export async function importTestFile(
   {context}: {context: DatabaseContext},
   kind: ImportKind,
   content: string | Buffer,
   options: Partial<ImportOptions> = {},
 ) {
-  return importCatalog(context, Readable.from([Buffer.from(content)]), {
-    kind,
-    encoding: 'utf-8',
-    isDryRun: false,
-    staffUserId: null,
-    ...options,
-  });
+  const rows: PreviewRow[] = [];
+  const result = await importCatalog(
+    context,
+    Readable.from([Buffer.from(content)]),
+    {kind, encoding: 'utf-8', isDryRun: false, staffUserId: null, ...options},
+    {
+      rowListener: {
+        maxRowCount: Infinity,
+        onRows(batch) {
+          rows.push(...batch);
+        },
+      },
+    },
+  );
+  return {
+    ...result,
+    rows: rows.sort((left, right) => left.rowNumber - right.rowNumber),
+  };
 }

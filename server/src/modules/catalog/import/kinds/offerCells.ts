@@ -11,20 +11,26 @@ import {
   type Retailer,
 } from '@cartpenny/domain';
 import {FieldError} from '../../catalogChange';
+import {createNameKey, type RetailerIndex} from '../../retailerIndex';
 import {
-  createNameKey,
-  findRegionMismatch,
-  type RetailerIndex,
-} from '../../retailerIndex';
-import {parseRegionsCell, parseRetailerCell} from '../cellParsers';
+  checkRetailerRegions,
+  parseRegionsCell,
+  parseRetailerCell,
+} from '../cellParsers';
 import type {ImportScope} from '../fileLayout';
+import type {RowErrors} from '../rowErrors';
 
 export type OfferField = keyof typeof IMPORT_COLUMNS.offers;
 type OfferCells = Record<OfferField, string>;
 
+interface RowContext extends Pick<ImportScope, 'parseDateCell'> {
+  errors: RowErrors;
+  retailerIndex: RetailerIndex;
+}
+
 const ZONED_TIME_PATTERN = /^[\d-]{10}T[\d:.]+(Z|[+-]\d\d:\d\d)$/;
 const NO_LIMIT_KEYS = ['nolimit', 'none', 'unlimited'];
-const IDENTIFIER_KIND_BY_FIELD = {
+export const IDENTIFIER_KIND_BY_FIELD = {
   receiptAliases: 'alias',
   itemNumbers: 'item_number',
 } as const;
@@ -69,64 +75,73 @@ function parseLimitCell(cell: string): string | null {
 
 function parseRetailers(
   cell: string,
-  retailerIndex: RetailerIndex,
+  {errors, retailerIndex}: RowContext,
 ): Retailer[] {
   // A comma separates names unless it is part of one.
   return splitList(cell)
     .flatMap(name =>
       retailerIndex.findByName(name) ? name : splitList(name, /,/),
     )
-    .map(name => parseRetailerCell('retailerIds', name, retailerIndex));
+    .flatMap(
+      name =>
+        errors.tryParse(() =>
+          parseRetailerCell('retailerIds', name, retailerIndex),
+        ) ?? [],
+    );
 }
 
-function parseReceiptIdentifiers(
+function parseReceiptIdentifier(
   field: keyof typeof IDENTIFIER_KIND_BY_FIELD,
-  cells: OfferCells,
+  entry: string,
   retailers: Retailer[],
   retailerIndex: RetailerIndex,
 ): ReceiptIdentifier[] {
   const kind = IDENTIFIER_KIND_BY_FIELD[field];
-  return splitList(cells[field]).flatMap(entry => {
-    const [, retailerName, value = entry] = /^([^:]+):(.*)$/.exec(entry) ?? [];
-    const identifierRetailers = retailerName
-      ? [parseRetailerCell(field, retailerName, retailerIndex)]
-      : retailers;
-    // The same number is another product at another retailer.
-    if (kind === 'item_number' && identifierRetailers.length > 1) {
-      throw new FieldError(
-        field,
-        `Name each number's retailer, like "${retailers[0]!.name}: ${entry}"`,
-      );
-    }
-    return identifierRetailers.map(({id}) => {
-      const {data, error} = receiptIdentifierSchema.safeParse({
-        retailerId: id,
-        kind,
-        value,
-      });
-      if (error) {
-        throw new FieldError(field, error.issues[0]!.message);
-      }
-      return data;
+  const [, retailerName, value = entry] = /^([^:]+):(.*)$/.exec(entry) ?? [];
+  const identifierRetailers = retailerName
+    ? [parseRetailerCell(field, retailerName, retailerIndex)]
+    : retailers;
+  // The same number is another product at another retailer.
+  if (kind === 'item_number' && identifierRetailers.length > 1) {
+    throw new FieldError(
+      field,
+      `Name each number's retailer, like "${retailers[0]!.name}: ${entry}"`,
+    );
+  }
+  return identifierRetailers.map(({id}) => {
+    const {data, error} = receiptIdentifierSchema.safeParse({
+      retailerId: id,
+      kind,
+      value,
     });
+    if (error) {
+      throw new FieldError(field, error.issues[0]!.message);
+    }
+    return data;
   });
 }
 
 export function parseOfferCells(
   cells: OfferCells,
-  retailerIndex: RetailerIndex,
-  parseDateCell: ImportScope['parseDateCell'],
-): OfferInput {
-  const parseBoundary = (field: OfferField): string =>
+  context: RowContext,
+): OfferInput | undefined {
+  const {errors, retailerIndex, parseDateCell} = context;
+  const parseBoundary = (field: OfferField): string | undefined =>
     ZONED_TIME_PATTERN.test(cells[field])
       ? cells[field]
-      : parseDateCell(field, cells[field]);
-  const retailers = parseRetailers(cells.retailerIds, retailerIndex);
-  const offer = offerFormSchema.parse({
+      : errors.tryParse(() => parseDateCell(field, cells[field]));
+  const retailers = parseRetailers(cells.retailerIds, context);
+  const regions = cells.regions
+    ? parseRegionsCell(cells.regions)
+    : retailers.flatMap(retailer => retailer.regions);
+  if (!cells.regions && retailers.length === 0) {
+    errors.suppressFields('regions');
+  }
+  const offer = errors.parseValues(offerFormSchema, {
     ...cells,
     imageKey: null,
-    category: parseCategory(cells.category),
-    cashBack: parseCashBack(cells),
+    category: errors.tryParse(() => parseCategory(cells.category)),
+    cashBack: errors.tryParse(() => parseCashBack(cells)),
     minQuantity: cells.minQuantity || '1',
     maxPerUser: cells.maxPerUser || '1',
     reviewMode:
@@ -134,29 +149,18 @@ export function parseOfferCells(
     budgetCents: parseLimitCell(cells.budgetCents),
     maxActivationCount: parseLimitCell(cells.maxActivationCount) ?? '',
     retailerIds: retailers.map(({id}) => id),
-    regions: cells.regions
-      ? parseRegionsCell(cells.regions)
-      : retailers.flatMap(({regions}) => regions),
+    regions,
     startsAt: parseBoundary('startsAt'),
     endsAt: parseBoundary('endsAt'),
-    receiptTerms: [
-      ...parseReceiptIdentifiers(
-        'receiptAliases',
-        cells,
-        retailers,
-        retailerIndex,
+    receiptTerms: (['receiptAliases', 'itemNumbers'] as const).flatMap(field =>
+      splitList(cells[field]).flatMap(
+        entry =>
+          errors.tryParse(() =>
+            parseReceiptIdentifier(field, entry, retailers, retailerIndex),
+          ) ?? [],
       ),
-      ...parseReceiptIdentifiers(
-        'itemNumbers',
-        cells,
-        retailers,
-        retailerIndex,
-      ),
-    ],
+    ),
   });
-  const mismatch = findRegionMismatch(retailers, offer.regions);
-  if (mismatch) {
-    throw new FieldError('retailerIds', mismatch);
-  }
+  checkRetailerRegions('retailerIds', retailers, regions, errors);
   return offer;
 }

@@ -1,121 +1,115 @@
 import {
+  formatCents,
+  formatGtin,
+  getDayEndInstant,
+  getDayStartInstant,
+  getOfferEndDate,
+  getOfferStartDate,
   IMPORT_COLUMNS,
+  isSameProduct,
+  OFFER_CATEGORY_LABELS,
   offerInputSchema,
   type ImportResult,
+  type OfferCategory,
   type OfferInput,
 } from '@cartpenny/domain';
 import {applyBudgets} from '../../../budgets';
-import {createTypeChangeError} from '../../catalogOfferService';
 import {
-  findActivatedOfferTypes,
-  findOfferIds,
+  findStoredOffers,
   insertReceiptIdentifiers,
-  listUnbudgetedTitles,
+  type StoredOffer,
 } from '../../catalogOfferRepository';
+import {OFFER_RULES} from '../../duplicates/offerRules';
 import {createOfferKey} from '../../importKeys';
+import {describeOffer, formatDescription} from '../../recordDescriptions';
 import {RetailerIndex} from '../../retailerIndex';
-import type {
-  FileLayout,
-  ImportScope,
-  KeyedRecord,
-  WriteCounts,
-} from '../fileLayout';
-import {countWrites, upsertRecords} from '../importRepository';
+import type {FileLayout} from '../fileLayout';
 import {parseOfferCells, type OfferField} from './offerCells';
-
-type OfferRecord = OfferInput & KeyedRecord;
+import {planOfferUpdate} from './offerUpdate';
 
 const OFFER_FIELDS = offerInputSchema.keyof().exclude(['receiptTerms']).options;
-/** These determine each other, so they change together. */
-const TYPE_FIELDS = ['cashBack', 'couponCode'];
 const MAX_REPORTED_TITLE_COUNT = 20;
 
-function reportUnbudgetedOffers(
-  result: ImportResult,
-  batchTitles: string[],
-): void {
-  const {count = 0, titles = []} = result.unbudgetedOffers ?? {};
-  if (batchTitles.length > 0) {
-    result.unbudgetedOffers = {
-      count: count + batchTitles.length,
-      titles: [...titles, ...batchTitles].slice(0, MAX_REPORTED_TITLE_COUNT),
-    };
+function reportUnbudgetedOffer(result: ImportResult, title: string): void {
+  const offers = (result.unbudgetedOffers ??= {count: 0, titles: []});
+  if (offers.count++ < MAX_REPORTED_TITLE_COUNT) {
+    offers.titles.push(title);
   }
 }
 
-async function writeOffers(
-  {transaction, now, result, presentFields}: ImportScope,
-  records: OfferRecord[],
-): Promise<WriteCounts> {
-  const writtenRows = await upsertRecords(
-    transaction,
-    {
-      table: 'offers',
-      conflictTarget: 'import_key',
-      insertedFields: [...OFFER_FIELDS, 'importKey', 'editedAt'],
-      timestampFields: ['editedAt'],
-      updatedFields: presentFields.flatMap(field =>
-        TYPE_FIELDS.includes(field) ? TYPE_FIELDS : field,
-      ),
-      updateExpressions: {
-        startsAt:
-          'case when stored.is_ended_early then stored.starts_at else excluded.starts_at end',
-        endsAt:
-          'case when stored.is_ended_early then stored.ends_at else excluded.ends_at end',
-      },
-    },
-    records.map(record => ({...record, editedAt: now})),
-  );
-  const offerIds = await findOfferIds(
-    transaction,
-    records.map(({importKey}) => importKey),
-  );
-  const idsWithNewIdentifiers = await insertReceiptIdentifiers(
-    transaction,
-    records.flatMap(({importKey, receiptTerms}) =>
-      receiptTerms.map(identifier => ({
-        ...identifier,
-        offerId: offerIds.get(importKey)!,
-      })),
-    ),
-  );
-  const writtenIds = writtenRows.map(({id}) => id);
-  await applyBudgets(transaction, writtenIds, now);
-  reportUnbudgetedOffers(
-    result,
-    await listUnbudgetedTitles(transaction, [...offerIds.values()]),
-  );
-  const {createdCount} = countWrites(writtenRows);
-  const changedIds = new Set([...writtenIds, ...idsWithNewIdentifiers]);
-  return {createdCount, updatedCount: changedIds.size - createdCount};
-}
-
-export const OFFER_LAYOUT: FileLayout<OfferField, OfferRecord> = {
+export const OFFER_LAYOUT: FileLayout<OfferField, OfferInput, StoredOffer> = {
   columns: IMPORT_COLUMNS.offers,
   identityDescription: 'id (or, with no id, title, first day and regions)',
-  async createImporter(scope) {
+  table: 'offers',
+  insertedFields: [...OFFER_FIELDS, 'importKey'],
+  timestampField: 'editedAt',
+  duplicateRules: OFFER_RULES,
+  describeRecord: describeOffer,
+  valueFormatters: {
+    amountCents: formatCents,
+    budgetCents: formatCents,
+    category: (category: OfferCategory) => OFFER_CATEGORY_LABELS[category],
+    cashBack: (cashBack: boolean) => (cashBack ? 'Cash back' : 'Coupon'),
+    productBarcodes: formatGtin,
+    retailerIds: (id: string, names) => names.get(id),
+    startsAt(instant: string) {
+      const date = getOfferStartDate(instant, 'UTC');
+      return getDayStartInstant(date) === instant ? date : instant;
+    },
+    endsAt(instant: string) {
+      const date = getOfferEndDate(instant, 'UTC');
+      return getDayEndInstant(date) === instant ? date : instant;
+    },
+  },
+  createImporter(scope) {
+    const {transaction, retailerNames, parseDateCell} = scope;
     const retailerIndex = new RetailerIndex(scope.retailers);
-    const activatedTypes = await findActivatedOfferTypes(scope.transaction);
-    const hasTypeColumn = TYPE_FIELDS.some(field =>
-      scope.presentFields.includes(field),
-    );
     return {
-      parseRow(cells) {
-        const offer = parseOfferCells(
-          cells,
+      parseRow(cells, errors) {
+        const offer = parseOfferCells(cells, {
+          errors,
           retailerIndex,
-          scope.parseDateCell,
-        );
-        const importKey = createOfferKey(offer, cells.id);
-        if (
-          hasTypeColumn &&
-          activatedTypes.get(importKey) === !offer.cashBack
-        ) {
-          throw createTypeChangeError();
-        }
-        return {...offer, importKey};
+          parseDateCell,
+        });
+        return offer && {...offer, importKey: createOfferKey(offer)};
       },
-      writeBatch: records => writeOffers(scope, records),
+      findRecords: offers =>
+        findStoredOffers(
+          transaction,
+          offers.map(({importKey}) => importKey),
+          {shouldLock: !scope.isDryRun},
+        ),
+      findConflict(stored, offer) {
+        if (isSameProduct(stored, offer)) {
+          return null;
+        }
+        const text = formatDescription(describeOffer(stored, retailerNames));
+        return {
+          kind: 'reusedId',
+          message: offer.externalId
+            ? `The id ${offer.externalId} belongs to another product, ${text}. Adding this row moves the id to it, and leaves that offer running.`
+            : `This offer has since been changed to another product, ${text}.`,
+        };
+      },
+      planUpdate: (stored, offer) => planOfferUpdate(scope, stored, offer),
+      onPlan({title, cashBack, budgetCents}) {
+        if (cashBack && !budgetCents) {
+          reportUnbudgetedOffer(scope.result, title);
+        }
+      },
+      async onWrite(offers) {
+        await insertReceiptIdentifiers(
+          transaction,
+          offers.flatMap(({id, receiptTerms}) =>
+            receiptTerms.map(identifier => ({...identifier, offerId: id})),
+          ),
+        );
+        await applyBudgets(
+          transaction,
+          offers.map(({id}) => id),
+          scope.now,
+        );
+      },
     };
   },
 };

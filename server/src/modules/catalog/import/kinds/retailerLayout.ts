@@ -1,50 +1,76 @@
 import {
   IMPORT_COLUMNS,
   retailerFormSchema,
+  splitList,
   type RetailerInput,
 } from '@cartpenny/domain';
-import {FieldError} from '../../catalogChange';
+import {
+  findStoredRetailers,
+  type StoredRetailer,
+} from '../../catalogRepository';
 import {createImportKey} from '../../importKeys';
+import {
+  describeRemovedRegions,
+  describeRetailer,
+} from '../../recordDescriptions';
 import {RetailerIndex} from '../../retailerIndex';
-import {parseRegionsCell} from '../cellParsers';
-import type {FileLayout, KeyedRecord} from '../fileLayout';
-import {countWrites, upsertRecords} from '../importRepository';
+import {parseRegionsCell, pickFields} from '../cellParsers';
+import type {FileLayout} from '../fileLayout';
 
 export const RETAILER_LAYOUT: FileLayout<
   keyof typeof IMPORT_COLUMNS.retailers,
-  RetailerInput & KeyedRecord
+  RetailerInput,
+  StoredRetailer
 > = {
   columns: IMPORT_COLUMNS.retailers,
   identityDescription: 'name',
-  async createImporter({transaction, retailers, presentFields}) {
+  table: 'retailers',
+  insertedFields: Object.keys(IMPORT_COLUMNS.retailers),
+  describeRecord: describeRetailer,
+  createImporter({transaction, retailers, presentFields}) {
     const retailerIndex = new RetailerIndex<RetailerInput>(retailers);
+    const idsByKey = new Map(
+      retailers.map(({id, name}) => [createImportKey(name), id]),
+    );
     return {
-      parseRow(cells) {
-        const retailer = retailerFormSchema.parse({
+      parseRow(cells, errors) {
+        const regions = parseRegionsCell(cells.regions);
+        const retailer = errors.parseValues(retailerFormSchema, {
           ...cells,
-          regions: parseRegionsCell(cells.regions),
+          regions,
         });
-        const conflict = retailerIndex.findNameConflict(
-          retailer,
-          retailer.name,
-        );
+        const entry = retailer ?? {
+          name: cells.name,
+          aliases: splitList(cells.aliases),
+          regions,
+        };
+        const conflict = retailerIndex.findNameConflict(entry, entry.name);
         if (conflict) {
-          throw new FieldError(conflict.field, conflict.message);
+          errors.addError(conflict.field, conflict.message);
+        } else {
+          retailerIndex.addRetailer(entry);
         }
-        retailerIndex.addRetailer(retailer);
-        return {...retailer, importKey: createImportKey(retailer.name)};
+        return (
+          retailer && {...retailer, importKey: createImportKey(retailer.name)}
+        );
       },
-      writeBatch: records =>
-        upsertRecords(
+      async findRecords(records) {
+        const storedRetailers = await findStoredRetailers(
           transaction,
-          {
-            table: 'retailers',
-            conflictTarget: 'lower(name)',
-            insertedFields: ['name', 'regions', 'aliases'],
-            updatedFields: presentFields,
-          },
-          records,
-        ).then(countWrites),
+          records.flatMap(({importKey}) => idsByKey.get(importKey) ?? []),
+        );
+        return storedRetailers.map(stored => ({
+          ...stored,
+          importKey: createImportKey(stored.name),
+        }));
+      },
+      findConflict(stored, retailer) {
+        const message = describeRemovedRegions(stored, retailer);
+        return message ? {kind: 'removedRegion', message} : null;
+      },
+      planUpdate: (_stored, retailer) => ({
+        values: pickFields(retailer, presentFields),
+      }),
     };
   },
 };

@@ -1,19 +1,34 @@
-import {MAX_IMPORT_ROW_COUNT} from '@cartpenny/domain';
-import {CsvError, parse} from 'csv-parse';
+import {CsvError, parse, type Options} from 'csv-parse';
+import {parse as parseSync} from 'csv-parse/sync';
 import {pipeline} from 'node:stream';
 import {TextDecoder} from 'node:util';
-import {CSV_OPTIONS, findHeader, type CsvHeader} from './csvHeader';
-import type {FileLayout} from './fileLayout';
-import {FileError} from './importResult';
+import type {FileLayout} from '../fileLayout';
+import {FileError} from '../importResult';
+import {
+  checkHeader,
+  findBestHeader,
+  MAX_HEADER_ROW_NUMBER,
+  type FileHeader,
+} from './fileHeader';
+import {
+  checkRowCount,
+  cleanCell,
+  isDataRow,
+  type FileRow,
+  type OpenedFile,
+} from './fileRow';
 
+const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 32_768;
-/** A larger exponent is left for the schemas to refuse, because it can hide lost digits. */
-const SMALL_SCIENTIFIC_NUMBER_PATTERN = /^\d[.,]\d+E[-+]0[0-2]$/i;
+const MAX_ROW_LENGTH = 100_000;
 
-export interface CsvRow {
-  rowNumber: number;
-  cells: string[];
-}
+const CSV_OPTIONS: Options = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+  max_record_size: MAX_ROW_LENGTH,
+};
 
 async function* decodeText(
   chunks: AsyncIterable<Uint8Array>,
@@ -42,39 +57,36 @@ async function* decodeText(
   }
 }
 
-/** Removes padding, the `="…"` or apostrophe that keeps a number as text in a spreadsheet, and scientific notation. */
-function cleanCell(cell: string): string {
-  const text = cell.trim().replace(/^="(.*)"$|^'(?=[-\d])/, '$1');
-  return SMALL_SCIENTIFIC_NUMBER_PATTERN.test(text)
-    ? String(Number(text.replace(',', '.')))
-    : text;
+/** Tries each delimiter on the start of a file. */
+function findHeader(text: string, layouts: FileLayout[]): FileHeader {
+  const rows = DELIMITERS.flatMap(delimiter =>
+    parseSync(text, {
+      ...CSV_OPTIONS,
+      delimiter,
+      to: MAX_HEADER_ROW_NUMBER,
+      skip_records_with_error: true,
+    }).map((cells, rowIndex) => ({rowNumber: rowIndex + 1, cells, delimiter})),
+  );
+  return checkHeader(findBestHeader(rows, layouts));
 }
 
 async function* readRows(
   texts: AsyncIterable<string>,
-  {delimiter, headings, rowNumber: headerRowNumber}: CsvHeader,
-): AsyncGenerator<CsvRow> {
+  header: FileHeader,
+): AsyncGenerator<FileRow> {
   // An error in the pipeline also rejects the iteration, which handles it.
   const records: AsyncIterable<string[]> = pipeline(
     texts,
-    parse({...CSV_OPTIONS, delimiter}),
+    parse({...CSV_OPTIONS, delimiter: header.delimiter}),
     () => {},
   );
   let rowNumber = 0;
   try {
     for await (const record of records) {
-      if (++rowNumber - headerRowNumber > MAX_IMPORT_ROW_COUNT) {
-        throw new FileError(
-          `The file has over ${MAX_IMPORT_ROW_COUNT.toLocaleString('en-US')} rows. Split it`,
-        );
-      }
-      const cells = record.map(cleanCell);
-      // Skips empty rows, and the headers that remain in concatenated files.
-      if (
-        rowNumber > headerRowNumber &&
-        cells.some((cell, index) => cell !== '' && cell !== headings[index])
-      ) {
-        yield {rowNumber, cells};
+      const row = {rowNumber: ++rowNumber, cells: record.map(cleanCell)};
+      checkRowCount(row, header);
+      if (isDataRow(row, header)) {
+        yield row;
       }
     }
   } catch (error) {
@@ -92,7 +104,7 @@ export async function openCsv(
   chunks: AsyncIterable<Uint8Array>,
   encoding: string,
   layouts: FileLayout[],
-): Promise<{header: CsvHeader; rows: AsyncIterable<CsvRow>}> {
+): Promise<OpenedFile> {
   const texts = decodeText(chunks, encoding);
   let leadingText = '';
   while (leadingText.length < HEADER_SEARCH_LENGTH) {

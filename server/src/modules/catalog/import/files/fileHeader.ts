@@ -1,26 +1,17 @@
-import {parse, type Options} from 'csv-parse/sync';
+import {snakeCase} from 'es-toolkit';
 import {distance} from 'fastest-levenshtein';
-import {createNameKey} from '../retailerIndex';
-import type {FileLayout} from './fileLayout';
-import {FileError} from './importResult';
+import {createNameKey} from '../../retailerIndex';
+import type {FileLayout} from '../fileLayout';
+import {FileError} from '../importResult';
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_HEADER_ROW_NUMBER = 50;
-const MAX_ROW_LENGTH = 100_000;
+export const MAX_HEADER_ROW_NUMBER = 50;
 /** The edit distance, as a fraction of a heading's length, up to which another heading is a misspelling of it. */
 const MAX_MISSPELLING_RATIO = 0.2;
 
-export const CSV_OPTIONS: Options = {
-  record_delimiter: ['\r\n', '\n', '\r'],
-  relax_column_count: true,
-  relax_quotes: true,
-  ltrim: true,
-  max_record_size: MAX_ROW_LENGTH,
-};
-
-export interface CsvHeader {
+export interface FileHeader {
   layout: FileLayout;
-  delimiter: string;
+  /** Absent for a workbook. */
+  delimiter?: string;
   rowNumber: number;
   headings: string[];
   columnIndexes: Map<string, number>;
@@ -44,14 +35,14 @@ function mapColumns(
 export function listIgnoredColumns({
   headings,
   columnIndexes,
-}: CsvHeader): string[] {
+}: FileHeader): string[] {
   const usedIndexes = new Set(columnIndexes.values());
   return headings.filter(
     (heading, index) => heading !== '' && !usedIndexes.has(index),
   );
 }
 
-function findHeaderFault(header: CsvHeader): string | null {
+function findHeaderFault(header: FileHeader): string | null {
   const {layout, headings, columnIndexes} = header;
   const absentColumns = Object.entries(layout.columns).flatMap(
     ([field, column]) => (columnIndexes.has(field) ? [] : column),
@@ -84,24 +75,48 @@ function findHeaderFault(header: CsvHeader): string | null {
     : null;
 }
 
-/** Finds the delimiter, row and layout that match the most headings in the start of a file. */
-export function findHeader(text: string, layouts: FileLayout[]): CsvHeader {
-  const [header] = DELIMITERS.flatMap(delimiter =>
-    parse(text, {
-      ...CSV_OPTIONS,
-      delimiter,
-      to: MAX_HEADER_ROW_NUMBER,
-      skip_records_with_error: true,
-    }).flatMap((cells, rowIndex) =>
+export function hasRequiredColumns({
+  layout,
+  columnIndexes,
+}: FileHeader): boolean {
+  return Object.entries(layout.columns).every(
+    ([field, {isRequired}]) => !isRequired || columnIndexes.has(field),
+  );
+}
+
+/** Returns the file's heading of `field`, or the documented one if the file has no such column. */
+export function getHeading(
+  {layout, headings, columnIndexes}: FileHeader,
+  field: string,
+): string {
+  return (
+    headings[columnIndexes.get(field) ?? -1] ??
+    layout.columns[field]?.headings[0] ??
+    snakeCase(field.replace(/Id$/, ''))
+  );
+}
+
+/** Finds the row and layout that match the most headings. */
+export function findBestHeader(
+  rows: {rowNumber: number; cells: string[]; delimiter?: string}[],
+  layouts: FileLayout[],
+): FileHeader | undefined {
+  return rows
+    .flatMap(({cells, ...row}) =>
       layouts.map(layout => ({
+        ...row,
         layout,
-        delimiter,
-        rowNumber: rowIndex + 1,
         headings: cells.map(cell => cell.trim()),
         columnIndexes: mapColumns(layout, cells),
       })),
-    ),
-  ).sort((left, right) => right.columnIndexes.size - left.columnIndexes.size);
+    )
+    .sort(
+      (left, right) => right.columnIndexes.size - left.columnIndexes.size,
+    )[0];
+}
+
+/** Returns `header` if the rows below it can be imported, and otherwise throws a FileError. */
+export function checkHeader(header: FileHeader | undefined): FileHeader {
   if (!header || header.columnIndexes.size === 0) {
     throw new FileError(
       'The file has no row of known column names. Start from the template',
