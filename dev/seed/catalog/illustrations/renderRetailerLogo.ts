@@ -1,7 +1,6 @@
 import {COLOR_SCHEMES} from './colors';
 import {renderShapes} from './renderOfferImage';
 import {
-  applyTransform,
   CREAM,
   drawBar,
   drawCircle,

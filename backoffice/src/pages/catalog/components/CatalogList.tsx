@@ -11,12 +11,12 @@ import {
 import EmptyState from '../../../components/EmptyState';
 import PageHeader from '../../../components/PageHeader';
 import QueryView from '../../../components/QueryView';
+import SearchField from '../../../components/SearchField';
 import {CATALOG_QUERY_KEY, useRetailerOptions} from '../catalogQueries';
 import DataTable, {type TableColumn} from '../../../components/DataTable';
 import OptionFilter from '../../../components/OptionFilter';
 import PageControls from './PageControls';
 import type {EditorProps} from './RecordDialog';
-import SearchBox from './SearchBox';
 
 interface CatalogListProps<Row, Phase> {
   title: string;
@@ -84,8 +84,12 @@ export default function CatalogList<Row extends {id: string}, Phase = never>({
   return (
     <>
       <PageHeader title={title}>
-        <SearchBox
-          onSearch={search => setQuery({...query, search, pageIndex: 0})}
+        <SearchField
+          placeholder={`Find ${recordType}s`}
+          maxLength={100}
+          width={230}
+          value={query.search}
+          onChange={search => setQuery({...query, search, pageIndex: 0})}
         />
         {hasRetailerFilter && (
           <OptionFilter

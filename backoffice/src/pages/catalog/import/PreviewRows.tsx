@@ -13,8 +13,8 @@ import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {api} from '../../../api';
 import QueryView from '../../../components/QueryView';
+import SearchField from '../../../components/SearchField';
 import PageControls from '../components/PageControls';
-import SearchBox from '../components/SearchBox';
 import ChoiceButtons from './ChoiceButtons';
 import PreviewTable, {type ChoiceProps} from './PreviewTable';
 
@@ -101,9 +101,12 @@ export default function PreviewRows(props: PreviewProps): ReactElement {
             />
           ))}
         </Tabs>
-        <SearchBox
-          label="Search rows"
-          onSearch={search => setQuery({...query, search, pageIndex: 0})}
+        <SearchField
+          placeholder="Title, id or retailer"
+          maxLength={100}
+          width={230}
+          value={query.search}
+          onChange={search => setQuery({...query, search, pageIndex: 0})}
         />
       </Stack>
       {query.outcome === 'undecided' && <KindChoices {...props} />}

@@ -7,6 +7,7 @@ import {
 import {Box, Typography} from '@mui/material';
 import type {ReactElement} from 'react';
 import DataTable, {type TableColumn} from '../../../components/DataTable';
+import SecondaryText from '../../../components/SecondaryText';
 import ChoiceButtons from './ChoiceButtons';
 import ErrorTable from './ErrorTable';
 
@@ -22,9 +23,7 @@ const RECORD_COLUMNS: TableColumn<PreviewRow>[] = [
     renderCell: ({title, description}) => (
       <>
         <b>{title}</b>
-        <Typography variant="body2" color="textSecondary">
-          {description}
-        </Typography>
+        <SecondaryText>{description}</SecondaryText>
       </>
     ),
   },

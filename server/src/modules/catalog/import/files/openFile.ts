@@ -3,6 +3,7 @@ import type {FileLayout} from '../fileLayout';
 import {FileError} from '../importResult';
 import {openCsv} from './csvReader';
 import type {OpenedFile} from './fileRow';
+import {openWorkbook} from './workbookReader';
 
 const SIGNATURE_BYTE_SIZE = 4;
 const ZIP_SIGNATURE = '504b0304';
@@ -36,8 +37,6 @@ export async function openFile(
     );
   }
   if (signature === ZIP_SIGNATURE) {
-    // ExcelJS is slow to load, and the API process never needs it.
-    const {openWorkbook} = await import('./workbookReader');
     return openWorkbook(await buffer(readAllChunks()), layouts, sheetName);
   }
   return openCsv(readAllChunks(), encoding, layouts);

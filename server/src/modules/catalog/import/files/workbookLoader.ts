@@ -1,4 +1,4 @@
-import ExcelJS from 'exceljs';
+import type {Workbook} from 'exceljs';
 import {finished} from 'node:stream/promises';
 import yauzl from 'yauzl';
 import {FileError} from '../importResult';
@@ -40,7 +40,9 @@ async function checkArchive(file: Buffer): Promise<void> {
   }
 }
 
-export async function loadWorkbook(file: Buffer): Promise<ExcelJS.Workbook> {
+export async function loadWorkbook(file: Buffer): Promise<Workbook> {
+  // ExcelJS is slow to load, and the API process never needs it.
+  const {default: ExcelJS} = await import('exceljs');
   try {
     await checkArchive(file);
     return await new ExcelJS.Workbook().xlsx.load(new Uint8Array(file).buffer, {

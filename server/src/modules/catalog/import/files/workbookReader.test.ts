@@ -151,7 +151,7 @@ test.each([
     'into a date',
   ],
   ['offers', 'code', 8110123456789010, 'rounded this number'],
-  ['offers', 'budget', {formula: 'C2*1000'}, 'no saved result'],
+  ['offers', 'budget', {formula: 'C2*9', type: Number}, 'no saved result'],
 ])('%s refuse the %s cell %j', async (kind, column, cell, message) => {
   expect((await importCell(kind, column, cell)).errors).toMatchObject([
     {rowNumber: 2, column, message: expect.stringContaining(message)},
