@@ -153,6 +153,25 @@ test("an offer names its region's retailers, and its map shows only their stores
     .values(SEED_RETAILERS)
     .execute();
   await seedStores(server.context);
+  const storeFields = {
+    retailerId: SEED_RETAILERS[1]!.id,
+    name: 'Pennywhistle Foods',
+    city: 'Chicago',
+    state: 'IL',
+    postalCode: '',
+    region: 'US',
+    lng: -87.9,
+  };
+  await server.database
+    .insertInto('stores')
+    .values(
+      Array.from({length: 50}, (_, index) => ({
+        ...storeFields,
+        address: `${index + 1} Oak St`,
+        lat: 41.7 + index / 100,
+      })),
+    )
+    .execute();
   const offer = await createTestOffer(server, {
     regions: ['CA', 'US'],
     retailerIds: SEED_RETAILERS.filter(({name}) =>

@@ -4,7 +4,7 @@ import {z} from 'zod';
 export const MAX_LISTED_IMPORT_ROW_COUNT = 50_000;
 
 export const ROW_OUTCOME_LABELS = {
-  invalid: 'Problems',
+  invalid: 'Rows with problems',
   undecided: 'To decide',
   updated: 'Changed',
   created: 'New',

@@ -34,7 +34,9 @@ export default function ColumnGuide({kind}: {kind: ImportKind}): ReactElement {
           px: 2,
           pt: 1.5,
         }}>
-        <Typography variant="h2">Columns, in any order</Typography>
+        <Typography variant="h2">
+          {rows.length} columns, in any order
+        </Typography>
         <Button
           startIcon={<DownloadIcon />}
           href={IMPORT_KIND_DETAILS[kind].templateUrl}
