@@ -1,7 +1,9 @@
 import {DEFAULT_REGION, type Offer, type OfferInput} from '@cartpenny/domain';
 
 /** The fields that an admin enters and the `offers` table stores. */
-export type OfferFields = Required<Omit<OfferInput, 'receiptTerms'>>;
+export type OfferFields = Required<
+  Omit<OfferInput, 'receiptTerms' | 'externalId'>
+>;
 
 /** The seed, the tests and the benchmarks take every offer field's default from here. */
 const DEFAULT_OFFER_FIELDS: OfferFields = {

@@ -22,7 +22,11 @@ function DealResults({
   onClear(): void;
 }): ReactElement {
   const dealIndex = useAppStore('circulars', state => state.dealIndex);
-  const deals = useMemo(() => dealIndex.searchDeals(query), [dealIndex, query]);
+  const retailers = useAppStore('offers', state => state.retailers);
+  const deals = useMemo(
+    () => dealIndex.searchDeals(query, retailers),
+    [dealIndex, query, retailers],
+  );
   const [dealToAdd, setDealToAdd] = useState<CircularDeal | null>(null);
   return (
     <>

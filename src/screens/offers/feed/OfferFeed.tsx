@@ -33,9 +33,6 @@ import {useOfferSync} from '../useOfferSync';
 import FeedHeader from './FeedHeader';
 import FilterChips from './FilterChips';
 
-/** A shorter query is an incomplete word, so it skips the matcher. */
-const MIN_PRODUCT_NAME_LENGTH = 3;
-
 function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
   const {query, category, retailerId, isActivatedOnly} = filter;
   const offers = useAppStore('offers', state => state.offers);
@@ -44,6 +41,7 @@ function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
     state => state.activationsByOfferId,
   );
   const matcher = useOfferMatcher();
+  const retailers = useAppStore('offers', state => state.retailers);
   const offersById = useAppStore('offers', state => state.offersById);
   const today = useToday();
   const timeZone = useDevice().locale.getTimeZone();
@@ -76,9 +74,8 @@ function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
         sourceOffers,
         {query, category, retailerId, isActivatedOnly},
         activations,
-        query.length >= MIN_PRODUCT_NAME_LENGTH
-          ? matcher.findOfferIds(query)
-          : [],
+        retailers,
+        matcher,
       ),
     [
       activations,
@@ -87,6 +84,7 @@ function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
       matcher,
       query,
       retailerId,
+      retailers,
       sourceOffers,
     ],
   );
