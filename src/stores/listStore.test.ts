@@ -81,7 +81,7 @@ test("a guest's lists survive a restart, move to the account at each sign-in and
   ]);
 });
 
-test('adding raises a quantity or restores a checked item under a new id, and undo reverses it', async () => {
+test('adding raises a quantity or restores a checked item under its id, and undo reverses it', async () => {
   const {app, listId, actions} = await startGuestList(['Milk', 'Eggs']);
   const milkId = findItem(app, listId, 'Milk').id;
   await actions.setItemsChecked(listId, [milkId], true);
@@ -103,7 +103,7 @@ test('adding raises a quantity or restores a checked item under a new id, and un
       text: 'Milk',
       quantity: 2,
       checked: false,
-      id: expect.not.stringMatching(milkId),
+      id: milkId,
     },
     {text: 'Jam', quantity: 2},
   ]);
@@ -218,4 +218,21 @@ test('edits that the server refused for lack of room are kept, and apply on retr
   await syncApps(member, owner);
   expect(getItems(owner, listId)).toMatchObject([{text: 'Milk', quantity: 2}]);
   expect(await outbox.listEntries(100)).toEqual([]);
+});
+
+test.each([
+  ['member', 'You were removed from Groceries', ({owner, member, listId}) => getListState(owner).removeMember(listId, member.services.userId)],
+  ['member', 'Groceries was deleted', ({owner}) => owner.services.api.accounts.deleteAccount()],
+  ['owner', ' left Groceries', ({member, listId}) => getListState(member).leaveList(listId)],
+])('the %s reads "%s" until dismissing it', async (role, title, endMembership) => {
+  const household = await startSharedList(['Milk']);
+  const app = household[role];
+  await endMembership(household);
+  await syncApps(app);
+  await app.restart();
+  const [notice] = getListState(app).departureNotices;
+  expect(notice).toMatchObject({title: expect.stringContaining(title), isDismissed: false});
+  await getListState(app).dismissNotice(notice.id);
+  await syncApps(app);
+  expect(getListState(app).departureNotices).toMatchObject([{isDismissed: true}]);
 });

@@ -1,6 +1,8 @@
 import type {ShoppingList} from '@cartpenny/domain';
 import {keyBy} from 'es-toolkit/array/keyBy';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {DepartureService, type DepartureNotice} from '../services/lists/DepartureService';
+import {createItemActions, type ItemActions} from '../services/lists/itemActions';
 import {
   createListActions,
   type ListActions,
@@ -11,7 +13,7 @@ import {
   LIST_QUEUE_NAME,
   ListSyncService,
 } from '../services/lists/ListSyncService';
-import {PastItemService} from '../services/lists/PastItemService';
+import {PastItemService, type ClearedItem} from '../services/lists/PastItemService';
 import {
   createSharingActions,
   type SharingActions,
@@ -21,7 +23,7 @@ import type {StoreDependencies} from './storeDependencies';
 export {LIST_QUEUE_NAME};
 export const LIST_TASK_NAME = 'lists';
 
-export interface ListState extends ListActions, SharingActions {
+export interface ListState extends ListActions, ItemActions, SharingActions {
   /**
    * Oldest first. A list, its `items` and each item keep their identity until they change.
    * `members` is empty for a guest's list and for one that the server has not yet received.
@@ -32,6 +34,11 @@ export interface ListState extends ListActions, SharingActions {
   hasRefreshed: boolean;
   /** Latest first. */
   pastItemTexts: string[];
+  /** The checked items that were cleared on this device, latest first. */
+  clearedItems: ClearedItem[];
+  /** Which lists the user lost and who left theirs, latest first. */
+  departureNotices: DepartureNotice[];
+  dismissNotice(noticeId: string): Promise<void>;
   /** The error code of the open list's latest poll, or null. */
   pollErrorCode: string | null;
   /** Receives other members' changes at once, until the returned function is called. */
@@ -40,7 +47,10 @@ export interface ListState extends ListActions, SharingActions {
 export type ListStore = StoreApi<ListState>;
 
 export function createListStore({services}: StoreDependencies): ListStore {
-  const replica = new ListReplica(services.userId);
+  const departures = new DepartureService(services);
+  const replica = new ListReplica(services.userId, (transaction, header) =>
+    departures.recordLostList(transaction, header),
+  );
   const syncService = new ListSyncService(services, replica);
   const poller = new ListPoller(services, replica, syncService);
   const pastItems = new PastItemService(services);
@@ -50,9 +60,13 @@ export function createListStore({services}: StoreDependencies): ListStore {
     listsById: {},
     hasRefreshed: services.isGuest,
     pastItemTexts: [],
+    clearedItems: [],
+    departureNotices: [],
+    dismissNotice: noticeId => departures.dismissNotice(noticeId),
     pollErrorCode: null,
     watchList: listId => poller.watchList(listId),
-    ...createListActions(replica, syncService, pastItems),
+    ...createListActions(replica, syncService),
+    ...createItemActions(replica, syncService, pastItems),
     ...createSharingActions(services, replica, syncService),
   }));
 
@@ -60,18 +74,24 @@ export function createListStore({services}: StoreDependencies): ListStore {
     const lists = [...replica.viewsById.values()].sort((left, right) =>
       left.createdAt + left.id < right.createdAt + right.id ? -1 : 1,
     );
-    store.setState({lists, listsById: keyBy(lists, ({id}) => id)});
+    store.setState({lists, listsById: keyBy(lists, ({id}) => id), departureNotices: departures.listNotices(lists)});
   });
+  departures.changes.subscribe(() =>
+    store.setState(({lists}) => ({departureNotices: departures.listNotices(lists)})),
+  );
   poller.results.subscribe(pollErrorCode => store.setState({pollErrorCode}));
-  pastItems.changes.subscribe(pastItemTexts => store.setState({pastItemTexts}));
+  pastItems.texts.changes.subscribe(pastItemTexts => store.setState({pastItemTexts}));
+  pastItems.clearedItems.changes.subscribe(clearedItems => store.setState({clearedItems}));
 
   services.sync.registerTask({
     name: LIST_TASK_NAME,
     async load() {
-      await Promise.all([syncService.loadLists(), pastItems.loadTexts()]);
+      await Promise.all([syncService.loadLists(), pastItems.loadItems(), departures.loadDepartures()]);
     },
     async run() {
-      await syncService.refreshLists();
+      await syncService.refreshLists((transaction, entries) =>
+        departures.saveDepartures(transaction, entries),
+      );
       store.setState({hasRefreshed: true});
     },
   });

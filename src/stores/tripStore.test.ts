@@ -226,3 +226,27 @@ test('a scan whose edit fails keeps the product for the allergen check', async (
     errorCode: expect.any(String),
   });
 });
+
+test('each scan proves one unit until the item is unchecked, and a renamed item drops its barcode', async () => {
+  const gtin = addProduct('Whole Milk');
+  const {setItemsChecked, updateItem} = getListState(app);
+  const getItem = () => getItems(app, listId)[0];
+  const {id} = getItem();
+  await updateItem(listId, id, {quantity: 2});
+  for (const expectedCount of [1, 2, 2]) {
+    await scanBarcode(gtin);
+    expect(getItem().scanCount).toBe(expectedCount);
+  }
+  const uncheck = await setItemsChecked(listId, [id], false);
+  expect(getItem()).toMatchObject({barcode: gtin, scanCount: 0});
+  await uncheck.undo();
+  await updateItem(listId, id, {text: 'Milk'});
+  expect(getItem()).toMatchObject({barcode: gtin, scanCount: 2});
+
+  await updateItem(listId, id, {text: 'light bulbs', checked: false});
+  await scanBarcode(gtin);
+  expect(listRows()).toEqual([
+    ['light bulbs', null, 2, false],
+    ['Whole Milk', gtin, 1, true],
+  ]);
+});

@@ -1,4 +1,5 @@
 import {MINUTE_MS, SECOND_MS} from '@cartpenny/domain';
+import {difference} from 'es-toolkit/array/difference';
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {GUEST_USER_ID} from '../services/accountServices';
@@ -23,6 +24,8 @@ const PREFETCH_RETRY_MS = 1.5 * MINUTE_MS;
 
 const choicesSchema = z.object({
   retailerIdsByListId: z.record(z.string(), z.string()),
+  /** The lists that show only their retailer's items. */
+  filteredListIds: z.array(z.string()).default([]),
   /** Values of `getConfirmationKey`, oldest first. */
   confirmationKeys: z.array(z.string()),
 });
@@ -32,7 +35,10 @@ export interface TripState extends TripChoices {
   /** The open scanner's recent scans, newest first. */
   scans: AisleScan[];
   selectRetailer(listId: string, retailerId: string): Promise<void>;
+  /** Also selects the retailer. Null shows every item. */
+  filterByRetailer(listId: string, retailerId: string | null): Promise<void>;
   addConfirmations(keys: string[]): Promise<void>;
+  removeConfirmations(keys: string[]): Promise<void>;
 }
 export type TripStore = StoreApi<TripState>;
 
@@ -52,6 +58,7 @@ export function createTripStore({
   const store = createStore<TripState>((_setState, getState) => ({
     scans: [],
     retailerIdsByListId: {},
+    filteredListIds: [],
     confirmationKeys: [],
     selectRetailer: (listId, retailerId) =>
       saveChoices({
@@ -60,6 +67,16 @@ export function createTripStore({
           [listId]: retailerId,
         },
       }),
+    async filterByRetailer(listId, retailerId) {
+      const {filteredListIds, selectRetailer} = getState();
+      const otherIds = difference(filteredListIds, [listId]);
+      await Promise.all([
+        retailerId && selectRetailer(listId, retailerId),
+        saveChoices({filteredListIds: retailerId ? [...otherIds, listId] : otherIds}),
+      ]);
+    },
+    removeConfirmations: keys =>
+      saveChoices({confirmationKeys: difference(getState().confirmationKeys, keys)}),
     addConfirmations: keys =>
       saveChoices({
         confirmationKeys: [...getState().confirmationKeys, ...keys].slice(

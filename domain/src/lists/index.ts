@@ -1,6 +1,14 @@
+export * from './aisleOrder';
+export * from './departure';
+export * from './duplicates';
+export * from './inheritDetails';
 export * from './invite';
 export * from './itemAdditions';
+export * from './itemForm';
 export * from './itemOrder';
 export * from './list';
-export * from './merge';
+export * from './mergeItem';
+export * from './mergeList';
 export * from './operation';
+export * from './planListCreation';
+export {getCheckTime, getKeptVersions} from './versions';

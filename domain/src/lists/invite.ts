@@ -12,6 +12,14 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
+/** An unused invite, without its token. */
+export const openInviteSchema = z.object({
+  id: idSchema,
+  createdBy: idSchema,
+  expiresAt: instantSchema,
+});
+export type OpenInvite = z.infer<typeof openInviteSchema>;
+
 /** Only an invite that can still be used reveals names. `member` means that the caller is already on the list. */
 export const invitePreviewSchema = z.discriminatedUnion('status', [
   z.object({
@@ -37,7 +45,7 @@ export const INVITE_REFUSAL_TEXTS = {
   invalid: {
     title: "This invite doesn't work",
     message:
-      'The link is incomplete, or the list is no longer shared. Ask for a new link.',
+      'The link is incomplete or was canceled, or the list is no longer shared. Ask for a new link.',
   },
 };
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import {fitItemText, itemFormSchema, MAX_ITEM_TEXT_LENGTH} from './list';
+import {itemFormSchema} from './itemForm';
+import {fitItemText, MAX_ITEM_TEXT_LENGTH} from './list';
 
 test('fitItemText returns storable text of at most the maximum length', () => {
   const textArbitrary = fc.string({
@@ -23,7 +24,17 @@ test.each(['', '0', '100', '1.5', 'two'])(
   'the item form refuses quantity "%s"',
   quantity => {
     expect(
-      itemFormSchema.safeParse({text: 'Milk', quantity}).error.issues,
+      itemFormSchema.shape.quantity.safeParse(quantity).error.issues,
     ).toMatchObject([{message: 'Enter a whole number from 1 to 99'}]);
   },
 );
+
+test.each([
+  ['$3.49', 349],
+  ['3,5', 350],
+  [' ', null],
+  ['cheap', undefined],
+  ['-1', undefined],
+])('the item form reads the price "%s" as %s', (text, expectedCents) => {
+  expect(itemFormSchema.shape.priceCents.safeParse(text).data).toBe(expectedCents);
+});

@@ -1,34 +1,63 @@
 import {z} from 'zod';
+import {ALLERGENS} from '../allergens';
 import {
   ApiError,
   createOperationBatchSchema,
   MAX_OPERATION_BATCH_SIZE,
 } from '../api';
 import {idSchema, instantSchema} from '../common';
+import {AISLES} from '../groceries';
+import {MAX_DUPLICATE_COUNT} from './duplicates';
 import {
+  aisleIdSchema,
   itemFieldsSchema,
   listFieldsSchema,
+  MAX_AISLE_ORDER_COUNT,
   MAX_LIST_COUNT,
   MAX_LIST_ITEM_COUNT,
   MAX_LIST_MEMBER_COUNT,
 } from './list';
+import {MAX_VECTOR_LENGTH} from './versions';
+
+const versionSchema = z.string().regex(/^[\dT:.-]{23}Z [\da-f-]{36}$/);
+
+const itemEditSchema = z.object({
+  itemId: idSchema,
+  /**
+   * The item's `duplicateIds` as the author saw them; the edit applies to these too.
+   * The default is those that were joined before the edit was made.
+   */
+  duplicateIds: z.array(idSchema).max(MAX_DUPLICATE_COUNT).optional(),
+});
 
 export const listEditSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('createList'), fields: listFieldsSchema}),
   z.object({kind: z.literal('renameList'), name: listFieldsSchema.shape.name}),
   z.object({kind: z.literal('deleteList')}),
   z.object({
-    kind: z.literal('addItem'),
-    itemId: idSchema,
-    fields: itemFieldsSchema.partial().required({text: true, position: true}),
+    kind: z.literal('setAllergen'),
+    allergenId: z.enum(ALLERGENS.map(({id}) => id)),
+    isAvoided: z.boolean(),
   }),
   z.object({
+    kind: z.literal('orderAisles'),
+    retailerId: idSchema.nullable(),
+    aisleIds: z.array(aisleIdSchema).max(AISLES.length),
+  }),
+  itemEditSchema.extend({
+    kind: z.literal('addItem'),
+    fields: itemFieldsSchema.partial().required({text: true, position: true}),
+  }),
+  itemEditSchema.extend({
     kind: z.literal('updateItem'),
-    itemId: idSchema,
     fields: itemFieldsSchema.partial(),
   }),
-  z.object({kind: z.literal('deleteItem'), itemId: idSchema}),
-  z.object({kind: z.literal('deleteItemIfChecked'), itemId: idSchema}),
+  itemEditSchema.extend({kind: z.literal('deleteItem')}),
+  itemEditSchema.extend({
+    kind: z.literal('deleteItemIfChecked'),
+    /** The item's `getKeptVersions` as the author saw them. Any other such version spares the item. */
+    seenVersions: z.array(versionSchema).max(MAX_VECTOR_LENGTH).optional(),
+  }),
 ]);
 export type ListEdit = z.infer<typeof listEditSchema>;
 export type ItemEdit = Extract<ListEdit, {itemId: string}>;
@@ -56,6 +85,7 @@ const LIMIT_MESSAGES = {
   list_limit: `a user can be a member of at most ${MAX_LIST_COUNT} lists`,
   item_limit: `a list can hold at most ${MAX_LIST_ITEM_COUNT} items`,
   member_limit: `a list can have at most ${MAX_LIST_MEMBER_COUNT} members`,
+  aisle_order_limit: `a list can have at most ${MAX_AISLE_ORDER_COUNT} aisle orders`,
 };
 
 export function createListLimitError(

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {operationResultSchema, type RouteGroup} from '../api';
 import {emptyResponseSchema, idSchema, instantSchema} from '../common';
-import {invitePreviewSchema, inviteSchema, inviteTokenSchema} from './invite';
+import {departureSchema} from './departure';
+import {invitePreviewSchema, inviteSchema, inviteTokenSchema, openInviteSchema} from './invite';
 import {listChangesSchema, listHeaderSchema} from './list';
 import {listBatchSchema} from './operation';
 
@@ -17,6 +18,7 @@ export const listRoutes = {
     access: 'user',
     response: z.object({
       lists: z.array(listHeaderSchema),
+      departures: z.array(departureSchema),
       serverTime: instantSchema,
     }),
   },
@@ -73,6 +75,40 @@ export const listRoutes = {
     access: 'owner',
     params: listParamsSchema,
     response: inviteSchema,
+  },
+  listInvites: {
+    summary: "List the list's invites that can still be used",
+    method: 'GET',
+    path: '/lists/:listId/invites',
+    access: 'owner',
+    params: listParamsSchema,
+    response: z.object({invites: z.array(openInviteSchema)}),
+  },
+  revokeInvite: {
+    summary: "Revoke an invite as its creator or as the list's owner",
+    method: 'DELETE',
+    path: '/lists/:listId/invites/:inviteId',
+    access: 'owner',
+    params: listParamsSchema.extend({inviteId: idSchema}),
+    response: emptyResponseSchema,
+  },
+  updateMembership: {
+    summary: "Mute or unmute the list's notifications for the user",
+    method: 'PATCH',
+    path: '/lists/:listId/membership',
+    access: 'owner',
+    params: listParamsSchema,
+    body: listHeaderSchema.pick({isMuted: true}),
+    response: emptyResponseSchema,
+  },
+  announceTrip: {
+    summary: 'Tell the other members that the user is going shopping',
+    method: 'POST',
+    path: '/lists/:listId/trips',
+    access: 'owner',
+    params: listParamsSchema,
+    body: z.object({retailerId: idSchema.nullish()}),
+    response: emptyResponseSchema,
   },
   removeMember: {
     summary: 'Remove a member as the owner, or leave the list as a member',

@@ -1,12 +1,9 @@
-import {compareWithOffer} from '../groceries';
-import type {ListItem} from '../lists';
+import {uniq} from 'es-toolkit/array/uniq';
+import {memoize} from 'es-toolkit/function/memoize';
+import {getCheckTime, type ListItem} from '../lists';
 import type {Offer} from '../offers';
-import {
-  findTripRefusal,
-  getPromisedCents,
-  isLimitedToBarcodes,
-  type TripContext,
-} from './offerRules';
+import {isQualifyingUnit, listTripUnits, type ItemUnit} from './cartUnits';
+import {findTripRefusal, getPromisedCents, type TripContext} from './offerRules';
 
 export interface CheckoutLine {
   offer: Offer;
@@ -14,13 +11,15 @@ export interface CheckoutLine {
   isActivated: boolean;
   /**
    * `in_cart`: enough qualifying units are checked. `unconfirmed`: enough are checked, but they may be
-   * another brand or size. `unchecked`: the list has enough. `below_minimum`: it has too few.
+   * another brand or size. `unchecked`: the list has enough. `below_minimum`: it has too few that no other offer takes.
    */
   status: 'in_cart' | 'unconfirmed' | 'unchecked' | 'below_minimum';
   /** Never empty. Items that are known to qualify come first. */
   items: ListItem[];
   /** How many units the list lacks. */
   missingCount: number;
+  /** True if `in_cart` rests on the shopper's confirmation. */
+  isConfirmed: boolean;
 }
 
 export interface Checkout {
@@ -30,88 +29,113 @@ export interface Checkout {
   readyCents: number;
 }
 
-/** Identifies the shopper's statement that `item` qualifies. Any later edit of the item voids it. */
+interface Candidate extends Pick<CheckoutLine, 'offer' | 'amountCents' | 'isActivated'> {
+  /** The units that qualify or may qualify. */
+  units: ItemUnit[];
+  provedUnits: ItemUnit[];
+  confirmedUnits: ItemUnit[];
+}
+
+/** Identifies the shopper's statement that `item` qualifies. It holds for one check of one text, barcode and quantity. */
 export function getConfirmationKey(offer: Offer, item: ListItem): string {
-  return [offer.id, item.id, item.updatedAt].join(' ');
-}
-
-/** Returns null if only the shopper can tell. */
-function isQualifyingItem(
-  offer: Offer,
-  {text, barcode}: ListItem,
-): boolean | null {
-  if (barcode && offer.productBarcodes.includes(barcode)) {
-    return true;
-  }
-  if (isLimitedToBarcodes(offer)) {
-    return barcode ? false : null;
-  }
-  // A number in the title or terms is usually a size, which an item's text does not prove.
-  const hasSize = /\d|gallon|quart|pint|dozen/i.test(offer.title + offer.terms);
-  return !hasSize && compareWithOffer(text, offer) === 'same' ? true : null;
-}
-
-export function countUnits(items: ListItem[]): number {
-  return items.reduce((sum, {quantity}) => sum + quantity, 0);
+  const {id, quantity, barcode, text} = item;
+  return [offer.id, id, getCheckTime(item), quantity, barcode, text].join(' ');
 }
 
 export function sumLineCents(lines: readonly CheckoutLine[]): number {
   return lines.reduce((sum, {amountCents}) => sum + amountCents, 0);
 }
 
-function createLine(
+function createCandidate(
   offer: Offer,
-  matchedItems: ListItem[],
+  matchedUnits: ItemUnit[],
   confirmationKeys: readonly string[],
   context: TripContext,
-): CheckoutLine | null {
-  const qualifyingItems: ListItem[] = [];
-  const possibleItems: ListItem[] = [];
-  for (const item of matchedItems) {
-    const isQualifying = isQualifyingItem(offer, item);
-    if (
-      isQualifying ??
-      confirmationKeys.includes(getConfirmationKey(offer, item))
-    ) {
-      qualifyingItems.push(item);
-    } else if (isQualifying === null || !item.checked) {
-      possibleItems.push(item);
-    }
-  }
-  const items = [...qualifyingItems, ...possibleItems];
-  if (items.length === 0 || findTripRefusal(offer, context)) {
-    return null;
-  }
-  const candidates: [CheckoutLine['status'], ListItem[]][] = [
-    ['in_cart', qualifyingItems.filter(item => item.checked)],
-    ['unconfirmed', items.filter(item => item.checked)],
-    ['unchecked', items],
-  ];
+): Candidate {
+  const verdicts = matchedUnits.map(unit => isQualifyingUnit(offer, unit, context));
+  const provedUnits = matchedUnits.filter((_unit, index) => verdicts[index]);
+  const possibleUnits = matchedUnits.filter((_unit, index) => verdicts[index] === null);
   return {
     offer,
     amountCents: getPromisedCents(offer, context),
     isActivated: offer.id in context.activationsByOfferId,
-    status:
-      candidates.find(
-        ([, countedItems]) => countUnits(countedItems) >= offer.minQuantity,
-      )?.[0] ?? 'below_minimum',
-    items,
-    missingCount: Math.max(0, offer.minQuantity - countUnits(items)),
+    units: [...provedUnits, ...possibleUnits],
+    provedUnits,
+    confirmedUnits: possibleUnits.filter(({item}) =>
+      confirmationKeys.includes(getConfirmationKey(offer, item)),
+    ),
   };
 }
 
-/** Says what each of a list's offers still needs. Checked items are the cart. */
+/** Gives each checked unit to at most one offer, in the order of `candidates`. */
+function allocateUnits(candidates: Candidate[]): Map<ItemUnit, Candidate> {
+  const candidatesByUnit = new Map<ItemUnit, Candidate>();
+  const countCandidates = memoize(
+    (unit: ItemUnit) => candidates.filter(({units}) => units.includes(unit)).length,
+  );
+  for (const candidate of candidates) {
+    const {offer, provedUnits, confirmedUnits} = candidate;
+    const units = [...provedUnits, ...confirmedUnits]
+      .filter(unit => unit.item.checked && !candidatesByUnit.has(unit))
+      .sort((left, right) => countCandidates(left) - countCandidates(right))
+      .slice(0, offer.minQuantity);
+    if (units.length === offer.minQuantity) {
+      units.forEach(unit => candidatesByUnit.set(unit, candidate));
+    }
+  }
+  return candidatesByUnit;
+}
+
+function createLines(candidates: Candidate[]): CheckoutLine[] {
+  const candidatesByUnit = allocateUnits(candidates);
+  return candidates.map(candidate => {
+    const {offer, amountCents, isActivated, units, confirmedUnits} = candidate;
+    const ownUnits = units.filter(unit => candidatesByUnit.get(unit) === candidate);
+    const freeUnits = units.filter(unit => !candidatesByUnit.has(unit));
+    const unitsByStatus: [CheckoutLine['status'], ItemUnit[]][] = [
+      ['in_cart', ownUnits],
+      ['unconfirmed', freeUnits.filter(({item}) => item.checked)],
+      ['unchecked', freeUnits],
+    ];
+    return {
+      offer,
+      amountCents,
+      isActivated,
+      status:
+        unitsByStatus.find(([, {length}]) => length >= offer.minQuantity)?.[0] ??
+        'below_minimum',
+      items: uniq(units.map(({item}) => item)),
+      missingCount: Math.max(0, offer.minQuantity - ownUnits.length - freeUnits.length),
+      isConfirmed: ownUnits.some(unit => confirmedUnits.includes(unit)),
+    };
+  });
+}
+
+/**
+ * Says what each of a list's offers still needs. Checked items are the cart.
+ * A unit counts toward one cash-back offer and one register coupon.
+ */
 export function summarizeCheckout(
   matches: readonly {offer: Offer; items: ListItem[]}[],
   confirmationKeys: readonly string[],
   context: TripContext & {retailerId: string},
 ): Checkout {
-  const lines = matches
-    .flatMap(
-      ({offer, items}) =>
-        createLine(offer, items, confirmationKeys, context) ?? [],
+  const getUnits = memoize((item: ListItem) => listTripUnits(item, context));
+  const candidates = matches
+    .filter(({offer}) => !findTripRefusal(offer, context))
+    .map(({offer, items}) =>
+      createCandidate(offer, items.flatMap(item => getUnits(item)), confirmationKeys, context),
     )
-    .sort((left, right) => right.amountCents - left.amountCents);
+    .filter(({units}) => units.length > 0)
+    .sort(
+      (left, right) =>
+        Number(right.isActivated) - Number(left.isActivated) ||
+        right.amountCents - left.amountCents,
+    );
+  const lines = [
+    ...createLines(candidates.filter(({offer}) => offer.cashBack)),
+    ...createLines(candidates.filter(({offer}) => !offer.cashBack)),
+  ].sort((left, right) => right.amountCents - left.amountCents);
   return {
     lines,
     readyCents: sumLineCents(

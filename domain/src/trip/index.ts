@@ -1,3 +1,4 @@
+export {isPaidItem} from './cartUnits';
 export * from './checkout';
 export * from './offerRules';
 export * from './receiptItems';

@@ -1,4 +1,4 @@
-import {getCalendarDate} from '../common';
+import {getCalendarDate, isCashBackRegion} from '../common';
 import {
   findActivationRefusal,
   type Activation,
@@ -17,6 +17,12 @@ export interface TripContext {
   activationsByOfferId: Record<string, Activation>;
   /** One element per claim on a receipt that is queued or awaits review. */
   pendingOfferIds: readonly string[];
+  /** The shopper's queued and submitted receipts. */
+  receipts: readonly {
+    retailerId?: string | null;
+    purchaseDate: string;
+    submittedAt: string;
+  }[];
 }
 
 export type TripRefusal = ClaimRefusal | ActivationRefusal;
@@ -47,6 +53,14 @@ export function findTripRefusal(
       },
       {retailerId, purchaseDate: getCalendarDate(now, timeZone), timeZone},
     )
+  );
+}
+
+export function isOfferInRegion(offer: Offer | undefined, region: string): boolean {
+  return (
+    offer !== undefined &&
+    offer.regions.includes(region) &&
+    (!offer.cashBack || isCashBackRegion(region))
   );
 }
 

@@ -27,6 +27,7 @@ const createContext = (overrides = {}, activation = {}) => ({
   now: new Date(NOW),
   timeZone: 'America/Los_Angeles',
   pendingOfferIds: [],
+  receipts: [],
   activationsByOfferId: activation
     ? {
         offer: {
@@ -45,6 +46,7 @@ const createItem = (text, overrides = {}) => ({
   barcode: null,
   quantity: 1,
   checked: true,
+  scanCount: overrides.barcode ? (overrides.quantity ?? 1) : 0,
   updatedAt: NOW,
   ...overrides,
 });
@@ -84,6 +86,11 @@ test.each([
   [{}, {barcode: OTHER_GTIN}, undefined, 0],
   [{}, {barcode: OTHER_GTIN, checked: false}, 'unchecked', 0],
   [{}, {}, 'unconfirmed', 0],
+  [{}, {barcode: OFFER_GTIN, scanCount: 0}, 'unconfirmed', 0],
+  [{minQuantity: 2}, {barcode: OFFER_GTIN, quantity: 2, scanCount: 1}, 'unconfirmed', 0],
+  [{minQuantity: 2}, {barcode: OFFER_GTIN, quantity: 2}, 'in_cart', 100],
+  [{}, {barcode: OFFER_GTIN, retailerId: 'other'}, undefined, 0],
+  [{}, {barcode: OFFER_GTIN, updatedAt: '2027-03-03T20:00:00.000Z'}, undefined, 0],
   [{minQuantity: 2}, {barcode: OFFER_GTIN}, 'below_minimum', 0],
   [{cashBack: false}, {barcode: OFFER_GTIN}, 'in_cart', 0],
   [ANY_BRAND, {}, 'unconfirmed', 0],
@@ -109,7 +116,7 @@ test.each([
   },
 );
 
-test('a confirmation counts until the item is edited', () => {
+test('a confirmation counts until the item is checked again', () => {
   const offer = createOffer();
   const item = createItem('yogurt');
   const getReadyCents = currentItem =>
@@ -122,6 +129,39 @@ test('a confirmation counts until the item is edited', () => {
   expect(getReadyCents({...item, updatedAt: '2027-03-17T20:00:00.000Z'})).toBe(
     0,
   );
+});
+
+test('one unit earns one offer, and goes where no other unit can', () => {
+  const context = createContext();
+  context.activationsByOfferId.any = {...context.activationsByOfferId.offer, amountCents: 150};
+  const offers = [createOffer(), {...createOffer(ANY_BRAND), id: 'any'}];
+  const summarizeItems = items =>
+    summarizeCheckout(
+      offers.map(offer => ({offer, items})),
+      offers.flatMap(offer => items.map(item => getConfirmationKey(offer, item))),
+      context,
+    );
+  const yogurt = createItem('yogurt');
+  expect(summarizeItems([yogurt])).toMatchObject({
+    readyCents: 150,
+    lines: [{status: 'in_cart', isConfirmed: true}, {status: 'below_minimum', missingCount: 1}],
+  });
+  const otherBrand = createItem('greek yogurt', {barcode: OTHER_GTIN});
+  expect(summarizeItems([yogurt, otherBrand]).readyCents).toBe(250);
+});
+
+test.each([
+  [{}, 0],
+  [{retailerId: null}, 0],
+  [{retailerId: 'other'}, 100],
+  [{purchaseDate: '2027-03-09'}, 100],
+  [{submittedAt: '2027-03-10T17:00:00.000Z'}, 100],
+])("after today's receipt with %j, a scanned item has %d cents ready", (overrides, expectedCents) => {
+  const receipts = [{retailerId: 'store', purchaseDate: '2027-03-10', submittedAt: NOW, ...overrides}];
+  const items = [createItem('yogurt', {barcode: OFFER_GTIN})];
+  expect(
+    summarizeCheckout([{offer: createOffer(), items}], [], createContext({receipts})).readyCents,
+  ).toBe(expectedCents);
 });
 
 test('cash back is ready exactly when review would credit it', () => {

@@ -1,6 +1,7 @@
 import {
   fitItemText,
   itemFieldsSchema,
+  type NewListItem,
   type ShoppingList,
 } from '@cartpenny/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
@@ -24,18 +25,17 @@ const FIRST_LIST = {name: 'Groceries', type: 'grocery'} as const;
 
 const formSchema = itemFieldsSchema.pick({text: true});
 
-interface AddToListSheetProps {
+interface AddToListSheetProps extends Omit<NewListItem, 'text'> {
   /** The sheet asks for a name if this is missing or blank. */
   text?: string;
-  barcode?: string;
   onClose(): void;
 }
 
 /** Adds one item to a list that the user picks. It shows while it is mounted. */
 export default function AddToListSheet({
   text,
-  barcode,
   onClose,
+  ...itemFields
 }: AddToListSheetProps): ReactElement {
   const {haptics} = useDevice();
   const showUndoToast = useUndoToast();
@@ -53,7 +53,7 @@ export default function AddToListSheet({
     form.handleSubmit(async values => {
       try {
         const listId = list?.id ?? (await createList(FIRST_LIST));
-        const edit = await addItems(listId, [{text: values.text, barcode}]);
+        const edit = await addItems(listId, [{...itemFields, ...values}]);
         haptics.triggerFeedback('success');
         onClose();
         showUndoToast(

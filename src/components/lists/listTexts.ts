@@ -1,6 +1,7 @@
 import {
   formatCount,
   type ItemAddition,
+  type NewListItem,
   type ShoppingList,
 } from '@cartpenny/domain';
 
@@ -17,6 +18,36 @@ export function describeItemCounts({items}: ShoppingList): string {
     : `${uncheckedCount} of ${formatCount(items.length, 'item')} left`;
 }
 
+/** Returns "milk ×2". */
+export function formatItemTitle({text, quantity = 1}: NewListItem): string {
+  return quantity > 1 ? `${text} ×${quantity}` : text;
+}
+
+/** Returns the unchecked items under the list's name and each store's, in a form that can be pasted into a list. */
+export function formatListText(
+  {name, items}: ShoppingList,
+  findRetailerName: (retailerId: string) => string | undefined,
+): string {
+  const linesByHeading = new Map<string, string[]>([[name, []]]);
+  for (const item of items.filter(({checked}) => !checked)) {
+    const heading = findRetailerName(item.retailerId ?? '') ?? name;
+    linesByHeading.set(heading, [
+      ...(linesByHeading.get(heading) ?? []),
+      `- ${formatItemTitle(item)}${item.note ? ` (${item.note})` : ''}`,
+    ]);
+  }
+  return Array.from(linesByHeading, ([heading, lines]) =>
+    [`${heading}:`, ...lines].join('\n'),
+  ).join('\n\n');
+}
+
+function describeIncrease({item, previousItem}: ItemAddition): string {
+  if (item.quantity !== previousItem?.quantity) {
+    return `${item.text}. Quantity is now ${item.quantity}.`;
+  }
+  return item.note ? `${item.text} (${item.note})` : item.text;
+}
+
 /** Says what adding did, so that a merge with an existing item is never silent. */
 export function describeAdditions(
   additions: ItemAddition[],
@@ -25,10 +56,10 @@ export function describeAdditions(
   const [addition] = additions;
   const destination = listName ?? 'the list';
   if (addition && additions.length === 1) {
-    const {text, quantity} = addition.item;
+    const {text} = addition.item;
     return {
       added: listName ? `Added ${text} to ${listName}` : `Added ${text}`,
-      increased: `Already on ${destination}: ${text}. Quantity is now ${quantity}.`,
+      increased: `Already on ${destination}: ${describeIncrease(addition)}`,
       restored: `Put ${text} back on ${destination}`,
     }[addition.outcome];
   }
@@ -37,6 +68,6 @@ export function describeAdditions(
   ).length;
   const summary = `Added ${formatCount(additions.length, 'item')}`;
   return mergedCount > 0
-    ? `${summary}. Raised the quantity of ${mergedCount} already on ${destination}.`
+    ? `${summary}. Combined ${mergedCount} with what was on ${destination}.`
     : summary;
 }

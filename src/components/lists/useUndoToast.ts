@@ -1,6 +1,6 @@
 import {useDialogs} from '../../context/DialogContext';
 import {useAction} from '../../hooks/useAction';
-import type {UndoableEdit} from '../../services/lists/listActions';
+import type {UndoableEdit} from '../../services/lists/itemActions';
 
 /** Returns a stable callback that confirms a list edit in a toast with Undo. */
 export function useUndoToast(): (message: string, edit: UndoableEdit) => void {

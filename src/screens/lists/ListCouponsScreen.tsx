@@ -1,7 +1,7 @@
 import {
   findActivationRefusal,
   formatCents,
-  type ListItem,
+  type ShoppingList,
 } from '@cartpenny/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
@@ -9,6 +9,8 @@ import {useMemo, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
 import AppButton from '../../components/AppButton';
 import {layoutStyles} from '../../components/layoutStyles';
+import AllergenLabels from '../../components/lists/AllergenLabels';
+import {useListAllergenIds} from '../../components/lists/useListAllergenIds';
 import LoadState from '../../components/LoadState';
 import MatchingDeals from '../../components/offers/MatchingDeals';
 import OfferCard from '../../components/offers/OfferCard';
@@ -25,10 +27,13 @@ import {ACTIVATION_TASK_NAME, OFFER_TASK_NAME} from '../../stores/offerStore';
 import MissingList from './MissingList';
 import {useList} from './useList';
 import {useListOffers} from './useListOffers';
+import {useRetailerFilter} from './useRetailerFilter';
 
 const TASK_NAMES = [OFFER_TASK_NAME, ACTIVATION_TASK_NAME];
 
-function CouponList({items}: {items: ListItem[]}): ReactElement {
+function CouponList({list}: {list: ShoppingList}): ReactElement {
+  const {items} = useRetailerFilter(list).filteredList;
+  const allergenIds = useListAllergenIds(list.id);
   const navigation = useNavigation();
   const {clock, locale} = useDevice();
   const sync = useSyncTasks(TASK_NAMES);
@@ -106,8 +111,11 @@ function CouponList({items}: {items: ListItem[]}): ReactElement {
           <OfferCard
             offer={match.offer}
             note={`For ${match.items.map(({text}) => text).join(', ')}`}
-            onActivate={activateOffers}
-          />
+            onActivate={activateOffers}>
+            {allergenIds.length > 0 && (
+              <AllergenLabels name={match.offer.title} gtins={match.offer.productBarcodes} allergenIds={allergenIds} />
+            )}
+          </OfferCard>
         )}
       />
       {activatableOffers.length > 0 && (
@@ -129,7 +137,7 @@ export default function ListCouponsScreen({
   const list = useList(route.params.listId);
   return (
     <Screen>
-      {list ? <CouponList items={list.items} /> : <MissingList />}
+      {list ? <CouponList list={list} /> : <MissingList listId={route.params.listId} />}
     </Screen>
   );
 }

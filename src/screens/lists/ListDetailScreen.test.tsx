@@ -29,14 +29,7 @@ beforeAll(async () => {
 });
 afterAll(() => runtime.stop());
 
-test("checking an item in a 500-item list re-renders no other item's row", async () => {
-  const listStore = runtime.getState().stores.lists;
-  const {createList, addItems, updateItem} = listStore.getState();
-  const listId = await createList({name: 'Groceries', type: 'grocery'});
-  const {additions} = await addItems(
-    listId,
-    Array.from({length: 500}, (_value, index) => ({text: `Item ${index}`})),
-  );
+function renderList(listId) {
   render(
     <ThemeProvider theme={APP_THEMES.light}>
       <RuntimeContext value={runtime}>
@@ -56,6 +49,30 @@ test("checking an item in a 500-item list re-renders no other item's row", async
       </RuntimeContext>
     </ThemeProvider>,
   );
+}
+
+test('the screen stays awake while the open list has items left', async () => {
+  const {services, stores} = runtime.getState();
+  const {createList, addItems} = stores.lists.getState();
+  const listId = await createList({name: 'Party', type: 'event'});
+  await addItems(listId, [{text: 'Cake'}]);
+  renderList(listId);
+  for (const isAwake of [true, false, true]) {
+    const checkbox = await screen.findByRole('checkbox', {name: 'Cake'});
+    expect(services.device.screen.isAwake).toBe(isAwake);
+    await act(async () => fireEvent.press(checkbox));
+  }
+});
+
+test("checking an item in a 500-item list re-renders no other item's row", async () => {
+  const listStore = runtime.getState().stores.lists;
+  const {createList, addItems, updateItem} = listStore.getState();
+  const listId = await createList({name: 'Groceries', type: 'grocery'});
+  const {additions} = await addItems(
+    listId,
+    Array.from({length: 500}, (_value, index) => ({text: `Item ${index}`})),
+  );
+  renderList(listId);
   const checkbox = await screen.findByRole('checkbox', {name: 'Item 0'});
   const initialPropsByText = getChildPropsByText();
   const listChangedRows = () => {

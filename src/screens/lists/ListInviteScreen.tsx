@@ -120,7 +120,7 @@ export default function ListInviteScreen({
           onRenew={() => setRenewalCount(renewalCount + 1)}
         />
       ) : (
-        <MissingList />
+        <MissingList listId={route.params.listId} />
       )}
     </Screen>
   );

@@ -3,6 +3,7 @@ import {
   MAX_LIST_MEMBER_COUNT,
   type ListMember,
 } from '@cartpenny/domain';
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppButton from '../../components/AppButton';
@@ -23,6 +24,7 @@ import {useExclusiveAction} from '../../hooks/useAction';
 import {useSignedInAction} from '../../hooks/useSignedInAction';
 import type {StackScreenProps} from '../../navigation/types';
 import MissingList, {useReturnToLists} from './MissingList';
+import OpenInvites from './OpenInvites';
 import {useCurrentUserId, useList} from './useList';
 import {useListRemoval} from './useListRemoval';
 
@@ -32,6 +34,7 @@ export default function ListMembersScreen({
 }: StackScreenProps<'ListMembers'>): ReactElement {
   const {listId} = route.params;
   const list = useList(listId);
+  const isFocused = useIsFocused();
   const currentUserId = useCurrentUserId();
   const {requestConfirmation} = useDialogs();
   const removeMember = useAppStore('lists', state => state.removeMember);
@@ -44,7 +47,7 @@ export default function ListMembersScreen({
     const isConfirmed = await requestConfirmation({
       title: `Remove ${member.displayName}?`,
       message:
-        "They'll lose this list, and invites they sent will stop working. Their items stay.",
+        "They'll lose this list and need a new invite to come back. Their items stay.",
       confirmLabel: 'Remove',
       isDestructive: true,
     });
@@ -56,7 +59,7 @@ export default function ListMembersScreen({
   if (!list) {
     return (
       <Screen>
-        <MissingList />
+        <MissingList listId={listId} />
       </Screen>
     );
   }
@@ -92,6 +95,7 @@ export default function ListMembersScreen({
             </Row>
           ))}
         </RowGroup>
+        {isFocused && <OpenInvites list={list} />}
         <AppText color="secondaryText" style={styles.note}>
           Up to {MAX_LIST_MEMBER_COUNT} members can edit a list and invite
           others. Only the owner can remove members or delete it.

@@ -5,6 +5,7 @@ import {
 } from '@cartpenny/domain';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import ActionPill from '../../components/ActionPill';
 import FloatingButton, {
   FLOATING_BUTTON_CLEARANCE,
 } from '../../components/FloatingButton';
@@ -18,7 +19,8 @@ import {useAppStore} from '../../context/RuntimeContext';
 import {useSyncTasks} from '../../hooks/useSyncTasks';
 import type {TabScreenProps} from '../../navigation/types';
 import {LIST_TASK_NAME} from '../../stores/listStore';
-import JoinField from './JoinField';
+import DepartureNotices from './DepartureNotices';
+import JoinDialog from './JoinDialog';
 import ListCard from './ListCard';
 import ListFormDialog from './ListFormDialog';
 import ListSyncStatus from './ListSyncStatus';
@@ -35,6 +37,7 @@ export default function ListsScreen({
   const sessionStatus = useAppStore('session', state => state.status);
   const getRemovalAction = useListRemoval();
   const [form, setForm] = useState<{list?: ShoppingList} | null>(null);
+  const [isJoining, setIsJoining] = useState(false);
 
   const handleCreate = (): void => setForm({});
   const isAwaitingDownload =
@@ -42,10 +45,10 @@ export default function ListsScreen({
 
   return (
     <Screen>
-      <TabHeader title="Lists" />
+      <TabHeader title="Lists"><ActionPill icon="link" title="Join a list" onPress={() => setIsJoining(true)} /></TabHeader>
       {!isAwaitingDownload && <ListSyncStatus errorCode={sync.errorCode} />}
       <ScrollContent sync={sync}>
-        <JoinField />
+        <DepartureNotices />
         {lists.map(list => (
           <ListCard
             key={list.id}
@@ -93,6 +96,7 @@ export default function ListsScreen({
       {form && (
         <ListFormDialog list={form.list} onClose={() => setForm(null)} />
       )}
+      {isJoining && <JoinDialog onClose={() => setIsJoining(false)} />}
     </Screen>
   );
 }

@@ -16,10 +16,13 @@ export function useReturnToLists(): () => void {
 }
 
 /** A link can name a list that needs a sign-in, or that the device has not downloaded yet. */
-export default function MissingList(): ReactElement {
+export default function MissingList({listId}: {listId: string}): ReactElement {
   const sync = useSyncTasks(TASK_NAMES);
   const hasRefreshed = useAppStore('lists', state => state.hasRefreshed);
   const sessionStatus = useAppStore('session', state => state.status);
+  const notice = useAppStore('lists', state =>
+    state.departureNotices.find(departure => departure.listId === listId),
+  );
   const returnToLists = useReturnToLists();
   if (sessionStatus !== 'signed_in') {
     return <SignInPrompt subject="this list" />;
@@ -36,8 +39,8 @@ export default function MissingList(): ReactElement {
   return (
     <StateView
       icon="playlist-remove"
-      title="This list isn't available"
-      message="It was deleted, or you're no longer a member."
+      title={notice?.title ?? "This list isn't available"}
+      message={notice?.message ?? "It was deleted, or you're no longer a member."}
       action={{label: 'Go to your lists', onPress: returnToLists}}
     />
   );

@@ -1,4 +1,4 @@
-import type {ListItem, Offer} from '@cartpenny/domain';
+import {isOfferInRegion, type ListItem, type Offer} from '@cartpenny/domain';
 import {sumBy} from 'es-toolkit/math/sumBy';
 import {useMemo} from 'react';
 import {useAppStore} from '../../context/RuntimeContext';
@@ -19,9 +19,10 @@ export interface ListOffers {
   totalCents: number;
 }
 
-/** Returns the offers that can still pay for `items`. Checked items count, because they are in the cart. */
+/** Returns the offers that can still pay for `items` in the shopper's region. Checked items count, because they are in the cart. */
 export function useListOffers(items: ListItem[]): ListOffers {
   const matcher = useOfferMatcher();
+  const region = useAppStore('session', state => state.region);
   const offersById = useAppStore('offers', state => state.offersById);
   const activationsByOfferId = useAppStore(
     'offers',
@@ -36,7 +37,7 @@ export function useListOffers(items: ListItem[]): ListOffers {
       for (const offerId of matcher.findOfferIds(item.text, item.barcode)) {
         const offer = offersById[offerId];
         const activation = activationsByOfferId[offerId];
-        if (offer && (activation?.redeemedCount ?? 0) < offer.maxPerUser) {
+        if (offer && isOfferInRegion(offer, region) && (activation?.redeemedCount ?? 0) < offer.maxPerUser) {
           const match = matchesByOfferId.get(offerId) ?? {
             offer,
             amountCents: (activation ?? offer).amountCents,
@@ -56,5 +57,5 @@ export function useListOffers(items: ListItem[]): ListOffers {
       matchesByItemId,
       totalCents: sumBy(matches, match => match.amountCents),
     };
-  }, [activationsByOfferId, items, matcher, offersById]);
+  }, [activationsByOfferId, items, matcher, offersById, region]);
 }

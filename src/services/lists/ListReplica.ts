@@ -1,15 +1,20 @@
-import type {
-  ItemRecord,
-  ListChanges,
-  ListHeader,
-  ListOperation,
-  ShoppingList,
+import {
+  createListNotFoundError,
+  type ItemRecord,
+  type ListChanges,
+  type ListHeader,
+  type ListOperation,
+  type ShoppingList,
 } from '@cartpenny/domain';
+import {sortBy} from 'es-toolkit/array/sortBy';
 import {Emitter} from '../../utils/emitter';
 import type {Transaction} from '../database/Database';
 import {buildListView} from './buildListView';
 import {ListRepository, type BaseList} from './ListRepository';
-import {mergeOperations} from './mergeOperations';
+import {buildRecords, mergeOperations} from './mergeOperations';
+
+/** A tombstone lets an item keep its id and details when it is added again. */
+const MAX_TOMBSTONE_COUNT = 300;
 
 /**
  * Mirrors the stored lists and the queued operations in memory. The user sees each stored list
@@ -30,13 +35,43 @@ export class ListReplica {
   private baseListsById = new Map<string, BaseList>();
   private readonly uncommittedEdits = new Set<ListOperation[]>();
 
-  constructor(private readonly userId: string) {
+  /** `onRemove` runs in the transaction that removes a stored list. */
+  constructor(
+    private readonly userId: string,
+    private readonly onRemove: (
+      transaction: Transaction,
+      header: ListHeader,
+    ) => Promise<void>,
+  ) {
     this.repository = new ListRepository(userId);
+  }
+
+  getView(listId: string): ShoppingList {
+    const list = this.viewsById.get(listId);
+    if (!list) {
+      throw createListNotFoundError(listId);
+    }
+    return list;
   }
 
   /** Returns 0 for a list that the server has not yet sent. */
   getRevision(listId: string): number {
     return this.baseListsById.get(listId)?.header.revision ?? 0;
+  }
+
+  /** Returns the list's items and tombstones with their current versions, least recently edited first. */
+  listRecords(listId: string): ItemRecord[] {
+    const {items} = buildRecords(
+      this.baseListsById.get(listId),
+      this.listPendingOperations(listId),
+      this.userId,
+    );
+    return sortBy(items, ['updatedAt']);
+  }
+
+  getDuplicateIds(listId: string, itemId: string): string[] {
+    const item = this.baseListsById.get(listId)?.itemsById.get(itemId);
+    return item?.duplicateIds ?? [];
   }
 
   listStoredIds(): string[] {
@@ -95,7 +130,7 @@ export class ListReplica {
     transaction.onCommit(() => this.uncommittedEdits.delete(operations));
     await (list && !list.deleted
       ? this.saveChanges(transaction, {
-          list: {...list, revision: 0, members: []},
+          list: {...list, revision: 0, members: [], isMuted: false},
           items: [...changedItemsById.values()],
           isReset: false,
         })
@@ -131,15 +166,12 @@ export class ListReplica {
     if (isReset) {
       await this.repository.deleteList(transaction, header.id);
     }
-    const removedIds = this.findUnneededTombstoneIds(items);
-    const keptItems = items.filter(({id}) => !removedIds.has(id));
-    await this.repository.writeList(transaction, header, keptItems, [
-      ...removedIds,
-    ]);
+    const removedIds = findExcessTombstoneIds(base, items);
+    await this.repository.writeList(transaction, header, items, removedIds);
 
     transaction.onCommit(() => {
       const itemsById = base?.itemsById ?? new Map<string, ItemRecord>();
-      keptItems.forEach(item => itemsById.set(item.id, item));
+      items.forEach(item => itemsById.set(item.id, item));
       removedIds.forEach(id => itemsById.delete(id));
       this.baseListsById.set(header.id, {header, itemsById});
       if (!base) {
@@ -156,6 +188,10 @@ export class ListReplica {
   ): Promise<void> {
     if (this.isSuperseded(listId, requestEpoch)) {
       return;
+    }
+    const header = this.baseListsById.get(listId)?.header;
+    if (header) {
+      await this.onRemove(transaction, header);
     }
     await this.repository.deleteList(transaction, listId);
     transaction.onCommit(() => {
@@ -190,24 +226,18 @@ export class ListReplica {
     return requestEpoch < (this.epochsByListId.get(listId) ?? 0);
   }
 
-  /** The device needs a tombstone only while a queued addition would otherwise show the item again. */
-  private findUnneededTombstoneIds(items: ItemRecord[]): Set<string> {
-    const ids = new Set(items.filter(item => item.deleted).map(({id}) => id));
-    for (const {edit} of this.queuedOperations) {
-      if (edit.kind === 'addItem') {
-        ids.delete(edit.itemId);
-      }
-    }
-    return ids;
+  private listPendingOperations(listId: string): ListOperation[] {
+    return this.queuedOperations
+      .concat(...this.uncommittedEdits)
+      .filter(operation => operation.listId === listId);
   }
 
   private updateViews(listIds: string[]): void {
-    const operations = this.queuedOperations.concat(...this.uncommittedEdits);
     let hasChanges = false;
     for (const listId of new Set(listIds)) {
       const view = buildListView(
         this.baseListsById.get(listId),
-        operations.filter(operation => operation.listId === listId),
+        this.listPendingOperations(listId),
         this.userId,
         this.viewsById.get(listId),
       );
@@ -222,6 +252,22 @@ export class ListReplica {
       this.viewChanges.emit();
     }
   }
+}
+
+function findExcessTombstoneIds(
+  base: BaseList | undefined,
+  changedItems: ItemRecord[],
+): string[] {
+  if (!base || !changedItems.some(item => item.deleted)) {
+    return [];
+  }
+  const changedIds = new Set(changedItems.map(({id}) => id));
+  const tombstones = [...base.itemsById.values()].filter(
+    ({id, deleted}) => deleted && !changedIds.has(id),
+  );
+  return sortBy(tombstones, ['updatedAt'])
+    .slice(0, -MAX_TOMBSTONE_COUNT)
+    .map(({id}) => id);
 }
 
 export function getListIds(operations: ListOperation[]): string[] {

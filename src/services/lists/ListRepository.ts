@@ -1,5 +1,6 @@
 import {
   DEFAULT_ITEM_FIELDS,
+  DEFAULT_LIST_SETTINGS,
   type ItemRecord,
   type ListHeader,
 } from '@cartpenny/domain';
@@ -10,6 +11,22 @@ import type {SqlExecutor} from '../database/Database';
 export interface BaseList {
   header: ListHeader;
   itemsById: Map<string, ItemRecord>;
+}
+
+/**
+ * An app before 2.0 dropped the fields that it did not know. Its copy of a list
+ * gets a revision ahead of the server's, which answers that with the whole list.
+ */
+function parseHeader(json: string): ListHeader {
+  const header = JSON.parse(json);
+  return 'allergenIds' in header
+    ? header
+    : {
+        ...header,
+        ...DEFAULT_LIST_SETTINGS,
+        isMuted: false,
+        revision: header.revision && Number.MAX_SAFE_INTEGER,
+      };
 }
 
 /** One account's rows of `lists` and `list_items`. */
@@ -30,12 +47,13 @@ export class ListRepository {
     const listsById = new Map<string, BaseList>(
       headerRows.map(row => [
         row.list_id,
-        {header: JSON.parse(row.header_json), itemsById: new Map()},
+        {header: parseHeader(row.header_json), itemsById: new Map()},
       ]),
     );
     for (const row of itemRows) {
       const item: ItemRecord = {
         ...DEFAULT_ITEM_FIELDS,
+        duplicateIds: null,
         ...JSON.parse(row.item_json),
       };
       listsById.get(row.list_id)?.itemsById.set(item.id, item);

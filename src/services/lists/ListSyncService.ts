@@ -1,6 +1,8 @@
 import {
   getErrorCode,
+  planListCreation,
   SECOND_MS,
+  type Departure,
   type ListChanges,
   type ListEdit,
   type ListOperation,
@@ -70,7 +72,15 @@ export class ListSyncService {
     }
     const {replica, services} = this;
     const list = replica.viewsById.get(listId);
-    const operations = this.clock.createOperations(listId, list, edits);
+    const operations = this.clock.createOperations(
+      listId,
+      list,
+      edits.map(edit =>
+        'itemId' in edit
+          ? {duplicateIds: replica.getDuplicateIds(listId, edit.itemId), ...edit}
+          : edit,
+      ),
+    );
     await replica.applyOptimistically(operations, () =>
       services.database.runTransaction(async transaction => {
         await writeRelatedRows?.(transaction);
@@ -86,12 +96,15 @@ export class ListSyncService {
     );
   }
 
-  async refreshLists(): Promise<void> {
+  async refreshLists(
+    saveDepartures: (transaction: Transaction, departures: Departure[]) => Promise<void>,
+  ): Promise<void> {
     const {replica} = this;
     const {api, database} = this.services;
     const requestEpoch = replica.epoch;
-    const {lists} = await this.clock.measureOffset(() => api.lists.listLists());
+    const {lists, departures} = await this.clock.measureOffset(() => api.lists.listLists());
     await database.runTransaction(async transaction => {
+      await saveDepartures(transaction, departures);
       for (const listId of replica.listStoredIds()) {
         const list = lists.find(({id}) => id === listId);
         if (!list) {
@@ -181,14 +194,7 @@ export class ListSyncService {
       const [creation, ...additions] = this.clock.createOperations(
         listId,
         list,
-        [
-          {kind: 'createList', fields: list},
-          ...list.items.map((item): ListEdit => ({
-            kind: 'addItem',
-            itemId: item.id,
-            fields: item,
-          })),
-        ],
+        planListCreation(list),
       );
       await this.queue.enqueueOperations(
         transaction,

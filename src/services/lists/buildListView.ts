@@ -7,7 +7,7 @@ import {
 } from '@cartpenny/domain';
 import {isEqual} from 'es-toolkit/predicate/isEqual';
 import type {BaseList} from './ListRepository';
-import {mergeOperations} from './mergeOperations';
+import {buildRecords} from './mergeOperations';
 
 const VISIBLE_ITEM_KEYS = listItemSchema.keyof().options;
 
@@ -35,16 +35,14 @@ export function buildListView(
   userId: string,
   previousView?: ShoppingList,
 ): ShoppingList | undefined {
-  const {list, changedItemsById} = mergeOperations(base, operations, userId);
+  const {list, items: records} = buildRecords(base, operations, userId);
   if (!list || list.deleted) {
     return undefined;
   }
   const previousItemsById = new Map(
     previousView?.items.map(item => [item.id, item]),
   );
-  const itemsById = new Map(base?.itemsById);
-  changedItemsById.forEach(item => itemsById.set(item.id, item));
-  const items = [...itemsById.values()]
+  const items = records
     .filter(({deleted}) => !deleted)
     .map(item => reuseEqualItem(item, previousItemsById.get(item.id)))
     .sort(compareItemOrder);
@@ -57,6 +55,9 @@ export function buildListView(
       type,
       createdAt,
       updatedAt,
+      allergenIds: reuseIfEqual(list.allergenIds, previousView?.allergenIds),
+      aisleOrders: reuseIfEqual(list.aisleOrders, previousView?.aisleOrders),
+      isMuted: base?.header.isMuted ?? false,
       members: reuseIfEqual(base?.header.members ?? [], previousView?.members),
       items: reuseIfEqual(items, previousView?.items),
     },

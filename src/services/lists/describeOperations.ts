@@ -1,8 +1,9 @@
-import type {
-  ItemFields,
-  ListEdit,
-  ListOperation,
-  ShoppingList,
+import {
+  getAllergenLabel,
+  type ItemFields,
+  type ListEdit,
+  type ListOperation,
+  type ShoppingList,
 } from '@cartpenny/domain';
 import type {NewOutboxEntry} from '../sync/OutboxRepository';
 
@@ -13,22 +14,28 @@ function getUpdateVerb({checked, position}: Partial<ItemFields>): string {
   return position === undefined ? 'Change' : 'Move';
 }
 
-function describeEdit(edit: ListEdit, list: ShoppingList | undefined): string {
-  const findText = (itemId: string): string | undefined =>
-    list?.items.find(({id}) => id === itemId)?.text;
+function describeEdit(
+  edit: ListEdit,
+  listName: string | undefined,
+  findText: (itemId: string) => string | undefined,
+): string {
   switch (edit.kind) {
     case 'createList':
       return `Create the list ${edit.fields.name}`;
     case 'renameList':
-      return `Rename ${list?.name} to ${edit.name}`;
+      return `Rename ${listName} to ${edit.name}`;
     case 'deleteList':
-      return `Delete the list ${list?.name}`;
+      return `Delete the list ${listName}`;
+    case 'setAllergen':
+      return `${edit.isAvoided ? 'Avoid' : 'Stop avoiding'} ${getAllergenLabel(edit.allergenId).toLowerCase()} on ${listName}`;
+    case 'orderAisles':
+      return `Reorder the aisles of ${listName}`;
     case 'addItem':
-      return `Add “${edit.fields.text}” to ${list?.name}`;
+      return `Add “${edit.fields.text}” to ${listName}`;
     case 'updateItem':
-      return `${getUpdateVerb(edit.fields)} “${edit.fields.text ?? findText(edit.itemId)}” on ${list?.name}`;
+      return `${getUpdateVerb(edit.fields)} “${edit.fields.text ?? findText(edit.itemId)}” on ${listName}`;
     default:
-      return `Remove “${findText(edit.itemId)}” from ${list?.name}`;
+      return `Remove “${findText(edit.itemId)}” from ${listName}`;
   }
 }
 
@@ -37,8 +44,18 @@ export function describeOperations(
   operations: ListOperation[],
   list: ShoppingList | undefined,
 ): NewOutboxEntry<ListOperation>[] {
-  return operations.map(operation => ({
-    operation,
-    description: describeEdit(operation.edit, list),
-  }));
+  let listName = list?.name;
+  const addedTextsById = new Map<string, string>();
+  const findText = (itemId: string): string | undefined =>
+    addedTextsById.get(itemId) ??
+    list?.items.find(({id}) => id === itemId)?.text;
+  return operations.map(operation => {
+    const {edit} = operation;
+    if (edit.kind === 'createList') {
+      listName = edit.fields.name;
+    } else if (edit.kind === 'addItem') {
+      addedTextsById.set(edit.itemId, edit.fields.text);
+    }
+    return {operation, description: describeEdit(edit, listName, findText)};
+  });
 }

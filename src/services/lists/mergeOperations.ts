@@ -30,3 +30,20 @@ export function mergeOperations(
   }
   return {list, changedItemsById};
 }
+
+/** Returns the list and all its items, tombstones included, after `operations`. */
+export function buildRecords(
+  base: BaseList | undefined,
+  operations: ListOperation[],
+  userId: string,
+): {list: ListRecord | undefined; items: ItemRecord[]} {
+  const {list, changedItemsById} = mergeOperations(base, operations, userId);
+  const items = Array.from(
+    base?.itemsById.values() ?? [],
+    item => changedItemsById.get(item.id) ?? item,
+  );
+  const newItems = [...changedItemsById.values()].filter(
+    ({id}) => !base?.itemsById.has(id),
+  );
+  return {list, items: items.concat(newItems)};
+}

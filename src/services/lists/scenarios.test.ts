@@ -82,9 +82,9 @@ test('items checked during a slow poll never show unchecked again', async () => 
   }
 });
 
-test.each(['older', 'newer'])(
-  "an item deleted offline stays deleted after a restart and another member's %s edit",
-  async editAge => {
+test.each([['older', ['Eggs']], ['newer', ['Milk', 'Eggs']]])(
+  "an offline deletion, a restart and another member's %s edit leave %j",
+  async (editAge, expectedTexts) => {
     const listId = await createSharedList([appA, appB], ['Milk', 'Eggs']);
     const milkId = findItem(appA, listId, 'Milk').id;
     setConnected(false, appA, appB);
@@ -104,8 +104,7 @@ test.each(['older', 'newer'])(
     setConnected(true, appB);
     await syncApps(appB, appA);
     expect([getTexts(appA, listId), getTexts(appB, listId)]).toEqual([
-      ['Eggs'],
-      ['Eggs'],
+expectedTexts, expectedTexts,
     ]);
   },
 );

@@ -12,7 +12,7 @@ import {
   type ListSyncService,
 } from './ListSyncService';
 
-/** These actions need a connection, because only the server can decide who is a member. */
+/** These actions need a connection, because the server decides who is a member and notifies them. */
 export interface SharingActions {
   createInvite(listId: string): Promise<Invite>;
   previewInvite(token: string): Promise<InvitePreview>;
@@ -20,6 +20,10 @@ export interface SharingActions {
   joinList(token: string): Promise<string>;
   removeMember(listId: string, userId: string): Promise<void>;
   leaveList(listId: string): Promise<void>;
+  revokeInvite(listId: string, inviteId: string): Promise<void>;
+  setListMuted(listId: string, isMuted: boolean): Promise<void>;
+  /** Tells the other members that the user is going shopping. */
+  announceTrip(listId: string, retailerId: string | null): Promise<void>;
 }
 
 export function createSharingActions(
@@ -58,6 +62,19 @@ export function createSharingActions(
     async removeMember(listId, userId) {
       await api.lists.removeMember({params: {listId, userId}});
       await syncService.fetchChanges(listId);
+    },
+
+    async revokeInvite(listId, inviteId) {
+      await api.lists.revokeInvite({params: {listId, inviteId}});
+    },
+
+    async setListMuted(listId, isMuted) {
+      await api.lists.updateMembership({params: {listId}, body: {isMuted}});
+      await syncService.fetchChanges(listId);
+    },
+
+    async announceTrip(listId, retailerId) {
+      await api.lists.announceTrip({params: {listId}, body: {retailerId}});
     },
 
     async leaveList(listId) {

@@ -72,6 +72,16 @@ export class OutboxRepository {
     return rows.map(row => JSON.parse(row.operation_json));
   }
 
+  async listRefusedOperations<Operation>(
+    queueName: string,
+  ): Promise<Operation[]> {
+    const rows = await this.database.query<{operation_json: string}>(
+      'SELECT operation_json FROM outbox WHERE user_id = ? AND queue_name = ? AND error_code IS NOT NULL',
+      [this.userId, queueName],
+    );
+    return rows.map(row => JSON.parse(row.operation_json));
+  }
+
   async recordResults(
     transaction: Transaction,
     results: OperationResult[],

@@ -9,7 +9,7 @@ import {
 import {Mutex} from 'async-mutex';
 import {Emitter} from '../../utils/emitter';
 import {generateId} from '../../utils/generateId';
-import type {ListActions} from '../lists/listActions';
+import type {ItemActions} from '../lists/itemActions';
 import type {ProductLookup, ProductService} from '../products/ProductService';
 import {createListIndexGetter, getOfferMatcher} from './matchers';
 import {
@@ -39,7 +39,7 @@ export interface AisleScan {
 
 /** The parts of other resources that a trip reads and edits. */
 export interface TripSources {
-  getLists(): ListActions & {
+  getLists(): ItemActions & {
     lists: ShoppingList[];
     listsById: Record<string, ShoppingList>;
   };

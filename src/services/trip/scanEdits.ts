@@ -4,7 +4,7 @@ import {
   type ItemAddition,
   type ListItem,
 } from '@cartpenny/domain';
-import type {ListActions, UndoableEdit} from '../lists/listActions';
+import type {ItemActions, UndoableEdit} from '../lists/itemActions';
 
 /** `cart` checks items off in the store. `list` adds what is still to buy. */
 export type ScanTarget = 'cart' | 'list';
@@ -13,6 +13,7 @@ export interface ScanEdit extends UndoableEdit {
   outcome:
     | ItemAddition['outcome']
     | 'checked'
+    | 'counted'
     | 'already_checked'
     | 'added_checked'
     | 'replaced';
@@ -28,29 +29,28 @@ interface ScannedItem {
   barcode: string | null;
 }
 
-/** Records the barcode on the item, so that every member's checkout knows the exact product. */
+/** Records the barcode and one scanned unit on the item, so that every member's checkout knows the exact product. */
 export async function checkScannedItem(
-  actions: ListActions,
+  actions: ItemActions,
   listId: string,
-  item: ListItem,
+  item: ScanEdit['item'],
   barcode: string | null,
 ): Promise<ScanEdit> {
-  const fields = {barcode, checked: true};
-  await actions.updateItem(listId, item.id, fields);
+  const previousCount = item.barcode === barcode ? item.scanCount : 0;
+  const scanCount = barcode ? Math.min(previousCount + 1, item.quantity) : 0;
+  const fields = {barcode, checked: true, scanCount};
+  const {undo} = await actions.updateItem(listId, item.id, fields);
+  const repeatOutcome = scanCount > item.scanCount ? 'counted' : 'already_checked';
   return {
-    outcome: item.checked ? 'already_checked' : 'checked',
+    outcome: item.checked ? repeatOutcome : 'checked',
     item: {...item, ...fields},
-    undo: () =>
-      actions.updateItem(listId, item.id, {
-        barcode: item.barcode,
-        checked: item.checked,
-      }),
+    undo,
   };
 }
 
 /** `matchedItems` are the items that the product satisfies, best first. */
 export async function commitScanEdit(
-  actions: ListActions,
+  actions: ItemActions,
   listId: string,
   target: ScanTarget,
   {text, barcode}: ScannedItem,
@@ -74,30 +74,36 @@ export async function commitScanEdit(
   if (target === 'list') {
     return {outcome, item, undo};
   }
-  await actions.setItemsChecked(listId, [item.id], true);
+  const check = await checkScannedItem(actions, listId, item, barcode);
   return {
     outcome: 'added_checked',
-    item: {...item, checked: true},
+    item: check.item,
     replaceableItem: outcome === 'added' ? matchedItems[0] : undefined,
     undo,
   };
 }
 
-/** Returns `edit` extended by a change of quantity, so that one undo reverts both. */
+/** Returns `edit` extended by a change of quantity, so that one undo reverts both. Only a repeated scan proves an added unit. */
 export async function increaseQuantity(
-  actions: ListActions,
+  actions: ItemActions,
   listId: string,
   edit: ScanEdit,
   unitCount: number,
 ): Promise<ScanEdit> {
-  const {id, quantity: previousQuantity} = edit.item;
-  const quantity = Math.min(previousQuantity + unitCount, MAX_ITEM_QUANTITY);
-  await actions.updateItem(listId, id, {quantity});
+  const {item, outcome} = edit;
+  const isRepeated = outcome === 'already_checked';
+  const quantity = Math.min(item.quantity + unitCount, MAX_ITEM_QUANTITY);
+  const scanCount = Math.min(
+    item.scanCount + Number(isRepeated && item.barcode !== null),
+    quantity,
+  );
+  const increase = await actions.updateItem(listId, item.id, {quantity, scanCount});
   return {
     ...edit,
-    item: {...edit.item, quantity},
+    outcome: isRepeated ? 'counted' : outcome,
+    item: {...item, quantity, scanCount},
     async undo() {
-      await actions.updateItem(listId, id, {quantity: previousQuantity});
+      await increase.undo();
       await edit.undo();
     },
   };

@@ -1,17 +1,16 @@
 import {
   ApiError,
   clampOperationTime,
-  createItemNotFoundError,
   createListLimitError,
   createListNotFoundError,
-  MAX_LIST_ITEM_COUNT,
-  mergeItemOperation,
+  DEFAULT_AISLE_ORDER_KEY,
+  MAX_AISLE_ORDER_COUNT,
   mergeListOperation,
-  type ItemRecord,
   type ListOperation,
   type ListRecord,
   type OperationResult,
 } from '@cartpenny/domain';
+import type {BatchItems} from './BatchItems';
 
 /** One user's operations on one list, from a device that has revision `since`. */
 export interface BatchRequest {
@@ -25,31 +24,25 @@ export interface BatchRequest {
 export interface BatchState {
   list: ListRecord | undefined;
   canCreateList: boolean;
-  memberIds: string[];
+  isMember: boolean;
   /** The ids of operations that an earlier request applied. */
   appliedIds: string[];
-  /** The items that the batch addresses. */
-  items: ItemRecord[];
-  /** Zero if the batch adds no item. */
-  itemCount: number;
+  items: BatchItems;
 }
 
 export function createOwnerOnlyError(listId: string): ApiError {
   return new ApiError(
     403,
     'list_owner_only',
-    `only the owner of list ${listId} can delete it or remove another member`,
+    `only the owner of list ${listId} can delete it, remove another member or revoke another member's invite`,
   );
 }
 
 /** Authorizes and merges one user's operations on one list, in memory. */
 export class ListBatch {
   list: ListRecord | undefined;
-  readonly changedItemsById = new Map<string, ItemRecord>();
   readonly newOperations: ListOperation[] = [];
   private readonly appliedIds: Set<string>;
-  private readonly itemsById: Map<string, ItemRecord>;
-  private itemCount: number;
 
   constructor(
     private readonly request: BatchRequest,
@@ -57,8 +50,6 @@ export class ListBatch {
   ) {
     this.list = state.list;
     this.appliedIds = new Set(state.appliedIds);
-    this.itemsById = new Map(state.items.map(item => [item.id, item]));
-    this.itemCount = state.itemCount;
   }
 
   applyOperations(): OperationResult[] {
@@ -70,14 +61,21 @@ export class ListBatch {
 
   /** Returns the refusal, or null if the operation is applied now or was applied earlier. */
   private applyOperation(operation: ListOperation): ApiError | null {
-    const isRepeated = this.appliedIds.has(operation.id);
-    const refusal = isRepeated ? null : this.findRefusal(operation);
-    if (isRepeated || refusal) {
+    if (this.appliedIds.has(operation.id)) {
+      return null;
+    }
+    const {userId, receivedAt} = this.request;
+    const {edit} = operation;
+    const clampedOperation = clampOperationTime(this.list, operation, receivedAt);
+    const refusal =
+      this.findRefusal(operation) ??
+      ('itemId' in edit
+        ? this.state.items.applyEdit(edit, clampedOperation, userId)
+        : null);
+    if (refusal) {
       return refusal;
     }
-    this.mergeOperation(
-      clampOperationTime(this.list, operation, this.request.receivedAt),
-    );
+    this.list = mergeListOperation(this.list, clampedOperation, userId);
     this.appliedIds.add(operation.id);
     this.newOperations.push(operation);
     return null;
@@ -94,37 +92,16 @@ export class ListBatch {
     if (isOwner && (edit.kind === 'createList' || edit.kind === 'deleteList')) {
       return null;
     }
-    const isMember =
-      isOwner || this.state.memberIds.includes(this.request.userId);
-    if (!list || list.deleted || !isMember) {
+    if (!list || list.deleted || !this.state.isMember) {
       return createListNotFoundError(listId);
     }
     if (edit.kind === 'deleteList') {
       return createOwnerOnlyError(listId);
     }
-    if (!('itemId' in edit) || this.itemsById.has(edit.itemId)) {
-      return null;
-    }
-    if (edit.kind !== 'addItem') {
-      return createItemNotFoundError(listId, edit.itemId);
-    }
-    return this.itemCount < MAX_LIST_ITEM_COUNT
-      ? null
-      : createListLimitError('item_limit');
-  }
-
-  private mergeOperation(operation: ListOperation): void {
-    const {userId} = this.request;
-    this.list = mergeListOperation(this.list, operation, userId);
-    if ('itemId' in operation.edit) {
-      const item = this.itemsById.get(operation.edit.itemId);
-      const mergedItem = mergeItemOperation(item, operation, userId);
-      if (mergedItem && mergedItem !== item) {
-        this.itemsById.set(mergedItem.id, mergedItem);
-        this.changedItemsById.set(mergedItem.id, mergedItem);
-        this.itemCount +=
-          Number(item?.deleted ?? true) - Number(mergedItem.deleted);
-      }
-    }
+    const isOverOrderLimit =
+      edit.kind === 'orderAisles' &&
+      !list.aisleOrders[edit.retailerId ?? DEFAULT_AISLE_ORDER_KEY] &&
+      Object.keys(list.aisleOrders).length >= MAX_AISLE_ORDER_COUNT;
+    return isOverOrderLimit ? createListLimitError('aisle_order_limit') : null;
   }
 }

@@ -1,3 +1,4 @@
+import {DEFAULT_ITEM_FIELDS} from '@cartpenny/domain';
 import {createTestUser, startTestServer} from '../../../../dev/testing';
 import {
   addTestMember,
@@ -36,6 +37,7 @@ test("a former member's export has the items that they changed last, and deletin
   await removeMember();
   expect((await exportRecords()).listItems).toEqual([
     {
+      ...DEFAULT_ITEM_FIELDS,
       ...milk.fields,
       id: milk.itemId,
       listId,

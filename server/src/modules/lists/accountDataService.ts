@@ -4,13 +4,15 @@ import {
   type ShoppingList,
 } from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
+import {recordListDeletion} from './departureService';
 import {anonymizeItems, listCurrentItems} from './itemRepository';
 import {
-  deleteMember,
   listHeaders,
   listJoinedOrEditedListIds,
+  lockList,
   publishRevision,
 } from './listRepository';
+import {deleteMember} from './memberRepository';
 
 export async function exportUserLists(
   transaction: Database,
@@ -33,14 +35,18 @@ export async function exportUserLists(
 export async function prepareListsForAccountDeletion(
   transaction: Database,
   userId: string,
+  now: Date,
 ): Promise<void> {
   const listIds = await listJoinedOrEditedListIds(transaction, userId);
   // A fixed lock order prevents a deadlock between two deletions.
   for (const listId of listIds.sort()) {
-    const revision = await publishRevision(transaction, listId);
-    if (revision !== undefined) {
+    await publishRevision(transaction, listId);
+    const list = await lockList(transaction, listId);
+    if (list?.ownerId === userId) {
+      await recordListDeletion(transaction, list, now);
+    } else if (list) {
       await deleteMember(transaction, listId, userId);
-      await anonymizeItems(transaction, listId, revision, userId);
+      await anonymizeItems(transaction, listId, list.revision, userId);
     }
   }
 }

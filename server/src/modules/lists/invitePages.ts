@@ -2,7 +2,7 @@ import {INVITE_REFUSAL_TEXTS} from '@cartpenny/domain';
 import {Router} from 'express';
 import type {ServerContext} from '../../context';
 import {renderPage} from '../../http/renderPage';
-import {previewInvite} from './memberService';
+import {previewInvite} from './inviteService';
 
 const INVITE_TEMPLATE = `
 <p><strong>{{inviterName}}</strong> invited you to share this shopping list. You'll both see every change as it happens.</p>

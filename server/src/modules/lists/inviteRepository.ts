@@ -1,5 +1,8 @@
+import type {OpenInvite} from '@cartpenny/domain';
 import type {Insertable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
+
+const MAX_LISTED_INVITE_COUNT = 100;
 
 export interface StoredInvite {
   listId: string;
@@ -7,6 +10,7 @@ export interface StoredInvite {
   inviterName: string;
   expiresAt: string;
   usedAt: string | null;
+  revision: number;
 }
 
 export async function insertInvite(
@@ -30,6 +34,7 @@ export function findInvite(
       'users.displayName as inviterName',
       'expiresAt',
       'usedAt',
+      'listInvites.revision',
     ])
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
@@ -46,4 +51,34 @@ export async function markInviteUsed(
     .set({usedBy, usedAt})
     .where('tokenHash', '=', tokenHash)
     .execute();
+}
+
+/** Returns the newest invites that can still be used. */
+export function listOpenInvites(
+  database: Database,
+  listId: string,
+  now: Date,
+): Promise<OpenInvite[]> {
+  return database
+    .selectFrom('listInvites')
+    .select(['id', 'createdBy', 'expiresAt'])
+    .where('listId', '=', listId)
+    .where('usedAt', 'is', null)
+    .where('expiresAt', '>', now.toISOString())
+    .orderBy('expiresAt', 'desc')
+    .limit(MAX_LISTED_INVITE_COUNT)
+    .execute();
+}
+
+export function deleteInvite(
+  transaction: Database,
+  listId: string,
+  inviteId: string,
+): Promise<{createdBy: string; usedAt: string | null} | undefined> {
+  return transaction
+    .deleteFrom('listInvites')
+    .where('listId', '=', listId)
+    .where('id', '=', inviteId)
+    .returning(['createdBy', 'usedAt'])
+    .executeTakeFirst();
 }

@@ -1,18 +1,50 @@
-import {itemRecordSchema, type ItemRecord} from '@cartpenny/domain';
-import type {Database} from '../../database/schema';
+import {itemRecordSchema, MAX_LIST_ITEM_COUNT, type ItemRecord} from '@cartpenny/domain';
+import {snakeCase} from 'es-toolkit';
+import {sql, type SelectQueryBuilder} from 'kysely';
+import type {Database, Tables} from '../../database/schema';
+import type {StoredItem} from './listTables';
 
 const ITEM_COLUMNS = itemRecordSchema.keyof().options;
+const STORED_COLUMNS = [...ITEM_COLUMNS, 'ownState'] as const;
+const SQL_COLUMN_NAMES = STORED_COLUMNS.map(snakeCase);
+
+function selectStoredItems(
+  database: Database,
+  listId: string,
+): SelectQueryBuilder<Tables, 'listItems', StoredItem> {
+  return database.selectFrom('listItems').select(STORED_COLUMNS).where('listId', '=', listId);
+}
 
 export function findItems(
   database: Database,
   listId: string,
   itemIds: string[],
-): Promise<ItemRecord[]> {
-  return database
-    .selectFrom('listItems')
-    .select(ITEM_COLUMNS)
-    .where('listId', '=', listId)
+): Promise<StoredItem[]> {
+  return selectStoredItems(database, listId)
     .where('id', '=', ({fn, val}) => fn.any(val(itemIds)))
+    .execute();
+}
+
+/** Returns the list's items and their hidden duplicates. */
+export function listItemsWithDuplicates(
+  database: Database,
+  listId: string,
+): Promise<StoredItem[]> {
+  return selectStoredItems(database, listId)
+    .where(expression =>
+      expression('deleted', '=', false).or('ownState', 'is not', null),
+    )
+    .execute();
+}
+
+export function listLatestTombstones(
+  database: Database,
+  listId: string,
+): Promise<StoredItem[]> {
+  return selectStoredItems(database, listId)
+    .where('deleted', '=', true)
+    .orderBy('revision', 'desc')
+    .limit(MAX_LIST_ITEM_COUNT)
     .execute();
 }
 
@@ -50,47 +82,31 @@ export async function findChangedItems(
   return items.length > maxCount ? null : items;
 }
 
-export async function countItems(
-  database: Database,
-  listId: string,
-): Promise<number> {
-  const {itemCount} = await database
-    .selectFrom('listItems')
-    .select(({fn}) => fn.countAll<number>().as('itemCount'))
-    .where('listId', '=', listId)
-    .where('deleted', '=', false)
-    .executeTakeFirstOrThrow();
-  return itemCount;
-}
-
+/** Sends the rows as one parameter, which is several times faster than one per value. */
 export async function saveItems(
   transaction: Database,
   listId: string,
   revision: number,
-  items: ItemRecord[],
+  items: StoredItem[],
 ): Promise<void> {
   if (items.length === 0) {
     return;
   }
-  await transaction
-    .insertInto('listItems')
-    .values(
-      items.map(item => ({
-        listId,
-        revision,
-        ...item,
-        versions: JSON.stringify(item.versions),
-      })),
-    )
-    .onConflict(conflict =>
-      conflict.columns(['listId', 'id']).doUpdateSet(({ref}) => ({
-        revision,
-        ...Object.fromEntries(
-          ITEM_COLUMNS.map(column => [column, ref(`excluded.${column}`)]),
-        ),
-      })),
-    )
-    .execute();
+  const rows = items.map(item => {
+    const row: Record<string, unknown> = {list_id: listId, revision};
+    STORED_COLUMNS.forEach((column, index) => {
+      row[SQL_COLUMN_NAMES[index]!] = item[column] ?? undefined;
+    });
+    return row;
+  });
+  const assignments = ['revision', ...SQL_COLUMN_NAMES].map(
+    name => `${name} = excluded.${name}`,
+  );
+  await sql`
+    insert into list_items
+    select * from json_populate_recordset(null::list_items, ${JSON.stringify(rows)})
+    on conflict (list_id, id) do update set ${sql.raw(assignments.join())}
+  `.execute(transaction);
 }
 
 export async function anonymizeItems(

@@ -1,15 +1,17 @@
 import type {
   ListHeader,
-  ListMember,
   ListOperation,
   ListRecord,
 } from '@cartpenny/domain';
 import {publishChange} from '../../database/changeFeed';
 import {CURRENT_GENERATION} from '../../database/generation';
 import type {Database} from '../../database/schema';
+import {insertMember} from './memberRepository';
 
 /** `revision` is a cursor: the stored revision plus `generation`. */
 type StoredListHeader = ListHeader & {generation: number};
+
+export type StoredList = ListRecord & {revision: number};
 
 export function getListTopic(listId: string): string {
   return `lists:${listId}`;
@@ -19,7 +21,7 @@ export function getListTopic(listId: string): string {
 export function lockList(
   transaction: Database,
   listId: string,
-): Promise<ListRecord | undefined> {
+): Promise<StoredList | undefined> {
   return transaction
     .selectFrom('lists')
     .selectAll()
@@ -41,6 +43,7 @@ export async function listHeaders(
     .innerJoin('users', 'users.id', 'member.userId')
     .selectAll('lists')
     .select(['member.userId', 'member.role', 'member.joinedAt', 'displayName'])
+    .select('membership.isMuted')
     .select(CURRENT_GENERATION.as('generation'))
     .where('membership.userId', '=', memberId)
     .$if(listId !== undefined, query => query.where('lists.id', '=', listId!))
@@ -122,55 +125,6 @@ export async function publishRevision(
     .executeTakeFirst();
   await publishChange(transaction, getListTopic(listId));
   return list?.revision;
-}
-
-export async function insertMember(
-  transaction: Database,
-  listId: string,
-  userId: string,
-  role: ListMember['role'],
-  joinedAt: Date,
-): Promise<void> {
-  await transaction
-    .insertInto('listMembers')
-    .values({listId, userId, role, joinedAt})
-    .execute();
-}
-
-export async function deleteMember(
-  transaction: Database,
-  listId: string,
-  userId: string,
-): Promise<void> {
-  await transaction
-    .deleteFrom('listMembers')
-    .where('listId', '=', listId)
-    .where('userId', '=', userId)
-    .execute();
-}
-
-export async function listMemberIds(
-  database: Database,
-  listId: string,
-): Promise<string[]> {
-  const rows = await database
-    .selectFrom('listMembers')
-    .select('userId')
-    .where('listId', '=', listId)
-    .execute();
-  return rows.map(({userId}) => userId);
-}
-
-export async function countUserLists(
-  database: Database,
-  userId: string,
-): Promise<number> {
-  const {listCount} = await database
-    .selectFrom('listMembers')
-    .select(builder => builder.fn.countAll<number>().as('listCount'))
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
-  return listCount;
 }
 
 function listTimesMs(operations: ListOperation[]): number[] {

@@ -3,15 +3,12 @@ import type {RouteHandlers} from '../../http/routeHandler';
 import {consumeOperationQuota} from '../../security/operationQuota';
 import type {RateLimit} from '../../security/rateLimiter';
 import {getListChanges, pollListChanges} from './changeService';
+import {listDepartures} from './departureRepository';
+import {createInvite, joinList, listInvites, previewInvite, previewInviteAsUser, revokeInvite} from './inviteService';
+import {announceTrip, setListMuted} from './listNotifications';
 import {listHeaders} from './listRepository';
 import {applyListOperations} from './listService';
-import {
-  createInvite,
-  joinList,
-  previewInvite,
-  previewInviteAsUser,
-  removeMember,
-} from './memberService';
+import {removeMember} from './memberService';
 
 const INVITE_LIMIT: RateLimit = {
   name: 'list-invite',
@@ -22,6 +19,7 @@ const INVITE_LIMIT: RateLimit = {
 export const listHandlers: RouteHandlers<'lists'> = {
   listLists: async (context, {user}) => ({
     lists: await listHeaders(context.database, user.id),
+    departures: await listDepartures(context.database, user),
     serverTime: context.clock.now().toISOString(),
   }),
 
@@ -61,6 +59,25 @@ export const listHandlers: RouteHandlers<'lists'> = {
   async createInvite(context, {user, params}) {
     await context.rateLimiter.consumeQuota(INVITE_LIMIT, user.id);
     return createInvite(context, user.id, params.listId);
+  },
+
+  listInvites: async (context, {user, params}) => ({
+    invites: await listInvites(context, user.id, params.listId),
+  }),
+
+  async revokeInvite(context, {user, params}) {
+    await revokeInvite(context, user.id, params.listId, params.inviteId);
+    return {};
+  },
+
+  async updateMembership(context, {user, params, body}) {
+    await setListMuted(context, user.id, params.listId, body.isMuted);
+    return {};
+  },
+
+  async announceTrip(context, {user, params, body}) {
+    await announceTrip(context, user.id, params.listId, body.retailerId);
+    return {};
   },
 
   async removeMember(context, {user, params}) {

@@ -250,7 +250,7 @@ test("deleting an account ends its lists and memberships, and reaches other memb
 
   await server.database.transaction().execute(async transaction => {
     await lockUser(transaction, member.id);
-    await prepareListsForAccountDeletion(transaction, member.id);
+    await prepareListsForAccountDeletion(transaction, member.id, server.clock.now());
     await transaction.deleteFrom('users').where('id', '=', member.id).execute();
   });
 

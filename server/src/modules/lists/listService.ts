@@ -10,19 +10,21 @@ import {sumBy} from 'es-toolkit';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {lockUser} from '../auth';
+import {BatchItems} from './BatchItems';
 import {findListChanges} from './changeService';
-import {countItems, findItems, saveItems} from './itemRepository';
+import {recordListDeletion} from './departureService';
+import {saveItems} from './itemRepository';
 import {ListBatch, type BatchRequest, type BatchState} from './ListBatch';
+import {announceAdditions} from './listNotifications';
 import {
-  countUserLists,
   eraseListContent,
   findAppliedOperationIds,
   insertBatch,
   insertList,
-  listMemberIds,
   lockList,
   publishRevision,
 } from './listRepository';
+import {countUserLists, listMemberIds} from './memberRepository';
 
 const MAX_RESPONSE_ITEM_COUNT = 10 * MAX_LIST_ITEM_COUNT;
 
@@ -36,25 +38,20 @@ async function lockBatchState(
   transaction: Database,
   {userId, listId, operations}: BatchRequest,
 ): Promise<BatchState> {
-  const editKinds = new Set(operations.map(({edit}) => edit.kind));
-  const itemIds = operations.flatMap(({edit}) =>
-    'itemId' in edit ? edit.itemId : [],
-  );
   // The user's lock keeps concurrent creates and joins within MAX_LIST_COUNT.
   const canCreateList =
-    editKinds.has('createList') &&
+    operations.some(({edit}) => edit.kind === 'createList') &&
     (await lockUser(transaction, userId)) !== null &&
     (await countUserLists(transaction, userId)) < MAX_LIST_COUNT;
   const list = await lockList(transaction, listId);
   return {
     list,
     canCreateList,
-    memberIds: await listMemberIds(transaction, listId),
+    isMember:
+      list?.ownerId === userId ||
+      (await listMemberIds(transaction, listId)).includes(userId),
     appliedIds: await findAppliedOperationIds(transaction, listId, operations),
-    items: await findItems(transaction, listId, itemIds),
-    itemCount: editKinds.has('addItem')
-      ? await countItems(transaction, listId)
-      : 0,
+    items: await BatchItems.load(transaction, listId, operations),
   };
 }
 
@@ -66,7 +63,7 @@ async function applyBatch(
   const state = await lockBatchState(transaction, request);
   const batch = new ListBatch(request, state);
   const results = batch.applyOperations();
-  const {list, changedItemsById, newOperations} = batch;
+  const {list, newOperations} = batch;
 
   if (list && newOperations.length > 0) {
     if (!state.list) {
@@ -74,11 +71,14 @@ async function applyBatch(
     }
     const revision = (await publishRevision(transaction, listId, list))!;
     await insertBatch(transaction, listId, revision, newOperations, receivedAt);
-    await saveItems(transaction, listId, revision, [
-      ...changedItemsById.values(),
-    ]);
+    const changedItems = state.items.listChangedItems(receivedAt);
+    await saveItems(transaction, listId, revision, changedItems);
+    const addedIds = [...state.items.addedIds];
     if (list.deleted) {
+      await recordListDeletion(transaction, {...list, revision}, receivedAt);
       await eraseListContent(transaction, listId);
+    } else if (addedIds.length > 0 || changedItems.some(item => item.deleted)) {
+      await announceAdditions(transaction, list, userId, addedIds, receivedAt);
     }
   }
   // A device at revision 0 can download the list before this response arrives, so it needs tombstones too.

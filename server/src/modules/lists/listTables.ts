@@ -1,5 +1,12 @@
-import type {ItemRecord, ListMember, ListRecord} from '@cartpenny/domain';
+import type {Departure, ItemFields, ItemRecord, ItemVersions, ListMember, ListRecord} from '@cartpenny/domain';
+import type {Generated} from 'kysely';
 import type {InstantColumn, JsonColumn} from '../../database/columns';
+
+/** What an item would be without its duplicates. */
+export type OwnState = ItemFields & {versions: ItemVersions; joinedAt: string};
+
+/** An item as members receive it. `ownState` is null unless it is one of several duplicates. */
+export type StoredItem = ItemRecord & {ownState: OwnState | null};
 
 export interface ListTables {
   /** A deleted list keeps its row, so that a replayed create cannot restore it. */
@@ -9,13 +16,15 @@ export interface ListTables {
     userId: string;
     role: ListMember['role'];
     joinedAt: InstantColumn;
+    isMuted: Generated<boolean>;
+    tripAnnouncedAt: InstantColumn | null;
   };
   /** One column per key of `itemRecordSchema`. A deleted item keeps its row as a tombstone. */
-  listItems: Omit<ItemRecord, 'versions'> & {
+  listItems: Omit<StoredItem, 'versions'> & {
     listId: string;
     /** The list's revision at the item's latest change. */
     revision: number;
-    versions: JsonColumn<ItemRecord['versions']>;
+    versions: JsonColumn<ItemVersions>;
   };
   /** The operations applied at each revision. `maxUpdatedAt` is their latest time as sent, which bounds the search for a replay. */
   listBatches: {
@@ -27,11 +36,22 @@ export interface ListTables {
   };
   /** An invite is deleted with its creator's membership. */
   listInvites: {
+    id: Generated<string>;
     tokenHash: string;
     listId: string;
     createdBy: string;
     expiresAt: InstantColumn;
     usedAt: InstantColumn | null;
     usedBy: string | null;
+    /** The list's revision when the invite was created. */
+    revision: number;
+  };
+  /** Why a user is no longer a member, and from which revision of the list. */
+  listDepartures: {
+    listId: string;
+    userId: string;
+    reason: Departure['reason'];
+    revision: number;
+    departedAt: InstantColumn;
   };
 }

@@ -152,3 +152,32 @@ test('a full list refuses a join and keeps the invite for later', async () => {
   await removeMember(owner, users[0]);
   expect(await joinList(member, token)).toBe('ok');
 });
+
+test('a removed member needs a link made after the removal, and an older one still admits others', async () => {
+  await addTestMember(owner, listId, member);
+  const token = await createToken();
+  await removeMember(owner, member);
+  expect(await member.api.lists.previewInvite({params: {token}})).toEqual({status: 'invalid'});
+  expect([
+    await joinList(member, token),
+    await joinList(await createTestUser(server), token),
+    await joinList(member, await createToken()),
+  ]).toEqual(['invite_invalid', 'ok', 'ok']);
+  expect((await member.api.lists.listLists()).departures).toEqual([]);
+});
+
+test('members see the open invites, and only the owner revokes those of others', async () => {
+  await addTestMember(owner, listId, member);
+  const tokens = [await createToken(), await createToken(member)];
+  const listInvites = async () => (await member.api.lists.listInvites({params: {listId}})).invites;
+  const [memberInvite, ownerInvite] = await listInvites();
+  const revokeInvite = (user, {id: inviteId}) =>
+    getOutcome(user.api.lists.revokeInvite({params: {listId, inviteId}}));
+  expect([
+    await revokeInvite(member, ownerInvite),
+    await revokeInvite(owner, memberInvite),
+    await revokeInvite(owner, memberInvite),
+    await joinList(await createTestUser(server), tokens[1]),
+  ]).toEqual(['list_owner_only', 'ok', 'ok', 'invite_invalid']);
+  expect(await listInvites()).toEqual([ownerInvite]);
+});

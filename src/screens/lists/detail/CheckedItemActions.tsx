@@ -26,7 +26,7 @@ export default function CheckedItemActions({
     ),
   );
   const handleClear = useAction(async () =>
-    showUndoToast(`Cleared ${countText}`, await clearCheckedItems(list.id)),
+    showUndoToast(`Cleared ${countText}`, await clearCheckedItems(list.id, checkedIds)),
   );
 
   return (

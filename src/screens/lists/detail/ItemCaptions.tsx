@@ -1,25 +1,38 @@
-import {formatCents, type PurchasedLine} from '@cartpenny/domain';
+import {formatCents, type AllergenId, type ListItem, type PurchasedLine} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppIcon from '../../../components/AppIcon';
 import AppText from '../../../components/AppText';
 import {layoutStyles} from '../../../components/layoutStyles';
+import AllergenLabels from '../../../components/lists/AllergenLabels';
 import Row from '../../../components/Row';
 
 export interface ItemCaptionsProps {
+  item: ListItem;
   couponText: string | null;
   lastPurchase: PurchasedLine | undefined;
-  /** Who last changed the item; null on a private list. */
-  editorName: string | null;
+  retailerName: string | undefined;
+  /** The member who last changed the item. */
+  editorName: string | undefined;
+  allergenIds: AllergenId[];
 }
 
-/** The line beneath an item's text. */
+/** The lines beneath an item's text. */
 export default function ItemCaptions({
+  item: {text, note, barcode},
   couponText,
   lastPurchase,
+  retailerName,
   editorName,
+  allergenIds,
 }: ItemCaptionsProps): ReactElement {
+  const sourceText = [retailerName, editorName && `By ${editorName}`].filter(Boolean).join(' · ');
   return (
+    <>
+    {note !== null && <AppText color="secondaryText">{note}</AppText>}
+    {allergenIds.length > 0 && (
+      <AllergenLabels name={text} gtins={barcode ? [barcode] : []} allergenIds={allergenIds} />
+    )}
     <Row isWrapping style={styles.captions}>
       {couponText !== null && (
         <Row gap={4}>
@@ -35,16 +48,15 @@ export default function ItemCaptions({
           {lastPurchase.retailerName && ` at ${lastPurchase.retailerName}`}
         </AppText>
       )}
-      {editorName !== null && (
+      {sourceText !== '' && (
         <AppText
           variant="caption"
           color="secondaryText"
-          numberOfLines={1}
           style={layoutStyles.shrink}>
-          By {editorName}
+          {sourceText}
         </AppText>
       )}
-    </Row>
+    </Row></>
   );
 }
 

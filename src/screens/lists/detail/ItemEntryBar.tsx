@@ -20,9 +20,10 @@ import {describeAdditions} from '../../../components/lists/listTexts';
 import Notice from '../../../components/Notice';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
-import type {UndoableEdit} from '../../../services/lists/listActions';
+import type {UndoableEdit} from '../../../services/lists/itemActions';
 import {describeError} from '../../../utils/errorMessages';
 import ItemSuggestions from './ItemSuggestions';
+import PastePreviewSheet from './PastePreviewSheet';
 import {MAX_SCROLLED_CELL_COUNT} from './useScrollToItem';
 import {useTemporaryValue} from './useTemporaryValue';
 
@@ -30,12 +31,19 @@ const NOTICE_DURATION_MS = 7000;
 
 interface ItemEntryBarProps {
   list: ShoppingList;
+  /** The store that the list is filtered by, which new items get. */
+  retailerId: string | null;
   onItemsAdded(itemIds: string[]): void;
+}
+
+function countLines(text: string): number {
+  return text.match(/\S.*/g)?.length ?? 0;
 }
 
 /** Sits above the keyboard, within reach of a thumb, and keeps focus for the next item. */
 export default function ItemEntryBar({
   list,
+  retailerId,
   onItemsAdded,
 }: ItemEntryBarProps): ReactElement {
   const styles = useStyles();
@@ -44,6 +52,7 @@ export default function ItemEntryBar({
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState('');
   const [isEntering, setIsEntering] = useState(false);
+  const [pastedItems, setPastedItems] = useState<NewListItem[]>([]);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // A toast would cover the suggestions.
   const [notice, setNotice] = useTemporaryValue<
@@ -58,6 +67,8 @@ export default function ItemEntryBar({
   }, []);
 
   const handleChange = (text: string): void => {
+    const isPaste = countLines(text) > countLines(draft) + 1;
+    setPastedItems(isPaste ? parseItemEntry(text) : []);
     setDraft(text);
     setIsEntering(true);
     setErrorMessage(null);
@@ -65,7 +76,7 @@ export default function ItemEntryBar({
   };
   const handleAdd = async (newItems: NewListItem[]): Promise<void> => {
     inputRef.current?.focus();
-    if (newItems.some(({text}) => text.length > MAX_ITEM_TEXT_LENGTH)) {
+    if (pastedItems.length === 0 && newItems.some(({text}) => text.length > MAX_ITEM_TEXT_LENGTH)) {
       setErrorMessage(
         `An item can have up to ${MAX_ITEM_TEXT_LENGTH} characters. Shorten it, or separate items with commas.`,
       );
@@ -73,7 +84,7 @@ export default function ItemEntryBar({
     }
     handleChange('');
     try {
-      const {additions, undo} = await addItems(list.id, newItems);
+      const {additions, undo} = await addItems(list.id, newItems.map(item => ({...item, retailerId})));
       const message = describeAdditions(additions);
       onItemsAdded(additions.map(({item}) => item.id));
       AccessibilityInfo.announceForAccessibility(message);
@@ -91,7 +102,9 @@ export default function ItemEntryBar({
   };
   const handleSubmit = (): void => {
     const newItems = parseItemEntry(draft);
-    if (newItems.length > 0) {
+    if (newItems.length > 0 && countLines(draft) > 1) {
+      setPastedItems(newItems);
+    } else if (newItems.length > 0) {
       void handleAdd(newItems);
     } else if (draft.trim()) {
       setErrorMessage('Enter a name for the item');
@@ -158,6 +171,9 @@ export default function ItemEntryBar({
           )}
         </InlineField>
       </View>
+      {pastedItems.length > 0 && (
+<PastePreviewSheet items={pastedItems} onAdd={handleAdd} onClose={() => setPastedItems([])} />
+)}
     </View>
   );
 }

@@ -1,22 +1,28 @@
 import {
+  DAY_MS,
   formatCents,
   formatCount,
+  listOrderedAisles,
   type ListItem,
   type ShoppingList,
 } from '@cartpenny/domain';
 import {memo, useMemo, useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import DragList, {type DragListRenderItemInfo} from 'react-native-draglist';
+import AppText from '../../../components/AppText';
 import {layoutStyles} from '../../../components/layoutStyles';
+import {useListAllergenIds} from '../../../components/lists/useListAllergenIds';
 import StateView from '../../../components/StateView';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useAppStore, useDevice} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
+import ItemFormDialog from '../itemForm/ItemFormDialog';
 import CheckoutCard from '../trip/CheckoutCard';
 import {useLastPurchases} from '../trip/useLastPurchases';
 import {useCurrentUserId} from '../useList';
 import {useListOffers, type OfferMatch} from '../useListOffers';
+import {useTripRetailer, type RetailerFilter} from '../useRetailerFilter';
 import CheckedItemActions from './CheckedItemActions';
 import ItemCell from './ItemCell';
-import ItemFormDialog from './ItemFormDialog';
 import ItemListHeader from './ItemListHeader';
 import {
   buildListCells,
@@ -31,6 +37,7 @@ import {useScrollToItem} from './useScrollToItem';
 
 interface ItemListProps {
   list: ShoppingList;
+  filter: RetailerFilter;
   /** The items to highlight and scroll to. */
   addedItemIds: string[] | null;
   isFocused: boolean;
@@ -46,27 +53,30 @@ function describeCoupons(matches: OfferMatch[] = []): string | null {
     : formatCount(matches.length, 'coupon');
 }
 
+/** Names another member who changed the item during the last day. */
 function findEditorName(
   {members}: ShoppingList,
-  {updatedBy}: ListItem,
+  {updatedBy, updatedAt}: ListItem,
   currentUserId: string,
-): string | null {
-  if (members.length < 2) {
-    return null;
-  }
-  return updatedBy === currentUserId
-    ? 'you'
-    : (members.find(({userId}) => userId === updatedBy)?.displayName ?? null);
+  now: Date,
+): string | undefined {
+  return updatedBy !== currentUserId && now.getTime() - Date.parse(updatedAt) < DAY_MS
+    ? members.find(({userId}) => userId === updatedBy)?.displayName
+    : undefined;
 }
 
-function ItemList({list, addedItemIds}: ItemListProps): ReactElement {
+function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
+  const {filteredList} = filter;
+  const now = useDevice().clock.now();
   const currentUserId = useCurrentUserId();
+  const allergenIds = useListAllergenIds(list.id);
+  const tripRetailerId = useTripRetailer(list.id)?.id ?? null;
   const isGrouped = useAppStore(
     'settings',
     state => state.isListGroupedByAisle,
   );
   const moveItem = useAppStore('lists', state => state.moveItem);
-  const offers = useListOffers(list.items);
+  const offers = useListOffers(filteredList.items);
   const purchasesByItemId = useLastPurchases(list);
   const [editedItem, setEditedItem] = useState<ListItem | null>(null);
 
@@ -75,8 +85,8 @@ function ItemList({list, addedItemIds}: ItemListProps): ReactElement {
     null,
   );
   const currentCells = useMemo(
-    () => buildListCells(list.items, isGrouped),
-    [isGrouped, list.items],
+    () => buildListCells(filteredList.items, isGrouped ? listOrderedAisles(list.aisleOrders, tripRetailerId) : null),
+    [filteredList.items, isGrouped, list.aisleOrders, tripRetailerId],
   );
   const cells = cellsAtDragStart ?? currentCells;
   const commands = useItemCommands(list.id, cells, setEditedItem);
@@ -91,6 +101,9 @@ function ItemList({list, addedItemIds}: ItemListProps): ReactElement {
       findPreviousItemId(cells, itemId, toIndex),
     );
   });
+
+  const findRetailerName = ({retailerId}: ListItem): string | undefined =>
+    filter.retailerId ? undefined : filter.retailers.find(({id}) => id === retailerId)?.name;
 
   const renderCell = ({
     item: cell,
@@ -107,16 +120,18 @@ function ItemList({list, addedItemIds}: ItemListProps): ReactElement {
         isHighlighted={isActive || Boolean(addedItemIds?.includes(cell.key))}
         couponText={describeCoupons(offers.matchesByItemId.get(cell.key))}
         lastPurchase={purchasesByItemId.get(cell.key)}
-        editorName={findEditorName(list, cell.item, currentUserId)}
+        editorName={findEditorName(list, cell.item, currentUserId, now)}
+        retailerName={findRetailerName(cell.item)}
+        allergenIds={allergenIds}
         commands={commands}
         onDragStart={onDragStart}
         onDragEnd={onDragEnd}
       />
     ) : cell.kind === 'checkout' ? (
-      <CheckoutCard list={list} matches={offers.matches} />
+      <CheckoutCard list={filteredList} matches={offers.matches} />
     ) : (
       <SectionHeading title={cell.title}>
-        {cell.kind === 'checkedHeading' && <CheckedItemActions list={list} />}
+        {cell.kind === 'checkedHeading' && <CheckedItemActions list={filteredList} />}
       </SectionHeading>
     );
 
@@ -132,7 +147,14 @@ function ItemList({list, addedItemIds}: ItemListProps): ReactElement {
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         containerStyle={layoutStyles.fill}
-        ListHeaderComponent={<ItemListHeader list={list} offers={offers} />}
+        ListHeaderComponent={<ItemListHeader list={filteredList} offers={offers} />}
+        ListFooterComponent={
+          cells.length > 0 ? (
+            <AppText variant="caption" color="secondaryText" isCentered style={styles.hint}>
+              Hold an item to edit it or add a note, store or price.
+            </AppText>
+          ) : null
+        }
         ListEmptyComponent={
           <StateView
             icon="playlist-add"
@@ -159,3 +181,5 @@ function ItemList({list, addedItemIds}: ItemListProps): ReactElement {
 
 // Behind the aisle scanner, rendering each edit would delay the scan's feedback.
 export default memo(ItemList, (_previousProps, {isFocused}) => !isFocused);
+
+const styles = StyleSheet.create({hint: {paddingTop: 12}});

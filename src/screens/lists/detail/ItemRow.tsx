@@ -1,4 +1,4 @@
-import type {ListItem} from '@cartpenny/domain';
+import {formatCents} from '@cartpenny/domain';
 import {makeStyles} from '@rneui/themed';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
@@ -16,7 +16,6 @@ import ItemCaptions, {type ItemCaptionsProps} from './ItemCaptions';
 import type {ItemCommands} from './useItemCommands';
 
 export interface ItemRowProps extends ItemCaptionsProps {
-  item: ListItem;
   commands: ItemCommands;
   isMovable: boolean;
   isHighlighted: boolean;
@@ -61,17 +60,19 @@ function ItemRow({
               ...swipeActions,
               ...(isMovable ? moveActions : []),
             ])}
-            style={styles.checkbox}
-            onPress={() => commands.toggleItem(item)}>
+            style={[styles.checkbox, !isMovable && styles.lastControl]}
+            onPress={event => commands.toggleItem(item, event?.nativeEvent.pageY)}
+ onLongPress={() => commands.editItem(item)}>
             <AppIcon
               name={item.checked ? 'check-circle' : 'radio-button-unchecked'}
               color={item.checked ? 'success' : 'secondaryText'}
             />
             <View style={layoutStyles.fill}>
+<Row isWrapping style={styles.titleRow}>
               <AppText
                 variant="large"
                 color={item.checked ? 'secondaryText' : 'text'}
-                style={item.checked && styles.checkedText}>
+                style={[layoutStyles.shrink, item.checked && styles.checkedText]}>
                 {item.text}
                 {item.quantity > 1 && (
                   <AppText
@@ -81,14 +82,12 @@ function ItemRow({
                   </AppText>
                 )}
               </AppText>
-              <ItemCaptions {...captionProps} />
+{item.priceCents !== null && (
+<AppText color="secondaryText">{formatCents(item.priceCents)}{item.quantity > 1 && ' each'}</AppText>
+)}
+</Row>
+              <ItemCaptions item={item} {...captionProps} />
             </View>
-          </SwipeableTouchable>
-          <SwipeableTouchable
-            aria-label={`Edit ${item.text}`}
-            style={styles.editButton}
-            onPress={() => commands.editItem(item)}>
-            <AppIcon name="edit" size={20} />
           </SwipeableTouchable>
           {isMovable && (
             // Screen readers and keyboards reorder with Move up and Move down.
@@ -124,5 +123,6 @@ const useStyles = makeStyles(({colors}) => ({
     paddingVertical: 8,
   },
   checkedText: {textDecorationLine: 'line-through'},
-  editButton: {alignItems: 'center', justifyContent: 'center'},
+  lastControl: {paddingRight: 12},
+  titleRow: {justifyContent: 'space-between', rowGap: 0},
 }));

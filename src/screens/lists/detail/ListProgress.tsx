@@ -1,10 +1,11 @@
-import {formatCount, type ShoppingList} from '@cartpenny/domain';
+import {formatCount, getAllergenLabel, type ShoppingList} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import ChoiceChip from '../../../components/ChoiceChip';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
+import StatusLabel from '../../../components/StatusLabel';
 import Touchable from '../../../components/Touchable';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
@@ -12,7 +13,7 @@ import ItemProgress from '../ItemProgress';
 import MemberAvatars from '../MemberAvatars';
 
 export default function ListProgress({
-  list: {id, items, members},
+  list: {id, items, members, allergenIds},
 }: {
   list: ShoppingList;
 }): ReactElement {
@@ -44,12 +45,18 @@ export default function ListProgress({
           isSelected={isGrouped}
           onPress={handleGroupingToggle}
         />
+        {allergenIds.length > 0 && (
+          <Row style={styles.allergens}>
+            <StatusLabel tone="neutral" icon="no-food" title={`Avoiding ${allergenIds.map(getAllergenLabel).join(', ').toLowerCase()}`} />
+          </Row>
+        )}
       </Row>
     </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {paddingLeft: 15, paddingRight: 10, paddingVertical: 6},
+  row: {paddingLeft: 15, paddingRight: 10, paddingVertical: 6, rowGap: 0},
+  allergens: {width: '100%', paddingBottom: 4},
   members: {justifyContent: 'center'},
 });

@@ -1,4 +1,4 @@
-import {AISLES, findAisle, type ListItem} from '@cartpenny/domain';
+import {getItemAisle, type ListItem} from '@cartpenny/domain';
 
 interface ItemCellData {
   kind: 'item';
@@ -38,18 +38,18 @@ function createSection(
     : [];
 }
 
-/** Returns the unchecked items, in the user's order or by aisle, then the checkout card and the checked items. */
+/** Returns the unchecked items, in the user's order or grouped by `aisles`, then the checkout card and the checked items. */
 export function buildListCells(
   items: ListItem[],
-  isGroupedByAisle: boolean,
+  aisles: {id: string; label: string}[] | null,
 ): ListCell[] {
   const uncheckedItems = items.filter(item => !item.checked);
   const checkedItems = items.filter(item => item.checked);
   const aisleIds =
-    isGroupedByAisle && uncheckedItems.map(({text}) => findAisle(text).id);
+    aisles && uncheckedItems.map(item => getItemAisle(item).id);
   return [
-    ...(aisleIds
-      ? AISLES.flatMap(({id, label}) =>
+    ...(aisles && aisleIds
+      ? aisles.flatMap(({id, label}) =>
           createSection(
             'aisleHeading',
             id,

@@ -11,6 +11,7 @@ import SegmentedControl from '../../../components/SegmentedControl';
 import {useDialogs} from '../../../context/DialogContext';
 import {useAppStore, useServices} from '../../../context/RuntimeContext';
 import type {DecodedCode} from '../../../device';
+import {useKeepAwake} from '../../../hooks/useKeepAwake';
 import {
   useOfferActivation,
   type ActivateOffers,
@@ -57,7 +58,8 @@ function AisleScanner({
   const scrollViewRef = useRef<ScrollView>(null);
   const latestScanId = scans[0]?.id;
 
-  useScanAnnouncements(scans);
+  useScanAnnouncements(listId, scans);
+  useKeepAwake(scans);
   // A lookup builds the item index, which would otherwise delay the next scan.
   useEffect(() => {
     const timer = setTimeout(
@@ -107,7 +109,7 @@ function AisleScanner({
         ref={scrollViewRef}
         style={styles.results}
         contentContainerStyle={[layoutStyles.cardList, styles.cards]}>
-        {scans.length === 0 && <ScanGuide target={target} />}
+        {scans.length === 0 && <ScanGuide listId={listId} target={target} />}
         {scans.map(scan => (
           <ScanCard
             key={scan.id}
@@ -160,7 +162,7 @@ export default function AisleScanScreen({
           onDone={navigation.goBack}
         />
       ) : (
-        <MissingList />
+        <MissingList listId={route.params.listId} />
       )}
     </Screen>
   );

@@ -2,6 +2,7 @@ import {
   formatCents,
   formatCount,
   isCashBackRegion,
+  isPaidItem,
   sumLineCents,
   summarizeCheckout,
   type Checkout,
@@ -14,6 +15,7 @@ import {StyleSheet} from 'react-native';
 import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
 import Row from '../../../components/Row';
+import StatusLabel from '../../../components/StatusLabel';
 import SummaryFigures from '../../../components/SummaryFigures';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {
@@ -114,8 +116,8 @@ export default function CheckoutCard({
       : `${formatCount(lines.length, 'offer')} · up to ${formatCents(sumLineCents(lines))}`;
   }
 
-  const canAddReceipt =
-    isCashBackRegion(region) && list.items.some(item => item.checked);
+  const unpaidItems = list.items.filter(item => !isPaidItem(item, context));
+  const canAddReceipt = isCashBackRegion(region) && unpaidItems.some(item => item.checked);
   if (matches.length === 0 && !canAddReceipt) {
     return null;
   }
@@ -131,11 +133,14 @@ export default function CheckoutCard({
           describeRetailer={describeRetailer}
         />
       </Row>
+      {unpaidItems.length < list.items.length && (
+        <StatusLabel tone="success" icon="receipt-long" title="You added a receipt for this trip" />
+      )}
       {retailerId === null ? (
         <AppText color="secondaryText">
           Choose your store to see what this trip earns.
         </AppText>
-      ) : (
+      ) : unpaidItems.length > 0 && (
         <CheckoutSummary
           list={list}
           checkout={summarizeRetailer(retailerId)}

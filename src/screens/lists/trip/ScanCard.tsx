@@ -7,6 +7,7 @@ import AllergenAlerts from '../../../components/allergens/AllergenAlerts';
 import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
 import {layoutStyles} from '../../../components/layoutStyles';
+import {useListAllergenIds} from '../../../components/lists/useListAllergenIds';
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import StatusLabel from '../../../components/StatusLabel';
@@ -149,6 +150,7 @@ export default function ScanCard({
   ...offerProps
 }: ScanCardProps): ReactElement {
   const {scan, items} = offerProps;
+  const allergenIds = useListAllergenIds(scan.listId);
   return (
     <View testID="scan-card">
       <Card containerStyle={styles.card}>
@@ -156,7 +158,7 @@ export default function ScanCard({
         {!scan.isUndone && (
           <>
             <ScanFailure scan={scan} />
-            <AllergenAlerts lookup={scan.lookup} />
+            <AllergenAlerts lookup={scan.lookup} allergenIds={allergenIds} />
             {!scan.edit && !scan.errorCode && (
               <ItemChooser
                 scan={scan}

@@ -1,7 +1,7 @@
 import {getAllergenLabel} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useAllergenIds} from '../../../components/allergens/useAllergenIds';
+import {useListAllergenIds} from '../../../components/lists/useListAllergenIds';
 import MenuRow from '../../../components/MenuRow';
 import RowGroup from '../../../components/RowGroup';
 import {useAppStore} from '../../../context/RuntimeContext';
@@ -9,13 +9,15 @@ import type {ScanTarget} from '../../../stores/tripStore';
 
 /** Says what a scan will do, until the first one. */
 export default function ScanGuide({
+  listId,
   target,
 }: {
+  listId: string;
   target: ScanTarget;
 }): ReactElement {
   const navigation = useNavigation();
   const isConnected = useAppStore('sync', state => state.isConnected);
-  const allergenText = useAllergenIds().map(getAllergenLabel).join(', ');
+  const allergenText = useListAllergenIds(listId).map(getAllergenLabel).join(', ');
   return (
     <RowGroup>
       {target === 'cart' ? (

@@ -1,5 +1,4 @@
 import {
-  countUnits,
   findScannedOffers,
   type ListItem,
   type Offer,
@@ -47,16 +46,13 @@ export default function ScanOffers({
   );
 
   // Other flavors of the offer count too, if they are in the same state as the scanned item.
-  const countOfferUnits = ({productBarcodes}: Offer): number | null =>
-    edit &&
-    countUnits(
-      items.filter(
-        item =>
-          item.id === edit.item.id ||
-          (item.checked === edit.item.checked &&
-            item.barcode !== null &&
-            productBarcodes.includes(item.barcode)),
-      ),
+  const listOfferItems = ({productBarcodes}: Offer): ListItem[] =>
+    items.filter(
+      item =>
+        item.id === edit?.item.id ||
+        (item.checked === edit?.item.checked &&
+          item.barcode !== null &&
+          productBarcodes.includes(item.barcode)),
     );
 
   return scannedOffers.length === 0 && edit ? (
@@ -70,7 +66,7 @@ export default function ScanOffers({
       <ScannedOfferLine
         key={scannedOffer.offer.id}
         {...scannedOffer}
-        unitCount={countOfferUnits(scannedOffer.offer)}
+        items={listOfferItems(scannedOffer.offer)}
         onActivate={onActivate}
         onAddUnits={addUnits}
       />

@@ -1,9 +1,11 @@
 import {
   CLAIM_REFUSAL_MESSAGES,
+  type ListItem,
   type ScannedOffer,
   type TripRefusal,
 } from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import type {ReactElement} from 'react';
 import {useOfferStatus} from '../../../components/offers/useOfferStatus';
 import type {ActivateOffers} from '../../../hooks/useOfferActivation';
@@ -19,8 +21,8 @@ const MISMATCH_TEXTS = {
 };
 
 interface ScannedOfferLineProps extends ScannedOffer {
-  /** The list's units that count toward the offer; null if the product is not on the list. */
-  unitCount: number | null;
+  /** The items that count toward the offer; none if the product is not on the list. */
+  items: ListItem[];
   onActivate: ActivateOffers;
   onAddUnits(unitCount: number): void;
 }
@@ -29,7 +31,7 @@ export default function ScannedOfferLine({
   offer,
   match,
   refusal,
-  unitCount,
+  items,
   onActivate,
   onAddUnits,
 }: ScannedOfferLineProps): ReactElement {
@@ -61,11 +63,14 @@ export default function ScannedOfferLine({
     );
   }
   const {minQuantity, terms} = offer;
-  const missingCount = minQuantity - (unitCount ?? minQuantity);
+  const unitCount = sumBy(items, item => item.quantity);
+  const scanCount = sumBy(items, item => item.scanCount);
+  const missingCount = items.length > 0 ? minQuantity - unitCount : 0;
+  const isPartlyScanned = scanCount > 0 && scanCount < minQuantity;
   const details = [
     activation ? 'Activated' : 'Not activated',
     activation?.isWaiting && 'waiting to sync',
-    missingCount > 0 && `you have ${unitCount}`,
+    missingCount > 0 ? `you have ${unitCount}` : isPartlyScanned && `scanned ${scanCount} of ${minQuantity}`,
     match === 'likely' && (terms || offer.title),
   ];
   const quantityAction =
@@ -75,7 +80,7 @@ export default function ScannedOfferLine({
   return (
     <ActionLine
       tone="success"
-      icon={activation && missingCount <= 0 ? 'check-circle' : 'local-offer'}
+      icon={activation && missingCount <= 0 && !isPartlyScanned ? 'check-circle' : 'local-offer'}
       title={`${match === 'exact' ? 'Earns' : 'May earn'} ${amountText}${minQuantity > 1 ? ` on ${minQuantity}` : ''}`}
       detail={details.filter(Boolean).join(' · ')}
       action={

@@ -5,6 +5,7 @@ import type {AisleScan, ScanEdit} from '../../../stores/tripStore';
 
 const APPEARANCE_BY_OUTCOME: Record<ScanEdit['outcome'], StatusAppearance> = {
   checked: {title: 'Checked off', tone: 'success'},
+  counted: {title: 'Scanned', tone: 'success', icon: 'done-all'},
   already_checked: {
     title: 'Already checked off',
     tone: 'info',

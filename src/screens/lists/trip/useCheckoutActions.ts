@@ -25,17 +25,20 @@ export function useCheckoutActions(
   const addConfirmations = useAction(
     useAppStore('trip', state => state.addConfirmations),
   );
+  const removeConfirmations = useAction(
+    useAppStore('trip', state => state.removeConfirmations),
+  );
 
   // The item is unchecked, because the extra units are not in the cart yet.
   const addMissingUnits = useAction(
     async ({items, missingCount}: CheckoutLine) => {
-      const {id, text, quantity, checked} =
+      const {id, text, quantity, scanCount} =
         items.find(item => !item.checked) ?? items[0]!;
       const nextQuantity = Math.min(quantity + missingCount, MAX_ITEM_QUANTITY);
-      await updateItem(listId, id, {quantity: nextQuantity, checked: false});
-      showUndoToast(`${text} ×${nextQuantity} is on your list`, {
-        undo: () => updateItem(listId, id, {quantity, checked}),
-      });
+      showUndoToast(
+        `${text} ×${nextQuantity} is on your list`,
+        await updateItem(listId, id, {quantity: nextQuantity, checked: false, scanCount}),
+      );
     },
   );
 
@@ -45,6 +48,7 @@ export function useCheckoutActions(
     const onOpen = (): void =>
       navigation.navigate('OfferDetail', {offerId: offer.id});
     const offerProps = {detail: offer.title, onOpen};
+    const confirmationKeys = items.filter(item => item.checked).map(item => getConfirmationKey(offer, item));
     if (status === 'below_minimum') {
       return {
         ...offerProps,
@@ -65,22 +69,31 @@ export function useCheckoutActions(
         title: `${amountText} if you picked this one`,
         action: {
           label: 'I did',
-          onPress: () =>
-            addConfirmations(
-              items
-                .filter(item => item.checked)
-                .map(item => getConfirmationKey(offer, item)),
-            ),
+          async onPress() {
+            await addConfirmations(confirmationKeys);
+            // A register coupon's line has Show code in place of Undo.
+            if (!offer.cashBack) {
+              showUndoToast(`Picked ${offer.title}`, {undo: () => removeConfirmations(confirmationKeys)});
+            }
+          },
         },
       };
     }
-    return status === 'in_cart' && isActivated && !offer.cashBack
+    if (status === 'in_cart' && isActivated && !offer.cashBack) {
+      return {
+        detail: offer.title,
+        tone: 'success',
+        icon: 'confirmation-number',
+        title: `${amountText} off at the register`,
+        action: {label: 'Show code', onPress: onOpen},
+      };
+    }
+    return line.isConfirmed
       ? {
-          detail: offer.title,
+          ...offerProps,
           tone: 'success',
-          icon: 'confirmation-number',
-          title: `${amountText} off at the register`,
-          action: {label: 'Show code', onPress: onOpen},
+          title: `${amountText} for the one you picked`,
+          action: {label: 'Undo', onPress: () => removeConfirmations(confirmationKeys)},
         }
       : null;
   }

@@ -2,17 +2,17 @@ import {listAllergenAlerts} from '@cartpenny/domain';
 import {useEffect, useRef} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {describeAlert} from '../../../components/allergens/describeAlert';
-import {useAllergenIds} from '../../../components/allergens/useAllergenIds';
+import {useListAllergenIds} from '../../../components/lists/useListAllergenIds';
 import {useDialogs} from '../../../context/DialogContext';
 import {useDevice} from '../../../context/RuntimeContext';
 import type {AisleScan} from '../../../stores/tripStore';
 import {getProductText, getScanAppearance} from './scanTexts';
 
 /** Speaks each lookup's result once. An allergen also vibrates, and shows a toast if a newer scan covers its card. */
-export function useScanAnnouncements(scans: AisleScan[]): void {
+export function useScanAnnouncements(listId: string, scans: AisleScan[]): void {
   const {haptics} = useDevice();
   const {showToast} = useDialogs();
-  const allergenIds = useAllergenIds();
+  const allergenIds = useListAllergenIds(listId);
   const announcedKeysRef = useRef(new Set<string>());
 
   useEffect(() => {

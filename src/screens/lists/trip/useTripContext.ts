@@ -6,6 +6,7 @@ import {
   useServices,
 } from '../../../context/RuntimeContext';
 import {ACTIVATION_TASK_NAME} from '../../../stores/offerStore';
+import {useTripRetailer} from '../useRetailerFilter';
 
 /** Returns one offer id per undecided claim. These count against an offer's limit before they are credited. */
 function usePendingOfferIds(): string[] {
@@ -47,24 +48,25 @@ function usePendingOfferIds(): string[] {
 export function useTripContext(listId: string): TripContext {
   const {clock, locale} = useDevice();
   const region = useAppStore('session', state => state.region);
-  const selectedId = useAppStore(
-    'trip',
-    state => state.retailerIdsByListId[listId],
-  );
-  const retailer = useAppStore(
-    'offers',
-    state => state.retailersById[selectedId ?? ''],
-  );
+  const retailer = useTripRetailer(listId);
+  const receiptList = useAppStore('receipts', state => state.receiptList);
+  const unsentReceipts = useAppStore('receipts', state => state.unsentReceipts);
   const activationsByOfferId = useAppStore(
     'offers',
     state => state.activationsByOfferId,
   );
   return {
-    retailerId: retailer?.regions.includes(region) ? retailer.id : null,
+    retailerId: retailer?.id ?? null,
     region,
     now: clock.now(),
     timeZone: locale.getTimeZone(),
     activationsByOfferId,
     pendingOfferIds: usePendingOfferIds(),
+    receipts: [
+      ...unsentReceipts.flatMap(({submission, createdAt}) =>
+        submission ? {...submission, submittedAt: createdAt} : [],
+      ),
+      ...(receiptList?.receipts ?? []),
+    ],
   };
 }

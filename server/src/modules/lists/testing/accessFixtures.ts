@@ -9,6 +9,21 @@ const createOwnList: AccessFixtures[string] = async (_server, owner) => ({
 export const accessFixtures: AccessFixtures = {
   getChanges: createOwnList,
   createInvite: createOwnList,
+  listInvites: createOwnList,
+  async revokeInvite(_server, owner) {
+    const params = {listId: await createTestList(owner)};
+    await owner.api.lists.createInvite({params});
+    const {invites} = await owner.api.lists.listInvites({params});
+    return {params: {...params, inviteId: invites[0]!.id}};
+  },
+  updateMembership: async (server, owner) => ({
+    ...(await createOwnList(server, owner)),
+    body: {isMuted: true},
+  }),
+  announceTrip: async (server, owner) => ({
+    ...(await createOwnList(server, owner)),
+    body: {},
+  }),
   async removeMember(server, owner) {
     const member = await createTestUser(server);
     const listId = await createTestList(owner, {members: [member]});
