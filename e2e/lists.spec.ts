@@ -18,22 +18,21 @@ import {
   setConnected,
   test,
 } from './support';
-import {addItems, createList, getEntryField} from './support/listActions';
+import {
+  addItems,
+  createList,
+  getEntryField,
+  getItem,
+  openItemForm,
+} from './support/listActions';
 
 const DANA_EMAIL = 'dana.reyes@example.com';
 const SAM_EMAIL = 'sam.okafor@example.com';
 
-const getItem = (page: Page, text: string) =>
-  page.getByRole('checkbox', {name: text});
-
 async function expectItems(page: Page, expectedTexts: string[]) {
-  await expect
-    .poll(() =>
-      getButton(page, /^Edit ./).evaluateAll(buttons =>
-        buttons.map(button => button.ariaLabel!.replace('Edit ', '')),
-      ),
-    )
-    .toEqual(expectedTexts);
+  await expect(
+    page.getByRole('checkbox').filter({hasNotText: 'By aisle'}),
+  ).toHaveText(expectedTexts.map(text => new RegExp(text)));
 }
 
 /** Accelerates from rest at one step per frame, since a gesture's distance counts only from its activation. */
@@ -94,13 +93,19 @@ test('acceptance 6: an item that a new member adds appears on the owner’s devi
   await checkScreen(ownerPage, 'lists-members');
   await getButton(ownerPage, 'Remove Sam Okafor').click();
   await getButton(ownerPage, 'Remove').click();
-  await expect(getText(memberPage, "This list isn't available")).toBeVisible();
+  await expect(
+    getText(memberPage, 'You were removed from Groceries'),
+  ).toBeVisible();
   await checkScreen(memberPage, 'lists-removed');
   await getButton(memberPage, 'Go to your lists').click();
+  await checkScreen(memberPage, 'lists-departure');
+  await getButton(memberPage, 'Got it').click();
+  await getButton(memberPage, 'Join a list').click();
+  await checkScreen(memberPage, 'lists-join-form');
   await memberPage
     .getByRole('textbox', {name: 'Paste an invite link'})
     .fill(`Join my list: ${inviteUrl}.`);
-  await getButton(memberPage, 'Join').click();
+  await getButton(memberPage, 'Continue').click();
   await expect(
     getText(memberPage, 'This invite has already been used'),
   ).toBeVisible();
@@ -123,7 +128,10 @@ test('a guest adds, checks, reorders, edits and deletes items', async ({
   await checkScreen(page, 'lists-detail-empty');
 
   await addItems(page, 'two avocados, eggs and 2% milk');
-  await addItems(page, '- bread\n- mac and cheese');
+  await getEntryField(page).fill('- bread\n- 2 cups water\n- mac and cheese');
+  await getItem(page, 'water').click();
+  await checkScreen(page, 'lists-paste');
+  await getButton(page, 'Add 2 items').click();
   await expect(getEntryField(page)).toBeFocused();
   await addItems(page, 'Avocado');
   await expect(getItem(page, 'avocados')).toContainText('×3');
@@ -146,7 +154,10 @@ test('a guest adds, checks, reorders, edits and deletes items', async ({
     'mac and cheese',
   ]);
 
-  await getButton(page, 'Edit eggs').click();
+  await openItemForm(page, '2% milk');
+  await getButton(page, 'Move up').click();
+  await getButton(page, 'Cancel').click();
+  await openItemForm(page, 'eggs');
   await getButton(page, 'Increase quantity').click();
   await page.mouse.click(5, 5);
   await getButton(page, 'Keep editing').click();
@@ -156,7 +167,7 @@ test('a guest adds, checks, reorders, edits and deletes items', async ({
   await getButton(page, 'Save').click();
   await expect(getItem(page, 'brown eggs')).toContainText('×2');
 
-  await getItem(page, 'bread').click();
+  await getItem(page, 'bread').dblclick({delay: 40});
   const uncheckedTexts = [
     'brown eggs',
     'avocados',
@@ -260,6 +271,11 @@ test('a list finds its coupons offline, and Sync shows waiting and refused chang
   await setConnected(page, true);
   await expect(getText(page, /This list was deleted/)).toBeVisible();
   await checkScreen(page, 'sync-refused');
+  await openLink(page, `cartpenny://lists/${listId}`);
+  await getItem(page, 'Bananas').waitFor();
+  await expect(getText(page, /couldn't be synced/)).toHaveCount(0);
+  await openLink(page, 'cartpenny://lists');
+  await getButton(page, 'Review').click();
   await getButton(page, /^Discard: Add “Lemonade”/).click();
   await expect(getText(page, 'Nothing is waiting')).toBeVisible();
   await checkScreen(page, 'sync-done');

@@ -1,9 +1,8 @@
-import {DAY_MS, formatGtin, getCalendarDate} from '@cartpenny/domain';
+import {DAY_MS, getCalendarDate} from '@cartpenny/domain';
 import type {Page} from '@playwright/test';
 import {NUTELLA_BARCODE} from '../dev/fakes/fakeOpenFoodFacts';
 import {renderReceiptImage} from '../dev/receipts';
 import {createBasket} from '../dev/samples/sampleBaskets';
-import {renderCodeImage} from '../dev/samples/sampleCodes';
 import {SEED_OFFERS} from '../dev/seed/catalog';
 import {
   createTestGtin,
@@ -30,7 +29,12 @@ import {
   setConnected,
   test,
 } from './support';
-import {addItems, createList, openList} from './support/listActions';
+import {
+  addItems,
+  createList,
+  openList,
+  scanProduct,
+} from './support/listActions';
 import {expectAfterOcr} from './support/rewardActions';
 
 async function createCatalog(server: TestServer) {
@@ -65,20 +69,6 @@ async function seedList(server: TestServer, emails: string[], texts: string[]) {
     texts,
   );
   stopApps();
-}
-
-/** Returns the scan's card, and later the newest one. */
-async function scanProduct(page: Page, gtin: string) {
-  const barcode = formatGtin(gtin);
-  const cards = page.getByTestId('scan-card');
-  const cardCount = await cards.count();
-  await presentImage(
-    page,
-    await renderCodeImage(barcode, barcode.length === 12 ? 'upc_a' : 'ean13'),
-  );
-  await expect(cards).toHaveCount(cardCount + 1);
-  await presentImage(page, null);
-  return cards.first();
 }
 
 const getCheckbox = (page: Page, name: string) =>
@@ -166,6 +156,8 @@ test('acceptance 13: two members make a trip, offline in the store, through to t
     await getButton(page, 'Add 1').click();
     await expectFigure(page, 'Ready $1.75');
     await getCheckbox(page, 'yogurt ×2').click();
+    await expect(getText(page, '$1.50 if you picked this one')).toBeVisible();
+    await getButton(page, 'I did').click();
     await expectFigure(page, 'Ready $3.25');
     await expect(getCheckbox(partnerPage, 'milk')).not.toBeChecked();
   });
@@ -196,6 +188,11 @@ test('acceptance 13: two members make a trip, offline in the store, through to t
     await checkScreen(page, 'trip-receipt');
     await getButton(page, 'Check off 1 item').click();
     await expect(getCheckbox(partnerPage, 'onions')).toBeChecked();
+    await goBack(page);
+    await expectFigure(page, 'Ready $0.00');
+    await expect(
+      getText(page, 'You added a receipt for this trip'),
+    ).toBeVisible();
   });
 
   await test.step('collect the reward and plan next week', async () => {
@@ -210,7 +207,6 @@ test('acceptance 13: two members make a trip, offline in the store, through to t
       await devicePage.evaluate(() => window.cartpennyDevice.syncClock());
     }
     await getButton(partnerPage, /^Uncheck all/).click();
-    await goBack(page);
     await expect(getCheckbox(page, 'milk')).not.toBeChecked();
     await expect(getCheckbox(page, 'milk')).toContainText(
       'Last $3.79 at Harvest Lane',

@@ -31,6 +31,7 @@ export function useOpenInvitesQuery(
   const {api} = useServices();
   return useQuery({
     queryKey: ['open-invites', listId, memberCount],
-    queryFn: async () => (await api.lists.listInvites({params: {listId}})).invites,
+    queryFn: async () =>
+      (await api.lists.listInvites({params: {listId}})).invites,
   });
 }

@@ -12,7 +12,8 @@ export function useRefusedChangeCount(listId?: string): number {
     queryKey: ['refused-list-operations', refusedCount],
     queryFn: () => outbox.listRefusedOperations<ListOperation>(LIST_QUEUE_NAME),
   });
-  return operations.filter(operation => !listId || operation.listId === listId).length;
+  return operations.filter(operation => !listId || operation.listId === listId)
+    .length;
 }
 
 /** Returns those of the products that the device has saved. They are read again after a lookup or a prefetch. */
@@ -24,16 +25,23 @@ export function useSavedProducts(gtins: string[]): Product[] | undefined {
   );
   const foundCount = useAppStore(
     'products',
-    state => gtins.filter(gtin => state.lookupsByGtin[gtin]?.status === 'found').length,
+    state =>
+      gtins.filter(gtin => state.lookupsByGtin[gtin]?.status === 'found')
+        .length,
   );
   const gtinKey = gtins.join();
   return useQuery({
     queryKey: ['saved-products', gtinKey, foundCount, isPrefetching],
     async queryFn() {
-      const lookups = await Promise.all(gtins.map(gtin => products.findLocalProduct(gtin)));
-      return lookups.flatMap(lookup => (lookup?.status === 'found' ? lookup.product : []));
+      const lookups = await Promise.all(
+        gtins.map(gtin => products.findLocalProduct(gtin)),
+      );
+      return lookups.flatMap(lookup =>
+        lookup?.status === 'found' ? lookup.product : [],
+      );
     },
-    placeholderData: (data, query) => (query?.queryKey[1] === gtinKey ? data : undefined),
+    placeholderData: (data, query) =>
+      query?.queryKey[1] === gtinKey ? data : undefined,
     enabled: gtins.length > 0,
   }).data;
 }

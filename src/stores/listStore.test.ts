@@ -221,18 +221,39 @@ test('edits that the server refused for lack of room are kept, and apply on retr
 });
 
 test.each([
-  ['member', 'You were removed from Groceries', ({owner, member, listId}) => getListState(owner).removeMember(listId, member.services.userId)],
-  ['member', 'Groceries was deleted', ({owner}) => owner.services.api.accounts.deleteAccount()],
-  ['owner', ' left Groceries', ({member, listId}) => getListState(member).leaveList(listId)],
-])('the %s reads "%s" until dismissing it', async (role, title, endMembership) => {
-  const household = await startSharedList(['Milk']);
-  const app = household[role];
-  await endMembership(household);
-  await syncApps(app);
-  await app.restart();
-  const [notice] = getListState(app).departureNotices;
-  expect(notice).toMatchObject({title: expect.stringContaining(title), isDismissed: false});
-  await getListState(app).dismissNotice(notice.id);
-  await syncApps(app);
-  expect(getListState(app).departureNotices).toMatchObject([{isDismissed: true}]);
-});
+  [
+    'member',
+    'You were removed from Groceries',
+    ({owner, member, listId}) =>
+      getListState(owner).removeMember(listId, member.services.userId),
+  ],
+  [
+    'member',
+    'Groceries was deleted',
+    ({owner}) => owner.services.api.accounts.deleteAccount(),
+  ],
+  [
+    'owner',
+    ' left Groceries',
+    ({member, listId}) => getListState(member).leaveList(listId),
+  ],
+])(
+  'the %s reads "%s" until dismissing it',
+  async (role, title, endMembership) => {
+    const household = await startSharedList(['Milk']);
+    const app = household[role];
+    await endMembership(household);
+    await syncApps(app);
+    await app.restart();
+    const [notice] = getListState(app).departureNotices;
+    expect(notice).toMatchObject({
+      title: expect.stringContaining(title),
+      isDismissed: false,
+    });
+    await getListState(app).dismissNotice(notice.id);
+    await syncApps(app);
+    expect(getListState(app).departureNotices).toMatchObject([
+      {isDismissed: true},
+    ]);
+  },
+);

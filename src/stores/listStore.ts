@@ -1,8 +1,14 @@
 import type {ShoppingList} from '@cartpenny/domain';
 import {keyBy} from 'es-toolkit/array/keyBy';
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import {DepartureService, type DepartureNotice} from '../services/lists/DepartureService';
-import {createItemActions, type ItemActions} from '../services/lists/itemActions';
+import {
+  DepartureService,
+  type DepartureNotice,
+} from '../services/lists/DepartureService';
+import {
+  createItemActions,
+  type ItemActions,
+} from '../services/lists/itemActions';
 import {
   createListActions,
   type ListActions,
@@ -13,7 +19,10 @@ import {
   LIST_QUEUE_NAME,
   ListSyncService,
 } from '../services/lists/ListSyncService';
-import {PastItemService, type ClearedItem} from '../services/lists/PastItemService';
+import {
+  PastItemService,
+  type ClearedItem,
+} from '../services/lists/PastItemService';
 import {
   createSharingActions,
   type SharingActions,
@@ -74,19 +83,33 @@ export function createListStore({services}: StoreDependencies): ListStore {
     const lists = [...replica.viewsById.values()].sort((left, right) =>
       left.createdAt + left.id < right.createdAt + right.id ? -1 : 1,
     );
-    store.setState({lists, listsById: keyBy(lists, ({id}) => id), departureNotices: departures.listNotices(lists)});
+    store.setState({
+      lists,
+      listsById: keyBy(lists, ({id}) => id),
+      departureNotices: departures.listNotices(lists),
+    });
   });
   departures.changes.subscribe(() =>
-    store.setState(({lists}) => ({departureNotices: departures.listNotices(lists)})),
+    store.setState(({lists}) => ({
+      departureNotices: departures.listNotices(lists),
+    })),
   );
   poller.results.subscribe(pollErrorCode => store.setState({pollErrorCode}));
-  pastItems.texts.changes.subscribe(pastItemTexts => store.setState({pastItemTexts}));
-  pastItems.clearedItems.changes.subscribe(clearedItems => store.setState({clearedItems}));
+  pastItems.texts.changes.subscribe(pastItemTexts =>
+    store.setState({pastItemTexts}),
+  );
+  pastItems.clearedItems.changes.subscribe(clearedItems =>
+    store.setState({clearedItems}),
+  );
 
   services.sync.registerTask({
     name: LIST_TASK_NAME,
     async load() {
-      await Promise.all([syncService.loadLists(), pastItems.loadItems(), departures.loadDepartures()]);
+      await Promise.all([
+        syncService.loadLists(),
+        pastItems.loadItems(),
+        departures.loadDepartures(),
+      ]);
     },
     async run() {
       await syncService.refreshLists((transaction, entries) =>

@@ -72,11 +72,15 @@ export function createTripStore({
       const otherIds = difference(filteredListIds, [listId]);
       await Promise.all([
         retailerId && selectRetailer(listId, retailerId),
-        saveChoices({filteredListIds: retailerId ? [...otherIds, listId] : otherIds}),
+        saveChoices({
+          filteredListIds: retailerId ? [...otherIds, listId] : otherIds,
+        }),
       ]);
     },
     removeConfirmations: keys =>
-      saveChoices({confirmationKeys: difference(getState().confirmationKeys, keys)}),
+      saveChoices({
+        confirmationKeys: difference(getState().confirmationKeys, keys),
+      }),
     addConfirmations: keys =>
       saveChoices({
         confirmationKeys: [...getState().confirmationKeys, ...keys].slice(

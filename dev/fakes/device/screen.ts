@@ -1,4 +1,7 @@
-import {createScreenService, type ScreenService} from '../../../src/device/screen';
+import {
+  createScreenService,
+  type ScreenService,
+} from '../../../src/device/screen';
 
 export type FakeScreenService = ScreenService & {isAwake: boolean};
 

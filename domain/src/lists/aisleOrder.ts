@@ -1,7 +1,11 @@
 import {uniq} from 'es-toolkit/array/uniq';
 import {AISLES, findAisle} from '../groceries';
 import type {Aisle} from '../groceries/taxonomy/aisleList';
-import {DEFAULT_AISLE_ORDER_KEY, type ListItem, type ListSettings} from './list';
+import {
+  DEFAULT_AISLE_ORDER_KEY,
+  type ListItem,
+  type ListSettings,
+} from './list';
 
 export function getItemAisle({
   text,

@@ -1,7 +1,6 @@
 export * from './aisleOrder';
 export * from './departure';
 export * from './duplicates';
-export * from './inheritDetails';
 export * from './invite';
 export * from './itemAdditions';
 export * from './itemForm';
@@ -11,4 +10,9 @@ export * from './mergeItem';
 export * from './mergeList';
 export * from './operation';
 export * from './planListCreation';
-export {getCheckTime, getKeptVersions} from './versions';
+export {
+  getCheckTime,
+  getDeviceId,
+  getFieldVersion,
+  getKeptVersions,
+} from './versions';

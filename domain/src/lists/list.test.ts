@@ -36,5 +36,7 @@ test.each([
   ['cheap', undefined],
   ['-1', undefined],
 ])('the item form reads the price "%s" as %s', (text, expectedCents) => {
-  expect(itemFormSchema.shape.priceCents.safeParse(text).data).toBe(expectedCents);
+  expect(itemFormSchema.shape.priceCents.safeParse(text).data).toBe(
+    expectedCents,
+  );
 });

@@ -21,7 +21,8 @@ const createOperation = (timeMs, deviceId, edit) => ({
 });
 const createUpdate = (timeMs, deviceId, fields) =>
   createOperation(timeMs, deviceId, {kind: 'updateItem', fields});
-const getVersion = (timeMs, deviceId) => `${new Date(timeMs).toISOString()} ${deviceId}`;
+const getVersion = (timeMs, deviceId) =>
+  `${new Date(timeMs).toISOString()} ${deviceId}`;
 const addition = createOperation(0, 'a', {kind: 'addItem', fields: FIELDS});
 const creation = createOperation(0, 'a', {
   kind: 'createList',
@@ -43,12 +44,30 @@ test('any order and repetition of edits gives the same item', () => {
         fc.constantFrom('a', 'b', 'c'),
         fc.record(
           {
-            kind: fc.constantFrom('updateItem', 'updateItem', 'addItem', 'deleteItem', 'deleteItemIfChecked'),
+            kind: fc.constantFrom(
+              'updateItem',
+              'updateItem',
+              'addItem',
+              'deleteItem',
+              'deleteItemIfChecked',
+            ),
             fields: fc.record(
-              {text: fc.string(), quantity: fc.nat(), checked: fc.boolean(), position: fc.nat(), note: fc.option(fc.string()), barcode: fc.string(), scanCount: fc.nat()},
+              {
+                text: fc.string(),
+                quantity: fc.nat(),
+                checked: fc.boolean(),
+                position: fc.nat(),
+                note: fc.option(fc.string()),
+                barcode: fc.string(),
+                scanCount: fc.nat(),
+              },
               {requiredKeys: []},
             ),
-            seenVersions: fc.subarray([getVersion(0, 'a'), getVersion(2, 'b'), getVersion(3, 'c')]),
+            seenVersions: fc.subarray([
+              getVersion(0, 'a'),
+              getVersion(2, 'b'),
+              getVersion(3, 'c'),
+            ]),
           },
           {requiredKeys: ['kind', 'fields']},
         ),
@@ -113,15 +132,18 @@ test.each([
   ['deleteItemIfChecked', 1, {quantity: 2}, false],
   ['deleteItemIfChecked', 7, {text: 'Oat milk'}, false],
   ['deleteItemIfChecked', 7, {checked: true, position: 2}, true],
-])("after %s and another device's edit at time %d of %j, deleted is %s", (kind, timeMs, fields, expectedValue) => {
-  const item = mergeAll(mergeItemOperation, [
-    addition,
-    createUpdate(2, 'b', {checked: true}),
-    createOperation(5, 'b', {kind, seenVersions: [getVersion(0, 'a')]}),
-    createUpdate(timeMs, 'c', fields),
-  ]);
-  expect(item.deleted).toBe(expectedValue);
-});
+])(
+  "after %s and another device's edit at time %d of %j, deleted is %s",
+  (kind, timeMs, fields, expectedValue) => {
+    const item = mergeAll(mergeItemOperation, [
+      addition,
+      createUpdate(2, 'b', {checked: true}),
+      createOperation(5, 'b', {kind, seenVersions: [getVersion(0, 'a')]}),
+      createUpdate(timeMs, 'c', fields),
+    ]);
+    expect(item.deleted).toBe(expectedValue);
+  },
+);
 
 test.each([
   [{checked: false}, {barcode: '1', scanCount: 0}],

@@ -44,7 +44,10 @@ export function diffItemFields(
   const changedFields = givenFields.filter(
     field => fields[field] !== item[field],
   );
-  const editedItem = {...item, ...addImpliedFields(pick(fields, changedFields))};
+  const editedItem = {
+    ...item,
+    ...addImpliedFields(pick(fields, changedFields)),
+  };
   return pick(fields, [
     ...changedFields,
     ...givenFields.filter(field => fields[field] !== editedItem[field]),
@@ -81,7 +84,8 @@ function isDeleted({versions, checked}: ItemRecord): boolean {
   return getKeptVersions(versions).every(
     version =>
       version <= deleted ||
-      (checked && (isSeenByClear(version) || isPresumedSeen(version))),
+      isSeenByClear(version) ||
+      (checked && isPresumedSeen(version)),
   );
 }
 
@@ -171,7 +175,8 @@ export function mergeItemOperation(
   if (edit.kind === 'addItem' && version === item.versions.created) {
     return item;
   }
-  const fields = edit.kind === 'updateItem' ? addImpliedFields(edit.fields) : {};
+  const fields =
+    edit.kind === 'updateItem' ? addImpliedFields(edit.fields) : {};
   const mergedItem = mergeItemFields(item, fields, operation, userId);
   Object.assign(
     mergedItem.versions,

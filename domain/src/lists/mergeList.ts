@@ -1,4 +1,9 @@
-import {DEFAULT_AISLE_ORDER_KEY, DEFAULT_LIST_SETTINGS, type ListRecord, type ListSettings} from './list';
+import {
+  DEFAULT_AISLE_ORDER_KEY,
+  DEFAULT_LIST_SETTINGS,
+  type ListRecord,
+  type ListSettings,
+} from './list';
 import type {ListOperation} from './operation';
 import {getVersion} from './versions';
 

@@ -25,7 +25,7 @@ const itemEditSchema = z.object({
   itemId: idSchema,
   /**
    * The item's `duplicateIds` as the author saw them; the edit applies to these too.
-   * The default is those that were joined before the edit was made.
+   * The default is their value when the edit was made.
    */
   duplicateIds: z.array(idSchema).max(MAX_DUPLICATE_COUNT).optional(),
 });

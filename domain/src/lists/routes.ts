@@ -2,7 +2,12 @@ import {z} from 'zod';
 import {operationResultSchema, type RouteGroup} from '../api';
 import {emptyResponseSchema, idSchema, instantSchema} from '../common';
 import {departureSchema} from './departure';
-import {invitePreviewSchema, inviteSchema, inviteTokenSchema, openInviteSchema} from './invite';
+import {
+  invitePreviewSchema,
+  inviteSchema,
+  inviteTokenSchema,
+  openInviteSchema,
+} from './invite';
 import {listChangesSchema, listHeaderSchema} from './list';
 import {listBatchSchema} from './operation';
 

@@ -34,5 +34,8 @@ export function getCheckTime({versions, updatedAt}: ListItem): string {
 
 /** Returns each device's latest version, newest first. */
 export function createVersionVector(versions: string[]): string[] {
-  return uniqBy([...versions].sort().reverse(), getDeviceId).slice(0, MAX_VECTOR_LENGTH);
+  return uniqBy([...versions].sort().reverse(), getDeviceId).slice(
+    0,
+    MAX_VECTOR_LENGTH,
+  );
 }

@@ -19,7 +19,8 @@ function listTripReceipts(
   {receipts, retailerId, timeZone}: TripContext,
 ): TripContext['receipts'] {
   const storeReceipts = receipts.filter(
-    receipt => item.checked && (receipt.retailerId ?? retailerId) === retailerId,
+    receipt =>
+      item.checked && (receipt.retailerId ?? retailerId) === retailerId,
   );
   if (storeReceipts.length === 0) {
     return [];
@@ -36,7 +37,10 @@ export function isPaidItem(item: ListItem, context: TripContext): boolean {
 }
 
 /** Returns no units for an item of another store or an earlier trip. */
-export function listTripUnits(item: ListItem, context: TripContext): ItemUnit[] {
+export function listTripUnits(
+  item: ListItem,
+  context: TripContext,
+): ItemUnit[] {
   const {checked, quantity, scanCount, retailerId} = item;
   const ageMs = context.now.getTime() - Date.parse(getCheckTime(item));
   const isExcluded =

@@ -3,7 +3,11 @@ import {memoize} from 'es-toolkit/function/memoize';
 import {getCheckTime, type ListItem} from '../lists';
 import type {Offer} from '../offers';
 import {isQualifyingUnit, listTripUnits, type ItemUnit} from './cartUnits';
-import {findTripRefusal, getPromisedCents, type TripContext} from './offerRules';
+import {
+  findTripRefusal,
+  getPromisedCents,
+  type TripContext,
+} from './offerRules';
 
 export interface CheckoutLine {
   offer: Offer;
@@ -29,7 +33,10 @@ export interface Checkout {
   readyCents: number;
 }
 
-interface Candidate extends Pick<CheckoutLine, 'offer' | 'amountCents' | 'isActivated'> {
+interface Candidate extends Pick<
+  CheckoutLine,
+  'offer' | 'amountCents' | 'isActivated'
+> {
   /** The units that qualify or may qualify. */
   units: ItemUnit[];
   provedUnits: ItemUnit[];
@@ -52,9 +59,13 @@ function createCandidate(
   confirmationKeys: readonly string[],
   context: TripContext,
 ): Candidate {
-  const verdicts = matchedUnits.map(unit => isQualifyingUnit(offer, unit, context));
+  const verdicts = matchedUnits.map(unit =>
+    isQualifyingUnit(offer, unit, context),
+  );
   const provedUnits = matchedUnits.filter((_unit, index) => verdicts[index]);
-  const possibleUnits = matchedUnits.filter((_unit, index) => verdicts[index] === null);
+  const possibleUnits = matchedUnits.filter(
+    (_unit, index) => verdicts[index] === null,
+  );
   return {
     offer,
     amountCents: getPromisedCents(offer, context),
@@ -71,7 +82,8 @@ function createCandidate(
 function allocateUnits(candidates: Candidate[]): Map<ItemUnit, Candidate> {
   const candidatesByUnit = new Map<ItemUnit, Candidate>();
   const countCandidates = memoize(
-    (unit: ItemUnit) => candidates.filter(({units}) => units.includes(unit)).length,
+    (unit: ItemUnit) =>
+      candidates.filter(({units}) => units.includes(unit)).length,
   );
   for (const candidate of candidates) {
     const {offer, provedUnits, confirmedUnits} = candidate;
@@ -90,7 +102,9 @@ function createLines(candidates: Candidate[]): CheckoutLine[] {
   const candidatesByUnit = allocateUnits(candidates);
   return candidates.map(candidate => {
     const {offer, amountCents, isActivated, units, confirmedUnits} = candidate;
-    const ownUnits = units.filter(unit => candidatesByUnit.get(unit) === candidate);
+    const ownUnits = units.filter(
+      unit => candidatesByUnit.get(unit) === candidate,
+    );
     const freeUnits = units.filter(unit => !candidatesByUnit.has(unit));
     const unitsByStatus: [CheckoutLine['status'], ItemUnit[]][] = [
       ['in_cart', ownUnits],
@@ -102,10 +116,14 @@ function createLines(candidates: Candidate[]): CheckoutLine[] {
       amountCents,
       isActivated,
       status:
-        unitsByStatus.find(([, {length}]) => length >= offer.minQuantity)?.[0] ??
-        'below_minimum',
+        unitsByStatus.find(
+          ([, {length}]) => length >= offer.minQuantity,
+        )?.[0] ?? 'below_minimum',
       items: uniq(units.map(({item}) => item)),
-      missingCount: Math.max(0, offer.minQuantity - ownUnits.length - freeUnits.length),
+      missingCount: Math.max(
+        0,
+        offer.minQuantity - ownUnits.length - freeUnits.length,
+      ),
       isConfirmed: ownUnits.some(unit => confirmedUnits.includes(unit)),
     };
   });
@@ -124,7 +142,12 @@ export function summarizeCheckout(
   const candidates = matches
     .filter(({offer}) => !findTripRefusal(offer, context))
     .map(({offer, items}) =>
-      createCandidate(offer, items.flatMap(item => getUnits(item)), confirmationKeys, context),
+      createCandidate(
+        offer,
+        items.flatMap(item => getUnits(item)),
+        confirmationKeys,
+        context,
+      ),
     )
     .filter(({units}) => units.length > 0)
     .sort(

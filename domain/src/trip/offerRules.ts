@@ -56,7 +56,10 @@ export function findTripRefusal(
   );
 }
 
-export function isOfferInRegion(offer: Offer | undefined, region: string): boolean {
+export function isOfferInRegion(
+  offer: Offer | undefined,
+  region: string,
+): boolean {
   return (
     offer !== undefined &&
     offer.regions.includes(region) &&

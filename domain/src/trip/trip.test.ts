@@ -87,10 +87,20 @@ test.each([
   [{}, {barcode: OTHER_GTIN, checked: false}, 'unchecked', 0],
   [{}, {}, 'unconfirmed', 0],
   [{}, {barcode: OFFER_GTIN, scanCount: 0}, 'unconfirmed', 0],
-  [{minQuantity: 2}, {barcode: OFFER_GTIN, quantity: 2, scanCount: 1}, 'unconfirmed', 0],
+  [
+    {minQuantity: 2},
+    {barcode: OFFER_GTIN, quantity: 2, scanCount: 1},
+    'unconfirmed',
+    0,
+  ],
   [{minQuantity: 2}, {barcode: OFFER_GTIN, quantity: 2}, 'in_cart', 100],
   [{}, {barcode: OFFER_GTIN, retailerId: 'other'}, undefined, 0],
-  [{}, {barcode: OFFER_GTIN, updatedAt: '2027-03-03T20:00:00.000Z'}, undefined, 0],
+  [
+    {},
+    {barcode: OFFER_GTIN, updatedAt: '2027-03-03T20:00:00.000Z'},
+    undefined,
+    0,
+  ],
   [{minQuantity: 2}, {barcode: OFFER_GTIN}, 'below_minimum', 0],
   [{cashBack: false}, {barcode: OFFER_GTIN}, 'in_cart', 0],
   [ANY_BRAND, {}, 'unconfirmed', 0],
@@ -133,18 +143,26 @@ test('a confirmation counts until the item is checked again', () => {
 
 test('one unit earns one offer, and goes where no other unit can', () => {
   const context = createContext();
-  context.activationsByOfferId.any = {...context.activationsByOfferId.offer, amountCents: 150};
+  context.activationsByOfferId.any = {
+    ...context.activationsByOfferId.offer,
+    amountCents: 150,
+  };
   const offers = [createOffer(), {...createOffer(ANY_BRAND), id: 'any'}];
   const summarizeItems = items =>
     summarizeCheckout(
       offers.map(offer => ({offer, items})),
-      offers.flatMap(offer => items.map(item => getConfirmationKey(offer, item))),
+      offers.flatMap(offer =>
+        items.map(item => getConfirmationKey(offer, item)),
+      ),
       context,
     );
   const yogurt = createItem('yogurt');
   expect(summarizeItems([yogurt])).toMatchObject({
     readyCents: 150,
-    lines: [{status: 'in_cart', isConfirmed: true}, {status: 'below_minimum', missingCount: 1}],
+    lines: [
+      {status: 'in_cart', isConfirmed: true},
+      {status: 'below_minimum', missingCount: 1},
+    ],
   });
   const otherBrand = createItem('greek yogurt', {barcode: OTHER_GTIN});
   expect(summarizeItems([yogurt, otherBrand]).readyCents).toBe(250);
@@ -156,13 +174,27 @@ test.each([
   [{retailerId: 'other'}, 100],
   [{purchaseDate: '2027-03-09'}, 100],
   [{submittedAt: '2027-03-10T17:00:00.000Z'}, 100],
-])("after today's receipt with %j, a scanned item has %d cents ready", (overrides, expectedCents) => {
-  const receipts = [{retailerId: 'store', purchaseDate: '2027-03-10', submittedAt: NOW, ...overrides}];
-  const items = [createItem('yogurt', {barcode: OFFER_GTIN})];
-  expect(
-    summarizeCheckout([{offer: createOffer(), items}], [], createContext({receipts})).readyCents,
-  ).toBe(expectedCents);
-});
+])(
+  "after today's receipt with %j, a scanned item has %d cents ready",
+  (overrides, expectedCents) => {
+    const receipts = [
+      {
+        retailerId: 'store',
+        purchaseDate: '2027-03-10',
+        submittedAt: NOW,
+        ...overrides,
+      },
+    ];
+    const items = [createItem('yogurt', {barcode: OFFER_GTIN})];
+    expect(
+      summarizeCheckout(
+        [{offer: createOffer(), items}],
+        [],
+        createContext({receipts}),
+      ).readyCents,
+    ).toBe(expectedCents);
+  },
+);
 
 test('cash back is ready exactly when review would credit it', () => {
   const countArbitrary = fc.integer({min: 1, max: 3});

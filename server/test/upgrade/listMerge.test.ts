@@ -1,10 +1,28 @@
 import {SECOND_MS} from '@cartpenny/domain';
 import {omit} from 'es-toolkit';
 import {createTestUser, startTestServer} from '../../../dev/testing';
-import {addTexts, createSharedList, getItems, getListState, startSignedInApp, stopApps, syncApps} from '../../../src/services/lists/testing/listApps';
-import {addTestMember, createAddEdit, createTestOperation, sendOperations} from '../../src/modules/lists/testing/listFactories';
+import {
+  addTexts,
+  createSharedList,
+  getItems,
+  getListState,
+  startSignedInApp,
+  stopApps,
+  syncApps,
+} from '../../../src/services/lists/testing/listApps';
+import {
+  addTestMember,
+  createAddEdit,
+  createTestOperation,
+  sendOperations,
+} from '../../src/modules/lists/testing/listFactories';
 
-const DETAILS = {note: 'large', retailerId: '11111111-1111-4111-8111-111111111111', priceCents: 379, aisleId: 'deli'};
+const DETAILS = {
+  note: 'large',
+  retailerId: '11111111-1111-4111-8111-111111111111',
+  priceCents: 379,
+  aisleId: 'deli',
+};
 
 let server, app, member, listId, itemId;
 
@@ -30,7 +48,11 @@ async function sendLegacyEdits(...edits) {
   for (const edit of edits) {
     server.clock.offsetMs += SECOND_MS;
     const updatedAt = server.clock.now().toISOString();
-    expect(await sendOperations(member, [createTestOperation(listId, edit, {updatedAt})])).toEqual([null]);
+    expect(
+      await sendOperations(member, [
+        createTestOperation(listId, edit, {updatedAt}),
+      ]),
+    ).toEqual([null]);
   }
   await syncApps(app);
   return getItems(app, listId);
@@ -39,7 +61,11 @@ async function sendLegacyEdits(...edits) {
 test("a 1.2.0 app's rename and Undo erase no detail", async () => {
   const text = 'brown eggs';
   expect(
-    await sendLegacyEdits({kind: 'updateItem', itemId, fields: {text}}, {kind: 'deleteItem', itemId}, createAddEdit(text)),
+    await sendLegacyEdits(
+      {kind: 'updateItem', itemId, fields: {text}},
+      {kind: 'deleteItem', itemId},
+      createAddEdit(text),
+    ),
   ).toMatchObject([{text, ...DETAILS}]);
 });
 
@@ -47,9 +73,15 @@ test("a 1.2.0 app's duplicate joins the row, takes edits under its own id and is
   const addition = createAddEdit('Egg');
   const fields = {quantity: 2, checked: true};
   expect(
-    await sendLegacyEdits(addition, {kind: 'updateItem', itemId: addition.itemId, fields}),
+    await sendLegacyEdits(addition, {
+      kind: 'updateItem',
+      itemId: addition.itemId,
+      fields,
+    }),
   ).toMatchObject([{id: itemId, ...fields, ...DETAILS}]);
-  expect(await sendLegacyEdits({kind: 'deleteItemIfChecked', itemId})).toEqual([]);
+  expect(await sendLegacyEdits({kind: 'deleteItemIfChecked', itemId})).toEqual(
+    [],
+  );
 });
 
 test('an updated app downloads the details that 1.2.0 did not store', async () => {
@@ -58,11 +90,14 @@ test('an updated app downloads the details that 1.2.0 did not store', async () =
     ['lists', 'header_json', ['allergenIds', 'aisleOrders', 'isMuted']],
     ['list_items', 'item_json', Object.keys(DETAILS)],
   ]) {
-    const [row] = await database.query(`SELECT * FROM ${tableName} WHERE list_id = ?`, [listId]);
-    await database.query(`UPDATE ${tableName} SET ${column} = ? WHERE list_id = ?`, [
-      JSON.stringify(omit(JSON.parse(row[column]), keys)),
-      listId,
-    ]);
+    const [row] = await database.query(
+      `SELECT * FROM ${tableName} WHERE list_id = ?`,
+      [listId],
+    );
+    await database.query(
+      `UPDATE ${tableName} SET ${column} = ? WHERE list_id = ?`,
+      [JSON.stringify(omit(JSON.parse(row[column]), keys)), listId],
+    );
   }
   await app.restart();
   await syncApps(app);

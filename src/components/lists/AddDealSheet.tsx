@@ -1,4 +1,8 @@
-import {calculateItemPrice, formatCents, type CircularDeal} from '@cartpenny/domain';
+import {
+  calculateItemPrice,
+  formatCents,
+  type CircularDeal,
+} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import AddToListSheet from './AddToListSheet';
 
@@ -11,7 +15,8 @@ export default function AddDealSheet({
   onClose(): void;
 }): ReactElement {
   const priceCents = calculateItemPrice(priceText);
-  const isPlainPrice = priceCents !== null && priceText === formatCents(priceCents);
+  const isPlainPrice =
+    priceCents !== null && priceText === formatCents(priceCents);
   return (
     <AddToListSheet
       text={title}

@@ -8,7 +8,9 @@ export function useListAllergenIds(listId?: string): AllergenId[] {
   const personalIds = useAllergenIds();
   const joinedIds = useAppStore('lists', state =>
     state.lists
-      .flatMap(({id, allergenIds}) => (!listId || id === listId ? allergenIds : []))
+      .flatMap(({id, allergenIds}) =>
+        !listId || id === listId ? allergenIds : [],
+      )
       .join(),
   );
   return useMemo(

@@ -1,4 +1,7 @@
-import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import {createScreenService} from '../screen';
 
 export const screen = createScreenService(isAwake =>

@@ -11,7 +11,11 @@ interface CheckRowProps {
 }
 
 /** An item that can be included in a bulk action. */
-export default function CheckRow({item, isSelected, onPress}: CheckRowProps): ReactElement {
+export default function CheckRow({
+  item,
+  isSelected,
+  onPress,
+}: CheckRowProps): ReactElement {
   return (
     <Touchable role="checkbox" aria-checked={isSelected} onPress={onPress}>
       <MenuRow

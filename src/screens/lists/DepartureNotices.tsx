@@ -5,7 +5,9 @@ import {useAction} from '../../hooks/useAction';
 
 export default function DepartureNotices(): ReactElement[] {
   const notices = useAppStore('lists', state => state.departureNotices);
-  const dismissNotice = useAction(useAppStore('lists', state => state.dismissNotice));
+  const dismissNotice = useAction(
+    useAppStore('lists', state => state.dismissNotice),
+  );
   return notices
     .filter(({isDismissed}) => !isDismissed)
     .map(({id, title, reason}) => (

@@ -113,7 +113,11 @@ function CouponList({list}: {list: ShoppingList}): ReactElement {
             note={`For ${match.items.map(({text}) => text).join(', ')}`}
             onActivate={activateOffers}>
             {allergenIds.length > 0 && (
-              <AllergenLabels name={match.offer.title} gtins={match.offer.productBarcodes} allergenIds={allergenIds} />
+              <AllergenLabels
+                name={match.offer.title}
+                gtins={match.offer.productBarcodes}
+                allergenIds={allergenIds}
+              />
             )}
           </OfferCard>
         )}
@@ -137,7 +141,11 @@ export default function ListCouponsScreen({
   const list = useList(route.params.listId);
   return (
     <Screen>
-      {list ? <CouponList list={list} /> : <MissingList listId={route.params.listId} />}
+      {list ? (
+        <CouponList list={list} />
+      ) : (
+        <MissingList listId={route.params.listId} />
+      )}
     </Screen>
   );
 }

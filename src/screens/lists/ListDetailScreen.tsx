@@ -25,8 +25,12 @@ const HIGHLIGHT_DURATION_MS = 2000;
 function ListContent({list}: {list: ShoppingList}): ReactElement {
   const isFocused = useIsFocused();
   const filter = useRetailerFilter(list);
-  const filterByRetailer = useAction(useAppStore('trip', state => state.filterByRetailer));
-  const [addedItemIds, setAddedItemIds] = useTemporaryValue<string[]>(HIGHLIGHT_DURATION_MS);
+  const filterByRetailer = useAction(
+    useAppStore('trip', state => state.filterByRetailer),
+  );
+  const [addedItemIds, setAddedItemIds] = useTemporaryValue<string[]>(
+    HIGHLIGHT_DURATION_MS,
+  );
   useKeepAwake(list.items.some(item => !item.checked) ? list.items : null);
   return (
     <>
@@ -35,8 +39,17 @@ function ListContent({list}: {list: ShoppingList}): ReactElement {
         selectedId={filter.retailerId}
         onSelect={retailerId => filterByRetailer(list.id, retailerId)}
       />
-      <ItemList isFocused={isFocused} list={list} filter={filter} addedItemIds={addedItemIds} />
-      <ItemEntryBar list={list} retailerId={filter.retailerId} onItemsAdded={setAddedItemIds} />
+      <ItemList
+        isFocused={isFocused}
+        list={list}
+        filter={filter}
+        addedItemIds={addedItemIds}
+      />
+      <ItemEntryBar
+        list={list}
+        retailerId={filter.retailerId}
+        onItemsAdded={setAddedItemIds}
+      />
     </>
   );
 }

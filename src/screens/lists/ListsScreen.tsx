@@ -45,7 +45,13 @@ export default function ListsScreen({
 
   return (
     <Screen>
-      <TabHeader title="Lists"><ActionPill icon="link" title="Join a list" onPress={() => setIsJoining(true)} /></TabHeader>
+      <TabHeader title="Lists">
+        <ActionPill
+          icon="link"
+          title="Join a list"
+          onPress={() => setIsJoining(true)}
+        />
+      </TabHeader>
       {!isAwaitingDownload && <ListSyncStatus errorCode={sync.errorCode} />}
       <ScrollContent sync={sync}>
         <DepartureNotices />

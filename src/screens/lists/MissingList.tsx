@@ -40,7 +40,9 @@ export default function MissingList({listId}: {listId: string}): ReactElement {
     <StateView
       icon="playlist-remove"
       title={notice?.title ?? "This list isn't available"}
-      message={notice?.message ?? "It was deleted, or you're no longer a member."}
+      message={
+        notice?.message ?? "It was deleted, or you're no longer a member."
+      }
       action={{label: 'Go to your lists', onPress: returnToLists}}
     />
   );

@@ -18,7 +18,11 @@ export default function OpenInvites({
   const currentUserId = useCurrentUserId();
   const {requestConfirmation} = useDialogs();
   const revokeInvite = useAppStore('lists', state => state.revokeInvite);
-  const {data: invites = [], isError, refetch} = useOpenInvitesQuery(listId, members.length);
+  const {
+    data: invites = [],
+    isError,
+    refetch,
+  } = useOpenInvitesQuery(listId, members.length);
 
   const [handleRevoke] = useExclusiveAction(async (inviteId: string) => {
     const isConfirmed = await requestConfirmation({

@@ -37,7 +37,11 @@ export function useListOffers(items: ListItem[]): ListOffers {
       for (const offerId of matcher.findOfferIds(item.text, item.barcode)) {
         const offer = offersById[offerId];
         const activation = activationsByOfferId[offerId];
-        if (offer && isOfferInRegion(offer, region) && (activation?.redeemedCount ?? 0) < offer.maxPerUser) {
+        if (
+          offer &&
+          isOfferInRegion(offer, region) &&
+          (activation?.redeemedCount ?? 0) < offer.maxPerUser
+        ) {
           const match = matchesByOfferId.get(offerId) ?? {
             offer,
             amountCents: (activation ?? offer).amountCents,

@@ -14,24 +14,38 @@ export interface RetailerFilter {
 /** Returns where this member shops the list, if that retailer is in their region. */
 export function useTripRetailer(listId: string): Retailer | undefined {
   const region = useAppStore('session', state => state.region);
-  const selectedId = useAppStore('trip', state => state.retailerIdsByListId[listId]);
-  const retailer = useAppStore('offers', state => state.retailersById[selectedId ?? '']);
+  const selectedId = useAppStore(
+    'trip',
+    state => state.retailerIdsByListId[listId],
+  );
+  const retailer = useAppStore(
+    'offers',
+    state => state.retailersById[selectedId ?? ''],
+  );
   return retailer?.regions.includes(region) ? retailer : undefined;
 }
 
 export function useRetailerFilter(list: ShoppingList): RetailerFilter {
   const allRetailers = useAppStore('offers', state => state.retailers);
   const selectedId = useAppStore('trip', state =>
-    state.filteredListIds.includes(list.id) ? state.retailerIdsByListId[list.id] : null,
+    state.filteredListIds.includes(list.id)
+      ? state.retailerIdsByListId[list.id]
+      : null,
   );
   return useMemo(() => {
     const usedIds = new Set(list.items.map(item => item.retailerId));
-    const retailers = allRetailers.filter(({id}) => id === selectedId || usedIds.has(id));
-    const otherIds = retailers.map(({id}) => id).filter(id => id !== selectedId);
+    const retailers = allRetailers.filter(
+      ({id}) => id === selectedId || usedIds.has(id),
+    );
+    const otherIds = retailers
+      .map(({id}) => id)
+      .filter(id => id !== selectedId);
     if (!selectedId || otherIds.length === retailers.length) {
       return {retailers, retailerId: null, filteredList: list};
     }
-    const items = list.items.filter(item => !otherIds.includes(item.retailerId ?? ''));
+    const items = list.items.filter(
+      item => !otherIds.includes(item.retailerId ?? ''),
+    );
     return {retailers, retailerId: selectedId, filteredList: {...list, items}};
   }, [allRetailers, list, selectedId]);
 }

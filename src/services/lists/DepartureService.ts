@@ -12,7 +12,9 @@ import type {AccountServices} from '../accountServices';
 import type {Transaction} from '../database/Database';
 import {CachedArray} from './CachedArray';
 
-const storedDepartureSchema = departureSchema.extend({isDismissed: z.boolean()});
+const storedDepartureSchema = departureSchema.extend({
+  isDismissed: z.boolean(),
+});
 type StoredDeparture = z.infer<typeof storedDepartureSchema>;
 
 const namedListSchema = z.object({id: z.string(), name: z.string()});
@@ -59,7 +61,8 @@ export class DepartureService {
 
   listNotices(lists: ShoppingList[]): DepartureNotice[] {
     return this.departures.entries.flatMap(departure => {
-      const isSubject = ({id}: {id: string}): boolean => id === departure.listId;
+      const isSubject = ({id}: {id: string}): boolean =>
+        id === departure.listId;
       const currentList = lists.find(isSubject);
       const list =
         departure.reason === 'left'
@@ -103,7 +106,9 @@ export class DepartureService {
     return this.services.database.runTransaction(transaction =>
       this.departures.updateEntries(transaction, entries =>
         entries.map(entry =>
-          getNoticeId(entry) === noticeId ? {...entry, isDismissed: true} : entry,
+          getNoticeId(entry) === noticeId
+            ? {...entry, isDismissed: true}
+            : entry,
         ),
       ),
     );

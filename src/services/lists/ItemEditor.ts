@@ -90,14 +90,21 @@ export class ItemEditor {
     const updates = this.replica
       .getView(listId)
       .items.filter(({id}) => itemIds.has(id))
-      .map(item => ({item, fields: diffItemFields(item, fieldsByItemId[item.id]!)}))
+      .map(item => ({
+        item,
+        fields: diffItemFields(item, fieldsByItemId[item.id]!),
+      }))
       .filter(({fields}) => Object.keys(fields).length > 0);
     const rememberedUpdates = updates.filter(({fields}) =>
       REMEMBERED_FIELDS.some(field => field in fields),
     );
     await this.syncService.commitEdits(
       listId,
-      updates.map(({item, fields}) => ({kind: 'updateItem', itemId: item.id, fields})),
+      updates.map(({item, fields}) => ({
+        kind: 'updateItem',
+        itemId: item.id,
+        fields,
+      })),
       async transaction => {
         if (rememberedUpdates.length > 0) {
           // A corrected typing mistake is no longer suggested.
@@ -131,7 +138,11 @@ export class ItemEditor {
     const {syncService, pastItems} = this;
     const edits = items.map(({id: itemId, versions}): ItemEdit =>
       reason === 'clear'
-        ? {kind: 'deleteItemIfChecked', itemId, seenVersions: getKeptVersions(versions)}
+        ? {
+            kind: 'deleteItemIfChecked',
+            itemId,
+            seenVersions: getKeptVersions(versions),
+          }
         : {kind: 'deleteItem', itemId},
     );
     await syncService.commitEdits(listId, edits, async transaction => {

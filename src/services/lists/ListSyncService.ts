@@ -77,7 +77,10 @@ export class ListSyncService {
       list,
       edits.map(edit =>
         'itemId' in edit
-          ? {duplicateIds: replica.getDuplicateIds(listId, edit.itemId), ...edit}
+          ? {
+              duplicateIds: replica.getDuplicateIds(listId, edit.itemId),
+              ...edit,
+            }
           : edit,
       ),
     );
@@ -97,12 +100,17 @@ export class ListSyncService {
   }
 
   async refreshLists(
-    saveDepartures: (transaction: Transaction, departures: Departure[]) => Promise<void>,
+    saveDepartures: (
+      transaction: Transaction,
+      departures: Departure[],
+    ) => Promise<void>,
   ): Promise<void> {
     const {replica} = this;
     const {api, database} = this.services;
     const requestEpoch = replica.epoch;
-    const {lists, departures} = await this.clock.measureOffset(() => api.lists.listLists());
+    const {lists, departures} = await this.clock.measureOffset(() =>
+      api.lists.listLists(),
+    );
     await database.runTransaction(async transaction => {
       await saveDepartures(transaction, departures);
       for (const listId of replica.listStoredIds()) {

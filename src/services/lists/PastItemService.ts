@@ -104,13 +104,19 @@ export class PastItemService {
     );
   }
 
-  async recordClear(transaction: Transaction, items: ListItem[]): Promise<void> {
+  async recordClear(
+    transaction: Transaction,
+    items: ListItem[],
+  ): Promise<void> {
     await this.recordItems(transaction, items);
     await this.clearedItems.addEntries(transaction, this.createEntries(items));
   }
 
   revertClear(transaction: Transaction, items: ListItem[]): Promise<void> {
-    return this.clearedItems.removeEntries(transaction, this.createEntries(items));
+    return this.clearedItems.removeEntries(
+      transaction,
+      this.createEntries(items),
+    );
   }
 
   private createEntries(items: ListItem[]): ClearedItem[] {

@@ -1,8 +1,6 @@
 import {compareItemOrder, HOUR_MS, ITEM_FIELDS} from '@cartpenny/domain';
 import {sortBy} from 'es-toolkit/array/sortBy';
 import {uniq} from 'es-toolkit/array/uniq';
-import {omitBy} from 'es-toolkit/object/omitBy';
-import {isNull} from 'es-toolkit/predicate/isNull';
 import fc from 'fast-check';
 import {createNetworkError} from '../../../dev/fakes/device';
 import {startTestServer} from '../../../dev/testing';
@@ -21,7 +19,16 @@ const CLOCK_OFFSETS_MS = [0, HOUR_MS, -HOUR_MS];
 /** Longer than the error of a corrected clock. */
 const STEP_INTERVAL_MS = 10_000;
 
-const stepArbitrary = createStepArbitrary(['restart', 'disconnect', 'disconnect', 'connect', 'sync', 'sync', 'sync', 'sync']);
+const stepArbitrary = createStepArbitrary([
+  'restart',
+  'disconnect',
+  'disconnect',
+  'connect',
+  'sync',
+  'sync',
+  'sync',
+  'sync',
+]);
 const faultArbitrary = fc.constantFrom(
   'none',
   'none',
@@ -106,27 +113,33 @@ const isRemovedBy = ({deviceId, updatedAt}, {edit}) =>
   edit.seenVersions?.some(
     version =>
       version.endsWith(deviceId) &&
-      Date.parse(updatedAt) < Date.parse(version.split(' ')[0]) + STEP_INTERVAL_MS / 2,
+      Date.parse(updatedAt) <
+        Date.parse(version.split(' ')[0]) + STEP_INTERVAL_MS / 2,
   );
 
 /** Checks `items` against the operations, replayed in time order without the product's merge rule. */
 function expectNoEditLost(items, operations) {
   const sortedOperations = sortBy(operations, ['updatedAt', 'deviceId']);
   const listHistory = id =>
-    sortedOperations.filter(({edit}) => edit.itemId === id || edit.duplicateIds?.includes(id));
-  const expectedIds = uniq(operations.flatMap(({edit}) => edit.itemId ?? [])).filter(id =>
+    sortedOperations.filter(
+      ({edit}) => edit.itemId === id || edit.duplicateIds?.includes(id),
+    );
+  const expectedIds = uniq(
+    operations.flatMap(({edit}) => edit.itemId ?? []),
+  ).filter(id =>
     listHistory(id).some(
       (operation, index, history) =>
         isKeepingEdit(operation.edit) &&
         !history.slice(index).some(removal => isRemovedBy(operation, removal)),
     ),
   );
-  expect(items.flatMap(({id, duplicateIds}) => [id, ...(duplicateIds ?? [])]).sort()).toEqual(expectedIds.sort());
+  expect(
+    items.flatMap(({id, duplicateIds}) => [id, ...(duplicateIds ?? [])]).sort(),
+  ).toEqual(expectedIds.sort());
   for (const item of items.filter(({duplicateIds}) => !duplicateIds)) {
     const fieldSets = listHistory(item.id)
       .filter(({edit}, index) => index === 0 || edit.kind === 'updateItem')
-      // An addition's missing details can be inherited from a removed namesake.
-      .map(({edit}, index) => (index === 0 ? omitBy(edit.fields, isNull) : edit.fields));
+      .map(({edit}) => edit.fields);
     expect(item).toMatchObject(Object.assign({}, ...fieldSets));
   }
 }

@@ -2,7 +2,12 @@ import {createFakeDevice} from '../../../dev/fakes/device';
 import {startAppRuntime} from '../../stores/appRuntime';
 
 const RETAILER_ID = '11111111-1111-4111-8111-111111111111';
-const DETAILS = {note: 'whole', retailerId: RETAILER_ID, priceCents: 379, aisleId: 'deli'};
+const DETAILS = {
+  note: 'whole',
+  retailerId: RETAILER_ID,
+  priceCents: 379,
+  aisleId: 'deli',
+};
 
 let runtime;
 let listId;
@@ -25,7 +30,9 @@ test("a cleared product's details return on any list, until they are erased", as
   await getState().updateItem(listId, getIds()[0], {...DETAILS, checked: true});
   await getState().clearCheckedItems(listId);
   await addItems({text: 'Milk'});
-  const {undo} = await getState().addItems(otherListId, [{text: 'milk', priceCents: 299}]);
+  const {undo} = await getState().addItems(otherListId, [
+    {text: 'milk', priceCents: 299},
+  ]);
   expect([...getItems(), ...getItems(otherListId)]).toMatchObject([
     {...DETAILS, text: 'Milk', checked: false},
     {...DETAILS, priceCents: 299},
@@ -60,7 +67,9 @@ test('clearing records the product and the time, and Undo takes the record back'
   await addItems({text: 'jam', quantity: 2}, {text: 'tea'});
   await getState().setItemsChecked(listId, getIds(), true);
   const {undo} = await getState().clearCheckedItems(listId, [getIds()[0]]);
-  expect(getState().clearedItems).toMatchObject([{text: 'jam', quantity: 2, clearedAt: expect.any(String)}]);
+  expect(getState().clearedItems).toMatchObject([
+    {text: 'jam', quantity: 2, clearedAt: expect.any(String)},
+  ]);
   await undo();
   expect(getState().clearedItems).toEqual([]);
 });
@@ -68,15 +77,23 @@ test('clearing records the product and the time, and Undo takes the record back'
 test.each([
   ['move', ['tea']],
   ['copy', ['milk', 'tea']],
-])('a %s carries the details to the other list, and Undo reverses it', async (mode, expectedTexts) => {
-  const milk = {text: 'milk', quantity: 2, ...DETAILS};
-  await addItems(milk, {text: 'tea'});
-  const {undo} = await getState().transferItems(listId, [getIds()[0]], otherListId, mode);
-  expect(getItems().map(({text}) => text)).toEqual(expectedTexts);
-  expect(getItems(otherListId)).toMatchObject([milk]);
-  await undo();
-  expect([getItems(), getItems(otherListId)]).toMatchObject([[milk, {}], []]);
-});
+])(
+  'a %s carries the details to the other list, and Undo reverses it',
+  async (mode, expectedTexts) => {
+    const milk = {text: 'milk', quantity: 2, ...DETAILS};
+    await addItems(milk, {text: 'tea'});
+    const {undo} = await getState().transferItems(
+      listId,
+      [getIds()[0]],
+      otherListId,
+      mode,
+    );
+    expect(getItems().map(({text}) => text)).toEqual(expectedTexts);
+    expect(getItems(otherListId)).toMatchObject([milk]);
+    await undo();
+    expect([getItems(), getItems(otherListId)]).toMatchObject([[milk, {}], []]);
+  },
+);
 
 test('a duplicate has the settings and the items, unchecked', async () => {
   await addItems({text: 'milk', ...DETAILS});

@@ -110,7 +110,9 @@ export function createItemActions(
       // The addition is stored first, so that an interruption loses no item.
       const addition = await editor.addItems(targetListId, items);
       const removal =
-        mode === 'move' ? await editor.removeItems(listId, items, 'move') : null;
+        mode === 'move'
+          ? await editor.removeItems(listId, items, 'move')
+          : null;
       return {
         async undo() {
           await removal?.undo();

@@ -82,7 +82,10 @@ test('items checked during a slow poll never show unchecked again', async () => 
   }
 });
 
-test.each([['older', ['Eggs']], ['newer', ['Milk', 'Eggs']]])(
+test.each([
+  ['older', ['Eggs']],
+  ['newer', ['Milk', 'Eggs']],
+])(
   "an offline deletion, a restart and another member's %s edit leave %j",
   async (editAge, expectedTexts) => {
     const listId = await createSharedList([appA, appB], ['Milk', 'Eggs']);
@@ -104,7 +107,8 @@ test.each([['older', ['Eggs']], ['newer', ['Milk', 'Eggs']]])(
     setConnected(true, appB);
     await syncApps(appB, appA);
     expect([getTexts(appA, listId), getTexts(appB, listId)]).toEqual([
-expectedTexts, expectedTexts,
+      expectedTexts,
+      expectedTexts,
     ]);
   },
 );

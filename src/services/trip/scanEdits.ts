@@ -40,7 +40,8 @@ export async function checkScannedItem(
   const scanCount = barcode ? Math.min(previousCount + 1, item.quantity) : 0;
   const fields = {barcode, checked: true, scanCount};
   const {undo} = await actions.updateItem(listId, item.id, fields);
-  const repeatOutcome = scanCount > item.scanCount ? 'counted' : 'already_checked';
+  const repeatOutcome =
+    scanCount > item.scanCount ? 'counted' : 'already_checked';
   return {
     outcome: item.checked ? repeatOutcome : 'checked',
     item: {...item, ...fields},
@@ -97,7 +98,10 @@ export async function increaseQuantity(
     item.scanCount + Number(isRepeated && item.barcode !== null),
     quantity,
   );
-  const increase = await actions.updateItem(listId, item.id, {quantity, scanCount});
+  const increase = await actions.updateItem(listId, item.id, {
+    quantity,
+    scanCount,
+  });
   return {
     ...edit,
     outcome: isRepeated ? 'counted' : outcome,

@@ -12,6 +12,7 @@ export const householdsMigration = `
     add aisle_id text,
     add scan_count integer not null default 0 check (scan_count between 0 and 99),
     add duplicate_ids uuid[],
+    add history jsonb,
     add own_state jsonb;
 
   alter table list_members

@@ -2,7 +2,7 @@ import {
   createItemNotFoundError,
   createListLimitError,
   findDuplicateGroups,
-  inheritDetails,
+  ITEM_DETAIL_FIELDS,
   ITEM_FIELDS,
   joinDuplicates,
   MAX_LIST_ITEM_COUNT,
@@ -12,17 +12,39 @@ import {
   type ItemRecord,
   type ListOperation,
 } from '@cartpenny/domain';
-import {isEqual, pick, sumBy} from 'es-toolkit';
+import {compact, isEqual, pick, sumBy, uniq} from 'es-toolkit';
 import type {Database} from '../../database/schema';
-import {findItems, listItemsWithDuplicates, listLatestTombstones} from './itemRepository';
+import {
+  getDuplicateIdsAt,
+  inheritDetails,
+  isPossibleCopy,
+  linkOriginal,
+  updateHistory,
+} from './itemHistory';
+import {
+  findItems,
+  listItemsWithDuplicates,
+  listLatestTombstones,
+} from './itemRepository';
 import type {StoredItem} from './listTables';
 
+/** The fields whose edit can change another item: a duplicate or a copy. */
+const LINKED_FIELDS = ['text', ...ITEM_DETAIL_FIELDS];
+
 function getOwnRecord(item: StoredItem): ItemRecord {
-  if (!item.ownState) {
-    return item;
-  }
-  const {joinedAt: _joinedAt, ...ownValues} = item.ownState;
-  return {...item, ...ownValues, deleted: false, duplicateIds: null};
+  return item.ownState
+    ? {...item, ...item.ownState, deleted: false, duplicateIds: null}
+    : item;
+}
+
+/** Gives each duplicate the check of their joined row, which a removal without `seenVersions` depends on. */
+function copyJoinedCheck(records: ItemRecord[]): ItemRecord[] {
+  const {checked, versions} = joinDuplicates(records)[0]!;
+  return records.map(item => ({
+    ...item,
+    checked,
+    versions: {...item.versions, checked: versions.checked},
+  }));
 }
 
 function countListedItems(items: (ItemRecord | undefined)[]): number {
@@ -33,25 +55,28 @@ function countListedItems(items: (ItemRecord | undefined)[]): number {
 export class BatchItems {
   /** The items that the batch put on the list, or back on it. */
   readonly addedIds = new Set<string>();
-  private readonly storedItemsById: Map<string, StoredItem>;
-  private readonly changedRecordsById = new Map<string, ItemRecord>();
+  private readonly storedItemsById = new Map<string, StoredItem>();
+  private readonly recordsById = new Map<string, ItemRecord>();
   private itemCount: number;
 
   private constructor(
     storedItems: StoredItem[],
     private readonly isWholeList: boolean,
+    private readonly now: Date,
   ) {
-    this.storedItemsById = new Map(storedItems.map(item => [item.id, item]));
-    this.itemCount = countListedItems(
-      [...this.storedItemsById.values()].map(getOwnRecord),
-    );
+    for (const item of storedItems) {
+      this.storedItemsById.set(item.id, item);
+      this.recordsById.set(item.id, getOwnRecord(item));
+    }
+    this.itemCount = countListedItems([...this.recordsById.values()]);
   }
 
-  /** Loads the addressed items, and all others only if `operations` can change the item count or the duplicates. */
-  static async load(
+  /** Loads the addressed items, and the others only if `operations` can affect them or the item count. */
+  static async loadItems(
     transaction: Database,
     listId: string,
     operations: ListOperation[],
+    now: Date,
   ): Promise<BatchItems> {
     const edits = operations
       .map(({edit}) => edit)
@@ -61,17 +86,26 @@ export class BatchItems {
       listId,
       edits.flatMap(({itemId, duplicateIds = []}) => [itemId, ...duplicateIds]),
     );
+    const formerDuplicateIds = items
+      .flatMap(({history}) => history?.duplicates ?? [])
+      .flatMap(({ids}) => ids);
+    if (formerDuplicateIds.length > 0) {
+      items.push(...(await findItems(transaction, listId, formerDuplicateIds)));
+    }
     const isWholeList =
       items.some(({deleted, ownState}) => deleted || ownState) ||
-      edits.some(edit => edit.kind !== 'updateItem' || edit.fields.text);
+      edits.some(
+        edit =>
+          edit.kind !== 'updateItem' ||
+          LINKED_FIELDS.some(field => field in edit.fields),
+      );
     if (isWholeList) {
       items.push(...(await listItemsWithDuplicates(transaction, listId)));
     }
-    // Only an addition that omits the details needs a removed item to inherit them from.
-    if (edits.some(edit => edit.kind === 'addItem' && !('note' in edit.fields))) {
+    if (edits.some(isPossibleCopy)) {
       items.push(...(await listLatestTombstones(transaction, listId)));
     }
-    return new BatchItems(items, isWholeList);
+    return new BatchItems(items, isWholeList, now);
   }
 
   /** Merges `operation`, or returns its refusal. */
@@ -80,26 +114,42 @@ export class BatchItems {
     operation: ListOperation,
     userId: string,
   ): ApiError | null {
-    const record = this.findRecord(edit.itemId);
+    const {recordsById} = this;
+    const record = recordsById.get(edit.itemId);
     if (!record && edit.kind !== 'addItem') {
       return createItemNotFoundError(operation.listId, edit.itemId);
     }
-    const duplicates = (
-      edit.duplicateIds ?? this.listJoinedIds(edit.itemId, operation.updatedAt)
-    ).flatMap(id => this.findRecord(id) ?? []);
-    const records = [...new Set([record, ...duplicates])];
-    const mergedRecords = records.map(
-      item => mergeItemOperation(item, operation, userId)!,
+    const {duplicateIds = getDuplicateIdsAt(record, operation.updatedAt)} =
+      edit;
+    let records = uniq([
+      record,
+      ...duplicateIds.flatMap(id => recordsById.get(id) ?? []),
+    ]);
+    if (
+      edit.kind === 'deleteItemIfChecked' &&
+      !edit.seenVersions &&
+      records.length > 1
+    ) {
+      records = copyJoinedCheck(compact(records));
+    }
+    const mergedRecords = records.map(item =>
+      mergeItemOperation(item, operation, userId)!,
     );
     const addedCount =
       countListedItems(mergedRecords) - countListedItems(records);
     if (addedCount > 0 && this.itemCount + addedCount > MAX_LIST_ITEM_COUNT) {
       return createListLimitError('item_limit');
     }
+    if (!record && isPossibleCopy(edit)) {
+      mergedRecords[0] = linkOriginal(
+        mergedRecords[0]!,
+        operation,
+        recordsById.values(),
+        this.now,
+      );
+    }
     this.itemCount += addedCount;
-    mergedRecords
-      .filter((item, index) => item !== records[index])
-      .forEach(item => this.changedRecordsById.set(item.id, item));
+    mergedRecords.forEach(item => recordsById.set(item.id, item));
     // Unlike an uncheck or an Undo, adding an item again also moves it to the end.
     const isAddedAgain =
       edit.kind === 'updateItem' &&
@@ -112,52 +162,28 @@ export class BatchItems {
   }
 
   /** Returns the items whose rows must be saved. */
-  listChangedItems(now: Date): StoredItem[] {
-    const changedRecords = [...this.changedRecordsById.values()];
-    if (!this.isWholeList) {
-      return changedRecords.map(record => ({...record, ownState: null}));
-    }
-    const records = inheritDetails(
-      [...this.storedItemsById.values()]
-        .filter(({id}) => !this.changedRecordsById.has(id))
-        .map(getOwnRecord)
-        .concat(changedRecords),
+  listChangedItems(): StoredItem[] {
+    const records = Array.from(this.recordsById.values(), record =>
+      inheritDetails(record, this.recordsById),
     );
     const joinedItemsById = new Map(
-      findDuplicateGroups(records)
+      findDuplicateGroups(this.isWholeList ? records : [])
         .flatMap(joinDuplicates)
         .map(item => [item.id, item]),
     );
     return records.flatMap(record => {
       const storedItem = this.storedItemsById.get(record.id);
-      const joinedItem = joinedItemsById.get(record.id);
-      if (!joinedItem) {
-        return record === storedItem ? [] : {...record, ownState: null};
+      const row = joinedItemsById.get(record.id) ?? record;
+      if (row === storedItem) {
+        return [];
       }
-      const ownState = {
-        ...pick(record, [...ITEM_FIELDS, 'versions']),
-        joinedAt: storedItem?.ownState?.joinedAt ?? now.toISOString(),
+      const item = {
+        ...row,
+        ownState:
+          row === record ? null : pick(record, [...ITEM_FIELDS, 'versions']),
+        history: updateHistory(row, storedItem, this.now),
       };
-      const item = {...joinedItem, ownState};
-      return isEqual(item, storedItem) ? [] : item;
+      return item.ownState && isEqual(item, storedItem) ? [] : item;
     });
-  }
-
-  private findRecord(itemId: string): ItemRecord | undefined {
-    const storedItem = this.storedItemsById.get(itemId);
-    return (
-      this.changedRecordsById.get(itemId) ??
-      (storedItem && getOwnRecord(storedItem))
-    );
-  }
-
-  /** Returns the duplicates that the item already stood for at `time`. */
-  private listJoinedIds(itemId: string, time: string): string[] {
-    const isJoined = (id: string): boolean => {
-      const joinedAt = this.storedItemsById.get(id)?.ownState?.joinedAt;
-      return joinedAt !== undefined && joinedAt <= time;
-    };
-    const duplicateIds = this.storedItemsById.get(itemId)?.duplicateIds ?? [];
-    return isJoined(itemId) ? duplicateIds.filter(isJoined) : [];
   }
 }

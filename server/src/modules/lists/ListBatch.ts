@@ -66,7 +66,11 @@ export class ListBatch {
     }
     const {userId, receivedAt} = this.request;
     const {edit} = operation;
-    const clampedOperation = clampOperationTime(this.list, operation, receivedAt);
+    const clampedOperation = clampOperationTime(
+      this.list,
+      operation,
+      receivedAt,
+    );
     const refusal =
       this.findRefusal(operation) ??
       ('itemId' in edit
@@ -92,7 +96,7 @@ export class ListBatch {
     if (isOwner && (edit.kind === 'createList' || edit.kind === 'deleteList')) {
       return null;
     }
-    if (!list || list.deleted || !this.state.isMember) {
+    if (!list || list.deleted || !(isOwner || this.state.isMember)) {
       return createListNotFoundError(listId);
     }
     if (edit.kind === 'deleteList') {

@@ -16,7 +16,13 @@ export async function recordDeparture(
 ): Promise<void> {
   const url = getListUrl(listId);
   const {title, message} = describeDeparture({reason, memberName}, name);
-  await insertDeparture(transaction, {listId, userId, reason, revision, departedAt});
+  await insertDeparture(transaction, {
+    listId,
+    userId,
+    reason,
+    revision,
+    departedAt,
+  });
   await withdrawNotifications(transaction, {userId, url});
   await createNotification(transaction, {
     ...(reason === 'left'

@@ -165,7 +165,12 @@ export function joinList(
     const memberIds = await listMemberIds(transaction, listId);
     if (!memberIds.includes(userId)) {
       const now = clock.now();
-      const status = await getInviteStatusForUser(transaction, invite, userId, now);
+      const status = await getInviteStatusForUser(
+        transaction,
+        invite,
+        userId,
+        now,
+      );
       if (status !== 'valid') {
         throw createInviteError(status);
       }

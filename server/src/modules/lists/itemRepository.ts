@@ -1,18 +1,25 @@
-import {itemRecordSchema, MAX_LIST_ITEM_COUNT, type ItemRecord} from '@cartpenny/domain';
+import {
+  itemRecordSchema,
+  MAX_LIST_ITEM_COUNT,
+  type ItemRecord,
+} from '@cartpenny/domain';
 import {snakeCase} from 'es-toolkit';
 import {sql, type SelectQueryBuilder} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 import type {StoredItem} from './listTables';
 
 const ITEM_COLUMNS = itemRecordSchema.keyof().options;
-const STORED_COLUMNS = [...ITEM_COLUMNS, 'ownState'] as const;
+const STORED_COLUMNS = [...ITEM_COLUMNS, 'ownState', 'history'] as const;
 const SQL_COLUMN_NAMES = STORED_COLUMNS.map(snakeCase);
 
 function selectStoredItems(
   database: Database,
   listId: string,
 ): SelectQueryBuilder<Tables, 'listItems', StoredItem> {
-  return database.selectFrom('listItems').select(STORED_COLUMNS).where('listId', '=', listId);
+  return database
+    .selectFrom('listItems')
+    .select(STORED_COLUMNS)
+    .where('listId', '=', listId);
 }
 
 export function findItems(

@@ -18,6 +18,7 @@ export const listJobHandlers: JobHandler[] = [
   {
     name: 'delete-list-departures',
     schedule: '45 8 * * *',
-    run: ({database, clock}) => deleteDeparturesBefore(database, getCutoff(clock)),
+    run: ({database, clock}) =>
+      deleteDeparturesBefore(database, getCutoff(clock)),
   },
 ];

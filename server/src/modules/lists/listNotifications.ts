@@ -59,7 +59,9 @@ export async function announceAdditions(
   for (const member of members) {
     const unannouncedIds = new Set(
       withdrawn
-        .flatMap(({userId, itemIds}) => (userId === member.userId ? itemIds : []))
+        .flatMap(({userId, itemIds}) =>
+          userId === member.userId ? itemIds : [],
+        )
         .concat(addedIds),
     );
     const newItems = neededItems.filter(({id}) => unannouncedIds.has(id));
@@ -70,7 +72,8 @@ export async function announceAdditions(
         senderId,
         itemIds: newItems.map(({id}) => id),
         title: `${sender.displayName} added ${formatCount(newItems.length, 'item')} to ${list.name}`,
-        body: texts.join(', ') + (extraCount > 0 ? ` and ${extraCount} more` : ''),
+        body:
+          texts.join(', ') + (extraCount > 0 ? ` and ${extraCount} more` : ''),
         url,
         deliverAt: new Date(now.getTime() + ADDITION_DEBOUNCE_MS),
       });
@@ -86,7 +89,11 @@ export function announceTrip(
 ): Promise<void> {
   const now = clock.now();
   return database.transaction().execute(async transaction => {
-    const {list, members, member} = await lockListAsMember(transaction, userId, listId);
+    const {list, members, member} = await lockListAsMember(
+      transaction,
+      userId,
+      listId,
+    );
     const {displayName, tripAnnouncedAt} = member;
     if (
       tripAnnouncedAt &&
@@ -121,7 +128,10 @@ export function setListMuted(
     await updateMember(transaction, listId, userId, {isMuted});
     await publishRevision(transaction, listId);
     if (isMuted) {
-      await withdrawNotifications(transaction, {userId, url: getListUrl(listId)});
+      await withdrawNotifications(transaction, {
+        userId,
+        url: getListUrl(listId),
+      });
     }
   });
 }

@@ -1,8 +1,4 @@
-import type {
-  ListHeader,
-  ListOperation,
-  ListRecord,
-} from '@cartpenny/domain';
+import type {ListHeader, ListOperation, ListRecord} from '@cartpenny/domain';
 import {publishChange} from '../../database/changeFeed';
 import {CURRENT_GENERATION} from '../../database/generation';
 import type {Database} from '../../database/schema';

@@ -4,7 +4,14 @@ import {consumeOperationQuota} from '../../security/operationQuota';
 import type {RateLimit} from '../../security/rateLimiter';
 import {getListChanges, pollListChanges} from './changeService';
 import {listDepartures} from './departureRepository';
-import {createInvite, joinList, listInvites, previewInvite, previewInviteAsUser, revokeInvite} from './inviteService';
+import {
+  createInvite,
+  joinList,
+  listInvites,
+  previewInvite,
+  previewInviteAsUser,
+  revokeInvite,
+} from './inviteService';
 import {announceTrip, setListMuted} from './listNotifications';
 import {listHeaders} from './listRepository';
 import {applyListOperations} from './listService';

@@ -62,18 +62,18 @@ test('a poll misses no item of four concurrent writers', async () => {
       }
     }),
   );
-  const receivedIds = [];
+  const receivedIds = new Set();
   let revision = initialRevision;
   while (revision < initialRevision + 60) {
     const {list, items} = await getChanges(member, revision, 25);
-    receivedIds.push(...items.map(({id}) => id));
+    items.forEach(({id}) => receivedIds.add(id));
     revision = list.revision;
   }
   await writers;
-  expect(receivedIds.sort()).toEqual(
+  expect([...receivedIds].sort()).toEqual(
     (await getChanges(owner)).items.map(({id}) => id).sort(),
   );
-  expect(receivedIds).toHaveLength(60);
+  expect(receivedIds.size).toBe(60);
 });
 
 test("a stranger's poll is refused", async () => {
@@ -250,7 +250,11 @@ test("deleting an account ends its lists and memberships, and reaches other memb
 
   await server.database.transaction().execute(async transaction => {
     await lockUser(transaction, member.id);
-    await prepareListsForAccountDeletion(transaction, member.id, server.clock.now());
+    await prepareListsForAccountDeletion(
+      transaction,
+      member.id,
+      server.clock.now(),
+    );
     await transaction.deleteFrom('users').where('id', '=', member.id).execute();
   });
 

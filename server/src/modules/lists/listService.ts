@@ -36,7 +36,7 @@ interface BatchOutcome {
 
 async function lockBatchState(
   transaction: Database,
-  {userId, listId, operations}: BatchRequest,
+  {userId, listId, operations, receivedAt}: BatchRequest,
 ): Promise<BatchState> {
   // The user's lock keeps concurrent creates and joins within MAX_LIST_COUNT.
   const canCreateList =
@@ -51,7 +51,12 @@ async function lockBatchState(
       list?.ownerId === userId ||
       (await listMemberIds(transaction, listId)).includes(userId),
     appliedIds: await findAppliedOperationIds(transaction, listId, operations),
-    items: await BatchItems.load(transaction, listId, operations),
+    items: await BatchItems.loadItems(
+      transaction,
+      listId,
+      operations,
+      receivedAt,
+    ),
   };
 }
 
@@ -71,7 +76,7 @@ async function applyBatch(
     }
     const revision = (await publishRevision(transaction, listId, list))!;
     await insertBatch(transaction, listId, revision, newOperations, receivedAt);
-    const changedItems = state.items.listChangedItems(receivedAt);
+    const changedItems = state.items.listChangedItems();
     await saveItems(transaction, listId, revision, changedItems);
     const addedIds = [...state.items.addedIds];
     if (list.deleted) {

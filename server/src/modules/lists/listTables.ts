@@ -1,12 +1,21 @@
-import type {Departure, ItemFields, ItemRecord, ItemVersions, ListMember, ListRecord} from '@cartpenny/domain';
+import type {
+  Departure,
+  ItemFields,
+  ItemRecord,
+  ItemVersions,
+  ListMember,
+  ListRecord,
+} from '@cartpenny/domain';
 import type {Generated} from 'kysely';
 import type {InstantColumn, JsonColumn} from '../../database/columns';
+import type {ItemHistory} from './itemHistory';
 
-/** What an item would be without its duplicates. */
-export type OwnState = ItemFields & {versions: ItemVersions; joinedAt: string};
-
-/** An item as members receive it. `ownState` is null unless it is one of several duplicates. */
-export type StoredItem = ItemRecord & {ownState: OwnState | null};
+/** An item as members receive it, with what only the server needs. */
+export interface StoredItem extends ItemRecord {
+  /** What the item would be without its duplicates; null if it has none. */
+  ownState: (ItemFields & {versions: ItemVersions}) | null;
+  history: ItemHistory | null;
+}
 
 export interface ListTables {
   /** A deleted list keeps its row, so that a replayed create cannot restore it. */

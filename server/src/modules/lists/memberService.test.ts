@@ -157,7 +157,9 @@ test('a removed member needs a link made after the removal, and an older one sti
   await addTestMember(owner, listId, member);
   const token = await createToken();
   await removeMember(owner, member);
-  expect(await member.api.lists.previewInvite({params: {token}})).toEqual({status: 'invalid'});
+  expect(await member.api.lists.previewInvite({params: {token}})).toEqual({
+    status: 'invalid',
+  });
   expect([
     await joinList(member, token),
     await joinList(await createTestUser(server), token),
@@ -169,7 +171,8 @@ test('a removed member needs a link made after the removal, and an older one sti
 test('members see the open invites, and only the owner revokes those of others', async () => {
   await addTestMember(owner, listId, member);
   const tokens = [await createToken(), await createToken(member)];
-  const listInvites = async () => (await member.api.lists.listInvites({params: {listId}})).invites;
+  const listInvites = async () =>
+    (await member.api.lists.listInvites({params: {listId}})).invites;
   const [memberInvite, ownerInvite] = await listInvites();
   const revokeInvite = (user, {id: inviteId}) =>
     getOutcome(user.api.lists.revokeInvite({params: {listId, inviteId}}));

@@ -26,7 +26,10 @@ export default function CheckedItemActions({
     ),
   );
   const handleClear = useAction(async () =>
-    showUndoToast(`Cleared ${countText}`, await clearCheckedItems(list.id, checkedIds)),
+    showUndoToast(
+      `Cleared ${countText}`,
+      await clearCheckedItems(list.id, checkedIds),
+    ),
   );
 
   return (

@@ -1,4 +1,9 @@
-import {formatCents, type AllergenId, type ListItem, type PurchasedLine} from '@cartpenny/domain';
+import {
+  formatCents,
+  type AllergenId,
+  type ListItem,
+  type PurchasedLine,
+} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppIcon from '../../../components/AppIcon';
@@ -26,37 +31,44 @@ export default function ItemCaptions({
   editorName,
   allergenIds,
 }: ItemCaptionsProps): ReactElement {
-  const sourceText = [retailerName, editorName && `By ${editorName}`].filter(Boolean).join(' · ');
+  const sourceText = [retailerName, editorName && `By ${editorName}`]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <>
-    {note !== null && <AppText color="secondaryText">{note}</AppText>}
-    {allergenIds.length > 0 && (
-      <AllergenLabels name={text} gtins={barcode ? [barcode] : []} allergenIds={allergenIds} />
-    )}
-    <Row isWrapping style={styles.captions}>
-      {couponText !== null && (
-        <Row gap={4}>
-          <AppIcon name="local-offer" size={14} color="success" />
-          <AppText variant="caption" color="success" style={styles.coupon}>
-            {couponText}
+      {note !== null && <AppText color="secondaryText">{note}</AppText>}
+      {allergenIds.length > 0 && (
+        <AllergenLabels
+          name={text}
+          gtins={barcode ? [barcode] : []}
+          allergenIds={allergenIds}
+        />
+      )}
+      <Row isWrapping style={styles.captions}>
+        {couponText !== null && (
+          <Row gap={4}>
+            <AppIcon name="local-offer" size={14} color="success" />
+            <AppText variant="caption" color="success" style={styles.coupon}>
+              {couponText}
+            </AppText>
+          </Row>
+        )}
+        {lastPurchase && (
+          <AppText variant="caption" style={layoutStyles.shrink}>
+            Last {formatCents(lastPurchase.unitCents)}
+            {lastPurchase.retailerName && ` at ${lastPurchase.retailerName}`}
           </AppText>
-        </Row>
-      )}
-      {lastPurchase && (
-        <AppText variant="caption" style={layoutStyles.shrink}>
-          Last {formatCents(lastPurchase.unitCents)}
-          {lastPurchase.retailerName && ` at ${lastPurchase.retailerName}`}
-        </AppText>
-      )}
-      {sourceText !== '' && (
-        <AppText
-          variant="caption"
-          color="secondaryText"
-          style={layoutStyles.shrink}>
-          {sourceText}
-        </AppText>
-      )}
-    </Row></>
+        )}
+        {sourceText !== '' && (
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            style={layoutStyles.shrink}>
+            {sourceText}
+          </AppText>
+        )}
+      </Row>
+    </>
   );
 }
 

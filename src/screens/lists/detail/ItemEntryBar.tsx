@@ -76,7 +76,10 @@ export default function ItemEntryBar({
   };
   const handleAdd = async (newItems: NewListItem[]): Promise<void> => {
     inputRef.current?.focus();
-    if (pastedItems.length === 0 && newItems.some(({text}) => text.length > MAX_ITEM_TEXT_LENGTH)) {
+    if (
+      pastedItems.length === 0 &&
+      newItems.some(({text}) => text.length > MAX_ITEM_TEXT_LENGTH)
+    ) {
       setErrorMessage(
         `An item can have up to ${MAX_ITEM_TEXT_LENGTH} characters. Shorten it, or separate items with commas.`,
       );
@@ -84,7 +87,10 @@ export default function ItemEntryBar({
     }
     handleChange('');
     try {
-      const {additions, undo} = await addItems(list.id, newItems.map(item => ({...item, retailerId})));
+      const {additions, undo} = await addItems(
+        list.id,
+        newItems.map(item => ({...item, retailerId})),
+      );
       const message = describeAdditions(additions);
       onItemsAdded(additions.map(({item}) => item.id));
       AccessibilityInfo.announceForAccessibility(message);
@@ -172,8 +178,12 @@ export default function ItemEntryBar({
         </InlineField>
       </View>
       {pastedItems.length > 0 && (
-<PastePreviewSheet items={pastedItems} onAdd={handleAdd} onClose={() => setPastedItems([])} />
-)}
+        <PastePreviewSheet
+          items={pastedItems}
+          onAdd={handleAdd}
+          onClose={() => setPastedItems([])}
+        />
+      )}
     </View>
   );
 }

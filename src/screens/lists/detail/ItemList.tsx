@@ -60,7 +60,8 @@ function findEditorName(
   currentUserId: string,
   now: Date,
 ): string | undefined {
-  return updatedBy !== currentUserId && now.getTime() - Date.parse(updatedAt) < DAY_MS
+  return updatedBy !== currentUserId &&
+    now.getTime() - Date.parse(updatedAt) < DAY_MS
     ? members.find(({userId}) => userId === updatedBy)?.displayName
     : undefined;
 }
@@ -85,7 +86,11 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
     null,
   );
   const currentCells = useMemo(
-    () => buildListCells(filteredList.items, isGrouped ? listOrderedAisles(list.aisleOrders, tripRetailerId) : null),
+    () =>
+      buildListCells(
+        filteredList.items,
+        isGrouped ? listOrderedAisles(list.aisleOrders, tripRetailerId) : null,
+      ),
     [filteredList.items, isGrouped, list.aisleOrders, tripRetailerId],
   );
   const cells = cellsAtDragStart ?? currentCells;
@@ -103,7 +108,9 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
   });
 
   const findRetailerName = ({retailerId}: ListItem): string | undefined =>
-    filter.retailerId ? undefined : filter.retailers.find(({id}) => id === retailerId)?.name;
+    filter.retailerId
+      ? undefined
+      : filter.retailers.find(({id}) => id === retailerId)?.name;
 
   const renderCell = ({
     item: cell,
@@ -128,10 +135,21 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
         onDragEnd={onDragEnd}
       />
     ) : cell.kind === 'checkout' ? (
-      <CheckoutCard list={filteredList} matches={offers.matches} />
+      <>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          isCentered
+          style={styles.hint}>
+          Hold an item to edit its details.
+        </AppText>
+        <CheckoutCard list={filteredList} matches={offers.matches} />
+      </>
     ) : (
       <SectionHeading title={cell.title}>
-        {cell.kind === 'checkedHeading' && <CheckedItemActions list={filteredList} />}
+        {cell.kind === 'checkedHeading' && (
+          <CheckedItemActions list={filteredList} />
+        )}
       </SectionHeading>
     );
 
@@ -147,13 +165,8 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         containerStyle={layoutStyles.fill}
-        ListHeaderComponent={<ItemListHeader list={filteredList} offers={offers} />}
-        ListFooterComponent={
-          cells.length > 0 ? (
-            <AppText variant="caption" color="secondaryText" isCentered style={styles.hint}>
-              Hold an item to edit it or add a note, store or price.
-            </AppText>
-          ) : null
+        ListHeaderComponent={
+          <ItemListHeader list={filteredList} offers={offers} />
         }
         ListEmptyComponent={
           <StateView
@@ -182,4 +195,4 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
 // Behind the aisle scanner, rendering each edit would delay the scan's feedback.
 export default memo(ItemList, (_previousProps, {isFocused}) => !isFocused);
 
-const styles = StyleSheet.create({hint: {paddingTop: 12}});
+const styles = StyleSheet.create({hint: {paddingTop: 8}});

@@ -61,31 +61,39 @@ function ItemRow({
               ...(isMovable ? moveActions : []),
             ])}
             style={[styles.checkbox, !isMovable && styles.lastControl]}
-            onPress={event => commands.toggleItem(item, event?.nativeEvent.pageY)}
- onLongPress={() => commands.editItem(item)}>
+            onPress={event =>
+              commands.toggleItem(item, event?.nativeEvent.pageY)
+            }
+            onLongPress={() => commands.editItem(item)}>
             <AppIcon
               name={item.checked ? 'check-circle' : 'radio-button-unchecked'}
               color={item.checked ? 'success' : 'secondaryText'}
             />
             <View style={layoutStyles.fill}>
-<Row isWrapping style={styles.titleRow}>
-              <AppText
-                variant="large"
-                color={item.checked ? 'secondaryText' : 'text'}
-                style={[layoutStyles.shrink, item.checked && styles.checkedText]}>
-                {item.text}
-                {item.quantity > 1 && (
-                  <AppText
-                    variant="title"
-                    color={item.checked ? 'secondaryText' : 'link'}>
-                    {` ×${item.quantity}`}
+              <Row isWrapping style={styles.titleRow}>
+                <AppText
+                  variant="large"
+                  color={item.checked ? 'secondaryText' : 'text'}
+                  style={[
+                    layoutStyles.shrink,
+                    item.checked && styles.checkedText,
+                  ]}>
+                  {item.text}
+                  {item.quantity > 1 && (
+                    <AppText
+                      variant="title"
+                      color={item.checked ? 'secondaryText' : 'link'}>
+                      {` ×${item.quantity}`}
+                    </AppText>
+                  )}
+                </AppText>
+                {item.priceCents !== null && (
+                  <AppText color="secondaryText">
+                    {formatCents(item.priceCents)}
+                    {item.quantity > 1 && ' each'}
                   </AppText>
                 )}
-              </AppText>
-{item.priceCents !== null && (
-<AppText color="secondaryText">{formatCents(item.priceCents)}{item.quantity > 1 && ' each'}</AppText>
-)}
-</Row>
+              </Row>
               <ItemCaptions item={item} {...captionProps} />
             </View>
           </SwipeableTouchable>

@@ -1,4 +1,8 @@
-import {formatCount, getAllergenLabel, type ShoppingList} from '@cartpenny/domain';
+import {
+  formatCount,
+  getAllergenLabel,
+  type ShoppingList,
+} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -47,7 +51,11 @@ export default function ListProgress({
         />
         {allergenIds.length > 0 && (
           <Row style={styles.allergens}>
-            <StatusLabel tone="neutral" icon="no-food" title={`Avoiding ${allergenIds.map(getAllergenLabel).join(', ').toLowerCase()}`} />
+            <StatusLabel
+              tone="neutral"
+              icon="no-food"
+              title={`Avoiding ${allergenIds.map(getAllergenLabel).join(', ').toLowerCase()}`}
+            />
           </Row>
         )}
       </Row>

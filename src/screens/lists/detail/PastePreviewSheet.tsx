@@ -1,4 +1,8 @@
-import {formatCount, MAX_ITEM_TEXT_LENGTH, type NewListItem} from '@cartpenny/domain';
+import {
+  formatCount,
+  MAX_ITEM_TEXT_LENGTH,
+  type NewListItem,
+} from '@cartpenny/domain';
 import {xor} from 'es-toolkit/array/xor';
 import {useState, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
@@ -40,7 +44,9 @@ export default function PastePreviewSheet({
         <AppButton
           title={`Add ${formatCount(selectedItems.length, 'item')}`}
           isDisabled={selectedItems.length === 0}
-          onPress={() => onAdd(items.filter(item => selectedItems.includes(item)))}
+          onPress={() =>
+            onAdd(items.filter(item => selectedItems.includes(item)))
+          }
         />
       </ScreenFooter>
     </BottomSheet>

@@ -22,7 +22,12 @@ export default function RetailerChips({
     <View role="radiogroup" aria-label="Stores" style={styles.strip}>
       <ChipScroller>
         {[{id: null, name: 'All stores'}, ...retailers].map(({id, name}) => (
-          <ChoiceChip key={id} title={name} isSelected={id === selectedId} onPress={() => onSelect(id)} />
+          <ChoiceChip
+            key={id}
+            title={name}
+            isSelected={id === selectedId}
+            onPress={() => onSelect(id)}
+          />
         ))}
       </ChipScroller>
     </View>
@@ -30,5 +35,9 @@ export default function RetailerChips({
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  strip: {backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border},
+  strip: {
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
 }));

@@ -45,8 +45,7 @@ export function buildListCells(
 ): ListCell[] {
   const uncheckedItems = items.filter(item => !item.checked);
   const checkedItems = items.filter(item => item.checked);
-  const aisleIds =
-    aisles && uncheckedItems.map(item => getItemAisle(item).id);
+  const aisleIds = aisles && uncheckedItems.map(item => getItemAisle(item).id);
   return [
     ...(aisles && aisleIds
       ? aisles.flatMap(({id, label}) =>

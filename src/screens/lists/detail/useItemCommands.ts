@@ -30,19 +30,21 @@ export function useItemCommands(
 
   const lastPressRef = useRef({timeMs: 0, pageY: NaN});
 
-  const toggleItem = useAction(({id, checked}: ListItem, pageY: number = NaN) => {
-    const timeMs = clock.now().getTime();
-    const lastPress = lastPressRef.current;
-    if (
-      Math.abs(timeMs - lastPress.timeMs) < DOUBLE_TAP_INTERVAL_MS &&
-      Math.abs(pageY - lastPress.pageY) < DOUBLE_TAP_DISTANCE
-    ) {
-      return undefined;
-    }
-    lastPressRef.current = {timeMs, pageY};
-    haptics.triggerFeedback('selection');
-    return setItemsChecked(listId, [id], !checked);
-  });
+  const toggleItem = useAction(
+    ({id, checked}: ListItem, pageY: number = NaN) => {
+      const timeMs = clock.now().getTime();
+      const lastPress = lastPressRef.current;
+      if (
+        Math.abs(timeMs - lastPress.timeMs) < DOUBLE_TAP_INTERVAL_MS &&
+        Math.abs(pageY - lastPress.pageY) < DOUBLE_TAP_DISTANCE
+      ) {
+        return undefined;
+      }
+      lastPressRef.current = {timeMs, pageY};
+      haptics.triggerFeedback('selection');
+      return setItemsChecked(listId, [id], !checked);
+    },
+  );
   const editItem = useAction(onEdit);
   const deleteItem = useAction(async ({id, text}: ListItem) =>
     showUndoToast(`Deleted ${text}`, await deleteItems(listId, [id])),

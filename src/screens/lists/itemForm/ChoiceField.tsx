@@ -17,10 +17,16 @@ interface ChoiceFieldProps extends ItemFieldProps {
 }
 
 /** A row that expands to its options, since iOS cannot show a sheet over a dialog. */
-export default function ChoiceField({control, name, label, options}: ChoiceFieldProps): ReactElement {
+export default function ChoiceField({
+  control,
+  name,
+  label,
+  options,
+}: ChoiceFieldProps): ReactElement {
   const {field} = useController({control, name});
   const [isExpanded, setIsExpanded] = useState(false);
-  const selectedOption = options.find(({value}) => value === field.value) ?? options[0]!;
+  const selectedOption =
+    options.find(({value}) => value === field.value) ?? options[0]!;
   return (
     <>
       <Touchable
@@ -35,10 +41,18 @@ export default function ChoiceField({control, name, label, options}: ChoiceField
         <AppText variant="large" color="link" style={styles.value}>
           {selectedOption.title}
         </AppText>
-        <AppIcon name={isExpanded ? 'expand-less' : 'expand-more'} color="link" />
+        <AppIcon
+          name={isExpanded ? 'expand-less' : 'expand-more'}
+          color="link"
+        />
       </Touchable>
       {isExpanded && (
-        <Row isWrapping gap={6} role="radiogroup" aria-label={label} style={styles.chips}>
+        <Row
+          isWrapping
+          gap={6}
+          role="radiogroup"
+          aria-label={label}
+          style={styles.chips}>
           {options.map(option => (
             <ChoiceChip
               key={option.value}

@@ -16,10 +16,18 @@ import FormField from '../../../components/FormField';
 import {useAppStore} from '../../../context/RuntimeContext';
 import type {ItemCommands} from '../detail/useItemCommands';
 import ChoiceField from './ChoiceField';
-import {BarcodeField, OrderField, QuantityField, type ItemFieldProps} from './itemFormFields';
+import {
+  BarcodeField,
+  OrderField,
+  QuantityField,
+  type ItemFieldProps,
+} from './itemFormFields';
 
 function RetailerField(fieldProps: ItemFieldProps): ReactElement | null {
-  const selectedId = useWatch({control: fieldProps.control, name: 'retailerId'});
+  const selectedId = useWatch({
+    control: fieldProps.control,
+    name: 'retailerId',
+  });
   const region = useAppStore('session', state => state.region);
   const options = useAppStore('offers', state => state.retailers)
     .filter(({id, regions}) => id === selectedId || regions.includes(region))
@@ -36,11 +44,15 @@ function RetailerField(fieldProps: ItemFieldProps): ReactElement | null {
 
 /** The aisle that the name suggests is stored as null, so that it follows a rename. */
 function AisleField(fieldProps: ItemFieldProps): ReactElement {
-  const defaultAisle = findAisle(useWatch({control: fieldProps.control, name: 'text'}));
-  const options = AISLES.filter(aisle => aisle !== defaultAisle).map(({id, label}) => ({
-    value: id,
-    title: label,
-  }));
+  const defaultAisle = findAisle(
+    useWatch({control: fieldProps.control, name: 'text'}),
+  );
+  const options = AISLES.filter(aisle => aisle !== defaultAisle).map(
+    ({id, label}) => ({
+      value: id,
+      title: label,
+    }),
+  );
   return (
     <ChoiceField
       {...fieldProps}
@@ -71,9 +83,16 @@ export default function ItemFormDialog({
   const itemIndex = movableIds.indexOf(item.id);
   const {text, quantity, note, priceCents, retailerId, aisleId, barcode} = item;
 
-  async function handleSubmit({rowOffset, ...fields}: ItemFormOutput): Promise<void> {
+  async function handleSubmit({
+    rowOffset,
+    ...fields
+  }: ItemFormOutput): Promise<void> {
     // An untouched field is not sent, so that it cannot revert another member's edit.
-    await updateItem(listId, item.id, pickBy(fields, (value, field) => value !== item[field]));
+    await updateItem(
+      listId,
+      item.id,
+      pickBy(fields, (value, field) => value !== item[field]),
+    );
     if (rowOffset !== 0) {
       commands.shiftItem(item, rowOffset);
     }
@@ -103,16 +122,38 @@ export default function ItemFormDialog({
         <>
           <FormField {...fieldProps} name="text" label="Item name" />
           <QuantityField {...fieldProps} />
-          <FormField {...fieldProps} name="note" label="Note" placeholder="Size or brand" autoCapitalize="none" />
-          <FormField {...fieldProps} name="priceCents" label="Price each" placeholder="$0.00" inputMode="decimal" />
+          <FormField
+            {...fieldProps}
+            name="note"
+            label="Note"
+            placeholder="Size or brand"
+            autoCapitalize="none"
+          />
+          <FormField
+            {...fieldProps}
+            name="priceCents"
+            label="Price each"
+            placeholder="$0.00"
+            inputMode="decimal"
+          />
           <View>
             <RetailerField {...fieldProps} />
             <AisleField {...fieldProps} />
             <BarcodeField {...fieldProps} />
             {itemIndex >= 0 && movableIds.length > 1 && (
-              <OrderField {...fieldProps} itemIndex={itemIndex} itemCount={movableIds.length} />
+              <OrderField
+                {...fieldProps}
+                itemIndex={itemIndex}
+                itemCount={movableIds.length}
+              />
             )}
-            <AppButton type="clear" icon="delete" title="Delete item" isDestructive onPress={handleDelete} />
+            <AppButton
+              type="clear"
+              icon="delete"
+              title="Delete item"
+              isDestructive
+              onPress={handleDelete}
+            />
           </View>
         </>
       )}

@@ -1,4 +1,9 @@
-import {formatGtin, MAX_ITEM_QUANTITY, type ItemFormInput, type ItemFormOutput} from '@cartpenny/domain';
+import {
+  formatGtin,
+  MAX_ITEM_QUANTITY,
+  type ItemFormInput,
+  type ItemFormOutput,
+} from '@cartpenny/domain';
 import {clamp} from 'es-toolkit/math/clamp';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
@@ -48,13 +53,19 @@ export function QuantityField(fieldProps: ItemFieldProps): ReactElement {
   );
 }
 
-
 export function BarcodeField({control}: ItemFieldProps): ReactElement | null {
   const {field} = useController({control, name: 'barcode'});
   return field.value === null ? null : (
     <Row gap={0} style={styles.row}>
-      <AppText style={layoutStyles.fill}>Barcode {formatGtin(field.value)}</AppText>
-      <IconButton icon="close" label="Clear barcode" color="link" onPress={() => field.onChange(null)} />
+      <AppText style={layoutStyles.fill}>
+        Barcode {formatGtin(field.value)}
+      </AppText>
+      <IconButton
+        icon="close"
+        label="Clear barcode"
+        color="link"
+        onPress={() => field.onChange(null)}
+      />
     </Row>
   );
 }

@@ -1,4 +1,8 @@
-import {getItemAisle, listOrderedAisles, type ShoppingList} from '@cartpenny/domain';
+import {
+  getItemAisle,
+  listOrderedAisles,
+  type ShoppingList,
+} from '@cartpenny/domain';
 import {union} from 'es-toolkit/array/union';
 import {useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
@@ -13,19 +17,33 @@ import RetailerChips from '../detail/RetailerChips';
 import {useRetailerFilter, useTripRetailer} from '../useRetailerFilter';
 
 /** Starts with only the aisles that the list has items in, so that a move takes few presses. */
-export default function AisleOrderPage({list}: {list: ShoppingList}): ReactElement {
+export default function AisleOrderPage({
+  list,
+}: {
+  list: ShoppingList;
+}): ReactElement {
   const orderAisles = useAppStore('lists', state => state.orderAisles);
   const updateSettings = useAppStore('settings', state => state.updateSettings);
   const {retailers} = useRetailerFilter(list);
   const tripRetailer = useTripRetailer(list.id);
-  const usedAisles = new Set(list.items.map(getItemAisle));
   const [retailerId, setRetailerId] = useState(tripRetailer?.id ?? null);
+  const usedAisles = new Set(
+    list.items
+      .filter(
+        item => !retailerId || (item.retailerId ?? retailerId) === retailerId,
+      )
+      .map(getItemAisle),
+  );
   const [areAllShown, setAreAllShown] = useState(usedAisles.size < 2);
   const aisles = listOrderedAisles(list.aisleOrders, retailerId);
-  const shownAisles = aisles.filter(aisle => areAllShown || usedAisles.has(aisle));
+  const shownAisles = aisles.filter(
+    aisle => areAllShown || usedAisles.has(aisle),
+  );
 
   const moveAisle = useAction(async (aisleId: string, shownIndex: number) => {
-    const aisleIds: string[] = aisles.map(({id}) => id).filter(id => id !== aisleId);
+    const aisleIds: string[] = aisles
+      .map(({id}) => id)
+      .filter(id => id !== aisleId);
     aisleIds.splice(aisles.indexOf(shownAisles[shownIndex]!), 0, aisleId);
     await orderAisles(list.id, retailerId, aisleIds);
     await updateSettings({isListGroupedByAisle: true});
@@ -44,7 +62,9 @@ export default function AisleOrderPage({list}: {list: ShoppingList}): ReactEleme
         </AppText>
         {shownAisles.map(({id, label}, index) => (
           <Row key={id} gap={0} style={styles.row}>
-            <AppText variant="large" style={layoutStyles.fill}>{label}</AppText>
+            <AppText variant="large" style={layoutStyles.fill}>
+              {label}
+            </AppText>
             <IconButton
               icon="arrow-upward"
               label={`Move ${label} up`}
@@ -62,7 +82,11 @@ export default function AisleOrderPage({list}: {list: ShoppingList}): ReactEleme
           </Row>
         ))}
         {!areAllShown && (
-          <AppButton type="clear" title="Show all aisles" onPress={() => setAreAllShown(true)} />
+          <AppButton
+            type="clear"
+            title="Show all aisles"
+            onPress={() => setAreAllShown(true)}
+          />
         )}
       </ScrollView>
     </>

@@ -1,4 +1,8 @@
-import {ALLERGENS, selectAllergenIds, type ShoppingList} from '@cartpenny/domain';
+import {
+  ALLERGENS,
+  selectAllergenIds,
+  type ShoppingList,
+} from '@cartpenny/domain';
 import {xor} from 'es-toolkit/array/xor';
 import {useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
@@ -22,7 +26,9 @@ export default function AllergenPage({
   const [selectedIds, setSelectedIds] = useState(initialIds);
   const changedIds = xor(initialIds, selectedIds);
   const [handleSave] = useExclusiveAction(async () => {
-    await Promise.all(changedIds.map(id => setAllergen(list.id, id, selectedIds.includes(id))));
+    await Promise.all(
+      changedIds.map(id => setAllergen(list.id, id, selectedIds.includes(id))),
+    );
     onClose();
   });
 
@@ -30,7 +36,8 @@ export default function AllergenPage({
     <>
       <ScrollView contentContainerStyle={styles.content}>
         <AppText>
-          Everyone on this list will see these and get warnings on its items, scans and coupons. They won't see who added them.
+          Everyone on this list will see these and get warnings on its items,
+          scans and coupons. They won't see who added them.
         </AppText>
         <Row isWrapping style={styles.chips}>
           {ALLERGENS.map(({id, label}) => (
@@ -45,14 +52,22 @@ export default function AllergenPage({
           ))}
         </Row>
         <AppText color="secondaryText">
-          An item without a warning can still contain them, so check the package. Your own alerts in Settings stay on this phone.
+          An item without a warning can still contain them, so check the
+          package. Your own alerts in Settings stay on this phone.
         </AppText>
       </ScrollView>
       <ScreenFooter>
-        <AppButton title="Save for everyone" isDisabled={changedIds.length === 0} onPress={handleSave} />
+        <AppButton
+          title="Save for everyone"
+          isDisabled={changedIds.length === 0}
+          onPress={handleSave}
+        />
       </ScreenFooter>
     </>
   );
 }
 
-const styles = StyleSheet.create({content: {padding: 15, gap: 8}, chips: {rowGap: 0}});
+const styles = StyleSheet.create({
+  content: {padding: 15, gap: 8},
+  chips: {rowGap: 0},
+});

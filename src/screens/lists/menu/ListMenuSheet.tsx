@@ -15,15 +15,23 @@ interface ListMenuSheetProps {
 }
 
 /** The pages share one sheet, since iOS cannot present a modal while another is closing. */
-export default function ListMenuSheet(menuProps: ListMenuSheetProps): ReactElement {
+export default function ListMenuSheet(
+  menuProps: ListMenuSheetProps,
+): ReactElement {
   const {list, onClose} = menuProps;
   const [pageName, setPageName] = useState<PageName>('menu');
   return (
     <BottomSheet title={PAGE_TITLES[pageName]} onClose={onClose}>
-      {pageName === 'menu' && <MenuPage {...menuProps} onOpenPage={setPageName} />}
-      {pageName === 'allergens' && <AllergenPage list={list} onClose={onClose} />}
+      {pageName === 'menu' && (
+        <MenuPage {...menuProps} onOpenPage={setPageName} />
+      )}
+      {pageName === 'allergens' && (
+        <AllergenPage list={list} onClose={onClose} />
+      )}
       {pageName === 'aisles' && <AisleOrderPage list={list} />}
-      {pageName === 'transfer' && <TransferPage list={list} onClose={onClose} />}
+      {pageName === 'transfer' && (
+        <TransferPage list={list} onClose={onClose} />
+      )}
     </BottomSheet>
   );
 }

@@ -81,7 +81,9 @@ function useCopyActions(list: ShoppingList): MenuAction[] {
       // On iOS, closing the sheet would also dismiss the share sheet that it presents.
       keepsSheetOpen: true,
       onPress: () =>
-        share.shareText(formatListText(filteredList, id => retailersById[id]?.name)),
+        share.shareText(
+          formatListText(filteredList, id => retailersById[id]?.name),
+        ),
     },
     {
       label: 'Duplicate list',
@@ -108,7 +110,10 @@ export default function MenuPage({
     }
     return action.onPress();
   });
-  const createPageAction = (pageName: PageName, icon: MenuAction['icon']): MenuAction => ({
+  const createPageAction = (
+    pageName: PageName,
+    icon: MenuAction['icon'],
+  ): MenuAction => ({
     label: PAGE_TITLES[pageName],
     icon,
     keepsSheetOpen: true,
@@ -119,12 +124,15 @@ export default function MenuPage({
       ...useHouseholdActions(list),
       {
         ...createPageAction('allergens', 'no-food'),
-        subtitle: list.allergenIds.map(getAllergenLabel).join(', ') || undefined,
+        subtitle:
+          list.allergenIds.map(getAllergenLabel).join(', ') || undefined,
       },
     ],
     [
       createPageAction('aisles', 'swap-vert'),
-      ...(list.items.length > 0 ? [createPageAction('transfer', 'drive-file-move')] : []),
+      ...(list.items.length > 0
+        ? [createPageAction('transfer', 'drive-file-move')]
+        : []),
       ...useCopyActions(list),
     ],
     [{label: 'Rename list', icon: 'edit', onPress: onRename}, removalAction],

@@ -24,11 +24,14 @@ export default function TransferPage({
 }): ReactElement {
   const showUndoToast = useUndoToast();
   const transferItems = useAppStore('lists', state => state.transferItems);
-  const otherLists = useAppStore('lists', state => state.lists).filter(({id}) => id !== list.id);
+  const otherLists = useAppStore('lists', state => state.lists).filter(
+    ({id}) => id !== list.id,
+  );
   const {items} = useRetailerFilter(list).filteredList;
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [targetListId, setTargetListId] = useState<string | null>(null);
-  const targetList = otherLists.find(({id}) => id === targetListId) ?? otherLists[0];
+  const targetList =
+    otherLists.find(({id}) => id === targetListId) ?? otherLists[0];
   const hasSelection = selectedIds.length > 0;
 
   const [handleTransfer] = useExclusiveAction(
@@ -45,7 +48,8 @@ export default function TransferPage({
   if (!targetList) {
     return (
       <AppText color="secondaryText" isCentered style={styles.message}>
-        This is your only list. Create another one in Lists, then move or copy items to it.
+        This is your only list. Create another one in Lists, then move or copy
+        items to it.
       </AppText>
     );
   }
@@ -59,7 +63,9 @@ export default function TransferPage({
             type="clear"
             title={hasSelection ? 'Select none' : 'Select all'}
             style={styles.selectButton}
-            onPress={() => setSelectedIds(hasSelection ? [] : items.map(({id}) => id))}
+            onPress={() =>
+              setSelectedIds(hasSelection ? [] : items.map(({id}) => id))
+            }
           />
         }
         renderItem={({item}) => (
@@ -76,18 +82,37 @@ export default function TransferPage({
           <View style={layoutStyles.fill}>
             <ChipScroller>
               {otherLists.map(({id, name}) => (
-                <ChoiceChip key={id} title={name} isSelected={id === targetList.id} onPress={() => setTargetListId(id)} />
+                <ChoiceChip
+                  key={id}
+                  title={name}
+                  isSelected={id === targetList.id}
+                  onPress={() => setTargetListId(id)}
+                />
               ))}
             </ChipScroller>
-</View>
+          </View>
         </Row>
         <Row>
-          <AppButton type="outline" title="Copy" isDisabled={!hasSelection} style={layoutStyles.fill} onPress={() => handleTransfer(targetList, 'copy')} />
-          <AppButton title="Move" isDisabled={!hasSelection} style={layoutStyles.fill} onPress={() => handleTransfer(targetList, 'move')} />
+          <AppButton
+            type="outline"
+            title="Copy"
+            isDisabled={!hasSelection}
+            style={layoutStyles.fill}
+            onPress={() => handleTransfer(targetList, 'copy')}
+          />
+          <AppButton
+            title="Move"
+            isDisabled={!hasSelection}
+            style={layoutStyles.fill}
+            onPress={() => handleTransfer(targetList, 'move')}
+          />
         </Row>
       </ScreenFooter>
     </>
   );
 }
 
-const styles = StyleSheet.create({message: {padding: 24}, selectButton: {alignSelf: 'flex-start'}});
+const styles = StyleSheet.create({
+  message: {padding: 24},
+  selectButton: {alignSelf: 'flex-start'},
+});

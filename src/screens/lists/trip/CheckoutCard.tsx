@@ -117,7 +117,8 @@ export default function CheckoutCard({
   }
 
   const unpaidItems = list.items.filter(item => !isPaidItem(item, context));
-  const canAddReceipt = isCashBackRegion(region) && unpaidItems.some(item => item.checked);
+  const canAddReceipt =
+    isCashBackRegion(region) && unpaidItems.some(item => item.checked);
   if (matches.length === 0 && !canAddReceipt) {
     return null;
   }
@@ -134,18 +135,24 @@ export default function CheckoutCard({
         />
       </Row>
       {unpaidItems.length < list.items.length && (
-        <StatusLabel tone="success" icon="receipt-long" title="You added a receipt for this trip" />
+        <StatusLabel
+          tone="success"
+          icon="receipt-long"
+          title="You added a receipt for this trip"
+        />
       )}
       {retailerId === null ? (
         <AppText color="secondaryText">
           Choose your store to see what this trip earns.
         </AppText>
-      ) : unpaidItems.length > 0 && (
-        <CheckoutSummary
-          list={list}
-          checkout={summarizeRetailer(retailerId)}
-          onActivate={activateOffers}
-        />
+      ) : (
+        unpaidItems.length > 0 && (
+          <CheckoutSummary
+            list={list}
+            checkout={summarizeRetailer(retailerId)}
+            onActivate={activateOffers}
+          />
+        )
       )}
       {canAddReceipt && (
         <AppButton

@@ -17,7 +17,9 @@ export default function ScanGuide({
 }): ReactElement {
   const navigation = useNavigation();
   const isConnected = useAppStore('sync', state => state.isConnected);
-  const allergenText = useListAllergenIds(listId).map(getAllergenLabel).join(', ');
+  const allergenText = useListAllergenIds(listId)
+    .map(getAllergenLabel)
+    .join(', ');
   return (
     <RowGroup>
       {target === 'cart' ? (

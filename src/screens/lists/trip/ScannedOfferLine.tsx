@@ -70,7 +70,9 @@ export default function ScannedOfferLine({
   const details = [
     activation ? 'Activated' : 'Not activated',
     activation?.isWaiting && 'waiting to sync',
-    missingCount > 0 ? `you have ${unitCount}` : isPartlyScanned && `scanned ${scanCount} of ${minQuantity}`,
+    missingCount > 0
+      ? `you have ${unitCount}`
+      : isPartlyScanned && `scanned ${scanCount} of ${minQuantity}`,
     match === 'likely' && (terms || offer.title),
   ];
   const quantityAction =
@@ -80,7 +82,11 @@ export default function ScannedOfferLine({
   return (
     <ActionLine
       tone="success"
-      icon={activation && missingCount <= 0 && !isPartlyScanned ? 'check-circle' : 'local-offer'}
+      icon={
+        activation && missingCount <= 0 && !isPartlyScanned
+          ? 'check-circle'
+          : 'local-offer'
+      }
       title={`${match === 'exact' ? 'Earns' : 'May earn'} ${amountText}${minQuantity > 1 ? ` on ${minQuantity}` : ''}`}
       detail={details.filter(Boolean).join(' · ')}
       action={

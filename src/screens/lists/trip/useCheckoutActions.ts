@@ -37,7 +37,11 @@ export function useCheckoutActions(
       const nextQuantity = Math.min(quantity + missingCount, MAX_ITEM_QUANTITY);
       showUndoToast(
         `${text} ×${nextQuantity} is on your list`,
-        await updateItem(listId, id, {quantity: nextQuantity, checked: false, scanCount}),
+        await updateItem(listId, id, {
+          quantity: nextQuantity,
+          checked: false,
+          scanCount,
+        }),
       );
     },
   );
@@ -48,7 +52,9 @@ export function useCheckoutActions(
     const onOpen = (): void =>
       navigation.navigate('OfferDetail', {offerId: offer.id});
     const offerProps = {detail: offer.title, onOpen};
-    const confirmationKeys = items.filter(item => item.checked).map(item => getConfirmationKey(offer, item));
+    const confirmationKeys = items
+      .filter(item => item.checked)
+      .map(item => getConfirmationKey(offer, item));
     if (status === 'below_minimum') {
       return {
         ...offerProps,
@@ -73,7 +79,9 @@ export function useCheckoutActions(
             await addConfirmations(confirmationKeys);
             // A register coupon's line has Show code in place of Undo.
             if (!offer.cashBack) {
-              showUndoToast(`Picked ${offer.title}`, {undo: () => removeConfirmations(confirmationKeys)});
+              showUndoToast(`Picked ${offer.title}`, {
+                undo: () => removeConfirmations(confirmationKeys),
+              });
             }
           },
         },
@@ -93,7 +101,10 @@ export function useCheckoutActions(
           ...offerProps,
           tone: 'success',
           title: `${amountText} for the one you picked`,
-          action: {label: 'Undo', onPress: () => removeConfirmations(confirmationKeys)},
+          action: {
+            label: 'Undo',
+            onPress: () => removeConfirmations(confirmationKeys),
+          },
         }
       : null;
   }

@@ -27,41 +27,69 @@ interface Step {
   value: number;
 }
 
-const EDIT_FUNCTIONS: Record<string, (context: EditContext) => Promise<unknown>> = {
-  add: ({actions, listId, selectValue}) => actions.addItems(listId, [{text: selectValue(TEXTS)}]),
-  addAgain: ({actions, listId, item}) => actions.addItems(listId, [{text: item.text}]),
-  toggle: ({actions, listId, item}) => actions.setItemsChecked(listId, [item.id], !item.checked),
-  rename: ({actions, listId, item, selectValue}) => actions.updateItem(listId, item.id, {text: selectValue(TEXTS)}),
+const EDIT_FUNCTIONS: Record<
+  string,
+  (context: EditContext) => Promise<unknown>
+> = {
+  add: ({actions, listId, selectValue}) =>
+    actions.addItems(listId, [{text: selectValue(TEXTS)}]),
+  addAgain: ({actions, listId, item}) =>
+    actions.addItems(listId, [{text: item.text}]),
+  toggle: ({actions, listId, item}) =>
+    actions.setItemsChecked(listId, [item.id], !item.checked),
+  rename: ({actions, listId, item, selectValue}) =>
+    actions.updateItem(listId, item.id, {text: selectValue(TEXTS)}),
   async renameAndAddAgain({actions, listId, item, value}) {
     await actions.updateItem(listId, item.id, {text: `Renamed ${value}`});
     await actions.addItems(listId, [{text: item.text}]);
   },
   setField: ({actions, listId, item, value, selectValue}) =>
-    actions.updateItem(listId, item.id, selectValue([
-      {quantity: value},
-      {note: value % 2 ? `Note ${value}` : null},
-      {retailerId: selectValue(RETAILER_IDS)},
-      {priceCents: value},
-      {aisleId: AISLES[value % 7]!.id},
-    ])),
+    actions.updateItem(
+      listId,
+      item.id,
+      selectValue([
+        {quantity: value},
+        {note: value % 2 ? `Note ${value}` : null},
+        {retailerId: selectValue(RETAILER_IDS)},
+        {priceCents: value},
+        {aisleId: AISLES[value % 7]!.id},
+      ]),
+    ),
   move: ({actions, listId, item, value}) =>
-    actions.moveItem(listId, item.id, actions.listsById[listId]!.items[value % 5]?.id ?? null),
+    actions.moveItem(
+      listId,
+      item.id,
+      actions.listsById[listId]!.items[value % 5]?.id ?? null,
+    ),
   delete: ({actions, listId, item}) => actions.deleteItems(listId, [item.id]),
-  deleteAndUndo: async ({actions, listId, item}) => (await actions.deleteItems(listId, [item.id])).undo(),
+  deleteAndUndo: async ({actions, listId, item}) =>
+    (await actions.deleteItems(listId, [item.id])).undo(),
   clearChecked: ({actions, listId}) => actions.clearCheckedItems(listId),
-  clearAndUndo: async ({actions, listId}) => (await actions.clearCheckedItems(listId)).undo(),
+  clearAndUndo: async ({actions, listId}) =>
+    (await actions.clearCheckedItems(listId)).undo(),
   changeSettings: ({actions, listId, value, selectValue}) =>
     Promise.all([
       actions.setAllergen(listId, ALLERGENS[value % 3]!.id, value % 2 === 0),
-      actions.orderAisles(listId, selectValue(RETAILER_IDS), [selectValue(AISLES).id]),
+      actions.orderAisles(listId, selectValue(RETAILER_IDS), [
+        selectValue(AISLES).id,
+      ]),
     ]),
 };
 
 /** A step of one of three apps: an edit, or one of `otherActions`. */
-export function createStepArbitrary(otherActions: string[] = []): fc.Arbitrary<Step> {
+export function createStepArbitrary(
+  otherActions: string[] = [],
+): fc.Arbitrary<Step> {
   return fc.record({
     appIndex: fc.nat(2),
-    action: fc.constantFrom(...Object.keys(EDIT_FUNCTIONS), 'add', 'toggle', 'toggle', 'setField', ...otherActions),
+    action: fc.constantFrom(
+      ...Object.keys(EDIT_FUNCTIONS),
+      'add',
+      'toggle',
+      'toggle',
+      'setField',
+      ...otherActions,
+    ),
     itemIndex: fc.nat(99),
     value: fc.integer({min: 1, max: 99}),
   });
