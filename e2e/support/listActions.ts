@@ -1,5 +1,5 @@
 import {formatGtin} from '@cartpenny/domain';
-import type {Locator, Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import {renderCodeImage} from '../../dev/samples/sampleCodes';
 import {getButton, openTab, presentImage} from './actions';
 

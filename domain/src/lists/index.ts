@@ -10,9 +10,4 @@ export * from './mergeItem';
 export * from './mergeList';
 export * from './operation';
 export * from './planListCreation';
-export {
-  getCheckTime,
-  getDeviceId,
-  getFieldVersion,
-  getKeptVersions,
-} from './versions';
+export {getCheckTime, getFieldVersion, getKeptVersions} from './versions';

@@ -1,8 +1,8 @@
 import {clamp} from 'es-toolkit/math/clamp';
 import {pick} from 'es-toolkit/object/pick';
 import {normalizeGtin} from '../common';
-import {getItemKey} from '../groceries';
-import {hasMeasure, joinNotes} from './itemNotes';
+import {getItemKey, hasMeasure} from '../groceries';
+import {joinNotes} from './itemNotes';
 import {
   DEFAULT_ITEM_FIELDS,
   fitItemText,

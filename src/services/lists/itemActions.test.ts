@@ -1,3 +1,4 @@
+import {parseItemEntry} from '@cartpenny/domain';
 import {createFakeDevice} from '../../../dev/fakes/device';
 import {startAppRuntime} from '../../stores/appRuntime';
 
@@ -45,10 +46,16 @@ test("a cleared product's details return on any list, until they are erased", as
   expect(getItems()).toMatchObject([{...DETAILS, retailerId: null}]);
 });
 
-test('a plain name joins a measured item without doubling it', async () => {
-  await addItems({text: 'milk', note: '2 gallons'});
-  await addItems({text: 'Milk'});
-  expect(getItems()).toMatchObject([{quantity: 1, note: '2 gallons'}]);
+test.each([
+  [['two gallons of milk', 'Milk'], {quantity: 1, note: 'two gallons'}],
+  [['Milk', 'two gallons of milk'], {quantity: 1, note: 'two gallons'}],
+  [['1 cup milk', '2 cups milk'], {quantity: 1, note: '3 cups'}],
+  [['2 onions', '1 onion'], {quantity: 3, note: null}],
+])('the entries %j give one item with %j', async (entries, expectedFields) => {
+  for (const entry of entries) {
+    await addItems(...parseItemEntry(entry));
+  }
+  expect(getItems()).toMatchObject([expectedFields]);
 });
 
 test('a deleted, undone or corrected text is not suggested, unless it was bought', async () => {

@@ -19,6 +19,7 @@ import {
   inheritDetails,
   isPossibleCopy,
   linkOriginal,
+  recordRemoval,
   updateHistory,
 } from './itemHistory';
 import {
@@ -147,6 +148,8 @@ export class BatchItems {
         recordsById.values(),
         this.now,
       );
+    } else if (!('fields' in edit) && !edit.duplicateIds) {
+      mergedRecords[0] = recordRemoval(mergedRecords[0]!, operation);
     }
     this.itemCount += addedCount;
     mergedRecords.forEach(item => recordsById.set(item.id, item));

@@ -3,7 +3,6 @@
  * by adding a copy without details. An item's history supplies both, whichever device reconnects first.
  */
 import {
-  getDeviceId,
   getFieldVersion,
   getItemKey,
   ITEM_DETAIL_FIELDS,
@@ -22,6 +21,7 @@ export interface ItemHistory {
   /** The values of `duplicateIds`, newest first. */
   duplicates?: {changedAt: string; ids: string[]}[];
   formerTexts?: string[];
+  removals?: Pick<ListOperation, 'deviceId' | 'updatedAt'>[];
   /** The removed item that this one copies. */
   original?: {id: string; copiedAt: string};
 }
@@ -69,6 +69,14 @@ export function isPossibleCopy(edit: ItemEdit): boolean {
   );
 }
 
+export function recordRemoval(
+  item: ItemWithHistory,
+  {deviceId, updatedAt}: ListOperation,
+): ItemWithHistory {
+  const removals = prependEntry({deviceId, updatedAt}, item.history?.removals);
+  return {...item, history: {...item.history, removals}};
+}
+
 /** Links a new item to the namesake that its device had just removed, if there is one. */
 export function linkOriginal(
   item: ItemRecord,
@@ -79,22 +87,18 @@ export function linkOriginal(
   const minTime = new Date(
     Date.parse(updatedAt) - MAX_COPY_DELAY_MS,
   ).toISOString();
-  const isRecentRemoval = (version = ''): boolean =>
-    version > minTime &&
-    version < item.versions.created &&
-    getDeviceId(version) === deviceId;
-  const namesakes = [...candidates].flatMap(({id, text, versions, history}) => {
-    const version = [versions.deleted, versions.deletedIfChecked].find(
-      isRecentRemoval,
+  const namesakes = [...candidates].flatMap(({id, text, history}) => {
+    const removal = history?.removals?.find(
+      entry => entry.deviceId === deviceId && entry.updatedAt > minTime,
     );
-    return version &&
+    return removal &&
       [text, ...(history?.formerTexts ?? [])]
         .map(getItemKey)
         .includes(getItemKey(item.text))
-      ? {id, version}
+      ? {id, ...removal}
       : [];
   });
-  const id = sortBy(namesakes, ['version']).pop()?.id;
+  const id = sortBy(namesakes, ['updatedAt']).pop()?.id;
   return id
     ? {...item, history: {original: {id, copiedAt: now.toISOString()}}}
     : item;
