@@ -154,7 +154,7 @@ test('every tab and stack screen renders with native components', async () => {
   await submitField('List name', 'Groceries');
   await submitField('Add items', 'milk');
   await pressButton('List options');
-  await act(async () => fireEvent.press(screen.getByText('Copy as text')));
+  await act(async () => fireEvent.press(screen.getByText('Duplicate list')));
   const {listId} = await closeScreen();
 
   // A toast clears the focused tab's floating button. The tab bar's layout is FRAME.

@@ -12,6 +12,7 @@ import {createBlobFileStorage} from '../fakes/device/storage';
 import {createFakeSystemServices} from '../fakes/device/system';
 import {browserClock, syncClock} from './browserClock';
 import {createBrowserNetworkMonitor} from './browserNetwork';
+import {browserScreen} from './browserScreen';
 import {clockStore, deviceStore, initialUrl} from './browserState';
 import {
   clearStorage,
@@ -70,6 +71,7 @@ export function createBrowserDevice(): {
     clock: browserClock,
     http,
     network,
+    screen: browserScreen,
     sql: createPersistentSqlDriver(),
     keychain: createLocalKeyValueStorage('keychain'),
     settingsStorage: createLocalKeyValueStorage('settings'),

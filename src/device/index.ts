@@ -16,6 +16,7 @@ import type {
 import type {DocumentPicker, IncomingDocumentService} from './documents';
 import type {MapViewProps} from './map';
 import type {LocalNotificationService, PushService} from './notifications';
+import type {ScreenService} from './screen';
 import type {FileStorage, KeyValueStorage, SqlDriver} from './storage';
 import type {
   AppInfo,
@@ -51,6 +52,7 @@ export interface DeviceServices {
   permissions: PermissionService;
   location: LocationProvider;
   haptics: HapticService;
+  screen: ScreenService;
 
   sql: SqlDriver;
   keychain: KeyValueStorage;

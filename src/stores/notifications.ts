@@ -1,9 +1,8 @@
 import {
   getNotificationKind,
   type NotificationKind,
-  isCashBackRegion,
+  isOfferInRegion,
   planExpiryReminders,
-  type Offer,
 } from '@cartpenny/domain';
 import {Mutex} from 'async-mutex';
 import type {NotificationMessage} from '../device';
@@ -118,14 +117,6 @@ function startFeed(dependencies: StoreDependencies): void {
     subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
   signal.addEventListener('abort', stopFeed);
   sessionEnds.subscribe(stopFeed);
-}
-
-function isOfferInRegion(offer: Offer | undefined, region: string): boolean {
-  return (
-    offer !== undefined &&
-    offer.regions.includes(region) &&
-    (!offer.cashBack || isCashBackRegion(region))
-  );
 }
 
 /** Shows the account's notifications and keeps its expiry reminders scheduled. */

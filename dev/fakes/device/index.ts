@@ -20,6 +20,7 @@ import {
   createFakeNotificationService,
   type FakeNotificationService,
 } from './notifications';
+import {createFakeScreenService, type FakeScreenService} from './screen';
 import {createSqlJsDriver} from './sqlJsDriver';
 import {
   createBlobFileStorage,
@@ -51,6 +52,7 @@ export type FakeDevice = DeviceServices &
     files: FileStorage & {blobsByPath: Map<string, Blob>};
     notifications: FakeNotificationService;
     push: FakePushService;
+    screen: FakeScreenService;
     /** Kills the app's process: its requests are aborted, and its HTTP and SQL calls never settle. */
     terminate(): void;
     /** Terminates the process and returns the services of a new one on the committed storage. */
@@ -124,6 +126,7 @@ function launchProcess(
     MapView: null,
     notifications: createFakeNotificationService(store, clock),
     push: new FakePushService(),
+    screen: createFakeScreenService(),
     terminate,
     restart() {
       terminate();

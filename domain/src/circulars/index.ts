@@ -1,3 +1,3 @@
 export * from './circularDeal';
 export * from './dealSearch';
-export {formatUnitPrice} from './unitPrice';
+export {calculateItemPrice, formatUnitPrice} from './unitPrice';

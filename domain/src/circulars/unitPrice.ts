@@ -57,6 +57,12 @@ export function calculateUnitPrice(
   };
 }
 
+/** Returns the price of one item, or null if `priceText` states none, as a price by weight does. */
+export function calculateItemPrice(priceText: string): number | null {
+  const price = calculateUnitPrice(priceText, {dimension: 'count', amount: 1});
+  return price?.dimension === 'count' ? Math.ceil(price.cents) : null;
+}
+
 /** Returns "12.4¢/oz" or "$1.10/100 g", in the units of `region`. */
 export function formatUnitPrice(price: UnitPrice, region: string): string {
   const [suffix, amount] = (region === 'US' ? US_UNITS : METRIC_UNITS)[

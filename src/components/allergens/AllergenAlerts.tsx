@@ -10,11 +10,11 @@ import type {ProductLookup} from '../../stores/productStore';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import {layoutStyles} from '../layoutStyles';
+import {useListAllergenIds} from '../lists/useListAllergenIds';
 import Notice from '../Notice';
 import Row from '../Row';
 import AllergenMark from './AllergenMark';
 import {describeAlert} from './describeAlert';
-import {useAllergenIds} from './useAllergenIds';
 
 const MAX_WORD_COUNT = 6;
 
@@ -53,7 +53,7 @@ function AllergenWarning({alert}: {alert: AllergenAlert}): ReactElement {
 interface AllergenAlertsProps {
   /** Undefined while loading. */
   lookup: ProductLookup | undefined;
-  /** The shopper's own by default. */
+  /** By default, the shopper's own and those of their lists. */
   allergenIds?: readonly AllergenId[];
   style?: StyleProp<ViewStyle>;
 }
@@ -64,11 +64,11 @@ export default function AllergenAlerts({
   allergenIds,
   style,
 }: AllergenAlertsProps): ReactElement | null {
-  const personalIds = useAllergenIds();
+  const defaultIds = useListAllergenIds();
   const facts = lookup?.status === 'found' ? lookup.product : null;
   const alerts = useMemo(
-    () => listAllergenAlerts(facts, allergenIds ?? personalIds),
-    [allergenIds, facts, personalIds],
+    () => listAllergenAlerts(facts, allergenIds ?? defaultIds),
+    [allergenIds, defaultIds, facts],
   );
   if (alerts.length === 0) {
     return null;

@@ -1,7 +1,7 @@
 import type {Offer} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ActivateOffers} from '../../hooks/useOfferActivation';
 import AppButton from '../AppButton';
@@ -17,9 +17,16 @@ interface OfferCardProps {
   /** Says why the offer is shown here, such as the list item that it matches. */
   note?: string;
   onActivate: ActivateOffers;
+  /** Shown at the bottom of the card. */
+  children?: ReactNode;
 }
 
-function OfferCard({offer, note, onActivate}: OfferCardProps): ReactElement {
+function OfferCard({
+  offer,
+  note,
+  onActivate,
+  children,
+}: OfferCardProps): ReactElement {
   const navigation = useNavigation();
   const {
     activationAppearance,
@@ -71,6 +78,7 @@ function OfferCard({offer, note, onActivate}: OfferCardProps): ReactElement {
           {caption}
         </AppText>
       )}
+      {children}
     </Card>
   );
 }

@@ -22,6 +22,7 @@ import {network} from './network';
 import {notifications} from './notifications';
 import {permissions} from './permissions';
 import {PhotoCameraView} from './PhotoCameraView';
+import {screen} from './screen';
 import {settingsStorage} from './settingsStorage';
 import {share} from './share';
 import NativeBuildSettings from './specs/NativeBuildSettings';
@@ -40,6 +41,7 @@ export const nativeServices: DeviceServices = {
   permissions,
   location,
   haptics,
+  screen,
   sql,
   keychain,
   settingsStorage,

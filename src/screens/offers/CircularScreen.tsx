@@ -4,7 +4,7 @@ import {SectionList, StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import InitialAvatar from '../../components/InitialAvatar';
 import {layoutStyles} from '../../components/layoutStyles';
-import AddToListSheet from '../../components/lists/AddToListSheet';
+import AddDealSheet from '../../components/lists/AddDealSheet';
 import LoadState from '../../components/LoadState';
 import {useCircularSync} from '../../components/offers/useCircularSync';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -110,10 +110,7 @@ export default function CircularScreen({
         }
       />
       {dealToAdd && (
-        <AddToListSheet
-          text={dealToAdd.title}
-          onClose={() => setDealToAdd(null)}
-        />
+        <AddDealSheet deal={dealToAdd} onClose={() => setDealToAdd(null)} />
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import {getScanTitle} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AllergenFlags from '../../components/allergens/AllergenFlags';
-import {useAllergenIds} from '../../components/allergens/useAllergenIds';
+import {useListAllergenIds} from '../../components/lists/useListAllergenIds';
 import AppText from '../../components/AppText';
 import {layoutStyles} from '../../components/layoutStyles';
 import Row from '../../components/Row';
@@ -23,7 +23,7 @@ export default function ScanSummary({
   caption,
 }: ScanSummaryProps): ReactElement {
   const {icon, label} = getContentAppearance(content);
-  const allergenIds = useAllergenIds();
+  const allergenIds = useListAllergenIds();
   const isLink = content.contentType === 'url';
   return (
     <Row gap={12} style={styles.summary}>

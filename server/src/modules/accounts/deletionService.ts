@@ -52,7 +52,11 @@ export async function deleteAccount(
         await assertNotLastAdmin(transaction, user);
       }
       await closeRewardAccount(context, transaction, userId);
-      await prepareListsForAccountDeletion(transaction, userId);
+      await prepareListsForAccountDeletion(
+        transaction,
+        userId,
+        context.clock.now(),
+      );
       await deletePendingCode(transaction, user.authSubject);
       await deleteUser(transaction, userId);
       await deleteGuestData(transaction, user.email);

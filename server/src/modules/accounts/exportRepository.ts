@@ -31,9 +31,17 @@ const EXPORT_RULES: {
   sessions: {omittedColumns: ['tokenHash']},
   endedSessions: {omittedColumns: ['tokenHash']},
   listMembers: {},
+  listDepartures: {omittedColumns: ['revision']},
   listItems: {
     createCondition: ({id}) => sql`updated_by = ${id} and not deleted`,
-    omittedColumns: ['deleted', 'versions', 'revision'],
+    omittedColumns: [
+      'deleted',
+      'versions',
+      'revision',
+      'duplicateIds',
+      'history',
+      'ownState',
+    ],
   },
   listInvites: {
     createCondition: ({id}) => sql`created_by = ${id} or used_by = ${id}`,
@@ -104,7 +112,7 @@ const EXPORT_RULES: {
   // A note's text is fraud evidence, and can name other accounts.
   shopperNotes: {omittedColumns: ['authorId', 'text']},
   userSearchWords: {omittedColumns: ['searchText']},
-  notifications: {omittedColumns: ['batchNumber']},
+  notifications: {omittedColumns: ['batchNumber', 'senderId', 'itemIds']},
   media: {omittedColumns: ['contentHash', 'ticketId']},
 };
 

@@ -1,4 +1,8 @@
 export {notificationJobHandlers} from './notificationJobs';
-export {createNotification} from './notificationRepository';
+export {
+  createNotification,
+  withdrawNotifications,
+  type NewNotification,
+} from './notificationRepository';
 export {notificationHandlers} from './notificationRoutes';
 export type {NotificationTables} from './notificationTables';

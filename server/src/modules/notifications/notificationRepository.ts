@@ -2,13 +2,17 @@ import {sql, type Selectable} from 'kysely';
 import {publishChange} from '../../database/changeFeed';
 import type {Database, Tables} from '../../database/schema';
 
-interface NewNotification {
+export interface NewNotification {
   userId: string;
   title: string;
   body: string;
   /** The `cartpenny://` link that a press opens. */
   url: string;
   deliverAt: Date;
+  /** The user whose action it reports. It is deleted with their account. */
+  senderId?: string;
+  /** The list items that it announces. */
+  itemIds?: string[];
 }
 
 export function getNotificationTopic(userId: string): string {
@@ -33,6 +37,21 @@ export async function createNotification(
       .execute();
     await publishChange(transaction, getNotificationTopic(user.id));
   }
+}
+
+/** Deletes and returns the matching announcements of list items that no device has received. */
+export function withdrawNotifications(
+  transaction: Database,
+  filter: {url: string; userId?: string; senderId?: string},
+): Promise<{userId: string; itemIds: string[]}[]> {
+  return transaction
+    .deleteFrom('notifications')
+    .where(({and}) => and(filter))
+    .where('itemIds', 'is not', null)
+    .where('batchNumber', 'is', null)
+    .returning(['userId', 'itemIds'])
+    .$narrowType<{itemIds: string[]}>()
+    .execute();
 }
 
 /** Lists the notifications after `lastBatchNumber` and the due ones that have no batch number, oldest first. */

@@ -9,6 +9,8 @@ export interface NotificationTables {
     body: string;
     url: string;
     deliverAt: InstantColumn;
+    senderId: string | null;
+    itemIds: string[] | null;
     /** The feed position. Null until a feed read finds the notification due. */
     batchNumber: number | null;
   };

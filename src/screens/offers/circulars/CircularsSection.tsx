@@ -3,7 +3,7 @@ import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
 import AppText from '../../../components/AppText';
 import {layoutStyles} from '../../../components/layoutStyles';
-import AddToListSheet from '../../../components/lists/AddToListSheet';
+import AddDealSheet from '../../../components/lists/AddDealSheet';
 import LoadState from '../../../components/LoadState';
 import {useCircularSync} from '../../../components/offers/useCircularSync';
 import OfflineBanner from '../../../components/OfflineBanner';
@@ -55,10 +55,7 @@ function DealResults({
         }
       />
       {dealToAdd && (
-        <AddToListSheet
-          text={dealToAdd.title}
-          onClose={() => setDealToAdd(null)}
-        />
+        <AddDealSheet deal={dealToAdd} onClose={() => setDealToAdd(null)} />
       )}
     </>
   );

@@ -2,7 +2,7 @@ import {findScanLink, formatGtin, isStoreLabel} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import AllergenAlerts from '../../../components/allergens/AllergenAlerts';
-import {useAllergenIds} from '../../../components/allergens/useAllergenIds';
+import {useListAllergenIds} from '../../../components/lists/useListAllergenIds';
 import AppText from '../../../components/AppText';
 import OfflineBanner from '../../../components/OfflineBanner';
 import ScreenFooter from '../../../components/ScreenFooter';
@@ -29,7 +29,7 @@ export default function ProductView({
   scan,
 }: ProductViewProps): ReactElement {
   const link = scan && findScanLink(scan.content);
-  const allergenIds = useAllergenIds();
+  const allergenIds = useListAllergenIds();
   const {lookup, retryLookup} = useProductLookup(gtin);
   const product = lookup?.status === 'found' ? lookup.product : undefined;
   return (
