@@ -76,7 +76,7 @@ export class DocumentRenderer {
       this.idleTimer = setTimeout(
         () => this.stopProcess(),
         IDLE_TIMEOUT_MS,
-      ).unref();
+      );
       this.mutex.release();
     }
   }

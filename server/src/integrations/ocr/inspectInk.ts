@@ -47,7 +47,7 @@ function sampleInk(
     rowStep: step,
   });
   const sorted = Uint8Array.from(samples).sort();
-  const background = sorted[sorted.length >> 1]!;
+  const background = sorted[Math.floor(sorted.length / 2)]!;
   const contrast = Math.max(
     background - sorted[0]!,
     sorted.at(-1)! - background,
