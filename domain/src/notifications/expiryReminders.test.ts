@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {getDayEndInstant} from '../catalog/offerDates';
-import {HOUR_MS} from '../common';
+import {DAY_MS, HOUR_MS} from '../common';
 import {planExpiryReminders} from './expiryReminders';
 
 const NOW = new Date('2027-03-01T08:00');
@@ -13,12 +13,14 @@ function planReminders(cases, now = NOW) {
     endsAt: new Date(endsAt).toISOString(),
     maxPerUser,
   }));
-  const activations = cases.map(({redeemedCount = 0}, index) => ({
-    offerId: `${index}`,
-    activatedAt: NOW.toISOString(),
-    amountCents: 150,
-    redeemedCount,
-  }));
+  const activations = cases.map(
+    ({redeemedCount = 0, activatedAt = NOW}, index) => ({
+      offerId: `${index}`,
+      activatedAt: new Date(activatedAt).toISOString(),
+      amountCents: 150,
+      redeemedCount,
+    }),
+  );
   return planExpiryReminders(
     activations,
     {...offers},
@@ -68,4 +70,39 @@ test('a reminder falls between activation and expiry, and none follows it', () =
     }),
     {seed: 1},
   );
+});
+
+test('27 offers that end on different days of six weeks give one reminder a week, however often they are planned', () => {
+  const cases = Array.from({length: 27}, (_value, index) => ({
+    endsAt: NOW.getTime() + (2 + ((index * 11) % 43)) * DAY_MS,
+  }));
+  const ids = Array.from({length: 50}, (_value, dayIndex) =>
+    planReminders(cases, new Date(NOW.getTime() + dayIndex * DAY_MS)).map(
+      ({id}) => id,
+    ),
+  );
+  expect(new Set(ids.flat()).size).toBe(6);
+});
+
+test("using a week's first offer does not move the reminder of the others", () => {
+  expect(
+    planReminders([
+      {endsAt: '2027-03-09T23:59', redeemedCount: 1},
+      {endsAt: '2027-03-12T23:59'},
+    ]),
+  ).toMatchObject([
+    {
+      showAt: new Date('2027-03-08T10:00'),
+      title: 'Your $1.50 offer expires on Mar 12',
+    },
+  ]);
+});
+
+test("an offer activated after its week's reminder gets its own", () => {
+  expect(
+    planReminders([
+      {endsAt: '2027-03-09T23:59'},
+      {endsAt: '2027-03-12T23:59', activatedAt: '2027-03-08T12:00'},
+    ]).map(({showAt}) => showAt),
+  ).toEqual([new Date('2027-03-08T10:00'), new Date('2027-03-11T10:00')]);
 });
