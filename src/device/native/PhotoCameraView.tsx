@@ -1,7 +1,7 @@
 import {stat} from '@dr.pogodin/react-native-fs';
 import {useImperativeHandle, useState, type ReactElement} from 'react';
 import {CommonResolutions, usePhotoOutput} from 'react-native-vision-camera';
-import type {PhotoCameraViewProps} from '../camera';
+import type {PhotoCameraHandle, PhotoCameraViewProps} from '../camera';
 import {CameraPreview} from './CameraPreview';
 import {formatFileUri} from './files';
 
