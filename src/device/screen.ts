@@ -1,3 +1,4 @@
+import {createSharedLock} from './sharedLock';
 import type {Unsubscribe} from './system';
 
 export interface ScreenService {
@@ -8,18 +9,5 @@ export interface ScreenService {
 export function createScreenService(
   setAwake: (isAwake: boolean) => void,
 ): ScreenService {
-  const locks = new Set<Unsubscribe>();
-  return {
-    keepAwake() {
-      const releaseLock = (): void => {
-        if (locks.delete(releaseLock) && locks.size === 0) {
-          setAwake(false);
-        }
-      };
-      if (locks.add(releaseLock).size === 1) {
-        setAwake(true);
-      }
-      return releaseLock;
-    },
-  };
+  return {keepAwake: createSharedLock(setAwake)};
 }
