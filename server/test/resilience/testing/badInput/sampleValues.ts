@@ -108,10 +108,10 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
     },
   ],
   [
-    /Import\.params\.id$/,
+    /Import(Rows)?\.params\.id$/,
     async ({admin}) => {
       const {id} = await admin.api.catalog.startImport({
-        query: {kind: 'retailers', fileName: 'retailers.csv', mode: 'dry_run'},
+        query: {kind: 'retailers', fileName: 'retailers.csv', mode: 'write'},
         formData: createUploadForm('name\nCorner Market'),
       });
       return id;
@@ -132,7 +132,7 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
     /\.signature$/,
     async ({getExportedImage}) => (await getExportedImage()).signature,
   ],
-  [/\.imageKey$/, ({admin, insertImage}) => insertImage(admin)],
+  [/\.(image|logo)Key$/, ({admin, insertImage}) => insertImage(admin)],
   [/\.(key|imageKeys)$/, ({getImageKey}) => getImageKey()],
   [
     /reopenOffer\.params\.receiptId$/,
@@ -224,6 +224,7 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
   [/\.lng$/, () => STORE_FIELDS.lng],
   [/\.timeZone$/, () => 'UTC'],
   [/\.(month|spendingMonth)$/, ({getToday}) => getToday().slice(0, 7)],
+  [/Retailer\.body\.color$/, () => '#2A6F37'],
   [/\.encoding$/, () => 'utf-8'],
   [/\.(timeoutSeconds|since|pageIndex|lineIndexes|imageIndex)$/, () => 0],
 ];
