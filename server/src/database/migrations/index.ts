@@ -27,6 +27,7 @@ import {spendingMigration} from './026-spending';
 import {preferencesMigration} from './027-preferences';
 import {catalogChangesMigration} from './028-catalog-changes';
 import {nutrientsMigration} from './029-nutrients';
+import {scanLabelsMigration} from './030-scan-labels';
 
 /** SQL scripts by name, applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -59,4 +60,5 @@ export const migrationScripts: Record<string, string> = {
   '027-preferences': preferencesMigration,
   '028-catalog-changes': catalogChangesMigration,
   '029-nutrients': nutrientsMigration,
+  '030-scan-labels': scanLabelsMigration,
 };
