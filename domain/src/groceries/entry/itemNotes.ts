@@ -1,7 +1,7 @@
 import {convertUnit, parseIngredient, unitsOfMeasure} from 'parse-ingredient';
 import {getItemKey} from '../itemKey';
 import {parseNumberWord} from '../tokens';
-import {LEADING_MEASURE_PATTERN} from './measures';
+import {MEASURE_TERM_PATTERN} from './measures';
 
 interface Amount {
   value: number;
@@ -17,7 +17,7 @@ const ROUNDING_TOLERANCE = 0.004;
 const METRIC_UNIT_PATTERN = /gram|liter/;
 
 function isMeasure(term: string): boolean {
-  return LEADING_MEASURE_PATTERN.test(term);
+  return MEASURE_TERM_PATTERN.test(term);
 }
 
 function splitNote(note: string | null): string[] {
@@ -34,7 +34,7 @@ function replaceNumberWords(measure: string): string {
     )
     .replace(/^(\d+) and a half/i, '$1 1/2')
     .replace(/^(?:a )?half(?: an?)?\b/i, '1/2')
-    .replace(/^an? /i, '1 ')
+    .replace(/^an? (?!few|couple|third|quarter)/i, '1 ')
     .replace(/^(\d+),(?=\d\d?\D)/, '$1.');
 }
 
@@ -46,7 +46,7 @@ function parseAmount(measure: string): Amount | null {
     return null;
   }
   const {quantity, unitOfMeasure, unitOfMeasureID, description} = parsed;
-  return (unitOfMeasure ? /^x$/ : /^[a-z]+ x$/i).test(description)
+  return (unitOfMeasure ? /^x$/ : /^(?:[a-z]+ )?x$/i).test(description)
     ? {
         value: quantity,
         unit: unitOfMeasure ?? description.slice(0, -2),
@@ -106,7 +106,7 @@ function addMeasures(leftMeasure: string, rightMeasure: string): string | null {
   const number = METRIC_UNIT_PATTERN.test(base.unitId ?? '')
     ? decimal
     : (formatFraction(value) ?? (ratio === 1 ? decimal : null));
-  return number && `${number} ${formatUnit(value, base)}`;
+  return number && `${number} ${formatUnit(value, base)}`.trim();
 }
 
 /** True if `note` states an amount, such as "2 cups". A preparation or the size of a package is none. */

@@ -1,6 +1,6 @@
-import {findSpanEndingAt, MAX_PHRASE_TOKEN_COUNT} from './phraseSpans';
-import {getWordClasses} from './taxonomy/wordClasses';
-import {parseNumberWord, tokenizeText} from './tokens';
+import {findSpanEndingAt, MAX_PHRASE_TOKEN_COUNT} from '../phraseSpans';
+import {getWordClasses} from '../taxonomy/wordClasses';
+import {parseNumberWord, tokenizeText} from '../tokens';
 
 export interface CountedItem {
   text: string;

@@ -1,0 +1,60 @@
+import {createLazyGetter} from './collections';
+import aisleCues from './taxonomy/aisleCues.json';
+import type {AisleId} from './taxonomy/aisleList';
+import {getPhraseKey, tokenizeText, type Token} from './tokens';
+
+/** Wording that points to an aisle without naming a product, such as "softgels" or "in light syrup". */
+interface AisleCue {
+  aisleId: AisleId;
+  strength: keyof typeof aisleCues;
+}
+
+interface CueSpan extends AisleCue {
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+}
+
+const MAX_CUE_TOKEN_COUNT = 4;
+
+/** Ends the key of a cue that matches only in the plural: "thins" is a snack and "thin" is not. */
+const PLURAL_MARK = '+';
+
+const getCuesByKey = createLazyGetter(() => {
+  const cuesByKey = new Map<string, AisleCue>();
+  for (const strength of ['weak', 'strong', 'decisive'] as const) {
+    for (const [aisleId, joinedCues] of Object.entries(aisleCues[strength])) {
+      const cue = {aisleId: aisleId as AisleId, strength};
+      joinedCues
+        .split('|')
+        .map(tokenizeText)
+        .forEach(tokens =>
+          cuesByKey.set(
+            getPhraseKey(tokens) +
+              (tokens[tokens.length - 1]?.isPlural ? PLURAL_MARK : ''),
+            cue,
+          ),
+        );
+    }
+  }
+  return cuesByKey;
+});
+
+export function findCueSpans(tokens: readonly Token[]): CueSpan[] {
+  const spans: CueSpan[] = [];
+  tokens.forEach((_token, startIndex) => {
+    let key = '';
+    tokens
+      .slice(startIndex, startIndex + MAX_CUE_TOKEN_COUNT)
+      .forEach(({stem, isPlural}, offset) => {
+        key += stem;
+        const cue =
+          (isPlural && getCuesByKey().get(key + PLURAL_MARK)) ||
+          getCuesByKey().get(key);
+        if (cue) {
+          spans.push({...cue, startIndex, endIndex: startIndex + offset + 1});
+        }
+      });
+  });
+  return spans;
+}
