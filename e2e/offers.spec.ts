@@ -171,15 +171,22 @@ test('circulars compare prices and add a deal to a list, offline too', async ({
   await getButton(page, /^Harvest Lane/).click();
   await expect(page.getByRole('heading', {name: 'Produce'})).toBeVisible();
   await checkScreen(page, 'circular');
+  for (const name of [/^Bluecrate/, /^Marlowe/, /^Pennywhistle/]) {
+    await goBack(page);
+    await getButton(page, name).click();
+    await expect(page.getByRole('heading', {name: 'Produce'})).toBeVisible();
+  }
+  await goBack(page);
+  await page.getByRole('searchbox').fill('saffron');
+  await expect(getText(page, 'Not on sale this week')).toBeVisible();
+  await checkScreen(page, 'circulars-no-match');
 
   await setConnected(page, false);
   await page.reload();
   await openTab(page, 'Offers');
   await page.getByRole('tab', {name: 'Circulars'}).click();
-  await page.getByRole('searchbox').fill('saffron');
-  await expect(getText(page, 'Not on sale this week')).toBeVisible();
-  await checkScreen(page, 'circulars-no-match');
   await page.getByRole('searchbox').fill('chicken');
+  await expect(getText(page, 'Only saved circulars')).toBeVisible();
   const prices = getText(page, /^\$[\d.]+\/lb$/);
   await expect(getText(page, 'Lowest')).toHaveCount(1);
   const priceTexts = await prices.allTextContents();

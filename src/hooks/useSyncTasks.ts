@@ -29,7 +29,7 @@ export function useSyncTasks(
         .find(Boolean) ?? null,
   );
   const runTasks = useCallback(
-    () => Promise.all(taskNames.map(name => sync.runTask(name))),
+    () => sync.runTasksWhenIdle(taskNames),
     [sync, taskNames],
   );
   const [refresh, isRefreshing] = useExclusiveAction(runTasks);

@@ -1,4 +1,4 @@
-import {DEAL_PAGE_SIZE} from '@cartpenny/domain';
+import {FEED_PAGE_SIZE} from '@cartpenny/domain';
 import {
   createTestRetailer,
   startTestServer,
@@ -13,7 +13,7 @@ let app: TestApp;
 
 async function insertDeals(
   titles,
-  {region = 'US', weekStart = '2040-03-01', weekEnd = '2040-03-07'} = {},
+  {region = 'US', weekStart = '2040-03-01', weekEnd = '2040-03-07', isFavorite = true} = {},
 ) {
   const {id: retailerId} = await createTestRetailer(server, {
     regions: [region],
@@ -30,6 +30,14 @@ async function insertDeals(
       })),
     )
     .execute();
+  if (isFavorite) {
+    await setFavorite(retailerId, true);
+  }
+  return retailerId;
+}
+
+function setFavorite(retailerId, value) {
+  return app.stores.preferences.getState().setPreferences('favoriteRetailers', [[retailerId, value]]);
 }
 
 async function syncDealTitles() {
@@ -75,14 +83,14 @@ test('the week changes in the foreground with no sync and no connection', async 
 test('every page survives an offline restart, until the deals end', async () => {
   await insertDeals(
     Array.from(
-      {length: DEAL_PAGE_SIZE + 1},
+      {length: FEED_PAGE_SIZE + 1},
       (_value, index) => `Deal ${index}`,
     ),
   );
   await syncDealTitles();
   app.device.network.setConnected(false);
   await app.restart();
-  expect(await syncDealTitles()).toHaveLength(DEAL_PAGE_SIZE + 1);
+  expect(await syncDealTitles()).toHaveLength(FEED_PAGE_SIZE + 1);
   app.device.locale.setTimeZone('America/New_York');
   expect(await syncDealTitles()).toEqual([]);
 });
@@ -105,10 +113,10 @@ test('an edit replaces the deals, and an unchanged feed keeps its state', async 
 test.each([undefined, 'dana@example.com'])(
   'a region change replaces the deals, with account %s',
   async email => {
-    await insertDeals(['Milk']);
-    await insertDeals(['Maple Syrup'], {region: 'CA'});
     await app.stop();
     app = await startTestApp(server, {email});
+    await insertDeals(['Milk']);
+    await insertDeals(['Maple Syrup'], {region: 'CA'});
     expect(await syncDealTitles()).toEqual(['Milk']);
     await changeRegion('CA');
     expect(await syncDealTitles()).toEqual(['Maple Syrup']);
@@ -126,4 +134,43 @@ test('offline, a region shows only its own saved deals', async () => {
   expect(app.stores.circulars.getState().hasFeed).toBe(false);
   await changeRegion('US');
   expect(await syncDealTitles()).toEqual(['Milk']);
+});
+
+test('deals download only for a retailer that the shopper chose or opened', async () => {
+  const favoriteId = await insertDeals(['Milk']);
+  const otherId = await insertDeals(['Eggs', 'Tea'], {isFavorite: false});
+  expect(await syncDealTitles()).toEqual(['Milk']);
+  expect(app.stores.circulars.getState().circularsByRetailerId[otherId]).toMatchObject({dealCount: 2});
+
+  await app.stores.offerView.getState().recordOpenedCircular(otherId);
+  await waitUntil(() => app.stores.circulars.getState().dealIndex.matchDeals('eggs').length === 1);
+  await setFavorite(favoriteId, null);
+  expect((await syncDealTitles()).sort()).toEqual(['Eggs', 'Tea']);
+  expect(app.stores.circulars.getState().dealIndex.matchDeals('milk')).toEqual([]);
+  expect(await app.services.database.query('SELECT id FROM feed_records')).toHaveLength(2);
+});
+
+test('the index follows a deal that changes retailer or is deleted', async () => {
+  const retailerIds = [await insertDeals(['Milk', 'Tea']), await insertDeals(['Eggs'])];
+  const matchMilk = () => app.stores.circulars.getState().dealIndex.matchDeals('milk');
+  for (const retailerId of [...retailerIds, retailerIds[0]]) {
+    await server.database.updateTable('circularDeals').set({retailerId}).where('title', '=', 'Milk').execute();
+    expect(await syncDealTitles()).toHaveLength(3);
+    expect(matchMilk()).toMatchObject([{retailerId}]);
+  }
+  await server.database.deleteFrom('circularDeals').where('title', '=', 'Milk').execute();
+  expect((await syncDealTitles()).sort()).toEqual(['Eggs', 'Tea']);
+  expect(matchMilk()).toEqual([]);
+});
+
+test("the server searches the region's current deals by product, and follows edits", async () => {
+  await insertDeals(['Gruyère, 8 oz', 'Gruyère, 16 oz', 'Tea']);
+  await insertDeals(['Gruyère, 32 oz'], {region: 'CA'});
+  await insertDeals(['Gruyère, 64 oz'], {weekStart: '2040-03-08', weekEnd: '2040-03-14'});
+  const searchDeals = () => app.services.api.circulars.searchDeals({query: {text: 'cheese', date: '2040-03-07'}});
+  const {deals, lowestPriceIds} = await searchDeals();
+  expect(deals.map(({title}) => title)).toEqual(['Gruyère, 16 oz', 'Gruyère, 8 oz']);
+  expect(lowestPriceIds).toEqual([deals[0].id]);
+  await server.database.deleteFrom('circularDeals').where('id', '=', deals[0].id).execute();
+  expect(await searchDeals()).toEqual({deals: [deals[1]], totalCount: 1, lowestPriceIds: []});
 });

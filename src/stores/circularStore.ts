@@ -1,87 +1,103 @@
-import {
-  createDealIndex,
-  getCalendarDate,
-  isDealCurrent,
-  type CalendarDate,
-  type CircularDeal,
-  type DealIndex,
-} from '@cartpenny/domain';
-import {groupBy} from 'es-toolkit/array/groupBy';
+import {getCalendarDate, routeTable, suggestRetailers, type CalendarDate} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import {
-  CircularService,
-  type CircularFeed,
-} from '../services/circulars/CircularService';
+import {shallow} from 'zustand/vanilla/shallow';
+import {CircularService, createEmptyCircularFeed, type CircularFeed} from '../services/circulars/CircularService';
+import {createRead} from '../services/sync/ReadBatcher';
+import type {OfferStore} from './offerStore';
+import type {OfferViewStore} from './offerViewStore';
+import type {PreferenceStore} from './preferenceStore';
+import type {ReceiptStore} from './receiptStore';
 import type {StoreDependencies} from './storeDependencies';
+import type {StoreLocatorStore} from './storeLocatorStore';
 import type {TodayStore} from './todayStore';
+import type {TripStore} from './tripStore';
 
 export const CIRCULAR_TASK_NAME = 'circulars';
 
-/** The region's deals that run on the device's local date. */
-interface CircularState {
-  /** False until the deals have been read from the device or downloaded. */
-  hasFeed: boolean;
-  dealsByRetailerId: Record<string, CircularDeal[]>;
-  dealIndex: DealIndex;
-}
-export type CircularStore = StoreApi<CircularState>;
+export type CircularStore = StoreApi<CircularFeed>;
 
-function createCircularState(deals?: CircularDeal[]): CircularState {
-  return {
-    hasFeed: deals !== undefined,
-    dealsByRetailerId: groupBy(deals ?? [], deal => deal.retailerId),
-    dealIndex: createDealIndex(deals ?? []),
-  };
+/** The stores that tell which retailers the shopper uses. */
+interface UsageStores {
+  offers: OfferStore;
+  offerView: OfferViewStore;
+  preferences: PreferenceStore;
+  receipts: ReceiptStore;
+  storeLocator: StoreLocatorStore;
+  trip: TripStore;
 }
 
-export function createCircularStore({
-  services,
-  session,
-  today,
-}: StoreDependencies & {today: TodayStore}): CircularStore {
-  const {clock, locale} = services.device;
-  const circularService = new CircularService(services);
-  const store = createStore<CircularState>(() => createCircularState());
-  let feed: CircularFeed | null = null;
-  let appliedDate: CalendarDate | null = null;
+/** Returns the shopper's stores, or else the suggested ones, with their lists' stores and their recently opened circulars. */
+function findUsedRetailerIds(stores: UsageStores, region: string): Set<string> {
+  const {favoriteRetailers} = stores.preferences.getState();
+  const retailers = stores.offers.getState().retailers.filter(({regions}) => regions.includes(region));
+  const suggestions = retailers.some(({id}) => favoriteRetailers.has(id))
+    ? []
+    : suggestRetailers({
+        retailers,
+        spendingMonths: stores.receipts.getState().spendingMonths ?? [],
+        stores: stores.storeLocator.getState().search?.stores ?? [],
+      });
+  return new Set([
+    ...favoriteRetailers.keys(),
+    ...suggestions.map(({retailerId}) => retailerId),
+    ...Object.values(stores.trip.getState().retailerIdsByListId),
+    ...stores.offerView.getState().openedRetailerIds,
+  ]);
+}
+
+export function createCircularStore(
+  dependencies: StoreDependencies & UsageStores & {today: TodayStore},
+): CircularStore {
+  const {services, session, today, offers, offerView, preferences, receipts, storeLocator, trip} = dependencies;
+  const {device, sync} = services;
+  const store = createStore(createEmptyCircularFeed);
+  let usedRetailerIds = new Set<string>();
+  let service = createService();
 
   function getLocalDate(): CalendarDate {
-    return getCalendarDate(clock.now(), locale.getTimeZone());
+    return getCalendarDate(device.clock.now(), device.locale.getTimeZone());
   }
 
-  function applyFeed(nextFeed: CircularFeed | null): void {
-    const date = getLocalDate();
-    const regionFeed =
-      nextFeed?.region === session.getState().region ? nextFeed : null;
-    if (regionFeed !== feed || date !== appliedDate) {
-      feed = regionFeed;
-      appliedDate = date;
-      store.setState(
-        createCircularState(
-          feed?.deals.filter(deal => isDealCurrent(deal, date)),
-        ),
-      );
-    }
+  function createService(): CircularService {
+    const {region} = session.getState();
+    const newService = new CircularService(services, region, getLocalDate(), {
+      isUsed: retailerId => usedRetailerIds.has(retailerId),
+      isInRegion: retailerId => offers.getState().retailersById[retailerId]?.regions.includes(region) ?? false,
+    });
+    newService.changes.subscribe(changes => newService === service && store.setState(changes));
+    return newService;
   }
 
-  services.sync.registerTask({
+  sync.registerTask({
     name: CIRCULAR_TASK_NAME,
     isPublic: true,
     isRegional: true,
-    // No first screen shows deals, so reading them is left to `run`, which does not delay the launch.
-    load: async () => applyFeed(feed),
+    notificationKinds: [],
+    // No first screen needs deals, so reading them is left to `run`, which does not delay the launch.
+    async load() {
+      service.close();
+      service = createService();
+      store.setState(createEmptyCircularFeed());
+    },
+    listReads: () => [createRead(routeTable.circulars.listSummaries, {...service.getSummaryQuery(), date: getLocalDate()})],
     async run() {
-      const {region} = session.getState();
-      const knownFeed = feed ?? (await circularService.loadFeed(region));
-      applyFeed(knownFeed);
-      applyFeed(
-        await circularService.refreshFeed(region, getLocalDate(), knownFeed),
-      );
+      usedRetailerIds = findUsedRetailerIds(dependencies, session.getState().region);
+      await service.setDate(getLocalDate());
+      await service.syncCirculars();
     },
   });
-  today.subscribe(() => {
-    applyFeed(feed);
-    void services.sync.runTask(CIRCULAR_TASK_NAME);
+  today.subscribe(({date}) => {
+    void service.setDate(date);
+    void sync.runTasks([CIRCULAR_TASK_NAME]);
   });
+  for (const usageStore of [offers, offerView, preferences, receipts, storeLocator, trip]) {
+    usageStore.subscribe(() => {
+      const retailerIds = findUsedRetailerIds(dependencies, session.getState().region);
+      if (!shallow(retailerIds, usedRetailerIds)) {
+        usedRetailerIds = retailerIds;
+        void sync.runTask(CIRCULAR_TASK_NAME);
+      }
+    });
+  }
   return store;
 }

@@ -3,7 +3,7 @@ import {
   getDayEndInstant,
   getDayStartInstant,
   HOUR_MS,
-  MAX_OFFER_PAGE_SIZE,
+  FEED_PAGE_SIZE,
 } from '@cartpenny/domain';
 import {AxiosError} from 'axios';
 import {
@@ -33,7 +33,7 @@ test('every page of the feed is available offline, until its offers expire', asy
     endsAt: new Date(server.clock.now().getTime() + HOUR_MS),
   });
   await Promise.all(
-    Array.from({length: MAX_OFFER_PAGE_SIZE}, () =>
+    Array.from({length: FEED_PAGE_SIZE}, () =>
       createTestOffer(server, {...regional, retailerIds}),
     ),
   );
@@ -42,10 +42,12 @@ test('every page of the feed is available offline, until its offers expire', asy
 
   app.device.network.setConnected(false);
   await app.restart();
-  expect(getOfferState().offers).toHaveLength(MAX_OFFER_PAGE_SIZE + 1);
+  expect(getOfferState().offers).not.toEqual([]);
+  await runAllTasks();
+  expect(getOfferState().offers).toHaveLength(FEED_PAGE_SIZE + 1);
   await server.advanceClock(DAY_MS);
   await runAllTasks();
-  expect(getOfferState().offers).toHaveLength(MAX_OFFER_PAGE_SIZE);
+  expect(getOfferState().offers).toHaveLength(FEED_PAGE_SIZE);
 
   await app.stores.session.getState().changeRegion('US');
   expect(getOfferState()).toMatchObject({hasFeed: false, offers: []});

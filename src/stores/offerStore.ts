@@ -1,12 +1,11 @@
 import {
   ApiError,
-  createPhaseGetter,
   findActivationRefusal,
+  routeTable,
   type Offer,
   type Retailer,
 } from '@cartpenny/domain';
 import {keyBy} from 'es-toolkit/array/keyBy';
-import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {
   ActivationService,
@@ -16,19 +15,16 @@ import {
   OfferFeedService,
   type OfferFeed,
 } from '../services/offers/OfferFeedService';
+import {RetailerService} from '../services/offers/RetailerService';
+import {waitForAllSteps} from '../services/sync/feedSteps';
+import {createRead} from '../services/sync/ReadBatcher';
 import type {StoreDependencies} from './storeDependencies';
 import type {TodayStore} from './todayStore';
 
 export const OFFER_TASK_NAME = 'offers';
 export const ACTIVATION_TASK_NAME = 'activations';
 
-export interface OfferState {
-  /** False until the region's feed has been downloaded once. */
-  hasFeed: boolean;
-  /** The region's offers that run today, activated ones as they were activated. The array keeps its identity until they change. */
-  offers: Offer[];
-  /** The feed and the activated offers, including ended ones that a receipt can still claim. */
-  offersById: Record<string, Offer>;
+export interface OfferState extends OfferFeed {
   activationsByOfferId: Record<string, LocalActivation>;
   /** The retailers of all regions, by name. */
   retailers: Retailer[];
@@ -45,10 +41,10 @@ export function createOfferStore({
   today,
 }: StoreDependencies & {today: TodayStore}): OfferStore {
   const {device, sync} = services;
-  const feedService = new OfferFeedService(services);
+  const retailerService = new RetailerService(services);
   const activationService = new ActivationService(services);
-  let feed: OfferFeed | null = null;
   let activatedOffers: Offer[] = [];
+  let feedService = createFeedService();
 
   const store = createStore<OfferState>((_setState, getState) => ({
     hasFeed: false,
@@ -84,53 +80,16 @@ export function createOfferStore({
     },
   }));
 
-  function combineOffers(): Pick<OfferState, 'offers' | 'offersById'> {
-    const {region} = session.getState();
-    const getPhase = createPhaseGetter(
-      device.clock.now(),
-      device.locale.getTimeZone(),
-    );
-    const activatedIds = new Set(activatedOffers.map(({id}) => id));
-    const offersById = keyBy(feed?.offers ?? [], ({id}) => id);
-    for (const offer of activatedOffers) {
-      // Keeping the feed's equal object keeps `offers`, and so the matcher's index.
-      if (!isEqual(offer, offersById[offer.id])) {
-        offersById[offer.id] = offer;
-      }
-    }
-    const offers = (feed ? Object.values(offersById) : []).filter(
-      offer =>
-        offer.regions.includes(region) &&
-        getPhase(offer, activatedIds.has(offer.id)) === 'live',
-    );
-    const previousOffers = store.getState().offers;
-    const isUnchanged =
-      offers.length === previousOffers.length &&
-      offers.every((offer, index) => offer === previousOffers[index]);
-    return {offers: isUnchanged ? previousOffers : offers, offersById};
+  function createFeedService(): OfferFeedService {
+    const service = new OfferFeedService(services, session.getState().region);
+    service.setActivatedOffers(activatedOffers);
+    service.changes.subscribe(feed => service === feedService && store.setState(feed));
+    return service;
   }
 
-  function applyFeed(nextFeed: OfferFeed | null): void {
-    const previousFeed = feed;
-    feed = nextFeed;
-    const {offers, offersById} = combineOffers();
-    if (feed !== previousFeed || offers !== store.getState().offers) {
-      store.setState({hasFeed: feed !== null, offers, offersById});
-    }
-  }
-
-  async function updateCatalog(
-    getFeed: (region: string) => Promise<OfferFeed | null>,
-    retailerRequest: Promise<Retailer[]>,
-  ): Promise<void> {
-    const {region} = session.getState();
-    const [nextFeed, retailers] = await Promise.all([
-      getFeed(region),
-      retailerRequest,
-    ]);
-    store.setState({retailers, retailersById: keyBy(retailers, ({id}) => id)});
-    if (region === session.getState().region) {
-      applyFeed(nextFeed);
+  function setRetailers(retailers: Retailer[]): void {
+    if (retailers !== store.getState().retailers) {
+      store.setState({retailers, retailersById: keyBy(retailers, ({id}) => id)});
     }
   }
 
@@ -138,35 +97,41 @@ export function createOfferStore({
     name: OFFER_TASK_NAME,
     isPublic: true,
     isRegional: true,
-    load: () =>
-      updateCatalog(
-        region => feedService.loadFeed(region),
-        feedService.loadRetailers(),
-      ),
-    run() {
-      // Expired offers leave the feed even if the request fails.
-      applyFeed(feed);
-      return updateCatalog(
-        region => feedService.refreshFeed(region, feed),
-        feedService.refreshRetailers(),
-      );
+    notificationKinds: ['offers'],
+    async load() {
+      feedService.close();
+      feedService = createFeedService();
+      await Promise.all([retailerService.loadRetailers().then(setRetailers), feedService.loadFirstOffers()]);
     },
+    listReads: () => [
+      createRead(routeTable.offers.listRetailers),
+      createRead(routeTable.offers.listChanges, feedService.getChangeQuery()),
+    ],
+    run: () =>
+      waitForAllSteps([
+        retailerService.refreshRetailers(store.getState().retailers).then(setRetailers),
+        feedService.loadRemainingOffers(),
+        feedService.downloadChanges(),
+      ]),
   });
   sync.registerTask({
     name: ACTIVATION_TASK_NAME,
+    notificationKinds: ['money', 'offers'],
     load: () => activationService.loadActivations(),
+    listReads: () => [createRead(routeTable.offers.listActivations)],
     run: () => activationService.refreshActivations(),
   });
   activationService.snapshots.subscribe(({activations, offers}) => {
     activatedOffers = offers;
+    feedService.setActivatedOffers(offers);
     store.setState({
       activationsByOfferId: keyBy(activations, ({offerId}) => offerId),
-      ...combineOffers(),
+      ...feedService.updateFeed(),
     });
   });
   today.subscribe(() => {
-    applyFeed(feed);
-    void sync.runTask(OFFER_TASK_NAME);
+    void feedService.applyCurrentTime();
+    void sync.runTasks([OFFER_TASK_NAME]);
   });
   return store;
 }

@@ -1,12 +1,14 @@
 import {
   isValidPreference,
   PREFERENCE_NAMES,
+  routeTable,
   type PreferenceName,
   type PreferenceValue,
 } from '@cartpenny/domain';
 import {groupBy} from 'es-toolkit/array/groupBy';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {PreferenceService} from '../services/preferences/PreferenceService';
+import {createRead} from '../services/sync/ReadBatcher';
 import type {StoreDependencies} from './storeDependencies';
 
 export const PREFERENCE_TASK_NAME = 'preferences';
@@ -64,6 +66,8 @@ export function createPreferenceStore({
   services.sync.registerTask({
     name: PREFERENCE_TASK_NAME,
     load: () => service.loadPreferences(),
+    notificationKinds: [],
+    listReads: async () => [createRead(routeTable.preferences.listChanges, {since: (await service.readSyncState()).revision})],
     run: () => service.downloadChanges(),
   });
   return store;

@@ -1,5 +1,6 @@
 import {
   REWARD_PAGE_SIZE,
+  routeTable,
   type Payout,
   type PayoutAccount,
 } from '@cartpenny/domain';
@@ -12,6 +13,7 @@ import {
   RewardService,
   type RewardOverview,
 } from '../services/rewards/RewardService';
+import {createRead} from '../services/sync/ReadBatcher';
 import {requestNotificationPermission} from './notifications';
 import type {StoreDependencies} from './storeDependencies';
 
@@ -95,6 +97,8 @@ export function createRewardStore(
     name: REWARD_TASK_NAME,
     load: async () =>
       store.setState({overview: await rewardService.loadOverview()}),
+    notificationKinds: ['money'],
+    listReads: () => [createRead(routeTable.rewards.listEntries), createRead(routeTable.payouts.getAccount), createRead(routeTable.rewards.getBalance)],
     async run() {
       const confirmedPayout = await cashOutService.resolvePendingRequest(
         async () =>

@@ -1,3 +1,4 @@
 export * from './circularDeal';
+export * from './circularSummary';
 export * from './dealSearch';
 export {calculateItemPrice, formatUnitPrice} from './unitPrice';

@@ -1,5 +1,5 @@
 import {normalizeGtin} from '../common';
-import {appendToIndex, createLazyGetter, memoizeByKey} from './collections';
+import {appendToIndex, createLazyGetter, memoizeByKey, removeFromIndex} from './collections';
 import {
   hasAllKeywords,
   hasQueryBrands,
@@ -28,49 +28,49 @@ export interface OfferMatcher {
   findSimilarOfferIds(text: string): readonly string[];
   /** Indexes up to `offerCount` more offers ahead of the first lookup, and returns whether any remain. */
   indexNextOffers(offerCount: number): boolean;
+  /** Returns the matcher that succeeds this one and takes over its index. A changed offer is both removed and added. */
+  applyChanges(addedOffers: readonly MatchableOffer[], removedIds: readonly string[]): OfferMatcher;
 }
 
 interface IndexedOffer {
   id: string;
   profile: ProductProfile;
+  productBarcodes?: readonly string[];
 }
 
 interface OfferIndex {
+  /** The offers to add and the ids to remove, of which the first `appliedCount` are done. */
+  changes: readonly (MatchableOffer | string)[];
+  appliedCount: number;
+  byId: Map<string, IndexedOffer>;
   byType: Map<ProductType, IndexedOffer[]>;
   byUnrestrictedType: Map<ProductType, IndexedOffer[]>;
   byKeyword: Map<string, IndexedOffer[]>;
   idsByBarcode: Map<string | null, string[]>;
-  brandKeywords: Set<string>;
+  byBrandKeyword: Map<string, IndexedOffer[]>;
 }
 
-function createEmptyIndex(): OfferIndex {
-  return {
-    byType: new Map(),
-    byUnrestrictedType: new Map(),
-    byKeyword: new Map(),
-    idsByBarcode: new Map(),
-    brandKeywords: new Set(),
-  };
+function updateEntries(index: OfferIndex, offer: IndexedOffer, updateEntry: typeof appendToIndex): void {
+  const {id, profile, productBarcodes} = offer;
+  profile.types.forEach(type => updateEntry(index.byType, type, offer));
+  profile.unrestrictedTypes.forEach(type => updateEntry(index.byUnrestrictedType, type, offer));
+  profile.keywords.forEach(keyword => updateEntry(index.byKeyword, keyword, offer));
+  profile.brandKeywords.forEach(keyword => updateEntry(index.byBrandKeyword, keyword, offer));
+  productBarcodes?.forEach(barcode => updateEntry(index.idsByBarcode, barcode, id));
 }
 
-function addToIndex(
-  index: OfferIndex,
-  offers: readonly MatchableOffer[],
-): void {
-  for (const {id, title, brand, category, productBarcodes} of offers) {
-    const profile = createProductProfile(title, brand, category);
-    const offer = {id, profile};
-    profile.types.forEach(type => appendToIndex(index.byType, type, offer));
-    profile.unrestrictedTypes.forEach(type =>
-      appendToIndex(index.byUnrestrictedType, type, offer),
-    );
-    profile.keywords.forEach(keyword =>
-      appendToIndex(index.byKeyword, keyword, offer),
-    );
-    profile.brandKeywords.forEach(keyword => index.brandKeywords.add(keyword));
-    productBarcodes?.forEach(barcode =>
-      appendToIndex(index.idsByBarcode, barcode, id),
-    );
+function applyNextChanges(index: OfferIndex, maxCount: number): void {
+  for (const change of index.changes.slice(index.appliedCount, index.appliedCount + maxCount)) {
+    index.appliedCount++;
+    if (typeof change !== 'string') {
+      const {id, title, brand, category, productBarcodes} = change;
+      const offer = {id, profile: createProductProfile(title, brand, category), productBarcodes};
+      index.byId.set(id, offer);
+      updateEntries(index, offer, appendToIndex);
+    } else if (index.byId.has(change)) {
+      updateEntries(index, index.byId.get(change)!, removeFromIndex);
+      index.byId.delete(change);
+    }
   }
 }
 
@@ -80,7 +80,7 @@ function findOffersByKeywords(
   findBrandCorrections: (keyword: string) => string[],
 ): IndexedOffer[] {
   const wholeKey = query.stems.join('');
-  if (query.brandKeys.length === 0 && index.brandKeywords.has(wholeKey)) {
+  if (query.brandKeys.length === 0 && index.byBrandKeyword.has(wholeKey)) {
     return index.byKeyword.get(wholeKey) ?? [];
   }
   const keywords = [...query.brandKeys, ...query.requiredModifiers].map(
@@ -103,7 +103,7 @@ function findOffersByType(index: OfferIndex, query: ItemQuery): IndexedOffer[] {
     ...query.brandKeys,
     ...query.modifiers.filter(
       stem =>
-        index.brandKeywords.has(stem) &&
+        index.byBrandKeyword.has(stem) &&
         !dietary.has(stem) &&
         !getTaxonomy().typeWords.has(stem),
     ),
@@ -141,27 +141,12 @@ function findOffersByType(index: OfferIndex, query: ItemQuery): IndexedOffer[] {
   );
 }
 
-/** Creates a matcher that indexes `offers` on its first lookup and caches results by text. */
-export function createOfferMatcher(
-  offers: readonly MatchableOffer[],
-): OfferMatcher {
-  const partialIndex = createEmptyIndex();
-  let indexedCount = 0;
-  function indexNextOffers(offerCount: number): boolean {
-    addToIndex(
-      partialIndex,
-      offers.slice(indexedCount, indexedCount + offerCount),
-    );
-    indexedCount += offerCount;
-    return indexedCount < offers.length;
+function createMatcher(sharedIndex: OfferIndex): OfferMatcher {
+  function getIndex(): OfferIndex {
+    applyNextChanges(sharedIndex, Infinity);
+    return sharedIndex;
   }
-  const getIndex = createLazyGetter(() => {
-    indexNextOffers(offers.length);
-    return partialIndex;
-  });
-  const getBrandCorrectionFinder = createLazyGetter(() =>
-    createCorrectionFinder(getIndex().brandKeywords),
-  );
+  const getBrandCorrectionFinder = createLazyGetter(() => createCorrectionFinder(new Set(getIndex().byBrandKeyword.keys())));
   const findIdsByText = memoizeByKey(text => {
     const index = getIndex();
     const query = parseItemQuery(text, stem => index.byKeyword.has(stem));
@@ -172,7 +157,15 @@ export function createOfferMatcher(
     return [...new Set(matches.map(offer => offer.id))];
   });
   return {
-    indexNextOffers,
+    indexNextOffers(offerCount) {
+      applyNextChanges(sharedIndex, offerCount);
+      return sharedIndex.appliedCount < sharedIndex.changes.length;
+    },
+    applyChanges(addedOffers, removedIds) {
+      sharedIndex.changes = sharedIndex.changes.slice(sharedIndex.appliedCount).concat(removedIds, addedOffers);
+      sharedIndex.appliedCount = 0;
+      return createMatcher(sharedIndex);
+    },
     findSimilarOfferIds: memoizeByKey(text => {
       const query = parseItemQuery(text);
       const type = query.primaryType;
@@ -192,4 +185,18 @@ export function createOfferMatcher(
         : findIdsByText(text).slice();
     },
   };
+}
+
+/** Creates a matcher that indexes `offers` on its first lookup and caches results by text. */
+export function createOfferMatcher(offers: readonly MatchableOffer[]): OfferMatcher {
+  return createMatcher({
+    changes: offers,
+    appliedCount: 0,
+    byId: new Map(),
+    byType: new Map(),
+    byUnrestrictedType: new Map(),
+    byKeyword: new Map(),
+    byBrandKeyword: new Map(),
+    idsByBarcode: new Map(),
+  });
 }

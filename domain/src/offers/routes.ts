@@ -5,6 +5,7 @@ import {
   type RouteGroup,
 } from '../api';
 import {idSchema, regionQuerySchema} from '../common';
+import {feedCursorSchema, feedPageSchema} from '../sync';
 import {
   activationOperationSchema,
   activationSchema,
@@ -42,6 +43,14 @@ export const offerRoutes = {
     access: 'public',
     query: regionQuerySchema,
     response: z.object({version: z.string()}),
+  },
+  listChanges: {
+    summary: "List one page of the changes to the current offers of `region`, whatever the user's own region",
+    method: 'GET',
+    path: '/offers/changes',
+    access: 'public',
+    query: regionQuerySchema.extend({cursor: feedCursorSchema}),
+    response: feedPageSchema,
   },
   listActivations: {
     summary:

@@ -6,6 +6,7 @@ import {createDeletionPages} from '../modules/accounts';
 import {createInvitePages} from '../modules/lists';
 import {mountAppAssociation} from './appAssociation';
 import {createBackOfficeRouter} from './backOffice';
+import {compressResponses} from './compressResponses';
 import {createErrorHandler} from './errorHandler';
 import {mountHealthRoutes} from './health';
 import {mountRoutes} from './mountRoutes';
@@ -34,6 +35,7 @@ export function createHttpApp(context: ServerContext): Express {
       },
     }),
   );
+  app.use(compressResponses());
   mountHealthRoutes(app, context);
   mountAppAssociation(app, context.config);
   app.get('/openapi.json', (_request, response) =>

@@ -10,26 +10,30 @@ import AppText from '../AppText';
 import {layoutStyles} from '../layoutStyles';
 import Row from '../Row';
 import StatusLabel from '../StatusLabel';
+import {useDealLookup} from './useMatchingDeals';
 
 interface DealSummaryProps {
   deal: CircularDeal;
   isRetailerShown: boolean;
   /** Says why the deal is shown here. */
   note?: string;
+  /** Defaults to a comparison with the saved deals. */
+  isLowestPrice?: boolean;
 }
 
 export default function DealSummary({
   deal,
   isRetailerShown,
   note,
+  isLowestPrice,
 }: DealSummaryProps): ReactElement {
   const retailerName = useAppStore(
     'offers',
     state => state.retailersById[deal.retailerId]?.name,
   );
   const region = useAppStore('session', state => state.region);
-  const dealIndex = useAppStore('circulars', state => state.dealIndex);
-  const unitPrice = dealIndex.getUnitPrice(deal);
+  const dealLookup = useDealLookup();
+  const unitPrice = dealLookup.getUnitPrice(deal);
   const endText = `Ends ${formatShortDate(deal.weekEnd)}`;
   return (
     <View accessible style={styles.summary}>
@@ -49,7 +53,7 @@ export default function DealSummary({
           .filter(Boolean)
           .join(' · ')}
       </AppText>
-      {dealIndex.hasLowestUnitPrice(deal) && (
+      {(isLowestPrice ?? dealLookup.hasLowestUnitPrice(deal)) && (
         <StatusLabel
           title="Lowest unit price"
           tone="success"

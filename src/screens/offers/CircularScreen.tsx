@@ -1,5 +1,5 @@
 import {AISLES, findAisle, type CircularDeal} from '@cartpenny/domain';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {SectionList, StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import InitialAvatar from '../../components/InitialAvatar';
@@ -12,6 +12,7 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
 import {useAppStore} from '../../context/RuntimeContext';
+import {useAction} from '../../hooks/useAction';
 import type {StackScreenProps} from '../../navigation/types';
 import DealCard from './circulars/DealCard';
 import {describeCircular} from './circulars/describeCircular';
@@ -44,14 +45,20 @@ export default function CircularScreen({
     'circulars',
     state => state.dealsByRetailerId[retailerId],
   );
-  const hasFeed = useAppStore('circulars', state => state.hasFeed);
+  const circular = useAppStore('circulars', state => state.circularsByRetailerId[retailerId]);
+  const isLoaded = useAppStore('circulars', state => state.hasFeed) && (!circular || deals !== undefined);
+  const recordOpenedCircular = useAction(useAppStore('offerView', state => state.recordOpenedCircular));
+  // Recording the retailer downloads its deals.
+  useEffect(() => {
+    void recordOpenedCircular(retailerId);
+  }, [recordOpenedCircular, retailerId]);
   const sync = useCircularSync();
   const sections = useMemo(() => groupByAisle(deals ?? []), [deals]);
   const [dealToAdd, setDealToAdd] = useState<CircularDeal | null>(null);
 
   return (
     <Screen>
-      {retailer && deals && (
+      {retailer && circular && (
         <SectionToolbar>
           <Row gap={12}>
             <InitialAvatar name={retailer.name} size={44} />
@@ -59,12 +66,12 @@ export default function CircularScreen({
               <AppText variant="heading" role="heading">
                 {retailer.name}
               </AppText>
-              <AppText color="secondaryText">{describeCircular(deals)}</AppText>
+              <AppText color="secondaryText">{describeCircular(circular)}</AppText>
             </View>
           </Row>
         </SectionToolbar>
       )}
-      {hasFeed && (
+      {isLoaded && (
         <OfflineBanner
           message="Showing saved deals."
           errorCode={sync.errorCode}
@@ -86,7 +93,7 @@ export default function CircularScreen({
         refreshing={sync.isRefreshing}
         onRefresh={sync.refresh}
         ListEmptyComponent={
-          hasFeed ? (
+          isLoaded ? (
             <StateView
               icon="newspaper"
               title="No deals this week"

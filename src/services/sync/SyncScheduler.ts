@@ -1,6 +1,7 @@
-import {getErrorCode, isPermanentRefusal, SECOND_MS} from '@cartpenny/domain';
+import {getErrorCode, isPermanentRefusal, SECOND_MS, type NotificationKind} from '@cartpenny/domain';
 import {sum} from 'es-toolkit/math/sum';
 import {Emitter} from '../../utils/emitter';
+import type {Read, ReadBatcher} from './ReadBatcher';
 
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
@@ -12,6 +13,10 @@ interface SyncTask {
   isRegional?: boolean;
   /** True if `run` sends the user's queued changes. A background fetch runs only these tasks. */
   isUpload?: boolean;
+  /** The notifications that can concern the task's data. If omitted, every notification runs the task. */
+  notificationKinds?: NotificationKind[];
+  /** Lists the GET requests that `run` starts with, so that they can share one request. If omitted, each is sent alone. */
+  listReads?(): Read[] | Promise<Read[]>;
   /** Reads local data before the first screen shows. It must not use the network. */
   load?(): Promise<void>;
   /** Exchanges data with the server. A rejection is retried unless it is a permanent refusal. */
@@ -31,6 +36,8 @@ interface TaskState {
   errorCode: string | null;
   failureCount: number;
   retryTimer?: ReturnType<typeof setTimeout>;
+  /** Set while the current run waits for its reads to be listed, and so has requested nothing. */
+  preparation?: Promise<void>;
   currentRun?: Promise<void>;
   queuedRun?: Promise<void>;
 }
@@ -51,6 +58,7 @@ export class SyncScheduler {
   constructor(
     private readonly signal: AbortSignal,
     private readonly isAuthenticated: () => boolean,
+    private readonly readBatcher: ReadBatcher,
   ) {
     signal.addEventListener('abort', () =>
       this.statesByName.forEach(state => clearTimeout(state.retryTimer)),
@@ -69,16 +77,8 @@ export class SyncScheduler {
 
   /** Resolves, and never rejects, when a run that began after this call has finished. */
   runTask(name: string): Promise<void> {
-    const state = this.statesByName.get(name);
-    if (!state) {
-      throw new Error(`no sync task is registered with name ${name}`);
-    }
-    if (
-      !this.isStarted ||
-      this.signal.aborted ||
-      !state.task.run ||
-      !(state.task.isPublic || this.isAuthenticated())
-    ) {
+    const state = this.getState(name);
+    if (!this.canRun(state.task)) {
       return Promise.resolve();
     }
     if (!state.currentRun) {
@@ -86,25 +86,49 @@ export class SyncScheduler {
         state.currentRun = undefined;
       }));
     }
+    if (state.preparation) {
+      return state.currentRun;
+    }
     return (state.queuedRun ??= state.currentRun.then(() => {
       state.queuedRun = undefined;
       return this.runTask(name);
     }));
   }
 
-  async runAllTasks(): Promise<void> {
-    await Promise.all(this.listTasks().map(({name}) => this.runTask(name)));
+  /** As `runTask` for each name. The tasks that are not running yet send their first reads as one request. */
+  async runTasks(names: readonly string[]): Promise<void> {
+    const states = names
+      .map(name => this.getState(name))
+      .filter(({task, currentRun}) => task.listReads && !currentRun && this.canRun(task));
+    const preparation = this.prefetchReads(states);
+    states.forEach(state => (state.preparation = preparation));
+    await Promise.all(names.map(name => this.runTask(name)));
   }
 
-  async runUploadTasks(): Promise<void> {
-    const uploadTasks = this.listTasks().filter(task => task.isUpload);
-    await Promise.all(uploadTasks.map(({name}) => this.runTask(name)));
+  /** As `runTasks`, after the tasks' current runs, so that all their reads share one request. */
+  async runTasksWhenIdle(names: readonly string[]): Promise<void> {
+    const states = names.map(name => this.getState(name));
+    await Promise.all(states.map(({task, currentRun, preparation}) => task.listReads && !preparation && currentRun));
+    await this.runTasks(names);
+  }
+
+  runAllTasks(): Promise<void> {
+    return this.runMatchingTasks(() => true);
+  }
+
+  /** Runs the tasks that a notification can concern. An unknown `kind` runs all. */
+  runNotifiedTasks(kind: NotificationKind | undefined): Promise<void> {
+    return this.runMatchingTasks(({notificationKinds}) => !kind || !notificationKinds || notificationKinds.includes(kind));
+  }
+
+  runUploadTasks(): Promise<void> {
+    return this.runMatchingTasks(task => task.isUpload);
   }
 
   async reloadRegionalTasks(): Promise<void> {
     const regionalTasks = this.listTasks().filter(task => task.isRegional);
     await Promise.all(regionalTasks.map(task => task.load?.()));
-    regionalTasks.forEach(({name}) => this.runTask(name));
+    void this.runTasks(regionalTasks.map(({name}) => name));
   }
 
   async countUnsentChanges(): Promise<number> {
@@ -112,6 +136,29 @@ export class SyncScheduler {
       this.listTasks().map(task => task.countUnsentChanges?.() ?? 0),
     );
     return sum(counts);
+  }
+
+  private getState(name: string): TaskState {
+    const state = this.statesByName.get(name);
+    if (!state) {
+      throw new Error(`no sync task is registered with name ${name}`);
+    }
+    return state;
+  }
+
+  private canRun({run, isPublic}: SyncTask): boolean {
+    return this.isStarted && !this.signal.aborted && run !== undefined && (isPublic || this.isAuthenticated());
+  }
+
+  private runMatchingTasks(isMatch: (task: SyncTask) => unknown): Promise<void> {
+    return this.runTasks(this.listTasks().filter(isMatch).map(({name}) => name));
+  }
+
+  private async prefetchReads(states: TaskState[]): Promise<void> {
+    const readsByTaskName = new Map<string, Read[]>();
+    await Promise.allSettled(states.map(async ({task}) => readsByTaskName.set(task.name, await task.listReads!())));
+    states.forEach(state => (state.preparation = undefined));
+    this.readBatcher.prefetchReads(readsByTaskName);
   }
 
   private listTasks(): SyncTask[] {
@@ -126,6 +173,9 @@ export class SyncScheduler {
       status: {isRunning: true, errorCode: state.errorCode},
     });
     try {
+      if (state.preparation) {
+        await state.preparation;
+      }
       await state.task.run?.();
       state.errorCode = null;
       state.failureCount = 0;
@@ -138,6 +188,7 @@ export class SyncScheduler {
         );
       }
     }
+    this.readBatcher.discardReads(name);
     this.statusChanges.emit({
       name,
       status: {isRunning: false, errorCode: state.errorCode},

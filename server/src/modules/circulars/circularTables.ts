@@ -11,4 +11,6 @@ export interface CircularTables {
     weekEnd: CalendarDate;
     imageKey: string | null;
   };
+  /** A trigger records each deal's latest change or deletion for each retailer that it has had, in commit order. */
+  dealChanges: {retailerId: string; dealId: string; createdRevision: number; revision: number};
 }

@@ -7,13 +7,12 @@ import {
   type Offer,
 } from '@cartpenny/domain';
 import {sql, type Selectable, type SelectQueryBuilder} from 'kysely';
-import {CURRENT_GENERATION} from '../../database/generation';
 import type {Database, Tables} from '../../database/schema';
 
 export const OFFER_COLUMNS = offerSchema.keyof().options;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
-interface FeedQuery {
+export interface FeedQuery {
   region: string;
   now: Date;
 }
@@ -25,7 +24,7 @@ interface FeedPageQuery extends FeedQuery {
 }
 
 /** Selects the region's offers that accept activations during their dates. */
-function selectOpenOffers(
+export function selectOpenOffers(
   database: Database,
   region: string,
 ): SelectQueryBuilder<Tables, 'offers', object> {
@@ -36,7 +35,7 @@ function selectOpenOffers(
 }
 
 /** Selects the offers that are live in any time zone. The app keeps those of its own day. */
-function selectCurrentOffers(
+export function selectCurrentOffers(
   database: Database,
   {region, now}: FeedQuery,
 ): SelectQueryBuilder<Tables, 'offers', object> {
@@ -81,20 +80,6 @@ export async function listOffersOnDate(
         getOfferStartDate(startsAt, timeZone) <= date) &&
       (endsAt > maxInstant || getOfferEndDate(endsAt, timeZone) >= date),
   );
-}
-
-export async function calculateFeedVersion(
-  database: Database,
-  query: FeedQuery,
-): Promise<string> {
-  const {version} = await selectCurrentOffers(database, query)
-    .select(
-      sql<string>`coalesce(sum(hashint8extended(revision, ${CURRENT_GENERATION})), 0)::text`.as(
-        'version',
-      ),
-    )
-    .executeTakeFirstOrThrow();
-  return version;
 }
 
 export function findOffers(

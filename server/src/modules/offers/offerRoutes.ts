@@ -1,8 +1,9 @@
 import {createNotFoundError} from '@cartpenny/domain';
 import type {RouteHandlers} from '../../http/routeHandler';
+import {readFeedPage} from '../sync';
 import {activateOffers, listActivatedOffers} from './activationService';
+import {createOfferFeedSource, readFeedVersion} from './feedRepository';
 import {
-  calculateFeedVersion,
   isOfferCanceled,
   isCatalogImage,
   listCurrentOffers,
@@ -26,14 +27,10 @@ export const offerHandlers: RouteHandlers<'offers'> = {
     };
   },
 
-  async getFeedVersion({database, clock}, {user, query}) {
-    return {
-      version: await calculateFeedVersion(database, {
-        region: user?.region ?? query.region,
-        now: clock.now(),
-      }),
-    };
-  },
+  getFeedVersion: ({database, clock}, {user, query}) => readFeedVersion(database, {region: user?.region ?? query.region, now: clock.now()}),
+
+  listChanges: ({database, clock}, {query: {region, cursor}}) =>
+    readFeedPage(database, createOfferFeedSource(database, {region, now: clock.now()}), cursor),
 
   listActivations: (context, {user}) => listActivatedOffers(context, user),
 

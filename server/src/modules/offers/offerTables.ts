@@ -39,6 +39,8 @@ export interface OfferTables {
     /** Every edit must set it, so that an activation queued before the edit gets the earlier version. */
     editedAt: InstantColumn | null;
   };
+  /** A trigger records each offer's latest change or deletion, in commit order. */
+  offerChanges: {offerId: string; createdRevision: number; revision: number};
   /** Includes the current version. Only an early end changes a row. */
   offerVersions: TermColumns & {
     offerId: string;

@@ -1,4 +1,4 @@
-import type {CircularDeal, Retailer} from '@cartpenny/domain';
+import type {CircularSummary, Retailer} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
@@ -12,16 +12,14 @@ import {MAX_COLUMN_TEXT_SCALE} from '../../../context/theme';
 import CardRow from '../CardRow';
 import {describeCircular} from './describeCircular';
 
-const PREVIEW_DEAL_COUNT = 3;
-
 interface CircularCardProps {
   retailer: Retailer;
-  deals: CircularDeal[];
+  circular: CircularSummary;
 }
 
 export default function CircularCard({
   retailer,
-  deals,
+  circular,
 }: CircularCardProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -35,13 +33,13 @@ export default function CircularCard({
           <InitialAvatar name={retailer.name} size={40} />
           <View style={layoutStyles.fill}>
             <AppText variant="title">{retailer.name}</AppText>
-            <AppText color="secondaryText">{describeCircular(deals)}</AppText>
+            <AppText color="secondaryText">{describeCircular(circular)}</AppText>
           </View>
           <AppIcon name="chevron-right" />
         </Row>
         <Row aria-hidden gap={6} style={styles.previews}>
-          {deals.slice(0, PREVIEW_DEAL_COUNT).map(({id, title, priceText}) => (
-            <View key={id} style={styles.preview}>
+          {circular.previewDeals.map(({title, priceText}, index) => (
+            <View key={index} style={styles.preview}>
               <AppText
                 variant="label"
                 color="link"

@@ -7,13 +7,14 @@ import CardRow from '../CardRow';
 interface DealCardProps {
   deal: CircularDeal;
   isRetailerShown: boolean;
+  isLowestPrice?: boolean;
   onAdd(deal: CircularDeal): void;
 }
 
-function DealCard({deal, isRetailerShown, onAdd}: DealCardProps): ReactElement {
+function DealCard({deal, onAdd, ...summaryProps}: DealCardProps): ReactElement {
   return (
     <CardRow>
-      <DealSummary deal={deal} isRetailerShown={isRetailerShown} />
+      <DealSummary deal={deal} {...summaryProps} />
       <ActionPill
         title="Add"
         icon="playlist-add"

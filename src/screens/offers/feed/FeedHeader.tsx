@@ -7,6 +7,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import {layoutStyles} from '../../../components/layoutStyles';
+import {useRetailerScope} from '../../../components/retailers/useRetailers';
 import Row from '../../../components/Row';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useOffersByRetailer} from '../useOffersByRetailer';
@@ -33,9 +34,10 @@ export default function FeedHeader({
 }: FeedHeaderProps): ReactElement {
   const retailers = useAppStore('offers', state => state.retailers);
   const offersByRetailerId = useOffersByRetailer();
+  const scope = useRetailerScope();
   const retailerOptions = retailers.flatMap(({id, name}) => {
-    const offers = offersByRetailerId[id];
-    return offers
+    const offers = offersByRetailerId[id] ?? [];
+    return id === retailerId || (offers.length > 0 && (!scope || scope.has(id)))
       ? {value: id, title: name, subtitle: formatCount(offers.length, 'offer')}
       : [];
   });
@@ -48,7 +50,7 @@ export default function FeedHeader({
         <OptionPill
           label="Store"
           icon="storefront"
-          options={[{value: null, title: 'All stores'}, ...retailerOptions]}
+          options={[{value: null, title: scope ? 'All my stores' : 'All stores'}, ...retailerOptions]}
           selectedValue={retailerId}
           onSelect={onRetailerChange}
         />

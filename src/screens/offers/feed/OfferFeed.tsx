@@ -22,12 +22,16 @@ import LoadState from '../../../components/LoadState';
 import OfferCard from '../../../components/offers/OfferCard';
 import RefusedActivations from '../../../components/offers/RefusedActivations';
 import OfflineBanner from '../../../components/OfflineBanner';
+import RetailerScopeBar from '../../../components/retailers/RetailerScopeBar';
+import {isOfferInScope, useRegionRetailers, useRetailerScope} from '../../../components/retailers/useRetailers';
 import SearchField from '../../../components/SearchField';
 import StateView from '../../../components/StateView';
 import {useAppStore, useDevice} from '../../../context/RuntimeContext';
+import {useAction} from '../../../hooks/useAction';
 import {useOfferActivation} from '../../../hooks/useOfferActivation';
 import {useOfferMatcher} from '../../../hooks/useOfferMatcher';
 import {useToday} from '../../../hooks/useToday';
+import type {OfferView} from '../../../stores/offerViewStore';
 import SectionToolbar from '../SectionToolbar';
 import {useOfferSync} from '../useOfferSync';
 import FeedHeader from './FeedHeader';
@@ -45,7 +49,8 @@ function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
   const offersById = useAppStore('offers', state => state.offersById);
   const today = useToday();
   const timeZone = useDevice().locale.getTimeZone();
-  const sortedOffers = useMemo(() => sortOffers(offers, sort), [offers, sort]);
+  const scope = useRetailerScope();
+  const sortedOffers = useMemo(() => sortOffers(offers.filter(offer => isOfferInScope(offer, scope)), sort), [offers, scope, sort]);
   // An activated offer can be outside the feed: of another region, or ended, which puts it last.
   const sourceOffers = useMemo(
     () =>
@@ -104,16 +109,24 @@ export default function OfferFeed(): ReactElement {
   const sync = useOfferSync();
   const handleActivate = useOfferActivation();
   const listRef = useRef<FlatList<Offer>>(null);
-  const [filter, setFilter] = useState(EMPTY_OFFER_FILTER);
-  const [sort, setSort] = useState<OfferSort>('newest');
+  const {sort, updateView, ...view} = useAppStore('offerView', state => state);
+  const saveView = useAction(updateView);
+  const scope = useRetailerScope();
+  const [query, setQuery] = useState('');
+  // The saved retailer can have left the region or the shopper's stores.
+  const retailer = useRegionRetailers().find(({id}) => id === view.retailerId && (!scope || scope.has(id)));
+  const filter: OfferFilter = {...view, query, retailerId: retailer?.id ?? null};
   const deferredQuery = useDeferredValue(filter.query.trim());
   const visibleOffers = useVisibleOffers(
     {...filter, query: deferredQuery},
     sort,
   );
 
-  function handleFilterChange(changes: Partial<OfferFilter>): void {
-    setFilter(previous => ({...previous, ...changes}));
+  function handleFilterChange({query: nextQuery = query, ...changes}: Partial<OfferFilter & OfferView>): void {
+    setQuery(nextQuery);
+    if (Object.keys(changes).length > 0) {
+      void saveView(changes);
+    }
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }
 
@@ -146,7 +159,7 @@ export default function OfferFeed(): ReactElement {
     }
     const action = {
       label: 'Show all offers',
-      onPress: () => handleFilterChange(EMPTY_OFFER_FILTER),
+      onPress: () => handleFilterChange({...EMPTY_OFFER_FILTER, ...(scope && {isFavoritesOnly: false})}),
     };
     return filter.isActivatedOnly && !hasActivations ? (
       <StateView
@@ -173,7 +186,7 @@ export default function OfferFeed(): ReactElement {
           <SearchField
             label="Search offers"
             value={filter.query}
-            onChange={query => handleFilterChange({query})}
+            onChange={text => handleFilterChange({query: text})}
           />
         </SectionToolbar>
       )}
@@ -198,6 +211,7 @@ export default function OfferFeed(): ReactElement {
         ListHeaderComponent={
           <>
             <RefusedActivations />
+            {hasOffers && !filter.isActivatedOnly && <RetailerScopeBar />}
             {hasOffers && (
               <FeedHeader
                 offerCount={visibleOffers.length}
@@ -206,7 +220,7 @@ export default function OfferFeed(): ReactElement {
                 onRetailerChange={retailerId =>
                   handleFilterChange({retailerId})
                 }
-                onSortChange={setSort}
+                onSortChange={value => handleFilterChange({sort: value})}
               />
             )}
           </>

@@ -1,0 +1,2 @@
+export {readFeedPage, type FeedSource} from './feedService';
+export {createSyncHandlers} from './syncRoutes';
