@@ -1,8 +1,18 @@
 import {seedOffers} from '../dev/seed/seedOffers';
 import {seedStores} from '../dev/seed/seedStores';
-import {checkScreen, expect, getButton, getText, openTab, test} from './support';
+import {
+  checkScreen,
+  expect,
+  getButton,
+  getText,
+  openTab,
+  test,
+} from './support';
 
-test('offers, circulars and the map start from my stores, and filters survive a restart', async ({server, openApp}) => {
+test('offers, circulars and the map start from my stores, and filters survive a restart', async ({
+  server,
+  openApp,
+}) => {
   await seedOffers(server.context);
   await seedStores(server.context);
   const page = await openApp();

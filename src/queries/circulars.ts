@@ -16,7 +16,9 @@ export function useDealSearchQuery(
     queryKey: ['dealSearch', region, date, text],
     async queryFn({signal}) {
       // The next keystroke aborts `signal`, and so cancels the request before it is sent.
-      await new Promise<void>(resolve => setTimeout(resolve, SEARCH_DEBOUNCE_MS));
+      await new Promise<void>(resolve =>
+        setTimeout(resolve, SEARCH_DEBOUNCE_MS),
+      );
       return api.circulars.searchDeals({query: {region, date, text}, signal});
     },
     enabled,

@@ -13,7 +13,12 @@ let app: TestApp;
 
 async function insertDeals(
   titles,
-  {region = 'US', weekStart = '2040-03-01', weekEnd = '2040-03-07', isFavorite = true} = {},
+  {
+    region = 'US',
+    weekStart = '2040-03-01',
+    weekEnd = '2040-03-07',
+    isFavorite = true,
+  } = {},
 ) {
   const {id: retailerId} = await createTestRetailer(server, {
     regions: [region],
@@ -37,7 +42,9 @@ async function insertDeals(
 }
 
 function setFavorite(retailerId, value) {
-  return app.stores.preferences.getState().setPreferences('favoriteRetailers', [[retailerId, value]]);
+  return app.stores.preferences
+    .getState()
+    .setPreferences('favoriteRetailers', [[retailerId, value]]);
 }
 
 async function syncDealTitles() {
@@ -140,25 +147,45 @@ test('deals download only for a retailer that the shopper chose or opened', asyn
   const favoriteId = await insertDeals(['Milk']);
   const otherId = await insertDeals(['Eggs', 'Tea'], {isFavorite: false});
   expect(await syncDealTitles()).toEqual(['Milk']);
-  expect(app.stores.circulars.getState().circularsByRetailerId[otherId]).toMatchObject({dealCount: 2});
+  expect(
+    app.stores.circulars.getState().circularsByRetailerId[otherId],
+  ).toMatchObject({dealCount: 2});
 
   await app.stores.offerView.getState().recordOpenedCircular(otherId);
-  await waitUntil(() => app.stores.circulars.getState().dealIndex.matchDeals('eggs').length === 1);
+  await waitUntil(
+    () =>
+      app.stores.circulars.getState().dealIndex.matchDeals('eggs').length === 1,
+  );
   await setFavorite(favoriteId, null);
   expect((await syncDealTitles()).sort()).toEqual(['Eggs', 'Tea']);
-  expect(app.stores.circulars.getState().dealIndex.matchDeals('milk')).toEqual([]);
-  expect(await app.services.database.query('SELECT id FROM feed_records')).toHaveLength(2);
+  expect(app.stores.circulars.getState().dealIndex.matchDeals('milk')).toEqual(
+    [],
+  );
+  expect(
+    await app.services.database.query('SELECT id FROM feed_records'),
+  ).toHaveLength(2);
 });
 
 test('the index follows a deal that changes retailer or is deleted', async () => {
-  const retailerIds = [await insertDeals(['Milk', 'Tea']), await insertDeals(['Eggs'])];
-  const matchMilk = () => app.stores.circulars.getState().dealIndex.matchDeals('milk');
+  const retailerIds = [
+    await insertDeals(['Milk', 'Tea']),
+    await insertDeals(['Eggs']),
+  ];
+  const matchMilk = () =>
+    app.stores.circulars.getState().dealIndex.matchDeals('milk');
   for (const retailerId of [...retailerIds, retailerIds[0]]) {
-    await server.database.updateTable('circularDeals').set({retailerId}).where('title', '=', 'Milk').execute();
+    await server.database
+      .updateTable('circularDeals')
+      .set({retailerId})
+      .where('title', '=', 'Milk')
+      .execute();
     expect(await syncDealTitles()).toHaveLength(3);
     expect(matchMilk()).toMatchObject([{retailerId}]);
   }
-  await server.database.deleteFrom('circularDeals').where('title', '=', 'Milk').execute();
+  await server.database
+    .deleteFrom('circularDeals')
+    .where('title', '=', 'Milk')
+    .execute();
   expect((await syncDealTitles()).sort()).toEqual(['Eggs', 'Tea']);
   expect(matchMilk()).toEqual([]);
 });
@@ -166,11 +193,27 @@ test('the index follows a deal that changes retailer or is deleted', async () =>
 test("the server searches the region's current deals by product, and follows edits", async () => {
   await insertDeals(['Gruyère, 8 oz', 'Gruyère, 16 oz', 'Tea']);
   await insertDeals(['Gruyère, 32 oz'], {region: 'CA'});
-  await insertDeals(['Gruyère, 64 oz'], {weekStart: '2040-03-08', weekEnd: '2040-03-14'});
-  const searchDeals = () => app.services.api.circulars.searchDeals({query: {text: 'cheese', date: '2040-03-07'}});
+  await insertDeals(['Gruyère, 64 oz'], {
+    weekStart: '2040-03-08',
+    weekEnd: '2040-03-14',
+  });
+  const searchDeals = () =>
+    app.services.api.circulars.searchDeals({
+      query: {text: 'cheese', date: '2040-03-07'},
+    });
   const {deals, lowestPriceIds} = await searchDeals();
-  expect(deals.map(({title}) => title)).toEqual(['Gruyère, 16 oz', 'Gruyère, 8 oz']);
+  expect(deals.map(({title}) => title)).toEqual([
+    'Gruyère, 16 oz',
+    'Gruyère, 8 oz',
+  ]);
   expect(lowestPriceIds).toEqual([deals[0].id]);
-  await server.database.deleteFrom('circularDeals').where('id', '=', deals[0].id).execute();
-  expect(await searchDeals()).toEqual({deals: [deals[1]], totalCount: 1, lowestPriceIds: []});
+  await server.database
+    .deleteFrom('circularDeals')
+    .where('id', '=', deals[0].id)
+    .execute();
+  expect(await searchDeals()).toEqual({
+    deals: [deals[1]],
+    totalCount: 1,
+    lowestPriceIds: [],
+  });
 });

@@ -1,7 +1,16 @@
-import {getCalendarDate, routeTable, suggestRetailers, type CalendarDate} from '@cartpenny/domain';
+import {
+  getCalendarDate,
+  routeTable,
+  suggestRetailers,
+  type CalendarDate,
+} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {shallow} from 'zustand/vanilla/shallow';
-import {CircularService, createEmptyCircularFeed, type CircularFeed} from '../services/circulars/CircularService';
+import {
+  CircularService,
+  createEmptyCircularFeed,
+  type CircularFeed,
+} from '../services/circulars/CircularService';
 import {createRead} from '../services/sync/ReadBatcher';
 import type {OfferStore} from './offerStore';
 import type {OfferViewStore} from './offerViewStore';
@@ -29,7 +38,9 @@ interface UsageStores {
 /** Returns the shopper's stores, or else the suggested ones, with their lists' stores and their recently opened circulars. */
 function findUsedRetailerIds(stores: UsageStores, region: string): Set<string> {
   const {favoriteRetailers} = stores.preferences.getState();
-  const retailers = stores.offers.getState().retailers.filter(({regions}) => regions.includes(region));
+  const retailers = stores.offers
+    .getState()
+    .retailers.filter(({regions}) => regions.includes(region));
   const suggestions = retailers.some(({id}) => favoriteRetailers.has(id))
     ? []
     : suggestRetailers({
@@ -48,7 +59,17 @@ function findUsedRetailerIds(stores: UsageStores, region: string): Set<string> {
 export function createCircularStore(
   dependencies: StoreDependencies & UsageStores & {today: TodayStore},
 ): CircularStore {
-  const {services, session, today, offers, offerView, preferences, receipts, storeLocator, trip} = dependencies;
+  const {
+    services,
+    session,
+    today,
+    offers,
+    offerView,
+    preferences,
+    receipts,
+    storeLocator,
+    trip,
+  } = dependencies;
   const {device, sync} = services;
   const store = createStore(createEmptyCircularFeed);
   let usedRetailerIds = new Set<string>();
@@ -62,9 +83,13 @@ export function createCircularStore(
     const {region} = session.getState();
     const newService = new CircularService(services, region, getLocalDate(), {
       isUsed: retailerId => usedRetailerIds.has(retailerId),
-      isInRegion: retailerId => offers.getState().retailersById[retailerId]?.regions.includes(region) ?? false,
+      isInRegion: retailerId =>
+        offers.getState().retailersById[retailerId]?.regions.includes(region) ??
+        false,
     });
-    newService.changes.subscribe(changes => newService === service && store.setState(changes));
+    newService.changes.subscribe(
+      changes => newService === service && store.setState(changes),
+    );
     return newService;
   }
 
@@ -79,9 +104,17 @@ export function createCircularStore(
       service = createService();
       store.setState(createEmptyCircularFeed());
     },
-    listReads: () => [createRead(routeTable.circulars.listSummaries, {...service.getSummaryQuery(), date: getLocalDate()})],
+    listReads: () => [
+      createRead(routeTable.circulars.listSummaries, {
+        ...service.getSummaryQuery(),
+        date: getLocalDate(),
+      }),
+    ],
     async run() {
-      usedRetailerIds = findUsedRetailerIds(dependencies, session.getState().region);
+      usedRetailerIds = findUsedRetailerIds(
+        dependencies,
+        session.getState().region,
+      );
       await service.setDate(getLocalDate());
       await service.syncCirculars();
     },
@@ -90,9 +123,19 @@ export function createCircularStore(
     void service.setDate(date);
     void sync.runTasks([CIRCULAR_TASK_NAME]);
   });
-  for (const usageStore of [offers, offerView, preferences, receipts, storeLocator, trip]) {
+  for (const usageStore of [
+    offers,
+    offerView,
+    preferences,
+    receipts,
+    storeLocator,
+    trip,
+  ]) {
     usageStore.subscribe(() => {
-      const retailerIds = findUsedRetailerIds(dependencies, session.getState().region);
+      const retailerIds = findUsedRetailerIds(
+        dependencies,
+        session.getState().region,
+      );
       if (!shallow(retailerIds, usedRetailerIds)) {
         usedRetailerIds = retailerIds;
         void sync.runTask(CIRCULAR_TASK_NAME);

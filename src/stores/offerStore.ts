@@ -83,13 +83,18 @@ export function createOfferStore({
   function createFeedService(): OfferFeedService {
     const service = new OfferFeedService(services, session.getState().region);
     service.setActivatedOffers(activatedOffers);
-    service.changes.subscribe(feed => service === feedService && store.setState(feed));
+    service.changes.subscribe(
+      feed => service === feedService && store.setState(feed),
+    );
     return service;
   }
 
   function setRetailers(retailers: Retailer[]): void {
     if (retailers !== store.getState().retailers) {
-      store.setState({retailers, retailersById: keyBy(retailers, ({id}) => id)});
+      store.setState({
+        retailers,
+        retailersById: keyBy(retailers, ({id}) => id),
+      });
     }
   }
 
@@ -101,7 +106,10 @@ export function createOfferStore({
     async load() {
       feedService.close();
       feedService = createFeedService();
-      await Promise.all([retailerService.loadRetailers().then(setRetailers), feedService.loadFirstOffers()]);
+      await Promise.all([
+        retailerService.loadRetailers().then(setRetailers),
+        feedService.loadFirstOffers(),
+      ]);
     },
     listReads: () => [
       createRead(routeTable.offers.listRetailers),
@@ -109,7 +117,9 @@ export function createOfferStore({
     ],
     run: () =>
       waitForAllSteps([
-        retailerService.refreshRetailers(store.getState().retailers).then(setRetailers),
+        retailerService
+          .refreshRetailers(store.getState().retailers)
+          .then(setRetailers),
         feedService.loadRemainingOffers(),
         feedService.downloadChanges(),
       ]),

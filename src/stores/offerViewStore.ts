@@ -1,4 +1,8 @@
-import {OFFER_SORT_LABELS, offerCategorySchema, type OfferSort} from '@cartpenny/domain';
+import {
+  OFFER_SORT_LABELS,
+  offerCategorySchema,
+  type OfferSort,
+} from '@cartpenny/domain';
 import {uniq} from 'es-toolkit/array/uniq';
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
@@ -28,7 +32,9 @@ interface OfferViewState extends OfferView {
 }
 export type OfferViewStore = StoreApi<OfferViewState>;
 
-export function createOfferViewStore({services: {cache, database, sync}}: StoreDependencies): OfferViewStore {
+export function createOfferViewStore({
+  services: {cache, database, sync},
+}: StoreDependencies): OfferViewStore {
   const store = createStore<OfferViewState>((setState, getState) => ({
     ...offerViewSchema.parse({}),
     updateView(changes) {
@@ -37,7 +43,10 @@ export function createOfferViewStore({services: {cache, database, sync}}: StoreD
     },
     recordOpenedCircular: retailerId =>
       getState().updateView({
-        openedRetailerIds: uniq([retailerId, ...getState().openedRetailerIds]).slice(0, MAX_OPENED_RETAILER_COUNT),
+        openedRetailerIds: uniq([
+          retailerId,
+          ...getState().openedRetailerIds,
+        ]).slice(0, MAX_OPENED_RETAILER_COUNT),
       }),
   }));
 
@@ -46,7 +55,9 @@ export function createOfferViewStore({services: {cache, database, sync}}: StoreD
     // A guest who signs in to activate an offer keeps their filters.
     async load() {
       const guestCache = new CacheRepository(database, GUEST_USER_ID);
-      const view = (await cache.readValue(CACHE_KEY, offerViewSchema)) ?? (await guestCache.readValue(CACHE_KEY, offerViewSchema));
+      const view =
+        (await cache.readValue(CACHE_KEY, offerViewSchema)) ??
+        (await guestCache.readValue(CACHE_KEY, offerViewSchema));
       store.setState(view ?? {});
     },
   });

@@ -67,7 +67,11 @@ export function createPreferenceStore({
     name: PREFERENCE_TASK_NAME,
     load: () => service.loadPreferences(),
     notificationKinds: [],
-    listReads: async () => [createRead(routeTable.preferences.listChanges, {since: (await service.readSyncState()).revision})],
+    listReads: async () => [
+      createRead(routeTable.preferences.listChanges, {
+        since: (await service.readSyncState()).revision,
+      }),
+    ],
     run: () => service.downloadChanges(),
   });
   return store;

@@ -98,7 +98,11 @@ export function createRewardStore(
     load: async () =>
       store.setState({overview: await rewardService.loadOverview()}),
     notificationKinds: ['money'],
-    listReads: () => [createRead(routeTable.rewards.listEntries), createRead(routeTable.payouts.getAccount), createRead(routeTable.rewards.getBalance)],
+    listReads: () => [
+      createRead(routeTable.rewards.listEntries),
+      createRead(routeTable.payouts.getAccount),
+      createRead(routeTable.rewards.getBalance),
+    ],
     async run() {
       const confirmedPayout = await cashOutService.resolvePendingRequest(
         async () =>

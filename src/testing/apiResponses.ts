@@ -1,4 +1,9 @@
-import {encodeColumns, getCalendarDate, summarizeCircular, type FeedPage} from '@cartpenny/domain';
+import {
+  encodeColumns,
+  getCalendarDate,
+  summarizeCircular,
+  type FeedPage,
+} from '@cartpenny/domain';
 import {buildOffer} from '../../dev/seed/offerFactory';
 
 /** The id of the user and of the one record of each resource. */
@@ -85,10 +90,24 @@ const ticket = {
   ],
 };
 
-const deal = {id, retailerId: id, title: 'Milk, 1 gal', priceText: '$2.49', weekStart: date, weekEnd: date};
+const deal = {
+  id,
+  retailerId: id,
+  title: 'Milk, 1 gal',
+  priceText: '$2.49',
+  weekStart: date,
+  weekEnd: date,
+};
 
 function createFeedPage(record: Record<string, unknown>): FeedPage {
-  return {columns: encodeColumns([record], Object.keys(record)), removedIds: [], isReset: true, minEndTime: date, cursor: '1', hasMore: false};
+  return {
+    columns: encodeColumns([record], Object.keys(record)),
+    removedIds: [],
+    isReset: true,
+    minEndTime: date,
+    cursor: '1',
+    hasMore: false,
+  };
 }
 
 /** Response bodies that fill each screen. The API client validates them against the route table. */
@@ -98,7 +117,9 @@ export const RESPONSES_BY_PATH: Record<string, object> = {
   '/me': user,
   '/retailers': {retailers: [{id, name: 'Harvest Lane', regions: ['US']}]},
   '/offers/changes': createFeedPage(offer),
-  '/circulars/summaries': {circulars: [{...summarizeCircular([deal]), version: '1'}]},
+  '/circulars/summaries': {
+    circulars: [{...summarizeCircular([deal]), version: '1'}],
+  },
   '/circulars/changes': createFeedPage(deal),
   '/stores': {
     origin: position,

@@ -6,7 +6,11 @@ export async function forEachSlice<Value>(
   sliceSize: number,
   processSlice: (slice: Value[], startIndex: number) => void,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < values.length; startIndex += sliceSize) {
+  for (
+    let startIndex = 0;
+    startIndex < values.length;
+    startIndex += sliceSize
+  ) {
     if (startIndex > 0) {
       await waitForMacrotask();
     }

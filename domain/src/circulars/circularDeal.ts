@@ -17,6 +17,9 @@ export const circularDealSchema = z.object({
 });
 export type CircularDeal = z.infer<typeof circularDealSchema>;
 
-export function isDealCurrent(deal: Pick<CircularDeal, 'weekStart' | 'weekEnd'>, date: CalendarDate): boolean {
+export function isDealCurrent(
+  deal: Pick<CircularDeal, 'weekStart' | 'weekEnd'>,
+  date: CalendarDate,
+): boolean {
   return deal.weekStart <= date && date <= deal.weekEnd;
 }

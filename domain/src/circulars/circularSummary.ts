@@ -10,12 +10,16 @@ export const circularSummarySchema = z.object({
   dealCount: z.int(),
   weekStart: calendarDateSchema,
   weekEnd: calendarDateSchema,
-  previewDeals: z.array(circularDealSchema.pick({title: true, priceText: true})),
+  previewDeals: z.array(
+    circularDealSchema.pick({title: true, priceText: true}),
+  ),
 });
 export type CircularSummary = z.infer<typeof circularSummarySchema>;
 
 /** `deals` must be one retailer's, and not empty. */
-export function summarizeCircular(deals: readonly CircularDeal[]): CircularSummary {
+export function summarizeCircular(
+  deals: readonly CircularDeal[],
+): CircularSummary {
   const firstDeal = deals[0]!;
   let {weekStart, weekEnd} = firstDeal;
   for (const deal of deals) {

@@ -32,7 +32,8 @@ export const circularRoutes = {
     response: z.object({version: z.string()}),
   },
   listSummaries: {
-    summary: "Summarize each circular of `region`, whatever the user's own region; `date` is at most a day from today",
+    summary:
+      "Summarize each circular of `region`, whatever the user's own region; `date` is at most a day from today",
     method: 'GET',
     path: '/circulars/summaries',
     access: 'public',
@@ -47,19 +48,25 @@ export const circularRoutes = {
     }),
   },
   listChanges: {
-    summary: "List one page of the changes to a retailer's deals that run on `date`",
+    summary:
+      "List one page of the changes to a retailer's deals that run on `date`",
     method: 'GET',
     path: '/circulars/changes',
     access: 'public',
-    query: circularQuerySchema.pick({date: true}).extend({retailerId: idSchema, cursor: feedCursorSchema}),
+    query: circularQuerySchema
+      .pick({date: true})
+      .extend({retailerId: idSchema, cursor: feedCursorSchema}),
     response: feedPageSchema,
   },
   searchDeals: {
-    summary: 'Search the current deals of `region` for the 100 with the lowest unit prices',
+    summary:
+      'Search the current deals of `region` for the 100 with the lowest unit prices',
     method: 'GET',
     path: '/circulars/search',
     access: 'public',
-    query: circularQuerySchema.extend({text: z.string().trim().min(1).max(200)}),
+    query: circularQuerySchema.extend({
+      text: z.string().trim().min(1).max(200),
+    }),
     response: z.object({
       deals: z.array(circularDealSchema),
       totalCount: z.int(),

@@ -1,5 +1,10 @@
 import {normalizeGtin} from '../common';
-import {appendToIndex, createLazyGetter, memoizeByKey, removeFromIndex} from './collections';
+import {
+  appendToIndex,
+  createLazyGetter,
+  memoizeByKey,
+  removeFromIndex,
+} from './collections';
 import {
   hasAllKeywords,
   hasQueryBrands,
@@ -29,7 +34,10 @@ export interface OfferMatcher {
   /** Indexes up to `offerCount` more offers ahead of the first lookup, and returns whether any remain. */
   indexNextOffers(offerCount: number): boolean;
   /** Returns the matcher that succeeds this one and takes over its index. A changed offer is both removed and added. */
-  applyChanges(addedOffers: readonly MatchableOffer[], removedIds: readonly string[]): OfferMatcher;
+  applyChanges(
+    addedOffers: readonly MatchableOffer[],
+    removedIds: readonly string[],
+  ): OfferMatcher;
 }
 
 interface IndexedOffer {
@@ -50,21 +58,40 @@ interface OfferIndex {
   byBrandKeyword: Map<string, IndexedOffer[]>;
 }
 
-function updateEntries(index: OfferIndex, offer: IndexedOffer, updateEntry: typeof appendToIndex): void {
+function updateEntries(
+  index: OfferIndex,
+  offer: IndexedOffer,
+  updateEntry: typeof appendToIndex,
+): void {
   const {id, profile, productBarcodes} = offer;
   profile.types.forEach(type => updateEntry(index.byType, type, offer));
-  profile.unrestrictedTypes.forEach(type => updateEntry(index.byUnrestrictedType, type, offer));
-  profile.keywords.forEach(keyword => updateEntry(index.byKeyword, keyword, offer));
-  profile.brandKeywords.forEach(keyword => updateEntry(index.byBrandKeyword, keyword, offer));
-  productBarcodes?.forEach(barcode => updateEntry(index.idsByBarcode, barcode, id));
+  profile.unrestrictedTypes.forEach(type =>
+    updateEntry(index.byUnrestrictedType, type, offer),
+  );
+  profile.keywords.forEach(keyword =>
+    updateEntry(index.byKeyword, keyword, offer),
+  );
+  profile.brandKeywords.forEach(keyword =>
+    updateEntry(index.byBrandKeyword, keyword, offer),
+  );
+  productBarcodes?.forEach(barcode =>
+    updateEntry(index.idsByBarcode, barcode, id),
+  );
 }
 
 function applyNextChanges(index: OfferIndex, maxCount: number): void {
-  for (const change of index.changes.slice(index.appliedCount, index.appliedCount + maxCount)) {
+  for (const change of index.changes.slice(
+    index.appliedCount,
+    index.appliedCount + maxCount,
+  )) {
     index.appliedCount++;
     if (typeof change !== 'string') {
       const {id, title, brand, category, productBarcodes} = change;
-      const offer = {id, profile: createProductProfile(title, brand, category), productBarcodes};
+      const offer = {
+        id,
+        profile: createProductProfile(title, brand, category),
+        productBarcodes,
+      };
       index.byId.set(id, offer);
       updateEntries(index, offer, appendToIndex);
     } else if (index.byId.has(change)) {
@@ -146,7 +173,9 @@ function createMatcher(sharedIndex: OfferIndex): OfferMatcher {
     applyNextChanges(sharedIndex, Infinity);
     return sharedIndex;
   }
-  const getBrandCorrectionFinder = createLazyGetter(() => createCorrectionFinder(new Set(getIndex().byBrandKeyword.keys())));
+  const getBrandCorrectionFinder = createLazyGetter(() =>
+    createCorrectionFinder(new Set(getIndex().byBrandKeyword.keys())),
+  );
   const findIdsByText = memoizeByKey(text => {
     const index = getIndex();
     const query = parseItemQuery(text, stem => index.byKeyword.has(stem));
@@ -162,7 +191,9 @@ function createMatcher(sharedIndex: OfferIndex): OfferMatcher {
       return sharedIndex.appliedCount < sharedIndex.changes.length;
     },
     applyChanges(addedOffers, removedIds) {
-      sharedIndex.changes = sharedIndex.changes.slice(sharedIndex.appliedCount).concat(removedIds, addedOffers);
+      sharedIndex.changes = sharedIndex.changes
+        .slice(sharedIndex.appliedCount)
+        .concat(removedIds, addedOffers);
       sharedIndex.appliedCount = 0;
       return createMatcher(sharedIndex);
     },
@@ -188,7 +219,9 @@ function createMatcher(sharedIndex: OfferIndex): OfferMatcher {
 }
 
 /** Creates a matcher that indexes `offers` on its first lookup and caches results by text. */
-export function createOfferMatcher(offers: readonly MatchableOffer[]): OfferMatcher {
+export function createOfferMatcher(
+  offers: readonly MatchableOffer[],
+): OfferMatcher {
   return createMatcher({
     changes: offers,
     appliedCount: 0,

@@ -52,11 +52,15 @@ function getSearchText(offer: Offer): string {
   return searchText;
 }
 
-/** Returns a sorted copy. Ties keep their order. */
+/** Returns a sorted copy. Ties are in id order, so that the order of download does not matter. */
 export function sortOffers(offers: readonly Offer[], sort: OfferSort): Offer[] {
   return offers
     .map(offer => ({offer, sortKey: SORT_KEY_GETTERS[sort](offer)}))
-    .sort((left, right) => left.sortKey - right.sortKey)
+    .sort(
+      (left, right) =>
+        left.sortKey - right.sortKey ||
+        (left.offer.id < right.offer.id ? -1 : 1),
+    )
     .map(({offer}) => offer);
 }
 

@@ -45,7 +45,8 @@ export const offerRoutes = {
     response: z.object({version: z.string()}),
   },
   listChanges: {
-    summary: "List one page of the changes to the current offers of `region`, whatever the user's own region",
+    summary:
+      "List one page of the changes to the current offers of `region`, whatever the user's own region",
     method: 'GET',
     path: '/offers/changes',
     access: 'public',

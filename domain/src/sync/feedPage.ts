@@ -21,13 +21,21 @@ export const feedPageSchema = z.object({
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;
 
-export function encodeColumns<Row>(records: Row[], fieldNames: (keyof Row & string)[]): FeedPage['columns'] {
+export function encodeColumns<Row>(
+  records: Row[],
+  fieldNames: (keyof Row & string)[],
+): FeedPage['columns'] {
   return Object.fromEntries(
-    records.length > 0 ? fieldNames.map(name => [name, records.map(record => record[name])]) : [],
+    records.length > 0
+      ? fieldNames.map(name => [name, records.map(record => record[name])])
+      : [],
   );
 }
 
-export function decodeRecord(columns: FeedPage['columns'], recordIndex: number): Record<string, unknown> {
+export function decodeRecord(
+  columns: FeedPage['columns'],
+  recordIndex: number,
+): Record<string, unknown> {
   const record: Record<string, unknown> = {};
   for (const name in columns) {
     record[name] = columns[name]![recordIndex];

@@ -13,7 +13,8 @@ const readSchema = z.object({
 
 export const syncRoutes = {
   runReads: {
-    summary: 'Run several GET requests in order, omitting each response that the client already holds',
+    summary:
+      'Run several GET requests in order, omitting each response that the client already holds',
     method: 'POST',
     path: '/sync/reads',
     access: 'public',
@@ -22,11 +23,16 @@ export const syncRoutes = {
         .array(readSchema)
         .min(1)
         .max(MAX_BATCHED_READ_COUNT)
-        .refine(reads => new Set(reads.map(({path}) => path)).size === reads.length, 'each path must occur once'),
+        .refine(
+          reads => new Set(reads.map(({path}) => path)).size === reads.length,
+          'each path must occur once',
+        ),
     }),
     response: z.object({
       /** Null for a read that failed or cannot be batched; a request of its own gives the reason. */
-      results: z.array(z.object({hash: z.string(), body: z.unknown().optional()}).nullable()),
+      results: z.array(
+        z.object({hash: z.string(), body: z.unknown().optional()}).nullable(),
+      ),
     }),
   },
 } satisfies RouteGroup;

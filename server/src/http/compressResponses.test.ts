@@ -10,8 +10,14 @@ test('a feed is compressed, and a download and a page are not', async () => {
     await insertTestOffers(server, 10);
     const {token} = await createTestUser(server);
     const encodings = [];
-    for (const path of ['/offers', routeTable.accounts.exportAccount.path, `/invites/${'a'.repeat(43)}`]) {
-      const response = await fetch(server.url + path, {headers: {authorization: `Bearer ${token}`, 'accept-encoding': 'gzip'}});
+    for (const path of [
+      '/offers',
+      routeTable.accounts.exportAccount.path,
+      `/invites/${'a'.repeat(43)}`,
+    ]) {
+      const response = await fetch(server.url + path, {
+        headers: {authorization: `Bearer ${token}`, 'accept-encoding': 'gzip'},
+      });
       await response.arrayBuffer();
       encodings.push(response.headers.get('content-encoding'));
     }
@@ -24,7 +30,15 @@ test('a feed is compressed, and a download and a page are not', async () => {
 test('no compressed response declares a token', () => {
   const tokenRoutes = listRouteEntries()
     .map(({route}) => route)
-    .filter(({response}) => response !== 'file' && /(token|secret|signature)":/i.test(JSON.stringify(z.toJSONSchema(response, {unrepresentable: 'any'}))));
+    .filter(
+      ({response}) =>
+        response !== 'file' &&
+        /(token|secret|signature)":/i.test(
+          JSON.stringify(z.toJSONSchema(response, {unrepresentable: 'any'})),
+        ),
+    );
   expect(tokenRoutes).toContain(routeTable.auth.verifyCode);
-  expect(tokenRoutes.filter(isCompressedRoute).map(({path}) => path)).toEqual([]);
+  expect(tokenRoutes.filter(isCompressedRoute).map(({path}) => path)).toEqual(
+    [],
+  );
 });

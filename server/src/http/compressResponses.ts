@@ -9,7 +9,13 @@ const COMPRESSED_TYPE_PATTERN = /^(application\/json|text\/(javascript|css))\b/;
  * The size of a compressed response can reveal a secret that is beside another person's text.
  * Tokens are issued only in responses to writes, so only reads are compressed.
  */
-export function isCompressedRoute({method, path}: {method: string; path: string}): boolean {
+export function isCompressedRoute({
+  method,
+  path,
+}: {
+  method: string;
+  path: string;
+}): boolean {
   return method === 'GET' || path === routeTable.sync.runReads.path;
 }
 

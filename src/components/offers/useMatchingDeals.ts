@@ -13,7 +13,13 @@ interface MatchingDeal {
 export function useDealLookup(): DealLookup {
   const dealIndex = useAppStore('circulars', state => state.dealIndex);
   const scope = useRetailerScope();
-  return useMemo(() => (scope ? dealIndex.filterDeals(({retailerId}) => scope.has(retailerId)) : dealIndex), [dealIndex, scope]);
+  return useMemo(
+    () =>
+      scope
+        ? dealIndex.filterDeals(({retailerId}) => scope.has(retailerId))
+        : dealIndex,
+    [dealIndex, scope],
+  );
 }
 
 /** Returns this week's deals that satisfy a list item: each once, in item order, then by unit price. */

@@ -11,8 +11,13 @@ import {useFavoriteRetailers} from './useRetailers';
 /** Switches between the shopper's stores and all stores, and opens the picker. */
 export default function RetailerScopeBar(): ReactElement {
   const hasFavorites = useFavoriteRetailers().length > 0;
-  const isFavoritesOnly = useAppStore('offerView', state => state.isFavoritesOnly);
-  const updateView = useAction(useAppStore('offerView', state => state.updateView));
+  const isFavoritesOnly = useAppStore(
+    'offerView',
+    state => state.isFavoritesOnly,
+  );
+  const updateView = useAction(
+    useAppStore('offerView', state => state.updateView),
+  );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Row isWrapping style={styles.bar}>
@@ -22,7 +27,9 @@ export default function RetailerScopeBar(): ReactElement {
             key={String(value)}
             title={value ? 'My stores' : 'All stores'}
             isSelected={value === isFavoritesOnly}
-            onPress={() => updateView({isFavoritesOnly: value, retailerId: null})}
+            onPress={() =>
+              updateView({isFavoritesOnly: value, retailerId: null})
+            }
           />
         ))}
       <ActionPill
@@ -31,7 +38,9 @@ export default function RetailerScopeBar(): ReactElement {
         icon={hasFavorites ? 'edit' : 'favorite-border'}
         onPress={() => setIsPickerOpen(true)}
       />
-      {isPickerOpen && <FavoriteRetailerSheet onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <FavoriteRetailerSheet onClose={() => setIsPickerOpen(false)} />
+      )}
     </Row>
   );
 }

@@ -48,13 +48,22 @@ export function useRetailerSuggestions(): RetailerSuggestion[] {
 /** Returns the ids of the retailers that a screen should show, or null for all. */
 export function useRetailerScope(): ReadonlySet<string> | null {
   const favorites = useFavoriteRetailers();
-  const isFavoritesOnly = useAppStore('offerView', state => state.isFavoritesOnly);
+  const isFavoritesOnly = useAppStore(
+    'offerView',
+    state => state.isFavoritesOnly,
+  );
   return useMemo(
-    () => (isFavoritesOnly && favorites.length > 0 ? new Set(favorites.map(({id}) => id)) : null),
+    () =>
+      isFavoritesOnly && favorites.length > 0
+        ? new Set(favorites.map(({id}) => id))
+        : null,
     [favorites, isFavoritesOnly],
   );
 }
 
-export function isOfferInScope({retailerIds}: Offer, scope: ReadonlySet<string> | null): boolean {
+export function isOfferInScope(
+  {retailerIds}: Offer,
+  scope: ReadonlySet<string> | null,
+): boolean {
   return !scope || retailerIds.some(id => scope.has(id));
 }

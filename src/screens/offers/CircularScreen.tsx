@@ -45,9 +45,16 @@ export default function CircularScreen({
     'circulars',
     state => state.dealsByRetailerId[retailerId],
   );
-  const circular = useAppStore('circulars', state => state.circularsByRetailerId[retailerId]);
-  const isLoaded = useAppStore('circulars', state => state.hasFeed) && (!circular || deals !== undefined);
-  const recordOpenedCircular = useAction(useAppStore('offerView', state => state.recordOpenedCircular));
+  const circular = useAppStore(
+    'circulars',
+    state => state.circularsByRetailerId[retailerId],
+  );
+  const isLoaded =
+    useAppStore('circulars', state => state.hasFeed) &&
+    (!circular || deals !== undefined);
+  const recordOpenedCircular = useAction(
+    useAppStore('offerView', state => state.recordOpenedCircular),
+  );
   // Recording the retailer downloads its deals.
   useEffect(() => {
     void recordOpenedCircular(retailerId);
@@ -66,7 +73,9 @@ export default function CircularScreen({
               <AppText variant="heading" role="heading">
                 {retailer.name}
               </AppText>
-              <AppText color="secondaryText">{describeCircular(circular)}</AppText>
+              <AppText color="secondaryText">
+                {describeCircular(circular)}
+              </AppText>
             </View>
           </Row>
         </SectionToolbar>

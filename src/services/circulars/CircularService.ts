@@ -51,7 +51,12 @@ export interface RetailerUsage {
 }
 
 export function createEmptyCircularFeed(): CircularFeed {
-  return {hasFeed: false, circularsByRetailerId: {}, dealsByRetailerId: {}, dealIndex: createDealIndex([])};
+  return {
+    hasFeed: false,
+    circularsByRetailerId: {},
+    dealsByRetailerId: {},
+    dealIndex: createDealIndex([]),
+  };
 }
 
 /** Keeps a summary of each of a region's circulars on the device, and the deals of the retailers that the shopper uses. */
@@ -61,7 +66,9 @@ export class CircularService {
   private readonly indexMutex = new Mutex();
   private readonly cacheKey: string;
   private dealIndex = createDealIndex([]);
-  private summaries: RouteResponse<RouteTable['circulars']['listSummaries']> | null = null;
+  private summaries: RouteResponse<
+    RouteTable['circulars']['listSummaries']
+  > | null = null;
   private isClosed = false;
 
   constructor(
@@ -80,14 +87,26 @@ export class CircularService {
   /** Shows the saved circulars without waiting for the network, and then downloads what has changed. */
   async syncCirculars(): Promise<void> {
     if (!this.summaries) {
-      this.summaries = await this.services.cache.readValue(this.cacheKey, routeTable.circulars.listSummaries.response);
+      this.summaries = await this.services.cache.readValue(
+        this.cacheKey,
+        routeTable.circulars.listSummaries.response,
+      );
       this.publishCirculars();
     }
     await waitForAllSteps([this.refreshSummaries(), this.loadSavedFeeds()]);
-    const usedCirculars = this.summaries!.circulars.filter(({retailerId}) => this.usage.isUsed(retailerId));
-    await waitForAllSteps(usedCirculars.map(({retailerId, version}) => this.downloadFeed(retailerId, version)));
+    const usedCirculars = this.summaries!.circulars.filter(({retailerId}) =>
+      this.usage.isUsed(retailerId),
+    );
+    await waitForAllSteps(
+      usedCirculars.map(({retailerId, version}) =>
+        this.downloadFeed(retailerId, version),
+      ),
+    );
     for (const savedId of await this.listSavedRetailerIds()) {
-      if (!this.isClosed && !usedCirculars.some(({retailerId}) => retailerId === savedId)) {
+      if (
+        !this.isClosed &&
+        !usedCirculars.some(({retailerId}) => retailerId === savedId)
+      ) {
         await this.deleteFeed(savedId);
       }
     }
@@ -99,7 +118,10 @@ export class CircularService {
     }
     this.date = date;
     const updates = Array.from(this.feedsByRetailerId.values(), async feed => {
-      await Promise.all([feed.view.setFilter(this.isDealVisible), this.publishDeals(feed)]);
+      await Promise.all([
+        feed.view.setFilter(this.isDealVisible),
+        this.publishDeals(feed),
+      ]);
       await this.publishDeals(feed);
     });
     this.publishCirculars();
@@ -111,11 +133,14 @@ export class CircularService {
     this.feedsByRetailerId.forEach(({replica}) => replica.close());
   }
 
-  private readonly isDealVisible = (deal: CircularDeal): boolean => isDealCurrent(deal, this.date);
+  private readonly isDealVisible = (deal: CircularDeal): boolean =>
+    isDealCurrent(deal, this.date);
 
   private async refreshSummaries(): Promise<void> {
     const {api, cache} = this.services;
-    const summaries = await api.circulars.listSummaries({query: this.getSummaryQuery()});
+    const summaries = await api.circulars.listSummaries({
+      query: this.getSummaryQuery(),
+    });
     if (JSON.stringify(summaries) !== JSON.stringify(this.summaries)) {
       await cache.writeValue(this.cacheKey, summaries);
       this.summaries = summaries;
@@ -125,7 +150,9 @@ export class CircularService {
 
   private async listSavedRetailerIds(): Promise<string[]> {
     const feedKeys = await listFeedKeys(this.services.database);
-    return feedKeys.filter(key => key.startsWith(FEED_KEY_PREFIX)).map(key => key.slice(FEED_KEY_PREFIX.length));
+    return feedKeys
+      .filter(key => key.startsWith(FEED_KEY_PREFIX))
+      .map(key => key.slice(FEED_KEY_PREFIX.length));
   }
 
   private async loadSavedFeeds(): Promise<void> {
@@ -139,7 +166,8 @@ export class CircularService {
   }
 
   private async loadFeed(retailerId: string): Promise<RetailerFeed> {
-    const feed = this.feedsByRetailerId.get(retailerId) ?? this.createFeed(retailerId);
+    const feed =
+      this.feedsByRetailerId.get(retailerId) ?? this.createFeed(retailerId);
     this.feedsByRetailerId.set(retailerId, feed);
     await feed.replica.loadRemainingSlices();
     return feed;
@@ -152,13 +180,19 @@ export class CircularService {
       feedKey: FEED_KEY_PREFIX + retailerId,
       recordSchema: circularDealSchema,
       getEndTime: ({weekEnd}) => weekEnd,
-      fetchPage: cursor => api.circulars.listChanges({query: {retailerId, date: this.date, cursor}}),
+      fetchPage: cursor =>
+        api.circulars.listChanges({
+          query: {retailerId, date: this.date, cursor},
+        }),
       setRecord: (id, deal) => view.setRecord(id, deal),
     });
     return {replica, view, deals: []};
   }
 
-  private async downloadFeed(retailerId: string, version: string): Promise<void> {
+  private async downloadFeed(
+    retailerId: string,
+    version: string,
+  ): Promise<void> {
     const feed = await this.loadFeed(retailerId);
     try {
       if (!this.isClosed && feed.replica.state?.version !== version) {
@@ -185,7 +219,8 @@ export class CircularService {
     const changes = feed.view.takeChanges();
     if (changes) {
       feed.deals = changes.records;
-      feed.summary = feed.deals.length > 0 ? summarizeCircular(feed.deals) : undefined;
+      feed.summary =
+        feed.deals.length > 0 ? summarizeCircular(feed.deals) : undefined;
       this.publishCirculars();
       await this.updateIndex(changes);
     }
@@ -193,7 +228,9 @@ export class CircularService {
 
   private publishCirculars(): void {
     const circularsByRetailerId = keyBy<CircularSummary, string>(
-      this.summaries?.circulars.filter(summary => isDealCurrent(summary, this.date)) ?? [],
+      this.summaries?.circulars.filter(summary =>
+        isDealCurrent(summary, this.date),
+      ) ?? [],
       ({retailerId}) => retailerId,
     );
     const dealsByRetailerId: CircularFeed['dealsByRetailerId'] = {};
@@ -210,7 +247,10 @@ export class CircularService {
     });
   }
 
-  private updateIndex({addedRecords, removedRecords}: Omit<FeedChanges<CircularDeal>, 'records'>): Promise<void> {
+  private updateIndex({
+    addedRecords,
+    removedRecords,
+  }: Omit<FeedChanges<CircularDeal>, 'records'>): Promise<void> {
     return this.indexMutex.runExclusive(async () => {
       await waitForMacrotask();
       await forEachSlice(removedRecords, REMOVAL_SLICE_SIZE, deals => {

@@ -36,7 +36,8 @@ export class OfferFeedService {
       feedKey: `offers/${region}`,
       recordSchema: offerSchema,
       getEndTime: ({endsAt}) => endsAt,
-      fetchPage: cursor => services.api.offers.listChanges({query: {region, cursor}}),
+      fetchPage: cursor =>
+        services.api.offers.listChanges({query: {region, cursor}}),
       setRecord: (id, offer) => {
         if (offer) {
           this.feedOffersById.set(id, offer);
@@ -93,7 +94,9 @@ export class OfferFeedService {
     this.activatedOffersById = new Map(offers.map(offer => [offer.id, offer]));
     // The order of the offers must not depend on whether they or the activations load first.
     if (this.hasLoaded) {
-      new Set([...previousIds, ...this.activatedOffersById.keys()]).forEach(id => this.combineOffer(id));
+      new Set([...previousIds, ...this.activatedOffersById.keys()]).forEach(
+        id => this.combineOffer(id),
+      );
     }
   }
 
@@ -114,7 +117,11 @@ export class OfferFeedService {
     if (changes || this.hasUnpublishedOffers || hasFeed !== this.feed.hasFeed) {
       this.hasUnpublishedOffers = false;
       // The proxy gives subscribers a new identity without a copy of the feed.
-      this.feed = {hasFeed, offers: changes?.records ?? this.feed.offers, offersById: new Proxy(this.offersById, {})};
+      this.feed = {
+        hasFeed,
+        offers: changes?.records ?? this.feed.offers,
+        offersById: new Proxy(this.offersById, {}),
+      };
     }
     return this.feed;
   }
@@ -126,14 +133,19 @@ export class OfferFeedService {
   private createFilter(): (offer: Offer) => boolean {
     const {clock, locale} = this.services.device;
     const getPhase = createPhaseGetter(clock.now(), locale.getTimeZone());
-    return offer => offer.regions.includes(this.region) && getPhase(offer, this.activatedOffersById.has(offer.id)) === 'live';
+    return offer =>
+      offer.regions.includes(this.region) &&
+      getPhase(offer, this.activatedOffersById.has(offer.id)) === 'live';
   }
 
   private combineOffer(id: string): void {
     const previousOffer = this.offersById[id];
     const activatedOffer = this.activatedOffersById.get(id);
     // Keeping an equal object keeps `offers`, and so the matcher's cached results.
-    const offer = activatedOffer && isEqual(activatedOffer, previousOffer) ? previousOffer : (activatedOffer ?? this.feedOffersById.get(id));
+    const offer =
+      activatedOffer && isEqual(activatedOffer, previousOffer)
+        ? previousOffer
+        : (activatedOffer ?? this.feedOffersById.get(id));
     if (offer) {
       this.offersById[id] = offer;
     } else {

@@ -7,7 +7,10 @@ export class RetailerService {
   constructor(private readonly services: AccountServices) {}
 
   async loadRetailers(): Promise<Retailer[]> {
-    const response = await this.services.cache.readValue(CACHE_KEY, routeTable.offers.listRetailers.response);
+    const response = await this.services.cache.readValue(
+      CACHE_KEY,
+      routeTable.offers.listRetailers.response,
+    );
     return response?.retailers ?? [];
   }
 

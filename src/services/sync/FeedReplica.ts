@@ -49,7 +49,11 @@ export class FeedReplica<Row extends {id: string}> {
         return;
       }
       this.state ??= await this.repository.readState(this.database);
-      const records = await this.repository.listRecords<Row>(this.database, this.lastLoadedId, LOAD_SLICE_SIZE);
+      const records = await this.repository.listRecords<Row>(
+        this.database,
+        this.lastLoadedId,
+        LOAD_SLICE_SIZE,
+      );
       for (const record of records) {
         this.options.setRecord(record.id, record);
         this.lastLoadedId = record.id;
@@ -72,7 +76,10 @@ export class FeedReplica<Row extends {id: string}> {
     while (hasMore && !this.isClosed) {
       const page = await this.options.fetchPage(this.getCursor());
       await this.loadRemainingSlices();
-      await this.applyPage(page, {cursor: page.cursor, version: page.hasMore ? '' : version});
+      await this.applyPage(page, {
+        cursor: page.cursor,
+        version: page.hasMore ? '' : version,
+      });
       hasMore = page.hasMore;
     }
   }
@@ -86,20 +93,33 @@ export class FeedReplica<Row extends {id: string}> {
     const {recordSchema, getEndTime, setRecord, onPageSaved} = this.options;
     const records: Row[] = [];
     const rows: FeedRow[] = [];
-    await forEachSlice(page.columns.id ?? [], DECODE_SLICE_SIZE, (ids, startIndex) =>
-      ids.forEach((_id, index) => {
-        const record = recordSchema.parse(decodeRecord(page.columns, startIndex + index));
-        records.push(record);
-        rows.push({id: record.id, end_time: getEndTime(record), record_json: JSON.stringify(record)});
-      }),
+    await forEachSlice(
+      page.columns.id ?? [],
+      DECODE_SLICE_SIZE,
+      (ids, startIndex) =>
+        ids.forEach((_id, index) => {
+          const record = recordSchema.parse(
+            decodeRecord(page.columns, startIndex + index),
+          );
+          records.push(record);
+          rows.push({
+            id: record.id,
+            end_time: getEndTime(record),
+            record_json: JSON.stringify(record),
+          });
+        }),
     );
     const removedIds = await this.database.runTransaction(async transaction =>
-      this.isClosed ? null : this.repository.savePage(transaction, page, rows, state),
+      this.isClosed
+        ? null
+        : this.repository.savePage(transaction, page, rows, state),
     );
     if (removedIds) {
       this.state = state;
       records.forEach(record => setRecord(record.id, record));
-      await forEachSlice(removedIds, REMOVAL_SLICE_SIZE, ids => ids.forEach(id => setRecord(id, undefined)));
+      await forEachSlice(removedIds, REMOVAL_SLICE_SIZE, ids =>
+        ids.forEach(id => setRecord(id, undefined)),
+      );
       onPageSaved?.();
     }
   }

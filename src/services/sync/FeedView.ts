@@ -35,7 +35,11 @@ export class FeedView<Row extends {id: string}> {
   /** Filters the first slice of the records synchronously. */
   setFilter(isVisible: (record: Row) => boolean): Promise<void> {
     this.isVisible = isVisible;
-    return forEachSlice(Array.from(this.recordsById.keys()), FILTER_SLICE_SIZE, ids => ids.forEach(id => this.filterRecord(id)));
+    return forEachSlice(
+      Array.from(this.recordsById.keys()),
+      FILTER_SLICE_SIZE,
+      ids => ids.forEach(id => this.filterRecord(id)),
+    );
   }
 
   /** Returns the changes since the previous call, or null if there are none. */
@@ -55,7 +59,8 @@ export class FeedView<Row extends {id: string}> {
 
   private filterRecord(id: string): void {
     const storedRecord = this.recordsById.get(id);
-    const record = storedRecord && this.isVisible(storedRecord) ? storedRecord : undefined;
+    const record =
+      storedRecord && this.isVisible(storedRecord) ? storedRecord : undefined;
     const previousRecord = this.visibleRecordsById.get(id);
     if (record === previousRecord) {
       return;

@@ -16,7 +16,9 @@ import type {Database} from '../database/Database';
 const MAX_CACHED_BODY_LENGTH = 500_000;
 
 type ReadRoute = RouteDefinition & {method: 'GET'; response: z.ZodType};
-type ReadResult = RouteResponse<RouteTable['sync']['runReads']>['results'][number];
+type ReadResult = RouteResponse<
+  RouteTable['sync']['runReads']
+>['results'][number];
 type RouteCall = (input?: {query?: object}) => Promise<unknown>;
 
 /** A GET request that a task is about to make. */
@@ -32,10 +34,16 @@ interface PrefetchedRead extends Read {
 }
 
 function omitUndefinedValues(query: unknown = {}): Read['query'] {
-  return omitBy(query as Read['query'], value => value === undefined) as Read['query'];
+  return omitBy(
+    query as Read['query'],
+    value => value === undefined,
+  ) as Read['query'];
 }
 
-export function createRead<Route extends ReadRoute>(route: Route, query?: z.input<Route['query']>): Read {
+export function createRead<Route extends ReadRoute>(
+  route: Route,
+  query?: z.input<Route['query']>,
+): Read {
   return {route, query: omitUndefinedValues(query)};
 }
 
@@ -53,11 +61,17 @@ export class ReadBatcher {
     private readonly database: Database,
     private readonly userId: string,
   ) {
-    const directCalls = directApi as unknown as Record<string, Record<string, RouteCall>>;
+    const directCalls = directApi as unknown as Record<
+      string,
+      Record<string, RouteCall>
+    >;
     const calls: typeof directCalls = {};
     for (const {groupName, routeName, route} of listRouteEntries()) {
       const sendRequest = directCalls[groupName]![routeName]!;
-      (calls[groupName] ??= {})[routeName] = Object.assign(this.wrapCall(route, sendRequest), sendRequest);
+      (calls[groupName] ??= {})[routeName] = Object.assign(
+        this.wrapCall(route, sendRequest),
+        sendRequest,
+      );
     }
     this.api = calls as unknown as ApiClient;
   }
@@ -65,9 +79,14 @@ export class ReadBatcher {
   prefetchReads(readsByTaskName: Map<string, Read[]>): void {
     const readsByPath = new Map<string, Read & {taskName: string}>();
     readsByTaskName.forEach((taskReads, taskName) =>
-      taskReads.forEach(read => readsByPath.set(read.route.path, {...read, taskName})),
+      taskReads.forEach(read =>
+        readsByPath.set(read.route.path, {...read, taskName}),
+      ),
     );
-    const reads = Array.from(readsByPath.values()).slice(0, MAX_BATCHED_READ_COUNT);
+    const reads = Array.from(readsByPath.values()).slice(
+      0,
+      MAX_BATCHED_READ_COUNT,
+    );
     if (reads.length < 2) {
       return;
     }
@@ -92,12 +111,17 @@ export class ReadBatcher {
   private wrapCall(route: RouteDefinition, sendRequest: RouteCall): RouteCall {
     if (route.method !== 'GET') {
       // A read that starts after a write must reflect it.
-      return input => sendRequest(input).finally(() => this.readsByPath.clear());
+      return input =>
+        sendRequest(input).finally(() => this.readsByPath.clear());
     }
     return async input => {
       const read = this.takeRead(route.path, input?.query);
-      const body = read && (await this.resolveBody(read).catch(() => undefined));
-      return (body && read?.route.response.safeParse(body).data) ?? sendRequest(input);
+      const body =
+        read && (await this.resolveBody(read).catch(() => undefined));
+      return (
+        (body && read?.route.response.safeParse(body).data) ??
+        sendRequest(input)
+      );
     };
   }
 
@@ -122,7 +146,11 @@ export class ReadBatcher {
     );
     const {results} = await this.directApi.sync.runReads({
       body: {
-        reads: reads.map(({route: {path}, query}) => ({path, query, hash: rows.find(row => row.path === path)?.hash})),
+        reads: reads.map(({route: {path}, query}) => ({
+          path,
+          query,
+          hash: rows.find(row => row.path === path)?.hash,
+        })),
       },
     });
     return results;
@@ -143,7 +171,9 @@ export class ReadBatcher {
     }
     const bodyJson = JSON.stringify(result.body);
     if (bodyJson.length <= MAX_CACHED_BODY_LENGTH) {
-      await replaceRows(this.database, 'cached_responses', [{user_id: this.userId, path, hash: result.hash, body_json: bodyJson}]);
+      await replaceRows(this.database, 'cached_responses', [
+        {user_id: this.userId, path, hash: result.hash, body_json: bodyJson},
+      ]);
     }
     return result.body;
   }

@@ -1,4 +1,9 @@
-import {getErrorCode, isPermanentRefusal, SECOND_MS, type NotificationKind} from '@cartpenny/domain';
+import {
+  getErrorCode,
+  isPermanentRefusal,
+  SECOND_MS,
+  type NotificationKind,
+} from '@cartpenny/domain';
 import {sum} from 'es-toolkit/math/sum';
 import {Emitter} from '../../utils/emitter';
 import type {Read, ReadBatcher} from './ReadBatcher';
@@ -99,7 +104,10 @@ export class SyncScheduler {
   async runTasks(names: readonly string[]): Promise<void> {
     const states = names
       .map(name => this.getState(name))
-      .filter(({task, currentRun}) => task.listReads && !currentRun && this.canRun(task));
+      .filter(
+        ({task, currentRun}) =>
+          task.listReads && !currentRun && this.canRun(task),
+      );
     const preparation = this.prefetchReads(states);
     states.forEach(state => (state.preparation = preparation));
     await Promise.all(names.map(name => this.runTask(name)));
@@ -108,7 +116,12 @@ export class SyncScheduler {
   /** As `runTasks`, after the tasks' current runs, so that all their reads share one request. */
   async runTasksWhenIdle(names: readonly string[]): Promise<void> {
     const states = names.map(name => this.getState(name));
-    await Promise.all(states.map(({task, currentRun, preparation}) => task.listReads && !preparation && currentRun));
+    await Promise.all(
+      states.map(
+        ({task, currentRun, preparation}) =>
+          task.listReads && !preparation && currentRun,
+      ),
+    );
     await this.runTasks(names);
   }
 
@@ -118,7 +131,10 @@ export class SyncScheduler {
 
   /** Runs the tasks that a notification can concern. An unknown `kind` runs all. */
   runNotifiedTasks(kind: NotificationKind | undefined): Promise<void> {
-    return this.runMatchingTasks(({notificationKinds}) => !kind || !notificationKinds || notificationKinds.includes(kind));
+    return this.runMatchingTasks(
+      ({notificationKinds}) =>
+        !kind || !notificationKinds || notificationKinds.includes(kind),
+    );
   }
 
   runUploadTasks(): Promise<void> {
@@ -147,16 +163,31 @@ export class SyncScheduler {
   }
 
   private canRun({run, isPublic}: SyncTask): boolean {
-    return this.isStarted && !this.signal.aborted && run !== undefined && (isPublic || this.isAuthenticated());
+    return (
+      this.isStarted &&
+      !this.signal.aborted &&
+      run !== undefined &&
+      (isPublic || this.isAuthenticated())
+    );
   }
 
-  private runMatchingTasks(isMatch: (task: SyncTask) => unknown): Promise<void> {
-    return this.runTasks(this.listTasks().filter(isMatch).map(({name}) => name));
+  private runMatchingTasks(
+    isMatch: (task: SyncTask) => unknown,
+  ): Promise<void> {
+    return this.runTasks(
+      this.listTasks()
+        .filter(isMatch)
+        .map(({name}) => name),
+    );
   }
 
   private async prefetchReads(states: TaskState[]): Promise<void> {
     const readsByTaskName = new Map<string, Read[]>();
-    await Promise.allSettled(states.map(async ({task}) => readsByTaskName.set(task.name, await task.listReads!())));
+    await Promise.allSettled(
+      states.map(async ({task}) =>
+        readsByTaskName.set(task.name, await task.listReads!()),
+      ),
+    );
     states.forEach(state => (state.preparation = undefined));
     this.readBatcher.prefetchReads(readsByTaskName);
   }

@@ -46,10 +46,19 @@ test('an edit downloads and indexes only the edited offer', async () => {
   await syncOffers();
   const {title} = listOffers()[0];
   expect(getOfferMatcher(listOffers()).findOfferIds(title)).toHaveLength(20);
-  for (const [id, values] of [[editedId, {title: 'Paper Towels', brand: null, category: 'household'}], [endedId, {isEndedEarly: true}]]) {
-    await server.database.updateTable('offers').set(values).where('id', '=', id).execute();
+  for (const [id, values] of [
+    [editedId, {title: 'Paper Towels', brand: null, category: 'household'}],
+    [endedId, {isEndedEarly: true}],
+  ]) {
+    await server.database
+      .updateTable('offers')
+      .set(values)
+      .where('id', '=', id)
+      .execute();
   }
-  expect(await syncOffers()).toMatchObject([{columns: {id: [editedId]}, removedIds: [endedId]}]);
+  expect(await syncOffers()).toMatchObject([
+    {columns: {id: [editedId]}, removedIds: [endedId]},
+  ]);
 
   const matcher = getOfferMatcher(listOffers());
   expect(matcher.indexNextOffers(3)).toBe(false);
@@ -60,21 +69,32 @@ test('an edit downloads and indexes only the edited offer', async () => {
 test.each([
   ['a restore', () => startGeneration(server.database)],
   ['three months', () => server.advanceClock(90 * DAY_MS)],
-])('after %s, an interrupted download keeps the old offers, resumes and then removes them', async (_description, invalidateCursor) => {
-  const {id} = await createTestOffer(server, {endsAt: new Date(server.clock.now().getTime() + 365 * DAY_MS)});
-  await syncOffers();
-  await server.database.deleteFrom('offers').execute();
-  const ids = await insertTestOffers(server, FEED_PAGE_SIZE + 1);
-  await invalidateCursor();
+])(
+  'after %s, an interrupted download keeps the old offers, resumes and then removes them',
+  async (_description, invalidateCursor) => {
+    const {id} = await createTestOffer(server, {
+      endsAt: new Date(server.clock.now().getTime() + 365 * DAY_MS),
+    });
+    await syncOffers();
+    await server.database.deleteFrom('offers').execute();
+    const ids = await insertTestOffers(server, FEED_PAGE_SIZE + 1);
+    await invalidateCursor();
 
-  expect(await syncOffers(1)).toMatchObject([{isReset: true, hasMore: true}]);
-  expect(listOffers().map(offer => offer.id)).toContain(id);
-  app.device.network.setConnected(false);
-  await app.restart();
-  await syncOffers();
-  const savedOffers = new Set(listOffers());
-  app.device.network.setConnected(true);
-  await syncOffers();
-  expect(listOffers().map(offer => offer.id).sort()).toEqual(ids.sort());
-  expect(listOffers().filter(offer => !savedOffers.has(offer))).toHaveLength(1);
-});
+    expect(await syncOffers(1)).toMatchObject([{isReset: true, hasMore: true}]);
+    expect(listOffers().map(offer => offer.id)).toContain(id);
+    app.device.network.setConnected(false);
+    await app.restart();
+    await syncOffers();
+    const savedOffers = new Set(listOffers());
+    app.device.network.setConnected(true);
+    await syncOffers();
+    expect(
+      listOffers()
+        .map(offer => offer.id)
+        .sort(),
+    ).toEqual(ids.sort());
+    expect(listOffers().filter(offer => !savedOffers.has(offer))).toHaveLength(
+      1,
+    );
+  },
+);

@@ -1,7 +1,12 @@
 import {FEED_PAGE_SIZE, routeTable} from '@cartpenny/domain';
 import {setMaxListeners} from 'node:events';
 import {createFakeDevice} from '../../../dev/fakes/device';
-import {createTestCredit, createTestRetailer, startTestServer, waitUntil} from '../../../dev/testing';
+import {
+  createTestCredit,
+  createTestRetailer,
+  startTestServer,
+  waitUntil,
+} from '../../../dev/testing';
 import {createNotification} from '../../../server/src/modules/notifications';
 import {insertTestOffers} from '../../../server/src/modules/sync/testing/insertTestOffers';
 import {createFeedPushService} from '../../device/feedPushService';
@@ -27,13 +32,27 @@ afterAll(() => server.stop());
 const getServices = () => runtime.getState().services;
 const getState = name => runtime.getState().stores[name].getState();
 const listUrls = () => requests.map(({url}) => url).sort();
-const waitUntilIdle = () => waitUntil(() => Object.values(getState('sync').statusByTask).every(({isRunning}) => !isRunning));
+const waitUntilIdle = () =>
+  waitUntil(() =>
+    Object.values(getState('sync').statusByTask).every(
+      ({isRunning}) => !isRunning,
+    ),
+  );
 
-async function launchApp(nextDevice = createFakeDevice({apiUrl: server.url, clock: server.clock}), maxRequestCount = Infinity) {
+async function launchApp(
+  nextDevice = createFakeDevice({apiUrl: server.url, clock: server.clock}),
+  maxRequestCount = Infinity,
+) {
   device = nextDevice;
   requests = [];
-  device.http.interceptor = (config, sendRequest) => (requests.push(config) > maxRequestCount ? new Promise(() => {}) : sendRequest());
-  runtime = await startAppRuntime({...device, push: createFeedPushService(device.network, device.lifecycle)});
+  device.http.interceptor = (config, sendRequest) =>
+    requests.push(config) > maxRequestCount
+      ? new Promise(() => {})
+      : sendRequest();
+  runtime = await startAppRuntime({
+    ...device,
+    push: createFeedPushService(device.network, device.lifecycle),
+  });
 }
 
 async function relaunchApp() {
@@ -61,11 +80,21 @@ test("a signed-in launch with nothing new makes 2 requests, and 3 with the first
   const {id: retailerId} = await createTestRetailer(server);
   await server.database
     .insertInto('circularDeals')
-    .values({retailerId, title: 'Milk', priceText: '$1', weekStart: '2020-01-01', weekEnd: '2099-01-01'})
+    .values({
+      retailerId,
+      title: 'Milk',
+      priceText: '$1',
+      weekStart: '2020-01-01',
+      weekEnd: '2099-01-01',
+    })
     .execute();
   await launchSignedIn();
-  await getState('preferences').setPreferences('favoriteRetailers', [[retailerId, true]]);
-  await getState('offers').activateOffers(getState('offers').offers.slice(0, 1));
+  await getState('preferences').setPreferences('favoriteRetailers', [
+    [retailerId, true],
+  ]);
+  await getState('offers').activateOffers(
+    getState('offers').offers.slice(0, 1),
+  );
   await waitUntilIdle();
 
   await relaunchApp();
@@ -75,14 +104,21 @@ test("a signed-in launch with nothing new makes 2 requests, and 3 with the first
   expect(getState('circulars').dealsByRetailerId[retailerId]).toHaveLength(1);
 
   await relaunchApp();
-  await getServices().sync.runTasksWhenIdle([OFFER_TASK_NAME, ACTIVATION_TASK_NAME]);
+  await getServices().sync.runTasksWhenIdle([
+    OFFER_TASK_NAME,
+    ACTIVATION_TASK_NAME,
+  ]);
   await waitUntilIdle();
   expect(requests.length).toBeLessThanOrEqual(3);
 });
 
 test('a launch receives a change that had no notification', async () => {
   await launchSignedIn();
-  await createTestCredit(server, {...getState('session').user, api: getServices().api}, 700);
+  await createTestCredit(
+    server,
+    {...getState('session').user, api: getServices().api},
+    700,
+  );
   await relaunchApp();
   await waitUntilIdle();
   expect(getState('rewards').overview.balance.availableCents).toBe(700);
@@ -92,22 +128,45 @@ test.each([
   ['lists', ['/lists']],
   ['tickets', ['/tickets']],
   ['offers', ['/offers/activations', '/offers/changes', '/retailers']],
-  ['receipts', ['/offers/activations', '/payouts/account', '/receipts', '/receipts/lines', '/receipts/spending', '/rewards', '/rewards/entries']],
-])('a notification about %s refreshes only its subject, in one request', async (subject, expectedPaths) => {
-  await launchSignedIn();
-  requests = [];
-  const listRefreshes = () => requests.filter(({url}) => url !== '/notifications');
-  await createNotification(server.database, {
-    userId: getServices().userId,
-    title: 'Title',
-    body: 'Body',
-    url: `cartpenny://${subject}/${generateId()}`,
-    deliverAt: server.clock.now(),
-  });
-  await waitUntil(() => listRefreshes().length > 0);
-  await waitUntilIdle();
-  expect(listRefreshes().map(({url, data}) => (data ? JSON.parse(data).reads.map(({path}) => path).sort() : [url]))).toEqual([expectedPaths]);
-});
+  [
+    'receipts',
+    [
+      '/offers/activations',
+      '/payouts/account',
+      '/receipts',
+      '/receipts/lines',
+      '/receipts/spending',
+      '/rewards',
+      '/rewards/entries',
+    ],
+  ],
+])(
+  'a notification about %s refreshes only its subject, in one request',
+  async (subject, expectedPaths) => {
+    await launchSignedIn();
+    requests = [];
+    const listRefreshes = () =>
+      requests.filter(({url}) => url !== '/notifications');
+    await createNotification(server.database, {
+      userId: getServices().userId,
+      title: 'Title',
+      body: 'Body',
+      url: `cartpenny://${subject}/${generateId()}`,
+      deliverAt: server.clock.now(),
+    });
+    await waitUntil(() => listRefreshes().length > 0);
+    await waitUntilIdle();
+    expect(
+      listRefreshes().map(({url, data}) =>
+        data
+          ? JSON.parse(data)
+              .reads.map(({path}) => path)
+              .sort()
+          : [url],
+      ),
+    ).toEqual([expectedPaths]);
+  },
+);
 
 test('a task that declares nothing runs for every notification', async () => {
   await launchSignedIn();
@@ -124,7 +183,10 @@ test('a batched result is not used after a write, for another query or after its
   async function runTask(run) {
     sync.registerTask({
       name: 'batched',
-      listReads: () => [createRead(routeTable.auth.getCurrentUser), createRead(routeTable.offers.listOffers, {limit: 1})],
+      listReads: () => [
+        createRead(routeTable.auth.getCurrentUser),
+        createRead(routeTable.offers.listOffers, {limit: 1}),
+      ],
       run,
     });
     await sync.runTasks(['batched']);
@@ -134,9 +196,16 @@ test('a batched result is not used after a write, for another query or after its
     await api.auth.updateCurrentUser({body: {displayName: 'Dana'}});
     results.push((await api.auth.getCurrentUser()).displayName);
   });
-  await runTask(async () => results.push((await api.offers.listOffers({query: {limit: 2}})).offers.length));
+  await runTask(async () =>
+    results.push(
+      (await api.offers.listOffers({query: {limit: 2}})).offers.length,
+    ),
+  );
   await runTask(() => api.offers.listOffers({query: {limit: 1}}));
-  await server.database.updateTable('users').set({displayName: 'Sam'}).execute();
+  await server.database
+    .updateTable('users')
+    .set({displayName: 'Sam'})
+    .execute();
   results.push((await api.auth.getCurrentUser()).displayName);
   expect(results).toEqual(['Dana', 2, 'Sam']);
 });

@@ -13,12 +13,19 @@ import {
 import {chunk, memoize, Mutex} from 'es-toolkit';
 import {setImmediate} from 'node:timers/promises';
 import type {DatabaseContext} from '../../context';
-import {listCircularRetailers, listRetailerDeals, type CircularRetailer, type DealFilter} from './circularRepository';
+import {
+  listCircularRetailers,
+  listRetailerDeals,
+  type CircularRetailer,
+  type DealFilter,
+} from './circularRepository';
 
 const MAX_RESULT_COUNT = 100;
 const INDEX_SLICE_SIZE = 250;
 
-type VersionedSummary = RouteResponse<RouteTable['circulars']['listSummaries']>['circulars'][number];
+type VersionedSummary = RouteResponse<
+  RouteTable['circulars']['listSummaries']
+>['circulars'][number];
 
 interface CachedCircular {
   version: string;
@@ -28,9 +35,20 @@ interface CachedCircular {
 }
 
 /** Without an edit, a deal joins only by starting and leaves only by ending, so the latest start and the count identify the deals. */
-function createSummary(deals: CircularDeal[], revision: number): VersionedSummary | null {
-  const latestStart = deals.map(({weekStart}) => weekStart).sort().at(-1);
-  return latestStart ? {...summarizeCircular(deals), version: `${revision}/${latestStart}/${deals.length}`} : null;
+function createSummary(
+  deals: CircularDeal[],
+  revision: number,
+): VersionedSummary | null {
+  const latestStart = deals
+    .map(({weekStart}) => weekStart)
+    .sort()
+    .at(-1);
+  return latestStart
+    ? {
+        ...summarizeCircular(deals),
+        version: `${revision}/${latestStart}/${deals.length}`,
+      }
+    : null;
 }
 
 /** One process's copy of the current deals. Every request compares each retailer's revision with the database's. */
@@ -41,9 +59,14 @@ export class CircularCache {
   private readonly indexedDealsByRetailerId = new Map<string, CircularDeal[]>();
   private index: DealIndex = createDealIndex([]);
 
-  async listSummaries(context: DatabaseContext, filter: DealFilter): Promise<VersionedSummary[]> {
+  async listSummaries(
+    context: DatabaseContext,
+    filter: DealFilter,
+  ): Promise<VersionedSummary[]> {
     const {retailers, date} = await this.refreshCirculars(context, filter);
-    return retailers.flatMap(({id}) => this.circularsByRetailerId.get(id)!.getSummary(date) ?? []);
+    return retailers.flatMap(
+      ({id}) => this.circularsByRetailerId.get(id)!.getSummary(date) ?? [],
+    );
   }
 
   async searchDeals(
@@ -54,7 +77,9 @@ export class CircularCache {
     const {retailers, date} = await this.refreshCirculars(context, filter);
     await this.refreshIndex();
     const retailerIds = new Set(retailers.map(({id}) => id));
-    const lookup = this.index.filterDeals(deal => retailerIds.has(deal.retailerId) && isDealCurrent(deal, date));
+    const lookup = this.index.filterDeals(
+      deal => retailerIds.has(deal.retailerId) && isDealCurrent(deal, date),
+    );
     const matches = lookup.searchDeals(searchText, retailers);
     const deals = matches.slice(0, MAX_RESULT_COUNT);
     return {
@@ -70,7 +95,10 @@ export class CircularCache {
     filter: DealFilter,
   ): Promise<{retailers: CircularRetailer[]; date: CalendarDate}> {
     const today = getCalendarDate(clock.now(), 'UTC');
-    const [minDate, maxDate] = [addCalendarDays(today, -1), addCalendarDays(today, 1)];
+    const [minDate, maxDate] = [
+      addCalendarDays(today, -1),
+      addCalendarDays(today, 1),
+    ];
     const retailers = await listCircularRetailers(database, filter.region);
     await this.loadMutex.acquire();
     try {
@@ -79,7 +107,10 @@ export class CircularCache {
         if (this.circularsByRetailerId.get(id)?.version !== version) {
           const deals = await listRetailerDeals(database, id, minDate, maxDate);
           const getSummary = memoize((date: CalendarDate) =>
-            createSummary(deals.filter(deal => isDealCurrent(deal, date)), revision),
+            createSummary(
+              deals.filter(deal => isDealCurrent(deal, date)),
+              revision,
+            ),
           );
           this.circularsByRetailerId.set(id, {version, deals, getSummary});
         }

@@ -23,12 +23,20 @@ export interface DealFilter {
   date: CalendarDate;
 }
 
-export function selectLatestRevision(retailerId: string | RawBuilder<string>): RawBuilder<number> {
+export function selectLatestRevision(
+  retailerId: string | RawBuilder<string>,
+): RawBuilder<number> {
   return sql`(select coalesce(max(revision), 0) from deal_changes where retailer_id = ${retailerId})`;
 }
 
-function selectRegionRetailers(database: Database, region: string): SelectQueryBuilder<Tables, 'retailers', object> {
-  return database.selectFrom('retailers').where(sql.lit(isSupportedRegion(region))).where(sql<boolean>`${region} = any(regions)`);
+function selectRegionRetailers(
+  database: Database,
+  region: string,
+): SelectQueryBuilder<Tables, 'retailers', object> {
+  return database
+    .selectFrom('retailers')
+    .where(sql.lit(isSupportedRegion(region)))
+    .where(sql<boolean>`${region} = any(regions)`);
 }
 
 /** Lists the page of deals that follows the deal with id `cursor`. */
@@ -41,7 +49,11 @@ export function listCurrentDeals(
     .selectFrom('circularDeals')
     .where('weekStart', '<=', date)
     .where('weekEnd', '>=', date)
-    .where('retailerId', 'in', selectRegionRetailers(database, region).select('id'))
+    .where(
+      'retailerId',
+      'in',
+      selectRegionRetailers(database, region).select('id'),
+    )
     .select(DEAL_COLUMNS)
     .orderBy('id')
     .limit(DEAL_PAGE_SIZE);
@@ -49,7 +61,10 @@ export function listCurrentDeals(
 }
 
 /** Combines each retailer's latest edit with the latest start and end of any deal, each of which is one index lookup. */
-export function readCircularVersion(database: Database, {region, date}: DealFilter): Promise<{version: string}> {
+export function readCircularVersion(
+  database: Database,
+  {region, date}: DealFilter,
+): Promise<{version: string}> {
   return selectRegionRetailers(database, region)
     .select(
       sql<string>`md5(row(
@@ -62,15 +77,29 @@ export function readCircularVersion(database: Database, {region, date}: DealFilt
     .executeTakeFirstOrThrow();
 }
 
-export function listCircularRetailers(database: Database, region: string): Promise<CircularRetailer[]> {
+export function listCircularRetailers(
+  database: Database,
+  region: string,
+): Promise<CircularRetailer[]> {
   return selectRegionRetailers(database, region)
-    .select(['id', 'name', sql<number>`${CURRENT_GENERATION} + ${selectLatestRevision(sql`retailers.id`)}`.as('revision')])
+    .select([
+      'id',
+      'name',
+      sql<number>`${CURRENT_GENERATION} + ${selectLatestRevision(sql`retailers.id`)}`.as(
+        'revision',
+      ),
+    ])
     .orderBy('id')
     .execute();
 }
 
 /** Lists the retailer's deals that run on any day from `minDate` to `maxDate`. */
-export function listRetailerDeals(database: Database, retailerId: string, minDate: CalendarDate, maxDate: CalendarDate): Promise<CircularDeal[]> {
+export function listRetailerDeals(
+  database: Database,
+  retailerId: string,
+  minDate: CalendarDate,
+  maxDate: CalendarDate,
+): Promise<CircularDeal[]> {
   return database
     .selectFrom('circularDeals')
     .select(DEAL_COLUMNS)

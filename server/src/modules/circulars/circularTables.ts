@@ -12,5 +12,10 @@ export interface CircularTables {
     imageKey: string | null;
   };
   /** A trigger records each deal's latest change or deletion for each retailer that it has had, in commit order. */
-  dealChanges: {retailerId: string; dealId: string; createdRevision: number; revision: number};
+  dealChanges: {
+    retailerId: string;
+    dealId: string;
+    createdRevision: number;
+    revision: number;
+  };
 }

@@ -1,11 +1,20 @@
-import {getCalendarDate, idSchema, type CalendarDate, type CircularDeal} from '@cartpenny/domain';
+import {
+  getCalendarDate,
+  idSchema,
+  type CalendarDate,
+  type CircularDeal,
+} from '@cartpenny/domain';
 import {sql} from 'kysely';
 import type {Database} from '../../database/schema';
 import type {FeedSource} from '../sync';
 import {DEAL_COLUMNS, selectLatestRevision} from './circularRepository';
 
 /** A deal's position is its id. */
-export function createDealFeedSource(database: Database, retailerId: string, date: CalendarDate): FeedSource<CircularDeal, string> {
+export function createDealFeedSource(
+  database: Database,
+  retailerId: string,
+  date: CalendarDate,
+): FeedSource<CircularDeal, string> {
   const currentDeals = database
     .selectFrom('circularDeals')
     .where('retailerId', '=', retailerId)
@@ -17,7 +26,11 @@ export function createDealFeedSource(database: Database, retailerId: string, dat
     positionSchema: idSchema,
 
     readLatestRevision: async () =>
-      (await database.selectNoFrom(selectLatestRevision(retailerId).as('revision')).executeTakeFirstOrThrow()).revision,
+      (
+        await database
+          .selectNoFrom(selectLatestRevision(retailerId).as('revision'))
+          .executeTakeFirstOrThrow()
+      ).revision,
 
     scanRecords: ({minStartTime, maxStartTime, maxRevision, position, limit}) =>
       (position ? currentDeals.where('id', '>', position) : currentDeals)
@@ -48,6 +61,10 @@ export function createDealFeedSource(database: Database, retailerId: string, dat
         .limit(limit)
         .execute(),
 
-    findCurrentRecords: ids => currentDeals.select(DEAL_COLUMNS).where(sql<boolean>`id = any(${ids})`).execute(),
+    findCurrentRecords: ids =>
+      currentDeals
+        .select(DEAL_COLUMNS)
+        .where(sql<boolean>`id = any(${ids})`)
+        .execute(),
   };
 }

@@ -27,10 +27,18 @@ export const offerHandlers: RouteHandlers<'offers'> = {
     };
   },
 
-  getFeedVersion: ({database, clock}, {user, query}) => readFeedVersion(database, {region: user?.region ?? query.region, now: clock.now()}),
+  getFeedVersion: ({database, clock}, {user, query}) =>
+    readFeedVersion(database, {
+      region: user?.region ?? query.region,
+      now: clock.now(),
+    }),
 
   listChanges: ({database, clock}, {query: {region, cursor}}) =>
-    readFeedPage(database, createOfferFeedSource(database, {region, now: clock.now()}), cursor),
+    readFeedPage(
+      database,
+      createOfferFeedSource(database, {region, now: clock.now()}),
+      cursor,
+    ),
 
   listActivations: (context, {user}) => listActivatedOffers(context, user),
 

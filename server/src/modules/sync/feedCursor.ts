@@ -15,7 +15,10 @@ const cursorSchema = z.object({
   scan: z.object({minTimeMs: timeSchema, position: z.unknown()}).optional(),
 });
 
-export type FeedCursor<Position> = Omit<z.infer<typeof cursorSchema>, 'scan'> & {
+export type FeedCursor<Position> = Omit<
+  z.infer<typeof cursorSchema>,
+  'scan'
+> & {
   scan?: {minTimeMs: number; position?: Position};
 };
 
@@ -24,10 +27,16 @@ export function formatFeedCursor(cursor: FeedCursor<unknown>): string {
 }
 
 /** Returns null for a `text` that `formatFeedCursor` cannot have written. */
-export function parseFeedCursor<Position>(text: string, positionSchema: z.ZodType<Position>): FeedCursor<Position> | null {
-  const [, value] = attempt(() => JSON.parse(Buffer.from(text, 'base64url').toString()));
+export function parseFeedCursor<Position>(
+  text: string,
+  positionSchema: z.ZodType<Position>,
+): FeedCursor<Position> | null {
+  const [, value] = attempt(() =>
+    JSON.parse(Buffer.from(text, 'base64url').toString()),
+  );
   const cursor = cursorSchema.safeParse(value).data;
-  return cursor && (!cursor.scan || positionSchema.safeParse(cursor.scan.position).success)
+  return cursor &&
+    (!cursor.scan || positionSchema.safeParse(cursor.scan.position).success)
     ? (cursor as FeedCursor<Position>)
     : null;
 }

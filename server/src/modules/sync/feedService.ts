@@ -3,10 +3,21 @@
  * A page therefore scans the records that started since the cursor's time, and then lists the changes since
  * its revision. A first download is a scan from the earliest time, at the current revision.
  */
-import {DAY_MS, encodeColumns, FEED_PAGE_SIZE, MINUTE_MS, type FeedPage} from '@cartpenny/domain';
+import {
+  DAY_MS,
+  encodeColumns,
+  FEED_PAGE_SIZE,
+  MINUTE_MS,
+  type FeedPage,
+} from '@cartpenny/domain';
 import {readGeneration} from '../../database/generation';
 import type {Database} from '../../database/schema';
-import {formatFeedCursor, MIN_TIME_MS, parseFeedCursor, type FeedCursor} from './feedCursor';
+import {
+  formatFeedCursor,
+  MIN_TIME_MS,
+  parseFeedCursor,
+  type FeedCursor,
+} from './feedCursor';
 import type {z} from 'zod';
 
 /** Beyond this age, the removals can outweigh a new download. */
@@ -38,13 +49,18 @@ export interface FeedSource<Row, Position> {
   positionSchema: z.ZodType<Position>;
   readLatestRevision(): Promise<number>;
   /** Lists the unexpired records that started in the range and last changed by `maxRevision`. */
-  scanRecords(query: ScanQuery<Position>): Promise<(Row & {position: Position})[]>;
+  scanRecords(
+    query: ScanQuery<Position>,
+  ): Promise<(Row & {position: Position})[]>;
   /** Lists changes by revision, omitting a record that is not current and was created after `minRevision`. */
   listChanges(query: ChangeQuery): Promise<{id: string; revision: number}[]>;
   findCurrentRecords(ids: string[]): Promise<Row[]>;
 }
 
-function isCursorUsable(cursor: FeedCursor<unknown>, latest: FeedCursor<unknown>): boolean {
+function isCursorUsable(
+  cursor: FeedCursor<unknown>,
+  latest: FeedCursor<unknown>,
+): boolean {
   const ageMs = latest.timeMs - cursor.timeMs;
   return (
     cursor.generation === latest.generation &&
@@ -67,7 +83,9 @@ export async function readFeedPage<Row extends {id: string}, Position>(
   };
   const givenCursor = parseFeedCursor(cursorText, source.positionSchema);
   const isReset = !givenCursor || !isCursorUsable(givenCursor, latest);
-  const cursor: FeedCursor<Position> = isReset ? {...latest, scan: {minTimeMs: MIN_TIME_MS}} : givenCursor;
+  const cursor: FeedCursor<Position> = isReset
+    ? {...latest, scan: {minTimeMs: MIN_TIME_MS}}
+    : givenCursor;
   const scan = cursor.scan ?? {minTimeMs: cursor.timeMs};
   const scanEndMs = cursor.scan ? cursor.timeMs : latest.timeMs;
 
@@ -81,22 +99,34 @@ export async function readFeedPage<Row extends {id: string}, Position>(
   const changeLimit = FEED_PAGE_SIZE - startedRecords.length;
   const changes =
     changeLimit > 0 && cursor.revision < latest.revision
-      ? await source.listChanges({minRevision: cursor.revision, maxRevision: latest.revision, limit: changeLimit})
+      ? await source.listChanges({
+          minRevision: cursor.revision,
+          maxRevision: latest.revision,
+          limit: changeLimit,
+        })
       : [];
   const changedIds = changes.map(({id}) => id);
-  const changedRecords = changes.length > 0 ? await source.findCurrentRecords(changedIds) : [];
+  const changedRecords =
+    changes.length > 0 ? await source.findCurrentRecords(changedIds) : [];
   const currentIds = new Set(changedRecords.map(({id}) => id));
 
   const nextCursor =
     changeLimit === 0
-      ? {...cursor, timeMs: scanEndMs, scan: {...scan, position: startedRecords.at(-1)!.position}}
+      ? {
+          ...cursor,
+          timeMs: scanEndMs,
+          scan: {...scan, position: startedRecords.at(-1)!.position},
+        }
       : {
           ...latest,
           revision: changes[changeLimit - 1]?.revision ?? latest.revision,
           timeMs: Math.min(scanEndMs, latest.timeMs),
         };
   return {
-    columns: encodeColumns([...startedRecords, ...changedRecords], source.fieldNames),
+    columns: encodeColumns(
+      [...startedRecords, ...changedRecords],
+      source.fieldNames,
+    ),
     removedIds: changedIds.filter(id => !currentIds.has(id)),
     isReset,
     minEndTime: source.time,

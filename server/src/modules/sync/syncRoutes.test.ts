@@ -1,5 +1,10 @@
 import {listRouteEntries} from '@cartpenny/domain';
-import {createTestApi, createTestRetailer, createTestUser, startTestServer} from '../../../../dev/testing';
+import {
+  createTestApi,
+  createTestRetailer,
+  createTestUser,
+  startTestServer,
+} from '../../../../dev/testing';
 
 let server;
 
@@ -8,16 +13,26 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const runReads = async (api, reads) => (await api.sync.runReads({body: {reads}})).results;
+const runReads = async (api, reads) =>
+  (await api.sync.runReads({body: {reads}})).results;
 
 test("a batch returns each route's own response, and omits one that has not changed", async () => {
   const {api} = await createTestUser(server);
   const reads = [{path: '/me'}, {path: '/retailers'}];
   const results = await runReads(api, reads);
-  expect(results.map(({body}) => body)).toEqual([await api.auth.getCurrentUser(), await api.offers.listRetailers()]);
+  expect(results.map(({body}) => body)).toEqual([
+    await api.auth.getCurrentUser(),
+    await api.offers.listRetailers(),
+  ]);
   await createTestRetailer(server);
-  const laterResults = await runReads(api, reads.map((read, index) => ({...read, hash: results[index].hash})));
-  expect(laterResults.map(({body}) => body)).toEqual([undefined, await api.offers.listRetailers()]);
+  const laterResults = await runReads(
+    api,
+    reads.map((read, index) => ({...read, hash: results[index].hash})),
+  );
+  expect(laterResults.map(({body}) => body)).toEqual([
+    undefined,
+    await api.offers.listRetailers(),
+  ]);
 });
 
 test('a batch runs no write and no route that its caller cannot access', async () => {
@@ -26,8 +41,14 @@ test('a batch runs no write and no route that its caller cannot access', async (
     [createTestApi(server), ['public']],
     [(await createTestUser(server)).api, ['public', 'user']],
   ]) {
-    const allowedPaths = routes.filter(({method, access}) => method === 'GET' && policies.includes(access)).map(({path}) => path);
-    for (const {path} of routes.filter(route => !allowedPaths.includes(route.path))) {
+    const allowedPaths = routes
+      .filter(
+        ({method, access}) => method === 'GET' && policies.includes(access),
+      )
+      .map(({path}) => path);
+    for (const {path} of routes.filter(
+      route => !allowedPaths.includes(route.path),
+    )) {
       expect([path, ...(await runReads(api, [{path}]))]).toEqual([path, null]);
     }
   }
@@ -36,7 +57,13 @@ test('a batch runs no write and no route that its caller cannot access', async (
 test('an invalid query and a long poll fail alone, and a repeated path is refused', async () => {
   const {api} = await createTestUser(server);
   expect(
-    await runReads(api, [{path: '/scans', query: {since: -1}}, {path: '/notifications', query: {timeoutSeconds: '20'}}, {path: '/me'}]),
+    await runReads(api, [
+      {path: '/scans', query: {since: -1}},
+      {path: '/notifications', query: {timeoutSeconds: '20'}},
+      {path: '/me'},
+    ]),
   ).toMatchObject([null, null, {body: {}}]);
-  await expect(runReads(api, [{path: '/me'}, {path: '/me'}])).rejects.toMatchObject({status: 400});
+  await expect(
+    runReads(api, [{path: '/me'}, {path: '/me'}]),
+  ).rejects.toMatchObject({status: 400});
 });

@@ -8,11 +8,16 @@ import type {RouteHandlers, RouteRequest} from '../../http/routeHandler';
 const HASH_LENGTH = 22;
 
 type BatchRequest = RouteRequest<RouteTable['sync']['runReads']>;
-type HandlerTable = Record<string, Record<string, (context: ServerContext, request: never) => Promise<unknown>>>;
+type HandlerTable = Record<
+  string,
+  Record<string, (context: ServerContext, request: never) => Promise<unknown>>
+>;
 
 const ENTRIES_BY_PATH = new Map(
   listRouteEntries()
-    .filter(({route}) => route.method === 'GET' && !route.params && !route.download)
+    .filter(
+      ({route}) => route.method === 'GET' && !route.params && !route.download,
+    )
     .map(entry => [entry.route.path, entry]),
 );
 
@@ -28,13 +33,20 @@ async function runRead(
     return undefined;
   }
   const {groupName, routeName, route} = entry;
-  const isAllowed = route.access === 'public' || (route.access === 'user' && request.user);
+  const isAllowed =
+    route.access === 'public' || (route.access === 'user' && request.user);
   if (!isAllowed || route.response === 'file' || isLongPoll(read.query)) {
     return undefined;
   }
   try {
     const query = route.query && parseInput(route.query, read.query, 'query');
-    return route.response.parse(await handlers[groupName]![routeName]!(context, {...request, body: undefined, query} as never));
+    return route.response.parse(
+      await handlers[groupName]![routeName]!(context, {
+        ...request,
+        body: undefined,
+        query,
+      } as never),
+    );
   } catch (error) {
     if (error instanceof ApiError) {
       return undefined;
@@ -44,7 +56,9 @@ async function runRead(
 }
 
 /** `getHandlers` returns the handler table, which includes the result of this function. */
-export function createSyncHandlers(getHandlers: () => HandlerTable): RouteHandlers<'sync'> {
+export function createSyncHandlers(
+  getHandlers: () => HandlerTable,
+): RouteHandlers<'sync'> {
   return {
     async runReads(context, request) {
       const results = [];
@@ -54,8 +68,15 @@ export function createSyncHandlers(getHandlers: () => HandlerTable): RouteHandle
         if (body === undefined) {
           results.push(null);
         } else {
-          const bodyHash = hash('sha256', JSON.stringify(body), 'base64url').slice(0, HASH_LENGTH);
-          results.push({hash: bodyHash, body: bodyHash === read.hash ? undefined : body});
+          const bodyHash = hash(
+            'sha256',
+            JSON.stringify(body),
+            'base64url',
+          ).slice(0, HASH_LENGTH);
+          results.push({
+            hash: bodyHash,
+            body: bodyHash === read.hash ? undefined : body,
+          });
         }
       }
       return {results};

@@ -33,7 +33,9 @@ export default function CircularCard({
           <InitialAvatar name={retailer.name} size={40} />
           <View style={layoutStyles.fill}>
             <AppText variant="title">{retailer.name}</AppText>
-            <AppText color="secondaryText">{describeCircular(circular)}</AppText>
+            <AppText color="secondaryText">
+              {describeCircular(circular)}
+            </AppText>
           </View>
           <AppIcon name="chevron-right" />
         </Row>

@@ -15,7 +15,10 @@ import DealResults from './DealResults';
 
 export default function CircularsSection(): ReactElement {
   const retailers = useAppStore('offers', state => state.retailers);
-  const {hasFeed, circularsByRetailerId} = useAppStore('circulars', state => state);
+  const {hasFeed, circularsByRetailerId} = useAppStore(
+    'circulars',
+    state => state,
+  );
   const scope = useRetailerScope();
   const sync = useCircularSync();
   const [query, setQuery] = useState('');
@@ -41,9 +44,14 @@ export default function CircularsSection(): ReactElement {
       )}
       {deferredQuery === '' ? (
         <FlatList
-          data={retailers.filter(({id}) => id in circularsByRetailerId && (!scope || scope.has(id)))}
+          data={retailers.filter(
+            ({id}) => id in circularsByRetailerId && (!scope || scope.has(id)),
+          )}
           renderItem={({item}) => (
-            <CircularCard retailer={item} circular={circularsByRetailerId[item.id]!} />
+            <CircularCard
+              retailer={item}
+              circular={circularsByRetailerId[item.id]!}
+            />
           )}
           contentContainerStyle={layoutStyles.cardList}
           keyboardShouldPersistTaps="handled"
@@ -54,7 +62,11 @@ export default function CircularsSection(): ReactElement {
             hasFeed && (!hasDeals || scope) ? (
               <StateView
                 icon="newspaper"
-                title={hasDeals ? 'No circulars at your stores' : 'No circulars this week'}
+                title={
+                  hasDeals
+                    ? 'No circulars at your stores'
+                    : 'No circulars this week'
+                }
                 message="Stores post new deals every week."
                 action={{label: 'Check again', onPress: sync.refresh}}
               />

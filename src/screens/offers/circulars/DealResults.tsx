@@ -21,31 +21,56 @@ function describeResults(shownCount: number, totalCount: number): string {
 }
 
 /** Shows the matches among the saved deals at once. If other circulars are in scope, the server's matches replace them. */
-export default function DealResults({query, onClear}: {query: string; onClear(): void}): ReactElement {
+export default function DealResults({
+  query,
+  onClear,
+}: {
+  query: string;
+  onClear(): void;
+}): ReactElement {
   const scope = useRetailerScope();
   const dealLookup = useDealLookup();
   const retailers = useAppStore('offers', state => state.retailers);
-  const updateView = useAction(useAppStore('offerView', state => state.updateView));
+  const updateView = useAction(
+    useAppStore('offerView', state => state.updateView),
+  );
   const needsServer = useAppStore(
     'circulars',
-    state => !scope && Object.keys(state.circularsByRetailerId).some(id => !state.dealsByRetailerId[id]),
+    state =>
+      !scope &&
+      Object.keys(state.circularsByRetailerId).some(
+        id => !state.dealsByRetailerId[id],
+      ),
   );
-  const savedDeals = useMemo(() => dealLookup.searchDeals(query, retailers), [dealLookup, query, retailers]);
+  const savedDeals = useMemo(
+    () => dealLookup.searchDeals(query, retailers),
+    [dealLookup, query, retailers],
+  );
   const search = useDealSearchQuery(query, {enabled: needsServer});
   const [dealToAdd, setDealToAdd] = useState<CircularDeal | null>(null);
 
   const serverResult = needsServer ? search.data : undefined;
   const deals = serverResult?.deals ?? savedDeals;
   const isIncomplete = needsServer && !serverResult;
-  const errorCode = isIncomplete && search.error ? getErrorCode(search.error) : null;
+  const errorCode =
+    isIncomplete && search.error ? getErrorCode(search.error) : null;
   const handleRetry = (): unknown => search.refetch();
 
   function renderStatus(): ReactElement {
     return errorCode ? (
-      <Notice tone="warning" message="Only saved circulars were searched." action={{label: 'Retry', onPress: handleRetry}} />
+      <Notice
+        tone="warning"
+        message="Only saved circulars were searched."
+        action={{label: 'Retry', onPress: handleRetry}}
+      />
     ) : (
       <AppText color="secondaryText" aria-live="polite">
-        {isIncomplete ? 'Searching other stores…' : describeResults(deals.length, serverResult?.totalCount ?? deals.length)}
+        {isIncomplete
+          ? 'Searching other stores…'
+          : describeResults(
+              deals.length,
+              serverResult?.totalCount ?? deals.length,
+            )}
       </AppText>
     );
   }
@@ -55,7 +80,12 @@ export default function DealResults({query, onClear}: {query: string; onClear():
       <FlatList
         data={deals}
         renderItem={({item}) => (
-          <DealCard deal={item} isRetailerShown isLowestPrice={serverResult?.lowestPriceIds.includes(item.id)} onAdd={setDealToAdd} />
+          <DealCard
+            deal={item}
+            isRetailerShown
+            isLowestPrice={serverResult?.lowestPriceIds.includes(item.id)}
+            onAdd={setDealToAdd}
+          />
         )}
         windowSize={7}
         contentContainerStyle={layoutStyles.cardList}
@@ -69,22 +99,40 @@ export default function DealResults({query, onClear}: {query: string; onClear():
         }
         ListEmptyComponent={
           isIncomplete ? (
-            <LoadState subject="prices" errorCode={errorCode} onRetry={handleRetry} />
+            <LoadState
+              subject="prices"
+              errorCode={errorCode}
+              onRetry={handleRetry}
+            />
           ) : (
             <StateView
               icon="search-off"
-              title={scope ? 'Not on sale at your stores' : 'Not on sale this week'}
-              message={scope ? 'Another store may have it this week.' : 'Try another word, or browse the circulars.'}
+              title={
+                scope ? 'Not on sale at your stores' : 'Not on sale this week'
+              }
+              message={
+                scope
+                  ? 'Another store may have it this week.'
+                  : 'Try another word, or browse the circulars.'
+              }
               action={
                 scope
-                  ? {label: 'Search all stores', onPress: () => updateView({isFavoritesOnly: false})}
+                  ? {
+                      label: 'Search all stores',
+                      onPress: () => updateView({isFavoritesOnly: false}),
+                    }
                   : {label: 'Show all circulars', onPress: onClear}
               }
             />
           )
         }
       />
-      {dealToAdd && <AddToListSheet text={dealToAdd.title} onClose={() => setDealToAdd(null)} />}
+      {dealToAdd && (
+        <AddToListSheet
+          text={dealToAdd.title}
+          onClose={() => setDealToAdd(null)}
+        />
+      )}
     </>
   );
 }

@@ -50,7 +50,10 @@ export default function FeedHeader({
         <OptionPill
           label="Store"
           icon="storefront"
-          options={[{value: null, title: scope ? 'All my stores' : 'All stores'}, ...retailerOptions]}
+          options={[
+            {value: null, title: scope ? 'All my stores' : 'All stores'},
+            ...retailerOptions,
+          ]}
           selectedValue={retailerId}
           onSelect={onRetailerChange}
         />

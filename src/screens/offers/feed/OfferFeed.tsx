@@ -23,7 +23,11 @@ import OfferCard from '../../../components/offers/OfferCard';
 import RefusedActivations from '../../../components/offers/RefusedActivations';
 import OfflineBanner from '../../../components/OfflineBanner';
 import RetailerScopeBar from '../../../components/retailers/RetailerScopeBar';
-import {isOfferInScope, useRegionRetailers, useRetailerScope} from '../../../components/retailers/useRetailers';
+import {
+  isOfferInScope,
+  useRegionRetailers,
+  useRetailerScope,
+} from '../../../components/retailers/useRetailers';
 import SearchField from '../../../components/SearchField';
 import StateView from '../../../components/StateView';
 import {useAppStore, useDevice} from '../../../context/RuntimeContext';
@@ -50,7 +54,14 @@ function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
   const today = useToday();
   const timeZone = useDevice().locale.getTimeZone();
   const scope = useRetailerScope();
-  const sortedOffers = useMemo(() => sortOffers(offers.filter(offer => isOfferInScope(offer, scope)), sort), [offers, scope, sort]);
+  const sortedOffers = useMemo(
+    () =>
+      sortOffers(
+        offers.filter(offer => isOfferInScope(offer, scope)),
+        sort,
+      ),
+    [offers, scope, sort],
+  );
   // An activated offer can be outside the feed: of another region, or ended, which puts it last.
   const sourceOffers = useMemo(
     () =>
@@ -114,15 +125,24 @@ export default function OfferFeed(): ReactElement {
   const scope = useRetailerScope();
   const [query, setQuery] = useState('');
   // The saved retailer can have left the region or the shopper's stores.
-  const retailer = useRegionRetailers().find(({id}) => id === view.retailerId && (!scope || scope.has(id)));
-  const filter: OfferFilter = {...view, query, retailerId: retailer?.id ?? null};
+  const retailer = useRegionRetailers().find(
+    ({id}) => id === view.retailerId && (!scope || scope.has(id)),
+  );
+  const filter: OfferFilter = {
+    ...view,
+    query,
+    retailerId: retailer?.id ?? null,
+  };
   const deferredQuery = useDeferredValue(filter.query.trim());
   const visibleOffers = useVisibleOffers(
     {...filter, query: deferredQuery},
     sort,
   );
 
-  function handleFilterChange({query: nextQuery = query, ...changes}: Partial<OfferFilter & OfferView>): void {
+  function handleFilterChange({
+    query: nextQuery = query,
+    ...changes
+  }: Partial<OfferFilter & OfferView>): void {
     setQuery(nextQuery);
     if (Object.keys(changes).length > 0) {
       void saveView(changes);
@@ -159,7 +179,11 @@ export default function OfferFeed(): ReactElement {
     }
     const action = {
       label: 'Show all offers',
-      onPress: () => handleFilterChange({...EMPTY_OFFER_FILTER, ...(scope && {isFavoritesOnly: false})}),
+      onPress: () =>
+        handleFilterChange({
+          ...EMPTY_OFFER_FILTER,
+          ...(scope && {isFavoritesOnly: false}),
+        }),
     };
     return filter.isActivatedOnly && !hasActivations ? (
       <StateView
