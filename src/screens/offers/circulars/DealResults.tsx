@@ -3,7 +3,7 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText';
 import {layoutStyles} from '../../../components/layoutStyles';
-import AddToListSheet from '../../../components/lists/AddToListSheet';
+import AddDealSheet from '../../../components/lists/AddDealSheet';
 import LoadState from '../../../components/LoadState';
 import Notice from '../../../components/Notice';
 import {useDealLookup} from '../../../components/offers/useMatchingDeals';
@@ -128,10 +128,7 @@ export default function DealResults({
         }
       />
       {dealToAdd && (
-        <AddToListSheet
-          text={dealToAdd.title}
-          onClose={() => setDealToAdd(null)}
-        />
+        <AddDealSheet deal={dealToAdd} onClose={() => setDealToAdd(null)} />
       )}
     </>
   );
