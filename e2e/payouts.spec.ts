@@ -4,6 +4,7 @@ import {createTestCredit, createTestUser} from '../dev/testing';
 import {requestTestPayout} from '../server/src/modules/payouts/testing/requestTestPayout';
 import {
   checkScreen,
+  disableReadBatching,
   completeSignIn,
   expect,
   getButton,
@@ -128,6 +129,7 @@ test('a cash-out whose reply is lost is shown once a refresh finds it, and the n
     await getButton(page, 'Confirm').click();
   };
   await getText(page, 'Ready to cash out').waitFor();
+  await disableReadBatching(page);
   await page.route('**/api/rewards/entries*', route => route.abort());
   await page.route('**/api/payouts', route =>
     route.fetch().then(() => route.abort()),
@@ -171,6 +173,7 @@ test('a shopper cancels an unclaimed payout, and Cash out again offers the resto
   await getButton(page, 'Cancel cash out').click();
   // Delays the balance, so that the form opens on the cached $0.00.
   const amountField = page.getByRole('textbox', {name: 'Amount'});
+  await disableReadBatching(page);
   await page.route('**/api/rewards', route =>
     amountField.waitFor().then(() => route.continue()),
   );

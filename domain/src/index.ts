@@ -28,5 +28,6 @@ export * from './scans';
 export * from './shoppers';
 export * from './staff';
 export * from './storeLocator';
+export * from './sync';
 export * from './tickets';
 export * from './trip';

@@ -21,6 +21,7 @@ import {scanRoutes} from './scans/routes';
 import {shopperRoutes} from './shoppers/routes';
 import {staffRoutes} from './staff/routes';
 import {storeLocatorRoutes} from './storeLocator/routes';
+import {syncRoutes} from './sync/routes';
 import {ticketRoutes} from './tickets/routes';
 
 /** Every API route. Server validation, the typed clients and `/openapi.json` derive from it. */
@@ -37,6 +38,7 @@ export const routeTable = {
   lists: listRoutes,
   scans: scanRoutes,
   preferences: preferenceRoutes,
+  sync: syncRoutes,
   links: linkRoutes,
   products: productRoutes,
   storeLocator: storeLocatorRoutes,

@@ -5,6 +5,7 @@ import {createTestRetailer} from '../../dev/testing';
 import {
   checkLoadStates,
   checkScreen,
+  disableReadBatching,
   expect,
   getButton,
   getText,
@@ -37,6 +38,8 @@ test('a circular is offline, loading, failed and empty', async ({
   await openTab(page, 'Offers');
   await page.getByRole('tab', {name: 'Circulars'}).click();
   await getButton(page, /^Harvest Lane/).click();
+  await page.getByRole('heading', {name: 'Produce'}).waitFor();
+  await disableReadBatching(page);
   await setConnected(page, false);
   await expect(getText(page, 'Showing saved deals')).toBeVisible();
   await checkScreen(page, 'circular-offline');

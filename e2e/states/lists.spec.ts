@@ -37,8 +37,12 @@ test('a guest sees where lists are saved, and List Coupons shows a spinner and t
   await seedStores(server.context);
   const page = await openApp();
   // Without the offer feed, only a circular's deal leads to List Coupons.
-  await page.route('**/api/offers?*', route => route.abort());
+  await page.route(/\/api\/(offers|sync)\//, route => route.abort());
   await reinstallApp(page);
+  await openTab(page, 'More');
+  await getButton(page, /^My stores/).click();
+  await page.getByRole('checkbox', {name: 'Harvest Lane'}).click();
+  await getButton(page, 'Done').click();
   await createList(page, 'Groceries');
   await addItems(page, 'chicken breast');
   await getButton(page, /^Coupons for this list/).waitFor();

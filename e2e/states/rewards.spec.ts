@@ -6,6 +6,7 @@ import {
 import {
   checkLoadStates,
   checkScreen,
+  disableReadBatching,
   getButton,
   getText,
   goBack,
@@ -38,6 +39,7 @@ test("a new account's receipts fail to load, are empty, and gain a draft", async
   openApp,
 }) => {
   const page = await openApp();
+  await disableReadBatching(page);
   await page.route(/\/api\/receipts/, route => route.abort());
   await signIn(page, server, 'dana.reyes@example.com');
   await openTab(page, 'Rewards');

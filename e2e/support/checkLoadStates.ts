@@ -4,6 +4,11 @@ import {checkScreen} from './checkScreen';
 
 export const DATA_URL_PATTERN = /\/(api\/(?!auth\/)|staff\/)/;
 
+/** Makes the app send each read alone, so that `page.route` can intercept it. */
+export async function disableReadBatching(page: Page): Promise<void> {
+  await page.route('**/api/sync/reads', route => route.abort());
+}
+
 /** Audits a screen while its requests hang, and again after they fail. */
 export async function checkLoadStates(
   page: Page,

@@ -7,6 +7,7 @@ import type {Database} from './database/Database';
 import {MediaService} from './MediaService';
 import type {Session} from './SessionRepository';
 import {OutboxRepository} from './sync/OutboxRepository';
+import {ReadBatcher} from './sync/ReadBatcher';
 import {SyncScheduler} from './sync/SyncScheduler';
 
 /** The `user_id` of a guest's rows. It is not NULL, because Android binds a null query parameter as "". */
@@ -39,7 +40,7 @@ export function createAccountServices(
   const token = session?.token ?? null;
   const sessionEnds = new Emitter<SessionEndReason>();
   let isAuthenticated = token !== null;
-  const api = createAppApi(device.http, {
+  const directApi = createAppApi(device.http, {
     token,
     signal,
     onUnauthenticated(reason) {
@@ -48,6 +49,8 @@ export function createAccountServices(
     },
   });
   const database = rootDatabase.bindToSignal(signal);
+  const readBatcher = new ReadBatcher(directApi, database, userId);
+  const {api} = readBatcher;
   return {
     device,
     userId,
@@ -59,6 +62,6 @@ export function createAccountServices(
     cache: new CacheRepository(database, userId),
     media: new MediaService(device, api, {userId, token, signal}),
     outbox: new OutboxRepository(database, userId, device.clock),
-    sync: new SyncScheduler(signal, () => isAuthenticated),
+    sync: new SyncScheduler(signal, () => isAuthenticated, readBatcher),
   };
 }

@@ -6,6 +6,7 @@ import {
   type StoreLocatorStore,
 } from './storeLocatorStore';
 import {createOfferStore, type OfferStore} from './offerStore';
+import {createOfferViewStore, type OfferViewStore} from './offerViewStore';
 import {createPreferenceStore, type PreferenceStore} from './preferenceStore';
 import {createProductStore, type ProductStore} from './productStore';
 import {createReceiptStore, type ReceiptStore} from './receiptStore';
@@ -26,6 +27,7 @@ export interface AppStores {
   sync: SyncStore;
   today: TodayStore;
   offers: OfferStore;
+  offerView: OfferViewStore;
   receipts: ReceiptStore;
   rewards: RewardStore;
   lists: ListStore;
@@ -43,21 +45,25 @@ export function createAppStores(dependencies: StoreDependencies): AppStores {
   const lists = createListStore(dependencies);
   const products = createProductStore(dependencies);
   startNotifications({...dependencies, offers});
-  return {
+  const stores = {
     session: dependencies.session,
     settings: dependencies.settings,
     preferences: createPreferenceStore(dependencies),
     sync: createSyncStore(dependencies),
     today,
     offers,
+    offerView: createOfferViewStore(dependencies),
     receipts: createReceiptStore({...dependencies, offers}),
     rewards: createRewardStore(dependencies),
     lists,
     scans: createScanStore(dependencies),
     products,
-    circulars: createCircularStore({...dependencies, today}),
     storeLocator: createStoreLocatorStore(dependencies),
     tickets: createTicketStore(dependencies),
     trip: createTripStore({...dependencies, lists, offers, products}),
+  };
+  return {
+    ...stores,
+    circulars: createCircularStore({...dependencies, ...stores}),
   };
 }

@@ -1,4 +1,4 @@
-import type {ShoppingList} from '@cartpenny/domain';
+import {routeTable, type ShoppingList} from '@cartpenny/domain';
 import {keyBy} from 'es-toolkit/array/keyBy';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {
@@ -27,6 +27,7 @@ import {
   createSharingActions,
   type SharingActions,
 } from '../services/lists/sharingActions';
+import {createRead} from '../services/sync/ReadBatcher';
 import type {StoreDependencies} from './storeDependencies';
 
 export {LIST_QUEUE_NAME};
@@ -104,6 +105,8 @@ export function createListStore({services}: StoreDependencies): ListStore {
 
   services.sync.registerTask({
     name: LIST_TASK_NAME,
+    notificationKinds: ['lists'],
+    listReads: () => [createRead(routeTable.lists.listLists)],
     async load() {
       await Promise.all([
         syncService.loadLists(),

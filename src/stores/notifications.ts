@@ -109,7 +109,7 @@ function startFeed(dependencies: StoreDependencies): void {
       void requestNotificationPermission(dependencies).then(() =>
         showNotification(dependencies, message),
       );
-      void sync.runAllTasks();
+      void sync.runNotifiedTasks(getNotificationKind(message.url));
     }),
     device.push.register(createNotificationFeed(services)),
   ];

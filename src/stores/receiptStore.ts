@@ -1,4 +1,4 @@
-import type {ReceiptFormOutput} from '@cartpenny/domain';
+import {routeTable, type ReceiptFormOutput} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {buildSubmission} from '../services/receipts/draftClaims';
 import {PrefillService} from '../services/receipts/PrefillService';
@@ -21,6 +21,7 @@ import type {
   EnteredValues,
   UnsentReceipt,
 } from '../services/receipts/unsentReceipt';
+import {createRead} from '../services/sync/ReadBatcher';
 import {requestNotificationPermission} from './notifications';
 import type {OfferStore} from './offerStore';
 import type {StoreDependencies} from './storeDependencies';
@@ -91,15 +92,21 @@ export function createReceiptStore({
   });
   sync.registerTask({
     name: RECEIPT_LIST_TASK_NAME,
+    notificationKinds: ['money'],
+    listReads: () => [createRead(routeTable.receipts.listReceipts)],
     load: () => receiptHistory.loadHistory(),
     run: () => receiptHistory.refreshList(),
   });
   sync.registerTask({
     name: SPENDING_TASK_NAME,
+    notificationKinds: ['money'],
+    listReads: () => [createRead(routeTable.receipts.getSpending)],
     run: () => receiptHistory.refreshSpending(),
   });
   sync.registerTask({
     name: PURCHASED_LINE_TASK_NAME,
+    notificationKinds: ['money'],
+    listReads: () => [createRead(routeTable.receipts.listPurchasedLines)],
     run: () => receiptHistory.refreshPurchasedLines(),
   });
 

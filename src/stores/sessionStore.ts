@@ -2,12 +2,14 @@ import {
   DEFAULT_REGION,
   getErrorCode,
   regionSchema,
+  routeTable,
   type User,
 } from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {AccountServices} from '../services/accountServices';
 import {BULK_REQUEST_TIMEOUT_MS} from '../services/createAppApi';
 import type {Session} from '../services/SessionRepository';
+import {createRead} from '../services/sync/ReadBatcher';
 import type {CloseReason, SessionSwitcher} from './sessionSwitcher';
 import type {SettingsStore} from './settingsStore';
 
@@ -146,6 +148,9 @@ export function createSessionStore(
   });
   sync.registerTask({
     name: PROFILE_TASK_NAME,
+    notificationKinds: [],
+    listReads: () =>
+      session ? [createRead(routeTable.auth.getCurrentUser)] : [],
     // An expired session keeps asking, because its account can be revoked or deleted later.
     isPublic: true,
     run: () =>

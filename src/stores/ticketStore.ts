@@ -1,10 +1,12 @@
 import {
   createReplyNotification,
+  routeTable,
   getErrorCode,
   type TicketLink,
 } from '@cartpenny/domain';
 import {keyBy} from 'es-toolkit/array/keyBy';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {createRead} from '../services/sync/ReadBatcher';
 import type {TemporaryImage} from '../device';
 import type {
   LocalTicket,
@@ -186,6 +188,9 @@ export function createTicketStore(
   });
   sync.registerTask({
     name: TICKET_TASK_NAME,
+    notificationKinds: ['support'],
+    listReads: () =>
+      isSignedIn() ? [createRead(routeTable.tickets.listTickets)] : [],
     isPublic: true,
     async load() {
       await ticketService.loadTickets();

@@ -111,6 +111,7 @@ export function createTripStore({
   let isLaunchRun = true;
   sync.registerTask({
     name: TRIP_TASK_NAME,
+    notificationKinds: [],
     isPublic: true,
     load: loadChoices,
     async run() {

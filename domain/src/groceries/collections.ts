@@ -36,3 +36,19 @@ export function appendToIndex<Key, Value>(
     index.set(key, [value]);
   }
 }
+
+/** Removes one occurrence of `value`, and `key` with its last value. */
+export function removeFromIndex<Key, Value>(
+  index: Map<Key, Value[]>,
+  key: Key,
+  value: Value,
+): void {
+  const values = index.get(key) ?? [];
+  const valueIndex = values.indexOf(value);
+  if (valueIndex >= 0) {
+    values.splice(valueIndex, 1);
+  }
+  if (values.length === 0) {
+    index.delete(key);
+  }
+}

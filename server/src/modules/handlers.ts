@@ -22,6 +22,7 @@ import {scanHandlers} from './scans';
 import {shopperHandlers} from './shoppers';
 import {staffHandlers} from './staff';
 import {storeLocatorHandlers} from './storeLocator';
+import {createSyncHandlers} from './sync';
 import {ticketHandlers} from './tickets';
 
 export const handlerTable: {[Group in keyof RouteTable]: RouteHandlers<Group>} =
@@ -38,6 +39,7 @@ export const handlerTable: {[Group in keyof RouteTable]: RouteHandlers<Group>} =
     lists: listHandlers,
     scans: scanHandlers,
     preferences: preferenceHandlers,
+    sync: createSyncHandlers(() => handlerTable),
     links: linkHandlers,
     products: productHandlers,
     storeLocator: storeLocatorHandlers,

@@ -6,7 +6,7 @@ import {
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
 import {useMemo, type ReactElement} from 'react';
-import {FlatList} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import AppButton from '../../components/AppButton';
 import {layoutStyles} from '../../components/layoutStyles';
 import AllergenLabels from '../../components/lists/AllergenLabels';
@@ -15,6 +15,7 @@ import LoadState from '../../components/LoadState';
 import MatchingDeals from '../../components/offers/MatchingDeals';
 import OfferCard from '../../components/offers/OfferCard';
 import OfflineBanner from '../../components/OfflineBanner';
+import RetailerScopeBar from '../../components/retailers/RetailerScopeBar';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import StateView from '../../components/StateView';
@@ -65,24 +66,28 @@ function CouponList({list}: {list: ShoppingList}): ReactElement {
         contentContainerStyle={layoutStyles.cardList}
         refreshing={sync.isRefreshing}
         onRefresh={sync.refresh}
+        ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
-          matches.length > 0 ? (
-            <Card>
-              <SummaryFigures
-                figures={[
-                  {
-                    label: 'Total value',
-                    value: formatCents(totalCents),
-                    color: 'success',
-                  },
-                  {
-                    label: 'Activated',
-                    value: `${matches.length - inactiveOffers.length} of ${matches.length}`,
-                  },
-                ]}
-              />
-            </Card>
-          ) : null
+          <>
+            <RetailerScopeBar />
+            {matches.length > 0 && (
+              <Card>
+                <SummaryFigures
+                  figures={[
+                    {
+                      label: 'Total value',
+                      value: formatCents(totalCents),
+                      color: 'success',
+                    },
+                    {
+                      label: 'Activated',
+                      value: `${matches.length - inactiveOffers.length} of ${matches.length}`,
+                    },
+                  ]}
+                />
+              </Card>
+            )}
+          </>
         }
         ListEmptyComponent={
           hasFeed ? (
@@ -149,3 +154,5 @@ export default function ListCouponsScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({header: {gap: 10}});

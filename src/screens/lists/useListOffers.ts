@@ -1,6 +1,10 @@
 import {isOfferInRegion, type ListItem, type Offer} from '@cartpenny/domain';
 import {sumBy} from 'es-toolkit/math/sumBy';
 import {useMemo} from 'react';
+import {
+  isOfferInScope,
+  useRetailerScope,
+} from '../../components/retailers/useRetailers';
 import {useAppStore} from '../../context/RuntimeContext';
 import {useOfferMatcher} from '../../hooks/useOfferMatcher';
 
@@ -28,6 +32,7 @@ export function useListOffers(items: ListItem[]): ListOffers {
     'offers',
     state => state.activationsByOfferId,
   );
+  const scope = useRetailerScope();
 
   return useMemo(() => {
     const matchesByOfferId = new Map<string, OfferMatch>();
@@ -40,7 +45,8 @@ export function useListOffers(items: ListItem[]): ListOffers {
         if (
           offer &&
           isOfferInRegion(offer, region) &&
-          (activation?.redeemedCount ?? 0) < offer.maxPerUser
+          (activation?.redeemedCount ?? 0) < offer.maxPerUser &&
+          (activation || isOfferInScope(offer, scope))
         ) {
           const match = matchesByOfferId.get(offerId) ?? {
             offer,
@@ -61,5 +67,5 @@ export function useListOffers(items: ListItem[]): ListOffers {
       matchesByItemId,
       totalCents: sumBy(matches, match => match.amountCents),
     };
-  }, [activationsByOfferId, items, matcher, offersById, region]);
+  }, [activationsByOfferId, items, matcher, offersById, region, scope]);
 }

@@ -7,6 +7,7 @@ import {
   MAX_SCAN_LENGTH,
   SCAN_PAGE_SIZE,
   parseScanContent,
+  routeTable,
   type LinkVerdict,
   type ScanOperation,
 } from '@cartpenny/domain';
@@ -15,6 +16,7 @@ import {generateId} from '../../utils/generateId';
 import {GUEST_USER_ID, type AccountServices} from '../accountServices';
 import type {Transaction} from '../database/Database';
 import {ProductPrefetcher} from '../products/ProductPrefetcher';
+import {createRead} from '../sync/ReadBatcher';
 import {ProductRepository} from '../products/ProductRepository';
 import type {NewOutboxEntry} from '../sync/OutboxRepository';
 import {requestLinkVerdict} from './requestLinkVerdict';
@@ -72,6 +74,12 @@ export class ScanService {
     this.sync = new ScanSync(services, this.repository);
     services.sync.registerTask({
       name: SCAN_TASK_NAME,
+      notificationKinds: [],
+      listReads: async () => [
+        createRead(routeTable.scans.listChanges, {
+          since: (await this.sync.readCursor())?.revision ?? 0,
+        }),
+      ],
       load: async () => {
         if (!services.isGuest) {
           await this.importGuestScans();
@@ -91,6 +99,7 @@ export class ScanService {
     });
     services.sync.registerTask({
       name: SCAN_PRODUCTS_TASK_NAME,
+      notificationKinds: [],
       isPublic: true,
       run: () => this.downloadProducts(),
     });

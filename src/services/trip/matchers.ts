@@ -9,6 +9,7 @@ import {
   type ShoppingList,
 } from '@cartpenny/domain';
 import {waitForMacrotask} from '../../utils/waitForMacrotask';
+import type {FeedChanges} from '../sync/FeedView';
 
 const INDEX_BATCH_SIZE = 100;
 
@@ -19,6 +20,20 @@ export function getOfferMatcher(offers: Offer[]): OfferMatcher {
   const matcher = matchersByFeed.get(offers) ?? createOfferMatcher(offers);
   matchersByFeed.set(offers, matcher);
   return matcher;
+}
+
+/** Passes the index of `previousOffers` to the changed feed, so that only the changes are indexed. */
+export function updateOfferMatcher(
+  previousOffers: Offer[],
+  {records, addedRecords, removedRecords}: FeedChanges<Offer>,
+): void {
+  matchersByFeed.set(
+    records,
+    getOfferMatcher(previousOffers).applyChanges(
+      addedRecords,
+      removedRecords.map(({id}) => id),
+    ),
+  );
 }
 
 /** Builds a feed's index in batches, between which the JavaScript thread can handle input. */

@@ -25,7 +25,7 @@ export default function StoreCard({
 }: StoreCardProps): ReactElement {
   const dealCount = useAppStore(
     'circulars',
-    state => state.dealsByRetailerId[store.retailerId]?.length,
+    state => state.circularsByRetailerId[store.retailerId]?.dealCount,
   );
   const address = [store.address, store.city].filter(Boolean).join(', ');
   const savingsText = [

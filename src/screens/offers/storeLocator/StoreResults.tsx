@@ -9,6 +9,8 @@ import {useEffect, useMemo, useRef, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import {layoutStyles} from '../../../components/layoutStyles';
+import RetailerScopeBar from '../../../components/retailers/RetailerScopeBar';
+import {useRetailerScope} from '../../../components/retailers/useRetailers';
 import {useAppStore} from '../../../context/RuntimeContext';
 import type {StoreSearch} from '../../../services/storeLocator/StoreLocatorService';
 import OfferFilterNotice from './OfferFilterNotice';
@@ -48,6 +50,9 @@ function describeSearch(
   if (shownStores.length > 0) {
     return `No stores within ${formatDistance(NEARBY_RADIUS_KM, region)} of ${originName}. These are the closest.`;
   }
+  if (!offer && stores.length > 0) {
+    return `None of your stores is among the closest to ${originName}.`;
+  }
   return offer
     ? 'No stores found for this offer. It still counts at the retailers that it names.'
     : 'No stores are listed in your region yet. Each offer names the stores that take it.';
@@ -64,17 +69,21 @@ export default function StoreResults({
     'storeLocator',
     state => state,
   );
+  const scope = useRetailerScope();
   const listRef = useRef<FlatList<StoreLocation>>(null);
   const stores = useMemo(() => {
     // A saved result, which shows offline, has every retailer's stores.
     const eligibleStores = search.stores.filter(
-      ({retailerId}) => offer?.retailerIds.includes(retailerId) ?? true,
+      ({retailerId}) =>
+        offer?.retailerIds.includes(retailerId) ??
+        scope?.has(retailerId) ??
+        true,
     );
     return eligibleStores.slice(
       0,
       eligibleStores.filter(isNearby).length || DISTANT_STORE_COUNT,
     );
-  }, [offer, search]);
+  }, [offer, scope, search]);
 
   useEffect(
     () => listRef.current?.scrollToOffset({offset: 0, animated: false}),
@@ -108,7 +117,7 @@ export default function StoreResults({
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View style={styles.header}>
-            <OfferFilterNotice />
+            {offer ? <OfferFilterNotice /> : <RetailerScopeBar />}
             <SearchNotice />
             <AppText
               color="secondaryText"

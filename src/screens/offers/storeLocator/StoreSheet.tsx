@@ -35,9 +35,9 @@ export default function StoreSheet({
 }: StoreSheetProps): ReactElement {
   const navigation = useNavigation();
   const {share} = useDevice();
-  const deals = useAppStore(
+  const circular = useAppStore(
     'circulars',
-    state => state.dealsByRetailerId[store.retailerId],
+    state => state.circularsByRetailerId[store.retailerId],
   );
   const address =
     formatStoreAddress(store) ||
@@ -72,10 +72,10 @@ export default function StoreSheet({
               />
               <MenuRow
                 icon="newspaper"
-                title={deals ? 'Weekly circular' : 'No circular this week'}
-                subtitle={deals && describeCircular(deals)}
+                title={circular ? 'Weekly circular' : 'No circular this week'}
+                subtitle={circular && describeCircular(circular)}
                 onPress={
-                  deals &&
+                  circular &&
                   (() =>
                     navigation.navigate('Circular', {
                       retailerId: store.retailerId,

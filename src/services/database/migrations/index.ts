@@ -9,6 +9,7 @@ import {scanIndexMigration} from './016-scan-index';
 import {ticketEditsMigration} from './017-ticket-edits';
 import {reviewModesMigration} from './019-review-modes';
 import {preferencesMigration} from './027-preferences';
+import {feedRecordsMigration} from './028-feed-records';
 
 /**
  * Statements by migration name, applied in this order. A released migration never changes.
@@ -26,4 +27,5 @@ export const migrations: Record<string, string[]> = {
   '017-ticket-edits': ticketEditsMigration,
   '019-review-modes': reviewModesMigration,
   '027-preferences': preferencesMigration,
+  '028-feed-records': feedRecordsMigration,
 };
