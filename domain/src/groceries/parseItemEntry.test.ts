@@ -98,6 +98,7 @@ test.each(Object.entries(dictationCases))(
 
 test.each([
   ['Produce:\n- apples\n- kale\nDAIRY\n- milk', ['apples', 'kale', 'milk']],
+  ['eggs, large, milk', ['eggs', 'milk']],
   ['Costco: rice, olive oil', ['rice', 'olive oil']],
   ['milk\t2\neggs\t12', ['milk', 'eggs']],
   [

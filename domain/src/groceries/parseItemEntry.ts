@@ -32,6 +32,10 @@ function parseLine(line: string, isInRecipe: boolean): ParsedItem[] {
 
 /** Splits typed, pasted or dictated text into list items. Spelling, case and accents are kept. */
 export function parseItemEntry(input: string): ParsedItem[] {
+  // The first word is parsed on every keystroke. It needs none of the patterns, which are slow to compile.
+  if (/^[a-z]*$/i.test(input)) {
+    return input ? [{text: input, quantity: 1, note: null}] : [];
+  }
   const {lines, isRecipe} = selectItemLines(input);
   return lines.flatMap(line => parseLine(line, isRecipe));
 }

@@ -91,7 +91,8 @@ function continuesName(
 ): boolean {
   if (
     lacksNoun(previousText) ||
-    MEASURE_PREFIX_PATTERN.exec(previousText)?.[0] === previousText
+    (AMOUNT_START_PATTERN.test(previousText) &&
+      MEASURE_PREFIX_PATTERN.exec(previousText)?.[0] === previousText)
   ) {
     return true;
   }
@@ -114,6 +115,7 @@ function isRemark(
 ): boolean {
   // "2 lb" is the amount of the preceding item; "12 rolls" is an item.
   const isAmount =
+    AMOUNT_START_PATTERN.test(text) &&
     MEASURE_TERM_PATTERN.test(text) &&
     (MEASURE_PREFIX_PATTERN.test(text) ||
       findSpans(tokenizeText(text)).length === 0);
@@ -139,6 +141,22 @@ function isRemark(
   );
 }
 
+/** True for "large" in "eggs, large, milk", and false for "red" in "milk, red and green peppers". */
+function isTrailingAdjective(
+  text: string,
+  phrase: ItemPhrase,
+  nextClause: LineClause | undefined,
+): boolean {
+  return (
+    lacksNoun(text) &&
+    (nextClause
+      ? nextClause.separator === ', ' &&
+        !AMOUNT_START_PATTERN.test(text) &&
+        !lacksNoun(nextClause.text.split(' ')[0]!)
+      : hasAmount(phrase))
+  );
+}
+
 /** Splits `line` at each comma, semicolon and "and" that starts another item. */
 export function splitItemPhrases(
   line: string,
@@ -156,7 +174,7 @@ export function splitItemPhrases(
     } else if (
       phrase &&
       (isRemark(clause, phrase, isRecipe) ||
-        (index === clauses.length - 1 && hasAmount(phrase) && lacksNoun(text)))
+        isTrailingAdjective(text, phrase, clauses[index + 1]))
     ) {
       const previousRemark = separator === ' and ' && phrase.remarks.pop();
       phrase.remarks.push(

@@ -2,6 +2,7 @@ import {findSpans} from '../phraseSpans';
 import {tokenizeText} from '../tokens';
 import {extractCount, type CountedItem} from './itemCount';
 import {
+  AMOUNT_HINT_PATTERN,
   CONTAINER_PREFIX_PATTERN,
   INEXACT_COUNT_PREFIX_PATTERN,
   MEASURE_PREFIX_PATTERN,
@@ -151,7 +152,10 @@ export function parseItem(
     noteTerms: [],
   };
   movePrefix(draft, FRUIT_PART_PREFIX_PATTERN);
-  moveAmount(draft, isRecipe);
+  const mayHaveAmount = AMOUNT_HINT_PATTERN.test(text);
+  if (mayHaveAmount) {
+    moveAmount(draft, isRecipe);
+  }
   const bareText = draft.text.replace(PARENTHESES_PATTERN, '').trim();
   const asides = (bareText && draft.text.match(PARENTHESES_PATTERN)) || [];
   draft.text = bareText || draft.text;
@@ -166,7 +170,7 @@ export function parseItem(
     draft,
     isRecipe ? RECIPE_REMARK_START_PATTERN : REMARK_START_PATTERN,
   );
-  if (draft.quantity === 1) {
+  if (mayHaveAmount && draft.quantity === 1) {
     moveSuffix(draft, MEASURE_SUFFIX_PATTERN);
   }
   draft.noteTerms = draft.noteTerms.concat(
