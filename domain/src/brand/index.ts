@@ -1,1 +1,3 @@
+export * from './aisleTints';
 export * from './palette';
+export * from './retailerBrand';

@@ -6,6 +6,11 @@ export const DATA_CREDITS = [
     url: 'https://world.openfoodfacts.org',
   },
   {
+    title: 'Fluent Emoji',
+    description: 'Food pictures, © Microsoft Corporation (MIT)',
+    url: 'https://github.com/microsoft/fluentui-emoji',
+  },
+  {
     title: 'Phishing URL Blocklist',
     description:
       'By malware-filter, from OpenPhish, PhishTank and IPThreat (CC BY-SA 4.0)',

@@ -1,0 +1,2 @@
+export * from './findFoodPicture';
+export {listPictureNames} from './pictureNames';

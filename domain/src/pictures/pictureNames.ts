@@ -1,0 +1,203 @@
+import type {AisleId} from '../groceries/taxonomy/aisleList';
+
+// A picture name is a Fluent Emoji name, or two joined by "+". After adding one, run `npm run pictures`.
+
+/** A pair reads as a group, so it does not misname a product that has no picture of its own. */
+export const PICTURE_NAMES_BY_AISLE: Record<AisleId, string> = {
+  produce: 'leafy-green+red-apple',
+  bakery: 'baguette-bread+croissant',
+  deli: 'cheese-wedge+sandwich',
+  meat: 'poultry-leg+cut-of-meat',
+  breakfast: 'honey-pot+bowl-with-spoon',
+  canned: 'canned-food',
+  grains: 'sheaf-of-rice+spaghetti',
+  condiments: 'jar+hot-pepper',
+  baking: 'sheaf-of-rice+cupcake',
+  spices: 'salt+herb',
+  snacks: 'popcorn+pretzel',
+  candy: 'lollipop+candy',
+  coffee: 'teapot+hot-beverage',
+  beverages: 'cup-with-straw+beverage-box',
+  alcohol: 'wine-glass+beer-mug',
+  baby: 'baby-bottle+teddy-bear',
+  personalCare: 'lotion-bottle+soap',
+  health: 'adhesive-bandage+pill',
+  cleaning: 'bucket+sponge',
+  paper: 'takeout-box+roll-of-paper',
+  home: 'house',
+  pet: 'dog-face+cat-face',
+  dairy: 'glass-of-milk+cheese-wedge',
+  frozen: 'snowflake',
+  other: 'shopping-cart',
+};
+
+/** Product types of the taxonomy, joined by "|". A subtype inherits its nearest ancestor's picture. */
+export const TYPE_NAMES_BY_PICTURE: Record<string, string> = {
+  // Produce
+  'grapes+red-apple': 'fruit|dried fruit|fruit cups',
+  'red-apple': 'apples',
+  'green-apple': 'Granny Smith apples|Golden Delicious apples',
+  banana: 'bananas|plantains',
+  pear: 'pears',
+  grapes: 'grapes',
+  'strawberry+blueberries': 'berries',
+  strawberry: 'strawberries',
+  blueberries: 'blueberries',
+  'lemon+tangerine': 'citrus',
+  tangerine: 'oranges|mandarins|tangelos',
+  lemon: 'lemons|lemon juice',
+  lime: 'limes|lime juice',
+  melon: 'melon',
+  watermelon: 'watermelon',
+  peach: 'peaches|nectarines|apricots',
+  cherries: 'cherries|maraschino cherries',
+  mango: 'mangoes',
+  pineapple: 'pineapple',
+  'kiwi-fruit': 'kiwi',
+  coconut: 'coconut|coconut milk|coconut cream|coconut water|coconut flakes',
+  avocado: 'avocados|guacamole',
+  'broccoli+carrot': 'vegetables',
+  tomato: 'tomatoes',
+  potato: 'potatoes|mashed potatoes|scalloped potatoes',
+  'roasted-sweet-potato': 'sweet potatoes',
+  onion: 'onions|shallots',
+  garlic: 'garlic',
+  carrot: 'carrots',
+  cucumber: 'cucumbers|pickles',
+  'bell-pepper': 'peppers',
+  'hot-pepper': 'chili peppers|hot sauce|cayenne|chili powder',
+  'leafy-green':
+    'lettuce|spinach|kale|arugula|chard|collard greens|mustard greens|turnip greens|cabbage|bok choy',
+  broccoli: 'broccoli|broccolini',
+  'pea-pod': 'peas|snap peas|snow peas|edamame',
+  'ear-of-corn': 'corn',
+  eggplant: 'eggplant',
+  'brown-mushroom': 'mushrooms',
+  herb: 'herbs|oregano|bay leaves',
+  'ginger-root': 'ginger',
+  'green-salad': 'salad|salad dressing|coleslaw|coleslaw mix',
+
+  // Bakery, breakfast and baking
+  bread: 'bread',
+  'baguette-bread':
+    'French bread|Italian bread|garlic bread|breadsticks|hoagie rolls',
+  bagel: 'bagels',
+  flatbread: 'tortillas|wraps|pita|naan|flatbread|roti|paratha',
+  croissant: 'croissants|crescent rolls',
+  doughnut: 'donuts',
+  shortcake: 'cake|cheesecake|shortcake|cake mix|desserts',
+  'birthday-cake': 'birthday cake|birthday candles',
+  cupcake: 'cupcakes|frosting|sprinkles|snack cakes',
+  pie: 'pie|tarts|cobbler|pot pies|quiche|pie crust',
+  'bowl-with-spoon': 'cereal|granola|muesli|oatmeal|hot cereal|grits',
+  pancakes: 'pancakes|pancake mix|syrup',
+  waffle: 'waffles',
+  'honey-pot': 'honey',
+  'jar+peanuts': 'peanut butter',
+  'jar+strawberry': 'jam',
+  'jar+red-apple': 'applesauce|apple butter',
+  'sheaf-of-rice': 'flour|barley|farro|bulgur|wheat berries',
+
+  // Meat, seafood and deli
+  'poultry-leg':
+    'chicken|turkey|duck|rotisserie chicken|fried chicken|chicken tenders',
+  'cut-of-meat': 'beef|pork|lamb|veal|bison|venison',
+  'meat-on-bone': 'ribs|short ribs|ham|leg of lamb|ham hocks',
+  bacon: 'bacon|turkey bacon|pancetta|prosciutto',
+  'hot-dog': 'hot dogs|hot dog buns|bratwurst',
+  hamburger: 'burgers|turkey burgers|veggie burgers|hamburger buns',
+  'fish+shrimp': 'seafood',
+  fish: 'fish|smoked salmon|tuna|sardines|anchovies|mackerel|herring|fish sticks',
+  shrimp: 'shrimp',
+  crab: 'crab|imitation crab|crab cakes',
+  lobster: 'lobster|crawfish',
+  oyster: 'oysters|clams|mussels|scallops',
+  sandwich: 'sandwiches',
+  sushi: 'sushi',
+
+  // Dairy
+  'glass-of-milk':
+    'milk|goat milk|buttermilk|kefir|plant milk|half and half|cream',
+  'glass-of-milk+chocolate-bar': 'chocolate milk',
+  'glass-of-milk+hot-beverage': 'coffee creamer',
+  'glass-of-milk+bowl-with-spoon': 'yogurt|sour cream|cottage cheese',
+  egg: 'eggs|egg whites',
+  butter: 'butter|margarine|ghee|garlic butter',
+  'cheese-wedge': 'cheese',
+  custard: 'pudding|flan|pudding mix',
+
+  // Pantry and prepared meals
+  'pot-of-food': 'soup|soup mix|broth|chili|stew',
+  beans: 'beans',
+  spaghetti: 'pasta',
+  'steaming-bowl': 'noodles|noodle bowls',
+  'cooked-rice': 'rice|rice mix|risotto',
+  'jar+tomato': 'marinara sauce|pasta sauce|pizza sauce|salsa|ketchup',
+  'jar+cheese-wedge': 'Alfredo sauce|cheese sauce|queso dip',
+  olive: 'olives|olive oil',
+  salt: 'salt',
+  pizza: 'pizza|pizza dough',
+  'fork-and-knife-with-plate': 'frozen meals|plates',
+  burrito: 'burritos',
+  taco: 'tacos|taco shells',
+  dumpling: 'dumplings|pierogies|empanadas',
+  'french-fries': 'French fries',
+  'ice-cream': 'ice cream|frozen yogurt|sorbet',
+  ice: 'ice',
+
+  // Snacks
+  popcorn: 'popcorn',
+  pretzel: 'pretzels|soft pretzels',
+  cookie: 'cookies|cookie dough|cookie mix',
+  'chestnut+peanuts': 'nuts|trail mix',
+  peanuts: 'peanuts',
+  'chocolate-bar': 'chocolate|baking chocolate|chocolate chips|cocoa powder',
+
+  // Drinks
+  droplet: 'water|sparkling water',
+  'cup-with-straw': 'soda|iced tea|iced coffee|smoothies|shakes',
+  'beverage-box': 'apple juice|juice boxes',
+  'cup-with-straw+tangerine': 'orange juice',
+  'cup-with-straw+lemon': 'lemonade',
+  'hot-beverage': 'coffee|hot chocolate|coffee filters',
+  'teacup-without-handle': 'tea',
+  'beer-mug': 'beer',
+  'wine-glass': 'wine',
+  'clinking-glasses': 'white wine|sparkling wine',
+  'tumbler-glass': 'liquor',
+
+  // Other departments
+  'baby-bottle': 'baby formula|baby bottles',
+  'lotion-bottle':
+    'lotion|shampoo|conditioner|body wash|hand soap|hand sanitizer|face wash|sunscreen',
+  soap: 'soap',
+  toothbrush: 'toothbrushes|toothbrush heads|toothpaste',
+  razor: 'razors',
+  lipstick: 'makeup|lip balm',
+  pill: 'pain reliever|allergy medicine|medicine|vitamins|prescriptions',
+  'adhesive-bandage': 'bandages|first aid kit',
+  't-shirt+bubbles':
+    'laundry detergent|fabric softener|dryer sheets|scent booster|stain remover',
+  'fork-and-knife-with-plate+bubbles':
+    'dish soap|dishwasher detergent|rinse aid',
+  sponge: 'sponges|scouring pads',
+  broom: 'broom',
+  'roll-of-paper': 'toilet paper|paper towels',
+  wastebasket: 'trash bags|trash can',
+  battery: 'batteries',
+  'light-bulb': 'light bulbs',
+  candle: 'candles',
+  bouquet: 'flowers',
+  'potted-plant': 'plants|potting soil|plant food',
+  'dog-face': 'dog food|dog treats|dog toys|poop bags|puppy pads|leash',
+  'cat-face': 'cat food|cat treats|cat litter|litter box|catnip|cat toys',
+};
+
+export function listPictureNames(): string[] {
+  return [
+    ...new Set([
+      ...Object.values(PICTURE_NAMES_BY_AISLE),
+      ...Object.keys(TYPE_NAMES_BY_PICTURE),
+    ]),
+  ].sort();
+}

@@ -1,0 +1,45 @@
+import {
+  getInitials,
+  getRetailerColor,
+  getTextColorOn,
+  type RetailerBrand,
+} from '@cartpenny/domain';
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, Text, View} from 'react-native';
+import CatalogImage from '../pictures/CatalogImage';
+
+/** A decorative circle with the retailer's logo, or its initials on its color. */
+function RetailerLogo({
+  retailer,
+  size = 32,
+}: {
+  retailer: RetailerBrand;
+  size?: number;
+}): ReactElement {
+  const backgroundColor = getRetailerColor(retailer);
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.circle,
+        {width: size, height: size, borderRadius: size / 2, backgroundColor},
+      ]}>
+      <Text
+        allowFontScaling={false}
+        style={[
+          styles.initials,
+          {fontSize: size * 0.42, color: getTextColorOn(backgroundColor)},
+        ]}>
+        {getInitials(retailer.name)}
+      </Text>
+      {retailer.logoKey && <CatalogImage imageKey={retailer.logoKey} />}
+    </View>
+  );
+}
+
+export default memo(RetailerLogo);
+
+const styles = StyleSheet.create({
+  circle: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+  initials: {fontWeight: 'bold'},
+});
