@@ -16,6 +16,7 @@ export * from './media';
 export * from './notifications';
 export * from './offers';
 export * from './payouts';
+export * from './pictures';
 export * from './preferences';
 export * from './products';
 export * from './receiptLines';
