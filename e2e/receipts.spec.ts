@@ -377,12 +377,13 @@ test("Rewards pages receipts, and a bar of the chart opens its month's receipts"
 
   const rows = getButton(page, /Spending only|Partly approved/);
   await expect(rows).toHaveCount(3);
-  await getButton(page, 'Show more receipts').scrollIntoViewIfNeeded();
+  await getButton(page, 'See all receipts').scrollIntoViewIfNeeded();
   await checkScreen(page, 'receipts-list');
-  await getButton(page, 'Show more receipts').click();
+  await getButton(page, 'See all receipts').click();
   await expect(rows).toHaveCount(20);
   await getButton(page, 'Show more receipts').click();
   await expect(rows).toHaveCount(22);
+  await goBack(page);
 
   await getButton(page, 'August 2027, choose a month').click();
   await checkScreen(page, 'receipts-month-picker');

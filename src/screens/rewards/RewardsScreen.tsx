@@ -1,14 +1,14 @@
 import {isCashBackRegion, SECOND_MS, US_ONLY_MESSAGE} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import FloatingButton, {
-  FLOATING_BUTTON_CLEARANCE,
-} from '../../components/FloatingButton';
+import ActionPill from '../../components/ActionPill';
+import AppButton from '../../components/AppButton';
+import {useToastClearance} from '../../components/FloatingButton';
 import LoadState from '../../components/LoadState';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
+import ScreenFooter from '../../components/ScreenFooter';
 import ScrollContent from '../../components/ScrollContent';
 import StateView from '../../components/StateView';
 import TabHeader from '../../components/TabHeader';
@@ -82,6 +82,15 @@ function AccountContent({
   );
 }
 
+function AddReceiptFooter({onPress}: {onPress(): void}): ReactElement {
+  useToastClearance();
+  return (
+    <ScreenFooter>
+      <AppButton icon="photo-camera" title="Add receipt" onPress={onPress} />
+    </ScreenFooter>
+  );
+}
+
 export default function RewardsScreen({
   navigation,
 }: TabScreenProps<'Rewards'>): ReactElement {
@@ -107,7 +116,24 @@ export default function RewardsScreen({
 
   return (
     <Screen>
-      <TabHeader title="Rewards" />
+      <TabHeader title="Rewards">
+        {hasReceipts && (
+          <ActionPill
+            icon="search"
+            title="Search"
+            label="Search receipts"
+            onPress={() => navigation.navigate('ReceiptSearch')}
+          />
+        )}
+        {hasOverview && (isUS || hasReceipts) && (
+          <ActionPill
+            icon="donut-small"
+            title="Budget"
+            label="Budget and spending"
+            onPress={() => navigation.navigate('Spending')}
+          />
+        )}
+      </TabHeader>
       {hasOverview && isUS && (
         <OfflineBanner
           message="Receipts you add are sent later."
@@ -129,20 +155,8 @@ export default function RewardsScreen({
         ) : (
           <AccountContent isUS={isUS} sync={sync} />
         )}
-        <View style={styles.buttonClearance} />
       </ScrollContent>
-      {isUS && !isSuspended && (
-        <FloatingButton
-          isExtended
-          icon="photo-camera"
-          label="Add receipt"
-          onPress={handleAddReceipt}
-        />
-      )}
+      {isUS && !isSuspended && <AddReceiptFooter onPress={handleAddReceipt} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttonClearance: {height: FLOATING_BUTTON_CLEARANCE},
-});

@@ -1,17 +1,18 @@
 import {
+  getErrorCode,
   monthlySpendingSchema,
   purchasedLineSchema,
-  RECEIPT_PAGE_SIZE,
   receiptPageSchema,
   receiptSchema,
   receiptSummarySchema,
   type MonthlySpending,
   type PurchasedLine,
   type Receipt,
+  type ReceiptEdit,
   type ReceiptPage,
   type ReceiptSummary,
 } from '@cartpenny/domain';
-import {Mutex} from 'async-mutex';
+import {omit} from 'es-toolkit/object/omit';
 import {z} from 'zod';
 import {Emitter} from '../../utils/emitter';
 import type {AccountServices} from '../accountServices';
@@ -26,12 +27,12 @@ const SPENDING_CACHE_KEY = 'spending';
 const LINE_CACHE_KEY = 'purchased-lines';
 
 export interface ReceiptHistory {
-  /** The pages loaded so far, newest first; null until the first download. */
+  /** The first page, newest first; null until the first download. */
   receiptList: ReceiptPage | null;
   receiptsById: Record<string, Receipt>;
   /** The months that have purchases, oldest first; null until the first download. */
   spendingMonths: MonthlySpending[] | null;
-  /** The latest purchase of each product at each retailer, newest first. */
+  /** Each product at each retailer with its purchases, newest first. */
   purchasedLines: PurchasedLine[];
 }
 
@@ -42,12 +43,14 @@ export const EMPTY_HISTORY: ReceiptHistory = {
   purchasedLines: [],
 };
 
+function getReceiptCacheKey(receiptId: string): string {
+  return `receipt:${receiptId}`;
+}
+
 /** The receipts that the server has, cached for offline use. */
 export class ReceiptHistoryService {
   readonly changes = new Emitter<ReceiptHistory>();
-  private readonly listMutex = new Mutex();
   private history = EMPTY_HISTORY;
-  private loadedPageCount = 1;
 
   constructor(private readonly services: AccountServices) {}
 
@@ -65,31 +68,9 @@ export class ReceiptHistoryService {
     });
   }
 
-  refreshList(): Promise<void> {
-    return this.listMutex.runExclusive(async () =>
-      this.saveList(await this.fetchPages(this.loadedPageCount)),
-    );
-  }
-
-  loadNextPage(): Promise<void> {
-    return this.listMutex.runExclusive(async () => {
-      const cursor = this.history.receiptList?.nextCursor;
-      if (cursor) {
-        const {receipts, nextCursor} =
-          await this.services.api.receipts.listReceipts({query: {cursor}});
-        this.loadedPageCount++;
-        await this.saveList({
-          receipts: [...this.listSummaries(), ...receipts],
-          nextCursor,
-        });
-      }
-    });
-  }
-
-  async fetchMonthReceipts(month: string): Promise<ReceiptSummary[]> {
-    const {receipts} = await this.fetchPages(Infinity, month);
-    return receipts.sort((left, right) =>
-      right.purchaseDate.localeCompare(left.purchaseDate),
+  async refreshList(): Promise<void> {
+    await this.saveList(
+      await this.services.api.receipts.listReceipts({query: {}}),
     );
   }
 
@@ -112,7 +93,7 @@ export class ReceiptHistoryService {
     const {api, cache} = this.services;
     if (!this.history.receiptsById[receiptId]) {
       const receipt = await cache.readValue(
-        `receipt:${receiptId}`,
+        getReceiptCacheKey(receiptId),
         receiptSchema,
       );
       if (receipt) {
@@ -121,23 +102,73 @@ export class ReceiptHistoryService {
         });
       }
     }
+    try {
+      await this.recordReceipt(
+        await api.receipts.getReceipt({params: {receiptId}}),
+      );
+    } catch (error) {
+      if (getErrorCode(error) === 'not_found') {
+        await this.removeReceipt(receiptId);
+      }
+      throw error;
+    }
+  }
+
+  async correctReceipt(receiptId: string, edit: ReceiptEdit): Promise<void> {
     await this.recordReceipt(
-      await api.receipts.getReceipt({params: {receiptId}}),
+      await this.services.api.receipts.correctReceipt({
+        params: {receiptId},
+        body: edit,
+      }),
     );
+  }
+
+  async withdrawReceipt(receiptId: string): Promise<void> {
+    await this.recordReceipt(
+      await this.services.api.receipts.withdrawReceipt({params: {receiptId}}),
+    );
+  }
+
+  /** Also succeeds if another phone, or a request whose reply was lost, has deleted the receipt. */
+  async deleteReceipt(receiptId: string): Promise<void> {
+    try {
+      await this.services.api.receipts.deleteReceipt({params: {receiptId}});
+    } catch (error) {
+      if (getErrorCode(error) !== 'not_found') {
+        throw error;
+      }
+    }
+    await this.removeReceipt(receiptId);
   }
 
   /** Saves a receipt from the server. If it has changed, so has the rest of the history. */
   async recordReceipt(receipt: Receipt): Promise<void> {
-    const {cache, sync} = this.services;
+    const {cache} = this.services;
     const knownReceipt = this.history.receiptsById[receipt.id];
     if (JSON.stringify(knownReceipt) === JSON.stringify(receipt)) {
       return;
     }
-    await cache.writeValue(`receipt:${receipt.id}`, receipt);
+    await cache.writeValue(getReceiptCacheKey(receipt.id), receipt);
     this.publishChanges({
       receiptsById: {...this.history.receiptsById, [receipt.id]: receipt},
     });
     await this.mergeSummary(receiptSummarySchema.parse(receipt));
+    this.refreshHistory();
+  }
+
+  private async removeReceipt(receiptId: string): Promise<void> {
+    await this.services.cache.writeValue(getReceiptCacheKey(receiptId), null);
+    await this.saveSummaries(
+      this.listSummaries().filter(({id}) => id !== receiptId),
+    );
+    this.publishChanges({
+      receiptsById: omit(this.history.receiptsById, [receiptId]),
+    });
+    this.refreshHistory();
+  }
+
+  private refreshHistory(): void {
+    const {sync} = this.services;
     void sync.runTask(RECEIPT_LIST_TASK_NAME);
     void sync.runTask(SPENDING_TASK_NAME);
     void sync.runTask(PURCHASED_LINE_TASK_NAME);
@@ -152,41 +183,23 @@ export class ReceiptHistoryService {
     const isNewest = summaries.every(
       ({submittedAt}) => submittedAt < summary.submittedAt,
     );
-    return this.saveList({
-      receipts: isNewest
+    return this.saveSummaries(
+      isNewest
         ? [summary, ...summaries]
         : summaries.map(row => (row.id === summary.id ? summary : row)),
+    );
+  }
+
+  private saveSummaries(receipts: ReceiptSummary[]): Promise<void> {
+    return this.saveList({
+      receipts,
       nextCursor: this.history.receiptList?.nextCursor ?? null,
     });
   }
 
-  private async fetchPages(
-    maxPageCount: number,
-    spendingMonth?: string,
-  ): Promise<ReceiptPage> {
-    const list: ReceiptPage = {receipts: [], nextCursor: null};
-    let pageCount = 0;
-    do {
-      const page = await this.services.api.receipts.listReceipts({
-        query: {cursor: list.nextCursor ?? undefined, spendingMonth},
-      });
-      list.receipts.push(...page.receipts);
-      list.nextCursor = page.nextCursor;
-    } while (list.nextCursor && ++pageCount < maxPageCount);
-    return list;
-  }
-
-  /** Caches only the first page, which bounds the row's size. */
   private saveList(receiptList: ReceiptPage): Promise<void> {
     this.publishChanges({receiptList});
-    const {receipts, nextCursor} = receiptList;
-    return this.services.cache.writeValue(LIST_CACHE_KEY, {
-      receipts: receipts.slice(0, RECEIPT_PAGE_SIZE),
-      nextCursor:
-        receipts.length > RECEIPT_PAGE_SIZE
-          ? receipts[RECEIPT_PAGE_SIZE - 1]?.id
-          : nextCursor,
-    });
+    return this.services.cache.writeValue(LIST_CACHE_KEY, receiptList);
   }
 
   private publishChanges(changes: Partial<ReceiptHistory>): void {

@@ -1,12 +1,6 @@
 import {
   createNotFoundError,
-  MAX_PURCHASED_LINE_COUNT,
   RECEIPT_PAGE_SIZE,
-  SPENDING_MONTH_COUNT,
-  addCalendarMonths,
-  getCalendarMonth,
-  type MonthlySpending,
-  type PurchasedLine,
   type Receipt,
   type ReceiptPage,
 } from '@cartpenny/domain';
@@ -14,20 +8,9 @@ import type {Config} from '../../config';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {findDuplicates} from './fingerprints/fingerprintService';
-import {
-  findReceiptView,
-  listLatestLines,
-  listReceiptSummaries,
-  sumPurchases,
-  type ReceiptPageQuery,
-} from './historyRepository';
+import {listMonthPurchases} from './history/purchaseService';
+import {findReceiptView, listReceiptSummaries} from './historyRepository';
 import {findLatestRetakeId, listClaims} from './receiptRepository';
-
-const PURCHASED_LINE_MONTH_COUNT = 6;
-
-function getStartMonth(now: Date, pastMonthCount: number): string {
-  return addCalendarMonths(getCalendarMonth(now, 'UTC'), -pastMonthCount);
-}
 
 async function findOtherReceiptId(
   config: Config,
@@ -74,17 +57,10 @@ export function getOwnReceipt(
     });
 }
 
-export async function listOwnReceipts(
-  {database, clock}: ServerContext,
-  userId: string,
-  query: ReceiptPageQuery,
-): Promise<ReceiptPage> {
-  const rows = await listReceiptSummaries(
-    database,
-    {userId, now: clock.now()},
-    query,
-    RECEIPT_PAGE_SIZE + 1,
-  );
+/** `rows` must have one more than a page if another page follows. */
+export function createReceiptPage<Row extends {id: string}>(
+  rows: Row[],
+): {receipts: Row[]; nextCursor: string | null} {
   const receipts = rows.slice(0, RECEIPT_PAGE_SIZE);
   return {
     receipts,
@@ -92,43 +68,24 @@ export async function listOwnReceipts(
   };
 }
 
-export async function calculateSpending(
-  {database, clock}: ServerContext,
+export async function listOwnReceipts(
+  context: ServerContext,
   userId: string,
-): Promise<MonthlySpending[]> {
-  const now = clock.now();
-  const rows = await sumPurchases(
-    database,
-    {userId, now},
-    getStartMonth(now, SPENDING_MONTH_COUNT),
-  );
-  const spendingByMonth = new Map<string, MonthlySpending>();
-  for (const {month, ...retailer} of rows) {
-    const spending = spendingByMonth.get(month) ?? {
-      month,
-      totalCents: 0,
-      cashBackCents: 0,
-      receiptCount: 0,
-      retailers: [],
-    };
-    spending.totalCents += retailer.totalCents;
-    spending.cashBackCents += retailer.cashBackCents;
-    spending.receiptCount += retailer.receiptCount;
-    spending.retailers.push(retailer);
-    spendingByMonth.set(month, spending);
+  {cursor, spendingMonth}: {cursor?: string; spendingMonth?: string},
+): Promise<ReceiptPage> {
+  if (spendingMonth) {
+    const purchases = await listMonthPurchases(context, userId, spendingMonth);
+    return createReceiptPage(
+      purchases.slice(purchases.findIndex(({id}) => id === cursor) + 1),
+    );
   }
-  return [...spendingByMonth.values()];
-}
-
-export function listPurchasedLines(
-  {database, clock}: ServerContext,
-  userId: string,
-): Promise<PurchasedLine[]> {
-  const now = clock.now();
-  return listLatestLines(
-    database,
-    {userId, now},
-    getStartMonth(now, PURCHASED_LINE_MONTH_COUNT),
-    MAX_PURCHASED_LINE_COUNT,
+  const scope = {userId, now: context.clock.now()};
+  return createReceiptPage(
+    await listReceiptSummaries(
+      context.database,
+      scope,
+      cursor,
+      RECEIPT_PAGE_SIZE + 1,
+    ),
   );
 }

@@ -6,13 +6,15 @@ import {
 } from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import AppButton from '../../../components/AppButton';
+import AppIcon from '../../../components/AppIcon';
+import AppText from '../../../components/AppText';
 import DetailRow from '../../../components/DetailRow';
 import LoadState from '../../../components/LoadState';
 import OfflineBanner from '../../../components/OfflineBanner';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
-import StateView from '../../../components/StateView';
 import {TONES} from '../../../components/tones';
 import {useDialogs} from '../../../context/DialogContext';
 import {useAppStore} from '../../../context/RuntimeContext';
@@ -20,6 +22,9 @@ import {useExclusiveAction} from '../../../hooks/useAction';
 import type {StackScreenProps} from '../../../navigation/types';
 import {usePayout} from '../../../queries/payouts';
 import {getPayoutAppearance} from './payoutAppearance';
+
+/** The amount is already over twice the size of body text. */
+const MAX_AMOUNT_SCALE = 1.2;
 
 export default function PayoutDetailScreen({
   navigation,
@@ -65,12 +70,23 @@ export default function PayoutDetailScreen({
       />
       <ScrollContent sync={sync}>
         <Card>
-          <StateView
-            icon={icon}
-            iconColor={TONES[tone].color}
-            title={title}
-            message={explanation}
-          />
+          <View style={styles.summary}>
+            <AppIcon name={icon} size={48} color={TONES[tone].color} />
+            <AppText
+              variant="figure"
+              color={payout.status === 'sent' ? 'success' : 'text'}
+              isCentered
+              maxFontSizeMultiplier={MAX_AMOUNT_SCALE}
+              style={styles.amount}>
+              {formatCents(payout.amountCents)}
+            </AppText>
+            <AppText variant="headline" role="heading" isCentered>
+              {title}
+            </AppText>
+            <AppText variant="large" color="secondaryText" isCentered>
+              {explanation}
+            </AppText>
+          </View>
           {payout.isUnclaimed && !payout.isCancelRequested && (
             <AppButton
               title="Cancel cash out"
@@ -86,7 +102,6 @@ export default function PayoutDetailScreen({
           )}
         </Card>
         <Card>
-          <DetailRow label="Amount" value={formatCents(payout.amountCents)} />
           <DetailRow
             label={PAYOUT_METHOD_LABELS[payout.method]}
             value={formatPayoutDestination(
@@ -111,3 +126,8 @@ export default function PayoutDetailScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: {alignItems: 'center', gap: 8, paddingVertical: 20},
+  amount: {fontSize: 48, lineHeight: 56},
+});

@@ -1,5 +1,6 @@
 import {
   formatCents,
+  formatDate,
   formatShortDate,
   isAwaitingDecision,
   type ReceiptSummary,
@@ -11,12 +12,15 @@ import AppIcon from '../../../components/AppIcon';
 import AppText from '../../../components/AppText';
 import StatusLabel from '../../../components/StatusLabel';
 import Touchable from '../../../components/Touchable';
+import {useToday} from '../../../hooks/useToday';
 import type {UnsentReceipt} from '../../../services/receipts/unsentReceipt';
 import {describeErrorCode} from '../../../utils/errorMessages';
 import {APPEARANCE_BY_STATUS, type ReceiptOverview} from './receiptAppearance';
 import {useUnsentOverview} from './useUnsentOverview';
 
 interface OverviewRowProps extends ReceiptOverview {
+  isReturn?: boolean;
+  matchedLine?: string | null;
   note?: string | null;
   trailingElement?: ReactNode;
   onPress(): void;
@@ -27,13 +31,20 @@ function OverviewRow({
   purchaseDate,
   totalCents,
   appearance,
+  isReturn,
+  matchedLine,
   note,
   trailingElement,
   onPress,
 }: OverviewRowProps): ReactElement {
+  const currentYear = useToday().slice(0, 4);
   const details = [
-    purchaseDate && formatShortDate(purchaseDate),
-    totalCents !== null && formatCents(totalCents),
+    purchaseDate &&
+      (purchaseDate.startsWith(currentYear) ? formatShortDate : formatDate)(
+        purchaseDate,
+      ),
+    isReturn && 'Return',
+    totalCents !== null && formatCents(isReturn ? -totalCents : totalCents),
   ].filter(Boolean);
   return (
     <Touchable style={styles.row} onPress={() => onPress()}>
@@ -43,6 +54,9 @@ function OverviewRow({
         </AppText>
         {details.length > 0 && (
           <AppText color="secondaryText">{details.join(' · ')}</AppText>
+        )}
+        {Boolean(matchedLine) && (
+          <AppText numberOfLines={2}>{matchedLine}</AppText>
         )}
         <StatusLabel {...appearance} />
         {Boolean(note) && <AppText color="warning">{note}</AppText>}
@@ -84,7 +98,7 @@ export function UnsentReceiptRow({
 export default function ReceiptRow({
   receipt,
 }: {
-  receipt: ReceiptSummary;
+  receipt: ReceiptSummary & Pick<OverviewRowProps, 'matchedLine'>;
 }): ReactElement {
   const navigation = useNavigation();
   const isExpected = isAwaitingDecision(receipt.status);

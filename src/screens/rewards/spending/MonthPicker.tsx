@@ -1,4 +1,4 @@
-import {addCalendarMonths} from '@cartpenny/domain';
+import {addCalendarMonths, type MonthlySpending} from '@cartpenny/domain';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ActionPill from '../../../components/ActionPill';
@@ -7,21 +7,25 @@ import AppText from '../../../components/AppText';
 import ChoiceChip from '../../../components/ChoiceChip';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
-import {formatMonth, formatShortMonth} from './months';
+import {formatMonth, formatShortMonth, useCurrentMonth} from './months';
 
 interface MonthPickerProps {
-  /** The months that the dialog offers, oldest first. The arrows stay between the first and the last. */
-  months: string[];
+  /** The dialog offers these months and the current one. The arrows stay between the first and the last. */
+  spendingMonths: MonthlySpending[];
   selectedMonth: string;
   onSelect(month: string): void;
 }
 
 export default function MonthPicker({
-  months,
+  spendingMonths,
   selectedMonth,
   onSelect,
 }: MonthPickerProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const currentMonth = useCurrentMonth();
+  const months = [
+    ...new Set([...spendingMonths.map(({month}) => month), currentMonth]),
+  ].sort();
   const years = [...new Set(months.map(month => month.slice(0, 4)))].reverse();
   const handleSelect = (month: string): void => {
     setIsOpen(false);

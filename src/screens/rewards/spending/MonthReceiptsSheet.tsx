@@ -1,12 +1,11 @@
 import {formatCents, formatCount} from '@cartpenny/domain';
 import {Divider} from '@rneui/themed';
-import {sumBy} from 'es-toolkit/math/sumBy';
 import {Fragment, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import BottomSheet from '../../../components/BottomSheet';
 import DetailRow from '../../../components/DetailRow';
-import QueryLoadState from '../../../components/QueryLoadState';
-import {useMonthReceiptsQuery} from '../../../queries/receipts';
+import LoadState from '../../../components/LoadState';
+import {useMonthDetails} from '../../../queries/spending';
 import ReceiptRow from '../receipts/ReceiptRow';
 import {formatMonth} from './months';
 
@@ -17,14 +16,13 @@ export default function MonthReceiptsSheet({
   month: string;
   onClose(): void;
 }): ReactElement {
-  const query = useMonthReceiptsQuery(month);
-  const receipts = query.data;
+  const {data, sync} = useMonthDetails(month);
   return (
     <BottomSheet title={formatMonth(month)} onClose={onClose}>
-      {receipts ? (
+      {data ? (
         <>
           <ScrollView>
-            {receipts.map((receipt, index) => (
+            {data.receipts.map((receipt, index) => (
               <Fragment key={receipt.id}>
                 {index > 0 && <Divider />}
                 <ReceiptRow receipt={receipt} />
@@ -34,16 +32,18 @@ export default function MonthReceiptsSheet({
           <Divider />
           <View style={styles.footer}>
             <DetailRow
-              label={formatCount(receipts.length, 'receipt')}
-              value={formatCents(
-                sumBy(receipts, receipt => receipt.totalCents ?? 0),
-              )}
+              label={formatCount(data.receipts.length, 'receipt')}
+              value={formatCents(data.totalCents)}
             />
           </View>
         </>
       ) : (
         <ScrollView>
-          <QueryLoadState subject="these receipts" query={query} />
+          <LoadState
+            subject="these receipts"
+            errorCode={sync.errorCode}
+            onRetry={sync.refresh}
+          />
         </ScrollView>
       )}
     </BottomSheet>

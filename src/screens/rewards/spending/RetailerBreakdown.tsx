@@ -3,6 +3,7 @@ import {
   formatCount,
   type MonthlySpending,
 } from '@cartpenny/domain';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
@@ -14,12 +15,16 @@ export default function RetailerBreakdown({
 }: {
   spending: MonthlySpending;
 }): ReactElement {
+  // A store whose returns exceed its purchases has no share.
+  const positiveCents = sumBy(spending.retailers, ({totalCents}) =>
+    Math.max(0, totalCents),
+  );
   return (
     <>
       {spending.retailers.map(retailer => {
         const name = retailer.retailerName ?? 'Other stores';
         const percentage = Math.round(
-          (100 * retailer.totalCents) / Math.max(spending.totalCents, 1),
+          (100 * Math.max(0, retailer.totalCents)) / Math.max(positiveCents, 1),
         );
         return (
           <Row

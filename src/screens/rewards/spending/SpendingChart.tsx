@@ -25,8 +25,9 @@ interface SpendingChartProps {
 }
 
 function formatRoundedAmount(amountCents: number): string {
-  const dollars = Math.round(amountCents / 100);
-  return dollars < 1000 ? `$${dollars}` : `$${(dollars / 1000).toFixed(1)}k`;
+  const dollars = Math.round(Math.abs(amountCents) / 100);
+  const amount = dollars < 1000 ? dollars : `${(dollars / 1000).toFixed(1)}k`;
+  return `${amountCents < 0 ? '-' : ''}$${amount}`;
 }
 
 /** The bars are decoration. Each column is a labelled button over them, so a short bar is as easy to reach as a tall one. */
@@ -51,7 +52,7 @@ export default function SpendingChart({
           <BarChart
             key={width}
             data={months.map(({month, totalCents}) => ({
-              value: totalCents,
+              value: Math.max(0, totalCents),
               frontColor:
                 palette.link +
                 (month === selectedMonth ? '' : UNSELECTED_BAR_ALPHA),

@@ -1,21 +1,23 @@
 import {
   addCalendarMonths,
   formatCents,
-  getCalendarMonth,
   type MonthlySpending,
 } from '@cartpenny/domain';
+import {useNavigation} from '@react-navigation/native';
 import {Card, Divider} from '@rneui/themed';
 import dayjs from 'dayjs';
 import {useState, type ReactElement} from 'react';
+import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
 import ErrorBoundary from '../../../components/ErrorBoundary';
 import SummaryFigures from '../../../components/SummaryFigures';
-import {useAppStore, useDevice} from '../../../context/RuntimeContext';
+import {useAppStore} from '../../../context/RuntimeContext';
 import {SPENDING_TASK_NAME} from '../../../services/receipts/taskNames';
 import TaskLoadState from '../receipts/TaskLoadState';
+import BudgetCard from './BudgetCard';
 import MonthPicker from './MonthPicker';
 import MonthReceiptsSheet from './MonthReceiptsSheet';
-import {getMonthSpending} from './months';
+import {getMonthSpending, useCurrentMonth} from './months';
 import RetailerBreakdown from './RetailerBreakdown';
 import SpendingChart from './SpendingChart';
 
@@ -40,13 +42,14 @@ function SpendingDetails({
 }: {
   spendingMonths: MonthlySpending[];
 }): ReactElement {
-  const {clock, locale} = useDevice();
-  const currentMonth = getCalendarMonth(clock.now(), locale.getTimeZone());
+  const navigation = useNavigation();
+  const currentMonth = useCurrentMonth();
   const [chosenMonth, setChosenMonth] = useState<string | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const months = spendingMonths.map(({month}) => month);
   const selectedMonth =
-    chosenMonth ?? months[months.length - 1] ?? currentMonth;
+    chosenMonth ??
+    spendingMonths[spendingMonths.length - 1]?.month ??
+    currentMonth;
   const spending = getMonthSpending(spendingMonths, selectedMonth);
 
   const handleBarPress = ({month, receiptCount}: MonthlySpending): void => {
@@ -57,7 +60,7 @@ function SpendingDetails({
   return (
     <>
       <MonthPicker
-        months={[...new Set([...months, currentMonth])].sort()}
+        spendingMonths={spendingMonths}
         selectedMonth={selectedMonth}
         onSelect={setChosenMonth}
       />
@@ -86,6 +89,12 @@ function SpendingDetails({
       ) : (
         <RetailerBreakdown spending={spending} />
       )}
+      <AppButton
+        type="outline"
+        icon="donut-small"
+        title="See where it went"
+        onPress={() => navigation.navigate('Spending', {month: selectedMonth})}
+      />
       {isSheetOpen && (
         <MonthReceiptsSheet
           month={selectedMonth}
@@ -98,25 +107,40 @@ function SpendingDetails({
 
 export default function SpendingSection(): ReactElement {
   const spendingMonths = useAppStore('receipts', state => state.spendingMonths);
+  const hasBudget = useAppStore('preferences', state =>
+    state.monthlyBudget.has(''),
+  );
+  const currentMonth = useCurrentMonth();
   return (
-    <Card>
-      <AppText variant="title" role="heading">
-        Spending
-      </AppText>
-      {spendingMonths === null && (
-        <TaskLoadState subject="your spending" taskName={SPENDING_TASK_NAME} />
+    <>
+      {hasBudget && spendingMonths && (
+        <BudgetCard
+          title="This month's budget"
+          spentCents={getMonthSpending(spendingMonths, currentMonth).totalCents}
+        />
       )}
-      {spendingMonths?.length === 0 && (
-        <AppText color="secondaryText">
-          Add any grocery receipt, with or without an offer, to see what you
-          spend each month and where.
+      <Card>
+        <AppText variant="title" role="heading">
+          Spending
         </AppText>
-      )}
-      {spendingMonths && spendingMonths.length > 0 && (
-        <ErrorBoundary subject="your spending">
-          <SpendingDetails spendingMonths={spendingMonths} />
-        </ErrorBoundary>
-      )}
-    </Card>
+        {spendingMonths === null && (
+          <TaskLoadState
+            subject="your spending"
+            taskName={SPENDING_TASK_NAME}
+          />
+        )}
+        {spendingMonths?.length === 0 && (
+          <AppText color="secondaryText">
+            Add any grocery receipt, with or without an offer, to see what you
+            spend each month and where.
+          </AppText>
+        )}
+        {spendingMonths && spendingMonths.length > 0 && (
+          <ErrorBoundary subject="your spending">
+            <SpendingDetails spendingMonths={spendingMonths} />
+          </ErrorBoundary>
+        )}
+      </Card>
+    </>
   );
 }

@@ -1,5 +1,10 @@
 import type {MonthlySpending} from '@cartpenny/domain';
 import dayjs from 'dayjs';
+import {useToday} from '../../../hooks/useToday';
+
+export function useCurrentMonth(): string {
+  return useToday().slice(0, 7);
+}
 
 export function formatMonth(month: string): string {
   return dayjs(month).format('MMMM YYYY');
@@ -19,6 +24,7 @@ export function getMonthSpending(
       month,
       totalCents: 0,
       cashBackCents: 0,
+      discountCents: 0,
       receiptCount: 0,
       retailers: [],
     }

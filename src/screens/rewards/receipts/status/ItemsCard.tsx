@@ -1,12 +1,52 @@
-import {formatCents, type Receipt} from '@cartpenny/domain';
+import {
+  formatCents,
+  getPaidCents,
+  type Receipt,
+  type ReceiptLine,
+} from '@cartpenny/domain';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
 import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import AppButton from '../../../../components/AppButton';
+import AppIcon from '../../../../components/AppIcon';
 import AppText from '../../../../components/AppText';
 import {layoutStyles} from '../../../../components/layoutStyles';
-import Row from '../../../../components/Row';
+import Touchable from '../../../../components/Touchable';
+import {formatLineTitle} from '../../spending/labels';
 
 const COLLAPSED_LINE_COUNT = 8;
+
+function ItemRow({line}: {line: ReceiptLine}): ReactElement {
+  const navigation = useNavigation();
+  const {description, itemCode, amountCents, discountCents, weight} = line;
+  const details = [
+    weight && `${weight.value} ${weight.unit}`,
+    discountCents &&
+      `${formatCents(discountCents)} off ${formatCents(amountCents)}`,
+  ].filter(Boolean);
+  return (
+    <Touchable
+      accessibilityHint="Shows its price history"
+      style={styles.row}
+      onPress={() =>
+        navigation.dispatch(
+          StackActions.push('PriceHistory', {description, itemCode}),
+        )
+      }>
+      <View style={layoutStyles.fill}>
+        <AppText>{formatLineTitle(line)}</AppText>
+        {details.length > 0 && (
+          <AppText variant="caption" color="secondaryText">
+            {details.join(' · ')}
+          </AppText>
+        )}
+      </View>
+      <AppText variant="label">{formatCents(getPaidCents(line))}</AppText>
+      <AppIcon name="chevron-right" size={20} />
+    </Touchable>
+  );
+}
 
 export default function ItemsCard({
   receipt: {lines, isExtracting},
@@ -29,14 +69,13 @@ export default function ItemsCard({
             : "We couldn't read the items on this receipt."}
         </AppText>
       )}
-      {visibleLines.map(({description, quantity, amountCents}, index) => (
-        <Row key={index} gap={12}>
-          <AppText style={layoutStyles.fill}>
-            {quantity > 1 ? `${quantity} × ${description}` : description}
-          </AppText>
-          <AppText variant="label">{formatCents(amountCents)}</AppText>
-        </Row>
-      ))}
+      {lines.length > 0 && (
+        <View>
+          {visibleLines.map((line, index) => (
+            <ItemRow key={index} line={line} />
+          ))}
+        </View>
+      )}
       {visibleLines.length < lines.length && (
         <AppButton
           type="clear"
@@ -47,3 +86,7 @@ export default function ItemsCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 8},
+});

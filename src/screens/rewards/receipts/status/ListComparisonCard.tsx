@@ -8,8 +8,10 @@ import {Card} from '@rneui/themed';
 import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppButton from '../../../../components/AppButton';
+import AppIcon from '../../../../components/AppIcon';
 import AppText from '../../../../components/AppText';
 import ChoiceChip from '../../../../components/ChoiceChip';
+import {layoutStyles} from '../../../../components/layoutStyles';
 import {useUndoToast} from '../../../../components/lists/useUndoToast';
 import Row from '../../../../components/Row';
 import StatusLabel from '../../../../components/StatusLabel';
@@ -17,23 +19,36 @@ import type {StatusAppearance} from '../../../../components/tones';
 import {useAppStore, useServices} from '../../../../context/RuntimeContext';
 import {useAction} from '../../../../hooks/useAction';
 
-const MAX_NAMED_ITEM_COUNT = 20;
+const COLLAPSED_ITEM_COUNT = 8;
 
 function ItemGroup({
   items,
   ...appearance
 }: StatusAppearance & {items: ListItem[]}): ReactElement | null {
-  const extraCount = items.length - MAX_NAMED_ITEM_COUNT;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleItems = isExpanded
+    ? items
+    : items.slice(0, COLLAPSED_ITEM_COUNT);
   return items.length === 0 ? null : (
     <View role="group" aria-label={appearance.title} style={styles.group}>
       <StatusLabel {...appearance} />
-      <AppText variant="large">
-        {items
-          .slice(0, MAX_NAMED_ITEM_COUNT)
-          .map(({text}) => text)
-          .join(' · ')}
-        {extraCount > 0 && ` and ${extraCount} more`}
-      </AppText>
+      <View role="list" style={styles.items}>
+        {visibleItems.map(({id, text}) => (
+          <Row key={id} role="listitem">
+            <AppIcon name="fiber-manual-record" size={8} />
+            <AppText variant="large" style={layoutStyles.fill}>
+              {text}
+            </AppText>
+          </Row>
+        ))}
+      </View>
+      {visibleItems.length < items.length && (
+        <AppButton
+          type="clear"
+          title={`Show all ${items.length}`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </View>
   );
 }
@@ -137,4 +152,8 @@ export default function ListComparisonCard({
   );
 }
 
-const styles = StyleSheet.create({group: {gap: 2}, chips: {rowGap: 0}});
+const styles = StyleSheet.create({
+  group: {gap: 6},
+  items: {gap: 6, paddingLeft: 4},
+  chips: {rowGap: 0},
+});

@@ -1,16 +1,19 @@
-import {canRetakeReceipt, isAwaitingDecision} from '@cartpenny/domain';
+import {
+  canRetakeReceipt,
+  isAwaitingDecision,
+  type Receipt,
+} from '@cartpenny/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import AppButton from '../../../../components/AppButton';
 import LoadState from '../../../../components/LoadState';
-import MenuRow from '../../../../components/MenuRow';
 import Notice from '../../../../components/Notice';
 import OfflineBanner from '../../../../components/OfflineBanner';
-import RowGroup from '../../../../components/RowGroup';
 import ScrollContent from '../../../../components/ScrollContent';
 import {useAppStore, useDevice} from '../../../../context/RuntimeContext';
 import {useToday} from '../../../../hooks/useToday';
 import {useReceipt} from '../../../../queries/receipts';
+import ReceiptActions from '../history/ReceiptActions';
 import MissedOffersCard from '../MissedOffersCard';
 import {describeNonPurchase} from '../readingMessages';
 import {APPEARANCE_BY_STATUS} from '../receiptAppearance';
@@ -21,6 +24,31 @@ import OverviewCard from './OverviewCard';
 import ReceiptImagesCard from './ReceiptImagesCard';
 import TimelineCard from './TimelineCard';
 import {listSentSteps} from './timelineSteps';
+
+function describeSpendingOnly({
+  totalCents,
+  isReturn,
+  nonPurchaseReason,
+  isWithdrawn,
+  isExtracting,
+  decidedAt,
+}: Receipt): string {
+  if (isReturn) {
+    return 'Saved to your spending as a return, so it is subtracted.';
+  }
+  if (nonPurchaseReason !== null) {
+    return "It isn't counted in your spending. If you paid for it, choose Correct below and save it as a purchase.";
+  }
+  if (totalCents === null && !isExtracting) {
+    return "Saved, but we couldn't read its total. Choose Correct below and enter it to count it in your spending.";
+  }
+  if (isWithdrawn) {
+    return 'You withdrew this receipt from review. It still counts in your spending.';
+  }
+  return decidedAt
+    ? 'A reviewer found none of your offers on this receipt. It still counts in your spending.'
+    : "Saved to your spending. It claims no offers, so there's nothing to review.";
+}
 
 export default function SentReceiptView({
   receiptId,
@@ -101,14 +129,7 @@ export default function SentReceiptView({
             />
           )}
           {status === 'spending_only' && (
-            <Notice
-              tone="info"
-              message={
-                receipt.decidedAt
-                  ? 'A reviewer found none of your offers on this receipt. It still counts in your spending.'
-                  : "Saved to your spending. It claims no offers, so there's nothing to review."
-              }
-            />
+            <Notice tone="info" message={describeSpendingOnly(receipt)} />
           )}
         </OverviewCard>
         {status !== 'spending_only' && (
@@ -120,16 +141,10 @@ export default function SentReceiptView({
           canActivate={receipt.decidedAt === null && purchaseDate === today}
           onClaim={() => claimMissedOffers(receiptId)}
         />
-        <ListComparisonCard receipt={receipt} />
+        {!receipt.isReturn && <ListComparisonCard receipt={receipt} />}
         <ItemsCard receipt={receipt} />
         <ReceiptImagesCard receipt={receipt} />
-        <RowGroup>
-          <MenuRow
-            icon="help-outline"
-            title="Get help"
-            onPress={() => navigation.navigate('TicketForm', {receiptId})}
-          />
-        </RowGroup>
+        <ReceiptActions receipt={receipt} />
       </ScrollContent>
     </>
   );

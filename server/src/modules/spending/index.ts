@@ -1,0 +1,1 @@
+export {spendingHandlers} from './spendingRoutes';

@@ -1,0 +1,136 @@
+import {
+  createReceiptFormSchema,
+  formatDecimalAmount,
+  formatTypedDate,
+  type Receipt,
+} from '@cartpenny/domain';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useNavigation} from '@react-navigation/native';
+import {Card} from '@rneui/themed';
+import {useState, type ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import AppButton from '../../../../components/AppButton';
+import FormField from '../../../../components/FormField';
+import LoadState from '../../../../components/LoadState';
+import Notice from '../../../../components/Notice';
+import Screen from '../../../../components/Screen';
+import ScreenFooter from '../../../../components/ScreenFooter';
+import ScrollContent from '../../../../components/ScrollContent';
+import SegmentedControl from '../../../../components/SegmentedControl';
+import {useDialogs} from '../../../../context/DialogContext';
+import {useServices} from '../../../../context/RuntimeContext';
+import {useExclusiveAction} from '../../../../hooks/useAction';
+import {useBackConfirmation} from '../../../../hooks/useDiscardConfirmation';
+import type {StackScreenProps} from '../../../../navigation/types';
+import {useReceipt} from '../../../../queries/receipts';
+import {describeError} from '../../../../utils/errorMessages';
+import {RetailerPicker} from '../capture/RetailerField';
+
+function ReceiptEditForm({receipt}: {receipt: Receipt}): ReactElement {
+  const navigation = useNavigation();
+  const {device, receiptHistory} = useServices();
+  const {showToast} = useDialogs();
+  const [retailerId, setRetailerId] = useState(receipt.retailerId);
+  const [isReturn, setIsReturn] = useState(receipt.isReturn);
+  const {control, formState, handleSubmit, setError} = useForm({
+    resolver: zodResolver(
+      createReceiptFormSchema(
+        new Date(receipt.submittedAt),
+        device.locale.getTimeZone(),
+        true,
+      ),
+    ),
+    defaultValues: {
+      purchaseDate: formatTypedDate(receipt.purchaseDate),
+      total:
+        receipt.totalCents === null
+          ? ''
+          : formatDecimalAmount(receipt.totalCents),
+    },
+  });
+  const isDirty =
+    formState.isDirty ||
+    retailerId !== receipt.retailerId ||
+    isReturn !== receipt.isReturn;
+
+  const [handleSave, isSaving] = useExclusiveAction(() =>
+    handleSubmit(async ({purchaseDate, totalCents}) => {
+      try {
+        await receiptHistory.correctReceipt(receipt.id, {
+          retailerId,
+          purchaseDate,
+          totalCents,
+          isReturn,
+        });
+        showToast('Receipt corrected');
+        if (navigation.isFocused()) {
+          navigation.goBack();
+        }
+      } catch (error) {
+        setError('root', {message: describeError(error)});
+      }
+    })(),
+  );
+  useBackConfirmation(isDirty && !isSaving);
+
+  return (
+    <Screen>
+      <ScrollContent>
+        <Card>
+          <RetailerPicker
+            retailerId={retailerId}
+            isEntered
+            onChange={setRetailerId}
+          />
+          <FormField
+            control={control}
+            name="purchaseDate"
+            label="Purchase date"
+            icon="event"
+            placeholder="MM/DD/YYYY"
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+          />
+          <FormField
+            control={control}
+            name="total"
+            label="Total"
+            icon="attach-money"
+            inputMode="decimal"
+          />
+          <SegmentedControl
+            label="Kind of receipt"
+            titles={{purchase: 'Purchase', return: 'Return'}}
+            value={isReturn ? 'return' : 'purchase'}
+            onChange={kind => setIsReturn(kind === 'return')}
+          />
+        </Card>
+        <Notice
+          tone="info"
+          message="This changes your spending and prices. It doesn't send the receipt for cash back."
+        />
+      </ScrollContent>
+      <ScreenFooter>
+        {formState.errors.root?.message !== undefined && (
+          <Notice tone="error" message={formState.errors.root.message} />
+        )}
+        <AppButton title="Save" isLoading={isSaving} onPress={handleSave} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+export default function ReceiptEditScreen({
+  route,
+}: StackScreenProps<'ReceiptEdit'>): ReactElement {
+  const {receipt, sync} = useReceipt(route.params.receiptId);
+  return receipt ? (
+    <ReceiptEditForm receipt={receipt} />
+  ) : (
+    <LoadState
+      subject="this receipt"
+      errorCode={sync.errorCode}
+      onRetry={sync.refresh}
+    />
+  );
+}
