@@ -32,7 +32,7 @@ export default function CategoryChart({
             style={styles.part}
             onPress={() => onSelect(id)}>
             <CategoryPicture partId={id} />
-            <View aria-hidden style={layoutStyles.fill}>
+            <View style={layoutStyles.fill}>
               <Row isWrapping style={styles.labels}>
                 <AppText style={layoutStyles.shrink}>{label}</AppText>
                 <AppText variant="label">{formatCents(amountCents)}</AppText>
