@@ -182,8 +182,10 @@ test('acceptance 13: two members make a trip, offline in the store, through to t
 
     await expectFigure(page, 'Expected cash back $3.25');
     await expect(
-      page.getByRole('group', {name: 'Did you forget these?'}),
-    ).toContainText('bread · cookies');
+      page
+        .getByRole('group', {name: 'Did you forget these?'})
+        .getByRole('listitem'),
+    ).toContainText(['bread', 'cookies']);
     await getButton(page, 'Check off 1 item').scrollIntoViewIfNeeded();
     await checkScreen(page, 'trip-receipt');
     await getButton(page, 'Check off 1 item').click();

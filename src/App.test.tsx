@@ -45,6 +45,10 @@ const EXPECTED_TEXTS_BY_SCREEN = {
   Circular: 'Milk, 1 gal',
   ReceiptCapture: 'Fit the receipt between the lines',
   ReceiptStatus: 'WHL MILK',
+  ReceiptSearch: 'Any status',
+  ReceiptEdit: 'Purchase date',
+  Spending: 'Dairy & eggs',
+  PriceHistory: 'Lowest',
   CashOut: '$12.25',
   PayoutDetail: 'Sent',
   Account: 'Export my data',
@@ -184,6 +188,7 @@ test('every tab and stack screen renders with native components', async () => {
       offerId: RECORD_ID,
       retailerId: RECORD_ID,
       receiptId: RECORD_ID,
+      description: 'WHL MILK',
       payoutId: RECORD_ID,
       ticketId: RECORD_ID,
     });

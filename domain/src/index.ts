@@ -27,6 +27,7 @@ export * from './rewards';
 export * from './routeTable';
 export * from './scans';
 export * from './shoppers';
+export * from './spending';
 export * from './staff';
 export * from './storeLocator';
 export * from './sync';

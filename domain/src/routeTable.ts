@@ -19,6 +19,7 @@ import {reviewRoutes} from './reviews/routes';
 import {rewardRoutes} from './rewards/routes';
 import {scanRoutes} from './scans/routes';
 import {shopperRoutes} from './shoppers/routes';
+import {spendingRoutes} from './spending/routes';
 import {staffRoutes} from './staff/routes';
 import {storeLocatorRoutes} from './storeLocator/routes';
 import {syncRoutes} from './sync/routes';
@@ -31,6 +32,7 @@ export const routeTable = {
   media: mediaRoutes,
   offers: offerRoutes,
   receipts: receiptRoutes,
+  spending: spendingRoutes,
   reviews: reviewRoutes,
   rewards: rewardRoutes,
   payouts: payoutRoutes,

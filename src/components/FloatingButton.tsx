@@ -20,7 +20,7 @@ interface FloatingButtonProps {
 }
 
 /** Keeps toasts above the button while its screen is focused. */
-function useToastClearance(): void {
+export function useToastClearance(): void {
   const raiseToasts = useContext(RaiseToastsContext);
   const {bottom} = useSafeAreaInsets();
   const barHeight = useContext(BottomTabBarHeightContext) ?? bottom;

@@ -1,3 +1,4 @@
+import type {Palette} from '@cartpenny/domain';
 import {LinearProgress} from '@rneui/themed';
 import {clamp} from 'es-toolkit/math/clamp';
 import type {ReactElement} from 'react';
@@ -6,13 +7,15 @@ import {usePalette} from '../context/theme';
 
 interface ProgressBarProps {
   label: string;
-  /** The bar turns green at 1. */
   fraction: number;
+  /** By default, the bar turns green at 1. */
+  color?: keyof Palette;
 }
 
 export default function ProgressBar({
   label,
   fraction,
+  color = fraction >= 1 ? 'successFill' : 'primaryFill',
 }: ProgressBarProps): ReactElement {
   const palette = usePalette();
   const value = clamp(fraction, 0, 1);
@@ -20,7 +23,7 @@ export default function ProgressBar({
     <LinearProgress
       value={value}
       animation={false}
-      color={value === 1 ? palette.successFill : palette.primaryFill}
+      color={palette[color]}
       trackColor={palette.border}
       aria-label={label}
       aria-valuemin={0}

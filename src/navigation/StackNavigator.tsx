@@ -26,6 +26,10 @@ import PayoutAccountScreen from '../screens/rewards/payouts/PayoutAccountScreen'
 import PayoutDetailScreen from '../screens/rewards/payouts/PayoutDetailScreen';
 import ReceiptCaptureScreen from '../screens/rewards/receipts/ReceiptCaptureScreen';
 import ReceiptStatusScreen from '../screens/rewards/receipts/ReceiptStatusScreen';
+import ReceiptEditScreen from '../screens/rewards/receipts/history/ReceiptEditScreen';
+import ReceiptSearchScreen from '../screens/rewards/receipts/history/ReceiptSearchScreen';
+import PriceHistoryScreen from '../screens/rewards/spending/PriceHistoryScreen';
+import SpendingScreen from '../screens/rewards/spending/SpendingScreen';
 import HistoryScreen from '../screens/scan/HistoryScreen';
 import ProductDetailScreen from '../screens/scan/ProductDetailScreen';
 import ScanResultScreen from '../screens/scan/ScanResultScreen';
@@ -130,6 +134,26 @@ export default function StackNavigator(): ReactElement {
         name="ReceiptStatus"
         component={ReceiptStatusScreen}
         options={{title: 'Receipt'}}
+      />
+      <Stack.Screen
+        name="ReceiptSearch"
+        component={ReceiptSearchScreen}
+        options={{title: 'Receipts'}}
+      />
+      <Stack.Screen
+        name="ReceiptEdit"
+        component={ReceiptEditScreen}
+        options={{title: 'Correct receipt'}}
+      />
+      <Stack.Screen
+        name="Spending"
+        component={SpendingScreen}
+        options={{title: 'Spending'}}
+      />
+      <Stack.Screen
+        name="PriceHistory"
+        component={PriceHistoryScreen}
+        options={{title: 'Price history'}}
       />
       <Stack.Screen
         name="CashOut"

@@ -38,6 +38,10 @@ export type RootStackParamList = {
     | {receiptId?: string; retailerId?: string; retakenReceiptId?: string}
     | undefined;
   ReceiptStatus: {receiptId: string};
+  ReceiptSearch: undefined;
+  ReceiptEdit: {receiptId: string};
+  Spending: {month: string} | undefined;
+  PriceHistory: {description: string; itemCode: string | null};
   CashOut: undefined;
   PayoutDetail: {payoutId: string};
 

@@ -173,6 +173,29 @@ export const RESPONSES_BY_PATH: Record<string, object> = {
       {...totals, month: '2027-01', retailers: [{...totals, ...retailer}]},
     ],
   },
+  '/spending/details': {
+    totalCents: 449,
+    receipts: [{...receipt, taxAndFeeCents: 0, unreadCents: 0}],
+    lines: [
+      {
+        ...receipt.lines[0],
+        receiptId: id,
+        productKey: 'milk whole',
+        aisleId: 'dairy',
+        spentCents: 449,
+      },
+    ],
+  },
+  '/spending/prices': {
+    purchases: [date, '2026-12-01'].map(purchaseDate => ({
+      ...retailer,
+      ...receipt.lines[0],
+      receiptId: id,
+      purchaseDate,
+      paidCents: 449,
+      weightPounds: null,
+    })),
+  },
   '/payouts/account': {account: null},
   [`/payouts/${id}`]: {
     id,

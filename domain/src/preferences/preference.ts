@@ -1,5 +1,6 @@
 import {z} from 'zod';
-import {idSchema, instantSchema} from '../common';
+import {centsSchema, idSchema, instantSchema} from '../common';
+import {AISLES} from '../groceries/taxonomy/aisleList';
 
 export const PREFERENCE_PAGE_SIZE = 200;
 /** Per account, removed entries included. */
@@ -21,6 +22,16 @@ export const PREFERENCE_DEFINITIONS = {
     keySchema: idSchema,
     valueSchema: z.literal(true),
     description: 'Update my stores',
+  },
+  monthlyBudget: {
+    keySchema: z.literal(''),
+    valueSchema: centsSchema.min(1),
+    description: 'Update my budget',
+  },
+  productCategories: {
+    keySchema: z.string(),
+    valueSchema: z.enum(AISLES.map(({id}) => id)),
+    description: "Change a product's category",
   },
 } satisfies Record<string, PreferenceDefinition>;
 

@@ -31,6 +31,8 @@ export const receiptSummarySchema = z.object({
   retailerName: z.string().nullable(),
   purchaseDate: calendarDateSchema,
   totalCents: z.int().nullable(),
+  /** True if spending subtracts `totalCents`. */
+  isReturn: z.boolean().default(false),
   /** The sum of the pending claims and unreversed credits. */
   cashBackCents: z.int(),
   submittedAt: instantSchema,
@@ -66,6 +68,7 @@ export const receiptSchema = receiptSummarySchema.extend({
   claims: z.array(receiptClaimSchema),
   /** True from the end of OCR until the server has approved the receipt or queued it for a reviewer. */
   isScreening: z.boolean().default(false),
+  isWithdrawn: z.boolean().default(false),
   nonPurchaseReason: nonPurchaseReasonSchema.nullable().default(null),
   missedOffers: z.array(missedOfferSchema).default([]),
   /** For a rejected receipt, its retake or the shopper's other receipt of the same purchase. */

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {RouteGroup} from '../api';
 import {idSchema} from '../common';
+import {receiptHistoryRoutes} from '../spending/routes';
 import {receiptPageSchema, receiptSchema} from './receipt';
 import {
   calendarMonthSchema,
@@ -57,6 +58,7 @@ export const receiptRoutes = {
     access: 'user',
     response: z.object({lines: z.array(purchasedLineSchema)}),
   },
+  ...receiptHistoryRoutes,
   getReceipt: {
     summary: "Get a receipt with its items and each offer's result",
     method: 'GET',

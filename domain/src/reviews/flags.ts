@@ -177,6 +177,31 @@ export function listReviewFlags(
   ].sort((left, right) => Number(right.isSerious) - Number(left.isSerious));
 }
 
+function listCorrectionFlags(receipt: StaffReceipt): ReviewFlag[] {
+  const {retailerId, purchaseDate, totalCents} =
+    receipt.originalPurchase ?? receipt;
+  const changes = [
+    ['retailer_differs', retailerId !== receipt.retailerId, 'store'],
+    [
+      'date_differs',
+      purchaseDate !== receipt.purchaseDate,
+      `date from ${formatDate(purchaseDate)}`,
+    ],
+    [
+      'total_differs',
+      totalCents !== receipt.totalCents,
+      totalCents === null ? 'total' : `total from ${formatCents(totalCents)}`,
+    ],
+  ] as const;
+  return changes
+    .filter(([, isChanged]) => isChanged)
+    .map(([id, , subject]) => ({
+      id,
+      isSerious: true,
+      message: `The shopper later changed the ${subject}. Check it against the photo.`,
+    }));
+}
+
 /** A reviewer has already checked a decided receipt's values, so only what a new credit can get wrong is flagged. */
 export function listReopeningFlags(
   receipt: StaffReceipt,
@@ -189,6 +214,7 @@ export function listReopeningFlags(
   return [
     ...listNonPurchaseFlags(receipt),
     ...listDuplicateFlags(receipt.evidence),
+    ...listCorrectionFlags(receipt),
     ...listPriceFlags(receipt, {
       lines: receipt.lines,
       totalCents,

@@ -16,6 +16,7 @@ import {
   receiptStatusSchema,
   type ReceiptStatus,
 } from '../receipts';
+import {receiptEditSchema} from '../spending/receiptEdit';
 import {queueReasonSchema} from './queueReasons';
 
 /** The three values that identify a purchase. */
@@ -108,6 +109,8 @@ export const staffReceiptSchema = receiptHeaderSchema.extend({
   isPurchaseConfirmed: z.boolean(),
   /** True if the shopper kept it for spending after the date error. */
   isLate: z.boolean(),
+  /** The values before the shopper's first correction; null if there was none. */
+  originalPurchase: receiptEditSchema.omit({isReturn: true}).nullish(),
   queueReasons: z.array(queueReasonSchema),
   extraction: receiptExtractionSchema
     .omit({lines: true, imageRotationDegrees: true})

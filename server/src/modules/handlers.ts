@@ -20,6 +20,7 @@ import {reviewHandlers} from './reviews';
 import {rewardHandlers} from './rewards';
 import {scanHandlers} from './scans';
 import {shopperHandlers} from './shoppers';
+import {spendingHandlers} from './spending';
 import {staffHandlers} from './staff';
 import {storeLocatorHandlers} from './storeLocator';
 import {createSyncHandlers} from './sync';
@@ -32,6 +33,7 @@ export const handlerTable: {[Group in keyof RouteTable]: RouteHandlers<Group>} =
     media: mediaHandlers,
     offers: offerHandlers,
     receipts: receiptHandlers,
+    spending: spendingHandlers,
     reviews: reviewHandlers,
     rewards: rewardHandlers,
     payouts: payoutHandlers,

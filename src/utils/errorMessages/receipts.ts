@@ -12,6 +12,10 @@ export const receiptErrorMessages = {
   receipt_already_sent: 'This receipt has already been sent.',
   already_decided:
     'This receipt has already been reviewed. Choose Get help to add an offer to it.',
+  receipt_not_editable:
+    "This receipt earned cash back or is in review, so it can't be changed.",
+  receipt_not_withdrawable:
+    "This receipt has just been reviewed, so it can't be withdrawn.",
   duplicate_receipt:
     "You've already sent a receipt with this store, date and total.",
   retailer_not_found: 'That store is no longer listed. Choose another.',

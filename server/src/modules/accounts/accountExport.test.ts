@@ -3,8 +3,8 @@ import {sql} from 'kysely';
 import {startTestServer} from '../../../../dev/testing';
 import {createPopulatedAccount} from './testing/createPopulatedAccount';
 
-/** These tables hold only revision counters and operation ids. */
-const SYNC_STATE_TABLES = ['listBatches', 'scanHistories'];
+/** These tables hold only revision counters, operation ids and caches of exported rows. */
+const SYNC_STATE_TABLES = ['listBatches', 'receiptDigests', 'scanHistories'];
 
 let server, user, records;
 

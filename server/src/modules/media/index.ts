@@ -1,5 +1,6 @@
 export {mediaJobHandlers} from './mediaJobs';
 export {
+  deleteMediaIfUnreferenced,
   findDocumentType,
   findMedia,
   transferTicketMedia,

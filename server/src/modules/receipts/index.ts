@@ -10,6 +10,7 @@ export {
   lockOrder,
   saveFingerprints,
 } from './fingerprints/fingerprintService';
+export * from './history';
 export {getOwnReceipt} from './historyService';
 export {
   createReceiptExtractor,

@@ -21,7 +21,11 @@ export function claimMissedOffers(
     }
     const offers = await listEligibleOffers(transaction, userId, receipt);
     const missedOfferIds = receipt.missedOffers.map(({offerId}) => offerId);
-    if (!offers.some(({id}) => missedOfferIds.includes(id))) {
+    if (
+      receipt.originalPurchase ||
+      receipt.isWithdrawn ||
+      !offers.some(({id}) => missedOfferIds.includes(id))
+    ) {
       return;
     }
     const {status, decidedAt, leaseExpiresAt} = receipt;

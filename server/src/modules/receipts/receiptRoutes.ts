@@ -2,11 +2,13 @@ import {HOUR_MS} from '@cartpenny/domain';
 import type {RouteHandlers} from '../../http/routeHandler';
 import type {RateLimit} from '../../security/rateLimiter';
 import {
-  calculateSpending,
-  getOwnReceipt,
-  listOwnReceipts,
-  listPurchasedLines,
-} from './historyService';
+  correctReceipt,
+  deleteReceipt,
+  withdrawReceipt,
+} from './history/editService';
+import {calculateSpending, listPurchasedLines} from './history/purchaseService';
+import {searchReceipts} from './history/searchService';
+import {getOwnReceipt, listOwnReceipts} from './historyService';
 import {claimMissedOffers} from './missedOfferService';
 import {requestPrefill} from './prefillService';
 import {submitReceipt} from './submissionService';
@@ -37,6 +39,24 @@ export const receiptHandlers: RouteHandlers<'receipts'> = {
   listPurchasedLines: async (context, {user}) => ({
     lines: await listPurchasedLines(context, user.id),
   }),
+
+  searchReceipts: (context, {user, query}) =>
+    searchReceipts(context, user.id, query),
+
+  async correctReceipt(context, {user, params, body}) {
+    await correctReceipt(context, user.id, params.receiptId, body);
+    return getOwnReceipt(context, user.id, params.receiptId);
+  },
+
+  async withdrawReceipt(context, {user, params}) {
+    await withdrawReceipt(context, user.id, params.receiptId);
+    return getOwnReceipt(context, user.id, params.receiptId);
+  },
+
+  async deleteReceipt(context, {user, params}) {
+    await deleteReceipt(context, user.id, params.receiptId);
+    return {};
+  },
 
   getReceipt: (context, {user, params}) =>
     getOwnReceipt(context, user.id, params.receiptId),

@@ -3,6 +3,7 @@ import type {
   DocumentProblem,
   FlagKind,
   MissedOffer,
+  PurchaseValues,
   QueueReason,
   ReceiptClaim,
   ReceiptExtraction,
@@ -12,6 +13,7 @@ import type {
 } from '@cartpenny/domain';
 import type {ColumnType, Generated} from 'kysely';
 import type {InstantColumn, JsonColumn} from '../../database/columns';
+import type {DigestTable} from './history/digestTable';
 
 /** HMACs that recognise a purchase and hold no identity. */
 export interface PurchaseFingerprint {
@@ -65,11 +67,15 @@ export interface ReceiptTables {
     isReturn: boolean | null;
     /** True if it was too old for cash back at submission. It then stays `spending_only`, whatever date it is given. */
     isLate: Generated<boolean>;
+    /** The values before the shopper's first correction. A constraint keeps a corrected or withdrawn receipt out of review. */
+    originalPurchase: JsonColumn<PurchaseValues> | null;
+    isWithdrawn: Generated<boolean>;
     submittedAt: InstantColumn;
     reviewerId: string | null;
     leaseExpiresAt: InstantColumn | null;
     decidedAt: InstantColumn | null;
   };
+  receiptDigests: DigestTable;
   receiptClaims: {
     receiptId: string;
     offerId: string;

@@ -8,4 +8,10 @@ const createReceiptInput: AccessFixtures[string] = async (server, owner) => ({
 export const accessFixtures: AccessFixtures = {
   getReceipt: createReceiptInput,
   claimMissedOffers: createReceiptInput,
+  withdrawReceipt: createReceiptInput,
+  deleteReceipt: createReceiptInput,
+  async correctReceipt(server, owner) {
+    const receipt = await submitTestReceipt(server, owner);
+    return {params: {receiptId: receipt.id}, body: receipt};
+  },
 };

@@ -11,19 +11,21 @@ import Touchable from '../../../../components/Touchable';
 import {useAppStore} from '../../../../context/RuntimeContext';
 import {useAction} from '../../../../hooks/useAction';
 
-export default function RetailerField({
-  receiptId,
-  retailerId,
-  isEntered,
-}: {
-  receiptId: string;
+interface RetailerChoice {
   retailerId: string | null;
   /** True once the shopper has chosen, when a null `retailerId` means an unlisted retailer. */
   isEntered: boolean;
+}
+
+export function RetailerPicker({
+  retailerId,
+  isEntered,
+  onChange,
+}: RetailerChoice & {
+  onChange(retailerId: string | null): unknown;
 }): ReactElement {
   const styles = useStyles();
   const retailers = useAppStore('offers', state => state.retailers);
-  const enterValues = useAppStore('receipts', state => state.enterValues);
   const [isOpen, setIsOpen] = useState(false);
   const retailerName =
     retailers.find(({id}) => id === retailerId)?.name ??
@@ -31,7 +33,7 @@ export default function RetailerField({
 
   const handleSelect = useAction((selectedId: string | null) => {
     setIsOpen(false);
-    return enterValues(receiptId, {retailerId: selectedId});
+    return onChange(selectedId);
   });
 
   return (
@@ -70,6 +72,19 @@ export default function RetailerField({
         </BottomSheet>
       )}
     </View>
+  );
+}
+
+export default function RetailerField({
+  receiptId,
+  ...choice
+}: RetailerChoice & {receiptId: string}): ReactElement {
+  const enterValues = useAppStore('receipts', state => state.enterValues);
+  return (
+    <RetailerPicker
+      {...choice}
+      onChange={retailerId => enterValues(receiptId, {retailerId})}
+    />
   );
 }
 
