@@ -4,7 +4,12 @@ import {startTestServer} from '../../../../dev/testing';
 import {createPopulatedAccount} from './testing/createPopulatedAccount';
 
 /** These tables hold only revision counters, operation ids and caches of exported rows. */
-const SYNC_STATE_TABLES = ['listBatches', 'receiptDigests', 'scanHistories'];
+const SYNC_STATE_TABLES = [
+  'listBatches',
+  'receiptDigests',
+  'scanHistories',
+  'userSearchWords',
+];
 
 let server, user, records;
 

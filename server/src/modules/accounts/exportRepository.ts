@@ -111,7 +111,6 @@ const EXPORT_RULES: {
   },
   // A note's text is fraud evidence, and can name other accounts.
   shopperNotes: {omittedColumns: ['authorId', 'text']},
-  userSearchWords: {omittedColumns: ['searchText']},
   notifications: {omittedColumns: ['batchNumber', 'senderId', 'itemIds']},
   media: {omittedColumns: ['contentHash', 'ticketId']},
 };

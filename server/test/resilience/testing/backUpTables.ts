@@ -22,6 +22,15 @@ export async function backUpTables({database}: TestServer) {
   }
   return () =>
     database.transaction().execute(async transaction => {
+      const setTriggers = async (action: 'enable' | 'disable') => {
+        for (const {name} of tables) {
+          await sql`alter table ${sql.id(name)} ${sql.raw(action)} trigger user`.execute(
+            transaction,
+          );
+        }
+      };
+      // pg_restore creates triggers only after it has loaded the rows.
+      await setTriggers('disable');
       await sql`truncate ${sql.join(tables.map(({name}) => sql.id(name)))}`.execute(
         transaction,
       );
@@ -33,6 +42,7 @@ export async function backUpTables({database}: TestServer) {
             select ${sql.raw(columns)} from ${schema}.${sql.id(name)})`,
       );
       await sql`with ${sql.join(inserts)} select`.execute(transaction);
+      await setTriggers('enable');
       for (const {name, value} of sequences) {
         await sql`select setval(${name}, ${value ?? 1}, ${value !== null})`.execute(
           transaction,

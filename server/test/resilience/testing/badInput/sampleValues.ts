@@ -167,6 +167,7 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
     ({server, shopper}) => createHeldPayout(server, shopper),
   ],
   [/\.holdReasons$/, () => 'over_amount'],
+  [/\.seenVersions$/, () => `${new Date(0).toISOString()} ${randomUUID()}`],
   [/\.shopperId$/, ({shopper}) => shopper.id],
   [
     /reverseCredit\.params\.entryId$/,
