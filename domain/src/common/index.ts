@@ -6,4 +6,5 @@ export * from './gtin';
 export * from './money';
 export * from './region';
 export * from './schemas';
+export * from './steps';
 export * from './text';
