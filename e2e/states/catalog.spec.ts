@@ -5,7 +5,6 @@ import {createTestRetailer} from '../../dev/testing';
 import {
   checkLoadStates,
   checkScreen,
-  disableReadBatching,
   expect,
   getButton,
   getText,
@@ -15,7 +14,7 @@ import {
   test,
 } from '../support';
 
-const CIRCULAR_URL_PATTERN = /\/api\/circulars/;
+const CIRCULAR_URL_PATTERN = /\/api\/circulars\/changes/;
 
 test('the Offers tab without a catalog', async ({openApp}) => {
   const page = await openApp();
@@ -37,18 +36,9 @@ test('a circular is offline, loading, failed and empty', async ({
   const page = await openApp({email: 'dana@example.com'});
   await openTab(page, 'Offers');
   await page.getByRole('tab', {name: 'Circulars'}).click();
-  await getButton(page, /^Harvest Lane/).click();
-  await page.getByRole('heading', {name: 'Produce'}).waitFor();
-  await disableReadBatching(page);
-  await setConnected(page, false);
-  await expect(getText(page, 'Showing saved deals')).toBeVisible();
-  await checkScreen(page, 'circular-offline');
-
-  // An open circular lacks its deals only after another device changes the account's region.
-  await server.database.updateTable('users').set({region: 'CA'}).execute();
   const pendingRoutes: Route[] = [];
   await page.route(CIRCULAR_URL_PATTERN, route => pendingRoutes.push(route));
-  await setConnected(page, true);
+  await getButton(page, /^Harvest Lane/).click();
   await expect(page.getByLabel('Loading this circular')).toBeVisible();
   await checkScreen(page, 'circular-loading');
 
@@ -59,6 +49,13 @@ test('a circular is offline, loading, failed and empty', async ({
 
   await page.unroute(CIRCULAR_URL_PATTERN);
   await setConnected(page, false);
+  await setConnected(page, true);
+  await page.getByRole('heading', {name: 'Produce'}).waitFor();
+  await setConnected(page, false);
+  await expect(getText(page, 'Showing saved deals')).toBeVisible();
+  await checkScreen(page, 'circular-offline');
+
+  await server.database.deleteFrom('circularDeals').execute();
   await setConnected(page, true);
   await expect(getText(page, 'No deals this week')).toBeVisible();
   await checkScreen(page, 'circular-empty');

@@ -190,6 +190,7 @@ test.each([
 
 test('a draft can be sent after the session of its lost attempt has expired', async () => {
   await app.signIn('expired@example.com');
+  await syncTickets();
   await sendWithLostResponse();
   await server.database.deleteFrom('sessions').execute();
   app.device.http.interceptor = null;

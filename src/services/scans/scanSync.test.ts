@@ -180,7 +180,7 @@ test("a failed link check does not replace another device's unsafe verdict", asy
 test('an empty history counts as downloaded once the feed was read, also after a restart', async () => {
   const app = await startApp({});
   app.device.http.interceptor = (config, sendRequest) =>
-    config.url === '/scans'
+    ['/scans', '/sync/reads'].includes(config.url)
       ? Promise.reject(createNetworkError(config))
       : sendRequest();
   await app.signIn(user.email);
