@@ -1,7 +1,12 @@
 import {readFile} from 'node:fs/promises';
+import type {ReceiptExtraction} from '@cartpenny/domain';
 import type {Command} from 'commander';
 import {detectFileType} from '../integrations/documents/detectFileType';
-import {createReceiptExtractor, type KnownRetailer} from '../modules/receipts';
+import {
+  createReceiptExtractor,
+  type KnownRetailer,
+  type ReceiptExtractor,
+} from '../modules/receipts';
 
 /** Reads one name per line of UTF-8. A spreadsheet's export can quote a name and end a line with empty cells. */
 export function parseRetailerFile(bytes: Buffer): KnownRetailer[] {
@@ -16,6 +21,16 @@ export function parseRetailerFile(bytes: Buffer): KnownRetailer[] {
     .map(name => ({name, aliases: []}));
 }
 
+export async function extractFile(
+  extractor: ReceiptExtractor,
+  bytes: Buffer,
+  retailers: KnownRetailer[],
+): Promise<ReceiptExtraction> {
+  return detectFileType(bytes) === 'image'
+    ? extractor.extractReceipt([bytes], retailers)
+    : (await extractor.extractDocument(bytes, retailers)).extraction;
+}
+
 async function extractReceipts(
   imagePaths: string[],
   options: {retailers: string},
@@ -26,11 +41,8 @@ async function extractReceipts(
   });
   for (const imagePath of imagePaths) {
     try {
-      const bytes = await readFile(imagePath);
       const {retailerName, purchaseDate, totalCents, isPurchase, lines} =
-        detectFileType(bytes) === 'image'
-          ? await extractor.extractReceipt([bytes], retailers)
-          : (await extractor.extractDocument(bytes, retailers)).extraction;
+        await extractFile(extractor, await readFile(imagePath), retailers);
       console.log(
         JSON.stringify({
           imagePath,

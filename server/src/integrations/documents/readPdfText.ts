@@ -17,7 +17,7 @@ const MAX_CHARACTER_COUNT = 100_000;
 /** Distances in line heights. */
 const MIN_WORD_GAP = 0.15;
 const MIN_COLUMN_GAP = 0.6;
-const MAX_CENTER_OFFSET = 0.35;
+const MAX_CENTER_OFFSET = 0.25;
 /** `FPDF_PageToDevice` rounds to integers, so it is given a magnified device. */
 const DEVICE_MAGNIFICATION = 1000;
 const PROBE_DISTANCE = 100;
@@ -108,7 +108,8 @@ export function readPdfText(
       run &&
       gap > -1 &&
       gap < MIN_COLUMN_GAP &&
-      Math.abs(bounds.top + bounds.bottom - run.top - run.bottom) / 2 < MAX_CENTER_OFFSET * height
+      Math.abs(bounds.top + bounds.bottom - run.top - run.bottom) / 2 <
+        MAX_CENTER_OFFSET * height
     ) {
       run.text += (isAfterSpace || gap > MIN_WORD_GAP ? ' ' : '') + character;
       run.right = Math.max(run.right, bounds.right);

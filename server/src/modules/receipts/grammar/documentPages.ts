@@ -8,21 +8,45 @@ import {MAIL_DATE_PATTERN} from './orders/orderFields';
 
 const PRINT_DATE_PATTERN =
   /^\d\d?\/\d\d?\/\d{2,4}(?:,? \d\d?:\d\d(?:\s?[AP]M)?)?$/;
+const PAGE_NUMBER_PATTERN = /^(?:Page )?\d+ ?(?:\/|of) ?\d+$/;
 /** In page widths. */
 const PRINT_MARGIN = 0.06;
 /** In text heights. */
-const MAX_WRAP_DISTANCE = 1.3;
-const MIN_WRAP_DISTANCE = 0.3;
+const MAX_WRAP_DISTANCE = 1.45;
+const MIN_WRAP_DISTANCE = 0.25;
 
-/** Removes the date that a browser prints in the top or bottom margin of a PDF. */
-export function removePrintDate(page: RecognizedPage): RecognizedPage {
-  const isInMargin = (box: RecognizedBox): boolean =>
-    Math.min(getCenterY(box), page.imageHeight - getCenterY(box)) <
-    PRINT_MARGIN * page.imageWidth;
+function measureDistance(box: RecognizedBox, other: RecognizedBox): number {
+  return (getCenterY(box) - getCenterY(other)) / box.height;
+}
+
+function isOnLine(box: RecognizedBox, other: RecognizedBox): boolean {
+  return Math.abs(measureDistance(box, other)) < MIN_WRAP_DISTANCE;
+}
+
+/** Removes the date that a browser prints in a PDF's margin, and the margin lines that would interrupt the text. */
+export function removePrintMargins(
+  page: RecognizedPage,
+  pageIndex: number,
+  pages: RecognizedPage[],
+): RecognizedPage {
+  const anchors = page.boxes.filter(
+    box =>
+      Math.min(getCenterY(box), page.imageHeight - getCenterY(box)) <
+        PRINT_MARGIN * page.imageWidth &&
+      (PRINT_DATE_PATTERN.test(box.text) || PAGE_NUMBER_PATTERN.test(box.text)),
+  );
+  // The first header and the last footer can name the store.
+  const isBetweenPages = (box: RecognizedBox): boolean =>
+    pageIndex !==
+    (getCenterY(box) < page.imageHeight / 2 ? 0 : pages.length - 1);
   return {
     ...page,
     boxes: page.boxes.filter(
-      box => !(isInMargin(box) && PRINT_DATE_PATTERN.test(box.text)),
+      box =>
+        !anchors.some(
+          anchor =>
+            anchor === box || (isOnLine(box, anchor) && isBetweenPages(box)),
+        ),
     ),
   };
 }
@@ -33,10 +57,6 @@ export function removePrintDate(page: RecognizedPage): RecognizedPage {
  */
 export function normalizeRegisterPage(page: RecognizedPage): RecognizedPage {
   let boxes = page.boxes.filter(box => !MAIL_DATE_PATTERN.test(box.text));
-  const measureDistance = (box: RecognizedBox, other: RecognizedBox): number =>
-    (getCenterY(box) - getCenterY(other)) / box.height;
-  const isOnLine = (box: RecognizedBox, other: RecognizedBox): boolean =>
-    Math.abs(measureDistance(box, other)) < MIN_WRAP_DISTANCE;
   const loneBoxes = boxes.filter(
     box =>
       !/\d\.\d\d\b/.test(box.text) &&
@@ -57,7 +77,7 @@ export function normalizeRegisterPage(page: RecognizedPage): RecognizedPage {
     if (
       !upper ||
       !lower ||
-      Math.abs(upper.left - lower.left) > 2 ||
+      Math.abs(upper.left - lower.left) > upper.height / 3 ||
       !lineBoxes.some(box => box.left < upper.left - upper.height)
     ) {
       continue;

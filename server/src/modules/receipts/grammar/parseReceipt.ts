@@ -8,13 +8,14 @@ import type {KnownRetailer} from '../reading/receiptExtractor';
 import type {RecognizedPage} from '../../../integrations/ocr/textBox';
 import {correctRows} from './correctRows';
 import {findSavingsCents} from './discounts';
-import {normalizeRegisterPage, removePrintDate} from './documentPages';
+import {normalizeRegisterPage, removePrintMargins} from './documentPages';
 import {findPhotoProblem} from './findPhotoProblem';
 import {findPurchaseDate} from './findPurchaseDate';
 import {findRetailer} from './findRetailer';
 import {findPurchaseTime, findTransactionNumber} from './findTransaction';
 import {joinPages, type JoinedReceipt} from './joinPages';
 import {findNonPurchaseReason} from './nonPurchase';
+import {splitItemDetails} from './orders/itemDetails';
 import {joinOrder} from './orders/joinOrder';
 import {
   findOrderDate,
@@ -22,6 +23,7 @@ import {
   findOrderNumber,
   findOrderRetailer,
 } from './orders/orderFields';
+import {isNote} from './orders/orderLabels';
 import {countOrderSigns, MIN_ORDER_SIGN_COUNT} from './orders/orderSigns';
 import {createRow, readLines} from './orders/textLines';
 import type {Item} from './parseItems';
@@ -68,17 +70,22 @@ interface Interpretation {
   >;
 }
 
-/** Item names in capitals mark a register's layout, unless the text has this many signs of an order. */
-const MIN_UPPER_CASE_ORDER_SIGN_COUNT = 4;
+/** Names in capitals, or prices without a currency sign, mark a register's layout, unless the text has this many signs of an order. */
+const MIN_DECISIVE_SIGN_COUNT = 4;
+
+/** A document's pages are in order and do not overlap, unlike images. */
+function isDocument(sourceType: ReceiptSourceType): boolean {
+  return sourceType !== 'paper' && sourceType !== 'screenshot';
+}
 
 function interpretAsRegister(
   readings: RecognizedPage[][],
-  isDocument: boolean,
+  sourceType: ReceiptSourceType,
 ): Interpretation {
   const uncorrected = readings.map(pages =>
     joinPages(
-      isDocument ? pages.map(normalizeRegisterPage) : pages,
-      isDocument,
+      sourceType === 'paper' ? pages : pages.map(normalizeRegisterPage),
+      isDocument(sourceType),
     ),
   );
   const rowsByReading = uncorrected.flatMap(({rows, repeatedSegments}) => [
@@ -103,7 +110,7 @@ function interpretAsRegister(
         : maxBy(candidates, ({totalWeight}) => totalWeight)!;
       const purchaseDate =
         findPurchaseDate(allRows) ??
-        (isDocument
+        (isDocument(sourceType)
           ? findOrderDate(readLines(readings[0]!).map(line => createRow(line)))
           : null);
       // Only the first reading is certain to include the footer.
@@ -129,10 +136,10 @@ function interpretAsRegister(
 
 function interpretAsOrder(
   pages: RecognizedPage[],
-  isDocument: boolean,
+  sourceType: ReceiptSourceType,
 ): Interpretation {
   const lines = readLines(pages);
-  const receipt = joinOrder(pages, lines, isDocument);
+  const receipt = joinOrder(pages, lines, isDocument(sourceType));
   return {
     receipt,
     findFields(retailers) {
@@ -172,23 +179,38 @@ function rankInterpretation({receipt}: Interpretation): number {
 /** A file or screen can have either layout. The less probable one is taken only if it does better. */
 function interpretDigital(
   readings: RecognizedPage[][],
-  isDocument: boolean,
+  sourceType: ReceiptSourceType,
 ): Interpretation {
   const order = maxBy(
-    readings.map(pages => interpretAsOrder(pages, isDocument)),
+    readings.map(pages => interpretAsOrder(pages, sourceType)),
     rankInterpretation,
   )!;
   const {items, pages} = order.receipt;
   const isUpperCase =
     2 * items.filter(item => /[a-z]{2}/.test(item.description)).length <=
     items.length;
+  const hasCurrencySigns = items.some(item => item.rows[0]!.text.includes('$'));
   const prefersOrder =
     countOrderSigns(pages) >=
-    (isUpperCase ? MIN_UPPER_CASE_ORDER_SIGN_COUNT : Number(!isDocument));
+    (items.length > 0 && (isUpperCase || !hasCurrencySigns)
+      ? MIN_DECISIVE_SIGN_COUNT
+      : Number(!isDocument(sourceType) || items.length === 0));
   if (prefersOrder && rankInterpretation(order) === 2) {
     return order;
   }
-  const register = interpretAsRegister(readings, isDocument);
+  const register = interpretAsRegister(readings, sourceType);
+  // An order's prices also add up beside the wrong names, such as "Qty 1".
+  if (
+    prefersOrder &&
+    register.receipt.items.some(
+      item =>
+        isNote(item.description) ||
+        (item.description !== '' &&
+          !splitItemDetails(item.description).remainder),
+    )
+  ) {
+    return order;
+  }
   return maxBy(
     prefersOrder ? [order, register] : [register, order],
     rankInterpretation,
@@ -210,15 +232,14 @@ export function parseReceipt(
     countOrderSigns(readings.flat()) >= MIN_ORDER_SIGN_COUNT
       ? 'screenshot'
       : assumedSourceType;
-  const isDocument = sourceType !== 'paper' && sourceType !== 'screenshot';
   const {receipt, findFields} =
     sourceType === 'paper'
-      ? interpretAsRegister(readings, false)
+      ? interpretAsRegister(readings, sourceType)
       : interpretDigital(
           sourceType === 'pdf'
-            ? readings.map(pages => pages.map(removePrintDate))
+            ? readings.map(pages => pages.map(removePrintMargins))
             : readings,
-          isDocument,
+          sourceType,
         );
   const fields = findFields(retailers);
   return {
@@ -232,9 +253,11 @@ export function parseReceipt(
     imageRotationDegrees: receipt.pages.map(
       ({textAngle}) => ((8 - Math.round(textAngle / (Math.PI / 2))) % 4) * 90,
     ),
-    imageOrder: isDocument ? [...receipt.pages.keys()] : receipt.imageOrder,
+    imageOrder: isDocument(sourceType)
+      ? [...receipt.pages.keys()]
+      : receipt.imageOrder,
     photoProblem:
-      isDocument || receipt.isReconciled || fields.nonPurchaseReason
+      isDocument(sourceType) || receipt.isReconciled || fields.nonPurchaseReason
         ? null
         : findPhotoProblem(receipt, fields.totalCents),
   };

@@ -2,7 +2,6 @@ import type {ReceiptExtraction} from '@cartpenny/domain';
 import {omit} from 'es-toolkit';
 import type {DocumentType} from '../../../integrations/documents/detectFileType';
 import type {RenderedPage} from '../../../integrations/documents/renderedPage';
-import type {RecognizedPage} from '../../../integrations/ocr/textBox';
 import {
   countOrderSigns,
   MIN_ORDER_SIGN_COUNT,
@@ -10,19 +9,8 @@ import {
 import {extractReceipt} from './extractReceipt';
 import type {RunTask} from './ocrThread';
 import {hasAmount} from './readPage';
-import {readScreen} from './readScreen';
+import {readLogos, readScreen} from './readScreen';
 import type {KnownRetailer} from './receiptExtractor';
-
-/** The height of the band that holds a logo, in page widths. */
-const LOGO_BAND_HEIGHT = 0.2;
-
-async function recognizePage(
-  runTask: RunTask,
-  {image}: RenderedPage,
-  bottom?: number,
-): Promise<RecognizedPage> {
-  return readScreen(runTask, await runTask('decodeImage', image), 0, bottom);
-}
 
 /** Reads the pages of a PDF whose amounts are not in its text layer. */
 async function extractImagePdf(
@@ -31,10 +19,10 @@ async function extractImagePdf(
   retailers: KnownRetailer[],
 ): Promise<ReceiptExtraction> {
   const readings = await Promise.all(
-    pages.map(page =>
+    pages.map(async page =>
       page.boxes.some(hasAmount)
         ? omit(page, ['image'])
-        : recognizePage(runTask, page),
+        : readScreen(runTask, await runTask('decodeImage', page.image), 0),
     ),
   );
   const extraction = await runTask(
@@ -81,14 +69,17 @@ export async function extractDocument(
     extraction = await extractImagePdf(runTask, pages, retailers);
   }
   if (isPdf && extraction.retailerName === null) {
-    const logoBand = await recognizePage(
-      runTask,
-      firstPage!,
-      LOGO_BAND_HEIGHT * firstPage!.imageWidth,
-    );
-    extraction.retailerName = (
-      await runTask('parseReceipt', [[logoBand]], retailers)
-    ).retailerName;
+    const image = await runTask('decodeImage', firstPage!.image);
+    for await (const logoPage of readLogos(runTask, image, firstPage!.boxes)) {
+      const {retailerName} = await runTask(
+        'parseReceipt',
+        [[logoPage]],
+        retailers,
+      );
+      if (retailerName) {
+        return {...extraction, retailerName, sourceType: type};
+      }
+    }
   }
   return {...extraction, sourceType: type};
 }

@@ -224,7 +224,9 @@ export async function extractReceipt(
     'parseReceipt',
     [firstReadings],
     retailers,
-    images.some(({page}) => page && isRenderedImage(page))
+    images.some(
+      ({page, firstReading}) => page && isRenderedImage(page, firstReading),
+    )
       ? 'screenshot'
       : 'paper',
   );

@@ -1,6 +1,7 @@
-import {maxBy, minBy, sumBy} from 'es-toolkit';
-import {classifyLabel} from '../labels';
+import {maxBy} from 'es-toolkit';
+import {groupNames} from './groupNames';
 import type {ItemDetails} from './itemDetails';
+import {findNameColumn, isAligned} from './nameColumn';
 import {joinTexts} from './textLines';
 import {filterTokens, type Token, type TokenOf} from './tokenizeLines';
 
@@ -15,144 +16,88 @@ export interface Entry {
   badgeCount?: number;
 }
 
-/** Distances in text heights. */
-const MAX_WRAP_DISTANCE = 1.5;
-const MAX_ALIGNMENT_OFFSET = 0.8;
+/** In text heights. */
 const MAX_PRICE_OVERHANG = 0.95;
-const MAX_NAME_DISTANCE = 3;
 const MAX_STACKED_LINE_COUNT = 9;
 const TYPICAL_NAME_LENGTH = 30;
 const SKIPPED_NAME_PENALTY = 0.45;
-const MAX_FORMER_PRICE_SCALE = 0.9;
+const MIN_PRICE_FIRST_SHARE = 0.7;
+const MAX_PRICE_FIRST_GAP_RATIO = 0.5;
 
-function isAligned(first: Token, second: Token): boolean {
-  return (
-    Math.abs(first.left - second.left) <
-    MAX_ALIGNMENT_OFFSET * Math.min(first.height, second.height)
-  );
+function hasDetailsBelow({nameTokens}: Entry, tokens: Token[]): boolean {
+  return tokens[tokens.indexOf(nameTokens.at(-1)!) + 1]?.kind === 'details';
 }
 
-/** Removes the words that OCR reads on product pictures, which lie left of the column of names. */
-function removePictureText(tokens: Token[]): Token[] {
-  const prices = filterTokens(tokens, 'price');
-  const itemTokens = tokens.filter(
-    ({kind, y, height, left, boxes}) =>
-      boxes[0]!.confidence < 1 &&
-      (kind === 'name' || kind === 'details') &&
-      prices.some(
-        price =>
-          price.left >= left &&
-          Math.abs(price.y - y) < MAX_NAME_DISTANCE * height,
-      ),
-  );
-  const columnToken = maxBy(filterTokens(itemTokens, 'name'), token =>
-    sumBy(itemTokens, other =>
-      isAligned(token, other) ? other.text.length : 0,
-    ),
-  );
-  return tokens.filter(
-    ({kind, right}) =>
-      !['name', 'count'].includes(kind) ||
-      right > (columnToken?.left ?? -Infinity),
-  );
+function scoreName({nameTokens}: Entry): number {
+  return Math.min(1, joinTexts(nameTokens).length / TYPICAL_NAME_LENGTH);
 }
 
-function continuesName(
-  nameTokens: Token[],
-  token: Token,
-  pricesByLine: Map<number, TokenOf<'price'>>,
-): boolean {
-  const previous = nameTokens.at(-1)!;
-  const upperPrice = nameTokens
-    .map(({lineIndex}) => pricesByLine.get(lineIndex))
-    .find(Boolean);
-  const price = pricesByLine.get(token.lineIndex);
-  const hasOwnPrice =
-    upperPrice &&
-    price &&
-    !(
-      price.cents > upperPrice.cents &&
-      price.height < MAX_FORMER_PRICE_SCALE * upperPrice.height
-    );
-  return (
-    token.y - previous.y <
-      MAX_WRAP_DISTANCE * Math.max(token.height, previous.height) &&
-    isAligned(previous, token) &&
-    !hasOwnPrice &&
-    !(
-      nameTokens.length === 1 &&
-      !upperPrice &&
-      classifyLabel(previous.text) === 'department'
-    )
-  );
-}
-
-/** Joins the lines of each wrapped name. The last word of a name can look like a label. */
-function groupNames(tokens: Token[]): Token[][] {
-  const pricesByLine = new Map(
-    filterTokens(tokens, 'price').flatMap(price =>
-      price.isStruck ? [] : [[price.lineIndex, price] as const],
-    ),
-  );
-  const names: Token[][] = [];
-  for (const token of tokens.filter(
-    ({kind}) => kind === 'name' || kind === 'label',
-  )) {
-    const name = names
-      .slice(-3)
-      .findLast(nameTokens => continuesName(nameTokens, token, pricesByLine));
-    if (name) {
-      name.push(token);
-    } else if (token.kind === 'name') {
-      names.push([token]);
-    }
-  }
-  return names.filter(name =>
-    /[a-z]{3}/i.test(
-      joinTexts(name).replace(/\b(?:lbs|each|count|pack|gal)\b/gi, ''),
-    ),
-  );
-}
-
-function findNameBeside(entries: Entry[], price: Token): Entry | undefined {
+function findNameBeside(
+  entries: Entry[],
+  price: Token,
+  column: Token | undefined,
+): Entry | undefined {
   const measureOverhang = ({nameTokens}: Entry): number =>
     Math.max(0, nameTokens[0]!.y - price.y, price.y - nameTokens.at(-1)!.y) /
     price.height;
-  return minBy(
+  return maxBy(
     entries.filter(
       entry =>
         entry.nameTokens[0]!.left < price.left &&
         measureOverhang(entry) < MAX_PRICE_OVERHANG,
     ),
     entry =>
-      measureOverhang(entry) -
-      Math.min(0.5, joinTexts(entry.nameTokens).length / 100),
+      scoreName(entry) +
+      Number(column !== undefined && isAligned(entry.nameTokens[0]!, column)) -
+      3 * measureOverhang(entry),
   );
 }
 
-/** Some cards put the price directly above the name, and farther from what precedes it. */
-function findNameBelow(
-  entries: Entry[],
-  price: Token,
-  tokens: Token[],
-): Entry | undefined {
-  const previous = tokens.findLast(
-    token => token.kind !== 'price' && token.lineIndex <= price.lineIndex,
-  );
+function findNameBelow(entries: Entry[], price: Token): Entry | undefined {
   return entries.find(
     ({nameTokens: [name]}) =>
-      name!.lineIndex === price.lineIndex + 1 &&
-      isAligned(name!, price) &&
-      name!.y - price.y <
-        Math.min(
-          2 * price.height,
-          0.7 * (price.y - (previous?.y ?? -Infinity)),
-        ),
+      name!.y > price.y &&
+      (name!.lineIndex === price.lineIndex + 1 ||
+        name!.y - price.y < 4 * price.height),
+  );
+}
+
+/** Tests for cards of price, name and quantity. Only the ends of the list, or the spacing, tell them from cards of name, quantity and price. */
+function isPriceFirst(
+  entries: Entry[],
+  prices: Token[],
+  tokens: Token[],
+): boolean {
+  const leadingPrices = prices.filter(
+    price =>
+      !findNameBeside(entries, price, undefined) &&
+      findNameBelow(entries, price),
+  );
+  const lastPrice = prices.at(-1);
+  if (
+    !lastPrice ||
+    leadingPrices.at(-1) !== lastPrice ||
+    leadingPrices.length < MIN_PRICE_FIRST_SHARE * prices.length
+  ) {
+    return false;
+  }
+  const firstPrice = leadingPrices[0]!;
+  const upperToken = tokens.findLast(
+    ({kind, y}) => kind === 'details' && y < firstPrice.y,
+  );
+  return (
+    hasDetailsBelow(findNameBelow(entries, lastPrice)!, tokens) &&
+    findNameBelow(entries, firstPrice)!.nameTokens[0]!.y - firstPrice.y <
+      MAX_PRICE_FIRST_GAP_RATIO * (firstPrice.y - (upperToken?.y ?? -Infinity))
   );
 }
 
 /** Returns the most product-like name since the last priced one, or else that one. */
-function findNameAbove(entries: Entry[], price: Token): Entry | undefined {
+function findNameAbove(
+  entries: Entry[],
+  price: Token,
+  tokens: Token[],
+): Entry | undefined {
   const upperEntries = entries.filter(
     ({nameTokens}) =>
       nameTokens[0]!.y < price.y &&
@@ -162,12 +107,19 @@ function findNameAbove(entries: Entry[], price: Token): Entry | undefined {
   const pricedIndex = upperEntries.findLastIndex(
     entry => entry.prices.length > 0,
   );
-  const candidates = upperEntries.slice(pricedIndex + 1);
+  // A name with details is an item, so the names above it cannot own the price.
+  const candidates = upperEntries.slice(
+    Math.max(
+      pricedIndex + 1,
+      upperEntries.findLastIndex(entry => hasDetailsBelow(entry, tokens)),
+    ),
+  );
   return (
     maxBy(
       candidates,
       entry =>
-        Math.min(1, joinTexts(entry.nameTokens).length / TYPICAL_NAME_LENGTH) +
+        scoreName(entry) +
+        Number(hasDetailsBelow(entry, tokens)) +
         SKIPPED_NAME_PENALTY * candidates.indexOf(entry),
     ) ?? upperEntries[pricedIndex]
   );
@@ -200,17 +152,20 @@ function readDetails({nameTokens, prices, tokens}: Entry): ItemDetails {
       (token.lineIndex === nameTokens[0]!.lineIndex ||
         tokens[index + 1] === prices[0]),
   );
+  const allDetails = filterTokens(tokens, 'details').map(
+    ({details}) => details,
+  );
   return Object.assign(
     count ? {unitCount: Number(count.text)} : {},
-    ...filterTokens(tokens, 'details')
-      .map(({details}) => details)
-      .reverse(),
+    ...allDetails.toReversed(),
+    // An adjusted weight follows the estimate.
+    {weight: allDetails.findLast(details => details.weight)?.weight},
   );
 }
 
-/** Returns the priced names among `allTokens`, from top to bottom. */
-export function findEntries(allTokens: Token[]): Entry[] {
-  const tokens = removePictureText(allTokens);
+/** Returns the priced names among `tokens`, from top to bottom. */
+export function findEntries(tokens: Token[]): Entry[] {
+  const column = findNameColumn(tokens);
   const candidates = groupNames(tokens).map((nameTokens): Entry => ({
     nameTokens,
     prices: [],
@@ -218,11 +173,13 @@ export function findEntries(allTokens: Token[]): Entry[] {
     tokens: [],
   }));
   const {prices, isPricedPerUnit} = listItemPrices(tokens);
+  const findStackedName = isPriceFirst(candidates, prices, tokens)
+    ? findNameBelow
+    : findNameAbove;
   for (const price of prices) {
     (
-      findNameBeside(candidates, price) ??
-      findNameBelow(candidates, price, tokens) ??
-      findNameAbove(candidates, price)
+      findNameBeside(candidates, price, column) ??
+      findStackedName(candidates, price, tokens)
     )?.prices.push(price);
   }
   const entries = candidates.filter(entry => entry.prices.length > 0);

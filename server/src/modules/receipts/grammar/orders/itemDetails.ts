@@ -27,8 +27,8 @@ const DETAIL_PATTERNS = [
   // "2 x $1.50 $1.99 ea." and "Qty: 1.5 lb @ $4.00/lb"
   String.raw`(?:(?:Qty|Quantity)\W{0,2}|(?<![\w.$]))${AMOUNT} ?(?:[x×*] ?(?:${STRUCK_MARK}\S+ )?\$|(?:@|at(?= \$)) ?\$?)${UNIT_PRICE}${FORMER_PRICE}(?:${PER_UNIT})?(?: ?\(approx\W*)?`,
   // "2.0 lb -> 2.3 lb"
-  String.raw`(?:Adjust\w*\W*)?(?<![\d.])[\d.]+ ?${WEIGHT_UNIT} ?(?:-?>|→|-|(?<=^\W*(?:Adj\w*\W*)?[\d.]+ ?[lI1]bs? ?)) ?(?<weight>[\d.]+?) ?(?<unit>${WEIGHT_UNIT})(?<!^[a-z]{2}(?<!ad).*-[^>]*)`,
-  String.raw`(?<![a-z]|Multipack )(?:[QO]ty|Quantity|(?<!\w )Weight(?=:))\W{0,2}${AMOUNT}`,
+  String.raw`^(?:Adjust\w*\W*)?[\d.]+ ?${WEIGHT_UNIT}[-=>→ ]{0,4}(?<weight>[\d.]+?) ?(?<unit>${WEIGHT_UNIT})`,
+  String.raw`(?<![a-z]|Multipack )(?:[QO]ty|Quantity|(?<!\w )Weight(?=:)|Purchased(?= [\d.]+ ?${WEIGHT_UNIT}))\W{0,2}${AMOUNT}(?: of [\d.]+)?`,
   // "$3.25 • 16 oz"
   String.raw`^\$${UNIT_PRICE} ?[•·] ?(?:(?<size>(?!1 (?:ct|lb))[\d.]+ (?:fl oz|oz|ct|gal|lb))\b)?[^$]*`,
   String.raw`\(?\$${UNIT_PRICE}(?:${PER_UNIT}| unit price)\)?`,

@@ -10,13 +10,14 @@ export const PRICE_RULES = [
   'layout',
   'perUnit',
   'extended',
-  'highest',
+  'last',
+  'first',
 ] as const;
 export type PriceRule = (typeof PRICE_RULES)[number];
 
 const MAX_UNIT_COUNT = 999;
 
-/** Of several prices, takes the one that a quantity explains, or else the lowest, since the others are former prices. */
+/** Of several prices, takes one that is another times the quantity, or else the lowest, since the others are former prices. */
 function selectCents({prices, details}: Entry, rule: PriceRule): number {
   const chargedPrices = prices.filter(
     ({isStruck, cents}) => !isStruck && cents >= 0,
@@ -24,14 +25,12 @@ function selectCents({prices, details}: Entry, rule: PriceRule): number {
   const amountsCents = (chargedPrices.length > 0 ? chargedPrices : prices).map(
     ({cents}) => cents,
   );
-  if (rule === 'highest') {
-    return Math.max(...amountsCents);
+  if (rule === 'last' || rule === 'first') {
+    return amountsCents.at(rule === 'last' ? -1 : 0)!;
   }
   const multiplier = details.weight?.value ?? details.unitCount ?? 1;
   const unitPricesCents =
-    details.unitCents === undefined && multiplier !== 1
-      ? amountsCents
-      : [details.unitCents ?? NaN];
+    details.unitCents === undefined && multiplier !== 1 ? amountsCents : [];
   return (
     amountsCents.findLast(cents =>
       unitPricesCents.some(

@@ -1,6 +1,9 @@
 import {MAX_RECEIPT_LINE_COUNT} from '@cartpenny/domain';
-import {difference, groupBy, maxBy, sumBy, uniqBy} from 'es-toolkit';
-import type {RecognizedPage} from '../../../../integrations/ocr/textBox';
+import {difference, groupBy, maxBy, sortBy, sumBy, uniqBy} from 'es-toolkit';
+import {
+  getCenterY,
+  type RecognizedPage,
+} from '../../../../integrations/ocr/textBox';
 import type {JoinedReceipt} from '../joinPages';
 import type {ReceiptRow} from '../receiptRow';
 import {reconcileRows} from '../reconcile';
@@ -9,6 +12,7 @@ import {listUnchargedEntries, STATUS_RULES} from './chargedEntries';
 import {findCharges} from './findCharges';
 import {findEntries, type Entry} from './findEntries';
 import {createItemRow, PRICE_RULES} from './itemRows';
+import {removePictureText} from './nameColumn';
 import {findSummary, rankTotal, type OrderSummary} from './orderSummary';
 import {joinTexts, type Cell} from './textLines';
 import {tokenizeLines, type Token} from './tokenizeLines';
@@ -22,11 +26,14 @@ interface Segment extends OrderSummary {
 }
 
 const MIN_NAME_SIMILARITY = 0.9;
+const MIN_EDGE_NAME_SIMILARITY = 0.75;
 /** Bounds the work on a document that is no receipt, which is quadratic in its tokens. */
 const MAX_TOKEN_COUNT = 8 * MAX_RECEIPT_LINE_COUNT;
 
 function readSegment(lines: Cell[][]): Segment {
-  const allTokens = tokenizeLines(lines).slice(0, MAX_TOKEN_COUNT);
+  const allTokens = removePictureText(
+    tokenizeLines(lines).slice(0, MAX_TOKEN_COUNT),
+  );
   const charges = findCharges(allTokens);
   const tokens = difference(
     allTokens,
@@ -49,21 +56,26 @@ function readSegment(lines: Cell[][]): Segment {
   };
 }
 
-/** The edge of a screenshot can cut off a part of a name. */
-function isRepeatedEntry(first: Entry, second: Entry): boolean {
-  const [firstKey = '', secondKey = ''] = [first, second].map(entry =>
-    getTextKey(joinTexts(entry.nameTokens)),
-  );
-  return (
-    first.prices.some(price =>
+/** Returns the similarity of two entries' names if they share a price, or else 0. A screenshot's edge can cut a name. */
+function scoreRepetition(first: Entry, second: Entry): number {
+  if (
+    !first.prices.some(price =>
       second.prices.some(
         other =>
           other.cents === price.cents && other.isStruck === price.isStruck,
       ),
-    ) &&
-    (firstKey.includes(secondKey) ||
-      secondKey.includes(firstKey) ||
-      calculateSimilarity(firstKey, secondKey) >= MIN_NAME_SIMILARITY)
+    )
+  ) {
+    return 0;
+  }
+  const [firstKey = '', secondKey = ''] = [first, second].map(entry =>
+    getTextKey(joinTexts(entry.nameTokens)),
+  );
+  return Math.max(
+    calculateSimilarity(firstKey, secondKey),
+    firstKey.includes(secondKey) || secondKey.includes(firstKey)
+      ? MIN_NAME_SIMILARITY
+      : 0,
   );
 }
 
@@ -72,11 +84,19 @@ function groupRepeats(entriesBySegment: Entry[][]): Entry[][] {
   const groups: Entry[][] = [];
   for (const entries of entriesBySegment) {
     const earlierGroups = new Set(groups);
+    const lastGroup = groups.at(-1);
     for (const entry of entries) {
-      const group = [...earlierGroups].find(([first]) =>
-        isRepeatedEntry(first!, entry),
+      const isAtEdge = entry === entries[0] || entry === entries.at(-1);
+      const group = maxBy([...earlierGroups], ([first]) =>
+        scoreRepetition(first!, entry),
       );
-      if (group) {
+      if (
+        group &&
+        scoreRepetition(group[0]!, entry) >=
+          (isAtEdge || group === lastGroup
+            ? MIN_EDGE_NAME_SIMILARITY
+            : MIN_NAME_SIMILARITY)
+      ) {
         group.push(entry);
         earlierGroups.delete(group);
       } else {
@@ -85,6 +105,14 @@ function groupRepeats(entriesBySegment: Entry[][]): Entry[][] {
     }
   }
   return groups;
+}
+
+/** A screenshot that shows only the struck one of an item's prices does not decide. */
+function isUncharged(group: Entry[], unchargedEntries: Set<Entry>): boolean {
+  const priceCount = Math.max(...group.map(entry => entry.prices.length));
+  return group.some(
+    entry => entry.prices.length === priceCount && unchargedEntries.has(entry),
+  );
 }
 
 /** Keeps the rows that no earlier screenshot shows. */
@@ -126,11 +154,13 @@ function* generateItemRows(segments: Segment[]): Generator<ReceiptRow[]> {
     );
     for (const groups of groupings) {
       const entries = groups
-        .filter(group => !group.some(entry => unchargedEntries.has(entry)))
+        .filter(group => !isUncharged(group, unchargedEntries))
         .map(group =>
           maxBy(
             group,
-            entry => joinTexts(entry.nameTokens).length + entry.tokens.length,
+            entry =>
+              joinTexts([...entry.nameTokens, ...entry.prices]).length +
+              Object.keys(entry.details).length,
           )!,
         );
       for (const priceRule of PRICE_RULES) {
@@ -161,7 +191,7 @@ export function joinOrder(
   );
   const summaryRows = mergeRows(segments.map(segment => segment.summaryRows));
   const adjustmentRows = mergeRows([
-    isContinuous ? [] : summaryRows,
+    summaryRows,
     ...segments.map(segment => segment.adjustmentRows),
   ]).filter(row => !summaryRows.includes(row));
   const triedSumsCents = new Set<number>();
@@ -173,8 +203,10 @@ export function joinOrder(
     }
     triedSumsCents.add(sumCents);
     const rows = [
-      ...itemRows,
-      ...adjustmentRows,
+      ...sortBy(
+        [...itemRows, ...adjustmentRows],
+        ['imageIndex', row => getCenterY(row.boxes[0]!)],
+      ),
       ...summaryRows,
       ...(totalRow ? [totalRow] : []),
     ];

@@ -39,6 +39,7 @@ const MAIL_DATE_SCORE = 1;
 const ORDER_NUMBER_PATTERNS = [
   'order',
   '(?:receipt|invoice|confirmation|reference)',
+  '(?=#\\d{12})',
 ].map(
   label =>
     new RegExp(
@@ -88,23 +89,26 @@ function listScoredDates(
   pattern: RegExp,
 ): {text: string; score: number}[] {
   return rows.flatMap(({text}, index) =>
-    [...text.matchAll(pattern)].map(match => {
-      const prefix = text.slice(Math.max(0, match.index - 45), match.index);
-      const upperText = rows[index - 1]?.text ?? '';
-      const context = /^ ?(?:order|purchase)\b(?! ?#)/i.test(
-        text.slice(match.index + match[0].length),
-      )
-        ? 'ordered'
-        : prefix || (hasDate(upperText) ? '' : upperText.slice(-30));
-      return {
-        text: match[0].replace(/^0(?=ct)/i, 'O'),
-        // The last message header is that of the forwarded original.
-        score: MAIL_DATE_PATTERN.test(text)
-          ? MAIL_DATE_SCORE + index / rows.length
-          : (DATE_SCORES.find(([label]) => label.test(context))?.[1] ??
-            UNLABELLED_DATE_SCORE),
-      };
-    }),
+    // A date can wrap to the next row.
+    [...`${text} ${rows[index + 1]?.text ?? ''}`.matchAll(pattern)]
+      .filter(match => match.index < text.length)
+      .map(match => {
+        const prefix = text.slice(Math.max(0, match.index - 45), match.index);
+        const upperText = rows[index - 1]?.text ?? '';
+        const context = /^ ?(?:order|purchase)\b(?! ?#)/i.test(
+          text.slice(match.index + match[0].length),
+        )
+          ? 'ordered'
+          : prefix || (hasDate(upperText) ? '' : upperText.slice(-30));
+        return {
+          text: match[0].replace(/^0(?=ct)/i, 'O'),
+          // The last message header is that of the forwarded original.
+          score: MAIL_DATE_PATTERN.test(text)
+            ? MAIL_DATE_SCORE + index / rows.length
+            : (DATE_SCORES.find(([label]) => label.test(context))?.[1] ??
+              UNLABELLED_DATE_SCORE),
+        };
+      }),
   );
 }
 
@@ -162,7 +166,7 @@ export function findOrderRetailer(
       STORE_PHRASE_PATTERN.test(row.text)
         ? rows.slice(
             index,
-            index + (/details$|store\W*$/i.test(row.text) ? 2 : 1),
+            index + (/details$|store\W*$/i.test(row.text) ? 3 : 1),
           )
         : [],
     ),

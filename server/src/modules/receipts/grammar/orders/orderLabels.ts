@@ -41,7 +41,7 @@ const CHARGE_PATTERNS: [LabelKind, RegExp][] = [
 
 function createStatusPattern(words: string): RegExp {
   return new RegExp(
-    `^(?:your|other|of)?(?:items?)?(?:tobe|were|was|you|we)?(?:${words})(?:items?)?$`,
+    `^(?:your|other|of)?(?:items?)?(?:tobe|(?:that)?were|was|you|we)?(?:${words})(?:items?)?$`,
   );
 }
 

@@ -1,4 +1,4 @@
-import {maxBy, uniqBy} from 'es-toolkit';
+import {maxBy, partition, uniqBy} from 'es-toolkit';
 import type {ReceiptRow} from '../receiptRow';
 import type {Charge} from './findCharges';
 import type {Entry} from './findEntries';
@@ -50,10 +50,17 @@ function removeRepeatedCharges(rows: ReceiptRow[]): ReceiptRow[] {
 }
 
 /** Finds the order's summary, which can be above or below the items, and can follow the summaries of shipments. */
-export function findSummary(charges: Charge[], entries: Entry[]): OrderSummary {
+export function findSummary(
+  charges: Charge[],
+  allEntries: Entry[],
+): OrderSummary {
   const subtotals = charges.filter(({row}) => row.kind === 'subtotal');
   const subtotal = subtotals.findLast(
     ({row}) => row.description === subtotals[0]!.row.description,
+  );
+  // On a wide page the summary can be a column beside the items.
+  const [sideEntries, entries] = partition(allEntries, ({prices}) =>
+    prices.every(({right}) => right < (subtotal?.tokens[0]!.left ?? -Infinity)),
   );
   const totals = charges.filter(({row}) => row.kind === 'total');
   const lowerTotals = subtotal ? totals.filter(({y}) => y > subtotal.y) : [];
@@ -113,7 +120,10 @@ export function findSummary(charges: Charge[], entries: Entry[]): OrderSummary {
       )
       // An item's price is usually net of the discounts that are listed with it.
       .map(({row}) => ({...row, isInPriceColumn: row.kind === 'fee'})),
-    upperEntries: entries.filter(entry => getEntryY(entry) <= top),
+    upperEntries: [
+      ...sideEntries,
+      ...entries.filter(entry => getEntryY(entry) <= top),
+    ],
     lowerEntries: entries.filter(
       entry => getEntryY(entry) > top && !chargeEntries.includes(entry),
     ),

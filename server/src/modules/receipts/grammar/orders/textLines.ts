@@ -4,6 +4,7 @@ import {
   type RecognizedBox,
   type RecognizedPage,
 } from '../../../../integrations/ocr/textBox';
+import {replaceDigitLookalikes} from '../amounts';
 import type {ReceiptRow} from '../receiptRow';
 
 /** Adjacent text on one line. `y` is its center, measured from the top of the first page. */
@@ -21,6 +22,7 @@ export interface Cell {
 /** Precedes a struck amount in a cell's text. */
 export const STRUCK_MARK = '≠';
 
+const MAX_CELL_LENGTH = 300;
 const MIN_STRUCK_SHARE = 0.65;
 /** In text heights. */
 const MAX_WORD_GAP = 0.45;
@@ -52,6 +54,21 @@ function markStruckAmounts({text, struckRange}: RecognizedBox): string {
       return ` ${STRUCK_MARK}$${(Number(amount.replace(/\D/g, '')) / 100).toFixed(2)} `;
     },
   );
+}
+
+/** Undoes the confusions of sans-serif type. OCR reads a trademark sign as a question mark. */
+function correctMisreadings(text: string): string {
+  return text
+    .replace(/(?<=\w)\?/g, ' ')
+    .replace(/(?<=\$)[\dOoIil]{1,4}\.[\dOoIil]{2}/g, amount =>
+      replaceDigitLookalikes(amount.replaceAll('i', '1')),
+    )
+    .replace(/(?<![a-z])Ib(?=s?\b)/g, 'lb')
+    .replace(/\bl(?=[cdmnrst][a-z])/g, 'I')
+    .replace(/\b([FPTVWY]) (?=[a-z]{3})/g, '$1')
+    .replace(/\b\d[\d.]*[oO][\doO.]*(?![a-z])/gi, number =>
+      number.replace(/o/gi, '0'),
+    );
 }
 
 /** Writes every amount as a separate word such as "-$1234.50". */
@@ -88,7 +105,12 @@ function joinAdjacentCells(line: Cell[]): Cell[] {
       cells.push(cell);
     }
   }
-  return cells.map(cell => ({...cell, text: normalizeText(cell.text)}));
+  return cells.map(cell => ({
+    ...cell,
+    text: normalizeText(
+      cell.boxes[0]!.confidence < 1 ? correctMisreadings(cell.text) : cell.text,
+    ).slice(0, MAX_CELL_LENGTH),
+  }));
 }
 
 /** Groups the boxes of flat pages into lines of cells, in reading order. */
@@ -106,18 +128,16 @@ export function readLines(pages: RecognizedPage[]): Cell[][] {
       ) {
         lines.push([]);
       }
-      lines
-        .at(-1)!
-        .push({
-          text: markStruckAmounts(box),
-          left,
-          right,
-          y,
-          height,
-          lineIndex: lines.length - 1,
-          imageIndex,
-          boxes: [box],
-        });
+      lines.at(-1)!.push({
+        text: markStruckAmounts(box),
+        left,
+        right,
+        y,
+        height,
+        lineIndex: lines.length - 1,
+        imageIndex,
+        boxes: [box],
+      });
     }
     pageTop += imageHeight;
   }
