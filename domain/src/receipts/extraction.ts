@@ -13,7 +13,7 @@ export type ImageRegion = z.infer<typeof imageRegionSchema>;
 
 export const MAX_RECEIPT_LINE_COUNT = 500;
 
-const MAX_LINE_CENTS = 10_000_000;
+export const MAX_LINE_CENTS = 10_000_000;
 
 export const receiptLineSchema = z.object({
   description: z.string().max(200),

@@ -41,7 +41,7 @@ export class DocumentRenderer {
   private readonly limits: RenderLimits;
   private readonly mutex = new Mutex();
   private child: ChildProcess | undefined;
-  private idleTimer: NodeJS.Timeout | undefined;
+  private idleTimer: NodeJS.Timeout | number | undefined;
   private isClosed = false;
 
   constructor(limits: Partial<RenderLimits> = {}) {
@@ -73,10 +73,7 @@ export class DocumentRenderer {
       this.stopProcess();
       throw error;
     } finally {
-      this.idleTimer = setTimeout(
-        () => this.stopProcess(),
-        IDLE_TIMEOUT_MS,
-      );
+      this.idleTimer = setTimeout(() => this.stopProcess(), IDLE_TIMEOUT_MS);
       this.mutex.release();
     }
   }

@@ -22,7 +22,11 @@ const expected = {
 /** Simulates models that read `boxes` only upright. `isDetected` receives a box and the detection scale. */
 function extractWithFakeModels({isDetected = () => true, overviewAngle = 0}) {
   const tasks = {
-    decodeImage: () => ({width: 600, height: 240}),
+    decodeImage: () => ({
+      pixels: new Uint8Array(600 * 240).map((_, index) => index % 251),
+      width: 600,
+      height: 240,
+    }),
     locateText: () => ({
       left: 0,
       top: 0,

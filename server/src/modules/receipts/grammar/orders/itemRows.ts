@@ -1,3 +1,4 @@
+import {MAX_LINE_CENTS} from '@cartpenny/domain';
 import {clamp} from 'es-toolkit';
 import {isCheckoutBag} from '../parseRow';
 import type {ReceiptRow} from '../receiptRow';
@@ -56,7 +57,10 @@ export function createItemRow(entry: Entry, rule: PriceRule): ReceiptRow {
     rule === 'perUnit' || (rule === 'layout' && details.isPricedPerUnit);
   const multiplier =
     weight && cents === details.unitCents ? weight.value : unitCount;
-  const amountCents = isPricedPerUnit ? Math.round(cents * multiplier) : cents;
+  const amountCents =
+    isPricedPerUnit && cents * multiplier <= MAX_LINE_CENTS
+      ? Math.round(cents * multiplier)
+      : cents;
   const name = joinTexts(nameTokens).replace(/[\s,:-]+$/, '');
   const description = size && !/\d/.test(name) ? `${name}, ${size}` : name;
   return createRow(
