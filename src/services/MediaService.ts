@@ -7,6 +7,7 @@ import {
   TICKET_TOKEN_HEADER,
   UPLOAD_FIELD_NAME,
   type ApiClient,
+  type ReceiptDocument,
   type RequestOptions,
 } from '@cartpenny/domain';
 import type {DeviceServices, FileDescription, TemporaryImage} from '../device';
@@ -20,6 +21,8 @@ const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 export function getUserDirectory(userId: string): string {
   return `users/${userId || 'guest'}`;
 }
+
+export type FileContent = {uri: string} | {text: string};
 
 interface MediaAccount {
   userId: string;
@@ -46,26 +49,26 @@ export class MediaService {
         `byteSize must be at most ${MAX_IMAGE_BYTE_SIZE}, received ${byteSize}`,
       );
     }
-    const path = `${getUserDirectory(this.account.userId)}/photos/${generateId()}.jpg`;
-    await this.device.files.saveImage(uri, path);
-    await this.discardIfAccountClosed(path);
-    return path;
+    return this.saveFile(`photos/${generateId()}.jpg`, {uri});
+  }
+
+  /** Moves a document, or writes text, to persistent storage and returns its path. */
+  saveDocument(content: FileContent): Promise<string> {
+    return this.saveFile(`documents/${generateId()}`, content);
   }
 
   /** Uploads a saved photo and returns its media key. */
   async uploadPhoto(path: string, options?: RequestOptions): Promise<string> {
-    const formData = new FormData();
-    formData.append(
-      UPLOAD_FIELD_NAME,
-      (await this.device.files.createUploadPart(path)) as Blob,
-    );
-    return (
-      await this.api.media.uploadImage({
-        formData,
-        timeoutMs: UPLOAD_TIMEOUT_MS,
-        ...options,
-      })
-    ).key;
+    const request = await this.createUploadRequest(path, options);
+    return (await this.api.media.uploadImage(request)).key;
+  }
+
+  async uploadDocument(
+    path: string,
+    options?: RequestOptions,
+  ): Promise<ReceiptDocument> {
+    const request = await this.createUploadRequest(path, options);
+    return this.api.receipts.uploadDocument(request);
   }
 
   /** Returns a local URI for an uploaded image, downloading it once. */
@@ -106,6 +109,31 @@ export class MediaService {
     } finally {
       await files.removePath(path);
     }
+  }
+
+  private async saveFile(
+    relativePath: string,
+    content: FileContent,
+  ): Promise<string> {
+    const {files} = this.device;
+    const path = `${getUserDirectory(this.account.userId)}/${relativePath}`;
+    await ('text' in content
+      ? files.saveText(content.text, path)
+      : files.saveImage(content.uri, path));
+    await this.discardIfAccountClosed(path);
+    return path;
+  }
+
+  private async createUploadRequest(
+    path: string,
+    options: RequestOptions | undefined,
+  ): Promise<RequestOptions & {formData: FormData}> {
+    const formData = new FormData();
+    formData.append(
+      UPLOAD_FIELD_NAME,
+      (await this.device.files.createUploadPart(path)) as Blob,
+    );
+    return {formData, timeoutMs: UPLOAD_TIMEOUT_MS, ...options};
   }
 
   private async downloadImage(

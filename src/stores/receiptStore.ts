@@ -1,6 +1,13 @@
-import {routeTable, type ReceiptFormOutput} from '@cartpenny/domain';
+import {
+  createReceiptFormSchema,
+  routeTable,
+  type ReceiptFormOutput,
+} from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import {buildSubmission} from '../services/receipts/draftClaims';
+import {
+  buildSubmission,
+  getDraftValues,
+} from '../services/receipts/draftClaims';
 import {PrefillService} from '../services/receipts/PrefillService';
 import {
   EMPTY_HISTORY,
@@ -36,6 +43,8 @@ interface ReceiptState extends ReceiptHistory {
   enterValues(receiptId: string, values: EnteredValues): Promise<void>;
   /** Resolves once the draft is queued, without waiting for the network. */
   submitDraft(receiptId: string, values: ReceiptFormOutput): Promise<void>;
+  /** Queues a draft whose date is too old for cash back, with its saved values. */
+  keepForSpending(receiptId: string): Promise<void>;
   claimMissedOffers(receiptId: string): Promise<void>;
 }
 export type ReceiptStore = StoreApi<ReceiptState>;
@@ -74,6 +83,23 @@ export function createReceiptStore({
         ),
       );
       void requestNotificationPermission({services, settings});
+    },
+
+    keepForSpending(receiptId) {
+      const timeZone = device.locale.getTimeZone();
+      const schema = createReceiptFormSchema(
+        device.clock.now(),
+        timeZone,
+        true,
+      );
+      return receiptDrafts.enqueueDraft(receiptId, draft =>
+        buildSubmission(
+          draft,
+          offers.getState(),
+          {...schema.parse(getDraftValues(draft)), isSpendingOnly: true},
+          timeZone,
+        ),
+      );
     },
 
     claimMissedOffers: receiptId => queue.claimMissedOffers(receiptId),

@@ -28,3 +28,14 @@ export const receiptDocumentSchema = z.object({
   problem: documentProblemSchema.nullable(),
 });
 export type ReceiptDocument = z.infer<typeof receiptDocumentSchema>;
+
+/** Several times what MAX_DOCUMENT_PAGE_COUNT pages hold. */
+const MAX_PASTED_TEXT_LENGTH = 200_000;
+
+export const pastedReceiptSchema = z.object({
+  text: z
+    .string()
+    .trim()
+    .min(1, 'Copy your receipt from its e-mail or web page, then paste it here')
+    .max(MAX_PASTED_TEXT_LENGTH, 'That is too long. Copy only the receipt'),
+});

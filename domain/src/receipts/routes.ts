@@ -2,19 +2,48 @@ import {z} from 'zod';
 import type {RouteGroup} from '../api';
 import {idSchema} from '../common';
 import {receiptHistoryRoutes} from '../spending/routes';
+import {MAX_DOCUMENT_BYTES} from './extraction';
 import {receiptPageSchema, receiptSchema} from './receipt';
+import {receiptDocumentSchema} from './receiptDocument';
 import {
   calendarMonthSchema,
   monthlySpendingSchema,
   purchasedLineSchema,
 } from './spending';
 import {
+  MAX_EXTRACTION_POLL_SECONDS,
   prefillRequestSchema,
   receiptPrefillSchema,
   receiptSubmissionSchema,
 } from './submission';
 
 export const receiptRoutes = {
+  uploadDocument: {
+    summary:
+      'Start rendering and reading a receipt that is a PDF, an e-mail, HTML or text',
+    method: 'POST',
+    path: '/receipts/documents',
+    access: 'user',
+    upload: {maxByteSize: MAX_DOCUMENT_BYTES},
+    response: receiptDocumentSchema,
+  },
+  getDocument: {
+    summary:
+      "Get the image keys of a document's pages, waiting up to timeoutSeconds for them",
+    method: 'GET',
+    path: '/receipts/documents/:documentId',
+    access: 'owner',
+    params: z.object({documentId: idSchema}),
+    query: z.object({
+      timeoutSeconds: z.coerce
+        .number<number>()
+        .int()
+        .min(0)
+        .max(MAX_EXTRACTION_POLL_SECONDS)
+        .default(0),
+    }),
+    response: receiptDocumentSchema,
+  },
   requestPrefill: {
     summary:
       'Start OCR of uploaded images, once, and wait up to timeoutSeconds for its result',

@@ -1,16 +1,13 @@
 import {
-  ApiError,
   isPermanentRefusal,
-  NO_RESPONSE_STATUS,
   EMPTY_PREFILL,
   type ReceiptPrefill,
 } from '@cartpenny/domain';
 import type {AccountServices} from '../accountServices';
 import {getMatchInput, type ActivatedOffers} from './draftClaims';
+import {ExtractionPendingError, POLL_TIMEOUT_SECONDS} from './extractionPoll';
 import {getImageKeys, type UnsentReceipt} from './unsentReceipt';
 import type {UnsentReceiptRepository} from './UnsentReceiptRepository';
-
-const POLL_TIMEOUT_SECONDS = 10;
 
 /** Keeps each draft's OCR values and matches current. */
 export class PrefillService {
@@ -39,11 +36,7 @@ export class PrefillService {
     }
     const prefill = await this.requestPrefill(draft, imageKeys);
     if (prefill.status === 'pending') {
-      throw new ApiError(
-        NO_RESPONSE_STATUS,
-        'extraction_pending',
-        `OCR of receipt ${draft.id} did not finish within ${POLL_TIMEOUT_SECONDS} s`,
-      );
+      throw new ExtractionPendingError(`receipt ${draft.id}`);
     }
     await this.repository.updateReceipt(draft.id, receipt =>
       getImageKeys(receipt)?.join() === imageKeys.join()

@@ -1,9 +1,17 @@
-import {ApiError, MAX_RECEIPT_IMAGE_COUNT} from '@cartpenny/domain';
-import type {TemporaryImage} from '../../device';
+import {
+  ApiError,
+  MAX_DOCUMENT_BYTES,
+  MAX_RECEIPT_IMAGE_COUNT,
+} from '@cartpenny/domain';
+import {partition} from 'es-toolkit/array/partition';
+import type {TemporaryDocument, TemporaryImage} from '../../device';
+import {generateId} from '../../utils/generateId';
 import type {AccountServices} from '../accountServices';
+import type {FileContent} from '../MediaService';
 import {RECEIPT_QUEUE_TASK_NAME} from './taskNames';
 import {
   getPhotoFailure,
+  hasUsableFile,
   type EnteredValues,
   type QueuedSubmission,
   type ReceiptPhoto,
@@ -11,13 +19,19 @@ import {
 } from './unsentReceipt';
 import type {UnsentReceiptRepository} from './UnsentReceiptRepository';
 
-export interface AddPhotoOptions {
+export interface AddFileOptions {
   /** The photo that the new one replaces. */
   replacedPath?: string;
   /** The values of a new draft. */
   initialValues?: EnteredValues;
   /** The rejected receipt that a new draft replaces. */
   retakenReceiptId?: string;
+}
+
+const PASTED_TEXT_NAME = 'Pasted text';
+
+export function isImageFile({mimeType}: TemporaryDocument): boolean {
+  return mimeType.startsWith('image/');
 }
 
 function assertNotSent(receipt: UnsentReceipt | undefined): undefined {
@@ -44,6 +58,27 @@ function replacePhotos(
   return {...draft, ...getPhotoFailure(photos), photos, prefill: null};
 }
 
+/** A document is a receipt's only file, so it takes, or gives up, the position of refused files only. */
+function insertFile(
+  photos: ReceiptPhoto[],
+  file: ReceiptPhoto,
+  replacedPath: string | undefined,
+): ReceiptPhoto[] {
+  if (!file.document && !photos[0]?.document) {
+    return photos.some(({path}) => path === replacedPath)
+      ? photos.map(photo => (photo.path === replacedPath ? file : photo))
+      : [...photos, file];
+  }
+  if (hasUsableFile(photos)) {
+    throw new ApiError(
+      422,
+      'too_many_files',
+      'a receipt with a document must have no other file',
+    );
+  }
+  return [file];
+}
+
 /** Edits a draft, and moves it into and out of the queue. */
 export class ReceiptDraftService {
   constructor(
@@ -52,21 +87,48 @@ export class ReceiptDraftService {
   ) {}
 
   /** Creates the draft with its first photo. Adds every usable image, then rejects with the first failure. */
-  async addPhotos(
+  addPhotos(
     receiptId: string,
     images: TemporaryImage[],
-    options: AddPhotoOptions = {},
+    options: AddFileOptions = {},
   ): Promise<void> {
-    const errors: unknown[] = [];
-    for (const image of images) {
-      await this.addPhoto(receiptId, image, options).catch(error =>
-        errors.push(error),
-      );
-    }
+    return this.runAdditions(
+      images.map(image => () => this.addPhoto(receiptId, image, options)),
+    );
+  }
+
+  /**
+   * As `addPhotos`, for files of any type. The images together, and each document, are one receipt.
+   * The first of these is `receiptId`. Resolves with the number of other drafts.
+   */
+  async addFiles(
+    receiptId: string,
+    files: TemporaryDocument[],
+    options: AddFileOptions = {},
+  ): Promise<number> {
+    const [images, documents] = partition(files, isImageFile);
+    const ownDocuments = documents.splice(0, images.length > 0 ? 0 : 1);
+    await this.runAdditions([
+      ...images.map(image => () => this.addPhoto(receiptId, image, options)),
+      ...ownDocuments.map(
+        file => () => this.addDocument(receiptId, file, options),
+      ),
+      ...documents.map(file => () => this.addDocument(generateId(), file, {})),
+    ]);
+    return documents.length;
+  }
+
+  async addText(
+    receiptId: string,
+    text: string,
+    options: AddFileOptions = {},
+  ): Promise<void> {
+    await this.addDocument(
+      receiptId,
+      {text, fileName: PASTED_TEXT_NAME},
+      options,
+    );
     this.runQueue();
-    if (errors.length > 0) {
-      throw errors[0];
-    }
   }
 
   async removePhoto(receiptId: string, removedPath: string): Promise<void> {
@@ -130,13 +192,53 @@ export class ReceiptDraftService {
     return this.repository.transformReceipt(receiptId, assertNotSent);
   }
 
+  private async runAdditions(
+    additions: (() => Promise<void>)[],
+  ): Promise<void> {
+    const errors: unknown[] = [];
+    for (const addFile of additions) {
+      await addFile().catch(error => errors.push(error));
+    }
+    this.runQueue();
+    if (errors.length > 0) {
+      throw errors[0];
+    }
+  }
+
   private async addPhoto(
     receiptId: string,
     image: TemporaryImage,
-    {replacedPath, initialValues = {}, retakenReceiptId}: AddPhotoOptions,
+    options: AddFileOptions,
   ): Promise<void> {
-    const {device, media} = this.services;
-    const path = await media.savePhoto(image);
+    const path = await this.services.media.savePhoto(image);
+    await this.addSavedFile(
+      receiptId,
+      {path, key: null, errorCode: null},
+      options,
+    );
+  }
+
+  private async addDocument(
+    receiptId: string,
+    source: FileContent & {fileName: string; byteSize?: number},
+    options: AddFileOptions,
+  ): Promise<void> {
+    const {fileName, byteSize = 0} = source;
+    const file = {
+      path: await this.services.media.saveDocument(source),
+      key: null,
+      errorCode: byteSize > MAX_DOCUMENT_BYTES ? 'document_too_large' : null,
+      document: {fileName},
+    };
+    await this.addSavedFile(receiptId, file, options);
+  }
+
+  private async addSavedFile(
+    receiptId: string,
+    file: ReceiptPhoto,
+    {replacedPath, initialValues = {}, retakenReceiptId}: AddFileOptions,
+  ): Promise<void> {
+    const {device} = this.services;
     const emptyDraft: UnsentReceipt = {
       id: receiptId,
       createdAt: device.clock.now().toISOString(),
@@ -151,21 +253,11 @@ export class ReceiptDraftService {
       isRefused: false,
     };
     try {
-      await this.repository.transformReceipt(
-        receiptId,
-        (draft = emptyDraft) => {
-          const photos = [...draft.photos];
-          const index = photos.findIndex(photo => photo.path === replacedPath);
-          photos[index < 0 ? photos.length : index] = {
-            path,
-            key: null,
-            errorCode: null,
-          };
-          return replacePhotos(draft, photos);
-        },
+      await this.repository.transformReceipt(receiptId, (draft = emptyDraft) =>
+        replacePhotos(draft, insertFile(draft.photos, file, replacedPath)),
       );
     } catch (error) {
-      await device.files.removePath(path);
+      await device.files.removePath(file.path);
       throw error;
     }
   }

@@ -8,11 +8,14 @@ import {
 import {Emitter} from '../../utils/emitter';
 import type {AccountServices} from '../accountServices';
 import {ACTIVATION_QUEUE_NAME} from '../offers/ActivationService';
+import {advanceUpload} from './advanceUpload';
+import {ExtractionPendingError} from './extractionPoll';
 import {PREFILL_TASK_NAME} from './taskNames';
 import {
   getImageKeys,
   getPhotoFailure,
-  type ReceiptPhoto,
+  listFileImageKeys,
+  resetUpload,
 } from './unsentReceipt';
 import type {UnsentReceiptRepository} from './UnsentReceiptRepository';
 
@@ -21,7 +24,7 @@ export interface UploadProgress {
   fraction: number;
 }
 
-/** Uploads the photos of every unsent receipt, and submits the queued ones. */
+/** Uploads the files of every unsent receipt, and submits the queued ones. */
 export class ReceiptQueue {
   readonly progressChanges = new Emitter<UploadProgress | null>();
 
@@ -40,8 +43,10 @@ export class ReceiptQueue {
         await this.submitReceipt(id);
       } catch (error) {
         errors.push(error);
+        const errorCode =
+          error instanceof ExtractionPendingError ? null : getErrorCode(error);
         await this.repository.updateReceipt(id, ({isRefused}) =>
-          isRefused ? {} : {errorCode: getErrorCode(error)},
+          isRefused ? {} : {errorCode},
         );
       }
     }
@@ -61,13 +66,20 @@ export class ReceiptQueue {
 
   private async uploadPhotos(receiptId: string): Promise<void> {
     for (;;) {
-      const path = this.repository
+      const file = this.repository
         .findReceipt(receiptId)
-        ?.photos.find(({key, errorCode}) => !key && !errorCode)?.path;
-      if (path === undefined) {
+        ?.photos.find(({key, errorCode}) => !key && !errorCode);
+      if (!file) {
         return;
       }
-      const uploadedPhoto = await this.uploadPhoto(path);
+      const {path} = file;
+      const uploadedPhoto = await advanceUpload(this.services, file, {
+        onUploadProgress: fraction =>
+          this.progressChanges.emit({path, fraction}),
+      }).catch(error => {
+        this.progressChanges.emit(null);
+        throw error;
+      });
       await this.repository.updateReceipt(receiptId, receipt => {
         const photos = receipt.photos.map(photo =>
           photo.path === path ? uploadedPhoto : photo,
@@ -79,26 +91,6 @@ export class ReceiptQueue {
           submission: failure.isRefused ? null : receipt.submission,
         };
       });
-    }
-  }
-
-  private async uploadPhoto(path: string): Promise<ReceiptPhoto> {
-    const {device, media} = this.services;
-    if (!(await device.files.getFileUri(path))) {
-      return {path, key: null, errorCode: 'photo_missing'};
-    }
-    try {
-      const key = await media.uploadPhoto(path, {
-        onUploadProgress: fraction =>
-          this.progressChanges.emit({path, fraction}),
-      });
-      return {path, key, errorCode: null};
-    } catch (error) {
-      if (!isPermanentRefusal(error)) {
-        this.progressChanges.emit(null);
-        throw error;
-      }
-      return {path, key: null, errorCode: error.code};
     }
   }
 
@@ -153,7 +145,8 @@ export class ReceiptQueue {
     receiptId: string,
     {code, message, details}: ApiError,
   ): Promise<void> {
-    if (code !== 'image_not_found') {
+    const droppedKeys = [details.imageKeys ?? []].flat();
+    if (droppedKeys.length === 0) {
       return this.repository.updateReceipt(receiptId, () => ({
         isOutcomeUnknown: false,
         submission: null,
@@ -161,11 +154,12 @@ export class ReceiptQueue {
         isRefused: true,
       }));
     }
-    const droppedKeys = [details.imageKeys].flat();
     await this.repository.updateReceipt(receiptId, ({photos}) => ({
       isOutcomeUnknown: false,
       photos: photos.map(photo =>
-        droppedKeys.includes(photo.key) ? {...photo, key: null} : photo,
+        listFileImageKeys(photo).some(key => droppedKeys.includes(key))
+          ? resetUpload(photo)
+          : photo,
       ),
     }));
     throw new ApiError(NO_RESPONSE_STATUS, 'upload_expired', message);

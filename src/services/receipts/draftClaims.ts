@@ -2,6 +2,8 @@ import {
   findClaimRefusal,
   formatDecimalAmount,
   formatTypedDate,
+  isFarFromReadTotal,
+  parseAmountCents,
   type ClaimedPurchase,
   type ClaimRefusal,
   type MissedOffer,
@@ -41,8 +43,23 @@ export function getDraftValues({
     retailerId,
     purchaseDate: purchaseDate ? formatTypedDate(purchaseDate) : '',
     total: totalCents === null ? '' : formatDecimalAmount(totalCents),
+    isReturn: prefill?.nonPurchaseReason === 'return',
     ...enteredValues,
   };
+}
+
+/** Returns null unless `totalText` is far from the total that was read. */
+export function findTotalMismatch(
+  {prefill}: UnsentReceipt,
+  totalText: string,
+): {typedCents: number; readCents: number} | null {
+  const typedCents = parseAmountCents(totalText);
+  const readCents = prefill?.totalCents ?? null;
+  return typedCents !== null &&
+    readCents !== null &&
+    isFarFromReadTotal(typedCents, readCents)
+    ? {typedCents, readCents}
+    : null;
 }
 
 /** Returns a value that changes whenever the server would match the same photos differently. */
@@ -139,19 +156,22 @@ export function listUnactivatedOffers(
 export function buildSubmission(
   draft: UnsentReceipt,
   offers: ActivatedOffers,
-  formValues: ReceiptFormOutput,
+  formValues: ReceiptFormOutput & {isSpendingOnly?: boolean},
   timeZone: string,
 ): QueuedSubmission {
-  const {retailerId} = getDraftValues(draft);
+  const {retailerId, isReturn} = getDraftValues(draft);
   const purchase = {...formValues, retailerId, timeZone};
-  const claims = listDraftClaims(draft, offers, purchase);
+  const canEarn = !isReturn && !formValues.isSpendingOnly;
+  const claims = canEarn ? listDraftClaims(draft, offers, purchase) : [];
   return {
     ...purchase,
     retakenReceiptId: draft.retakenReceiptId,
+    // Purchase is only the form's default, so OCR can still find a return unless the shopper chose it.
+    isReturn: isReturn || draft.enteredValues.isReturn,
     offerIds: claims.flatMap(({offer, isSelected}) =>
       isSelected ? offer.id : [],
     ),
-    shouldMatchOffers: !hasCurrentMatches(draft, offers),
+    shouldMatchOffers: canEarn && !hasCurrentMatches(draft, offers),
     declinedOfferIds: claims.flatMap(({offer}) =>
       draft.selectionByOfferId[offer.id] === false ? offer.id : [],
     ),

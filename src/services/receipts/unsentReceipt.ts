@@ -4,17 +4,27 @@ import type {
   ReceiptSubmission,
 } from '@cartpenny/domain';
 
+/** A receipt has either photos or one document. */
 export interface ReceiptPhoto {
   path: string;
-  /** Null until the photo is uploaded. */
+  /** Null until the photo is uploaded, or the document is rendered. */
   key: string | null;
   /** Why the photo cannot be used. It must then be retaken or removed. */
   errorCode: string | null;
+  /** Set if the file is a PDF, an e-mail, HTML or text. */
+  document?: {
+    fileName: string;
+    /** Set once the server has the file. */
+    id?: string;
+    pageKeys?: string[];
+  };
 }
+
+export type DocumentFile = Required<ReceiptPhoto>;
 
 /** What the shopper entered. A missing field shows the OCR value, so a prefill cannot overwrite one. */
 export type EnteredValues = Partial<
-  ReceiptFormInput & {retailerId: string | null}
+  ReceiptFormInput & {retailerId: string | null; isReturn: boolean}
 >;
 
 export type QueuedSubmission = Omit<ReceiptSubmission, 'id' | 'imageKeys'>;
@@ -49,8 +59,31 @@ export function getPhotoFailure(
   return {errorCode, isRefused: errorCode !== null};
 }
 
-/** Returns null unless the receipt has photos and all are uploaded. */
+export function isDocumentFile(file: ReceiptPhoto): file is DocumentFile {
+  return file.document !== undefined;
+}
+
+export function hasUsableFile(photos: ReceiptPhoto[]): boolean {
+  return photos.some(({errorCode}) => errorCode === null);
+}
+
+/** Returns the file as it was before its upload. */
+export function resetUpload({path, document}: ReceiptPhoto): ReceiptPhoto {
+  return {
+    path,
+    key: null,
+    errorCode: null,
+    ...(document && {document: {fileName: document.fileName}}),
+  };
+}
+
+export function listFileImageKeys({key, document}: ReceiptPhoto): string[] {
+  return key ? (document?.pageKeys ?? [key]) : [];
+}
+
+/** Returns null unless the receipt has files and all are uploaded. */
 export function getImageKeys({photos}: UnsentReceipt): string[] | null {
-  const keys = photos.flatMap(({key}) => key ?? []);
-  return keys.length > 0 && keys.length === photos.length ? keys : null;
+  return photos.length > 0 && photos.every(({key}) => key)
+    ? photos.flatMap(listFileImageKeys)
+    : null;
 }

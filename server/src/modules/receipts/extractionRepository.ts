@@ -1,9 +1,43 @@
-import type {ReceiptExtraction} from '@cartpenny/domain';
 import {sql, type Selectable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 
 export type StoredExtraction = Selectable<Tables['receiptExtractions']>;
 export type ExtractionInput = Pick<StoredExtraction, 'userId' | 'imageKeys'>;
+
+/** A null `result` is a failure. A document adds the keys of its pages, or its problem. */
+export type ExtractionOutcome = Pick<StoredExtraction, 'result'> &
+  Partial<Pick<StoredExtraction, 'imageKeys' | 'problem'>>;
+
+export function findDocumentExtraction(
+  database: Database,
+  userId: string,
+  id: string,
+): Promise<StoredExtraction | undefined> {
+  return database
+    .selectFrom('receiptExtractions')
+    .selectAll()
+    .where(({and}) => and({id, userId, isDocument: true}))
+    .executeTakeFirst();
+}
+
+export async function insertDocumentExtraction(
+  database: Database,
+  userId: string,
+  id: string,
+  retryAt: Date,
+): Promise<void> {
+  await database
+    .insertInto('receiptExtractions')
+    .values({
+      id,
+      userId,
+      imageKeys: [id],
+      isDocument: true,
+      status: 'pending',
+      retryAt,
+    })
+    .execute();
+}
 
 export function findExtraction(
   database: Database,
@@ -44,18 +78,18 @@ export function recordExtractionAttempt(
     .executeTakeFirst();
 }
 
-/** A null `result` records a failure. Returns false if the extraction is no longer pending. */
+/** Returns false if the extraction is no longer pending. */
 export async function saveExtractionResult(
   database: Database,
   extractionId: string,
-  result: ReceiptExtraction | null,
+  {result, imageKeys, problem}: ExtractionOutcome,
 ): Promise<boolean> {
   const {numUpdatedRows} = await database
     .updateTable('receiptExtractions')
     .set(
       result
-        ? {status: 'completed', result: JSON.stringify(result)}
-        : {status: 'failed'},
+        ? {status: 'completed', result: JSON.stringify(result), imageKeys}
+        : {status: 'failed', problem},
     )
     .where('id', '=', extractionId)
     .where('status', '=', 'pending')
@@ -81,11 +115,13 @@ export async function postponeOverdueExtractions(
 
 export async function deleteFinishedExtractions(
   database: Database,
+  isDocument: boolean,
   maxRetryAt: Date,
 ): Promise<void> {
   await database
     .deleteFrom('receiptExtractions')
     .where('status', '<>', 'pending')
+    .where('isDocument', '=', isDocument)
     .where('retryAt', '<=', maxRetryAt.toISOString())
     .execute();
 }

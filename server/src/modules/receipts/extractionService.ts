@@ -1,16 +1,17 @@
 import {
   DAY_MS,
+  HOUR_MS,
   isAwaitingDecision,
   MINUTE_MS,
-  receiptExtractionSchema,
   type ReceiptExtraction,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
 import {publishChange} from '../../database/changeFeed';
 import type {Database} from '../../database/schema';
 import {defineJob} from '../../jobs/job';
+import type {RateLimit} from '../../security/rateLimiter';
 import {lockUser} from '../auth';
-import {listRetailers} from '../offers';
+import {removeOrphanedFilesJob, UNREFERENCED_MEDIA_LIFETIME_MS} from '../media';
 import {
   claimMatches,
   enforceClaimBudgets,
@@ -21,14 +22,17 @@ import {
 import {
   deleteFinishedExtractions,
   findExtraction,
+  insertDocumentExtraction,
   insertExtraction,
   postponeOverdueExtractions,
   recordExtractionAttempt,
   saveExtractionResult,
   type ExtractionInput,
+  type ExtractionOutcome,
   type StoredExtraction,
 } from './extractionRepository';
 import {saveFingerprints} from './fingerprints/fingerprintService';
+import {readUploads} from './readUploads';
 import {
   lockExtractingReceipts,
   updateReceipt,
@@ -40,6 +44,14 @@ export const EXTRACTION_TIMEOUT_MS = 2 * MINUTE_MS;
 /** Bounds the restarts that an image which crashes the worker can cause. */
 const MAX_ATTEMPT_COUNT = 2;
 const RESULT_RETENTION_MS = DAY_MS;
+/** A document cannot be read again, so its result outlives its unsubmitted pages. */
+const DOCUMENT_RETENTION_MS = UNREFERENCED_MEDIA_LIFETIME_MS + 2 * DAY_MS;
+
+export const EXTRACTION_LIMIT: RateLimit = {
+  name: 'receipt-extraction',
+  maxCount: 100,
+  windowMs: HOUR_MS,
+};
 
 export const extractReceiptJob = defineJob<{extractionId: string}>(
   'extract_receipt',
@@ -84,6 +96,21 @@ export async function startExtraction(
   return extraction;
 }
 
+export async function startDocumentExtraction(
+  transaction: Database,
+  userId: string,
+  documentKey: string,
+  now: Date,
+): Promise<void> {
+  await insertDocumentExtraction(
+    transaction,
+    userId,
+    documentKey,
+    getRetryTime(now),
+  );
+  await enqueueExtraction(transaction, documentKey);
+}
+
 /**
  * Copies an OCR result, or null for a failure, to a receipt, claims what it shows and starts the screening.
  * A reviewer's lines and decision stay. `transaction` must hold the user lock.
@@ -107,7 +134,9 @@ export async function applyExtraction(
     isExtracting: false,
     isScreening: isAwaitingDecision(status),
     extraction: result && JSON.stringify(result),
-    missedOffers: JSON.stringify(missedOffers),
+    missedOffers: JSON.stringify(
+      receipt.isLate || receipt.isReturn ? [] : missedOffers,
+    ),
     ...(result &&
       receipt.lines.length === 0 && {lines: JSON.stringify(result.lines)}),
   });
@@ -124,19 +153,22 @@ export async function applyExtraction(
 export function finishExtraction(
   context: ServerContext,
   extraction: StoredExtraction,
-  result: ReceiptExtraction | null,
+  outcome: ExtractionOutcome,
 ): Promise<void> {
   return context.database.transaction().execute(async transaction => {
     const user = await lockUser(transaction, extraction.userId);
     if (
       !user ||
-      !(await saveExtractionResult(transaction, extraction.id, result))
+      !(await saveExtractionResult(transaction, extraction.id, outcome))
     ) {
       return;
     }
+    if (extraction.isDocument) {
+      await removeOrphanedFilesJob.enqueue(transaction, {});
+    }
     const receipts = await lockExtractingReceipts(transaction, extraction);
     for (const receipt of receipts) {
-      await applyExtraction(context, transaction, receipt, result);
+      await applyExtraction(context, transaction, receipt, outcome.result);
     }
     await publishChange(transaction, getExtractionTopic(extraction.id));
     await enforceClaimBudgets(
@@ -145,24 +177,6 @@ export function finishExtraction(
       context.clock.now(),
     );
   });
-}
-
-async function recognizeImages(
-  {database, logger, mediaStorage, receiptExtractor}: ServerContext,
-  {id, imageKeys}: StoredExtraction,
-): Promise<ReceiptExtraction | null> {
-  const retailers = await listRetailers(database);
-  try {
-    const images = await Promise.all(
-      imageKeys.map(key => mediaStorage.readImage(key)),
-    );
-    return receiptExtractionSchema.parse(
-      await receiptExtractor.extractReceipt(images, retailers),
-    );
-  } catch (error) {
-    logger.error({error, extractionId: id}, 'receipt OCR failed');
-    return null;
-  }
 }
 
 export async function runExtraction(
@@ -175,11 +189,11 @@ export async function runExtraction(
     getRetryTime(context.clock.now()),
   );
   if (extraction) {
-    const result =
+    const outcome =
       extraction.attemptCount <= MAX_ATTEMPT_COUNT
-        ? await recognizeImages(context, extraction)
-        : null;
-    await finishExtraction(context, extraction, result);
+        ? await readUploads(context, extraction)
+        : {result: null};
+    await finishExtraction(context, extraction, outcome);
   }
 }
 
@@ -201,6 +215,12 @@ export async function sweepExtractions({
   });
   await deleteFinishedExtractions(
     database,
+    false,
     new Date(now.getTime() - RESULT_RETENTION_MS),
+  );
+  await deleteFinishedExtractions(
+    database,
+    true,
+    new Date(now.getTime() - DOCUMENT_RETENTION_MS),
   );
 }

@@ -3,14 +3,12 @@ import {
   EMPTY_PREFILL,
   findPurchaseDateRefusal,
   getCalendarDate,
-  HOUR_MS,
   RECEIPT_WINDOW_DAYS,
   SECOND_MS,
   type PrefillRequest,
   type ReceiptPrefill,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
-import type {RateLimit} from '../../security/rateLimiter';
 import {assertCashBackRegion, lockUser, type StoredUser} from '../auth';
 import {
   findExtractedRetailerId,
@@ -22,14 +20,12 @@ import {
   type ExtractionInput,
   type StoredExtraction,
 } from './extractionRepository';
-import {getExtractionTopic, startExtraction} from './extractionService';
+import {
+  EXTRACTION_LIMIT,
+  getExtractionTopic,
+  startExtraction,
+} from './extractionService';
 import {assertUsableImages} from './imageOwnership';
-
-const EXTRACTION_LIMIT: RateLimit = {
-  name: 'receipt-extraction',
-  maxCount: 100,
-  windowMs: HOUR_MS,
-};
 
 async function startPrefillExtraction(
   {database, clock, rateLimiter}: ServerContext,

@@ -1,6 +1,7 @@
 import {HOUR_MS} from '@cartpenny/domain';
 import type {RouteHandlers} from '../../http/routeHandler';
 import type {RateLimit} from '../../security/rateLimiter';
+import {uploadDocument, waitForDocument} from './documentService';
 import {
   correctReceipt,
   deleteReceipt,
@@ -20,6 +21,18 @@ export const SUBMISSION_LIMIT: RateLimit = {
 };
 
 export const receiptHandlers: RouteHandlers<'receipts'> = {
+  uploadDocument: (context, {user, file}) =>
+    uploadDocument(context, user.id, file),
+
+  getDocument: (context, {user, params, query, createAbortSignal}) =>
+    waitForDocument(
+      context,
+      user.id,
+      params.documentId,
+      query.timeoutSeconds,
+      createAbortSignal(),
+    ),
+
   requestPrefill: (context, {user, body, createAbortSignal}) =>
     requestPrefill(context, user, body, createAbortSignal()),
 

@@ -25,7 +25,11 @@ export default function ReceiptCaptureScreen({
       <StateView
         icon="receipt-long"
         title="Sign in to add a receipt"
-        message="Your receipts and cash back are kept in your account."
+        message={
+          params?.sharedFiles
+            ? "We'll add what you shared as soon as you're signed in."
+            : 'Your receipts and cash back are kept in your account.'
+        }
         action={{
           label: 'Sign in',
           onPress: () =>
@@ -41,6 +45,7 @@ export default function ReceiptCaptureScreen({
         receiptId={receiptId}
         retailerId={params?.retailerId}
         retakenReceiptId={params?.retakenReceiptId}
+        sharedFiles={params?.sharedFiles}
         onSubmitted={() => navigation.replace('ReceiptStatus', {receiptId})}
       />
     </Screen>

@@ -17,7 +17,7 @@ const DEADLINE_WARNING_DAYS = 3;
 /** The refusals of the purchase itself, which stand unless a value was mistyped. */
 const TITLE_BY_FINAL_REFUSAL: Record<string, string> = {
   duplicate_receipt: 'Already sent',
-  purchase_date_too_old: 'Too old to send',
+  purchase_date_too_old: 'Too old for cash back',
   activated_after_purchase: 'Not eligible',
   outside_offer_period: 'Not eligible',
   limit_reached: 'Not eligible',
@@ -55,7 +55,7 @@ function describeDeadline(daysLeft: number): string | null {
   }
   return daysLeft === 0
     ? 'Today is the last day to send this receipt'
-    : 'This receipt is too old to send';
+    : 'This receipt is too old for cash back';
 }
 
 export function useUnsentOverview(
@@ -72,7 +72,7 @@ export function useUnsentOverview(
   const timeZone = values.timeZone ?? locale.getTimeZone();
   const purchaseDate = parseTypedDate(values.purchaseDate, useToday());
   const daysLeft =
-    purchaseDate === null
+    purchaseDate === null || values.isSpendingOnly
       ? Infinity
       : countSubmissionDaysLeft(purchaseDate, now, timeZone);
   return {

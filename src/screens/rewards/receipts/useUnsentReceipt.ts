@@ -25,7 +25,7 @@ export function useReceiptDeletion(receiptId: string): () => Promise<void> {
   return useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Discard this receipt?',
-      message: "Its photos will be deleted, and it won't earn cash back.",
+      message: "It will be deleted from Cartpenny, and won't earn cash back.",
       confirmLabel: 'Discard',
       isDestructive: true,
     });

@@ -1,3 +1,4 @@
+import {createUploadForm} from '../../../../../dev/testing';
 import type {AccessFixtures} from '../../../http/testing/accessFixture';
 import {submitTestReceipt} from './submitTestReceipt';
 
@@ -6,6 +7,12 @@ const createReceiptInput: AccessFixtures[string] = async (server, owner) => ({
 });
 
 export const accessFixtures: AccessFixtures = {
+  async getDocument(_server, owner) {
+    const {id} = await owner.api.receipts.uploadDocument({
+      formData: createUploadForm('Total $4.99'),
+    });
+    return {params: {documentId: id}, query: {}};
+  },
   getReceipt: createReceiptInput,
   claimMissedOffers: createReceiptInput,
   withdrawReceipt: createReceiptInput,

@@ -54,15 +54,17 @@ export async function finishTestExtraction(
     context,
     (await findExtraction(database, input)) ??
       (await insertExtraction(database, input, clock.now())),
-    extraction && {
-      retailerName: null,
-      purchaseDate: null,
-      totalCents: null,
-      adjustmentCents: 0,
-      isReconciled: true,
-      lines: [],
-      imageRotationDegrees: imageKeys.map(() => 0),
-      ...extraction,
+    {
+      result: extraction && {
+        retailerName: null,
+        purchaseDate: null,
+        totalCents: null,
+        adjustmentCents: 0,
+        isReconciled: true,
+        lines: [],
+        imageRotationDegrees: imageKeys.map(() => 0),
+        ...extraction,
+      },
     },
   );
 }

@@ -1,13 +1,15 @@
-import {MAX_RECEIPT_IMAGE_COUNT} from '@cartpenny/domain';
+import {formatCount, MAX_RECEIPT_IMAGE_COUNT} from '@cartpenny/domain';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {makeStyles} from '@rneui/themed';
 import {useEffect, useState, type ReactElement} from 'react';
 import ImageSourceChooser from '../../../../components/photos/ImageSourceChooser';
 import PhotoCamera from '../../../../components/photos/PhotoCamera';
 import {useDialogs} from '../../../../context/DialogContext';
 import {useAccountScope} from '../../../../context/RuntimeContext';
-import type {TemporaryImage} from '../../../../device';
+import type {TemporaryDocument, TemporaryImage} from '../../../../device';
 import {useAction} from '../../../../hooks/useAction';
 import {useSyncTasks} from '../../../../hooks/useSyncTasks';
+import {hasUsableFile} from '../../../../services/receipts/unsentReceipt';
 import {
   ACTIVATION_TASK_NAME,
   OFFER_TASK_NAME,
@@ -16,7 +18,11 @@ import {describeErrorCode} from '../../../../utils/errorMessages';
 import {useUnsentReceipt} from '../useUnsentReceipt';
 import DraftForm from './DraftForm';
 import FramingGuide from './FramingGuide';
+import OnlineOrderActions, {
+  type OnlineOrderHandlers,
+} from './OnlineOrderActions';
 import PhotoPreview from './PhotoPreview';
+import {useSharedFiles} from './useSharedFiles';
 
 const CAMERA_PURPOSE = 'photograph your receipts';
 const TASK_NAMES = [ACTIVATION_TASK_NAME, OFFER_TASK_NAME];
@@ -27,23 +33,28 @@ interface CaptureFlowProps {
   retailerId?: string;
   /** The rejected receipt that a new draft replaces. */
   retakenReceiptId?: string;
+  /** Files from another app, which are not yet in a draft. */
+  sharedFiles?: TemporaryDocument[];
   onSubmitted(): void;
 }
 
-/** Shows the camera, then a preview of each photo, then the draft's form. */
+/** Shows the camera, then a preview of each photo, then the draft's form. A file or text goes straight to the form. */
 export default function CaptureFlow({
   receiptId,
   retailerId,
   retakenReceiptId,
+  sharedFiles,
   onSubmitted,
 }: CaptureFlowProps): ReactElement | null {
+  const styles = useStyles();
   const navigation = useNavigation();
   const {services, stores} = useAccountScope();
   const {showToast} = useDialogs();
   const draft = useUnsentReceipt(receiptId);
-  const photos = draft?.photos ?? [];
+  const files = draft?.photos ?? [];
+  const photos = files.filter(({document}) => !document);
   const [step, setStep] = useState<'camera' | 'preview' | 'form'>(
-    draft ? 'form' : 'camera',
+    draft || sharedFiles ? 'form' : 'camera',
   );
   /** The photo being taken: an existing index for a retake, else the next one. */
   const [photoIndex, setPhotoIndex] = useState(0);
@@ -71,11 +82,39 @@ export default function CaptureFlow({
     [navigation, receiptId, showToast, step, stores],
   );
 
+  const {receiptDrafts} = services;
+  const draftOptions = {
+    retakenReceiptId,
+    initialValues: retailerId ? {retailerId} : {},
+  };
+  const showDraftIfSaved = (): void => {
+    const {unsentReceipts} = stores.receipts.getState();
+    setStep(
+      unsentReceipts.some(({id}) => id === receiptId) ? 'form' : 'camera',
+    );
+  };
+  const orderHandlers: OnlineOrderHandlers = {
+    async onAddFiles(addedFiles) {
+      const otherDraftCount = await receiptDrafts
+        .addFiles(receiptId, addedFiles, draftOptions)
+        .finally(showDraftIfSaved);
+      if (otherDraftCount > 0) {
+        showToast(
+          `${formatCount(otherDraftCount, 'more draft')} saved in Rewards.`,
+        );
+      }
+    },
+    onAddText: text =>
+      receiptDrafts
+        .addText(receiptId, text, draftOptions)
+        .then(showDraftIfSaved),
+  };
+  useSharedFiles(sharedFiles, files, orderHandlers.onAddFiles);
+
   const saveImages = (images: TemporaryImage[]): Promise<void> =>
-    services.receiptDrafts.addPhotos(receiptId, images, {
+    receiptDrafts.addPhotos(receiptId, images, {
+      ...draftOptions,
       replacedPath: currentPhoto?.path,
-      retakenReceiptId,
-      initialValues: retailerId ? {retailerId} : {},
     });
   const handleCapture = async (image: TemporaryImage): Promise<void> => {
     await saveImages([image]);
@@ -83,15 +122,9 @@ export default function CaptureFlow({
   };
   const handleLibrary = useAction(async () => {
     const images = await services.device.imagePicker.pickImages(maxImageCount);
-    await saveImages(images).finally(() => {
-      const {unsentReceipts} = stores.receipts.getState();
-      if (
-        images.length > 0 &&
-        unsentReceipts.some(({id}) => id === receiptId)
-      ) {
-        setStep('form');
-      }
-    });
+    if (images.length > 0) {
+      await saveImages(images).finally(showDraftIfSaved);
+    }
   });
   const openCamera = (index: number): void => {
     setPhotoIndex(index);
@@ -108,15 +141,20 @@ export default function CaptureFlow({
 
   if (step === 'camera') {
     return (
-      <PhotoCamera
-        purpose={CAMERA_PURPOSE}
-        onCapture={handleCapture}
-        onOpenLibrary={handleLibrary}>
-        <FramingGuide
-          photoIndex={photoIndex}
-          previousPath={photos[photoIndex - 1]?.path}
-        />
-      </PhotoCamera>
+      <>
+        {!hasUsableFile(photos) && (
+          <OnlineOrderActions {...orderHandlers} style={styles.orderActions} />
+        )}
+        <PhotoCamera
+          purpose={CAMERA_PURPOSE}
+          onCapture={handleCapture}
+          onOpenLibrary={handleLibrary}>
+          <FramingGuide
+            photoIndex={photoIndex}
+            previousPath={photos[photoIndex - 1]?.path}
+          />
+        </PhotoCamera>
+      </>
     );
   }
   if (step === 'preview' && currentPhoto) {
@@ -132,6 +170,7 @@ export default function CaptureFlow({
   return draft ? (
     <>
       <DraftForm
+        {...orderHandlers}
         draft={draft}
         onChoosePhoto={openChooser}
         onSubmitted={onSubmitted}
@@ -151,3 +190,7 @@ export default function CaptureFlow({
     </>
   ) : null;
 }
+
+const useStyles = makeStyles(({colors}) => ({
+  orderActions: {paddingHorizontal: 15, backgroundColor: colors.card},
+}));

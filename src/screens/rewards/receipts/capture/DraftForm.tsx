@@ -1,24 +1,20 @@
 import {
+  canKeepForSpending,
   findPurchaseDateRefusal,
-  formatCents,
   parseTypedDate,
 } from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import {sumBy} from 'es-toolkit/math/sumBy';
 import type {ReactElement} from 'react';
 import AppButton from '../../../../components/AppButton';
-import AppText from '../../../../components/AppText';
-import {layoutStyles} from '../../../../components/layoutStyles';
 import OfflineBanner from '../../../../components/OfflineBanner';
-import Row from '../../../../components/Row';
-import ScreenFooter from '../../../../components/ScreenFooter';
 import ScrollContent from '../../../../components/ScrollContent';
 import {
   useAppStore,
   useDevice,
   useServices,
 } from '../../../../context/RuntimeContext';
-import {useAction, useExclusiveAction} from '../../../../hooks/useAction';
+import {useAction} from '../../../../hooks/useAction';
 import {useToday} from '../../../../hooks/useToday';
 import {
   getDraftValues,
@@ -26,17 +22,28 @@ import {
   listDraftClaims,
   listUnactivatedOffers,
 } from '../../../../services/receipts/draftClaims';
-import type {UnsentReceipt} from '../../../../services/receipts/unsentReceipt';
+import {
+  hasUsableFile,
+  isDocumentFile,
+  type UnsentReceipt,
+} from '../../../../services/receipts/unsentReceipt';
 import MissedOffersCard from '../MissedOffersCard';
+import UnsentDocument from '../UnsentDocument';
 import UnsentPhotos from '../UnsentPhotos';
 import {useReceiptDeletion} from '../useUnsentReceipt';
 import ClaimPicker from './ClaimPicker';
+import DraftFooter from './DraftFooter';
 import DraftNotice from './DraftNotice';
+import OnlineOrderActions, {
+  type OnlineOrderHandlers,
+} from './OnlineOrderActions';
 import PurchaseFields from './PurchaseFields';
 import RetailerField from './RetailerField';
+import ReturnField from './ReturnField';
+import TotalWarning from './TotalWarning';
 import {useDraftForm} from './useDraftForm';
 
-interface DraftFormProps {
+interface DraftFormProps extends OnlineOrderHandlers {
   draft: UnsentReceipt;
   /** Receives the index of a photo to retake, or the photo count to add one. */
   onChoosePhoto(index: number): void;
@@ -47,17 +54,17 @@ export default function DraftForm({
   draft,
   onChoosePhoto,
   onSubmitted,
+  ...orderHandlers
 }: DraftFormProps): ReactElement {
-  const {clock, haptics, locale} = useDevice();
+  const {clock, locale} = useDevice();
   const offers = useAppStore('offers', state => state);
   const {receiptDrafts} = useServices();
-  const submitDraft = useAppStore('receipts', state => state.submitDraft);
   const formControl = useDraftForm(draft);
 
   const now = clock.now();
   const timeZone = locale.getTimeZone();
   const today = useToday();
-  const {retailerId, purchaseDate} = getDraftValues(draft);
+  const {retailerId, purchaseDate, isReturn} = getDraftValues(draft);
   const parsedDate = parseTypedDate(purchaseDate, today) ?? today;
   const dateRefusal = findPurchaseDateRefusal(parsedDate, now, timeZone);
   const claims = listDraftClaims(draft, offers, {
@@ -69,23 +76,18 @@ export default function DraftForm({
   const expectedCents = sumBy(claims, claim =>
     claim.isSelected ? claim.amountCents : 0,
   );
-  const unactivatedOffers = dateRefusal
-    ? []
-    : listUnactivatedOffers(draft, offers);
+  const canEarn = !dateRefusal && !isReturn;
+  const unactivatedOffers = canEarn ? listUnactivatedOffers(draft, offers) : [];
   const hasMatches = hasCurrentMatches(draft, offers);
   const isSpendingOnly =
-    expectedCents === 0 && (hasMatches || claims.every(claim => claim.refusal));
+    isReturn ||
+    (expectedCents === 0 &&
+      (hasMatches || claims.every(claim => claim.refusal)));
+  const documentFile = draft.photos.find(isDocumentFile);
 
   const handleDiscard = useReceiptDeletion(draft.id);
   const handleRemove = useAction((index: number) =>
     receiptDrafts.removePhoto(draft.id, draft.photos[index]?.path ?? ''),
-  );
-  const [handleSubmit, isSubmitting] = useExclusiveAction(
-    formControl.form.handleSubmit(async values => {
-      await submitDraft(draft.id, values);
-      haptics.triggerFeedback('success');
-      onSubmitted();
-    }),
   );
 
   return (
@@ -96,13 +98,23 @@ export default function DraftForm({
       />
       <ScrollContent>
         <Card>
-          <UnsentPhotos
-            receipt={draft}
-            onAdd={() => onChoosePhoto(draft.photos.length)}
-            onRetake={onChoosePhoto}
-            onRemove={handleRemove}
-          />
+          {documentFile ? (
+            <UnsentDocument
+              file={documentFile}
+              onRemove={() => handleRemove(0)}
+            />
+          ) : (
+            <UnsentPhotos
+              receipt={draft}
+              onAdd={() => onChoosePhoto(draft.photos.length)}
+              onRetake={onChoosePhoto}
+              onRemove={handleRemove}
+            />
+          )}
           <DraftNotice draft={draft} onChoosePhoto={onChoosePhoto} />
+          {!hasUsableFile(draft.photos) && (
+            <OnlineOrderActions {...orderHandlers} />
+          )}
         </Card>
         <MissedOffersCard
           missedOffers={unactivatedOffers}
@@ -122,15 +134,16 @@ export default function DraftForm({
             isEntered={draft.enteredValues.retailerId !== undefined}
           />
           <PurchaseFields {...formControl} today={today} />
+          <TotalWarning {...formControl} draft={draft} />
+          <ReturnField receiptId={draft.id} isReturn={isReturn} />
         </Card>
-        {!dateRefusal &&
-          (claims.length > 0 || unactivatedOffers.length === 0) && (
-            <ClaimPicker
-              receiptId={draft.id}
-              claims={claims}
-              hasMatches={Boolean(draft.prefill?.lineCount)}
-            />
-          )}
+        {canEarn && (claims.length > 0 || unactivatedOffers.length === 0) && (
+          <ClaimPicker
+            receiptId={draft.id}
+            claims={claims}
+            hasMatches={Boolean(draft.prefill?.lineCount)}
+          />
+        )}
         <AppButton
           type="clear"
           title="Discard receipt"
@@ -138,24 +151,17 @@ export default function DraftForm({
           onPress={handleDiscard}
         />
       </ScrollContent>
-      <ScreenFooter>
-        {expectedCents > 0 && !dateRefusal && (
-          <Row role="status">
-            <AppText variant="large" style={layoutStyles.fill}>
-              Expected cash back
-            </AppText>
-            <AppText variant="heading" color="success">
-              {formatCents(expectedCents)}
-            </AppText>
-          </Row>
-        )}
-        <AppButton
-          title={isSpendingOnly ? 'Save for spending only' : 'Submit receipt'}
-          isDisabled={draft.photos.length === 0}
-          isLoading={isSubmitting}
-          onPress={handleSubmit}
-        />
-      </ScreenFooter>
+      <DraftFooter
+        draft={draft}
+        form={formControl.form}
+        expectedCents={canEarn ? expectedCents : 0}
+        isSpendingOnly={isSpendingOnly}
+        isLate={
+          dateRefusal === 'purchase_date_too_old' &&
+          canKeepForSpending(parsedDate, now, timeZone)
+        }
+        onSubmitted={onSubmitted}
+      />
     </>
   );
 }

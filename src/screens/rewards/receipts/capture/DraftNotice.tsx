@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import Notice from '../../../../components/Notice';
 import {
   getImageKeys,
+  isDocumentFile,
   type UnsentReceipt,
 } from '../../../../services/receipts/unsentReceipt';
 import {describeErrorCode} from '../../../../utils/errorMessages';
@@ -21,7 +22,19 @@ export default function DraftNotice({
   const canUpload = useCanUpload();
   const {prefill, errorCode} = draft;
   if (draft.photos.length === 0) {
-    return <Notice tone="info" message="Add a photo of your receipt." />;
+    return (
+      <Notice tone="info" message="Add a photo or a file of your receipt." />
+    );
+  }
+  const documentFile = draft.photos.find(isDocumentFile);
+  if (documentFile?.errorCode) {
+    return (
+      <Notice
+        tone="error"
+        message={describeErrorCode(documentFile.errorCode)}
+        action={{label: 'Add screenshots', onPress: () => onChoosePhoto(0)}}
+      />
+    );
   }
   if (!getImageKeys(draft)) {
     return null;
@@ -43,6 +56,17 @@ export default function DraftNotice({
       <Notice
         tone="warning"
         message={describeNonPurchase(prefill.nonPurchaseReason)}
+      />
+    );
+  }
+  if (
+    documentFile &&
+    (prefill.lineCount === 0 || prefill.totalCents === null)
+  ) {
+    return (
+      <Notice
+        tone="warning"
+        message={`We couldn't find the ${prefill.lineCount === 0 ? 'items' : 'total'}. Check that this is the final receipt with every item, or fill in the details and send it as it is.`}
       />
     );
   }

@@ -1,3 +1,4 @@
+import {canKeepForSpending} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
 import {sumBy} from 'es-toolkit/math/sumBy';
@@ -9,11 +10,19 @@ import Notice from '../../../../components/Notice';
 import OfflineBanner from '../../../../components/OfflineBanner';
 import RowGroup from '../../../../components/RowGroup';
 import ScrollContent from '../../../../components/ScrollContent';
-import {useAppStore, useServices} from '../../../../context/RuntimeContext';
+import {
+  useAppStore,
+  useDevice,
+  useServices,
+} from '../../../../context/RuntimeContext';
 import {useAction} from '../../../../hooks/useAction';
 import {RECEIPT_QUEUE_TASK_NAME} from '../../../../services/receipts/taskNames';
-import type {UnsentReceipt} from '../../../../services/receipts/unsentReceipt';
+import {
+  isDocumentFile,
+  type UnsentReceipt,
+} from '../../../../services/receipts/unsentReceipt';
 import {describeErrorCode} from '../../../../utils/errorMessages';
+import UnsentDocument from '../UnsentDocument';
 import UnsentPhotos from '../UnsentPhotos';
 import {needsFix, useUnsentOverview} from '../useUnsentOverview';
 import {useReceiptDeletion} from '../useUnsentReceipt';
@@ -75,7 +84,20 @@ export default function UnsentReceiptView({
       id => activationsByOfferId[id]?.amountCents ?? 0,
     ),
   );
+  const {clock, locale} = useDevice();
+  const canKeep =
+    receipt.errorCode === 'purchase_date_too_old' &&
+    overview.purchaseDate !== null &&
+    canKeepForSpending(
+      overview.purchaseDate,
+      clock.now(),
+      locale.getTimeZone(),
+    );
+  const documentFile = receipt.photos.find(isDocumentFile);
 
+  const keepForSpending = useAction(
+    useAppStore('receipts', state => state.keepForSpending),
+  );
   const handleDiscard = useReceiptDeletion(receipt.id);
   const handleEdit = useAction(async () => {
     await receiptDrafts.reopenReceipt(receipt.id);
@@ -94,6 +116,12 @@ export default function UnsentReceiptView({
           {submission && deadlineWarning !== null && (
             <Notice tone="warning" message={deadlineWarning} />
           )}
+          {canKeep && (
+            <AppButton
+              title="Keep for spending only"
+              onPress={() => keepForSpending(receipt.id)}
+            />
+          )}
           {needsFix(receipt) && (
             <AppButton title="Fix receipt" onPress={handleEdit} />
           )}
@@ -106,10 +134,16 @@ export default function UnsentReceiptView({
           />
         )}
         <Card>
-          <AppText variant="title" role="heading">
-            Photos
-          </AppText>
-          <UnsentPhotos receipt={receipt} />
+          {documentFile ? (
+            <UnsentDocument file={documentFile} />
+          ) : (
+            <>
+              <AppText variant="title" role="heading">
+                Photos
+              </AppText>
+              <UnsentPhotos receipt={receipt} />
+            </>
+          )}
         </Card>
         {!receipt.isOutcomeUnknown && (
           <RowGroup>
