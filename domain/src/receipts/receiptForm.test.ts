@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import fc from 'fast-check';
 import {addCalendarDays, calendarDateSchema} from '../common';
-import {createReceiptFormSchema} from './receiptForm';
+import {createReceiptFormSchema, isFarFromReadTotal} from './receiptForm';
 import {parseTypedDate} from './typedDate';
 
 const TODAY = '2027-01-07';
@@ -106,3 +106,23 @@ describe('createReceiptFormSchema', () => {
     );
   });
 });
+
+test.each([
+  [542_000, 5420, true],
+  [542, 5420, true],
+  [8420, 5420, true],
+  [6220, 5420, false],
+  [299, 199, false],
+])('%i cents typed for %i read is far: %s', (typedCents, readCents, isFar) => {
+  expect(isFarFromReadTotal(typedCents, readCents)).toBe(isFar);
+});
+
+test.each(['-14.00', '-$14', '$-14', '14.00-', '(14.00)'])(
+  'the total %s gets advice on returns',
+  total => {
+    const schema = createReceiptFormSchema(new Date(TODAY), 'UTC');
+    expect(
+      schema.safeParse({purchaseDate: TODAY, total}).error.issues[0].message,
+    ).toContain('choose Return');
+  },
+);
