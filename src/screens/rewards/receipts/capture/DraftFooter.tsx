@@ -45,7 +45,7 @@ export default function DraftFooter({
         title: `Is the total ${formatCents(mismatch.typedCents)}?`,
         message: `The receipt seems to say ${formatCents(mismatch.readCents)}. Your spending will count the total that you typed.`,
         confirmLabel: 'Yes, send it',
-        cancelLabel: 'Go back',
+        cancelLabel: 'Change it',
       })
     );
   };

@@ -37,7 +37,9 @@ export default function OnlineOrderActions({
 
   return (
     <Row isWrapping style={[styles.actions, style]}>
-      <AppText color="secondaryText">Online order?</AppText>
+      <AppText color="secondaryText" style={styles.label}>
+        Online order?
+      </AppText>
       <Row isWrapping style={styles.pills}>
         <ActionPill
           title="Add a file"
@@ -77,6 +79,7 @@ export default function OnlineOrderActions({
 
 const styles = StyleSheet.create({
   actions: {justifyContent: 'space-between', rowGap: 0},
+  label: {paddingVertical: 6},
   pills: {flexShrink: 1, rowGap: 0},
   input: {height: 180},
 });
