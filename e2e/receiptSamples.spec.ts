@@ -1,14 +1,18 @@
 import {MINUTE_MS} from '@cartpenny/domain';
+import {listSampleOrders} from '../dev/samples/sampleOrders';
 import {
   listSampleReceipts,
   LOCAL_TIME_ZONE,
+  LONG_PURCHASE,
   SAMPLE_OFFERS,
 } from '../dev/samples/sampleReceipts';
 import {
   activateTestOffers,
   createTestUser,
+  createUploadForm,
   uploadTestImage,
   waitUntil,
+  type TestUser,
 } from '../dev/testing';
 import {SEED_OFFERS} from '../dev/seed/catalog';
 import {seedOffers} from '../dev/seed/seedOffers';
@@ -16,7 +20,14 @@ import {seedReceipts} from '../dev/seed/seedReceipts';
 import {RETURNING_SHOPPER_EMAIL} from '../dev/seed/testLogins';
 import {submitTestReceipt} from '../server/src/modules/receipts/testing/submitTestReceipt';
 import {createApprovedShopper} from '../server/src/modules/reviews/testing/automaticApprovals';
+import {decideTestReceipt} from '../server/src/modules/reviews/testing/decideTestReceipt';
 import {expect, test} from './support';
+
+const waitForScreening = ({api}: TestUser, receiptId: string) =>
+  waitUntil(async () => {
+    const receipt = await api.receipts.getReceipt({params: {receiptId}});
+    return receipt.isExtracting || receipt.isScreening ? null : receipt;
+  }, 2 * MINUTE_MS);
 
 // These need no browser, but drawing receipts is many times slower in Jest's sandbox.
 test.beforeEach(({server}) => seedOffers(server.context));
@@ -93,12 +104,51 @@ test('the coffee sample is approved automatically, and the yogurt sample waits f
       shouldMatchOffers: true,
       extraction: 'pending',
     });
-    const {status} = await waitUntil(async () => {
-      const receipt = await user.api.receipts.getReceipt({
-        params: {receiptId: id},
-      });
-      return receipt.isExtracting || receipt.isScreening ? null : receipt;
-    }, 2 * MINUTE_MS);
+    const {status} = await waitForScreening(user, id);
     expect(status).toBe(expectedStatus);
   }
+});
+
+test("the sample order's PDF earns its offers, and its e-mail and dark screenshot then earn nothing in other accounts", async ({
+  server,
+}) => {
+  test.slow();
+  const reviewer = await createTestUser(server, {role: 'reviewer'});
+  const outcomes = [];
+  for (const sample of listSampleOrders(server.clock.now())) {
+    const user = await createTestUser(server);
+    const {receipts} = user.api;
+    const {id: documentId, imageKeys: ownKeys} = await receipts.uploadDocument({
+      formData: createUploadForm(await sample.renderImage()),
+    });
+    const imageKeys =
+      ownKeys.length > 0
+        ? ownKeys
+        : (
+            await receipts.getDocument({
+              params: {documentId},
+              query: {timeoutSeconds: 15},
+            })
+          ).imageKeys;
+    await activateTestOffers(server, user, LONG_PURCHASE.offers);
+    const {id} = await submitTestReceipt(server, user, {
+      imageKeys,
+      timeZone: LOCAL_TIME_ZONE,
+      shouldMatchOffers: true,
+      extraction: 'pending',
+    });
+    const {claims} = await waitForScreening(user, id);
+    expect(claims).toHaveLength(LONG_PURCHASE.offers.length);
+    outcomes.push(
+      await decideTestReceipt(server, reviewer, id).then(
+        () => 'approved',
+        ({code}) => code,
+      ),
+    );
+  }
+  expect(outcomes).toEqual([
+    'approved',
+    'duplicate_receipt',
+    'duplicate_receipt',
+  ]);
 });

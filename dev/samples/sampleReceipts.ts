@@ -35,7 +35,11 @@ function createSamplePurchase(
 }
 
 const DAIRY_PURCHASE = createSamplePurchase(0, /Yogurt|Whole Milk|Eggs/, 4);
-const LONG_PURCHASE = createSamplePurchase(1, /Coffee|Bread|Cereal|Chips/, 22);
+export const LONG_PURCHASE = createSamplePurchase(
+  1,
+  /Coffee|Bread|Cereal|Chips/,
+  22,
+);
 /** All of its offers are approved automatically. */
 const SNACK_PURCHASE = createSamplePurchase(1, /Coffee|Chips/, 1);
 

@@ -5,7 +5,9 @@ import {
 } from '@cartpenny/domain';
 
 export function describeNonPurchase(reason: NonPurchaseReason): string {
-  return `This looks like ${NON_PURCHASE_LABELS[reason]}. Only a completed purchase earns cash back.`;
+  return reason === 'return'
+    ? 'A return earns no cash back, and is subtracted from your spending.'
+    : `This looks like ${NON_PURCHASE_LABELS[reason]}. Only a completed purchase earns cash back.`;
 }
 
 interface PhotoAdvice {

@@ -51,6 +51,14 @@ export default function DraftNotice({
       />
     ) : null;
   }
+  if (prefill.nonPurchaseReason === 'return') {
+    return (
+      <Notice
+        tone="warning"
+        message="This looks like a return, which earns no cash back. If it isn't, choose Purchase below."
+      />
+    );
+  }
   if (prefill.nonPurchaseReason) {
     return (
       <Notice
