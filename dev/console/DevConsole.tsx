@@ -3,6 +3,7 @@ import {useEffect, useState, type ReactElement} from 'react';
 import logoUrl from '../../src/assets/logo.svg';
 import type {DeviceControls} from '../browser/deviceControls';
 import {CameraPanel} from './CameraPanel';
+import {OrdersPanel} from './OrdersPanel';
 import {useControlQuery} from './controlApi';
 import {SwitchField} from './controls';
 import {DevicePanel} from './DevicePanel';
@@ -90,6 +91,7 @@ export function DevConsole(): ReactElement {
           {device && (
             <Stack spacing={2}>
               <CameraPanel device={device} />
+              <OrdersPanel device={device} />
               <DevicePanel
                 title={`Phone ${selectedIndex + 1}`}
                 device={device}

@@ -28,6 +28,7 @@ interface ControlResponses {
     isUnsafeVerdictForced: boolean;
   };
   '/samples/codes': Sample[];
+  '/samples/orders': Sample[];
   '/samples/receipts': Sample[];
 }
 

@@ -4,6 +4,7 @@ import {createErrorHandler} from '../../server/src/http/errorHandler';
 import {parseInput} from '../../server/src/http/parseInput';
 import {PAYOUT_OUTCOMES} from '../fakes/fakePayPal';
 import {listSampleCodes} from '../samples/sampleCodes';
+import {listSampleOrders} from '../samples/sampleOrders';
 import {listSampleReceipts} from '../samples/sampleReceipts';
 import {TEST_LOGINS} from '../seed/testLogins';
 import type {DevServer} from './startDevServer';
@@ -60,6 +61,7 @@ export function createControlApp(server: DevServer): Express {
 
   for (const [basePath, listSamples] of Object.entries({
     '/samples/codes': listSampleCodes,
+    '/samples/orders': listSampleOrders,
     '/samples/receipts': listSampleReceipts,
   })) {
     app.get(basePath, (_request, response) => {

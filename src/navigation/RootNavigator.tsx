@@ -14,6 +14,7 @@ import {
 } from 'react';
 import {StatusBar} from 'react-native';
 import {useAppStore} from '../context/RuntimeContext';
+import {useIncomingReceipts} from '../screens/rewards/receipts/useIncomingReceipts';
 import {useAppLinks} from './linking';
 import StackNavigator from './StackNavigator';
 import type {RootStackParamList} from './types';
@@ -24,6 +25,7 @@ export default function RootNavigator(): ReactElement {
   const [isReady, setIsReady] = useState(false);
   const [hasBlueHeader, setHasBlueHeader] = useState(false);
   useAppLinks(navigation, isReady);
+  useIncomingReceipts(navigation, isReady);
 
   // Remount every screen when a user leaves, so that none keeps their text or position.
   const userId = useAppStore('session', state => state.user?.id);

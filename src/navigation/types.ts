@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {TemporaryDocument} from '../device';
 
 export type TabParamList = {
   Scan: undefined;
@@ -35,7 +36,12 @@ export type RootStackParamList = {
 
   /** `receiptId` reopens a draft. */
   ReceiptCapture:
-    | {receiptId?: string; retailerId?: string; retakenReceiptId?: string}
+    | {
+        receiptId?: string;
+        retailerId?: string;
+        retakenReceiptId?: string;
+        sharedFiles?: TemporaryDocument[];
+      }
     | undefined;
   ReceiptStatus: {receiptId: string};
   ReceiptSearch: undefined;

@@ -123,6 +123,13 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
       (await createTestOffer(server, {imageKey: await uploadTestImage(admin)}))
         .imageKey,
   ],
+  [
+    /getDocument\.params\.documentId$/,
+    async ({shopper}) => {
+      const formData = createUploadForm('Total $4.99');
+      return (await shopper.api.receipts.uploadDocument({formData})).id;
+    },
+  ],
   [/getImage\.params\.key$/, ({shopper}) => uploadTestImage(shopper)],
   [
     /getExportedImage\.params\.key$/,
