@@ -1,4 +1,9 @@
-import {getCalendarDate, type Offer, type ReceiptLine} from '@cartpenny/domain';
+import {
+  getCalendarDate,
+  type Offer,
+  type ReceiptExtraction,
+  type ReceiptLine,
+} from '@cartpenny/domain';
 import {sumBy} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import type {ServerContext} from '../../server/src/context';
@@ -19,6 +24,7 @@ export interface ApprovedReceipt {
   reviewerId?: string;
   timeZone?: string;
   imageKeys?: string[];
+  extraction?: ReceiptExtraction;
   lines?: ReceiptLine[];
 }
 
@@ -35,7 +41,8 @@ export function insertApprovedReceipt(
     reviewerId,
     timeZone = 'UTC',
     imageKeys = [],
-    lines = [],
+    extraction,
+    lines = extraction?.lines ?? [],
   }: ApprovedReceipt,
 ): Promise<string> {
   return context.database.transaction().execute(async transaction => {
@@ -63,6 +70,7 @@ export function insertApprovedReceipt(
         ...purchase,
         userId,
         imageKeys,
+        extraction: extraction && JSON.stringify(extraction),
         lines: JSON.stringify(lines),
         submittedAt: approvedAt,
         ...(offers.length > 0

@@ -1,4 +1,5 @@
 import {DAY_MS, getCalendarDate, type Offer} from '@cartpenny/domain';
+import {sumBy} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import type {ServerContext} from '../../server/src/context';
 import {findOrCreateUser} from '../../server/src/modules/auth/userService';
@@ -87,11 +88,20 @@ async function seedReceipt(
   );
   const basket = createBasket(offers, stapleCount, ageDays);
   const approvedAt = new Date(context.clock.now().getTime() - ageDays * DAY_MS);
+  const purchaseDate = getCalendarDate(approvedAt, LOCAL_TIME_ZONE);
+  // Prices differ between stores and trips, so that a price history has something to show.
+  const markupCents = 10 * (retailerIndex - (ageDays % 3));
+  const lines = basket.lines.map(line => ({
+    ...line,
+    amountCents: line.amountCents + line.quantity * markupCents,
+  }));
+  const totalCents = sumBy(lines, line => line.amountCents) + basket.taxCents;
   const image = await renderReceiptImage(
     {
       ...basket,
+      lines,
       retailerName: retailer.name,
-      purchaseDate: getCalendarDate(approvedAt, LOCAL_TIME_ZONE),
+      purchaseDate,
     },
     {seed: ageDays},
   );
@@ -100,14 +110,22 @@ async function seedReceipt(
     userId,
     reviewerId: (await findOrCreateUser(context, REVIEWER_EMAIL)).id,
     retailerId: retailer.id,
-    totalCents: basket.totalCents,
+    totalCents,
     approvedAt,
     timeZone: LOCAL_TIME_ZONE,
     offers: await Promise.all(
       offers.map(offer => findOrCreatePastOffer(context, offer, approvedAt)),
     ),
     imageKeys: [await saveImage(context, userId, image)],
-    lines: basket.lines.map(line => ({itemCode: null, region: null, ...line})),
+    extraction: {
+      retailerName: retailer.name,
+      purchaseDate,
+      totalCents,
+      adjustmentCents: basket.taxCents,
+      isReconciled: true,
+      lines: lines.map(line => ({itemCode: null, region: null, ...line})),
+      imageRotationDegrees: [0],
+    },
   });
 }
 

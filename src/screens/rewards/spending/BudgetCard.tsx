@@ -11,6 +11,7 @@ import ActionPill from '../../../components/ActionPill';
 import AppText from '../../../components/AppText';
 import FormDialog from '../../../components/FormDialog';
 import FormField from '../../../components/FormField';
+import {layoutStyles} from '../../../components/layoutStyles';
 import ProgressBar from '../../../components/ProgressBar';
 import Row from '../../../components/Row';
 import StatusLabel from '../../../components/StatusLabel';
@@ -80,7 +81,7 @@ export default function BudgetCard({
   return (
     <Card>
       <Row isWrapping style={styles.header}>
-        <AppText variant="title" role="heading">
+        <AppText variant="title" role="heading" style={layoutStyles.shrink}>
           {title}
         </AppText>
         <ActionPill

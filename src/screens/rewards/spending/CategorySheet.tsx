@@ -41,7 +41,7 @@ function EntryRow({
       <View style={layoutStyles.fill}>
         <MenuRow
           title={line ? formatLineTitle(line) : retailerName}
-          subtitle={line ? `${retailerName} · ${date}` : date}
+          subtitle={line ? `${date} · ${retailerName}` : date}
           trailingElement={
             <AppText variant="label">{formatCents(amountCents)}</AppText>
           }
@@ -101,6 +101,6 @@ export default function CategorySheet({
 }
 
 const styles = StyleSheet.create({
-  explanation: {paddingHorizontal: 15, paddingTop: 10},
+  explanation: {paddingHorizontal: 15, paddingVertical: 10},
   footer: {padding: 15},
 });

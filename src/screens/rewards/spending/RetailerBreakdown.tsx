@@ -7,14 +7,16 @@ import {sumBy} from 'es-toolkit/math/sumBy';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
-import InitialAvatar from '../../../components/InitialAvatar';
+import RetailerLogo from '../../../components/retailers/RetailerLogo';
 import Row from '../../../components/Row';
+import {useAppStore} from '../../../context/RuntimeContext';
 
 export default function RetailerBreakdown({
   spending,
 }: {
   spending: MonthlySpending;
 }): ReactElement {
+  const retailers = useAppStore('offers', state => state.retailers);
   // A store whose returns exceed its purchases has no share.
   const positiveCents = sumBy(spending.retailers, ({totalCents}) =>
     Math.max(0, totalCents),
@@ -33,7 +35,11 @@ export default function RetailerBreakdown({
             isWrapping
             gap={12}
             style={styles.row}>
-            <InitialAvatar name={name} />
+            <RetailerLogo
+              retailer={
+                retailers.find(({id}) => id === retailer.retailerId) ?? {name}
+              }
+            />
             <View style={styles.name}>
               <AppText variant="large">{name}</AppText>
               <AppText variant="caption" color="secondaryText">

@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import DetailRow from '../../../components/DetailRow';
+import {layoutStyles} from '../../../components/layoutStyles';
 import Row from '../../../components/Row';
 import {formatMonth, useCurrentMonth} from './months';
 
@@ -20,7 +21,7 @@ function PeriodSavings({
   return (
     <View role="group" aria-label={title} style={styles.period}>
       <Row isWrapping style={styles.heading}>
-        <AppText variant="title" role="heading" style={styles.title}>
+        <AppText variant="title" role="heading" style={layoutStyles.shrink}>
           {title}
         </AppText>
         <AppText variant="figure" color="success">
@@ -68,5 +69,4 @@ export default function SavingsCard({
 const styles = StyleSheet.create({
   period: {gap: 4},
   heading: {justifyContent: 'space-between', rowGap: 0},
-  title: {flexShrink: 1},
 });

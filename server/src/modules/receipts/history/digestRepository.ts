@@ -13,16 +13,20 @@ const BATCH_SIZE = 50;
 /** PostgreSQL changes `xmin` with each update of the row, so no writer has to invalidate a digest. */
 const currentVersion = sql<string>`(${`${DIGEST_FORMAT}:`} || receipts.xmin::text)`;
 
-/** Computes the user's missing and outdated digests. A version is read before its receipt, so a concurrent update is never hidden. */
+/** Computes the user's missing and outdated digests from `minDate` on. A version is read before its receipt, so a concurrent update is never hidden. */
 export async function refreshDigests(
   database: Database,
   userId: string,
+  minDate?: string,
 ): Promise<void> {
   const outdatedRows = await database
     .selectFrom('receipts')
     .leftJoin('receiptDigests as digests', 'digests.receiptId', 'receipts.id')
     .select(['id', currentVersion.as('version')])
     .where('userId', '=', userId)
+    .$if(minDate !== undefined, query =>
+      query.where('purchaseDate', '>=', minDate!),
+    )
     .where('digests.version', 'is distinct from', currentVersion)
     .execute();
   const versionsById = new Map(

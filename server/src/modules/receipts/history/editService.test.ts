@@ -165,6 +165,27 @@ test("a withdrawal releases the budget and a reviewer's lease, can be repeated, 
   });
 });
 
+test.each([[['withdrawReceipt']], [['withdrawReceipt', 'deleteReceipt']]])(
+  'a copy is not approved automatically after %j',
+  async routeNames => {
+    fixture.shopper = await createApprovedShopper(fixture.server);
+    const options = {
+      offers: [await fixture.createOffer({reviewMode: 'automatic'})],
+      totalCents: 2443,
+    };
+    const receipt = await fixture.submitReceipt(options);
+    for (const routeName of routeNames) {
+      await callRoute(routeName, receipt);
+    }
+    const copy = await fixture.submitReceipt(options);
+    await screenReceipt(fixture.server.context, copy.id);
+    expect(await fixture.getStaffReceipt(copy.id)).toMatchObject({
+      status: 'submitted',
+      queueReasons: ['flagged'],
+    });
+  },
+);
+
 test('a receipt cannot be withdrawn during the undo window of its decision', async () => {
   const receipt = await fixture.submitReceipt();
   await scheduleTestDecision(fixture.reviewer, receipt.id, {

@@ -81,7 +81,10 @@ export function correctReceipt(
   );
 }
 
-/** Deleting the pending claims releases their share of each offer's budget. Repeating the request changes nothing. */
+/**
+ * Deleting the pending claims releases their share of each offer's budget. A later copy is flagged as a duplicate, so that
+ * nobody can retry a receipt unseen until it is approved automatically. Repeating the request changes nothing.
+ */
 export function withdrawReceipt(
   context: ServerContext,
   userId: string,

@@ -32,7 +32,7 @@ export async function listReceiptHistory(
   userId: string,
   minDate?: string,
 ): Promise<HistoryReceipt[]> {
-  await refreshDigests(database, userId);
+  await refreshDigests(database, userId, minDate);
   return listHistoryReceipts(database, {userId, now: clock.now()}, minDate);
 }
 

@@ -1,7 +1,9 @@
 import {
   createReceiptFormSchema,
+  formatDate,
   formatDecimalAmount,
   formatTypedDate,
+  SPENDING_MONTH_COUNT,
   type Receipt,
 } from '@cartpenny/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
@@ -38,6 +40,10 @@ function ReceiptEditForm({receipt}: {receipt: Receipt}): ReactElement {
         new Date(receipt.submittedAt),
         device.locale.getTimeZone(),
         true,
+        {
+          purchase_date_in_future: `You added this receipt on ${formatDate(receipt.submittedAt)}, so its date can't be later.`,
+          purchase_date_too_old: `Spending covers the last ${SPENDING_MONTH_COUNT} months. Check the year.`,
+        },
       ),
     ),
     defaultValues: {
@@ -104,6 +110,9 @@ function ReceiptEditForm({receipt}: {receipt: Receipt}): ReactElement {
             value={isReturn ? 'return' : 'purchase'}
             onChange={kind => setIsReturn(kind === 'return')}
           />
+          {formState.errors.root?.message !== undefined && (
+            <Notice tone="error" message={formState.errors.root.message} />
+          )}
         </Card>
         <Notice
           tone="info"
@@ -111,9 +120,6 @@ function ReceiptEditForm({receipt}: {receipt: Receipt}): ReactElement {
         />
       </ScrollContent>
       <ScreenFooter>
-        {formState.errors.root?.message !== undefined && (
-          <Notice tone="error" message={formState.errors.root.message} />
-        )}
         <AppButton title="Save" isLoading={isSaving} onPress={handleSave} />
       </ScreenFooter>
     </Screen>
