@@ -47,6 +47,7 @@ export function createReceiptFormSchema(
   now: Date,
   timeZone: string,
   isSpendingOnly: boolean = false,
+  dateMessages: Record<PurchaseDateRefusal, string> = PURCHASE_DATE_MESSAGES,
 ): z.ZodType<ReceiptFormOutput, ReceiptFormInput> {
   return z
     .object({
@@ -67,7 +68,7 @@ export function createReceiptFormSchema(
             isSpendingOnly,
           );
           if (refusal) {
-            context.addIssue(PURCHASE_DATE_MESSAGES[refusal]);
+            context.addIssue(dateMessages[refusal]);
           }
           return date;
         }),

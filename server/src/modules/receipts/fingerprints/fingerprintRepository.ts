@@ -149,7 +149,7 @@ export async function listFingerprintMatches(
       -- Implied by basis, and applied before the join.
       and (has_same_order or has_same_image or has_same_values or has_same_time or has_same_number
         or ${hasSimilarLines})
-      and not (is_same_shopper and status = 'spending_only' and not is_late)
+      and not (is_same_shopper and status = 'spending_only' and not is_late and not is_withdrawn)
     order by (is_same_shopper or has_same_order) and is_credited desc, is_credited desc,
       is_same_shopper and status = 'rejected', submitted_at, comparisons.id
     limit ${MAX_DUPLICATE_COUNT}`.execute(database);

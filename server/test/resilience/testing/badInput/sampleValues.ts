@@ -142,7 +142,7 @@ const SAMPLE_FACTORIES: [RegExp, SampleFactory][] = [
   [/\.(image|logo)Key$/, ({admin, insertImage}) => insertImage(admin)],
   [/\.(key|imageKeys)$/, ({getImageKey}) => getImageKey()],
   [
-    /reopenOffer\.params\.receiptId$/,
+    /(reopenOffer|correctReceipt|deleteReceipt)\.params\.receiptId$/,
     async ({server, admin, getReceipt}) => {
       const {id} = await getReceipt();
       await decideTestReceipt(server, admin, id, {rejectReason: 'Blurry'});
