@@ -11,6 +11,8 @@ const holdReasonSchema = z.enum([
   'over_amount',
   'account_suspended',
   'database_restored',
+  'mailbox_debt',
+  'mailbox_suspended',
 ]);
 export type PayoutHoldReason = z.infer<typeof holdReasonSchema>;
 
@@ -56,6 +58,8 @@ export type DestinationAccount = z.infer<typeof destinationAccountSchema>;
 export const staffPayoutDetailSchema = staffPayoutSchema.extend({
   /** The shopper's balance, from which this payout is already debited. */
   availableCents: z.int(),
+  /** What the other accounts of the shopper's mailbox owe, deleted ones included. */
+  mailboxDebtCents: z.int(),
   /** The other accounts that cashed out to this payout's destination. */
   relatedAccounts: z.array(destinationAccountSchema),
 });

@@ -45,6 +45,16 @@ export const offerVersionsMigration = `
 
   alter table offer_receipt_identifiers add offer_version integer not null default 1;
 
+  create table removed_receipt_identifiers (
+    offer_id uuid not null references offers on delete cascade,
+    retailer_id uuid not null references retailers on delete cascade,
+    kind text not null,
+    value text not null,
+    offer_version integer not null,
+    removed_at timestamptz not null
+  );
+  create index on removed_receipt_identifiers (retailer_id, offer_id);
+
   create function derive_offer_columns() returns trigger language plpgsql as $$
   begin
     if (${qualifyColumns('old')}, old.ends_at) is distinct from (${qualifyColumns('new')}, new.ends_at) then

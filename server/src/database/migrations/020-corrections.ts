@@ -68,8 +68,15 @@ export const correctionsMigration = `
 
   create table suspensions (
     auth_subject text primary key,
+    mailbox_subject text,
     correction_id uuid unique references corrections on delete set null,
     created_at timestamptz not null
+  );
+  create index on suspensions (mailbox_subject);
+
+  create table deleted_account_debts (
+    mailbox_subject text primary key,
+    amount_cents integer not null check (amount_cents > 0)
   );
 
   alter table payouts

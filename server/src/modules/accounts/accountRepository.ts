@@ -1,6 +1,7 @@
 import type {DeletionPreview} from '@cartpenny/domain';
 import {sql} from 'kysely';
 import type {Database} from '../../database/schema';
+import {selectActivatedTitle} from '../offers';
 
 export async function sumUnsettledPayoutCents(
   database: Database,
@@ -51,11 +52,12 @@ export async function deleteUser(
 
 export function findOfferTitles(
   database: Database,
+  userId: string,
   offerIds: string[],
 ): Promise<{id: string; title: string}[]> {
   return database
     .selectFrom('offers')
-    .select(['id', 'title'])
+    .select(['id', selectActivatedTitle(userId, 'offers.id').as('title')])
     .where(sql<boolean>`id = any(${offerIds})`)
     .execute();
 }

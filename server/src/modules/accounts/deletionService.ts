@@ -6,7 +6,8 @@ import {writeDeletionMarker} from '../../integrations/media/deletionMarkers';
 import {lockUser} from '../auth';
 import {prepareListsForAccountDeletion} from '../lists';
 import {removeOrphanedFilesJob} from '../media';
-import {closeRewardAccount} from '../payouts';
+import {assignMailbox} from '../offers';
+import {closeRewardAccount, saveDeletedAccountDebt} from '../payouts';
 import {getBalance} from '../ledger';
 import {assertNotLastAdmin} from '../staff';
 import {deleteGuestTickets} from '../tickets';
@@ -51,6 +52,8 @@ export async function deleteAccount(
       if (!canDeleteLastAdmin) {
         await assertNotLastAdmin(transaction, user);
       }
+      await assignMailbox(config, transaction, user);
+      await saveDeletedAccountDebt(transaction, userId);
       await closeRewardAccount(context, transaction, userId);
       await prepareListsForAccountDeletion(
         transaction,

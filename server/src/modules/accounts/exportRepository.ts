@@ -112,7 +112,7 @@ const EXPORT_RULES: {
   // A note's text is fraud evidence, and can name other accounts.
   shopperNotes: {omittedColumns: ['authorId', 'text']},
   notifications: {omittedColumns: ['batchNumber', 'senderId', 'itemIds']},
-  media: {omittedColumns: ['contentHash', 'ticketId']},
+  media: {omittedColumns: ['contentHash', 'documentHash', 'ticketId']},
 };
 
 async function* readTableBatches(

@@ -94,7 +94,11 @@ async function* readExportedRecords(
   yield {
     name: 'offers',
     batches: [
-      await findOfferTitles(transaction, [...offerIds].filter(isString)),
+      await findOfferTitles(
+        transaction,
+        user.id,
+        [...offerIds].filter(isString),
+      ),
     ],
   };
   yield {

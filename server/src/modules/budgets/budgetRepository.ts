@@ -12,11 +12,21 @@ const offerCredits = sql`from reward_entries credit where credit.offer_id = offe
 
 const costCents = sql<number>`(select coalesce(sum(credit.amount_cents), 0) ${offerCredits})`;
 
+/** A mailbox's claims beyond `maxPerUser` cannot be paid. Counting them would let one shopper end the offer for everyone. */
 const inReviewCents = sql<number>`(
-  select coalesce(sum(activations.amount_cents), 0) from receipt_claims
-  join receipts on receipts.id = receipt_claims.receipt_id
-  join activations on (activations.user_id, activations.offer_id) = (receipts.user_id, offers.id)
-  where receipt_claims.offer_id = offers.id and receipt_claims.result = 'pending')`;
+  select coalesce(sum(claims.amount_cents), 0) from (
+    select activations.amount_cents, offer_versions.max_per_user, mailbox_subject,
+      row_number() over (partition by coalesce(mailbox_subject, auth_subject)
+        order by offer_versions.max_per_user, activations.amount_cents desc) as claim_number
+    from receipt_claims
+    join receipts on receipts.id = receipt_claims.receipt_id
+    join users on users.id = receipts.user_id
+    join activations on (activations.user_id, activations.offer_id) = (users.id, offers.id)
+    join offer_versions on (offer_versions.offer_id, offer_versions.version) = (offers.id, activations.offer_version)
+    where receipt_claims.offer_id = offers.id and receipt_claims.result = 'pending'
+  ) claims
+  where claim_number <= claims.max_per_user - coalesce(
+    (select redeemed_count from redemptions where (auth_subject, offer_id) = (mailbox_subject, offers.id)), 0))`;
 
 /** Every activation redeemed to its limit, and the credits of deleted accounts, which have no activation. */
 const maxCostCents = sql<number>`(

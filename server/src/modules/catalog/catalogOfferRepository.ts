@@ -183,9 +183,15 @@ export async function insertReceiptIdentifiers(
 export async function deleteReceiptIdentifiers(
   database: Database,
   identifiers: StoredReceiptIdentifier[],
+  now: Date,
 ): Promise<void> {
-  await sql`delete from offer_receipt_identifiers
-    where (offer_id, retailer_id, kind, trim(value)) in (${selectIdentifierValues(identifiers)})`.execute(
+  await sql`
+    with removed as (
+      delete from offer_receipt_identifiers
+      where (offer_id, retailer_id, kind, trim(value)) in (${selectIdentifierValues(identifiers)})
+      returning offer_id, retailer_id, kind, value, offer_version
+    )
+    insert into removed_receipt_identifiers select *, ${now} from removed`.execute(
     database,
   );
 }

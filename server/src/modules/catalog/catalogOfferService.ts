@@ -183,6 +183,7 @@ export function updateOffer(
       await deleteReceiptIdentifiers(
         transaction,
         removedReceiptTerms.map(identifier => ({...identifier, offerId})),
+        now,
       );
       await insertReceiptIdentifiers(
         transaction,

@@ -2,6 +2,7 @@ import {CLEARING_PERIOD_MS, DAY_MS} from '@cartpenny/domain';
 import {randomUUID} from 'node:crypto';
 import {
   createTestCredit,
+  createTestOffer,
   createTestUser,
   startTestServer,
 } from '../../../../dev/testing';
@@ -10,6 +11,8 @@ import {createCreditEntry} from '../ledger/testing/createCreditEntry';
 import {expectValidLedger} from '../ledger/testing/expectValidLedger';
 import {createTestList} from '../lists/testing/listFactories';
 import {requestTestPayout} from '../payouts/testing/requestTestPayout';
+import {submitTestReceipt} from '../receipts/testing/submitTestReceipt';
+import {decideTestReceipt} from '../reviews/testing/decideTestReceipt';
 import {createTestTicket} from '../tickets/testing/ticketFactories';
 
 const reason = 'This receipt was sent from two accounts.';
@@ -79,6 +82,39 @@ test.each(['pending', 'available'])(
       ['credit.reverse'],
       ['$6.00 of cash back was reversed'],
     );
+  },
+);
+
+test.each([
+  [[150], ['$0.75 is now in your available balance.']],
+  [[150, 75], []],
+])(
+  'pending credits of %j cents are not announced as available after their reversal',
+  async (reversedAmounts, expectedBodies) => {
+    const yogurt = await createTestOffer(server);
+    const oats = await createTestOffer(server, {
+      title: 'Rolled Oats',
+      amountCents: 75,
+      retailerIds: yogurt.retailerIds,
+    });
+    const receipt = await submitTestReceipt(server, user, {
+      offers: [yogurt, oats],
+    });
+    await decideTestReceipt(server, admin, receipt.id);
+    const {entries} = await user.api.rewards.listEntries({query: {}});
+    for (const cents of reversedAmounts) {
+      await reverseCredit(
+        entries.find(entry => entry.amountCents === cents).id,
+      );
+    }
+
+    await server.advanceClock(CLEARING_PERIOD_MS);
+    const {messages} = await user.api.notifications.readFeed({query: {}});
+    expect(
+      messages
+        .filter(({title}) => title === 'Cash back available')
+        .map(({body}) => body),
+    ).toEqual(expectedBodies);
   },
 );
 

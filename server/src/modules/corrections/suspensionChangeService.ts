@@ -1,8 +1,9 @@
 import type {Suspension, User} from '@cartpenny/domain';
-import type {DatabaseContext} from '../../context';
+import type {ServerContext} from '../../context';
 import {recordAuditEntry} from '../audit';
 import {insertCorrection} from '../ledger';
 import {createNotification} from '../notifications';
+import {assignMailbox} from '../offers';
 import {holdUnsentPayouts} from '../payouts';
 import {
   deleteSuspension,
@@ -17,7 +18,7 @@ import {
 
 /** Applies a suspension or a restoration. A repeated request changes nothing, even after the opposite one. */
 export function changeSuspension(
-  {database, clock}: DatabaseContext,
+  {config, database, clock}: ServerContext,
   admin: User,
   request: CorrectionRequest,
 ): Promise<{suspension: Suspension | null}> {
@@ -40,6 +41,7 @@ export function changeSuspension(
       if (isSuspending) {
         await insertSuspension(transaction, {
           authSubject: shopper.authSubject,
+          mailboxSubject: await assignMailbox(config, transaction, shopper),
           correctionId: request.id,
           createdAt: now,
         });

@@ -1,3 +1,4 @@
+export {scheduleClearingNotification} from './clearingService';
 export {
   findCorrection,
   findCreditOwnerId,

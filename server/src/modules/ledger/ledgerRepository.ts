@@ -60,6 +60,26 @@ export function sumLedgerAmounts(
     .execute();
 }
 
+/** Sums the user's pending offer credits by approval. One approval's credits clear milliseconds apart. */
+export function listPendingApprovals(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<{amountCents: number; availableAt: string}[]> {
+  return database
+    .selectFrom('rewardEntries')
+    .select([
+      sql<number>`sum(amount_cents)`.as('amountCents'),
+      sql<string>`max(available_at)`.as('availableAt'),
+    ])
+    .where('userId', '=', userId)
+    .where('offerId', 'is not', null)
+    .where('reversedAt', 'is', null)
+    .where('availableAt', '>', now.toISOString())
+    .groupBy(['receiptId', sql`date_trunc('minute', available_at)`])
+    .execute();
+}
+
 function selectReason(
   kind: 'goodwill' | 'reversal',
 ): RawBuilder<string | null> {

@@ -2,6 +2,7 @@ import {formatCents} from '@cartpenny/domain';
 import {sumBy} from 'es-toolkit';
 import type {Database} from '../../database/schema';
 import {createNotification} from '../notifications';
+import {rescheduleClearingNotifications} from './clearingService';
 import {
   insertCorrection,
   markCreditsReversed,
@@ -33,6 +34,7 @@ export async function reverseCredits(
   }
   const reversedCents = sumBy(credits, ({amountCents}) => amountCents);
   if (reversedCents > 0) {
+    await rescheduleClearingNotifications(transaction, userId, now);
     await createNotification(transaction, {
       userId,
       title: `${formatCents(reversedCents)} of cash back was reversed`,

@@ -5,18 +5,24 @@ import type {Database, Tables} from '../../database/schema';
 import type {ActivatedOffer} from './shopperOffers';
 import {findVersionsByOfferId} from './versionRepository';
 
-/** Lists a retailer's aliases and item numbers of `offers`, except those of another product that has had an offer's id. */
+export type ReceiptIdentifierRow = Selectable<
+  Tables['offerReceiptIdentifiers']
+> & {removedAt: string | null};
+
+/** Lists a retailer's current and removed aliases and item numbers of `offers`, except those of another product that has had an offer's id. */
 export async function listReceiptIdentifiers(
   database: Database,
   retailerId: string,
   offers: Offer[],
-): Promise<Selectable<Tables['offerReceiptIdentifiers']>[]> {
-  const identifiers = await database
-    .selectFrom('offerReceiptIdentifiers')
-    .selectAll()
-    .where('retailerId', '=', retailerId)
-    .where(sql<boolean>`offer_id = any(${offers.map(({id}) => id)})`)
-    .execute();
+): Promise<ReceiptIdentifierRow[]> {
+  const {rows: identifiers} = await sql<ReceiptIdentifierRow>`
+    select * from (
+      select *, null::timestamptz as removed_at from offer_receipt_identifiers
+      union all table removed_receipt_identifiers
+    ) identifiers
+    where retailer_id = ${retailerId} and offer_id = any(${offers.map(({id}) => id)})`.execute(
+    database,
+  );
   const versionsByOfferId = await findVersionsByOfferId(
     database,
     uniq(identifiers.map(({offerId}) => offerId)),

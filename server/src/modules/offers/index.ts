@@ -1,11 +1,13 @@
 export {listActivatedOffers} from './activationService';
 export {selectIsEndable} from './endRepository';
 export {endOfferEarly, offerJobHandlers} from './endService';
+export {insertReceiptAlias} from './identifierRepository';
+export {matchOffersToLines} from './lineMatchService';
 export {
-  insertReceiptAlias,
-  listReceiptIdentifiers,
-} from './identifierRepository';
-export {assignMissingMailboxes, lockMailbox} from './mailboxService';
+  assignMailbox,
+  assignMissingMailboxes,
+  lockMailbox,
+} from './mailboxService';
 export {
   findOffers,
   isCatalogImage,

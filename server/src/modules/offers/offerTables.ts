@@ -56,6 +56,10 @@ export interface OfferTables {
     /** The version whose product it identifies. */
     offerVersion: Generated<number>;
   };
+  /** These still apply to the activations up to `removedAt`, because a purchase can have relied on them. */
+  removedReceiptIdentifiers: OfferTables['offerReceiptIdentifiers'] & {
+    removedAt: InstantColumn;
+  };
   activations: {
     userId: string;
     offerId: string;

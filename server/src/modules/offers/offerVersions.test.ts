@@ -19,8 +19,15 @@ import {
 import {createImportKey} from '../catalog/importKeys';
 import {editTestOffer} from '../catalog/testing/editTestOffer';
 import {importTestFile} from '../catalog/testing/importTestFile';
-import {submitTestReceipt} from '../receipts/testing/submitTestReceipt';
-import {decideTestReceipt} from '../reviews/testing/decideTestReceipt';
+import {
+  createTestLine,
+  submitTestReceipt,
+} from '../receipts/testing/submitTestReceipt';
+import {createApprovedShopper} from '../reviews/testing/automaticApprovals';
+import {
+  decideTestReceipt,
+  loadTestDraft,
+} from '../reviews/testing/decideTestReceipt';
 import {listReceiptIdentifiers} from './identifierRepository';
 import {findShopperOffers} from './shopperOffers';
 
@@ -151,7 +158,7 @@ test('a submitted receipt is shown and paid as activated after its offers are ed
   });
 });
 
-test("an id that is reused for another product mixes neither product's barcodes nor aliases", async () => {
+test("an id that is reused for another product mixes neither product's barcodes, aliases, retailers nor days", async () => {
   const offer = await createTestOffer(server);
   const [retailerId] = offer.retailerIds;
   const createAliases = value => [{retailerId, kind: 'alias', value}];
@@ -166,12 +173,24 @@ test("an id that is reused for another product mixes neither product's barcodes 
     category: 'pet',
     productBarcodes: [createTestGtin()],
     receiptTerms: createAliases('DOG FD'),
+    retailerIds: [retailerId, (await createTestRetailer(server)).id],
+    endsAt: getDate(60),
   });
 
   const activatedOffer = await getActivatedOffer(shopper, offer);
   expect(activatedOffer).toMatchObject(
-    pick(offer, ['title', 'brand', 'category', 'productBarcodes']),
+    pick(offer, [
+      'title',
+      'brand',
+      'category',
+      'productBarcodes',
+      'retailerIds',
+      'endsAt',
+    ]),
   );
+  expect((await shopper.api.accounts.exportAccount()).records.offers).toEqual([
+    pick(offer, ['id', 'title']),
+  ]);
   for (const [version, value] of [
     [activatedOffer, 'GRK YGT'],
     [await admin.api.catalog.getOffer({params: offer}), 'DOG FD'],
@@ -180,6 +199,75 @@ test("an id that is reused for another product mixes neither product's barcodes 
       await listReceiptIdentifiers(server.database, retailerId, [version]),
     ).toMatchObject([{value}]);
   }
+});
+
+describe.each([
+  ['alias', 'QX ZETA'],
+  ['item_number', '481516'],
+])('a removed %s', (kind, value) => {
+  let offer;
+  const submitLine = (user, offers = [offer]) =>
+    submitTestReceipt(server, user, {
+      offers,
+      offerIds: [],
+      shouldMatchOffers: true,
+      totalCents: 998,
+      extraction: {
+        lines: [
+          createTestLine(),
+          createTestLine({description: 'QX ZETA', itemCode: '481516'}),
+        ],
+      },
+    });
+  const createIdentifiers = () => [
+    {retailerId: offer.retailerIds[0], kind, value},
+  ];
+
+  beforeEach(async () => {
+    shopper = await createApprovedShopper(server);
+    offer = await createTestOffer(server, {reviewMode: 'automatic'});
+    await editTestOffer(admin, offer, {receiptTerms: createIdentifiers()});
+    await activateTestOffers(server, shopper, [offer]);
+    await editTestOffer(admin, offer, {
+      removedReceiptTerms: createIdentifiers(),
+    });
+    await server.advanceClock(HOUR_MS);
+  });
+
+  test('still claims the offer of an earlier activation, for a person to decide', async () => {
+    const {id: receiptId} = await submitLine(shopper);
+    await server.runJobs();
+    expect(
+      await admin.api.reviews.getReceipt({params: {receiptId}}),
+    ).toMatchObject({
+      status: 'submitted',
+      queueReasons: ['uncertain_line'],
+    });
+    expect((await loadTestDraft(admin, receiptId)).offers).toMatchObject([
+      {
+        offer: {id: offer.id, claim: {result: 'pending'}},
+        result: 'undecided',
+        lineIndexes: [1],
+        ambiguities: ['removed_identifier'],
+      },
+    ]);
+  });
+
+  test('claims nothing for a later activation', async () => {
+    expect((await submitLine(await createTestUser(server))).claims).toEqual([]);
+  });
+
+  test('takes no line from the offer that has it now', async () => {
+    const otherOffer = await createTestOffer(server, {
+      title: 'Rolled Oats',
+      amountCents: 25,
+      retailerIds: offer.retailerIds,
+    });
+    await editTestOffer(admin, otherOffer, {receiptTerms: createIdentifiers()});
+    expect((await submitLine(shopper, [otherOffer])).claims).toMatchObject([
+      {offerId: otherOffer.id},
+    ]);
+  });
 });
 
 test('an activation queued before an edit gets the earlier version, unless its device has been online since', async () => {

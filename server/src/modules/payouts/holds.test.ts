@@ -1,10 +1,12 @@
 import {DAY_MS} from '@cartpenny/domain';
+import {randomUUID} from 'node:crypto';
 import {
   createTestCredit,
   createTestUser,
   startTestServer,
 } from '../../../../dev/testing';
 import {runPeriodicJob} from '../../jobs/testing/runPeriodicJob';
+import {createCreditEntry} from '../ledger/testing/createCreditEntry';
 import {expectValidLedger} from '../ledger/testing/expectValidLedger';
 import {requestTestPayout} from './testing/requestTestPayout';
 
@@ -104,6 +106,72 @@ test("a stranger's refused cash-out does not hold the destination's first user",
   await refusePayout(await requestPayout(stranger));
   expect((await requestPayout(owner)).isHeld).toBe(false);
   expect((await requestPayout(stranger)).isHeld).toBe(true);
+});
+
+describe("another account of the shopper's mailbox", () => {
+  const reason = 'This receipt was edited.';
+  const createTaggedShopper = ({email}) =>
+    createShopper(2000, {email: email.replace('@', '+2@')});
+
+  async function createReversedShopper({isPaid}) {
+    const user = await createTestUser(server);
+    const entryId = await createCreditEntry(server, user, 900);
+    await requestTestPayout(user, 700, {destination: `other.${user.email}`});
+    if (isPaid) {
+      await server.runJobs();
+    }
+    await admin.api.corrections.reverseCredit({
+      params: {entryId},
+      body: {reason},
+    });
+    return user;
+  }
+
+  test('holds a cash-out while it owes money', async () => {
+    const user = await createTaggedShopper(
+      await createReversedShopper({isPaid: true}),
+    );
+    expect(await getPayout(await requestTestPayout(user, 500))).toMatchObject({
+      holdReasons: ['mailbox_debt'],
+      mailboxDebtCents: 700,
+    });
+  });
+
+  test('holds cash-outs until a release if it was deleted with a debt', async () => {
+    const {api, email} = await createReversedShopper({isPaid: true});
+    await api.accounts.deleteAccount();
+    const user = await createShopper(2000, {email});
+    const payout = await requestTestPayout(user, 500);
+    expect(await getPayout(payout)).toMatchObject({
+      holdReasons: ['mailbox_debt'],
+      mailboxDebtCents: 700,
+    });
+
+    await releasePayout(payout, ['mailbox_debt']);
+    expect((await requestTestPayout(user, 500)).isHeld).toBe(false);
+  });
+
+  test('leaves no debt for a payout that was never sent', async () => {
+    const {api, email} = await createReversedShopper({isPaid: false});
+    await api.accounts.deleteAccount();
+    await server.runJobs();
+    const user = await createShopper(2000, {email});
+    expect(server.payPal.sumPaidCents(`other.${email}`)).toBe(0);
+    expect((await requestTestPayout(user, 500)).isHeld).toBe(false);
+  });
+
+  test('holds a cash-out if it was suspended, even after its deletion', async () => {
+    const suspendedUser = await createTestUser(server);
+    await admin.api.corrections.suspendShopper({
+      params: {shopperId: suspendedUser.id},
+      body: {reason, idempotencyKey: randomUUID()},
+    });
+    await suspendedUser.api.accounts.deleteAccount();
+    const user = await createTaggedShopper(suspendedUser);
+    expect(await getPayout(await requestTestPayout(user, 500))).toMatchObject({
+      holdReasons: ['mailbox_suspended'],
+    });
+  });
 });
 
 test("the hold amount applies to a shopper's total in 24 hours", async () => {

@@ -1,3 +1,4 @@
+export {saveDeletedAccountDebt} from './debtRepository';
 export {listDestinationAccounts} from './destinationRepository';
 export {
   calculateDestinationFingerprint,

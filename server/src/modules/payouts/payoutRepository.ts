@@ -12,7 +12,7 @@ export type PayoutRow = Selectable<Tables['payouts']> & Payout;
 export type NewPayout = Insertable<Tables['payouts']>;
 export type PayoutChanges = Updateable<Tables['payouts']>;
 
-const isUnsent = sql<boolean>`status = 'requested' and first_sent_at is null and not needs_staff`;
+export const isUnsent = sql<boolean>`status = 'requested' and first_sent_at is null and not needs_staff`;
 
 const DERIVED_COLUMNS = [
   sql<boolean>`status = 'requested' and provider_status is not distinct from 'UNCLAIMED'`.as(

@@ -13,7 +13,9 @@ import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {assertCashBackRegion, lockUser} from '../auth';
 import {getBalance} from '../ledger';
-import {assertNotSuspended} from '../suspensions';
+import {assignMailbox} from '../offers';
+import {assertNotSuspended, hasSuspendedAccount} from '../suspensions';
+import {sumMailboxDebtCents} from './debtRepository';
 import {isDestinationShared} from './destinationRepository';
 import {
   addMissingFingerprints,
@@ -58,6 +60,7 @@ function assertSameRequest(payout: Payout, request: PayoutRequest): void {
 async function listHoldReasons(
   transaction: Database,
   {userId, destinationFingerprint}: PayoutRow,
+  mailboxSubject: string,
   now: Date,
 ): Promise<PayoutHoldReason[]> {
   const reasons: PayoutHoldReason[] = [];
@@ -70,6 +73,12 @@ async function listHoldReasons(
     (await sumRequestedCents(transaction, userId, periodStart)) > holdAboveCents
   ) {
     reasons.push('over_amount');
+  }
+  if ((await sumMailboxDebtCents(transaction, userId)) > 0) {
+    reasons.push('mailbox_debt');
+  }
+  if (await hasSuspendedAccount(transaction, mailboxSubject)) {
+    reasons.push('mailbox_suspended');
   }
   return reasons;
 }
@@ -123,7 +132,12 @@ export async function requestPayout(
       },
       now,
     );
-    const holdReasons = await listHoldReasons(transaction, payout, now);
+    const holdReasons = await listHoldReasons(
+      transaction,
+      payout,
+      await assignMailbox(config, transaction, user),
+      now,
+    );
     return applyTransition(
       transaction,
       payout,

@@ -47,6 +47,8 @@ export interface PayoutTables {
     settledAt: InstantColumn | null;
   };
   payoutAccounts: PayoutAccount & {userId: string};
+  /** What a mailbox's deleted accounts owed. The ledger has written it off. */
+  deletedAccountDebts: {mailboxSubject: string; amountCents: number};
   /** Has exactly one row. */
   payoutSettings: PayoutSettings;
   payoutReconciliations: {

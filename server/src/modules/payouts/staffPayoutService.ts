@@ -16,6 +16,7 @@ import {recordAuditEntry} from '../audit';
 import type {StoredUser} from '../auth';
 import {getBalance} from '../ledger';
 import {isSuspended} from '../suspensions';
+import {deleteMailboxDebt, sumMailboxDebtCents} from './debtRepository';
 import {listDestinationAccounts} from './destinationRepository';
 import type {PayoutRow} from './payoutRepository';
 import {
@@ -45,11 +46,13 @@ export async function getStaffPayout(
   if (!payout) {
     throw createNotFoundError('payout', payoutId);
   }
-  const [{availableCents}, relatedAccounts] = await Promise.all([
-    getBalance(database, payout.userId, clock.now()),
-    listDestinationAccounts(database, payout.userId, payoutId),
-  ]);
-  return {...payout, availableCents, relatedAccounts};
+  const [{availableCents}, mailboxDebtCents, relatedAccounts] =
+    await Promise.all([
+      getBalance(database, payout.userId, clock.now()),
+      sumMailboxDebtCents(database, payout.userId),
+      listDestinationAccounts(database, payout.userId, payoutId),
+    ]);
+  return {...payout, availableCents, mailboxDebtCents, relatedAccounts};
 }
 
 /** Applies and audits a decision on someone else's payout. `createDecision` returns null for a repeated request. */
@@ -164,6 +167,9 @@ export function releasePayout(
           payout,
           `leaves availableCents at ${availableCents}`,
         );
+      }
+      if (user?.mailboxSubject && holdReasons.includes('mailbox_debt')) {
+        await deleteMailboxDebt(transaction, user.mailboxSubject);
       }
       return {
         action: 'payout.release',

@@ -1,6 +1,7 @@
 export {
   deleteSuspension,
   findSuspension,
+  hasSuspendedAccount,
   insertSuspension,
 } from './suspensionRepository';
 export {assertNotSuspended, isSuspended} from './suspensionService';

@@ -15,6 +15,19 @@ export async function findSuspension(
   return suspension ?? null;
 }
 
+/** Includes the mailbox's deleted accounts. */
+export async function hasSuspendedAccount(
+  database: Database,
+  mailboxSubject: string,
+): Promise<boolean> {
+  const suspension = await database
+    .selectFrom('suspensions')
+    .select('authSubject')
+    .where('mailboxSubject', '=', mailboxSubject)
+    .executeTakeFirst();
+  return suspension !== undefined;
+}
+
 export async function insertSuspension(
   transaction: Database,
   suspension: Insertable<Tables['suspensions']>,
