@@ -58,7 +58,7 @@ export function listDeletionWarnings({
       kind: 'retainedData',
       title: 'What we keep',
       lines: [
-        "Payment records stay, without your name or e-mail address. So does a coded record of the offers and receipts you've redeemed, the payout accounts you've used and any suspension, so signing up again won't reset offer limits. Items you added to other people's lists stay on those lists.",
+        "Payment records stay, without your name or e-mail address. So does a coded record of the offers and receipts you've redeemed, the payout accounts you've used and any suspension or money you owe, so signing up again won't reset offer limits. Items you added to other people's lists stay on those lists.",
       ],
     },
   ];

@@ -54,23 +54,26 @@ export function isSameProduct(
 /**
  * Returns the terms of an activation: those of `activatedVersion`, with every barcode, retailer, region
  * and day that `laterVersions` added. An addition stays when a still later version removes it, because
- * a purchase can have relied on it. Another product's barcodes are no addition.
+ * a purchase can have relied on it. A version for another product adds nothing.
  */
 export function mergeOfferVersions<Version extends OfferTerms>(
   activatedVersion: Version,
   laterVersions: readonly OfferTerms[],
 ): Version {
-  const versions = [activatedVersion, ...laterVersions];
+  const versions = [
+    activatedVersion,
+    ...laterVersions.filter(version =>
+      isSameProduct(activatedVersion, version),
+    ),
+  ];
   return {
     ...activatedVersion,
     productBarcodes: uniq(
-      versions
-        .filter(version => isSameProduct(activatedVersion, version))
-        .flatMap(({productBarcodes}) => productBarcodes),
+      versions.flatMap(({productBarcodes}) => productBarcodes),
     ),
     retailerIds: uniq(versions.flatMap(({retailerIds}) => retailerIds)),
     regions: uniq(versions.flatMap(({regions}) => regions)),
     startsAt: versions.map(({startsAt}) => startsAt).sort()[0]!,
-    endsAt: versions.map(({endsAt}) => endsAt).sort()[laterVersions.length]!,
+    endsAt: versions.map(({endsAt}) => endsAt).sort()[versions.length - 1]!,
   };
 }

@@ -43,6 +43,8 @@ export const MATCH_AMBIGUITIES = [
   'weak_description',
   /** The line has a barcode, and the offer lists only others. */
   'unlisted_barcode',
+  /** The line's alias or item number was removed after the activation. Only the server sets this. */
+  'removed_identifier',
 ] as const;
 export type MatchAmbiguity = (typeof MATCH_AMBIGUITIES)[number];
 

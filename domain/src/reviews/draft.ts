@@ -94,10 +94,12 @@ function createOfferDraft(
   const refusal = findOfferRefusal(receipt, correction, offer.id, unitCount);
   const suggestedMatch = edit.lineIndexes ? undefined : match;
   const ambiguities = suggestedMatch?.ambiguities ?? [];
-  // OCR can miss a line, so only a person refuses a claim that has none. A person also breaks a tie.
+  // OCR can miss a line, so only a person refuses a claim that has none. A person also breaks a tie and judges a removed alias.
   const needsChoice =
     approval.lineIndexes.length === 0 ||
-    (ambiguities.includes('tied_offers') && !offer.isDeclined);
+    ((ambiguities.includes('tied_offers') ||
+      ambiguities.includes('removed_identifier')) &&
+      !offer.isDeclined);
   const isSuggested = needsChoice ? undefined : !offer.isDeclined;
   const isApproved = refusal ? false : (edit.isApproved ?? isSuggested);
   const decidedResult = isApproved ? 'approved' : 'refused';

@@ -33,6 +33,10 @@ export default function PayoutDetails({
           Shopper: <ShopperLink id={payout.userId} email={payout.userEmail} />,
           'Available balance':
             payout.userEmail && formatCents(payout.availableCents),
+          'Other accounts owe':
+            payout.mailboxDebtCents > 0
+              ? formatCents(payout.mailboxDebtCents)
+              : null,
           Destination: describeDestination(payout),
           Requested: formatDateTime(payout.createdAt),
           Settled: payout.settledAt && formatDateTime(payout.settledAt),

@@ -13,6 +13,8 @@ const HOLD_REASON_LABELS: Record<PayoutHoldReason, string> = {
   over_amount: 'Over the hold amount',
   account_suspended: 'Shopper was suspended',
   database_restored: 'May have been paid before a restore',
+  mailbox_debt: 'Another account of this mailbox owes money',
+  mailbox_suspended: 'Another account of this mailbox is suspended',
 };
 
 export function describeShopper({

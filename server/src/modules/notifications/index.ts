@@ -1,6 +1,7 @@
 export {notificationJobHandlers} from './notificationJobs';
 export {
   createNotification,
+  deleteScheduledNotifications,
   withdrawNotifications,
   type NewNotification,
 } from './notificationRepository';

@@ -54,6 +54,19 @@ export function withdrawNotifications(
     .execute();
 }
 
+/** Deletes the matching notifications that are due after `now`. */
+export async function deleteScheduledNotifications(
+  transaction: Database,
+  filter: Pick<NewNotification, 'userId' | 'title'>,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .deleteFrom('notifications')
+    .where(({and}) => and(filter))
+    .where('deliverAt', '>', now.toISOString())
+    .execute();
+}
+
 /** Lists the notifications after `lastBatchNumber` and the due ones that have no batch number, oldest first. */
 export function listUnreadNotifications(
   database: Database,

@@ -3,22 +3,20 @@ import {
   CLAIM_REFUSAL_MESSAGES,
   DAY_MS,
   findClaimRefusal,
-  matchReceiptLines,
   type ClaimedPurchase,
   type MissedOffer,
   type Offer,
   type OfferMatch,
   type ReceiptExtraction,
-  type ReceiptLine,
 } from '@cartpenny/domain';
 import {keyBy, partition, unionBy} from 'es-toolkit';
 import type {Database} from '../../database/schema';
 import {enforceBudgets} from '../budgets';
 import {
   listOffersOnDate,
-  listReceiptIdentifiers,
   listRetailers,
   listShopperOffers,
+  matchOffersToLines,
   type ActivatedOffer,
   type ShopperOffer,
 } from '../offers';
@@ -55,32 +53,6 @@ export async function listEligibleOffers(
 ): Promise<Offer[]> {
   const offers = await listClaimableOffers(database, userId, purchase);
   return offers.filter(offer => isEligibleOffer(offer, purchase));
-}
-
-/** Matches `lines` to `offers`, with the aliases and item numbers of `retailerId` if it is known. */
-export async function matchOffersToLines(
-  database: Database,
-  lines: ReceiptLine[],
-  offers: Offer[],
-  retailerId: string | null,
-): Promise<OfferMatch[]> {
-  if (lines.length === 0 || offers.length === 0) {
-    return [];
-  }
-  const identifiers = retailerId
-    ? await listReceiptIdentifiers(database, retailerId, offers)
-    : [];
-  const matchableOffersById = new Map(
-    offers.map(offer => [
-      offer.id,
-      {...offer, aliases: [] as string[], itemNumbers: [] as string[]},
-    ]),
-  );
-  for (const {offerId, kind, value} of identifiers) {
-    const offer = matchableOffersById.get(offerId)!;
-    (kind === 'alias' ? offer.aliases : offer.itemNumbers).push(value);
-  }
-  return matchReceiptLines(lines, [...matchableOffersById.values()]);
 }
 
 export async function findExtractedRetailerId(

@@ -2,7 +2,6 @@ export {
   enforceClaimBudgets,
   findExtractedRetailerId,
   isEligibleOffer,
-  matchOffersToLines,
 } from './claimService';
 export {
   backfillFingerprints,

@@ -1,4 +1,5 @@
 import {canRetakeReceipt} from '@cartpenny/domain';
+import {createTestUser} from '../../../../dev/testing';
 import {
   createOfferLine,
   createTestLine,
@@ -180,6 +181,20 @@ test("an approval in its undo window counts toward the offer's limit", async () 
   );
   await fixture.reviewer.api.reviews.undoDecision({params});
   expect((await fixture.decideReceipt(second.id)).status).toBe('approved');
+});
+
+test("an approval in its undo window counts toward the limit of its mailbox's other accounts", async () => {
+  const offers = [await fixture.createOffer({maxPerUser: 1})];
+  const taggedShopper = await createTestUser(fixture.server, {
+    email: fixture.shopper.email.replace('@', '+2@'),
+  });
+  const first = await fixture.submitReceipt({offers});
+  const second = await fixture.submitReceipt({offers}, taggedShopper);
+  await scheduleTestDecision(fixture.reviewer, first.id);
+
+  expect((await loadDraft(second)).offers).toMatchObject([
+    {refusal: 'limit_reached'},
+  ]);
 });
 
 test('a suspended shopper earns nothing, and can still save receipts for spending', async () => {

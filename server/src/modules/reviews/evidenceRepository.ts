@@ -26,7 +26,7 @@ export function findReceiptsWithImages(
     .execute();
 }
 
-/** Lists an offer's id once for each of the shopper's other receipts whose approval of it is in its undo window. */
+/** Lists an offer's id once for each other receipt of the shopper's mailbox whose approval of it is in its undo window. */
 export async function listScheduledOfferIds(
   database: Database,
   {id, userId}: Pick<StoredReceipt, 'id' | 'userId'>,
@@ -34,9 +34,12 @@ export async function listScheduledOfferIds(
   const rows = await database
     .selectFrom('reviewDecisions as decisions')
     .innerJoin('receipts', 'receipts.id', 'decisions.receiptId')
+    .innerJoin('users', 'users.id', 'receipts.userId')
     .select('content')
     .where('decisions.status', '=', 'scheduled')
-    .where('userId', '=', userId)
+    .where(
+      sql<boolean>`(user_id = ${userId} or mailbox_subject = (select mailbox_subject from users where id = ${userId}))`,
+    )
     .where('receiptId', '<>', id)
     .execute();
   return rows.flatMap(({content}) =>

@@ -16,9 +16,10 @@ import {
   findShopperOffers,
   insertReceiptAlias,
   listOffersOnDate,
+  matchOffersToLines,
   type ShopperOffer,
 } from '../offers';
-import {isEligibleOffer, matchOffersToLines} from '../receipts';
+import {isEligibleOffer} from '../receipts';
 
 const MIN_ALIAS_LETTER_COUNT = 4;
 const SHARED_DESCRIPTION_AMBIGUITIES: MatchAmbiguity[] = [

@@ -9,6 +9,7 @@ import {
 import {sumBy} from 'es-toolkit';
 import type {ServerContext} from '../../context';
 import {recordAuditEntry} from '../audit';
+import {scheduleClearingNotification} from '../ledger';
 import {createNotification} from '../notifications';
 import {
   enforceClaimBudgets,
@@ -108,13 +109,12 @@ async function notifyShopper(
   }
   const lastCredit = outcome.credits.at(-1);
   if (lastCredit) {
-    await createNotification(transaction, {
-      userId: shopper.id,
-      title: 'Cash back available',
-      body: `${amount} is now in your available balance.`,
-      url: 'cartpenny://rewards',
-      deliverAt: lastCredit.availableAt,
-    });
+    await scheduleClearingNotification(
+      transaction,
+      shopper.id,
+      sumCredits(outcome),
+      lastCredit.availableAt,
+    );
   }
 }
 

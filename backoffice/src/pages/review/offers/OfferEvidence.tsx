@@ -16,6 +16,8 @@ const MESSAGE_BY_AMBIGUITY: Record<MatchAmbiguity, string> = {
   unconfirmed_variety: "The line doesn't show the variety.",
   weak_description: 'Few letters of the line match.',
   unlisted_barcode: "The line's barcode isn't one of the offer's.",
+  removed_identifier:
+    "An admin has since removed this name or item number from the offer. Approve it if it is the offer's product.",
 };
 
 interface OfferEvidenceProps {
