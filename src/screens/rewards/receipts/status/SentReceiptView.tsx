@@ -81,6 +81,7 @@ export default function SentReceiptView({
     otherReceiptId,
     nonPurchaseReason,
   } = receipt;
+  const isSavedReturn = receipt.isReturn && status === 'spending_only';
   const now = clock.now();
   const timeZone = locale.getTimeZone();
   return (
@@ -97,12 +98,14 @@ export default function SentReceiptView({
           {rejectReason !== null && (
             <Notice tone="error" message={rejectReason} />
           )}
-          {nonPurchaseReason !== null && rejectReason === null && (
-            <Notice
-              tone="warning"
-              message={describeNonPurchase(nonPurchaseReason)}
-            />
-          )}
+          {nonPurchaseReason !== null &&
+            rejectReason === null &&
+            !isSavedReturn && (
+              <Notice
+                tone="warning"
+                message={describeNonPurchase(nonPurchaseReason)}
+              />
+            )}
           {otherReceiptId !== null && (
             <AppButton
               type="outline"
