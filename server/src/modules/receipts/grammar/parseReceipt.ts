@@ -72,6 +72,7 @@ interface Interpretation {
 
 /** Names in capitals, or prices without a currency sign, mark a register's layout, unless the text has this many signs of an order. */
 const MIN_DECISIVE_SIGN_COUNT = 4;
+const MIN_REGISTER_ITEM_SHARE = 0.5;
 
 /** A document's pages are in order and do not overlap, unlike images. */
 function isDocument(sourceType: ReceiptSourceType): boolean {
@@ -176,6 +177,19 @@ function rankInterpretation({receipt}: Interpretation): number {
     : Math.sign(receipt.items.length);
 }
 
+/** An order's amounts can also add up as a register's rows: a few of them, or beside names such as "Qty 1". */
+function isAccidental(registerItems: Item[], orderItems: Item[]): boolean {
+  return (
+    registerItems.length < MIN_REGISTER_ITEM_SHARE * orderItems.length ||
+    registerItems.some(
+      ({description}) =>
+        isNote(description) ||
+        /subtotal/i.test(description) ||
+        (description !== '' && !splitItemDetails(description).remainder),
+    )
+  );
+}
+
 /** A file or screen can have either layout. The less probable one is taken only if it does better. */
 function interpretDigital(
   readings: RecognizedPage[][],
@@ -199,16 +213,7 @@ function interpretDigital(
     return order;
   }
   const register = interpretAsRegister(readings, sourceType);
-  // An order's prices also add up beside the wrong names, such as "Qty 1".
-  if (
-    prefersOrder &&
-    register.receipt.items.some(
-      item =>
-        isNote(item.description) ||
-        (item.description !== '' &&
-          !splitItemDetails(item.description).remainder),
-    )
-  ) {
+  if (prefersOrder && isAccidental(register.receipt.items, items)) {
     return order;
   }
   return maxBy(

@@ -126,7 +126,7 @@ export async function readScreen(
   const boxHeight =
     (median(page.boxes.map(box => box.height)) * DETECTION_WIDTH) /
     (bounds.right - bounds.left);
-  if (boxHeight < MIN_BOX_HEIGHT) {
+  if (page.boxes.length === 0 || boxHeight < MIN_BOX_HEIGHT) {
     page = await detectText(runTask, image, bounds, SMALL_TEXT_DETECTION_WIDTH);
   }
   const reading = await readPage(runTask, page, SCREEN_PASS);

@@ -12,7 +12,7 @@ export interface Entry {
   details: ItemDetails;
   /** Everything from the name to the next entry. */
   tokens: Token[];
-  /** A bare number above the name, which can be a quantity badge on the product's picture. */
+  /** A bare number above or left of the name, which can be a quantity badge on the product's picture. */
   badgeCount?: number;
 }
 
@@ -149,6 +149,7 @@ function readDetails({nameTokens, prices, tokens}: Entry): ItemDetails {
   const count = tokens.find(
     (token, index) =>
       token.kind === 'count' &&
+      (token.right > nameTokens[0]!.left || token.boxes[0]!.confidence === 1) &&
       (token.lineIndex === nameTokens[0]!.lineIndex ||
         tokens[index + 1] === prices[0]),
   );
@@ -161,6 +162,20 @@ function readDetails({nameTokens, prices, tokens}: Entry): ItemDetails {
     // An adjusted weight follows the estimate.
     {weight: allDetails.findLast(details => details.weight)?.weight},
   );
+}
+
+function findBadgeCount(entry: Entry, tokens: Token[]): number | undefined {
+  const name = entry.nameTokens[0]!;
+  const upperToken = tokens.findLast(
+    ({lineIndex}) => lineIndex < name.lineIndex,
+  );
+  const badge =
+    upperToken?.kind === 'count' && isAligned(upperToken, name)
+      ? upperToken
+      : filterTokens(entry.tokens, 'count').find(
+          ({right}) => right < name.left,
+        );
+  return badge && Number(badge.text);
 }
 
 /** Returns the priced names among `tokens`, from top to bottom. */
@@ -193,11 +208,7 @@ export function findEntries(tokens: Token[]): Entry[] {
       ({lineIndex}) => lineIndex >= startLineIndex && lineIndex < endLineIndex,
     );
     entry.details = {isPricedPerUnit, ...readDetails(entry)};
-    const upperToken = tokens.findLast(
-      ({lineIndex}) => lineIndex < startLineIndex,
-    );
-    entry.badgeCount =
-      upperToken?.kind === 'count' ? Number(upperToken.text) : undefined;
+    entry.badgeCount = findBadgeCount(entry, tokens);
   }
   return entries;
 }

@@ -22,6 +22,7 @@ const FORMER_PRICE = String.raw`(?: ${STRUCK_MARK}\S+| \$[^\s$]+?(?= ?ea))?`;
 const DETAIL_PATTERNS = [
   // "3 of: Soup" and "2 (1.04 lb) of: Broccoli"
   String.raw`^(?<count>\d{1,3})(?: ?\((?<weight>[\d.]+) ?(?<unit>${WEIGHT_UNIT})\))? ?(?<perUnit>of:)`,
+  String.raw`^(?<weight>[\d.]+) ?(?<unit>lb) ?of:`,
   // "Plums - 1.5lb @2.00/lb" keeps the weight in its name.
   String.raw`(?<=[a-z].* - ?(?<weight>[\d.]+) ?(?<unit>lb)) ?@ ?\$?${UNIT_PRICE}${PER_UNIT}`,
   // "2 x $1.50 $1.99 ea." and "Qty: 1.5 lb @ $4.00/lb"

@@ -17,11 +17,21 @@ export const PRICE_RULES = [
 export type PriceRule = (typeof PRICE_RULES)[number];
 
 const MAX_UNIT_COUNT = 999;
+/** In text heights. */
+const MAX_COLUMN_INSET = 5;
 
 /** Of several prices, takes one that is another times the quantity, or else the lowest, since the others are former prices. */
 function selectCents({prices, details}: Entry, rule: PriceRule): number {
+  // With a known unit price, an amount left of the price column is a former unit price.
+  const columnRight =
+    details.unitCents === undefined
+      ? -Infinity
+      : Math.max(...prices.map(({right}) => right));
   const chargedPrices = prices.filter(
-    ({isStruck, cents}) => !isStruck && cents >= 0,
+    ({isStruck, cents, right, height}) =>
+      !isStruck &&
+      cents >= 0 &&
+      right > columnRight - MAX_COLUMN_INSET * height,
   );
   const amountsCents = (chargedPrices.length > 0 ? chargedPrices : prices).map(
     ({cents}) => cents,

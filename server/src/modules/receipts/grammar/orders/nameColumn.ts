@@ -36,7 +36,7 @@ export function findNameColumn(tokens: Token[]): Token | undefined {
   );
 }
 
-/** Removes the words that OCR reads on product pictures, which lie left of the names. Headings and summary labels there stay. */
+/** Removes the words that OCR reads on product pictures, which lie left of the names. Headings, summary labels and quantity badges there stay. */
 export function removePictureText(tokens: Token[]): Token[] {
   const column = findNameColumn(tokens);
   if (!column || tokens.every(({boxes}) => boxes[0]!.confidence === 1)) {
@@ -49,9 +49,9 @@ export function removePictureText(tokens: Token[]): Token[] {
   return tokens.filter(
     token =>
       token.right > column.left ||
+      token.kind === 'count' ||
       !(
         isItemText(token) ||
-        token.kind === 'count' ||
         (columnTokens.length > 1 &&
           columnTokens.some(
             ({y, height}) =>
