@@ -43,6 +43,7 @@ const EXPECTED_TEXTS_BY_SCREEN = {
   AisleScan: 'Done',
   OfferDetail: 'Any size.',
   Circular: 'Milk, 1 gal',
+  Checkout: 'Type in a card',
   ReceiptCapture: 'Fit the receipt between the lines',
   ReceiptStatus: 'WHL MILK',
   ReceiptSearch: 'Any status',
@@ -120,6 +121,14 @@ test('every tab and stack screen renders with native components', async () => {
   render(<App services={device} />);
   await waitFor(() => expect(screen.toJSON()).not.toBeNull());
   await emitNativeEvent('onInsetsChange', {frame: FRAME, insets: INSETS});
+  await expectText('One app for the whole grocery trip');
+  await pressButton('Get started');
+  await expectText('Where do you shop?');
+  await pressButton('Next');
+  await expectText('Peanuts');
+  await pressButton('Done');
+  await expectText(EXPECTED_TEXTS_BY_TAB.Offers);
+  await pressButton(/^Scan/);
   await expectText(EXPECTED_TEXTS_BY_TAB.Scan);
 
   const tabs = screen.UNSAFE_getByType(ScanScreen).props.navigation;

@@ -17,6 +17,16 @@ export function getText(page: Page, text: string | RegExp): Locator {
     .filter({visible: true});
 }
 
+/** Makes each fresh install in `page` open on the Scan tab. Call it before the app loads. */
+export async function skipWelcome(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const settingsKey = 'cartpenny:default:settings:settings';
+    if (origin !== 'null' && localStorage.getItem(settingsKey) === null) {
+      localStorage.setItem(settingsKey, '{"startScreen":"Scan"}');
+    }
+  });
+}
+
 export async function openTab(
   page: Page,
   name: 'Scan' | 'Lists' | 'Offers' | 'Rewards' | 'More',

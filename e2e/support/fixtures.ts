@@ -21,16 +21,21 @@ import {
 import {startHttpServer} from '../../server/src/http/startHttpServer';
 import {MediaStorage} from '../../server/src/integrations/media/mediaStorage';
 import {createReceiptExtractor} from '../../server/src/modules/receipts';
-import {completeSignIn, signIn} from './actions';
+import {completeSignIn, getButton, signIn, skipWelcome} from './actions';
+
+interface PageOptions extends BrowserContextOptions {
+  /** Without it, a fresh install opens on the Scan tab. */
+  hasWelcome?: boolean;
+}
 
 interface Fixtures {
   /** The real server and worker on an empty database of the test's own. */
   server: TestServer;
   appUrl: string;
   /** Opens a page in a new browser context. A console error on it fails the test. */
-  openPage(url: string, options: BrowserContextOptions): Promise<Page>;
+  openPage(url: string, options: PageOptions): Promise<Page>;
   /** Launches a fresh install, and signs in on the More tab if `email` is given. */
-  openApp(options?: BrowserContextOptions & {email?: string}): Promise<Page>;
+  openApp(options?: PageOptions & {email?: string}): Promise<Page>;
   openBackOffice(
     role: StaffRole,
     options?: BrowserContextOptions,
@@ -89,7 +94,7 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
   async openPage({browser, appUrl}, provide) {
     const contexts: BrowserContext[] = [];
     const errorMessages: string[] = [];
-    await provide(async (url, options) => {
+    await provide(async (url, {hasWelcome, ...options}) => {
       const context = await browser.newContext({baseURL: appUrl, ...options});
       contexts.push(context);
       const page = await context.newPage();
@@ -105,6 +110,9 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
           errorMessages.push(message.text());
         }
       });
+      if (!hasWelcome) {
+        await skipWelcome(page);
+      }
       await page.goto(url);
       return page;
     });
@@ -118,7 +126,7 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
         viewport: {width: 390, height: 844},
         ...contextOptions,
       });
-      await page.getByRole('tab', {name: 'More'}).waitFor();
+      await page.getByRole('tab', {name: 'More'}).or(getButton(page, 'Skip')).waitFor();
       if (email) {
         await signIn(page, server, email);
       }

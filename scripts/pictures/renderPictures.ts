@@ -1,9 +1,10 @@
 import {listPictureNames} from '@cartpenny/domain';
-import {icons as iconSet} from '@iconify-json/fluent-emoji-flat';
 import {camelCase} from 'es-toolkit';
 import {mkdir, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import {getEmojiBody} from './emojiSet';
+import {createWelcomeSvg} from './welcomeSvg';
 
 const OUTPUT_DIRECTORY = 'src/assets/food';
 /** The largest picture is 56 dp, on a 3x screen. */
@@ -13,14 +14,6 @@ const PAIR_TRANSFORMS = [
   'translate(-1 -0.5) scale(0.8)',
   'translate(10.5 10.5) scale(0.68)',
 ];
-
-function getEmojiBody(emojiName: string): string {
-  const icon = iconSet.icons[emojiName];
-  if (!icon) {
-    throw new Error(`emojiName must be in the set, received "${emojiName}"`);
-  }
-  return icon.body;
-}
 
 function createPictureSvg(name: string): string {
   const bodies = name.split('+').map(getEmojiBody);
@@ -51,15 +44,20 @@ ${entries.join('\n')}
 `;
 }
 
+async function writePng(filePath: string, svg: string): Promise<void> {
+  await sharp(Buffer.from(svg))
+    .png({palette: true, quality: 90, dither: 0, compressionLevel: 9})
+    .toFile(filePath);
+}
+
 async function renderPictures(): Promise<void> {
   const names = listPictureNames();
   await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
   await mkdir(OUTPUT_DIRECTORY);
   for (const name of names) {
-    await sharp(Buffer.from(createPictureSvg(name)))
-      .png({palette: true, quality: 90, dither: 0, compressionLevel: 9})
-      .toFile(path.join(OUTPUT_DIRECTORY, getFileName(name)));
+    await writePng(path.join(OUTPUT_DIRECTORY, getFileName(name)), createPictureSvg(name));
   }
+  await writePng('src/assets/welcome.png', createWelcomeSvg());
   await writeFile(path.join(OUTPUT_DIRECTORY, 'index.ts'), formatIndex(names));
   console.log(`Wrote ${names.length} pictures to ${OUTPUT_DIRECTORY}`);
 }

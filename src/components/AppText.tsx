@@ -39,6 +39,7 @@ const variantStyles = StyleSheet.create({
   heading: {fontSize: 18, lineHeight: 24, fontWeight: 'bold'},
   headline: {fontSize: 20, lineHeight: 26, fontWeight: 'bold'},
   figure: {fontSize: 22, lineHeight: 28, fontWeight: 'bold'},
+  display: {fontSize: 32, lineHeight: 38, fontWeight: 'bold'},
 });
 
 const styles = StyleSheet.create({centered: {textAlign: 'center'}});

@@ -1,5 +1,6 @@
 import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import AppIcon, {type IconName} from './AppIcon';
 import AppText from './AppText';
 import Row from './Row';
@@ -9,6 +10,8 @@ interface ChoiceChipProps {
   title: string;
   isSelected: boolean;
   icon?: IconName;
+  /** A picture or logo of 24 dp. */
+  picture?: ReactElement | null;
   /** `checkbox` for a chip that toggles on its own. */
   role?: 'radio' | 'checkbox';
   onPress(): void;
@@ -18,6 +21,7 @@ export default function ChoiceChip({
   title,
   isSelected,
   icon,
+  picture,
   role = 'radio',
   onPress,
 }: ChoiceChipProps): ReactElement {
@@ -32,6 +36,7 @@ export default function ChoiceChip({
       onPress={() => onPress()}>
       <Row gap={4} style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <AppIcon name={icon} size={16} color={color} />}
+        {picture && <View style={styles.picture}>{picture}</View>}
         <AppText color={color}>{title}</AppText>
       </Row>
     </Touchable>
@@ -47,5 +52,6 @@ const useStyles = makeStyles(({colors}) => ({
     justifyContent: 'center',
     backgroundColor: colors.chip,
   },
+  picture: {marginVertical: -2, marginLeft: -7, marginRight: 2},
   selectedChip: {backgroundColor: colors.primaryFill},
 }));

@@ -1,4 +1,5 @@
-import type {Coordinates} from '@cartpenny/domain';
+import type {Coordinates, RetailerBrand} from '@cartpenny/domain';
+import type {ReactElement} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 export interface MapViewport {
@@ -10,6 +11,7 @@ export interface MapViewport {
 export interface MapPin extends Coordinates {
   id: string;
   label: string;
+  retailer: RetailerBrand;
 }
 
 export interface MapViewProps {
@@ -17,6 +19,8 @@ export interface MapViewProps {
   pins: MapPin[];
   selectedPinId: string | null;
   style?: StyleProp<ViewStyle>;
+  /** Replaces the colored pin where the map can show live views. */
+  renderPin?(pin: MapPin): ReactElement;
   onViewportChange(viewport: MapViewport): void;
   onPinPress(pinId: string): void;
 }

@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import AppHeaderTitle from '../components/AppHeaderTitle';
 import {usePalette} from '../context/theme';
+import CheckoutScreen from '../screens/checkout/CheckoutScreen';
 import JoinListScreen from '../screens/lists/JoinListScreen';
 import ListCouponsScreen from '../screens/lists/ListCouponsScreen';
 import ListDetailScreen from '../screens/lists/ListDetailScreen';
@@ -33,7 +34,7 @@ import SpendingScreen from '../screens/rewards/spending/SpendingScreen';
 import HistoryScreen from '../screens/scan/HistoryScreen';
 import ProductDetailScreen from '../screens/scan/ProductDetailScreen';
 import ScanResultScreen from '../screens/scan/ScanResultScreen';
-import TabNavigator from './TabNavigator';
+import HomeScreen from './HomeScreen';
 import type {RootStackParamList} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -57,7 +58,7 @@ export default function StackNavigator(): ReactElement {
       }}>
       <Stack.Screen
         name="Tabs"
-        component={TabNavigator}
+        component={HomeScreen}
         options={{title: 'Cartpenny', headerShown: false}}
       />
       <Stack.Screen
@@ -125,6 +126,7 @@ export default function StackNavigator(): ReactElement {
         component={CircularScreen}
         options={{title: 'Weekly deals'}}
       />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} options={{title: 'Checkout'}} />
       <Stack.Screen
         name="ReceiptCapture"
         component={ReceiptCaptureScreen}

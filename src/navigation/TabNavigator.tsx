@@ -25,11 +25,19 @@ function createTabOptions(icon: IconName): BottomTabNavigationOptions {
   };
 }
 
-export default function TabNavigator(): ReactElement {
+interface TabNavigatorProps {
+  initialTab: keyof TabParamList;
+  onTabFocus(tab: keyof TabParamList): void;
+}
+
+export default function TabNavigator({initialTab, onTabFocus}: TabNavigatorProps): ReactElement {
   const palette = usePalette();
   const {bottom} = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      initialRouteName={initialTab}
+      backBehavior="history"
+      screenListeners={({route}) => ({focus: () => onTabFocus(route.name)})}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.link,

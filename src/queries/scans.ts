@@ -19,6 +19,14 @@ export function useScanQuery(scanId?: string): UseQueryResult<Scan | null> {
   });
 }
 
+export function useCardsQuery(): UseQueryResult<Scan[]> {
+  const {scans} = useServices();
+  return useQuery({
+    queryKey: [SCAN_QUERY_ROOT, 'cards'],
+    queryFn: () => scans.listCards(),
+  });
+}
+
 /** Pages through the scans, newest first. `query.limit` is the page size. */
 export function useScanHistoryQuery(
   query: Omit<ScanQuery, 'cursor'>,

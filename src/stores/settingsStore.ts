@@ -16,6 +16,8 @@ const settingsSchema = z.object({
   guestRegion: regionSchema.nullable().catch(null),
   allergenIds: z.array(z.string()).catch([]),
   isListGroupedByAisle: z.boolean().catch(false),
+  /** What the next launch opens. Null until a launch has set it. */
+  startScreen: z.enum(['Welcome', 'Scan', 'Lists', 'Offers', 'Rewards', 'More']).nullable().catch(null),
   /** What the user has yet to acknowledge about the latest change of account. */
   accountNotice: z
     .enum(['revoked', 'deleted', 'guest_data'])
@@ -27,6 +29,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 export const personalSettingsSchema = settingsSchema.omit({
   themeMode: true,
   guestRegion: true,
+  startScreen: true,
   accountNotice: true,
 });
 type PersonalSettings = z.infer<typeof personalSettingsSchema>;
@@ -44,6 +47,8 @@ export function mergePersonalSettings(
 
 export interface SettingsState extends Settings {
   updateSettings(changes: Partial<Settings>): Promise<void>;
+  /** A failure to save is ignored, since it only changes where the next launch opens. */
+  setStartScreen(startScreen: Settings['startScreen']): void;
 }
 export type SettingsStore = StoreApi<SettingsState>;
 
@@ -61,6 +66,11 @@ export async function loadSettingsStore(
         SETTINGS_KEY,
         JSON.stringify(settingsSchema.parse(getState())),
       );
+    },
+    setStartScreen(startScreen) {
+      if (startScreen !== getState().startScreen) {
+        getState().updateSettings({startScreen}).catch(() => {});
+      }
     },
   }));
 }

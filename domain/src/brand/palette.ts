@@ -13,6 +13,7 @@ const fills = {
   mediaBackground: '#000000',
   /** Background of barcodes and product photos, which need white in both themes. */
   imageBackground: '#ffffff',
+  onImageBackground: '#000000',
 };
 
 export const lightPalette = {

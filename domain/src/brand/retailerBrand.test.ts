@@ -1,4 +1,4 @@
-import {getInitials, getRetailerColor, getTextColorOn} from './retailerBrand';
+import {assignRetailerColors, getInitials, getRetailerColor, getTextColorOn} from './retailerBrand';
 
 test.each([
   ['Stop & Shop', 'SS'],
@@ -15,9 +15,11 @@ test('text is white down to a contrast of 4.5:1, and black below it', () => {
   ).toEqual(['#ffffff', '#ffffff', '#000000', '#000000']);
 });
 
-test("a retailer's own color is used, and other retailers' colors differ by name", () => {
-  expect(getRetailerColor({name: 'Aldi', color: '#123456'})).toBe('#123456');
-  expect(getRetailerColor({name: 'Aldi'})).not.toBe(
-    getRetailerColor({name: 'Acme', color: null}),
-  );
+test('a retailer keeps its own color, and up to 17 others get distinct ones', () => {
+  const colors = assignRetailerColors([
+    {name: 'Acme', color: '#123456'},
+    ...Array.from({length: 40}, (_, index) => ({name: `Shop ${index ** 2}`})),
+  ]).map(getRetailerColor);
+  expect(colors[0]).toBe('#123456');
+  expect(new Set(colors.slice(0, 18)).size).toBe(18);
 });

@@ -23,22 +23,44 @@ const FALLBACK_COLORS = [
   '#ffab91',
 ];
 
-/** Returns the retailer's own color, or one that depends only on its name. */
-export function getRetailerColor({name, color}: RetailerBrand): string {
-  const index = [...name].reduce(
+function hashName(name: string): number {
+  return [...name].reduce(
     (hash, character) =>
       (hash * 31 + character.charCodeAt(0)) % FALLBACK_COLORS.length,
     0,
   );
-  return color ?? FALLBACK_COLORS[index]!;
 }
 
-/** Returns the first letters of the first two words of `name`. */
-export function getInitials(name: string): string {
+/** Returns the retailer's color, or one that depends only on its name. */
+export function getRetailerColor({name, color}: RetailerBrand): string {
+  return color ?? FALLBACK_COLORS[hashName(name)]!;
+}
+
+/** Gives each retailer without a color its name's color, or else the next unused one. None repeats until all are used. */
+export function assignRetailerColors(retailers: Retailer[]): Retailer[] {
+  const usedIndexes = new Set<number>();
+  return retailers.map(retailer => {
+    if (retailer.color) {
+      return retailer;
+    }
+    if (usedIndexes.size === FALLBACK_COLORS.length) {
+      usedIndexes.clear();
+    }
+    let index = hashName(retailer.name);
+    while (usedIndexes.has(index)) {
+      index = (index + 1) % FALLBACK_COLORS.length;
+    }
+    usedIndexes.add(index);
+    return {...retailer, color: FALLBACK_COLORS[index]};
+  });
+}
+
+/** Returns the first letters of the first `maxCount` words of `name`. */
+export function getInitials(name: string, maxCount = 2): string {
   const words = name.toUpperCase().split(/[\s&+\-"(]+/);
   return words
     .flatMap(([initial]) => initial ?? [])
-    .slice(0, 2)
+    .slice(0, maxCount)
     .join('');
 }
 

@@ -11,7 +11,7 @@ export interface PictureSubject {
   text?: string;
   /** Overrides the aisle that `text` implies. */
   aisleId?: AisleId;
-  /** Applies if neither `aisleId` nor `text` gives an aisle. */
+  /** Overrides a `text` that names no product of this category. */
   category?: OfferCategory;
 }
 
@@ -41,27 +41,21 @@ const getPictureNamesByType = createLazyGetter(
     ),
 );
 
-const findTypePictureName = memoizeByKey((text): string | null => {
-  const {primaryType} = parseItemQuery(text);
-  const types = primaryType ? [primaryType, ...primaryType.ancestors] : [];
-  return (
-    types.map(type => getPictureNamesByType().get(type)).find(Boolean) ?? null
-  );
-});
-
-function resolveAisleId({text, aisleId, category}: PictureSubject): AisleId {
-  const statedId = aisleId ?? (text ? findAisle(text).id : 'other');
-  return statedId === 'other' && category
-    ? AISLE_IDS_BY_CATEGORY[category]
-    : statedId;
-}
+const findProductType = memoizeByKey(text => parseItemQuery(text).primaryType);
 
 /** Returns the picture of the subject's product type, or else of its aisle. */
-export function findFoodPicture(subject: PictureSubject): {
+export function findFoodPicture({text, aisleId, category}: PictureSubject): {
   name: string;
   aisleId: AisleId;
 } {
-  const aisleId = resolveAisleId(subject);
-  const name = subject.text ? findTypePictureName(subject.text) : null;
-  return {name: name ?? PICTURE_NAMES_BY_AISLE[aisleId], aisleId};
+  const type = text ? findProductType(text) : null;
+  if (!text || !type || (category && !type.categories.includes(category))) {
+    const id = aisleId ?? (category ? AISLE_IDS_BY_CATEGORY[category] : 'other');
+    return {name: PICTURE_NAMES_BY_AISLE[id], aisleId: id};
+  }
+  const id = aisleId ?? findAisle(text).id;
+  const name = [type, ...type.ancestors]
+    .map(candidate => getPictureNamesByType().get(candidate))
+    .find(Boolean);
+  return {name: name ?? PICTURE_NAMES_BY_AISLE[id], aisleId: id};
 }

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {codeFormatSchema, idSchema, instantSchema} from '../common';
 import {linkVerdictSchema} from '../links';
+import {sanitizeLine} from '../lists/list';
 import {MAX_SCAN_LENGTH} from './parseScanContent';
 import {isSignInSecret} from './signInSecret';
 
@@ -8,6 +9,7 @@ export const MAX_SYNCED_SCAN_COUNT = 100_000;
 export const MAX_DELETED_SCAN_COUNT = 500;
 export const SCAN_PAGE_SIZE = 500;
 
+const MAX_SCAN_NAME_LENGTH = 40;
 const ESCAPE_SEQUENCE_LENGTH = 6;
 
 /** Writes NUL, lone surrogates and the backslash as `\uXXXX`, so that SQLite and PostgreSQL can store a binary payload. */
@@ -28,6 +30,18 @@ export function unescapeScanValue(escapedValue: string): string {
   );
 }
 
+export const scanNameSchema = z
+  .string()
+  .overwrite(sanitizeLine)
+  .max(MAX_SCAN_NAME_LENGTH, `Use ${MAX_SCAN_NAME_LENGTH} characters or fewer`);
+
+/** What the shopper calls a scan, and the retailer whose loyalty card it is. */
+export const scanLabelSchema = z.object({
+  name: scanNameSchema.min(1).nullable(),
+  retailerId: idSchema.nullable(),
+});
+export type ScanLabel = z.infer<typeof scanLabelSchema>;
+
 /** A scan as it is stored and sent. Its content type and fields derive from the value and the format. */
 export const scanRecordSchema = z.object({
   id: idSchema,
@@ -45,6 +59,9 @@ export const scanRecordSchema = z.object({
   /** The latest change of `isFavorite` wins. */
   favoriteChangedAt: instantSchema,
   scannedAt: instantSchema,
+  ...scanLabelSchema.partial().shape,
+  /** The latest change of the label wins. */
+  labelChangedAt: instantSchema.nullish(),
 });
 export type ScanRecord = z.infer<typeof scanRecordSchema>;
 
@@ -59,6 +76,12 @@ export const scanOperationSchema = z.discriminatedUnion('type', [
     type: z.literal('set_favorite'),
     scanId: idSchema,
     isFavorite: z.boolean(),
+    changedAt: instantSchema,
+  }),
+  scanLabelSchema.extend({
+    id: idSchema,
+    type: z.literal('set_label'),
+    scanId: idSchema,
     changedAt: instantSchema,
   }),
   z.object({

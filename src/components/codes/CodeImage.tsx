@@ -20,6 +20,8 @@ const QR_SIZE = 240;
 /** A longer QR code uses the lowest error correction, which has the largest capacity, and has smaller modules. */
 const MAX_SPARSE_QR_LENGTH = 300;
 const MAX_BARCODE_HEIGHT = 170;
+/** Fits a card on a screen of 320 dp. */
+const LARGE_SIZE = 290;
 const EXPORT_WIDTH = 1500;
 
 export interface CodeImageHandle {
@@ -30,6 +32,8 @@ export interface CodeImageHandle {
 interface CodeImageProps<Format = CodeFormat> {
   value: string;
   format: Format;
+  /** For a register's scanner. */
+  isLarge?: boolean;
   ref?: Ref<CodeImageHandle>;
 }
 
@@ -62,9 +66,11 @@ function useExportedSvg(
 
 function QrCodeImage({
   value,
+  isLarge,
   ref,
 }: Omit<CodeImageProps, 'format'>): ReactElement {
   const svgRef = useExportedSvg(ref);
+  const size = isLarge ? LARGE_SIZE : QR_SIZE;
   const isDense = value.length > MAX_SPARSE_QR_LENGTH;
   return (
     <View
@@ -74,8 +80,8 @@ function QrCodeImage({
       style={styles.frame}>
       <QRCode
         value={value}
-        size={QR_SIZE}
-        quietZone={QR_SIZE * (isDense ? 0.1 : 0.19)}
+        size={size}
+        quietZone={size * (isDense ? 0.1 : 0.19)}
         ecl={isDense ? 'L' : 'M'}
         getRef={svg => {
           svgRef.current = svg;
@@ -88,6 +94,7 @@ function QrCodeImage({
 function BarcodeImage({
   value,
   format,
+  isLarge,
   ref,
 }: CodeImageProps<BarcodeFormat>): ReactElement {
   const query = useQuery({
@@ -123,7 +130,7 @@ function BarcodeImage({
       style={[
         styles.frame,
         styles.fullWidth,
-        {maxWidth: MAX_BARCODE_HEIGHT * aspectRatio},
+        {maxWidth: (isLarge ? LARGE_SIZE : MAX_BARCODE_HEIGHT) * aspectRatio},
       ]}>
       <View style={{aspectRatio}}>
         <Svg ref={svgRef} viewBox={viewBox} width="100%" height="100%">

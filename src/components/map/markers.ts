@@ -11,9 +11,10 @@ import {
 import {getPixelOffset, type MapSize} from './viewport';
 
 /** The tip is at (0, 0). */
-export const PIN_PATH = 'M0 0C-3-6-11-10-11-18a11 11 0 0 1 22 0C11-10 3-6 0 0Z';
-const PIN_WIDTH = 22;
-const PIN_HEIGHT = 29;
+export const PIN_PATH = 'M0 0C-3-7-14-10-14-21a14 14 0 0 1 28 0C14-10 3-7 0 0Z';
+export const PIN_CENTER_Y = -21;
+const PIN_WIDTH = 28;
+const PIN_HEIGHT = 35;
 export const DOT_RADIUS = 4;
 export const ORIGIN_RADIUS = 7;
 

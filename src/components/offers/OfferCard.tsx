@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ActivateOffers} from '../../hooks/useOfferActivation';
 import AppButton from '../AppButton';
 import AppText from '../AppText';
+import RetailerLogoRow from '../retailers/RetailerLogoRow';
 import Row from '../Row';
 import StatusLabel from '../StatusLabel';
 import Touchable from '../Touchable';
@@ -33,7 +34,7 @@ function OfferCard({
     refusalMessage,
     endMessage,
     amountText,
-    periodText,
+    conditionText,
   } = useOfferStatus(offer);
   const caption = endMessage ?? refusalMessage ?? note;
   return (
@@ -53,10 +54,8 @@ function OfferCard({
             </AppText>
             <AppText numberOfLines={3}>{offer.title}</AppText>
             <AppText variant="caption" color="secondaryText">
-              {offer.minQuantity > 1
-                ? `Buy ${offer.minQuantity} · ${periodText}`
-                : periodText}
-            </AppText>
+{conditionText}</AppText>
+<RetailerLogoRow retailerIds={offer.retailerIds} />
           </View>
         </Touchable>
         <View style={styles.action}>

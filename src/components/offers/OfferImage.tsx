@@ -1,68 +1,21 @@
-import {
-  buildRoutePath,
-  routeTable,
-  type Offer,
-  type OfferCategory,
-} from '@cartpenny/domain';
-import {makeStyles} from '@rneui/themed';
+import type {Offer} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
-import {useDevice} from '../../context/RuntimeContext';
-import AppIcon, {type IconName} from '../AppIcon';
+import FoodPicture from '../pictures/FoodPicture';
 
-const ICON_BY_CATEGORY: Record<OfferCategory, IconName> = {
-  produce: 'eco',
-  dairy: 'egg',
-  meat: 'set-meal',
-  bakery: 'bakery-dining',
-  frozen: 'ac-unit',
-  pantry: 'rice-bowl',
-  snacks: 'cookie',
-  beverages: 'local-cafe',
-  household: 'cleaning-services',
-  personal_care: 'soap',
-  baby: 'child-friendly',
-  pet: 'pets',
-};
-
-/** The offer's picture over its category icon, which shows while the picture is missing or loading. */
+/** The offer's image over its category's picture. Only an offer without an image has its title classified. */
 export default function OfferImage({
-  offer,
+  offer: {title, category, imageKey},
   size,
 }: {
   offer: Offer;
   size: number;
 }): ReactElement {
-  const {apiUrl} = useDevice().http;
   return (
-    <View aria-hidden style={[useStyles().frame, {width: size, height: size}]}>
-      <AppIcon
-        name={ICON_BY_CATEGORY[offer.category]}
-        size={size / 2}
-        color="link"
-      />
-      {offer.imageKey !== null && (
-        <Image
-          source={{
-            uri:
-              apiUrl +
-              buildRoutePath(routeTable.offers.getOfferImage, {
-                key: offer.imageKey,
-              }),
-          }}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
+    <FoodPicture
+      text={imageKey ? undefined : title}
+      category={category}
+      imageKey={imageKey}
+      size={size}
+    />
   );
 }
-
-const useStyles = makeStyles(({colors}) => ({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 8,
-    overflow: 'hidden',
-    backgroundColor: colors.selected,
-  },
-}));

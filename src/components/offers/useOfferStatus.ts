@@ -30,6 +30,8 @@ interface OfferStatus {
   endMessage: string | null;
   amountText: string;
   periodText: string;
+  /** `periodText`, after the quantity to buy if that is more than one. */
+  conditionText: string;
 }
 
 function getActivationAppearance(
@@ -87,6 +89,7 @@ export function useOfferStatus(offer: Offer): OfferStatus {
           today,
         )
       : null;
+  const periodText = formatOfferPeriod(offer, phase, today, timeZone);
   return {
     activation,
     activationAppearance: activation
@@ -98,6 +101,7 @@ export function useOfferStatus(offer: Offer): OfferStatus {
     refusalMessage: refusal && describeErrorCode(refusal),
     endMessage,
     amountText: `${formatCents(activation?.amountCents ?? offer.amountCents)} ${offer.cashBack ? 'back' : 'off'}`,
-    periodText: formatOfferPeriod(offer, phase, today, timeZone),
+    periodText,
+    conditionText: offer.minQuantity > 1 ? `Buy ${offer.minQuantity} · ${periodText}` : periodText,
   };
 }

@@ -1,8 +1,12 @@
 import {buildRoutePath, routeTable} from '@cartpenny/domain';
-import {useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {Image, StyleSheet} from 'react-native';
 import {useDevice} from '../../context/RuntimeContext';
 import {usePalette} from '../../context/theme';
+
+export function getCatalogImageUrl(apiUrl: string, key: string): string {
+  return apiUrl + buildRoutePath(routeTable.offers.getOfferImage, {key});
+}
 
 /** An uploaded image that covers its parent once loaded. Until then, and offline, the parent's content shows. */
 export default function CatalogImage({
@@ -13,12 +17,13 @@ export default function CatalogImage({
   const {apiUrl} = useDevice().http;
   const {imageBackground} = usePalette();
   const [loadedKey, setLoadedKey] = useState<string>();
-  const path = buildRoutePath(routeTable.offers.getOfferImage, {key: imageKey});
+  // The browser's Image loads again whenever `onLoad` changes.
+  const handleLoad = useCallback(() => setLoadedKey(imageKey), [imageKey]);
   return (
     <Image
-      source={{uri: apiUrl + path}}
+      source={{uri: getCatalogImageUrl(apiUrl, imageKey)}}
       resizeMode="contain"
-      onLoad={loadedKey === imageKey ? undefined : () => setLoadedKey(imageKey)}
+      onLoad={handleLoad}
       style={[
         StyleSheet.absoluteFill,
         loadedKey === imageKey && {backgroundColor: imageBackground},

@@ -10,6 +10,8 @@ import CatalogImage from './CatalogImage';
 
 /** The picture's share of its tile. */
 const TILE_SCALE = 0.75;
+/** A larger picture would look blurred. */
+const MAX_IMAGE_SIZE = 72;
 
 interface FoodPictureProps extends PictureSubject {
   size?: number;
@@ -27,7 +29,7 @@ function FoodPicture({
   ...subject
 }: FoodPictureProps): ReactElement {
   const {name, aisleId} = findFoodPicture(subject);
-  const imageSize = isPlain ? size : Math.round(size * TILE_SCALE);
+  const imageSize = isPlain ? size : Math.min(Math.round(size * TILE_SCALE), MAX_IMAGE_SIZE);
   return (
     <View
       aria-hidden

@@ -16,13 +16,13 @@ import {OFFER_TASK_NAME} from '../../stores/offerStore';
 import {PREFERENCE_TASK_NAME} from '../../stores/preferenceStore';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
-import InitialAvatar from '../InitialAvatar';
 import {layoutStyles} from '../layoutStyles';
 import LoadState from '../LoadState';
 import Row from '../Row';
 import SearchField from '../SearchField';
 import Touchable from '../Touchable';
 import NearbySearchRow from './NearbySearchRow';
+import RetailerLogo from './RetailerLogo';
 import {useRegionRetailers, useRetailerSuggestions} from './useRetailers';
 
 const TASK_NAMES = [OFFER_TASK_NAME, PREFERENCE_TASK_NAME];
@@ -66,7 +66,7 @@ function RetailerRow({
       aria-checked={isFavorite}
       onPress={() => handleToggle()}>
       <Row gap={12} style={styles.row}>
-        <InitialAvatar name={retailer.name} size={36} />
+        <RetailerLogo retailer={retailer} size={40} />
         <View style={layoutStyles.fill}>
           <AppText variant="large">{retailer.name}</AppText>
           {suggestion && (

@@ -8,6 +8,9 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import CatalogImage from '../pictures/CatalogImage';
 
+/** A smaller logo has room for one initial. */
+const MIN_TWO_LETTER_SIZE = 28;
+
 /** A decorative circle with the retailer's logo, or its initials on its color. */
 function RetailerLogo({
   retailer,
@@ -17,6 +20,7 @@ function RetailerLogo({
   size?: number;
 }): ReactElement {
   const backgroundColor = getRetailerColor(retailer);
+  const isSmall = size < MIN_TWO_LETTER_SIZE;
   return (
     <View
       aria-hidden
@@ -28,9 +32,9 @@ function RetailerLogo({
         allowFontScaling={false}
         style={[
           styles.initials,
-          {fontSize: size * 0.42, color: getTextColorOn(backgroundColor)},
+          {fontSize: size * (isSmall ? 0.6 : 0.42), color: getTextColorOn(backgroundColor)},
         ]}>
-        {getInitials(retailer.name)}
+        {getInitials(retailer.name, isSmall ? 1 : 2)}
       </Text>
       {retailer.logoKey && <CatalogImage imageKey={retailer.logoKey} />}
     </View>

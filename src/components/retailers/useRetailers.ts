@@ -4,8 +4,10 @@ import {
   type Retailer,
   type RetailerSuggestion,
 } from '@cartpenny/domain';
+import {union} from 'es-toolkit/array/union';
 import {useMemo} from 'react';
 import {useAppStore} from '../../context/RuntimeContext';
+import type {Option} from '../OptionList';
 
 /** Returns the retailers of the shopper's region, by name. */
 export function useRegionRetailers(): Retailer[] {
@@ -28,6 +30,15 @@ export function useFavoriteRetailers(): Retailer[] {
     () => retailers.filter(({id}) => favorites.has(id)),
     [favorites, retailers],
   );
+}
+
+/** Returns the choices of a store field: the saved one, the shopper's stores, then the rest of the region. */
+export function useRetailerOptions(savedId: string | null): Option<string>[] {
+  const savedRetailer = useAppStore('offers', state => state.retailersById[savedId ?? '']);
+  return union(savedRetailer ? [savedRetailer] : [], [
+    ...useFavoriteRetailers(),
+    ...useRegionRetailers(),
+  ]).map(({id, name}) => ({value: id, title: name}));
 }
 
 export function useRetailerSuggestions(): RetailerSuggestion[] {

@@ -1,4 +1,4 @@
-import {lightPalette} from '@cartpenny/domain';
+import {getRetailerColor} from '@cartpenny/domain';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import MapView, {Marker, UrlTile, type Region} from 'react-native-maps';
@@ -20,6 +20,7 @@ export default function TileMap({
   viewport,
   pins,
   selectedPinId,
+  renderPin,
   onViewportChange,
   onPinPress,
 }: MapViewProps & {size: MapSize}): ReactElement {
@@ -71,18 +72,17 @@ export default function TileMap({
           shouldReplaceMapContent
         />
       )}
-      {pins.map(({id, label, lat, lng}) => (
+      {pins.map(pin => (
         <Marker
-          key={id}
-          accessibilityLabel={label}
-          coordinate={{latitude: lat, longitude: lng}}
-          pinColor={
-            id === selectedPinId
-              ? lightPalette.warningFill
-              : lightPalette.primaryFill
-          }
-          onPress={() => onPinPress(id)}
-        />
+          key={pin.id}
+          accessibilityLabel={pin.label}
+          coordinate={{latitude: pin.lat, longitude: pin.lng}}
+          pinColor={getRetailerColor(pin.retailer)}
+          zIndex={Number(pin.id === selectedPinId)}
+          onPress={() => onPinPress(pin.id)}>
+          {/* Google Maps would copy each view to a bitmap on every frame. */}
+          {Platform.OS === 'ios' ? renderPin?.(pin) : undefined}
+        </Marker>
       ))}
     </MapView>
   );

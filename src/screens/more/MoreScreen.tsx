@@ -52,6 +52,7 @@ export default function MoreScreen({
             />
           )}
           <FavoriteRetailersRow />
+          <MenuRow icon="wallet" title="Loyalty cards" subtitle="Cards and coupon codes for checkout" onPress={() => navigation.navigate('Checkout')} />
           <RegionRow />
           <SyncRow />
         </RowGroup>

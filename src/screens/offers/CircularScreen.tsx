@@ -1,13 +1,14 @@
 import {AISLES, findAisle, type CircularDeal} from '@cartpenny/domain';
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
-import {SectionList, StyleSheet, View} from 'react-native';
+import {SectionList, StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
-import InitialAvatar from '../../components/InitialAvatar';
 import {layoutStyles} from '../../components/layoutStyles';
 import AddDealSheet from '../../components/lists/AddDealSheet';
 import LoadState from '../../components/LoadState';
 import {useCircularSync} from '../../components/offers/useCircularSync';
 import OfflineBanner from '../../components/OfflineBanner';
+import FoodPicture from '../../components/pictures/FoodPicture';
+import RetailerBanner from '../../components/retailers/RetailerBanner';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
@@ -16,11 +17,10 @@ import {useAction} from '../../hooks/useAction';
 import type {StackScreenProps} from '../../navigation/types';
 import DealCard from './circulars/DealCard';
 import {describeCircular} from './circulars/describeCircular';
-import SectionToolbar from './SectionToolbar';
 
 function groupByAisle(
   deals: CircularDeal[],
-): {key: string; title: string; data: CircularDeal[]}[] {
+): {key: (typeof AISLES)[number]['id']; title: string; data: CircularDeal[]}[] {
   const {compare} = new Intl.Collator('en');
   const aisles = deals.map(({title}) => findAisle(title));
   return AISLES.map(aisle => ({
@@ -66,19 +66,7 @@ export default function CircularScreen({
   return (
     <Screen>
       {retailer && circular && (
-        <SectionToolbar>
-          <Row gap={12}>
-            <InitialAvatar name={retailer.name} size={44} />
-            <View style={layoutStyles.fill}>
-              <AppText variant="heading" role="heading">
-                {retailer.name}
-              </AppText>
-              <AppText color="secondaryText">
-                {describeCircular(circular)}
-              </AppText>
-            </View>
-          </Row>
-        </SectionToolbar>
+        <RetailerBanner retailer={retailer} subtitle={describeCircular(circular)} />
       )}
       {isLoaded && (
         <OfflineBanner
@@ -89,9 +77,9 @@ export default function CircularScreen({
       <SectionList
         sections={sections}
         renderSectionHeader={({section}) => (
-          <AppText variant="title" role="heading" style={styles.aisle}>
+          <Row style={styles.aisle}><FoodPicture aisleId={section.key} size={28} isPlain /><AppText variant="heading" role="heading" style={layoutStyles.shrink}>
             {section.title}
-          </AppText>
+          </AppText></Row>
         )}
         renderItem={({item}) => (
           <DealCard deal={item} isRetailerShown={false} onAdd={setDealToAdd} />

@@ -2,7 +2,7 @@ import {makeStyles} from '@rneui/themed';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {View} from 'react-native';
 
-/** A strip that pins a search field, and optional chips, above a list. */
+/** A strip that pins a search field, chips or both above a list. */
 export default function SectionToolbar({
   chips,
   children,
@@ -10,9 +10,9 @@ export default function SectionToolbar({
   const styles = useStyles();
   return (
     <View style={styles.strip}>
-      <View style={[styles.field, chips && styles.fieldAboveChips]}>
+      {children && <View style={[styles.field, chips && styles.fieldAboveChips]}>
         {children}
-      </View>
+      </View>}
       {chips}
     </View>
   );

@@ -1,9 +1,10 @@
-import {parseBarcode} from '@cartpenny/domain';
+import {isLoyaltyCard, parseBarcode} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import Screen from '../../components/Screen';
 import type {StackScreenProps} from '../../navigation/types';
 import {useScanQuery} from '../../queries/scans';
 import ProductView from './product/ProductView';
+import ScanDetails from './ScanDetails';
 import ScanHeaderActions from './ScanHeaderActions';
 
 export default function ProductDetailScreen({
@@ -14,11 +15,11 @@ export default function ProductDetailScreen({
   return (
     <Screen>
       {scan && <ScanHeaderActions scan={scan} />}
-      <ProductView
+      {scan && isLoyaltyCard(scan) ? <ScanDetails scan={scan} /> : <ProductView
         key={barcode}
         gtin={parseBarcode(barcode) ?? barcode}
         scan={scan}
-      />
+      />}
     </Screen>
   );
 }

@@ -8,9 +8,9 @@ import {layoutStyles} from '../../components/layoutStyles';
 import Row from '../../components/Row';
 import StatusLabel from '../../components/StatusLabel';
 import type {Scan} from '../../stores/scanStore';
-import {getContentAppearance} from './contentTypes';
 import NutriScoreBadge from './product/NutriScoreBadge';
 import ScanThumbnail from './ScanThumbnail';
+import {useScanAppearance} from './useScanAppearance';
 
 interface ScanSummaryProps {
   scan: Scan;
@@ -19,19 +19,20 @@ interface ScanSummaryProps {
 }
 
 export default function ScanSummary({
-  scan: {content, product, linkVerdict},
+  scan,
   caption,
 }: ScanSummaryProps): ReactElement {
-  const {icon, label} = getContentAppearance(content);
+  const {content, product, linkVerdict} = scan;
+  const {icon, label, name, retailer} = useScanAppearance(scan);
   const allergenIds = useListAllergenIds();
   const isLink = content.contentType === 'url';
   return (
     <Row gap={12} style={styles.summary}>
-      <ScanThumbnail icon={icon} product={product} size={48} />
+      <ScanThumbnail icon={icon} product={product} retailer={retailer} size={48} />
       <View style={layoutStyles.fill}>
         {/* Truncation would hide the end of a host, which names its owner. */}
         <AppText variant="title" numberOfLines={isLink ? undefined : 2}>
-          {product?.name ?? getScanTitle(content)}
+          {name ?? product?.name ?? getScanTitle(content)}
         </AppText>
         <AppText variant="caption" color="secondaryText" numberOfLines={2}>
           {product?.brand ?? label} · {caption}

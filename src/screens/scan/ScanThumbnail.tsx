@@ -1,21 +1,24 @@
-import type {Product} from '@cartpenny/domain';
+import type {Product, Retailer} from '@cartpenny/domain';
 import {makeStyles} from '@rneui/themed';
 import {useState, type ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import AppIcon, {type IconName} from '../../components/AppIcon';
+import RetailerLogo from '../../components/retailers/RetailerLogo';
 import {useDevice} from '../../context/RuntimeContext';
 import {getImageUrl} from './product/getImageUrl';
 
 interface ScanThumbnailProps {
   icon: IconName;
   product?: Product | null;
+  retailer?: Retailer;
   size: number;
 }
 
-/** A product's picture, or `icon` while it is missing or loading. */
+/** A retailer's logo or a product's picture, or `icon` while it is missing or loading. */
 export default function ScanThumbnail({
   icon,
   product,
+  retailer,
   size,
 }: ScanThumbnailProps): ReactElement {
   const styles = useStyles();
@@ -23,6 +26,9 @@ export default function ScanThumbnail({
   const imageUrl = product && getImageUrl(product, apiUrl);
   const [loadedUrl, setLoadedUrl] = useState('');
   const isLoaded = loadedUrl === imageUrl;
+  if (retailer) {
+    return <RetailerLogo retailer={retailer} size={size} />;
+  }
   return (
     <View
       aria-hidden

@@ -6,7 +6,7 @@ import {
 } from '@cartpenny/domain';
 import type {IconName} from '../../components/AppIcon';
 
-interface ContentAppearance {
+export interface ContentAppearance {
   label: string;
   icon: IconName;
 }

@@ -1,3 +1,4 @@
+import {isLoyaltyCard} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useDevice} from '../../context/RuntimeContext';
@@ -9,14 +10,15 @@ export function useOpenScan(): (scan: Scan) => void {
   const navigation = useNavigation();
   const {http} = useDevice();
   return useCallback(
-    ({id, rawValue, content}) => {
+    scan => {
+      const {id, rawValue, content} = scan;
       const appRoute = parseAppUrl(
         content.contentType === 'url' ? content.url : rawValue.trim(),
         http.apiUrl,
       );
       if (appRoute?.name === 'JoinList') {
         navigation.dispatch({type: 'NAVIGATE', payload: appRoute});
-      } else if (content.contentType === 'product') {
+      } else if (content.contentType === 'product' && !isLoyaltyCard(scan)) {
         navigation.navigate('ProductDetail', {
           barcode: content.gtin,
           scanId: id,

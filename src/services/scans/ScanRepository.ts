@@ -1,7 +1,9 @@
 import {
   createScanSearchText,
   findScanLink,
+  isLoyaltyCard,
   isSignInSecret,
+  normalizeSearchText,
   parseScanContent,
   SCAN_PAGE_SIZE,
   splitSearchWords,
@@ -17,7 +19,7 @@ import {queryByValues, replaceRows} from '../database/bulkStatements';
 import type {SqlExecutor} from '../database/Database';
 import {UnsafeLinkRepository} from './UnsafeLinkRepository';
 
-export interface Scan extends Omit<ScanRecord, 'escapedValue'> {
+export interface Scan extends Required<Omit<ScanRecord, 'escapedValue'>> {
   rawValue: string;
   content: ScanContent;
   /** True for a guest's scan, which no account holds. */
@@ -39,24 +41,22 @@ export interface ScanCounts {
   favoriteCount: number;
 }
 
-type ScanRow = Omit<ScanRecord, 'isFavorite'> & {isFavorite: number};
+type ScanRow = Required<Omit<ScanRecord, 'isFavorite'>> & {isFavorite: number};
 type Condition = [sql: string, ...parameters: SqlValue[]];
 
 const RECORD_COLUMNS = `id, escaped_value AS escapedValue, format, link_verdict AS linkVerdict, is_favorite AS isFavorite,
-  favorite_changed_at AS favoriteChangedAt, scanned_at AS scannedAt`;
+  favorite_changed_at AS favoriteChangedAt, scanned_at AS scannedAt, name, retailer_id AS retailerId, label_changed_at AS labelChangedAt`;
+const NO_LIMIT = -1;
 
 /** Part of a phone number also matches without its punctuation. */
 function createSearchCondition(searchWord: string): Condition {
-  const sql = 'instr(scans.search_text, ?) OR instr(products.search_text, ?)';
+  const sql =
+    'instr(search_name, ?) OR instr(scans.search_text, ?) OR instr(products.search_text, ?)';
+  const parameters = [searchWord, searchWord, searchWord];
   const digits = searchWord.replace(/[+().-]/g, '');
   return digits !== searchWord && /^\d+$/.test(digits)
-    ? [
-        `(${sql} OR instr(scans.search_text, ?))`,
-        searchWord,
-        searchWord,
-        digits,
-      ]
-    : [`(${sql})`, searchWord, searchWord];
+    ? [`(${sql} OR instr(scans.search_text, ?))`, ...parameters, digits]
+    : [`(${sql})`, ...parameters];
 }
 
 /** One account's scans in SQLite. */
@@ -88,6 +88,15 @@ export class ScanRepository {
     return this.selectScans(executor, conditions, limit);
   }
 
+  async listCards(executor: SqlExecutor): Promise<Scan[]> {
+    const labeledScans = await this.selectScans(
+      executor,
+      [['is_favorite = 1 AND label_changed_at IS NOT NULL']],
+      NO_LIMIT,
+    );
+    return labeledScans.filter(isLoyaltyCard);
+  }
+
   async countScans(executor: SqlExecutor): Promise<ScanCounts> {
     const [counts] = await executor.query<ScanCounts>(
       'SELECT count(*) AS scanCount, coalesce(sum(is_favorite), 0) AS favoriteCount FROM scans WHERE user_id = ?',
@@ -104,14 +113,14 @@ export class ScanRepository {
     return row!.scanCount;
   }
 
-  /** Lists the barcodes of the latest `limit` scans that no lookup has answered. */
+  /** Lists the barcodes of the latest `limit` scans that no lookup has answered. A labeled one can be a card's number, which stays private. */
   async listUnresolvedGtins(
     executor: SqlExecutor,
     limit: number,
   ): Promise<string[]> {
     const rows = await executor.query<{gtin: string}>(
       `SELECT DISTINCT gtin
-       FROM (SELECT user_id, gtin FROM scans WHERE user_id = ? ORDER BY scanned_at DESC LIMIT ${limit})
+       FROM (SELECT user_id, gtin FROM scans WHERE user_id = ? AND label_changed_at IS NULL ORDER BY scanned_at DESC LIMIT ${limit})
        LEFT JOIN products USING (user_id, gtin) LEFT JOIN missing_products USING (user_id, gtin)
        WHERE gtin IS NOT NULL AND products.gtin IS NULL AND missing_products.gtin IS NULL`,
       [this.userId],
@@ -151,6 +160,10 @@ export class ScanRepository {
         is_favorite: Number(record.isFavorite),
         favorite_changed_at: record.favoriteChangedAt,
         scanned_at: record.scannedAt,
+        name: record.name ?? null,
+        search_name: normalizeSearchText(record.name ?? ''),
+        retailer_id: record.retailerId ?? null,
+        label_changed_at: record.labelChangedAt ?? null,
         created_revision: isDeviceOnly
           ? null
           : (record.createdRevision ?? null),
@@ -212,6 +225,20 @@ export class ScanRepository {
           'UPDATE scans SET is_favorite = ?, favorite_changed_at = ? WHERE user_id = ? AND id = ? AND favorite_changed_at < ?',
           [
             Number(operation.isFavorite),
+            operation.changedAt,
+            this.userId,
+            operation.scanId,
+            operation.changedAt,
+          ],
+        );
+      case 'set_label':
+        return executor.query(
+          `UPDATE scans SET name = ?, search_name = ?, retailer_id = ?, label_changed_at = ?
+           WHERE user_id = ? AND id = ? AND coalesce(label_changed_at, '') < ?`,
+          [
+            operation.name,
+            normalizeSearchText(operation.name ?? ''),
+            operation.retailerId,
             operation.changedAt,
             this.userId,
             operation.scanId,

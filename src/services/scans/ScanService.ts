@@ -9,8 +9,10 @@ import {
   parseScanContent,
   routeTable,
   type LinkVerdict,
+  type ScanLabel,
   type ScanOperation,
 } from '@cartpenny/domain';
+import {pick} from 'es-toolkit/object/pick';
 import type {DecodedCode} from '../../device';
 import {generateId} from '../../utils/generateId';
 import {GUEST_USER_ID, type AccountServices} from '../accountServices';
@@ -34,26 +36,20 @@ const SCAN_INDEX_TASK_NAME = 'scan-index';
 /** An older scan gets its product when it is opened. */
 const MAX_PREFETCHED_SCAN_COUNT = 1000;
 
+const RECORD_KEYS = ['id', 'format', 'linkVerdict', 'isFavorite', 'favoriteChangedAt', 'scannedAt', 'name', 'retailerId', 'labelChangedAt'] as const;
+
 type ScanEdit = NewOutboxEntry<ScanOperation>;
 
 function createInsertEdit(
   scan: Omit<Scan, 'localOnly' | 'product'>,
 ): NewOutboxEntry<Extract<ScanOperation, {type: 'create'}>> {
-  const {id, format, linkVerdict, isFavorite, favoriteChangedAt, scannedAt} =
-    scan;
-  const escapedValue = escapeScanValue(scan.rawValue);
   return {
     operation: {
       id: generateId(),
       type: 'create',
       scan: {
-        id,
-        escapedValue,
-        format,
-        linkVerdict,
-        isFavorite,
-        favoriteChangedAt,
-        scannedAt,
+        ...pick(scan, RECORD_KEYS),
+        escapedValue: escapeScanValue(scan.rawValue),
       },
     },
     description: `Save scan "${getScanTitle(scan.content)}"`,
@@ -113,6 +109,11 @@ export class ScanService {
     return this.repository.listScans(this.services.database, query);
   }
 
+  /** Lists the loyalty cards, newest first. */
+  listCards(): Promise<Scan[]> {
+    return this.repository.listCards(this.services.database);
+  }
+
   countScans(): Promise<ScanCounts> {
     return this.repository.countScans(this.services.database);
   }
@@ -121,7 +122,8 @@ export class ScanService {
     return this.repository.countDeviceOnlyScans(this.services.database);
   }
 
-  async recordScan({rawValue, format}: DecodedCode): Promise<Scan> {
+  /** With `label`, the scan is a favorite. */
+  async recordScan({rawValue, format}: DecodedCode, label?: ScanLabel): Promise<Scan> {
     if (rawValue.length > MAX_SCAN_LENGTH) {
       throw new ApiError(
         422,
@@ -136,9 +138,12 @@ export class ScanService {
       format,
       content: parseScanContent(rawValue, format),
       linkVerdict: null,
-      isFavorite: false,
+      isFavorite: label !== undefined,
       favoriteChangedAt: scannedAt,
       scannedAt,
+      name: label?.name ?? null,
+      retailerId: label?.retailerId ?? null,
+      labelChangedAt: label ? scannedAt : null,
       localOnly: this.services.isGuest,
       product: null,
     };
@@ -154,25 +159,26 @@ export class ScanService {
   }
 
   setFavorite(scan: Scan, isFavorite: boolean): Promise<void> {
-    // The edit must win over the value that it replaces, even if this device's clock is behind.
-    const changedAt = new Date(
-      Math.max(
-        this.services.device.clock.now().getTime(),
-        Date.parse(scan.favoriteChangedAt) + 1,
-      ),
-    ).toISOString();
-    return this.commitEdits(() => [
-      {
-        operation: {
-          id: generateId(),
-          type: 'set_favorite',
-          scanId: scan.id,
-          isFavorite,
-          changedAt,
-        },
-        description: `${isFavorite ? 'Favorite' : 'Unfavorite'} "${getScanTitle(scan.content)}"`,
+    return this.commitEdits(() => [this.createFavoriteEdit(scan, isFavorite)]);
+  }
+
+  /** A scan that gets a name or a retailer also becomes a favorite. */
+  setLabel(scan: Scan, label: ScanLabel): Promise<void> {
+    const labelEdit: ScanEdit = {
+      operation: {
+        ...label,
+        id: generateId(),
+        type: 'set_label',
+        scanId: scan.id,
+        changedAt: this.getChangeTime(scan.labelChangedAt),
       },
-    ]);
+      description: `Name the scan "${getScanTitle(scan.content)}"`,
+    };
+    return this.commitEdits(() =>
+      (label.name ?? label.retailerId) && !scan.isFavorite
+        ? [labelEdit, this.createFavoriteEdit(scan, true)]
+        : [labelEdit],
+    );
   }
 
   deleteScan(scan: Scan): Promise<void> {
@@ -232,6 +238,29 @@ export class ScanService {
       ]).catch(() => {});
     }
     return linkVerdict;
+  }
+
+  /** An edit must win over the value that it replaces, even if this device's clock is behind. */
+  private getChangeTime(previousChangeAt: string | null): string {
+    return new Date(
+      Math.max(
+        this.services.device.clock.now().getTime(),
+        previousChangeAt ? Date.parse(previousChangeAt) + 1 : 0,
+      ),
+    ).toISOString();
+  }
+
+  private createFavoriteEdit(scan: Scan, isFavorite: boolean): ScanEdit {
+    return {
+      operation: {
+        id: generateId(),
+        type: 'set_favorite',
+        scanId: scan.id,
+        isFavorite,
+        changedAt: this.getChangeTime(scan.favoriteChangedAt),
+      },
+      description: `${isFavorite ? 'Favorite' : 'Unfavorite'} "${getScanTitle(scan.content)}"`,
+    };
   }
 
   /** Saves a completed check of `url`, and answers a failed one from the saved checks. */

@@ -4,7 +4,7 @@ import {
   type ScanOperation,
   type ScanRecord,
 } from '@cartpenny/domain';
-import {sql, type Selectable} from 'kysely';
+import {sql, type Selectable, type UpdateObject} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 
 export type ScanHistory = Selectable<Tables['scanHistories']>;
@@ -99,6 +99,28 @@ export async function insertScans(
     .execute();
 }
 
+function createAssignments(update: ScanUpdate): UpdateObject<Tables, 'scans'> {
+  switch (update.type) {
+    case 'set_verdict':
+      return {
+        linkVerdict: sql<LinkVerdict>`case when link_verdict = 'unsafe' and ${update.linkVerdict === 'unknown'} then link_verdict else ${update.linkVerdict} end`,
+      };
+    case 'set_favorite':
+      return {
+        isFavorite: sql`case when favorite_changed_at < ${update.changedAt} then ${update.isFavorite} else is_favorite end`,
+        favoriteChangedAt: sql`greatest(favorite_changed_at, ${update.changedAt})`,
+      };
+    case 'set_label': {
+      const isIgnored = sql`escaped_value is null or label_changed_at >= ${update.changedAt}`;
+      return {
+        name: sql`case when ${isIgnored} then name else ${update.name} end`,
+        retailerId: sql`case when ${isIgnored} then retailer_id else ${update.retailerId} end`,
+        labelChangedAt: sql`greatest(label_changed_at, ${update.changedAt})`,
+      };
+    }
+  }
+}
+
 /** An update that loses still takes `revision`, so that its device receives the winning value. */
 export async function updateScan(
   transaction: Database,
@@ -108,18 +130,7 @@ export async function updateScan(
 ): Promise<void> {
   await transaction
     .updateTable('scans')
-    .set(
-      update.type === 'set_verdict'
-        ? {
-            revision,
-            linkVerdict: sql<LinkVerdict>`case when link_verdict = 'unsafe' and ${update.linkVerdict === 'unknown'} then link_verdict else ${update.linkVerdict} end`,
-          }
-        : {
-            revision,
-            isFavorite: sql<boolean>`case when favorite_changed_at < ${update.changedAt} then ${update.isFavorite} else is_favorite end`,
-            favoriteChangedAt: sql<string>`greatest(favorite_changed_at, ${update.changedAt})`,
-          },
-    )
+    .set({...createAssignments(update), revision})
     .where('userId', '=', userId)
     .where('id', '=', update.scanId)
     .execute();
@@ -133,7 +144,7 @@ export async function deleteScans(
   firstRevision: number,
 ): Promise<void> {
   await sql`
-    update scans set escaped_value = null, revision = ${firstRevision} + deleted.ordinal - 1
+    update scans set escaped_value = null, name = null, retailer_id = null, revision = ${firstRevision} + deleted.ordinal - 1
     from unnest(${scanIds}::uuid[]) with ordinality as deleted (id, ordinal)
     where scans.user_id = ${userId} and scans.id = deleted.id
   `.execute(transaction);
@@ -147,7 +158,7 @@ export async function clearScans(
 ): Promise<void> {
   await transaction
     .updateTable('scans')
-    .set({escapedValue: null})
+    .set({escapedValue: null, name: null, retailerId: null})
     .where('userId', '=', userId)
     .where('createdRevision', '<=', throughRevision)
     .where('escapedValue', 'is not', null)

@@ -20,6 +20,9 @@ export interface ScanTables {
     isFavorite: boolean;
     favoriteChangedAt: InstantColumn;
     scannedAt: InstantColumn;
+    name: string | null;
+    retailerId: string | null;
+    labelChangedAt: InstantColumn | null;
     createdRevision: number;
     /** Unique within the user's history, so it alone is a page cursor. */
     revision: number;

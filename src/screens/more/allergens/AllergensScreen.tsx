@@ -1,18 +1,13 @@
-import {ALLERGENS, type AllergenId} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {useAllergenIds} from '../../../components/allergens/useAllergenIds';
+import {View} from 'react-native';
+import AllergenChips from '../../../components/allergens/AllergenChips';
 import AppText from '../../../components/AppText';
-import ChoiceChip from '../../../components/ChoiceChip';
 import Notice from '../../../components/Notice';
-import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import StatusLabel from '../../../components/StatusLabel';
 import type {StatusAppearance} from '../../../components/tones';
-import {useAppStore} from '../../../context/RuntimeContext';
-import {useAction} from '../../../hooks/useAction';
 
 const LEGEND_ENTRIES: (StatusAppearance & {description: string})[] = [
   {
@@ -40,15 +35,6 @@ const LEGEND_ENTRIES: (StatusAppearance & {description: string})[] = [
 ];
 
 export default function AllergensScreen(): ReactElement {
-  const allergenIds = useAllergenIds();
-  const updateSettings = useAppStore('settings', state => state.updateSettings);
-  const handleToggle = useAction((toggledId: AllergenId) =>
-    updateSettings({
-      allergenIds: allergenIds.includes(toggledId)
-        ? allergenIds.filter(id => id !== toggledId)
-        : [...allergenIds, toggledId],
-    }),
-  );
   return (
     <Screen>
       <ScrollContent>
@@ -60,18 +46,7 @@ export default function AllergensScreen(): ReactElement {
             We flag these on scans, products and offers. Your choices stay on
             this phone.
           </AppText>
-          <Row isWrapping style={styles.chips}>
-            {ALLERGENS.map(({id, label}) => (
-              <ChoiceChip
-                key={id}
-                role="checkbox"
-                title={label}
-                icon={allergenIds.includes(id) ? 'check' : 'add'}
-                isSelected={allergenIds.includes(id)}
-                onPress={() => handleToggle(id)}
-              />
-            ))}
-          </Row>
+          <AllergenChips />
         </Card>
         <Card>
           <AppText variant="title" role="heading">
@@ -92,5 +67,3 @@ export default function AllergensScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({chips: {rowGap: 0}});

@@ -1,16 +1,21 @@
 import type {CircularSummary, Retailer} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
-import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import AppIcon from '../../../components/AppIcon';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
-import InitialAvatar from '../../../components/InitialAvatar';
-import {layoutStyles} from '../../../components/layoutStyles';
+import FoodPicture from '../../../components/pictures/FoodPicture';
+import RetailerBanner from '../../../components/retailers/RetailerBanner';
 import Row from '../../../components/Row';
+import RowGroup from '../../../components/RowGroup';
+import Touchable from '../../../components/Touchable';
 import {MAX_COLUMN_TEXT_SCALE} from '../../../context/theme';
-import CardRow from '../CardRow';
 import {describeCircular} from './describeCircular';
+
+const PREVIEW_TEXT_PROPS = {
+  isCentered: true,
+  numberOfLines: 2,
+  maxFontSizeMultiplier: MAX_COLUMN_TEXT_SCALE,
+};
 
 interface CircularCardProps {
   retailer: Retailer;
@@ -21,55 +26,42 @@ export default function CircularCard({
   retailer,
   circular,
 }: CircularCardProps): ReactElement {
-  const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <CardRow
-      onPress={() =>
-        navigation.navigate('Circular', {retailerId: retailer.id})
-      }>
-      <View style={styles.content}>
-        <Row gap={12}>
-          <InitialAvatar name={retailer.name} size={40} />
-          <View style={layoutStyles.fill}>
-            <AppText variant="title">{retailer.name}</AppText>
-            <AppText color="secondaryText">
-              {describeCircular(circular)}
-            </AppText>
-          </View>
-          <AppIcon name="chevron-right" />
-        </Row>
-        <Row aria-hidden gap={6} style={styles.previews}>
-          {circular.previewDeals.map(({title, priceText}, index) => (
+    <RowGroup>
+      <Touchable
+        onPress={() =>
+          navigation.navigate('Circular', {retailerId: retailer.id})
+        }>
+        <RetailerBanner
+          retailer={retailer}
+          subtitle={describeCircular(circular)}
+          hasChevron
+        />
+        <Row aria-hidden style={styles.previews}>
+          {circular.previewDeals.map(({title, priceText, imageKey}, index) => (
             <View key={index} style={styles.preview}>
+              <FoodPicture text={title} imageKey={imageKey} size={76} />
               <AppText
-                variant="label"
+                variant="title"
                 color="link"
-                numberOfLines={2}
-                maxFontSizeMultiplier={MAX_COLUMN_TEXT_SCALE}>
+                style={styles.price}
+                {...PREVIEW_TEXT_PROPS}>
                 {priceText}
               </AppText>
-              <AppText
-                variant="caption"
-                numberOfLines={2}
-                maxFontSizeMultiplier={MAX_COLUMN_TEXT_SCALE}>
+              <AppText variant="caption" {...PREVIEW_TEXT_PROPS}>
                 {title}
               </AppText>
             </View>
           ))}
         </Row>
-      </View>
-    </CardRow>
+      </Touchable>
+    </RowGroup>
   );
 }
 
-const useStyles = makeStyles(({colors}) => ({
-  content: {flex: 1, gap: 10, paddingVertical: 2},
-  previews: {alignItems: 'stretch'},
-  preview: {
-    flex: 1,
-    padding: 8,
-    borderRadius: 8,
-    backgroundColor: colors.selected,
-  },
-}));
+const styles = StyleSheet.create({
+  previews: {alignItems: 'flex-start', padding: 12},
+  preview: {flex: 1, alignItems: 'center'},
+  price: {paddingTop: 6},
+});

@@ -5,8 +5,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import ActionPill from '../../../components/ActionPill';
 import AppText from '../../../components/AppText';
-import InitialAvatar from '../../../components/InitialAvatar';
 import {layoutStyles} from '../../../components/layoutStyles';
+import RetailerLogo from '../../../components/retailers/RetailerLogo';
 import Row from '../../../components/Row';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
@@ -55,10 +55,10 @@ export default function EligibleRetailers({
               offer.retailerIds.includes(id) &&
               (!isInRegion || regions.includes(region)),
           )
-          .map(({id, name}) => (
-            <Row key={id} style={styles.retailer}>
-              <InitialAvatar name={name} />
-              <AppText style={layoutStyles.shrink}>{name}</AppText>
+          .map(retailer => (
+            <Row key={retailer.id} style={styles.retailer}>
+              <RetailerLogo retailer={retailer} />
+              <AppText style={layoutStyles.shrink}>{retailer.name}</AppText>
             </Row>
           ))}
       </Row>

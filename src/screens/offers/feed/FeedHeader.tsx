@@ -43,7 +43,7 @@ export default function FeedHeader({
   });
   return (
     <Row isWrapping gap={0} style={styles.header}>
-      <AppText color="secondaryText" aria-live="polite" style={styles.count}>
+      <AppText variant="heading" aria-live="polite" style={styles.count}>
         {formatCount(offerCount, 'offer')}
       </AppText>
       <Row gap={6} style={layoutStyles.shrink}>

@@ -6,6 +6,7 @@ import {
 import {useMemo, type ReactElement} from 'react';
 import ChipScroller from '../../../components/ChipScroller';
 import ChoiceChip from '../../../components/ChoiceChip';
+import FoodPicture from '../../../components/pictures/FoodPicture';
 import {useAppStore} from '../../../context/RuntimeContext';
 
 interface FilterChipsProps {
@@ -41,6 +42,7 @@ export default function FilterChips({
         <ChoiceChip
           key={category}
           title={category ? OFFER_CATEGORY_LABELS[category] : 'All'}
+          picture={category && <FoodPicture category={category} size={24} isPlain />}
           isSelected={category === filter.category}
           onPress={() => onChange({category})}
         />

@@ -16,7 +16,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {layoutStyles} from '../../../components/layoutStyles';
 import LoadState from '../../../components/LoadState';
 import OfferCard from '../../../components/offers/OfferCard';
@@ -28,6 +28,7 @@ import {
   useRegionRetailers,
   useRetailerScope,
 } from '../../../components/retailers/useRetailers';
+import Row from '../../../components/Row';
 import SearchField from '../../../components/SearchField';
 import StateView from '../../../components/StateView';
 import {useAppStore, useDevice} from '../../../context/RuntimeContext';
@@ -36,8 +37,10 @@ import {useOfferActivation} from '../../../hooks/useOfferActivation';
 import {useOfferMatcher} from '../../../hooks/useOfferMatcher';
 import {useToday} from '../../../hooks/useToday';
 import type {OfferView} from '../../../stores/offerViewStore';
+import OfferHighlights from '../highlights/OfferHighlights';
 import SectionToolbar from '../SectionToolbar';
 import {useOfferSync} from '../useOfferSync';
+import CheckoutShortcut from './CheckoutShortcut';
 import FeedHeader from './FeedHeader';
 import FilterChips from './FilterChips';
 
@@ -134,6 +137,7 @@ export default function OfferFeed(): ReactElement {
     retailerId: retailer?.id ?? null,
   };
   const deferredQuery = useDeferredValue(filter.query.trim());
+  const isFiltered = Boolean(deferredQuery || filter.category || retailer || filter.isActivatedOnly);
   const visibleOffers = useVisibleOffers(
     {...filter, query: deferredQuery},
     sort,
@@ -207,11 +211,11 @@ export default function OfferFeed(): ReactElement {
       {hasOffers && (
         <SectionToolbar
           chips={<FilterChips filter={filter} onChange={handleFilterChange} />}>
-          <SearchField
+          <Row gap={4}><View style={layoutStyles.fill}><SearchField
             label="Search offers"
             value={filter.query}
             onChange={text => handleFilterChange({query: text})}
-          />
+          /></View><CheckoutShortcut /></Row>
         </SectionToolbar>
       )}
       {hasFeed && (
@@ -236,6 +240,7 @@ export default function OfferFeed(): ReactElement {
           <>
             <RefusedActivations />
             {hasOffers && !filter.isActivatedOnly && <RetailerScopeBar />}
+            {!isFiltered && <OfferHighlights onActivate={handleActivate} />}
             {hasOffers && (
               <FeedHeader
                 offerCount={visibleOffers.length}
@@ -244,7 +249,7 @@ export default function OfferFeed(): ReactElement {
                 onRetailerChange={retailerId =>
                   handleFilterChange({retailerId})
                 }
-                onSortChange={value => handleFilterChange({sort: value})}
+                onSortChange={value => saveView({sort: value})}
               />
             )}
           </>

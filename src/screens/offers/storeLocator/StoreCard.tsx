@@ -6,8 +6,8 @@ import {
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
-import InitialAvatar from '../../../components/InitialAvatar';
 import {layoutStyles} from '../../../components/layoutStyles';
+import RetailerLogo from '../../../components/retailers/RetailerLogo';
 import Row from '../../../components/Row';
 import {useAppStore} from '../../../context/RuntimeContext';
 import CardRow from '../CardRow';
@@ -27,6 +27,7 @@ export default function StoreCard({
     'circulars',
     state => state.circularsByRetailerId[store.retailerId]?.dealCount,
   );
+  const retailer = useAppStore('offers', state => state.retailersById[store.retailerId]);
   const address = [store.address, store.city].filter(Boolean).join(', ');
   const savingsText = [
     offerCount && formatCount(offerCount, 'offer'),
@@ -36,7 +37,7 @@ export default function StoreCard({
     .join(' · ');
   return (
     <CardRow onPress={onPress}>
-      <InitialAvatar name={store.name} size={40} />
+      <RetailerLogo retailer={retailer ?? store} size={44} />
       <View style={layoutStyles.fill}>
         <Row isWrapping style={styles.titleRow}>
           <AppText variant="title" style={layoutStyles.shrink}>

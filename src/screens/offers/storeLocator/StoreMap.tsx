@@ -6,6 +6,7 @@ import ActionPill from '../../../components/ActionPill';
 import AppText from '../../../components/AppText';
 import ErrorBoundary from '../../../components/ErrorBoundary';
 import IconButton from '../../../components/IconButton';
+import RetailerLogo from '../../../components/retailers/RetailerLogo';
 import {useAppStore, useDevice} from '../../../context/RuntimeContext';
 import type {MapViewport, MapViewProps} from '../../../device';
 import {
@@ -50,9 +51,10 @@ function MeasuredStoreMap({
     origin: Coordinates;
     viewport: MapViewport;
   } | null>(null);
+  const retailersById = useAppStore('offers', state => state.retailersById);
   const pins = useMemo(
-    () => stores.map(({id, name, lat, lng}) => ({id, label: name, lat, lng})),
-    [stores],
+    () => stores.map(({id, name, retailerId, lat, lng}) => ({id, label: name, retailer: retailersById[retailerId] ?? {name}, lat, lng})),
+    [retailersById, stores],
   );
   const fittedViewport = useMemo(
     () => fitViewport([origin, ...stores.slice(0, FITTED_STORE_COUNT)], size),
@@ -85,7 +87,7 @@ function MeasuredStoreMap({
   return (
     <>
       {MapView ? (
-        <MapView {...mapProps} />
+        <MapView {...mapProps} renderPin={({id, retailer}) => <View style={styles.pin}><RetailerLogo retailer={retailer} size={id === selectedStoreId ? 44 : 30} /></View>} />
       ) : (
         <SvgMap {...mapProps} size={size} origin={origin} />
       )}
@@ -143,6 +145,7 @@ export default function StoreMap(props: StoreMapProps): ReactElement {
 
 const useStyles = makeStyles(({colors}) => ({
   map: {flex: 1, overflow: 'hidden'},
+  pin: {padding: 2, borderRadius: 24, backgroundColor: colors.onFill},
   searchButton: {position: 'absolute', top: 0, alignSelf: 'center'},
   scale: {
     position: 'absolute',

@@ -20,10 +20,12 @@ export default function ClearHistoryButton(): ReactElement | null {
       favoriteCount > 0
         ? `, including ${formatCount(favoriteCount, 'favorite')},`
         : '';
+    const cardCount = (await scans.listCards()).length;
+    const cardWarning = cardCount > 0 ? ` You'll lose ${formatCount(cardCount, 'loyalty card')}.` : '';
     const location = latestScan?.localOnly ? 'this phone' : 'all your devices';
     const isConfirmed = await requestConfirmation({
       title: 'Clear all history?',
-      message: `This deletes ${formatCount(scanCount, 'scan')}${favorites} from ${location}. You can't undo it.`,
+      message: `This deletes ${formatCount(scanCount, 'scan')}${favorites} from ${location}.${cardWarning} You can't undo it.`,
       confirmLabel: 'Clear all',
       isDestructive: true,
     });

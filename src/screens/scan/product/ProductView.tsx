@@ -10,6 +10,7 @@ import ScrollContent from '../../../components/ScrollContent';
 import {useProductLookup} from '../../../queries/products';
 import type {Scan} from '../../../stores/scanStore';
 import AddToListButton from '../AddToListButton';
+import ScanLabelActions from '../ScanLabelActions';
 import AllergenCard from './AllergenCard';
 import IngredientCard from './IngredientCard';
 import MissingProduct from './MissingProduct';
@@ -47,6 +48,7 @@ export default function ProductView({
             </AppText>
           </Card>
         )}
+        {scan && lookup && <ScanLabelActions scan={scan} isCardCandidate={!product} />}
         {product && <AllergenCard product={product} />}
         <ProductOffers gtin={gtin} productName={product?.name ?? ''} />
         {product && (

@@ -1,4 +1,4 @@
-import {formatDateTime, getScanTitle, isSignInSecret} from '@cartpenny/domain';
+import {formatDateTime, getScanKind, getScanTitle, isLoyaltyCard, isSignInSecret} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import type {ComponentProps, PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -12,9 +12,11 @@ import Row from '../../../components/Row';
 import ScreenFooter from '../../../components/ScreenFooter';
 import ScrollContent from '../../../components/ScrollContent';
 import type {Scan} from '../../../stores/scanStore';
+import CheckoutButton from '../../checkout/CheckoutButton';
 import AddToListButton from '../AddToListButton';
-import {getContentAppearance} from '../contentTypes';
+import ScanLabelActions from '../ScanLabelActions';
 import ScanThumbnail from '../ScanThumbnail';
+import {useScanAppearance} from '../useScanAppearance';
 
 interface ResultLayoutProps extends PropsWithChildren {
   scan: Scan;
@@ -27,19 +29,19 @@ export default function ResultLayout({
   mainAction,
   children,
 }: ResultLayoutProps): ReactElement {
-  const {icon, label} = getContentAppearance(scan.content);
+  const {icon, label, name, retailer} = useScanAppearance(scan);
   return (
     <>
       <ScrollContent>
         <Card>
           <Row gap={12}>
-            <ScanThumbnail icon={icon} size={44} />
+            <ScanThumbnail icon={icon} retailer={retailer} size={44} />
             <View style={layoutStyles.fill}>
               <AppText variant="title" role="heading">
-                {label}
+                {name ?? label}
               </AppText>
               <AppText variant="caption" color="secondaryText">
-                Scanned {formatDateTime(scan.scannedAt)}
+                {name === null ? 'Scanned' : `${label} ·`} {formatDateTime(scan.scannedAt)}
               </AppText>
             </View>
           </Row>
@@ -58,15 +60,20 @@ export default function ResultLayout({
             {CODE_FORMAT_LABELS[scan.format]}
           </AppText>
         </Card>
+        <ScanLabelActions scan={scan} isCardCandidate={getScanKind(scan.content) === 'text'} />
       </ScrollContent>
       <ScreenFooter>
         <Row isWrapping>
+          {isLoyaltyCard(scan) ? (<>
+            <AppButton {...mainAction} type="outline" style={styles.secondaryAction} />
+            <CheckoutButton title="Show at checkout" type="solid" retailerId={retailer?.id ?? null} scanId={scan.id} style={styles.mainAction} />
+          </>) : (<>
           <AddToListButton
             type="outline"
             text={getScanTitle(scan.content)}
             style={styles.secondaryAction}
           />
-          <AppButton {...mainAction} style={styles.mainAction} />
+          <AppButton {...mainAction} style={styles.mainAction} /></>)}
         </Row>
       </ScreenFooter>
     </>

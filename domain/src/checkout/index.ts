@@ -1,0 +1,2 @@
+export * from './checkoutCoupons';
+export * from './loyaltyCard';
