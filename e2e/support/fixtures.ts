@@ -126,7 +126,10 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
         viewport: {width: 390, height: 844},
         ...contextOptions,
       });
-      await page.getByRole('tab', {name: 'More'}).or(getButton(page, 'Skip')).waitFor();
+      await page
+        .getByRole('tab', {name: 'More'})
+        .or(getButton(page, 'Skip'))
+        .waitFor();
       if (email) {
         await signIn(page, server, email);
       }

@@ -55,7 +55,10 @@ async function renderPictures(): Promise<void> {
   await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
   await mkdir(OUTPUT_DIRECTORY);
   for (const name of names) {
-    await writePng(path.join(OUTPUT_DIRECTORY, getFileName(name)), createPictureSvg(name));
+    await writePng(
+      path.join(OUTPUT_DIRECTORY, getFileName(name)),
+      createPictureSvg(name),
+    );
   }
   await writePng('src/assets/welcome.png', createWelcomeSvg());
   await writeFile(path.join(OUTPUT_DIRECTORY, 'index.ts'), formatIndex(names));

@@ -1,5 +1,10 @@
 import {useState, type ReactElement} from 'react';
-import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import {Keyboard, StyleSheet} from 'react-native';
 import AppIcon from './AppIcon';
 import AppText from './AppText';

@@ -126,7 +126,11 @@ export default function StackNavigator(): ReactElement {
         component={CircularScreen}
         options={{title: 'Weekly deals'}}
       />
-      <Stack.Screen name="Checkout" component={CheckoutScreen} options={{title: 'Checkout'}} />
+      <Stack.Screen
+        name="Checkout"
+        component={CheckoutScreen}
+        options={{title: 'Checkout'}}
+      />
       <Stack.Screen
         name="ReceiptCapture"
         component={ReceiptCaptureScreen}

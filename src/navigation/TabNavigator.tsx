@@ -30,7 +30,10 @@ interface TabNavigatorProps {
   onTabFocus(tab: keyof TabParamList): void;
 }
 
-export default function TabNavigator({initialTab, onTabFocus}: TabNavigatorProps): ReactElement {
+export default function TabNavigator({
+  initialTab,
+  onTabFocus,
+}: TabNavigatorProps): ReactElement {
   const palette = usePalette();
   const {bottom} = useSafeAreaInsets();
   return (

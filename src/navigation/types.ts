@@ -33,8 +33,8 @@ export type RootStackParamList = {
 
   OfferDetail: {offerId: string};
   Circular: {retailerId: string};
-  /** A null `retailerId` shows the cards of no listed retailer. `scanId` is the first card to show. */
-  Checkout: {retailerId?: string | null; scanId?: string} | undefined;
+  /** A null `retailerId` shows the cards of no listed retailer. `pageId` is the scan or offer to show first. */
+  Checkout: {retailerId?: string | null; pageId?: string} | undefined;
 
   /** `receiptId` reopens a draft. */
   ReceiptCapture:

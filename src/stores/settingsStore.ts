@@ -17,7 +17,10 @@ const settingsSchema = z.object({
   allergenIds: z.array(z.string()).catch([]),
   isListGroupedByAisle: z.boolean().catch(false),
   /** What the next launch opens. Null until a launch has set it. */
-  startScreen: z.enum(['Welcome', 'Scan', 'Lists', 'Offers', 'Rewards', 'More']).nullable().catch(null),
+  startScreen: z
+    .enum(['Welcome', 'Scan', 'Lists', 'Offers', 'Rewards', 'More'])
+    .nullable()
+    .catch(null),
   /** What the user has yet to acknowledge about the latest change of account. */
   accountNotice: z
     .enum(['revoked', 'deleted', 'guest_data'])
@@ -69,7 +72,9 @@ export async function loadSettingsStore(
     },
     setStartScreen(startScreen) {
       if (startScreen !== getState().startScreen) {
-        getState().updateSettings({startScreen}).catch(() => {});
+        getState()
+          .updateSettings({startScreen})
+          .catch(() => {});
       }
     },
   }));

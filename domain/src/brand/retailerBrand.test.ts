@@ -1,4 +1,9 @@
-import {assignRetailerColors, getInitials, getRetailerColor, getTextColorOn} from './retailerBrand';
+import {
+  assignRetailerColors,
+  getInitials,
+  getRetailerColor,
+  getTextColorOn,
+} from './retailerBrand';
 
 test.each([
   ['Stop & Shop', 'SS'],

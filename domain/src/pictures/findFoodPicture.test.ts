@@ -31,7 +31,9 @@ test('an unknown product has the picture of its aisle, or else of its category',
 });
 
 test('a category overrides a title that names another kind of product', () => {
-  expect(findFoodPicture({text: 'Coconut', category: 'personal_care'}).name).toBe(PICTURE_NAMES_BY_AISLE.personalCare);
+  expect(
+    findFoodPicture({text: 'Coconut', category: 'personal_care'}).name,
+  ).toBe(PICTURE_NAMES_BY_AISLE.personalCare);
 });
 
 test('every type with a picture is in the taxonomy, once', () => {

@@ -50,7 +50,8 @@ export function findFoodPicture({text, aisleId, category}: PictureSubject): {
 } {
   const type = text ? findProductType(text) : null;
   if (!text || !type || (category && !type.categories.includes(category))) {
-    const id = aisleId ?? (category ? AISLE_IDS_BY_CATEGORY[category] : 'other');
+    const id =
+      aisleId ?? (category ? AISLE_IDS_BY_CATEGORY[category] : 'other');
     return {name: PICTURE_NAMES_BY_AISLE[id], aisleId: id};
   }
   const id = aisleId ?? findAisle(text).id;

@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {codeFormatSchema, idSchema, instantSchema} from '../common';
 import {linkVerdictSchema} from '../links';
-import {sanitizeLine} from '../lists/list';
 import {MAX_SCAN_LENGTH} from './parseScanContent';
+import {replaceUnprintableCharacters} from './scanText';
 import {isSignInSecret} from './signInSecret';
 
 export const MAX_SYNCED_SCAN_COUNT = 100_000;
@@ -32,7 +32,8 @@ export function unescapeScanValue(escapedValue: string): string {
 
 export const scanNameSchema = z
   .string()
-  .overwrite(sanitizeLine)
+  .trim()
+  .overwrite(replaceUnprintableCharacters)
   .max(MAX_SCAN_NAME_LENGTH, `Use ${MAX_SCAN_NAME_LENGTH} characters or fewer`);
 
 /** What the shopper calls a scan, and the retailer whose loyalty card it is. */

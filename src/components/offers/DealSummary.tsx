@@ -1,4 +1,5 @@
 import {
+  calculateUnitPrice,
   formatShortDate,
   formatUnitPrice,
   type CircularDeal,
@@ -8,6 +9,8 @@ import {StyleSheet, View} from 'react-native';
 import {useAppStore} from '../../context/RuntimeContext';
 import AppText from '../AppText';
 import {layoutStyles} from '../layoutStyles';
+import FoodPicture from '../pictures/FoodPicture';
+import RetailerLogo from '../retailers/RetailerLogo';
 import Row from '../Row';
 import StatusLabel from '../StatusLabel';
 import {useDealLookup} from './useMatchingDeals';
@@ -27,44 +30,56 @@ export default function DealSummary({
   note,
   isLowestPrice,
 }: DealSummaryProps): ReactElement {
-  const retailerName = useAppStore(
+  const retailer = useAppStore(
     'offers',
-    state => state.retailersById[deal.retailerId]?.name,
+    state => state.retailersById[deal.retailerId],
   );
   const region = useAppStore('session', state => state.region);
   const dealLookup = useDealLookup();
-  const unitPrice = dealLookup.getUnitPrice(deal);
+  const isPricedByWeight = calculateUnitPrice(deal.priceText, null) !== null;
+  const unitPrice = isPricedByWeight ? null : dealLookup.getUnitPrice(deal);
   const endText = `Ends ${formatShortDate(deal.weekEnd)}`;
   return (
-    <View accessible style={styles.summary}>
-      <Row isWrapping style={styles.priceRow}>
-        <AppText variant="heading" color="link" style={layoutStyles.shrink}>
-          {deal.priceText}
-        </AppText>
-        {unitPrice && (
-          <AppText color="secondaryText">
-            {formatUnitPrice(unitPrice, region)}
-          </AppText>
+    <Row accessible gap={12} style={layoutStyles.fill}>
+      <View>
+        <FoodPicture text={deal.title} imageKey={deal.imageKey} size={64} />
+        {isRetailerShown && retailer && (
+          <View style={styles.logo}>
+            <RetailerLogo retailer={retailer} size={24} />
+          </View>
         )}
-      </Row>
-      <AppText>{deal.title}</AppText>
-      <AppText variant="caption" color="secondaryText">
-        {[isRetailerShown && retailerName, endText, note]
-          .filter(Boolean)
-          .join(' · ')}
-      </AppText>
-      {(isLowestPrice ?? dealLookup.hasLowestUnitPrice(deal)) && (
-        <StatusLabel
-          title="Lowest unit price"
-          tone="success"
-          icon="trending-down"
-        />
-      )}
-    </View>
+      </View>
+      <View style={styles.summary}>
+        <Row isWrapping style={styles.priceRow}>
+          <AppText variant="heading" color="link" style={layoutStyles.shrink}>
+            {deal.priceText}
+          </AppText>
+          {unitPrice && (
+            <AppText color="secondaryText">
+              {formatUnitPrice(unitPrice, region)}
+            </AppText>
+          )}
+        </Row>
+        <AppText>{deal.title}</AppText>
+        <AppText variant="caption" color="secondaryText">
+          {[isRetailerShown && retailer?.name, endText, note]
+            .filter(Boolean)
+            .join(' · ')}
+        </AppText>
+        {(isLowestPrice ?? dealLookup.hasLowestUnitPrice(deal)) && (
+          <StatusLabel
+            title="Lowest unit price"
+            tone="success"
+            icon="trending-down"
+          />
+        )}
+      </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   summary: {flex: 1, gap: 2},
+  logo: {position: 'absolute', right: -5, bottom: -5},
   priceRow: {rowGap: 0},
 });

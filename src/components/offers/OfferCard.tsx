@@ -54,8 +54,9 @@ function OfferCard({
             </AppText>
             <AppText numberOfLines={3}>{offer.title}</AppText>
             <AppText variant="caption" color="secondaryText">
-{conditionText}</AppText>
-<RetailerLogoRow retailerIds={offer.retailerIds} />
+              {conditionText}
+            </AppText>
+            <RetailerLogoRow retailerIds={offer.retailerIds} />
           </View>
         </Touchable>
         <View style={styles.action}>

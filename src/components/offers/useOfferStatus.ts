@@ -102,6 +102,9 @@ export function useOfferStatus(offer: Offer): OfferStatus {
     endMessage,
     amountText: `${formatCents(activation?.amountCents ?? offer.amountCents)} ${offer.cashBack ? 'back' : 'off'}`,
     periodText,
-    conditionText: offer.minQuantity > 1 ? `Buy ${offer.minQuantity} · ${periodText}` : periodText,
+    conditionText:
+      offer.minQuantity > 1
+        ? `Buy ${offer.minQuantity} · ${periodText}`
+        : periodText,
   };
 }

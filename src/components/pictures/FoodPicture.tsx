@@ -29,7 +29,9 @@ function FoodPicture({
   ...subject
 }: FoodPictureProps): ReactElement {
   const {name, aisleId} = findFoodPicture(subject);
-  const imageSize = isPlain ? size : Math.min(Math.round(size * TILE_SCALE), MAX_IMAGE_SIZE);
+  const imageSize = isPlain
+    ? size
+    : Math.min(Math.round(size * TILE_SCALE), MAX_IMAGE_SIZE);
   return (
     <View
       aria-hidden

@@ -32,7 +32,10 @@ function RetailerLogo({
         allowFontScaling={false}
         style={[
           styles.initials,
-          {fontSize: size * (isSmall ? 0.6 : 0.42), color: getTextColorOn(backgroundColor)},
+          {
+            fontSize: size * (isSmall ? 0.6 : 0.42),
+            color: getTextColorOn(backgroundColor),
+          },
         ]}>
         {getInitials(retailer.name, isSmall ? 1 : 2)}
       </Text>

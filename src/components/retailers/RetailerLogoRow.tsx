@@ -31,7 +31,10 @@ export default function RetailerLogoRow({
         <RetailerLogo key={retailer.id} retailer={retailer} size={20} />
       ))}
       {retailers.length > MAX_LOGO_COUNT && (
-        <AppText variant="caption" color="secondaryText" allowFontScaling={false}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          allowFontScaling={false}>
           +{retailers.length - MAX_LOGO_COUNT}
         </AppText>
       )}

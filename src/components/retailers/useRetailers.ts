@@ -34,7 +34,10 @@ export function useFavoriteRetailers(): Retailer[] {
 
 /** Returns the choices of a store field: the saved one, the shopper's stores, then the rest of the region. */
 export function useRetailerOptions(savedId: string | null): Option<string>[] {
-  const savedRetailer = useAppStore('offers', state => state.retailersById[savedId ?? '']);
+  const savedRetailer = useAppStore(
+    'offers',
+    state => state.retailersById[savedId ?? ''],
+  );
   return union(savedRetailer ? [savedRetailer] : [], [
     ...useFavoriteRetailers(),
     ...useRegionRetailers(),

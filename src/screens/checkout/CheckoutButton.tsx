@@ -8,7 +8,7 @@ type CheckoutButtonProps = NonNullable<RootStackParamList['Checkout']> &
 
 export default function CheckoutButton({
   retailerId,
-  scanId,
+  pageId,
   ...buttonProps
 }: CheckoutButtonProps): ReactElement {
   const navigation = useNavigation();
@@ -19,7 +19,7 @@ export default function CheckoutButton({
       title="Show card and coupons"
       {...buttonProps}
       onPress={() =>
-        navigation.navigate('Checkout', {retailerId, scanId}, {pop: true})
+        navigation.navigate('Checkout', {retailerId, pageId}, {pop: true})
       }
     />
   );

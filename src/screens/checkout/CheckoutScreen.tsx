@@ -28,11 +28,13 @@ export default function CheckoutScreen({
   navigation,
   route,
 }: StackScreenProps<'Checkout'>): ReactElement {
-  const {retailerId, scanId} = route.params ?? {};
+  const {retailerId, pageId} = route.params ?? {};
   const query = useCardsQuery();
   const groups = useCodeGroups(query.data ?? [], retailerId);
   const selectedGroup =
-    groups.find(group => getRetailerId(group) === retailerId) ?? groups[0];
+    groups.find(group => getRetailerId(group) === retailerId) ??
+    groups.find(({pages}) => pages.some(({id}) => id === pageId)) ??
+    groups[0];
   const [isAddingCard, setIsAddingCard] = useState(false);
   useSyncTasks(TASK_NAMES);
 
@@ -74,7 +76,10 @@ export default function CheckoutScreen({
                   }
                   isSelected={group === selectedGroup}
                   onPress={() =>
-                    navigation.setParams({retailerId: getRetailerId(group)})
+                    navigation.setParams({
+                      retailerId: getRetailerId(group),
+                      pageId: undefined,
+                    })
                   }
                 />
               ))}
@@ -84,9 +89,9 @@ export default function CheckoutScreen({
       )}
       {selectedGroup?.pages.length ? (
         <CodePager
-          key={`${getRetailerId(selectedGroup)} ${scanId}`}
+          key={`${getRetailerId(selectedGroup)} ${pageId}`}
           pages={selectedGroup.pages}
-          initialPageId={scanId}
+          initialPageId={pageId}
           onDone={navigation.goBack}>
           {notice}
         </CodePager>
@@ -99,7 +104,7 @@ export default function CheckoutScreen({
         <CardFormDialog
           retailerId={getRetailerId(selectedGroup)}
           onSave={card =>
-            navigation.setParams({retailerId: card.retailerId, scanId: card.id})
+            navigation.setParams({retailerId: card.retailerId, pageId: card.id})
           }
           onClose={() => setIsAddingCard(false)}
         />

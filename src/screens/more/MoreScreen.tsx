@@ -52,7 +52,12 @@ export default function MoreScreen({
             />
           )}
           <FavoriteRetailersRow />
-          <MenuRow icon="wallet" title="Loyalty cards" subtitle="Cards and coupon codes for checkout" onPress={() => navigation.navigate('Checkout')} />
+          <MenuRow
+            icon="wallet"
+            title="Loyalty cards"
+            subtitle="Cards and coupon codes for checkout"
+            onPress={() => navigation.navigate('Checkout')}
+          />
           <RegionRow />
           <SyncRow />
         </RowGroup>

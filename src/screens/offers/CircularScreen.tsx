@@ -66,7 +66,10 @@ export default function CircularScreen({
   return (
     <Screen>
       {retailer && circular && (
-        <RetailerBanner retailer={retailer} subtitle={describeCircular(circular)} />
+        <RetailerBanner
+          retailer={retailer}
+          subtitle={describeCircular(circular)}
+        />
       )}
       {isLoaded && (
         <OfflineBanner
@@ -77,9 +80,15 @@ export default function CircularScreen({
       <SectionList
         sections={sections}
         renderSectionHeader={({section}) => (
-          <Row style={styles.aisle}><FoodPicture aisleId={section.key} size={28} isPlain /><AppText variant="heading" role="heading" style={layoutStyles.shrink}>
-            {section.title}
-          </AppText></Row>
+          <Row style={styles.aisle}>
+            <FoodPicture aisleId={section.key} size={28} isPlain />
+            <AppText
+              variant="heading"
+              role="heading"
+              style={layoutStyles.shrink}>
+              {section.title}
+            </AppText>
+          </Row>
         )}
         renderItem={({item}) => (
           <DealCard deal={item} isRetailerShown={false} onAdd={setDealToAdd} />

@@ -10,9 +10,11 @@ export default function SectionToolbar({
   const styles = useStyles();
   return (
     <View style={styles.strip}>
-      {children && <View style={[styles.field, chips && styles.fieldAboveChips]}>
-        {children}
-      </View>}
+      {children && (
+        <View style={[styles.field, chips && styles.fieldAboveChips]}>
+          {children}
+        </View>
+      )}
       {chips}
     </View>
   );

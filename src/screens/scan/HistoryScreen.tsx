@@ -13,7 +13,6 @@ import {
   useDevice,
   useServices,
 } from '../../context/RuntimeContext';
-import {useDialogs} from '../../context/DialogContext';
 import {useAction} from '../../hooks/useAction';
 import {useSyncTasks} from '../../hooks/useSyncTasks';
 import type {StackScreenProps} from '../../navigation/types';
@@ -28,6 +27,7 @@ import EmptyHistory from './history/EmptyHistory';
 import HistoryRow from './history/HistoryRow';
 import SourceCaption from './product/SourceCaption';
 import {useOpenScan} from './useOpenScan';
+import {useScanDeletion} from './useScanDeletion';
 
 const PAGE_SIZE = 50;
 const POLL_INTERVAL_MS = 10_000;
@@ -59,7 +59,6 @@ export default function HistoryScreen({
   navigation,
 }: StackScreenProps<'History'>): ReactElement {
   const {clock} = useDevice();
-  const {showToast} = useDialogs();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<keyof typeof FILTER_TITLES>('all');
   const isFavoritesOnly = filter === 'favorites';
@@ -82,23 +81,13 @@ export default function HistoryScreen({
   const isAwaitingDownload =
     isSignedIn && !hasDownloadedHistory && scans?.length === 0;
   const services = useServices();
-  const restoreScan = useAction((scan: Scan) =>
-    services.scans.restoreScan(scan),
-  );
+  const handleDelete = useScanDeletion();
   const setFavorite = useAction((scan: Scan, isFavorite: boolean) =>
     services.scans.setFavorite(scan, isFavorite),
   );
   const openScan = useOpenScan();
 
   useLayoutEffect(() => navigation.setOptions(HEADER_OPTIONS), [navigation]);
-
-  const handleDelete = useAction(async (scan: Scan) => {
-    await services.scans.deleteScan(scan);
-    showToast('Scan deleted', {
-      label: 'Undo',
-      onPress: () => restoreScan(scan),
-    });
-  });
 
   const emptyState = isAwaitingDownload ? (
     <LoadState

@@ -15,11 +15,15 @@ export default function ProductDetailScreen({
   return (
     <Screen>
       {scan && <ScanHeaderActions scan={scan} />}
-      {scan && isLoyaltyCard(scan) ? <ScanDetails scan={scan} /> : <ProductView
-        key={barcode}
-        gtin={parseBarcode(barcode) ?? barcode}
-        scan={scan}
-      />}
+      {scan && isLoyaltyCard(scan) ? (
+        <ScanDetails scan={scan} />
+      ) : (
+        <ProductView
+          key={barcode}
+          gtin={parseBarcode(barcode) ?? barcode}
+          scan={scan}
+        />
+      )}
     </Screen>
   );
 }

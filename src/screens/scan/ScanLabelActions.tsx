@@ -44,7 +44,9 @@ export default function ScanLabelActions({
           icon={isNewCard ? 'add-card' : 'edit'}
           title={isNewCard ? 'Save as a loyalty card' : 'Name and store'}
           subtitle={
-            isNewCard ? 'Name it and choose its store' : (scan.name ?? undefined)
+            isNewCard
+              ? 'Name it and choose its store'
+              : (scan.name ?? undefined)
           }
           onPress={() => setIsEditing(true)}
         />

@@ -28,7 +28,12 @@ export default function ScanSummary({
   const isLink = content.contentType === 'url';
   return (
     <Row gap={12} style={styles.summary}>
-      <ScanThumbnail icon={icon} product={product} retailer={retailer} size={48} />
+      <ScanThumbnail
+        icon={icon}
+        product={product}
+        retailer={retailer}
+        size={48}
+      />
       <View style={layoutStyles.fill}>
         {/* Truncation would hide the end of a host, which names its owner. */}
         <AppText variant="title" numberOfLines={isLink ? undefined : 2}>

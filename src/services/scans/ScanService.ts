@@ -36,7 +36,17 @@ const SCAN_INDEX_TASK_NAME = 'scan-index';
 /** An older scan gets its product when it is opened. */
 const MAX_PREFETCHED_SCAN_COUNT = 1000;
 
-const RECORD_KEYS = ['id', 'format', 'linkVerdict', 'isFavorite', 'favoriteChangedAt', 'scannedAt', 'name', 'retailerId', 'labelChangedAt'] as const;
+const RECORD_KEYS = [
+  'id',
+  'format',
+  'linkVerdict',
+  'isFavorite',
+  'favoriteChangedAt',
+  'scannedAt',
+  'name',
+  'retailerId',
+  'labelChangedAt',
+] as const;
 
 type ScanEdit = NewOutboxEntry<ScanOperation>;
 
@@ -123,7 +133,10 @@ export class ScanService {
   }
 
   /** With `label`, the scan is a favorite. */
-  async recordScan({rawValue, format}: DecodedCode, label?: ScanLabel): Promise<Scan> {
+  async recordScan(
+    {rawValue, format}: DecodedCode,
+    label?: ScanLabel,
+  ): Promise<Scan> {
     if (rawValue.length > MAX_SCAN_LENGTH) {
       throw new ApiError(
         422,

@@ -4,6 +4,7 @@ import {createNetworkError} from '../../../dev/fakes/device/httpTransport';
 import {createTestUser, startTestServer, waitUntil} from '../../../dev/testing';
 import {startTestApp} from '../../../dev/testing/testApp';
 import {createScanOperation} from '../../../server/src/modules/scans/testing/createScanOperation';
+import {scanLabelsMigration} from '../database/migrations/030-scan-labels';
 import {SCAN_TASK_NAME} from './ScanSync';
 
 let server;
@@ -277,5 +278,87 @@ test('two devices converge under outages and lost responses, and lose no scan', 
       },
     ),
     {seed: 1, numRuns: 8, endOnFailure: true},
+  );
+});
+
+describe('labels', () => {
+  const label = {
+    name: "Zoë's card",
+    retailerId: 'c3a1e9d2-2f64-4b7e-8d10-6e2f9b8c7a02',
+  };
+  const code = {rawValue: 'MEMBER-1', format: 'code128'};
+  const listCards = app => app.services.scans.listCards();
+
+  test("a guest's card reaches another device, is found by name, and survives Undo", async () => {
+    const first = await startApp({});
+    await first.services.scans.setLabel(await recordScan(first, 'A-1'), label);
+    await first.signIn(user.email);
+    const [card] = await listCards(first);
+    await first.services.scans.deleteScan(card);
+    await first.services.scans.restoreScan(card);
+    const second = await startApp();
+    await syncApps(first, second);
+    expect(await listCards(second)).toMatchObject([label]);
+    expect(await listValues(second, {searchText: 'zoes'})).toEqual(['A-1']);
+  });
+
+  test('the later of two offline renames wins, even if it arrives first', async () => {
+    const [first, second] = [await startApp(), await startApp()];
+    const card = await first.services.scans.recordScan(code, label);
+    await syncApps(first, second);
+    first.device.network.setConnected(false);
+    await first.services.scans.setLabel(card, {...label, name: 'Earlier'});
+    const laterLabel = {name: 'Later', retailerId: null};
+    await second.services.scans.setLabel(
+      (await listCards(first))[0],
+      laterLabel,
+    );
+    await syncApps(second, first, second);
+    expect(await listCards(first)).toMatchObject([laterLabel]);
+    expect(await listCards(second)).toMatchObject([laterLabel]);
+  });
+
+  test('the operations of version 1.2 keep a label, and its device gets the label on upgrading', async () => {
+    const app = await startApp();
+    const card = await app.services.scans.recordScan(code, label);
+    await syncApps(app);
+    const creation = createScanOperation(code.rawValue);
+    creation.scan.id = card.id;
+    await app.services.api.scans.applyOperations({
+      body: {operations: [creation]},
+    });
+    await app.services.scans.setFavorite(card, true);
+    await syncApps(app);
+
+    for (const statement of [
+      'UPDATE scans SET name = NULL, retailer_id = NULL, label_changed_at = NULL',
+      ...scanLabelsMigration.filter(sql => !sql.startsWith('ALTER')),
+    ]) {
+      await app.services.database.query(statement);
+    }
+    await app.restart();
+    await syncApps(app);
+    expect(await listCards(app)).toMatchObject([label]);
+  });
+
+  test.each(['deleteScan', 'clearScans'])(
+    '%s erases the label on the server, and a late rename does not restore it',
+    async methodName => {
+      const [first, second] = [await startApp(), await startApp()];
+      const card = await first.services.scans.recordScan(code, label);
+      await syncApps(first, second);
+      second.device.network.setConnected(false);
+      await second.services.scans.setLabel(card, {...label, name: 'Late'});
+      await first.services.scans[methodName](card);
+      await syncApps(first, second);
+      expect(await listCards(second)).toEqual([]);
+      expect(
+        await server.context.database
+          .selectFrom('scans')
+          .select(['name', 'retailerId'])
+          .where('id', '=', card.id)
+          .execute(),
+      ).toEqual([{name: null, retailerId: null}]);
+    },
   );
 });

@@ -8,8 +8,15 @@ import Row from '../../../components/Row';
 import {useDialogs} from '../../../context/DialogContext';
 import {useDevice} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
+import CheckoutButton from '../../checkout/CheckoutButton';
 
-export default function CouponCode({code}: {code: string}): ReactElement {
+export default function CouponCode({
+  offerId,
+  code,
+}: {
+  offerId: string;
+  code: string;
+}): ReactElement {
   const styles = useStyles();
   const {clipboard} = useDevice();
   const {showToast} = useDialogs();
@@ -34,6 +41,7 @@ export default function CouponCode({code}: {code: string}): ReactElement {
           onPress={() => handleCopy()}
         />
       </Row>
+      <CheckoutButton type="clear" pageId={offerId} style={styles.button} />
     </View>
   );
 }
@@ -49,5 +57,6 @@ const useStyles = makeStyles(({colors}) => ({
     borderColor: colors.link,
   },
   codeRow: {justifyContent: 'center', marginTop: -8},
+  button: {marginTop: -12},
   code: {flexShrink: 1, letterSpacing: 1},
 }));

@@ -49,7 +49,7 @@ export default function OfferSummary({offer}: {offer: Offer}): ReactElement {
         </View>
       </Row>
       {activation?.couponCode && !isExpired ? (
-        <CouponCode code={activation.couponCode} />
+        <CouponCode offerId={offer.id} code={activation.couponCode} />
       ) : (
         <Divider />
       )}

@@ -9,9 +9,16 @@ import Touchable from '../../../components/Touchable';
 export default function CheckoutShortcut(): ReactElement {
   const navigation = useNavigation();
   return (
-    <Touchable aria-label="Checkout" style={styles.button} onPress={() => navigation.navigate('Checkout')}>
+    <Touchable
+      aria-label="Checkout"
+      style={styles.button}
+      onPress={() => navigation.navigate('Checkout')}>
       <AppIcon name="wallet" color="link" />
-      <AppText aria-hidden variant="caption" color="link" allowFontScaling={false}>
+      <AppText
+        aria-hidden
+        variant="caption"
+        color="link"
+        allowFontScaling={false}>
         Checkout
       </AppText>
     </Touchable>

@@ -42,7 +42,9 @@ export default function FilterChips({
         <ChoiceChip
           key={category}
           title={category ? OFFER_CATEGORY_LABELS[category] : 'All'}
-          picture={category && <FoodPicture category={category} size={24} isPlain />}
+          picture={
+            category && <FoodPicture category={category} size={24} isPlain />
+          }
           isSelected={category === filter.category}
           onPress={() => onChange({category})}
         />

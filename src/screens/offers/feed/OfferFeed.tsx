@@ -137,7 +137,9 @@ export default function OfferFeed(): ReactElement {
     retailerId: retailer?.id ?? null,
   };
   const deferredQuery = useDeferredValue(filter.query.trim());
-  const isFiltered = Boolean(deferredQuery || filter.category || retailer || filter.isActivatedOnly);
+  const isFiltered = Boolean(
+    deferredQuery || filter.category || retailer || filter.isActivatedOnly,
+  );
   const visibleOffers = useVisibleOffers(
     {...filter, query: deferredQuery},
     sort,
@@ -211,11 +213,16 @@ export default function OfferFeed(): ReactElement {
       {hasOffers && (
         <SectionToolbar
           chips={<FilterChips filter={filter} onChange={handleFilterChange} />}>
-          <Row gap={4}><View style={layoutStyles.fill}><SearchField
-            label="Search offers"
-            value={filter.query}
-            onChange={text => handleFilterChange({query: text})}
-          /></View><CheckoutShortcut /></Row>
+          <Row gap={4}>
+            <View style={layoutStyles.fill}>
+              <SearchField
+                label="Search offers"
+                value={filter.query}
+                onChange={text => handleFilterChange({query: text})}
+              />
+            </View>
+            <CheckoutShortcut />
+          </Row>
         </SectionToolbar>
       )}
       {hasFeed && (

@@ -66,7 +66,8 @@ function OfferTile({
           disabled={activationAppearance !== null}
           style={styles.activation}
           onPress={() => onActivate([offer])}>
-          <View style={[styles.circle, activationAppearance && styles.activated]}>
+          <View
+            style={[styles.circle, activationAppearance && styles.activated]}>
             <AppIcon
               name={activationAppearance ? 'check' : 'add'}
               size={22}

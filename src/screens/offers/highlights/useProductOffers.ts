@@ -37,7 +37,10 @@ export function useProductOffers(products: ProductQuery[]): ProductOffers[] {
         slice => {
           // After an abort, a lookup would build the rest of the index in one task.
           for (const {text, barcode} of signal.aborted ? [] : slice) {
-            const offerIds = getOfferMatcher(offers).findOfferIds(text, barcode);
+            const offerIds = getOfferMatcher(offers).findOfferIds(
+              text,
+              barcode,
+            );
             nextMatches.push({text, offerIds});
           }
         },

@@ -27,7 +27,10 @@ export default function StoreCard({
     'circulars',
     state => state.circularsByRetailerId[store.retailerId]?.dealCount,
   );
-  const retailer = useAppStore('offers', state => state.retailersById[store.retailerId]);
+  const retailer = useAppStore(
+    'offers',
+    state => state.retailersById[store.retailerId],
+  );
   const address = [store.address, store.city].filter(Boolean).join(', ');
   const savingsText = [
     offerCount && formatCount(offerCount, 'offer'),

@@ -53,7 +53,14 @@ function MeasuredStoreMap({
   } | null>(null);
   const retailersById = useAppStore('offers', state => state.retailersById);
   const pins = useMemo(
-    () => stores.map(({id, name, retailerId, lat, lng}) => ({id, label: name, retailer: retailersById[retailerId] ?? {name}, lat, lng})),
+    () =>
+      stores.map(({id, name, retailerId, lat, lng}) => ({
+        id,
+        label: name,
+        retailer: retailersById[retailerId] ?? {name},
+        lat,
+        lng,
+      })),
     [retailersById, stores],
   );
   const fittedViewport = useMemo(
@@ -87,7 +94,17 @@ function MeasuredStoreMap({
   return (
     <>
       {MapView ? (
-        <MapView {...mapProps} renderPin={({id, retailer}) => <View style={styles.pin}><RetailerLogo retailer={retailer} size={id === selectedStoreId ? 44 : 30} /></View>} />
+        <MapView
+          {...mapProps}
+          renderPin={({id, retailer}) => (
+            <View style={styles.pin}>
+              <RetailerLogo
+                retailer={retailer}
+                size={id === selectedStoreId ? 44 : 30}
+              />
+            </View>
+          )}
+        />
       ) : (
         <SvgMap {...mapProps} size={size} origin={origin} />
       )}

@@ -82,7 +82,16 @@ export default function StoreSheet({
                     }))
                 }
               />
-              <MenuRow icon="wallet" title="Checkout" subtitle="Your card and coupon codes" onPress={() => navigation.navigate('Checkout', {retailerId: store.retailerId})} />
+              <MenuRow
+                icon="wallet"
+                title="Checkout"
+                subtitle="Your card and coupon codes"
+                onPress={() =>
+                  navigation.navigate('Checkout', {
+                    retailerId: store.retailerId,
+                  })
+                }
+              />
             </RowGroup>
             <AppText variant="title" role="heading" style={styles.offerHeading}>
               {offers.length > 0

@@ -21,7 +21,10 @@ export default function ClearHistoryButton(): ReactElement | null {
         ? `, including ${formatCount(favoriteCount, 'favorite')},`
         : '';
     const cardCount = (await scans.listCards()).length;
-    const cardWarning = cardCount > 0 ? ` You'll lose ${formatCount(cardCount, 'loyalty card')}.` : '';
+    const cardWarning =
+      cardCount > 0
+        ? ` You'll lose ${formatCount(cardCount, 'loyalty card')}.`
+        : '';
     const location = latestScan?.localOnly ? 'this phone' : 'all your devices';
     const isConfirmed = await requestConfirmation({
       title: 'Clear all history?',

@@ -48,7 +48,9 @@ export default function ProductView({
             </AppText>
           </Card>
         )}
-        {scan && lookup && <ScanLabelActions scan={scan} isCardCandidate={!product} />}
+        {scan && lookup && (
+          <ScanLabelActions scan={scan} isCardCandidate={!product} />
+        )}
         {product && <AllergenCard product={product} />}
         <ProductOffers gtin={gtin} productName={product?.name ?? ''} />
         {product && (

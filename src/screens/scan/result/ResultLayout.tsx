@@ -1,4 +1,10 @@
-import {formatDateTime, getScanKind, getScanTitle, isLoyaltyCard, isSignInSecret} from '@cartpenny/domain';
+import {
+  formatDateTime,
+  getScanKind,
+  getScanTitle,
+  isLoyaltyCard,
+  isSignInSecret,
+} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import type {ComponentProps, PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -41,7 +47,8 @@ export default function ResultLayout({
                 {name ?? label}
               </AppText>
               <AppText variant="caption" color="secondaryText">
-                {name === null ? 'Scanned' : `${label} ·`} {formatDateTime(scan.scannedAt)}
+                {name === null ? 'Scanned' : `${label} ·`}{' '}
+                {formatDateTime(scan.scannedAt)}
               </AppText>
             </View>
           </Row>
@@ -60,20 +67,37 @@ export default function ResultLayout({
             {CODE_FORMAT_LABELS[scan.format]}
           </AppText>
         </Card>
-        <ScanLabelActions scan={scan} isCardCandidate={getScanKind(scan.content) === 'text'} />
+        <ScanLabelActions
+          scan={scan}
+          isCardCandidate={getScanKind(scan.content) === 'text'}
+        />
       </ScrollContent>
       <ScreenFooter>
         <Row isWrapping>
-          {isLoyaltyCard(scan) ? (<>
-            <AppButton {...mainAction} type="outline" style={styles.secondaryAction} />
-            <CheckoutButton title="Show at checkout" type="solid" retailerId={retailer?.id ?? null} scanId={scan.id} style={styles.mainAction} />
-          </>) : (<>
-          <AddToListButton
-            type="outline"
-            text={getScanTitle(scan.content)}
-            style={styles.secondaryAction}
-          />
-          <AppButton {...mainAction} style={styles.mainAction} /></>)}
+          {isLoyaltyCard(scan) ? (
+            <>
+              <AppButton
+                {...mainAction}
+                type="outline"
+                style={styles.secondaryAction}
+              />
+              <CheckoutButton
+                title="Show at checkout"
+                type="solid"
+                pageId={scan.id}
+                style={styles.mainAction}
+              />
+            </>
+          ) : (
+            <>
+              <AddToListButton
+                type="outline"
+                text={getScanTitle(scan.content)}
+                style={styles.secondaryAction}
+              />
+              <AppButton {...mainAction} style={styles.mainAction} />
+            </>
+          )}
         </Row>
       </ScreenFooter>
     </>
