@@ -42,10 +42,12 @@ export default function ChoiceField<Values extends FieldValues, Output>({
           Keyboard.dismiss();
           setIsExpanded(!isExpanded);
         }}>
-        <AppText>{label}</AppText>
-        <AppText variant="large" color="link" style={styles.value}>
-          {selectedOption.title}
-        </AppText>
+        <Row isWrapping style={styles.texts}>
+          <AppText>{label}</AppText>
+          <AppText variant="large" color="link" style={styles.value}>
+            {selectedOption.title}
+          </AppText>
+        </Row>
         <AppIcon
           name={isExpanded ? 'expand-less' : 'expand-more'}
           color="link"
@@ -77,6 +79,7 @@ export default function ChoiceField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingRight: 16},
-  value: {flex: 1, textAlign: 'right'},
+  texts: {flex: 1, justifyContent: 'space-between', rowGap: 0},
+  value: {flexShrink: 1},
   chips: {rowGap: 0},
 });

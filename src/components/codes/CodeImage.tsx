@@ -22,6 +22,8 @@ const MAX_SPARSE_QR_LENGTH = 300;
 const MAX_BARCODE_HEIGHT = 170;
 /** Fits a card on a screen of 320 dp. */
 const LARGE_SIZE = 290;
+/** A wider barcode gets taller bars, which are easier to aim at. */
+const MAX_LARGE_ASPECT_RATIO = 2;
 const EXPORT_WIDTH = 1500;
 
 export interface CodeImageHandle {
@@ -132,8 +134,18 @@ function BarcodeImage({
         styles.fullWidth,
         {maxWidth: (isLarge ? LARGE_SIZE : MAX_BARCODE_HEIGHT) * aspectRatio},
       ]}>
-      <View style={{aspectRatio}}>
-        <Svg ref={svgRef} viewBox={viewBox} width="100%" height="100%">
+      <View
+        style={{
+          aspectRatio: isLarge
+            ? Math.min(aspectRatio, MAX_LARGE_ASPECT_RATIO)
+            : aspectRatio,
+        }}>
+        <Svg
+          ref={svgRef}
+          viewBox={viewBox}
+          preserveAspectRatio="none"
+          width="100%"
+          height="100%">
           {children}
         </Svg>
       </View>

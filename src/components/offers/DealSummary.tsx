@@ -36,6 +36,7 @@ export default function DealSummary({
   );
   const region = useAppStore('session', state => state.region);
   const dealLookup = useDealLookup();
+  // Only a price by weight has a unit price without a package size.
   const isPricedByWeight = calculateUnitPrice(deal.priceText, null) !== null;
   const unitPrice = isPricedByWeight ? null : dealLookup.getUnitPrice(deal);
   const endText = `Ends ${formatShortDate(deal.weekEnd)}`;

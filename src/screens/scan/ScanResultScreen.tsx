@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import {isLoyaltyCard} from '@cartpenny/domain';
+import {useLayoutEffect, type ReactElement} from 'react';
 import QueryLoadState from '../../components/QueryLoadState';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
@@ -13,6 +14,8 @@ export default function ScanResultScreen({
 }: StackScreenProps<'ScanResult'>): ReactElement {
   const query = useScanQuery(route.params.scanId);
   const scan = query.data;
+  const title = scan && isLoyaltyCard(scan) ? 'Loyalty card' : 'Scan result';
+  useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
   if (scan === undefined) {
     return <QueryLoadState subject="this scan" query={query} />;
   }

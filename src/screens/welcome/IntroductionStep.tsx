@@ -73,7 +73,13 @@ export default function IntroductionStep(): ReactElement {
         />
       </View>
       <View>
-        <AppText variant="display" color="link" role="heading" isCentered>
+        <AppText
+          variant="display"
+          color="link"
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={1.3}
+          isCentered>
           Cartpenny
         </AppText>
         <AppText variant="large" isCentered>
