@@ -6,6 +6,7 @@ export * from './audit';
 export * from './auth';
 export * from './brand';
 export * from './catalog';
+export * from './checkout';
 export * from './circulars';
 export * from './common';
 export * from './corrections';

@@ -48,10 +48,14 @@ export async function startAppRuntime(
   deviceServices: DeviceServices,
 ): Promise<AppRuntime> {
   const device = guardSystemSheets(deviceServices);
+  let isNewInstall = false;
   const [database, settings] = await Promise.all([
-    openDatabase(device.sql),
+    openDatabase(device.sql, () => (isNewInstall = true)),
     loadSettingsStore(device.settingsStorage),
   ]);
+  if (isNewInstall && settings.getState().startScreen === null) {
+    settings.getState().setStartScreen('Welcome');
+  }
   const sessionRepository = new SessionRepository(device, database);
   const queryClient = createQueryClient(device);
   let scopeController = new AbortController();

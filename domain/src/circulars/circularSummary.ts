@@ -11,7 +11,7 @@ export const circularSummarySchema = z.object({
   weekStart: calendarDateSchema,
   weekEnd: calendarDateSchema,
   previewDeals: z.array(
-    circularDealSchema.pick({title: true, priceText: true}),
+    circularDealSchema.pick({title: true, priceText: true, imageKey: true}),
   ),
 });
 export type CircularSummary = z.infer<typeof circularSummarySchema>;

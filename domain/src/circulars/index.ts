@@ -1,3 +1,4 @@
+export {calculateUnitPrice} from './unitPrice';
 export * from './circularDeal';
 export * from './circularSummary';
 export * from './dealSearch';

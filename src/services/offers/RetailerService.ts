@@ -1,4 +1,8 @@
-import {routeTable, type Retailer} from '@cartpenny/domain';
+import {
+  assignRetailerColors,
+  routeTable,
+  type Retailer,
+} from '@cartpenny/domain';
 import type {AccountServices} from '../accountServices';
 
 const CACHE_KEY = 'retailers';
@@ -11,16 +15,17 @@ export class RetailerService {
       CACHE_KEY,
       routeTable.offers.listRetailers.response,
     );
-    return response?.retailers ?? [];
+    return assignRetailerColors(response?.retailers ?? []);
   }
 
   /** Returns `knownRetailers` if they are current, and otherwise saves the server's. */
   async refreshRetailers(knownRetailers: Retailer[]): Promise<Retailer[]> {
     const response = await this.services.api.offers.listRetailers();
-    if (JSON.stringify(response.retailers) === JSON.stringify(knownRetailers)) {
+    const retailers = assignRetailerColors(response.retailers);
+    if (JSON.stringify(retailers) === JSON.stringify(knownRetailers)) {
       return knownRetailers;
     }
     await this.services.cache.writeValue(CACHE_KEY, response);
-    return response.retailers;
+    return retailers;
   }
 }

@@ -11,11 +11,11 @@ import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import AppButton from '../../../components/AppButton';
+import ChoiceField from '../../../components/ChoiceField';
 import FormDialog from '../../../components/FormDialog';
 import FormField from '../../../components/FormField';
 import {useAppStore} from '../../../context/RuntimeContext';
 import type {ItemCommands} from '../detail/useItemCommands';
-import ChoiceField from './ChoiceField';
 import {
   BarcodeField,
   OrderField,

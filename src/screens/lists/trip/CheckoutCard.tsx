@@ -23,6 +23,7 @@ import {
   type ActivateOffers,
 } from '../../../hooks/useOfferActivation';
 import {useSignedInAction} from '../../../hooks/useSignedInAction';
+import CheckoutButton from '../../checkout/CheckoutButton';
 import type {OfferMatch} from '../useListOffers';
 import ActionLine from './ActionLine';
 import RetailerPicker from './RetailerPicker';
@@ -154,6 +155,7 @@ export default function CheckoutCard({
           />
         )
       )}
+      {retailerId !== null && <CheckoutButton retailerId={retailerId} />}
       {canAddReceipt && (
         <AppButton
           type={list.items.every(item => item.checked) ? 'solid' : 'outline'}

@@ -10,6 +10,7 @@ import {ticketEditsMigration} from './017-ticket-edits';
 import {reviewModesMigration} from './019-review-modes';
 import {preferencesMigration} from './027-preferences';
 import {feedRecordsMigration} from './028-feed-records';
+import {scanLabelsMigration} from './030-scan-labels';
 
 /**
  * Statements by migration name, applied in this order. A released migration never changes.
@@ -28,4 +29,5 @@ export const migrations: Record<string, string[]> = {
   '019-review-modes': reviewModesMigration,
   '027-preferences': preferencesMigration,
   '028-feed-records': feedRecordsMigration,
+  '030-scan-labels': scanLabelsMigration,
 };
