@@ -9,6 +9,7 @@ export {
 } from './sessionService';
 export {consumeCode, sendCode, type CodeRequest} from './signInCodeService';
 export {
+  findUserEmail,
   findUserIdByEmail,
   listAdmins,
   lockUser,

@@ -45,6 +45,18 @@ export async function findUserIdByEmail(
   return row?.id;
 }
 
+export async function findUserEmail(
+  database: Database,
+  userId: string,
+): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return row?.email;
+}
+
 export async function updateUser(
   database: Database,
   userId: string,

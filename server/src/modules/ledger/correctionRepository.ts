@@ -1,6 +1,7 @@
 import type {Reversal} from '@cartpenny/domain';
 import {sql, type Insertable, type Selectable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
+import {selectMailboxUserIds} from '../offers';
 
 const MAX_RECENT_REVERSAL_COUNT = 3;
 
@@ -93,7 +94,7 @@ export async function findCreditOwnerId(
   return credit?.userId;
 }
 
-/** Considers offer credits only: withdrawn goodwill says nothing about the user's receipts. */
+/** Considers the whole mailbox, and offer credits only: withdrawn goodwill says nothing about the user's receipts. */
 export async function hasReversal(
   database: Database,
   userId: string,
@@ -101,7 +102,7 @@ export async function hasReversal(
   const credit = await database
     .selectFrom('rewardEntries')
     .select('id')
-    .where('userId', '=', userId)
+    .where('userId', 'in', selectMailboxUserIds(userId))
     .where('offerId', 'is not', null)
     .where('reversedAt', 'is not', null)
     .limit(1)

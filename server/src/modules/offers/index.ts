@@ -17,7 +17,10 @@ export {
 } from './offerRepository';
 export {offerHandlers} from './offerRoutes';
 export type {OfferTables} from './offerTables';
-export {incrementRedeemedCount} from './redemptionRepository';
+export {
+  incrementRedeemedCount,
+  selectMailboxUserIds,
+} from './redemptionRepository';
 export {assertRetailerExists, isRetailerMissing} from './retailerService';
 export {
   findShopperOffers,

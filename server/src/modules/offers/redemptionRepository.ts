@@ -1,4 +1,4 @@
-import {sql, type Selectable} from 'kysely';
+import {sql, type RawBuilder, type Selectable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 
 export type MailboxOwner = Pick<
@@ -11,6 +11,13 @@ export interface MailboxAssignment {
   mailboxSubject: string;
   /** The auth subjects of other spellings of the mailbox's address. */
   addressSubjects: string[];
+}
+
+/** A subquery of the user's id and those of their mailbox's other accounts. An account joins its mailbox in `assignMailbox`. */
+export function selectMailboxUserIds(userId: string): RawBuilder<string> {
+  return sql`(
+    select ${userId}::uuid union
+    select id from users where mailbox_subject = (select mailbox_subject from users where id = ${userId}))`;
 }
 
 /** Waits for another process that is assigning mailboxes. */

@@ -1,6 +1,7 @@
 import type {ReviewImage} from '@cartpenny/domain';
 import {sql} from 'kysely';
 import type {Database} from '../../database/schema';
+import {selectMailboxUserIds} from '../offers';
 import type {StoredReceipt} from '../receipts';
 
 /** The images of the row `receipts`, in order. */
@@ -34,12 +35,9 @@ export async function listScheduledOfferIds(
   const rows = await database
     .selectFrom('reviewDecisions as decisions')
     .innerJoin('receipts', 'receipts.id', 'decisions.receiptId')
-    .innerJoin('users', 'users.id', 'receipts.userId')
     .select('content')
     .where('decisions.status', '=', 'scheduled')
-    .where(
-      sql<boolean>`(user_id = ${userId} or mailbox_subject = (select mailbox_subject from users where id = ${userId}))`,
-    )
+    .where('userId', 'in', selectMailboxUserIds(userId))
     .where('receiptId', '<>', id)
     .execute();
   return rows.flatMap(({content}) =>

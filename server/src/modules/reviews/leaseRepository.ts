@@ -7,6 +7,7 @@ import {
 } from '@cartpenny/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../database/schema';
+import {selectMailboxUserIds} from '../offers';
 
 const isWaiting = sql<boolean>`(status in ('submitted', 'in_review')
   and (status = 'submitted' or lease_expires_at is not null))`;
@@ -20,7 +21,7 @@ function isHeldBy(reviewerId: string): RawBuilder<boolean> {
 }
 
 function isFreeFor(reviewerId: string, now: Date): RawBuilder<boolean> {
-  return sql`(status in ('submitted', 'in_review') and user_id <> ${reviewerId}
+  return sql`(status in ('submitted', 'in_review') and user_id not in ${selectMailboxUserIds(reviewerId)}
     and (status = 'submitted' or lease_expires_at <= ${now}))`;
 }
 

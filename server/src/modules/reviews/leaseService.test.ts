@@ -96,16 +96,22 @@ test('a skipped receipt is audited once and goes to another reviewer', async () 
   ]);
 });
 
-test('a reviewer can neither lease nor decide their own receipt', async () => {
-  const {reviewer} = fixture;
-  const {id} = await fixture.submitReceipt({}, reviewer);
+test.each(['@', '+shop@'])(
+  'a reviewer can neither lease nor decide a receipt of their own mailbox, spelled with %s',
+  async separator => {
+    const {server, reviewer} = fixture;
+    const shopper = await createTestUser(server, {
+      email: reviewer.email.replace('@', separator),
+    });
+    const {id} = await fixture.submitReceipt({}, shopper);
 
-  expect(await leaseReceiptIds(reviewer, {receiptIds: [id]})).toEqual([]);
-  await expect(scheduleTestDecision(reviewer, id)).rejects.toMatchObject({
-    status: 403,
-    code: 'own_receipt',
-  });
-});
+    expect(await leaseReceiptIds(reviewer, {receiptIds: [id]})).toEqual([]);
+    await expect(scheduleTestDecision(reviewer, id)).rejects.toMatchObject({
+      status: 403,
+      code: 'own_receipt',
+    });
+  },
+);
 
 test('a receipt with a scheduled decision never returns to the queue', async () => {
   const {server, reviewer, otherReviewer} = fixture;

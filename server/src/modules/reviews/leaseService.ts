@@ -4,10 +4,12 @@ import {
   type ReviewQueue,
 } from '@cartpenny/domain';
 import {sum} from 'es-toolkit';
+import type {Config} from '../../config';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/schema';
 import {recordAuditEntry} from '../audit';
 import {lockUser} from '../auth';
+import {assignMailbox} from '../offers';
 import {
   countWaitingFlags,
   lockNextReceiptIds,
@@ -19,13 +21,17 @@ import {
 import {findStaffReceipt} from './staffReceiptService';
 
 async function replaceLeases(
+  config: Config,
   transaction: Database,
   reviewerId: string,
   {receiptIds, skippedReceiptIds, flagFilter}: LeaseRequest,
   now: Date,
 ): Promise<string[]> {
   // Serializes one reviewer's requests, so that together they stay within REVIEW_LEASE_COUNT.
-  await lockUser(transaction, reviewerId);
+  const reviewer = await lockUser(transaction, reviewerId);
+  if (reviewer) {
+    await assignMailbox(config, transaction, reviewer);
+  }
   const requestedIds = [...new Set(receiptIds)].filter(
     id => !skippedReceiptIds.includes(id),
   );
@@ -68,7 +74,7 @@ export async function leaseReceipts(
   const leasedIds = await database
     .transaction()
     .execute(transaction =>
-      replaceLeases(transaction, reviewerId, request, now),
+      replaceLeases(config, transaction, reviewerId, request, now),
     );
   const [{waitingCounts, oldestAgeMs}, flagCounts, ...receipts] =
     await Promise.all([

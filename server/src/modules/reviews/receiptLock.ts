@@ -1,6 +1,6 @@
-import {ApiError, createNotFoundError} from '@cartpenny/domain';
+import {ApiError, createNotFoundError, isOwnAccount} from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
-import {lockUser, type StoredUser} from '../auth';
+import {findUserEmail, lockUser, type StoredUser} from '../auth';
 import {lockOrder, lockReceipt, type StoredReceipt} from '../receipts';
 import {findReceiptOwner} from './reviewRepository';
 
@@ -26,7 +26,7 @@ export async function lockShopperAndReceipt(
   return {transaction, shopper, receipt};
 }
 
-/** Runs a reviewer's `action` on a locked receipt that is not their own. */
+/** Runs a reviewer's `action` on a locked receipt that is not from their own mailbox. */
 export function withReviewableReceipt<Result>(
   database: Database,
   reviewerId: string,
@@ -38,11 +38,12 @@ export function withReviewableReceipt<Result>(
     if (!locked) {
       throw createNotFoundError('receipt', receiptId);
     }
-    if (locked.shopper.id === reviewerId) {
+    const email = await findUserEmail(transaction, reviewerId);
+    if (email && isOwnAccount({email}, locked.shopper)) {
       throw new ApiError(
         403,
         'own_receipt',
-        `receipt ${receiptId} belongs to the caller; another reviewer must decide it`,
+        `receipt ${receiptId} belongs to the caller's mailbox; another reviewer must decide it`,
       );
     }
     return action(locked);

@@ -7,6 +7,7 @@ import {
 } from '@cartpenny/domain';
 import {sql} from 'kysely';
 import type {Database} from '../../../database/schema';
+import {selectMailboxUserIds} from '../../offers';
 import type {SampleResult} from '../reviewTables';
 
 export function getApprovalSettings(
@@ -34,14 +35,14 @@ export function getApprovalHistory(
     .selectFrom('receipts')
     .leftJoin('reviewOutcomes as outcomes', 'outcomes.receiptId', 'receipts.id')
     .select([
-      sql<boolean>`count(*) filter (where is_automatic is not true) > 0`.as(
+      sql<boolean>`count(*) filter (where is_automatic is not true and user_id = ${userId}) > 0`.as(
         'hasApprovalByPerson',
       ),
       sql<number>`coalesce(sum(credited_cents) filter (where is_automatic and outcomes.decided_at > ${periodStart}), 0)`.as(
         'periodCents',
       ),
     ])
-    .where('userId', '=', userId)
+    .where('userId', 'in', selectMailboxUserIds(userId))
     .where('receipts.status', 'in', ['approved', 'partially_approved'])
     .executeTakeFirstOrThrow();
 }
@@ -70,7 +71,7 @@ export async function listUncheckedSamples(
       sql<number>`count(*) over ()`.as('uncheckedCount'),
     ])
     .where('sampleResult', '=', 'unchecked')
-    .where('userId', '<>', reviewerId)
+    .where('userId', 'not in', selectMailboxUserIds(reviewerId))
     .orderBy('outcomes.decidedAt')
     .limit(SAMPLE_PAGE_SIZE)
     .execute();

@@ -14,6 +14,7 @@ import {randomInt} from 'node:crypto';
 import type {ServerContext} from '../../../context';
 import {recordAuditEntry} from '../../audit';
 import {hasReversal} from '../../ledger';
+import {lockMailbox} from '../../offers';
 import {enqueueScreening, updateReceipt} from '../../receipts';
 import {settleReceipt} from '../creditService';
 import {hasTiedProduct} from '../matchService';
@@ -28,7 +29,7 @@ import {
 } from './approvalRepository';
 
 /**
- * The shopper's lock keeps their concurrent receipts within the period's limit. A fingerprint commits
+ * The mailbox's lock keeps its concurrent receipts within the period's limit. A fingerprint commits
  * before its receipt's screening starts, so of two accounts' concurrent copies at least one sees the other.
  */
 async function approveOrQueueReceipt(
@@ -38,6 +39,7 @@ async function approveOrQueueReceipt(
   draft: ReviewDraft,
 ): Promise<void> {
   const {transaction, shopper} = locked;
+  await lockMailbox(context.config, transaction, shopper);
   const settings = await getApprovalSettings(transaction);
   const periodStart = new Date(
     context.clock.now().getTime() - APPROVAL_PERIOD_DAYS * DAY_MS,
