@@ -52,6 +52,16 @@ test("leaves out a PDF's invisible text", async () => {
   expect(await readTexts(pdf)).toEqual(['Milk']);
 });
 
+test('shows a receipt in a dialog without the other purchases behind it', async () => {
+  const lines = ['MILK 3.49', 'SUBTOTAL 3.49', 'TAX 0.00', 'TOTAL 3.49'];
+
+  expect(
+    await readTexts(
+      `<p>Total $412.34</p><div role="dialog">${lines.join('<br>')}</div>`,
+    ),
+  ).toEqual(lines);
+});
+
 test('runs no script and requests no address', async () => {
   const handleConnection = jest.fn(socket => socket.destroy());
   const server = createServer(handleConnection).listen(0, '127.0.0.1');

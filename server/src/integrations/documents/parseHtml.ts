@@ -28,9 +28,10 @@ const INLINE_TAG_PATTERN =
 /** A saved page lacks its linked style sheets, so conventional class names stand in for them. */
 const HIDDEN_CLASS_PATTERN =
   /(?:^|\s)(?:(?:\w+-)?offscreen|(?:a|aok|is)-hidden|sr-only|visually-?hidden|screen-?reader[\w-]*|[\w-]*popover-preload)(?:\s|$)/i;
+const MODAL_CLASS_PATTERN = /(?:modal|dialog)-root/i;
 const STRUCK_CLASS_PATTERN = /strike|line-?through/i;
 const NAVIGATION_ID_PATTERN = /^nav-?(?:bar|footer)/i;
-const MIN_RECEIPT_AMOUNT_COUNT = 3;
+const MIN_RECEIPT_AMOUNT_COUNT = 4;
 
 function isHidden({name, attribs}: Element, style: Style): boolean {
   // Pages hide their root until a script has run.
@@ -105,6 +106,15 @@ function getLogoText({
     : '';
 }
 
+function countSubtotals(blocks: Block[]): number {
+  return (
+    blocks
+      .map(getBlockText)
+      .join(' ')
+      .match(/subtotal/gi)?.length ?? 0
+  );
+}
+
 /** Returns the visible text of a page without its menus, or only that of an open dialog that holds a receipt. */
 export function parseHtml(html: string): Block[] {
   const document = parseDocument(html);
@@ -140,10 +150,14 @@ export function parseHtml(html: string): Block[] {
         isPriceBlock(childBlocks[1]!) &&
         !/^t(?:able|body)$/.test(name));
     const blocks = groupBlocks(isRow ? 'row' : 'stack', childBlocks);
-    if (name === 'dialog' || attribs.role === 'dialog') {
+    if (
+      name === 'dialog' ||
+      attribs.role === 'dialog' ||
+      MODAL_CLASS_PATTERN.test(attribs.class ?? '')
+    ) {
       const text = blocks.map(getBlockText).join(' ');
       if (
-        /subtotal/i.test(text) &&
+        countSubtotals(blocks) > 0 &&
         /\btax/i.test(text) &&
         countAmounts(text) >= MIN_RECEIPT_AMOUNT_COUNT
       ) {
@@ -175,6 +189,10 @@ export function parseHtml(html: string): Block[] {
   const titles = DomUtils.getElementsByTagName('title', document, true, 1);
   return [
     ...createParagraph([{text: DomUtils.textContent(titles), isStruck: false}]),
-    ...(dialogBlocks ?? bodyBlocks),
+    // A page with a subtotal of its own is the order, and the dialog only a breakdown of its total.
+    ...(dialogBlocks &&
+    countSubtotals(dialogBlocks) === countSubtotals(bodyBlocks)
+      ? dialogBlocks
+      : bodyBlocks),
   ];
 }
