@@ -1,14 +1,21 @@
+import {uniqBy} from 'es-toolkit/array/uniqBy';
 import {getDayEndInstant} from '../catalog/offerDates';
-import {addCalendarDays, type CalendarDate} from '../common';
+import {
+  addCalendarDays,
+  forEachInSteps,
+  type CalendarDate,
+  type Steps,
+} from '../common';
+import type {OfferMatcher} from '../groceries/offerMatcher';
 import type {Offer} from './offer';
 
 const MAX_SECTION_SIZE = 10;
+const MAX_PRODUCT_COUNT = 200;
 const ENDING_SOON_DAYS = 5;
 
-/** The offers that satisfy a product's `text`. */
-export interface ProductOffers {
+interface ProductQuery {
   text: string;
-  offerIds: readonly string[];
+  barcode?: string | null;
 }
 
 export interface OfferHighlight {
@@ -17,12 +24,13 @@ export interface OfferHighlight {
   productText?: string;
 }
 
-export interface HighlightInput {
+interface HighlightInput {
+  matcher: OfferMatcher;
   offers: readonly Offer[];
   offersById: Record<string, Offer>;
   /** In order of importance, like `purchasedProducts`. */
-  listedProducts: readonly ProductOffers[];
-  purchasedProducts: readonly ProductOffers[];
+  listedProducts: readonly ProductQuery[];
+  purchasedProducts: readonly ProductQuery[];
   today: CalendarDate;
   isEligible(offer: Offer): boolean;
 }
@@ -36,13 +44,17 @@ const compareEndTimes: Comparator = (left, right) =>
   Number(left.endsAt > right.endsAt) - Number(left.endsAt < right.endsAt) ||
   compareValues(left, right);
 
-/** Returns the first offers by `compare` in one pass, since a large feed is too slow to sort on a phone. */
-function selectFirstOffers(
-  offers: readonly Offer[],
+/** Returns the first included offers by `compare`, in one pass without a sort. */
+function* selectFirstOffers(
+  offers: readonly (Offer | undefined)[],
+  isIncluded: (offer: Offer) => boolean,
   compare: Comparator,
-): Offer[] {
+): Steps<Offer[]> {
   const firstOffers: Offer[] = [];
-  offers.forEach(offer => {
+  yield* forEachInSteps(offers, offer => {
+    if (!offer || !isIncluded(offer)) {
+      return;
+    }
     let index = firstOffers.length;
     while (index > 0 && compare(offer, firstOffers[index - 1]!) < 0) {
       index--;
@@ -56,29 +68,42 @@ function selectFirstOffers(
 }
 
 /** Returns the sections that open the feed. An offer is only in the first that shows it. */
-export function selectOfferHighlights(
+export function* selectOfferHighlights(
   input: HighlightInput,
-): Record<'listed' | 'purchased' | 'ending', OfferHighlight[]> {
+): Steps<Record<'listed' | 'purchased' | 'ending', OfferHighlight[]>> {
+  const {matcher, offersById} = input;
   const shownIds = new Set<string>();
-  const isAvailable = (offer: Offer | undefined): offer is Offer =>
-    offer !== undefined && !shownIds.has(offer.id) && input.isEligible(offer);
+  const isAvailable = (offer: Offer): boolean =>
+    !shownIds.has(offer.id) && input.isEligible(offer);
+
+  function* rankOffers({text, barcode}: ProductQuery): Steps<Offer[]> {
+    do {
+      yield;
+    } while (matcher.indexNextOffers(1));
+    return yield* selectFirstOffers(
+      matcher.findOfferIds(text, barcode).map(id => offersById[id]),
+      isAvailable,
+      compareValues,
+    );
+  }
 
   /** Takes each product's best offer before any product's second best. */
-  function selectForProducts(
-    products: readonly ProductOffers[],
-  ): OfferHighlight[] {
+  function* selectForProducts(
+    allProducts: readonly ProductQuery[],
+  ): Steps<OfferHighlight[]> {
+    const products = uniqBy(allProducts, ({text}) => text).slice(
+      0,
+      MAX_PRODUCT_COUNT,
+    );
     const highlights: OfferHighlight[] = [];
     const rankedOffers: Offer[][] = [];
     for (let rank = 0; rank < MAX_SECTION_SIZE; rank++) {
-      for (const [index, {text, offerIds}] of products.entries()) {
-        rankedOffers[index] ??= selectFirstOffers(
-          offerIds.map(id => input.offersById[id]).filter(isAvailable),
-          compareValues,
-        );
+      for (const [index, product] of products.entries()) {
+        rankedOffers[index] ??= yield* rankOffers(product);
         const offer = rankedOffers[index][rank];
-        if (isAvailable(offer)) {
+        if (offer && isAvailable(offer)) {
           shownIds.add(offer.id);
-          highlights.push({offer, productText: text});
+          highlights.push({offer, productText: product.text});
         }
         if (highlights.length === MAX_SECTION_SIZE) {
           return highlights;
@@ -88,17 +113,15 @@ export function selectOfferHighlights(
     return highlights;
   }
 
+  const listed = yield* selectForProducts(input.listedProducts);
+  const purchased = yield* selectForProducts(input.purchasedProducts);
   const latestEnd = getDayEndInstant(
     addCalendarDays(input.today, ENDING_SOON_DAYS),
   );
-  return {
-    listed: selectForProducts(input.listedProducts),
-    purchased: selectForProducts(input.purchasedProducts),
-    ending: selectFirstOffers(
-      input.offers.filter(
-        offer => offer.endsAt <= latestEnd && isAvailable(offer),
-      ),
-      compareEndTimes,
-    ).map(offer => ({offer})),
-  };
+  const endingOffers = yield* selectFirstOffers(
+    input.offers,
+    offer => offer.endsAt <= latestEnd && isAvailable(offer),
+    compareEndTimes,
+  );
+  return {listed, purchased, ending: endingOffers.map(offer => ({offer}))};
 }

@@ -14,7 +14,7 @@ export default function ProductDetailScreen({
   const {data: scan} = useScanQuery(scanId);
   return (
     <Screen>
-      {scan && <ScanHeaderActions scan={scan} />}
+      {scan && <ScanHeaderActions scan={scan} title="Product" />}
       {scan && isLoyaltyCard(scan) ? (
         <ScanDetails scan={scan} />
       ) : (

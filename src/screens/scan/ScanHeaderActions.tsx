@@ -1,3 +1,4 @@
+import {isLoyaltyCard} from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect, useState, type ReactElement} from 'react';
 import IconButton from '../../components/IconButton';
@@ -10,8 +11,11 @@ import ShareSheet from './ShareSheet';
 /** Puts Favorite and Share in the screen's header. */
 export default function ScanHeaderActions({
   scan,
+  title,
 }: {
   scan: Scan;
+  /** The screen's title, unless `scan` is a loyalty card. */
+  title: string;
 }): ReactElement | null {
   const navigation = useNavigation();
   const {scans} = useServices();
@@ -39,9 +43,12 @@ export default function ScanHeaderActions({
         />
       </Row>
     );
-    navigation.setOptions({headerRight: renderButtons});
+    navigation.setOptions({
+      title: isLoyaltyCard(scan) ? 'Loyalty card' : title,
+      headerRight: renderButtons,
+    });
     return () => navigation.setOptions({headerRight: undefined});
-  }, [navigation, scan, toggleFavorite]);
+  }, [navigation, scan, title, toggleFavorite]);
 
   return isSharing ? (
     <ShareSheet scan={scan} onClose={() => setIsSharing(false)} />

@@ -1,5 +1,4 @@
-import {isLoyaltyCard} from '@cartpenny/domain';
-import {useLayoutEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import QueryLoadState from '../../components/QueryLoadState';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
@@ -14,8 +13,6 @@ export default function ScanResultScreen({
 }: StackScreenProps<'ScanResult'>): ReactElement {
   const query = useScanQuery(route.params.scanId);
   const scan = query.data;
-  const title = scan && isLoyaltyCard(scan) ? 'Loyalty card' : 'Scan result';
-  useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
   if (scan === undefined) {
     return <QueryLoadState subject="this scan" query={query} />;
   }
@@ -30,7 +27,7 @@ export default function ScanResultScreen({
   }
   return (
     <Screen>
-      <ScanHeaderActions scan={scan} />
+      <ScanHeaderActions scan={scan} title="Scan result" />
       <ScanDetails key={scan.id} scan={scan} />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type {CircularDeal} from '@cartpenny/domain';
+import {makeStyles} from '@rneui/themed';
 import {memo, type ReactElement} from 'react';
-import ActionPill from '../../../components/ActionPill';
+import IconButton from '../../../components/IconButton';
 import DealSummary from '../../../components/offers/DealSummary';
 import CardRow from '../CardRow';
 
@@ -15,8 +16,9 @@ function DealCard({deal, onAdd, ...summaryProps}: DealCardProps): ReactElement {
   return (
     <CardRow>
       <DealSummary deal={deal} {...summaryProps} />
-      <ActionPill
-        title="Add"
+      <IconButton
+        color="link"
+        style={useStyles().addButton}
         icon="playlist-add"
         label={`Add ${deal.title} to a list`}
         onPress={() => onAdd(deal)}
@@ -26,3 +28,11 @@ function DealCard({deal, onAdd, ...summaryProps}: DealCardProps): ReactElement {
 }
 
 export default memo(DealCard);
+
+const useStyles = makeStyles(({colors}) => ({
+  addButton: {
+    marginLeft: -6,
+    borderRadius: 24,
+    backgroundColor: colors.selected,
+  },
+}));

@@ -15,7 +15,10 @@ function HighlightSection({
   title,
   highlights,
   onActivate,
-}: HighlightSectionProps): ReactElement {
+}: HighlightSectionProps): ReactElement | null {
+  if (highlights.length === 0) {
+    return null;
+  }
   return (
     <View role="group" aria-label={title} style={styles.section}>
       <AppText variant="heading" role="heading" style={styles.title}>

@@ -1,88 +1,97 @@
 import {selectOfferHighlights} from '@cartpenny/domain';
+import {useIsFocused} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit/array/sortBy';
-import {memo, useMemo, type ReactElement} from 'react';
+import {memo, useCallback, useState, type ReactElement} from 'react';
 import {
   isOfferInScope,
   useRetailerScope,
 } from '../../../components/retailers/useRetailers';
 import {useAppStore} from '../../../context/RuntimeContext';
 import type {ActivateOffers} from '../../../hooks/useOfferActivation';
+import {useOfferMatcher} from '../../../hooks/useOfferMatcher';
+import {useSlicedResult} from '../../../hooks/useSlicedResult';
 import {useToday} from '../../../hooks/useToday';
 import HighlightSection from './HighlightSection';
-import {useProductOffers} from './useProductOffers';
 
 function OfferHighlights({
   onActivate,
 }: {
   onActivate: ActivateOffers;
-}): ReactElement {
+}): ReactElement | undefined {
   const {offers, offersById, activationsByOfferId} = useAppStore(
     'offers',
     state => state,
   );
-  const lists = useAppStore('lists', state => state.lists);
+  const matcher = useOfferMatcher();
+  const currentLists = useAppStore('lists', state => state.lists);
   const clearedItems = useAppStore('lists', state => state.clearedItems);
   const purchasedLines = useAppStore('receipts', state => state.purchasedLines);
   const scope = useRetailerScope();
   const today = useToday();
+  const isFocused = useIsFocused();
+  // The tab stays mounted, and checking an item elsewhere must not cost a pass over the feed.
+  const [lists, setLists] = useState(currentLists);
+  if (isFocused && lists !== currentLists) {
+    setLists(currentLists);
+  }
 
-  const listedProducts = useProductOffers(
-    useMemo(
-      () => lists.flatMap(({items}) => items.filter(item => !item.checked)),
-      [lists],
-    ),
-  );
-  const purchasedProducts = useProductOffers(
-    useMemo(
+  const sections = useSlicedResult(
+    useCallback(
       () =>
-        sortBy(purchasedLines, [({purchases}) => -purchases.length])
-          .flatMap(({productName}) => (productName ? {text: productName} : []))
-          .concat(clearedItems),
-      [clearedItems, purchasedLines],
-    ),
-  );
-  const {listed, purchased, ending} = useMemo(
-    () =>
-      selectOfferHighlights({
+        selectOfferHighlights({
+          matcher,
+          offers,
+          offersById,
+          today,
+          listedProducts: lists.flatMap(({items}) =>
+            items.filter(item => !item.checked),
+          ),
+          purchasedProducts: sortBy(purchasedLines, [
+            ({purchases}) => -purchases.length,
+          ])
+            .flatMap(({productName}) =>
+              productName ? {text: productName} : [],
+            )
+            .concat(clearedItems),
+          isEligible: offer =>
+            isOfferInScope(offer, scope) &&
+            (activationsByOfferId[offer.id]?.redeemedCount ?? 0) <
+              offer.maxPerUser,
+        }),
+      [
+        activationsByOfferId,
+        clearedItems,
+        lists,
+        matcher,
         offers,
         offersById,
-        listedProducts,
-        purchasedProducts,
+        purchasedLines,
+        scope,
         today,
-        isEligible: offer =>
-          isOfferInScope(offer, scope) &&
-          (activationsByOfferId[offer.id]?.redeemedCount ?? 0) <
-            offer.maxPerUser,
-      }),
-    [
-      activationsByOfferId,
-      listedProducts,
-      offers,
-      offersById,
-      purchasedProducts,
-      scope,
-      today,
-    ],
+      ],
+    ),
   );
 
   return (
-    <>
-      {Object.entries({
-        'On your list': listed,
-        'You buy these': purchased,
-        'Ending soon': ending,
-      }).map(
-        ([title, highlights]) =>
-          highlights.length > 0 && (
-            <HighlightSection
-              key={title}
-              title={title}
-              highlights={highlights}
-              onActivate={onActivate}
-            />
-          ),
-      )}
-    </>
+    sections && (
+      <>
+        <HighlightSection
+          title="On your list"
+          highlights={sections.listed}
+          onActivate={onActivate}
+        />
+        <HighlightSection
+          title="You buy these"
+          highlights={sections.purchased}
+          onActivate={onActivate}
+        />
+        <HighlightSection
+          title="Ending soon"
+          highlights={sections.ending}
+          onActivate={onActivate}
+        />
+      </>
+    )
   );
 }
 
