@@ -116,18 +116,27 @@ export function countOfferUnits(
       );
 }
 
+/** True if OCR read a return or an incomplete sale, and no reviewer has overruled it. */
+export function isNonPurchase(
+  {extraction, isPurchaseConfirmed}: StaffReceipt,
+  purchase: PurchaseCorrection,
+): boolean {
+  return (
+    extraction?.isPurchase === false &&
+    !(purchase.isPurchaseConfirmed || isPurchaseConfirmed)
+  );
+}
+
 export function findOfferRefusal(
-  {offers, timeZone, extraction, isPurchaseConfirmed}: StaffReceipt,
+  receipt: StaffReceipt,
   purchase: PurchaseCorrection,
   offerId: string,
   unitCount: number,
 ): OfferRefusal | null {
-  if (
-    extraction?.isPurchase === false &&
-    !(purchase.isPurchaseConfirmed || isPurchaseConfirmed)
-  ) {
+  if (isNonPurchase(receipt, purchase)) {
     return 'not_a_purchase';
   }
+  const {offers, timeZone} = receipt;
   const offer = offers.find(({id}) => id === offerId);
   if (!offer?.activation) {
     return 'not_activated';

@@ -12,6 +12,7 @@ export const FLAG_KIND_LABELS = {
   retailer_unread: 'Store not read',
   date_unread: 'Date not read',
   total_unread: 'Total not read',
+  order_unread: 'Order number not read',
   unreconciled_total: "Lines don't add up",
   delayed_activation: 'Late activation',
   region_change: 'Region changed',

@@ -1,3 +1,4 @@
+import {uniqBy} from 'es-toolkit/array/uniqBy';
 import {
   DAY_MS,
   formatCents,
@@ -22,6 +23,8 @@ import type {StaffReceipt} from './staffReceipt';
 /** A shorter delay is latency or a device's clock error. */
 const MIN_ACTIVATION_DELAY_MS = 10 * MINUTE_MS;
 const RECENT_REGION_CHANGE_MS = 30 * DAY_MS;
+/** A shorter order number, such as a pickup ticket's, repeats across a retailer's stores and days. */
+export const MIN_ORDER_NUMBER_LENGTH = 6;
 
 export const NON_PURCHASE_LABELS: Record<NonPurchaseReason, string> = {
   return: 'a return',
@@ -97,6 +100,26 @@ function listExtractionFlags(receipt: StaffReceipt): ReviewFlag[] {
   ];
 }
 
+/** One order has many differently laid out copies, which only a printed number identifies. */
+function listOrderFlags({extraction}: StaffReceipt): ReviewFlag[] {
+  const {
+    sourceType = 'paper',
+    orderNumber,
+    purchaseTime,
+    transactionNumber,
+  } = extraction ?? {};
+  if (
+    sourceType === 'paper' ||
+    (orderNumber ?? '').length >= MIN_ORDER_NUMBER_LENGTH ||
+    (purchaseTime && transactionNumber)
+  ) {
+    return [];
+  }
+  const message =
+    "OCR found no full order number, so a copy of this order could already be paid. Compare it with the shopper's other receipts.";
+  return [{id: 'order_unread', isSerious: true, message}];
+}
+
 function listNonPurchaseFlags({extraction}: StaffReceipt): ReviewFlag[] {
   if (extraction?.isPurchase !== false) {
     return [];
@@ -170,6 +193,7 @@ export function listReviewFlags(
     ...listNonPurchaseFlags(receipt),
     ...listDuplicateFlags(receipt.evidence),
     ...listExtractionFlags(receipt),
+    ...listOrderFlags(receipt),
     ...listPriceFlags(receipt, decision),
     ...listRegionFlags(receipt),
     ...listActivationFlags(receipt, decision),
@@ -202,7 +226,7 @@ function listCorrectionFlags(receipt: StaffReceipt): ReviewFlag[] {
     }));
 }
 
-/** A reviewer has already checked a decided receipt's values, so only what a new credit can get wrong is flagged. */
+/** A reviewer has already checked a decided receipt's values, so only what a new credit can get wrong is flagged. Nobody has checked one that was kept for spending. */
 export function listReopeningFlags(
   receipt: StaffReceipt,
   {
@@ -211,16 +235,20 @@ export function listReopeningFlags(
     totalCents,
   }: Omit<OfferReopening, 'acknowledgedFlagIds'>,
 ): ReviewFlag[] {
-  return [
+  const isUnchecked = receipt.decidedAt === null || receipt.isExtracting;
+  const flags = [
     ...listNonPurchaseFlags(receipt),
     ...listDuplicateFlags(receipt.evidence),
     ...listCorrectionFlags(receipt),
+    ...(isUnchecked ? listExtractionFlags(receipt) : []),
+    ...listOrderFlags(receipt),
     ...listPriceFlags(receipt, {
       lines: receipt.lines,
       totalCents,
       approvedOffers: [{offerId, countedQuantity, lineIndexes: []}],
     }),
   ];
+  return uniqBy(flags, ({id}) => id);
 }
 
 export function hasUnacknowledgedFlag(

@@ -3,6 +3,7 @@ import {
   CLAIM_REFUSAL_MESSAGES,
   findReceiptRefusal,
   findReopeningRefusal,
+  isNonPurchase,
   RECEIPT_REFUSAL_MESSAGES,
   type ApprovalRefusal,
   type OfferApproval,
@@ -168,7 +169,10 @@ export async function settleReceipt(
   });
 }
 
-/** Applies a scheduled decision. An approval for a shopper who has since been suspended returns to the queue. */
+/**
+ * Applies a scheduled decision. An approval waits for OCR, whose result the duplicate rule needs. It returns
+ * to the queue if the shopper has since been suspended, or OCR has found that the receipt is no purchase.
+ */
 export function applyDecision(
   context: ServerContext,
   key: DecisionKey,
@@ -181,13 +185,20 @@ export function applyDecision(
       return;
     }
     const {content: decision, reviewerId} = stored;
+    const isApproval = decision.approvedOffers.length > 0;
+    if (isApproval && locked.receipt.isExtracting) {
+      return;
+    }
     const receipt = await getStaffReceipt(
       context.config,
       transaction,
       receiptId,
       decision,
     );
-    if (receipt.shopper.isSuspended && decision.approvedOffers.length > 0) {
+    if (
+      isApproval &&
+      (receipt.shopper.isSuspended || isNonPurchase(receipt, decision))
+    ) {
       await setDecisionStatus(transaction, key, 'undone');
       await updateReceipt(transaction, receiptId, {
         status: 'submitted',

@@ -1,8 +1,11 @@
 import {DAY_MS} from '@cartpenny/domain';
+import {sql} from 'kysely';
 import {createTestOffer, createTestUser} from '../../../../dev/testing';
+import {finishTestExtraction} from '../receipts/testing/submitTestReceipt';
 import {applyDecision} from './creditService';
+import {DECISION_DELAY_MS} from './decisionService';
 import {scheduleTestDecision} from './testing/decideTestReceipt';
-import {ReviewFixture} from './testing/reviewFixture';
+import {createApproval, ReviewFixture} from './testing/reviewFixture';
 
 const fixture = new ReviewFixture();
 
@@ -119,3 +122,68 @@ test('a pickup ticket number identifies no order', async () => {
     status: 'approved',
   });
 });
+
+test('an order with no readable number needs an acknowledgment, also when reopened', async () => {
+  const id = await submitOrder(null);
+  const overrides = {acknowledgedFlagIds: []};
+  const expectedError = {code: 'flags_not_acknowledged'};
+
+  await expect(fixture.decideReceipt(id, overrides)).rejects.toMatchObject(
+    expectedError,
+  );
+  await fixture.decideReceipt(id, {rejectReason: 'Cut off'});
+  await expect(fixture.reopenOffer({id}, overrides)).rejects.toMatchObject(
+    expectedError,
+  );
+  await fixture.reopenOffer({id}, {acknowledgedFlagIds: ['order_unread']});
+  expect(await fixture.getEarnedCents()).toBe(150);
+});
+
+test('a typed value that OCR did not read is flagged when a receipt kept for spending is credited', async () => {
+  const receipt = await fixture.submitReceipt({
+    offerIds: [],
+    extraction: {purchaseDate: null},
+  });
+  await expect(
+    fixture.reopenOffer(receipt, {acknowledgedFlagIds: []}),
+  ).rejects.toMatchObject({code: 'flags_not_acknowledged'});
+  await fixture.reopenOffer(receipt, {acknowledgedFlagIds: ['date_unread']});
+  expect(await fixture.getEarnedCents()).toBe(150);
+});
+
+test.each([
+  ['a new order', 'W50000001', {orderNumber: 'W50000009'}, 'approved'],
+  ['a credited order', 'W50000002', {orderNumber: 'W50000002'}, 'rejected'],
+  [
+    'a return',
+    'W50000003',
+    {isPurchase: false, nonPurchaseReason: 'return'},
+    'submitted',
+  ],
+])(
+  'an approval waits for OCR, which then reads %s',
+  async (_title, creditedNumber, extraction, expectedStatus) => {
+    const {server, reviewer, shopper, offer} = fixture;
+    await fixture.decideReceipt(await submitOrder(creditedNumber));
+    const {id, imageKeys} = await fixture.submitReceipt({
+      extraction: 'pending',
+    });
+    const {params} = await scheduleTestDecision(reviewer, id, {
+      approvedOffers: [createApproval(offer)],
+    });
+    await server.advanceClock(DECISION_DELAY_MS);
+    await applyDecision(server.context, params);
+    await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
+      server.database,
+    );
+    expect(await fixture.getEarnedCents()).toBe(150);
+
+    await finishTestExtraction(server, shopper, imageKeys, {
+      sourceType: 'screenshot',
+      ...extraction,
+    });
+    await server.runJobs();
+
+    expect((await fixture.getReceipt(id)).status).toBe(expectedStatus);
+  },
+);

@@ -19,9 +19,16 @@ export const reviewJobHandlers: JobHandler[] = [
       }
     },
   },
-  screenReceiptJob.createHandler((context, {receiptId}) =>
-    screenReceipt(context, receiptId),
-  ),
+  screenReceiptJob.createHandler(async (context, {receiptId}) => {
+    await screenReceipt(context, receiptId);
+    // A screening follows the end of OCR, for which an approval can be waiting.
+    const {database, clock} = context;
+    for (const key of await listOverdueDecisions(database, clock.now())) {
+      if (key.receiptId === receiptId) {
+        await applyDecision(context, key);
+      }
+    }
+  }),
   {
     // The key keeps a receipt whose screening fails from adding a job every minute.
     name: 'resume_screenings',
