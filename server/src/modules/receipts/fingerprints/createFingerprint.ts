@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   getCalendarDate,
+  MIN_ORDER_NUMBER_LENGTH,
   RECEIPT_WINDOW_DAYS,
   type CalendarDate,
   type ReceiptLine,
@@ -14,8 +15,6 @@ import type {PurchaseFingerprint} from '../receiptTables';
 const HASH_LENGTH = 16;
 const ANY_RETAILER = '*';
 const ALL_RETAILERS = 'all';
-/** A shorter order number, such as a pickup ticket's, repeats across a retailer's stores and days. */
-const MIN_ORDER_NUMBER_LENGTH = 6;
 /** A shorter order number can be another retailer's too. */
 const MIN_GLOBAL_ORDER_NUMBER_LENGTH = 12;
 
