@@ -37,6 +37,10 @@ const DEAL_PRODUCTS: [title: string, typicalCents: number, unit?: '/lb'][] = [
   ['Plain Bagels, 6 count', 300],
   ['Extra Virgin Olive Oil, 17 fl oz', 790],
   ['Dry Dog Food, 15 lb', 1800],
+  // These also earn a seeded offer.
+  ['Emberline Ground Coffee, 12 oz', 850],
+  ['Casa Tavola Penne Pasta, 16 oz', 160],
+  ['Meadowbell Greek Yogurt, 32 oz', 490],
 ];
 
 /** A deal's image is optional, so some products have none. */

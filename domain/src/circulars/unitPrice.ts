@@ -1,4 +1,5 @@
 import {formatCents, normalizeText, parseAmountCents} from '../common';
+import {parseNumberWord} from '../groceries/tokens';
 import {
   createQuantity,
   FLUID_OUNCE_MILLILITRES,
@@ -7,7 +8,10 @@ import {
   type Quantity,
 } from './packageSize';
 
-const CONDITION_PATTERN = /[ ,(]+(?:with |w\/|when you |limit ).*$/;
+const CONDITION_PATTERN = /[ ,(]+(?:with |w\/|when you |must buy |limit ).*$/;
+const MIN_COUNT_PATTERN = /\b(?:buy|purchase of) (?:any )?(\w+)/;
+const MAX_COUNT_PATTERN = /\blimit (?:of )?(\w+)/;
+const OTHER_PURCHASE_PATTERN = /\b(?:buy|spend|purchase|order)\b/;
 const PRICE_PATTERN =
   /^(?:(?:only|now|sale) )?(?:([1-9]\d?) ?(lb|pound|kg)?s?\.? ?(?:for|\/) ?)?(?:(\d{1,2}) ?[¢c]|(\$? ?[\d.,]+ ?\$?))(?: ?(?:\/|per|a)? ?(?:(lb|pound|oz|kg|100 ?g)|ea|each)\.?)?$/;
 /** Fewer than a float holds, so that equal prices in different units compare as equal. */
@@ -31,36 +35,68 @@ export interface UnitPrice {
   cents: number;
 }
 
-/** Returns null if `priceText` states no price, as in "$1 off", or is for a package of unknown size. */
+export interface DealPrice {
+  /** The price of `unitCount` units: 500 and 2 for "2 for $5". */
+  cents: number;
+  unitCount: number;
+  /** The weight of one unit, or null if a unit is a package. */
+  unitWeight: Quantity | null;
+  /** The fewest and the most units that get the price. */
+  minCount: number;
+  maxCount: number;
+  /** True for a condition such as "with $25 purchase". */
+  needsOtherPurchase: boolean;
+}
+
+function findCount(pattern: RegExp, condition: string): number | undefined {
+  const word = pattern.exec(condition)?.[1] ?? '';
+  return parseInt(word, 10) || parseNumberWord(word);
+}
+
+/** Returns null if `priceText` states no price, as in "$1 off". */
+export function parseDealPrice(priceText: string): DealPrice | null {
+  const text = normalizeText(priceText);
+  const [condition = ''] = CONDITION_PATTERN.exec(text) ?? [];
+  const [, multiplier = 1, leadingUnit, centsText, amountText, trailingUnit] =
+    PRICE_PATTERN.exec(text.slice(0, text.length - condition.length)) ?? [];
+  const cents = centsText
+    ? Number(centsText)
+    : parseAmountCents(amountText ?? '');
+  if (cents === null) {
+    return null;
+  }
+  const unitCount = Number(multiplier);
+  const unitName = leadingUnit ?? trailingUnit ?? '';
+  const requiredCount = findCount(MIN_COUNT_PATTERN, condition);
+  return {
+    cents,
+    unitCount,
+    unitWeight: unitName.startsWith('100')
+      ? createQuantity(100, 'g')
+      : createQuantity(1, unitName),
+    minCount: Math.max(unitCount, requiredCount ?? 1),
+    maxCount: findCount(MAX_COUNT_PATTERN, condition) ?? Infinity,
+    needsOtherPurchase:
+      !requiredCount &&
+      OTHER_PURCHASE_PATTERN.test(condition.replace(/\bper \w+/, '')),
+  };
+}
+
+/** Returns null if `priceText` states no price, or is for a package of unknown size. */
 export function calculateUnitPrice(
   priceText: string,
   packageSize: Quantity | null,
 ): UnitPrice | null {
-  const [, multiplier = 1, leadingUnit, centsText, amountText, trailingUnit] =
-    PRICE_PATTERN.exec(
-      normalizeText(priceText).replace(CONDITION_PATTERN, ''),
-    ) ?? [];
-  const totalCents = centsText
-    ? Number(centsText)
-    : parseAmountCents(amountText ?? '');
-  const unitName = leadingUnit ?? trailingUnit ?? '';
-  const quantity = unitName.startsWith('100')
-    ? createQuantity(100, 'g')
-    : (createQuantity(1, unitName) ?? packageSize);
-  if (totalCents === null || !quantity) {
+  const price = parseDealPrice(priceText);
+  const quantity = price?.unitWeight ?? packageSize;
+  if (!price || !quantity) {
     return null;
   }
-  const cents = totalCents / Number(multiplier) / quantity.amount;
+  const cents = price.cents / price.unitCount / quantity.amount;
   return {
     dimension: quantity.dimension,
     cents: Number(cents.toPrecision(SIGNIFICANT_DIGIT_COUNT)),
   };
-}
-
-/** Returns the price of one item, or null if `priceText` states none, as a price by weight does. */
-export function calculateItemPrice(priceText: string): number | null {
-  const price = calculateUnitPrice(priceText, {dimension: 'count', amount: 1});
-  return price?.dimension === 'count' ? Math.ceil(price.cents) : null;
 }
 
 /** Returns "12.4¢/oz" or "$1.10/100 g", in the units of `region`. */

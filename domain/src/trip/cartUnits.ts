@@ -13,6 +13,14 @@ export interface ItemUnit {
   isScanned: boolean;
 }
 
+/** True if `item` is still to buy, or in the cart. */
+export function isTripItem(item: ListItem, now: Date): boolean {
+  return (
+    !item.checked ||
+    now.getTime() - Date.parse(getCheckTime(item)) <= MAX_TRIP_DURATION_MS
+  );
+}
+
 /** Returns the receipts that can be for the store and the day on which `item` was checked. */
 function listTripReceipts(
   item: ListItem,
@@ -42,10 +50,10 @@ export function listTripUnits(
   context: TripContext,
 ): ItemUnit[] {
   const {checked, quantity, scanCount, retailerId} = item;
-  const ageMs = context.now.getTime() - Date.parse(getCheckTime(item));
   const isExcluded =
     (retailerId ?? context.retailerId) !== context.retailerId ||
-    (checked && (ageMs > MAX_TRIP_DURATION_MS || isPaidItem(item, context)));
+    !isTripItem(item, context.now) ||
+    (checked && isPaidItem(item, context));
   return Array.from({length: isExcluded ? 0 : quantity}, (_value, index) => ({
     item,
     isScanned: checked && index < scanCount,

@@ -1,4 +1,4 @@
-export {isPaidItem} from './cartUnits';
+export {isPaidItem, isTripItem} from './cartUnits';
 export * from './checkout';
 export * from './offerRules';
 export * from './receiptItems';

@@ -27,18 +27,20 @@ export interface TripContext {
 
 export type TripRefusal = ClaimRefusal | ActivationRefusal;
 
+/** Returns how often `offer` counts against its limit: once for each credit and each undecided claim. */
+export function countRedemptions({id}: Offer, context: TripContext): number {
+  return (
+    (context.activationsByOfferId[id]?.redeemedCount ?? 0) +
+    context.pendingOfferIds.filter(pendingId => pendingId === id).length
+  );
+}
+
 /** Returns why buying now cannot earn `offer` even if it is activated first, or null. */
 export function findTripRefusal(
   offer: Offer,
-  {
-    retailerId,
-    region,
-    now,
-    timeZone,
-    activationsByOfferId,
-    pendingOfferIds,
-  }: TripContext,
+  context: TripContext,
 ): TripRefusal | null {
+  const {retailerId, region, now, timeZone, activationsByOfferId} = context;
   const activation = activationsByOfferId[offer.id];
   return (
     (activation ? null : findActivationRefusal(offer, region, now, timeZone)) ??
@@ -47,9 +49,7 @@ export function findTripRefusal(
       {...offer, cashBack: true},
       {
         activatedAt: activation?.activatedAt ?? now.toISOString(),
-        redeemedCount:
-          (activation?.redeemedCount ?? 0) +
-          pendingOfferIds.filter(id => id === offer.id).length,
+        redeemedCount: countRedemptions(offer, context),
       },
       {retailerId, purchaseDate: getCalendarDate(now, timeZone), timeZone},
     )

@@ -5,17 +5,18 @@ import {
 } from '@cartpenny/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
-import {useMemo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import AppButton from '../../components/AppButton';
+import AppText from '../../components/AppText';
 import {layoutStyles} from '../../components/layoutStyles';
 import AllergenLabels from '../../components/lists/AllergenLabels';
 import {useListAllergenIds} from '../../components/lists/useListAllergenIds';
 import LoadState from '../../components/LoadState';
-import MatchingDeals from '../../components/offers/MatchingDeals';
 import OfferCard from '../../components/offers/OfferCard';
 import OfflineBanner from '../../components/OfflineBanner';
 import RetailerScopeBar from '../../components/retailers/RetailerScopeBar';
+import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import StateView from '../../components/StateView';
@@ -25,15 +26,18 @@ import {useOfferActivation} from '../../hooks/useOfferActivation';
 import {useSyncTasks} from '../../hooks/useSyncTasks';
 import type {StackScreenProps} from '../../navigation/types';
 import {ACTIVATION_TASK_NAME, OFFER_TASK_NAME} from '../../stores/offerStore';
+import ListDeals from './ListDeals';
 import MissingList from './MissingList';
+import RetailerPicker from './trip/RetailerPicker';
 import {useList} from './useList';
 import {useListOffers} from './useListOffers';
-import {useRetailerFilter} from './useRetailerFilter';
+import {useRetailerFilter, useTripRetailer} from './useRetailerFilter';
 
 const TASK_NAMES = [OFFER_TASK_NAME, ACTIVATION_TASK_NAME];
 
 function CouponList({list}: {list: ShoppingList}): ReactElement {
-  const {items} = useRetailerFilter(list).filteredList;
+  const {filteredList} = useRetailerFilter(list);
+  const retailerId = useTripRetailer(list.id)?.id ?? null;
   const allergenIds = useListAllergenIds(list.id);
   const navigation = useNavigation();
   const {clock, locale} = useDevice();
@@ -41,8 +45,7 @@ function CouponList({list}: {list: ShoppingList}): ReactElement {
   const region = useAppStore('session', state => state.region);
   const hasFeed = useAppStore('offers', state => state.hasFeed);
   const activateOffers = useOfferActivation();
-  const {matches, totalCents} = useListOffers(items);
-  const itemTexts = useMemo(() => items.map(({text}) => text), [items]);
+  const {matches, totalCents} = useListOffers(filteredList);
 
   const inactiveOffers = matches
     .filter(match => !match.isActivated)
@@ -69,7 +72,14 @@ function CouponList({list}: {list: ShoppingList}): ReactElement {
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
-            <RetailerScopeBar />
+            {retailerId ? (
+              <Row isWrapping style={styles.retailer}>
+                <AppText color="secondaryText">Shopping at</AppText>
+                <RetailerPicker listId={list.id} retailerId={retailerId} />
+              </Row>
+            ) : (
+              <RetailerScopeBar />
+            )}
             {matches.length > 0 && (
               <Card>
                 <SummaryFigures
@@ -111,7 +121,7 @@ function CouponList({list}: {list: ShoppingList}): ReactElement {
             />
           )
         }
-        ListFooterComponent={<MatchingDeals itemTexts={itemTexts} />}
+        ListFooterComponent={<ListDeals list={filteredList} />}
         renderItem={({item: match}) => (
           <OfferCard
             offer={match.offer}
@@ -155,4 +165,7 @@ export default function ListCouponsScreen({
   );
 }
 
-const styles = StyleSheet.create({header: {gap: 10}});
+const styles = StyleSheet.create({
+  header: {gap: 10},
+  retailer: {paddingLeft: 4, marginVertical: -6},
+});

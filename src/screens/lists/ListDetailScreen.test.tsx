@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ThemeProvider} from '@rneui/themed';
+import {QueryClientProvider} from '@tanstack/react-query';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {createFakeDevice} from '../../../dev/fakes/device';
@@ -11,6 +12,7 @@ import {startAppRuntime} from '../../stores/appRuntime';
 import ItemCaptions from './detail/ItemCaptions';
 import ItemCell from './detail/ItemCell';
 import ListDetailScreen from './ListDetailScreen';
+import ListTotals from './planning/ListTotals';
 
 const Stack = createNativeStackNavigator();
 
@@ -33,7 +35,7 @@ function renderList(listId) {
   render(
     <ThemeProvider theme={APP_THEMES.light}>
       <RuntimeContext value={runtime}>
-        <GestureHandlerRootView>
+        <QueryClientProvider client={runtime.getState().queryClient}><GestureHandlerRootView>
           <DialogProvider>
             <NavigationContainer>
               <Stack.Navigator>
@@ -45,7 +47,7 @@ function renderList(listId) {
               </Stack.Navigator>
             </NavigationContainer>
           </DialogProvider>
-        </GestureHandlerRootView>
+        </GestureHandlerRootView></QueryClientProvider>
       </RuntimeContext>
     </ThemeProvider>,
   );
@@ -62,6 +64,22 @@ test('the screen stays awake while the open list has items left', async () => {
     expect(services.device.screen.isAwake).toBe(isAwake);
     await act(async () => fireEvent.press(checkbox));
   }
+});
+
+test('the list is priced after its first render, and a check only adds to the cart', async () => {
+  const {createList, addItems} = runtime.getState().stores.lists.getState();
+  const listId = await createList({name: 'Market', type: 'grocery'});
+  await addItems(listId, [{text: 'Figs', quantity: 2, priceCents: 250}, {text: 'Kale'}]);
+  renderList(listId);
+  const getPlan = () => screen.UNSAFE_getByType(ListTotals).props.plan;
+  expect(getPlan()).toBeUndefined();
+  await screen.findByLabelText('Estimated $5.00+');
+  const plan = getPlan();
+
+  await act(async () => fireEvent.press(screen.getByText(/^Figs/)));
+  await act(() => new Promise(resolve => setTimeout(resolve, 20)));
+  expect(screen.getByLabelText('In cart $5.00')).toBeTruthy();
+  expect(getPlan()).toBe(plan);
 });
 
 test("checking an item in a 500-item list re-renders no other item's row", async () => {

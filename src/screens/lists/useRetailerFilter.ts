@@ -1,6 +1,8 @@
 import type {Retailer, ShoppingList} from '@cartpenny/domain';
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
+import {useRetailerScope} from '../../components/retailers/useRetailers';
 import {useAppStore} from '../../context/RuntimeContext';
+import type {ItemRetailerTest} from './listMatches';
 
 export interface RetailerFilter {
   /** The retailers that the list can be filtered by. */
@@ -23,6 +25,21 @@ export function useTripRetailer(listId: string): Retailer | undefined {
     state => state.retailersById[selectedId ?? ''],
   );
   return retailer?.regions.includes(region) ? retailer : undefined;
+}
+
+/** Returns a test of where an item may be bought: at its own store, or else the list's, or else any in scope. */
+export function useItemRetailerTest(listId: string): ItemRetailerTest {
+  const tripRetailerId = useTripRetailer(listId)?.id;
+  const scope = useRetailerScope();
+  return useCallback(
+    (item, retailerId) => {
+      const chosenId = item.retailerId ?? tripRetailerId;
+      return chosenId
+        ? chosenId === retailerId
+        : (scope?.has(retailerId) ?? true);
+    },
+    [scope, tripRetailerId],
+  );
 }
 
 export function useRetailerFilter(list: ShoppingList): RetailerFilter {

@@ -6,7 +6,6 @@ import {
   type ItemFields,
   type NewListItem,
 } from '@cartpenny/domain';
-import {mapValues} from 'es-toolkit/object/mapValues';
 import {ItemEditor, type UndoableEdit} from './ItemEditor';
 import type {ListReplica} from './ListReplica';
 import type {ListSyncService} from './ListSyncService';
@@ -27,7 +26,7 @@ export interface ItemActions {
     itemIds: readonly string[],
     checked: boolean,
   ): Promise<UndoableEdit>;
-  /** Sets each item's store, or none for null. Skips missing items. */
+  /** Sets each item's store, or none for null. An item that moves between stores loses its price. Skips missing items. */
   assignRetailers(
     listId: string,
     retailerIdsByItemId: Record<string, string | null>,
@@ -77,11 +76,18 @@ export function createItemActions(
         Object.fromEntries(itemIds.map(id => [id, {checked}])),
       ),
 
-    assignRetailers: (listId, retailerIdsByItemId) =>
-      editor.updateItems(
-        listId,
-        mapValues(retailerIdsByItemId, retailerId => ({retailerId})),
-      ),
+    async assignRetailers(listId, retailerIdsByItemId) {
+      const fieldsByItemId: Record<string, Partial<ItemFields>> = {};
+      for (const item of replica.getView(listId).items) {
+        const retailerId = retailerIdsByItemId[item.id];
+        if (retailerId !== undefined && retailerId !== item.retailerId) {
+          fieldsByItemId[item.id] = item.retailerId && retailerId
+            ? {retailerId, priceCents: null}
+            : {retailerId};
+        }
+      }
+      return editor.updateItems(listId, fieldsByItemId);
+    },
 
     async updateItem(listId, itemId, fields) {
       const item = replica.getView(listId).items.find(({id}) => id === itemId);

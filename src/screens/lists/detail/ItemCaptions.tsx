@@ -1,9 +1,4 @@
-import {
-  formatCents,
-  type AllergenId,
-  type ListItem,
-  type PurchasedLine,
-} from '@cartpenny/domain';
+import type {AllergenId, ListItem} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppIcon from '../../../components/AppIcon';
@@ -15,7 +10,8 @@ import Row from '../../../components/Row';
 export interface ItemCaptionsProps {
   item: ListItem;
   couponText: string | null;
-  lastPurchase: PurchasedLine | undefined;
+  /** The item's sale or last price. */
+  priceText: string | undefined;
   retailerName: string | undefined;
   /** The member who last changed the item. */
   editorName: string | undefined;
@@ -26,7 +22,7 @@ export interface ItemCaptionsProps {
 export default function ItemCaptions({
   item: {text, note, barcode},
   couponText,
-  lastPurchase,
+  priceText,
   retailerName,
   editorName,
   allergenIds,
@@ -53,10 +49,9 @@ export default function ItemCaptions({
             </AppText>
           </Row>
         )}
-        {lastPurchase && (
+        {priceText !== undefined && (
           <AppText variant="caption" style={layoutStyles.shrink}>
-            Last {formatCents(lastPurchase.unitCents)}
-            {lastPurchase.retailerName && ` at ${lastPurchase.retailerName}`}
+            {priceText}
           </AppText>
         )}
         {sourceText !== '' && (

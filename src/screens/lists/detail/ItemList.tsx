@@ -2,24 +2,30 @@ import {
   DAY_MS,
   formatCents,
   formatCount,
+  isTripItem,
   listOrderedAisles,
   type ListItem,
   type ShoppingList,
 } from '@cartpenny/domain';
+import {partition} from 'es-toolkit/array/partition';
 import {memo, useMemo, useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import DragList, {type DragListRenderItemInfo} from 'react-native-draglist';
 import AppText from '../../../components/AppText';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {useListAllergenIds} from '../../../components/lists/useListAllergenIds';
+import {describeItemPrice} from '../../../components/prices/priceTexts';
 import StateView from '../../../components/StateView';
 import {useAppStore, useDevice} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
 import ItemFormDialog from '../itemForm/ItemFormDialog';
+import type {OfferMatch} from '../listMatches';
+import BuyAgainCard from '../planning/BuyAgainCard';
+import {useBuyAgain} from '../planning/useBuyAgain';
+import {useListPlan} from '../planning/useListPlan';
 import CheckoutCard from '../trip/CheckoutCard';
-import {useLastPurchases} from '../trip/useLastPurchases';
 import {useCurrentUserId} from '../useList';
-import {useListOffers, type OfferMatch} from '../useListOffers';
+import {useListOffers} from '../useListOffers';
 import {useTripRetailer, type RetailerFilter} from '../useRetailerFilter';
 import CheckedItemActions from './CheckedItemActions';
 import ItemCell from './ItemCell';
@@ -32,6 +38,7 @@ import {
 } from './listCells';
 import SectionHeading from './SectionHeading';
 import {useContentProps} from './useContentProps';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
 import {useItemCommands} from './useItemCommands';
 import {useScrollToItem} from './useScrollToItem';
 
@@ -77,8 +84,14 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
     state => state.isListGroupedByAisle,
   );
   const moveItem = useAppStore('lists', state => state.moveItem);
-  const offers = useListOffers(filteredList.items);
-  const purchasesByItemId = useLastPurchases(list);
+  const offers = useListOffers(filteredList);
+  const [tripItems, pastItems] = partition(list.items, item =>
+    isTripItem(item, now),
+  );
+  const plan = useListPlan(list.id, tripItems, pastItems);
+  const acceptPress = useDoubleTapGuard();
+  const buyAgain = useBuyAgain(list, tripItems, pastItems);
+  const buyAgainCard = <BuyAgainCard {...buyAgain} acceptPress={acceptPress} />;
   const [editedItem, setEditedItem] = useState<ListItem | null>(null);
 
   // New data cancels a drag, so other members' changes wait until the drop.
@@ -94,7 +107,7 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
     [filteredList.items, isGrouped, list.aisleOrders, tripRetailerId],
   );
   const cells = cellsAtDragStart ?? currentCells;
-  const commands = useItemCommands(list.id, cells, setEditedItem);
+  const commands = useItemCommands(list.id, cells, setEditedItem, acceptPress);
   const scrollProps = useScrollToItem(cells, addedItemIds);
   const contentProps = useContentProps();
 
@@ -126,7 +139,7 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
         isMovable={cell.isMovable}
         isHighlighted={isActive || Boolean(addedItemIds?.includes(cell.key))}
         couponText={describeCoupons(offers.matchesByItemId.get(cell.key))}
-        lastPurchase={purchasesByItemId.get(cell.key)}
+        priceText={describeItemPrice(plan?.estimatesByItemId.get(cell.key))}
         editorName={findEditorName(list, cell.item, currentUserId, now)}
         retailerName={findRetailerName(cell.item)}
         allergenIds={allergenIds}
@@ -143,10 +156,15 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
           style={styles.hint}>
           Hold an item to edit its details.
         </AppText>
-        <CheckoutCard list={filteredList} matches={offers.matches} />
+        {buyAgain.products.length > 0 && (
+          <View style={styles.suggestions}>{buyAgainCard}</View>
+        )}
+        <CheckoutCard list={filteredList} matches={offers.allMatches} />
       </>
     ) : (
-      <SectionHeading title={cell.title}>
+      <SectionHeading
+        title={cell.title}
+        aisleId={cell.kind === 'aisleHeading' ? cell.key : undefined}>
         {cell.kind === 'checkedHeading' && (
           <CheckedItemActions list={filteredList} />
         )}
@@ -166,7 +184,18 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
         keyboardShouldPersistTaps="handled"
         containerStyle={layoutStyles.fill}
         ListHeaderComponent={
-          <ItemListHeader list={filteredList} offers={offers} />
+          cells.length === 0 ? (
+            buyAgainCard
+          ) : (
+            <ItemListHeader
+              list={filteredList}
+              tripItems={filteredList.items.filter(item =>
+                isTripItem(item, now),
+              )}
+              offers={offers}
+              plan={plan}
+            />
+          )
         }
         ListEmptyComponent={
           <StateView
@@ -195,4 +224,7 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
 // Behind the aisle scanner, rendering each edit would delay the scan's feedback.
 export default memo(ItemList, (_previousProps, {isFocused}) => !isFocused);
 
-const styles = StyleSheet.create({hint: {paddingTop: 8}});
+const styles = StyleSheet.create({
+  hint: {paddingTop: 8},
+  suggestions: {marginTop: 10},
+});

@@ -1,4 +1,4 @@
-import {formatCents} from '@cartpenny/domain';
+import {formatCents, getItemAisle} from '@cartpenny/domain';
 import {makeStyles} from '@rneui/themed';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
@@ -6,6 +6,7 @@ import AppIcon from '../../../components/AppIcon';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import {layoutStyles} from '../../../components/layoutStyles';
+import FoodPicture from '../../../components/pictures/FoodPicture';
 import Row from '../../../components/Row';
 import SwipeableRow, {
   createAccessibilityActions,
@@ -69,6 +70,13 @@ function ItemRow({
               name={item.checked ? 'check-circle' : 'radio-button-unchecked'}
               color={item.checked ? 'success' : 'secondaryText'}
             />
+            <View style={item.checked && styles.checkedPicture}>
+              <FoodPicture
+                text={item.text}
+                aisleId={getItemAisle(item).id}
+                size={36}
+              />
+            </View>
             <View style={layoutStyles.fill}>
               <Row isWrapping style={styles.titleRow}>
                 <AppText
@@ -125,11 +133,12 @@ const useStyles = makeStyles(({colors}) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 10,
     minHeight: 54,
     paddingLeft: 12,
     paddingVertical: 8,
   },
+  checkedPicture: {opacity: 0.5},
   checkedText: {textDecorationLine: 'line-through'},
   lastControl: {paddingRight: 12},
   titleRow: {justifyContent: 'space-between', rowGap: 0},

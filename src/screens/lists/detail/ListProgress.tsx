@@ -4,7 +4,7 @@ import {
   type ShoppingList,
 } from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import ChoiceChip from '../../../components/ChoiceChip';
 import Row from '../../../components/Row';
@@ -18,9 +18,8 @@ import MemberAvatars from '../MemberAvatars';
 
 export default function ListProgress({
   list: {id, items, members, allergenIds},
-}: {
-  list: ShoppingList;
-}): ReactElement {
+  children,
+}: PropsWithChildren<{list: ShoppingList}>): ReactElement {
   const navigation = useNavigation();
   const isGrouped = useAppStore(
     'settings',
@@ -59,6 +58,7 @@ export default function ListProgress({
           </Row>
         )}
       </Row>
+      {children}
     </RowGroup>
   );
 }

@@ -1,15 +1,20 @@
+import {AISLES} from '@cartpenny/domain';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText';
+import FoodPicture from '../../../components/pictures/FoodPicture';
 import Row from '../../../components/Row';
 
 /** The title above a group of items. Its children are action pills. */
 export default function SectionHeading({
   title,
+  aisleId,
   children,
-}: PropsWithChildren<{title: string}>): ReactElement {
+}: PropsWithChildren<{title: string; aisleId?: string}>): ReactElement {
+  const aisle = AISLES.find(({id}) => id === aisleId);
   return (
     <Row isWrapping gap={6} style={styles.heading}>
+      {aisle && <FoodPicture aisleId={aisle.id} size={24} isPlain />}
       <AppText
         variant="label"
         color="secondaryText"

@@ -1,15 +1,12 @@
 import type {ListItem} from '@cartpenny/domain';
-import {useMemo, useRef} from 'react';
+import {useMemo} from 'react';
 import {useUndoToast} from '../../../components/lists/useUndoToast';
 import {useAppStore, useDevice} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
 import {findPreviousItemId, listMovableIds, type ListCell} from './listCells';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
-const DOUBLE_TAP_DISTANCE = 24;
-
 export interface ItemCommands {
-  /** Ignores the second press of a double tap at `pageY`, which lands on the row that has moved there. */
+  /** Does nothing unless `acceptPress` accepts `pageY`. */
   toggleItem(item: ListItem, pageY?: number): void;
   editItem(item: ListItem): void;
   deleteItem(item: ListItem): void;
@@ -21,28 +18,20 @@ export function useItemCommands(
   listId: string,
   cells: ListCell[],
   onEdit: (item: ListItem) => void,
+  acceptPress: (pageY?: number) => boolean,
 ): ItemCommands {
-  const {clock, haptics} = useDevice();
+  const {haptics} = useDevice();
   const showUndoToast = useUndoToast();
   const setItemsChecked = useAppStore('lists', state => state.setItemsChecked);
   const deleteItems = useAppStore('lists', state => state.deleteItems);
   const moveItem = useAppStore('lists', state => state.moveItem);
 
-  const lastPressRef = useRef({timeMs: 0, pageY: NaN});
-
   const toggleItem = useAction(
-    ({id, checked}: ListItem, pageY: number = NaN) => {
-      const timeMs = clock.now().getTime();
-      const lastPress = lastPressRef.current;
-      if (
-        Math.abs(timeMs - lastPress.timeMs) < DOUBLE_TAP_INTERVAL_MS &&
-        Math.abs(pageY - lastPress.pageY) < DOUBLE_TAP_DISTANCE
-      ) {
-        return undefined;
+    async ({id, checked}: ListItem, pageY?: number) => {
+      if (acceptPress(pageY)) {
+        haptics.triggerFeedback('selection');
+        await setItemsChecked(listId, [id], !checked);
       }
-      lastPressRef.current = {timeMs, pageY};
-      haptics.triggerFeedback('selection');
-      return setItemsChecked(listId, [id], !checked);
     },
   );
   const editItem = useAction(onEdit);

@@ -24,7 +24,7 @@ import {
 } from '../../../hooks/useOfferActivation';
 import {useSignedInAction} from '../../../hooks/useSignedInAction';
 import CheckoutButton from '../../checkout/CheckoutButton';
-import type {OfferMatch} from '../useListOffers';
+import type {OfferMatch} from '../listMatches';
 import ActionLine from './ActionLine';
 import RetailerPicker from './RetailerPicker';
 import {useCheckoutActions} from './useCheckoutActions';

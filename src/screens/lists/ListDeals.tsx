@@ -1,22 +1,19 @@
+import type {ShoppingList} from '@cartpenny/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import Row from '../Row';
-import DealSummary from './DealSummary';
-import PagedRowGroup from './PagedRowGroup';
-import {useCircularSync} from './useCircularSync';
-import {useMatchingDeals} from './useMatchingDeals';
+import DealSummary from '../../components/offers/DealSummary';
+import PagedRowGroup from '../../components/offers/PagedRowGroup';
+import {useCircularSync} from '../../components/offers/useCircularSync';
+import Row from '../../components/Row';
+import {useListDeals} from './useListDeals';
 
 /** A card of this week's circular deals that satisfy list items; nothing if there are none. */
-export default function MatchingDeals({
-  itemTexts,
-}: {
-  itemTexts: string[];
-}): ReactElement {
+export default function ListDeals({list}: {list: ShoppingList}): ReactElement {
   useCircularSync();
   return (
     <PagedRowGroup
       title="On sale this week"
-      items={useMatchingDeals(itemTexts)}
+      items={useListDeals(list)}
       pageSize={12}
       renderItem={({deal, itemText}) => (
         <Row key={deal.id} style={styles.row}>

@@ -1,0 +1,98 @@
+import type {CircularDeal} from '../circulars';
+import type {Steps} from '../common';
+import {getGtinReadings, type MatchableLine} from '../groceries';
+import {memoizeByKey} from '../groceries/collections';
+import {EXCLUSION_PATTERN} from '../groceries/productProfile';
+import type {Offer} from '../offers';
+import {getAliasKey, matchReceiptLines} from '../receiptLines';
+import {
+  countRedemptions,
+  findTripRefusal,
+  getPromisedCents,
+  isOfferInRegion,
+  type TripContext,
+} from '../trip';
+
+export type OfferContext = Omit<TripContext, 'retailerId' | 'receipts'>;
+
+/** An offer as it applies to one shopper. */
+export interface AvailableOffer {
+  offer: Offer;
+  amountCents: number;
+  /** The receipts on which it can still be redeemed. */
+  remainingCount: number;
+}
+
+const getTextKey = memoizeByKey(getAliasKey);
+
+/** A quick test that excludes most offers: a deal's title spells out its brand. */
+export function hasOfferBrand(dealTitle: string, {brand}: Offer): boolean {
+  return !brand || getTextKey(dealTitle).includes(getTextKey(brand));
+}
+
+/** True if the rule that matches receipts to offers has no doubt about `product`. */
+function isQualifyingProduct(
+  {description, itemCode}: MatchableLine,
+  offer: Offer,
+): boolean {
+  if (
+    getGtinReadings(itemCode ?? '').some(gtin =>
+      offer.productBarcodes.includes(gtin),
+    )
+  ) {
+    return true;
+  }
+  const exclusions = offer.terms
+    .split(/\.(?: |$)/)
+    .flatMap(sentence => sentence.match(EXCLUSION_PATTERN) ?? []);
+  const title = [offer.title, ...exclusions.map(text => `(${text})`)].join(' ');
+  const [match] = matchReceiptLines(
+    [{description, itemCode, quantity: 1, amountCents: 1}],
+    [{...offer, title, minQuantity: 1, aliases: [], itemNumbers: []}],
+  );
+  return match?.ambiguities.length === 0;
+}
+
+/** Returns those of `offers` that buying enough of `product` at a retailer would earn today. */
+export function* findEarnedOffers(
+  product: MatchableLine,
+  retailerId: string,
+  offers: readonly Offer[],
+  offerContext: OfferContext,
+): Steps<AvailableOffer[]> {
+  const context = {...offerContext, retailerId, receipts: []};
+  const earnedOffers: AvailableOffer[] = [];
+  for (const offer of offers) {
+    if (
+      !offer.retailerIds.includes(retailerId) ||
+      !isOfferInRegion(offer, context.region)
+    ) {
+      continue;
+    }
+    yield;
+    if (
+      isQualifyingProduct(product, offer) &&
+      !findTripRefusal(offer, context)
+    ) {
+      earnedOffers.push({
+        offer,
+        amountCents: getPromisedCents(offer, context),
+        remainingCount: offer.maxPerUser - countRedemptions(offer, context),
+      });
+    }
+  }
+  return earnedOffers;
+}
+
+export function findDealOffers(
+  {title, retailerId}: CircularDeal,
+  offers: readonly Offer[],
+  context: OfferContext,
+): Steps<AvailableOffer[]> {
+  return findEarnedOffers(
+    {description: title, itemCode: null},
+    retailerId,
+    offers.filter(offer => hasOfferBrand(title, offer)),
+    context,
+  );
+}

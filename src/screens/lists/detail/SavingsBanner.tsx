@@ -1,0 +1,67 @@
+import {
+  formatCents,
+  formatCount,
+  type RetailerComparison,
+  type ShoppingList,
+} from '@cartpenny/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import RowGroup from '../../../components/RowGroup';
+import {useAppStore} from '../../../context/RuntimeContext';
+import {getLeadCents} from '../planning/comparisonTexts';
+import {useListDeals} from '../useListDeals';
+import type {ListOffers} from '../listMatches';
+import BannerRow from './BannerRow';
+
+const COUPON_TITLE = 'Coupons for this list';
+
+interface SavingsBannerProps {
+  list: ShoppingList;
+  offers: ListOffers;
+  comparison: RetailerComparison | undefined;
+}
+
+/** Links to the store comparison and to the list's coupons, with what each saves. */
+export default function SavingsBanner({
+  list,
+  offers: {matches, totalCents},
+  comparison,
+}: SavingsBannerProps): ReactElement {
+  const navigation = useNavigation();
+  const deals = useListDeals(list);
+  const cheapestName = useAppStore(
+    'offers',
+    state => state.retailersById[comparison?.totals[0]?.retailerId ?? '']?.name,
+  );
+  const leadCents = comparison && getLeadCents(comparison);
+  const countText = [
+    matches.length > 0 && formatCount(matches.length, 'coupon'),
+    deals.length > 0 && formatCount(deals.length, 'sale'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const amountText = totalCents > 0 ? formatCents(totalCents) : '';
+  return (
+    <RowGroup>
+      <BannerRow
+        icon="storefront"
+        title="Where to shop"
+        savingText={
+          leadCents && cheapestName
+            ? `${formatCents(leadCents)} less at ${cheapestName}`
+            : ''
+        }
+        onPress={() => navigation.navigate('ListPrices', {listId: list.id})}
+      />
+      {countText !== '' && (
+        <BannerRow
+          icon="local-offer"
+          title={COUPON_TITLE}
+          savingText={amountText || countText}
+          label={`${COUPON_TITLE} ${countText} ${amountText}`}
+          onPress={() => navigation.navigate('ListCoupons', {listId: list.id})}
+        />
+      )}
+    </RowGroup>
+  );
+}
