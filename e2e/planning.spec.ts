@@ -166,9 +166,14 @@ test("the demo shopper's list splits over two stores, with Undo, and an offer sh
   await expect(page.getByRole('radio')).toHaveCount(0);
 
   await getButton(page, /^Coupons for this list/).click();
+  await getButton(page, /^Store: /).click();
+  await page.getByRole('radio', {name: "Marlowe's"}).click();
   await checkScreen(page, 'planning-coupons');
-  await getText(page, 'Emberline Ground Coffee, 12 oz').first().click();
-  await expect(getText(page, /after \$3\.00 cash back/).first()).toBeVisible();
+  const netPrice = getButton(page, '$3.99 after $3.00 cash back');
+  await netPrice.scrollIntoViewIfNeeded();
+  await checkScreen(page, 'planning-net-prices');
+  await netPrice.click();
+  await expect(getText(page, /after \$3\.00 cash back/)).toHaveCount(3);
   await getText(page, 'Also on sale this week').scrollIntoViewIfNeeded();
   await checkScreen(page, 'planning-offer-sales');
 });

@@ -12,6 +12,7 @@ import {
   isOfferInRegion,
   type TripContext,
 } from '../trip';
+import {isOtherProductType} from './productIdentity';
 
 export type OfferContext = Omit<TripContext, 'retailerId' | 'receipts'>;
 
@@ -26,8 +27,14 @@ export interface AvailableOffer {
 const getTextKey = memoizeByKey(getAliasKey);
 
 /** A quick test that excludes most offers: a deal's title spells out its brand. */
-export function hasOfferBrand(dealTitle: string, {brand}: Offer): boolean {
-  return !brand || getTextKey(dealTitle).includes(getTextKey(brand));
+export function filterByDealBrand(
+  offers: readonly Offer[],
+  {title}: CircularDeal,
+): Offer[] {
+  const titleKey = offers.length > 0 ? getTextKey(title) : '';
+  return offers.filter(
+    ({brand}) => !brand || titleKey.includes(getTextKey(brand)),
+  );
 }
 
 /** True if the rule that matches receipts to offers has no doubt about `product`. */
@@ -84,15 +91,22 @@ export function* findEarnedOffers(
   return earnedOffers;
 }
 
-export function findDealOffers(
-  {title, retailerId}: CircularDeal,
+export function* findDealOffers(
+  deal: CircularDeal,
   offers: readonly Offer[],
   context: OfferContext,
 ): Steps<AvailableOffer[]> {
-  return findEarnedOffers(
-    {description: title, itemCode: null},
-    retailerId,
-    offers.filter(offer => hasOfferBrand(title, offer)),
+  const similarOffers: Offer[] = [];
+  for (const offer of filterByDealBrand(offers, deal)) {
+    if (!isOtherProductType(deal.title, offer.title)) {
+      similarOffers.push(offer);
+    }
+    yield;
+  }
+  return yield* findEarnedOffers(
+    {description: deal.title, itemCode: null},
+    deal.retailerId,
+    similarOffers,
     context,
   );
 }

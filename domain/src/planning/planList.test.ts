@@ -154,7 +154,12 @@ test.each([
   ['green beans', 'Green Beans, 14.5 oz can', 'CANNED GREEN BEANS', false],
   ['corn', 'Del Monte Corn, 15.25 oz', 'CORN 15.25OZ', false],
   ['milk (not skim)', 'Skim Milk', 'SKIM MILK', false],
-  ['93% lean ground beef', 'Ground Beef, 80% lean', '80% LEAN GRND BEEF', false],
+  [
+    '93% lean ground beef',
+    'Ground Beef, 80% lean',
+    '80% LEAN GRND BEEF',
+    false,
+  ],
   ['93% lean ground beef', 'Ground Beef, 93% lean', '93% LEAN GRND BEEF', true],
   ['almond milk', 'Unsweetened Almond Milk', 'UNSWT ALMOND MILK', true],
   ['pizza', 'Frozen Pepperoni Pizza', 'FRZ PEPPERONI PIZZA', true],

@@ -1,3 +1,4 @@
+import {sumBy} from 'es-toolkit/math/sumBy';
 import {isDealCurrent, type CircularDeal, type DealLookup} from '../circulars';
 import type {Quantity} from '../circulars/packageSize';
 import type {CalendarDate, Steps} from '../common';
@@ -5,18 +6,18 @@ import {
   createItemMatcher,
   getItemKey,
   isGenericItem,
-  type ItemMatcher,
   type OfferMatcher,
 } from '../groceries';
 import {appendToIndex} from '../groceries/collections';
 import type {Offer} from '../offers';
 import type {PurchasedLine} from '../receipts';
+import {getPromisedCents} from '../trip';
 import {allocateOffers, sumNetCents} from './allocateOffers';
 import {divideAmounts} from './amounts';
 import {
+  filterByDealBrand,
   findDealOffers,
   findEarnedOffers,
-  hasOfferBrand,
   type OfferContext,
 } from './earnedOffers';
 import {findItemPurchases} from './lastPurchases';
@@ -32,6 +33,7 @@ import {
 
 const OFFER_INDEX_STEP_SIZE = 5;
 
+/** Prices are cached by the identity of this object, so it must not change. */
 export interface PriceSources extends OfferContext {
   today: CalendarDate;
   dealLookup: Pick<DealLookup, 'matchDeals'>;
@@ -59,6 +61,8 @@ interface QuoteRequest {
   offers: Offer[];
   lastLine: PurchasedLine | undefined;
 }
+
+const cachesBySources = new WeakMap<PriceSources, Map<string, PricedItem>>();
 
 /** A lookup would otherwise index all remaining offers in one step. */
 export function* indexOffers(matcher: OfferMatcher): Steps<void> {
@@ -100,8 +104,13 @@ function* findDealQuote(
     // Reading the title costs the most, so it is tested last.
     if (
       quote &&
-      (isCheaper(quote, quote.cents) ||
-        offers.some(offer => hasOfferBrand(deal.title, offer))) &&
+      isCheaper(
+        quote,
+        quote.cents -
+          sumBy(filterByDealBrand(offers, deal), offer =>
+            getPromisedCents(offer, sources),
+          ),
+      ) &&
       isDealForItem(deal.title, itemText)
     ) {
       yield* attachOffers(quote, offers, sources);
@@ -131,12 +140,11 @@ function* findUnusedDeal(
 
 function* priceItem(
   item: PlannedItem,
-  matcher: ItemMatcher,
+  purchases: PurchasedLine[],
   retailerIds: readonly string[],
   sources: PriceSources,
 ): Steps<PricedItem> {
-  const {dealLookup, offerMatcher, offersById, purchasedLines, today} = sources;
-  const purchases = yield* findItemPurchases(item, matcher, purchasedLines);
+  const {dealLookup, offerMatcher, offersById, today} = sources;
   const demand = createDemand(item, purchases);
   yield* indexOffers(offerMatcher);
   yield;
@@ -200,9 +208,27 @@ export function* priceItems(
     yield;
   }
   const matcher = createItemMatcher(items);
+  const cache = cachesBySources.get(sources) ?? new Map<string, PricedItem>();
+  cachesBySources.set(sources, cache);
   const pricedItems: PricedItem[] = [];
   for (const item of items) {
-    pricedItems.push(yield* priceItem(item, matcher, retailerIds, sources));
+    const purchases = yield* findItemPurchases(
+      item,
+      matcher,
+      sources.purchasedLines,
+    );
+    // Another item can take one of this item's purchases, so they are part of the key.
+    const key = JSON.stringify([
+      item,
+      retailerIds,
+      purchases.map(line => [line.retailerId, line.description, line.itemCode]),
+    ]);
+    const pricedItem =
+      cache.get(key) ??
+      (yield* priceItem(item, purchases, retailerIds, sources));
+    cache.set(key, pricedItem);
+    pricedItems.push(pricedItem);
+    yield;
   }
   return pricedItems;
 }

@@ -43,11 +43,16 @@ interface ItemIdentity extends ItemQuery {
 }
 
 /** Returns the form that the words, brand or size of produce or meat give it. Null means fresh, or any other product. */
-export function findPreservedForm(text: string, type: ProductType | null | undefined, stems: readonly string[]): PreservedForm | null {
+export function findPreservedForm(
+  text: string,
+  type: ProductType | null | undefined,
+  stems: readonly string[],
+): PreservedForm | null {
   if (!type || !FRESH_AISLE_IDS.includes(type.aisleId)) {
     return null;
   }
-  const [, statedForm = null] = PRESERVED_FORMS.find(([word]) => stems.includes(stemWord(word))) ?? [];
+  const [, statedForm = null] =
+    PRESERVED_FORMS.find(([word]) => stems.includes(stemWord(word))) ?? [];
   if (statedForm || stems.includes('fresh')) {
     return statedForm;
   }
@@ -58,13 +63,18 @@ export function findPreservedForm(text: string, type: ProductType | null | undef
   const ounces = (getLineSize(text)?.amount ?? 0) / OUNCE_GRAMS;
   const isCanned =
     brands.some(({brand}) => brand.types[0]?.aisleId === 'canned') ||
-    (type.aisleId === 'produce' && ounces > CAN_OUNCES.min && ounces < CAN_OUNCES.max);
+    (type.aisleId === 'produce' &&
+      ounces > CAN_OUNCES.min &&
+      ounces < CAN_OUNCES.max);
   return isCanned ? 'canned' : null;
 }
 
 /** True for a word such as "organic" or "decaf". "Unsweetened" is the usual kind of its products. */
 function isSpecialVariety(stem: string): boolean {
-  return stem === 'instant' || (getWordClasses().dietary.has(stem) && !stem.startsWith('un'));
+  return (
+    stem === 'instant' ||
+    (getWordClasses().dietary.has(stem) && !stem.startsWith('un'))
+  );
 }
 
 export const getItemIdentity = memoizeByKey((text): ItemIdentity => {
@@ -79,21 +89,49 @@ export const getItemIdentity = memoizeByKey((text): ItemIdentity => {
     ...query,
     typeStems,
     form: findPreservedForm(text, query.primaryType, query.stems),
-excludedStems: getStems(tokenizeText(EXCLUSION_PATTERN.exec(text)?.[1] ?? '')).filter(stem => !query.stems.includes(stem) && !getWordClasses().salesWords.has(stem)),
+    excludedStems: getStems(
+      tokenizeText(EXCLUSION_PATTERN.exec(text)?.[1] ?? ''),
+    ).filter(
+      stem =>
+        !query.stems.includes(stem) && !getWordClasses().salesWords.has(stem),
+    ),
     adjectives: query.stems.filter(
       stem =>
-        (getWordClasses().adjectives.has(stem) || stem.endsWith('%')) && !impliedStems.includes(stem),
+        (getWordClasses().adjectives.has(stem) || stem.endsWith('%')) &&
+        !impliedStems.includes(stem),
     ),
   };
 });
 
+const getTitleProfile = memoizeByKey(title =>
+  createProductProfile(title, null, null),
+);
+
+/** True if both titles name a type, and the deal's is not the offer's or a subtype of it. */
+export function isOtherProductType(
+  dealTitle: string,
+  offerTitle: string,
+): boolean {
+  const {types} = getTitleProfile(dealTitle);
+  const {namedTypes, unrestrictedTypes, modifiers} =
+    getTitleProfile(offerTitle);
+  // A brand alone, as in "Any Dove product", implies only one of its types.
+  const isTypeStated = unrestrictedTypes.length + modifiers.length > 0;
+  return (
+    isTypeStated &&
+    types.length > 0 &&
+    namedTypes.length > 0 &&
+    !namedTypes.some(type => types.includes(type))
+  );
+}
+
 const readDealTitle = memoizeByKey(title => {
-  const profile = createProductProfile(title, null, null);
+  const profile = getTitleProfile(title);
   const stems = getStems(tokenizeText(title));
   return {
     profile,
     stems,
-form: findPreservedForm(title, profile.namedTypes[0], stems),
+    form: findPreservedForm(title, profile.namedTypes[0], stems),
   };
 });
 
@@ -128,7 +166,11 @@ export function isDealForItem(title: string, itemText: string): boolean {
     [...item.modifiers, ...item.adjectives].every(
       stem => stems.includes(stem) || isCovered(stem),
     ) &&
-    stems.every(stem => !item.excludedStems.includes(stem) && (!isSpecialVariety(stem) || isRequested(stem)))
+    stems.every(
+      stem =>
+        !item.excludedStems.includes(stem) &&
+        (!isSpecialVariety(stem) || isRequested(stem)),
+    )
   );
 }
 
@@ -138,7 +180,9 @@ export function hasItemVariety(description: string, itemText: string): boolean {
   const profile = getLineProfile(description);
   return (
     profile !== null &&
-findPreservedForm(description, profile.namedTypes[0], profile.keywords) === form &&
-    adjectives.every(stem => profile.keywords.includes(stem)) && !excludedStems.some(stem => profile.keywords.includes(stem))
+    findPreservedForm(description, profile.namedTypes[0], profile.keywords) ===
+      form &&
+    adjectives.every(stem => profile.keywords.includes(stem)) &&
+    !excludedStems.some(stem => profile.keywords.includes(stem))
   );
 }

@@ -73,6 +73,9 @@ export function isLimitedToBarcodes({brand, productBarcodes}: Offer): boolean {
 }
 
 /** An activation keeps the amount that was promised. */
-export function getPromisedCents(offer: Offer, context: TripContext): number {
+export function getPromisedCents(
+  offer: Offer,
+  context: Pick<TripContext, 'activationsByOfferId'>,
+): number {
   return (context.activationsByOfferId[offer.id] ?? offer).amountCents;
 }

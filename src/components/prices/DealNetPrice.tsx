@@ -18,12 +18,9 @@ export default function DealNetPrice({
 }): ReactElement | null {
   const navigation = useNavigation();
   const region = useAppStore('session', state => state.region);
-  const getSources = usePriceSources();
+  const sources = usePriceSources();
   const result = useSlicedResult(
-    useCallback(
-      () => findBestDealOffer(deal, getSources()),
-      [deal, getSources],
-    ),
+    useCallback(() => findBestDealOffer(deal, sources), [deal, sources]),
   );
   return result ? (
     <Touchable

@@ -14,9 +14,9 @@ import {usePriceSources} from './usePriceSources';
 export default function OfferSales({offer}: {offer: Offer}): ReactElement {
   const region = useAppStore('session', state => state.region);
   const retailersById = useAppStore('offers', state => state.retailersById);
-  const getSources = usePriceSources();
+  const sources = usePriceSources();
   const results = useSlicedResult(
-    useCallback(() => findOfferDeals(offer, getSources()), [getSources, offer]),
+    useCallback(() => findOfferDeals(offer, sources), [sources, offer]),
   );
   return (
     <PagedRowGroup

@@ -1,13 +1,13 @@
 import type {PriceSources} from '@cartpenny/domain';
-import {useCallback} from 'react';
+import {useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import {useAppStore, useDevice} from '../../context/RuntimeContext';
 import {useOfferMatcher} from '../../hooks/useOfferMatcher';
 import {useToday} from '../../hooks/useToday';
 import {usePendingOfferIds} from '../../queries/planning';
 
-/** Returns a getter of the saved deals, offers and purchases. Its identity changes with any of them. */
-export function usePriceSources(): () => PriceSources {
+/** Returns the saved deals, offers and purchases. The result's identity changes with any of them. */
+export function usePriceSources(): PriceSources {
   const {clock, locale} = useDevice();
   const today = useToday();
   const offerMatcher = useOfferMatcher();
@@ -22,7 +22,7 @@ export function usePriceSources(): () => PriceSources {
       activationsByOfferId,
     })),
   );
-  return useCallback(
+  return useMemo(
     () => ({
       ...offers,
       now: clock.now(),

@@ -35,19 +35,21 @@ function renderList(listId) {
   render(
     <ThemeProvider theme={APP_THEMES.light}>
       <RuntimeContext value={runtime}>
-        <QueryClientProvider client={runtime.getState().queryClient}><GestureHandlerRootView>
-          <DialogProvider>
-            <NavigationContainer>
-              <Stack.Navigator>
-                <Stack.Screen
-                  name="ListDetail"
-                  component={ListDetailScreen}
-                  initialParams={{listId}}
-                />
-              </Stack.Navigator>
-            </NavigationContainer>
-          </DialogProvider>
-        </GestureHandlerRootView></QueryClientProvider>
+        <QueryClientProvider client={runtime.queryClient}>
+          <GestureHandlerRootView>
+            <DialogProvider>
+              <NavigationContainer>
+                <Stack.Navigator>
+                  <Stack.Screen
+                    name="ListDetail"
+                    component={ListDetailScreen}
+                    initialParams={{listId}}
+                  />
+                </Stack.Navigator>
+              </NavigationContainer>
+            </DialogProvider>
+          </GestureHandlerRootView>
+        </QueryClientProvider>
       </RuntimeContext>
     </ThemeProvider>,
   );
@@ -69,7 +71,10 @@ test('the screen stays awake while the open list has items left', async () => {
 test('the list is priced after its first render, and a check only adds to the cart', async () => {
   const {createList, addItems} = runtime.getState().stores.lists.getState();
   const listId = await createList({name: 'Market', type: 'grocery'});
-  await addItems(listId, [{text: 'Figs', quantity: 2, priceCents: 250}, {text: 'Kale'}]);
+  await addItems(listId, [
+    {text: 'Figs', quantity: 2, priceCents: 250},
+    {text: 'Kale'},
+  ]);
   renderList(listId);
   const getPlan = () => screen.UNSAFE_getByType(ListTotals).props.plan;
   expect(getPlan()).toBeUndefined();

@@ -81,9 +81,10 @@ export function createItemActions(
       for (const item of replica.getView(listId).items) {
         const retailerId = retailerIdsByItemId[item.id];
         if (retailerId !== undefined && retailerId !== item.retailerId) {
-          fieldsByItemId[item.id] = item.retailerId && retailerId
-            ? {retailerId, priceCents: null}
-            : {retailerId};
+          fieldsByItemId[item.id] =
+            item.retailerId && retailerId
+              ? {retailerId, priceCents: null}
+              : {retailerId};
         }
       }
       return editor.updateItems(listId, fieldsByItemId);

@@ -30,7 +30,7 @@ export default function RetailerRanking({
   onSelect,
 }: RetailerRankingProps): ReactElement {
   const styles = useStyles();
-  const {totals, items} = comparison;
+  const {totals} = comparison;
   const {title, leadText, basisText} = describeVerdict(comparison, getRetailer);
   const cheapest = totals[0]!;
   const maxCents = Math.max(
@@ -90,7 +90,7 @@ export default function RetailerRanking({
                   />
                 )}
                 <AppText variant="caption" color="secondaryText">
-                  {describeCoverage(total, items.length)}
+                  {describeCoverage(total, comparison)}
                 </AppText>
               </PriceRow>
             </Touchable>

@@ -57,13 +57,18 @@ export function describeVerdict(
 /** Says what the list costs at a retailer, as far as it has prices. */
 export function describeCoverage(
   {purchases, comparedCents}: RetailerTotal,
-  itemCount: number,
+  {items, comparedCount}: RetailerComparison,
 ): string {
   if (purchases.length === 0) {
     return 'No prices for this list';
   }
-  const costText = `${formatCents(sumNetCents(purchases))} for ${purchases.length} of ${formatCount(itemCount, 'item')}`;
-  return comparedCents === null
-    ? `Too few prices to rank: ${costText}`
-    : `Your list: ${costText}`;
+  const cents = sumNetCents(purchases);
+  const countText = `${purchases.length} of ${formatCount(items.length, 'item')} priced`;
+  const costText =
+    cents === comparedCents
+      ? countText
+      : `${countText}, ${formatCents(cents)} in all`;
+  return comparedCents === null && comparedCount > 0
+    ? `Not ranked: ${costText}`
+    : costText;
 }

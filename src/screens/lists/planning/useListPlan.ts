@@ -61,16 +61,15 @@ export function useListPlan(
   earlierItems: readonly ListItem[] = [],
 ): ListPlan | undefined {
   useSyncTasks(TASK_NAMES);
-  const getSources = usePriceSources();
+  const sources = usePriceSources();
   const items = usePlannedItems(tripItems);
   const pastItems = usePlannedItems(earlierItems);
   const retailerIds = useComparedRetailerIds();
   const tripRetailerId = useTripRetailer(listId)?.id ?? null;
   return useSlicedResult(
     useCallback(
-      () =>
-        planList({items, pastItems, retailerIds, tripRetailerId}, getSources()),
-      [getSources, items, pastItems, retailerIds, tripRetailerId],
+      () => planList({items, pastItems, retailerIds, tripRetailerId}, sources),
+      [sources, items, pastItems, retailerIds, tripRetailerId],
     ),
   );
 }
