@@ -37,6 +37,7 @@ const EXPECTED_TEXTS_BY_SCREEN = {
   History: 'recipes.example',
   ListDetail: 'Coupons for this list',
   ListCoupons: 'On sale this week',
+  ListPrices: 'Nothing to compare yet',
   ListMembers: 'Invite someone',
   ListInvite: "Couldn't load the invite link",
   JoinList: "Couldn't load this invite",

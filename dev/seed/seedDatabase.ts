@@ -5,6 +5,7 @@ import {
 } from '../../server/src/modules/auth/userService';
 import {seedHistory} from './history/seedHistory';
 import {seedOffers} from './seedOffers';
+import {seedPlanning} from './seedPlanning';
 import {seedReceipts} from './seedReceipts';
 import {seedStores} from './seedStores';
 import {TEST_LOGINS} from './testLogins';
@@ -33,6 +34,7 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
     seedOffers,
     seedStores,
     seedReceipts,
+    seedPlanning,
     seedHistory,
   ]) {
     await runStep(context).catch((error: unknown) => {

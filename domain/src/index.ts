@@ -18,6 +18,7 @@ export * from './notifications';
 export * from './offers';
 export * from './payouts';
 export * from './pictures';
+export * from './planning';
 export * from './preferences';
 export * from './products';
 export * from './receiptLines';

@@ -8,6 +8,7 @@ import ListCouponsScreen from '../screens/lists/ListCouponsScreen';
 import ListDetailScreen from '../screens/lists/ListDetailScreen';
 import ListInviteScreen from '../screens/lists/ListInviteScreen';
 import ListMembersScreen from '../screens/lists/ListMembersScreen';
+import ListPricesScreen from '../screens/lists/planning/ListPricesScreen';
 import AisleScanScreen from '../screens/lists/trip/AisleScanScreen';
 import AboutScreen from '../screens/more/AboutScreen';
 import AccountScreen from '../screens/more/AccountScreen';
@@ -95,6 +96,11 @@ export default function StackNavigator(): ReactElement {
         name="ListCoupons"
         component={ListCouponsScreen}
         options={{title: 'Coupons for this list'}}
+      />
+      <Stack.Screen
+        name="ListPrices"
+        component={ListPricesScreen}
+        options={{title: 'Where to shop'}}
       />
       <Stack.Screen
         name="ListMembers"

@@ -26,6 +26,7 @@ export type RootStackParamList = {
 
   ListDetail: {listId: string};
   ListCoupons: {listId: string};
+  ListPrices: {listId: string};
   ListMembers: {listId: string};
   ListInvite: {listId: string};
   JoinList: {token: string};

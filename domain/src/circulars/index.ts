@@ -2,4 +2,4 @@ export {calculateUnitPrice} from './unitPrice';
 export * from './circularDeal';
 export * from './circularSummary';
 export * from './dealSearch';
-export {calculateItemPrice, formatUnitPrice} from './unitPrice';
+export {formatUnitPrice, parseDealPrice} from './unitPrice';

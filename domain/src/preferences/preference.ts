@@ -18,6 +18,12 @@ interface PreferenceDefinition {
 
 /** Each preference is a map. Edits conflict only if they have the same name and key. */
 export const PREFERENCE_DEFINITIONS = {
+  /** By one of `DueProduct.keys`. */
+  dismissedProducts: {
+    keySchema: z.string().min(1),
+    valueSchema: z.literal(true),
+    description: 'Update my Buy again suggestions',
+  },
   favoriteRetailers: {
     keySchema: idSchema,
     valueSchema: z.literal(true),

@@ -10,10 +10,11 @@ import {useAppStore} from '../../context/RuntimeContext';
 import AppText from '../AppText';
 import {layoutStyles} from '../layoutStyles';
 import FoodPicture from '../pictures/FoodPicture';
+import DealNetPrice from '../prices/DealNetPrice';
 import RetailerLogo from '../retailers/RetailerLogo';
 import Row from '../Row';
 import StatusLabel from '../StatusLabel';
-import {useDealLookup} from './useMatchingDeals';
+import {useDealLookup} from './useDealLookup';
 
 interface DealSummaryProps {
   deal: CircularDeal;
@@ -41,41 +42,44 @@ export default function DealSummary({
   const unitPrice = isPricedByWeight ? null : dealLookup.getUnitPrice(deal);
   const endText = `Ends ${formatShortDate(deal.weekEnd)}`;
   return (
-    <Row accessible gap={12} style={layoutStyles.fill}>
-      <View>
-        <FoodPicture text={deal.title} imageKey={deal.imageKey} size={64} />
-        {isRetailerShown && retailer && (
-          <View style={styles.logo}>
-            <RetailerLogo retailer={retailer} size={24} />
-          </View>
-        )}
-      </View>
-      <View style={styles.summary}>
-        <Row isWrapping style={styles.priceRow}>
-          <AppText variant="heading" color="link" style={layoutStyles.shrink}>
-            {deal.priceText}
-          </AppText>
-          {unitPrice && (
-            <AppText color="secondaryText">
-              {formatUnitPrice(unitPrice, region)}
-            </AppText>
+    <View style={layoutStyles.fill}>
+      <Row accessible gap={12}>
+        <View>
+          <FoodPicture text={deal.title} imageKey={deal.imageKey} size={64} />
+          {isRetailerShown && retailer && (
+            <View style={styles.logo}>
+              <RetailerLogo retailer={retailer} size={24} />
+            </View>
           )}
-        </Row>
-        <AppText>{deal.title}</AppText>
-        <AppText variant="caption" color="secondaryText">
-          {[isRetailerShown && retailer?.name, endText, note]
-            .filter(Boolean)
-            .join(' · ')}
-        </AppText>
-        {(isLowestPrice ?? dealLookup.hasLowestUnitPrice(deal)) && (
-          <StatusLabel
-            title="Lowest unit price"
-            tone="success"
-            icon="trending-down"
-          />
-        )}
-      </View>
-    </Row>
+        </View>
+        <View style={styles.summary}>
+          <Row isWrapping style={styles.priceRow}>
+            <AppText variant="heading" color="link" style={layoutStyles.shrink}>
+              {deal.priceText}
+            </AppText>
+            {unitPrice && (
+              <AppText color="secondaryText">
+                {formatUnitPrice(unitPrice, region)}
+              </AppText>
+            )}
+          </Row>
+          <AppText>{deal.title}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {[isRetailerShown && retailer?.name, endText, note]
+              .filter(Boolean)
+              .join(' · ')}
+          </AppText>
+          {(isLowestPrice ?? dealLookup.hasLowestUnitPrice(deal)) && (
+            <StatusLabel
+              title="Lowest unit price"
+              tone="success"
+              icon="trending-down"
+            />
+          )}
+        </View>
+      </Row>
+      <DealNetPrice deal={deal} />
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import {getErrorCode} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
+import OfferSales from '../../components/prices/OfferSales';
 import QueryLoadState from '../../components/QueryLoadState';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
@@ -53,6 +54,7 @@ export default function OfferDetailScreen({
     <Screen>
       <ScrollContent>
         <OfferSummary offer={offer} />
+        <OfferSales offer={offer} />
         <QualifyingProducts offer={offer} />
         <EligibleRetailers offer={offer} />
         {offer.terms !== '' && (

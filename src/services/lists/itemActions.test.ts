@@ -115,3 +115,14 @@ test('a duplicate has the settings and the items, unchecked', async () => {
     items: [{...DETAILS, checked: false}],
   });
 });
+
+test("an item that moves to another store loses the first store's price, until Undo", async () => {
+  await addItems({text: 'milk', ...DETAILS});
+  const retailerId = RETAILER_ID.replace(/1$/, '2');
+  const {undo} = await getState().assignRetailers(listId, {
+    [getIds()[0]]: retailerId,
+  });
+  expect(getItems()).toMatchObject([{retailerId, priceCents: null}]);
+  await undo();
+  expect(getItems()).toMatchObject([DETAILS]);
+});

@@ -109,6 +109,11 @@ function addMeasures(leftMeasure: string, rightMeasure: string): string | null {
   return number && `${number} ${formatUnit(value, base)}`.trim();
 }
 
+/** Returns each amount that `note` states, or null in place of one that is not exact. */
+export function listNoteAmounts(note: string | null): (Amount | null)[] {
+  return splitNote(note).filter(isMeasure).map(parseAmount);
+}
+
 /** True if `note` states an amount, such as "2 cups". A preparation or the size of a package is none. */
 export function hasMeasure(note: string | null): boolean {
   return splitNote(note).some(isMeasure);

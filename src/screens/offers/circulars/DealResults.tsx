@@ -6,7 +6,7 @@ import {layoutStyles} from '../../../components/layoutStyles';
 import AddDealSheet from '../../../components/lists/AddDealSheet';
 import LoadState from '../../../components/LoadState';
 import Notice from '../../../components/Notice';
-import {useDealLookup} from '../../../components/offers/useMatchingDeals';
+import {useDealLookup} from '../../../components/offers/useDealLookup';
 import RetailerScopeBar from '../../../components/retailers/RetailerScopeBar';
 import {useRetailerScope} from '../../../components/retailers/useRetailers';
 import StateView from '../../../components/StateView';
