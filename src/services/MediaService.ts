@@ -82,6 +82,10 @@ export class MediaService {
     return download;
   }
 
+  removeDownloadedImage(key: string): Promise<void> {
+    return this.device.files.removePath(this.getDownloadPath(key));
+  }
+
   /** Saves a download route's response to a file, never in memory, and opens the share sheet with it. */
   async shareDownload(
     url: string,
@@ -109,6 +113,10 @@ export class MediaService {
     } finally {
       await files.removePath(path);
     }
+  }
+
+  private getDownloadPath(key: string): string {
+    return `${getUserDirectory(this.account.userId)}/downloads/${key}.jpg`;
   }
 
   private async saveFile(
@@ -141,7 +149,7 @@ export class MediaService {
     ticketToken: string | undefined,
   ): Promise<string | null> {
     const {files, http} = this.device;
-    const path = `${getUserDirectory(this.account.userId)}/downloads/${key}.jpg`;
+    const path = this.getDownloadPath(key);
     const cachedUri = await files.getFileUri(path);
     if (cachedUri) {
       return cachedUri;

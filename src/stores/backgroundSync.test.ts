@@ -99,6 +99,34 @@ test('a closed app sends its queued edits and receipt, and downloads no catalog'
   ).toEqual([]);
 });
 
+test('a fetch reports a queued receipt that the server refuses, once', async () => {
+  device.network.setConnected(false);
+  const receiptId = randomUUID();
+  await app.services.receiptDrafts.addPhotos(receiptId, [
+    createTemporaryImage(await createTestImage()),
+  ]);
+  await app.stores.receipts
+    .getState()
+    .submitDraft(receiptId, {purchaseDate: '2020-01-01', totalCents: 499});
+  await launchHeadless();
+  await device.backgroundFetch.runFetch();
+  await device.backgroundFetch.runFetch();
+  expect(listShownUrls()).toEqual([`cartpenny://receipts/${receiptId}`]);
+});
+
+test('after a fetch learns of a revocation, the next launch opens its notice', async () => {
+  await app.stores.settings.getState().updateSettings({startScreen: 'Scan'});
+  await launchHeadless();
+  await user.api.auth.signOutEverywhere();
+  await device.backgroundFetch.runFetch();
+  await waitUntil(async () => (await getScope()).services.isGuest);
+  await launchHeadless();
+  expect((await getScope()).stores.settings.getState()).toMatchObject({
+    accountNotice: 'revoked',
+    startScreen: 'More',
+  });
+});
+
 test('a message shows once across overlapping fetches, the long poll and a new process', async () => {
   await launchHeadless();
   await getAppRuntime(device);

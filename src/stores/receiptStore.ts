@@ -4,6 +4,7 @@ import {
   type ReceiptFormOutput,
 } from '@cartpenny/domain';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {isInForeground} from '../device/isInForeground';
 import {
   buildSubmission,
   getDraftValues,
@@ -29,7 +30,7 @@ import type {
   UnsentReceipt,
 } from '../services/receipts/unsentReceipt';
 import {createRead} from '../services/sync/ReadBatcher';
-import {requestNotificationPermission} from './notifications';
+import {requestNotificationPermission, showNotification} from './notifications';
 import type {OfferStore} from './offerStore';
 import type {StoreDependencies} from './storeDependencies';
 
@@ -139,6 +140,28 @@ export function createReceiptStore({
   repository.changes.subscribe(unsentReceipts =>
     store.setState({unsentReceipts}),
   );
+  store.subscribe((state, previousState) => {
+    for (const {id, isRefused} of state.unsentReceipts) {
+      // Without a notification, a receipt that a background fetch returned to a draft would expire.
+      if (
+        isRefused &&
+        previousState.unsentReceipts.some(
+          receipt => receipt.id === id && receipt.submission,
+        ) &&
+        !isInForeground(device.lifecycle)
+      ) {
+        void showNotification(
+          {services, settings},
+          {
+            id: `refused-receipt-${id}`,
+            title: "Your receipt wasn't sent",
+            body: 'Open it to see what needs a fix.',
+            url: `cartpenny://receipts/${id}`,
+          },
+        );
+      }
+    }
+  });
   receiptHistory.changes.subscribe(changes => store.setState(changes));
   queue.progressChanges.subscribe(uploadProgress =>
     store.setState({uploadProgress}),

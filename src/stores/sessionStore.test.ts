@@ -246,6 +246,24 @@ test('a scan made after a revocation joins the account if its user agrees', asyn
   expect(await fetchScans()).toMatchObject([{escapedValue: 'guest scan'}]);
 });
 
+test('declined guest data needs consent at each later sign-in, until it is added', async () => {
+  await signInAfterGuestScan();
+  const {email} = await createTestUser(server);
+  await app.stores.session.getState().signOut();
+  await app.signIn(email);
+  await app.services.sync.runAllTasks();
+  expect(app.stores.settings.getState().accountNotice).toBe('guest_data');
+  expect(await fetchScans()).toEqual([]);
+
+  await app.stores.session.getState().importGuestData();
+  await app.services.sync.runAllTasks();
+  await app.stores.session.getState().signOut();
+  await app.services.scans.recordScan({rawValue: 'later scan', format: 'qr'});
+  await app.signIn(email);
+  await app.services.sync.runAllTasks();
+  expect(await fetchScans()).toHaveLength(2);
+});
+
 test("deletion erases a hidden account and leaves the phone's current user signed in", async () => {
   const {user, tracePattern} = await startPopulatedApp('isolde');
   await user.api.auth.signOutEverywhere();

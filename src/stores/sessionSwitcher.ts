@@ -1,4 +1,5 @@
 import type {User} from '@cartpenny/domain';
+import {z} from 'zod';
 import {GUEST_USER_ID} from '../services/accountServices';
 import {CacheRepository} from '../services/CacheRepository';
 import type {Database} from '../services/database/Database';
@@ -14,6 +15,8 @@ import {
 const HIDDEN_SETTINGS_KEY = 'hidden-settings';
 /** The `user_id` of guest rows that the signed-in account must not import. */
 const WITHHELD_USER_ID = 'withheld-guest';
+/** Marks guest rows that were withheld once, so that no later sign-in imports them without consent. */
+const CONSENT_REQUIRED_KEY = 'import-requires-consent';
 
 export type CloseReason = 'signed_out' | 'revoked' | 'deleted';
 
@@ -35,11 +38,19 @@ export class SessionSwitcher {
   async openAccount(user: User, token: string): Promise<void> {
     const {database, scopeControl, sessionRepository} = this;
     // Someone else may have used the phone since this user's session ended on it.
+    const isConsentRequired =
+      (await sessionRepository.isAccountHidden(user.id)) ||
+      (await this.getGuestCache().readValue(CONSENT_REQUIRED_KEY, z.boolean()));
     const isGuestDataWithheld =
-      (await sessionRepository.isAccountHidden(user.id)) &&
-      (await scopeControl.hasGuestData());
+      isConsentRequired && (await scopeControl.hasGuestData());
     await scopeControl.replaceScope(async () => {
       await this.closeOtherAccount(user);
+      if (isConsentRequired) {
+        await this.getGuestCache().writeValue(
+          CONSENT_REQUIRED_KEY,
+          isGuestDataWithheld,
+        );
+      }
       if (isGuestDataWithheld) {
         await moveUserRows(database, GUEST_USER_ID, WITHHELD_USER_ID);
       }
@@ -59,12 +70,21 @@ export class SessionSwitcher {
         await this.sessionRepository.eraseAccount(session.user.id);
       }
       await this.releaseGuestData(reason === 'signed_out' ? null : reason);
+      // More shows the notice, which a background fetch can set while no screen is mounted.
+      this.settings.getState().setStartScreen('More');
     });
   }
 
   /** The account's services import the guest's rows when they start. */
   importWithheldData(): Promise<void> {
-    return this.scopeControl.replaceScope(() => this.releaseGuestData(null));
+    return this.scopeControl.replaceScope(async () => {
+      await this.releaseGuestData(null);
+      await this.getGuestCache().writeValue(CONSENT_REQUIRED_KEY, false);
+    });
+  }
+
+  private getGuestCache(): CacheRepository {
+    return new CacheRepository(this.database, GUEST_USER_ID);
   }
 
   private async releaseGuestData(

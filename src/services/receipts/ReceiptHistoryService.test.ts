@@ -40,7 +40,10 @@ test("a correction and a deletion reach the shopper's other phone, where deletin
     purchasedLines: [{unitCents: 499}],
   });
 
+  await apps[0].services.media.getImageUri(receipt.imageKeys[0]);
+  expect(apps[0].device.files.blobsByPath.size).toBe(1);
   await history.deleteReceipt(receipt.id);
+  expect(apps[0].device.files.blobsByPath.size).toBe(0);
   await expect(otherHistory.refreshReceipt(receipt.id)).rejects.toMatchObject({
     code: 'not_found',
   });

@@ -157,7 +157,10 @@ export class ReceiptHistoryService {
   }
 
   private async removeReceipt(receiptId: string): Promise<void> {
-    await this.services.cache.writeValue(getReceiptCacheKey(receiptId), null);
+    const {cache, media} = this.services;
+    const imageKeys = this.history.receiptsById[receiptId]?.imageKeys ?? [];
+    await Promise.all(imageKeys.map(key => media.removeDownloadedImage(key)));
+    await cache.writeValue(getReceiptCacheKey(receiptId), null);
     await this.saveSummaries(
       this.listSummaries().filter(({id}) => id !== receiptId),
     );
