@@ -31,6 +31,7 @@ import {
   openReceiptCapture,
   pickPhotos,
 } from './support/rewardActions';
+import {RECEIPT_TIME} from './support/receiptTime';
 
 const TIME_ZONE = 'America/Los_Angeles';
 const retailerName = 'Harvest Lane';
@@ -54,6 +55,8 @@ const renderPhoto = (server: TestServer) =>
     purchaseDate: getToday(server),
     lines: [YOGURT_LINE, {description: 'YELLOW ONIONS 3LB', amountCents: 329}],
   });
+
+test.beforeEach(({server}) => server.setTime(RECEIPT_TIME));
 
 test('acceptance 14: a photo becomes pending cash back with no reviewer', async ({
   server,

@@ -12,6 +12,7 @@ import {
   goBack,
   openLink,
   openTab,
+  selectSection,
   setConnected,
   test,
 } from './support';
@@ -232,7 +233,7 @@ test('an admin settles a payout that PayPal blocked', async ({
     .toMatchObject({isUnclaimed: false});
 
   const page = await openBackOffice('admin');
-  await page.getByRole('link', {name: 'Payouts'}).click();
+  await selectSection(page, 'Payouts');
   await getButton(page, /^Review: /).click();
   await getButton(page, 'Settle').click();
   await page.getByRole('combobox', {name: "PayPal's result"}).click();

@@ -38,6 +38,7 @@ import {
   pickPhotos,
   scrollToTop,
 } from './support/rewardActions';
+import {RECEIPT_TIME} from './support/receiptTime';
 
 const TIME_ZONE = 'America/Los_Angeles';
 const HEIC_PATH =
@@ -85,6 +86,8 @@ async function takePhoto(page: Page, image: Buffer, screenName?: string) {
 
 const getField = (page: Page, name: string) =>
   page.getByRole('textbox', {name});
+
+test.beforeEach(({server}) => server.setTime(RECEIPT_TIME));
 
 test('OCR prefills an evening receipt, which shows 31 August and counts in August', async ({
   server,

@@ -33,6 +33,7 @@ test('the seeded history fills the reports, whose files agree with their pages',
   await page.getByRole('table', {name: 'By day'}).waitFor();
   await checkScreen(page, 'backoffice-finance');
   await getButton(page, 'Month').click();
+  await page.getByRole('table', {name: 'By month'}).waitFor();
   await page.reload();
   const months = await downloadRows(page, /^finance-by-month-/);
   expect(months).toHaveLength(12);

@@ -115,11 +115,13 @@ test("Sign In and About link to the operator's privacy policy and terms", async 
   await getButton(page, /^About/).click();
   await getButton(page, 'Terms of service').click();
   await checkScreen(page, 'more-about-legal');
-  expect(
-    await page.evaluate(() =>
-      window.cartpennyDevice.events
-        .filter(({type}) => type === 'urlOpened')
-        .map(({url}) => url),
-    ),
-  ).toEqual(Object.values(urls));
+  await expect
+    .poll(() =>
+      page.evaluate(() =>
+        window.cartpennyDevice.events
+          .filter(({type}) => type === 'urlOpened')
+          .map(({url}) => url),
+      ),
+    )
+    .toEqual(Object.values(urls));
 });

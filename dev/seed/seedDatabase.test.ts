@@ -7,7 +7,7 @@ let server;
 
 beforeAll(async () => {
   server = await startTestServer({prepare: seedDatabase});
-}, 120_000);
+});
 afterAll(() => server.stop());
 
 const signIn = () => createTestUser(server, {email: RETURNING_SHOPPER_EMAIL});
@@ -39,7 +39,7 @@ test('the history fills the back office with a valid ledger, and a second start 
   await seedDatabase(server.context);
   expect((await getTotal()).centsByKind).toEqual(total.centsByKind);
   await expectValidLedger(server);
-}, 120_000);
+});
 
 test('a deleted demo account returns with its balance', async () => {
   const {api} = await signIn();
@@ -51,7 +51,7 @@ test('a deleted demo account returns with its balance', async () => {
   expect(await (await signIn()).api.rewards.getBalance()).toMatchObject({
     availableCents,
   });
-}, 120_000);
+});
 
 test('demo data that can no longer be renewed does not stop the start', async () => {
   await (await signIn()).api.accounts.deleteAccount();

@@ -7,6 +7,7 @@ import {migrationScripts} from '../../server/src/database/migrations';
 import {createLogger} from '../../server/src/logger';
 import {
   acquireSessionLock,
+  disconnectAndDropDatabase,
   hasDatabase,
   replaceDatabaseName,
   withMaintenanceClient,
@@ -47,9 +48,7 @@ async function dropStaleDatabases(client: pg.Client): Promise<void> {
     [DATABASE_NAME_PATTERN.source],
   );
   for (const {datname} of rows) {
-    await client.query(
-      `drop database if exists ${pg.escapeIdentifier(datname)} with (force)`,
-    );
+    await disconnectAndDropDatabase(client, datname);
   }
 }
 
@@ -75,9 +74,7 @@ function createTemplate(
         `alter database ${temporaryName} rename to ${templateName}`,
       );
     } finally {
-      await client.query(
-        `drop database if exists ${temporaryName} with (force)`,
-      );
+      await disconnectAndDropDatabase(client, temporaryName);
     }
   });
 }

@@ -11,6 +11,7 @@ import {
   getText,
   goBack,
   openTab,
+  selectSection,
   setConnected,
   signIn,
   test,
@@ -88,7 +89,7 @@ test('the Payouts page is empty, then shows a spinner and then Retry', async ({
   openBackOffice,
 }) => {
   const page = await openBackOffice('admin');
-  await page.getByRole('link', {name: 'Payouts'}).click();
+  await selectSection(page, 'Payouts');
   await page.getByText('No payouts yet').waitFor();
   await checkScreen(page, 'backoffice-payouts-empty');
   await checkLoadStates(page, 'backoffice-payouts', () =>

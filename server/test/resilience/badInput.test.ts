@@ -1,6 +1,6 @@
 import {listRouteEntries, MINUTE_MS} from '@cartpenny/domain';
 import {sql} from 'kysely';
-import {createTestUser, startTestServer} from '../../../dev/testing';
+import {startTestServer} from '../../../dev/testing';
 import {expectValidLedger} from '../../src/modules/ledger/testing/expectValidLedger';
 import {callRoute, corruptRoute} from './testing/badInput/corruptRoute';
 
@@ -17,11 +17,8 @@ test.each(
 )(
   '$route.method $route.path gives no server error with any one field corrupted',
   async entry => {
-    const callers = {
-      shopper: await createTestUser(server),
-      admin: await createTestUser(server, {role: 'admin'}),
-    };
-    expect(await corruptRoute(server, callers, entry)).toEqual([]);
+    const {failures, usedCallers} = await corruptRoute(server, entry);
+    expect(failures).toEqual([]);
 
     // An extreme value that was stored must also be readable.
     const readEntries = entries.filter(
@@ -32,8 +29,13 @@ test.each(
         !route.params,
     );
     for (const {route} of readEntries) {
-      const {status} = await callRoute(server, callers, route);
-      expect([route.path, status]).toEqual([route.path, 200]);
+      // A staff route gives every admin the same rows.
+      for (const callers of route.path.startsWith('/staff/')
+        ? usedCallers.slice(-1)
+        : usedCallers) {
+        const {status} = await callRoute(server, callers, route);
+        expect([route.path, status]).toEqual([route.path, 200]);
+      }
     }
   },
 );

@@ -1,4 +1,4 @@
-import {getCalendarDate, MAX_LIST_COUNT} from '@cartpenny/domain';
+import {getCalendarDate} from '@cartpenny/domain';
 import {randomUUID} from 'node:crypto';
 import {
   createTestCredit,
@@ -53,9 +53,9 @@ export class SampleResources {
 
   getToday = () => getCalendarDate(this.server.clock.now(), 'UTC');
 
-  /** One retailer serves every sample, because many handlers read all retailers. */
+  /** One retailer serves a shopper's samples, because handlers read all retailers, or all offers of one. */
   getRetailerId = memoizeResult(async () => {
-    const name = 'Sample Market';
+    const name = `Market ${this.shopper.id}`;
     const retailer = await this.server.database
       .selectFrom('retailers')
       .select('id')
@@ -104,11 +104,6 @@ export class SampleResources {
   });
 
   getList = memoizeResult(async () => {
-    // One route's samples can outnumber the lists that a user may have.
-    await this.server.context.pool.query(
-      'delete from lists where id in (select id from lists where owner_id = $1 order by created_at desc offset $2)',
-      [this.shopper.id, MAX_LIST_COUNT - 1],
-    );
     const listId = await createTestList(this.shopper, {members: [this.admin]});
     const edit = createAddEdit('Milk');
     await sendEdits(this.shopper, listId, [edit]);

@@ -8,6 +8,7 @@ import {parse as parseQueryString} from 'node:querystring';
 import {inspect} from 'node:util';
 import {
   createTestImage,
+  createTestUser,
   type TestServer,
   type TestUser,
 } from '../../../../../dev/testing';
@@ -30,10 +31,19 @@ import {
 
 /** Node refuses a longer URL before Express sees it. */
 const MAX_URL_VALUE_LENGTH = 1500;
+/** Many handlers and jobs read all of a shopper's rows, so one shopper for all samples takes quadratic time. */
+const SAMPLE_COUNT_PER_SHOPPER = 20;
 
 export interface Callers {
   shopper: TestUser;
   admin: TestUser;
+}
+
+async function createCallers(server: TestServer): Promise<Callers> {
+  return {
+    shopper: await createTestUser(server),
+    admin: await createTestUser(server, {role: 'admin'}),
+  };
 }
 
 function replaceValue(
@@ -97,26 +107,33 @@ export async function callRoute(
   });
 }
 
-/** Corrupts each field of the route's valid requests in turn, and describes each response that is a server error. */
+/** Corrupts each field of the route's valid requests in turn. `failures` describes each response that is a server error. */
 export async function corruptRoute(
   server: TestServer,
-  callers: Callers,
   entry: RouteEntry,
-): Promise<string[]> {
+): Promise<{failures: string[]; usedCallers: Callers[]}> {
   const {route} = entry;
   const inputSchema = describeInput(entry);
   const corruptedSchemas = new Set<JsonSchema>();
   const refusedCategories = new Set<string>();
   const failures: string[] = [];
+  const usedCallers: Callers[] = [];
+  let callers: Callers;
+  let sampleCount = 0;
 
   for (let index = 0; index < countVariants(inputSchema); index++) {
-    const createSample = () =>
-      createSampleRequest(
+    const createSample = async () => {
+      if (sampleCount++ % SAMPLE_COUNT_PER_SHOPPER === 0) {
+        callers = await createCallers(server);
+        usedCallers.push(callers);
+      }
+      return createSampleRequest(
         entry,
         inputSchema,
         new SampleResources(server, callers.shopper, callers.admin),
         index,
       );
+    };
     let {input, fields} = await createSample();
     const sendInput = async (sentInput: RequestInput) => {
       const response = await callRoute(server, callers, route, sentInput);
@@ -163,5 +180,5 @@ export async function corruptRoute(
       }
     }
   }
-  return failures;
+  return {failures, usedCallers};
 }
