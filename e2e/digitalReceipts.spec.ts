@@ -21,6 +21,7 @@ import {
   test,
 } from './support';
 import {expectAfterOcr, openReceiptCapture} from './support/rewardActions';
+import {RECEIPT_TIME} from './support/receiptTime';
 
 const TIME_ZONE = 'America/Los_Angeles';
 const RETAILER_NAME = 'Harvest Lane';
@@ -99,6 +100,8 @@ async function launchWithFile(page: Page, name: string, buffer: Buffer) {
 
 const getField = (page: Page, name: string) =>
   page.getByRole('textbox', {name});
+
+test.beforeEach(({server}) => server.setTime(RECEIPT_TIME));
 
 test("acceptance 17: a PDF goes through review to a credit, and is found by a product's name", async ({
   server,

@@ -182,12 +182,12 @@ test('an owner revokes an invite, duplicates a list, moves an item and shares th
   await checkScreen(page, 'household-transfer');
   await getButton(page, 'Move').click();
   await selectOption(page, 'Share as text');
-  expect(
-    await page.evaluate(() => window.cartpennyDevice.events),
-  ).toContainEqual({
-    type: 'textShared',
-    text: 'Groceries copy:\n- bread\n- jam',
-  });
+  await expect
+    .poll(() => page.evaluate(() => window.cartpennyDevice.events))
+    .toContainEqual({
+      type: 'textShared',
+      text: 'Groceries copy:\n- bread\n- jam',
+    });
 });
 
 test('a deal keeps its price and store on the list', async ({

@@ -22,6 +22,7 @@ import {submitTestReceipt} from '../server/src/modules/receipts/testing/submitTe
 import {createApprovedShopper} from '../server/src/modules/reviews/testing/automaticApprovals';
 import {decideTestReceipt} from '../server/src/modules/reviews/testing/decideTestReceipt';
 import {expect, test} from './support';
+import {RECEIPT_TIME} from './support/receiptTime';
 
 const waitForScreening = ({api}: TestUser, receiptId: string) =>
   waitUntil(async () => {
@@ -30,7 +31,10 @@ const waitForScreening = ({api}: TestUser, receiptId: string) =>
   }, 2 * MINUTE_MS);
 
 // These need no browser, but drawing receipts is many times slower in Jest's sandbox.
-test.beforeEach(({server}) => seedOffers(server.context));
+test.beforeEach(async ({server}) => {
+  await server.setTime(RECEIPT_TIME);
+  await seedOffers(server.context);
+});
 
 test('seeding twice gives one history of six months with about $12 available', async ({
   server,

@@ -77,10 +77,23 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   });
 }
 
-export function dropDatabase(databaseUrl: string): Promise<void> {
-  return withMaintenanceClient(databaseUrl, (client, databaseName) =>
-    client.query(
-      `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,
-    ),
+/**
+ * `with (force)` is refused to a role that is no superuser while autovacuum is connected.
+ * A plain drop cancels autovacuum, and waits for the terminated sessions to end.
+ */
+export async function disconnectAndDropDatabase(
+  client: pg.Client,
+  databaseName: string,
+): Promise<void> {
+  await client.query(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [databaseName],
   );
+  await client.query(
+    `drop database if exists ${pg.escapeIdentifier(databaseName)}`,
+  );
+}
+
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  return withMaintenanceClient(databaseUrl, disconnectAndDropDatabase);
 }

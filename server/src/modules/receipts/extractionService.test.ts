@@ -52,6 +52,8 @@ const getReceipt = (receiptId: string) =>
 
 beforeAll(async () => {
   server = await startTestServer();
+  // Receipts print the date, so a fixed time gives OCR the same image in every run.
+  await server.setTime('2026-12-09T20:00:00Z');
   retailerId = (await createTestRetailer(server, {name: retailerName})).id;
 });
 afterAll(() => server.stop());

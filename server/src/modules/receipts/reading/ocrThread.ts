@@ -1,7 +1,7 @@
 import Piscina from 'piscina';
 import {parseReceipt} from '../grammar/parseReceipt';
+import {decodeImage} from '../../../integrations/ocr/decodeImage';
 import {detectBoxes, locateText} from '../../../integrations/ocr/detectText';
-import {decodeImage} from '../../../integrations/ocr/grayImage';
 import {loadModels, type Models} from '../../../integrations/ocr/models';
 import {recognizeBox} from '../../../integrations/ocr/recognizeText';
 
