@@ -4,7 +4,6 @@ import {
   type ProductType,
 } from '../groceries/taxonomy/taxonomy';
 import type {Brand} from './brands';
-import {isCommonWord} from './expandWords';
 import {getVocabulary} from './vocabulary';
 
 /** Aisles in which a brand often sells more types than are listed for it. */
@@ -84,7 +83,10 @@ export function resolveBrandTypes(
     return namesakeTypes;
   }
   // "EXTRA LARGE EGGS" are no gum.
-  if (brand.stems.length === 1 && isCommonWord(brand.keys[0]!)) {
+  if (
+    brand.stems.length === 1 &&
+    getVocabulary().adjectives.has(brand.stems[0]!)
+  ) {
     return type.role === 'flavor' ? [] : [type];
   }
   const isRecipe =

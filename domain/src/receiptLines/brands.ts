@@ -1,4 +1,10 @@
-import {createLazyGetter, memoizeByKey} from '../groceries/collections';
+import {
+  createSteppedGetter,
+  forEachInSteps,
+  mapInSteps,
+  type Steps,
+} from '../common/steps';
+import {memoizeByKey} from '../groceries/collections';
 import {stemWord} from '../groceries/stemWord';
 import {
   findTypeByName,
@@ -7,6 +13,7 @@ import {
 } from '../groceries/taxonomy/taxonomy';
 import data from './data/brands.json';
 import {normalizeProductText, splitTokens} from './lineText';
+import {normalizeLetters} from './spellingCost';
 import {getType, getVocabulary} from './vocabulary';
 
 export interface Brand {
@@ -14,6 +21,8 @@ export interface Brand {
   stems: string[];
   /** The key of the name, then those of its usual abbreviations. */
   keys: string[];
+  /** The spellings that a receipt can abbreviate: the name, the name without words such as "Farms", and long alternative names. */
+  patterns: string[];
   /**
    * A store brand sells everything, and the range of an unlisted brand is unknown.
    * The name of a specialized brand implies its first type, and that of a diversified brand none.
@@ -27,6 +36,7 @@ export interface Brand {
 }
 
 const MAX_NAME_TOKEN_COUNT = 6;
+const MIN_PATTERN_LENGTH = 6;
 const OPTIONAL_PREFIXES = [
   'mrs',
   'mr',
@@ -64,18 +74,26 @@ function createBrand(
   types: ProductType[],
 ): Brand {
   const tokens = splitName(name);
+  const shortTokens = removeGenericSuffix(tokens);
+  const otherNames = [
+    ...abbreviations.map(text => text.split(' ')),
+    ...(tokens.length > 1 &&
+    OPTIONAL_PREFIXES.includes(tokens[0]!) &&
+    !getVocabulary().allWords.has(stemWord(tokens[1]!))
+      ? [tokens.slice(1)]
+      : []),
+  ];
   return {
     name,
     stems: tokens.map(stemWord),
-    keys: [
+    keys: [tokens, ...otherNames].map(getBrandKey),
+    patterns: [
       tokens,
-      ...abbreviations.map(text => text.split(' ')),
-      ...(tokens.length > 1 &&
-      OPTIONAL_PREFIXES.includes(tokens[0]!) &&
-      !getVocabulary().allWords.has(stemWord(tokens[1]!))
-        ? [tokens.slice(1)]
-        : []),
-    ].map(getBrandKey),
+      ...(shortTokens === tokens ? [] : [shortTokens]),
+      ...otherNames.filter(
+        other => other.join('').length >= MIN_PATTERN_LENGTH,
+      ),
+    ].map(words => normalizeLetters(words.join(' '))),
     kind,
     types,
     productLines: [],
@@ -84,39 +102,48 @@ function createBrand(
   };
 }
 
-function listBrands(): Brand[] {
-  const createBrands = (
-    typeNamesByBrand: Record<string, string>,
-    kind: Brand['kind'],
-  ): Brand[] =>
-    Object.entries(typeNamesByBrand).map(([names, typeNames]) =>
-      createBrand(names.split('|'), kind, typeNames.split('|').map(getType)),
-    );
+function buildTypedBrands(
+  entries: [names: string, typeNames: string][],
+  kind: Brand['kind'],
+): Steps<Brand[]> {
+  return mapInSteps(entries, ([names, typeNames]) =>
+    createBrand(names.split('|'), kind, typeNames.split('|').map(getType)),
+  );
+}
+
+function* buildBrands(): Steps<Brand[]> {
+  yield* getVocabulary.prepare();
+  const singleTypeEntries = Object.entries(data.brandsByType).flatMap(
+    ([typeName, names]) =>
+      names.split('|').map((name): [string, string] => [name, typeName]),
+  );
   return [
-    ...data.storeBrands.map(names =>
+    yield* mapInSteps(data.storeBrands, names =>
       createBrand(names.split('|'), 'store', []),
     ),
-    ...createBrands(data.diversifiedBrands, 'diversified'),
-    ...createBrands(data.specializedBrands, 'specialized'),
-    ...Object.entries(data.brandsByType).flatMap(([typeName, names]) =>
-      names
-        .split('|')
-        .map(name => createBrand([name], 'specialized', [getType(typeName)])),
+    yield* buildTypedBrands(
+      Object.entries(data.diversifiedBrands),
+      'diversified',
     ),
-    ...getTaxonomy().brandNames.map(name => {
+    yield* buildTypedBrands(
+      Object.entries(data.specializedBrands),
+      'specialized',
+    ),
+    yield* buildTypedBrands(singleTypeEntries, 'specialized'),
+    yield* mapInSteps(getTaxonomy().brandNames, name => {
       const type = findTypeByName(name);
       return type
         ? createBrand([name], 'specialized', [type])
         : createBrand([name], 'unlisted', []);
     }),
-  ];
+  ].flat();
 }
 
 /** The brands of the receipt data, and those of the taxonomy that it does not redefine. */
-export const getBrandRegistry = createLazyGetter(() => {
+export const getBrandRegistry = createSteppedGetter(function* () {
   const brands: Brand[] = [];
   const brandsByKey = new Map<string, Brand>();
-  for (const brand of listBrands()) {
+  yield* forEachInSteps(yield* buildBrands(), brand => {
     if (!brandsByKey.has(brand.keys[0]!)) {
       brands.push(brand);
       // Titles use the longer alternative names, such as "Coke" and "Kirkland".
@@ -127,7 +154,7 @@ export const getBrandRegistry = createLazyGetter(() => {
         )
         .forEach(key => brandsByKey.set(key, brand));
     }
-  }
+  });
   const getBrand = (name: string): Brand => {
     const brand = brandsByKey.get(getBrandKey(splitName(name)));
     if (!brand) {
@@ -135,11 +162,14 @@ export const getBrandRegistry = createLazyGetter(() => {
     }
     return brand;
   };
-  for (const [makerName, names] of Object.entries(data.productLines)) {
-    const maker = getBrand(makerName);
-    maker.productLines = names.split('|').map(getBrand);
-    maker.productLines.forEach(({makers}) => makers.push(maker));
-  }
+  yield* forEachInSteps(
+    Object.entries(data.productLines),
+    ([makerName, names]) => {
+      const maker = getBrand(makerName);
+      maker.productLines = names.split('|').map(getBrand);
+      maker.productLines.forEach(({makers}) => makers.push(maker));
+    },
+  );
   for (const name of data.frozenBrands.split('|')) {
     getBrand(name).isFrozen = true;
   }

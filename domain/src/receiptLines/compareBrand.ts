@@ -1,158 +1,177 @@
-import {MAX_CERTAIN_BRAND_COST} from './brandCost';
+import {minBy} from 'es-toolkit/array/minBy';
+import {runSteps} from '../common/steps';
 import type {Brand} from './brands';
 import {isListedType} from './brandTypes';
-import {isCommonWord} from './expandWords';
-import {findBrand, MAX_LISTED_COST, type BrandMatch} from './findBrand';
-import type {OfferTerms} from './offerTerms';
-import type {LineReading} from './readReceiptLine';
+import {buildBrandFinder, type BrandMatch} from './findBrands';
+import type {BrandFeatures} from './matchWeights';
+import {
+  getBrandPrior,
+  readWithBrands,
+  RELATED_BRAND_PRIOR,
+  selectLikelyMatches,
+  type BrandedReading,
+  type LineReading,
+} from './readReceiptLine';
+import {countLetters} from './spellingCost';
 
-export interface LineBrands {
+/** A line, read as a product of an offer's brand. */
+export interface BrandComparison extends BrandedReading {
   /** The offer's brands that the line shows, the most specific last. */
   brands: Brand[];
-  productTokens: string[];
+  /** True if the letters leave no doubt of the brand. */
   isCertain: boolean;
-  /** True if the letters suggest the brand only together with a name of its product. */
-  needsProductName: boolean;
-  /** True if they identify it whatever the product. */
-  isEstablished: boolean;
+  features: BrandFeatures;
 }
 
-const MAX_STANDALONE_COST = 1.9;
+export const MAX_BRAND_ERROR_COUNT = 2;
+/** A reading with the offer's brand that is this much cheaper than the line's own settles the brand. */
+const DECISIVE_GAIN = 6;
+const MIN_CERTAIN_GAIN = 4.5;
+const SHARED_INITIALS_GAIN = 3.5;
 
-/** Returns the brands under which a receipt can print the offer's product. */
-export function listPrintedBrands({brand, productLines}: OfferTerms): Brand[] {
-  // The brand is sought again after its maker's prefix.
-  return brand
-    ? [
-        brand,
-        ...brand.makers.flatMap(maker => [maker, brand]),
-        ...productLines,
-        ...brand.productLines,
-      ]
-    : [];
+/** "Kraft Singles" extends Kraft, whereas Chex Mix is no Chex. */
+function isExtension(other: Brand, brand: Brand): boolean {
+  return (
+    other !== brand &&
+    !brand.makers.includes(other) &&
+    brand.stems.every(stem => other.stems.includes(stem)) &&
+    (brand.kind === 'unlisted' ||
+      (brand.kind === 'store' && other.kind === 'store') ||
+      other.types.some(type => isListedType(type, brand)))
+  );
 }
 
-/** True if the line starts with another brand, which explains it better than `match`. */
-function hasRivalBrand(
-  {brandMatches: [rival, productLine]}: LineReading,
-  match: BrandMatch,
-  terms: OfferTerms,
-): boolean {
-  const printedBrands = listPrintedBrands(terms);
-  if (!rival?.isLeading) {
-    return false;
-  }
-  if (printedBrands.includes(rival.brand)) {
-    // "F/LAY RUFFLES" is another line of the maker of Lay's.
-    return (
-      rival.brand !== terms.brand &&
-      productLine !== undefined &&
-      !printedBrands.includes(productLine.brand)
+/** Returns the readings in which one of `ownBrands` occurs alone, before another of them, or after a maker or a rival. */
+function listReadings(
+  line: LineReading,
+  namedBrands: readonly Brand[],
+  ownBrands: readonly Brand[],
+): BrandedReading[] {
+  const makers = namedBrands.flatMap(brand => brand.makers);
+  const findBrands = runSteps(
+    buildBrandFinder(
+      [...new Set([...ownBrands, ...makers])],
+      MAX_BRAND_ERROR_COUNT,
+    ),
+  );
+  const isOwn = ({brand}: BrandMatch): boolean => ownBrands.includes(brand);
+  const getPrior = (match: BrandMatch): number => {
+    if (namedBrands.includes(match.brand)) {
+      return 0;
+    }
+    return isOwn(match) || makers.includes(match.brand)
+      ? RELATED_BRAND_PRIOR + match.spellingCost
+      : getBrandPrior(match);
+  };
+  return [
+    ...selectLikelyMatches(findBrands(line.text)),
+    ...line.brandMatches.slice(0, 1).filter(match => !isOwn(match)),
+  ]
+    .flatMap(first => [
+      ...(isOwn(first) ? [[first]] : []),
+      ...selectLikelyMatches(
+        findBrands(first.remainingText).filter(
+          second =>
+            first.isLeading && isOwn(second) && second.brand !== first.brand,
+        ),
+      ).map(second => [first, second]),
+    ])
+    .map(matches =>
+      readWithBrands(
+        line.text,
+        matches,
+        matches.reduce((sum, match) => sum + getPrior(match), 0),
+      ),
     );
-  }
-  const {kind, keys} = rival.brand;
-  const sellsType = terms.types.some(type => isListedType(type, rival.brand));
-  if (!match.isLeading) {
-    // A maker can precede the brand. In "BREYERS OREO" the second brand is a flavor.
-    return kind === 'store' || (kind === 'specialized' && !sellsType);
-  }
-  if (rival.letterCount > match.letterCount && rival.cost <= match.cost) {
-    // "Kraft Singles" extends Kraft, whereas Marie Callender's is not Marie's.
-    const isExtension =
-      keys[0]!.startsWith(match.brand.keys[0]!) &&
-      rival.brand.types.some(
-        type =>
-          match.brand.kind === 'unlisted' || isListedType(type, match.brand),
-      );
-    return !isExtension;
-  }
-  return (
-    // Many brands share two initials.
-    rival.letterCount >= Math.max(3, match.letterCount) &&
-    rival.cost + 0.5 < match.cost &&
-    !match.brand.keys[0]!.startsWith(keys[0]!) &&
-    (kind === 'store' || sellsType || rival.cost === 0)
-  );
 }
 
-/** True if the letters identify the brand whatever the product: not so for "KS" as Kisses. */
-function isSelfEvident(
-  {brand, cost, letterCount, isLeading}: BrandMatch,
-  {brandMatches, isBrandUnique}: LineReading,
-): boolean {
-  if (brandMatches.some(other => other.brand === brand)) {
-    return isBrandUnique || brandMatches.length > 1;
-  }
-  if (cost === 0) {
-    return letterCount > 2;
-  }
-  return (
-    isLeading &&
-    letterCount > 3 &&
-    cost <= MAX_STANDALONE_COST &&
-    brandMatches.every(
-      other => other.cost > cost || other.letterCount < letterCount,
-    )
-  );
-}
-
-/** Finds the offer's brand or product line on a line. Returns null if the line has neither. */
+/** Finds `brand`, or a product line of it, on a line. Returns null if the line has neither, or another product line. */
 export function compareBrand(
   line: LineReading,
-  terms: OfferTerms,
-): LineBrands | null {
-  const {brand, productLines} = terms;
-  if (!brand) {
-    return {
-      brands: line.brandMatches.map(match => match.brand),
-      productTokens: line.productTokens,
-      isCertain: true,
-      needsProductName: false,
-      isEstablished: line.isBrandUnique,
-    };
-  }
-  const matches: BrandMatch[] = [];
-  let productTokens = line.tokens;
-  for (const candidate of listPrintedBrands(terms)) {
-    const isNamed = candidate === brand || productLines.includes(candidate);
-    const match = matches.some(other => other.brand === candidate)
-      ? null
-      : findBrand(productTokens, candidate);
-    if (match && (isNamed || match.cost <= MAX_CERTAIN_BRAND_COST)) {
-      matches.push(match);
-      productTokens = match.remainingTokens;
-    }
-  }
-  const ownMatches = matches.filter(
-    match => !brand.makers.includes(match.brand),
+  brand: Brand,
+  productLines: readonly Brand[],
+): BrandComparison | null {
+  const namedBrands = [brand, ...productLines];
+  const ownBrands = [
+    ...namedBrands,
+    ...brand.productLines,
+    ...line.brandMatches
+      .map(match => match.brand)
+      .filter(other => isExtension(other, brand)),
+  ];
+  const reading = minBy(
+    listReadings(line, namedBrands, ownBrands),
+    ({cost}) => cost,
   );
-  const [firstMatch] = ownMatches;
-  const isOtherProductLine =
-    productLines.length > 0 &&
-    ownMatches.some(match => match.brand !== brand) &&
-    !ownMatches.some(match => productLines.includes(match.brand));
-  if (
-    !firstMatch ||
-    isOtherProductLine ||
-    hasRivalBrand(line, firstMatch, terms)
-  ) {
+  if (!reading || reading.cost >= line.cost) {
     return null;
   }
-  const isEstablished = ownMatches.some(match => isSelfEvident(match, line));
+  const matches = reading.brandMatches.filter(match =>
+    ownBrands.includes(match.brand),
+  );
+  const brands = matches.map(match => match.brand);
+  const isOtherProductLine =
+    productLines.length > 0 &&
+    brands.some(other => brand.productLines.includes(other)) &&
+    !brands.some(other => productLines.includes(other));
+  if (isOtherProductLine) {
+    return null;
+  }
+  const rival = reading.brandMatches.find(
+    match =>
+      match.isLeading &&
+      !matches.includes(match) &&
+      !namedBrands.some(({makers}) => makers.includes(match.brand)),
+  );
+  const letterCount = countLetters(matches.map(({text}) => text).join(''));
+  // A maker can precede the brand, whereas in "BREYERS OREO" the second brand is a flavor.
+  const mayBeMaker =
+    !rival ||
+    (letterCount > 3 &&
+      (rival.brand.kind === 'unlisted' ||
+        (rival.brand.kind === 'diversified' && brand.kind === 'unlisted') ||
+        brand.types.some(type => isListedType(type, rival.brand))));
+  const spellingCost = Math.min(...matches.map(match => match.spellingCost));
+  const isOwnReading = line.brandMatches.some(match =>
+    brands.includes(match.brand),
+  );
+  const replacedMatch =
+    isOwnReading || rival
+      ? undefined
+      : line.brandMatches.find(
+          ({brand: other}) =>
+            !reading.brandMatches.some(match => match.brand === other),
+        );
+  // Many brands share their usual initials.
+  const minGain =
+    replacedMatch?.text === matches[0]!.text && spellingCost === 0
+      ? SHARED_INITIALS_GAIN
+      : 0;
+  const gain = isOwnReading
+    ? DECISIVE_GAIN
+    : Math.max(minGain, line.cost - reading.cost);
+  const isGuessed = letterCount <= 3 && spellingCost > 1;
   return {
-    brands: ownMatches.map(match => match.brand),
-    productTokens,
-    needsProductName:
-      !isEstablished &&
-      !(
-        line.brand === null &&
-        firstMatch.cost <= MAX_LISTED_COST &&
-        !isCommonWord(line.tokens[0]!)
-      ),
-    isEstablished,
-    isCertain: ownMatches.some(
-      ({cost, letterCount}) =>
-        cost <= (letterCount > 3 ? MAX_CERTAIN_BRAND_COST : MAX_LISTED_COST),
-    ),
+    ...reading,
+    brands,
+    isCertain:
+      gain >= MIN_CERTAIN_GAIN &&
+      mayBeMaker &&
+      !isGuessed &&
+      spellingCost <= letterCount,
+    features: {
+      gainShortfall: Math.max(0, DECISIVE_GAIN - gain),
+      spellingCostPerLetter: spellingCost / letterCount,
+      isGuessed,
+      isInside: !matches[0]!.isLeading,
+      isUnsupported: !isOwnReading && letterCount <= 3 && !reading.product.head,
+      replacesBrand:
+        replacedMatch !== undefined &&
+        replacedMatch.text.length > 2 &&
+        replacedMatch.spellingCost / replacedMatch.text.length <
+          spellingCost / letterCount,
+      followsRival: !mayBeMaker && rival.text.length > 2,
+      followsRivalInitials: !mayBeMaker && rival.text.length <= 2,
+    },
   };
 }

@@ -1,6 +1,8 @@
 import {getTaxonomy, type ProductType} from '../groceries/taxonomy/taxonomy';
 import type {Brand} from './brands';
+import {compareContrasts} from './contrasts';
 import {isNumeric} from './lineText';
+import {estimateAgreement, type VarietyFeatures} from './matchWeights';
 import type {OfferTerms} from './offerTerms';
 import type {ProductReading} from './readProduct';
 import {getVocabulary, listTypeNames} from './vocabulary';
@@ -15,7 +17,8 @@ export interface LineVariety {
   sharedType: ProductType | undefined;
 }
 
-export interface VarietyMatch {
+export interface VarietyComparison {
+  features: VarietyFeatures;
   isConfirmed: boolean;
   /** The number of the title's stems that the line shows. */
   sharedStemCount: number;
@@ -26,7 +29,7 @@ type VarietyKind =
   'flavor' | 'marked' | 'adjective' | 'subtype' | 'name' | 'default';
 
 /** A costlier reading does not make a word neutral: "CRISPIX" is not "crispy". */
-const MAX_NEUTRAL_COST = 1.05;
+const MAX_NEUTRAL_COST = 5;
 
 function classifyStem(stem: string): VarietyKind | null {
   const {defaultVarieties, neutralWords, markedVarieties, flavors, adjectives} =
@@ -92,13 +95,18 @@ function findExtraKinds(
     if (flavorIndexes.includes(index)) {
       return 'flavor';
     }
+    if (product.head?.wordIndexes.includes(index) && wordKinds[0] === 'name') {
+      return 'subtype';
+    }
     if (wordKinds.length === 0 || wordKinds.includes(null)) {
-      return word.text.length > 3 && word.cost > MAX_NEUTRAL_COST
+      return word.text.length > 3 && word.spellingCost > MAX_NEUTRAL_COST
         ? 'name'
         : null;
     }
     // Three letters fit some name by chance.
-    return wordKinds[0] === 'name' && word.text.length < 4 && word.cost > 0
+    return wordKinds[0] === 'name' &&
+      word.text.length < 4 &&
+      word.spellingCost > 0
       ? null
       : wordKinds[0]!;
   });
@@ -113,75 +121,18 @@ function findExtraKinds(
   return new Set(hasOtherLine ? [...kinds, 'name'] : kinds);
 }
 
-/** Compares the values that exclude one another, such as sliced and shredded. */
-function compareContrasts(
-  offerStems: readonly string[],
-  lineStems: ReadonlySet<string>,
-  isImplied: (stem: string) => boolean,
-): 'same' | 'unstated' | 'different' {
-  const isOnLine = (names: string[][]): boolean =>
-    names.some(name => name.every(stem => lineStems.has(stem)));
-  let result: 'same' | 'unstated' = 'same';
-  for (const values of getVocabulary().contrasts) {
-    const offerValues = values.filter(names =>
-      names.some(name => name.every(stem => offerStems.includes(stem))),
-    );
-    if (offerValues.length > 0 && !offerValues.some(isOnLine)) {
-      if (values.some(isOnLine)) {
-        return 'different';
-      }
-      result = offerValues.flat().some(name => name.every(isImplied))
-        ? result
-        : 'unstated';
-    }
-  }
-  return result;
-}
-
-/** True if the title and the line each have a variety that the other lacks, of kinds that compete. */
-function areVarietiesInConflict(
-  missing: ReadonlySet<VarietyKind | null>,
-  extra: ReadonlySet<VarietyKind | null>,
-  sharesVariety: boolean,
-  isAnyVariety: boolean,
-): boolean {
-  const hasExtra = (...kinds: VarietyKind[]): boolean =>
-    kinds.some(kind => extra.has(kind));
-  if (isAnyVariety) {
-    // "Any variety" admits other flavors, and no other product line.
-    return (
-      !sharesVariety &&
-      missing.has('name') &&
-      hasExtra('name', 'adjective', 'marked')
-    );
-  }
-  if (sharesVariety) {
-    return (
-      (missing.has('flavor') && extra.has('flavor')) ||
-      (missing.has('name') && extra.has('name'))
-    );
-  }
-  return (
-    (missing.has('default') &&
-      !extra.has('default') &&
-      hasExtra('flavor', 'marked')) ||
-    (missing.has('subtype') && extra.has('name')) ||
-    (missing.has('adjective') &&
-      hasExtra('name', 'adjective', 'marked', 'default')) ||
-    ((missing.has('flavor') || missing.has('name')) &&
-      hasExtra('flavor', 'name', 'adjective', 'marked', 'default'))
-  );
-}
-
 function compareAlternative(
   titleStems: readonly string[],
   line: LineVariety,
   terms: OfferTerms,
-): VarietyMatch | null {
-  const {brand, types, productLines, isFresh, isAnyVariety} = terms;
+): VarietyComparison {
+  const {brand, types, productLines, isFresh, isAnyVariety, isDefaultType} =
+    terms;
   const productLineStems = productLines.flatMap(({stems}) => stems);
   const impliedStems = [
-    ...listImpliedStems(line.sharedType, new Set(terms.stems)),
+    ...listImpliedStems(line.sharedType, new Set(terms.stems)).filter(
+      stem => !productLineStems.includes(stem),
+    ),
     ...(brand ? line.brands.flatMap(({stems}) => stems) : []),
   ];
   const varietyStems = titleStems.filter(stem => !impliedStems.includes(stem));
@@ -192,11 +143,12 @@ function compareAlternative(
       if (productLineStems.includes(stem)) {
         return kind && 'name';
       }
-      return kind !== 'flavor' &&
+      return (kind !== 'flavor' || isDefaultType) &&
         kind !== 'marked' &&
         kind !== 'default' &&
-        brand !== null &&
-        types.some(type => type.stems.includes(stem))
+        types.some(type =>
+          listImpliedStems(type, new Set(titleStems)).includes(stem),
+        )
         ? 'subtype'
         : kind;
     }),
@@ -222,22 +174,63 @@ function compareAlternative(
   const lacksForm =
     types.some(({aisleId}) => aisleId === 'produce') &&
     missingStems.some(stem => ['frozen', 'canned'].includes(stem));
-  const isIncomplete =
-    lacksForm ||
-    missingStems.includes('organic') ||
-    [...missing].some(kind => kind !== null && kind !== 'default');
-  const isOtherVariety =
-    contrast === 'different' ||
-    missing.has('marked') ||
+  const lacksOrganic = missingStems.includes('organic');
+  const lacksVariety = [...missing].some(
+    kind => kind !== null && kind !== 'default',
+  );
+  const lacksMarkedPhrase = getVocabulary().markedPhrases.some(
+    stems =>
+      stems.every(stem => titleStems.includes(stem)) &&
+      stems.some(stem => missingStems.includes(stem)) &&
+      // A contrast lists the phrase's synonyms.
+      compareContrasts(stems, line.stems, () => false) !== 'same',
+  );
+  const hasExtra = (...kinds: VarietyKind[]): boolean =>
+    kinds.some(kind => extra.has(kind));
+  const isMissing = (...kinds: VarietyKind[]): boolean =>
+    kinds.some(kind => missing.has(kind));
+  const features: VarietyFeatures = {
+    hasContrast: contrast === 'different',
+    lacksMarked: missing.has('marked') || lacksMarkedPhrase,
+    lacksContrastValue: contrast === 'unstated',
+    isDefaultOfContrast:
+      !isDefaultType && contrast === 'unstated' && extra.has('default'),
+    lacksOrganic,
+    lacksOrganicOfOpenRange: lacksOrganic && (!brand || brand.kind === 'store'),
+    lacksForm,
+    lacksVariety,
+    lacksVarietyOfAnyBrand:
+      !brand && ((lacksVariety && !isDefaultType) || lacksForm),
     // In "Ritz Bits", the name is the product.
-    (missing.has('name') && !sharesVariety && !terms.isTypeNamed) ||
-    (missingStems.includes('organic') && (!brand || brand.kind === 'store')) ||
-    (!brand && isIncomplete) ||
+    lacksProductName:
+      isMissing('name', 'flavor') && !sharesVariety && !terms.isTypeNamed,
     // A bare brand is its original flavor.
-    (missing.has('flavor') &&
-      line.product.words.length === 0 &&
-      !isAnyVariety) ||
-    areVarietiesInConflict(missing, extra, sharesVariety, isAnyVariety);
+    isBareFlavor: missing.has('flavor') && line.product.words.length === 0,
+    hasOtherFlavor: missing.has('flavor') && extra.has('flavor'),
+    hasOtherName: missing.has('name') && extra.has('name'),
+    hasOtherVariety:
+      !sharesVariety &&
+      ((isMissing('flavor', 'name', 'adjective') &&
+        hasExtra('name', 'adjective', 'marked', 'default')) ||
+        (isMissing('flavor', 'name') && hasExtra('flavor'))),
+    hasOtherSubtype:
+      !isDefaultType &&
+      missing.has('subtype') &&
+      hasExtra('name', 'adjective', 'subtype'),
+    isNotDefault:
+      !sharesVariety &&
+      missing.has('default') &&
+      !extra.has('default') &&
+      hasExtra('flavor', 'marked'),
+    mayNotBeDefault:
+      !sharesVariety &&
+      missing.has('default') &&
+      !extra.has('default') &&
+      extra.has('adjective'),
+    sharesVariety: sharesVariety && lacksVariety,
+    isAnyVariety:
+      isAnyVariety && isMissing('flavor', 'name', 'adjective', 'default'),
+  };
   // "STRAWBERRY BANANA" may not qualify as strawberry, nor "DIET COKE" as Coke.
   const isNarrower =
     brand !== null &&
@@ -246,30 +239,37 @@ function compareAlternative(
       varietyStems.every(stem => !classifyStem(stem)) &&
       line.sharedType === line.product.types[0]) ||
       (extra.has('flavor') && shared.has('flavor')));
-  return isOtherVariety
-    ? null
-    : {
-        isConfirmed: contrast === 'same' && !isIncomplete && !isNarrower,
-        sharedStemCount: titleStems.filter(stem => line.stems.has(stem)).length,
-      };
+  return {
+    features,
+    isConfirmed:
+      contrast === 'same' &&
+      !lacksForm &&
+      !lacksOrganic &&
+      !lacksVariety &&
+      !isNarrower &&
+      !features.isNotDefault,
+    sharedStemCount: titleStems.filter(stem => line.stems.has(stem)).length,
+  };
 }
 
-/** Compares a line with the best of the title's alternatives. Returns null for another variety. */
+/** Compares a line with the best of the title's alternatives. */
 export function compareVariety(
   line: LineVariety,
   terms: OfferTerms,
-): VarietyMatch | null {
+): VarietyComparison {
   const namedAlternatives = terms.alternatives.filter(stems =>
     stems.some(stem => line.stems.has(stem)),
   );
   const [bestMatch] = (
     namedAlternatives.length > 0 ? namedAlternatives : terms.alternatives
   )
-    .flatMap(stems => compareAlternative(stems, line, terms) ?? [])
+    .map(stems => compareAlternative(stems, line, terms))
     .sort(
       (left, right) =>
         Number(right.isConfirmed) - Number(left.isConfirmed) ||
+        estimateAgreement('variety', right.features) -
+          estimateAgreement('variety', left.features) ||
         right.sharedStemCount - left.sharedStemCount,
     );
-  return bestMatch ?? null;
+  return bestMatch!;
 }

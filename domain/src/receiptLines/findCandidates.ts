@@ -1,14 +1,11 @@
+import {forEachInSteps, type Steps} from '../common/steps';
 import {appendToIndex} from '../groceries/collections';
 import {getGtinReadings, stripLeadingZeros} from '../groceries/itemCodes';
-import {stemWord} from '../groceries/stemWord';
-import type {ProductType} from '../groceries/taxonomy/taxonomy';
-import type {Brand} from './brands';
-import {listPrintedBrands} from './compareBrand';
-import {createBrandFinder} from './findBrand';
 import {getAliasKey} from './lineText';
-import {matchDescription} from './matchDescription';
-import {getOfferTerms, type OfferTerms} from './offerTerms';
-import {readReceiptLine, type LineReading} from './readReceiptLine';
+import {createDescriptionMatcher} from './matchDescription';
+import {buildOfferLookup} from './offerLookup';
+import {getOfferTerms} from './offerTerms';
+import {prepareLineReading, readReceiptLine} from './readReceiptLine';
 import type {Candidate, ClaimableLine, ClaimableOffer} from './offerMatch';
 
 /** In descending order of reliability. */
@@ -34,90 +31,53 @@ const IDENTIFIER_KINDS: {
   },
 ];
 
-/** Creates a function that returns the offers with a line's most reliable identifier. */
-function createIdentifierLookup(
+/** Builds a function that returns the offers with a line's most reliable identifier. */
+function* buildIdentifierLookup(
   offers: readonly ClaimableOffer[],
-): (line: ClaimableLine) => Candidate[] {
-  const lookups = IDENTIFIER_KINDS.map(
-    ({method, getOfferKeys, getLineKeys}) => {
-      const index = new Map<string, ClaimableOffer[]>();
-      for (const offer of offers) {
-        getOfferKeys(offer).forEach(key => appendToIndex(index, key, offer));
-      }
-      index.delete('');
-      return (line: ClaimableLine): Candidate[] =>
-        Array.from(
-          new Set(getLineKeys(line).flatMap(key => index.get(key) ?? [])),
-          offer => ({offer, method, score: 0, ambiguities: []}),
-        );
-    },
-  );
+): Steps<(line: ClaimableLine) => Candidate[]> {
+  const lookups: ((line: ClaimableLine) => Candidate[])[] = [];
+  for (const {method, getOfferKeys, getLineKeys} of IDENTIFIER_KINDS) {
+    const index = new Map<string, ClaimableOffer[]>();
+    yield* forEachInSteps(offers, offer =>
+      getOfferKeys(offer).forEach(key => appendToIndex(index, key, offer)),
+    );
+    index.delete('');
+    lookups.push(line =>
+      Array.from(
+        new Set(getLineKeys(line).flatMap(key => index.get(key) ?? [])),
+        offer => ({offer, method, score: 0, ambiguities: []}),
+      ),
+    );
+  }
   return line =>
     lookups
       .map(lookUp => lookUp(line))
       .find(candidates => candidates.length > 0) ?? [];
 }
 
-interface IndexedOffer {
-  offer: ClaimableOffer;
-  terms: OfferTerms;
-}
-
-/** Creates a function that returns the offers that share a brand with a line or, for any brand, a type or a word. */
-function createOfferLookup(
-  offers: readonly ClaimableOffer[],
-): (line: LineReading) => Set<IndexedOffer> {
-  const byBrand = new Map<Brand, IndexedOffer[]>();
-  const byTypeOrStem = new Map<ProductType | string, IndexedOffer[]>();
-  for (const offer of offers) {
-    const terms = getOfferTerms(offer);
-    const entry = {offer, terms};
-    if (terms.brand) {
-      new Set(listPrintedBrands(terms)).forEach(brand =>
-        appendToIndex(byBrand, brand, entry),
-      );
-    } else {
-      (terms.types.length > 0
-        ? terms.types.flatMap(type => [
-            type,
-            ...type.ancestors.filter(({isGeneric}) => !isGeneric),
-          ])
-        : terms.stems
-      ).forEach(key => appendToIndex(byTypeOrStem, key, entry));
-    }
-  }
-  const findBrands = createBrandFinder(byBrand.keys());
-  return ({tokens, product: {types, words}}) =>
-    new Set([
-      ...findBrands(tokens).flatMap(({brand}) => byBrand.get(brand)!),
-      ...[
-        ...types
-          .flatMap(type => [type, ...type.ancestors])
-          .flatMap(type => [type, ...type.groups]),
-        ...words.flatMap(({text, stems}) => [stemWord(text), ...stems]),
-      ].flatMap(key => byTypeOrStem.get(key) ?? []),
-    ]);
-}
-
 /**
- * Creates a function that returns the offers that a line can earn. A line that has
+ * Builds a function that returns the offers that a line can earn. A line that has
  * one offer's code or alias matches by description only the offers for any brand.
  */
-export function createCandidateFinder(
+export function* buildCandidateFinder(
   offers: readonly ClaimableOffer[],
-): (line: ClaimableLine) => Candidate[] {
-  const findByIdentifier = createIdentifierLookup(offers);
-  const findOffers = createOfferLookup(offers);
-  return line => {
+): Steps<(line: ClaimableLine) => Steps<Candidate[]>> {
+  yield* prepareLineReading();
+  const findByIdentifier = yield* buildIdentifierLookup(offers);
+  const findOffers = yield* buildOfferLookup(offers);
+  return function* (line) {
     const candidates = findByIdentifier(line);
     const identifiedOffers = candidates.map(({offer}) => offer);
     const hasBarcode = getGtinReadings(line.itemCode ?? '').length > 0;
     const reading = readReceiptLine(line.description);
-    findOffers(reading).forEach(({offer, terms}) => {
+    const matchDescription = createDescriptionMatcher(reading);
+    for (const offer of yield* findOffers(reading)) {
+      yield;
+      const terms = getOfferTerms(offer);
       const isEligible =
         identifiedOffers.length === 0 ||
         (!terms.brand && !identifiedOffers.includes(offer));
-      const match = isEligible ? matchDescription(reading, terms) : null;
+      const match = isEligible ? matchDescription(terms) : null;
       if (match) {
         const isUnlisted =
           hasBarcode &&
@@ -132,7 +92,7 @@ export function createCandidateFinder(
             : match.ambiguities,
         });
       }
-    });
+    }
     return candidates;
   };
 }

@@ -1,5 +1,5 @@
 export {getAliasKey} from './lineText';
-export {matchReceiptLines} from './matchReceiptLines';
+export {matchReceiptLines, matchReceiptLinesInSteps} from './matchReceiptLines';
 export {
   MATCH_AMBIGUITIES,
   type ClaimableLine,
@@ -7,3 +7,4 @@ export {
   type MatchAmbiguity,
   type OfferMatch,
 } from './offerMatch';
+export {prepareLineReading} from './readReceiptLine';

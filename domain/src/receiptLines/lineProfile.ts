@@ -9,13 +9,14 @@ import {
   tokenizeText,
 } from '../groceries/tokens';
 import {readReceiptLine} from './readReceiptLine';
+import {isTypeCertain} from './typeCertainty';
 
 /** Returns what a line sells, for comparison with list items, or null unless its words settle that. */
 export const getLineProfile = memoizeByKey(
   (description): ProductProfile | null => {
-    const {brand, brandMatches, product} = readReceiptLine(description);
-    const namedTypes =
-      product.confidence === 'high' ? product.types.slice(0, 1) : [];
+    const reading = readReceiptLine(description);
+    const {brand, brandMatches, product} = reading;
+    const namedTypes = isTypeCertain(reading) ? product.types.slice(0, 1) : [];
     if (namedTypes.length === 0 && product.head && !brand) {
       return null;
     }

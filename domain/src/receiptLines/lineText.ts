@@ -1,7 +1,7 @@
 import {normalizeSearchText} from '../common';
 
 /** Bounds the work per line. */
-export const MAX_TOKEN_COUNT = 24;
+const MAX_TOKEN_COUNT = 30;
 const MAX_TEXT_LENGTH = 300;
 const CONNECTORS = ['and', 'n', 'the'];
 const LETTERS_BY_DIGIT: Record<string, string> = {
@@ -26,17 +26,19 @@ export function normalizeProductText(text: string): string {
   );
 }
 
-/** Splits normalized text into words and numbers, without connectors. */
+/** Splits normalized text into words, numbers and commas, without connectors. */
 export function splitTokens(text: string): string[] {
   const tokens = text
     .replace(/\bw\/(?![a-z]\b)/g, ' with ')
     .replace(/\b[a-z]&[a-z]/g, '$& ')
+    .replace(/\b([a-z])\/([a-z])\b/g, '$1$2')
+    .replace(/\bh2[o0]\b/g, 'water')
     .replace(/vv/g, 'w')
     .replace(/(\d) ?(?:pct|percent|%)/g, '$1%')
     .replace(MISREAD_DIGIT_PATTERN, match =>
       match.replace(/\d/, digit => LETTERS_BY_DIGIT[digit]!),
     )
-    .match(/[a-z]{1,30}|\d+(?:\.\d+)?%?/g);
+    .match(/[a-z]{1,30}|\d+(?:\.\d+)?%?|,(?= +[a-z])/g);
   return (tokens ?? [])
     .filter(
       (token, index) =>
@@ -45,6 +47,27 @@ export function splitTokens(text: string): string[] {
     .slice(0, MAX_TOKEN_COUNT);
 }
 
+export interface TextRange {
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+}
+
+/** Returns the space-separated tokens of `text` with their positions. */
+export function listTokens(text: string): (TextRange & {token: string})[] {
+  let endIndex = -1;
+  return (text === '' ? [] : text.split(' ')).map(token => {
+    const startIndex = endIndex + 1;
+    endIndex = startIndex + token.length;
+    return {token, startIndex, endIndex};
+  });
+}
+
+export function isPlural(token: string): boolean {
+  return /[^su]s$/.test(token);
+}
+
+/** True for a number or a comma. */
 export function isNumeric(token: string): boolean {
   return token.charAt(0) <= '9';
 }

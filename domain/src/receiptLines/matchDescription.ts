@@ -1,176 +1,123 @@
-import type {ProductType} from '../groceries/taxonomy/taxonomy';
-import {areRelatedTypes} from './brandTypes';
-import {compareBrand, type LineBrands} from './compareBrand';
-import {compareType} from './compareType';
-import {compareVariety} from './compareVariety';
-import {MAX_LIKELY_COST} from './expandWords';
+import type {Brand} from './brands';
+import {compareBrand, type BrandComparison} from './compareBrand';
+import {compareProduct, type ProductComparison} from './compareProduct';
+import {compareVariety, type VarietyComparison} from './compareVariety';
+import {estimateAgreement} from './matchWeights';
+import {compareConditions} from './offerConditions';
 import type {Candidate, MatchAmbiguity} from './offerMatch';
 import type {OfferTerms} from './offerTerms';
-import {readProduct, type ProductReading} from './readProduct';
-import type {LineReading} from './readReceiptLine';
-import {compareSizes, isInRange} from './sizes';
-import {hasWordEvidence} from './wordEvidence';
+import {readProduct} from './readProduct';
+import {readWithBrands, type LineReading} from './readReceiptLine';
+import type {SizeComparison} from './sizes';
 
-/** How a line shows the offer's product: by its type, by a broader type, or only by other words of the title. */
-interface ProductEvidence {
-  kind: 'same' | 'broader' | 'words';
-  /** The type whose names the line need not spell out. */
-  sharedType: ProductType | undefined;
+interface DescriptionComparison {
+  brand: BrandComparison;
+  product: ProductComparison;
+  variety: VarietyComparison;
+  conditions: SizeComparison;
 }
 
+export const MIN_MATCH_PROBABILITY = 0.5;
+const MIN_CERTAIN_PROBABILITY = 0.85;
+/** How much cheaper a reading with no brand must be to replace the line's own, for an offer of any brand. */
+const UNBRANDED_MARGIN = 2;
 const BRAND_SCORE = 100;
 const CONFIRMATION_SCORE = 10;
 
-function findTypeEvidence(
-  {types}: ProductReading,
-  stems: ReadonlySet<string>,
-  terms: OfferTerms,
-): ProductEvidence | null {
-  const pairs = types.flatMap(lineType =>
-    terms.types.map(offerType => ({
-      lineType,
-      offerType,
-      result: compareType(lineType, stems, offerType),
-    })),
-  );
-  const same = pairs.find(({result}) => result === 'same');
-  if (same) {
-    return {kind: 'same', sharedType: same.offerType};
-  }
-  // "BEEF" or "SAUCE" says too little unless a national brand narrows it.
-  const isNarrowed = terms.brand !== null && terms.brand.kind !== 'store';
-  // "Tyson Chicken, any variety" may include its nuggets.
-  const derived = pairs.find(
-    ({lineType, offerType}) =>
-      offerType.isGeneric && lineType.stems[0] === offerType.stems[0],
-  );
-  if (derived && isNarrowed && terms.isAnyVariety) {
-    return {kind: 'words', sharedType: derived.offerType};
-  }
-  const broader = pairs.find(
-    ({result, lineType}) =>
-      result === 'broader' && (isNarrowed || !lineType.isGeneric),
-  );
-  return broader
-    ? {
-        kind: 'broader',
-        sharedType: broader.offerType.ancestors[0] ?? broader.lineType,
-      }
-    : null;
-}
-
-/** True if only the offer suggests `product`, as in "GRN GRAPES" read as granola, or "SB WALNUTS" as Scotch-Brite. */
-function isForcedReading(
-  line: LineReading,
-  {head, words, types}: ProductReading,
-  {needsProductName}: LineBrands,
-  terms: OfferTerms,
-): boolean {
-  const freeHead = line.product.head;
-  const namesOtherProduct =
-    freeHead !== null &&
-    !line.product.types.some(type =>
-      types.some(other => areRelatedTypes(type, other)),
-    );
-  if (!head) {
-    const freeTexts =
-      freeHead?.wordIndexes.map(index => line.product.words[index]!.text) ?? [];
-    return (
-      needsProductName &&
-      (!words.some(({isExpected, text}) => isExpected && text.length > 2) ||
-        (namesOtherProduct &&
-          words.some(
-            ({isExpected, text}) => !isExpected && freeTexts.includes(text),
-          )))
-    );
-  }
-  return (
-    namesOtherProduct &&
-    head.cost > freeHead.cost + (terms.brand ? MAX_LIKELY_COST : 0)
-  );
-}
-
-function isExcluded(
-  line: LineReading,
-  stems: ReadonlySet<string>,
-  {exclusions}: OfferTerms,
-): boolean {
-  return exclusions.some(
-    exclusion =>
-      (exclusion.stems.length > 0 &&
-        exclusion.stems.every(stem => stems.has(stem))) ||
-      exclusion.sizes.some(range =>
-        line.sizes.some(size => isInRange(size, range)),
-      ),
-  );
-}
-
-/** Compares a line with an offer's brand, size, type and variety. Returns null if one of them differs. */
-export function matchDescription(
+function readForAnyBrand(
   line: LineReading,
   terms: OfferTerms,
-): Pick<Candidate, 'score' | 'ambiguities'> | null {
-  const size = compareSizes(line.sizes, terms.sizes);
-  const lineBrands = size === 'different' ? null : compareBrand(line, terms);
-  if (!lineBrands) {
-    return null;
-  }
-  const {brands, productTokens} = lineBrands;
-  const brand = brands[brands.length - 1] ?? null;
-  const product = readProduct(productTokens, brand, terms);
+): BrandComparison {
+  const isUnbranded =
+    line.brandMatches.some(
+      ({text, spellingCost}) => spellingCost > 0 || text.length <= 4,
+    ) &&
+    readProduct(line.text, null, terms).cost + UNBRANDED_MARGIN <
+      line.cost -
+        line.product.cost +
+        readProduct(line.productText, line.brand, terms).cost;
+  const reading = isUnbranded ? readWithBrands(line.text, [], 0) : line;
+  return {
+    ...reading,
+    brands: reading.brandMatches.map(match => match.brand),
+    // Initials do not settle the type that their brand implies.
+    isCertain:
+      reading.product.head !== null ||
+      (reading.brandMatches[reading.brandMatches.length - 1]?.text.length ??
+        Infinity) > 2,
+    features: {},
+  };
+}
+
+/** Compares a line, whose brand is compared already, with the rest of an offer. */
+function compareDescription(
+  line: LineReading,
+  brand: BrandComparison,
+  terms: OfferTerms,
+): DescriptionComparison {
+  const {brands, brand: lineBrand, productText} = brand;
+  // The offer shows that its brand also sells its type.
+  const seller =
+    terms.brand && lineBrand?.types.length
+      ? {
+          ...lineBrand,
+          types: [...new Set([...lineBrand.types, ...terms.unlistedTypes])],
+        }
+      : lineBrand;
+  const reading = readProduct(productText, seller, terms);
   const stems = new Set([
-    ...product.words.flatMap(word => word.stems),
+    ...reading.words.flatMap(word => word.stems),
+    ...reading.mentions.flatMap(mention => mention.stems),
     ...brands.flatMap(other =>
       other === terms.brand || !terms.brand
         ? other.stems.filter(stem => stem === 'organic')
         : other.stems,
     ),
-    ...(brand?.isFrozen ? ['frozen'] : []),
+    ...(lineBrand?.isFrozen ? ['frozen'] : []),
   ]);
-  const evidence: ProductEvidence | null =
-    findTypeEvidence(product, stems, terms) ??
-    (hasWordEvidence(product, brand, terms)
-      ? {kind: 'words', sharedType: terms.types[0]}
-      : null);
-  const isUnsupported =
-    isForcedReading(line, product, lineBrands, terms) ||
-    (product.confidence === 'low' &&
-      evidence?.kind !== 'words' &&
-      (terms.brand?.kind ?? 'store') === 'store');
-  if (!evidence || isUnsupported || isExcluded(line, stems, terms)) {
+  const product = compareProduct(reading, brand, stems, terms);
+  return {
+    brand,
+    product,
+    variety: compareVariety(
+      {product: reading, brands, stems, sharedType: product.sharedType},
+      terms,
+    ),
+    conditions: compareConditions(
+      line.sizes,
+      stems,
+      reading.types,
+      terms.conditions,
+    ),
+  };
+}
+
+function rateComparison(
+  {brand, product, variety, conditions}: DescriptionComparison,
+  terms: OfferTerms,
+): Pick<Candidate, 'score' | 'ambiguities'> | null {
+  const productProbability = estimateAgreement('product', product.features);
+  const probability =
+    estimateAgreement('brand', brand.features) *
+    productProbability *
+    estimateAgreement('variety', variety.features);
+  if (conditions === 'different' || probability < MIN_MATCH_PROBABILITY) {
     return null;
   }
-  const variety = compareVariety(
-    {product, brands, stems, sharedType: evidence.sharedType},
-    terms,
-  );
-  // The name of a brand with several products does not identify a particular one.
-  const isBareBrand =
-    product.words.length === 0 &&
-    line.sizes.length === 0 &&
-    product.confidence !== 'high' &&
-    evidence.kind === 'broader' &&
-    !terms.isAnyVariety;
-  if (!variety || isBareBrand) {
-    return null;
-  }
-  const isWeak =
-    !lineBrands.isCertain ||
-    (brand !== null && !lineBrands.isEstablished && !product.head) ||
-    (terms.types.length > 0 &&
-      (evidence.kind === 'words' ||
-        (product.confidence !== 'high' &&
-          (terms.isTypeNamed || product.words.length > 0))));
-  const conditions: [MatchAmbiguity, boolean][] = [
-    ['unconfirmed_size', size === 'unconfirmed'],
+  const isProductCertain =
+    (productProbability >= MIN_CERTAIN_PROBABILITY ||
+      Boolean(product.features.isLiteralTitle)) &&
+    product.isShown;
+  const checks: [MatchAmbiguity, boolean][] = [
+    ['unconfirmed_size', conditions === 'unconfirmed'],
     [
       'unconfirmed_variety',
-      !variety.isConfirmed || evidence.kind === 'broader',
+      !variety.isConfirmed || product.relation === 'broader',
     ],
-    ['weak_description', isWeak],
+    ['weak_description', !brand.isCertain || !isProductCertain],
   ];
-  const ambiguities = conditions
-    .filter(([, isMet]) => isMet)
+  const ambiguities = checks
+    .filter(([, isAmbiguous]) => isAmbiguous)
     .map(([ambiguity]) => ambiguity);
   return {
     ambiguities,
@@ -181,6 +128,31 @@ export function matchDescription(
         ambiguities.filter(ambiguity => ambiguity !== 'unconfirmed_size')
           .length +
       variety.sharedStemCount +
-      Number(size === 'confirmed'),
+      Number(conditions === 'confirmed'),
+  };
+}
+
+/** Creates a function that compares `line` with an offer's brand, product, variety and conditions, and returns null if they differ. */
+export function createDescriptionMatcher(
+  line: LineReading,
+): (terms: OfferTerms) => Pick<Candidate, 'score' | 'ambiguities'> | null {
+  const comparisonsByNames = new Map<string, BrandComparison | null>();
+  function getBrandComparison(
+    brand: Brand,
+    productLines: Brand[],
+  ): BrandComparison | null {
+    const names = [brand, ...productLines].map(({name}) => name).join('\n');
+    if (!comparisonsByNames.has(names)) {
+      comparisonsByNames.set(names, compareBrand(line, brand, productLines));
+    }
+    return comparisonsByNames.get(names)!;
+  }
+  return terms => {
+    const brand = terms.brand
+      ? getBrandComparison(terms.brand, terms.productLines)
+      : readForAnyBrand(line, terms);
+    return (
+      brand && rateComparison(compareDescription(line, brand, terms), terms)
+    );
   };
 }

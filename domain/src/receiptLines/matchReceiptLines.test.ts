@@ -2,7 +2,7 @@ import {calculateCheckDigit} from '../common';
 import fc from 'fast-check';
 import {noisyTextArbitrary} from '../groceries/testing/arbitraries';
 import labelledRows from './fixtures/written-lines.json';
-import {matchReceiptLines} from './matchReceiptLines';
+import {matchReceiptLines, matchReceiptLinesInSteps} from './matchReceiptLines';
 
 function createLine(description, itemCode = null, quantity = 1) {
   return {description, itemCode, quantity, amountCents: 199, region: null};
@@ -146,6 +146,92 @@ test.each([
     ).toEqual(isMatch ? ['description'] : []);
   },
 );
+
+test.each([
+  ['a similar letter', 'RED POTAFOES', null, 'Red Potatoes'],
+  ['a wrong first letter', 'XEADOWBELL YOGURT', 'Meadowbell', 'Yogurt'],
+  ['a faded letter', 'PRIN LES ORIG', 'Pringles', 'Pringles Crisps'],
+  ['a stray letter', 'CASHEIWS', null, 'Cashews'],
+  ['lost spaces', 'SARGENTOSHRDMOZZ', 'Sargento', 'Shredded Cheese'],
+  ['a cut-off end', 'SPICY THAI NO', null, 'Spicy Thai Noodles'],
+  ['a product outside the taxonomy', 'ACME GRT SEALANT', null, 'Grout Sealant'],
+  [
+    'a full product name',
+    'Lucerne Large White Eggs, Grade AA, 12 Count',
+    'Lucerne',
+    'Eggs',
+  ],
+])('finds the offer of a line with %s', (_, description, brand, title) => {
+  expect(
+    matchReceiptLines([createLine(description)], [createOffer({brand, title})]),
+  ).toHaveLength(1);
+});
+
+test.each([
+  ['Valid on 32 oz. or larger. Limit 5.', 'YGRT 5.3Z', null],
+  ['Valid on 32 oz. or larger. Limit 5.', 'YGRT', ['unconfirmed_size']],
+  ['Valid on 32 oz. or larger. Limit 5.', 'YGRT 2LB', []],
+  ['Any flavor, 32 oz tub.', 'YGRT 5.3Z', null],
+  ['Any flavor, 32 oz tub.', 'YGRT', []],
+  ['Four-pack only.', 'YGRT', ['unconfirmed_size']],
+  ['Four-pack only.', 'YGRT 4PK', []],
+  ['Excludes 5.3 oz cups.', 'YGRT 5.3Z', null],
+  ['Excludes sizes under 24 oz.', 'YGRT', ['unconfirmed_size']],
+  ['Excludes sizes under 24 oz.', 'YGRT 32Z', []],
+  ['Excludes Flip and drinks. Any vanilla qualifies.', 'FLIP YGRT', null],
+  ['Excludes Flip and drinks. Any vanilla qualifies.', 'VAN YGRT', []],
+  ['Zero Sugar varieties are excluded.', 'ZERO YGRT', null],
+  ['Does not apply to peach.', 'PCH YGRT', null],
+  ['Spend $10 or more.', 'YGRT', ['unconfirmed_size']],
+  ['Buy two or more. Not valid in NY or with other offers.', 'NY YGRT', []],
+  ['Any two quarts on one receipt. Limit 4 packs per day.', 'YGRT 32Z', []],
+])(
+  'under the terms "%s", %s has the ambiguities %j',
+  (terms, text, expected) => {
+    const [match] = matchReceiptLines(
+      [createLine(`CHOBANI GRK ${text}`)],
+      [createOffer({terms})],
+    );
+    expect(match?.ambiguities ?? null).toEqual(expected);
+  },
+);
+
+test('finds offers in a large catalog in steps, and parses few of them', () => {
+  const parsedIds = new Set();
+  const offers = Array.from({length: 3000}, (_, index) => ({
+    ...createOffer({
+      id: String(index),
+      title: `Paper Towels, ${index} sheets`,
+      brand: [null, 'Kroger', 'Plushleaf'][index % 3],
+    }),
+    get terms() {
+      parsedIds.add(index);
+      return '';
+    },
+  })).concat(
+    createOffer({id: 'store', brand: 'Kroger', title: 'Kroger Cheese'}),
+    createOffer({id: 'any', brand: null, title: 'Fresh Fruit'}),
+    createOffer({id: 'line', brand: 'Wrenmoor', title: 'Wrenmoor Tide Pods'}),
+  );
+  const steps = matchReceiptLinesInSteps(
+    ['KRO SHRP CHDR', 'FUJI APPLES', 'TIDE PODS 42CT'].map(text =>
+      createLine(text),
+    ),
+    offers,
+  );
+  let stepCount = 0;
+  let step;
+  while (!(step = steps.next()).done) {
+    stepCount++;
+  }
+  expect(step.value.map(({offerId}) => offerId)).toEqual([
+    'store',
+    'any',
+    'line',
+  ]);
+  expect(stepCount).toBeGreaterThan(100);
+  expect(parsedIds.size).toBeLessThan(100);
+});
 
 const sizedOffers = ['32 oz', '5.3 oz', '4-pack'].map(size =>
   createOffer({

@@ -1,10 +1,12 @@
+import {runSteps, type Steps} from '../common/steps';
 import {
   assignUnits,
   compareEvidence,
   getMinQuantity,
   type Assignment,
+  type CandidateLine,
 } from './assignUnits';
-import {createCandidateFinder} from './findCandidates';
+import {buildCandidateFinder} from './findCandidates';
 import {
   MATCH_AMBIGUITIES,
   type ClaimableLine,
@@ -69,24 +71,24 @@ function createMatch(
   };
 }
 
-/**
- * Returns one match for each offer that a line earns, in the order of `offers`.
- * One bought unit earns one offer, and a line with a negative amount earns none.
- */
-export function matchReceiptLines(
+/** As `matchReceiptLines`, in steps between which a server can answer other requests. */
+export function* matchReceiptLinesInSteps(
   lines: readonly ClaimableLine[],
   offers: readonly ClaimableOffer[],
-): OfferMatch[] {
-  const findCandidates = createCandidateFinder(offers);
-  const assignmentsByOffer = assignUnits(
-    lines.map((line, lineIndex) => ({
+): Steps<OfferMatch[]> {
+  const findCandidates = yield* buildCandidateFinder(offers);
+  const candidateLines: CandidateLine[] = [];
+  for (const [lineIndex, line] of lines.entries()) {
+    candidateLines.push({
       lineIndex,
       // A weighed item is one unit.
       unitCount: Number.isInteger(line.quantity) ? line.quantity : 1,
       sortKey: [line.description, line.itemCode, line.quantity].join('\n'),
-      candidates: line.amountCents < 0 ? [] : findCandidates(line),
-    })),
-  );
+      candidates: line.amountCents < 0 ? [] : yield* findCandidates(line),
+    });
+    yield;
+  }
+  const assignmentsByOffer = assignUnits(candidateLines);
   const isEarned = (offer: ClaimableOffer): boolean =>
     countUnits(assignmentsByOffer.get(offer) ?? []) >= getMinQuantity(offer);
   return offers.flatMap(offer => {
@@ -95,4 +97,15 @@ export function matchReceiptLines(
       ? [createMatch(offer, assignments, isEarned)]
       : [];
   });
+}
+
+/**
+ * Returns one match for each offer that a line earns, in the order of `offers`.
+ * One bought unit earns one offer, and a line with a negative amount earns none.
+ */
+export function matchReceiptLines(
+  lines: readonly ClaimableLine[],
+  offers: readonly ClaimableOffer[],
+): OfferMatch[] {
+  return runSteps(matchReceiptLinesInSteps(lines, offers));
 }

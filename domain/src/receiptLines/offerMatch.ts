@@ -11,6 +11,8 @@ export interface ClaimableOffer {
   /** Empty or null if any brand qualifies. */
   brand: string | null;
   category: string;
+  /** The fine print. Its sizes and exclusions count like those of the title. */
+  terms?: string;
   /** GTIN-14 values. */
   productBarcodes: readonly string[];
   /** Descriptions that the receipt's retailer prints for the offer's products. */

@@ -7,6 +7,7 @@ import {
   EXCLUSION_PATTERN,
 } from '../groceries/productProfile';
 import type {ProductType} from '../groceries/taxonomy/taxonomy';
+import {getWordClasses} from '../groceries/taxonomy/wordClasses';
 import {
   createToken,
   getStems,
@@ -15,13 +16,15 @@ import {
 } from '../groceries/tokens';
 import {findSpelledBrands, resolveBrand, type Brand} from './brands';
 import {isListedType, resolveBrandTypes} from './brandTypes';
-import {expandToken, isCommonWord} from './expandWords';
 import {getAliasKey, normalizeProductText, splitTokens} from './lineText';
+import {isCompleteWord} from './lookUpWord';
+import {parseConditions, type OfferConditions} from './offerConditions';
 import type {ClaimableOffer} from './offerMatch';
-import {extractTitleSizes, type SizeRange} from './sizes';
+import {extractTitleSizes} from './sizes';
+import {listWordStems} from './titleWords';
 import {getVocabulary, listNameStems} from './vocabulary';
 
-/** What an offer's title requires of a product. */
+/** What an offer's title and terms require of a product. */
 export interface OfferTerms {
   /** Null if any brand qualifies. */
   brand: Brand | null;
@@ -29,22 +32,25 @@ export interface OfferTerms {
   productLines: Brand[];
   /** Empty if the title names no known type. */
   types: ProductType[];
+  /** Those of `types` that the brand is not known to sell. */
+  unlistedTypes: ProductType[];
+  /** True if a line that names only the parent type usually means the offer's. */
+  isDefaultType: boolean;
   /** False if only the brand implies `types`. */
   isTypeNamed: boolean;
   /** The stems of each alternative of "A or B", without the brand and "with" phrases. */
   alternatives: string[][];
   /** All stems of the title, its types and its exclusions. */
   stems: string[];
-  sizes: SizeRange[];
-  exclusions: {stems: string[]; sizes: SizeRange[]}[];
+  conditions: OfferConditions;
+  /** True if every product of the brand qualifies. */
+  isAnyProduct: boolean;
   isAnyVariety: boolean;
   isFresh: boolean;
 }
 
 const PROMOTION_PATTERN =
   /\b(?:any|all|select|selected) (?:variet|flavor|scent|kind|type|fat|shape|style|cut|roast|size|brand)\w*|\$\d+(?:\.\d+)?|\d+ ?(?:¢|% off)|\b(?:buy|get|any|on) (?:\d|one|two|three)\b(?![.%]| ?-? ?(?:oz|lb|ct|pack|pk|l\b|liter))/g;
-const EXCLUSION_VERB_PATTERN =
-  /^(?:not valid|not including|does not include|\w+)/;
 
 function removeName(tokens: Token[], name: string): Token[] {
   const key = getStems(tokenizeText(name))
@@ -69,23 +75,6 @@ function removeName(tokens: Token[], name: string): Token[] {
   return tokens;
 }
 
-/** Returns the stems of `tokens` as a line's words are read, so "almondmilk" is two. */
-function listWordStems(tokens: readonly Token[]): string[] {
-  return tokens
-    .filter(({stem}) => ![',', 'and', 'or', 'the', 'ani'].includes(stem))
-    .flatMap(({word, stem}) => {
-      const parts =
-        getVocabulary().allWords.has(stem) ||
-        findSpelledBrands([word]).length > 0
-          ? []
-          : expandToken(word);
-      return parts.length > 0 &&
-        parts.every(({cost, text}) => cost === 0 && text.length > 2)
-        ? parts.map(({stems}) => stems[0]!)
-        : [stem];
-    });
-}
-
 function splitAlternatives(tokens: readonly Token[]): string[][] {
   const hasAlternatives = tokens.some(({stem}) => stem === 'or');
   const alternatives: Token[][] = [[]];
@@ -106,26 +95,6 @@ function splitAlternatives(tokens: readonly Token[]): string[][] {
     .map(listWordStems)
     .filter(stems => stems.length > 0);
   return stemLists.length > 0 ? stemLists : [[]];
-}
-
-function parseExclusions(title: string): OfferTerms['exclusions'] {
-  return (title.match(EXCLUSION_PATTERN) ?? []).flatMap(clause => {
-    const {text, sizes} = extractTitleSizes(
-      clause.replace(EXCLUSION_VERB_PATTERN, ''),
-    );
-    const names = text
-      .split(/[,;/&]|\b(?:and|or)\b/)
-      .map(name =>
-        listWordStems(tokenizeText(name)).filter(
-          stem =>
-            !['on', 'for', 'size', 'product', 'all', 'item', 'flavor'].includes(
-              stem,
-            ),
-        ),
-      )
-      .filter(stems => stems.length > 0);
-    return [{stems: [], sizes}, ...names.map(stems => ({stems, sizes: []}))];
-  });
 }
 
 /** Reads the "and" between two products as "or": "Dressing & Dip". */
@@ -186,6 +155,7 @@ function parseTerms(
   title: string,
   brandName: string,
   category: string,
+  terms: string,
 ): OfferTerms {
   const brand = resolveBrand(brandName);
   const normalizedTitle = normalizeProductText(
@@ -223,7 +193,7 @@ function parseTerms(
         (other !== brand &&
           brand?.kind !== 'store' &&
           !brand?.makers.includes(other) &&
-          !nameTokens.every(isCommonWord) &&
+          !nameTokens.every(isCompleteWord) &&
           !brand?.keys[0]!.startsWith(nameTokens.join('').slice(0, -1)) &&
           (text.includes(' or ') ||
             titleTypes.every(
@@ -246,14 +216,28 @@ function parseTerms(
           ? [brand, ...productLines]
           : productLines,
       );
-  const exclusions = parseExclusions(normalizedTitle).map(exclusion => ({
-    ...exclusion,
-    stems: exclusion.stems.filter(stem => !brand?.stems.includes(stem)),
-  }));
+  const conditions = parseConditions(
+    normalizedTitle,
+    sizes,
+    terms,
+    brand?.stems ?? [],
+  );
+  const alternatives = splitAlternatives(tokens).concat(
+    tokens[0]?.stem === 'or' ||
+      (tokens[0]?.stem === ',' && productLines.length > 0)
+      ? [[]]
+      : [],
+  );
+  const isAnyVariety = isAnyProduct || ANY_VARIETY_PATTERN.test(title);
+  const fillerWords = isAnyVariety
+    ? getVocabulary().neutralWords
+    : getWordClasses().salesWords;
   return {
     brand,
     productLines,
     types,
+    unlistedTypes: types.filter(type => !isListedType(type, brand)),
+    isDefaultType: types.some(type => getVocabulary().defaultTypes.has(type)),
     isTypeNamed:
       types.length === 0 ||
       types
@@ -263,34 +247,33 @@ function parseTerms(
             token => token.stem.endsWith(stem) && stem.length > 2,
           ),
         ),
-    alternatives: splitAlternatives(tokens).concat(
-      tokens[0]?.stem === 'or' ||
-        (tokens[0]?.stem === ',' && productLines.length > 0)
-        ? [[]]
-        : [],
-    ),
+    alternatives,
     stems: [
       ...new Set([
         ...listWordStems(tokens),
         ...types.flatMap(type => type.stems),
-        ...exclusions.flatMap(({stems}) => stems),
+        ...conditions.excludedNames.flatMap(({stems}) => stems),
       ]),
     ],
-    sizes,
-    exclusions,
-    isAnyVariety: isAnyProduct || ANY_VARIETY_PATTERN.test(title),
+    conditions,
+    isAnyProduct:
+      brand !== null &&
+      types.length === 0 &&
+      alternatives.some(stems => stems.every(stem => fillerWords.has(stem))),
+    isAnyVariety,
     isFresh: category === 'produce',
   };
 }
 
 const getTermsByKey = memoizeByKey(key =>
-  parseTerms(...(JSON.parse(key) as [string, string, string])),
+  parseTerms(...(JSON.parse(key) as [string, string, string, string])),
 );
 
 export function getOfferTerms({
   title,
   brand,
   category,
+  terms = '',
 }: ClaimableOffer): OfferTerms {
-  return getTermsByKey(JSON.stringify([title, brand ?? '', category]));
+  return getTermsByKey(JSON.stringify([title, brand ?? '', category, terms]));
 }

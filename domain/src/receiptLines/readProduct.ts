@@ -4,30 +4,32 @@ import {
   type ProductType,
 } from '../groceries/taxonomy/taxonomy';
 import {getWordClasses} from '../groceries/taxonomy/wordClasses';
-import {MAX_COST} from './abbreviationCost';
 import type {Brand} from './brands';
 import {areRelatedTypes, isListedType, resolveBrandTypes} from './brandTypes';
 import {compareType} from './compareType';
-import {
-  expandToken,
-  expandWord,
-  expandWords,
-  MAX_LIKELY_COST,
-  type LineWord,
-} from './expandWords';
-import {isNumeric} from './lineText';
+import {findImpliedTypes} from './impliedTypes';
+import {isPlural} from './lineText';
+import {MAX_CLEAR_COST, type LineWord} from './lookUpWord';
+import {segmentWords} from './segmentWords';
 import {findTypeMentions, type TypeMention} from './typeMentions';
-import {getVocabulary, listNameStems} from './vocabulary';
+import {getVocabulary} from './vocabulary';
+
+export interface RankedMention extends TypeMention {
+  /** What the name denotes on a product of the line's brand; empty if it is only a flavor there. */
+  types: ProductType[];
+  /** The likelihood that the words name the product and do not describe it, on the scale of HEAD_RANKS. */
+  rank: number;
+}
 
 /** What the words of a line, other than its brand, say of the product. */
 export interface ProductReading {
   words: LineWord[];
-  mentions: TypeMention[];
-  /** The words that name the product; null if there are none. */
-  head: TypeMention | null;
+  mentions: RankedMention[];
+  /** The mention that names the product; null if none does. */
+  head: RankedMention | null;
   /** The possible types, most likely first. Without a head, the type that the brand implies. */
   types: ProductType[];
-  confidence: 'high' | 'medium' | 'low';
+  cost: number;
 }
 
 /** What an offer's title leads the reader to expect. */
@@ -36,214 +38,148 @@ export interface Expectation {
   types: readonly ProductType[];
 }
 
-interface RankedMention {
-  mention: TypeMention;
-  types: ProductType[];
-  rank: number;
-}
-
 const NO_EXPECTATION: Expectation = {stems: [], types: []};
-const EXPECTED_TYPE_PRIOR = 0.4;
-const BRAND_TYPE_PRIOR = 0.25;
-/** A name that costs this much more than another of its rank is a chance fit. */
-const MAX_RIVAL_COST = 0.75;
+const EXPECTED_TYPE_PRIOR = 1.5;
+const BRAND_TYPE_PRIOR = 3;
+const UNLISTED_TYPE_COST = 4;
+const NO_TYPE_COST = 2;
+/** How far the rank of a name drops after each word that ends the subject: "WITH HONEY", "IN WATER". */
+const RANK_LOSSES = new Map([
+  ['with', 2.5],
+  ['w', 2.5],
+  ['in', 2.5],
+  ['for', 2.5],
+  [',', 0.9],
+]);
 
-function isPlural(
+export function isPluralMention(
   {wordIndexes}: TypeMention,
   words: readonly LineWord[],
 ): boolean {
-  return /[^su]s$/.test(words[wordIndexes[wordIndexes.length - 1]!]!.text);
+  return isPlural(words[wordIndexes[wordIndexes.length - 1]!]!.text);
+}
+
+function getRoleRank(
+  mention: TypeMention,
+  mentions: readonly TypeMention[],
+  words: readonly LineWord[],
+): number {
+  const {type, isWeak, stems, wordIndexes} = mention;
+  const {descriptors, adjectives} = getWordClasses();
+  const isPluralName = isPluralMention(mention, words);
+  // A form names the product in "LEMON BARS" and "WRAP CHICKEN", and a package does not in "GARLIC CLOVES".
+  const isForm =
+    !stems.every(stem => adjectives.has(stem)) &&
+    (wordIndexes[0] === 0 ||
+      (!stems.every(stem => descriptors.has(stem)) &&
+        mentions.every(
+          other => other.isWeak || other.type.role !== 'product',
+        )));
+  const isDescription =
+    stems.length === 1 &&
+    !isPluralName &&
+    getVocabulary().weakNouns.has(stems[0]!);
+  if ((isWeak && !isForm) || isDescription) {
+    return HEAD_RANKS.weak;
+  }
+  // Flavors are written in the singular, and produce describes more products than meat or dairy does.
+  const role =
+    type.role === 'flavor' && isPluralName ? 'ingredient' : type.role;
+  const isLikelyModifier =
+    !isPluralName &&
+    (role === 'product'
+      ? stems.every(stem => getVocabulary().flavors.has(stem))
+      : role === 'ingredient' && type.aisleId === 'produce');
+  return (
+    HEAD_RANKS[role] - (isLikelyModifier ? 0.3 * (HEAD_RANKS[role] - 1) : 0)
+  );
 }
 
 function rankMention(
   mention: TypeMention,
   mentions: readonly TypeMention[],
   words: readonly LineWord[],
-): number {
-  const {type, isWeak, stems, wordIndexes} = mention;
-  // A form names the product in "LEMON BARS" and "WRAP CHICKEN", and a package does not in "GARLIC CLOVES".
-  const isForm =
-    wordIndexes[0] === 0 ||
-    (!stems.every(stem => getWordClasses().descriptors.has(stem)) &&
-      mentions.every(
-        other => other === mention || other.type.role !== 'product',
-      ));
-  if (
-    isWeak &&
-    (!isForm || stems.every(stem => getWordClasses().adjectives.has(stem)))
-  ) {
-    return HEAD_RANKS.weak;
-  }
-  // Flavors are written in the singular.
-  return HEAD_RANKS[
-    type.role === 'flavor' && isPlural(mention, words)
-      ? 'ingredient'
-      : type.role
-  ];
-}
-
-/** Drops "WITH HONEY" and "IN WATER". */
-function selectSubjectMentions(
-  mentions: TypeMention[],
-  words: readonly LineWord[],
-): TypeMention[] {
-  const firstIndex = Math.max(...(mentions[0]?.wordIndexes ?? []));
-  const prepositionIndex = words.findIndex(
-    ({text}, index) => index > firstIndex && ['with', 'w', 'in'].includes(text),
-  );
-  return prepositionIndex < 0
-    ? mentions
-    : mentions.filter(
-        ({wordIndexes}) => Math.min(...wordIndexes) < prepositionIndex,
-      );
-}
-
-/** Returns the indexes of the words that neither describe the product nor name a type. */
-function findUnexplainedIndexes(
-  words: readonly LineWord[],
-  mentions: readonly TypeMention[],
-  type: ProductType,
-): number[] {
-  const nameStems = listNameStems(type);
-  return words.flatMap(({text, stems, isExpected}, index) => {
-    const isExplained =
-      text.length < 3 ||
-      isNumeric(text) ||
-      isExpected ||
-      mentions.some(({wordIndexes}) => wordIndexes.includes(index)) ||
-      // One bag is a package, and several are a product: "BREAD BAGS".
-      (text !== 'bags' &&
-        stems.some(
-          stem =>
-            getVocabulary().adjectives.has(stem) || nameStems.includes(stem),
-        ));
-    return isExplained ? [] : [index];
-  });
-}
-
-function rateConfidence(
-  head: RankedMention,
-  rivals: readonly RankedMention[],
-  mentions: readonly TypeMention[],
-  words: readonly LineWord[],
   brand: Brand | null,
-): ProductReading['confidence'] {
-  const {mention, rank} = head;
-  const type = head.types[0]!;
-  const isUnclear =
-    mention.isAmbiguous ||
-    mention.wordIndexes.some(index => words[index]!.cost === MAX_COST);
-  if (isListedType(type, brand)) {
-    return isUnclear || head.types.some(other => !areRelatedTypes(type, other))
-      ? 'medium'
-      : 'high';
-  }
-  const unexplainedIndexes = findUnexplainedIndexes(words, mentions, type);
-  const laterWords = unexplainedIndexes
-    .filter(index => index > Math.max(...mention.wordIndexes))
-    .map(index => words[index]!);
-  const isModifier = type.role !== 'product' && !isPlural(mention, words);
-  // "SPINACH FETA" and "EGG DYE" describe a product that is unnamed or unknown.
-  if (
-    isModifier &&
-    mention.stems.length === 1 &&
-    (rivals.length > 0 ||
-      laterWords.some(
-        ({text, cost}) =>
-          cost === 0 ||
-          (text.length > 3 &&
-            (type.aisleId !== 'produce' || type.role === 'flavor')),
-      ))
-  ) {
-    return 'low';
-  }
-  const mayBeFlavor =
-    (rank <= HEAD_RANKS.flavor || (isModifier && type.isGeneric)) &&
-    mention.stems.length === 1 &&
-    unexplainedIndexes.length > 0;
-  const hasRival = rivals.some(
-    ({types}) =>
-      mention.stems.length === 1 ||
-      (rank !== HEAD_RANKS.ingredient && types[0]!.aisleId !== type.aisleId),
-  );
-  return hasRival ||
-    (laterWords.length > 0 &&
-      !(mention.wordIndexes[0] === 0 && isPlural(mention, words))) ||
-    mayBeFlavor ||
-    isUnclear ||
-    mention.cost > MAX_LIKELY_COST
-    ? 'medium'
-    : 'high';
-}
-
-/** Counts the words read from an unknown first token, if a product's full name follows it: "PLUSHLEAF PAPER TOWELS". */
-function countBrandWords(
-  tokens: readonly string[],
-  mentions: readonly TypeMention[],
 ): number {
-  const [token = ''] = tokens;
-  const wordCount = expandWord(token).cost > 0 ? expandToken(token).length : 0;
-  const isNamedLater = mentions.some(
-    ({wordIndexes}) =>
-      wordIndexes.length > 1 && Math.min(...wordIndexes) >= wordCount,
+  const {wordIndexes, spellingCost, type} = mention;
+  const firstIndex = Math.min(...wordIndexes);
+  const {text, isExpected} = words[firstIndex]!;
+  const isListed = isListedType(type, brand);
+  const isOneToken = wordIndexes.every(index => words[index]!.text === text);
+  // A few letters, or an unknown brand such as "COBBLE", resemble some type by chance.
+  const isChanceFit =
+    isOneToken &&
+    !isListed &&
+    (text.length < 3
+      ? firstIndex === 0 ||
+        spellingCost > 0 ||
+        words[firstIndex]!.stems.length > 1
+      : !brand && !isExpected && firstIndex === 0 && spellingCost > 1);
+  const complementLoss = Math.max(
+    0,
+    ...words
+      .slice(0, firstIndex)
+      .map(({text: other}, index) =>
+        index > Math.max(...mentions[0]!.wordIndexes) || other === 'with'
+          ? (RANK_LOSSES.get(other) ?? 0)
+          : 0,
+      ),
   );
-  return isNamedLater && token.length > 3 ? wordCount : 0;
-}
-
-/** True for a word that only resembles a type: a few letters such as "PN", or an unknown brand such as "COBBLE". */
-function isChanceFit(
-  {wordIndexes, cost}: TypeMention,
-  words: readonly LineWord[],
-  brand: Brand | null,
-): boolean {
-  const {text, isExpected, stems} = words[wordIndexes[0]!]!;
-  const isLikelyBrand =
-    !brand && wordIndexes[0] === 0 && /[aeiou].*[aeiou]/.test(text);
+  // The product comes last, unless a chain prints it first, in the plural: "ALMONDS DARK CHOC".
+  const positionRank =
+    firstIndex === 0 && isPluralMention(mention, words)
+      ? 0.25
+      : Math.min(0.2, mentions.indexOf(mention) / 20);
   return (
-    wordIndexes.length === 1 &&
-    !isExpected &&
-    (text.length === 2
-      ? cost > 0 || stems.length > 1
-      : cost > 0 && isLikelyBrand)
+    getRoleRank(mention, mentions, words) +
+    positionRank +
+    (isListed ? 0.5 : 0) -
+    (isChanceFit ? 2.1 : 0) -
+    Math.max(0, spellingCost - MAX_CLEAR_COST) * (isExpected ? 0.1 : 0.4) -
+    (isOneToken && text.length === 3 && spellingCost > 0 && !isExpected
+      ? 0.3
+      : 0) -
+    complementLoss
   );
 }
 
-/** Returns the type that `brand` implies: the one with a word of the line in its name, or else its main type. */
-function findImpliedTypes(
-  brand: Brand | null,
+function selectHead(
+  mentions: readonly RankedMention[],
   words: readonly LineWord[],
-  mentions: readonly TypeMention[],
-): ProductType[] {
-  const stems = words
+  isExpectedType: (type: ProductType) => boolean,
+): RankedMention | null {
+  const hasExpectedType = mentions.some(({types}) =>
+    types.some(isExpectedType),
+  );
+  const candidates = mentions
     .filter(
-      (word, index) =>
-        word.cost <= MAX_RIVAL_COST &&
-        !mentions.some(({wordIndexes}) => wordIndexes.includes(index)),
+      ({types, wordIndexes}) =>
+        types.length > 0 &&
+        // Beside the expected type, another word of the title is its variety: "KETCHUP CHIPS".
+        (!hasExpectedType ||
+          types.some(isExpectedType) ||
+          !wordIndexes.every(index => words[index]!.isExpected)),
     )
-    .flatMap(word => word.stems)
-    .filter(stem => !getVocabulary().neutralWords.has(stem));
-  const namedTypes =
-    brand?.types.filter(type =>
-      type.stems.some(stem => stems.includes(stem)),
-    ) ?? [];
-  return namedTypes.length === 0 && brand?.kind === 'specialized'
-    ? brand.types.slice(0, 1)
-    : namedTypes;
+    .sort((left, right) => right.rank - left.rank);
+  const type = candidates[0]?.types[0];
+  // "PASTA ROTINI" is rotini, and "SNACKS PRETZELS" are pretzels.
+  return type
+    ? (candidates.find(
+        ({types: [other], rank}) =>
+          rank > HEAD_RANKS.flavor / 2 &&
+          !isSameOrSubtype(type, other!) &&
+          compareType(other!, new Set(), type) === 'same',
+      ) ?? candidates[0]!)
+    : null;
 }
 
-function getRoot(type: ProductType): ProductType {
-  return [type, ...type.ancestors]
-    .filter(other => other === type || !other.isGeneric)
-    .pop()!;
-}
-
-/** Reads the tokens that remain of a line without `brand`. */
+/** Reads the text that remains of a line without `brand`. */
 export function readProduct(
-  tokens: readonly string[],
+  text: string,
   brand: Brand | null,
   expectation: Expectation = NO_EXPECTATION,
 ): ProductReading {
-  const words = expandWords(tokens, expectation.stems);
+  const {words, cost} = segmentWords(text, expectation.stems);
   const isExpectedType = (type: ProductType): boolean =>
     expectation.types.some(other => areRelatedTypes(type, other));
   const mentions = findTypeMentions(
@@ -251,91 +187,38 @@ export function readProduct(
     type =>
       (isExpectedType(type) ? EXPECTED_TYPE_PRIOR : 0) +
       (isListedType(type, brand) ? BRAND_TYPE_PRIOR : 0),
-  ).filter(
-    (mention, _, all) =>
-      all.length === 1 ||
-      isExpectedType(mention.type) ||
-      isListedType(mention.type, brand) ||
-      (!isChanceFit(mention, words, brand) &&
-        (brand !== null ||
-          Math.max(...mention.wordIndexes) >= countBrandWords(tokens, all))),
-  );
-  const candidates = selectSubjectMentions(mentions, words)
-    .map((mention): RankedMention => {
-      const types = resolveBrandTypes(mention, brand);
-      const rank = rankMention(mention, mentions, words);
-      return {
-        mention,
-        types,
-        rank: rank + (isListedType(mention.type, brand) ? 0.5 : 0),
-      };
-    })
-    .filter(({types}) => types.length > 0)
-    // Beside the expected type, another word of the title is its variety: "KETCHUP CHIPS".
-    .filter(
-      ({mention, types}, _, all) =>
-        types.some(isExpectedType) ||
-        !mention.wordIndexes.every(index => words[index]!.isExpected) ||
-        !all.some(other => other.types.some(isExpectedType)),
-    );
-  const topRank = Math.max(...candidates.map(({rank}) => rank));
-  const topCandidates = candidates
-    .filter(({rank}) => rank === topRank)
-    .filter(
-      ({mention}, _, all) =>
-        mention.cost <= MAX_RIVAL_COST ||
-        all.every(other => other.mention.cost > mention.cost - MAX_RIVAL_COST),
-    );
-  // Some chains print the product first, in the plural: "ALMONDS DARK CHOC".
-  const isInverted =
-    topCandidates[0]?.mention.wordIndexes.includes(0) &&
-    isPlural(topCandidates[0].mention, words);
-  const last = topCandidates[isInverted ? 0 : topCandidates.length - 1];
-  if (!last) {
-    const types = findImpliedTypes(brand, words, mentions);
-    const isImplied =
-      brand?.kind === 'specialized' && types[0] === brand.types[0];
-    const mayBeOtherType =
-      words.length === 0 ||
-      mentions.some(
-        ({type, wordIndexes}) =>
-          type.role !== 'flavor' && !words[wordIndexes[0]!]!.isExpected,
-      ) ||
-      words.some(
-        ({text, stems}) =>
-          stems.length === 0 && !isNumeric(text) && text.length > 1,
-      );
+  ).map((mention, _, all) => {
+    const rank = rankMention(mention, all, words, brand);
+    // Only a clear name overrules what the brand is known to sell.
+    const isClear =
+      !mention.isShorthand &&
+      mention.spellingCost <= 1 &&
+      rank > HEAD_RANKS.flavor / 2;
     return {
-      words,
-      mentions,
-      head: null,
-      types,
-      confidence:
-        isImplied &&
-        (brand.types.length === 1 ||
-          !mayBeOtherType ||
-          words.some(({isExpected, text}) => isExpected && text.length > 3))
-          ? 'high'
-          : 'medium',
+      ...mention,
+      rank,
+      types: resolveBrandTypes(mention, brand).filter(
+        type =>
+          isClear ||
+          !brand?.types.length ||
+          isListedType(type, brand) ||
+          isExpectedType(type),
+      ),
     };
-  }
-  // "PASTA ROTINI" is rotini.
-  const head =
-    candidates.find(
-      ({types}) =>
-        types[0] !== last.types[0] &&
-        isSameOrSubtype(types[0]!, last.types[0]!),
-    ) ?? last;
-  const rivals = topCandidates.filter(
-    ({types}) =>
-      compareType(head.types[0]!, new Set(), types[0]!) === 'different' &&
-      getRoot(types[0]!) !== getRoot(head.types[0]!),
-  );
+  });
+  const head = selectHead(mentions, words, isExpectedType);
+  const types = head?.types ?? findImpliedTypes(brand, words, mentions);
+  const isListed = head !== null && isListedType(types[0]!, brand);
+  const isUnlisted = head !== null && !isListed && Boolean(brand?.types.length);
   return {
     words,
     mentions,
-    head: head.mention,
-    types: head.types,
-    confidence: rateConfidence(head, rivals, mentions, words, brand),
+    head,
+    types,
+    cost:
+      mentions.reduce((sum, {gain}) => sum - gain, cost) -
+      (isListed ? BRAND_TYPE_PRIOR : 0) +
+      (isUnlisted ? UNLISTED_TYPE_COST : 0) +
+      (types.length === 0 ? NO_TYPE_COST : 0),
   };
 }

@@ -1,129 +1,159 @@
+import {minBy} from 'es-toolkit/array/minBy';
+import {uniqBy} from 'es-toolkit/array/uniqBy';
+import {createSteppedGetter, type Steps} from '../common/steps';
 import {memoizeByKey} from '../groceries/collections';
 import {stemWord} from '../groceries/stemWord';
-import {LISTED_ABBREVIATION_COST} from './brandCost';
-import type {Brand} from './brands';
+import {getBrandRegistry, type Brand} from './brands';
 import {isListedType} from './brandTypes';
-import {isCommonWord} from './expandWords';
-import {findKnownBrands, type BrandMatch} from './findBrand';
+import {buildBrandFinder, calculateGain, type BrandMatch} from './findBrands';
 import {normalizeProductText, splitTokens} from './lineText';
+import {findListedStems, getStemIndex} from './lookUpWord';
 import {readProduct, type ProductReading} from './readProduct';
 import {extractLineSizes, type SizeRange} from './sizes';
 import {getVocabulary} from './vocabulary';
 
-/** A line's description, read with no offer in mind. */
-export interface LineReading {
-  /** All tokens but the sizes; empty for a deposit, fee or coupon. */
-  tokens: string[];
-  sizes: SizeRange[];
-  /** The known brand, then its product line. */
+/** One way to divide a line into brands and product. */
+export interface BrandedReading {
+  /** The brand, then its product line. */
   brandMatches: BrandMatch[];
-  /** False if another brand shares the printed letters. */
-  isBrandUnique: boolean;
   /** The most specific brand of `brandMatches`. */
   brand: Brand | null;
-  /** The tokens outside `brandMatches`. */
-  productTokens: string[];
+  /** The text outside `brandMatches`. */
+  productText: string;
   product: ProductReading;
+  cost: number;
 }
 
-type BrandedReading = Omit<LineReading, 'tokens' | 'sizes' | 'isBrandUnique'>;
+/** A line's description, read with no offer in mind. */
+export interface LineReading extends BrandedReading {
+  /** The tokens other than sizes; empty for a deposit, fee or coupon. */
+  text: string;
+  sizes: SizeRange[];
+}
 
-function readWithBrands(
-  tokens: string[],
+const STORE_BRAND_PRIOR = 4;
+const BRAND_PRIOR = 6.2;
+const AMBIGUOUS_BRAND_COST = 1.6;
+/** The cost of a brand beside its maker or product line. */
+export const RELATED_BRAND_PRIOR = 2;
+const HIDDEN_PRODUCT_COST = 2.5;
+/** A name of this many letters, spelled in full, is no other word. */
+const MIN_EVIDENT_LENGTH = 7;
+const MAX_MATCH_COUNT = 4;
+const MAX_GAIN_DIFFERENCE = 5;
+
+const getKnownBrandFinder = createSteppedGetter(function* () {
+  return yield* buildBrandFinder((yield* getBrandRegistry.prepare()).brands, 0);
+});
+
+/** Builds the tables that the first line would otherwise build at once. */
+export function* prepareLineReading(): Steps<void> {
+  yield* getStemIndex.prepare();
+  yield* getKnownBrandFinder.prepare();
+}
+
+/** An inexact spelling can also belong to a brand that is not listed, and a listed word to no brand. */
+export function getBrandPrior({brand, spellingCost, text}: BrandMatch): number {
+  return (
+    (brand.kind === 'store' ? STORE_BRAND_PRIOR : BRAND_PRIOR) +
+    (spellingCost > 0 || findListedStems(text).length > 0
+      ? AMBIGUOUS_BRAND_COST
+      : 0) +
+    spellingCost / 2
+  );
+}
+
+/** Returns the few of the sorted `matches` that are worth a reading of the rest of the line. */
+export function selectLikelyMatches(matches: BrandMatch[]): BrandMatch[] {
+  return uniqBy(matches, ({brand, text}) => `${brand.name}\n${text}`)
+    .slice(0, MAX_MATCH_COUNT)
+    .filter(
+      match =>
+        match.spellingCost === 0 ||
+        calculateGain(match) >=
+          calculateGain(matches[0]!) - MAX_GAIN_DIFFERENCE,
+    );
+}
+
+/** Reads the rest of `text`. `prior` is the cost of the brands of `brandMatches` occurring at all. */
+export function readWithBrands(
+  text: string,
   brandMatches: BrandMatch[],
+  prior: number,
 ): BrandedReading {
   const lastMatch = brandMatches[brandMatches.length - 1];
   const brand = lastMatch?.brand ?? null;
-  const productTokens = lastMatch?.remainingTokens ?? tokens;
+  const productText = lastMatch?.remainingText ?? text;
+  const product = readProduct(productText, brand);
+  // A doubtful brand does not turn a named product into a flavor.
+  const hidesProduct =
+    !product.head &&
+    brandMatches.every(
+      match => match.spellingCost > 0 || match.text.length <= 3,
+    ) &&
+    product.mentions.some(({type}) => type.role !== 'flavor');
   return {
     brandMatches,
     brand,
-    productTokens,
-    product: readProduct(productTokens, brand),
+    productText,
+    product,
+    cost: brandMatches.reduce(
+      (sum, {cost}) => sum + cost,
+      prior + product.cost + (hidesProduct ? HIDDEN_PRODUCT_COST : 0),
+    ),
   };
 }
 
-/** Appends the brand that follows a maker's prefix: "GM CHEERIOS". */
-function appendProductLine(match: BrandMatch): BrandMatch[] {
-  const {brand, remainingTokens} = match;
-  const lineMatch =
-    brand.productLines.length > 0 || brand.kind === 'diversified'
-      ? findKnownBrands(remainingTokens).find(
-          other =>
-            brand.productLines.includes(other.brand) ||
-            (brand.kind === 'diversified' &&
-              other.letterCount > 3 &&
-              other.brand.kind === 'specialized' &&
-              isListedType(other.brand.types[0]!, brand)),
-        )
-      : undefined;
-  return lineMatch ? [match, lineMatch] : [match];
-}
-
-/** True unless the brand is a common word or a few letters that the product does not bear out. */
-function isPlausible(
-  {brandMatches, brand, product}: BrandedReading,
-  tokens: string[],
-  unbranded: ProductReading,
-): boolean {
-  const {
-    letterCount,
-    remainingTokens,
-    brand: firstBrand,
-    cost,
-  } = brandMatches[0]!;
-  const brandTokens = tokens.filter(token => !remainingTokens.includes(token));
-  const {head, words} = unbranded;
-  // "SR CREAM" is not ShopRite's cream.
-  const isInTypeName =
-    head !== null &&
-    head.cost <= cost &&
-    (brandTokens.every(isCommonWord) || cost > 0) &&
-    (brandTokens.every(token =>
-      head.wordIndexes.some(index => words[index]!.text === token),
-    ) ||
-      (head.wordIndexes.includes(0) && words[0]!.text !== tokens[0]));
-  if (firstBrand.kind === 'store') {
-    return !isInTypeName;
-  }
-  // An inexact spelling does not turn a clearly named product into a flavor: "MORNING TALLY CEREAL".
-  const isOtherProduct =
-    head !== null &&
-    !product.head &&
-    (head.type.role === 'product' ||
-      words[Math.max(...head.wordIndexes)]!.text.endsWith('s'));
-  const isDistinct =
-    (cost <= LISTED_ABBREVIATION_COST || !isOtherProduct) &&
-    (letterCount > 3 || cost === 0 || brandTokens.length > 1) &&
-    (brandTokens.length > 1 || !brandTokens.some(isCommonWord));
-  return (
-    brandMatches.length > 1 ||
-    (isDistinct && !isInTypeName) ||
-    (product.head
-      ? isListedType(product.types[0]!, brand) && !isInTypeName
-      : head === null || (letterCount === 3 && !brandTokens.some(isCommonWord)))
-  );
+/** Returns the brands that can follow `match` as its product lines: "GM CHEERIOS". */
+function findProductLines({brand, remainingText}: BrandMatch): BrandMatch[] {
+  return brand.productLines.length > 0 || brand.kind === 'diversified'
+    ? getKnownBrandFinder()(remainingText).filter(
+        other =>
+          brand.productLines.includes(other.brand) ||
+          (brand.kind === 'diversified' &&
+            other.text.length > 3 &&
+            other.spellingCost === 0 &&
+            other.brand.kind === 'specialized' &&
+            isListedType(other.brand.types[0]!, brand)),
+      )
+    : [];
 }
 
 /** Reads a description into brand, product type, variety words and sizes. */
 export const readReceiptLine = memoizeByKey((description): LineReading => {
-  const {text, sizes} = extractLineSizes(normalizeProductText(description));
-  const allTokens = splitTokens(text);
-  const tokens = allTokens.some(token =>
+  const {text: unsizedText, sizes} = extractLineSizes(
+    normalizeProductText(description),
+  );
+  const tokens = splitTokens(unsizedText);
+  const text = tokens.some(token =>
     getVocabulary().nonProductWords.has(stemWord(token)),
   )
-    ? []
-    : allTokens;
-  const unbranded = readWithBrands(tokens, []);
-  const readings = findKnownBrands(tokens)
-    .map(match => readWithBrands(tokens, appendProductLine(match)))
-    .filter(reading => isPlausible(reading, tokens, unbranded.product));
-  return {
-    tokens,
-    sizes,
-    isBrandUnique: readings.length === 1,
-    ...(readings.find(({brandMatches}) => brandMatches.length > 1) ??
-      readings[0] ??
-      unbranded),
-  };
+    ? ''
+    : tokens.join(' ');
+  const brandedReadings = selectLikelyMatches(
+    getKnownBrandFinder()(text).filter(
+      match => calculateGain(match) > getBrandPrior(match) - 1,
+    ),
+  ).flatMap(match => [
+    readWithBrands(text, [match], getBrandPrior(match)),
+    ...findProductLines(match)
+      .slice(0, 1)
+      .map(lineMatch =>
+        readWithBrands(
+          text,
+          [match, lineMatch],
+          getBrandPrior(match) + RELATED_BRAND_PRIOR,
+        ),
+      ),
+  ]);
+  const hasEvidentBrand = brandedReadings.some(
+    ({brandMatches: [match]}) =>
+      match?.cost === 0 &&
+      match.text.length >= MIN_EVIDENT_LENGTH &&
+      findListedStems(match.text.split(' ')[0]!).length === 0,
+  );
+  const readings = hasEvidentBrand
+    ? brandedReadings
+    : [readWithBrands(text, [], 0), ...brandedReadings];
+  return {text, sizes, ...minBy(readings, ({cost}) => cost)!};
 });

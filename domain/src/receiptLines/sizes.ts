@@ -12,6 +12,8 @@ export interface SizeRange {
   max: number;
   /** True for a count of containers, as in "12-pack". */
   isPack?: boolean;
+  /** True if a line must show even this plain size, as for "3 lb bag only". */
+  isRequired?: boolean;
 }
 
 export type SizeComparison =
@@ -36,10 +38,13 @@ const UNITS_BY_ABBREVIATION: Record<string, string> = {
   cnt: 'ct',
   packs: 'pk',
   bags: 'ct',
+  ld: 'ct',
+  load: 'ct',
+  loads: 'ct',
 };
 const NUMBER = '(\\d*\\.?\\d+)';
 const UNIT =
-  '((?:fl\\.? ?|fluid )?(?:oz|ounces?)|lbs?|pounds?|gal(?:lons?)?|qts?|quarts?|pt|pints?|ml|lit(?:er|re)s?|ltr|kg|grams?|count|cnt|ct|packs?|pk|rolls?|bags|doz(?:en)?|f[zo]|g[la]|lt|dz|pc|rl|mr|[zolgpr#])';
+  '((?:fl\\.? ?|fluid )?(?:oz|ounces?)|lbs?|pounds?|gal(?:lons?)?|qts?|quarts?|pt|pints?|ml|lit(?:er|re)s?|ltr|kg|grams?|count|cnt|ct|packs?|pk|rolls?|bags|loads?|ld|doz(?:en)?|f[zo]|g[la]|lt|dz|pc|rl|mr|[zolgpr#])';
 const LOWER_BOUND =
   '\\+|(?:or|and|&) (?:larger|more|greater|bigger|higher|above|over|up)\\b|min(?:imum)?\\b';
 const UPPER_BOUND =
@@ -69,6 +74,15 @@ const LIMIT_TOLERANCE = 0.005;
 /** A container of this many ounces is not sold in packs of MIN_MULTIPACK_COUNT. */
 const MIN_BULK_OUNCES = 25;
 const MIN_MULTIPACK_COUNT = 4;
+
+const BOUND_PATTERN = new RegExp(
+  `\\d(?: \\w+){0,2} ?(?:${LOWER_BOUND}|${UPPER_BOUND})|\\b(?:at least|minimum(?: of)?) \\$?\\d`,
+);
+
+/** True if `text` limits a number, as in "SPF 30 or higher". */
+export function hasBound(text: string): boolean {
+  return BOUND_PATTERN.test(text);
+}
 
 function spellOutAmounts(text: string): string {
   return text
@@ -250,7 +264,7 @@ export function compareSizes(
   ranges: readonly SizeRange[],
 ): SizeComparison {
   if (ranges.length === 0 || lineSizes.length === 0) {
-    return ranges.some(({min, max}) => min !== max)
+    return ranges.some(({min, max, isRequired}) => min !== max || isRequired)
       ? 'unconfirmed'
       : 'unstated';
   }

@@ -3,25 +3,32 @@ import {
   isSameOrSubtype,
   type ProductType,
 } from '../groceries/taxonomy/taxonomy';
-import {CONTEXT_MARGIN, type LineWord} from './expandWords';
+import {isPlural} from './lineText';
+import {LIKELY_MARGIN, type Expansion, type LineWord} from './lookUpWord';
 import {getVocabulary, type TypeName} from './vocabulary';
 
 /** The words of a line that spell a type's name. */
 export interface TypeMention extends TypeName {
   /** In the order of the name's stems. */
   wordIndexes: number[];
-  /** The mean cost of the words. */
-  cost: number;
+  /** The mean of the words. */
+  spellingCost: number;
+  /** How much cheaper the words are as this name than one by one. */
+  gain: number;
   score: number;
   /** True if the words spell an unrelated type equally well: "SAUS". */
   isAmbiguous: boolean;
 }
 
-const WORD_SCORE = 3;
-const GAP_PENALTY = 0.7;
-const REORDERING_PENALTY = 1;
-const TIE_MARGIN = 0.1;
-const MAX_MEAN_COST = 1.3;
+/** How much likelier each further word of a name is than on its own. */
+const COMPOUND_GAIN = 4;
+const GAP_COST = 1.5;
+const REORDERING_COST = 2;
+const TIE_MARGIN = 0.15;
+
+function findExpansion(word: LineWord, stem: string): Expansion | undefined {
+  return word.expansions.find(expansion => expansion.stem === stem);
+}
 
 /** Returns a distinct word for each of `stems`, or null. */
 function findWordIndexes(
@@ -33,8 +40,7 @@ function findWordIndexes(
   for (let stemIndex = stems.length - 2; stemIndex >= 0; stemIndex--) {
     const isFit = (word: LineWord | undefined, index: number): boolean =>
       word !== undefined &&
-      (word.costsByStem.get(stems[stemIndex]!) ?? NaN) <=
-        word.cost + CONTEXT_MARGIN &&
+      findExpansion(word, stems[stemIndex]!) !== undefined &&
       !indexes.includes(index);
     const previousIndex = indexes[0]! - 1;
     const index = isFit(words[previousIndex], previousIndex)
@@ -48,35 +54,43 @@ function findWordIndexes(
   return indexes;
 }
 
-/** True if another product's name separates the words: "WHEAT PITA BREAD" is no wheat bread. */
-function enclosesProduct(
-  wordIndexes: readonly number[],
-  words: readonly LineWord[],
-): boolean {
+function isProductNoun({stems: [stem = '']}: LineWord): boolean {
+  const phrase = getTaxonomy().phrasesByKey.get(stem);
   return (
-    wordIndexes.length > 1 &&
-    words
-      .slice(Math.min(...wordIndexes), Math.max(...wordIndexes))
-      .some(word => {
-        const phrase = getTaxonomy().phrasesByKey.get(word.stems[0] ?? '');
-        return (
-          phrase?.kind === 'type' &&
-          !phrase.isWeak &&
-          phrase.type?.role === 'product' &&
-          !wordIndexes.some(index => words[index] === word)
-        );
-      })
+    phrase?.kind === 'type' && !phrase.isWeak && phrase.type?.role === 'product'
   );
 }
 
-function getOrderPenalty(wordIndexes: readonly number[]): number {
+function getOrderCost(
+  wordIndexes: readonly number[],
+  words: readonly LineWord[],
+): number {
   const steps = wordIndexes
     .slice(1)
     .map((wordIndex, index) => wordIndex - wordIndexes[index]!);
-  if (steps.some(step => step < 0)) {
-    return REORDERING_PENALTY;
+  if (steps.every(step => step === 1)) {
+    return 0;
   }
-  return steps.some(step => step > 1) ? GAP_PENALTY : 0;
+  const [minIndex, maxIndex] = [
+    Math.min(...wordIndexes),
+    Math.max(...wordIndexes),
+  ];
+  // "WHEAT PITA BREAD" is no wheat bread.
+  const enclosesProduct = words.some(
+    (word, index) =>
+      index > minIndex &&
+      index < maxIndex &&
+      !wordIndexes.includes(index) &&
+      isProductNoun(word),
+  );
+  // "WHITE EGGS" are no egg whites.
+  const hasPluralModifier = wordIndexes
+    .slice(0, -1)
+    .some(index => index === maxIndex && isPlural(words[index]!.text));
+  if (enclosesProduct || hasPluralModifier) {
+    return Infinity;
+  }
+  return steps.some(step => step < 0) ? REORDERING_COST : GAP_COST;
 }
 
 function createMention(
@@ -86,49 +100,36 @@ function createMention(
   getPrior: (type: ProductType) => number,
 ): TypeMention | null {
   const wordIndexes = findWordIndexes(name.stems, words, lastIndex);
-  if (!wordIndexes || enclosesProduct(wordIndexes, words)) {
+  if (!wordIndexes) {
     return null;
   }
-  const nameWords = wordIndexes.map(index => words[index]!);
-  const totalCost = nameWords.reduce(
-    (sum, word, index) => sum + word.costsByStem.get(name.stems[index]!)!,
-    0,
-  );
-  const cost = totalCost / nameWords.length;
+  let wordGain = -getOrderCost(wordIndexes, words);
+  let spellingCost = 0;
+  const texts = new Set<string>();
+  wordIndexes.forEach((wordIndex, index) => {
+    const word = words[wordIndex]!;
+    const expansion = findExpansion(word, name.stems[index]!)!;
+    wordGain += word.cost - expansion.cost;
+    spellingCost += expansion.spellingCost / wordIndexes.length;
+    texts.add(word.text);
+  });
   const prior = getPrior(name.type);
-  const orderPenalty = getOrderPenalty(wordIndexes);
-  const unlikelyWords = nameWords.filter(
-    (word, index) => !word.stems.includes(name.stems[index]!),
-  );
-  // An unlikely reading of a word needs the support of the context or of an adjacent word.
-  const isSupported =
-    unlikelyWords.length === 0 ||
-    (prior > 0 &&
-      unlikelyWords.every(word => !word.isExpected && word.cost > 0)) ||
-    (unlikelyWords.length < nameWords.length &&
-      orderPenalty === 0 &&
-      cost <= MAX_MEAN_COST);
-  const isAdjective =
-    nameWords.length === 1 &&
-    prior === 0 &&
-    nameWords[0]!.stems.some(
-      stem => stem !== name.stems[0] && getVocabulary().adjectives.has(stem),
-    );
-  return isSupported && !isAdjective
-    ? {
+  // The context supports an unlikely reading of the letters, and never a shorter name: "ALMOND MILK" is not milk.
+  const score =
+    Math.min(0, wordGain + prior) + COMPOUND_GAIN * (wordIndexes.length - 1);
+  return score < -LIKELY_MARGIN ||
+    (prior === 0 &&
+      wordIndexes.every(index => words[index]!.stems.length === 0))
+    ? null
+    : {
         ...name,
         wordIndexes,
-        cost,
+        spellingCost,
+        gain: wordGain + COMPOUND_GAIN * (texts.size - 1),
         // An English compound ends in its head noun, so the later of two overlapping names wins.
-        score:
-          WORD_SCORE * nameWords.length -
-          totalCost -
-          orderPenalty +
-          prior +
-          Math.max(...wordIndexes) / 100,
+        score: score + (wordGain + prior) / 5 + Math.max(...wordIndexes) / 100,
         isAmbiguous: false,
-      }
-    : null;
+      };
 }
 
 /** Widens `mention` to the ancestor that it shares with `rival`: "WHT BRD" is white or wheat bread. */
@@ -150,21 +151,21 @@ export function findTypeMentions(
 ): TypeMention[] {
   const {namesByLastStem} = getVocabulary();
   const candidates: TypeMention[] = [];
-  const isOnLine = (stem: string): boolean =>
-    words.some(({costsByStem}) => costsByStem.has(stem));
+  const lineStems = new Set<string>();
+  words.forEach(word =>
+    word.expansions.forEach(({stem}) => lineStems.add(stem)),
+  );
   words.forEach((word, index) =>
-    word.costsByStem.forEach((cost, stem) => {
-      if (cost <= word.cost + CONTEXT_MARGIN) {
-        namesByLastStem.get(stem)?.forEach(name => {
-          const mention =
-            isOnLine(name.stems[0]!) &&
-            createMention(name, words, index, getPrior);
-          if (mention) {
-            candidates.push(mention);
-          }
-        });
-      }
-    }),
+    word.expansions.forEach(({stem}) =>
+      namesByLastStem.get(stem)?.forEach(name => {
+        const mention =
+          lineStems.has(name.stems[0]!) &&
+          createMention(name, words, index, getPrior);
+        if (mention) {
+          candidates.push(mention);
+        }
+      }),
+    ),
   );
   const mentions: TypeMention[] = [];
   for (const candidate of candidates.sort(

@@ -1,8 +1,10 @@
 import {
-  appendToIndex,
-  createLazyGetter,
-  memoizeByKey,
-} from '../groceries/collections';
+  createSteppedGetter,
+  forEachInSteps,
+  mapInSteps,
+  type Steps,
+} from '../common/steps';
+import {appendToIndex, memoizeByKey} from '../groceries/collections';
 import {stemWord} from '../groceries/stemWord';
 import {
   findTypeByName,
@@ -18,6 +20,8 @@ export interface TypeName {
   stems: string[];
   /** True for a name that is also a package or a form, such as "rolls". */
   isWeak: boolean;
+  /** True for a name that only receipts use, such as "honey wheat" for bread. */
+  isShorthand: boolean;
 }
 
 const NAME_CONNECTORS = ['and', 'of', 'on', 'the', 'in', 'de'];
@@ -34,7 +38,11 @@ function splitStems(...lines: string[]): string[] {
   return lines.join(' ').split(' ').map(stemWord);
 }
 
-function createTypeNames(): TypeName[] {
+function* buildStemSet(lines: readonly string[]): Steps<Set<string>> {
+  return new Set(yield* mapInSteps(lines.join(' ').split(' '), stemWord));
+}
+
+function* buildTypeNames(): Steps<TypeName[]> {
   const {types, phrasesByKey} = getTaxonomy();
   const createName = (type: ProductType, name: string): TypeName => {
     const stems = getStems(tokenizeText(name));
@@ -42,52 +50,66 @@ function createTypeNames(): TypeName[] {
       type,
       stems: stems.filter(stem => !NAME_CONNECTORS.includes(stem)),
       isWeak: phrasesByKey.get(stems.join(''))?.isWeak ?? false,
+      isShorthand: !phrasesByKey.has(stems.join('')),
     };
   };
-  return [
-    ...types.flatMap(type =>
-      [type.name, ...type.synonyms].map(name => createName(type, name)),
-    ),
-    ...Object.entries(words.typeNames).flatMap(([typeName, names]) =>
+  const taxonomyNames = yield* mapInSteps(types, type =>
+    [type.name, ...type.synonyms].map(name => createName(type, name)),
+  );
+  const receiptNames = yield* mapInSteps(
+    Object.entries(words.typeNames),
+    ([typeName, names]) =>
       names.split('|').map(name => createName(getType(typeName), name)),
-    ),
-  ];
+  );
+  return taxonomyNames.concat(receiptNames).flat();
 }
 
 /** The words of receipt lines other than brands. All sets hold stems. */
-export const getVocabulary = createLazyGetter(() => {
+export const getVocabulary = createSteppedGetter(function* () {
   const {descriptors, dietary, flavorMarkers} = getWordClasses();
-  const typeNames = createTypeNames();
+  const typeNames = yield* buildTypeNames();
   const namesByLastStem = new Map<string, TypeName[]>();
   const namesByType = new Map<ProductType, TypeName[]>();
-  for (const name of typeNames) {
+  const nameStems = new Set<string>();
+  yield* forEachInSteps(typeNames, name => {
+    name.stems.forEach(stem => nameStems.add(stem));
     appendToIndex(namesByLastStem, name.stems[name.stems.length - 1]!, name);
     appendToIndex(namesByType, name.type, name);
-  }
+  });
   const stemsByAbbreviation = new Map<string, string[]>();
-  for (const [word, abbreviations] of Object.entries(words.abbreviations)) {
-    abbreviations
-      .split(' ')
-      .forEach(text =>
-        appendToIndex(stemsByAbbreviation, text, stemWord(word)),
-      );
-  }
+  yield* forEachInSteps(
+    Object.entries(words.abbreviations),
+    ([word, abbreviations]) =>
+      abbreviations
+        .split(' ')
+        .forEach(text =>
+          appendToIndex(stemsByAbbreviation, text, stemWord(word)),
+        ),
+  );
   const contrasts = words.contrasts.map(contrast =>
     contrast
       .split(', ')
       .map(value => value.split('|').map(name => splitStems(name))),
   );
+  const contrastsByStem = new Map<string, string[][][][]>();
+  contrasts.forEach(values =>
+    values
+      .flat(2)
+      .forEach(stem => appendToIndex(contrastsByStem, stem, values)),
+  );
   const defaultVarieties = new Set(splitStems(words.defaultVarieties));
   const markedVarieties = new Set(splitStems(words.markedVarieties));
-  const flavors = new Set(splitStems(...words.flavors));
-  const varieties = new Set(splitStems(...words.varieties));
+  const flavors = yield* buildStemSet(words.flavors);
+  const varieties = yield* buildStemSet(words.varieties);
+  // On a receipt these sales words are brands.
+  const brandWords = splitStems(words.brandWords);
   const neutralWords = new Set(
     [
       ...descriptors,
       ...flavorMarkers,
       ...defaultVarieties,
       ...splitStems(...words.neutralWords),
-    ].filter(stem => !varieties.has(stem)),
+    ].filter(stem => !varieties.has(stem) && !brandWords.includes(stem)),
   );
   const adjectives = new Set([
     ...neutralWords,
@@ -96,17 +118,44 @@ export const getVocabulary = createLazyGetter(() => {
     ...flavors,
     ...varieties,
   ]);
+  const frequentWords = yield* buildStemSet(Object.keys(words.abbreviations));
+  const otherNouns = yield* buildStemSet(words.otherNouns);
   return {
     namesByLastStem,
     namesByType,
     stemsByAbbreviation,
-    phrasesByAbbreviation: new Map(Object.entries(words.phraseAbbreviations)),
+    phrasesByAbbreviation: new Map(
+      Object.entries(words.phraseAbbreviations).map(([text, phrases]) => [
+        text,
+        phrases.split('|').map(phrase => splitStems(phrase)),
+      ]),
+    ),
+    /** The words that have usual abbreviations, which are the most frequent. */
+    frequentWords,
+    /** Words that can precede a line's brand. */
+    markers: new Set(splitStems(words.markers)),
+    /** Names of types that, in the singular, more often describe another product: "SALAMI PLATE". */
+    weakNouns: new Set(splitStems(words.weakNouns)),
+    /** Varieties that tell the types of one brand apart, as "sharp" does cheese from ice cream. */
+    hintsByType: new Map(
+      Object.entries(words.typeHints).map(([name, hints]) => [
+        getType(name),
+        splitStems(hints),
+      ]),
+    ),
+    /** Names of products outside the taxonomy. */
+    otherNouns,
+    /** Subtypes that a line which names only the parent usually means. */
+    defaultTypes: new Set(words.defaultTypes.split('|').map(getType)),
     /** Each contrast lists values that exclude one another; each value lists its names. */
-    contrasts,
+    contrastsByStem,
     /** Varieties that a receipt need not print, such as "original". */
     defaultVarieties,
     /** Varieties that a receipt always prints, such as "diet". */
     markedVarieties,
+    markedPhrases: words.markedPhrases
+      .split('|')
+      .map(phrase => splitStems(phrase)),
     /** Flavors beside the taxonomy's. */
     flavors,
     /** Words that do not distinguish products. */
@@ -122,11 +171,28 @@ export const getVocabulary = createLazyGetter(() => {
     allWords: new Set([
       ...adjectives,
       ...contrasts.flat(3),
-      ...splitStems(...Object.keys(words.abbreviations)),
-      ...typeNames.flatMap(({stems}) => stems),
+      ...frequentWords,
+      ...otherNouns,
+      ...(yield* buildStemSet(words.nameWords)),
+      ...nameStems,
     ]),
   };
 });
+
+const FREQUENT_STEM_PRIOR = 6;
+const STEM_PRIOR = 7.5;
+const RARE_STEM_PRIOR = 8.3;
+
+/** Returns the cost of `stem` occurring on a line. */
+export function getStemPrior(stem: string): number {
+  const {frequentWords, adjectives, namesByLastStem} = getVocabulary();
+  if (frequentWords.has(stem)) {
+    return FREQUENT_STEM_PRIOR;
+  }
+  return adjectives.has(stem) || namesByLastStem.has(stem)
+    ? STEM_PRIOR
+    : RARE_STEM_PRIOR;
+}
 
 /** Returns all names of `type` and of its ancestors. */
 export function listTypeNames(type: ProductType): TypeName[] {

@@ -1,0 +1,305 @@
+import {HEAD_RANKS} from '../groceries/clauses';
+import type {ProductType} from '../groceries/taxonomy/taxonomy';
+import {isListedType} from './brandTypes';
+import {compareType, type TypeComparison} from './compareType';
+import {isNumeric, isPlural} from './lineText';
+import {LIKELY_MARGIN, MAX_CLEAR_COST, type LineWord} from './lookUpWord';
+import type {ProductFeatures} from './matchWeights';
+import type {OfferTerms} from './offerTerms';
+import {isPluralMention, type ProductReading} from './readProduct';
+import type {BrandedReading} from './readReceiptLine';
+import {countLetters} from './spellingCost';
+import {findUnexplainedWords, namesOtherProduct} from './unexplainedWords';
+import {getVocabulary} from './vocabulary';
+
+export interface ProductComparison {
+  relation: TypeComparison;
+  /** The type whose names the line need not spell out. */
+  sharedType: ProductType | undefined;
+  /** False if the product is only guessed from other words. */
+  isShown: boolean;
+  features: ProductFeatures;
+}
+
+/** The least by which a word of the title that the line really prints lowers the cost of its reading. */
+const EXPECTED_WORD_GAIN = 3;
+const MIN_CUT_OFF_LENGTH = 7;
+
+function compareTypes(
+  lineTypes: readonly ProductType[],
+  lineStems: ReadonlySet<string>,
+  {types, brand, isAnyVariety}: OfferTerms,
+): Pick<ProductComparison, 'relation' | 'sharedType'> {
+  const pairs = lineTypes.flatMap(lineType =>
+    types.map(offerType => ({
+      lineType,
+      offerType,
+      relation: compareType(lineType, lineStems, offerType),
+    })),
+  );
+  const same = pairs.find(({relation}) => relation === 'same');
+  if (same) {
+    return {relation: 'same', sharedType: same.offerType};
+  }
+  // "Tyson Chicken, any variety" may include its nuggets.
+  const derived = pairs.find(
+    ({lineType, offerType}) =>
+      (offerType.isGeneric || lineType === brand?.types[0]) &&
+      offerType.stems.every((stem, index) => lineType.stems[index] === stem),
+  );
+  if (derived && isAnyVariety && brand && brand.kind !== 'store') {
+    return {relation: 'broader', sharedType: derived.offerType};
+  }
+  const broader = pairs.find(({relation}) => relation === 'broader');
+  return broader
+    ? {
+        relation: 'broader',
+        sharedType: broader.offerType.ancestors[0] ?? broader.lineType,
+      }
+    : {relation: 'different', sharedType: types[0]};
+}
+
+function isContentStem(stem: string): boolean {
+  return !isNumeric(stem) && !getVocabulary().neutralWords.has(stem);
+}
+
+/** The doubts about a line that names the offer's type or a broader one. */
+function getNamedTypeFeatures(
+  product: ProductReading,
+  terms: OfferTerms,
+  isBroader: boolean,
+  isOpenRange: boolean,
+): ProductFeatures {
+  const {head, words, mentions, types} = product;
+  const laterWords = findUnexplainedWords(product).filter(
+    word => head && words.indexOf(word) > Math.max(...head.wordIndexes),
+  );
+  const isModifier =
+    head !== null &&
+    head.type.role !== 'product' &&
+    (head.stems.length === 1 || head.type.role === 'flavor') &&
+    !isPluralMention(head, words);
+  const rivals = mentions.filter(
+    ({types: [type], wordIndexes}) =>
+      type &&
+      compareType(types[0]!, new Set(), type) === 'different' &&
+      !wordIndexes.every(index => words[index]!.isExpected),
+  );
+  return {
+    isBroader: isBroader && !terms.isDefaultType,
+    isGenericOfOpenRange:
+      isBroader && isOpenRange && types[0]!.isGeneric && !terms.isDefaultType,
+    isImpliedBesideUnknown: !head && findUnexplainedWords(product).length > 0,
+    isImpliedBroader: !head && isBroader,
+    hasDroppedName:
+      !head &&
+      mentions.some(
+        ({rank, wordIndexes}) =>
+          rank >= HEAD_RANKS.ingredient && !words[wordIndexes[0]!]!.isExpected,
+      ),
+    isWeakName:
+      isOpenRange && head !== null && head.rank < HEAD_RANKS.flavor / 2,
+    hasCloseRival:
+      isOpenRange && rivals.some(({rank}) => head && rank > head.rank - 0.5),
+    precedesUnknownPlural:
+      isOpenRange &&
+      head !== null &&
+      !isPluralMention(head, words) &&
+      laterWords.some(({text}) => text.length > 4 && isPlural(text)),
+    // "EGG DYE" describes a product that the taxonomy lacks.
+    isModifierOfUnknown:
+      isOpenRange && isModifier && laterWords.some(({text}) => text.length > 3),
+  };
+}
+
+/** The doubts about a line that names no type or another one, and its agreement with the title's words. */
+function getOtherTypeFeatures(
+  product: ProductReading,
+  {brand, productText}: BrandedReading,
+  terms: OfferTerms,
+  isOpenRange: boolean,
+): ProductFeatures {
+  const {head, words, types} = product;
+  const isHeadInTitle =
+    head?.wordIndexes.every(index => words[index]!.isExpected) ?? false;
+  const isOtherHead = head !== null && !isHeadInTitle;
+  const isSold =
+    head !== null && (isOpenRange || isListedType(types[0]!, brand));
+  const contentWords = words.filter(
+    ({text, stems}) => text.length > 2 && stems.every(isContentStem),
+  );
+  const titleWords = words.filter(
+    ({isExpected}, index) =>
+      isExpected &&
+      !(
+        head?.wordIndexes.includes(index) &&
+        (isOtherHead || (isSold && head.stems.length > 1))
+      ),
+  );
+  const expectedWords = titleWords.filter(({stems}) =>
+    stems.some(isContentStem),
+  );
+  const impliesOtherType = !head && types.length > 0 && terms.types.length > 0;
+  const otherCount = contentWords.filter(({isExpected}) => !isExpected).length;
+  const nouns = terms.types.map(({stems}) => stems[stems.length - 1]!);
+  return {
+    isUnnamed: !head,
+    isUnnamedOfOpenRange: !head && isOpenRange,
+    isUnnamedOfDiversified: !head && brand?.kind === 'diversified',
+    impliesOtherType,
+    // The title can use another name for the brand's only product.
+    impliesOnlyType:
+      impliesOtherType && brand === terms.brand && brand?.types.length === 1,
+    isTitleModifier: isHeadInTitle,
+    isSoldModifier: isHeadInTitle && isSold,
+    // "KROGER MILK" is complete, whereas "KROGER ALMOND" can be cut from "almond milk".
+    isTitleNoun:
+      head !== null &&
+      isSold &&
+      !head.isWeak &&
+      nouns.includes(head.stems[head.stems.length - 1]!),
+    // The printer cut off the rest of the title.
+    isCutOff:
+      isHeadInTitle &&
+      (words[words.length - 1]!.spellingCost > 0 ||
+        words[words.length - 1]!.text.length < 3) &&
+      words[words.length - 1]!.isExpected &&
+      countLetters(productText) >= MIN_CUT_OFF_LENGTH,
+    isOtherHead,
+    otherHeadRank: isOtherHead ? Math.max(0, head.rank) : 0,
+    isSoldOtherHead: isOtherHead && isSold,
+    isOtherTypeOfAnyBrand: !terms.brand,
+    hasTypeAsModifier: product.mentions.some(
+      mention =>
+        compareTypes(mention.types, new Set(), terms).relation === 'same',
+    ),
+    isTitleUntyped: terms.types.length === 0,
+    titleWordCount: Math.min(3, expectedWords.length),
+    titleAdjectiveCount: Math.min(2, titleWords.length - expectedWords.length),
+    otherWordCount: Math.min(3, otherCount),
+    hasOnlyTitleWords: otherCount === 0 && expectedWords.length > 0,
+  };
+}
+
+function countHeadLetters({head, words}: ProductReading): number {
+  return [...new Set(head?.wordIndexes.map(index => words[index]!.text))].join(
+    '',
+  ).length;
+}
+
+/** The doubts about a type that the line does not have when it is read on its own, as `ownProduct`. */
+function getSuggestedTypeFeatures(
+  product: ProductReading,
+  ownProduct: ProductReading,
+): ProductFeatures {
+  const ownHead = ownProduct.head;
+  const spellingCost = product.head?.spellingCost;
+  // The line's own head is a guess too, or a piece of a split word.
+  const isEquallyLikely =
+    (ownHead?.spellingCost ?? 0) >
+      Math.max(0, (spellingCost ?? Infinity) - LIKELY_MARGIN) ||
+    product.words.length < ownProduct.words.length;
+  return {
+    replacedHeadRank:
+      ownHead && !isEquallyLikely ? Math.max(0, ownHead.rank) : 0,
+    suggestedSpellingCost: spellingCost
+      ? spellingCost / countHeadLetters(product)
+      : 0,
+  };
+}
+
+/** Measures how far abbreviations were strained to fit the title, as when "GRN GRAPES" is read as granola. */
+function calculateGainShortfall(
+  {words, cost}: ProductReading,
+  ownProduct: ProductReading,
+): number {
+  const expectedWords = words.filter(({isExpected}) => isExpected);
+  const expectedGain =
+    EXPECTED_WORD_GAIN * new Set(expectedWords.map(({text}) => text)).size;
+  return Math.min(
+    EXPECTED_WORD_GAIN *
+      expectedWords.filter(({spellingCost}) => spellingCost > 0).length,
+    Math.max(0, expectedGain - (ownProduct.cost - cost)),
+  );
+}
+
+/** True if `words` are `stems` one for one. The last of three or more can be cut short. */
+function spellsStems(
+  words: readonly LineWord[],
+  stems: readonly string[],
+): boolean {
+  return (
+    stems.length > 1 &&
+    stems.length === words.length &&
+    words.every(
+      (word, index) =>
+        word.stems.includes(stems[index]!) &&
+        (word.spellingCost <= MAX_CLEAR_COST ||
+          (index > 1 && index === stems.length - 1)),
+    )
+  );
+}
+
+/** Compares `product`, which is `reading.product` as read with the title in mind, with the offer's product. */
+export function compareProduct(
+  product: ProductReading,
+  reading: BrandedReading,
+  lineStems: ReadonlySet<string>,
+  terms: OfferTerms,
+): ProductComparison {
+  if (terms.isAnyProduct) {
+    return {
+      relation: 'same',
+      sharedType: undefined,
+      isShown: true,
+      features: {},
+    };
+  }
+  const {relation, sharedType} = compareTypes(product.types, lineStems, terms);
+  // With any brand or a store brand, the line can be any product at all.
+  const isOpenRange = (terms.brand?.kind ?? 'store') === 'store';
+  const hasWholeTitle =
+    relation !== 'same' &&
+    terms.alternatives.some(
+      stems =>
+        stems.filter(stem => lineStems.has(stem)).length >
+          Math.sign(terms.types.length) &&
+        stems.every(stem => lineStems.has(stem) || !isContentStem(stem)),
+    );
+  const isMainType =
+    reading.brand?.kind === 'specialized' &&
+    product.types[0] === reading.brand.types[0];
+  const isSuggested =
+    relation !== 'different' &&
+    compareTypes(reading.product.types, new Set(), terms).relation ===
+      'different';
+  return {
+    relation,
+    sharedType,
+    isShown:
+      relation === 'different'
+        ? hasWholeTitle
+        : product.head !== null || isMainType,
+    features: {
+      ...(relation === 'different'
+        ? getOtherTypeFeatures(product, reading, terms, isOpenRange)
+        : getNamedTypeFeatures(
+            product,
+            terms,
+            relation === 'broader',
+            isOpenRange,
+          )),
+      ...(isSuggested
+        ? getSuggestedTypeFeatures(product, reading.product)
+        : {}),
+      hasWholeTitle,
+      isLiteralTitle: terms.alternatives.some(stems =>
+        spellsStems(product.words, stems),
+      ),
+      namesOtherProduct: namesOtherProduct(product),
+      gainShortfall: calculateGainShortfall(product, reading.product),
+      isFragment:
+        isOpenRange && product.head !== null && countHeadLetters(product) <= 2,
+    },
+  };
+}

@@ -1,0 +1,255 @@
+import {forEachInSteps, type Steps} from '../common/steps';
+import {appendToIndex} from '../groceries/collections';
+import {stemWord} from '../groceries/stemWord';
+import {getBrandKey, type Brand} from './brands';
+import {isNumeric, listTokens} from './lineText';
+import {findListedStems, isCompleteWord} from './lookUpWord';
+import {buildPatternIndex} from './patternIndex';
+import {COMPLETE_WORD_COST, findBoundaries} from './segmentWords';
+import {
+  addShortTextCost,
+  alignPattern,
+  calculateUnknownCost,
+  countLetters,
+  JOIN_COST,
+  listMisreadings,
+  normalizeLetters,
+} from './spellingCost';
+import {getVocabulary} from './vocabulary';
+
+export interface BrandMatch {
+  brand: Brand;
+  /** The letters that stand for the brand. */
+  text: string;
+  spellingCost: number;
+  /** `spellingCost` plus the cost of the position. */
+  cost: number;
+  /** True if only numbers and markers precede the brand. */
+  isLeading: boolean;
+  remainingText: string;
+}
+
+interface PatternEntry {
+  pattern: string;
+  brand: Brand;
+}
+
+interface BrandIndex {
+  brandsByKey: Map<string, Brand[]>;
+  findPatterns: (prefix: string, maxErrorCount: number) => PatternEntry[];
+  maxErrorCount: number;
+}
+
+/** An index of `text` at which a brand can start. */
+interface Position {
+  text: string;
+  startIndex: number;
+  endIndexes: number[];
+  isLeading: boolean;
+}
+
+const INNER_POSITION_COST = 2.5;
+/** The cost of initials that are not listed as the brand's usual abbreviation. */
+const GUESSED_KEY_COST = 2.5;
+const MAX_COST_PER_LETTER = 2.2;
+/** A match must be this much cheaper than an unknown word. */
+const MIN_GAIN = 3.5;
+const MAX_KEY_LENGTH = 32;
+const PREFIX_LENGTH = 3;
+
+function isMarker(token: string): boolean {
+  return (
+    isNumeric(token) ||
+    token.length === 1 ||
+    findListedStems(token).some(stem => getVocabulary().markers.has(stem))
+  );
+}
+
+/** Returns how much likelier the letters of a match are as its brand than as an unknown word. */
+export function calculateGain({text, cost}: BrandMatch): number {
+  return calculateUnknownCost(text) - cost;
+}
+
+/** Counts the tokens of `text` that are complete words, and not those of `brand`: "GOLD" is not Goldfish, nor "FRENCH" French's. */
+function countOtherWords(text: string, brand: Brand): number {
+  const tokens = text.split(' ');
+  const isName =
+    tokens.length > 1 || brand.patterns.includes(normalizeLetters(text));
+  return tokens.filter(
+    token =>
+      isCompleteWord(token) &&
+      !(isName && brand.stems.includes(stemWord(token))),
+  ).length;
+}
+
+/** Returns the brand's initials and, since a store brand is on many lines, the misreadings of its usual ones. */
+function listGuessedKeys({
+  patterns: [pattern = ''],
+  keys,
+  kind,
+}: Brand): string[] {
+  return [
+    ...(pattern.includes(' ') ? [pattern.replace(/(\S)\S* ?/g, '$1')] : []),
+    ...keys
+      .filter(key => kind === 'store' && key.length <= 3)
+      .flatMap(listMisreadings),
+  ];
+}
+
+function createMatch(
+  {text, startIndex, isLeading}: Position,
+  endIndex: number,
+  brand: Brand,
+  spellingCost: number,
+): BrandMatch {
+  const brandText = text.slice(startIndex, endIndex);
+  // Inside a line, two or three letters more likely abbreviate the product.
+  const positionCost =
+    brandText.length > 3
+      ? Math.min(INNER_POSITION_COST, 1 + spellingCost)
+      : 2 * INNER_POSITION_COST;
+  return {
+    brand,
+    text: brandText,
+    spellingCost,
+    cost:
+      spellingCost +
+      (isLeading ? 0 : positionCost) +
+      ((text[endIndex] ?? ' ') === ' ' ? 0 : JOIN_COST),
+    isLeading,
+    remainingText:
+      `${text.slice(0, startIndex).trim()} ${text.slice(endIndex).trim()}`.trim(),
+  };
+}
+
+function getKeyCost(text: string, key: string, brand: Brand): number {
+  // Separate letters had an ampersand between them: "M&M" is not Member's Mark.
+  if (
+    !brand.keys.includes(key) ||
+    (/^\D \D$/.test(text) && !brand.name.includes('&'))
+  ) {
+    return GUESSED_KEY_COST;
+  }
+  return key === brand.keys[0] && !text.includes(' ')
+    ? COMPLETE_WORD_COST * countOtherWords(text, brand)
+    : 0;
+}
+
+/** Finds the brands whose name or usual abbreviation is at `position`. */
+function findKeyMatches(
+  position: Position,
+  {brandsByKey}: BrandIndex,
+): BrandMatch[] {
+  return position.endIndexes.flatMap(endIndex => {
+    const text = position.text.slice(position.startIndex, endIndex);
+    const key = getBrandKey(text.split(' '));
+    return (brandsByKey.get(key) ?? []).map(brand =>
+      createMatch(position, endIndex, brand, getKeyCost(text, key, brand)),
+    );
+  });
+}
+
+/** Finds the brands of which any other abbreviation is at `position`. */
+function findPatternMatches(
+  position: Position,
+  {findPatterns, maxErrorCount}: BrandIndex,
+): BrandMatch[] {
+  const {startIndex, endIndexes} = position;
+  const letters = normalizeLetters(position.text);
+  const prefixErrorCount = Math.sign(maxErrorCount);
+  const prefix = letters
+    .slice(
+      startIndex,
+      Math.max(
+        endIndexes[0] ?? 0,
+        startIndex + PREFIX_LENGTH + prefixErrorCount,
+      ),
+    )
+    .replace(/ /g, '');
+  const matches: BrandMatch[] = [];
+  for (const {pattern, brand} of findPatterns(prefix, prefixErrorCount)) {
+    alignPattern(letters, startIndex, pattern, maxErrorCount).forEach(
+      (cost, endIndex) => {
+        if (
+          endIndexes.includes(endIndex) &&
+          cost <= MAX_COST_PER_LETTER * (endIndex - startIndex)
+        ) {
+          const text = position.text.slice(startIndex, endIndex);
+          const spellingCost =
+            addShortTextCost(cost, countLetters(text)) +
+            COMPLETE_WORD_COST * countOtherWords(text, brand);
+          matches.push(createMatch(position, endIndex, brand, spellingCost));
+        }
+      },
+    );
+  }
+  return matches;
+}
+
+function listPositions(text: string, mayBeMisread: boolean): Position[] {
+  const tokens = listTokens(text);
+  const boundaries = [...findBoundaries(text)].filter(
+    index => text[index - 1] !== ' ',
+  );
+  const firstWordIndex = tokens.findIndex(({token}) => !isMarker(token));
+  return tokens.flatMap(({token, startIndex}, tokenIndex) => {
+    const isLeading = firstWordIndex < 0 || tokenIndex <= firstWordIndex;
+    const createPosition = (index: number, minLength: number): Position => ({
+      text,
+      startIndex: index,
+      isLeading,
+      endIndexes: boundaries.filter(
+        endIndex =>
+          endIndex >= index + minLength &&
+          endIndex <= index + MAX_KEY_LENGTH &&
+          (isLeading || (text[endIndex] ?? ' ') === ' '),
+      ),
+    });
+    // OCR joins a tax letter or a margin mark to the first word.
+    const mayHaveStrayLetter =
+      isLeading &&
+      mayBeMisread &&
+      token.length > 1 &&
+      boundaries.includes(startIndex + 1);
+    return [
+      createPosition(startIndex, 2),
+      ...(mayHaveStrayLetter ? [createPosition(startIndex + 1, 5)] : []),
+    ];
+  });
+}
+
+/**
+ * Builds a function that returns the ways in which a text can name one of `brands`, likeliest first.
+ * A positive `maxErrorCount` suits only expected brands: among all known ones, some would fit by chance.
+ */
+export function* buildBrandFinder(
+  brands: readonly Brand[],
+  maxErrorCount: number,
+): Steps<(text: string) => BrandMatch[]> {
+  const isTolerant = maxErrorCount > 0;
+  const entries: PatternEntry[] = [];
+  const brandsByKey = new Map<string, Brand[]>();
+  yield* forEachInSteps(brands, brand => {
+    brand.patterns.forEach(pattern => entries.push({pattern, brand}));
+    new Set(
+      brand.keys.concat(isTolerant ? listGuessedKeys(brand) : []),
+    ).forEach(key => appendToIndex(brandsByKey, key, brand));
+  });
+  const index = {
+    brandsByKey,
+    maxErrorCount,
+    findPatterns: yield* buildPatternIndex(entries),
+  };
+  return text =>
+    listPositions(text, isTolerant)
+      .flatMap(position => [
+        ...findKeyMatches(position, index),
+        ...(position.isLeading || isTolerant
+          ? findPatternMatches(position, index)
+          : []),
+      ])
+      .map(match => ({match, gain: calculateGain(match)}))
+      .filter(({gain}) => gain >= MIN_GAIN)
+      .sort((left, right) => right.gain - left.gain)
+      .map(({match}) => match);
+}

@@ -1,0 +1,115 @@
+import {forEachInSteps, type Steps} from '../common/steps';
+import {appendToIndex, createLazyGetter} from '../groceries/collections';
+import {resolveBrand, type Brand} from './brands';
+import {compareBrand, MAX_BRAND_ERROR_COUNT} from './compareBrand';
+import {buildBrandFinder} from './findBrands';
+import {MIN_MATCH_PROBABILITY} from './matchDescription';
+import {estimateAgreement} from './matchWeights';
+import type {ClaimableOffer} from './offerMatch';
+import {readProduct} from './readProduct';
+import type {LineReading} from './readReceiptLine';
+import {
+  createTitleLookup,
+  MAX_COMPARED_COUNT,
+  type TitleLookup,
+} from './titleLookup';
+
+const MAX_BRAND_COUNT = 12;
+
+/** Creates a function that returns the offers of other brands whose title names a brand, as "Mars Snickers" does. */
+function createNameLookup(
+  offers: readonly ClaimableOffer[],
+): (brand: Brand) => ClaimableOffer[] {
+  const getTitles = createLazyGetter(() =>
+    offers.map(({title, brand}) => (brand ? title.toLowerCase() : '')),
+  );
+  return brand => {
+    const parts = brand.name.toLowerCase().split(/\W+/);
+    const namePattern = new RegExp(`\\b${parts.join('.{0,5}')}`);
+    const titles = getTitles();
+    return offers
+      .filter(
+        (offer, index) =>
+          titles[index]!.includes(parts[0]!) &&
+          namePattern.test(titles[index]!) &&
+          resolveBrand(offer.brand ?? '') !== brand,
+      )
+      .slice(0, MAX_COMPARED_COUNT);
+  };
+}
+
+/**
+ * Builds a function that returns the offers that a line may describe. It parses no title,
+ * so the cost of a large catalog is little more than that of grouping it by brand.
+ */
+export function* buildOfferLookup(
+  offers: readonly ClaimableOffer[],
+): Steps<(line: LineReading) => Steps<Set<ClaimableOffer>>> {
+  const offersByBrand = new Map<Brand | null, ClaimableOffer[]>([[null, []]]);
+  yield* forEachInSteps(offers, offer =>
+    appendToIndex(offersByBrand, resolveBrand(offer.brand ?? ''), offer),
+  );
+  const lookupsByBrand = new Map<Brand | null, TitleLookup>();
+  // Maps a name that a line can print to the brands of the offers that cover it.
+  const ownersByBrand = new Map<Brand, Brand[]>();
+  yield* forEachInSteps(offersByBrand, ([brand, brandOffers]) => {
+    lookupsByBrand.set(brand, createTitleLookup(brandOffers, brand));
+    if (brand) {
+      [brand, ...brand.productLines].forEach(printedBrand =>
+        appendToIndex(ownersByBrand, printedBrand, brand),
+      );
+    }
+  });
+  const findNamingOffers = createNameLookup(offers);
+  const printedBrands = [...ownersByBrand.keys()];
+  const findBrands = yield* buildBrandFinder(
+    printedBrands,
+    MAX_BRAND_ERROR_COUNT,
+  );
+
+  function findOwners({text, brandMatches}: LineReading): Brand[] {
+    const knownBrands = brandMatches.flatMap(({brand}) =>
+      printedBrands.filter(({stems}) =>
+        stems.every(stem => brand.stems.includes(stem)),
+      ),
+    );
+    const spelledBrands = [text, brandMatches[0]?.remainingText ?? '']
+      .flatMap(findBrands)
+      .sort(
+        (left, right) =>
+          Math.sign(left.spellingCost) - Math.sign(right.spellingCost),
+      )
+      .map(({brand}) => brand);
+    return [
+      ...new Set(
+        [...knownBrands, ...spelledBrands].flatMap(brand =>
+          ownersByBrand.get(brand)!,
+        ),
+      ),
+    ].slice(0, MAX_BRAND_COUNT);
+  }
+
+  return function* (line) {
+    const findAnyBrandOffers = lookupsByBrand.get(null)!;
+    const offerLists = [yield* findAnyBrandOffers(line.product)];
+    if (line.brandMatches[0]?.spellingCost) {
+      offerLists.push(yield* findAnyBrandOffers(readProduct(line.text, null)));
+    }
+    for (const brand of findOwners(line)) {
+      yield;
+      const comparison = compareBrand(line, brand, []);
+      // A title's product lines can still raise the probability.
+      if (
+        comparison &&
+        estimateAgreement('brand', comparison.features) >=
+          MIN_MATCH_PROBABILITY / 2
+      ) {
+        offerLists.push(yield* lookupsByBrand.get(brand)!(comparison.product));
+      }
+    }
+    for (const {brand} of line.brandMatches) {
+      offerLists.push(brand.kind === 'store' ? [] : findNamingOffers(brand));
+    }
+    return new Set(offerLists.flat());
+  };
+}

@@ -1,0 +1,266 @@
+import {memoizeByKey} from '../groceries/collections';
+import {isNumeric, listTokens, type TextRange} from './lineText';
+import {
+  createExpansion,
+  createWord,
+  findListedStems,
+  isCompleteWord,
+  lookUpToken,
+  lookUpWord,
+  MAX_CLEAR_COST,
+  type Expansion,
+  type LineWord,
+} from './lookUpWord';
+import {
+  addShortTextCost,
+  alignPattern,
+  calculateUnknownCost,
+  countLetters,
+  getMaxErrorCount,
+  JOIN_COST,
+  normalizeLetters,
+  SPLIT_COST,
+} from './spellingCost';
+import {getVocabulary} from './vocabulary';
+
+export interface Segmentation {
+  words: LineWord[];
+  cost: number;
+}
+
+/** One reading of a part of the text. */
+type Segment = TextRange & Segmentation;
+
+/** The cost of a stem that the offer's title has. */
+const EXPECTED_STEM_COST = 2.5;
+/** The cost of an abbreviation that happens to spell another word. */
+export const COMPLETE_WORD_COST = 4.5;
+const PHRASE_COST = 7;
+const MAX_PART_COST = 3.2;
+const MIN_JOINED_LENGTH = 5;
+
+function createSegment(startIndex: number, word: LineWord): Segment {
+  return {
+    startIndex,
+    endIndex: startIndex + word.text.length,
+    words: [word],
+    cost: word.cost,
+  };
+}
+
+/** Returns the readings of `token` and, unless it is clearly one word, those of its parts. */
+const getTokenSegments = memoizeByKey((token): Segment[] => {
+  const word = lookUpToken(token);
+  const segments = [createSegment(0, word)];
+  if (token.length < MIN_JOINED_LENGTH || word.spellingCost <= MAX_CLEAR_COST) {
+    return segments;
+  }
+  const startIndexes = new Set([0]);
+  for (let startIndex = 0; startIndex < token.length - 1; startIndex++) {
+    for (
+      let endIndex = startIndex + 2;
+      endIndex <= token.length && startIndexes.has(startIndex);
+      endIndex++
+    ) {
+      const text = token.slice(startIndex, endIndex);
+      if (text.length === 2 && findListedStems(text).length === 0) {
+        continue;
+      }
+      const part = lookUpWord(text);
+      if (part.spellingCost <= MAX_PART_COST) {
+        segments.push(createSegment(startIndex, part));
+        startIndexes.add(endIndex);
+      } else if (part.expansions.length === 0) {
+        break;
+      }
+    }
+  }
+  return segments;
+});
+
+function listTokenSegments(token: string, offset: number): Segment[] {
+  return token === ''
+    ? []
+    : getTokenSegments(token).map(({startIndex, words}) =>
+        createSegment(startIndex + offset, words[0]!),
+      );
+}
+
+function createExpectedExpansion(
+  stem: string,
+  spellingCost: number,
+): Expansion {
+  return {
+    stem,
+    spellingCost,
+    cost: spellingCost + EXPECTED_STEM_COST,
+    isExpected: true,
+  };
+}
+
+/** Reads a token such as "pb" as the words of its phrase. */
+function listPhraseSegments(
+  token: string,
+  range: TextRange,
+  expectedStems: readonly string[],
+): Segment[] {
+  return (getVocabulary().phrasesByAbbreviation.get(token) ?? []).map(stems => {
+    const isExpected = stems.every(stem => expectedStems.includes(stem));
+    return {
+      ...range,
+      cost: isExpected ? EXPECTED_STEM_COST : PHRASE_COST,
+      words: stems.map(stem => ({
+        ...createWord(stem, [
+          (expectedStems.includes(stem)
+            ? createExpectedExpansion
+            : createExpansion)(stem, 0),
+        ]),
+        text: token,
+      })),
+    };
+  });
+}
+
+function listVocabularySegments(
+  text: string,
+  expectedStems: readonly string[],
+): Segment[] {
+  return listTokens(text).flatMap(({token, ...range}, index, tokens) => {
+    const segments = [
+      ...listTokenSegments(token, range.startIndex),
+      ...listPhraseSegments(token, range, expectedStems),
+    ];
+    // The halves of one word: "oat meal", "garl c".
+    const next = tokens[index + 1];
+    if (!next || isNumeric(token) || isNumeric(next.token)) {
+      return segments;
+    }
+    const joinedText = token + next.token;
+    const joinedRange = {...range, endIndex: next.endIndex};
+    if (joinedText.length >= MIN_JOINED_LENGTH) {
+      const word = lookUpWord(joinedText);
+      if (word.spellingCost <= MAX_CLEAR_COST) {
+        segments.push({
+          ...joinedRange,
+          words: [word],
+          cost: word.cost + SPLIT_COST,
+        });
+      }
+    } else if (next.token.length === 1) {
+      segments.push(
+        ...listPhraseSegments(joinedText, joinedRange, expectedStems),
+      );
+    }
+    return segments;
+  });
+}
+
+/** Returns the indexes of `text` at which a word can start or end, which are not inside a number or a listed word. */
+export function findBoundaries(text: string): Set<number> {
+  const boundaries = new Set<number>();
+  for (const {token, startIndex, endIndex} of listTokens(text)) {
+    const isAtomic =
+      token.length < 4 || isNumeric(token) || findListedStems(token).length > 0;
+    const step = isAtomic ? token.length : 1;
+    for (let index = startIndex; index <= endIndex; index += step) {
+      boundaries.add(index);
+    }
+  }
+  return boundaries;
+}
+
+/** Returns the parts of `text` that can stand for `stem`. */
+function findStemRanges(
+  text: string,
+  stem: string,
+): (TextRange & {spellingCost: number})[] {
+  const letters = normalizeLetters(text);
+  const boundaries = findBoundaries(text);
+  const ranges = listVocabularySegments(text, []).flatMap(
+    ({startIndex, endIndex, words}) =>
+      words.length === 1
+        ? words[0]!.expansions
+            .filter(expansion => expansion.stem === stem)
+            .map(({spellingCost}) => ({startIndex, endIndex, spellingCost}))
+        : [],
+  );
+  for (const startIndex of isNumeric(stem) ? [] : boundaries) {
+    alignPattern(letters, startIndex, stem, getMaxErrorCount(stem)).forEach(
+      (cost, endIndex) => {
+        const part = text.slice(startIndex, endIndex);
+        const letterCount = countLetters(part);
+        // A single letter is a word only where the printer cut the line off.
+        if (
+          boundaries.has(endIndex) &&
+          (letterCount > 1 || endIndex === text.length)
+        ) {
+          const spellingCost =
+            addShortTextCost(cost, letterCount) +
+            (cost > 0 && isCompleteWord(part) ? COMPLETE_WORD_COST : 0);
+          if (spellingCost + EXPECTED_STEM_COST < calculateUnknownCost(part)) {
+            ranges.push({startIndex, endIndex, spellingCost});
+          }
+        }
+      },
+    );
+  }
+  return ranges;
+}
+
+/** Keyed by a stem, a space and a text. Returns the stem's segments, and those of the rest of their tokens. */
+const getExpectedSegments = memoizeByKey((key): Segment[] => {
+  const stem = key.slice(0, key.indexOf(' '));
+  const text = key.slice(stem.length + 1);
+  return findStemRanges(text, stem).flatMap(
+    ({startIndex, endIndex, spellingCost}) => {
+      const part = text.slice(startIndex, endIndex).replace(/ /g, '');
+      const word = createWord(part, [
+        createExpectedExpansion(stem, spellingCost),
+        ...lookUpWord(part).expansions.filter(other => other.stem !== stem),
+      ]);
+      const prefix = /\S*$/.exec(text.slice(0, startIndex))![0];
+      return word.isExpected
+        ? [
+            {startIndex, endIndex, words: [word], cost: word.cost},
+            ...listTokenSegments(prefix, startIndex - prefix.length),
+            ...listTokenSegments(
+              /\S*/.exec(text.slice(endIndex))![0],
+              endIndex,
+            ),
+          ]
+        : [];
+    },
+  );
+});
+
+/**
+ * Returns the cheapest reading of `text` as words, which can run together or be split.
+ * `expectedStems` are likelier than other stems, so they are recognized in a poorer spelling.
+ */
+export function segmentWords(
+  text: string,
+  expectedStems: readonly string[] = [],
+): Segmentation {
+  const segments = [
+    ...expectedStems.flatMap(stem => getExpectedSegments(`${stem} ${text}`)),
+    ...listVocabularySegments(text, expectedStems),
+  ].sort((left, right) => left.startIndex - right.startIndex);
+  const bestByEndIndex = new Map<number, Segmentation>([
+    [0, {words: [], cost: 0}],
+  ]);
+  for (const {startIndex, endIndex, words, cost} of segments) {
+    const hasSpace = text[startIndex - 1] === ' ';
+    const previous = bestByEndIndex.get(startIndex - Number(hasSpace));
+    const totalCost =
+      (previous?.cost ?? Infinity) +
+      cost +
+      (hasSpace || startIndex === 0 ? 0 : JOIN_COST);
+    if (totalCost < (bestByEndIndex.get(endIndex)?.cost ?? Infinity)) {
+      bestByEndIndex.set(endIndex, {
+        words: previous!.words.concat(words),
+        cost: totalCost,
+      });
+    }
+  }
+  return bestByEndIndex.get(text.length)!;
+}

@@ -1,0 +1,111 @@
+import {createSteppedGetter, forEachInSteps, type Steps} from '../common/steps';
+import {appendToIndex} from '../groceries/collections';
+import {stemWord} from '../groceries/stemWord';
+import {tokenizeText} from '../groceries/tokens';
+import type {Brand} from './brands';
+import {isNumeric} from './lineText';
+import type {ClaimableOffer} from './offerMatch';
+import {buildPatternIndex} from './patternIndex';
+import type {ProductReading} from './readProduct';
+import {alignPattern, normalizeLetters} from './spellingCost';
+import {listWordStems} from './titleWords';
+import {getVocabulary, listNameStems} from './vocabulary';
+
+export type TitleLookup = (
+  product: ProductReading,
+) => Steps<readonly ClaimableOffer[]>;
+
+interface IndexedTitle {
+  offer: ClaimableOffer;
+  stemCount: number;
+}
+
+/** Bounds the work per line and brand. */
+export const MAX_COMPARED_COUNT = 30;
+
+function listTitleStems(title: string, brand: Brand | null): string[] {
+  const {neutralWords, namesByLastStem} = getVocabulary();
+  return [...new Set(listWordStems(tokenizeText(title)))].filter(
+    stem =>
+      !isNumeric(stem) &&
+      (!neutralWords.has(stem) || namesByLastStem.has(stem)) &&
+      !brand?.stems.includes(stem),
+  );
+}
+
+/** Returns the stems that the title of a matching offer can share with `product`. */
+function listLineStems({words, types}: ProductReading): string[] {
+  return [
+    ...words.flatMap(({text, stems, expansions}) => [
+      stemWord(text),
+      ...stems,
+      ...expansions.slice(0, 3).map(({stem}) => stem),
+    ]),
+    ...types
+      .flatMap(type => [type, ...type.ancestors])
+      .flatMap(type => [type, ...type.groups])
+      .flatMap(listNameStems),
+  ];
+}
+
+/**
+ * Creates a function that returns all `offers` of `brand` or, if there are more than
+ * MAX_COMPARED_COUNT, those whose titles have the most words in common with a product.
+ */
+export function createTitleLookup(
+  offers: readonly ClaimableOffer[],
+  brand: Brand | null,
+): TitleLookup {
+  const getIndex = createSteppedGetter(function* () {
+    const titlesByStem = new Map<string, IndexedTitle[]>();
+    yield* forEachInSteps(offers, offer => {
+      const stems = listTitleStems(offer.title, brand);
+      const title = {offer, stemCount: stems.length};
+      // An offer for any product of the brand has the empty stem.
+      (stems.length > 0 ? stems : ['']).forEach(stem =>
+        appendToIndex(titlesByStem, stem, title),
+      );
+    });
+    const unlistedStems = [...titlesByStem.keys()].filter(
+      stem => !getVocabulary().allWords.has(stem),
+    );
+    return {
+      titlesByStem,
+      findPatterns: yield* buildPatternIndex(
+        unlistedStems.map(pattern => ({pattern})),
+      ),
+    };
+  });
+  return function* (product) {
+    if (offers.length <= MAX_COMPARED_COUNT) {
+      return offers;
+    }
+    const {titlesByStem, findPatterns} = yield* getIndex.prepare();
+    const unlistedStems = product.words
+      .filter(({text, spellingCost}) => text.length > 3 && spellingCost > 0)
+      .map(({text}) => normalizeLetters(text))
+      .flatMap(letters =>
+        findPatterns(letters, 1)
+          .map(({pattern}) => pattern)
+          .filter(stem =>
+            alignPattern(letters, 0, stem, 1).has(letters.length),
+          ),
+      );
+    // The number of shared stems less the number of the title's other stems.
+    const scores = new Map<ClaimableOffer, number>();
+    new Set(['', ...listLineStems(product), ...unlistedStems]).forEach(stem =>
+      titlesByStem
+        .get(stem)
+        ?.forEach(({offer, stemCount}) =>
+          scores.set(offer, (scores.get(offer) ?? -stemCount) + 2),
+        ),
+    );
+    return [...scores]
+      .sort(
+        ([left, leftScore], [right, rightScore]) =>
+          rightScore - leftScore || (left.id < right.id ? -1 : 1),
+      )
+      .slice(0, MAX_COMPARED_COUNT)
+      .map(([offer]) => offer);
+  };
+}

@@ -1,0 +1,94 @@
+import {HEAD_RANKS} from '../groceries/clauses';
+import type {ProductType} from '../groceries/taxonomy/taxonomy';
+import {areRelatedTypes, isListedType} from './brandTypes';
+import {compareType} from './compareType';
+import {
+  isPluralMention,
+  type ProductReading,
+  type RankedMention,
+} from './readProduct';
+import type {BrandedReading} from './readReceiptLine';
+import {findUnexplainedWords, namesOtherProduct} from './unexplainedWords';
+
+const MAX_COST_PER_LETTER = 1;
+const MIN_RANK_MARGIN = 0.5;
+
+function getRoot(type: ProductType): ProductType {
+  return [type, ...type.ancestors]
+    .filter(other => other === type || !other.isGeneric)
+    .pop()!;
+}
+
+/** True if the brand's main type is the only one that the line can have. */
+function isImpliedTypeCertain({
+  brand,
+  brandMatches,
+  product,
+}: BrandedReading): boolean {
+  const {words, mentions, types} = product;
+  const mayBeOtherType =
+    words.length === 0 ||
+    mentions.some(({type}) => type.role !== 'flavor') ||
+    words.some(({text, stems}) => stems.length === 0 && text.length > 1);
+  return (
+    brand?.kind === 'specialized' &&
+    types[0] === brand.types[0] &&
+    brandMatches.every(
+      ({text, spellingCost}) => spellingCost <= text.length / 2,
+    ) &&
+    (brand.types.length === 1 || !mayBeOtherType)
+  );
+}
+
+/** False if `head` can be the description of another product: "SPINACH FETA", "EGG DYE". */
+function isUndisputedHead(
+  head: RankedMention,
+  product: ProductReading,
+): boolean {
+  const {words, mentions} = product;
+  const type = head.types[0]!;
+  const isOneWord = head.stems.length === 1;
+  const isPlural = isPluralMention(head, words);
+  const unexplainedWords = findUnexplainedWords(product);
+  const hasRival = mentions.some(
+    ({types: [other], rank}) =>
+      other &&
+      rank > head.rank - MIN_RANK_MARGIN &&
+      compareType(type, new Set(), other) === 'different' &&
+      getRoot(other) !== getRoot(type) &&
+      (isOneWord ||
+        (type.role !== 'ingredient' && other.aisleId !== type.aisleId)),
+  );
+  const mayBeFlavor =
+    isOneWord &&
+    unexplainedWords.length > 0 &&
+    (head.rank < HEAD_RANKS.flavor + MIN_RANK_MARGIN ||
+      (type.role !== 'product' && !isPlural && type.isGeneric));
+  const hasLaterWord =
+    !(head.wordIndexes[0] === 0 && isPlural) &&
+    unexplainedWords.some(
+      word => words.indexOf(word) > Math.max(...head.wordIndexes),
+    );
+  return (
+    !hasRival && !mayBeFlavor && !hasLaterWord && !namesOtherProduct(product)
+  );
+}
+
+/** True if a line settles its type with no offer to compare it with. */
+export function isTypeCertain(reading: BrandedReading): boolean {
+  const {brand, product} = reading;
+  const {head, words, types} = product;
+  if (!head) {
+    return isImpliedTypeCertain(reading);
+  }
+  const letterCount = Math.max(
+    ...head.wordIndexes.map(index => words[index]!.text.length),
+  );
+  if (head.isAmbiguous) {
+    return false;
+  }
+  return isListedType(types[0]!, brand)
+    ? types.every(other => areRelatedTypes(types[0]!, other))
+    : head.spellingCost <= MAX_COST_PER_LETTER * letterCount &&
+        isUndisputedHead(head, product);
+}
