@@ -3,6 +3,7 @@ import {runSteps} from '../common/steps';
 import type {Brand} from './brands';
 import {isListedType} from './brandTypes';
 import {buildBrandFinder, type BrandMatch} from './findBrands';
+import {isCompleteWord} from './lookUpWord';
 import type {BrandFeatures} from './matchWeights';
 import {
   getBrandPrior,
@@ -163,6 +164,7 @@ export function compareBrand(
       gainShortfall: Math.max(0, DECISIVE_GAIN - gain),
       spellingCostPerLetter: spellingCost / letterCount,
       isGuessed,
+      isOtherWord: spellingCost > 0 && isCompleteWord(matches[0]!.text),
       isInside: !matches[0]!.isLeading,
       isUnsupported: !isOwnReading && letterCount <= 3 && !reading.product.head,
       replacesBrand:

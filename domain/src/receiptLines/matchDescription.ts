@@ -76,9 +76,16 @@ function compareDescription(
     ...(lineBrand?.isFrozen ? ['frozen'] : []),
   ]);
   const product = compareProduct(reading, brand, stems, terms);
+  // The name of a brand with several products does not identify a particular one.
+  const isBareBrand =
+    productText === '' &&
+    line.sizes.length === 0 &&
+    product.relation === 'broader' &&
+    !terms.isAnyVariety &&
+    lineBrand?.types.length !== 1;
   return {
     brand,
-    product,
+    product: {...product, features: {...product.features, isBareBrand}},
     variety: compareVariety(
       {product: reading, brands, stems, sharedType: product.sharedType},
       terms,

@@ -36,6 +36,7 @@ const EXPECTED_STEM_COST = 2.5;
 /** The cost of an abbreviation that happens to spell another word. */
 export const COMPLETE_WORD_COST = 4.5;
 const PHRASE_COST = 7;
+const EXPECTED_PHRASE_COST = 2.4;
 const MAX_PART_COST = 3.2;
 const MIN_JOINED_LENGTH = 5;
 
@@ -108,7 +109,7 @@ function listPhraseSegments(
     const isExpected = stems.every(stem => expectedStems.includes(stem));
     return {
       ...range,
-      cost: isExpected ? EXPECTED_STEM_COST : PHRASE_COST,
+      cost: isExpected ? EXPECTED_PHRASE_COST : PHRASE_COST,
       words: stems.map(stem => ({
         ...createWord(stem, [
           (expectedStems.includes(stem)

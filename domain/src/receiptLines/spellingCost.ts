@@ -15,7 +15,7 @@ const CONSONANT_COST = 2.1;
 const KEPT_VOWEL_COST = 1.3;
 const OMITTED_WORD_COST = 3;
 /** Indexed by the letter count of an abbreviation. */
-const SHORT_TEXT_COSTS = [Infinity, 1.9, 1.8, 0.6];
+const SHORT_TEXT_COSTS = [Infinity, 2.6, 1.8, 0.6];
 /** Letters that OCR confuses on thermal paper. */
 const SIMILAR_LETTERS = new Set(
   'il it lt if ce ef fp pr od oq oc ou cg uv vw uw mn hm hn hw mw nw kx br bs du ju iv'

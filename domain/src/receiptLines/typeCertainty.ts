@@ -74,6 +74,26 @@ function isUndisputedHead(
   );
 }
 
+/** True if the type that a line names likely describes a product that it does not name. */
+export function isTypeDoubtful({brand, product}: BrandedReading): boolean {
+  const {head, words, types} = product;
+  return (
+    head?.stems.length === 1 &&
+    head.type.role !== 'product' &&
+    !isPluralMention(head, words) &&
+    !isListedType(types[0]!, brand) &&
+    (product.mentions.some(
+      other =>
+        other !== head &&
+        other.rank > head.rank - MIN_RANK_MARGIN &&
+        getRoot(other.type) !== getRoot(head.type),
+    ) ||
+      findUnexplainedWords(product).some(
+        word => words.indexOf(word) > head.wordIndexes[0]!,
+      ))
+  );
+}
+
 /** True if a line settles its type with no offer to compare it with. */
 export function isTypeCertain(reading: BrandedReading): boolean {
   const {brand, product} = reading;
@@ -84,7 +104,7 @@ export function isTypeCertain(reading: BrandedReading): boolean {
   const letterCount = Math.max(
     ...head.wordIndexes.map(index => words[index]!.text.length),
   );
-  if (head.isAmbiguous) {
+  if (head.isAmbiguous || (head.isWeak && types[0]!.isForm)) {
     return false;
   }
   return isListedType(types[0]!, brand)
