@@ -8,6 +8,7 @@ import type {ProductType} from '../groceries/taxonomy/taxonomy';
 import {createToken} from '../groceries/tokens';
 import {getAliasKey} from '../receiptLines';
 import {readReceiptLine} from '../receiptLines/readReceiptLine';
+import {isTypeDoubtful} from '../receiptLines/typeCertainty';
 
 /** What a receipt line sells, as far as its description tells. */
 export interface LineProduct {
@@ -33,17 +34,20 @@ function findTypeAisleId(type: ProductType, stems: string[]): AisleId {
 }
 
 export const identifyProduct = memoizeByKey((description): LineProduct => {
-  const {tokens, sizes, brand, brandMatches, product} =
-    readReceiptLine(description);
+  const reading = readReceiptLine(description);
+  const {text, sizes, brand, brandMatches, product} = reading;
+  const tokens = text.match(/[^ ,]+/g) ?? [];
   const [type] = product.types;
   const stems = [
-    ...product.words.map(
-      word =>
-        (word.stems.length === 1
-          ? word.stems[0]
-          : word.stems.find(stem => product.head?.stems.includes(stem))) ??
-        stemWord(word.text),
-    ),
+    ...product.words
+      .filter(word => word.text !== ',')
+      .map(
+        word =>
+          (word.stems.length === 1
+            ? word.stems[0]
+            : word.stems.find(stem => product.head?.stems.includes(stem))) ??
+          stemWord(word.text),
+      ),
     ...(brand?.isFrozen ? ['frozen'] : []),
   ];
   const names = [
@@ -70,7 +74,7 @@ export const identifyProduct = memoizeByKey((description): LineProduct => {
       )
       .sort()
       .join(' '),
-    productName: type && product.confidence !== 'low' ? type.name : null,
+    productName: type && !isTypeDoubtful(reading) ? type.name : null,
     aisleId: type
       ? findTypeAisleId(type, stems)
       : (fallbackAisle ?? findAisle(description)).id,

@@ -1,5 +1,6 @@
+import {setImmediate} from 'node:timers/promises';
 import {
-  matchReceiptLines,
+  matchReceiptLinesInSteps,
   type OfferMatch,
   type ReceiptLine,
 } from '@cartpenny/domain';
@@ -15,11 +16,14 @@ type LineOffer = Omit<ShopperOffer, 'activation'> & {
   activation?: {activatedAt: string} | null;
 };
 
-function matchWithIdentifiers(
+/** How long matching runs before other requests get a turn. */
+const SLICE_MS = 5;
+
+async function matchWithIdentifiers(
   lines: ReceiptLine[],
   offers: LineOffer[],
   identifiers: ReceiptIdentifierRow[],
-): OfferMatch[] {
+): Promise<OfferMatch[]> {
   const identifiersByOfferId = groupBy(identifiers, ({offerId}) => offerId);
   const listValues = (
     offerId: string,
@@ -28,7 +32,7 @@ function matchWithIdentifiers(
     (identifiersByOfferId[offerId] ?? []).flatMap(identifier =>
       identifier.kind === kind ? identifier.value : [],
     );
-  return matchReceiptLines(
+  const steps = matchReceiptLinesInSteps(
     lines,
     offers.map(offer => ({
       ...offer,
@@ -36,6 +40,16 @@ function matchWithIdentifiers(
       itemNumbers: listValues(offer.id, 'item_number'),
     })),
   );
+  let sliceEndMs = performance.now() + SLICE_MS;
+  let step = steps.next();
+  while (!step.done) {
+    if (performance.now() >= sliceEndMs) {
+      await setImmediate();
+      sliceEndMs = performance.now() + SLICE_MS;
+    }
+    step = steps.next();
+  }
+  return step.value;
 }
 
 /**
@@ -58,7 +72,7 @@ export async function matchOffersToLines(
     const {activation} = offersById[offerId]!;
     return !removedAt || (activation && activation.activatedAt <= removedAt);
   });
-  let matches = matchWithIdentifiers(
+  let matches = await matchWithIdentifiers(
     lines,
     offers,
     identifiers.filter(({removedAt}) => !removedAt),
@@ -79,7 +93,7 @@ export async function matchOffersToLines(
       index =>
         !otherMatches.some(({lineIndexes}) => lineIndexes.includes(index)),
     );
-    const [match] = matchWithIdentifiers(
+    const [match] = await matchWithIdentifiers(
       freeIndexes.map(index => lines[index]!),
       [offer],
       identifiers,
