@@ -1,3 +1,7 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  transformer: {
+    babelTransformerPath: require.resolve('./scripts/phone/metroTransformer'),
+  },
+});

@@ -1,5 +1,6 @@
+import {sumBy} from 'es-toolkit';
 import assert from 'node:assert/strict';
-import {mkdir, readFile, rm, stat} from 'node:fs/promises';
+import {mkdir, readdir, readFile, rm, stat} from 'node:fs/promises';
 import path from 'node:path';
 import {
   checkNativeProjects,
@@ -18,8 +19,17 @@ const HERMESC_PATHS: Record<string, string> = {
   'win32-x64': 'win64-bin/hermesc.exe',
 };
 
-async function formatFileSize(filePath: string): Promise<string> {
-  return `${((await stat(filePath)).size / 1e6).toFixed(2)} MB`;
+async function formatFileSize(...filePaths: string[]): Promise<string> {
+  const fileStats = await Promise.all(filePaths.map(filePath => stat(filePath)));
+  return `${(sumBy(fileStats, ({size}) => size) / 1e6).toFixed(2)} MB`;
+}
+
+/** Pictures are files beside the bytecode. */
+async function describePictures(directory: string): Promise<string> {
+  const picturePaths = (await readdir(directory, {recursive: true}))
+    .filter(fileName => /\.(png|jpe?g|webp)$/.test(fileName))
+    .map(fileName => path.join(directory, fileName));
+  return `${await formatFileSize(...picturePaths)} in ${picturePaths.length} pictures`;
 }
 
 async function checkSources(sourceMapPath: string): Promise<void> {
@@ -70,7 +80,7 @@ async function buildBundle(platform: Platform): Promise<void> {
   await checkSources(sourceMapPath);
   const bytecodeDescription = await compileBytecode(bundlePath);
   console.log(
-    `${platform}: ${await formatFileSize(bundlePath)} of JavaScript, ${bytecodeDescription}`,
+    `${platform}: ${await formatFileSize(bundlePath)} of JavaScript, ${bytecodeDescription}, ${await describePictures(directory)}`,
   );
 }
 

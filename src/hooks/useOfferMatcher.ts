@@ -3,5 +3,5 @@ import {useAppStore} from '../context/RuntimeContext';
 import {getOfferMatcher} from '../services/trip/matchers';
 
 export function useOfferMatcher(): OfferMatcher {
-  return getOfferMatcher(useAppStore('offers', state => state.offers));
+  return useAppStore('offers', state => getOfferMatcher(state.offers));
 }

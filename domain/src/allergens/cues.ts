@@ -1,7 +1,7 @@
+import {createSteppedGetter} from '../common';
 import {
   createPhraseIndex,
   findPhrases,
-  type PhraseIndex,
   type PhraseMatch,
 } from './phraseIndex';
 import {isSentenceBoundary, type Token} from './tokenize';
@@ -35,13 +35,12 @@ export const CUE_PHRASES: [list: string, kind: Cue['value']][] = [
   [DISCLAIMERS, 'disclaimer'],
 ];
 
-let cueIndex: PhraseIndex<Cue['value']> | undefined;
+export const getCueIndex = createSteppedGetter(() => createPhraseIndex(CUE_PHRASES));
 
 /** Returns the leftmost-longest cues, so that "may contain" is not also read as "contain". */
 export function findCues(tokens: Token[]): Cue[] {
-  cueIndex ??= createPhraseIndex(CUE_PHRASES);
   const cues: Cue[] = [];
-  for (const cue of findPhrases(tokens, cueIndex)) {
+  for (const cue of findPhrases(tokens, getCueIndex())) {
     if (cues.at(-1)?.startIndex === cue.startIndex) {
       cues.pop();
     }

@@ -1,3 +1,4 @@
+import {createSteppedGetter, type Steps} from '../common';
 import {ALLERGENS, type AllergenId} from './allergen';
 import {
   createPhraseIndex,
@@ -35,11 +36,9 @@ export interface KeywordMatch extends TokenSpan {
   isCertain: boolean;
 }
 
-let keywordIndex: KeywordIndex | undefined;
-
-function getKeywordIndex(): KeywordIndex {
-  keywordIndex ??= {
-    phrases: createPhraseIndex(
+export const getKeywordIndex = createSteppedGetter(function* (): Steps<KeywordIndex> {
+  return {
+    phrases: yield* createPhraseIndex(
       ALLERGENS.flatMap(({id}) =>
         PHRASE_KINDS.map((kind): [string | undefined, PhraseMeaning] => [
           VOCABULARIES[id][kind],
@@ -54,8 +53,7 @@ function getKeywordIndex(): KeywordIndex {
       })),
     ),
   };
-  return keywordIndex;
-}
+});
 
 function hasSublist(tokens: Token[], endIndex: number): boolean {
   return SUBLIST_PATTERN.test(

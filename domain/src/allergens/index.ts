@@ -1,3 +1,4 @@
 export * from './allergen';
 export * from './checkAllergens';
 export * from './allergenAlerts';
+export * from './prepareAllergenCheck';

@@ -1,3 +1,4 @@
+import type {Steps} from '../common';
 import type {Token, TokenSpan} from './tokenize';
 
 /** A trie of words. */
@@ -39,9 +40,9 @@ function addChild<Value>(
 }
 
 /** Maps the phrases of each list, in the notation of `AllergenVocabulary`, to its value. */
-export function createPhraseIndex<Value>(
+export function* createPhraseIndex<Value>(
   lists: [list: string | undefined, value: Value][],
-): PhraseIndex<Value> {
+): Steps<PhraseIndex<Value>> {
   const root = createNode<Value>();
   for (const [list, value] of lists) {
     for (const phrase of splitList(list)) {
@@ -54,6 +55,7 @@ export function createPhraseIndex<Value>(
         );
       }
       nodes.forEach(node => node.values.push(value));
+      yield;
     }
   }
   return root;

@@ -1,5 +1,6 @@
+import {createSteppedGetter} from '../common';
 import type {Label} from './parseLabel';
-import {createPhraseIndex, findPhrases, type PhraseIndex} from './phraseIndex';
+import {createPhraseIndex, findPhrases} from './phraseIndex';
 import {isSentenceBoundary} from './tokenize';
 
 /** Phrases that start a statement of origin, storage, use, certification or nutrition. */
@@ -16,7 +17,7 @@ const REMARKS = `distributed|manufactured|produced|packed|packaged|bottled|impor
   origen, hecho|elaborado|fabricado|envasado|producido|distribuido|importado en|por|para, conservar, conservese, mantener, mantengase, consumir, consumase, una vez abierto, agitar, agitese,
   informacion|valor|valores nutricional|nutrimental|nutricionales|energetico|medios`;
 
-let remarkIndex: PhraseIndex<true> | undefined;
+export const getRemarkIndex = createSteppedGetter(() => createPhraseIndex([[REMARKS, true]]));
 
 /**
  * Returns, per token, whether it is in a remark. A remark in a sentence's first clause lasts to the
@@ -27,14 +28,13 @@ export function markRemarkTokens({
   cues,
   isPrecautionary,
 }: Label): boolean[] {
-  remarkIndex ??= createPhraseIndex([[REMARKS, true]]);
   // Most of these phrases' words are unknown, so they can have been corrected to others.
   const writtenTokens = tokens.map(token => ({
     ...token,
     word: token.misspelling ?? token.word,
   }));
   const remarkIndexes = new Set(
-    findPhrases(writtenTokens, remarkIndex).map(({startIndex}) => startIndex),
+    findPhrases(writtenTokens, getRemarkIndex()).map(({startIndex}) => startIndex),
   );
   const declarationIndexes = new Set(
     cues.flatMap(cue => (cue.value === 'declaration' ? cue.startIndex : [])),

@@ -1,4 +1,4 @@
-import {createLazyGetter} from './collections';
+import {createSteppedGetter, forEachInSteps} from '../common';
 import aisleCues from './taxonomy/aisleCues.json';
 import type {AisleId} from './taxonomy/aisleList';
 import {getPhraseKey, tokenizeText, type Token} from './tokens';
@@ -20,21 +20,16 @@ const MAX_CUE_TOKEN_COUNT = 4;
 /** Ends the key of a cue that matches only in the plural: "thins" is a snack and "thin" is not. */
 const PLURAL_MARK = '+';
 
-const getCuesByKey = createLazyGetter(() => {
+export const getCuesByKey = createSteppedGetter(function* () {
   const cuesByKey = new Map<string, AisleCue>();
   for (const strength of ['weak', 'strong', 'decisive'] as const) {
     for (const [aisleId, joinedCues] of Object.entries(aisleCues[strength])) {
       const cue = {aisleId: aisleId as AisleId, strength};
-      joinedCues
-        .split('|')
-        .map(tokenizeText)
-        .forEach(tokens =>
-          cuesByKey.set(
-            getPhraseKey(tokens) +
-              (tokens[tokens.length - 1]?.isPlural ? PLURAL_MARK : ''),
-            cue,
-          ),
-        );
+      yield* forEachInSteps(joinedCues.split('|'), text => {
+        const tokens = tokenizeText(text);
+        cuesByKey.set(getPhraseKey(tokens) + (tokens[tokens.length - 1]?.isPlural ? PLURAL_MARK : ''), cue);
+      });
+      yield;
     }
   }
   return cuesByKey;

@@ -8,3 +8,4 @@ export {suggestItems} from './suggestItems';
 export {AISLES} from './taxonomy/aisleList';
 export * from './compareWithOffer';
 export * from './itemCodes';
+export * from './prepareMatching';

@@ -33,6 +33,8 @@ export interface OfferMatcher {
   findSimilarOfferIds(text: string): readonly string[];
   /** Indexes up to `offerCount` more offers ahead of the first lookup, and returns whether any remain. */
   indexNextOffers(offerCount: number): boolean;
+  /** True if a lookup has skipped offers that were not yet indexed. A successor has none of its cached results. */
+  hasPartialResults(): boolean;
   /** Returns the matcher that succeeds this one and takes over its index. A changed offer is both removed and added. */
   applyChanges(
     addedOffers: readonly MatchableOffer[],
@@ -50,6 +52,7 @@ interface OfferIndex {
   /** The offers to add and the ids to remove, of which the first `appliedCount` are done. */
   changes: readonly (MatchableOffer | string)[];
   appliedCount: number;
+  maxBacklogCount: number;
   byId: Map<string, IndexedOffer>;
   byType: Map<ProductType, IndexedOffer[]>;
   byUnrestrictedType: Map<ProductType, IndexedOffer[]>;
@@ -169,8 +172,14 @@ function findOffersByType(index: OfferIndex, query: ItemQuery): IndexedOffer[] {
 }
 
 function createMatcher(sharedIndex: OfferIndex): OfferMatcher {
+  let hasPartialResults = false;
   function getIndex(): OfferIndex {
-    applyNextChanges(sharedIndex, Infinity);
+    const {changes, appliedCount, maxBacklogCount} = sharedIndex;
+    if (changes.length - appliedCount <= maxBacklogCount) {
+      applyNextChanges(sharedIndex, Infinity);
+    } else {
+      hasPartialResults = true;
+    }
     return sharedIndex;
   }
   const getBrandCorrectionFinder = createLazyGetter(() =>
@@ -190,6 +199,7 @@ function createMatcher(sharedIndex: OfferIndex): OfferMatcher {
       applyNextChanges(sharedIndex, offerCount);
       return sharedIndex.appliedCount < sharedIndex.changes.length;
     },
+    hasPartialResults: () => hasPartialResults,
     applyChanges(addedOffers, removedIds) {
       sharedIndex.changes = sharedIndex.changes
         .slice(sharedIndex.appliedCount)
@@ -218,13 +228,18 @@ function createMatcher(sharedIndex: OfferIndex): OfferMatcher {
   };
 }
 
-/** Creates a matcher that indexes `offers` on its first lookup and caches results by text. */
+/**
+ * Creates a matcher that caches results by text. A lookup first indexes the remaining
+ * offers if there are at most `maxBacklogCount`, and otherwise skips them.
+ */
 export function createOfferMatcher(
   offers: readonly MatchableOffer[],
+  maxBacklogCount: number = Infinity,
 ): OfferMatcher {
   return createMatcher({
     changes: offers,
     appliedCount: 0,
+    maxBacklogCount,
     byId: new Map(),
     byType: new Map(),
     byUnrestrictedType: new Map(),

@@ -1,4 +1,5 @@
-import {appendToIndex, createLazyGetter, memoizeByKey} from './collections';
+import {createSteppedGetter, forEachInSteps} from '../common';
+import {appendToIndex, memoizeByKey} from './collections';
 import {getTaxonomy, type Phrase} from './taxonomy/taxonomy';
 import type {Token} from './tokens';
 
@@ -12,9 +13,9 @@ export interface PhraseSpan {
   endIndex: number;
 }
 
-const getKeysByEnding = createLazyGetter(() => {
+export const getKeysByEnding = createSteppedGetter(function* () {
   const index = new Map<string, string[]>();
-  getTaxonomy().phrasesByKey.forEach(({key}) =>
+  yield* forEachInSteps(getTaxonomy().phrasesByKey.keys(), key =>
     appendToIndex(index, key.slice(-ENDING_LENGTH), key),
   );
   return index;

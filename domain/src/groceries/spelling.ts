@@ -79,7 +79,7 @@ export function createCorrectionFinder(
   );
 }
 
-const getTaxonomyCorrectionFinder = createLazyGetter(() => {
+export const getTaxonomyCorrectionFinder = createLazyGetter(() => {
   const {typeWords, brandWords, phrasesByKey} = getTaxonomy();
   return createCorrectionFinder(
     new Set([

@@ -1,5 +1,5 @@
-import {normalizeSearchText} from '../common';
-import {createLazyGetter, memoizeByKey} from './collections';
+import {createSteppedGetter, forEachInSteps, sortInSteps, normalizeSearchText, type Steps} from '../common';
+import {memoizeByKey} from './collections';
 import {getItemKey} from './itemKey';
 import staples from './taxonomy/staples.json';
 import {getTaxonomy} from './taxonomy/taxonomy';
@@ -10,19 +10,16 @@ const getSearchText = memoizeByKey(
 );
 
 /** Groups of names, in descending order of priority. */
-const getNameGroups = createLazyGetter(() => {
+export const getNameGroups = createSteppedGetter(function* () {
   const {types, brandNames} = getTaxonomy();
-  const sortByLength = (names: string[]): string[] =>
-    names.sort((left, right) => left.length - right.length);
-  return [
-    [
-      ...staples,
-      ...sortByLength(
-        types.filter(type => !type.isGeneric).map(type => type.name),
-      ),
-    ],
-    sortByLength([...brandNames, ...types.flatMap(type => type.synonyms)]),
+  const sortByLength = (names: string[]): Steps<string[]> =>
+    sortInSteps(names, (left, right) => left.length - right.length);
+  const groups = [
+    staples.concat(yield* sortByLength(types.filter(type => !type.isGeneric).map(type => type.name))),
+    yield* sortByLength(brandNames.concat(types.flatMap(type => type.synonyms))),
   ];
+  yield* forEachInSteps(groups.flat(), getSearchText);
+  return groups;
 });
 
 /**

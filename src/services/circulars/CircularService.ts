@@ -2,6 +2,7 @@ import {
   circularDealSchema,
   createDealIndex,
   isDealCurrent,
+  prepareMatching,
   routeTable,
   summarizeCircular,
   type CalendarDate,
@@ -10,11 +11,12 @@ import {
   type DealIndex,
   type RouteResponse,
   type RouteTable,
+  type Steps,
 } from '@cartpenny/domain';
 import {Mutex} from 'async-mutex';
 import {keyBy} from 'es-toolkit/array/keyBy';
 import {Emitter} from '../../utils/emitter';
-import {forEachSlice} from '../../utils/forEachSlice';
+import {runInSlices} from '../../utils/runInSlices';
 import {waitForMacrotask} from '../../utils/waitForMacrotask';
 import type {AccountServices} from '../accountServices';
 import {FeedReplica} from '../sync/FeedReplica';
@@ -23,8 +25,6 @@ import {waitForAllSteps} from '../sync/feedSteps';
 import {FeedView, type FeedChanges} from '../sync/FeedView';
 
 const FEED_KEY_PREFIX = 'deals/';
-const INDEX_SLICE_SIZE = 25;
-const REMOVAL_SLICE_SIZE = 200;
 
 /** One region's circulars on the device's local date. */
 export interface CircularFeed {
@@ -44,6 +44,8 @@ interface RetailerFeed {
   deals: CircularDeal[];
   summary?: CircularSummary;
 }
+
+type DealChanges = Omit<FeedChanges<CircularDeal>, 'records'>;
 
 export interface RetailerUsage {
   isUsed(retailerId: string): boolean;
@@ -247,18 +249,22 @@ export class CircularService {
     });
   }
 
-  private updateIndex({
-    addedRecords,
-    removedRecords,
-  }: Omit<FeedChanges<CircularDeal>, 'records'>): Promise<void> {
+  private *indexChanges({addedRecords, removedRecords}: DealChanges): Steps<void> {
+    yield* prepareMatching();
+    for (const deal of removedRecords) {
+      this.dealIndex = this.dealIndex.applyChanges([], [deal]);
+      yield;
+    }
+    for (const deal of addedRecords) {
+      this.dealIndex = this.dealIndex.applyChanges([deal], []);
+      yield;
+    }
+  }
+
+  private updateIndex(changes: DealChanges): Promise<void> {
     return this.indexMutex.runExclusive(async () => {
       await waitForMacrotask();
-      await forEachSlice(removedRecords, REMOVAL_SLICE_SIZE, deals => {
-        this.dealIndex = this.dealIndex.applyChanges([], deals);
-      });
-      await forEachSlice(addedRecords, INDEX_SLICE_SIZE, deals => {
-        this.dealIndex = this.dealIndex.applyChanges(deals, []);
-      });
+      await runInSlices(this.indexChanges(changes), {signal: this.services.signal});
       this.changes.emit({dealIndex: this.dealIndex});
     });
   }

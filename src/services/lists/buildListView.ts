@@ -5,7 +5,9 @@ import {
   type ListOperation,
   type ShoppingList,
 } from '@cartpenny/domain';
+import {once} from 'es-toolkit/function/once';
 import {isEqual} from 'es-toolkit/predicate/isEqual';
+import {shallow} from 'zustand/vanilla/shallow';
 import type {BaseList} from './ListRepository';
 import {buildRecords} from './mergeOperations';
 
@@ -19,6 +21,17 @@ function reuseEqualItem(
     VISIBLE_ITEM_KEYS.every(key => item[key] === previousItem[key])
     ? previousItem
     : item;
+}
+
+/** Most edits move no item, so an item is looked up by id only if another one was at its index. */
+function reuseEqualItems(items: ListItem[], previousItems: ListItem[] = []): ListItem[] {
+  const getPreviousItemsById = once(() => new Map(previousItems.map(item => [item.id, item])));
+  const reusedItems = items.map((item, index) =>
+    reuseEqualItem(item, previousItems[index]?.id === item.id ? previousItems[index] : getPreviousItemsById().get(item.id)),
+  );
+  return reusedItems.length === previousItems.length && reusedItems.every((item, index) => item === previousItems[index])
+    ? previousItems
+    : reusedItems;
 }
 
 function reuseIfEqual<Value>(value: Value, previousValue?: Value): Value {
@@ -39,16 +52,11 @@ export function buildListView(
   if (!list || list.deleted) {
     return undefined;
   }
-  const previousItemsById = new Map(
-    previousView?.items.map(item => [item.id, item]),
-  );
   const items = records
     .filter(({deleted}) => !deleted)
-    .map(item => reuseEqualItem(item, previousItemsById.get(item.id)))
     .sort(compareItemOrder);
   const {id, ownerId, name, type, createdAt, updatedAt} = list;
-  return reuseIfEqual(
-    {
+  const view = {
       id,
       ownerId,
       name,
@@ -59,8 +67,7 @@ export function buildListView(
       aisleOrders: reuseIfEqual(list.aisleOrders, previousView?.aisleOrders),
       isMuted: base?.header.isMuted ?? false,
       members: reuseIfEqual(base?.header.members ?? [], previousView?.members),
-      items: reuseIfEqual(items, previousView?.items),
-    },
-    previousView,
-  );
+      items: reuseEqualItems(items, previousView?.items),
+    };
+  return shallow(view, previousView) ? previousView : view;
 }

@@ -1,15 +1,13 @@
-import {decodeRecord, type FeedPage} from '@cartpenny/domain';
+import {decodeRecord, forEachInSteps, type FeedPage} from '@cartpenny/domain';
 import {Mutex} from 'async-mutex';
 import type {z} from 'zod';
-import {forEachSlice} from '../../utils/forEachSlice';
+import {runInSlices} from '../../utils/runInSlices';
 import {waitForMacrotask} from '../../utils/waitForMacrotask';
 import type {Database} from '../database/Database';
 import {FeedRepository, type FeedRow, type FeedState} from './FeedRepository';
 
-// Each size is a few milliseconds of work without a JIT.
+/** A few milliseconds of parsing without a JIT. */
 const LOAD_SLICE_SIZE = 200;
-const DECODE_SLICE_SIZE = 50;
-const REMOVAL_SLICE_SIZE = 500;
 
 interface FeedOptions<Row> {
   feedKey: string;
@@ -93,13 +91,10 @@ export class FeedReplica<Row extends {id: string}> {
     const {recordSchema, getEndTime, setRecord, onPageSaved} = this.options;
     const records: Row[] = [];
     const rows: FeedRow[] = [];
-    await forEachSlice(
-      page.columns.id ?? [],
-      DECODE_SLICE_SIZE,
-      (ids, startIndex) =>
-        ids.forEach((_id, index) => {
+    await runInSlices(
+        forEachInSteps((page.columns.id ?? []).keys(), index => {
           const record = recordSchema.parse(
-            decodeRecord(page.columns, startIndex + index),
+            decodeRecord(page.columns, index),
           );
           records.push(record);
           rows.push({
@@ -117,8 +112,7 @@ export class FeedReplica<Row extends {id: string}> {
     if (removedIds) {
       this.state = state;
       records.forEach(record => setRecord(record.id, record));
-      await forEachSlice(removedIds, REMOVAL_SLICE_SIZE, ids =>
-        ids.forEach(id => setRecord(id, undefined)),
+      await runInSlices(forEachInSteps(removedIds, id => setRecord(id, undefined)),
       );
       onPageSaved?.();
     }

@@ -1,6 +1,5 @@
-import {forEachSlice} from '../../utils/forEachSlice';
-
-const FILTER_SLICE_SIZE = 1000;
+import {forEachInSteps} from '@cartpenny/domain';
+import {runInSlices} from '../../utils/runInSlices';
 
 export interface FeedChanges<Row> {
   /** All records that now pass the filter. */
@@ -35,11 +34,7 @@ export class FeedView<Row extends {id: string}> {
   /** Filters the first slice of the records synchronously. */
   setFilter(isVisible: (record: Row) => boolean): Promise<void> {
     this.isVisible = isVisible;
-    return forEachSlice(
-      Array.from(this.recordsById.keys()),
-      FILTER_SLICE_SIZE,
-      ids => ids.forEach(id => this.filterRecord(id)),
-    );
+    return runInSlices(forEachInSteps(this.recordsById.keys(), id => this.filterRecord(id)));
   }
 
   /** Returns the changes since the previous call, or null if there are none. */

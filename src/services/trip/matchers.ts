@@ -1,23 +1,26 @@
 import {
   createItemMatcher,
   createOfferMatcher,
+  prepareMatching,
   type ItemMatcher,
   type ListItem,
   type MatchableItem,
   type Offer,
   type OfferMatcher,
   type ShoppingList,
+  type Steps,
 } from '@cartpenny/domain';
-import {waitForMacrotask} from '../../utils/waitForMacrotask';
+import {runInSlices} from '../../utils/runInSlices';
 import type {FeedChanges} from '../sync/FeedView';
 
-const INDEX_BATCH_SIZE = 100;
+/** A lookup that finds more offers than this unindexed leaves them to `indexOffersInBatches`. */
+const MAX_BACKLOG_COUNT = 150;
 
 const matchersByFeed = new WeakMap<Offer[], OfferMatcher>();
 
 /** Returns the matcher of a feed. All callers share one index. */
 export function getOfferMatcher(offers: Offer[]): OfferMatcher {
-  const matcher = matchersByFeed.get(offers) ?? createOfferMatcher(offers);
+  const matcher = matchersByFeed.get(offers) ?? createOfferMatcher(offers, MAX_BACKLOG_COUNT);
   matchersByFeed.set(offers, matcher);
   return matcher;
 }
@@ -36,14 +39,22 @@ export function updateOfferMatcher(
   );
 }
 
-/** Builds a feed's index in batches, between which the JavaScript thread can handle input. */
+function* indexOffers(matcher: OfferMatcher): Steps<void> {
+  yield* prepareMatching();
+  while (matcher.indexNextOffers(1)) {
+    yield;
+  }
+}
+
+/** Completes a feed's index in slices. Its matcher is then replaced if a lookup came too early. */
 export async function indexOffersInBatches(
   offers: Offer[],
   signal: AbortSignal,
 ): Promise<void> {
+  await runInSlices(indexOffers(getOfferMatcher(offers)), {signal});
   const matcher = getOfferMatcher(offers);
-  while (!signal.aborted && matcher.indexNextOffers(INDEX_BATCH_SIZE)) {
-    await waitForMacrotask();
+  if (!signal.aborted && matcher.hasPartialResults()) {
+    matchersByFeed.set(offers, matcher.applyChanges([], []));
   }
 }
 

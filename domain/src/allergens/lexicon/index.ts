@@ -1,3 +1,4 @@
+import {createSteppedGetter, forEachInSteps, type Steps} from '../../common';
 import {CUE_PHRASES} from '../cues';
 import {VOCABULARIES} from '../vocabulary';
 import {ENGLISH_LEXICON} from './english';
@@ -47,37 +48,40 @@ function listSingleWords(...lists: (string | undefined)[]): string[] {
     .flatMap(phrase => (/\S[\s-]+\S/.test(phrase) ? [] : splitWords(phrase)));
 }
 
-function createLexicon(): Lexicon {
+function* createLexicon(): Steps<Lexicon> {
   const knownWords = new Set<string>();
   const ingredientWords = new Set<string>();
   const allergenWords = new Set<string>();
   const allergenNames = new Set<string>();
   const wholeFoods = {before: new Set<string>(), after: new Set<string>()};
 
-  function addWords(
+  function* addWords(
     words: string[],
     listPlurals: LanguageLexicon['listPlurals'],
     ...sets: Set<string>[]
-  ): void {
-    const forms = words.concat(words.filter(isInflected).flatMap(listPlurals));
-    for (const set of [knownWords, ...sets]) {
-      forms.forEach(form => set.add(form));
-    }
+  ): Steps<void> {
+    const allSets = [knownWords, ...sets];
+    yield* forEachInSteps(words, word => {
+      for (const form of [word, ...(isInflected(word) ? listPlurals(word) : [])]) {
+        allSets.forEach(set => set.add(form));
+      }
+    });
+    yield;
   }
 
   for (const language of [ENGLISH_LEXICON, FRENCH_LEXICON, SPANISH_LEXICON]) {
     const {listPlurals, getFeminineForm, varietyPosition} = language;
     const descriptors = splitWords(language.descriptors);
-    addWords(
+    yield* addWords(
       splitWords(language.wholeFoods),
       listPlurals,
       ingredientWords,
       wholeFoods[varietyPosition],
     );
-    addWords(splitWords(language.ingredients), listPlurals, ingredientWords);
-    addWords(descriptors, listPlurals);
+    yield* addWords(splitWords(language.ingredients), listPlurals, ingredientWords);
+    yield* addWords(descriptors, listPlurals);
     if (getFeminineForm) {
-      addWords(
+      yield* addWords(
         descriptors.filter(isInflected).map(getFeminineForm),
         listPlurals,
       );
@@ -88,20 +92,20 @@ function createLexicon(): Lexicon {
     word.endsWith('s') ? [] : [`${word}s`];
   for (const vocabulary of Object.values(VOCABULARIES)) {
     const {keywords, roots, possibleKeywords} = vocabulary;
-    addWords(splitWords(Object.values(vocabulary).join()), listPlurals);
-    addWords(listSingleWords(possibleKeywords), listPlurals, allergenWords);
-    addWords(
+    yield* addWords(splitWords(Object.values(vocabulary).join()), listPlurals);
+    yield* addWords(listSingleWords(possibleKeywords), listPlurals, allergenWords);
+    yield* addWords(
       listSingleWords(keywords, roots),
       listPlurals,
       ingredientWords,
       allergenWords,
     );
   }
-  addWords(
+  yield* addWords(
     CUE_PHRASES.flatMap(([list]) => splitWords(list)),
     listPlurals,
   );
-  addWords(splitWords(ALLERGEN_NAMES), listPlurals, allergenNames);
+  yield* addWords(splitWords(ALLERGEN_NAMES), listPlurals, allergenNames);
   return {
     allergenNames,
     knownWords,
@@ -111,11 +115,7 @@ function createLexicon(): Lexicon {
   };
 }
 
-let lexicon: Lexicon | undefined;
-
-export function getLexicon(): Lexicon {
-  return (lexicon ??= createLexicon());
-}
+export const getLexicon = createSteppedGetter(createLexicon);
 
 export function isKnownWord(word: string): boolean {
   return getLexicon().knownWords.has(word) || /^\d+$/.test(word);

@@ -1,3 +1,4 @@
+import {createSteppedGetter, mapInSteps} from '../../common';
 import {createLazyGetter} from '../collections';
 import compounds from '../taxonomy/compounds.json';
 import staples from '../taxonomy/staples.json';
@@ -22,8 +23,8 @@ function createTypeFilter(joinedNames: string): (type: ProductType) => boolean {
     );
 }
 
-const getCompoundRules = createLazyGetter(() =>
-  Object.entries(compounds.modifiersByHead).map(([heads, modifiers]) => ({
+export const getCompoundRules = createSteppedGetter(() =>
+  mapInSteps(Object.entries(compounds.modifiersByHead), ([heads, modifiers]) => ({
     isHead: createTypeFilter(heads),
     isModifier: createTypeFilter(modifiers),
   })),

@@ -1,4 +1,5 @@
-import {appendToIndex, createLazyGetter} from '../collections';
+import {createSteppedGetter, forEachInSteps, type Steps} from '../../common';
+import {appendToIndex} from '../collections';
 import {getPhraseKey, tokenizeText} from '../tokens';
 import {AISLE_FILES, type TypeEntry} from './aisleFiles';
 import type {AisleId} from './aisleList';
@@ -105,19 +106,20 @@ function addType(
   return type;
 }
 
-function addTypes(
+function* addTypes(
   taxonomy: Taxonomy,
   entries: TypeEntry[],
   aisleId: keyof typeof AISLE_FILES,
   parent?: ProductType,
-): void {
+): Steps<void> {
   for (const entry of entries) {
+    yield;
     if (typeof entry === 'string') {
       addType(taxonomy, entry, aisleId, parent);
     } else {
       for (const [joinedNames, subtypes = []] of Object.entries(entry)) {
         const type = addType(taxonomy, joinedNames, aisleId, parent);
-        addTypes(taxonomy, subtypes, aisleId, type);
+        yield* addTypes(taxonomy, subtypes, aisleId, type);
       }
     }
   }
@@ -165,7 +167,7 @@ function assignRoles(taxonomy: Taxonomy): void {
   }
 }
 
-export const getTaxonomy = createLazyGetter((): Taxonomy => {
+export const getTaxonomy = createSteppedGetter(function* (): Steps<Taxonomy> {
   const taxonomy: Taxonomy = {
     types: [],
     brandNames: [],
@@ -176,7 +178,7 @@ export const getTaxonomy = createLazyGetter((): Taxonomy => {
   for (const aisleId of Object.keys(
     AISLE_FILES,
   ) as (keyof typeof AISLE_FILES)[]) {
-    addTypes(taxonomy, AISLE_FILES[aisleId].types, aisleId);
+    yield* addTypes(taxonomy, AISLE_FILES[aisleId].types, aisleId);
   }
   for (const {brands} of Object.values(AISLE_FILES)) {
     for (const [typeName, joinedBrands] of Object.entries(brands)) {
@@ -184,10 +186,11 @@ export const getTaxonomy = createLazyGetter((): Taxonomy => {
       joinedBrands
         .split('|')
         .forEach(brand => addPhrase(taxonomy, brand, 'brand', type));
+      yield;
     }
   }
-  phrases.brands.forEach(name => addPhrase(taxonomy, name, 'brand', null));
-  phrases.modifiers.forEach(name =>
+  yield* forEachInSteps(phrases.brands, name => addPhrase(taxonomy, name, 'brand', null));
+  yield* forEachInSteps(phrases.modifiers, name =>
     addPhrase(taxonomy, name, 'modifier', null),
   );
   assignRoles(taxonomy);
