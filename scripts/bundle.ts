@@ -20,7 +20,9 @@ const HERMESC_PATHS: Record<string, string> = {
 };
 
 async function formatFileSize(...filePaths: string[]): Promise<string> {
-  const fileStats = await Promise.all(filePaths.map(filePath => stat(filePath)));
+  const fileStats = await Promise.all(
+    filePaths.map(filePath => stat(filePath)),
+  );
   return `${(sumBy(fileStats, ({size}) => size) / 1e6).toFixed(2)} MB`;
 }
 

@@ -1,6 +1,10 @@
-import {prepareAllergenCheck, prepareItemEntry, type Steps} from '@cartpenny/domain';
+import {
+  prepareAllergenCheck,
+  prepareItemEntry,
+  type Steps,
+} from '@cartpenny/domain';
 import {Mutex} from 'async-mutex';
-import {indexOffersInBatches} from '../services/trip/matchers';
+import {getOfferMatcher, indexOffersInBatches} from '../services/trip/matchers';
 import {runInSlices} from '../utils/runInSlices';
 import {waitForMacrotask} from '../utils/waitForMacrotask';
 import type {OfferStore} from './offerStore';
@@ -14,15 +18,21 @@ function* prepareTables(): Steps<void> {
 }
 
 /** Builds the matching tables and the offer index in slices after the launch, so that no tap or keystroke has to. */
-export function startIndexing({services: {signal, sync}, offers}: StoreDependencies & {offers: OfferStore}): void {
+export function startIndexing({
+  services: {signal, sync},
+  offers,
+}: StoreDependencies & {offers: OfferStore}): void {
   const mutex = new Mutex();
 
   async function buildIndexes(): Promise<void> {
+    const matcher = getOfferMatcher(offers.getState().offers);
     await waitForMacrotask();
     await runInSlices(prepareTables(), {signal});
     await indexOffersInBatches(offers.getState().offers, signal);
-    // Subscribers read the matcher again, which may have been replaced.
-    offers.setState({});
+    if (getOfferMatcher(offers.getState().offers) !== matcher) {
+      // Subscribers then read the new matcher.
+      offers.setState({});
+    }
   }
 
   sync.registerTask({
@@ -35,6 +45,7 @@ export function startIndexing({services: {signal, sync}, offers}: StoreDependenc
     },
   });
   offers.subscribe(
-    (state, previousState) => state.offers !== previousState.offers && sync.runTask(INDEXING_TASK_NAME),
+    (state, previousState) =>
+      state.offers !== previousState.offers && sync.runTask(INDEXING_TASK_NAME),
   );
 }

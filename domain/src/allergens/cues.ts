@@ -1,9 +1,5 @@
 import {createSteppedGetter} from '../common';
-import {
-  createPhraseIndex,
-  findPhrases,
-  type PhraseMatch,
-} from './phraseIndex';
+import {createPhraseIndex, findPhrases, type PhraseMatch} from './phraseIndex';
 import {isSentenceBoundary, type Token} from './tokenize';
 
 /** A phrase that sets the meaning of the allergen keywords after it. */
@@ -35,7 +31,9 @@ export const CUE_PHRASES: [list: string, kind: Cue['value']][] = [
   [DISCLAIMERS, 'disclaimer'],
 ];
 
-export const getCueIndex = createSteppedGetter(() => createPhraseIndex(CUE_PHRASES));
+export const getCueIndex = createSteppedGetter(() =>
+  createPhraseIndex(CUE_PHRASES),
+);
 
 /** Returns the leftmost-longest cues, so that "may contain" is not also read as "contain". */
 export function findCues(tokens: Token[]): Cue[] {

@@ -36,24 +36,26 @@ export interface KeywordMatch extends TokenSpan {
   isCertain: boolean;
 }
 
-export const getKeywordIndex = createSteppedGetter(function* (): Steps<KeywordIndex> {
-  return {
-    phrases: yield* createPhraseIndex(
-      ALLERGENS.flatMap(({id}) =>
-        PHRASE_KINDS.map((kind): [string | undefined, PhraseMeaning] => [
-          VOCABULARIES[id][kind],
-          {allergenId: id, kind},
-        ]),
+export const getKeywordIndex = createSteppedGetter(
+  function* (): Steps<KeywordIndex> {
+    return {
+      phrases: yield* createPhraseIndex(
+        ALLERGENS.flatMap(({id}) =>
+          PHRASE_KINDS.map((kind): [string | undefined, PhraseMeaning] => [
+            VOCABULARIES[id][kind],
+            {allergenId: id, kind},
+          ]),
+        ),
       ),
-    ),
-    roots: ALLERGENS.flatMap(({id}) =>
-      splitList(VOCABULARIES[id].roots).map(root => ({
-        root,
-        value: {allergenId: id, kind: 'keywords'},
-      })),
-    ),
-  };
-});
+      roots: ALLERGENS.flatMap(({id}) =>
+        splitList(VOCABULARIES[id].roots).map(root => ({
+          root,
+          value: {allergenId: id, kind: 'keywords'},
+        })),
+      ),
+    };
+  },
+);
 
 function hasSublist(tokens: Token[], endIndex: number): boolean {
   return SUBLIST_PATTERN.test(

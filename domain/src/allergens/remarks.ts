@@ -17,7 +17,9 @@ const REMARKS = `distributed|manufactured|produced|packed|packaged|bottled|impor
   origen, hecho|elaborado|fabricado|envasado|producido|distribuido|importado en|por|para, conservar, conservese, mantener, mantengase, consumir, consumase, una vez abierto, agitar, agitese,
   informacion|valor|valores nutricional|nutrimental|nutricionales|energetico|medios`;
 
-export const getRemarkIndex = createSteppedGetter(() => createPhraseIndex([[REMARKS, true]]));
+export const getRemarkIndex = createSteppedGetter(() =>
+  createPhraseIndex([[REMARKS, true]]),
+);
 
 /**
  * Returns, per token, whether it is in a remark. A remark in a sentence's first clause lasts to the
@@ -34,7 +36,9 @@ export function markRemarkTokens({
     word: token.misspelling ?? token.word,
   }));
   const remarkIndexes = new Set(
-    findPhrases(writtenTokens, getRemarkIndex()).map(({startIndex}) => startIndex),
+    findPhrases(writtenTokens, getRemarkIndex()).map(
+      ({startIndex}) => startIndex,
+    ),
   );
   const declarationIndexes = new Set(
     cues.flatMap(cue => (cue.value === 'declaration' ? cue.startIndex : [])),

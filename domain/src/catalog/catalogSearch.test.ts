@@ -1,4 +1,5 @@
 import {createDealIndex} from '../circulars';
+import {runSteps} from '../common';
 import {createOfferMatcher} from '../groceries';
 import {EMPTY_OFFER_FILTER, filterOffers} from '../offers';
 
@@ -42,12 +43,14 @@ test.each([
   ['blue crate', ['Large Eggs', 'Café Roast Coffee']],
   ['harvest lane tea', []],
 ])('"%s" finds the same offers and deals', (query, expectedTitles) => {
-  const offers = filterOffers(
-    records,
-    {...EMPTY_OFFER_FILTER, query},
-    {},
-    retailers,
-    matcher,
+  const offers = runSteps(
+    filterOffers(
+      records,
+      {...EMPTY_OFFER_FILTER, query},
+      {},
+      retailers,
+      matcher,
+    ),
   );
   expect(offers.map(({title}) => title)).toEqual(expectedTitles);
   expect(dealIndex.searchDeals(query, retailers)).toEqual(offers);

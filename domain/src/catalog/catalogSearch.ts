@@ -1,5 +1,5 @@
 import {memoize} from 'es-toolkit/function/memoize';
-import {normalizeSearchText} from '../common';
+import {filterInSteps, normalizeSearchText, type Steps} from '../common';
 
 /** A shorter text is an incomplete word, which names neither a product nor a group. */
 const MIN_NAME_LENGTH = 3;
@@ -63,7 +63,7 @@ function findNameWords(
  * others must each start a word of its text, or together name its product. The start of a group's name
  * counts only if nothing else is found, so that "blue" finds blueberries and not all of Bluecrate.
  */
-export function searchEntries<Entry extends {id: string}>(
+export function* searchEntries<Entry extends {id: string}>(
   entries: Entry[],
   query: string,
   {
@@ -73,7 +73,7 @@ export function searchEntries<Entry extends {id: string}>(
     hasRetailer,
     findProductIds,
   }: SearchSource<Entry>,
-): Entry[] {
+): Steps<Entry[]> {
   const words = splitWords(query);
   if (words.length === 0) {
     return entries;
@@ -95,7 +95,7 @@ export function searchEntries<Entry extends {id: string}>(
       : query,
   );
 
-  function filterEntries(isPartial: boolean): Entry[] {
+  function* filterEntries(isPartial: boolean): Steps<Entry[]> {
     const namedGroups = groups
       .map(group => ({
         group,
@@ -105,7 +105,7 @@ export function searchEntries<Entry extends {id: string}>(
     if (isPartial && namedGroups.length === 0) {
       return [];
     }
-    return entries.filter(entry => {
+    return yield* filterInSteps(entries, entry => {
       const otherWords = namedGroups.reduce(
         (remainingWords, {group, nameWords}) =>
           group.hasEntry(entry)
@@ -122,6 +122,6 @@ export function searchEntries<Entry extends {id: string}>(
     });
   }
 
-  const results = filterEntries(false);
-  return results.length > 0 ? results : filterEntries(true);
+  const results = yield* filterEntries(false);
+  return results.length > 0 ? results : yield* filterEntries(true);
 }

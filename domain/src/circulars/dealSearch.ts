@@ -1,5 +1,5 @@
 import {createSearchText, searchEntries} from '../catalog/catalogSearch';
-import {normalizeSearchText} from '../common';
+import {normalizeSearchText, runSteps} from '../common';
 import {
   AISLES,
   createOfferMatcher,
@@ -115,13 +115,15 @@ function createLookup(
   return {
     searchDeals: (query, retailers = []) =>
       sortByPrice(
-        searchEntries(filterEntries(Array.from(byId.values())), query, {
-          getSearchText: ({searchText}) => searchText,
-          categories: AISLE_GROUPS,
-          retailers,
-          hasRetailer: ({deal}, id) => deal.retailerId === id,
-          findProductIds: text => matcher.findOfferIds(text),
-        }),
+        runSteps(
+          searchEntries(filterEntries(Array.from(byId.values())), query, {
+            getSearchText: ({searchText}) => searchText,
+            categories: AISLE_GROUPS,
+            retailers,
+            hasRetailer: ({deal}, id) => deal.retailerId === id,
+            findProductIds: text => matcher.findOfferIds(text),
+          }),
+        ),
       ),
     matchDeals: itemText =>
       sortByPrice(

@@ -27,7 +27,11 @@ export const getCuesByKey = createSteppedGetter(function* () {
       const cue = {aisleId: aisleId as AisleId, strength};
       yield* forEachInSteps(joinedCues.split('|'), text => {
         const tokens = tokenizeText(text);
-        cuesByKey.set(getPhraseKey(tokens) + (tokens[tokens.length - 1]?.isPlural ? PLURAL_MARK : ''), cue);
+        cuesByKey.set(
+          getPhraseKey(tokens) +
+            (tokens[tokens.length - 1]?.isPlural ? PLURAL_MARK : ''),
+          cue,
+        );
       });
       yield;
     }

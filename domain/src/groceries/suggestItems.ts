@@ -1,4 +1,10 @@
-import {createSteppedGetter, forEachInSteps, sortInSteps, normalizeSearchText, type Steps} from '../common';
+import {
+  createSteppedGetter,
+  forEachInSteps,
+  sortInSteps,
+  normalizeSearchText,
+  type Steps,
+} from '../common';
 import {memoizeByKey} from './collections';
 import {getItemKey} from './itemKey';
 import staples from './taxonomy/staples.json';
@@ -15,8 +21,14 @@ export const getNameGroups = createSteppedGetter(function* () {
   const sortByLength = (names: string[]): Steps<string[]> =>
     sortInSteps(names, (left, right) => left.length - right.length);
   const groups = [
-    staples.concat(yield* sortByLength(types.filter(type => !type.isGeneric).map(type => type.name))),
-    yield* sortByLength(brandNames.concat(types.flatMap(type => type.synonyms))),
+    staples.concat(
+      yield* sortByLength(
+        types.filter(type => !type.isGeneric).map(type => type.name),
+      ),
+    ),
+    yield* sortByLength(
+      brandNames.concat(types.flatMap(type => type.synonyms)),
+    ),
   ];
   yield* forEachInSteps(groups.flat(), getSearchText);
   return groups;

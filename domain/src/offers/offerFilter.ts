@@ -1,4 +1,5 @@
 import {createSearchText, searchEntries} from '../catalog/catalogSearch';
+import {filterInSteps, mapInSteps, sortInSteps, type Steps} from '../common';
 import {
   OFFER_CATEGORIES,
   OFFER_CATEGORY_LABELS,
@@ -53,27 +54,32 @@ function getSearchText(offer: Offer): string {
 }
 
 /** Returns a sorted copy. Ties are in id order, so that the order of download does not matter. */
-export function sortOffers(offers: readonly Offer[], sort: OfferSort): Offer[] {
-  return offers
-    .map(offer => ({offer, sortKey: SORT_KEY_GETTERS[sort](offer)}))
-    .sort(
-      (left, right) =>
-        left.sortKey - right.sortKey ||
-        (left.offer.id < right.offer.id ? -1 : 1),
-    )
-    .map(({offer}) => offer);
+export function* sortOffers(
+  offers: readonly Offer[],
+  sort: OfferSort,
+): Steps<Offer[]> {
+  const sortedEntries = yield* sortInSteps(
+    yield* mapInSteps(offers, offer => ({
+      offer,
+      sortKey: SORT_KEY_GETTERS[sort](offer),
+    })),
+    (left, right) =>
+      left.sortKey - right.sortKey || (left.offer.id < right.offer.id ? -1 : 1),
+  );
+  return yield* mapInSteps(sortedEntries, ({offer}) => offer);
 }
 
 /** The query is compared with an offer's title, brand, product, category and retailers. */
-export function filterOffers(
+export function* filterOffers(
   offers: readonly Offer[],
   {query, category, retailerId, isActivatedOnly}: OfferFilter,
   activationsByOfferId: Record<string, unknown>,
   retailers: readonly Retailer[],
   matcher: {findOfferIds(text: string): string[]},
-): Offer[] {
-  return searchEntries(
-    offers.filter(
+): Steps<Offer[]> {
+  return yield* searchEntries(
+    yield* filterInSteps(
+      offers,
       offer =>
         (category === null || offer.category === category) &&
         (retailerId === null || offer.retailerIds.includes(retailerId)) &&

@@ -249,7 +249,10 @@ export class CircularService {
     });
   }
 
-  private *indexChanges({addedRecords, removedRecords}: DealChanges): Steps<void> {
+  private *indexChanges({
+    addedRecords,
+    removedRecords,
+  }: DealChanges): Steps<void> {
     yield* prepareMatching();
     for (const deal of removedRecords) {
       this.dealIndex = this.dealIndex.applyChanges([], [deal]);
@@ -264,7 +267,9 @@ export class CircularService {
   private updateIndex(changes: DealChanges): Promise<void> {
     return this.indexMutex.runExclusive(async () => {
       await waitForMacrotask();
-      await runInSlices(this.indexChanges(changes), {signal: this.services.signal});
+      await runInSlices(this.indexChanges(changes), {
+        signal: this.services.signal,
+      });
       this.changes.emit({dealIndex: this.dealIndex});
     });
   }

@@ -24,12 +24,23 @@ function reuseEqualItem(
 }
 
 /** Most edits move no item, so an item is looked up by id only if another one was at its index. */
-function reuseEqualItems(items: ListItem[], previousItems: ListItem[] = []): ListItem[] {
-  const getPreviousItemsById = once(() => new Map(previousItems.map(item => [item.id, item])));
-  const reusedItems = items.map((item, index) =>
-    reuseEqualItem(item, previousItems[index]?.id === item.id ? previousItems[index] : getPreviousItemsById().get(item.id)),
+function reuseEqualItems(
+  items: ListItem[],
+  previousItems: ListItem[] = [],
+): ListItem[] {
+  const getPreviousItemsById = once(
+    () => new Map(previousItems.map(item => [item.id, item])),
   );
-  return reusedItems.length === previousItems.length && reusedItems.every((item, index) => item === previousItems[index])
+  const reusedItems = items.map((item, index) =>
+    reuseEqualItem(
+      item,
+      previousItems[index]?.id === item.id
+        ? previousItems[index]
+        : getPreviousItemsById().get(item.id),
+    ),
+  );
+  return reusedItems.length === previousItems.length &&
+    reusedItems.every((item, index) => item === previousItems[index])
     ? previousItems
     : reusedItems;
 }
@@ -52,22 +63,20 @@ export function buildListView(
   if (!list || list.deleted) {
     return undefined;
   }
-  const items = records
-    .filter(({deleted}) => !deleted)
-    .sort(compareItemOrder);
+  const items = records.filter(({deleted}) => !deleted).sort(compareItemOrder);
   const {id, ownerId, name, type, createdAt, updatedAt} = list;
   const view = {
-      id,
-      ownerId,
-      name,
-      type,
-      createdAt,
-      updatedAt,
-      allergenIds: reuseIfEqual(list.allergenIds, previousView?.allergenIds),
-      aisleOrders: reuseIfEqual(list.aisleOrders, previousView?.aisleOrders),
-      isMuted: base?.header.isMuted ?? false,
-      members: reuseIfEqual(base?.header.members ?? [], previousView?.members),
-      items: reuseEqualItems(items, previousView?.items),
-    };
+    id,
+    ownerId,
+    name,
+    type,
+    createdAt,
+    updatedAt,
+    allergenIds: reuseIfEqual(list.allergenIds, previousView?.allergenIds),
+    aisleOrders: reuseIfEqual(list.aisleOrders, previousView?.aisleOrders),
+    isMuted: base?.header.isMuted ?? false,
+    members: reuseIfEqual(base?.header.members ?? [], previousView?.members),
+    items: reuseEqualItems(items, previousView?.items),
+  };
   return shallow(view, previousView) ? previousView : view;
 }

@@ -92,17 +92,15 @@ export class FeedReplica<Row extends {id: string}> {
     const records: Row[] = [];
     const rows: FeedRow[] = [];
     await runInSlices(
-        forEachInSteps((page.columns.id ?? []).keys(), index => {
-          const record = recordSchema.parse(
-            decodeRecord(page.columns, index),
-          );
-          records.push(record);
-          rows.push({
-            id: record.id,
-            end_time: getEndTime(record),
-            record_json: JSON.stringify(record),
-          });
-        }),
+      forEachInSteps((page.columns.id ?? []).keys(), index => {
+        const record = recordSchema.parse(decodeRecord(page.columns, index));
+        records.push(record);
+        rows.push({
+          id: record.id,
+          end_time: getEndTime(record),
+          record_json: JSON.stringify(record),
+        });
+      }),
     );
     const removedIds = await this.database.runTransaction(async transaction =>
       this.isClosed
@@ -112,7 +110,8 @@ export class FeedReplica<Row extends {id: string}> {
     if (removedIds) {
       this.state = state;
       records.forEach(record => setRecord(record.id, record));
-      await runInSlices(forEachInSteps(removedIds, id => setRecord(id, undefined)),
+      await runInSlices(
+        forEachInSteps(removedIds, id => setRecord(id, undefined)),
       );
       onPageSaved?.();
     }

@@ -34,7 +34,9 @@ export class FeedView<Row extends {id: string}> {
   /** Filters the first slice of the records synchronously. */
   setFilter(isVisible: (record: Row) => boolean): Promise<void> {
     this.isVisible = isVisible;
-    return runInSlices(forEachInSteps(this.recordsById.keys(), id => this.filterRecord(id)));
+    return runInSlices(
+      forEachInSteps(this.recordsById.keys(), id => this.filterRecord(id)),
+    );
   }
 
   /** Returns the changes since the previous call, or null if there are none. */

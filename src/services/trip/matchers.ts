@@ -20,7 +20,8 @@ const matchersByFeed = new WeakMap<Offer[], OfferMatcher>();
 
 /** Returns the matcher of a feed. All callers share one index. */
 export function getOfferMatcher(offers: Offer[]): OfferMatcher {
-  const matcher = matchersByFeed.get(offers) ?? createOfferMatcher(offers, MAX_BACKLOG_COUNT);
+  const matcher =
+    matchersByFeed.get(offers) ?? createOfferMatcher(offers, MAX_BACKLOG_COUNT);
   matchersByFeed.set(offers, matcher);
   return matcher;
 }

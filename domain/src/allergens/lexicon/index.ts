@@ -62,7 +62,10 @@ function* createLexicon(): Steps<Lexicon> {
   ): Steps<void> {
     const allSets = [knownWords, ...sets];
     yield* forEachInSteps(words, word => {
-      for (const form of [word, ...(isInflected(word) ? listPlurals(word) : [])]) {
+      for (const form of [
+        word,
+        ...(isInflected(word) ? listPlurals(word) : []),
+      ]) {
         allSets.forEach(set => set.add(form));
       }
     });
@@ -78,7 +81,11 @@ function* createLexicon(): Steps<Lexicon> {
       ingredientWords,
       wholeFoods[varietyPosition],
     );
-    yield* addWords(splitWords(language.ingredients), listPlurals, ingredientWords);
+    yield* addWords(
+      splitWords(language.ingredients),
+      listPlurals,
+      ingredientWords,
+    );
     yield* addWords(descriptors, listPlurals);
     if (getFeminineForm) {
       yield* addWords(
@@ -93,7 +100,11 @@ function* createLexicon(): Steps<Lexicon> {
   for (const vocabulary of Object.values(VOCABULARIES)) {
     const {keywords, roots, possibleKeywords} = vocabulary;
     yield* addWords(splitWords(Object.values(vocabulary).join()), listPlurals);
-    yield* addWords(listSingleWords(possibleKeywords), listPlurals, allergenWords);
+    yield* addWords(
+      listSingleWords(possibleKeywords),
+      listPlurals,
+      allergenWords,
+    );
     yield* addWords(
       listSingleWords(keywords, roots),
       listPlurals,

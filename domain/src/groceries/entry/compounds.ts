@@ -24,10 +24,13 @@ function createTypeFilter(joinedNames: string): (type: ProductType) => boolean {
 }
 
 export const getCompoundRules = createSteppedGetter(() =>
-  mapInSteps(Object.entries(compounds.modifiersByHead), ([heads, modifiers]) => ({
-    isHead: createTypeFilter(heads),
-    isModifier: createTypeFilter(modifiers),
-  })),
+  mapInSteps(
+    Object.entries(compounds.modifiersByHead),
+    ([heads, modifiers]) => ({
+      isHead: createTypeFilter(heads),
+      isModifier: createTypeFilter(modifiers),
+    }),
+  ),
 );
 
 const getCommonItemFilter = createLazyGetter(() =>

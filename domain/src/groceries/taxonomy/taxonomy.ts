@@ -189,7 +189,9 @@ export const getTaxonomy = createSteppedGetter(function* (): Steps<Taxonomy> {
       yield;
     }
   }
-  yield* forEachInSteps(phrases.brands, name => addPhrase(taxonomy, name, 'brand', null));
+  yield* forEachInSteps(phrases.brands, name =>
+    addPhrase(taxonomy, name, 'brand', null),
+  );
   yield* forEachInSteps(phrases.modifiers, name =>
     addPhrase(taxonomy, name, 'modifier', null),
   );

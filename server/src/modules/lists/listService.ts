@@ -63,8 +63,8 @@ async function lockBatchState(
 async function applyBatch(
   transaction: Database,
   request: BatchRequest,
-): Promise<BatchOutcome> {
-  const {userId, listId, since, receivedAt} = request;
+): Promise<OperationResult[]> {
+  const {userId, listId, receivedAt} = request;
   const state = await lockBatchState(transaction, request);
   const batch = new ListBatch(request, state);
   const results = batch.applyOperations();
@@ -86,15 +86,7 @@ async function applyBatch(
       await announceAdditions(transaction, list, userId, addedIds, receivedAt);
     }
   }
-  // A device at revision 0 can download the list before this response arrives, so it needs tombstones too.
-  const changes = await findListChanges(
-    transaction,
-    userId,
-    listId,
-    since,
-    true,
-  );
-  return {results, changes};
+  return results;
 }
 
 /** The outbox halves a refused request, and the operations that it sends again apply once. */
@@ -124,11 +116,19 @@ export async function applyListOperations(
       operations: operations.filter(entry => entry.listId === listId),
       receivedAt: clock.now(),
     };
-    outcomes.push(
-      await database
-        .transaction()
-        .execute(transaction => applyBatch(transaction, request)),
+    const results = await database
+      .transaction()
+      .execute(transaction => applyBatch(transaction, request));
+    // Reading after the commit wakes the other members' polls sooner.
+    // A device at revision 0 can download the list before this response arrives, so it needs tombstones too.
+    const changes = await findListChanges(
+      database,
+      userId,
+      listId,
+      request.since,
+      true,
     );
+    outcomes.push({results, changes});
     assertResponseSize(outcomes);
   }
   return {
