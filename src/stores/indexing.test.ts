@@ -1,9 +1,9 @@
 import {
   createTestOffer,
-  startTestApp,
   startTestServer,
   waitUntil,
 } from '../../dev/testing';
+import {startTestApp} from '../../dev/testing/testApp';
 import {getOfferMatcher} from '../services/trip/matchers';
 
 const OFFER_COUNT = 160;
