@@ -1,8 +1,4 @@
-import {
-  createTestOffer,
-  startTestServer,
-  waitUntil,
-} from '../../dev/testing';
+import {createTestOffer, startTestServer, waitUntil} from '../../dev/testing';
 import {startTestApp} from '../../dev/testing/testApp';
 import {getOfferMatcher} from '../services/trip/matchers';
 
