@@ -1,4 +1,5 @@
 import {createCircularStore, type CircularStore} from './circularStore';
+import {startIndexing} from './indexing';
 import {createListStore, type ListStore} from './listStore';
 import {startNotifications} from './notifications';
 import {
@@ -45,6 +46,7 @@ export function createAppStores(dependencies: StoreDependencies): AppStores {
   const lists = createListStore(dependencies);
   const products = createProductStore(dependencies);
   startNotifications({...dependencies, offers});
+  startIndexing({...dependencies, offers});
   const stores = {
     session: dependencies.session,
     settings: dependencies.settings,

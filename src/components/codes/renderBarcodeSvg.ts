@@ -18,7 +18,7 @@ import {
 } from 'bwip-js/generic';
 import {createBarcodeOptions, type BarcodeFormat} from './barcodeOptions';
 
-// Named imports let Vite drop the library's other symbologies; Metro bundles them all.
+// Named imports let Vite and scripts/phone/metroTransformer.js drop the library's other symbologies.
 const ENCODERS_BY_ID: Record<string, typeof code128> = {
   azteccode,
   code128,

@@ -1,21 +1,9 @@
 import {
   EMPTY_OFFER_FILTER,
-  filterOffers,
-  getOfferEndDate,
-  sortOffers,
   type Offer,
   type OfferFilter,
-  type OfferSort,
 } from '@cartpenny/domain';
-import {partition} from 'es-toolkit/array/partition';
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import {useCallback, useRef, useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {layoutStyles} from '../../../components/layoutStyles';
 import LoadState from '../../../components/LoadState';
@@ -24,18 +12,15 @@ import RefusedActivations from '../../../components/offers/RefusedActivations';
 import OfflineBanner from '../../../components/OfflineBanner';
 import RetailerScopeBar from '../../../components/retailers/RetailerScopeBar';
 import {
-  isOfferInScope,
   useRegionRetailers,
   useRetailerScope,
 } from '../../../components/retailers/useRetailers';
 import Row from '../../../components/Row';
 import SearchField from '../../../components/SearchField';
 import StateView from '../../../components/StateView';
-import {useAppStore, useDevice} from '../../../context/RuntimeContext';
+import {useAppStore} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
 import {useOfferActivation} from '../../../hooks/useOfferActivation';
-import {useOfferMatcher} from '../../../hooks/useOfferMatcher';
-import {useToday} from '../../../hooks/useToday';
 import type {OfferView} from '../../../stores/offerViewStore';
 import OfferHighlights from '../highlights/OfferHighlights';
 import SectionToolbar from '../SectionToolbar';
@@ -43,71 +28,7 @@ import {useOfferSync} from '../useOfferSync';
 import CheckoutShortcut from './CheckoutShortcut';
 import FeedHeader from './FeedHeader';
 import FilterChips from './FilterChips';
-
-function useVisibleOffers(filter: OfferFilter, sort: OfferSort): Offer[] {
-  const {query, category, retailerId, isActivatedOnly} = filter;
-  const offers = useAppStore('offers', state => state.offers);
-  const activations = useAppStore(
-    'offers',
-    state => state.activationsByOfferId,
-  );
-  const matcher = useOfferMatcher();
-  const retailers = useAppStore('offers', state => state.retailers);
-  const offersById = useAppStore('offers', state => state.offersById);
-  const today = useToday();
-  const timeZone = useDevice().locale.getTimeZone();
-  const scope = useRetailerScope();
-  const sortedOffers = useMemo(
-    () =>
-      sortOffers(
-        offers.filter(offer => isOfferInScope(offer, scope)),
-        sort,
-      ),
-    [offers, scope, sort],
-  );
-  // An activated offer can be outside the feed: of another region, or ended, which puts it last.
-  const sourceOffers = useMemo(
-    () =>
-      isActivatedOnly
-        ? partition(
-            sortOffers(
-              Object.keys(activations).flatMap(id => offersById[id] ?? []),
-              sort,
-            ),
-            ({endsAt}) => getOfferEndDate(endsAt, timeZone) >= today,
-          ).flat()
-        : sortedOffers,
-    [
-      activations,
-      isActivatedOnly,
-      offersById,
-      sort,
-      sortedOffers,
-      timeZone,
-      today,
-    ],
-  );
-  return useMemo(
-    () =>
-      filterOffers(
-        sourceOffers,
-        {query, category, retailerId, isActivatedOnly},
-        activations,
-        retailers,
-        matcher,
-      ),
-    [
-      activations,
-      category,
-      isActivatedOnly,
-      matcher,
-      query,
-      retailerId,
-      retailers,
-      sourceOffers,
-    ],
-  );
-}
+import {useVisibleOffers} from './useVisibleOffers';
 
 export default function OfferFeed(): ReactElement {
   const hasFeed = useAppStore('offers', state => state.hasFeed);
@@ -136,12 +57,12 @@ export default function OfferFeed(): ReactElement {
     query,
     retailerId: retailer?.id ?? null,
   };
-  const deferredQuery = useDeferredValue(filter.query.trim());
+  const searchText = query.trim();
   const isFiltered = Boolean(
-    deferredQuery || filter.category || retailer || filter.isActivatedOnly,
+    searchText || filter.category || retailer || filter.isActivatedOnly,
   );
-  const visibleOffers = useVisibleOffers(
-    {...filter, query: deferredQuery},
+  const {visibleOffers, isUpdating} = useVisibleOffers(
+    {...filter, query: searchText},
     sort,
   );
 
@@ -163,7 +84,7 @@ export default function OfferFeed(): ReactElement {
     [handleActivate],
   );
 
-  function renderEmptyState(): ReactElement {
+  function renderEmptyState(): ReactElement | null {
     if (!hasFeed) {
       return (
         <LoadState
@@ -182,6 +103,9 @@ export default function OfferFeed(): ReactElement {
           action={{label: 'Check again', onPress: sync.refresh}}
         />
       );
+    }
+    if (!visibleOffers) {
+      return null;
     }
     const action = {
       label: 'Show all offers',
@@ -233,7 +157,7 @@ export default function OfferFeed(): ReactElement {
       )}
       <FlatList
         ref={listRef}
-        aria-busy={deferredQuery !== filter.query.trim()}
+        aria-busy={isUpdating}
         data={visibleOffers}
         renderItem={renderOffer}
         initialNumToRender={8}
@@ -248,7 +172,7 @@ export default function OfferFeed(): ReactElement {
             <RefusedActivations />
             {hasOffers && !filter.isActivatedOnly && <RetailerScopeBar />}
             {!isFiltered && <OfferHighlights onActivate={handleActivate} />}
-            {hasOffers && (
+            {hasOffers && visibleOffers && (
               <FeedHeader
                 offerCount={visibleOffers.length}
                 retailerId={filter.retailerId}
