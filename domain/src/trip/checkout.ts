@@ -33,6 +33,8 @@ export interface Checkout {
   readyCents: number;
 }
 
+type CheckoutContext = TripContext & {retailerId: string; userId: string};
+
 interface Candidate extends Pick<
   CheckoutLine,
   'offer' | 'amountCents' | 'isActivated'
@@ -57,11 +59,17 @@ function createCandidate(
   offer: Offer,
   matchedUnits: ItemUnit[],
   confirmationKeys: readonly string[],
-  context: TripContext,
+  context: CheckoutContext,
 ): Candidate {
-  const verdicts = matchedUnits.map(unit =>
-    isQualifyingUnit(offer, unit, context),
-  );
+  const verdicts = matchedUnits.map(unit => {
+    const verdict = isQualifyingUnit(offer, unit, context);
+    // Receipts are private, so only the shopper knows whether another member has paid for what they checked.
+    const isOtherCart =
+      offer.cashBack &&
+      unit.item.checked &&
+      unit.item.updatedBy !== context.userId;
+    return verdict && isOtherCart ? null : verdict;
+  });
   const provedUnits = matchedUnits.filter((_unit, index) => verdicts[index]);
   const possibleUnits = matchedUnits.filter(
     (_unit, index) => verdicts[index] === null,
@@ -136,7 +144,7 @@ function createLines(candidates: Candidate[]): CheckoutLine[] {
 export function summarizeCheckout(
   matches: readonly {offer: Offer; items: ListItem[]}[],
   confirmationKeys: readonly string[],
-  context: TripContext & {retailerId: string},
+  context: CheckoutContext,
 ): Checkout {
   const getUnits = memoize((item: ListItem) => listTripUnits(item, context));
   const candidates = matches

@@ -141,6 +141,20 @@ test('a confirmation counts until the item is checked again', () => {
   );
 });
 
+test("another member's scan is ready only after the shopper confirms it", () => {
+  const offer = createOffer();
+  const item = createItem('yogurt', {barcode: OFFER_GTIN, updatedBy: 'ana'});
+  const getReadyCents = (userId, confirmationKeys) =>
+    summarizeCheckout(
+      [{offer, items: [item]}],
+      confirmationKeys,
+      createContext({userId}),
+    ).readyCents;
+  expect(getReadyCents('ana', [])).toBe(100);
+  expect(getReadyCents('ben', [])).toBe(0);
+  expect(getReadyCents('ben', [getConfirmationKey(offer, item)])).toBe(100);
+});
+
 test('one unit earns one offer, and goes where no other unit can', () => {
   const context = createContext();
   context.activationsByOfferId.any = {

@@ -17,7 +17,7 @@ import AppText from '../../../components/AppText';
 import Row from '../../../components/Row';
 import StatusLabel from '../../../components/StatusLabel';
 import SummaryFigures from '../../../components/SummaryFigures';
-import {useAppStore} from '../../../context/RuntimeContext';
+import {useAppStore, useServices} from '../../../context/RuntimeContext';
 import {
   useOfferActivation,
   type ActivateOffers,
@@ -99,6 +99,7 @@ export default function CheckoutCard({
   const navigation = useNavigation();
   const context = useTripContext(list.id);
   const confirmationKeys = useAppStore('trip', state => state.confirmationKeys);
+  const {userId} = useServices();
   const {retailerId, region} = context;
   // Signing in unmounts CheckoutSummary, which therefore cannot resume a guest's activation.
   const activateOffers = useOfferActivation();
@@ -109,7 +110,11 @@ export default function CheckoutCard({
   );
 
   const summarizeRetailer = (id: string): Checkout =>
-    summarizeCheckout(matches, confirmationKeys, {...context, retailerId: id});
+    summarizeCheckout(matches, confirmationKeys, {
+      ...context,
+      retailerId: id,
+      userId,
+    });
   function describeRetailer(id: string): string {
     const {lines} = summarizeRetailer(id);
     return lines.length === 0
