@@ -74,6 +74,18 @@ export const correctionsMigration = `
   );
   create index on suspensions (mailbox_subject);
 
+  -- The first sign-in replaces the provisional auth subject of an account that create-staff made.
+  create function move_suspension() returns trigger language plpgsql as $$
+  begin
+    update suspensions set auth_subject = new.auth_subject
+      where auth_subject = old.auth_subject
+        and not exists (select from suspensions where auth_subject = new.auth_subject);
+    return null;
+  end $$;
+  create trigger suspension_subject after update of auth_subject on users
+    for each row when (old.auth_subject <> new.auth_subject)
+    execute function move_suspension();
+
   create table deleted_account_debts (
     mailbox_subject text primary key,
     amount_cents integer not null check (amount_cents > 0)

@@ -6,6 +6,7 @@ import {
   createTestUser,
   startTestServer,
 } from '../../../../dev/testing';
+import {findUserIdByEmail, setStaffRole} from '../auth';
 import {hasReversal} from '../ledger';
 import {createCreditEntry} from '../ledger/testing/createCreditEntry';
 import {expectValidLedger} from '../ledger/testing/expectValidLedger';
@@ -252,5 +253,18 @@ test('reasons are exported and deleted with the account, and a suspension outliv
   const newUser = await createTestUser(server, {email: user.email});
   expect((await newUser.api.payouts.getAccount()).suspension).toMatchObject({
     reason: null,
+  });
+});
+
+test('a staff account that is suspended before its first sign-in stays suspended', async () => {
+  const email = 'new.agent@example.com';
+  await setStaffRole(server.context, email, 'support', true);
+  await admin.api.corrections.suspendShopper({
+    ...createRequest(),
+    params: {shopperId: await findUserIdByEmail(server.database, email)},
+  });
+  const newAgent = await createTestUser(server, {email});
+  await expect(submitTestReceipt(server, newAgent)).rejects.toMatchObject({
+    code: 'account_suspended',
   });
 });
