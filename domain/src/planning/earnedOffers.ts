@@ -5,6 +5,8 @@ import {memoizeByKey} from '../groceries/collections';
 import {EXCLUSION_PATTERN} from '../groceries/productProfile';
 import type {Offer} from '../offers';
 import {getAliasKey, matchReceiptLines} from '../receiptLines';
+import {getOfferTerms} from '../receiptLines/offerTerms';
+import {readReceiptLine} from '../receiptLines/readReceiptLine';
 import {
   countRedemptions,
   findTripRefusal,
@@ -38,10 +40,10 @@ export function filterByDealBrand(
 }
 
 /** True if the rule that matches receipts to offers has no doubt about `product`. */
-function isQualifyingProduct(
+function* isQualifyingProduct(
   {description, itemCode}: MatchableLine,
   offer: Offer,
-): boolean {
+): Steps<boolean> {
   if (
     getGtinReadings(itemCode ?? '').some(gtin =>
       offer.productBarcodes.includes(gtin),
@@ -53,9 +55,15 @@ function isQualifyingProduct(
     .split(/\.(?: |$)/)
     .flatMap(sentence => sentence.match(EXCLUSION_PATTERN) ?? []);
   const title = [offer.title, ...exclusions.map(text => `(${text})`)].join(' ');
+  const claimableOffer = {...offer, title, aliases: [], itemNumbers: []};
+  // Each of these takes milliseconds, and matchReceiptLines finds its result cached.
+  readReceiptLine(description);
+  yield;
+  getOfferTerms(claimableOffer);
+  yield;
   const [match] = matchReceiptLines(
     [{description, itemCode, quantity: 1, amountCents: 1}],
-    [{...offer, title, minQuantity: 1, aliases: [], itemNumbers: []}],
+    [{...claimableOffer, minQuantity: 1}],
   );
   return match?.ambiguities.length === 0;
 }
@@ -78,7 +86,7 @@ export function* findEarnedOffers(
     }
     yield;
     if (
-      isQualifyingProduct(product, offer) &&
+      (yield* isQualifyingProduct(product, offer)) &&
       !findTripRefusal(offer, context)
     ) {
       earnedOffers.push({
