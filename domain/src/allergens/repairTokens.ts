@@ -135,6 +135,7 @@ function findJoinedWord(
   tokens: Token[],
   startIndex: number,
 ): {word: string; misspelling?: string; endIndex: number} | undefined {
+  const {allergenNames, allergenWords, knownWords} = getLexicon();
   let joinedWord;
   let text = tokens[startIndex]!.word;
   let hasFragment = !isKnownWord(text);
@@ -153,10 +154,18 @@ function findJoinedWord(
     isSpaced ||= separator !== '';
     const isSpelledOut = text.length === index + 1 - startIndex;
     const endIndex = index + 1;
+    // Known words can spell an allergen that none of them names, as in "w heat" and "p.nuts".
+    const isAbbreviated = separator === '.' && text.length === word.length + 1;
+    const isHiddenAllergen = isAbbreviated
+      ? allergenWords.has(text)
+      : allergenNames.has(text) &&
+        !tokens
+          .slice(startIndex, endIndex)
+          .some(token => allergenWords.has(token.word));
     if (
-      (hasFragment || isSpelledOut) &&
+      (hasFragment || isSpelledOut || isHiddenAllergen) &&
       text.length >= MIN_PART_LENGTH &&
-      getLexicon().knownWords.has(text)
+      knownWords.has(text)
     ) {
       joinedWord = {word: text, endIndex};
     } else if (!isSpaced) {

@@ -1,6 +1,13 @@
 import {maxBy} from 'es-toolkit/array/maxBy';
 import {findCueSpans} from './aisleCues';
+import {
+  findRecipeKind,
+  isFoodModifier,
+  isFruit,
+  RECIPE_AISLE_IDS,
+} from './aisleContext';
 import {classifyText} from './classifyText';
+import type {Head} from './clauses';
 import {memoizeByKey} from './collections';
 import {isFood} from './departments';
 import {findSpans, type PhraseSpan} from './phraseSpans';
@@ -16,6 +23,8 @@ import {getWordClasses, resolveItemAlias} from './taxonomy/wordClasses';
 import {getStems, tokenizeText, type Token} from './tokens';
 
 type AisleVote = [aisleId: AisleId, weight: number];
+type TokenSpan = Omit<PhraseSpan, 'phrase'>;
+type CueSpan = ReturnType<typeof findCueSpans>[number];
 
 const WEIGHTS = {
   /** Every phrase of the text, by its kind. */
@@ -36,11 +45,16 @@ const WEIGHTS = {
     complement: 0.3,
     nonFood: 1.3,
     repeated: 0.6,
+    multiWordCue: 1.5,
+    afterWith: 0.6,
+    foodModifier: 0.4,
   },
+  /** For a combination of phrases that no single phrase names. */
+  recipe: {meal: 16, babyFood: 12, drink: 9},
 };
 /** A longer text is a copied product name, whose unknown words are brands and not typos. */
 const MAX_CORRECTED_WORD_COUNT = 3;
-const EXCLUSION_PATTERN = /(?:[ (,]not|\(no) (?!butter)[^,)]*/gi;
+const EXCLUSION_PATTERN = /(?:[ (,]not|\(no) (?!butter|from|[a-z]+ed )[^,)]*/gi;
 
 function getRole(type: ProductType, isWeak = false): keyof typeof WEIGHTS.head {
   return isWeak || type.isForm ? 'weak' : type.role;
@@ -56,76 +70,127 @@ function getTypeAisleId(type: ProductType, tokens: Token[]): AisleId {
   if (hasStem('can', 'canned', 'tinned', 'jarred')) {
     return 'canned';
   }
-  const isFruit = type.ancestors.some(({name}) => name === 'fruit');
-  if (hasStem('dried') && isFruit) {
+  if (hasStem('dried') && isFruit(type)) {
     return 'snacks';
   }
   return hasStem('dried', 'ground', 'crushed') &&
     type.role === 'flavor' &&
-    !isFruit
+    !isFruit(type)
     ? 'spices'
     : type.aisleId;
 }
 
-/** Discounts "with honey" and "honey flavored". */
+function containsSpan(outer: TokenSpan, inner: TokenSpan): boolean {
+  return (
+    outer.startIndex <= inner.startIndex && inner.endIndex <= outer.endIndex
+  );
+}
+
+function getLength({startIndex, endIndex}: TokenSpan): number {
+  return endIndex - startIndex;
+}
+
+/** Discounts "honey flavored" and both nouns of "with honey and almonds". */
 function getComplementFactor(
   tokens: Token[],
-  {startIndex, endIndex}: Omit<PhraseSpan, 'phrase'>,
+  {startIndex, endIndex}: TokenSpan,
 ): number {
   const {prepositions, flavorMarkers} = getWordClasses();
-  return prepositions.has(tokens[startIndex - 1]?.stem ?? '') ||
+  if (
+    prepositions.has(tokens[startIndex - 1]?.stem ?? '') ||
     flavorMarkers.has(tokens[endIndex]?.stem ?? '')
-    ? WEIGHTS.factor.complement
-    : 1;
+  ) {
+    return WEIGHTS.factor.complement;
+  }
+  const withIndex = tokens.findIndex(({word}) => word === 'with');
+  return withIndex > 0 && withIndex < startIndex ? WEIGHTS.factor.afterWith : 1;
 }
 
-function getPhraseVotes(tokens: Token[], spans: PhraseSpan[]): AisleVote[] {
+/** Returns 0 for a phrase inside another aisle's multi-word cue: "donut" in "donut peach". */
+function getContextFactor(
+  span: PhraseSpan,
+  spans: PhraseSpan[],
+  cues: CueSpan[],
+): number {
+  if (
+    cues.some(
+      cue =>
+        getLength(cue) > 1 &&
+        cue.strength !== 'weak' &&
+        cue.aisleId !== span.phrase.type?.aisleId &&
+        containsSpan(cue, span),
+    )
+  ) {
+    return 0;
+  }
+  return isFoodModifier(span, spans) ? WEIGHTS.factor.foodModifier : 1;
+}
+
+function getPhraseVotes(
+  tokens: Token[],
+  spans: PhraseSpan[],
+  cues: CueSpan[],
+): AisleVote[] {
   const {multiWord, last, nonFood, repeated} = WEIGHTS.factor;
   const votedAisleIds = new Set<AisleId>();
-  return [...spans]
-    .reverse()
-    .flatMap(
-      (
-        {phrase: {type, kind, isWeak, isMultiWord}, startIndex, endIndex},
-        index,
-      ): AisleVote[] => {
-        if (!type) {
-          return [];
-        }
-        const aisleId = getTypeAisleId(type, tokens);
-        const brandRole = isWeak ? 'weakBrand' : 'brand';
-        const weight =
-          WEIGHTS.phrase[kind === 'brand' ? brandRole : getRole(type, isWeak)] *
-          (isMultiWord ? multiWord : 1) *
-          (index === 0 ? last : 1) *
-          getComplementFactor(tokens, {startIndex, endIndex}) *
-          (isFood(type) ? 1 : nonFood) *
-          (votedAisleIds.has(aisleId) ? repeated : 1);
-        votedAisleIds.add(aisleId);
-        return [[aisleId, weight]];
-      },
-    );
+  return [...spans].reverse().flatMap((span, index): AisleVote[] => {
+    const {type, kind, isWeak, isMultiWord} = span.phrase;
+    if (!type) {
+      return [];
+    }
+    const aisleId = getTypeAisleId(type, tokens);
+    const brandRole = isWeak ? 'weakBrand' : 'brand';
+    const weight =
+      WEIGHTS.phrase[kind === 'brand' ? brandRole : getRole(type, isWeak)] *
+      (isMultiWord ? multiWord : 1) *
+      (index === 0 ? last : 1) *
+      getComplementFactor(tokens, span) *
+      getContextFactor(span, spans, cues) *
+      (isFood(type) ? 1 : nonFood) *
+      (votedAisleIds.has(aisleId) ? repeated : 1);
+    votedAisleIds.add(aisleId);
+    return [[aisleId, weight]];
+  });
 }
 
-/** Ignores a cue inside the name of another aisle's product: "dog" in "hot dog buns". */
-function getCueVotes(tokens: Token[], spans: PhraseSpan[]): AisleVote[] {
-  return findCueSpans(tokens)
-    .filter(
-      cue =>
-        !spans.some(
-          ({startIndex, endIndex, phrase}) =>
-            phrase.type?.aisleId !== cue.aisleId &&
-            startIndex <= cue.startIndex &&
-            cue.endIndex <= endIndex &&
-            endIndex - startIndex > cue.endIndex - cue.startIndex,
-        ),
-    )
-    .map(cue => [
-      cue.aisleId,
-      WEIGHTS.cue[cue.strength] *
-        (cue.endIndex === tokens.length ? WEIGHTS.factor.last : 1) *
-        getComplementFactor(tokens, cue),
-    ]);
+/**
+ * Omits a cue that another aisle's phrase or cue contains or continues: "dog" in "hot dog buns",
+ * and "organic milk" in "organic milk chocolate".
+ */
+function selectCues(tokens: Token[], spans: PhraseSpan[]): CueSpan[] {
+  return findCueSpans(tokens).filter((cue, _index, cues) => {
+    const overridesCue = (span: TokenSpan, aisleId?: AisleId): boolean =>
+      aisleId !== cue.aisleId &&
+      span.startIndex < cue.endIndex &&
+      (span.endIndex > cue.endIndex ||
+        (span.endIndex === cue.endIndex && span.startIndex < cue.startIndex));
+    return (
+      !spans.some(
+        span =>
+          overridesCue(span, span.phrase.type?.aisleId) &&
+          (cue.strength !== 'decisive' || containsSpan(span, cue)),
+      ) &&
+      !cues.some(
+        span => overridesCue(span, span.aisleId) && containsSpan(span, cue),
+      )
+    );
+  });
+}
+
+function getCueVotes(tokens: Token[], cues: CueSpan[]): AisleVote[] {
+  return cues.map(cue => [
+    cue.aisleId,
+    WEIGHTS.cue[cue.strength] *
+      (getLength(cue) > 1 ? WEIGHTS.factor.multiWordCue : 1) *
+      (cue.endIndex === tokens.length ? WEIGHTS.factor.last : 1) *
+      getComplementFactor(tokens, cue),
+  ]);
+}
+
+/** Returns the span of `head` with indexes into `tokens` instead of its clause. */
+function locateHead(tokens: Token[], {span, clause}: Head): PhraseSpan {
+  const startIndex = tokens.lastIndexOf(clause.tokens[span.startIndex]!);
+  return {...span, startIndex, endIndex: startIndex + getLength(span)};
 }
 
 /** Returns the aisle with the most votes from the phrases, the cues and the head noun of `tokens`. */
@@ -145,15 +210,21 @@ function selectAisleId(tokens: Token[]): AisleId {
   ) {
     return type.aisleId;
   }
+  const cues = selectCues(tokens, spans);
   const votes = [
-    ...getPhraseVotes(tokens, spans),
-    ...getCueVotes(tokens, spans),
+    ...getPhraseVotes(tokens, spans, cues),
+    ...getCueVotes(tokens, cues),
   ];
+  const recipeKind = findRecipeKind(spans);
+  if (recipeKind) {
+    votes.push([RECIPE_AISLE_IDS[recipeKind], WEIGHTS.recipe[recipeKind]]);
+  }
   const scores = new Map<AisleId, number>(
     type && [
       [
         getTypeAisleId(type, tokens),
-        WEIGHTS.head[getRole(type, head?.span.phrase.isWeak)],
+        WEIGHTS.head[getRole(type, head?.span.phrase.isWeak)] *
+          (head ? getContextFactor(locateHead(tokens, head), spans, cues) : 1),
       ],
     ],
   );
@@ -178,6 +249,15 @@ function correctProductName(tokens: Token[]): Token[] {
     cueStems.includes(stem),
   );
   const lastSpan = findSpans(correctedTokens).pop();
+  // A word after a product's name is a variety, as in "salsa roja", unless it completes a longer name.
+  if (
+    !lastSpan?.phrase.isMultiWord &&
+    findSpans(tokens).some(
+      ({phrase: {type, isWeak}}) => type && getRole(type, isWeak) === 'product',
+    )
+  ) {
+    return tokens;
+  }
   const startIndex =
     lastSpan && !lastSpan.phrase.isWeak ? lastSpan.startIndex : 0;
   return [...tokens.slice(0, startIndex), ...correctedTokens.slice(startIndex)];

@@ -29,6 +29,7 @@ export const WHEAT_VOCABULARY: AllergenVocabulary = {
   possibleKeywords: `gluten, bran, pasta, macaroni, spaghetti, orzo, noodle, udon, cracker, cookie, biscuit,
     wafer, pretzel, soy|soya sauce, shoyu, teriyaki, sauce soja|soya, sauce|salsa de soja|soya, galleta`,
   dishes: `cannoli, capellini, cobbler, fettuccini, fritter, gingerbread, grissini, pappardelle, pitta, ponzu, spaetzle, ziti,
+    bucatini, cannelloni, ditalini, focaccia, gemelli, orecchiette, panettone, piadina, coquillette, craquelin,
     bagel, baguette, batter, battered, breaded, breader, breading, brioche, brownie, bun, cake, cavatappi, ciabatta, crepe,
     croissant, donut, dumpling, farfalle, fettuccine, filo, flatbread, fusilli, gnocchi, gochujang, gyoza, lasagna, lasagne,
     linguine, muffin, naan, pancake, pastry, penne, phyllo, pie, pita, pizza, ramen, ravioli, rigatoni, rotini, shortbread,

@@ -16,6 +16,7 @@ export const MILK_VOCABULARY: AllergenVocabulary = {
     monterey jack, mozzarella, muenster, neufchatel, parmesan, parmigiano, pecorino, provolone,
     ricotta, romano, roquefort, stilton, bechamel, beaufort, emmenthal, maroilles, mimolette, morbier, munster, raclette,
     asadero, cantal, maasdam, parmesana, reblochon, scamorza, butyrique, tomme, mizithra, dahi,
+    abondance, boursin, jarlsberg, limburger, taleggio, wensleydale, buttered, cheesy, mozarella,
     lait, laitier, laitiere, lacte, lactee, beurre, babeurre, creme, fromage, fromager, fromagere, yaourt, lactoserum,
     lactalbumine, lactoproteine, caseine, chantilly,
     leche, lacteo, lactea, lactosa, lactosuero, suero, mantequilla, manteca, nata, crema, queso,
@@ -24,7 +25,7 @@ export const MILK_VOCABULARY: AllergenVocabulary = {
   roots: 'milk, whey, casein, cheese, lactose, milch, molke',
   possibleKeywords: `butterscotch, toffee, fudge, nougat, creamer, pesto, pepper jack, permeate, permeat, permeado,
     white chocolate, chocolat blanc, chocolate blanco`,
-  dishes: `alfredo, korma, mousse, pudding, tzatziki, brioche, croissant, shortbread`,
+  dishes: `alfredo, korma, mousse, bisque, carbonara, sherbet, gratin, mornay, tartiflette, pudding, tzatziki, brioche, croissant, shortbread`,
   exclusions: `${PLANT_MILK_SOURCES} milk|butter, soymilk, oatmilk, almondmilk, coconutmilk, cashewmilk, ricemilk,
     cocoa|cacao|shea|peanut|pecan|pistachio|walnut|sesame|sunflower|seed|apple|mango|illipe|kokum butter,
     butter bean|lettuce|squash, coconut|soy|soya|oat|cashew cream, cream of tartar|coconut|wheat|rice,
@@ -46,7 +47,8 @@ export const EGG_VOCABULARY: AllergenVocabulary = {
     ei, eier, eigelb, uovo, uova`,
   roots: 'vollei, huhnerei',
   possibleKeywords: 'aioli, alioli, allioli, custard, nougat, surimi, brioche',
-  dishes: 'flan, genoise, tiramisu, quiche, remoulade',
+  dishes:
+    'flan, genoise, tiramisu, quiche, remoulade, bearnaise, carbonara, gribiche',
   exclusions: `egg plant, vegan|egg-free|eggless mayonnaise|mayo, milk|serum albumin,
     yema de esparrago`,
 };

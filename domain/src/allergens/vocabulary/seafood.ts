@@ -7,6 +7,7 @@ export const FISH_VOCABULARY: AllergenVocabulary = {
     salmon, sardine, skipjack, smelt, steelhead,
     snapper, sockeye, sole, sprat, sturgeon, surimi, swai, tilapia, trout, tuna, turbot,
     walleye, whiting, catfish, codfish, monkfish, swordfish, whitefish, coley, saithe, tobiko, masago,
+    gadus, thunnus, katsuwonus, oncorhynchus, salmo, clupea, engraulis, merluccius, scomber, theragra, limanda, garum,
     poisson, anchois, anguille, cabillaud, colin, dorade, eglefin, aiglefin, espadon, fletan, goberge, hareng,
     lieu noir|jaune, maquereau, maquereaux, merlan, merlu, morue, saumon, thon, truite, limande, listao, lotte,
     pescado, pescadilla, nuoc mam,
@@ -22,6 +23,7 @@ export const FISH_VOCABULARY: AllergenVocabulary = {
 
 export const CRUSTACEAN_VOCABULARY: AllergenVocabulary = {
   keywords: `crustacean, crustacea, shellfish, shell fish, crab, crabmeat, crawfish, crayfish, krill, langoustine, prawn, scampi,
+    penaeus, litopenaeus, pandalus, portunus,
     crustace, crabe, crevette, ecrevisse, homard, langouste,
     crustaceo, marisco, bogavante, camaron, camarones, cangrejo, cigala, gamba, jaiba, langosta, langostino,
     krebstiere, garnelen, crostacei, gamberi`,
@@ -32,7 +34,7 @@ export const CRUSTACEAN_VOCABULARY: AllergenVocabulary = {
 
 export const MOLLUSC_VOCABULARY: AllergenVocabulary = {
   keywords: `mollusc, mollusk, abalone, calamari, clam, cockle, conch, cuttlefish, mussel, octopus, oyster,
-    quahog, scallop, snail, squid, whelk,
+    quahog, scallop, snail, squid, whelk, molluscan, mytilus, placopecten,
     mollusque, bulot, calmar, encornet, escargot, huitre, moule, palourde, petoncle, pieuvre, poulpe,
     saint|st jacques, seiche,
     molusco, almeja, berberecho, calamar, calamares, caracol, caracoles, mejillon, mejillones, ostion, ostiones, ostra,

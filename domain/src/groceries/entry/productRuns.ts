@@ -11,6 +11,11 @@ import {findMentions, isSingularCountNoun, type Mention} from './mentions';
 const EVIDENCE = {none: 0, slight: 0.5, moderate: 1, likely: 2, certain: 4};
 const UNKNOWN_WORD_PENALTY = 0.75;
 const WRITTEN_STYLE_PENALTY = 2;
+const LABEL_WORD_PENALTY = 1.5;
+const STANDALONE_BRAND_AISLE_IDS = ['health', 'snacks', 'beverages'];
+/** A word that packages print and shoppers rarely say. */
+const LABEL_WORD_PATTERN =
+  /^(?:original|premium|classics?|gourmet|ultra|deluxe|signature|select|traditional|homestyle|artisan|natural|pure|flavou?rs?|style|recipe|variety|assorted|100%|ct|oz)$/i;
 const WORD_PATTERN = /\([^()]*\)\S*|\S+(?: percent\b)?/gi;
 /** A word that ties the mentions on its two sides into one item. */
 const LINK_PATTERN =
@@ -25,9 +30,13 @@ function getRootType(type: ProductType): ProductType {
 }
 
 function isLikelyModifier(mention: Mention): boolean {
+  const {type, isMultiWord} = mention.phrase;
+  if (isMultiWord && type && isCommonItem(type)) {
+    return false;
+  }
   return (
-    (isSingularCountNoun(mention) && !mention.phrase.isMultiWord) ||
-    (!mention.isPlural && mention.phrase.type?.role === 'flavor')
+    (isSingularCountNoun(mention) && !isMultiWord) ||
+    (!mention.isPlural && type?.role === 'flavor')
   );
 }
 
@@ -52,8 +61,15 @@ function weighAfterBrand(
   ) {
     return EVIDENCE.none;
   }
+  // A medicine's, snack's or soda's brand stands for its product, where a shampoo's also sells conditioner.
+  const isStandalone =
+    !isWeak &&
+    STANDALONE_BRAND_AISLE_IDS.includes(type.aisleId) &&
+    next.phrase.isMultiWord &&
+    isCommonItem(nextHead);
   if (
     type.aisleId === nextHead.aisleId &&
+    !isStandalone &&
     (isWeak || !brand.isPlural || !isFood(type))
   ) {
     return EVIDENCE.none;
@@ -92,6 +108,11 @@ function isCompound(
       ((nextType.isForm && !next.isPlural) ||
         (isSameProduct && !mention.phrase.key.endsWith(next.phrase.key)))) ||
     (isSingularCountNoun(mention) &&
+      !(
+        mention.phrase.isMultiWord &&
+        type.aisleId === 'meat' &&
+        isCommonItem(nextHead)
+      ) &&
       nextHead.role === 'product' &&
       isFood(type) === isFood(nextHead))
   );
@@ -120,7 +141,21 @@ function weighBoundary(
   if (
     isCommonItem(type) &&
     isCommonItem(nextHead) &&
-    (isSameAisle || !isSingularCountNoun(mention))
+    (isSameAisle || mention.phrase.isMultiWord || !isSingularCountNoun(mention))
+  ) {
+    return EVIDENCE.likely;
+  }
+  // Only a use describes a paper product, as in "cocktail napkins", and only a flavor a scented one.
+  const isUse =
+    mention.phrase.isWeak ||
+    (type.role === 'product' && isSingularCountNoun(mention));
+  if (
+    !isUse &&
+    isFood(type) &&
+    !isFood(nextHead) &&
+    isCommonItem(nextHead) &&
+    nextHead.aisleId !== 'pet' &&
+    (nextHead.aisleId === 'paper' || type.role !== 'flavor')
   ) {
     return EVIDENCE.likely;
   }
@@ -144,7 +179,7 @@ function weighBoundary(
     : EVIDENCE.moderate;
 }
 
-/** Returns the evidence that `words` are one product's full name: capitals, unknown words or a recipe's amount. */
+/** Returns the evidence that `words` are one product's full name: capitals, label or unknown words or a recipe's amount. */
 function calculateNamePenalty(words: string[], mentions: Mention[]): number {
   const unknownTokens = [...mentions, null]
     .flatMap((mention, index) =>
@@ -166,6 +201,8 @@ function calculateNamePenalty(words: string[], mentions: Mention[]): number {
   );
   return (
     unknownTokens.length * UNKNOWN_WORD_PENALTY +
+    words.filter(word => LABEL_WORD_PATTERN.test(word)).length *
+      LABEL_WORD_PENALTY +
     (isTitleCase || hasRecipeAmount ? WRITTEN_STYLE_PENALTY : 0)
   );
 }
