@@ -18,8 +18,9 @@ export interface TokenSpan {
   endIndex: number;
 }
 
+/** Includes the mathematical letters from U+1D400, with which retailers print allergens in bold. */
 const TOKEN_PATTERN =
-  /(?:[a-zA-Z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\ufb00-\ufb06][\u0300-\u036f]*\u00ad?)+|\d+/g;
+  /(?:[a-zA-Z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\ufb00-\ufb06][\u0300-\u036f]*\u00ad?|\ud835[\udc00-\udea3])+|\d+/g;
 /** Open Food Facts marks allergens with underscores, and labels mark organic ingredients with asterisks. */
 const PHRASE_SEPARATOR_PATTERN = /^([ \u00a0_*]*|_*[-'\u2010\u2011\u2019]_*)$/;
 
