@@ -146,6 +146,11 @@ function getOtherTypeFeatures(
     isUnnamed: !head,
     isUnnamedOfOpenRange: !head && isOpenRange,
     isUnnamedOfDiversified: !head && brand?.kind === 'diversified',
+    isFirstTypeOfDiversified:
+      types.length === 0 &&
+      brand?.kind === 'diversified' &&
+      compareTypes(brand.types.slice(0, 1), new Set(), terms).relation ===
+        'same',
     impliesOtherType,
     // The title can use another name for the brand's only product.
     impliesOnlyType:
@@ -293,6 +298,8 @@ export function compareProduct(
         ? getSuggestedTypeFeatures(product, reading.product)
         : {}),
       hasWholeTitle,
+      hasWholeUntypedTitle:
+        hasWholeTitle && !isOpenRange && terms.types.length === 0,
       isLiteralTitle: terms.alternatives.some(stems =>
         spellsStems(product.words, stems),
       ),

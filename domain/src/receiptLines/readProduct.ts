@@ -82,6 +82,14 @@ function getRoleRank(
   if ((isWeak && !isForm) || isDescription) {
     return HEAD_RANKS.weak;
   }
+  // "Vanilla" is a flavor, and "vanilla extract" is a product.
+  if (
+    stems.length > 1 &&
+    type.ancestors[0]?.role === 'product' &&
+    type.role === 'flavor'
+  ) {
+    return HEAD_RANKS.product;
+  }
   // Flavors are written in the singular, and produce describes more products than meat or dairy does.
   const role =
     type.role === 'flavor' && isPluralName ? 'ingredient' : type.role;

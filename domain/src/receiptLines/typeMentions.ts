@@ -54,8 +54,8 @@ function findWordIndexes(
   return indexes;
 }
 
-function isProductNoun({stems: [stem = '']}: LineWord): boolean {
-  const phrase = getTaxonomy().phrasesByKey.get(stem);
+function isProductName(key: string): boolean {
+  const phrase = getTaxonomy().phrasesByKey.get(key);
   return (
     phrase?.kind === 'type' && !phrase.isWeak && phrase.type?.role === 'product'
   );
@@ -75,13 +75,20 @@ function getOrderCost(
     Math.min(...wordIndexes),
     Math.max(...wordIndexes),
   ];
-  // "WHEAT PITA BREAD" is no wheat bread.
+  // "WHEAT PITA BREAD" is no wheat bread, nor "MILK CHOC GRANOLA BARS" chocolate bars.
   const enclosesProduct = words.some(
     (word, index) =>
       index > minIndex &&
       index < maxIndex &&
       !wordIndexes.includes(index) &&
-      isProductNoun(word),
+      word.stems
+        .slice(0, 1)
+        .some(
+          stem =>
+            isProductName(stem) ||
+            (wordIndexes.length > 2 &&
+              isProductName(stem + words[maxIndex]!.stems[0])),
+        ),
   );
   // "WHITE EGGS" are no egg whites.
   const hasPluralModifier = wordIndexes
