@@ -1,7 +1,7 @@
 import {
-  calculateUnitPrice,
   formatShortDate,
   formatUnitPrice,
+  parseDealPrice,
   type CircularDeal,
 } from '@cartpenny/domain';
 import type {ReactElement} from 'react';
@@ -37,8 +37,7 @@ export default function DealSummary({
   );
   const region = useAppStore('session', state => state.region);
   const dealLookup = useDealLookup();
-  // Only a price by weight has a unit price without a package size.
-  const isPricedByWeight = calculateUnitPrice(deal.priceText, null) !== null;
+  const isPricedByWeight = Boolean(parseDealPrice(deal.priceText)?.unitWeight);
   const unitPrice = isPricedByWeight ? null : dealLookup.getUnitPrice(deal);
   const endText = `Ends ${formatShortDate(deal.weekEnd)}`;
   return (
