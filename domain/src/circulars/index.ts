@@ -1,4 +1,3 @@
-export {calculateUnitPrice} from './unitPrice';
 export * from './circularDeal';
 export * from './circularSummary';
 export * from './dealSearch';
