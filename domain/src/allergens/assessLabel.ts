@@ -1,4 +1,5 @@
 import {once} from 'es-toolkit/function/once';
+import {distance} from 'fastest-levenshtein';
 import {getLexicon, isKnownWord} from './lexicon';
 import type {Label} from './parseLabel';
 import {splitList} from './phraseIndex';
@@ -31,8 +32,12 @@ const VARIETY_LINKS = splitList(
 const FORM_WORDS = new Set(
   splitList(`dried, dry, roasted, toasted, salted, chopped, crushed, ground, whole, raw, fresh, organic, mixed, tree, sweet, heavy,
     skim, skimmed, nonfat, lowfat, pasteurized, pasteurised, cultured, condensed, enriched, bleached, unbleached, hydrolyzed,
-    powder, powdered, piece, pieces, paste, oil, protein, solids, starch, germ, lecithin, sauce,
+    powder, powdered, piece, pieces, paste, oil, protein, solids, starch, germ, lecithin, concentrate, isolate, fat, sauce,
     de, d, en, poudre, entier, entiers, frais, ecreme, huile, lecithine, polvo, entera, pasteurizada, aceite, lecitina`),
+);
+/** Words that end no ingredient's name, except after a food: "hibiscus flower", but not "all purpose flower". */
+const MISSPELLED_HEADS = splitList(
+  'mild, when, heat, four, flower, bitter, better',
 );
 const ABBREVIATIONS = splitList('eu, ue, uk, us, pp');
 const NUTRIENT_PATTERN =
@@ -45,7 +50,12 @@ const getSuspectWords = once(() => new Set(SUSPECT_WORDS.split(/\s+/)));
 
 function resemblesAllergen(word: string): boolean {
   const {allergenWords} = getLexicon();
-  return listNeighbors(word).some(neighbor => allergenWords.has(neighbor));
+  return (
+    listNeighbors(word).some(neighbor => allergenWords.has(neighbor)) ||
+    Array.from(getSuspectWords()).some(
+      suspectWord => distance(word, suspectWord) <= 1,
+    )
+  );
 }
 
 /** Splits `tokens` at punctuation and conjunctions, and omits those that `isOmitted` marks. */
@@ -121,12 +131,15 @@ function isSuspectToken(tokens: Token[], index: number): boolean {
   return isWholeItem && (isParticle || isSuspectWord(word));
 }
 
-/** Returns whether `words` are forms of one suspect word, as in "skim mill" and "enriched flower". */
+/** Returns whether `words` are forms of one suspect word, as in "dried goma" and "enriched flower". */
 function isSuspectItem(words: string[]): boolean {
   const names = words.filter(
     word => !FORM_WORDS.has(word) && !/^\d/.test(word),
   );
-  return words.length > 1 && names.length === 1 && isSuspectWord(names[0]!);
+  const head = names.pop() ?? '';
+  return MISSPELLED_HEADS.includes(head)
+    ? !names.some(word => getLexicon().ingredientWords.has(word))
+    : words.length > 1 && names.length === 0 && isSuspectWord(head);
 }
 
 function isForeignAllergen({word, misspelling = word}: Token): boolean {

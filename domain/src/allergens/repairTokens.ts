@@ -1,3 +1,4 @@
+import {uniqBy} from 'es-toolkit/array/uniqBy';
 import {getLexicon, isKnownWord} from './lexicon';
 import type {Token} from './tokenize';
 
@@ -88,7 +89,7 @@ function isSeparablePart(part: string): boolean {
   );
 }
 
-/** Returns the known words that the unknown `word` stands for, preferring an allergen. */
+/** Returns the known words that the unknown `word` stands for, preferring every allergen that it resembles. */
 function findCorrection(word: string): string[] | undefined {
   const {allergenNames, allergenWords} = getLexicon();
   const lookalike = findLookalike(word);
@@ -103,18 +104,18 @@ function findCorrection(word: string): string[] | undefined {
   }
   const neighbors = listNeighbors(word);
   if (neighbors.some(neighbor => allergenWords.has(neighbor))) {
-    const name = neighbors.find(
+    const names = neighbors.filter(
       neighbor =>
         allergenNames.has(neighbor) &&
         neighbor.length >= MIN_ALLERGEN_CORRECTION_LENGTH,
     );
     // An ambiguous word stays unknown, which prevents `none_listed` without a false warning.
-    return name &&
+    return names.length > 0 &&
       neighbors.every(
         neighbor =>
           allergenWords.has(neighbor) || neighbor.length < word.length,
       )
-      ? [name]
+      ? uniqBy(names, name => name.replace(/s$/, ''))
       : undefined;
   }
   if (neighbors[0] && word.length >= MIN_CORRECTION_LENGTH) {

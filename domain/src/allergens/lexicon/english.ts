@@ -225,7 +225,7 @@ export const ENGLISH_LEXICON: LanguageLexicon = {
     medjool medley melanogrammus melanosporum mellow melt melted melting member mentha merluccius mesquite
     metallic method mex mexican mexico meyer mg micellar michigan micro microalgae microbial microbiological
     microcrystalline microencapsulated microfiltered microground micron micronized micronutrient microorganism
-    microwave mid middle milanese mild milder mildly mill milled milling min mince minced mineral mineralized mini
+    microwave mid middle milanese mild milder mildly milled milling min mince minced mineral mineralized mini
     miniature minimal minimally minimize minimum minnesota minor minty minute mission mist mix mixed mixing
     mixture ml mocha mochi modena modified modifier modifying moist moistened moisture mojito molasse mold molded
     monk mono monobasic monofloral monounsaturated monster montana month montmorency moose more morello morhua
