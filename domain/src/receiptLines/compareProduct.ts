@@ -278,13 +278,21 @@ export function compareProduct(
     relation !== 'different' &&
     compareTypes(reading.product.types, new Set(), terms).relation ===
       'different';
+  const hasOtherReading =
+    isSuggested &&
+    isOpenRange &&
+    (reading.product.head?.rank ?? 0) > HEAD_RANKS.flavor;
+  const isLiteralTitle = terms.alternatives.some(stems =>
+    spellsStems(product.words, stems),
+  );
   return {
     relation,
     sharedType,
     isShown:
       relation === 'different'
         ? hasWholeTitle
-        : product.head !== null || isMainType,
+        : (product.head !== null || isMainType) &&
+          (isLiteralTitle || !hasOtherReading),
     features: {
       ...(relation === 'different'
         ? getOtherTypeFeatures(product, reading, terms, isOpenRange)
@@ -299,10 +307,8 @@ export function compareProduct(
         : {}),
       hasWholeTitle,
       hasWholeUntypedTitle:
-        hasWholeTitle && !isOpenRange && terms.types.length === 0,
-      isLiteralTitle: terms.alternatives.some(stems =>
-        spellsStems(product.words, stems),
-      ),
+        hasWholeTitle && !isOpenRange && !terms.stems.some(isContentStem),
+      isLiteralTitle,
       namesOtherProduct: namesOtherProduct(product),
       gainShortfall: calculateGainShortfall(product, reading.product),
       isFragment:

@@ -217,6 +217,11 @@ function compareAlternative(
       !isDefaultType &&
       missing.has('subtype') &&
       hasExtra('name', 'adjective', 'subtype'),
+    isNotDefaultType:
+      isDefaultType &&
+      !brand &&
+      missing.has('subtype') &&
+      hasExtra('flavor', 'name'),
     isNotDefault:
       !sharesVariety &&
       missing.has('default') &&
