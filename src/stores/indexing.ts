@@ -1,6 +1,7 @@
 import {
   prepareAllergenCheck,
   prepareItemEntry,
+  prepareLineReading,
   type Steps,
 } from '@cartpenny/domain';
 import {Mutex} from 'async-mutex';
@@ -14,6 +15,7 @@ const INDEXING_TASK_NAME = 'indexing';
 
 function* prepareTables(): Steps<void> {
   yield* prepareItemEntry();
+  yield* prepareLineReading();
   yield* prepareAllergenCheck();
 }
 
