@@ -31,6 +31,8 @@ async function inlineBarcodeEncoders(source, filePath) {
 }
 
 module.exports = {
+  inlineBarcodeEncoders,
+
   getCacheKey: (...parameters) =>
     upstreamTransformer.getCacheKey(...parameters) + dependencies['bwip-js'],
 
