@@ -2,7 +2,6 @@ import type {CircularDeal} from '../circulars';
 import type {Steps} from '../common';
 import {getGtinReadings, type MatchableLine} from '../groceries';
 import {memoizeByKey} from '../groceries/collections';
-import {EXCLUSION_PATTERN} from '../groceries/productProfile';
 import type {Offer} from '../offers';
 import {getAliasKey, matchReceiptLines} from '../receiptLines';
 import {getOfferTerms} from '../receiptLines/offerTerms';
@@ -51,11 +50,7 @@ function* isQualifyingProduct(
   ) {
     return true;
   }
-  const exclusions = offer.terms
-    .split(/\.(?: |$)/)
-    .flatMap(sentence => sentence.match(EXCLUSION_PATTERN) ?? []);
-  const title = [offer.title, ...exclusions.map(text => `(${text})`)].join(' ');
-  const claimableOffer = {...offer, title, aliases: [], itemNumbers: []};
+  const claimableOffer = {...offer, aliases: [], itemNumbers: []};
   // Each of these takes milliseconds, and matchReceiptLines finds its result cached.
   readReceiptLine(description);
   yield;

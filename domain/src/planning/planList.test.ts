@@ -162,7 +162,7 @@ test.each([
   ],
   ['93% lean ground beef', 'Ground Beef, 93% lean', '93% LEAN GRND BEEF', true],
   ['almond milk', 'Unsweetened Almond Milk', 'UNSWT ALMOND MILK', true],
-  ['pizza', 'Frozen Pepperoni Pizza', 'FRZ PEPPERONI PIZZA', true],
+  ['pizza', 'Frozen Pepperoni Pizza', 'FRZ PIZZA', true],
   ['Chobani yogurt', 'Fage Greek Yogurt', 'FAGE GRK YOGURT', false],
   ['Chobani yogurt', 'Chobani Greek Yogurt', 'CHOBANI GRK YOGURT', true],
   ['Meadowbell yogurt', 'Yogurt, any flavor', 'GRK YOGURT', false],
