@@ -11,6 +11,7 @@ import {
   type OperationResult,
 } from '@cartpenny/domain';
 import type {BatchItems} from './BatchItems';
+import type {StoredList} from './listRepository';
 
 /** One user's operations on one list, from a device that has revision `since`. */
 export interface BatchRequest {
@@ -22,7 +23,7 @@ export interface BatchRequest {
 }
 
 export interface BatchState {
-  list: ListRecord | undefined;
+  list: StoredList | undefined;
   canCreateList: boolean;
   isMember: boolean;
   /** The ids of operations that an earlier request applied. */

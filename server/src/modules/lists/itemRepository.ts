@@ -4,7 +4,7 @@ import {
   type ItemRecord,
 } from '@cartpenny/domain';
 import {snakeCase} from 'es-toolkit';
-import {sql, type SelectQueryBuilder} from 'kysely';
+import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 import type {StoredItem} from './listTables';
 
@@ -90,15 +90,11 @@ export async function findChangedItems(
 }
 
 /** Sends the rows as one parameter, which is several times faster than one per value. */
-export async function saveItems(
-  transaction: Database,
+export function buildItemUpsert(
   listId: string,
   revision: number,
   items: StoredItem[],
-): Promise<void> {
-  if (items.length === 0) {
-    return;
-  }
+): RawBuilder<never> {
   const rows = items.map(item => {
     const row: Record<string, unknown> = {list_id: listId, revision};
     STORED_COLUMNS.forEach((column, index) => {
@@ -109,11 +105,11 @@ export async function saveItems(
   const assignments = ['revision', ...SQL_COLUMN_NAMES].map(
     name => `${name} = excluded.${name}`,
   );
-  await sql`
+  return sql`(
     insert into list_items
     select * from json_populate_recordset(null::list_items, ${JSON.stringify(rows)})
     on conflict (list_id, id) do update set ${sql.raw(assignments.join())}
-  `.execute(transaction);
+  )`;
 }
 
 export async function anonymizeItems(

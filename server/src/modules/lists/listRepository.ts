@@ -1,7 +1,12 @@
 import type {ListHeader, ListOperation, ListRecord} from '@cartpenny/domain';
-import {publishChange} from '../../database/changeFeed';
+import {
+  publishChange,
+  selectChangeNotification,
+} from '../../database/changeFeed';
 import {CURRENT_GENERATION} from '../../database/generation';
 import type {Database} from '../../database/schema';
+import {buildItemUpsert} from './itemRepository';
+import type {StoredItem} from './listTables';
 import {insertMember} from './memberRepository';
 
 /** `revision` is a cursor: the stored revision plus `generation`. */
@@ -147,22 +152,32 @@ export async function findAppliedOperationIds(
   return batches.flatMap(({operationIds}) => operationIds);
 }
 
-export async function insertBatch(
+/** Saves a locked list, its applied operations and its changed items at `list.revision`, and wakes its polls, in one statement. */
+export async function saveBatch(
   transaction: Database,
-  listId: string,
-  revision: number,
+  list: StoredList,
   operations: ListOperation[],
+  items: StoredItem[],
   appliedAt: Date,
 ): Promise<void> {
+  const {id: listId, revision} = list;
   await transaction
-    .insertInto('listBatches')
-    .values({
-      listId,
-      revision,
-      operationIds: operations.map(({id}) => id),
-      maxUpdatedAt: new Date(Math.max(...listTimesMs(operations))),
-      appliedAt,
-    })
+    .with('savedList', query =>
+      query.updateTable('lists').set(list).where('id', '=', listId),
+    )
+    .with('savedBatch', query =>
+      query.insertInto('listBatches').values({
+        listId,
+        revision,
+        operationIds: operations.map(({id}) => id),
+        maxUpdatedAt: new Date(Math.max(...listTimesMs(operations))),
+        appliedAt,
+      }),
+    )
+    .with('savedItems', () => buildItemUpsert(listId, revision, items))
+    .selectNoFrom(
+      selectChangeNotification(getListTopic(listId)).as('notification'),
+    )
     .execute();
 }
 

@@ -13,16 +13,14 @@ import {lockUser} from '../auth';
 import {BatchItems} from './BatchItems';
 import {findListChanges} from './changeService';
 import {recordListDeletion} from './departureService';
-import {saveItems} from './itemRepository';
 import {ListBatch, type BatchRequest, type BatchState} from './ListBatch';
 import {announceAdditions} from './listNotifications';
 import {
   eraseListContent,
   findAppliedOperationIds,
-  insertBatch,
   insertList,
   lockList,
-  publishRevision,
+  saveBatch,
 } from './listRepository';
 import {countUserLists, listMemberIds} from './memberRepository';
 
@@ -74,13 +72,18 @@ async function applyBatch(
     if (!state.list) {
       await insertList(transaction, list, receivedAt);
     }
-    const revision = (await publishRevision(transaction, listId, list))!;
-    await insertBatch(transaction, listId, revision, newOperations, receivedAt);
+    const savedList = {...list, revision: (state.list?.revision ?? 0) + 1};
     const changedItems = state.items.listChangedItems();
-    await saveItems(transaction, listId, revision, changedItems);
+    await saveBatch(
+      transaction,
+      savedList,
+      newOperations,
+      changedItems,
+      receivedAt,
+    );
     const addedIds = [...state.items.addedIds];
     if (list.deleted) {
-      await recordListDeletion(transaction, {...list, revision}, receivedAt);
+      await recordListDeletion(transaction, savedList, receivedAt);
       await eraseListContent(transaction, listId);
     } else if (addedIds.length > 0 || changedItems.some(item => item.deleted)) {
       await announceAdditions(transaction, list, userId, addedIds, receivedAt);
