@@ -1,4 +1,4 @@
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import {setTimeout as delay} from 'node:timers/promises';
 import pg from 'pg';
 import type {Logger} from 'pino';
@@ -8,12 +8,17 @@ import type {Database} from './schema';
 export const CHANNEL_NAME = 'cartpenny_changes';
 const RECONNECT_DELAY_MS = 500;
 
+/** `publishChange` as an expression, for a statement that also writes. */
+export function selectChangeNotification(topic: string): RawBuilder<void> {
+  return sql`pg_notify(${CHANNEL_NAME}, ${topic})`;
+}
+
 /** Wakes the polls on `topic` in every process when `transaction` commits. */
 export async function publishChange(
   transaction: Database,
   topic: string,
 ): Promise<void> {
-  await sql`select pg_notify(${CHANNEL_NAME}, ${topic})`.execute(transaction);
+  await sql`select ${selectChangeNotification(topic)}`.execute(transaction);
 }
 
 /** Publish on this topic when a session of the user ends, so that its polls are refused at once. */
