@@ -58,8 +58,8 @@ export type ListStore = StoreApi<ListState>;
 
 export function createListStore({services}: StoreDependencies): ListStore {
   const departures = new DepartureService(services);
-  const replica = new ListReplica(services.userId, (transaction, header) =>
-    departures.recordLostList(transaction, header),
+  const replica = new ListReplica(services.userId, (...removal) =>
+    departures.recordLostList(...removal),
   );
   const syncService = new ListSyncService(services, replica);
   const poller = new ListPoller(services, replica, syncService);

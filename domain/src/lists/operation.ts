@@ -95,11 +95,15 @@ export function createListLimitError(
 }
 
 /** Missing, deleted and forbidden lists share this error, so that ids cannot be probed. */
-export function createListNotFoundError(listId: string): ApiError {
+export function createListNotFoundError(
+  listId: string,
+  details?: {isLost: boolean},
+): ApiError {
   return new ApiError(
     404,
     'list_not_found',
     `list ${listId} does not exist or is not accessible`,
+    details,
   );
 }
 

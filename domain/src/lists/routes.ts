@@ -37,6 +37,8 @@ export const listRoutes = {
       results: z.array(operationResultSchema),
       /** One entry for each list of the batch that the user can still read. */
       changes: z.array(listChangesSchema),
+      /** The batch's lists whose row or membership a restore lost. `getChanges` reports it in its 404's `details.isLost`. */
+      lostListIds: z.array(idSchema).optional(),
       serverTime: instantSchema,
     }),
   },

@@ -7,6 +7,7 @@ import {
   addTexts,
   createSharedList,
   findItem,
+  getListState,
   getTexts,
   startGuestApp,
   stopApps,
@@ -98,6 +99,61 @@ test('lists converge after each restore of one backup, and keep queued edits', a
   }
   expect(findItem(appA, listId, 'Queued bread').quantity).toBe(2);
   expect(await appB.services.outbox.listEntries(1)).toEqual([]);
+});
+
+test('the owner uploads a list that the backup lacks, and its member is told', async () => {
+  const member = await createTestUser(server);
+  const ownerApp = await startGuestApp(server, {email: user.email});
+  const memberApp = await startGuestApp(server, {email: member.email});
+  const restoreBackup = await createBackup();
+  const editedId = await createSharedList([ownerApp], ['Milk', 'Tea']);
+  const sharedId = await createSharedList([ownerApp, memberApp], ['Figs']);
+  const deletedId = await createSharedList([ownerApp], ['Ham']);
+
+  await restoreBackup(ownerApp, memberApp);
+  await addTexts(ownerApp, editedId, ['Milk', 'Queued bread']);
+  await getListState(ownerApp).deleteList(deletedId);
+  await reconnect(ownerApp);
+  await syncApps(ownerApp);
+  await reconnect(memberApp, member.email);
+
+  const readItems = async listId =>
+    (await user.api.lists.getChanges({params: {listId}, query: {}})).items;
+  expect(await readItems(editedId)).toMatchObject([
+    {text: 'Milk', quantity: 2},
+    {text: 'Tea'},
+    {text: 'Queued bread'},
+  ]);
+  expect(await readItems(sharedId)).toMatchObject([{text: 'Figs'}]);
+  expect(getListState(ownerApp).lists).toHaveLength(2);
+  expect(await ownerApp.services.outbox.listEntries(1)).toEqual([]);
+
+  await memberApp.restart();
+  const {lists, departureNotices, dismissNotice} = getListState(memberApp);
+  expect(lists).toEqual([]);
+  expect(departureNotices).toMatchObject([
+    {title: expect.stringContaining('new invite to Groceries')},
+  ]);
+  await dismissNotice(departureNotices[0].id);
+  expect(getListState(memberApp).departureNotices).toEqual([]);
+});
+
+test("the owner's second device does not upload a lost list that was deleted since", async () => {
+  const firstApp = await startGuestApp(server, {email: user.email});
+  const secondApp = await startGuestApp(server, {email: user.email});
+  const restoreBackup = await createBackup();
+  const listId = await createSharedList([firstApp], ['Milk']);
+  await syncApps(secondApp);
+  expect(getTexts(secondApp, listId)).toEqual(['Milk']);
+
+  await restoreBackup(firstApp, secondApp);
+  await reconnect(firstApp);
+  await getListState(firstApp).deleteList(listId);
+  await syncApps(firstApp);
+  await reconnect(secondApp);
+  await syncApps(secondApp);
+  expect(getListState(secondApp).lists).toEqual([]);
+  expect(await secondApp.services.outbox.listEntries(1)).toEqual([]);
 });
 
 test('a history of several pages converges after a restore', async () => {

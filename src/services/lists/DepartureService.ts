@@ -17,9 +17,17 @@ const storedDepartureSchema = departureSchema.extend({
 });
 type StoredDeparture = z.infer<typeof storedDepartureSchema>;
 
-const namedListSchema = z.object({id: z.string(), name: z.string()});
+const namedListSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** True from the loss of the membership in a restore, of which the server has no departure, until its dismissal. */
+  hasRestoreNotice: z.boolean().optional(),
+});
 
-export type DepartureNotice = StoredDeparture & {
+export type DepartureNotice = Pick<
+  StoredDeparture,
+  'listId' | 'reason' | 'isDismissed'
+> & {
   id: string;
   title: string;
   message: string;
@@ -60,7 +68,7 @@ export class DepartureService {
   }
 
   listNotices(lists: ShoppingList[]): DepartureNotice[] {
-    return this.departures.entries.flatMap(departure => {
+    const notices = this.departures.entries.flatMap(departure => {
       const isSubject = ({id}: {id: string}): boolean =>
         id === departure.listId;
       const currentList = lists.find(isSubject);
@@ -76,14 +84,18 @@ export class DepartureService {
           }
         : [];
     });
+    return [...this.listRestoreNotices(lists), ...notices];
   }
 
   async recordLostList(
     transaction: Transaction,
     {id, name, ownerId}: ListHeader,
+    hasRestoreNotice: boolean,
   ): Promise<void> {
     if (ownerId !== this.services.userId) {
-      await this.lostLists.addEntries(transaction, [{id, name}]);
+      await this.lostLists.addEntries(transaction, [
+        {id, name, hasRestoreNotice},
+      ]);
     }
   }
 
@@ -103,14 +115,33 @@ export class DepartureService {
   }
 
   dismissNotice(noticeId: string): Promise<void> {
-    return this.services.database.runTransaction(transaction =>
-      this.departures.updateEntries(transaction, entries =>
+    return this.services.database.runTransaction(async transaction => {
+      await this.departures.updateEntries(transaction, entries =>
         entries.map(entry =>
           getNoticeId(entry) === noticeId
             ? {...entry, isDismissed: true}
             : entry,
         ),
-      ),
-    );
+      );
+      await this.lostLists.updateEntries(transaction, entries =>
+        entries.filter(({id}) => id !== noticeId),
+      );
+    });
+  }
+
+  private listRestoreNotices(lists: ShoppingList[]): DepartureNotice[] {
+    return this.lostLists.entries
+      .filter(
+        ({id, hasRestoreNotice}) =>
+          hasRestoreNotice && !lists.some(list => list.id === id),
+      )
+      .map(({id, name}) => ({
+        id,
+        listId: id,
+        reason: 'removed',
+        isDismissed: false,
+        title: `You need a new invite to ${name} after a problem on our side`,
+        message: 'Ask its owner for one to join again.',
+      }));
   }
 }

@@ -41,6 +41,7 @@ export class ListReplica {
     private readonly onRemove: (
       transaction: Transaction,
       header: ListHeader,
+      isLostInRestore: boolean,
     ) => Promise<void>,
   ) {
     this.repository = new ListRepository(userId);
@@ -185,13 +186,14 @@ export class ListReplica {
     transaction: Transaction,
     listId: string,
     requestEpoch: number = this.epoch,
+    isLostInRestore: boolean = false,
   ): Promise<void> {
     if (this.isSuperseded(listId, requestEpoch)) {
       return;
     }
     const header = this.baseListsById.get(listId)?.header;
     if (header) {
-      await this.onRemove(transaction, header);
+      await this.onRemove(transaction, header, isLostInRestore);
     }
     await this.repository.deleteList(transaction, listId);
     transaction.onCommit(() => {
@@ -204,6 +206,10 @@ export class ListReplica {
   /** Stops every request that has already started from adding or removing the list. */
   advanceEpoch(listId: string): void {
     this.epochsByListId.set(listId, ++this.epoch);
+  }
+
+  isSuperseded(listId: string, requestEpoch: number): boolean {
+    return requestEpoch < (this.epochsByListId.get(listId) ?? 0);
   }
 
   private isObsolete(
@@ -220,10 +226,6 @@ export class ListReplica {
     return header.revision < storedHeader.revision
       ? !isReset || isSuperseded
       : !isReset && JSON.stringify(header) === JSON.stringify(storedHeader);
-  }
-
-  private isSuperseded(listId: string, requestEpoch: number): boolean {
-    return requestEpoch < (this.epochsByListId.get(listId) ?? 0);
   }
 
   private listPendingOperations(listId: string): ListOperation[] {

@@ -1,4 +1,5 @@
 import {
+  ApiError,
   getErrorCode,
   planListCreation,
   SECOND_MS,
@@ -7,6 +8,7 @@ import {
   type ListEdit,
   type ListOperation,
   type OperationResult,
+  type ShoppingList,
 } from '@cartpenny/domain';
 import {GUEST_USER_ID, type AccountServices} from '../accountServices';
 import type {Transaction} from '../database/Database';
@@ -25,6 +27,7 @@ const POLL_TIMEOUT_MARGIN_MS = 10 * SECOND_MS;
 interface BatchResponse {
   results: OperationResult[];
   changes: ListChanges[];
+  lostListIds?: string[];
   requestEpoch: number;
 }
 
@@ -107,17 +110,13 @@ export class ListSyncService {
   ): Promise<void> {
     const {replica} = this;
     const {api, database} = this.services;
-    const requestEpoch = replica.epoch;
     const {lists, departures} = await this.clock.measureOffset(() =>
       api.lists.listLists(),
     );
     await database.runTransaction(async transaction => {
       await saveDepartures(transaction, departures);
-      for (const listId of replica.listStoredIds()) {
-        const list = lists.find(({id}) => id === listId);
-        if (!list) {
-          await replica.removeList(transaction, listId, requestEpoch);
-        } else if (list.revision === replica.getRevision(listId)) {
+      for (const list of lists) {
+        if (list.revision === replica.getRevision(list.id)) {
           await replica.saveChanges(transaction, {
             list,
             items: [],
@@ -126,10 +125,15 @@ export class ListSyncService {
         }
       }
     });
+    const changedIds = lists
+      .filter(({id, revision}) => revision !== replica.getRevision(id))
+      .map(({id}) => id);
+    // Only a request for a missing list tells whether a restore lost it.
+    const missingIds = replica
+      .listStoredIds()
+      .filter(listId => !lists.some(({id}) => id === listId));
     await Promise.all(
-      lists
-        .filter(({id, revision}) => revision !== replica.getRevision(id))
-        .map(({id}) => this.fetchChanges(id)),
+      [...changedIds, ...missingIds].map(id => this.fetchChanges(id)),
     );
   }
 
@@ -142,7 +146,7 @@ export class ListSyncService {
     const {api, database} = this.services;
     const requestEpoch = replica.epoch;
     const since = replica.getRevision(listId);
-    const changes = await this.clock
+    const response = await this.clock
       .measureOffset(() =>
         api.lists.getChanges({
           params: {listId},
@@ -152,12 +156,51 @@ export class ListSyncService {
             poll && poll.timeoutSeconds * SECOND_MS + POLL_TIMEOUT_MARGIN_MS,
         }),
       )
-      .catch(ignoreListNotFound);
+      .catch((error: ApiError) => ignoreListNotFound(error) ?? error);
     await database.runTransaction(transaction =>
-      changes
-        ? this.saveChanges(transaction, changes, requestEpoch)
-        : replica.removeList(transaction, listId, requestEpoch),
+      response instanceof ApiError
+        ? this.removeList(
+            transaction,
+            listId,
+            requestEpoch,
+            response.details.isLost === true,
+          )
+        : this.saveChanges(transaction, response, requestEpoch),
     );
+  }
+
+  /** If a restore lost the user's own list, its upload replaces the stored copy and the queued operations. */
+  private async removeList(
+    transaction: Transaction,
+    listId: string,
+    requestEpoch: number,
+    isLostInRestore: boolean,
+  ): Promise<void> {
+    const {replica, services} = this;
+    // A queued deletion leaves the owner without a view.
+    const list = replica.viewsById.get(listId);
+    const isOwner = !list || list.ownerId === services.userId;
+    await replica.removeList(
+      transaction,
+      listId,
+      requestEpoch,
+      isLostInRestore,
+    );
+    if (
+      !isLostInRestore ||
+      !isOwner ||
+      replica.isSuperseded(listId, requestEpoch)
+    ) {
+      return;
+    }
+    await this.discardOperations(
+      transaction,
+      replica.queuedOperations.filter(entry => entry.listId === listId),
+    );
+    if (list) {
+      await this.enqueueCreation(transaction, list);
+    }
+    await this.loadReplica(transaction);
   }
 
   private async saveChanges(
@@ -176,10 +219,7 @@ export class ListSyncService {
       replica.queuedOperations,
       changes.items,
     );
-    await this.services.outbox.recordResults(
-      transaction,
-      obsoleteOperations.map(({id}) => ({id, error: null})),
-    );
+    await this.discardOperations(transaction, obsoleteOperations);
     await this.queue.enqueueOperations(
       transaction,
       describeOperations(newOperations, list),
@@ -198,21 +238,40 @@ export class ListSyncService {
   private async importGuestLists(transaction: Transaction): Promise<void> {
     const repository = new ListRepository(GUEST_USER_ID);
     for (const [listId, base] of await repository.readLists(transaction)) {
-      const list = buildListView(base, [], GUEST_USER_ID)!;
-      const [creation, ...additions] = this.clock.createOperations(
-        listId,
-        list,
-        planListCreation(list),
-      );
-      await this.queue.enqueueOperations(
+      await this.enqueueCreation(
         transaction,
-        describeOperations(
-          [{...creation!, updatedAt: list.createdAt}, ...additions],
-          list,
-        ),
+        buildListView(base, [], GUEST_USER_ID)!,
       );
       await repository.deleteList(transaction, listId);
     }
+  }
+
+  private enqueueCreation(
+    transaction: Transaction,
+    list: ShoppingList,
+  ): Promise<void> {
+    const [creation, ...additions] = this.clock.createOperations(
+      list.id,
+      list,
+      planListCreation(list),
+    );
+    return this.queue.enqueueOperations(
+      transaction,
+      describeOperations(
+        [{...creation!, updatedAt: list.createdAt}, ...additions],
+        list,
+      ),
+    );
+  }
+
+  private discardOperations(
+    transaction: Transaction,
+    operations: ListOperation[],
+  ): Promise<void> {
+    return this.services.outbox.recordResults(
+      transaction,
+      operations.map(({id}) => ({id, error: null})),
+    );
   }
 
   private async sendBatch(operations: ListOperation[]): Promise<BatchResponse> {
@@ -232,7 +291,7 @@ export class ListSyncService {
   private async saveBatchResponse(
     transaction: Transaction,
     operations: ListOperation[],
-    {changes, requestEpoch}: BatchResponse,
+    {changes, lostListIds = [], requestEpoch}: BatchResponse,
   ): Promise<void> {
     const {replica} = this;
     const deletedListIds = getListIds(
@@ -243,11 +302,13 @@ export class ListSyncService {
       if (listChanges) {
         await this.saveChanges(transaction, listChanges, requestEpoch);
       } else {
-        // A deletion is final, so no later response can supersede it.
-        const epoch = deletedListIds.includes(listId)
-          ? replica.epoch
-          : requestEpoch;
-        await replica.removeList(transaction, listId, epoch);
+        const isLost = lostListIds.includes(listId);
+        // An applied deletion is final, so no later response can supersede it.
+        const epoch =
+          !isLost && deletedListIds.includes(listId)
+            ? replica.epoch
+            : requestEpoch;
+        await this.removeList(transaction, listId, epoch, isLost);
       }
     }
   }

@@ -7,6 +7,7 @@ import {
 import type {ServerContext} from '../../context';
 import {decodeCursor} from '../../database/generation';
 import type {Database} from '../../database/schema';
+import {isLostInRestore} from './departureRepository';
 import {findChangedItems, listCurrentItems} from './itemRepository';
 import {getListTopic, listHeaders} from './listRepository';
 
@@ -54,7 +55,9 @@ export async function getListChanges(
 ): Promise<ListChanges> {
   const changes = await findListChanges(database, userId, listId, since);
   if (!changes) {
-    throw createListNotFoundError(listId);
+    throw createListNotFoundError(listId, {
+      isLost: await isLostInRestore(database, userId, listId, since),
+    });
   }
   return changes;
 }

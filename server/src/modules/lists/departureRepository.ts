@@ -1,5 +1,6 @@
 import {MAX_LIST_COUNT, type Departure} from '@cartpenny/domain';
-import type {Insertable} from 'kysely';
+import {sql, type Insertable} from 'kysely';
+import {CURRENT_GENERATION} from '../../database/generation';
 import type {Database, Tables} from '../../database/schema';
 import type {SessionUser} from '../auth';
 
@@ -46,6 +47,24 @@ export async function isRemovedAfter(
     .where('revision', '>', revision)
     .executeTakeFirst();
   return departure !== undefined;
+}
+
+/**
+ * For a list that the user cannot read, returns true if `since` predates a restore and neither a departure
+ * nor the user's own tombstone explains the loss. It reads only the user's rows, so ids cannot be probed.
+ */
+export async function isLostInRestore(
+  database: Database,
+  userId: string,
+  listId: string,
+  since: number,
+): Promise<boolean> {
+  const {rows} = await sql`
+    select where ${since}::bigint between 1 and ${CURRENT_GENERATION} - 1
+      and not exists (select from list_departures where list_id = ${listId} and user_id = ${userId})
+      and not exists (select from lists where id = ${listId} and owner_id = ${userId})
+  `.execute(database);
+  return rows.length > 0;
 }
 
 /** Returns the lists that the user lost, and who left the user's own lists during this session, newest first. */

@@ -12,6 +12,7 @@ import type {Database} from '../../database/schema';
 import {lockUser} from '../auth';
 import {BatchItems} from './BatchItems';
 import {findListChanges} from './changeService';
+import {isLostInRestore} from './departureRepository';
 import {recordListDeletion} from './departureService';
 import {ListBatch, type BatchRequest, type BatchState} from './ListBatch';
 import {announceAdditions} from './listNotifications';
@@ -109,7 +110,12 @@ export async function applyListOperations(
   {database, clock}: ServerContext,
   userId: string,
   {operations, revisions}: ListBatchBody,
-): Promise<{results: OperationResult[]; changes: ListChanges[]}> {
+): Promise<{
+  results: OperationResult[];
+  changes: ListChanges[];
+  lostListIds: string[];
+}> {
+  const lostListIds: string[] = [];
   const outcomes: BatchOutcome[] = [];
   for (const listId of new Set(operations.map(entry => entry.listId))) {
     const request = {
@@ -131,11 +137,18 @@ export async function applyListOperations(
       request.since,
       true,
     );
+    if (
+      !changes &&
+      (await isLostInRestore(database, userId, listId, request.since))
+    ) {
+      lostListIds.push(listId);
+    }
     outcomes.push({results, changes});
     assertResponseSize(outcomes);
   }
   return {
     results: outcomes.flatMap(({results}) => results),
     changes: outcomes.flatMap(({changes}) => changes ?? []),
+    lostListIds,
   };
 }
