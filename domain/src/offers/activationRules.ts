@@ -1,6 +1,6 @@
 import {HOUR_MS, isCashBackRegion} from '../common';
 import type {Offer} from './offer';
-import {createPhaseGetter} from './offerPhase';
+import {createPhaseGetter, type OfferPeriod} from './offerPhase';
 
 const MAX_ACTIVATION_DELAY_MS = 72 * HOUR_MS;
 
@@ -15,7 +15,7 @@ const REFUSAL_BY_PHASE = {
 
 /** Returns why a user in `region` cannot activate `offer` at `activatedAt`, or null if they can. */
 export function findActivationRefusal(
-  offer: Pick<Offer, 'cashBack' | 'regions' | 'startsAt' | 'endsAt'>,
+  offer: Pick<Offer, 'cashBack' | 'regions'> & OfferPeriod,
   region: string,
   activatedAt: Date,
   timeZone: string | undefined,

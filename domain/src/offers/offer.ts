@@ -57,6 +57,10 @@ export const offerSchema = z.object({
   terms: z.string(),
   startsAt: instantSchema,
   endsAt: instantSchema,
+  /** The parts of the dates in which the offer runs, in order. Present only if an edit left a gap in an activation's dates. */
+  periods: z
+    .array(z.object({startsAt: instantSchema, endsAt: instantSchema}))
+    .optional(),
 });
 export type Offer = z.infer<typeof offerSchema>;
 

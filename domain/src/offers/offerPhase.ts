@@ -15,7 +15,7 @@ import type {Offer} from './offer';
 export const OFFER_PHASES = ['live', 'scheduled', 'ended'] as const;
 export type OfferPhase = (typeof OFFER_PHASES)[number];
 
-export type OfferPeriod = Pick<Offer, 'startsAt' | 'endsAt'>;
+export type OfferPeriod = Pick<Offer, 'startsAt' | 'endsAt' | 'periods'>;
 
 type PhaseGetter = (offer: OfferPeriod, isActivated?: boolean) => OfferPhase;
 
@@ -28,12 +28,7 @@ function choosePhase(isScheduled: boolean, isEnded: boolean): OfferPhase {
   return isScheduled ? 'scheduled' : 'live';
 }
 
-/**
- * Returns a function that gives an offer's phase at `now` for a shopper in `timeZone`. A boundary that
- * was entered as a date is local midnight. An activated offer runs for whole days, as purchases are judged.
- * Without `timeZone`, an offer is live while it is so anywhere.
- */
-export function createPhaseGetter(now: Date, timeZone?: string): PhaseGetter {
+function createPeriodPhaseGetter(now: Date, timeZone?: string): PhaseGetter {
   const instant = now.toISOString();
   if (timeZone === undefined) {
     return ({startsAt, endsAt}) =>
@@ -54,9 +49,37 @@ export function createPhaseGetter(now: Date, timeZone?: string): PhaseGetter {
     );
 }
 
+/**
+ * Returns a function that gives an offer's phase at `now` for a shopper in `timeZone`. A boundary that
+ * was entered as a date is local midnight. An activated offer runs for whole days, as purchases are judged.
+ * Without `timeZone`, an offer is live while it is so anywhere. Between two `periods` it is scheduled.
+ */
+export function createPhaseGetter(now: Date, timeZone?: string): PhaseGetter {
+  const getPhase = createPeriodPhaseGetter(now, timeZone);
+  return (offer, isActivated) =>
+    getPhase(
+      offer.periods?.find(
+        period => getPhase(period, isActivated) !== 'ended',
+      ) ?? offer,
+      isActivated,
+    );
+}
+
+/** Returns the day on which a scheduled offer starts or resumes. */
+export function getNextStartDate(
+  offer: OfferPeriod,
+  today: CalendarDate,
+  timeZone: string,
+): CalendarDate {
+  const nextPeriod = offer.periods?.find(
+    ({startsAt}) => getOfferStartDate(startsAt, timeZone) >= today,
+  );
+  return getOfferStartDate((nextPeriod ?? offer).startsAt, timeZone);
+}
+
 /** Returns "Starts tomorrow", "Expires today", "Expires Jan 12" or "Expired Jan 6". */
 export function formatOfferPeriod(
-  {startsAt, endsAt}: OfferPeriod,
+  offer: OfferPeriod,
   phase: OfferPhase,
   today: CalendarDate,
   timeZone: string,
@@ -65,9 +88,9 @@ export function formatOfferPeriod(
     ['today', 'tomorrow'][countDaysBetween(today, date)] ??
     formatShortDate(date);
   if (phase === 'scheduled') {
-    return `Starts ${formatDay(getOfferStartDate(startsAt, timeZone))}`;
+    return `Starts ${formatDay(getNextStartDate(offer, today, timeZone))}`;
   }
-  const endDate = getOfferEndDate(endsAt, timeZone);
+  const endDate = getOfferEndDate(offer.endsAt, timeZone);
   return phase === 'ended'
     ? `Expired ${formatShortDate(endDate)}`
     : `Expires ${formatDay(endDate)}`;

@@ -1,9 +1,14 @@
+import {sortBy} from 'es-toolkit/array/sortBy';
 import {uniq} from 'es-toolkit/array/uniq';
 import {normalizeSearchText} from '../common';
 import type {Offer} from './offer';
+import type {OfferPeriod} from './offerPhase';
 
 /** The fields that an activation keeps. */
-export type OfferTerms = Omit<Offer, 'id' | 'imageKey' | 'reviewMode'>;
+export type OfferTerms = Omit<
+  Offer,
+  'id' | 'imageKey' | 'reviewMode' | 'periods'
+>;
 
 type OfferProduct = Pick<
   Offer,
@@ -51,6 +56,23 @@ export function isSameProduct(
   );
 }
 
+/** Returns the union of the versions' dates, in order. It skips a later version that was ended before its start. */
+function mergePeriods(versions: OfferPeriod[]): OfferPeriod[] {
+  const periods: OfferPeriod[] = [];
+  const datedVersions = versions.filter(
+    ({startsAt, endsAt}, index) => index === 0 || startsAt <= endsAt,
+  );
+  for (const {startsAt, endsAt} of sortBy(datedVersions, ['startsAt'])) {
+    const lastPeriod = periods[periods.length - 1];
+    if (!lastPeriod || startsAt > lastPeriod.endsAt) {
+      periods.push({startsAt, endsAt});
+    } else if (endsAt > lastPeriod.endsAt) {
+      lastPeriod.endsAt = endsAt;
+    }
+  }
+  return periods;
+}
+
 /**
  * Returns the terms of an activation: those of `activatedVersion`, with every barcode, retailer, region
  * and day that `laterVersions` added. An addition stays when a still later version removes it, because
@@ -59,13 +81,14 @@ export function isSameProduct(
 export function mergeOfferVersions<Version extends OfferTerms>(
   activatedVersion: Version,
   laterVersions: readonly OfferTerms[],
-): Version {
+): Version & OfferPeriod {
   const versions = [
     activatedVersion,
     ...laterVersions.filter(version =>
       isSameProduct(activatedVersion, version),
     ),
   ];
+  const periods = mergePeriods(versions);
   return {
     ...activatedVersion,
     productBarcodes: uniq(
@@ -73,7 +96,8 @@ export function mergeOfferVersions<Version extends OfferTerms>(
     ),
     retailerIds: uniq(versions.flatMap(({retailerIds}) => retailerIds)),
     regions: uniq(versions.flatMap(({regions}) => regions)),
-    startsAt: versions.map(({startsAt}) => startsAt).sort()[0]!,
-    endsAt: versions.map(({endsAt}) => endsAt).sort()[versions.length - 1]!,
+    startsAt: periods[0]!.startsAt,
+    endsAt: periods[periods.length - 1]!.endsAt,
+    ...(periods.length > 1 && {periods}),
   };
 }

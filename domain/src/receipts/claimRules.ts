@@ -1,6 +1,6 @@
 import {getOfferEndDate, getOfferStartDate} from '../catalog/offerDates';
 import {getCalendarDate, type CalendarDate} from '../common';
-import type {Activation, Offer} from '../offers';
+import type {Activation, Offer, OfferPeriod} from '../offers';
 
 /** Why a purchase earns nothing from an offer, in the words that the shopper sees. */
 export const CLAIM_REFUSAL_MESSAGES = {
@@ -23,10 +23,7 @@ export interface ClaimedPurchase {
 
 /** Returns why `purchase` cannot earn `offer`, or null. Validity is judged on the purchase date, in whole local days. */
 export function findClaimRefusal(
-  offer: Pick<
-    Offer,
-    'cashBack' | 'startsAt' | 'endsAt' | 'retailerIds' | 'maxPerUser'
-  >,
+  offer: Pick<Offer, 'cashBack' | 'retailerIds' | 'maxPerUser'> & OfferPeriod,
   activation: Pick<Activation, 'activatedAt' | 'redeemedCount'> | undefined,
   {retailerId, purchaseDate, timeZone}: ClaimedPurchase,
 ): ClaimRefusal | null {
@@ -39,10 +36,12 @@ export function findClaimRefusal(
   if (retailerId !== null && !offer.retailerIds.includes(retailerId)) {
     return 'ineligible_retailer';
   }
-  if (
-    purchaseDate < getOfferStartDate(offer.startsAt, timeZone) ||
-    purchaseDate > getOfferEndDate(offer.endsAt, timeZone)
-  ) {
+  const isInPeriod = (offer.periods ?? [offer]).some(
+    ({startsAt, endsAt}) =>
+      purchaseDate >= getOfferStartDate(startsAt, timeZone) &&
+      purchaseDate <= getOfferEndDate(endsAt, timeZone),
+  );
+  if (!isInPeriod) {
     return 'outside_offer_period';
   }
   if (purchaseDate < getCalendarDate(activation.activatedAt, timeZone)) {

@@ -9,7 +9,7 @@ import {
 import {sql, type Selectable, type SelectQueryBuilder} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 
-export const OFFER_COLUMNS = offerSchema.keyof().options;
+export const OFFER_COLUMNS = offerSchema.keyof().exclude(['periods']).options;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 export interface FeedQuery {

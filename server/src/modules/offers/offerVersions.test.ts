@@ -1,7 +1,9 @@
 import {
   addCalendarDays,
+  createPhaseGetter,
   DAY_MS,
   findClaimRefusal,
+  formatOfferPeriod,
   getCalendarDate,
   HOUR_MS,
 } from '@cartpenny/domain';
@@ -76,6 +78,39 @@ async function isInFeed({id}) {
   });
   return offers.some(offer => offer.id === id);
 }
+
+test('an offer that moves to later dates earns nothing on the days between', async () => {
+  const offer = await createTestOffer(server, {
+    endsAt: '2027-03-11T18:00:00.000Z',
+    maxPerUser: 5,
+  });
+  await activateTestOffers(server, shopper, [offer]);
+  await editTestOffer(admin, offer, {
+    startsAt: '2027-03-15',
+    endsAt: '2027-03-20',
+  });
+  const submitOnDate = purchaseDate =>
+    submitTestReceipt(server, shopper, {offers: [offer], purchaseDate});
+
+  await server.setTime('2027-03-13T15:00:00Z');
+  const movedOffer = await getActivatedOffer(shopper, offer);
+  const phase = createPhaseGetter(server.clock.now(), 'UTC')(movedOffer, true);
+  expect(formatOfferPeriod(movedOffer, phase, getDate(), 'UTC')).toBe(
+    'Starts Mar 15',
+  );
+
+  await server.setTime('2027-03-16T15:00:00Z');
+  for (const date of ['2027-03-12', '2027-03-14']) {
+    await expect(submitOnDate(date)).rejects.toMatchObject({
+      code: 'outside_offer_period',
+    });
+  }
+  for (const date of ['2027-03-11', '2027-03-15']) {
+    expect((await submitOnDate(date)).claims).toMatchObject([
+      {result: 'pending'},
+    ]);
+  }
+});
 
 test('an activation keeps its terms and code, and gains added barcodes, retailers and days', async () => {
   const offer = await createTestOffer(server, {cashBack: false});

@@ -49,7 +49,7 @@ function createActivatedOffer(
     amountCents: row.activatedCents,
   };
   return {
-    ...pick(offer, OFFER_COLUMNS),
+    ...pick(offer, [...OFFER_COLUMNS, 'periods']),
     activation: pick(offer, [
       'offerId',
       'offerVersion',
