@@ -2,8 +2,8 @@ import {
   CLEARING_PERIOD_HOURS,
   formatCount,
   formatDate,
+  getNextStartDate,
   getOfferEndDate,
-  getOfferStartDate,
   OFFER_CATEGORY_LABELS,
   type Offer,
 } from '@cartpenny/domain';
@@ -17,13 +17,15 @@ import {useOfferStatus} from '../../../components/offers/useOfferStatus';
 import Row from '../../../components/Row';
 import StatusLabel from '../../../components/StatusLabel';
 import {useDevice} from '../../../context/RuntimeContext';
+import {useToday} from '../../../hooks/useToday';
 import CouponCode from './CouponCode';
 
 export default function OfferSummary({offer}: {offer: Offer}): ReactElement {
   const {activation, activationAppearance, phase, amountText, periodText} =
     useOfferStatus(offer);
   const timeZone = useDevice().locale.getTimeZone();
-  const isExpired = phase === 'ended';
+  const today = useToday();
+  const isLive = phase === 'live';
   const limitText = `${offer.maxPerUser} per person`;
   return (
     <Card>
@@ -41,14 +43,14 @@ export default function OfferSummary({offer}: {offer: Offer}): ReactElement {
             {offer.title}
           </AppText>
           <StatusLabel
-            {...((!isExpired && activationAppearance) || {
+            {...((isLive && activationAppearance) || {
               title: periodText,
               tone: 'neutral',
             })}
           />
         </View>
       </Row>
-      {activation?.couponCode && !isExpired ? (
+      {activation?.couponCode && isLive ? (
         <CouponCode offerId={offer.id} code={activation.couponCode} />
       ) : (
         <Divider />
@@ -65,7 +67,7 @@ export default function OfferSummary({offer}: {offer: Offer}): ReactElement {
       {phase === 'scheduled' && (
         <DetailRow
           label="First day"
-          value={formatDate(getOfferStartDate(offer.startsAt, timeZone))}
+          value={formatDate(getNextStartDate(offer, today, timeZone))}
         />
       )}
       <DetailRow
