@@ -22,7 +22,7 @@ const DEFAULT_OFFER_FIELDS: OfferFields = {
   reviewMode: 'manual',
   budgetCents: null,
   maxActivationCount: null,
-  terms: 'Any flavor, 24 oz or larger.',
+  terms: 'Any flavor.',
   startsAt: '2020-01-01T00:00:00.000Z',
   endsAt: '2099-01-01T00:00:00.000Z',
 };

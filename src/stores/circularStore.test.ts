@@ -94,7 +94,7 @@ test('every page survives an offline restart, until the deals end', async () => 
       (_value, index) => `Deal ${index}`,
     ),
   );
-  await syncDealTitles();
+  await app.services.sync.runAllTasks();
   app.device.network.setConnected(false);
   await app.restart();
   expect(await syncDealTitles()).toHaveLength(FEED_PAGE_SIZE + 1);
