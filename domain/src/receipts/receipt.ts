@@ -64,6 +64,8 @@ export const receiptSchema = receiptSummarySchema.extend({
   decidedAt: instantSchema.nullable(),
   /** True until OCR succeeds or fails. */
   isExtracting: z.boolean(),
+  /** The total that OCR read, which no correction changes. */
+  readTotalCents: z.int().nullish(),
   lines: z.array(receiptLineSchema),
   claims: z.array(receiptClaimSchema),
   /** True from the end of OCR until the server has approved the receipt or queued it for a reviewer. */

@@ -38,6 +38,7 @@ export function selectReceipts({
       coalesce(extraction->>'sourceType', 'paper') as source_type,
       retailers.id as retailer_id, retailers.name as retailer_name,
       coalesce(total_cents, (extraction->>'totalCents')::bigint) as total_cents,
+      (extraction->>'totalCents')::bigint as read_total_cents,
       case when status = 'in_review' and lease_expires_at <= ${now}
         then 'submitted' else status end as status,
       (select coalesce(sum(amount_cents), 0)

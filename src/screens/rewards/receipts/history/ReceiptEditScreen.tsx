@@ -1,8 +1,10 @@
 import {
   createReceiptFormSchema,
+  formatCents,
   formatDate,
   formatDecimalAmount,
   formatTypedDate,
+  isFarFromReadTotal,
   SPENDING_MONTH_COUNT,
   type Receipt,
 } from '@cartpenny/domain';
@@ -31,7 +33,7 @@ import {RetailerPicker} from '../capture/RetailerField';
 function ReceiptEditForm({receipt}: {receipt: Receipt}): ReactElement {
   const navigation = useNavigation();
   const {device, receiptHistory} = useServices();
-  const {showToast} = useDialogs();
+  const {requestConfirmation, showToast} = useDialogs();
   const [retailerId, setRetailerId] = useState(receipt.retailerId);
   const [isReturn, setIsReturn] = useState(receipt.isReturn);
   const {control, formState, handleSubmit, setError} = useForm({
@@ -59,8 +61,26 @@ function ReceiptEditForm({receipt}: {receipt: Receipt}): ReactElement {
     retailerId !== receipt.retailerId ||
     isReturn !== receipt.isReturn;
 
+  const confirmTotal = async (typedCents: number | null): Promise<boolean> => {
+    const knownCents = receipt.readTotalCents ?? receipt.totalCents;
+    return (
+      typedCents === null ||
+      knownCents === null ||
+      typedCents === receipt.totalCents ||
+      !isFarFromReadTotal(typedCents, knownCents) ||
+      requestConfirmation({
+        title: `Is the total ${formatCents(typedCents)}?`,
+        message: `The receipt ${knownCents === receipt.readTotalCents ? 'seems to say' : 'was saved with'} ${formatCents(knownCents)}. Your spending will count the total that you typed.`,
+        confirmLabel: 'Yes, keep it',
+        cancelLabel: 'Change it',
+      })
+    );
+  };
   const [handleSave, isSaving] = useExclusiveAction(() =>
     handleSubmit(async ({purchaseDate, totalCents}) => {
+      if (!(await confirmTotal(totalCents))) {
+        return;
+      }
       try {
         await receiptHistory.correctReceipt(receipt.id, {
           retailerId,
