@@ -35,6 +35,7 @@ test('a receipt is found by its product, withdrawn, corrected and deleted', asyn
       }),
     ],
     totalCents: 542_000,
+    extraction: {totalCents: 5420},
   });
   await insertTestPurchase(
     server,
@@ -64,6 +65,12 @@ test('a receipt is found by its product, withdrawn, corrected and deleted', asyn
   await getText(page, 'You withdrew this receipt').waitFor();
   await checkScreen(page, 'spending-withdrawn');
   await getButton(page, /^Correct/).click();
+  await page.getByRole('textbox', {name: 'Total'}).fill('542');
+  await getButton(page, 'Save').click();
+  await getText(page, /seems to say \$54\.20/).waitFor();
+  await checkScreen(page, 'spending-correction-far-total');
+  await getButton(page.getByRole('dialog'), 'Change it').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByRole('textbox', {name: 'Total'}).fill('54.20');
   await setConnected(page, false);
   await getButton(page, 'Save').click();
