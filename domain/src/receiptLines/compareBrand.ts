@@ -166,6 +166,12 @@ export function compareBrand(
       isGuessed,
       isOtherWord: spellingCost > 0 && isCompleteWord(matches[0]!.text),
       isInside: !matches[0]!.isLeading,
+      isInsideUnsupported:
+        !matches[0]!.isLeading &&
+        !reading.product.head &&
+        reading.product.words.some(
+          ({text, isExpected}) => text.length > 2 && !isExpected,
+        ),
       isUnsupported: !isOwnReading && letterCount <= 3 && !reading.product.head,
       replacesBrand:
         replacedMatch !== undefined &&

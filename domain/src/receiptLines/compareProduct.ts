@@ -9,6 +9,12 @@ import type {OfferTerms} from './offerTerms';
 import {isPluralMention, type ProductReading} from './readProduct';
 import type {BrandedReading} from './readReceiptLine';
 import {countLetters} from './spellingCost';
+import {
+  getCueFeatures,
+  getImpliedTypeFeatures,
+  getOpenRangeFeatures,
+  isOtherAbbreviation,
+} from './typeEvidence';
 import {findUnexplainedWords, namesOtherProduct} from './unexplainedWords';
 import {getVocabulary} from './vocabulary';
 
@@ -66,6 +72,7 @@ function isContentStem(stem: string): boolean {
 /** The doubts about a line that names the offer's type or a broader one. */
 function getNamedTypeFeatures(
   product: ProductReading,
+  {brand, productText}: BrandedReading,
   terms: OfferTerms,
   isBroader: boolean,
   isOpenRange: boolean,
@@ -79,13 +86,21 @@ function getNamedTypeFeatures(
     head.type.role !== 'product' &&
     (head.stems.length === 1 || head.type.role === 'flavor') &&
     !isPluralMention(head, words);
-  const rivals = mentions.filter(
-    ({types: [type], wordIndexes}) =>
-      type &&
-      compareType(types[0]!, new Set(), type) === 'different' &&
-      !wordIndexes.every(index => words[index]!.isExpected),
-  );
   return {
+    ...(head ? {} : getImpliedTypeFeatures(product, brand)),
+    ...(head && isOpenRange && !isListedType(types[0]!, brand)
+      ? getOpenRangeFeatures(head, product, productText.split(' '), terms.types)
+      : {}),
+    lacksMarkedType:
+      isBroader &&
+      terms.types.every(
+        type =>
+          getVocabulary().markedTypes.has(type) && type !== brand?.types[0],
+      ),
+    isUnlistedOfAnyBrand:
+      !terms.brand &&
+      brand?.kind === 'specialized' &&
+      !isListedType(types[0]!, brand),
     isBroader: isBroader && !terms.isDefaultType,
     isGenericOfOpenRange:
       isBroader && isOpenRange && types[0]!.isGeneric && !terms.isDefaultType,
@@ -99,8 +114,6 @@ function getNamedTypeFeatures(
       ),
     isWeakName:
       isOpenRange && head !== null && head.rank < HEAD_RANKS.flavor / 2,
-    hasCloseRival:
-      isOpenRange && rivals.some(({rank}) => head && rank > head.rank - 0.5),
     precedesUnknownPlural:
       isOpenRange &&
       head !== null &&
@@ -204,9 +217,20 @@ function getSuggestedTypeFeatures(
     (ownHead?.spellingCost ?? 0) >
       Math.max(0, (spellingCost ?? Infinity) - LIKELY_MARGIN) ||
     product.words.length < ownProduct.words.length;
+  // The title has the words of the line's own head, and only groups them differently.
+  const isRegrouped = ownHead?.wordIndexes.every(index =>
+    product.words.some(
+      ({text, isExpected, spellingCost: wordCost}) =>
+        isExpected &&
+        text === ownProduct.words[index]!.text &&
+        wordCost <= ownProduct.words[index]!.spellingCost,
+    ),
+  );
   return {
     replacedHeadRank:
-      ownHead && !isEquallyLikely ? Math.max(0, ownHead.rank) : 0,
+      ownHead && !isEquallyLikely && !isRegrouped
+        ? Math.max(0, ownHead.rank)
+        : 0,
     suggestedSpellingCost: spellingCost
       ? spellingCost / countHeadLetters(product)
       : 0,
@@ -256,7 +280,11 @@ export function compareProduct(
     return {
       relation: 'same',
       sharedType: undefined,
-      isShown: true,
+      // A product that the brand is not known to sell suggests a brand with a similar name.
+      isShown:
+        !product.head ||
+        !reading.brand?.types.length ||
+        isListedType(product.types[0]!, reading.brand),
       features: {},
     };
   }
@@ -282,22 +310,28 @@ export function compareProduct(
     isSuggested &&
     isOpenRange &&
     (reading.product.head?.rank ?? 0) > HEAD_RANKS.flavor;
-  const isLiteralTitle = terms.alternatives.some(stems =>
-    spellsStems(product.words, stems),
-  );
+  // In "PRINGLES SOUR CREAM", the title of an offer for any brand is a flavor.
+  const isBrandFlavor =
+    !terms.brand &&
+    relation === 'different' &&
+    Boolean(reading.brand?.types.length);
+  const isLiteralTitle =
+    !isBrandFlavor &&
+    terms.alternatives.some(stems => spellsStems(product.words, stems));
   return {
     relation,
     sharedType,
     isShown:
       relation === 'different'
         ? hasWholeTitle
-        : (product.head !== null || isMainType) &&
+        : (countHeadLetters(product) > 2 || isMainType || isLiteralTitle) &&
           (isLiteralTitle || !hasOtherReading),
     features: {
       ...(relation === 'different'
         ? getOtherTypeFeatures(product, reading, terms, isOpenRange)
         : getNamedTypeFeatures(
             product,
+            reading,
             terms,
             relation === 'broader',
             isOpenRange,
@@ -305,10 +339,18 @@ export function compareProduct(
       ...(isSuggested
         ? getSuggestedTypeFeatures(product, reading.product)
         : {}),
+      ...getCueFeatures(product, terms.types, relation === 'different'),
       hasWholeTitle,
       hasWholeUntypedTitle:
         hasWholeTitle && !isOpenRange && !terms.stems.some(isContentStem),
       isLiteralTitle,
+      hasOtherAbbreviation: product.words.some(isOtherAbbreviation),
+      isHeadOtherAbbreviation:
+        relation !== 'different' &&
+        product.head !== null &&
+        product.head.wordIndexes.some(index =>
+          isOtherAbbreviation(product.words[index]!),
+        ),
       namesOtherProduct: namesOtherProduct(product),
       gainShortfall: calculateGainShortfall(product, reading.product),
       isFragment:

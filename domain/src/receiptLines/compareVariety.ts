@@ -72,6 +72,22 @@ function listImpliedStems(
     : [];
 }
 
+/** Returns the `titleStems` that are no part of a synonym of `type`. A shorthand such as "beef franks" covers only some products of its type. */
+function findRestrictiveStems(
+  titleStems: readonly string[],
+  type: ProductType | undefined,
+): string[] {
+  const synonymStems = (type ? listTypeNames(type) : []).flatMap(
+    ({stems, isShorthand}) =>
+      !isShorthand && stems.every(stem => titleStems.includes(stem))
+        ? stems
+        : [],
+  );
+  return titleStems.filter(
+    stem => !synonymStems.includes(stem) && !type?.stems.includes(stem),
+  );
+}
+
 /** Returns the kinds of the line's words that the title lacks. */
 function findExtraKinds(
   {product, brands, stems, sharedType}: LineVariety,
@@ -135,7 +151,20 @@ function compareAlternative(
     ),
     ...(brand ? line.brands.flatMap(({stems}) => stems) : []),
   ];
-  const varietyStems = titleStems.filter(stem => !impliedStems.includes(stem));
+  const restrictiveStems = findRestrictiveStems(titleStems, line.sharedType);
+  const varietyStems = titleStems.filter(
+    stem =>
+      !impliedStems.includes(stem) ||
+      (restrictiveStems.includes(stem) &&
+        ![null, 'marked'].includes(classifyStem(stem)) &&
+        !line.brands.some(({stems}) => stems.includes(stem))),
+  );
+  const lacksAnyOf = (qualifiers: ReadonlySet<string>): boolean =>
+    !isAnyVariety &&
+    restrictiveStems.some(
+      stem => qualifiers.has(stem) && !line.stems.has(stem),
+    );
+  const lacksQualifier = lacksAnyOf(getVocabulary().qualifiers);
   const missingStems = varietyStems.filter(stem => !line.stems.has(stem));
   const missing = new Set(
     missingStems.map(stem => {
@@ -198,6 +227,12 @@ function compareAlternative(
     lacksOrganic,
     lacksOrganicOfOpenRange: lacksOrganic && (!brand || brand.kind === 'store'),
     lacksForm,
+    lacksQualifier,
+    lacksQualifierOfAnyBrand: lacksQualifier && !brand,
+    hasOtherQualifier:
+      lacksQualifier &&
+      !sharesVariety &&
+      hasExtra('flavor', 'name', 'adjective'),
     lacksVariety,
     lacksVarietyOfAnyBrand:
       !brand && ((lacksVariety && !isDefaultType) || lacksForm),
@@ -221,7 +256,7 @@ function compareAlternative(
       isDefaultType &&
       !brand &&
       missing.has('subtype') &&
-      hasExtra('flavor', 'name'),
+      hasExtra('flavor', 'name', 'subtype'),
     isNotDefault:
       !sharesVariety &&
       missing.has('default') &&
@@ -236,14 +271,21 @@ function compareAlternative(
     isAnyVariety:
       isAnyVariety && isMissing('flavor', 'name', 'adjective', 'default'),
   };
-  // "STRAWBERRY BANANA" may not qualify as strawberry, nor "DIET COKE" as Coke.
+  // "STRAWBERRY BANANA" may not qualify as strawberry, "DIET COKE" as Coke, nor "WAVY ORIGINAL" as original.
   const isNarrower =
     brand !== null &&
     !isAnyVariety &&
     ((extra.has('marked') &&
       varietyStems.every(stem => !classifyStem(stem)) &&
       line.sharedType === line.product.types[0]) ||
-      (extra.has('flavor') && shared.has('flavor')));
+      (extra.has('flavor') && shared.has('flavor')) ||
+      (extra.has('adjective') &&
+        (shared.has('default') || missing.has('default'))));
+  // "GRILLED CHICKEN" is no fresh chicken.
+  const mayBePrepared =
+    missingStems.includes('fresh') &&
+    hasExtra('flavor', 'adjective') &&
+    types.some(({aisleId}) => aisleId === 'meat');
   return {
     features,
     isConfirmed:
@@ -251,7 +293,10 @@ function compareAlternative(
       !lacksForm &&
       !lacksOrganic &&
       !lacksVariety &&
+      !lacksQualifier &&
+      !lacksAnyOf(getVocabulary().usualQualifiers) &&
       !isNarrower &&
+      !mayBePrepared &&
       !features.isNotDefault,
     sharedStemCount: titleStems.filter(stem => line.stems.has(stem)).length,
   };

@@ -2,6 +2,12 @@ import typeNamesByLine from './fixtures/line-types.json';
 import {getLineProfile} from './lineProfile';
 import {findTypeByName, isSameOrSubtype} from '../groceries/taxonomy/taxonomy';
 
+test('an ingredient before a product does not put its type in doubt', () => {
+  expect(getLineProfile('PEPPERONI PIZZA').namedTypes).toMatchObject([
+    {name: 'pizza'},
+  ]);
+});
+
 test('most receipt lines get a type, and none gets a wrong one', () => {
   const results = Object.entries(typeNamesByLine).flatMap(([line, typeName]) =>
     (getLineProfile(line)?.namedTypes ?? []).map(type => ({

@@ -1,8 +1,9 @@
 import type {Brand} from './brands';
+import {isListedType} from './brandTypes';
 import {compareBrand, type BrandComparison} from './compareBrand';
 import {compareProduct, type ProductComparison} from './compareProduct';
 import {compareVariety, type VarietyComparison} from './compareVariety';
-import {estimateAgreement} from './matchWeights';
+import {estimateAgreement, type ProductFeatures} from './matchWeights';
 import {compareConditions} from './offerConditions';
 import type {Candidate, MatchAmbiguity} from './offerMatch';
 import type {OfferTerms} from './offerTerms';
@@ -21,6 +22,24 @@ export const MIN_MATCH_PROBABILITY = 0.5;
 const MIN_CERTAIN_PROBABILITY = 0.85;
 /** How much cheaper a reading with no brand must be to replace the line's own, for an offer of any brand. */
 const UNBRANDED_MARGIN = 2;
+/** Doubts that too many right lines have to refuse them, and that a person must settle. */
+const REVIEWED_FEATURES: readonly (keyof ProductFeatures)[] = [
+  'hasRivalReading',
+  'isAbbreviatedBesideOther',
+  'precedesOtherWord',
+  'hasDroppedPlural',
+  'mayBeOtherListedType',
+  'isUnlistedOfAnyBrand',
+  'hasOtherCue',
+  'hasOtherAbbreviation',
+  'followsRival',
+  'hasDroppedProduct',
+  'mayBeBrand',
+  'isWeakName',
+  'isSingularBesideOther',
+  'isPartOfToken',
+  'isProcessedIngredient',
+];
 const BRAND_SCORE = 100;
 const CONFIRMATION_SCORE = 10;
 
@@ -28,15 +47,23 @@ function readForAnyBrand(
   line: LineReading,
   terms: OfferTerms,
 ): BrandComparison {
+  const isBareStoreBrand =
+    line.brand?.kind === 'store' && line.productText === '';
   const isUnbranded =
-    line.brandMatches.some(
+    isBareStoreBrand ||
+    (line.brandMatches.some(
       ({text, spellingCost}) => spellingCost > 0 || text.length <= 4,
     ) &&
-    readProduct(line.text, null, terms).cost + UNBRANDED_MARGIN <
-      line.cost -
-        line.product.cost +
-        readProduct(line.productText, line.brand, terms).cost;
+      readProduct(line.text, null, terms).cost + UNBRANDED_MARGIN <
+        line.cost -
+          line.product.cost +
+          readProduct(line.productText, line.brand, terms).cost);
   const reading = isUnbranded ? readWithBrands(line.text, [], 0) : line;
+  // The title claims the letters of a brand that sells other types, as in "STOK" for stock.
+  const dropsBrand =
+    isUnbranded &&
+    Boolean(line.brand?.types.length) &&
+    !terms.types.some(type => isListedType(type, line.brand));
   return {
     ...reading,
     brands: reading.brandMatches.map(match => match.brand),
@@ -45,7 +72,7 @@ function readForAnyBrand(
       reading.product.head !== null ||
       (reading.brandMatches[reading.brandMatches.length - 1]?.text.length ??
         Infinity) > 2,
-    features: {},
+    features: {droppedBrandGain: dropsBrand ? reading.cost - line.cost : 0},
   };
 }
 
@@ -104,24 +131,29 @@ function rateComparison(
   terms: OfferTerms,
 ): Pick<Candidate, 'score' | 'ambiguities'> | null {
   const productProbability = estimateAgreement('product', product.features);
+  const brandProbability = estimateAgreement('brand', brand.features);
+  const varietyProbability = estimateAgreement('variety', variety.features);
   const probability =
-    estimateAgreement('brand', brand.features) *
-    productProbability *
-    estimateAgreement('variety', variety.features);
+    brandProbability * productProbability * varietyProbability;
   if (conditions === 'different' || probability < MIN_MATCH_PROBABILITY) {
     return null;
   }
   const isProductCertain =
     (productProbability >= MIN_CERTAIN_PROBABILITY ||
       Boolean(product.features.isLiteralTitle)) &&
-    product.isShown;
+    product.isShown &&
+    !REVIEWED_FEATURES.some(name => product.features[name]);
+  const isBrandCertain =
+    brand.isCertain && brandProbability >= MIN_CERTAIN_PROBABILITY;
   const checks: [MatchAmbiguity, boolean][] = [
     ['unconfirmed_size', conditions === 'unconfirmed'],
     [
       'unconfirmed_variety',
-      !variety.isConfirmed || product.relation === 'broader',
+      !variety.isConfirmed ||
+        varietyProbability < MIN_CERTAIN_PROBABILITY ||
+        product.relation === 'broader',
     ],
-    ['weak_description', !brand.isCertain || !isProductCertain],
+    ['weak_description', !isBrandCertain || !isProductCertain],
   ];
   const ambiguities = checks
     .filter(([, isAmbiguous]) => isAmbiguous)

@@ -168,6 +168,41 @@ test.each([
 });
 
 test.each([
+  ['is a flavor of the brand', 'RUFFLES SOUR CREAM', null, 'Sour Cream'],
+  ['is processed', 'PEACH PROTEIN', null, 'Peaches'],
+  ['has a cue of another type', 'SOCKEYE SALM FILLET', null, 'Salami'],
+  ['abbreviates another word', 'ORG PEAR JUICE', null, 'Orange Juice'],
+  ['lacks a qualifier', 'LARGE EGGS', null, 'Jumbo Eggs'],
+  ['lacks a word of a shorthand', 'CHICKEN FRANKS', null, 'Beef Franks'],
+  ['lacks a marked subtype', 'YUBAN COFFEE', 'Yuban', 'Instant Coffee'],
+])('refuses a line whose product %s', (_, description, brand, title) => {
+  expect(
+    matchReceiptLines([createLine(description)], [createOffer({brand, title})]),
+  ).toEqual([]);
+});
+
+test.each([
+  [
+    'BERTOLLI OLIVE OIL',
+    'Bertolli',
+    'Extra Virgin Olive Oil',
+    'unconfirmed_variety',
+  ],
+  ['GILLETTE QUORVEX', 'Gillette', 'Razors', 'weak_description'],
+  ['BROWN RICE QUORVEX', null, 'Brown Rice', 'weak_description'],
+])(
+  '%s needs a person for brand %s and title %s',
+  (description, brand, title, ambiguity) => {
+    expect(
+      matchReceiptLines(
+        [createLine(description)],
+        [createOffer({brand, title})],
+      ),
+    ).toMatchObject([{ambiguities: [ambiguity]}]);
+  },
+);
+
+test.each([
   ['Valid on 32 oz. or larger. Limit 5.', 'YGRT 5.3Z', null],
   ['Valid on 32 oz. or larger. Limit 5.', 'YGRT', ['unconfirmed_size']],
   ['Valid on 32 oz. or larger. Limit 5.', 'YGRT 2LB', []],

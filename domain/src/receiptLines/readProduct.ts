@@ -59,6 +59,18 @@ export function isPluralMention(
   return isPlural(words[wordIndexes[wordIndexes.length - 1]!]!.text);
 }
 
+/** True if `mention` abbreviates a word that receipts seldom print, as when "CRNCH" is read as cornichons. */
+export function isRareAbbreviation({
+  stems,
+  spellingCost,
+}: TypeMention): boolean {
+  return (
+    spellingCost > MAX_CLEAR_COST &&
+    stems.length === 1 &&
+    !getVocabulary().frequentWords.has(stems[0]!)
+  );
+}
+
 function getRoleRank(
   mention: TypeMention,
   mentions: readonly TypeMention[],
@@ -143,6 +155,7 @@ function rankMention(
     positionRank +
     (isListed ? 0.5 : 0) -
     (isChanceFit ? 2.1 : 0) -
+    (!isExpected && !isListed && isRareAbbreviation(mention) ? 1 : 0) -
     Math.max(0, spellingCost - MAX_CLEAR_COST) * (isExpected ? 0.1 : 0.4) -
     (isOneToken && text.length === 3 && spellingCost > 0 && !isExpected
       ? 0.3

@@ -18,7 +18,7 @@ const OMITTED_WORD_COST = 3;
 const SHORT_TEXT_COSTS = [Infinity, 2.6, 1.8, 0.6];
 /** Letters that OCR confuses on thermal paper. */
 const SIMILAR_LETTERS = new Set(
-  'il it lt if ce ef fp pr od oq oc ou cg uv vw uw mn hm hn hw mw nw kx br bs du ju iv'
+  'il it lt if ce ef fp pr od oq oc ou cg uv vw uw mn hm hn hw mw nw kx br bs du ju iv vy'
     .split(' ')
     .flatMap(pair => [pair, pair.charAt(1) + pair.charAt(0)]),
 );

@@ -40,20 +40,38 @@ function isImpliedTypeCertain({
   );
 }
 
+/** Returns the mentions that rank nearly as high as `head`, except the ingredients before a product: "PEPPERONI PIZZA". */
+export function listCloseMentions(
+  head: RankedMention,
+  {mentions}: ProductReading,
+): RankedMention[] {
+  const isClearProduct =
+    head.type.role === 'product' && !head.isWeak && head.spellingCost === 0;
+  return mentions.filter(
+    (mention, index) =>
+      mention !== head &&
+      mention.rank > head.rank - MIN_RANK_MARGIN &&
+      !(
+        isClearProduct &&
+        mention.type.role !== 'product' &&
+        index < mentions.indexOf(head)
+      ),
+  );
+}
+
 /** False if `head` can be the description of another product: "SPINACH FETA", "EGG DYE". */
 function isUndisputedHead(
   head: RankedMention,
   product: ProductReading,
 ): boolean {
-  const {words, mentions} = product;
+  const {words} = product;
   const type = head.types[0]!;
   const isOneWord = head.stems.length === 1;
   const isPlural = isPluralMention(head, words);
   const unexplainedWords = findUnexplainedWords(product);
-  const hasRival = mentions.some(
-    ({types: [other], rank}) =>
+  const hasRival = listCloseMentions(head, product).some(
+    ({types: [other]}) =>
       other &&
-      rank > head.rank - MIN_RANK_MARGIN &&
       compareType(type, new Set(), other) === 'different' &&
       getRoot(other) !== getRoot(type) &&
       (isOneWord ||
@@ -82,11 +100,8 @@ export function isTypeDoubtful({brand, product}: BrandedReading): boolean {
     head.type.role !== 'product' &&
     !isPluralMention(head, words) &&
     !isListedType(types[0]!, brand) &&
-    (product.mentions.some(
-      other =>
-        other !== head &&
-        other.rank > head.rank - MIN_RANK_MARGIN &&
-        getRoot(other.type) !== getRoot(head.type),
+    (listCloseMentions(head, product).some(
+      other => getRoot(other.type) !== getRoot(head.type),
     ) ||
       findUnexplainedWords(product).some(
         word => words.indexOf(word) > head.wordIndexes[0]!,

@@ -54,10 +54,10 @@ function findWordIndexes(
   return indexes;
 }
 
-function isProductName(key: string): boolean {
+function hasRole(key: string, role: ProductType['role']): boolean {
   const phrase = getTaxonomy().phrasesByKey.get(key);
   return (
-    phrase?.kind === 'type' && !phrase.isWeak && phrase.type?.role === 'product'
+    phrase?.kind === 'type' && !phrase.isWeak && phrase.type?.role === role
   );
 }
 
@@ -85,16 +85,23 @@ function getOrderCost(
         .slice(0, 1)
         .some(
           stem =>
-            isProductName(stem) ||
+            hasRole(stem, 'product') ||
             (wordIndexes.length > 2 &&
-              isProductName(stem + words[maxIndex]!.stems[0])),
+              hasRole(stem + words[maxIndex]!.stems[0], 'product')),
         ),
   );
   // "WHITE EGGS" are no egg whites.
   const hasPluralModifier = wordIndexes
     .slice(0, -1)
     .some(index => index === maxIndex && isPlural(words[index]!.text));
-  if (enclosesProduct || hasPluralModifier) {
+  // "CHEESE PIZZA" is no pizza cheese.
+  const isRecipe =
+    wordIndexes.length === 2 &&
+    steps[0] === -1 &&
+    !isPlural(words[minIndex]!.text) &&
+    hasRole(words[minIndex]!.stems[0] ?? '', 'ingredient') &&
+    hasRole(words[maxIndex]!.stems[0] ?? '', 'product');
+  if (enclosesProduct || hasPluralModifier || isRecipe) {
     return Infinity;
   }
   return steps.some(step => step < 0) ? REORDERING_COST : GAP_COST;

@@ -20,6 +20,7 @@ export function findUnexplainedWords({
         stems.some(
           stem =>
             getVocabulary().adjectives.has(stem) ||
+            getVocabulary().origins.has(stem) ||
             types.some(type => listNameStems(type).includes(stem)),
         ));
     return !isExplained;

@@ -119,6 +119,7 @@ export const getVocabulary = createSteppedGetter(function* () {
     ...varieties,
   ]);
   const frequentWords = yield* buildStemSet(Object.keys(words.abbreviations));
+  const origins = yield* buildStemSet(words.origins);
   const otherNouns = yield* buildStemSet(words.otherNouns);
   return {
     namesByLastStem,
@@ -145,6 +146,8 @@ export const getVocabulary = createSteppedGetter(function* () {
     ),
     /** Names of products outside the taxonomy. */
     otherNouns,
+    /** Countries and regions, which can follow a product's name. */
+    origins,
     /** Subtypes that a line which names only the parent usually means. */
     defaultTypes: new Set(words.defaultTypes.split('|').map(getType)),
     /** Each contrast lists values that exclude one another; each value lists its names. */
@@ -156,6 +159,21 @@ export const getVocabulary = createSteppedGetter(function* () {
     markedPhrases: words.markedPhrases
       .split('|')
       .map(phrase => splitStems(phrase)),
+    /** Subtypes that a receipt always names, such as instant coffee. */
+    markedTypes: new Set(words.markedTypes.split('|').map(getType)),
+    /** Neutral words that restrict a title, as in "Smoked Cheddar". */
+    qualifiers: new Set(splitStems(words.qualifiers)),
+    /** Qualifiers that a receipt often omits. */
+    usualQualifiers: new Set(splitStems(words.usualQualifiers)),
+    /** Words that do not describe fresh produce. */
+    processedWords: new Set(splitStems(...words.processedWords)),
+    /** Phrases that describe only the listed types, as "pitted" does olives and dates. */
+    typeCues: Object.entries(words.typeCues).flatMap(([names, phrases]) =>
+      phrases.split('|').map(phrase => ({
+        stems: splitStems(phrase),
+        types: names.split('|').map(getType),
+      })),
+    ),
     /** Flavors beside the taxonomy's. */
     flavors,
     /** Words that do not distinguish products. */
@@ -173,6 +191,7 @@ export const getVocabulary = createSteppedGetter(function* () {
       ...contrasts.flat(3),
       ...frequentWords,
       ...otherNouns,
+      ...origins,
       ...(yield* buildStemSet(words.nameWords)),
       ...nameStems,
     ]),

@@ -1,0 +1,251 @@
+import {isFood} from '../groceries/departments';
+import {getTaxonomy, type ProductType} from '../groceries/taxonomy/taxonomy';
+import type {Brand} from './brands';
+import {areRelatedTypes} from './brandTypes';
+import {compareType} from './compareType';
+import {isPlural} from './lineText';
+import {
+  findListedStems,
+  type LineWord,
+  isCompleteWord,
+  lookUpToken,
+  MAX_CLEAR_COST,
+} from './lookUpWord';
+import type {ProductFeatures} from './matchWeights';
+import {
+  isPluralMention,
+  isRareAbbreviation,
+  type ProductReading,
+  type RankedMention,
+} from './readProduct';
+import {listCloseMentions} from './typeCertainty';
+import {findUnexplainedWords} from './unexplainedWords';
+import {getVocabulary} from './vocabulary';
+
+/** Up to this length, a part of a token can fit a name by chance. */
+const MAX_FRAGMENT_LENGTH = 4;
+
+/** Returns the mentions of other types than the product's and `offerTypes`, without fragments and the title's words. */
+function findRivalMentions(
+  {mentions, types, words}: ProductReading,
+  offerTypes: readonly ProductType[],
+): RankedMention[] {
+  return mentions.filter(
+    ({types: [type], wordIndexes}) =>
+      type &&
+      (isFood(type) ||
+        !isFood(types[0]!) ||
+        wordIndexes.includes(words.length - 1)) &&
+      compareType(types[0]!, new Set(), type) === 'different' &&
+      offerTypes.every(
+        offerType => compareType(type, new Set(), offerType) !== 'same',
+      ) &&
+      wordIndexes.every(index => words[index]!.text.length > 2) &&
+      wordIndexes.some(index => !words[index]!.isExpected),
+  );
+}
+
+/** True if the letters of `head` name an unrelated type as readily: "BEEF STK" is steak, stock or sticks. */
+function hasRivalReading(
+  head: RankedMention,
+  {words}: ProductReading,
+): boolean {
+  return head.wordIndexes.some((wordIndex, stemIndex) =>
+    lookUpToken(words[wordIndex]!.text).stems.some(rivalStem => {
+      const phrase = getTaxonomy().phrasesByKey.get(
+        head.stems
+          .map((stem, index) => (index === stemIndex ? rivalStem : stem))
+          .join(''),
+      );
+      return (
+        rivalStem !== head.stems[stemIndex] &&
+        phrase?.kind === 'type' &&
+        !phrase.isWeak &&
+        phrase.type &&
+        !areRelatedTypes(phrase.type, head.type)
+      );
+    }),
+  );
+}
+
+/** True if a word is the usual abbreviation of another stem than the title's, as "ORG" is not of "orange". */
+export function isOtherAbbreviation({
+  text,
+  isExpected,
+  expansions,
+}: LineWord): boolean {
+  const {stemsByAbbreviation, phrasesByAbbreviation} = getVocabulary();
+  return (
+    isExpected &&
+    (stemsByAbbreviation.has(text) || phrasesByAbbreviation.has(text)) &&
+    expansions.every(
+      ({isExpected: isTitleStem, spellingCost, stem}) =>
+        !isTitleStem ||
+        (spellingCost > 0 &&
+          !findListedStems(text).some(
+            listedStem =>
+              stem.startsWith(listedStem) || listedStem.startsWith(stem),
+          )),
+    )
+  );
+}
+
+/** The doubts about `head` on a line whose brand does not limit its type. */
+export function getOpenRangeFeatures(
+  head: RankedMention,
+  product: ProductReading,
+  tokens: readonly string[],
+  offerTypes: readonly ProductType[],
+): ProductFeatures {
+  const {words} = product;
+  const lastIndex = Math.max(...head.wordIndexes);
+  const rivals = findRivalMentions(product, offerTypes);
+  const closeRivals = listCloseMentions(head, product).filter(mention =>
+    rivals.includes(mention),
+  );
+  // A name before a longer one, or before a final product, likely describes it: "CARAMEL APPLE DIP".
+  const isModifier = ({stems, wordIndexes}: RankedMention): boolean =>
+    Math.max(...wordIndexes) < lastIndex &&
+    (head.stems.length > stems.length ||
+      (head.type.role === 'product' &&
+        head.spellingCost === 0 &&
+        lastIndex === words.length - 1));
+  const otherIndexes = [
+    ...rivals
+      .filter(({rank, isWeak}) => rank > 0 && !isWeak)
+      .flatMap(({wordIndexes}) => wordIndexes),
+    ...findUnexplainedWords(product).map(word => words.indexOf(word)),
+  ];
+  return {
+    hasCloseRival: !closeRivals.every(isModifier),
+    // A final plural is the product even if the title has it as a flavor.
+    precedesPluralName:
+      !isPluralMention(head, words) &&
+      product.mentions.some(
+        mention =>
+          mention.wordIndexes[0] === words.length - 1 &&
+          mention.wordIndexes[0] === lastIndex + 1 &&
+          mention.type.role === 'ingredient' &&
+          !mention.isWeak &&
+          !areRelatedTypes(mention.type, head.type) &&
+          isPluralMention(mention, words),
+      ),
+    followsRival:
+      rivals.some(
+        ({stems}) =>
+          head.type.role !== 'product' && stems.length > head.stems.length,
+      ) ||
+      closeRivals.some(
+        mention => isModifier(mention) && mention.type.role === 'product',
+      ),
+    // A flavor is written in the singular: "XMAS EGG".
+    isSingularBesideOther:
+      otherIndexes.length > 0 &&
+      head.stems.length === 1 &&
+      head.spellingCost === 0 &&
+      !isPluralMention(head, words) &&
+      (head.type.role === 'flavor' ||
+        (head.type.role === 'ingredient' && isPlural(head.type.name))),
+    isPartOfToken: head.wordIndexes.some(index => {
+      const {text} = words[index]!;
+      return (
+        text.length <= MAX_FRAGMENT_LENGTH &&
+        !isCompleteWord(text) &&
+        !tokens.includes(text)
+      );
+    }),
+    hasRivalReading: hasRivalReading(head, product),
+    // The first word can be an unlisted brand: "STOK LT SWT".
+    mayBeBrand: lastIndex === 0 && head.spellingCost > 0 && words.length > 2,
+    isRareAbbreviation: isRareAbbreviation(head),
+    isAbbreviatedBesideOther:
+      otherIndexes.length > 0 &&
+      head.stems.length === 1 &&
+      (head.spellingCost > 0 || head.isShorthand),
+    precedesOtherWord:
+      !isPluralMention(head, words) &&
+      otherIndexes.some(index => index > lastIndex),
+  };
+}
+
+/** The doubts about a type that only `brand` implies. */
+export function getImpliedTypeFeatures(
+  product: ProductReading,
+  brand: Brand | null,
+): ProductFeatures {
+  const {words, mentions, types} = product;
+  const otherMentions = mentions.filter(
+    ({wordIndexes, isWeak, type}) =>
+      !isWeak &&
+      type.role !== 'flavor' &&
+      wordIndexes.some(index => !words[index]!.isExpected),
+  );
+  const hints = [types[0]!, ...types[0]!.ancestors].flatMap(
+    type => getVocabulary().hintsByType.get(type) ?? [],
+  );
+  const otherTypes =
+    brand?.types.filter(type => !areRelatedTypes(type, types[0]!)) ?? [];
+  const otherTypeStems = otherTypes.flatMap(({stems}) => stems);
+  return {
+    hasDroppedProduct: otherMentions.some(
+      ({type, spellingCost}) => type.role === 'product' && spellingCost === 0,
+    ),
+    hasDroppedPlural: otherMentions.some(mention =>
+      isPluralMention(mention, words),
+    ),
+    mayBeOtherListedType:
+      brand !== null &&
+      otherTypes.length > 0 &&
+      !words.some(
+        ({isExpected, stems}) =>
+          isExpected || stems.some(stem => hints.includes(stem)),
+      ) &&
+      ((words.length === 0 && brand.types.length > 2) ||
+        otherMentions.length > 0 ||
+        words.some(({stems}) => otherTypeStems.includes(stems[0]!)) ||
+        findUnexplainedWords(product).length > 0),
+  };
+}
+
+/** Weighs the words that describe only certain types for or against `offerTypes`. */
+export function getCueFeatures(
+  {words, head}: ProductReading,
+  offerTypes: readonly ProductType[],
+  isOtherType: boolean,
+): ProductFeatures {
+  const {typeCues, processedWords} = getVocabulary();
+  const clearWords = words.filter(
+    ({text, spellingCost}) =>
+      spellingCost <= (text.length > 3 ? MAX_CLEAR_COST : 0),
+  );
+  const otherWords = clearWords.filter(
+    word =>
+      !word.isExpected && !head?.wordIndexes.includes(words.indexOf(word)),
+  );
+  const otherStems = otherWords.flatMap(({stems}) =>
+    new Set(stems).size === 1 ? stems : [],
+  );
+  const cueStems = isOtherType
+    ? clearWords.flatMap(({stems}) => stems)
+    : otherStems;
+  const cues = typeCues.filter(({stems}) =>
+    stems.every(stem => cueStems.includes(stem)),
+  );
+  const hasOwnCue = cues.some(({types}) =>
+    (isOtherType ? types.slice(0, 1) : types).some(type =>
+      offerTypes.some(offerType => areRelatedTypes(type, offerType)),
+    ),
+  );
+  return isOtherType
+    ? {hasOwnCue: hasOwnCue && (head?.rank ?? 0) < 1}
+    : {
+        isConfirmedByCue: hasOwnCue,
+        hasOtherCue: cues.length > 0 && !hasOwnCue,
+        isProcessedIngredient:
+          offerTypes.every(
+            ({aisleId, role}) =>
+              (aisleId === 'produce' && role !== 'product') ||
+              (role === 'flavor' && ['baking', 'spices'].includes(aisleId)),
+          ) && otherStems.some(stem => processedWords.has(stem)),
+      };
+}
