@@ -1,3 +1,4 @@
+import {NavigationContext} from '@react-navigation/native';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {act, renderHook, waitFor} from '@testing-library/react-native';
 import {setMaxListeners} from 'node:events';
@@ -10,7 +11,7 @@ import {useServerVersionQuery} from './account';
 import {useScanHistoryQuery, useScanQuery} from './scans';
 import {useRecordRefresh} from './useRecordRefresh';
 
-jest.mock('@react-navigation/native', () => ({useIsFocused: () => true}));
+const navigation = {isFocused: () => true, addListener: () => () => {}};
 setMaxListeners(100);
 
 let device;
@@ -31,7 +32,9 @@ const renderQuery = useHook =>
     wrapper: ({children}) => (
       <RuntimeContext value={runtime}>
         <QueryClientProvider client={runtime.queryClient}>
-          <DialogContext value={{}}>{children}</DialogContext>
+          <NavigationContext value={navigation}>
+            <DialogContext value={{}}>{children}</DialogContext>
+          </NavigationContext>
         </QueryClientProvider>
       </RuntimeContext>
     ),

@@ -1,35 +1,35 @@
-/* global jest */
+const {Modal} = require('react-native');
+const {setModalDetector} = require('./modalRule');
 
-// The preset's Modal never calls onDismiss. This one is dismissed asynchronously, as on iOS.
-jest.mock('react-native/Libraries/Modal/Modal', () => {
-  const {createElement, useEffect, useRef} = require('react');
-  const {setModalDetector} = require('./modalRule');
-  const DISMISSAL_DURATION_MS = 20;
-  let presentedCount = 0;
-  setModalDetector(() => presentedCount > 0);
+const DISMISSAL_DURATION_MS = 20;
+let presentedCount = 0;
+setModalDetector(() => presentedCount > 0);
 
-  function Modal({visible = true, ...props}) {
-    const onDismissRef = useRef(undefined);
-    useEffect(() => {
-      onDismissRef.current = props.onDismiss;
-      return () => {
-        onDismissRef.current = undefined;
-      };
-    });
-    useEffect(() => {
-      if (!visible) {
-        return undefined;
+const isVisible = ({visible = true}) => visible;
+
+function updatePresentation(modal, wasPresented, isPresented) {
+  if (isPresented && !wasPresented) {
+    presentedCount++;
+  } else if (wasPresented && !isPresented) {
+    setTimeout(() => {
+      presentedCount--;
+      if (!modal.isUnmounted) {
+        modal.props.onDismiss?.();
       }
-      presentedCount++;
-      return () => {
-        setTimeout(() => {
-          presentedCount--;
-          onDismissRef.current?.();
-        }, DISMISSAL_DURATION_MS);
-      };
-    }, [visible]);
-    return visible ? createElement('Modal', {...props, visible}) : null;
+    }, DISMISSAL_DURATION_MS);
   }
+}
 
-  return {__esModule: true, default: Modal};
+// The preset's Modal never calls onDismiss. These methods dismiss it asynchronously, as iOS does.
+Object.assign(Modal.prototype, {
+  componentDidMount() {
+    updatePresentation(this, false, isVisible(this.props));
+  },
+  componentDidUpdate(previousProps) {
+    updatePresentation(this, isVisible(previousProps), isVisible(this.props));
+  },
+  componentWillUnmount() {
+    this.isUnmounted = true;
+    updatePresentation(this, isVisible(this.props), false);
+  },
 });

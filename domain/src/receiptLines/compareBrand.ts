@@ -42,7 +42,7 @@ function isExtension(other: Brand, brand: Brand): boolean {
   );
 }
 
-/** Returns the readings in which one of `ownBrands` occurs alone, before another of them, or after a maker or a rival. */
+/** Returns the readings in which one of `ownBrands` occurs alone, before another of them, or after a maker or a competitor. */
 function listReadings(
   line: LineReading,
   namedBrands: readonly Brand[],
@@ -118,7 +118,7 @@ export function compareBrand(
   if (isOtherProductLine) {
     return null;
   }
-  const rival = reading.brandMatches.find(
+  const competitor = reading.brandMatches.find(
     match =>
       match.isLeading &&
       !matches.includes(match) &&
@@ -127,17 +127,18 @@ export function compareBrand(
   const letterCount = countLetters(matches.map(({text}) => text).join(''));
   // A maker can precede the brand, whereas in "BREYERS OREO" the second brand is a flavor.
   const mayBeMaker =
-    !rival ||
+    !competitor ||
     (letterCount > 3 &&
-      (rival.brand.kind === 'unlisted' ||
-        (rival.brand.kind === 'diversified' && brand.kind === 'unlisted') ||
-        brand.types.some(type => isListedType(type, rival.brand))));
+      (competitor.brand.kind === 'unlisted' ||
+        (competitor.brand.kind === 'diversified' &&
+          brand.kind === 'unlisted') ||
+        brand.types.some(type => isListedType(type, competitor.brand))));
   const spellingCost = Math.min(...matches.map(match => match.spellingCost));
   const isOwnReading = line.brandMatches.some(match =>
     brands.includes(match.brand),
   );
   const replacedMatch =
-    isOwnReading || rival
+    isOwnReading || competitor
       ? undefined
       : line.brandMatches.find(
           ({brand: other}) =>
@@ -178,8 +179,8 @@ export function compareBrand(
         replacedMatch.text.length > 2 &&
         replacedMatch.spellingCost / replacedMatch.text.length <
           spellingCost / letterCount,
-      followsRival: !mayBeMaker && rival.text.length > 2,
-      followsRivalInitials: !mayBeMaker && rival.text.length <= 2,
+      followsCompetitor: !mayBeMaker && competitor.text.length > 2,
+      followsCompetitorInitials: !mayBeMaker && competitor.text.length <= 2,
     },
   };
 }

@@ -24,7 +24,7 @@ const MIN_CERTAIN_PROBABILITY = 0.85;
 const UNBRANDED_MARGIN = 2;
 /** Doubts that too many right lines have to refuse them, and that a person must settle. */
 const REVIEWED_FEATURES: readonly (keyof ProductFeatures)[] = [
-  'hasRivalReading',
+  'hasCompetitorReading',
   'isAbbreviatedBesideOther',
   'precedesOtherWord',
   'hasDroppedPlural',
@@ -32,7 +32,7 @@ const REVIEWED_FEATURES: readonly (keyof ProductFeatures)[] = [
   'isUnlistedOfAnyBrand',
   'hasOtherCue',
   'hasOtherAbbreviation',
-  'followsRival',
+  'followsCompetitor',
   'hasDroppedProduct',
   'mayBeBrand',
   'isWeakName',

@@ -69,7 +69,7 @@ function isUndisputedHead(
   const isOneWord = head.stems.length === 1;
   const isPlural = isPluralMention(head, words);
   const unexplainedWords = findUnexplainedWords(product);
-  const hasRival = listCloseMentions(head, product).some(
+  const hasCompetitor = listCloseMentions(head, product).some(
     ({types: [other]}) =>
       other &&
       compareType(type, new Set(), other) === 'different' &&
@@ -88,7 +88,10 @@ function isUndisputedHead(
       word => words.indexOf(word) > Math.max(...head.wordIndexes),
     );
   return (
-    !hasRival && !mayBeFlavor && !hasLaterWord && !namesOtherProduct(product)
+    !hasCompetitor &&
+    !mayBeFlavor &&
+    !hasLaterWord &&
+    !namesOtherProduct(product)
   );
 }
 

@@ -26,7 +26,7 @@ import {getVocabulary} from './vocabulary';
 const MAX_FRAGMENT_LENGTH = 4;
 
 /** Returns the mentions of other types than the product's and `offerTypes`, without fragments and the title's words. */
-function findRivalMentions(
+function findCompetitorMentions(
   {mentions, types, words}: ProductReading,
   offerTypes: readonly ProductType[],
 ): RankedMention[] {
@@ -46,19 +46,19 @@ function findRivalMentions(
 }
 
 /** True if the letters of `head` name an unrelated type as readily: "BEEF STK" is steak, stock or sticks. */
-function hasRivalReading(
+function hasCompetitorReading(
   head: RankedMention,
   {words}: ProductReading,
 ): boolean {
   return head.wordIndexes.some((wordIndex, stemIndex) =>
-    lookUpToken(words[wordIndex]!.text).stems.some(rivalStem => {
+    lookUpToken(words[wordIndex]!.text).stems.some(competitorStem => {
       const phrase = getTaxonomy().phrasesByKey.get(
         head.stems
-          .map((stem, index) => (index === stemIndex ? rivalStem : stem))
+          .map((stem, index) => (index === stemIndex ? competitorStem : stem))
           .join(''),
       );
       return (
-        rivalStem !== head.stems[stemIndex] &&
+        competitorStem !== head.stems[stemIndex] &&
         phrase?.kind === 'type' &&
         !phrase.isWeak &&
         phrase.type &&
@@ -99,9 +99,9 @@ export function getOpenRangeFeatures(
 ): ProductFeatures {
   const {words} = product;
   const lastIndex = Math.max(...head.wordIndexes);
-  const rivals = findRivalMentions(product, offerTypes);
-  const closeRivals = listCloseMentions(head, product).filter(mention =>
-    rivals.includes(mention),
+  const competitors = findCompetitorMentions(product, offerTypes);
+  const closeCompetitors = listCloseMentions(head, product).filter(mention =>
+    competitors.includes(mention),
   );
   // A name before a longer one, or before a final product, likely describes it: "CARAMEL APPLE DIP".
   const isModifier = ({stems, wordIndexes}: RankedMention): boolean =>
@@ -111,13 +111,13 @@ export function getOpenRangeFeatures(
         head.spellingCost === 0 &&
         lastIndex === words.length - 1));
   const otherIndexes = [
-    ...rivals
+    ...competitors
       .filter(({rank, isWeak}) => rank > 0 && !isWeak)
       .flatMap(({wordIndexes}) => wordIndexes),
     ...findUnexplainedWords(product).map(word => words.indexOf(word)),
   ];
   return {
-    hasCloseRival: !closeRivals.every(isModifier),
+    hasCloseCompetitor: !closeCompetitors.every(isModifier),
     // A final plural is the product even if the title has it as a flavor.
     precedesPluralName:
       !isPluralMention(head, words) &&
@@ -130,12 +130,12 @@ export function getOpenRangeFeatures(
           !areRelatedTypes(mention.type, head.type) &&
           isPluralMention(mention, words),
       ),
-    followsRival:
-      rivals.some(
+    followsCompetitor:
+      competitors.some(
         ({stems}) =>
           head.type.role !== 'product' && stems.length > head.stems.length,
       ) ||
-      closeRivals.some(
+      closeCompetitors.some(
         mention => isModifier(mention) && mention.type.role === 'product',
       ),
     // A flavor is written in the singular: "XMAS EGG".
@@ -154,7 +154,7 @@ export function getOpenRangeFeatures(
         !tokens.includes(text)
       );
     }),
-    hasRivalReading: hasRivalReading(head, product),
+    hasCompetitorReading: hasCompetitorReading(head, product),
     // The first word can be an unlisted brand: "STOK LT SWT".
     mayBeBrand: lastIndex === 0 && head.spellingCost > 0 && words.length > 2,
     isRareAbbreviation: isRareAbbreviation(head),

@@ -146,10 +146,10 @@ function createMention(
       };
 }
 
-/** Widens `mention` to the ancestor that it shares with `rival`: "WHT BRD" is white or wheat bread. */
-function mergeTiedMention(mention: TypeMention, rival: TypeMention): void {
+/** Widens `mention` to the ancestor that it shares with `competitor`: "WHT BRD" is white or wheat bread. */
+function mergeTiedMention(mention: TypeMention, competitor: TypeMention): void {
   const ancestor = [mention.type, ...mention.type.ancestors].find(type =>
-    isSameOrSubtype(rival.type, type),
+    isSameOrSubtype(competitor.type, type),
   );
   mention.type = ancestor ?? mention.type;
   mention.isAmbiguous ||= !ancestor;

@@ -3,7 +3,7 @@ import {useImperativeHandle, useState, type ReactElement} from 'react';
 import {CommonResolutions, usePhotoOutput} from 'react-native-vision-camera';
 import type {PhotoCameraHandle, PhotoCameraViewProps} from '../camera';
 import {CameraPreview} from './CameraPreview';
-import {formatFileUri} from './files';
+import {formatFileUri} from './fileUri';
 
 export function PhotoCameraView({
   ref,

@@ -11,7 +11,7 @@ import {
 } from 'react-native-vision-camera-barcode-scanner';
 import type {CodeScannerViewProps, DecodedCode, ImageDecoder} from '../camera';
 import {CameraPreview} from './CameraPreview';
-import {parseFileUri} from './files';
+import {parseFileUri} from './fileUri';
 
 const CODE_FORMATS: Record<Exclude<BarcodeFormat, 'unknown'>, CodeFormat> = {
   'qr-code': 'qr',

@@ -1,13 +1,4 @@
-import {
-  CachesDirectoryPath,
-  DocumentDirectoryPath,
-  exists,
-  mkdir,
-  moveFile,
-  readDir,
-  stat,
-  unlink,
-} from '@dr.pogodin/react-native-fs';
+import * as fileSystem from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -16,18 +7,15 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import {sortBy} from 'es-toolkit/array/sortBy';
 import {Linking, Platform} from 'react-native';
-import uuid from 'react-native-uuid';
 import type {DocumentPicker, TemporaryDocument} from '../documents';
-import {resolveMimeType, UNKNOWN_MIME_TYPE} from '../documentTypes';
+import {UNKNOWN_MIME_TYPE} from '../documentTypes';
 import {createIncomingDocumentService} from '../incomingDocuments';
-import {formatFileUri, parseFileUri, removeIfExists} from './files';
-import {memoizeAsync} from './memoizeAsync';
+import {createDocumentFiles} from './documentFiles';
+import {parseFileUri} from './fileUri';
 
-/** iOS copies an opened document here. On Android, ReceiveDocumentsActivity does. */
-const INBOX_DIRECTORY = `${DocumentDirectoryPath}/Inbox`;
-const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/documents`;
+const {moveToTemporaryDirectory, takeInboxDocuments} =
+  createDocumentFiles(fileSystem);
 
 const PICKER_TYPES = [
   types.pdf,
@@ -38,30 +26,6 @@ const PICKER_TYPES = [
     : // Some Android providers report no specific type for an .eml file.
       ['text/html', 'message/rfc822', UNKNOWN_MIME_TYPE]),
 ];
-
-/** Also removes the documents that an earlier process did not save. */
-const createTemporaryDirectory = memoizeAsync(async () => {
-  await removeIfExists(TEMPORARY_DIRECTORY);
-  await mkdir(TEMPORARY_DIRECTORY);
-});
-
-async function moveToTemporaryDirectory(
-  sourcePath: string,
-  fileName: string,
-  reportedType?: string | null,
-): Promise<TemporaryDocument> {
-  await createTemporaryDirectory();
-  // iOS loads an <Image> file without an extension as NAME.png.
-  const extension = /\.\w{1,8}$/.exec(fileName)?.[0] ?? '.bin';
-  const path = `${TEMPORARY_DIRECTORY}/${uuid.v4()}${extension}`;
-  await moveFile(sourcePath, path);
-  return {
-    uri: formatFileUri(path),
-    fileName,
-    mimeType: resolveMimeType(fileName, reportedType),
-    byteSize: (await stat(path)).size,
-  };
-}
 
 async function copyPickedDocument({
   uri,
@@ -104,26 +68,11 @@ export const documentPicker: DocumentPicker = {
   },
 };
 
-/** Empties `directory`, and returns its files and those of its subdirectories in name order. */
-async function takeDocuments(directory: string): Promise<TemporaryDocument[]> {
-  const documents: TemporaryDocument[] = [];
-  for (const entry of sortBy(await readDir(directory), ['name'])) {
-    if (entry.isDirectory()) {
-      documents.push(...(await takeDocuments(entry.path)));
-      await unlink(entry.path);
-    } else if (entry.isFile()) {
-      documents.push(await moveToTemporaryDirectory(entry.path, entry.name));
-    }
-  }
-  return documents;
-}
-
 /** A link only signals an arrival. Its path is never read, so no link can make the app import one of its own files. */
 export const incomingDocuments = createIncomingDocumentService({
   subscribe(listener) {
     const subscription = Linking.addEventListener('url', () => listener());
     return () => subscription.remove();
   },
-  takeDocuments: async () =>
-    (await exists(INBOX_DIRECTORY)) ? takeDocuments(INBOX_DIRECTORY) : [],
+  takeDocuments: takeInboxDocuments,
 });

@@ -11,17 +11,10 @@ import {
 import {MINUTE_MS} from '@cartpenny/domain';
 import uuid from 'react-native-uuid';
 import type {FileStorage} from '../storage';
+import {formatFileUri, parseFileUri} from './fileUri';
 
 /** The server writes a whole export before it sends the first byte. */
 const READ_TIMEOUT_MS = 2 * MINUTE_MS;
-
-export function formatFileUri(absolutePath: string): string {
-  return `file://${encodeURI(absolutePath)}`;
-}
-
-export function parseFileUri(uri: string): string {
-  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
-}
 
 export async function removeIfExists(absolutePath: string): Promise<void> {
   if (await exists(absolutePath)) {

@@ -9,7 +9,8 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 import {appInfo} from './appInfo';
-import {formatFileUri, removeIfExists} from './files';
+import {removeIfExists} from './files';
+import {formatFileUri} from './fileUri';
 import {memoizeAsync} from './memoizeAsync';
 
 const DIRECTORY_NAME = 'map-tiles';

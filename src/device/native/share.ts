@@ -6,7 +6,8 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import type {FileDescription, ShareService} from '../actions';
-import {formatFileUri, parseFileUri, removeIfExists} from './files';
+import {removeIfExists} from './files';
+import {formatFileUri, parseFileUri} from './fileUri';
 
 const SHARED_DIRECTORY = `${CachesDirectoryPath}/shared`;
 

@@ -61,12 +61,12 @@ test.each([
 test('a deleted, undone or corrected text is not suggested, unless it was bought', async () => {
   await addItems({text: 'jam'}, {text: 'diced'}, {text: 'mlik'});
   await (await addItems({text: 'to taste'})).undo();
-  const [jamId, junkId, milkId] = getIds();
+  const [jamId, mistypedId, milkId] = getIds();
   await getState().updateItem(listId, milkId, {text: 'milk'});
   await getState().setItemsChecked(listId, [jamId], true);
   await getState().clearCheckedItems(listId);
   await addItems({text: 'jam'});
-  await getState().deleteItems(listId, [jamId, junkId]);
+  await getState().deleteItems(listId, [jamId, mistypedId]);
   expect(getState().pastItemTexts).toEqual(['jam', 'milk']);
 });
 
