@@ -66,6 +66,8 @@ beforeAll(async () => {
 beforeEach(async () => {
   await server.database.deleteFrom('circularDeals').execute();
   app = await startTestApp(server);
+  // Each test's retailers are then newer than the device's retailer list.
+  await app.services.sync.runAllTasks();
 });
 afterEach(() => app.stop());
 afterAll(() => server.stop());

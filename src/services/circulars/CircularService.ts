@@ -159,10 +159,16 @@ export class CircularService {
 
   private async loadSavedFeeds(): Promise<void> {
     const {isInRegion, isUsed} = this.usage;
-    for (const retailerId of await this.listSavedRetailerIds()) {
-      // Without summaries, the saved deals are all that is known of the circulars.
-      if (isInRegion(retailerId) && (isUsed(retailerId) || !this.summaries)) {
-        await this.publishDeals(await this.loadFeed(retailerId));
+    for (const savedId of await this.listSavedRetailerIds()) {
+      // The summaries can be newer than the retailer list. Without them, the saved deals are all that is known.
+      const isVisible = this.summaries
+        ? isUsed(savedId) &&
+          this.summaries.circulars.some(
+            ({retailerId}) => retailerId === savedId,
+          )
+        : isInRegion(savedId);
+      if (isVisible) {
+        await this.publishDeals(await this.loadFeed(savedId));
       }
     }
   }
