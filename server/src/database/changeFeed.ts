@@ -1,4 +1,4 @@
-import {sql, type RawBuilder} from 'kysely';
+import {sql, type Expression, type RawBuilder} from 'kysely';
 import {setTimeout as delay} from 'node:timers/promises';
 import pg from 'pg';
 import type {Logger} from 'pino';
@@ -9,7 +9,9 @@ export const CHANNEL_NAME = 'cartpenny_changes';
 const RECONNECT_DELAY_MS = 500;
 
 /** `publishChange` as an expression, for a statement that also writes. */
-export function selectChangeNotification(topic: string): RawBuilder<void> {
+export function selectChangeNotification(
+  topic: Expression<string> | string,
+): RawBuilder<void> {
   return sql`pg_notify(${CHANNEL_NAME}, ${topic})`;
 }
 
@@ -26,10 +28,15 @@ export function getSessionTopic(userId: string): string {
   return `sessions:${userId}`;
 }
 
-interface PollOptions<Result> {
+export interface PollHooks {
+  signal: AbortSignal;
+  /** Called if the poll is not aborted and resolves with its first read, which had no changes. */
+  onIdle?(): void;
+}
+
+interface PollOptions<Result> extends PollHooks {
   topic: string;
   timeoutMs: number;
-  signal: AbortSignal;
   readResult(): Promise<Result>;
   hasChanges(result: Result): boolean;
 }
@@ -64,6 +71,7 @@ export class ChangeFeed {
     topic,
     timeoutMs,
     signal,
+    onIdle,
     readResult,
     hasChanges,
   }: PollOptions<Result>): Promise<Result> {
@@ -83,18 +91,21 @@ export class ChangeFeed {
     const timer = setTimeout(handleExpiry, timeoutMs);
     signal.addEventListener('abort', handleExpiry);
     try {
-      for (;;) {
+      for (let readCount = 1; ; readCount++) {
         isStale = false;
         const result = await readResult();
-        if (hasChanges(result) || isExpired || this.isClosed) {
+        if (hasChanges(result)) {
           return result;
         }
-        if (!isStale) {
+        if (!isStale && !isExpired && !this.isClosed) {
           await new Promise<void>(resolve => {
             resume = resolve;
           });
         }
-        if (!isStale || this.isClosed) {
+        if (!isStale || isExpired || this.isClosed) {
+          if (readCount === 1 && !signal.aborted) {
+            onIdle?.();
+          }
           return result;
         }
       }

@@ -3,6 +3,7 @@ import {userInfo} from 'node:os';
 import pg, {type ClientConfig, type Pool, type PoolConfig} from 'pg';
 import type {Logger} from 'pino';
 import {StartupError} from '../startupError';
+import {createKyselyPool} from './prepareQuery';
 import type {Database, Tables} from './schema';
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
@@ -113,7 +114,7 @@ export function isDatabaseUnavailable(error: unknown): boolean {
 
 export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({pool}),
+    dialect: new PostgresDialect({pool: createKyselyPool(pool)}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });
 }

@@ -1,9 +1,10 @@
 import {routeTable} from '@cartpenny/domain';
 import compression from 'compression';
-import type {RequestHandler} from 'express';
+import type {Request, Response} from 'express';
 
 /** HTML is omitted, because a page can hold a token. Images are already compressed. */
 const COMPRESSED_TYPE_PATTERN = /^(application\/json|text\/(javascript|css))\b/;
+const MIN_COMPRESSED_BYTE_SIZE = 1024;
 
 /**
  * The size of a compressed response can reveal a secret that is beside another person's text.
@@ -19,13 +20,26 @@ export function isCompressedRoute({
   return method === 'GET' || path === routeTable.sync.runReads.path;
 }
 
-/** A download is not compressed, since it has signed links and its own flow control. A long poll writes once, so none is delayed. */
-export function compressResponses(): RequestHandler {
-  return compression({
-    filter: (request, response) =>
-      isCompressedRoute(request) &&
-      response.statusCode === 200 &&
-      !response.hasHeader('Content-Disposition') &&
-      COMPRESSED_TYPE_PATTERN.test(response.get('Content-Type') ?? ''),
-  });
+/** Do not use it for a download, which has signed links and its own flow control. */
+export const compressResponses = compression({
+  threshold: MIN_COMPRESSED_BYTE_SIZE,
+  filter: (request, response) =>
+    isCompressedRoute(request) &&
+    response.statusCode === 200 &&
+    COMPRESSED_TYPE_PATTERN.test(response.get('Content-Type') ?? ''),
+});
+
+/** The middleware replaces five methods of a response, so a small body, such as an idle poll's, bypasses it. */
+export function sendJson(
+  request: Request,
+  response: Response,
+  body: unknown,
+): void {
+  const json = JSON.stringify(body);
+  const sendBody = (): unknown => response.type('json').send(json);
+  if (Buffer.byteLength(json) < MIN_COMPRESSED_BYTE_SIZE) {
+    sendBody();
+  } else {
+    compressResponses(request, response, sendBody);
+  }
 }

@@ -35,15 +35,14 @@ export function createHttpApp(context: ServerContext): Express {
       },
     }),
   );
-  app.use(compressResponses());
   mountHealthRoutes(app, context);
   mountAppAssociation(app, context.config);
-  app.get('/openapi.json', (_request, response) =>
+  app.get('/openapi.json', compressResponses, (_request, response) =>
     response.json((openApiDocument ??= createOpenApiDocument())),
   );
   mountRoutes(app, context);
   app.use(createInvitePages(context), createDeletionPages(context));
-  app.use('/backoffice', createBackOfficeRouter());
+  app.use('/backoffice', compressResponses, createBackOfficeRouter());
   app.use(request => {
     throw new ApiError(
       404,

@@ -15,7 +15,7 @@ const USER_POLL_LIMIT: ConcurrencyLimit = {
 
 interface LongPoll {
   user: SessionUser;
-  runHandler(): Promise<unknown>;
+  runHandler(hooks: {onIdle(): void}): Promise<unknown>;
   /** Rejects if the request's session has ended. */
   authorize(): Promise<unknown>;
   /** Makes the handler stop waiting. */
@@ -41,11 +41,14 @@ export function holdLongPoll(
       const unsubscribe = changeFeed.subscribe(getSessionTopic(user.id), () =>
         authorize().catch(abort),
       );
+      let isIdle = false;
       try {
-        return await runHandler();
+        return await runHandler({onIdle: () => (isIdle = true)});
       } finally {
         unsubscribe();
-        await authorize();
+        if (!isIdle) {
+          await authorize();
+        }
       }
     },
   );

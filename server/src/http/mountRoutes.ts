@@ -6,6 +6,7 @@ import type {ServerContext} from '../context';
 import {handlerTable} from '../modules/handlers';
 import {authorizeRequest} from './authorizeRequest';
 import {getClientAddress} from './clientAddress';
+import {sendJson} from './compressResponses';
 import {holdLongPoll, isLongPoll} from './holdLongPoll';
 import {parseInput} from './parseInput';
 import {readJsonBody} from './readBody';
@@ -80,8 +81,8 @@ function createRequestHandler(
         parseInput(route.body, await readJsonBody(request, response), 'body'),
       createAbortSignal: (): AbortSignal => getController().signal,
     };
-    const runHandler = (file?: Buffer): Promise<unknown> =>
-      handler(context, {...routeRequest, file} as never);
+    const runHandler = (extraFields?: object): Promise<unknown> =>
+      handler(context, Object.assign(routeRequest, extraFields) as never);
     const subject = user?.id ?? routeRequest.ipAddress;
     const transfer = {context, request, response, subject};
     if (route.download) {
@@ -93,10 +94,8 @@ function createRequestHandler(
     }
     let result: unknown;
     if (route.upload) {
-      result = await receiveUpload(
-        transfer,
-        route.upload.maxByteSize,
-        runHandler,
+      result = await receiveUpload(transfer, route.upload.maxByteSize, file =>
+        runHandler({file}),
       );
     } else if (user && isLongPoll(routeRequest.query ?? routeRequest.body)) {
       result = await holdLongPoll(context, {
@@ -112,9 +111,8 @@ function createRequestHandler(
       sendFile(response, result as FileResponse);
     } else {
       // Parsing drops every column that the response schema does not declare.
-      response
-        .set('Cache-Control', 'no-store')
-        .json(route.response.parse(result));
+      const body = route.response.parse(result);
+      sendJson(request, response.set('Cache-Control', 'no-store'), body);
     }
   };
 }

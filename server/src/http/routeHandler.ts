@@ -37,6 +37,8 @@ export type RouteRequest<Route> = {
   file: Route extends {upload: object} ? Buffer : undefined;
   /** Returns a signal that aborts when the client disconnects. */
   createAbortSignal(): AbortSignal;
+  /** A long poll calls it if its result has no changes, which spares a second lookup of its session. */
+  onIdle?(): void;
 };
 
 type RouteResult<Route> = Route extends {download: object}

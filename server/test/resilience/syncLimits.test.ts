@@ -188,3 +188,38 @@ test.each([
   },
   20_000,
 );
+
+test("a removed member's open poll is refused", async () => {
+  const member = await createTestUser(server);
+  const listId = await createTestList(user, {members: [member]});
+  const [poll] = await startPolls(member, listId, 1);
+  await user.api.lists.removeMember({params: {listId, userId: member.id}});
+  await sendEdits(user, listId, [createAddEdit('Milk')]);
+  expect(await poll).toBe(404);
+});
+
+test('a poll that times out unchanged reads its session and its list once each', async () => {
+  const {changeFeed, pool} = server.context;
+  // Every poll reads again when the LISTEN connection opens, so that must come first.
+  const handleChange = jest.fn();
+  const unsubscribe = changeFeed.subscribe('probe', handleChange);
+  await waitUntil(async () => {
+    await publishChange(server.database, 'probe');
+    return handleChange.mock.calls.length > 0;
+  });
+  unsubscribe();
+  const params = {listId: await createTestList(user)};
+  const {list} = await user.api.lists.getChanges({params, query: {}});
+  // Notifications arrive in order, so this one follows that of the list's creation.
+  await Promise.all([
+    new Promise(resolve => changeFeed.subscribe('barrier', resolve)),
+    publishChange(server.database, 'barrier'),
+  ]);
+
+  const connectSpy = jest.spyOn(pool, 'connect');
+  await user.api.lists.getChanges({
+    params,
+    query: {since: list.revision, timeoutSeconds: 0.01},
+  });
+  expect(connectSpy).toHaveBeenCalledTimes(2);
+});

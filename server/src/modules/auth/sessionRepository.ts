@@ -1,5 +1,7 @@
 import type {SessionEndReason} from '@cartpenny/domain';
+import type {Expression} from 'kysely';
 import {getSessionTopic, publishChange} from '../../database/changeFeed';
+import {prepareQuery} from '../../database/prepareQuery';
 import type {Database} from '../../database/schema';
 import {
   addDerivedUserFields,
@@ -33,17 +35,22 @@ export async function insertSession(
     .execute();
 }
 
+const selectSessionUser = prepareQuery(
+  (database, tokenHash: Expression<string>) =>
+    database
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['id', 'authSubject', 'mailboxSubject', 'email', 'displayName'])
+      .select(['region', 'regionChangedAt', 'staffRoles', 'createdAt'])
+      .select(['tokenHash', 'signedInAt', 'lastContactAt', 'previousContactAt'])
+      .where('tokenHash', '=', tokenHash),
+);
+
 export async function findSessionUser(
   database: Database,
   tokenHash: string,
 ): Promise<SessionUser | null> {
-  const row = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
-    .select(['tokenHash', 'signedInAt', 'lastContactAt', 'previousContactAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [row] = await selectSessionUser(database, tokenHash);
   return row ? addDerivedUserFields(row) : null;
 }
 

@@ -1,15 +1,15 @@
 import {
   createListNotFoundError,
-  MAX_LIST_ITEM_COUNT,
   SECOND_MS,
   type ListChanges,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
+import type {PollHooks} from '../../database/changeFeed';
 import {decodeCursor} from '../../database/generation';
 import type {Database} from '../../database/schema';
 import {isLostInRestore} from './departureRepository';
 import {findChangedItems, listCurrentItems} from './itemRepository';
-import {getListTopic, listHeaders} from './listRepository';
+import {findHeader, getListTopic} from './listRepository';
 
 /**
  * Returns null unless the user is a member. The revision is read before the items,
@@ -22,7 +22,7 @@ export async function findListChanges(
   since: number,
   hasDeviceCopy: boolean = since > 0,
 ): Promise<ListChanges | null> {
-  const [list] = await listHeaders(database, userId, listId);
+  const list = await findHeader(database, userId, listId);
   if (!list) {
     return null;
   }
@@ -32,12 +32,7 @@ export async function findListChanges(
   const sinceRevision = decodeCursor(list.generation, since);
   const changedItems =
     hasDeviceCopy && sinceRevision !== null && since < list.revision
-      ? await findChangedItems(
-          database,
-          listId,
-          sinceRevision,
-          MAX_LIST_ITEM_COUNT,
-        )
+      ? await findChangedItems(database, listId, sinceRevision)
       : null;
   return {
     list,
@@ -67,12 +62,12 @@ export function pollListChanges(
   userId: string,
   listId: string,
   {since, timeoutSeconds}: {since: number; timeoutSeconds: number},
-  signal: AbortSignal,
+  hooks: PollHooks,
 ): Promise<ListChanges> {
   return changeFeed.pollForChanges({
     topic: getListTopic(listId),
     timeoutMs: timeoutSeconds * SECOND_MS,
-    signal,
+    ...hooks,
     readResult: () => getListChanges(database, userId, listId, since),
     hasChanges: ({list}) => list.revision !== since,
   });

@@ -4,7 +4,13 @@ import {
   type ItemRecord,
 } from '@cartpenny/domain';
 import {snakeCase} from 'es-toolkit';
-import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
+import {
+  sql,
+  type Expression,
+  type RawBuilder,
+  type SelectQueryBuilder,
+} from 'kysely';
+import {prepareQuery} from '../../database/prepareQuery';
 import type {Database, Tables} from '../../database/schema';
 import type {StoredItem} from './listTables';
 
@@ -14,7 +20,7 @@ const SQL_COLUMN_NAMES = STORED_COLUMNS.map(snakeCase);
 
 function selectStoredItems(
   database: Database,
-  listId: string,
+  listId: Expression<string> | string,
 ): SelectQueryBuilder<Tables, 'listItems', StoredItem> {
   return database
     .selectFrom('listItems')
@@ -22,15 +28,12 @@ function selectStoredItems(
     .where('listId', '=', listId);
 }
 
-export function findItems(
-  database: Database,
-  listId: string,
-  itemIds: string[],
-): Promise<StoredItem[]> {
-  return selectStoredItems(database, listId)
-    .where('id', '=', ({fn, val}) => fn.any(val(itemIds)))
-    .execute();
-}
+export const findItems = prepareQuery(
+  (database, listId: Expression<string>, itemIds: Expression<string[]>) =>
+    selectStoredItems(database, listId).where('id', '=', ({fn}) =>
+      fn.any(itemIds),
+    ),
+);
 
 /** Returns the list's items and their hidden duplicates. */
 export function listItemsWithDuplicates(
@@ -56,45 +59,45 @@ export function listLatestTombstones(
 }
 
 /** Returns the list's items without its tombstones. */
-export function listCurrentItems(
-  database: Database,
-  listId: string,
-): Promise<ItemRecord[]> {
-  return database
-    .selectFrom('listItems')
-    .select(ITEM_COLUMNS)
-    .where('listId', '=', listId)
-    .where('deleted', '=', false)
-    .orderBy('revision')
-    .orderBy('position')
-    .execute();
-}
+export const listCurrentItems = prepareQuery(
+  (database, listId: Expression<string>) =>
+    database
+      .selectFrom('listItems')
+      .select(ITEM_COLUMNS)
+      .where('listId', '=', listId)
+      .where('deleted', '=', false)
+      .orderBy('revision')
+      .orderBy('position'),
+);
 
-/** Returns the items and tombstones that changed after `revision`, or null if they exceed `maxCount`. */
+const selectChangedItems = prepareQuery(
+  (database, listId: Expression<string>, revision: Expression<number>) =>
+    database
+      .selectFrom('listItems')
+      .select(ITEM_COLUMNS)
+      .where('listId', '=', listId)
+      .where('revision', '>', revision)
+      .orderBy('revision')
+      .orderBy('position')
+      .limit(sql.lit(MAX_LIST_ITEM_COUNT + 1)),
+);
+
+/** Returns the items and tombstones that changed after `revision`, or null if they exceed MAX_LIST_ITEM_COUNT. */
 export async function findChangedItems(
   database: Database,
   listId: string,
   revision: number,
-  maxCount: number,
 ): Promise<ItemRecord[] | null> {
-  const items = await database
-    .selectFrom('listItems')
-    .select(ITEM_COLUMNS)
-    .where('listId', '=', listId)
-    .where('revision', '>', revision)
-    .orderBy('revision')
-    .orderBy('position')
-    .limit(maxCount + 1)
-    .execute();
-  return items.length > maxCount ? null : items;
+  const items = await selectChangedItems(database, listId, revision);
+  return items.length > MAX_LIST_ITEM_COUNT ? null : items;
 }
 
-/** Sends the rows as one parameter, which is several times faster than one per value. */
-export function buildItemUpsert(
+/** Returns the parameter of `buildItemUpsert`. One parameter is several times faster than one per value. */
+export function serializeItems(
   listId: string,
   revision: number,
   items: StoredItem[],
-): RawBuilder<never> {
+): string {
   const rows = items.map(item => {
     const row: Record<string, unknown> = {list_id: listId, revision};
     STORED_COLUMNS.forEach((column, index) => {
@@ -102,12 +105,18 @@ export function buildItemUpsert(
     });
     return row;
   });
+  return JSON.stringify(rows);
+}
+
+export function buildItemUpsert(
+  itemsJson: Expression<string>,
+): RawBuilder<never> {
   const assignments = ['revision', ...SQL_COLUMN_NAMES].map(
     name => `${name} = excluded.${name}`,
   );
   return sql`(
     insert into list_items
-    select * from json_populate_recordset(null::list_items, ${JSON.stringify(rows)})
+    select * from json_populate_recordset(null::list_items, ${itemsJson})
     on conflict (list_id, id) do update set ${sql.raw(assignments.join())}
   )`;
 }

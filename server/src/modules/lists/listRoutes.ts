@@ -50,15 +50,12 @@ export const listHandlers: RouteHandlers<'lists'> = {
 
   joinList: (context, {user, body}) => joinList(context, user.id, body.token),
 
-  async getChanges(context, {user, params, query, createAbortSignal}) {
+  async getChanges(context, {user, params, query, createAbortSignal, onIdle}) {
     const changes = await (query.timeoutSeconds > 0
-      ? pollListChanges(
-          context,
-          user.id,
-          params.listId,
-          query,
-          createAbortSignal(),
-        )
+      ? pollListChanges(context, user.id, params.listId, query, {
+          signal: createAbortSignal(),
+          onIdle,
+        })
       : getListChanges(context.database, user.id, params.listId, query.since));
     return {serverTime: context.clock.now().toISOString(), ...changes};
   },

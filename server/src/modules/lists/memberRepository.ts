@@ -1,5 +1,6 @@
 import type {ListMember} from '@cartpenny/domain';
-import type {Updateable} from 'kysely';
+import type {Expression, Updateable} from 'kysely';
+import {prepareQuery} from '../../database/prepareQuery';
 import type {Database, Tables} from '../../database/schema';
 
 export interface StoredMember {
@@ -34,15 +35,18 @@ export async function deleteMember(
     .execute();
 }
 
+const selectMemberIds = prepareQuery((database, listId: Expression<string>) =>
+  database
+    .selectFrom('listMembers')
+    .select('userId')
+    .where('listId', '=', listId),
+);
+
 export async function listMemberIds(
   database: Database,
   listId: string,
 ): Promise<string[]> {
-  const rows = await database
-    .selectFrom('listMembers')
-    .select('userId')
-    .where('listId', '=', listId)
-    .execute();
+  const rows = await selectMemberIds(database, listId);
   return rows.map(({userId}) => userId);
 }
 

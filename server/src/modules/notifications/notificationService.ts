@@ -5,6 +5,7 @@ import {
   type NotificationQuery,
 } from '@cartpenny/domain';
 import type {ServerContext} from '../../context';
+import type {PollHooks} from '../../database/changeFeed';
 import {decodeCursor, readGeneration} from '../../database/generation';
 import {lockUser, type SessionUser} from '../auth';
 import {
@@ -52,12 +53,12 @@ export function pollNotifications(
   context: ServerContext,
   user: SessionUser,
   {cursor, timeoutSeconds}: NotificationQuery,
-  signal: AbortSignal,
+  hooks: PollHooks,
 ): Promise<NotificationPage> {
   return context.changeFeed.pollForChanges({
     topic: getNotificationTopic(user.id),
     timeoutMs: timeoutSeconds * SECOND_MS,
-    signal,
+    ...hooks,
     readResult: () => readPage(context, user, cursor),
     hasChanges: ({messages}) => messages.length > 0,
   });
