@@ -39,6 +39,7 @@ module.exports = {
         'react-native-gesture-handler/jestSetup',
         '<rootDir>/dev/fakes/device/setupJestModal.js',
       ],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/jest/setupScreenTests.js'],
       transform: {
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
       },

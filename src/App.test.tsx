@@ -105,8 +105,6 @@ async function submitField(label, text) {
 
 // Every store listens to the account's AbortSignal, and Node warns above 10 listeners.
 setMaxListeners(100);
-// With a cold cache, Babel transforms React Native's components as they first render.
-jest.setTimeout(180_000);
 
 test('every tab and stack screen renders with native components', async () => {
   jest.useFakeTimers({now: NOW});
