@@ -5,11 +5,9 @@ import {checkAllergens} from './checkAllergens';
 import unreadLabels from './fixtures/unreadLabels.json';
 import {getLexicon} from './lexicon';
 import {parseLabel} from './parseLabel';
+import {getStatus, NO_FACTS} from './testing/getStatus';
 
 const ALLERGEN_IDS = ALLERGENS.map(({id}) => id);
-const NO_FACTS = {ingredients: null, allergens: [], traces: []};
-const getStatus = (facts, allergenId = 'peanuts') =>
-  checkAllergens({...NO_FACTS, ...facts}, [allergenId])[0].status;
 
 test.each(unreadLabels)(
   '$ingredients is never none_listed for $allergenId',
@@ -178,6 +176,7 @@ test.each([
   ['Peanut Butter Cups', 'Sugar, peanuts', 'milk', 'none_listed'],
   ['Peanut-free spread', null, 'peanuts', 'no_data'],
   ['Dairy-free ice cream', 'Coconut, sugar', 'milk', 'none_listed'],
+  ['Lactose-free milk', 'Lactase, retinol', 'milk', 'may_contain'],
   ['Cookies', 'Rice flour, sugar', 'wheat', 'none_listed'],
   ['Fufu flour', 'Plantain, cassava', 'wheat', 'none_listed'],
   ['Cookies', null, 'wheat', 'may_contain'],

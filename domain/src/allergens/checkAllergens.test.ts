@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {ALLERGENS} from './allergen';
 import {checkAllergens} from './checkAllergens';
+import {getStatus} from './testing/getStatus';
 
 const ALLERGEN_IDS = ALLERGENS.map(({id}) => id);
 const checkProduct = (facts, allergenIds = ALLERGEN_IDS) =>
@@ -8,8 +9,6 @@ const checkProduct = (facts, allergenIds = ALLERGEN_IDS) =>
     {ingredients: null, allergens: [], traces: [], ...facts},
     allergenIds,
   );
-const getStatus = (facts, allergenId) =>
-  checkProduct(facts, [allergenId])[0].status;
 
 /** Lists the flagged ids, with `?` after those whose status is may_contain. */
 const summarizeWarnings = facts =>
@@ -54,6 +53,14 @@ const CASES = {
     ['rice - milk', 'milk'],
     ['almond milk chocolate', 'milk nuts'],
   ],
+  dishes: [
+    ['apples, shortcrust, sugar', 'wheat? gluten?'],
+    ['sesame noodles, banana cake', 'wheat? sesame gluten?'],
+    ['Pastry. Filling: apples, sugar.', 'wheat? gluten?'],
+    ['cake and icing (sugar, water)', 'wheat? gluten?'],
+    ['pastry (France, Belgium)', 'wheat? gluten?'],
+    ['pastry (40.5%) (rice flour, water), rice noodles, sucre roux', ''],
+  ],
   'precautionary statements': [
     [
       'Milk. May contain 0.1% peanuts, tree nuts (pecans) and milk.',
@@ -86,6 +93,9 @@ const CASES = {
     ['fat free milk, gluten free', 'milk'],
     ['milk free of rBST', 'milk'],
     ['gluten-free wheat starch', 'wheat gluten'],
+    ['Peanut free: no', 'peanuts?'],
+    ['Peanut free, no preservatives', ''],
+    ['99% dairy free. Almost egg-free.', 'milk? eggs?'],
     ['Not gluten-free', 'wheat? gluten?'],
     [
       'We cannot guarantee that it is free from peanuts or sesame',
@@ -139,6 +149,22 @@ test('flags cashews, but not tigernuts, nutmeg or butternut squash, and keeps a 
     'contains',
   );
 });
+
+test.each([
+  ['peanuts', 'Sugar, nuts, salt', 'Sugar, nuts (pecans), cashew nuts, salt'],
+  ['soy', 'Cocoa, lecithin', 'Cocoa, sunflower lecithin'],
+  ['wheat', 'Cereals, sugar', 'Cereals (rice), sugar'],
+  ['sulphites', 'Figs, preservative (220)', 'Figs, preservative (202)'],
+  ['milk', 'Coconut Milk Sugar', 'Coconut Milk, Sugar'],
+  ['milk', 'Lactose free', 'Dairy free'],
+  ['nuts', 'No almonds', 'No tree nuts'],
+])(
+  'for %s, %j is ambiguous and %j is not',
+  (allergenId, ambiguousText, clearText) => {
+    expect(getStatus({ingredients: ambiguousText}, allergenId)).toBe('no_data');
+    expect(getStatus({ingredients: clearText}, allergenId)).toBe('none_listed');
+  },
+);
 
 test.each([null, '', ' - ', 'молоко, сахар, E322'])(
   'ingredients %j without tags give no_data',

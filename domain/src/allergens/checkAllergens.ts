@@ -1,7 +1,11 @@
 import type {AllergenId} from './allergen';
 import {assessLabel} from './assessLabel';
+import type {KeywordMatch} from './findKeywords';
 import {type AllergenMention, findMentions} from './findMentions';
+import {hasForeignAllergen, isLegible} from './legibility';
 import {type Label, parseLabel} from './parseLabel';
+import {splitList} from './phraseIndex';
+import {VOCABULARIES} from './vocabulary';
 
 /** `none_listed` never means that the product is free from the allergen. */
 export type AllergenStatus =
@@ -34,8 +38,18 @@ export interface AllergenFacts {
 const GENERIC_NAME_PATTERN =
   /^(flour|farine|harina|bread|beer|butter|cream|cr[eè]me|crema)s?$/i;
 
-function findTextMentions(text: string): AllergenMention[] {
-  return findMentions(parseLabel(text));
+/** Returns the keywords with which `label` declares the whole allergen absent. */
+function findAbsenceClaims(
+  {tokens, keywords, isNegated}: Label,
+  allergenId: AllergenId,
+): KeywordMatch[] {
+  const generalNames = splitList(VOCABULARIES[allergenId].generalNames);
+  return keywords.filter(
+    match =>
+      match.allergenId === allergenId &&
+      isNegated[match.startIndex] &&
+      generalNames.includes(tokens[match.endIndex - 1]!.word.replace(/s$/, '')),
+  );
 }
 
 function mergeRanges(mentions: AllergenMention[]): IngredientRange[] {
@@ -70,22 +84,34 @@ export function checkAllergens(
   const ingredientMentions = findMentions(ingredients);
   const nameMentions = findMentions(name);
   // Tags are searched as text, because free-text tags such as "noisettes" also name allergens.
+  const allergenTags = product.allergens.map(parseLabel);
+  const traceTags = product.traces.map(parseLabel);
   const declaredMentions = [
     ...ingredientMentions,
-    ...product.allergens.flatMap(findTextMentions),
-    ...product.traces
-      .flatMap(findTextMentions)
-      .map(mention => ({...mention, isCertain: false})),
+    // The tag "nuts" is the provider's name for tree nuts, so it is not ambiguous.
+    ...[
+      ...allergenTags.flatMap(findMentions),
+      ...traceTags
+        .flatMap(findMentions)
+        .map(mention => ({...mention, isCertain: false})),
+    ].filter(({isAmbiguous}) => !isAmbiguous),
   ];
+  const hasUnreadEvidence =
+    hasForeignAllergen(name) ||
+    ![...allergenTags, ...traceTags].every(tag => isLegible(tag));
 
   return allergenIds.map(allergenId => {
-    const isRelevant = (match: {allergenId: AllergenId}): boolean =>
-      match.allergenId === allergenId;
-    const isDeclaredAbsent = ({keywords, isNegated}: Label): boolean =>
-      keywords.some(match => isRelevant(match) && isNegated[match.startIndex]);
+    const isRelevant = (mention: AllergenMention): boolean =>
+      mention.allergenId === allergenId && !mention.isAmbiguous;
     const isUnderstood =
       labelKind === 'list' ||
-      (labelKind === 'statement' && isDeclaredAbsent(ingredients));
+      (labelKind === 'statement' &&
+        findAbsenceClaims(ingredients, allergenId).some(
+          ({isCertain}) => isCertain,
+        ));
+    const isInDoubt =
+      hasUnreadEvidence ||
+      ingredientMentions.some(mention => mention.allergenId === allergenId);
     // An understood list overrules what a name only suggests, as "Cookies" and "Dairy-free ice cream" do.
     const nameWords = nameMentions
       .filter(isRelevant)
@@ -94,11 +120,12 @@ export function checkAllergens(
         const isSuggestion =
           !isCertain ||
           GENERIC_NAME_PATTERN.test(word) ||
-          isDeclaredAbsent(name);
+          findAbsenceClaims(name, allergenId).length > 0;
         return isUnderstood && isSuggestion ? [] : word;
       });
     const mentions = declaredMentions.filter(isRelevant);
-    let status: AllergenStatus = isUnderstood ? 'none_listed' : 'no_data';
+    let status: AllergenStatus =
+      isUnderstood && !isInDoubt ? 'none_listed' : 'no_data';
     if (mentions.some(({isCertain}) => isCertain)) {
       status = 'contains';
     } else if (mentions.length + nameWords.length > 0) {

@@ -1,6 +1,6 @@
 import {createSteppedGetter} from '../common';
 import {createPhraseIndex, findPhrases, type PhraseMatch} from './phraseIndex';
-import {isSentenceBoundary, type Token} from './tokenize';
+import {continuesPhrase, isSentenceBoundary, type Token} from './tokenize';
 
 /** A phrase that sets the meaning of the allergen keywords after it. */
 export type Cue = PhraseMatch<
@@ -12,16 +12,17 @@ const DECLARATIONS =
 const PRECAUTIONS = `may|might|can|could contain|include, may also contain, may contain ingredient,
   traces, trace of|amount, facility, facilities, factory, equipment, premises, cross contact|contamination,
   same|shared|production line, on a line, in a plant|bakery|kitchen,
+  also|that|which handle|processes|use|pack|manufacture, alongside,
   facility|factory|equipment|plant that|which contain|also-contain,
   peut|peuvent|pourrait contenir, peut aussi|egalement contenir, trace de|d|eventuelle|possible,
-  presence possible|eventuelle, atelier, usine, etablissement,
-  puede|pueden|podria contener, traza, instalacion, instalaciones, equipo, en una planta|fabrica|linea,
+  presence possible|eventuelle, atelier, usine, etablissement, qui utilise|manipule|traite,
+  puede|pueden|podria contener, traza, instalacion, instalaciones, equipo, en una planta|fabrica|linea, que|tambien procesa|procesan|manipula|maneja,
   spuren, puo contenere, tracce`;
 const NEGATIONS = 'no, no added, without, sans, sin, ohne, senza';
 const LIST_NEGATIONS = `contain no, not|t contain|process|handle, free from|of, made without,
   contient pas de|d, contient ni, exempt|exempte de|d, no contiene, libre|exento|exenta de`;
-const DISCLAIMERS =
-  'not, cannot, can t, isn t, unable, pas, non garanti|garantie, no es|garantiza|garantizamos';
+const DISCLAIMERS = `not, cannot, can t, isn t, aren t, unable, no longer|guarantee, almost, virtually, nearly, practically, mostly, usually,
+  pas, non garanti|garantie, presque, pratiquement, no es|garantiza|garantizamos, casi, practicamente`;
 
 export const CUE_PHRASES: [list: string, kind: Cue['value']][] = [
   [DECLARATIONS, 'declaration'],
@@ -83,7 +84,23 @@ export function markPrecautionaryTokens(
   });
 }
 
-/** Returns, per token, whether a disclaimer precedes it in its sentence, as in "not guaranteed nut-free". */
+/** Returns whether `tokens[index]` starts a claim such as "non nut-free", "99% nut-free" or "Nut-free: no". */
+function isRetractedClaim(tokens: Token[], index: number): boolean {
+  if (tokens[index + 1]?.word !== 'free') {
+    return false;
+  }
+  const previousText =
+    (tokens[index - 1]?.word ?? '') + tokens[index]!.separator;
+  const nextToken = tokens[index + 2];
+  return (
+    /^non[ -]$/.test(previousText) ||
+    (/^9\d? ?% $/.test(previousText) && !continuesPhrase(nextToken)) ||
+    (/^(no|false|0)$/.test(nextToken?.word ?? '') &&
+      !continuesPhrase(tokens[index + 3]))
+  );
+}
+
+/** Returns, per token, whether its sentence disclaims it, as in "not guaranteed nut-free". */
 export function markDisclaimedTokens(tokens: Token[], cues: Cue[]): boolean[] {
   const disclaimerIndexes = new Set(
     cues.filter(cue => cue.value === 'disclaimer').map(cue => cue.startIndex),
@@ -93,6 +110,6 @@ export function markDisclaimedTokens(tokens: Token[], cues: Cue[]): boolean[] {
     isDisclaimed =
       disclaimerIndexes.has(index) ||
       (isDisclaimed && !isSentenceBoundary(tokens, index));
-    return isDisclaimed;
+    return isDisclaimed || isRetractedClaim(tokens, index);
   });
 }

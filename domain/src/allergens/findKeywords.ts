@@ -1,11 +1,15 @@
+import {takeWhile} from 'es-toolkit/array/takeWhile';
 import {createSteppedGetter, type Steps} from '../common';
 import {ALLERGENS, type AllergenId} from './allergen';
+import {isIngredientWord, type Item, splitItems} from './items';
 import {
   createPhraseIndex,
   findPhrases,
   type PhraseIndex,
+  type PhraseMatch,
   splitList,
 } from './phraseIndex';
+import {countSublistItems} from './sublists';
 import {continuesPhrase, type Token, type TokenSpan} from './tokenize';
 import {VOCABULARIES} from './vocabulary';
 
@@ -13,13 +17,13 @@ const PHRASE_KINDS = [
   'keywords',
   'possibleKeywords',
   'dishes',
+  'ambiguousWords',
   'exclusions',
 ] as const;
-const SUBLIST_LOOKAHEAD_TOKEN_COUNT = 16;
-const MAX_SUBLIST_LOOKAHEAD_LENGTH = 200;
-/** The rest of a dish's name and its percentage, then a bracket or colon and two ingredients. */
-const SUBLIST_PATTERN =
-  /^([^,;([:]|,(?=\d)|\([\d\s.,%]+\))*[([:][^)\]]*[a-z][^)\]]*,/;
+/** The number of listed ingredients that replaces a match of each kind. */
+const MIN_SUBLIST_ITEM_COUNTS: Partial<Record<PhraseMeaning['kind'], number>> =
+  {dishes: 2, ambiguousWords: 1};
+const COMPLEMENT_WORDS = ['of', 'de', 'd', 'sans', 'sin'];
 
 interface PhraseMeaning {
   allergenId: AllergenId;
@@ -34,6 +38,8 @@ interface KeywordIndex {
 export interface KeywordMatch extends TokenSpan {
   allergenId: AllergenId;
   isCertain: boolean;
+  /** True if the match only prevents `none_listed`. */
+  isAmbiguous: boolean;
 }
 
 export const getKeywordIndex = createSteppedGetter(
@@ -57,13 +63,37 @@ export const getKeywordIndex = createSteppedGetter(
   },
 );
 
-function hasSublist(tokens: Token[], endIndex: number): boolean {
-  return SUBLIST_PATTERN.test(
-    tokens
-      .slice(endIndex, endIndex + SUBLIST_LOOKAHEAD_TOKEN_COUNT)
-      .map(({separator, word}) => separator + word)
-      .join('')
-      .slice(0, MAX_SUBLIST_LOOKAHEAD_LENGTH),
+function hasSublist(
+  tokens: Token[],
+  {value, endIndex}: PhraseMatch<PhraseMeaning>,
+): boolean {
+  const minItemCount = MIN_SUBLIST_ITEM_COUNTS[value.kind];
+  return (
+    minItemCount !== undefined &&
+    countSublistItems(tokens, endIndex) >= minItemCount
+  );
+}
+
+function containsSpan(outer: TokenSpan, inner: TokenSpan): boolean {
+  return (
+    outer.startIndex <= inner.startIndex && inner.endIndex <= outer.endIndex
+  );
+}
+
+/** Returns whether the words of `span` can be separate ingredients that lack commas, as in "Coconut Milk Sugar". */
+function isInUnpunctuatedList(span: TokenSpan, items: Item[]): boolean {
+  const item = items.find(candidate => containsSpan(candidate, span));
+  if (!item || span.endIndex - span.startIndex === 1) {
+    return false;
+  }
+  const {words, startIndex} = item;
+  return (
+    takeWhile(
+      words.slice(span.endIndex - startIndex),
+      word => !COMPLEMENT_WORDS.includes(word),
+    ).some(isIngredientWord) ||
+    words.slice(0, span.startIndex - startIndex).filter(isIngredientWord)
+      .length > 1
   );
 }
 
@@ -93,22 +123,35 @@ export function findKeywords(tokens: Token[]): KeywordMatch[] {
       value.kind === 'exclusions' &&
       tokens.slice(startIndex + 1, endIndex).every(continuesPhrase),
   );
-  return matches
-    .filter(
-      ({value, startIndex, endIndex}) =>
-        value.kind !== 'exclusions' &&
-        !(value.kind === 'dishes' && hasSublist(tokens, endIndex)) &&
-        !exclusions.some(
-          exclusion =>
-            exclusion.value.allergenId === value.allergenId &&
-            exclusion.startIndex <= startIndex &&
-            exclusion.endIndex >= endIndex,
-        ),
-    )
-    .map(({value, startIndex, endIndex, isGuess}) => ({
-      allergenId: value.allergenId,
-      isCertain: value.kind === 'keywords' && !isGuess,
+  const items = splitItems(tokens);
+  return matches.flatMap(match => {
+    const {
+      value: {allergenId, kind},
       startIndex,
       endIndex,
-    }));
+      isGuess,
+    } = match;
+    if (kind === 'exclusions' || hasSublist(tokens, match)) {
+      return [];
+    }
+    const exclusion = exclusions.find(
+      candidate =>
+        candidate.value.allergenId === allergenId &&
+        containsSpan(candidate, match),
+    );
+    if (
+      exclusion &&
+      (kind !== 'keywords' || !isInUnpunctuatedList(exclusion, items))
+    ) {
+      return [];
+    }
+    const isAmbiguous = kind === 'ambiguousWords' || exclusion !== undefined;
+    return {
+      allergenId,
+      isCertain: kind === 'keywords' && !isGuess && !isAmbiguous,
+      isAmbiguous,
+      startIndex,
+      endIndex,
+    };
+  });
 }

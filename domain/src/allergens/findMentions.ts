@@ -5,6 +5,8 @@ export interface AllergenMention {
   allergenId: AllergenId;
   /** False in a precautionary statement, for a misspelling, and for a food that only usually has the allergen. */
   isCertain: boolean;
+  /** True if the mention only prevents `none_listed`. */
+  isAmbiguous: boolean;
   start: number;
   end: number;
 }
@@ -21,8 +23,9 @@ export function findMentions({
     .filter(
       ({startIndex}) => !isNegated[startIndex] || isDisclaimed[startIndex],
     )
-    .map(({allergenId, isCertain, startIndex, endIndex}) => ({
+    .map(({allergenId, isCertain, isAmbiguous, startIndex, endIndex}) => ({
       allergenId,
+      isAmbiguous,
       isCertain:
         isCertain && !isPrecautionary[startIndex] && !isNegated[startIndex],
       start: tokens[startIndex]?.start ?? 0,

@@ -20,15 +20,9 @@ const SUBJECT_WORDS = splitList(
   'this, product, it, is, does, doesn, ce, produit, ne, este, producto',
 );
 /** As in "eggs free range" and "milk free from hormones". */
-const WORDS_BOUND_TO_FREE = [
-  'range',
-  'run',
-  'flow',
-  'flowing',
-  'fatty',
-  'from',
-  'of',
-];
+const WORDS_BOUND_TO_FREE = splitList(
+  'range, ranging, run, running, roaming, trade, flow, flowing, fatty, amino, from, of',
+);
 
 /** Returns whether "free" at `index` negates the keyword before it. */
 function isFreeSuffix(tokens: Token[], index: number): boolean {

@@ -12,6 +12,9 @@ export type PhraseMatch<Value> = TokenSpan & {value: Value};
 /** Without the final `s`, these words would equal "no", "San" and "trace", as in "trace minerals". */
 const INVARIABLE_WORDS = ['nos', 'sans', 'traces'];
 
+/** Punctuation, except the period of "E.220". */
+const PHRASE_BREAK_PATTERN = /[,;:()[\]]|\.(?! ?\d)/;
+
 function removePluralSuffix(word: string): string {
   return word.endsWith('s') && !INVARIABLE_WORDS.includes(word)
     ? word.slice(0, -1)
@@ -73,7 +76,8 @@ export function findPhrases<Value>(
       const token = tokens[index];
       if (
         !token ||
-        (index > startIndex && /[,;:.()[\]]/.test(token.separator))
+        (index > startIndex &&
+          PHRASE_BREAK_PATTERN.test(token.separator + token.word))
       ) {
         break;
       }

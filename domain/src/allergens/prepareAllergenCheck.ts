@@ -1,4 +1,5 @@
 import type {Steps} from '../common';
+import {getOmissionIndex} from './completeness';
 import {getCueIndex} from './cues';
 import {getKeywordIndex} from './findKeywords';
 import {getLexicon} from './lexicon';
@@ -10,4 +11,5 @@ export function* prepareAllergenCheck(): Steps<void> {
   yield* getKeywordIndex.prepare();
   yield* getCueIndex.prepare();
   yield* getRemarkIndex.prepare();
+  yield* getOmissionIndex.prepare();
 }

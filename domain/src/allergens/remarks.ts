@@ -9,11 +9,11 @@ const REMARKS = `distributed|manufactured|produced|packed|packaged|bottled|impor
   store, storage, keep refrigerated|frozen|cool|in|away|out|chilled, refrigerate, once opened, best before|by|if|served, use by|within, shake well|before,
   see ingredient|highlighted, find out, visit, for more|best, more info|information, www, http, trademark, registered, rainforest alliance, protective atmosphere,
   direction, instruction, add water|milk|boiling|hot|cold, mix with, mode d emploi, modo de,
-  although every|extra|great, whilst every, nutrition, nutritional information|value, serving size|per, per serving, calories, daily value, typical value,
+  although every|extra|great, whilst every, nutrition, nutritional information|value, serving size|per, per serving, calories, daily value, typical value, kcal, kj, of which saturate|sugar,
   good|excellent|significant source, rich|high|low in,
   origine, provenance, fabrique|elabore|conditionne|transforme|produit|cultive|cultivee|eleve|elevee|prepare|cuisine en|au|par, fabrique|elabore|conditionne|cultive|peche dans, peche|pechee en,
   distribue|importe par, conditionne|conditionnee|emballe sous, sous atmosphere, conserver, consommer, apres ouverture, agiter, certifie|certifiee|verifie par|rainforest|utz,
-  en savoir plus, plus d information|info, ne pas|jamais recongeler, voir ingredient|les-ingredient, valeur nutritionnelle|nutritive|energetique|moyenne, information|declaration nutritionnelle, information en gras, malgre, conseil de|d, riche en,
+  en savoir plus, plus d information|info, ne pas|jamais recongeler, voir ingredient|les-ingredient, valeur nutritionnelle|nutritive|energetique|moyenne, information|declaration nutritionnelle, dont acide-gras|sucre|sature, information en gras, malgre, conseil de|d, riche en,
   origen, hecho|elaborado|fabricado|envasado|producido|distribuido|importado en|por|para, conservar, conservese, mantener, mantengase, consumir, consumase, una vez abierto, agitar, agitese,
   informacion|valor|valores nutricional|nutrimental|nutricionales|energetico|medios`;
 

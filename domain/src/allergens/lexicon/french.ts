@@ -1,7 +1,6 @@
 import type {LanguageLexicon} from './languageLexicon';
 
 export const FRENCH_LEXICON: LanguageLexicon = {
-  varietyPosition: 'after',
   listPlurals: word => [
     `${word}s`,
     word.replace(/al$/, 'au').replace(/([aeo]u)$/, '$1x'),
@@ -11,141 +10,180 @@ export const FRENCH_LEXICON: LanguageLexicon = {
       .replace(/(el|en)$/, match => match + match[1])
       .replace(/f$/, 'v')
       .replace(/eux$/, 'eus')}e`,
-  wholeFoods: `abricot agneau ail algue amande ananas artichaut asperge banane basilic bleuet boeuf cacao cafe
-    canard cannelle carotte cassis cerise champignon chou cidre citron clementine courge courgette datte dinde
-    echalote figue fleur fraise framboise fromage haricot jambon laitue lentille mandarine mangue melon menthe
-    miel mirabelle myrtille oignon olive orange pamplemousse peche piment poire poivre poivron pomme porc poulet
-    prune pruneau raisin rhum riz saumon sel the thon tomate truffe vanille veau vin vinaigre`,
-  ingredients: `absinthe acerola acetique achillee agave agrume airelle alcool aloes amarante aneth angelique anis
-    anthocyane arabica arbouse argousier armagnac armoise aronie ascorbique aubepine aubergine autruche avocat
-    azote azuki badiane bambou bardane batavia benzoique bergamote bergamotier bette betterave bigarade bigarreau
-    bison bixine blette bleuet bolet bouleau bourrache bovine brocoli brugnon busserole butternut cafeine caille
-    calamondin calcique calvados cameline camomille canne canneberge capre carbonique cardamome cardon carmin
-    carminique carotenoide caroube carraghenane carraghenate carthame carvi cassonade cebette cedrat cepe cerf
-    cerfeuil chanterelle chanvre chapon chardon chayotte chevreuil chicon chicoree chlorophylle chlorophylline
-    chlorure choucroute ciboule ciboulette cidre citrique citronnelle citrouille cive cochenille coco coing
-    collagene colza combava concombre coprah coquelicot coriandre cornichon corossol coton courgette cranberry
-    cresson crosne cuivre cumin curcuma curcumine cynorhodon cynorrhodon dextrine diamidon dicalcique dinde
-    dindonneau dioxyde dipotassique disodique eau echalotte eglantier eglantine endive epinard erable erythorbique
-    estragole estragon ethylique faisan fenouil fenugrec fer ferreux ferrique ferrocyanure feve feverole flageolet
-    folique fucus fumarique gariguette gelatine gellane gelose genevrier genievre gentiane gingembre girofle
-    girolle glycerophosphate gombo goyave grenade grenouille griotte groseille guarana guimauve haricot houblon
-    hydrogenocarbonate hydroxyde hysope igname inuline iode iodure isoascorbate jambonneau jasmin kaki karite
-    kasha kirsch lactique laminaire lapin lard lardon laurier lavande lecithine legume levure lievre limette lin
-    linoleique litchi lithothamne liveche luteine lyciet mache macis madere magret mais malique maltodextrine
-    mandarinier manioc marjolaine matricaire melasse melisse merise mesclun millepertuis mogette
-    monoacetyltartrique monosodique morille mousseron mungo mure murier muscade muscat myrte nameko natamycine
-    navet nefle neohesperidine niacine norbixine oeillette oie oranger origan ortie oseille oxyde palme palmier
-    palmiste panais pantothenique papaye paprika passiflore pasteque patate patisson pavot pectine pentasodique
-    perdreau persil pholiote phosphorique physalis phytosterol pigeon pimprenelle pintade pissenlit pitahaya
-    plasma pleurote poireau pois polyphenol pommeau porcine porto potassique potimarron potiron prele presure
-    propolis protoxyde prunelle quetsche radis raifort reglisse reinette rhubarbe riboflavine riesling rocou
-    romanesco romarin roquette roucou rutabaga saccharose safran sagou saindoux salicorne salpetre salsifis
-    sanglier sapin saponaire sarrasin sarriette sauge scarole serpolet shimeji silice silicium sirop sodique
-    sorbier sorbique sorgho souchet soude spiruline sucre sucrine sultanine sureau tamarin tartrique tetrasodique
-    thym tilleul titane tonka topinambour tournesol trefle tricalcique trisodique trompette valeriane vanilline
-    varech veau vergeoise verveine vinaigre violette volaille xanthane xeres`,
-  descriptors: `a abat abattu abeille abri absence acetyle acide acidifiant acidite acidule actif activite adapte
-    additif additionne adjonction aere aerien affermissant affinage affine africain afrique age agen agent
-    agglomerant agite agree agricole agriculture aide aigre aigrelet aiguille aiguillette aile air ajout ajoute
-    alcalinise alcoolise algerie aliment alimentaire alimentation allege allemagne allemand allergene allonge
-    allumette alpes alpin alsace alsacien amazonie ambre ameliorant amer americain amerique ami amide amidon
-    ammoniacal amylace analyse ancien andalou anglais angleterre anhydre animal anise anjou anneau annee
-    antiagglomerant antibiotique antillais antilles antimoussant antioxydant antioxygene aoc aop aperitif appareil
-    appauvri appellation appertise apport apporte approvisionnement apres aquaculture aquitaine arabique arc
-    ardeche arete argentine aromate aromatique aromatisant aromatisation aromatise arome arrondi artisan artisanal
-    asiatique asie assaisonne assaisonnement assemblage assorti assortiment atelier atlantique atmosphere attendri
-    au aussi australie authentique autorise autre autriche auvergnat auvergne aux avant avantage avec aveyron
-    avoir baie bain balsamique baratte barbecue barde barquette barre bas base basquaise basque baton batonnet
-    battu bayonne bearn beau belge belgique belle bien bigorre bilan bille billette bio biodynamique biologique
-    blanc blanche blanchi bleu bloc blond bocal bois boisson boite bolivie bolognaise bon bonbon bonne bordeaux
-    bordelais bouche bouchee boudin bouilli bouillon boulanger boulangere boulangerie boule boulette bouquet
-    bourbon bourgeon bourgogne bourguignon bouteille bouton bovin boyau braise branche brasse brebis bresil bresse
-    bretagne breton brillant brin brise brisure brochette broye brule brun brunoise brut buche buchette bufflonne
-    bulbe bulle cabosse cacaote cadre cajun calibre californie camargue campagne canada canadien candi canette
-    capsule caraibes caramel caramelise carcasse carpaccio carre casse cassoulet catalan categorie caviste ce
-    cellule cellulosique cendre central centre cereale cerneau certain certification certifie cervelas ces cet
-    cette cevennes ceylan chair chaleur chalut champ charbon charcuterie charcutier charentais charentes charge
-    charolais chaud chauffe chef chene chevre chez chiche chili chimique chine chinois chipolata chocolat choisi
-    choix chorizo ciel cinq cire cireux cisele citronne clair clarifie classique clou coagulant coagulation coeur
-    coeurs collagenique colle colombie colombo colorant colore comme commerce commun complet comporte composant
-    compose composition compote compotee compris concasse concentration concentre condense condiment condimentaire
-    conditionne conditionnement confiserie confit confiture conforme conformement congelation congele conjonctif
-    conservateur conservation conserve conserverie consistance consommation constitue contact contenant contenir
-    contenu contiennent contient contribue controle cooperative copeau coppa coquille corail correcteur
-    correspondant corse cote cotelette couche couenne couleur coulis coupe couronne court couvert couverture
-    cremeux creole crepine creux cristal cristallise cristaux croquant croque croustillant croute cru crudite cube
-    cubique cueillette cueilli cuillere cuisine cuisse cuisson cuit culinaire cultivar cultive culture curry cuve
+  staples: `acide acidifiant acidite agriculture ail alcool amidon antioxydant arome ascorbique biologique cacao
+    carotte citrique citron colorant colza concentre conservateur deshydrate eau emulsifiant epaississant epice
+    extrait fecule ferment fraise fruit gelifiant gomme huile issus jus lactique lecithine levure mais modifie
+    naturel oignon origine palme pectine poivre pomme porc poudre poulet riz sel sirop stabilisant sucre tomate
+    tournesol vanille vegetal vegetale viande vierge vinaigre xanthane`,
+  ingredients: `abricot absinthe acerola acetique achillee adragante agave agneau agrume ail airelle alchemille
+    alcool algue aloes amarante ammoniac ananas aneth anethol angelique anis anthocyane arabica arbouse argousier
+    armagnac armoise aronie artichaut ascorbique asperge aubepine aubergine autruche avocat azote azuki badiane
+    bambou banane bardane basilic batavia benzoique bergamote bergamotier betanine bette betterave bigarade
+    bigarreau biotine bison bixine blette bleuet boeuf bolet bouleau bourrache bovine bresaola brocoli brugnon
+    busserole butternut cabri cacao cafe cafeine caille calamondin calcique calvados cameline camomille canard
+    canne canneberge cannelle capre carbone carbonique cardamome cardon carmin carminique carotenoide carotte
+    caroube carraghenane carraghenate carthame carvi cassis cassonade cebette cedrat cepe cerf cerfeuil cerise
+    champignon chanterelle chanvre chapon chardon chayotte cheval chevreuil chicon chicoree chlorhydrate
+    chlorophylle chlorophylline chlorure chou choucroute chrome ciboule ciboulette cidre citrique citron
+    citronnelle citrouille cive clementine cochenille coco coing collagene colza combava concombre coprah coq
+    coquelicot coriandre cornichon corossol coton courge courgette cranberry cresson crosne cubebe cuivre cumin
+    curcuma curcumine cynorhodon cynorrhodon datte dextrine diacetyltartrique diamidon dicalcique
+    dihydrogenepyrophosphate dinde dindonneau dioxyde dipotassique disodique dolique eau echalote echalotte
+    eglantier eglantine endive epinard erable erythorbique estragole estragon ethylique faisan fenouil fenugrec
+    fer ferreux ferrique ferrocyanure feve feverole figue flageolet fleur fluorure folacine folique fraise
+    framboise frene fucus fumarique gariguette gelatine gellane gelose genepi genevrier genievre gentiane
+    gingembre girofle girolle gluconolactone glycerique glycerophosphate gombo goyave grenade grenouille griotte
+    groseille guarana guimauve haricot houblon hydrogenocarbonate hydrogenotartrate hydroxyde hysope igname
+    inuline iode iodure isoascorbate jambon jambonneau jasmin kaki kangourou kanten karite kasha kirsch lactique
+    lactoglyceride laitue laminaire lapin lard lardon laurier lavande lecithine legume lentille levure lievre
+    limette lin linoleique litchi lithothamne liveche longane luteine luzerne lyciet mache macis madere magret
+    mais maizena malique maltodextrine mandarine mandarinier mangoustan mangue manioc maracuja marjolaine
+    matricaire melasse melisse melon menthe merise mesclun miel millepertuis mirabelle mogette monoacetyltartrique
+    monocalcique monopotassique monosodique monostearine morille mousseron mungo mure murier muscade muscadet
+    muscat myrte myrtille nameko natamycine navet nefle neohesperidine niacine nigelle norbixine nucleotide
+    oeillette ognon oie oignon oleine olive onagre orange oranger origan oronge orthophosphorique ortie oseille
+    oxyde palme palmier palmiste pamplemousse panais pantothenique papaye paprika passiflore pasteque pastis
+    patate patisson pavot peche pectine pentasodique perdreau persil pholiote phosphore phosphorique physalis
+    phytosterol pigeon piment pimprenelle pineau pintade pissenlit pitahaya plasma pleurote poire poireau pois
+    poivre poivron polyglyceride polyglycerique polyphenol pomme pommeau porc porcine porto potassique potimarron
+    potiron poularde poulet prele presure propolis protoxyde prune pruneau prunelle pteroylmonoglutamique quetsche
+    radis raifort raisin rapadura reglisse reinette rhubarbe rhum riboflavine ribonucleotide riesling riz rocou
+    rognon romanesco romarin ronce roquette roucou rumsteck rutabaga saccharinate saccharose safran sagou saindoux
+    salicorne salpetre salsifis sanglier sapin saponaire sarrasin sarrazin sarriette sauge scarole sel serpolet
+    shimeji silice silicium sirop sodique sorbier sorbique sorgho souchet soude spiruline stearique succinique
+    sucre sucrine sultanine sureau tagete tamarin tartrique taureau tetrasodique the thym tilleul titane tomate
+    tonka topinambour tournesol trefle tricalcique trisodique trompette truffe valeriane vanille vanilline varech
+    veau vergeoise verveine vin vinaigre violette volaille xanthane xeres`,
+  descriptors: `a abat abattu abeille abri abricotier absence accompagne accompagnement acetyle acide acidifiant
+    acidifie acidite acidule actif action activite adapte additif additionne adjonction aere aerien affermissant
+    affinage affine africain afrique age agen agent agglomerant agite agree agricole agriculture aide aigre
+    aigrelet aiguille aiguillette aile aileron ainsi air ajout ajoute ajouter akene alcalinise alcoolat alcoolique
+    alcoolise aleatoire algerie aligote aliment alimentaire alimentation allege allemagne allemand allergene
+    allergie allergique allonge allumette alpes alpin alsace alsacien amazonie ambiant ambre ameliorant amer
+    americain amerique ami amide amidon amidonnier ammoniacal amylace analyse ancien andalou anglais angleterre
+    anhydre animal anise anjou anneau annee ans antiagglomerant antibiotique anticoagulant antillais antilles
+    antimottant antimoussant antioxydant antioxygene aoc aop aperitif apparaitre appareil apparition appauvri
+    appellation appertise apport apporte approvisionnement apres aquaculture aqueux aquitain aquitaine arabique
+    arc ardeche ardechois arete argente argentine ariege aromate aromatique aromatisant aromatisation aromatise
+    arome arrondi artisan artisanal asiatique asie assaisonne assaisonnement assemblage assorti assortiment
+    atelier atlantique atmosphere attendri attention au aubrac aucun aude aussi australie authentique autorise
+    autre autriche auvergnat auvergne aux auxiliaire avant avantage avec aveyron avoir bacterien baie bain bale
+    balsamique baratte barbarie barbecue barde barquette barre bas base basquaise basque bassin baton batonnet
+    battu baux bayonne bearn beau beauce bebe belge belgique belle bergerac bergeron berry bien bigorre bilan
+    bille billette bintje bio biodynamique biologique bis bise blanc blanche blanchi bleu bloc blond bocal bois
+    boisson boite bol bolivie bolivien bolognaise bon bonbon bonne bordeaux bordelais bordelaise bosnie bouche
+    bouchee bouchon boudin bouilli bouillon boulanger boulangere boulangerie boule boulette bouquet bourbon
+    bourgeon bourgogne bourguignon bouteille bouton bovin boyau braise braiser branche brassage brasse brebis
+    bresil bresse bretagne breton bretonne brillant brin brise brisure britannique brive brochette broye brule
+    brun brunoise brut bruxelles buche buchette bufflonne bulbe bulgarie bulle cabosse cabus cacaote cadre cahors
+    cajun calabre calais calcaire calibre californie camargue campagne canada canadien candi canette cantalien
+    capsule caractere caracteristique caraibes caramel caramelise carcasse carpaccio carpentras carre carreau cas
+    casse cassissier cassoulet catalan categorie caustique cavaillon caviste ce celle cellule cellulosique cendre
+    central centre cepage cerealier cerealiere cerisier certain certification certifie cervelas ces cet cette
+    cevennes ceylan chaine chair chaleur chalut champ champenois chaque charbon charcuterie charcutier charentais
+    charente charentes charge charlotte charolais chaud chaudin chauffe chauffer chef chemisage chene chevre chez
+    chiche chili chimique chine chinois chipolata chocolat choisi choix chorizo ciel cinq cire cireux cisele
+    citronne citronnier clair clarifie classe classique claude clou coagulant coagulation cocotier coeur coeurs
+    collagenique colle colombie colombo colorant coloration colore comme commerce commun complement complementaire
+    complet complexe comporte composant compose composition compote compotee comprenant compris compte concasse
+    concentration concentre condense condiment condimentaire condition conditionne conditionnement confiserie
+    confiseur confit confiture conforme conformement congelation congele congeler conjonctif conseil conservateur
+    conservation conserve conserverie consistance consommable consommation consomme constitue contact contenant
+    contenir contenu contiennent contient contribue contribuent controle convient cooperative copeau coppa
+    coquille corail corinthe correcteur correspondant correze corse cosse cote coteau cotelette couche couenne
+    couleur coulis coupe coupelle couronne court couvercle couvert couverture cremeux creole crepine creuse creux
+    cristal cristallise cristaux croquant croque croustillant cru crudite cube cubete cubique cueillette cueilli
+    cuillere cuire cuisine cuisse cuisson cuissot cuit cuivrique culinaire cultivar cultive culture curry cuve
     danemark dans de debris decafeine decoction decongele decoquille decor decore decortique decouenne decoupe
-    degraisse degustation delicat delicatement delice delicieux demeter demi demineralise denerve denoyaute denree
-    dense dentelle depellicule derive des desactive desalcoolise desarete deshuile deshydrate desodorise desosse
-    dessale desseche dessert dessus deux devitalise different dilue disponible distille divers dominant
-    dominicaine dont dore dorure dose double douce doucement doux drageifie du dur durable echine eclat eclate
-    ecocert ecologique ecorce ecosse ecrase ecreme ecume edulcorant effet effile egal egalement egoutte egrene
-    egruge egypte el elabore element elementaire elevage eleve emballe emiette emince emonde emulsifiant emulsion
-    en encre enfant enrichi enrobage enrobant enrobe ensemble entier entierement entre enveloppe environ
-    enzymatique enzyme epais epaisse epaississant epaule epepine epi epice epicerie epluche epuise epure equateur
-    equeute equilibre equitable equivalent escalope espagne espagnol espece espelette essence essentiel est ester
-    et etant etats ete ethiopie etoile etre etuve etuvee europe europeen evapore eventuel eventuellement
-    exceptionnel exces excessif exclusivement exhausteur exotique exprime exsude exterieur extra extraction
-    extrait extrude fabrication fabrique facon fagot faible faire famille fao farce farci fecule ferme ferment
-    fermentation fermente fermier fermiere festif feu feuillage feuille fibre ficelle figuier filet filiere
-    filtration filtre fin finement finesse fini finition flambe flash fleurette fleuri flocon floral fluide foie
-    foisonne fonction fond fondant fondu fongique fonte forestier foret forme fort fouette fourni fourrage fourre
-    fr fractionne fragment fraiche fraichement frais franc francais francfort frise frit friture froid fruit
-    fruite fruitier fumage fumaison fume fumee fumet garanti garni garniture garrigue gascogne gaz gazeifie gazeux
-    geant gelee gelifiant gelifie gelule genetiquement geographique germe gers gesier ghana gibier glacage glace
-    glacon gluant glucide gomme gorge gourmand gousse gout goutte gr grace grain graine graissage graisse gramme
-    grand granule granuleux gras grasse gratinage grec grece grecque grelot grenadine grenaille grille gris gros
-    grosse grossier groupe gruau grue guadeloupe guatemala guerande guimauve guyane hache haiti hanout haut herbe
-    hetre hiver hollande homogeneise honduras hongrie hors huile huileux humain humectant humide humidite
-    hydratation hydrate hydrogene hydrolyse iberique igp il importe inactif inclus incorpore inde indication
-    indien indique indonesie inferieur inferieure infime information infuse infusion ingredient instantane intense
-    interne inverti ionise iran irlandais irlande isigny islande isolat isole issu issus italie italien j jamaique
-    japon japonais jardin jardiniere jarret jaune jeune joue jour julienne jura jus juteux kebab kenya ketchup
-    kilo knack la label labellise lac lactofermente lame lamelle landes langue laniere lanka laque lavage lave
-    laxatif le leger legerement legumineuse lent lentement les leur levage levant levee lever liant libre lie
-    limousin lingot lipide liqueur liquide lisse liste local loire long longue lorraine lors lot lourd lustre lyon
-    lyonnais lyophilise m macedoine maceration macere madagascar maigre main mais maison majuscule malaisie
-    malgache manchon mange manipule maraicher marbre marc marche marin marinade marine maroc marocain marque
-    martinique masse massique matiere maturation mature maturite mauve maxi maximum mecaniquement mediterranee
-    mediterraneen meilleur melange meme menu mer mere merguez methode meule mexicain mexique mi microbien
-    microfiltre miette mignon mijote mineral miniature minimum minute mis mixe mixte mode modene modifie moelleux
-    moins moitie molle monde montagne montbeliard montelimar morceau morteau mottant mou moulin moulu mout mouton
-    mouture moyen mur muri muscle nantais napolitain nappage nappe natif national naturalite nature naturel
-    naturellement navette ne necessaire nectar net neutre ni nicois nid nitrite niveau noble noir noirmoutier nom
-    nombre non nord normand normandie norme norvege nos notamment note notre nourri nouveau nouvel nouvelle noyau
-    nutritif nutritionnel obtenu occitanie ocean odorant oeuvre ogm oleique oleoresine oligo onctueux ondule ont
-    optimal ordinaire oriental originaire original origine os ou ouest ovin oxydant oxygene pacifique paille
-    paillette palet panache panification par paraguay pare parfait parfois parfum parfume paris parisien parme
-    partie partiellement partir parure pas passe pasteurisation pasteurise pate patissier patissiere patrimoine
-    patte paturage paupiette pauvre pave pays paysan peau pele pelure pepin pepite perigord perle perou persillade
-    persille petale petillant petit peu peut peuvent philippines phosphate pied piemont pierre pile pilee pilon
-    pin pincee piquant pique planche plantation plante plaquette plat plein plus plusieurs poche poele poids
-    pointe poitou poitrine poivree polaire poli polissage pologne portion portugal possible pot potable potage
-    potager potentiellement poudre poudreux poule pour pourcentage pourpre pousse pouvant pouvoir praticite
-    prealablement precuisson precuit prefrit pregelatinise premier preparation prepare presence present preserve
-    presse pression principal principalement printanier printemps procede producteur production produit proportion
-    propriete propulseur protecteur protectrice protege proteine proteique provenance provenant provencal provence
-    provient pulpe pur puree purifie puy qu qualite quantite quartier quatre que quebec quelque queue qui race
-    racine raffinage raffine rafraichi rape rapport ras ratatouille rave re recette recolte reconstitue
-    reconstitution recouvert reduction reduit refrigere refroidi regime region regional reglementation regulateur
-    regulier rehydrate reims reine releve renforce republique residu residuel resine resineux respect responsable
-    reste reticule reunion rhone riche rillettes rince risotto rissole riviere robuste roche romain rond rondelle
-    rondeur rose rosette roti rouge roule rousse roux royal royaume rustique sa sachet sain saisi saison salade
-    salaison sale salies salin sang sanguin sans sauce saucisse saucisson saumurage saumure saupoudrage saupoudre
-    saute sauvage saveur savoie savoureux savoyard se sec sechage seche seconde selection selectionne selon semi
-    senegal separe serbie serrano ses seul sevrage si sicile simple simplement soigneusement soin soit sol soleil
-    solide soluble sommite son sont sorbet souci souffle souligne soupe souple source sous special specialite
-    speck spiritueux sri stabilisant stabilisateur stabilise standardise sterile sterilise strasbourg substance
-    subtil suc sucrant sucre sucroester sud suedois suisse suite suivant superieur supplementaire support sur
-    surface surfin surgelation surgele synthese table tablette taille tajine tamise tamponne tartinable tartinade
-    tartiner tegument temperature temps tendre teneur terre terrine terroir tete texturant texture thailandais
-    thailande thermique thermiquement thermise tiers tige tissu toaste torrefaction torrefie total totalement
-    totalite touche toulouse tourne tous tout toute trace tradition traditionnel traite traitement tranche
-    transformation transforme trempe tres trevise tricolore trie triple trois troncon tropical tunisie turquie
-    type typique ue uht ukraine ultra ultrafiltre un une uni union unique uniquement unis usage utilisant
-    utilisation utilise vache val vallee vapeur variable varie varier variete vegetal vegetalien vegetarien vendee
-    verger veritable verre vert viande vide vie vieilli viennois vierge vietnam vieux vigne village vinaigrette
-    violet visqueux vitamine vivant vol volatil volume zelande zeste zone`,
+    degraisse degre degustation deguster delicat delicatement delice delicieux demeter demi demineralise demoulage
+    denaturant denature denerve denoyaute denree dense dentelle depellicule depot depuis derive des desactive
+    desalcoolise desarete deshuile deshydrate desodorise desosse dessale desseche dessert dessiccation dessous
+    dessus destine deux devitalise diastase different dilue directement disponible distille divers doit dombes
+    dominant dominicaine donc dont dordogne dore dosage dose dosette double doubs douce doucement doux drageifie
+    drome du duo dur durable durci echine eclat eclate ecocert ecologique ecorce ecosse ecrase ecreme ecume
+    edulcorant effet effile egal egalement egoutte egrene egruge egypte el elabore elaborer element elementaire
+    elevage eleve elle emballage emballe emiette emince emonde emulsifiant emulsion emulsionne en encore encre
+    endroit energie enfant enleve enrichi enrobage enrobant enrobe ensemble ensemencement entier entierement entre
+    enveloppe environ enzymatique enzyme epais epaisse epaississant epaule epepine epi epice epicerie epluche
+    epuise epure equateur equeute equilibre equitable equivalent equivaut escalope espagne espagnol espece
+    espelette essence essentiel est ester estomac et etant etat etats ete ethiopie etoile etouffee etranger
+    etrangere etre etui etuve etuvee europe europeen evapore eventuel eventuellement exceptionnel exces excessif
+    exclusivement exhausteur exotique exploitation exprime exsude exterieur extra extraction extrait extrude
+    fabrication fabrique facon fagot faible faire famille fantaisie fao farce farci fecule ferme ferment
+    fermentation fermente fermier fermiere festif feu feuillage feuille fibre ficelle figuier file filet filetage
+    filiere filtration filtre fin finement finesse fini finistere finition finlande flacon flambe flamme flandre
+    flandres flash fleurage fleurette fleuri flocon floral flore fluide foie foisonnant foisonne fonce fonction
+    fond fondant fondu fongique fonte forestier foret forme formule fort fortement fortuit fouette fouetter fourni
+    fourrage fourre fr fractionne fragment fraiche fraichement fraicheur frais fraisier framboisier franc francais
+    francfort franche friction frire frise frit friture froid fruit fruite fruitier fumage fumaison fume fumee
+    fumet gaine gamme garanti gard garni garniture garonne garrigue gascogne gatinais gaz gazeifiant gazeifie
+    gazeux geant gelee gelifiant gelifie gelule gemme genes genetiquement geographique georgie germe gers gesier
+    ghana gibier gigot gironde gite glacage glace glacer glacon gluant glucide gobelet golden gomme gonflement
+    gorge gourmand gousse gout goutte gr grace grain graine graissage graisse gramme grand granulaire granule
+    granuleux gras grasse gratinage grec grece grecque grelot grenadine grenaille grignon grille gris gros grosse
+    grossier grossierement groupe grue guadeloupe guatemala guerandais guerande guimauve guinee guyane hache
+    hachis haiti hanout haut hautement havelaar herault herbe hetre hiver hollande homogeneise honduras hongrie
+    hors huile huileux humain humectant humide humidifiant humidite hydratation hydrate hydrogene hydrolat
+    hydrolysat hydrolyse iberique ideal identique igp il ile importation importe inactif incluant inclus incorpore
+    inde indication indien indique indonesie inferieur inferieure infime information infuse infusion ingredient
+    instantane intense interne intolerance intolerant inverti ionisation ionise iran irlandais irlande isere
+    isigny islande isolat isole issu issus italie italien ivoire j jamaique jamais japon japonais jardin
+    jardiniere jarret jaune jersiais jeune joue jour judas julienne jura jurancon jus juste juteux kasher kebab
+    kenya ketchup kilo kilogramme knack la label labellise lac lactofermente lame lamelle landais landes langue
+    languedoc laniere lanka laque lautrec lavage lave laxatif le leger legerement legumineuse lent lentement les
+    lettre leur levage levant levee lever liant libre lie ligne limonade limousin lingot lipide liqueur liquide
+    lisse liste litre lobe local loire long longue lorraine lors lot lourd lozere luberon lumiere lustre lyon
+    lyonnais lyophilise m macedoine maceration macere madagascar maigre main maintenir mais maison majuscule
+    malaisie malgache mali manchon mange maniere manipule mara maraicher marbre marc marche marin marinade marine
+    maritime marmande maroc marocain marque martinique masse massique matiere maturation mature maturite maurice
+    mauve maxi maximum mayenne mecanique mecaniquement medaillon medicinal mediterranee mediterraneen medoc
+    meilleur melange meme menton menu mer mere merguez metallique methode meule mexicain mexique mi microbien
+    microfiltre miette mignon mijote millesime mineral miniature minimum minute mis mixe mixte mode modene modifie
+    moelleux moins mois moisissure moitie moka molle monbazillac monde mont montagne montbeliard morbihan morceau
+    morteau mottant mou moulage moulin moulu moussant mout mouton mouture moyen multifeuille mur murcie muri
+    muscle museau musque nantais napolitain nappage nappe natif national naturalite nature naturel naturellement
+    navette ne necessaire nectar net neutre ni nice nicois nid nitrite niveau noble noel noir noirmoutier nom
+    nombre non nord nordique normand normandie norme norvege nos notamment note notre nour nourri nouveau nouvel
+    nouvelle noyau nutritif nutritionnel nyons obtenir obtenu occitanie ocean odorant oeuvre ogm oleagineux
+    oleique oleoresine oleron oligo onctueux ondule ont optimal ordinaire oreille oreillon organique organisme
+    oriental originaire original origine orleans os ou ouest ouvert ouzbekistan ovin oxydant oxygene pacifique
+    paille paillette paimpol palet palette panache panification panse papier paquet par paraguay pare parfait
+    parfois parfum parfume paris parisien parme partie partiellement partir parure pas passe pasteurisation
+    pasteurise pastille patente patissier patissiere patrimoine patte paturage paupiette pauvre pave pays paysan
+    peau pechee pele pelure pendant pepin pepite perigord perle perou persillade persille personne petale
+    petillant petit peu peut peuvent philippines phosphate picard picardie pied piemont pierre pile pilee pilon
+    pimente pin pincee piquant pique planche plantation plante plaquette plat plein plus plusieurs poche poele
+    poids pointe pointu poirier poitou poitrine poivree polaire poli polissage pologne polonais pommier ponte
+    portion portugal possible pot potable potage potager potentiellement poudre poudreux poule pour pourcentage
+    pourpre pousse pouvant pouvoir praticite prealablement precuisson precuit preference prefrit pregelatinise
+    premier preparation prepare presence present preserve presse pression pret principal principalement printanier
+    printemps probiotique procede producteur production produit programme proportion propriete propulseur
+    protecteur protectrice protege proteine proteique provenance provenant provencal provence proviennent provient
+    prunier pulpe pulpeux pur puree purifie puy qu qualite quantite quartier quatre que quebec quelque quercy
+    queue qui race racine raffermisseur raffinage raffine rafraichi rafraichissant raison rajoute rape rapport ras
+    ratatouille ratte rave re recette recolte recommande reconstitue reconstitution recouvert rectifie reduction
+    reduit referentiel refrigere refroidi regime region regional reglementation regulateur reguler regulier
+    rehausseur rehydrate reims reine releve renforce repas republique residu residuel resine resineux respect
+    respectivement responsable reste reticule retirer reunion rhone riche rigoureusement rillettes rince risotto
+    rissole riviere robuste roche romain rond rondelle rondeur roscoff rose rosette roti rouge roule roumanie
+    rousse roussillon roux royal royaume russie rustique sa sachet sain saisi saison salade salaison sale salies
+    salin sang sanguin sans sapidite sarawak sarthe sature sauce saucisse saucisson saumurage saumure saupoudrage
+    saupoudre saute sauvage saveur savoie savoureux savoyard se sec sechage seche seconde segregue selection
+    selectionne selon semi senegal separe serbie serrano servir ses seul seulement sevrage si sicile simple
+    simplement slovaquie smyrne soigneusement soin soit sol soleil solidaire solide sologne soluble sommite son
+    sont sorbet sorte souci souffle soufflette souligne soupcon soupe souple source sous special specialement
+    specialite specifique speck spiritueux sri stabilisant stabilisateur stabilise standardise sterile sterilise
+    strasbourg substance subtil suc succedane sucrant sucre sucrier sucriere sucroester sud suede suedois
+    suffisamment suisse suite suivant sujet sultane superieur supplementaire support sur surface surfin
+    surgelation surgele susceptible synthese table tablette tahiti taille tajine tamise tamponne tanzanie tarbais
+    tarn tartinable tartinade tartiner tcheque technologique tegument temperature tempere temps tendre teneur
+    tenir terre terrine terroir tete texturant texture thailandais thailande thermique thermiquement thermise
+    tiers tige timut tissu toaste torrefaction torrefie total totalement totalite touche toujours toulouse tourne
+    tous tout toute trace tradition traditionnel traite traitement tranche tranchette transformation transforme
+    trempe tres tresse trevise tricolore trie triple trois troncon tropical trouble tunisie tunisien turquie type
+    typique ue uht ukraine ultra ultracongele ultrafiltre un une uni union unique uniquement unis usage utilisant
+    utilisation utilise utiliser vache val valais vallee vapeur var variable varie varier variete vaucluse vbf
+    vegetal vegetalien vegetarien vendee ventoux vercors verger veritable verre vers vert viande vichy vide vie
+    vieil vieilli viennois vierge vietnam vieux vigne vigueur village vinaigrette violet visqueux vitamine
+    vitelotte vivant vol volatil volume vosges votre vous vpf vrac vsm zelande zeste zone`,
 };

@@ -1,6 +1,7 @@
 import {createSteppedGetter, forEachInSteps, type Steps} from '../../common';
 import {CUE_PHRASES} from '../cues';
 import {VOCABULARIES} from '../vocabulary';
+import {SUSPECT_WORDS} from '../vocabulary/suspectWords';
 import {ENGLISH_LEXICON} from './english';
 import {FRENCH_LEXICON} from './french';
 import type {LanguageLexicon} from './languageLexicon';
@@ -15,10 +16,10 @@ interface Lexicon {
   allergenWords: Set<string>;
   /** The `allergenWords` whose misspellings warn. */
   allergenNames: Set<string>;
-  wholeFoodsByVarietyPosition: Record<
-    LanguageLexicon['varietyPosition'],
-    Set<string>
-  >;
+  stapleWords: Set<string>;
+  /** The words that are known only as part of a longer keyword. */
+  fragmentWords: Set<string>;
+  suspectWords: Set<string>;
 }
 
 /** Rarer keywords are omitted because ordinary words resemble them, as "melted" resembles "malted". */
@@ -53,7 +54,8 @@ function* createLexicon(): Steps<Lexicon> {
   const ingredientWords = new Set<string>();
   const allergenWords = new Set<string>();
   const allergenNames = new Set<string>();
-  const wholeFoods = {before: new Set<string>(), after: new Set<string>()};
+  const stapleWords = new Set<string>();
+  const fragmentWords = new Set<string>();
 
   function* addWords(
     words: string[],
@@ -73,14 +75,9 @@ function* createLexicon(): Steps<Lexicon> {
   }
 
   for (const language of [ENGLISH_LEXICON, FRENCH_LEXICON, SPANISH_LEXICON]) {
-    const {listPlurals, getFeminineForm, varietyPosition} = language;
+    const {listPlurals, getFeminineForm} = language;
     const descriptors = splitWords(language.descriptors);
-    yield* addWords(
-      splitWords(language.wholeFoods),
-      listPlurals,
-      ingredientWords,
-      wholeFoods[varietyPosition],
-    );
+    yield* addWords(splitWords(language.staples), listPlurals, stapleWords);
     yield* addWords(
       splitWords(language.ingredients),
       listPlurals,
@@ -98,8 +95,18 @@ function* createLexicon(): Steps<Lexicon> {
   const listPlurals = (word: string): string[] =>
     word.endsWith('s') ? [] : [`${word}s`];
   for (const vocabulary of Object.values(VOCABULARIES)) {
-    const {keywords, roots, possibleKeywords} = vocabulary;
-    yield* addWords(splitWords(Object.values(vocabulary).join()), listPlurals);
+    const {
+      keywords,
+      roots,
+      possibleKeywords,
+      dishes,
+      ambiguousWords,
+      exclusions,
+    } = vocabulary;
+    yield* addWords(
+      [...listSingleWords(dishes, ambiguousWords), ...splitWords(exclusions)],
+      listPlurals,
+    );
     yield* addWords(
       listSingleWords(possibleKeywords),
       listPlurals,
@@ -117,12 +124,23 @@ function* createLexicon(): Steps<Lexicon> {
     listPlurals,
   );
   yield* addWords(splitWords(ALLERGEN_NAMES), listPlurals, allergenNames);
+  for (const vocabulary of Object.values(VOCABULARIES)) {
+    yield* addWords(
+      splitWords(Object.values(vocabulary).join()).filter(
+        word => !knownWords.has(word),
+      ),
+      listPlurals,
+      fragmentWords,
+    );
+  }
   return {
     allergenNames,
     knownWords,
     ingredientWords,
     allergenWords,
-    wholeFoodsByVarietyPosition: wholeFoods,
+    stapleWords,
+    fragmentWords,
+    suspectWords: new Set(SUSPECT_WORDS.split(/\s+/)),
   };
 }
 

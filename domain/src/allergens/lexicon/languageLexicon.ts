@@ -4,14 +4,12 @@
  * `../vocabulary` instead, and a placeholder such as "unknown" or "see" belongs nowhere.
  */
 export interface LanguageLexicon {
-  /** Whole foods that labels qualify with a variety or an origin, as in "Kalamata olives". */
-  wholeFoods: string;
-  /** Other words that name an ingredient by themselves. */
+  /** The most frequent words of the other two lists. A near miss of one is taken for its misspelling. */
+  staples: string;
+  /** Words that name an ingredient by themselves. */
   ingredients: string;
-  /** Words that name no source: forms, processes, additive classes, dishes, places and grammar. */
+  /** Words that name no source: forms, processes, additive classes, dishes, varieties, places and grammar. */
   descriptors: string;
-  /** Whether a variety precedes or follows its food. */
-  varietyPosition: 'before' | 'after';
   listPlurals(word: string): string[];
   /** Applies to `descriptors` only. */
   getFeminineForm?(word: string): string;

@@ -4,6 +4,8 @@
  * phrases `a c`, `a d`, `b c` and `b d`.
  */
 export interface AllergenVocabulary {
+  /** The words whose negation covers the whole allergen, as "dairy" does and "lactose" does not. */
+  generalNames: string;
   /** The allergen, and ingredients made from it. */
   keywords: string;
   /** Match inside any word, which covers compounds and missing spaces. */
@@ -12,6 +14,8 @@ export interface AllergenVocabulary {
   possibleKeywords?: string;
   /** As `possibleKeywords`, unless the label goes on to list what the dish is made of. */
   dishes?: string;
+  /** Can stand for the allergen. Unless their source follows, they prevent `none_listed` and give no warning. */
+  ambiguousWords?: string;
   /** Phrases inside which a match does not denote the allergen. */
   exclusions?: string;
 }

@@ -1,6 +1,7 @@
 import type {AllergenVocabulary} from './allergenVocabulary';
 
 export const FISH_VOCABULARY: AllergenVocabulary = {
+  generalNames: 'fish, poisson, pescado',
   keywords: `albacore, anchovy, anchovies, barramundi, basa, bass, seabass, bonito, bream, capelin, carp, caviar,
     cod, eel, flounder, grouper, haddock, hake, halibut, herring, hoki, isinglass, katsuobushi, kipper, lox,
     mackerel, mahi, marlin, menhaden, mullet, pangasius, perch, pike, pilchard, plaice, pollack, pollock, roe,
@@ -13,34 +14,61 @@ export const FISH_VOCABULARY: AllergenVocabulary = {
     pescado, pescadilla, nuoc mam,
     pez, abadejo, anchoa, anchoveta, arenque, atun, bacalao, boqueron, boquerones, caballa, jurel, lenguado,
     lubina, merluza, sardina, trucha,
-    lachs, pesce, tonno, acciughe`,
+    lachs, pesce, tonno, acciughe,
+    aeglefinus, alalunga, albacares, chalcogramma, chalcogrammus, colias, encrasicolus, euthynnus, gorbuscha,
+    harengus, hypophthalmus, keta, kisutch, macrocephalus, melanogrammus, morhua, mykiss, nerka, niloticus,
+    oreochromis, pelamis, pilchardus, pollachius, ringens, salar, scombrus, sprattus, sardinella, ahi, amberjack,
+    arctic char, bluefin, bluegill, branzino, brisling, chinook, coho, dory, gravlax, gravadlax, hamachi,
+    kippered, lingcod, pomfret, pompano, roughy, saury, seabream, shad, shark, sheepshead, skate, tarama,
+    taramasalata, bottarga, ikura, unagi, wahoo, whitebait, yellowfin, yellowtail, zander, nam pla, bonite,
+    brochet, carpe, carrelet, congre, daurade, eperlan, esturgeon, germon, grondin, lieu, lompe, lump, merou,
+    perche, plie, raie, rascasse, rollmop, rouget, sandre, sebaste, tacaud, brandade, loup de mer, albacora,
+    anguila, angula, besugo, cazon, chicharro, huachinango, hueva, melva, mero, mojama, mojarra, palometa, panga,
+    rodaballo, salmonete, sardinilla, ventresca,
+    chub, lumpfish, rockfish, bluefish, sablefish, redfish`,
   roots: 'fish, fisch',
-  possibleKeywords:
-    'seafood, worcestershire, worcester sauce, caesar dressing, dashi',
+  possibleKeywords: `seafood, worcestershire, worcester sauce, caesar dressing, dashi, worchestershire,
+    sauce worcester|cesar|caesar, salsa inglesa|cesar, caesar, ponzu, puttanesca, bouillabaisse, anchoiade,
+    kamaboko, crab stick, imitation crab|crabmeat|lobster, marine collagen|oil, collagene marin, fumet, furikake,
+    sashimi`,
+  ambiguousWords: 'kimchi, tapenade, paella',
   exclusions:
     'shellfish, shell fish, crayfish, crawfish, cuttlefish, jellyfish',
 };
 
 export const CRUSTACEAN_VOCABULARY: AllergenVocabulary = {
+  generalNames: 'crustacean, shellfish, crustace, crustaceo, marisco',
   keywords: `crustacean, crustacea, shellfish, shell fish, crab, crabmeat, crawfish, crayfish, krill, langoustine, prawn, scampi,
     penaeus, litopenaeus, pandalus, portunus,
     crustace, crabe, crevette, ecrevisse, homard, langouste,
     crustaceo, marisco, bogavante, camaron, camarones, cangrejo, cigala, gamba, jaiba, langosta, langostino,
-    krebstiere, garnelen, crostacei, gamberi`,
+    krebstiere, garnelen, crostacei, gamberi,
+    vannamei, monodon, homarus, nephrops, crangon, callinectes, chionoecetes, paralithodes, dungeness, crawdad,
+    yabby, belacan, terasi, tourteau, etrille, araignee|buey de mer|mar, carabinero, centollo, centolla, gambon,
+    gambones, necora, percebe, quisquilla`,
   roots: 'shrimp, lobster',
   possibleKeywords: 'seafood, fruit de mer, surimi, glucosamine, chitosan',
-  exclusions: 'crab apple',
+  dishes:
+    'bisque, paella, tom yum, xo sauce, sauce nantua|americaine|armoricaine',
+  ambiguousWords: 'kimchi, sambal, laksa',
+  exclusions: 'crab apple, tourteau de|d',
 };
 
 export const MOLLUSC_VOCABULARY: AllergenVocabulary = {
+  generalNames: 'mollusc, mollusk, shellfish, mollusque, molusco, marisco',
   keywords: `mollusc, mollusk, abalone, calamari, clam, cockle, conch, cuttlefish, mussel, octopus, oyster,
     quahog, scallop, snail, squid, whelk, molluscan, mytilus, placopecten,
     mollusque, bulot, calmar, encornet, escargot, huitre, moule, palourde, petoncle, pieuvre, poulpe,
     saint|st jacques, seiche,
     molusco, almeja, berberecho, calamar, calamares, caracol, caracoles, mejillon, mejillones, ostion, ostiones, ostra,
     pota, pulpo, sepia, vieira,
-    weichtiere, molluschi`,
+    weichtiere, molluschi,
+    argopecten, chlamys, zygochlamys, pecten, magellanicus, galloprovincialis, crassostrea, dosidicus, illex,
+    loligo, helix, cephalopod, cherrystone, littleneck, geoduck, limpet, periwinkle, winkle, vongole, bigorneau,
+    bigorneaux, cephalopode, coquillage, ormeau, praire, telline, cefalopodo, chipiron, chipirones, navaja, poton,
+    zamburina`,
   possibleKeywords: 'shellfish, shell fish, seafood, fruit de mer, marisco',
+  dishes: 'paella, chowder, xo sauce',
   exclusions:
     'oyster mushroom|cracker, crustacean shellfish, moule a la louche',
 };

@@ -1,6 +1,7 @@
 /**
- * Words that can denote an allergen without being a keyword: its names in other languages, and
- * homophones. They prevent `none_listed` and give no warning. One that is also a known word, such
+ * Words that can denote an allergen without being a keyword: its names in other languages, their
+ * verbs for "contains", homophones, short names such as "swiss", and classes such as "seeds".
+ * They prevent `none_listed` and give no warning. One that is also a known word, such
  * as "goma" or "flower", counts only where it is an ingredient's whole name.
  */
 export const SUSPECT_WORDS = `amendoim amendoins mancarra ginguba jinguba pinda pindas pindakaas aardnoot aardnoten apenootjes
@@ -16,4 +17,8 @@ export const SUSPECT_WORDS = `amendoim amendoins mancarra ginguba jinguba pinda 
   hvede hvete vehna pszenica psenice buza grau bugday gandum terigu blat grano maka mel un meel bloem
   mehl farinha liszt flower flor spelled peixe peix vis fisk kala ryba peste riba balık ikan isda atum
   zalm laks soija szoja kedelai daizu son gergelim sezam szezam susam wijen goma simsim gingili
-  camarao garnalen rakor rejer krewetki udang ebi`;
+  camarao garnalen rakor rejer krewetki udang ebi haring karides formatge cedar noss galetes pao sud valle sei produse polbo formatges eye æg eggen
+  zawiera zawierac bevat bevatten contem conter enthalten innehaller indeholder inneholder sisaltaa obsahuje
+  tartalmaz contine sadrzi icerir mengandung
+  swiss american cottage char drum brazil pine roll rolls roti danish whites seeds grains
+  chevre brebis bar coque coques jaunes graines dorada rape choco masa semillas granos`;

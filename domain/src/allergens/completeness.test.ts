@@ -1,0 +1,83 @@
+import fc from 'fast-check';
+import {getStatus} from './testing/getStatus';
+
+test.each([
+  'Sugar, glucose, coating (sugar, palm oil',
+  'Sugar, glucose, coating (sugar, palm oil.',
+  'Sugar, glucose, salt,',
+  'Sugar, glucose and',
+  'Sucre, huile de',
+  'Sugar, glucose, dry roasted',
+  'Sugar, glucose, roasted pea',
+  'Sugar, salt. May contain',
+  'Sugar, salt. Allergy advice:',
+  'Sugar, salt, contains 2% or less of',
+  'Sugar, [...], salt',
+  'riboflavin), sugar, salt.',
+  'and salt.',
+  'Contains 2% or less of: salt, citric acid.',
+  'Other ingredients: gelatin, glycerin.',
+  'Ingrédients principaux : sucre, cacao.',
+  'Azúcar, cacao, entre otros.',
+  'Dates 45%, raisins 20%',
+  'Made with real strawberries',
+  'Sugar, salt. May contain other allergens.',
+  'Sugar, salt. Made on shared equipment.',
+  'Sugar, salt. Allergens: 1, 5, 7',
+  'Chicken, sauce, rice',
+  'Strawberry snack bar',
+])('the partial list %j gives no_data', ingredients => {
+  expect(getStatus({ingredients})).toBe('no_data');
+});
+
+test.each([
+  'Dates (88%), raisins (12%),',
+  'Tomatoes 80%, water, onions, citric acid,',
+  'Paste (tomatoes, water, onions, basil, garlic, sugar, salt.',
+  'Salt, onion*, garlic*. *Dried',
+  'Agua, tomate, sal',
+  'Orange juice, vitamin C',
+  'Olives, water, salt. May contain pits.',
+  'Chicken, sauce (tomatoes, salt), rice',
+  'Rice, salt. Made in a nut-free facility.',
+])('the complete list %j gives none_listed', ingredients => {
+  expect(getStatus({ingredients})).toBe('none_listed');
+});
+
+test('a list that is cut inside a bracket, or inside or just before an allergen, is never none_listed', () => {
+  const foods = fc
+    .array(
+      fc.constantFrom('sugar', 'corn syrup', 'palm oil', 'salt', 'cocoa'),
+      {minLength: 1, maxLength: 6},
+    )
+    .map(names => names.join(', '));
+  const allergen = fc.constantFrom(
+    ['dry roasted peanuts', 'peanuts'],
+    ['skim milk', 'milk'],
+    ['butter', 'milk'],
+    ['organic almonds', 'nuts'],
+    ['sesame seeds', 'sesame'],
+    ['barley', 'gluten'],
+    ['mustard', 'mustard'],
+  );
+  fc.assert(
+    fc.property(
+      foods,
+      foods,
+      allergen,
+      fc.boolean(),
+      fc.nat(),
+      (head, sublist, [name, allergenId], isNested, offset) => {
+        const [prefix, rest] = isNested
+          ? [`${head}, filling (`, `${sublist}, ${name}`]
+          : [`${head}, `, name];
+        const ingredients = prefix + rest.slice(0, offset % rest.length);
+        expect([
+          ingredients,
+          getStatus({ingredients}, allergenId),
+        ]).not.toContain('none_listed');
+      },
+    ),
+    {seed: 1, numRuns: 500},
+  );
+});
