@@ -10,8 +10,8 @@ import type {
   Topology,
 } from 'topojson-specification';
 import {
-  encodePoints,
-  type EncodedGeometry,
+  encodeGeometry,
+  type LayerName,
   type Place,
 } from '../../src/components/map/geometry';
 import {
@@ -146,7 +146,7 @@ function listPlaces(): Place[] {
   );
 }
 
-function encodeLayers(): EncodedGeometry['layers'] {
+function projectLayers(): Record<LayerName, Point[][]> {
   const {countries, subunits, lakes, rivers} = naturalEarth.objects;
   const otherCountries = countries.geometries.filter(
     ({id}) => !CENSUS_COUNTRY_IDS.includes(String(id)),
@@ -166,34 +166,22 @@ function encodeLayers(): EncodedGeometry['layers'] {
   return {
     otherLand: projectGeometry(
       merge(naturalEarth, otherCountries as Polygon[]),
-    ).map(encodePoints),
-    borderLakes: lakeRings.filter(isGreatLake).flat().map(encodePoints),
+    ),
+    borderLakes: lakeRings.filter(isGreatLake).flat(),
     usLand: projectGeometry(
       merge(census, census.objects.nation.geometries as Polygon[]),
-    ).map(encodePoints),
-    lakes: lakeRings
-      .filter(rings => !isGreatLake(rings))
-      .flat()
-      .map(encodePoints),
-    rivers: projectFeatures(rivers).flat().map(encodePoints),
-    counties: projectBorders(census, census.objects.counties.geometries).map(
-      encodePoints,
     ),
+    lakes: lakeRings.filter(rings => !isGreatLake(rings)).flat(),
+    rivers: projectFeatures(rivers).flat(),
+    counties: projectBorders(census, census.objects.counties.geometries),
     states: [
       ...projectBorders(census, census.objects.states.geometries),
       ...projectBorders(naturalEarth, provinces),
-    ].map(encodePoints),
-    countries: projectBorders(naturalEarth, countries.geometries).map(
-      encodePoints,
-    ),
+    ],
+    countries: projectBorders(naturalEarth, countries.geometries),
   };
 }
 
-const encodedGeometry: EncodedGeometry = {
-  layers: encodeLayers(),
-  places: listPlaces().map(({kind, name, population, point}) =>
-    [kind, name, population, encodePoints([point])].join('|'),
-  ),
-};
+const encodedGeometry = encodeGeometry(projectLayers(), listPlaces());
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(encodedGeometry)}\n`);
 console.log(`Wrote ${path.relative(process.cwd(), OUTPUT_PATH)}`);

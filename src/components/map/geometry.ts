@@ -1,8 +1,10 @@
+import {mapValues} from 'es-toolkit/object/mapValues';
+import {decodeRows, encodeRows} from './polylineEncoding';
 import {calculateBounds, type Bounds, type Point} from './projection';
 
 /** Grid cells across the world; one is about 57 m at latitude 42. */
 const GRID_SIZE = 2 ** 19;
-const RADIX = 36;
+const PLACE_KINDS = ['town', 'district', 'state', 'water'] as const;
 
 export type LayerName =
   | 'otherLand'
@@ -14,13 +16,16 @@ export type LayerName =
   | 'states'
   | 'countries';
 
-type PlaceKind = 'town' | 'district' | 'state' | 'water';
+type PlaceKind = (typeof PLACE_KINDS)[number];
 
-/** The format of assets/map/geometry.json. Points are written by `encodePoints`. */
-export interface EncodedGeometry {
-  layers: Record<LayerName, string[]>;
-  /** One `kind|name|population|point` string per place, in descending label priority. Hermes would store them joined as UTF-16, at twice the size. */
-  places: string[];
+/** The format of assets/map/geometry.json. All of it is ASCII, because Hermes stores any other string at twice the size. */
+interface EncodedGeometry {
+  /** Shapes, separated by spaces. Each has `encodeRows` rows of x and y, in grid cells. */
+  layers: Record<LayerName, string>;
+  /** `encodeRows` rows of x, y, kind index and population, in descending label priority. */
+  places: string;
+  /** Percent-encoded names, separated by commas. */
+  placeNames: string;
 }
 
 /** A polygon ring or a line, in world coordinates. */
@@ -42,53 +47,53 @@ export interface MapGeometry {
   places: Place[];
 }
 
-/** Encodes each coordinate as its base-36 difference from the previous point, in grid cells. */
-export function encodePoints(points: Point[]): string {
-  const cells = points.flat().map(value => Math.round(value * GRID_SIZE));
-  return cells
-    .map((cell, index) => (cell - (cells[index - 2] ?? 0)).toString(RADIX))
-    .join(',');
+function convertToCells(point: Point): number[] {
+  return point.map(value => Math.round(value * GRID_SIZE));
 }
 
-function decodePoints(encodedPoints: string): Point[] {
-  const deltas = encodedPoints.split(',');
-  const points: Point[] = [];
-  for (let index = 0, x = 0, y = 0; index < deltas.length; index += 2) {
-    x += parseInt(deltas[index]!, RADIX);
-    y += parseInt(deltas[index + 1]!, RADIX);
-    points.push([x / GRID_SIZE, y / GRID_SIZE]);
-  }
-  return points;
+function convertToPoint(row: number[]): Point {
+  return [row[0]! / GRID_SIZE, row[1]! / GRID_SIZE];
 }
 
-function decodeShape(encodedPoints: string): Shape {
-  const points = decodePoints(encodedPoints);
-  return {points, bounds: calculateBounds(points)};
-}
-
-function decodePlace(line: string): Place {
-  const [kind, name, population, point] = line.split('|') as [
-    PlaceKind,
-    string,
-    string,
-    string,
-  ];
+export function encodeGeometry(
+  layers: Record<LayerName, Point[][]>,
+  places: Place[],
+): EncodedGeometry {
   return {
-    kind,
-    name,
-    population: Number(population),
-    point: decodePoints(point)[0]!,
+    layers: mapValues(layers, shapes =>
+      shapes.map(points => encodeRows(points.map(convertToCells))).join(' '),
+    ),
+    places: encodeRows(
+      places.map(({kind, population, point}) => [
+        ...convertToCells(point),
+        PLACE_KINDS.indexOf(kind),
+        population,
+      ]),
+    ),
+    placeNames: places
+      .map(({name}) => name.replace(/[^ ]+/g, encodeURIComponent))
+      .join(','),
   };
 }
 
-export function decodeGeometry({layers, places}: EncodedGeometry): MapGeometry {
+function decodeShape(encodedPoints: string): Shape {
+  const points = decodeRows(encodedPoints, 2).map(convertToPoint);
+  return {points, bounds: calculateBounds(points)};
+}
+
+export function decodeGeometry({
+  layers,
+  places,
+  placeNames,
+}: EncodedGeometry): MapGeometry {
+  const names = placeNames.split(',');
   return {
-    layers: Object.fromEntries(
-      Object.entries(layers).map(([name, shapes]) => [
-        name,
-        shapes.map(decodeShape),
-      ]),
-    ) as MapGeometry['layers'],
-    places: places.map(decodePlace),
+    layers: mapValues(layers, shapes => shapes.split(' ').map(decodeShape)),
+    places: decodeRows(places, 4).map((row, index) => ({
+      kind: PLACE_KINDS[row[2]!]!,
+      name: decodeURIComponent(names[index]!),
+      population: row[3]!,
+      point: convertToPoint(row),
+    })),
   };
 }
