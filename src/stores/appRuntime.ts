@@ -1,3 +1,4 @@
+import {getCalendarDate} from '@cartpenny/domain';
 import type {QueryClient} from '@tanstack/react-query';
 import {Mutex} from 'async-mutex';
 import {createStore, type StoreApi} from 'zustand/vanilla';
@@ -52,6 +53,8 @@ export async function startAppRuntime(
   const [database, settings] = await Promise.all([
     openDatabase(device.sql, () => (isNewInstall = true)),
     loadSettingsStore(device.settingsStorage),
+    // The first date format loads locale data, which would otherwise lengthen the task that creates the stores.
+    getCalendarDate(device.clock.now(), device.locale.getTimeZone()),
   ]);
   if (isNewInstall && settings.getState().startScreen === null) {
     settings.getState().setStartScreen('Welcome');
