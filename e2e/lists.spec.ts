@@ -243,7 +243,7 @@ test('a list finds its coupons offline, and Sync shows waiting and refused chang
   ]);
   await expect(getItem(page, 'Sam’s favorite')).toContainText('$1.50 coupon');
 
-  // The coupon banner has moved the rows since they were first measured.
+  // The coupon captions have moved the rows since they were first measured.
   await dragBy(page.getByLabel('Drag Milk'), 0, -110);
   await expect(page.getByRole('checkbox').nth(2)).toContainText('Milk');
   await getItem(page, 'Bananas').click();

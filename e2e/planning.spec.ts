@@ -178,6 +178,62 @@ test("the demo shopper's list splits over two stores, with Undo, and an offer sh
   await checkScreen(page, 'planning-offer-sales');
 });
 
+test('a list counts one offer for each unit, and no weight that it lacks', async ({
+  server,
+  openApp,
+}) => {
+  const {id: retailerId} = await createTestRetailer(server, {
+    name: 'Harvest Lane',
+  });
+  for (const [brand, amountCents] of [
+    ['Meadowbell', 150],
+    ['Alpenrose', 100],
+    ['Fernvale', 75],
+  ] as const) {
+    await createTestOffer(server, {
+      title: `${brand} Greek Yogurt`,
+      brand,
+      category: 'dairy',
+      amountCents,
+      retailerIds: [retailerId],
+    });
+  }
+  const today = getCalendarDate(server.clock.now(), 'UTC');
+  await server.database
+    .insertInto('circularDeals')
+    .values(
+      [
+        ['Ground Beef', '$4.00/lb'],
+        ['Whole Milk, 1 gal', '$2.99'],
+      ].map(([title, priceText]) => ({
+        retailerId,
+        title: title!,
+        priceText: priceText!,
+        weekStart: addCalendarDays(today, -2),
+        weekEnd: addCalendarDays(today, 4),
+      })),
+    )
+    .execute();
+  const page = await openApp();
+  await createList(page, 'Groceries');
+  await addItems(page, 'yogurt, milk, ground beef');
+  await getButton(page, 'Choose store').click();
+  await page
+    .getByRole('radio', {name: 'Harvest Lane 3 offers · up to $1.50'})
+    .click();
+  await expectFigure(page, 'Still to get $1.50');
+  await expect(getText(page, 'Up to $1.50 on yogurt')).toBeVisible();
+  await expectFigure(page, 'Estimated $2.99+');
+  await expect(getText(page, '1 item unpriced · 1 to weigh')).toBeVisible();
+  await expect(getItem(page, 'ground beef')).toContainText('needs a weight');
+  await checkScreen(page, 'planning-no-weight');
+
+  await addItems(page, 'yogurt, 2 lb ground beef');
+  await expectFigure(page, 'Estimated $10.99+');
+  await getButton(page, /^Coupons for this list 3 coupons.*\$2\.50/).click();
+  await expectFigure(page, 'Save up to $2.50');
+});
+
 test('a guest chooses stores to compare, and signs in to activate the offers', async ({
   server,
   openApp,

@@ -36,7 +36,7 @@ test('a guest sees where lists are saved, and List Coupons shows a spinner and t
   await seedOffers(server.context);
   await seedStores(server.context);
   const page = await openApp();
-  // Without the offer feed, only a circular's deal leads to List Coupons.
+  // The offer feed must not be saved.
   await page.route(/\/api\/(offers|sync)\//, route => route.abort());
   await reinstallApp(page);
   await openTab(page, 'More');
@@ -45,7 +45,7 @@ test('a guest sees where lists are saved, and List Coupons shows a spinner and t
   await getButton(page, 'Done').click();
   await createList(page, 'Groceries');
   await addItems(page, 'chicken breast');
-  await getButton(page, /^Coupons for this list/).waitFor();
+  await getButton(page, /^Coupons for this list \d+ sale/).waitFor();
   await goBack(page);
   await checkScreen(page, 'lists-guest');
   await openTab(page, 'More');

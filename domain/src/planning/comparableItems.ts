@@ -44,7 +44,7 @@ function areSimilarPackages(
     Math.max(...prices) <= MAX_PACKAGE_PRICE_RATIO * Math.min(...prices) &&
     quotes.every(
       ({amount, parts}) =>
-        !parts[0].isWeighed &&
+        parts[0].weightBasis === null &&
         parts.reduce((sum, {unitCount}) => sum + unitCount, 0) === quantity &&
         (!amount || divideAmounts(amount, commonAmount) === 1),
     )

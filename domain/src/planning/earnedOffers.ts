@@ -3,27 +3,23 @@ import type {Steps} from '../common';
 import {getGtinReadings, type MatchableLine} from '../groceries';
 import {memoizeByKey} from '../groceries/collections';
 import type {Offer} from '../offers';
-import {getAliasKey, matchReceiptLines} from '../receiptLines';
+import {
+  getAliasKey,
+  matchReceiptLinesInSteps,
+  prepareLineReading,
+} from '../receiptLines';
 import {getOfferTerms} from '../receiptLines/offerTerms';
 import {readReceiptLine} from '../receiptLines/readReceiptLine';
 import {
-  countRedemptions,
+  createAvailableOffer,
   findTripRefusal,
-  getPromisedCents,
   isOfferInRegion,
+  type AvailableOffer,
   type TripContext,
 } from '../trip';
 import {isOtherProductType} from './productIdentity';
 
 export type OfferContext = Omit<TripContext, 'retailerId' | 'receipts'>;
-
-/** An offer as it applies to one shopper. */
-export interface AvailableOffer {
-  offer: Offer;
-  amountCents: number;
-  /** The receipts on which it can still be redeemed. */
-  remainingCount: number;
-}
 
 const getTextKey = memoizeByKey(getAliasKey);
 
@@ -51,12 +47,13 @@ function* isQualifyingProduct(
     return true;
   }
   const claimableOffer = {...offer, aliases: [], itemNumbers: []};
-  // Each of these takes milliseconds, and matchReceiptLines finds its result cached.
+  yield* prepareLineReading();
+  // Each of these takes milliseconds, and matching finds its result cached.
   readReceiptLine(description);
   yield;
   getOfferTerms(claimableOffer);
   yield;
-  const [match] = matchReceiptLines(
+  const [match] = yield* matchReceiptLinesInSteps(
     [{description, itemCode, quantity: 1, amountCents: 1}],
     [{...claimableOffer, minQuantity: 1}],
   );
@@ -84,11 +81,7 @@ export function* findEarnedOffers(
       (yield* isQualifyingProduct(product, offer)) &&
       !findTripRefusal(offer, context)
     ) {
-      earnedOffers.push({
-        offer,
-        amountCents: getPromisedCents(offer, context),
-        remainingCount: offer.maxPerUser - countRedemptions(offer, context),
-      });
+      earnedOffers.push(createAvailableOffer(offer, context));
     }
   }
   return earnedOffers;

@@ -5,6 +5,11 @@ export * from './compareRetailers';
 export * from './dueProducts';
 export * from './netPrices';
 export * from './planList';
-export type {PriceSources} from './priceItems';
+export {indexOffers, type PriceSources} from './priceItems';
 export {listPurchaseHistories, type PurchaseHistory} from './purchaseHistories';
-export {getPoundCents, type PlannedItem, type QuotePart} from './quotes';
+export {
+  getPoundCents,
+  isWeightUnknown,
+  type PlannedItem,
+  type QuotePart,
+} from './quotes';

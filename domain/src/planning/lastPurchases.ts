@@ -8,6 +8,10 @@ import {
 import {appendToIndex, memoizeByKey} from '../groceries/collections';
 import {expandTypes} from '../groceries/productProfile';
 import {findTypeByName, type ProductType} from '../groceries/taxonomy/taxonomy';
+import {
+  prepareLineReading,
+  readReceiptLine,
+} from '../receiptLines/readReceiptLine';
 import type {PurchasedLine} from '../receipts';
 import {findLastPurchases} from '../trip';
 import {getItemIdentity, hasItemVariety} from './productIdentity';
@@ -28,6 +32,9 @@ function* getLineIndex(lines: readonly PurchasedLine[]): Steps<LineIndex> {
   const cachedIndex = indexesByLines.get(lines);
   if (cachedIndex) {
     return cachedIndex;
+  }
+  if (lines.length > 0) {
+    yield* prepareLineReading();
   }
   const index: LineIndex = new Map();
   for (const [lineIndex, line] of lines.entries()) {
@@ -81,6 +88,10 @@ export function* findItemPurchases(
     if (line.purchaseDate !== latestLine.purchaseDate || line.unitCents <= 0) {
       continue;
     }
+    yield;
+    // Reading takes milliseconds, and the matcher finds its result cached.
+    readReceiptLine(line.description);
+    yield;
     if (
       matcher.findExactItemIds(line).includes(item.id) ||
       (matcher.findPricedItemIds(line).includes(item.id) &&
@@ -88,7 +99,6 @@ export function* findItemPurchases(
     ) {
       appendToIndex(linesByRetailerId, line.retailerId, line);
     }
-    yield;
   }
   return [...linesByRetailerId.values()].flatMap(
     retailerLines =>

@@ -4,8 +4,9 @@ import type {Quantity} from '../circulars/packageSize';
 import type {Steps} from '../common';
 import {EXCLUSION_PATTERN} from '../groceries/productProfile';
 import type {Offer} from '../offers';
+import type {AvailableOffer} from '../trip';
 import {multiplyAmount} from './amounts';
-import {findDealOffers, type AvailableOffer} from './earnedOffers';
+import {findDealOffers} from './earnedOffers';
 import {indexOffers, type PriceSources} from './priceItems';
 import {getDealPrice} from './quotes';
 

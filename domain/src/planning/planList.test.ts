@@ -88,12 +88,49 @@ test('a list with mixed sizes, weights, multiples, offers and missing prices', (
     'B',
     'B',
   ]);
-  expect(sumEstimates(items, plan)).toEqual({cents: 2702, unpricedCount: 1});
+  expect(sumEstimates(items, plan)).toEqual({
+    cents: 2702,
+    unpricedCount: 1,
+    unweighedCount: 0,
+  });
   expect(sumEstimates(items.slice(5), plan)).toEqual({
     cents: null,
     unpricedCount: 1,
+    unweighedCount: 0,
   });
 });
+
+test.each([
+  [{}, null, null],
+  [{quantity: 2}, null, null],
+  [{note: '$4.00/lb'}, null, null],
+  [{note: '$4.00 lb'}, null, null],
+  [{note: '99¢ per lb'}, null, null],
+  [{note: '$1.20/100 g'}, null, null],
+  [{note: '2 cups'}, null, null],
+  [{note: '3 lb'}, null, 1200],
+  [{priceCents: 950}, null, 950],
+  [{}, 1.5, 600],
+])(
+  'a weighed item with %j and a last weight of %s lb has an estimate of %s',
+  (fields, weightPounds, expectedCents) => {
+    const items = [createItem('ground beef', fields)];
+    const plan = createPlan(
+      items,
+      {
+        deals: [createDeal('A', 'Ground Beef', '$4.00/lb')],
+        purchasedLines: [createLine('B', 'GROUND BEEF', 750, {weightPounds})],
+      },
+      {tripRetailerId: 'A'},
+    );
+    const omittedCount = Number(expectedCents === null);
+    expect(sumEstimates(items, plan)).toEqual({
+      cents: expectedCents,
+      unpricedCount: omittedCount,
+      unweighedCount: omittedCount,
+    });
+  },
+);
 
 test.each([
   ['2 for $5', 1, null, 329],

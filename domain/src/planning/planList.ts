@@ -1,7 +1,7 @@
 import type {Steps} from '../common';
 import {compareRetailers, type RetailerComparison} from './compareRetailers';
 import {priceItems, type PriceSources} from './priceItems';
-import type {PlannedItem, Quote} from './quotes';
+import {isWeightUnknown, type PlannedItem, type Quote} from './quotes';
 import type {PurchasedLine} from '../receipts';
 
 export interface PlanRequest {
@@ -15,7 +15,7 @@ export interface PlanRequest {
 }
 
 export interface ItemEstimate {
-  /** For the item's whole quantity, before offers; null if no price is known. */
+  /** For the item's whole quantity, before offers; null if its price or its weight is unknown. */
   cents: number | null;
   /** Undefined if there is no price, or if the shopper entered one. */
   quote: Quote | undefined;
@@ -32,7 +32,10 @@ export interface ListPlan {
 export interface ListEstimate {
   /** Null if no item has a price. */
   cents: number | null;
+  /** The items that `cents` omits. */
   unpricedCount: number;
+  /** Those of them that have a price by weight, and no weight. */
+  unweighedCount: number;
 }
 
 export function* planList(
@@ -71,8 +74,8 @@ export function* planList(
       priceCents === null
         ? quotesByRetailerId.get(item.retailerId ?? retailerId ?? '')
         : undefined;
-    const cents =
-      priceCents === null ? (quote?.cents ?? null) : priceCents * quantity;
+    const quotedCents = quote && !isWeightUnknown(quote) ? quote.cents : null;
+    const cents = priceCents === null ? quotedCents : priceCents * quantity;
     estimatesByItemId.set(id, {cents, quote, lastPurchase});
   }
   return {comparison, retailerId, estimatesByItemId};
@@ -92,5 +95,8 @@ export function sumEstimates(
         ? prices.reduce((sum, cents) => sum + cents, 0)
         : null,
     unpricedCount: items.length - prices.length,
+    unweighedCount: items.filter(({id}) =>
+      isWeightUnknown(estimatesByItemId.get(id)?.quote),
+    ).length,
   };
 }

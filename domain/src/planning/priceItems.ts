@@ -6,6 +6,7 @@ import {
   createItemMatcher,
   getItemKey,
   isGenericItem,
+  prepareMatching,
   type OfferMatcher,
 } from '../groceries';
 import {appendToIndex} from '../groceries/collections';
@@ -30,8 +31,6 @@ import {
   type PlannedItem,
   type Quote,
 } from './quotes';
-
-const OFFER_INDEX_STEP_SIZE = 5;
 
 /** Prices are cached by the identity of this object, so it must not change. */
 export interface PriceSources extends OfferContext {
@@ -64,9 +63,10 @@ interface QuoteRequest {
 
 const cachesBySources = new WeakMap<PriceSources, Map<string, PricedItem>>();
 
-/** A lookup would otherwise index all remaining offers in one step. */
+/** Completes the index. A lookup would otherwise index the remaining offers in one step, or skip them. */
 export function* indexOffers(matcher: OfferMatcher): Steps<void> {
-  while (matcher.indexNextOffers(OFFER_INDEX_STEP_SIZE)) {
+  yield* prepareMatching();
+  while (matcher.indexNextOffers(1)) {
     yield;
   }
 }
@@ -145,9 +145,10 @@ function* priceItem(
   sources: PriceSources,
 ): Steps<PricedItem> {
   const {dealLookup, offerMatcher, offersById, today} = sources;
-  const demand = createDemand(item, purchases);
-  yield* indexOffers(offerMatcher);
   yield;
+  const demand = createDemand(item, purchases);
+  yield;
+  yield* indexOffers(offerMatcher);
   const itemOffers = offerMatcher
     .findOfferIds(item.text, item.barcode)
     .flatMap(id => offersById[id] ?? []);
@@ -201,6 +202,7 @@ export function* priceItems(
   retailerIds: readonly string[],
   sources: PriceSources,
 ): Steps<PricedItem[]> {
+  yield* prepareMatching();
   // The matcher indexes all items in one step, from the caches that these calls fill.
   for (const {text} of items) {
     isGenericItem(text);

@@ -5,7 +5,7 @@ import {
   type CalendarDate,
   type Steps,
 } from '../common';
-import {getItemKey, isGenericItem} from '../groceries';
+import {getItemKey, isGenericItem, prepareMatching} from '../groceries';
 import {appendToIndex} from '../groceries/collections';
 import type {ProductType} from '../groceries/taxonomy/taxonomy';
 import {fitLine} from '../lists';
@@ -95,6 +95,7 @@ export function* listPurchaseHistories(
   checkedItems: readonly CheckedItem[],
   timeZone: string,
 ): Steps<PurchaseHistory[]> {
+  yield* prepareMatching();
   const historiesByKey = new Map<string, PurchaseHistory>();
   const textsByType = new Map<ProductType, string[]>();
   for (const text of new Set(checkedItems.map(item => item.text))) {

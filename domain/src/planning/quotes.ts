@@ -4,6 +4,7 @@ import type {Quantity} from '../circulars/packageSize';
 import {memoizeByKey} from '../groceries/collections';
 import type {ListItem} from '../lists';
 import type {PurchasedLine} from '../receipts';
+import type {AvailableOffer} from '../trip';
 import {
   divideAmounts,
   getLineSize,
@@ -13,7 +14,6 @@ import {
   POUND,
   sumAmounts,
 } from './amounts';
-import type {AvailableOffer} from './earnedOffers';
 import {getItemIdentity} from './productIdentity';
 
 /** From this quantity on, "eggs ×6" or "apples ×6" counts pieces. */
@@ -35,7 +35,8 @@ export interface QuotePart {
   cents: number;
   /** Of all units; null if their size is unknown. */
   amount: Quantity | null;
-  isWeighed: boolean;
+  /** Where a weighed `amount` comes from; null for packages. A `nominal` weight serves only to compare unit prices. */
+  weightBasis: 'stated' | 'last_bought' | 'nominal' | null;
   /** The offers that the product qualifies for, whatever its quantity. */
   offers: AvailableOffer[];
 }
@@ -56,6 +57,10 @@ export interface Demand {
   isProduce: boolean;
   /** The amount of a weighed product that the shopper last bought. */
   usualWeight: Quantity | null;
+}
+
+interface DemandedWeight extends Pick<QuotePart, 'weightBasis'> {
+  weight: Quantity;
 }
 
 export const getDealPrice = memoizeByKey(priceText => {
@@ -112,23 +117,31 @@ function getDemandedWeight({
   statedAmount,
   isProduce,
   usualWeight,
-}: Demand): Quantity {
+}: Demand): DemandedWeight {
   return statedAmount?.dimension === 'weight'
-    ? statedAmount
-    : multiplyAmount(usualWeight ?? POUND, isProduce ? 1 : quantity);
+    ? {weight: statedAmount, weightBasis: 'stated'}
+    : {
+        weight: multiplyAmount(usualWeight ?? POUND, isProduce ? 1 : quantity),
+        weightBasis: usualWeight ? 'last_bought' : 'nominal',
+      };
+}
+
+/** True if `quote` is a price by weight for an item whose weight is unknown. */
+export function isWeightUnknown(quote: Quote | undefined): boolean {
+  return quote?.parts[0].weightBasis === 'nominal';
 }
 
 function createWeighedPart(
   source: QuotePart['source'],
-  amount: Quantity,
+  {weight, weightBasis}: DemandedWeight,
   cents: number,
 ): QuotePart {
   return {
     source,
     unitCount: 1,
     cents: Math.max(1, Math.round(cents)),
-    amount,
-    isWeighed: true,
+    amount: weight,
+    weightBasis,
     offers: [],
   };
 }
@@ -144,7 +157,7 @@ function createPackagedPart(
     unitCount,
     cents,
     amount: size && multiplyAmount(size, unitCount),
-    isWeighed: false,
+    weightBasis: null,
     offers: [],
   };
 }
@@ -182,7 +195,7 @@ export function createReceiptQuote(
   demand: Demand,
 ): Quote {
   const poundCents = getPoundCents(line);
-  const weight = getDemandedWeight(demand);
+  const demandedWeight = getDemandedWeight(demand);
   return createQuote(
     retailerId,
     poundCents === null
@@ -192,8 +205,8 @@ export function createReceiptQuote(
         )
       : createWeighedPart(
           {kind: 'receipt', line},
-          weight,
-          (poundCents * weight.amount) / POUND.amount,
+          demandedWeight,
+          (poundCents * demandedWeight.weight.amount) / POUND.amount,
         ),
   );
 }
@@ -214,7 +227,8 @@ export function createDealQuote(
   const {cents, unitCount, unitWeight, minCount, maxCount} = price;
   const source = {kind: 'deal', deal} as const;
   if (unitWeight) {
-    const weight = getDemandedWeight(demand);
+    const demandedWeight = getDemandedWeight(demand);
+    const {weight} = demandedWeight;
     const nominalCount = Math.max(1, divideAmounts(weight, unitWeight)!);
     return nominalCount < minCount || nominalCount > maxCount
       ? null
@@ -222,7 +236,7 @@ export function createDealQuote(
           deal.retailerId,
           createWeighedPart(
             source,
-            weight,
+            demandedWeight,
             (cents * weight.amount) / unitWeight.amount / unitCount,
           ),
         );

@@ -39,9 +39,11 @@ function listTripReceipts(
 
 /** True if the receipt of the cart that held `item` was sent. */
 export function isPaidItem(item: ListItem, context: TripContext): boolean {
-  return listTripReceipts(item, context).some(
-    ({submittedAt}) => submittedAt >= getCheckTime(item),
+  // This filter comes first, because it usually saves formatting a date.
+  const receipts = context.receipts.filter(
+    ({submittedAt}) => item.checked && submittedAt >= getCheckTime(item),
   );
+  return listTripReceipts(item, {...context, receipts}).length > 0;
 }
 
 /** Returns no units for an item of another store or an earlier trip. */

@@ -1,13 +1,18 @@
+import {countBy} from 'es-toolkit/array/countBy';
 import {uniq} from 'es-toolkit/array/uniq';
 import {memoize} from 'es-toolkit/function/memoize';
+import {sumBy} from 'es-toolkit/math/sumBy';
+import {forEachInSteps, mapInSteps, sortInSteps, type Steps} from '../common';
 import {getCheckTime, type ListItem} from '../lists';
 import type {Offer} from '../offers';
 import {isQualifyingUnit, listTripUnits, type ItemUnit} from './cartUnits';
 import {
+  createAvailableOffer,
   findTripRefusal,
-  getPromisedCents,
+  type AvailableOffer,
   type TripContext,
 } from './offerRules';
+import {calculateOfferValue} from './offerValue';
 
 export interface CheckoutLine {
   offer: Offer;
@@ -31,14 +36,21 @@ export interface Checkout {
   lines: CheckoutLine[];
   /** Activated cash back with status `in_cart`. */
   readyCents: number;
+  /** The most cash back that the units outside `readyCents` can add. */
+  remainingCents: number;
+  /** The most that the list can earn, in cash back and coupons. */
+  maxCents: number;
+  /** The most that the offers that are not activated can earn. */
+  inactiveCents: number;
 }
 
-type CheckoutContext = TripContext & {retailerId: string; userId: string};
+export type CheckoutContext = TripContext & {
+  retailerId: string;
+  userId: string;
+};
 
-interface Candidate extends Pick<
-  CheckoutLine,
-  'offer' | 'amountCents' | 'isActivated'
-> {
+interface Candidate extends AvailableOffer {
+  isActivated: boolean;
   /** The units that qualify or may qualify. */
   units: ItemUnit[];
   provedUnits: ItemUnit[];
@@ -49,10 +61,6 @@ interface Candidate extends Pick<
 export function getConfirmationKey(offer: Offer, item: ListItem): string {
   const {id, quantity, barcode, text} = item;
   return [offer.id, id, getCheckTime(item), quantity, barcode, text].join(' ');
-}
-
-export function sumLineCents(lines: readonly CheckoutLine[]): number {
-  return lines.reduce((sum, {amountCents}) => sum + amountCents, 0);
 }
 
 function createCandidate(
@@ -75,8 +83,7 @@ function createCandidate(
     (_unit, index) => verdicts[index] === null,
   );
   return {
-    offer,
-    amountCents: getPromisedCents(offer, context),
+    ...createAvailableOffer(offer, context),
     isActivated: offer.id in context.activationsByOfferId,
     units: [...provedUnits, ...possibleUnits],
     provedUnits,
@@ -87,13 +94,15 @@ function createCandidate(
 }
 
 /** Gives each checked unit to at most one offer, in the order of `candidates`. */
-function allocateUnits(candidates: Candidate[]): Map<ItemUnit, Candidate> {
+function* allocateUnits(
+  candidates: Candidate[],
+): Steps<Map<ItemUnit, Candidate>> {
   const candidatesByUnit = new Map<ItemUnit, Candidate>();
   const countCandidates = memoize(
     (unit: ItemUnit) =>
       candidates.filter(({units}) => units.includes(unit)).length,
   );
-  for (const candidate of candidates) {
+  yield* forEachInSteps(candidates, candidate => {
     const {offer, provedUnits, confirmedUnits} = candidate;
     const units = [...provedUnits, ...confirmedUnits]
       .filter(unit => unit.item.checked && !candidatesByUnit.has(unit))
@@ -102,78 +111,121 @@ function allocateUnits(candidates: Candidate[]): Map<ItemUnit, Candidate> {
     if (units.length === offer.minQuantity) {
       units.forEach(unit => candidatesByUnit.set(unit, candidate));
     }
-  }
+  });
   return candidatesByUnit;
 }
 
-function createLines(candidates: Candidate[]): CheckoutLine[] {
-  const candidatesByUnit = allocateUnits(candidates);
-  return candidates.map(candidate => {
-    const {offer, amountCents, isActivated, units, confirmedUnits} = candidate;
-    const ownUnits = units.filter(
-      unit => candidatesByUnit.get(unit) === candidate,
-    );
-    const freeUnits = units.filter(unit => !candidatesByUnit.has(unit));
-    const unitsByStatus: [CheckoutLine['status'], ItemUnit[]][] = [
-      ['in_cart', ownUnits],
-      ['unconfirmed', freeUnits.filter(({item}) => item.checked)],
-      ['unchecked', freeUnits],
-    ];
-    return {
-      offer,
-      amountCents,
-      isActivated,
-      status:
-        unitsByStatus.find(
-          ([, {length}]) => length >= offer.minQuantity,
-        )?.[0] ?? 'below_minimum',
-      items: uniq(units.map(({item}) => item)),
-      missingCount: Math.max(
-        0,
-        offer.minQuantity - ownUnits.length - freeUnits.length,
-      ),
-      isConfirmed: ownUnits.some(unit => confirmedUnits.includes(unit)),
-    };
-  });
+function createLine(
+  candidate: Candidate,
+  candidatesByUnit: Map<ItemUnit, Candidate>,
+): CheckoutLine {
+  const {offer, amountCents, isActivated, units, confirmedUnits} = candidate;
+  const ownUnits = units.filter(
+    unit => candidatesByUnit.get(unit) === candidate,
+  );
+  const freeUnits = units.filter(unit => !candidatesByUnit.has(unit));
+  const unitsByStatus: [CheckoutLine['status'], ItemUnit[]][] = [
+    ['in_cart', ownUnits],
+    ['unconfirmed', freeUnits.filter(({item}) => item.checked)],
+    ['unchecked', freeUnits],
+  ];
+  return {
+    offer,
+    amountCents,
+    isActivated,
+    status:
+      unitsByStatus.find(([, {length}]) => length >= offer.minQuantity)?.[0] ??
+      'below_minimum',
+    items: uniq(units.map(({item}) => item)),
+    missingCount: Math.max(
+      0,
+      offer.minQuantity - ownUnits.length - freeUnits.length,
+    ),
+    isConfirmed: ownUnits.some(unit => confirmedUnits.includes(unit)),
+  };
+}
+
+/** Returns the most cents that `candidates` can earn from the units that satisfy `isAvailable`. */
+function* calculateCandidateValue(
+  candidates: Candidate[],
+  isAvailable: (unit: ItemUnit) => boolean = () => true,
+): Steps<number> {
+  return yield* calculateOfferValue(
+    yield* mapInSteps(
+      candidates,
+      ({offer, amountCents, remainingCount, units}) => ({
+        offer,
+        amountCents,
+        remainingCount,
+        // An item's scanned units can qualify for other offers than its unscanned ones.
+        items: Object.entries(
+          countBy(
+            units.filter(isAvailable),
+            ({item, isScanned}) => `${item.id} ${isScanned}`,
+          ),
+        ).map(([id, quantity]) => ({id, quantity, retailerId: null})),
+      }),
+    ),
+  );
 }
 
 /**
  * Says what each of a list's offers still needs. Checked items are the cart.
- * A unit counts toward one cash-back offer and one register coupon.
+ * In `lines`, a unit counts toward one cash-back offer and one register coupon.
  */
-export function summarizeCheckout(
+export function* summarizeCheckout(
   matches: readonly {offer: Offer; items: ListItem[]}[],
   confirmationKeys: readonly string[],
   context: CheckoutContext,
-): Checkout {
+): Steps<Checkout> {
   const getUnits = memoize((item: ListItem) => listTripUnits(item, context));
-  const candidates = matches
-    .filter(({offer}) => !findTripRefusal(offer, context))
-    .map(({offer, items}) =>
-      createCandidate(
-        offer,
-        items.flatMap(item => getUnits(item)),
-        confirmationKeys,
-        context,
+  const allCandidates: Candidate[] = [];
+  for (const {offer, items} of matches) {
+    // The first test is part of the second, and much quicker.
+    if (
+      offer.retailerIds.includes(context.retailerId) &&
+      !findTripRefusal(offer, context)
+    ) {
+      const units = items.flatMap(item => getUnits(item));
+      allCandidates.push(
+        createCandidate(offer, units, confirmationKeys, context),
+      );
+    }
+    yield;
+  }
+  const candidates = yield* sortInSteps(
+    allCandidates.filter(({units}) => units.length > 0),
+    (left, right) =>
+      Number(right.isActivated) - Number(left.isActivated) ||
+      right.amountCents - left.amountCents,
+  );
+  const cashBackCandidates = candidates.filter(({offer}) => offer.cashBack);
+  const cashBackByUnit = yield* allocateUnits(cashBackCandidates);
+  const couponsByUnit = yield* allocateUnits(
+    candidates.filter(({offer}) => !offer.cashBack),
+  );
+  const lines = yield* sortInSteps(
+    yield* mapInSteps(candidates, candidate =>
+      createLine(
+        candidate,
+        candidate.offer.cashBack ? cashBackByUnit : couponsByUnit,
       ),
-    )
-    .filter(({units}) => units.length > 0)
-    .sort(
-      (left, right) =>
-        Number(right.isActivated) - Number(left.isActivated) ||
-        right.amountCents - left.amountCents,
-    );
-  const lines = [
-    ...createLines(candidates.filter(({offer}) => offer.cashBack)),
-    ...createLines(candidates.filter(({offer}) => !offer.cashBack)),
-  ].sort((left, right) => right.amountCents - left.amountCents);
+    ),
+    (left, right) => right.amountCents - left.amountCents,
+  );
   return {
     lines,
-    readyCents: sumLineCents(
-      lines.filter(
-        ({offer, status, isActivated}) =>
-          offer.cashBack && isActivated && status === 'in_cart',
-      ),
+    readyCents: sumBy(
+      uniq([...cashBackByUnit.values()]),
+      ({isActivated, amountCents}) => (isActivated ? amountCents : 0),
+    ),
+    remainingCents: yield* calculateCandidateValue(
+      cashBackCandidates,
+      unit => !cashBackByUnit.get(unit)?.isActivated,
+    ),
+    maxCents: yield* calculateCandidateValue(candidates),
+    inactiveCents: yield* calculateCandidateValue(
+      candidates.filter(({isActivated}) => !isActivated),
     ),
   };
 }

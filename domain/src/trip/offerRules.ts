@@ -25,6 +25,14 @@ export interface TripContext {
   }[];
 }
 
+/** An offer as it applies to one shopper. */
+export interface AvailableOffer {
+  offer: Offer;
+  amountCents: number;
+  /** The receipts on which it can still be redeemed. */
+  remainingCount: number;
+}
+
 export type TripRefusal = ClaimRefusal | ActivationRefusal;
 
 /** Returns how often `offer` counts against its limit: once for each credit and each undecided claim. */
@@ -78,4 +86,15 @@ export function getPromisedCents(
   context: Pick<TripContext, 'activationsByOfferId'>,
 ): number {
   return (context.activationsByOfferId[offer.id] ?? offer).amountCents;
+}
+
+export function createAvailableOffer(
+  offer: Offer,
+  context: TripContext,
+): AvailableOffer {
+  return {
+    offer,
+    amountCents: getPromisedCents(offer, context),
+    remainingCount: offer.maxPerUser - countRedemptions(offer, context),
+  };
 }

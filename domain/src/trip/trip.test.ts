@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {buildOffer} from '../../../dev/seed/offerFactory';
-import {getCalendarDate} from '../common';
+import {getCalendarDate, runSteps} from '../common';
 import {createItemMatcher, createOfferMatcher} from '../groceries';
 import {findClaimRefusal} from '../receipts';
 import {getConfirmationKey, summarizeCheckout} from './checkout';
@@ -50,6 +50,8 @@ const createItem = (text, overrides = {}) => ({
   updatedAt: NOW,
   ...overrides,
 });
+const createCheckout = (...parameters) =>
+  runSteps(summarizeCheckout(...parameters));
 const ANY_BRAND = {title: 'Greek Yogurt', brand: null, productBarcodes: []};
 
 test.each([
@@ -114,7 +116,7 @@ test.each([
 ])(
   'the offer %j with the item %j is %s',
   (offer, item, expectedStatus, expectedCents) => {
-    const {lines, readyCents} = summarizeCheckout(
+    const {lines, readyCents} = createCheckout(
       [{offer: createOffer(offer), items: [createItem('yogurt', item)]}],
       [],
       createContext(),
@@ -130,7 +132,7 @@ test('a confirmation counts until the item is checked again', () => {
   const offer = createOffer();
   const item = createItem('yogurt');
   const getReadyCents = currentItem =>
-    summarizeCheckout(
+    createCheckout(
       [{offer, items: [currentItem]}],
       [getConfirmationKey(offer, item)],
       createContext(),
@@ -145,7 +147,7 @@ test("another member's scan is ready only after the shopper confirms it", () => 
   const offer = createOffer();
   const item = createItem('yogurt', {barcode: OFFER_GTIN, updatedBy: 'ana'});
   const getReadyCents = (userId, confirmationKeys) =>
-    summarizeCheckout(
+    createCheckout(
       [{offer, items: [item]}],
       confirmationKeys,
       createContext({userId}),
@@ -163,7 +165,7 @@ test('one unit earns one offer, and goes where no other unit can', () => {
   };
   const offers = [createOffer(), {...createOffer(ANY_BRAND), id: 'any'}];
   const summarizeItems = items =>
-    summarizeCheckout(
+    createCheckout(
       offers.map(offer => ({offer, items})),
       offers.flatMap(offer =>
         items.map(item => getConfirmationKey(offer, item)),
@@ -181,6 +183,31 @@ test('one unit earns one offer, and goes where no other unit can', () => {
   const otherBrand = createItem('greek yogurt', {barcode: OTHER_GTIN});
   expect(summarizeItems([yogurt, otherBrand]).readyCents).toBe(250);
 });
+
+test.each([
+  [{checked: false}, [0, 300, 300, 300]],
+  [{checked: false, quantity: 2}, [0, 500, 500, 500]],
+  [{barcode: OFFER_GTIN}, [100, 0, 100, 0]],
+  [{barcode: OFFER_GTIN, quantity: 2, scanCount: 1}, [100, 300, 400, 300]],
+])(
+  'with three competing brands, the item %j has ready, remaining, maximum and inactive cents of %j',
+  (fields, expectedCents) => {
+    const items = [createItem('yogurt', fields)];
+    const otherOffers = [200, 300].map(amountCents => ({
+      ...createOffer({amountCents, productBarcodes: [OTHER_GTIN]}),
+      id: String(amountCents),
+    }));
+    const {readyCents, remainingCents, maxCents, inactiveCents} =
+      createCheckout(
+        [createOffer(), ...otherOffers].map(offer => ({offer, items})),
+        [],
+        createContext(),
+      );
+    expect([readyCents, remainingCents, maxCents, inactiveCents]).toEqual(
+      expectedCents,
+    );
+  },
+);
 
 test.each([
   [{}, 0],
@@ -201,7 +228,7 @@ test.each([
     ];
     const items = [createItem('yogurt', {barcode: OFFER_GTIN})];
     expect(
-      summarizeCheckout(
+      createCheckout(
         [{offer: createOffer(), items}],
         [],
         createContext({receipts}),
@@ -248,9 +275,9 @@ test('cash back is ready exactly when review would credit it', () => {
           },
           {...context, purchaseDate: getCalendarDate(NOW, context.timeZone)},
         );
-        expect(
-          summarizeCheckout([{offer, items}], [], context).readyCents,
-        ).toBe(!refusal && unitCount >= offer.minQuantity ? 100 : 0);
+        expect(createCheckout([{offer, items}], [], context).readyCents).toBe(
+          !refusal && unitCount >= offer.minQuantity ? 100 : 0,
+        );
       },
     ),
     {seed: 8, numRuns: 1000},

@@ -23,31 +23,44 @@ export function describeDiscount({cashBack}: Offer, cents: number): string {
 
 /** Says where a price came from, and how much of the product it was counted for. */
 export function describeQuotePart(
-  {source, unitCount, amount, isWeighed}: QuotePart,
+  {source, unitCount, amount, weightBasis}: QuotePart,
   region: string,
 ): string {
   const sourceText =
     source.kind === 'deal'
       ? `On sale, ${source.deal.priceText}: ${source.deal.title}`
       : `You paid ${formatLinePrice(source.line)} on ${formatShortDate(source.line.purchaseDate)}: ${source.line.description}`;
-  if (isWeighed && amount) {
+  if (weightBasis && amount) {
     return `${sourceText}, counted as ${formatAmount(amount, region)}`;
   }
   return unitCount > 1 ? `${sourceText} ×${unitCount}` : sourceText;
 }
 
+/** Says which weight an estimate counts, unless the item states it. */
+function describeWeight(part: QuotePart | undefined, region: string): string {
+  if (part?.weightBasis === 'nominal') {
+    return ' · needs a weight';
+  }
+  return part?.weightBasis === 'last_bought' && part.amount
+    ? ` · about ${formatAmount(part.amount, region)}`
+    : '';
+}
+
 /** Returns the caption of a list row: the sale that its estimate uses, or else its last price. */
 export function describeItemPrice(
   estimate: ItemEstimate | undefined,
+  region: string,
 ): string | undefined {
-  const source = estimate?.quote?.parts[0].source;
+  const part = estimate?.quote?.parts[0];
+  const weightText = describeWeight(part, region);
+  const source = part?.source;
   if (source?.kind === 'deal') {
-    return `On sale, ${source.deal.priceText}`;
+    return `On sale, ${source.deal.priceText}${weightText}`;
   }
   const line = source?.line ?? estimate?.lastPurchase;
   return (
     line &&
-    `Last ${formatLinePrice(line)}${line.retailerName ? ` at ${line.retailerName}` : ''}`
+    `Last ${formatLinePrice(line)}${line.retailerName ? ` at ${line.retailerName}` : ''}${weightText}`
   );
 }
 

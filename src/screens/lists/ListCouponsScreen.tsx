@@ -1,8 +1,4 @@
-import {
-  findActivationRefusal,
-  formatCents,
-  type ShoppingList,
-} from '@cartpenny/domain';
+import {formatCents, type ShoppingList} from '@cartpenny/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
@@ -21,7 +17,7 @@ import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import StateView from '../../components/StateView';
 import SummaryFigures from '../../components/SummaryFigures';
-import {useAppStore, useDevice} from '../../context/RuntimeContext';
+import {useAppStore} from '../../context/RuntimeContext';
 import {useOfferActivation} from '../../hooks/useOfferActivation';
 import {useSyncTasks} from '../../hooks/useSyncTasks';
 import type {StackScreenProps} from '../../navigation/types';
@@ -40,20 +36,11 @@ function CouponList({list}: {list: ShoppingList}): ReactElement {
   const retailerId = useTripRetailer(list.id)?.id ?? null;
   const allergenIds = useListAllergenIds(list.id);
   const navigation = useNavigation();
-  const {clock, locale} = useDevice();
   const sync = useSyncTasks(TASK_NAMES);
-  const region = useAppStore('session', state => state.region);
   const hasFeed = useAppStore('offers', state => state.hasFeed);
   const activateOffers = useOfferActivation();
-  const {matches, totalCents} = useListOffers(filteredList);
-
-  const inactiveOffers = matches
-    .filter(match => !match.isActivated)
-    .map(({offer}) => offer);
-  const activatableOffers = inactiveOffers.filter(
-    offer =>
-      !findActivationRefusal(offer, region, clock.now(), locale.getTimeZone()),
-  );
+  const offers = useListOffers(filteredList);
+  const {matches = [], activatableOffers = []} = offers ?? {};
 
   return (
     <>
@@ -80,27 +67,31 @@ function CouponList({list}: {list: ShoppingList}): ReactElement {
             ) : (
               <RetailerScopeBar />
             )}
-            {matches.length > 0 && (
+            {offers && matches.length > 0 && (
               <Card>
                 <SummaryFigures
                   figures={[
                     {
-                      label: 'Total value',
-                      value: formatCents(totalCents),
+                      label: 'Save up to',
+                      value: formatCents(offers.totalCents),
                       color: 'success',
                     },
                     {
                       label: 'Activated',
-                      value: `${matches.length - inactiveOffers.length} of ${matches.length}`,
+                      value: `${offers.activatedCount} of ${matches.length}`,
                     },
                   ]}
                 />
+                <AppText variant="caption" color="secondaryText" isCentered>
+                  For the quantities on your list. Each product you buy earns
+                  one coupon.
+                </AppText>
               </Card>
             )}
           </>
         }
         ListEmptyComponent={
-          hasFeed ? (
+          hasFeed && offers ? (
             <StateView
               icon="local-offer"
               title="No coupons for this list"
@@ -116,7 +107,7 @@ function CouponList({list}: {list: ShoppingList}): ReactElement {
           ) : (
             <LoadState
               subject="coupons"
-              errorCode={sync.errorCode}
+              errorCode={hasFeed ? null : sync.errorCode}
               onRetry={sync.refresh}
             />
           )

@@ -13,7 +13,7 @@ export default function ListDeals({list}: {list: ShoppingList}): ReactElement {
   return (
     <PagedRowGroup
       title="On sale this week"
-      items={useListDeals(list)}
+      items={useListDeals(list) ?? []}
       pageSize={12}
       renderItem={({deal, itemText}) => (
         <Row key={deal.id} style={styles.row}>

@@ -2,7 +2,13 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ThemeProvider} from '@rneui/themed';
 import {QueryClientProvider} from '@tanstack/react-query';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {createFakeDevice} from '../../../dev/fakes/device';
 import DialogProvider from '../../components/DialogProvider';
@@ -11,6 +17,7 @@ import {APP_THEMES} from '../../context/theme';
 import {startAppRuntime} from '../../stores/appRuntime';
 import ItemCaptions from './detail/ItemCaptions';
 import ItemCell from './detail/ItemCell';
+import SavingsBanner from './detail/SavingsBanner';
 import ListDetailScreen from './ListDetailScreen';
 import ListTotals from './planning/ListTotals';
 
@@ -68,7 +75,7 @@ test('the screen stays awake while the open list has items left', async () => {
   }
 });
 
-test('the list is priced after its first render, and a check only adds to the cart', async () => {
+test('the list is priced and matched after its first render, and a check only adds to the cart', async () => {
   const {createList, addItems} = runtime.getState().stores.lists.getState();
   const listId = await createList({name: 'Market', type: 'grocery'});
   await addItems(listId, [
@@ -77,14 +84,17 @@ test('the list is priced after its first render, and a check only adds to the ca
   ]);
   renderList(listId);
   const getPlan = () => screen.UNSAFE_getByType(ListTotals).props.plan;
-  expect(getPlan()).toBeUndefined();
+  const getOffers = () => screen.UNSAFE_getByType(SavingsBanner).props.offers;
+  expect([getPlan(), getOffers()]).toEqual([undefined, undefined]);
   await screen.findByLabelText('Estimated $5.00+');
-  const plan = getPlan();
+  await waitFor(() => expect(getOffers()).toBeDefined());
+  const [plan, offers] = [getPlan(), getOffers()];
 
   await act(async () => fireEvent.press(screen.getByText(/^Figs/)));
   await act(() => new Promise(resolve => setTimeout(resolve, 20)));
   expect(screen.getByLabelText('In cart $5.00')).toBeTruthy();
   expect(getPlan()).toBe(plan);
+  expect(getOffers()).toBe(offers);
 });
 
 test("checking an item in a 500-item list re-renders no other item's row", async () => {

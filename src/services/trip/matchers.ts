@@ -1,14 +1,13 @@
 import {
   createItemMatcher,
   createOfferMatcher,
-  prepareMatching,
+  indexOffers,
   type ItemMatcher,
   type ListItem,
   type MatchableItem,
   type Offer,
   type OfferMatcher,
   type ShoppingList,
-  type Steps,
 } from '@cartpenny/domain';
 import {runInSlices} from '../../utils/runInSlices';
 import type {FeedChanges} from '../sync/FeedView';
@@ -38,13 +37,6 @@ export function updateOfferMatcher(
       removedRecords.map(({id}) => id),
     ),
   );
-}
-
-function* indexOffers(matcher: OfferMatcher): Steps<void> {
-  yield* prepareMatching();
-  while (matcher.indexNextOffers(1)) {
-    yield;
-  }
 }
 
 /** Completes a feed's index in slices. Its matcher is then replaced if a lookup came too early. */

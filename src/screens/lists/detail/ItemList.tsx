@@ -83,6 +83,7 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
     'settings',
     state => state.isListGroupedByAisle,
   );
+  const region = useAppStore('session', state => state.region);
   const moveItem = useAppStore('lists', state => state.moveItem);
   const offers = useListOffers(filteredList);
   const [tripItems, pastItems] = partition(list.items, item =>
@@ -138,8 +139,11 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
         isLast={cell.isLast}
         isMovable={cell.isMovable}
         isHighlighted={isActive || Boolean(addedItemIds?.includes(cell.key))}
-        couponText={describeCoupons(offers.matchesByItemId.get(cell.key))}
-        priceText={describeItemPrice(plan?.estimatesByItemId.get(cell.key))}
+        couponText={describeCoupons(offers?.matchesByItemId.get(cell.key))}
+        priceText={describeItemPrice(
+          plan?.estimatesByItemId.get(cell.key),
+          region,
+        )}
         editorName={findEditorName(list, cell.item, currentUserId, now)}
         retailerName={findRetailerName(cell.item)}
         allergenIds={allergenIds}
@@ -159,7 +163,7 @@ function ItemList({list, filter, addedItemIds}: ItemListProps): ReactElement {
         {buyAgain.products.length > 0 && (
           <View style={styles.suggestions}>{buyAgainCard}</View>
         )}
-        <CheckoutCard list={filteredList} matches={offers.allMatches} />
+        <CheckoutCard list={filteredList} matches={offers?.allMatches} />
       </>
     ) : (
       <SectionHeading

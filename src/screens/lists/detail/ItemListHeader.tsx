@@ -12,7 +12,7 @@ interface ItemListHeaderProps {
   list: ShoppingList;
   /** Those of the list's items that are still to buy or in the cart. */
   tripItems: ListItem[];
-  offers: ListOffers;
+  offers: ListOffers | undefined;
   plan: ListPlan | undefined;
 }
 

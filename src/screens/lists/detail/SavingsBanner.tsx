@@ -17,14 +17,14 @@ const COUPON_TITLE = 'Coupons for this list';
 
 interface SavingsBannerProps {
   list: ShoppingList;
-  offers: ListOffers;
+  offers: ListOffers | undefined;
   comparison: RetailerComparison | undefined;
 }
 
-/** Links to the store comparison and to the list's coupons, with what each saves. */
+/** Links to the store comparison and to the list's coupons, with what each saves. Both rows always show, so that no result moves the items under a finger. */
 export default function SavingsBanner({
   list,
-  offers: {matches, totalCents},
+  offers,
   comparison,
 }: SavingsBannerProps): ReactElement {
   const navigation = useNavigation();
@@ -35,12 +35,12 @@ export default function SavingsBanner({
   );
   const leadCents = comparison && getLeadCents(comparison);
   const countText = [
-    matches.length > 0 && formatCount(matches.length, 'coupon'),
-    deals.length > 0 && formatCount(deals.length, 'sale'),
+    offers?.matches.length && formatCount(offers.matches.length, 'coupon'),
+    deals?.length && formatCount(deals.length, 'sale'),
   ]
     .filter(Boolean)
     .join(' · ');
-  const amountText = totalCents > 0 ? formatCents(totalCents) : '';
+  const amountText = offers?.totalCents ? formatCents(offers.totalCents) : '';
   return (
     <RowGroup>
       <BannerRow
@@ -53,15 +53,13 @@ export default function SavingsBanner({
         }
         onPress={() => navigation.navigate('ListPrices', {listId: list.id})}
       />
-      {countText !== '' && (
-        <BannerRow
-          icon="local-offer"
-          title={COUPON_TITLE}
-          savingText={amountText || countText}
-          label={`${COUPON_TITLE} ${countText} ${amountText}`}
-          onPress={() => navigation.navigate('ListCoupons', {listId: list.id})}
-        />
-      )}
+      <BannerRow
+        icon="local-offer"
+        title={COUPON_TITLE}
+        savingText={amountText || (offers && deals ? countText : '')}
+        label={`${COUPON_TITLE} ${countText} ${amountText}`}
+        onPress={() => navigation.navigate('ListCoupons', {listId: list.id})}
+      />
     </RowGroup>
   );
 }

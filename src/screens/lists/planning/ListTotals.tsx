@@ -55,10 +55,12 @@ export default function ListTotals({
     state => state.retailersById[retailerId ?? '']?.name,
   );
   const estimate = plan && sumEstimates(items, plan);
+  const {unpricedCount = 0, unweighedCount = 0} = estimate ?? {};
   const remarks = [
     retailerName ? `At ${retailerName}, before offers` : 'Before offers',
-    estimate?.unpricedCount &&
-      `${formatCount(estimate.unpricedCount, 'item')} unpriced`,
+    unpricedCount > unweighedCount &&
+      `${formatCount(unpricedCount - unweighedCount, 'item')} unpriced`,
+    unweighedCount > 0 && `${unweighedCount} to weigh`,
   ];
   return (
     <View style={styles.totals}>

@@ -1,6 +1,7 @@
 import {
   formatCents,
   formatCount,
+  isWeightUnknown,
   sumNetCents,
   type Retailer,
   type RetailerComparison,
@@ -41,6 +42,16 @@ export function describeVerdict(
   const rankedCount = totals.filter(
     ({comparedCents}) => comparedCents !== null,
   ).length;
+  const unweighedIds = new Set(
+    totals
+      .flatMap(({purchases}) => purchases)
+      .filter(({quote}) => isWeightUnknown(quote))
+      .map(({itemId}) => itemId),
+  );
+  const weightText =
+    unweighedIds.size > 0
+      ? ` For ${formatCount(unweighedIds.size, 'item')} with no weight, the price of a pound counts.`
+      : '';
   return {
     title:
       leadCents > 0
@@ -50,7 +61,7 @@ export function describeVerdict(
       leadCents > 0
         ? `${formatCents(leadCents)} less than ${secondName}`
         : null,
-    basisText: `Compared on ${comparedCount} of ${formatCount(items.length, 'item')}: those with a price at ${rankedCount === 2 ? 'both' : `all ${rankedCount}`} stores, after offers.`,
+    basisText: `Compared on ${comparedCount} of ${formatCount(items.length, 'item')}: those with a price at ${rankedCount === 2 ? 'both' : `all ${rankedCount}`} stores, after offers.${weightText}`,
   };
 }
 

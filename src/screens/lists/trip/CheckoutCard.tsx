@@ -3,45 +3,48 @@ import {
   formatCount,
   isCashBackRegion,
   isPaidItem,
-  sumLineCents,
-  summarizeCheckout,
+  isTripItem,
   type Checkout,
   type ShoppingList,
+  type Steps,
 } from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
 import {Card, Divider} from '@rneui/themed';
-import {Fragment, useState, type ReactElement} from 'react';
+import {partition} from 'es-toolkit/array/partition';
+import {Fragment, useCallback, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
 import Row from '../../../components/Row';
 import StatusLabel from '../../../components/StatusLabel';
 import SummaryFigures from '../../../components/SummaryFigures';
-import {useAppStore, useServices} from '../../../context/RuntimeContext';
 import {
   useOfferActivation,
   type ActivateOffers,
 } from '../../../hooks/useOfferActivation';
 import {useSignedInAction} from '../../../hooks/useSignedInAction';
+import {useSlicedResult} from '../../../hooks/useSlicedResult';
 import CheckoutButton from '../../checkout/CheckoutButton';
 import type {OfferMatch} from '../listMatches';
 import ActionLine from './ActionLine';
 import RetailerPicker from './RetailerPicker';
 import {useCheckoutActions} from './useCheckoutActions';
+import {useCheckoutSteps} from './useCheckoutSteps';
 import {useTripContext} from './useTripContext';
 
 const ACTION_PAGE_SIZE = 4;
 
 function CheckoutSummary({
   list,
-  checkout: {lines, readyCents},
+  checkout,
   onActivate,
 }: {
   list: ShoppingList;
   checkout: Checkout;
   onActivate: ActivateOffers;
 }): ReactElement {
-  const actions = useCheckoutActions(list.id, lines, onActivate);
+  const {lines, readyCents, remainingCents} = checkout;
+  const actions = useCheckoutActions(list.id, checkout, onActivate);
   const [visibleCount, setVisibleCount] = useState(ACTION_PAGE_SIZE);
   if (lines.length === 0) {
     return (
@@ -50,7 +53,6 @@ function CheckoutSummary({
       </AppText>
     );
   }
-  const possibleCents = sumLineCents(lines.filter(({offer}) => offer.cashBack));
   return (
     <>
       <SummaryFigures
@@ -62,7 +64,7 @@ function CheckoutSummary({
           },
           {
             label: 'Still to get',
-            value: formatCents(possibleCents - readyCents),
+            value: formatCents(remainingCents),
           },
           {
             label: 'Items left',
@@ -89,7 +91,8 @@ function CheckoutSummary({
 
 interface CheckoutCardProps {
   list: ShoppingList;
-  matches: OfferMatch[];
+  /** Undefined until the list is matched. */
+  matches: OfferMatch[] | undefined;
 }
 
 export default function CheckoutCard({
@@ -98,8 +101,6 @@ export default function CheckoutCard({
 }: CheckoutCardProps): ReactElement | null {
   const navigation = useNavigation();
   const context = useTripContext(list.id);
-  const confirmationKeys = useAppStore('trip', state => state.confirmationKeys);
-  const {userId} = useServices();
   const {retailerId, region} = context;
   // Signing in unmounts CheckoutSummary, which therefore cannot resume a guest's activation.
   const activateOffers = useOfferActivation();
@@ -109,23 +110,38 @@ export default function CheckoutCard({
     }),
   );
 
-  const summarizeRetailer = (id: string): Checkout =>
-    summarizeCheckout(matches, confirmationKeys, {
-      ...context,
-      retailerId: id,
-      userId,
-    });
-  function describeRetailer(id: string): string {
-    const {lines} = summarizeRetailer(id);
-    return lines.length === 0
-      ? 'No offers for this list'
-      : `${formatCount(lines.length, 'offer')} · up to ${formatCents(sumLineCents(lines))}`;
-  }
+  const summarizeRetailer = useCheckoutSteps(list, matches);
+  const checkout = useSlicedResult(
+    useCallback(
+      function* () {
+        return matches && retailerId
+          ? yield* summarizeRetailer(retailerId)
+          : null;
+      },
+      [matches, retailerId, summarizeRetailer],
+    ),
+  );
+  const describeRetailer = useCallback(
+    function* (id: string): Steps<string> {
+      const {lines, maxCents} = yield* summarizeRetailer(id);
+      if (lines.length === 0) {
+        return 'No offers for this list';
+      }
+      const countText = formatCount(lines.length, 'offer');
+      return maxCents > 0
+        ? `${countText} · up to ${formatCents(maxCents)}`
+        : countText;
+    },
+    [summarizeRetailer],
+  );
 
-  const unpaidItems = list.items.filter(item => !isPaidItem(item, context));
+  const [paidItems, unpaidItems] = partition(list.items, item =>
+    isPaidItem(item, context),
+  );
+  const hasTripReceipt = paidItems.some(item => isTripItem(item, context.now));
   const canAddReceipt =
     isCashBackRegion(region) && unpaidItems.some(item => item.checked);
-  if (matches.length === 0 && !canAddReceipt) {
+  if (!matches?.length && !canAddReceipt && !hasTripReceipt) {
     return null;
   }
   return (
@@ -137,10 +153,10 @@ export default function CheckoutCard({
         <RetailerPicker
           listId={list.id}
           retailerId={retailerId}
-          describeRetailer={describeRetailer}
+          describeRetailer={matches && describeRetailer}
         />
       </Row>
-      {unpaidItems.length < list.items.length && (
+      {hasTripReceipt && (
         <StatusLabel
           tone="success"
           icon="receipt-long"
@@ -152,10 +168,11 @@ export default function CheckoutCard({
           Choose your store to see what this trip earns.
         </AppText>
       ) : (
+        checkout &&
         unpaidItems.length > 0 && (
           <CheckoutSummary
             list={list}
-            checkout={summarizeRetailer(retailerId)}
+            checkout={checkout}
             onActivate={activateOffers}
           />
         )

@@ -4,7 +4,7 @@ import {
   type Offer,
   type TripContext,
 } from '@cartpenny/domain';
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import AppText from '../../../components/AppText';
 import {useAppStore, useServices} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
@@ -34,15 +34,19 @@ export default function ScanOffers({
   const addUnits = useAction((unitCount: number) =>
     aisleScans.addUnits(id, unitCount),
   );
-  const scannedOffers = findScannedOffers(
-    {
-      gtin,
-      productText: getProductText(scan),
-      itemText: edit?.item.text ?? null,
-    },
-    useOfferMatcher(),
-    offersById,
-    context,
+  const matcher = useOfferMatcher();
+  const productText = getProductText(scan);
+  const itemText = edit?.item.text ?? null;
+  // Each scan renders the cards of all earlier ones.
+  const scannedOffers = useMemo(
+    () =>
+      findScannedOffers(
+        {gtin, productText, itemText},
+        matcher,
+        offersById,
+        context,
+      ),
+    [context, gtin, itemText, matcher, offersById, productText],
   );
 
   // Other flavors of the offer count too, if they are in the same state as the scanned item.

@@ -3,7 +3,7 @@ import {
   formatCount,
   getConfirmationKey,
   MAX_ITEM_QUANTITY,
-  sumLineCents,
+  type Checkout,
   type CheckoutLine,
 } from '@cartpenny/domain';
 import {useNavigation} from '@react-navigation/native';
@@ -16,7 +16,7 @@ import type {ActionLineProps} from './ActionLine';
 /** Returns what the shopper can still do before paying, each with its one-tap fix. */
 export function useCheckoutActions(
   listId: string,
-  lines: CheckoutLine[],
+  {lines, inactiveCents}: Checkout,
   activateOffers: ActivateOffers,
 ): (ActionLineProps & {id: string})[] {
   const navigation = useNavigation();
@@ -120,7 +120,7 @@ export function useCheckoutActions(
       id: 'activation',
       tone: 'warning',
       title: `${formatCount(inactiveLines.length, 'offer')} not activated`,
-      detail: `${formatCents(sumLineCents(inactiveLines))} on ${[...itemTexts].join(', ')}`,
+      detail: `${inactiveCents > 0 ? `Up to ${formatCents(inactiveCents)} on` : 'For'} ${[...itemTexts].join(', ')}`,
       action: {
         label: 'Activate',
         isPrimary: true,
