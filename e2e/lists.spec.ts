@@ -239,11 +239,16 @@ test('a list finds its coupons offline, and Sync shows waiting and refused chang
     'Milk, Spinach (the big tub of baby leaves if the bags look tired)',
   );
   await sendEdits(sam, listId, [
-    createAddEdit('Sam’s favorite', {barcode, position: 9, quantity: 2}),
+    createAddEdit('Sam’s favorite', {
+      barcode,
+      position: 9,
+      quantity: 2,
+      priceCents: 499,
+    }),
   ]);
   await expect(getItem(page, 'Sam’s favorite')).toContainText('$1.50 coupon');
 
-  // The coupon captions have moved the rows since they were first measured.
+  // The totals have moved the rows since they were first measured.
   await dragBy(page.getByLabel('Drag Milk'), 0, -110);
   await expect(page.getByRole('checkbox').nth(2)).toContainText('Milk');
   await getItem(page, 'Bananas').click();

@@ -17,6 +17,10 @@ function formatLinePrice(line: PurchasedLine): string {
     : `${formatCents(poundCents)}/lb`;
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 export function describeDiscount({cashBack}: Offer, cents: number): string {
   return `${formatCents(cents)} ${cashBack ? 'cash back' : 'coupon'}`;
 }
@@ -31,7 +35,7 @@ export function describeQuotePart(
       ? `On sale, ${source.deal.priceText}: ${source.deal.title}`
       : `You paid ${formatLinePrice(source.line)} on ${formatShortDate(source.line.purchaseDate)}: ${source.line.description}`;
   if (weightBasis && amount) {
-    return `${sourceText}, counted as ${formatAmount(amount, region)}`;
+    return `${sourceText}, counted as ${preventLineBreaks(formatAmount(amount, region))}`;
   }
   return unitCount > 1 ? `${sourceText} ×${unitCount}` : sourceText;
 }
@@ -39,10 +43,10 @@ export function describeQuotePart(
 /** Says which weight an estimate counts, unless the item states it. */
 function describeWeight(part: QuotePart | undefined, region: string): string {
   if (part?.weightBasis === 'nominal') {
-    return ' · needs a weight';
+    return ` · ${preventLineBreaks('needs a weight')}`;
   }
   return part?.weightBasis === 'last_bought' && part.amount
-    ? ` · about ${formatAmount(part.amount, region)}`
+    ? ` · ${preventLineBreaks(`about ${formatAmount(part.amount, region)}`)}`
     : '';
 }
 

@@ -11,6 +11,8 @@ interface BannerRowProps {
   title: string;
   /** What the shopper can save. */
   savingText: string;
+  /** Replaces an empty `savingText`. */
+  emptyText?: string;
   /** What a screen reader announces. */
   label?: string;
   onPress(): void;
@@ -20,6 +22,7 @@ export default function BannerRow({
   icon,
   title,
   savingText,
+  emptyText,
   label = `${title} ${savingText}`,
   onPress,
 }: BannerRowProps): ReactElement {
@@ -31,8 +34,11 @@ export default function BannerRow({
       <AppIcon name={icon} size={20} color="link" />
       <Row isWrapping style={styles.texts}>
         <AppText>{title}</AppText>
-        <AppText variant="label" color="success" style={layoutStyles.shrink}>
-          {savingText}
+        <AppText
+          variant={savingText ? 'label' : undefined}
+          color={savingText ? 'success' : 'secondaryText'}
+          style={layoutStyles.shrink}>
+          {savingText || emptyText}
         </AppText>
       </Row>
       <AppIcon name="chevron-right" />

@@ -42,7 +42,7 @@ export default function ItemCaptions({
       )}
       <Row isWrapping style={styles.captions}>
         {couponText !== null && (
-          <Row gap={4}>
+          <Row gap={4} style={layoutStyles.shrink}>
             <AppIcon name="local-offer" size={14} color="success" />
             <AppText variant="caption" color="success" style={styles.coupon}>
               {couponText}
@@ -69,5 +69,5 @@ export default function ItemCaptions({
 
 const styles = StyleSheet.create({
   captions: {rowGap: 0},
-  coupon: {fontWeight: 'bold'},
+  coupon: {flexShrink: 1, fontWeight: 'bold'},
 });

@@ -55,9 +55,11 @@ function describeCoupons(matches: OfferMatch[] = []): string | null {
   if (!match) {
     return null;
   }
-  return matches.length === 1
-    ? `${formatCents(match.amountCents)} coupon`
-    : formatCount(matches.length, 'coupon');
+  if (matches.length > 1) {
+    return formatCount(matches.length, 'coupon');
+  }
+  const {minQuantity} = match.offer;
+  return `${formatCents(match.amountCents)} coupon${minQuantity > 1 ? ` on ${minQuantity}` : ''}`;
 }
 
 /** Names another member who changed the item during the last day. */

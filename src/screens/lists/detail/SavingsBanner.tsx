@@ -29,6 +29,7 @@ export default function SavingsBanner({
 }: SavingsBannerProps): ReactElement {
   const navigation = useNavigation();
   const deals = useListDeals(list);
+  const hasFeed = useAppStore('offers', state => state.hasFeed);
   const cheapestName = useAppStore(
     'offers',
     state => state.retailersById[comparison?.totals[0]?.retailerId ?? '']?.name,
@@ -41,6 +42,8 @@ export default function SavingsBanner({
     .filter(Boolean)
     .join(' · ');
   const amountText = offers?.totalCents ? formatCents(offers.totalCents) : '';
+  const isMatched = offers !== undefined && deals !== undefined;
+  const emptyText = isMatched && hasFeed ? 'None' : '';
   return (
     <RowGroup>
       <BannerRow
@@ -56,8 +59,9 @@ export default function SavingsBanner({
       <BannerRow
         icon="local-offer"
         title={COUPON_TITLE}
-        savingText={amountText || (offers && deals ? countText : '')}
-        label={`${COUPON_TITLE} ${countText} ${amountText}`}
+        savingText={amountText || (isMatched ? countText : '')}
+        emptyText={emptyText}
+        label={`${COUPON_TITLE} ${countText || emptyText} ${amountText}`}
         onPress={() => navigation.navigate('ListCoupons', {listId: list.id})}
       />
     </RowGroup>

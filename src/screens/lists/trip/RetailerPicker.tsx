@@ -1,9 +1,12 @@
-import type {Retailer, Steps} from '@cartpenny/domain';
+import type {Steps} from '@cartpenny/domain';
 import {useCallback, useState, type ReactElement} from 'react';
-import {useShallow} from 'zustand/react/shallow';
 import ActionPill from '../../../components/ActionPill';
 import BottomSheet from '../../../components/BottomSheet';
 import OptionList from '../../../components/OptionList';
+import {
+  useRegionRetailers,
+  useRetailerOptions,
+} from '../../../components/retailers/useRetailers';
 import {useAppStore} from '../../../context/RuntimeContext';
 import {useAction} from '../../../hooks/useAction';
 import {useSlicedResult} from '../../../hooks/useSlicedResult';
@@ -16,14 +19,14 @@ interface RetailerPickerProps {
 }
 
 function RetailerOptions({
-  retailers,
   retailerId,
   describeRetailer,
   onSelect,
 }: Omit<RetailerPickerProps, 'listId'> & {
-  retailers: Retailer[];
   onSelect(retailerId: string): void;
 }): ReactElement {
+  const retailers = useRegionRetailers();
+  const options = useRetailerOptions(null);
   const subtitlesById = useSlicedResult(
     useCallback(
       function* () {
@@ -38,11 +41,11 @@ function RetailerOptions({
   );
   return (
     <OptionList
-      options={retailers.map(({id, name}) => ({
-        value: id,
-        title: name,
+      options={options.map(option => ({
+        ...option,
         subtitle:
-          describeRetailer && (subtitlesById?.get(id) ?? 'Checking offers…'),
+          describeRetailer &&
+          (subtitlesById?.get(option.value) ?? 'Checking offers…'),
       }))}
       selectedValue={retailerId ?? undefined}
       searchLabel="Search stores"
@@ -56,13 +59,7 @@ export default function RetailerPicker({
   retailerId,
   describeRetailer,
 }: RetailerPickerProps): ReactElement | null {
-  const region = useAppStore('session', state => state.region);
-  const retailers = useAppStore(
-    'offers',
-    useShallow(state =>
-      state.retailers.filter(({regions}) => regions.includes(region)),
-    ),
-  );
+  const retailers = useRegionRetailers();
   const selectRetailer = useAppStore('trip', state => state.selectRetailer);
   const [isOpen, setIsOpen] = useState(false);
   const handleSelect = useAction((selectedId: string) => {
@@ -84,7 +81,6 @@ export default function RetailerPicker({
           title="Where are you shopping?"
           onClose={() => setIsOpen(false)}>
           <RetailerOptions
-            retailers={retailers}
             retailerId={retailerId}
             describeRetailer={describeRetailer}
             onSelect={handleSelect}
