@@ -12,6 +12,8 @@ import {runCommand, runReactNativeCli} from './phone/runCommand';
 
 const OUTPUT_DIRECTORY = path.resolve('build/phone');
 
+const MAX_BYTECODE_BYTES = 8_300_000;
+
 const HERMESC_PATHS: Record<string, string> = {
   'darwin-arm64': 'osx-bin/hermesc',
   'darwin-x64': 'osx-bin/hermesc',
@@ -62,6 +64,11 @@ async function compileBytecode(bundlePath: string): Promise<string> {
     `-out=${bytecodePath}`,
     bundlePath,
   ]);
+  const {size} = await stat(bytecodePath);
+  assert(
+    size <= MAX_BYTECODE_BYTES,
+    `${bytecodePath} must be at most ${MAX_BYTECODE_BYTES} bytes, received ${size}`,
+  );
   return `${await formatFileSize(bytecodePath)} of Hermes bytecode`;
 }
 
