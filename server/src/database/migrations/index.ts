@@ -28,6 +28,7 @@ import {preferencesMigration} from './027-preferences';
 import {catalogChangesMigration} from './028-catalog-changes';
 import {nutrientsMigration} from './029-nutrients';
 import {scanLabelsMigration} from './030-scan-labels';
+import {offerImportKeysMigration} from './031-offer-import-keys';
 
 /** SQL scripts by name, applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -61,4 +62,5 @@ export const migrationScripts: Record<string, string> = {
   '028-catalog-changes': catalogChangesMigration,
   '029-nutrients': nutrientsMigration,
   '030-scan-labels': scanLabelsMigration,
+  '031-offer-import-keys': offerImportKeysMigration,
 };

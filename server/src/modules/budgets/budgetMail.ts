@@ -9,9 +9,12 @@ type BudgetMail = BudgetTables['budgetAlerts'] & {adminId: string};
 
 export const budgetMailJob = defineMailJob(
   'mail_budget_alert',
-  async ({database}, {adminId, offerId, budgetCents, percent}: BudgetMail) => {
+  async (
+    {database, clock},
+    {adminId, offerId, budgetCents, percent}: BudgetMail,
+  ) => {
     const admin = (await listAdmins(database)).find(({id}) => id === adminId);
-    const [budget] = await listBudgets(database, [offerId]);
+    const [budget] = await listBudgets(database, [offerId], clock.now());
     if (!admin || !budget) {
       return null;
     }

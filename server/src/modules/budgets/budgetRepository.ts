@@ -1,11 +1,14 @@
 import type {BudgetUsage} from '@cartpenny/domain';
 import {sql, type AliasedRawBuilder} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
-import {getMinClaimableEndsAt, honoredUntil} from '../offers';
+import {getMinClaimableEndsAt, honoredUntil, selectIsEndable} from '../offers';
 
 export interface OfferBudget extends BudgetUsage {
   id: string;
   title: string;
+  isEndable: boolean;
+  /** The highest alert sent for the current budget, or 0. */
+  alertedPercent: number;
 }
 
 const offerCredits = sql`from reward_entries credit where credit.offer_id = offers.id and credit.reversed_at is null`;
@@ -37,6 +40,9 @@ const maxCostCents = sql<number>`(
   select coalesce(sum(credit.amount_cents), 0) ${offerCredits}
     and not exists (select from activations where offer_id = offers.id and user_id = credit.user_id))`;
 
+const alertedPercent = sql<number>`coalesce(
+  (select percent from budget_alerts where (offer_id, budget_cents) = (offers.id, offers.budget_cents)), 0)`;
+
 /** The money figures of the selected row of `offers`. */
 export function selectBudgetUsage(
   now: Date,
@@ -59,6 +65,7 @@ export function selectBudgetUsage(
 export function listBudgets(
   database: Database,
   offerIds: string[],
+  now: Date,
 ): Promise<OfferBudget[]> {
   return database
     .selectFrom('offers')
@@ -68,6 +75,8 @@ export function listBudgets(
       'budgetCents',
       costCents.as('costCents'),
       inReviewCents.as('inReviewCents'),
+      selectIsEndable(now).as('isEndable'),
+      alertedPercent.as('alertedPercent'),
     ])
     .where(sql<boolean>`id = any(${offerIds})`)
     .where('budgetCents', 'is not', null)
@@ -76,21 +85,17 @@ export function listBudgets(
     .execute();
 }
 
-/** Returns false if this budget has already reached `alert.percent`. */
 export async function saveAlert(
   transaction: Database,
   alert: Tables['budgetAlerts'],
-): Promise<boolean> {
-  const savedRow = await transaction
+): Promise<void> {
+  await transaction
     .insertInto('budgetAlerts')
     .values(alert)
     .onConflict(conflict =>
       conflict
         .columns(['offerId', 'budgetCents'])
-        .doUpdateSet({percent: alert.percent})
-        .where('budgetAlerts.percent', '<', alert.percent),
+        .doUpdateSet({percent: alert.percent}),
     )
-    .returning('offerId')
-    .executeTakeFirst();
-  return savedRow !== undefined;
+    .execute();
 }

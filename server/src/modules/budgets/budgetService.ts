@@ -5,12 +5,23 @@ import {
 import type {Database} from '../../database/schema';
 import {listAdmins} from '../auth';
 import {recordAuditEntry} from '../audit';
-import {endOfferEarly, lockLimitedOffers} from '../offers';
+import {endOfferEarly, lockLimitedOffers, lockOfferWrites} from '../offers';
 import {budgetMailJob} from './budgetMail';
 import {listBudgets, saveAlert, type OfferBudget} from './budgetRepository';
 
 /** Highest first: a claim that passes both sends one alert. */
 const ALERT_PERCENTS = [100, BUDGET_WARNING_PERCENT];
+
+function isEndDue(budget: OfferBudget): boolean {
+  return budget.isEndable && calculateBudgetPercent(budget) >= 100;
+}
+
+function findDueAlertPercent(budget: OfferBudget): number | undefined {
+  const usedPercent = calculateBudgetPercent(budget);
+  return ALERT_PERCENTS.find(
+    percent => percent > budget.alertedPercent && usedPercent >= percent,
+  );
+}
 
 async function applyBudget(
   transaction: Database,
@@ -18,8 +29,8 @@ async function applyBudget(
   now: Date,
 ): Promise<void> {
   const {id: offerId, budgetCents, costCents, inReviewCents} = budget;
-  const usedPercent = calculateBudgetPercent(budget);
-  if (usedPercent >= 100 && (await endOfferEarly(transaction, offerId, now))) {
+  if (isEndDue(budget)) {
+    await endOfferEarly(transaction, offerId, now);
     await recordAuditEntry(transaction, {
       staffUserId: null,
       action: 'offer.end',
@@ -28,23 +39,24 @@ async function applyBudget(
       createdAt: now,
     });
   }
-  const percent = ALERT_PERCENTS.find(threshold => usedPercent >= threshold);
-  const alert = percent && {offerId, budgetCents, percent};
-  if (alert && (await saveAlert(transaction, alert))) {
+  const percent = findDueAlertPercent(budget);
+  if (percent) {
+    const alert = {offerId, budgetCents, percent};
+    await saveAlert(transaction, alert);
     for (const admin of await listAdmins(transaction)) {
       await budgetMailJob.enqueue(transaction, {...alert, adminId: admin.id});
     }
   }
 }
 
-/** As `enforceBudgets`, for a transaction that has written these offers and so must not wait for a claim's lock. */
+/** As `enforceBudgets`, for a transaction that holds `lockOfferWrites` and so must not wait for a claim's lock. */
 export async function applyBudgets(
   transaction: Database,
   offerIds: string[],
   now: Date,
 ): Promise<void> {
   if (offerIds.length > 0) {
-    for (const budget of await listBudgets(transaction, offerIds)) {
+    for (const budget of await listBudgets(transaction, offerIds, now)) {
       await applyBudget(transaction, budget, now);
     }
   }
@@ -60,9 +72,18 @@ export async function enforceBudgets(
   offerIds: string[],
   now: Date,
 ): Promise<void> {
-  await applyBudgets(
+  const limitedIds = await lockLimitedOffers(
     transaction,
-    await lockLimitedOffers(transaction, 'budgetCents', offerIds),
-    now,
+    'budgetCents',
+    offerIds,
   );
+  if (limitedIds.length === 0) {
+    return;
+  }
+  const budgets = await listBudgets(transaction, limitedIds, now);
+  if (budgets.some(budget => isEndDue(budget) || findDueAlertPercent(budget))) {
+    await lockOfferWrites(transaction);
+    // The lock's previous holder can have changed the budgets, so they are read again.
+    await applyBudgets(transaction, limitedIds, now);
+  }
 }

@@ -9,7 +9,7 @@ import type {
 import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
 import {selectBudgetUsage} from '../budgets';
-import {selectIsEndable} from '../offers';
+import {lockOfferWrites, selectIsEndable} from '../offers';
 import type {StoredIdentity} from './importKeys';
 import {createSearchCondition, selectPage} from './pageQueries';
 
@@ -82,15 +82,13 @@ export function findCatalogOffer(
   return selectOffers(database, now).where('id', '=', id).executeTakeFirst();
 }
 
-export function lockCatalogOffer(
+export async function lockCatalogOffer(
   transaction: Database,
   id: string,
   now: Date,
 ): Promise<CatalogOffer | undefined> {
-  return selectOffers(transaction, now)
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+  await lockOfferWrites(transaction);
+  return findCatalogOffer(transaction, id, now);
 }
 
 /** Counts the activations whose terms differ from those that a shopper would get now. An addition is no difference. */
@@ -135,11 +133,9 @@ export function selectStoredOffers(
 export function findStoredOffers(
   database: Database,
   importKeys: string[],
-  {shouldLock}: {shouldLock: boolean},
 ): Promise<StoredOffer[]> {
   return selectStoredOffers(database)
     .where(sql<boolean>`import_key = any(${importKeys})`)
-    .$if(shouldLock, query => query.forNoKeyUpdate())
     .execute();
 }
 

@@ -114,9 +114,7 @@ export function createOffer(
     async transaction => {
       await attachReferences(transaction, change.staffUserId, input);
       const importKey = createOfferKey(input);
-      const [keyHolder] = await findStoredOffers(transaction, [importKey], {
-        shouldLock: false,
-      });
+      const [keyHolder] = await findStoredOffers(transaction, [importKey]);
       const {id} = await insertRecord(transaction, 'offers', {
         ...columns,
         externalId: input.externalId ?? '',

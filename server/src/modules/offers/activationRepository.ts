@@ -1,7 +1,7 @@
 import type {Offer} from '@cartpenny/domain';
 import {sql, type Expression, type Insertable} from 'kysely';
 import type {Database, Tables} from '../../database/schema';
-import {OFFER_COLUMNS} from './offerRepository';
+import {lockOfferWrites, OFFER_COLUMNS} from './offerRepository';
 
 export type NewActivation = Insertable<Tables['activations']>;
 
@@ -51,12 +51,17 @@ export async function markFullOffers(
   transaction: Database,
   offerIds: string[],
 ): Promise<void> {
-  await sql`
-    update offers set is_full = true
-    where id = any(${offerIds}) and not is_full
-      and max_activation_count <= (select count(*) from activations where offer_id = offers.id)`.execute(
+  const hasReachedCap = sql`id = any(${offerIds}) and not is_full
+    and max_activation_count <= (select count(*) from activations where offer_id = offers.id)`;
+  const {rows} = await sql`select from offers where ${hasReachedCap}`.execute(
     transaction,
   );
+  if (rows.length > 0) {
+    await lockOfferWrites(transaction);
+    await sql`update offers set is_full = true where ${hasReachedCap}`.execute(
+      transaction,
+    );
+  }
 }
 
 function selectActivationRows(

@@ -14,6 +14,7 @@ export {
   listOffersOnDate,
   listRetailers,
   lockLimitedOffers,
+  lockOfferWrites,
 } from './offerRepository';
 export {offerHandlers} from './offerRoutes';
 export type {OfferTables} from './offerTables';

@@ -130,6 +130,16 @@ export async function lockLimitedOffers(
   return rows.map(({id}) => id);
 }
 
+/**
+ * Precedes every write to a stored offer or its budget alerts, since an import writes them in its file's order.
+ * The lock order is `lockLimitedOffers` or the retailers' lock, then this one, then the offers' rows.
+ */
+export async function lockOfferWrites(transaction: Database): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('offer_writes'))`.execute(
+    transaction,
+  );
+}
+
 export async function isCatalogImage(
   database: Database,
   key: string,

@@ -8,7 +8,7 @@ import {setImmediate} from 'node:timers/promises';
 import type {DatabaseContext} from '../../../context';
 import type {Database} from '../../../database/schema';
 import {recordAuditEntry} from '../../audit';
-import {listRetailers} from '../../offers';
+import {listRetailers, lockOfferWrites} from '../../offers';
 import {isUniqueViolation, lockRetailers} from '../catalogRepository';
 import {mapRetailerNames} from '../recordDescriptions';
 import {DateParser} from './dateParser';
@@ -144,6 +144,9 @@ async function runImport(
       transaction,
       kind === 'retailers' ? 'share row exclusive' : 'share',
     );
+    if (kind === 'offers' && !isDryRun) {
+      await lockOfferWrites(transaction);
+    }
     await processRows(transaction, file, options, report, clock.now());
     const result = await report.finishResult(isDryRun, previewId);
     if (!isDryRun && result.errorCount === 0) {

@@ -131,7 +131,13 @@ test("a withdrawal releases the budget and a reviewer's lease, can be repeated, 
     .where('id', '=', fixture.offer.id)
     .execute();
   const getInReviewCents = async () =>
-    (await listBudgets(database, [fixture.offer.id]))[0].inReviewCents;
+    (
+      await listBudgets(
+        database,
+        [fixture.offer.id],
+        fixture.server.clock.now(),
+      )
+    )[0].inReviewCents;
   const receipt = await fixture.submitReceipt();
   await database
     .updateTable('receipts')

@@ -77,7 +77,6 @@ export const OFFER_LAYOUT: FileLayout<OfferField, OfferInput, StoredOffer> = {
         findStoredOffers(
           transaction,
           offers.map(({importKey}) => importKey),
-          {shouldLock: !scope.isDryRun},
         ),
       findConflict(stored, offer) {
         if (isSameProduct(stored, offer)) {
