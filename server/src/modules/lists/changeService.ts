@@ -7,7 +7,7 @@ import type {ServerContext} from '../../context';
 import type {PollHooks} from '../../database/changeFeed';
 import {decodeCursor} from '../../database/generation';
 import type {Database} from '../../database/schema';
-import {isLostInRestore} from './departureRepository';
+import {isLostInRestore} from './memberRepository';
 import {findChangedItems, listCurrentItems} from './itemRepository';
 import {findHeader, getListTopic} from './listRepository';
 

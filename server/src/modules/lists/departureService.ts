@@ -1,10 +1,13 @@
 import {describeDeparture, type Departure} from '@cartpenny/domain';
 import type {Database} from '../../database/schema';
 import {createNotification, withdrawNotifications} from '../notifications';
-import {insertDeparture} from './departureRepository';
 import {getListUrl} from './listNotifications';
 import type {StoredList} from './listRepository';
-import {listMembers, type StoredMember} from './memberRepository';
+import {
+  insertDeparture,
+  listMembers,
+  type StoredMember,
+} from './memberRepository';
 
 /** Records why a membership ended at `list.revision`, and tells whichever of the member and the owner did not end it. */
 export async function recordDeparture(

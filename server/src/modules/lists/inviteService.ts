@@ -16,7 +16,6 @@ import type {Database} from '../../database/schema';
 import {generateToken, hashToken} from '../../security/secrets';
 import {lockUser} from '../auth';
 import {getListChanges} from './changeService';
-import {deleteDeparture, isRemovedAfter} from './departureRepository';
 import {
   deleteInvite,
   findInvite,
@@ -28,7 +27,13 @@ import {
 import {createOwnerOnlyError} from './ListBatch';
 import {lockList, publishRevision} from './listRepository';
 import {lockListAsMember} from './lockListAsMember';
-import {countUserLists, insertMember, listMemberIds} from './memberRepository';
+import {
+  countUserLists,
+  deleteDeparture,
+  insertMember,
+  isRemovedAfter,
+  listMemberIds,
+} from './memberRepository';
 
 function getInviteStatus(
   {usedAt, expiresAt}: StoredInvite,

@@ -1,7 +1,7 @@
 import type {Clock} from '@cartpenny/domain';
 import type {JobHandler} from '../../jobs/job';
 import {SESSION_IDLE_TIMEOUT_MS} from '../auth';
-import {deleteDeparturesBefore} from './departureRepository';
+import {deleteDeparturesBefore} from './memberRepository';
 import {deleteBatches} from './listRepository';
 
 function getCutoff(clock: Clock): Date {

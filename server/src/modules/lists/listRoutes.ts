@@ -3,7 +3,7 @@ import type {RouteHandlers} from '../../http/routeHandler';
 import {consumeOperationQuota} from '../../security/operationQuota';
 import type {RateLimit} from '../../security/rateLimiter';
 import {getListChanges, pollListChanges} from './changeService';
-import {listDepartures} from './departureRepository';
+import {listDepartures} from './memberRepository';
 import {
   createInvite,
   joinList,

@@ -12,7 +12,6 @@ import type {Database} from '../../database/schema';
 import {lockUser} from '../auth';
 import {BatchItems} from './BatchItems';
 import {findListChanges} from './changeService';
-import {isLostInRestore} from './departureRepository';
 import {recordListDeletion} from './departureService';
 import {ListBatch, type BatchRequest, type BatchState} from './ListBatch';
 import {announceAdditions} from './listNotifications';
@@ -23,7 +22,11 @@ import {
   lockList,
   saveBatch,
 } from './listRepository';
-import {countUserLists, listMemberIds} from './memberRepository';
+import {
+  countUserLists,
+  isLostInRestore,
+  listMemberIds,
+} from './memberRepository';
 
 const MAX_RESPONSE_ITEM_COUNT = 10 * MAX_LIST_ITEM_COUNT;
 
