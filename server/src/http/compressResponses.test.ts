@@ -4,14 +4,16 @@ import {createTestUser, startTestServer} from '../../../dev/testing';
 import {insertTestOffers} from '../modules/sync/testing/insertTestOffers';
 import {isCompressedRoute} from './compressResponses';
 
-test('a feed is compressed, and a download and a page are not', async () => {
+test('a feed and the OpenAPI document are compressed, and a small body, a download and a page are not', async () => {
   const server = await startTestServer();
   try {
-    await insertTestOffers(server, 10);
+    await insertTestOffers(server, 30);
     const {token} = await createTestUser(server);
     const encodings = [];
     for (const path of [
       '/offers',
+      '/openapi.json',
+      '/rewards',
       routeTable.accounts.exportAccount.path,
       `/invites/${'a'.repeat(43)}`,
     ]) {
@@ -21,7 +23,7 @@ test('a feed is compressed, and a download and a page are not', async () => {
       await response.arrayBuffer();
       encodings.push(response.headers.get('content-encoding'));
     }
-    expect(encodings).toEqual(['gzip', null, null]);
+    expect(encodings).toEqual(['gzip', 'gzip', null, null, null]);
   } finally {
     await server.stop();
   }

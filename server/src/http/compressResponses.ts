@@ -4,7 +4,8 @@ import type {Request, Response} from 'express';
 
 /** HTML is omitted, because a page can hold a token. Images are already compressed. */
 const COMPRESSED_TYPE_PATTERN = /^(application\/json|text\/(javascript|css))\b/;
-const MIN_COMPRESSED_BYTE_SIZE = 1024;
+/** A smaller body, such as one list edit, takes longer to compress than to send. */
+const MIN_COMPRESSED_BYTE_SIZE = 4096;
 
 /**
  * The size of a compressed response can reveal a secret that is beside another person's text.

@@ -31,6 +31,8 @@ export class ListReplica {
   /** The outbox's waiting list operations. */
   queuedOperations: ListOperation[] = [];
   private readonly epochsByListId = new Map<string, number>();
+  /** The lists whose views still include settled operations. */
+  private readonly staleListIds = new Set<string>();
   private readonly repository: ListRepository;
   private baseListsById = new Map<string, BaseList>();
   private readonly uncommittedEdits = new Set<ListOperation[]>();
@@ -149,9 +151,10 @@ export class ListReplica {
       this.queuedOperations = this.queuedOperations.filter(
         ({id}) => !settledIds.has(id),
       );
+      operations.forEach(({listId}) => this.staleListIds.add(listId));
     });
     await saveResponse();
-    transaction.onCommit(() => this.updateViews(getListIds(operations)));
+    transaction.onCommit(() => this.updateViews([...this.staleListIds]));
   }
 
   /** Ignores `changes` that are older than the stored list. */
@@ -237,6 +240,7 @@ export class ListReplica {
   private updateViews(listIds: string[]): void {
     let hasChanges = false;
     for (const listId of new Set(listIds)) {
+      this.staleListIds.delete(listId);
       const view = buildListView(
         this.baseListsById.get(listId),
         this.listPendingOperations(listId),

@@ -38,8 +38,7 @@ export function buildRecords(
   userId: string,
 ): {list: ListRecord | undefined; items: ItemRecord[]} {
   const {list, changedItemsById} = mergeOperations(base, operations, userId);
-  const items = Array.from(
-    base?.itemsById.values() ?? [],
+  const items = [...(base?.itemsById.values() ?? [])].map(
     item => changedItemsById.get(item.id) ?? item,
   );
   const newItems = [...changedItemsById.values()].filter(

@@ -20,7 +20,7 @@ const SQL_COLUMN_NAMES = STORED_COLUMNS.map(snakeCase);
 
 function selectStoredItems(
   database: Database,
-  listId: Expression<string> | string,
+  listId: string,
 ): SelectQueryBuilder<Tables, 'listItems', StoredItem> {
   return database
     .selectFrom('listItems')
@@ -28,12 +28,16 @@ function selectStoredItems(
     .where('listId', '=', listId);
 }
 
-export const findItems = prepareQuery(
-  (database, listId: Expression<string>, itemIds: Expression<string[]>) =>
-    selectStoredItems(database, listId).where('id', '=', ({fn}) =>
-      fn.any(itemIds),
-    ),
-);
+/** It is not prepared, because a plan for unknown `itemIds` can compare each one with every tombstone. */
+export function findItems(
+  database: Database,
+  listId: string,
+  itemIds: string[],
+): Promise<StoredItem[]> {
+  return selectStoredItems(database, listId)
+    .where('id', '=', ({fn, val}) => fn.any(val(itemIds)))
+    .execute();
+}
 
 /** Returns the list's items and their hidden duplicates. */
 export function listItemsWithDuplicates(
