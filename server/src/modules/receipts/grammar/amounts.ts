@@ -5,6 +5,7 @@ const DIGITS_BY_LOOKALIKE: Record<string, string> = {
   c: '0',
   D: '0',
   Q: '0',
+  U: '0',
   I: '1',
   l: '1',
   S: '5',
@@ -20,7 +21,10 @@ const TRAILING_AMOUNT_PATTERN = new RegExp(
 );
 
 export function replaceDigitLookalikes(text: string): string {
-  return text.replace(/[OoCcDQIlSBZ]/g, letter => DIGITS_BY_LOOKALIKE[letter]!);
+  return text.replace(
+    /[OoCcDQUIlSBZ]/g,
+    letter => DIGITS_BY_LOOKALIKE[letter]!,
+  );
 }
 
 /** Rewrites the amounts in a row as plain decimals, undoing the usual misreads. */

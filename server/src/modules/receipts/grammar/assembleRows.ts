@@ -161,7 +161,7 @@ export function assembleRows(boxes: RecognizedBox[]): RecognizedBox[][] {
   const isDetachedFlag = (fragment: Fragment): boolean =>
     priceFragments.length > 0 &&
     fragment[0]!.left > priceX &&
-    fragment.every(box => box.text.length <= 2);
+    fragment.every(({text}) => text.length <= 2 && !/\d\d/.test(text));
   const prices = sortFromTop(
     traceRow,
     joinFragments(priceFragments, measureOffset, Infinity),

@@ -98,3 +98,16 @@ test.each([
       .savingsCents,
   ).toBe(expectedCents);
 });
+
+test('gives a discount below all items to the product that it names, also on the row above its amount', () => {
+  const {lines} = parseRows([
+    printRow('TOWELS', 1998),
+    printRow('WATER', 398),
+    printRow('FIGS', 447),
+    'V INST SV  TOWELS',
+    printRow('   2 @ 3.00-', '6.00-'),
+    printRow('V INST SV  WATER', '0.50-'),
+    printRow('TOTAL', 2193),
+  ]);
+  expect(lines.map(line => line.discountCents)).toEqual([600, 50, undefined]);
+});

@@ -10,28 +10,30 @@ const ORDER_DISCOUNT_PATTERN =
   /TOTAL|ORDER|BASKET|TRANSACTION|PURCHASE|SENIOR|MILITARY|EMPLOYEE|ASSOCIATE|TEAM|(?:BYO|OWN|REUSABLE) ?BAG|BAG ?(?:CREDIT|REFUND)/i;
 /** A discount row truncates the name of its product to no fewer characters. */
 const NAME_PREFIX_LENGTH = 8;
+const MIN_NAME_LENGTH = 5;
 const SAVINGS_PATTERN = /SAV(?:ED|IN)|TOTAL(?:DISCOUNT|COUPON)/;
 const CUMULATIVE_SAVINGS_PATTERN =
   /ANNUA|YEAR|YTD|LIFETIME|TO ?DATE|SINCE|MONTH|[CW]OULD|\b20\d\d\b(?!\.)/i;
 
-function isNamedBy({text}: ReceiptRow, {itemCode, description}: Item): boolean {
+function isNamedBy(row: ReceiptRow, {itemCode, description}: Item): boolean {
   const namePrefix = getTextKey(description).slice(0, NAME_PREFIX_LENGTH);
   return (
     (itemCode !== null &&
       itemCode.length > 3 &&
-      text.split(/\D+/).includes(itemCode)) ||
-    (namePrefix.length === NAME_PREFIX_LENGTH &&
-      getTextKey(text).includes(namePrefix))
+      row.text.split(/\D+/).includes(itemCode)) ||
+    (namePrefix.length >= MIN_NAME_LENGTH &&
+      // The description can come from the row above the amount.
+      getTextKey(row.description + row.text).includes(namePrefix))
   );
 }
 
 /** Returns the item that `row` names, or else the item directly above it. */
 function findDiscountedItem(
   row: ReceiptRow,
+  rowIndex: number,
   bodyRows: ReceiptRow[],
   items: Item[],
 ): Item | undefined {
-  const rowIndex = bodyRows.indexOf(row);
   const upperItems = items.filter(
     item => bodyRows.indexOf(item.rows[0]!) < rowIndex,
   );
@@ -59,11 +61,12 @@ export function assignDiscounts({
 }: Reconciliation): Map<Item, number> {
   const {bodyRows} = splitSections(rows);
   const discounts = new Map<Item, number>();
-  for (const row of bodyRows) {
-    const isDeducted = appliedRows.some(
+  for (const [rowIndex, row] of bodyRows.entries()) {
+    const discountRow = appliedRows.find(
       ({kind, boxes}) => kind === 'discount' && boxes === row.boxes,
     );
-    const item = isDeducted && findDiscountedItem(row, bodyRows, items);
+    const item =
+      discountRow && findDiscountedItem(discountRow, rowIndex, bodyRows, items);
     if (!item) {
       continue;
     }

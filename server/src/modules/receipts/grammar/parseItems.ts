@@ -98,17 +98,21 @@ function attachQuantityRows(rows: ReceiptRow[], items: Item[]): void {
       itemsByRow.get(rows[index - (rows[index - 1]?.kind === 'note' ? 2 : 1)]!),
       itemsByRow.get(rows[index + 1]!),
     ];
-    return [
-      {
-        row,
-        neighbors,
-        agreements: neighbors.map(
-          item =>
-            item !== undefined &&
-            agreesWithQuantity(row.quantity!, item.amountCents),
-        ),
-      },
-    ];
+    const agreements = neighbors.map(
+      item =>
+        item !== undefined &&
+        agreesWithQuantity(row.quantity!, item.amountCents),
+    );
+    const belongsToAdjustment =
+      !agreements.includes(true) &&
+      [rows[index - 1], rows[index + 1]].some(
+        other =>
+          other?.amountCents &&
+          other.isInPriceColumn &&
+          (other.kind === 'fee' || other.amountCents < 0) &&
+          agreesWithQuantity(row.quantity!, Math.abs(other.amountCents)),
+      );
+    return belongsToAdjustment ? [] : [{row, neighbors, agreements}];
   });
   const countAgreements = (side: number): number =>
     attachments.filter(({agreements}) => agreements[side]).length;
@@ -154,6 +158,34 @@ function attachWrappedRows(rows: ReceiptRow[], items: Item[]): void {
     if (indent > 0.4 && indent < 3 && rowDistance < 1.4) {
       item.description += ` ${nextRow.description}`;
       item.rows = [...item.rows, nextRow];
+    }
+  }
+}
+
+function isNumberRow(row: ReceiptRow | undefined): row is ReceiptRow {
+  return row !== undefined && /^\d+(?:-\d{1,4})?$/.test(row.text);
+}
+
+/** Reads barcodes that have their own row, if the receipt prints a number below more of its items than above. */
+function attachCodeRows(rows: ReceiptRow[], items: Item[]): void {
+  const attachments = items.flatMap(item => {
+    const index = rows.indexOf(item.rows.find(row => row.description)!);
+    return index < 0
+      ? []
+      : {item, upperRow: rows[index - 1], lowerRow: rows[index + 1]};
+  });
+  const lowerCount = attachments.filter(({lowerRow}) =>
+    isNumberRow(lowerRow),
+  ).length;
+  const upperCount = attachments.filter(({upperRow}) =>
+    isNumberRow(upperRow),
+  ).length;
+  if (lowerCount <= Math.max(upperCount, items.length / 2)) {
+    return;
+  }
+  for (const {item, lowerRow} of attachments) {
+    if (isNumberRow(lowerRow)) {
+      item.itemCode ??= /^\d{10,14}\b/.exec(lowerRow.text)?.[0] ?? null;
     }
   }
 }
@@ -222,6 +254,7 @@ export function parseItems(rows: ReceiptRow[]): ReceiptBody {
     }
   });
   attachQuantityRows(rows, items);
+  attachCodeRows(rows, items);
   attachWrappedRows(rows, items);
   extractLeadingColumn(items);
   return {items, adjustmentRows};

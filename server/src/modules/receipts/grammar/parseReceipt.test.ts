@@ -143,6 +143,22 @@ test.each([
   },
 );
 
+test.each([
+  ['below', ['041234500017', '041234500024']],
+  ['above', [null, null]],
+])(
+  'reads barcodes on their own rows %s the items as %j',
+  (side, expectedCodes) => {
+    const rows = [
+      [printRow('RYE BREAD', 259), '041234500017'],
+      [printRow('SEA SALT', 126), '041234500024-120'],
+    ].flatMap(pair => (side === 'below' ? pair : pair.toReversed()));
+    expect(parseRows(rows).lines.map(line => line.itemCode)).toEqual(
+      expectedCodes,
+    );
+  },
+);
+
 describe('arithmetic', () => {
   const misreadRows = [
     printRow('BREAD', 269),
@@ -294,6 +310,22 @@ describe('arithmetic', () => {
     },
   );
 
+  test.each([
+    [1250, 6],
+    [1100, 7],
+    [1400, 7],
+  ])(
+    'reads a last amount of %i, below items that add up to 1200, as %i lines',
+    (amountCents, expectedCount) => {
+      const itemRows = ['CORN', 'PEAS', 'RICE', 'FIGS', 'YAMS', 'KALE'].map(
+        description => printRow(description, 200),
+      );
+      expect(
+        parseRows([...itemRows, printRow('Dabit', amountCents)]).lines,
+      ).toHaveLength(expectedCount);
+    },
+  );
+
   test('gives no total for a receipt that is cut off above it', () => {
     expect(
       parseRows([printRow('MILK', 300), printRow('SUBTOTAL', 300)]),
@@ -377,6 +409,41 @@ test.each([
     [printRow('2.50 RED YAM    1.20', 300)],
     [{weight: {value: 2.5, unit: 'lb'}}],
   ],
+  [[printRow('TEA', 'NF P $4.39')], [{description: 'TEA'}]],
+  [[printRow('OAT MILK      A *', 439)], [{description: 'OAT MILK'}]],
+  [[printRow('STORE BAG', '$0.00')], []],
+  [[printRow('P1um Ro11 Smal1', 250)], [{description: 'Plum Roll Small'}]],
+  [[printRow('A1 Sauce B12', 250)], [{description: 'A1 Sauce B12'}]],
+  [
+    [printRow('LIMES 0000U0004048KF', 93)],
+    [{description: 'LIMES', itemCode: '000000004048'}],
+  ],
+  [
+    [printRow('E I 0000741234 FIGS', 447)],
+    [{description: 'FIGS', itemCode: '0000741234'}],
+  ],
+  [[printRow('ROLL', 147), '  3.0 @ 0.49'], [{quantity: 3}]],
+  [
+    ['  You saved 0.50', printRow('YAMS', 136), '  0.91 lb @ $1.49/lb'],
+    [{weight: {value: 0.91, unit: 'lb'}}],
+  ],
+  [
+    [printRow('ZINC', 799), '  2 @ 0.05', printRow('BAG CREDIT', '-0.10')],
+    [{quantity: 1}],
+  ],
+  [
+    [printRow('ZINC', 799), '  2 @ 0.10', printRow('BAG FEE', 20)],
+    [{quantity: 1}],
+  ],
+  [
+    [
+      printRow('CORN', '.79'),
+      printRow('PEAS', '89', '   F'),
+      printRow('LEEK', '95'),
+    ],
+    [{amountCents: 79}, {amountCents: 89}, {amountCents: 95}],
+  ],
+  [[printRow('CORN', 79), printRow('POINTS', '89')], [{amountCents: 79}]],
 ])('reads the item rows %j as %j', (rows, expectedLines) => {
   expect(
     parseRows([printRow('MILK', 300), ...rows]).lines.slice(1),

@@ -30,6 +30,9 @@ const BROKEN_CENTS_PATTERN = /^[':,.] ?(?=\d\d ?[A-Z]$)/i;
 const BROKEN_TOTAL_PATTERN = /(?<=^\W*(?:SUB ?)?.OTAL\W+\d{1,4}):(?=\d\d$)/i;
 
 const TAX_FLAG_PATTERN = /^[FTNt]$/;
+/** Markers that detection joined to the price after them: "NF P $3.49". */
+const PRICE_MARKERS_PATTERN =
+  /^(?:(?:NF|TF|FT|FN|[A-WYZ]) ){1,2}(?=\$\d*\.\d\d$)/;
 /** The "-$" that marks a sale price. It stands apart from the price, unlike the sign of "-$1.00". */
 const SALE_MARKER_PATTERN = / ?- ?\$(?=$| \d*\.\d\d ?[A-Z]$)/;
 /** A bag at this price or less is a checkout bag, whatever the store calls it. */
@@ -42,6 +45,9 @@ const EXPLICIT_FEE_PATTERN =
 function joinBoxTexts(boxTexts: string[]): string {
   return boxTexts
     .filter((boxText, index) => index === 0 || !TAX_FLAG_PATTERN.test(boxText))
+    .map((boxText, index) =>
+      index === 0 ? boxText : boxText.replace(PRICE_MARKERS_PATTERN, ''),
+    )
     .map(boxText =>
       normalizeAmounts(
         boxText
@@ -83,7 +89,7 @@ export function isCheckoutBag(
 ): boolean {
   return (
     /(?:BAG|SACK)S?\b/i.test(label) &&
-    amountCents > 0 &&
+    amountCents >= 0 &&
     amountCents <= MAX_BAG_FEE_CENTS * unitCount
   );
 }
@@ -115,9 +121,10 @@ export function parseRow(boxTexts: string[]): RowContent {
     (hasBarcode && (labelKind === 'total' || labelKind === 'department'));
   const isBagFee =
     labelKind === 'description' &&
+    amountCents !== null &&
     isCheckoutBag(
       label,
-      amountCents ?? 0,
+      amountCents,
       quantity?.unitCount ?? itemLabel.unitCount ?? 1,
     );
   return {

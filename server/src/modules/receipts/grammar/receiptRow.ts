@@ -23,6 +23,11 @@ const MAX_COLUMN_INSET = 3;
 const INTEGER_PRICE_PATTERN =
   /^(?=\$|.*[A-Z]$)(\$?[\dO]\d?)(\d\d(?: ?[A-Z])?)$/;
 
+/** A price under a dollar that has lost its leading point: "89", "30F". */
+const BARE_CENTS_PATTERN = /^(\$?)(\d\d(?: ?(?!OZ|CT|PK|LB|Z)[A-Z]{1,2})?)$/i;
+/** An amount of a register that prints no zero before the point. */
+const LEADING_POINT_PATTERN = /(?:^|[A-Z\d] |\$)\.\d\d(?: ?[A-Z]{1,2})?$/i;
+
 /** A price that handwriting or a stamp follows: "8.792304". */
 const OVERWRITTEN_PRICE_PATTERN =
   /^(\$?\d{1,3})[.,](\d\d)(?![.\d]* ?%|\.\d).+$/;
@@ -34,29 +39,50 @@ const MIN_REPEATED_LABEL_SIMILARITY = 0.7;
 
 type UnalignedRow = Omit<ReceiptRow, 'isInPriceColumn'>;
 
+/** Returns the last box that is not a detached tax flag. */
+function getPriceBox({boxes}: UnalignedRow): RecognizedBox {
+  return boxes.findLast(box => !MARKER_PATTERN.test(box.text)) ?? boxes[0]!;
+}
+
 /** Repairs a malformed price only if it is aligned with a price in `neighborRows`. */
 function repairPrice(
   row: UnalignedRow,
   neighborRows: UnalignedRow[],
+  allowsBareCents: boolean,
 ): UnalignedRow {
-  const lastBox = row.boxes.at(-1)!;
+  const priceBox = getPriceBox(row);
   const isAligned = (edge: 'left' | 'right'): boolean =>
     neighborRows.some(
-      ({amountCents, boxes}) =>
-        amountCents !== null &&
-        Math.abs(boxes.at(-1)![edge] - lastBox[edge]) < lastBox.height,
+      other =>
+        other.amountCents !== null &&
+        [getPriceBox(other), other.boxes.at(-1)!].some(
+          box => Math.abs(box[edge] - priceBox[edge]) < priceBox.height,
+        ),
     );
+  const isUnpriced = row.amountCents === null;
   const pattern = [
     isAligned('right') && INTEGER_PRICE_PATTERN,
-    isAligned('left') && row.amountCents === null && OVERWRITTEN_PRICE_PATTERN,
-  ].find(candidate => candidate && candidate.test(lastBox.text));
+    isAligned('right') &&
+      isUnpriced &&
+      allowsBareCents &&
+      ['description', 'fee', 'tax'].includes(row.kind) &&
+      /[a-z]{3}/i.test(row.text) &&
+      BARE_CENTS_PATTERN,
+    isAligned('left') &&
+      isUnpriced &&
+      !row.quantity?.weight &&
+      OVERWRITTEN_PRICE_PATTERN,
+  ].find(candidate => candidate && candidate.test(priceBox.text));
   return pattern
     ? {
         ...row,
         ...parseRow(
           row.boxes
             .map(box => box.text)
-            .with(-1, lastBox.text.replace(pattern, '$1.$2')),
+            .with(
+              row.boxes.indexOf(priceBox),
+              priceBox.text.replace(pattern, '$1.$2'),
+            ),
         ),
       }
     : row;
@@ -102,22 +128,28 @@ export function readRows(
   imageIndex: number,
 ): ReceiptRow[] {
   const textHeight = median(page.boxes.map(box => box.height));
-  const rows = assembleRows(removeBackground(page.boxes))
+  const parsedRows = assembleRows(removeBackground(page.boxes))
     .map(removeMarkers)
     .map(boxes => ({
       ...parseRow(boxes.map(box => box.text)),
       imageIndex,
       boxes,
-    }))
-    .map((row, index, allRows) =>
-      repairPrice(
-        row,
-        allRows.slice(
-          Math.max(0, index - NEIGHBOR_COUNT),
-          index + NEIGHBOR_COUNT,
-        ),
+    }));
+  const omitsLeadingZero = parsedRows.some(({text}) =>
+    LEADING_POINT_PATTERN.test(text),
+  );
+  // Above the first price, two digits are a lane or cashier number.
+  const firstPriceIndex = parsedRows.findIndex(row => row.amountCents !== null);
+  const rows = parsedRows.map((row, index) =>
+    repairPrice(
+      row,
+      parsedRows.slice(
+        Math.max(0, index - NEIGHBOR_COUNT),
+        index + NEIGHBOR_COUNT,
       ),
-    );
+      omitsLeadingZero && index > firstPriceIndex,
+    ),
+  );
   const pricedRows = rows.filter(row => row.amountCents !== null);
   const rightEdges = pricedRows.map(row => row.boxes.at(-1)!.right);
   const alignedRows = rows.map(row => {

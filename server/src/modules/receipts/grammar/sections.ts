@@ -1,4 +1,4 @@
-import {takeWhile} from 'es-toolkit';
+import {sumBy, takeWhile} from 'es-toolkit';
 import type {ReceiptRow} from './receiptRow';
 
 export interface Sections {
@@ -28,6 +28,27 @@ export function hasHeader(rows: ReceiptRow[]): boolean {
     (upperRows.length >= MIN_HEADER_ROW_COUNT &&
       firstPricedRow?.kind === 'description')
   );
+}
+
+const MIN_SUMMED_ROW_COUNT = 6;
+const MAX_TAX_RATE = 0.11;
+
+/** Finds a total or tender with an illegible label at the end of a cut-off receipt: an amount that is the sum of all others, plus tax. Returns `rows.length` if there is none. */
+function findUnlabelledTotalIndex(rows: ReceiptRow[]): number {
+  const pricedRows = rows.filter(
+    row => row.isInPriceColumn && row.kind !== 'note',
+  );
+  const lastRow = pricedRows.pop();
+  const ratio =
+    (lastRow?.amountCents ?? 0) /
+    sumBy(pricedRows, row => row.amountCents ?? 0);
+  return lastRow &&
+    !lastRow.itemCode &&
+    pricedRows.length >= MIN_SUMMED_ROW_COUNT &&
+    ratio >= 1 &&
+    ratio <= 1 + MAX_TAX_RATE
+    ? rows.indexOf(lastRow)
+    : rows.length;
 }
 
 /** Splits rows at the first total after the items. A subtotal that another one follows is only a running total. */
@@ -67,7 +88,7 @@ export function splitSections(rows: ReceiptRow[]): Sections {
         row.amountCents! > 0 &&
         Boolean(row.description || row.itemCode || row.quantity),
     );
-  const endIndex = Math.min(
+  const labelIndex = Math.min(
     totalIndex,
     findIndexAfter(
       Math.max(firstItemIndex, lastItemIndex),
@@ -77,5 +98,7 @@ export function splitSections(rows: ReceiptRow[]): Sections {
           row.amountCents !== null),
     ),
   );
+  const endIndex =
+    labelIndex < rows.length ? labelIndex : findUnlabelledTotalIndex(rows);
   return {bodyRows: rows.slice(0, endIndex), summaryRows: rows.slice(endIndex)};
 }
