@@ -1,6 +1,5 @@
 import {median, sumBy} from 'es-toolkit';
 import type {Reading} from './textBox';
-import type {Models} from './models';
 
 export interface DecodedText extends Reading {
   meanProbability: number;
@@ -24,24 +23,18 @@ function isDigit(character: string): boolean {
   return character >= '0' && character <= '9';
 }
 
-function decodeGlyphs(
-  values: Float32Array,
-  classCount: number,
-  alphabet: Models['alphabet'],
-): Glyph[] {
+function decodeGlyphs(values: Float32Array, alphabet: string[]): Glyph[] {
+  const classCount = alphabet.length;
   const glyphs: Glyph[] = [];
   for (let step = 0; step < values.length / classCount; step++) {
     const classProbabilities = values.subarray(
       step * classCount,
       (step + 1) * classCount,
     );
-    const {character, classIndex} = alphabet.reduce((best, entry) =>
-      classProbabilities[entry.classIndex]! >
-      classProbabilities[best.classIndex]!
-        ? entry
-        : best,
+    const probability = classProbabilities.reduce((maximum, value) =>
+      Math.max(maximum, value),
     );
-    const probability = classProbabilities[classIndex]!;
+    const character = alphabet[classProbabilities.indexOf(probability)] ?? '';
     const previous = glyphs.at(-1);
     if (previous?.character === character && previous.lastStep === step - 1) {
       Object.assign(
@@ -69,8 +62,9 @@ function restoreSpaces(glyphs: Glyph[]): string[] {
     .slice(1)
     .map((position, index) => position - positions[index]!);
   const medianDistance = median(distances);
+  // Positions are whole steps, so in a narrow crop the letters of one word are one or two steps apart.
   const letterDistances = distances.filter(
-    distance => distance <= 1.5 * medianDistance,
+    distance => distance <= Math.max(1.5 * medianDistance, medianDistance + 1),
   );
   const pitch =
     sumBy(letterDistances, distance => distance) / letterDistances.length;
@@ -104,17 +98,18 @@ function joinCharacters(characters: string[]): string {
 /** Decodes CTC output greedily. Each alternative replaces one character with a less probable digit. */
 export function decodeText(
   values: Float32Array,
-  classCount: number,
-  alphabet: Models['alphabet'],
+  alphabet: string[],
   wordGapSteps?: number[],
 ): DecodedText {
-  const glyphs = decodeGlyphs(values, classCount, alphabet);
+  const glyphs = decodeGlyphs(values, alphabet);
   const characters = wordGapSteps
     ? insertSpaces(glyphs, wordGapSteps)
     : restoreSpaces(glyphs);
   const visibleGlyphs = glyphs.filter(glyph => glyph.character !== ' ');
   const digitGlyphs = glyphs.filter(glyph => isDigit(glyph.character));
-  const digitClasses = alphabet.filter(entry => isDigit(entry.character));
+  const digitClasses = [...alphabet.entries()].filter(([, character]) =>
+    isDigit(character),
+  );
   const meanProbability =
     sumBy(visibleGlyphs, glyph => glyph.probability) /
     Math.max(1, visibleGlyphs.length);
@@ -126,7 +121,7 @@ export function decodeText(
         : meanProbability,
     meanProbability,
     alternatives: glyphs.flatMap((glyph, index) =>
-      digitClasses.flatMap(({character, classIndex}) => {
+      digitClasses.flatMap(([classIndex, character]) => {
         const confidence = glyph.classProbabilities[classIndex]!;
         return character !== glyph.character &&
           confidence >= MIN_ALTERNATIVE_PROBABILITY

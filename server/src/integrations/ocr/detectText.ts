@@ -24,8 +24,7 @@ export interface TextArea extends Bounds {
 }
 
 /** The detection model needs both sides to be multiples of this. */
-const SIZE_MULTIPLE = 32;
-const MAX_OVERVIEW_SIDE = 4096;
+export const SIZE_MULTIPLE = 32;
 const MAX_ANGLE_DEVIATION = 0.35;
 
 /** Gives each sample the brightness of the darkest of itself and its horizontal neighbors. */
@@ -48,7 +47,7 @@ async function detectComponents(
   widensStrokes: boolean = false,
 ): Promise<TextComponent[]> {
   const getInputSize = (size: number): number =>
-    Math.ceil(size / SIZE_MULTIPLE) * SIZE_MULTIPLE;
+    Math.max(1, Math.ceil(Math.round(size) / SIZE_MULTIPLE)) * SIZE_MULTIPLE;
   const width = getInputSize((right - left) * scale);
   const samples = sampleImage(image, textAngle, {
     left,
@@ -63,10 +62,7 @@ async function detectComponents(
   for (let index = 0; index < samples.length; index++) {
     samples[index] = samples[index]! / 127.5 - 1;
   }
-  return findTextComponents(
-    (await models.runDetection(samples, width)).values,
-    width,
-  );
+  return findTextComponents(await models.runDetection(samples, width), width);
 }
 
 /** Returns the angle between two undirected lines, in [-pi/2, pi/2]. */
@@ -74,45 +70,42 @@ function subtractAngles(angle: number, referenceAngle: number): number {
   return Math.atan(Math.tan(angle - referenceAngle));
 }
 
-/**
- * Finds the angle, size and extent of the text in an overview of about
- * `pixelCount` pixels, rotated by `viewAngle`. The angle can be wrong by 180
- * degrees. Returns null if the overview shows no text.
- */
-export async function locateText(
+/** Returns the axes, in image coordinates, of the text within `bounds` of an image that is rotated by `viewAngle`. */
+export async function detectAxes(
   models: Models,
   image: GrayImage,
   viewAngle: number,
-  pixelCount: number,
-): Promise<(TextArea & {overviewScale: number}) | null> {
-  const {width, height} = image;
-  const scale = Math.min(
-    2,
-    Math.sqrt(pixelCount / (width * height)),
-    MAX_OVERVIEW_SIDE / Math.max(width, height),
-  );
-  const viewBounds = getImageBounds(image, viewAngle);
+  bounds: Bounds,
+  scale: number,
+): Promise<ComponentAxis[]> {
   const components = await detectComponents(
     models,
     image,
     viewAngle,
-    viewBounds,
+    bounds,
     scale,
   );
-  const axes = components
+  return components
     .map(calculateAxis)
     .map(({center, angle, length, thickness}) => ({
       center: rotatePoint(
-        {
-          x: viewBounds.left + center.x / scale,
-          y: viewBounds.top + center.y / scale,
-        },
+        {x: bounds.left + center.x / scale, y: bounds.top + center.y / scale},
         viewAngle,
       ),
       angle: angle + viewAngle,
       length: length / scale,
       thickness: thickness / scale,
     }));
+}
+
+/**
+ * Finds the angle, size and extent of the text that has `axes`. The angle can
+ * be wrong by 180 degrees. Returns null if no axis is long enough for a row.
+ */
+export function findTextArea(
+  image: GrayImage,
+  axes: ComponentAxis[],
+): TextArea | null {
   const selectParallelAxes = (
     angle: number,
     minAspectRatio: number,
@@ -162,7 +155,6 @@ export async function locateText(
     ),
     textAngle,
     textThickness,
-    overviewScale: scale,
   };
 }
 

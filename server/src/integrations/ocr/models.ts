@@ -1,19 +1,20 @@
 import {readdir, readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {InferenceSession, Tensor} from 'onnxruntime-node';
+import {adaptRecognitionModel} from './adaptRecognitionModel';
 import {optimizeModel} from './optimizeModel';
 
 /** Runs a network on a grayscale image whose values are in [-1, 1]. */
 export type RunModel = (
   samples: Float32Array,
   width: number,
-) => Promise<{values: Float32Array; dimensions: readonly number[]}>;
+) => Promise<Float32Array>;
 
 export interface Models {
   runDetection: RunModel;
   runRecognition: RunModel;
-  /** The recognition classes that are ASCII characters. Class 0 is the CTC blank, with an empty character. */
-  alphabet: {classIndex: number; character: string}[];
+  /** The ASCII character of each recognition class. Class 0 is the CTC blank, with an empty character. */
+  alphabet: string[];
 }
 
 export function getDefaultModelDirectory(): string {
@@ -59,14 +60,14 @@ async function loadModel(modelBytes: Uint8Array): Promise<RunModel> {
         width,
       ]),
     });
-    const {data, dims} = outputs[session.outputNames[0]!]!;
-    return {values: data as Float32Array, dimensions: dims};
+    return outputs[session.outputNames[0]!]!.data as Float32Array;
   };
 }
 
-export async function loadModels(
-  modelDirectory: string = getDefaultModelDirectory(),
-): Promise<Models> {
+/** Lists the recognition classes that are the CTC blank, or an ASCII character after normalization. */
+export async function readAsciiClasses(
+  modelDirectory: string,
+): Promise<{classIndex: number; character: string}[]> {
   const dictionary = await readModelFile(modelDirectory, /(keys|dict).*\.txt$/);
   const characters = [
     '',
@@ -76,21 +77,31 @@ export async function loadModels(
       .split(/\r?\n/),
     ' ',
   ];
+  return characters
+    .map((character, classIndex) => ({
+      classIndex,
+      character: character
+        .normalize('NFKD')
+        .replace(/\p{M}/gu, '')
+        .replace('\u00d7', 'x'),
+    }))
+    .filter(({character}) => /^[ -~]?$/.test(character));
+}
+
+export async function loadModels(
+  modelDirectory: string = getDefaultModelDirectory(),
+): Promise<Models> {
+  const asciiClasses = await readAsciiClasses(modelDirectory);
   return {
     runDetection: await loadModel(
       await readModelFile(modelDirectory, /det.*\.onnx$/),
     ),
     runRecognition: await loadModel(
-      await readModelFile(modelDirectory, /rec.*\.onnx$/),
+      adaptRecognitionModel(
+        await readModelFile(modelDirectory, /rec.*\.onnx$/),
+        asciiClasses.map(entry => entry.classIndex),
+      ),
     ),
-    alphabet: characters
-      .map((character, classIndex) => ({
-        classIndex,
-        character: character
-          .normalize('NFKD')
-          .replace(/\p{M}/gu, '')
-          .replace('\u00d7', 'x'),
-      }))
-      .filter(({character}) => /^[ -~]?$/.test(character)),
+    alphabet: asciiClasses.map(entry => entry.character),
   };
 }

@@ -3,7 +3,13 @@ import {deserialize, serialize} from 'node:v8';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import {renderPaper} from '../../../../dev/receipts/renderPaper';
-import {getDefaultModelDirectory, readModelFile} from './models';
+import {adaptRecognitionModel} from './adaptRecognitionModel';
+import {decodeText} from './decodeText';
+import {
+  getDefaultModelDirectory,
+  readAsciiClasses,
+  readModelFile,
+} from './models';
 import {rewriteModel} from './onnxGraph';
 import {optimizeModel} from './optimizeModel';
 
@@ -106,3 +112,27 @@ test.each([
     });
   },
 );
+
+test('the adapted recognition model reads print at each input height', async () => {
+  const modelDirectory = getDefaultModelDirectory();
+  const classes = await readAsciiClasses(modelDirectory);
+  const modelBytes = adaptRecognitionModel(
+    await readModelFile(modelDirectory, /rec.*\.onnx$/),
+    classes.map(entry => entry.classIndex),
+  );
+  const inputs = await Promise.all(
+    [32, 40, 48].map(height =>
+      createPrintInput(['BREAD 5.49'], 8 * height, height),
+    ),
+  );
+
+  const texts = runModel(Buffer.from(optimizeModel(modelBytes)), inputs).map(
+    ({values}) =>
+      decodeText(
+        values,
+        classes.map(entry => entry.character),
+      ).text,
+  );
+
+  expect(texts).toEqual(Array(3).fill('BREAD 5.49'));
+});

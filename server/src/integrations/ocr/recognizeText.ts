@@ -6,6 +6,8 @@ import type {Models} from './models';
 
 /** A way to crop a box. Different crops of a hard box give partly independent readings. */
 export interface CropVariant {
+  /** The height of the model's input. Recognition time is proportional to the input's area. */
+  rowCount?: number;
   heightScale: number;
   widthStretch: number;
   removesShadows?: boolean;
@@ -13,7 +15,7 @@ export interface CropVariant {
   isProportional?: boolean;
 }
 
-const INPUT_HEIGHT = 48;
+const DEFAULT_ROW_COUNT = 48;
 /** The model emits one step for this many columns. */
 const STEP_WIDTH = 8;
 const MIN_STEP_COUNT = 4;
@@ -84,10 +86,16 @@ export async function recognizeBox(
   image: GrayImage,
   textAngle: number,
   box: TextBox,
-  {heightScale, widthStretch, removesShadows, isProportional}: CropVariant,
+  {
+    heightScale,
+    widthStretch,
+    rowCount = DEFAULT_ROW_COUNT,
+    removesShadows,
+    isProportional,
+  }: CropVariant,
 ): Promise<DecodedText> {
   const height = box.height * heightScale;
-  const rowStep = height / INPUT_HEIGHT;
+  const rowStep = height / rowCount;
   const left = box.left - 0.1 * height;
   const width = getBoxWidth(box) + 0.2 * height;
   const stepCount = Math.round((width * widthStretch) / rowStep / STEP_WIDTH);
@@ -101,7 +109,7 @@ export async function recognizeBox(
   const samples = sampleImage(image, textAngle, {
     left,
     columnTops,
-    rowCount: INPUT_HEIGHT,
+    rowCount,
     columnStep,
     rowStep,
   });
@@ -109,13 +117,9 @@ export async function recognizeBox(
     removeShadows(samples, columnCount);
   }
   normalizeContrast(samples);
-  const {values, dimensions} = await models.runRecognition(
-    samples,
-    columnCount,
-  );
+  const probabilities = await models.runRecognition(samples, columnCount);
   return decodeText(
-    values,
-    dimensions[2]!,
+    probabilities,
     models.alphabet,
     isProportional ? findWordGaps(samples, columnCount) : undefined,
   );

@@ -20,24 +20,32 @@ const expected = {
 };
 
 /** Simulates models that read `boxes` only upright. `isDetected` receives a box and the detection scale. */
-function extractWithFakeModels({isDetected = () => true, overviewAngle = 0}) {
+function extractWithFakeModels({
+  isDetected = () => true,
+  overviewAngle = 0,
+  extraBoxes = [],
+  onOverview = () => {},
+}) {
   const tasks = {
     decodeImage: () => ({
       pixels: new Uint8Array(600 * 240).map((_, index) => index % 251),
       width: 600,
       height: 240,
     }),
-    locateText: () => ({
+    detectAxes: (_image, viewAngle) => {
+      onOverview(viewAngle);
+      return [];
+    },
+    findTextArea: () => ({
       left: 0,
       top: 0,
       right: 600,
       bottom: 240,
       textAngle: overviewAngle,
       textThickness: 16,
-      overviewScale: 1,
     }),
     detectBoxes: (_image, _area, scale) =>
-      boxes.filter(box => isDetected(box, scale)),
+      [...boxes, ...extraBoxes].filter(box => isDetected(box, scale)),
     recognizeBox: (_image, textAngle, crop) => {
       const box = boxes.find(
         other =>
@@ -67,6 +75,17 @@ test('tries the other orientations of a receipt that was judged sideways', async
   expect(
     await extractWithFakeModels({overviewAngle: Math.PI / 2}),
   ).toMatchObject({...expected, imageRotationDegrees: [0]});
+});
+
+test('needs no side view of an upright receipt with an illegible barcode', async () => {
+  const viewAngles = new Set();
+  expect(
+    await extractWithFakeModels({
+      extraBoxes: [{left: 300, right: 468, height: 28, centerYs: [5, 5]}],
+      onOverview: viewAngle => viewAngles.add(viewAngle),
+    }),
+  ).toMatchObject(expected);
+  expect([...viewAngles]).toEqual([0]);
 });
 
 test('reads prices that detection misses at every scale', async () => {

@@ -1,7 +1,11 @@
 import Piscina from 'piscina';
 import {parseReceipt} from '../grammar/parseReceipt';
 import {decodeImage} from '../../../integrations/ocr/decodeImage';
-import {detectBoxes, locateText} from '../../../integrations/ocr/detectText';
+import {
+  detectAxes,
+  detectBoxes,
+  findTextArea,
+} from '../../../integrations/ocr/detectText';
 import {loadModels, type Models} from '../../../integrations/ocr/models';
 import {recognizeBox} from '../../../integrations/ocr/recognizeText';
 
@@ -18,7 +22,8 @@ function bindModels<Arguments extends unknown[], Result>(
 
 const tasks = {
   decodeImage,
-  locateText: bindModels(locateText),
+  detectAxes: bindModels(detectAxes),
+  findTextArea,
   detectBoxes: bindModels(detectBoxes),
   recognizeBox: bindModels(recognizeBox),
   parseReceipt,

@@ -1,5 +1,6 @@
-import {maxBy, sumBy} from 'es-toolkit';
+import {maxBy, sum} from 'es-toolkit';
 import {detectPage, type DetectedPage} from './detectPage';
+import {locateText} from './locateText';
 import type {RunTask} from './ocrThread';
 import type {ReadingPass} from './readingPasses';
 import type {DecodedText} from '../../../integrations/ocr/decodeText';
@@ -12,35 +13,16 @@ import {
   type TextBox,
 } from '../../../integrations/ocr/textBox';
 
-const OVERVIEW_PIXEL_COUNTS = [200_000, 450_000];
-/** Thinner components mean that the overview is too small to show every row. */
-const MIN_OVERVIEW_THICKNESS = 3.5;
 const PROBE_BOX_COUNT = 8;
-const MIN_UPRIGHT_SCORE = 0.9;
-const MIN_LEGIBLE_SCORE = 0.7;
+/** The other probe boxes can be barcodes, rules or logos, which read badly in any orientation. */
+const SCORED_BOX_COUNT = 6;
+const MIN_UPRIGHT_SCORE = 0.92;
+const MIN_LEGIBLE_SCORE = 0.78;
 /** The overview overestimates the size of dense print by up to this factor. */
 const DENSE_PRINT_MAGNIFICATION = 1.8;
 
 interface ScoredPage extends DetectedPage {
   score: number;
-}
-
-async function locateText(
-  runTask: RunTask,
-  image: GrayImage,
-  viewAngle: number,
-): Promise<TextArea | null> {
-  let area = null;
-  for (const pixelCount of OVERVIEW_PIXEL_COUNTS) {
-    area = await runTask('locateText', image, viewAngle, pixelCount);
-    if (
-      area &&
-      area.textThickness * area.overviewScale >= MIN_OVERVIEW_THICKNESS
-    ) {
-      break;
-    }
-  }
-  return area;
 }
 
 /** Returns `page` rotated by 180 degrees. */
@@ -96,15 +78,16 @@ async function readProbeBoxes(
   );
 }
 
-/** Returns how well the boxes read, from 0 to 1. */
+/** Returns how well the most legible boxes read, from 0 to 1. */
 function scoreOrientation(probeReadings: Map<TextBox, DecodedText>): number {
+  const scores = [...probeReadings].map(
+    ([box, {text, meanProbability}]) =>
+      meanProbability *
+      Math.min(1, (text.length * box.height) / getBoxWidth(box)),
+  );
   return (
-    sumBy(
-      [...probeReadings],
-      ([box, {text, meanProbability}]) =>
-        meanProbability *
-        Math.min(1, (text.length * box.height) / getBoxWidth(box)),
-    ) / PROBE_BOX_COUNT
+    sum(scores.sort((left, right) => right - left).slice(0, SCORED_BOX_COUNT)) /
+    SCORED_BOX_COUNT
   );
 }
 

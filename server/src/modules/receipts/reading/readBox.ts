@@ -13,12 +13,17 @@ import {
 
 export type DecodedBox = TextBox & DecodedText;
 
+/** A reading with a lower mean probability is not text. */
+export const MIN_TEXT_PROBABILITY = 0.5;
+const NUMBER_PATTERN = /[.,/-] ?\d\d|\d{9}/;
 /** A date at the start of a box, whose month can have lost a digit or both. */
 const TRUNCATED_DATE_PATTERN = /^\D?[012]?(?<dayAndYear>\/\d\d?\/\d\d)/;
 /** In box heights; about three characters. */
 const DATE_MARGIN = 1.3;
 const MIN_EXTENDED_DATE_CONFIDENCE = 0.7;
 const MIN_PITCH_SAMPLE_LENGTH = 8;
+/** A separator or masked card number. Its asterisks have a low probability in every crop. */
+const ASTERISK_RUN_PATTERN = /^(?=(?:.*\*){3})[*XKAx. ]{8,}\d{0,4}$/;
 
 /** Returns the median width of a character in image pixels, or null if no box is long enough to tell. */
 export function measureCharacterPitch(boxes: DecodedBox[]): number | null {
@@ -95,6 +100,25 @@ async function extendTruncatedDate(
     : box;
 }
 
+/** Tests whether another crop can still change the result of `readings`. */
+function needsAnotherCrop(
+  [first, second]: [DecodedText, ...DecodedText[]],
+  {minConfidence}: ReadingPass,
+): boolean {
+  const hasNumber = NUMBER_PATTERN.test(first.text);
+  if (!second) {
+    return (
+      Math.min(hasNumber ? first.confidence : 1, first.meanProbability) <
+        minConfidence && !ASTERISK_RUN_PATTERN.test(first.text)
+    );
+  }
+  const isLegible =
+    Math.max(first.meanProbability, second.meanProbability) >=
+    MIN_TEXT_PROBABILITY;
+  // Even equal readings of a number can be wrong, and the arithmetic needs its alternatives.
+  return hasNumber || (isLegible && first.text !== second.text);
+}
+
 export async function readBox(
   runTask: RunTask,
   page: DetectedPage,
@@ -104,19 +128,18 @@ export async function readBox(
   const [firstCrop, ...otherCrops] = pass.crops;
   const recognizeCrop = (crop: CropVariant): Promise<DecodedText> =>
     runTask('recognizeBox', page.image, page.area.textAngle, box, crop);
-  const firstReading =
-    page.probeReadings?.get(box) ?? (await recognizeCrop(firstCrop));
-  const hasNumber = /[.,/-] ?\d\d|\d{9}/.test(firstReading.text);
-  const isConfident =
-    Math.min(
-      hasNumber ? firstReading.confidence : 1,
-      firstReading.meanProbability,
-    ) >= pass.minConfidence;
-  const reading = isConfident
-    ? firstReading
-    : mergeReadings([
-        firstReading,
-        ...(await Promise.all(otherCrops.map(recognizeCrop))),
-      ]);
-  return extendTruncatedDate(runTask, page, {...box, ...reading}, pass);
+  const readings: [DecodedText, ...DecodedText[]] = [
+    page.probeReadings?.get(box) ?? (await recognizeCrop(firstCrop)),
+  ];
+  for (const crop of otherCrops) {
+    if (needsAnotherCrop(readings, pass)) {
+      readings.push(await recognizeCrop(crop));
+    }
+  }
+  return extendTruncatedDate(
+    runTask,
+    page,
+    {...box, ...mergeReadings(readings)},
+    pass,
+  );
 }

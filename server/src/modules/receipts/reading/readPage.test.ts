@@ -1,4 +1,4 @@
-import {FIRST_PASS, FOOTER_CROP} from './readingPasses';
+import {FIRST_PASS} from './readingPasses';
 import {readPage} from './readPage';
 import {createPage} from './testing/createPage';
 
@@ -16,7 +16,7 @@ function createReading(text) {
 
 test('reads the footer with narrow crops, except for its fields', async () => {
   const page = createDetectedPage([
-    'MILK     3.00',
+    'SKIM MILK  3.00',
     'TOTAL    3.00',
     'CASH     3.00',
     ...Array(5).fill('THANK YOU'),
@@ -26,11 +26,13 @@ test('reads the footer with narrow crops, except for its fields', async () => {
     'SALE SUSPENDED',
   ]);
   const runTask = async (_name, _image, _angle, box, crop) =>
-    createReading(crop === FOOTER_CROP ? box.text.toLowerCase() : box.text);
+    createReading(
+      FIRST_PASS.crops.includes(crop) ? box.text : box.text.toLowerCase(),
+    );
   const texts = (await readPage(runTask, page, FIRST_PASS)).boxes.map(
     ({text}) => text,
   );
-  expect(texts.slice(0, 3)).toEqual(['MILK', '3.00', 'TOTAL']);
+  expect(texts.slice(0, 3)).toEqual(['SKIM MILK', '3.00', 'TOTAL']);
   expect(texts.slice(-4)).toEqual([
     'take our survey',
     '03/07/24 14:22',
@@ -46,3 +48,23 @@ test('reads a truncated date again with a margin that ends at the previous box',
   const {boxes} = await readPage(runTask, page, FIRST_PASS);
   expect(boxes[1]).toMatchObject({text: '10/14/25', left: boxes[0].right});
 });
+
+test.each([
+  ['a separator', ['****X***X***'], 0.6, 1],
+  ['a blank box', ['', ''], 0, 2],
+  ['a word that two crops agree on', ['PEARS', 'PEARS'], 0.7, 2],
+  ['a word that two crops disagree on', ['FEARS', 'PEARS'], 0.7, 3],
+  ['an amount', ['5.29', '5.29'], 0.7, 3],
+])(
+  'reads %s (%j at probability %d) in %i crops',
+  async (_name, texts, probability, expectedCount) => {
+    let cropCount = 0;
+    const runTask = async () => ({
+      ...createReading(texts[cropCount++] ?? ''),
+      confidence: probability,
+      meanProbability: probability,
+    });
+    await readPage(runTask, createDetectedPage(['BOX']), FIRST_PASS);
+    expect(cropCount).toBe(expectedCount);
+  },
+);

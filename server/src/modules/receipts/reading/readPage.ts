@@ -2,10 +2,16 @@ import {median, sortBy, sumBy} from 'es-toolkit';
 import type {DetectedPage} from './detectPage';
 import type {RunTask} from './ocrThread';
 import {classifyLabel} from '../grammar/labels';
-import {readBox, type DecodedBox} from './readBox';
-import {FOOTER_CROP, type ReadingPass} from './readingPasses';
+import {
+  measureCharacterPitch,
+  MIN_TEXT_PROBABILITY,
+  readBox,
+  type DecodedBox,
+} from './readBox';
+import {createFooterCrop, type ReadingPass} from './readingPasses';
 import type {DecodedText} from '../../../integrations/ocr/decodeText';
 import {
+  getBoxWidth,
   getCenterY,
   type Reading,
   type RecognizedPage,
@@ -16,7 +22,8 @@ export interface DecodedPage extends RecognizedPage {
   boxes: DecodedBox[];
 }
 
-const MIN_TEXT_PROBABILITY = 0.45;
+/** In text heights. A box that is smaller on both sides is noise. */
+const MIN_BOX_SIZE = 0.5;
 const MAX_STACKED_ROW_COUNT = 4;
 const MIN_STACKED_ROW_PROBABILITY = 0.75;
 const MIN_HEADING_PROBABILITY = 0.93;
@@ -25,10 +32,12 @@ const MIN_HEADING_LENGTH = 8;
 const CONCURRENT_BOX_COUNT = 5;
 /** In box heights. */
 const FOOTER_MARGIN = 4;
+/** In box heights. A narrower box costs little, and is usually a field. */
+const MIN_SKIMMED_WIDTH = 2.5;
 const AMOUNT_PATTERN = /[.,] ?\d\d(?!\d)/;
 /** Footer text that must be exact: an amount, date, time or transaction number, or a sign of a non-purchase. */
 const FOOTER_FIELD_PATTERN =
-  /\d[.:/] ?\d\d?(?!\d)|\d-\d\d?-\d|\b20\d\d\b|^[\d ]{3,20}$|\b(?:TRA?N|TRX|TXN|TICKET|REC|RFN|TC ?#|TR ?#).*\d\d|V[O0].?D|SUSP|CANCE|DECL|NPAID/i;
+  /\d[.:/] ?\d\d?(?!\d)|\d-\d\d?-\d|\b20\d\d\b|^[\d ]{3,20}$|\b(?:TRA?N|TRX|TXN|TICKET|REC|RFN|TC ?#|TR ?#).*\d|V[O0].?D|SUSP|CANCE|DECL|NPAID/i;
 
 export function hasAmount({text}: Reading): boolean {
   return AMOUNT_PATTERN.test(text);
@@ -103,6 +112,7 @@ async function readFooterBox(
   box: TextBox,
   pass: ReadingPass,
   textHeight: number,
+  characterPitch: number,
 ): Promise<DecodedBox[]> {
   const reading =
     page.probeReadings?.get(box) ??
@@ -111,7 +121,7 @@ async function readFooterBox(
       page.image,
       page.area.textAngle,
       box,
-      FOOTER_CROP,
+      createFooterCrop(characterPitch / box.height),
     ));
   return FOOTER_FIELD_PATTERN.test(reading.text)
     ? readRowsOfBox(runTask, page, box, pass, textHeight)
@@ -128,27 +138,42 @@ export async function readPage(
     return {imageWidth: 0, imageHeight: 0, textAngle: 0, boxes: []};
   }
   const textHeight = median(page.boxes.map(box => box.height));
-  const unreadBoxes = sortBy(page.boxes, [getCenterY]);
+  const unreadBoxes = sortBy(
+    page.boxes.filter(
+      box =>
+        Math.max(box.height, getBoxWidth(box)) >= MIN_BOX_SIZE * textHeight,
+    ),
+    [getCenterY],
+  );
   const pendingReadings: Promise<DecodedBox[]>[] = [];
   const boxes: DecodedBox[] = [];
   let hasTotal = false;
-  let isInFooter = false;
+  /** The character pitch above the footer, or null until the footer starts. */
+  let bodyPitch: number | null = null;
   // Results are consumed in order, so the start of the footer does not depend on thread timing.
   while (unreadBoxes.length + pendingReadings.length > 0) {
-    const readRows =
-      isInFooter && pass.skimsFooter ? readFooterBox : readRowsOfBox;
     for (const box of unreadBoxes.splice(
       0,
       CONCURRENT_BOX_COUNT - pendingReadings.length,
     )) {
-      pendingReadings.push(readRows(runTask, page, box, pass, textHeight));
+      pendingReadings.push(
+        bodyPitch && getBoxWidth(box) >= MIN_SKIMMED_WIDTH * box.height
+          ? readFooterBox(runTask, page, box, pass, textHeight, bodyPitch)
+          : readRowsOfBox(runTask, page, box, pass, textHeight),
+      );
     }
     // Marks the readings as handled, since the loop awaits none after a failure.
     void Promise.allSettled(pendingReadings);
     for (const box of await pendingReadings.shift()!) {
       if (box.meanProbability >= MIN_TEXT_PROBABILITY) {
         const kind = classifyLabel(box.text);
-        isInFooter ||= hasTotal && (kind === 'tender' || kind === 'change');
+        if (
+          pass.skimsFooter &&
+          hasTotal &&
+          (kind === 'tender' || kind === 'change')
+        ) {
+          bodyPitch ??= measureCharacterPitch(boxes);
+        }
         hasTotal ||= kind === 'total' || kind === 'subtotal';
         boxes.push(box);
       }

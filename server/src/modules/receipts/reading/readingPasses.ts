@@ -1,3 +1,4 @@
+import {clamp} from 'es-toolkit';
 import type {CropVariant} from '../../../integrations/ocr/recognizeText';
 
 export interface ReadingPass {
@@ -6,21 +7,38 @@ export interface ReadingPass {
   verticalStretch?: number;
   /** Widens strokes before detection, which joins the characters of thin or faint print into rows. */
   widensStrokes?: boolean;
-  /** Reads the footer with `FOOTER_CROP`. */
+  /** Reads the footer with the crop from `createFooterCrop`. */
   skimsFooter?: boolean;
   /** The first crop is always read, and the others only for a reading below `minConfidence`. */
   crops: [CropVariant, ...CropVariant[]];
   minConfidence: number;
 }
 
-/** Recognition time is proportional to a crop's width. At this width words stay legible, but repeated digits merge. */
-export const FOOTER_CROP: CropVariant = {heightScale: 1, widthStretch: 0.55};
+/** At this width words stay legible, but repeated digits merge. */
+const FOOTER_COLUMNS_PER_CHARACTER = 12;
+const FOOTER_ROW_COUNT = 32;
+const FOOTER_HEIGHT_SCALE = 0.9;
+
+/** `characterWidth` is in box heights. */
+export function createFooterCrop(characterWidth: number): CropVariant {
+  return {
+    rowCount: FOOTER_ROW_COUNT,
+    heightScale: FOOTER_HEIGHT_SCALE,
+    widthStretch: clamp(
+      (FOOTER_COLUMNS_PER_CHARACTER * FOOTER_HEIGHT_SCALE) /
+        (FOOTER_ROW_COUNT * characterWidth),
+      0.75,
+      1,
+    ),
+  };
+}
 
 export const FIRST_PASS: ReadingPass = {
   textThickness: 8,
   skimsFooter: true,
   crops: [
-    {heightScale: 1, widthStretch: 1},
+    // Leaves out the blank margins above and below the print.
+    {rowCount: 40, heightScale: 0.85, widthStretch: 1},
     {heightScale: 1.2, widthStretch: 1.4},
     {heightScale: 0.88, widthStretch: 1.15},
   ],
