@@ -1,14 +1,20 @@
+import {compact} from 'es-toolkit/array/compact';
 import {uniq} from 'es-toolkit/array/uniq';
 import {isFood} from './departments';
 import type {PhraseSpan} from './phraseSpans';
 import type {AisleId} from './taxonomy/aisleList';
 import type {ProductType} from './taxonomy/taxonomy';
+import type {Token} from './tokens';
 
-export const RECIPE_AISLE_IDS = {
+/** The aisle that each combination of words points to. */
+export const PATTERN_AISLE_IDS = {
   meal: 'frozen',
   babyFood: 'baby',
+  babyCare: 'baby',
   drink: 'beverages',
+  flavoredLiquid: 'beverages',
 } as const;
+type Pattern = keyof typeof PATTERN_AISLE_IDS;
 
 /** Names from these aisles also describe foods: "bourbon ham", "steak bowl", "skillet sauce", "vitamin D milk". */
 const MODIFIER_AISLE_IDS: AisleId[] = ['alcohol', 'paper', 'home', 'health'];
@@ -21,6 +27,10 @@ const MEAL_COMPONENT_AISLE_IDS: AisleId[] = [
   'condiments',
   'frozen',
 ];
+/** "Baby powder" and "baby fresh" are also scents. */
+const BABY_PATTERN =
+  /\b(baby|babies|toddler|infants?)\b(?! (powder|fresh|soft))/;
+const VOLUME_PATTERN = /\d (fl oz|fluid ounces?|l|liters?|ml)\b/;
 
 function hasAncestor(type: ProductType, ancestorName: string): boolean {
   return type.ancestors.some(({name}) => name === ancestorName);
@@ -52,14 +62,10 @@ export function isFoodModifier(span: PhraseSpan, spans: PhraseSpan[]): boolean {
 }
 
 /** Classifies a name that lists a product's components: "chicken with rice", "pear spinach", "kiwi strawberry". */
-export function findRecipeKind(
+function findRecipePattern(
   spans: PhraseSpan[],
-): keyof typeof RECIPE_AISLE_IDS | null {
-  const types = uniq(
-    spans.flatMap(({phrase: {type, isWeak}}) =>
-      type && !isWeak ? [type] : [],
-    ),
-  );
+  types: ProductType[],
+): Pattern | null {
   const hasAisle = (...aisleIds: AisleId[]): boolean =>
     types.some(({aisleId}) => aisleIds.includes(aisleId));
   const hasVegetable = types.some(
@@ -85,4 +91,29 @@ export function findRecipeKind(
     products.every(({aisleId}) => MEAL_COMPONENT_AISLE_IDS.includes(aisleId))
     ? 'meal'
     : null;
+}
+
+export function findPatterns(tokens: Token[], spans: PhraseSpan[]): Pattern[] {
+  const types = uniq(
+    spans.flatMap(({phrase: {type, isWeak}}) =>
+      type && !isWeak ? [type] : [],
+    ),
+  );
+  const text = tokens.map(({word}) => word).join(' ');
+  const isBabyCare =
+    BABY_PATTERN.test(text) &&
+    types.some(
+      ({aisleId}) => aisleId === 'personalCare' || aisleId === 'cleaning',
+    );
+  const isFlavoredLiquid =
+    VOLUME_PATTERN.test(text) &&
+    types.every(
+      ({aisleId, role}) =>
+        aisleId === 'produce' || (aisleId === 'spices' && role === 'flavor'),
+    );
+  return compact([
+    findRecipePattern(spans, types),
+    isBabyCare && 'babyCare',
+    isFlavoredLiquid && 'flavoredLiquid',
+  ]);
 }

@@ -1,12 +1,15 @@
 import {createSteppedGetter, forEachInSteps} from '../common';
+import {createLazyGetter} from './collections';
 import aisleCues from './taxonomy/aisleCues.json';
 import type {AisleId} from './taxonomy/aisleList';
 import {getPhraseKey, tokenizeText, type Token} from './tokens';
 
+const CUE_STRENGTHS = ['weak', 'medium', 'strong', 'decisive'] as const;
+
 /** Wording that points to an aisle without naming a product, such as "softgels" or "in light syrup". */
 interface AisleCue {
   aisleId: AisleId;
-  strength: keyof typeof aisleCues;
+  strength: (typeof CUE_STRENGTHS)[number];
 }
 
 interface CueSpan extends AisleCue {
@@ -22,7 +25,7 @@ const PLURAL_MARK = '+';
 
 export const getCuesByKey = createSteppedGetter(function* () {
   const cuesByKey = new Map<string, AisleCue>();
-  for (const strength of ['weak', 'strong', 'decisive'] as const) {
+  for (const strength of CUE_STRENGTHS) {
     for (const [aisleId, joinedCues] of Object.entries(aisleCues[strength])) {
       const cue = {aisleId: aisleId as AisleId, strength};
       yield* forEachInSteps(joinedCues.split('|'), text => {
@@ -38,6 +41,16 @@ export const getCuesByKey = createSteppedGetter(function* () {
   }
   return cuesByKey;
 });
+
+/** Keys of the products and brands whose names more often describe another product, as in "Danish blue cheese". */
+export const getModifierKeys = createLazyGetter(
+  () =>
+    new Set(
+      aisleCues.modifiers
+        .split('|')
+        .map(text => getPhraseKey(tokenizeText(text))),
+    ),
+);
 
 export function findCueSpans(tokens: readonly Token[]): CueSpan[] {
   const spans: CueSpan[] = [];

@@ -35,8 +35,83 @@ test.each([
   ['Organic Milk Chocolate', 'candy'],
   ['Salsa Roja', 'condiments'],
   ['Roasted Not Salted Pistachios', 'snacks'],
+  ['Creamy Danish Fontina', 'dairy'],
+  ['Hardwood Smoked Peppered Bacon, 12 oz', 'meat'],
+  ['Baby Nighttime Bubble Bath', 'baby'],
+  ['Carrot Turmeric, 12 fl oz', 'beverages'],
+  ['Ketchup No Artificial Sweeteners', 'condiments'],
+  ['large organic meatballs', 'meat'],
   ['ukulele', 'other'],
   ['', 'other'],
 ])('%j is in the aisle %s', (text, expectedAisleId) => {
   expect(findAisle(text).id).toBe(expectedAisleId);
 });
+
+const EVERYDAY_ITEMS = {
+  produce: `apples, bananas, limes, lemons, oranges, grapes, strawberries, blueberries, raspberries, peaches, pears, plums,
+    mango, pineapple, watermelon, cantaloupe, kiwi, cherries, avocados, tomatoes, cherry tomatoes, potatoes, sweet potatoes,
+    onions, red onion, green onions, garlic, ginger, carrots, baby carrots, celery, cucumber, zucchini, broccoli, cauliflower,
+    spinach, kale, lettuce, romaine, cabbage, mushrooms, bell peppers, jalapenos, corn, green beans, asparagus, cilantro,
+    parsley, fresh basil, mint, salad mix, tofu, brussels sprouts, fruit, veggies, baking potatoes,
+    radishes, beets, leeks, shallots, eggplant, arugula, grapefruit, clementines, blackberries, butternut squash, snap peas, dill`,
+  bakery: `bread, wheat bread, sourdough, baguette, bagels, english muffins, hamburger buns, hot dog buns, dinner rolls,
+    tortillas, corn tortillas, pita, naan, croissants, muffins, donuts, birthday cake, apple pie, rye bread, sub rolls`,
+  deli: `deli turkey, lunch meat, salami, pepperoni, prosciutto, hummus, guacamole, rotisserie chicken, potato salad,
+    coleslaw, bologna, sushi, ham, pastrami, chicken salad, tzatziki`,
+  meat: `chicken, chicken breasts, chicken thighs, chicken wings, whole chicken, drumsticks, ground beef, ground turkey, steak,
+    pork chops, pork tenderloin, ribs, bacon, sausage, italian sausage, hot dogs, salmon, shrimp, tilapia, cod, fish,
+    lamb chops, chuck roast, brats, scallops, chorizo, beef for stew, brisket, kielbasa, crab legs, mussels, ground pork`,
+  breakfast: `cereal, cheerios, oatmeal, oats, granola, pancake mix, maple syrup, honey, peanut butter, almond butter, jam,
+    grape jelly, nutella, pop tarts, grits, corn flakes, raisin bran, marmalade`,
+  canned: `soup, tomato soup, chicken broth, beef stock, black beans, chickpeas, kidney beans, baked beans, refried beans, tuna,
+    canned tomatoes, diced tomatoes, tomato paste, canned corn, applesauce, coconut milk, sardines, lentils, bouillon,
+    canned peaches, pinto beans, anchovies, artichoke hearts, tomato sauce`,
+  grains: `rice, brown rice, jasmine rice, pasta, spaghetti, penne, macaroni, egg noodles, lasagna noodles, ramen, quinoa,
+    couscous, mac and cheese, taco shells, stuffing, orzo, fettuccine, rice noodles, gnocchi`,
+  condiments: `ketchup, mustard, dijon mustard, mayo, relish, pickles, olives, capers, ranch, salad dressing, bbq sauce,
+    hot sauce, sriracha, soy sauce, salsa, pasta sauce, marinara, pesto, olive oil, vegetable oil, cooking spray, vinegar,
+    balsamic vinegar, apple cider vinegar, croutons, tahini, sesame oil, fish sauce, teriyaki sauce, horseradish`,
+  baking: `flour, sugar, brown sugar, powdered sugar, baking soda, baking powder, yeast, vanilla extract, chocolate chips,
+    cocoa powder, cornstarch, cake mix, brownie mix, frosting, sprinkles, marshmallows, bread crumbs, condensed milk,
+    molasses, cornmeal, food coloring, corn syrup, shortening`,
+  spices: `salt, sea salt, black pepper, cinnamon, cumin, paprika, chili powder, garlic powder, onion powder, nutmeg,
+    bay leaves, taco seasoning, red pepper flakes, curry powder, dried oregano, ground ginger`,
+  snacks: `chips, tortilla chips, potato chips, pretzels, popcorn, crackers, saltines, graham crackers, goldfish, cookies,
+    oreos, granola bars, protein bars, trail mix, almonds, peanuts, cashews, walnuts, raisins, beef jerky, fruit snacks,
+    rice cakes, snacks, sunflower seeds, pistachios, pita chips, dried mango`,
+  candy: `candy, chocolate, dark chocolate, gum, mints, gummy bears, m&ms, licorice, lollipops, chocolate bar`,
+  coffee: `coffee, coffee beans, decaf coffee, k cups, coffee filters, tea, green tea, chamomile tea, hot chocolate, espresso`,
+  beverages: `water, bottled water, sparkling water, seltzer, soda, diet coke, sprite, ginger ale, root beer, juice,
+    orange juice, apple juice, lemonade, gatorade, energy drinks, iced tea, tonic water, coconut water`,
+  alcohol: `beer, wine, red wine, white wine, champagne, vodka, gin, rum, tequila, whiskey, hard seltzer, bourbon`,
+  baby: `diapers, baby wipes, formula, baby food, diaper cream, pacifiers, pull ups, baby shampoo, baby lotion, sippy cups`,
+  personalCare: `shampoo, conditioner, body wash, soap, hand soap, deodorant, toothpaste, toothbrush, floss, mouthwash, razors,
+    shaving cream, lotion, sunscreen, chapstick, tampons, q tips, cotton balls, face wash, hair ties, hairspray, mascara,
+    nail polish, hand sanitizer, lip balm, hair gel, makeup remover, tweezers`,
+  health: `ibuprofen, tylenol, advil, aspirin, vitamins, vitamin d, band aids, cough drops, cold medicine, allergy medicine,
+    tums, eye drops, melatonin, fish oil, contact solution, protein powder`,
+  cleaning: `dish soap, laundry detergent, dishwasher pods, fabric softener, dryer sheets, bleach, sponges, windex,
+    all purpose cleaner, toilet cleaner, clorox wipes, air freshener, stain remover, broom, rubber gloves, mop`,
+  paper: `toilet paper, paper towels, tissues, napkins, paper plates, plastic cups, trash bags, ziploc bags, sandwich bags,
+    foil, plastic wrap, parchment paper, straws, toothpicks, wax paper, plastic forks, freezer bags`,
+  home: `batteries, aa batteries, light bulbs, candles, matches, charcoal, tape, pens, stamps, birthday card, flowers, envelopes`,
+  pet: `dog food, cat food, cat litter, dog treats, poop bags, bird seed, kitty litter, flea collar, fish food`,
+  dairy: `milk, whole milk, skim milk, almond milk, oat milk, chocolate milk, buttermilk, eggs, egg whites, butter,
+    unsalted butter, margarine, cheese, cheddar, mozzarella, parmesan, feta, swiss cheese, string cheese, shredded cheese,
+    cream cheese, cottage cheese, ricotta, sour cream, heavy cream, half and half, creamer, whipped cream, yogurt, greek yogurt,
+    cookie dough, goat cheese, brie, provolone, kefir, eggnog, soy milk`,
+  frozen: `ice cream, vanilla ice cream, popsicles, ice, frozen pizza, frozen berries, frozen vegetables, waffles,
+    french fries, tater tots, hash browns, chicken nuggets, fish sticks, veggie burgers, dumplings, pizza rolls`,
+};
+
+test.each(Object.entries(EVERYDAY_ITEMS))(
+  'everyday items are in the aisle %s',
+  (expectedAisleId, joinedItems) => {
+    expect(
+      joinedItems
+        .split(/,\s+/)
+        .map(text => [text, findAisle(text).id])
+        .filter(([, aisleId]) => aisleId !== expectedAisleId),
+    ).toEqual([]);
+  },
+);

@@ -1,10 +1,10 @@
 import {maxBy} from 'es-toolkit/array/maxBy';
-import {findCueSpans} from './aisleCues';
+import {findCueSpans, getModifierKeys} from './aisleCues';
 import {
-  findRecipeKind,
+  findPatterns,
   isFoodModifier,
   isFruit,
-  RECIPE_AISLE_IDS,
+  PATTERN_AISLE_IDS,
 } from './aisleContext';
 import {classifyText} from './classifyText';
 import type {Head} from './clauses';
@@ -37,23 +37,36 @@ const WEIGHTS = {
     weakBrand: 2,
   },
   /** Added for the product that the text's grammar selects. */
-  head: {product: 6, ingredient: 6, flavor: 3, weak: 3},
-  cue: {decisive: 100, strong: 10, weak: 2},
+  head: {product: 6, ingredient: 6, flavor: 3, weak: 2.1},
+  cue: {decisive: 100, strong: 10, medium: 5, weak: 2},
   factor: {
     multiWord: 1.4,
-    last: 1.5,
     complement: 0.3,
-    nonFood: 1.3,
+    nonFood: 1.1,
     repeated: 0.6,
     multiWordCue: 1.5,
     afterWith: 0.6,
-    foodModifier: 0.4,
+    foodModifier: 0.2,
+    modifier: 0.3,
+    last: 1.4,
+    lastCue: 1.8,
+    leadingBrand: 1.4,
+    coordinated: 0.7,
   },
   /** For a combination of phrases that no single phrase names. */
-  recipe: {meal: 16, babyFood: 12, drink: 9},
+  pattern: {
+    meal: 16,
+    babyFood: 17,
+    babyCare: 200,
+    drink: 9,
+    flavoredLiquid: 10,
+  },
 };
 /** A longer text is a copied product name, whose unknown words are brands and not typos. */
 const MAX_CORRECTED_WORD_COUNT = 3;
+const NEGATIONS = ['no', 'non', 'zero', 'artificial', 'added'];
+const PACKAGE_UNIT_PATTERN =
+  /^(oz|ounce|fl|fluid|lb|pound|ct|count|pk|pack|ml|l|liter|gal|gallon|qt|pint|each)$/;
 const EXCLUSION_PATTERN = /(?:[ (,]not|\(no) (?!butter|from|[a-z]+ed )[^,)]*/gi;
 
 function getRole(type: ProductType, isWeak = false): keyof typeof WEIGHTS.head {
@@ -90,17 +103,36 @@ function getLength({startIndex, endIndex}: TokenSpan): number {
   return endIndex - startIndex;
 }
 
-/** Discounts "honey flavored" and both nouns of "with honey and almonds". */
+/** True if the text ends after the span, or goes on with the package's size. */
+function endsName(tokens: Token[], {endIndex}: TokenSpan): boolean {
+  const sizeIndex = tokens.findIndex(
+    ({isNumber}, index) =>
+      isNumber &&
+      index > 1 &&
+      PACKAGE_UNIT_PATTERN.test(tokens[index + 1]?.stem ?? ''),
+  );
+  return sizeIndex < 0
+    ? endIndex === tokens.length
+    : endIndex === sizeIndex - (tokens[sizeIndex - 1]!.word === ',' ? 1 : 0);
+}
+
+/** Discounts "honey" in "honey flavored", "no honey", "oats and honey" and "with raw honey". */
 function getComplementFactor(
   tokens: Token[],
   {startIndex, endIndex}: TokenSpan,
 ): number {
   const {prepositions, flavorMarkers} = getWordClasses();
+  const previousStem = tokens[startIndex - 1]?.stem ?? '';
+  const nextStem = tokens[endIndex]?.stem ?? '';
   if (
-    prepositions.has(tokens[startIndex - 1]?.stem ?? '') ||
-    flavorMarkers.has(tokens[endIndex]?.stem ?? '')
+    prepositions.has(previousStem) ||
+    NEGATIONS.includes(previousStem) ||
+    flavorMarkers.has(nextStem)
   ) {
     return WEIGHTS.factor.complement;
+  }
+  if (previousStem === 'and' || nextStem === 'and') {
+    return WEIGHTS.factor.coordinated;
   }
   const withIndex = tokens.findIndex(({word}) => word === 'with');
   return withIndex > 0 && withIndex < startIndex ? WEIGHTS.factor.afterWith : 1;
@@ -123,7 +155,10 @@ function getContextFactor(
   ) {
     return 0;
   }
-  return isFoodModifier(span, spans) ? WEIGHTS.factor.foodModifier : 1;
+  if (isFoodModifier(span, spans)) {
+    return WEIGHTS.factor.foodModifier;
+  }
+  return getModifierKeys().has(span.phrase.key) ? WEIGHTS.factor.modifier : 1;
 }
 
 function getPhraseVotes(
@@ -131,9 +166,9 @@ function getPhraseVotes(
   spans: PhraseSpan[],
   cues: CueSpan[],
 ): AisleVote[] {
-  const {multiWord, last, nonFood, repeated} = WEIGHTS.factor;
+  const {multiWord, last, leadingBrand, nonFood, repeated} = WEIGHTS.factor;
   const votedAisleIds = new Set<AisleId>();
-  return [...spans].reverse().flatMap((span, index): AisleVote[] => {
+  return [...spans].reverse().flatMap((span): AisleVote[] => {
     const {type, kind, isWeak, isMultiWord} = span.phrase;
     if (!type) {
       return [];
@@ -143,7 +178,8 @@ function getPhraseVotes(
     const weight =
       WEIGHTS.phrase[kind === 'brand' ? brandRole : getRole(type, isWeak)] *
       (isMultiWord ? multiWord : 1) *
-      (index === 0 ? last : 1) *
+      (endsName(tokens, span) ? last : 1) *
+      (kind === 'brand' && span.startIndex === 0 ? leadingBrand : 1) *
       getComplementFactor(tokens, span) *
       getContextFactor(span, spans, cues) *
       (isFood(type) ? 1 : nonFood) *
@@ -153,12 +189,35 @@ function getPhraseVotes(
   });
 }
 
+/** Returns the product type that only descriptors accompany, as in "large organic meatballs". */
+function findPlainSpan(
+  tokens: Token[],
+  spans: PhraseSpan[],
+): PhraseSpan | undefined {
+  const {dietary} = getWordClasses();
+  return spans.find(
+    ({phrase, startIndex, endIndex}) =>
+      phrase.kind === 'type' &&
+      !phrase.isWeak &&
+      tokens.every(
+        ({isDescriptor, stem}, index) =>
+          (index >= startIndex && index < endIndex) ||
+          isDescriptor ||
+          dietary.has(stem),
+      ),
+  );
+}
+
 /**
  * Omits a cue that another aisle's phrase or cue contains or continues: "dog" in "hot dog buns",
  * and "organic milk" in "organic milk chocolate".
  */
 function selectCues(tokens: Token[], spans: PhraseSpan[]): CueSpan[] {
+  const plainSpan = findPlainSpan(tokens, spans);
   return findCueSpans(tokens).filter((cue, _index, cues) => {
+    if (plainSpan && containsSpan(plainSpan, cue)) {
+      return false;
+    }
     const overridesCue = (span: TokenSpan, aisleId?: AisleId): boolean =>
       aisleId !== cue.aisleId &&
       span.startIndex < cue.endIndex &&
@@ -182,7 +241,7 @@ function getCueVotes(tokens: Token[], cues: CueSpan[]): AisleVote[] {
     cue.aisleId,
     WEIGHTS.cue[cue.strength] *
       (getLength(cue) > 1 ? WEIGHTS.factor.multiWordCue : 1) *
-      (cue.endIndex === tokens.length ? WEIGHTS.factor.last : 1) *
+      (endsName(tokens, cue) ? WEIGHTS.factor.lastCue : 1) *
       getComplementFactor(tokens, cue),
   ]);
 }
@@ -214,11 +273,11 @@ function selectAisleId(tokens: Token[]): AisleId {
   const votes = [
     ...getPhraseVotes(tokens, spans, cues),
     ...getCueVotes(tokens, cues),
+    ...findPatterns(tokens, spans).map((pattern): AisleVote => [
+      PATTERN_AISLE_IDS[pattern],
+      WEIGHTS.pattern[pattern],
+    ]),
   ];
-  const recipeKind = findRecipeKind(spans);
-  if (recipeKind) {
-    votes.push([RECIPE_AISLE_IDS[recipeKind], WEIGHTS.recipe[recipeKind]]);
-  }
   const scores = new Map<AisleId, number>(
     type && [
       [
