@@ -127,7 +127,7 @@ test('acceptance 13: two members make a trip, offline in the store, through to t
     await checkScreen(page, 'trip-scan-empty');
     const card = await scanProduct(page, milk.gtin);
     await expect(card).toContainText(
-      /Checked offmilk.*None listed: peanuts.*Earns \$0.75 back/,
+      /Checked offUndomilk.*None listed: peanuts.*Earns \$0.75 back/,
     );
     await checkScreen(page, 'trip-scan-offer');
     await getButton(card, 'Activate').click();

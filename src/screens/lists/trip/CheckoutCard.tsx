@@ -147,7 +147,7 @@ export default function CheckoutCard({
   return (
     <Card containerStyle={styles.card}>
       <Row isWrapping style={styles.header}>
-        <AppText variant="title" role="heading">
+        <AppText variant="title" role="heading" style={styles.title}>
           Before checkout
         </AppText>
         <RetailerPicker
@@ -192,5 +192,6 @@ export default function CheckoutCard({
 
 const styles = StyleSheet.create({
   card: {marginTop: 10, paddingTop: 4},
+  title: {paddingVertical: 6},
   header: {justifyContent: 'space-between', rowGap: 0, marginBottom: -6},
 });

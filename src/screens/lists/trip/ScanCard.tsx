@@ -35,7 +35,19 @@ function ScanHeader({scan}: {scan: AisleScan}): ReactElement {
   const productText = getProductText(scan) ?? `Barcode ${barcode}`;
   const item = edit?.item;
   return (
-    <Row gap={0}>
+    <View>
+      <Row gap={0} style={styles.status}>
+        <View style={layoutStyles.fill}>
+          <StatusLabel {...getScanAppearance(scan)} />
+        </View>
+        {!isUndone && (
+          <AppButton
+            type="clear"
+            title={edit ? 'Undo' : 'Skip'}
+            onPress={undoScan}
+          />
+        )}
+      </Row>
       <Touchable
         style={styles.product}
         onPress={() => navigation.navigate('ProductDetail', {barcode})}>
@@ -45,7 +57,6 @@ function ScanHeader({scan}: {scan: AisleScan}): ReactElement {
           size={48}
         />
         <View style={layoutStyles.fill}>
-          <StatusLabel {...getScanAppearance(scan)} />
           <AppText variant="title" numberOfLines={3}>
             {item?.text ?? productText}
             {item && item.quantity > 1 && !isUndone && ` ×${item.quantity}`}
@@ -57,14 +68,7 @@ function ScanHeader({scan}: {scan: AisleScan}): ReactElement {
           )}
         </View>
       </Touchable>
-      {!isUndone && (
-        <AppButton
-          type="clear"
-          title={edit ? 'Undo' : 'Skip'}
-          onPress={undoScan}
-        />
-      )}
-    </Row>
+    </View>
   );
 }
 
@@ -176,6 +180,7 @@ export default function ScanCard({
 }
 
 const styles = StyleSheet.create({
-  card: {padding: 12},
+  card: {padding: 12, paddingTop: 0},
+  status: {minHeight: 48, marginRight: -12},
   product: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10},
 });
