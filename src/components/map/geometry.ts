@@ -2,8 +2,8 @@ import {mapValues} from 'es-toolkit/object/mapValues';
 import {decodeRows, encodeRows} from './polylineEncoding';
 import {calculateBounds, type Bounds, type Point} from './projection';
 
-/** Grid cells across the world; one is about 57 m at latitude 42. */
-const GRID_SIZE = 2 ** 19;
+/** Grid cells across the world; one is about 230 m at latitude 42, finer than the 1:10,000,000 source. */
+const GRID_SIZE = 2 ** 17;
 const PLACE_KINDS = ['town', 'district', 'state', 'water'] as const;
 
 export type LayerName =
