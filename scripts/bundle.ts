@@ -8,10 +8,11 @@ import {
   type Platform,
 } from './phone/checkNativeProjects';
 import {findDevelopmentSources} from './phone/findDevelopmentSources';
+import {findUnpatchedSources} from './phone/findUnpatchedSources';
 import {runCommand, runReactNativeCli} from './phone/runCommand';
 
 const OUTPUT_DIRECTORY = path.resolve('build/phone');
-
+const PATCH_DIRECTORY = path.resolve('patches');
 const MAX_BYTECODE_BYTES = 8_300_000;
 
 const HERMESC_PATHS: Record<string, string> = {
@@ -43,6 +44,16 @@ async function checkSources(sourceMapPath: string): Promise<void> {
     developmentSources.length === 0,
     `${sourceMapPath} lists development modules: ${developmentSources.join(', ')}`,
   );
+  for (const fileName of await readdir(PATCH_DIRECTORY)) {
+    const unpatchedSources = findUnpatchedSources(
+      sources,
+      await readFile(path.join(PATCH_DIRECTORY, fileName), 'utf8'),
+    );
+    assert(
+      unpatchedSources.length === 0,
+      `${fileName} must also patch the bundled ${unpatchedSources.join(', ')}`,
+    );
+  }
 }
 
 /** Returns a description of the result. */
