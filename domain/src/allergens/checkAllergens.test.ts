@@ -94,6 +94,7 @@ const CASES = {
     ['milk free of rBST', 'milk'],
     ['gluten-free wheat starch', 'wheat gluten'],
     ['Peanut free: no', 'peanuts?'],
+    ['Peanut free except the blue ones', 'peanuts?'],
     ['Peanut free, no preservatives', ''],
     ['99% dairy free. Almost egg-free.', 'milk? eggs?'],
     ['Not gluten-free', 'wheat? gluten?'],

@@ -26,6 +26,8 @@ test.each([
   'Sugar, salt. Allergens: 1, 5, 7',
   'Chicken, sauce, rice',
   'Strawberry snack bar',
+  'Sugar, nonfat dry, cocoa',
+  'Spanish redskins, oil, salt',
 ])('the partial list %j gives no_data', ingredients => {
   expect(getStatus({ingredients})).toBe('no_data');
 });
@@ -36,6 +38,8 @@ test.each([
   'Paste (tomatoes, water, onions, basil, garlic, sugar, salt.',
   'Salt, onion*, garlic*. *Dried',
   'Agua, tomate, sal',
+  'Beans (pinto, navy), spices, natural flavors, red 40',
+  'Miel, origine France, Espagne',
   'Orange juice, vitamin C',
   'Olives, water, salt. May contain pits.',
   'Chicken, sauce (tomatoes, salt), rice',
@@ -79,5 +83,28 @@ test('a list that is cut inside a bracket, or inside or just before an allergen,
       },
     ),
     {seed: 1, numRuns: 500},
+  );
+});
+
+test('an item that has lost its noun prevents none_listed', () => {
+  const adjectives = fc.array(
+    fc.constantFrom(
+      'roasted',
+      'skim',
+      'cultured',
+      'free range',
+      'all purpose',
+      'entier',
+      'desnatada',
+    ),
+    {minLength: 1, maxLength: 3},
+  );
+  fc.assert(
+    fc.property(adjectives, fc.nat(3), (words, index) => {
+      const items = ['sugar', 'oil (palm, canola)', 'salt'];
+      items.splice(index, 0, words.join(' '));
+      expect(getStatus({ingredients: `${items.join(', ')}.`})).toBe('no_data');
+    }),
+    {seed: 1, numRuns: 200},
   );
 });

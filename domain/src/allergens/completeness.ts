@@ -1,5 +1,6 @@
 import {sum} from 'es-toolkit/math/sum';
 import {createSteppedGetter, normalizeText} from '../common';
+import {hasEllipticalItem} from './ellipticalItems';
 import {
   CONJUNCTIONS,
   isIngredientWord,
@@ -20,7 +21,7 @@ import {
 
 /** Phrases that admit to further ingredients or allergens. */
 const OMISSIONS = `main|key|major|principal|primary|active|inactive|some|other|more|secret|various|additional ingredient, other natural ingredient,
-  ingredient include|vary|may-vary|can-vary, among other, partial, other|various|multiple|some|major|common allergen, contain allergen,
+  ingredient include|vary|may-vary|can-vary, among other, partial, not complete|listed, other|various|multiple|some|major|common allergen, contain allergen,
   autre|principaux|divers ingredient|allergene, ingredient principaux, entre autre|otro, otro|principales|varios ingrediente|alergeno, ingrediente principales`;
 /** Phrases that start a list's end, or a claim about some of the ingredients. */
 const LATE_STARTS = `and, or, with, of, et, ou, avec, dont, y, con, plus, also, including, made with, less than, contain less-than, contain 1|2 or-less, 1|2 or-less,
@@ -32,7 +33,7 @@ const DANGLING_WORDS = [
 ];
 /** Parts of a product, and classes of food, that say nothing of what they are made of. */
 const COMPONENT_PATTERN =
-  /^(sauce|filling|topping|coating|dressing|marinade|gravy|dip|spread|icing|frosting|garniture|fourrage|farce|enrobage|salsa|relleno|cobertura|aderezo)s?$/;
+  /^(sauce|filling|topping|coating|dressing|marinade|gravy|dip|spread|icing|frosting|candy|candies|garniture|fourrage|farce|enrobage|salsa|relleno|cobertura|aderezo)s?$/;
 const PRODUCT_PATTERN =
   /^(bar|snack|burger|sandwich|soup|dessert|candy|candies|salad|sausage|nugget|curry|meatball|smoothie|shake|drink|crisp|roll|flavou?red|chocolate?|barre|soupe|salade|saucisse|bonbon|boisson|barra|sopa|ensalada|salchicha|bebida|helado)s?$/;
 const DECLARATION_PATTERN =
@@ -231,6 +232,7 @@ export function isComplete(label: Label, isRemark: boolean[]): boolean {
     (!isRemark.at(-1) && isCutInsideItem(label, items.at(-1)!)) ||
     splitSentences(tokens).some(sentence => isEmptyWarning(label, sentence)) ||
     items.some(item => isUnlistedComponent(item, tokens)) ||
+    hasEllipticalItem(label, isRemark) ||
     isProductName(tokens) ||
     lacksPercentage(text, items)
   );

@@ -10,7 +10,7 @@ export type Cue = PhraseMatch<
 const DECLARATIONS =
   'contain, ingredient, contient, contiene, ingrediente, enthalt';
 const PRECAUTIONS = `may|might|can|could contain|include, may also contain, may contain ingredient,
-  traces, trace of|amount, facility, facilities, factory, equipment, premises, cross contact|contamination,
+  traces, trace of|amount, facility, facilities, factory, equipment, premises, workshop, cross contact|contamination,
   same|shared|production line, on a line, in a plant|bakery|kitchen,
   also|that|which handle|processes|use|pack|manufacture, alongside,
   facility|factory|equipment|plant that|which contain|also-contain,
@@ -94,6 +94,9 @@ function isRetractedClaim(tokens: Token[], index: number): boolean {
   const nextToken = tokens[index + 2];
   return (
     /^non[ -]$/.test(previousText) ||
+    /^\?|^,? except$/.test(
+      nextToken ? nextToken.separator + nextToken.word : '',
+    ) ||
     (/^9\d? ?% $/.test(previousText) && !continuesPhrase(nextToken)) ||
     (/^(no|false|0)$/.test(nextToken?.word ?? '') &&
       !continuesPhrase(tokens[index + 3]))

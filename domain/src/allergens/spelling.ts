@@ -67,6 +67,12 @@ export function findLookalike(word: string): string | undefined {
     : undefined;
 }
 
+/** Returns the staple of four letters that has the inner letters of `word` swapped, such as "salt" for "slat". */
+function findTransposedStaple(word: string): string | undefined {
+  const candidate = word.replace(/^(.)(.)(.)(.)$/, '$1$3$2$4');
+  return getLexicon().stapleWords.has(candidate) ? candidate : undefined;
+}
+
 /** Returns the known words that one insertion, deletion, substitution or transposition gives. */
 export function listNeighbors(word: string): string[] {
   const {knownWords} = getLexicon();
@@ -139,7 +145,7 @@ function splitJoinedWords(word: string): string[] | undefined {
 /** Returns the known words that the unknown `word` stands for, preferring every allergen that it resembles. */
 export function findCorrection(word: string): string[] | undefined {
   const {allergenNames, allergenWords, stapleWords} = getLexicon();
-  const lookalike = findLookalike(word);
+  const lookalike = findLookalike(word) ?? findTransposedStaple(word);
   if (lookalike) {
     return [lookalike];
   }

@@ -1,13 +1,8 @@
 import {isIngredientWord, splitItems} from './items';
-import type {Token} from './tokenize';
+import {getPunctuation, type Token} from './tokenize';
 
 const LOOKAHEAD_TOKEN_COUNT = 24;
 const COORDINATORS = ['and', 'with', 'et', 'avec', 'y', 'con'];
-
-/** Returns the punctuation before `token`, which excludes a decimal separator. */
-function getPunctuation({separator, word}: Token): string {
-  return /^[.,]\d/.test(separator + word) ? '' : separator;
-}
 
 /**
  * Counts the ingredients in the bracket, or after the colon, that follows the food whose name

@@ -29,7 +29,7 @@ const TOKEN_PATTERN = new RegExp(
 );
 /** Open Food Facts marks allergens with underscores, and labels mark organic ingredients with asterisks. */
 const PHRASE_SEPARATOR_PATTERN =
-  /^(_*\**[ \u00a0]*_*|_*[-'\u2010\u2011\u2019]_*)$/;
+  /^(_*\**[ \u00a0]?_*|_*[-'\u2010\u2011\u2019]_*)$/;
 
 /** Returns the text after the last of `tokens`, without markup. */
 export function getFinalSeparator(text: string, tokens: Token[]): string {
@@ -67,4 +67,9 @@ export function isSentenceBoundary(tokens: Token[], index: number): boolean {
   return (
     /[.!]/.test(token.separator) && !/^\.\d/.test(token.separator + token.word)
   );
+}
+
+/** Returns the punctuation before `token`, which excludes a decimal separator. */
+export function getPunctuation({separator, word}: Token): string {
+  return /^[.,]\d/.test(separator + word) ? '' : separator;
 }

@@ -17,6 +17,7 @@ interface Lexicon {
   /** The `allergenWords` whose misspellings warn. */
   allergenNames: Set<string>;
   stapleWords: Set<string>;
+  classWords: Set<string>;
   /** The words that are known only as part of a longer keyword. */
   fragmentWords: Set<string>;
   suspectWords: Set<string>;
@@ -54,6 +55,7 @@ function* createLexicon(): Steps<Lexicon> {
   const ingredientWords = new Set<string>();
   const allergenWords = new Set<string>();
   const allergenNames = new Set<string>();
+  const classWords = new Set<string>();
   const stapleWords = new Set<string>();
   const fragmentWords = new Set<string>();
 
@@ -83,6 +85,7 @@ function* createLexicon(): Steps<Lexicon> {
       listPlurals,
       ingredientWords,
     );
+    yield* addWords(splitWords(language.classes), listPlurals, classWords);
     yield* addWords(descriptors, listPlurals);
     if (getFeminineForm) {
       yield* addWords(
@@ -139,6 +142,7 @@ function* createLexicon(): Steps<Lexicon> {
     ingredientWords,
     allergenWords,
     stapleWords,
+    classWords,
     fragmentWords,
     suspectWords: new Set(SUSPECT_WORDS.split(/\s+/)),
   };

@@ -10,6 +10,12 @@ const NON_WHEAT_SOURCES = [
 /** Pasta that names one of these is made of it, whereas "sesame noodles" are made of wheat. */
 const PASTA_SOURCES =
   'rice|corn|maize|millet|quinoa|tapioca|cassava|konjac|pea|chickpea|lentil|bean|sweet-potato|kelp|glass|shirataki';
+/** "Pâte" and "pasta" mean a paste before these, and otherwise dough or pasta. */
+const PASTE_SOURCES = [
+  'cacao|chocolat|chocolate|cafe|coco|sucre|azucar|caramel|vanille|vainilla|fruit|fruta|datte|datil|figue|higo|coing|membrillo|guayaba',
+  'amande|almendra|mandorle|noisette|avellana|nocciole|pistache|pistacho|noix|anacardo|arachide|cacahuete|cacahuate|mani|sesame|sesamo|ajonjoli',
+  'tomate|jitomate|pomodoro|piment|chile|aji|pimiento|curry|ail|ajo|gingembre|jengibre|olive|aceituna|soja|soya|anchois|anchoa|datiles|graine|semilla|crevette|tamarin|achiote|riz|arroz',
+].join('|');
 const WHEAT_FREE_GRAINS =
   'rice|corn|maize|masa|millet|sorghum|quinoa|buckwheat';
 
@@ -19,13 +25,13 @@ const SHARED_EXCLUSIONS = `buckwheat, buck wheat, ble noir, trigo sarraceno, gra
   ${PASTA_SOURCES} noodle|pasta|couscous|vermicelli|ramen|penne|fusilli,
   ${WHEAT_FREE_GRAINS} cracker|cake|sourdough|cereal|crumb|dough|tortilla, tortilla chip, tortilla de mais|maiz,
   dough conditioner|strengthener|improver|softener|relaxer|conditioning, bacon|sausage|beef|cheese crumble|crumb,
-  pate de|d|a-tartiner|a-macher|pressee|molle|persillee|dure|mi-dure|filee|pure, en pate|pasta, sucre|canne|blond roux, salvado de arroz|maiz,
+  pate a-tartiner|a-macher|pressee|molle|persillee|dure|mi-dure|filee|pure, en pate|pasta, sucre|canne|blond roux, salvado de arroz|maiz,
   pan fried|roasted|seared|release|oil|spray|coating, pie spice|filling, nouille|vermicelle|galette|levain|fideo de riz|mais|sarrasin|ble-noir|quinoa|arroz,
   birthday-cake|cake flavor|flavored,
   gluten-free flour|bread|pasta|noodle|breadcrumb|cracker|cookie,
   farine|semoule de|d riz|mais|sarrasin|ble-noir|soja|soya|pois|lupin|feve|lentille|coco|amande|chataigne|millet|quinoa|manioc|moutarde|graine|caroube|guar|pomme-de-terre,
   harina|semola de arroz|maiz|soja|soya|garbanzo|almendra|coco|papa|patata|yuca|quinoa|mostaza|trigo-sarraceno,
-  farina di riso|mais, masa harina, pasta de|di, corn|maize gluten, gluten de mais|maiz`;
+  farina di riso|mais, masa harina, pasta|pate de|d|di ${PASTE_SOURCES}, corn|maize gluten, gluten de mais|maiz`;
 
 export const WHEAT_VOCABULARY: AllergenVocabulary = {
   generalNames: 'wheat, ble, trigo, gluten',
@@ -62,7 +68,8 @@ export const WHEAT_VOCABULARY: AllergenVocabulary = {
     miga, espagueti, tallarin, tallarines, canelon, canelones, lasana, milanesa, rosquilla, bunuelo,
     gateaux, speculos, raviole, tartine`,
   ambiguousWords: `cereal, cereale, multigrain, multigrano, multicereale, dough, doughnut, crumb, tortilla, wrap,
-    wrapper, en croute, vegetable protein`,
+    wrapper, en croute, vegetable protein,
+    t 45|55|65|80|110|150`,
   exclusions: `${SHARED_EXCLUSIONS}, oat|barley|rye|malt flour|bran|cereal|wholemeal, wholemeal oat|barley|rye|rice|oat-flour|rye-flour|rice-flour, salvado de avena,
     farine de|d avoine|orge|seigle, harina de avena|cebada|centeno`,
 };

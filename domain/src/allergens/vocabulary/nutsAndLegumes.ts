@@ -9,7 +9,7 @@ export const PEANUT_VOCABULARY: AllergenVocabulary = {
   possibleKeywords: 'mixed|p nut, satay, ground pea',
   dishes: `trail mix, brittle, pad thai, kung pao, massaman, gado gado, chikki, mole, mafe, chouchou, garapinado,
     garapinada`,
-  ambiguousWords: 'nut, fruto seco, mazapan',
+  ambiguousWords: 'nut, fruto seco, mazapan, oleagineux, contain legume',
   exclusions:
     'tree|cashew|brazil|pine|macadamia|pecan|pistachio|hazel|almond|walnut|hickory|pili|tiger|coco|kola|cola|shea|corn|soy|dough|butter nut',
 };
@@ -28,14 +28,15 @@ export const TREE_NUT_VOCABULARY: AllergenVocabulary = {
     fruit coque|ecale|de-coque|en-coque|a-la-coque, fruto cascara, fruta de|con cascara, shell fruit, hazel,
     candlenut, bertholletia, carya, amygdalus, marcona, largueta, cerneau, amandon, faine, gianduia, almendrado,
     nogal,
-    cerneaux`,
+    cerneaux,
+    hickory kernel`,
   roots:
     'almond, cashew, hazelnut, walnut, pistachio, macadamia, haselnuss, walnuss, pistazie, schalenfrucht',
   possibleKeywords: `nougat, pesto, baklava, amaretti, turron, crocanti, amaretto, orgeat, romesco, dukkah,
     montelimar, persipan, crocante`,
   dishes: `trail mix, nougatine, fruit sec, korma, macaron, financier, bakewell, waldorf, calisson, dacquoise,
     mole`,
-  ambiguousWords: 'mincemeat',
+  ambiguousWords: 'mincemeat, oleagineux',
   exclusions: `tiger|coco|pea|monkey|kola|cola|corn|soy|dough nut, butter nut squash, water chestnut,
     noix de coco|muscade|saint-jacques|st-jacques|petoncle|jambon|veau|kola, noix muscade, chataigne d eau,
     nuez moscada, nuez de coco|cola, castana de agua`,
@@ -52,10 +53,12 @@ export const SOY_VOCABULARY: AllergenVocabulary = {
     texturized|texturised|isolated vegetable|plant protein, proteine vegetale texturee,
     proteina vegetal texturizada`,
   ambiguousWords: `lecithin, lecithine, lecitina, vegetable|plant protein, proteine vegetale,
-    proteina vegetal|vegetales`,
+    proteina vegetal|vegetales,
+    e|ins 322, bean paste`,
   exclusions: `soyeux, soyeuse, sunflower|canola|rapeseed|egg|oat|seed lecithin,
     lecithin from|of sunflower|canola|rapeseed, lecithine|lecitina de tournesol|colza|girasol|canola,
-    lecithine|lecitina tournesol|colza|girasol, proteine|proteina vegetale|vegetal de`,
+    lecithine|lecitina tournesol|colza|girasol, proteine|proteina vegetale|vegetal de,
+    vanilla|red|cocoa|adzuki|azuki|mung bean-paste`,
 };
 
 export const LUPIN_VOCABULARY: AllergenVocabulary = {

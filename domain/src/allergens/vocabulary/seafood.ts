@@ -25,13 +25,16 @@ export const FISH_VOCABULARY: AllergenVocabulary = {
     perche, plie, raie, rascasse, rollmop, rouget, sandre, sebaste, tacaud, brandade, loup de mer, albacora,
     anguila, angula, besugo, cazon, chicharro, huachinango, hueva, melva, mero, mojama, mojarra, palometa, panga,
     rodaballo, salmonete, sardinilla, ventresca,
-    chub, lumpfish, rockfish, bluefish, sablefish, redfish`,
+    chub, lumpfish, rockfish, bluefish, sablefish, redfish,
+    filet|pave de bar|loup|julienne, filete|lomo|cola de dorada|rape|gallo,
+    encrasicholina, engraulidae, gallineta,
+    bowfin, chum, coalfish, threadfin`,
   roots: 'fish, fisch',
   possibleKeywords: `seafood, worcestershire, worcester sauce, caesar dressing, dashi, worchestershire,
     sauce worcester|cesar|caesar, salsa inglesa|cesar, caesar, ponzu, puttanesca, bouillabaisse, anchoiade,
     kamaboko, crab stick, imitation crab|crabmeat|lobster, marine collagen|oil, collagene marin, fumet, furikake,
     sashimi`,
-  ambiguousWords: 'kimchi, tapenade, paella',
+  ambiguousWords: 'kimchi, tapenade, paella, omega 3 oil',
   exclusions:
     'shellfish, shell fish, crayfish, crawfish, cuttlefish, jellyfish',
 };
@@ -45,7 +48,8 @@ export const CRUSTACEAN_VOCABULARY: AllergenVocabulary = {
     krebstiere, garnelen, crostacei, gamberi,
     vannamei, monodon, homarus, nephrops, crangon, callinectes, chionoecetes, paralithodes, dungeness, crawdad,
     yabby, belacan, terasi, tourteau, etrille, araignee|buey de mer|mar, carabinero, centollo, centolla, gambon,
-    gambones, necora, percebe, quisquilla`,
+    gambones, necora, percebe, quisquilla,
+    pelagicus`,
   roots: 'shrimp, lobster',
   possibleKeywords: 'seafood, fruit de mer, surimi, glucosamine, chitosan',
   dishes:
@@ -66,7 +70,8 @@ export const MOLLUSC_VOCABULARY: AllergenVocabulary = {
     argopecten, chlamys, zygochlamys, pecten, magellanicus, galloprovincialis, crassostrea, dosidicus, illex,
     loligo, helix, cephalopod, cherrystone, littleneck, geoduck, limpet, periwinkle, winkle, vongole, bigorneau,
     bigorneaux, cephalopode, coquillage, ormeau, praire, telline, cefalopodo, chipiron, chipirones, navaja, poton,
-    zamburina`,
+    zamburina,
+    tinta|tira de choco`,
   possibleKeywords: 'shellfish, shell fish, seafood, fruit de mer, marisco',
   dishes: 'paella, chowder, xo sauce',
   exclusions:

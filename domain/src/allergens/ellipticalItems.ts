@@ -1,0 +1,58 @@
+import {isIngredientWord} from './items';
+import {getLexicon} from './lexicon';
+import type {Label} from './parseLabel';
+import {
+  getPunctuation,
+  isSentenceBoundary,
+  type Token,
+  type TokenSpan,
+} from './tokenize';
+
+/** Returns the spans between the commas of the first sentence. A span includes its brackets. */
+function splitTopLevelItems(tokens: Token[]): TokenSpan[] {
+  const spans: TokenSpan[] = [];
+  let depth = 0;
+  for (const [index, token] of tokens.entries()) {
+    const punctuation = getPunctuation(token);
+    if (index > 0 && isSentenceBoundary(tokens, index)) {
+      break;
+    }
+    depth +=
+      punctuation.split(/[([{]/).length - punctuation.split(/[)\]}]/).length;
+    if (index === 0 || (depth <= 0 && /[,;]/.test(punctuation))) {
+      spans.push({startIndex: index, endIndex: index});
+    }
+    spans.at(-1)!.endIndex++;
+  }
+  return spans;
+}
+
+/**
+ * Returns whether an item has only words that describe an ingredient and none that names one, as
+ * "nonfat dry" and "all purpose" do. The items after a remark can be its countries.
+ */
+export function hasEllipticalItem(
+  {tokens, keywords}: Label,
+  isRemark: boolean[],
+): boolean {
+  const remarkIndex = isRemark.includes(true)
+    ? isRemark.indexOf(true)
+    : tokens.length;
+  return splitTopLevelItems(tokens).some(({startIndex, endIndex}) => {
+    const words = tokens
+      .slice(startIndex, endIndex)
+      .map(({word}) => word)
+      .filter(word => /^[a-z]{3}/.test(word));
+    return (
+      endIndex <= remarkIndex &&
+      words.length > 0 &&
+      !words.some(
+        word => isIngredientWord(word) || getLexicon().classWords.has(word),
+      ) &&
+      !keywords.some(
+        keyword =>
+          keyword.startIndex >= startIndex && keyword.startIndex < endIndex,
+      )
+    );
+  });
+}
