@@ -3,7 +3,7 @@ import {userInfo} from 'node:os';
 import pg, {type ClientConfig, type Pool, type PoolConfig} from 'pg';
 import type {Logger} from 'pino';
 import {StartupError} from '../startupError';
-import {createKyselyPool} from './prepareQuery';
+import {createKyselyPool} from './kyselyPool';
 import type {Database, Tables} from './schema';
 
 export const CONNECTION_TIMEOUT_MS = 10_000;

@@ -3,10 +3,7 @@ import {
   type Compilable,
   type CompiledQuery,
   type Expression,
-  type PostgresPool,
-  type PostgresPoolClient,
 } from 'kysely';
-import type {Pool} from 'pg';
 import type {Database} from './schema';
 
 /** A compiled parameter that each call replaces by its value at `index`. */
@@ -44,19 +41,7 @@ export function prepareQuery<Values extends unknown[], Row>(
   };
 }
 
-/** Adapts `pool` for Kysely's driver, which would send the statements of `prepareQuery` without a name. */
-export function createKyselyPool(pool: Pool): PostgresPool {
-  return {
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values?: unknown[]): unknown =>
-        client.query({name: statementNamesByText.get(text), text, values});
-      // The other overload of `query` takes a cursor, and the dialect has none.
-      return {
-        query: query as PostgresPoolClient['query'],
-        release: client.release,
-      };
-    },
-    end: () => pool.end(),
-  };
+/** Returns undefined unless `text` is a statement of `prepareQuery`. */
+export function findStatementName(text: string): string | undefined {
+  return statementNamesByText.get(text);
 }

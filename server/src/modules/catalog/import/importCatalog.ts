@@ -28,7 +28,8 @@ import {RowBuffer} from './rowBuffer';
 import {RowMatcher} from './rowMatcher';
 import {RowValidator} from './rowValidator';
 
-const BATCH_SIZE = 250;
+/** Larger batches live long enough to reach V8's old generation, and the heap then grows with the file. */
+const BATCH_SIZE = 100;
 
 const LAYOUTS_BY_KIND: Record<ImportKind, FileLayout[]> = {
   retailers: [RETAILER_LAYOUT],
