@@ -2,7 +2,7 @@ import {forEachInSteps, type Steps} from '../common/steps';
 import {appendToIndex, createLazyGetter} from '../groceries/collections';
 import {resolveBrand, type Brand} from './brands';
 import {compareBrand, MAX_BRAND_ERROR_COUNT} from './compareBrand';
-import {buildBrandFinder} from './findBrands';
+import {buildBrandFinder, calculateGain, type BrandMatch} from './findBrands';
 import {MIN_MATCH_PROBABILITY} from './matchDescription';
 import {estimateAgreement} from './matchWeights';
 import type {ClaimableOffer} from './offerMatch';
@@ -15,6 +15,18 @@ import {
 } from './titleLookup';
 
 const MAX_BRAND_COUNT = 12;
+const MAX_GAIN_DIFFERENCE = 5;
+
+/** Removes the inexact matches whose letters fit another brand far better: "MDWBRK" is Meadowbrook, not Meadow Farms. */
+function removeOutspelledMatches(matches: BrandMatch[]): BrandMatch[] {
+  const [bestMatch] = matches;
+  return matches.filter(
+    match =>
+      match.spellingCost === 0 ||
+      !bestMatch!.text.includes(match.text) ||
+      calculateGain(match) >= calculateGain(bestMatch!) - MAX_GAIN_DIFFERENCE,
+  );
+}
 
 /** Creates a function that returns the offers of other brands whose title names a brand, as "Mars Snickers" does. */
 function createNameLookup(
@@ -74,7 +86,7 @@ export function* buildOfferLookup(
       ),
     );
     const spelledBrands = [text, brandMatches[0]?.remainingText ?? '']
-      .flatMap(findBrands)
+      .flatMap(brandText => removeOutspelledMatches(findBrands(brandText)))
       .sort(
         (left, right) =>
           Math.sign(left.spellingCost) - Math.sign(right.spellingCost),
