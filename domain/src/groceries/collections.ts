@@ -6,15 +6,16 @@ export function createLazyGetter<Value>(createValue: () => Value): () => Value {
 
 const MAX_CACHE_SIZE = 10_000;
 
-/** Caches `computeValue` by key. The cache is cleared at MAX_CACHE_SIZE entries. */
+/** Caches `computeValue` by key. The cache is cleared at `maxSize` entries. */
 export function memoizeByKey<Value>(
   computeValue: (key: string) => Value,
+  maxSize: number = MAX_CACHE_SIZE,
 ): (key: string) => Value {
   const cache = new Map<string, Value>();
   return key => {
     let value = cache.get(key);
     if (value === undefined) {
-      if (cache.size >= MAX_CACHE_SIZE) {
+      if (cache.size >= maxSize) {
         cache.clear();
       }
       value = computeValue(key);

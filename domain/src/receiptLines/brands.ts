@@ -14,7 +14,7 @@ import {
 import data from './data/brands.json';
 import {normalizeProductText, splitTokens} from './lineText';
 import {normalizeLetters} from './spellingCost';
-import {getType, getVocabulary} from './vocabulary';
+import {getType, getVocabulary, listNameStems} from './vocabulary';
 
 export interface Brand {
   name: string;
@@ -33,6 +33,10 @@ export interface Brand {
   productLines: Brand[];
   makers: Brand[];
   isFrozen: boolean;
+  /** True for a regional or specialty brand, which few lines have. */
+  isRare: boolean;
+  /** Words that describe all of the brand's products, so that receipts omit them: "vegan", "Greek". */
+  impliedStems: string[];
 }
 
 const MAX_NAME_TOKEN_COUNT = 6;
@@ -99,6 +103,8 @@ function createBrand(
     productLines: [],
     makers: [],
     isFrozen: false,
+    isRare: false,
+    impliedStems: [],
   };
 }
 
@@ -111,12 +117,16 @@ function buildTypedBrands(
   );
 }
 
+function listEntries(
+  namesByTypes: Record<string, string>,
+): [names: string, typeNames: string][] {
+  return Object.entries(namesByTypes).flatMap(([typeNames, names]) =>
+    names.split('|').map((name): [string, string] => [name, typeNames]),
+  );
+}
+
 function* buildBrands(): Steps<Brand[]> {
   yield* getVocabulary.prepare();
-  const singleTypeEntries = Object.entries(data.brandsByType).flatMap(
-    ([typeName, names]) =>
-      names.split('|').map((name): [string, string] => [name, typeName]),
-  );
   return [
     yield* mapInSteps(data.storeBrands, names =>
       createBrand(names.split('|'), 'store', []),
@@ -129,13 +139,20 @@ function* buildBrands(): Steps<Brand[]> {
       Object.entries(data.specializedBrands),
       'specialized',
     ),
-    yield* buildTypedBrands(singleTypeEntries, 'specialized'),
+    yield* buildTypedBrands(listEntries(data.brandsByType), 'specialized'),
     yield* mapInSteps(getTaxonomy().brandNames, name => {
       const type = findTypeByName(name);
       return type
         ? createBrand([name], 'specialized', [type])
         : createBrand([name], 'unlisted', []);
     }),
+    yield* mapInSteps(
+      yield* buildTypedBrands(
+        listEntries(data.rareBrandsByTypes),
+        'specialized',
+      ),
+      brand => ({...brand, isRare: true}),
+    ),
   ].flat();
 }
 
@@ -173,6 +190,12 @@ export const getBrandRegistry = createSteppedGetter(function* () {
   for (const name of data.frozenBrands.split('|')) {
     getBrand(name).isFrozen = true;
   }
+  for (const [words, names] of Object.entries(data.impliedWords)) {
+    for (const name of names.split('|')) {
+      getBrand(name).impliedStems.push(...words.split(' ').map(stemWord));
+    }
+    yield;
+  }
   return {brands, brandsByKey};
 });
 
@@ -191,14 +214,20 @@ export const resolveBrand = memoizeByKey((name): Brand | null => {
   );
 });
 
-/** Returns the first known brand of a name that only adds varieties or product lines to it: "Diet Coke", "Purina Friskies". */
+/** Returns the first known brand of a name that only adds varieties, product lines or its types to it: "Diet Coke", "Purina Friskies", "Bigelow Tea". */
 function findBaseBrand(tokens: readonly string[]): Brand | undefined {
   const {adjectives, allWords} = getVocabulary();
   const names = findSpelledBrands(tokens);
   const isExplained = tokens.every(
     token =>
       adjectives.has(stemWord(token)) ||
-      names.some(name => name.tokens.includes(token)),
+      names.some(
+        name =>
+          name.tokens.includes(token) ||
+          name.brand.types.some(type =>
+            listNameStems(type).includes(stemWord(token)),
+          ),
+      ),
   );
   return isExplained
     ? names.find(

@@ -1,4 +1,5 @@
 import {minBy} from 'es-toolkit/array/minBy';
+import {uniqBy} from 'es-toolkit/array/uniqBy';
 import {runSteps} from '../common/steps';
 import type {Brand} from './brands';
 import {isListedType} from './brandTypes';
@@ -14,6 +15,7 @@ import {
   type LineReading,
 } from './readReceiptLine';
 import {countLetters} from './spellingCost';
+import {findUnexplainedWords} from './unexplainedWords';
 
 /** A line, read as a product of an offer's brand. */
 export interface BrandComparison extends BrandedReading {
@@ -29,6 +31,7 @@ export const MAX_BRAND_ERROR_COUNT = 2;
 const DECISIVE_GAIN = 6;
 const MIN_CERTAIN_GAIN = 4.5;
 const SHARED_INITIALS_GAIN = 3.5;
+const MIN_SPELLED_LENGTH = 6;
 
 /** "Kraft Singles" extends Kraft, whereas Chex Mix is no Chex. */
 function isExtension(other: Brand, brand: Brand): boolean {
@@ -64,10 +67,13 @@ function listReadings(
       ? RELATED_BRAND_PRIOR + match.spellingCost
       : getBrandPrior(match);
   };
-  return [
-    ...selectLikelyMatches(findBrands(line.text)),
-    ...line.brandMatches.slice(0, 1).filter(match => !isOwn(match)),
-  ]
+  return uniqBy(
+    [
+      ...selectLikelyMatches(findBrands(line.text)),
+      ...line.brandMatches.slice(0, 1),
+    ],
+    ({brand, text}) => `${brand.name}\n${text}`,
+  )
     .flatMap(first => [
       ...(isOwn(first) ? [[first]] : []),
       ...selectLikelyMatches(
@@ -104,7 +110,13 @@ export function compareBrand(
     listReadings(line, namedBrands, ownBrands),
     ({cost}) => cost,
   );
-  if (!reading || reading.cost >= line.cost) {
+  // A brand can be part of a type's name: "BEYOND BURGER".
+  const isSpelledOut =
+    !line.brand &&
+    reading?.brandMatches.every(
+      ({text, cost}) => cost === 0 && text.length >= MIN_SPELLED_LENGTH,
+    );
+  if (!reading || (reading.cost >= line.cost && !isSpelledOut)) {
     return null;
   }
   const matches = reading.brandMatches.filter(match =>
@@ -134,9 +146,10 @@ export function compareBrand(
           brand.kind === 'unlisted') ||
         brand.types.some(type => isListedType(type, competitor.brand))));
   const spellingCost = Math.min(...matches.map(match => match.spellingCost));
-  const isOwnReading = line.brandMatches.some(match =>
-    brands.includes(match.brand),
-  );
+  const isTypeName =
+    isSpelledOut && line.product.types.some(type => isListedType(type, brand));
+  const isOwnReading =
+    isTypeName || line.brandMatches.some(match => brands.includes(match.brand));
   const replacedMatch =
     isOwnReading || competitor
       ? undefined
@@ -146,12 +159,17 @@ export function compareBrand(
         );
   // Many brands share their usual initials.
   const minGain =
-    replacedMatch?.text === matches[0]!.text && spellingCost === 0
+    isSpelledOut ||
+    (replacedMatch?.text === matches[0]!.text && spellingCost === 0)
       ? SHARED_INITIALS_GAIN
       : 0;
   const gain = isOwnReading
     ? DECISIVE_GAIN
     : Math.max(minGain, line.cost - reading.cost);
+  const competitorCost =
+    line.readings.find(other =>
+      other.brandMatches.every(match => !ownBrands.includes(match.brand)),
+    )?.cost ?? Infinity;
   const isGuessed = letterCount <= 3 && spellingCost > 1;
   return {
     ...reading,
@@ -163,22 +181,26 @@ export function compareBrand(
       spellingCost <= letterCount,
     features: {
       gainShortfall: Math.max(0, DECISIVE_GAIN - gain),
-      spellingCostPerLetter: spellingCost / letterCount,
-      isGuessed,
+      impliedMarginShortfall:
+        reading.product.head || isTypeName || brand.kind === 'store'
+          ? 0
+          : Math.min(6, Math.max(0, 12 - competitorCost + reading.cost)) / 3,
       isOtherWord: spellingCost > 0 && isCompleteWord(matches[0]!.text),
+      otherWordGain:
+        spellingCost > 0 && isCompleteWord(matches[0]!.text)
+          ? Math.min(10, gain) - 5
+          : 0,
       isInside: !matches[0]!.isLeading,
       isInsideUnsupported:
         !matches[0]!.isLeading &&
         !reading.product.head &&
-        reading.product.words.some(
-          ({text, isExpected}) => text.length > 2 && !isExpected,
-        ),
+        findUnexplainedWords(reading.product).length > 0,
       isUnsupported: !isOwnReading && letterCount <= 3 && !reading.product.head,
       replacesBrand:
         replacedMatch !== undefined &&
         replacedMatch.text.length > 2 &&
-        replacedMatch.spellingCost / replacedMatch.text.length <
-          spellingCost / letterCount,
+        (replacedMatch.spellingCost + 1) / replacedMatch.text.length <
+          (spellingCost + 1) / letterCount,
       followsCompetitor: !mayBeMaker && competitor.text.length > 2,
       followsCompetitorInitials: !mayBeMaker && competitor.text.length <= 2,
     },

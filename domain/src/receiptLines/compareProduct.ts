@@ -3,7 +3,7 @@ import type {ProductType} from '../groceries/taxonomy/taxonomy';
 import {isListedType} from './brandTypes';
 import {compareType, type TypeComparison} from './compareType';
 import {isNumeric, isPlural} from './lineText';
-import {LIKELY_MARGIN, MAX_CLEAR_COST, type LineWord} from './lookUpWord';
+import {MAX_CLEAR_COST, type LineWord} from './lookUpWord';
 import type {ProductFeatures} from './matchWeights';
 import type {OfferTerms} from './offerTerms';
 import {isPluralMention, type ProductReading} from './readProduct';
@@ -13,6 +13,7 @@ import {
   getCueFeatures,
   getImpliedTypeFeatures,
   getOpenRangeFeatures,
+  getProbabilityFeatures,
   isOtherAbbreviation,
 } from './typeEvidence';
 import {findUnexplainedWords, namesOtherProduct} from './unexplainedWords';
@@ -27,8 +28,6 @@ export interface ProductComparison {
   features: ProductFeatures;
 }
 
-/** The least by which a word of the title that the line really prints lowers the cost of its reading. */
-const EXPECTED_WORD_GAIN = 3;
 const MIN_CUT_OFF_LENGTH = 7;
 
 function compareTypes(
@@ -72,12 +71,12 @@ function isContentStem(stem: string): boolean {
 /** The doubts about a line that names the offer's type or a broader one. */
 function getNamedTypeFeatures(
   product: ProductReading,
-  {brand, productText}: BrandedReading,
+  {brand}: BrandedReading,
   terms: OfferTerms,
   isBroader: boolean,
   isOpenRange: boolean,
 ): ProductFeatures {
-  const {head, words, mentions, types} = product;
+  const {head, words, types} = product;
   const laterWords = findUnexplainedWords(product).filter(
     word => head && words.indexOf(word) > Math.max(...head.wordIndexes),
   );
@@ -89,7 +88,7 @@ function getNamedTypeFeatures(
   return {
     ...(head ? {} : getImpliedTypeFeatures(product, brand)),
     ...(head && isOpenRange && !isListedType(types[0]!, brand)
-      ? getOpenRangeFeatures(head, product, productText.split(' '), terms.types)
+      ? getOpenRangeFeatures(head, product, terms.types)
       : {}),
     lacksMarkedType:
       isBroader &&
@@ -106,14 +105,6 @@ function getNamedTypeFeatures(
       isBroader && isOpenRange && types[0]!.isGeneric && !terms.isDefaultType,
     isImpliedBesideUnknown: !head && findUnexplainedWords(product).length > 0,
     isImpliedBroader: !head && isBroader,
-    hasDroppedName:
-      !head &&
-      mentions.some(
-        ({rank, wordIndexes}) =>
-          rank >= HEAD_RANKS.ingredient && !words[wordIndexes[0]!]!.isExpected,
-      ),
-    isWeakName:
-      isOpenRange && head !== null && head.rank < HEAD_RANKS.flavor / 2,
     precedesUnknownPlural:
       isOpenRange &&
       head !== null &&
@@ -159,11 +150,6 @@ function getOtherTypeFeatures(
     isUnnamed: !head,
     isUnnamedOfOpenRange: !head && isOpenRange,
     isUnnamedOfDiversified: !head && brand?.kind === 'diversified',
-    isFirstTypeOfDiversified:
-      types.length === 0 &&
-      brand?.kind === 'diversified' &&
-      compareTypes(brand.types.slice(0, 1), new Set(), terms).relation ===
-        'same',
     impliesOtherType,
     // The title can use another name for the brand's only product.
     impliesOnlyType:
@@ -185,16 +171,10 @@ function getOtherTypeFeatures(
       countLetters(productText) >= MIN_CUT_OFF_LENGTH,
     isOtherHead,
     otherHeadRank: isOtherHead ? Math.max(0, head.rank) : 0,
-    isSoldOtherHead: isOtherHead && isSold,
     isOtherTypeOfAnyBrand: !terms.brand,
-    hasTypeAsModifier: product.mentions.some(
-      mention =>
-        compareTypes(mention.types, new Set(), terms).relation === 'same',
-    ),
     isTitleUntyped: terms.types.length === 0,
     titleWordCount: Math.min(3, expectedWords.length),
     titleAdjectiveCount: Math.min(2, titleWords.length - expectedWords.length),
-    otherWordCount: Math.min(3, otherCount),
     hasOnlyTitleWords: otherCount === 0 && expectedWords.length > 0,
   };
 }
@@ -203,53 +183,6 @@ function countHeadLetters({head, words}: ProductReading): number {
   return [...new Set(head?.wordIndexes.map(index => words[index]!.text))].join(
     '',
   ).length;
-}
-
-/** The doubts about a type that the line does not have when it is read on its own, as `ownProduct`. */
-function getSuggestedTypeFeatures(
-  product: ProductReading,
-  ownProduct: ProductReading,
-): ProductFeatures {
-  const ownHead = ownProduct.head;
-  const spellingCost = product.head?.spellingCost;
-  // The line's own head is a guess too, or a piece of a split word.
-  const isEquallyLikely =
-    (ownHead?.spellingCost ?? 0) >
-      Math.max(0, (spellingCost ?? Infinity) - LIKELY_MARGIN) ||
-    product.words.length < ownProduct.words.length;
-  // The title has the words of the line's own head, and only groups them differently.
-  const isRegrouped = ownHead?.wordIndexes.every(index =>
-    product.words.some(
-      ({text, isExpected, spellingCost: wordCost}) =>
-        isExpected &&
-        text === ownProduct.words[index]!.text &&
-        wordCost <= ownProduct.words[index]!.spellingCost,
-    ),
-  );
-  return {
-    replacedHeadRank:
-      ownHead && !isEquallyLikely && !isRegrouped
-        ? Math.max(0, ownHead.rank)
-        : 0,
-    suggestedSpellingCost: spellingCost
-      ? spellingCost / countHeadLetters(product)
-      : 0,
-  };
-}
-
-/** Measures how far abbreviations were strained to fit the title, as when "GRN GRAPES" is read as granola. */
-function calculateGainShortfall(
-  {words, cost}: ProductReading,
-  ownProduct: ProductReading,
-): number {
-  const expectedWords = words.filter(({isExpected}) => isExpected);
-  const expectedGain =
-    EXPECTED_WORD_GAIN * new Set(expectedWords.map(({text}) => text)).size;
-  return Math.min(
-    EXPECTED_WORD_GAIN *
-      expectedWords.filter(({spellingCost}) => spellingCost > 0).length,
-    Math.max(0, expectedGain - (ownProduct.cost - cost)),
-  );
 }
 
 /** True if `words` are `stems` one for one. The last of three or more can be cut short. */
@@ -277,15 +210,16 @@ export function compareProduct(
   terms: OfferTerms,
 ): ProductComparison {
   if (terms.isAnyProduct) {
+    // A product that the brand is not known to sell suggests a brand with a similar name.
+    const isUnlisted =
+      product.head !== null &&
+      Boolean(reading.brand?.types.length) &&
+      !isListedType(product.types[0]!, reading.brand);
     return {
       relation: 'same',
       sharedType: undefined,
-      // A product that the brand is not known to sell suggests a brand with a similar name.
-      isShown:
-        !product.head ||
-        !reading.brand?.types.length ||
-        isListedType(product.types[0]!, reading.brand),
-      features: {},
+      isShown: !isUnlisted,
+      features: {isAnyProduct: true, isUnlistedOfAnyProduct: isUnlisted},
     };
   }
   const {relation, sharedType} = compareTypes(product.types, lineStems, terms);
@@ -336,23 +270,36 @@ export function compareProduct(
             relation === 'broader',
             isOpenRange,
           )),
-      ...(isSuggested
-        ? getSuggestedTypeFeatures(product, reading.product)
-        : {}),
       ...getCueFeatures(product, terms.types, relation === 'different'),
+      ...getProbabilityFeatures(
+        product,
+        reading.product,
+        // An offer for any variety can cover a derived type.
+        relation === 'broader' && terms.isAnyVariety
+          ? [...terms.types, ...product.types.slice(0, 1)]
+          : terms.types,
+        relation,
+      ),
       hasWholeTitle,
       hasWholeUntypedTitle:
         hasWholeTitle && !isOpenRange && !terms.stems.some(isContentStem),
       isLiteralTitle,
+      isWithinTitle:
+        relation !== 'different' &&
+        product.words.length > 1 &&
+        product.words.every(
+          ({isExpected, text}) => isExpected || text.length < 3,
+        ) &&
+        product.words.filter(({isExpected}) => isExpected).length > 1,
       hasOtherAbbreviation: product.words.some(isOtherAbbreviation),
       isHeadOtherAbbreviation:
         relation !== 'different' &&
+        !isMainType &&
         product.head !== null &&
         product.head.wordIndexes.some(index =>
           isOtherAbbreviation(product.words[index]!),
         ),
       namesOtherProduct: namesOtherProduct(product),
-      gainShortfall: calculateGainShortfall(product, reading.product),
       isFragment:
         isOpenRange && product.head !== null && countHeadLetters(product) <= 2,
     },

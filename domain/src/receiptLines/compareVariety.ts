@@ -1,7 +1,9 @@
 import {getTaxonomy, type ProductType} from '../groceries/taxonomy/taxonomy';
+import {getWordClasses} from '../groceries/taxonomy/wordClasses';
 import type {Brand} from './brands';
 import {compareContrasts} from './contrasts';
 import {isNumeric} from './lineText';
+import type {LineWord} from './lookUpWord';
 import {estimateAgreement, type VarietyFeatures} from './matchWeights';
 import type {OfferTerms} from './offerTerms';
 import type {ProductReading} from './readProduct';
@@ -59,15 +61,18 @@ function classifyStem(stem: string): VarietyKind | null {
 function listImpliedStems(
   type: ProductType | undefined,
   stems: ReadonlySet<string>,
+  hasShorthands: boolean = true,
 ): string[] {
   return type
     ? [
         ...type.stems,
-        ...listTypeNames(type).flatMap(name =>
-          name.stems.every(stem => stems.has(stem))
-            ? name.stems
-            : name.stems.slice(-1),
-        ),
+        ...listTypeNames(type)
+          .filter(name => hasShorthands || !name.isShorthand)
+          .flatMap(name =>
+            name.stems.every(stem => stems.has(stem))
+              ? name.stems
+              : name.stems.slice(-1),
+          ),
       ]
     : [];
 }
@@ -135,6 +140,29 @@ function findExtraKinds(
         !terms.productLines.includes(brand),
     );
   return new Set(hasOtherLine ? [...kinds, 'name'] : kinds);
+}
+
+function isPackagingStem(stem: string): boolean {
+  const {salesWords, packages, units} = getWordClasses();
+  return [salesWords, packages, units, getVocabulary().markers].some(stems =>
+    stems.has(stem),
+  );
+}
+
+/** Returns the words that a line prints where the title has `missingStems`. A printer omits a variety to save space, and not to name another. */
+function findOtherWords(
+  {product, stems: lineStems, sharedType}: LineVariety,
+  missingStems: readonly string[],
+): LineWord[] {
+  const impliedStems = listImpliedStems(sharedType, lineStems, false);
+  return product.words.filter(
+    ({text, stems, isExpected}) =>
+      !isExpected &&
+      text.length > 2 &&
+      !isNumeric(text) &&
+      !missingStems.some(stem => stem.startsWith(text)) &&
+      !stems.some(stem => isPackagingStem(stem) || impliedStems.includes(stem)),
+  );
 }
 
 function compareAlternative(
@@ -218,10 +246,22 @@ function compareAlternative(
     kinds.some(kind => extra.has(kind));
   const isMissing = (...kinds: VarietyKind[]): boolean =>
     kinds.some(kind => missing.has(kind));
+  const otherWords = findOtherWords(line, missingStems);
+  const hasOtherWord = otherWords.length > 0 && !isAnyVariety;
+  const hasOtherContentWord =
+    hasOtherWord &&
+    otherWords.some(({stems}) =>
+      stems.every(stem => classifyStem(stem) !== null),
+    );
+  const neutralCount = missingStems.filter(
+    stem =>
+      classifyStem(stem) === null &&
+      getWordClasses().adjectives.has(stem) &&
+      !getVocabulary().unprintedWords.has(stem),
+  ).length;
   const features: VarietyFeatures = {
     hasContrast: contrast === 'different',
     lacksMarked: missing.has('marked') || lacksMarkedPhrase,
-    lacksContrastValue: contrast === 'unstated',
     isDefaultOfContrast:
       !isDefaultType && contrast === 'unstated' && extra.has('default'),
     lacksOrganic,
@@ -234,6 +274,26 @@ function compareAlternative(
       !sharesVariety &&
       hasExtra('flavor', 'name', 'adjective'),
     lacksVariety,
+    lacksFlavor: missing.has('flavor'),
+    lacksSubtype: missing.has('subtype') && !isDefaultType,
+    hasWordForVariety:
+      lacksVariety && !sharesVariety && !isDefaultType && hasOtherWord,
+    hasNameForVariety: lacksVariety && !isDefaultType && hasOtherContentWord,
+    hasWordForName: isMissing('name', 'adjective') && hasOtherWord,
+    hasWordForContrast:
+      contrast === 'unstated' && !isDefaultType && hasOtherWord,
+    hasWordForQualifier: lacksQualifier && hasOtherWord,
+    hasWordForNeutral:
+      !lacksVariety && hasOtherWord && !extra.has('flavor') && neutralCount > 0,
+    lacksFacet:
+      missing.has('subtype') &&
+      types.some(type => getVocabulary().facetTypes.has(type)) &&
+      !isDefaultType,
+    hasOtherNumber:
+      missingStems.some(isNumeric) &&
+      line.product.words.some(
+        ({text, isExpected}) => !isExpected && /^\d/.test(text),
+      ),
     lacksVarietyOfAnyBrand:
       !brand && ((lacksVariety && !isDefaultType) || lacksForm),
     // In "Ritz Bits", the name is the product.
@@ -242,7 +302,6 @@ function compareAlternative(
     // A bare brand is its original flavor.
     isBareFlavor: missing.has('flavor') && line.product.words.length === 0,
     hasOtherFlavor: missing.has('flavor') && extra.has('flavor'),
-    hasOtherName: missing.has('name') && extra.has('name'),
     hasOtherVariety:
       !sharesVariety &&
       ((isMissing('flavor', 'name', 'adjective') &&
@@ -266,8 +325,7 @@ function compareAlternative(
       !sharesVariety &&
       missing.has('default') &&
       !extra.has('default') &&
-      extra.has('adjective'),
-    sharesVariety: sharesVariety && lacksVariety,
+      hasExtra('adjective', 'name'),
     isAnyVariety:
       isAnyVariety && isMissing('flavor', 'name', 'adjective', 'default'),
   };
@@ -313,6 +371,12 @@ export function compareVariety(
   const [bestMatch] = (
     namedAlternatives.length > 0 ? namedAlternatives : terms.alternatives
   )
+    .map(stems =>
+      stems.filter(
+        stem =>
+          line.stems.has(stem) || !terms.brand?.impliedStems.includes(stem),
+      ),
+    )
     .map(stems => compareAlternative(stems, line, terms))
     .sort(
       (left, right) =>

@@ -3,7 +3,7 @@ import {appendToIndex} from '../groceries/collections';
 import {stemWord} from '../groceries/stemWord';
 import {getBrandKey, type Brand} from './brands';
 import {isNumeric, listTokens} from './lineText';
-import {findListedStems, isCompleteWord} from './lookUpWord';
+import {findListedStems, isCommonWord, isCompleteWord} from './lookUpWord';
 import {buildPatternIndex} from './patternIndex';
 import {COMPLETE_WORD_COST, findBoundaries} from './segmentWords';
 import {
@@ -53,8 +53,9 @@ const INNER_POSITION_COST = 2.5;
 const GUESSED_KEY_COST = 2.5;
 const MAX_COST_PER_LETTER = 2.2;
 /** A match must be this much cheaper than an unknown word. */
-const MIN_GAIN = 3.5;
+const MIN_GAIN = 3.3;
 const MAX_KEY_LENGTH = 32;
+const MIN_JOINED_LENGTH = 7;
 const PREFIX_LENGTH = 3;
 
 function isMarker(token: string): boolean {
@@ -70,19 +71,18 @@ export function calculateGain({text, cost}: BrandMatch): number {
   return calculateUnknownCost(text) - cost;
 }
 
-/** Counts the tokens of `text` that are complete words, and not those of `brand`: "GOLD" is not Goldfish, nor "FRENCH" French's. */
+/** Counts the tokens of `text` that are common words, and not those of `brand`: "GOLD" is not Goldfish, nor "FRENCH" French's. */
 function countOtherWords(text: string, brand: Brand): number {
   const tokens = text.split(' ');
   const isName =
     tokens.length > 1 || brand.patterns.includes(normalizeLetters(text));
   return tokens.filter(
     token =>
-      isCompleteWord(token) &&
-      !(isName && brand.stems.includes(stemWord(token))),
+      isCommonWord(token) && !(isName && brand.stems.includes(stemWord(token))),
   ).length;
 }
 
-/** Returns the brand's initials and, since a store brand is on many lines, the misreadings of its usual ones. */
+/** Returns the brand's initials, a surname such as "Scudder" and, since a store brand is on many lines, the misreadings of its usual ones. */
 function listGuessedKeys({
   patterns: [pattern = ''],
   keys,
@@ -90,6 +90,11 @@ function listGuessedKeys({
 }: Brand): string[] {
   return [
     ...(pattern.includes(' ') ? [pattern.replace(/(\S)\S* ?/g, '$1')] : []),
+    ...pattern
+      .split(' ')
+      .slice(1)
+      .filter(word => word.length > 4 && !isCompleteWord(word))
+      .map(word => getBrandKey([word])),
     ...keys
       .filter(key => kind === 'store' && key.length <= 3)
       .flatMap(listMisreadings),
@@ -149,6 +154,18 @@ function findKeyMatches(
   });
 }
 
+/** True if each word of a longer name is spelled out or has its usual abbreviation: "BUD LT". */
+function isUsualAbbreviation(text: string, {stems}: Brand): boolean {
+  const tokens = text.split(' ');
+  return (
+    stems.length > 1 &&
+    tokens.length === stems.length &&
+    tokens.every((token, index) =>
+      [stemWord(token), ...findListedStems(token)].includes(stems[index]!),
+    )
+  );
+}
+
 /** Finds the brands of which any other abbreviation is at `position`. */
 function findPatternMatches(
   position: Position,
@@ -176,7 +193,10 @@ function findPatternMatches(
         ) {
           const text = position.text.slice(startIndex, endIndex);
           const spellingCost =
-            addShortTextCost(cost, countLetters(text)) +
+            addShortTextCost(
+              isUsualAbbreviation(text, brand) ? Math.min(cost, 1) : cost,
+              countLetters(text),
+            ) +
             COMPLETE_WORD_COST * countOtherWords(text, brand);
           matches.push(createMatch(position, endIndex, brand, spellingCost));
         }
@@ -211,8 +231,20 @@ function listPositions(text: string, mayBeMisread: boolean): Position[] {
       mayBeMisread &&
       token.length > 1 &&
       boundaries.includes(startIndex + 1);
+    // A long name can be joined to its variety: "MULTICHEERIO".
+    const innerIndexes = boundaries.filter(
+      index =>
+        index > startIndex + 2 &&
+        index <= startIndex + token.length - MIN_JOINED_LENGTH,
+    );
     return [
       createPosition(startIndex, 2),
+      ...innerIndexes.map(index => ({
+        text,
+        startIndex: index,
+        isLeading: false,
+        endIndexes: [startIndex + token.length],
+      })),
       ...(mayHaveStrayLetter ? [createPosition(startIndex + 1, 5)] : []),
     ];
   });

@@ -1,7 +1,7 @@
 import {createSteppedGetter, mapInSteps} from '../common/steps';
 import {memoizeByKey} from '../groceries/collections';
 import {stemWord} from '../groceries/stemWord';
-import {isNumeric} from './lineText';
+import {isNumeric, isPlural} from './lineText';
 import {buildPatternIndex} from './patternIndex';
 import {
   addShortTextCost,
@@ -9,7 +9,7 @@ import {
   calculateUnknownCost,
   normalizeLetters,
 } from './spellingCost';
-import {getStemPrior, getVocabulary} from './vocabulary';
+import {getStemPrior, getVocabulary, RARE_STEM_PRIOR} from './vocabulary';
 
 /** A stem that a word can stand for. */
 export interface Expansion {
@@ -61,6 +61,11 @@ export function isCompleteWord(text: string): boolean {
   );
 }
 
+/** True for a complete word that names or describes many products. */
+export function isCommonWord(text: string): boolean {
+  return isCompleteWord(text) && getStemPrior(stemWord(text)) < RARE_STEM_PRIOR;
+}
+
 /** Returns the stems of which `text` is the spelling or a usual abbreviation. */
 export const findListedStems = memoizeByKey((text): string[] => {
   const {stemsByAbbreviation, allWords} = getVocabulary();
@@ -71,6 +76,21 @@ export const findListedStems = memoizeByKey((text): string[] => {
       []),
     ...(isCompleteWord(text) || allWords.has(text) ? [stemWord(text)] : []),
   ];
+});
+
+/** True if a word ends in an "s" that its stem lacks: "CHPS" is plural, and "CHS" for cheese is not. */
+export function isPluralWord({text, stems: [stem = '']}: LineWord): boolean {
+  return isPlural(text) && text.split('s').length > stem.split('s').length;
+}
+
+/** Returns the longer stems of which the printer can have left only `text`. */
+export const findCompletions = memoizeByKey((text): string[] => {
+  const letters = normalizeLetters(text);
+  return text.length < 3
+    ? []
+    : getStemIndex()(letters, 0)
+        .map(({pattern}) => pattern)
+        .filter(stem => stem.length > text.length && stem.startsWith(letters));
 });
 
 export function createExpansion(stem: string, spellingCost: number): Expansion {

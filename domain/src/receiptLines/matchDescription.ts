@@ -1,5 +1,6 @@
+import {maxBy} from 'es-toolkit/array/maxBy';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import type {Brand} from './brands';
-import {isListedType} from './brandTypes';
 import {compareBrand, type BrandComparison} from './compareBrand';
 import {compareProduct, type ProductComparison} from './compareProduct';
 import {compareVariety, type VarietyComparison} from './compareVariety';
@@ -10,6 +11,7 @@ import type {OfferTerms} from './offerTerms';
 import {readProduct} from './readProduct';
 import {readWithBrands, type LineReading} from './readReceiptLine';
 import type {SizeComparison} from './sizes';
+import {sumProbabilities} from './estimateTypes';
 
 interface DescriptionComparison {
   brand: BrandComparison;
@@ -20,50 +22,49 @@ interface DescriptionComparison {
 
 export const MIN_MATCH_PROBABILITY = 0.5;
 const MIN_CERTAIN_PROBABILITY = 0.85;
-/** How much cheaper a reading with no brand must be to replace the line's own, for an offer of any brand. */
-const UNBRANDED_MARGIN = 2;
 /** Doubts that too many right lines have to refuse them, and that a person must settle. */
 const REVIEWED_FEATURES: readonly (keyof ProductFeatures)[] = [
   'hasCompetitorReading',
-  'isAbbreviatedBesideOther',
   'precedesOtherWord',
   'hasDroppedPlural',
   'mayBeOtherListedType',
   'isUnlistedOfAnyBrand',
   'hasOtherCue',
   'hasOtherAbbreviation',
-  'followsCompetitor',
   'hasDroppedProduct',
-  'mayBeBrand',
-  'isWeakName',
   'isSingularBesideOther',
-  'isPartOfToken',
   'isProcessedIngredient',
 ];
 const BRAND_SCORE = 100;
 const CONFIRMATION_SCORE = 10;
 
+/** Selects the reading in which the line is likeliest of the offer's type. The others weigh against it: "FRSC 4 CHEESE" may be a Freschetta pizza. */
 function readForAnyBrand(
   line: LineReading,
   terms: OfferTerms,
 ): BrandComparison {
   const isBareStoreBrand =
     line.brand?.kind === 'store' && line.productText === '';
-  const isUnbranded =
-    isBareStoreBrand ||
-    (line.brandMatches.some(
-      ({text, spellingCost}) => spellingCost > 0 || text.length <= 4,
-    ) &&
-      readProduct(line.text, null, terms).cost + UNBRANDED_MARGIN <
-        line.cost -
-          line.product.cost +
-          readProduct(line.productText, line.brand, terms).cost);
-  const reading = isUnbranded ? readWithBrands(line.text, [], 0) : line;
-  // The title claims the letters of a brand that sells other types, as in "STOK" for stock.
-  const dropsBrand =
-    isUnbranded &&
-    Boolean(line.brand?.types.length) &&
-    !terms.types.some(type => isListedType(type, line.brand));
+  const options = (
+    isBareStoreBrand ? [readWithBrands(line.text, [], 0)] : line.readings
+  ).map((option, _, {length}) => {
+    const {estimate} =
+      length > 1
+        ? readProduct(option.productText, option.brand, terms)
+        : option.product;
+    const weight = Math.exp(
+      line.cost - option.cost + option.product.estimate.cost - estimate.cost,
+    );
+    const {different} = sumProbabilities(estimate, terms.types);
+    return {option, weight, otherWeight: weight * different};
+  });
+  const {option: reading, weight} = maxBy(
+    options,
+    option => option.weight * 1.002 - option.otherWeight,
+  )!;
+  const otherWeight = sumBy(options, option =>
+    option.option === reading ? 0 : option.otherWeight,
+  );
   return {
     ...reading,
     brands: reading.brandMatches.map(match => match.brand),
@@ -72,7 +73,7 @@ function readForAnyBrand(
       reading.product.head !== null ||
       (reading.brandMatches[reading.brandMatches.length - 1]?.text.length ??
         Infinity) > 2,
-    features: {droppedBrandGain: dropsBrand ? reading.cost - line.cost : 0},
+    features: {droppedBrandGain: Math.log(1 + otherWeight / weight)},
   };
 }
 
@@ -85,7 +86,7 @@ function compareDescription(
   const {brands, brand: lineBrand, productText} = brand;
   // The offer shows that its brand also sells its type.
   const seller =
-    terms.brand && lineBrand?.types.length
+    terms.brand && lineBrand?.types.length && terms.unlistedTypes.length > 0
       ? {
           ...lineBrand,
           types: [...new Set([...lineBrand.types, ...terms.unlistedTypes])],
@@ -94,6 +95,12 @@ function compareDescription(
   const reading = readProduct(productText, seller, terms);
   const stems = new Set([
     ...reading.words.flatMap(word => word.stems),
+    // A title can join two words: "lowfat".
+    ...reading.words
+      .slice(1)
+      .map(
+        (word, index) => `${reading.words[index]!.stems[0]}${word.stems[0]}`,
+      ),
     ...reading.mentions.flatMap(mention => mention.stems),
     ...brands.flatMap(other =>
       other === terms.brand || !terms.brand
@@ -102,7 +109,13 @@ function compareDescription(
     ),
     ...(lineBrand?.isFrozen ? ['frozen'] : []),
   ]);
-  const product = compareProduct(reading, brand, stems, terms);
+  const impliedStems = (productText && terms.brand?.impliedStems) || [];
+  const product = compareProduct(
+    reading,
+    brand,
+    new Set([...stems, ...impliedStems]),
+    terms,
+  );
   // The name of a brand with several products does not identify a particular one.
   const isBareBrand =
     productText === '' &&

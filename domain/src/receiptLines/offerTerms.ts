@@ -7,7 +7,10 @@ import {
   EXCLUSION_PATTERN,
 } from '../groceries/productProfile';
 import type {ProductType} from '../groceries/taxonomy/taxonomy';
-import {getWordClasses} from '../groceries/taxonomy/wordClasses';
+import {
+  getWordClasses,
+  resolveItemAlias,
+} from '../groceries/taxonomy/wordClasses';
 import {
   createToken,
   getStems,
@@ -16,6 +19,7 @@ import {
 } from '../groceries/tokens';
 import {findSpelledBrands, resolveBrand, type Brand} from './brands';
 import {isListedType, resolveBrandTypes} from './brandTypes';
+import {compareType} from './compareType';
 import {getAliasKey, normalizeProductText, splitTokens} from './lineText';
 import {isCompleteWord} from './lookUpWord';
 import {parseConditions, type OfferConditions} from './offerConditions';
@@ -137,7 +141,14 @@ function findTypes(
       isWeak: isHead && head.span.phrase.isWeak,
     };
     return brands.length > 0
-      ? brands.flatMap(brand => resolveBrandTypes(name, brand))
+      ? brands.flatMap(brand => [
+          ...resolveBrandTypes(name, brand),
+          // "Utz Snacks" covers its chips and pretzels.
+          ...brand.types.filter(
+            other =>
+              compareType(other, new Set(), type) === 'same' && type.isForm,
+          ),
+        ])
       : [type];
   });
   return [
@@ -177,7 +188,7 @@ function parseTerms(
     .sort((left, right) => right.length - left.length);
   const tokens = (spelledNames.length > 0 ? spelledNames : [brandName]).reduce(
     removeName,
-    tokenizeText(text),
+    tokenizeText(resolveItemAlias(text.replace(/[ ,]+$/, ''))),
   );
   const titleTypes = classifyText(tokens).types;
   const lineNames = spelledBrands

@@ -1,3 +1,4 @@
+import {maxBy} from 'es-toolkit/array/maxBy';
 import {HEAD_RANKS} from '../groceries/clauses';
 import {
   isSameOrSubtype,
@@ -7,11 +8,14 @@ import {getWordClasses} from '../groceries/taxonomy/wordClasses';
 import type {Brand} from './brands';
 import {areRelatedTypes, isListedType, resolveBrandTypes} from './brandTypes';
 import {compareType} from './compareType';
-import {findImpliedTypes} from './impliedTypes';
-import {isPlural} from './lineText';
-import {MAX_CLEAR_COST, type LineWord} from './lookUpWord';
+import {isPluralWord, MAX_CLEAR_COST, type LineWord} from './lookUpWord';
 import {segmentWords} from './segmentWords';
 import {findTypeMentions, type TypeMention} from './typeMentions';
+import {
+  estimateExpectedTypes,
+  sumProbabilities,
+  type TypeEstimate,
+} from './estimateTypes';
 import {getVocabulary} from './vocabulary';
 
 export interface RankedMention extends TypeMention {
@@ -19,6 +23,8 @@ export interface RankedMention extends TypeMention {
   types: ProductType[];
   /** The likelihood that the words name the product and do not describe it, on the scale of HEAD_RANKS. */
   rank: number;
+  /** That of the product being of `types`, by the type model. */
+  probability: number;
 }
 
 /** What the words of a line, other than its brand, say of the product. */
@@ -29,7 +35,7 @@ export interface ProductReading {
   head: RankedMention | null;
   /** The possible types, most likely first. Without a head, the type that the brand implies. */
   types: ProductType[];
-  cost: number;
+  estimate: TypeEstimate;
 }
 
 /** What an offer's title leads the reader to expect. */
@@ -41,8 +47,10 @@ export interface Expectation {
 const NO_EXPECTATION: Expectation = {stems: [], types: []};
 const EXPECTED_TYPE_PRIOR = 1.5;
 const BRAND_TYPE_PRIOR = 3;
-const UNLISTED_TYPE_COST = 4;
-const NO_TYPE_COST = 2;
+/** The rank that a certain type gains over an impossible one. */
+const PROBABILITY_RANK = 4;
+const MIN_LIKELY_PROBABILITY = 0.6;
+const MAX_UNLIKELY_PROBABILITY = 0.05;
 /** How far the rank of a name drops after each word that ends the subject: "WITH HONEY", "IN WATER". */
 const RANK_LOSSES = new Map([
   ['with', 2.5],
@@ -56,14 +64,11 @@ export function isPluralMention(
   {wordIndexes}: TypeMention,
   words: readonly LineWord[],
 ): boolean {
-  return isPlural(words[wordIndexes[wordIndexes.length - 1]!]!.text);
+  return isPluralWord(words[wordIndexes[wordIndexes.length - 1]!]!);
 }
 
 /** True if `mention` abbreviates a word that receipts seldom print, as when "CRNCH" is read as cornichons. */
-export function isRareAbbreviation({
-  stems,
-  spellingCost,
-}: TypeMention): boolean {
+function isRareAbbreviation({stems, spellingCost}: TypeMention): boolean {
   return (
     spellingCost > MAX_CLEAR_COST &&
     stems.length === 1 &&
@@ -181,7 +186,12 @@ function selectHead(
           types.some(isExpectedType) ||
           !wordIndexes.every(index => words[index]!.isExpected)),
     )
-    .sort((left, right) => right.rank - left.rank);
+    .sort(
+      (left, right) =>
+        right.rank -
+        left.rank +
+        PROBABILITY_RANK * (right.probability - left.probability),
+    );
   const type = candidates[0]?.types[0];
   // "PASTA ROTINI" is rotini, and "SNACKS PRETZELS" are pretzels.
   return type
@@ -194,52 +204,89 @@ function selectHead(
     : null;
 }
 
+/** Returns the likeliest of the types that `brand` sells. A diversified brand implies none unless the words do. */
+function findImpliedType(
+  brand: Brand | null,
+  estimate: TypeEstimate,
+): {type: ProductType; isLikely: boolean} | undefined {
+  const [likeliestType] =
+    maxBy([...estimate.probabilities], ([, value]) => value) ?? [];
+  const type =
+    brand?.types.find(other => other === likeliestType) ??
+    brand?.types.find(
+      other => likeliestType && areRelatedTypes(other, likeliestType),
+    ) ??
+    brand?.types[0];
+  const isLikely =
+    type !== undefined &&
+    sumProbabilities(estimate, [type]).same >= MIN_LIKELY_PROBABILITY;
+  return type && (isLikely || brand?.kind === 'specialized')
+    ? {type, isLikely}
+    : undefined;
+}
+
 /** Reads the text that remains of a line without `brand`. */
 export function readProduct(
   text: string,
   brand: Brand | null,
   expectation: Expectation = NO_EXPECTATION,
 ): ProductReading {
-  const {words, cost} = segmentWords(text, expectation.stems);
+  const {words} = segmentWords(text, expectation.stems);
   const isExpectedType = (type: ProductType): boolean =>
     expectation.types.some(other => areRelatedTypes(type, other));
-  const mentions = findTypeMentions(
+  const typeMentions = findTypeMentions(
     words,
     type =>
       (isExpectedType(type) ? EXPECTED_TYPE_PRIOR : 0) +
       (isListedType(type, brand) ? BRAND_TYPE_PRIOR : 0),
-  ).map((mention, _, all) => {
-    const rank = rankMention(mention, all, words, brand);
+  );
+  const estimate = estimateExpectedTypes(
+    text,
+    // Only its offer shows what an unlisted brand sells.
+    brand?.kind === 'unlisted'
+      ? {...brand, types: [...expectation.types]}
+      : brand,
+    words,
+    [
+      ...expectation.types,
+      ...typeMentions.map(({type}) => type).filter(isExpectedType),
+    ],
+  );
+  const mentions = typeMentions.map(mention => {
+    const rank = rankMention(mention, typeMentions, words, brand);
     // Only a clear name overrules what the brand is known to sell.
     const isClear =
       !mention.isShorthand &&
       mention.spellingCost <= 1 &&
       rank > HEAD_RANKS.flavor / 2;
-    return {
-      ...mention,
-      rank,
-      types: resolveBrandTypes(mention, brand).filter(
-        type =>
-          isClear ||
-          !brand?.types.length ||
-          isListedType(type, brand) ||
-          isExpectedType(type),
-      ),
-    };
+    const brandTypes = resolveBrandTypes(mention, brand).filter(
+      type =>
+        isClear ||
+        !brand?.types.length ||
+        isListedType(type, brand) ||
+        isExpectedType(type),
+    );
+    const types = brandTypes.length > 0 ? brandTypes : [mention.type];
+    const {same, broader} = sumProbabilities(estimate, types);
+    const probability = same + broader;
+    const isProduct =
+      brandTypes.length > 0 || probability >= MIN_LIKELY_PROBABILITY;
+    return {...mention, rank, probability, types: isProduct ? types : []};
   });
-  const head = selectHead(mentions, words, isExpectedType);
-  const types = head?.types ?? findImpliedTypes(brand, words, mentions);
-  const isListed = head !== null && isListedType(types[0]!, brand);
-  const isUnlisted = head !== null && !isListed && Boolean(brand?.types.length);
+  const implied = findImpliedType(brand, estimate);
+  const candidate = selectHead(mentions, words, isExpectedType);
+  // In "SUNCHIPS GARDEN SALSA", even the name of a product is a flavor.
+  const isFlavor =
+    candidate !== null &&
+    implied?.isLikely &&
+    candidate.probability <= MAX_UNLIKELY_PROBABILITY &&
+    !candidate.types.some(isExpectedType);
+  const head = isFlavor ? null : candidate;
   return {
     words,
     mentions,
     head,
-    types,
-    cost:
-      mentions.reduce((sum, {gain}) => sum - gain, cost) -
-      (isListed ? BRAND_TYPE_PRIOR : 0) +
-      (isUnlisted ? UNLISTED_TYPE_COST : 0) +
-      (types.length === 0 ? NO_TYPE_COST : 0),
+    types: head?.types ?? (implied ? [implied.type] : []),
+    estimate,
   };
 }

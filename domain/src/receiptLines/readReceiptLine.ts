@@ -1,15 +1,15 @@
-import {minBy} from 'es-toolkit/array/minBy';
 import {uniqBy} from 'es-toolkit/array/uniqBy';
 import {createSteppedGetter, type Steps} from '../common/steps';
 import {memoizeByKey} from '../groceries/collections';
 import {stemWord} from '../groceries/stemWord';
-import {getBrandRegistry, type Brand} from './brands';
+import {getBrandKey, getBrandRegistry, type Brand} from './brands';
 import {isListedType} from './brandTypes';
 import {buildBrandFinder, calculateGain, type BrandMatch} from './findBrands';
 import {normalizeProductText, splitTokens} from './lineText';
-import {findListedStems, getStemIndex} from './lookUpWord';
+import {findListedStems, getStemIndex, isCompleteWord} from './lookUpWord';
 import {readProduct, type ProductReading} from './readProduct';
 import {extractLineSizes, type SizeRange} from './sizes';
+import {getRateIndex} from './wordLikelihood';
 import {getVocabulary} from './vocabulary';
 
 /** One way to divide a line into brands and product. */
@@ -29,18 +29,21 @@ export interface LineReading extends BrandedReading {
   /** The tokens other than sizes; empty for a deposit, fee or coupon. */
   text: string;
   sizes: SizeRange[];
+  /** This reading and those that are nearly as cheap, cheapest first. */
+  readings: BrandedReading[];
 }
 
 const STORE_BRAND_PRIOR = 4;
 const BRAND_PRIOR = 6.2;
+const RARE_BRAND_COST = 3.5;
 const AMBIGUOUS_BRAND_COST = 1.6;
 /** The cost of a brand beside its maker or product line. */
 export const RELATED_BRAND_PRIOR = 2;
-const HIDDEN_PRODUCT_COST = 2.5;
 /** A name of this many letters, spelled in full, is no other word. */
 const MIN_EVIDENT_LENGTH = 7;
 const MAX_MATCH_COUNT = 4;
 const MAX_GAIN_DIFFERENCE = 5;
+const MAX_COST_DIFFERENCE = 6;
 
 const getKnownBrandFinder = createSteppedGetter(function* () {
   return yield* buildBrandFinder((yield* getBrandRegistry.prepare()).brands, 0);
@@ -49,6 +52,7 @@ const getKnownBrandFinder = createSteppedGetter(function* () {
 /** Builds the tables that the first line would otherwise build at once. */
 export function* prepareLineReading(): Steps<void> {
   yield* getStemIndex.prepare();
+  yield* getRateIndex.prepare();
   yield* getKnownBrandFinder.prepare();
 }
 
@@ -56,7 +60,10 @@ export function* prepareLineReading(): Steps<void> {
 export function getBrandPrior({brand, spellingCost, text}: BrandMatch): number {
   return (
     (brand.kind === 'store' ? STORE_BRAND_PRIOR : BRAND_PRIOR) +
-    (spellingCost > 0 || findListedStems(text).length > 0
+    (brand.isRare ? RARE_BRAND_COST : 0) +
+    (spellingCost > 0 ||
+    findListedStems(text).length > 0 ||
+    (text.length < 3 && brand.kind !== 'store')
       ? AMBIGUOUS_BRAND_COST
       : 0) +
     spellingCost / 2
@@ -85,13 +92,6 @@ export function readWithBrands(
   const brand = lastMatch?.brand ?? null;
   const productText = lastMatch?.remainingText ?? text;
   const product = readProduct(productText, brand);
-  // A doubtful brand does not turn a named product into a flavor.
-  const hidesProduct =
-    !product.head &&
-    brandMatches.every(
-      match => match.spellingCost > 0 || match.text.length <= 3,
-    ) &&
-    product.mentions.some(({type}) => type.role !== 'flavor');
   return {
     brandMatches,
     brand,
@@ -99,7 +99,7 @@ export function readWithBrands(
     product,
     cost: brandMatches.reduce(
       (sum, {cost}) => sum + cost,
-      prior + product.cost + (hidesProduct ? HIDDEN_PRODUCT_COST : 0),
+      prior + product.estimate.cost,
     ),
   };
 }
@@ -119,6 +119,28 @@ function findProductLines({brand, remainingText}: BrandMatch): BrandMatch[] {
     : [];
 }
 
+function findKnownBrands(text: string): BrandMatch[] {
+  const matches = getKnownBrandFinder()(text).filter(
+    match =>
+      calculateGain(match) > getBrandPrior(match) - 1 &&
+      // With no offer in mind, "BACKYARD" is a word and not Backyard Farms.
+      (match.spellingCost === 0 ||
+        !isCompleteWord(match.text) ||
+        match.brand.keys[0] === getBrandKey([match.text])),
+  );
+  // In "CORONA PREMIER", the second word is no brand.
+  const hasLeadingBrand = matches.some(
+    match =>
+      match.isLeading &&
+      match.cost === 0 &&
+      match.text.length > 2 &&
+      findListedStems(match.text).length === 0,
+  );
+  return selectLikelyMatches(
+    matches.filter(({isLeading}) => isLeading || !hasLeadingBrand),
+  );
+}
+
 /** Reads a description into brand, product type, variety words and sizes. */
 export const readReceiptLine = memoizeByKey((description): LineReading => {
   const {text: unsizedText, sizes} = extractLineSizes(
@@ -130,11 +152,7 @@ export const readReceiptLine = memoizeByKey((description): LineReading => {
   )
     ? ''
     : tokens.join(' ');
-  const brandedReadings = selectLikelyMatches(
-    getKnownBrandFinder()(text).filter(
-      match => calculateGain(match) > getBrandPrior(match) - 1,
-    ),
-  ).flatMap(match => [
+  const brandedReadings = findKnownBrands(text).flatMap(match => [
     readWithBrands(text, [match], getBrandPrior(match)),
     ...findProductLines(match)
       .slice(0, 1)
@@ -155,5 +173,13 @@ export const readReceiptLine = memoizeByKey((description): LineReading => {
   const readings = hasEvidentBrand
     ? brandedReadings
     : [readWithBrands(text, [], 0), ...brandedReadings];
-  return {text, sizes, ...minBy(readings, ({cost}) => cost)!};
+  const [reading] = readings.sort((left, right) => left.cost - right.cost);
+  return {
+    text,
+    sizes,
+    ...reading!,
+    readings: readings.filter(
+      ({cost}) => cost <= reading!.cost + MAX_COST_DIFFERENCE,
+    ),
+  };
 });

@@ -39,6 +39,8 @@ const PHRASE_COST = 7;
 const EXPECTED_PHRASE_COST = 2.4;
 const MAX_PART_COST = 3.2;
 const MIN_JOINED_LENGTH = 5;
+/** A word of this many letters is not part of a token by chance. */
+const MIN_EVIDENT_LENGTH = 6;
 
 function createSegment(startIndex: number, word: LineWord): Segment {
   return {
@@ -57,6 +59,24 @@ const getTokenSegments = memoizeByKey((token): Segment[] => {
     return segments;
   }
   const startIndexes = new Set([0]);
+  // An unknown word can be joined to a long known one: "DRZZPOPCORN", "SAUSAGERLX".
+  for (
+    let index = 2;
+    index < token.length - 1 && word.stems.length === 0;
+    index++
+  ) {
+    const parts = [token.slice(0, index), token.slice(index)];
+    if (
+      parts.some(
+        part => part.length >= MIN_EVIDENT_LENGTH && isCompleteWord(part),
+      )
+    ) {
+      segments.push(
+        createSegment(0, lookUpWord(parts[0]!)),
+        createSegment(index, lookUpWord(parts[1]!)),
+      );
+    }
+  }
   for (let startIndex = 0; startIndex < token.length - 1; startIndex++) {
     for (
       let endIndex = startIndex + 2;

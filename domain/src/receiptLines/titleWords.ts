@@ -2,6 +2,7 @@ import {memoizeByKey} from '../groceries/collections';
 import {stemWord} from '../groceries/stemWord';
 import type {Token} from '../groceries/tokens';
 import {findSpelledBrands} from './brands';
+import {isCompleteWord} from './lookUpWord';
 import {segmentWords} from './segmentWords';
 import {getVocabulary} from './vocabulary';
 
@@ -16,7 +17,9 @@ const getWordStems = memoizeByKey((word): string[] => {
   const parts = isAtomic ? [] : segmentWords(word).words;
   return parts.length > 0 &&
     parts.every(({spellingCost, text}) => spellingCost === 0 && text.length > 2)
-    ? parts.map(({stems}) => stems[0]!)
+    ? parts.map(({text, stems}) =>
+        isCompleteWord(text) ? stemWord(text) : stems[0]!,
+      )
     : [stem];
 });
 

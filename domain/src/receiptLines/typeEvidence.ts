@@ -2,28 +2,87 @@ import {isFood} from '../groceries/departments';
 import {getTaxonomy, type ProductType} from '../groceries/taxonomy/taxonomy';
 import type {Brand} from './brands';
 import {areRelatedTypes} from './brandTypes';
-import {compareType} from './compareType';
-import {isPlural} from './lineText';
+import {compareType, type TypeComparison} from './compareType';
+import {sumProbabilities} from './estimateTypes';
+import {isNumeric, isPlural} from './lineText';
 import {
   findListedStems,
   type LineWord,
-  isCompleteWord,
   lookUpToken,
   MAX_CLEAR_COST,
 } from './lookUpWord';
 import type {ProductFeatures} from './matchWeights';
 import {
   isPluralMention,
-  isRareAbbreviation,
   type ProductReading,
   type RankedMention,
 } from './readProduct';
 import {listCloseMentions} from './typeCertainty';
 import {findUnexplainedWords} from './unexplainedWords';
-import {getVocabulary} from './vocabulary';
+import {getVocabulary, listNameStems} from './vocabulary';
 
-/** Up to this length, a part of a token can fit a name by chance. */
-const MAX_FRAGMENT_LENGTH = 4;
+/** Bounds the log-odds of a probability. */
+const SMOOTHING_PROBABILITY = 0.002;
+
+function calculateLogOdds(probability: number): number {
+  return Math.log(
+    (probability + SMOOTHING_PROBABILITY) /
+      (1 - probability + SMOOTHING_PROBABILITY),
+  );
+}
+
+/** Counts the words that neither the title nor other products of the line's type have. */
+function countUnusualWords({words, head, types}: ProductReading): number {
+  const {usualStemsByType, neutralWords, origins} = getVocabulary();
+  const usualStems = types
+    .flatMap(type => [type, ...type.ancestors])
+    .flatMap(type => usualStemsByType.get(type) ?? [])
+    .concat(types.flatMap(listNameStems));
+  return words.filter(
+    ({text, stems, isExpected}, index) =>
+      text.length > 2 &&
+      !isNumeric(text) &&
+      !isExpected &&
+      !head?.wordIndexes.includes(index) &&
+      !stems.some(
+        stem =>
+          neutralWords.has(stem) ||
+          origins.has(stem) ||
+          usualStems.includes(stem),
+      ),
+  ).length;
+}
+
+/** The odds of `offerTypes` against all other types. `ownProduct` is the line as read without the title. */
+export function getProbabilityFeatures(
+  product: ProductReading,
+  ownProduct: ProductReading,
+  offerTypes: readonly ProductType[],
+  relation: TypeComparison,
+): ProductFeatures {
+  if (offerTypes.length === 0) {
+    return {};
+  }
+  const [logOdds, ownLogOdds] = [product, ownProduct].map(({estimate}) => {
+    const {same, broader} = sumProbabilities(estimate, offerTypes);
+    return (
+      calculateLogOdds(same + (relation === 'different' ? 0 : broader)) / 2
+    );
+  }) as [number, number];
+  return relation === 'different'
+    ? {
+        isOther: true,
+        otherLogOdds: logOdds,
+      }
+    : {
+        typeSurplus: Math.max(0, logOdds),
+        typeShortfall: Math.max(0, -logOdds),
+        ownShortfall: logOdds - ownLogOdds,
+        unusualWordCount: product.head
+          ? Math.min(2, countUnusualWords(product))
+          : 0,
+      };
+}
 
 /** Returns the mentions of other types than the product's and `offerTypes`, without fragments and the title's words. */
 function findCompetitorMentions(
@@ -94,7 +153,6 @@ export function isOtherAbbreviation({
 export function getOpenRangeFeatures(
   head: RankedMention,
   product: ProductReading,
-  tokens: readonly string[],
   offerTypes: readonly ProductType[],
 ): ProductFeatures {
   const {words} = product;
@@ -130,14 +188,6 @@ export function getOpenRangeFeatures(
           !areRelatedTypes(mention.type, head.type) &&
           isPluralMention(mention, words),
       ),
-    followsCompetitor:
-      competitors.some(
-        ({stems}) =>
-          head.type.role !== 'product' && stems.length > head.stems.length,
-      ) ||
-      closeCompetitors.some(
-        mention => isModifier(mention) && mention.type.role === 'product',
-      ),
     // A flavor is written in the singular: "XMAS EGG".
     isSingularBesideOther:
       otherIndexes.length > 0 &&
@@ -146,22 +196,7 @@ export function getOpenRangeFeatures(
       !isPluralMention(head, words) &&
       (head.type.role === 'flavor' ||
         (head.type.role === 'ingredient' && isPlural(head.type.name))),
-    isPartOfToken: head.wordIndexes.some(index => {
-      const {text} = words[index]!;
-      return (
-        text.length <= MAX_FRAGMENT_LENGTH &&
-        !isCompleteWord(text) &&
-        !tokens.includes(text)
-      );
-    }),
     hasCompetitorReading: hasCompetitorReading(head, product),
-    // The first word can be an unlisted brand: "STOK LT SWT".
-    mayBeBrand: lastIndex === 0 && head.spellingCost > 0 && words.length > 2,
-    isRareAbbreviation: isRareAbbreviation(head),
-    isAbbreviatedBesideOther:
-      otherIndexes.length > 0 &&
-      head.stems.length === 1 &&
-      (head.spellingCost > 0 || head.isShorthand),
     precedesOtherWord:
       !isPluralMention(head, words) &&
       otherIndexes.some(index => index > lastIndex),

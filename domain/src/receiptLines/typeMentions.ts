@@ -3,9 +3,21 @@ import {
   isSameOrSubtype,
   type ProductType,
 } from '../groceries/taxonomy/taxonomy';
-import {isPlural} from './lineText';
-import {LIKELY_MARGIN, type Expansion, type LineWord} from './lookUpWord';
+import {
+  isPluralWord,
+  LIKELY_MARGIN,
+  type Expansion,
+  type LineWord,
+} from './lookUpWord';
 import {getVocabulary, type TypeName} from './vocabulary';
+
+export interface NameMatch {
+  name: TypeName;
+  /** In the order of the name's stems. */
+  wordIndexes: number[];
+  /** The cost of the words being apart or reversed. */
+  orderCost: number;
+}
 
 /** The words of a line that spell a type's name. */
 export interface TypeMention extends TypeName {
@@ -13,8 +25,6 @@ export interface TypeMention extends TypeName {
   wordIndexes: number[];
   /** The mean of the words. */
   spellingCost: number;
-  /** How much cheaper the words are as this name than one by one. */
-  gain: number;
   score: number;
   /** True if the words spell an unrelated type equally well: "SAUS". */
   isAmbiguous: boolean;
@@ -93,12 +103,12 @@ function getOrderCost(
   // "WHITE EGGS" are no egg whites.
   const hasPluralModifier = wordIndexes
     .slice(0, -1)
-    .some(index => index === maxIndex && isPlural(words[index]!.text));
+    .some(index => index === maxIndex && isPluralWord(words[index]!));
   // "CHEESE PIZZA" is no pizza cheese.
   const isRecipe =
     wordIndexes.length === 2 &&
     steps[0] === -1 &&
-    !isPlural(words[minIndex]!.text) &&
+    !isPluralWord(words[minIndex]!) &&
     hasRole(words[minIndex]!.stems[0] ?? '', 'ingredient') &&
     hasRole(words[maxIndex]!.stems[0] ?? '', 'product');
   if (enclosesProduct || hasPluralModifier || isRecipe) {
@@ -107,25 +117,42 @@ function getOrderCost(
   return steps.some(step => step < 0) ? REORDERING_COST : GAP_COST;
 }
 
+/** Returns every name that `words` can spell, in any reading of their letters. */
+export function findNameMatches(words: readonly LineWord[]): NameMatch[] {
+  const {namesByLastStem} = getVocabulary();
+  const matches: NameMatch[] = [];
+  const lineStems = new Set<string>();
+  words.forEach(word =>
+    word.expansions.forEach(({stem}) => lineStems.add(stem)),
+  );
+  words.forEach((word, index) =>
+    word.expansions.forEach(({stem}) =>
+      namesByLastStem.get(stem)?.forEach(name => {
+        const wordIndexes =
+          lineStems.has(name.stems[0]!) &&
+          findWordIndexes(name.stems, words, index);
+        if (wordIndexes) {
+          const orderCost = getOrderCost(wordIndexes, words);
+          matches.push({name, wordIndexes, orderCost});
+        }
+      }),
+    ),
+  );
+  return matches;
+}
+
 function createMention(
-  name: TypeName,
+  {name, wordIndexes, orderCost}: NameMatch,
   words: readonly LineWord[],
-  lastIndex: number,
   getPrior: (type: ProductType) => number,
 ): TypeMention | null {
-  const wordIndexes = findWordIndexes(name.stems, words, lastIndex);
-  if (!wordIndexes) {
-    return null;
-  }
-  let wordGain = -getOrderCost(wordIndexes, words);
+  let wordGain = -orderCost;
   let spellingCost = 0;
-  const texts = new Set<string>();
   wordIndexes.forEach((wordIndex, index) => {
     const word = words[wordIndex]!;
     const expansion = findExpansion(word, name.stems[index]!)!;
     wordGain += word.cost - expansion.cost;
     spellingCost += expansion.spellingCost / wordIndexes.length;
-    texts.add(word.text);
   });
   const prior = getPrior(name.type);
   // The context supports an unlikely reading of the letters, and never a shorter name: "ALMOND MILK" is not milk.
@@ -139,7 +166,6 @@ function createMention(
         ...name,
         wordIndexes,
         spellingCost,
-        gain: wordGain + COMPOUND_GAIN * (texts.size - 1),
         // An English compound ends in its head noun, so the later of two overlapping names wins.
         score: score + (wordGain + prior) / 5 + Math.max(...wordIndexes) / 100,
         isAmbiguous: false,
@@ -163,23 +189,8 @@ export function findTypeMentions(
   words: readonly LineWord[],
   getPrior: (type: ProductType) => number,
 ): TypeMention[] {
-  const {namesByLastStem} = getVocabulary();
-  const candidates: TypeMention[] = [];
-  const lineStems = new Set<string>();
-  words.forEach(word =>
-    word.expansions.forEach(({stem}) => lineStems.add(stem)),
-  );
-  words.forEach((word, index) =>
-    word.expansions.forEach(({stem}) =>
-      namesByLastStem.get(stem)?.forEach(name => {
-        const mention =
-          lineStems.has(name.stems[0]!) &&
-          createMention(name, words, index, getPrior);
-        if (mention) {
-          candidates.push(mention);
-        }
-      }),
-    ),
+  const candidates = findNameMatches(words).flatMap(
+    match => createMention(match, words, getPrior) ?? [],
   );
   const mentions: TypeMention[] = [];
   for (const candidate of candidates.sort(

@@ -13,6 +13,7 @@ import {
 } from '../groceries/taxonomy/taxonomy';
 import {getWordClasses} from '../groceries/taxonomy/wordClasses';
 import {getStems, tokenizeText} from '../groceries/tokens';
+import typeWords from './data/typeWords.json';
 import words from './data/words.json';
 
 export interface TypeName {
@@ -121,7 +122,16 @@ export const getVocabulary = createSteppedGetter(function* () {
   const frequentWords = yield* buildStemSet(Object.keys(words.abbreviations));
   const origins = yield* buildStemSet(words.origins);
   const otherNouns = yield* buildStemSet(words.otherNouns);
+  const usualStemsByType = new Map<ProductType, string[]>();
+  for (const [name, text] of Object.entries(typeWords)) {
+    const stems = splitStems(text);
+    usualStemsByType.set(getType(name), stems);
+    stems.forEach(stem => nameStems.add(stem));
+    yield;
+  }
   return {
+    /** The words that describe the products of a type, most frequent first. */
+    usualStemsByType,
     namesByLastStem,
     namesByType,
     stemsByAbbreviation,
@@ -148,6 +158,8 @@ export const getVocabulary = createSteppedGetter(function* () {
     otherNouns,
     /** Countries and regions, which can follow a product's name. */
     origins,
+    /** The types that shoppers buy most often. */
+    frequentTypes: new Set(words.frequentTypes.split('|').map(getType)),
     /** Subtypes that a line which names only the parent usually means. */
     defaultTypes: new Set(words.defaultTypes.split('|').map(getType)),
     /** Each contrast lists values that exclude one another; each value lists its names. */
@@ -200,7 +212,7 @@ export const getVocabulary = createSteppedGetter(function* () {
 
 const FREQUENT_STEM_PRIOR = 6;
 const STEM_PRIOR = 7.5;
-const RARE_STEM_PRIOR = 8.3;
+export const RARE_STEM_PRIOR = 8.3;
 
 /** Returns the cost of `stem` occurring on a line. */
 export function getStemPrior(stem: string): number {

@@ -21,6 +21,7 @@ export const getWordClasses = createLazyGetter(() => ({
     lexicon.descriptors.quality,
     lexicon.descriptors.cut,
   ),
+  packages: createStemSet(lexicon.descriptors.package),
   dietary: createStemSet(...lexicon.dietary),
   prepositions: createStemSet(...lexicon.prepositions),
   flavorMarkers: createStemSet(...lexicon.flavorMarkers),

@@ -1,0 +1,119 @@
+import {createSteppedGetter} from '../common/steps';
+import {appendToIndex} from '../groceries/collections';
+import type {ProductType} from '../groceries/taxonomy/taxonomy';
+import {getWordClasses} from '../groceries/taxonomy/wordClasses';
+import {isNumeric} from './lineText';
+import {createExpansion, type LineWord} from './lookUpWord';
+import {calculateUnknownCost} from './spellingCost';
+import {getVocabulary} from './vocabulary';
+
+/** How likely a word is as the description of a product. */
+export interface WordLikelihood {
+  /** The types on which the word is much likelier than on others. */
+  types: ProductType[];
+  getLikelihood: (type: ProductType) => number;
+}
+
+/** The rate of a type's most usual word. The others follow Zipf's law. */
+const MAX_USUAL_RATE = 0.1;
+/** The rates of the words of a type's name, and of its other names, where the rest of the name is omitted. */
+const NAME_STEM_RATE = 0.15;
+const SYNONYM_STEM_RATE = 0.04;
+const ANCESTOR_SHARE = 0.4;
+const AISLE_SHARE = 0.25;
+/** Keeps the words of one type from dominating a small aisle. */
+const AISLE_SMOOTHING_COUNT = 5;
+/** The share of a word's occurrences that are on types for which it is not usual. */
+const BACKGROUND_SHARES = {neutral: 0.8, noun: 0.15, other: 0.4, unknown: 1.5};
+const MIN_LIKELIHOOD_RATIO = 4;
+
+function addValue<Key>(sums: Map<Key, number>, key: Key, value: number): void {
+  sums.set(key, (sums.get(key) ?? 0) + value);
+}
+
+export const getRateIndex = createSteppedGetter(function* () {
+  const {usualStemsByType, namesByType} = yield* getVocabulary.prepare();
+  const ratesByStem = new Map<string, {type: ProductType; rate: number}[]>();
+  const typeCountsByAisle = new Map<string, number>();
+  for (const [type, usualStems] of usualStemsByType) {
+    addValue(typeCountsByAisle, type.aisleId, 1);
+    new Set(namesByType.get(type)!.flatMap(({stems}) => stems)).forEach(stem =>
+      appendToIndex(ratesByStem, stem, {
+        type,
+        rate: type.stems.includes(stem) ? NAME_STEM_RATE : SYNONYM_STEM_RATE,
+      }),
+    );
+    usualStems.forEach((stem, index) =>
+      appendToIndex(ratesByStem, stem, {
+        type,
+        rate: MAX_USUAL_RATE / (1 + index / 2),
+      }),
+    );
+    yield;
+  }
+  return {ratesByStem, typeCountsByAisle};
+});
+
+/** Returns the likelihood that `stem` is printed as `word`. */
+export function getSpellingLikelihood(word: LineWord, stem: string): number {
+  const expansion = word.expansions.find(other => other.stem === stem);
+  return expansion ? Math.exp(-expansion.spellingCost) : 0;
+}
+
+function getBackgroundShare(stem: string): number {
+  const {neutralWords, adjectives, namesByLastStem} = getVocabulary();
+  if (
+    neutralWords.has(stem) ||
+    isNumeric(stem) ||
+    getWordClasses().dietary.has(stem)
+  ) {
+    return BACKGROUND_SHARES.neutral;
+  }
+  return namesByLastStem.has(stem) && !adjectives.has(stem)
+    ? BACKGROUND_SHARES.noun
+    : BACKGROUND_SHARES.other;
+}
+
+export function createWordLikelihood(word: LineWord): WordLikelihood {
+  const {ratesByStem, typeCountsByAisle} = getRateIndex();
+  const sumsByType = new Map<ProductType, number>();
+  const sumsByAisle = new Map<string, number>();
+  let background =
+    BACKGROUND_SHARES.unknown * Math.exp(-calculateUnknownCost(word.text));
+  for (const {stem, spellingCost} of word.expansions) {
+    background +=
+      getBackgroundShare(stem) *
+      Math.exp(-createExpansion(stem, spellingCost).cost);
+    const spellingLikelihood = Math.exp(-spellingCost);
+    ratesByStem.get(stem)?.forEach(({type, rate}) => {
+      addValue(sumsByType, type, spellingLikelihood * rate);
+    });
+  }
+  const types: ProductType[] = [];
+  sumsByType.forEach((sum, type) => {
+    addValue(
+      sumsByAisle,
+      type.aisleId,
+      (AISLE_SHARE * sum) /
+        (AISLE_SMOOTHING_COUNT + typeCountsByAisle.get(type.aisleId)!),
+    );
+    if (sum > MIN_LIKELIHOOD_RATIO * background) {
+      types.push(type);
+    }
+  });
+  const getOwnSum = (type: ProductType): number =>
+    sumsByType.get(type) ??
+    type.stems.reduce(
+      (sum, stem) => sum + NAME_STEM_RATE * getSpellingLikelihood(word, stem),
+      0,
+    );
+  return {
+    types,
+    getLikelihood: type =>
+      type.ancestors.reduce(
+        (sum, ancestor) =>
+          sum + ANCESTOR_SHARE * (sumsByType.get(ancestor) ?? 0),
+        background + (sumsByAisle.get(type.aisleId) ?? 0) + getOwnSum(type),
+      ),
+  };
+}
