@@ -117,12 +117,19 @@ function buildTypedBrands(
   );
 }
 
-function listEntries(
+function* buildGroupedBrands(
   namesByTypes: Record<string, string>,
-): [names: string, typeNames: string][] {
-  return Object.entries(namesByTypes).flatMap(([typeNames, names]) =>
-    names.split('|').map((name): [string, string] => [name, typeNames]),
-  );
+  isRare: boolean,
+): Steps<Brand[]> {
+  const brands: Brand[] = [];
+  for (const [typeNames, names] of Object.entries(namesByTypes)) {
+    const types = typeNames.split('|').map(getType);
+    yield* forEachInSteps(names.split('|'), name =>
+      brands.push({...createBrand([name], 'specialized', types), isRare}),
+    );
+    yield;
+  }
+  return brands;
 }
 
 function* buildBrands(): Steps<Brand[]> {
@@ -139,20 +146,14 @@ function* buildBrands(): Steps<Brand[]> {
       Object.entries(data.specializedBrands),
       'specialized',
     ),
-    yield* buildTypedBrands(listEntries(data.brandsByType), 'specialized'),
+    yield* buildGroupedBrands(data.brandsByType, false),
     yield* mapInSteps(getTaxonomy().brandNames, name => {
       const type = findTypeByName(name);
       return type
         ? createBrand([name], 'specialized', [type])
         : createBrand([name], 'unlisted', []);
     }),
-    yield* mapInSteps(
-      yield* buildTypedBrands(
-        listEntries(data.rareBrandsByTypes),
-        'specialized',
-      ),
-      brand => ({...brand, isRare: true}),
-    ),
+    yield* buildGroupedBrands(data.rareBrandsByTypes, true),
   ].flat();
 }
 

@@ -1,10 +1,12 @@
 import {minBy} from 'es-toolkit/array/minBy';
 import {uniqBy} from 'es-toolkit/array/uniqBy';
+import {clamp} from 'es-toolkit/math/clamp';
 import {runSteps} from '../common/steps';
 import type {Brand} from './brands';
 import {isListedType} from './brandTypes';
+import {estimateTypes} from './estimateTypes';
 import {buildBrandFinder, type BrandMatch} from './findBrands';
-import {isCompleteWord} from './lookUpWord';
+import {findListedStems, isCompleteWord} from './lookUpWord';
 import type {BrandFeatures} from './matchWeights';
 import {
   getBrandPrior,
@@ -16,6 +18,7 @@ import {
 } from './readReceiptLine';
 import {countLetters} from './spellingCost';
 import {findUnexplainedWords} from './unexplainedWords';
+import {getVocabulary} from './vocabulary';
 
 /** A line, read as a product of an offer's brand. */
 export interface BrandComparison extends BrandedReading {
@@ -29,6 +32,8 @@ export interface BrandComparison extends BrandedReading {
 export const MAX_BRAND_ERROR_COUNT = 2;
 /** A reading with the offer's brand that is this much cheaper than the line's own settles the brand. */
 const DECISIVE_GAIN = 6;
+/** The same over the best reading without the brand, where only the brand implies the product. */
+const DECISIVE_MARGIN = 12;
 const MIN_CERTAIN_GAIN = 4.5;
 const SHARED_INITIALS_GAIN = 3.5;
 const MIN_SPELLED_LENGTH = 6;
@@ -42,6 +47,20 @@ function isExtension(other: Brand, brand: Brand): boolean {
     (brand.kind === 'unlisted' ||
       (brand.kind === 'store' && other.kind === 'store') ||
       other.types.some(type => isListedType(type, brand)))
+  );
+}
+
+/** True if `text` is the usual abbreviation of ordinary words, as "BS BST" is of boneless skinless breast. */
+function abbreviatesWords(text: string): boolean {
+  return (
+    !isCompleteWord(text) &&
+    text
+      .split(' ')
+      .every(
+        token =>
+          findListedStems(token).length > 0 ||
+          getVocabulary().phrasesByAbbreviation.has(token),
+      )
   );
 }
 
@@ -163,9 +182,14 @@ export function compareBrand(
     (replacedMatch?.text === matches[0]!.text && spellingCost === 0)
       ? SHARED_INITIALS_GAIN
       : 0;
+  // That the brand sells the product is no evidence where the line names it: so do its competitors.
+  const typeGain = reading.product.head
+    ? estimateTypes(reading.productText, null).cost -
+      reading.product.estimate.cost
+    : 0;
   const gain = isOwnReading
     ? DECISIVE_GAIN
-    : Math.max(minGain, line.cost - reading.cost);
+    : Math.max(minGain, line.cost - reading.cost - Math.max(0, typeGain));
   const competitorCost =
     line.readings.find(other =>
       other.brandMatches.every(match => !ownBrands.includes(match.brand)),
@@ -178,18 +202,24 @@ export function compareBrand(
       gain >= MIN_CERTAIN_GAIN &&
       mayBeMaker &&
       !isGuessed &&
+      (isOwnReading ||
+        spellingCost <= 1 ||
+        letterCount > 6 ||
+        reading.product.head !== null) &&
       spellingCost <= letterCount,
     features: {
       gainShortfall: Math.max(0, DECISIVE_GAIN - gain),
       impliedMarginShortfall:
         reading.product.head || isTypeName || brand.kind === 'store'
           ? 0
-          : Math.min(6, Math.max(0, 12 - competitorCost + reading.cost)) / 3,
+          : clamp((DECISIVE_MARGIN - competitorCost + reading.cost) / 3, 0, 2),
+      spellingCostPerLetter: isOwnReading ? 0 : spellingCost / letterCount,
+      replacesStoreBrand:
+        replacedMatch?.brand.kind === 'store' &&
+        replacedMatch.spellingCost < spellingCost,
       isOtherWord: spellingCost > 0 && isCompleteWord(matches[0]!.text),
-      otherWordGain:
-        spellingCost > 0 && isCompleteWord(matches[0]!.text)
-          ? Math.min(10, gain) - 5
-          : 0,
+      isOtherAbbreviation:
+        !isOwnReading && spellingCost > 0 && abbreviatesWords(matches[0]!.text),
       isInside: !matches[0]!.isLeading,
       isInsideUnsupported:
         !matches[0]!.isLeading &&

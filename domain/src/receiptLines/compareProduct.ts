@@ -15,6 +15,7 @@ import {
   getOpenRangeFeatures,
   getProbabilityFeatures,
   isOtherAbbreviation,
+  isTypeLikely,
 } from './typeEvidence';
 import {findUnexplainedWords, namesOtherProduct} from './unexplainedWords';
 import {getVocabulary} from './vocabulary';
@@ -101,8 +102,6 @@ function getNamedTypeFeatures(
       brand?.kind === 'specialized' &&
       !isListedType(types[0]!, brand),
     isBroader: isBroader && !terms.isDefaultType,
-    isGenericOfOpenRange:
-      isBroader && isOpenRange && types[0]!.isGeneric && !terms.isDefaultType,
     isImpliedBesideUnknown: !head && findUnexplainedWords(product).length > 0,
     isImpliedBroader: !head && isBroader,
     precedesUnknownPlural:
@@ -154,8 +153,7 @@ function getOtherTypeFeatures(
     // The title can use another name for the brand's only product.
     impliesOnlyType:
       impliesOtherType && brand === terms.brand && brand?.types.length === 1,
-    isTitleModifier: isHeadInTitle,
-    isSoldModifier: isHeadInTitle && isSold,
+    isTitleModifier: isHeadInTitle && isSold,
     // "KROGER MILK" is complete, whereas "KROGER ALMOND" can be cut from "almond milk".
     isTitleNoun:
       head !== null &&
@@ -219,7 +217,7 @@ export function compareProduct(
       relation: 'same',
       sharedType: undefined,
       isShown: !isUnlisted,
-      features: {isAnyProduct: true, isUnlistedOfAnyProduct: isUnlisted},
+      features: {isUnlistedOfAnyProduct: isUnlisted},
     };
   }
   const {relation, sharedType} = compareTypes(product.types, lineStems, terms);
@@ -252,6 +250,15 @@ export function compareProduct(
   const isLiteralTitle =
     !isBrandFlavor &&
     terms.alternatives.some(stems => spellsStems(product.words, stems));
+  const probabilityFeatures = getProbabilityFeatures(
+    product,
+    reading.product,
+    // An offer for any variety can cover a derived type.
+    relation === 'broader' && terms.isAnyVariety
+      ? [...terms.types, ...product.types.slice(0, 1)]
+      : terms.types,
+    relation,
+  );
   return {
     relation,
     sharedType,
@@ -259,7 +266,8 @@ export function compareProduct(
       relation === 'different'
         ? hasWholeTitle
         : (countHeadLetters(product) > 2 || isMainType || isLiteralTitle) &&
-          (isLiteralTitle || !hasOtherReading),
+          (isLiteralTitle ||
+            (!hasOtherReading && isTypeLikely(probabilityFeatures))),
     features: {
       ...(relation === 'different'
         ? getOtherTypeFeatures(product, reading, terms, isOpenRange)
@@ -271,18 +279,7 @@ export function compareProduct(
             isOpenRange,
           )),
       ...getCueFeatures(product, terms.types, relation === 'different'),
-      ...getProbabilityFeatures(
-        product,
-        reading.product,
-        // An offer for any variety can cover a derived type.
-        relation === 'broader' && terms.isAnyVariety
-          ? [...terms.types, ...product.types.slice(0, 1)]
-          : terms.types,
-        relation,
-      ),
-      hasWholeTitle,
-      hasWholeUntypedTitle:
-        hasWholeTitle && !isOpenRange && !terms.stems.some(isContentStem),
+      ...probabilityFeatures,
       isLiteralTitle,
       isWithinTitle:
         relation !== 'different' &&

@@ -1,9 +1,8 @@
 import {getTaxonomy, type ProductType} from '../groceries/taxonomy/taxonomy';
 import {getWordClasses} from '../groceries/taxonomy/wordClasses';
 import type {Brand} from './brands';
-import {compareContrasts} from './contrasts';
+import {compareContrasts, hasSynonym} from './contrasts';
 import {isNumeric} from './lineText';
-import type {LineWord} from './lookUpWord';
 import {estimateAgreement, type VarietyFeatures} from './matchWeights';
 import type {OfferTerms} from './offerTerms';
 import type {ProductReading} from './readProduct';
@@ -61,13 +60,13 @@ function classifyStem(stem: string): VarietyKind | null {
 function listImpliedStems(
   type: ProductType | undefined,
   stems: ReadonlySet<string>,
-  hasShorthands: boolean = true,
+  includesShorthands: boolean = true,
 ): string[] {
   return type
     ? [
         ...type.stems,
         ...listTypeNames(type)
-          .filter(name => hasShorthands || !name.isShorthand)
+          .filter(name => includesShorthands || !name.isShorthand)
           .flatMap(name =>
             name.stems.every(stem => stems.has(stem))
               ? name.stems
@@ -149,13 +148,13 @@ function isPackagingStem(stem: string): boolean {
   );
 }
 
-/** Returns the words that a line prints where the title has `missingStems`. A printer omits a variety to save space, and not to name another. */
-function findOtherWords(
+/** True if a line has a word in place of the title's `missingStems`. A printer omits a variety to save space, not to name another. */
+function printsOtherWord(
   {product, stems: lineStems, sharedType}: LineVariety,
   missingStems: readonly string[],
-): LineWord[] {
+): boolean {
   const impliedStems = listImpliedStems(sharedType, lineStems, false);
-  return product.words.filter(
+  return product.words.some(
     ({text, stems, isExpected}) =>
       !isExpected &&
       text.length > 2 &&
@@ -239,26 +238,19 @@ function compareAlternative(
     stems =>
       stems.every(stem => titleStems.includes(stem)) &&
       stems.some(stem => missingStems.includes(stem)) &&
-      // A contrast lists the phrase's synonyms.
-      compareContrasts(stems, line.stems, () => false) !== 'same',
+      !hasSynonym(stems, line.stems),
   );
   const hasExtra = (...kinds: VarietyKind[]): boolean =>
     kinds.some(kind => extra.has(kind));
   const isMissing = (...kinds: VarietyKind[]): boolean =>
     kinds.some(kind => missing.has(kind));
-  const otherWords = findOtherWords(line, missingStems);
-  const hasOtherWord = otherWords.length > 0 && !isAnyVariety;
-  const hasOtherContentWord =
-    hasOtherWord &&
-    otherWords.some(({stems}) =>
-      stems.every(stem => classifyStem(stem) !== null),
-    );
-  const neutralCount = missingStems.filter(
+  const hasOtherWord = !isAnyVariety && printsOtherWord(line, missingStems);
+  const lacksAdjective = missingStems.some(
     stem =>
       classifyStem(stem) === null &&
       getWordClasses().adjectives.has(stem) &&
       !getVocabulary().unprintedWords.has(stem),
-  ).length;
+  );
   const features: VarietyFeatures = {
     hasContrast: contrast === 'different',
     lacksMarked: missing.has('marked') || lacksMarkedPhrase,
@@ -275,16 +267,15 @@ function compareAlternative(
       hasExtra('flavor', 'name', 'adjective'),
     lacksVariety,
     lacksFlavor: missing.has('flavor'),
-    lacksSubtype: missing.has('subtype') && !isDefaultType,
+    lacksContrastOfAnyBrand:
+      contrast === 'unstated' && !brand && !isDefaultType,
     hasWordForVariety:
       lacksVariety && !sharesVariety && !isDefaultType && hasOtherWord,
-    hasNameForVariety: lacksVariety && !isDefaultType && hasOtherContentWord,
     hasWordForName: isMissing('name', 'adjective') && hasOtherWord,
     hasWordForContrast:
       contrast === 'unstated' && !isDefaultType && hasOtherWord,
-    hasWordForQualifier: lacksQualifier && hasOtherWord,
     hasWordForNeutral:
-      !lacksVariety && hasOtherWord && !extra.has('flavor') && neutralCount > 0,
+      !lacksVariety && hasOtherWord && !extra.has('flavor') && lacksAdjective,
     lacksFacet:
       missing.has('subtype') &&
       types.some(type => getVocabulary().facetTypes.has(type)) &&

@@ -26,3 +26,17 @@ export function compareContrasts(
   }
   return result;
 }
+
+/** True if a contrast lists another name for `phraseStems` that the line has, as "diet" for "sugar free". */
+export function hasSynonym(
+  phraseStems: readonly string[],
+  lineStems: ReadonlySet<string>,
+): boolean {
+  return (getVocabulary().contrastsByStem.get(phraseStems[0]!) ?? [])
+    .flat()
+    .some(
+      names =>
+        names.some(name => String(name) === String(phraseStems)) &&
+        names.some(name => name.every(stem => lineStems.has(stem))),
+    );
+}

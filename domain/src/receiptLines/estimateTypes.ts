@@ -5,7 +5,7 @@ import {
 } from '../groceries/taxonomy/taxonomy';
 import type {Brand} from './brands';
 import {compareType, type TypeComparison} from './compareType';
-import {listTokens} from './lineText';
+import {LINE_CACHE_SIZE, listTokens} from './lineText';
 import {lookUpToken, type LineWord} from './lookUpWord';
 import {segmentWords} from './segmentWords';
 import {createTextLikelihood, type TextLikelihood} from './textLikelihood';
@@ -33,8 +33,6 @@ const UNLISTED_SHARE = 0.05;
 const SUBTYPE_SHARE = 0.3;
 /** The odds that a line omits the name of its type, which a brand can imply. */
 const UNNAMED_ODDS = {main: 0.6, listed: 0.2, unlisted: 0.025};
-/** The tables of a text are large, and only the readings of one line share them. */
-const CACHE_SIZE = 50;
 
 function getTypePrior(type: ProductType): number {
   const {usualStemsByType, frequentTypes} = getVocabulary();
@@ -131,7 +129,7 @@ const getEstimator = memoizeByKey(text => {
     }
     return estimatesByRange.get(range)!;
   };
-}, CACHE_SIZE);
+}, LINE_CACHE_SIZE);
 
 /** Estimates the type of a product from `text`, the part of its line outside the brand. */
 export function estimateTypes(text: string, range: ProductRange): TypeEstimate {

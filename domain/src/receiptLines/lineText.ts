@@ -3,6 +3,8 @@ import {normalizeSearchText} from '../common';
 /** Bounds the work per line. */
 const MAX_TOKEN_COUNT = 30;
 const MAX_TEXT_LENGTH = 300;
+/** The size of a cache of large values that only the readings of one line share. */
+export const LINE_CACHE_SIZE = 50;
 const CONNECTORS = ['and', 'n', 'the'];
 const LETTERS_BY_DIGIT: Record<string, string> = {
   0: 'o',

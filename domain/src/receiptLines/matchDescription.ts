@@ -9,7 +9,11 @@ import {compareConditions} from './offerConditions';
 import type {Candidate, MatchAmbiguity} from './offerMatch';
 import type {OfferTerms} from './offerTerms';
 import {readProduct} from './readProduct';
-import {readWithBrands, type LineReading} from './readReceiptLine';
+import {
+  readWithBrands,
+  type BrandedReading,
+  type LineReading,
+} from './readReceiptLine';
 import type {SizeComparison} from './sizes';
 import {sumProbabilities} from './estimateTypes';
 
@@ -26,6 +30,8 @@ const MIN_CERTAIN_PROBABILITY = 0.85;
 const REVIEWED_FEATURES: readonly (keyof ProductFeatures)[] = [
   'hasCompetitorReading',
   'precedesOtherWord',
+  'precedesFragment',
+  'isOtherHead',
   'hasDroppedPlural',
   'mayBeOtherListedType',
   'isUnlistedOfAnyBrand',
@@ -35,36 +41,47 @@ const REVIEWED_FEATURES: readonly (keyof ProductFeatures)[] = [
   'isSingularBesideOther',
   'isProcessedIngredient',
 ];
+/** Where no reading has the offer's type, the cheapest is selected. */
+const MAX_OTHER_SHARE = 0.998;
 const BRAND_SCORE = 100;
 const CONFIRMATION_SCORE = 10;
 
-/** Selects the reading in which the line is likeliest of the offer's type. The others weigh against it: "FRSC 4 CHEESE" may be a Freschetta pizza. */
+/** Returns the likelihoods of `reading` with any type and with another than the offer's, relative to that of the line's own reading. */
+function weighReading(
+  reading: BrandedReading,
+  line: LineReading,
+  terms: OfferTerms,
+): {reading: BrandedReading; total: number; other: number} {
+  const {productText, brand, product, cost} = reading;
+  const {estimate} = readProduct(productText, brand, terms);
+  const total = Math.exp(
+    line.cost - cost + product.estimate.cost - estimate.cost,
+  );
+  const {different} = sumProbabilities(estimate, terms.types);
+  return {reading, total, other: total * Math.min(different, MAX_OTHER_SHARE)};
+}
+
+/**
+ * Selects the reading in which the line is likeliest of the offer's type.
+ * The others weigh against it: "HNY BNCH OAT" may be a cereal and not oatmeal.
+ */
 function readForAnyBrand(
   line: LineReading,
   terms: OfferTerms,
 ): BrandComparison {
   const isBareStoreBrand =
     line.brand?.kind === 'store' && line.productText === '';
-  const options = (
-    isBareStoreBrand ? [readWithBrands(line.text, [], 0)] : line.readings
-  ).map((option, _, {length}) => {
-    const {estimate} =
-      length > 1
-        ? readProduct(option.productText, option.brand, terms)
-        : option.product;
-    const weight = Math.exp(
-      line.cost - option.cost + option.product.estimate.cost - estimate.cost,
-    );
-    const {different} = sumProbabilities(estimate, terms.types);
-    return {option, weight, otherWeight: weight * different};
-  });
-  const {option: reading, weight} = maxBy(
-    options,
-    option => option.weight * 1.002 - option.otherWeight,
-  )!;
-  const otherWeight = sumBy(options, option =>
-    option.option === reading ? 0 : option.otherWeight,
+  const readings = isBareStoreBrand
+    ? [readWithBrands(line.text, [], 0)]
+    : line.readings;
+  const options = readings.map(option =>
+    readings.length > 1
+      ? weighReading(option, line, terms)
+      : {reading: option, total: 1, other: 0},
   );
+  const best = maxBy(options, ({total, other}) => total - other)!;
+  const competitorLikelihood = sumBy(options, ({other}) => other) - best.other;
+  const {reading} = best;
   return {
     ...reading,
     brands: reading.brandMatches.map(match => match.brand),
@@ -73,7 +90,12 @@ function readForAnyBrand(
       reading.product.head !== null ||
       (reading.brandMatches[reading.brandMatches.length - 1]?.text.length ??
         Infinity) > 2,
-    features: {droppedBrandGain: Math.log(1 + otherWeight / weight)},
+    features: {
+      competitorReadingGain: Math.log1p(competitorLikelihood / best.total),
+      isImpliedByGuess:
+        !reading.product.head &&
+        reading.brandMatches.some(({cost}) => cost > 0),
+    },
   };
 }
 

@@ -153,6 +153,20 @@ test.each([
   ['a faded letter', 'PRIN LES ORIG', 'Pringles', 'Pringles Crisps'],
   ['a stray letter', 'CASHEIWS', null, 'Cashews'],
   ['lost spaces', 'SARGENTOSHRDMOZZ', 'Sargento', 'Shredded Cheese'],
+  ['an unknown start and no spaces', 'QZXROLLEDOATS', null, 'Oatmeal'],
+  ['a brand after its variety', 'FROSTEDCHEERIOS', 'Cheerios', 'Cereal'],
+  [
+    "only the brand's surname",
+    'CHACHERE CREOLE',
+    "Tony Chachere's",
+    'Seasoning',
+  ],
+  [
+    'a word that its brand implies',
+    'VIOLIFE SHREDS',
+    'Violife',
+    'Vegan Cheese',
+  ],
   ['a cut-off end', 'SPICY THAI NO', null, 'Spicy Thai Noodles'],
   ['a product outside the taxonomy', 'ACME GRT SEALANT', null, 'Grout Sealant'],
   [
@@ -174,6 +188,17 @@ test.each([
   ['abbreviates another word', 'ORG PEAR JUICE', null, 'Orange Juice'],
   ['lacks a qualifier', 'LARGE EGGS', null, 'Jumbo Eggs'],
   ['lacks a word of a shorthand', 'CHICKEN FRANKS', null, 'Beef Franks'],
+  ['lacks a marked phrase', 'CABOT SHARP CHDR', 'Cabot', 'Extra Sharp Cheddar'],
+  [
+    'has another product line',
+    'DEGREE ULTRACLEAR',
+    'Degree',
+    'Clinical Deodorant',
+  ],
+  ['has another dose', 'MELATONIN 3MG', null, 'Melatonin, 10 mg'],
+  ['is not frozen', 'BROCCOLI', null, 'Frozen Vegetables'],
+  ["is a regional brand's flavor", 'TORANI RASPBERRY', null, 'Raspberries'],
+  ['has a store brand', 'GV SHARP CHEDDAR', 'Glen Vale', 'Cheddar'],
   ['lacks a marked subtype', 'YUBAN COFFEE', 'Yuban', 'Instant Coffee'],
 ])('refuses a line whose product %s', (_, description, brand, title) => {
   expect(

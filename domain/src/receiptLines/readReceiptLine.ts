@@ -36,11 +36,14 @@ export interface LineReading extends BrandedReading {
 const STORE_BRAND_PRIOR = 4;
 const BRAND_PRIOR = 6.2;
 const RARE_BRAND_COST = 3.5;
+const INITIALS_COST = 2.5;
 const AMBIGUOUS_BRAND_COST = 1.6;
 /** The cost of a brand beside its maker or product line. */
 export const RELATED_BRAND_PRIOR = 2;
 /** A name of this many letters, spelled in full, is no other word. */
 const MIN_EVIDENT_LENGTH = 7;
+/** How much cheaper the rest of a line usually gets when its brand is known. */
+const MAX_TYPE_GAIN = 2.5;
 const MAX_MATCH_COUNT = 4;
 const MAX_GAIN_DIFFERENCE = 5;
 const MAX_COST_DIFFERENCE = 6;
@@ -61,9 +64,8 @@ export function getBrandPrior({brand, spellingCost, text}: BrandMatch): number {
   return (
     (brand.kind === 'store' ? STORE_BRAND_PRIOR : BRAND_PRIOR) +
     (brand.isRare ? RARE_BRAND_COST : 0) +
-    (spellingCost > 0 ||
-    findListedStems(text).length > 0 ||
-    (text.length < 3 && brand.kind !== 'store')
+    (brand.kind !== 'store' && text.length < 3 ? INITIALS_COST : 0) +
+    (spellingCost > 0 || findListedStems(text).length > 0
       ? AMBIGUOUS_BRAND_COST
       : 0) +
     spellingCost / 2
@@ -119,17 +121,28 @@ function findProductLines({brand, remainingText}: BrandMatch): BrandMatch[] {
     : [];
 }
 
+/** True if the letters of `match` are no other word, so that the line needs no reading without a brand. */
+function isEvident({brand, text, cost}: BrandMatch): boolean {
+  return (
+    cost === 0 &&
+    (text.length >= MIN_EVIDENT_LENGTH ||
+      (brand.kind === 'store' &&
+        !getVocabulary().phrasesByAbbreviation.has(text))) &&
+    findListedStems(text.split(' ')[0]!).length === 0
+  );
+}
+
 function findKnownBrands(text: string): BrandMatch[] {
   const matches = getKnownBrandFinder()(text).filter(
     match =>
-      calculateGain(match) > getBrandPrior(match) - 1 &&
+      calculateGain(match) > getBrandPrior(match) - MAX_TYPE_GAIN &&
       // With no offer in mind, "BACKYARD" is a word and not Backyard Farms.
       (match.spellingCost === 0 ||
         !isCompleteWord(match.text) ||
         match.brand.keys[0] === getBrandKey([match.text])),
   );
-  // In "CORONA PREMIER", the second word is no brand.
-  const hasLeadingBrand = matches.some(
+  // In "CORONA PREMIER", the second word is no brand, and the first abbreviates none.
+  const leadingMatch = matches.find(
     match =>
       match.isLeading &&
       match.cost === 0 &&
@@ -137,7 +150,13 @@ function findKnownBrands(text: string): BrandMatch[] {
       findListedStems(match.text).length === 0,
   );
   return selectLikelyMatches(
-    matches.filter(({isLeading}) => isLeading || !hasLeadingBrand),
+    matches.filter(
+      match =>
+        !leadingMatch ||
+        (match.isLeading &&
+          (match.spellingCost === 0 ||
+            match.text.length > leadingMatch.text.length)),
+    ),
   );
 }
 
@@ -164,11 +183,8 @@ export const readReceiptLine = memoizeByKey((description): LineReading => {
         ),
       ),
   ]);
-  const hasEvidentBrand = brandedReadings.some(
-    ({brandMatches: [match]}) =>
-      match?.cost === 0 &&
-      match.text.length >= MIN_EVIDENT_LENGTH &&
-      findListedStems(match.text.split(' ')[0]!).length === 0,
+  const hasEvidentBrand = brandedReadings.some(({brandMatches}) =>
+    isEvident(brandMatches[0]!),
   );
   const readings = hasEvidentBrand
     ? brandedReadings

@@ -1,5 +1,10 @@
 import {memoizeByKey} from '../groceries/collections';
-import {isNumeric, listTokens, type TextRange} from './lineText';
+import {
+  isNumeric,
+  LINE_CACHE_SIZE,
+  listTokens,
+  type TextRange,
+} from './lineText';
 import {
   createExpansion,
   createWord,
@@ -39,8 +44,8 @@ const PHRASE_COST = 7;
 const EXPECTED_PHRASE_COST = 2.4;
 const MAX_PART_COST = 3.2;
 const MIN_JOINED_LENGTH = 5;
-/** A word of this many letters is not part of a token by chance. */
-const MIN_EVIDENT_LENGTH = 6;
+const MIN_COMPOSITE_LENGTH = 8;
+const MAX_PREFIX_LENGTH = 4;
 
 function createSegment(startIndex: number, word: LineWord): Segment {
   return {
@@ -59,37 +64,38 @@ const getTokenSegments = memoizeByKey((token): Segment[] => {
     return segments;
   }
   const startIndexes = new Set([0]);
-  // An unknown word can be joined to a long known one: "DRZZPOPCORN", "SAUSAGERLX".
-  for (
-    let index = 2;
-    index < token.length - 1 && word.stems.length === 0;
-    index++
-  ) {
-    const parts = [token.slice(0, index), token.slice(index)];
-    if (
-      parts.some(
-        part => part.length >= MIN_EVIDENT_LENGTH && isCompleteWord(part),
-      )
-    ) {
-      segments.push(
-        createSegment(0, lookUpWord(parts[0]!)),
-        createSegment(index, lookUpWord(parts[1]!)),
-      );
-    }
+  const addSegment = (startIndex: number, endIndex?: number): void => {
+    segments.push(
+      createSegment(startIndex, lookUpWord(token.slice(startIndex, endIndex))),
+    );
+  };
+  // A long token can start with an unknown brand and end in a cut-off word.
+  const hasUnknownParts =
+    token.length >= MIN_COMPOSITE_LENGTH && word.stems.length === 0;
+  for (let index = 1; index <= MAX_PREFIX_LENGTH && hasUnknownParts; index++) {
+    addSegment(0, index);
+    startIndexes.add(index);
   }
-  for (let startIndex = 0; startIndex < token.length - 1; startIndex++) {
+  for (let startIndex = 0; startIndex < token.length; startIndex++) {
+    if (hasUnknownParts && startIndexes.has(startIndex)) {
+      addSegment(startIndex);
+    }
     for (
       let endIndex = startIndex + 2;
       endIndex <= token.length && startIndexes.has(startIndex);
       endIndex++
     ) {
       const text = token.slice(startIndex, endIndex);
+      if (hasUnknownParts && getVocabulary().phrasesByAbbreviation.has(text)) {
+        segments.push(...listPhraseSegments(text, {startIndex, endIndex}, []));
+        startIndexes.add(endIndex);
+      }
       if (text.length === 2 && findListedStems(text).length === 0) {
         continue;
       }
       const part = lookUpWord(text);
       if (part.spellingCost <= MAX_PART_COST) {
-        segments.push(createSegment(startIndex, part));
+        addSegment(startIndex, endIndex);
         startIndexes.add(endIndex);
       } else if (part.expansions.length === 0) {
         break;
@@ -102,9 +108,11 @@ const getTokenSegments = memoizeByKey((token): Segment[] => {
 function listTokenSegments(token: string, offset: number): Segment[] {
   return token === ''
     ? []
-    : getTokenSegments(token).map(({startIndex, words}) =>
-        createSegment(startIndex + offset, words[0]!),
-      );
+    : getTokenSegments(token).map(segment => ({
+        ...segment,
+        startIndex: segment.startIndex + offset,
+        endIndex: segment.endIndex + offset,
+      }));
 }
 
 function createExpectedExpansion(
@@ -176,6 +184,11 @@ function listVocabularySegments(
   });
 }
 
+const getOwnSegments = memoizeByKey(
+  text => listVocabularySegments(text, []),
+  LINE_CACHE_SIZE,
+);
+
 /** Returns the indexes of `text` at which a word can start or end, which are not inside a number or a listed word. */
 export function findBoundaries(text: string): Set<number> {
   const boundaries = new Set<number>();
@@ -197,7 +210,7 @@ function findStemRanges(
 ): (TextRange & {spellingCost: number})[] {
   const letters = normalizeLetters(text);
   const boundaries = findBoundaries(text);
-  const ranges = listVocabularySegments(text, []).flatMap(
+  const ranges = getOwnSegments(text).flatMap(
     ({startIndex, endIndex, words}) =>
       words.length === 1
         ? words[0]!.expansions
@@ -264,7 +277,9 @@ export function segmentWords(
 ): Segmentation {
   const segments = [
     ...expectedStems.flatMap(stem => getExpectedSegments(`${stem} ${text}`)),
-    ...listVocabularySegments(text, expectedStems),
+    ...(expectedStems.length > 0
+      ? listVocabularySegments(text, expectedStems)
+      : getOwnSegments(text)),
   ].sort((left, right) => left.startIndex - right.startIndex);
   const bestByEndIndex = new Map<number, Segmentation>([
     [0, {words: [], cost: 0}],

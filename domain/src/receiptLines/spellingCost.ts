@@ -46,7 +46,9 @@ export function countLetters(text: string): number {
 /** Returns the cost of `text` as a word outside the vocabulary, which is higher if it cannot be pronounced. */
 export function calculateUnknownCost(text: string): number {
   const clusterCount = text.match(/[^aeiouy ](?=[^aeiouy ]{2})/g)?.length ?? 0;
-  return 5 + 1.7 * text.length + 0.8 * clusterCount;
+  // Few words are this long, so a longer token is several.
+  const excessLength = text.includes(' ') ? 0 : Math.max(0, text.length - 8);
+  return 5 + 1.7 * text.length + 0.8 * clusterCount + 1.2 * excessLength;
 }
 
 /** Adds the cost of an abbreviation being as short as `letterCount`. */

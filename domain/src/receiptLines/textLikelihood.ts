@@ -48,25 +48,24 @@ function addCompletions(word: LineWord): LineWord {
   };
 }
 
+/** True if `stem` can follow the name of `type` as its variety: "BUTTERMILK LOW FAT", "HUMMUS GARLIC". */
+function isTrailingVariety(stem: string, type: ProductType): boolean {
+  const {adjectives, neutralWords, flavors, namesByLastStem} = getVocabulary();
+  return type.role === 'product'
+    ? flavors.has(stem) || (adjectives.has(stem) && !namesByLastStem.has(stem))
+    : neutralWords.has(stem) && !namesByLastStem.has(stem);
+}
+
 function getNameRate(
-  {name: {type, isWeak, isShorthand}, wordIndexes, orderCost}: NameMatch,
+  {name: {type, stems, isWeak, isShorthand}, wordIndexes, orderCost}: NameMatch,
   words: readonly LineWord[],
 ): number {
   const isPlural = isPluralWord(words[wordIndexes[wordIndexes.length - 1]!]!);
   const laterWords = words
     .slice(Math.max(...wordIndexes) + 1)
     .filter(({text}) => text.length > 1 && !isNumeric(text));
-  // Many chains print the variety after the product: "BUTTERMILK LOW FAT".
-  const isLastNoun = laterWords.every(({stems}) =>
-    stems.some(
-      stem =>
-        ((type.role === 'product'
-          ? getVocabulary().adjectives
-          : getVocabulary().neutralWords
-        ).has(stem) &&
-          !getVocabulary().namesByLastStem.has(stem)) ||
-        (type.role === 'product' && getVocabulary().flavors.has(stem)),
-    ),
+  const isLastNoun = laterWords.every(word =>
+    word.stems.some(stem => isTrailingVariety(stem, type)),
   );
   const positionRate =
     wordIndexes.includes(0) && type.role === 'product'
@@ -74,7 +73,9 @@ function getNameRate(
       : NAME_RATES.inner;
   return (
     Math.exp(-ORDER_COST_WEIGHT * orderCost) *
-    (isWeak ? NAME_RATES.weak : 1) *
+    (!isPlural && (isWeak || getVocabulary().weakNouns.has(stems.join(' ')))
+      ? NAME_RATES.weak
+      : 1) *
     (isShorthand ? NAME_RATES.shorthand : 1) *
     (isPlural || isLastNoun ? 1 : positionRate) *
     (isPlural || type.role !== 'flavor' ? 1 : NAME_RATES.singularFlavor) *

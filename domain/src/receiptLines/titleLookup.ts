@@ -22,6 +22,9 @@ interface IndexedTitle {
 
 /** Bounds the work per line and brand. */
 export const MAX_COMPARED_COUNT = 30;
+/** So few offers are compared without an index. */
+const MAX_UNINDEXED_COUNT = 8;
+const MIN_TYPE_PROBABILITY = 0.05;
 
 function listTitleStems(title: string, brand: Brand | null): string[] {
   const {neutralWords, namesByLastStem} = getVocabulary();
@@ -34,14 +37,17 @@ function listTitleStems(title: string, brand: Brand | null): string[] {
 }
 
 /** Returns the stems that the title of a matching offer can share with `product`. */
-function listLineStems({words, types}: ProductReading): string[] {
+function listLineStems({words, types, estimate}: ProductReading): string[] {
+  const likelyTypes = [...estimate.probabilities].flatMap(([type, value]) =>
+    value >= MIN_TYPE_PROBABILITY ? type : [],
+  );
   return [
     ...words.flatMap(({text, stems, expansions}) => [
       stemWord(text),
       ...stems,
       ...expansions.slice(0, 3).map(({stem}) => stem),
     ]),
-    ...types
+    ...[...new Set(types.concat(likelyTypes))]
       .flatMap(type => [type, ...type.ancestors])
       .flatMap(type => [type, ...type.groups])
       .flatMap(listNameStems),
@@ -50,7 +56,7 @@ function listLineStems({words, types}: ProductReading): string[] {
 
 /**
  * Creates a function that returns all `offers` of `brand` or, if there are more than
- * MAX_COMPARED_COUNT, those whose titles have the most words in common with a product.
+ * MAX_UNINDEXED_COUNT, those whose titles have the most words in common with a product.
  */
 export function createTitleLookup(
   offers: readonly ClaimableOffer[],
@@ -77,7 +83,7 @@ export function createTitleLookup(
     };
   });
   return function* (product) {
-    if (offers.length <= MAX_COMPARED_COUNT) {
+    if (offers.length <= MAX_UNINDEXED_COUNT) {
       return offers;
     }
     const {titlesByStem, findPatterns} = yield* getIndex.prepare();

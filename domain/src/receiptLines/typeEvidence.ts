@@ -23,11 +23,17 @@ import {getVocabulary, listNameStems} from './vocabulary';
 
 /** Bounds the log-odds of a probability. */
 const SMOOTHING_PROBABILITY = 0.002;
+const MIN_USUAL_PROBABILITY = 0.75;
+const MIN_UNUSUAL_PROBABILITY = 0.95;
 
+/** Halved, so that it has the range of the other features. */
 function calculateLogOdds(probability: number): number {
-  return Math.log(
-    (probability + SMOOTHING_PROBABILITY) /
-      (1 - probability + SMOOTHING_PROBABILITY),
+  return (
+    0.5 *
+    Math.log(
+      (probability + SMOOTHING_PROBABILITY) /
+        (1 - probability + SMOOTHING_PROBABILITY),
+    )
   );
 }
 
@@ -65,23 +71,34 @@ export function getProbabilityFeatures(
   }
   const [logOdds, ownLogOdds] = [product, ownProduct].map(({estimate}) => {
     const {same, broader} = sumProbabilities(estimate, offerTypes);
-    return (
-      calculateLogOdds(same + (relation === 'different' ? 0 : broader)) / 2
-    );
+    return calculateLogOdds(same + (relation === 'different' ? 0 : broader));
   }) as [number, number];
   return relation === 'different'
     ? {
-        isOther: true,
-        otherLogOdds: logOdds,
+        isOtherType: true,
+        otherTypeLogOdds: logOdds,
       }
     : {
         typeSurplus: Math.max(0, logOdds),
         typeShortfall: Math.max(0, -logOdds),
-        ownShortfall: logOdds - ownLogOdds,
+        suggestedLogOdds: logOdds - ownLogOdds,
         unusualWordCount: product.head
           ? Math.min(2, countUnusualWords(product))
           : 0,
       };
+}
+
+/** True if the odds of `getProbabilityFeatures` are high enough to pay with no person. */
+export function isTypeLikely({
+  typeSurplus,
+  unusualWordCount,
+}: ProductFeatures): boolean {
+  return (
+    Number(typeSurplus) >=
+    calculateLogOdds(
+      unusualWordCount ? MIN_UNUSUAL_PROBABILITY : MIN_USUAL_PROBABILITY,
+    )
+  );
 }
 
 /** Returns the mentions of other types than the product's and `offerTypes`, without fragments and the title's words. */
@@ -196,6 +213,16 @@ export function getOpenRangeFeatures(
       !isPluralMention(head, words) &&
       (head.type.role === 'flavor' ||
         (head.type.role === 'ingredient' && isPlural(head.type.name))),
+    // The printer cut off a later word: "BLUBRY M".
+    precedesFragment:
+      head.type.role !== 'product' &&
+      !isPluralMention(head, words) &&
+      lastIndex === words.length - 2 &&
+      /^[a-z]{1,2}$/.test(words[lastIndex + 1]!.text) &&
+      !words[lastIndex + 1]!.isExpected &&
+      !words[lastIndex + 1]!.stems.some(stem =>
+        getVocabulary().adjectives.has(stem),
+      ),
     hasCompetitorReading: hasCompetitorReading(head, product),
     precedesOtherWord:
       !isPluralMention(head, words) &&
@@ -215,8 +242,8 @@ export function getImpliedTypeFeatures(
       type.role !== 'flavor' &&
       wordIndexes.some(index => !words[index]!.isExpected),
   );
-  const hints = [types[0]!, ...types[0]!.ancestors].flatMap(
-    type => getVocabulary().hintsByType.get(type) ?? [],
+  const usualStems = [types[0]!, ...types[0]!.ancestors].flatMap(
+    type => getVocabulary().usualStemsByType.get(type) ?? [],
   );
   const otherTypes =
     brand?.types.filter(type => !areRelatedTypes(type, types[0]!)) ?? [];
@@ -233,7 +260,7 @@ export function getImpliedTypeFeatures(
       otherTypes.length > 0 &&
       !words.some(
         ({isExpected, stems}) =>
-          isExpected || stems.some(stem => hints.includes(stem)),
+          isExpected || stems.some(stem => usualStems.includes(stem)),
       ) &&
       ((words.length === 0 && brand.types.length > 2) ||
         otherMentions.length > 0 ||

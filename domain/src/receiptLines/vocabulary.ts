@@ -122,11 +122,12 @@ export const getVocabulary = createSteppedGetter(function* () {
   const frequentWords = yield* buildStemSet(Object.keys(words.abbreviations));
   const origins = yield* buildStemSet(words.origins);
   const otherNouns = yield* buildStemSet(words.otherNouns);
+  const usualStems = new Set<string>();
   const usualStemsByType = new Map<ProductType, string[]>();
   for (const [name, text] of Object.entries(typeWords)) {
     const stems = splitStems(text);
     usualStemsByType.set(getType(name), stems);
-    stems.forEach(stem => nameStems.add(stem));
+    stems.forEach(stem => usualStems.add(stem));
     yield;
   }
   return {
@@ -147,13 +148,6 @@ export const getVocabulary = createSteppedGetter(function* () {
     markers: new Set(splitStems(words.markers)),
     /** Names of types that, in the singular, more often describe another product: "SALAMI PLATE". */
     weakNouns: new Set(splitStems(words.weakNouns)),
-    /** Varieties that tell the types of one brand apart, as "sharp" does cheese from ice cream. */
-    hintsByType: new Map(
-      Object.entries(words.typeHints).map(([name, hints]) => [
-        getType(name),
-        splitStems(hints),
-      ]),
-    ),
     /** Names of products outside the taxonomy. */
     otherNouns,
     /** Countries and regions, which can follow a product's name. */
@@ -206,6 +200,7 @@ export const getVocabulary = createSteppedGetter(function* () {
       ...origins,
       ...(yield* buildStemSet(words.nameWords)),
       ...nameStems,
+      ...usualStems,
     ]),
   };
 });

@@ -1,9 +1,10 @@
 import {createSteppedGetter} from '../common/steps';
 import {appendToIndex} from '../groceries/collections';
+import {stemWord} from '../groceries/stemWord';
 import type {ProductType} from '../groceries/taxonomy/taxonomy';
 import {getWordClasses} from '../groceries/taxonomy/wordClasses';
 import {isNumeric} from './lineText';
-import {createExpansion, type LineWord} from './lookUpWord';
+import {createExpansion, isCompleteWord, type LineWord} from './lookUpWord';
 import {calculateUnknownCost} from './spellingCost';
 import {getVocabulary} from './vocabulary';
 
@@ -25,7 +26,10 @@ const AISLE_SHARE = 0.25;
 const AISLE_SMOOTHING_COUNT = 5;
 /** The share of a word's occurrences that are on types for which it is not usual. */
 const BACKGROUND_SHARES = {neutral: 0.8, noun: 0.15, other: 0.4, unknown: 1.5};
-const MIN_LIKELIHOOD_RATIO = 4;
+/** A word has several usual abbreviations, and seldom one of two letters or one that is another word. */
+const MAX_ABBREVIATION_RATE = 0.5;
+const MAX_AMBIGUOUS_RATE = 0.2;
+const MIN_LIKELIHOOD_RATIO = 20;
 
 function addValue<Key>(sums: Map<Key, number>, key: Key, value: number): void {
   sums.set(key, (sums.get(key) ?? 0) + value);
@@ -57,7 +61,14 @@ export const getRateIndex = createSteppedGetter(function* () {
 /** Returns the likelihood that `stem` is printed as `word`. */
 export function getSpellingLikelihood(word: LineWord, stem: string): number {
   const expansion = word.expansions.find(other => other.stem === stem);
-  return expansion ? Math.exp(-expansion.spellingCost) : 0;
+  if (!expansion || stemWord(word.text) === stem) {
+    return expansion ? 1 : 0;
+  }
+  const isAmbiguous = word.text.length < 3 || isCompleteWord(word.text);
+  return Math.min(
+    Math.exp(-expansion.spellingCost),
+    isAmbiguous ? MAX_AMBIGUOUS_RATE : MAX_ABBREVIATION_RATE,
+  );
 }
 
 function getBackgroundShare(stem: string): number {
@@ -80,11 +91,12 @@ export function createWordLikelihood(word: LineWord): WordLikelihood {
   const sumsByAisle = new Map<string, number>();
   let background =
     BACKGROUND_SHARES.unknown * Math.exp(-calculateUnknownCost(word.text));
-  for (const {stem, spellingCost} of word.expansions) {
+  for (const stem of new Set(word.expansions.map(other => other.stem))) {
+    const spellingLikelihood = getSpellingLikelihood(word, stem);
     background +=
+      spellingLikelihood *
       getBackgroundShare(stem) *
-      Math.exp(-createExpansion(stem, spellingCost).cost);
-    const spellingLikelihood = Math.exp(-spellingCost);
+      Math.exp(-createExpansion(stem, 0).cost);
     ratesByStem.get(stem)?.forEach(({type, rate}) => {
       addValue(sumsByType, type, spellingLikelihood * rate);
     });
