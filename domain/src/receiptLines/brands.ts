@@ -217,11 +217,12 @@ export const resolveBrand = memoizeByKey((name): Brand | null => {
 
 /** Returns the first known brand of a name that only adds varieties, product lines or its types to it: "Diet Coke", "Purina Friskies", "Bigelow Tea". */
 function findBaseBrand(tokens: readonly string[]): Brand | undefined {
-  const {adjectives, allWords} = getVocabulary();
+  const {adjectives, allWords, genericBrandWords} = getVocabulary();
   const names = findSpelledBrands(tokens);
   const isExplained = tokens.every(
     token =>
       adjectives.has(stemWord(token)) ||
+      genericBrandWords.has(stemWord(token)) ||
       names.some(
         name =>
           name.tokens.includes(token) ||

@@ -221,6 +221,11 @@ export function compareBrand(
       isOtherAbbreviation:
         !isOwnReading && spellingCost > 0 && abbreviatesWords(matches[0]!.text),
       isInside: !matches[0]!.isLeading,
+      isInsideSpelled:
+        !matches[0]!.isLeading &&
+        spellingCost === 0 &&
+        letterCount >= MIN_SPELLED_LENGTH &&
+        !competitor,
       isInsideUnsupported:
         !matches[0]!.isLeading &&
         !reading.product.head &&

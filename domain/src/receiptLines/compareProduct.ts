@@ -81,6 +81,7 @@ function getNamedTypeFeatures(
   const laterWords = findUnexplainedWords(product).filter(
     word => head && words.indexOf(word) > Math.max(...head.wordIndexes),
   );
+  const isUnlimited = isOpenRange && !isListedType(types[0]!, brand);
   const isModifier =
     head !== null &&
     head.type.role !== 'product' &&
@@ -88,7 +89,7 @@ function getNamedTypeFeatures(
     !isPluralMention(head, words);
   return {
     ...(head ? {} : getImpliedTypeFeatures(product, brand)),
-    ...(head && isOpenRange && !isListedType(types[0]!, brand)
+    ...(head && isUnlimited
       ? getOpenRangeFeatures(head, product, terms.types)
       : {}),
     lacksMarkedType:
@@ -105,13 +106,13 @@ function getNamedTypeFeatures(
     isImpliedBesideUnknown: !head && findUnexplainedWords(product).length > 0,
     isImpliedBroader: !head && isBroader,
     precedesUnknownPlural:
-      isOpenRange &&
+      isUnlimited &&
       head !== null &&
       !isPluralMention(head, words) &&
       laterWords.some(({text}) => text.length > 4 && isPlural(text)),
     // "EGG DYE" describes a product that the taxonomy lacks.
     isModifierOfUnknown:
-      isOpenRange && isModifier && laterWords.some(({text}) => text.length > 3),
+      isUnlimited && isModifier && laterWords.some(({text}) => text.length > 3),
   };
 }
 
@@ -278,8 +279,15 @@ export function compareProduct(
             relation === 'broader',
             isOpenRange,
           )),
-      ...getCueFeatures(product, terms.types, relation === 'different'),
-      ...probabilityFeatures,
+      ...getCueFeatures(
+        product,
+        terms.types,
+        relation === 'different',
+        isOpenRange,
+      ),
+      ...(isLiteralTitle ? {} : probabilityFeatures),
+      hasWholeUntypedTitle:
+        hasWholeTitle && !isOpenRange && !terms.stems.some(isContentStem),
       isLiteralTitle,
       isWithinTitle:
         relation !== 'different' &&

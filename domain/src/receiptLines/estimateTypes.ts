@@ -30,6 +30,8 @@ const PRODUCE_PRIOR_FACTOR = 2;
 const FREQUENT_PRIOR_FACTOR = 3;
 /** The share of a brand's products that have none of its listed types. */
 const UNLISTED_SHARE = 0.05;
+/** Replaces UNLISTED_SHARE in the aisles of those types. */
+const LISTED_AISLE_SHARE = 0.5;
 const SUBTYPE_SHARE = 0.3;
 /** The odds that a line omits the name of its type, which a brand can imply. */
 const UNNAMED_ODDS = {main: 0.6, listed: 0.2, unlisted: 0.025};
@@ -69,7 +71,12 @@ function calculateJointProbability(
   range: ProductRange,
 ): number {
   const listedPrior = getListedShare(type, range);
-  const unlistedPrior = getUnlistedShare(range) * getTypePrior(type);
+  const isInListedAisle =
+    range?.kind !== 'unlisted' &&
+    range?.types.some(({aisleId}) => aisleId === type.aisleId);
+  const unlistedPrior =
+    (isInListedAisle ? LISTED_AISLE_SHARE : getUnlistedShare(range)) *
+    getTypePrior(type);
   const unnamedPrior =
     listedPrior *
       (type === range?.types[0] ? UNNAMED_ODDS.main : UNNAMED_ODDS.listed) +

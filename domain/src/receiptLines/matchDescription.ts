@@ -80,7 +80,8 @@ function readForAnyBrand(
       : {reading: option, total: 1, other: 0},
   );
   const best = maxBy(options, ({total, other}) => total - other)!;
-  const competitorLikelihood = sumBy(options, ({other}) => other) - best.other;
+  const probability =
+    1 - sumBy(options, ({other}) => other) / sumBy(options, ({total}) => total);
   const {reading} = best;
   return {
     ...reading,
@@ -91,7 +92,10 @@ function readForAnyBrand(
       (reading.brandMatches[reading.brandMatches.length - 1]?.text.length ??
         Infinity) > 2,
     features: {
-      competitorReadingGain: Math.log1p(competitorLikelihood / best.total),
+      competitorReadingGain: Math.max(
+        0,
+        Math.log((1 - best.other / best.total) / probability),
+      ),
       isImpliedByGuess:
         !reading.product.head &&
         reading.brandMatches.some(({cost}) => cost > 0),

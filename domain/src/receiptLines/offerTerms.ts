@@ -146,7 +146,9 @@ function findTypes(
           // "Utz Snacks" covers its chips and pretzels.
           ...brand.types.filter(
             other =>
-              compareType(other, new Set(), type) === 'same' && type.isForm,
+              type.isForm &&
+              (other.aisleId === type.name ||
+                compareType(other, new Set(), type) === 'same'),
           ),
         ])
       : [type];

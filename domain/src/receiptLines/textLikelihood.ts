@@ -2,7 +2,7 @@
  * A naive Bayes model of a line's words: a product prints one of its type's
  * names, or none, and other words at the rates that are usual for the type.
  */
-import type {ProductType} from '../groceries/taxonomy/taxonomy';
+import {getTaxonomy, type ProductType} from '../groceries/taxonomy/taxonomy';
 import {isNumeric, listTokens} from './lineText';
 import {
   createExpansion,
@@ -51,8 +51,11 @@ function addCompletions(word: LineWord): LineWord {
 /** True if `stem` can follow the name of `type` as its variety: "BUTTERMILK LOW FAT", "HUMMUS GARLIC". */
 function isTrailingVariety(stem: string, type: ProductType): boolean {
   const {adjectives, neutralWords, flavors, namesByLastStem} = getVocabulary();
+  const isFlavor =
+    flavors.has(stem) ||
+    getTaxonomy().phrasesByKey.get(stem)?.type?.role === 'flavor';
   return type.role === 'product'
-    ? flavors.has(stem) || (adjectives.has(stem) && !namesByLastStem.has(stem))
+    ? isFlavor || (adjectives.has(stem) && !namesByLastStem.has(stem))
     : neutralWords.has(stem) && !namesByLastStem.has(stem);
 }
 
@@ -90,9 +93,12 @@ function listCompoundLikelihoods(
 ): number[] {
   const likelihoods = words.map(() => 0);
   for (const {name, wordIndexes, orderCost} of matches) {
+    const isFinalProduct =
+      name.type.role === 'product' && wordIndexes.includes(words.length - 1);
     wordIndexes.slice(1).forEach((wordIndex, previousIndex) => {
       if (
         orderCost === 0 &&
+        !isFinalProduct &&
         words[wordIndex - 1]!.stems.includes(name.stems[previousIndex]!)
       ) {
         likelihoods[wordIndex] = Math.max(

@@ -77,6 +77,7 @@ export function getProbabilityFeatures(
     ? {
         isOtherType: true,
         otherTypeLogOdds: logOdds,
+        otherTypeSurplus: Math.max(0, logOdds - 0.5),
       }
     : {
         typeSurplus: Math.max(0, logOdds),
@@ -274,6 +275,7 @@ export function getCueFeatures(
   {words, head}: ProductReading,
   offerTypes: readonly ProductType[],
   isOtherType: boolean,
+  isOpenRange: boolean,
 ): ProductFeatures {
   const {typeCues, processedWords} = getVocabulary();
   const clearWords = words.filter(
@@ -304,10 +306,12 @@ export function getCueFeatures(
         isConfirmedByCue: hasOwnCue,
         hasOtherCue: cues.length > 0 && !hasOwnCue,
         isProcessedIngredient:
+          isOpenRange &&
           offerTypes.every(
             ({aisleId, role}) =>
               (aisleId === 'produce' && role !== 'product') ||
               (role === 'flavor' && ['baking', 'spices'].includes(aisleId)),
-          ) && otherStems.some(stem => processedWords.has(stem)),
+          ) &&
+          otherStems.some(stem => processedWords.has(stem)),
       };
 }

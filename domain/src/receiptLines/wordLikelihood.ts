@@ -1,7 +1,7 @@
 import {createSteppedGetter} from '../common/steps';
 import {appendToIndex} from '../groceries/collections';
 import {stemWord} from '../groceries/stemWord';
-import type {ProductType} from '../groceries/taxonomy/taxonomy';
+import {getTaxonomy, type ProductType} from '../groceries/taxonomy/taxonomy';
 import {getWordClasses} from '../groceries/taxonomy/wordClasses';
 import {isNumeric} from './lineText';
 import {createExpansion, isCompleteWord, type LineWord} from './lookUpWord';
@@ -25,7 +25,13 @@ const AISLE_SHARE = 0.25;
 /** Keeps the words of one type from dominating a small aisle. */
 const AISLE_SMOOTHING_COUNT = 5;
 /** The share of a word's occurrences that are on types for which it is not usual. */
-const BACKGROUND_SHARES = {neutral: 0.8, noun: 0.15, other: 0.4, unknown: 1.5};
+const BACKGROUND_SHARES = {
+  neutral: 0.8,
+  product: 0.04,
+  ingredient: 0.15,
+  other: 0.4,
+  unknown: 1.5,
+};
 /** A word has several usual abbreviations, and seldom one of two letters or one that is another word. */
 const MAX_ABBREVIATION_RATE = 0.5;
 const MAX_AMBIGUOUS_RATE = 0.2;
@@ -80,9 +86,13 @@ function getBackgroundShare(stem: string): number {
   ) {
     return BACKGROUND_SHARES.neutral;
   }
-  return namesByLastStem.has(stem) && !adjectives.has(stem)
-    ? BACKGROUND_SHARES.noun
-    : BACKGROUND_SHARES.other;
+  if (adjectives.has(stem) || !namesByLastStem.has(stem)) {
+    return BACKGROUND_SHARES.other;
+  }
+  const phrase = getTaxonomy().phrasesByKey.get(stem);
+  return phrase?.type?.role === 'product' && !phrase.isWeak
+    ? BACKGROUND_SHARES.product
+    : BACKGROUND_SHARES.ingredient;
 }
 
 export function createWordLikelihood(word: LineWord): WordLikelihood {
