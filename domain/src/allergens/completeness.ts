@@ -42,7 +42,7 @@ const DECLARATION_PATTERN =
 const DEBRIS_PATTERN =
   /^(pit|stone|pip|shell|bone|stem|stalk|fragment|colou?r|flavou?ring|bioengineered|genetically|noyaux?|pepin|arete|os|coquille|hueso|espina)s?$/;
 const LIST_END_PATTERN =
-  /\b(s[ae]lt?|herbs|gum|wax|lake|e ?\d{3})\b|pepper|flavo|arom|spice|epice|extra[ci]|acid|lecit|colo|vitamin|yeast|sodium|oxid|carbonat|phosphat|sorbat|contain|trace|[^\d.,]\d([.,]\d+)? ?%/;
+  /\b(s[ae]lt?|herbs|gum|wax|lake|e ?\d{3})\b|pepper|poivre|gomm?[ae]|edulcor|minim|biolog|fini|flavo|arom|spice|epice|extra[ci]|acid|lecit|colo|vitamin|yeast|sodium|oxid|carbonat|phosphat|sorbat|[^\d.,]\d([.,]\d+)? ?%/;
 const LIST_END_LENGTH = 45;
 const MIN_DETAILED_ITEM_COUNT = 10;
 /** A list whose every item has a percentage lacks an item if they total less. */
@@ -82,8 +82,8 @@ function listPercentages(text: string): number[] {
 }
 
 /**
- * Returns whether a list has reached 100%, or is detailed and has reached its lightest ingredients
- * or its allergen statement. Contributors often type such lists with a final comma.
+ * Returns whether a list has reached 100%, or is detailed and has reached its lightest ingredients.
+ * Contributors often type such lists with a final comma.
  */
 function hasReachedEnd(text: string): boolean {
   const isDetailed =

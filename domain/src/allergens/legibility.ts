@@ -26,7 +26,7 @@ const MISSPELLED_HEADS = splitList(
   'mild, when, heat, four, flower, bitter, better',
 );
 /** Frequent items of one word that are one edit from an allergen's name: "L. casei", "oils and fats". */
-const ORDINARY_ITEMS = splitList('casei, fats, goats, mini');
+const ORDINARY_ITEMS = splitList('casei, fats, goats, maxi, mini, noir');
 const ABBREVIATIONS = splitList('eu, ue, uk, us, pp');
 const MIN_SUSPECT_LENGTH = 4;
 /** The length from which a correction is trusted with no other word in its phrase. */

@@ -58,7 +58,7 @@ export const SPANISH_LEXICON: LanguageLexicon = {
     aromatizante azul bacteria caramelo carne coagulante colorante concentrado condimento conservador conservante
     cultivo edulcorante emulgente emulsificante emulsionante enzima especia espesante estabilizador estabilizante
     extracto fenilalanina fermento fibra fruta fruto gasificante goma grasa hierba hornear hortaliza humectante
-    humo ingrediente petalo proteina rojo sabor saborizante sazonador secuestrante vitamina`,
+    humo ingrediente jalea petalo proteina rojo sabor saborizante sazonador secuestrante vitamina`,
   descriptors: `abeja acabado acaramelado aceitoso acentuador acetilado acidificado acidificante acido acidofilus
     acidulado acondicionador activo acuerdo acuoso ademas aderezado aderezo adicion adicionado aditivo adobado
     adobo advertencia aglomerado aglutinante agregado agricultura agridulce agrio ahumado ahumar aire aislado al
@@ -108,16 +108,16 @@ export const SPANISH_LEXICON: LanguageLexicon = {
     hojuela holandes homogeneizado horneado horno huelva huerta hueso humedad humo iberico ideal identico
     identidad igual importado impulsor inactivo incluido incluye incluyendo industrial infantil inferior inflado
     infusion instantaneizado instantaneo insuflado integral intenso interesterificado interior invertido ionizado
-    italiano jabugo jaen jalea jalisco japones jerte jugo jugoso juliana justo la laca lactico lamina laminado
-    largo las lata lavado laxante legitimo lena lento leon letra leudante levemente ley leyenda libre licor
-    licuado ligeramente ligero limonada limpio liofilizado liquido liso litro lleva lo local lodosa lomo loncha
-    los lugar luisa luz maceracion macerado machacado macho madera madre madrid maduracion madurado maduro magro
-    malaga mallorquin manantial mancha mantener manufacturado mar marca marinado marino marron mas masa mascar
-    materia maximo mayor mecanicamente mecanico mediano mediante medio mediterraneo mejor mejorador mejorante
-    menor menos mermelada mesa mexicano mezcla mezclado michoacan microbiano microcristalino microfiltrado
-    microgramo micronizado micropulverizado millones mineral mineralizacion mineralizado minimo minuto mismo mitad
-    mixto modificado moho molde molido molienda mondado monoacetil monoinsaturado montana monte morado morcilla
-    moreno morron moscatel mosto mulato multifloral multigrano murcia muslo muy nacional naranjada nativo natural
+    italiano jabugo jaen jalisco japones jerte jugo jugoso juliana justo la laca lactico lamina laminado largo las
+    lata lavado laxante legitimo lena lento leon letra leudante levemente ley leyenda libre licor licuado
+    ligeramente ligero limonada limpio liofilizado liquido liso litro lleva lo local lodosa lomo loncha los lugar
+    luisa luz maceracion macerado machacado macho madera madre madrid maduracion madurado maduro magro malaga
+    mallorquin manantial mancha mantener manufacturado mar marca marinado marino marron mas masa mascar materia
+    maximo mayor mecanicamente mecanico mediano mediante medio mediterraneo mejor mejorador mejorante menor menos
+    mermelada mesa mexicano mezcla mezclado michoacan microbiano microcristalino microfiltrado microgramo
+    micronizado micropulverizado millones mineral mineralizacion mineralizado minimo minuto mismo mitad mixto
+    modificado moho molde molido molienda mondado monoacetil monoinsaturado montana monte morado morcilla moreno
+    morron moscatel mosto mulato multifloral multigrano murcia muslo muy nacional naranjada nativo natural
     naturalmente navarra necesario nectar negro neto neutro ni nitroso nivel nixtamalizado normal norte nota
     nuestro nutriente nutritivo oaxaca obscuro obtener obtenido ocaso octenil oleaginoso oleico oleina oleorresina
     olor opcional ordeno oreja organico oriental origen original originario orujo oscuro otro oveja oxidado

@@ -29,7 +29,8 @@ export const TREE_NUT_VOCABULARY: AllergenVocabulary = {
     candlenut, bertholletia, carya, amygdalus, marcona, largueta, cerneau, amandon, faine, gianduia, almendrado,
     nogal,
     cerneaux,
-    hickory kernel`,
+    hickory kernel,
+    pistache|noix|amande|noisette en coque`,
   roots:
     'almond, cashew, hazelnut, walnut, pistachio, macadamia, haselnuss, walnuss, pistazie, schalenfrucht',
   possibleKeywords: `nougat, pesto, baklava, amaretti, turron, crocanti, amaretto, orgeat, romesco, dukkah,
