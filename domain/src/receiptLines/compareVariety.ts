@@ -344,6 +344,7 @@ function compareAlternative(
       !lacksVariety &&
       !lacksQualifier &&
       !lacksAnyOf(getVocabulary().usualQualifiers) &&
+      !(hasOtherWord && missingStems.some(stem => /^\d+$/.test(stem))) &&
       !isNarrower &&
       !mayBePrepared &&
       !features.isNotDefault,

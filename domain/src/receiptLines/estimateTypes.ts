@@ -75,11 +75,16 @@ function calculateJointProbability(
     range?.kind !== 'unlisted' &&
     range?.types.some(({aisleId}) => aisleId === type.aisleId);
   const unlistedPrior =
-    (isInListedAisle ? LISTED_AISLE_SHARE : getUnlistedShare(range)) *
+    (isInListedAisle
+      ? LISTED_AISLE_SHARE
+      : // Beside a brand, an unlisted fruit or herb is nearly always a flavor.
+        getUnlistedShare(range) ** (type.role === 'flavor' ? 2 : 1)) *
     getTypePrior(type);
+  const listedOdds =
+    type === range?.types[0] ? UNNAMED_ODDS.main : UNNAMED_ODDS.listed;
   const unnamedPrior =
     listedPrior *
-      (type === range?.types[0] ? UNNAMED_ODDS.main : UNNAMED_ODDS.listed) +
+      (range?.kind === 'unlisted' ? UNNAMED_ODDS.unlisted : listedOdds) +
     unlistedPrior * UNNAMED_ODDS.unlisted;
   return likelihoods.reduce(
     (sum, {namedLikelihoods, getUnnamedLikelihood}) =>
