@@ -18,6 +18,8 @@ interface Glyph {
 const MIN_ALTERNATIVE_PROBABILITY = 0.01;
 /** The distance between glyphs, in character pitches, from which they are separate words. */
 const MIN_WORD_DISTANCE = 1.7;
+/** In steps. CTC needs a blank inside a doubled character, which in narrow type widens its distance. */
+const MAX_DOUBLED_DISTANCE = 3.5;
 
 function isDigit(character: string): boolean {
   return character >= '0' && character <= '9';
@@ -68,11 +70,15 @@ function restoreSpaces(glyphs: Glyph[]): string[] {
   );
   const pitch =
     sumBy(letterDistances, distance => distance) / letterDistances.length;
-  return glyphs.map(({character}, index) =>
-    index > 0 && distances[index - 1]! >= MIN_WORD_DISTANCE * pitch
+  return glyphs.map(({character}, index) => {
+    const distance = distances[index - 1] ?? 0;
+    const isDoubled =
+      character === glyphs[index - 1]?.character &&
+      distance <= MAX_DOUBLED_DISTANCE;
+    return distance >= MIN_WORD_DISTANCE * pitch && !isDoubled
       ? ` ${character}`
-      : character,
-  );
+      : character;
+  });
 }
 
 /** The digit 1 and punctuation have wide margins, so a gap beside them is no space. */

@@ -1,4 +1,5 @@
 import {groupBy, maxBy, sumBy} from 'es-toolkit';
+import {distance} from 'fastest-levenshtein';
 import {isSameProduct, type Item} from './parseItems';
 import {parseRow} from './parseRow';
 import {getAmountConfidence, type ReceiptRow} from './receiptRow';
@@ -26,6 +27,17 @@ const LOST_DECIMAL_POINT_PATTERN =
 /** Store, manufacturer's, vendor's and digital coupons. */
 const COUPON_PREFIX_PATTERN = /^\W*[SMVD]C /;
 
+const MIN_LEGIBLE_CONFIDENCE = 0.6;
+
+/** A legible amount is at most one character from the printed one. A greater difference means that a reading misaligned its prices. */
+function canBeMisreadingOf(row: ReceiptRow, amountCents: number): boolean {
+  return (
+    row.amountCents === null ||
+    getAmountConfidence(row) < MIN_LEGIBLE_CONFIDENCE ||
+    distance(String(row.amountCents), String(amountCents)) <= 1
+  );
+}
+
 /** Lists the amounts that other rows and readings give for the same text. */
 function listRepeatedAmounts(
   row: ReceiptRow,
@@ -38,6 +50,7 @@ function listRepeatedAmounts(
       other =>
         other.amountCents !== null &&
         other.kind === row.kind &&
+        canBeMisreadingOf(row, other.amountCents) &&
         (isSameProduct(row, other) ||
           calculateSimilarity(row.text, other.text) >= 0.7),
     )

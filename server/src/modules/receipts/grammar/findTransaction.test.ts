@@ -21,6 +21,7 @@ test.each([
     '0119387512',
   ],
   [['REC#2-3009-3250-0166 VCD#752-255'], '2300932500166'],
+  [['03/07/24 03:04pm 5D8 14 20'], '5081420'],
   [['Receipt #: 0421-01'], '042101'],
   [['TRANS 03/07/24 14:22', 'AUTH CODE 807364', 'TRANSACTION 12.50'], null],
 ])('reads the transaction number of %j as %s', (rows, expectedNumber) => {

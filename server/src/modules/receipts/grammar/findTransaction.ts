@@ -1,5 +1,6 @@
 import type {CalendarDate} from '@cartpenny/domain';
 import {groupBy, maxBy, sumBy} from 'es-toolkit';
+import {replaceDigitLookalikes} from './amounts';
 import {findDates} from './findPurchaseDate';
 import {getAmountConfidence, type ReceiptRow} from './receiptRow';
 
@@ -109,7 +110,7 @@ function findRegisterNumbers(
   return numbers !== text &&
     !/[A-Z]{3}/i.test(numbers) &&
     numbers.replace(/\D/g, '').length >= MIN_REGISTER_DIGIT_COUNT
-    ? numbers
+    ? numbers.replace(/(?<=\d)[OoDQIl](?=\d)/g, replaceDigitLookalikes)
     : undefined;
 }
 

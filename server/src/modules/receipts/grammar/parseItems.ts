@@ -1,5 +1,7 @@
+import {partition} from 'es-toolkit';
 import {getCenterY} from '../../../integrations/ocr/textBox';
 import {extractLeadingColumn} from './leadingColumn';
+import {isCheckoutBag} from './parseRow';
 import {agreesWithQuantity, type Quantity} from './quantities';
 import type {ReceiptRow} from './receiptRow';
 import {calculateSimilarity} from './textSimilarity';
@@ -257,5 +259,16 @@ export function parseItems(rows: ReceiptRow[]): ReceiptBody {
   attachCodeRows(rows, items);
   attachWrappedRows(rows, items);
   extractLeadingColumn(items);
-  return {items, adjustmentRows};
+  // A quantity on another row can show that bags cost only a fee each.
+  const [bags, products] = partition(
+    items,
+    ({description, amountCents, quantity}) =>
+      isCheckoutBag(description, amountCents, quantity?.unitCount ?? 1),
+  );
+  const feeRows = bags.map(({rows: bagRows, amountCents}): ReceiptRow => ({
+    ...bagRows.find(row => row.description)!,
+    kind: 'fee',
+    amountCents,
+  }));
+  return {items: products, adjustmentRows: [...adjustmentRows, ...feeRows]};
 }

@@ -186,6 +186,14 @@ describe('arithmetic', () => {
     });
   });
 
+  test('does not swap legible prices to fit a misaligned reading', () => {
+    const readings = [
+      [printRow('BALM', 379), printRow('CIDER', 899)],
+      [printRow('BALM', 899), printRow('LAGER', 379), 'CIDER'],
+    ].map(rows => [createPage([...rows, printRow('TOTAL', 1657)])]);
+    expect(parseReceipt(readings, []).isReconciled).toBe(false);
+  });
+
   test('corrects a price from its quantity row', () => {
     expect(
       parseTwoReadings(
@@ -412,6 +420,7 @@ test.each([
   [[printRow('TEA', 'NF P $4.39')], [{description: 'TEA'}]],
   [[printRow('OAT MILK      A *', 439)], [{description: 'OAT MILK'}]],
   [[printRow('STORE BAG', '$0.00')], []],
+  [['4 @ 0.10', printRow('STORE BAG', 40)], []],
   [[printRow('P1um Ro11 Smal1', 250)], [{description: 'Plum Roll Small'}]],
   [[printRow('A1 Sauce B12', 250)], [{description: 'A1 Sauce B12'}]],
   [
