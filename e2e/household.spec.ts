@@ -86,6 +86,8 @@ test('acceptance 18: two members shop one list at two stores, with a shared alle
     await page.getByRole('checkbox', {name: 'Peanuts'}).click();
     await checkScreen(page, 'household-allergens');
     await getButton(page, 'Save for everyone').click();
+    // Until it closes, the sheet also has a checkbox named Milk.
+    await expect(getItem(page, 'milk')).toHaveCount(1);
     await expect(getItem(page, 'milk')).toContainText(
       /3\.79.*2 gallons.*Harvest Lane/,
     );
@@ -144,6 +146,8 @@ test('acceptance 18: two members shop one list at two stores, with a shared alle
     );
   }
   await getButton(page, 'Uncheck all').click();
+  // The change moves the row, which would cancel a long press.
+  await expect(getText(partnerPage, '4 of 4 left')).toBeVisible();
   await checkScreen(partnerPage, 'household-warning');
   await openItemForm(partnerPage, 'cookies');
   await getButton(partnerPage, 'Aisle: Snacks').click();
