@@ -91,8 +91,8 @@ test('the list is priced and matched after its first render, and a check only ad
   const [plan, offers] = [getPlan(), getOffers()];
 
   await act(async () => fireEvent.press(screen.getByText(/^Figs/)));
+  await screen.findByLabelText('In cart $5.00');
   await act(() => new Promise(resolve => setTimeout(resolve, 20)));
-  expect(screen.getByLabelText('In cart $5.00')).toBeTruthy();
   expect(getPlan()).toBe(plan);
   expect(getOffers()).toBe(offers);
 });
