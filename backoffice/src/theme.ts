@@ -42,6 +42,16 @@ export const theme = createTheme({
       defaultProps: {variant: 'outlined'},
       styleOverrides: {root: {borderRadius: 10}},
     },
+    MuiDialog: {
+      styleOverrides: {
+        paper: props =>
+          props.theme.applyStyles('dark', {
+            backgroundColor: darkPalette.dialog,
+            backgroundImage: 'none',
+          }),
+      },
+    },
+    MuiDialogTitle: {styleOverrides: {root: {fontSize: 18, fontWeight: 700}}},
     MuiTableCell: {styleOverrides: {head: {fontWeight: 700}}},
     MuiTextField: {defaultProps: {size: 'small'}},
   },

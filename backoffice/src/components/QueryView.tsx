@@ -1,4 +1,4 @@
-import {isPermanentRefusal} from '@cartpenny/domain';
+import {getErrorCode, isPermanentRefusal} from '@cartpenny/domain';
 import {Alert, Button} from '@mui/material';
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
@@ -22,9 +22,11 @@ export default function QueryView<Data>({
     <Alert
       severity="error"
       action={
-        <Button color="inherit" onClick={() => query.refetch()}>
-          Retry
-        </Button>
+        getErrorCode(query.error) !== 'not_found' && (
+          <Button color="inherit" onClick={() => query.refetch()}>
+            Retry
+          </Button>
+        )
       }>
       {describeError(query.error)}
     </Alert>

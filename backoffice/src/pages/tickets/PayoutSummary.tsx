@@ -26,7 +26,7 @@ export default function PayoutSummary({
     Settled: payout.settledAt && formatDateTime(payout.settledAt),
     'PayPal status': payout.providerStatus,
     'PayPal batch': payout.externalId,
-    'Payout ID': payout.id,
+    'Payout id': payout.id,
   };
   return (
     <Card sx={{p: 2}}>
