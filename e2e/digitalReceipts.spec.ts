@@ -213,6 +213,7 @@ test('pasted text that is too old is kept for spending, after a warning about it
   await getButton(page, 'Keep for spending only').click();
 
   await expect(getText(page, 'Saved to your spending')).toBeVisible();
+  await expect(page.getByLabel('Refund $54.20')).toBeVisible();
   await checkScreen(page, 'digital-return');
   const {receipts} = await user.api.receipts.listReceipts({query: {}});
   expect(

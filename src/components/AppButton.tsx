@@ -46,7 +46,7 @@ export default function AppButton({
       loading={isLoading}
       loadingProps={{color: palette[contentColor], 'aria-label': 'Working'}}
       aria-label={label ?? title}
-      containerStyle={style}
+      containerStyle={[styles.container, style]}
       buttonStyle={[
         styles.button,
         type === 'outline' && styles.outline,
@@ -66,6 +66,7 @@ export default function AppButton({
 }
 
 const styles = StyleSheet.create({
+  container: {maxWidth: '100%'},
   button: {minHeight: MIN_TOUCH_SIZE, gap: 8, paddingHorizontal: 14},
   outline: {borderWidth: 1},
   title: {flexShrink: 1, fontWeight: '600'},

@@ -1,9 +1,7 @@
 import {HeaderTitle} from '@react-navigation/elements';
 import type {ComponentProps, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {usePalette} from '../context/theme';
-
-const MAX_FONT_SCALE = 1.3;
+import {MAX_HEADER_TEXT_SCALE, usePalette} from '../context/theme';
 
 /** The title of a pushed screen. The bar has a fixed height and one line, so the font scale is limited. */
 export default function AppHeaderTitle({
@@ -14,7 +12,7 @@ export default function AppHeaderTitle({
     <HeaderTitle
       {...titleProps}
       tintColor={usePalette().onFill}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
       style={[styles.title, style]}
     />
   );

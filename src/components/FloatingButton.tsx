@@ -1,12 +1,9 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useFocusEffect} from '@react-navigation/native';
 import {makeStyles} from '@rneui/themed';
-import {useCallback, useContext, type ReactElement} from 'react';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {ReactElement} from 'react';
 import AppIcon, {type IconName} from './AppIcon';
 import AppText from './AppText';
-import {RaiseToastsContext} from './ToastLayer';
 import Touchable from './Touchable';
+import {useToastClearance} from './useToastClearance';
 
 /** The bottom padding that lets a list scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = 96;
@@ -19,26 +16,13 @@ interface FloatingButtonProps {
   onPress(): void;
 }
 
-/** Keeps toasts above the button while its screen is focused. */
-export function useToastClearance(): void {
-  const raiseToasts = useContext(RaiseToastsContext);
-  const {bottom} = useSafeAreaInsets();
-  const barHeight = useContext(BottomTabBarHeightContext) ?? bottom;
-  useFocusEffect(
-    useCallback(
-      () => raiseToasts?.(barHeight + FLOATING_BUTTON_CLEARANCE),
-      [barHeight, raiseToasts],
-    ),
-  );
-}
-
 export default function FloatingButton({
   label,
   icon = 'add',
   isExtended,
   onPress,
 }: FloatingButtonProps): ReactElement {
-  useToastClearance();
+  useToastClearance(FLOATING_BUTTON_CLEARANCE);
   return (
     <Touchable
       aria-label={label}

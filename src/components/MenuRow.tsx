@@ -3,12 +3,14 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppIcon, {type IconName} from './AppIcon';
 import AppText from './AppText';
-import {layoutStyles} from './layoutStyles';
+import Row from './Row';
 import Touchable from './Touchable';
 
 interface MenuRowProps {
   title: string;
   subtitle?: string;
+  /** An amount, which replaces the chevron and wraps below large text. */
+  amountText?: string;
   icon?: IconName;
   /** Colours the icon and the title. */
   color?: keyof Palette;
@@ -20,22 +22,28 @@ interface MenuRowProps {
 export default function MenuRow({
   title,
   subtitle,
+  amountText,
   icon,
   color,
   onPress,
-  trailingElement = onPress && <AppIcon name="chevron-right" />,
+  trailingElement = onPress && !amountText && <AppIcon name="chevron-right" />,
 }: MenuRowProps): ReactElement {
   const content = (
     <>
       {icon && <AppIcon name={icon} color={color ?? 'link'} />}
-      <View style={layoutStyles.fill}>
-        <AppText variant="large" color={color}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText color="secondaryText">{subtitle}</AppText>
+      <Row isWrapping style={styles.content}>
+        <View style={styles.text}>
+          <AppText variant="large" color={color}>
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText color="secondaryText">{subtitle}</AppText>
+          )}
+        </View>
+        {amountText !== undefined && (
+          <AppText variant="title">{amountText}</AppText>
         )}
-      </View>
+      </Row>
       {trailingElement}
     </>
   );
@@ -57,4 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 15,
     paddingVertical: 10,
   },
+  content: {flex: 1, justifyContent: 'flex-end', rowGap: 0},
+  text: {flexGrow: 1, flexBasis: '66%'},
 });

@@ -42,14 +42,20 @@ export default function Notice({
         </AppText>
       </Row>
       {action && (
-        <AppButton type="clear" title={action.label} onPress={action.onPress} />
+        <AppButton
+          type="clear"
+          title={action.label}
+          style={styles.action}
+          onPress={action.onPress}
+        />
       )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {justifyContent: 'flex-end', borderRadius: 8},
+  notice: {justifyContent: 'flex-end', paddingVertical: 10, borderRadius: 8},
   content: {flexGrow: 1, flexBasis: '68%', paddingLeft: 12, paddingRight: 8},
-  message: {flex: 1, paddingVertical: 10},
+  message: {flex: 1},
+  action: {marginVertical: -8},
 });

@@ -25,8 +25,11 @@ export default function OfflineBanner({
   return (
     <Row role="status" style={styles.banner}>
       <AppIcon name="cloud-off" size={20} color="onWarningFill" />
-      <AppText variant="label" color="onWarningFill" style={layoutStyles.fill}>
-        {isConnected ? "Can't reach Cartpenny." : "You're offline."} {message}
+      <AppText color="onWarningFill" style={layoutStyles.fill}>
+        <AppText variant="label" color="onWarningFill">
+          {isConnected ? "Can't reach Cartpenny." : "You're offline."}
+        </AppText>{' '}
+        {message}
       </AppText>
     </Row>
   );
@@ -36,9 +39,9 @@ const useStyles = makeStyles(({colors}) => ({
   banner: {
     marginHorizontal: 10,
     marginTop: 10,
-    paddingHorizontal: 15,
-    paddingVertical: 10,
-    borderRadius: 5,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: 8,
     backgroundColor: colors.warningFill,
   },
 }));

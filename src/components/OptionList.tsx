@@ -21,14 +21,17 @@ export interface Option<Value> {
 interface OptionListProps<Value> {
   options: Option<Value>[];
   selectedValue?: Value;
+  /** Defaults to true for a long list. */
+  isSearchable?: boolean;
   searchLabel?: string;
   onSelect(value: Value): void;
 }
 
-/** A single-choice list for a sheet or a screen. A long one has a search field. */
+/** A single-choice list for a sheet or a screen. */
 export default function OptionList<Value extends string | null>({
   options,
   selectedValue,
+  isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT,
   searchLabel = 'Search',
   onSelect,
 }: OptionListProps<Value>): ReactElement {
@@ -37,7 +40,7 @@ export default function OptionList<Value extends string | null>({
   const searchWords = splitSearchWords(query);
   return (
     <>
-      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
+      {isSearchable && (
         <View style={styles.search}>
           <SearchField label={searchLabel} value={query} onChange={setQuery} />
         </View>

@@ -1,12 +1,23 @@
 import {makeStyles} from '@rneui/themed';
-import type {PropsWithChildren, ReactElement} from 'react';
+import {useState, type PropsWithChildren, type ReactElement} from 'react';
 import {View} from 'react-native';
+import {useToastClearance} from './useToastClearance';
 
-/** Pins a screen's main action below its scrolling content. */
+const TOAST_GAP = 10;
+
+/** Pins a screen's main action below its scrolling content, and keeps toasts above it. */
 export default function ScreenFooter({
   children,
 }: PropsWithChildren): ReactElement {
-  return <View style={useStyles().footer}>{children}</View>;
+  const [height, setHeight] = useState(0);
+  useToastClearance(height + TOAST_GAP);
+  return (
+    <View
+      style={useStyles().footer}
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = makeStyles(({colors}) => ({

@@ -36,7 +36,7 @@ export default function SegmentedControl<Value extends string>({
             ]}>
             <AppText
               isCentered
-              variant={option === value ? 'label' : 'body'}
+              variant="label"
               color={option === value ? 'onFill' : 'secondaryText'}>
               {titles[option]}
             </AppText>
@@ -55,11 +55,12 @@ const useStyles = makeStyles(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  target: {flex: 1, padding: 4},
+  // A segment starts from its title's width, so that large text breaks no word.
+  target: {flexGrow: 1, flexShrink: 1, padding: 4},
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 6,
     borderRadius: 20,
   },
   selectedSegment: {backgroundColor: colors.primaryFill},

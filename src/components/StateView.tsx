@@ -12,6 +12,8 @@ interface StateViewProps {
   title: string;
   message?: string;
   action?: LabeledAction;
+  /** Omits the padding, which a card has already. */
+  isInCard?: boolean;
 }
 
 /** An empty or blocked state that says what to do next. */
@@ -21,9 +23,10 @@ export default function StateView({
   title,
   message,
   action,
+  isInCard,
 }: StateViewProps): ReactElement {
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, !isInCard && styles.padded]}>
       <AppIcon name={icon} size={48} color={iconColor} />
       <AppText variant="headline" role="heading" isCentered>
         {title}
@@ -53,9 +56,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 24,
     gap: 8,
   },
+  padded: {padding: 24},
   message: {maxWidth: 320},
   action: {marginTop: 12, minWidth: 160},
 });

@@ -2,6 +2,7 @@ import {makeStyles} from '@rneui/themed';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {MAX_HEADER_TEXT_SCALE} from '../context/theme';
 import AppText from './AppText';
 import Row from './Row';
 
@@ -18,10 +19,14 @@ export default function TabHeader({
           variant="heading"
           color="link"
           role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
           style={styles.title}>
           {title}
         </AppText>
-        {children}
+        <Row isWrapping style={styles.actions}>
+          {children}
+        </Row>
       </Row>
     </View>
   );
@@ -38,6 +43,8 @@ const useStyles = makeStyles(({colors}) => ({
     paddingLeft: 15,
     paddingRight: 10,
     alignContent: 'center',
+    rowGap: 0,
   },
-  title: {flexGrow: 1},
+  title: {flexGrow: 1, paddingVertical: 4},
+  actions: {flexShrink: 1, rowGap: 0},
 }));

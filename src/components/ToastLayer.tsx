@@ -7,7 +7,7 @@ import AppText from './AppText';
 import Row from './Row';
 import Touchable from './Touchable';
 
-/** Clears the tab bar and a screen's footer. */
+/** Clears the tab bar and a footer of one row. */
 const MIN_BOTTOM_OFFSET = 80;
 
 export interface ToastContent {

@@ -16,6 +16,7 @@ declare module '@rneui/themed' {
 export const MIN_TOUCH_SIZE = 48;
 /** The largest font scale of text in fixed columns, whose values are also available at full scale. */
 export const MAX_COLUMN_TEXT_SCALE = 1.2;
+export const MAX_HEADER_TEXT_SCALE = 1.3;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 

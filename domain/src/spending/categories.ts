@@ -100,6 +100,6 @@ export function listSpendingParts(
       'Tax and fees',
       listReceiptEntries('taxAndFeeCents'),
     ),
-    createPart('unread', 'Unread', listReceiptEntries('unreadCents')),
+    createPart('unread', 'Not itemized', listReceiptEntries('unreadCents')),
   ].filter(({entries}) => entries.length > 0);
 }

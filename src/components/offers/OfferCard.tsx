@@ -91,8 +91,8 @@ const styles = StyleSheet.create({
   row: {justifyContent: 'flex-end'},
   summary: {
     flexGrow: 1,
-    // Large text widens the button, which then wraps below the summary.
-    flexBasis: '62%',
+    // On a narrow screen or with large text, the action wraps below the summary.
+    flexBasis: '66%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -38,7 +38,7 @@ export default function RetailerBanner({
       </View>
       <View style={layoutStyles.fill}>
         <AppText
-          variant="heading"
+          variant="title"
           color={color}
           role={hasChevron ? undefined : 'heading'}>
           {title}

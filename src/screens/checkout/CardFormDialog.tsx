@@ -52,7 +52,12 @@ export default function CardFormDialog({
             label="Store"
             options={[{value: null, title: 'Other'}, ...retailerOptions]}
           />
-          <FormField {...fieldProps} name="name" label="Name (optional)" />
+          <FormField
+            {...fieldProps}
+            name="name"
+            label="Name"
+            hint="Optional if you choose a store."
+          />
           <ChoiceField
             control={fieldProps.control}
             name="format"

@@ -16,7 +16,7 @@ export default function CheckoutButton({
     <AppButton
       type="outline"
       icon="wallet"
-      title="Show card and coupons"
+      title="Card and coupons"
       {...buttonProps}
       onPress={() =>
         navigation.navigate('Checkout', {retailerId, pageId}, {pop: true})

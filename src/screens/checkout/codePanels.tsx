@@ -38,7 +38,7 @@ function CodePanel({
       <Touchable onPress={() => onOpenDetails()}>{children}</Touchable>
       <View style={styles.code}>
         <CodeImage value={value} format={format} isLarge />
-        <AppText variant="figure" color="onImageBackground" isCentered>
+        <AppText variant="headline" color="onImageBackground" isCentered>
           {replaceUnprintableCharacters(value)}
         </AppText>
       </View>

@@ -26,9 +26,7 @@ export default function ProfileCard({
           </View>
         )}
         <View style={layoutStyles.fill}>
-          <AppText variant="heading" numberOfLines={2}>
-            {user?.displayName ?? 'Guest'}
-          </AppText>
+          <AppText variant="heading">{user?.displayName ?? 'Guest'}</AppText>
           <AppText color="secondaryText">
             {user?.email ??
               'Earn cash back, share lists and sync your phones with a free account.'}

@@ -67,9 +67,11 @@ export default function BalanceCard({
                 ? `${formatCents(missingCents)} to go`
                 : 'Ready to cash out'}
             </AppText>
-            <AppText color="secondaryText">
-              {describeErrorCode('below_minimum')}
-            </AppText>
+            {missingCents > 0 && (
+              <AppText color="secondaryText">
+                {describeErrorCode('below_minimum')}
+              </AppText>
+            )}
           </Row>
         </View>
       )}
@@ -77,7 +79,7 @@ export default function BalanceCard({
         <Notice
           tone="info"
           icon="schedule"
-          message={`${formatCents(nextClearing.amountCents)} ${debtCents > 0 ? 'counts toward that' : 'becomes available'} ${formatDateTime(nextClearing.availableAt)}`}
+          message={`${formatCents(nextClearing.amountCents)} ${debtCents > 0 ? 'counts toward that' : 'becomes available'}\n${formatDateTime(nextClearing.availableAt)}`}
         />
       )}
       <AppButton
@@ -92,5 +94,5 @@ export default function BalanceCard({
 
 const styles = StyleSheet.create({
   progress: {gap: 4},
-  captions: {justifyContent: 'space-between'},
+  captions: {justifyContent: 'space-between', rowGap: 0},
 });

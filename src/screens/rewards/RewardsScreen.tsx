@@ -3,7 +3,6 @@ import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import ActionPill from '../../components/ActionPill';
 import AppButton from '../../components/AppButton';
-import {useToastClearance} from '../../components/FloatingButton';
 import LoadState from '../../components/LoadState';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -33,6 +32,7 @@ function GuestContent({onSignIn}: {onSignIn(): void}): ReactElement {
     <>
       <Card>
         <StateView
+          isInCard
           icon="savings"
           iconColor="success"
           title="Get cash back on groceries"
@@ -79,15 +79,6 @@ function AccountContent({
       <SpendingSection />
       {hasEntries && <ActivitySection overview={overview} />}
     </>
-  );
-}
-
-function AddReceiptFooter({onPress}: {onPress(): void}): ReactElement {
-  useToastClearance();
-  return (
-    <ScreenFooter>
-      <AppButton icon="photo-camera" title="Add receipt" onPress={onPress} />
-    </ScreenFooter>
   );
 }
 
@@ -156,7 +147,15 @@ export default function RewardsScreen({
           <AccountContent isUS={isUS} sync={sync} />
         )}
       </ScrollContent>
-      {isUS && !isSuspended && <AddReceiptFooter onPress={handleAddReceipt} />}
+      {isUS && !isSuspended && (
+        <ScreenFooter>
+          <AppButton
+            icon="photo-camera"
+            title="Add receipt"
+            onPress={handleAddReceipt}
+          />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import {makeStyles} from '@rneui/themed';
 import {useState, type ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import AppIcon, {type IconName} from '../../components/AppIcon';
+import FoodPicture from '../../components/pictures/FoodPicture';
 import RetailerLogo from '../../components/retailers/RetailerLogo';
 import {useDevice} from '../../context/RuntimeContext';
 import {getImageUrl} from './product/getImageUrl';
@@ -14,7 +15,7 @@ interface ScanThumbnailProps {
   size: number;
 }
 
-/** A retailer's logo or a product's picture, or `icon` while it is missing or loading. */
+/** A retailer's logo or a product's picture, which falls back to a food picture for its name, and then to `icon`. */
 export default function ScanThumbnail({
   icon,
   product,
@@ -29,15 +30,21 @@ export default function ScanThumbnail({
   if (retailer) {
     return <RetailerLogo retailer={retailer} size={size} />;
   }
+  const placeholder = product?.name ? (
+    <FoodPicture text={product.name} size={size} />
+  ) : (
+    <AppIcon name={icon} size={size / 2} color="link" />
+  );
   return (
     <View
       aria-hidden
       style={[
         styles.frame,
+        !product?.name && styles.iconFrame,
         isLoaded && styles.loadedFrame,
         {width: size, height: size},
       ]}>
-      {!isLoaded && <AppIcon name={icon} size={size / 2} color="link" />}
+      {!isLoaded && placeholder}
       {imageUrl && (
         <Image
           source={{uri: imageUrl, cache: 'force-cache'}}
@@ -56,7 +63,7 @@ const useStyles = makeStyles(({colors}) => ({
     justifyContent: 'center',
     borderRadius: 8,
     overflow: 'hidden',
-    backgroundColor: colors.selected,
   },
+  iconFrame: {backgroundColor: colors.selected},
   loadedFrame: {backgroundColor: colors.imageBackground},
 }));

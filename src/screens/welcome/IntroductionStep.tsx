@@ -18,6 +18,7 @@ import AppText from '../../components/AppText';
 import {layoutStyles} from '../../components/layoutStyles';
 import Row from '../../components/Row';
 import {useAppStore} from '../../context/RuntimeContext';
+import {MAX_HEADER_TEXT_SCALE} from '../../context/theme';
 
 interface Feature {
   title: string;
@@ -78,7 +79,7 @@ export default function IntroductionStep(): ReactElement {
           color="link"
           role="heading"
           aria-level={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
           isCentered>
           Cartpenny
         </AppText>

@@ -61,6 +61,7 @@ export default function CodeForm({
   return (
     <>
       <StateView
+        isInCard
         icon="mark-email-read"
         iconColor="link"
         title="Check your inbox"

@@ -40,6 +40,7 @@ export default function EmailForm({
   return (
     <>
       <StateView
+        isInCard
         icon="savings"
         iconColor="link"
         title={`Sign in to ${purpose}`}

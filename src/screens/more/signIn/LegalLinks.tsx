@@ -15,7 +15,7 @@ export default function LegalLinks(): ReactElement | null {
     return null;
   }
   return (
-    <View style={styles.container}>
+    <View>
       <AppText variant="caption" color="secondaryText" isCentered>
         By signing in, you agree to our
       </AppText>
@@ -33,7 +33,4 @@ export default function LegalLinks(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
-  container: {paddingHorizontal: 20},
-  links: {justifyContent: 'center'},
-});
+const styles = StyleSheet.create({links: {justifyContent: 'center'}});

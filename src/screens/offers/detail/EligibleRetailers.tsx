@@ -15,7 +15,7 @@ export default function EligibleRetailers({
   offer,
 }: {
   offer: Offer;
-}): ReactElement {
+}): ReactElement | null {
   const navigation = useNavigation();
   const retailers = useAppStore('offers', state => state.retailers);
   const region = useAppStore('session', state => state.region);
@@ -33,6 +33,9 @@ export default function EligibleRetailers({
     );
   }
 
+  if (retailers.length === 0) {
+    return null;
+  }
   return (
     <Card>
       <Row style={styles.header}>

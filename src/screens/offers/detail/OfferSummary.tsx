@@ -4,7 +4,6 @@ import {
   formatDate,
   getNextStartDate,
   getOfferEndDate,
-  OFFER_CATEGORY_LABELS,
   type Offer,
 } from '@cartpenny/domain';
 import {Card, Divider} from '@rneui/themed';
@@ -29,18 +28,17 @@ export default function OfferSummary({offer}: {offer: Offer}): ReactElement {
   const limitText = `${offer.maxPerUser} per person`;
   return (
     <Card>
-      <Row gap={15}>
-        <OfferImage offer={offer} size={112} />
+      <AppText variant="heading" role="heading">
+        {offer.title}
+      </AppText>
+      <Row isWrapping gap={12}>
+        <OfferImage offer={offer} size={96} />
         <View style={styles.text}>
           <AppText variant="caption" color="secondaryText">
-            {offer.cashBack ? 'Cash back' : 'Coupon'} ·{' '}
-            {OFFER_CATEGORY_LABELS[offer.category]}
+            {offer.cashBack ? 'Cash back' : 'Coupon'}
           </AppText>
           <AppText variant="figure" color={offer.cashBack ? 'success' : 'link'}>
             {amountText}
-          </AppText>
-          <AppText variant="title" role="heading">
-            {offer.title}
           </AppText>
           <StatusLabel
             {...((isLive && activationAppearance) || {
@@ -94,4 +92,7 @@ export default function OfferSummary({offer}: {offer: Offer}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({text: {flex: 1, gap: 4}});
+const styles = StyleSheet.create({
+  // Without a flex basis, large text wraps below the image.
+  text: {flexGrow: 1, flexShrink: 1, gap: 4},
+});

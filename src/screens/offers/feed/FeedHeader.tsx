@@ -4,9 +4,8 @@ import {
   type OfferSort,
 } from '@cartpenny/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText';
-import {layoutStyles} from '../../../components/layoutStyles';
 import {useRetailerScope} from '../../../components/retailers/useRetailers';
 import Row from '../../../components/Row';
 import {useAppStore} from '../../../context/RuntimeContext';
@@ -46,7 +45,7 @@ export default function FeedHeader({
       <AppText variant="heading" aria-live="polite" style={styles.count}>
         {formatCount(offerCount, 'offer')}
       </AppText>
-      <Row gap={6} style={layoutStyles.shrink}>
+      <Row isWrapping gap={6} style={styles.pills}>
         <OptionPill
           label="Store"
           icon="storefront"
@@ -57,16 +56,13 @@ export default function FeedHeader({
           selectedValue={retailerId}
           onSelect={onRetailerChange}
         />
-        {/* The wrapper leaves all shrinking to the retailer pill. */}
-        <View>
-          <OptionPill
-            label="Sort by"
-            icon="swap-vert"
-            options={SORT_OPTIONS}
-            selectedValue={sort}
-            onSelect={onSortChange}
-          />
-        </View>
+        <OptionPill
+          label="Sort by"
+          icon="swap-vert"
+          options={SORT_OPTIONS}
+          selectedValue={sort}
+          onSelect={onSortChange}
+        />
       </Row>
     </Row>
   );
@@ -75,4 +71,5 @@ export default function FeedHeader({
 const styles = StyleSheet.create({
   header: {marginVertical: -8},
   count: {flexGrow: 1, padding: 4},
+  pills: {flexShrink: 1, rowGap: 0},
 });

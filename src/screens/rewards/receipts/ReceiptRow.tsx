@@ -10,6 +10,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppIcon from '../../../components/AppIcon';
 import AppText from '../../../components/AppText';
+import Row from '../../../components/Row';
 import StatusLabel from '../../../components/StatusLabel';
 import Touchable from '../../../components/Touchable';
 import {useToday} from '../../../hooks/useToday';
@@ -19,7 +20,6 @@ import {APPEARANCE_BY_STATUS, type ReceiptOverview} from './receiptAppearance';
 import {useUnsentOverview} from './useUnsentOverview';
 
 interface OverviewRowProps extends ReceiptOverview {
-  isReturn?: boolean;
   matchedLine?: string | null;
   note?: string | null;
   trailingElement?: ReactNode;
@@ -48,20 +48,20 @@ function OverviewRow({
   ].filter(Boolean);
   return (
     <Touchable style={styles.row} onPress={() => onPress()}>
-      <View style={styles.text}>
-        <AppText variant="title" numberOfLines={2}>
-          {retailerName ?? 'Receipt'}
-        </AppText>
-        {details.length > 0 && (
-          <AppText color="secondaryText">{details.join(' · ')}</AppText>
-        )}
-        {Boolean(matchedLine) && (
-          <AppText numberOfLines={2}>{matchedLine}</AppText>
-        )}
-        <StatusLabel {...appearance} />
-        {Boolean(note) && <AppText color="warning">{note}</AppText>}
-      </View>
-      {trailingElement}
+      <Row isWrapping style={styles.content}>
+        <View style={styles.text}>
+          <AppText variant="title">{retailerName ?? 'Receipt'}</AppText>
+          {details.length > 0 && (
+            <AppText color="secondaryText">{details.join(' · ')}</AppText>
+          )}
+          {Boolean(matchedLine) && (
+            <AppText numberOfLines={2}>{matchedLine}</AppText>
+          )}
+          <StatusLabel {...appearance} />
+          {Boolean(note) && <AppText color="warning">{note}</AppText>}
+        </View>
+        {trailingElement}
+      </Row>
       <AppIcon name="chevron-right" />
     </Touchable>
   );
@@ -135,6 +135,7 @@ const styles = StyleSheet.create({
     paddingRight: 8,
     paddingVertical: 10,
   },
-  text: {flex: 1, gap: 2},
+  content: {flex: 1, justifyContent: 'flex-end', rowGap: 0},
+  text: {flexGrow: 1, flexBasis: '62%', gap: 2},
   amount: {alignItems: 'flex-end'},
 });

@@ -15,5 +15,6 @@ export interface ReceiptOverview {
   retailerName: string | null;
   purchaseDate: CalendarDate | null;
   totalCents: number | null;
+  isReturn?: boolean;
   appearance: StatusAppearance;
 }

@@ -79,6 +79,7 @@ export function useUnsentOverview(
     retailerName,
     purchaseDate,
     totalCents: parseAmountCents(values.total),
+    isReturn: values.isReturn,
     appearance: getUnsentAppearance(receipt, canUpload),
     deadlineWarning: describeDeadline(daysLeft),
     isTooOld: daysLeft < 0,

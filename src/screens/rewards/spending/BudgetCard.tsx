@@ -40,10 +40,6 @@ function BudgetFigures({
     <>
       <SummaryFigures
         figures={[
-          {
-            label: 'Budget',
-            value: formatCents(budgetCents).replace(/\.00$/, ''),
-          },
           {label: 'Used', value: formatCents(spentCents)},
           {
             label: remainingCents < 0 ? 'Over' : 'Left',
@@ -57,7 +53,10 @@ function BudgetFigures({
         fraction={usedPercent / 100}
         color={fill}
       />
-      <StatusLabel tone={tone} title={`${usedPercent}% used`} />
+      <StatusLabel
+        tone={tone}
+        title={`${usedPercent}% of ${formatCents(budgetCents)} used`}
+      />
     </>
   );
 }
@@ -80,8 +79,8 @@ export default function BudgetCard({
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Card>
-      <Row isWrapping style={styles.header}>
-        <AppText variant="title" role="heading" style={layoutStyles.shrink}>
+      <Row style={styles.header}>
+        <AppText variant="title" role="heading" style={layoutStyles.fill}>
           {title}
         </AppText>
         <ActionPill
@@ -128,5 +127,5 @@ export default function BudgetCard({
 }
 
 const styles = StyleSheet.create({
-  header: {justifyContent: 'space-between', rowGap: 0, marginVertical: -8},
+  header: {marginVertical: -8},
 });

@@ -9,7 +9,7 @@ import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import CategoryPicture from './CategoryPicture';
 
-/** One bar for each part, scaled to the largest. A part that returns have made negative has an empty bar. */
+/** One bar for each part, filled to its share. A part that returns have made negative has an empty bar. */
 export default function CategoryChart({
   parts,
   onSelect,
@@ -44,9 +44,7 @@ export default function CategoryChart({
                       styles.bar,
                       (id === 'taxAndFees' || id === 'unread') &&
                         styles.neutralBar,
-                      {
-                        width: `${(100 * barCents[index]!) / Math.max(1, ...barCents)}%`,
-                      },
+                      {width: `${percent}%`},
                     ]}
                   />
                 </View>

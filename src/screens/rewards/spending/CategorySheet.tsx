@@ -42,9 +42,7 @@ function EntryRow({
         <MenuRow
           title={line ? formatLineTitle(line) : retailerName}
           subtitle={line ? `${date} · ${retailerName}` : date}
-          trailingElement={
-            <AppText variant="label">{formatCents(amountCents)}</AppText>
-          }
+          amountText={formatCents(amountCents)}
           onPress={() =>
             line
               ? navigation.navigate('PriceHistory', {

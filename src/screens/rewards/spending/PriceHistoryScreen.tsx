@@ -56,12 +56,7 @@ function PriceRow({
     <MenuRow
       title={purchase.retailerName ?? OTHER_RETAILER_NAME}
       subtitle={subtitle}
-      trailingElement={
-        <AppText variant="title">
-          {formatCents(getComparableCents(purchase))}
-          {isWeighed(purchase) && '/lb'}
-        </AppText>
-      }
+      amountText={`${formatCents(getComparableCents(purchase))}${isWeighed(purchase) ? '/lb' : ''}`}
       onPress={() =>
         navigation.dispatch(
           StackActions.push('ReceiptStatus', {receiptId: purchase.receiptId}),

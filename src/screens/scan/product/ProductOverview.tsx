@@ -7,32 +7,22 @@ import Row from '../../../components/Row';
 import ScanThumbnail from '../ScanThumbnail';
 import NutriScoreScale from './NutriScoreScale';
 
-const MAX_HEADLINE_LENGTH = 40;
-
 export default function ProductOverview({
   product,
 }: {
   product: Product;
 }): ReactElement {
-  const {brand, packageSize, barcode, nutriScore} = product;
-  const name = product.name ?? 'Unnamed product';
-  const subtitle = [brand, packageSize].filter(Boolean).join(' · ');
+  const {name, brand, packageSize, barcode, nutriScore} = product;
   return (
     <Card>
-      <Row gap={15} style={styles.header}>
-        <ScanThumbnail icon="shopping-basket" product={product} size={104} />
+      <AppText variant="heading" role="heading" selectable>
+        {name ?? 'Unnamed product'}
+      </AppText>
+      <Row gap={12}>
+        <ScanThumbnail icon="shopping-basket" product={product} size={96} />
         <View style={styles.text}>
-          <AppText
-            variant={name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
-            role="heading"
-            selectable>
-            {name}
-          </AppText>
-          {subtitle !== '' && (
-            <AppText variant="large" color="secondaryText">
-              {subtitle}
-            </AppText>
-          )}
+          {Boolean(brand) && <AppText variant="large">{brand}</AppText>}
+          {Boolean(packageSize) && <AppText>{packageSize}</AppText>}
           <AppText variant="caption" color="secondaryText" selectable>
             {barcode}
           </AppText>
@@ -44,7 +34,4 @@ export default function ProductOverview({
   );
 }
 
-const styles = StyleSheet.create({
-  header: {alignItems: 'flex-start'},
-  text: {flex: 1, alignSelf: 'center', gap: 4},
-});
+const styles = StyleSheet.create({text: {flex: 1, gap: 4}});

@@ -1,6 +1,7 @@
 import {findScanLink, formatGtin, isStoreLabel} from '@cartpenny/domain';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import AllergenAlerts from '../../../components/allergens/AllergenAlerts';
 import {useListAllergenIds} from '../../../components/lists/useListAllergenIds';
 import AppText from '../../../components/AppText';
@@ -41,7 +42,7 @@ export default function ProductView({
         {product && <ProductOverview product={product} />}
         {link && <ProductLinkCard scanId={scan.id} link={link} />}
         {lookup?.status !== 'found' && (
-          <Card>
+          <Card containerStyle={styles.stateCard}>
             <MissingProduct lookup={lookup} onRetry={retryLookup} />
             <AppText color="secondaryText" isCentered selectable>
               Barcode {formatGtin(gtin)}
@@ -72,3 +73,5 @@ export default function ProductView({
     </>
   );
 }
+
+const styles = StyleSheet.create({stateCard: {padding: 0, paddingBottom: 15}});

@@ -1,3 +1,4 @@
+import {getScanKind, isLoyaltyCard} from '@cartpenny/domain';
 import {useState, type ReactElement} from 'react';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
@@ -31,6 +32,10 @@ export default function ContentResult({
   const [entryIndex, setEntryIndex] = useState(0);
   const [addedIndexes, setAddedIndexes] = useState<number[]>([]);
   const entry = entries[entryIndex]!;
+  const fields =
+    isLoyaltyCard(scan) && getScanKind(content) === 'text'
+      ? [{label: 'Card number', value: scan.rawValue}]
+      : listContentFields(entry);
   const warning = findContentWarning(entry);
   const {title, runAction} = useContentAction(entry, () =>
     setAddedIndexes(indexes => [...indexes, entryIndex]),
@@ -69,7 +74,7 @@ export default function ContentResult({
         </Row>
       )}
       {warning && <Notice tone="warning" message={warning} />}
-      {listContentFields(entry).map((field, index) => (
+      {fields.map((field, index) => (
         <FieldRow key={index} {...field} />
       ))}
     </ResultLayout>

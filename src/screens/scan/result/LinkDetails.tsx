@@ -17,7 +17,7 @@ export default function LinkDetails({
 }: LinkDetailsProps): ReactElement {
   return (
     <>
-      <AppText variant="figure" role="heading" selectable>
+      <AppText variant="headline" role="heading" selectable>
         {host}
       </AppText>
       <SafetyBadge verdict={verdict} />

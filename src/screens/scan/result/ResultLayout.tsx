@@ -36,6 +36,7 @@ export default function ResultLayout({
   children,
 }: ResultLayoutProps): ReactElement {
   const {icon, label, name, retailer} = useScanAppearance(scan);
+  const isSecret = isSignInSecret(scan.rawValue);
   return (
     <>
       <ScrollContent>
@@ -46,14 +47,16 @@ export default function ResultLayout({
               <AppText variant="title" role="heading">
                 {name ?? label}
               </AppText>
+              {name !== null && (
+                <AppText color="secondaryText">{label}</AppText>
+              )}
               <AppText variant="caption" color="secondaryText">
-                {name === null ? 'Scanned' : `${label} ·`}{' '}
                 {formatDateTime(scan.scannedAt)}
               </AppText>
             </View>
           </Row>
           {children}
-          {isSignInSecret(scan.rawValue) && (
+          {isSecret && (
             <Notice
               tone="info"
               icon="lock"
@@ -90,11 +93,13 @@ export default function ResultLayout({
             </>
           ) : (
             <>
-              <AddToListButton
-                type="outline"
-                text={getScanTitle(scan.content)}
-                style={styles.secondaryAction}
-              />
+              {!isSecret && (
+                <AddToListButton
+                  type="outline"
+                  text={getScanTitle(scan.content)}
+                  style={styles.secondaryAction}
+                />
+              )}
               <AppButton {...mainAction} style={styles.mainAction} />
             </>
           )}

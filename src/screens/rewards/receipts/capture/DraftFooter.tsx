@@ -18,6 +18,8 @@ interface DraftFooterProps extends Pick<DraftFormControl, 'form'> {
   isSpendingOnly: boolean;
   /** True if the date is too old for cash back, but not for spending. */
   isLate: boolean;
+  /** True if activating an offer would still earn cash back. */
+  hasClaimableOffers: boolean;
   onSubmitted(): void;
 }
 
@@ -27,6 +29,7 @@ export default function DraftFooter({
   expectedCents,
   isSpendingOnly,
   isLate,
+  hasClaimableOffers,
   onSubmitted,
 }: DraftFooterProps): ReactElement {
   const {haptics} = useDevice();
@@ -68,6 +71,7 @@ export default function DraftFooter({
   });
 
   const isEmpty = draft.photos.length === 0;
+  const isSecondary = isLate || (isSpendingOnly && hasClaimableOffers);
   return (
     <ScreenFooter>
       {expectedCents > 0 && (
@@ -89,7 +93,7 @@ export default function DraftFooter({
         />
       )}
       <AppButton
-        type={isLate ? 'outline' : 'solid'}
+        type={isSecondary ? 'outline' : 'solid'}
         title={
           isSpendingOnly && !isLate
             ? 'Save for spending only'

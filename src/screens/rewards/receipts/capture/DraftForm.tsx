@@ -78,6 +78,7 @@ export default function DraftForm({
   );
   const canEarn = !dateRefusal && !isReturn;
   const unactivatedOffers = canEarn ? listUnactivatedOffers(draft, offers) : [];
+  const canActivate = parsedDate === today;
   const hasMatches = hasCurrentMatches(draft, offers);
   const isSpendingOnly =
     isReturn ||
@@ -118,7 +119,7 @@ export default function DraftForm({
         </Card>
         <MissedOffersCard
           missedOffers={unactivatedOffers}
-          canActivate={parsedDate === today}
+          canActivate={canActivate}
           onClaim={offerIds =>
             receiptDrafts.editDraft(draft.id, {
               selectionByOfferId: Object.fromEntries(
@@ -160,6 +161,7 @@ export default function DraftForm({
           dateRefusal === 'purchase_date_too_old' &&
           canKeepForSpending(parsedDate, now, timeZone)
         }
+        hasClaimableOffers={canActivate && unactivatedOffers.length > 0}
         onSubmitted={onSubmitted}
       />
     </>

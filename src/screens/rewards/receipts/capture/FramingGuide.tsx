@@ -40,14 +40,14 @@ export default function FramingGuide({
       {previousUri ? <PreviousEdge uri={previousUri} /> : null}
       <View style={styles.edges} />
       <View style={styles.hint}>
-        <AppText variant="title" color="onFill" isCentered>
+        <AppText variant="label" color="onFill" isCentered>
           {photoIndex === 0
             ? 'Fit the receipt between the lines'
             : `Section ${photoIndex + 1}: continue from here`}
         </AppText>
         <AppText color="onFill" isCentered>
           {photoIndex === 0
-            ? 'Long receipt? Start at the top and add sections.'
+            ? 'Long receipt? Take it in sections.'
             : 'Overlap the last photo by a line or two.'}
         </AppText>
       </View>

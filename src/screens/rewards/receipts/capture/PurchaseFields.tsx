@@ -96,7 +96,7 @@ export default function PurchaseFields({
           <OptionList
             options={dayOptions}
             selectedValue={selectedDate ?? undefined}
-            searchLabel="Search days"
+            isSearchable={false}
             onSelect={handleSelect}
           />
         </BottomSheet>

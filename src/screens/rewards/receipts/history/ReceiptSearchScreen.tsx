@@ -104,7 +104,11 @@ export default function ReceiptSearchScreen(): ReactElement {
     <StateView
       icon="search-off"
       title="No receipts match"
-      message="Try a store, a product such as yogurt, or a total such as 54.20."
+      message={
+        status || month
+          ? 'Try another status or month.'
+          : 'Try a store, a product, or a total such as 54.20.'
+      }
       action={{label: 'Show all receipts', onPress: () => setSearch({})}}
     />
   ) : (

@@ -88,5 +88,5 @@ export default function ItemsCard({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4},
 });

@@ -19,6 +19,7 @@ export default function OverviewCard({
   retailerName,
   purchaseDate,
   totalCents,
+  isReturn,
   appearance,
   cashBackCents,
   isDecided,
@@ -26,7 +27,10 @@ export default function OverviewCard({
 }: PropsWithChildren<OverviewCardProps>): ReactElement {
   const figures: Figure[] = [];
   if (totalCents !== null) {
-    figures.push({label: 'Total', value: formatCents(totalCents)});
+    figures.push({
+      label: isReturn ? 'Refund' : 'Total',
+      value: formatCents(totalCents),
+    });
   }
   if (cashBackCents > 0) {
     figures.push({

@@ -121,7 +121,6 @@ export default function SentReceiptView({
           )}
           {canRetakeReceipt(receipt, now, timeZone) && (
             <AppButton
-              type="outline"
               icon="photo-camera"
               title="Retake and send again"
               onPress={() =>
