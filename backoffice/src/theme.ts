@@ -29,6 +29,15 @@ export const theme = createTheme({
     button: {textTransform: 'none', fontWeight: 600},
   },
   components: {
+    MuiAlert: {
+      styleOverrides: {
+        // A dark alert's background is nearly the page's.
+        standard: props =>
+          props.theme.applyStyles('dark', {
+            border: `1px solid ${darkPalette.border}`,
+          }),
+      },
+    },
     MuiAppBar: {
       styleOverrides: {
         root: {
