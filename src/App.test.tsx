@@ -169,13 +169,14 @@ test('every tab and stack screen renders with native components', async () => {
   await act(async () => fireEvent.press(screen.getByText('Duplicate list')));
   const {listId} = await closeScreen();
 
-  // A toast clears the focused tab's floating button. The tab bar's layout is FRAME.
+  // A toast clears the focused tab's floating button or footer. The layout of the tab bar and of a footer is FRAME.
   for (const [name, marginBottom] of Object.entries({
     Lists: FRAME.height + 96,
-    Rewards: FRAME.height + 96,
+    Rewards: 2 * FRAME.height + 10,
     More: INSETS.bottom + 80,
   })) {
     await navigate(name);
+    await emitNativeEvent('onLayout', {layout: FRAME});
     expect(
       screen.UNSAFE_getByType(ToastLayer).findByType(Row).props.style,
     ).toContainEqual({marginBottom});
