@@ -44,7 +44,11 @@ export default function ProductView({
         {lookup?.status !== 'found' && (
           <Card containerStyle={styles.stateCard}>
             <MissingProduct lookup={lookup} onRetry={retryLookup} />
-            <AppText color="secondaryText" isCentered selectable>
+            <AppText
+              color="secondaryText"
+              isCentered
+              selectable
+              style={styles.barcode}>
               Barcode {formatGtin(gtin)}
             </AppText>
           </Card>
@@ -74,4 +78,7 @@ export default function ProductView({
   );
 }
 
-const styles = StyleSheet.create({stateCard: {padding: 0, paddingBottom: 15}});
+const styles = StyleSheet.create({
+  stateCard: {padding: 0},
+  barcode: {padding: 15, paddingTop: 0},
+});
