@@ -17,8 +17,11 @@ export default function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const palette = usePalette();
+  const liveMode = textProps['aria-live'];
   return (
     <Text
+      // React Native converts `aria-live` for a View only.
+      accessibilityLiveRegion={liveMode === 'off' ? 'none' : liveMode}
       {...textProps}
       style={[
         variantStyles[variant],
