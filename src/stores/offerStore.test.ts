@@ -53,6 +53,15 @@ test('every page of the feed is available offline, until its offers expire', asy
   expect(getOfferState()).toMatchObject({hasFeed: false, offers: []});
 });
 
+test("an offer's retailers stay after an offline sign-out", async () => {
+  app = await startTestApp(server, {email: 'retailers@example.com'});
+  const {retailerIds} = await createTestOffer(server);
+  await runAllTasks();
+  app.device.network.setConnected(false);
+  await app.stores.session.getState().signOut();
+  expect(getOfferState().retailersById).toHaveProperty(retailerIds[0]);
+});
+
 test('an offline activation keeps its time through a restart and a captive portal', async () => {
   const offer = await createTestOffer(server, {
     endsAt: new Date(server.clock.now().getTime() + 2 * HOUR_MS),

@@ -4,14 +4,21 @@ import {
   type Retailer,
 } from '@cartpenny/domain';
 import type {AccountServices} from '../accountServices';
+import {CacheRepository} from '../CacheRepository';
 
 const CACHE_KEY = 'retailers';
+/** The cache entry's `user_id`. Like the offers that name them, retailers outlast a change of account. */
+const CATALOG_USER_ID = 'catalog';
 
 export class RetailerService {
-  constructor(private readonly services: AccountServices) {}
+  private readonly cache: CacheRepository;
+
+  constructor(private readonly services: AccountServices) {
+    this.cache = new CacheRepository(services.database, CATALOG_USER_ID);
+  }
 
   async loadRetailers(): Promise<Retailer[]> {
-    const response = await this.services.cache.readValue(
+    const response = await this.cache.readValue(
       CACHE_KEY,
       routeTable.offers.listRetailers.response,
     );
@@ -25,7 +32,7 @@ export class RetailerService {
     if (JSON.stringify(retailers) === JSON.stringify(knownRetailers)) {
       return knownRetailers;
     }
-    await this.services.cache.writeValue(CACHE_KEY, response);
+    await this.cache.writeValue(CACHE_KEY, response);
     return retailers;
   }
 }

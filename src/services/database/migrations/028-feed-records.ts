@@ -37,6 +37,7 @@ export const feedRecordsMigration: string[] = [
     SELECT 'offers/' || region, substr(offer_json, 8, 36), '', offer_json FROM parts WHERE offer_json <> ''`,
   `INSERT OR IGNORE INTO feeds SELECT ${DEAL_FEED_KEY}, '', '' FROM circular_deals`,
   `INSERT OR IGNORE INTO feed_records SELECT ${DEAL_FEED_KEY}, id, '', deal_json FROM circular_deals`,
+  `UPDATE OR REPLACE cache_entries SET user_id = 'catalog' WHERE key = 'retailers'`,
   'DROP TABLE offer_pages',
   'DROP TABLE circular_deals',
   'DROP TABLE circular_versions',
