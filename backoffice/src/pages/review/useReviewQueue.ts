@@ -127,7 +127,11 @@ export function useReviewQueue(): {
     enabled: !isIdle,
     gcTime: 0,
     refetchInterval({state}) {
-      const receipt = state.data?.receipts[0];
+      // With no data, a refetch would replace the error and its Retry with a spinner.
+      if (!state.data) {
+        return false;
+      }
+      const [receipt] = state.data.receipts;
       return !receipt || receipt.isExtracting || receipt.isScreening
         ? SHORT_RENEWAL_INTERVAL_MS
         : RENEWAL_INTERVAL_MS;
