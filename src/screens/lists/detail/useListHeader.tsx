@@ -12,32 +12,34 @@ import {useAction} from '../../../hooks/useAction';
 const BUTTONS_WIDTH = 3 * MIN_TOUCH_SIZE + 24;
 
 function createHeaderOptions(
-  title: string,
+  listName: string | undefined,
   maxWidth: number,
   onShare: () => void,
   onOpenMenu: () => void,
 ): NativeStackNavigationOptions {
+  const title = listName ?? 'List';
   return {
     title,
     headerTitle: () => (
       <AppHeaderTitle style={{maxWidth}}>{title}</AppHeaderTitle>
     ),
-    headerRight: () => (
-      <Row gap={0}>
-        <IconButton
-          icon="person-add"
-          label="Share"
-          color="onFill"
-          onPress={() => onShare()}
-        />
-        <IconButton
-          icon="more-vert"
-          label="List options"
-          color="onFill"
-          onPress={() => onOpenMenu()}
-        />
-      </Row>
-    ),
+    headerRight: () =>
+      listName !== undefined && (
+        <Row gap={0}>
+          <IconButton
+            icon="person-add"
+            label="Share"
+            color="onFill"
+            onPress={() => onShare()}
+          />
+          <IconButton
+            icon="more-vert"
+            label="List options"
+            color="onFill"
+            onPress={() => onOpenMenu()}
+          />
+        </Row>
+      ),
   };
 }
 
@@ -53,14 +55,12 @@ export function useListHeader(
   const handleOpenMenu = useAction(onOpenMenu);
   useLayoutEffect(() => {
     navigation.setOptions(
-      listName === undefined
-        ? {title: 'List', headerTitle: undefined, headerRight: undefined}
-        : createHeaderOptions(
-            listName,
-            width - BUTTONS_WIDTH,
-            handleShare,
-            handleOpenMenu,
-          ),
+      createHeaderOptions(
+        listName,
+        width - BUTTONS_WIDTH,
+        handleShare,
+        handleOpenMenu,
+      ),
     );
   }, [handleOpenMenu, handleShare, listName, navigation, width]);
 }
