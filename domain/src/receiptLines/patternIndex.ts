@@ -1,7 +1,10 @@
 import {forEachInSteps, type Steps} from '../common/steps';
 import {appendToIndex, memoizeByKey} from '../groceries/collections';
 
-/** True if `pattern` has the letters of `prefix` in order, but for an ending and `maxErrorCount` others. */
+/** An ending that stems lack. */
+const ENDING_PATTERN = /(?:e|e?s)$/;
+
+/** True if `pattern` has the letters of `prefix` in order, but for `maxErrorCount` of them. */
 function hasLetters(
   pattern: string,
   prefix: string,
@@ -18,7 +21,7 @@ function hasLetters(
     if (foundIndex >= 0) {
       patternIndex = foundIndex + 1;
     } else if (++errorCount > maxErrorCount) {
-      return /^(?:e|e?s)$/.test(prefix.slice(index));
+      return false;
     }
   }
   return true;
@@ -32,17 +35,16 @@ export function* buildPatternIndex<Entry extends {pattern: string}>(
   entries: readonly Entry[],
 ): Steps<(prefix: string, maxErrorCount: number) => Entry[]> {
   const entriesByInitial = new Map<string, Entry[]>();
-  yield* forEachInSteps(entries, entry =>
-    appendToIndex(entriesByInitial, entry.pattern.charAt(0), entry),
-  );
+  const entriesByInnerPair = new Map<string, Entry[]>();
+  yield* forEachInSteps(entries, entry => {
+    appendToIndex(entriesByInitial, entry.pattern.charAt(0), entry);
+    appendToIndex(entriesByInnerPair, entry.pattern.slice(1, 3), entry);
+  });
   const findByPair = memoizeByKey(
     pair =>
       entriesByInitial
         .get(pair.charAt(0))
         ?.filter(({pattern}) => pattern.includes(pair.charAt(1), 1)) ?? [],
-  );
-  const findBySecondLetter = memoizeByKey(letter =>
-    entries.filter(({pattern}) => pattern[1] === letter),
   );
   return (prefix, maxErrorCount) => {
     const candidates =
@@ -51,14 +53,13 @@ export function* buildPatternIndex<Entry extends {pattern: string}>(
             ...new Set([
               ...findByPair(prefix.slice(0, 2)),
               ...findByPair(prefix.charAt(0) + prefix.charAt(2)),
-              ...findBySecondLetter(prefix.charAt(1)).filter(
-                ({pattern}) => pattern[2] === prefix[2],
-              ),
+              ...(entriesByInnerPair.get(prefix.slice(1, 3)) ?? []),
             ]),
           ]
         : findByPair(prefix.slice(0, 2));
+    const letters = prefix.replace(ENDING_PATTERN, '');
     return candidates.filter(({pattern}) =>
-      hasLetters(pattern, prefix, maxErrorCount),
+      hasLetters(pattern, letters, maxErrorCount),
     );
   };
 }

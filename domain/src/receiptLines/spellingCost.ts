@@ -2,6 +2,8 @@
  * Every cost in this module approximates a negative log-likelihood, so costs add up.
  * A spelling cost is 0 for the word itself, 1 for "ygrt" as "yogurt" and 5 for "grafe" as "grape".
  */
+import {memoizeByKey} from '../groceries/collections';
+
 export const SPLIT_COST = 4.5;
 export const JOIN_COST = 2.5;
 const MISREAD_LETTER_COST = 5;
@@ -44,12 +46,12 @@ export function countLetters(text: string): number {
 }
 
 /** Returns the cost of `text` as a word outside the vocabulary, which is higher if it cannot be pronounced. */
-export function calculateUnknownCost(text: string): number {
+export const calculateUnknownCost = memoizeByKey((text): number => {
   const clusterCount = text.match(/[^aeiouy ](?=[^aeiouy ]{2})/g)?.length ?? 0;
   // Few words are this long, so a longer token is several.
   const excessLength = text.includes(' ') ? 0 : Math.max(0, text.length - 8);
   return 5 + 1.7 * text.length + 0.8 * clusterCount + 1.2 * excessLength;
-}
+});
 
 /** Adds the cost of an abbreviation being as short as `letterCount`. */
 export function addShortTextCost(cost: number, letterCount: number): number {
@@ -195,11 +197,19 @@ function alignRest(
   }
   const isSplit = letters[textIndex] === ' ';
   const nextIndex = textIndex + Number(isSplit);
+  const lastIndex =
+    errorCount < search.maxErrorCount
+      ? wordEndIndex - 1
+      : pattern.lastIndexOf(letters.charAt(nextIndex), wordEndIndex - 1);
   const isNextToVowel =
-    (patternIndex > 1 && isVowel(letters[textIndex - 1])) ||
-    (isVowel(letters[nextIndex]) && (letters[nextIndex + 1] ?? ' ') !== ' ');
+    lastIndex > patternIndex &&
+    ((patternIndex > 1 && isVowel(letters[textIndex - 1])) ||
+      (isVowel(letters[nextIndex]) && (letters[nextIndex + 1] ?? ' ') !== ' '));
   let omittedCost = 0;
-  for (let index = patternIndex; index < wordEndIndex; index++) {
+  for (let index = patternIndex; index <= lastIndex; index++) {
+    if (index > patternIndex) {
+      omittedCost += getOmissionCost(pattern, index - 1, isNextToVowel);
+    }
     // OCR reads a faded letter as a space.
     const stepCost = isSplit
       ? SPLIT_COST + (index > patternIndex + 1 ? omittedCost : 0)
@@ -208,7 +218,6 @@ function alignRest(
       break;
     }
     alignLetter(search, nextIndex, index, cost + stepCost, errorCount);
-    omittedCost += getOmissionCost(pattern, index, isNextToVowel);
   }
   if (spaceIndex >= 0) {
     alignLetter(search, nextIndex, spaceIndex + 1, truncatedCost, errorCount);

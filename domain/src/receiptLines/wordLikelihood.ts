@@ -99,10 +99,12 @@ export function createWordLikelihood(word: LineWord): WordLikelihood {
   const {ratesByStem, typeCountsByAisle} = getRateIndex();
   const sumsByType = new Map<ProductType, number>();
   const sumsByAisle = new Map<string, number>();
+  const nameRatesByStem = new Map<string, number>();
   let background =
     BACKGROUND_SHARES.unknown * Math.exp(-calculateUnknownCost(word.text));
   for (const stem of new Set(word.expansions.map(other => other.stem))) {
     const spellingLikelihood = getSpellingLikelihood(word, stem);
+    nameRatesByStem.set(stem, NAME_STEM_RATE * spellingLikelihood);
     background +=
       spellingLikelihood *
       getBackgroundShare(stem) *
@@ -125,10 +127,7 @@ export function createWordLikelihood(word: LineWord): WordLikelihood {
   });
   const getOwnSum = (type: ProductType): number =>
     sumsByType.get(type) ??
-    type.stems.reduce(
-      (sum, stem) => sum + NAME_STEM_RATE * getSpellingLikelihood(word, stem),
-      0,
-    );
+    type.stems.reduce((sum, stem) => sum + (nameRatesByStem.get(stem) ?? 0), 0);
   return {
     types,
     getLikelihood: type =>
