@@ -32,7 +32,7 @@ const FORMS_BY_CATEGORY = new Map([
 export const EXCLUSION_PATTERN =
   /\b(?:exclud\w+|excl|except|not valid|not including|does not include)\b[^)]*/gi;
 export const ANY_VARIETY_PATTERN =
-  /\b(?:(?:any|all|select|selected) (?:variet|flavor|scent|kind|type|fat|shape|style|cut|roast)|assorted)/i;
+  /\b(?:(?:any|all|select|selected) (?:variet|flavor|scent|kind|type|fat|shape|style|cut|roast|color)|assorted)/i;
 
 function findKnownBrands(tokens: Token[]): Phrase[] {
   const spans = findSpans(tokens).filter(span => span.phrase.kind === 'brand');

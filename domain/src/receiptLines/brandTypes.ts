@@ -23,6 +23,18 @@ export function isListedType(type: ProductType, brand: Brand | null): boolean {
   return brand?.types.some(other => areRelatedTypes(type, other)) ?? false;
 }
 
+/** True if `stems` extend the name of one of `types`. Rice vinegar is no flavor of rice. */
+export function isDerivedName(
+  stems: readonly string[],
+  types: readonly ProductType[],
+): boolean {
+  return types.some(
+    type =>
+      stems.length > type.stems.length &&
+      type.stems.every((stem, index) => stems[index] === stem),
+  );
+}
+
 /** Returns the types of `brand` that have `stems` in a name: the "tea" of Snapple is iced tea. */
 function findNamesakeTypes(
   stems: readonly string[],
@@ -96,13 +108,16 @@ export function resolveBrandTypes(
     brand.kind === 'specialized';
   const isNeighbor =
     type.role === 'ingredient' &&
-    (brand.types.length > 1 || brand.types[0]!.role !== 'product') &&
-    PERISHABLE_AISLE_IDS.includes(type.aisleId) &&
+    ((brand.types.length > 1 && PERISHABLE_AISLE_IDS.includes(type.aisleId)) ||
+      brand.types[0]!.role !== 'product') &&
     brand.types[0]!.aisleId === type.aisleId;
   const isFlavor =
     brand.types.length === 1 &&
     stems.every(stem => getVocabulary().flavors.has(stem));
   const isProduct =
     type.role === 'product' && !isFlavor && !isWeak && !type.isForm;
-  return !isRecipe && (isProduct || isNeighbor) ? [type] : [];
+  return !isRecipe &&
+    (isProduct || isNeighbor || isDerivedName(stems, brand.types))
+    ? [type]
+    : [];
 }

@@ -194,7 +194,13 @@ export function compareBrand(
     line.readings.find(other =>
       other.brandMatches.every(match => !ownBrands.includes(match.brand)),
     )?.cost ?? Infinity;
-  const isGuessed = letterCount <= 3 && spellingCost > 1;
+  // Two initials do not settle a brand that must also imply the product.
+  const isGuessed =
+    (letterCount <= 3 && spellingCost > 1) ||
+    (letterCount <= 2 &&
+      !reading.product.head &&
+      brand.keys[0]!.length > 3 &&
+      !brand.name.includes('&'));
   return {
     ...reading,
     brands,

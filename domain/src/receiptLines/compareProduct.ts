@@ -1,6 +1,6 @@
 import {HEAD_RANKS} from '../groceries/clauses';
 import type {ProductType} from '../groceries/taxonomy/taxonomy';
-import {isListedType} from './brandTypes';
+import {isDerivedName, isListedType} from './brandTypes';
 import {compareType, type TypeComparison} from './compareType';
 import {isNumeric, isPlural} from './lineText';
 import {MAX_CLEAR_COST, type LineWord} from './lookUpWord';
@@ -10,6 +10,7 @@ import {isPluralMention, type ProductReading} from './readProduct';
 import type {BrandedReading} from './readReceiptLine';
 import {countLetters} from './spellingCost';
 import {
+  findUnusualWords,
   getCueFeatures,
   getImpliedTypeFeatures,
   getOpenRangeFeatures,
@@ -30,6 +31,8 @@ export interface ProductComparison {
 }
 
 const MIN_CUT_OFF_LENGTH = 7;
+/** A few letters, or consonants only. */
+const UNKNOWN_BRAND_PATTERN = /^(?:[a-z]{2,4}|[b-df-hj-np-tv-z]{5,})$/;
 
 function compareTypes(
   lineTypes: readonly ProductType[],
@@ -103,13 +106,19 @@ function getNamedTypeFeatures(
       brand?.kind === 'specialized' &&
       !isListedType(types[0]!, brand),
     isBroader: isBroader && !terms.isDefaultType,
-    isImpliedBesideUnknown: !head && findUnexplainedWords(product).length > 0,
-    isImpliedBroader: !head && isBroader,
     precedesUnknownPlural:
       isUnlimited &&
       head !== null &&
       !isPluralMention(head, words) &&
       laterWords.some(({text}) => text.length > 4 && isPlural(text)),
+    // After an unknown abbreviation, which can be a brand of pizza, "CHEESE" can be a flavor.
+    followsUnknownBrand:
+      !brand &&
+      head?.stems.length === 1 &&
+      isModifier &&
+      words[0]!.spellingCost > 0 &&
+      UNKNOWN_BRAND_PATTERN.test(words[0]!.text) &&
+      findUnusualWords(product).includes(words[0]!),
     // "EGG DYE" describes a product that the taxonomy lacks.
     isModifierOfUnknown:
       isUnlimited && isModifier && laterWords.some(({text}) => text.length > 3),
@@ -129,9 +138,6 @@ function getOtherTypeFeatures(
   const isOtherHead = head !== null && !isHeadInTitle;
   const isSold =
     head !== null && (isOpenRange || isListedType(types[0]!, brand));
-  const contentWords = words.filter(
-    ({text, stems}) => text.length > 2 && stems.every(isContentStem),
-  );
   const titleWords = words.filter(
     ({isExpected}, index) =>
       isExpected &&
@@ -144,12 +150,22 @@ function getOtherTypeFeatures(
     stems.some(isContentStem),
   );
   const impliesOtherType = !head && types.length > 0 && terms.types.length > 0;
-  const otherCount = contentWords.filter(({isExpected}) => !isExpected).length;
   const nouns = terms.types.map(({stems}) => stems[stems.length - 1]!);
   return {
     isUnnamed: !head,
     isUnnamedOfOpenRange: !head && isOpenRange,
-    isUnnamedOfDiversified: !head && brand?.kind === 'diversified',
+    isUnnamedBesideOther:
+      !head &&
+      titleWords.length === 0 &&
+      words.some(({text}) => /^[a-z]{3}/.test(text)),
+    // In "TEXAS DIPPERS", another word stands where "Texas Toast" has its noun.
+    replacesTitleNoun:
+      titleWords.length > 0 &&
+      nouns.length > 0 &&
+      !words.some(({stems}) => stems.some(stem => nouns.includes(stem))) &&
+      words
+        .slice(words.indexOf(titleWords[titleWords.length - 1]!) + 1)
+        .some(({text, isExpected}) => !isExpected && /^[a-z]{3}/.test(text)),
     impliesOtherType,
     // The title can use another name for the brand's only product.
     impliesOnlyType:
@@ -169,12 +185,12 @@ function getOtherTypeFeatures(
       words[words.length - 1]!.isExpected &&
       countLetters(productText) >= MIN_CUT_OFF_LENGTH,
     isOtherHead,
+    isDerivedHead: isOtherHead && isDerivedName(head.stems, terms.types),
     otherHeadRank: isOtherHead ? Math.max(0, head.rank) : 0,
     isOtherTypeOfAnyBrand: !terms.brand,
     isTitleUntyped: terms.types.length === 0,
     titleWordCount: Math.min(3, expectedWords.length),
     titleAdjectiveCount: Math.min(2, titleWords.length - expectedWords.length),
-    hasOnlyTitleWords: otherCount === 0 && expectedWords.length > 0,
   };
 }
 
@@ -243,6 +259,11 @@ export function compareProduct(
     isSuggested &&
     isOpenRange &&
     (reading.product.head?.rank ?? 0) > HEAD_RANKS.flavor;
+  // "PRIME TENDER" need not be chicken.
+  const isWeakName =
+    isOpenRange &&
+    product.head !== null &&
+    product.head.rank < HEAD_RANKS.flavor / 2;
   // In "PRINGLES SOUR CREAM", the title of an offer for any brand is a flavor.
   const isBrandFlavor =
     !terms.brand &&
@@ -268,7 +289,9 @@ export function compareProduct(
         ? hasWholeTitle
         : (countHeadLetters(product) > 2 || isMainType || isLiteralTitle) &&
           (isLiteralTitle ||
-            (!hasOtherReading && isTypeLikely(probabilityFeatures))),
+            (!hasOtherReading &&
+              !isWeakName &&
+              isTypeLikely(probabilityFeatures))),
     features: {
       ...(relation === 'different'
         ? getOtherTypeFeatures(product, reading, terms, isOpenRange)
@@ -305,8 +328,6 @@ export function compareProduct(
           isOtherAbbreviation(product.words[index]!),
         ),
       namesOtherProduct: namesOtherProduct(product),
-      isFragment:
-        isOpenRange && product.head !== null && countHeadLetters(product) <= 2,
     },
   };
 }

@@ -186,12 +186,20 @@ function compareAlternative(
         ![null, 'marked'].includes(classifyStem(stem)) &&
         !line.brands.some(({stems}) => stems.includes(stem))),
   );
-  const lacksAnyOf = (qualifiers: ReadonlySet<string>): boolean =>
+  const lacksAnyOf = (
+    stems: readonly string[],
+    qualifiers: ReadonlySet<string>,
+  ): boolean =>
     !isAnyVariety &&
-    restrictiveStems.some(
-      stem => qualifiers.has(stem) && !line.stems.has(stem),
-    );
-  const lacksQualifier = lacksAnyOf(getVocabulary().qualifiers);
+    stems.some(stem => qualifiers.has(stem) && !line.stems.has(stem));
+  const lacksUsualQualifier = lacksAnyOf(
+    restrictiveStems,
+    getVocabulary().usualQualifiers,
+  );
+  const lacksQualifier = lacksAnyOf(
+    restrictiveStems,
+    getVocabulary().qualifiers,
+  );
   const missingStems = varietyStems.filter(stem => !line.stems.has(stem));
   const missing = new Set(
     missingStems.map(stem => {
@@ -228,8 +236,11 @@ function compareAlternative(
       ).includes(stem) || getVocabulary().unprintedWords.has(stem),
   );
   const lacksForm =
-    types.some(({aisleId}) => aisleId === 'produce') &&
-    missingStems.some(stem => ['frozen', 'canned'].includes(stem));
+    types.some(
+      ({aisleId}) =>
+        aisleId === 'produce' ||
+        (aisleId === 'canned' && line.product.types[0]?.aisleId === 'meat'),
+    ) && missingStems.some(stem => ['frozen', 'canned'].includes(stem));
   const lacksOrganic = missingStems.includes('organic');
   const lacksVariety = [...missing].some(
     kind => kind !== null && kind !== 'default',
@@ -238,6 +249,10 @@ function compareAlternative(
     stems =>
       stems.every(stem => titleStems.includes(stem)) &&
       stems.some(stem => missingStems.includes(stem)) &&
+      // The printer can cut "pasture raised" off after its first word.
+      !line.product.words[line.product.words.length - 1]?.stems.includes(
+        stems[0]!,
+      ) &&
       !hasSynonym(stems, line.stems),
   );
   const hasExtra = (...kinds: VarietyKind[]): boolean =>
@@ -259,12 +274,7 @@ function compareAlternative(
     lacksOrganic,
     lacksOrganicOfOpenRange: lacksOrganic && (!brand || brand.kind === 'store'),
     lacksForm,
-    lacksQualifier,
     lacksQualifierOfAnyBrand: lacksQualifier && !brand,
-    hasOtherQualifier:
-      lacksQualifier &&
-      !sharesVariety &&
-      hasExtra('flavor', 'name', 'adjective'),
     lacksVariety,
     lacksFlavor: missing.has('flavor'),
     lacksContrastOfAnyBrand:
@@ -275,7 +285,11 @@ function compareAlternative(
     hasWordForContrast:
       contrast === 'unstated' && !isDefaultType && hasOtherWord,
     hasWordForNeutral:
-      !lacksVariety && hasOtherWord && !extra.has('flavor') && lacksAdjective,
+      !lacksVariety &&
+      hasOtherWord &&
+      !extra.has('flavor') &&
+      (lacksAdjective ||
+        (lacksUsualQualifier && hasExtra('name', 'adjective'))),
     lacksFacet:
       missing.has('subtype') &&
       types.some(type => getVocabulary().facetTypes.has(type)) &&
@@ -289,9 +303,10 @@ function compareAlternative(
       !brand && ((lacksVariety && !isDefaultType) || lacksForm),
     // In "Ritz Bits", the name is the product.
     lacksProductName:
-      isMissing('name', 'flavor') && !sharesVariety && !terms.isTypeNamed,
-    // A bare brand is its original flavor.
-    isBareFlavor: missing.has('flavor') && line.product.words.length === 0,
+      (isMissing('name', 'flavor') && !sharesVariety && !terms.isTypeNamed) ||
+      (line.product.types.length === 0 &&
+        missing.has('name') &&
+        missingStems.some(stem => productLineStems.includes(stem))),
     hasOtherFlavor: missing.has('flavor') && extra.has('flavor'),
     hasOtherVariety:
       !sharesVariety &&
@@ -330,11 +345,24 @@ function compareAlternative(
       (extra.has('flavor') && shared.has('flavor')) ||
       (extra.has('adjective') &&
         (shared.has('default') || missing.has('default'))));
-  // "GRILLED CHICKEN" is no fresh chicken.
+  // "EXTRA LARGE" may not qualify as large.
+  const extendsTitleWord =
+    !isAnyVariety &&
+    getVocabulary().markedPhrases.some(
+      stems =>
+        stems[0] === 'extra' &&
+        stems.every(stem => line.stems.has(stem)) &&
+        !titleStems.includes('extra') &&
+        titleStems.includes(stems[1]!),
+    );
+  // "GRILLED CHICKEN" is no fresh chicken, and the corn of a cannery no fresh corn.
   const mayBePrepared =
     missingStems.includes('fresh') &&
-    hasExtra('flavor', 'adjective') &&
-    types.some(({aisleId}) => aisleId === 'meat');
+    ((hasExtra('flavor', 'adjective') &&
+      types.some(({aisleId}) => aisleId === 'meat')) ||
+      line.brands.some(other =>
+        other.types.some(({aisleId}) => aisleId === 'canned'),
+      ));
   return {
     features,
     isConfirmed:
@@ -343,9 +371,11 @@ function compareAlternative(
       !lacksOrganic &&
       !lacksVariety &&
       !lacksQualifier &&
-      !lacksAnyOf(getVocabulary().usualQualifiers) &&
+      !lacksUsualQualifier &&
+      !lacksAnyOf(titleStems, getVocabulary().narrowNames) &&
       !(hasOtherWord && missingStems.some(stem => /^\d+$/.test(stem))) &&
       !isNarrower &&
+      !extendsTitleWord &&
       !mayBePrepared &&
       !features.isNotDefault,
     sharedStemCount: titleStems.filter(stem => line.stems.has(stem)).length,

@@ -55,7 +55,8 @@ export const getStemIndex = createSteppedGetter(function* () {
 export function isCompleteWord(text: string): boolean {
   const stem = stemWord(text);
   return (
-    text.length > 2 &&
+    (text.length > 2 ||
+      (text.length === 2 && getVocabulary().namesByLastStem.has(text))) &&
     getVocabulary().allWords.has(stem) &&
     (stem.length > 2 || text !== `${stem}s`)
   );

@@ -24,13 +24,16 @@ interface DescriptionComparison {
   conditions: SizeComparison;
 }
 
-export const MIN_MATCH_PROBABILITY = 0.5;
+export const MIN_MATCH_PROBABILITY = 0.6;
 const MIN_CERTAIN_PROBABILITY = 0.85;
 /** Doubts that too many right lines have to refuse them, and that a person must settle. */
 const REVIEWED_FEATURES: readonly (keyof ProductFeatures)[] = [
   'hasCompetitorReading',
   'precedesOtherWord',
   'precedesFragment',
+  'followsUnknownBrand',
+  'endsInOtherNoun',
+  'hasCloseCompetitor',
   'isOtherHead',
   'hasDroppedPlural',
   'mayBeOtherListedType',
@@ -43,6 +46,8 @@ const REVIEWED_FEATURES: readonly (keyof ProductFeatures)[] = [
 ];
 /** Where no reading has the offer's type, the cheapest is selected. */
 const MAX_OTHER_SHARE = 0.998;
+/** The log-probability that readings with other brands can take from the offer's type before a person must check. */
+const MAX_CERTAIN_COMPETITOR_GAIN = 0.07;
 const BRAND_SCORE = 100;
 const CONFIRMATION_SCORE = 10;
 
@@ -83,19 +88,21 @@ function readForAnyBrand(
   const probability =
     1 - sumBy(options, ({other}) => other) / sumBy(options, ({total}) => total);
   const {reading} = best;
+  const competitorReadingGain = Math.max(
+    0,
+    Math.log((1 - best.other / best.total) / probability),
+  );
   return {
     ...reading,
     brands: reading.brandMatches.map(match => match.brand),
     // Initials do not settle the type that their brand implies.
     isCertain:
-      reading.product.head !== null ||
-      (reading.brandMatches[reading.brandMatches.length - 1]?.text.length ??
-        Infinity) > 2,
+      competitorReadingGain <= MAX_CERTAIN_COMPETITOR_GAIN &&
+      (reading.product.head !== null ||
+        (reading.brandMatches[reading.brandMatches.length - 1]?.text.length ??
+          Infinity) > 2),
     features: {
-      competitorReadingGain: Math.max(
-        0,
-        Math.log((1 - best.other / best.total) / probability),
-      ),
+      competitorReadingGain,
       isImpliedByGuess:
         !reading.product.head &&
         reading.brandMatches.some(({cost}) => cost > 0),
@@ -157,7 +164,7 @@ function compareDescription(
       terms,
     ),
     conditions: compareConditions(
-      line.sizes,
+      {text: productText, sizes: line.sizes},
       stems,
       reading.types,
       terms.conditions,

@@ -167,6 +167,7 @@ test.each([
     'Violife',
     'Vegan Cheese',
   ],
+  ['a brand that resembles a unit', 'GALLO MERLOT', 'Gallo', 'Wine'],
   ['a cut-off end', 'SPICY THAI NO', null, 'Spicy Thai Noodles'],
   ['a product outside the taxonomy', 'ACME GRT SEALANT', null, 'Grout Sealant'],
   [
@@ -200,6 +201,35 @@ test.each([
   ["is a regional brand's flavor", 'TORANI RASPBERRY', null, 'Raspberries'],
   ['has a store brand', 'GV SHARP CHEDDAR', 'Glen Vale', 'Cheddar'],
   ['lacks a marked subtype', 'YUBAN COFFEE', 'Yuban', 'Instant Coffee'],
+  [
+    'has a unit after a dash',
+    'APPLE CIDER - QUART',
+    null,
+    'Apple Cider, gallon',
+  ],
+  ['has a cut-off unit', 'APPLE CIDER GALL', null, 'Apple Cider, half gallon'],
+  ['has another count with no unit', 'BROWN EGGS 18', null, 'Eggs, 12 ct'],
+  [
+    'has fewer rolls',
+    'ANGEL SOFT 8 MEGA',
+    'Angel Soft',
+    'Toilet Paper, 12 rolls or larger',
+  ],
+  [
+    "extends the name of its brand's type",
+    'KOKUHO RICE VINEGAR',
+    'Kokuho Rose',
+    'Rice',
+  ],
+  ['is of another animal', 'DUCK THIGHS', null, 'Chicken Thighs'],
+  [
+    "replaces the title's noun",
+    'SUAVE TROPICAL COCONUT COND',
+    'Suave',
+    'Tropical Coconut Shampoo',
+  ],
+  ['is the form of a food', 'ONION BULBS', null, 'Light Bulbs'],
+  ['has a shorter name', 'RAYOVAC AA', 'Rayovac', 'AAA Batteries'],
 ])('refuses a line whose product %s', (_, description, brand, title) => {
   expect(
     matchReceiptLines([createLine(description)], [createOffer({brand, title})]),
@@ -215,6 +245,9 @@ test.each([
   ],
   ['GILLETTE QUORVEX', 'Gillette', 'Razors', 'weak_description'],
   ['BROWN RICE QUORVEX', null, 'Brown Rice', 'weak_description'],
+  ['ZQV 3 CHEESE', null, 'Cheese', 'weak_description'],
+  ['EXTRA LARGE EGGS', null, 'Large Eggs', 'unconfirmed_variety'],
+  ['YAMASA SOY SAUCE', 'Yamasa', 'Tamari', 'unconfirmed_variety'],
 ])(
   '%s needs a person for brand %s and title %s',
   (description, brand, title, ambiguity) => {

@@ -8,6 +8,7 @@ import {parseNumberWord, tokenizeText} from '../groceries/tokens';
 import {compareContrasts} from './contrasts';
 import {normalizeProductText} from './lineText';
 import {
+  compareFinalNumber,
   compareSizes,
   extractTitleSizes,
   hasBound,
@@ -143,7 +144,7 @@ function compareExcludedSizes(
 
 /** Compares a line with an offer's conditions. `unconfirmed` means that it does not show whether it meets a limit. */
 export function compareConditions(
-  lineSizes: readonly SizeRange[],
+  {text, sizes: lineSizes}: {text: string; sizes: readonly SizeRange[]},
   lineStems: ReadonlySet<string>,
   [lineType]: readonly ProductType[],
   conditions: OfferConditions,
@@ -162,6 +163,8 @@ export function compareConditions(
     isExcluded && 'different',
     conditions.hasOtherLimit && 'unconfirmed',
     compareExcludedSizes(lineSizes, conditions.excludedSizes),
+    lineSizes.length === 0 &&
+      compareFinalNumber(text, conditions.sizeLists.flat()),
     ...conditions.sizeLists.map(ranges => compareSizes(lineSizes, ranges)),
   ];
   return (

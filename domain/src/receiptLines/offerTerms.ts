@@ -54,7 +54,7 @@ export interface OfferTerms {
 }
 
 const PROMOTION_PATTERN =
-  /\b(?:any|all|select|selected) (?:variet|flavor|scent|kind|type|fat|shape|style|cut|roast|size|brand)\w*|\$\d+(?:\.\d+)?|\d+ ?(?:¢|% off)|\b(?:buy|get|any|on) (?:\d|one|two|three)\b(?![.%]| ?-? ?(?:oz|lb|ct|pack|pk|l\b|liter))/g;
+  /\b(?:any|all|select|selected) (?:variet|flavor|scent|kind|type|fat|shape|style|cut|roast|color|size|brand)\w*|\$\d+(?:\.\d+)?|\d+ ?(?:¢|% off)|\b(?:buy|get|any|on) (?:\d|one|two|three)\b(?![.%]| ?-? ?(?:oz|lb|ct|pack|pk|l\b|liter))/g;
 
 function removeName(tokens: Token[], name: string): Token[] {
   const key = getStems(tokenizeText(name))

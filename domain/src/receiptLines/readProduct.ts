@@ -6,7 +6,12 @@ import {
 } from '../groceries/taxonomy/taxonomy';
 import {getWordClasses} from '../groceries/taxonomy/wordClasses';
 import type {Brand} from './brands';
-import {areRelatedTypes, isListedType, resolveBrandTypes} from './brandTypes';
+import {
+  areRelatedTypes,
+  isDerivedName,
+  isListedType,
+  resolveBrandTypes,
+} from './brandTypes';
 import {compareType} from './compareType';
 import {isPluralWord, MAX_CLEAR_COST, type LineWord} from './lookUpWord';
 import {segmentWords} from './segmentWords';
@@ -247,10 +252,10 @@ export function readProduct(
       ? {...brand, types: [...expectation.types]}
       : brand,
     words,
-    [
-      ...expectation.types,
-      ...typeMentions.map(({type}) => type).filter(isExpectedType),
-    ],
+    // The other types that the line names gain as much from the title's spelling.
+    expectation.types.length > 0
+      ? [...expectation.types, ...typeMentions.map(({type}) => type)]
+      : [],
   );
   const mentions = typeMentions.map(mention => {
     const rank = rankMention(mention, typeMentions, words, brand);
@@ -280,7 +285,9 @@ export function readProduct(
     candidate !== null &&
     implied?.isLikely &&
     candidate.probability <= MAX_UNLIKELY_PROBABILITY &&
-    !candidate.types.some(isExpectedType);
+    !candidate.types.some(isExpectedType) &&
+    !isDerivedName(candidate.stems, [implied.type]) &&
+    !(candidate.stems.length > 1 && isListedType(candidate.type, brand));
   const head = isFlavor ? null : candidate;
   return {
     words,

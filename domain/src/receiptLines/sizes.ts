@@ -63,10 +63,15 @@ const LINE_SIZE_PATTERN = new RegExp(
 );
 /** "2O OZ", "2OCT". */
 const MISREAD_ZERO_PATTERN = /(\d)o(?= ?(?:oz|ct|pk|lb))/g;
+const GALLON_PATTERN = /(^|[^a-z])(?:gall|ga?ll?n)\b/g;
+const QUART_PATTERN = /(^|[^a-z])qrt\b/g;
+/** "12 MEGA", "6DR": a count of paper rolls. */
+const ROLL_COUNT_PATTERN =
+  /(\d) ?(?=mega(?: r|$)|(?:dbl|double|triple) (?:rl|roll)|[dt]r$)/g;
 const HALF_PATTERN =
   /\b(?:(?:1\/2|half|hlf)[ -]?(?=gal|gl\b|ga\b|doz|pint|pt\b|lb)|(hg|hgal|hgl)\b)/g;
 const NUMBERLESS_UNIT_PATTERN =
-  /(^|[^\d\s.-] ?)\b(gal|gallons?|gl|quarts?|qt|pints?|dozen|doz|dz)\b/g;
+  /(^|[^\d\s.-][ .-]{0,3})\b(gal|gallons?|gl|quarts?|qt|pints?|dozen|doz|dz)\b/g;
 /** A smaller weight in grams is a nutrient: "20G PROTEIN". */
 const MIN_GRAMS = 43;
 const NOMINAL_TOLERANCE = 0.03;
@@ -74,6 +79,8 @@ const LIMIT_TOLERANCE = 0.005;
 /** A container of this many ounces is not sold in packs of MIN_MULTIPACK_COUNT. */
 const MIN_BULK_OUNCES = 25;
 const MIN_MULTIPACK_COUNT = 4;
+/** The counts of larger packs are usually multiples of this. */
+const PACK_COUNT_STEP = 6;
 
 const BOUND_PATTERN = new RegExp(
   `\\d(?: \\w+){0,2} ?(?:${LOWER_BOUND}|${UPPER_BOUND})|\\b(?:at least|minimum(?: of)?) \\$?\\d`,
@@ -87,6 +94,8 @@ export function hasBound(text: string): boolean {
 function spellOutAmounts(text: string): string {
   return text
     .replace(/\bhalf(?: ?& ?| and | n | )half\b/g, '$&,')
+    .replace(GALLON_PATTERN, '$1gal')
+    .replace(QUART_PATTERN, '$1qt')
     .replace(HALF_PATTERN, (_, halfGallon?: string) =>
       halfGallon ? '0.5 gal' : '0.5 ',
     )
@@ -125,10 +134,9 @@ export function extractLineSizes(description: string): {
 } {
   const sizes: (SizeRange | null)[] = [];
   const text = spellOutAmounts(
-    description.replace(
-      MISREAD_ZERO_PATTERN,
-      (_, digit: string) => `${digit}0`,
-    ),
+    description
+      .replace(MISREAD_ZERO_PATTERN, (_, digit: string) => `${digit}0`)
+      .replace(ROLL_COUNT_PATTERN, '$1ct '),
   ).replace(
     LINE_SIZE_PATTERN,
     (
@@ -293,4 +301,27 @@ export function compareSizes(
     ranges.some(({min, max}) => min !== max)
     ? 'unconfirmed'
     : 'confirmed';
+}
+
+/** Compares a number without a unit at the end of `text`, as in "LARGE EGGS 18". It confirms no size, since it can be a code or be cut off. */
+export function compareFinalNumber(
+  text: string,
+  ranges: readonly SizeRange[],
+): SizeComparison {
+  const amount = Number(/[a-z] ([1-9]\d)$/.exec(text)?.[1]);
+  if (
+    !amount ||
+    ranges.length === 0 ||
+    ranges.some(
+      ({min, max}) => amount >= Math.floor(min) && amount <= Math.round(max),
+    )
+  ) {
+    return 'unstated';
+  }
+  return amount % PACK_COUNT_STEP === 0 &&
+    ranges.every(
+      ({dimension, min}) => dimension === 'count' && min > PACK_COUNT_STEP,
+    )
+    ? 'different'
+    : 'unconfirmed';
 }

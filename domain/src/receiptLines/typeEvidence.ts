@@ -37,8 +37,12 @@ function calculateLogOdds(probability: number): number {
   );
 }
 
-/** Counts the words that neither the title nor other products of the line's type have. */
-function countUnusualWords({words, head, types}: ProductReading): number {
+/** Returns the words that neither the title nor other products of the line's type have. */
+export function findUnusualWords({
+  words,
+  head,
+  types,
+}: ProductReading): LineWord[] {
   const {usualStemsByType, neutralWords, origins} = getVocabulary();
   const usualStems = types
     .flatMap(type => [type, ...type.ancestors])
@@ -56,7 +60,7 @@ function countUnusualWords({words, head, types}: ProductReading): number {
           origins.has(stem) ||
           usualStems.includes(stem),
       ),
-  ).length;
+  );
 }
 
 /** The odds of `offerTypes` against all other types. `ownProduct` is the line as read without the title. */
@@ -77,14 +81,13 @@ export function getProbabilityFeatures(
     ? {
         isOtherType: true,
         otherTypeLogOdds: logOdds,
-        otherTypeSurplus: Math.max(0, logOdds - 0.5),
       }
     : {
         typeSurplus: Math.max(0, logOdds),
         typeShortfall: Math.max(0, -logOdds),
         suggestedLogOdds: logOdds - ownLogOdds,
         unusualWordCount: product.head
-          ? Math.min(2, countUnusualWords(product))
+          ? Math.min(2, findUnusualWords(product).length)
           : 0,
       };
 }
@@ -179,11 +182,18 @@ export function getOpenRangeFeatures(
   const closeCompetitors = listCloseMentions(head, product).filter(mention =>
     competitors.includes(mention),
   );
-  // A name before a longer one, or before a final product, likely describes it: "CARAMEL APPLE DIP".
-  const isModifier = ({stems, wordIndexes}: RankedMention): boolean =>
-    Math.max(...wordIndexes) < lastIndex &&
-    (head.stems.length > stems.length ||
-      (head.type.role === 'product' &&
+  const unusualWords = findUnusualWords(product);
+  // A singular name before a longer one, or before a final product, likely describes it: "CARAMEL APPLE DIP".
+  const isModifier = (mention: RankedMention): boolean =>
+    Math.max(...mention.wordIndexes) < lastIndex &&
+    !isPluralMention(mention, words) &&
+    ((head.stems.length > mention.stems.length &&
+      (head.type.role === 'product' || mention.type.role !== 'product')) ||
+      ((head.type.role === 'product' ||
+        (mention.type.role !== 'product' &&
+          mention.wordIndexes.every(
+            index => !unusualWords.includes(words[index]!),
+          ))) &&
         head.spellingCost === 0 &&
         lastIndex === words.length - 1));
   const otherIndexes = [
@@ -194,18 +204,6 @@ export function getOpenRangeFeatures(
   ];
   return {
     hasCloseCompetitor: !closeCompetitors.every(isModifier),
-    // A final plural is the product even if the title has it as a flavor.
-    precedesPluralName:
-      !isPluralMention(head, words) &&
-      product.mentions.some(
-        mention =>
-          mention.wordIndexes[0] === words.length - 1 &&
-          mention.wordIndexes[0] === lastIndex + 1 &&
-          mention.type.role === 'ingredient' &&
-          !mention.isWeak &&
-          !areRelatedTypes(mention.type, head.type) &&
-          isPluralMention(mention, words),
-      ),
     // A flavor is written in the singular: "XMAS EGG".
     isSingularBesideOther:
       otherIndexes.length > 0 &&
@@ -223,6 +221,15 @@ export function getOpenRangeFeatures(
       !words[lastIndex + 1]!.isExpected &&
       !words[lastIndex + 1]!.stems.some(stem =>
         getVocabulary().adjectives.has(stem),
+      ),
+    // In "GARLIC BULBS" and "MANGO CUPS", the last word is the form of the first.
+    isFormOfOther:
+      (head.isWeak || head.isShorthand) &&
+      head.stems.length === 1 &&
+      !isFood(head.type) &&
+      product.mentions.some(
+        ({type, wordIndexes}) =>
+          isFood(type) && wordIndexes.includes(lastIndex - 1),
       ),
     hasCompetitorReading: hasCompetitorReading(head, product),
     precedesOtherWord:
@@ -248,6 +255,7 @@ export function getImpliedTypeFeatures(
   );
   const otherTypes =
     brand?.types.filter(type => !areRelatedTypes(type, types[0]!)) ?? [];
+  const lastWord = words[words.length - 1];
   const otherTypeStems = otherTypes.flatMap(({stems}) => stems);
   return {
     hasDroppedProduct: otherMentions.some(
@@ -256,6 +264,14 @@ export function getImpliedTypeFeatures(
     hasDroppedPlural: otherMentions.some(mention =>
       isPluralMention(mention, words),
     ),
+    // "STRIPS" is no word of a mouthwash, whereas any fruit can be its flavor.
+    endsInOtherNoun:
+      lastWord?.spellingCost === 0 &&
+      getVocabulary().namesByLastStem.has(lastWord.stems[0]!) &&
+      !getVocabulary().adjectives.has(lastWord.stems[0]!) &&
+      getTaxonomy().phrasesByKey.get(lastWord.stems[0]!)?.type?.aisleId !==
+        'produce' &&
+      findUnusualWords(product).includes(lastWord),
     mayBeOtherListedType:
       brand !== null &&
       otherTypes.length > 0 &&

@@ -171,6 +171,8 @@ export const getVocabulary = createSteppedGetter(function* () {
     qualifiers: new Set(splitStems(words.qualifiers)),
     /** Qualifiers that a receipt often omits. */
     usualQualifiers: new Set(splitStems(words.usualQualifiers)),
+    /** Words of a type's names that fit only some of its products, as "tamari" does soy sauce. */
+    narrowNames: new Set(splitStems(words.narrowNames)),
     /** Words that do not describe fresh produce. */
     processedWords: new Set(splitStems(...words.processedWords)),
     /** Phrases that describe only the listed types, as "pitted" does olives and dates. */
