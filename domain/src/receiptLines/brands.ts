@@ -35,6 +35,8 @@ export interface Brand {
   isFrozen: boolean;
   /** True for a regional or specialty brand, which few lines have. */
   isRare: boolean;
+  /** True for a store brand of a large chain, whose initials stand for no other brand. */
+  isFrequent: boolean;
   /** Words that describe all of the brand's products, so that receipts omit them: "vegan", "Greek". */
   impliedStems: string[];
 }
@@ -104,6 +106,7 @@ function createBrand(
     makers: [],
     isFrozen: false,
     isRare: false,
+    isFrequent: false,
     impliedStems: [],
   };
 }
@@ -190,6 +193,9 @@ export const getBrandRegistry = createSteppedGetter(function* () {
   );
   for (const name of data.frozenBrands.split('|')) {
     getBrand(name).isFrozen = true;
+  }
+  for (const name of data.frequentBrands.split('|')) {
+    getBrand(name).isFrequent = true;
   }
   for (const [words, names] of Object.entries(data.impliedWords)) {
     for (const name of names.split('|')) {

@@ -5,8 +5,8 @@ import {runSteps} from '../common/steps';
 import type {Brand} from './brands';
 import {isListedType} from './brandTypes';
 import {estimateTypes} from './estimateTypes';
-import {buildBrandFinder, type BrandMatch} from './findBrands';
-import {findListedStems, isCompleteWord} from './lookUpWord';
+import {buildBrandFinder, listInitials, type BrandMatch} from './findBrands';
+import {findListedStems, isCommonWord, isCompleteWord} from './lookUpWord';
 import type {BrandFeatures} from './matchWeights';
 import {
   getBrandPrior,
@@ -16,7 +16,7 @@ import {
   type BrandedReading,
   type LineReading,
 } from './readReceiptLine';
-import {countLetters} from './spellingCost';
+import {countLetters, normalizeLetters} from './spellingCost';
 import {findUnexplainedWords} from './unexplainedWords';
 import {getVocabulary} from './vocabulary';
 
@@ -111,6 +111,39 @@ function listReadings(
     );
 }
 
+/** The support that the rest of a line gives to a `match` that is short or not leading. */
+function getContextFeatures(
+  {product, brandMatches}: BrandedReading,
+  {brand, text, spellingCost, isLeading}: BrandMatch,
+): BrandFeatures {
+  const isSold = product.types.some(
+    type => brand.types.length === 0 || isListedType(type, brand),
+  );
+  const precedesSoldType =
+    isLeading && spellingCost > 0 && product.head !== null && isSold;
+  const letters = normalizeLetters(text);
+  const isFirstWord = brand.patterns[0]!.startsWith(`${letters} `);
+  return {
+    isInitialsBeforeType:
+      precedesSoldType &&
+      listInitials(brand).includes(letters.replace(/ /g, '')),
+    isPrefixBeforeType:
+      precedesSoldType &&
+      !findListedStems(text).some(stem =>
+        getVocabulary().neutralWords.has(stem),
+      ) &&
+      (isFirstWord ||
+        (brand.patterns[0]!.startsWith(letters) && !isCommonWord(text))),
+    // Some chains print the variety first: "MANGO JARRITOS".
+    followsVariety:
+      !isLeading &&
+      brandMatches.length === 1 &&
+      text.length > 3 &&
+      product.words.every(({stems}) => stems.length > 0) &&
+      isSold,
+  };
+}
+
 /** Finds `brand`, or a product line of it, on a line. Returns null if the line has neither, or another product line. */
 export function compareBrand(
   line: LineReading,
@@ -194,6 +227,7 @@ export function compareBrand(
     line.readings.find(other =>
       other.brandMatches.every(match => !ownBrands.includes(match.brand)),
     )?.cost ?? Infinity;
+  const isOtherWord = spellingCost > 0 && isCompleteWord(matches[0]!.text);
   // Two initials do not settle a brand that must also imply the product.
   const isGuessed =
     (letterCount <= 3 && spellingCost > 1) ||
@@ -208,12 +242,17 @@ export function compareBrand(
       gain >= MIN_CERTAIN_GAIN &&
       mayBeMaker &&
       !isGuessed &&
+      !isOtherWord &&
+      (matches[0]!.isLeading || spellingCost === 0) &&
       (isOwnReading ||
         spellingCost <= 1 ||
         letterCount > 6 ||
         reading.product.head !== null) &&
       spellingCost <= letterCount,
     features: {
+      ...(replacedMatch?.brand.isFrequent
+        ? {}
+        : getContextFeatures(reading, matches[0]!)),
       gainShortfall: Math.max(0, DECISIVE_GAIN - gain),
       impliedMarginShortfall:
         reading.product.head || isTypeName || brand.kind === 'store'
@@ -223,7 +262,7 @@ export function compareBrand(
       replacesStoreBrand:
         replacedMatch?.brand.kind === 'store' &&
         replacedMatch.spellingCost < spellingCost,
-      isOtherWord: spellingCost > 0 && isCompleteWord(matches[0]!.text),
+      isOtherWord,
       isOtherAbbreviation:
         !isOwnReading && spellingCost > 0 && abbreviatesWords(matches[0]!.text),
       isInside: !matches[0]!.isLeading,
@@ -234,6 +273,7 @@ export function compareBrand(
         !competitor,
       isInsideUnsupported:
         !matches[0]!.isLeading &&
+        !(spellingCost === 0 && line.text.endsWith(matches[0]!.text)) &&
         !reading.product.head &&
         findUnexplainedWords(reading.product).length > 0,
       isUnsupported: !isOwnReading && letterCount <= 3 && !reading.product.head,

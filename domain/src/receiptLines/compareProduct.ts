@@ -3,9 +3,11 @@ import type {ProductType} from '../groceries/taxonomy/taxonomy';
 import {isDerivedName, isListedType} from './brandTypes';
 import {compareType, type TypeComparison} from './compareType';
 import {isNumeric, isPlural} from './lineText';
-import {MAX_CLEAR_COST, type LineWord} from './lookUpWord';
+import {isCompleteWord, MAX_CLEAR_COST, type LineWord} from './lookUpWord';
 import type {ProductFeatures} from './matchWeights';
 import type {OfferTerms} from './offerTerms';
+import {getOmittedNounFeatures} from './titleEvidence';
+import {scoreSharedName} from './productNames';
 import {isPluralMention, type ProductReading} from './readProduct';
 import type {BrandedReading} from './readReceiptLine';
 import {countLetters} from './spellingCost';
@@ -90,13 +92,16 @@ function getNamedTypeFeatures(
     head.type.role !== 'product' &&
     (head.stems.length === 1 || head.type.role === 'flavor') &&
     !isPluralMention(head, words);
+  const sharedNameScore = scoreSharedName(words);
   return {
     ...(head ? {} : getImpliedTypeFeatures(product, brand)),
     ...(head && isUnlimited
       ? getOpenRangeFeatures(head, product, terms.types)
       : {}),
+    sharedNameScore,
     lacksMarkedType:
       isBroader &&
+      sharedNameScore < 1 &&
       terms.types.every(
         type =>
           getVocabulary().markedTypes.has(type) && type !== brand?.types[0],
@@ -105,20 +110,40 @@ function getNamedTypeFeatures(
       !terms.brand &&
       brand?.kind === 'specialized' &&
       !isListedType(types[0]!, brand),
+    // Fresh produce is printed before its variety, origin or grade: "PLUM SANTA ROSA".
+    isLeadingProduce:
+      head?.wordIndexes[0] === 0 &&
+      types[0]!.aisleId === 'produce' &&
+      product.mentions.length === 1 &&
+      laterWords.length > 0 &&
+      laterWords.every(({stems}) => stems.length === 0),
+    hasSeveralUnknownWords:
+      isUnlimited &&
+      isModifier &&
+      words.filter(({text, stems}) => text.length > 2 && stems.length === 0)
+        .length > 1,
+    isBroaderOfMainType:
+      isBroader &&
+      brand?.kind === 'specialized' &&
+      terms.types.includes(brand.types[0]!),
     isBroader: isBroader && !terms.isDefaultType,
     precedesUnknownPlural:
       isUnlimited &&
       head !== null &&
       !isPluralMention(head, words) &&
-      laterWords.some(({text}) => text.length > 4 && isPlural(text)),
+      laterWords.some(({text}) => text.length > 3 && isPlural(text)),
     // After an unknown abbreviation, which can be a brand of pizza, "CHEESE" can be a flavor.
     followsUnknownBrand:
       !brand &&
       head?.stems.length === 1 &&
       isModifier &&
-      words[0]!.spellingCost > 0 &&
-      UNKNOWN_BRAND_PATTERN.test(words[0]!.text) &&
-      findUnusualWords(product).includes(words[0]!),
+      findUnusualWords(product).some(word =>
+        word === words[0]
+          ? word.spellingCost > 0 && UNKNOWN_BRAND_PATTERN.test(word.text)
+          : word === words[head.wordIndexes[0]! - 1] &&
+            word.stems.length === 0 &&
+            !isCompleteWord(words[head.wordIndexes[0]!]!.text),
+      ),
     // "EGG DYE" describes a product that the taxonomy lacks.
     isModifierOfUnknown:
       isUnlimited && isModifier && laterWords.some(({text}) => text.length > 3),
@@ -152,6 +177,7 @@ function getOtherTypeFeatures(
   const impliesOtherType = !head && types.length > 0 && terms.types.length > 0;
   const nouns = terms.types.map(({stems}) => stems[stems.length - 1]!);
   return {
+    ...getOmittedNounFeatures(product, brand, terms, isSold),
     isUnnamed: !head,
     isUnnamedOfOpenRange: !head && isOpenRange,
     isUnnamedBesideOther:
@@ -251,10 +277,12 @@ export function compareProduct(
   const isMainType =
     reading.brand?.kind === 'specialized' &&
     product.types[0] === reading.brand.types[0];
-  const isSuggested =
-    relation !== 'different' &&
-    compareTypes(reading.product.types, new Set(), terms).relation ===
-      'different';
+  const ownRelation = compareTypes(
+    reading.product.types,
+    new Set(),
+    terms,
+  ).relation;
+  const isSuggested = relation !== 'different' && ownRelation === 'different';
   const hasOtherReading =
     isSuggested &&
     isOpenRange &&
@@ -286,7 +314,7 @@ export function compareProduct(
     sharedType,
     isShown:
       relation === 'different'
-        ? hasWholeTitle
+        ? hasWholeTitle && (isLiteralTitle || !product.head || !isOpenRange)
         : (countHeadLetters(product) > 2 || isMainType || isLiteralTitle) &&
           (isLiteralTitle ||
             (!hasOtherReading &&
@@ -311,6 +339,16 @@ export function compareProduct(
       ...(isLiteralTitle ? {} : probabilityFeatures),
       hasWholeUntypedTitle:
         hasWholeTitle && !isOpenRange && !terms.stems.some(isContentStem),
+      endsInInitial:
+        !isLiteralTitle &&
+        ownRelation !== 'same' &&
+        product.words
+          .slice(-1)
+          .some(
+            ({text, isExpected, spellingCost}) =>
+              isExpected && text.length === 1 && spellingCost > 0,
+          ),
+      sharesStoreBrand: terms.brand?.kind === 'store' && relation !== 'broader',
       isLiteralTitle,
       isWithinTitle:
         relation !== 'different' &&
@@ -318,6 +356,7 @@ export function compareProduct(
         product.words.every(
           ({isExpected, text}) => isExpected || text.length < 3,
         ) &&
+        product.words.filter(({isExpected}) => !isExpected).length <= 2 &&
         product.words.filter(({isExpected}) => isExpected).length > 1,
       hasOtherAbbreviation: product.words.some(isOtherAbbreviation),
       isHeadOtherAbbreviation:

@@ -5,6 +5,7 @@ import {compareContrasts, hasSynonym} from './contrasts';
 import {isNumeric} from './lineText';
 import {estimateAgreement, type VarietyFeatures} from './matchWeights';
 import type {OfferTerms} from './offerTerms';
+import {scoreSharedName} from './productNames';
 import type {ProductReading} from './readProduct';
 import {getVocabulary, listTypeNames} from './vocabulary';
 
@@ -266,6 +267,8 @@ function compareAlternative(
       getWordClasses().adjectives.has(stem) &&
       !getVocabulary().unprintedWords.has(stem),
   );
+  const onlyOmitsVariety =
+    lacksVariety && !hasOtherWord && !hasExtra('flavor', 'adjective', 'marked');
   const features: VarietyFeatures = {
     hasContrast: contrast === 'different',
     lacksMarked: missing.has('marked') || lacksMarkedPhrase,
@@ -276,6 +279,14 @@ function compareAlternative(
     lacksForm,
     lacksQualifierOfAnyBrand: lacksQualifier && !brand,
     lacksVariety,
+    // The line's own name identifies the variety: "ANCHO" need not add "chile".
+    sharesName:
+      shared.has('name') &&
+      (onlyOmitsVariety ||
+        (lacksVariety &&
+          !isMissing('flavor', 'name', 'adjective', 'marked') &&
+          scoreSharedName(line.product.words) === 1)),
+    sharesPart: onlyOmitsVariety && sharesVariety,
     lacksFlavor: missing.has('flavor'),
     lacksContrastOfAnyBrand:
       contrast === 'unstated' && !brand && !isDefaultType,

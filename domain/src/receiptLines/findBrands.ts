@@ -15,6 +15,7 @@ import {
   listMisreadings,
   normalizeLetters,
 } from './spellingCost';
+import {getDistinctiveness} from './productNames';
 import {getVocabulary} from './vocabulary';
 
 export interface BrandMatch {
@@ -56,6 +57,7 @@ const MAX_COST_PER_LETTER = 2.2;
 const MIN_GAIN = 3.3;
 const MAX_KEY_LENGTH = 32;
 const MIN_JOINED_LENGTH = 7;
+const MIN_PART_LENGTH = 3;
 const PREFIX_LENGTH = 3;
 
 function isMarker(token: string): boolean {
@@ -82,18 +84,40 @@ function countOtherWords(text: string, brand: Brand): number {
   ).length;
 }
 
+/** Returns the initials of a brand's words or, for a compound such as "Darigold", of its parts. */
+export function listInitials({patterns}: Brand): string[] {
+  const [pattern = ''] = patterns;
+  return pattern.includes(' ')
+    ? [pattern.replace(/(\S)\S* ?/g, '$1')]
+    : [...pattern].flatMap((letter, index) =>
+        index >= MIN_PART_LENGTH &&
+        pattern.length - index >= MIN_PART_LENGTH &&
+        [pattern.slice(0, index), pattern.slice(index)].some(
+          part => part.length > MIN_PART_LENGTH && isCompleteWord(part),
+        )
+          ? pattern.charAt(0) + letter
+          : [],
+      );
+}
+
 /** Returns the brand's initials, a surname such as "Scudder" and, since a store brand is on many lines, the misreadings of its usual ones. */
-function listGuessedKeys({
-  patterns: [pattern = ''],
-  keys,
-  kind,
-}: Brand): string[] {
+function listGuessedKeys(brand: Brand): string[] {
+  const {
+    patterns: [pattern = ''],
+    keys,
+    kind,
+  } = brand;
   return [
-    ...(pattern.includes(' ') ? [pattern.replace(/(\S)\S* ?/g, '$1')] : []),
+    ...listInitials(brand),
     ...pattern
       .split(' ')
       .slice(1)
-      .filter(word => word.length > 4 && !isCompleteWord(word))
+      .filter(
+        word =>
+          word.length > 4 &&
+          getDistinctiveness(stemWord(word)) > 0 &&
+          !getVocabulary().genericBrandWords.has(stemWord(word)),
+      )
       .map(word => getBrandKey([word])),
     ...keys
       .filter(key => kind === 'store' && key.length <= 3)

@@ -4,17 +4,21 @@ import type {Brand} from './brands';
 import {compareBrand, type BrandComparison} from './compareBrand';
 import {compareProduct, type ProductComparison} from './compareProduct';
 import {compareVariety, type VarietyComparison} from './compareVariety';
+import {isCommonWord} from './lookUpWord';
 import {estimateAgreement, type ProductFeatures} from './matchWeights';
 import {compareConditions} from './offerConditions';
 import type {Candidate, MatchAmbiguity} from './offerMatch';
 import type {OfferTerms} from './offerTerms';
-import {readProduct} from './readProduct';
+import {isPluralMention, readProduct} from './readProduct';
 import {
+  mayLackBrand,
   readWithBrands,
   type BrandedReading,
   type LineReading,
 } from './readReceiptLine';
+import {segmentWords} from './segmentWords';
 import type {SizeComparison} from './sizes';
+import {scoreSharedName} from './productNames';
 import {sumProbabilities} from './estimateTypes';
 
 interface DescriptionComparison {
@@ -43,6 +47,9 @@ const REVIEWED_FEATURES: readonly (keyof ProductFeatures)[] = [
   'hasDroppedProduct',
   'isSingularBesideOther',
   'isProcessedIngredient',
+  'endsInInitial',
+  'isFlavorHead',
+  'namesOtherProduct',
 ];
 /** Where no reading has the offer's type, the cheapest is selected. */
 const MAX_OTHER_SHARE = 0.998;
@@ -64,6 +71,21 @@ function weighReading(
   );
   const {different} = sumProbabilities(estimate, terms.types);
   return {reading, total, other: total * Math.min(different, MAX_OTHER_SHARE)};
+}
+
+/** True if the offer's type is no flavor in `reading`: a flavor is written in the singular, and seldom in three words. */
+function isNamedInFull(
+  {productText, brand}: BrandedReading,
+  terms: OfferTerms,
+): boolean {
+  const {head, words} = readProduct(productText, brand, terms);
+  return (
+    head !== null &&
+    ((head.spellingCost === 0 &&
+      head.rank > 0 &&
+      isPluralMention(head, words)) ||
+      (words.length > 2 && words.every(({isExpected}) => isExpected)))
+  );
 }
 
 /**
@@ -92,21 +114,62 @@ function readForAnyBrand(
     0,
     Math.log((1 - best.other / best.total) / probability),
   );
+  const isImpliedByGuess =
+    !reading.product.head && reading.brandMatches.some(({cost}) => cost > 0);
   return {
     ...reading,
     brands: reading.brandMatches.map(match => match.brand),
     // Initials do not settle the type that their brand implies.
     isCertain:
+      !(
+        isImpliedByGuess &&
+        readings.some(
+          ({product}) =>
+            product.head && isPluralMention(product.head, product.words),
+        )
+      ) &&
       competitorReadingGain <= MAX_CERTAIN_COMPETITOR_GAIN &&
       (reading.product.head !== null ||
         (reading.brandMatches[reading.brandMatches.length - 1]?.text.length ??
           Infinity) > 2),
     features: {
-      competitorReadingGain,
-      isImpliedByGuess:
-        !reading.product.head &&
-        reading.brandMatches.some(({cost}) => cost > 0),
+      competitorReadingGain:
+        competitorReadingGain > MAX_CERTAIN_COMPETITOR_GAIN &&
+        isNamedInFull(reading, terms)
+          ? 0
+          : competitorReadingGain,
+      isImpliedByGuess,
     },
+  };
+}
+
+/** Reads a line without `brand` as its product if the line prints a product line of the title: "RISTORANTE PIZZA". */
+function readForUnprintedBrand(
+  line: LineReading,
+  brand: Brand,
+  terms: OfferTerms,
+): BrandComparison | null {
+  if (!mayLackBrand(line)) {
+    return null;
+  }
+  const {words} = segmentWords(line.text, terms.stems);
+  const score = scoreSharedName(words);
+  const isWithinTitle =
+    words.length > 1 && words.every(({isExpected}) => isExpected);
+  // An unknown first word can be another brand.
+  if (
+    score === 0 ||
+    (score < 1 && !isWithinTitle) ||
+    (!words[0]!.isExpected && !isCommonWord(words[0]!.text))
+  ) {
+    return null;
+  }
+  return {
+    ...readWithBrands(line.text, [], 0),
+    brand,
+    brands: [brand],
+    isCertain: false,
+    features: {isUnprinted: true},
   };
 }
 
@@ -134,6 +197,13 @@ function compareDescription(
       .map(
         (word, index) => `${reading.words[index]!.stems[0]}${word.stems[0]}`,
       ),
+    // It can also split one: "corn starch".
+    ...terms.stems.slice(1).flatMap((stem, index) => {
+      const parts = [terms.stems[index]!, stem];
+      return reading.words.some(word => word.stems.includes(parts.join('')))
+        ? parts
+        : [];
+    }),
     ...reading.mentions.flatMap(mention => mention.stems),
     ...brands.flatMap(other =>
       other === terms.brand || !terms.brand
@@ -157,7 +227,13 @@ function compareDescription(
     !terms.isAnyVariety &&
     lineBrand?.types.length !== 1;
   return {
-    brand,
+    brand: {
+      ...brand,
+      features: {
+        ...brand.features,
+        sharedNameScore: terms.brand ? scoreSharedName(reading.words) : 0,
+      },
+    },
     product: {...product, features: {...product.features, isBareBrand}},
     variety: compareVariety(
       {product: reading, brands, stems, sharedType: product.sharedType},
@@ -234,7 +310,8 @@ export function createDescriptionMatcher(
   }
   return terms => {
     const brand = terms.brand
-      ? getBrandComparison(terms.brand, terms.productLines)
+      ? (getBrandComparison(terms.brand, terms.productLines) ??
+        readForUnprintedBrand(line, terms.brand, terms))
       : readForAnyBrand(line, terms);
     return (
       brand && rateComparison(compareDescription(line, brand, terms), terms)

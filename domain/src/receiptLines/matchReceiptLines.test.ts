@@ -168,6 +168,8 @@ test.each([
     'Vegan Cheese',
   ],
   ['a brand that resembles a unit', 'GALLO MERLOT', 'Gallo', 'Wine'],
+  ['a cut-off word that spells another', 'BOGLE CHAR', 'Bogle', 'Chardonnay'],
+  ['one word for two of the title', 'ARGO CORNSTARCH', 'Argo', 'Corn Starch'],
   ['a cut-off end', 'SPICY THAI NO', null, 'Spicy Thai Noodles'],
   ['a product outside the taxonomy', 'ACME GRT SEALANT', null, 'Grout Sealant'],
   [
@@ -230,6 +232,28 @@ test.each([
   ],
   ['is the form of a food', 'ONION BULBS', null, 'Light Bulbs'],
   ['has a shorter name', 'RAYOVAC AA', 'Rayovac', 'AAA Batteries'],
+  [
+    'is complete without the noun',
+    'KS CASHEWS',
+    'Kirkland Signature',
+    'Cashew Milk',
+  ],
+  [
+    'has another brand before the product line',
+    'KROGER VELMORA PIZZA',
+    'Ashgrove',
+    'Velmora Pizza',
+  ],
+  [
+    'shares only common words with the title',
+    'THIN CRUST PIZZA',
+    'Ashgrove',
+    'Thin Crust Pizza',
+  ],
+  ['is a dish', 'SALMON BAKE', null, 'Salmon'],
+  ['has its skin', 'COD FILLET SKIN ON', null, 'Skinless Cod Fillets'],
+  ['has its bone', 'PORK CHOPS BONE IN', null, 'Boneless Pork Chops'],
+  ['has another form', 'SPORT SUNSCREEN LOTION', null, 'Sunscreen Spray'],
 ])('refuses a line whose product %s', (_, description, brand, title) => {
   expect(
     matchReceiptLines([createLine(description)], [createOffer({brand, title})]),
@@ -245,7 +269,17 @@ test.each([
   ],
   ['GILLETTE QUORVEX', 'Gillette', 'Razors', 'weak_description'],
   ['BROWN RICE QUORVEX', null, 'Brown Rice', 'weak_description'],
+  ['GRAND QUORVEX MLK', null, 'Milk', 'weak_description'],
   ['ZQV 3 CHEESE', null, 'Cheese', 'weak_description'],
+  [
+    'GV HEAVY WHIPPING',
+    'Great Value',
+    'Heavy Whipping Cream',
+    'weak_description',
+  ],
+  ['VELMORA PIZZA', 'Ashgrove', 'Velmora Pizza', 'weak_description'],
+  ['BW WHOLE MILK', 'Brackwood', 'Whole Milk', 'weak_description'],
+  ['LEMON LOACKR', 'Loacker', 'Cookies', 'weak_description'],
   ['EXTRA LARGE EGGS', null, 'Large Eggs', 'unconfirmed_variety'],
   ['YAMASA SOY SAUCE', 'Yamasa', 'Tamari', 'unconfirmed_variety'],
 ])(
@@ -305,10 +339,11 @@ test('finds offers in a large catalog in steps, and parses few of them', () => {
     createOffer({id: 'store', brand: 'Kroger', title: 'Kroger Cheese'}),
     createOffer({id: 'any', brand: null, title: 'Fresh Fruit'}),
     createOffer({id: 'line', brand: 'Wrenmoor', title: 'Wrenmoor Tide Pods'}),
+    createOffer({id: 'name', brand: 'Ashgrove', title: 'Velmora Pizza'}),
   );
   const steps = matchReceiptLinesInSteps(
-    ['KRO SHRP CHDR', 'FUJI APPLES', 'TIDE PODS 42CT'].map(text =>
-      createLine(text),
+    ['KRO SHRP CHDR', 'FUJI APPLES', 'TIDE PODS 42CT', 'VELMORA PIZZA'].map(
+      text => createLine(text),
     ),
     offers,
   );
@@ -321,6 +356,7 @@ test('finds offers in a large catalog in steps, and parses few of them', () => {
     'store',
     'any',
     'line',
+    'name',
   ]);
   expect(stepCount).toBeGreaterThan(100);
   expect(parsedIds.size).toBeLessThan(100);

@@ -7,7 +7,9 @@ import {MIN_MATCH_PROBABILITY} from './matchDescription';
 import {estimateAgreement} from './matchWeights';
 import type {ClaimableOffer} from './offerMatch';
 import {readProduct} from './readProduct';
-import type {LineReading} from './readReceiptLine';
+import {mayLackBrand, type LineReading} from './readReceiptLine';
+import {segmentWords} from './segmentWords';
+import {getDistinctiveness, MIN_NAME_LENGTH} from './productNames';
 import {
   createTitleLookup,
   MAX_COMPARED_COUNT,
@@ -15,6 +17,7 @@ import {
 } from './titleLookup';
 
 const MAX_BRAND_COUNT = 12;
+const NAME_PREFIX_LENGTH = 4;
 const MAX_GAIN_DIFFERENCE = 5;
 
 /** Removes the inexact matches whose letters fit another brand far better: "MDWBRK" is Meadowbrook, not Meadow Farms. */
@@ -28,26 +31,36 @@ function removeOutspelledMatches(matches: BrandMatch[]): BrandMatch[] {
   );
 }
 
-/** Creates a function that returns the offers of other brands whose title names a brand, as "Mars Snickers" does. */
+/** Creates a function that returns the branded offers whose title has words that start with those of a name. */
 function createNameLookup(
   offers: readonly ClaimableOffer[],
-): (brand: Brand) => ClaimableOffer[] {
+): (name: string) => ClaimableOffer[] {
   const getTitles = createLazyGetter(() =>
     offers.map(({title, brand}) => (brand ? title.toLowerCase() : '')),
   );
-  return brand => {
-    const parts = brand.name.toLowerCase().split(/\W+/);
+  return name => {
+    const parts = name.toLowerCase().split(/\W+/);
     const namePattern = new RegExp(`\\b${parts.join('.{0,5}')}`);
     const titles = getTitles();
-    return offers
-      .filter(
-        (offer, index) =>
-          titles[index]!.includes(parts[0]!) &&
-          namePattern.test(titles[index]!) &&
-          resolveBrand(offer.brand ?? '') !== brand,
-      )
-      .slice(0, MAX_COMPARED_COUNT);
+    return offers.filter(
+      (_, index) =>
+        titles[index]!.includes(parts[0]!) && namePattern.test(titles[index]!),
+    );
   };
+}
+
+/** Returns the first letters of each word of `line` that can be a product line of an unprinted brand. */
+function listNamePrefixes(line: LineReading): string[] {
+  return (mayLackBrand(line) ? segmentWords(line.text).words : [])
+    .filter(
+      ({text, spellingCost, stems}) =>
+        text.length >= MIN_NAME_LENGTH &&
+        (stems.every(stem => getDistinctiveness(stem) > 0) ||
+          (spellingCost > 0 &&
+            text.length > NAME_PREFIX_LENGTH &&
+            !stems[0]!.startsWith(text.slice(0, NAME_PREFIX_LENGTH)))),
+    )
+    .map(({text}) => text.slice(0, NAME_PREFIX_LENGTH));
 }
 
 /**
@@ -119,8 +132,20 @@ export function* buildOfferLookup(
         offerLists.push(yield* lookupsByBrand.get(brand)!(comparison.product));
       }
     }
+    // The title of another brand's offer can name the line's brand: "Mars Snickers".
     for (const {brand} of line.brandMatches) {
-      offerLists.push(brand.kind === 'store' ? [] : findNamingOffers(brand));
+      offerLists.push(
+        (brand.kind === 'store' ? [] : findNamingOffers(brand.name))
+          .filter(offer => resolveBrand(offer.brand ?? '') !== brand)
+          .slice(0, MAX_COMPARED_COUNT),
+      );
+    }
+    for (const prefix of listNamePrefixes(line)) {
+      const namingOffers = findNamingOffers(prefix);
+      // A word of many titles is no product line.
+      offerLists.push(
+        namingOffers.length > MAX_COMPARED_COUNT ? [] : namingOffers,
+      );
     }
     return new Set(offerLists.flat());
   };

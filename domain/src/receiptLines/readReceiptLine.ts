@@ -6,7 +6,12 @@ import {getBrandKey, getBrandRegistry, type Brand} from './brands';
 import {isListedType} from './brandTypes';
 import {buildBrandFinder, calculateGain, type BrandMatch} from './findBrands';
 import {normalizeProductText, splitTokens} from './lineText';
-import {findListedStems, getStemIndex, isCompleteWord} from './lookUpWord';
+import {
+  findListedStems,
+  getStemIndex,
+  isCompleteWord,
+  MAX_CLEAR_COST,
+} from './lookUpWord';
 import {readProduct, type ProductReading} from './readProduct';
 import {extractLineSizes, type SizeRange} from './sizes';
 import {getRateIndex} from './wordLikelihood';
@@ -158,6 +163,11 @@ function findKnownBrands(text: string): BrandMatch[] {
             match.text.length > leadingMatch.text.length)),
     ),
   );
+}
+
+/** True if `line` has no brand, or only one that is guessed from a poor spelling. */
+export function mayLackBrand({brandMatches}: LineReading): boolean {
+  return brandMatches.every(({spellingCost}) => spellingCost > MAX_CLEAR_COST);
 }
 
 /** Reads a description into brand, product type, variety words and sizes. */

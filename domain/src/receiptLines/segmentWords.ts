@@ -9,7 +9,9 @@ import {
   createExpansion,
   createWord,
   findListedStems,
+  isCommonWord,
   isCompleteWord,
+  isPluralWord,
   lookUpToken,
   lookUpWord,
   MAX_CLEAR_COST,
@@ -40,6 +42,9 @@ type Segment = TextRange & Segmentation;
 const EXPECTED_STEM_COST = 2.5;
 /** The cost of an abbreviation that happens to spell another word. */
 export const COMPLETE_WORD_COST = 4.5;
+const TRUNCATED_WORD_COST = 2.5;
+const MIN_TRUNCATED_COUNT = 3;
+const LAST_LETTER_COST = 3;
 const PHRASE_COST = 7;
 const EXPECTED_PHRASE_COST = 2.4;
 const MAX_PART_COST = 3.2;
@@ -203,6 +208,20 @@ export function findBoundaries(text: string): Set<number> {
   return boundaries;
 }
 
+/** Returns the cost of `text`, an abbreviation of `stem`, spelling another word. */
+function getOtherWordCost(text: string, stem: string): number {
+  if (!isCompleteWord(text)) {
+    return 0;
+  }
+  // "CHAR" can be cut from "chardonnay", whereas "GRAPE" is a part of "grapefruit".
+  const isTruncation =
+    stem.startsWith(text) &&
+    stem.length >= text.length + MIN_TRUNCATED_COUNT &&
+    !stem.endsWith('less') &&
+    !isCommonWord(stem.slice(text.length));
+  return isTruncation ? TRUNCATED_WORD_COST : COMPLETE_WORD_COST;
+}
+
 /** Returns the parts of `text` that can stand for `stem`. */
 function findStemRanges(
   text: string,
@@ -230,7 +249,14 @@ function findStemRanges(
         ) {
           const spellingCost =
             addShortTextCost(cost, letterCount) +
-            (cost > 0 && isCompleteWord(part) ? COMPLETE_WORD_COST : 0);
+            (cost > 0
+              ? getOtherWordCost(
+                  cost > SPLIT_COST
+                    ? part.slice(part.lastIndexOf(' ') + 1)
+                    : part,
+                  stem,
+                )
+              : 0);
           if (spellingCost + EXPECTED_STEM_COST < calculateUnknownCost(part)) {
             ranges.push({startIndex, endIndex, spellingCost});
           }
@@ -267,6 +293,34 @@ const getExpectedSegments = memoizeByKey((key): Segment[] => {
   );
 });
 
+/** Reads a final letter as the stem that follows the previous word's in `expectedStems`: "LOBSTER T". */
+function expandLastLetter(
+  words: LineWord[],
+  expectedStems: readonly string[],
+): LineWord[] {
+  const [previous, last] = words.slice(-2);
+  if (
+    !previous?.isExpected ||
+    last?.text.length !== 1 ||
+    last.stems.length > 0 ||
+    isPluralWord(previous)
+  ) {
+    return words;
+  }
+  const stem =
+    expectedStems[
+      expectedStems.findIndex(other => previous.stems.includes(other)) + 1
+    ];
+  return stem?.startsWith(normalizeLetters(last.text))
+    ? [
+        ...words.slice(0, -1),
+        createWord(last.text, [
+          createExpectedExpansion(stem, LAST_LETTER_COST),
+        ]),
+      ]
+    : words;
+}
+
 /**
  * Returns the cheapest reading of `text` as words, which can run together or be split.
  * `expectedStems` are likelier than other stems, so they are recognized in a poorer spelling.
@@ -298,5 +352,6 @@ export function segmentWords(
       });
     }
   }
-  return bestByEndIndex.get(text.length)!;
+  const {words, cost} = bestByEndIndex.get(text.length)!;
+  return {words: expandLastLetter(words, expectedStems), cost};
 }

@@ -19,10 +19,12 @@ import {
 } from './readProduct';
 import {listCloseMentions} from './typeCertainty';
 import {findUnexplainedWords} from './unexplainedWords';
-import {getVocabulary, listNameStems} from './vocabulary';
+import {getVocabulary, listNameStems, listUsualStems} from './vocabulary';
 
 /** Bounds the log-odds of a probability. */
 const SMOOTHING_PROBABILITY = 0.002;
+/** So few letters abbreviate some type by chance. */
+const MAX_GUESSED_LENGTH = 5;
 const MIN_USUAL_PROBABILITY = 0.75;
 const MIN_UNUSUAL_PROBABILITY = 0.95;
 
@@ -37,30 +39,29 @@ function calculateLogOdds(probability: number): number {
   );
 }
 
-/** Returns the words that neither the title nor other products of the line's type have. */
-export function findUnusualWords({
-  words,
-  head,
-  types,
-}: ProductReading): LineWord[] {
-  const {usualStemsByType, neutralWords, origins} = getVocabulary();
+/** Returns the `candidates`, by default the words outside the title, that other products of the line's type lack. */
+export function findUnusualWords(
+  {words, head, types}: ProductReading,
+  candidates: readonly LineWord[] = words.filter(word => !word.isExpected),
+): LineWord[] {
+  const {neutralWords, origins} = getVocabulary();
   const usualStems = types
-    .flatMap(type => [type, ...type.ancestors])
-    .flatMap(type => usualStemsByType.get(type) ?? [])
+    .flatMap(listUsualStems)
     .concat(types.flatMap(listNameStems));
-  return words.filter(
-    ({text, stems, isExpected}, index) =>
-      text.length > 2 &&
-      !isNumeric(text) &&
-      !isExpected &&
-      !head?.wordIndexes.includes(index) &&
-      !stems.some(
-        stem =>
-          neutralWords.has(stem) ||
-          origins.has(stem) ||
-          usualStems.includes(stem),
-      ),
-  );
+  const headWords = head?.wordIndexes.map(index => words[index]) ?? [];
+  return candidates
+    .filter(word => !headWords.includes(word))
+    .filter(
+      ({text, stems}) =>
+        text.length > 2 &&
+        !isNumeric(text) &&
+        !stems.some(
+          stem =>
+            neutralWords.has(stem) ||
+            origins.has(stem) ||
+            usualStems.includes(stem),
+        ),
+    );
 }
 
 /** The odds of `offerTypes` against all other types. `ownProduct` is the line as read without the title. */
@@ -196,6 +197,7 @@ export function getOpenRangeFeatures(
           ))) &&
         head.spellingCost === 0 &&
         lastIndex === words.length - 1));
+  const otherHeads = closeCompetitors.filter(mention => !isModifier(mention));
   const otherIndexes = [
     ...competitors
       .filter(({rank, isWeak}) => rank > 0 && !isWeak)
@@ -203,7 +205,14 @@ export function getOpenRangeFeatures(
     ...findUnexplainedWords(product).map(word => words.indexOf(word)),
   ];
   return {
-    hasCloseCompetitor: !closeCompetitors.every(isModifier),
+    hasCloseCompetitor: otherHeads.length > 0,
+    isCompetitorGuessed:
+      otherHeads.length > 0 &&
+      otherHeads.every(
+        ({spellingCost, wordIndexes}) =>
+          spellingCost > 0 &&
+          words[wordIndexes[0]!]!.text.length <= MAX_GUESSED_LENGTH,
+      ),
     // A flavor is written in the singular: "XMAS EGG".
     isSingularBesideOther:
       otherIndexes.length > 0 &&
@@ -250,12 +259,17 @@ export function getImpliedTypeFeatures(
       type.role !== 'flavor' &&
       wordIndexes.some(index => !words[index]!.isExpected),
   );
-  const usualStems = [types[0]!, ...types[0]!.ancestors].flatMap(
-    type => getVocabulary().usualStemsByType.get(type) ?? [],
-  );
+  const usualStems = listUsualStems(types[0]!);
   const otherTypes =
     brand?.types.filter(type => !areRelatedTypes(type, types[0]!)) ?? [];
   const lastWord = words[words.length - 1];
+  const lastType = getTaxonomy().phrasesByKey.get(
+    lastWord?.stems[0] ?? '',
+  )?.type;
+  const endsInFlavor =
+    lastType &&
+    (lastType.aisleId === 'produce' ||
+      (lastType.role !== 'product' && types[0]!.role === 'product'));
   const otherTypeStems = otherTypes.flatMap(({stems}) => stems);
   return {
     hasDroppedProduct: otherMentions.some(
@@ -269,8 +283,7 @@ export function getImpliedTypeFeatures(
       lastWord?.spellingCost === 0 &&
       getVocabulary().namesByLastStem.has(lastWord.stems[0]!) &&
       !getVocabulary().adjectives.has(lastWord.stems[0]!) &&
-      getTaxonomy().phrasesByKey.get(lastWord.stems[0]!)?.type?.aisleId !==
-        'produce' &&
+      !endsInFlavor &&
       findUnusualWords(product).includes(lastWord),
     mayBeOtherListedType:
       brand !== null &&

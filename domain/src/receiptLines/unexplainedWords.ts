@@ -30,13 +30,23 @@ export function findUnexplainedWords({
 /** True if a noun outside the taxonomy follows the head: "GARLIC PRESS", "CHICKEN CASSEROLE". */
 export function namesOtherProduct(product: ProductReading): boolean {
   const {head, words} = product;
+  const {otherNouns} = getVocabulary();
+  const unexplainedWords = findUnexplainedWords(product);
   return (
     head !== null &&
-    findUnexplainedWords(product).some(
-      word =>
+    words.some(
+      (word, index) =>
         word.spellingCost <= MAX_CLEAR_COST &&
-        words.indexOf(word) > Math.min(...head.wordIndexes) &&
-        getVocabulary().otherNouns.has(word.stems[0]!),
+        index > Math.min(...head.wordIndexes) &&
+        (unexplainedWords.includes(word)
+          ? otherNouns.has(word.stems[0]!)
+          : // The final "BAKE" of "PASTA BAKE" is no cut-off "baked".
+            index === words.length - 1 &&
+            !word.isExpected &&
+            word.stems.length > 1 &&
+            word.stems.includes(word.text) &&
+            otherNouns.has(word.text) &&
+            !head.wordIndexes.includes(index)),
     )
   );
 }

@@ -135,6 +135,8 @@ export const getVocabulary = createSteppedGetter(function* () {
     usualStemsByType,
     namesByLastStem,
     namesByType,
+    /** The stems of all types' names. */
+    nameStems,
     stemsByAbbreviation,
     phrasesByAbbreviation: new Map(
       Object.entries(words.phraseAbbreviations).map(([text, phrases]) => [
@@ -226,6 +228,13 @@ export function getStemPrior(stem: string): number {
 export function listTypeNames(type: ProductType): TypeName[] {
   return [type, ...type.ancestors].flatMap(
     namedType => getVocabulary().namesByType.get(namedType) ?? [],
+  );
+}
+
+/** Returns the words that describe the products of `type` and of its ancestors. */
+export function listUsualStems(type: ProductType): string[] {
+  return [type, ...type.ancestors].flatMap(
+    other => getVocabulary().usualStemsByType.get(other) ?? [],
   );
 }
 
