@@ -12,6 +12,9 @@ const PERISHABLE_AISLE_IDS = ['dairy', 'meat', 'deli', 'produce'];
 /** Aisles whose products are named after other foods. */
 const RECIPE_AISLE_IDS = ['pet', 'baby', 'frozen'];
 
+/** Aisles whose flavors are named after other foods. */
+const FLAVORED_AISLE_IDS = ['candy', 'snacks'];
+
 export function areRelatedTypes(
   left: ProductType,
   right: ProductType,
@@ -21,6 +24,20 @@ export function areRelatedTypes(
 
 export function isListedType(type: ProductType, brand: Brand | null): boolean {
   return brand?.types.some(other => areRelatedTypes(type, other)) ?? false;
+}
+
+/** True if `type` can be a flavor or scent of `brand`, which is not known to sell it: "GLADE SUGAR COOKIE". */
+export function mayBeBrandFlavor(
+  type: ProductType,
+  brand: Brand | null,
+): boolean {
+  return (
+    brand?.kind === 'specialized' &&
+    isFood(type) &&
+    !isListedType(type, brand) &&
+    (!isFood(brand.types[0]!) ||
+      FLAVORED_AISLE_IDS.includes(brand.types[0]!.aisleId))
+  );
 }
 
 /** True if `stems` extend the name of one of `types`. Rice vinegar is no flavor of rice. */

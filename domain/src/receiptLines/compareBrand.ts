@@ -37,6 +37,8 @@ const DECISIVE_MARGIN = 12;
 const MIN_CERTAIN_GAIN = 4.5;
 const SHARED_INITIALS_GAIN = 3.5;
 const MIN_SPELLED_LENGTH = 6;
+/** So many letters do not spell a brand by chance. */
+const MIN_DISTINCTIVE_LENGTH = 9;
 
 /** "Kraft Singles" extends Kraft, whereas Chex Mix is no Chex. */
 function isExtension(other: Brand, brand: Brand): boolean {
@@ -273,7 +275,11 @@ export function compareBrand(
         !competitor,
       isInsideUnsupported:
         !matches[0]!.isLeading &&
-        !(spellingCost === 0 && line.text.endsWith(matches[0]!.text)) &&
+        !(
+          spellingCost === 0 &&
+          (line.text.endsWith(matches[0]!.text) ||
+            letterCount >= MIN_DISTINCTIVE_LENGTH)
+        ) &&
         !reading.product.head &&
         findUnexplainedWords(reading.product).length > 0,
       isUnsupported: !isOwnReading && letterCount <= 3 && !reading.product.head,

@@ -1,6 +1,6 @@
 import {HEAD_RANKS} from '../groceries/clauses';
 import type {ProductType} from '../groceries/taxonomy/taxonomy';
-import {isDerivedName, isListedType} from './brandTypes';
+import {isDerivedName, isListedType, mayBeBrandFlavor} from './brandTypes';
 import {compareType, type TypeComparison} from './compareType';
 import {isNumeric, isPlural} from './lineText';
 import {isCompleteWord, MAX_CLEAR_COST, type LineWord} from './lookUpWord';
@@ -109,7 +109,11 @@ function getNamedTypeFeatures(
     isUnlistedOfAnyBrand:
       !terms.brand &&
       brand?.kind === 'specialized' &&
-      !isListedType(types[0]!, brand),
+      !isListedType(types[0]!, brand) &&
+      // A dairy sells more dairy products than are listed for it.
+      ![types[0]!, brand.types[0]!].every(
+        ({aisleId}) => aisleId === 'dairy' && brand.impliedStems.length === 0,
+      ),
     // Fresh produce is printed before its variety, origin or grade: "PLUM SANTA ROSA".
     isLeadingProduce:
       head?.wordIndexes[0] === 0 &&
@@ -153,10 +157,11 @@ function getNamedTypeFeatures(
 /** The doubts about a line that names no type or another one, and its agreement with the title's words. */
 function getOtherTypeFeatures(
   product: ProductReading,
-  {brand, productText}: BrandedReading,
+  reading: BrandedReading,
   terms: OfferTerms,
   isOpenRange: boolean,
 ): ProductFeatures {
+  const {brand, productText} = reading;
   const {head, words, types} = product;
   const isHeadInTitle =
     head?.wordIndexes.every(index => words[index]!.isExpected) ?? false;
@@ -177,7 +182,7 @@ function getOtherTypeFeatures(
   const impliesOtherType = !head && types.length > 0 && terms.types.length > 0;
   const nouns = terms.types.map(({stems}) => stems[stems.length - 1]!);
   return {
-    ...getOmittedNounFeatures(product, brand, terms, isSold),
+    ...getOmittedNounFeatures(product, reading, terms, isSold),
     isUnnamed: !head,
     isUnnamedOfOpenRange: !head && isOpenRange,
     isUnnamedBesideOther:
@@ -295,8 +300,9 @@ export function compareProduct(
   // In "PRINGLES SOUR CREAM", the title of an offer for any brand is a flavor.
   const isBrandFlavor =
     !terms.brand &&
-    relation === 'different' &&
-    Boolean(reading.brand?.types.length);
+    (relation === 'different'
+      ? Boolean(reading.brand?.types.length)
+      : mayBeBrandFlavor(product.types[0]!, reading.brand));
   const isLiteralTitle =
     !isBrandFlavor &&
     terms.alternatives.some(stems => spellsStems(product.words, stems));
@@ -349,6 +355,7 @@ export function compareProduct(
               isExpected && text.length === 1 && spellingCost > 0,
           ),
       sharesStoreBrand: terms.brand?.kind === 'store' && relation !== 'broader',
+      isBrandFlavor: isBrandFlavor && relation !== 'different',
       isLiteralTitle,
       isWithinTitle:
         relation !== 'different' &&

@@ -1,7 +1,13 @@
+import {stemWord} from '../groceries/stemWord';
 import {getTaxonomy, type ProductType} from '../groceries/taxonomy/taxonomy';
 import {getWordClasses} from '../groceries/taxonomy/wordClasses';
 import type {Brand} from './brands';
-import {compareContrasts, hasSynonym} from './contrasts';
+import {
+  compareContrasts,
+  hasScopedContrast,
+  hasSynonym,
+  negatesOfferStem,
+} from './contrasts';
 import {isNumeric} from './lineText';
 import {estimateAgreement, type VarietyFeatures} from './matchWeights';
 import type {OfferTerms} from './offerTerms';
@@ -160,7 +166,9 @@ function printsOtherWord(
       !isExpected &&
       text.length > 2 &&
       !isNumeric(text) &&
-      !missingStems.some(stem => stem.startsWith(text)) &&
+      !missingStems.some(
+        stem => stem.startsWith(text) || stem === `non${text}`,
+      ) &&
       !stems.some(stem => isPackagingStem(stem) || impliedStems.includes(stem)),
   );
 }
@@ -192,7 +200,12 @@ function compareAlternative(
     qualifiers: ReadonlySet<string>,
   ): boolean =>
     !isAnyVariety &&
-    stems.some(stem => qualifiers.has(stem) && !line.stems.has(stem));
+    stems.some(
+      stem =>
+        qualifiers.has(stem) &&
+        !line.stems.has(stem) &&
+        !(stem === 'ground' && hasSynonym([stem], line.stems)),
+    );
   const lacksUsualQualifier = lacksAnyOf(
     restrictiveStems,
     getVocabulary().usualQualifiers,
@@ -227,14 +240,17 @@ function compareAlternative(
     kind => kind !== null && kind !== 'default',
   );
   const extra = findExtraKinds(line, terms);
+  const offerStems = isFresh ? [...titleStems, 'fresh'] : titleStems;
   const contrast = compareContrasts(
-    isFresh ? [...titleStems, 'fresh'] : titleStems,
+    offerStems,
     line.stems,
     stem =>
       (line.product.head
         ? impliedStems
         : (line.sharedType?.stems ?? [])
-      ).includes(stem) || getVocabulary().unprintedWords.has(stem),
+      ).includes(stem) ||
+      getVocabulary().unprintedWords.has(stem) ||
+      (stem === 'ground' && line.sharedType?.aisleId === 'spices'),
   );
   const lacksForm =
     types.some(
@@ -265,12 +281,16 @@ function compareAlternative(
     stem =>
       classifyStem(stem) === null &&
       getWordClasses().adjectives.has(stem) &&
-      !getVocabulary().unprintedWords.has(stem),
+      !getVocabulary().unprintedWords.has(stem) &&
+      !hasSynonym([stem], line.stems),
   );
   const onlyOmitsVariety =
     lacksVariety && !hasOtherWord && !hasExtra('flavor', 'adjective', 'marked');
   const features: VarietyFeatures = {
-    hasContrast: contrast === 'different',
+    hasContrast:
+      contrast === 'different' ||
+      hasScopedContrast(line.product.words, offerStems, types) ||
+      negatesOfferStem(line.product.words, terms.stems),
     lacksMarked: missing.has('marked') || lacksMarkedPhrase,
     isDefaultOfContrast:
       !isDefaultType && contrast === 'unstated' && extra.has('default'),
@@ -344,7 +364,10 @@ function compareAlternative(
       !extra.has('default') &&
       hasExtra('adjective', 'name'),
     isAnyVariety:
-      isAnyVariety && isMissing('flavor', 'name', 'adjective', 'default'),
+      isAnyVariety &&
+      isMissing('flavor', 'name', 'adjective', 'default') &&
+      // The sour cream of a yogurt brand is no variety of a line that prints "YOGURT".
+      (terms.isTypeNamed || sharesVariety || !line.product.head),
   };
   // "STRAWBERRY BANANA" may not qualify as strawberry, "DIET COKE" as Coke, nor "WAVY ORIGINAL" as original.
   const isNarrower =
@@ -401,13 +424,20 @@ export function compareVariety(
   const namedAlternatives = terms.alternatives.filter(stems =>
     stems.some(stem => line.stems.has(stem)),
   );
+  const impliedStems = [
+    ...(terms.brand?.impliedStems ?? []),
+    // The aisle is no variety: "Baking Yeast".
+    ...terms.types.flatMap(({aisleId, stems}) => {
+      const stem = stemWord(aisleId);
+      return classifyStem(stem) === 'name' && !stems.includes(stem) ? stem : [];
+    }),
+  ];
   const [bestMatch] = (
     namedAlternatives.length > 0 ? namedAlternatives : terms.alternatives
   )
     .map(stems =>
       stems.filter(
-        stem =>
-          line.stems.has(stem) || !terms.brand?.impliedStems.includes(stem),
+        stem => line.stems.has(stem) || !impliedStems.includes(stem),
       ),
     )
     .map(stems => compareAlternative(stems, line, terms))

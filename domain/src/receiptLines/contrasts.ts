@@ -1,4 +1,12 @@
+import type {ProductType} from '../groceries/taxonomy/taxonomy';
+import {MAX_CLEAR_COST, type LineWord} from './lookUpWord';
 import {getVocabulary} from './vocabulary';
+
+const NEGATIONS = ['no', 'non', 'without', 'zero', '0%'];
+
+function hasAnyName(stems: ReadonlySet<string>, names: string[][]): boolean {
+  return names.some(name => name.every(stem => stems.has(stem)));
+}
 
 /** Compares the values that exclude one another, such as sliced and shredded. */
 export function compareContrasts(
@@ -6,15 +14,13 @@ export function compareContrasts(
   lineStems: ReadonlySet<string>,
   isImplied: (stem: string) => boolean,
 ): 'same' | 'unstated' | 'different' {
-  const isOnLine = (names: string[][]): boolean =>
-    names.some(name => name.every(stem => lineStems.has(stem)));
+  const isOnLine = (names: string[][]): boolean => hasAnyName(lineStems, names);
+  const offerStemSet = new Set(offerStems);
   let result: 'same' | 'unstated' = 'same';
   for (const values of new Set(
     offerStems.flatMap(stem => getVocabulary().contrastsByStem.get(stem) ?? []),
   )) {
-    const offerValues = values.filter(names =>
-      names.some(name => name.every(stem => offerStems.includes(stem))),
-    );
+    const offerValues = values.filter(names => hasAnyName(offerStemSet, names));
     if (offerValues.length > 0 && !offerValues.some(isOnLine)) {
       if (values.some(isOnLine)) {
         return 'different';
@@ -37,6 +43,60 @@ export function hasSynonym(
     .some(
       names =>
         names.some(name => String(name) === String(phraseStems)) &&
-        names.some(name => name.every(stem => lineStems.has(stem))),
+        hasAnyName(lineStems, names),
     );
+}
+
+/** True if `words` clearly print another value than `offerStems` of a contrast that holds for `offerTypes`: tuna in oil against tuna in water. */
+export function hasScopedContrast(
+  words: readonly LineWord[],
+  offerStems: readonly string[],
+  offerTypes: readonly ProductType[],
+): boolean {
+  const offerScopes = offerTypes.flatMap(type => [
+    type.aisleId,
+    ...[type, ...type.ancestors, ...type.groups].map(({name}) => name),
+  ]);
+  const offerStemSet = new Set(offerStems);
+  const likelyStems = new Set(words.flatMap(({stems}) => stems));
+  // "GRN" can be "ground", and is likelier "green".
+  const clearStems = new Set(
+    words.flatMap(({stems, spellingCost}) =>
+      spellingCost <= MAX_CLEAR_COST ? stems.slice(0, 1) : [],
+    ),
+  );
+  return getVocabulary().scopedContrasts.some(
+    ({scopes, contrasts}) =>
+      scopes.some(scope => offerScopes.includes(scope)) &&
+      contrasts.some(values => {
+        const offerNames = values
+          .filter(names => hasAnyName(offerStemSet, names))
+          .flat();
+        return (
+          offerNames.length > 0 &&
+          !hasAnyName(likelyStems, offerNames) &&
+          hasAnyName(clearStems, values.flat())
+        );
+      }),
+  );
+}
+
+/** True if `words` negate one of `offerStems`, which negate nothing: "NO PULP" or "PULP FREE" against "with Pulp". */
+export function negatesOfferStem(
+  words: readonly LineWord[],
+  offerStems: readonly string[],
+): boolean {
+  return (
+    !offerStems.some(stem => stem === 'free' || NEGATIONS.includes(stem)) &&
+    words.some(
+      ({stems}, index) =>
+        (NEGATIONS.includes(words[index - 1]?.stems[0] ?? '') ||
+          words[index + 1]?.stems[0] === 'free') &&
+        stems.some(
+          stem =>
+            offerStems.includes(stem) &&
+            getVocabulary().negatableWords.has(stem),
+        ),
+    )
+  );
 }

@@ -20,6 +20,7 @@ import {segmentWords} from './segmentWords';
 import type {SizeComparison} from './sizes';
 import {scoreSharedName} from './productNames';
 import {sumProbabilities} from './estimateTypes';
+import {getVocabulary} from './vocabulary';
 
 interface DescriptionComparison {
   brand: BrandComparison;
@@ -36,6 +37,7 @@ const REVIEWED_FEATURES: readonly (keyof ProductFeatures)[] = [
   'precedesOtherWord',
   'precedesFragment',
   'followsUnknownBrand',
+  'followsDishNoun',
   'endsInOtherNoun',
   'hasCloseCompetitor',
   'isOtherHead',
@@ -211,6 +213,11 @@ function compareDescription(
         : other.stems,
     ),
     ...(lineBrand?.isFrozen ? ['frozen'] : []),
+    // Sardines are seafood, and neither fresh nor frozen.
+    ...(reading.types[0]?.aisleId === 'canned' &&
+    terms.types.some(type => getVocabulary().typesByGroup.has(type))
+      ? ['canned']
+      : []),
   ]);
   const impliedStems = (productText && terms.brand?.impliedStems) || [];
   const product = compareProduct(

@@ -253,13 +253,15 @@ function parseTerms(
     isDefaultType: types.some(type => getVocabulary().defaultTypes.has(type)),
     isTypeNamed:
       types.length === 0 ||
-      types
-        .flatMap(listNameStems)
-        .some(stem =>
-          typeTokens.some(
-            token => token.stem.endsWith(stem) && stem.length > 2,
-          ),
+      types.flatMap(listNameStems).some(stem =>
+        typeTokens.some(
+          // A title can split the name: "Corn Starch".
+          (token, index) =>
+            `${typeTokens[index - 1]?.word ?? ''}${token.stem}`.endsWith(
+              stem,
+            ) && stem.length > 2,
         ),
+      ),
     alternatives,
     stems: [
       ...new Set([

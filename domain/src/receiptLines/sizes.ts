@@ -63,6 +63,8 @@ const LINE_SIZE_PATTERN = new RegExp(
 );
 /** "2O OZ", "2OCT". */
 const MISREAD_ZERO_PATTERN = /(\d)o(?= ?(?:oz|ct|pk|lb))/g;
+/** "18 0Z", "5 1B". */
+const MISREAD_UNIT_PATTERN = /(\d |fl\.? ?)(?:(0z)|[1i]bs?)\b/g;
 const GALLON_PATTERN = /(^|[^a-z])(?:gall|ga?ll?n)\b/g;
 const QUART_PATTERN = /(^|[^a-z])qrt\b/g;
 /** "12 MEGA", "6DR": a count of paper rolls. */
@@ -136,6 +138,10 @@ export function extractLineSizes(description: string): {
   const text = spellOutAmounts(
     description
       .replace(MISREAD_ZERO_PATTERN, (_, digit: string) => `${digit}0`)
+      .replace(
+        MISREAD_UNIT_PATTERN,
+        (_, prefix: string, ounces?: string) => prefix + (ounces ? 'oz' : 'lb'),
+      )
       .replace(ROLL_COUNT_PATTERN, '$1ct '),
   ).replace(
     LINE_SIZE_PATTERN,

@@ -240,6 +240,22 @@ export function getOpenRangeFeatures(
         ({type, wordIndexes}) =>
           isFood(type) && wordIndexes.includes(lastIndex - 1),
       ),
+    // "SANDWICH CHEESE" is cheese, and "SANDWICH HAM CHEESE" is a sandwich.
+    followsDishNoun:
+      head.type.role !== 'product' &&
+      words
+        .slice(0, lastIndex)
+        .some(
+          ({stems: [stem], spellingCost, isExpected}, index) =>
+            !isExpected &&
+            spellingCost <= MAX_CLEAR_COST &&
+            getVocabulary().dishNouns.has(stem!) &&
+            (competitors.some(({type}) => type.role === 'ingredient') ||
+              !(
+                head.wordIndexes.includes(index) ||
+                listUsualStems(head.type).includes(stem!)
+              )),
+        ),
     hasCompetitorReading: hasCompetitorReading(head, product),
     precedesOtherWord:
       !isPluralMention(head, words) &&
@@ -273,7 +289,13 @@ export function getImpliedTypeFeatures(
   const otherTypeStems = otherTypes.flatMap(({stems}) => stems);
   return {
     hasDroppedProduct: otherMentions.some(
-      ({type, spellingCost}) => type.role === 'product' && spellingCost === 0,
+      ({type, spellingCost, stems}) =>
+        type.role === 'product' &&
+        spellingCost === 0 &&
+        !(
+          brand?.types.length === 1 &&
+          stems.every(stem => getVocabulary().flavors.has(stem))
+        ),
     ),
     hasDroppedPlural: otherMentions.some(mention =>
       isPluralMention(mention, words),

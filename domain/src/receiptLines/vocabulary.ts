@@ -39,6 +39,12 @@ function splitStems(...lines: string[]): string[] {
   return lines.join(' ').split(' ').map(stemWord);
 }
 
+function parseContrast(text: string): string[][][] {
+  return text
+    .split(', ')
+    .map(value => value.split('|').map(name => splitStems(name)));
+}
+
 function* buildStemSet(lines: readonly string[]): Steps<Set<string>> {
   return new Set(yield* mapInSteps(lines.join(' ').split(' '), stemWord));
 }
@@ -87,10 +93,12 @@ export const getVocabulary = createSteppedGetter(function* () {
           appendToIndex(stemsByAbbreviation, text, stemWord(word)),
         ),
   );
-  const contrasts = words.contrasts.map(contrast =>
-    contrast
-      .split(', ')
-      .map(value => value.split('|').map(name => splitStems(name))),
+  const contrasts = words.contrasts.map(parseContrast);
+  const scopedContrasts = Object.entries(words.scopedContrasts).map(
+    ([scopes, text]) => ({
+      scopes: scopes.split('|'),
+      contrasts: text.split('; ').map(parseContrast),
+    }),
   );
   const contrastsByStem = new Map<string, string[][][][]>();
   contrasts.forEach(values =>
@@ -122,6 +130,7 @@ export const getVocabulary = createSteppedGetter(function* () {
   const frequentWords = yield* buildStemSet(Object.keys(words.abbreviations));
   const origins = yield* buildStemSet(words.origins);
   const otherNouns = yield* buildStemSet(words.otherNouns);
+  const dishNouns = new Set(splitStems(words.dishNouns));
   const usualStems = new Set<string>();
   const usualStemsByType = new Map<ProductType, string[]>();
   for (const [name, text] of Object.entries(typeWords)) {
@@ -152,6 +161,17 @@ export const getVocabulary = createSteppedGetter(function* () {
     weakNouns: new Set(splitStems(words.weakNouns)),
     /** Names of products outside the taxonomy. */
     otherNouns,
+    /** Dishes that a line can name before their ingredients: "OMELET HAM CHEDDAR". */
+    dishNouns,
+    /** What a product is sold with or without. */
+    negatableWords: new Set(splitStems(words.negatableWords)),
+    /** The types that an offer for another covers, beside the taxonomy's groups. */
+    typesByGroup: new Map(
+      Object.entries(words.typeGroups).map(([group, names]) => [
+        getType(group),
+        names.split('|').map(getType),
+      ]),
+    ),
     /** Countries and regions, which can follow a product's name. */
     origins,
     /** The types that shoppers buy most often. */
@@ -160,6 +180,8 @@ export const getVocabulary = createSteppedGetter(function* () {
     defaultTypes: new Set(words.defaultTypes.split('|').map(getType)),
     /** Each contrast lists values that exclude one another; each value lists its names. */
     contrastsByStem,
+    /** Contrasts that hold only in `scopes`, which are aisle IDs or type names. A receipt need not print their values. */
+    scopedContrasts,
     /** Varieties that a receipt need not print, such as "original". */
     defaultVarieties,
     /** Varieties that a receipt always prints, such as "diet". */
@@ -199,8 +221,10 @@ export const getVocabulary = createSteppedGetter(function* () {
     allWords: new Set([
       ...adjectives,
       ...contrasts.flat(3),
+      ...scopedContrasts.flatMap(entry => entry.contrasts.flat(3)),
       ...frequentWords,
       ...otherNouns,
+      ...dishNouns,
       ...origins,
       ...(yield* buildStemSet(words.nameWords)),
       ...nameStems,
