@@ -29,7 +29,7 @@ interface DescriptionComparison {
   conditions: SizeComparison;
 }
 
-export const MIN_MATCH_PROBABILITY = 0.6;
+export const MIN_MATCH_PROBABILITY = 0.5;
 const MIN_CERTAIN_PROBABILITY = 0.85;
 /** Doubts that too many right lines have to refuse them, and that a person must settle. */
 const REVIEWED_FEATURES: readonly (keyof ProductFeatures)[] = [

@@ -194,6 +194,12 @@ test.each([
 test.each([
   ['is a flavor of the brand', 'RUFFLES SOUR CREAM', null, 'Sour Cream'],
   ['is processed', 'PEACH PROTEIN', null, 'Peaches'],
+  [
+    'is not the packaging that the title names',
+    'GLAD BAGS',
+    'Glad',
+    'Glad Containers',
+  ],
   ['has a cue of another type', 'SOCKEYE SALM FILLET', null, 'Salami'],
   ['abbreviates another word', 'ORG PEAR JUICE', null, 'Orange Juice'],
   ['lacks a qualifier', 'LARGE EGGS', null, 'Jumbo Eggs'],

@@ -115,6 +115,12 @@ function separateProducts(tokens: Token[]): Token[] {
   );
 }
 
+/** Returns the brand's main type, unless the title ends in the noun of another, which can look like packaging: "Containers". */
+function findImpliedType(tokens: Token[], {types}: Brand): ProductType {
+  const noun = tokens[tokens.length - 1]?.stem;
+  return types.find(({stems}) => stems[stems.length - 1] === noun) ?? types[0]!;
+}
+
 /** Returns the types that `tokens` name on a product of `brands`, or else those that the brands imply. */
 function findTypes(
   tokens: Token[],
@@ -158,7 +164,7 @@ function findTypes(
       namedTypes.length > 0
         ? namedTypes
         : brands.flatMap(brand =>
-            brand.kind === 'specialized' ? brand.types[0]! : [],
+            brand.kind === 'specialized' ? findImpliedType(tokens, brand) : [],
           ),
     ),
   ];
