@@ -37,8 +37,7 @@ export const FIRST_PASS: ReadingPass = {
   textThickness: 8,
   skimsFooter: true,
   crops: [
-    // Leaves out the blank margins above and below the print.
-    {rowCount: 40, heightScale: 0.85, widthStretch: 1},
+    {heightScale: 1, widthStretch: 1},
     {heightScale: 1.2, widthStretch: 1.4},
     {heightScale: 0.88, widthStretch: 1.15},
   ],
