@@ -2,7 +2,7 @@ import {forEachInSteps, type Steps} from '../common/steps';
 import {appendToIndex} from '../groceries/collections';
 import {getGtinReadings, stripLeadingZeros} from '../groceries/itemCodes';
 import {getAliasKey} from './lineText';
-import {createDescriptionMatcher} from './matchDescription';
+import {createDescriptionComparer, rateComparison} from './matchDescription';
 import {buildOfferLookup} from './offerLookup';
 import {getOfferTerms} from './offerTerms';
 import {prepareLineReading, readReceiptLine} from './readReceiptLine';
@@ -70,14 +70,15 @@ export function* buildCandidateFinder(
     const identifiedOffers = candidates.map(({offer}) => offer);
     const hasBarcode = getGtinReadings(line.itemCode ?? '').length > 0;
     const reading = readReceiptLine(line.description);
-    const matchDescription = createDescriptionMatcher(reading);
+    const compareDescription = createDescriptionComparer(reading);
     for (const offer of yield* findOffers(reading)) {
       yield;
       const terms = getOfferTerms(offer);
       const isEligible =
         identifiedOffers.length === 0 ||
         (!terms.brand && !identifiedOffers.includes(offer));
-      const match = isEligible ? matchDescription(terms) : null;
+      const comparison = isEligible ? compareDescription(terms) : null;
+      const match = comparison && rateComparison(comparison, terms);
       if (match) {
         const isUnlisted =
           hasBarcode &&

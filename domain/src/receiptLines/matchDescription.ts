@@ -22,7 +22,7 @@ import {scoreSharedName} from './productNames';
 import {sumProbabilities} from './estimateTypes';
 import {getVocabulary} from './vocabulary';
 
-interface DescriptionComparison {
+export interface DescriptionComparison {
   brand: BrandComparison;
   product: ProductComparison;
   variety: VarietyComparison;
@@ -255,7 +255,8 @@ function compareDescription(
   };
 }
 
-function rateComparison(
+/** Returns null if the line does not earn the offer. */
+export function rateComparison(
   {brand, product, variety, conditions}: DescriptionComparison,
   terms: OfferTerms,
 ): Pick<Candidate, 'score' | 'ambiguities'> | null {
@@ -300,10 +301,10 @@ function rateComparison(
   };
 }
 
-/** Creates a function that compares `line` with an offer's brand, product, variety and conditions, and returns null if they differ. */
-export function createDescriptionMatcher(
+/** Creates a function that compares `line` with an offer's brand, product, variety and conditions, and returns null if the line lacks the brand. */
+export function createDescriptionComparer(
   line: LineReading,
-): (terms: OfferTerms) => Pick<Candidate, 'score' | 'ambiguities'> | null {
+): (terms: OfferTerms) => DescriptionComparison | null {
   const comparisonsByNames = new Map<string, BrandComparison | null>();
   function getBrandComparison(
     brand: Brand,
@@ -320,8 +321,6 @@ export function createDescriptionMatcher(
       ? (getBrandComparison(terms.brand, terms.productLines) ??
         readForUnprintedBrand(line, terms.brand, terms))
       : readForAnyBrand(line, terms);
-    return (
-      brand && rateComparison(compareDescription(line, brand, terms), terms)
-    );
+    return brand && compareDescription(line, brand, terms);
   };
 }
