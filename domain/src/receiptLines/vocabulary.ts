@@ -13,6 +13,7 @@ import {
 } from '../groceries/taxonomy/taxonomy';
 import {getWordClasses} from '../groceries/taxonomy/wordClasses';
 import {getStems, tokenizeText} from '../groceries/tokens';
+import shorthands from './data/typeNames.json';
 import typeWords from './data/typeWords.json';
 import words from './data/words.json';
 
@@ -64,7 +65,7 @@ function* buildTypeNames(): Steps<TypeName[]> {
     [type.name, ...type.synonyms].map(name => createName(type, name)),
   );
   const receiptNames = yield* mapInSteps(
-    Object.entries(words.typeNames),
+    Object.entries(shorthands),
     ([typeName, names]) =>
       names.split('|').map(name => createName(getType(typeName), name)),
   );
