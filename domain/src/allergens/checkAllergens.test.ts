@@ -61,6 +61,15 @@ const CASES = {
     ['pastry (France, Belgium)', 'wheat? gluten?'],
     ['pastry (40.5%) (rice flour, water), rice noodles, sucre roux', ''],
   ],
+  'elided nouns': [
+    ['nuts (pea, cashew)', 'peanuts? nuts'],
+    ['tree nuts 12% [almond, roasted pea]', 'peanuts? nuts'],
+    ['nut butters (cashew, ground)', 'peanuts? nuts'],
+    ['fish (shell, cod)', 'fish crustaceans? molluscs?'],
+    ['chocolate (dark, white)', 'milk?'],
+    ['protein (pea, rice), nuts (cashew), pea', 'nuts'],
+    ['nuts (almonds, pea protein)', 'nuts'],
+  ],
   'precautionary statements': [
     [
       'Milk. May contain 0.1% peanuts, tree nuts (pecans) and milk.',
@@ -159,6 +168,21 @@ test.each([
   ['milk', 'Coconut Milk Sugar', 'Coconut Milk, Sugar'],
   ['milk', 'Lactose free', 'Dairy free'],
   ['nuts', 'No almonds', 'No tree nuts'],
+  ['milk', 'Apples, caramel, salt', 'Apples, caramel color, salt'],
+  ['milk', 'Popcorn, caramel bits', 'Popcorn, caramel (sugar, water)'],
+  ['milk', 'Rice, color (beet), caramel', 'Rice, colors (beet, caramel)'],
+  ['milk', 'Rice, caramel (12%)', 'Rice, caramel (E150d)'],
+  ['milk', 'Riz, colorant : rocou, caramel', 'Riz, colorant : caramel'],
+  ['milk', 'Arroz, caramelo', 'Arroz, color caramelo clase IV'],
+  ['milk', 'Rice, brownie pieces', 'Rice cakes, salt'],
+  ['milk', 'Riz, pépites de chocolat', 'Riz, pépites de chocolat (cacao)'],
+  ['eggs', 'Sugar, cookie pieces', 'Sugar, cookies (rice, sugar)'],
+  ['milk', 'Nopales, panela, sal', 'Cacao, panela (azúcar de caña)'],
+  ['milk', 'Panela fresca de vaca, sal', 'Carne de vaca, azúcar panela'],
+  ['milk', 'Beets, goat crumbles', 'Goat meat, salt, sheep casing'],
+  ['peanuts', 'Pea, cashew and pine nuts', 'Peas, cashew and pine nuts'],
+  ['peanuts', 'Figs, nuts (canola oil, salt)', 'Figs, nuts (pecans, salt)'],
+  ['peanuts', 'Figs, nuts (including pecans)', 'Figs, nuts (pecans)'],
 ])(
   'for %s, %j is ambiguous and %j is not',
   (allergenId, ambiguousText, clearText) => {

@@ -29,6 +29,13 @@ test.each([
   'Strawberry snack bar',
   'Sugar, nonfat dry, cocoa',
   'Spanish redskins, oil, salt',
+  'Ingredients (1/2): sugar, cocoa, salt.',
+  'Sugar, cocoa, salt (1/2)',
+  '2/2 Sugar, cocoa, salt.',
+  'Sugar, cocoa, salt. Keep cool. 1 of 3',
+  'Ingrédients 1 sur 2 : sucre, cacao.',
+  'Part 1: sugar, cocoa, salt.',
+  'Sugar, cocoa, salt. Keep cool (continued on back).',
 ])('the partial list %j gives no_data', ingredients => {
   expect(getStatus({ingredients})).toBe('no_data');
 });
@@ -46,6 +53,10 @@ test.each([
   'Olives, water, salt. May contain pits.',
   'Chicken, sauce (tomatoes, salt), rice',
   'Rice, salt. Made in a nut-free facility.',
+  'Lait 1/2 écrémé, sucre',
+  'Rice, salt, contains 1/2% or less of turmeric.',
+  'Rice, salt, less than 1/10 of 1% sodium benzoate.',
+  'Rice, salt. Best before 1/2/2027.',
 ])('the complete list %j gives none_listed', ingredients => {
   expect(getStatus({ingredients})).toBe('none_listed');
 });

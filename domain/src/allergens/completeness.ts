@@ -11,7 +11,7 @@ import {
 import {getLexicon} from './lexicon';
 import type {Label} from './parseLabel';
 import {createPhraseIndex, findPhrases, splitList} from './phraseIndex';
-import {countSublistItems} from './sublists';
+import {listSublistItems} from './sublists';
 import {
   getFinalSeparator,
   isSentenceBoundary,
@@ -22,7 +22,12 @@ import {
 /** Phrases that admit to further ingredients or allergens. */
 const OMISSIONS = `main|key|major|principal|primary|active|inactive|some|other|more|secret|various|additional ingredient, other natural ingredient,
   ingredient include|vary|may-vary|can-vary, among other, partial, not complete|listed, other|various|multiple|some|major|common allergen, contain allergen,
-  autre|principaux|divers ingredient|allergene, ingredient principaux, entre autre|otro, otro|principales|varios ingrediente|alergeno, ingrediente principales`;
+  autre|principaux|divers ingredient|allergene, ingredient principaux, entre autre|otro, otro|principales|varios ingrediente|alergeno, ingrediente principales,
+  part|partie|parte 1|2|3|i|ii|one|two, first|second part|half, premiere|seconde partie, primera|segunda parte,
+  remaining ingredient, rest of ingredient|the-ingredient`;
+/** Phrases that refer to the rest of the list. Unlike `OMISSIONS`, they also count in a remark. */
+const CONTINUATIONS = `continued, cont d, contd, continue on, ingredient cont|suite, more on back, other|reverse side, overleaf,
+  a suivre, la suite, suite au, continua, continuacion, sigue en|al`;
 /** Phrases that start a list's end, or a claim about some of the ingredients. */
 const LATE_STARTS = `and, or, with, of, et, ou, avec, dont, y, con, plus, also, including, made with, less than, contain less-than, contain 1|2 or-less, 1|2 or-less,
   moins de, menos de, contiene menos, elaborado|hecho con`;
@@ -43,6 +48,9 @@ const DEBRIS_PATTERN =
   /^(pit|stone|pip|shell|bone|stem|stalk|fragment|colou?r|flavou?ring|bioengineered|genetically|noyaux?|pepin|arete|os|coquille|hueso|espina)s?$/;
 const LIST_END_PATTERN =
   /\b(s[ae]lt?|herbs|gum|wax|lake|e ?\d{3})\b|pepper|poivre|gomm?[ae]|edulcor|minim|biolog|fini|flavo|arom|spice|epice|extra[ci]|acid|lecit|colo|vitamin|yeast|sodium|oxid|carbonat|phosphat|sorbat|[^\d.,]\d([.,]\d+)? ?%/;
+/** Matches "1/2" and "1 of 2", but no date or decimal. Captures both numbers. */
+const FRACTION_PATTERN =
+  /(?:^|[^\d/.,]|\D[.,])([1-9]) ?(?:\/|of|sur|de) ?([2-9])(?![\d/]|[.,]\d| ?[%°])/gi;
 const LIST_END_LENGTH = 45;
 const MIN_DETAILED_ITEM_COUNT = 10;
 /** A list whose every item has a percentage lacks an item if they total less. */
@@ -50,7 +58,8 @@ const MIN_TOTAL_PERCENT = 80;
 
 export const getOmissionIndex = createSteppedGetter(() =>
   createPhraseIndex([
-    [OMISSIONS, 'anywhere'],
+    [OMISSIONS, 'omission'],
+    [CONTINUATIONS, 'continuation'],
     [LATE_STARTS, 'start'],
   ]),
 );
@@ -61,8 +70,21 @@ function admitsOmission({text, tokens}: Label, isRemark: boolean[]): boolean {
     findPhrases(tokens, getOmissionIndex()).some(({value, startIndex}) =>
       value === 'start'
         ? startIndex === (tokens[0]!.word.startsWith('ingredient') ? 1 : 0)
-        : !isRemark[startIndex],
+        : value === 'continuation' || !isRemark[startIndex],
     )
+  );
+}
+
+/**
+ * Returns whether `text` is numbered as one part of a list, as by "(1/2)". Inside the list, a
+ * fraction that a word follows is a quantity, as in "lait 1/2 écrémé".
+ */
+function hasPartNumber(text: string): boolean {
+  return Array.from(text.matchAll(FRACTION_PATTERN)).some(
+    ({0: fraction, 1: partNumber, 2: partCount, index}) =>
+      Number(partNumber) <= Number(partCount) &&
+      (/^\W*(ingr\S*\W*)?$/i.test(text.slice(0, index)) ||
+        !/^ ?[a-z\u00c0-\u00ff_]/i.test(text.slice(index + fraction.length))),
   );
 }
 
@@ -197,7 +219,7 @@ function isUnlistedComponent(
       isSentenceBoundary(tokens, startIndex) &&
       /^\d/.test(tokens[startIndex + 1]?.word ?? '')
     ) &&
-    countSublistItems(tokens, endIndex) === 0
+    listSublistItems(tokens, endIndex).length === 0
   );
 }
 
@@ -227,6 +249,7 @@ export function isComplete(label: Label, isRemark: boolean[]): boolean {
   const items = splitItems(tokens, isRemark);
   return !(
     admitsOmission(label, isRemark) ||
+    hasPartNumber(text) ||
     isCutInsideBracket(label) ||
     isCutAtSeparator(label) ||
     (!isRemark.at(-1) && isCutInsideItem(label, items.at(-1)!)) ||

@@ -1,6 +1,7 @@
 import {takeWhile} from 'es-toolkit/array/takeWhile';
 import {createSteppedGetter, type Steps} from '../common';
 import {ALLERGENS, type AllergenId} from './allergen';
+import {listElidedPhrases} from './elidedPhrases';
 import {isIngredientWord, type Item, splitItems} from './items';
 import {
   createPhraseIndex,
@@ -9,7 +10,7 @@ import {
   type PhraseMatch,
   splitList,
 } from './phraseIndex';
-import {countSublistItems} from './sublists';
+import {findParentItem, listSublistItems} from './sublists';
 import {continuesPhrase, type Token, type TokenSpan} from './tokenize';
 import {VOCABULARIES} from './vocabulary';
 
@@ -18,12 +19,17 @@ const PHRASE_KINDS = [
   'possibleKeywords',
   'dishes',
   'ambiguousWords',
+  'colorNames',
   'exclusions',
 ] as const;
 /** The number of listed ingredients that replaces a match of each kind. */
 const MIN_SUBLIST_ITEM_COUNTS: Partial<Record<PhraseMeaning['kind'], number>> =
-  {dishes: 2, ambiguousWords: 1};
+  {dishes: 2, ambiguousWords: 1, colorNames: 1};
 const COMPLEMENT_WORDS = ['of', 'de', 'd', 'sans', 'sin'];
+/** A sublist of these alone omits the food itself, as in "nuts (canola oil, salt)". */
+const SEASONING_PATTERN = /^(oils?|salt)$/;
+/** The functional class, and the E number of caramel color. */
+const COLOR_PATTERN = /^(colou?r(ing|ante?|ation)?s?|couleur|150)$/;
 
 interface PhraseMeaning {
   allergenId: AllergenId;
@@ -68,9 +74,28 @@ function hasSublist(
   {value, endIndex}: PhraseMatch<PhraseMeaning>,
 ): boolean {
   const minItemCount = MIN_SUBLIST_ITEM_COUNTS[value.kind];
+  if (minItemCount === undefined) {
+    return false;
+  }
+  const items = listSublistItems(tokens, endIndex);
   return (
-    minItemCount !== undefined &&
-    countSublistItems(tokens, endIndex) >= minItemCount
+    items.length >= minItemCount &&
+    !items.every(({words}) => SEASONING_PATTERN.test(words.at(-1)!))
+  );
+}
+
+/** Returns whether the label declares `span` as a color, as in "colors (annatto, caramel)" and "caramel (E150d)". */
+function isDeclaredColor(
+  tokens: Token[],
+  items: Item[],
+  {startIndex, endIndex}: TokenSpan,
+): boolean {
+  const parentItem = findParentItem(tokens, items, startIndex);
+  const qualifierItem = /^[\s*]*[([]/.test(tokens[endIndex]?.separator ?? '')
+    ? items.find(item => item.startIndex === endIndex)
+    : undefined;
+  return [parentItem, qualifierItem].some(item =>
+    item?.words.some(word => COLOR_PATTERN.test(word)),
   );
 }
 
@@ -94,6 +119,27 @@ function isInUnpunctuatedList(span: TokenSpan, items: Item[]): boolean {
     ).some(isIngredientWord) ||
     words.slice(0, span.startIndex - startIndex).filter(isIngredientWord)
       .length > 1
+  );
+}
+
+/** Returns the items that form a phrase with an elided noun, as "pea" does in "nuts (pea, cashew)". */
+function findElidedKeywords(tokens: Token[], items: Item[]): KeywordMatch[] {
+  return listElidedPhrases(tokens, items).flatMap(
+    ({item, phrase, isAmbiguous}) =>
+      findPhrases(phrase, getKeywordIndex().phrases)
+        .filter(
+          ({value: {kind}, startIndex, endIndex}) =>
+            (kind === 'keywords' || kind === 'possibleKeywords') &&
+            startIndex < item.words.length &&
+            endIndex > item.words.length,
+        )
+        .map(({value: {allergenId}}) => ({
+          allergenId,
+          isCertain: false,
+          isAmbiguous,
+          startIndex: item.startIndex,
+          endIndex: item.endIndex,
+        })),
   );
 }
 
@@ -124,14 +170,18 @@ export function findKeywords(tokens: Token[]): KeywordMatch[] {
       tokens.slice(startIndex + 1, endIndex).every(continuesPhrase),
   );
   const items = splitItems(tokens);
-  return matches.flatMap(match => {
+  const keywords = matches.flatMap(match => {
     const {
       value: {allergenId, kind},
       startIndex,
       endIndex,
       isGuess,
     } = match;
-    if (kind === 'exclusions' || hasSublist(tokens, match)) {
+    if (
+      kind === 'exclusions' ||
+      hasSublist(tokens, match) ||
+      (kind === 'colorNames' && isDeclaredColor(tokens, items, match))
+    ) {
       return [];
     }
     const exclusion = exclusions.find(
@@ -145,7 +195,10 @@ export function findKeywords(tokens: Token[]): KeywordMatch[] {
     ) {
       return [];
     }
-    const isAmbiguous = kind === 'ambiguousWords' || exclusion !== undefined;
+    const isAmbiguous =
+      kind === 'ambiguousWords' ||
+      kind === 'colorNames' ||
+      exclusion !== undefined;
     return {
       allergenId,
       isCertain: kind === 'keywords' && !isGuess && !isAmbiguous,
@@ -154,4 +207,5 @@ export function findKeywords(tokens: Token[]): KeywordMatch[] {
       endIndex,
     };
   });
+  return [...keywords, ...findElidedKeywords(tokens, items)];
 }

@@ -8,7 +8,7 @@ import {getLexicon, isKnownWord} from './lexicon';
 import type {Label} from './parseLabel';
 import {splitList} from './phraseIndex';
 import {findLookalike, listNeighbors, resemblesAllergen} from './spelling';
-import {countSublistItems} from './sublists';
+import {listSublistItems} from './sublists';
 import {continuesPhrase, type Token} from './tokenize';
 
 /**
@@ -72,7 +72,7 @@ function isSuspectItem(
     : names.length === 0 &&
       !isQualifier &&
       isSuspectWord(head) &&
-      countSublistItems(tokens, endIndex) === 0;
+      listSublistItems(tokens, endIndex).length === 0;
   return isSuspect && !isInKeyword(label, startIndex + words.indexOf(head));
 }
 

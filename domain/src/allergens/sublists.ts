@@ -1,14 +1,17 @@
-import {isIngredientWord, splitItems} from './items';
+import {isIngredientWord, type Item, splitItems} from './items';
 import {getPunctuation, type Token} from './tokenize';
 
 const LOOKAHEAD_TOKEN_COUNT = 24;
 const COORDINATORS = ['and', 'with', 'et', 'avec', 'y', 'con'];
+/** Words that start a list of examples. */
+const EXAMPLE_PATTERN =
+  /^(incl|includes?|including|such|like|mainly|mostly|primarily|dont|notamment|como|incluye|incluyendo)$/;
 
 /**
- * Counts the ingredients in the bracket, or after the colon, that follows the food whose name
- * includes `tokens[endIndex - 1]`. A bracketed percentage can come first.
+ * Returns the ingredients in the bracket, or after the colon, that follows the food whose name
+ * includes `tokens[endIndex - 1]`. A bracketed percentage can come first. A list of examples counts as empty.
  */
-export function countSublistItems(tokens: Token[], endIndex: number): number {
+export function listSublistItems(tokens: Token[], endIndex: number): Item[] {
   const sublist: Token[] = [];
   let depth = 0;
   for (const token of tokens.slice(
@@ -30,6 +33,36 @@ export function countSublistItems(tokens: Token[], endIndex: number): number {
       sublist.push(token);
     }
   }
-  return splitItems(sublist).filter(({words}) => words.some(isIngredientWord))
-    .length;
+  return EXAMPLE_PATTERN.test(sublist[0]?.word ?? '')
+    ? []
+    : splitItems(sublist).filter(({words}) => words.some(isIngredientWord));
+}
+
+/**
+ * Returns the item that heads the bracket around `tokens[index]`, or the colon before it with no
+ * comma between. A percentage before the bracket is skipped.
+ */
+export function findParentItem(
+  tokens: Token[],
+  items: Item[],
+  index: number,
+): Item | undefined {
+  const minIndex = Math.max(index - LOOKAHEAD_TOKEN_COUNT, 0);
+  let depth = 0;
+  let hasComma = false;
+  for (let startIndex = index; startIndex > minIndex; startIndex--) {
+    for (const mark of [...getPunctuation(tokens[startIndex]!)].reverse()) {
+      depth += Number(')]}'.includes(mark)) - Number('([{'.includes(mark));
+      hasComma ||= depth === 0 && ',;.'.includes(mark);
+      if (depth < 0 || (depth === 0 && mark === ':' && !hasComma)) {
+        return items
+          .filter(
+            ({words, endIndex}) =>
+              endIndex <= startIndex && words.some(word => /^\D/.test(word)),
+          )
+          .at(-1);
+      }
+    }
+  }
+  return undefined;
 }

@@ -16,6 +16,8 @@ export interface AllergenVocabulary {
   dishes?: string;
   /** Can stand for the allergen. Unless their source follows, they prevent `none_listed` and give no warning. */
   ambiguousWords?: string;
+  /** As `ambiguousWords`, unless the label declares the word as a color. */
+  colorNames?: string;
   /** Phrases inside which a match does not denote the allergen. */
   exclusions?: string;
 }

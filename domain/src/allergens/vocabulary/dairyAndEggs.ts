@@ -6,6 +6,11 @@ const FRENCH_PLANT_SOURCES =
   'coco|noix-de-coco|amande|soja|soya|riz|avoine|cajou|noix-de-cajou';
 const SPANISH_PLANT_SOURCES =
   'coco|almendra|soja|soya|arroz|avena|cacahuate|cacahuete|mani';
+/** Foods whose recipes can include milk and eggs. */
+const BAKED_GOODS = `cake, cupcake, brownie, muffin, pancake, waffle, crepe, cookie, biscuit, scone, donut, doughnut, pastry,
+  gateau, gaufre, galleta, bizcocho`;
+const BAKED_GOOD_EXCLUSIONS =
+  'rice|corn cake, cake|cookie flavor|flour, pastry flour';
 
 export const MILK_VOCABULARY: AllergenVocabulary = {
   generalNames: 'milk, dairy, lait, laitier, leche, lacteo',
@@ -40,9 +45,15 @@ export const MILK_VOCABULARY: AllergenVocabulary = {
     duchesse, caesar, helado, batido, capuchino,
     gratine, gratinee, bombon, bombones`,
   ambiguousWords: `margarine, margarina, chocolate chip|chunk|coating, compound coating,
-    caramel piece|filling|sauce, frosting, creamed, animal protein,
+    frosting, creamed, animal protein, whitener,
+    choc|choco|chocolatey|chocolaty|white|confectionery|confectionary|candy chip|chunk|coating|couverture, chocolate couverture,
+    pepite|chispa|gota|cobertura de chocolat|chocolate, chocolate truffle, truffle piece|filling|center,
+    praline, brittle, gianduja, nutella, ${BAKED_GOODS},
     rennet, presure, cuajo,
-    salted|unsalted batter, blue crumble, anhydrous fat, et|ou de vache|chevre|brebis, y|o de vaca|cabra|oveja`,
+    salted|unsalted batter, blue crumble, anhydrous fat,
+    panela, danish|shropshire|crumbled|creamy|aged blue, petit suisse,
+    cow, goat, sheep, ewe, vache, chevre, brebis, bufflonne, vaca, cabra, oveja`,
+  colorNames: 'caramel, caramelo',
   exclusions: `${PLANT_MILK_SOURCES} milk|butter, soymilk, oatmilk, almondmilk, coconutmilk, cashewmilk, ricemilk,
     cocoa|cacao|shea|peanut|pecan|pistachio|walnut|sesame|sunflower|seed|apple|mango|illipe|kokum butter,
     butter bean|lettuce|squash, coconut|soy|soya|oat|cashew cream, cream of tartar|coconut|wheat|rice,
@@ -53,7 +64,13 @@ export const MILK_VOCABULARY: AllergenVocabulary = {
     leche|crema|mantequilla|manteca de ${SPANISH_PLANT_SOURCES},
     manteca|mantequilla de cacao|karite|cerdo|palma, manteca vegetal, nata de coco, crema de tartaro,
     burro di cacao, kokosmilch, milchsaure,
-    creamed coconut|honey|corn`,
+    creamed coconut|honey|corn, ${BAKED_GOOD_EXCLUSIONS},
+    caramel|caramelo color|colour|coloring|colouring|colorant|colorante|flavor|flavour|flavoring|flavouring|extract|class|clase|e-150|i|ii|iii|iv,
+    caramel ordinaire|aromatique|ammoniacal|malt|sugar-syrup|de-sulfite|au-sulfite, caramel and annatto|turmeric color,
+    plain|ammonia|malt|color|colour|colorant|colorante|colored-with|arome|aroma|sabor|150-a|150-b|150-c|150-d caramel|caramelo,
+    arome|arome-naturel|aroma|color|colorante de caramel|caramelo,
+    azucar|sucre panela, panela sugar|cane|integral|de-cana,
+    cow|goat|sheep meat|casing|intestine|collagen|gelatin|pea, carne|tripa|viande|boyau de vaca|cabra|oveja|vache|chevre|brebis`,
 };
 
 export const EGG_VOCABULARY: AllergenVocabulary = {
@@ -73,9 +90,9 @@ export const EGG_VOCABULARY: AllergenVocabulary = {
     creme patissiere|anglaise|brulee, crema pastelera|catalana, duchesse, dauphine, bizcocho, magdalena, natilla,
     rompope, ensaladilla,
     salad cream`,
-  ambiguousWords: `dorure, quorn, cake, brownie, muffin, pancake, waffle, crepe, mousse, gateau, gaufre,
+  ambiguousWords: `dorure, quorn, mousse, ${BAKED_GOODS},
     tortilla de patata, animal protein`,
   exclusions: `egg plant, vegan|egg-free|eggless mayonnaise|mayo, milk|serum albumin,
     yema de esparrago,
-    rice|corn cake, riz|ble|mais|quinoa|epeautre|millet|sarrasin|complet souffle`,
+    ${BAKED_GOOD_EXCLUSIONS}, riz|ble|mais|quinoa|epeautre|millet|sarrasin|complet souffle`,
 };

@@ -20,5 +20,5 @@ export const SUSPECT_WORDS = `amendoim amendoins mancarra ginguba jinguba pinda 
   camarao garnalen rakor rejer krewetki udang ebi haring karides formatge cedar noss galetes pao sud valle sei produse polbo formatges eye æg eggen
   zawiera zawierac bevat bevatten contem conter enthalten innehaller indeholder inneholder sisaltaa obsahuje
   tartalmaz contine sadrzi icerir mengandung
-  swiss american cottage char drum brazil pine roll rolls roti danish whites seeds grains
+  swiss american cottage char drum brazil pine roll rolls roti danish whites seeds grains cheshire oaxaca
   chevre brebis bar coque coques jaunes graines dorada rape choco masa semillas granos`;
