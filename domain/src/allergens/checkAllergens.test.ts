@@ -59,6 +59,9 @@ const CASES = {
     ['Pastry. Filling: apples, sugar.', 'wheat? gluten?'],
     ['cake and icing (sugar, water)', 'wheat? gluten?'],
     ['pastry (France, Belgium)', 'wheat? gluten?'],
+    ['enriched penne (niacin, iron, folic acid)', 'wheat? gluten?'],
+    ['beans, elbows, salt', 'wheat? gluten?'],
+    ['cocoa, sugar cone pieces', 'wheat? gluten?'],
     ['pastry (40.5%) (rice flour, water), rice noodles, sucre roux', ''],
   ],
   'elided nouns': [
@@ -183,6 +186,15 @@ test.each([
   ['peanuts', 'Pea, cashew and pine nuts', 'Peas, cashew and pine nuts'],
   ['peanuts', 'Figs, nuts (canola oil, salt)', 'Figs, nuts (pecans, salt)'],
   ['peanuts', 'Figs, nuts (including pecans)', 'Figs, nuts (pecans)'],
+  ['peanuts', 'Dattes, fruits secs', 'Dattes, fruits secs (figues)'],
+  ['peanuts', 'Pasas, nueces mixtas', 'Pasas, nueces'],
+  ['milk', 'Corn, nacho seasoning', 'Corn, nacho seasoning (salt, chili)'],
+  ['milk', 'Figs, chocolate covered raisins', 'Figs, sugar coated raisins'],
+  ['fish', 'Capers, fillets in oil', 'Capers, chicken fillets in oil'],
+  ['crustaceans', 'Rice, claw meat', 'Rice, chicken meat'],
+  ['sulphites', 'Figs, preservative.', 'Figs, sorbic acid (preservative).'],
+  ['sulphites', 'Figues, conservateur', 'Figues, conservateur, E202'],
+  ['soy', 'Cocoa, emulsifier, salt', 'Cocoa, emulsifier: E476, salt'],
 ])(
   'for %s, %j is ambiguous and %j is not',
   (allergenId, ambiguousText, clearText) => {

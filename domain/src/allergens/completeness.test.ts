@@ -36,6 +36,10 @@ test.each([
   'Ingrédients 1 sur 2 : sucre, cacao.',
   'Part 1: sugar, cocoa, salt.',
   'Sugar, cocoa, salt. Keep cool (continued on back).',
+  'Sugar, cocoa, salt [label torn]',
+  'Chicken, chipotle spread, salt',
+  'Raisins, Spanish (roasted in canola oil), salt',
+  'Rice, salt. Made in a facility that handles allergens including milk.',
 ])('the partial list %j gives no_data', ingredients => {
   expect(getStatus({ingredients})).toBe('no_data');
 });
@@ -57,6 +61,9 @@ test.each([
   'Rice, salt, contains 1/2% or less of turmeric.',
   'Rice, salt, less than 1/10 of 1% sodium benzoate.',
   'Rice, salt. Best before 1/2/2027.',
+  'Oranges. Calibre 4/5.',
+  'Rice, lemon filling (sugar, lemons), tomato sauce',
+  'Rice, salt. May contain tree nuts including almonds.',
 ])('the complete list %j gives none_listed', ingredients => {
   expect(getStatus({ingredients})).toBe('none_listed');
 });

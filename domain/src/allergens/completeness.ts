@@ -11,7 +11,7 @@ import {
 import {getLexicon} from './lexicon';
 import type {Label} from './parseLabel';
 import {createPhraseIndex, findPhrases, splitList} from './phraseIndex';
-import {listSublistItems} from './sublists';
+import {isExampleWord, listSublistItems} from './sublists';
 import {
   getFinalSeparator,
   isSentenceBoundary,
@@ -25,9 +25,11 @@ const OMISSIONS = `main|key|major|principal|primary|active|inactive|some|other|m
   autre|principaux|divers ingredient|allergene, ingredient principaux, entre autre|otro, otro|principales|varios ingrediente|alergeno, ingrediente principales,
   part|partie|parte 1|2|3|i|ii|one|two, first|second part|half, premiere|seconde partie, primera|segunda parte,
   remaining ingredient, rest of ingredient|the-ingredient`;
-/** Phrases that refer to the rest of the list. Unlike `OMISSIONS`, they also count in a remark. */
+/** Phrases that refer to the rest of the list, or report it missing. Unlike `OMISSIONS`, they also count in a remark. */
 const CONTINUATIONS = `continued, cont d, contd, continue on, ingredient cont|suite, more on back, other|reverse side, overleaf,
-  a suivre, la suite, suite au, continua, continuacion, sigue en|al`;
+  a suivre, la suite, suite au, continua, continuacion, sigue en|al,
+  label|package|text|list torn|ripped|damaged|cut, torn|ripped|damaged label, cut off, illegible, unreadable, incomplete, truncated,
+  illisible, incomplet, ilegible, incompleta`;
 /** Phrases that start a list's end, or a claim about some of the ingredients. */
 const LATE_STARTS = `and, or, with, of, et, ou, avec, dont, y, con, plus, also, including, made with, less than, contain less-than, contain 1|2 or-less, 1|2 or-less,
   moins de, menos de, contiene menos, elaborado|hecho con`;
@@ -39,6 +41,9 @@ const DANGLING_WORDS = [
 /** Parts of a product, and classes of food, that say nothing of what they are made of. */
 const COMPONENT_PATTERN =
   /^(sauce|filling|topping|coating|dressing|marinade|gravy|dip|spread|icing|frosting|candy|candies|garniture|fourrage|farce|enrobage|salsa|relleno|cobertura|aderezo)s?$/;
+/** The components whose qualifier names only a flavor, as in "chipotle spread" and unlike "tomato sauce". */
+const RECIPE_COMPONENT_PATTERN =
+  /^(filling|topping|dressing|gravy|dip|spread|icing|frosting|drizzle)s?$/;
 const PRODUCT_PATTERN =
   /^(bar|snack|burger|sandwich|soup|dessert|candy|candies|salad|sausage|nugget|curry|meatball|smoothie|shake|drink|crisp|roll|flavou?red|chocolate?|barre|soupe|salade|saucisse|bonbon|boisson|barra|sopa|ensalada|salchicha|bebida|helado)s?$/;
 const DECLARATION_PATTERN =
@@ -77,12 +82,13 @@ function admitsOmission({text, tokens}: Label, isRemark: boolean[]): boolean {
 
 /**
  * Returns whether `text` is numbered as one part of a list, as by "(1/2)". Inside the list, a
- * fraction that a word follows is a quantity, as in "lait 1/2 écrémé".
+ * fraction that a word follows is a quantity, as in "lait 1/2 écrémé", and "calibre 4/5" is a size.
  */
 function hasPartNumber(text: string): boolean {
   return Array.from(text.matchAll(FRACTION_PATTERN)).some(
     ({0: fraction, 1: partNumber, 2: partCount, index}) =>
       Number(partNumber) <= Number(partCount) &&
+      !/\b(calibre|size)\W*$/i.test(text.slice(0, index)) &&
       (/^\W*(ingr\S*\W*)?$/i.test(text.slice(0, index)) ||
         !/^ ?[a-z\u00c0-\u00ff_]/i.test(text.slice(index + fraction.length))),
   );
@@ -203,15 +209,16 @@ function isEmptyWarning(
   );
 }
 
-/** Returns whether `item` is only a word such as "filling", with no list of its own. */
+/** Returns whether `item` is a component such as "sauce" or "lemon filling", with no list of its own. */
 function isUnlistedComponent(
   {words, startIndex, endIndex}: Item,
   tokens: Token[],
 ): boolean {
   const names = words.filter(word => !isModifier(word) && !/^\d/.test(word));
   return (
-    names.length === 1 &&
-    COMPONENT_PATTERN.test(names[0]!) &&
+    (names.length === 1 ? COMPONENT_PATTERN : RECIPE_COMPONENT_PATTERN).test(
+      names.at(-1) ?? '',
+    ) &&
     !tokens[startIndex]!.separator.includes('(') &&
     !CONJUNCTIONS.includes(tokens[endIndex]?.word ?? '') &&
     // A heading can lack its colon.
@@ -231,6 +238,16 @@ function isProductName(tokens: Token[]): boolean {
     tokens.some(
       ({word}) => PRODUCT_PATTERN.test(word) || COMPONENT_PATTERN.test(word),
     )
+  );
+}
+
+/** Returns whether a precautionary statement gives only examples: "May contain allergens such as milk". */
+function hasOpenWarning({tokens, isPrecautionary}: Label): boolean {
+  return tokens.some(
+    ({word}, index) =>
+      isPrecautionary[index] &&
+      /^(allergene?|alergeno)s$/.test(word) &&
+      isExampleWord(tokens[index + 1]?.word ?? ''),
   );
 }
 
@@ -254,6 +271,7 @@ export function isComplete(label: Label, isRemark: boolean[]): boolean {
     isCutAtSeparator(label) ||
     (!isRemark.at(-1) && isCutInsideItem(label, items.at(-1)!)) ||
     splitSentences(tokens).some(sentence => isEmptyWarning(label, sentence)) ||
+    hasOpenWarning(label) ||
     items.some(item => isUnlistedComponent(item, tokens)) ||
     hasEllipticalItem(label, isRemark) ||
     isProductName(tokens) ||

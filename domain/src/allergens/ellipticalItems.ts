@@ -1,6 +1,7 @@
-import {isIngredientWord} from './items';
+import {isIngredientWord, isModifier} from './items';
 import {getLexicon} from './lexicon';
 import type {Label} from './parseLabel';
+import {hasOnlyAdditions, listSublistItems} from './sublists';
 import {
   getPunctuation,
   isSentenceBoundary,
@@ -27,6 +28,22 @@ function splitTopLevelItems(tokens: Token[]): TokenSpan[] {
   return spans;
 }
 
+/** Omits a bracket that says only how the food was prepared, as in "Spanish (roasted in canola oil)". */
+function omitPreparation(itemTokens: Token[]): Token[] {
+  const bracketIndex = itemTokens.findIndex(
+    ({separator}, index) => index > 0 && /[([{]/.test(separator),
+  );
+  const [verb, preposition] = itemTokens
+    .slice(bracketIndex)
+    .map(({word}) => word);
+  return bracketIndex > 0 &&
+    isModifier(verb!) &&
+    /^(in|with)$/.test(preposition ?? '') &&
+    hasOnlyAdditions(listSublistItems(itemTokens, bracketIndex))
+    ? itemTokens.slice(0, bracketIndex)
+    : itemTokens;
+}
+
 /**
  * Returns whether an item has only words that describe an ingredient and none that names one, as
  * "nonfat dry" and "all purpose" do. The items after a remark can be its countries.
@@ -39,8 +56,7 @@ export function hasEllipticalItem(
     ? isRemark.indexOf(true)
     : tokens.length;
   return splitTopLevelItems(tokens).some(({startIndex, endIndex}) => {
-    const words = tokens
-      .slice(startIndex, endIndex)
+    const words = omitPreparation(tokens.slice(startIndex, endIndex))
       .map(({word}) => word)
       .filter(word => /^[a-z]{3}/.test(word));
     return (

@@ -10,7 +10,7 @@ import {
   type PhraseMatch,
   splitList,
 } from './phraseIndex';
-import {findParentItem, listSublistItems} from './sublists';
+import {findParentItem, hasOnlyAdditions, listSublistItems} from './sublists';
 import {continuesPhrase, type Token, type TokenSpan} from './tokenize';
 import {VOCABULARIES} from './vocabulary';
 
@@ -20,14 +20,18 @@ const PHRASE_KINDS = [
   'dishes',
   'ambiguousWords',
   'colorNames',
+  'additiveClasses',
   'exclusions',
 ] as const;
 /** The number of listed ingredients that replaces a match of each kind. */
 const MIN_SUBLIST_ITEM_COUNTS: Partial<Record<PhraseMeaning['kind'], number>> =
   {dishes: 2, ambiguousWords: 1, colorNames: 1};
+const AMBIGUOUS_KINDS: PhraseMeaning['kind'][] = [
+  'ambiguousWords',
+  'colorNames',
+  'additiveClasses',
+];
 const COMPLEMENT_WORDS = ['of', 'de', 'd', 'sans', 'sin'];
-/** A sublist of these alone omits the food itself, as in "nuts (canola oil, salt)". */
-const SEASONING_PATTERN = /^(oils?|salt)$/;
 /** The functional class, and the E number of caramel color. */
 const COLOR_PATTERN = /^(colou?r(ing|ante?|ation)?s?|couleur|150)$/;
 
@@ -78,10 +82,7 @@ function hasSublist(
     return false;
   }
   const items = listSublistItems(tokens, endIndex);
-  return (
-    items.length >= minItemCount &&
-    !items.every(({words}) => SEASONING_PATTERN.test(words.at(-1)!))
-  );
+  return items.length >= minItemCount && !hasOnlyAdditions(items);
 }
 
 /** Returns whether the label declares `span` as a color, as in "colors (annatto, caramel)" and "caramel (E150d)". */
@@ -96,6 +97,20 @@ function isDeclaredColor(
     : undefined;
   return [parentItem, qualifierItem].some(item =>
     item?.words.some(word => COLOR_PATTERN.test(word)),
+  );
+}
+
+/** Returns whether `span` is a whole item after a comma, with no bracket or colon that names its additive. */
+function isBareItem(
+  tokens: Token[],
+  {startIndex, endIndex}: TokenSpan,
+): boolean {
+  const [nextToken, secondToken] = tokens.slice(endIndex, endIndex + 2);
+  return (
+    /^[^([]*,\s*$/.test(tokens[startIndex]!.separator) &&
+    (!nextToken ||
+      (/^[,.]\s*$/.test(nextToken.separator) &&
+        !/^e?\d{3}/.test(nextToken.word + (secondToken?.word ?? ''))))
   );
 }
 
@@ -180,7 +195,8 @@ export function findKeywords(tokens: Token[]): KeywordMatch[] {
     if (
       kind === 'exclusions' ||
       hasSublist(tokens, match) ||
-      (kind === 'colorNames' && isDeclaredColor(tokens, items, match))
+      (kind === 'colorNames' && isDeclaredColor(tokens, items, match)) ||
+      (kind === 'additiveClasses' && !isBareItem(tokens, match))
     ) {
       return [];
     }
@@ -196,9 +212,7 @@ export function findKeywords(tokens: Token[]): KeywordMatch[] {
       return [];
     }
     const isAmbiguous =
-      kind === 'ambiguousWords' ||
-      kind === 'colorNames' ||
-      exclusion !== undefined;
+      AMBIGUOUS_KINDS.includes(kind) || exclusion !== undefined;
     return {
       allergenId,
       isCertain: kind === 'keywords' && !isGuess && !isAmbiguous,

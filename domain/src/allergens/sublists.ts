@@ -3,9 +3,21 @@ import {getPunctuation, type Token} from './tokenize';
 
 const LOOKAHEAD_TOKEN_COUNT = 24;
 const COORDINATORS = ['and', 'with', 'et', 'avec', 'y', 'con'];
-/** Words that start a list of examples. */
 const EXAMPLE_PATTERN =
   /^(incl|includes?|including|such|like|mainly|mostly|primarily|dont|notamment|como|incluye|incluyendo)$/;
+/** The last words of the seasonings and nutrients that are added to a food. */
+const ADDITION_PATTERN =
+  /^(oils?|salt|niacin|iron|sulfate|thiamine?|mononitrate|riboflavin|acid)$/;
+
+/** Returns whether `word` starts a list of examples. */
+export function isExampleWord(word: string): boolean {
+  return EXAMPLE_PATTERN.test(word);
+}
+
+/** Returns whether a sublist omits the food itself, as in "nuts (canola oil, salt)" and "penne (niacin, iron)". */
+export function hasOnlyAdditions(sublist: Item[]): boolean {
+  return sublist.every(({words}) => ADDITION_PATTERN.test(words.at(-1)!));
+}
 
 /**
  * Returns the ingredients in the bracket, or after the colon, that follows the food whose name
@@ -33,7 +45,7 @@ export function listSublistItems(tokens: Token[], endIndex: number): Item[] {
       sublist.push(token);
     }
   }
-  return EXAMPLE_PATTERN.test(sublist[0]?.word ?? '')
+  return isExampleWord(sublist[0]?.word ?? '')
     ? []
     : splitItems(sublist).filter(({words}) => words.some(isIngredientWord));
 }

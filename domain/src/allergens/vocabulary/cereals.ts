@@ -22,7 +22,7 @@ const WHEAT_FREE_GRAINS =
 /** "Flour" and "semolina" denote wheat unless another source qualifies them. */
 const SHARED_EXCLUSIONS = `buckwheat, buck wheat, ble noir, trigo sarraceno, grano saraceno, buchweizen,
   ${NON_WHEAT_SOURCES} flour|semolina|bran,
-  ${PASTA_SOURCES} noodle|pasta|couscous|vermicelli|ramen|penne|fusilli,
+  ${PASTA_SOURCES} noodle|pasta|couscous|vermicelli|ramen|penne|fusilli|elbow,
   ${WHEAT_FREE_GRAINS} cracker|cake|sourdough|cereal|crumb|dough|tortilla, tortilla chip, tortilla de mais|maiz,
   dough conditioner|strengthener|improver|softener|relaxer|conditioning, bacon|sausage|beef|cheese crumble|crumb,
   pate a-tartiner|a-macher|pressee|molle|persillee|dure|mi-dure|filee|pure, en pate|pasta, sucre|canne|blond roux, salvado de arroz|maiz,
@@ -66,7 +66,7 @@ export const WHEAT_VOCABULARY: AllergenVocabulary = {
     mie, nem, samoussa, samossa, savarin, hostie, crozet, serpentini, cordon bleu, patisserie, viennoiserie,
     empanizado, empanizada, empanizador, empanadilla, rebozada, croqueta, bollo, magdalena, mantecado, polvoron,
     miga, espagueti, tallarin, tallarines, canelon, canelones, lasana, milanesa, rosquilla, bunuelo,
-    gateaux, speculos, raviole, tartine`,
+    gateaux, speculos, raviole, tartine, elbow, sugar|cream cone, enriched shell|spiral|twist`,
   ambiguousWords: `cereal, cereale, multigrain, multigrano, multicereale, dough, doughnut, crumb, tortilla, wrap,
     wrapper, en croute, vegetable protein,
     t 45|55|65|80|110|150`,

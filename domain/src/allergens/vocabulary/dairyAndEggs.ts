@@ -10,7 +10,7 @@ const SPANISH_PLANT_SOURCES =
 const BAKED_GOODS = `cake, cupcake, brownie, muffin, pancake, waffle, crepe, cookie, biscuit, scone, donut, doughnut, pastry,
   gateau, gaufre, galleta, bizcocho`;
 const BAKED_GOOD_EXCLUSIONS =
-  'rice|corn cake, cake|cookie flavor|flour, pastry flour';
+  'rice|corn|anti cake, cake|cookie flavor|flour, pastry flour';
 
 export const MILK_VOCABULARY: AllergenVocabulary = {
   generalNames: 'milk, dairy, lait, laitier, leche, lacteo',
@@ -45,7 +45,8 @@ export const MILK_VOCABULARY: AllergenVocabulary = {
     duchesse, caesar, helado, batido, capuchino,
     gratine, gratinee, bombon, bombones`,
   ambiguousWords: `margarine, margarina, chocolate chip|chunk|coating, compound coating,
-    frosting, creamed, animal protein, whitener,
+    frosting, creamed, animal protein, whitener, nacho seasoning|flavor|flavored|sauce,
+    chocolate|choc|candy|greek-style coated|covered|dipped,
     choc|choco|chocolatey|chocolaty|white|confectionery|confectionary|candy chip|chunk|coating|couverture, chocolate couverture,
     pepite|chispa|gota|cobertura de chocolat|chocolate, chocolate truffle, truffle piece|filling|center,
     praline, brittle, gianduja, nutella, ${BAKED_GOODS},
@@ -65,11 +66,11 @@ export const MILK_VOCABULARY: AllergenVocabulary = {
     manteca|mantequilla de cacao|karite|cerdo|palma, manteca vegetal, nata de coco, crema de tartaro,
     burro di cacao, kokosmilch, milchsaure,
     creamed coconut|honey|corn, ${BAKED_GOOD_EXCLUSIONS},
-    caramel|caramelo color|colour|coloring|colouring|colorant|colorante|flavor|flavour|flavoring|flavouring|extract|class|clase|e-150|i|ii|iii|iv,
+    caramel|caramelo color|colour|colored|coloring|colouring|colorant|colorante|flavor|flavour|flavoring|flavouring|extract|class|clase|e-150|i|ii|iii|iv,
     caramel ordinaire|aromatique|ammoniacal|malt|sugar-syrup|de-sulfite|au-sulfite, caramel and annatto|turmeric color,
     plain|ammonia|malt|color|colour|colorant|colorante|colored-with|arome|aroma|sabor|150-a|150-b|150-c|150-d caramel|caramelo,
     arome|arome-naturel|aroma|color|colorante de caramel|caramelo,
-    azucar|sucre panela, panela sugar|cane|integral|de-cana,
+    black|summer truffle piece, azucar|sucre panela, panela sugar|cane|integral|de-cana,
     cow|goat|sheep meat|casing|intestine|collagen|gelatin|pea, carne|tripa|viande|boyau de vaca|cabra|oveja|vache|chevre|brebis`,
 };
 

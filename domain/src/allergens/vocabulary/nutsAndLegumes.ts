@@ -9,7 +9,8 @@ export const PEANUT_VOCABULARY: AllergenVocabulary = {
   possibleKeywords: 'mixed|p nut, satay, ground pea',
   dishes: `trail mix, brittle, pad thai, kung pao, massaman, gado gado, chikki, mole, mafe, chouchou, garapinado,
     garapinada`,
-  ambiguousWords: 'nut, fruto seco, mazapan, oleagineux, contain legume',
+  ambiguousWords: `nut, fruto seco, mazapan, oleagineux, contain legume, fruit sec,
+    nueces mixta|surtida|variada, mezcla de nueces, noix melangee|assortie|variee, melange de noix`,
   exclusions:
     'tree|cashew|brazil|pine|macadamia|pecan|pistachio|hazel|almond|walnut|hickory|pili|tiger|coco|kola|cola|shea|corn|soy|dough|butter nut',
 };
@@ -56,6 +57,8 @@ export const SOY_VOCABULARY: AllergenVocabulary = {
   ambiguousWords: `lecithin, lecithine, lecitina, vegetable|plant protein, proteine vegetale,
     proteina vegetal|vegetales,
     e|ins 322, bean paste`,
+  additiveClasses:
+    'emulsifier, emulsifiant, emulgente, emulsionante, emulsificante',
   exclusions: `soyeux, soyeuse, sunflower|canola|rapeseed|egg|oat|seed lecithin,
     lecithin from|of sunflower|canola|rapeseed, lecithine|lecitina de tournesol|colza|girasol|canola,
     lecithine|lecitina tournesol|colza|girasol, proteine|proteina vegetale|vegetal de,

@@ -34,9 +34,9 @@ export const FISH_VOCABULARY: AllergenVocabulary = {
     sauce worcester|cesar|caesar, salsa inglesa|cesar, caesar, ponzu, puttanesca, bouillabaisse, anchoiade,
     kamaboko, crab stick, imitation crab|crabmeat|lobster, marine collagen|oil, collagene marin, fumet, furikake,
     sashimi`,
-  ambiguousWords: 'kimchi, tapenade, paella, omega 3 oil',
+  ambiguousWords: 'kimchi, tapenade, paella, omega 3 oil, fillet in',
   exclusions:
-    'shellfish, shell fish, crayfish, crawfish, cuttlefish, jellyfish',
+    'shellfish, shell fish, crayfish, crawfish, cuttlefish, jellyfish, chicken|breast|turkey|beef|pork fillet in',
 };
 
 export const CRUSTACEAN_VOCABULARY: AllergenVocabulary = {
@@ -54,7 +54,7 @@ export const CRUSTACEAN_VOCABULARY: AllergenVocabulary = {
   possibleKeywords: 'seafood, fruit de mer, surimi, glucosamine, chitosan',
   dishes:
     'bisque, paella, tom yum, xo sauce, sauce nantua|americaine|armoricaine',
-  ambiguousWords: 'kimchi, sambal, laksa',
+  ambiguousWords: 'kimchi, sambal, laksa, claw|tail|lump meat',
   exclusions: 'crab apple, tourteau de|d',
 };
 

@@ -42,5 +42,6 @@ export const SULPHITE_VOCABULARY: AllergenVocabulary = {
   possibleKeywords:
     'sulfur, sulphur, sulfured, sulphured, soufre, sulfureux, azufre, sulfuroso',
   ambiguousWords: `${SULPHITE_NUMBERS}`,
+  additiveClasses: 'preservative, conservateur, conservador, conservante',
   exclusions: `${SULPHITE_NUMBERS} g|gr|mg|ml|kcal|kj`,
 };
