@@ -23,7 +23,7 @@ import {
 const OMISSIONS = `main|key|major|principal|primary|active|inactive|some|other|more|secret|various|additional ingredient, other natural ingredient,
   ingredient include|vary|may-vary|can-vary, among other, partial, not complete|listed, other|various|multiple|some|major|common allergen, contain allergen,
   autre|principaux|divers ingredient|allergene, ingredient principaux, entre autre|otro, otro|principales|varios ingrediente|alergeno, ingrediente principales,
-  part|partie|parte 1|2|3|i|ii|one|two, first|second part|half, premiere|seconde partie, primera|segunda parte,
+  part|partie|parte|side 1|2|3|i|ii|one|two, suite, first|second part|half, premiere|seconde partie, primera|segunda parte,
   remaining ingredient, rest of ingredient|the-ingredient`;
 /** Phrases that refer to the rest of the list, or report it missing. Unlike `OMISSIONS`, they also count in a remark. */
 const CONTINUATIONS = `continued, cont d, contd, continue on, ingredient cont|suite, more on back, other|reverse side, overleaf,
@@ -147,7 +147,7 @@ function isCutAtSeparator({text, tokens}: Label): boolean {
   const ending = getFinalSeparator(text, tokens).trim();
   return (
     /[,;]/.test(tokens[0]!.separator) ||
-    /[:&/+]$/.test(ending) ||
+    /[:&/+>\u2192]$/.test(ending) ||
     (/^[^.]*[,;-]$/.test(ending) && !hasReachedEnd(text))
   );
 }
@@ -202,6 +202,7 @@ function isEmptyWarning(
     // The keyword can come just before the cue, as in "nut-free facility".
     !keywords.some(
       keyword =>
+        !keyword.isAmbiguous &&
         keyword.endIndex >= startIndex + offset - 1 &&
         keyword.startIndex >= startIndex &&
         keyword.startIndex < endIndex,

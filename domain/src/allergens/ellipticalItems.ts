@@ -67,7 +67,9 @@ export function hasEllipticalItem(
       ) &&
       !keywords.some(
         keyword =>
-          keyword.startIndex >= startIndex && keyword.startIndex < endIndex,
+          !keyword.isAmbiguous &&
+          keyword.startIndex >= startIndex &&
+          keyword.startIndex < endIndex,
       )
     );
   });

@@ -20,7 +20,7 @@ const PHRASE_KINDS = [
   'dishes',
   'ambiguousWords',
   'colorNames',
-  'additiveClasses',
+  'bareWords',
   'exclusions',
 ] as const;
 /** The number of listed ingredients that replaces a match of each kind. */
@@ -29,7 +29,7 @@ const MIN_SUBLIST_ITEM_COUNTS: Partial<Record<PhraseMeaning['kind'], number>> =
 const AMBIGUOUS_KINDS: PhraseMeaning['kind'][] = [
   'ambiguousWords',
   'colorNames',
-  'additiveClasses',
+  'bareWords',
 ];
 const COMPLEMENT_WORDS = ['of', 'de', 'd', 'sans', 'sin'];
 /** The functional class, and the E number of caramel color. */
@@ -100,7 +100,7 @@ function isDeclaredColor(
   );
 }
 
-/** Returns whether `span` is a whole item after a comma, with no bracket or colon that names its additive. */
+/** Returns whether `span` is a whole item after a comma, with no bracket, colon or E number that specifies it. */
 function isBareItem(
   tokens: Token[],
   {startIndex, endIndex}: TokenSpan,
@@ -196,7 +196,7 @@ export function findKeywords(tokens: Token[]): KeywordMatch[] {
       kind === 'exclusions' ||
       hasSublist(tokens, match) ||
       (kind === 'colorNames' && isDeclaredColor(tokens, items, match)) ||
-      (kind === 'additiveClasses' && !isBareItem(tokens, match))
+      (kind === 'bareWords' && !isBareItem(tokens, match))
     ) {
       return [];
     }

@@ -51,8 +51,8 @@ export function listSublistItems(tokens: Token[], endIndex: number): Item[] {
 }
 
 /**
- * Returns the item that heads the bracket around `tokens[index]`, or the colon before it with no
- * comma between. A percentage before the bracket is skipped.
+ * Returns the item that heads the bracket around `tokens[index]`, or the colon before it in the
+ * same clause. A percentage before the bracket is skipped.
  */
 export function findParentItem(
   tokens: Token[],
@@ -61,18 +61,17 @@ export function findParentItem(
 ): Item | undefined {
   const minIndex = Math.max(index - LOOKAHEAD_TOKEN_COUNT, 0);
   let depth = 0;
-  let hasComma = false;
+  let isClauseEnded = false;
   for (let startIndex = index; startIndex > minIndex; startIndex--) {
     for (const mark of [...getPunctuation(tokens[startIndex]!)].reverse()) {
       depth += Number(')]}'.includes(mark)) - Number('([{'.includes(mark));
-      hasComma ||= depth === 0 && ',;.'.includes(mark);
-      if (depth < 0 || (depth === 0 && mark === ':' && !hasComma)) {
-        return items
-          .filter(
-            ({words, endIndex}) =>
-              endIndex <= startIndex && words.some(word => /^\D/.test(word)),
-          )
-          .at(-1);
+      isClauseEnded ||= depth === 0 && ',;.\n'.includes(mark);
+      if (depth < 0 || (depth === 0 && mark === ':' && !isClauseEnded)) {
+        let nameIndex = startIndex - 1;
+        while (nameIndex > 0 && /^\d/.test(tokens[nameIndex]!.word)) {
+          nameIndex--;
+        }
+        return items.find(({endIndex}) => endIndex > nameIndex);
       }
     }
   }

@@ -18,8 +18,8 @@ export interface AllergenVocabulary {
   ambiguousWords?: string;
   /** As `ambiguousWords`, unless the label declares the word as a color. */
   colorNames?: string;
-  /** Classes of additives that include the allergen. As `ambiguousWords` where the label names no additive. */
-  additiveClasses?: string;
+  /** As `ambiguousWords`, but only as a whole item that nothing specifies, such as "preservative". */
+  bareWords?: string;
   /** Phrases inside which a match does not denote the allergen. */
   exclusions?: string;
 }

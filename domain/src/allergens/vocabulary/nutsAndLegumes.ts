@@ -56,9 +56,8 @@ export const SOY_VOCABULARY: AllergenVocabulary = {
     proteina vegetal texturizada`,
   ambiguousWords: `lecithin, lecithine, lecitina, vegetable|plant protein, proteine vegetale,
     proteina vegetal|vegetales,
-    e|ins 322, bean paste`,
-  additiveClasses:
-    'emulsifier, emulsifiant, emulgente, emulsionante, emulsificante',
+    e|ins 322, bean paste|sauce, protein blend`,
+  bareWords: 'emulsifier, emulsifiant, emulgente, emulsionante, emulsificante',
   exclusions: `soyeux, soyeuse, sunflower|canola|rapeseed|egg|oat|seed lecithin,
     lecithin from|of sunflower|canola|rapeseed, lecithine|lecitina de tournesol|colza|girasol|canola,
     lecithine|lecitina tournesol|colza|girasol, proteine|proteina vegetale|vegetal de,

@@ -42,6 +42,7 @@ export const SULPHITE_VOCABULARY: AllergenVocabulary = {
   possibleKeywords:
     'sulfur, sulphur, sulfured, sulphured, soufre, sulfureux, azufre, sulfuroso',
   ambiguousWords: `${SULPHITE_NUMBERS}`,
-  additiveClasses: 'preservative, conservateur, conservador, conservante',
+  bareWords:
+    'preservative, conservateur, conservador, conservante, antioxidant, antioxydant, antioxidante',
   exclusions: `${SULPHITE_NUMBERS} g|gr|mg|ml|kcal|kj`,
 };
