@@ -177,6 +177,8 @@ test.each([
   ['milk', 'Rice, caramel (12%)', 'Rice, caramel (E150d)'],
   ['milk', 'Riz, colorant : rocou, caramel', 'Riz, colorant : caramel'],
   ['milk', 'Rice\nColor: beet\nCaramel', 'Rice\nColor: caramel'],
+  ['milk', 'Figs, vinegar, caramel', 'Grape must, wine vinegar, caramel.'],
+  ['milk', 'Glaze (vinegar, must), caramel', 'Glaze (vinegar, must, caramel)'],
   ['milk', 'Arroz, caramelo', 'Arroz, color caramelo clase IV'],
   ['milk', 'Rice, brownie pieces', 'Rice cakes, salt'],
   ['milk', 'Riz, pépites de chocolat', 'Riz, pépites de chocolat (cacao)'],

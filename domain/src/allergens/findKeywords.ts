@@ -100,6 +100,25 @@ function isDeclaredColor(
   );
 }
 
+/** Returns whether `span` ends a balsamic vinegar's list, where caramel is permitted only as a color. */
+function endsBalsamicList(
+  tokens: Token[],
+  items: Item[],
+  {startIndex, endIndex}: TokenSpan,
+): boolean {
+  const previousItems = items
+    .filter(item => item.endIndex <= startIndex)
+    .slice(-2);
+  return (
+    /^,\s*$/.test(tokens[startIndex]!.separator) &&
+    (endIndex === tokens.length ||
+      /[.)\]]/.test(tokens[endIndex]!.separator)) &&
+    ['must', 'vinegar'].every(word =>
+      previousItems.some(({words}) => words.includes(word)),
+    )
+  );
+}
+
 /** Returns whether `span` is a whole item after a comma, with no bracket, colon or E number that specifies it. */
 function isBareItem(
   tokens: Token[],
@@ -195,7 +214,9 @@ export function findKeywords(tokens: Token[]): KeywordMatch[] {
     if (
       kind === 'exclusions' ||
       hasSublist(tokens, match) ||
-      (kind === 'colorNames' && isDeclaredColor(tokens, items, match)) ||
+      (kind === 'colorNames' &&
+        (isDeclaredColor(tokens, items, match) ||
+          endsBalsamicList(tokens, items, match))) ||
       (kind === 'bareWords' && !isBareItem(tokens, match))
     ) {
       return [];
