@@ -9,15 +9,11 @@ export type TypeComparison = 'same' | 'broader' | 'different';
 
 /** True if `type` is a kind of `group` in another tree, as soy sauce is a sauce. */
 function isInGroup(type: ProductType, group: ProductType): boolean {
-  return (
-    getVocabulary()
-      .typesByGroup.get(group)
-      ?.some(member => isSameOrSubtype(type, member)) ||
-    [type, ...type.ancestors].some(
-      ({groups, stems}) =>
-        groups.includes(group) ||
-        (group.isForm && stems[stems.length - 1] === group.stems[0]),
-    )
+  return [type, ...type.ancestors].some(
+    other =>
+      other.groups.includes(group) ||
+      getVocabulary().groupsByType.get(other)?.includes(group) ||
+      (group.isForm && other.stems[other.stems.length - 1] === group.stems[0]),
   );
 }
 

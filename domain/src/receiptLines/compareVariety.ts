@@ -1,3 +1,4 @@
+import {partition} from 'es-toolkit/array/partition';
 import {stemWord} from '../groceries/stemWord';
 import {getTaxonomy, type ProductType} from '../groceries/taxonomy/taxonomy';
 import {getWordClasses} from '../groceries/taxonomy/wordClasses';
@@ -13,7 +14,7 @@ import {estimateAgreement, type VarietyFeatures} from './matchWeights';
 import type {OfferTerms} from './offerTerms';
 import {scoreSharedName} from './productNames';
 import type {ProductReading} from './readProduct';
-import {getVocabulary, listTypeNames} from './vocabulary';
+import {getVocabulary, listScopes, listTypeNames} from './vocabulary';
 
 /** What a line shows of its variety. */
 export interface LineVariety {
@@ -214,7 +215,10 @@ function compareAlternative(
     restrictiveStems,
     getVocabulary().qualifiers,
   );
-  const missingStems = varietyStems.filter(stem => !line.stems.has(stem));
+  const [missingClaims, missingStems] = partition(
+    varietyStems.filter(stem => !line.stems.has(stem)),
+    stem => getVocabulary().claims.has(stem),
+  );
   const missing = new Set(
     missingStems.map(stem => {
       const kind = classifyStem(stem);
@@ -299,6 +303,7 @@ function compareAlternative(
     lacksForm,
     lacksQualifierOfAnyBrand: lacksQualifier && !brand,
     lacksVariety,
+    lacksClaim: missingClaims.length > 0,
     // The line's own name identifies the variety: "ANCHO" need not add "chile".
     sharesName:
       shared.has('name') &&
@@ -307,6 +312,7 @@ function compareAlternative(
           !isMissing('flavor', 'name', 'adjective', 'marked') &&
           scoreSharedName(line.product.words) === 1)),
     sharesPart: onlyOmitsVariety && sharesVariety,
+    hasWordForQualifier: lacksQualifier && hasOtherWord,
     lacksFlavor: missing.has('flavor'),
     lacksContrastOfAnyBrand:
       contrast === 'unstated' && !brand && !isDefaultType,
@@ -398,12 +404,13 @@ function compareAlternative(
         other.types.some(({aisleId}) => aisleId === 'canned'),
       ));
   return {
-    features,
+    features: {...features, mayBePrepared},
     isConfirmed:
       contrast === 'same' &&
       !lacksForm &&
       !lacksOrganic &&
       !lacksVariety &&
+      !features.lacksClaim &&
       !lacksQualifier &&
       !lacksUsualQualifier &&
       !lacksAnyOf(titleStems, getVocabulary().narrowNames) &&
@@ -421,11 +428,16 @@ export function compareVariety(
   line: LineVariety,
   terms: OfferTerms,
 ): VarietyComparison {
+  const {titleFillers, impliedStemsByScope} = getVocabulary();
   const namedAlternatives = terms.alternatives.filter(stems =>
     stems.some(stem => line.stems.has(stem)),
   );
   const impliedStems = [
     ...(terms.brand?.impliedStems ?? []),
+    ...titleFillers,
+    ...terms.types
+      .flatMap(listScopes)
+      .flatMap(scope => impliedStemsByScope.get(scope) ?? []),
     // The aisle is no variety: "Baking Yeast".
     ...terms.types.flatMap(({aisleId, stems}) => {
       const stem = stemWord(aisleId);

@@ -1,6 +1,6 @@
 import type {ProductType} from '../groceries/taxonomy/taxonomy';
 import {MAX_CLEAR_COST, type LineWord} from './lookUpWord';
-import {getVocabulary} from './vocabulary';
+import {getVocabulary, listScopes} from './vocabulary';
 
 const NEGATIONS = ['no', 'non', 'without', 'zero', '0%'];
 
@@ -53,10 +53,7 @@ export function hasScopedContrast(
   offerStems: readonly string[],
   offerTypes: readonly ProductType[],
 ): boolean {
-  const offerScopes = offerTypes.flatMap(type => [
-    type.aisleId,
-    ...[type, ...type.ancestors, ...type.groups].map(({name}) => name),
-  ]);
+  const offerScopes = offerTypes.flatMap(listScopes);
   const offerStemSet = new Set(offerStems);
   const likelyStems = new Set(words.flatMap(({stems}) => stems));
   // "GRN" can be "ground", and is likelier "green".

@@ -3,7 +3,7 @@ import {appendToIndex} from '../groceries/collections';
 import {stemWord} from '../groceries/stemWord';
 import {getBrandKey, type Brand} from './brands';
 import {isNumeric, listTokens} from './lineText';
-import {findListedStems, isCommonWord, isCompleteWord} from './lookUpWord';
+import {findListedStems, isCommonWord} from './lookUpWord';
 import {buildPatternIndex} from './patternIndex';
 import {COMPLETE_WORD_COST, findBoundaries} from './segmentWords';
 import {
@@ -57,7 +57,7 @@ const MAX_COST_PER_LETTER = 2.2;
 const MIN_GAIN = 3.3;
 const MAX_KEY_LENGTH = 32;
 const MIN_JOINED_LENGTH = 7;
-const MIN_PART_LENGTH = 3;
+const SYLLABLE_START_PATTERN = /[^aeiou\d](?=[hlr]?[aeiou].)/g;
 const PREFIX_LENGTH = 3;
 
 function isMarker(token: string): boolean {
@@ -84,19 +84,12 @@ function countOtherWords(text: string, brand: Brand): number {
   ).length;
 }
 
-/** Returns the initials of a brand's words or, for a compound such as "Darigold", of its parts. */
-export function listInitials({patterns}: Brand): string[] {
-  const [pattern = ''] = patterns;
+/** Returns the initials of a brand's words or, for a name such as "Darigold", of its first and another syllable. */
+export function listInitials({patterns: [pattern = '']}: Brand): string[] {
   return pattern.includes(' ')
     ? [pattern.replace(/(\S)\S* ?/g, '$1')]
-    : [...pattern].flatMap((letter, index) =>
-        index >= MIN_PART_LENGTH &&
-        pattern.length - index >= MIN_PART_LENGTH &&
-        [pattern.slice(0, index), pattern.slice(index)].some(
-          part => part.length > MIN_PART_LENGTH && isCompleteWord(part),
-        )
-          ? pattern.charAt(0) + letter
-          : [],
+    : (pattern.slice(2).match(SYLLABLE_START_PATTERN) ?? []).map(
+        letter => pattern.charAt(0) + letter,
       );
 }
 

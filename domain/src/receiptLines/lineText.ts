@@ -33,6 +33,7 @@ export function splitTokens(text: string): string[] {
   const tokens = text
     .replace(/\bw\/(?![a-z]\b)/g, ' with ')
     .replace(/\b[a-z]&[a-z]/g, '$& ')
+    .replace(/\b0(?=[/\\][a-z]\b)/g, 'o')
     .replace(/\b([a-z])[/\\]([a-z])\b/g, '$1$2')
     .replace(/\bh2[o0]\b/g, 'water')
     .replace(/vv/g, 'w')

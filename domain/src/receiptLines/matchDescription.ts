@@ -212,10 +212,15 @@ function compareDescription(
         ? other.stems.filter(stem => stem === 'organic')
         : other.stems,
     ),
-    ...(lineBrand?.isFrozen ? ['frozen'] : []),
+    ...(lineBrand?.isFrozen ||
+    reading.words.some(({stems: [stem]}) =>
+      getVocabulary().frozenWords.has(stem!),
+    )
+      ? ['frozen']
+      : []),
     // Sardines are seafood, and neither fresh nor frozen.
     ...(reading.types[0]?.aisleId === 'canned' &&
-    terms.types.some(type => getVocabulary().typesByGroup.has(type))
+    getVocabulary().groupsByType.has(reading.types[0])
       ? ['canned']
       : []),
   ]);

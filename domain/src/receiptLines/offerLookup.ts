@@ -117,7 +117,7 @@ export function* buildOfferLookup(
   return function* (line) {
     const findAnyBrandOffers = lookupsByBrand.get(null)!;
     const offerLists = [yield* findAnyBrandOffers(line.product)];
-    if (line.brandMatches[0]?.spellingCost) {
+    if (line.brandMatches[0]?.cost) {
       offerLists.push(yield* findAnyBrandOffers(readProduct(line.text, null)));
     }
     for (const brand of findOwners(line)) {

@@ -1,7 +1,5 @@
 import {classifyText} from '../groceries/classifyText';
 import {memoizeByKey} from '../groceries/collections';
-import {NON_FOOD_CATEGORIES} from '../groceries/departments';
-import {findSpans} from '../groceries/phraseSpans';
 import {
   ANY_VARIETY_PATTERN,
   EXCLUSION_PATTERN,
@@ -11,20 +9,16 @@ import {
   getWordClasses,
   resolveItemAlias,
 } from '../groceries/taxonomy/wordClasses';
-import {
-  createToken,
-  getStems,
-  tokenizeText,
-  type Token,
-} from '../groceries/tokens';
+import {getStems, tokenizeText, type Token} from '../groceries/tokens';
 import {findSpelledBrands, resolveBrand, type Brand} from './brands';
-import {isListedType, resolveBrandTypes} from './brandTypes';
-import {compareType} from './compareType';
+import {isListedType} from './brandTypes';
 import {getAliasKey, normalizeProductText, splitTokens} from './lineText';
 import {isCompleteWord} from './lookUpWord';
 import {parseConditions, type OfferConditions} from './offerConditions';
 import type {ClaimableOffer} from './offerMatch';
 import {extractTitleSizes} from './sizes';
+import {findTitleRange} from './titleRanges';
+import {findTitleTypes} from './titleTypes';
 import {listWordStems} from './titleWords';
 import {getVocabulary, listNameStems} from './vocabulary';
 
@@ -101,75 +95,6 @@ function splitAlternatives(tokens: readonly Token[]): string[][] {
   return stemLists.length > 0 ? stemLists : [[]];
 }
 
-/** Reads the "and" between two products as "or": "Dressing & Dip". */
-function separateProducts(tokens: Token[]): Token[] {
-  const spans = findSpans(tokens).filter(
-    ({phrase}) => phrase.kind === 'type' && phrase.type?.role === 'product',
-  );
-  return tokens.map((token, index) =>
-    token.stem === 'and' &&
-    spans.some(({endIndex}) => endIndex === index) &&
-    spans.some(({startIndex}) => startIndex === index + 1)
-      ? createToken('or')
-      : token,
-  );
-}
-
-/** Returns the brand's main type, unless the title ends in the noun of another, which can look like packaging: "Containers". */
-function findImpliedType(tokens: Token[], {types}: Brand): ProductType {
-  const noun = tokens[tokens.length - 1]?.stem;
-  return types.find(({stems}) => stems[stems.length - 1] === noun) ?? types[0]!;
-}
-
-/** Returns the types that `tokens` name on a product of `brands`, or else those that the brands imply. */
-function findTypes(
-  tokens: Token[],
-  category: string,
-  brands: Brand[],
-): ProductType[] {
-  const {types, head, isImpliedByBrand} = classifyText(
-    separateProducts(tokens),
-    NON_FOOD_CATEGORIES.includes(category) ? category : null,
-  );
-  const namedTypes = (
-    isImpliedByBrand && brands.some(brand => brand.types.length > 0)
-      ? []
-      : types
-  ).flatMap(type => {
-    const isHead = type === head?.type;
-    const name = {
-      type,
-      stems: isHead
-        ? listWordStems(
-            head.clause.tokens.slice(head.span.startIndex, head.span.endIndex),
-          )
-        : type.stems,
-      isWeak: isHead && head.span.phrase.isWeak,
-    };
-    return brands.length > 0
-      ? brands.flatMap(brand => [
-          ...resolveBrandTypes(name, brand),
-          // "Utz Snacks" covers its chips and pretzels.
-          ...brand.types.filter(
-            other =>
-              type.isForm &&
-              (other.aisleId === type.name ||
-                compareType(other, new Set(), type) === 'same'),
-          ),
-        ])
-      : [type];
-  });
-  return [
-    ...new Set(
-      namedTypes.length > 0
-        ? namedTypes
-        : brands.flatMap(brand =>
-            brand.kind === 'specialized' ? findImpliedType(tokens, brand) : [],
-          ),
-    ),
-  ];
-}
-
 function parseTerms(
   title: string,
   brandName: string,
@@ -223,25 +148,39 @@ function parseTerms(
   const typeTokens = lineNames
     .map(name => name.tokens.join(' '))
     .reduce(removeName, tokens);
+  const range = findTitleRange(typeTokens, brand);
   const isAnyProduct =
     /\b(?:products?|items?)\b/.test(text) &&
     typeTokens.every(token => token.isDescriptor);
-  const types = isAnyProduct
-    ? []
-    : findTypes(
-        typeTokens,
-        category,
-        brand && (productLines.length === 0 || text.includes(' or '))
-          ? [brand, ...productLines]
-          : productLines,
-      );
+  const namedTypes =
+    isAnyProduct || range?.isComplete
+      ? []
+      : findTitleTypes(
+          typeTokens,
+          category,
+          brand && (productLines.length === 0 || text.includes(' or '))
+            ? [brand, ...productLines]
+            : productLines,
+        );
+  const types = [...new Set(namedTypes.concat(range?.types ?? []))];
+  // "Family Farm" of a brand's full name is no variety.
+  const brandStems = getStems(tokenizeText(brandName));
   const conditions = parseConditions(
     normalizedTitle,
     sizes,
     terms,
     brand?.stems ?? [],
   );
-  const alternatives = splitAlternatives(tokens).concat(
+  const alternatives = splitAlternatives(
+    tokens.filter(
+      token =>
+        !range?.tokens.includes(token) &&
+        !(
+          brandStems.includes(token.stem) &&
+          getVocabulary().genericBrandWords.has(token.stem)
+        ),
+    ),
+  ).concat(
     tokens[0]?.stem === 'or' ||
       (tokens[0]?.stem === ',' && productLines.length > 0)
       ? [[]]
@@ -255,10 +194,10 @@ function parseTerms(
     brand,
     productLines,
     types,
-    unlistedTypes: types.filter(type => !isListedType(type, brand)),
+    unlistedTypes: namedTypes.filter(type => !isListedType(type, brand)),
     isDefaultType: types.some(type => getVocabulary().defaultTypes.has(type)),
     isTypeNamed:
-      types.length === 0 ||
+      namedTypes.length === 0 ||
       types.flatMap(listNameStems).some(stem =>
         typeTokens.some(
           // A title can split the name: "Corn Starch".
@@ -272,7 +211,7 @@ function parseTerms(
     stems: [
       ...new Set([
         ...listWordStems(tokens),
-        ...types.flatMap(type => type.stems),
+        ...namedTypes.flatMap(type => type.stems),
         ...conditions.excludedNames.flatMap(({stems}) => stems),
       ]),
     ],

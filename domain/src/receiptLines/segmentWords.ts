@@ -47,6 +47,7 @@ const MIN_TRUNCATED_COUNT = 3;
 const LAST_LETTER_COST = 3;
 const PHRASE_COST = 7;
 const EXPECTED_PHRASE_COST = 2.4;
+const INITIALS_COST = 6.5;
 const MAX_PART_COST = 3.2;
 const MIN_JOINED_LENGTH = 5;
 const MIN_COMPOSITE_LENGTH = 8;
@@ -152,6 +153,33 @@ function listPhraseSegments(
         text: token,
       })),
     };
+  });
+}
+
+/** Reads a token as the initials of consecutive `expectedStems`: "RR" for "Ready Rice". */
+function listInitialSegments(
+  text: string,
+  expectedStems: readonly string[],
+): Segment[] {
+  const initials = expectedStems.map(stem => stem.charAt(0)).join('');
+  return listTokens(text).flatMap(({token, ...range}) => {
+    const index =
+      token.length > 1 && !isNumeric(token)
+        ? initials.indexOf(normalizeLetters(token))
+        : -1;
+    return index < 0
+      ? []
+      : {
+          ...range,
+          cost: INITIALS_COST,
+          words: expectedStems
+            .slice(index, index + token.length)
+            .map(stem =>
+              createWord(token, [
+                createExpectedExpansion(stem, LAST_LETTER_COST),
+              ]),
+            ),
+        };
   });
 }
 
@@ -331,6 +359,7 @@ export function segmentWords(
 ): Segmentation {
   const segments = [
     ...expectedStems.flatMap(stem => getExpectedSegments(`${stem} ${text}`)),
+    ...listInitialSegments(text, expectedStems),
     ...(expectedStems.length > 0
       ? listVocabularySegments(text, expectedStems)
       : getOwnSegments(text)),

@@ -8,6 +8,7 @@ import type {ClaimableOffer} from './offerMatch';
 import {buildPatternIndex} from './patternIndex';
 import type {ProductReading} from './readProduct';
 import {alignPattern, normalizeLetters} from './spellingCost';
+import {findTitleRange} from './titleRanges';
 import {listWordStems} from './titleWords';
 import {getVocabulary, listNameStems} from './vocabulary';
 
@@ -26,14 +27,28 @@ export const MAX_COMPARED_COUNT = 30;
 const MAX_UNINDEXED_COUNT = 8;
 const MIN_TYPE_PROBABILITY = 0.05;
 
-function listTitleStems(title: string, brand: Brand | null): string[] {
+/** Returns the stems that describe a title's product, and the others that a matching line can have. */
+function listTitleStems(
+  title: string,
+  brand: Brand | null,
+): {stems: string[]; relatedStems: string[]} {
   const {neutralWords, namesByLastStem} = getVocabulary();
-  return [...new Set(listWordStems(tokenizeText(title)))].filter(
+  const tokens = tokenizeText(title);
+  const stems = [...new Set(listWordStems(tokens))].filter(
     stem =>
       !isNumeric(stem) &&
       (!neutralWords.has(stem) || namesByLastStem.has(stem)) &&
       !brand?.stems.includes(stem),
   );
+  const rangeStems = (findTitleRange(tokens, brand)?.types ?? []).map(
+    type => type.stems[type.stems.length - 1]!,
+  );
+  // A title can split a name: "Corn Starch".
+  const joinedStems = stems
+    .slice(1)
+    .map((stem, index) => stems[index] + stem)
+    .filter(stem => namesByLastStem.has(stem));
+  return {stems, relatedStems: rangeStems.concat(joinedStems)};
 }
 
 /** Returns the stems that the title of a matching offer can share with `product`. */
@@ -49,7 +64,11 @@ function listLineStems({words, types, estimate}: ProductReading): string[] {
     ]),
     ...[...new Set(types.concat(likelyTypes))]
       .flatMap(type => [type, ...type.ancestors])
-      .flatMap(type => [type, ...type.groups])
+      .flatMap(type => [
+        type,
+        ...type.groups,
+        ...(getVocabulary().groupsByType.get(type) ?? []),
+      ])
       .flatMap(listNameStems),
   ];
 }
@@ -65,11 +84,11 @@ export function createTitleLookup(
   const getIndex = createSteppedGetter(function* () {
     const titlesByStem = new Map<string, IndexedTitle[]>();
     yield* forEachInSteps(offers, offer => {
-      const stems = listTitleStems(offer.title, brand);
+      const {stems, relatedStems} = listTitleStems(offer.title, brand);
       const title = {offer, stemCount: stems.length};
       // An offer for any product of the brand has the empty stem.
-      (stems.length > 0 ? stems : ['']).forEach(stem =>
-        appendToIndex(titlesByStem, stem, title),
+      new Set([...(stems.length > 0 ? stems : ['']), ...relatedStems]).forEach(
+        stem => appendToIndex(titlesByStem, stem, title),
       );
     });
     const unlistedStems = [...titlesByStem.keys()].filter(

@@ -132,6 +132,14 @@ export const getVocabulary = createSteppedGetter(function* () {
   const origins = yield* buildStemSet(words.origins);
   const otherNouns = yield* buildStemSet(words.otherNouns);
   const dishNouns = new Set(splitStems(words.dishNouns));
+  const groupsByType = new Map<ProductType, ProductType[]>();
+  for (const [group, names] of Object.entries(words.typeGroups)) {
+    names
+      .split('|')
+      .forEach(name =>
+        appendToIndex(groupsByType, getType(name), getType(group)),
+      );
+  }
   const usualStems = new Set<string>();
   const usualStemsByType = new Map<ProductType, string[]>();
   for (const [name, text] of Object.entries(typeWords)) {
@@ -166,13 +174,8 @@ export const getVocabulary = createSteppedGetter(function* () {
     dishNouns,
     /** What a product is sold with or without. */
     negatableWords: new Set(splitStems(words.negatableWords)),
-    /** The types that an offer for another covers, beside the taxonomy's groups. */
-    typesByGroup: new Map(
-      Object.entries(words.typeGroups).map(([group, names]) => [
-        getType(group),
-        names.split('|').map(getType),
-      ]),
-    ),
+    /** The types whose offers also cover a type, beside the taxonomy's groups. */
+    groupsByType,
     /** Countries and regions, which can follow a product's name. */
     origins,
     /** The types that shoppers buy most often. */
@@ -215,6 +218,18 @@ export const getVocabulary = createSteppedGetter(function* () {
     adjectives,
     /** Subtypes that overlap their siblings, as shredded cheese does cheddar. */
     facetTypes: new Set(words.facetTypes.split('|').map(getType)),
+    /** Words that only frozen products have. */
+    frozenWords: new Set(splitStems(words.frozenWords)),
+    /** Words of a title that restrict no product. */
+    titleFillers: new Set(splitStems(words.titleFillers)),
+    /** Words of a title that usually describe a brand's whole range, so that receipts omit them. */
+    claims: new Set(splitStems(words.claims)),
+    /** The words that describe nearly every product of an aisle or a type, by its ID or name. */
+    impliedStemsByScope: new Map(
+      Object.entries(words.impliedWords).flatMap(([scopes, text]) =>
+        scopes.split('|').map(scope => [scope, splitStems(text)] as const),
+      ),
+    ),
     /** Values of contrasts that a receipt need not print. */
     unprintedWords: new Set(splitStems(words.unprintedWords)),
     nonProductWords: new Set(splitStems(words.nonProductWords)),
@@ -265,4 +280,12 @@ export function listUsualStems(type: ProductType): string[] {
 
 export function listNameStems(type: ProductType): string[] {
   return listTypeNames(type).flatMap(({stems}) => stems);
+}
+
+/** Returns the aisle IDs and type names under which data can describe `type`. */
+export function listScopes(type: ProductType): string[] {
+  return [
+    type.aisleId,
+    ...[type, ...type.ancestors, ...type.groups].map(({name}) => name),
+  ];
 }
