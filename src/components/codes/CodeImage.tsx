@@ -8,6 +8,7 @@ import {
   type RefObject,
 } from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
+// Pinned to 6.3.1: later releases import a CSS parser or a TextEncoder polyfill that the app never calls.
 import QRCode from 'react-native-qrcode-svg';
 import Svg, {parse} from 'react-native-svg';
 import ErrorBoundary from '../ErrorBoundary';
