@@ -19,6 +19,7 @@ import {
   getProbabilityFeatures,
   isOtherAbbreviation,
   isTypeLikely,
+  startsWithType,
 } from './typeEvidence';
 import {findUnexplainedWords, namesOtherProduct} from './unexplainedWords';
 import {getVocabulary} from './vocabulary';
@@ -343,6 +344,7 @@ export function compareProduct(
         isOpenRange,
       ),
       ...(isLiteralTitle ? {} : probabilityFeatures),
+      startsWithOfferType: startsWithType(product, terms.types),
       hasWholeUntypedTitle:
         hasWholeTitle && !isOpenRange && !terms.stems.some(isContentStem),
       endsInInitial:

@@ -256,12 +256,26 @@ function compareAlternative(
       getVocabulary().unprintedWords.has(stem) ||
       (stem === 'ground' && line.sharedType?.aisleId === 'spices'),
   );
+  // "FR" is fresh, French or fire.
+  const ambiguousStems = line.product.words.flatMap(({stems}) =>
+    new Set(stems).size > 1 ? stems : [],
+  );
+  const isContrastClear =
+    contrast === 'different' &&
+    compareContrasts(
+      offerStems,
+      new Set([...line.stems].filter(stem => !ambiguousStems.includes(stem))),
+      () => true,
+    ) === 'different';
   const lacksForm =
     types.some(
       ({aisleId}) =>
         aisleId === 'produce' ||
         (aisleId === 'canned' && line.product.types[0]?.aisleId === 'meat'),
     ) && missingStems.some(stem => ['frozen', 'canned'].includes(stem));
+  const isCut = [...line.stems].some(stem =>
+    getVocabulary().cutWords.has(stem),
+  );
   const lacksOrganic = missingStems.includes('organic');
   const lacksVariety = [...missing].some(
     kind => kind !== null && kind !== 'default',
@@ -291,8 +305,9 @@ function compareAlternative(
   const onlyOmitsVariety =
     lacksVariety && !hasOtherWord && !hasExtra('flavor', 'adjective', 'marked');
   const features: VarietyFeatures = {
+    hasAmbiguousContrast: contrast === 'different' && !isContrastClear,
     hasContrast:
-      contrast === 'different' ||
+      isContrastClear ||
       hasScopedContrast(line.product.words, offerStems, types) ||
       negatesOfferStem(line.product.words, terms.stems),
     lacksMarked: missing.has('marked') || lacksMarkedPhrase,
@@ -301,6 +316,7 @@ function compareAlternative(
     lacksOrganic,
     lacksOrganicOfOpenRange: lacksOrganic && (!brand || brand.kind === 'store'),
     lacksForm,
+    suggestsForm: lacksForm && isCut,
     lacksQualifierOfAnyBrand: lacksQualifier && !brand,
     lacksVariety,
     lacksClaim: missingClaims.length > 0,

@@ -14,7 +14,7 @@ const LETTERS_BY_DIGIT: Record<string, string> = {
 };
 /** A digit that OCR read for a letter: "CR1SPS", "0RANGE". */
 const MISREAD_DIGIT_PATTERN =
-  /[a-z][0158](?=[a-z])|\b[05](?=[a-z]{3})|[a-z]{2}0(?![\d.%])/g;
+  /[a-z][0158](?=[a-z])|\b[058](?=[a-z]{3})|[a-z]{2}0(?![\d.%])/g;
 
 /** Returns the key under which descriptions and aliases are compared. OCR loses spaces, so the key has none. */
 export function getAliasKey(description: string): string {

@@ -1,5 +1,10 @@
 import {maxBy} from 'es-toolkit/array/maxBy';
 import {sumBy} from 'es-toolkit/math/sumBy';
+import {stemWord} from '../groceries/stemWord';
+import {
+  isSameOrSubtype,
+  type ProductType,
+} from '../groceries/taxonomy/taxonomy';
 import type {Brand} from './brands';
 import {compareBrand, type BrandComparison} from './compareBrand';
 import {compareProduct, type ProductComparison} from './compareProduct';
@@ -17,10 +22,10 @@ import {
   type LineReading,
 } from './readReceiptLine';
 import {segmentWords} from './segmentWords';
-import type {SizeComparison} from './sizes';
+import type {SizeComparison, SizeRange} from './sizes';
 import {scoreSharedName} from './productNames';
 import {sumProbabilities} from './estimateTypes';
-import {getVocabulary} from './vocabulary';
+import {getType, getVocabulary} from './vocabulary';
 
 export interface DescriptionComparison {
   brand: BrandComparison;
@@ -57,6 +62,7 @@ const REVIEWED_FEATURES: readonly (keyof ProductFeatures)[] = [
 const MAX_OTHER_SHARE = 0.998;
 /** The log-probability that readings with other brands can take from the offer's type before a person must check. */
 const MAX_CERTAIN_COMPETITOR_GAIN = 0.07;
+const MIN_DRY_FOOD_OUNCES = 32;
 const BRAND_SCORE = 100;
 const CONFIRMATION_SCORE = 10;
 
@@ -175,6 +181,18 @@ function readForUnprintedBrand(
   };
 }
 
+/** Pet food is dry in a bag of several pounds, and wet in a can. */
+function listPetFoodStems(
+  sizes: readonly SizeRange[],
+  [type]: readonly ProductType[],
+): string[] {
+  const ounces = sizes.find(({dimension}) => dimension === 'measure')?.min;
+  if (!ounces || !type || !isSameOrSubtype(type, getType('pet food'))) {
+    return [];
+  }
+  return [stemWord(ounces >= MIN_DRY_FOOD_OUNCES ? 'dry' : 'wet')];
+}
+
 /** Compares a line, whose brand is compared already, with the rest of an offer. */
 function compareDescription(
   line: LineReading,
@@ -218,6 +236,7 @@ function compareDescription(
     )
       ? ['frozen']
       : []),
+    ...listPetFoodStems(line.sizes, reading.types),
     // Sardines are seafood, and neither fresh nor frozen.
     ...(reading.types[0]?.aisleId === 'canned' &&
     getVocabulary().groupsByType.has(reading.types[0])

@@ -3,6 +3,7 @@
  * names, or none, and other words at the rates that are usual for the type.
  */
 import {getTaxonomy, type ProductType} from '../groceries/taxonomy/taxonomy';
+import {areRelatedTypes} from './brandTypes';
 import {isNumeric, listTokens} from './lineText';
 import {
   createExpansion,
@@ -11,7 +12,11 @@ import {
   type LineWord,
 } from './lookUpWord';
 import {JOIN_COST, SPLIT_COST} from './spellingCost';
-import {findNameMatches, type NameMatch} from './typeMentions';
+import {
+  findNameMatches,
+  isPrintedCompound,
+  type NameMatch,
+} from './typeMentions';
 import {getVocabulary} from './vocabulary';
 import {createWordLikelihood, getSpellingLikelihood} from './wordLikelihood';
 
@@ -33,6 +38,7 @@ const NAME_RATES = {
   singularFlavor: 0.4,
   leadingProduct: 0.4,
   inner: 0.15,
+  insideCompound: 0.2,
   perLaterWord: 0.7,
 };
 
@@ -62,7 +68,15 @@ function isTrailingVariety(stem: string, type: ProductType): boolean {
 function getNameRate(
   {name: {type, stems, isWeak, isShorthand}, wordIndexes, orderCost}: NameMatch,
   words: readonly LineWord[],
+  compounds: readonly NameMatch[],
 ): number {
+  // "COOKIE" names no product in "COOKIE BUTTER".
+  const isInsideCompound = compounds.some(
+    compound =>
+      compound.wordIndexes.length > wordIndexes.length &&
+      wordIndexes.every(index => compound.wordIndexes.includes(index)) &&
+      !areRelatedTypes(type, compound.name.type),
+  );
   const isPlural = isPluralWord(words[wordIndexes[wordIndexes.length - 1]!]!);
   const laterWords = words
     .slice(Math.max(...wordIndexes) + 1)
@@ -80,6 +94,7 @@ function getNameRate(
       ? NAME_RATES.weak
       : 1) *
     (isShorthand ? NAME_RATES.shorthand : 1) *
+    (isInsideCompound ? NAME_RATES.insideCompound : 1) *
     (isPlural || isLastNoun ? 1 : positionRate) *
     (isPlural || type.role !== 'flavor' ? 1 : NAME_RATES.singularFlavor) *
     NAME_RATES.perLaterWord ** laterWords.length
@@ -124,6 +139,7 @@ export function createTextLikelihood(
     index === printedWords.length - 1 ? addCompletions(word) : word,
   );
   const matches = findNameMatches(words);
+  const compounds = matches.filter(match => isPrintedCompound(match, words));
   const compoundLikelihoods = listCompoundLikelihoods(words, matches);
   const wordLikelihoods = words.map(createWordLikelihood);
   const joinCount = words.length - listTokens(text).length;
@@ -150,7 +166,7 @@ export function createTextLikelihood(
       type,
       Math.max(
         namedLikelihoods.get(type) ?? 0,
-        getNameRate(match, words) * calculateLikelihood(type, match),
+        getNameRate(match, words, compounds) * calculateLikelihood(type, match),
       ),
     );
   }

@@ -1,8 +1,11 @@
 import {classifyText} from '../groceries/classifyText';
-import type {Head} from '../groceries/clauses';
+import {findPreviousSpan, type Head} from '../groceries/clauses';
 import {NON_FOOD_CATEGORIES} from '../groceries/departments';
 import {findSpans} from '../groceries/phraseSpans';
-import type {ProductType} from '../groceries/taxonomy/taxonomy';
+import {
+  isSameOrSubtype,
+  type ProductType,
+} from '../groceries/taxonomy/taxonomy';
 import {createToken, type Token} from '../groceries/tokens';
 import type {Brand} from './brands';
 import {resolveBrandTypes} from './brandTypes';
@@ -28,6 +31,18 @@ function separateProducts(tokens: Token[]): Token[] {
 function findImpliedType(tokens: Token[], {types}: Brand): ProductType {
   const noun = tokens[tokens.length - 1]?.stem;
   return types.find(({stems}) => stems[stems.length - 1] === noun) ?? types[0]!;
+}
+
+/** Returns the subtype that precedes its class, as in "Citrus Fruit", or else the type of `head`. */
+function narrowHeadType({type, span, clause}: Head): ProductType {
+  const previousSpan = findPreviousSpan(clause, span);
+  const subtype = previousSpan?.phrase.type;
+  return subtype &&
+    previousSpan.phrase.kind === 'type' &&
+    previousSpan.endIndex === span.startIndex &&
+    isSameOrSubtype(subtype, type)
+    ? subtype
+    : type;
 }
 
 /** True if `head` ends its clause and is written as a product, not as a flavor, a form or a package. */
@@ -84,7 +99,7 @@ export function findTitleTypes(
   const namedTypes = (
     isImpliedByBrand && brands.some(brand => brand.types.length > 0)
       ? []
-      : types
+      : types.map(type => (type === head?.type ? narrowHeadType(head) : type))
   ).flatMap(type =>
     brands.length > 0
       ? brands.flatMap(brand => [

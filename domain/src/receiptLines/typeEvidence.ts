@@ -7,6 +7,7 @@ import {sumProbabilities} from './estimateTypes';
 import {isNumeric, isPlural} from './lineText';
 import {
   findListedStems,
+  isCompleteWord,
   type LineWord,
   lookUpToken,
   MAX_CLEAR_COST,
@@ -289,9 +290,9 @@ export function getImpliedTypeFeatures(
   const otherTypeStems = otherTypes.flatMap(({stems}) => stems);
   return {
     hasDroppedProduct: otherMentions.some(
-      ({type, spellingCost, stems}) =>
+      ({type, wordIndexes, stems}) =>
         type.role === 'product' &&
-        spellingCost === 0 &&
+        wordIndexes.every(index => isCompleteWord(words[index]!.text)) &&
         !(
           brand?.types.length === 1 &&
           stems.every(stem => getVocabulary().flavors.has(stem))
@@ -303,6 +304,7 @@ export function getImpliedTypeFeatures(
     // "STRIPS" is no word of a mouthwash, whereas any fruit can be its flavor.
     endsInOtherNoun:
       lastWord?.spellingCost === 0 &&
+      lastWord.stems.length === 1 &&
       getVocabulary().namesByLastStem.has(lastWord.stems[0]!) &&
       !getVocabulary().adjectives.has(lastWord.stems[0]!) &&
       !endsInFlavor &&
@@ -365,4 +367,24 @@ export function getCueFeatures(
           ) &&
           otherStems.some(stem => processedWords.has(stem)),
       };
+}
+
+/** True if a line spells one of `types` first, and then only its flavors and varieties, as some chains do: "SOUP TOMATO BASIL". */
+export function startsWithType(
+  {mentions, words}: ProductReading,
+  types: readonly ProductType[],
+): boolean {
+  const [first, ...others] = mentions;
+  return (
+    first !== undefined &&
+    first.wordIndexes.includes(0) &&
+    first.wordIndexes.every(index => isCompleteWord(words[index]!.text)) &&
+    first.type.role === 'product' &&
+    words.length > first.wordIndexes.length + 1 &&
+    types.some(type => compareType(first.type, new Set(), type) === 'same') &&
+    others.every(
+      ({type}) =>
+        type.role !== 'product' || type.aisleId === first.type.aisleId,
+    )
+  );
 }

@@ -3,9 +3,11 @@ import {
   isSameOrSubtype,
   type ProductType,
 } from '../groceries/taxonomy/taxonomy';
+import {areRelatedTypes} from './brandTypes';
 import {
   isPluralWord,
   LIKELY_MARGIN,
+  MAX_CLEAR_COST,
   type Expansion,
   type LineWord,
 } from './lookUpWord';
@@ -117,6 +119,38 @@ function getOrderCost(
   return steps.some(step => step < 0) ? REORDERING_COST : GAP_COST;
 }
 
+/** True if `match` is a name of several words, printed clearly and in order. */
+export function isPrintedCompound(
+  {name, wordIndexes, orderCost}: NameMatch,
+  words: readonly LineWord[],
+): boolean {
+  return (
+    orderCost === 0 &&
+    wordIndexes.length > 1 &&
+    !name.isShorthand &&
+    wordIndexes.every(
+      (wordIndex, index) =>
+        words[wordIndex]!.stems[0] === name.stems[index] &&
+        words[wordIndex]!.spellingCost <= MAX_CLEAR_COST,
+    )
+  );
+}
+
+/** True if `match` takes the noun of another product's name: "COCONUT MILK REDUCED FAT" is no reduced fat milk. */
+function dividesCompound(match: NameMatch, compound: NameMatch): boolean {
+  return (
+    !areRelatedTypes(match.name.type, compound.name.type) &&
+    match.name.type.ancestors[0] !== compound.name.type.ancestors[0] &&
+    match.wordIndexes.includes(
+      compound.wordIndexes[compound.wordIndexes.length - 1]!,
+    ) &&
+    !(
+      match.wordIndexes.length > compound.wordIndexes.length &&
+      compound.wordIndexes.every(index => match.wordIndexes.includes(index))
+    )
+  );
+}
+
 /** Returns every name that `words` can spell, in any reading of their letters. */
 export function findNameMatches(words: readonly LineWord[]): NameMatch[] {
   const {namesByLastStem} = getVocabulary();
@@ -138,7 +172,12 @@ export function findNameMatches(words: readonly LineWord[]): NameMatch[] {
       }),
     ),
   );
-  return matches;
+  const compounds = matches.filter(match => isPrintedCompound(match, words));
+  return matches.filter(
+    match =>
+      match.orderCost === 0 ||
+      !compounds.some(compound => dividesCompound(match, compound)),
+  );
 }
 
 function createMention(

@@ -218,6 +218,8 @@ export const getVocabulary = createSteppedGetter(function* () {
     adjectives,
     /** Subtypes that overlap their siblings, as shredded cheese does cheddar. */
     facetTypes: new Set(words.facetTypes.split('|').map(getType)),
+    /** Words that produce has more often when it is canned or frozen. */
+    cutWords: new Set(splitStems(words.cutWords)),
     /** Words that only frozen products have. */
     frozenWords: new Set(splitStems(words.frozenWords)),
     /** Words of a title that restrict no product. */
