@@ -14,7 +14,13 @@ import {estimateAgreement, type VarietyFeatures} from './matchWeights';
 import type {OfferTerms} from './offerTerms';
 import {scoreSharedName} from './productNames';
 import type {ProductReading} from './readProduct';
-import {getVocabulary, listScopes, listTypeNames} from './vocabulary';
+import {
+  getVocabulary,
+  listNameStems,
+  listScopes,
+  listTypeNames,
+  listUsualStems,
+} from './vocabulary';
 
 /** What a line shows of its variety. */
 export interface LineVariety {
@@ -316,6 +322,15 @@ function compareAlternative(
     lacksOrganic,
     lacksOrganicOfOpenRange: lacksOrganic && (!brand || brand.kind === 'store'),
     lacksForm,
+    // "Date Bars" are no dates.
+    lacksFormNoun: missingStems.some(
+      stem =>
+        stem === titleStems[titleStems.length - 1] &&
+        getTaxonomy().phrasesByKey.get(stem)?.type?.isForm &&
+        !types.some(type =>
+          listUsualStems(type).concat(listNameStems(type)).includes(stem),
+        ),
+    ),
     suggestsForm: lacksForm && isCut,
     lacksQualifierOfAnyBrand: lacksQualifier && !brand,
     lacksVariety,
@@ -419,8 +434,12 @@ function compareAlternative(
       line.brands.some(other =>
         other.types.some(({aisleId}) => aisleId === 'canned'),
       ));
+  const mayBePreserved =
+    isCut &&
+    missingStems.includes('fresh') &&
+    types.some(({aisleId}) => aisleId === 'produce');
   return {
-    features: {...features, mayBePrepared},
+    features: {...features, mayBePrepared, mayBePreserved},
     isConfirmed:
       contrast === 'same' &&
       !lacksForm &&
@@ -434,6 +453,8 @@ function compareAlternative(
       !isNarrower &&
       !extendsTitleWord &&
       !mayBePrepared &&
+      !mayBePreserved &&
+      !features.lacksFormNoun &&
       !features.isNotDefault,
     sharedStemCount: titleStems.filter(stem => line.stems.has(stem)).length,
   };

@@ -27,10 +27,15 @@ const AISLE_SMOOTHING_COUNT = 5;
 /** The share of a word's occurrences that are on types for which it is not usual. */
 const BACKGROUND_SHARES = {
   neutral: 0.8,
-  product: 0.04,
-  ingredient: 0.15,
   other: 0.4,
   unknown: 1.5,
+};
+/** The same for the name of a type. Any food can be the flavor of a product, whereas few describe an ingredient. */
+const NOUN_SHARES = {
+  productOnProduct: 0.04,
+  productOnIngredient: 0.02,
+  ingredientOnProduct: 0.25,
+  ingredientOnIngredient: 0.15,
 };
 /** A word has several usual abbreviations, and seldom one of two letters or one that is another word. */
 const MAX_ABBREVIATION_RATE = 0.5;
@@ -77,7 +82,7 @@ export function getSpellingLikelihood(word: LineWord, stem: string): number {
   );
 }
 
-function getBackgroundShare(stem: string): number {
+function getBackgroundShare(stem: string, isOnProduct: boolean): number {
   const {neutralWords, adjectives, namesByLastStem} = getVocabulary();
   if (
     neutralWords.has(stem) ||
@@ -90,9 +95,11 @@ function getBackgroundShare(stem: string): number {
     return BACKGROUND_SHARES.other;
   }
   const phrase = getTaxonomy().phrasesByKey.get(stem);
-  return phrase?.type?.role === 'product' && !phrase.isWeak
-    ? BACKGROUND_SHARES.product
-    : BACKGROUND_SHARES.ingredient;
+  const role =
+    phrase?.type?.role === 'product' && !phrase.isWeak
+      ? 'product'
+      : 'ingredient';
+  return NOUN_SHARES[`${role}On${isOnProduct ? 'Product' : 'Ingredient'}`];
 }
 
 export function createWordLikelihood(word: LineWord): WordLikelihood {
@@ -100,19 +107,21 @@ export function createWordLikelihood(word: LineWord): WordLikelihood {
   const sumsByType = new Map<ProductType, number>();
   const sumsByAisle = new Map<string, number>();
   const nameRatesByStem = new Map<string, number>();
-  let background =
+  let productBackground =
     BACKGROUND_SHARES.unknown * Math.exp(-calculateUnknownCost(word.text));
+  let ingredientBackground = productBackground;
   for (const stem of new Set(word.expansions.map(other => other.stem))) {
     const spellingLikelihood = getSpellingLikelihood(word, stem);
     nameRatesByStem.set(stem, NAME_STEM_RATE * spellingLikelihood);
-    background +=
-      spellingLikelihood *
-      getBackgroundShare(stem) *
-      Math.exp(-createExpansion(stem, 0).cost);
-    ratesByStem.get(stem)?.forEach(({type, rate}) => {
-      addValue(sumsByType, type, spellingLikelihood * rate);
+    const rate = spellingLikelihood * Math.exp(-createExpansion(stem, 0).cost);
+    productBackground += rate * getBackgroundShare(stem, true);
+    ingredientBackground += rate * getBackgroundShare(stem, false);
+    ratesByStem.get(stem)?.forEach(entry => {
+      addValue(sumsByType, entry.type, spellingLikelihood * entry.rate);
     });
   }
+  const getBackground = ({role}: ProductType): number =>
+    role === 'product' ? productBackground : ingredientBackground;
   const types: ProductType[] = [];
   sumsByType.forEach((sum, type) => {
     addValue(
@@ -121,7 +130,7 @@ export function createWordLikelihood(word: LineWord): WordLikelihood {
       (AISLE_SHARE * sum) /
         (AISLE_SMOOTHING_COUNT + typeCountsByAisle.get(type.aisleId)!),
     );
-    if (sum > MIN_LIKELIHOOD_RATIO * background) {
+    if (sum > MIN_LIKELIHOOD_RATIO * getBackground(type)) {
       types.push(type);
     }
   });
@@ -134,7 +143,9 @@ export function createWordLikelihood(word: LineWord): WordLikelihood {
       type.ancestors.reduce(
         (sum, ancestor) =>
           sum + ANCESTOR_SHARE * (sumsByType.get(ancestor) ?? 0),
-        background + (sumsByAisle.get(type.aisleId) ?? 0) + getOwnSum(type),
+        getBackground(type) +
+          (sumsByAisle.get(type.aisleId) ?? 0) +
+          getOwnSum(type),
       ),
   };
 }
