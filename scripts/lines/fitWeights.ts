@@ -3,7 +3,7 @@
  * committed ones: a weight moves only as far as the pairs support it.
  */
 import {writeFileSync} from 'node:fs';
-import {mapValues, round} from 'es-toolkit';
+import {mapValues, omit, round} from 'es-toolkit';
 import weights from '../../domain/src/receiptLines/data/weights.json';
 import {createDescriptionComparer} from '../../domain/src/receiptLines/matchDescription';
 import {getOfferTerms} from '../../domain/src/receiptLines/offerTerms';
@@ -27,6 +27,8 @@ interface Example {
 
 const WEIGHTS_PATH = 'domain/src/receiptLines/data/weights.json';
 const ASPECTS = Object.keys(weights) as Aspect[];
+/** Labellers write "any variety" mostly on earned offers, so the pairs overrate these features. */
+const FIXED_FEATURES = ['isAnyVariety', 'mayBeAnyVariety', 'isBrandOnlyTitle'];
 /** The cost of a false match, in misses. */
 const FALSE_MATCH_COST = 1.5;
 /** The assumed share of wrong labels, which bounds the loss of one pair. */
@@ -95,7 +97,7 @@ function addGradient({isMatch, featureLists}: Example): void {
 /** Minimizes the penalized loss by AdaGrad. */
 function fitParameters(examples: Example[]): void {
   const allParameters = ASPECTS.flatMap(aspect =>
-    Object.values(parameters[aspect]),
+    Object.values(omit(parameters[aspect], FIXED_FEATURES)),
   );
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     for (const parameter of allParameters) {

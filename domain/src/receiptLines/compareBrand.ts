@@ -180,7 +180,10 @@ export function compareBrand(
   const isOtherProductLine =
     productLines.length > 0 &&
     brands.some(other => brand.productLines.includes(other)) &&
-    !brands.some(other => productLines.includes(other));
+    // Fruity Pebbles are Pebbles.
+    !brands.some(other =>
+      productLines.some(named => named === other || isExtension(other, named)),
+    );
   if (isOtherProductLine) {
     return null;
   }

@@ -5,6 +5,7 @@ import {getWordClasses} from '../groceries/taxonomy/wordClasses';
 import type {Brand} from './brands';
 import {
   compareContrasts,
+  hasOtherForm,
   hasScopedContrast,
   hasSynonym,
   negatesOfferStem,
@@ -80,7 +81,10 @@ function listImpliedStems(
     ? [
         ...type.stems,
         ...listTypeNames(type)
-          .filter(name => includesShorthands || !name.isShorthand)
+          .filter(
+            name =>
+              !name.isVariety && (includesShorthands || !name.isShorthand),
+          )
           .flatMap(name =>
             name.stems.every(stem => stems.has(stem))
               ? name.stems
@@ -96,8 +100,10 @@ function findRestrictiveStems(
   type: ProductType | undefined,
 ): string[] {
   const synonymStems = (type ? listTypeNames(type) : []).flatMap(
-    ({stems, isShorthand}) =>
-      !isShorthand && stems.every(stem => titleStems.includes(stem))
+    ({stems, isShorthand, isVariety}) =>
+      !isShorthand &&
+      !isVariety &&
+      stems.every(stem => titleStems.includes(stem))
         ? stems
         : [],
   );
@@ -229,7 +235,7 @@ function compareAlternative(
     missingStems.map(stem => {
       const kind = classifyStem(stem);
       if (productLineStems.includes(stem)) {
-        return kind && 'name';
+        return stem.length > 2 ? 'name' : null;
       }
       return (kind !== 'flavor' || isDefaultType) &&
         kind !== 'marked' &&
@@ -316,6 +322,12 @@ function compareAlternative(
       isContrastClear ||
       hasScopedContrast(line.product.words, offerStems, types) ||
       negatesOfferStem(line.product.words, terms.stems),
+    hasOtherForm: hasOtherForm(line.product.words, titleStems),
+    lacksWholeName:
+      !terms.isTypeNamed &&
+      missingStems.length > 0 &&
+      missingStems.length === titleStems.length &&
+      !isAnyVariety,
     lacksMarked: missing.has('marked') || lacksMarkedPhrase,
     isDefaultOfContrast:
       !isDefaultType && contrast === 'unstated' && extra.has('default'),
@@ -454,6 +466,7 @@ function compareAlternative(
       !extendsTitleWord &&
       !mayBePrepared &&
       !mayBePreserved &&
+      !features.hasOtherForm &&
       !features.lacksFormNoun &&
       !features.isNotDefault,
     sharedStemCount: titleStems.filter(stem => line.stems.has(stem)).length,

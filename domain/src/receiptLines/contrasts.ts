@@ -47,13 +47,11 @@ export function hasSynonym(
     );
 }
 
-/** True if `words` clearly print another value than `offerStems` of a contrast that holds for `offerTypes`: tuna in oil against tuna in water. */
-export function hasScopedContrast(
+function printsOtherValue(
   words: readonly LineWord[],
   offerStems: readonly string[],
-  offerTypes: readonly ProductType[],
+  contrasts: readonly string[][][][],
 ): boolean {
-  const offerScopes = offerTypes.flatMap(listScopes);
   const offerStemSet = new Set(offerStems);
   const likelyStems = new Set(words.flatMap(({stems}) => stems));
   // "GRN" can be "ground", and is likelier "green".
@@ -62,20 +60,40 @@ export function hasScopedContrast(
       spellingCost <= MAX_CLEAR_COST ? stems.slice(0, 1) : [],
     ),
   );
-  return getVocabulary().scopedContrasts.some(
-    ({scopes, contrasts}) =>
-      scopes.some(scope => offerScopes.includes(scope)) &&
-      contrasts.some(values => {
-        const offerNames = values
-          .filter(names => hasAnyName(offerStemSet, names))
-          .flat();
-        return (
-          offerNames.length > 0 &&
-          !hasAnyName(likelyStems, offerNames) &&
-          hasAnyName(clearStems, values.flat())
-        );
-      }),
+  return contrasts.some(values => {
+    const offerNames = values
+      .filter(names => hasAnyName(offerStemSet, names))
+      .flat();
+    return (
+      offerNames.length > 0 &&
+      !hasAnyName(likelyStems, offerNames) &&
+      hasAnyName(clearStems, values.flat())
+    );
+  });
+}
+
+/** True if `words` clearly print another value than `offerStems` of a contrast that holds for `offerTypes`: tuna in oil against tuna in water. */
+export function hasScopedContrast(
+  words: readonly LineWord[],
+  offerStems: readonly string[],
+  offerTypes: readonly ProductType[],
+): boolean {
+  const offerScopes = offerTypes.flatMap(listScopes);
+  return printsOtherValue(
+    words,
+    offerStems,
+    getVocabulary().scopedContrasts.flatMap(({scopes, contrasts}) =>
+      scopes.some(scope => offerScopes.includes(scope)) ? contrasts : [],
+    ),
   );
+}
+
+/** True if `words` clearly print a form such as "patties", and not that of `offerStems`, such as "links". */
+export function hasOtherForm(
+  words: readonly LineWord[],
+  offerStems: readonly string[],
+): boolean {
+  return printsOtherValue(words, offerStems, [getVocabulary().forms]);
 }
 
 /** True if `words` negate one of `offerStems`, which negate nothing: "NO PULP" or "PULP FREE" against "with Pulp". */

@@ -147,6 +147,7 @@ function parseTerms(
   const productLines = [...new Set(lineNames.map(name => name.brand))];
   const typeTokens = lineNames
     .map(name => name.tokens.join(' '))
+    .sort((left, right) => right.length - left.length)
     .reduce(removeName, tokens);
   const range = findTitleRange(typeTokens, brand);
   const isAnyProduct =

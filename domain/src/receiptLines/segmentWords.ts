@@ -48,6 +48,8 @@ const LAST_LETTER_COST = 3;
 const PHRASE_COST = 7;
 const EXPECTED_PHRASE_COST = 2.4;
 const INITIALS_COST = 6.5;
+/** "RR", or "F G" where the line had an ampersand. */
+const INITIALS_PATTERN = /\b(?:[a-z] [a-z]|[a-z]{2,4})\b/g;
 const MAX_PART_COST = 3.2;
 const MIN_JOINED_LENGTH = 5;
 const MIN_COMPOSITE_LENGTH = 8;
@@ -162,11 +164,13 @@ function listInitialSegments(
   expectedStems: readonly string[],
 ): Segment[] {
   const initials = expectedStems.map(stem => stem.charAt(0)).join('');
-  return listTokens(text).flatMap(({token, ...range}) => {
-    const index =
-      token.length > 1 && !isNumeric(token)
-        ? initials.indexOf(normalizeLetters(token))
-        : -1;
+  return [...text.matchAll(INITIALS_PATTERN)].flatMap(match => {
+    const token = match[0].replace(' ', '');
+    const range = {
+      startIndex: match.index,
+      endIndex: match.index + match[0].length,
+    };
+    const index = initials.indexOf(normalizeLetters(token));
     return index < 0
       ? []
       : {

@@ -83,6 +83,10 @@ const MIN_BULK_OUNCES = 25;
 const MIN_MULTIPACK_COUNT = 4;
 /** The counts of larger packs are usually multiples of this. */
 const PACK_COUNT_STEP = 6;
+/** A smaller number can be pounds or a count. */
+const MIN_UNITLESS_OUNCES = 10;
+/** A number that is further below a size has another unit. */
+const MAX_SIZE_RATIO = 3;
 
 const BOUND_PATTERN = new RegExp(
   `\\d(?: \\w+){0,2} ?(?:${LOWER_BOUND}|${UPPER_BOUND})|\\b(?:at least|minimum(?: of)?) \\$?\\d`,
@@ -309,12 +313,15 @@ export function compareSizes(
     : 'confirmed';
 }
 
-/** Compares a number without a unit at the end of `text`, as in "LARGE EGGS 18". It confirms no size, since it can be a code or be cut off. */
+/**
+ * Compares a number without a unit at the end of `text`, as in "LARGE EGGS 18" or "MAYO 11.5".
+ * It confirms no size, since it can be a code or be cut off.
+ */
 export function compareFinalNumber(
   text: string,
   ranges: readonly SizeRange[],
 ): SizeComparison {
-  const amount = Number(/[a-z] ([1-9]\d)$/.exec(text)?.[1]);
+  const amount = Number(/[a-z] ([1-9]\d|[1-9]\d?\.\d+)$/.exec(text)?.[1]);
   if (
     !amount ||
     ranges.length === 0 ||
@@ -324,10 +331,16 @@ export function compareFinalNumber(
   ) {
     return 'unstated';
   }
-  return amount % PACK_COUNT_STEP === 0 &&
+  const isOtherCount =
+    amount % PACK_COUNT_STEP === 0 &&
     ranges.every(
       ({dimension, min}) => dimension === 'count' && min > PACK_COUNT_STEP,
-    )
-    ? 'different'
-    : 'unconfirmed';
+    );
+  const isOtherMeasure =
+    amount >= MIN_UNITLESS_OUNCES &&
+    ranges.every(
+      ({dimension, min}) =>
+        dimension === 'measure' && min <= amount * MAX_SIZE_RATIO,
+    );
+  return isOtherCount || isOtherMeasure ? 'different' : 'unconfirmed';
 }

@@ -80,6 +80,7 @@ function resolveHeadTypes(head: Head, brand: Brand): ProductType[] {
   );
   const isFlavor =
     types.length === 0 &&
+    brand.kind === 'specialized' &&
     brand.types.some(other =>
       listUsualStems(other).concat(listNameStems(other)).includes(noun),
     );

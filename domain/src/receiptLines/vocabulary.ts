@@ -24,6 +24,8 @@ export interface TypeName {
   isWeak: boolean;
   /** True for a name that only receipts use, such as "honey wheat" for bread. */
   isShorthand: boolean;
+  /** True for a name of only some of the type's products, such as "ham steak" for ham. */
+  isVariety: boolean;
 }
 
 const NAME_CONNECTORS = ['and', 'of', 'on', 'the', 'in', 'de'];
@@ -52,6 +54,7 @@ function* buildStemSet(lines: readonly string[]): Steps<Set<string>> {
 
 function* buildTypeNames(): Steps<TypeName[]> {
   const {types, phrasesByKey} = getTaxonomy();
+  const varietyNames = words.varietyNames.split('|');
   const createName = (type: ProductType, name: string): TypeName => {
     const stems = getStems(tokenizeText(name));
     return {
@@ -59,6 +62,7 @@ function* buildTypeNames(): Steps<TypeName[]> {
       stems: stems.filter(stem => !NAME_CONNECTORS.includes(stem)),
       isWeak: phrasesByKey.get(stems.join(''))?.isWeak ?? false,
       isShorthand: !phrasesByKey.has(stems.join('')),
+      isVariety: varietyNames.includes(name),
     };
   };
   const taxonomyNames = yield* mapInSteps(types, type =>
@@ -186,6 +190,8 @@ export const getVocabulary = createSteppedGetter(function* () {
     contrastsByStem,
     /** Contrasts that hold only in `scopes`, which are aisle IDs or type names. A receipt need not print their values. */
     scopedContrasts,
+    /** A contrast among the forms of all products, of which a product can have several. */
+    forms: parseContrast(words.forms),
     /** Varieties that a receipt need not print, such as "original". */
     defaultVarieties,
     /** Varieties that a receipt always prints, such as "diet". */
