@@ -25,7 +25,7 @@ const MIN_PROBABILITY = 0.0005;
 const UNKNOWN_TYPE_PRIOR = 0.001;
 const MIN_TYPE_PRIOR = 0.0005;
 /** A type with more products has more usual words. */
-const PRIOR_PER_USUAL_WORD = 0.00005;
+const PRIOR_PER_USUAL_WORD = 0.000035;
 const PRODUCE_PRIOR_FACTOR = 2;
 const FREQUENT_PRIOR_FACTOR = 3;
 /** The share of a brand's products that have none of its listed types. */
@@ -34,7 +34,7 @@ const UNLISTED_SHARE = 0.05;
 const LISTED_AISLE_SHARE = 0.5;
 const SUBTYPE_SHARE = 0.3;
 /** The odds that a line omits the name of its type, which a brand can imply. */
-const UNNAMED_ODDS = {main: 0.6, listed: 0.2, unlisted: 0.025};
+const UNNAMED_ODDS = {main: 0.6, listed: 0.3, unlisted: 0.035};
 
 function getTypePrior(type: ProductType): number {
   const {usualStemsByType, frequentTypes} = getVocabulary();

@@ -50,7 +50,7 @@ export interface Expectation {
 }
 
 const NO_EXPECTATION: Expectation = {stems: [], types: []};
-const EXPECTED_TYPE_PRIOR = 1.5;
+const EXPECTED_TYPE_PRIOR = 1.2;
 const BRAND_TYPE_PRIOR = 3;
 /** The rank that a certain type gains over an impossible one. */
 const PROBABILITY_RANK = 4;

@@ -38,11 +38,11 @@ export interface LineReading extends BrandedReading {
   readings: BrandedReading[];
 }
 
-const STORE_BRAND_PRIOR = 4;
+const STORE_BRAND_PRIOR = 4.7;
 const BRAND_PRIOR = 6.2;
 const RARE_BRAND_COST = 3.5;
 const INITIALS_COST = 2.5;
-const AMBIGUOUS_BRAND_COST = 1.6;
+const AMBIGUOUS_BRAND_COST = 1.3;
 /** The cost of a brand beside its maker or product line. */
 export const RELATED_BRAND_PRIOR = 2;
 /** A name of this many letters, spelled in full, is no other word. */

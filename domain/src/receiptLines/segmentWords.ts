@@ -39,7 +39,7 @@ export interface Segmentation {
 type Segment = TextRange & Segmentation;
 
 /** The cost of a stem that the offer's title has. */
-const EXPECTED_STEM_COST = 2.5;
+const EXPECTED_STEM_COST = 2.2;
 /** The cost of an abbreviation that happens to spell another word. */
 export const COMPLETE_WORD_COST = 4.5;
 const TRUNCATED_WORD_COST = 2.5;
@@ -47,7 +47,7 @@ const MIN_TRUNCATED_COUNT = 3;
 const LAST_LETTER_COST = 3;
 const PHRASE_COST = 7;
 const EXPECTED_PHRASE_COST = 2.4;
-const INITIALS_COST = 6.5;
+const INITIALS_COST = 6.2;
 /** "RR", or "F G" where the line had an ampersand. */
 const INITIALS_PATTERN = /\b(?:[a-z] [a-z]|[a-z]{2,4})\b/g;
 const MAX_PART_COST = 3.2;

@@ -5,14 +5,14 @@
 import {memoizeByKey} from '../groceries/collections';
 
 export const SPLIT_COST = 4.5;
-export const JOIN_COST = 2.5;
+export const JOIN_COST = 2.1;
 const MISREAD_LETTER_COST = 5;
 const WRONG_LETTER_COST = 7.5;
 const MAX_OMISSION_COST = 7;
 const SILENT_LETTER_COST = 0.2;
 const VOWEL_COST = 0.5;
 const SOFT_CONSONANT_COST = 1.5;
-const CONSONANT_COST = 2.1;
+const CONSONANT_COST = 1.8;
 /** Abbreviations drop vowels before consonants, so "beer" does not stand for "better". */
 const KEPT_VOWEL_COST = 1.3;
 const OMITTED_WORD_COST = 3;

@@ -34,7 +34,7 @@ export interface TypeMention extends TypeName {
 
 /** How much likelier each further word of a name is than on its own. */
 const COMPOUND_GAIN = 4;
-const GAP_COST = 1.5;
+const GAP_COST = 1.9;
 const REORDERING_COST = 2;
 const TIE_MARGIN = 0.15;
 

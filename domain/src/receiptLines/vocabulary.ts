@@ -257,7 +257,7 @@ export const getVocabulary = createSteppedGetter(function* () {
   };
 });
 
-const FREQUENT_STEM_PRIOR = 6;
+const FREQUENT_STEM_PRIOR = 6.5;
 const STEM_PRIOR = 7.5;
 export const RARE_STEM_PRIOR = 8.3;
 

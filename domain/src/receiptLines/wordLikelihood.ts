@@ -16,26 +16,26 @@ export interface WordLikelihood {
 }
 
 /** The rate of a type's most usual word. The others follow Zipf's law. */
-const MAX_USUAL_RATE = 0.1;
+const MAX_USUAL_RATE = 0.15;
 /** The rates of the words of a type's name, and of its other names, where the rest of the name is omitted. */
 const NAME_STEM_RATE = 0.15;
 const SYNONYM_STEM_RATE = 0.04;
 const ANCESTOR_SHARE = 0.4;
-const AISLE_SHARE = 0.25;
+const AISLE_SHARE = 0.18;
 /** Keeps the words of one type from dominating a small aisle. */
 const AISLE_SMOOTHING_COUNT = 5;
 /** The share of a word's occurrences that are on types for which it is not usual. */
 const BACKGROUND_SHARES = {
   neutral: 0.8,
-  other: 0.4,
+  other: 0.33,
   unknown: 1.5,
 };
 /** The same for the name of a type. Any food can be the flavor of a product, whereas few describe an ingredient. */
 const NOUN_SHARES = {
   productOnProduct: 0.04,
   productOnIngredient: 0.02,
-  ingredientOnProduct: 0.25,
-  ingredientOnIngredient: 0.15,
+  ingredientOnProduct: 0.2,
+  ingredientOnIngredient: 0.1,
 };
 /** A word has several usual abbreviations, and seldom one of two letters or one that is another word. */
 const MAX_ABBREVIATION_RATE = 0.5;
