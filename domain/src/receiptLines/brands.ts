@@ -33,6 +33,7 @@ export interface Brand {
   productLines: Brand[];
   makers: Brand[];
   isFrozen: boolean;
+  isCanned: boolean;
   /** True for a regional or specialty brand, which few lines have. */
   isRare: boolean;
   /** True for a store brand of a large chain, whose initials stand for no other brand. */
@@ -105,6 +106,7 @@ function createBrand(
     productLines: [],
     makers: [],
     isFrozen: false,
+    isCanned: false,
     isRare: false,
     isFrequent: false,
     impliedStems: [],
@@ -193,6 +195,9 @@ export const getBrandRegistry = createSteppedGetter(function* () {
   );
   for (const name of data.frozenBrands.split('|')) {
     getBrand(name).isFrozen = true;
+  }
+  for (const name of data.cannedBrands.split('|')) {
+    getBrand(name).isCanned = true;
   }
   for (const name of data.frequentBrands.split('|')) {
     getBrand(name).isFrequent = true;

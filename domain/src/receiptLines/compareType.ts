@@ -2,7 +2,7 @@ import {
   isSameOrSubtype,
   type ProductType,
 } from '../groceries/taxonomy/taxonomy';
-import {getVocabulary, listNameStems} from './vocabulary';
+import {getVocabulary, listTypeNames} from './vocabulary';
 
 /** `broader` means that the line's product may or may not be of the offer's type. */
 export type TypeComparison = 'same' | 'broader' | 'different';
@@ -37,7 +37,9 @@ export function compareType(
     return 'different';
   }
   // "SHRD CHEDDAR" is shredded cheese.
-  const impliedStems = listNameStems(sharedType);
+  const impliedStems = listTypeNames(sharedType).flatMap(
+    ({stems, isShorthand}) => (isShorthand ? [] : stems),
+  );
   const isNamed = namesByType
     .get(offerType)!
     .some(

@@ -1,11 +1,9 @@
 import {partition} from 'es-toolkit/array/partition';
 import {stemWord} from '../groceries/stemWord';
-import {getTaxonomy, type ProductType} from '../groceries/taxonomy/taxonomy';
 import {getWordClasses} from '../groceries/taxonomy/wordClasses';
-import type {Brand} from './brands';
+import {compareForm} from './compareForm';
 import {
   compareContrasts,
-  hasOtherForm,
   hasScopedContrast,
   hasSynonym,
   negatesOfferStem,
@@ -14,176 +12,22 @@ import {isNumeric} from './lineText';
 import {estimateAgreement, type VarietyFeatures} from './matchWeights';
 import type {OfferTerms} from './offerTerms';
 import {scoreSharedName} from './productNames';
-import type {ProductReading} from './readProduct';
 import {
-  getVocabulary,
-  listNameStems,
-  listScopes,
-  listTypeNames,
-  listUsualStems,
-} from './vocabulary';
-
-/** What a line shows of its variety. */
-export interface LineVariety {
-  product: ProductReading;
-  brands: readonly Brand[];
-  /** The likely stems of the product's words, and those of the line's product lines. */
-  stems: ReadonlySet<string>;
-  /** The type that the line and the offer share, whose name is no variety. */
-  sharedType: ProductType | undefined;
-}
+  classifyStem,
+  findExtraKinds,
+  findRestrictiveStems,
+  listImpliedStems,
+  printsOtherWord,
+  type LineVariety,
+  type VarietyKind,
+} from './varietyWords';
+import {getVocabulary, listScopes} from './vocabulary';
 
 export interface VarietyComparison {
   features: VarietyFeatures;
   isConfirmed: boolean;
   /** The number of the title's stems that the line shows. */
   sharedStemCount: number;
-}
-
-/** A `name` is any other word, such as "Cantina". A `marked` variety is always printed, and a `default` one need not be. */
-type VarietyKind =
-  'flavor' | 'marked' | 'adjective' | 'subtype' | 'name' | 'default';
-
-/** A costlier reading does not make a word neutral: "CRISPIX" is not "crispy". */
-const MAX_NEUTRAL_COST = 5;
-
-function classifyStem(stem: string): VarietyKind | null {
-  const {defaultVarieties, neutralWords, markedVarieties, flavors, adjectives} =
-    getVocabulary();
-  if (defaultVarieties.has(stem)) {
-    return 'default';
-  }
-  if (stem.length < 2 || isNumeric(stem) || neutralWords.has(stem)) {
-    return null;
-  }
-  if (markedVarieties.has(stem)) {
-    return 'marked';
-  }
-  const phrase = getTaxonomy().phrasesByKey.get(stem);
-  if (
-    flavors.has(stem) ||
-    (phrase?.kind === 'type' &&
-      !phrase.isWeak &&
-      phrase.type?.role !== 'product')
-  ) {
-    return 'flavor';
-  }
-  return adjectives.has(stem) ? 'adjective' : 'name';
-}
-
-/** Returns the nouns of `type`, and each of its names that `stems` spell: "tomato" is no flavor of "tomato ketchup". */
-function listImpliedStems(
-  type: ProductType | undefined,
-  stems: ReadonlySet<string>,
-  includesShorthands: boolean = true,
-): string[] {
-  return type
-    ? [
-        ...type.stems,
-        ...listTypeNames(type)
-          .filter(
-            name =>
-              !name.isVariety && (includesShorthands || !name.isShorthand),
-          )
-          .flatMap(name =>
-            name.stems.every(stem => stems.has(stem))
-              ? name.stems
-              : name.stems.slice(-1),
-          ),
-      ]
-    : [];
-}
-
-/** Returns the `titleStems` that are no part of a synonym of `type`. A shorthand such as "beef franks" covers only some products of its type. */
-function findRestrictiveStems(
-  titleStems: readonly string[],
-  type: ProductType | undefined,
-): string[] {
-  const synonymStems = (type ? listTypeNames(type) : []).flatMap(
-    ({stems, isShorthand, isVariety}) =>
-      !isShorthand &&
-      !isVariety &&
-      stems.every(stem => titleStems.includes(stem))
-        ? stems
-        : [],
-  );
-  return titleStems.filter(
-    stem => !synonymStems.includes(stem) && !type?.stems.includes(stem),
-  );
-}
-
-/** Returns the kinds of the line's words that the title lacks. */
-function findExtraKinds(
-  {product, brands, stems, sharedType}: LineVariety,
-  terms: OfferTerms,
-): Set<VarietyKind | null> {
-  const impliedStems = listImpliedStems(sharedType, stems);
-  const flavorIndexes = product.mentions
-    .filter(
-      mention => mention !== product.head && mention.type.role !== 'product',
-    )
-    .flatMap(({wordIndexes}) => wordIndexes);
-  const kinds = product.words.map((word, index) => {
-    const wordKinds = word.stems.map(classifyStem);
-    if (
-      word.isExpected ||
-      isNumeric(word.text) ||
-      word.stems.some(stem => impliedStems.includes(stem))
-    ) {
-      return null;
-    }
-    if (flavorIndexes.includes(index)) {
-      return 'flavor';
-    }
-    if (product.head?.wordIndexes.includes(index) && wordKinds[0] === 'name') {
-      return 'subtype';
-    }
-    if (wordKinds.length === 0 || wordKinds.includes(null)) {
-      return word.text.length > 3 && word.spellingCost > MAX_NEUTRAL_COST
-        ? 'name'
-        : null;
-    }
-    // Three letters fit some name by chance.
-    return wordKinds[0] === 'name' &&
-      word.text.length < 4 &&
-      word.spellingCost > 0
-      ? null
-      : wordKinds[0]!;
-  });
-  const hasOtherLine =
-    terms.brand &&
-    brands.some(
-      brand =>
-        brand !== terms.brand &&
-        brand.kind !== 'store' &&
-        !terms.productLines.includes(brand),
-    );
-  return new Set(hasOtherLine ? [...kinds, 'name'] : kinds);
-}
-
-function isPackagingStem(stem: string): boolean {
-  const {salesWords, packages, units} = getWordClasses();
-  return [salesWords, packages, units, getVocabulary().markers].some(stems =>
-    stems.has(stem),
-  );
-}
-
-/** True if a line has a word in place of the title's `missingStems`. A printer omits a variety to save space, not to name another. */
-function printsOtherWord(
-  {product, stems: lineStems, sharedType}: LineVariety,
-  missingStems: readonly string[],
-): boolean {
-  const impliedStems = listImpliedStems(sharedType, lineStems, false);
-  return product.words.some(
-    ({text, stems, isExpected}) =>
-      !isExpected &&
-      text.length > 2 &&
-      !isNumeric(text) &&
-      !missingStems.some(
-        stem => stem.startsWith(text) || stem === `non${text}`,
-      ) &&
-      !stems.some(stem => isPackagingStem(stem) || impliedStems.includes(stem)),
-  );
 }
 
 function compareAlternative(
@@ -279,15 +123,6 @@ function compareAlternative(
       new Set([...line.stems].filter(stem => !ambiguousStems.includes(stem))),
       () => true,
     ) === 'different';
-  const lacksForm =
-    types.some(
-      ({aisleId}) =>
-        aisleId === 'produce' ||
-        (aisleId === 'canned' && line.product.types[0]?.aisleId === 'meat'),
-    ) && missingStems.some(stem => ['frozen', 'canned'].includes(stem));
-  const isCut = [...line.stems].some(stem =>
-    getVocabulary().cutWords.has(stem),
-  );
   const lacksOrganic = missingStems.includes('organic');
   const lacksVariety = [...missing].some(
     kind => kind !== null && kind !== 'default',
@@ -314,15 +149,20 @@ function compareAlternative(
       !getVocabulary().unprintedWords.has(stem) &&
       !hasSynonym([stem], line.stems),
   );
+  const complementStems = terms.complementStems.filter(classifyStem);
+  const lacksComplement =
+    complementStems.length > 0 &&
+    !complementStems.some(stem => line.stems.has(stem));
   const onlyOmitsVariety =
     lacksVariety && !hasOtherWord && !hasExtra('flavor', 'adjective', 'marked');
+  const form = compareForm(line, terms, titleStems, missingStems, extra);
   const features: VarietyFeatures = {
+    ...form.features,
     hasAmbiguousContrast: contrast === 'different' && !isContrastClear,
     hasContrast:
       isContrastClear ||
       hasScopedContrast(line.product.words, offerStems, types) ||
       negatesOfferStem(line.product.words, terms.stems),
-    hasOtherForm: hasOtherForm(line.product.words, titleStems),
     lacksWholeName:
       !terms.isTypeNamed &&
       missingStems.length > 0 &&
@@ -333,17 +173,8 @@ function compareAlternative(
       !isDefaultType && contrast === 'unstated' && extra.has('default'),
     lacksOrganic,
     lacksOrganicOfOpenRange: lacksOrganic && (!brand || brand.kind === 'store'),
-    lacksForm,
-    // "Date Bars" are no dates.
-    lacksFormNoun: missingStems.some(
-      stem =>
-        stem === titleStems[titleStems.length - 1] &&
-        getTaxonomy().phrasesByKey.get(stem)?.type?.isForm &&
-        !types.some(type =>
-          listUsualStems(type).concat(listNameStems(type)).includes(stem),
-        ),
-    ),
-    suggestsForm: lacksForm && isCut,
+    lacksComplement,
+    hasWordForComplement: lacksComplement && hasExtra('flavor'),
     lacksQualifierOfAnyBrand: lacksQualifier && !brand,
     lacksVariety,
     lacksClaim: missingClaims.length > 0,
@@ -380,7 +211,7 @@ function compareAlternative(
         ({text, isExpected}) => !isExpected && /^\d/.test(text),
       ),
     lacksVarietyOfAnyBrand:
-      !brand && ((lacksVariety && !isDefaultType) || lacksForm),
+      !brand && ((lacksVariety && !isDefaultType) || form.features.lacksForm),
     // In "Ritz Bits", the name is the product.
     lacksProductName:
       (isMissing('name', 'flavor') && !sharesVariety && !terms.isTypeNamed) ||
@@ -438,23 +269,11 @@ function compareAlternative(
         !titleStems.includes('extra') &&
         titleStems.includes(stems[1]!),
     );
-  // "GRILLED CHICKEN" is no fresh chicken, and the corn of a cannery no fresh corn.
-  const mayBePrepared =
-    missingStems.includes('fresh') &&
-    ((hasExtra('flavor', 'adjective') &&
-      types.some(({aisleId}) => aisleId === 'meat')) ||
-      line.brands.some(other =>
-        other.types.some(({aisleId}) => aisleId === 'canned'),
-      ));
-  const mayBePreserved =
-    isCut &&
-    missingStems.includes('fresh') &&
-    types.some(({aisleId}) => aisleId === 'produce');
   return {
-    features: {...features, mayBePrepared, mayBePreserved},
+    features,
     isConfirmed:
       contrast === 'same' &&
-      !lacksForm &&
+      form.isConfirmed &&
       !lacksOrganic &&
       !lacksVariety &&
       !features.lacksClaim &&
@@ -464,10 +283,7 @@ function compareAlternative(
       !(hasOtherWord && missingStems.some(stem => /^\d+$/.test(stem))) &&
       !isNarrower &&
       !extendsTitleWord &&
-      !mayBePrepared &&
-      !mayBePreserved &&
-      !features.hasOtherForm &&
-      !features.lacksFormNoun &&
+      !lacksComplement &&
       !features.isNotDefault,
     sharedStemCount: titleStems.filter(stem => line.stems.has(stem)).length,
   };

@@ -1,14 +1,10 @@
 import {maxBy} from 'es-toolkit/array/maxBy';
 import {sumBy} from 'es-toolkit/math/sumBy';
-import {stemWord} from '../groceries/stemWord';
-import {
-  isSameOrSubtype,
-  type ProductType,
-} from '../groceries/taxonomy/taxonomy';
 import type {Brand} from './brands';
 import {compareBrand, type BrandComparison} from './compareBrand';
 import {compareProduct, type ProductComparison} from './compareProduct';
 import {compareVariety, type VarietyComparison} from './compareVariety';
+import {collectLineStems} from './lineStems';
 import {isCommonWord} from './lookUpWord';
 import {estimateAgreement, type ProductFeatures} from './matchWeights';
 import {compareConditions} from './offerConditions';
@@ -22,10 +18,9 @@ import {
   type LineReading,
 } from './readReceiptLine';
 import {segmentWords} from './segmentWords';
-import type {SizeComparison, SizeRange} from './sizes';
+import type {SizeComparison} from './sizes';
 import {scoreSharedName} from './productNames';
 import {sumProbabilities} from './estimateTypes';
-import {getType, getVocabulary} from './vocabulary';
 
 export interface DescriptionComparison {
   brand: BrandComparison;
@@ -62,7 +57,6 @@ const REVIEWED_FEATURES: readonly (keyof ProductFeatures)[] = [
 const MAX_OTHER_SHARE = 0.998;
 /** The log-probability that readings with other brands can take from the offer's type before a person must check. */
 const MAX_CERTAIN_COMPETITOR_GAIN = 0.07;
-const MIN_DRY_FOOD_OUNCES = 32;
 const BRAND_SCORE = 100;
 const CONFIRMATION_SCORE = 10;
 
@@ -181,18 +175,6 @@ function readForUnprintedBrand(
   };
 }
 
-/** Pet food is dry in a bag of several pounds, and wet in a can. */
-function listPetFoodStems(
-  sizes: readonly SizeRange[],
-  [type]: readonly ProductType[],
-): string[] {
-  const ounces = sizes.find(({dimension}) => dimension === 'measure')?.min;
-  if (!ounces || !type || !isSameOrSubtype(type, getType('pet food'))) {
-    return [];
-  }
-  return [stemWord(ounces >= MIN_DRY_FOOD_OUNCES ? 'dry' : 'wet')];
-}
-
 /** Compares a line, whose brand is compared already, with the rest of an offer. */
 function compareDescription(
   line: LineReading,
@@ -209,40 +191,7 @@ function compareDescription(
         }
       : lineBrand;
   const reading = readProduct(productText, seller, terms);
-  const stems = new Set([
-    ...reading.words.flatMap(word => word.stems),
-    // A title can join two words: "lowfat".
-    ...reading.words
-      .slice(1)
-      .map(
-        (word, index) => `${reading.words[index]!.stems[0]}${word.stems[0]}`,
-      ),
-    // It can also split one: "corn starch".
-    ...terms.stems.slice(1).flatMap((stem, index) => {
-      const parts = [terms.stems[index]!, stem];
-      return reading.words.some(word => word.stems.includes(parts.join('')))
-        ? parts
-        : [];
-    }),
-    ...reading.mentions.flatMap(mention => mention.stems),
-    ...brands.flatMap(other =>
-      other === terms.brand || !terms.brand
-        ? other.stems.filter(stem => stem === 'organic')
-        : other.stems,
-    ),
-    ...(lineBrand?.isFrozen ||
-    reading.words.some(({stems: [stem]}) =>
-      getVocabulary().frozenWords.has(stem!),
-    )
-      ? ['frozen']
-      : []),
-    ...listPetFoodStems(line.sizes, reading.types),
-    // Sardines are seafood, and neither fresh nor frozen.
-    ...(reading.types[0]?.aisleId === 'canned' &&
-    getVocabulary().groupsByType.has(reading.types[0])
-      ? ['canned']
-      : []),
-  ]);
+  const stems = collectLineStems(reading, brand, line.sizes, terms);
   const impliedStems = (productText && terms.brand?.impliedStems) || [];
   const product = compareProduct(
     reading,

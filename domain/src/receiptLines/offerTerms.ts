@@ -38,6 +38,8 @@ export interface OfferTerms {
   isTypeNamed: boolean;
   /** The stems of each alternative of "A or B", without the brand and "with" phrases. */
   alternatives: string[][];
+  /** The stems of the title's "with" phrases. */
+  complementStems: string[];
   /** All stems of the title, its types and its exclusions. */
   stems: string[];
   conditions: OfferConditions;
@@ -209,6 +211,12 @@ function parseTerms(
         ),
       ),
     alternatives,
+    complementStems: listWordStems(tokens).filter(
+      stem =>
+        !alternatives.some(stems => stems.includes(stem)) &&
+        !range?.tokens.some(token => token.stem === stem) &&
+        !brandStems.includes(stem),
+    ),
     stems: [
       ...new Set([
         ...listWordStems(tokens),

@@ -170,17 +170,7 @@ export function mayLackBrand({brandMatches}: LineReading): boolean {
   return brandMatches.every(({spellingCost}) => spellingCost > MAX_CLEAR_COST);
 }
 
-/** Reads a description into brand, product type, variety words and sizes. */
-export const readReceiptLine = memoizeByKey((description): LineReading => {
-  const {text: unsizedText, sizes} = extractLineSizes(
-    normalizeProductText(description),
-  );
-  const tokens = splitTokens(unsizedText);
-  const text = tokens.some(token =>
-    getVocabulary().nonProductWords.has(stemWord(token)),
-  )
-    ? ''
-    : tokens.join(' ');
+function readText(text: string, sizes: SizeRange[]): LineReading {
   const brandedReadings = findKnownBrands(text).flatMap(match => [
     readWithBrands(text, [match], getBrandPrior(match)),
     ...findProductLines(match)
@@ -208,4 +198,23 @@ export const readReceiptLine = memoizeByKey((description): LineReading => {
       ({cost}) => cost <= reading!.cost + MAX_COST_DIFFERENCE,
     ),
   };
+}
+
+/** Reads a description into brand, product type, variety words and sizes. */
+export const readReceiptLine = memoizeByKey((description): LineReading => {
+  const {text: unsizedText, sizes} = extractLineSizes(
+    normalizeProductText(description),
+  );
+  const tokens = splitTokens(unsizedText);
+  const text = tokens.some(token =>
+    getVocabulary().nonProductWords.has(stemWord(token)),
+  )
+    ? ''
+    : tokens.join(' ');
+  const reading = readText(text, sizes);
+  const unitName = sizes[0]?.unitName;
+  // Where no word names the product, its unit suggests one: "LARGE BROWN 2DZ".
+  return unitName && text !== '' && reading.product.types.length === 0
+    ? readText(`${text} ${unitName}`, sizes)
+    : reading;
 });

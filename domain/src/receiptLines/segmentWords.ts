@@ -46,7 +46,8 @@ const TRUNCATED_WORD_COST = 2.5;
 const MIN_TRUNCATED_COUNT = 3;
 const LAST_LETTER_COST = 3;
 const PHRASE_COST = 7;
-const EXPECTED_PHRASE_COST = 2.4;
+/** Below the cost of one stem, so that "ZERO" reads as the whole of an expected "zero sugar". */
+const EXPECTED_PHRASE_COST = EXPECTED_STEM_COST - 0.1;
 const INITIALS_COST = 6.2;
 /** "RR", or "F G" where the line had an ampersand. */
 const INITIALS_PATTERN = /\b(?:[a-z] [a-z]|[a-z]{2,4})\b/g;

@@ -12,6 +12,8 @@ export interface SizeRange {
   max: number;
   /** True for a count of containers, as in "12-pack". */
   isPack?: boolean;
+  /** The name of a unit in which few types are sold, such as "dozen". */
+  unitName?: string;
   /** True if a line must show even this plain size, as for "3 lb bag only". */
   isRequired?: boolean;
 }
@@ -42,6 +44,12 @@ const UNITS_BY_ABBREVIATION: Record<string, string> = {
   load: 'ct',
   loads: 'ct',
 };
+const UNIT_NAME_PATTERNS: [name: string, pattern: RegExp][] = [
+  ['dozen', /^do?z/],
+  ['liter', /^l(?:$|i?t)/],
+  ['gallon', /^g[al]/],
+  ['roll', /^m?r/],
+];
 const NUMBER = '(\\d*\\.?\\d+)';
 const UNIT =
   '((?:fl\\.? ?|fluid )?(?:oz|ounces?)|lbs?|pounds?|gal(?:lons?)?|qts?|quarts?|pt|pints?|ml|lit(?:er|re)s?|ltr|kg|grams?|count|cnt|ct|packs?|pk|rolls?|bags|loads?|ld|doz(?:en)?|f[zo]|g[la]|lt|dz|pc|rl|mr|[zolgpr#])';
@@ -130,6 +138,7 @@ function createSize(amount: string, unit: string): SizeRange | null {
     min: value,
     max: value,
     isPack: /^(?:p|pk|packs?)$/.test(unit),
+    unitName: UNIT_NAME_PATTERNS.find(([, pattern]) => pattern.test(unit))?.[0],
   };
 }
 

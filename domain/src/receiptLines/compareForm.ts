@@ -1,0 +1,56 @@
+import {getTaxonomy} from '../groceries/taxonomy/taxonomy';
+import {hasOtherForm} from './contrasts';
+import type {VarietyFeatures} from './matchWeights';
+import type {OfferTerms} from './offerTerms';
+import type {LineVariety, VarietyKind} from './varietyWords';
+import {getVocabulary, listNameStems} from './vocabulary';
+
+/**
+ * Compares the form of a line's product with a title's: fresh, frozen or canned, links or patties.
+ * `missingStems` are the `titleStems` that the line lacks, and `extraKinds` those of the line's other words.
+ */
+export function compareForm(
+  line: LineVariety,
+  {brand, types}: OfferTerms,
+  titleStems: readonly string[],
+  missingStems: readonly string[],
+  extraKinds: ReadonlySet<VarietyKind | null>,
+): {features: VarietyFeatures; isConfirmed: boolean} {
+  const isInAisle = (id: string): boolean =>
+    types.some(({aisleId}) => aisleId === id);
+  const isCut = [...line.stems].some(stem =>
+    getVocabulary().cutWords.has(stem),
+  );
+  const lacksFresh = missingStems.includes('fresh');
+  const lacksForm =
+    (isInAisle('produce') ||
+      (isInAisle('canned') && line.product.types[0]?.aisleId === 'meat')) &&
+    missingStems.some(stem => ['frozen', 'canned'].includes(stem));
+  const lastStem = titleStems[titleStems.length - 1] ?? '';
+  const doubts = {
+    lacksForm,
+    hasOtherForm: hasOtherForm(line.product.words, titleStems),
+    // "Date Bars" are no dates.
+    lacksFormNoun:
+      missingStems.includes(lastStem) &&
+      Boolean(getTaxonomy().phrasesByKey.get(lastStem)?.type?.isForm) &&
+      !types.flatMap(listNameStems).includes(lastStem),
+    // "GRILLED CHICKEN" is no fresh chicken, and the corn of a cannery no fresh corn.
+    mayBePrepared:
+      lacksFresh &&
+      (((extraKinds.has('flavor') || extraKinds.has('adjective')) &&
+        isInAisle('meat')) ||
+        line.brands.some(other =>
+          other.types.some(({aisleId}) => aisleId === 'canned'),
+        )),
+    mayBePreserved: lacksFresh && isCut && isInAisle('produce'),
+  };
+  const mayBeMeatless =
+    !brand &&
+    line.brands.some(({impliedStems}) => impliedStems.includes('meatless')) &&
+    types.some(({categories}) => categories.includes('meat'));
+  return {
+    features: {...doubts, suggestsForm: lacksForm && isCut},
+    isConfirmed: !mayBeMeatless && !Object.values(doubts).some(Boolean),
+  };
+}
