@@ -34,7 +34,7 @@ const FALSE_MATCH_COST = 1.5;
 /** The assumed share of wrong labels, which bounds the loss of one pair. */
 const LABEL_ERROR_RATE = 0.004;
 /** The L2 penalty on the distance from the committed weights. */
-const REGULARIZATION = 2;
+const REGULARIZATION = 4;
 const LEARNING_RATE = 0.3;
 const ITERATION_COUNT = 1000;
 

@@ -6,7 +6,12 @@ import type {Brand} from './brands';
 import {isListedType} from './brandTypes';
 import {estimateTypes} from './estimateTypes';
 import {buildBrandFinder, listInitials, type BrandMatch} from './findBrands';
-import {findListedStems, isCommonWord, isCompleteWord} from './lookUpWord';
+import {
+  findListedStems,
+  isCommonWord,
+  isCompleteWord,
+  MAX_CLEAR_COST,
+} from './lookUpWord';
 import type {BrandFeatures} from './matchWeights';
 import {
   getBrandPrior,
@@ -240,6 +245,13 @@ export function compareBrand(
       !reading.product.head &&
       brand.keys[0]!.length > 3 &&
       !brand.name.includes('&'));
+  // "JOSEPHSBRAU" is another name than Joseph's.
+  const startsOtherWord =
+    !` ${line.text} `.includes(`${matches[matches.length - 1]!.text} `) &&
+    !reading.product.head &&
+    !reading.product.words
+      .slice(0, 1)
+      .some(({spellingCost}) => spellingCost <= MAX_CLEAR_COST);
   return {
     ...reading,
     brands,
@@ -247,6 +259,7 @@ export function compareBrand(
       gain >= MIN_CERTAIN_GAIN &&
       mayBeMaker &&
       !isGuessed &&
+      !startsOtherWord &&
       !isOtherWord &&
       (matches[0]!.isLeading || spellingCost === 0) &&
       (isOwnReading ||
@@ -268,6 +281,7 @@ export function compareBrand(
         replacedMatch?.brand.kind === 'store' &&
         replacedMatch.spellingCost < spellingCost,
       isOtherWord,
+      startsOtherWord,
       isOtherAbbreviation:
         !isOwnReading && spellingCost > 0 && abbreviatesWords(matches[0]!.text),
       isInside: !matches[0]!.isLeading,

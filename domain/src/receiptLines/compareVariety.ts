@@ -16,6 +16,7 @@ import {
   classifyStem,
   findExtraKinds,
   findRestrictiveStems,
+  lacksShorthandStem,
   listImpliedStems,
   printsOtherWord,
   type LineVariety,
@@ -174,6 +175,8 @@ function compareAlternative(
     lacksOrganic,
     lacksOrganicOfOpenRange: lacksOrganic && (!brand || brand.kind === 'store'),
     lacksComplement,
+    lacksShorthand:
+      line.product.head !== null && lacksShorthandStem(titleStems, line),
     hasWordForComplement: lacksComplement && hasExtra('flavor'),
     lacksQualifierOfAnyBrand: lacksQualifier && !brand,
     lacksVariety,
@@ -279,11 +282,16 @@ function compareAlternative(
       !features.lacksClaim &&
       !lacksQualifier &&
       !lacksUsualQualifier &&
-      !lacksAnyOf(titleStems, getVocabulary().narrowNames) &&
-      !(hasOtherWord && missingStems.some(stem => /^\d+$/.test(stem))) &&
+      !titleStems.some(
+        stem => getVocabulary().narrowNames.has(stem) && !line.stems.has(stem),
+      ) &&
+      !(
+        hasOtherWord && missingStems.some(stem => /^\d+(?:\/\d+)?$/.test(stem))
+      ) &&
       !isNarrower &&
       !extendsTitleWord &&
       !lacksComplement &&
+      !features.lacksShorthand &&
       !features.isNotDefault,
     sharedStemCount: titleStems.filter(stem => line.stems.has(stem)).length,
   };

@@ -1,10 +1,11 @@
 import {appendToIndex, createLazyGetter} from '../groceries/collections';
 import {findSpanEndingAt} from '../groceries/phraseSpans';
 import type {ProductType} from '../groceries/taxonomy/taxonomy';
+import {getWordClasses} from '../groceries/taxonomy/wordClasses';
 import {getStems, tokenizeText, type Token} from '../groceries/tokens';
 import type {Brand} from './brands';
 import data from './data/titleRanges.json';
-import {getType} from './vocabulary';
+import {getType, getVocabulary} from './vocabulary';
 
 /** A phrase with which a title covers several types: "Oral Care", "Side Dishes". */
 interface TitleRange {
@@ -16,7 +17,7 @@ interface TitleRange {
 
 interface RangeMatch {
   types: ProductType[];
-  /** Those of the phrase. */
+  /** Those of the phrase that a line need not print. */
   tokens: Token[];
   /** False if the title also covers the type that its words name or its brand implies. */
   isComplete: boolean;
@@ -39,12 +40,15 @@ const getRangesByLastStem = createLazyGetter(() => {
   return rangesByLastStem;
 });
 
-/** Finds the range in which `tokens` end, apart from descriptors. */
+/** Finds the range in which `tokens` end, apart from sales words and from descriptors after a comma. */
 export function findTitleRange(
   tokens: readonly Token[],
   brand: Brand | null,
 ): RangeMatch | null {
   const hasNamedBrand = brand !== null && brand.kind !== 'store';
+  const isAfterComma = (index: number): boolean =>
+    tokens[index]!.isDescriptor &&
+    tokens.slice(0, index + 1).some(({stem}) => stem === ',');
   for (let endIndex = tokens.length; endIndex > 0; endIndex--) {
     const lastToken = tokens[endIndex - 1]!;
     const ranges = (getRangesByLastStem().get(lastToken.stem) ?? []).filter(
@@ -64,13 +68,19 @@ export function findTitleRange(
         ? null
         : {
             types: ranges.flatMap(({types}) => types),
-            tokens: tokens.slice(startIndex, endIndex),
+            tokens: tokens
+              .slice(startIndex, endIndex)
+              .filter(({stem}) => !getVocabulary().qualifiers.has(stem)),
             isComplete:
               (span?.startIndex !== startIndex || span.phrase.isWeak) &&
               ranges.every(({requiresBrand}) => !requiresBrand),
           };
     }
-    if (!lastToken.isDescriptor) {
+    // "Produce Bags" are no produce.
+    if (
+      !isAfterComma(endIndex - 1) &&
+      !getWordClasses().salesWords.has(lastToken.stem)
+    ) {
       break;
     }
   }

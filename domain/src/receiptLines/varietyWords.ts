@@ -161,3 +161,17 @@ export function printsOtherWord(
       !stems.some(stem => isPackagingStem(stem) || impliedStems.includes(stem)),
   );
 }
+
+/** True if `titleStems` spell a shorthand of the shared type with a word that the line lacks: "CHEDDAR" need not be white cheddar. */
+export function lacksShorthandStem(
+  titleStems: readonly string[],
+  {stems: lineStems, sharedType}: LineVariety,
+): boolean {
+  const impliedStems = listImpliedStems(sharedType, new Set(titleStems), false);
+  return (sharedType ? listTypeNames(sharedType) : []).some(
+    ({stems, isShorthand}) =>
+      isShorthand &&
+      stems.every(stem => titleStems.includes(stem)) &&
+      stems.some(stem => !lineStems.has(stem) && !impliedStems.includes(stem)),
+  );
+}
