@@ -4,6 +4,7 @@ import {matchReceiptLines} from '@cartpenny/domain';
 import {partition} from 'es-toolkit';
 import {readLabelledPairs, type LabelledPair} from '../lines/labelledPairs';
 
+const WRITTEN_DIRECTORY = 'scripts/lines/written';
 const MIN_FOUND_SHARE = 0.9;
 const MAX_NEAR_MISS_SHARE = 0.02;
 
@@ -21,17 +22,13 @@ function reportMatchShare(title: string, pairs: LabelledPair[]): number {
     ({ambiguities}) => ambiguities.length === 0,
   ).length;
   console.log(
-    `${pairs.length} ${title}: ${formatCount(matches.length)} match, ${formatCount(unambiguousCount)} with no ambiguity`,
+    `  ${pairs.length} ${title}: ${formatCount(matches.length)} match, ${formatCount(unambiguousCount)} with no ambiguity`,
   );
   return matches.length / pairs.length;
 }
 
-export async function runEvaluation(dataDirectory: string): Promise<boolean> {
-  const directory = path.join(dataDirectory, 'receipt-lines');
-  if (!existsSync(directory)) {
-    console.log(`Not scored: ${directory} does not exist.`);
-    return true;
-  }
+function evaluateDirectory(directory: string): boolean {
+  console.log(directory);
   const [offers, nearMisses] = partition(
     readLabelledPairs(directory),
     ({isMatch}) => isMatch,
@@ -39,4 +36,12 @@ export async function runEvaluation(dataDirectory: string): Promise<boolean> {
   const foundShare = reportMatchShare('offers', offers);
   const nearMissShare = reportMatchShare('near misses', nearMisses);
   return foundShare >= MIN_FOUND_SHARE && nearMissShare <= MAX_NEAR_MISS_SHARE;
+}
+
+/** Scores the model-written lines, and the real ones in `receipt-lines/` if `dataDirectory` has any. */
+export async function runEvaluation(dataDirectory: string): Promise<boolean> {
+  const realDirectory = path.join(dataDirectory, 'receipt-lines');
+  return [WRITTEN_DIRECTORY, ...[realDirectory].filter(existsSync)]
+    .map(evaluateDirectory)
+    .every(Boolean);
 }

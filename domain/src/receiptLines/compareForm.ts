@@ -1,4 +1,4 @@
-import {getTaxonomy} from '../groceries/taxonomy/taxonomy';
+import {findTypeByName, getTaxonomy} from '../groceries/taxonomy/taxonomy';
 import {hasOtherForm} from './contrasts';
 import type {VarietyFeatures} from './matchWeights';
 import type {OfferTerms} from './offerTerms';
@@ -48,7 +48,11 @@ export function compareForm(
   const mayBeMeatless =
     !brand &&
     line.brands.some(({impliedStems}) => impliedStems.includes('meatless')) &&
-    types.some(({categories}) => categories.includes('meat'));
+    types.some(
+      ({categories, stems}) =>
+        categories.includes('meat') ||
+        findTypeByName(stems[0]!)?.aisleId === 'meat',
+    );
   return {
     features: {...doubts, suggestsForm: lacksForm && isCut},
     isConfirmed: !mayBeMeatless && !Object.values(doubts).some(Boolean),

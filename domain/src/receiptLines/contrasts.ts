@@ -1,3 +1,4 @@
+import {stemWord} from '../groceries/stemWord';
 import type {ProductType} from '../groceries/taxonomy/taxonomy';
 import {MAX_CLEAR_COST, type LineWord} from './lookUpWord';
 import {getVocabulary, listScopes} from './vocabulary';
@@ -60,14 +61,21 @@ function printsOtherValue(
       spellingCost <= MAX_CLEAR_COST ? stems.slice(0, 1) : [],
     ),
   );
+  // The title's "shelled" is a likely reading of "SHELL", but not of "IN SHELL".
+  const printedStems = new Set(words.map(({text}) => stemWord(text)));
   return contrasts.some(values => {
     const offerNames = values
       .filter(names => hasAnyName(offerStemSet, names))
       .flat();
+    const otherPhrases = values
+      .flat()
+      .filter(name => name.length > 1 && !offerNames.includes(name));
     return (
       offerNames.length > 0 &&
-      !hasAnyName(likelyStems, offerNames) &&
-      hasAnyName(clearStems, values.flat())
+      ((!hasAnyName(likelyStems, offerNames) &&
+        hasAnyName(clearStems, values.flat())) ||
+        (!hasAnyName(printedStems, offerNames) &&
+          hasAnyName(printedStems, otherPhrases)))
     );
   });
 }

@@ -185,6 +185,27 @@ test.each([
     'Lucerne',
     'Eggs',
   ],
+  [
+    "a type of the title's range",
+    'PANTENE CONDITIONER',
+    'Pantene',
+    'Hair Care',
+  ],
+  ["a dish of its brand's range", 'BANQUET MEATLOAF', 'Banquet', 'Entrees'],
+  ['no word for a claim', 'ACTIVIA CHERRY', 'Activia', 'Probiotic Yogurt'],
+  ["the initials of the title's words", 'DOWNY AF LIQ', 'Downy', 'April Fresh'],
+  [
+    'initials around an ampersand',
+    'ALL F&C 88Z',
+    'all',
+    'Free & Clear Detergent',
+  ],
+  ["the initials of the brand's syllables", 'VM PENNE', 'Velmora', 'Pasta'],
+  ['its noun before its flavors', 'QUICHE SPINACH FETA', null, 'Quiche'],
+  ['only a unit for its type', 'LARGE 2DZ', null, 'Large Eggs'],
+  ['the size of dry food', 'PEDIGREE BEEF 18LB', 'Pedigree', 'Dry Dog Food'],
+  ['the word can', 'PEAS CAN', null, 'Canned Vegetables'],
+  ['a subtype that precedes its class', 'NAVEL ORANGES', null, 'Citrus Fruit'],
 ])('finds the offer of a line with %s', (_, description, brand, title) => {
   expect(
     matchReceiptLines([createLine(description)], [createOffer({brand, title})]),
@@ -276,6 +297,48 @@ test.each([
   ['has its skin', 'COD FILLET SKIN ON', null, 'Skinless Cod Fillets'],
   ['has its bone', 'PORK CHOPS BONE IN', null, 'Boneless Pork Chops'],
   ['has another form', 'SPORT SUNSCREEN LOTION', null, 'Sunscreen Spray'],
+  [
+    "is not the title's final noun",
+    'ZICO COCONUT WATER',
+    'Zico',
+    'Coconut Oil',
+  ],
+  [
+    "is not the title's named variety",
+    'BREYERS MINT CHIP',
+    'Breyers',
+    'Butter Pecan Ice Cream',
+  ],
+  ['has another shape', 'ODOMS SAUSAGE PATTIES', "Odom's", 'Sausage Links'],
+  ['is in its shell', 'PEANUTS IN SHELL', null, 'Shelled Peanuts'],
+  [
+    'is a longer compound',
+    'COCONUT MILK REDUCED FAT',
+    null,
+    'Reduced Fat Milk',
+  ],
+  ['is of a cannery', 'LE SUEUR PEAS', null, 'Fresh Peas'],
+  ['is a fillet', 'SALMON FILLET', null, 'Canned Salmon'],
+  [
+    "has another word after the title's with",
+    'HBO W/ALMONDS',
+    'Honey Bunches of Oats',
+    'Cereal with Strawberries',
+  ],
+  [
+    'has another size with no unit',
+    'HEINZ KETCHUP 14',
+    'Heinz',
+    'Ketchup, 32 oz or larger',
+  ],
+  ['is only the range in the title', 'CELERY', null, 'Produce Bags'],
+  ['lacks a marked variety', 'KROGER EGGS', null, 'Cage Free Eggs'],
+  [
+    'is another product of the brand',
+    'COLAVITA BALSAMIC VINEGAR',
+    'Colavita',
+    'Olive Oil',
+  ],
 ])('refuses a line whose product %s', (_, description, brand, title) => {
   expect(
     matchReceiptLines([createLine(description)], [createOffer({brand, title})]),
@@ -304,6 +367,8 @@ test.each([
   ['LEMON LOACKR', 'Loacker', 'Cookies', 'weak_description'],
   ['EXTRA LARGE EGGS', null, 'Large Eggs', 'unconfirmed_variety'],
   ['YAMASA SOY SAUCE', 'Yamasa', 'Tamari', 'unconfirmed_variety'],
+  ['GALA APPLES', null, 'Cut Fruit, any variety', 'unconfirmed_variety'],
+  ['GARDEIN CHICKEN TENDERS', null, 'Chicken Tenders', 'unconfirmed_variety'],
 ])(
   '%s needs a person for brand %s and title %s',
   (description, brand, title, ambiguity) => {
@@ -362,11 +427,18 @@ test('finds offers in a large catalog in steps, and parses few of them', () => {
     createOffer({id: 'any', brand: null, title: 'Fresh Fruit'}),
     createOffer({id: 'line', brand: 'Wrenmoor', title: 'Wrenmoor Tide Pods'}),
     createOffer({id: 'name', brand: 'Ashgrove', title: 'Velmora Pizza'}),
+    createOffer({id: 'range', brand: 'Kroger', title: 'Kroger Oral Care'}),
+    createOffer({id: 'split', brand: null, title: 'Corn Starch'}),
   );
   const steps = matchReceiptLinesInSteps(
-    ['KRO SHRP CHDR', 'FUJI APPLES', 'TIDE PODS 42CT', 'VELMORA PIZZA'].map(
-      text => createLine(text),
-    ),
+    [
+      'KRO SHRP CHDR',
+      'FUJI APPLES',
+      'TIDE PODS 42CT',
+      'VELMORA PIZZA',
+      'KRO MOUTHWASH',
+      'CORNSTARCH',
+    ].map(text => createLine(text)),
     offers,
   );
   let stepCount = 0;
@@ -379,6 +451,8 @@ test('finds offers in a large catalog in steps, and parses few of them', () => {
     'any',
     'line',
     'name',
+    'range',
+    'split',
   ]);
   expect(stepCount).toBeGreaterThan(100);
   expect(parsedIds.size).toBeLessThan(100);
