@@ -27,14 +27,19 @@ export function compareForm(
       (isInAisle('canned') && line.product.types[0]?.aisleId === 'meat')) &&
     missingStems.some(stem => ['frozen', 'canned'].includes(stem));
   const lastStem = titleStems[titleStems.length - 1] ?? '';
+  const lastType = getTaxonomy().phrasesByKey.get(lastStem)?.type;
   const doubts = {
     lacksForm,
     hasOtherForm: hasOtherForm(line.product.words, titleStems),
     // "Date Bars" are no dates.
     lacksFormNoun:
       missingStems.includes(lastStem) &&
-      Boolean(getTaxonomy().phrasesByKey.get(lastStem)?.type?.isForm) &&
-      !types.flatMap(listNameStems).includes(lastStem),
+      lastType?.isForm === true &&
+      types.every(
+        type =>
+          type.aisleId !== lastType.name &&
+          !listNameStems(type).includes(lastStem),
+      ),
     // "GRILLED CHICKEN" is no fresh chicken, and the corn of a cannery no fresh corn.
     mayBePrepared:
       lacksFresh &&
