@@ -251,7 +251,7 @@ export function compareBrand(
     !reading.product.head &&
     !reading.product.words
       .slice(0, 1)
-      .some(({spellingCost}) => spellingCost <= MAX_CLEAR_COST);
+      .some(word => word.spellingCost <= MAX_CLEAR_COST);
   return {
     ...reading,
     brands,
