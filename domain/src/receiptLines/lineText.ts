@@ -34,10 +34,12 @@ export function splitTokens(text: string): string[] {
     .replace(/\bw\/(?![a-z]\b)/g, ' with ')
     .replace(/\b[a-z]&[a-z]/g, '$& ')
     .replace(/\b0(?=[/\\][a-z]\b)/g, 'o')
-    .replace(/\b([a-z])[/\\]([a-z])\b/g, '$1$2')
+    .replace(/\b([a-z])[-/\\]([a-z])\b/g, '$1$2')
     .replace(/\bh2[o0]\b/g, 'water')
     .replace(/vv/g, 'w')
     .replace(/(\d) ?(?:pct|percent|%)/g, '$1%')
+    // Some registers cannot print a percent sign.
+    .replace(/\b([12])(?= mi?lk\b)/g, '$1%')
     .replace(MISREAD_DIGIT_PATTERN, match =>
       match.replace(/\d/, digit => LETTERS_BY_DIGIT[digit]!),
     )

@@ -206,6 +206,7 @@ test.each([
   ['the size of dry food', 'PEDIGREE BEEF 18LB', 'Pedigree', 'Dry Dog Food'],
   ['the word can', 'PEAS CAN', null, 'Canned Vegetables'],
   ['a subtype that precedes its class', 'NAVEL ORANGES', null, 'Citrus Fruit'],
+  ['no percent sign', 'ORG 2 MILK', null, '2% Milk'],
 ])('finds the offer of a line with %s', (_, description, brand, title) => {
   expect(
     matchReceiptLines([createLine(description)], [createOffer({brand, title})]),
@@ -339,6 +340,7 @@ test.each([
     'Colavita',
     'Olive Oil',
   ],
+  ['is sold by the liter', 'MANGO 2L', null, 'Mangoes'],
 ])('refuses a line whose product %s', (_, description, brand, title) => {
   expect(
     matchReceiptLines([createLine(description)], [createOffer({brand, title})]),

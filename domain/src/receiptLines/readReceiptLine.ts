@@ -213,8 +213,9 @@ export const readReceiptLine = memoizeByKey((description): LineReading => {
     : tokens.join(' ');
   const reading = readText(text, sizes);
   const unitName = sizes[0]?.unitName;
-  // Where no word names the product, its unit suggests one: "LARGE BROWN 2DZ".
-  return unitName && text !== '' && reading.product.types.length === 0
+  const [type] = reading.product.types;
+  // The unit suggests a product where the words name none, or only a flavor: "LARGE BROWN 2DZ", "APPLE 1L".
+  return unitName && text !== '' && (!type || type.role === 'flavor')
     ? readText(`${text} ${unitName}`, sizes)
     : reading;
 });

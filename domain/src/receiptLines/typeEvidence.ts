@@ -375,16 +375,24 @@ export function startsWithType(
   types: readonly ProductType[],
 ): boolean {
   const [first, ...others] = mentions;
+  if (!first) {
+    return false;
+  }
+  const {type, wordIndexes} = first;
+  const isPluralName = isPluralMention(first, words);
   return (
-    first !== undefined &&
-    first.wordIndexes.includes(0) &&
-    first.wordIndexes.every(index => isCompleteWord(words[index]!.text)) &&
-    first.type.role === 'product' &&
-    words.length > first.wordIndexes.length + 1 &&
-    types.some(type => compareType(first.type, new Set(), type) === 'same') &&
+    words
+      .slice(0, Math.min(...wordIndexes))
+      .every(({stems}) => getVocabulary().markers.has(stems[0]!)) &&
+    wordIndexes.every(index => isCompleteWord(words[index]!.text)) &&
+    (type.role === 'product' || isPluralName) &&
+    words.length > Math.max(...wordIndexes) + 2 &&
+    types.some(other => compareType(type, new Set(), other) === 'same') &&
     others.every(
-      ({type}) =>
-        type.role !== 'product' || type.aisleId === first.type.aisleId,
+      other =>
+        other.type.role !== 'product' ||
+        other.type.aisleId === type.aisleId ||
+        (isPluralName && !isPluralMention(other, words)),
     )
   );
 }
