@@ -214,8 +214,8 @@ export const readReceiptLine = memoizeByKey((description): LineReading => {
   const reading = readText(text, sizes);
   const unitName = sizes[0]?.unitName;
   const [type] = reading.product.types;
-  // The unit suggests a product where the words name none, or only a flavor: "LARGE BROWN 2DZ", "APPLE 1L".
-  return unitName && text !== '' && (!type || type.role === 'flavor')
+  // The unit suggests a product where the words name none, or only its fruit: "LARGE BROWN 2DZ", "APPLE 1L".
+  return unitName && text !== '' && (!type || type.aisleId === 'produce')
     ? readText(`${text} ${unitName}`, sizes)
     : reading;
 });
