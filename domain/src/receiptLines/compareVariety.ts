@@ -31,8 +31,10 @@ export interface VarietyComparison {
   sharedStemCount: number;
 }
 
+/** `omittedStems` are those of the alternative that a line need not print, and `titleStems` the others. */
 function compareAlternative(
   titleStems: readonly string[],
+  omittedStems: readonly string[],
   line: LineVariety,
   terms: OfferTerms,
 ): VarietyComparison {
@@ -162,7 +164,11 @@ function compareAlternative(
     hasAmbiguousContrast: contrast === 'different' && !isContrastClear,
     hasContrast:
       isContrastClear ||
-      hasScopedContrast(line.product.words, offerStems, types) ||
+      hasScopedContrast(
+        line.product.words,
+        [...offerStems, ...omittedStems],
+        types,
+      ) ||
       negatesOfferStem(line.product.words, terms.stems),
     lacksWholeName:
       !terms.isTypeNamed &&
@@ -190,6 +196,7 @@ function compareAlternative(
           scoreSharedName(line.product.words) === 1)),
     sharesPart: onlyOmitsVariety && sharesVariety,
     hasWordForQualifier: lacksQualifier && hasOtherWord,
+    hasWordForFlavor: missing.has('flavor') && hasOtherWord,
     lacksFlavor: missing.has('flavor'),
     lacksContrastOfAnyBrand:
       contrast === 'unstated' && !brand && !isDefaultType,
@@ -322,11 +329,14 @@ export function compareVariety(
     namedAlternatives.length > 0 ? namedAlternatives : terms.alternatives
   )
     .map(stems =>
-      stems.filter(
+      partition(
+        stems,
         stem => line.stems.has(stem) || !impliedStems.includes(stem),
       ),
     )
-    .map(stems => compareAlternative(stems, line, terms))
+    .map(([stems, omittedStems]) =>
+      compareAlternative(stems, omittedStems, line, terms),
+    )
     .sort(
       (left, right) =>
         Number(right.isConfirmed) - Number(left.isConfirmed) ||

@@ -39,7 +39,8 @@ export function splitTokens(text: string): string[] {
     .replace(/vv/g, 'w')
     .replace(/(\d) ?(?:pct|percent|%)/g, '$1%')
     // Some registers cannot print a percent sign.
-    .replace(/\b([12])(?= mi?lk\b)/g, '$1%')
+    .replace(/\b([12])(?: pc)?(?= mi?lk\b)/g, '$1%')
+    .replace(/\bmi?lk [12]$/, '$&%')
     .replace(MISREAD_DIGIT_PATTERN, match =>
       match.replace(/\d/, digit => LETTERS_BY_DIGIT[digit]!),
     )

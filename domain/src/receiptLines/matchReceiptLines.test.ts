@@ -341,6 +341,14 @@ test.each([
     'Olive Oil',
   ],
   ['is sold by the liter', 'MANGO 2L', null, 'Mangoes'],
+  ['is not whole', 'MUSHROOMS SLICED', null, 'Whole Mushrooms'],
+  [
+    'has another weight in grams',
+    'CASHEWS 170GM',
+    null,
+    'Cashews, 12 oz or larger',
+  ],
+  ['has misread milliliters', 'SAKE 720M1', null, 'Sake, 1.5 L'],
 ])('refuses a line whose product %s', (_, description, brand, title) => {
   expect(
     matchReceiptLines([createLine(description)], [createOffer({brand, title})]),

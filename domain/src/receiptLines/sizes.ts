@@ -27,6 +27,8 @@ const UNITS_BY_ABBREVIATION: Record<string, string> = {
   fz: 'oz',
   fo: 'oz',
   '#': 'lb',
+  gm: 'g',
+  gms: 'g',
   ltr: 'l',
   lt: 'l',
   gl: 'gal',
@@ -52,7 +54,7 @@ const UNIT_NAME_PATTERNS: [name: string, pattern: RegExp][] = [
 ];
 const NUMBER = '(\\d*\\.?\\d+)';
 const UNIT =
-  '((?:fl\\.? ?|fluid )?(?:oz|ounces?)|lbs?|pounds?|gal(?:lons?)?|qts?|quarts?|pt|pints?|ml|lit(?:er|re)s?|ltr|kg|grams?|count|cnt|ct|packs?|pk|rolls?|bags|loads?|ld|doz(?:en)?|f[zo]|g[la]|lt|dz|pc|rl|mr|[zolgpr#])';
+  '((?:fl\\.? ?|fluid )?(?:oz|ounces?)|lbs?|pounds?|gal(?:lons?)?|qts?|quarts?|pt|pints?|ml|lit(?:er|re)s?|ltr|kg|grams?|gms?|count|cnt|ct|packs?|pk|rolls?|bags|loads?|ld|doz(?:en)?|f[zo]|g[la]|lt|dz|pc|rl|mr|[zolgpr#])';
 const LOWER_BOUND =
   '\\+|(?:or|and|&) (?:larger|more|greater|bigger|higher|above|over|up)\\b|min(?:imum)?\\b';
 const UPPER_BOUND =
@@ -73,6 +75,8 @@ const LINE_SIZE_PATTERN = new RegExp(
 const MISREAD_ZERO_PATTERN = /(\d)o(?= ?(?:oz|ct|pk|lb))/g;
 /** "18 0Z", "5 1B". */
 const MISREAD_UNIT_PATTERN = /(\d |fl\.? ?)(?:(0z)|[1i]bs?)\b/g;
+/** "355M1". */
+const MISREAD_MILLILITER_PATTERN = /(\d{3} ?m)[1i]\b/g;
 const GALLON_PATTERN = /(^|[^a-z])(?:gall|ga?ll?n)\b/g;
 const QUART_PATTERN = /(^|[^a-z])qrt\b/g;
 /** "12 MEGA", "6DR": a count of paper rolls. */
@@ -155,6 +159,7 @@ export function extractLineSizes(description: string): {
         MISREAD_UNIT_PATTERN,
         (_, prefix: string, ounces?: string) => prefix + (ounces ? 'oz' : 'lb'),
       )
+      .replace(MISREAD_MILLILITER_PATTERN, '$1l')
       .replace(ROLL_COUNT_PATTERN, '$1ct '),
   ).replace(
     LINE_SIZE_PATTERN,

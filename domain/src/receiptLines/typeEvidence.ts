@@ -292,7 +292,11 @@ export function getImpliedTypeFeatures(
     hasDroppedProduct: otherMentions.some(
       ({type, wordIndexes, stems}) =>
         type.role === 'product' &&
-        wordIndexes.every(index => isCompleteWord(words[index]!.text)) &&
+        wordIndexes.every(index =>
+          stems.length > 1
+            ? words[index]!.spellingCost === 0
+            : isCompleteWord(words[index]!.text),
+        ) &&
         !(
           brand?.types.length === 1 &&
           stems.every(stem => getVocabulary().flavors.has(stem))
