@@ -3,7 +3,7 @@
  * committed ones: a weight moves only as far as the pairs support it.
  */
 import {writeFileSync} from 'node:fs';
-import {mapValues, omit, round} from 'es-toolkit';
+import {mapValues, round} from 'es-toolkit';
 import weights from '../../domain/src/receiptLines/data/weights.json';
 import {createDescriptionComparer} from '../../domain/src/receiptLines/matchDescription';
 import {getOfferTerms} from '../../domain/src/receiptLines/offerTerms';
@@ -97,7 +97,9 @@ function addGradient({isMatch, featureLists}: Example): void {
 /** Minimizes the penalized loss by AdaGrad. */
 function fitParameters(examples: Example[]): void {
   const allParameters = ASPECTS.flatMap(aspect =>
-    Object.values(omit(parameters[aspect], FIXED_FEATURES)),
+    Object.entries(parameters[aspect]).flatMap(([name, parameter]) =>
+      FIXED_FEATURES.includes(name) ? [] : [parameter],
+    ),
   );
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     for (const parameter of allParameters) {
