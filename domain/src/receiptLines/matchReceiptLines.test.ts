@@ -310,7 +310,8 @@ test.each([
     'Breyers',
     'Butter Pecan Ice Cream',
   ],
-  ['has another shape', 'ODOMS SAUSAGE PATTIES', "Odom's", 'Sausage Links'],
+  ['has another shape', 'ODOMS SAUSAGE PATTIES', "Odom's", 'Roll Sausage'],
+  ['lacks a color', 'SHARP CHEDDAR', null, 'White Cheddar'],
   ['is in its shell', 'PEANUTS IN SHELL', null, 'Shelled Peanuts'],
   [
     'is a longer compound',

@@ -64,7 +64,15 @@ export function listImpliedStems(
           .flatMap(name =>
             name.stems.every(stem => stems.has(stem))
               ? name.stems
-              : name.stems.slice(-1),
+              : name.stems
+                  .slice(-1)
+                  .filter(
+                    stem =>
+                      !(
+                        name.isShorthand &&
+                        getWordClasses().adjectives.has(stem)
+                      ),
+                  ),
           ),
       ]
     : [];
