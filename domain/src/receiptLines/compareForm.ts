@@ -45,6 +45,7 @@ export function compareForm(
       lacksFresh &&
       (((extraKinds.has('flavor') || extraKinds.has('adjective')) &&
         isInAisle('meat')) ||
+        (isInAisle('meat') && line.product.types[0]?.aisleId === 'frozen') ||
         line.brands.some(other =>
           other.types.some(({aisleId}) => aisleId === 'canned'),
         )),
@@ -58,8 +59,11 @@ export function compareForm(
         categories.includes('meat') ||
         findTypeByName(stems[0]!)?.aisleId === 'meat',
     );
+  const isImitation =
+    line.stems.has('imitation') && !titleStems.includes('imitation');
   return {
     features: {...doubts, suggestsForm: lacksForm && isCut},
-    isConfirmed: !mayBeMeatless && !Object.values(doubts).some(Boolean),
+    isConfirmed:
+      !mayBeMeatless && !isImitation && !Object.values(doubts).some(Boolean),
   };
 }

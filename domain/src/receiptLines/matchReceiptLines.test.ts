@@ -350,6 +350,8 @@ test.each([
     'Cashews, 12 oz or larger',
   ],
   ['has misread milliliters', 'SAKE 720M1', null, 'Sake, 1.5 L'],
+  ['is an ingredient of the dish', 'GROUND BEEF', null, 'Beef Stir Fry'],
+  ['is outside the range', 'WIDE EGG NOODLES', null, 'Asian Noodles'],
 ])('refuses a line whose product %s', (_, description, brand, title) => {
   expect(
     matchReceiptLines([createLine(description)], [createOffer({brand, title})]),
@@ -378,6 +380,8 @@ test.each([
   ['LEMON LOACKR', 'Loacker', 'Cookies', 'weak_description'],
   ['EXTRA LARGE EGGS', null, 'Large Eggs', 'unconfirmed_variety'],
   ['YAMASA SOY SAUCE', 'Yamasa', 'Tamari', 'unconfirmed_variety'],
+  ['IMITATION LOBSTER', null, 'Lobster', 'unconfirmed_variety'],
+  ['TYSON CHICKEN NUGGETS', 'Tyson', 'Fresh Chicken', 'unconfirmed_variety'],
   ['GALA APPLES', null, 'Cut Fruit, any variety', 'unconfirmed_variety'],
   ['GARDEIN CHICKEN TENDERS', null, 'Chicken Tenders', 'unconfirmed_variety'],
 ])(
