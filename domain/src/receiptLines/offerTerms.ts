@@ -166,24 +166,23 @@ function parseTerms(
             : productLines,
         );
   const types = [...new Set(namedTypes.concat(range?.types ?? []))];
-  // "Family Farm" of a brand's full name is no variety.
-  const brandStems = getStems(tokenizeText(brandName));
   const conditions = parseConditions(
     normalizedTitle,
     sizes,
     terms,
     brand?.stems ?? [],
   );
-  const alternatives = splitAlternatives(
-    tokens.filter(
-      token =>
-        !range?.tokens.includes(token) &&
-        !(
-          brandStems.includes(token.stem) &&
-          getVocabulary().genericBrandWords.has(token.stem)
-        ),
-    ),
-  ).concat(
+  const brandStems = getStems(tokenizeText(brandName));
+  // Neither a range nor "Family Farm" of a brand's full name is a variety.
+  const varietyTokens = tokens.filter(
+    token =>
+      !range?.tokens.includes(token) &&
+      !(
+        brandStems.includes(token.stem) &&
+        getVocabulary().genericBrandWords.has(token.stem)
+      ),
+  );
+  const alternatives = splitAlternatives(varietyTokens).concat(
     tokens[0]?.stem === 'or' ||
       (tokens[0]?.stem === ',' && productLines.length > 0)
       ? [[]]
@@ -211,10 +210,9 @@ function parseTerms(
         ),
       ),
     alternatives,
-    complementStems: listWordStems(tokens).filter(
+    complementStems: listWordStems(varietyTokens).filter(
       stem =>
         !alternatives.some(stems => stems.includes(stem)) &&
-        !range?.tokens.some(token => token.stem === stem) &&
         !brandStems.includes(stem),
     ),
     stems: [

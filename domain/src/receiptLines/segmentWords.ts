@@ -364,9 +364,11 @@ export function segmentWords(
 ): Segmentation {
   const segments = [
     ...expectedStems.flatMap(stem => getExpectedSegments(`${stem} ${text}`)),
-    ...listInitialSegments(text, expectedStems),
     ...(expectedStems.length > 0
-      ? listVocabularySegments(text, expectedStems)
+      ? [
+          ...listInitialSegments(text, expectedStems),
+          ...listVocabularySegments(text, expectedStems),
+        ]
       : getOwnSegments(text)),
   ].sort((left, right) => left.startIndex - right.startIndex);
   const bestByEndIndex = new Map<number, Segmentation>([

@@ -170,7 +170,7 @@ export function printsOtherWord(
   );
 }
 
-/** True if `titleStems` spell a shorthand of the shared type with a word that the line lacks: "CHEDDAR" need not be white cheddar. */
+/** True if `titleStems` spell a shorthand of the shared type with a word that the line lacks: "STEAK" need not be shaved steak. */
 export function lacksShorthandStem(
   titleStems: readonly string[],
   {stems: lineStems, sharedType}: LineVariety,
