@@ -352,6 +352,8 @@ test.each([
   ['has misread milliliters', 'SAKE 720M1', null, 'Sake, 1.5 L'],
   ['is an ingredient of the dish', 'GROUND BEEF', null, 'Beef Stir Fry'],
   ['is outside the range', 'WIDE EGG NOODLES', null, 'Asian Noodles'],
+  ['is a staple and no meal', 'BARILLA SPAGHETTI', 'Barilla', 'Entrees'],
+  ['is a staple and no mix', 'MAHATMA WHITE RICE', 'Mahatma', 'Rice Mix'],
 ])('refuses a line whose product %s', (_, description, brand, title) => {
   expect(
     matchReceiptLines([createLine(description)], [createOffer({brand, title})]),
@@ -382,6 +384,7 @@ test.each([
   ['YAMASA SOY SAUCE', 'Yamasa', 'Tamari', 'unconfirmed_variety'],
   ['IMITATION LOBSTER', null, 'Lobster', 'unconfirmed_variety'],
   ['TYSON CHICKEN NUGGETS', 'Tyson', 'Fresh Chicken', 'unconfirmed_variety'],
+  ['BREYERS VANILLA ICE CREAM', 'Breyers', 'Novelties', 'unconfirmed_variety'],
   ['GALA APPLES', null, 'Cut Fruit, any variety', 'unconfirmed_variety'],
   ['GARDEIN CHICKEN TENDERS', null, 'Chicken Tenders', 'unconfirmed_variety'],
 ])(
